@@ -1,0 +1,69 @@
+// Usage: npm test [-- CHECK...]. Runs every check, or those named, and goes on after a failure.
+import { spawnSync } from 'node:child_process';
+import { delimiter, join } from 'node:path';
+import { findChromium, HOW_TO_GET_CHROMIUM } from './chromium';
+import { rootDir } from './paths';
+
+interface Check {
+  name: string;
+  command: string;
+  env?: NodeJS.ProcessEnv;
+  /** A setting without which the check cannot run. */
+  needs?: string;
+}
+
+const PROJECTS = ['contract', 'server', 'mobile', '.'];
+
+const CHECKS: Check[] = [
+  { name: 'format', command: 'prettier --check --cache --log-level warn .' },
+  { name: 'lint', command: 'eslint --max-warnings 0 .' },
+  { name: 'types', command: PROJECTS.map((project) => `tsc -p ${project}`).join(' && ') },
+  {
+    name: 'server',
+    command: 'vitest run --project contract --project server',
+    env: { TEST_DATABASE_URL: undefined },
+  },
+  { name: 'postgres', command: 'vitest run --project server', needs: 'TEST_DATABASE_URL' },
+  { name: 'app', command: 'npm test -w mobile' },
+  { name: 'browser', command: 'tsx scripts/build.ts && playwright test' },
+  { name: 'phones', command: 'tsx scripts/checkPhoneBuilds.ts' },
+];
+
+function run({ name, command, env, needs }: Check): { name: string; result: string; seconds?: number } {
+  if (needs && !process.env[needs]) return { name, result: `not run: set ${needs}` };
+  console.log(`\n── ${name}: ${command}`);
+  const started = Date.now();
+  const PATH = [join(rootDir, 'node_modules/.bin'), process.env.PATH].join(delimiter);
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, PATH, ...env },
+  });
+  return {
+    name,
+    result: status === 0 ? 'passed' : 'FAILED',
+    seconds: Math.round((Date.now() - started) / 1000),
+  };
+}
+
+function refuse(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+const named = process.argv.slice(2);
+const known = CHECKS.map((check) => check.name);
+const unknown = named.find((name) => !known.includes(name));
+if (unknown) refuse(`There is no check "${unknown}". Choose from: ${known.join(', ')}.`);
+
+const chosen = CHECKS.filter((check) => named.length === 0 || named.includes(check.name));
+if (chosen.some((check) => check.name === 'browser') && !findChromium()) refuse(HOW_TO_GET_CHROMIUM);
+
+const outcomes = chosen.map(run);
+console.log();
+for (const { name, result, seconds } of outcomes) {
+  console.log(`${name.padEnd(10)}${result}${seconds === undefined ? '' : ` in ${seconds} s`}`);
+}
+const count = (result: string): number => outcomes.filter((outcome) => outcome.result === result).length;
+console.log(`checks: ${count('passed')} passed, ${count('FAILED')} failed`);
+process.exitCode = count('FAILED') > 0 ? 1 : 0;
