@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { measure, radius, space, usePalette, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+type Kind = 'primary' | 'secondary' | 'quiet' | 'danger' | 'onHero';
+
+const LOOKS: Record<Kind | 'disabled', { fill?: Tone; border?: Tone; text: Tone }> = {
+  primary: { fill: 'ink', text: 'onInk' },
+  secondary: { fill: 'card', border: 'rule', text: 'ink' },
+  quiet: { text: 'ink' },
+  danger: { fill: 'redWash', text: 'red' },
+  onHero: { fill: 'onHero', text: 'onAmber' },
+  disabled: { fill: 'well', text: 'quiet' },
+};
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: Kind;
+  icon?: IconName;
+  /** A round-ended 44 px button for toolbars and rows, in place of a form's tall one. */
+  compact?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** A fuller name for screen readers, where several buttons share a label. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  compact = false,
+  busy = false,
+  disabled = false,
+  accessibilityLabel,
+  style,
+  testID,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const look = LOOKS[disabled ? 'disabled' : kind];
+  return (
+    <Tappable
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      aria-label={accessibilityLabel}
+      testID={testID}
+      feedback={kind === 'quiet' || kind === 'secondary' ? 'wash' : 'dim'}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        look.fill && { backgroundColor: palette[look.fill] },
+        look.border && { borderColor: palette[look.border] },
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden size="small" color={palette[look.text]} />}
+      {!busy && icon && <Icon name={icon} tone={look.text} />}
+      <AppText variant="strong" tone={look.text} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: 20,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  compact: { minHeight: measure.touch, paddingHorizontal: space.lg, borderRadius: 22 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,54 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { questionSlot } from '@/lib/feedback/question';
+import { space } from '@/theme';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Cluster } from './Cluster';
+import { Dialog } from './Dialog';
+
+/** Draws `askToConfirm` on the web, which has no system alert with named buttons. */
+export function ConfirmHost(): ReactElement | null {
+  const question = useSyncExternalStore(questionSlot.watch, questionSlot.read);
+  if (!question) return null;
+  const decline = (): void => question.answer(false);
+  return (
+    <Dialog label={question.title} onClose={decline}>
+      <View style={styles.centre}>
+        <Card style={styles.card}>
+          <AppText variant="section" heading={2}>
+            {question.title}
+          </AppText>
+          {question.message ? <AppText tone="quiet">{question.message}</AppText> : null}
+          <Cluster style={styles.buttons}>
+            <ActionButton
+              compact
+              kind="secondary"
+              label={question.cancelLabel ?? 'Cancel'}
+              onPress={decline}
+            />
+            <ActionButton
+              compact
+              kind={question.destructive ? 'danger' : 'primary'}
+              label={question.confirmLabel}
+              onPress={() => question.answer(true)}
+            />
+          </Cluster>
+        </Card>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  card: { width: '100%', maxWidth: 420, padding: space.gutter },
+  buttons: { justifyContent: 'flex-end', marginTop: space.sm },
+});

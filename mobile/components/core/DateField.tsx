@@ -1,0 +1,57 @@
+import { DateTime } from 'luxon';
+import { lazy, useState, type ReactElement } from 'react';
+import { isIsoDate, readTypedDate, spellDate } from '@/lib/typing/typedDate';
+import { IconButton } from './IconButton';
+import { OnDemand } from './OnDemand';
+import { ParsedField, type ParsedFieldProps } from './ParsedField';
+import { Sheet } from './Sheet';
+
+const MonthPicker = lazy(() => import('./MonthPicker'));
+
+interface Props extends ParsedFieldProps {
+  /** The date that an empty field's calendar opens on, and that settles a missing year. */
+  near?: string;
+  min?: string;
+  max?: string;
+}
+
+/** A plain date, as yyyy-MM-dd, typed or picked from a calendar. */
+export function DateField({ near, min, max, ...field }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const anchor = near && isIsoDate(near) ? near : DateTime.now().toISODate();
+  const chosen = isIsoDate(field.value) ? field.value : undefined;
+  return (
+    <>
+      <ParsedField
+        placeholder="Day month year"
+        read={(text) => readTypedDate(text, anchor)}
+        show={spellDate}
+        unreadable={`Type a date with the month’s name, such as ${spellDate(anchor).slice(4)}.`}
+        trailing={
+          <IconButton
+            kind="bare"
+            icon="calendar-clear"
+            label="Open calendar"
+            disabled={field.editable === false}
+            onPress={() => setPicking(true)}
+          />
+        }
+        {...field}
+      />
+      <Sheet open={picking} title={field.label} small onClose={() => setPicking(false)}>
+        <OnDemand>
+          <MonthPicker
+            chosen={chosen}
+            opensOn={chosen ?? anchor}
+            min={min}
+            max={max}
+            onPick={(date) => {
+              field.onChange(date);
+              setPicking(false);
+            }}
+          />
+        </OnDemand>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import GorhomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, usePalette } from '@/theme';
+import { SheetBody, type SheetContent } from './SheetBody';
+
+const GRIP_HEIGHT = 24;
+const SLIDE = { duration: 220 };
+
+function Grip(): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.grip, { backgroundColor: palette.card }]}>
+      <View style={[styles.bar, { backgroundColor: palette.edge }]} />
+    </View>
+  );
+}
+
+export default function DraggableSheet(content: SheetContent): ReactElement {
+  const palette = usePalette();
+  const sheet = useRef<GorhomSheet>(null);
+  const { top } = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  // The room shrinks when the keyboard opens.
+  const [room, setRoom] = useState(window.height);
+  const tallest = room - top - GRIP_HEIGHT - space.lg;
+  return (
+    <GestureHandlerRootView
+      style={styles.root}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+    >
+      <GorhomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SLIDE}
+        enablePanDownToClose
+        enableOverDrag={false}
+        enableContentPanningGesture={false}
+        handleComponent={Grip}
+        backgroundComponent={null}
+        onClose={() => {
+          content.onClose();
+          // The owner may keep the sheet open, to ask about unsaved typing.
+          requestAnimationFrame(() => sheet.current?.expand());
+        }}
+      >
+        <BottomSheetView style={{ backgroundColor: palette.card }}>
+          <View style={content.scroll === false ? { height: tallest } : { maxHeight: tallest }}>
+            <SheetBody {...content} />
+          </View>
+        </BottomSheetView>
+      </GorhomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, pointerEvents: 'box-none' },
+  grip: {
+    height: GRIP_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: space.gutter,
+    borderTopRightRadius: space.gutter,
+  },
+  bar: { width: 36, height: 4, borderRadius: radius.round },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+
+interface Props {
+  label?: string;
+  error?: string | null;
+  hint?: string;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label over any control, with its error or hint beneath. */
+export function FieldShell({ label, error, hint, children, style }: Props): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      {label ? <AppText variant="noteStrong">{label}</AppText> : null}
+      {children}
+      {error ? (
+        <AppText variant="note" tone="red" role="alert" aria-live="polite">
+          {error}
+        </AppText>
+      ) : hint ? (
+        <AppText variant="note" tone="quiet">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

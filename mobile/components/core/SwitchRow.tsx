@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
+import { measure, space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  /** Pads the row like a ListRow, for use in a RowGroup. */
+  inset?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SwitchRow({
+  label,
+  detail,
+  value,
+  onChange,
+  disabled,
+  inset = false,
+  style,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const webThumb = { activeThumbColor: palette.card };
+  return (
+    <View style={[styles.row, inset && styles.inset, style]}>
+      <View style={styles.words}>
+        <AppText variant="strong">{label}</AppText>
+        {detail ? (
+          <AppText variant="note" tone="quiet">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: palette.edge, true: palette.ink }}
+        ios_backgroundColor={palette.edge}
+        thumbColor={palette.card}
+        {...webThumb}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: measure.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  inset: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -1,0 +1,4 @@
+/** A phone has no tab to close or reload. */
+export function warnBeforeUnload(): () => void {
+  return () => undefined;
+}
