@@ -1,0 +1,9 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/core';
+
+export default function ResetPasswordScreen(
+  _props: StaticScreenProps<{ token: string; server?: string }>,
+): ReactElement {
+  return <ScreenFrame title="New password" />;
+}

@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/core';
+
+export default function OfficeHistoryScreen(_props: StaticScreenProps<{ weekendId: string }>): ReactElement {
+  return <ScreenFrame title="History" />;
+}

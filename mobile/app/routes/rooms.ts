@@ -1,0 +1,8 @@
+import { lazyScreen } from '../lazyScreen';
+
+export const roomOfficeRoutes = {
+  OfficeRooms: {
+    screen: lazyScreen(() => import('../office/OfficeRoomsScreen')),
+    linking: 'office/weekends/:weekendId/rooms',
+  },
+};

@@ -1,0 +1,43 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createPathConfigForStaticNavigation,
+  type NavigatorScreenParams,
+  type StaticParamList,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TabBar } from '@/components/tabs/TabBar';
+import { WeekendIdContext } from '@/hooks/useWeekendId';
+import { lazyScreen } from '../lazyScreen';
+import ItineraryScreen from './ItineraryScreen';
+
+const tabs = createBottomTabNavigator({
+  // Back leaves the weekend, whichever tab is open.
+  backBehavior: 'none',
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Itinerary: { screen: ItineraryScreen, linking: 'itinerary' },
+    Room: { screen: lazyScreen(() => import('./RoomScreen')), linking: 'room' },
+    Documents: { screen: lazyScreen(() => import('./DocumentsScreen')), linking: 'documents' },
+    Chat: { screen: lazyScreen(() => import('./ChatScreen')), linking: 'chat' },
+    More: { screen: lazyScreen(() => import('./MoreScreen')), linking: 'more' },
+  },
+});
+
+const Tabs = tabs.getComponent();
+
+export const weekendTabLinks = createPathConfigForStaticNavigation(tabs);
+
+type TabChoice = NavigatorScreenParams<StaticParamList<typeof tabs>> | { screen?: undefined };
+
+export default function WeekendTabs({
+  route,
+}: StaticScreenProps<{ weekendId: string } & TabChoice>): ReactElement {
+  const { weekendId } = route.params;
+  return (
+    <WeekendIdContext value={weekendId}>
+      <Tabs />
+    </WeekendIdContext>
+  );
+}
