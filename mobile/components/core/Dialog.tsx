@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { toastSlot } from '@/lib/feedback/toast';
 import { usePalette } from '@/theme';
+import { openDialogs } from './openDialogs';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -12,12 +14,22 @@ interface Props {
 /** The layer over the app that sheets and questions share: it traps focus, and Escape or Back closes it. */
 export function Dialog({ label, onClose, children }: Props): ReactElement {
   const palette = usePalette();
+  const id = useId();
+  const covered = useSyncExternalStore(openDialogs.watch, openDialogs.read).slice(0, -1).includes(id);
+
+  useEffect(() => {
+    toastSlot.write(null);
+    openDialogs.write([...openDialogs.read(), id]);
+    return () => openDialogs.write(openDialogs.read().filter((open) => open !== id));
+  }, [id]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
@@ -25,7 +37,7 @@ export function Dialog({ label, onClose, children }: Props): ReactElement {
         <View style={styles.content}>{children}</View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
-      <ToastHost />
+      <ToastHost dialogId={id} />
     </Modal>
   );
 }

@@ -12,14 +12,17 @@ const SLIDE = { duration: 220 };
 function Grip(): ReactElement {
   const palette = usePalette();
   return (
-    <View style={[styles.grip, { backgroundColor: palette.card }]}>
+    <View style={styles.grip}>
       <View style={[styles.bar, { backgroundColor: palette.edge }]} />
     </View>
   );
 }
 
+function Ground(): ReactElement {
+  return <View style={[styles.ground, { backgroundColor: usePalette().card }]} />;
+}
+
 export default function DraggableSheet(content: SheetContent): ReactElement {
-  const palette = usePalette();
   const sheet = useRef<GorhomSheet>(null);
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -41,14 +44,14 @@ export default function DraggableSheet(content: SheetContent): ReactElement {
         enableOverDrag={false}
         enableContentPanningGesture={false}
         handleComponent={Grip}
-        backgroundComponent={null}
+        backgroundComponent={Ground}
         onClose={() => {
           content.onClose();
           // The owner may keep the sheet open, to ask about unsaved typing.
           requestAnimationFrame(() => sheet.current?.expand());
         }}
       >
-        <BottomSheetView style={{ backgroundColor: palette.card }}>
+        <BottomSheetView>
           <View style={content.scroll === false ? { height: tallest } : { maxHeight: tallest }}>
             <SheetBody {...content} />
           </View>
@@ -59,11 +62,19 @@ export default function DraggableSheet(content: SheetContent): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, pointerEvents: 'box-none' },
+  root: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   grip: {
     height: GRIP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  // It runs on below the screen, so that no gap opens while the sheet changes height.
+  ground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: -400,
     borderTopLeftRadius: space.gutter,
     borderTopRightRadius: space.gutter,
   },

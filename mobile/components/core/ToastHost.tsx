@@ -1,32 +1,24 @@
-import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createSlot } from '@/lib/feedback/slot';
 import { toastSlot } from '@/lib/feedback/toast';
 import { measure, radius, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { openDialogs } from './openDialogs';
 import { Tappable } from './Tappable';
 
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
 const ABOVE_BARS = 84;
 
-// An open sheet covers the app's host, so each sheet has its own, and the newest one speaks.
-const hosts = createSlot<string[]>([]);
-
-export function ToastHost(): ReactElement | null {
+/** An open dialog covers the app's host, so each has its own, and only the topmost speaks. */
+export function ToastHost({ dialogId }: { dialogId?: string }): ReactElement | null {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const id = useId();
-  const isOnTop = useSyncExternalStore(hosts.watch, () => hosts.read().at(-1) === id);
+  const topmost = useSyncExternalStore(openDialogs.watch, openDialogs.read).at(-1);
   const latest = useSyncExternalStore(toastSlot.watch, toastSlot.read);
-  const note = isOnTop ? latest : null;
-
-  useEffect(() => {
-    hosts.write([...hosts.read(), id]);
-    return () => hosts.write(hosts.read().filter((host) => host !== id));
-  }, [id]);
+  const note = topmost === dialogId ? latest : null;
 
   useEffect(() => {
     if (!note) return undefined;
