@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+const PATIENT = { testTimeout: 30_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
     projects: [
@@ -10,10 +12,10 @@ export default defineConfig({
           name: 'server',
           include: ['server/**/*.test.ts'],
           exclude: ['server/system/**', '**/node_modules/**'],
-          testTimeout: 30_000,
-          hookTimeout: 60_000,
+          ...PATIENT,
         },
       },
+      { test: { name: 'phones', include: ['scripts/phoneBuilds.test.ts'], ...PATIENT } },
     ],
   },
 });

@@ -26,7 +26,7 @@ const CHECKS: Check[] = [
   { name: 'postgres', command: 'vitest run --project server', needs: 'TEST_DATABASE_URL' },
   { name: 'app', command: 'npm test -w mobile' },
   { name: 'browser', command: 'tsx scripts/build.ts && playwright test' },
-  { name: 'phones', command: 'tsx scripts/checkPhoneBuilds.ts' },
+  { name: 'phones', command: 'vitest run --project phones' },
 ];
 
 function run({ name, command, env, needs }: Check): { name: string; result: string; seconds?: number } {
