@@ -1,0 +1,3 @@
+export function PersonSwitcher(): null {
+  return null;
+}

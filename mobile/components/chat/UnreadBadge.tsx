@@ -1,0 +1,3 @@
+export function UnreadBadge(_: { weekendId: string }): null {
+  return null;
+}

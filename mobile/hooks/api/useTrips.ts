@@ -1,0 +1,28 @@
+import type { Trip } from '@crew-travel/contract/trip';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { tripPaths } from '@/lib/api/paths/trips';
+import type { Held } from '@/lib/query/reads';
+import { runtime } from '@/lib/runtime';
+import type { Scope } from '@/store/scope';
+import { useScope } from '../useScope';
+import type { Read } from './useRead';
+import { useStoredRead } from './useStoredRead';
+import { useWeekendsAhead } from './useWeekends';
+
+/** All of one weekend that concerns the person on screen: items, stays and changes. */
+export function useTrip(weekendId: string): Read<Trip> {
+  return useStoredRead(tripPaths.trip(weekendId));
+}
+
+function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {
+  return results.flatMap(({ data }) => (data ? [data.value] : []));
+}
+
+/** The trips of the weekends that are under way or come next, as far as they are at hand. */
+export function useTripsAhead(scope?: Scope): Trip[] {
+  const onScreen = useScope();
+  const queries = useWeekendsAhead(scope).map(({ id }) =>
+    runtime.reads.options<Trip>({ scope: scope ?? onScreen, path: tripPaths.trip(id), stored: true }),
+  );
+  return useQueries({ queries, combine: heldTrips });
+}

@@ -1,0 +1,11 @@
+import { runtime } from '@/lib/runtime';
+import { receiptKind } from '@/lib/trips/receipts';
+import { useAppState } from '@/store/hooks';
+
+/** `unsent` counts the claims, papers and messages that a sign-out would lose. */
+export function useSignOut(): { unsent: number; signOut(): Promise<void> } {
+  const unsent = useAppState(
+    (state) => state.queue.filter((entry) => entry.kind !== receiptKind.name).length,
+  );
+  return { unsent, signOut: runtime.session.signOut };
+}

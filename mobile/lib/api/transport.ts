@@ -1,0 +1,50 @@
+import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import { errorFromAnswer, offlineError } from './errors';
+
+export interface Answer {
+  status: number;
+  data: unknown;
+  etag: string | null;
+}
+
+export interface TransportEvents {
+  answered(server: string, epoch: string): void;
+  lost(server: string): void;
+}
+
+export type Transport = (server: string, request: AxiosRequestConfig) => Promise<Answer>;
+
+function errorBody(data: unknown, { responseType }: AxiosRequestConfig): unknown {
+  if (responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data as ArrayBuffer));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Sends one request. Only an answer that carries our server's header counts as an answer. */
+export function createTransport(events: TransportEvents): Transport {
+  let instance: AxiosInstance | undefined;
+
+  return async (server, request) => {
+    let response;
+    try {
+      // Loaded on first use: the stored plan is on screen before any of this is needed.
+      instance ??= (await import('axios')).default.create({ validateStatus: null, allowAbsoluteUrls: false });
+      response = await instance.request<unknown>({ ...request, baseURL: `${server}/api` });
+    } catch {
+      if (request.signal?.aborted) throw offlineError();
+    }
+    const epoch: unknown = response?.headers[EPOCH_HEADER];
+    if (!response || typeof epoch !== 'string') {
+      events.lost(server);
+      throw offlineError();
+    }
+    events.answered(server, epoch);
+    if (response.status >= 400) throw errorFromAnswer(response.status, errorBody(response.data, request));
+    const etag: unknown = response.headers.etag;
+    return { status: response.status, data: response.data, etag: typeof etag === 'string' ? etag : null };
+  };
+}

@@ -1,0 +1,3 @@
+import type { QueueKind } from '../queue/types';
+
+export const paperKinds: QueueKind[] = [];

@@ -1,0 +1,6 @@
+import { chatKinds } from '../chat/queueKinds';
+import { paperKinds } from '../papers/queueKinds';
+import { receiptKind } from '../trips/receipts';
+import type { QueueKind } from './types';
+
+export const queueKinds: QueueKind[] = [receiptKind, ...chatKinds, ...paperKinds];

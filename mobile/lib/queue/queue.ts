@@ -1,0 +1,144 @@
+import type { Scope } from '@/store/scope';
+import { ApiError, isRefusal } from '../api/errors';
+import { backoffMs } from '../backoff';
+import type { EntryStore } from './entryStore';
+import type { AddOptions, QueueEntry, QueueKind, SendContext } from './types';
+
+const UPLOADS = '/uploads';
+
+export interface Queue {
+  /** Resolves once the entry is stored, and only then shows it as pending. */
+  add<P>(kind: QueueKind<P>, scope: Scope, payload: P, options?: AddOptions): Promise<QueueEntry<P>>;
+  /** Sends a refused entry again. */
+  retry(id: string): Promise<void>;
+  /** Drops an entry and those that wait for it. One that is being sent may still arrive. */
+  discard(id: string): Promise<void>;
+  photo: EntryStore['photo'];
+  /** Tries every kind now, without waiting out its backoff. */
+  wake(): void;
+  start(): () => void;
+}
+
+interface Parts {
+  entries: EntryStore;
+  kinds: QueueKind[];
+  contextFor(scope: Scope): SendContext;
+  newId(): string;
+}
+
+interface Lane {
+  kind: QueueKind;
+  busy: boolean;
+  failures: number;
+  timer?: ReturnType<typeof setTimeout>;
+}
+
+export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue {
+  const lanes = kinds.map((kind): Lane => ({ kind, busy: false, failures: 0 }));
+  // For an entry that is added just as the one it waits for is delivered.
+  const answers = new Map<string, unknown>();
+  let adding: Promise<unknown> = Promise.resolve();
+  let running = false;
+
+  const isQueued = (id: string | undefined) => entries.all().some((entry) => entry.id === id);
+  const waitingFor = (id: string) => entries.all().filter((entry) => entry.after === id);
+  const nextIn = ({ kind }: Lane) =>
+    entries.all().find((entry) => entry.kind === kind.name && !entry.refusal && !isQueued(entry.after));
+
+  async function uploadPhoto(entry: QueueEntry, { api }: SendContext): Promise<string | undefined> {
+    if (!entry.photo || entry.fileUrl) return entry.fileUrl;
+    const bytes = await entries.photo(entry);
+    if (!bytes) throw new ApiError(400, 'photoLost', 'The photo is no longer on this phone. Take it again.');
+    const { fileUrl } = await api.upload<{ fileUrl: string }>(UPLOADS, { ...entry.photo, bytes });
+    await entries.change(entry.id, { fileUrl });
+    return fileUrl;
+  }
+
+  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<void> {
+    const context = contextFor(queued.scope);
+    try {
+      const fileUrl = await uploadPhoto(queued, context);
+      if (!isQueued(queued.id)) return;
+      const entry = { ...queued, fileUrl, earlier: queued.earlier ?? answers.get(queued.after ?? '') };
+      const result = await kind.send(entry, context);
+      answers.set(entry.id, result);
+      await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
+      // The server has it, so a failure to show it must not send it again or call it refused.
+      await Promise.allSettled([(async () => kind.delivered?.(result, entry, context))()]);
+      await entries.remove(entry);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      const { code, message, fields } = error;
+      await entries.change(queued.id, { refusal: { code, message, fields } });
+    }
+  }
+
+  async function drain(lane: Lane): Promise<void> {
+    if (lane.busy) return;
+    lane.busy = true;
+    clearTimeout(lane.timer);
+    try {
+      for (let entry = nextIn(lane); entry && running; entry = nextIn(lane)) {
+        await deliver(lane.kind, entry);
+        lane.failures = 0;
+        lanes.filter((other) => other.failures === 0).forEach((other) => void drain(other));
+      }
+    } catch {
+      if (running) lane.timer = setTimeout(() => void drain(lane), backoffMs(lane.failures++, 1000, 60_000));
+    } finally {
+      lane.busy = false;
+    }
+  }
+
+  const wake = () => lanes.forEach((lane) => void drain(lane));
+
+  async function store<P>(kind: QueueKind<P>, scope: Scope, payload: P, { photo, after }: AddOptions) {
+    if (scope.readOnly) throw new ApiError(403, 'readOnly', 'View as is read-only.');
+    const entry: QueueEntry<P> = {
+      id: newId(),
+      kind: kind.name,
+      scope,
+      payload,
+      position: (entries.all().at(-1)?.position ?? 0) + 1,
+      createdAt: new Date().toISOString(),
+      photo: photo && { name: photo.name, mime: photo.mime },
+      after,
+    };
+    await entries.add(entry, photo?.bytes);
+    if (after && answers.has(after)) await entries.change(entry.id, { earlier: answers.get(after) });
+    wake();
+    return entry;
+  }
+
+  async function discard(id: string): Promise<void> {
+    await Promise.all(waitingFor(id).map((waiting) => discard(waiting.id)));
+    const entry = entries.all().find((queued) => queued.id === id);
+    if (entry) await entries.remove(entry);
+  }
+
+  return {
+    add(kind, scope, payload, options = {}) {
+      // One at a time, so that a slow photo is not overtaken by what was added after it.
+      const added = adding.then(() => store(kind, scope, payload, options));
+      adding = added.catch(() => undefined);
+      return added;
+    },
+    async retry(id) {
+      // The server clears away uploads that nothing refers to, so the photo goes up again.
+      await entries.change(id, { refusal: undefined, fileUrl: undefined });
+      wake();
+    },
+    discard,
+    photo: entries.photo,
+    wake,
+    start() {
+      running = true;
+      wake();
+      return () => {
+        running = false;
+        answers.clear();
+        lanes.forEach((lane) => clearTimeout(lane.timer));
+      };
+    },
+  };
+}

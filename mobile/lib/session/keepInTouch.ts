@@ -1,0 +1,87 @@
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
+import { watch, type AppStore } from '@/store';
+import type { Api } from '../api/createApi';
+import { accountPaths } from '../api/paths/account';
+import { backoffMs } from '../backoff';
+import { isHinted } from '../query/hinted';
+import type { Reads } from '../query/reads';
+import type { Queue } from '../queue/queue';
+import type { Realtime } from '../realtime/realtime';
+import type { Session } from './session';
+
+export interface Contact {
+  /** Asks the server for everything again: on start, on foreground and when the network changes. */
+  catchUp(): void;
+  start(): () => void;
+}
+
+interface Parts {
+  store: AppStore;
+  api: Api;
+  reads: Reads;
+  queue: Queue;
+  realtime: Realtime;
+  session: Session;
+}
+
+/** Pull is the truth: whatever suggests that there is something newer ends in a fetch here. */
+export function keepInTouch({ store, api, reads, queue, realtime, session }: Parts): Contact {
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let running = false;
+
+  const checkAccount = () => void session.refreshAccount().catch(() => undefined);
+
+  function catchUp(): void {
+    if (!store.getState().session.account) return;
+    checkAccount();
+    realtime.wake();
+    queue.wake();
+    void reads.refresh();
+  }
+
+  function probeUntilOnline(failures = 0): void {
+    clearTimeout(probeTimer);
+    const { connection, session: held } = store.getState();
+    if (!running || connection.online || !held.account) return;
+    const again = () => probeUntilOnline(failures + 1);
+    const probe = () => api.open(held.server).get(accountPaths.health).then(again, again);
+    probeTimer = setTimeout(() => void probe(), backoffMs(failures, 2000, 15_000));
+  }
+
+  function onHint(hint: Hint): void {
+    if (hint.topic === 'account') checkAccount();
+    void reads.refreshWhere((path) => isHinted(path, hint));
+  }
+
+  return {
+    catchUp,
+    start() {
+      running = true;
+      const stops = [
+        realtime.on(HINT_EVENT, onHint),
+        realtime.on('connect', catchUp),
+        // A dropped socket may be the network, an ended session or a deactivation. The answer says which.
+        realtime.on('disconnect', () => store.getState().connection.online && checkAccount()),
+        watch(
+          store,
+          (state) => state.connection.online,
+          (online) => (online ? catchUp() : probeUntilOnline()),
+        ),
+        watch(
+          store,
+          (state) => state.connection.epoch,
+          (_, previous) => previous !== null && catchUp(),
+        ),
+        watch(store, (state) => state.session.token, catchUp),
+        realtime.start(),
+        queue.start(),
+      ];
+      probeUntilOnline();
+      return () => {
+        running = false;
+        clearTimeout(probeTimer);
+        stops.forEach((stop) => stop());
+      };
+    },
+  };
+}

@@ -1,0 +1,159 @@
+import type { Identity, SignedIn } from '@crew-travel/contract/accounts';
+import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/protocol';
+import { watch, type AppStore } from '@/store';
+import { scopesOf, type Scope } from '@/store/scope';
+import { selectOwnScope } from '@/store/selectors';
+import { driverChosen } from '@/store/slices/actingSlice';
+import { weekendViewed } from '@/store/slices/placeSlice';
+import {
+  accountRefreshed,
+  sessionClosed,
+  sessionExpired,
+  sessionOpened,
+  vaultLocked,
+} from '@/store/slices/sessionSlice';
+import type { Api } from '../api/createApi';
+import type { ApiError } from '../api/errors';
+import { accountPaths } from '../api/paths/account';
+import type { Reads } from '../query/reads';
+import type { EntryStore } from '../queue/entryStore';
+import type { Device } from '../vault/device.types';
+import type { Vaults } from '../vault/vault';
+
+const ACCOUNT = 'account';
+const PLACE = 'place';
+const LOGOUT_PATIENCE_MS = 3000;
+
+interface Place {
+  driverId: string | null;
+  weekendId: string | null;
+}
+
+export interface Session {
+  /** Reads who is signed in from the device, with no network call. */
+  restore(): Promise<void>;
+  /** Takes the answer to a sign-in. The same person keeps their plan and queue; anyone else starts clean. */
+  open(server: string, answer: SignedIn): Promise<void>;
+  refreshAccount(): Promise<void>;
+  signOut(): Promise<void>;
+  /** For whatever a feature keeps outside the vault, such as scheduled reminders. */
+  onWipe(listener: () => unknown): () => void;
+  handleError(error: ApiError): void;
+}
+
+interface Parts {
+  store: AppStore;
+  device: Device;
+  vaults: Vaults;
+  api: Api;
+  reads: Reads;
+  entries: EntryStore;
+  defaultServer: string;
+}
+
+export function createSession({ store, device, vaults, api, reads, entries, defaultServer }: Parts): Session {
+  const wipeListeners = new Set<() => unknown>();
+  const current = () => store.getState().session;
+  let wiping: Promise<unknown> = Promise.resolve();
+
+  function rememberPlace(): void {
+    const { session, acting, place } = store.getState();
+    if (!session.account || acting.readOnly) return;
+    const kept: Place = { driverId: acting.person?.id ?? null, weekendId: place.weekendId };
+    vaults.root.write(PLACE, kept).catch(() => undefined);
+  }
+  watch(store, (state) => state.acting, rememberPlace);
+  watch(store, (state) => state.place, rememberPlace);
+
+  async function wipe(deactivated = false): Promise<void> {
+    store.dispatch(sessionClosed({ deactivated }));
+    reads.client.clear();
+    wiping = Promise.allSettled([vaults.wipe(), ...[...wipeListeners].map(async (listener) => listener())]);
+    await wiping;
+  }
+
+  async function dropPerson(scope: Scope): Promise<void> {
+    if (store.getState().acting.person?.id === scope.actingAs) {
+      store.dispatch(weekendViewed(null));
+      store.dispatch(driverChosen(null));
+    }
+    const unsent = entries.all().filter((entry) => entry.scope.actingAs === scope.actingAs);
+    await Promise.all([...unsent.map(entries.remove), reads.forget(scope, () => true), vaults.drop(scope)]);
+  }
+
+  async function keepAccount(account: Identity, before: Identity | null): Promise<void> {
+    const { server } = current();
+    const kept = new Set(scopesOf(server, account).map((scope) => scope.actingAs));
+    const ended = before ? scopesOf(server, before).filter((scope) => !kept.has(scope.actingAs)) : [];
+    await Promise.all(ended.map(dropPerson));
+    if (current().account?.user.id === account.user.id) await vaults.root.write(ACCOUNT, account);
+  }
+
+  async function refreshAccount(): Promise<void> {
+    const account = await api.as(selectOwnScope(store.getState())).get<Identity>(accountPaths.me);
+    const before = current().account;
+    if (JSON.stringify(account) === JSON.stringify(before)) return;
+    store.dispatch(accountRefreshed(account));
+    await keepAccount(account, before);
+  }
+
+  async function signOut(): Promise<void> {
+    // Told first, so that the server stops pushing to this phone; but a dead network must not hold the wipe up.
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), LOGOUT_PATIENCE_MS);
+    const own = api.as(selectOwnScope(store.getState()));
+    await own.post(accountPaths.logout, {}, { signal: patience.signal }).catch(() => undefined);
+    clearTimeout(timer);
+    await wipe();
+  }
+
+  return {
+    refreshAccount,
+    signOut,
+    async restore() {
+      try {
+        const [kept, token, account = null, place] = await Promise.all([
+          device.getServer(),
+          device.getToken(),
+          vaults.root.read<Identity>(ACCOUNT),
+          vaults.root.read<Place>(PLACE),
+        ]);
+        const server = kept ?? defaultServer;
+        if (account) {
+          await entries.restore(scopesOf(server, account));
+          store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
+          store.dispatch(weekendViewed(place?.weekendId ?? null));
+        }
+        store.dispatch(sessionOpened({ server, account, token: account && token }));
+      } catch {
+        store.dispatch(vaultLocked());
+      }
+    },
+    async open(server, { token, user, team, represented }) {
+      const before = current();
+      const isSamePerson = before.server === server && before.account?.user.id === user.id;
+      if (before.account && !isSamePerson) await signOut();
+      await wiping;
+      const account = { user, team, represented };
+      await Promise.all([
+        device.setServer(server),
+        device.setToken(token),
+        vaults.root.write(ACCOUNT, account),
+      ]);
+      store.dispatch(sessionOpened({ server, account, token }));
+      if (isSamePerson) await keepAccount(account, before.account);
+    },
+    onWipe(listener) {
+      wipeListeners.add(listener);
+      return () => void wipeListeners.delete(listener);
+    },
+    handleError({ code }) {
+      if (code === ACCOUNT_DEACTIVATED) void wipe(true);
+      if (code === NOT_REPRESENTED) refreshAccount().catch(() => undefined);
+      if (code === SESSION_EXPIRED) {
+        store.dispatch(sessionExpired());
+        device.setToken(null).catch(() => undefined);
+      }
+    },
+  };
+}

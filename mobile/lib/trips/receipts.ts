@@ -1,0 +1,40 @@
+import type { PlanReceipt, Trip } from '@crew-travel/contract/trip';
+import { isRefusal } from '../api/errors';
+import { tripPaths } from '../api/paths/trips';
+import type { QueueEntry, QueueKind } from '../queue/types';
+
+export interface Receipt extends PlanReceipt {
+  weekendId: string;
+}
+
+/** Tells the server which revision this phone holds and, after "Got it", which was acknowledged. */
+export const receiptKind: QueueKind<Receipt, void> = {
+  name: 'receipt',
+  async send({ payload: { weekendId, ...receipt } }, { api }) {
+    try {
+      await api.post(tripPaths.receipts(weekendId), receipt);
+    } catch (error) {
+      // Refused means that the weekend or revision is gone, and nobody could do anything about that.
+      if (!isRefusal(error)) throw error;
+    }
+  },
+  async delivered(_, { payload: { weekendId, revision, acknowledged } }, { reads, scope }) {
+    if (!acknowledged) return;
+    const path = tripPaths.trip(weekendId);
+    await reads.update<Trip>(scope, path, (trip) => ({
+      ...trip,
+      acknowledgedRevision: Math.max(trip.acknowledgedRevision, revision),
+    }));
+    await reads.refreshWhere((read) => read === path || read === tripPaths.weekends);
+  },
+};
+
+/** A "Got it" counts at once, while it still waits in the queue. */
+export function acknowledgedRevision(
+  weekendId: string,
+  onServer: number,
+  queued: QueueEntry<Receipt>[],
+): number {
+  const waiting = queued.filter(({ payload }) => payload.weekendId === weekendId && payload.acknowledged);
+  return Math.max(onServer, ...waiting.map(({ payload }) => payload.revision));
+}

@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { runtime } from '@/lib/runtime';
+import { BackgroundWork } from './BackgroundWork';
+import { SessionGate } from './SessionGate';
+
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Provider store={runtime.store}>
+      <QueryClientProvider client={runtime.reads.client}>
+        <SessionGate>
+          {children}
+          <BackgroundWork />
+        </SessionGate>
+      </QueryClientProvider>
+    </Provider>
+  );
+}

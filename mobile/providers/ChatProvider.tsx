@@ -1,0 +1,3 @@
+export function ChatProvider(): null {
+  return null;
+}

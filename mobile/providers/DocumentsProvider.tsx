@@ -1,0 +1,3 @@
+export function DocumentsProvider(): null {
+  return null;
+}

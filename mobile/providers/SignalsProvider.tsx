@@ -1,0 +1,3 @@
+export function SignalsProvider(): null {
+  return null;
+}
