@@ -20,7 +20,8 @@ export class AESSealedData {
     if (typeof bytes === 'string') throw new TypeError('Android takes bytes only');
     return new AESSealedData(Buffer.from(bytes));
   }
-  combined = async (encoding?: 'base64') => (encoding ? this.bytes.toString(encoding) : new Uint8Array(this.bytes));
+  combined = async (encoding?: 'base64') =>
+    encoding ? this.bytes.toString(encoding) : new Uint8Array(this.bytes);
 }
 
 export async function aesEncryptAsync(plain: Uint8Array, { secret }: AESEncryptionKey) {
@@ -32,5 +33,7 @@ export async function aesEncryptAsync(plain: Uint8Array, { secret }: AESEncrypti
 export async function aesDecryptAsync({ bytes }: AESSealedData, { secret }: AESEncryptionKey) {
   const decipher = createDecipheriv('aes-256-gcm', secret, bytes.subarray(0, IV_BYTES));
   decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-  return new Uint8Array(Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]));
+  return new Uint8Array(
+    Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]),
+  );
 }

@@ -19,6 +19,9 @@ test.each(['http://travel.example.com', 'http://localhost.example.com', 'http://
   },
 );
 
-test.each(['', 'two words', 'ftp://travel.example.com', 'ilka@team.example'])('"%s" is not a server', (typed) => {
-  expect(() => serverOrigin(typed, true)).toThrow('Enter your team’s server');
-});
+test.each(['', 'two words', 'ftp://travel.example.com', 'ilka@team.example'])(
+  '"%s" is not a server',
+  (typed) => {
+    expect(() => serverOrigin(typed, true)).toThrow('Enter your team’s server');
+  },
+);
