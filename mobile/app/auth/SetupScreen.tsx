@@ -1,9 +1,18 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { EntryFrame } from '@/components/auth/EntryFrame';
+import { LinkGate } from '@/components/auth/LinkGate';
+import { TeamSetupForm } from '@/components/auth/TeamSetupForm';
 
-export default function SetupScreen(
-  _props: StaticScreenProps<{ token: string; server?: string }>,
-): ReactElement {
-  return <ScreenFrame title="Set up your team" />;
+export default function SetupScreen({
+  route,
+}: StaticScreenProps<{ token: string; server?: string }>): ReactElement {
+  const { token, server: named } = route.params;
+  return (
+    <EntryFrame title="Set up your team">
+      <LinkGate kind="setup" token={token} server={named}>
+        {(server) => <TeamSetupForm token={token} server={server} />}
+      </LinkGate>
+    </EntryFrame>
+  );
 }

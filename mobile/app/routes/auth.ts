@@ -1,6 +1,7 @@
-import SignInScreen from '../auth/SignInScreen';
 import { lazyScreen } from '../lazyScreen';
 import WeekendsScreen from '../WeekendsScreen';
+
+const SignInScreen = lazyScreen(() => import('../auth/SignInScreen'));
 
 export const signedOutRoutes = {
   SignIn: { screen: SignInScreen, linking: 'sign-in' },

@@ -3,5 +3,7 @@ export const accountPaths = {
   me: '/me',
   login: '/auth/login',
   logout: '/auth/logout',
-  acceptInvite: '/auth/accept-invite',
+  link: '/auth/link',
+  /** Where each kind of link is used up. */
+  redeem: { invite: '/auth/accept-invite', reset: '/auth/reset-password', setup: '/auth/setup' },
 };

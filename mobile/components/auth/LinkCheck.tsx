@@ -1,0 +1,37 @@
+import type { LinkHolder, LinkKind } from '@crew-travel/contract/accounts';
+import type { ReactNode } from 'react';
+import { EmptyState, ErrorState, LoadingState } from '@/components/core';
+import { useLinkHolder } from '@/hooks/api/useEntry';
+import { useIsSignedIn } from '@/hooks/useAccount';
+import { useGoHome } from '@/hooks/useHomeWhen';
+import { errorWords, isRefusal } from '@/lib/api/errors';
+
+const WAYS_ON: Record<LinkKind, string> = {
+  invite: 'An invite works once, for 7 days. If you have already set a password, sign in with it.',
+  reset: 'Only the newest link works, and only once.',
+  setup: 'If the team is already set up, sign in. Otherwise restart the server for a new link.',
+};
+
+interface Props {
+  server: string;
+  kind: LinkKind;
+  token: string;
+  children(holder: LinkHolder): ReactNode;
+}
+
+export function LinkCheck({ server, kind, token, children }: Props): ReactNode {
+  const { data, error, refetch } = useLinkHolder(server, kind, token);
+  const goHome = useGoHome();
+  const label = useIsSignedIn() ? 'Go to my weekends' : 'Go to sign-in';
+  if (data) return children(data);
+  if (!error) return <LoadingState label="Checking the link" />;
+  if (!isRefusal(error)) return <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />;
+  return (
+    <EmptyState
+      icon="unlink"
+      title={error.message}
+      message={WAYS_ON[kind]}
+      action={{ label, onPress: goHome }}
+    />
+  );
+}

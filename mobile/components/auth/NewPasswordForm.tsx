@@ -1,0 +1,61 @@
+import { linkPasswordSchema, MIN_PASSWORD_LENGTH, type LinkHolder } from '@crew-travel/contract/accounts';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { ActionButton, AppText, ListRow, Initials, Notice, RowGroup } from '@/components/core';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { useHomeWhen } from '@/hooks/useHomeWhen';
+import { useIsWide } from '@/hooks/useIsWide';
+import { accountPaths } from '@/lib/api/paths/account';
+import { presetServer } from '@/lib/api/presetServer';
+import { serverName } from '@/lib/api/serverAddress';
+import { appLink } from '@/lib/session/accountLink';
+import { OtherAccountNotice } from './OtherAccountNotice';
+import { PasswordField } from './PasswordField';
+
+interface Props {
+  kind: 'invite' | 'reset';
+  token: string;
+  server: string;
+  holder: LinkHolder;
+}
+
+export function NewPasswordForm({ kind, token, server, holder }: Props): ReactElement {
+  const form = useEntryForm(accountPaths.redeem[kind], linkPasswordSchema, { token, password: '' });
+  useHomeWhen(form.done);
+  const isPhoneBrowser = !useIsWide() && presetServer.isFixed;
+  const submit = () => form.submit(server);
+  const name = holder.displayName ?? '';
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow leading={<Initials name={name} />} title={name} detail={holder.email ?? undefined}>
+          <AppText variant="note" tone="quiet">
+            {holder.teamName} · {serverName(server)}
+          </AppText>
+        </ListRow>
+      </RowGroup>
+      <PasswordField
+        isNew
+        label={kind === 'invite' ? 'Password' : 'New password'}
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. A few words are easy to type on a phone.`}
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <OtherAccountNotice email={holder.email ?? ''} server={server} />
+      {form.problem && <Notice tone="red" message={form.problem} />}
+      <ActionButton
+        label={kind === 'invite' ? 'Accept invite' : 'Save password'}
+        busy={form.busy}
+        onPress={submit}
+      />
+      {isPhoneBrowser && (
+        <ActionButton
+          kind="quiet"
+          label="Open in the phone app"
+          onPress={() => void Linking.openURL(appLink({ kind, token, server }))}
+        />
+      )}
+    </>
+  );
+}

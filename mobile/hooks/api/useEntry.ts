@@ -1,0 +1,34 @@
+import type { LinkHolder, LinkKind, SignedIn } from '@crew-travel/contract/accounts';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { accountPaths } from '@/lib/api/paths/account';
+import { serverOrigin } from '@/lib/api/serverAddress';
+import { runtime } from '@/lib/runtime';
+
+interface Attempt {
+  server: string;
+  path: string;
+  body: object;
+}
+
+/** Any of the ways in: signing in, or using up an invite, reset or set-up link. */
+export function useEntry(): UseMutationResult<void, Error, Attempt> {
+  return useMutation({
+    // The password is not kept in the cache.
+    gcTime: 0,
+    async mutationFn({ server, path, body }: Attempt) {
+      const origin = serverOrigin(server, __DEV__);
+      await runtime.session.open(origin, await runtime.openApi(origin).post<SignedIn>(path, body));
+    },
+  });
+}
+
+/** Whom a link is for. Asking does not use it up. */
+export function useLinkHolder(server: string, kind: LinkKind, token: string): UseQueryResult<LinkHolder> {
+  return useQuery({
+    queryKey: ['link', server, kind, token],
+    queryFn: () => runtime.openApi(server).post<LinkHolder>(accountPaths.link, { kind, token }),
+    gcTime: 0,
+    // Never asked again by a general refresh: once used, the link would be reported as gone.
+    staleTime: 'static',
+  });
+}
