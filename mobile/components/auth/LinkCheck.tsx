@@ -1,5 +1,5 @@
 import type { LinkHolder, LinkKind } from '@crew-travel/contract/accounts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState, ErrorState, LoadingState } from '@/components/core';
 import { useLinkHolder } from '@/hooks/api/useEntry';
 import { useIsSignedIn } from '@/hooks/useAccount';
@@ -23,7 +23,10 @@ export function LinkCheck({ server, kind, token, children }: Props): ReactNode {
   const { data, error, refetch } = useLinkHolder(server, kind, token);
   const goHome = useGoHome();
   const label = useIsSignedIn() ? 'Go to my weekends' : 'Go to sign-in';
-  if (data) return children(data);
+  // Signing another account out clears the cache, and by then the link has been used.
+  const [holder, setHolder] = useState(data);
+  if (data && !holder) setHolder(data);
+  if (holder) return children(holder);
   if (!error) return <LoadingState label="Checking the link" />;
   if (!isRefusal(error)) return <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />;
   return (
