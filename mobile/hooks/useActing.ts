@@ -9,21 +9,24 @@ export interface Acting {
   actingAs: NamedPerson | null;
   /** A coordinator's View as. */
   readOnly: boolean;
+  withDraft: boolean;
   actFor(driver: NamedPerson | null): void;
-  viewAs(person: NamedPerson): void;
+  viewAs(person: NamedPerson, options?: { withDraft?: boolean }): void;
   stopActing(): void;
 }
 
 export function useActing(): Acting {
   const { user } = useAccount();
-  const { person, readOnly } = useAppState((state) => state.acting);
+  const { person, readOnly, withDraft } = useAppState((state) => state.acting);
   const dispatch = useAppAction();
   return {
     person: person ?? user,
     actingAs: person,
     readOnly,
+    withDraft,
     actFor: (driver) => void dispatch(driverChosen(driver)),
-    viewAs: ({ id, displayName }) => void dispatch(viewAsStarted({ id, displayName })),
+    viewAs: ({ id, displayName }, options) =>
+      void dispatch(viewAsStarted({ person: { id, displayName }, withDraft: options?.withDraft ?? false })),
     stopActing: () => void dispatch(driverChosen(null)),
   };
 }

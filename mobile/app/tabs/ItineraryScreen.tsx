@@ -1,9 +1,55 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { ErrorState, IconButton, LoadingState } from '@/components/core';
+import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
+import { Itinerary } from '@/components/itinerary/Itinerary';
+import { TabFrame } from '@/components/shell/TabFrame';
+import { useTrip } from '@/hooks/api/useTrips';
+import { useRememberWeekend } from '@/hooks/useRememberWeekend';
+import { useWeekendId } from '@/hooks/useWeekendId';
+import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
+import { call } from '@/lib/itinerary/reachOut';
 
-export default function ItineraryScreen(
-  _props: StaticScreenProps<{ itemId?: string } | undefined>,
-): ReactElement {
-  return <ScreenFrame title="Itinerary" />;
+type Params = { itemId?: string } | undefined;
+
+const NOT_SAVED =
+  'This weekend is not on this phone yet. It loads, and stays, as soon as you have a connection.';
+
+export default function ItineraryScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const navigation = useNavigation<NavigationProp<{ Itinerary: Params }, 'Itinerary'>>();
+  const weekendId = useWeekendId();
+  const { data: trip, error, refetch } = useTrip(weekendId);
+  useRememberWeekend(weekendId);
+  const dutyPhone = trip?.weekend.dutyPhone;
+
+  return (
+    <TabFrame
+      title="Itinerary"
+      scroll={false}
+      padded={false}
+      actions={
+        dutyPhone ? (
+          <IconButton icon="call" label="Call the travel office" onPress={() => call(dutyPhone)} />
+        ) : null
+      }
+    >
+      {trip ? (
+        <Itinerary
+          key={`${weekendId} ${trip.personId}`}
+          trip={trip}
+          openItemId={route.params?.itemId}
+          onOpenItem={(itemId) => navigation.setParams({ itemId })}
+        />
+      ) : isRefusal(error) ? (
+        <EmptyItinerary weekendId={weekendId} inParty={false} />
+      ) : error ? (
+        <ErrorState
+          message={isOffline(error) ? NOT_SAVED : errorWords(error)}
+          onRetry={() => void refetch()}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </TabFrame>
+  );
 }

@@ -5,7 +5,7 @@ import { useActing } from '@/hooks/useActing';
 
 export function ViewAsBar(): ReactElement | null {
   const navigation = useNavigation();
-  const { person, readOnly, stopActing } = useActing();
+  const { person, readOnly, withDraft, stopActing } = useActing();
   if (!readOnly) return null;
 
   function exit(): void {
@@ -17,7 +17,7 @@ export function ViewAsBar(): ReactElement | null {
     <Notice
       tone="amber"
       icon="eye"
-      title={`Viewing as ${person.displayName}`}
+      title={`Viewing as ${person.displayName}${withDraft ? ', with your draft' : ''}`}
       message="Read-only. Nothing is marked as seen."
       action={{ label: 'Exit', onPress: exit }}
     />

@@ -3,6 +3,7 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { tripPaths } from '@/lib/api/paths/trips';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
+import { useAppState } from '@/store/hooks';
 import type { Scope } from '@/store/scope';
 import { useScope } from '../useScope';
 import type { Read } from './useRead';
@@ -11,7 +12,8 @@ import { useWeekendsAhead } from './useWeekends';
 
 /** All of one weekend that concerns the person on screen: items, stays and changes. */
 export function useTrip(weekendId: string): Read<Trip> {
-  return useStoredRead(tripPaths.trip(weekendId));
+  const withDraft = useAppState((state) => state.acting.withDraft);
+  return useStoredRead(tripPaths.trip(weekendId), { params: withDraft ? { draft: true } : undefined });
 }
 
 function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {

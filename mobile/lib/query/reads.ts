@@ -117,8 +117,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     queryKey: keyOf(spec),
     queryFn: ({ signal }) => load<T>(spec, signal),
     meta: { spec },
-    staleTime: spec.stored ? FRESH_FOR_MS : 0,
-    gcTime: spec.stored && !spec.scope.readOnly ? Infinity : 5 * 60_000,
+    staleTime: spec.stored && !spec.scope.readOnly ? FRESH_FOR_MS : 0,
+    gcTime: spec.scope.readOnly ? 0 : spec.stored ? Infinity : 5 * 60_000,
   });
 
   async function refreshWhere(matches: (path: string) => boolean): Promise<void> {

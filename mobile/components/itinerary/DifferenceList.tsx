@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { AppText } from '@/components/core';
+import type { Difference } from '@/lib/itinerary/differences';
+import { typefaces, type Tone } from '@/theme';
+
+interface Props {
+  differences: Difference[];
+  tone?: Tone;
+  /** The most lines that each may take, where the item's sheet has the rest. */
+  lines?: number;
+}
+
+/** Old beside new, in words as well as with a stroke, for screen readers. */
+export function DifferenceList({ differences, tone, lines }: Props): ReactElement {
+  return (
+    <View style={styles.list}>
+      {differences.map(({ label, now, was }) => (
+        <AppText key={label} variant="note" tone={tone} numberOfLines={lines}>
+          {label} {now ? 'now ' : 'removed'}
+          <Text style={styles.now}>{now}</Text>
+          {was ? ', was ' : ''}
+          <Text style={styles.was}>{was}</Text>
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 2 },
+  now: { fontFamily: typefaces.medium },
+  was: { textDecorationLine: 'line-through' },
+});

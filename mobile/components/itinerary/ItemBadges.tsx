@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Cluster, StatusChip } from '@/components/core';
+import { flightBadge } from '@/lib/itinerary/flightBadge';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+
+const MARKS = {
+  new: { label: 'New', tone: 'amber' },
+  changed: { label: 'Changed', tone: 'amber' },
+  cancelled: { label: 'Cancelled', tone: 'red' },
+} as const;
+
+interface Props {
+  line: PlanLine;
+  nowMs: number;
+  /** On the Next up card, which gives the gate a figure of its own. */
+  onHero?: boolean;
+  /** The flight is over, so "Scheduled" would say nothing. */
+  past?: boolean;
+}
+
+/** The item's mark and, for a flight, its status with the time that it dates from. */
+export function ItemBadges({ line, nowMs, onHero = false, past = false }: Props): ReactElement | null {
+  const isFlight = line.type === 'flight' && line.mark !== 'cancelled';
+  const badge = isFlight ? flightBadge(line, nowMs) : null;
+  const flight = badge && (badge.tone !== 'neutral' || badge.asOf || !(past || onHero)) ? badge : null;
+  const mark = onHero && line.mark === 'new' ? null : line.mark;
+  if (!mark && !flight) return null;
+  return (
+    <Cluster style={styles.badges}>
+      {mark && <StatusChip {...MARKS[mark]} />}
+      {flight && <StatusChip label={flight.label} tone={flight.tone} />}
+      {flight?.gate && !onHero ? (
+        <StatusChip label={`Gate ${flight.gate}`} tone={past ? 'neutral' : 'ink'} />
+      ) : null}
+      {flight?.asOf ? (
+        <AppText variant="note" tone={onHero ? 'onHeroQuiet' : 'quiet'}>
+          {flight.asOf}
+        </AppText>
+      ) : null}
+    </Cluster>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { columnGap: 6, rowGap: 4 },
+});

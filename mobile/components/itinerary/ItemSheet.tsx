@@ -1,0 +1,58 @@
+import { dateAt } from '@crew-travel/contract/time';
+import type { Trip } from '@crew-travel/contract/trip';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Cluster, Sheet } from '@/components/core';
+import { useNow } from '@/hooks/useNow';
+import { clocksOf } from '@/lib/itinerary/clocks';
+import { dotted, TYPE_NAMES } from '@/lib/itinerary/itemWords';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+import { dateText } from '@/lib/time/formats';
+import { ClockPanel } from './ClockPanel';
+import { DifferenceList } from './DifferenceList';
+import { ItemBadges } from './ItemBadges';
+import { ItemFacts } from './ItemFacts';
+import { useItemActions } from './useItemActions';
+
+interface Props {
+  line: PlanLine;
+  trip: Trip;
+  onClose(): void;
+}
+
+export default function ItemSheet({ line, trip, onClose }: Props): ReactElement {
+  const nowMs = useNow();
+  const actions = useItemActions(line, trip.weekend.dutyPhone);
+  return (
+    <Sheet
+      open
+      label={dotted(TYPE_NAMES[line.type], dateText(dateAt(line.dueAt, line.startZone)))}
+      title={line.title}
+      onClose={onClose}
+    >
+      <ItemBadges line={line} nowMs={nowMs} />
+      {line.differences.length > 0 && <DifferenceList differences={line.differences} />}
+      <ClockPanel line={line} clocks={clocksOf(line, line.weekendZone)} />
+      <ItemFacts line={line} names={trip.names} />
+      <Cluster>
+        {actions.map(({ onPress, ...action }, index) => (
+          <ActionButton
+            key={action.label}
+            compact
+            kind={index === 0 ? 'primary' : 'secondary'}
+            {...action}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+            style={styles.action}
+          />
+        ))}
+      </Cluster>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

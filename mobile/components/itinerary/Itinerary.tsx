@@ -1,0 +1,70 @@
+import type { Trip } from '@crew-travel/contract/trip';
+import { lazy, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { OnDemand } from '@/components/core';
+import { useNextUp, usePlan } from '@/hooks/usePlan';
+import { space } from '@/theme';
+import { ChangesNotice } from './ChangesNotice';
+import { EmptyItinerary } from './EmptyItinerary';
+import { NextUpCard } from './NextUpCard';
+import { SavedLine } from './SavedLine';
+import { useOpenLine } from './useOpenLine';
+
+// Next up is on screen before the list's code has even been read.
+const Timeline = lazy(() => import('./Timeline'));
+const ItemSheet = lazy(() => import('./ItemSheet'));
+
+interface Props {
+  trip: Trip;
+  openItemId: string | undefined;
+  onOpenItem(itemId: string | undefined): void;
+}
+
+export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement {
+  const { lines, acknowledge } = usePlan(trip);
+  const nextUp = useNextUp(trip);
+  const openElsewhere = useOpenLine();
+  const opened = lines.find(({ id }) => id === openItemId);
+  const weekendId = trip.weekend.id;
+
+  return (
+    <>
+      {/* Pinned, but with large text or a small phone it scrolls rather than crowd the timeline out. */}
+      <ScrollView
+        style={styles.pinned}
+        contentContainerStyle={styles.pinnedContent}
+        alwaysBounceVertical={false}
+      >
+        {nextUp && (
+          <NextUpCard
+            nextUp={nextUp}
+            weekendId={weekendId}
+            onOpen={(line) => (line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line))}
+          />
+        )}
+        <ChangesNotice lines={lines} onAcknowledge={acknowledge} />
+        {lines.length > 0 && <SavedLine trip={trip} />}
+      </ScrollView>
+      <View style={styles.timeline}>
+        {lines.length === 0 ? (
+          <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
+        ) : (
+          <OnDemand fallback={null}>
+            <Timeline lines={lines} onOpen={({ id }) => onOpenItem(id)} />
+          </OnDemand>
+        )}
+      </View>
+      {opened && (
+        <OnDemand fallback={null}>
+          <ItemSheet line={opened} trip={trip} onClose={() => onOpenItem(undefined)} />
+        </OnDemand>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '66%' },
+  pinnedContent: { gap: space.sm, paddingHorizontal: space.gutter },
+  timeline: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import type { NextUp } from '@crew-travel/contract/nextUp';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
+import { useWeekends } from '@/hooks/api/useWeekends';
+import { useNow } from '@/hooks/useNow';
+import { dotted, whereText } from '@/lib/itinerary/itemWords';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+import { radius, space, usePalette } from '@/theme';
+import { countdownText } from './countdownText';
+import { DifferenceList } from './DifferenceList';
+import { HeroFigures } from './HeroFigures';
+import { ItemBadges } from './ItemBadges';
+import { OtherLine } from './OtherLine';
+import { TYPE_ICONS } from './typeIcons';
+import { useItemActions } from './useItemActions';
+
+interface Props {
+  nextUp: NextUp<PlanLine>;
+  /** The weekend on screen, which need not be named again. */
+  weekendId?: string;
+  onOpen(line: PlanLine): void;
+}
+
+export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: Props): ReactElement {
+  const palette = usePalette();
+  const nowMs = useNow();
+  const dutyPhone = useWeekends().data?.find(({ id }) => id === lead.weekendId)?.dutyPhone;
+  const [action] = useItemActions(lead, dutyPhone);
+  const isUnderWay = lead === now;
+  const other = isUnderWay ? next : now;
+  const where = dotted(whereText(lead), lead.vehicle);
+
+  return (
+    <View
+      testID="next-up"
+      role="region"
+      aria-label="What is next"
+      style={[styles.card, { backgroundColor: palette.hero }]}
+    >
+      <Tappable onPress={() => onOpen(lead)} style={styles.words}>
+        <View style={styles.head}>
+          <Icon name={TYPE_ICONS[lead.type]} size={15} tone="onHeroQuiet" />
+          <AppText variant="label" tone={isUnderWay ? 'onHero' : 'onHeroQuiet'} style={styles.state}>
+            {isUnderWay ? 'Now' : 'Next up'}
+          </AppText>
+          <AppText variant="mono" tone="onHero">
+            {countdownText(lead, nowMs)}
+          </AppText>
+        </View>
+        <AppText variant="section" tone="onHero" numberOfLines={2}>
+          {lead.title}
+        </AppText>
+        {where ? (
+          <AppText tone="onHero" numberOfLines={2}>
+            {where}
+          </AppText>
+        ) : null}
+        {lead.weekendId !== weekendId && (
+          <AppText variant="note" tone="onHeroQuiet" numberOfLines={1}>
+            {lead.weekendName}
+          </AppText>
+        )}
+      </Tappable>
+      <ItemBadges line={lead} nowMs={nowMs} onHero />
+      {lead.weekendId !== weekendId && lead.differences.length > 0 && (
+        <DifferenceList differences={lead.differences} tone="onHero" lines={1} />
+      )}
+      <View style={styles.figures}>
+        <HeroFigures line={lead} nowMs={nowMs} />
+        {action && <ActionButton compact kind="onHero" {...action} style={styles.action} />}
+      </View>
+      {other && <OtherLine line={other} nowMs={nowMs} onOpen={onOpen} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: space.lg, borderRadius: radius.hero },
+  words: { gap: 2 },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginBottom: space.xs,
+  },
+  state: { flexGrow: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 18, rowGap: 10 },
+  action: { marginLeft: 'auto' },
+});

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '@/hooks/useNow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+import { rowAtNow, timelineRows, type TimelineRow } from '@/lib/itinerary/timeline';
+import { space } from '@/theme';
+import { DayHeading } from './DayHeading';
+import { GapLine } from './GapLine';
+import { ItemRow } from './ItemRow';
+
+interface Props {
+  lines: PlanLine[];
+  onOpen(line: PlanLine): void;
+}
+
+function openingRow(rows: TimelineRow[], nowRow: number): number | undefined {
+  const row = rows[nowRow];
+  if (row?.kind !== 'line' || nowRow <= 1) return undefined;
+  return row.startsDay ? nowRow - 1 : nowRow;
+}
+
+export default function Timeline({ lines, onOpen }: Props): ReactElement {
+  const nowMs = useNow();
+  const rows = useMemo(() => timelineRows(lines), [lines]);
+  const headings = useMemo(() => rows.flatMap((row, index) => (row.kind === 'day' ? [index] : [])), [rows]);
+  const nowRow = rowAtNow(rows, nowMs);
+  const [opensAt] = useState(() => openingRow(rows, nowRow));
+
+  return (
+    <FlashList
+      {...usePullToRefresh()}
+      testID="timeline"
+      data={rows}
+      extraData={nowMs}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      stickyHeaderIndices={headings}
+      initialScrollIndex={opensAt}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: row, index, target }) =>
+        row.kind === 'day' ? (
+          <View aria-hidden={target === 'StickyHeader'}>
+            <DayHeading day={row} nowMs={nowMs} />
+          </View>
+        ) : (
+          <View style={styles.row}>
+            {!row.startsDay && <GapLine gap={row.gap} isNow={index === nowRow} />}
+            <ItemRow line={row.line} nowMs={nowMs} onOpen={onOpen} />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.gutter },
+  content: { paddingBottom: space.gutter },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { IconName } from '@/components/core';
+import { useBoardingPass } from '@/hooks/useBoardingPass';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+import { call, copy } from '@/lib/itinerary/reachOut';
+
+export interface ItemAction {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+/** What can be done about an item, the most helpful first. */
+export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
+  const navigation = useNavigation();
+  const openPass = useBoardingPass(line.weekendId, line);
+  const { type, weekendId, driverPhone, bookingRef, location } = line;
+  const isStranded = line.mark === 'cancelled' || line.flightStatus?.status === 'cancelled';
+  const callOffice: ItemAction[] = dutyPhone
+    ? [{ label: 'Call the office', icon: 'call', onPress: () => call(dutyPhone) }]
+    : [];
+  if (isStranded) return callOffice;
+
+  const openRoom = () => navigation.navigate('Weekend', { weekendId, screen: 'Room' });
+  const actions: (ItemAction | false | '' | null)[] = [
+    type === 'flight' && openPass && { label: 'Boarding pass', icon: 'ticket', onPress: openPass },
+    driverPhone && { label: 'Call driver', icon: 'call', onPress: () => call(driverPhone) },
+    line.stay && { label: 'Your room', icon: 'key', onPress: openRoom },
+    bookingRef && { label: 'Copy reference', icon: 'copy', onPress: () => copy(bookingRef, 'Reference') },
+    location && { label: 'Copy address', icon: 'copy', onPress: () => copy(location, 'Address') },
+  ];
+  return [...actions.filter((action) => typeof action === 'object' && action !== null), ...callOffice];
+}

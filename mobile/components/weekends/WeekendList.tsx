@@ -1,0 +1,50 @@
+import { dateAt, toInstant } from '@crew-travel/contract/time';
+import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
+import { NextUpCard } from '@/components/itinerary/NextUpCard';
+import { useOpenLine } from '@/components/itinerary/useOpenLine';
+import { useNow } from '@/hooks/useNow';
+import { useNextUp } from '@/hooks/usePlan';
+import { WeekendRow } from './WeekendRow';
+
+const PAST_AT_FIRST = 5;
+
+export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactElement {
+  const now = toInstant(useNow());
+  const nextUp = useNextUp();
+  const openLine = useOpenLine();
+  const [showsAll, setShowsAll] = useState(false);
+  // A weekend is not past while its way home is still to come, or its cancellation is unread.
+  const isPast = ({ id, endDate, timezone, withdrawn }: ListedWeekend) =>
+    endDate < dateAt(now, timezone) && id !== nextUp?.lead.weekendId && !withdrawn;
+  const past = weekends.filter(isPast).reverse();
+  const sections = [
+    { title: 'Upcoming', rows: weekends.filter((weekend) => !isPast(weekend)) },
+    { title: 'Past', rows: showsAll ? past : past.slice(0, PAST_AT_FIRST) },
+  ];
+
+  return (
+    <>
+      {nextUp && <NextUpCard nextUp={nextUp} onOpen={openLine} />}
+      {sections
+        .filter(({ rows }) => rows.length > 0)
+        .flatMap(({ title, rows }) => [
+          <SectionHeading key={title} title={title} />,
+          <RowGroup key={`${title} rows`}>
+            {rows.map((weekend) => (
+              <WeekendRow
+                key={weekend.id}
+                weekend={weekend}
+                past={isPast(weekend)}
+                thisYear={now.slice(0, 4)}
+              />
+            ))}
+          </RowGroup>,
+        ])}
+      {!showsAll && past.length > PAST_AT_FIRST && (
+        <ActionButton kind="secondary" label="Show earlier weekends" onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
+}

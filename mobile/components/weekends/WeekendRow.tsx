@@ -1,0 +1,68 @@
+import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { UnreadBadge } from '@/components/chat/UnreadBadge';
+import { AppText, ListRow, StatusChip, type StatusTone } from '@/components/core';
+import { useAcknowledged } from '@/hooks/usePlan';
+import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
+import { radius, space, usePalette } from '@/theme';
+
+interface Props {
+  weekend: ListedWeekend;
+  past: boolean;
+  thisYear: string;
+}
+
+function chipOf(weekend: ListedWeekend, acknowledged: number): { label: string; tone: StatusTone } | null {
+  if (weekend.withdrawn) return { label: 'Cancelled for you', tone: 'red' };
+  if (weekend.revision > acknowledged)
+    return { label: acknowledged === 0 ? 'New plan' : 'Plan changed', tone: 'amber' };
+  return weekend.inParty ? null : { label: 'Not travelling', tone: 'neutral' };
+}
+
+export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const { id, name, venue, startDate, endDate } = weekend;
+  const acknowledged = useAcknowledged()(id, weekend.acknowledgedRevision);
+  const chip = past ? null : chipOf(weekend, acknowledged);
+  const format = startDate.startsWith(thisYear) ? dateText : dateWithYearText;
+
+  return (
+    <ListRow
+      title={name}
+      detail={venue}
+      onPress={() => navigation.navigate('Weekend', { weekendId: id })}
+      leading={
+        <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
+          <AppText variant="label">{monthText(startDate)}</AppText>
+          <AppText variant="figure" tone={past ? 'quiet' : 'ink'}>
+            {startDate.slice(8)}
+          </AppText>
+        </View>
+      }
+      trailing={<UnreadBadge weekendId={id} />}
+    >
+      <AppText variant="note" tone="quiet">
+        {startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}
+      </AppText>
+      {chip && (
+        <View style={styles.chip}>
+          <StatusChip {...chip} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 54,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.tile,
+  },
+  chip: { paddingTop: space.xs },
+});

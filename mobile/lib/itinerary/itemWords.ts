@@ -1,0 +1,55 @@
+import type { ItemType } from '@crew-travel/contract/plan';
+import { clockAt } from '@crew-travel/contract/time';
+import type { Entry } from '@crew-travel/contract/trip';
+import { clockText, hourText } from '../time/formats';
+
+export const TYPE_NAMES: Record<ItemType, string> = {
+  flight: 'Flight',
+  transfer: 'Transfer',
+  hotel: 'Hotel',
+  callTime: 'Call time',
+  other: 'Other',
+};
+
+export const EDGE_NAMES: Record<ItemType, { start: string; end: string }> = {
+  flight: { start: 'Departs', end: 'Lands' },
+  transfer: { start: 'Leaves', end: 'Arrives' },
+  hotel: { start: 'From', end: 'Until' },
+  callTime: { start: 'Be there', end: 'Until' },
+  other: { start: 'Starts', end: 'Ends' },
+};
+
+export const PLACE_NAMES: Record<ItemType, string> = {
+  flight: 'Where',
+  transfer: 'Meeting point',
+  hotel: 'Address',
+  callTime: 'Place',
+  other: 'Place',
+};
+
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** Offices type "5", "T5" or "North Terminal". */
+export function terminalText(terminal: string): string {
+  return /^(\d+[a-z]?|[a-z])$/i.test(terminal) ? `Terminal ${terminal}` : terminal;
+}
+
+export function routeText({ from, to }: Entry): string {
+  return from && to ? `${from} to ${to}` : from ? `From ${from}` : to ? `To ${to}` : '';
+}
+
+/** Where to be, in one line. */
+export function whereText(entry: Entry): string {
+  if (entry.type !== 'flight') return entry.location;
+  return dotted(entry.flightIata, routeText(entry), terminalText(entry.terminal), entry.location);
+}
+
+/** Explains a hotel's time where it is the person's own arrival or departure and not the hotel's hour. */
+export function hotelHourText({ stay, startAt, startZone, dueAt }: Entry): string {
+  if (!stay) return dueAt === startAt ? '' : `After you arrive. Opens ${clockText(startAt, startZone)}.`;
+  if (clockAt(dueAt, startZone) === stay.clock) return '';
+  return stay.edge === 'checkIn'
+    ? `After you arrive. Check-in opens ${hourText(stay.clock)}.`
+    : `Before you leave. The hotel’s limit is ${hourText(stay.clock)}.`;
+}

@@ -1,0 +1,38 @@
+import { inItineraryOrder } from '@crew-travel/contract/personalPlan';
+import type { EntryChange, ItineraryItem, Trip } from '@crew-travel/contract/trip';
+import { differences, type Difference } from './differences';
+import { unseenChanges } from './unseenChanges';
+
+export type Mark = 'new' | 'changed' | 'cancelled';
+
+/** An item as the screens show it: with its weekend, and what has changed about it. */
+export interface PlanLine extends ItineraryItem {
+  weekendName: string;
+  weekendZone: string;
+  mark: Mark | null;
+  differences: Difference[];
+}
+
+function markOf(change: EntryChange | undefined): Mark | null {
+  if (!change) return null;
+  return change.after ? (change.before ? 'changed' : 'new') : 'cancelled';
+}
+
+/** A trip's items in order, with the cancelled ones still in their places until they are acknowledged. */
+export function planLines({ weekend, items, changeLog, names }: Trip, acknowledged: number): PlanLine[] {
+  const changes = new Map(unseenChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
+  const gone = { weekendId: weekend.id, assigneeIds: [], companions: [], flightStatus: null, version: 0 };
+  const cancelled = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] =>
+    before && !after ? [{ ...before, ...gone, updatedAt: before.startAt }] : [],
+  );
+  return [...items, ...cancelled].sort(inItineraryOrder).map((item) => {
+    const change = changes.get(item.id);
+    return {
+      ...item,
+      weekendName: weekend.name,
+      weekendZone: weekend.timezone,
+      mark: markOf(change),
+      differences: change ? differences(change, names) : [],
+    };
+  });
+}
