@@ -1,0 +1,11 @@
+/** On every answer of the API, holding the server's epoch. A Wi-Fi portal's page does not have it. */
+export const EPOCH_HEADER = 'x-crew-travel';
+export const ACTING_AS_HEADER = 'x-acting-as';
+
+/** Error codes that the app acts on, beyond showing their message. */
+export const SESSION_EXPIRED = 'sessionExpired';
+export const ACCOUNT_DEACTIVATED = 'accountDeactivated';
+export const NOT_REPRESENTED = 'notRepresented';
+export const PLAN_CONFLICT = 'planConflict';
+
+export const FORMER_MEMBER = 'Former member';
