@@ -21,3 +21,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key: string) => void items.delete(key)),
   };
 });
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB', currencyCode: 'GBP', decimalSeparator: '.' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2, timeZone: 'America/Anchorage' }]),
+}));

@@ -1,0 +1,72 @@
+import { instantsShowing } from '@crew-travel/contract/time';
+import type { ItineraryItem, Trip } from '@crew-travel/contract/trip';
+
+/** A wall time and its zone, as in `['2027-04-12T17:00', 'Asia/Tokyo']`. */
+export type When = [wall: string, zone: string];
+
+export const instantOf = ([wall, zone]: When) => instantsShowing(wall, zone)[0]!;
+
+export function sampleItem(
+  title: string,
+  start: When,
+  more: Partial<ItineraryItem> & { end?: When } = {},
+): ItineraryItem {
+  const { end, ...fields } = more;
+  return {
+    id: title,
+    weekendId: 'weekend',
+    type: 'callTime',
+    title,
+    startAt: instantOf(start),
+    dueAt: instantOf(start),
+    startZone: start[1],
+    endAt: end ? instantOf(end) : null,
+    endZone: end?.[1] ?? null,
+    location: '',
+    note: '',
+    flightIata: null,
+    from: null,
+    to: null,
+    terminal: '',
+    vehicle: '',
+    driverName: '',
+    driverPhone: '',
+    seat: '',
+    bookingRef: '',
+    stay: null,
+    assigneeIds: [],
+    companions: [],
+    flightStatus: null,
+    version: 1,
+    updatedAt: instantOf(start),
+    ...fields,
+  };
+}
+
+export function sampleTrip(
+  timezone: string,
+  items: ItineraryItem[],
+  changeLog: Trip['changeLog'] = [],
+): Trip {
+  const dates = { startDate: '2027-04-09', endDate: '2027-04-11' };
+  return {
+    weekend: {
+      id: 'weekend',
+      teamId: 'team',
+      name: 'Round 3',
+      venue: '',
+      timezone,
+      dutyPhone: '',
+      minRestHours: 8,
+      ...dates,
+    },
+    personId: 'ilka',
+    inParty: true,
+    items,
+    stays: [],
+    revision: changeLog.at(-1)?.revision ?? 0,
+    acknowledgedRevision: 0,
+    changeLog,
+    names: {},
+  };
+}
