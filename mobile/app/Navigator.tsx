@@ -1,0 +1,50 @@
+import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { useState, type ReactElement } from 'react';
+import { launchUrl } from '@/lib/navigation/launchUrl';
+import { navigationRef } from '@/lib/navigation/navigationRef';
+import { darkPalette, usePalette, type Palette } from '@/theme';
+import { rootStack } from './rootStack';
+
+const Navigation = createStaticNavigation(rootStack);
+
+const linkDomain: unknown = Constants.expoConfig?.extra?.linkDomain;
+
+const linking = {
+  enabled: true,
+  prefixes: ['crewtravel://', ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : [])],
+  // A screen opened from a link still has the weekend list to go back to.
+  config: { initialRouteName: 'Weekends' as const },
+};
+
+const documentTitle = { formatter: (): string => 'Crew Travel' };
+
+function navigationTheme(palette: Palette): Theme {
+  return {
+    ...DefaultTheme,
+    dark: palette === darkPalette,
+    colors: {
+      primary: palette.ink,
+      background: palette.page,
+      card: palette.page,
+      text: palette.ink,
+      border: palette.rule,
+      notification: palette.amber,
+    },
+  };
+}
+
+export function Navigator(): ReactElement {
+  const [links] = useState(() => {
+    const url = launchUrl();
+    return { ...linking, getInitialURL: () => url };
+  });
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={navigationTheme(usePalette())}
+      linking={links}
+      documentTitle={documentTitle}
+    />
+  );
+}
