@@ -1,0 +1,30 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '@/theme';
+
+const LARGE_TEXT = 1.3;
+
+interface Props {
+  children: ReactNode;
+  /** How many times wider the first field is than the second. */
+  ratio?: number;
+}
+
+/** Two fields side by side, or one over the other when the text is large. */
+export function FieldPair({ children, ratio = 1 }: Props): ReactElement {
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  return (
+    <View style={[styles.pair, !stacked && styles.row]}>
+      {Children.toArray(children).map((field, index) => (
+        <View key={index} style={!stacked && { flex: index === 0 ? ratio : 1 }}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: space.md },
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,68 @@
+import type { Conflict, HistoryEntry } from '@crew-travel/contract/planChanges';
+import { boardPaths } from '@/lib/api/paths/board';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { counted } from '@/lib/office/counted';
+import { chooseDrafting } from '@/lib/office/draftMode';
+import type { OfficeView } from '@/lib/office/officeView';
+import { dropDraftStep, rewriteDraft, sendOnce } from '@/lib/office/planWrites';
+import { draftAfterSettling } from '@/lib/office/settleConflicts';
+import { usePlanAction } from './usePlanAction';
+
+export interface DraftActions {
+  publish: (postToChat: boolean) => Promise<boolean>;
+  /** Asks first, unless the draft is empty. */
+  discard: () => Promise<boolean>;
+  dropStep: (stepId: string) => Promise<unknown>;
+  settle: (conflicts: Conflict[], keep: 'mine' | 'theirs') => Promise<unknown>;
+  busy: boolean;
+}
+
+export function useDraftActions({ live, draft }: OfficeView): DraftActions {
+  const weekendId = live.weekend.id;
+  const { run, announce, busy } = usePlanAction(weekendId);
+  const stepIds = draft.map(({ id }) => id);
+
+  const publish = async (postToChat: boolean): Promise<boolean> => {
+    const done = await run((api) =>
+      sendOnce([weekendId, 'publish', stepIds], (id) =>
+        api.post<HistoryEntry>(boardPaths.publish(weekendId), { id, postToChat }),
+      ),
+    );
+    if (!done) return false;
+    chooseDrafting(weekendId, false);
+    announce('Published', done.result);
+    return true;
+  };
+
+  const discard = async (): Promise<boolean> => {
+    if (draft.length > 0) {
+      const sure = await askToConfirm({
+        title: 'Discard the draft?',
+        message: `Its ${counted(draft.length, 'edit')} will be lost. The live plan stays as it is.`,
+        confirmLabel: 'Discard',
+        destructive: true,
+      });
+      if (!sure || !(await run((api) => api.delete(boardPaths.draft(weekendId))))) return false;
+    }
+    chooseDrafting(weekendId, false);
+    return true;
+  };
+
+  const settle: DraftActions['settle'] = (conflicts, keep) =>
+    run((api) =>
+      rewriteDraft(api, weekendId, (now) => [
+        ...draftAfterSettling(draft, conflicts, keep).filter(({ id }) =>
+          now.draft.some((step) => step.id === id),
+        ),
+        ...now.draft.filter(({ id }) => !stepIds.includes(id)),
+      ]),
+    );
+
+  return {
+    publish,
+    discard,
+    settle,
+    busy,
+    dropStep: (stepId) => run((api) => dropDraftStep(api, weekendId, stepId)),
+  };
+}

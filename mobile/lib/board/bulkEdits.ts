@@ -1,0 +1,75 @@
+import { momentDaysLater, momentMinutesLater } from '@crew-travel/contract/moments';
+import type { PlanItem } from '@crew-travel/contract/plan';
+import { withMomentsMoved } from '@crew-travel/contract/planEdits';
+import { operationsFor } from '@crew-travel/contract/planOperations';
+import { sameValue } from '@crew-travel/contract/sameValue';
+import { daysBetween } from '@crew-travel/contract/time';
+import { counted, countedPeople } from '../office/counted';
+import type { PlanEdit } from '../office/planWrites';
+import { dayOf } from './boardDays';
+
+export function itemsInWords(items: readonly PlanItem[]): string {
+  const [only] = items;
+  return only && items.length === 1 ? `“${only.title}”` : counted(items.length, 'item');
+}
+
+function editing(
+  summary: string,
+  items: readonly PlanItem[],
+  change: (item: PlanItem) => PlanItem | undefined,
+): PlanEdit {
+  return { summary, operations: items.flatMap((item) => operationsFor('item', item, change(item))) };
+}
+
+export function addingPeople(items: readonly PlanItem[], userIds: string[]): PlanEdit {
+  return editing(`Added ${countedPeople(userIds.length)} to ${itemsInWords(items)}`, items, (item) => ({
+    ...item,
+    assigneeIds: [...item.assigneeIds, ...userIds],
+  }));
+}
+
+export function removingPeople(items: readonly PlanItem[], userIds: string[]): PlanEdit {
+  return editing(`Took ${countedPeople(userIds.length)} off ${itemsInWords(items)}`, items, (item) => ({
+    ...item,
+    assigneeIds: item.assigneeIds.filter((userId) => !userIds.includes(userId)),
+  }));
+}
+
+export function moving(items: readonly PlanItem[], minutes: number): PlanEdit {
+  const by = `${Math.abs(minutes)} min ${minutes < 0 ? 'earlier' : 'later'}`;
+  return editing(`Moved ${itemsInWords(items)} ${by}`, items, (item) =>
+    withMomentsMoved(item, (moment) => momentMinutesLater(moment, minutes)),
+  );
+}
+
+export function deleting(items: readonly PlanItem[]): PlanEdit {
+  return editing(`Deleted ${itemsInWords(items)}`, items, () => undefined);
+}
+
+/**
+ * Copies items onto other days at the same clock times, without seats or references, and leaves out any
+ * copy that is already there. Throws a `FieldError` where a clock change is in the way.
+ */
+export function repeating(
+  items: readonly PlanItem[],
+  days: readonly string[],
+  existing: readonly PlanItem[],
+  newId: () => string,
+): PlanEdit {
+  const copies: PlanItem[] = [];
+  for (const item of items) {
+    for (const day of days.filter((other) => other !== dayOf(item))) {
+      const later = daysBetween(dayOf(item), day);
+      const copy = withMomentsMoved(item, (moment) => momentDaysLater(moment, later, 'days'));
+      const isTwin = (other: PlanItem): boolean =>
+        other.start.at === copy.start.at &&
+        other.title === copy.title &&
+        sameValue(other.assigneeIds, copy.assigneeIds);
+      if (!existing.some(isTwin) && !copies.some(isTwin)) copies.push({ ...copy, id: newId(), tickets: [] });
+    }
+  }
+  return {
+    summary: `Repeated ${itemsInWords(items)} on ${counted(days.length, 'day')}`,
+    operations: copies.flatMap((copy) => operationsFor('item', undefined, copy)),
+  };
+}

@@ -1,0 +1,190 @@
+import { FieldError, messagesByField } from '@crew-travel/contract/fieldError';
+import { momentAt, readMoment, type MomentZone } from '@crew-travel/contract/moments';
+import {
+  itemFieldsSchema,
+  type ItemFields,
+  type ItemType,
+  type Moment,
+  type Ticket,
+} from '@crew-travel/contract/plan';
+import { ITEM_DEFAULTS, withPeopleInOrder } from '@crew-travel/contract/planRecords';
+import { checkItem } from '@crew-travel/contract/planRules';
+import { addDays, daysBetween, instantsShowing, isRealDate, wallTimeAt } from '@crew-travel/contract/time';
+
+export type Edge = 'start' | 'end';
+
+export interface TimeForm {
+  /** Empty on an end means the day on which the item starts. */
+  date: string;
+  time: string;
+  /** The zone that was saved or chosen. Null follows the airport, or else the weekend. */
+  zone: MomentZone | null;
+  /** The instant that was saved or chosen, which settles a time that happens twice. */
+  instant: string | null;
+}
+
+const DETAILS_BY_TYPE = {
+  flight: ['flightIata', 'from', 'to', 'terminal'],
+  transfer: ['vehicle', 'driverName', 'driverPhone'],
+} as const;
+
+export type Detail = (typeof DETAILS_BY_TYPE)[keyof typeof DETAILS_BY_TYPE][number];
+
+const DETAILS: readonly Detail[] = Object.values(DETAILS_BY_TYPE).flat();
+
+export type ItemForm = Record<Detail | 'title' | 'location' | 'note', string> &
+  Record<Edge, TimeForm> & {
+    type: ItemType;
+    assigneeIds: string[];
+    tickets: Ticket[];
+    /** The last start date that could be read. An end on a later day moves along with it. */
+    startedOn: string;
+  };
+
+export type FormErrors = Partial<Record<string, string>>;
+
+export interface FormContext {
+  weekendZone: string;
+  /** The zones of the form's airports, where they are known. */
+  airportZones: Record<Edge, string | undefined>;
+  /** The item as it was opened; none for a new one. */
+  original?: ItemFields;
+}
+
+export const AIRPORT_OF = { start: 'from', end: 'to' } as const;
+
+function timeFormOf(moment: Moment | null | undefined, sameDayAs = ''): TimeForm {
+  if (!moment) return { date: '', time: '', zone: null, instant: null };
+  const [date = '', time = ''] = moment.wall.split('T');
+  const { zone, zoneSource, at } = moment;
+  return { date: date === sameDayAs ? '' : date, time, zone: { zone, zoneSource }, instant: at };
+}
+
+/** The form for an item, or for as much of a new one as is known. */
+export function formOf(item: Partial<ItemFields>, date = ''): ItemForm {
+  const { flightIata, from, to, ...fields } = { ...ITEM_DEFAULTS, ...item };
+  const start = item.start ? timeFormOf(item.start) : { ...timeFormOf(null), date };
+  return {
+    type: 'callTime',
+    title: '',
+    ...fields,
+    flightIata: flightIata ?? '',
+    from: from ?? '',
+    to: to ?? '',
+    start,
+    end: timeFormOf(item.end, start.date),
+    startedOn: start.date,
+  };
+}
+
+/** A detail that the type does not call for is still shown, and kept, where an import put one. */
+export function hasDetail({ type }: ItemForm, detail: Detail, original?: ItemFields): boolean {
+  const own: readonly Detail[] = type === 'flight' || type === 'transfer' ? DETAILS_BY_TYPE[type] : [];
+  return own.includes(detail) || (original?.type === type && Boolean(original[detail]));
+}
+
+export function hasTickets({ type }: ItemForm, original?: ItemFields): boolean {
+  return type === 'flight' || (original?.type === type && original.tickets.length > 0);
+}
+
+export function withStartDate(form: ItemForm, date: string): ItemForm {
+  const start = { ...form.start, date };
+  if (!isRealDate(date)) return { ...form, start };
+  const moves = isRealDate(form.end.date) && isRealDate(form.startedOn);
+  const end = moves
+    ? { ...form.end, date: addDays(form.end.date, daysBetween(form.startedOn, date)) }
+    : form.end;
+  return { ...form, start, end, startedOn: date };
+}
+
+export function withAirport(form: ItemForm, edge: Edge, typed: string): ItemForm {
+  return { ...form, [AIRPORT_OF[edge]]: typed, [edge]: { ...form[edge], zone: null } };
+}
+
+export function withZone(form: ItemForm, edge: Edge, chosen: string | null): ItemForm {
+  const zone: MomentZone | null = chosen ? { zone: chosen, zoneSource: 'chosen' } : null;
+  const endFollows =
+    edge === 'start' && form.type !== 'flight' && form.end.zone?.zone === form.start.zone?.zone;
+  return {
+    ...form,
+    ...(endFollows && { end: { ...form.end, zone: null } }),
+    [edge]: { ...form[edge], zone },
+  };
+}
+
+/** The zone in which an edge's clock is read; null while its airport is not known. */
+export function zoneOfEdge(form: ItemForm, edge: Edge, context: FormContext): MomentZone | null {
+  const atAirport = hasDetail(form, AIRPORT_OF[edge], context.original);
+  const held = form[edge].zone;
+  if (held && (atAirport || held.zoneSource !== 'airport' || context.original?.type === form.type))
+    return held;
+  if (atAirport && form[AIRPORT_OF[edge]].trim() !== '') {
+    const zone = context.airportZones[edge];
+    return zone ? { zone, zoneSource: 'airport' } : null;
+  }
+  if (edge === 'end' && form.type !== 'flight') return zoneOfEdge(form, 'start', context);
+  return { zone: context.weekendZone, zoneSource: 'weekend' };
+}
+
+export interface EdgeReading {
+  moment: Moment | null;
+  /** Both instants, when the clocks show this time twice. */
+  twice: string[];
+  errors: FormErrors;
+}
+
+export function readEdge(form: ItemForm, edge: Edge, context: FormContext): EdgeReading {
+  const { time, instant } = form[edge];
+  const date = form[edge].date || form.start.date;
+  const where = zoneOfEdge(form, edge, context);
+  const errors: FormErrors = {};
+  if (!where) errors[AIRPORT_OF[edge]] = 'Pick an airport from the list, or choose its time zone below.';
+  if (edge === 'end' && time === '' && form.end.date === '') return { moment: null, twice: [], errors: {} };
+  if (!isRealDate(date)) errors[`${form[edge].date ? edge : 'start'}Date`] = 'Enter a date.';
+  if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) errors[`${edge}At`] = 'Enter a time.';
+  if (!where || Object.keys(errors).length > 0) return { moment: null, twice: [], errors };
+
+  const wall = `${date}T${time}`;
+  const showing = instantsShowing(wall, where.zone);
+  const twice = showing.length > 1 ? showing : [];
+  try {
+    const stillFits = instant !== null && wallTimeAt(instant, where.zone) === wall;
+    return {
+      moment: stillFits ? momentAt(instant, where) : readMoment(wall, where, `${edge}At`),
+      twice,
+      errors,
+    };
+  } catch (error) {
+    if (!(error instanceof FieldError)) throw error;
+    return { moment: null, twice, errors: { [error.field]: error.message } };
+  }
+}
+
+const untimedSchema = itemFieldsSchema.omit({ start: true, end: true });
+
+/** The item that the form describes, or what is wrong with it by field. */
+export function readItemForm(
+  form: ItemForm,
+  context: FormContext,
+): { item?: ItemFields; errors: FormErrors } {
+  const details = Object.fromEntries(
+    DETAILS.map((detail) => {
+      const typed = hasDetail(form, detail, context.original) ? form[detail].trim() : '';
+      return [detail, typed || ITEM_DEFAULTS[detail]];
+    }),
+  );
+  const tickets = hasTickets(form, context.original) ? form.tickets : [];
+  const { data, error } = untimedSchema.safeParse({ ...form, ...details, tickets });
+  const [start, end] = [readEdge(form, 'start', context), readEdge(form, 'end', context)];
+  const errors = { ...messagesByField(error?.issues ?? []), ...end.errors, ...start.errors };
+  if (!data || !start.moment || Object.keys(errors).length > 0) return { errors };
+
+  const item = withPeopleInOrder({ ...data, start: start.moment, end: end.moment });
+  try {
+    checkItem(item);
+    return { item, errors };
+  } catch (refusal) {
+    if (!(refusal instanceof FieldError)) throw refusal;
+    return { errors: { [refusal.field]: refusal.message } };
+  }
+}

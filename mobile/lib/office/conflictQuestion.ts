@@ -1,0 +1,28 @@
+import type { Conflict, ConflictRefusal } from '@crew-travel/contract/planChanges';
+import { PLAN_CONFLICT } from '@crew-travel/contract/protocol';
+import { ApiError } from '../api/errors';
+import type { ConfirmQuestion } from '../feedback/question';
+import type { NameOf } from './officeView';
+import { conflictInWords } from './operationWords';
+
+export type SignedConflict = Conflict & { changedBy?: string | null };
+
+const MOST_SHOWN = 3;
+
+export function conflictsIn(error: unknown): SignedConflict[] {
+  if (!(error instanceof ApiError) || error.code !== PLAN_CONFLICT) return [];
+  return (error.body as Partial<ConflictRefusal>).conflicts ?? [];
+}
+
+export function conflictQuestion(conflicts: SignedConflict[], nameOf: NameOf): ConfirmQuestion {
+  const paragraphs = conflicts
+    .slice(0, MOST_SHOWN)
+    .map((conflict) => [conflict.label, ...conflictInWords(conflict, nameOf)].join('\n'));
+  const more = conflicts.length - MOST_SHOWN;
+  return {
+    title: `${conflicts[0]?.changedBy ?? 'Someone else'} changed this first`,
+    message: [...paragraphs, ...(more > 0 ? [`And ${more} more.`] : [])].join('\n\n'),
+    confirmLabel: 'Use mine',
+    cancelLabel: 'Keep theirs',
+  };
+}

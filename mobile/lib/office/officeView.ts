@@ -1,0 +1,49 @@
+import { byDisplayName } from '@crew-travel/contract/names';
+import type { Person } from '@crew-travel/contract/people';
+import type { Plan } from '@crew-travel/contract/plan';
+import type { ChangeSet, Conflict, OfficePlan } from '@crew-travel/contract/planChanges';
+import { applyOperations } from '@crew-travel/contract/planOperations';
+import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+
+export type NameOf = (userId: string) => string;
+
+/** One weekend as a coordinator works on it. */
+export interface OfficeView {
+  /** The live plan with this coordinator's draft applied. Edits start from it. */
+  plan: Plan;
+  /** What crew see now. */
+  live: Plan;
+  draft: ChangeSet[];
+  /** The draft's operations that no longer fit the live plan. They are left out of `plan`. */
+  conflicts: Conflict[];
+  /** Whether edits go into the draft. */
+  drafting: boolean;
+  /** The whole team by name, deactivated people included. */
+  people: Person[];
+  peopleById: ReadonlyMap<string, Person>;
+  nameOf: NameOf;
+  flightStatusByItem: OfficePlan['flightStatusByItem'];
+}
+
+export function namesOf(people: readonly Person[]): NameOf {
+  const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
+  return (userId) => names.get(userId) ?? FORMER_MEMBER;
+}
+
+export function officeViewOf(read: OfficePlan, team: Person[], draftChosen: boolean): OfficeView {
+  const { plan: live, draft, flightStatusByItem } = read;
+  const departed = new Set(team.filter(({ state }) => state === 'deactivated').map(({ id }) => id));
+  const operations = draft.flatMap((step) => step.operations);
+  return {
+    ...(operations.length > 0
+      ? applyOperations(live, operations, { departed })
+      : { plan: live, conflicts: [] }),
+    live,
+    draft,
+    drafting: draftChosen || draft.length > 0,
+    people: [...team].sort(byDisplayName),
+    peopleById: new Map(team.map((person) => [person.id, person])),
+    nameOf: namesOf(team),
+    flightStatusByItem,
+  };
+}

@@ -1,0 +1,45 @@
+import { appendTo } from '@crew-travel/contract/personalPlan';
+import type { Person } from '@crew-travel/contract/people';
+import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+
+const MOST_EXCEPTIONS = 2;
+const MOST_NAMES = 3;
+
+export function isOnTeam(person: Person): boolean {
+  return person.state !== 'deactivated';
+}
+
+/** Each group's current members, by group name. */
+export function groupsOf(people: readonly Person[]): Map<string, Person[]> {
+  const groups = new Map<string, Person[]>();
+  for (const person of people.filter(isOnTeam))
+    for (const group of person.groups) appendTo(groups, group, person);
+  return new Map([...groups].sort(([a], [b]) => a.localeCompare(b)));
+}
+
+/** Says a set of people as the office would: "Mechanics except Ilka Varga, Zoë Ferrán". */
+export function peopleDescriber(people: readonly Person[]): (userIds: readonly string[]) => string {
+  const team = people.filter(isOnTeam);
+  const sets = [['Everyone', team] as const, ...groupsOf(people)].sort(([, a], [, b]) => b.length - a.length);
+  const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
+
+  return (userIds) => {
+    const chosen = new Set(userIds);
+    const unsaid = new Set(userIds);
+    const whole: string[] = [];
+    const partial: string[] = [];
+    for (const [name, members] of chosen.size > 2 ? sets : []) {
+      const missing = members.filter(({ id }) => !chosen.has(id));
+      const fresh = members.filter(({ id }) => unsaid.has(id));
+      if (missing.length > MOST_EXCEPTIONS || fresh.length < 2 * (missing.length + 1)) continue;
+      if (missing.length === 0) whole.push(name);
+      else partial.push(`${name} except ${missing.map(({ displayName }) => displayName).join(' and ')}`);
+      for (const { id } of members) unsaid.delete(id);
+    }
+    const rest = [...unsaid].map((id) => names.get(id) ?? FORMER_MEMBER).sort((a, b) => a.localeCompare(b));
+    const more = rest.length - MOST_NAMES;
+    const named = [...whole, ...rest.slice(0, MOST_NAMES)].join(', ') + (more > 0 ? ` and ${more} more` : '');
+    // Semicolons keep the people who follow an exception from reading as part of it.
+    return [...partial, named].filter(Boolean).join('; ');
+  };
+}
