@@ -25,6 +25,8 @@ export function useHotkeys(keys: Record<string, () => void>, where: 'screen' | '
         return;
       event.preventDefault();
       event.stopPropagation();
+      // Enter belongs to whichever control has focus, so moving the cursor takes focus off it.
+      if (where === 'screen' && event.target instanceof HTMLElement) event.target.blur();
       act();
     };
     // Text fields stop their key events from bubbling, so listen on the way down.

@@ -1,9 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { WeekendBoard } from '@/components/board/WeekendBoard';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { useOfficePlan } from '@/hooks/api/useOfficePlan';
+import type { BoardLink } from '@/hooks/board/useBoardLink';
 
-export default function OfficeBoardScreen(
-  _props: StaticScreenProps<{ weekendId: string; itemId?: string; personId?: string }>,
-): ReactElement {
-  return <ScreenFrame title="Board" />;
+export default function OfficeBoardScreen({
+  route,
+}: StaticScreenProps<{ weekendId: string } & BoardLink>): ReactElement {
+  const { weekendId, ...link } = route.params;
+  const { office } = useOfficePlan(weekendId);
+  if (office) return <WeekendBoard key={weekendId} office={office} link={link} />;
+  return (
+    <PlanFrame weekendId={weekendId} width="desk" title="Weekend board">
+      {() => null}
+    </PlanFrame>
+  );
 }

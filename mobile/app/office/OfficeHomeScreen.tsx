@@ -1,6 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, IconButton, ScreenFrame } from '@/components/core';
+import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
+import { OfficeWeekends } from '@/components/officeHome/OfficeWeekends';
+import { ServiceNotices } from '@/components/officeHome/ServiceNotices';
+import { TeamLinks } from '@/components/officeHome/TeamLinks';
+import { useAccount } from '@/hooks/useAccount';
+import { useIsWide } from '@/hooks/useIsWide';
+import { space } from '@/theme';
 
 export default function OfficeHomeScreen(): ReactElement {
-  return <ScreenFrame title="Home" />;
+  const navigation = useNavigation();
+  const wide = useIsWide();
+  const { team } = useAccount();
+  const create = {
+    label: 'New weekend',
+    icon: 'add',
+    onPress: () => navigation.navigate('OfficeNewWeekend'),
+  } as const;
+  return (
+    <ScreenFrame
+      width="desk"
+      label={team.name}
+      title="Travel office"
+      banner={<OfflineEditsNotice />}
+      actions={wide ? <ActionButton compact {...create} /> : <IconButton kind="ink" {...create} />}
+    >
+      {wide ? (
+        <View style={styles.desk}>
+          <View style={[styles.column, styles.weekends]}>
+            <OfficeWeekends />
+          </View>
+          <View style={styles.column}>
+            <TeamLinks />
+            <ServiceNotices />
+          </View>
+        </View>
+      ) : (
+        <>
+          <TeamLinks />
+          <OfficeWeekends />
+          <ServiceNotices />
+        </>
+      )}
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  desk: { flexDirection: 'row', gap: space.xl },
+  column: { flex: 1, gap: space.md },
+  weekends: { flex: 2 },
+});

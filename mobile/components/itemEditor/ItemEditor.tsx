@@ -1,4 +1,3 @@
-import type { PlanItem } from '@crew-travel/contract/plan';
 import { operationsFor } from '@crew-travel/contract/planOperations';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +6,11 @@ import { usePlanWriter } from '@/hooks/api/usePlanWriter';
 import { useItemForm } from '@/hooks/board/useItemForm';
 import { useHotkeys } from '@/hooks/useHotkeys';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import type { ItemForm } from '@/lib/board/itemForm';
+import type { EditorSubject } from '@/lib/board/itemForm';
 import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ItemFormFields } from './ItemFormFields';
-
-export interface EditorSubject {
-  id: string;
-  initial: ItemForm;
-  /** The item as it stood when it was opened, so that a change made meanwhile is noticed. */
-  original?: PlanItem;
-}
 
 interface Props extends EditorSubject {
   office: OfficeView;

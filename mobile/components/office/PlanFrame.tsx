@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ErrorState, LoadingState, ScreenFrame } from '@/components/core';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
-import { useOnline } from '@/hooks/useOnline';
 import { errorWords } from '@/lib/api/errors';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DraftBar } from './DraftBar';
@@ -15,12 +14,11 @@ interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'children' | 'b
 /** The frame of an Office screen about one weekend: its name, the states of loading it, and the draft bar. */
 export function PlanFrame({ weekendId, children, footer, ...frame }: Props): ReactElement {
   const { office, error, refetch } = useOfficePlan(weekendId);
-  const online = useOnline();
   return (
     <ScreenFrame
       label={office?.plan.weekend.name ?? 'Office'}
       {...frame}
-      banner={office && !online && <OfflineEditsNotice />}
+      banner={<OfflineEditsNotice />}
       footer={
         office &&
         (office.drafting || footer) && (

@@ -5,6 +5,7 @@ import {
   type ItemFields,
   type ItemType,
   type Moment,
+  type PlanItem,
   type Ticket,
 } from '@crew-travel/contract/plan';
 import { ITEM_DEFAULTS, withPeopleInOrder } from '@crew-travel/contract/planRecords';
@@ -40,6 +41,13 @@ export type ItemForm = Record<Detail | 'title' | 'location' | 'note', string> &
     /** The last start date that could be read. An end on a later day moves along with it. */
     startedOn: string;
   };
+
+export interface EditorSubject {
+  id: string;
+  initial: ItemForm;
+  /** The item as it stood when it was opened, so that a change made meanwhile is noticed. */
+  original?: PlanItem;
+}
 
 export type FormErrors = Partial<Record<string, string>>;
 

@@ -1,0 +1,18 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { WeekendEditor } from '@/components/officeHome/WeekendEditor';
+import { useOfficePlan } from '@/hooks/api/useOfficePlan';
+
+export default function OfficeWeekendScreen({
+  route,
+}: StaticScreenProps<{ weekendId: string }>): ReactElement {
+  const { weekendId } = route.params;
+  const { office } = useOfficePlan(weekendId);
+  if (office) return <WeekendEditor office={office} />;
+  return (
+    <PlanFrame weekendId={weekendId} title="Edit weekend">
+      {() => null}
+    </PlanFrame>
+  );
+}

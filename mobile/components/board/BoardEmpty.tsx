@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActionButton, EmptyState } from '@/components/core';
+import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
+import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
+
+interface Props {
+  weekendId: string;
+  state: BoardState;
+  actions: BoardActions;
+  onAddItem: () => void;
+}
+
+export function BoardEmpty({ weekendId, state, actions, onAddItem }: Props): ReactElement {
+  const navigation = useNavigation();
+  if (filterCount(state.filter) > 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Nothing matches"
+        action={{ label: 'Show everything', onPress: () => actions.filterBy(NO_FILTER) }}
+      />
+    );
+  }
+  if (state.view === 'people') {
+    return (
+      <EmptyState
+        icon="people"
+        title="Nobody is travelling yet"
+        message="Anyone given an item or a bed joins the party. You can also add people first."
+        action={{ label: 'Add people', onPress: () => actions.open({ kind: 'party' }) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="calendar-clear"
+      title="Nothing planned yet"
+      message="Start with a flight, a transfer or a call time, or bring in the sheet you already have."
+      action={{ label: 'Add the first item', onPress: onAddItem }}
+    >
+      <ActionButton
+        compact
+        kind="secondary"
+        label="Bring in a sheet"
+        onPress={() => navigation.navigate('OfficeImport', { kind: 'itinerary', weekendId })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,44 @@
+import { partyOf } from '@crew-travel/contract/planRecords';
+import type { ReactElement } from 'react';
+import { ActionButton, Cluster, FieldShell, SearchField, Sheet } from '@/components/core';
+import { PeopleField } from '@/components/office/PeopleField';
+import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
+import type { OfficeView } from '@/lib/office/officeView';
+import { FilterChips } from './FilterChips';
+
+interface Props {
+  office: OfficeView;
+  state: BoardState;
+  actions: BoardActions;
+}
+
+export function BoardFilters({ office, state: { view, filter }, actions }: Props): ReactElement {
+  const close = (): void => actions.open(null);
+  return (
+    <Sheet
+      open
+      title="Search and filter"
+      onClose={close}
+      footer={<ActionButton label="Show" onPress={close} />}
+    >
+      <SearchField
+        label="Search the board"
+        value={filter.search}
+        onChangeText={(search) => actions.filterBy({ search })}
+        onSubmitEditing={close}
+      />
+      <PeopleField
+        label="Person or group"
+        people={office.people}
+        partyIds={partyOf(office.plan)}
+        value={filter.personIds}
+        onChange={(personIds) => actions.filterBy({ personIds })}
+      />
+      <FieldShell label="Only">
+        <Cluster>
+          <FilterChips view={view} filter={filter} actions={actions} />
+        </Cluster>
+      </FieldShell>
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+import { dateInWords } from '@crew-travel/contract/time';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { useStartDraft } from '@/hooks/api/useOfficePlan';
+import { useBoardKeys } from '@/hooks/board/useBoardKeys';
+import { useBoardLink, type BoardLink } from '@/hooks/board/useBoardLink';
+import { useBoardState } from '@/hooks/board/useBoardState';
+import { useBulkEdits } from '@/hooks/board/useBulkEdits';
+import { useIsWide } from '@/hooks/useIsWide';
+import { dayOf } from '@/lib/board/boardDays';
+import { itemsShown } from '@/lib/board/boardRows';
+import type { OfficeView } from '@/lib/office/officeView';
+import { radius, space, usePalette } from '@/theme';
+import { BoardButtons } from './BoardButtons';
+import { BoardEmpty } from './BoardEmpty';
+import { BoardOverview } from './BoardOverview';
+import { BoardPanels } from './BoardPanels';
+import { BoardToolbar } from './BoardToolbar';
+import { DayList } from './DayList';
+import { PeopleGrid } from './PeopleGrid';
+import { SelectionBar } from './SelectionBar';
+
+export function WeekendBoard({ office, link }: { office: OfficeView; link: BoardLink }): ReactElement {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const { weekend, items } = office.plan;
+  const [state, actions] = useBoardState();
+  const bulk = useBulkEdits(office, actions);
+  const startDraft = useStartDraft(weekend.id);
+  const search = useRef<TextInput>(null);
+  const { selection, cursorId } = state;
+  const filter = useDeferredValue(state.filter);
+  const shown = itemsShown(items, office.people, filter);
+  // An edit reaches only what can be seen, never an item that a filter has since hidden.
+  const selected = shown.filter(({ id }) => selection?.has(id));
+
+  const addItem = (): void => {
+    const current = shown.find(({ id }) => id === cursorId);
+    actions.create({ assigneeIds: filter.personIds }, current ? dayOf(current) : weekend.startDate);
+  };
+  useBoardLink(link, items, actions);
+  useBoardKeys({
+    state,
+    actions,
+    shown,
+    selected,
+    addItem,
+    remove: bulk.remove,
+    focusSearch: () => search.current?.focus(),
+  });
+
+  const overview = <BoardOverview office={office} actions={actions} />;
+  const empty = <BoardEmpty weekendId={weekend.id} state={state} actions={actions} onAddItem={addItem} />;
+  const dates = `${dateInWords(weekend.startDate)} – ${dateInWords(weekend.endDate)}`;
+
+  return (
+    <PlanFrame
+      weekendId={weekend.id}
+      width="desk"
+      scroll={false}
+      padded={false}
+      title={weekend.name}
+      label={wide ? ['Board', weekend.venue, dates, weekend.timezone].filter(Boolean).join(' · ') : 'Board'}
+      actions={
+        <BoardButtons
+          onAddItem={addItem}
+          onViewAs={() => actions.open({ kind: 'viewAs' })}
+          onStartDraft={office.drafting ? undefined : startDraft}
+        />
+      }
+      footer={
+        selected.length > 0 && (
+          <SelectionBar
+            selected={selected}
+            shown={shown}
+            actions={actions}
+            onDelete={() => bulk.remove(selected)}
+          />
+        )
+      }
+    >
+      {() => (
+        <>
+          {wide && overview}
+          <BoardToolbar
+            office={office}
+            state={state}
+            actions={actions}
+            searchRef={search}
+            onSearchDone={() => actions.moveCursor(shown[0]?.id ?? null)}
+          />
+          <View style={[styles.table, wide && [styles.boxed, { borderColor: palette.rule }]]}>
+            {state.view === 'days' ? (
+              <DayList
+                office={office}
+                items={shown}
+                selection={selection}
+                cursorId={cursorId}
+                actions={actions}
+                header={wide ? null : overview}
+                empty={empty}
+              />
+            ) : (
+              <PeopleGrid office={office} filter={filter} actions={actions} empty={empty} />
+            )}
+          </View>
+          <BoardPanels office={office} state={state} actions={actions} bulk={bulk} />
+        </>
+      )}
+    </PlanFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1, overflow: 'hidden' },
+  boxed: {
+    marginHorizontal: space.gutter,
+    marginBottom: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,93 @@
+import { addDays, dateAt, toInstant } from '@crew-travel/contract/time';
+import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  LoadingState,
+  RowGroup,
+  SectionHeading,
+  StatusChip,
+} from '@/components/core';
+import { useOfficeWeekends } from '@/hooks/api/useOfficeWeekends';
+import { useNow } from '@/hooks/useNow';
+import { errorWords } from '@/lib/api/errors';
+import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
+import { radius, space, usePalette } from '@/theme';
+
+export function OfficeWeekends(): ReactElement {
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const now = toInstant(useNow());
+  const { data, error, refetch } = useOfficeWeekends();
+  if (!data) return error ? <ErrorState message={errorWords(error)} onRetry={refetch} /> : <LoadingState />;
+
+  const weekends = data.filter(({ withdrawn }) => !withdrawn);
+  if (weekends.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon="flag"
+          title="No weekends yet"
+          message="Create the first, then add its flights, transfers and call times."
+          action={{ label: 'Create a weekend', onPress: () => navigation.navigate('OfficeNewWeekend') }}
+        />
+      </Card>
+    );
+  }
+
+  // The day after a race is still the office's work: everyone is on the way home.
+  const isPast = ({ endDate, timezone }: ListedWeekend): boolean =>
+    addDays(endDate, 1) < dateAt(now, timezone);
+  const row = ({ id, name, venue, startDate, endDate, timezone }: ListedWeekend): ReactElement => {
+    const today = dateAt(now, timezone);
+    const format = startDate.slice(0, 4) === today.slice(0, 4) ? dateText : dateWithYearText;
+    return (
+      <ListRow
+        key={id}
+        title={name}
+        detail={[venue, `${format(startDate)} – ${format(endDate)}`].filter(Boolean).join(' · ')}
+        leading={
+          <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
+            <AppText variant="label">{monthText(startDate)}</AppText>
+            <AppText variant="figure">{startDate.slice(8)}</AppText>
+          </View>
+        }
+        trailing={startDate <= today && today <= endDate && <StatusChip tone="green" label="Under way" />}
+        onPress={() => navigation.navigate('OfficeBoard', { weekendId: id })}
+      />
+    );
+  };
+  const section = (title: string, list: ListedWeekend[]): ReactElement | false =>
+    list.length > 0 && (
+      <>
+        <SectionHeading small title={title} />
+        <RowGroup>{list.map(row)}</RowGroup>
+      </>
+    );
+
+  return (
+    <>
+      {section(
+        'Coming up',
+        weekends.filter((weekend) => !isPast(weekend)),
+      )}
+      {section('Past', weekends.filter(isPast).reverse())}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 54,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.tile,
+  },
+});

@@ -1,0 +1,71 @@
+import { partyOf } from '@crew-travel/contract/planRecords';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActionButton, Divider } from '@/components/core';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { useDeleteWeekend } from '@/hooks/api/useOfficeWeekends';
+import { usePlanWriter } from '@/hooks/api/usePlanWriter';
+import { useWeekendForm } from '@/hooks/board/useWeekendForm';
+import { errorWords } from '@/lib/api/errors';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
+import { counted, countedPeople } from '@/lib/office/counted';
+import type { OfficeView } from '@/lib/office/officeView';
+import { itemsInWeekendZone } from '@/lib/office/weekendForm';
+import { WeekendFormFields } from './WeekendFormFields';
+
+export function WeekendEditor({ office: { plan, live, drafting } }: { office: OfficeView }): ReactElement {
+  const navigation = useNavigation();
+  const { id, name, timezone } = plan.weekend;
+  const { form, errors, onChange, read, release } = useWeekendForm(plan);
+  const { submit, busy } = usePlanWriter(id);
+  const deletion = useDeleteWeekend();
+
+  const save = async (): Promise<void> => {
+    const { fields, operations } = read();
+    if (!fields || !(await submit({ summary: 'Changed the weekend’s details', operations }))) return;
+    release();
+    navigation.goBack();
+  };
+
+  const remove = async (): Promise<void> => {
+    const party = partyOf(live).size;
+    const sure = await askToConfirm({
+      title: `Delete ${name}?`,
+      message: `Its ${counted(live.items.length, 'item')}, rooms, documents and chat go with it${party > 0 ? `, and ${countedPeople(party)} will be told` : ''}. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!sure) return;
+    await deletion.mutateAsync(id).then(
+      () => {
+        release();
+        navigation.dispatch(StackActions.popTo('Office'));
+        showToast(`${name} is deleted.`);
+      },
+      (error: unknown) => showToast({ tone: 'error', message: errorWords(error) }),
+    );
+  };
+
+  return (
+    <PlanFrame
+      weekendId={id}
+      title="Edit weekend"
+      footer={<ActionButton label={drafting ? 'Add to draft' : 'Save'} busy={busy} onPress={save} />}
+    >
+      {() => (
+        <>
+          <WeekendFormFields
+            form={form}
+            errors={errors}
+            onChange={onChange}
+            onSubmit={save}
+            rezoned={form.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
+          />
+          <Divider />
+          <ActionButton kind="danger" label="Delete weekend" busy={deletion.isPending} onPress={remove} />
+        </>
+      )}
+    </PlanFrame>
+  );
+}

@@ -1,0 +1,71 @@
+import type { PlanItem } from '@crew-travel/contract/plan';
+import { NO_FILTER } from '@/lib/board/boardRows';
+import { useHotkeys } from '../useHotkeys';
+import type { BoardActions, BoardState } from './useBoardState';
+
+export const KEY_GUIDE = [
+  ['N', 'New item'],
+  ['/', 'Search'],
+  ['↓ ↑  J K', 'Next and previous item'],
+  ['Enter', 'Edit the item'],
+  ['X', 'Select the item'],
+  ['Ctrl A', 'Select all that is shown'],
+  ['A', 'Add people'],
+  ['M', 'Move'],
+  ['R', 'Repeat on other days'],
+  ['D', 'Duplicate'],
+  ['Delete', 'Delete'],
+  ['G', 'Switch between days and people'],
+  ['V', 'View as'],
+  ['Esc', 'Clear the selection, then the filters'],
+  ['Ctrl Enter', 'Save, in the editor'],
+] as const;
+
+interface Parts {
+  state: BoardState;
+  actions: BoardActions;
+  shown: PlanItem[];
+  selected: PlanItem[];
+  addItem: () => void;
+  focusSearch: () => void;
+  remove: (items: PlanItem[]) => void;
+}
+
+/** Each key acts on the selection, or else on the item under the cursor. */
+export function useBoardKeys({ state, actions, shown, selected, addItem, focusSearch, remove }: Parts): void {
+  const index = shown.findIndex(({ id }) => id === state.cursorId);
+  const current = shown[index];
+  const targets = selected.length > 0 ? selected : current ? [current] : [];
+  const step = (by: number) => () =>
+    actions.moveCursor((shown[Math.max(0, index + by)] ?? current)?.id ?? null);
+  const openFor = (kind: 'addPeople' | 'move' | 'repeat') => () =>
+    targets.length > 0 && actions.open({ kind, items: targets });
+
+  useHotkeys({
+    n: addItem,
+    '/': focusSearch,
+    '?': () => actions.open({ kind: 'keys' }),
+    v: () => actions.open({ kind: 'viewAs' }),
+    g: () => actions.show(state.view === 'days' ? 'people' : 'days'),
+    Escape: () => (selected.length > 0 ? actions.endSelection() : actions.filterBy(NO_FILTER)),
+    ...(state.view === 'days' && {
+      ArrowDown: step(1),
+      j: step(1),
+      ArrowUp: step(-1),
+      k: step(-1),
+      Enter: () => current && actions.edit(current),
+      x: () => current && actions.select([current.id], !selected.includes(current)),
+      'mod+a': () =>
+        actions.select(
+          shown.map(({ id }) => id),
+          true,
+        ),
+      a: openFor('addPeople'),
+      m: openFor('move'),
+      r: openFor('repeat'),
+      d: () => targets.length === 1 && targets[0] && actions.duplicate(targets[0]),
+      Delete: () => remove(targets),
+      Backspace: () => remove(targets),
+    }),
+  });
+}
