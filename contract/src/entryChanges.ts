@@ -49,10 +49,14 @@ export function peopleTouched(oldPlan: Plan, nextPlan: Plan): Set<string> {
 }
 
 /** What changes for each person, leaving out those for whom nothing does. The preview and publishing share it. */
-export function changesByPerson(oldPlan: Plan, nextPlan: Plan): Map<string, EntryChange[]> {
+export function changesByPerson(
+  oldPlan: Plan,
+  nextPlan: Plan,
+  people = peopleTouched(oldPlan, nextPlan),
+): Map<string, EntryChange[]> {
   const [old, next] = [personalPlans(oldPlan), personalPlans(nextPlan)];
   return new Map(
-    [...peopleTouched(oldPlan, nextPlan)]
+    [...people]
       .map((userId) => [userId, changesBetweenEntries(old(userId).entries, next(userId).entries)] as const)
       .filter(([, changes]) => changes.length > 0),
   );

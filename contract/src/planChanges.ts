@@ -10,6 +10,8 @@ import {
 } from './plan';
 import { weekendFieldsSchema } from './weekends';
 
+export const MAX_DRAFT_STEPS = 1000;
+
 function operationOn<Kind extends string, Shape extends z.ZodRawShape>(
   kind: Kind,
   fields: z.ZodObject<Shape>,
@@ -67,7 +69,7 @@ export const liveChangeSchema = changeSetSchema.extend(publicationSchema.shape);
 export type LiveChange = z.infer<typeof liveChangeSchema>;
 
 /** `PUT /weekends/:id/draft` replaces the draft, to drop a step or settle a conflict; `DELETE` discards it. */
-export const draftSchema = z.object({ steps: z.array(changeSetSchema).max(1000) });
+export const draftSchema = z.object({ steps: z.array(changeSetSchema).max(MAX_DRAFT_STEPS) });
 
 /** The answer to a publication, and a row of `GET /weekends/:id/changes?before=&limit=`, newest first. */
 export const historyEntrySchema = z.object({

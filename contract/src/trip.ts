@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common';
 import { flightStatusSchema } from './flightStatus';
-import { itemTypeSchema } from './plan';
+import { itemTypeSchema, ticketSchema } from './plan';
 import { weekendSchema } from './weekends';
 
 // One person's part of a weekend. Nothing here holds another person's seat, reference, email or plans.
@@ -50,6 +50,8 @@ export const itineraryItemSchema = entrySchema.extend({
   assigneeIds: z.array(idSchema),
   /** The others on it, by name. */
   companions: z.array(z.object({ displayName: z.string() })),
+  /** Everyone's seats and references, in the office's answers only. */
+  tickets: z.array(ticketSchema).optional(),
   flightStatus: flightStatusSchema.nullable(),
   version: z.number(),
   updatedAt: instantSchema,

@@ -1,0 +1,60 @@
+import { ACTING_AS_HEADER, EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import type { Api } from '../platform/api';
+import { forbidden } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { requireWriter, resolveViewer, type Viewer } from './viewer';
+
+/**
+ * - `public`: no session. The route checks a token of its own, if any.
+ * - `account`: the signed-in account itself; `X-Acting-As` is ignored.
+ * - `person`: the account or the person acted for. The route narrows it with scope.ts.
+ * - `office`: a coordinator acting as themselves.
+ */
+export type AccessRule = 'public' | 'account' | 'person' | 'office';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: AccessRule;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    viewer: Viewer;
+  }
+}
+
+export interface RuledRoute {
+  method: string;
+  url: string;
+  access: AccessRule;
+}
+
+/** Applies each route's rule before its body is read. The list that it returns fills as routes are added. */
+export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
+  const routes: RuledRoute[] = [];
+  api.decorateRequest('viewer');
+
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${String(route.method)} ${route.url} declares no access rule`);
+    for (const method of [route.method].flat())
+      if (method !== 'HEAD') routes.push({ method, url: route.url, access });
+    route.schema = {
+      ...route.schema,
+      tags: [access],
+      security: access === 'public' ? [] : [{ session: [] }],
+    };
+  });
+
+  api.addHook('onRequest', async (request, reply) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const actingAs = access === 'account' ? undefined : request.headers[ACTING_AS_HEADER];
+    const viewer = await resolveViewer(services, token, actingAs);
+    reply.header(EPOCH_HEADER, services.epoch);
+    if (access === 'office' && !viewer.isOffice) throw forbidden('Only the travel office can do this.');
+    if (request.method !== 'GET' && request.method !== 'HEAD') requireWriter(viewer);
+    request.viewer = viewer;
+  });
+  return routes;
+}

@@ -1,0 +1,100 @@
+import { FieldError } from '@crew-travel/contract/fieldError';
+import type { Weekend } from '@crew-travel/contract/weekends';
+import { inBatches, type Db } from '../platform/database';
+import { forbidden, notFound } from '../platform/refusal';
+import type { Tables } from '../platform/tables';
+import type { Viewer } from './viewer';
+
+export function requireSameTeam(viewer: Pick<Viewer, 'teamId'>, teamId: string): void {
+  if (teamId !== viewer.teamId) throw forbidden();
+}
+
+/** A record with an owner is theirs, their managers' when acting for them, and their team's office's. */
+export function requireOwnerOrOffice(viewer: Viewer, record: { teamId: string; userId: string }): void {
+  requireSameTeam(viewer, record.teamId);
+  if (!viewer.isOffice && record.userId !== viewer.personId) throw forbidden();
+}
+
+export function notInParty(): Error {
+  return forbidden('You are not in the travel party of this weekend.');
+}
+
+/** A weekend of the viewer's team that has not been deleted, whoever is in its party. */
+export async function teamWeekend(
+  db: Db,
+  viewer: Pick<Viewer, 'teamId'>,
+  weekendId: string,
+): Promise<Weekend> {
+  const row = await db.selectFrom('weekends').selectAll().where('id', '=', weekendId).executeTakeFirst();
+  if (!row) throw notFound('weekend');
+  requireSameTeam(viewer, row.teamId);
+  const { deletedAt, ...weekend } = row;
+  if (deletedAt) throw notFound('weekend');
+  return weekend;
+}
+
+/** A weekend is open to its travel party and to its team's office. */
+export async function requireWeekend(db: Db, viewer: Viewer, weekendId: string): Promise<Weekend> {
+  const weekend = await teamWeekend(db, viewer, weekendId);
+  if (viewer.isOffice) return weekend;
+  const traveller = await db
+    .selectFrom('travellers')
+    .select('inParty')
+    .where('weekendId', '=', weekendId)
+    .where('userId', '=', viewer.personId)
+    .executeTakeFirst();
+  if (!traveller?.inParty) throw notInParty();
+  return weekend;
+}
+
+/** The person that a route's path names. */
+export async function requireTeammate(db: Db, viewer: Viewer, userId: string): Promise<Tables['users']> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!user) throw notFound('person');
+  requireSameTeam(viewer, user.teamId);
+  if (user.erasedAt) throw notFound('person');
+  return user;
+}
+
+/** The people that a body's field names must be in the team, and not have left it. */
+export async function requireActiveTeammates(
+  db: Db,
+  teamId: string,
+  userIds: Iterable<string>,
+  field: string,
+): Promise<void> {
+  for (const batch of inBatches([...new Set(userIds)])) {
+    const found = await db
+      .selectFrom('users')
+      .select(['displayName', 'deactivatedAt'])
+      .where('teamId', '=', teamId)
+      .where('id', 'in', batch)
+      .execute();
+    if (found.length < batch.length) throw new FieldError(field, 'One of these people is not in your team.');
+    const leaver = found.find((user) => user.deactivatedAt);
+    if (leaver) throw new FieldError(field, `${leaver.displayName} has left the team.`);
+  }
+}
+
+export interface Reader {
+  accountId: string;
+  personId: string;
+}
+
+/** Every account that may be told of these people's own data: each of them, and each of their managers. */
+export async function readersOf(db: Db, personIds: Iterable<string>): Promise<Reader[]> {
+  const readers: Reader[] = [];
+  for (const batch of inBatches([...personIds])) {
+    const themselves = db
+      .selectFrom('users')
+      .select(['id as accountId', 'id as personId'])
+      .where('id', 'in', batch)
+      .where('deactivatedAt', 'is', null);
+    const managers = db
+      .selectFrom('representations')
+      .select(['managerId as accountId', 'driverId as personId'])
+      .where('driverId', 'in', batch);
+    readers.push(...(await themselves.unionAll(managers).execute()));
+  }
+  return readers;
+}

@@ -1,0 +1,107 @@
+import {
+  credentialsSchema,
+  identitySchema,
+  linkHolderSchema,
+  linkPasswordSchema,
+  linkQuestionSchema,
+  passwordChangeSchema,
+  signedInSchema,
+  teamSetupSchema,
+} from '@crew-travel/contract/accounts';
+import { doneSchema } from '@crew-travel/contract/common';
+import { MINUTE_MS } from '@crew-travel/contract/time';
+import { clearLapsedAllowances } from '../platform/allowances';
+import { DONE, type Api } from '../platform/api';
+import type { Services } from '../platform/services';
+import { mailLink } from './linkMail';
+import { MAIL_LINK_JOB, requireLiveLink } from './links';
+import { setUpTeam } from './newAccounts';
+import { closeExpiredSockets, identityOf, signOut } from './sessions';
+import { changePassword, signIn, signInByLink } from './signIn';
+
+const SWEEP_MS = 10 * MINUTE_MS;
+
+export function addAccounts(api: Api, services: Services): void {
+  const { db, jobs } = services;
+  const open = { access: 'public' } as const;
+  const account = { access: 'account' } as const;
+  const signedIn = { 200: signedInSchema };
+
+  jobs.handle<{ tokenHash: string }>(MAIL_LINK_JOB, ({ tokenHash }) => mailLink(services, tokenHash));
+  jobs.every('sweepAccounts', SWEEP_MS, async () => {
+    await closeExpiredSockets(services, 2 * SWEEP_MS);
+    await clearLapsedAllowances(services);
+  });
+
+  api.post(
+    '/auth/login',
+    { config: open, schema: { summary: 'Sign in', body: credentialsSchema, response: signedIn } },
+    ({ body, ip }) => signIn(services, body, ip),
+  );
+
+  api.post(
+    '/auth/accept-invite',
+    { config: open, schema: { summary: 'Accept an invite', body: linkPasswordSchema, response: signedIn } },
+    ({ body }) => signInByLink(services, 'invite', body),
+  );
+
+  api.post(
+    '/auth/reset-password',
+    { config: open, schema: { summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn } },
+    ({ body }) => signInByLink(services, 'reset', body),
+  );
+
+  api.post(
+    '/auth/setup',
+    { config: open, schema: { summary: 'Set up the first team', body: teamSetupSchema, response: signedIn } },
+    ({ body }) => setUpTeam(services, body),
+  );
+
+  api.post(
+    '/auth/link',
+    {
+      config: open,
+      schema: {
+        summary: 'See whom a link is for',
+        body: linkQuestionSchema,
+        response: { 200: linkHolderSchema },
+      },
+    },
+    async ({ body }) => {
+      const { userId } = await requireLiveLink(services, db, body.kind, body.token);
+      if (!userId) return { email: null, displayName: null, teamName: null };
+      const { user, team } = await identityOf(db, userId);
+      return { email: user.email, displayName: user.displayName, teamName: team.name };
+    },
+  );
+
+  api.post(
+    '/auth/logout',
+    { config: account, schema: { summary: 'End this session', response: { 200: doneSchema } } },
+    async ({ viewer }) => {
+      await signOut(services, viewer.sessionId);
+      return DONE;
+    },
+  );
+
+  api.get(
+    '/me',
+    {
+      config: account,
+      schema: { summary: 'The account, its team and its drivers', response: { 200: identitySchema } },
+    },
+    ({ viewer }) => identityOf(db, viewer.accountId),
+  );
+
+  api.post(
+    '/me/password',
+    {
+      config: account,
+      schema: { summary: 'Change the password', body: passwordChangeSchema, response: { 200: doneSchema } },
+    },
+    async ({ viewer, body }) => {
+      await changePassword(services, viewer, body);
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+import type { Server } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
+import { doneSchema } from '@crew-travel/contract/common';
+import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { enforceAccessRules, type RuledRoute } from './access/routeRules';
+import type { Viewer } from './access/viewer';
+import { DONE, type Api } from './platform/api';
+import { answerFor } from './platform/errorAnswers';
+import { Refusal } from './platform/refusal';
+import type { Services } from './platform/services';
+import { serveWebApp } from './platform/webApp';
+import { SUBJECTS } from './subjects';
+
+const REQUESTS_A_MINUTE = 3000;
+const REQUEST_PATIENCE_MS = 5 * 60_000;
+
+function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { status, body } = answerFor(error);
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
+  return reply.code(status).type('application/json; charset=utf-8').send(JSON.stringify(body));
+}
+
+/** Many clients name JSON as the type of a POST or DELETE that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+}
+
+async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
+  const { config, db } = services;
+  const headers = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers).header(EPOCH_HEADER, services.epoch);
+    done();
+  });
+  api.addHook('onResponse', ({ method, routeOptions, log }, { statusCode: status, elapsedTime }, done) => {
+    // The route's pattern stands for the address, which can hold a token. Plain reads are too many for `info`.
+    const level = method === 'GET' && status < 400 ? 'debug' : 'info';
+    log[level]({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'request');
+    done();
+  });
+  api.setNotFoundHandler(() => {
+    throw new Refusal(404, 'notFound', 'The API has no such route.');
+  });
+  acceptEmptyJson(api);
+
+  const routes = enforceAccessRules(api, services);
+  if (config.rateLimits) {
+    const keyGenerator = (request: FastifyRequest) =>
+      (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
+    await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
+  }
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(multipart, { limits: { files: 1, fields: 20, parts: 25 } });
+  await api.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Crew Travel', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+
+  const open = { access: 'public' } as const;
+  api.get(
+    '/health',
+    { config: open, schema: { summary: 'Ready to serve', response: { 200: doneSchema } } },
+    async () => {
+      await db.selectFrom('meta').select('name').limit(1).execute();
+      return DONE;
+    },
+  );
+  api.get('/openapi.json', { config: open, schema: { summary: 'This document' } }, () => api.swagger());
+  for (const addSubject of SUBJECTS) await addSubject(api, services);
+  return routes;
+}
+
+export async function buildApp(services: Services): Promise<{ app: FastifyInstance; routes: RuledRoute[] }> {
+  const { config } = services;
+  const certificate = config.tls && {
+    cert: readFileSync(config.tls.certFile),
+    key: readFileSync(config.tls.keyFile),
+  };
+  const app = Fastify<Server>({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    // One hop: anything further left in X-Forwarded-For is the client's own word.
+    trustProxy: config.behindProxy && ((_address, hop) => hop === 0),
+    requestTimeout: REQUEST_PATIENCE_MS,
+    frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
+    ...(certificate && { serverFactory: (handler) => createSecureServer(certificate, handler) }),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+
+  let routes: RuledRoute[] = [];
+  await app.register(async (api) => void (routes = await addApi(api, services)), { prefix: '/api' });
+  await app.register((web) => serveWebApp(web, config));
+  return { app, routes };
+}

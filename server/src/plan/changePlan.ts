@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type { Plan } from '@crew-travel/contract/plan';
+import type { HistoryEntry, Operation } from '@crew-travel/contract/planChanges';
+import { operationsBetween } from '@crew-travel/contract/planOperations';
+import { teamWeekend } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import { lockAndStampTeam, type Trx } from '../platform/database';
+import type { Services } from '../platform/services';
+import { hintOffice, hintPeople } from '../realtime/hints';
+import { applyChecked } from './checkedApply';
+import { findChangeSet, listHistory } from './history';
+import { loadPlan, storePlan, type StoredPlan } from './planStore';
+import { recordRevisions } from './revisions';
+
+export interface PlanChange {
+  author: Pick<Viewer, 'accountId' | 'teamId'>;
+  weekendId: string;
+  /** The sender's id for it. Sent again, it is answered as before and not applied twice. */
+  id?: string | undefined;
+  postToChat?: boolean | undefined;
+  /** For operations made some time ago: leave out whoever has left the team since. */
+  skipLeavers?: boolean;
+}
+
+export interface Proposal {
+  summary: string;
+  operations: Operation[];
+}
+
+/**
+ * The one way to change a plan. `propose` is given the plan as it stands under the team's lock. The records,
+ * each person's revision, the history and whatever listens for `planChanged` are written in the same transaction.
+ */
+export async function changePlan(
+  services: Services,
+  trx: Trx,
+  { author, weekendId, id = randomUUID(), postToChat = false, skipLeavers = false }: PlanChange,
+  propose: (stored: StoredPlan) => Proposal | Promise<Proposal>,
+): Promise<{ entry: HistoryEntry; plan: Plan }> {
+  await lockAndStampTeam(trx, author.teamId);
+  const stored = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
+  const before = stored.plan;
+  const replayed = await findChangeSet(trx, weekendId, id);
+  if (replayed) return { entry: replayed, plan: before };
+
+  const proposal = await propose(stored);
+  const after = await applyChecked(trx, stored, proposal.operations, skipLeavers);
+  const operations = operationsBetween(before, after);
+  const { accountId: authorId } = author;
+  const createdAt = services.clock.instant();
+  const facts = { id, summary: proposal.summary, authorId, createdAt, operationCount: operations.length };
+  hintOffice(services, trx, author.teamId, { topic: 'office', weekendId });
+  if (operations.length === 0)
+    return { entry: { ...facts, number: 0, affectedCount: 0, undone: false }, plan: before };
+
+  await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
+  const { touched, revisions } = await recordRevisions(trx, before, after, { changeSetId: id, createdAt });
+  const [latest] = await listHistory(trx, weekendId, { limit: 1 });
+  const entry = { ...facts, number: (latest?.number ?? 0) + 1, affectedCount: revisions.size, undone: false };
+  await trx
+    .insertInto('changeSets')
+    .values({ ...entry, weekendId, undone: 0, operations: JSON.stringify(operations) })
+    .execute();
+  await services.events.announce(trx, 'planChanged', {
+    changeSetId: id,
+    authorId,
+    postToChat,
+    before,
+    after,
+    revisions,
+  });
+  await hintPeople(services, trx, touched, { topic: 'trip', weekendId });
+  return { entry, plan: after };
+}

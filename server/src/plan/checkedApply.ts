@@ -1,0 +1,75 @@
+import { FieldError } from '@crew-travel/contract/fieldError';
+import type { Plan } from '@crew-travel/contract/plan';
+import type { Conflict, Operation } from '@crew-travel/contract/planChanges';
+import { applyOperations } from '@crew-travel/contract/planOperations';
+import { peopleNamedIn, type PeopleFields } from '@crew-travel/contract/planRecords';
+import { checkPlan } from '@crew-travel/contract/planRules';
+import { PLAN_CONFLICT } from '@crew-travel/contract/protocol';
+import { requireActiveTeammates } from '../access/scope';
+import { departedFrom, namesOfTeam } from '../people/peopleList';
+import type { Db } from '../platform/database';
+import { Refusal } from '../platform/refusal';
+import type { StoredPlan } from './planStore';
+
+const MAX_CONFLICTS_LISTED = 100;
+const PEOPLE_FIELD = { item: 'assigneeIds', room: 'occupantIds', member: 'userId' } as const;
+
+export async function conflictRefusal(
+  db: Db,
+  { plan, stampOf }: StoredPlan,
+  found: Conflict[],
+): Promise<Refusal> {
+  const names = await namesOfTeam(db, plan.weekend.teamId);
+  const conflicts = found.slice(0, MAX_CONFLICTS_LISTED).map((conflict) => {
+    const stamp = stampOf(conflict.operation.kind, conflict.operation.id);
+    return {
+      ...conflict,
+      changedBy: names.get(stamp?.updatedBy ?? '') ?? null,
+      changedAt: stamp?.updatedAt ?? null,
+    };
+  });
+  const [first] = conflicts;
+  const what = `${first?.label} was ${first?.reason === 'removed' ? 'removed' : 'changed'}`;
+  const message = `${what} by ${first?.changedBy ?? 'someone else'} in the meantime. Nothing was saved.`;
+  return new Refusal(409, PLAN_CONFLICT, message, { conflicts });
+}
+
+function peopleAddedBy({ kind, id, before, after }: Operation): string[] {
+  if (kind === 'member') return after ? [id] : [];
+  const already = new Set(peopleNamedIn(before as PeopleFields | null));
+  return peopleNamedIn(after as PeopleFields | null).filter((userId) => !already.has(userId));
+}
+
+/**
+ * Applies operations to a plan, or throws the conflict or the broken rule. A fresh edit that adds someone
+ * who has left is refused; an older one (`skipLeavers`: a draft, an undo) goes through without them.
+ */
+export async function applyChecked(
+  db: Db,
+  stored: StoredPlan,
+  operations: Operation[],
+  skipLeavers: boolean,
+): Promise<Plan> {
+  const { id: weekendId, teamId } = stored.plan.weekend;
+  if (
+    operations.some(
+      ({ kind, id, before, after }) => kind === 'weekend' && (id !== weekendId || !before || !after),
+    )
+  ) {
+    throw new FieldError('operations', 'A change set can edit its own weekend, but not add or remove one.');
+  }
+  const departed = await departedFrom(db, teamId);
+  const { plan, conflicts } = applyOperations(stored.plan, operations, { departed });
+  if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
+  checkPlan(plan, operations);
+  for (const [kind, field] of Object.entries(PEOPLE_FIELD)) {
+    const added = operations.filter((operation) => operation.kind === kind).flatMap(peopleAddedBy);
+    await requireActiveTeammates(
+      db,
+      teamId,
+      skipLeavers ? added.filter((id) => !departed.has(id)) : added,
+      field,
+    );
+  }
+  return plan;
+}

@@ -1,0 +1,148 @@
+import { FieldError } from '@crew-travel/contract/fieldError';
+import type { Plan } from '@crew-travel/contract/plan';
+import {
+  MAX_DRAFT_STEPS,
+  type ChangeSet,
+  type HistoryEntry,
+  type Operation,
+  type Publication,
+} from '@crew-travel/contract/planChanges';
+import { applyOperations } from '@crew-travel/contract/planOperations';
+import { teamWeekend } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import { departedFrom } from '../people/peopleList';
+import { lockAndStampTeam, type Db, type Trx } from '../platform/database';
+import { Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { hintOffice } from '../realtime/hints';
+import { changePlan } from './changePlan';
+import { applyChecked } from './checkedApply';
+import { loadPlan } from './planStore';
+
+// A draft is one coordinator's change sets for one weekend, saved and not yet applied.
+
+type Author = Pick<Viewer, 'accountId' | 'teamId'>;
+
+export async function draftOf(db: Db, author: Author, weekendId: string): Promise<ChangeSet[]> {
+  const steps = await db
+    .selectFrom('draftSteps')
+    .select(['id', 'summary', 'operations'])
+    .where('weekendId', '=', weekendId)
+    .where('authorId', '=', author.accountId)
+    .orderBy('position')
+    .execute();
+  return steps.map((step) => ({ ...step, operations: JSON.parse(step.operations) as Operation[] }));
+}
+
+/** The plan as it would be with the author's draft published, less any step that now conflicts. */
+export async function withDraft(db: Db, author: Author, plan: Plan): Promise<Plan> {
+  const operations = (await draftOf(db, author, plan.weekend.id)).flatMap((step) => step.operations);
+  return applyOperations(plan, operations, { departed: await departedFrom(db, author.teamId) }).plan;
+}
+
+async function insertStep(
+  trx: Trx,
+  author: Author,
+  weekendId: string,
+  step: ChangeSet,
+  position: number,
+): Promise<void> {
+  await trx
+    .insertInto('draftSteps')
+    .values({
+      ...step,
+      weekendId,
+      authorId: author.accountId,
+      position,
+      operations: JSON.stringify(step.operations),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+async function lockWeekend(services: Services, trx: Trx, author: Author, weekendId: string) {
+  await lockAndStampTeam(trx, author.teamId);
+  hintOffice(services, trx, author.teamId, { topic: 'office', weekendId });
+  return teamWeekend(trx, author, weekendId);
+}
+
+async function clearDraft(trx: Trx, author: Author, weekendId: string): Promise<void> {
+  await trx
+    .deleteFrom('draftSteps')
+    .where('weekendId', '=', weekendId)
+    .where('authorId', '=', author.accountId)
+    .execute();
+}
+
+/** Checks a step against the plan as the draft leaves it, and saves it once however often it is sent. */
+export async function addDraftStep(
+  services: Services,
+  trx: Trx,
+  author: Author,
+  weekendId: string,
+  step: ChangeSet,
+): Promise<void> {
+  const stored = await loadPlan(trx, await lockWeekend(services, trx, author, weekendId));
+  const steps = await draftOf(trx, author, weekendId);
+  if (step.operations.length === 0 || steps.some(({ id }) => id === step.id)) return;
+  if (steps.length >= MAX_DRAFT_STEPS) {
+    throw new FieldError('operations', `A draft holds at most ${MAX_DRAFT_STEPS} edits. Publish it first.`);
+  }
+  await applyChecked(
+    trx,
+    { ...stored, plan: await withDraft(trx, author, stored.plan) },
+    step.operations,
+    false,
+  );
+  await insertStep(trx, author, weekendId, step, steps.length);
+}
+
+/** The steps may still conflict with the live plan, which publishing reports; the rest must be sound. */
+export async function replaceDraft(
+  services: Services,
+  trx: Trx,
+  author: Author,
+  weekendId: string,
+  steps: ChangeSet[],
+): Promise<void> {
+  const stored = await loadPlan(trx, await lockWeekend(services, trx, author, weekendId));
+  const operations = steps.flatMap((step) => step.operations);
+  const { conflicts } = applyOperations(stored.plan, operations, {
+    departed: await departedFrom(trx, author.teamId),
+  });
+  const conflicting = new Set(conflicts.map(({ operation }) => operation));
+  await applyChecked(
+    trx,
+    stored,
+    operations.filter((operation) => !conflicting.has(operation)),
+    true,
+  );
+  await clearDraft(trx, author, weekendId);
+  for (const [position, step] of steps.entries()) await insertStep(trx, author, weekendId, step, position);
+}
+
+function summaryOf(steps: ChangeSet[]): string {
+  const named = steps.slice(0, 3).map(({ summary }) => summary.slice(0, 90));
+  return named.join('; ') + (steps.length > named.length ? `; and ${steps.length - named.length} more` : '');
+}
+
+export async function publishDraft(
+  services: Services,
+  trx: Trx,
+  author: Author,
+  weekendId: string,
+  publication: Publication,
+): Promise<HistoryEntry> {
+  const { entry } = await changePlan(
+    services,
+    trx,
+    { author, weekendId, ...publication, skipLeavers: true },
+    async () => {
+      const steps = await draftOf(trx, author, weekendId);
+      if (steps.length === 0) throw new Refusal(409, 'noDraft', 'There is no draft to publish.');
+      await clearDraft(trx, author, weekendId);
+      return { summary: summaryOf(steps), operations: steps.flatMap((step) => step.operations) };
+    },
+  );
+  return entry;
+}

@@ -1,0 +1,38 @@
+import type { HistoryDetail, HistoryEntry, Operation } from '@crew-travel/contract/planChanges';
+import type { Db } from '../platform/database';
+
+const LISTED = [
+  'id',
+  'number',
+  'summary',
+  'authorId',
+  'createdAt',
+  'operationCount',
+  'affectedCount',
+  'undone',
+] as const;
+
+export async function listHistory(
+  db: Db,
+  weekendId: string,
+  page: { before?: number; limit: number },
+): Promise<HistoryEntry[]> {
+  const all = db.selectFrom('changeSets').select(LISTED).where('weekendId', '=', weekendId);
+  const older = page.before ? all.where('number', '<', page.before) : all;
+  const rows = await older.orderBy('number', 'desc').limit(page.limit).execute();
+  return rows.map((row) => ({ ...row, undone: row.undone === 1 }));
+}
+
+export async function findChangeSet(
+  db: Db,
+  weekendId: string,
+  id: string,
+): Promise<HistoryDetail | undefined> {
+  const row = await db
+    .selectFrom('changeSets')
+    .select([...LISTED, 'operations'])
+    .where('weekendId', '=', weekendId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && { ...row, undone: row.undone === 1, operations: JSON.parse(row.operations) as Operation[] };
+}

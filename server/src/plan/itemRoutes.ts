@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
+import { itemAfterEdit, itemEditSchema, newItemSchema, type ItemEdit } from '@crew-travel/contract/itemInput';
+import type { PlanItem } from '@crew-travel/contract/plan';
+import { operationsFor } from '@crew-travel/contract/planOperations';
+import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip';
+import type { Viewer } from '../access/viewer';
+import { DONE, type Api } from '../platform/api';
+import { inTransaction, type Trx } from '../platform/database';
+import { notFound } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { airportZone } from '../weekends/airports';
+import { changePlan } from './changePlan';
+import { conflictRefusal } from './checkedApply';
+import { officeItem } from './itinerary';
+import { freshReading } from './planReading';
+import type { StoredPlan } from './planStore';
+
+function itemIn({ plan }: StoredPlan, itemId: string): PlanItem {
+  const item = plan.items.find(({ id }) => id === itemId);
+  if (!item) throw notFound('item');
+  return item;
+}
+
+async function requireVersion(
+  trx: Trx,
+  stored: StoredPlan,
+  item: PlanItem,
+  version: number | undefined,
+): Promise<void> {
+  if (version === undefined || version === stored.stampOf('item', item.id)?.version) return;
+  const operation = { kind: 'item', id: item.id, before: {}, after: {} } as const;
+  throw await conflictRefusal(trx, stored, [
+    { operation, label: item.title, reason: 'changed', current: item },
+  ]);
+}
+
+/** Adds an item, or edits the one named: a change set of one. */
+function saveItem(
+  services: Services,
+  author: Viewer,
+  weekendId: string,
+  edit: ItemEdit,
+  itemId?: string,
+): Promise<ItineraryItem> {
+  const id = itemId ?? randomUUID();
+  return inTransaction(services.db, async (trx) => {
+    await changePlan(services, trx, { author, weekendId }, async (stored) => {
+      const old = itemId ? itemIn(stored, itemId) : undefined;
+      if (old) await requireVersion(trx, stored, old, edit.version);
+      const next = {
+        ...itemAfterEdit(old, edit, { weekendZone: stored.plan.weekend.timezone, airportZone }),
+        id,
+      };
+      return {
+        summary: `${old ? 'Edited' : 'Added'} ${next.title}`,
+        operations: operationsFor('item', old, next),
+      };
+    });
+    const reading = await freshReading(trx, weekendId);
+    return officeItem(reading, itemIn(reading, id));
+  });
+}
+
+export function addItemRoutes(api: Api, services: Services): void {
+  const config = { access: 'office' } as const;
+  const params = idParamsSchema.extend({ itemId: idSchema });
+
+  api.post(
+    '/weekends/:id/itinerary',
+    {
+      config,
+      schema: {
+        summary: 'Add an item',
+        params: idParamsSchema,
+        body: newItemSchema,
+        response: { 201: itineraryItemSchema },
+      },
+    },
+    ({ viewer, params: { id }, body }, reply) => {
+      reply.code(201);
+      return saveItem(services, viewer, id, body);
+    },
+  );
+
+  api.patch(
+    '/weekends/:id/itinerary/:itemId',
+    {
+      config,
+      schema: {
+        summary: 'Edit an item',
+        params,
+        body: itemEditSchema,
+        response: { 200: itineraryItemSchema },
+      },
+    },
+    ({ viewer, params: { id, itemId }, body }) => saveItem(services, viewer, id, body, itemId),
+  );
+
+  api.delete(
+    '/weekends/:id/itinerary/:itemId',
+    { config, schema: { summary: 'Remove an item', params, response: { 200: doneSchema } } },
+    async ({ viewer: author, params: { id: weekendId, itemId } }) => {
+      await inTransaction(services.db, (trx) =>
+        changePlan(services, trx, { author, weekendId }, (stored) => {
+          const item = itemIn(stored, itemId);
+          return { summary: `Removed ${item.title}`, operations: operationsFor('item', item, undefined) };
+        }),
+      );
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,41 @@
+import { Refusal } from './refusal';
+import type { Services } from './services';
+
+export interface Allowance {
+  name: string;
+  times: number;
+  perMs: number;
+  whenSpent: string;
+}
+
+/** A rate limit that holds across processes. Call it outside a transaction; it throws a 429. */
+export async function spendAllowance(
+  { db, clock, config }: Services,
+  { name, times, perMs, whenSpent }: Allowance,
+): Promise<void> {
+  if (!config.rateLimits) return;
+  await db
+    .deleteFrom('allowances')
+    .where('name', '=', name)
+    .where('renewsAt', '<=', clock.instant())
+    .execute();
+  const { spent, renewsAt } = await db
+    .insertInto('allowances')
+    .values({ name, spent: 1, renewsAt: clock.instant(perMs) })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet((row) => ({ spent: row('allowances.spent', '+', 1) })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (spent <= times) return;
+  const retryAfterSeconds = Math.ceil((Date.parse(renewsAt) - clock.nowMs()) / 1000);
+  throw new Refusal(429, 'tooManyRequests', whenSpent, { retryAfterSeconds });
+}
+
+export async function renewAllowance({ db }: Services, name: string): Promise<void> {
+  await db.deleteFrom('allowances').where('name', '=', name).execute();
+}
+
+export async function clearLapsedAllowances({ db, clock }: Services): Promise<void> {
+  await db.deleteFrom('allowances').where('renewsAt', '<=', clock.instant()).execute();
+}

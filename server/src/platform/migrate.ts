@@ -1,0 +1,26 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Db } from './database';
+import * as core from './migrations/001-core';
+import * as signals from './migrations/002-notifications';
+import * as sheets from './migrations/003-sheets';
+import * as rooms from './migrations/004-rooms';
+import * as chat from './migrations/005-chat';
+import * as files from './migrations/006-files';
+
+/** A released migration is never edited: add the next number. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-core': core,
+  '002-notifications': signals,
+  '003-sheets': sheets,
+  '004-rooms': rooms,
+  '005-chat': chat,
+  '006-files': files,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest();
+  if (error) throw error;
+}

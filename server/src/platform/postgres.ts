@@ -1,0 +1,30 @@
+import { Kysely, PostgresDialect, type CompiledQuery } from 'kysely';
+import pg from 'pg';
+import type { Connection } from './database';
+import type { Tables } from './tables';
+
+export function openPool(databaseUrl: string, max: number, onError: (error: Error) => void): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // Counts and sums come as bigint, which the driver would hand over as text.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString: databaseUrl, max, types, connectionTimeoutMillis: 10_000 });
+  // A dropped connection with no listener would end the process. Each client reports its own, once.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+export function openPostgres(databaseUrl: string, onError: (error: Error) => void): Connection {
+  const pool = openPool(databaseUrl, 10, onError);
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const statementNames = new Map<string, string>();
+  return {
+    db,
+    readRow: async <Row>({ sql }: CompiledQuery<Row>, values: unknown[]) => {
+      if (!statementNames.has(sql)) statementNames.set(sql, `read_${statementNames.size}`);
+      const { rows } = await pool.query({ name: statementNames.get(sql), text: sql, values });
+      return rows[0] as Row | undefined;
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,36 @@
+import { addAccounts } from './accounts/routes';
+import { addCalendar } from './calendar/routes';
+import { addChat } from './chat/routes';
+import { addDeletion } from './deletion/routes';
+import { addDocuments } from './documents/routes';
+import { addExpenses } from './expenses/routes';
+import { addFiles } from './files/routes';
+import { addFlights } from './flights/routes';
+import { addNotifications } from './notifications/routes';
+import { addPapers } from './papers/routes';
+import { addPeople } from './people/routes';
+import { addPlan } from './plan/routes';
+import type { Api } from './platform/api';
+import type { Services } from './platform/services';
+import { addRooms } from './rooms/routes';
+import { addSheets } from './sheets/routes';
+import { addWeekends } from './weekends/routes';
+
+/** Each adds its routes, jobs, listeners and socket events. */
+export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[] = [
+  addAccounts,
+  addPeople,
+  addWeekends,
+  addPlan,
+  addNotifications,
+  addFlights,
+  addCalendar,
+  addSheets,
+  addRooms,
+  addChat,
+  addFiles,
+  addDocuments,
+  addPapers,
+  addExpenses,
+  addDeletion,
+];

@@ -1,0 +1,88 @@
+import { doneSchema, idParamsSchema, requiredText } from '@crew-travel/contract/common';
+import {
+  airportSchema,
+  listedWeekendSchema,
+  newWeekendSchema,
+  weekendEditSchema,
+  weekendSchema,
+} from '@crew-travel/contract/weekends';
+import { z } from 'zod';
+import { DONE, type Api } from '../platform/api';
+import { inTransaction } from '../platform/database';
+import type { Services } from '../platform/services';
+import { sendTagged, taggedAnswer } from '../platform/taggedAnswer';
+import { searchAirports } from './airports';
+import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
+
+export function addWeekends(api: Api, services: Services): void {
+  const { db } = services;
+  const config = { access: 'office' } as const;
+  const params = idParamsSchema;
+
+  api.get(
+    '/weekends',
+    {
+      config: { access: 'person' },
+      schema: {
+        summary: "A person's weekends, or all of the team's for a coordinator",
+        response: { 200: z.array(listedWeekendSchema) },
+      },
+    },
+    async (request, reply) => {
+      const weekends = await listWeekends(db, request.viewer);
+      return sendTagged(request, reply, taggedAnswer(weekends, request.viewer.personId, services.epoch));
+    },
+  );
+
+  api.post(
+    '/weekends',
+    {
+      config,
+      schema: { summary: 'Create a weekend', body: newWeekendSchema, response: { 201: weekendSchema } },
+    },
+    ({ viewer, body }, reply) => {
+      reply.code(201);
+      return inTransaction(db, (trx) => createWeekend(services, trx, viewer.teamId, body));
+    },
+  );
+
+  api.patch(
+    '/weekends/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit a weekend',
+        params,
+        body: weekendEditSchema,
+        response: { 200: weekendSchema },
+      },
+    },
+    ({ viewer, params: { id }, body }) =>
+      inTransaction(db, (trx) => editWeekend(services, trx, viewer, id, body)),
+  );
+
+  api.delete(
+    '/weekends/:id',
+    {
+      config,
+      schema: { summary: 'Delete a weekend, and tell its people', params, response: { 200: doneSchema } },
+    },
+    async ({ viewer, params: { id } }) => {
+      await inTransaction(db, (trx) => deleteWeekend(services, trx, viewer, id));
+      return DONE;
+    },
+  );
+
+  api.get(
+    '/airports',
+    {
+      config,
+      schema: {
+        summary: 'Find airports by code, name or city',
+        querystring: z.object({ search: requiredText(80, 'Enter a code, a name or a city.') }),
+        response: { 200: z.array(airportSchema) },
+      },
+    },
+    ({ query }) => searchAirports(query.search),
+  );
+}
