@@ -2,13 +2,11 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  CREW_SERVER_URL: serverUrl,
-  CREW_LINK_DOMAIN: linkDomain,
-  CREW_APP_ID: appId = 'app.crewtravel',
-  CREW_GOOGLE_SERVICES_FILE: googleServicesFile,
-  CREW_APNS_MODE: apnsMode = 'production',
-} = process.env;
+const serverUrl = process.env.CREW_SERVER_URL;
+const linkDomain = process.env.CREW_LINK_DOMAIN;
+const appId = process.env.CREW_APP_ID || 'app.crewtravel';
+const googleServicesFile = process.env.CREW_GOOGLE_SERVICES_FILE;
+const apnsMode = process.env.CREW_APNS_MODE || 'production';
 
 if (serverUrl && !/^https:\/\/[^/]+\/?$/.test(serverUrl)) {
   throw new Error('CREW_SERVER_URL must be an https origin, such as https://travel.example.com');

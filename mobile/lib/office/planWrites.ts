@@ -1,5 +1,4 @@
 import type { ChangeSet, HistoryEntry, OfficePlan, Operation } from '@crew-travel/contract/planChanges';
-import { applyOperations } from '@crew-travel/contract/planOperations';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
@@ -60,31 +59,30 @@ async function overruling(
   });
 }
 
+function post(
+  api: ApiClient,
+  office: OfficeView,
+  { live, postToChat, ...edit }: PlanEdit,
+): Promise<EditOutcome> {
+  const weekendId = office.live.weekend.id;
+  const step = { ...edit, summary: edit.summary.slice(0, MAX_SUMMARY) };
+  const intoDraft = office.drafting && !live;
+  return sendOnce([weekendId, intoDraft, step], async (id): Promise<EditOutcome> => {
+    if (!intoDraft) {
+      return {
+        went: 'live',
+        entry: await api.post(boardPaths.changes(weekendId), { ...step, id, postToChat }),
+      };
+    }
+    await api.post(boardPaths.draft(weekendId), { ...step, id });
+    return { went: 'draft', stepId: id };
+  });
+}
+
 /** Saves an edit, live or into the draft. If someone else got there first, it shows their change and asks. */
 export async function sendEdit(api: ApiClient, office: OfficeView, edit: PlanEdit): Promise<EditOutcome> {
-  const weekendId = office.live.weekend.id;
-  const step = {
-    summary: edit.summary.slice(0, MAX_SUMMARY).replace(/[\uD800-\uDBFF]$/, ''),
-    operations: edit.operations,
-  };
-
-  if (office.drafting && !edit.live) {
-    const { conflicts } = applyOperations(office.plan, edit.operations);
-    const operations = conflicts.length
-      ? await overruling(conflicts, edit.operations, office)
-      : edit.operations;
-    if (!operations) return { went: 'nowhere' };
-    return sendOnce([weekendId, 'draft', operations], async (id) => {
-      await api.post(boardPaths.draft(weekendId), { ...step, operations, id });
-      return { went: 'draft', stepId: id };
-    });
-  }
-
   try {
-    const entry = await sendOnce([weekendId, 'live', step], (id) =>
-      api.post<HistoryEntry>(boardPaths.changes(weekendId), { ...step, id, postToChat: edit.postToChat }),
-    );
-    return { went: 'live', entry };
+    return await post(api, office, edit);
   } catch (error) {
     const conflicts = conflictsIn(error);
     if (conflicts.length === 0) throw error;

@@ -1,0 +1,119 @@
+import { readMoment } from '@crew-travel/contract/moments';
+import type { Person } from '@crew-travel/contract/people';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan';
+import { applyOperations, operationsFor } from '@crew-travel/contract/planOperations';
+import { ITEM_DEFAULTS } from '@crew-travel/contract/planRecords';
+import { conflictInWords } from '../office/operationWords';
+import { peopleDescriber } from '../office/peopleWords';
+import { draftAfterSettling } from '../office/settleConflicts';
+import { gridRows, itemsShown, NO_FILTER, rowsByDay } from './boardRows';
+import { moving, repeating } from './bulkEdits';
+
+const ZONE = 'Australia/Melbourne';
+
+function item(id: string, wall: string, assigneeIds: string[] = [], zone = ZONE): PlanItem {
+  const start = readMoment(wall, { zone, zoneSource: 'weekend' }, 'startAt');
+  return { ...ITEM_DEFAULTS, id, type: 'callTime', title: id, start, assigneeIds };
+}
+
+function planOf(...items: PlanItem[]): Plan {
+  const dates = { startDate: '2027-04-02', endDate: '2027-04-04' };
+  const weekend = {
+    id: 'w',
+    teamId: 't',
+    name: 'GP',
+    venue: '',
+    timezone: ZONE,
+    dutyPhone: '',
+    minRestHours: 8,
+    ...dates,
+  };
+  return { weekend, items, hotels: [], rooms: [], members: [] };
+}
+
+const people = ['Ana', 'Ben', 'Cy', 'Dee', 'Eli', 'Zoë', 'Gus', 'Hal', 'Ida'].map((name, index): Person => ({
+  id: name,
+  displayName: name,
+  email: '',
+  role: 'crew',
+  phone: '',
+  groups: [index < 5 ? 'Mechanics' : 'Engineers'],
+  representedUserIds: [],
+  state: 'active',
+  inviteExpiresAt: null,
+  deletionRequestedAt: null,
+}));
+
+test.each([
+  ['Ana Ben Cy Dee Eli Zoë Gus Hal Ida', 'Everyone'],
+  ['Ana Ben Cy Dee Eli Zoë', 'Mechanics, Zoë'],
+  ['Ana Ben Cy Dee Zoë', 'Mechanics except Eli; Zoë'],
+  ['Ben Ana Zoë Gus', 'Ana, Ben, Gus and 1 more'],
+])('%s are described as "%s"', (ids, words) => {
+  expect(peopleDescriber(people)(ids.split(' '))).toBe(words);
+});
+
+test('a heading begins whenever the day changes, even backwards', () => {
+  const items = [
+    item('LA', '2027-04-12T18:00', [], 'America/Los_Angeles'),
+    item('Tokyo', '2027-04-13T00:30', [], 'Asia/Tokyo'),
+  ];
+  const rows = rowsByDay(itemsShown(items, people, NO_FILTER));
+  expect(rows.map((row) => ('day' in row ? row.day : row.key))).toEqual([
+    '2027-04-13',
+    'Tokyo',
+    '2027-04-12',
+    'LA',
+  ]);
+});
+
+test('a search finds items by their people and groups, without accents', () => {
+  const items = [item('Lobby', '2027-04-02T07:00', ['Zoë']), item('Garage', '2027-04-02T08:00', ['Ana'])];
+  const found = (search: string) => itemsShown(items, people, { ...NO_FILTER, search }).map(({ id }) => id);
+  expect([found('zoe'), found('mech'), found('lob')]).toEqual([['Lobby'], ['Garage'], ['Lobby']]);
+});
+
+test('the grid finds who in the party has nothing', () => {
+  const plan = { ...planOf(item('Lobby', '2027-04-02T07:00', ['Zoë'])), members: [{ id: 'Ben' }] };
+  expect(gridRows(plan, people, { ...NO_FILTER, gapsOnly: true }).map(({ person }) => person.id)).toEqual([
+    'Ben',
+  ]);
+});
+
+test('a repeat keeps the clock over a clock change, and repeating again adds nothing', () => {
+  const call = item('Call', '2027-04-03T07:00');
+  const repeat = (plan: Plan) =>
+    repeating([call], ['2027-04-03', '2027-04-04'], plan.items, () => 'copy').operations;
+  const { plan } = applyOperations(planOf(call), repeat(planOf(call)));
+  expect(plan.items.map(({ start }) => start.at)).toEqual([
+    '2027-04-02T20:00:00.000Z',
+    '2027-04-03T21:00:00.000Z',
+  ]);
+  expect(repeat(plan)).toEqual([]);
+});
+
+describe('a draft that conflicts with the live plan', () => {
+  const seen = item('Call', '2027-04-02T06:40');
+  const mine = { ...item('Call', '2027-04-02T06:10'), note: 'Bring passes' };
+  const live = applyOperations(planOf(seen), moving([seen], 20).operations).plan;
+  const draft = [{ id: 'step', summary: 'Edit', operations: operationsFor('item', seen, mine) }];
+  const { conflicts } = applyOperations(live, draft[0]!.operations);
+
+  test('shows both sides', () => {
+    expect(conflictInWords(conflicts[0]!, String)).toEqual([
+      'Theirs. Start: Fri 2 Apr 07:00 (UTC+11), was Fri 2 Apr 06:40 (UTC+11)',
+      'Yours. Start: Fri 2 Apr 06:10 (UTC+11), was Fri 2 Apr 06:40 (UTC+11)',
+    ]);
+  });
+
+  test.each([
+    ['mine', '2027-04-02T06:10'],
+    ['theirs', '2027-04-02T07:00'],
+  ] as const)('settles on %s, keeping what did not clash', (keep, wall) => {
+    const operations = draftAfterSettling(draft, conflicts, keep).flatMap((step) => step.operations);
+    expect(applyOperations(live, operations)).toMatchObject({
+      conflicts: [],
+      plan: { items: [{ start: { wall }, note: 'Bring passes' }] },
+    });
+  });
+});
