@@ -1,0 +1,190 @@
+import type { Identity, SignedIn } from '@crew-travel/contract/accounts';
+import { DAY_MS, toInstant } from '@crew-travel/contract/time';
+import type { Trip } from '@crew-travel/contract/trip';
+import { waitFor } from '@testing-library/react-native';
+import { selectIsExpired } from '@/store/selectors';
+import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
+import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
+import { TestPhone } from '@/testing/testPhone';
+import { tripPaths } from './api/paths/trips';
+import type { QueueKind } from './queue/types';
+import { receiptKind } from './trips/receipts';
+
+const soon = <T>(check: () => T) => waitFor(check, { timeout: 15_000, interval: 20 });
+
+let server: RealServer;
+let office: Office;
+let phone: TestPhone;
+let ilka: SignedIn;
+let weekendId: string;
+let delivered: string[];
+
+/** A write that the real server answers with who sent it, or refuses when its text says so. */
+const noteKind: QueueKind<string, string> = {
+  name: 'note',
+  async send({ payload, earlier, scope }, { api }) {
+    const { user } = await api.get<Identity>(payload === 'refuse' ? '/weekends/unknown/trip' : '/me');
+    const sender = scope.actingAs ? `for ${scope.actingAs}` : user.displayName;
+    return [payload, sender, earlier && `after ${earlier}`].filter(Boolean).join(', ');
+  },
+  delivered: (result) => void delivered.push(result),
+};
+
+const signIn = (who: SignedIn) => phone.app.session.open(phone.server, who);
+const queue = (text: string, after?: string) => phone.app.queue.add(noteKind, phone.scope, text, { after });
+const storedTrip = () => phone.app.reads.peek<Trip>(phone.scope, tripPaths.trip(weekendId));
+const fetchTrip = () => phone.app.reads.fetch<Trip>(phone.scope, tripPaths.trip(weekendId));
+
+async function managerOf(...drivers: SignedIn[]) {
+  return office.addMember('Mara Agent', { role: 'manager', representedUserIds: drivers.map(({ user }) => user.id) });
+}
+
+beforeAll(async () => void (server = await startRealServer()));
+afterAll(() => server.stop());
+afterEach(() => phone.close());
+
+beforeEach(async () => {
+  delivered = [];
+  office = await server.newOffice();
+  ilka = await office.addMember('Ilka Varga');
+  const startAt = toInstant(Date.now() + 3 * DAY_MS);
+  const date = startAt.slice(0, 10);
+  const weekend = { name: 'Round 3', venue: 'Suzuka', timezone: 'Asia/Tokyo', startDate: date, endDate: date };
+  weekendId = (await office.call('POST', '/weekends', weekend)).id;
+  const item = { type: 'callTime', title: 'Lobby call', startAt, assigneeIds: [ilka.user.id] };
+  await office.call('POST', `/weekends/${weekendId}/itinerary`, item);
+  phone = await new TestPhone(server.url, [noteKind]).start();
+});
+
+describe('reads', () => {
+  test.each(['cut', 'portal'] as const)('the next weekend is fetched ahead and survives a restart: %s', async (signal) => {
+    await signIn(ilka);
+    await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
+    await soon(async () => expect(await storedTrip()).toBeDefined());
+
+    phone.setSignal(signal);
+    await phone.start();
+    await expect(fetchTrip()).rejects.toMatchObject({ code: 'offline' });
+    await phone.start();
+    expect(phone.state.session.account?.user.id).toBe(ilka.user.id);
+    expect((await storedTrip())?.items).toMatchObject([{ title: 'Lobby call' }]);
+  });
+
+  test('an answer that arrives after a sign-out is neither given nor stored', async () => {
+    const manager = await managerOf(ilka);
+    await signIn(manager);
+    const scope = { ...phone.scope, actingAs: ilka.user.id };
+    const slow = phone.app.api(scope).get(tripPaths.trip(weekendId));
+    phone.app.session.handleError(Object.assign(new Error(), { status: 401, code: 'accountDeactivated', fields: {}, body: null }));
+    await expect(slow).rejects.toMatchObject({ code: 'scopeClosed' });
+    await phone.app.vault(scope).write('late', true);
+    expect(await phone.device.keys()).toEqual([]);
+  });
+
+  test('View as stores nothing and queues nothing', async () => {
+    await signIn(await office.addMember('Olga Two', { role: 'coordinator' }));
+    phone.app.store.dispatch(viewAsStarted({ person: ilka.user, withDraft: false }));
+    expect((await fetchTrip())?.items).toHaveLength(1);
+    await expect(queue('hello')).rejects.toMatchObject({ code: 'readOnly' });
+    expect((await phone.device.keys()).join()).not.toContain(ilka.user.id);
+  });
+});
+
+describe('the queue', () => {
+  test('"Got it" made offline survives a restart and lost answers', async () => {
+    await signIn(ilka);
+    const { revision } = (await fetchTrip())!;
+    phone.setSignal('cut');
+    await phone.app.queue.add(receiptKind, phone.scope, { weekendId, revision, acknowledged: true });
+    await phone.start();
+    phone.setSignal('losing-answers');
+    await soon(() => expect(phone.state.connection.online).toBe(false));
+    expect(phone.state.queue).not.toEqual([]);
+
+    phone.setSignal('up');
+    await soon(() => expect(phone.state.queue).toEqual([]));
+    expect((await fetchTrip())?.acknowledgedRevision).toBe(revision);
+  });
+
+  test('keeps order, hands on answers, and a refusal blocks only what waits for it', async () => {
+    await signIn(ilka);
+    phone.setSignal('portal');
+    const refused = await queue('refuse');
+    await queue('its edit', refused.id);
+    await queue('edit', (await queue('create')).id);
+    await phone.start();
+    phone.setSignal('up');
+    await queue('typed on reconnect');
+
+    await soon(() => expect(phone.state.queue).toHaveLength(2));
+    expect(delivered).toEqual([
+      'create, Ilka Varga',
+      'edit, Ilka Varga, after create, Ilka Varga',
+      'typed on reconnect, Ilka Varga',
+    ]);
+    expect(phone.state.queue[0]?.refusal?.message).toBeTruthy();
+    await phone.app.queue.discard(refused.id);
+    expect(phone.state.queue).toEqual([]);
+  });
+
+  test('an entry belongs to the driver for whom it was made', async () => {
+    const imre = await office.addMember('Imre Varga');
+    await signIn(await managerOf(ilka, imre));
+    phone.setSignal('cut');
+    phone.app.store.dispatch(driverChosen(ilka.user));
+    await queue('claim');
+    phone.app.store.dispatch(driverChosen(imre.user));
+    phone.setSignal('up');
+    await soon(() => expect(delivered).toEqual([`claim, for ${ilka.user.id}`]));
+  });
+
+  test('nothing is ever sent as the next person to sign in', async () => {
+    await signIn(ilka);
+    await fetchTrip();
+    phone.setSignal('cut');
+    await queue('hers');
+    await signIn(await office.addMember('Imre Varga'));
+    phone.setSignal('up');
+    await queue('his');
+    await soon(() => expect(phone.state.queue).toEqual([]));
+    expect(delivered).toEqual(['his, Imre Varga']);
+    expect((await phone.device.keys()).join()).not.toContain(ilka.user.id);
+  });
+});
+
+describe('endings', () => {
+  test('a deactivated account wipes its phone without being touched', async () => {
+    await signIn(ilka);
+    await fetchTrip();
+    await soon(() => expect(phone.app.realtime.isConnected()).toBe(true));
+    await office.call('POST', `/people/${ilka.user.id}/deactivate`, {});
+    await soon(async () => expect(await phone.device.keys()).toEqual([]));
+    expect(phone.state.session).toMatchObject({ account: null, deactivated: true, server: phone.server });
+  });
+
+  test('a manager’s phone drops a driver who is no longer represented', async () => {
+    const manager = await managerOf(ilka);
+    await signIn(manager);
+    phone.app.store.dispatch(driverChosen(ilka.user));
+    await fetchTrip();
+    await office.call('PATCH', `/people/${manager.user.id}`, { representedUserIds: [] });
+    await soon(async () => expect((await phone.device.keys()).join()).not.toContain(ilka.user.id));
+    expect(phone.scope.actingAs).toBeNull();
+  });
+
+  test('an expired session keeps the plan, and the queue goes once the same person signs in', async () => {
+    await signIn(ilka);
+    await fetchTrip();
+    phone.setSignal('cut');
+    await queue('claim');
+    await server.passTime(1000 * DAY_MS);
+    phone.setSignal('up');
+    await soon(() => expect(selectIsExpired(phone.state)).toBe(true));
+    await phone.start();
+    expect(await storedTrip()).toBeDefined();
+    expect(delivered).toEqual([]);
+
+    await signIn(await server.signIn(ilka.user.email));
+    await soon(() => expect(delivered).toEqual(['claim, Ilka Varga']));
+  });
+});
