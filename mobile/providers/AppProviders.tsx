@@ -1,9 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { loadSharedChunkOnDemand } from '@/lib/loading/sharedChunk';
 import { runtime } from '@/lib/runtime';
 import { BackgroundWork } from './BackgroundWork';
 import { SessionGate } from './SessionGate';
+
+loadSharedChunkOnDemand();
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   return (
