@@ -6,6 +6,7 @@ import { expo } from '../expo';
 import { builtWebDir, mobileDir } from '../paths';
 import type { BuildTarget } from './freshness';
 import { addServiceWorker } from './serviceWorker';
+import { deferSharedChunk } from './sharedChunk';
 
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|otf|wasm|ico)$/;
 
@@ -26,13 +27,21 @@ async function precompress(folder: string): Promise<void> {
 
 export const webTarget: BuildTarget = {
   name: 'web-app',
-  inputs: ['contract/src', 'mobile', 'scripts/web', 'scripts/build/web.ts', 'scripts/build/serviceWorker.ts'],
+  inputs: [
+    'contract/src',
+    'mobile',
+    'scripts/web',
+    'scripts/build/web.ts',
+    'scripts/build/serviceWorker.ts',
+    'scripts/build/sharedChunk.ts',
+  ],
   output: builtWebDir,
   async build() {
     // Made aside and then moved, so that a failed build leaves the last good one in place.
     const staging = join(mobileDir, 'dist', 'web');
     await expo(['export', '--platform', 'web', '--output-dir', staging]);
     await rm(join(staging, 'metadata.json'), { force: true });
+    await deferSharedChunk(staging);
     await addServiceWorker(staging);
     await precompress(staging);
     await rm(builtWebDir, { recursive: true, force: true });

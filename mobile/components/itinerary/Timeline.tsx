@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PlanLine } from '@/lib/itinerary/planLines';
-import { rowAtNow, timelineRows, type TimelineRow } from '@/lib/itinerary/timeline';
+import { isPast, nearDayText, rowAtNow, timelineRows, type TimelineRow } from '@/lib/itinerary/timeline';
 import { space } from '@/theme';
 import { DayHeading } from './DayHeading';
 import { GapLine } from './GapLine';
@@ -26,6 +26,7 @@ export default function Timeline({ lines, onOpen }: Props): ReactElement {
   const rows = useMemo(() => timelineRows(lines), [lines]);
   const headings = useMemo(() => rows.flatMap((row, index) => (row.kind === 'day' ? [index] : [])), [rows]);
   const nowRow = rowAtNow(rows, nowMs);
+  const currentZone = lines.find((line) => !isPast(line, nowMs))?.startZone;
   const [opensAt] = useState(() => openingRow(rows, nowRow));
 
   return (
@@ -42,7 +43,7 @@ export default function Timeline({ lines, onOpen }: Props): ReactElement {
       renderItem={({ item: row, index, target }) =>
         row.kind === 'day' ? (
           <View aria-hidden={target === 'StickyHeader'}>
-            <DayHeading day={row} nowMs={nowMs} />
+            <DayHeading date={row.date} near={nearDayText(row, currentZone ?? row.zone, nowMs)} />
           </View>
         ) : (
           <View style={styles.row}>

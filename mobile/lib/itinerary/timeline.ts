@@ -1,5 +1,5 @@
 import { overAt } from '@crew-travel/contract/nextUp';
-import { dateAt, MINUTE_MS } from '@crew-travel/contract/time';
+import { dateAt, daysBetween, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
 import { durationText } from '../time/formats';
 import type { PlanLine } from './planLines';
 
@@ -50,6 +50,16 @@ export function timelineRows(lines: PlanLine[]): TimelineRow[] {
     if (line.mark !== 'cancelled') previous = line;
   }
   return rows;
+}
+
+/**
+ * "Today" or "Tomorrow", but only where that is true both there and where the person now is: on Monday
+ * evening in London, Melbourne's Wednesday is not tomorrow.
+ */
+export function nearDayText(day: DayRow, currentZone: string, nowMs: number): string | undefined {
+  const today = dateAt(toInstant(nowMs), day.zone);
+  if (today !== dateAt(toInstant(nowMs), currentZone)) return undefined;
+  return ['Today', 'Tomorrow'][daysBetween(today, day.date)];
 }
 
 export function isPast(line: PlanLine, nowMs: number): boolean {
