@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, usePalette } from '@/theme';
+import { clipped } from './clipping';
 import { SheetBody, type SheetContent } from './SheetBody';
 
 const GRIP_HEIGHT = 24;
@@ -31,11 +32,13 @@ export default function DraggableSheet(content: SheetContent): ReactElement {
   const tallest = room - top - GRIP_HEIGHT - space.lg;
   return (
     <GestureHandlerRootView
-      style={styles.root}
+      style={[styles.root, clipped]}
       onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
     >
       <GorhomSheet
         ref={sheet}
+        // Detached, the sheet leaves the clipping to our root.
+        detached
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -62,7 +65,7 @@ export default function DraggableSheet(content: SheetContent): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
+  root: { flex: 1, pointerEvents: 'box-none' },
   grip: {
     height: GRIP_HEIGHT,
     alignItems: 'center',

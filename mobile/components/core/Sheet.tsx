@@ -36,7 +36,7 @@ export function Sheet({ open, small = false, ...content }: Props): ReactElement 
             <SheetBody {...content} />
           </View>
         ) : (
-          <OnDemand fallback={null}>
+          <OnDemand>
             <DraggableSheet {...content} />
           </OnDemand>
         )}
