@@ -1,4 +1,9 @@
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { addGuestNumberRoute } from './guestNumber';
+import { addRoomRoutes } from './roomRoutes';
 
-export function addRooms(_api: Api, _services: Services): void {}
+export function addRooms(api: Api, services: Services): void {
+  addRoomRoutes(api, services);
+  addGuestNumberRoute(api, services);
+}

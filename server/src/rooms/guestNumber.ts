@@ -1,0 +1,48 @@
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
+import type { Plan } from '@crew-travel/contract/plan';
+import { operationsFor } from '@crew-travel/contract/planOperations';
+import { peopleNamedIn } from '@crew-travel/contract/planRecords';
+import { givenNumberSchema } from '@crew-travel/contract/roomInput';
+import { changePlan, type Proposal } from '../plan/changePlan';
+import { DONE, type Api } from '../platform/api';
+import { inTransaction } from '../platform/database';
+import { forbidden, Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+
+function numberGiven(plan: Plan, personId: string, roomId: string, roomNumber: string): Proposal {
+  const room = plan.rooms.find(({ id }) => id === roomId);
+  // One answer for a room that is gone and a room that is another's, so that neither can be told apart.
+  if (!room || !peopleNamedIn(room).includes(personId)) throw forbidden('This is no longer your room.');
+  const setByOffice = room.roomNumber !== null && !room.numberFromGuest;
+  if (setByOffice && room.roomNumber !== roomNumber) {
+    const message = `The travel office has this as room ${room.roomNumber}. If that is wrong, tell them.`;
+    throw new Refusal(409, 'numberAlreadySet', message);
+  }
+  return {
+    summary: `A guest entered room number ${roomNumber}`,
+    operations: operationsFor('room', room, { ...room, roomNumber, numberFromGuest: !setByOffice }),
+  };
+}
+
+export function addGuestNumberRoute(api: Api, services: Services): void {
+  api.put(
+    '/weekends/:id/rooms/:roomId/number',
+    {
+      config: { access: 'person' },
+      schema: {
+        summary: 'Enter or correct the number of your own room, unless the office has set it',
+        params: idParamsSchema.extend({ roomId: idSchema }),
+        body: givenNumberSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    async ({ viewer: author, params: { id: weekendId, roomId }, body: { roomNumber, clientId } }) => {
+      await inTransaction(services.db, (trx) =>
+        changePlan(services, trx, { author, weekendId, id: clientId }, ({ plan }) =>
+          numberGiven(plan, author.personId, roomId, roomNumber),
+        ),
+      );
+      return DONE;
+    },
+  );
+}
