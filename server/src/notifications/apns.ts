@@ -1,0 +1,55 @@
+import { connect } from 'node:net';
+import apn from '@parse/node-apn';
+import { PUSH_LIFE_SECONDS, type Gateway } from './gateway';
+import type { ApnsSettings } from './settings';
+
+/** These are about one token or one message, so sending it again cannot help. */
+const FINAL_STATUSES = [400, 404, 405, 413];
+
+function providerAt(url: string, token: ApnsSettings['token']): apn.Provider {
+  const { protocol, hostname, port } = new URL(url);
+  const plain = protocol === 'http:';
+  const where = { host: hostname, port: Number(port) || (plain ? 80 : 443) };
+  return new apn.Provider({
+    token,
+    address: where.host,
+    port: where.port,
+    // The jobs table does the retrying.
+    connectionRetryLimit: 0,
+    // Handed on to `http2.connect`, for a relay or a stand-in on loopback.
+    ...(plain && { createConnection: () => connect(where) }),
+  });
+}
+
+export function openApns({ token, bundleId, urls }: ApnsSettings): Gateway {
+  const providers = {
+    production: providerAt(urls.production, token),
+    sandbox: providerAt(urls.sandbox, token),
+  };
+  return {
+    async send(device, { title, body, data, replaceId }) {
+      const notification = new apn.Notification({
+        topic: bundleId,
+        pushType: 'alert',
+        expiry: Math.floor(Date.now() / 1000) + PUSH_LIFE_SECONDS,
+        collapseId: replaceId,
+        alert: { title, body },
+        sound: 'default',
+        threadId: `${data.opens} ${data.weekendId ?? ''}`,
+        // expo-notifications hands the app only what stands under `body`.
+        payload: { body: data },
+      });
+      const [failure] = (await providers[device.environment].send(notification, device.token)).failed;
+      if (!failure) return { outcome: 'sent' };
+      const { status = 0, response, error } = failure;
+      if (status === 410) return { outcome: 'gone' };
+      const reason = `APNs ${status}: ${response?.reason ?? error?.message}`;
+      if (FINAL_STATUSES.includes(status) && response?.reason !== 'IdleTimeout')
+        return { outcome: 'refused', reason };
+      throw new Error(reason);
+    },
+    async close() {
+      await Promise.all(Object.values(providers).map((provider) => provider.shutdown()));
+    },
+  };
+}

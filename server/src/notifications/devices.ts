@@ -1,0 +1,72 @@
+import type { Device } from '@crew-travel/contract/alerts';
+import type { Viewer } from '../access/viewer';
+import { inBatches, inTransaction, type Db, type Trx } from '../platform/database';
+import type { Services } from '../platform/services';
+import type { Tables } from '../platform/tables';
+
+declare module '../platform/tables' {
+  interface Tables {
+    /** A token has one owner, and lasts only as long as the session that registered it. */
+    devices: Device & { userId: string; sessionId: string };
+    mutedAccounts: { userId: string };
+  }
+}
+
+export function registerDevice({ db }: Services, viewer: Viewer, device: Device): Promise<void> {
+  const { accountId: userId, sessionId } = viewer;
+  const row = { ...device, userId, sessionId };
+  return inTransaction(db, async (trx) => {
+    // A session is one phone, so its new token replaces its old one.
+    await trx.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
+    await trx
+      .insertInto('devices')
+      .values(row)
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
+      .execute();
+  });
+}
+
+/** The phones of those accounts that are still signed in and have not switched notifications off. */
+export async function listeningDevices(
+  { clock }: Services,
+  db: Db,
+  accountIds: string[],
+): Promise<Tables['devices'][]> {
+  const devices: Tables['devices'][] = [];
+  for (const batch of inBatches(accountIds)) {
+    const listening = db
+      .selectFrom('devices')
+      .innerJoin('sessions', 'sessions.id', 'sessionId')
+      .leftJoin('mutedAccounts', 'mutedAccounts.userId', 'devices.userId')
+      .selectAll('devices')
+      .where('devices.userId', 'in', batch)
+      .where('expiresAt', '>', clock.instant())
+      .where('endedByDeactivation', '=', 0)
+      .where('mutedAccounts.userId', 'is', null);
+    devices.push(...(await listening.execute()));
+  }
+  return devices;
+}
+
+export async function isMuted(db: Db, userId: string): Promise<boolean> {
+  const muted = db.selectFrom('mutedAccounts').select('userId').where('userId', '=', userId);
+  return (await muted.executeTakeFirst()) !== undefined;
+}
+
+export async function setMuted(db: Db, userId: string, muted: boolean): Promise<void> {
+  const mute = db
+    .insertInto('mutedAccounts')
+    .values({ userId })
+    .onConflict((conflict) => conflict.doNothing());
+  await (muted ? mute : db.deleteFrom('mutedAccounts').where('userId', '=', userId)).execute();
+}
+
+export function dropDevicesWithTheirOwners({ events }: Services): void {
+  events.on('sessionsEnding', async (trx: Trx, { sessionIds }) => {
+    await trx.deleteFrom('devices').where('sessionId', 'in', sessionIds).execute();
+  });
+  events.on('personDeactivated', async (trx, { userId }) => {
+    await trx.deleteFrom('devices').where('userId', '=', userId).execute();
+    await setMuted(trx, userId, false);
+  });
+}

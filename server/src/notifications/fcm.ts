@@ -1,0 +1,94 @@
+import { sign } from 'node:crypto';
+import { channelFor } from '@crew-travel/contract/push';
+import { MINUTE_MS } from '@crew-travel/contract/time';
+import { z } from 'zod';
+import { RetryLater } from '../platform/jobs';
+import { PUSH_LIFE_SECONDS, type Gateway, type OutgoingPush } from './gateway';
+import type { FcmSettings } from './settings';
+
+const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
+const GRANT_PATIENCE_MS = 10_000;
+
+const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
+const failureSchema = z.object({
+  error: z.object({
+    status: z.string(),
+    details: z.array(z.object({ errorCode: z.string().optional() })).default([]),
+  }),
+});
+
+interface Access {
+  token: string;
+  renewAtMs: number;
+}
+
+/** Google's OAuth for service accounts: a signed claim is traded for a token that lasts an hour. */
+async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings): Promise<Access> {
+  const iat = Math.floor(Date.now() / 1000);
+  const claim = [
+    { alg: 'RS256', typ: 'JWT' },
+    { iss: clientEmail, scope: SCOPE, aud: tokenUrl, iat, exp: iat + 3600 },
+  ]
+    .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+    .join('.');
+  const assertion = `${claim}.${sign('sha256', Buffer.from(claim), privateKey).toString('base64url')}`;
+  const answer = await fetch(tokenUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
+    signal: AbortSignal.timeout(GRANT_PATIENCE_MS),
+  });
+  const text = await answer.text();
+  if (!answer.ok) throw new Error(`FCM refused the service account with ${answer.status}`);
+  const grant = grantSchema.parse(JSON.parse(text));
+  return { token: grant.access_token, renewAtMs: Date.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
+}
+
+function messageFor(token: string, { title, body, data, replaceId }: OutgoingPush): object {
+  return {
+    token,
+    notification: { title, body },
+    // The app gets `tag` as the id of a push that arrives while it is open.
+    data: { ...data, tag: replaceId },
+    android: {
+      priority: 'HIGH',
+      ttl: `${PUSH_LIFE_SECONDS}s`,
+      notification: { channel_id: channelFor(data), tag: replaceId },
+    },
+  };
+}
+
+export function openFcm(settings: FcmSettings): Gateway {
+  let access: Access | undefined;
+  let renewing: Promise<Access> | undefined;
+
+  async function accessToken(): Promise<string> {
+    if (!access || access.renewAtMs <= Date.now()) {
+      renewing ??= requestAccess(settings).finally(() => (renewing = undefined));
+      access = await renewing;
+    }
+    return access.token;
+  }
+
+  return {
+    async send(device, push, signal) {
+      const answer = await fetch(settings.sendUrl, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${await accessToken()}`, 'content-type': 'application/json' },
+        body: JSON.stringify({ message: messageFor(device.token, push) }),
+        signal,
+      });
+      const { error } = failureSchema.safeParse(await answer.json().catch(() => null)).data ?? {};
+      if (answer.ok) return { outcome: 'sent' };
+      const code = error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
+      if (code === 'UNREGISTERED') return { outcome: 'gone' };
+      const reason = `FCM ${answer.status}: ${code}`;
+      if (code === 'INVALID_ARGUMENT' || code === 'SENDER_ID_MISMATCH') return { outcome: 'refused', reason };
+
+      if (answer.status === 401) access = undefined;
+      // FCM asks for a minute's pause after a 429 that names no other.
+      const waitSeconds = Number(answer.headers.get('retry-after')) || (answer.status === 429 ? 60 : 0);
+      throw waitSeconds > 0 ? new RetryLater(Math.min(waitSeconds, 3600) * 1000) : new Error(reason);
+    },
+    close: () => Promise.resolve(),
+  };
+}
