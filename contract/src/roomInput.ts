@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { freeText, idSchema, requiredText } from './common';
 import { FieldError } from './fieldError';
-import { foldText } from './names';
+import { sameWords } from './hotelNames';
 import { hotelFieldsSchema, planRoomSchema, roomFieldsSchema } from './plan';
 import type { Occupancy, Plan, PlanHotel, PlanRoom } from './plan';
 import { HOTEL_DEFAULTS, peopleNamedIn, ROOM_DEFAULTS } from './planRecords';
 import { checkNights } from './planRules';
-import { overlaps, peakOf, spanOf, withOccupants, type Nights } from './roomNights';
+import { nextPosition, overlaps, peakOf, spanOf, withOccupants, type Nights } from './roomNights';
 
 const MAX_BEDS = 20;
 
@@ -56,11 +56,6 @@ export const givenNumberSchema = z.object({
 });
 export type GivenNumber = z.infer<typeof givenNumberSchema>;
 
-function sameWords(a: string, b: string): boolean {
-  const bare = (text: string): string => foldText(text).replace(/[\s,.]+/g, '');
-  return bare(a) === bare(b);
-}
-
 /** Two hotels of one chain can share a name, so a different address is a different hotel. */
 function hotelNamed(plan: Plan, name: string, address: string, newId: () => string): PlanHotel {
   const namesakes = plan.hotels.filter((hotel) => sameWords(hotel.name, name));
@@ -73,13 +68,6 @@ function hotelNamed(plan: Plan, name: string, address: string, newId: () => stri
 
 function replacing<Record extends { id: string }>(records: Record[], next: Record): Record[] {
   return [...records.filter(({ id }) => id !== next.id), next];
-}
-
-export function nextPosition(plan: Plan, hotelId: string): number {
-  return plan.rooms.reduce(
-    (next, room) => (room.hotelId === hotelId ? Math.max(next, room.position + 1) : next),
-    0,
-  );
 }
 
 function occupantsAfter(old: PlanRoom | undefined, edit: RoomEdit, nights: Nights): Occupancy[] {

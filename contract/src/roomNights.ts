@@ -1,6 +1,6 @@
-import type { Occupancy, PlanRoom } from './plan';
+import type { Occupancy, Plan, PlanRoom } from './plan';
 import { compareText } from './planRecords';
-import { addDays, dateInWords, nightsBetween } from './time';
+import { addDays, dateInWords, daysBetween, nightsBetween } from './time';
 
 /** A run of nights. A night is named by the date on which it begins, so `checkOut` is not one of them. */
 export interface Nights {
@@ -22,6 +22,18 @@ export function covers(outer: Nights, inner: Nights): boolean {
 
 export function nightsIn({ checkIn, checkOut }: Nights): string[] {
   return nightsBetween(checkIn, checkOut);
+}
+
+/** The nights that both have. Its check-out is not after its check-in when there are none. */
+export function commonNights(a: Nights, b: Nights): Nights {
+  return {
+    checkIn: a.checkIn > b.checkIn ? a.checkIn : b.checkIn,
+    checkOut: a.checkOut < b.checkOut ? a.checkOut : b.checkOut,
+  };
+}
+
+export function nightCount({ checkIn, checkOut }: Nights): number {
+  return Math.max(0, daysBetween(checkIn, checkOut));
 }
 
 /** From the first check-in to the last check-out. */
@@ -49,6 +61,23 @@ export function runsOf(nights: readonly string[]): Nights[] {
 export function peakOf(occupants: readonly Nights[]): number {
   const sleepersOn = (night: string): number => occupants.filter((own) => holdsNight(own, night)).length;
   return Math.max(0, ...occupants.map(({ checkIn }) => sleepersOn(checkIn)));
+}
+
+export function hasBedFor(room: PlanRoom, nights: Nights): boolean {
+  const present = room.occupants.filter((own) => overlaps(own, nights));
+  return peakOf(present.map((own) => commonNights(own, nights))) < room.beds;
+}
+
+/** "Room 0712", or by its place in the hotel's list until it has a number: "Twin #3". */
+export function roomName({ roomNumber, roomType, position }: PlanRoom): string {
+  return roomNumber ? `Room ${roomNumber}` : `${roomType || 'Room'} #${position + 1}`;
+}
+
+export function nextPosition(plan: Plan, hotelId: string): number {
+  return plan.rooms.reduce(
+    (next, room) => (room.hotelId === hotelId ? Math.max(next, room.position + 1) : next),
+    0,
+  );
 }
 
 /** One person's stays in a room that touch or overlap become one. */

@@ -1,4 +1,10 @@
-import { OFFICE, PRIVATE_MARK, type RouteExpectations, type WalkWorld } from '../../testing/routeWalk';
+import {
+  ANY_OFFICE,
+  OFFICE,
+  PRIVATE_MARK,
+  type RouteExpectations,
+  type WalkWorld,
+} from '../../testing/routeWalk';
 
 function crewsRoom({ crew }: WalkWorld): object {
   const nights = { checkIn: '2027-07-01', checkOut: '2027-07-05' };
@@ -16,6 +22,17 @@ async function roomPath(world: WalkWorld): Promise<string> {
 }
 
 export const expectations: RouteExpectations = {
+  'GET /hotels': { allowed: ANY_OFFICE, request: (world) => roomPath(world).then(() => ({})) },
+  'GET /people/pairings': { allowed: ANY_OFFICE },
+  'GET /people/sharing': {
+    allowed: ANY_OFFICE,
+    request: ({ office, crew }) =>
+      office.patch('/people/sharing', { userIds: [crew.id], sharingGroup: PRIVATE_MARK }).then(() => ({})),
+  },
+  'PATCH /people/sharing': {
+    allowed: OFFICE,
+    request: ({ crew }) => ({ body: { userIds: [crew.id], single: true } }),
+  },
   'GET /weekends/:id/rooms': { allowed: OFFICE, request: (world) => roomPath(world).then(() => ({})) },
   'POST /weekends/:id/rooms': { allowed: OFFICE, request: (world) => ({ body: crewsRoom(world) }) },
   'PATCH /weekends/:id/rooms/:roomId': {

@@ -1,0 +1,17 @@
+import { roomPaths } from '../api/paths/rooms';
+import { tripPaths } from '../api/paths/trips';
+import type { QueueKind } from '../queue/types';
+
+export interface NumberEntry {
+  weekendId: string;
+  roomId: string;
+  roomNumber: string;
+}
+
+/** A room number is typed at a hotel's desk, often before the phone is on its Wi-Fi. */
+export const roomNumberKind: QueueKind<NumberEntry> = {
+  name: 'roomNumber',
+  send: ({ id, payload: { weekendId, roomId, roomNumber } }, { api }) =>
+    api.put(roomPaths.number(weekendId, roomId), { roomNumber, clientId: id }),
+  delivered: (_, { payload }, { reads }) => reads.refresh(tripPaths.trip(payload.weekendId)),
+};
