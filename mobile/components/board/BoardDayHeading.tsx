@@ -10,17 +10,16 @@ import { space, usePalette } from '@/theme';
 interface Props {
   day: string;
   items: PlanItem[];
-  weekendZone: string;
   /** Null hides the day's checkbox. */
   selection: ReadonlySet<string> | null;
   actions: BoardActions;
 }
 
-export function BoardDayHeading({ day, items, weekendZone, selection, actions }: Props): ReactElement {
+export function BoardDayHeading({ day, items, selection, actions }: Props): ReactElement {
   const palette = usePalette();
   const ids = items.map(({ id }) => id);
   const chosen = ids.filter((id) => selection?.has(id)).length;
-  const offsets = [...new Set(items.map(({ start }) => offsetLabel(start.at, weekendZone)))];
+  const offsets = [...new Set(items.map(({ start }) => offsetLabel(start.at, start.zone)))];
   return (
     <View
       style={[
@@ -41,7 +40,7 @@ export function BoardDayHeading({ day, items, weekendZone, selection, actions }:
         {dateInWords(day)}
       </AppText>
       <AppText variant="monoNote" tone="quiet" style={styles.facts}>
-        {counted(items.length, 'item')} · {offsets.join(' → ')}
+        {counted(items.length, 'item')} · {offsets.join(', ')}
       </AppText>
       <IconButton
         kind="bare"

@@ -4,6 +4,7 @@ import { ActionButton, Cluster, FieldShell, SearchField, Sheet } from '@/compone
 import { PeopleField } from '@/components/office/PeopleField';
 import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
 import type { OfficeView } from '@/lib/office/officeView';
+import { DayChoice } from './DayChoice';
 import { FilterChips } from './FilterChips';
 
 interface Props {
@@ -34,6 +35,7 @@ export function BoardFilters({ office, state: { view, filter }, actions }: Props
         value={filter.personIds}
         onChange={(personIds) => actions.filterBy({ personIds })}
       />
+      <DayChoice plan={office.plan} day={filter.day} onChange={(day) => actions.filterBy({ day })} />
       <FieldShell label="Only">
         <Cluster>
           <FilterChips view={view} filter={filter} actions={actions} />

@@ -47,7 +47,7 @@ export const BoardItemRow = memo(function BoardItemRow({
   const zones = (
     <AppText variant="monoNote" tone="quiet">
       {offsetsInWords(item)}
-      {weekendClock && `\n${weekendClock}`}
+      {weekendClock && `\n= ${weekendClock}`}
     </AppText>
   );
 
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
   },
   deskTime: { minWidth: 126 },
-  deskZones: { minWidth: 124 },
+  deskZones: { minWidth: 140 },
   deskTitle: { flex: 1.2, flexDirection: 'row', alignItems: 'center', gap: 10 },
   deskColumn: { flex: 1 },
   shrinks: { flexShrink: 1 },
@@ -145,6 +145,6 @@ const styles = StyleSheet.create({
     paddingRight: space.gutter,
   },
   besideBox: { paddingLeft: 0 },
-  phoneTime: { minWidth: 58 },
+  phoneTime: { minWidth: 60 },
   phoneWords: { flex: 1, gap: 3 },
 });

@@ -1,6 +1,7 @@
 import { partyOf } from '@crew-travel/contract/planRecords';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
+import { Sheet } from '@/components/core';
 import { ItemEditor } from '@/components/itemEditor/ItemEditor';
 import { PeoplePicker } from '@/components/office/PeoplePicker';
 import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
@@ -10,6 +11,7 @@ import { addingPeople, itemsInWords, moving, removingPeople, repeating } from '@
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { BoardFilters } from './BoardFilters';
+import { DayChoice } from './DayChoice';
 import { ItemTools } from './ItemTools';
 import { KeyGuide } from './KeyGuide';
 import { MoveSheet } from './MoveSheet';
@@ -145,6 +147,19 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
             onClose();
           }}
         />
+      );
+    case 'filterDay':
+      return (
+        <Sheet open small title="Show one day" onClose={onClose}>
+          <DayChoice
+            plan={plan}
+            day={state.filter.day}
+            onChange={(day) => {
+              actions.filterBy({ day });
+              onClose();
+            }}
+          />
+        </Sheet>
       );
     case 'filters':
       return <BoardFilters {...{ office, state, actions }} />;

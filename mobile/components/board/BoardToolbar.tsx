@@ -1,3 +1,4 @@
+import { dateInWords } from '@crew-travel/contract/time';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip, Cluster, IconButton, SearchField, Segmented } from '@/components/core';
@@ -33,6 +34,7 @@ export function BoardToolbar({
   const wide = useIsWide();
   const filters = filterCount(filter);
   const people = peopleDescriber(office.people)(filter.personIds);
+  const day = filter.day ? dateInWords(filter.day) : '';
   const views = (
     <Segmented
       label="View"
@@ -79,6 +81,14 @@ export function BoardToolbar({
             onPress={() => actions.open({ kind: 'filterPeople' })}
           />
         </View>
+        <Chip
+          icon="calendar-clear"
+          role="button"
+          label={day || 'Day'}
+          accessibilityLabel={`Filter by day${day && `: ${day}`}`}
+          selected={day !== ''}
+          onPress={() => actions.open({ kind: 'filterDay' })}
+        />
         <FilterChips view={view} filter={filter} actions={actions} />
         {clear}
         <View style={styles.end}>
@@ -123,7 +133,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.xs },
   deskViews: { minWidth: 190 },
   phoneViews: { flex: 1, marginRight: space.xs },
-  search: { flexGrow: 1, flexBasis: 160, maxWidth: 320 },
+  search: { flexGrow: 1, flexBasis: 140, maxWidth: 320 },
   people: { maxWidth: 260 },
   end: { flexDirection: 'row', marginLeft: 'auto' },
 });

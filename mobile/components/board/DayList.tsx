@@ -45,7 +45,6 @@ export function DayList({ office, items, selection, cursorId, actions, header, e
         <BoardDayHeading
           day={row.day}
           items={row.items}
-          weekendZone={weekendZone}
           selection={selection ?? (wide ? NOTHING_SELECTED : null)}
           actions={actions}
         />

@@ -27,7 +27,8 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
   const { width, fontScale } = useWindowDimensions();
   const [offset, setOffset] = useState(0);
   const column = COLUMNS[wide ? 'desk' : 'phone'];
-  const allDays = daysOf(office.plan);
+  const allDays = filter.day ? [filter.day] : daysOf(office.plan);
+  const nothing = filter.day || filter.types.length > 0 ? 'None of these' : 'Nothing planned';
   const fitting = Math.max(
     1,
     Math.floor((Math.min(width, measure.desk) - column.name) / (column.day * fontScale)),
@@ -47,12 +48,12 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
           onPress={openPerson}
           style={[nameColumn, idle && { backgroundColor: palette.amberWash }]}
         >
-          <AppText variant={wide ? 'strong' : 'noteStrong'} numberOfLines={wide ? 1 : 2}>
+          <AppText variant={wide ? 'strong' : 'noteStrong'} numberOfLines={wide || idle ? 1 : 2}>
             {person.displayName}
           </AppText>
           {(wide || idle) && (
             <AppText variant="note" tone="quiet" numberOfLines={1}>
-              {idle ? 'Nothing planned' : person.groups.join(', ')}
+              {idle ? nothing : person.groups.join(', ')}
             </AppText>
           )}
         </Tappable>

@@ -37,7 +37,10 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
 
   const addItem = (): void => {
     const current = shown.find(({ id }) => id === cursorId);
-    actions.create({ assigneeIds: filter.personIds }, current ? dayOf(current) : weekend.startDate);
+    actions.create(
+      { assigneeIds: filter.personIds },
+      current ? dayOf(current) : (filter.day ?? weekend.startDate),
+    );
   };
   useBoardLink(link, items, actions);
   useBoardKeys({

@@ -1,12 +1,12 @@
 import { DateTime } from 'luxon';
-import { lazy, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { isIsoDate, readTypedDate, spellDate } from '@/lib/typing/typedDate';
 import { IconButton } from './IconButton';
-import { OnDemand } from './OnDemand';
+import { loadedOnDemand } from './loadedOnDemand';
 import { ParsedField, type ParsedFieldProps } from './ParsedField';
 import { Sheet } from './Sheet';
 
-const MonthPicker = lazy(() => import('./MonthPicker'));
+const MonthPicker = loadedOnDemand(() => import('./MonthPicker'));
 
 interface Props extends ParsedFieldProps {
   /** The date that an empty field's calendar opens on, and that settles a missing year. */
@@ -39,18 +39,16 @@ export function DateField({ near, min, max, ...field }: Props): ReactElement {
         {...field}
       />
       <Sheet open={picking} title={field.label} small onClose={() => setPicking(false)}>
-        <OnDemand>
-          <MonthPicker
-            chosen={chosen}
-            opensOn={chosen ?? anchor}
-            min={min}
-            max={max}
-            onPick={(date) => {
-              field.onChange(date);
-              setPicking(false);
-            }}
-          />
-        </OnDemand>
+        <MonthPicker
+          chosen={chosen}
+          opensOn={chosen ?? anchor}
+          min={min}
+          max={max}
+          onPick={(date) => {
+            field.onChange(date);
+            setPicking(false);
+          }}
+        />
       </Sheet>
     </>
   );

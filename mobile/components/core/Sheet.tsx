@@ -1,13 +1,13 @@
-import { lazy, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { measure, radius, space, usePalette } from '@/theme';
 import { Dialog } from './Dialog';
-import { OnDemand } from './OnDemand';
+import { loadedOnDemand } from './loadedOnDemand';
 import { SheetBody, type SheetContent } from './SheetBody';
 
-const DraggableSheet = lazy(() => import('./DraggableSheet'));
+const DraggableSheet = loadedOnDemand(() => import('./DraggableSheet'));
 
 interface Props extends SheetContent {
   open: boolean;
@@ -36,9 +36,7 @@ export function Sheet({ open, small = false, ...content }: Props): ReactElement 
             <SheetBody {...content} />
           </View>
         ) : (
-          <OnDemand>
-            <DraggableSheet {...content} />
-          </OnDemand>
+          <DraggableSheet {...content} />
         )}
       </KeyboardAvoidingView>
     </Dialog>

@@ -16,6 +16,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Initials } from './Initials';
 export { ListRow } from './ListRow';
+export { loadedOnDemand } from './loadedOnDemand';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
 export { OnDemand } from './OnDemand';

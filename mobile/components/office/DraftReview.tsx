@@ -35,7 +35,7 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
     <>
       <Checkbox
         label="Post to chat"
-        detail="Tells the weekend’s chat that the plan changed."
+        detail="Adds a notice to the weekend’s chat."
         checked={postToChat}
         onChange={setPostToChat}
       />

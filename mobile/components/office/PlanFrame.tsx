@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { ErrorState, LoadingState, ScreenFrame } from '@/components/core';
+import { ErrorState, LoadingState, Notice, ScreenFrame } from '@/components/core';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
-import { errorWords } from '@/lib/api/errors';
+import { ApiError, errorWords } from '@/lib/api/errors';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DraftBar } from './DraftBar';
 import { OfflineEditsNotice } from './OfflineEditsNotice';
@@ -11,6 +11,8 @@ interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'children' | 'b
   children: (office: OfficeView) => ReactNode;
 }
 
+const isServerFault = (error: Error | null): boolean => error instanceof ApiError && error.status >= 500;
+
 /** The frame of an Office screen about one weekend: its name, the states of loading it, and the draft bar. */
 export function PlanFrame({ weekendId, children, footer, ...frame }: Props): ReactElement {
   const { office, error, refetch } = useOfficePlan(weekendId);
@@ -18,7 +20,17 @@ export function PlanFrame({ weekendId, children, footer, ...frame }: Props): Rea
     <ScreenFrame
       label={office?.plan.weekend.name ?? 'Office'}
       {...frame}
-      banner={<OfflineEditsNotice />}
+      banner={
+        office && isServerFault(error) ? (
+          <Notice
+            tone="red"
+            message="This may be out of date: the server could not refresh it."
+            action={{ label: 'Try again', onPress: refetch }}
+          />
+        ) : (
+          <OfflineEditsNotice />
+        )
+      }
       footer={
         office &&
         (office.drafting || footer) && (

@@ -9,20 +9,21 @@ import { dayOf } from './boardDays';
 export interface BoardFilter {
   search: string;
   types: ItemType[];
+  day: string | null;
   /** People chosen one by one or by group. */
   personIds: string[];
   /** Only items that nobody is on, and only people with nothing. */
   gapsOnly: boolean;
 }
 
-export const NO_FILTER: BoardFilter = { search: '', types: [], personIds: [], gapsOnly: false };
+export const NO_FILTER: BoardFilter = { search: '', types: [], day: null, personIds: [], gapsOnly: false };
 
-export function filterCount({ search, types, personIds, gapsOnly }: BoardFilter): number {
-  return [search.trim(), types.length, personIds.length, gapsOnly].filter(Boolean).length;
+export function filterCount({ search, types, day, personIds, gapsOnly }: BoardFilter): number {
+  return [search.trim(), types.length, day, personIds.length, gapsOnly].filter(Boolean).length;
 }
 
-const isOfType = ({ types }: BoardFilter, item: PlanItem): boolean =>
-  types.length === 0 || types.includes(item.type);
+const isOfTypeAndDay = ({ types, day }: BoardFilter, item: PlanItem): boolean =>
+  (types.length === 0 || types.includes(item.type)) && (day === null || day === dayOf(item));
 
 function textOf(item: PlanItem): string {
   return [
@@ -52,7 +53,7 @@ export function itemsShown(
   return items
     .filter(
       (item) =>
-        isOfType(filter, item) &&
+        isOfTypeAndDay(filter, item) &&
         (!filter.gapsOnly || item.assigneeIds.length === 0) &&
         (wanted.size === 0 || item.assigneeIds.some((id) => wanted.has(id))) &&
         (!search || item.assigneeIds.some((id) => named.has(id)) || matchesSearch(textOf(item), search)),
@@ -93,7 +94,7 @@ export function gridRows(plan: Plan, people: readonly Person[], filter: BoardFil
       .filter((person) => namedIn(person, filter.search))
       .map((person) => [person.id, { person, itemsByDay: new Map(), nights: new Set() }]),
   );
-  for (const item of plan.items.filter((candidate) => isOfType(filter, candidate)).sort(byStart)) {
+  for (const item of plan.items.filter((candidate) => isOfTypeAndDay(filter, candidate)).sort(byStart)) {
     for (const userId of item.assigneeIds) {
       const row = rows.get(userId);
       if (row) appendTo(row.itemsByDay, dayOf(item), item);

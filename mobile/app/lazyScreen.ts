@@ -1,0 +1,1 @@
+export { loadedOnDemand as lazyScreen } from '@/components/core/loadedOnDemand';
