@@ -1,4 +1,195 @@
-import type { Api } from '../platform/api';
+import {
+  announcementReceiptsSchema,
+  catchUpQuerySchema,
+  catchUpSchema,
+  messageParamsSchema,
+  messageSchema,
+  muteSchema,
+  newMessageSchema,
+  pageQuerySchema,
+  readMarkSchema,
+  rosterSchema,
+  searchQuerySchema,
+  threadEntrySchema,
+  unreadCountSchema,
+} from '@crew-travel/contract/chat';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common';
+import { z } from 'zod';
+import { requireWeekend } from '../access/scope';
+import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { confirmAnnouncement, receiptsOf, requireAnnouncement } from './announcements';
+import { deliverFromOtherProcesses } from './delivery';
+import { pageOf, searchThread } from './messageQueries';
+import { deleteMessage, postMessage, postPlanNotice } from './posting';
+import { remindWaiting, sendChatPushes } from './pushes';
+import { readerOf, rosterOf } from './readers';
+import { catchUp, markRead, setMuted, unreadCounts } from './readState';
+import { serveChatSocket } from './socketEvents';
 
-export function addChat(_api: Api, _services: Services): void {}
+const person = { access: 'person' } as const;
+const office = { access: 'office' } as const;
+const ofThread = { params: idParamsSchema, response: { 200: doneSchema } };
+const ofMessage = { params: messageParamsSchema, response: { 200: doneSchema } };
+
+function addMessageRoutes(api: Api, services: Services): void {
+  const { db } = services;
+  api.get(
+    '/weekends/:id/messages',
+    {
+      config: person,
+      schema: {
+        ...ofThread,
+        summary: 'A page of the thread, in order',
+        querystring: pageQuerySchema,
+        response: { 200: z.array(threadEntrySchema) },
+      },
+    },
+    async ({ viewer, params, query }) => {
+      await requireWeekend(db, viewer, params.id);
+      return pageOf(db, readerOf(viewer), params.id, query);
+    },
+  );
+  api.get(
+    '/weekends/:id/messages/search',
+    {
+      config: person,
+      schema: {
+        ...ofThread,
+        summary: 'Search the thread, newest first',
+        querystring: searchQuerySchema,
+        response: { 200: z.array(messageSchema) },
+      },
+    },
+    async ({ viewer, params, query }) => {
+      await requireWeekend(db, viewer, params.id);
+      return searchThread(db, readerOf(viewer), params.id, query);
+    },
+  );
+  api.post(
+    '/messages',
+    {
+      config: person,
+      schema: {
+        summary: 'Send a message or an announcement',
+        body: newMessageSchema,
+        response: { 201: messageSchema },
+      },
+    },
+    async ({ viewer, body }, reply) => reply.code(201).send(await postMessage(services, viewer, body)),
+  );
+  api.delete(
+    '/weekends/:id/messages/:seq',
+    { config: person, schema: { ...ofMessage, summary: "Delete one's own message or, for the office, any" } },
+    ({ viewer, params }) => deleteMessage(services, viewer, params.id, params.seq).then(() => DONE),
+  );
+}
+
+function addAnnouncementRoutes(api: Api, services: Services): void {
+  const { db } = services;
+  api.post(
+    '/weekends/:id/messages/:seq/got-it',
+    { config: person, schema: { ...ofMessage, summary: 'Confirm an announcement' } },
+    ({ viewer, params }) => confirmAnnouncement(services, viewer, params.id, params.seq).then(() => DONE),
+  );
+  api.get(
+    '/weekends/:id/messages/:seq/receipts',
+    {
+      config: office,
+      schema: {
+        ...ofMessage,
+        summary: 'Who has confirmed an announcement',
+        response: { 200: announcementReceiptsSchema },
+      },
+    },
+    async ({ viewer, params }) =>
+      receiptsOf(db, await requireAnnouncement(db, viewer, params.id, params.seq)),
+  );
+  api.post(
+    '/weekends/:id/messages/:seq/remind',
+    {
+      config: office,
+      schema: {
+        ...ofMessage,
+        summary: 'Remind those who have not confirmed',
+        response: { 200: z.object({ reminded: z.number() }) },
+      },
+    },
+    async ({ viewer, params: { id, seq } }) => ({
+      reminded: await remindWaiting(services, viewer, { weekendId: id, seq }),
+    }),
+  );
+}
+
+function addReaderRoutes(api: Api, services: Services): void {
+  const { db } = services;
+  api.get(
+    '/chat/unread',
+    {
+      config: person,
+      schema: { summary: 'Unread counts by weekend', response: { 200: z.array(unreadCountSchema) } },
+    },
+    ({ viewer }) => unreadCounts(db, viewer),
+  );
+  api.get(
+    '/weekends/:id/chat',
+    {
+      config: person,
+      schema: {
+        ...ofThread,
+        summary: 'Open the thread, or catch up with it',
+        querystring: catchUpQuerySchema,
+        response: { 200: catchUpSchema },
+      },
+    },
+    async ({ viewer, params, query }) => {
+      await requireWeekend(db, viewer, params.id);
+      return catchUp(services, viewer, params.id, query);
+    },
+  );
+  api.get(
+    '/weekends/:id/thread-people',
+    {
+      config: person,
+      schema: { ...ofThread, summary: 'Whom one can mention', response: { 200: rosterSchema } },
+    },
+    async ({ viewer, params }) => {
+      await requireWeekend(db, viewer, params.id);
+      return rosterOf(db, params.id, viewer.personId);
+    },
+  );
+  api.post(
+    '/weekends/:id/chat/read',
+    {
+      config: person,
+      schema: { ...ofThread, summary: 'Move the read position forward', body: readMarkSchema },
+    },
+    async ({ viewer, params, body }) => {
+      await requireWeekend(db, viewer, params.id);
+      await markRead(services, viewer, params.id, body.seq);
+      return DONE;
+    },
+  );
+  api.put(
+    '/weekends/:id/chat/mute',
+    {
+      config: person,
+      schema: { ...ofThread, summary: "Mute or unmute ordinary chat's pushes", body: muteSchema },
+    },
+    async ({ viewer, params, body }) => {
+      await requireWeekend(db, viewer, params.id);
+      await setMuted(services, viewer, params.id, body.muted);
+      return DONE;
+    },
+  );
+}
+
+export function addChat(api: Api, services: Services): void {
+  addMessageRoutes(api, services);
+  addAnnouncementRoutes(api, services);
+  addReaderRoutes(api, services);
+  services.io.on('connection', (socket) => serveChatSocket(services, socket));
+  services.events.on('planChanged', (trx, change) => postPlanNotice(services, trx, change));
+  deliverFromOtherProcesses(services);
+  sendChatPushes(services);
+}

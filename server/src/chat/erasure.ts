@@ -1,0 +1,72 @@
+import type { Mention } from '@crew-travel/contract/chat';
+import { withoutMentionsOf } from '@crew-travel/contract/mentions';
+import { foldText } from '@crew-travel/contract/names';
+import type { Trx } from '../platform/database';
+import type { Services } from '../platform/services';
+import { appendEntry, EMPTIED, lockThread } from './threadLog';
+
+async function eraseMentions(trx: Trx, weekendId: string, userId: string): Promise<number> {
+  const mentioning = await trx
+    .selectFrom('messages')
+    .select(['seq', 'body', 'mentions'])
+    .where('weekendId', '=', weekendId)
+    .where('mentions', 'like', `%"${userId}"%`)
+    .execute();
+  for (const row of mentioning) {
+    const { body, mentions } = withoutMentionsOf(userId, row.body, JSON.parse(row.mentions) as Mention[]);
+    await trx
+      .updateTable('messages')
+      .set({ body, searchText: foldText(body), mentions: JSON.stringify(mentions) })
+      .where('weekendId', '=', weekendId)
+      .where('seq', '=', row.seq)
+      .execute();
+  }
+  return mentioning.length;
+}
+
+/**
+ * Empties a person's messages and takes their name out of others' mentions. Each thread that knew them gets
+ * an `erasure` entry, on which phones drop their copy and read it afresh.
+ */
+export async function eraseFromChat(services: Services, trx: Trx, userId: string): Promise<void> {
+  const threads = await trx
+    .selectFrom('threads')
+    .innerJoin('weekends', 'id', 'weekendId')
+    .select('weekendId')
+    .where('teamId', '=', trx.selectFrom('users').select('teamId').where('id', '=', userId))
+    .orderBy('weekendId')
+    .execute();
+  const travelled = await trx
+    .selectFrom('travellers')
+    .select('weekendId')
+    .where('userId', '=', userId)
+    .execute();
+
+  for (const { weekendId } of threads) {
+    await lockThread(trx, weekendId);
+    await trx
+      .updateTable('messages')
+      .set(EMPTIED)
+      .where('weekendId', '=', weekendId)
+      .where('senderId', '=', userId)
+      // A plan notice that they published holds other people's changes and none of their words.
+      .where('kind', 'in', ['text', 'announcement'])
+      .execute();
+    const mentions = await eraseMentions(trx, weekendId, userId);
+    const written = trx.selectFrom('messages').select('seq').where('weekendId', '=', weekendId);
+    const wasKnown =
+      mentions > 0 ||
+      travelled.some((trip) => trip.weekendId === weekendId) ||
+      (await written.where('senderId', '=', userId).limit(1).executeTakeFirst());
+    if (wasKnown) await appendEntry(services, trx, { weekendId, kind: 'erasure', senderId: userId });
+  }
+
+  for (const table of ['messageReceipts', 'readPositions'] as const) {
+    await trx
+      .deleteFrom(table)
+      .where((row) => row.or([row('userId', '=', userId), row('readerId', '=', userId)]))
+      .execute();
+  }
+  await trx.deleteFrom('messageAudiences').where('userId', '=', userId).execute();
+  await trx.deleteFrom('threadMutes').where('readerId', '=', userId).execute();
+}

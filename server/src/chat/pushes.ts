@@ -1,0 +1,151 @@
+import type { Mention } from '@crew-travel/contract/chat';
+import { senderLabel } from '@crew-travel/contract/chatRules';
+import { isMentioned } from '@crew-travel/contract/mentions';
+import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time';
+import type { Viewer } from '../access/viewer';
+import { definePush, notify, pushPlatforms, type Push } from '../notifications/notify';
+import { readingFor } from '../plan/planReading';
+import { spendAllowance } from '../platform/allowances';
+import { inTransaction, type Db, type Trx } from '../platform/database';
+import { notFound } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { hintPeople } from '../realtime/hints';
+import { receiptsOf, requireAnnouncement } from './announcements';
+import { messagesOf, type NamedRow } from './messageQueries';
+import { audienceOf, mayRead, threadMembers, threadReaders } from './readers';
+import { readSeqOf } from './readState';
+
+const FAN_OUT_JOB = 'chatPushes';
+
+interface Posted {
+  weekendId: string;
+  seq: number;
+}
+
+type Reason = 'chat' | 'mention' | 'announcement' | 'reminder';
+
+/** The sockets that have a thread on screen. */
+export function watchingRoom(weekendId: string): string {
+  return `watching:${weekendId}`;
+}
+
+function standingMessage(db: Db, { weekendId, seq }: Posted): Promise<NamedRow | undefined> {
+  return messagesOf(db, weekendId).where('seq', '=', seq).where('deleted', '=', 0).executeTakeFirst();
+}
+
+const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services, subject, { accountId }) => {
+  const { db } = services;
+  const { weekendId, seq, reason } = subject;
+  const message = await standingMessage(db, subject);
+  const weekend = await db
+    .selectFrom('weekends')
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .select(['weekends.name', 'teamId', 'stamp as teamStamp'])
+    .where('weekends.id', '=', weekendId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!message || !weekend) return undefined;
+  const audience = await audienceOf(db, message);
+  const reader = (await threadReaders(db, weekendId, accountId)).find((view) => mayRead(view, audience));
+  if (!reader || (reason !== 'reminder' && (await readSeqOf(db, reader, weekendId)) >= seq)) return undefined;
+
+  const item =
+    message.itemId && (await readingFor(services, weekend, weekendId)).itemById.get(message.itemId);
+  const card =
+    item && item.assigneeIds.includes(reader.personId)
+      ? `${item.title}, ${instantInWords(item.start.at, item.start.zone)}\n`
+      : '';
+  const titles: Record<Reason, string> = {
+    chat: weekend.name,
+    mention: `Mentioned in ${weekend.name}`,
+    announcement: `Announcement · ${weekend.name}`,
+    reminder: `Please confirm · ${weekend.name}`,
+  };
+  return {
+    title: titles[reason],
+    body: `${card}${senderLabel(message)}: ${message.body}`,
+    target: { opens: 'chat', weekendId, personId: reader.personId },
+    // Ordinary chat shares one notification, and never replaces one that asks for attention.
+    collapseKey: reason === 'chat' ? weekendId : `${weekendId} ${seq}`,
+  } satisfies Push;
+});
+
+async function accountsWatching({ io }: Services, weekendId: string): Promise<Set<string>> {
+  const room = watchingRoom(weekendId);
+  // When another process does not answer, a push too many is better than one too few.
+  const sockets = await io
+    .in(room)
+    .fetchSockets()
+    .catch(() => io.local.in(room).fetchSockets());
+  return new Set(sockets.map(({ data }) => (data as Viewer).accountId));
+}
+
+async function mentionedIn(db: Db, message: NamedRow): Promise<Set<string>> {
+  const mentions = JSON.parse(message.mentions) as Mention[];
+  const members = mentions.length > 0 ? await threadMembers(db, message.weekendId) : [];
+  return new Set(members.filter(({ id, groups }) => isMentioned(mentions, id, groups)).map(({ id }) => id));
+}
+
+/** One push for each account, however many of its drivers are in the party. */
+async function fanOut(services: Services, posted: Posted): Promise<void> {
+  const { db } = services;
+  const { weekendId } = posted;
+  const message = await standingMessage(db, posted);
+  if (!message) return;
+  const audience = await audienceOf(db, message);
+  const mentioned = await mentionedIn(db, message);
+  const watching = await accountsWatching(services, weekendId);
+  const mutes = await db
+    .selectFrom('threadMutes')
+    .select('readerId')
+    .where('weekendId', '=', weekendId)
+    .execute();
+  const muted = new Set(mutes.map(({ readerId }) => readerId));
+
+  const reasons = new Map<string, Reason>();
+  for (const reader of await threadReaders(db, weekendId)) {
+    const { accountId, personId } = reader;
+    if (accountId === message.senderId || watching.has(accountId) || !mayRead(reader, audience)) continue;
+    if (message.kind === 'announcement' && (audience?.has(personId) ?? true))
+      reasons.set(accountId, 'announcement');
+    else if (mentioned.has(personId)) reasons.set(accountId, 'mention');
+    else if (!muted.has(accountId) && !reasons.has(accountId)) reasons.set(accountId, 'chat');
+  }
+  await inTransaction(db, async (trx) => {
+    for (const reason of new Set(reasons.values())) {
+      const accounts = [...reasons.keys()].filter((accountId) => reasons.get(accountId) === reason);
+      await notify(services, trx, chatPush, { accounts }, { ...posted, reason });
+    }
+  });
+}
+
+/** One row in the sender's transaction; who gets a push is worked out after they have their answer. */
+export async function queuePushes(services: Services, trx: Trx, posted: Posted): Promise<void> {
+  if (pushPlatforms(services).length > 0)
+    await services.jobs.add(trx, { kind: FAN_OUT_JOB, payload: posted });
+}
+
+export function sendChatPushes(services: Services): void {
+  services.jobs.handle<Posted>(FAN_OUT_JOB, (posted) => fanOut(services, posted));
+}
+
+/** Pushes an announcement again to those who have not confirmed it, and gives their number. */
+export async function remindWaiting(services: Services, viewer: Viewer, posted: Posted): Promise<number> {
+  const { weekendId, seq } = posted;
+  const announcement = await requireAnnouncement(services.db, viewer, weekendId, seq);
+  if (announcement.deleted) throw notFound('announcement');
+  await spendAllowance(services, {
+    name: `remind ${weekendId} ${seq}`,
+    times: 1,
+    perMs: MINUTE_MS,
+    whenSpent: 'They were reminded less than a minute ago.',
+  });
+  const watching = await accountsWatching(services, weekendId);
+  return inTransaction(services.db, async (trx) => {
+    const waiting = (await receiptsOf(trx, announcement)).waiting.map(({ id }) => id);
+    const accounts = waiting.filter((id) => id !== viewer.accountId && !watching.has(id));
+    await notify(services, trx, chatPush, { accounts }, { ...posted, reason: 'reminder' });
+    await hintPeople(services, trx, waiting, { topic: 'chat', weekendId });
+    return waiting.length;
+  });
+}

@@ -1,0 +1,105 @@
+import type { Roster } from '@crew-travel/contract/chat';
+import { byDisplayName } from '@crew-travel/contract/names';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Reader } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import type { Db } from '../platform/database';
+import type { Tables } from '../platform/tables';
+import type { MessageRow } from './tables';
+
+/** An account reading a thread, as itself or for a driver. */
+export interface ThreadReader extends Reader {
+  isOffice: boolean;
+}
+
+/** "View as" shows the person's own read position and pins. */
+export function readerOf({ accountId, personId, isOffice, acting }: Viewer): ThreadReader {
+  return { accountId: acting === 'viewAs' ? personId : accountId, personId, isOffice };
+}
+
+/** The travel party, without those who have left the team. */
+export function partyMembers(db: Db, weekendId: string): SelectQueryBuilder<Tables, 'users', object> {
+  const party = db.selectFrom('travellers').select('userId').where('weekendId', '=', weekendId);
+  return db
+    .selectFrom('users')
+    .where('users.id', 'in', party.where('inParty', '=', 1))
+    .where('deactivatedAt', 'is', null);
+}
+
+function coordinators(db: Db, weekendId: string): SelectQueryBuilder<Tables, 'users', object> {
+  return db
+    .selectFrom('users')
+    .where('teamId', '=', db.selectFrom('weekends').select('teamId').where('id', '=', weekendId))
+    .where('role', '=', 'coordinator')
+    .where('deactivatedAt', 'is', null);
+}
+
+/** Everyone who may read a thread at this moment. An account's own view comes before its drivers'. */
+export async function threadReaders(
+  db: Db,
+  weekendId: string,
+  onlyAccountId?: string,
+): Promise<ThreadReader[]> {
+  const crew = partyMembers(db, weekendId).where('role', '!=', 'coordinator');
+  const [own, office] = [crew, coordinators(db, weekendId)].map((people) =>
+    (onlyAccountId ? people.where('id', '=', onlyAccountId) : people).select('id').execute(),
+  );
+  const managers = db
+    .selectFrom('representations')
+    .innerJoin('travellers', 'userId', 'driverId')
+    .select(['managerId', 'driverId'])
+    .where('weekendId', '=', weekendId)
+    .where('inParty', '=', 1)
+    .$if(onlyAccountId !== undefined, (query) => query.where('managerId', '=', onlyAccountId ?? ''))
+    .orderBy('driverId')
+    .execute();
+  const [ownRows = [], officeRows = [], managerRows] = await Promise.all([own, office, managers]);
+  return [
+    ...ownRows.map(({ id }) => ({ accountId: id, personId: id, isOffice: false })),
+    ...officeRows.map(({ id }) => ({ accountId: id, personId: id, isOffice: true })),
+    ...managerRows.map((row) => ({ accountId: row.managerId, personId: row.driverId, isOffice: false })),
+  ];
+}
+
+/** The people to whom a message is addressed, or undefined when it is for everyone. */
+export async function audienceOf(
+  db: Db,
+  { weekendId, audienceSeq }: Pick<MessageRow, 'weekendId' | 'audienceSeq'>,
+): Promise<Set<string> | undefined> {
+  if (audienceSeq === null) return undefined;
+  const rows = await db
+    .selectFrom('messageAudiences')
+    .select('userId')
+    .where('weekendId', '=', weekendId)
+    .where('seq', '=', audienceSeq)
+    .execute();
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+export function mayRead(reader: ThreadReader, audience: Set<string> | undefined): boolean {
+  return reader.isOffice || !audience || audience.has(reader.personId);
+}
+
+export interface ThreadMember {
+  id: string;
+  displayName: string;
+  groups: string[];
+}
+
+export async function threadMembers(db: Db, weekendId: string): Promise<ThreadMember[]> {
+  const columns = ['id', 'displayName', 'groups'] as const;
+  const rows = await partyMembers(db, weekendId)
+    .select(columns)
+    .union(coordinators(db, weekendId).select(columns))
+    .execute();
+  return rows.map((row) => ({ ...row, groups: JSON.parse(row.groups) as string[] }));
+}
+
+export async function rosterOf(db: Db, weekendId: string, personId: string): Promise<Roster> {
+  const members = await threadMembers(db, weekendId);
+  return {
+    people: members.map(({ id, displayName }) => ({ id, displayName })).sort(byDisplayName),
+    groups: [...new Set(members.flatMap(({ groups }) => groups))].sort(),
+    ownGroups: members.find(({ id }) => id === personId)?.groups ?? [],
+  };
+}

@@ -1,0 +1,39 @@
+import type { Message } from '@crew-travel/contract/chat';
+import type { Flag, JsonText } from '../platform/tables';
+
+export interface MessageRow {
+  weekendId: string;
+  seq: number;
+  id: string;
+  kind: Message['kind'];
+  senderId: string;
+  forId: string | null;
+  clientId: string;
+  body: string;
+  /** The body in lower case without accents. */
+  searchText: string;
+  mentions: JsonText;
+  sentAt: string;
+  writtenAt: string | null;
+  deleted: Flag;
+  /** What a reply answers, or a deletion empties. */
+  targetSeq: number | null;
+  /** The message whose rows in `messageAudiences` say who may read this one. Null for everyone. */
+  audienceSeq: number | null;
+  audienceName: string | null;
+  itemId: string | null;
+  /** A plan notice stores no words: each reader's lines come from their revision. */
+  changeSetId: string | null;
+}
+
+// `userId` is whose view of the thread it is, and `readerId` the account: that person, or a manager of theirs.
+declare module '../platform/tables' {
+  interface Tables {
+    threads: { weekendId: string; lastSeq: number };
+    messages: MessageRow;
+    messageAudiences: { weekendId: string; seq: number; userId: string };
+    messageReceipts: { weekendId: string; seq: number; userId: string; readerId: string };
+    readPositions: { weekendId: string; userId: string; readerId: string; readSeq: number };
+    threadMutes: { weekendId: string; readerId: string };
+  }
+}
