@@ -5,4 +5,8 @@ export const roomOfficeRoutes = {
     screen: lazyScreen(() => import('../office/OfficeRoomsScreen')),
     linking: 'office/weekends/:weekendId/rooms',
   },
+  OfficeSharing: {
+    screen: lazyScreen(() => import('../office/OfficeSharingScreen')),
+    linking: 'office/sharing',
+  },
 };

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/core';
+import { useQueue } from '@/hooks/useQueue';
+import { roomNumberKind } from '@/lib/rooms/queueKinds';
+
+/** Shown apart from the stays, because the room that a number was meant for may be gone. */
+export function RefusedNumbers({ weekendId }: { weekendId: string }): ReactElement {
+  const { entries, discard } = useQueue(roomNumberKind);
+  return (
+    <>
+      {entries.map(
+        ({ id, payload, refusal }) =>
+          refusal &&
+          payload.weekendId === weekendId && (
+            <Notice
+              key={id}
+              tone="red"
+              title={`Room number ${payload.roomNumber} was not saved`}
+              message={refusal.message}
+              action={{ label: 'Dismiss', onPress: () => void discard(id) }}
+            />
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { fillRooms } from '@crew-travel/contract/fillRooms';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionButton, AppText, Checkbox, ErrorState, LoadingState, Notice, Sheet } from '@/components/core';
+import { usePairings } from '@/hooks/api/useRooming';
+import { useFillDraft } from '@/hooks/rooming/useFillDraft';
+import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
+import { errorWords } from '@/lib/api/errors';
+import { counted, countedPeople } from '@/lib/office/counted';
+import { isOnTeam } from '@/lib/office/peopleWords';
+import { FillOutcome } from './FillOutcome';
+
+export function FillSheet({ desk }: { desk: RoomingDesk }): ReactElement {
+  const navigation = useNavigation();
+  const { office, marks, board, waiting, rules } = desk;
+  const { plan, people } = office;
+  const { data: pairings, error, refetch } = usePairings();
+  const { propose, busy } = useFillDraft(office);
+  const [includeLocals, setIncludeLocals] = useState(false);
+  // A hotel in another zone is a stop on the way.
+  const [hotelIds, setHotelIds] = useState(() =>
+    plan.hotels.filter(({ zone }) => !zone || zone === plan.weekend.timezone).map(({ id }) => id),
+  );
+  const close = (): void => desk.open(null);
+
+  const filling = useMemo(
+    () =>
+      pairings &&
+      fillRooms(plan, {
+        marks,
+        includeLocals,
+        pairedBefore: pairings.map(({ userIds }) => userIds),
+        hotelIds: new Set(hotelIds),
+        departed: new Set(people.filter((person) => !isOnTeam(person)).map(({ id }) => id)),
+      }),
+    [plan, people, marks, pairings, hotelIds, includeLocals],
+  );
+  const locals = waiting.filter(({ local }) => local).length;
+  const unmarked = new Set(
+    waiting
+      .filter(({ local }) => includeLocals || !local)
+      .map(({ userId }) => rules.marksOf(userId))
+      .filter(({ single, sharingGroup, usualRoommateId }) => !single && !sharingGroup && !usualRoommateId)
+      .map(({ userId }) => userId),
+  ).size;
+  const openMarks = (): void => {
+    close();
+    navigation.navigate('OfficeSharing');
+  };
+
+  return (
+    <Sheet
+      open
+      label="Goes into your draft"
+      title="Fill the rooms"
+      onClose={close}
+      footer={
+        <ActionButton
+          label="Propose these rooms"
+          disabled={!filling?.placed.length}
+          busy={busy}
+          onPress={async () => filling && (await propose(filling.plan)) && close()}
+        />
+      }
+    >
+      <AppText tone="quiet">
+        Nights come from each person’s flights. Nobody who has a bed is moved, and nobody is told until you
+        publish.
+      </AppText>
+      <View>
+        {board.hotels.map(({ hotel: { id, name }, rooms }) => (
+          <Checkbox
+            key={id}
+            label={name}
+            detail={counted(rooms.length, 'room')}
+            checked={hotelIds.includes(id)}
+            onChange={(checked) =>
+              setHotelIds(checked ? [...hotelIds, id] : hotelIds.filter((other) => other !== id))
+            }
+          />
+        ))}
+        {locals > 0 && (
+          <Checkbox
+            label={`Include ${countedPeople(locals)} with no flight`}
+            detail="They get the weekend’s nights."
+            checked={includeLocals}
+            onChange={setIncludeLocals}
+          />
+        )}
+      </View>
+      {unmarked > 0 && (
+        <Notice
+          message={`${countedPeople(unmarked)} in no sharing group will share only with a past roommate.`}
+          action={{ label: 'Who shares', onPress: openMarks }}
+        />
+      )}
+      {filling ? (
+        <FillOutcome filling={filling} nameOf={office.nameOf} />
+      ) : error ? (
+        <ErrorState message={errorWords(error)} onRetry={refetch} />
+      ) : (
+        <LoadingState />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { nightCount, type Nights } from '@crew-travel/contract/roomNights';
+import { counted } from '../office/counted';
+import { dateText, monthText } from '../time/formats';
+
+/** "2 Jul" */
+export function shortDateText(date: string): string {
+  return `${Number(date.slice(8))} ${monthText(date)}`;
+}
+
+/** "Thu 1 Jul – Mon 5 Jul · 4 nights" */
+export function nightsText(nights: Nights): string {
+  return `${dateText(nights.checkIn)} – ${dateText(nights.checkOut)} · ${counted(nightCount(nights), 'night')}`;
+}
