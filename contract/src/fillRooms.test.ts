@@ -4,7 +4,7 @@ import { fillRooms } from './fillRooms';
 import { nightsAway } from './nightsAway';
 import { roomFindings } from './roomFindings';
 import { flight, guest, item, july, room, weekendOf } from './rooming.fixtures';
-import { nightsIn } from './roomNights';
+import { holdsNight, nightCount, nightsIn, runsOf } from './roomNights';
 import { noMarks } from './sharingRules';
 
 const BOTH = new Set(['inn', 'lodge']);
@@ -79,6 +79,11 @@ test('a night that the block does not hold goes to another hotel, or is reported
   const plan = weekendOf(trip(['a']), rooms);
   expect(fill(plan).placed).toEqual([guest('a', 2, 5), guest('a', 1, 2)]);
   expect(fill(plan, { hotelIds: new Set(['inn']) }).unplaced).toEqual([guest('a', 1, 2)]);
+});
+
+test('nobody is given an odd night when there is no bed for the rest', () => {
+  const plan = weekendOf(trip(['a']), [room('nearly taken', [guest('b', 2, 5)], { checkOut: july(5) })]);
+  expect(fill(plan)).toMatchObject({ placed: [], unplaced: [guest('a', 1, 5)] });
 });
 
 test('people with no flight get a bed only when asked, from the night before an early start', () => {
@@ -193,7 +198,7 @@ test('a proposal never breaks a bed count or a sharing mark, and moves nobody', 
   expect(sharedNights).toBeGreaterThan(500);
 });
 
-test('whoever is left without a bed is reported, and never while a room stands empty', () => {
+test('whoever is left without a bed is reported, and never while a room stands empty for half of their nights', () => {
   fc.assert(
     fc.property(anyWeekend.map(build), ({ plan, marks, pairedBefore }) => {
       const { plan: filled, unplaced } = fill(plan, { marks, pairedBefore });
@@ -203,10 +208,14 @@ test('whoever is left without a bed is reported, and never while a room stands e
       );
       expect(reported.sort()).toEqual(lacking.sort());
       const inUse = new Set(sleeps(filled).map(({ place, night }) => `${place.id} ${night}`));
-      const spare = filled.rooms.flatMap((place) =>
-        nightsIn(place).filter((night) => !inUse.has(`${place.id} ${night}`)),
-      );
-      expect(unplaced.flatMap(nightsIn).filter((night) => spare.includes(night))).toEqual([]);
+      for (const want of unplaced) {
+        for (const place of filled.rooms) {
+          const spare = nightsIn(place).filter(
+            (night) => holdsNight(want, night) && !inUse.has(`${place.id} ${night}`),
+          );
+          for (const run of runsOf(spare)) expect(2 * nightCount(run)).toBeLessThan(nightCount(want));
+        }
+      }
     }),
     { seed: 5, numRuns: 200 },
   );

@@ -2,8 +2,8 @@ import { nightsAway } from './nightsAway';
 import { appendTo } from './personalPlan';
 import type { Occupancy, Plan, PlanRoom } from './plan';
 import { compareText } from './planRecords';
-import { commonNights, hasBedFor, joinedOccupancies, nightCount, overlaps, peakOf } from './roomNights';
-import { runsOf, spanOf, type Nights } from './roomNights';
+import { commonNights, hasBedFor, holdsNight, joinedOccupancies, nightCount, nightsIn } from './roomNights';
+import { oneNight, overlaps, peakOf, runsOf, spanOf, type Nights } from './roomNights';
 import type { SharingMarks } from './sharing';
 import { pairsIn, sharingRules, type Pair, type SharingRules } from './sharingRules';
 import { Vacancies, type VacancyWish } from './vacancies';
@@ -92,10 +92,13 @@ class Allocation {
     return false;
   }
 
-  /** Nobody is given fewer nights than an empty room could give them. */
+  /** Nobody gets fewer nights than an empty room could give, or an odd night with no bed for the rest. */
   private isBestOffer(want: Occupancy, offer: Nights): boolean {
     const offered = nightCount(commonNights(want, offer));
     if (offered === 0 || offered === nightCount(want)) return offered > 0;
+    const isScrap = 2 * offered < nightCount(want);
+    const hasRoomOn = (night: string) => holdsNight(offer, night) || this.vacancies.best(oneNight(night));
+    if (isScrap && !nightsIn(want).every(hasRoomOn)) return false;
     const elsewhere = this.vacancies.best(want);
     return !elsewhere || offered >= nightCount(commonNights(want, elsewhere));
   }

@@ -1,5 +1,15 @@
 import type { Occupancy, Plan, PlanRoom } from './plan';
-import { covers, holdsNight, nightsIn, nightsInWords, peakOf, roomName, withOccupants } from './roomNights';
+import {
+  covers,
+  hasBedFor,
+  holdsNight,
+  nightsIn,
+  nightsInWords,
+  overlaps,
+  peakOf,
+  roomName,
+  withOccupants,
+} from './roomNights';
 import { pairsIn, type SharingRules } from './sharingRules';
 
 /** Someone's run of nights: in a room, or with no `roomId` while they wait for one. */
@@ -48,6 +58,13 @@ export function brokenMarks(
       .map((id) => `${nameOf(id)} is marked for a single room.`),
   ]);
   return [...new Set(broken)];
+}
+
+/** Whether the room has a bed for the guest, beside nobody whom the marks keep from them. */
+export function suits(room: PlanRoom, guest: Occupancy, rules: SharingRules): boolean {
+  const clashes = ({ userId }: Occupancy): boolean =>
+    rules.keptApart(userId, guest.userId) || [userId, guest.userId].some((id) => rules.marksOf(id).single);
+  return hasBedFor(room, guest) && !room.occupants.some((own) => overlaps(own, guest) && clashes(own));
 }
 
 /** What the office should agree to before an edit by hand goes ahead. Faults that stood before are left out. */

@@ -8,6 +8,10 @@ export interface Nights {
   checkOut: string;
 }
 
+export function oneNight(night: string): Nights {
+  return { checkIn: night, checkOut: addDays(night, 1) };
+}
+
 export function holdsNight({ checkIn, checkOut }: Nights, night: string): boolean {
   return checkIn <= night && night < checkOut;
 }
@@ -52,9 +56,13 @@ export function runsOf(nights: readonly string[]): Nights[] {
   for (const night of nights) {
     const last = runs.at(-1);
     if (last?.checkOut === night) last.checkOut = addDays(night, 1);
-    else runs.push({ checkIn: night, checkOut: addDays(night, 1) });
+    else runs.push(oneNight(night));
   }
   return runs;
+}
+
+export function headCount(beds: readonly { userId: string }[]): number {
+  return new Set(beds.map(({ userId }) => userId)).size;
 }
 
 /** The most people who sleep there on any one night. */

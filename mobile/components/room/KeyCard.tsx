@@ -1,7 +1,7 @@
 import type { Stay } from '@crew-travel/contract/trip';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Card, IconButton, StatusChip } from '@/components/core';
 import { useActing } from '@/hooks/useActing';
 import { useQueue } from '@/hooks/useQueue';
 import { roomNumberKind } from '@/lib/rooms/queueKinds';
@@ -47,18 +47,23 @@ export function KeyCard({ weekendId, stay, standing, leading }: Props): ReactEle
         </AppText>
       </View>
       {number ? (
-        <View accessible>
-          <AppText
-            variant="figure"
-            tone={ink}
-            maxFontSizeMultiplier={1.3}
-            style={number.length > LONGEST_HUGE_NUMBER ? styles.large : styles.huge}
-          >
-            {number}
-          </AppText>
-          <AppText variant="label" tone={quiet}>
-            {stay.roomType ? `Room · ${stay.roomType}` : 'Room'}
-          </AppText>
+        <View style={styles.number}>
+          <View accessible style={styles.figure}>
+            <AppText
+              variant="figure"
+              tone={ink}
+              maxFontSizeMultiplier={1.3}
+              style={number.length > LONGEST_HUGE_NUMBER ? styles.large : styles.huge}
+            >
+              {number}
+            </AppText>
+            <AppText variant="label" tone={quiet}>
+              {stay.roomType ? `Room · ${stay.roomType}` : 'Room'}
+            </AppText>
+          </View>
+          {canEnter && (
+            <IconButton icon="pencil" label="Correct the number" onPress={() => setEntering(true)} />
+          )}
         </View>
       ) : (
         <AppText variant="card" tone={quiet} style={styles.unknown}>
@@ -66,12 +71,12 @@ export function KeyCard({ weekendId, stay, standing, leading }: Props): ReactEle
         </AppText>
       )}
       {unsent && <StatusChip tone="amber" icon="time" label="Pending: sent when you are online" />}
-      {canEnter && (
+      {canEnter && !number && (
         <ActionButton
           compact
           kind={leading ? 'onHero' : 'secondary'}
-          icon={number ? 'pencil' : 'key'}
-          label={number ? 'Correct the number' : 'Enter the room number'}
+          icon="key"
+          label="Enter the room number"
           onPress={() => setEntering(true)}
         />
       )}
@@ -90,6 +95,8 @@ export function KeyCard({ weekendId, stay, standing, leading }: Props): ReactEle
 const styles = StyleSheet.create({
   card: { borderRadius: radius.hero, padding: 20 },
   lines: { gap: space.xs },
+  number: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  figure: { flex: 1 },
   huge: { fontSize: 64, lineHeight: 74, letterSpacing: -2 },
   large: { fontSize: 32, lineHeight: 42 },
   unknown: { paddingVertical: space.sm },

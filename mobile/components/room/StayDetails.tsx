@@ -3,7 +3,8 @@ import type { Stay } from '@crew-travel/contract/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
-import { nightsText, shortDateText } from '@/lib/rooms/nightWords';
+import { counted } from '@/lib/office/counted';
+import { shortDateText } from '@/lib/rooms/nightWords';
 import type { Standing } from '@/lib/rooms/stayOrder';
 import { space } from '@/theme';
 import { HotelAddress } from './HotelAddress';
@@ -20,7 +21,9 @@ interface Props {
 
 function sharingText(stay: Stay, { from, to }: Stay['roommates'][number]): string {
   const throughout = from === stay.checkIn && to === stay.checkOut;
-  return `Roommate · ${throughout ? 'the whole stay' : nightsText({ checkIn: from, checkOut: to })}`;
+  if (throughout) return 'Roommate for the whole stay';
+  const shared = nightCount({ checkIn: from, checkOut: to });
+  return `Roommate for ${counted(shared, 'night')}, ${shortDateText(from)} – ${shortDateText(to)}`;
 }
 
 export function StayDetails(props: Props): ReactElement {

@@ -1,13 +1,11 @@
 import type { Filling } from '@crew-travel/contract/fillRooms';
-import type { Occupancy } from '@crew-travel/contract/plan';
+import { headCount } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { AppText, FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 import { nightsText } from '@/lib/rooms/nightWords';
 
 const MOST_NAMED = 12;
-
-const peopleIn = (beds: Occupancy[]): number => new Set(beds.map(({ userId }) => userId)).size;
 
 /** What a proposal would do, before it is made. */
 export function FillOutcome({ filling, nameOf }: { filling: Filling; nameOf: NameOf }): ReactElement {
@@ -17,8 +15,8 @@ export function FillOutcome({ filling, nameOf }: { filling: Filling; nameOf: Nam
     <>
       <FigureStrip
         figures={[
-          { label: 'Placed', value: peopleIn(placed) },
-          { label: 'Left over', value: peopleIn(unplaced), attention: unplaced.length > 0 },
+          { label: 'Placed', value: headCount([...placed, ...unplaced]) - headCount(unplaced) },
+          { label: 'Left over', value: headCount(unplaced), attention: unplaced.length > 0 },
           {
             label: 'Rooms spare',
             value: plan.rooms.filter(({ occupants }) => occupants.length === 0).length,

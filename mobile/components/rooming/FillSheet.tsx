@@ -1,4 +1,5 @@
 import { fillRooms } from '@crew-travel/contract/fillRooms';
+import { headCount } from '@crew-travel/contract/roomNights';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -37,13 +38,12 @@ export function FillSheet({ desk }: { desk: RoomingDesk }): ReactElement {
     [plan, people, marks, pairings, hotelIds, includeLocals],
   );
   const locals = waiting.filter(({ local }) => local).length;
-  const unmarked = new Set(
+  const unmarked = headCount(
     waiting
       .filter(({ local }) => includeLocals || !local)
       .map(({ userId }) => rules.marksOf(userId))
-      .filter(({ single, sharingGroup, usualRoommateId }) => !single && !sharingGroup && !usualRoommateId)
-      .map(({ userId }) => userId),
-  ).size;
+      .filter(({ single, sharingGroup, usualRoommateId }) => !single && !sharingGroup && !usualRoommateId),
+  );
   const openMarks = (): void => {
     close();
     navigation.navigate('OfficeSharing');

@@ -1,5 +1,4 @@
-import type { Guest } from '@crew-travel/contract/roomMoves';
-import { isSameGuest } from '@crew-travel/contract/roomMoves';
+import { isSameGuest, type Guest } from '@crew-travel/contract/roomMoves';
 import { roomName } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): R
   const { roomId, userId } = guest;
   const besideRoomId = desk.waiting.find((want) => !roomId && isSameGuest(want, guest))?.besideRoomId;
   const beside = office.plan.rooms.find(({ id }) => id === besideRoomId);
+  const oneLine = wide || (!roomId && !beside);
   const minor = { compact: true, kind: 'secondary', disabled: busy } as const;
 
   const buttons = (
@@ -43,13 +43,15 @@ export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): R
         <View aria-live="polite" style={styles.words}>
           <AppText variant="strong">{office.nameOf(userId)}</AppText>
           <AppText variant="note" tone="quiet">
-            {`${nightsText(guest)}${wide ? '. ' : '\n'}Choose a room, or a guest to swap with.`}
+            {wide
+              ? `${nightsText(guest)}. Choose a room, or a guest to swap with.`
+              : 'Tap a room, or a guest to swap with.'}
           </AppText>
         </View>
-        {wide && buttons}
+        {oneLine && buttons}
         <IconButton icon="close" label="Put down" onPress={() => desk.hold(null)} />
       </View>
-      {!wide && buttons}
+      {!oneLine && buttons}
     </Card>
   );
 }

@@ -24,7 +24,10 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
   const filter = useDeferredValue(desk.filter);
   const { nights } = board;
   const labelWidth = LABEL_WIDTH[wide ? 'desk' : 'phone'] * fontScale;
-  const nightWidth = Math.max(measure.touch * fontScale, (width - labelWidth) / Math.max(1, nights.length));
+  const nightWidth = Math.max(
+    measure.touch * fontScale,
+    (width - labelWidth - space.xs) / Math.max(1, nights.length),
+  );
   const layout: GridLayout = { nights, labelWidth, nightWidth, lineHeight: measure.touch * fontScale, wide };
 
   const found = gridRows(board, office, filter, held);
@@ -67,6 +70,9 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
               testID="room-grid"
               data={rows}
               keyExtractor={({ id }) => id}
+              stickyHeaderIndices={
+                wide ? rows.flatMap(({ kind }, index) => (kind === 'hotel' ? [index] : [])) : undefined
+              }
               getItemType={({ kind }) => kind}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}

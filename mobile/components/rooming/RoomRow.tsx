@@ -1,7 +1,7 @@
 import type { PlanRoom } from '@crew-travel/contract/plan';
 import { bedLines } from '@crew-travel/contract/roomingBoard';
-import { brokenMarks } from '@crew-travel/contract/roomMoves';
-import { hasBedFor, holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/roomNights';
+import { brokenMarks, suits } from '@crew-travel/contract/roomMoves';
+import { holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/components/core';
@@ -25,7 +25,7 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
   const { wide, labelWidth, lineHeight } = layout;
   const name = roomName(room);
   const place = held && held.roomId !== room.id ? () => void desk.move(held, room.id) : undefined;
-  const fits = held !== null && place !== undefined && hasBedFor(room, held);
+  const fits = held !== null && place !== undefined && suits(room, held, rules);
   const faults = [
     ...(board.findingsByRoom.get(room.id) ?? []).map(({ message }) => message),
     ...brokenMarks(room, rules, office.nameOf),

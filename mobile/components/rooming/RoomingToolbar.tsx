@@ -1,3 +1,4 @@
+import { headCount } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, Chip, FigureStrip, SearchField } from '@/components/core';
@@ -11,8 +12,7 @@ export function RoomingToolbar({ desk }: { desk: RoomingDesk }): ReactElement {
   const tools = useRoomingTools(desk);
   const { board, filter, setFilter, office, waiting } = desk;
   const { rooms } = office.plan;
-  const peopleIn = (beds: { userId: string }[]): number => new Set(beds.map(({ userId }) => userId)).size;
-  const lacking = peopleIn(waiting.filter(({ local }) => !local));
+  const lacking = headCount(waiting.filter(({ local }) => !local));
 
   return (
     <View style={styles.toolbar}>
@@ -24,7 +24,7 @@ export function RoomingToolbar({ desk }: { desk: RoomingDesk }): ReactElement {
               label: 'Room-nights',
               value: board.hotels.reduce((sum, { roomNights }) => sum + roomNights, 0),
             },
-            { label: 'Guests', value: peopleIn(rooms.flatMap(({ occupants }) => occupants)) },
+            { label: 'Guests', value: headCount(rooms.flatMap(({ occupants }) => occupants)) },
             { label: 'Without a bed', value: lacking, attention: lacking > 0 },
             { label: 'Empty rooms', value: rooms.filter(({ occupants }) => occupants.length === 0).length },
             { label: 'No number yet', value: rooms.filter(({ roomNumber }) => !roomNumber).length },

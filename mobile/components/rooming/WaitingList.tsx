@@ -1,3 +1,4 @@
+import { headCount } from '@crew-travel/contract/roomNights';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
   const { waiting, held, office } = desk;
   const search = useDeferredValue(desk.filter.search);
   const shown = search ? waiting.filter(({ userId }) => personMatches(userId, search, office)) : waiting;
-  const lacking = new Set(waiting.filter(({ local }) => !local).map(({ userId }) => userId)).size;
+  const lacking = headCount(waiting.filter(({ local }) => !local));
   const locals = waiting.filter(({ local }) => local).length;
   const allPlaced = lacking === 0 && office.plan.rooms.some(({ occupants }) => occupants.length > 0);
 

@@ -5,11 +5,11 @@ import {
   commonNights,
   hasBedFor,
   nightsIn,
+  oneNight,
   overlaps,
   roomName,
   type Nights,
 } from '@crew-travel/contract/roomNights';
-import { addDays } from '@crew-travel/contract/time';
 import type { OfficeView } from '../office/officeView';
 
 export type GridRow =
@@ -39,7 +39,7 @@ export function personMatches(userId: string, search: string, { peopleById }: Of
 
 function hasFreeBed(room: PlanRoom, wanted: Nights | null): boolean {
   if (wanted) return overlaps(room, wanted) && hasBedFor(room, commonNights(room, wanted));
-  return nightsIn(room).some((night) => hasBedFor(room, { checkIn: night, checkOut: addDays(night, 1) }));
+  return nightsIn(room).some((night) => hasBedFor(room, oneNight(night)));
 }
 
 /** Each hotel, then its rooms that pass the filter. With someone in hand, "free" means for their nights. */
