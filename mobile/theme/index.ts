@@ -14,5 +14,5 @@ export const measure = {
   /** The window width from which the Office spreads into a desk. */
   wide: 900,
   desk: 1600,
-  sidePanel: 540,
+  sidePanel: 560,
 } as const;

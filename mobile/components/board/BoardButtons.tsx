@@ -1,30 +1,36 @@
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, IconButton } from '@/components/core';
+import { useStartDraft } from '@/hooks/api/useOfficePlan';
+import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/useIsWide';
+import type { OfficeView } from '@/lib/office/officeView';
 
 interface Props {
-  onViewAs: () => void;
-  /** Left out while a draft is under way. */
-  onStartDraft?: () => void;
+  office: OfficeView;
+  actions: BoardActions;
   onAddItem: () => void;
 }
 
-export function BoardButtons({ onViewAs, onStartDraft, onAddItem }: Props): ReactElement {
-  if (useIsWide()) {
-    return (
-      <Cluster>
-        <ActionButton compact kind="secondary" icon="eye" label="View as" onPress={onViewAs} />
-        {onStartDraft && (
-          <ActionButton compact kind="secondary" icon="layers" label="Start a draft" onPress={onStartDraft} />
-        )}
-        <ActionButton compact icon="add" label="Add item" onPress={onAddItem} />
-      </Cluster>
-    );
-  }
-  return (
+export function BoardButtons({ office, actions, onAddItem }: Props): ReactElement {
+  const wide = useIsWide();
+  const startDraft = useStartDraft(office.plan.weekend.id);
+  return wide ? (
+    <Cluster>
+      <ActionButton
+        compact
+        kind="secondary"
+        icon="eye"
+        label="View as"
+        onPress={() => actions.open({ kind: 'viewAs' })}
+      />
+      {!office.drafting && (
+        <ActionButton compact kind="secondary" icon="layers" label="Start a draft" onPress={startDraft} />
+      )}
+      <ActionButton compact icon="add" label="Add item" onPress={onAddItem} />
+    </Cluster>
+  ) : (
     <>
-      <IconButton icon="eye" label="View as" onPress={onViewAs} />
-      {onStartDraft && <IconButton icon="layers" label="Start a draft" onPress={onStartDraft} />}
+      <IconButton icon="ellipsis-horizontal" label="Tools" onPress={() => actions.open({ kind: 'tools' })} />
       <IconButton kind="ink" icon="add" label="Add item" onPress={onAddItem} />
     </>
   );

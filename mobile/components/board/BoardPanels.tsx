@@ -17,6 +17,7 @@ import { KeyGuide } from './KeyGuide';
 import { MoveSheet } from './MoveSheet';
 import { PersonSheet } from './PersonSheet';
 import { RepeatSheet } from './RepeatSheet';
+import { ToolsSheet } from './ToolsSheet';
 
 interface Props {
   office: OfficeView;
@@ -163,6 +164,8 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
       );
     case 'filters':
       return <BoardFilters {...{ office, state, actions }} />;
+    case 'tools':
+      return <ToolsSheet office={office} actions={actions} />;
     case 'keys':
       return <KeyGuide onClose={onClose} />;
   }

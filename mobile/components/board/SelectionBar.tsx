@@ -1,10 +1,20 @@
 import type { PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionButton, AppText, Card, Chip, Cluster, IconButton, type IconName } from '@/components/core';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  Chip,
+  Cluster,
+  Icon,
+  IconButton,
+  Tappable,
+  type IconName,
+} from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/useIsWide';
-import { space } from '@/theme';
+import { measure, radius, space } from '@/theme';
 
 interface Props {
   selected: PlanItem[];
@@ -15,26 +25,34 @@ interface Props {
 
 export function SelectionBar({ selected, shown, actions, onDelete }: Props): ReactElement {
   const wide = useIsWide();
-  const tool = (label: string, icon: IconName, onPress: () => void): ReactElement => (
-    <Chip label={label} icon={icon} onPress={onPress} />
-  );
   const openFor = (kind: 'addPeople' | 'removePeople' | 'move' | 'repeat') => () =>
     actions.open({ kind, items: selected });
-  const [first] = selected;
-  const tools = first && (
-    <Cluster style={[styles.tools, wide && styles.grows]}>
+  const tool = (label: string, icon: IconName, onPress: () => void): ReactElement =>
+    wide ? (
+      <Chip label={label} icon={icon} onPress={onPress} />
+    ) : (
+      <Tappable feedback="wash" onPress={onPress} style={styles.phoneTool}>
+        <Icon name={icon} size={20} />
+        <AppText variant="noteStrong" style={styles.phoneLabel}>
+          {label}
+        </AppText>
+      </Tappable>
+    );
+  const only = selected.length === 1 && selected[0];
+  const tools = (
+    <View style={[styles.tools, wide && styles.deskTools]}>
       {tool('Add people', 'person-add', openFor('addPeople'))}
       {tool('Take off', 'person-remove', openFor('removePeople'))}
       {tool('Move', 'time', openFor('move'))}
       {tool('Repeat', 'repeat', openFor('repeat'))}
-      {selected.length === 1 && wide && tool('Duplicate', 'copy', () => actions.duplicate(first))}
+      {only && wide && tool('Duplicate', 'copy', () => actions.duplicate(only))}
       {tool('Delete', 'trash', onDelete)}
-    </Cluster>
+    </View>
   );
   return (
     <Card role="toolbar" aria-label="Selection" style={styles.bar}>
-      <Cluster>
-        <AppText variant="strong" aria-live="polite" style={wide ? styles.count : styles.grows}>
+      <Cluster style={styles.line}>
+        <AppText variant="strong" aria-live="polite" style={[styles.count, !wide && styles.grows]}>
           {selected.length} selected
         </AppText>
         {wide && tools}
@@ -42,7 +60,8 @@ export function SelectionBar({ selected, shown, actions, onDelete }: Props): Rea
           <ActionButton
             compact
             kind="quiet"
-            label={`Select all ${shown.length}`}
+            label={`All ${shown.length}`}
+            accessibilityLabel={`Select all ${shown.length}`}
             onPress={() =>
               actions.select(
                 shown.map(({ id }) => id),
@@ -59,8 +78,19 @@ export function SelectionBar({ selected, shown, actions, onDelete }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 0, paddingVertical: space.xs, paddingRight: space.sm },
-  count: { minWidth: 100 },
+  bar: { gap: 0, padding: space.xs },
+  line: { gap: 0 },
+  count: { minWidth: 116, paddingLeft: space.md },
   grows: { flex: 1 },
-  tools: { rowGap: 0 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  deskTools: { flex: 1, columnGap: space.sm },
+  phoneTool: {
+    flexGrow: 1,
+    minWidth: measure.touch,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radius.tile,
+  },
+  phoneLabel: { fontSize: 12 },
 });

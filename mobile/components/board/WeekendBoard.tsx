@@ -2,7 +2,6 @@ import { dateInWords } from '@crew-travel/contract/time';
 import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { PlanFrame } from '@/components/office/PlanFrame';
-import { useStartDraft } from '@/hooks/api/useOfficePlan';
 import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { useBoardLink, type BoardLink } from '@/hooks/board/useBoardLink';
 import { useBoardState } from '@/hooks/board/useBoardState';
@@ -27,7 +26,6 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
   const { weekend, items } = office.plan;
   const [state, actions] = useBoardState();
   const bulk = useBulkEdits(office, actions);
-  const startDraft = useStartDraft(weekend.id);
   const search = useRef<TextInput>(null);
   const { selection, cursorId } = state;
   const filter = useDeferredValue(state.filter);
@@ -65,13 +63,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
       padded={false}
       title={weekend.name}
       label={wide ? ['Board', weekend.venue, dates, weekend.timezone].filter(Boolean).join(' · ') : 'Board'}
-      actions={
-        <BoardButtons
-          onAddItem={addItem}
-          onViewAs={() => actions.open({ kind: 'viewAs' })}
-          onStartDraft={office.drafting ? undefined : startDraft}
-        />
-      }
+      actions={<BoardButtons office={office} actions={actions} onAddItem={addItem} />}
       footer={
         selected.length > 0 && (
           <SelectionBar

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/theme';
 
-const LARGE_TEXT = 1.3;
+const LEAST_WIDTH = 360;
 
 interface Props {
   children: ReactNode;
@@ -10,9 +10,10 @@ interface Props {
   ratio?: number;
 }
 
-/** Two fields side by side, or one over the other when the text is large. */
+/** Two fields side by side, or one over the other on a small phone or with large text. */
 export function FieldPair({ children, ratio = 1 }: Props): ReactElement {
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < LEAST_WIDTH;
   return (
     <View style={[styles.pair, !stacked && styles.row]}>
       {Children.toArray(children).map((field, index) => (

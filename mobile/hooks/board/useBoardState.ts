@@ -11,7 +11,7 @@ export type BoardPanel =
   | ({ kind: 'editor' } & EditorSubject)
   | { kind: 'addPeople' | 'removePeople' | 'move' | 'repeat'; items: PlanItem[] }
   | { kind: 'person'; personId: string }
-  | { kind: 'filters' | 'filterPeople' | 'filterDay' | 'viewAs' | 'party' | 'keys' };
+  | { kind: 'filters' | 'filterPeople' | 'filterDay' | 'viewAs' | 'party' | 'tools' | 'keys' };
 
 export interface BoardState {
   view: BoardView;

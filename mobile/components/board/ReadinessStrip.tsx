@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FigureStrip, type StripFigure } from '@/components/core';
+import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
+import { readinessOf } from '@/lib/board/boardRows';
+import type { OfficeView } from '@/lib/office/officeView';
+
+/** A count that should be zero. A dash stands for one that is not known yet. */
+function toSeeTo(label: string, count: number | undefined, onPress: () => void): StripFigure {
+  return { label, value: count ?? '–', attention: Boolean(count), onPress };
+}
+
+export function ReadinessStrip({
+  office,
+  actions,
+}: {
+  office: OfficeView;
+  actions: BoardActions;
+}): ReactElement {
+  const wide = useIsWide();
+  const navigation = useNavigation();
+  const weekendId = office.plan.weekend.id;
+  const { party, withNoItem, withBed } = readinessOf(office.plan);
+
+  const onDesk = [
+    toSeeTo('No items', withNoItem, () => actions.show('people', { gapsOnly: true })),
+    { label: 'With a bed', value: withBed, onPress: () => navigation.navigate('OfficeRooms', { weekendId }) },
+  ];
+  return (
+    <FigureStrip
+      figures={[
+        { label: 'Party', value: party, onPress: () => actions.show('people', {}) },
+        ...(wide ? onDesk : []),
+          navigation.navigate('OfficeReceipts', { weekendId }),
+        ),
+      ]}
+    />
+  );
+}
