@@ -1,9 +1,9 @@
 import { appendTo } from './personalPlan';
 import type { Moment, Occupancy, Plan, PlanItem } from './plan';
 import { byStart, partyOf } from './planRecords';
-import { holdsNight, spanOf, type Nights } from './roomNights';
+import { holdsNight, nightsIn, spanOf, type Nights } from './roomNights';
 import { MAX_SPAN_DAYS } from './planRules';
-import { addDays, dateAt, daysBetween, HOUR_MS, nightsBetween } from './time';
+import { addDays, dateAt, daysBetween, HOUR_MS } from './time';
 import type { Weekend } from './weekends';
 
 /** Whoever is on the ground at this hour needs a bed: after landing at 00:30, but not before a 01:30 flight. */
@@ -36,7 +36,7 @@ export function nightOf({ wall }: Moment, nightEnds = DEAD_OF_NIGHT): string {
 
 /** A spell longer than any stay comes from a mistyped year, and must not fill the board with nights. */
 function nightsOfSpell(from: string, to: string): string[] {
-  return daysBetween(from, to) > MAX_SPAN_DAYS ? [] : nightsBetween(from, to);
+  return daysBetween(from, to) > MAX_SPAN_DAYS ? [] : nightsIn({ checkIn: from, checkOut: to });
 }
 
 function connects(first: PlanItem, second: PlanItem, duties: PlanItem[]): boolean {
@@ -129,10 +129,15 @@ export function nightsAway(plan: Plan): Map<string, Away> {
   for (const item of [...plan.items].sort(byStart))
     for (const userId of item.assigneeIds) appendTo(itemsOf, userId, item);
   for (const room of plan.rooms) for (const own of room.occupants) appendTo(bedsOf, own.userId, own);
+  // Most of a team travels alike, so each distinct trip is worked out once.
+  const byTrip = new Map<string, Away>();
   return new Map(
-    [...partyOf(plan)].map((userId) => [
-      userId,
-      awayOf(itemsOf.get(userId) ?? [], bedsOf.get(userId) ?? [], plan.weekend),
-    ]),
+    [...partyOf(plan)].map((userId) => {
+      const [items, beds] = [itemsOf.get(userId) ?? [], bedsOf.get(userId) ?? []];
+      const trip = [...items.map(({ id }) => id), ...beds.map((bed) => bed.checkIn + bed.checkOut)].join();
+      const away = byTrip.get(trip) ?? awayOf(items, beds, plan.weekend);
+      byTrip.set(trip, away);
+      return [userId, away];
+    }),
   );
 }

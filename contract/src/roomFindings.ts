@@ -3,7 +3,15 @@ import { landingOf, nightOf, nightsAway, type Away } from './nightsAway';
 import { appendTo } from './personalPlan';
 import type { Moment, Occupancy, Plan, PlanHotel, PlanRoom } from './plan';
 import { compareText } from './planRecords';
-import { commonNights, holdsNight, nightsIn, nightsInWords, overlaps, roomName, spanOf } from './roomNights';
+import {
+  commonNights,
+  holdsNight,
+  nightsIn,
+  nightsInWords,
+  nightsOfRoom,
+  overlaps,
+  roomName,
+} from './roomNights';
 import { instantInWords } from './time';
 
 type NameOf = (userId: string) => string;
@@ -91,7 +99,7 @@ function findingsOfRoom(room: PlanRoom, hotel: PlanHotel): Finding[] {
     roomIds: [room.id],
     userIds: [...new Set(nights.flatMap((night) => [...sleepers(night)]))],
   });
-  const nights = nightsIn(spanOf(room, room.occupants));
+  const nights = nightsOfRoom(room);
   const overfull = nights.filter((night) => sleepers(night).size > room.beds);
   const unheld = nights.filter((night) => !holdsNight(room, night) && sleepers(night).size > 0);
   const place = placeOf({ room, hotel });

@@ -1,6 +1,6 @@
 import type { Occupancy, Plan, PlanRoom } from './plan';
 import { compareText } from './planRecords';
-import { addDays, dateInWords, daysBetween, nightsBetween } from './time';
+import { addDays, dateInWords } from './time';
 
 /** A run of nights. A night is named by the date on which it begins, so `checkOut` is not one of them. */
 export interface Nights {
@@ -8,8 +8,22 @@ export interface Nights {
   checkOut: string;
 }
 
+const MAX_REMEMBERED_DAYS = 5000;
+const dayAfter = new Map<string, string>();
+
+/** A board steps over the same few dates for every bed, and date arithmetic is most of its cost. */
+function nextDay(date: string): string {
+  let next = dayAfter.get(date);
+  if (!next) {
+    if (dayAfter.size >= MAX_REMEMBERED_DAYS) dayAfter.clear();
+    next = addDays(date, 1);
+    dayAfter.set(date, next);
+  }
+  return next;
+}
+
 export function oneNight(night: string): Nights {
-  return { checkIn: night, checkOut: addDays(night, 1) };
+  return { checkIn: night, checkOut: nextDay(night) };
 }
 
 export function holdsNight({ checkIn, checkOut }: Nights, night: string): boolean {
@@ -25,7 +39,15 @@ export function covers(outer: Nights, inner: Nights): boolean {
 }
 
 export function nightsIn({ checkIn, checkOut }: Nights): string[] {
-  return nightsBetween(checkIn, checkOut);
+  const nights: string[] = [];
+  for (let night = checkIn; night < checkOut; night = nextDay(night)) nights.push(night);
+  return nights;
+}
+
+/** The nights on which a room is held or slept in, in order. */
+export function nightsOfRoom(room: PlanRoom): string[] {
+  const outside = room.occupants.filter((own) => !covers(room, own));
+  return [...new Set([room, ...outside].flatMap(nightsIn))].sort();
 }
 
 /** The nights that both have. Its check-out is not after its check-in when there are none. */
@@ -36,8 +58,8 @@ export function commonNights(a: Nights, b: Nights): Nights {
   };
 }
 
-export function nightCount({ checkIn, checkOut }: Nights): number {
-  return Math.max(0, daysBetween(checkIn, checkOut));
+export function nightCount(nights: Nights): number {
+  return nightsIn(nights).length;
 }
 
 /** From the first check-in to the last check-out. */
@@ -55,7 +77,7 @@ export function runsOf(nights: readonly string[]): Nights[] {
   const runs: Nights[] = [];
   for (const night of nights) {
     const last = runs.at(-1);
-    if (last?.checkOut === night) last.checkOut = addDays(night, 1);
+    if (last?.checkOut === night) last.checkOut = nextDay(night);
     else runs.push(oneNight(night));
   }
   return runs;

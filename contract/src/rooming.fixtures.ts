@@ -33,7 +33,7 @@ export function item(
   assigneeIds = ['ilka'],
 ): PlanItem {
   const times = { start: momentOn(start), end: end ? momentOn(end) : null };
-  return { ...ITEM_DEFAULTS, ...times, id: `${title} ${start}`, type, title, assigneeIds };
+  return { ...ITEM_DEFAULTS, ...times, id: `${title} ${start} ${assigneeIds[0]}`, type, title, assigneeIds };
 }
 
 /** `route` is "BRU-LHR"; each time is on its own airport's clock. */

@@ -4,7 +4,7 @@ import { appendTo } from './personalPlan';
 import type { Occupancy, Plan, PlanHotel, PlanRoom } from './plan';
 import { compareText } from './planRecords';
 import { roomFindings } from './roomFindings';
-import { holdsNight, nightCount, nightsIn, overlaps, runsOf, spanOf } from './roomNights';
+import { holdsNight, nightCount, nightsOfRoom, overlaps, runsOf } from './roomNights';
 
 export interface NightCount {
   held: number;
@@ -38,7 +38,7 @@ export interface RoomingBoard {
 function blockOf(hotel: PlanHotel, rooms: PlanRoom[]): HotelBlock {
   const byNight = new Map<string, NightCount>();
   for (const room of rooms) {
-    for (const night of nightsIn(spanOf(room, room.occupants))) {
+    for (const night of nightsOfRoom(room)) {
       const { held, inUse, guests } = byNight.get(night) ?? { held: 0, inUse: 0, guests: 0 };
       const present = room.occupants.filter((own) => holdsNight(own, night)).length;
       byNight.set(night, {
