@@ -32,8 +32,6 @@ export function ReadinessStrip({
       figures={[
         { label: 'Party', value: party, onPress: () => actions.show('people', {}) },
         ...(wide ? onDesk : []),
-          navigation.navigate('OfficeReceipts', { weekendId }),
-        ),
       ]}
     />
   );
