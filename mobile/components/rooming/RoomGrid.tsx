@@ -70,9 +70,6 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
               testID="room-grid"
               data={rows}
               keyExtractor={({ id }) => id}
-              stickyHeaderIndices={
-                wide ? rows.flatMap(({ kind }, index) => (kind === 'hotel' ? [index] : [])) : undefined
-              }
               getItemType={({ kind }) => kind}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
