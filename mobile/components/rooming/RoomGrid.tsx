@@ -40,7 +40,7 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
   const noneFound = rows.length === board.hotels.length && office.plan.rooms.length > 0;
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View testID="room-grid" style={styles.frame} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {width > 0 && (
         <ScrollView
           horizontal
@@ -67,7 +67,6 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
               ))}
             </View>
             <FlashList
-              testID="room-grid"
               data={rows}
               keyExtractor={({ id }) => id}
               getItemType={({ kind }) => kind}

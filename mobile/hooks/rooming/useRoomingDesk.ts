@@ -14,6 +14,7 @@ import type { SharingMarks } from '@crew-travel/contract/sharing';
 import { sharingRules, type SharingRules } from '@crew-travel/contract/sharingRules';
 import { useMemo, useState } from 'react';
 import { askToConfirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
 import type { OfficeView } from '@/lib/office/officeView';
 import type { RoomFilter } from '@/lib/rooms/gridRows';
 import { waitingInOrder } from '@/lib/rooms/gridRows';
@@ -66,6 +67,10 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
   const rules = useMemo(() => sharingRules(marks), [marks]);
 
   const save: RoomingDesk['save'] = async (summary, next, from = plan) => {
+    if (busy) {
+      showToast('The last edit is still being saved. Try again in a moment.');
+      return false;
+    }
     const concerns = concernsAbout(from, next, rules, nameOf);
     const question = { title: 'Go ahead anyway?', message: concerns.join('\n'), confirmLabel: 'Go ahead' };
     if (concerns.length > 0 && !(await askToConfirm(question))) return false;
