@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { changesByPerson } from './entryChanges';
 import { personalPlans } from './personalPlan';
@@ -133,4 +134,21 @@ test('a change of room reaches the mover and the old and new roommates, and nobo
   const changes = changesByPerson(before, after);
   expect([...changes.keys()].sort()).toEqual(['ilka', 'imre', 'zoe']);
   expect(changes.get('ilka')).toMatchObject([{ before: { title: IN }, after: { title: IN } }]);
+});
+
+test('whatever the journeys, check-in is never before the desk opens, and check-out always follows it', () => {
+  const time = (hour) => `${Math.floor(hour / 24)} ${String(hour % 24).padStart(2, '0')}:00`;
+  const route = fc.constantFrom('BRU-LHR', 'LHR-BRU', 'EDI-LHR', 'LHR-EDI', 'JFK-LHR', 'LHR-DOH', 'Van');
+  const leg = fc.tuple(route, fc.nat(120), fc.integer({ min: 1, max: 14 })).map(([name, starts, hours]) => {
+    const times = [time(starts), time(starts + hours + 5)];
+    return name === 'Van' ? van(...times) : flight(name, ...times);
+  });
+  fc.assert(
+    fc.property(fc.array(leg, { maxLength: 6 }), fc.integer({ min: 2, max: 5 }), (items, checkOut) => {
+      const stay = personalPlans(staying(1, checkOut, items))('ilka').entries.filter((entry) => entry.stay);
+      expect(stay.map(({ title }) => title)).toEqual([IN, OUT]);
+      expect(stay[0].startAt >= '2027-07-01T14:00').toBe(true);
+    }),
+    { seed: 5, numRuns: 300 },
+  );
 });

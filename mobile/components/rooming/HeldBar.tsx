@@ -2,11 +2,12 @@ import { isSameGuest, type Guest } from '@crew-travel/contract/roomMoves';
 import { roomName } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, Cluster, IconButton } from '@/components/core';
+import { ActionButton, AppText, Card, Chip, Cluster, IconButton } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import { useIsWide } from '@/hooks/useIsWide';
 import { nightsText } from '@/lib/rooms/nightWords';
 import { space, usePalette } from '@/theme';
+import { FreeBedsChip } from './FreeBedsChip';
 
 /** Says who is in hand and what a tap will do, with what else can be done for them. */
 export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): ReactElement {
@@ -16,11 +17,9 @@ export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): R
   const { roomId, userId } = guest;
   const besideRoomId = desk.waiting.find((want) => !roomId && isSameGuest(want, guest))?.besideRoomId;
   const beside = office.plan.rooms.find(({ id }) => id === besideRoomId);
-  const oneLine = wide || (!roomId && !beside);
-  const minor = { compact: true, kind: 'secondary', disabled: busy } as const;
 
   const buttons = (
-    <Cluster>
+    <Cluster style={styles.buttons}>
       {beside && (
         <ActionButton
           compact
@@ -29,11 +28,10 @@ export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): R
           onPress={() => desk.move(guest, beside.id)}
         />
       )}
-      {roomId && (
-        <ActionButton {...minor} label="Dates" onPress={() => desk.open({ kind: 'room', roomId })} />
-      )}
-      {roomId && <ActionButton {...minor} label="Take out" onPress={() => desk.move(guest, null)} />}
-      <ActionButton {...minor} label="Sharing" onPress={() => desk.open({ kind: 'marks', userId })} />
+      {roomId && <Chip label="Dates" onPress={() => desk.open({ kind: 'room', roomId })} />}
+      {roomId && <Chip label="Take out" onPress={() => desk.move(guest, null)} />}
+      {!wide && !roomId && !beside && <FreeBedsChip desk={desk} />}
+      <Chip label="Sharing" onPress={() => desk.open({ kind: 'marks', userId })} />
     </Cluster>
   );
 
@@ -41,23 +39,24 @@ export function HeldBar({ guest, desk }: { guest: Guest; desk: RoomingDesk }): R
     <Card role="region" aria-label="In hand" style={[styles.bar, { borderColor: palette.ink }]}>
       <View style={styles.row}>
         <View aria-live="polite" style={styles.words}>
-          <AppText variant="strong">{office.nameOf(userId)}</AppText>
+          <AppText variant="strong" numberOfLines={1}>
+            {office.nameOf(userId)}
+          </AppText>
           <AppText variant="note" tone="quiet">
-            {wide
-              ? `${nightsText(guest)}. Choose a room, or a guest to swap with.`
-              : 'Tap a room, or a guest to swap with.'}
+            {`${nightsText(guest)}${wide ? '. ' : '\n'}Choose a room, or a guest to swap with.`}
           </AppText>
         </View>
-        {oneLine && buttons}
+        {wide && buttons}
         <IconButton icon="close" label="Put down" onPress={() => desk.hold(null)} />
       </View>
-      {!oneLine && buttons}
+      {!wide && buttons}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.sm, padding: space.sm, paddingLeft: space.lg },
+  bar: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.sm, paddingLeft: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  buttons: { columnGap: 6, rowGap: 0 },
 });

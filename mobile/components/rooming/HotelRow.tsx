@@ -21,11 +21,11 @@ export function HotelRow({
   open,
 }: Props): ReactElement {
   const palette = usePalette();
-  const { nights, labelWidth, nightWidth, wide } = layout;
+  const { nights, visibleWidth, labelWidth, nightWidth, wide } = layout;
   const margin = { paddingLeft: wide ? space.lg : space.md };
   return (
     <View style={[styles.row, { backgroundColor: palette.page, borderColor: palette.rule }]}>
-      <View style={[styles.title, margin]}>
+      <View style={[styles.title, margin, { width: visibleWidth }]}>
         <View style={styles.words}>
           <AppText variant="card" heading={2}>
             {hotel.name}

@@ -28,7 +28,14 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
     measure.touch * fontScale,
     (width - labelWidth - space.xs) / Math.max(1, nights.length),
   );
-  const layout: GridLayout = { nights, labelWidth, nightWidth, lineHeight: measure.touch * fontScale, wide };
+  const layout: GridLayout = {
+    nights,
+    visibleWidth: width,
+    labelWidth,
+    nightWidth,
+    lineHeight: measure.touch * fontScale,
+    wide,
+  };
 
   const found = gridRows(board, office, filter, held);
   // Someone who was found among those waiting needs the rooms in view to be dragged to one.

@@ -22,7 +22,7 @@ interface Props {
 export function RoomRow({ room, layout, desk }: Props): ReactElement {
   const palette = usePalette();
   const { held, board, office, rules } = desk;
-  const { wide, labelWidth, lineHeight } = layout;
+  const { wide, visibleWidth, labelWidth, lineHeight } = layout;
   const name = roomName(room);
   const place = held && held.roomId !== room.id ? () => void desk.move(held, room.id) : undefined;
   const fits = held !== null && place !== undefined && suits(room, held, rules);
@@ -49,7 +49,7 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
           onPress={place ?? (() => desk.open({ kind: 'room', roomId: room.id }))}
           style={[styles.label, { width: labelWidth, paddingLeft: wide ? space.lg : space.md }]}
         >
-          <AppText variant="mono" tone={room.roomNumber ? 'ink' : 'quiet'} numberOfLines={1}>
+          <AppText variant="mono" tone={room.roomNumber ? 'ink' : 'quiet'} numberOfLines={2}>
             {room.roomNumber ?? `#${room.position + 1}`}
           </AppText>
           {detail ? (
@@ -87,7 +87,13 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
         </View>
       </View>
       {faults.map((fault) => (
-        <View key={fault} style={[styles.fault, { paddingLeft: wide ? labelWidth + space.xs : space.md }]}>
+        <View
+          key={fault}
+          style={[
+            styles.fault,
+            { width: visibleWidth, paddingLeft: wide ? labelWidth + space.xs : space.md },
+          ]}
+        >
           <Icon name="warning" size={15} tone="red" />
           <AppText variant="note" tone="red" style={styles.lines}>
             {fault}

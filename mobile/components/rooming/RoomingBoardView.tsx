@@ -30,6 +30,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
   useRoomingLink(link, desk);
   useHotkeys({ Escape: () => desk.hold(null) });
 
+  const heldBar = held && !dragging && <HeldBar guest={held} desk={desk} />;
   const actions = (
     <>
       {rooms.length > 0 && (
@@ -55,13 +56,17 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
       padded={false}
       title="Rooms"
       actions={actions}
-      footer={held && !dragging && <HeldBar guest={held} desk={desk} />}
+      footer={wide && heldBar}
     >
       {() => (
         <>
-          <RoomingToolbar desk={desk} />
-          <View style={wide ? styles.desk : styles.fill}>
+          {/* A phone has no height to spare, so whoever is in hand takes the place of the search and the strip. */}
+          {!wide && heldBar && <View style={styles.hand}>{heldBar}</View>}
+          <View style={!wide && heldBar && styles.hidden}>
+            <RoomingToolbar desk={desk} />
             {!wide && <WaitingList desk={desk} />}
+          </View>
+          <View style={wide ? styles.desk : styles.fill}>
             <View style={[styles.fill, wide ? styles.boxed : styles.ruled, { borderColor: palette.rule }]}>
               {hotels.length > 0 ? (
                 <RoomGrid desk={desk} />
@@ -87,6 +92,9 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
+  // As tall as what it replaces, so that the rooms stay under the finger.
+  hand: { minHeight: 154, paddingHorizontal: space.gutter, paddingBottom: space.sm },
   desk: {
     flex: 1,
     flexDirection: 'row',

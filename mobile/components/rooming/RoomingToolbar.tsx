@@ -1,10 +1,11 @@
 import { headCount } from '@crew-travel/contract/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Chip, FigureStrip, SearchField } from '@/components/core';
+import { ActionButton, FigureStrip, SearchField } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
+import { FreeBedsChip } from './FreeBedsChip';
 import { useRoomingTools } from './useRoomingTools';
 
 export function RoomingToolbar({ desk }: { desk: RoomingDesk }): ReactElement {
@@ -33,16 +34,12 @@ export function RoomingToolbar({ desk }: { desk: RoomingDesk }): ReactElement {
       )}
       <View style={[styles.row, wide && styles.wrapping]}>
         <SearchField
-          label="Find a person or room"
+          label="Person or room"
           value={filter.search}
           onChangeText={(search) => setFilter({ ...filter, search })}
           style={wide ? styles.deskSearch : styles.fill}
         />
-        <Chip
-          label="Free beds"
-          selected={filter.freeOnly}
-          onPress={() => setFilter({ ...filter, freeOnly: !filter.freeOnly })}
-        />
+        <FreeBedsChip desk={desk} />
         {wide && <View style={styles.fill} />}
         {wide &&
           tools.map(({ label, icon, onPress }) => (

@@ -3,6 +3,8 @@ import type { ViewStyle } from 'react-native';
 
 export interface GridLayout {
   nights: string[];
+  /** What is in view without scrolling sideways. Sentences and buttons keep within it. */
+  visibleWidth: number;
   labelWidth: number;
   nightWidth: number;
   /** The height of one bed's line. */
