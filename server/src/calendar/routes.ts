@@ -1,4 +1,93 @@
-import type { Api } from '../platform/api';
+import { calendarLinkSchema, calendarStateSchema } from '@crew-travel/contract/alerts';
+import { doneSchema } from '@crew-travel/contract/common';
+import { z } from 'zod';
+import { hashOfToken, mintToken } from '../access/tokens';
+import { DONE, type Api } from '../platform/api';
+import type { Db } from '../platform/database';
+import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import type { FeedOwner } from './feed';
 
-export function addCalendar(_api: Api, _services: Services): void {}
+declare module '../platform/tables' {
+  interface Tables {
+    calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
+  }
+}
+
+async function revokeFeed(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
+}
+
+function ownerOfFeed(db: Db, token: string): Promise<FeedOwner | undefined> {
+  return db
+    .selectFrom('calendarFeeds')
+    .innerJoin('users', 'users.id', 'userId')
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .select(['userId', 'teamId', 'teams.name as teamName', 'stamp as teamStamp'])
+    .where('tokenHash', '=', hashOfToken(token))
+    .where('deactivatedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+export function addCalendar(api: Api, services: Services): void {
+  const { db, clock, events } = services;
+  const config = { access: 'account' } as const;
+  events.on('personDeactivated', (trx, { userId }) => revokeFeed(trx, userId));
+
+  api.get(
+    '/me/calendar',
+    {
+      config,
+      schema: { summary: 'When the calendar link was made', response: { 200: calendarStateSchema } },
+    },
+    async ({ viewer }) => {
+      const feed = db.selectFrom('calendarFeeds').select('createdAt').where('userId', '=', viewer.accountId);
+      return (await feed.executeTakeFirst()) ?? { createdAt: null };
+    },
+  );
+
+  api.post(
+    '/me/calendar',
+    {
+      config,
+      schema: {
+        summary: 'Make a calendar link, which replaces any other',
+        response: { 200: calendarLinkSchema },
+      },
+    },
+    async ({ viewer }) => {
+      const { token, hash } = mintToken();
+      const feed = { userId: viewer.accountId, tokenHash: hash, createdAt: clock.instant() };
+      await db
+        .insertInto('calendarFeeds')
+        .values(feed)
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet(feed))
+        .execute();
+      return {
+        url: `${services.config.publicUrl}/api/calendar/${token}/travel.ics`,
+        createdAt: feed.createdAt,
+      };
+    },
+  );
+
+  api.delete(
+    '/me/calendar',
+    { config, schema: { summary: 'Revoke the calendar link', response: { 200: doneSchema } } },
+    ({ viewer }) => revokeFeed(db, viewer.accountId).then(() => DONE),
+  );
+
+  api.get(
+    '/calendar/:token/travel.ics',
+    {
+      config: { access: 'public' },
+      schema: { summary: "A person's calendar feed", params: z.object({ token: z.string() }) },
+    },
+    async ({ params }, reply) => {
+      const owner = await ownerOfFeed(db, params.token);
+      if (!owner) throw notFound('calendar link');
+      const { calendarOf } = await import('./feed');
+      const calendar = await calendarOf(services, owner);
+      return reply.type('text/calendar; charset=utf-8').header('x-robots-tag', 'noindex').send(calendar);
+    },
+  );
+}

@@ -27,9 +27,10 @@ afterAll(async () => {
   await mocks.stop();
 });
 
-function later(ms = 0): Promise<void> {
+async function later(ms = 0): Promise<void> {
+  await server.services.jobs.runDue();
   server.passTime(ms);
-  return server.services.jobs.runDue();
+  await server.services.jobs.runDue();
 }
 
 async function send(audience: Audience, text = 'Hello', options?: NotifyOptions): Promise<void> {

@@ -7,6 +7,7 @@ import type { Services } from '../platform/services';
 import { dropDevicesWithTheirOwners, isMuted, registerDevice, setMuted } from './devices';
 import { openFcm } from './fcm';
 import { pushPlatforms, sendPushesThrough, type Gateways } from './notify';
+import { pushPlanChanges } from './planPushes';
 import { readPushSettings } from './settings';
 
 async function openGateways(env: Environment): Promise<Gateways> {
@@ -23,6 +24,7 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
   api.addHook('onClose', () => Promise.all([...gateways.values()].map((gateway) => gateway.close())));
   sendPushesThrough(services, gateways);
   dropDevicesWithTheirOwners(services);
+  pushPlanChanges(services);
 
   api.post(
     '/me/devices',

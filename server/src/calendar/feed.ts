@@ -1,0 +1,128 @@
+import { LINGER_MS } from '@crew-travel/contract/nextUp';
+import { addDays, instantInWords } from '@crew-travel/contract/time';
+import type { Entry, EntryChange } from '@crew-travel/contract/trip';
+import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import { readingFor, type PlanReading } from '../plan/planReading';
+import type { Db } from '../platform/database';
+import type { Services } from '../platform/services';
+
+export interface FeedOwner {
+  userId: string;
+  teamId: string;
+  teamName: string;
+  teamStamp: number;
+}
+
+/** The last that happened to one line of someone's itinerary. */
+interface LastChange {
+  entry: Entry;
+  cancelled: boolean;
+  revision: number;
+  changedAt: string;
+}
+
+/** Everything that was ever in a person's plan, by weekend and item. */
+async function lastChanges(db: Db, userId: string): Promise<Map<string, Map<string, LastChange>>> {
+  const revisions = db.selectFrom('revisions').selectAll().where('userId', '=', userId);
+  const rows = await revisions.orderBy('weekendId').orderBy('revision').execute();
+  const byWeekend = new Map<string, Map<string, LastChange>>();
+  for (const { weekendId, revision, changes, createdAt: changedAt } of rows) {
+    const byItem = byWeekend.get(weekendId) ?? new Map<string, LastChange>();
+    byWeekend.set(weekendId, byItem);
+    for (const { itemId, before, after } of JSON.parse(changes) as EntryChange[]) {
+      const entry = after ?? before;
+      if (entry) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
+    }
+  }
+  return byWeekend;
+}
+
+const literally = (text: string): string =>
+  text.replace(/[^\p{L}\p{N}\s]/gu, (mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`);
+
+/** Offices also type references and room numbers into titles and places. */
+function secretsHider(reading: PlanReading, userId: string, entries: Entry[]): (text: string) => string {
+  const { stays } = reading.partOf(userId);
+  const references = [
+    ...entries.map(({ bookingRef }) => bookingRef),
+    ...stays.map((stay) => stay.confirmation),
+  ];
+  const patterns = [
+    ...new Set(references.filter((reference) => reference.length >= 4).map(literally)),
+    ...entries.flatMap(({ stay }) =>
+      stay?.roomNumber ? [`(?<=(?:room|rm)\\W{0,3})${literally(stay.roomNumber)}`] : [],
+    ),
+  ];
+  const secrets = patterns.length > 0 && new RegExp(patterns.join('|'), 'giu');
+  return (text) => (secrets ? text.replace(secrets, '…') : text);
+}
+
+function timing({
+  stay,
+  startAt,
+  endAt,
+}: Entry): Pick<ICalEventData, 'start' | 'end' | 'allDay' | 'transparency'> {
+  if (!stay) return { start: new Date(startAt), end: new Date(endAt ?? Date.parse(startAt) + LINGER_MS) };
+  // A hotel's hours are a window, not an appointment.
+  const [start, end] = [new Date(stay.date), new Date(addDays(stay.date, 1))];
+  return { start, end, allDay: true, transparency: ICalEventTransparency.TRANSPARENT };
+}
+
+/** Notes are left out, since they are where references, door codes and room numbers get written. */
+function details(entry: Entry): string[] {
+  const { stay, type, startAt, startZone, endAt, endZone, flightIata, from, to, terminal, vehicle } = entry;
+  if (stay) return [`${stay.edge === 'checkIn' ? 'From' : 'By'} ${stay.clock}, hotel time`];
+  const [starts, ends] = type === 'flight' ? ['Departs', 'Lands'] : ['Starts', 'Ends'];
+  return [
+    [flightIata, from && to && `${from} to ${to}`].filter(Boolean).join(', '),
+    `${starts} ${instantInWords(startAt, startZone)}`,
+    endAt && endZone ? `${ends} ${instantInWords(endAt, endZone)}` : '',
+    terminal && `Terminal: ${terminal}`,
+    vehicle && `Vehicle: ${vehicle}`,
+  ].filter(Boolean);
+}
+
+/** iCalendar text holds no control characters, and a bare carriage return would start a property of its own. */
+const printable = (text: string): string => text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n]/gu, ' ');
+
+function eventsOf(
+  reading: PlanReading,
+  userId: string,
+  changes: LastChange[],
+  publicUrl: string,
+): ICalEventData[] {
+  const { id: weekendId, name } = reading.plan.weekend;
+  const hide = secretsHider(
+    reading,
+    userId,
+    changes.map(({ entry }) => entry),
+  );
+  const shown = (text: string): string => printable(hide(text));
+  return changes.map(({ entry, cancelled, revision, changedAt }) => ({
+    ...timing(entry),
+    id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
+    sequence: revision,
+    stamp: new Date(changedAt),
+    lastModified: new Date(changedAt),
+    // Some calendars ignore STATUS, so the title says it too.
+    status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    summary: `${cancelled ? 'Cancelled: ' : ''}${shown(entry.title)}`,
+    location: shown(entry.location || entry.from || '').trim() || null,
+    description: shown([name, ...details(entry), 'The Crew Travel app has the latest.'].join('\n')),
+    url: `${publicUrl}/weekends/${weekendId}/itinerary`,
+  }));
+}
+
+/** A person's own items of all their weekends, in UTC. */
+export async function calendarOf(services: Services, owner: FeedOwner): Promise<string> {
+  const calendar = new ICalCalendar({
+    name: printable(`${owner.teamName} travel`).replaceAll('\n', ' '),
+    prodId: { company: 'Crew Travel', product: 'Itinerary', language: 'EN' },
+    ttl: 15 * 60,
+  });
+  for (const [weekendId, changes] of await lastChanges(services.db, owner.userId)) {
+    const reading = await readingFor(services, owner, weekendId);
+    calendar.events(eventsOf(reading, owner.userId, [...changes.values()], services.config.publicUrl));
+  }
+  return `${calendar.toString().trimEnd()}\r\n`;
+}

@@ -1,0 +1,75 @@
+import { factsByHand, type FlightStatus, type StatusByHand } from '@crew-travel/contract/flightStatus';
+import { sameValue } from '@crew-travel/contract/sameValue';
+import { teamWeekend } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import { notify } from '../notifications/notify';
+import { freshReading } from '../plan/planReading';
+import { loadPlan } from '../plan/planStore';
+import { inTransaction, lockAndStampTeam, type Trx } from '../platform/database';
+import { notFound } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { hintOffice, hintPeople } from '../realtime/hints';
+import { flightPush, isNews } from './flightPushes';
+import { flightsOf, legOf } from './legs';
+import { flightStatusByItem, scheduledStatus } from './statusStore';
+
+/** Runs a write, then tells everyone whose flight reads differently after it. Lock and stamp their teams first. */
+export async function changeStatus(
+  services: Services,
+  trx: Trx,
+  legs: { weekendId: string }[],
+  write: { execute(): Promise<unknown> },
+): Promise<void> {
+  const readings = [];
+  for (const id of new Set(legs.map(({ weekendId }) => weekendId)))
+    readings.push(await freshReading(trx, id));
+  await write.execute();
+
+  for (const { plan, statusByItem: before } of readings) {
+    const { id: weekendId, teamId } = plan.weekend;
+    const after = await flightStatusByItem(trx, plan);
+    const aboard = new Set<string>();
+    for (const item of flightsOf(plan)) {
+      const was = before.get(item.id) ?? scheduledStatus(item);
+      const now = after.get(item.id) ?? scheduledStatus(item);
+      if (sameValue(was, now)) continue;
+      for (const userId of item.assigneeIds) aboard.add(userId);
+      if (!isNews(item, was, now)) continue;
+      const { status, departureGate } = was;
+      const news = { weekendId, itemId: item.id, legKey: legOf(item).legKey, was: { status, departureGate } };
+      await notify(services, trx, flightPush, { people: item.assigneeIds }, news);
+    }
+    await hintPeople(services, trx, aboard, { topic: 'trip', weekendId });
+    hintOffice(services, trx, teamId, { topic: 'office', weekendId });
+  }
+}
+
+/** Sets the status of the team's leg or, given null, hands it back to the source. Gives what crew now see. */
+export function setStatusByHand(
+  services: Services,
+  viewer: Viewer,
+  { id: weekendId, itemId }: { id: string; itemId: string },
+  typed: StatusByHand | null,
+): Promise<FlightStatus> {
+  const { teamId } = viewer;
+  return inTransaction(services.db, async (trx) => {
+    await lockAndStampTeam(trx, teamId);
+    const { plan } = await loadPlan(trx, await teamWeekend(trx, viewer, weekendId));
+    const item = flightsOf(plan).find(({ id }) => id === itemId);
+    if (!item) throw notFound('flight');
+
+    const { legKey } = legOf(item);
+    const byHand = { fetchedAt: services.clock.instant(), setByOffice: true };
+    const status =
+      typed && JSON.stringify({ ...scheduledStatus(item), ...factsByHand(item, typed), ...byHand });
+    const write = status
+      ? trx
+          .insertInto('flightOverrides')
+          .values({ teamId, legKey, status })
+          .onConflict((conflict) => conflict.columns(['teamId', 'legKey']).doUpdateSet({ status }))
+      : trx.deleteFrom('flightOverrides').where('teamId', '=', teamId).where('legKey', '=', legKey);
+    const legs = trx.selectFrom('flightLegs').select('weekendId').where('teamId', '=', teamId);
+    await changeStatus(services, trx, await legs.where('legKey', '=', legKey).execute(), write);
+    return (await flightStatusByItem(trx, plan)).get(itemId) ?? scheduledStatus(item);
+  });
+}

@@ -1,0 +1,95 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time';
+import { currentReading } from '../notifications/currentReading';
+import { inTransaction, lockAndStampTeam, type Trx } from '../platform/database';
+import type { Services } from '../platform/services';
+import { changeStatus } from './changeStatus';
+import { SourceFault, type FlightSource, type ReportedLeg } from './source';
+
+const REFRESH_EVERY_MS = 15 * MINUTE_MS;
+/** A flight that seems to have left may still be at its gate. */
+const FOLLOWED_AFTER_DEPARTURE_MS = 2 * HOUR_MS;
+
+function legsWithinADay({ db, clock }: Services) {
+  return db
+    .selectFrom('flightLegs')
+    .where('departsAt', '<=', clock.instant(DAY_MS))
+    .where('departsAt', '>=', clock.instant(-DAY_MS));
+}
+
+async function isStillToLeave(services: Services, flightKey: string): Promise<boolean> {
+  const legs = await legsWithinADay(services).selectAll().where('flightKey', '=', flightKey).execute();
+  const longAgo = services.clock.instant(-FOLLOWED_AFTER_DEPARTURE_MS);
+  for (const { weekendId, itemId, departsAt } of legs) {
+    if (departsAt > longAgo) return true;
+    const status = (await currentReading(services, weekendId)).statusByItem.get(itemId);
+    if (status?.status === 'delayed' && (status.departureEstimated ?? services.clock.instant()) > longAgo)
+      return true;
+  }
+  return false;
+}
+
+/** One statement decides who may ask, however many processes try. A failed request counts too. */
+async function claimTurn({ db, clock }: Services, flightKey: string): Promise<boolean> {
+  const askedAt = clock.instant();
+  const claimed = await db
+    .insertInto('flightReports')
+    .values({ flightKey, askedAt, fetchedAt: null, legs: '[]' })
+    .onConflict((conflict) =>
+      conflict
+        .column('flightKey')
+        .doUpdateSet({ askedAt })
+        .where('flightReports.askedAt', '<=', clock.instant(-REFRESH_EVERY_MS)),
+    )
+    .returning('flightKey')
+    .executeTakeFirst();
+  return claimed !== undefined;
+}
+
+async function storeReport(services: Services, trx: Trx, flightKey: string, report: ReportedLeg[]) {
+  const legs = await trx
+    .selectFrom('flightLegs')
+    .select(['teamId', 'weekendId'])
+    .where('flightKey', '=', flightKey)
+    // Always in one order, so that two refreshes cannot wait for each other.
+    .orderBy('teamId')
+    .execute();
+  for (const teamId of new Set(legs.map((leg) => leg.teamId))) await lockAndStampTeam(trx, teamId);
+  const write = trx
+    .updateTable('flightReports')
+    .set({ legs: JSON.stringify(report), fetchedAt: services.clock.instant() })
+    .where('flightKey', '=', flightKey);
+  await changeStatus(services, trx, legs, write);
+}
+
+async function refresh(services: Services, source: FlightSource, flightKey: string, signal: AbortSignal) {
+  if (!(await claimTurn(services, flightKey)) || !(await isStillToLeave(services, flightKey))) return;
+  const [flightIata = '', date = ''] = flightKey.split(' ');
+  const report = await source(flightIata, date, signal).catch((err: unknown) => {
+    const reason = err instanceof SourceFault ? err.message : 'no JSON answer';
+    services.log.warn({ flightKey, reason }, 'flight source failed; the last status stands');
+  });
+  if (report) await inTransaction(services.db, (trx) => storeReport(services, trx, flightKey, report));
+}
+
+async function queueDueFlights(services: Services): Promise<void> {
+  const { db, clock, jobs } = services;
+  const due = await legsWithinADay(services)
+    .leftJoin('flightReports', 'flightReports.flightKey', 'flightLegs.flightKey')
+    .select('flightLegs.flightKey')
+    .distinct()
+    .where('flightLegs.flightKey', 'is not', null)
+    .where((row) => row('askedAt', 'is', null).or('askedAt', '<=', clock.instant(-REFRESH_EVERY_MS)))
+    .execute();
+  const refreshes = due.map(({ flightKey }) => ({
+    kind: 'refreshFlight',
+    payload: flightKey,
+    dedupeKey: `refreshFlight ${flightKey}`,
+  }));
+  if (refreshes.length > 0) await inTransaction(db, (trx) => jobs.add(trx, ...refreshes));
+}
+
+/** Only jobs ask the source, so no number of phones adds a request, and no phone waits for it. */
+export function keepFlightsFresh(services: Services, source: FlightSource): void {
+  services.jobs.every('findDueFlights', MINUTE_MS, () => queueDueFlights(services));
+  services.jobs.handle<string>('refreshFlight', (key, signal) => refresh(services, source, key, signal));
+}
