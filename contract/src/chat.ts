@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { isBlank, MAX_MESSAGE_LENGTH, messageLength, SHOWN_KINDS } from './chatRules';
+import { isBlank, MAX_MESSAGE_LENGTH, MAX_PAGE, messageLength, SHOWN_KINDS } from './chatRules';
 import { clientIdSchema, freeText, idSchema, instantSchema, requiredText, type RefusalBody } from './common';
 
 const NUMBER_HINT = "Send a message's number, a whole number of 0 or more.";
 const LARGEST_SEQ = 2 ** 31 - 1;
-export const MAX_PAGE = 1000;
 
 export const seqSchema = z.int({ error: NUMBER_HINT }).min(0, NUMBER_HINT).max(LARGEST_SEQ, NUMBER_HINT);
 const seqInAddressSchema = z.coerce.number({ error: NUMBER_HINT }).pipe(seqSchema);

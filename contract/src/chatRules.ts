@@ -10,6 +10,7 @@ export const CHAT_EVENTS = {
 } as const;
 
 export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_PAGE = 1000;
 /** Counting stops here, and badges show "99+". */
 export const MOST_UNREAD = 100;
 /** The most that opening a thread brings, and that a phone stores of it. */

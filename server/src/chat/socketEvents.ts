@@ -15,6 +15,11 @@ import { watchingRoom } from './pushes';
 
 const MOST_WAITING = 200;
 
+interface Joined {
+  weekendId: string;
+  actingAs: string | null;
+}
+
 function parsed<Value>(schema: ZodType<Value>, payload: unknown): Value {
   const result = schema.safeParse(payload);
   if (result.success) return result.data;
@@ -53,19 +58,25 @@ function inOrder({ config, log }: Services, socket: Socket) {
 
 export function serveChatSocket(services: Services, socket: Socket): void {
   const on = inOrder(services, socket);
-  let lastJoined: { weekendId: string; actingAs: string | null | undefined } | undefined;
-  let watched: string | undefined;
+  let lastJoined: Joined | undefined;
+  let watched: Joined | undefined;
 
   on(CHAT_EVENTS.join, async (payload) => {
-    const { weekendId, actingAs, background = false } = parsed(joinSchema, payload);
+    const { weekendId, actingAs = null, background = false } = parsed(joinSchema, payload);
     // After a refused join, a message that names no weekend must not land in the one before.
     lastJoined = undefined;
-    if (watched && (!background || watched === weekendId)) await socket.leave(watchingRoom(watched));
+    const wasWatched = watched?.weekendId === weekendId && watched.actingAs === actingAs;
+    // One thread is on screen at a time: this one closes, or takes another's place.
+    if (watched && (background ? wasWatched : !wasWatched))
+      await socket.leave(watchingRoom(watched.weekendId));
     const viewer = await viewerOfSocket(services, socket, actingAs);
     await requireWeekend(services.db, viewer, weekendId);
     lastJoined = { weekendId, actingAs };
     await socket.join(readerRoom(weekendId, viewer));
-    if (!background) await socket.join(watchingRoom((watched = weekendId)));
+    if (!background) {
+      watched = lastJoined;
+      await socket.join(watchingRoom(weekendId));
+    }
     return { lastSeq: await lastSeqOf(services.db, weekendId) };
   });
 

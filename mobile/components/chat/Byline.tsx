@@ -1,0 +1,26 @@
+import type { Message } from '@crew-travel/contract/chat';
+import { senderLabel } from '@crew-travel/contract/chatRules';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/core';
+import { messageTimeText } from '@/lib/chat/messageWords';
+import { bubbleStyles } from './bubbleStyles';
+import { useThreadSetting } from './threadContext';
+
+/** Who wrote a message and when. One's own name is left out, unless it was for a driver. */
+export function Byline({ message, own = false }: { message: Message; own?: boolean }): ReactElement {
+  const { zone } = useThreadSetting();
+  return (
+    <View style={[bubbleStyles.byline, own && bubbleStyles.bylineOwn]}>
+      {(!own || message.forName) && <AppText variant="noteStrong">{senderLabel(message)}</AppText>}
+      <AppText variant="monoNote" tone="quiet">
+        {messageTimeText(message, zone)}
+      </AppText>
+      {message.kind === 'text' && message.audienceName !== null && (
+        <AppText variant="note" tone="quiet">
+          Only to {message.audienceName}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,150 @@
+import type { Roster } from '@crew-travel/contract/chat';
+import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chatRules';
+import { useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { AppText, Chip, IconButton } from '@/components/core';
+import type { UnsentText } from '@/hooks/chat/useUnsentText';
+import { useAccount } from '@/hooks/useAccount';
+import { useActing } from '@/hooks/useActing';
+import { suggestMentions } from '@/lib/chat/mentionTyping';
+import { measure, space, typefaces, usePalette } from '@/theme';
+import { composerKeys, growingField } from './composerKeys';
+import { QuotedText } from './QuotedText';
+
+const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
+
+interface Props {
+  unsent: UnsentText;
+  roster: Roster | undefined;
+  field: RefObject<TextInput | null>;
+  onChange: (next: UnsentText) => void;
+  onSend: () => void;
+  /** For the office. */
+  onAnnounce?: () => void;
+}
+
+export function Composer({ unsent, roster, field, onChange, onSend, onAnnounce }: Props): ReactElement {
+  const palette = usePalette();
+  const { user } = useAccount();
+  const { actingAs } = useActing();
+  const [focused, setFocused] = useState(false);
+  // Counted from the end, so that it stays right while the text before it grows.
+  const [afterCaret, setAfterCaret] = useState(0);
+  const { text, replyTo } = unsent;
+  const length = messageLength(text.trim());
+  const tooLong = length > MAX_MESSAGE_LENGTH;
+  const canSend = !isBlank(text) && !tooLong;
+  const suggestions = roster ? suggestMentions(text, text.length - afterCaret, roster, user.id) : [];
+
+  function type(next: string): void {
+    if (next === '') setAfterCaret(0);
+    onChange({ ...unsent, text: next });
+  }
+
+  function complete(completed: string): void {
+    type(completed);
+    field.current?.focus();
+  }
+
+  function send(): void {
+    if (!canSend) return;
+    setAfterCaret(0);
+    onSend();
+    field.current?.focus();
+  }
+
+  return (
+    <>
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map(({ name, isGroup, completed }) => (
+            <Chip
+              key={`${isGroup} ${name}`}
+              icon={isGroup ? 'people' : 'at'}
+              label={name}
+              accessibilityLabel={`Mention ${name}`}
+              onPress={() => complete(completed)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {replyTo && (
+        <View style={styles.reply}>
+          <QuotedText
+            quote={replyTo}
+            heading={`Reply to ${replyTo.senderName}${replyTo.audienceName ? `, only to ${replyTo.audienceName}` : ''}`}
+          />
+          <IconButton kind="bare" icon="close" label="Cancel the reply" onPress={() => onChange({ text })} />
+        </View>
+      )}
+      <View
+        style={[
+          styles.bar,
+          {
+            backgroundColor: palette.card,
+            borderColor: tooLong ? palette.red : focused ? palette.ink : palette.edge,
+          },
+        ]}
+      >
+        {onAnnounce && <IconButton icon="megaphone" label="New announcement" onPress={onAnnounce} />}
+        <TextInput
+          ref={field}
+          multiline
+          aria-label="Message"
+          aria-invalid={tooLong}
+          placeholder={actingAs ? `Message for ${actingAs.displayName}` : 'Message the team'}
+          placeholderTextColor={palette.quiet}
+          value={text}
+          onChangeText={type}
+          onSelectionChange={({ nativeEvent }) =>
+            setAfterCaret(Math.max(0, text.length - nativeEvent.selection.end))
+          }
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          {...composerKeys(() => (suggestions[0] ? complete(suggestions[0].completed) : send()))}
+          style={[styles.field, growingField, !onAnnounce && styles.fieldAlone, { color: palette.ink }]}
+        />
+        <IconButton kind="ink" icon="arrow-up" label="Send" disabled={!canSend} onPress={send} />
+      </View>
+      {length >= COUNT_FROM && (
+        <AppText aria-live="polite" variant="note" tone={tooLong ? 'red' : 'quiet'} style={styles.count}>
+          {tooLong
+            ? `Too long by ${length - MAX_MESSAGE_LENGTH}. Shorten it, or send it in two.`
+            : `${MAX_MESSAGE_LENGTH - length} characters left`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { gap: space.sm },
+  reply: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.xs,
+  },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', padding: 2, borderRadius: 25, borderWidth: 1 },
+  field: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: measure.touch,
+    maxHeight: 132,
+    paddingHorizontal: 6,
+    paddingTop: 11,
+    paddingBottom: 11,
+    fontFamily: typefaces.regular,
+    fontSize: 16,
+    lineHeight: 22,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  fieldAlone: { paddingLeft: 14 },
+  count: { textAlign: 'right' },
+});

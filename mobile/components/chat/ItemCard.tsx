@@ -1,0 +1,58 @@
+import { entryOf } from '@crew-travel/contract/personalPlan';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, ListRow, StatusChip } from '@/components/core';
+import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
+import { usePublishedPlan } from '@/hooks/api/useChat';
+import { useTrip } from '@/hooks/api/useTrips';
+import { clocksOf } from '@/lib/itinerary/clocks';
+import { dayClockText } from '@/lib/time/formats';
+import { space } from '@/theme';
+import { useThreadSetting } from './threadContext';
+
+/** An item as the reader's own itinerary has it now. Those who are not on it get nothing. */
+export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: string }): ReactElement | null {
+  const navigation = useNavigation<NavigationProp<{ Itinerary: { itemId: string } }>>();
+  const { zone, isOffice } = useThreadSetting();
+  const trip = useTrip(weekendId).data;
+  const { plan } = usePublishedPlan(weekendId);
+  const own = trip?.items.find(({ id }) => id === itemId);
+  const planned = isOffice ? plan?.items.find(({ id }) => id === itemId) : undefined;
+  const cancelled = trip?.changeLog
+    .flatMap(({ changes }) => changes)
+    .findLast((change) => change.itemId === itemId)?.before;
+  const standing = own ?? (planned && entryOf(planned));
+  const entry = standing ?? cancelled;
+  if (!entry) return null;
+
+  return (
+    <Card flush testID="item-card">
+      <ListRow
+        icon={TYPE_ICONS[entry.type]}
+        title={entry.title}
+        detail={entry.location}
+        onPress={own && (() => navigation.navigate('Itinerary', { itemId }))}
+      >
+        {standing ? (
+          clocksOf(standing, zone).start.map((clock) => (
+            <AppText key={clock.caption} variant="mono">
+              {dayClockText(clock.instant, clock.zone)}{' '}
+              <AppText variant="monoNote" tone="quiet">
+                {clock.caption}
+              </AppText>
+            </AppText>
+          ))
+        ) : (
+          <View style={styles.status}>
+            <StatusChip tone="red" label="Cancelled" />
+          </View>
+        )}
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingTop: space.xs },
+});

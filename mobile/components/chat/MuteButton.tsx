@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/core';
+import { useMute } from '@/hooks/api/useChat';
+import { errorWords } from '@/lib/api/errors';
+import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
+import { showToast } from '@/lib/feedback/toast';
+
+export function MuteButton({ keeper, muted }: { keeper: ThreadKeeper; muted: boolean }): ReactElement {
+  const mute = useMute(keeper);
+  const toggle = (): void =>
+    mute.mutate(!muted, {
+      onSuccess: () =>
+        showToast(
+          muted ? 'Chat notifications are on.' : 'Muted. Announcements and mentions still reach you.',
+        ),
+      onError: (error) => showToast({ tone: 'error', message: errorWords(error) }),
+    });
+  return (
+    <IconButton
+      icon={muted ? 'notifications-off' : 'notifications'}
+      kind={muted ? 'ink' : 'well'}
+      label={muted ? 'Unmute this chat' : 'Mute this chat'}
+      onPress={toggle}
+    />
+  );
+}

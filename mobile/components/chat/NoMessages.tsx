@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, ErrorState, LoadingState } from '@/components/core';
+import type { OpenThread } from '@/hooks/chat/useThread';
+import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
+import { firstSeq } from '@/lib/chat/thread';
+import { space } from '@/theme';
+
+const NOT_STORED =
+  'This chat is not on this phone yet. What you write now is sent when you have a connection.';
+
+function stateOf({ thread, error, keeper }: OpenThread): ReactElement {
+  if (thread && firstSeq(thread) > 1) {
+    const action = {
+      label: 'Show earlier messages',
+      onPress: () => void keeper.loadOlder().catch(() => undefined),
+    };
+    return <EmptyState icon="chatbubbles" title="No recent messages" action={action} />;
+  }
+  if (thread) {
+    const message =
+      'The travel party and the travel office read this chat. Type @ to get someone’s attention.';
+    return <EmptyState icon="chatbubbles" title="No messages yet" message={message} />;
+  }
+  if (isRefusal(error))
+    return <EmptyState icon="lock-closed" title="This chat is closed" message={error.message} />;
+  if (!error) return <LoadingState />;
+  return (
+    <ErrorState
+      message={isOffline(error) ? NOT_STORED : errorWords(error)}
+      onRetry={() => void keeper.connect()}
+    />
+  );
+}
+
+export function NoMessages({ open }: { open: OpenThread }): ReactElement {
+  return <View style={styles.state}>{stateOf(open)}</View>;
+}
+
+const styles = StyleSheet.create({
+  state: { flex: 1, justifyContent: 'center', overflow: 'hidden', paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Tappable } from '@/components/core';
+import { measure, radius, space, usePalette } from '@/theme';
+import { useThreadSetting } from './threadContext';
+
+/** What fits in the bar's three lines on a small phone. */
+const SEEN_WHOLE = 70;
+
+/** Keeps the newest unconfirmed announcement in view, however much is written after it. */
+export function PinnedBar({ onOpen }: { onOpen: () => void }): ReactElement | null {
+  const palette = usePalette();
+  const { pinned, outbox, readOnly } = useThreadSetting();
+  const newest = pinned.at(-1);
+  if (!newest) return null;
+  // Nobody confirms what they have seen only part of.
+  const isWhole = newest.body.length <= SEEN_WHOLE && !newest.body.includes('\n') && !newest.itemId;
+  return (
+    <View testID="pinned" style={[styles.bar, { backgroundColor: palette.amberWash }]}>
+      <Tappable onPress={onOpen} style={styles.words}>
+        <AppText variant="label" tone="ink">
+          {pinned.length > 1 ? `Pinned · 1 of ${pinned.length}` : 'Pinned'}
+        </AppText>
+        <AppText variant="noteStrong" numberOfLines={isWhole ? undefined : 2}>
+          {newest.body}
+        </AppText>
+      </Tappable>
+      {isWhole && !readOnly ? (
+        <ActionButton compact label="Got it" onPress={() => outbox.confirm(newest)} />
+      ) : (
+        <ActionButton compact label="Read" onPress={onOpen} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: 14,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1, minHeight: measure.touch, justifyContent: 'center', gap: 2 },
+});

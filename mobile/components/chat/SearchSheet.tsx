@@ -1,0 +1,101 @@
+import type { Message } from '@crew-travel/contract/chat';
+import { isShown, senderLabel } from '@crew-travel/contract/chatRules';
+import { matchesSearch } from '@crew-travel/contract/names';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Divider,
+  EmptyState,
+  ListRow,
+  LoadingState,
+  Notice,
+  SearchField,
+  Sheet,
+} from '@/components/core';
+import { useThreadSearch } from '@/hooks/api/useChat';
+import type { Thread } from '@/lib/chat/thread';
+import { instantText } from '@/lib/time/formats';
+import { space } from '@/theme';
+import { useThreadSetting } from './threadContext';
+
+const PAUSE_MS = 250;
+
+interface Props {
+  weekendId: string;
+  thread: Thread;
+  canReach: (seq: number) => boolean;
+  onClose: () => void;
+}
+
+function heldMatches({ entries }: Thread, text: string): Message[] {
+  return entries
+    .filter(isShown)
+    .filter(({ body }) => body && matchesSearch(body, text))
+    .reverse();
+}
+
+export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): ReactElement {
+  const { zone, jumpTo } = useThreadSetting();
+  const [typed, setTyped] = useState('');
+  const [text, setText] = useState('');
+  const { data, error } = useThreadSearch(weekendId, text);
+  const found = text === '' ? undefined : error ? heldMatches(thread, text) : data;
+
+  useEffect(() => {
+    const pause = setTimeout(() => setText(typed.trim()), PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [typed]);
+
+  function show(seq: number): void {
+    onClose();
+    jumpTo(seq);
+  }
+
+  return (
+    <Sheet open scroll={false} title="Search the chat" onClose={onClose}>
+      <SearchField autoFocus label="Search messages" maxLength={200} value={typed} onChangeText={setTyped} />
+      {text !== '' && error && (
+        <Notice icon="cloud-offline" message="Only the messages on this phone were searched." />
+      )}
+      {text === '' && (
+        <EmptyState
+          icon="search"
+          title="Find a message"
+          message="Type a word from it, such as “gate” or “bus”."
+        />
+      )}
+      {text !== '' && !found && <LoadingState />}
+      {found?.length === 0 && (
+        <EmptyState icon="search" title="Nothing found" message="Try fewer or shorter words." />
+      )}
+      {found && found.length > 0 && (
+        <View style={styles.results}>
+          <FlashList
+            key={text}
+            data={found}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            ItemSeparatorComponent={Divider}
+            renderItem={({ item }) => (
+              <ListRow
+                title={senderLabel(item)}
+                onPress={canReach(item.seq) ? () => show(item.seq) : undefined}
+              >
+                <AppText>{item.body}</AppText>
+                <AppText variant="monoNote" tone="quiet">
+                  {instantText(item.sentAt, zone)}
+                </AppText>
+              </ListRow>
+            )}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1, marginHorizontal: -space.lg },
+});

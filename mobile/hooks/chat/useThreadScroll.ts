@@ -1,0 +1,60 @@
+import { MAX_PAGE } from '@crew-travel/contract/chatRules';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { errorWords } from '@/lib/api/errors';
+import { firstSeq } from '@/lib/chat/thread';
+import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
+import type { ThreadRow } from '@/lib/chat/threadRows';
+import { showToast } from '@/lib/feedback/toast';
+
+/** Everything between here and there is loaded, so a jump has a reach. */
+const JUMP_REACH = 5 * MAX_PAGE;
+const ROWS_ABOVE = 30;
+const MARKED_FOR_MS = 2500;
+
+export interface ThreadScroll {
+  list: RefObject<FlashListRef<ThreadRow> | null>;
+  /** The message that was just jumped to. */
+  markedSeq: number | undefined;
+  /** Key the list by it: starting afresh at a row is exact, where scrolling over unmeasured rows is not. */
+  jumps: number;
+  canReach(seq: number): boolean;
+  jumpTo(seq: number): void;
+  toLatest(): void;
+}
+
+export function useThreadScroll(keeper: ThreadKeeper): ThreadScroll {
+  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const [markedSeq, setMarkedSeq] = useState<number>();
+  const [jumps, setJumps] = useState(0);
+
+  useEffect(() => {
+    const fade = setTimeout(() => setMarkedSeq(undefined), MARKED_FOR_MS);
+    return () => clearTimeout(fade);
+  }, [jumps]);
+
+  function missingBefore(seq: number): number {
+    const { thread } = keeper.read();
+    return thread ? firstSeq(thread) - Math.max(1, seq) : 0;
+  }
+
+  const canReach = (seq: number): boolean => missingBefore(seq) <= JUMP_REACH;
+
+  async function jumpTo(seq: number): Promise<void> {
+    if (!canReach(seq)) return showToast('That message is too far back to show here. Search finds it.');
+    while (missingBefore(seq - 1) > 0)
+      await keeper.loadOlder(Math.min(MAX_PAGE, missingBefore(seq) + ROWS_ABOVE));
+    setMarkedSeq(seq);
+    setJumps((count) => count + 1);
+  }
+
+  return {
+    list,
+    markedSeq,
+    jumps,
+    canReach,
+    jumpTo: (seq) =>
+      void jumpTo(seq).catch((error: unknown) => showToast({ tone: 'error', message: errorWords(error) })),
+    toLatest: () => list.current?.scrollToEnd({ animated: false }),
+  };
+}

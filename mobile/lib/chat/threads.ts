@@ -1,0 +1,4 @@
+import { runtime } from '../runtime';
+import { createThreads } from './createThreads';
+
+export const threads = createThreads(runtime);
