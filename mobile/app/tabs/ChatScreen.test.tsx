@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Alert, Linking } from 'react-native';
+import { threads } from '@/lib/chat/threads';
+import { navigationRef } from '@/lib/navigation/navigationRef';
+import { runtime } from '@/lib/runtime';
+import { startRealServer, type RealServer } from '@/testing/realServer';
+import App from '../App';
+
+// The sheet's gestures and animation need a phone.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// Nothing is laid out under Jest, so the list is told its size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(60),
+  };
+});
+
+const SOON = { timeout: 20_000 };
+const press = async (name: string | RegExp) =>
+  void fireEvent.press(await screen.findByRole('button', { name }, SOON));
+
+let server: RealServer;
+beforeAll(async () => void (server = await startRealServer()));
+afterAll(async () => {
+  threads.stop();
+  await server.stop();
+  const { client } = runtime.reads;
+  for (const mutation of client.getMutationCache().getAll()) mutation.destroy();
+  client.clear();
+});
+
+test('on a phone, crew confirm an announcement, ring a number, reply, and delete after the system asks', async () => {
+  const office = await server.newOffice();
+  const ilka = await office.addMember('Ilka Varga');
+  const dates = { timezone: 'Asia/Tokyo', startDate: '2027-04-09', endDate: '2027-04-11' };
+  const { id: weekendId } = await office.call('POST', '/weekends', { name: 'Suzuka', venue: '', ...dates });
+  const call = {
+    type: 'callTime',
+    title: 'Lobby call',
+    startAt: '2027-04-09T07:30',
+    assigneeIds: [ilka.user.id],
+  };
+  await office.call('POST', `/weekends/${weekendId}/itinerary`, call);
+  await office.call('POST', '/messages', {
+    weekendId,
+    clientId: 'a',
+    body: 'Late? Ring +81 59 378 0000',
+    announcement: {},
+  });
+  const thread = () => office.call('GET', `/weekends/${weekendId}/messages`);
+  const [alert, openUrl] = [
+    jest.spyOn(Alert, 'alert'),
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true),
+  ];
+
+  render(<App />);
+  await screen.findByLabelText('Email', {}, SOON);
+  await act(() => runtime.session.open(server.url, ilka));
+  await screen.findAllByText(/Suzuka/, {}, SOON);
+  act(() => navigationRef.navigate('Weekend', { weekendId, screen: 'Chat' }));
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Got it' }, SOON))[0]);
+  await waitFor(
+    async () =>
+      expect((await office.call('GET', `/weekends/${weekendId}/messages/1/receipts`)).waiting).toEqual([]),
+    SOON,
+  );
+  fireEvent.press(screen.getByText('+81 59 378 0000'));
+  expect(openUrl).toHaveBeenCalledWith('tel:+81593780000');
+
+  fireEvent(screen.getByTestId('message'), 'longPress');
+  await press(/Reply/);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Will do');
+  await press('Send');
+  await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(2), SOON);
+  expect((await thread())[1]).toMatchObject({ body: 'Will do', replyTo: { seq: 1 } });
+
+  fireEvent(screen.getByText('Will do'), 'longPress');
+  await press(/Delete for everyone/);
+  await act(async () => alert.mock.calls[0][2]?.find(({ text }) => text === 'Delete')?.onPress?.());
+  await screen.findByText('Message deleted', {}, SOON);
+});
