@@ -64,7 +64,7 @@ test('on a phone, crew confirm an announcement, ring a number, reply, and delete
   await screen.findAllByText(/Suzuka/, {}, SOON);
   act(() => navigationRef.navigate('Weekend', { weekendId, screen: 'Chat' }));
 
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Got it' }, SOON))[0]);
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Got it' }, SOON))[0]!);
   await waitFor(
     async () =>
       expect((await office.call('GET', `/weekends/${weekendId}/messages/1/receipts`)).waiting).toEqual([]),
@@ -82,6 +82,6 @@ test('on a phone, crew confirm an announcement, ring a number, reply, and delete
 
   fireEvent(screen.getByText('Will do'), 'longPress');
   await press(/Delete for everyone/);
-  await act(async () => alert.mock.calls[0][2]?.find(({ text }) => text === 'Delete')?.onPress?.());
+  await act(async () => alert.mock.calls[0]?.[2]?.find(({ text }) => text === 'Delete')?.onPress?.());
   await screen.findByText('Message deleted', {}, SOON);
 });

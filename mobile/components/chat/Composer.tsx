@@ -1,14 +1,14 @@
 import type { Roster } from '@crew-travel/contract/chat';
 import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chatRules';
 import { useState, type ReactElement, type RefObject } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { AppText, Chip, IconButton } from '@/components/core';
 import type { UnsentText } from '@/hooks/chat/useUnsentText';
 import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { suggestMentions } from '@/lib/chat/mentionTyping';
 import { measure, space, typefaces, usePalette } from '@/theme';
-import { composerKeys, growingField } from './composerKeys';
+import { growingField, isSendKey } from './composerKeys';
 import { QuotedText } from './QuotedText';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
@@ -51,6 +51,13 @@ export function Composer({ unsent, roster, field, onChange, onSend, onAnnounce }
     setAfterCaret(0);
     onSend();
     field.current?.focus();
+  }
+
+  function pressKey(event: TextInputKeyPressEvent): void {
+    if (!isSendKey(event)) return;
+    event.preventDefault();
+    if (suggestions[0]) complete(suggestions[0].completed);
+    else send();
   }
 
   return (
@@ -106,8 +113,9 @@ export function Composer({ unsent, roster, field, onChange, onSend, onAnnounce }
           }
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          {...composerKeys(() => (suggestions[0] ? complete(suggestions[0].completed) : send()))}
-          style={[styles.field, growingField, !onAnnounce && styles.fieldAlone, { color: palette.ink }]}
+          onKeyPress={pressKey}
+          numberOfLines={growingField.rows}
+          style={[styles.field, growingField.style, !onAnnounce && styles.fieldAlone, { color: palette.ink }]}
         />
         <IconButton kind="ink" icon="arrow-up" label="Send" disabled={!canSend} onPress={send} />
       </View>

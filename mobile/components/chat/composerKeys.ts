@@ -1,8 +1,8 @@
-import type { TextInputProps } from 'react-native';
+import type { TextInputKeyPressEvent } from 'react-native';
 
 /** On a phone the field grows by itself, and Return starts a new line. */
-export function composerKeys(_onEnter: () => void): TextInputProps {
-  return {};
+export function isSendKey(_event: TextInputKeyPressEvent): boolean {
+  return false;
 }
 
-export const growingField = {};
+export const growingField: { rows?: number; style?: object } = {};

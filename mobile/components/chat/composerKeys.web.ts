@@ -1,17 +1,9 @@
-import type { TextInputProps } from 'react-native';
+import type { TextInputKeyPressEvent } from 'react-native';
 
 /** At a desk Enter sends and Shift+Enter starts a new line. A touch keyboard keeps its Return. */
-export function composerKeys(onEnter: () => void): TextInputProps {
-  return {
-    numberOfLines: 1,
-    onKeyPress(event) {
-      const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
-      if (key !== 'Enter' || shiftKey || isComposing || window.matchMedia('(pointer: coarse)').matches)
-        return;
-      event.preventDefault();
-      onEnter();
-    },
-  };
+export function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>;
+  return key === 'Enter' && !shiftKey && !isComposing && !window.matchMedia('(pointer: coarse)').matches;
 }
 
-export const growingField = { fieldSizing: 'content' };
+export const growingField = { rows: 1, style: { fieldSizing: 'content' } };

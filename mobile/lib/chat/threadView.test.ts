@@ -101,7 +101,7 @@ describe('a thread', () => {
     }) as MessageRow[];
     expect(rows.map(({ day }) => day)).toEqual(['2027-04-08', undefined, undefined, '2027-04-09', undefined]);
     expect(rows.map(({ leads }) => leads)).toEqual([true, false, true, true, true]);
-    expect(messageTimeText(rows[4].message, 'Asia/Tokyo')).toMatch(
+    expect(messageTimeText(rows[4]!.message, 'Asia/Tokyo')).toMatch(
       /^Written Thu.* (18|06):00.*, sent (00|12):00.* UTC\+9$/,
     );
   });

@@ -89,12 +89,11 @@ async function newThread(size: number, messages = 0) {
   const all = await Promise.all(members.map((member) => new ChatPhone(weekendId).signIn(member)));
   const say = (body: string, more = {}) =>
     office.post(chatPaths.send, { weekendId, clientId: body, body, ...more });
-  return { weekendId, office, members, all, say };
+  return { weekendId, office, members, all, ilka: all[0]!, zoe: all.at(-1)!, say };
 }
 
 test('queued messages survive a restart and go in the order typed, ahead of one typed on reconnect', async () => {
-  const { all, say } = await newThread(2);
-  const [ilka, zoe] = all;
+  const { ilka, zoe, say } = await newThread(2);
   await say('Which gate?');
   await until(() => expect(ilka.bodies).toEqual(['Which gate?']));
   await ilka.keeper.save();
@@ -112,7 +111,7 @@ test('queued messages survive a restart and go in the order typed, ahead of one 
 });
 
 test('a lost acknowledgement doubles nothing, and the same text again is a second message', async () => {
-  const [ilka, zoe] = (await newThread(2)).all;
+  const { ilka, zoe } = await newThread(2);
   ilka.setSignal('losing-answers');
   await ilka.type('On my way');
   await until(() => expect(zoe.bodies).toEqual(['On my way']));
@@ -125,7 +124,7 @@ test('a lost acknowledgement doubles nothing, and the same text again is a secon
 
 test("unread leaves out one's own and a repeat, and reading on one phone clears both", async () => {
   const { all, members, weekendId, say } = await newThread(1, 40);
-  const [phone, tablet] = [all[0], await new ChatPhone(weekendId).signIn(members[0])];
+  const [phone, tablet] = [all[0]!, await new ChatPhone(weekendId).signIn(members[0]!)];
   phone.keeper.markRead(40);
   phone.setSignal('cut');
   await phone.type('43');
@@ -141,16 +140,15 @@ test("unread leaves out one's own and a repeat, and reading on one phone clears 
 });
 
 test('a refused message stays with its reason and holds up nothing', async () => {
-  const [ilka] = (await newThread(1)).all;
+  const { ilka } = await newThread(1);
   await ilka.type('x'.repeat(2001));
   await ilka.type('Short');
   await until(() => expect([ilka.bodies, ilka.waiting.length]).toEqual([['Short'], 1]));
-  expect(ilka.waiting[0].refusal?.fields).toEqual({ body: 'Use at most 2000 characters.' });
+  expect(ilka.waiting[0]?.refusal?.fields).toEqual({ body: 'Use at most 2000 characters.' });
 });
 
 test('a phone that was away catches up with a deletion, and sends its Got it', async () => {
-  const { all, office, weekendId, say } = await newThread(1);
-  const [ilka] = all;
+  const { ilka, office, weekendId, say } = await newThread(1);
   await say('Wrong chat');
   await say('Bus at 06:10', { announcement: {} });
   await until(() => expect(ilka.thread?.pinned).toHaveLength(1));
@@ -165,8 +163,7 @@ test('a phone that was away catches up with a deletion, and sends its Got it', a
 });
 
 test('someone taken off the weekend loses the stored thread', async () => {
-  const { all, office, weekendId } = await newThread(1, 3);
-  const [ilka] = all;
+  const { ilka, office, weekendId } = await newThread(1, 3);
   await ilka.keeper.save();
   const [item] = (await office.get(`/weekends/${weekendId}/itinerary`)).data;
   await office.delete(`/weekends/${weekendId}/itinerary/${item.id}`);
@@ -188,10 +185,10 @@ test('20 phones send 2,000 messages through faults: none lost, none doubled, one
 
   for (let step = 1; step <= 2000; step++) {
     const sender = random(20);
-    typed[sender].push(`${sender}:${step}`);
-    await all[sender].type(`${sender}:${step}`);
-    if (random(15) === 0) all[random(20)].setSignal(signals[random(signals.length)]);
-    if (random(50) === 0) await all[random(20)].start();
+    typed[sender]!.push(`${sender}:${step}`);
+    await all[sender]!.type(`${sender}:${step}`);
+    if (random(15) === 0) all[random(20)]!.setSignal(signals[random(signals.length)]!);
+    if (random(50) === 0) await all[random(20)]!.start();
     if (step === 800) serverBack = server.kill().then(() => server.start());
     if (step === 900) await serverBack;
     await pause(1);
