@@ -1,4 +1,75 @@
-import type { Api } from '../platform/api';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
+import { newDocumentSchema, travelDocumentSchema } from '@crew-travel/contract/documents';
+import { ownRowsQuerySchema } from '@crew-travel/contract/reviews';
+import { z } from 'zod';
+import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { sendRows } from '../submissions/ownRows';
+import { inTeamTurn, writeOnce } from '../submissions/writeOnce';
+import { addDocument, listDocuments, removeDocument, removeWeekendDocuments } from './documentStore';
 
-export function addDocuments(_api: Api, _services: Services): void {}
+export function addDocuments(api: Api, services: Services): void {
+  const office = { access: 'office' } as const;
+
+  services.events.on('weekendDeleting', (trx, { weekendId }) =>
+    removeWeekendDocuments(services, trx, weekendId),
+  );
+
+  api.get(
+    '/weekends/:id/documents',
+    {
+      config: { access: 'person' },
+      schema: {
+        summary: "A person's travel documents, or everyone's for a coordinator",
+        params: idParamsSchema,
+        querystring: ownRowsQuerySchema,
+        response: { 200: z.array(travelDocumentSchema) },
+      },
+    },
+    async (request, reply) => {
+      const { viewer, params, query } = request;
+      return sendRows(
+        services,
+        request,
+        reply,
+        await listDocuments(services.db, viewer, params.id, query.mine),
+      );
+    },
+  );
+
+  api.post(
+    '/weekends/:id/documents',
+    {
+      config: office,
+      schema: {
+        summary: 'Give someone a travel document, which adds them to the party',
+        params: idParamsSchema,
+        body: newDocumentSchema,
+        response: { 201: travelDocumentSchema },
+      },
+    },
+    ({ viewer, params: { id }, body }, reply) => {
+      reply.code(201);
+      const write = { ...viewer, userId: body.userId, action: `add document ${id}`, clientId: body.clientId };
+      return writeOnce(services, write, (trx) => addDocument(services, trx, viewer, id, body));
+    },
+  );
+
+  api.delete(
+    '/weekends/:id/documents/:documentId',
+    {
+      config: office,
+      schema: {
+        summary: 'Remove a travel document',
+        params: idParamsSchema.extend({ documentId: idSchema }),
+        response: { 200: doneSchema },
+      },
+    },
+    async ({ viewer, params: { id: weekendId, documentId: id } }) => {
+      await inTeamTurn(services, viewer.teamId, (trx) =>
+        removeDocument(services, trx, viewer, { weekendId, id }),
+      );
+      return DONE;
+    },
+  );
+}

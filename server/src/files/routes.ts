@@ -1,4 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { idParamsSchema } from '@crew-travel/contract/common';
+import { FieldError } from '@crew-travel/contract/fieldError';
+import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time';
+import { MAX_PDF_BYTES } from '@crew-travel/contract/uploadLimits';
+import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/uploads';
+import type { FastifyRequest } from 'fastify';
+import { spendAllowance } from '../platform/allowances';
 import type { Api } from '../platform/api';
+import { inTransaction } from '../platform/database';
+import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { dropUnusedFiles, REMOVE_FILE_JOB, requireReadableFile } from './attachments';
+import { cleanUpload, damagedFile, tooLarge } from './cleanUpload';
+import { openFileStore } from './openFileStore';
 
-export function addFiles(_api: Api, _services: Services): void {}
+/** A phone can lose its connection for days between sending a photo and sending its claim. */
+const UNUSED_KEPT_MS = 7 * DAY_MS;
+const UPLOADS_AN_HOUR = 600;
+
+async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  const missing = new FieldError('file', 'Send the file as multipart form data, in a part named "file".');
+  if (!request.isMultipart()) throw missing;
+  const unreadable = (): never => {
+    throw damagedFile();
+  };
+  const part = await request
+    .file({ limits: { fileSize: MAX_PDF_BYTES }, throwFileSizeLimit: false })
+    .catch(unreadable);
+  if (!part) throw missing;
+  const bytes = await part.toBuffer().catch(unreadable);
+  if (part.file.truncated) throw tooLarge();
+  return bytes;
+}
+
+async function clearUnusedUploads(services: Services): Promise<void> {
+  const unused = await services.db
+    .selectFrom('files')
+    .leftJoin('attachments', 'fileId', 'id')
+    .select('id')
+    .where('fileId', 'is', null)
+    .where('createdAt', '<', services.clock.instant(-UNUSED_KEPT_MS))
+    .execute();
+  const fileIds = unused.map(({ id }) => id);
+  if (fileIds.length > 0) await inTransaction(services.db, (trx) => dropUnusedFiles(services, trx, fileIds));
+}
+
+export function addFiles(api: Api, services: Services): void {
+  const { db, clock, jobs } = services;
+  const store = openFileStore(services.config);
+  const config = { access: 'person' } as const;
+
+  jobs.handle<string>(REMOVE_FILE_JOB, (fileId) => store.remove(fileId));
+  jobs.every('clearUnusedUploads', 6 * HOUR_MS, () => clearUnusedUploads(services));
+
+  api.post(
+    '/uploads',
+    {
+      config,
+      schema: { summary: 'Upload a photo or a PDF as multipart `file`', response: { 201: uploadSchema } },
+    },
+    async (request, reply) => {
+      const { accountId: uploaderId, teamId } = request.viewer;
+      await spendAllowance(services, {
+        name: `uploads ${uploaderId}`,
+        times: UPLOADS_AN_HOUR,
+        perMs: HOUR_MS,
+        whenSpent: 'Too many uploads. Try again in an hour.',
+      });
+      const { bytes, mime } = await cleanUpload(await receiveFile(request));
+      const file = { id: randomUUID(), mime, size: bytes.length };
+      // The row comes first, so that no crash leaves bytes that a deletion cannot find.
+      await db
+        .insertInto('files')
+        .values({ ...file, teamId, uploaderId, createdAt: clock.instant() })
+        .execute();
+      try {
+        await store.put(file.id, bytes);
+      } catch (error) {
+        await inTransaction(db, (trx) => dropUnusedFiles(services, trx, [file.id]));
+        throw error;
+      }
+      reply.code(201);
+      return { ...file, fileUrl: `${FILE_URL_PREFIX}${file.id}` };
+    },
+  );
+
+  api.get(
+    '/files/:id',
+    { config, schema: { summary: 'Download a file', params: idParamsSchema } },
+    async ({ viewer, params }, reply) => {
+      const { id, mime } = await requireReadableFile(db, viewer, params.id);
+      const bytes = await store.get(id);
+      if (!bytes) throw notFound('file');
+      return reply
+        .headers({ 'content-disposition': 'attachment', 'content-security-policy': 'sandbox' })
+        .type(mime)
+        .send(bytes);
+    },
+  );
+}

@@ -1,4 +1,115 @@
+import { idParamsSchema } from '@crew-travel/contract/common';
+import {
+  newPaperRequestSchema,
+  newPaperSchema,
+  paperRequestSchema,
+  paperReviewSchema,
+  paperSchema,
+} from '@crew-travel/contract/papers';
+import { ownRowsQuerySchema } from '@crew-travel/contract/reviews';
+import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { sendRows } from '../submissions/ownRows';
+import { inTeamTurn, writeOnce } from '../submissions/writeOnce';
+import { addPaper, listPapers, reviewPaper } from './paperStore';
+import { addRequest, cancelRequest, listRequests } from './requestStore';
 
-export function addPapers(_api: Api, _services: Services): void {}
+const person = { access: 'person' } as const;
+const office = { access: 'office' } as const;
+
+function addPaperRoutes(api: Api, services: Services): void {
+  api.get(
+    '/papers',
+    {
+      config: person,
+      schema: {
+        summary: "A person's papers, or everyone's for a coordinator",
+        querystring: ownRowsQuerySchema,
+        response: { 200: z.array(paperSchema) },
+      },
+    },
+    async (request, reply) =>
+      sendRows(services, request, reply, await listPapers(services.db, request.viewer, request.query.mine)),
+  );
+
+  api.post(
+    '/papers',
+    {
+      config: person,
+      schema: { summary: 'Submit a paper', body: newPaperSchema, response: { 201: paperSchema } },
+    },
+    ({ viewer, body }, reply) => {
+      reply.code(201);
+      const write = { ...viewer, userId: viewer.personId, action: 'add paper', clientId: body.clientId };
+      return writeOnce(services, write, (trx) => addPaper(services, trx, viewer, body));
+    },
+  );
+
+  api.post(
+    '/papers/:id/review',
+    {
+      config: office,
+      schema: {
+        summary: 'Accept a paper, or reject it and reopen its request',
+        params: idParamsSchema,
+        body: paperReviewSchema,
+        response: { 200: paperSchema },
+      },
+    },
+    ({ viewer, params: { id }, body }) =>
+      inTeamTurn(services, viewer.teamId, (trx) => reviewPaper(services, trx, viewer, id, body)),
+  );
+}
+
+function addRequestRoutes(api: Api, services: Services): void {
+  api.get(
+    '/paper-requests',
+    {
+      config: person,
+      schema: {
+        summary: 'What the team has asked of a person, or of everyone for a coordinator, in every state',
+        querystring: ownRowsQuerySchema,
+        response: { 200: z.array(paperRequestSchema) },
+      },
+    },
+    async (request, reply) =>
+      sendRows(services, request, reply, await listRequests(services.db, request.viewer, request.query.mine)),
+  );
+
+  api.post(
+    '/paper-requests',
+    {
+      config: office,
+      schema: {
+        summary: 'Ask someone for a paper',
+        body: newPaperRequestSchema,
+        response: { 201: paperRequestSchema },
+      },
+    },
+    ({ viewer, body }, reply) => {
+      reply.code(201);
+      const write = { ...viewer, userId: body.userId, action: 'request paper', clientId: body.clientId };
+      return writeOnce(services, write, (trx) => addRequest(services, trx, viewer, body));
+    },
+  );
+
+  api.post(
+    '/paper-requests/:id/cancel',
+    {
+      config: office,
+      schema: {
+        summary: 'Cancel an open request',
+        params: idParamsSchema,
+        response: { 200: paperRequestSchema },
+      },
+    },
+    ({ viewer, params: { id } }) =>
+      inTeamTurn(services, viewer.teamId, (trx) => cancelRequest(services, trx, viewer, id)),
+  );
+}
+
+export function addPapers(api: Api, services: Services): void {
+  addPaperRoutes(api, services);
+  addRequestRoutes(api, services);
+}

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { hundredthsOf } from '@crew-travel/contract/amounts';
+import { ALREADY_REVIEWED, checkSpentOn, NEXT_STATUSES } from '@crew-travel/contract/expenseRules';
+import type { Expense, ExpenseEdit, ExpenseReview, NewExpense } from '@crew-travel/contract/expenses';
+import { notInParty, requireActiveTeammates, requireSameTeam, teamWeekend } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import { attachFile, detachFiles } from '../files/attachments';
+import type { Trx } from '../platform/database';
+import { forbidden, Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import type { Tables } from '../platform/tables';
+import { hintOwnerAndOffice } from '../submissions/ownRows';
+import { requireExpense, type TeamExpense } from './expenseRows';
+
+const HINT = { topic: 'expenses' } as const;
+
+/** Whoever was ever in the party may claim: the money may have been spent before they were taken off. */
+async function requireTravelled(trx: Trx, viewer: Viewer, weekendId: string): Promise<void> {
+  await teamWeekend(trx, viewer, weekendId);
+  if (viewer.isOffice) return;
+  const travelled = await trx
+    .selectFrom('travellers')
+    .select('userId')
+    .where((row) => row.and({ weekendId, userId: viewer.personId }))
+    .executeTakeFirst();
+  if (!travelled) throw notInParty();
+}
+
+async function requireOwnUnreviewed(trx: Trx, viewer: Viewer, id: string): Promise<TeamExpense> {
+  const expense = await requireExpense(trx, id);
+  if (expense.userId !== viewer.personId) throw forbidden('Only its owner can change a claim.');
+  if (expense.status !== 'submitted') throw new Refusal(409, ALREADY_REVIEWED, 'Already reviewed');
+  return expense;
+}
+
+function attachReceipt(trx: Trx, viewer: Viewer, recordId: string, fileUrl: string): Promise<string> {
+  return attachFile(trx, viewer, { recordId, userId: viewer.personId, fileUrl, field: 'receiptUrl' });
+}
+
+async function storeChange(
+  services: Services,
+  trx: Trx,
+  expense: TeamExpense,
+  change: Partial<Tables['expenses']>,
+): Promise<Expense> {
+  await trx
+    .updateTable('expenses')
+    .set({ ...change, version: expense.version + 1, updatedAt: services.clock.instant() })
+    .where('id', '=', expense.id)
+    .execute();
+  await hintOwnerAndOffice(services, trx, expense, HINT);
+  return requireExpense(trx, expense.id);
+}
+
+export async function addExpense(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  { amount, note = '', ...fields }: NewExpense,
+): Promise<Expense> {
+  const { teamId, personId: userId } = viewer;
+  checkSpentOn(fields.spentOn, services.clock.nowMs());
+  await requireActiveTeammates(trx, teamId, [userId], 'userId');
+  await requireTravelled(trx, viewer, fields.weekendId);
+  const id = randomUUID();
+  const now = services.clock.instant();
+  await trx
+    .insertInto('expenses')
+    .values({
+      ...fields,
+      id,
+      teamId,
+      userId,
+      note,
+      hundredths: hundredthsOf(amount),
+      receiptMime: await attachReceipt(trx, viewer, id, fields.receiptUrl),
+      status: 'submitted',
+      version: 1,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+  await hintOwnerAndOffice(services, trx, { teamId, userId }, HINT);
+  return requireExpense(trx, id);
+}
+
+export async function editExpense(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  id: string,
+  { amount, receiptUrl, ...fields }: Omit<ExpenseEdit, 'clientId'>,
+): Promise<Expense> {
+  const expense = await requireOwnUnreviewed(trx, viewer, id);
+  if (fields.spentOn) checkSpentOn(fields.spentOn, services.clock.nowMs());
+  if (fields.weekendId) await requireTravelled(trx, viewer, fields.weekendId);
+  const change = { ...fields, hundredths: hundredthsOf(amount ?? expense.amount) };
+  if (!receiptUrl || receiptUrl === expense.receiptUrl) return storeChange(services, trx, expense, change);
+
+  await detachFiles(services, trx, [id]);
+  const receiptMime = await attachReceipt(trx, viewer, id, receiptUrl);
+  return storeChange(services, trx, expense, { ...change, receiptUrl, receiptMime });
+}
+
+export async function deleteExpense(services: Services, trx: Trx, viewer: Viewer, id: string): Promise<void> {
+  const expense = await requireOwnUnreviewed(trx, viewer, id);
+  await trx.deleteFrom('expenses').where('id', '=', id).execute();
+  await detachFiles(services, trx, [id]);
+  await hintOwnerAndOffice(services, trx, expense, HINT);
+}
+
+export async function reviewExpense(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  id: string,
+  { status, rejectReason = null, version }: ExpenseReview,
+): Promise<Expense> {
+  const expense = await requireExpense(trx, id);
+  requireSameTeam(viewer, expense.teamId);
+  if (!NEXT_STATUSES[expense.status].includes(status)) {
+    throw expense.status === 'submitted'
+      ? new Refusal(409, 'notApproved', 'Approve or reject this claim first.')
+      : new Refusal(409, ALREADY_REVIEWED, `Already reviewed: this claim is ${expense.status}.`);
+  }
+  if (version !== undefined && version !== expense.version)
+    throw new Refusal(409, 'claimChanged', 'This claim has changed since you opened it. Check it again.');
+  return storeChange(services, trx, expense, {
+    status,
+    reviewerId: status === 'paid' ? expense.reviewerId : viewer.accountId,
+    rejectReason: status === 'rejected' ? rejectReason : null,
+  });
+}
+
+export async function refuseWhileClaimed(trx: Trx, weekendId: string): Promise<void> {
+  const claim = await trx
+    .selectFrom('expenses')
+    .select('id')
+    .where('weekendId', '=', weekendId)
+    .limit(1)
+    .execute();
+  if (claim.length > 0)
+    throw new Refusal(409, 'weekendHasClaims', 'This weekend has expense claims, so it cannot be deleted.');
+}
