@@ -12,6 +12,7 @@ interface Check {
   needs?: string;
 }
 
+const ON_SQLITE = { TEST_DATABASE_URL: undefined };
 const PROJECTS = ['contract', 'server', 'mobile', '.'];
 
 const CHECKS: Check[] = [
@@ -21,11 +22,11 @@ const CHECKS: Check[] = [
   {
     name: 'server',
     command: 'vitest run --project contract --project server',
-    env: { TEST_DATABASE_URL: undefined },
+    env: ON_SQLITE,
   },
   { name: 'postgres', command: 'vitest run --project server', needs: 'TEST_DATABASE_URL' },
-  { name: 'app', command: 'npm test -w mobile' },
-  { name: 'browser', command: 'tsx scripts/build.ts && playwright test' },
+  { name: 'app', command: 'npm test -w mobile', env: ON_SQLITE },
+  { name: 'browser', command: 'tsx scripts/build.ts && playwright test', env: ON_SQLITE },
   { name: 'phones', command: 'vitest run --project phones' },
 ];
 

@@ -1,0 +1,56 @@
+import { newTeamSchema } from '@crew-travel/contract/accounts';
+import { emailSchema } from '@crew-travel/contract/common';
+import type { IssuedLink } from '@crew-travel/contract/people';
+import { z } from 'zod';
+import { createTeam, issueLinkByEmail } from '../accounts/newAccounts';
+import { CommandError, withServices, type Command } from './command';
+
+const { teamName, homeCurrency, email, displayName } = newTeamSchema.shape;
+const teamOptionsSchema = z.object({
+  name: teamName,
+  currency: homeCurrency,
+  email,
+  'display-name': displayName,
+});
+
+function checked<Options>(schema: z.ZodType<Options>, options: unknown): Options {
+  const { data, error } = schema.safeParse(options);
+  if (!error) return data;
+  throw new CommandError(
+    error.issues.map(({ path, message }) => `--${path.join('.')}: ${message}`).join('\n'),
+  );
+}
+
+/** Scripts read the link from the last line. */
+function printLink(recipient: string, { url, expiresAt }: IssuedLink): void {
+  console.log(
+    `Give this link to ${recipient}. It works once, until ${expiresAt.slice(0, 16).replace('T', ' ')} UTC:`,
+  );
+  console.log(url);
+}
+
+export const teamCreateCommand: Command = {
+  name: 'team create',
+  options: { name: 'NAME', currency: 'EUR', email: 'EMAIL', 'display-name': 'NAME' },
+  summary: 'Makes a team, and prints the invite link of its first coordinator.',
+  async run({ options }) {
+    const given = checked(teamOptionsSchema, options);
+    const team = {
+      teamName: given.name,
+      homeCurrency: given.currency,
+      email: given.email,
+      displayName: given['display-name'],
+    };
+    printLink(team.email, await withServices((services) => createTeam(services, team)));
+  },
+};
+
+export const passwordResetCommand: Command = {
+  name: 'password reset',
+  options: { email: 'EMAIL' },
+  summary: 'Prints a link with which that person chooses a new password.',
+  async run({ options }) {
+    const given = checked(z.object({ email: emailSchema }), options);
+    printLink(given.email, await withServices((services) => issueLinkByEmail(services, given.email)));
+  },
+};

@@ -1,0 +1,31 @@
+import { readConfig } from '../platform/config';
+import { openServices, type Services } from '../platform/services';
+
+/** Something that the operator can put right. The command line prints its message and nothing else. */
+export class CommandError extends Error {}
+
+export interface Command {
+  /** The words that choose it, such as "team create". */
+  name: string;
+  /** Options that must be given, each with the word that stands for its value in the help. */
+  options?: Record<string, string>;
+  /** Options with no value, which may be left out. */
+  switches?: string[];
+  /** The word for its one argument, if it takes one. */
+  argument?: string;
+  summary: string;
+  run(given: { options: Record<string, unknown>; argument: string }): Promise<void>;
+}
+
+/** Opens the database for one piece of work. Its log goes to standard error, which keeps the output clean. */
+export async function withServices<Result>(
+  work: (services: Services) => Promise<Result>,
+  env = process.env,
+): Promise<Result> {
+  const services = await openServices(readConfig(env), { logTo: process.stderr });
+  try {
+    return await work(services);
+  } finally {
+    await services.close();
+  }
+}
