@@ -1,6 +1,6 @@
 import type { Trip } from '@crew-travel/contract/trip';
 import { lazy, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OnDemand } from '@/components/core';
 import { useNextUp, usePlan } from '@/hooks/usePlan';
 import { space } from '@/theme';
@@ -13,6 +13,9 @@ import { useOpenLine } from './useOpenLine';
 // Next up is on screen before the list's code has even been read.
 const Timeline = lazy(() => import('./Timeline'));
 const ItemSheet = lazy(() => import('./ItemSheet'));
+
+/** With less height than this, counted in text of normal size, pinning would crowd the timeline out. */
+const ROOM_TO_PIN = 620;
 
 interface Props {
   trip: Trip;
@@ -27,30 +30,41 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
   const opened = lines.find(({ id }) => id === openItemId);
   const weekendId = trip.weekend.id;
 
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= ROOM_TO_PIN || lines.length === 0;
+
+  const head = (
+    <View style={styles.head}>
+      {nextUp && (
+        <NextUpCard
+          nextUp={nextUp}
+          weekendId={weekendId}
+          onOpen={(line) => (line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line))}
+        />
+      )}
+      <ChangesNotice lines={lines} onAcknowledge={acknowledge} />
+      {lines.length > 0 && <SavedLine trip={trip} />}
+    </View>
+  );
+
   return (
     <>
-      {/* Pinned, but with large text or a small phone it scrolls rather than crowd the timeline out. */}
-      <ScrollView
-        style={styles.pinned}
-        contentContainerStyle={styles.pinnedContent}
-        alwaysBounceVertical={false}
-      >
-        {nextUp && (
-          <NextUpCard
-            nextUp={nextUp}
-            weekendId={weekendId}
-            onOpen={(line) => (line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line))}
-          />
-        )}
-        <ChangesNotice lines={lines} onAcknowledge={acknowledge} />
-        {lines.length > 0 && <SavedLine trip={trip} />}
-      </ScrollView>
+      {isPinned && (
+        <ScrollView style={styles.pinned} alwaysBounceVertical={false}>
+          {head}
+        </ScrollView>
+      )}
       <View style={styles.timeline}>
         {lines.length === 0 ? (
           <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
         ) : (
-          <OnDemand fallback={null}>
-            <Timeline lines={lines} onOpen={({ id }) => onOpenItem(id)} />
+          <OnDemand fallback={isPinned ? null : head}>
+            <Timeline
+              key={String(isPinned)}
+              lines={lines}
+              head={isPinned ? undefined : head}
+              onOpen={({ id }) => onOpenItem(id)}
+            />
           </OnDemand>
         )}
       </View>
@@ -64,7 +78,7 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '66%' },
-  pinnedContent: { gap: space.sm, paddingHorizontal: space.gutter },
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  head: { gap: space.sm, paddingHorizontal: space.gutter },
   timeline: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/core';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PlanLine } from '@/lib/itinerary/planLines';
@@ -12,6 +13,8 @@ import { ItemRow } from './ItemRow';
 
 interface Props {
   lines: PlanLine[];
+  /** Scrolls with the list where it cannot be pinned. The list then starts at now, with the past folded away. */
+  head?: ReactElement;
   onOpen(line: PlanLine): void;
 }
 
@@ -21,9 +24,16 @@ function openingRow(rows: TimelineRow[], nowRow: number): number | undefined {
   return row.startsDay ? nowRow - 1 : nowRow;
 }
 
-export default function Timeline({ lines, onOpen }: Props): ReactElement {
+export default function Timeline({ lines, head, onOpen }: Props): ReactElement {
   const nowMs = useNow();
-  const rows = useMemo(() => timelineRows(lines), [lines]);
+  const [showsPast, setShowsPast] = useState(!head);
+  const folded = showsPast
+    ? 0
+    : Math.max(
+        0,
+        lines.findIndex((line) => !isPast(line, nowMs)),
+      );
+  const rows = useMemo(() => timelineRows(lines.slice(folded)), [lines, folded]);
   const headings = useMemo(() => rows.flatMap((row, index) => (row.kind === 'day' ? [index] : [])), [rows]);
   const nowRow = rowAtNow(rows, nowMs);
   const currentZone = lines.find((line) => !isPast(line, nowMs))?.startZone;
@@ -39,6 +49,21 @@ export default function Timeline({ lines, onOpen }: Props): ReactElement {
       getItemType={(row) => row.kind}
       stickyHeaderIndices={headings}
       initialScrollIndex={opensAt}
+      ListHeaderComponent={
+        head && (
+          <>
+            {head}
+            {folded > 0 && (
+              <ActionButton
+                compact
+                kind="quiet"
+                label="Show earlier items"
+                onPress={() => setShowsPast(true)}
+              />
+            )}
+          </>
+        )
+      }
       contentContainerStyle={styles.content}
       renderItem={({ item: row, index, target }) =>
         row.kind === 'day' ? (

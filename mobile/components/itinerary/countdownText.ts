@@ -1,10 +1,21 @@
+import { LINGER_MS, overAt } from '@crew-travel/contract/nextUp';
 import { MINUTE_MS } from '@crew-travel/contract/time';
+import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { durationText } from '@/lib/time/formats';
 
-/** "in 2 h 15 min" before the scheduled start, and "due 5 min ago" after it. */
-export function countdownText({ dueAt }: PlanLine, nowMs: number): string {
-  const untilMs = Date.parse(dueAt) - nowMs;
-  if (untilMs > 0) return `in ${durationText(Math.max(untilMs, MINUTE_MS))}`;
-  return untilMs > -MINUTE_MS ? 'due now' : `due ${durationText(-untilMs)} ago`;
+/** Counts to the scheduled start; after it, to a delayed departure and then to the end. */
+export function countdownText(line: PlanLine, nowMs: number): string {
+  const until = (epochMs: number) => `in ${durationText(Math.max(epochMs - nowMs, MINUTE_MS))}`;
+  const dueMs = Date.parse(line.dueAt);
+  if (dueMs > nowMs) return until(dueMs);
+  if (line.flightStatus?.status === 'cancelled') return '';
+
+  const expectedMs = Date.parse(line.flightStatus?.departureEstimated ?? line.dueAt);
+  if (expectedMs > nowMs) return `expected ${until(expectedMs)}`;
+  const lateMs = nowMs - Math.max(dueMs, expectedMs);
+  if (lateMs < MINUTE_MS) return 'due now';
+  if (lateMs < LINGER_MS) return `due ${durationText(lateMs)} ago`;
+  const isJourney = line.type === 'flight' || line.type === 'transfer';
+  return `${isJourney ? EDGE_NAMES[line.type].end.toLowerCase() : 'ends'} ${until(overAt(line))}`;
 }

@@ -26,7 +26,7 @@ export interface ApiClient {
   put<T>(path: string, body?: unknown, options?: CallOptions): Promise<T>;
   patch<T>(path: string, body?: unknown, options?: CallOptions): Promise<T>;
   delete<T>(path: string, options?: CallOptions): Promise<T>;
-  bytes(path: string, options?: CallOptions): Promise<Uint8Array<ArrayBuffer>>;
+  bytes(path: string, options?: CallOptions & { method?: 'GET' | 'POST' }): Promise<Uint8Array<ArrayBuffer>>;
   upload<T>(path: string, file: UploadFile, options?: CallOptions): Promise<T>;
 }
 
@@ -55,7 +55,12 @@ export function createClient(
     delete: (path, options) => data(path, { ...options, method: 'DELETE' }),
     bytes: async (path, options) =>
       new Uint8Array(
-        await data<ArrayBuffer>(path, { ...options, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS }),
+        await data<ArrayBuffer>(path, {
+          ...options,
+          data: options?.method === 'POST' ? {} : undefined,
+          responseType: 'arraybuffer',
+          timeout: FILE_TIMEOUT_MS,
+        }),
       ),
     upload(path, file, options) {
       const { body, type } = multipartBody(file, newId());

@@ -2,6 +2,8 @@ export interface UploadFile {
   bytes: Uint8Array;
   name: string;
   mime: string;
+  /** Text fields, sent ahead of the file. */
+  fields?: Record<string, string>;
 }
 
 /**
@@ -11,8 +13,13 @@ export interface UploadFile {
 export function multipartBody(file: UploadFile, boundary: string): { body: ArrayBuffer; type: string } {
   const encoder = new TextEncoder();
   const name = file.name.replace(/["\\\r\n]/g, '_');
+  const fields = Object.entries(file.fields ?? {}).map(
+    ([field, value]) =>
+      `--${boundary}\r\nContent-Disposition: form-data; name="${field}"\r\n\r\n${value}\r\n`,
+  );
   const head = encoder.encode(
-    `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n` +
+    fields.join('') +
+      `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n` +
       `Content-Type: ${file.mime || 'application/octet-stream'}\r\n\r\n`,
   );
   const foot = encoder.encode(`\r\n--${boundary}--\r\n`);

@@ -153,7 +153,7 @@ describe('the flight badge', () => {
     expect(flightBadge({ ...flight, flightStatus }, nowMs)).toMatchObject({
       label: 'Delayed to Sat 00:45',
       gate: 'B32',
-      asOf: 'as of 23:50 (UTC+1), Thu 1 Jul',
+      asOf: 'as of 23:50 (UTC+1), Thu\u00a01\u00a0Jul',
     });
   });
 });

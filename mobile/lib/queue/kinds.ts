@@ -1,6 +1,7 @@
 import { chatKinds } from '../chat/queueKinds';
 import { paperKinds } from '../papers/queueKinds';
+import { roomNumberKind } from '../rooms/queueKinds';
 import { receiptKind } from '../trips/receipts';
 import type { QueueKind } from './types';
 
-export const queueKinds: QueueKind[] = [receiptKind, ...chatKinds, ...paperKinds];
+export const queueKinds: QueueKind[] = [receiptKind, roomNumberKind, ...chatKinds, ...paperKinds];

@@ -91,7 +91,8 @@ export function createRealtime(store: AppStore): Realtime {
     },
     isConnected: () => socket?.connected ?? false,
     wake() {
-      if (started && !socket) void open();
+      // An attempt begun as the network dropped may never finish, so it is replaced too.
+      if (started && !socket?.connected) void open();
     },
     start() {
       started = true;

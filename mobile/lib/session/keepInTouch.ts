@@ -9,6 +9,9 @@ import type { Queue } from '../queue/queue';
 import type { Realtime } from '../realtime/realtime';
 import type { Session } from './session';
 
+/** Coming back online again sooner than this counts as flapping. */
+const STEADY_MS = 60_000;
+
 export interface Contact {
   /** Asks the server for everything again: on start, on foreground and when the network changes. */
   catchUp(): void;
@@ -27,6 +30,9 @@ interface Parts {
 /** Pull is the truth: whatever suggests that there is something newer ends in a fetch here. */
 export function keepInTouch({ store, api, reads, queue, realtime, session }: Parts): Contact {
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let recoveryTimer: ReturnType<typeof setTimeout> | undefined;
+  let recoveries = 0;
+  let recoveredAt = 0;
   let running = false;
 
   const checkAccount = () => void session.refreshAccount().catch(() => undefined);
@@ -48,6 +54,20 @@ export function keepInTouch({ store, api, reads, queue, realtime, session }: Par
     probeTimer = setTimeout(() => void probe(), backoffMs(failures, 2000, 15_000));
   }
 
+  // If one request always fails while the rest succeed, catching up is what takes us offline again.
+  function recover(): void {
+    recoveries = Date.now() - recoveredAt < STEADY_MS ? recoveries + 1 : 0;
+    recoveredAt = Date.now();
+    realtime.wake();
+    recoveryTimer ??= setTimeout(
+      () => {
+        recoveryTimer = undefined;
+        catchUp();
+      },
+      backoffMs(recoveries, 100, 30_000),
+    );
+  }
+
   function onHint(hint: Hint): void {
     if (hint.topic === 'account') checkAccount();
     void reads.refreshWhere((path) => isHinted(path, hint));
@@ -65,7 +85,7 @@ export function keepInTouch({ store, api, reads, queue, realtime, session }: Par
         watch(
           store,
           (state) => state.connection.online,
-          (online) => (online ? catchUp() : probeUntilOnline()),
+          (online) => (online ? recover() : probeUntilOnline()),
         ),
         watch(
           store,
@@ -80,6 +100,8 @@ export function keepInTouch({ store, api, reads, queue, realtime, session }: Par
       return () => {
         running = false;
         clearTimeout(probeTimer);
+        clearTimeout(recoveryTimer);
+        recoveryTimer = undefined;
         stops.forEach((stop) => stop());
       };
     },

@@ -57,7 +57,9 @@ export function recentText(epochMs: number, zone: string, nowMs: number): string
   const instant = toInstant(epochMs);
   const date = dateAt(instant, zone);
   const time = `${clockText(instant, zone)} (${offsetLabel(instant, zone)})`;
-  return date === dateAt(toInstant(nowMs), zone) ? time : `${time}, ${dateText(date)}`;
+  return date === dateAt(toInstant(nowMs), zone)
+    ? time
+    : `${time}, ${dateText(date).replaceAll(' ', '\u00a0')}`;
 }
 
 /** "45 min", "2 h 15 min", "3 days 4 h". Never rounded up, so a countdown never promises time that is not there. */
