@@ -1,6 +1,28 @@
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { CalendarLinkCard } from '@/components/alerts/CalendarLinkCard';
+import { PermissionNotice } from '@/components/alerts/PermissionNotice';
+import { ReminderSettings } from '@/components/alerts/ReminderSettings';
+import { AppText, ScreenFrame, SectionHeading } from '@/components/core';
+import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
+import { useAccount } from '@/hooks/useAccount';
 
 export default function AlertsScreen(): ReactElement {
-  return <ScreenFrame title="Alerts" />;
+  const { user } = useAccount();
+  return (
+    <ScreenFrame title="Reminders and calendar" label={user.displayName} banner={<ConnectionNotice />}>
+      <SectionHeading small title="Reminders" />
+      <PermissionNotice />
+      <ReminderSettings />
+      <AppText variant="note" tone="quiet">
+        They need no connection, and follow the plan as this phone last saw it. A delay never postpones one.
+        They are not wake-up alarms: silent mode silences them.
+      </AppText>
+      <SectionHeading small title="Calendar" />
+      <CalendarLinkCard />
+      <AppText variant="note" tone="quiet">
+        Some calendars refresh only once a day, so the app has the latest. Anyone with the link can see your
+        times and places, but no room numbers or references.
+      </AppText>
+    </ScreenFrame>
+  );
 }

@@ -1,9 +1,27 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { EmptyState } from '@/components/core';
+import { StatusEditor } from '@/components/flightStatus/StatusEditor';
+import { PlanFrame } from '@/components/office/PlanFrame';
 
-export default function OfficeFlightStatusScreen(
-  _props: StaticScreenProps<{ weekendId: string; itemId: string }>,
-): ReactElement {
-  return <ScreenFrame title="Flight status" />;
+export default function OfficeFlightStatusScreen({
+  route,
+}: StaticScreenProps<{ weekendId: string; itemId: string }>): ReactElement {
+  const { weekendId, itemId } = route.params;
+  return (
+    <PlanFrame weekendId={weekendId} title="Flight status">
+      {({ live, flightStatusByItem }) => {
+        const item = live.items.find(({ id, type }) => id === itemId && type === 'flight');
+        return item ? (
+          <StatusEditor key={itemId} weekendId={weekendId} item={item} status={flightStatusByItem[itemId]} />
+        ) : (
+          <EmptyState
+            icon="airplane"
+            title="This flight is not in the live plan"
+            message="It has been removed, or is still in a draft. Publish the draft to give it a status."
+          />
+        );
+      }}
+    </PlanFrame>
+  );
 }
