@@ -7,7 +7,7 @@ export interface MockFlightSource {
   env: Environment;
   /** "BA389 2027-07-01" for each request, in order. */
   requests: string[];
-  /** Sets a flight's answer: its legs, an HTTP status, or a body as it is. */
+  /** Sets a flight's answer: its legs, an HTTP status, a body as it is, or "hang up". */
   answer(flight: string, answer: object[] | number | string): void;
   stop(): Promise<void>;
 }
@@ -20,7 +20,8 @@ export async function startMockFlightSource(): Promise<MockFlightSource> {
     const [, flight = '', date] = /^\/flights\/(\w+)\?on=(.*)$/.exec(request.url ?? '') ?? [];
     requests.push(`${flight} ${date}`);
     const answer = request.headers['x-api-key'] === 'sample-key' ? (answers.get(flight) ?? []) : 401;
-    if (typeof answer === 'number') response.writeHead(answer).end();
+    if (answer === 'hang up') response.destroy();
+    else if (typeof answer === 'number') response.writeHead(answer).end();
     else response.end(typeof answer === 'string' ? answer : JSON.stringify({ data: answer }));
   });
   const { url, stop } = await listenOnLoopback(server);

@@ -119,7 +119,7 @@ test('whatever way the source fails, the last status stands with its time', asyn
   const oversized = JSON.stringify({ data: [{ state: 'expected', pad: 'x'.repeat(2 ** 20) }] });
   const badTime = [{ state: 'expected', departure: { estimated: 'soon' } }];
   const badGate = [{ state: 'expected', departure: { gate: 'A\0' } }];
-  const failures = [500, 302, '<html>Down</html>', 'null', [], [{}], badTime, badGate, oversized];
+  const failures = ['hang up', 500, 302, '<html>Down</html>', 'null', [], [{}], badTime, badGate, oversized];
   for (const failure of failures) {
     source.answer('BA246', failure);
     await later();
