@@ -37,9 +37,8 @@ async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings)
     body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
     signal: AbortSignal.timeout(GRANT_PATIENCE_MS),
   });
-  const text = await answer.text();
-  if (!answer.ok) throw new Error(`FCM refused the service account with ${answer.status}`);
-  const grant = grantSchema.parse(JSON.parse(text));
+  const grant = grantSchema.safeParse(await answer.json().catch(() => null)).data;
+  if (!grant) throw new Error(`FCM refused the service account with ${answer.status}`);
   return { token: grant.access_token, renewAtMs: Date.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
 }
 

@@ -130,7 +130,11 @@ async function deliver(
     data: { personId, ...push.target, accountId },
     replaceId: createHash('sha256').update(replaces).digest('base64url'),
   };
-  const delivery = await gateway.send(device, outgoing, signal);
+  const delivery = await gateway.send(device, outgoing, signal).catch((error: unknown) => {
+    // The job's own log line leaves messages out. A gateway's hold a status and a code, and nobody's data.
+    services.log.warn({ kind, reason: error instanceof Error && error.message }, 'push failed');
+    throw error;
+  });
   if (delivery.outcome === 'refused') services.log.warn({ kind, reason: delivery.reason }, 'push refused');
   if (delivery.outcome === 'gone')
     await services.db.deleteFrom('devices').where('token', '=', device.token).execute();
