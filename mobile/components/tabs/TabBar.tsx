@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     borderRadius: radius.round,
   },
-  name: { fontSize: 12 },
+  name: { fontSize: 12, letterSpacing: -0.3 },
 });
