@@ -17,7 +17,7 @@ interface Props {
 export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props): ReactElement {
   const navigation = useNavigation();
   const leaveFor = (next: () => void) => async () => (await mayLeave()) && next();
-  const isLiveFlight = office.live.items.some(({ id, flightIata }) => id === item.id && flightIata !== null);
+  const isLiveFlight = office.live.items.some(({ id, type }) => id === item.id && type === 'flight');
   const openStatus = (): void => {
     actions.open(null);
     navigation.navigate('OfficeFlightStatus', { weekendId: office.plan.weekend.id, itemId: item.id });

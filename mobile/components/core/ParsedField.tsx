@@ -31,7 +31,8 @@ export function ParsedField({
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
-      selectTextOnFocus
+      // Not selectTextOnFocus: on the web it selects a moment late, and eats what was typed meanwhile.
+      clearButtonMode="while-editing"
       {...rest}
       value={typed ?? (understood ? show(value) : value)}
       error={typed === null && value !== '' && !understood ? unreadable : error}

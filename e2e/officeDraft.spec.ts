@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  LAPTOP,
+  newItem,
+  newMember,
+  newWeekend,
+  test,
+  type Member,
+} from './support';
+import { boardPath, boardRow, button, dialog, field, livePlan } from './support/board';
+
+test.use(LAPTOP);
+
+async function weekendWithCall(office: Member) {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const { id } = await newWeekend(office);
+  const call = await newItem(office, id, { assigneeIds: [ilka.id] });
+  return { id, ilka, callPath: `/weekends/${id}/itinerary/${call.id}` };
+}
+
+async function retime(page: Page, time: string): Promise<void> {
+  await boardRow(page, 'Lobby call').click();
+  await field(page, 'Start time').fill(time);
+}
+
+test('a draft stays private through a reload, can be viewed as crew, and is published as one change', async ({
+  device,
+  office,
+}) => {
+  const { id, ilka } = await weekendWithCall(office);
+  await newItem(office, id, { title: 'Budget meeting' });
+  const before = await ilka.get(`/weekends/${id}/trip`);
+  const page = await device.signIn(office, boardPath(id));
+  await button(page, 'Start a draft').click();
+  await retime(page, '610');
+  await button(page, 'Add to draft').click();
+  await expect(boardRow(page, 'Lobby call')).toContainText('Draft: edited');
+
+  await page.reload();
+  await boardRow(page, 'Lobby call').click();
+  await field(page, 'Place').fill('Side door');
+  await button(page, 'Add to draft').click();
+  await expect(page.getByText('Draft: 2 edits')).toBeVisible();
+
+  await button(page, 'View as').click();
+  await button(dialog(page), 'Ilka Varga').click();
+  await expect(page.getByRole('main').getByText('Viewing as Ilka Varga, with your draft')).toBeVisible();
+  await expect(page.getByText('06:10').filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByText('Budget meeting').filter({ visible: true })).toHaveCount(0);
+  await button(page, 'Exit').click();
+  expect(await ilka.get(`/weekends/${id}/trip`)).toEqual(before);
+
+  await button(page, 'Review and publish').click();
+  await expect(dialog(page)).toContainText('Lobby call now 06:10, was 06:40');
+  await expectAccessible(page);
+  await page.getByRole('checkbox', { name: 'Post to chat' }).click();
+  await button(page, 'Publish to 1 person').click();
+  await expect(button(page, 'Start a draft')).toBeVisible();
+  expect(await ilka.get(`/weekends/${id}/trip`)).toMatchObject({
+    revision: before.revision + 1,
+    items: [{ startAt: '2027-07-02T05:10:00.000Z', location: 'Side door' }],
+  });
+  expect(await ilka.get(`/weekends/${id}/messages`)).toHaveLength(1);
+});
+
+test('an urgent edit can skip the draft, and discarding the draft keeps it', async ({ device, office }) => {
+  const { id } = await weekendWithCall(office);
+  await newItem(office, id, { title: 'Dinner', startAt: '2027-07-02T20:00' });
+  const page = await device.signIn(office, boardPath(id));
+  await button(page, 'Start a draft').click();
+  await page.getByRole('checkbox', { name: 'Select Dinner' }).click();
+  await button(page, 'Delete').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(boardRow(page, 'Dinner')).toHaveCount(0);
+  await retime(page, '610');
+  await button(page, 'Save live now').click();
+
+  await button(page, 'Discard draft').click();
+  await button(dialog(page), 'Discard').click();
+  await expect(boardRow(page, 'Dinner')).toBeVisible();
+  expect((await livePlan(office, id)).items.map(({ start }) => start.wall.slice(11)).sort()).toEqual([
+    '06:10',
+    '20:00',
+  ]);
+});
+
+test('two coordinators never overwrite each other unawares', async ({ device, office }) => {
+  const { id, callPath } = await weekendWithCall(office);
+  const other = await newMember(office, 'Pia Planner', { role: 'coordinator' });
+  const startOfCall = async () => (await livePlan(office, id)).items[0]?.start.wall.slice(11);
+  const page = await device.signIn(office, boardPath(id));
+
+  await retime(page, '610');
+  await other.patch(callPath, { startAt: '2027-07-02T07:00', note: 'Bring passes' });
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText('Pia Planner changed this first');
+  await expect(dialog(page)).toContainText('Theirs. Start: Fri 2 Jul 07:00');
+  await button(page, 'Keep theirs').click();
+  expect(await startOfCall()).toBe('07:00');
+  await button(page, 'Save').click();
+  await button(page, 'Use mine').click();
+  await expect(boardRow(page, 'Lobby call')).toContainText('06:10');
+  expect((await livePlan(office, id)).items[0]?.note).toBe('Bring passes');
+
+  await button(page, 'Start a draft').click();
+  await retime(page, '500');
+  await button(page, 'Add to draft').click();
+  await expect(page.getByText('Draft: 1 edit')).toBeVisible();
+  await other.patch(callPath, { startAt: '2027-07-02T08:00' });
+  await expect(page.getByText('1 conflict')).toBeVisible();
+  await button(page, 'Review and publish').click();
+  await expect(button(dialog(page), /^Publish/)).toBeDisabled();
+  await button(page, 'Use mine').click();
+  await expect(dialog(page)).toContainText('now 05:00, was 08:00');
+  await button(page, 'Publish to 1 person').click();
+  await expect.poll(startOfCall).toBe('05:00');
+});
+
+test('the history says who changed what, and undoes a change unless a later one is in the way', async ({
+  device,
+  office,
+}) => {
+  const { id, callPath } = await weekendWithCall(office);
+  const other = await newMember(office, 'Pia Planner', { role: 'coordinator' });
+  await office.patch(callPath, { startAt: '2027-07-02T06:10' });
+  await other.patch(callPath, { startAt: '2027-07-02T07:00' });
+  const page = await device.signIn(office, boardPath(id));
+  await button(page, 'History').click();
+
+  await button(page, /Olga Office/)
+    .first()
+    .click();
+  await expect(dialog(page)).toContainText('Start: Fri 2 Jul 06:10 (UTC+1), was Fri 2 Jul 06:40 (UTC+1)');
+  await expectAccessible(page);
+  await button(page, 'Undo this change').click();
+  await expect(page.getByText(/^Not undone: Pia Planner has changed/)).toBeVisible();
+  await button(page, 'Close').click();
+
+  await button(page, /Pia Planner/).click();
+  await button(page, 'Undo this change').click();
+  await expect(button(page, /Pia Planner/)).toContainText('Undone');
+  expect((await livePlan(office, id)).items[0]?.start.wall).toBe('2027-07-02T06:10');
+});
