@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { isIsoDate, readTypedDate, spellDate } from '@/lib/typing/typedDate';
 import { IconButton } from './IconButton';
 import { loadedOnDemand } from './loadedOnDemand';
@@ -7,6 +8,9 @@ import { ParsedField, type ParsedFieldProps } from './ParsedField';
 import { Sheet } from './Sheet';
 
 const MonthPicker = loadedOnDemand(() => import('./MonthPicker'));
+
+const WIDTH_FOR_WEEKDAY = 205;
+const withoutWeekday = (date: string): string => spellDate(date).slice(4);
 
 interface Props extends ParsedFieldProps {
   /** The date that an empty field's calendar opens on, and that settles a missing year. */
@@ -16,17 +20,18 @@ interface Props extends ParsedFieldProps {
 }
 
 /** A plain date, as yyyy-MM-dd, typed or picked from a calendar. */
-export function DateField({ near, min, max, ...field }: Props): ReactElement {
+export function DateField({ near, min, max, style, ...field }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
+  const [narrow, setNarrow] = useState(false);
   const anchor = near && isIsoDate(near) ? near : DateTime.now().toISODate();
   const chosen = isIsoDate(field.value) ? field.value : undefined;
   return (
-    <>
+    <View style={style} onLayout={(event) => setNarrow(event.nativeEvent.layout.width < WIDTH_FOR_WEEKDAY)}>
       <ParsedField
         placeholder="Day month year"
         read={(text) => readTypedDate(text, anchor)}
-        show={spellDate}
-        unreadable={`Type a date with the month’s name, such as ${spellDate(anchor).slice(4)}.`}
+        show={narrow ? withoutWeekday : spellDate}
+        unreadable={`Type a date with the month’s name, such as ${withoutWeekday(anchor)}.`}
         trailing={
           <IconButton
             kind="bare"
@@ -50,6 +55,6 @@ export function DateField({ near, min, max, ...field }: Props): ReactElement {
           }}
         />
       </Sheet>
-    </>
+    </View>
   );
 }
