@@ -1,40 +1,13 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { navigationRef } from '@/lib/navigation/navigationRef';
-import { runtime } from '@/lib/runtime';
-import { PASSWORD, startRealServer, type RealServer } from '@/testing/realServer';
+import { startRealServer, type RealServer } from '@/testing/realServer';
+import { press, shutDown, signIn, SOON, type } from '@/testing/wholeApp';
 import App from '../App';
-
-// The sheet's gestures and animation need a phone.
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-
-// Nothing is laid out under Jest, so the list is told its size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(800),
-    measureFirstChildLayout: box(800),
-    measureItemLayout: box(60),
-  };
-});
-
-const SOON = { timeout: 20_000 };
-const press = async (name: string | RegExp) =>
-  void fireEvent.press(await screen.findByRole('button', { name }, SOON));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, SOON), text);
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
-afterAll(async () => {
-  await server.stop();
-  runtime.reads.client
-    .getMutationCache()
-    .getAll()
-    .forEach((mutation) => mutation.destroy());
-  runtime.reads.client.clear();
-});
+afterAll(() => shutDown(server));
 
 test('on a phone, a coordinator retimes an item in the bottom sheet and is asked before typing is lost', async () => {
   const office = await server.newOffice();
@@ -49,10 +22,7 @@ test('on a phone, a coordinator retimes an item in the bottom sheet and is asked
   const alert = jest.spyOn(Alert, 'alert');
 
   render(<App />);
-  await type('Server', server.url);
-  await type('Email', user.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
+  await signIn(server, user.email);
   await screen.findByRole('button', { name: /Office/ }, SOON);
   act(() => navigationRef.navigate('OfficeBoard', { weekendId: id }));
 
