@@ -2,6 +2,7 @@ import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
+import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import type { ThreadScroll } from '@/hooks/chat/useThreadScroll';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';
@@ -53,6 +54,7 @@ export function MessageList({
   const [inView, setInView] = useState<{ topKey: string; lowestKey: string }>();
   const [loading, setLoading] = useState(false);
   const [settled, setSettled] = useState(false);
+  const following = useFollowing(list);
   const lowestIndex = rows.findLastIndex(({ key }) => key === inView?.lowestKey);
   const next = rows[lowestIndex + 1];
   // Up to just before the next row, so that the numbers that draw nothing are read too.
@@ -91,6 +93,7 @@ export function MessageList({
     <View role="log" aria-label="Messages" style={styles.fill}>
       <FlashList
         ref={list}
+        {...following}
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
