@@ -7,7 +7,7 @@ import { TabFrame } from '@/components/shell/TabFrame';
 import { useIsOffice, useRoster } from '@/hooks/api/useChat';
 import { useOutbox } from '@/hooks/chat/useOutbox';
 import { useThread } from '@/hooks/chat/useThread';
-import { useThreadScroll } from '@/hooks/chat/useThreadScroll';
+import { useThreadJumps } from '@/hooks/chat/useThreadJumps';
 import { useUnsentText } from '@/hooks/chat/useUnsentText';
 import { useActing } from '@/hooks/useActing';
 import { isRefusal } from '@/lib/api/errors';
@@ -40,9 +40,10 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const roster = useRoster(weekendId);
   const [unsent, setUnsent] = useUnsentText(weekendId);
   const [panel, setPanel] = useState<Panel>();
+  const [sent, setSent] = useState(0);
   const field = useRef<TextInput>(null);
   const rows = threadRows(thread, outbox.waiting, { accountId: keeper.scope.accountId, zone, firstNewSeq });
-  const { list, markedSeq, jumps, canReach, jumpTo, toLatest } = useThreadScroll(keeper);
+  const { markedSeq, jumps, canReach, jumpTo } = useThreadJumps(keeper);
   const closePanel = (): void => setPanel(undefined);
   // A sheet would stay over another tab, such as the one that an item's card opens.
   if (panel && !open.focused) closePanel();
@@ -67,7 +68,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
       body: unsent.text.trim(),
       ...(announcement ? { announcement } : { replyTo: unsent.replyTo }),
     };
-    if (await outbox.send(message)) toLatest();
+    if (await outbox.send(message)) setSent((count) => count + 1);
     else setUnsent(unsent);
   }
 
@@ -109,8 +110,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
             key={thread ? `${firstNewSeq} ${jumps}` : 'unsent'}
             open={open}
             rows={rows}
-            list={list}
-            onLatest={toLatest}
+            sent={sent}
           />
         ) : (
           <NoMessages open={open} />

@@ -1,10 +1,9 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { useEffect, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
 import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
-import type { ThreadScroll } from '@/hooks/chat/useThreadScroll';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';
 import type { ThreadRow } from '@/lib/chat/threadRows';
 import { space } from '@/theme';
@@ -12,11 +11,8 @@ import { OlderMessages } from './OlderMessages';
 import { useThreadSetting } from './threadContext';
 import { ThreadLine } from './ThreadLine';
 
-const HOLD_PLACE = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.15,
-  animateAutoScrollToBottom: false,
-};
+const HOLD_PLACE = { startRenderingFromBottom: true };
+const FOLLOW = { ...HOLD_PLACE, autoscrollToBottomThreshold: 0.15, animateAutoScrollToBottom: false };
 const SEEN = { minimumViewTime: 150, itemVisiblePercentThreshold: 10 };
 /** The last rows can be out of sight for a moment while the list follows a new one. */
 const NEAR_THE_END = 2;
@@ -26,8 +22,8 @@ const SETTLES_IN_MS = 400;
 interface Props {
   open: OpenThread;
   rows: ThreadRow[];
-  list: ThreadScroll['list'];
-  onLatest: () => void;
+  /** How many messages have been sent from this screen. Each one brings the list to its end. */
+  sent: number;
 }
 
 const keyOf = ({ key }: ThreadRow): string => key;
@@ -43,18 +39,16 @@ function startOf(rows: ThreadRow[], markedSeq: number | undefined): number | und
 }
 
 /** Opens at the first unread message, or else at the latest, and marks as read what has been in view. */
-export function MessageList({
-  open: { thread, keeper, onScreen },
-  rows,
-  list,
-  onLatest,
-}: Props): ReactElement {
+export function MessageList({ open: { thread, keeper, watched }, rows, sent }: Props): ReactElement {
+  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const [sentBefore] = useState(sent);
   const { markedSeq } = useThreadSetting();
   const [startIndex] = useState(() => startOf(rows, markedSeq));
   const [inView, setInView] = useState<{ topKey: string; lowestKey: string }>();
   const [loading, setLoading] = useState(false);
   const [settled, setSettled] = useState(false);
-  const following = useFollowing(list);
+  const startsAtEnd = startIndex === undefined;
+  const { follow, ...following } = useFollowing(list, { startsAtEnd, settled });
   const lowestIndex = rows.findLastIndex(({ key }) => key === inView?.lowestKey);
   const next = rows[lowestIndex + 1];
   // Up to just before the next row, so that the numbers that draw nothing are read too.
@@ -70,8 +64,13 @@ export function MessageList({
   }, []);
 
   useEffect(() => {
-    if (onScreen) keeper.markRead(seenSeq);
-  }, [keeper, onScreen, seenSeq]);
+    if (watched) keeper.markRead(seenSeq);
+  }, [keeper, watched, seenSeq]);
+
+  const showSent = useEffectEvent(follow);
+  useEffect(() => {
+    if (sent > sentBefore) showSent();
+  }, [sent, sentBefore]);
 
   function loadOlder(): void {
     if (loading || !hasOlder) return;
@@ -99,7 +98,7 @@ export function MessageList({
         getItemType={typeOf}
         renderItem={renderRow}
         initialScrollIndex={startIndex}
-        maintainVisibleContentPosition={HOLD_PLACE}
+        maintainVisibleContentPosition={settled || startsAtEnd ? FOLLOW : HOLD_PLACE}
         onStartReached={settled ? loadOlder : undefined}
         onStartReachedThreshold={1}
         viewabilityConfig={SEEN}
@@ -117,7 +116,7 @@ export function MessageList({
           icon="arrow-down"
           label={unread > 0 ? `${unread} new` : 'Latest'}
           accessibilityLabel={unread > 0 ? `Jump to the latest, ${unread} new` : 'Jump to the latest'}
-          onPress={onLatest}
+          onPress={follow}
           style={styles.latest}
         />
       )}

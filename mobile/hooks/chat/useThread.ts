@@ -8,8 +8,6 @@ import { useScope } from '../useScope';
 export interface OpenThread extends ThreadView {
   keeper: ThreadKeeper;
   focused: boolean;
-  /** The tab is in front, in an app that is in front. */
-  onScreen: boolean;
 }
 
 function watchAppState(onChange: () => void): () => void {
@@ -33,5 +31,5 @@ export function useThread(weekendId: string): OpenThread {
     return () => void keeper.setWatched(false);
   }, [keeper, onScreen]);
 
-  return { ...view, keeper, focused, onScreen };
+  return { ...view, keeper, focused };
 }

@@ -119,12 +119,10 @@ export class ThreadKeeper {
 
   /** While a thread is on screen, the server sends this account no pushes for it. */
   async setWatched(watched: boolean): Promise<void> {
-    this.show({ watched });
     await this.restored;
-    if (!this.view.watched) return void this.connect();
-    this.show({ firstNewSeq: this.firstUnread() });
+    this.show(watched ? { watched, firstNewSeq: this.firstUnread() } : { watched });
     await this.connect();
-    if (this.view.watched) this.show({ firstNewSeq: this.view.firstNewSeq ?? this.firstUnread() });
+    if (watched && this.view.watched) this.show({ firstNewSeq: this.view.firstNewSeq ?? this.firstUnread() });
   }
 
   markRead(seq: number, { report = true } = {}): void {

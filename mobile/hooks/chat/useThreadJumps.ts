@@ -1,10 +1,8 @@
 import { MAX_PAGE } from '@crew-travel/contract/chatRules';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { firstSeq } from '@/lib/chat/thread';
 import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
-import type { ThreadRow } from '@/lib/chat/threadRows';
 import { showToast } from '@/lib/feedback/toast';
 
 /** Everything between here and there is loaded, so a jump has a reach. */
@@ -12,19 +10,16 @@ const JUMP_REACH = 5 * MAX_PAGE;
 const ROWS_ABOVE = 30;
 const MARKED_FOR_MS = 2500;
 
-export interface ThreadScroll {
-  list: RefObject<FlashListRef<ThreadRow> | null>;
+export interface ThreadJumps {
   /** The message that was just jumped to. */
   markedSeq: number | undefined;
   /** Key the list by it: starting afresh at a row is exact, where scrolling over unmeasured rows is not. */
   jumps: number;
   canReach(seq: number): boolean;
   jumpTo(seq: number): void;
-  toLatest(): void;
 }
 
-export function useThreadScroll(keeper: ThreadKeeper): ThreadScroll {
-  const list = useRef<FlashListRef<ThreadRow>>(null);
+export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   const [markedSeq, setMarkedSeq] = useState<number>();
   const [jumps, setJumps] = useState(0);
 
@@ -49,12 +44,10 @@ export function useThreadScroll(keeper: ThreadKeeper): ThreadScroll {
   }
 
   return {
-    list,
     markedSeq,
     jumps,
     canReach,
     jumpTo: (seq) =>
       void jumpTo(seq).catch((error: unknown) => showToast({ tone: 'error', message: errorWords(error) })),
-    toLatest: () => list.current?.scrollToEnd({ animated: false }),
   };
 }
