@@ -40,7 +40,7 @@ test('a reminder keeps its chosen lead, comes with no connection, and opens its 
   const anHour = page
     .getByRole('radiogroup', { name: 'Before a call time' })
     .getByRole('radio', { name: '1 h' });
-  await expect(page.getByText('Lobby call').last()).toBeVisible();
+  await expect(page.getByText('Lobby call in 30 min')).toBeVisible();
   await anHour.click();
   await device.goOffline();
   await device.restart();

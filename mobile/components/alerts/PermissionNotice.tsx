@@ -28,7 +28,7 @@ export function PermissionNotice({ only, style }: Props): ReactElement | null {
     return (
       <Notice
         style={style}
-        message="A browser reminds you only while this page is open. The phone app always does."
+        message="A browser reminds you only while this page is open. The phone app does so when closed, too."
       />
     );
   const { message, label } = OBSTACLES[permission];

@@ -1,5 +1,6 @@
 import { MINUTE_MS, toInstant } from '@crew-travel/contract/time';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText, Card, Divider, FieldShell, LoadingState, Segmented } from '@/components/core';
 import { useReminders } from '@/hooks/alerts/useReminders';
 import { LEAD_CHOICES, type RemindedType } from '@/lib/alerts/reminders';
@@ -35,13 +36,12 @@ export function ReminderSettings(): ReactElement {
       <Divider />
       <AppText variant="label">Next reminder</AppText>
       {next ? (
-        <AppText variant="strong">
-          {next.item.title}
-          {'\n'}
+        <View>
           <AppText variant="monoNote" tone="quiet">
             {instantText(toInstant(next.atMs), next.item.startZone)}
           </AppText>
-        </AppText>
+          <AppText variant="strong">“{next.title}”</AppText>
+        </View>
       ) : (
         <AppText tone="quiet">None is coming up.</AppText>
       )}

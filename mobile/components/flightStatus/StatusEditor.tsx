@@ -1,7 +1,16 @@
 import type { FlightStatus } from '@crew-travel/contract/flightStatus';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, ChoiceField, Notice, TextField, TimeField } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  ChoiceField,
+  FieldShell,
+  Notice,
+  Segmented,
+  TextField,
+  TimeField,
+} from '@/components/core';
 import { FieldPair } from '@/components/office/FieldPair';
 import { useStatusForm } from '@/hooks/alerts/useStatusForm';
 import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
@@ -44,13 +53,14 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   return (
     <>
       <FlightSummary item={item} status={status} />
-      <ChoiceField
-        label="Status"
-        options={STATES}
-        value={form.status}
-        error={errors.status}
-        onChange={(state) => edit({ status: state })}
-      />
+      <FieldShell label="Status" error={errors.status}>
+        <Segmented
+          label="Status"
+          options={STATES}
+          value={form.status}
+          onChange={(state) => edit({ status: state })}
+        />
+      </FieldShell>
       {form.status === 'delayed' && (
         <>
           <FieldPair>
@@ -78,9 +88,8 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
         />
       )}
       <AppText variant="note" tone="quiet">
-        Those aboard see it at once, beside the planned time, and are notified of a delay, a cancellation or a
-        new gate.
-        {hasSource ? ' Until you clear it, it hides whatever the flight source says.' : ''}
+        Those aboard see it at once, and are notified of a delay, a cancellation or a new gate.
+        {hasSource ? ' It outranks the flight source until you clear it.' : ''}
       </AppText>
       {failure ? <Notice tone="red" message={failure} /> : null}
       <ActionButton label="Save status" busy={busy} onPress={save} />
