@@ -2,9 +2,12 @@ import { LINGER_MS } from '@crew-travel/contract/nextUp';
 import { addDays, instantInWords } from '@crew-travel/contract/time';
 import type { Entry, EntryChange } from '@crew-travel/contract/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import { LRUCache } from 'lru-cache';
 import { readingFor, type PlanReading } from '../plan/planReading';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
+
+const MAX_CACHED_CHARACTERS = 16 * 1024 * 1024;
 
 export interface FeedOwner {
   userId: string;
@@ -113,8 +116,7 @@ function eventsOf(
   }));
 }
 
-/** A person's own items of all their weekends, in UTC. */
-export async function calendarOf(services: Services, owner: FeedOwner): Promise<string> {
+async function writeCalendar(services: Services, owner: FeedOwner): Promise<string> {
   const calendar = new ICalCalendar({
     name: printable(`${owner.teamName} travel`).replaceAll('\n', ' '),
     prodId: { company: 'Crew Travel', product: 'Itinerary', language: 'EN' },
@@ -125,4 +127,26 @@ export async function calendarOf(services: Services, owner: FeedOwner): Promise<
     calendar.events(eventsOf(reading, owner.userId, [...changes.values()], services.config.publicUrl));
   }
   return `${calendar.toString().trimEnd()}\r\n`;
+}
+
+const written = new LRUCache<string, { basis: string; text: string }>({
+  maxSize: MAX_CACHED_CHARACTERS,
+  sizeCalculation: ({ text }) => text.length,
+});
+
+/** A person's own items of all their weekends. Calendars ask all day, so it is written again only after a change. */
+export async function calendarOf(services: Services, owner: FeedOwner): Promise<string> {
+  const weekends = await services.db
+    .selectFrom('travellers')
+    .innerJoin('weekends', 'weekends.id', 'weekendId')
+    .select(['weekendId', 'revision', 'name'])
+    .where('userId', '=', owner.userId)
+    .orderBy('weekendId')
+    .execute();
+  const basis = JSON.stringify([services.epoch, services.config.publicUrl, owner.teamName, weekends]);
+  const cached = written.get(owner.userId);
+  if (cached?.basis === basis) return cached.text;
+  const text = await writeCalendar(services, owner);
+  written.set(owner.userId, { basis, text });
+  return text;
 }
