@@ -18,11 +18,15 @@ export interface Push {
 }
 
 /** Makes the text when it is sent, for one reader. Giving undefined drops the push. */
-type Composer<Subject> = (services: Services, subject: Subject, reader: Reader) => Promise<Push | undefined>;
+type PushWording<Subject> = (
+  services: Services,
+  subject: Subject,
+  reader: Reader,
+) => Promise<Push | undefined>;
 
 export interface PushKind<Subject> {
   name: string;
-  compose: Composer<Subject>;
+  compose: PushWording<Subject>;
 }
 
 /** `people` reaches each of them and their managers, whose push names the driver. `accounts` reaches no others. */
@@ -45,11 +49,11 @@ interface PushJob extends Reader {
 type Platform = Device['platform'];
 export type Gateways = Map<Platform, Gateway>;
 
-const composers = new Map<string, Composer<never>>();
+const composers = new Map<string, PushWording<never>>();
 const gatewaysOf = new WeakMap<Services, Gateways>();
 
 /** Call it at the top level of a module. `Subject` is stored as JSON: give it ids, never names or text. */
-export function definePush<Subject>(name: string, compose: Composer<Subject>): PushKind<Subject> {
+export function definePush<Subject>(name: string, compose: PushWording<Subject>): PushKind<Subject> {
   composers.set(name, compose);
   return { name, compose };
 }
