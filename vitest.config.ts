@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const PATIENT = { testTimeout: 30_000, hookTimeout: 60_000 };
+const VERY_PATIENT = { testTimeout: 300_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
@@ -15,6 +16,10 @@ export default defineConfig({
           ...PATIENT,
         },
       },
+      // Real processes of the built server. The others need PostgreSQL and SeaweedFS, or the registry.
+      { test: { name: 'system', include: ['server/system/*.test.ts'], ...VERY_PATIENT } },
+      { test: { name: 'cluster', include: ['server/system/cluster/*.test.ts'], ...VERY_PATIENT } },
+      { test: { name: 'install', include: ['server/system/install/*.test.ts'], testTimeout: 1_800_000 } },
       { test: { name: 'phones', include: ['scripts/phoneBuilds.test.ts'], ...PATIENT } },
     ],
   },

@@ -2,10 +2,18 @@ import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
 import { passwordResetCommand, teamCreateCommand } from './accountCommands';
 import { CommandError, type Command } from './command';
+import { backupCommand, moveCommand, restoreCommand } from './dataCommands';
 import { failureWords } from './failureWords';
 import { serveCommand } from './serveCommand';
 
-const COMMANDS = [serveCommand, teamCreateCommand, passwordResetCommand];
+const COMMANDS = [
+  serveCommand,
+  teamCreateCommand,
+  passwordResetCommand,
+  backupCommand,
+  restoreCommand,
+  moveCommand,
+];
 
 function usageOf({ name, options = {}, switches = [], argument }: Command): string {
   const flags = Object.entries(options).map(([option, value]) => `--${option} ${value}`);

@@ -24,7 +24,8 @@ export function failureWords(error: unknown): string | undefined {
   }
   if (severity || /^Connection terminated/.test(message))
     return `DATABASE_URL: PostgreSQL refused. (${message})`;
-  if (code.startsWith('SQLITE_')) return `DATA_DIR: the database there cannot be used. (${message})`;
+  if (code.startsWith('SQLITE_'))
+    return `The database in DATA_DIR, or in the backup, cannot be used. (${message})`;
   if (code.startsWith('ERR_OSSL'))
     return `TLS_CERT_FILE and TLS_KEY_FILE: these are not a PEM pair. (${message})`;
   if (/^corrupted migrations/.test(message)) {

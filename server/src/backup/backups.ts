@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import type { FileStore } from '../files/fileStore';
+import { openFileStore } from '../files/openFileStore';
+import { inBatches, inOneReading, inTransaction, type Db } from '../platform/database';
+import { migrate } from '../platform/migrate';
+import { Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { openSqlite, sqliteFileIn } from '../platform/sqlite';
+import { copyTables, tablesOf } from './copyTables';
+
+// A backup is a data folder of the default kind, whatever it was taken from: SQLite beside a folder of files.
+
+export interface Copied {
+  teams: number;
+  files: number;
+  /** Files that a record refers to, and that the source did not have. */
+  missingFiles: string[];
+}
+
+const FILES_AT_ONCE = 8;
+const DEADLOCK = '40P01';
+const RESTORE_ATTEMPTS = 5;
+
+const filesIn = (dataDir: string): FileStore => openFileStore({ env: {}, dataDir });
+
+const idsOf = async (db: Db, table: 'files' | 'teams'): Promise<string[]> =>
+  (await db.selectFrom(table).select('id').execute()).map(({ id }) => id);
+
+export const countTeams = async (db: Db): Promise<number> => (await idsOf(db, 'teams')).length;
+
+async function withDataFolder<Result>(dataDir: string, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const { db, close } = openSqlite(dataDir);
+  try {
+    await migrate(db);
+    return await work(db);
+  } finally {
+    await close();
+  }
+}
+
+async function copyFiles(db: Db, from: FileStore, to: FileStore): Promise<Copied> {
+  const attachments = await db.selectFrom('attachments').select('fileId').execute();
+  const attached = new Set(attachments.map(({ fileId }) => fileId));
+  const copied: Copied = { teams: await countTeams(db), files: 0, missingFiles: [] };
+  const copy = async (id: string): Promise<void> => {
+    const bytes = await from.get(id);
+    if (bytes) {
+      await to.put(id, bytes);
+      copied.files += 1;
+    } else if (attached.has(id)) copied.missingFiles.push(id);
+  };
+  for (const batch of inBatches(await idsOf(db, 'files'), FILES_AT_ONCE)) await Promise.all(batch.map(copy));
+  return copied;
+}
+
+/** The database as it stood at one moment, and its files. The folder appears only once it is whole. */
+export async function backUp({ db, config }: Services, folder: string): Promise<Copied> {
+  await mkdir(dirname(folder), { recursive: true });
+  const unfinished = await mkdtemp(`${folder}.unfinished-`);
+  try {
+    const copied = await withDataFolder(unfinished, async (backup) => {
+      const tables = await tablesOf(backup);
+      await inOneReading(db, (source) =>
+        inTransaction(backup, (target) => copyTables(tables, source, target)),
+      );
+      return copyFiles(backup, openFileStore(config), filesIn(unfinished));
+    });
+    await rename(unfinished, folder);
+    return copied;
+  } finally {
+    await rm(unfinished, { recursive: true, force: true });
+  }
+}
+
+/** One transaction. Gives the ids of the files that the replaced rows held. */
+async function replaceRows(sqlite: Db, db: Db, attempt = 1): Promise<string[]> {
+  const tables = await tablesOf(sqlite);
+  try {
+    return await inTransaction(db, async (target) => {
+      const oldFiles = await idsOf(target, 'files');
+      const stamps = await target.selectFrom('teams').select('stamp').execute();
+      await inOneReading(sqlite, (source) => copyTables(tables, source, target));
+      // Together these void all that running servers and phones have cached.
+      const stamp = Math.max(0, ...stamps.map((team) => team.stamp)) + 1;
+      await target.updateTable('teams').set({ stamp }).execute();
+      await target.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+      return oldFiles;
+    });
+  } catch (error) {
+    if ((error as { code?: string }).code !== DEADLOCK || attempt === RESTORE_ATTEMPTS) throw error;
+    return replaceRows(sqlite, db, attempt + 1);
+  }
+}
+
+/** An older backup needs migrating, which is done on a copy so that the backup itself never changes. */
+async function withCopyOf<Result>(folder: string, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const scratch = await mkdtemp(join(tmpdir(), 'crew-travel-restore-'));
+  try {
+    // A data folder whose server was killed has its last commits in the log beside the database.
+    for (const suffix of ['', '-wal']) {
+      const file = sqliteFileIn(folder) + suffix;
+      if (existsSync(file)) await copyFile(file, sqliteFileIn(scratch) + suffix);
+    }
+    return await withDataFolder(scratch, async (db) => {
+      // An empty or cut-off file would migrate into an empty database, and put that in place of the real one.
+      if ((await countTeams(db)) === 0) throw new Refusal(422, 'emptyBackup', `${folder} holds no team.`);
+      return work(db);
+    });
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+}
+
+/** Files go first and rows last, so a failure on the way leaves the old data in service. */
+export function restore({ db, config }: Services, folder: string): Promise<Copied> {
+  const store = openFileStore(config);
+  return withCopyOf(folder, async (backup) => {
+    const copied = await copyFiles(backup, filesIn(folder), store);
+    const kept = new Set(await idsOf(backup, 'files'));
+    for (const id of await replaceRows(backup, db)) if (!kept.has(id)) await store.remove(id);
+    return copied;
+  });
+}
+
+/** Copies the data folder's database into the configured one. Files stay where they are. */
+export async function moveFromSqlite({ db, config }: Services): Promise<number> {
+  await withCopyOf(config.dataDir, (sqlite) => replaceRows(sqlite, db));
+  return countTeams(db);
+}

@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import { playSeason } from '../../../scripts/demo/season';
+import type { Environment } from '../../src/platform/config';
+import { newClaim } from '../../testing/testFiles';
+import { newItem, newWeekend } from '../../testing/testTeam';
+import { scratchSettings, serveForTest } from './scratch';
+import { at, createOffice, runCli } from './serverProcess';
+import { viewOf } from './teamView';
+
+/** Backs up a season while it is being written to, and restores it both in place and on a new machine. */
+export async function expectBackupToRestore(env: Environment): Promise<void> {
+  const server = await serveForTest(env);
+  const { office, ilka } = await playSeason(await createOffice(env, server.url));
+  const before = await viewOf(server.url, office.token);
+  const folder = join((await scratchSettings()).DATA_DIR!, 'backup');
+
+  const neighbour = await createOffice(env, server.url);
+  const busy = await newWeekend(neighbour);
+  let backingUp = true;
+  const backup = runCli(env, ['backup', folder]).finally(() => (backingUp = false));
+  while (backingUp) await newItem(neighbour, busy.id);
+  expect(await backup).toMatchObject({ status: 0, stdout: expect.stringContaining('2 teams, 17 files') });
+
+  const [{ id: weekendId }] = await ilka.get('/weekends');
+  const late = await newClaim(ilka, weekendId);
+  await newItem(office, weekendId, { assigneeIds: [ilka.id] });
+  await ilka.delete(`/expenses/${before['/expenses'].find(isIlkasOpenClaim).id}`);
+  const stale = await ilka.send('GET', `/weekends/${weekendId}/itinerary`);
+
+  expect((await runCli(env, ['restore', folder])).stderr).toContain('--replace');
+  expect(await runCli(env, ['restore', folder, '--replace'])).toMatchObject({ status: 0 });
+
+  expect(await viewOf(server.url, office.token)).toEqual(before);
+  expect((await ilka.send('GET', late.receiptUrl!)).status).toBeGreaterThanOrEqual(400);
+  expect((await ilka.send('GET', '/me')).headers.get(EPOCH_HEADER)).not.toBe(stale.headers.get(EPOCH_HEADER));
+
+  const elsewhere = await scratchSettings();
+  expect(await runCli(elsewhere, ['restore', folder])).toMatchObject({ status: 0 });
+  const spare = await serveForTest(elsewhere);
+  expect(await viewOf(spare.url, office.token)).toEqual(before);
+  // Each item was one change set, so a backup taken between two tables would disagree with itself.
+  const items = await at(spare, neighbour).get(`/weekends/${busy.id}/itinerary`);
+  const history = await at(spare, neighbour).get(`/weekends/${busy.id}/changes?limit=1`);
+  expect(items.length).toBe(history[0].number);
+
+  function isIlkasOpenClaim({ userId, status }: { userId: string; status: string }): boolean {
+    return userId === ilka.id && status === 'submitted';
+  }
+}
