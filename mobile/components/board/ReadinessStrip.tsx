@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FigureStrip, type StripFigure } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
 import { readinessOf } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
 
@@ -18,21 +17,17 @@ export function ReadinessStrip({
   office: OfficeView;
   actions: BoardActions;
 }): ReactElement {
-  const wide = useIsWide();
   const navigation = useNavigation();
   const weekendId = office.plan.weekend.id;
   const { party, withNoItem, withBed } = readinessOf(office.plan);
 
-  const onDesk = [
+  const figures = [
     toSeeTo('No items', withNoItem, () => actions.show('people', { gapsOnly: true })),
     { label: 'With a bed', value: withBed, onPress: () => navigation.navigate('OfficeRooms', { weekendId }) },
   ];
   return (
     <FigureStrip
-      figures={[
-        { label: 'Party', value: party, onPress: () => actions.show('people', {}) },
-        ...(wide ? onDesk : []),
-      ]}
+      figures={[{ label: 'Party', value: party, onPress: () => actions.show('people', {}) }, ...figures]}
     />
   );
 }
