@@ -1,6 +1,50 @@
-import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { useState, type ReactElement } from 'react';
+import { PersonFrame } from '@/components/acting/PersonFrame';
+import { ActionButton, EmptyState } from '@/components/core';
+import { ClaimForm } from '@/components/expenses/ClaimForm';
+import { ClaimRow } from '@/components/expenses/ClaimRow';
+import { ClaimSheet } from '@/components/expenses/ClaimSheet';
+import { ClaimTotals } from '@/components/expenses/ClaimTotals';
+import { CappedRows } from '@/components/forms/CappedRows';
+import { ReadState } from '@/components/forms/ReadState';
+import { useClaims } from '@/hooks/api/useClaims';
+import { refusedIn, standingOf } from '@/lib/papers/claimLines';
 
 export default function ExpensesScreen(): ReactElement {
-  return <ScreenFrame title="Expenses" />;
+  const { read, lines } = useClaims();
+  const [openKey, setOpenKey] = useState<string>();
+  const opened = lines.find(({ key }) => key === openKey);
+  const close = () => setOpenKey(undefined);
+
+  return (
+    <PersonFrame
+      title="Expenses"
+      read={read}
+      footer={<ActionButton label="New expense" onPress={() => setOpenKey('new')} />}
+    >
+      <ClaimTotals claims={read.data ?? []} />
+      <CappedRows
+        rows={lines}
+        draw={(line) => (
+          <ClaimRow
+            key={line.key}
+            claim={line.fields}
+            standing={standingOf(line)}
+            trouble={refusedIn(line)?.refusal?.message ?? line.stored?.rejectReason}
+            onPress={() => setOpenKey(line.key)}
+          />
+        )}
+      />
+      <ReadState reads={[read]} />
+      {read.data && lines.length === 0 && (
+        <EmptyState
+          icon="receipt"
+          title="No expenses yet."
+          message="Photograph a receipt to claim it back. It works with no connection."
+        />
+      )}
+      {openKey === 'new' && <ClaimForm onClose={close} />}
+      {opened && <ClaimSheet line={opened} onClose={close} />}
+    </PersonFrame>
+  );
 }

@@ -1,6 +1,86 @@
-import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { useState, type ReactElement } from 'react';
+import { PersonFrame } from '@/components/acting/PersonFrame';
+import { ActionButton, AppText, EmptyState, RowGroup, SectionHeading } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
+import { PaperForm } from '@/components/papers/PaperForm';
+import { PaperRow } from '@/components/papers/PaperRow';
+import { PaperSheet } from '@/components/papers/PaperSheet';
+import { RequestRow } from '@/components/papers/RequestRow';
+import { usePapers } from '@/hooks/api/usePapers';
+import { useActing } from '@/hooks/useActing';
+import { paperPaths } from '@/lib/api/paths/papers';
 
 export default function PapersScreen(): ReactElement {
-  return <ScreenFrame title="Papers" />;
+  const { person, readOnly } = useActing();
+  const { held, requests, unsent, outstanding } = usePapers();
+  const [openId, setOpenId] = useState<string>();
+  const papers = held.data ?? [];
+  const request = requests.data?.find(({ id }) => id === openId);
+  const entry = unsent.find(({ id }) => id === openId);
+  const paper = papers.find(({ clientId }) => clientId === openId);
+  const sheet = { label: person.displayName, onClose: () => setOpenId(undefined) };
+
+  return (
+    <PersonFrame
+      title="Papers"
+      read={held}
+      footer={<ActionButton label="New paper" onPress={() => setOpenId('new')} />}
+    >
+      <ReadState reads={[held, requests]} />
+      {requests.data && <SectionHeading small title="Outstanding" />}
+      {requests.data && outstanding.length === 0 && (
+        <AppText tone="quiet">The team needs nothing just now.</AppText>
+      )}
+      {outstanding.length > 0 && (
+        <RowGroup>
+          {outstanding.map((open) => (
+            <RequestRow
+              key={open.id}
+              request={open}
+              onPress={readOnly ? undefined : () => setOpenId(open.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {papers.length + unsent.length > 0 ? (
+        <>
+          <SectionHeading small title="Held papers" />
+          <RowGroup>
+            {unsent.map(({ id, payload, refusal }) => (
+              <PaperRow
+                key={id}
+                paper={payload}
+                standing={refusal ? 'refused' : 'pending'}
+                onPress={() => setOpenId(id)}
+              />
+            ))}
+            {papers.map((stored) => (
+              <PaperRow
+                key={stored.id}
+                paper={stored}
+                standing={stored.status}
+                fulfilsRequest={
+                  stored.status === 'submitted' && requests.data?.some(({ paperId }) => paperId === stored.id)
+                }
+                onPress={() => setOpenId(stored.clientId)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      ) : (
+        held.data && (
+          <EmptyState
+            icon="id-card"
+            title="No papers yet."
+            message="Photograph a passport, visa or licence to send it to the travel office."
+          />
+        )
+      )}
+      {(openId === 'new' || request || entry?.refusal) && (
+        <PaperForm request={request} refused={entry} onClose={sheet.onClose} />
+      )}
+      {entry && !entry.refusal && <PaperSheet {...sheet} paper={entry.payload} source={{ unsent: entry }} />}
+      {paper && <PaperSheet {...sheet} paper={paper} source={{ ...paper, list: paperPaths.own }} />}
+    </PersonFrame>
+  );
 }

@@ -1,6 +1,85 @@
-import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { NotificationsRow } from '@/components/alerts/NotificationsRow';
+import { Initials, ListRow, Notice, RowGroup, ScreenFrame } from '@/components/core';
+import { PasswordForm } from '@/components/settings/PasswordForm';
+import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
+import { useDeletionRequest } from '@/hooks/api/useAccountWrites';
+import { useAccount } from '@/hooks/useAccount';
+import { useSignOut } from '@/hooks/useSignOut';
+import { confirmThen } from '@/lib/feedback/confirmThen';
+
+const DELETION_QUESTION = {
+  title: 'Delete your data?',
+  message:
+    'The travel office is told. Within 30 days your account, papers, documents, messages and unreviewed claims are removed for good. Approved and paid claims stay without your name.',
+  confirmLabel: 'Request deletion',
+};
+
+function signOutQuestion(unsent: number) {
+  if (unsent === 0)
+    return {
+      title: 'Sign out?',
+      message: 'Your plans and documents are removed from this device.',
+      confirmLabel: 'Sign out',
+    };
+  return {
+    title: unsent === 1 ? '1 item has not been sent' : `${unsent} items have not been sent`,
+    message: 'Signing out loses unsent claims, papers and messages. Connect first to send them.',
+    confirmLabel: 'Sign out and lose them',
+    cancelLabel: 'Stay signed in',
+  };
+}
 
 export default function SettingsScreen(): ReactElement {
-  return <ScreenFrame title="Settings" />;
+  const navigation = useNavigation();
+  const { user, team } = useAccount();
+  const { unsent, signOut } = useSignOut();
+  const deletion = useDeletionRequest();
+  const [changingPassword, setChangingPassword] = useState(false);
+
+  return (
+    <ScreenFrame label={team.name} title="Settings" banner={<ConnectionNotice />}>
+      <RowGroup>
+        <ListRow
+          leading={<Initials strong name={user.displayName} size={40} />}
+          title={user.displayName}
+          detail={user.email}
+        />
+      </RowGroup>
+      <RowGroup>
+        <NotificationsRow />
+        <ListRow
+          icon="calendar"
+          title="Reminders and calendar"
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow icon="key" title="Change password" onPress={() => setChangingPassword(true)} />
+        <ListRow
+          icon="log-out"
+          title="Sign out"
+          onPress={() => void confirmThen(signOutQuestion(unsent), signOut)}
+        />
+      </RowGroup>
+      {user.deletionRequestedAt || deletion.requested ? (
+        <Notice
+          tone="amber"
+          title="Deletion requested"
+          message="The travel office has been told. Your data is removed within 30 days of your request."
+        />
+      ) : (
+        <RowGroup>
+          <ListRow
+            destructive
+            icon="trash"
+            title="Request data deletion"
+            onPress={() => void confirmThen(DELETION_QUESTION, deletion.request)}
+          />
+        </RowGroup>
+      )}
+      {changingPassword && <PasswordForm onClose={() => setChangingPassword(false)} />}
+    </ScreenFrame>
+  );
 }

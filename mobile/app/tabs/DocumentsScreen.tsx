@@ -1,6 +1,65 @@
-import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { EmptyState, RowGroup, SectionHeading, StatusChip } from '@/components/core';
+import { DocumentRow } from '@/components/documents/DocumentRow';
+import { DocumentSheet } from '@/components/documents/DocumentSheet';
+import { ReadState } from '@/components/forms/ReadState';
+import { TabFrame } from '@/components/shell/TabFrame';
+import { useDocuments } from '@/hooks/api/useDocuments';
+import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useScope } from '@/hooks/useScope';
+import { useWeekendId } from '@/hooks/useWeekendId';
+import { documentPaths } from '@/lib/api/paths/papers';
+import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/papers/words';
 
-export default function DocumentsScreen(): ReactElement {
-  return <ScreenFrame title="Documents" />;
+type Params = { documentId?: string } | undefined;
+
+export default function DocumentsScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const navigation = useNavigation();
+  const weekendId = useWeekendId();
+  const read = useDocuments(useScope(), weekendId);
+  const saved = useDocumentsSaved(weekendId);
+  const documents = read.data ?? [];
+  const opened = documents.find(({ id }) => id === route.params?.documentId);
+  const open = (documentId?: string) => navigation.dispatch(CommonActions.setParams({ documentId }));
+
+  return (
+    <TabFrame {...usePullToRefresh()} title="Travel documents" updatedAt={read.updatedAt}>
+      <ReadState reads={[read]} />
+      {read.data?.length === 0 && (
+        <EmptyState
+          icon="ticket"
+          title="No documents yet."
+          message="Boarding passes and bookings appear here when the travel office adds them."
+        />
+      )}
+      {choicesOf(DOCUMENT_CATEGORIES).map(({ value, plural }) => {
+        const inCategory = documents.filter(({ category }) => category === value);
+        return (
+          inCategory.length > 0 && (
+            <Fragment key={value}>
+              <SectionHeading small title={plural} />
+              <RowGroup>
+                {inCategory.map((document) => (
+                  <DocumentRow key={document.id} document={document} onPress={() => open(document.id)} />
+                ))}
+              </RowGroup>
+            </Fragment>
+          )
+        );
+      })}
+      {documents.length > 0 && saved && (
+        <StatusChip tone="green" icon="checkmark" label="Saved on this phone" />
+      )}
+      {opened && (
+        <DocumentSheet
+          key={opened.id}
+          document={opened}
+          list={documentPaths.own(weekendId)}
+          onClose={() => open()}
+        />
+      )}
+    </TabFrame>
+  );
 }

@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScreenFrame } from '@/components/core';
+import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
+import { ViewAsBar } from '@/components/shell/ViewAsBar';
+import type { Read } from '@/hooks/api/useRead';
+import { useActing } from '@/hooks/useActing';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { PersonSwitcher } from './PersonSwitcher';
+
+interface Props extends Pick<ComponentProps<typeof ScreenFrame>, 'title' | 'footer' | 'children'> {
+  read: Read<unknown>;
+}
+
+/** The frame of a person's screen that belongs to no weekend. "View as" gets no button to write with. */
+export function PersonFrame({ read, footer, ...frame }: Props): ReactElement {
+  const { person, readOnly } = useActing();
+  return (
+    <ScreenFrame
+      {...frame}
+      {...usePullToRefresh()}
+      label={person.displayName}
+      actions={<PersonSwitcher />}
+      footer={readOnly ? undefined : footer}
+      banner={
+        <>
+          <ViewAsBar />
+          <ConnectionNotice updatedAt={read.updatedAt} failed={read.error !== null} />
+        </>
+      }
+    />
+  );
+}

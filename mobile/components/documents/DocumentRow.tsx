@@ -1,0 +1,23 @@
+import type { TravelDocument } from '@crew-travel/contract/documents';
+import type { ReactElement, ReactNode } from 'react';
+import { AppText, ListRow } from '@/components/core';
+import { DOCUMENT_CATEGORIES } from '@/lib/papers/words';
+
+interface Props {
+  document: TravelDocument;
+  detail?: string;
+  actions?: ReactNode;
+  onPress: () => void;
+}
+
+export function DocumentRow({ document: { category, title, bookingRef }, ...row }: Props): ReactElement {
+  return (
+    <ListRow {...row} icon={DOCUMENT_CATEGORIES[category].icon} title={title}>
+      {bookingRef && (
+        <AppText variant="monoNote" tone="quiet">
+          Ref {bookingRef}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

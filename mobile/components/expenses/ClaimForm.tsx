@@ -1,0 +1,112 @@
+import { checkSpentOn } from '@crew-travel/contract/expenseRules';
+import { expenseFieldsSchema } from '@crew-travel/contract/expenses';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, ChoiceField, DateField, TextField } from '@/components/core';
+import { PhotoField } from '@/components/files/PhotoField';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { useClaims } from '@/hooks/api/useClaims';
+import { useWeekends } from '@/hooks/api/useWeekends';
+import { useAccount } from '@/hooks/useAccount';
+import { useActing } from '@/hooks/useActing';
+import { useNow } from '@/hooks/useNow';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import type { ClaimLine } from '@/lib/papers/claimLines';
+import { claimWeekends } from '@/lib/papers/claimWeekends';
+import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/papers/words';
+import { space } from '@/theme';
+
+const NEAREST_WEEKENDS = 4;
+
+export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => void }): ReactElement {
+  const { team } = useAccount();
+  const { person } = useActing();
+  const claims = useClaims();
+  const now = useNow();
+  const today = localToday(now);
+  const weekends = claimWeekends(useWeekends().data ?? [], today);
+  const [allWeekends, setAllWeekends] = useState(false);
+  const earlier = line?.fields;
+  const form = useSheetForm(
+    {
+      weekendId: earlier?.weekendId ?? weekends[0]?.id ?? '',
+      amount: earlier?.amount ?? '',
+      currency: earlier?.currency ?? team.homeCurrency,
+      category: earlier?.category ?? 'meals',
+      spentOn: earlier?.spentOn ?? today,
+      note: earlier?.note ?? '',
+    },
+    `claim ${line?.key ?? 'new'}`,
+  );
+  const { weekendId } = form.values;
+  const offered = weekends.filter(
+    ({ id }, place) => allWeekends || place < NEAREST_WEEKENDS || id === weekendId,
+  );
+
+  const submit = () =>
+    form.submit(
+      expenseFieldsSchema,
+      form.values,
+      async (fields) => {
+        checkSpentOn(fields.spentOn, now);
+        await claims.save(fields, form.file.value, line);
+      },
+      {
+        file: form.file.value || line ? undefined : 'Add a photo of the receipt.',
+        weekendId: weekendId ? undefined : 'Choose the weekend. You can claim once you are on one.',
+      },
+    );
+
+  return (
+    <FormSheet
+      title={line ? 'Edit expense' : 'New expense'}
+      label={person.displayName}
+      form={form}
+      submitLabel={line ? 'Save' : 'Submit'}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <PhotoField
+        label="Receipt"
+        hint={line && 'The receipt is kept, unless you add another.'}
+        {...form.file}
+      />
+      <View style={styles.money}>
+        <TextField
+          label="Amount"
+          mono
+          inputMode="decimal"
+          placeholder="0.00"
+          style={styles.amount}
+          {...form.text('amount')}
+        />
+        <TextField
+          label="Currency"
+          mono
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={3}
+          style={styles.currency}
+          {...form.text('currency')}
+        />
+      </View>
+      <ChoiceField label="Category" options={choicesOf(EXPENSE_CATEGORIES)} {...form.choice('category')} />
+      <DateField label="Date" max={today} {...form.choice('spentOn')} />
+      <ChoiceField
+        label="Weekend"
+        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+        {...form.choice('weekendId')}
+      />
+      {offered.length < weekends.length && (
+        <ActionButton compact kind="quiet" label="Show all weekends" onPress={() => setAllWeekends(true)} />
+      )}
+      <TextField label="Note" {...form.text('note')} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  money: { flexDirection: 'row', gap: space.md },
+  amount: { flex: 2 },
+  currency: { flex: 1 },
+});

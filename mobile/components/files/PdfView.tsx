@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Pdf from 'react-native-pdf';
+import { AppText, ErrorState, LoadingState } from '@/components/core';
+import { forgetLocalFile } from '@/lib/files/localFile';
+
+/** The viewer reads only files. Emptying the folder first clears a copy that a crash left behind. */
+async function plainCopy(bytes: Uint8Array): Promise<string> {
+  const folder = new Directory(Paths.cache, 'open-pdf');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, `${randomUUID()}.pdf`);
+  file.create();
+  file.write(bytes);
+  return file.uri;
+}
+
+export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
+  const { height } = useWindowDimensions();
+  const [uri, setUri] = useState<string>();
+  const [failed, setFailed] = useState(false);
+  const [place, setPlace] = useState('');
+
+  useEffect(() => {
+    const copy = plainCopy(bytes);
+    copy.then(setUri, () => setFailed(true));
+    return () => void copy.then(forgetLocalFile, () => undefined);
+  }, [bytes]);
+
+  if (failed)
+    return <ErrorState title="This PDF could not be shown" message="It may be damaged or have a password." />;
+  if (!uri) return <LoadingState />;
+  return (
+    <View accessibilityLabel={label}>
+      {/* Pages turn sideways, so that they do not fight the sheet's own scrolling. */}
+      <Pdf
+        horizontal
+        enablePaging
+        source={{ uri }}
+        trustAllCerts={false}
+        maxScale={5}
+        onError={() => setFailed(true)}
+        onPageChanged={(page, pages) => setPlace(pages > 1 ? `Page ${page} of ${pages}` : '')}
+        style={{ height: height * 0.6 }}
+      />
+      <AppText variant="monoNote">{place}</AppText>
+    </View>
+  );
+}

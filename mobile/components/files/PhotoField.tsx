@@ -1,0 +1,120 @@
+import { FieldError } from '@crew-travel/contract/fieldError';
+import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { ActionButton, Cluster, FieldShell, Notice } from '@/components/core';
+import type { SheetForm } from '@/hooks/useSheetForm';
+import type { CropFrame } from '@/lib/files/cropFrame';
+import { dataUri } from '@/lib/files/dataUri';
+import { forgetLocalFile } from '@/lib/files/localFile';
+import {
+  CameraDenied,
+  pdfFromFiles,
+  photoFromCamera,
+  photoFromLibrary,
+  photoTakenWhileAway,
+} from '@/lib/files/pickFile';
+import { finishedPhoto, uprightPhoto, type DraftPhoto } from '@/lib/files/preparePhoto';
+import { radius, usePalette } from '@/theme';
+import { CropPreview } from './CropPreview';
+
+type Props = SheetForm<object>['file'] & { label: string; hint?: string };
+
+const UNREADABLE = 'That could not be read as a photo. Try again, or choose another from the library.';
+
+/** The one way to add a picture: camera or library, then the crop preview. A PDF goes as it is. */
+export function PhotoField({ label, hint, value, error, onChange, whileAway }: Props): ReactElement {
+  const palette = usePalette();
+  const [draft, setDraft] = useState<DraftPhoto>();
+  const [busy, setBusy] = useState(false);
+  const [denied, setDenied] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  useEffect(() => {
+    photoTakenWhileAway()
+      .then(async (uri) => uri && setDraft(await uprightPhoto(uri)))
+      .catch(() => undefined);
+  }, []);
+
+  function closePreview(): void {
+    if (draft) forgetLocalFile(draft.uri);
+    setDraft(undefined);
+  }
+
+  function attempt(work: () => Promise<unknown>): void {
+    setBusy(true);
+    setProblem(undefined);
+    work()
+      .catch((failure: unknown) => {
+        closePreview();
+        if (failure instanceof CameraDenied) setDenied(true);
+        else setProblem(failure instanceof FieldError ? failure.message : UNREADABLE);
+      })
+      .finally(() => setBusy(false));
+  }
+
+  const pickPhoto = (pick: () => Promise<string | undefined>) => () =>
+    attempt(async () => {
+      const uri = await whileAway(pick);
+      if (!uri) return;
+      setDenied(false);
+      setDraft(await uprightPhoto(uri));
+    });
+  const pickPdf = () => attempt(() => whileAway(pdfFromFiles).then((pdf) => pdf && onChange(pdf)));
+  const keep = (photo: DraftPhoto, frame: CropFrame) =>
+    attempt(() => finishedPhoto(photo, frame).then(onChange).then(closePreview));
+
+  return (
+    <FieldShell label={label} error={problem ?? error} hint={value ? undefined : hint}>
+      {value?.mime === PDF_MIME && <Notice icon="document-text" message={value.name} />}
+      {value && value.mime !== PDF_MIME && (
+        <Image
+          source={{ uri: dataUri(value.bytes, value.mime) }}
+          accessibilityLabel="The photo to send"
+          cachePolicy="none"
+          contentFit="contain"
+          style={[styles.chosen, { backgroundColor: palette.well }]}
+        />
+      )}
+      {denied && (
+        <Notice
+          tone="amber"
+          title="The camera is not allowed"
+          message="Choose a photo from your library, or allow the camera in settings."
+          action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      <Cluster>
+        <ActionButton
+          compact
+          kind={value || denied ? 'secondary' : 'primary'}
+          icon="camera"
+          label="Camera"
+          onPress={pickPhoto(photoFromCamera)}
+        />
+        <ActionButton
+          compact
+          kind={denied ? 'primary' : 'secondary'}
+          icon="images"
+          label="Library"
+          onPress={pickPhoto(photoFromLibrary)}
+        />
+        <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} />
+      </Cluster>
+      {draft && (
+        <CropPreview
+          photo={draft}
+          busy={busy}
+          onTurn={() => attempt(() => uprightPhoto(draft.uri, 90).then(setDraft))}
+          onUse={(frame) => keep(draft, frame)}
+          onCancel={closePreview}
+        />
+      )}
+    </FieldShell>
+  );
+}
+
+const styles = StyleSheet.create({
+  chosen: { height: 150, borderRadius: radius.tile },
+});

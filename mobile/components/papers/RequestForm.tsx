@@ -1,0 +1,49 @@
+import { paperRequestFieldsSchema, type PaperType } from '@crew-travel/contract/papers';
+import type { ReactElement } from 'react';
+import { ChoiceField, DateField, TextField } from '@/components/core';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { PeopleField } from '@/components/office/PeopleField';
+import { usePaperDesk } from '@/hooks/api/usePapers';
+import { useTeamNames } from '@/hooks/api/useTeamNames';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import { choicesOf, PAPER_TYPES } from '@/lib/papers/words';
+
+export function RequestForm({ onClose }: { onClose: () => void }): ReactElement {
+  const desk = usePaperDesk();
+  const { people } = useTeamNames();
+  const form = useSheetForm({
+    userId: [] as string[],
+    type: 'passport' as PaperType,
+    description: '',
+    dueDate: '',
+  });
+  const { userId: userIds, dueDate } = form.values;
+
+  const submit = () =>
+    form.submit(
+      paperRequestFieldsSchema,
+      { ...form.values, dueDate: dueDate || null },
+      (fields) => desk.request(userIds.map((userId) => ({ ...fields, userId, clientId: form.attemptId }))),
+      { userId: userIds.length > 0 ? undefined : 'Choose whom to ask.' },
+    );
+
+  return (
+    <FormSheet
+      title="Request a paper"
+      form={form}
+      submitLabel="Send request"
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <PeopleField label="From" people={people} {...form.choice('userId')} />
+      <ChoiceField label="Type" options={choicesOf(PAPER_TYPES)} {...form.choice('type')} />
+      <TextField
+        label="What is needed"
+        multiline
+        placeholder="The photo page, for the visa"
+        {...form.text('description')}
+      />
+      <DateField label="Due date" hint="Optional." {...form.choice('dueDate')} />
+    </FormSheet>
+  );
+}

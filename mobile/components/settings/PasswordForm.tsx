@@ -1,0 +1,34 @@
+import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@crew-travel/contract/accounts';
+import type { ReactElement } from 'react';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { usePasswordChange } from '@/hooks/api/useAccountWrites';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import { showToast } from '@/lib/feedback/toast';
+
+export function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
+  const changePassword = usePasswordChange();
+  const form = useSheetForm({ currentPassword: '', password: '' });
+  const submit = () =>
+    form.submit(passwordChangeSchema, form.values, (change) =>
+      changePassword(change).then(() => showToast('Password changed')),
+    );
+  return (
+    <FormSheet
+      small
+      title="Change password"
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <PasswordField label="Current password" {...form.text('currentPassword')} />
+      <PasswordField
+        isNew
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other devices are signed out.`}
+        {...form.text('password')}
+      />
+    </FormSheet>
+  );
+}

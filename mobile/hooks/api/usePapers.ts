@@ -1,0 +1,68 @@
+import type {
+  NewPaperRequest,
+  Paper,
+  PaperFields,
+  PaperRequest,
+  PaperReview,
+} from '@crew-travel/contract/papers';
+import type { ApiClient } from '@/lib/api/client';
+import type { UploadFile } from '@/lib/api/multipart';
+import { paperPaths } from '@/lib/api/paths/papers';
+import { paperKind } from '@/lib/papers/queueKinds';
+import type { QueueEntry } from '@/lib/queue/types';
+import { useQueue } from '../useQueue';
+import { unsentFile } from './useFile';
+import { useOnlineWrite } from './useOnlineWrite';
+import type { Read } from './useRead';
+import { useStoredRead } from './useStoredRead';
+
+export interface Papers {
+  held: Read<Paper[]>;
+  requests: Read<PaperRequest[]>;
+  unsent: QueueEntry<PaperFields>[];
+  /** Open requests that no paper on this phone answers yet. */
+  outstanding: PaperRequest[];
+  /** With `refused`, takes that entry's place, and its photo if there is no new one. */
+  submit(fields: PaperFields, photo: UploadFile | undefined, refused?: QueueEntry): Promise<void>;
+}
+
+export function usePapers(): Papers {
+  const held = useStoredRead<Paper[]>(paperPaths.own);
+  const requests = useStoredRead<PaperRequest[]>(paperPaths.ownRequests);
+  const { entries, add, discard } = useQueue(paperKind);
+  const isAnswered = (id: string) =>
+    entries.some(({ payload, refusal }) => payload.requestId === id && !refusal);
+  return {
+    held,
+    requests,
+    unsent: entries.filter(({ id }) => !held.data?.some(({ clientId }) => clientId === id)),
+    outstanding: requests.data?.filter(({ id, state }) => state === 'open' && !isAnswered(id)) ?? [],
+    async submit(fields, photo, refused) {
+      await add(fields, { photo: photo ?? (refused && (await unsentFile(refused))) });
+      if (refused) await discard(refused.id);
+    },
+  };
+}
+
+export interface PaperDesk {
+  request(requests: NewPaperRequest[]): Promise<unknown>;
+  cancel(requestId: string): Promise<unknown>;
+  review(paperId: string, review: PaperReview): Promise<unknown>;
+}
+
+export function usePaperDesk(): PaperDesk {
+  const { mutateAsync: write } = useOnlineWrite(
+    (api, send: (api: ApiClient) => Promise<unknown>) => send(api),
+    {
+      refresh: [paperPaths.all, paperPaths.requests],
+    },
+  );
+  return {
+    request: (requests) =>
+      write(async (api) => {
+        for (const request of requests) await api.post(paperPaths.requests, request);
+      }),
+    cancel: (requestId) => write((api) => api.post(paperPaths.cancel(requestId))),
+    review: (paperId, review) => write((api) => api.post(paperPaths.review(paperId), review)),
+  };
+}
