@@ -5,11 +5,13 @@ import type { Expense, ExpenseEdit, ExpenseReview, NewExpense } from '@crew-trav
 import { notInParty, requireActiveTeammates, requireSameTeam, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';
+import { notify } from '../notifications/notify';
 import type { Trx } from '../platform/database';
 import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { hintOwnerAndOffice } from '../submissions/ownRows';
+import { claimReviewPush } from '../submissions/pushes';
 import { requireExpense, type TeamExpense } from './expenseRows';
 
 const HINT = { topic: 'expenses' } as const;
@@ -125,6 +127,7 @@ export async function reviewExpense(
   }
   if (version !== undefined && version !== expense.version)
     throw new Refusal(409, 'claimChanged', 'This claim has changed since you opened it. Check it again.');
+  await notify(services, trx, claimReviewPush, { people: [expense.userId] }, id);
   return storeChange(services, trx, expense, {
     status,
     reviewerId: status === 'paid' ? expense.reviewerId : viewer.accountId,

@@ -70,7 +70,7 @@ export async function reviewPaper(
   const verdict = { status, rejectReason: status === 'rejected' ? rejectReason : null };
   const paper = { ...submitted, ...verdict };
   await trx.updateTable('papers').set(verdict).where('id', '=', id).execute();
-  if (status === 'rejected') await reopenRequestOf(trx, paper);
+  if (status === 'rejected') await reopenRequestOf(services, trx, paper);
   await hintOwnerAndOffice(services, trx, paper, { topic: 'papers' });
   return paper;
 }

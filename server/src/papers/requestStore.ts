@@ -3,10 +3,12 @@ import { FieldError } from '@crew-travel/contract/fieldError';
 import type { NewPaperRequest, Paper, PaperRequest } from '@crew-travel/contract/papers';
 import { requireActiveTeammates, requireSameTeam, requireTeammate } from '../access/scope';
 import type { Viewer } from '../access/viewer';
+import { notify } from '../notifications/notify';
 import type { Db, Trx } from '../platform/database';
 import { forbidden, notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOwnerAndOffice, ownerFilter } from '../submissions/ownRows';
+import { paperRequestPush } from '../submissions/pushes';
 
 type RequestRow = PaperRequest & { teamId: string };
 
@@ -51,6 +53,7 @@ export async function addRequest(
     createdAt: services.clock.instant(),
   };
   await trx.insertInto('paperRequests').values(request).execute();
+  await notify(services, trx, paperRequestPush, { people: [userId] }, request.id);
   await hintOwnerAndOffice(services, trx, request, { topic: 'papers' });
   return request;
 }
@@ -85,10 +88,16 @@ export async function fulfilRequest(trx: Trx, requestId: string, paper: Paper): 
     .execute();
 }
 
-export async function reopenRequestOf(trx: Trx, { id, rejectReason }: Paper): Promise<void> {
-  await trx
+export async function reopenRequestOf(
+  services: Services,
+  trx: Trx,
+  { id, userId, rejectReason }: Paper,
+): Promise<void> {
+  const reopened = await trx
     .updateTable('paperRequests')
     .set({ state: 'open', paperId: null, rejectReason })
     .where('paperId', '=', id)
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  if (reopened) await notify(services, trx, paperRequestPush, { people: [userId] }, reopened.id);
 }

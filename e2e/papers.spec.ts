@@ -1,0 +1,196 @@
+import { addDays } from '@crew-travel/contract/time';
+import sharp from 'sharp';
+import { newPaper, samplePdf } from '../server/testing/testFiles';
+import {
+  expect,
+  expectAccessible,
+  LAPTOP,
+  newItem,
+  newMember,
+  newWeekend,
+  screenshot,
+  test,
+  TEST_PASSWORD,
+} from './support';
+import { button, dialog, field } from './support/board';
+import { chooseFile, phonePhoto, photograph } from './support/photos';
+
+const inDays = (days: number) => addDays(new Date().toISOString().slice(0, 10), days);
+const comingWeekend = (office) => newWeekend(office, { startDate: inDays(3), endDate: inDays(5) });
+
+async function choosePerson(page, fieldName: RegExp, name: string) {
+  await button(page, fieldName).click();
+  await page.getByRole('checkbox', { name: new RegExp(name) }).click();
+  await button(page, /^Done/).click();
+}
+
+test('Check 7: a photographed passport fulfils its request, and a rejection opens it again with the reason', async ({
+  office,
+  device,
+  page,
+  newDevice,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const desk = await (await newDevice(LAPTOP)).signIn(office, '/office/papers');
+  await button(desk, 'Request a paper').click();
+  await choosePerson(desk, /^From/, 'Ilka Varga');
+  await field(desk, 'What is needed').fill('The photo page');
+  await button(desk, 'Send request').click();
+
+  await device.signIn(ilka, '/papers');
+  await button(page, /Passport.*Open/).click();
+  await chooseFile(page, 'Camera', await phonePhoto());
+  await page.getByTestId('crop-bottom-right').hover();
+  const photo = await page.getByAltText('Your photo').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(photo.x + photo.width, photo.y + photo.height / 2, { steps: 4 });
+  await page.mouse.up();
+  await screenshot(page, 'crop');
+  await button(page, 'Use photo').click();
+  await field(page, 'Last 4 of its number').fill('4821');
+  await field(page, 'Country').fill('Hungary');
+  await field(page, 'Expiry date').fill(inDays(40));
+  await button(page, 'Submit').click();
+  await expect(button(page, /Request fulfilled.*Expires in 4\d days/)).toBeVisible();
+  await expect(desk.getByText('Fulfilled', { exact: true })).toBeVisible();
+  const [{ fileUrl }] = await ilka.get('/papers');
+  const { width, height } = await sharp((await ilka.send('GET', fileUrl)).bytes).metadata();
+  expect(width / height).toBeCloseTo(1.5, 1);
+
+  await desk.getByText('To review').click();
+  await button(desk, /Ilka Varga · Passport/).click();
+  await button(desk, 'Reject').click();
+  await field(desk, 'Reason').fill('The number is cut off');
+  await button(desk, 'Reject and tell them').click();
+  await expect(button(page, /Open.*Rejected: The number is cut off/)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'papers');
+});
+
+test('Check 8: a manager switches driver, offline too, and a queued claim stays with its own driver', async ({
+  office,
+  device,
+  page,
+}) => {
+  const [ana, bo, weekend] = await Promise.all([
+    newMember(office, 'Ana Roca'),
+    newMember(office, 'Bo Lund'),
+    comingWeekend(office),
+  ]);
+  const manager = await newMember(office, 'Mara Lind', {
+    role: 'manager',
+    representedUserIds: [ana.id, bo.id],
+  });
+  for (const [driver, roomNumber, country] of [
+    [ana, '412', 'Spain'],
+    [bo, '518', 'Sweden'],
+  ] as const) {
+    const stay = {
+      hotelName: 'Paddock Inn',
+      hotelAddress: '1 Pit Lane',
+      checkIn: inDays(2),
+      checkOut: inDays(6),
+    };
+    await office.post(`/weekends/${weekend.id}/rooms`, { ...stay, roomNumber, occupantIds: [driver.id] });
+    await newPaper(driver, { country });
+  }
+  async function switchTo(name: string) {
+    await button(page, /switch person/).click();
+    await button(dialog(page), new RegExp(name)).click();
+    await expect(button(page, `${name}: switch person`)).toBeVisible();
+  }
+  const shown = (text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+  await device.signIn(manager);
+  await switchTo('Ana Roca');
+  await page.goto(`/weekends/${weekend.id}/room`);
+  await expect(shown('412')).toBeVisible();
+  await switchTo('Bo Lund');
+  await expect(shown('518')).toBeVisible();
+  await expect(shown('412')).toBeHidden();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await screenshot(page, 'more');
+  await button(page, /^Papers/).click();
+  await expect(shown(/Sweden/)).toBeVisible();
+  await device.goOffline();
+  await switchTo('Ana Roca');
+  await expect(shown(/Spain/)).toBeVisible();
+  await expect(shown(/Sweden/)).toBeHidden();
+
+  await device.restart('/expenses');
+  await button(page, 'New expense').click();
+  await photograph(page);
+  await field(page, 'Amount').fill('19.99');
+  await button(page, 'Submit').click();
+  await switchTo('Bo Lund');
+  await expect(shown('No expenses yet.')).toBeVisible();
+  await device.goOnline();
+  await expect.poll(() => office.get('/expenses')).toMatchObject([{ userId: ana.id, amount: '19.99' }]);
+});
+
+test('an uploaded boarding pass is fetched ahead, and opens from Next up with no connection', async ({
+  office,
+  device,
+  page,
+  newDevice,
+}) => {
+  const [ilka, weekend] = await Promise.all([newMember(office, 'Ilka Varga'), comingWeekend(office)]);
+  const flight = {
+    type: 'flight',
+    title: 'To London',
+    flightIata: 'BA389',
+    startAt: `${inDays(2)}T09:00`,
+  } as const;
+  await newItem(office, weekend.id, { ...flight, assigneeIds: [ilka.id] });
+  const desk = await (await newDevice(LAPTOP)).signIn(office, `/office/weekends/${weekend.id}/documents`);
+  await button(desk, 'New document').click();
+  await choosePerson(desk, /^For/, 'Ilka Varga');
+  await chooseFile(desk, 'PDF', samplePdf('VARGA/ILKA  BA389  14C'));
+  await desk.getByRole('radio', { name: /To London/ }).click();
+  await field(desk, 'Booking reference').fill('X7K2QP');
+  await screenshot(desk, 'office-document');
+  await button(desk, 'Upload').click();
+  await expect(desk.getByText('Ref X7K2QP')).toBeVisible();
+
+  await device.signIn(ilka, `/weekends/${weekend.id}/documents`);
+  await expect(page.getByText('Saved on this phone', { exact: true })).toBeVisible();
+  await screenshot(page, 'documents');
+  await device.goOffline();
+  await device.restart(`/weekends/${weekend.id}/itinerary`);
+  await button(page, 'Boarding pass').click();
+  await expect(page.getByRole('img', { name: 'To London, page 1' })).toBeVisible();
+  await screenshot(page, 'pass');
+  await page.getByText('Reference', { exact: true }).click();
+  await expect(page.getByRole('img', { name: 'QR code of the booking reference X7K2QP' })).toBeVisible();
+  await screenshot(page, 'reference');
+  await page.keyboard.press('Escape');
+  await expect(dialog(page)).toBeHidden();
+});
+
+test('Settings changes the password, requests deletion and signs out', async ({
+  server,
+  office,
+  device,
+  page,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  await device.signIn(ilka, '/settings');
+  await expect(button(page, 'Change password')).toBeVisible();
+  await screenshot(page, 'settings');
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(TEST_PASSWORD);
+  await field(page, 'New password').fill('box this lap please');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await button(page, 'Request data deletion').click();
+  await button(page, 'Request deletion').click();
+  await expect(page.getByText('Deletion requested')).toBeVisible();
+  const { user } = await server.nobody.post('/auth/login', {
+    email: ilka.email,
+    password: 'box this lap please',
+  });
+  expect(user.deletionRequestedAt).not.toBeNull();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('alertdialog').or(dialog(page)), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});

@@ -1,0 +1,58 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { PhotoField } from './PhotoField';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    canceled: false,
+    assets: [{ uri: 'file:///library.heic' }],
+  })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+// Each "file" holds just its size, so the test can see what the editor was asked to make.
+jest.mock('expo-image-manipulator', () => {
+  const editor = (size: { width: number; height: number }): object => ({
+    crop: editor,
+    resize: editor,
+    renderAsync: async () => ({ saveAsync: async () => ({ ...size, uri: `${size.width}x${size.height}` }) }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => editor({ width: 3024, height: 4032 }) },
+  };
+});
+jest.mock('@/lib/files/localFile', () => ({
+  readLocalFile: async (uri: string) => new TextEncoder().encode(uri),
+  forgetLocalFile: jest.fn(),
+}));
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('Check 10: with the camera denied, the library and the settings are offered, and the library works', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const onChange = jest.fn();
+  render(<PhotoField label="Photo" onChange={onChange} whileAway={(work) => work()} />);
+
+  await press('Camera');
+  await screen.findByText('The camera is not allowed');
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('Library');
+  await press('Use photo');
+  await waitFor(() => expect(onChange).toHaveBeenCalled());
+  const [{ bytes, mime }] = onChange.mock.calls[0];
+  expect([String.fromCharCode(...bytes), mime]).toEqual(['1200x1600', 'image/jpeg']);
+});
+
+test('a photo taken while Android ended the app comes back in the crop preview', async () => {
+  const assets = [{ uri: 'file:///camera.jpg', width: 1, height: 1 }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+  render(<PhotoField label="Photo" onChange={jest.fn()} whileAway={(work) => work()} />);
+  expect(await screen.findByRole('button', { name: 'Use photo' })).toBeTruthy();
+});

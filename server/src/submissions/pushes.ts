@@ -1,0 +1,30 @@
+import { amountText } from '@crew-travel/contract/amounts';
+import { definePush } from '../notifications/notify';
+
+// Each is given its record's id, and says what stands when it is sent. Reasons stay off the lock screen.
+
+export const paperRequestPush = definePush<string>('paperRequest', async ({ db }, id) => {
+  const request = await db.selectFrom('paperRequests').selectAll().where('id', '=', id).executeTakeFirst();
+  if (request?.state !== 'open') return undefined;
+  const paper = request.type === 'other' ? 'paper' : request.type;
+  return {
+    title: request.rejectReason ? `Send your ${paper} again` : `The team needs your ${paper}`,
+    body: request.rejectReason
+      ? 'The last one was rejected. Open Papers to see why.'
+      : 'Open Papers to photograph it.',
+    target: { opens: 'papers' },
+    collapseKey: `paper request ${id}`,
+  };
+});
+
+export const claimReviewPush = definePush<string>('claimReview', async ({ db }, id) => {
+  const claim = await db.selectFrom('expenses').selectAll().where('id', '=', id).executeTakeFirst();
+  return (
+    claim && {
+      title: `Expense ${claim.status}`,
+      body: `Your claim for ${amountText(claim.hundredths)} ${claim.currency} was ${claim.status}.`,
+      target: { opens: 'expenses' },
+      collapseKey: `claim ${id}`,
+    }
+  );
+});
