@@ -26,3 +26,17 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', currencyCode: 'GBP', decimalSeparator: '.' }]),
   getCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2, timeZone: 'America/Anchorage' }]),
 }));
+
+// The sheet's gestures and animation need a phone.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// Nothing is laid out under Jest, so the list is told its size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(60),
+  };
+});

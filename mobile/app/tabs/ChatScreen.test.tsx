@@ -6,20 +6,6 @@ import { runtime } from '@/lib/runtime';
 import { startRealServer, type RealServer } from '@/testing/realServer';
 import App from '../App';
 
-// The sheet's gestures and animation need a phone.
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-
-// Nothing is laid out under Jest, so the list is told its size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(800),
-    measureFirstChildLayout: box(800),
-    measureItemLayout: box(60),
-  };
-});
-
 const SOON = { timeout: 20_000 };
 const press = async (name: string | RegExp) =>
   void fireEvent.press(await screen.findByRole('button', { name }, SOON));

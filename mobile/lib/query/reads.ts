@@ -158,12 +158,17 @@ export function createReads(api: Api, vaults: Vaults): Reads {
         if (spec && event.action.data) listener(spec, event.action.data as Held<unknown>);
       }),
     async forget(scope, matches) {
-      client.removeQueries({ queryKey: scopedKey(scope), predicate: (query) => matches(pathOf(query)) });
       const vault = vaults.of(scope);
       const keys = (await vault.keys(STORED_PREFIX)).filter((key) =>
         matches(key.slice(STORED_PREFIX.length)),
       );
       await Promise.all(keys.map(vault.remove));
+      for (const query of client.getQueryCache().findAll({ queryKey: scopedKey(scope) })) {
+        if (!matches(pathOf(query))) continue;
+        // Removing a read from under its screen would leave that screen loading for ever.
+        if (query.getObserversCount() === 0) client.getQueryCache().remove(query);
+        else if (query.state.data) void client.resetQueries({ queryKey: query.queryKey, exact: true });
+      }
     },
   };
 }

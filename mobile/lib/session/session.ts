@@ -15,6 +15,7 @@ import {
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
 import { accountPaths } from '../api/paths/account';
+import { tripPaths } from '../api/paths/trips';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
 import type { Device } from '../vault/device.types';
@@ -120,7 +121,12 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
         ]);
         const server = kept ?? defaultServer;
         if (account) {
-          await entries.restore(scopesOf(server, account));
+          const scopes = scopesOf(server, account);
+          const onScreen = scopes.filter(({ actingAs }) => actingAs === (place?.driverId ?? null));
+          // Read now, so that the first frame is the plan and not a spinner.
+          const paths = [tripPaths.weekends, ...(place?.weekendId ? [tripPaths.trip(place.weekendId)] : [])];
+          const firstReads = onScreen.flatMap((scope) => paths.map((path) => reads.peek(scope, path)));
+          await Promise.all([entries.restore(scopes), ...firstReads]);
           store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
           store.dispatch(weekendViewed(place?.weekendId ?? null));
         }

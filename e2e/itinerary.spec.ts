@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  newItem,
+  newMember,
+  newWeekend,
+  screenshot,
+  SMALL_PHONE,
+  test,
+} from './support';
+import { AT_HEATHROW, planFlyaway } from './support/flyaway';
+
+const RACE_FRIDAY_0545 = '2027-04-01T18:45:00Z';
+
+const row = (page: Page, title: string) => page.getByTestId('itinerary-item').filter({ hasText: title });
+const gotIt = (page: Page) => page.getByRole('button', { name: 'Got it' });
+
+test('Check 2: a flight shows for its passenger, and not for other crew', async ({
+  office,
+  device,
+  page,
+  newDevice,
+}) => {
+  const [ilka, imre] = [await newMember(office, 'Ilka Varga'), await newMember(office, 'Imre Varga')];
+  const { id } = await newWeekend(office);
+  await newItem(office, id, {
+    type: 'flight',
+    title: 'Flight in',
+    flightIata: 'BA 123',
+    assigneeIds: [ilka.id],
+  });
+
+  await device.signIn(ilka);
+  await page.getByRole('button', { name: /Silverstone/ }).click();
+  await expect(row(page, 'Flight in')).toContainText(/06:40.*UTC\+1.*BA123/);
+
+  const other = await (await newDevice()).signIn(imre);
+  await expect(other.getByText('No trips assigned yet.')).toBeVisible();
+  await other.goto(page.url());
+  await expect(other.getByText('You are not on this weekend')).toBeVisible();
+  await expect(other.getByText('Flight in')).toBeHidden();
+});
+
+test('Check 3: after a restart with no connection the itinerary shows, under the offline banner', async ({
+  office,
+  device,
+  page,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const { weekend, items } = await planFlyaway(office, [ilka, await newMember(office, 'Zoë Ferrán')]);
+  await device.context.clock.install({ time: AT_HEATHROW });
+  await device.signIn(ilka);
+  await expect(page.getByRole('region', { name: 'What is next' })).toContainText('Flight to Melbourne');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /Albert Park/ }).click();
+  await gotIt(page).click();
+  await device.appStored();
+  await expect(page.getByText('Everything is saved on this phone')).toBeVisible();
+  await screenshot(page, 'itinerary-flyaway');
+
+  await office.put(`/weekends/${weekend.id}/itinerary/${items.flightOut.id}/flight-status`, {
+    status: 'delayed',
+    departureEstimated: '2027-03-29T22:15',
+    departureGate: 'B32',
+  });
+  await expect(page.getByRole('region', { name: 'What is next' })).toContainText(
+    /Delayed to 22:15.*as of.*Mon 21:00.*B32/,
+  );
+  await screenshot(page, 'itinerary-delayed');
+
+  await device.goOffline();
+  await device.restart('/');
+  await expect(page.getByText(/^Offline – last updated \d\d:\d\d/)).toBeVisible();
+  await expect(row(page, 'Flight to Melbourne')).toContainText(
+    /Mon 21:00LHR · UTC\+1Tue 07:00Event time · UTC\+11/,
+  );
+  await expectAccessible(page);
+  await screenshot(page, 'itinerary-offline');
+
+  await row(page, 'Flight to Melbourne').click();
+  await expect(page.getByRole('dialog')).toContainText(/Wed 06:05 \+2.*34C.*K7Q2M0.*23 h 5 min.*Zoë Ferrán/);
+  await expect(page.getByRole('dialog')).not.toContainText('K7Q2M1');
+  await expectAccessible(page);
+
+  await test.step('and behind a hotel’s Wi-Fi page, on a small phone', async () => {
+    await device.context.setOffline(false);
+    device.network.set('portal');
+    await page.setViewportSize(SMALL_PHONE.viewport);
+    await device.context.clock.setSystemTime(RACE_FRIDAY_0545);
+    await device.restart('/');
+    await expect(page.getByText(/^Offline – last updated .*30\sMar/)).toBeVisible();
+    await expect(page.getByRole('region', { name: 'What is next' })).toContainText(/Lobby call.*06:40/);
+    await expect(page.getByRole('button', { name: 'Show earlier items' })).toBeVisible();
+    await screenshot(page, 'itinerary-small');
+  });
+});
+
+test('a moved call time shows old beside new to its people, and nothing reaches the others', async ({
+  office,
+  device,
+  page,
+  newDevice,
+}) => {
+  const [ilka, imre] = [await newMember(office, 'Ilka Varga'), await newMember(office, 'Imre Varga')];
+  const { weekend, items } = await planFlyaway(office, [ilka]);
+  const late = { title: 'Late call', startAt: '2027-04-02T09:00', assigneeIds: [imre.id] };
+  await newItem(office, weekend.id, late);
+  const path = `/weekends/${weekend.id}/itinerary`;
+  const acknowledged = async (who: typeof ilka) => {
+    const trip = await who.get(`/weekends/${weekend.id}/trip`);
+    return trip.acknowledgedRevision === trip.revision;
+  };
+
+  const other = await newDevice({ timezoneId: 'Pacific/Kiritimati', locale: 'en-US' });
+  for (const [phone, who] of [
+    [device, ilka],
+    [other, imre],
+  ] as const) {
+    await phone.context.clock.install({ time: RACE_FRIDAY_0545 });
+    await gotIt(await phone.signIn(who, path)).click();
+    await expect.poll(() => acknowledged(who)).toBe(true);
+  }
+  await expect(row(other.page, 'Late call')).toContainText(/09:00\sAMUTC\+11/);
+  await expect(row(page, 'Lobby call')).toBeInViewport();
+  const overheard: unknown[] = [];
+  (await imre.connect()).onAny((...event) => overheard.push(event));
+
+  await office.patch(`${path}/${items.lobby.id}`, { startAt: '2027-04-02T06:10' });
+  await office.delete(`${path}/${items.dinner.id}`);
+  await expect(page.getByTestId('plan-changes')).toContainText(
+    /now 06:10, was 06:40.*Cancelled: Team dinner/,
+  );
+  await expect(row(page, 'Lobby call')).toContainText('now 06:10, was 06:40');
+  await expectAccessible(page);
+  await screenshot(page, 'itinerary-changed');
+  await expect(other.page.getByTestId('plan-changes')).toBeHidden();
+  expect(overheard).toEqual([]);
+  expect(await acknowledged(imre)).toBe(true);
+
+  await device.goOffline();
+  await gotIt(page).click();
+  await expect(page.getByTestId('plan-changes')).toBeHidden();
+  await device.restart();
+  await expect(row(page, 'Lobby call')).toBeVisible();
+  await expect(page.getByText('was 06:40')).toBeHidden();
+  expect(await acknowledged(ilka)).toBe(false);
+  await device.goOnline();
+  await expect.poll(() => acknowledged(ilka)).toBe(true);
+});
