@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { PersonSwitcher } from '@/components/acting/PersonSwitcher';
 import {
   ActionButton,
@@ -20,13 +20,18 @@ import { useActing } from '@/hooks/useActing';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { errorWords } from '@/lib/api/errors';
 
-export default function WeekendsScreen(): ReactElement {
+export default function WeekendsScreen(): ReactElement | null {
   const navigation = useNavigation();
   const { team } = useAccount();
   const { actingAs } = useActing();
   const isOffice = useIsCoordinator() && !actingAs;
   const { data, error, updatedAt, refetch } = useWeekends();
   const [soonest] = useWeekendsAhead();
+  // When the app reopens on a weekend this screen lies beneath it, and drawing it would hold Next up back.
+  const isFocused = useIsFocused();
+  const [wasSeen, setWasSeen] = useState(isFocused);
+  if (isFocused && !wasSeen) setWasSeen(true);
+  if (!wasSeen) return null;
 
   return (
     <ScreenFrame
