@@ -16,21 +16,6 @@ import { chooseLeads, keepReminders } from './keepReminders';
 import { notifier } from './notifier';
 import { DEFAULT_LEADS } from './reminders';
 
-jest.mock('expo-notifications', () => {
-  const listen = () => jest.fn(() => ({ remove() {} }));
-  return {
-    getDevicePushTokenAsync: jest.fn(async () => ({ data: 'a1b2c3' })),
-    setNotificationHandler: jest.fn(),
-    addPushTokenListener: listen(),
-    addNotificationReceivedListener: listen(),
-    addNotificationResponseReceivedListener: listen(),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-    unregisterForNotificationsAsync: jest.fn(async () => undefined),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
-  };
-});
-
 const DAY = addDays(toInstant(Date.now()).slice(0, 10), 3);
 const until = (check) => waitFor(check, { timeout: 20_000 });
 const listenerOf = (adder) => adder.mock.calls.at(-1)[0];
