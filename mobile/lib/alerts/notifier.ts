@@ -131,7 +131,10 @@ export const notifier: Notifier = {
     onSystemTap(expoPush.getLastNotificationResponse());
     // On iOS the tap that started the app comes as an event.
     if (Platform.OS === 'android')
-      notifee.getInitialNotification().then((initial) => tapped(initial?.notification.data), ignore);
+      notifee
+        .getInitialNotification()
+        .then((initial) => tapped(initial?.notification.data))
+        .catch(ignore);
     return () => {
       tapListener = undefined;
       for (const subscription of subscriptions) subscription.remove();
