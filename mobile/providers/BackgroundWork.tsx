@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useAppState } from '@/store/hooks';
 import { ChatProvider } from './ChatProvider';
 import { DocumentsProvider } from './DocumentsProvider';
-import { RealtimeProvider } from './RealtimeProvider';
+import { ContactKeeper } from './ContactKeeper';
 import { SignalsProvider } from './SignalsProvider';
 import { TripsProvider } from './TripsProvider';
 
@@ -12,7 +12,7 @@ export function BackgroundWork(): ReactNode {
   if (!accountId) return null;
   return (
     <Fragment key={accountId}>
-      <RealtimeProvider />
+      <ContactKeeper />
       <TripsProvider />
       <SignalsProvider />
       <ChatProvider />

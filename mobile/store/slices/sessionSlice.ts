@@ -1,7 +1,7 @@
 import type { Identity } from '@crew-travel/contract/accounts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SessionState {
+export interface HeldSession {
   /** `locked`: the phone's key could not be read yet, which is not a sign-out. */
   phase: 'restoring' | 'locked' | 'ready';
   /** The server's origin. It outlives a sign-out. */
@@ -13,9 +13,9 @@ export interface SessionState {
   deactivated: boolean;
 }
 
-type Credentials = Pick<SessionState, 'server' | 'account' | 'token'>;
+type Credentials = Pick<HeldSession, 'server' | 'account' | 'token'>;
 
-const initialState: SessionState = {
+const initialState: HeldSession = {
   phase: 'restoring',
   server: '',
   account: null,

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { runtime } from '@/lib/runtime';
 
 /** Keeps the socket and the queue running, and catches up on foreground and when the network changes. */
-export function RealtimeProvider(): null {
+export function ContactKeeper(): null {
   useEffect(() => {
     // Its own probe would call Google. Whether we are online is learnt from our own server.
     NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
