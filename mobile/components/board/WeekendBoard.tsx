@@ -40,6 +40,11 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
       current ? dayOf(current) : (filter.day ?? weekend.startDate),
     );
   };
+  const leaveSearch = (): void => {
+    // The field's own blur comes a moment later, too late for a quick shortcut.
+    search.current?.blur();
+    actions.moveCursor(shown[0]?.id ?? null);
+  };
   useBoardLink(link, items, actions);
   useBoardKeys({
     state,
@@ -83,7 +88,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
             state={state}
             actions={actions}
             searchRef={search}
-            onSearchDone={() => actions.moveCursor(shown[0]?.id ?? null)}
+            onSearchDone={leaveSearch}
           />
           <View style={[styles.table, wide && [styles.boxed, { borderColor: palette.rule }]]}>
             {state.view === 'days' ? (
