@@ -2,11 +2,11 @@ import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, DateField, Divider, IconButton, Initials } from '@/components/core';
+import { FieldPair } from '@/components/office/FieldPair';
 import type { RoomForm } from '@/hooks/rooming/useRoomForm';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import type { RoomValues } from '@/lib/rooms/roomForms';
 import { space } from '@/theme';
-import { DatePair } from './DatePair';
 import { GuestPicker } from './GuestPicker';
 
 interface Props {
@@ -47,10 +47,10 @@ export function OccupantFields({ room, form, desk }: Props): ReactElement {
                 onPress={() => replace(index)}
               />
             </View>
-            <DatePair>
+            <FieldPair>
               <DateField label="Check-in" {...date('checkIn')} />
               <DateField label="Check-out" {...date('checkOut')} />
-            </DatePair>
+            </FieldPair>
           </View>
         );
       })}

@@ -3,7 +3,6 @@ import { Chip, Cluster, DateField, TextField } from '@/components/core';
 import { FieldPair } from '@/components/office/FieldPair';
 import type { RoomForm } from '@/hooks/rooming/useRoomForm';
 import { ROOM_TYPES, type RoomKindValues } from '@/lib/rooms/roomForms';
-import { DatePair } from './DatePair';
 
 interface Props {
   form: Pick<RoomForm<RoomKindValues>, 'values' | 'change' | 'text' | 'parsed'>;
@@ -29,10 +28,10 @@ export function RoomKindFields({ form, near }: Props): ReactElement {
         <TextField label="Type" {...form.text('roomType')} />
         <TextField label="Beds" mono inputMode="numeric" {...form.text('beds')} />
       </FieldPair>
-      <DatePair>
+      <FieldPair>
         <DateField label="Held from" near={near} {...form.parsed('checkIn')} />
         <DateField label="Held until" near={near} {...form.parsed('checkOut')} />
-      </DatePair>
+      </FieldPair>
     </>
   );
 }
