@@ -10,6 +10,8 @@ interface Check {
   env?: NodeJS.ProcessEnv;
   /** A setting without which the check cannot run. */
   needs?: string;
+  /** Too slow for every run: it runs only when it is named. */
+  onRequest?: boolean;
 }
 
 const ON_SQLITE = { TEST_DATABASE_URL: undefined };
@@ -27,6 +29,13 @@ const CHECKS: Check[] = [
   { name: 'postgres', command: 'vitest run --project server', needs: 'TEST_DATABASE_URL' },
   { name: 'app', command: 'npm test -w mobile', env: ON_SQLITE },
   { name: 'browser', command: 'tsx scripts/build.ts && playwright test', env: ON_SQLITE },
+  { name: 'system', command: 'tsx scripts/build.ts server && vitest run --project system', env: ON_SQLITE },
+  {
+    name: 'cluster',
+    command: 'tsx scripts/build.ts server && vitest run --project cluster',
+    needs: 'TEST_S3_URL',
+  },
+  { name: 'install', command: 'vitest run --project install', onRequest: true },
   { name: 'phones', command: 'vitest run --project phones' },
 ];
 
@@ -57,7 +66,7 @@ const known = CHECKS.map((check) => check.name);
 const unknown = named.find((name) => !known.includes(name));
 if (unknown) refuse(`There is no check "${unknown}". Choose from: ${known.join(', ')}.`);
 
-const chosen = CHECKS.filter((check) => named.length === 0 || named.includes(check.name));
+const chosen = CHECKS.filter((check) => (named.length === 0 ? !check.onRequest : named.includes(check.name)));
 if (chosen.some((check) => check.name === 'browser') && !findChromium()) refuse(HOW_TO_GET_CHROMIUM);
 
 const outcomes = chosen.map(run);

@@ -1,0 +1,105 @@
+import { request } from 'node:http';
+import { MINUTE_MS } from '@crew-travel/contract/time';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { fileForm } from '../testing/apiClient';
+import { samplePdf } from '../testing/testFiles';
+import { startTestServer } from '../testing/testServer';
+import { newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
+
+// The limits of docs/operator.md, with its figures written out, so that the two cannot drift apart unnoticed.
+
+const MB = 1024 * 1024;
+let server, office, weekendId;
+
+beforeAll(async () => {
+  server = await startTestServer({ RATE_LIMITS: 'on' });
+  office = await newOffice(server);
+  weekendId = (await newWeekend(office)).id;
+});
+afterAll(() => server.discard());
+
+const statusOf = async (path, body) => (await office.send('POST', path, body)).status;
+const padded = (bytes, size) => fileForm(Buffer.concat([bytes], size), 'upload');
+
+/** Announces a body and sends none: the refusal must not wait for it. */
+async function statusForAnnounced(path, bytes) {
+  const headers = {
+    authorization: `Bearer ${office.token}`,
+    'content-type': 'application/json',
+    'content-length': bytes,
+  };
+  return new Promise((resolve, reject) => {
+    const call = request(`${server.url}/api${path}`, { method: 'POST', headers }, (answer) => {
+      resolve(answer.statusCode);
+      call.destroy();
+    });
+    call.on('error', reject).flushHeaders();
+  });
+}
+
+async function countUntilRefused(most, send) {
+  for (let sent = 0; sent <= most; sent++) {
+    const { status, headers } = await send(sent);
+    if (status === 429) return Number(headers.get('retry-after')) > 0 ? sent : 'refused with no Retry-After';
+  }
+  return 'never refused';
+}
+
+test('a JSON body may have 1 MB, and a change set 32 MB', async () => {
+  expect(await statusForAnnounced('/weekends', MB + 1)).toBe(413);
+  expect(await statusForAnnounced(`/weekends/${weekendId}/changes`, 32 * MB + 1)).toBe(413);
+});
+
+test('a PDF may have 10 MB, and a photo 2 MB', async () => {
+  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  const pdfOf = (size) => fileForm(samplePdf('x'.repeat(size - 1000)), 'upload');
+  expect(await statusOf('/uploads', pdfOf(10 * MB))).toBeLessThan(300);
+  expect(await statusOf('/uploads', pdfOf(10 * MB + 2000))).toBe(413);
+  expect(await statusOf('/uploads', padded(photo, 2 * MB))).toBeLessThan(300);
+  expect(await statusOf('/uploads', padded(photo, 2 * MB + 1))).toBe(413);
+});
+
+test('a message may have 2,000 characters, and an item 2,000 people', async () => {
+  const message = (length) => ({ weekendId, clientId: `long${length}`, body: 'x'.repeat(length) });
+  expect(await statusOf('/messages', message(2000))).toBe(201);
+  expect(await statusOf('/messages', message(2001))).toBe(400);
+  await expect(newItem(office, weekendId, { assigneeIds: Array(2001).fill(office.id) })).rejects.toThrow(
+    'at most 2000',
+  );
+});
+
+test('an account has 10 wrong passwords in 15 minutes', async () => {
+  const { email } = await newMember(office, 'Ilka Varga');
+  const guess = () => server.nobody.send('POST', '/auth/login', { email, password: 'a wrong guess' });
+  expect(await countUntilRefused(20, guess)).toBe(10);
+  server.passTime(15 * MINUTE_MS);
+  expect((await guess()).status).toBe(401);
+});
+
+test('an account has 60 messages in 30 seconds', async () => {
+  const talker = await newMember(office, 'Tom Okafor', { role: 'coordinator' });
+  const say = (n) => talker.send('POST', '/messages', { weekendId, clientId: `m${n}`, body: 'Hello' });
+  expect(await countUntilRefused(70, say)).toBe(60);
+});
+
+test('an account has 600 uploads an hour', async () => {
+  const crew = await newMember(office, 'Zoë Ferrán');
+  expect(
+    await countUntilRefused(610, () => crew.send('POST', '/uploads', fileForm(samplePdf('Taxi'), 'upload'))),
+  ).toBe(600);
+}, 120_000);
+
+test('an account has 3,000 requests a minute, which costs its neighbours at the same address nothing', async () => {
+  const crew = await newMember(office, 'Imre Varga');
+  const answers = [];
+  for (let batch = 0; batch < 61; batch++) {
+    answers.push(
+      ...(await Promise.all(Array.from({ length: 50 }, () => crew.send('GET', '/me/notifications')))),
+    );
+  }
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(3000);
+  expect((await office.send('GET', '/me')).status).toBe(200);
+}, 120_000);
