@@ -5,9 +5,6 @@ import { startRealServer, type RealServer } from '@/testing/realServer';
 import { press, shutDown, signIn, SOON, type } from '@/testing/wholeApp';
 import App from '../App';
 
-// Push belongs to the phone's own services: here none ever arrives.
-jest.mock('@/providers/SignalsProvider', () => ({ SignalsProvider: () => null }));
-
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(() => shutDown(server));
