@@ -40,18 +40,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
-
-jest.mock('expo-notifications', () => {
-  const listen = () => jest.fn(() => ({ remove() {} }));
-  return {
-    getDevicePushTokenAsync: jest.fn(async () => ({ data: 'a1b2c3' })),
-    setNotificationHandler: jest.fn(),
-    addPushTokenListener: listen(),
-    addNotificationReceivedListener: listen(),
-    addNotificationResponseReceivedListener: listen(),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-    unregisterForNotificationsAsync: jest.fn(async () => undefined),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
-  };
-});
