@@ -2,22 +2,15 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Alert, Linking } from 'react-native';
 import { threads } from '@/lib/chat/threads';
 import { navigationRef } from '@/lib/navigation/navigationRef';
-import { runtime } from '@/lib/runtime';
 import { startRealServer, type RealServer } from '@/testing/realServer';
+import { press, shutDown, signIn, SOON, type } from '@/testing/wholeApp';
 import App from '../App';
-
-const SOON = { timeout: 20_000 };
-const press = async (name: string | RegExp) =>
-  void fireEvent.press(await screen.findByRole('button', { name }, SOON));
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(async () => {
   threads.stop();
-  await server.stop();
-  const { client } = runtime.reads;
-  for (const mutation of client.getMutationCache().getAll()) mutation.destroy();
-  client.clear();
+  await shutDown(server);
 });
 
 test('on a phone, crew confirm an announcement, ring a number, reply, and delete after the system asks', async () => {
@@ -45,8 +38,7 @@ test('on a phone, crew confirm an announcement, ring a number, reply, and delete
   ];
 
   render(<App />);
-  await screen.findByLabelText('Email', {}, SOON);
-  await act(() => runtime.session.open(server.url, ilka));
+  await signIn(server, ilka.user.email);
   await screen.findAllByText(/Suzuka/, {}, SOON);
   act(() => navigationRef.navigate('Weekend', { weekendId, screen: 'Chat' }));
 
@@ -61,7 +53,7 @@ test('on a phone, crew confirm an announcement, ring a number, reply, and delete
 
   fireEvent(screen.getByTestId('message'), 'longPress');
   await press(/Reply/);
-  fireEvent.changeText(screen.getByLabelText('Message'), 'Will do');
+  await type('Message', 'Will do');
   await press('Send');
   await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(2), SOON);
   expect((await thread())[1]).toMatchObject({ body: 'Will do', replyTo: { seq: 1 } });

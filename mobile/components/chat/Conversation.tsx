@@ -13,7 +13,7 @@ import { useActing } from '@/hooks/useActing';
 import { isRefusal } from '@/lib/api/errors';
 import { quoteOf } from '@/lib/chat/messageWords';
 import { threadRows } from '@/lib/chat/threadRows';
-import { Composer } from './Composer';
+import { WritingBar } from './WritingBar';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
 import { MuteButton } from './MuteButton';
@@ -84,7 +84,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
     </>
   );
   const composer = !readOnly && !isRefusal(open.error) && (
-    <Composer
+    <WritingBar
       unsent={unsent}
       roster={roster}
       field={field}

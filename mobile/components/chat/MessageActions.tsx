@@ -2,7 +2,7 @@ import type { Message } from '@crew-travel/contract/chat';
 import { excerptOf, senderLabel } from '@crew-travel/contract/chatRules';
 import type { ReactElement } from 'react';
 import { AppText, ListRow, Notice, RowGroup, Sheet } from '@/components/core';
-import { useDeleteMessage } from '@/hooks/api/useChat';
+import { useRetraction } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { openLink } from '@/lib/chat/openLink';
 import { textParts } from '@/lib/chat/textParts';
@@ -23,7 +23,7 @@ interface Props {
 
 export function MessageActions({ message, keeper, onReply, onClose }: Props): ReactElement {
   const { zone, isOffice, readOnly, jumpTo } = useThreadSetting();
-  const deletion = useDeleteMessage(keeper);
+  const deletion = useRetraction(keeper);
   const { replyTo, body } = message;
   const mayDelete = !readOnly && (isOffice || message.senderId === keeper.scope.accountId);
   // Inside a line of text a link is a small target, and a screen reader may not reach it.

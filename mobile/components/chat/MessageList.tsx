@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/core';
 import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';
-import type { ThreadRow } from '@/lib/chat/threadRows';
+import type { DrawnRow } from '@/lib/chat/threadRows';
 import { space } from '@/theme';
 import { OlderMessages } from './OlderMessages';
 import { useThreadSetting } from './threadContext';
@@ -21,16 +21,16 @@ const SETTLES_IN_MS = 400;
 
 interface Props {
   open: OpenThread;
-  rows: ThreadRow[];
+  rows: DrawnRow[];
   /** How many messages have been sent from this screen. Each one brings the list to its end. */
   sent: number;
 }
 
-const keyOf = ({ key }: ThreadRow): string => key;
-const typeOf = (row: ThreadRow): string => ('message' in row ? row.message.kind : 'waiting');
-const renderRow = ({ item }: { item: ThreadRow }): ReactElement => <ThreadLine row={item} />;
+const keyOf = ({ key }: DrawnRow): string => key;
+const typeOf = (row: DrawnRow): string => ('message' in row ? row.message.kind : 'waiting');
+const renderRow = ({ item }: { item: DrawnRow }): ReactElement => <ThreadLine row={item} />;
 
-function startOf(rows: ThreadRow[], markedSeq: number | undefined): number | undefined {
+function startOf(rows: DrawnRow[], markedSeq: number | undefined): number | undefined {
   const marked = rows.findIndex((row) => 'message' in row && row.message.seq === markedSeq);
   // One row before it, to show what was being talked about.
   if (marked >= 0) return Math.max(0, marked - 1);
@@ -40,7 +40,7 @@ function startOf(rows: ThreadRow[], markedSeq: number | undefined): number | und
 
 /** Opens at the first unread message, or else at the latest, and marks as read what has been in view. */
 export function MessageList({ open: { thread, keeper, watched }, rows, sent }: Props): ReactElement {
-  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const list = useRef<FlashListRef<DrawnRow>>(null);
   const [sentBefore] = useState(sent);
   const { markedSeq } = useThreadSetting();
   const [startIndex] = useState(() => startOf(rows, markedSeq));
@@ -82,7 +82,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent }: P
       .then(() => setLoading(false));
   }
 
-  function noteInView({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }): void {
+  function noteInView({ viewableItems }: { viewableItems: ViewToken<DrawnRow>[] }): void {
     const ordered = [...viewableItems].sort((a, b) => (a.index ?? 0) - (b.index ?? 0));
     const [top, lowest] = [ordered[0]?.item, ordered.at(-1)?.item];
     if (top && lowest) setInView({ topKey: top.key, lowestKey: lowest.key });

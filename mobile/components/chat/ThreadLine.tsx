@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MessageRow, ThreadRow } from '@/lib/chat/threadRows';
+import type { MessageRow, DrawnRow } from '@/lib/chat/threadRows';
 import { longDateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
 import { AnnouncementCard } from './AnnouncementCard';
 import { PlanNotice } from './PlanNotice';
-import { TextMessage } from './TextMessage';
+import { CrewMessage } from './CrewMessage';
 import { useThreadSetting } from './threadContext';
 import { ThreadMark } from './ThreadMark';
 import { WaitingMessage } from './WaitingMessage';
@@ -14,11 +14,11 @@ function contentOf(row: MessageRow): ReactElement {
   const { message } = row;
   if (message.kind === 'planNotice') return <PlanNotice message={message} />;
   if (message.kind === 'announcement' && !message.deleted) return <AnnouncementCard message={message} />;
-  return <TextMessage row={row} />;
+  return <CrewMessage row={row} />;
 }
 
 /** One row of the list. Its headings are part of it, so that the list holds its place by message. */
-export function ThreadLine({ row }: { row: ThreadRow }): ReactElement {
+export function ThreadLine({ row }: { row: DrawnRow }): ReactElement {
   const palette = usePalette();
   const { markedSeq } = useThreadSetting();
   if ('waiting' in row) {

@@ -43,7 +43,7 @@ export function useRemind({ weekendId, seq }: Message): UseMutationResult<{ remi
   return useOnlineWrite((api) => api.post(chatPaths.remind(weekendId, seq)), { refresh: [] });
 }
 
-export function useDeleteMessage(keeper: ThreadKeeper): UseMutationResult<void, Error, number> {
+export function useRetraction(keeper: ThreadKeeper): UseMutationResult<void, Error, number> {
   return useOnlineWrite(
     (api, seq: number) => api.delete(chatPaths.message(keeper.weekendId, seq)).then(() => keeper.sync()),
     { acting: true, refresh: [] },

@@ -24,7 +24,7 @@ export interface WaitingRow {
   waiting: QueueEntry<Outgoing>;
 }
 
-export type ThreadRow = MessageRow | WaitingRow;
+export type DrawnRow = MessageRow | WaitingRow;
 
 interface Reading {
   accountId: string;
@@ -50,7 +50,7 @@ export function threadRows(
   thread: Thread | undefined,
   queued: QueueEntry<Outgoing>[],
   { accountId, zone, firstNewSeq }: Reading,
-): ThreadRow[] {
+): DrawnRow[] {
   const rows: MessageRow[] = [];
   let previous: Message | undefined;
   let lastDay: string | undefined;

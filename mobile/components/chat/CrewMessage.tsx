@@ -10,7 +10,7 @@ import { MessagePress } from './MessagePress';
 import { MessageText } from './MessageText';
 import { QuotedText } from './QuotedText';
 
-export function TextMessage({ row: { message, own, leads } }: { row: MessageRow }): ReactElement {
+export function CrewMessage({ row: { message, own, leads } }: { row: MessageRow }): ReactElement {
   const palette = usePalette();
   const shape = [bubbleStyles.bubble, own ? bubbleStyles.own : bubbleStyles.others];
   const fill = own

@@ -23,7 +23,7 @@ interface Props {
   onAnnounce?: () => void;
 }
 
-export function Composer({ unsent, roster, field, onChange, onSend, onAnnounce }: Props): ReactElement {
+export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce }: Props): ReactElement {
   const palette = usePalette();
   const { user } = useAccount();
   const { actingAs } = useActing();
