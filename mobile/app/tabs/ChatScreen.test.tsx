@@ -6,9 +6,6 @@ import { startRealServer, type RealServer } from '@/testing/realServer';
 import { press, shutDown, signIn, SOON, type } from '@/testing/wholeApp';
 import App from '../App';
 
-// Pushes need the phone's own services, and play no part here.
-jest.mock('@/providers/SignalsProvider', () => ({ SignalsProvider: () => null }));
-
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(async () => {
