@@ -1,16 +1,7 @@
 import type { FlightStatus } from '@crew-travel/contract/flightStatus';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
-import {
-  ActionButton,
-  AppText,
-  ChoiceField,
-  FieldShell,
-  Notice,
-  Segmented,
-  TextField,
-  TimeField,
-} from '@/components/core';
+import { ActionButton, AppText, ChoiceField, Notice, TextField, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/FieldPair';
 import { useStatusForm } from '@/hooks/alerts/useStatusForm';
 import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
@@ -53,14 +44,13 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   return (
     <>
       <FlightSummary item={item} status={status} />
-      <FieldShell label="Status" error={errors.status}>
-        <Segmented
-          label="Status"
-          options={STATES}
-          value={form.status}
-          onChange={(state) => edit({ status: state })}
-        />
-      </FieldShell>
+      <ChoiceField
+        label="Status"
+        options={STATES}
+        value={form.status}
+        error={errors.status}
+        onChange={(state) => edit({ status: state })}
+      />
       {form.status === 'delayed' && (
         <>
           <FieldPair>
