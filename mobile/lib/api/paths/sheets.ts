@@ -7,7 +7,6 @@ export const sheetPaths = {
   inviteLinks: '/invites/sheet',
   import: (kind: ImportKind, weekendId = ''): string =>
     kind === 'people' ? '/people/import' : `${weekend(weekendId)}/import/${kind}`,
-  template: (kind: ImportKind): string => `/sheets/templates/${kind}`,
   plan: (weekendId: string): string => `${weekend(weekendId)}/export/itinerary`,
   rooms: (weekendId: string): string => `${weekend(weekendId)}/export/rooms`,
   roomChanges: (weekendId: string): string => `${weekend(weekendId)}/export/room-changes`,

@@ -1,3 +1,20 @@
 import type { Kysely } from 'kysely';
+import { createTable } from './columns';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await createTable(db, 'sheetImports', ['weekendId', 'id'], {
+    weekendId: '-> weekends',
+    id: 'text',
+    number: 'integer',
+    authorId: '-> users',
+    carrierId: 'text',
+    state: 'text',
+    memory: 'text',
+  });
+  await createTable(db, 'sentRoomingLists', ['weekendId', 'hotelId'], {
+    weekendId: '-> weekends',
+    hotelId: 'text',
+    sentAt: 'text',
+    rooms: 'text',
+  });
+}

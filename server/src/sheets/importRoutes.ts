@@ -1,0 +1,66 @@
+import { idParamsSchema, switchSchema } from '@crew-travel/contract/common';
+import { FieldError } from '@crew-travel/contract/fieldError';
+import { MAX_SHEET_BYTES, SHEET_TOO_LARGE } from '@crew-travel/contract/sheetLimits';
+import { importChoicesSchema, importPreviewSchema, type ImportChoices } from '@crew-travel/contract/sheets';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Api } from '../platform/api';
+import type { Services } from '../platform/services';
+import { badFile } from './files/grid';
+import { importIntoPlan, type PlanImporter, type SheetUpload } from './importer/planImport';
+import { ITEM_IMPORTER } from './items/importItems';
+import { importPeople } from './people/importPeople';
+import { ROOM_IMPORTER } from './rooming/importRooms';
+
+const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
+
+function choicesIn(sent: unknown): ImportChoices {
+  try {
+    return importChoicesSchema.parse(typeof sent === 'string' ? JSON.parse(sent) : sent);
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    throw new FieldError(['choices', ...(issue?.path ?? [])].join('.'), issue?.message ?? 'Send the choices as JSON.');
+  }
+}
+
+async function uploadOf(request: FastifyRequest, apply: string | undefined): Promise<SheetUpload> {
+  const limits = { fileSize: MAX_SHEET_BYTES, fieldSize: MAX_CHOICES_BYTES };
+  let bytes: Buffer | undefined;
+  let sent: unknown = {};
+  try {
+    for await (const part of request.isMultipart() ? request.parts({ limits }) : []) {
+      if (part.type === 'file') bytes = await part.toBuffer();
+      else if (part.fieldname === 'choices') sent = part.value;
+      if (part.type === 'file' && part.file.truncated) throw badFile(413, SHEET_TOO_LARGE);
+    }
+  } catch (error) {
+    const { status, statusCode = status } = error as { status?: number; statusCode?: number };
+    throw statusCode === 413 ? badFile(413, SHEET_TOO_LARGE) : badFile(400, 'The upload was cut short. Send it again.');
+  }
+  if (!bytes) throw new FieldError('file', 'Send the sheet as the multipart field "file".');
+  return { bytes, choices: choicesIn(sent), apply: apply === 'true' };
+}
+
+export function addImportRoutes(api: Api, services: Services): void {
+  const config = { access: 'office' } as const;
+  const shared = {
+    consumes: ['multipart/form-data'],
+    querystring: z.object({ apply: switchSchema }),
+    response: { 200: importPreviewSchema },
+  };
+
+  function addPlanImport<Field extends string>(kind: string, importer: PlanImporter<Field>): void {
+    api.post(
+      `/weekends/:id/import/${kind}`,
+      { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
+      async (request) =>
+        importIntoPlan(services, request.viewer, request.params.id, importer, await uploadOf(request, request.query.apply)),
+    );
+  }
+  addPlanImport('itinerary', ITEM_IMPORTER);
+  addPlanImport('rooms', ROOM_IMPORTER);
+
+  api.post('/people/import', { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } }, async (request) =>
+    importPeople(services, request.viewer, await uploadOf(request, request.query.apply)),
+  );
+}
