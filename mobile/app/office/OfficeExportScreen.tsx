@@ -1,7 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { ExportDesk } from '@/components/sheets/ExportDesk';
 
-export default function OfficeExportScreen(_props: StaticScreenProps<{ weekendId: string }>): ReactElement {
-  return <ScreenFrame title="Export" />;
+export default function OfficeExportScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
+  return (
+    <PlanFrame weekendId={route.params.weekendId} title="Export sheets" width="desk">
+      {(office) => <ExportDesk office={office} />}
+    </PlanFrame>
+  );
 }

@@ -1,9 +1,32 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { ImportKind } from '@crew-travel/contract/sheets';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { EmptyState, ScreenFrame } from '@/components/core';
+import { ImportFlow } from '@/components/sheets/ImportFlow';
+import { WeekendImport } from '@/components/sheets/WeekendImport';
+import { showToast } from '@/lib/feedback/toast';
+import { countedPeople } from '@/lib/office/counted';
 
-export default function OfficeImportScreen(
-  _props: StaticScreenProps<{ kind: 'itinerary' | 'rooms' | 'people'; weekendId?: string }>,
-): ReactElement {
-  return <ScreenFrame title="Import" />;
+export default function OfficeImportScreen({ route }: StaticScreenProps<{ kind: ImportKind; weekendId?: string }>): ReactElement {
+  const navigation = useNavigation();
+  const { kind, weekendId } = route.params;
+  if (kind === 'people') {
+    return (
+      <ImportFlow
+        kind={kind}
+        label="Import · People"
+        people={[]}
+        onDone={({ counts }) => {
+          showToast(`Added ${countedPeople(counts.new)}, and updated ${counts.changed}.`);
+          navigation.goBack();
+        }}
+      />
+    );
+  }
+  if (weekendId && ['itinerary', 'rooms'].includes(kind)) return <WeekendImport kind={kind} weekendId={weekendId} />;
+  return (
+    <ScreenFrame title="Import">
+      <EmptyState title="This link is not complete" message="Open a weekend in the Office, then choose Import." />
+    </ScreenFrame>
+  );
 }
