@@ -11,7 +11,10 @@ async function downloadBy(page: Page, name: string): Promise<Buffer> {
 }
 
 async function chooseFile(page: Page, name: string, buffer: Buffer): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
   await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 
@@ -22,10 +25,18 @@ const UNTIDY_PLAN = [
   '03/07/2027\tTBC\tPit stop practice\tMechanics\t',
 ].join('\n');
 
-test('on a phone, the office adds people, remaps a column and answers a sheet’s questions', async ({ office, device, page }) => {
+test('on a phone, the office adds people, remaps a column and answers a sheet’s questions', async ({
+  office,
+  device,
+  page,
+}) => {
   const weekend = await newWeekend(office);
   await device.signIn(office, '/office/import/people');
-  await importCells(page, 'Name\tEmail\tGroups\nIlka Varga\tilka@team.example\tMechanics\nImre Varga\timre@team.example\tMechanics', 'Save people');
+  await importCells(
+    page,
+    'Name\tEmail\tGroups\nIlka Varga\tilka@team.example\tMechanics\nImre Varga\timre@team.example\tMechanics',
+    'Save people',
+  );
 
   await page.goto(`/office/import/itinerary?weekendId=${weekend.id}`);
   await chooseFile(page, 'old.csv', Buffer.from('Date,Title\nx,Zoë', 'latin1'));
@@ -47,23 +58,46 @@ test('on a phone, the office adds people, remaps a column and answers a sheet’
   await button(page, 'Use this').click();
   await finishImport(page);
 
-  const items: { startAt: string; assigneeIds: string[] }[] = await office.get(`/weekends/${weekend.id}/itinerary`);
-  expect(items.map(({ startAt, assigneeIds }) => `${startAt.slice(5, 16)} ${assigneeIds.length}`)).toEqual(['07-02T05:20 2', '07-02T08:30 1', '07-03T15:00 2']);
+  const items: { startAt: string; assigneeIds: string[] }[] = await office.get(
+    `/weekends/${weekend.id}/itinerary`,
+  );
+  expect(items.map(({ startAt, assigneeIds }) => `${startAt.slice(5, 16)} ${assigneeIds.length}`)).toEqual([
+    '07-02T05:20 2',
+    '07-02T08:30 1',
+    '07-03T15:00 2',
+  ]);
 });
 
-test('at a desk, the plan goes out and back, and the rooms go to the hotel and back', async ({ office, newDevice }) => {
+test('at a desk, the plan goes out and back, and the rooms go to the hotel and back', async ({
+  office,
+  newDevice,
+}) => {
   const weekend = await newWeekend(office);
   const [ilka] = await Promise.all([newMember(office, 'Ilka Varga'), newMember(office, 'Zoë Ferrán')]);
   const desk = await newDevice(LAPTOP);
   const { page } = desk;
-  const [importPlan, exportSheets] = [`/office/import/itinerary?weekendId=${weekend.id}`, `/office/weekends/${weekend.id}/export`];
-  const plan = (...rows: string[]) => ['Date,Start,Title,People', ...rows.map((row) => `2027-07-02,${row}`)].join('\n');
+  const [importPlan, exportSheets] = [
+    `/office/import/itinerary?weekendId=${weekend.id}`,
+    `/office/weekends/${weekend.id}/export`,
+  ];
+  const plan = (...rows: string[]) =>
+    ['Date,Start,Title,People', ...rows.map((row) => `2027-07-02,${row}`)].join('\n');
   await desk.signIn(office, importPlan);
   await screenshot(page, 'import-source-desk');
-  await importCells(page, plan('06:20,Lobby call,Ilka Varga', '09:30,Briefing,Zoe Ferran', '13:00,Lunch,Ilka Varga'));
+  await importCells(
+    page,
+    plan('06:20,Lobby call,Ilka Varga', '09:30,Briefing,Zoe Ferran', '13:00,Lunch,Ilka Varga'),
+  );
 
   await page.goto(importPlan);
-  await pasteCells(page, plan('06:40,Lobby call,Ilka Varga; Zoe Ferran', '09:30,Briefing,Zoe Ferran', '19:00,Pack down,Ilka Varga'));
+  await pasteCells(
+    page,
+    plan(
+      '06:40,Lobby call,Ilka Varga; Zoe Ferran',
+      '09:30,Briefing,Zoe Ferran',
+      '19:00,Pack down,Ilka Varga',
+    ),
+  );
   await page.getByRole('checkbox', { name: 'Remove Lunch' }).click();
   await expectAccessible(page);
   await screenshot(page, 'import-review-desk');
@@ -84,13 +118,19 @@ test('at a desk, the plan goes out and back, and the rooms go to the hotel and b
   };
   await importRooms('Hotel,Guest,Check-in,Check-out\nCopse Lodge,Ilka Varga; Zoë Ferrán,1 Jul,5 Jul');
   await page.getByText('CSV', { exact: true }).click();
-  expect(String(await downloadBy(page, 'Rooming list for Copse Lodge'))).toContain('Zoë Ferrán,2027-07-01,2027-07-05,4');
+  expect(String(await downloadBy(page, 'Rooming list for Copse Lodge'))).toContain(
+    'Zoë Ferrán,2027-07-01,2027-07-05,4',
+  );
   await button(page, 'Mark as sent').click();
   await expect(page.getByText('Up to date')).toBeVisible();
   await importRooms('Guest\tRoom\nVARGA/ILKA MS\t0712');
-  expect(await ilka.get(`/weekends/${weekend.id}/room`)).toMatchObject([{ roomNumber: '0712', roommates: [{ displayName: 'Zoë Ferrán' }] }]);
+  expect(await ilka.get(`/weekends/${weekend.id}/room`)).toMatchObject([
+    { roomNumber: '0712', roommates: [{ displayName: 'Zoë Ferrán' }] },
+  ]);
   await importRooms('Guest,Check-in,Check-out\nZoë Ferrán,1 Jul,3 Jul');
-  expect(String(await downloadBy(page, 'Changes only for Copse Lodge'))).toMatch(/\nChanged,.*Zoë Ferrán,2027-07-01,2027-07-03/);
+  expect(String(await downloadBy(page, 'Changes only for Copse Lodge'))).toMatch(
+    /\nChanged,.*Zoë Ferrán,2027-07-01,2027-07-03/,
+  );
   await expectAccessible(page);
   await screenshot(page, 'export-desk');
   await page.setViewportSize({ width: 390, height: 844 });

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { PlanFrame } from '@/components/office/PlanFrame';
 import { ExportDesk } from '@/components/sheets/ExportDesk';
 
-export default function OfficeExportScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
+export default function OfficeExportScreen({
+  route,
+}: StaticScreenProps<{ weekendId: string }>): ReactElement {
   return (
     <PlanFrame weekendId={route.params.weekendId} title="Export sheets" width="desk">
       {(office) => <ExportDesk office={office} />}

@@ -7,7 +7,9 @@ import { WeekendImport } from '@/components/sheets/WeekendImport';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 
-export default function OfficeImportScreen({ route }: StaticScreenProps<{ kind: ImportKind; weekendId?: string }>): ReactElement {
+export default function OfficeImportScreen({
+  route,
+}: StaticScreenProps<{ kind: ImportKind; weekendId?: string }>): ReactElement {
   const navigation = useNavigation();
   const { kind, weekendId } = route.params;
   if (kind === 'people') {
@@ -23,10 +25,14 @@ export default function OfficeImportScreen({ route }: StaticScreenProps<{ kind: 
       />
     );
   }
-  if (weekendId && ['itinerary', 'rooms'].includes(kind)) return <WeekendImport kind={kind} weekendId={weekendId} />;
+  if (weekendId && ['itinerary', 'rooms'].includes(kind))
+    return <WeekendImport kind={kind} weekendId={weekendId} />;
   return (
     <ScreenFrame title="Import">
-      <EmptyState title="This link is not complete" message="Open a weekend in the Office, then choose Import." />
+      <EmptyState
+        title="This link is not complete"
+        message="Open a weekend in the Office, then choose Import."
+      />
     </ScreenFrame>
   );
 }

@@ -18,7 +18,9 @@ export function ColumnsStep({ preview: { columns, fields, questions }, onChoose 
   function assign(letter: string, field: string): void {
     const isShared = ['', 'people', 'name', 'groups'].includes(field);
     const replaced = columns.filter((column) => !isShared && column.field === field);
-    onChoose({ columns: { ...Object.fromEntries(replaced.map((column) => [column.letter, ''])), [letter]: field } });
+    onChoose({
+      columns: { ...Object.fromEntries(replaced.map((column) => [column.letter, ''])), [letter]: field },
+    });
     setOpenLetter(null);
   }
 
@@ -36,10 +38,16 @@ export function ColumnsStep({ preview: { columns, fields, questions }, onChoose 
           return (
             <Card key={letter} flush style={wide ? styles.third : styles.whole}>
               <ListRow
-                leading={<AppText variant="mono" tone="quiet">{letter}</AppText>}
+                leading={
+                  <AppText variant="mono" tone="quiet">
+                    {letter}
+                  </AppText>
+                }
                 title={heading || 'No heading'}
                 accessibilityLabel={`Column ${letter}, ${heading}: ${label}`}
-                trailing={<StatusChip label={label} tone={field ? 'ink' : samples.length > 0 ? 'amber' : 'neutral'} />}
+                trailing={
+                  <StatusChip label={label} tone={field ? 'ink' : samples.length > 0 ? 'amber' : 'neutral'} />
+                }
                 onPress={() => setOpenLetter(letter)}
               >
                 <AppText variant="note" tone="quiet" numberOfLines={1}>
@@ -51,7 +59,12 @@ export function ColumnsStep({ preview: { columns, fields, questions }, onChoose 
         })}
       </View>
       {open && (
-        <Sheet open small title={`Column ${open.letter}: ${open.heading}`} onClose={() => setOpenLetter(null)}>
+        <Sheet
+          open
+          small
+          title={`Column ${open.letter}: ${open.heading}`}
+          onClose={() => setOpenLetter(null)}
+        >
           <ChoiceField
             label="Read it as"
             options={[...fields, { value: '', label: 'Not used' }]}

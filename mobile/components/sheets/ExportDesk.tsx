@@ -1,7 +1,19 @@
 import type { SheetFormat } from '@crew-travel/contract/sheetLimits';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, Card, EmptyState, ErrorState, ListRow, LoadingState, Notice, RowGroup, SectionHeading, Segmented } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  LoadingState,
+  Notice,
+  RowGroup,
+  SectionHeading,
+  Segmented,
+} from '@/components/core';
 import { useRoomingLists } from '@/hooks/api/useRoomingLists';
 import { useSheetDownload } from '@/hooks/api/useSheetDownload';
 import { errorWords } from '@/lib/api/errors';
@@ -35,17 +47,33 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
         <AppText variant="note" tone="quiet">
           {`${counted(office.live.items.length, 'item')}, with everyone’s seats and references. Edit it and import it again: only the cells that you changed are applied.`}
         </AppText>
-        <ActionButton icon="share" label="Export the plan" busy={busy} onPress={() => void download({ path: sheetPaths.plan(weekendId), name: `Plan ${name}`, format })} />
+        <ActionButton
+          icon="share"
+          label="Export the plan"
+          busy={busy}
+          onPress={() => void download({ path: sheetPaths.plan(weekendId), name: `Plan ${name}`, format })}
+        />
       </Card>
     </>
   );
   return (
     <DeskColumns side={side}>
       <SectionHeading title="For the hotels" />
-      {!lists.data && (lists.error ? <ErrorState message={errorWords(lists.error)} onRetry={lists.refetch} /> : <LoadingState />)}
-      {lists.data?.length === 0 && <EmptyState icon="bed" title="No hotels yet" message="Each hotel’s rooming list appears here once the weekend has rooms." />}
+      {!lists.data &&
+        (lists.error ? (
+          <ErrorState message={errorWords(lists.error)} onRetry={lists.refetch} />
+        ) : (
+          <LoadingState />
+        ))}
+      {lists.data?.length === 0 && (
+        <EmptyState
+          icon="bed"
+          title="No hotels yet"
+          message="Each hotel’s rooming list appears here once the weekend has rooms."
+        />
+      )}
       {lists.data?.map((list) => (
-        <HotelListCard key={list.hotelId} weekendId={weekendId} weekendName={name} list={list} format={format} />
+        <HotelListCard key={list.hotelId} weekend={office.live.weekend} list={list} format={format} />
       ))}
       <RowGroup>
         <ListRow

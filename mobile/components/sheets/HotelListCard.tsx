@@ -1,9 +1,11 @@
 import type { SheetFormat } from '@crew-travel/contract/sheetLimits';
 import type { RoomingList } from '@crew-travel/contract/sheets';
+import type { Weekend } from '@crew-travel/contract/weekends';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
 import { useMarkListSent } from '@/hooks/api/useRoomingLists';
 import { useSheetDownload } from '@/hooks/api/useSheetDownload';
+import { useNow } from '@/hooks/useNow';
 import { errorWords } from '@/lib/api/errors';
 import { sheetPaths } from '@/lib/api/paths/sheets';
 import { showToast } from '@/lib/feedback/toast';
@@ -13,13 +15,14 @@ import { recentText } from '@/lib/time/formats';
 const CHANGES_SHOWN = 8;
 
 interface Props {
-  weekendId: string;
-  weekendName: string;
+  weekend: Weekend;
   list: RoomingList;
   format: SheetFormat;
 }
 
-export function HotelListCard({ weekendId, weekendName, list, format }: Props): ReactElement {
+export function HotelListCard({ weekend, list, format }: Props): ReactElement {
+  const { id: weekendId, name: weekendName } = weekend;
+  const now = useNow();
   const { hotelId, hotelName, sentAt, changes, unnumberedCount } = list;
   const { download, busy } = useSheetDownload();
   const markSent = useMarkListSent(weekendId, hotelId);
@@ -38,7 +41,11 @@ export function HotelListCard({ weekendId, weekendName, list, format }: Props): 
     });
   }
 
-  const size = [counted(list.roomCount, 'room'), counted(list.guestCount, 'guest'), unnumberedCount > 0 && `${unnumberedCount} without a number`];
+  const size = [
+    counted(list.roomCount, 'room'),
+    counted(list.guestCount, 'guest'),
+    unnumberedCount > 0 && `${unnumberedCount} without a number`,
+  ];
   return (
     <Card>
       <Cluster>
@@ -47,11 +54,19 @@ export function HotelListCard({ weekendId, weekendName, list, format }: Props): 
         </AppText>
         <StatusChip
           tone={isUpToDate ? 'green' : 'amber'}
-          label={isUpToDate ? 'Up to date' : sentAt ? `${counted(changes.length, 'change')} to send` : 'Not sent yet'}
+          label={
+            isUpToDate
+              ? 'Up to date'
+              : sentAt
+                ? `${counted(changes.length, 'change')} to send`
+                : 'Not sent yet'
+          }
         />
       </Cluster>
       <AppText variant="note" tone="quiet">
-        {[...size, sentAt && `sent ${recentText(sentAt)}`].filter(Boolean).join(' · ')}
+        {[...size, sentAt && `sent ${recentText(Date.parse(sentAt), weekend.timezone, now)}`]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
       {changes.length > 0 && <Divider />}
       {changes.slice(0, CHANGES_SHOWN).map(({ change, guest, detail }, index) => (
@@ -60,15 +75,35 @@ export function HotelListCard({ weekendId, weekendName, list, format }: Props): 
           {`  ${detail}`}
         </AppText>
       ))}
-      {changes.length > CHANGES_SHOWN && <AppText variant="note">{`and ${changes.length - CHANGES_SHOWN} more`}</AppText>}
+      {changes.length > CHANGES_SHOWN && (
+        <AppText variant="note">{`and ${changes.length - CHANGES_SHOWN} more`}</AppText>
+      )}
       <Cluster>
         {changes.length > 0 && (
-          <ActionButton compact icon="share" label="Changes only" accessibilityLabel={`Changes only for ${hotelName}`} disabled={busy} onPress={() => void take(sheetPaths.roomChanges(weekendId), 'Rooming changes')} />
+          <ActionButton
+            compact
+            icon="share"
+            label="Changes only"
+            accessibilityLabel={`Changes only for ${hotelName}`}
+            disabled={busy}
+            onPress={() => void take(sheetPaths.roomChanges(weekendId), 'Rooming changes')}
+          />
         )}
-        <ActionButton compact kind={sentAt ? 'secondary' : 'primary'} icon="share" label="Rooming list" accessibilityLabel={`Rooming list for ${hotelName}`} disabled={busy} onPress={() => void take(sheetPaths.rooms(weekendId), 'Rooming list')} />
+        <ActionButton
+          compact
+          kind={sentAt ? 'secondary' : 'primary'}
+          icon="share"
+          label="Rooming list"
+          accessibilityLabel={`Rooming list for ${hotelName}`}
+          disabled={busy}
+          onPress={() => void take(sheetPaths.rooms(weekendId), 'Rooming list')}
+        />
       </Cluster>
       {takenDigest && !isUpToDate && (
-        <Notice message="Once the hotel has it, changes are counted from this list." action={{ label: 'Mark as sent', onPress: () => confirmSent(takenDigest) }} />
+        <Notice
+          message="Once the hotel has it, changes are counted from this list."
+          action={{ label: 'Mark as sent', onPress: () => confirmSent(takenDigest) }}
+        />
       )}
     </Card>
   );

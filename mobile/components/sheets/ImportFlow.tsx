@@ -25,7 +25,14 @@ interface Props {
   onDone: (result: ImportPreview) => void;
 }
 
-export function ImportFlow({ kind, weekendId, label, people, drafting = false, onDone }: Props): ReactElement {
+export function ImportFlow({
+  kind,
+  weekendId,
+  label,
+  people,
+  drafting = false,
+  onDone,
+}: Props): ReactElement {
   const sheet = useSheetImport(kind, weekendId, drafting ? 'draft' : 'live');
   const [pasted, setPasted] = useState('');
   const [mapping, setMapping] = useState(false);
@@ -37,7 +44,11 @@ export function ImportFlow({ kind, weekendId, label, people, drafting = false, o
   const remove = preview?.rows.flatMap(({ id }) => (id && ticked.includes(id) ? id : [])) ?? [];
   const openCount = preview?.questions.filter(({ answer }) => answer === null).length ?? 0;
   const changeCount = (preview ? preview.counts.new + preview.counts.changed : 0) + remove.length;
-  const titles = { Sheet: IMPORT_WORDS[kind].question, Columns: 'What is in each column?', Review: 'Is this right?' };
+  const titles = {
+    Sheet: IMPORT_WORDS[kind].question,
+    Columns: 'What is in each column?',
+    Review: 'Is this right?',
+  };
 
   function goTo(next: ImportStep): void {
     setMapping(next === 'Columns');
@@ -54,19 +65,35 @@ export function ImportFlow({ kind, weekendId, label, people, drafting = false, o
   }
 
   const button = { busy: sheet.applying, disabled: openCount > 0 || !sheet.current, style: styles.button };
-  const effect = changeCount > 0 ? `${counted(changeCount, 'change')}, saved together or not at all.` : 'This sheet changes nothing.';
-  const note = sheet.reading ? 'Reading…' : openCount > 0 ? `${counted(openCount, 'question')} to answer first.` : effect;
-  const liveLabel = changeCount === 0 && openCount === 0 ? 'Done' : kind === 'people' ? 'Save people' : 'Publish';
+  const effect =
+    changeCount > 0
+      ? `${counted(changeCount, 'change')}, saved together or not at all.`
+      : 'This sheet changes nothing.';
+  const note = sheet.reading
+    ? 'Reading…'
+    : openCount > 0
+      ? `${counted(openCount, 'question')} to answer first.`
+      : effect;
+  const liveLabel =
+    changeCount === 0 && openCount === 0 ? 'Done' : kind === 'people' ? 'Save people' : 'Publish';
   const footer = (
     <ImportFooter note={note}>
       {mapping && <ActionButton label="Continue" style={styles.button} onPress={() => goTo('Review')} />}
       {!mapping && kind !== 'people' && (drafting || liveLabel !== 'Done') && (
-        <ActionButton {...button} kind={drafting ? 'primary' : 'secondary'} label="Put in my draft" onPress={() => void finish('draft')} />
+        <ActionButton
+          {...button}
+          kind={drafting ? 'primary' : 'secondary'}
+          label="Put in my draft"
+          onPress={() => void finish('draft')}
+        />
       )}
-      {!mapping && !drafting && <ActionButton {...button} label={liveLabel} onPress={() => void finish('live')} />}
+      {!mapping && !drafting && (
+        <ActionButton {...button} label={liveLabel} onPress={() => void finish('live')} />
+      )}
     </ImportFooter>
   );
-  const retry = preview && !sheet.current ? { label: 'Try again', onPress: () => sheet.choose({}) } : undefined;
+  const retry =
+    preview && !sheet.current ? { label: 'Try again', onPress: () => sheet.choose({}) } : undefined;
 
   return (
     <ScreenFrame
@@ -91,12 +118,25 @@ export function ImportFlow({ kind, weekendId, label, people, drafting = false, o
           reading={sheet.reading}
           onPaste={setPasted}
           onChooseFile={() => void sheet.open(pickSheet)}
-          onReadPasted={() => void sheet.open(() => ({ bytes: new TextEncoder().encode(pasted), name: 'Pasted cells', mime: 'text/plain' }))}
+          onReadPasted={() =>
+            void sheet.open(() => ({
+              bytes: new TextEncoder().encode(pasted),
+              name: 'Pasted cells',
+              mime: 'text/plain',
+            }))
+          }
         />
       ) : mapping ? (
         <ColumnsStep preview={preview} onChoose={sheet.choose} />
       ) : (
-        <ReviewStep sheet={sheet} preview={preview} people={people} remove={remove} onRemove={setTicked} onOpenColumns={() => goTo('Columns')} />
+        <ReviewStep
+          sheet={sheet}
+          preview={preview}
+          people={people}
+          remove={remove}
+          onRemove={setTicked}
+          onOpenColumns={() => goTo('Columns')}
+        />
       )}
     </ScreenFrame>
   );

@@ -18,7 +18,9 @@ export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Pro
   const [limit, setLimit] = useState(PAGE);
   const present = ORDER.filter((outcome) => counts[outcome] > 0);
   const only = present.find((outcome) => outcome === chosen);
-  const listed = (only ? [only] : present).flatMap((outcome) => rows.filter((row) => row.outcome === outcome));
+  const listed = (only ? [only] : present).flatMap((outcome) =>
+    rows.filter((row) => row.outcome === outcome),
+  );
   if (listed.length === 0) return null;
 
   return (
@@ -27,7 +29,12 @@ export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Pro
         <Cluster>
           <Chip label="All" selected={!only} onPress={() => setChosen(null)} />
           {present.map((outcome) => (
-            <Chip key={outcome} label={OUTCOME_WORDS[outcome]} selected={outcome === only} onPress={() => setChosen(outcome)} />
+            <Chip
+              key={outcome}
+              label={OUTCOME_WORDS[outcome]}
+              selected={outcome === only}
+              onPress={() => setChosen(outcome)}
+            />
           ))}
         </Cluster>
       )}
@@ -45,12 +52,18 @@ export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Pro
             key={row.id ?? index}
             row={row}
             removing={row.id !== null && remove.includes(row.id)}
-            onRemoving={(removing) => onRemove(removing ? [...remove, row.id ?? ''] : remove.filter((id) => id !== row.id))}
+            onRemoving={(removing) =>
+              onRemove(removing ? [...remove, row.id ?? ''] : remove.filter((id) => id !== row.id))
+            }
           />
         ))}
       </RowGroup>
       {listed.length > limit && (
-        <ActionButton kind="secondary" label={`Show more rows (${listed.length - limit})`} onPress={() => setLimit(limit + 4 * PAGE)} />
+        <ActionButton
+          kind="secondary"
+          label={`Show more rows (${listed.length - limit})`}
+          onPress={() => setLimit(limit + 4 * PAGE)}
+        />
       )}
     </>
   );

@@ -6,7 +6,13 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/sheets/importWords';
 import { space } from '@/theme';
 
-const TONES = { new: 'green', changed: 'amber', gone: 'red', unchanged: 'neutral', skipped: 'neutral' } as const;
+const TONES = {
+  new: 'green',
+  changed: 'amber',
+  gone: 'red',
+  unchanged: 'neutral',
+  skipped: 'neutral',
+} as const;
 
 interface Props {
   row: ImportRow;
@@ -14,7 +20,11 @@ interface Props {
   onRemoving: (removing: boolean) => void;
 }
 
-export function PreviewRow({ row: { outcome, row, when, title, detail, changes }, removing, onRemoving }: Props): ReactElement {
+export function PreviewRow({
+  row: { outcome, row, when, title, detail, changes },
+  removing,
+  onRemoving,
+}: Props): ReactElement {
   const wide = useIsWide();
   return (
     <View style={[styles.row, wide && styles.dense]}>

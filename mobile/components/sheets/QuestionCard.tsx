@@ -27,35 +27,57 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
   return (
     <Card>
       <Cluster>
-        <StatusChip label={answer === null ? 'To answer' : 'Settled'} tone={answer === null ? 'amber' : 'green'} />
+        <StatusChip
+          label={answer === null ? 'To answer' : 'Settled'}
+          tone={answer === null ? 'amber' : 'green'}
+        />
         <AppText variant="label" tone="quiet">
           {where.filter(Boolean).join(' · ')}
         </AppText>
       </Cluster>
       <AppText variant="strong">{message}</AppText>
       {remedy === 'text' && answer === null && (
-        <TextField label={`Cell ${cell}`} hideLabel value={text} onChangeText={setText} onSubmitEditing={mend} autoCorrect={false} />
+        <TextField
+          label={`Cell ${cell}`}
+          hideLabel
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={mend}
+          autoCorrect={false}
+        />
       )}
       <Cluster>
         {choices.map(({ value, label }) => (
           <Chip key={value} label={label} selected={value === answer} onPress={() => reply(value)} />
         ))}
         {remedy === 'person' && (
-          <Chip icon="search" label={picked?.displayName ?? 'Someone else'} selected={Boolean(picked)} onPress={() => setPicking(true)} />
+          <Chip
+            icon="search"
+            label={picked?.displayName ?? 'Someone else'}
+            selected={Boolean(picked)}
+            onPress={() => setPicking(true)}
+          />
         )}
         {remedy === 'text' && answer === null && (
           <ActionButton compact label="Use this" onPress={mend} disabled={text === question.value} />
         )}
         {remedy === 'columns' && <ActionButton compact label="Choose columns" onPress={onOpenColumns} />}
         {row !== null && answer === null && (
-          <ActionButton compact kind="quiet" label={`Leave row ${row} out`} onPress={() => onChoose({ skipRows: [row] })} />
+          <ActionButton
+            compact
+            kind="quiet"
+            label={`Leave row ${row} out`}
+            onPress={() => onChoose({ skipRows: [row] })}
+          />
         )}
         {answer !== null && others.length > 0 && (
           <ActionButton
             compact
             kind="secondary"
             label={`Same for ${others.length} more`}
-            onPress={() => onChoose({ answers: Object.fromEntries(others.map((other) => [other.key, answer])) })}
+            onPress={() =>
+              onChoose({ answers: Object.fromEntries(others.map((other) => [other.key, answer])) })
+            }
           />
         )}
       </Cluster>

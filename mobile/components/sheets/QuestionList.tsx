@@ -16,7 +16,8 @@ interface Props {
 /** Questions keep their places as they are answered, and the next open ones come into view. */
 export function QuestionList({ questions, ...card }: Props): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const firstOf = (isOpen: boolean) => questions.filter(({ answer }) => (answer === null) === isOpen).slice(0, limit);
+  const firstOf = (isOpen: boolean) =>
+    questions.filter(({ answer }) => (answer === null) === isOpen).slice(0, limit);
   const chosen = new Set([...firstOf(true), ...firstOf(false)]);
   const hidden = questions.length - chosen.size;
   return (
@@ -31,7 +32,14 @@ export function QuestionList({ questions, ...card }: Props): ReactElement {
             {...card}
           />
         ))}
-      {hidden > 0 && <ActionButton kind="secondary" compact label={`Show more questions (${hidden})`} onPress={() => setLimit(4 * limit)} />}
+      {hidden > 0 && (
+        <ActionButton
+          kind="secondary"
+          compact
+          label={`Show more questions (${hidden})`}
+          onPress={() => setLimit(4 * limit)}
+        />
+      )}
     </>
   );
 }

@@ -26,9 +26,17 @@ export function ReviewStep({ sheet, preview, people, remove, onRemove, onOpenCol
   const side = (
     <>
       <FigureStrip
-        figures={(['new', 'changed', 'unchanged', 'gone'] as const).map((outcome) => ({ label: OUTCOME_WORDS[outcome], value: counts[outcome] }))}
+        figures={(['new', 'changed', 'unchanged', 'gone'] as const).map((outcome) => ({
+          label: OUTCOME_WORDS[outcome],
+          value: counts[outcome],
+        }))}
       />
-      <QuestionList questions={questions} people={people} onChoose={sheet.choose} onOpenColumns={onOpenColumns} />
+      <QuestionList
+        questions={questions}
+        people={people}
+        onChoose={sheet.choose}
+        onOpenColumns={onOpenColumns}
+      />
       {notices.map((notice) => (
         <Notice key={notice} message={notice} />
       ))}
@@ -36,7 +44,11 @@ export function ReviewStep({ sheet, preview, people, remove, onRemove, onOpenCol
         <ListRow
           icon="grid"
           title={`${sheet.file?.name}: ${counted(columns.filter(({ field }) => field).length, 'column')} read`}
-          detail={unused.length > 0 ? `Not used: ${unused.map(({ heading, letter }) => heading || letter).join(', ')}` : 'Nothing is left unused'}
+          detail={
+            unused.length > 0
+              ? `Not used: ${unused.map(({ heading, letter }) => heading || letter).join(', ')}`
+              : 'Nothing is left unused'
+          }
           onPress={onOpenColumns}
         />
         {mended > 0 && (

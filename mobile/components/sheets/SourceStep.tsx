@@ -15,7 +15,14 @@ interface Props {
   onChooseFile: () => void;
 }
 
-export function SourceStep({ kind, pasted, reading, onPaste, onReadPasted, onChooseFile }: Props): ReactElement {
+export function SourceStep({
+  kind,
+  pasted,
+  reading,
+  onPaste,
+  onReadPasted,
+  onChooseFile,
+}: Props): ReactElement {
   const { lead, example, more } = IMPORT_WORDS[kind];
   const source = (
     <>
@@ -50,7 +57,12 @@ export function SourceStep({ kind, pasted, reading, onPaste, onReadPasted, onCho
         {example.map((cells, row) => (
           <View key={row} style={styles.row}>
             {cells.map((text) => (
-              <AppText key={text} variant={row === 0 ? 'noteStrong' : 'note'} tone={row === 0 ? 'ink' : 'quiet'} style={styles.cell}>
+              <AppText
+                key={text}
+                variant={row === 0 ? 'noteStrong' : 'note'}
+                tone={row === 0 ? 'ink' : 'quiet'}
+                style={styles.cell}
+              >
                 {text}
               </AppText>
             ))}

@@ -7,7 +7,13 @@ import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
 import { ImportFlow } from './ImportFlow';
 
-export function WeekendImport({ kind, weekendId }: { kind: 'itinerary' | 'rooms'; weekendId: string }): ReactElement {
+export function WeekendImport({
+  kind,
+  weekendId,
+}: {
+  kind: 'itinerary' | 'rooms';
+  weekendId: string;
+}): ReactElement {
   const navigation = useNavigation();
   const { office, error, refetch } = useOfficePlan(weekendId);
   const { announce } = usePlanAction(weekendId);

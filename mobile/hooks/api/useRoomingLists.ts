@@ -10,8 +10,14 @@ export function useRoomingLists(weekendId: string): Read<RoomingList[]> {
 }
 
 /** Takes the digest of the list that was sent. */
-export function useMarkListSent(weekendId: string, hotelId: string): UseMutationResult<unknown, Error, string> {
-  return useOnlineWrite((api, digest: string) => api.post(sheetPaths.listSent(weekendId, hotelId), { digest }), {
-    refresh: [sheetPaths.roomingLists(weekendId)],
-  });
+export function useMarkListSent(
+  weekendId: string,
+  hotelId: string,
+): UseMutationResult<unknown, Error, string> {
+  return useOnlineWrite(
+    (api, digest: string) => api.post(sheetPaths.listSent(weekendId, hotelId), { digest }),
+    {
+      refresh: [sheetPaths.roomingLists(weekendId)],
+    },
+  );
 }

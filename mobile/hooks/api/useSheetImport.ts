@@ -38,13 +38,28 @@ function withMore(choices: ImportChoices, more: ImportChoices): ImportChoices {
 }
 
 /** The server keeps nothing between steps: the file is sent again with every choice. */
-export function useSheetImport(kind: ImportKind, weekendId: string | undefined, against: Destination): SheetImport {
-  const [shown, setShown] = useState<{ file: UploadFile; preview: ImportPreview; choices: ImportChoices; id: string } | null>(null);
+export function useSheetImport(
+  kind: ImportKind,
+  weekendId: string | undefined,
+  against: Destination,
+): SheetImport {
+  const [shown, setShown] = useState<{
+    file: UploadFile;
+    preview: ImportPreview;
+    choices: ImportChoices;
+    id: string;
+  } | null>(null);
   const [choices, setChoices] = useState<ImportChoices>({});
   const [fault, setFault] = useState<string | null>(null);
   const latest = useRef(0);
-  const send = (apply: boolean) => (api: ApiClient, { file, sent }: { file: UploadFile; sent: ImportChoices }) =>
-    api.upload<ImportPreview>(sheetPaths.import(kind, weekendId), { ...file, fields: { choices: JSON.stringify(sent) } }, { params: { apply } });
+  const send =
+    (apply: boolean) =>
+    (api: ApiClient, { file, sent }: { file: UploadFile; sent: ImportChoices }) =>
+      api.upload<ImportPreview>(
+        sheetPaths.import(kind, weekendId),
+        { ...file, fields: { choices: JSON.stringify(sent) } },
+        { params: { apply } },
+      );
   const reading = useOnlineWrite(send(false), { refresh: [] });
   const applying = useOnlineWrite(send(true));
 

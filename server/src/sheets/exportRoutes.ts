@@ -35,7 +35,8 @@ export function addExportRoutes(api: Api, services: Services): void {
     const team = await listPeople(services, db, viewer.teamId);
     return { plan, team, version: latest?.number ?? 0, sent: await sentLists(db, weekendId) };
   }
-  const readState = (viewer: Viewer, weekendId: string) => inOneReading(services.db, (trx) => stateOf(trx, viewer, weekendId));
+  const readState = (viewer: Viewer, weekendId: string) =>
+    inOneReading(services.db, (trx) => stateOf(trx, viewer, weekendId));
 
   api.get(
     '/weekends/:id/export/itinerary',
@@ -52,17 +53,31 @@ export function addExportRoutes(api: Api, services: Services): void {
   })) {
     api.get(
       `/weekends/:id/export/${name}`,
-      { config, schema: { summary, params, querystring: querystring.extend({ hotelId: idSchema.optional() }) } },
+      {
+        config,
+        schema: { summary, params, querystring: querystring.extend({ hotelId: idSchema.optional() }) },
+      },
       async ({ viewer, params: { id }, query }, reply) => {
         const state = await readState(viewer, id);
-        return sendSheet(reply, roomingSheet(state, hotelsOf(state.plan, query.hotelId), name !== 'rooms'), query.format);
+        return sendSheet(
+          reply,
+          roomingSheet(state, hotelsOf(state.plan, query.hotelId), name !== 'rooms'),
+          query.format,
+        );
       },
     );
   }
 
   api.get(
     '/weekends/:id/rooming-lists',
-    { config, schema: { summary: 'What each hotel has been sent', params, response: { 200: z.array(roomingListSchema) } } },
+    {
+      config,
+      schema: {
+        summary: 'What each hotel has been sent',
+        params,
+        response: { 200: z.array(roomingListSchema) },
+      },
+    },
     async ({ viewer, params: { id } }) => roomingLists(await readState(viewer, id)),
   );
 
@@ -82,7 +97,11 @@ export function addExportRoutes(api: Api, services: Services): void {
         const { plan } = await stateOf(trx, viewer, id);
         const rooms = hotelsOf(plan, hotelId).flatMap((hotel) => roomsOf(plan, hotel.id));
         if (body?.digest && body.digest !== listDigest(rooms)) {
-          throw new Refusal(409, 'listOutdated', 'The rooms have changed since you took this list. Take it again.');
+          throw new Refusal(
+            409,
+            'listOutdated',
+            'The rooms have changed since you took this list. Take it again.',
+          );
         }
         await recordSent(trx, id, hotelId, { sentAt: services.clock.instant(), rooms });
         hintOffice(services, trx, viewer.teamId, { topic: 'office', weekendId: id });
@@ -93,6 +112,7 @@ export function addExportRoutes(api: Api, services: Services): void {
   api.post(
     '/invites/sheet',
     { config, schema: { summary: 'A sheet of fresh invite links for everyone not yet in', querystring } },
-    async ({ viewer, query }, reply) => sendSheet(reply, await inviteSheet(services, viewer.teamId), query.format),
+    async ({ viewer, query }, reply) =>
+      sendSheet(reply, await inviteSheet(services, viewer.teamId), query.format),
   );
 }

@@ -19,7 +19,10 @@ function choicesIn(sent: unknown): ImportChoices {
     return importChoicesSchema.parse(typeof sent === 'string' ? JSON.parse(sent) : sent);
   } catch (error) {
     const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    throw new FieldError(['choices', ...(issue?.path ?? [])].join('.'), issue?.message ?? 'Send the choices as JSON.');
+    throw new FieldError(
+      ['choices', ...(issue?.path ?? [])].join('.'),
+      issue?.message ?? 'Send the choices as JSON.',
+    );
   }
 }
 
@@ -35,7 +38,9 @@ async function uploadOf(request: FastifyRequest, apply: string | undefined): Pro
     }
   } catch (error) {
     const { status, statusCode = status } = error as { status?: number; statusCode?: number };
-    throw statusCode === 413 ? badFile(413, SHEET_TOO_LARGE) : badFile(400, 'The upload was cut short. Send it again.');
+    throw statusCode === 413
+      ? badFile(413, SHEET_TOO_LARGE)
+      : badFile(400, 'The upload was cut short. Send it again.');
   }
   if (!bytes) throw new FieldError('file', 'Send the sheet as the multipart field "file".');
   return { bytes, choices: choicesIn(sent), apply: apply === 'true' };
@@ -54,13 +59,21 @@ export function addImportRoutes(api: Api, services: Services): void {
       `/weekends/:id/import/${kind}`,
       { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
       async (request) =>
-        importIntoPlan(services, request.viewer, request.params.id, importer, await uploadOf(request, request.query.apply)),
+        importIntoPlan(
+          services,
+          request.viewer,
+          request.params.id,
+          importer,
+          await uploadOf(request, request.query.apply),
+        ),
     );
   }
   addPlanImport('itinerary', ITEM_IMPORTER);
   addPlanImport('rooms', ROOM_IMPORTER);
 
-  api.post('/people/import', { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } }, async (request) =>
-    importPeople(services, request.viewer, await uploadOf(request, request.query.apply)),
+  api.post(
+    '/people/import',
+    { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } },
+    async (request) => importPeople(services, request.viewer, await uploadOf(request, request.query.apply)),
   );
 }

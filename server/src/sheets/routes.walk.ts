@@ -6,7 +6,10 @@ const sending = (text: string) => () => ({ body: fileForm(text, 'sheet.csv') });
 export const expectations: RouteExpectations = {
   'POST /invites/sheet': { allowed: ANY_OFFICE },
   'POST /people/import': { allowed: ANY_OFFICE, request: sending('Name,Email\nNia Holt,nia@team.example') },
-  'POST /weekends/:id/import/itinerary': { allowed: OFFICE, request: sending('Date,Start,Title\n2027-07-02,06:20,Call') },
+  'POST /weekends/:id/import/itinerary': {
+    allowed: OFFICE,
+    request: sending('Date,Start,Title\n2027-07-02,06:20,Call'),
+  },
   'POST /weekends/:id/import/rooms': { allowed: OFFICE, request: sending('Guest,Room\nIlka Varga,12') },
   'GET /weekends/:id/export/itinerary': { allowed: OFFICE },
   'GET /weekends/:id/export/rooms': { allowed: OFFICE },
@@ -15,7 +18,12 @@ export const expectations: RouteExpectations = {
   'POST /weekends/:id/rooming-lists/:hotelId/sent': {
     allowed: OFFICE,
     async request({ office, weekend }) {
-      const stay = { hotelName: 'Copse Lodge', hotelAddress: '2 Sample Lane', checkIn: '2027-07-01', checkOut: '2027-07-04' };
+      const stay = {
+        hotelName: 'Copse Lodge',
+        hotelAddress: '2 Sample Lane',
+        checkIn: '2027-07-01',
+        checkOut: '2027-07-04',
+      };
       await office.post(`/weekends/${weekend.id}/rooms`, { ...stay, occupantIds: [] });
       const [{ hotelId }] = await office.get(`/weekends/${weekend.id}/rooming-lists`);
       return { path: `/weekends/${weekend.id}/rooming-lists/${hotelId}/sent` };

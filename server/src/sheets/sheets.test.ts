@@ -11,7 +11,12 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.discard());
 
-const TEAM = { 'Ilka Varga': 'Mechanics', 'Imre Varga': 'Mechanics', 'Zoë Ferrán': 'Engineers', 'Łucja Wróbelska': 'Engineers' };
+const TEAM = {
+  'Ilka Varga': 'Mechanics',
+  'Imre Varga': 'Mechanics',
+  'Zoë Ferrán': 'Engineers',
+  'Łucja Wróbelska': 'Engineers',
+};
 const lines = (...rows) => rows.join('\n');
 const calls = (...rows) => lines('Date,Start,Title,People,Note', ...rows.map((row) => `2027-07-02,${row}`));
 const workbook = (rows) => writeWorkbook(rows).toBuffer();
@@ -20,13 +25,17 @@ async function desk(details) {
   const office = await newOffice(server);
   const weekend = await newWeekend(office, details);
   const base = `/weekends/${weekend.id}`;
-  const roster = lines('Name,Email,Groups', ...Object.entries(TEAM).map(([name, group]) => `${name},${randomUUID()}@team.example,${group}`));
+  const roster = lines(
+    'Name,Email,Groups',
+    ...Object.entries(TEAM).map(([name, group]) => `${name},${randomUUID()}@team.example,${group}`),
+  );
   await sendSheet(office, '/people/import?apply=true', roster);
   const people = await office.get('/people');
   const nameOf = (id) => people.find((person) => person.id === id).displayName.split(' ')[0];
   const plan = async () => (await office.get(`${base}/plan`)).plan;
   const listed = () => office.get(`${base}/itinerary`);
-  const send = (sheet, choices, kind = 'itinerary') => sendSheet(office, `${base}/import/${kind}?apply=true`, sheet, choices);
+  const send = (sheet, choices, kind = 'itinerary') =>
+    sendSheet(office, `${base}/import/${kind}?apply=true`, sheet, choices);
   const apply = async (...sent) => {
     const answer = await send(...sent);
     expect(answer.status, answer.body.message).toBe(200);
@@ -34,19 +43,28 @@ async function desk(details) {
   };
   return {
     ...{ office, weekend, base, people, roster, plan, send, apply },
-    preview: async (sheet, choices, kind = 'itinerary') => (await sendSheet(office, `${base}/import/${kind}`, sheet, choices)).body,
+    preview: async (sheet, choices, kind = 'itinerary') =>
+      (await sendSheet(office, `${base}/import/${kind}`, sheet, choices)).body,
     download: async (path) => (await office.send('GET', `${base}/export/${path}`)).bytes,
     edit: async (change) => office.patch(`${base}/itinerary/${(await listed())[0].id}`, change),
     undo: (change) => office.post(`${base}/changes/${change.id}/undo`, { id: randomUUID() }),
     items: async () =>
       (await listed()).map(({ startAt, endAt, title, assigneeIds, note }) =>
-        [startAt.slice(5, 16), endAt?.slice(5, 16), title, assigneeIds.map(nameOf).sort().join('+'), note].filter(Boolean).join(' '),
+        [startAt.slice(5, 16), endAt?.slice(5, 16), title, assigneeIds.map(nameOf).sort().join('+'), note]
+          .filter(Boolean)
+          .join(' '),
       ),
     rooms: async () =>
       (await plan()).rooms
         .sort((a, b) => a.position - b.position)
         .map(({ roomNumber, confirmation, occupants }) =>
-          [roomNumber ?? '?', confirmation, ...occupants.map((own) => `${nameOf(own.userId)}>${own.checkOut.slice(8)}`).sort()].filter(Boolean).join(' '),
+          [
+            roomNumber ?? '?',
+            confirmation,
+            ...occupants.map((own) => `${nameOf(own.userId)}>${own.checkOut.slice(8)}`).sort(),
+          ]
+            .filter(Boolean)
+            .join(' '),
         ),
   };
 }
@@ -84,14 +102,29 @@ describe('reading a plan', () => {
   test('a workbook’s date, time and merged cells', async () => {
     const { apply, items } = await desk();
     const time = (value) => ({ value, format: 'hh:mm' });
-    await apply(await workbook([['Date', 'Start', 'Title'], [{ value: 46570, format: 'd mmm yyyy', rowSpan: 2 }, time(0.263888888888888), 'Lobby'], [null, time(0.5), 'Lunch']]));
+    await apply(
+      await workbook([
+        ['Date', 'Start', 'Title'],
+        [{ value: 46570, format: 'd mmm yyyy', rowSpan: 2 }, time(0.263888888888888), 'Lobby'],
+        [null, time(0.5), 'Lunch'],
+      ]),
+    );
     expect(await items()).toEqual(['07-02T05:20 Lobby', '07-02T11:00 Lunch']);
   });
 
   test.each([
-    [['02/07/2027', '13/07/2027'], ['07-02', '07-13']],
-    [['7/2/27', '7/3/27'], ['07-02', '07-03']],
-    [['Fri 2nd July', '3 juillet 2027', '46572'], ['07-02', '07-03', '07-04']],
+    [
+      ['02/07/2027', '13/07/2027'],
+      ['07-02', '07-13'],
+    ],
+    [
+      ['7/2/27', '7/3/27'],
+      ['07-02', '07-03'],
+    ],
+    [
+      ['Fri 2nd July', '3 juillet 2027', '46572'],
+      ['07-02', '07-03', '07-04'],
+    ],
   ])('dates %j', async (dates, days) => {
     const { apply, items } = await desk();
     await apply(lines('Date,Start,Title', ...dates.map((date) => `${date},12:00,Call`)));
@@ -119,8 +152,16 @@ describe('reading a plan', () => {
 
   test('an agent’s row for each passenger makes one flight', async () => {
     const { apply, plan } = await desk();
-    await apply(lines('Date,Time,Flight,Passenger,Seat', '1 Jul,0900,BA389,Ilka Varga,12A', '1 Jul,0900,BA389,Imre Varga,12B'));
-    expect((await plan()).items.map(({ tickets }) => tickets.map(({ seat }) => seat).sort())).toEqual([['12A', '12B']]);
+    await apply(
+      lines(
+        'Date,Time,Flight,Passenger,Seat',
+        '1 Jul,0900,BA389,Ilka Varga,12A',
+        '1 Jul,0900,BA389,Imre Varga,12B',
+      ),
+    );
+    expect((await plan()).items.map(({ tickets }) => tickets.map(({ seat }) => seat).sort())).toEqual([
+      ['12A', '12B'],
+    ]);
   });
 
   test('files past a limit, or of the wrong kind, are refused with the cause', async () => {
@@ -204,22 +245,39 @@ describe('importing again', () => {
 
 describe('exports', () => {
   test.each(['csv', 'xlsx'])('%s imports into another weekend as the same plan', async (format) => {
-    const { office, weekend, people, download, apply, plan } = await desk({ timezone: 'Australia/Melbourne' });
+    const { office, weekend, people, download, apply, plan } = await desk({
+      timezone: 'Australia/Melbourne',
+    });
     const words = fc.array(fc.constantFrom(...'=+-@\'",;é\n0A', '_x0041_', '👩‍🎨'), { maxLength: 6 });
     const notes = fc.sample(words, { seed: 7, numRuns: 25 }).map((letters) => letters.join(''));
     const [{ id: userId }] = people;
-    for (const [index, note] of ['=SUM(A1)', '@all', ...notes].entries()) await newItem(office, weekend.id, { title: `Call ${index}`, note });
+    for (const [index, note] of ['=SUM(A1)', '@all', ...notes].entries())
+      await newItem(office, weekend.id, { title: `Call ${index}`, note });
     await newItem(office, weekend.id, { title: 'Twice', startAt: '2027-04-04T02:30+10:00' });
-    await newItem(office, weekend.id, { title: 'Abroad', startZone: 'Asia/Kolkata', endAt: '2027-07-02T09:00' });
+    await newItem(office, weekend.id, {
+      title: 'Abroad',
+      startZone: 'Asia/Kolkata',
+      endAt: '2027-07-02T09:00',
+    });
     const tickets = [{ userId, seat: '1A', bookingRef: '004410' }];
-    await newItem(office, weekend.id, { type: 'flight', title: 'Back', from: 'HND', to: 'LAX', startAt: '2027-04-12T17:00', endAt: '2027-04-12T11:00', assigneeIds: [userId], tickets });
+    await newItem(office, weekend.id, {
+      type: 'flight',
+      title: 'Back',
+      from: 'HND',
+      to: 'LAX',
+      startAt: '2027-04-12T17:00',
+      endAt: '2027-04-12T11:00',
+      assigneeIds: [userId],
+      tickets,
+    });
 
     const sheet = await download(`itinerary?format=${format}`);
     if (format === 'csv') expect(String(sheet)).toContain(",'=SUM(A1),");
     expect((await apply(sheet)).change.operationCount).toBe(0);
     const other = await newWeekend(office, { timezone: 'Australia/Melbourne' });
     await sendSheet(office, `/weekends/${other.id}/import/itinerary?apply=true`, sheet);
-    const byTitle = ({ items }) => Object.fromEntries(items.map(({ id: _id, ...item }) => [item.title, item]));
+    const byTitle = ({ items }) =>
+      Object.fromEntries(items.map(({ id: _id, ...item }) => [item.title, item]));
     expect(byTitle((await office.get(`/weekends/${other.id}/plan`)).plan)).toEqual(byTitle(await plan()));
   });
 
@@ -236,8 +294,17 @@ describe('exports', () => {
 });
 
 describe('rooms', () => {
-  const list = (...rows) => lines('Hotel,Check-in,Room,Guest,Check-out,Confirmation', ...rows.map((row) => `Copse Lodge,2027-07-01,${row}`));
-  const numbered = list('0712,Imre Varga,5 Jul,12E345', '712,Zoë Ferrán,5 Jul,004410', '712,Łucja Wróbelska,3 Jul,004410', ',Ilka Varga,5 Jul,004411');
+  const list = (...rows) =>
+    lines(
+      'Hotel,Check-in,Room,Guest,Check-out,Confirmation',
+      ...rows.map((row) => `Copse Lodge,2027-07-01,${row}`),
+    );
+  const numbered = list(
+    '0712,Imre Varga,5 Jul,12E345',
+    '712,Zoë Ferrán,5 Jul,004410',
+    '712,Łucja Wróbelska,3 Jul,004410',
+    ',Ilka Varga,5 Jul,004411',
+  );
 
   test('numbers stay text, guests keep their own nights, and the list reads back unchanged', async () => {
     const { apply, rooms, download } = await desk();
@@ -251,7 +318,15 @@ describe('rooms', () => {
   test('a reply numbers the guests’ own rooms, and can swap two numbers', async () => {
     const { apply, rooms } = await desk();
     await apply(list(',Mechanics,5 Jul', ',Engineers,5 Jul'), {}, 'rooms');
-    await apply(await workbook([['Name', 'Room no.'], ['VARGA/ILKA MS', { value: 712, format: '0000' }], ['Ferran, Zoe', '3-12']]), {}, 'rooms');
+    await apply(
+      await workbook([
+        ['Name', 'Room no.'],
+        ['VARGA/ILKA MS', { value: 712, format: '0000' }],
+        ['Ferran, Zoe', '3-12'],
+      ]),
+      {},
+      'rooms',
+    );
     expect(await rooms()).toEqual(['0712 Ilka>05 Imre>05', '3-12 Zoë>05 Łucja>05']);
     await apply('Guest,Room\nIlka Varga,3-12\nZoe Ferran,0712', {}, 'rooms');
     expect(await rooms()).toEqual(['3-12 Ilka>05 Imre>05', '0712 Zoë>05 Łucja>05']);
@@ -260,7 +335,10 @@ describe('rooms', () => {
   test('a move in the app outlives the same sheet, and a move in the sheet is applied', async () => {
     const { office, weekend, apply, rooms } = await desk();
     await apply(list('1,Ilka Varga,5 Jul', '2,Imre Varga,5 Jul'), {}, 'rooms');
-    await editPlan(office, weekend.id, (plan) => ({ ...plan, rooms: plan.rooms.map((room, index) => ({ ...room, occupants: plan.rooms[1 - index].occupants })) }));
+    await editPlan(office, weekend.id, (plan) => ({
+      ...plan,
+      rooms: plan.rooms.map((room, index) => ({ ...room, occupants: plan.rooms[1 - index].occupants })),
+    }));
     await apply(list('1,Ilka Varga,5 Jul', '2,Imre Varga,5 Jul'), {}, 'rooms');
     expect(await rooms()).toEqual(['1 Imre>05', '2 Ilka>05']);
     await apply(list('1,Imre Varga,5 Jul', '2,Ilka Varga,5 Jul'), {}, 'rooms');
@@ -276,15 +354,27 @@ describe('rooms', () => {
     expect(sent).not.toContain('@');
     await office.post(`${base}/rooming-lists/${hotelId}/sent`, { digest });
     await apply(list(',Ilka Varga,4 Jul', ',Imre Varga,5 Jul'), {}, 'rooms');
-    expect(String(await download('room-changes?format=csv')).trim().split('\n').slice(1)).toEqual([expect.stringMatching(/^Changed,.*Ilka Varga,2027-07-01,2027-07-04/)]);
+    expect(
+      String(await download('room-changes?format=csv'))
+        .trim()
+        .split('\n')
+        .slice(1),
+    ).toEqual([expect.stringMatching(/^Changed,.*Ilka Varga,2027-07-01,2027-07-04/)]);
     await apply(sent.replace(',,,Ilka', ',14,,Ilka'), {}, 'rooms');
     expect(await rooms()).toEqual(['14 Ilka>04', '? Imre>05']);
     expect((await office.send('POST', `${base}/rooming-lists/${hotelId}/sent`, { digest })).status).toBe(409);
   });
 
-  test.each([['1,Ilka Varga,1 Jul', /Check-out must be after/], ['1,Nia Holt,5 Jul', /Nia Holt/], ['03-Dec,Ilka Varga,5 Jul', /turned this into/]])('%s changes nothing', async (row, message) => {
+  test.each([
+    ['1,Ilka Varga,1 Jul', /Check-out must be after/],
+    ['1,Nia Holt,5 Jul', /Nia Holt/],
+    ['03-Dec,Ilka Varga,5 Jul', /turned this into/],
+  ])('%s changes nothing', async (row, message) => {
     const { send, rooms } = await desk();
-    expect(await send(list('2,Imre Varga,5 Jul', row), {}, 'rooms')).toMatchObject({ status: 422, body: { message: expect.stringMatching(message) } });
+    expect(await send(list('2,Imre Varga,5 Jul', row), {}, 'rooms')).toMatchObject({
+      status: 422,
+      body: { message: expect.stringMatching(message) },
+    });
     expect(await rooms()).toEqual([]);
   });
 });
@@ -293,16 +383,24 @@ describe('people', () => {
   test('are matched by email, and an address that cannot be used is asked about', async () => {
     const [{ office, roster }, other] = [await desk(), await desk()];
     const send = (sheet) => sendSheet(office, '/people/import?apply=true', sheet);
-    expect((await send(roster.replace('Engineers', 'mechanics'))).body.counts).toMatchObject({ new: 0, changed: 1, unchanged: 3 });
+    expect((await send(roster.replace('Engineers', 'mechanics'))).body.counts).toMatchObject({
+      new: 0,
+      changed: 1,
+      unchanged: 3,
+    });
     expect((await office.get('/people')).filter(({ groups }) => groups[0] === 'Mechanics')).toHaveLength(3);
     expect((await send(other.roster)).body.message).toMatch(/cell B2: .* already has an account/);
     await send('Surname;First name;E-mail\nHolt;Nia; NIA@team.example');
-    expect(await office.get('/people')).toContainEqual(expect.objectContaining({ displayName: 'Nia Holt', email: 'nia@team.example', state: 'notInvited' }));
+    expect(await office.get('/people')).toContainEqual(
+      expect.objectContaining({ displayName: 'Nia Holt', email: 'nia@team.example', state: 'notInvited' }),
+    );
   });
 
   test('the sheet of links lets in everyone who is not yet in', async () => {
     const { office } = await desk();
-    const tokens = String((await office.send('POST', '/invites/sheet?format=csv')).bytes).match(/(?<=\/invite\/)[\w-]+/g);
+    const tokens = String((await office.send('POST', '/invites/sheet?format=csv')).bytes).match(
+      /(?<=\/invite\/)[\w-]+/g,
+    );
     expect(tokens).toHaveLength(4);
     expect((await acceptInvite(server.url, tokens[0])).displayName).toBe('Ilka Varga');
   });

@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     carrierId: 'text',
     state: 'text',
     memory: 'text',
+    effects: 'text',
   });
   await createTable(db, 'sentRoomingLists', ['weekendId', 'hotelId'], {
     weekendId: '-> weekends',

@@ -8,7 +8,8 @@ export interface Clock {
 }
 
 const MINUTES_A_DAY = 24 * 60;
-const CLOCK = /^(?:(\d{1,2})(?:[:.h ](\d\d)(?::\d\d(?:\.\d+)?)?|(?= ?[aph]))|(\d{1,2})(\d\d)) ?(?:([ap])\.?m\.?|h|hrs|uhr|lt|local)?/;
+const CLOCK =
+  /^(?:(\d{1,2})(?:[:.h ](\d\d)(?::\d\d(?:\.\d+)?)?|(?= ?[aph]))|(\d{1,2})(\d\d)) ?(?:([ap])\.?m\.?|h|hrs|uhr|lt|local)?/;
 const OFFSET = /^(?:z|utc|(?:utc|gmt)([+-])(\d{1,2})(?::?(\d\d))?|([+-])(\d\d):?(\d\d))$/;
 
 const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
@@ -20,8 +21,14 @@ function clockOf(minutes: number, daysLater: number | null, offset = ''): Clock 
 
 /** Reads 9:00, 06.20, 9:30 am, 2135, 9h30, 17:40 +1, 02:30 UTC+11, or a spreadsheet's fraction of a day. */
 export function readClock(typed: string): Clock | null {
-  const text = typed.slice(0, 60).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/^noon$/, '12:00');
-  if (/^0[.,]\d{3,}$/.test(text)) return clockOf(Math.round(Number(text.replace(',', '.')) * MINUTES_A_DAY), null);
+  const text = typed
+    .slice(0, 60)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/^noon$/, '12:00');
+  if (/^0[.,]\d{3,}$/.test(text))
+    return clockOf(Math.round(Number(text.replace(',', '.')) * MINUTES_A_DAY), null);
   // Twenty-five past midnight, or a quarter of a day?
   if (text === '0.25') return null;
   const match = CLOCK.exec(text);

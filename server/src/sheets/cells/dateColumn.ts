@@ -50,7 +50,9 @@ export function dateColumn(texts: string[], weekend: Weekend, questions: Questio
     const date = choose(reading, place);
     if (date && !hasWarned && !within(FAR_DAYS, date)) {
       hasWarned = true;
-      questions.notices.add(`Cell ${place.cell} reads as ${dateWithYear(date)}, which is far from this weekend.`);
+      questions.notices.add(
+        `Cell ${place.cell} reads as ${dateWithYear(date)}, which is far from this weekend.`,
+      );
     }
     return date;
   };

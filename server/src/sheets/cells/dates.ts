@@ -26,7 +26,9 @@ export type DateReadings = Record<DateOrder, string | null>;
 export function splitDateAndTime(text: string): [string, string] {
   const [, serial, fraction] = /^([3-6]\d{4})[.,](\d+)$/.exec(text) ?? [];
   if (serial) return [serial, `0.${fraction?.padEnd(3, '0')}`];
-  const time = /(?:^|(?<=\d)T|[\s,]+(?:at )?)(\d{1,2}(?::\d\d.*|(?:\.\d\d)? ?[ap]m.*|h\d\d.*))$/i.exec(text.slice(0, 80));
+  const time = /(?:^|(?<=\d)T|[\s,]+(?:at )?)(\d{1,2}(?::\d\d.*|(?:\.\d\d)? ?[ap]m.*|h\d\d.*))$/i.exec(
+    text.slice(0, 80),
+  );
   return time ? [text.slice(0, time.index), time[1] ?? ''] : [text, ''];
 }
 
@@ -40,7 +42,12 @@ function weekdayOf(word: string): number {
 }
 
 /** With no year, the one that brings the date nearest to `near`. */
-function dateFrom(year: string | undefined, month: number | string, day: string, near: string): string | null {
+function dateFrom(
+  year: string | undefined,
+  month: number | string,
+  day: string,
+  near: string,
+): string | null {
   const thisYear = Number(near.slice(0, 4));
   const years = year ? [year.length === 2 ? `20${year}` : year] : [thisYear - 1, thisYear, thisYear + 1];
   const distance = (date: string): number => Math.abs(daysBetween(near, date));
@@ -63,7 +70,10 @@ function readingsOf(numbers: string[], month: number, near: string): (string | n
 
 /** Every way to read a date. A weekday beside it must agree. */
 export function readDate(text: string, near: string): DateReadings {
-  const folded = foldText(splitDateAndTime(text)[0].slice(0, 60)).replace(/(?<=\d)(st|nd|rd|th)\b|\b(of|de)\b/g, '');
+  const folded = foldText(splitDateAndTime(text)[0].slice(0, 60)).replace(
+    /(?<=\d)(st|nd|rd|th)\b|\b(of|de)\b/g,
+    '',
+  );
   const words = folded.match(/\p{L}+/gu) ?? [];
   const month = words.map(monthOf).find(Boolean) ?? 0;
   const weekday = words.map(weekdayOf).find((day) => day >= 0);

@@ -2,7 +2,10 @@ import type { Place } from '../importer/questions';
 import type { TableRow } from '../importer/table';
 
 export const NAME_COLUMNS = {
-  firstName: { label: 'First name', headings: 'firstname first givenname forename guestfirstname vorname prenom' },
+  firstName: {
+    label: 'First name',
+    headings: 'firstname first givenname forename guestfirstname vorname prenom',
+  },
   lastName: { label: 'Last name', headings: 'lastname last surname familyname guestlastname nachname' },
 };
 

@@ -51,7 +51,8 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
     else if (EVERYONE.test(bareWord(typed))) {
       const travelling = [...party].filter((id) => presentIds.has(id));
       offers.push(['team', `The whole team (${present.length})`, [...presentIds]]);
-      if (travelling.length > 0) offers.push(['party', `The travel party (${travelling.length})`, travelling]);
+      if (travelling.length > 0)
+        offers.push(['party', `The travel party (${travelling.length})`, travelling]);
     }
     const unknown = findLeaver(typed).person ? 'has left the team' : 'is no name, email or group in the team';
     const topic = `who ${foldText(typed)}`;
@@ -61,7 +62,10 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
       topic,
       place,
       message: offers.length > 0 ? `Who is ${quoted(typed)}?` : `${quoted(typed)} ${unknown}.`,
-      choices: [...offers.map(([value, label]) => [value, label] as const), ['nobody', 'Leave this name out']],
+      choices: [
+        ...offers.map(([value, label]) => [value, label] as const),
+        ['nobody', 'Leave this name out'],
+      ],
       remedy: 'person',
       accepts: (id) => presentIds.has(id),
     });
@@ -107,7 +111,11 @@ export function peopleWriter(team: Person[]): (userId: string) => string {
   const findName = nameMatcher(team);
   const groups = new Set(team.flatMap((person) => person.groups.map(bareWord)));
   const isClear = (name: string): boolean =>
-    !/[;:@\n]|\b(except|without|excluding) /i.test(name) && !groups.has(bareWord(name)) && !!findName(name).person;
-  const written = new Map(team.map(({ id, displayName, email }) => [id, isClear(displayName) ? displayName : email]));
+    !/[;:@\n]|\b(except|without|excluding) /i.test(name) &&
+    !groups.has(bareWord(name)) &&
+    !!findName(name).person;
+  const written = new Map(
+    team.map(({ id, displayName, email }) => [id, isClear(displayName) ? displayName : email]),
+  );
   return (userId) => written.get(userId) ?? '';
 }

@@ -1,7 +1,15 @@
 import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@crew-travel/contract/sheetLimits';
 import { CsvError, parse } from 'csv-parse/sync';
 import { unguardFormula } from './formulaGuard';
-import { badFile, MAX_ROW_NUMBER, tidyText, tooManyColumns, tooManyRows, type Grid, type GridRow } from './grid';
+import {
+  badFile,
+  MAX_ROW_NUMBER,
+  tidyText,
+  tooManyColumns,
+  tooManyRows,
+  type Grid,
+  type GridRow,
+} from './grid';
 
 const SEPARATORS = ['\t', ';', ','];
 const ROOM_FOR_HEADINGS = 50;
@@ -17,7 +25,10 @@ function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw badFile(415, 'This file is not UTF-8 text. In your spreadsheet, choose Save As, then "CSV UTF-8" or .xlsx.');
+    throw badFile(
+      415,
+      'This file is not UTF-8 text. In your spreadsheet, choose Save As, then "CSV UTF-8" or .xlsx.',
+    );
   }
 }
 

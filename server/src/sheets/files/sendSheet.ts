@@ -16,7 +16,9 @@ export interface OutgoingSheet {
 function csvBytes({ rows }: OutgoingSheet): Buffer {
   const guarded = rows.map((row) => row.map(guardFormula));
   // Excel needs the mark to read UTF-8, and in some countries splits an unquoted cell at a semicolon.
-  return Buffer.from(stringify(guarded, { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ }));
+  return Buffer.from(
+    stringify(guarded, { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ }),
+  );
 }
 
 async function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {

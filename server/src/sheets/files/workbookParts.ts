@@ -72,7 +72,9 @@ export function requireBoundedTabs(tabs: string[]): void {
 /** By style number, the digits of a format such as 0000, which shows 712 as 0712. */
 export function paddedStyles(parts: Parts): number[] {
   const xml = parts.get('xl/styles.xml') ?? '';
-  const formats = new Map(tagsOf(xml, 'numFmt').map((tag) => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')]));
+  const formats = new Map(
+    tagsOf(xml, 'numFmt').map((tag) => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')]),
+  );
   return tagsOf(xml.split('cellXfs')[1] ?? '', 'xf').map(
     (tag) => /^0{2,20}$/.exec(formats.get(attribute(tag, 'numFmtId')) ?? '')?.[0].length ?? 0,
   );
@@ -82,10 +84,13 @@ export function paddedStyles(parts: Parts): number[] {
 export function asShown(xml: string, padding: number[]): string {
   const withErrors = xml.replaceAll(' t="e"', ' t="str"');
   if (!padding.some(Boolean)) return withErrors;
-  return withErrors.replace(/<c (r="\w+") s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g, (cell, place, style, digits) => {
-    const length = padding[Number(style)];
-    return length ? `<c ${place} t="str"><v>${String(digits).padStart(length, '0')}</v>` : cell;
-  });
+  return withErrors.replace(
+    /<c (r="\w+") s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g,
+    (cell, place, style, digits) => {
+      const length = padding[Number(style)];
+      return length ? `<c ${place} t="str"><v>${String(digits).padStart(length, '0')}</v>` : cell;
+    },
+  );
 }
 
 /** A cell merged over several rows speaks for each of them. */

@@ -25,7 +25,12 @@ export function bareWord(text: string): string {
 }
 
 function bareHeading(text: string): string {
-  return bareWord(text.slice(0, 80).replace(/\([^)]*\)|\[[^\]]*\]/g, '').replace(/\d+$/, ''));
+  return bareWord(
+    text
+      .slice(0, 80)
+      .replace(/\([^)]*\)|\[[^\]]*\]/g, '')
+      .replace(/\d+$/, ''),
+  );
 }
 
 /** The field of each column, going by its heading. */

@@ -1,8 +1,10 @@
+import type { Operation } from '@crew-travel/contract/planChanges';
+import { operationsBetween } from '@crew-travel/contract/planOperations';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import type { Db, Trx } from '../../platform/database';
 import type { ServerEvents } from '../../platform/events';
-import type { JsonText } from '../../platform/tables';
-import type { Prints } from './merge';
+import type { JsonText, Tables } from '../../platform/tables';
+import { printOf, type Prints } from './merge';
 
 declare module '../../platform/tables' {
   interface Tables {
@@ -16,6 +18,8 @@ declare module '../../platform/tables' {
       carrierId: string;
       state: 'drafted' | 'live' | 'undone';
       memory: JsonText;
+      /** While it is drafted, the `effectsOf` its step. */
+      effects: JsonText;
     };
   }
 }
@@ -27,7 +31,12 @@ export type Learnt = Map<string, Prints | null>;
 
 /** What the imports that stand have said, followed by those in the given draft steps. */
 export async function recall(db: Db, weekendId: string, stepIds: string[]): Promise<Memory> {
-  const imports = await db.selectFrom('sheetImports').selectAll().where('weekendId', '=', weekendId).orderBy('number').execute();
+  const imports = await db
+    .selectFrom('sheetImports')
+    .selectAll()
+    .where('weekendId', '=', weekendId)
+    .orderBy('number')
+    .execute();
   const memory: Memory = new Map();
   for (const standing of [
     ...imports.filter(({ state }) => state === 'live'),
@@ -42,42 +51,95 @@ export async function recall(db: Db, weekendId: string, stepIds: string[]): Prom
 }
 
 async function lastNumber(db: Db, weekendId: string): Promise<number> {
-  const last = await db.selectFrom('sheetImports').select('number').where('weekendId', '=', weekendId).orderBy('number', 'desc').executeTakeFirst();
+  const last = await db
+    .selectFrom('sheetImports')
+    .select('number')
+    .where('weekendId', '=', weekendId)
+    .orderBy('number', 'desc')
+    .executeTakeFirst();
   return last?.number ?? 0;
 }
 
 export async function wasImported(db: Db, weekendId: string, id: string): Promise<boolean> {
-  const found = db.selectFrom('sheetImports').select('id').where('weekendId', '=', weekendId).where('id', '=', id);
+  const found = db
+    .selectFrom('sheetImports')
+    .select('id')
+    .where('weekendId', '=', weekendId)
+    .where('id', '=', id);
   return (await found.executeTakeFirst()) !== undefined;
 }
 
 export async function remember(
   trx: Trx,
-  facts: { weekendId: string; id: string; authorId: string; carrierId: string; state: 'drafted' | 'live' },
+  facts: Omit<Tables['sheetImports'], 'number' | 'memory'>,
   known: Memory,
   learnt: Learnt,
 ): Promise<void> {
   const news = [...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints));
-  const number = (await lastNumber(trx, facts.weekendId)) + 1;
-  await trx.insertInto('sheetImports').values({ ...facts, number, memory: JSON.stringify(news) }).execute();
+  const { weekendId } = facts;
+  const number = (await lastNumber(trx, weekendId)) + 1;
+  const drafted = trx.selectFrom('draftSteps').select('id').where('weekendId', '=', weekendId);
+  await trx
+    .deleteFrom('sheetImports')
+    .where('weekendId', '=', weekendId)
+    .where('state', '=', 'drafted')
+    .where('carrierId', 'not in', drafted)
+    .execute();
+  await trx
+    .insertInto('sheetImports')
+    .values({ ...facts, number, memory: JSON.stringify(news) })
+    .execute();
 }
 
-/** Follows an import as its draft is published, and as it is undone and restored. */
+/** Fingerprints by which these operations are recognised when they reach the live plan. */
+export function effectsOf(operations: Operation[]): string[] {
+  return operations.flatMap(({ id, before, after }) =>
+    before && after
+      ? Object.entries(after).map((entry) => printOf(JSON.stringify([id, entry])))
+      : printOf(`${id} ${Boolean(after)}`),
+  );
+}
+
+/** Follows an import as its draft is published or discarded, and as it is undone and restored. */
 export async function followImports(trx: Trx, change: ServerEvents['planChanged']): Promise<void> {
-  const { changeSetId: carrierId, stepIds, undoneId } = change;
-  const weekendId = change.after.weekend.id;
-  const imports = trx.updateTable('sheetImports').where('weekendId', '=', weekendId);
-  if (stepIds.length > 0) {
-    const later = await lastNumber(trx, weekendId);
-    await imports
-      .set((row) => ({ carrierId, state: 'live', number: row('number', '+', later) }))
-      .where('state', '=', 'drafted')
-      .where('carrierId', 'in', stepIds)
-      .execute();
-  }
-  if (undoneId) {
-    const carried = imports.where('carrierId', '=', undoneId);
-    await carried.set({ carrierId, state: 'undone' }).where('state', '=', 'live').execute();
-    await carried.set({ carrierId, state: 'live' }).where('state', '=', 'undone').execute();
+  const { changeSetId: carrierId, authorId, before, after } = change;
+  const weekendId = after.weekend.id;
+  const undone = trx
+    .selectFrom('changeSets')
+    .select('id')
+    .where('weekendId', '=', weekendId)
+    .where('undone', '=', 1);
+  const drafted = trx.selectFrom('draftSteps').select('id').where('weekendId', '=', weekendId);
+  const moved = await trx
+    .selectFrom('sheetImports')
+    .select(['id', 'state', 'effects'])
+    .where('weekendId', '=', weekendId)
+    .where((row) =>
+      row.or([
+        row('carrierId', 'in', undone),
+        row.and([
+          row('state', '=', 'drafted'),
+          row('authorId', '=', authorId),
+          row('carrierId', 'not in', drafted),
+        ]),
+      ]),
+    )
+    .orderBy('number')
+    .execute();
+
+  for (const { id, state, effects } of moved) {
+    const update = trx.updateTable('sheetImports').where('weekendId', '=', weekendId).where('id', '=', id);
+    if (state !== 'drafted') {
+      await update.set({ carrierId, state: state === 'live' ? 'undone' : 'live' }).execute();
+      continue;
+    }
+    // Its step has left the draft. If this change does none of what it did, it was discarded.
+    const done = new Set(effectsOf(operationsBetween(before, after)));
+    if ((JSON.parse(effects) as string[]).some((effect) => done.has(effect))) {
+      const number = (await lastNumber(trx, weekendId)) + 1;
+      await update.set({ carrierId, state: 'live', number, effects: '[]' }).execute();
+    } else {
+      await trx.deleteFrom('sheetImports').where('weekendId', '=', weekendId).where('id', '=', id).execute();
+    }
   }
 }

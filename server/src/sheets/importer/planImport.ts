@@ -13,7 +13,7 @@ import { loadPlan } from '../../plan/planStore';
 import { inOneReading, inTransaction, lockAndStampTeam, type Db, type Trx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { Layout } from './columns';
-import { recall, remember, wasImported, type Learnt, type Memory } from './memory';
+import { effectsOf, recall, remember, wasImported, type Learnt, type Memory } from './memory';
 import { previewOf, requireReady } from './preview';
 import { Questions } from './questions';
 import { readTable, type Table } from './table';
@@ -63,11 +63,19 @@ export async function importIntoPlan<Field extends string>(
   async function work(trx: Trx): Promise<ImportPreview> {
     if (apply) await lockAndStampTeam(trx, author.teamId);
     const { plan: live } = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
-    const stepIds = into === 'draft' ? (await draftOf(trx, author, weekendId)).map((step) => step.id) : [];
+    const draft = into === 'draft' ? await draftOf(trx, author, weekendId) : [];
+    const stepIds = draft.map((step) => step.id);
     const plan = stepIds.length > 0 ? await withDraft(trx, author, live) : live;
     const memory = await recall(trx, weekendId, stepIds);
     const team = await listPeople(services, trx, author.teamId);
-    const merged = await importer.merge(trx, { table, plan, team, memory, questions, remove: new Set(choices.remove) });
+    const merged = await importer.merge(trx, {
+      table,
+      plan,
+      team,
+      memory,
+      questions,
+      remove: new Set(choices.remove),
+    });
     const preview = previewOf(table, merged.rows, questions);
     if (!apply) return preview;
     if (await wasImported(trx, weekendId, id)) {
@@ -76,8 +84,10 @@ export async function importIntoPlan<Field extends string>(
     requireReady(preview, choices);
 
     const step = { id, summary: importer.summary, operations: operationsBetween(plan, merged.plan) };
-    const draftStepId = into === 'draft' && step.operations.length > 0 ? id : stepIds.at(-1);
-    const carried = { carrierId: draftStepId ?? id, state: draftStepId ? 'drafted' : 'live' } as const;
+    // An import that adds nothing to a draft still stands or falls with it.
+    const carrier = into === 'draft' && step.operations.length > 0 ? step : draft.at(-1);
+    const effects = JSON.stringify(effectsOf(carrier?.operations ?? []));
+    const carried = { carrierId: carrier?.id ?? id, state: carrier ? 'drafted' : 'live', effects } as const;
     await remember(trx, { weekendId, id, authorId: author.accountId, ...carried }, memory, merged.learnt);
     if (into === 'draft') {
       await addDraftStep(services, trx, author, weekendId, step);

@@ -16,7 +16,8 @@ export function previewOf(table: Table<string>, read: ImportRow[], questions: Qu
   const counts = { new: 0, changed: 0, unchanged: 0, gone: 0, skipped: 0 };
   for (const { outcome } of rows) counts[outcome]++;
   const notices = [...questions.notices];
-  if (questions.tooMany) notices.push(`These are the first ${MAX_OPEN_QUESTIONS} questions. Settle them to see the rest.`);
+  if (questions.tooMany)
+    notices.push(`These are the first ${MAX_OPEN_QUESTIONS} questions. Settle them to see the rest.`);
   return {
     applied: false,
     change: null,
@@ -37,9 +38,15 @@ export function requireReady(preview: ImportPreview, { digest }: ImportChoices):
   if (first) {
     const where = first.row ? `Row ${first.row}${first.cell ? `, cell ${first.cell}` : ''}: ` : '';
     const more = open.length > 1 ? ` There are ${open.length} questions in all.` : '';
-    throw new Refusal(422, 'openQuestions', `Nothing was imported. ${where}${first.message}${more}`, { questions: open });
+    throw new Refusal(422, 'openQuestions', `Nothing was imported. ${where}${first.message}${more}`, {
+      questions: open,
+    });
   }
   if (digest && digest !== preview.digest) {
-    throw new Refusal(409, 'previewOutdated', 'Something changed since this preview, so nothing was imported. Check it again.');
+    throw new Refusal(
+      409,
+      'previewOutdated',
+      'Something changed since this preview, so nothing was imported. Check it again.',
+    );
   }
 }

@@ -43,7 +43,16 @@ export class Questions {
   }
 
   /** Null while the question is open. */
-  ask({ key, topic = key, place, message, choices = [], remedy = null, accepts, safely }: Asking): string | null {
+  ask({
+    key,
+    topic = key,
+    place,
+    message,
+    choices = [],
+    remedy = null,
+    accepts,
+    safely,
+  }: Asking): string | null {
     const asked = this.byKey.get(key);
     if (asked) {
       asked.rowCount++;
@@ -56,13 +65,29 @@ export class Questions {
     if (answer === null) this.openCount++;
     const { row = null, cell = null, value = '' } = place ?? {};
     const offered = choices.map(([choice, label]) => ({ value: choice, label }));
-    this.byKey.set(key, { key, topic, row, cell, value, message, choices: offered, remedy, answer, rowCount: 1 });
+    this.byKey.set(key, {
+      key,
+      topic,
+      row,
+      cell,
+      value,
+      message,
+      choices: offered,
+      remedy,
+      answer,
+      rowCount: 1,
+    });
     return answer;
   }
 
   /** For a cell that cannot be read: it is typed again, or its row is left out. */
   askToMend(place: Place, message: string): null {
-    this.ask({ key: `mend ${place.row} ${place.cell}`, place, message, remedy: place.cell ? 'text' : 'columns' });
+    this.ask({
+      key: `mend ${place.row} ${place.cell}`,
+      place,
+      message,
+      remedy: place.cell ? 'text' : 'columns',
+    });
     return null;
   }
 

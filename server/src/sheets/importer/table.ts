@@ -42,7 +42,9 @@ async function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Fie
     ? await readWorkbook(bytes)
     : [readText(bytes, (rows) => findHeadings(layout, rows).rating)];
   const tabs = grids.filter(({ rows }) => rows.length > 0).map((grid) => headed(layout, grid));
-  const fitting = tabs.filter(({ fields, body }) => body.length > 0 && unmetNeeds(layout, fields).length === 0);
+  const fitting = tabs.filter(
+    ({ fields, body }) => body.length > 0 && unmetNeeds(layout, fields).length === 0,
+  );
   const offered = fitting.length > 0 ? fitting : tabs;
   const [first] = offered;
   if (!first) throw badFile(400, 'This sheet is empty.');
@@ -97,19 +99,36 @@ export async function readTable<Field extends string>(
     const place = (field: Field): Place => {
       const indexes = indexesOf.get(field) ?? [];
       const index = indexes.find((at) => cells[at]) ?? indexes[0];
-      return { row: number, cell: index === undefined ? null : `${letters[index]}${number}`, value: text(field) };
+      return {
+        row: number,
+        cell: index === undefined ? null : `${letters[index]}${number}`,
+        value: text(field),
+      };
     };
     return { number, cells, text, place };
   });
   const skipRows = new Set(choices.skipRows);
   const isSound = ({ number, cells }: TableRow<Field>): boolean => {
-    const at = (index: number): Place => ({ row: number, cell: `${letters[index]}${number}`, value: cells[index] ?? '' });
+    const at = (index: number): Place => ({
+      row: number,
+      cell: `${letters[index]}${number}`,
+      value: cells[index] ?? '',
+    });
     const broken = cells.findIndex((text, index) => fields[index] && SPREADSHEET_ERROR.test(text));
-    if (broken >= 0) questions.askToMend(at(broken), `The spreadsheet shows ${cells[broken]} here, in place of a value.`);
+    if (broken >= 0)
+      questions.askToMend(at(broken), `The spreadsheet shows ${cells[broken]} here, in place of a value.`);
     const spilt = tab === null ? cells.findIndex((text, index) => text && index >= headings.length) : -1;
     if (spilt < 0 || fields[spilt]) return broken < 0;
-    const message = 'This row has more cells than there are headings. A separator inside a cell may have split it.';
-    return !!questions.ask({ key: 'spilt', place: at(spilt), message, choices: [['ignore', 'Ignore the extra cells']] }) && broken < 0;
+    const message =
+      'This row has more cells than there are headings. A separator inside a cell may have split it.';
+    return (
+      !!questions.ask({
+        key: 'spilt',
+        place: at(spilt),
+        message,
+        choices: [['ignore', 'Ignore the extra cells']],
+      }) && broken < 0
+    );
   };
 
   return {
@@ -119,7 +138,10 @@ export async function readTable<Field extends string>(
     fields: Object.entries<Column>(layout.columns).map(([value, { label }]) => ({ value, label })),
     columns: letters
       .map((letter, index) => {
-        const samples = [...new Set(body.flatMap(({ cells }) => cells[index]?.slice(0, 60) || []))].slice(0, 3);
+        const samples = [...new Set(body.flatMap(({ cells }) => cells[index]?.slice(0, 60) || []))].slice(
+          0,
+          3,
+        );
         return { letter, heading: headings[index] ?? '', field: fields[index] ?? null, samples };
       })
       .filter(({ heading, samples }) => heading || samples.length > 0),

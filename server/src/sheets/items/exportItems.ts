@@ -17,7 +17,8 @@ export function planSheet({ weekend, items }: Plan, team: Person[], version: num
     return COLUMNS.map((column) => {
       if (column === 'id') return item.id;
       if (column === 'version') return String(version);
-      if (column === 'date' || column === 'endDate') return values[column === 'date' ? 'start' : 'end'].slice(0, 10);
+      if (column === 'date' || column === 'endDate')
+        return values[column === 'date' ? 'start' : 'end'].slice(0, 10);
       if (column === 'start' || column === 'end') return clockWords(values[column]);
       return fieldWords(column, values[column], nameOf);
     });

@@ -24,17 +24,27 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
   const { table, plan, team, memory, questions, remove } = context;
   const zone = plan.weekend.timezone;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
-  const words = (field: ItemField, value = ''): string => fieldWords(field, value, (id) => names.get(id) ?? FORMER_MEMBER);
+  const words = (field: ItemField, value = ''): string =>
+    fieldWords(field, value, (id) => names.get(id) ?? FORMER_MEMBER);
   const valuesById = (items: PlanItem[]) => new Map(items.map((item) => [item.id, valuesOf(item, zone)]));
   const [current, exported] = [valuesById(plan.items), valuesById(exportedItems)];
   const items = new Map(plan.items.map((item) => [item.id, item]));
   const learnt: Learnt = new Map();
 
-  function describe({ start, title, flightIata, people }: ItemValues): Pick<ImportRow, 'when' | 'title' | 'detail'> {
+  function describe({
+    start,
+    title,
+    flightIata,
+    people,
+  }: ItemValues): Pick<ImportRow, 'when' | 'title' | 'detail'> {
     const ids = idsIn(people);
     const more = ids.length > NAMES_SHOWN ? ` and ${ids.length - NAMES_SHOWN} more` : '';
     const who = words('people', ids.slice(0, NAMES_SHOWN).join(' ')) + more || 'Nobody: the office only';
-    return { when: words('start', start), title: flightIata ? `${title} · ${flightIata}` : title, detail: who };
+    return {
+      when: words('start', start),
+      title: flightIata ? `${title} · ${flightIata}` : title,
+      detail: who,
+    };
   }
 
   /** What this sheet said before: as it was exported, unless it has been imported since. */
@@ -44,8 +54,15 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
   }
 
   function changeOf(field: ItemField, from: string, to: string): ImportRow['changes'] {
-    if (field !== 'people') return [{ field: labelOf(field), from: words(field, from), to: words(field, to) }];
-    const onlyIn = (a: string, b: string): string => words(field, idsIn(a).filter((id) => !b.includes(id)).join(' '));
+    if (field !== 'people')
+      return [{ field: labelOf(field), from: words(field, from), to: words(field, to) }];
+    const onlyIn = (a: string, b: string): string =>
+      words(
+        field,
+        idsIn(a)
+          .filter((id) => !b.includes(id))
+          .join(' '),
+      );
     const moves = [
       { field: 'Taken off', from: onlyIn(from, to), to: '' },
       { field: 'Added', from: '', to: onlyIn(to, from) },
@@ -54,13 +71,18 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
   }
 
   function isAddedAgain({ row }: ItemRow, values: ItemValues, sheet: Prints, base: Prints): boolean {
-    const isEdited = Object.keys(NO_VALUES).some((field) => field in sheet && field in base && sheet[field] !== base[field]);
+    const isEdited = Object.keys(NO_VALUES).some(
+      (field) => field in sheet && field in base && sheet[field] !== base[field],
+    );
     const answer = questions.ask({
       key: `removed ${row.number}`,
       topic: 'removed',
       place: row.place('title'),
       message: `${quoted(values.title)} was removed in the app, but is still in the sheet.`,
-      choices: [['app', 'Keep it removed'], ['sheet', 'Add it again']],
+      choices: [
+        ['app', 'Keep it removed'],
+        ['sheet', 'Add it again'],
+      ],
       safely: isEdited ? undefined : 'app',
     });
     return answer === 'sheet';
@@ -74,7 +96,11 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
     const settled = settleTimes(times, values, context);
     if (!settled) return null;
     const hasEnd = table.has('end') || table.has('endDate') || times.end !== null;
-    const said: Values<ItemField> = { ...read.said, start: settled.start, ...(hasEnd && { end: settled.end }) };
+    const said: Values<ItemField> = {
+      ...read.said,
+      start: settled.start,
+      ...(hasEnd && { end: settled.end }),
+    };
     const prints = printsOf(said);
     learnt.set(`item ${id}`, { ...base, ...prints, ...marks, ...(version && { $version: version }) });
     Object.assign(values, said);
@@ -93,8 +119,10 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
       }));
       if (!wins) values[field] = app;
     }
-    const differing = (next: ItemValues) => (Object.keys(next) as ItemField[]).filter((field) => next[field] !== old?.[field]);
-    if (differing(values).length === 0) return previewRow('unchanged', { row: row.number, ...describe(values) });
+    const differing = (next: ItemValues) =>
+      (Object.keys(next) as ItemField[]).filter((field) => next[field] !== old?.[field]);
+    if (differing(values).length === 0)
+      return previewRow('unchanged', { row: row.number, ...describe(values) });
     try {
       const item = itemFrom(values, id, zone, items.get(id));
       const next = valuesOf(item, zone);
@@ -104,7 +132,10 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
       return previewRow(outcome, { row: row.number, ...describe(next), changes });
     } catch (error) {
       if (!(error instanceof FieldError)) throw error;
-      return questions.askToMend(row.place(error.field === 'endAt' && hasEnd ? 'end' : 'start'), error.message);
+      return questions.askToMend(
+        row.place(error.field === 'endAt' && hasEnd ? 'end' : 'start'),
+        error.message,
+      );
     }
   }
 

@@ -6,7 +6,15 @@ import { airportZone } from '../../weekends/airports';
 import { readClock } from '../cells/clocks';
 import type { ItemColumn } from './layout';
 
-export const TEXT_FIELDS = ['title', 'location', 'note', 'terminal', 'vehicle', 'driverName', 'driverPhone'] as const;
+export const TEXT_FIELDS = [
+  'title',
+  'location',
+  'note',
+  'terminal',
+  'vehicle',
+  'driverName',
+  'driverPhone',
+] as const;
 export const TICKET_FIELDS = ['seat', 'bookingRef'] as const;
 
 export type ItemField = Exclude<ItemColumn, 'date' | 'endDate' | 'id' | 'version'>;
@@ -15,7 +23,17 @@ export type ItemValues = Record<ItemField, string>;
 export type TicketField = (typeof TICKET_FIELDS)[number];
 
 export const NO_VALUES: ItemValues = {
-  ...{ type: 'other', title: '', start: '', end: '', flightIata: '', from: '', to: '', location: '', people: '' },
+  ...{
+    type: 'other',
+    title: '',
+    start: '',
+    end: '',
+    flightIata: '',
+    from: '',
+    to: '',
+    location: '',
+    people: '',
+  },
   ...{ note: '', terminal: '', vehicle: '', driverName: '', driverPhone: '', seat: '', bookingRef: '' },
   ...{ startZone: '', endZone: '' },
 };
@@ -34,12 +52,17 @@ export function ticketsIn(value: string): [string, string][] {
 /** The zones that an item's clocks are in. A zone of its own outranks its airport's. */
 export function zonesOf(values: ItemValues, weekendZone: string): Record<'start' | 'end', string> {
   const start = values.startZone || (airportZone(values.from) ?? weekendZone);
-  return { start, end: values.endZone || (airportZone(values.to) ?? (values.type === 'flight' ? weekendZone : start)) };
+  return {
+    start,
+    end: values.endZone || (airportZone(values.to) ?? (values.type === 'flight' ? weekendZone : start)),
+  };
 }
 
 /** The clock reading, with its offset only in the hour that happens twice. */
 export function timeValue({ at, wall, zone }: Moment): string {
-  return instantsShowing(wall, zone).length > 1 ? wall + readClock(`00:00 ${offsetLabel(at, zone)}`)?.offset : wall;
+  return instantsShowing(wall, zone).length > 1
+    ? wall + readClock(`00:00 ${offsetLabel(at, zone)}`)?.offset
+    : wall;
 }
 
 export function valuesOf(item: PlanItem, weekendZone: string): ItemValues {
@@ -55,7 +78,8 @@ export function valuesOf(item: PlanItem, weekendZone: string): ItemValues {
     people: item.assigneeIds.join(' '),
   };
   for (const field of TEXT_FIELDS) values[field] = item[field];
-  for (const field of TICKET_FIELDS) values[field] = ticketsValue(item.tickets.map((held) => [held.userId, held[field]]));
+  for (const field of TICKET_FIELDS)
+    values[field] = ticketsValue(item.tickets.map((held) => [held.userId, held[field]]));
   if (start.zone !== zonesOf(values, weekendZone).start) values.startZone = start.zone;
   if (end && end.zone !== zonesOf(values, weekendZone).end) values.endZone = end.zone;
   return values;
@@ -68,7 +92,8 @@ export function itemFrom(values: ItemValues, id: string, weekendZone: string, ol
   const tickets = assigneeIds
     .map((userId) => ({ userId, seat: seats.get(userId) ?? '', bookingRef: references.get(userId) ?? '' }))
     .filter(({ seat, bookingRef }) => seat || bookingRef);
-  const airportOr = (code: string, zone: string): string | null => zone || (code && !airportZone(code) ? weekendZone : null);
+  const airportOr = (code: string, zone: string): string | null =>
+    zone || (code && !airportZone(code) ? weekendZone : null);
   const made = itemAfterEdit(
     undefined,
     {
@@ -87,6 +112,7 @@ export function itemFrom(values: ItemValues, id: string, weekendZone: string, ol
     { weekendZone, airportZone },
   );
   checkItem(made);
-  const kept = (moment: Moment, was?: Moment | null): Moment => (was?.at === moment.at && was.zone === moment.zone ? was : moment);
+  const kept = (moment: Moment, was?: Moment | null): Moment =>
+    was?.at === moment.at && was.zone === moment.zone ? was : moment;
   return { ...made, id, start: kept(made.start, old?.start), end: made.end && kept(made.end, old?.end) };
 }

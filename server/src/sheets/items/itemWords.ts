@@ -21,5 +21,8 @@ export function fieldWords(field: ItemField, value: string, nameOf: (userId: str
   if (field === 'start' || field === 'end') return `${dateInWords(value.slice(0, 10))} ${clockWords(value)}`;
   if (field === 'people') return idsIn(value).map(nameOf).filter(Boolean).sort().join('; ');
   if (field !== 'seat' && field !== 'bookingRef') return value;
-  return ticketsIn(value).map(([userId, text]) => `${nameOf(userId)}: ${text}`).sort().join('; ');
+  return ticketsIn(value)
+    .map(([userId, text]) => `${nameOf(userId)}: ${text}`)
+    .sort()
+    .join('; ');
 }

@@ -7,27 +7,40 @@ const isCode = (text: string): boolean => /^[a-z]{3}$|\([A-Z]{3}\)/i.test(text);
 const isDate = (text: string): boolean => Object.values(readDate(text, '2028-01-01')).some(Boolean);
 
 const columns = {
-  date: { label: 'Date', headings: 'date startdate departuredate depdate traveldate flightdate datum day? when?', fits: isDate },
+  date: {
+    label: 'Date',
+    headings: 'date startdate departuredate depdate traveldate flightdate datum day? when?',
+    fits: isDate,
+  },
   start: {
     label: 'Start',
-    headings: 'start starttime time startat starts startsat calltime departuretime deptime pickuptime datetime begin std etd departure? departs? depart? dep? from? when? pickup?',
+    headings:
+      'start starttime time startat starts startsat calltime departuretime deptime pickuptime datetime begin std etd departure? departs? depart? dep? from? when? pickup?',
     fits: isTime,
   },
   endDate: { label: 'End date', headings: 'enddate arrivaldate arrdate finishdate date' },
   end: {
     label: 'End',
-    headings: 'end endtime endat ends endsat finish finishtime until arrivaltime arrtime sta eta time arrival? arrives? arrive? arr? to?',
+    headings:
+      'end endtime endat ends endsat finish finishtime until arrivaltime arrtime sta eta time arrival? arrives? arrive? arr? to?',
     fits: isTime,
   },
   type: { label: 'Type', headings: 'type itemtype kind category' },
   title: { label: 'Title', headings: 'title what activity event item subject description name details' },
-  flightIata: { label: 'Flight', headings: 'flight flightno flightnumber flightnr flightiata flightcode flt fltno' },
+  flightIata: {
+    label: 'Flight',
+    headings: 'flight flightno flightnumber flightnr flightiata flightcode flt fltno',
+  },
   from: { label: 'From', headings: 'from origin departureairport fromairport departure? dep?', fits: isCode },
   to: { label: 'To', headings: 'to destination dest arrivalairport toairport arrival? arr?', fits: isCode },
-  location: { label: 'Location', headings: 'location where place venue meetingpoint pickuppoint pickup address' },
+  location: {
+    label: 'Location',
+    headings: 'location where place venue meetingpoint pickuppoint pickup address',
+  },
   people: {
     label: 'People',
-    headings: 'people who person names name passengers passenger passengername travellers traveller travelers traveler crew staff personnel attendees participants assignees assignedto group groups email emails',
+    headings:
+      'people who person names name passengers passenger passengername travellers traveller travelers traveler crew staff personnel attendees participants assignees assignedto group groups email emails',
     repeats: true,
   },
   note: { label: 'Note', headings: 'note notes comment comments remarks remark details description info' },
@@ -36,7 +49,10 @@ const columns = {
   driverName: { label: 'Driver', headings: 'driver drivername' },
   driverPhone: { label: 'Driver phone', headings: 'driverphone drivermobile drivertel' },
   seat: { label: 'Seats', headings: 'seats seat seatno seatnumber' },
-  bookingRef: { label: 'Booking references', headings: 'bookingreferences bookingreference bookingref pnr recordlocator confirmation' },
+  bookingRef: {
+    label: 'Booking references',
+    headings: 'bookingreferences bookingreference bookingref pnr recordlocator confirmation',
+  },
   startZone: { label: 'Start zone', headings: 'startzone starttimezone timezone tz' },
   endZone: { label: 'End zone', headings: 'endzone endtimezone' },
   id: { label: 'Id', headings: 'id itemid' },
@@ -45,4 +61,10 @@ const columns = {
 
 export type ItemColumn = keyof typeof columns;
 
-export const ITEM_LAYOUT: Layout<ItemColumn> = { columns, needs: [['start', 'date'], ['title', 'flightIata']] };
+export const ITEM_LAYOUT: Layout<ItemColumn> = {
+  columns,
+  needs: [
+    ['start', 'date'],
+    ['title', 'flightIata'],
+  ],
+};

@@ -19,7 +19,13 @@ export interface Candidate {
 export function marksOf(values: Values<ItemField>): Prints {
   const { type = '', flightIata, title = '', start = '', people = '', location = '', note = '' } = values;
   const name = `${flightIata || bareWord(title) || title} ${start.slice(0, 10)}`;
-  const marks = { $type: type, $name: name, $time: start.slice(11, 16), $who: people, $rest: `${location} ${note}` };
+  const marks = {
+    $type: type,
+    $name: name,
+    $time: start.slice(11, 16),
+    $who: people,
+    $rest: `${location} ${note}`,
+  };
   return Object.fromEntries(Object.entries(marks).map(([mark, value]) => [mark, printOf(value)]));
 }
 
@@ -86,7 +92,10 @@ export function matchItems(
       key: `tie ${row.row.number}`,
       place: row.row.place(row.said.title ? 'title' : 'flightIata'),
       message: `There is more than one ${quoted(row.said.title ?? row.said.flightIata ?? '')} that day. Which is this row?`,
-      choices: [...open.slice(0, MAX_TIED).map(({ id, label }) => [id, label] as const), ['new', 'A new item']],
+      choices: [
+        ...open.slice(0, MAX_TIED).map(({ id, label }) => [id, label] as const),
+        ['new', 'A new item'],
+      ],
     });
     if (answer === null) tied.add(row);
     else if (answer !== 'new') pair(row, answer);

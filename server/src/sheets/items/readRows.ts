@@ -10,7 +10,16 @@ import type { Values } from '../importer/merge';
 import type { ImportContext } from '../importer/planImport';
 import { quoted } from '../importer/questions';
 import type { TableRow } from '../importer/table';
-import { idsIn, TEXT_FIELDS, TICKET_FIELDS, ticketsIn, ticketsValue, type ItemField, type ItemValues, type TicketField } from './itemValues';
+import {
+  idsIn,
+  TEXT_FIELDS,
+  TICKET_FIELDS,
+  ticketsIn,
+  ticketsValue,
+  type ItemField,
+  type ItemValues,
+  type TicketField,
+} from './itemValues';
 import { fieldWords, TYPE_WORDS } from './itemWords';
 import type { ItemColumn } from './layout';
 import { timesReader, type TypedTimes } from './rowTimes';
@@ -31,17 +40,23 @@ const TYPE_PATTERNS = {
   callTime: /^(call|calltimes?)$/,
   other: /^(other|misc|meeting|briefing|session|meal|event|media)$/,
 };
-const codeIn = (text: string): string => /^[a-z]{3}$|(?<=\()[a-z]{3}(?=\)$)/i.exec(text)?.[0].toUpperCase() ?? '';
+const codeIn = (text: string): string =>
+  /^[a-z]{3}$|(?<=\()[a-z]{3}(?=\)$)/i.exec(text)?.[0].toUpperCase() ?? '';
 
 /** Reads each row that raises no question. `exported` gives the values that an exported row was written from. */
-export function readItemRows(context: ImportContext<ItemColumn>, exported: (row: Row) => ItemValues | undefined): ItemRow[] {
+export function readItemRows(
+  context: ImportContext<ItemColumn>,
+  exported: (row: Row) => ItemValues | undefined,
+): ItemRow[] {
   const { table, plan, team, questions } = context;
   const readTimes = timesReader(context);
   const readPeople = peopleReader(team, partyOf(plan), questions);
   const nameOf = peopleWriter(team);
   const flownThrough = new Set([
     ...plan.items.flatMap(({ from, to }) => [from, to]),
-    ...table.rows.flatMap((row) => (row.text('flightIata') ? [codeIn(row.text('from')), codeIn(row.text('to'))] : [])),
+    ...table.rows.flatMap((row) =>
+      row.text('flightIata') ? [codeIn(row.text('from')), codeIn(row.text('to'))] : [],
+    ),
   ]);
 
   function typeOf(row: Row): string | null {
@@ -49,7 +64,15 @@ export function readItemRows(context: ImportContext<ItemColumn>, exported: (row:
     if (!word) return row.text('flightIata') ? 'flight' : 'other';
     const known = Object.entries(TYPE_PATTERNS).find(([, pattern]) => pattern.test(word));
     const message = `Which type is ${quoted(row.text('type'))}?`;
-    return known?.[0] ?? questions.ask({ key: `type ${word}`, place: row.place('type'), message, choices: Object.entries(TYPE_WORDS) });
+    return (
+      known?.[0] ??
+      questions.ask({
+        key: `type ${word}`,
+        place: row.place('type'),
+        message,
+        choices: Object.entries(TYPE_WORDS),
+      })
+    );
   }
 
   /** Empty for a place that is no airport, such as the hotel that a van leaves from. */
@@ -63,7 +86,15 @@ export function readItemRows(context: ImportContext<ItemColumn>, exported: (row:
     }
     if (!zone || zone === plan.weekend.timezone || flownThrough.has(code)) return zone ? code : '';
     const message = `Is ${quoted(place.value)} the airport, with its clocks in ${zone}?`;
-    const answer = questions.ask({ key: `airport ${code}`, place, message, choices: [['yes', 'Yes'], ['no', 'No, a place here']] });
+    const answer = questions.ask({
+      key: `airport ${code}`,
+      place,
+      message,
+      choices: [
+        ['yes', 'Yes'],
+        ['no', 'No, a place here'],
+      ],
+    });
     return answer && (answer === 'yes' ? code : '');
   }
 
@@ -77,9 +108,14 @@ export function readItemRows(context: ImportContext<ItemColumn>, exported: (row:
         return questions.askToMend(place, 'Say whose seat each is, as in “Name: 12A; Other name: 12B”.');
       }
       const owners = colon < 0 ? people : readPeople({ ...place, value: entry.slice(0, colon) });
-      const text = codeCell({ ...place, value: entry.slice(colon + 1).trim() }, ticketSchema.shape[field], questions);
+      const text = codeCell(
+        { ...place, value: entry.slice(colon + 1).trim() },
+        ticketSchema.shape[field],
+        questions,
+      );
       if (!owners || text === null) return null;
-      for (const userId of owners) if (!table.has('people') || people.includes(userId)) held.push([userId, text]);
+      for (const userId of owners)
+        if (!table.has('people') || people.includes(userId)) held.push([userId, text]);
     }
     return ticketsValue(held);
   }
@@ -92,14 +128,17 @@ export function readItemRows(context: ImportContext<ItemColumn>, exported: (row:
     // A cell that is still as it was exported means what it meant then, even if it names someone who has left.
     const read = (field: ItemField, reader: () => string | null): void => {
       if (!table.has(field)) return;
-      said[field] = was && tidyText(fieldWords(field, was[field], nameOf)) === row.text(field) ? was[field] : reader();
+      said[field] =
+        was && tidyText(fieldWords(field, was[field], nameOf)) === row.text(field) ? was[field] : reader();
     };
     const type = typeOf(row);
     read('type', () => type);
-    for (const field of TEXT_FIELDS) read(field, () => checkedCell(row.place(field), itemFieldsSchema.shape[field], questions));
+    for (const field of TEXT_FIELDS)
+      read(field, () => checkedCell(row.place(field), itemFieldsSchema.shape[field], questions));
     read('flightIata', () => checkedCell(row.place('flightIata'), flightNumberSchema, questions));
     for (const side of ['from', 'to'] as const) read(side, () => airportIn(row, side, type));
-    for (const field of ['startZone', 'endZone'] as const) read(field, () => checkedCell(row.place(field), zoneSchema, questions));
+    for (const field of ['startZone', 'endZone'] as const)
+      read(field, () => checkedCell(row.place(field), zoneSchema, questions));
     read('people', () => readPeople(row.place('people'))?.join(' ') ?? null);
     for (const field of TICKET_FIELDS) read(field, () => ticketsOf(row, field, idsIn(said.people ?? '')));
     if (!times || Object.values(said).includes(null)) return null;
@@ -134,7 +173,8 @@ function withPassengersJoined(rows: ItemRow[]): ItemRow[] {
     if (!first) return firstOf.set(key, said);
     if (people) first.people = [...new Set(idsIn(`${first.people} ${people}`))].sort().join(' ');
     for (const field of TICKET_FIELDS) {
-      if (said[field]) first[field] = ticketsValue([...ticketsIn(first[field] ?? ''), ...ticketsIn(said[field])]);
+      if (said[field])
+        first[field] = ticketsValue([...ticketsIn(first[field] ?? ''), ...ticketsIn(said[field])]);
     }
     return false;
   });

@@ -1,7 +1,14 @@
 import { FieldError } from '@crew-travel/contract/fieldError';
 import { momentAt, readMoment } from '@crew-travel/contract/moments';
 import type { Moment } from '@crew-travel/contract/plan';
-import { addDays, HOUR_MS, instantInWords, instantsShowing, nearestInstant, offsetLabel } from '@crew-travel/contract/time';
+import {
+  addDays,
+  HOUR_MS,
+  instantInWords,
+  instantsShowing,
+  nearestInstant,
+  offsetLabel,
+} from '@crew-travel/contract/time';
 import { readClock, type Clock } from '../cells/clocks';
 import { dateColumn } from '../cells/dateColumn';
 import { readDate, splitDateAndTime } from '../cells/dates';
@@ -34,21 +41,33 @@ export function isDayHeading({ cells }: Row, near: string): boolean {
 }
 
 /** Reads the rows' dates and clocks, from top to bottom. Gives null while a question is open. */
-export function timesReader({ table, plan: { weekend }, questions }: ImportContext<ItemColumn>): (row: Row) => TypedTimes | null {
+export function timesReader({
+  table,
+  plan: { weekend },
+  questions,
+}: ImportContext<ItemColumn>): (row: Row) => TypedTimes | null {
   function cellsOf(row: Row, dateField: ItemColumn, timeField: ItemColumn): { date: Place; time: Place } {
     const [date, time] = [row.place(dateField), row.place(timeField)];
     const [ownDate, ownTime] = splitDateAndTime(time.value);
-    if (ownDate && ownTime && !TIME_RANGE.test(time.value)) return { date: time, time: { ...time, value: ownTime } };
+    if (ownDate && ownTime && !TIME_RANGE.test(time.value))
+      return { date: time, time: { ...time, value: ownTime } };
     const clock = splitDateAndTime(date.value)[1];
     const isInDateCell = !time.value && clock && !(time.cell && clock === '00:00');
     return { date, time: isInDateCell ? { ...date, value: clock } : time };
   }
   const columnOf = (dateField: ItemColumn, timeField: ItemColumn) =>
-    dateColumn(table.rows.map((row) => cellsOf(row, dateField, timeField).date.value), weekend, questions);
+    dateColumn(
+      table.rows.map((row) => cellsOf(row, dateField, timeField).date.value),
+      weekend,
+      questions,
+    );
   const [readStartDate, readEndDate] = [columnOf('date', 'start'), columnOf('endDate', 'end')];
   const clockIn = (place: Place): Clock | null =>
     readClock(place.value) ??
-    questions.askToMend(place, `${place.value ? `${quoted(place.value)} is not a time.` : 'This row has no time.'} Enter one such as 06:20.`);
+    questions.askToMend(
+      place,
+      `${place.value ? `${quoted(place.value)} is not a time.` : 'This row has no time.'} Enter one such as 06:20.`,
+    );
 
   let above: { place: Place; isHeading: boolean } | undefined;
   function startDateIn(place: Place): string | null {
@@ -56,7 +75,8 @@ export function timesReader({ table, plan: { weekend }, questions }: ImportConte
     if (place.value || !above) return readStartDate(place);
     const message = 'This row has no date. Does an empty date mean the one above it?';
     const choices = [['above', 'Yes, use the date above'] as const];
-    const isAgreed = above.isHeading || questions.ask({ key: 'date above', place, message, choices, remedy: 'text' });
+    const isAgreed =
+      above.isHeading || questions.ask({ key: 'date above', place, message, choices, remedy: 'text' });
     return isAgreed ? readStartDate(above.place) : null;
   }
 
@@ -68,7 +88,10 @@ export function timesReader({ table, plan: { weekend }, questions }: ImportConte
     const [start, end] = [cellsOf(row, 'date', 'start'), cellsOf(row, 'endDate', 'end')];
     const range = end.time.value ? null : TIME_RANGE.exec(start.time.value);
     const [startTime, endTime] = range
-      ? [{ ...start.time, value: range[1] ?? '' }, { ...start.time, value: range[2] ?? '' }]
+      ? [
+          { ...start.time, value: range[1] ?? '' },
+          { ...start.time, value: range[2] ?? '' },
+        ]
       : [start.time, end.time];
     const [date, clock] = [startDateIn(start.date), clockIn(startTime)];
     const endDate = end.date.value ? readEndDate(end.date) : null;
@@ -108,10 +131,15 @@ export function settleTimes(
   if (!start || !typed.end) return start && { start: timeValue(start), end: '' };
   const { date, clock, place } = typed.end;
   const instantOn = (day: string): number =>
-    Date.parse(clock.offset ? `${day}T${clock.time}${clock.offset}` : nearestInstant(`${day}T${clock.time}`, zones.end));
+    Date.parse(
+      clock.offset
+        ? `${day}T${clock.time}${clock.offset}`
+        : nearestInstant(`${day}T${clock.time}`, zones.end),
+    );
   const days = [-1, 0, 1, 2].map((later) => addDays(typed.start.date, later));
   const sameDay = typed.start.date;
-  const stated = clock.daysLater !== null && (date ?? sameDay) === sameDay ? addDays(sameDay, clock.daysLater) : date;
+  const stated =
+    clock.daysLater !== null && (date ?? sameDay) === sameDay ? addDays(sameDay, clock.daysLater) : date;
   const day = stated ?? days.find((candidate) => instantOn(candidate) >= Date.parse(start.at)) ?? sameDay;
   const end = momentOf(day, typed.end, zones.end);
   if (!end) return null;
@@ -119,11 +147,17 @@ export function settleTimes(
   const hours = (Date.parse(end.at) - Date.parse(start.at)) / HOUR_MS;
   const ends = (): string => instantInWords(end.at, end.zone);
   if (hours < 0) {
-    return questions.askToMend(place, `It would end on ${ends()}, before it starts on ${instantInWords(start.at, start.zone)}.`);
+    return questions.askToMend(
+      place,
+      `It would end on ${ends()}, before it starts on ${instantInWords(start.at, start.zone)}.`,
+    );
   }
   if (!stated && day !== sameDay && hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']) {
     const message = `This would last ${Math.round(hours)} hours, until ${ends()}. Is that right?`;
-    if (!questions.ask({ key: `long ${place.cell}`, place, message, choices: [['yes', 'Yes']], remedy: 'text' })) return null;
+    if (
+      !questions.ask({ key: `long ${place.cell}`, place, message, choices: [['yes', 'Yes']], remedy: 'text' })
+    )
+      return null;
   }
   return { start: timeValue(start), end: timeValue(end) };
 }

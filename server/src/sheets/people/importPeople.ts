@@ -22,7 +22,10 @@ const columns = {
   ...NAME_COLUMNS,
   email: { label: 'Email', headings: 'email emailaddress workemail mail' },
   groups: { label: 'Groups', headings: 'groups group department dept section', repeats: true },
-  phone: { label: 'Phone', headings: 'phone mobile phonenumber mobilenumber mobilephone phoneno telephone tel cell' },
+  phone: {
+    label: 'Phone',
+    headings: 'phone mobile phonenumber mobilenumber mobilephone phoneno telephone tel cell',
+  },
   role: { label: 'Role', headings: 'role approle access' },
 };
 type PersonColumn = keyof typeof columns;
@@ -33,7 +36,13 @@ const ROLES: Record<Role, RegExp> = {
   manager: /^(manager|drivermanager|agent)$/,
   coordinator: /^coordinator$/,
 };
-const SHOWN = { displayName: 'Name', email: 'Email', role: 'Role', phone: 'Phone', groups: 'Groups' } as const;
+const SHOWN = {
+  displayName: 'Name',
+  email: 'Email',
+  role: 'Role',
+  phone: 'Phone',
+  groups: 'Groups',
+} as const;
 
 interface Entry {
   shown: ImportRow;
@@ -51,15 +60,26 @@ function roleIn(row: TableRow<PersonColumn>, questions: Questions): string | nul
       topic: 'role',
       place: row.place('role'),
       message: `What may a ${quoted(row.text('role'))} do in the app?`,
-      choices: [['crew', 'Crew: their own plan'], ['manager', 'Manager: acts for drivers'], ['coordinator', 'Coordinator: the whole office']],
+      choices: [
+        ['crew', 'Crew: their own plan'],
+        ['manager', 'Manager: acts for drivers'],
+        ['coordinator', 'Coordinator: the whole office'],
+      ],
     })
   );
 }
 
-function readEntries(rows: TableRow<PersonColumn>[], team: Person[], takenElsewhere: Set<string>, questions: Questions): Entry[] {
+function readEntries(
+  rows: TableRow<PersonColumn>[],
+  team: Person[],
+  takenElsewhere: Set<string>,
+  questions: Questions,
+): Entry[] {
   const byEmail = new Map(team.map((person) => [person.email, person]));
   const listed = new Set(rows.map((row) => row.text('email').toLowerCase()));
-  const findUnlisted = nameMatcher(team.filter(({ email, state }) => !listed.has(email) && state !== 'deactivated'));
+  const findUnlisted = nameMatcher(
+    team.filter(({ email, state }) => !listed.has(email) && state !== 'deactivated'),
+  );
   const spellings = new Map(team.flatMap(({ groups }) => groups.map((group) => [bareWord(group), group])));
   const spelt = (group: string): string => {
     const word = bareWord(group) || group;
@@ -69,25 +89,59 @@ function readEntries(rows: TableRow<PersonColumn>[], team: Person[], takenElsewh
 
   function readEntry(row: TableRow<PersonColumn>): Entry | null {
     const [namePlace, emailPlace] = [nameIn(row), row.place('email')];
-    const name = checkedCell({ ...namePlace, value: namePlace.value.replace(/^([^,]+), *([^,]{4,}|[^,.JS]+)$/, '$2 $1').replace(/\s+/g, ' ') }, displayNameSchema, questions);
-    const email = checkedCell({ ...emailPlace, value: emailPlace.value.replace(/^mailto:/i, '') }, emailSchema, questions);
+    const name = checkedCell(
+      {
+        ...namePlace,
+        value: namePlace.value.replace(/^([^,]+), *([^,]{4,}|[^,.JS]+)$/, '$2 $1').replace(/\s+/g, ' '),
+      },
+      displayNameSchema,
+      questions,
+    );
+    const email = checkedCell(
+      { ...emailPlace, value: emailPlace.value.replace(/^mailto:/i, '') },
+      emailSchema,
+      questions,
+    );
     const [phone, role] = [codeCell(row.place('phone'), phoneSchema, questions), roleIn(row, questions)];
-    const groups = [...new Set(row.text('groups').split(/[;,|\n]/).flatMap((group) => group.trim() || []).map(spelt))];
+    const groups = [
+      ...new Set(
+        row
+          .text('groups')
+          .split(/[;,|\n]/)
+          .flatMap((group) => group.trim() || [])
+          .map(spelt),
+      ),
+    ];
     const groupFault = newPersonSchema.shape.groups.safeParse(groups).error?.issues[0]?.message;
     if (groupFault) return questions.askToMend(row.place('groups'), groupFault);
     if (name === '') return questions.askToMend(namePlace, 'This row has no name.');
-    if (email === '') return questions.askToMend(emailPlace, 'Everyone needs an email address of their own, to sign in with.');
+    if (email === '')
+      return questions.askToMend(
+        emailPlace,
+        'Everyone needs an email address of their own, to sign in with.',
+      );
     if (name === null || email === null || phone === null || role === null) return null;
-    if (rowOfEmail.has(email)) return questions.askToMend(emailPlace, `Row ${rowOfEmail.get(email)} has this address too.`);
-    if (takenElsewhere.has(email)) return questions.askToMend(emailPlace, `${email} already has an account on this server.`);
+    if (rowOfEmail.has(email))
+      return questions.askToMend(emailPlace, `Row ${rowOfEmail.get(email)} has this address too.`);
+    if (takenElsewhere.has(email))
+      return questions.askToMend(emailPlace, `${email} already has an account on this server.`);
     rowOfEmail.set(email, row.number);
 
     let known = byEmail.get(email);
     const namesake = known ? null : findUnlisted(name).person;
     if (namesake) {
       const message = `${namesake.displayName} is already in the team, as ${namesake.email}.`;
-      const choices = [['same', 'Change their address'], ['other', 'Add another person']] as const;
-      const answer = questions.ask({ key: `namesake ${row.number}`, topic: 'namesake', place: emailPlace, message, choices: [...choices] });
+      const choices = [
+        ['same', 'Change their address'],
+        ['other', 'Add another person'],
+      ] as const;
+      const answer = questions.ask({
+        key: `namesake ${row.number}`,
+        topic: 'namesake',
+        place: emailPlace,
+        message,
+        choices: [...choices],
+      });
       if (!answer) return null;
       if (answer === 'same') known = namesake;
     }
@@ -99,9 +153,18 @@ function readEntries(rows: TableRow<PersonColumn>[], team: Person[], takenElsewh
       groups: groups.length > 0 ? groups : (known?.groups ?? []),
     };
     const changes = (Object.keys(SHOWN) as (keyof typeof SHOWN)[])
-      .map((field) => ({ field: SHOWN[field], from: [known?.[field]].flat().sort().join(', '), to: [person[field]].flat().sort().join(', ') }))
+      .map((field) => ({
+        field: SHOWN[field],
+        from: [known?.[field]].flat().sort().join(', '),
+        to: [person[field]].flat().sort().join(', '),
+      }))
       .filter(({ from, to }) => known && from !== to);
-    const facts = { row: row.number, when: person.role, title: person.displayName, detail: [email, ...person.groups].join(' · ') };
+    const facts = {
+      row: row.number,
+      when: person.role,
+      title: person.displayName,
+      detail: [email, ...person.groups].join(' · '),
+    };
     const shown =
       known?.state === 'deactivated'
         ? previewRow('skipped', { ...facts, detail: 'Has left the team' })
@@ -114,21 +177,40 @@ function readEntries(rows: TableRow<PersonColumn>[], team: Person[], takenElsewh
 async function emailsOfOtherTeams(db: Db, teamId: string, emails: string[]): Promise<Set<string>> {
   const taken = new Set<string>();
   for (const batch of inBatches(emails)) {
-    const users = db.selectFrom('users').select('email').where('email', 'in', batch).where('teamId', '!=', teamId);
+    const users = db
+      .selectFrom('users')
+      .select('email')
+      .where('email', 'in', batch)
+      .where('teamId', '!=', teamId);
     for (const { email } of await users.execute()) taken.add(email);
   }
   return taken;
 }
 
 /** Adds and updates people, matched by email. It invites nobody and removes nobody. */
-export async function importPeople(services: Services, viewer: Viewer, { bytes, choices, apply }: SheetUpload): Promise<ImportPreview> {
+export async function importPeople(
+  services: Services,
+  viewer: Viewer,
+  { bytes, choices, apply }: SheetUpload,
+): Promise<ImportPreview> {
   const { teamId } = viewer;
   const questions = new Questions(choices.answers);
   const table = await readTable(bytes, PEOPLE_LAYOUT, choices, questions);
   async function read(db: Db) {
-    const taken = await emailsOfOtherTeams(db, teamId, table.rows.map((row) => row.text('email').toLowerCase()));
+    const taken = await emailsOfOtherTeams(
+      db,
+      teamId,
+      table.rows.map((row) => row.text('email').toLowerCase()),
+    );
     const entries = readEntries(table.rows, await listPeople(services, db, teamId), taken, questions);
-    return { entries, preview: previewOf(table, entries.map(({ shown }) => shown), questions) };
+    return {
+      entries,
+      preview: previewOf(
+        table,
+        entries.map(({ shown }) => shown),
+        questions,
+      ),
+    };
   }
   if (!apply) return (await read(services.db)).preview;
 
@@ -137,7 +219,8 @@ export async function importPeople(services: Services, viewer: Viewer, { bytes, 
     requireReady(preview, choices);
     for (const { shown, person, knownId } of entries) {
       if (!knownId) await addPerson(services, trx, teamId, person);
-      else if (shown.outcome === 'changed') await editPerson(services, trx, await requireTeammate(trx, viewer, knownId), person);
+      else if (shown.outcome === 'changed')
+        await editPerson(services, trx, await requireTeammate(trx, viewer, knownId), person);
     }
     return { ...preview, applied: true };
   });

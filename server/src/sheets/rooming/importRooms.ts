@@ -36,7 +36,8 @@ interface Line extends AnchoredLine {
 function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Merged {
   const { table, plan, team, memory, questions, remove } = context;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
-  const nameOf = (userId: string | null): string => (userId ? (names.get(userId) ?? FORMER_MEMBER) : 'No guest yet');
+  const nameOf = (userId: string | null): string =>
+    userId ? (names.get(userId) ?? FORMER_MEMBER) : 'No guest yet';
   const before = new Map(plan.rooms.map((room) => [room.id, room]));
   const rooms = new Map(before);
   const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
@@ -46,12 +47,17 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
   let position = plan.rooms.reduce((next, room) => Math.max(next, room.position + 1), 0);
 
   /** Our own list coming back is compared with the list as it was sent, unless it has been imported since. */
-  function baseOf(memoryKey: string, { line, hotel }: Pick<Line, 'line' | 'hotel'>, asSent: Prints | undefined) {
+  function baseOf(
+    memoryKey: string,
+    { line, hotel }: Pick<Line, 'line' | 'hotel'>,
+    asSent: Prints | undefined,
+  ) {
     const remembered = memory.get(memoryKey);
     const isReply = !remembered || (line.key && remembered.$sentAt !== sent.get(hotel.id)?.sentAt);
     return isReply ? (asSent ?? remembered) : remembered;
   }
-  const stampOf = ({ line, hotel }: Line): Prints => (line.key ? { $sentAt: sent.get(hotel.id)?.sentAt ?? '' } : {});
+  const stampOf = ({ line, hotel }: Line): Prints =>
+    line.key ? { $sentAt: sent.get(hotel.id)?.sentAt ?? '' } : {};
 
   const seen = new Map<string, number>();
   const lines = matchStays(readRoomLines(context), context).map((matched): Line => {
@@ -60,7 +66,9 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
     seen.set(guestKey, (seen.get(guestKey) ?? 0) + 1);
     const memoryKey = `${guestKey} ${seen.get(guestKey)}`;
     const label = printOf(`:${line.key || line.roomNumber || line.confirmation}`);
-    const was = sentStays.get(line.userId ?? '')?.find(({ room, own }) => room.hotelId === hotel.id && (!line.nights || overlaps(own, line.nights)));
+    const was = sentStays
+      .get(line.userId ?? '')
+      ?.find(({ room, own }) => room.hotelId === hotel.id && (!line.nights || overlaps(own, line.nights)));
     const asSent = was && { ...printsOf({ room: was.room.id, ...was.own }), $roomId: was.room.id };
     const base: Prints | undefined = line.userId ? baseOf(memoryKey, matched, asSent) : undefined;
     const heldId = held?.room.hotelId === hotel.id ? held.room.id : undefined;
@@ -77,19 +85,32 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       ROOM_FIELDS.flatMap((field) => {
         const values = [...new Set(linesOfRoom.get(id)?.flatMap(({ line }) => line[field] || []))];
         const joined = values.join(' / ');
-        return values.length > 0 ? [[field, field === 'confirmation' && joined.length <= 60 ? joined : values[0]]] : [];
+        return values.length > 0
+          ? [[field, field === 'confirmation' && joined.length <= 60 ? joined : values[0]]]
+          : [];
       }),
     );
   }
 
   function withValues(room: PlanRoom, values: Partial<Record<RoomField, string>>): PlanRoom {
     const { beds, ...texts } = values;
-    return { ...room, ...texts, ...(beds && { beds: Number(beds) }), ...(texts.roomNumber && { numberFromGuest: false }) };
+    return {
+      ...room,
+      ...texts,
+      ...(beds && { beds: Number(beds) }),
+      ...(texts.roomNumber && { numberFromGuest: false }),
+    };
   }
 
   function roomFor(id: string, { hotel }: Line, { checkIn, checkOut }: Nights): PlanRoom {
     if (!hotels.has(hotel.id)) hotels.set(hotel.id, hotel);
-    return rooms.get(id) ?? withValues({ ...ROOM_DEFAULTS, id, hotelId: hotel.id, checkIn, checkOut, position: position++ }, saidOf(id));
+    return (
+      rooms.get(id) ??
+      withValues(
+        { ...ROOM_DEFAULTS, id, hotelId: hotel.id, checkIn, checkOut, position: position++ },
+        saidOf(id),
+      )
+    );
   }
 
   function takeOut(roomId: string, own: Occupancy): void {
@@ -108,11 +129,22 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       const [app, sheet] = [roomValues(room)[field], said[field]];
       if (!sheet) return [];
       const subject = `${roomName(room)}: ${labelOf(field)}`;
-      const difference = { key: `differs ${first.line.row.number} ${field}`, place: first.line.row.place(field), subject, inApp: app, inSheet: sheet };
-      return sheetWins({ base: base?.[field], app, sheet }, questions, () => difference) ? [{ field, from: app, to: sheet }] : [];
+      const difference = {
+        key: `differs ${first.line.row.number} ${field}`,
+        place: first.line.row.place(field),
+        subject,
+        inApp: app,
+        inSheet: sheet,
+      };
+      return sheetWins({ base: base?.[field], app, sheet }, questions, () => difference)
+        ? [{ field, from: app, to: sheet }]
+        : [];
     });
     rooms.set(id, withValues(room, Object.fromEntries(taken.map(({ field, to }) => [field, to]))));
-    roomChanges.set(id, taken.map((change) => ({ ...change, field: labelOf(change.field) })));
+    roomChanges.set(
+      id,
+      taken.map((change) => ({ ...change, field: labelOf(change.field) })),
+    );
   }
 
   const placed = new Map<string, Occupancy[]>();
@@ -120,7 +152,11 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
     const { line, hotel, held, base } = matched;
     const { row, userId } = line;
     const nights = line.nights ?? held?.own ?? before.get(sheetRoomId);
-    if (!nights) return questions.askToMend(row.place('checkIn'), `${nameOf(userId)} has no stay yet, so this row needs a check-in and a check-out.`);
+    if (!nights)
+      return questions.askToMend(
+        row.place('checkIn'),
+        `${nameOf(userId)} has no stay yet, so this row needs a check-in and a check-out.`,
+      );
     const wordsOf = (field: string, value: string): string => {
       if (!value || field !== 'room') return value && dateInWords(value);
       const room = rooms.get(value);
@@ -131,25 +167,46 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       const column = field === 'room' ? 'roomNumber' : field;
       const [inApp, inSheet] = [wordsOf(field, app), wordsOf(field, sheet)];
       const subject = `${nameOf(userId)}: ${labelOf(column)}`;
-      const difference = { key: `stay differs ${row.number} ${userId} ${field}`, place: row.place(column), subject, inApp, inSheet };
+      const difference = {
+        key: `stay differs ${row.number} ${userId} ${field}`,
+        place: row.place(column),
+        subject,
+        inApp,
+        inSheet,
+      };
       if (!sheetWins({ base: base?.[field], app, sheet }, questions, () => difference)) return app;
       if (app) changes.push({ field: field === 'room' ? 'Moves' : labelOf(field), from: inApp, to: inSheet });
       return sheet;
     };
     const roomId = userId ? settle('room', held?.room.id ?? '', sheetRoomId) : sheetRoomId;
-    const dateOf = (field: keyof Nights): string => (held ? settle(field, held.own[field], nights[field]) : nights[field]);
+    const dateOf = (field: keyof Nights): string =>
+      held ? settle(field, held.own[field], nights[field]) : nights[field];
     const own = { checkIn: dateOf('checkIn'), checkOut: dateOf('checkOut') };
-    if (own.checkOut <= own.checkIn) return questions.askToMend(row.place('checkOut'), 'With the date kept from the app, check-out would not be after check-in.');
+    if (own.checkOut <= own.checkIn)
+      return questions.askToMend(
+        row.place('checkOut'),
+        'With the date kept from the app, check-out would not be after check-in.',
+      );
     const facts = { row: row.number, when: nightsWords(own), title: nameOf(userId) };
     if (userId) {
       const prints = printsOf({ room: sheetRoomId, ...line.nights });
-      learnt.set(matched.memoryKey, { ...base, ...prints, $roomId: sheetRoomId, $label: matched.label, ...stampOf(matched) });
+      learnt.set(matched.memoryKey, {
+        ...base,
+        ...prints,
+        $roomId: sheetRoomId,
+        $label: matched.label,
+        ...stampOf(matched),
+      });
     }
     if (!roomId) return previewRow('unchanged', { ...facts, detail: 'Taken out in the app' });
 
     const isNew = userId ? !held : !before.has(roomId);
     rooms.set(roomId, roomFor(roomId, matched, own));
-    const isMoved = !held || held.room.id !== roomId || held.own.checkIn !== own.checkIn || held.own.checkOut !== own.checkOut;
+    const isMoved =
+      !held ||
+      held.room.id !== roomId ||
+      held.own.checkIn !== own.checkIn ||
+      held.own.checkOut !== own.checkOut;
     if (userId && isMoved) {
       if (held) takeOut(held.room.id, held.own);
       appendTo(placed, roomId, { userId, ...own });
@@ -160,13 +217,23 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       changes.push({ field: 'Address', from: '', to: line.address });
     }
     const { roomNumber, confirmation } = rooms.get(roomId) ?? ROOM_DEFAULTS;
-    const detail = [hotel.name, roomNumber ? `Room ${roomNumber}` : 'No number yet', confirmation].filter(Boolean).join(' · ');
-    return previewRow(isNew ? 'new' : changes.length > 0 ? 'changed' : 'unchanged', { ...facts, detail, changes });
+    const detail = [hotel.name, roomNumber ? `Room ${roomNumber}` : 'No number yet', confirmation]
+      .filter(Boolean)
+      .join(' · ');
+    return previewRow(isNew ? 'new' : changes.length > 0 ? 'changed' : 'unchanged', {
+      ...facts,
+      detail,
+      changes,
+    });
   }
-  const rows = lines.flatMap((line) => (roomOf.has(line) ? (mergeLine(line, roomOf.get(line) ?? '') ?? []) : []));
+  const rows = lines.flatMap((line) =>
+    roomOf.has(line) ? (mergeLine(line, roomOf.get(line) ?? '') ?? []) : [],
+  );
 
   // A reply of numbers alone, or a list of changes, is not a whole list: nobody is gone from it.
-  const listed = new Set(table.has('checkIn') && !table.has('status') && isWhole ? lines.map(({ hotel }) => hotel.id) : []);
+  const listed = new Set(
+    table.has('checkIn') && !table.has('status') && isWhole ? lines.map(({ hotel }) => hotel.id) : [],
+  );
   const spokenOf = new Set(lines.map(({ held }) => held?.own));
   for (const room of plan.rooms.filter(({ hotelId }) => listed.has(hotelId))) {
     const hotelName = hotels.get(room.hotelId)?.name ?? '';
@@ -174,7 +241,14 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       const memoryKey = `stay ${own.userId} ${printOf(bareWord(hotelName))} 1`;
       if (spokenOf.has(own) || !memory.has(memoryKey)) continue;
       const id = `${room.id} ${own.userId} ${own.checkIn}`;
-      rows.push(previewRow('gone', { id, when: nightsWords(own), title: nameOf(own.userId), detail: `${hotelName} · ${roomName(room)}` }));
+      rows.push(
+        previewRow('gone', {
+          id,
+          when: nightsWords(own),
+          title: nameOf(own.userId),
+          detail: `${hotelName} · ${roomName(room)}`,
+        }),
+      );
       if (!remove.has(id)) continue;
       takeOut(room.id, own);
       if (!learnt.has(memoryKey)) learnt.set(memoryKey, null);

@@ -12,12 +12,19 @@ const columns = {
   },
   ...NAME_COLUMNS,
   email: { label: 'Email', headings: 'email emailaddress guestemail' },
-  checkIn: { label: 'Check-in', headings: 'checkin checkindate arrival arrivaldate arrive arrives arr datein in from' },
-  checkOut: { label: 'Check-out', headings: 'checkout checkoutdate departure departuredate depart departs dep dateout out to until' },
+  checkIn: {
+    label: 'Check-in',
+    headings: 'checkin checkindate arrival arrivaldate arrive arrives arr datein in from',
+  },
+  checkOut: {
+    label: 'Check-out',
+    headings: 'checkout checkoutdate departure departuredate depart departs dep dateout out to until',
+  },
   nights: { label: 'Nights', headings: 'nights noofnights numberofnights' },
   confirmation: {
     label: 'Confirmation',
-    headings: 'confirmation confirmationnumber confirmationno confirmationcode conf confno reservation reservationnumber reservationno bookingreference bookingref bookingnumber reference ref',
+    headings:
+      'confirmation confirmationnumber confirmationno confirmationcode conf confno reservation reservationnumber reservationno bookingreference bookingref bookingnumber reference ref',
   },
   roomType: { label: 'Room type', headings: 'roomtype type category' },
   beds: { label: 'Beds', headings: 'beds' },
@@ -29,5 +36,8 @@ export type RoomColumn = keyof typeof columns;
 
 export const ROOM_LAYOUT: Layout<RoomColumn> = {
   columns,
-  needs: [['name', 'lastName', 'email'], ['roomNumber', 'confirmation', 'checkIn']],
+  needs: [
+    ['name', 'lastName', 'email'],
+    ['roomNumber', 'confirmation', 'checkIn'],
+  ],
 };

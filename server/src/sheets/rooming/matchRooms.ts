@@ -17,7 +17,11 @@ function grouped<Line>(lines: Line[], keyOf: (line: Line) => string): Map<string
 }
 
 /** The id of each line's room, which is a fresh one for a room that the plan does not have. */
-export function matchRooms<Line extends AnchoredLine>(lines: Line[], rooms: PlanRoom[], questions: Questions): Map<Line, string> {
+export function matchRooms<Line extends AnchoredLine>(
+  lines: Line[],
+  rooms: PlanRoom[],
+  questions: Questions,
+): Map<Line, string> {
   const roomOf = new Map<Line, string>();
   const claimed = new Set<string>();
   const byKey = new Map(rooms.map((room) => [`${room.hotelId} ${roomKey(room.id)}`, room.id]));
@@ -32,14 +36,18 @@ export function matchRooms<Line extends AnchoredLine>(lines: Line[], rooms: Plan
     }
   };
 
-  const numbered = grouped(lines.filter(({ line }) => line.roomNumber), ({ hotel, line }) => `${hotel.id} ${line.roomNumber}`);
+  const numbered = grouped(
+    lines.filter(({ line }) => line.roomNumber),
+    ({ hotel, line }) => `${hotel.id} ${line.roomNumber}`,
+  );
   const theirOwn = (group: Line[]) => group.map(knownId).find((id) => id && !claimed.has(id));
   const staysPut = new Set([...numbered.values()].flat().map(knownId));
   // In turn: a room that keeps its number, a move to a room that the sheet leaves alone, a new number, a new room.
   const rules: ((group: Line[], withNumber: string | undefined) => string | false | undefined)[] = [
     (group, withNumber) => group.some((line) => knownId(line) === withNumber) && withNumber,
-    (group, withNumber) => !staysPut.has(withNumber) && !group.some((line) => byKey.has(keyOf(line))) && withNumber,
-    (group, withNumber) => !(withNumber && claimed.has(withNumber)) && theirOwn(group),
+    (group, withNumber) =>
+      !staysPut.has(withNumber) && !group.some((line) => byKey.has(keyOf(line))) && withNumber,
+    theirOwn,
     (_, withNumber) => (withNumber && !claimed.has(withNumber) ? withNumber : randomUUID()),
   ];
   for (const rule of rules) {
@@ -50,8 +58,12 @@ export function matchRooms<Line extends AnchoredLine>(lines: Line[], rooms: Plan
   }
 
   const unnumbered = lines.filter((line) => !roomOf.has(line));
-  const sharing = ({ hotel, line }: Line): string => `${hotel.id} ${line.key || line.confirmation || `row ${line.row.number}`}`;
-  const spare = grouped(rooms.filter((room) => !room.roomNumber && room.occupants.length === 0), (room) => `${room.hotelId} ${room.checkIn} ${room.checkOut}`);
+  const sharing = ({ hotel, line }: Line): string =>
+    `${hotel.id} ${line.key || line.confirmation || `row ${line.row.number}`}`;
+  const spare = grouped(
+    rooms.filter((room) => !room.roomNumber && room.occupants.length === 0),
+    (room) => `${room.hotelId} ${room.checkIn} ${room.checkOut}`,
+  );
   for (const line of unnumbered) {
     const id = knownId(line);
     if (id) settle([line], id);
@@ -66,11 +78,15 @@ export function matchRooms<Line extends AnchoredLine>(lines: Line[], rooms: Plan
           key: `share ${first.line.confirmation}`,
           place: first.line.row.place('confirmation'),
           message: `${group.length} guests have the confirmation ${quoted(first.line.confirmation)} and no room number.`,
-          choices: [['apart', 'Each row is a room'], ['together', 'They share one room']],
+          choices: [
+            ['apart', 'Each row is a room'],
+            ['together', 'They share one room'],
+          ],
         })
       : 'together';
     if (answer === null) continue;
-    const joined = answer === 'together' && (byKey.get(key) ?? group.map((line) => roomOf.get(line)).find(Boolean));
+    const joined =
+      answer === 'together' && (byKey.get(key) ?? group.map((line) => roomOf.get(line)).find(Boolean));
     for (const together of answer === 'together' ? [byRow.flat()] : byRow) {
       const { hotel, line } = together[0] ?? first;
       const held = spare.get(`${hotel.id} ${line.nights?.checkIn} ${line.nights?.checkOut}`);

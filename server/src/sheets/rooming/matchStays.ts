@@ -43,10 +43,15 @@ export function matchStays(lines: RoomLine[], { plan, questions }: ImportContext
     const keyed = byId.get(roomByKey.get(key)?.hotelId ?? '');
     const known = keyed && bareWord(keyed.name) === word ? keyed : byName.get(word);
     if (known) return known;
-    const alike = plan.hotels.filter((hotel) => bareWord(hotel.name).includes(word) || word.includes(bareWord(hotel.name)));
+    const alike = plan.hotels.filter(
+      (hotel) => bareWord(hotel.name).includes(word) || word.includes(bareWord(hotel.name)),
+    );
     const choices = [...choicesOf(alike), ['new', 'A new hotel'] as const];
     const message = `Which hotel is ${quoted(name)}?`;
-    const answer = alike.length > 0 ? questions.ask({ key: `hotel ${word}`, place: row.place('hotel'), message, choices }) : 'new';
+    const answer =
+      alike.length > 0
+        ? questions.ask({ key: `hotel ${word}`, place: row.place('hotel'), message, choices })
+        : 'new';
     if (answer === null) return null;
     const hotel = byId.get(answer) ?? { ...HOTEL_DEFAULTS, id: randomUUID(), name, address };
     byName.set(word, hotel);
@@ -55,15 +60,26 @@ export function matchStays(lines: RoomLine[], { plan, questions }: ImportContext
 
   function askForHotel({ row }: RoomLine): PlanHotel | null {
     const place = row.place('hotel');
-    if (plan.hotels.length === 0) return questions.askToMend(place, 'This row names no hotel, and the weekend has none yet.');
+    if (plan.hotels.length === 0)
+      return questions.askToMend(place, 'This row names no hotel, and the weekend has none yet.');
     if (plan.hotels.length === 1 && !place.cell) return plan.hotels[0] ?? null;
-    const asking = { key: `hotel of ${row.number}`, topic: 'hotel', place, message: 'Which hotel is this row in?' };
+    const asking = {
+      key: `hotel of ${row.number}`,
+      topic: 'hotel',
+      place,
+      message: 'Which hotel is this row in?',
+    };
     return byId.get(questions.ask({ ...asking, choices: choicesOf(plan.hotels) }) ?? '') ?? null;
   }
 
-  function heldBy({ userId, nights, key, roomNumber, row }: RoomLine, hotel?: PlanHotel): Stay | undefined | null {
+  function heldBy(
+    { userId, nights, key, roomNumber, row }: RoomLine,
+    hotel?: PlanHotel,
+  ): Stay | undefined | null {
     let options = (stays.get(userId ?? '') ?? []).filter(
-      (stay) => !claimed.has(stay) && (!hotel || stay.room.hotelId === hotel.id || (nights && overlaps(stay.own, nights))),
+      (stay) =>
+        !claimed.has(stay) &&
+        (!hotel || stay.room.hotelId === hotel.id || (nights && overlaps(stay.own, nights))),
     );
     for (const fits of [
       ({ room }: Stay) => room.hotelId === hotel?.id,
@@ -77,14 +93,21 @@ export function matchStays(lines: RoomLine[], { plan, questions }: ImportContext
       key: `stay ${row.number} ${userId}`,
       place: row.place('name'),
       message: 'This guest has more than one stay. Which is this row about?',
-      choices: options.map(({ room, own }, index) => [String(index), `${byId.get(room.hotelId)?.name}, ${nightsWords(own)}`]),
+      choices: options.map(({ room, own }, index) => [
+        String(index),
+        `${byId.get(room.hotelId)?.name}, ${nightsWords(own)}`,
+      ]),
     });
     return answer === null ? null : options[Number(answer)];
   }
 
   const named = lines.map((line) => ({ line, hotel: line.hotel ? namedHotel(line) : undefined }));
   const isInPlace = ({ line: { userId, nights }, hotel }: (typeof named)[number]): number =>
-    Number(stays.get(userId ?? '')?.some(({ room, own }) => room.hotelId === hotel?.id && (!nights || overlaps(own, nights))) ?? false);
+    Number(
+      stays
+        .get(userId ?? '')
+        ?.some(({ room, own }) => room.hotelId === hotel?.id && (!nights || overlaps(own, nights))) ?? false,
+    );
   // A guest's line for the stay that they have comes before their line for another.
   return named
     .sort((a, b) => isInPlace(b) - isInPlace(a))
@@ -92,7 +115,8 @@ export function matchStays(lines: RoomLine[], { plan, questions }: ImportContext
       const held = stated === null ? null : heldBy(line, stated);
       if (held === null) return [];
       if (held) claimed.add(held);
-      const hotel = stated ?? byId.get((held?.room ?? roomByKey.get(line.key))?.hotelId ?? '') ?? askForHotel(line);
+      const hotel =
+        stated ?? byId.get((held?.room ?? roomByKey.get(line.key))?.hotelId ?? '') ?? askForHotel(line);
       return hotel ? [{ line, hotel, held }] : [];
     })
     .sort((a, b) => a.line.row.number - b.line.row.number);

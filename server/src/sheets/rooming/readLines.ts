@@ -26,29 +26,43 @@ export interface RoomLine extends Record<RoomField | 'hotel' | 'address' | 'key'
 
 export function readRoomLines({ table, plan, team, questions }: ImportContext<RoomColumn>): RoomLine[] {
   const readPeople = peopleReader(team, partyOf(plan), questions);
-  const datesIn = (field: RoomColumn) => dateColumn(table.rows.map((row) => row.text(field)), plan.weekend, questions);
+  const datesIn = (field: RoomColumn) =>
+    dateColumn(
+      table.rows.map((row) => row.text(field)),
+      plan.weekend,
+      questions,
+    );
   const [readCheckIn, readCheckOut] = [datesIn('checkIn'), datesIn('checkOut')];
 
   /** Null when the row gives none, and undefined while a question is open. */
   function nightsOf(row: TableRow<RoomColumn>): Nights | null | undefined {
     if (!row.text('checkIn') && !row.text('checkOut')) return null;
     const checkIn = readCheckIn(row.place('checkIn'));
-    const count = !row.text('checkOut') && /^\d\d?$/.test(row.text('nights')) ? Number(row.text('nights')) : null;
-    const checkOut = count === null ? readCheckOut(row.place('checkOut')) : checkIn && addDays(checkIn, count);
+    const count =
+      !row.text('checkOut') && /^\d\d?$/.test(row.text('nights')) ? Number(row.text('nights')) : null;
+    const checkOut =
+      count === null ? readCheckOut(row.place('checkOut')) : checkIn && addDays(checkIn, count);
     if (!checkIn || !checkOut) return undefined;
     try {
       checkNights({ checkIn, checkOut });
       return { checkIn, checkOut };
     } catch (error) {
       if (!(error instanceof FieldError)) throw error;
-      return questions.askToMend(row.place(count === null ? 'checkOut' : 'nights'), error.message) ?? undefined;
+      return (
+        questions.askToMend(row.place(count === null ? 'checkOut' : 'nights'), error.message) ?? undefined
+      );
     }
   }
 
   function readRow(row: TableRow<RoomColumn>): RoomLine[] {
-    const given = (field: RoomColumn) => ({ ...row.place(field), value: row.text(field).replace(NOT_YET, '') });
+    const given = (field: RoomColumn) => ({
+      ...row.place(field),
+      value: row.text(field).replace(NOT_YET, ''),
+    });
     const name = nameIn(row);
-    const guests = readPeople(name.value ? { ...name, value: name.value.replace(NOT_YET, '') } : row.place('email'));
+    const guests = readPeople(
+      name.value ? { ...name, value: name.value.replace(NOT_YET, '') } : row.place('email'),
+    );
     const nights = nightsOf(row);
     const texts = {
       hotel: checkedCell(given('hotel'), hotelFieldsSchema.shape.name, questions),
@@ -56,7 +70,9 @@ export function readRoomLines({ table, plan, team, questions }: ImportContext<Ro
       roomNumber: codeCell(given('roomNumber'), roomFieldsSchema.shape.roomNumber, questions),
       confirmation: codeCell(given('confirmation'), roomFieldsSchema.shape.confirmation, questions),
       roomType: checkedCell(given('roomType'), roomFieldsSchema.shape.roomType, questions),
-      beds: /^([1-9]|1\d|20)?$/.test(row.text('beds')) ? row.text('beds') : questions.askToMend(row.place('beds'), 'Enter from 1 to 20 beds.'),
+      beds: /^([1-9]|1\d|20)?$/.test(row.text('beds'))
+        ? row.text('beds')
+        : questions.askToMend(row.place('beds'), 'Enter from 1 to 20 beds.'),
       key: row.text('key').toUpperCase(),
     };
     if (!guests || nights === undefined || Object.values(texts).includes(null)) return [];

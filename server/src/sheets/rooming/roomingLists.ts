@@ -9,7 +9,17 @@ import { dateInWords } from '@crew-travel/contract/time';
 import type { OutgoingSheet } from '../files/sendSheet';
 import { roomKey, type SentList } from './sentLists';
 
-const HEADINGS = ['Hotel', 'Room key', 'Room', 'Room type', 'Guest', 'Check-in', 'Check-out', 'Nights', 'Confirmation'];
+const HEADINGS = [
+  'Hotel',
+  'Room key',
+  'Room',
+  'Room type',
+  'Guest',
+  'Check-in',
+  'Check-out',
+  'Nights',
+  'Confirmation',
+];
 
 /** A line of a rooming list: a guest, or a room that is held with nobody in it yet. */
 interface Line extends Nights {
@@ -23,7 +33,8 @@ export interface RoomingState {
   sent: Map<string, SentList>;
 }
 
-export const nightsWords = ({ checkIn, checkOut }: Nights): string => `${dateInWords(checkIn)} to ${dateInWords(checkOut)}`;
+export const nightsWords = ({ checkIn, checkOut }: Nights): string =>
+  `${dateInWords(checkIn)} to ${dateInWords(checkOut)}`;
 
 export function roomsOf({ rooms }: Plan, hotelId: string): PlanRoom[] {
   return rooms.filter((room) => room.hotelId === hotelId).sort((a, b) => a.position - b.position);
@@ -38,7 +49,8 @@ function linesOf(rooms: PlanRoom[]): Line[] {
 }
 
 /** Numbers and confirmations are left out: the hotel gave them. */
-const factsOf = ({ room, userId, checkIn, checkOut }: Line): string => [room.id, room.roomType, userId, checkIn, checkOut].join(' ');
+const factsOf = ({ room, userId, checkIn, checkOut }: Line): string =>
+  [room.id, room.roomType, userId, checkIn, checkOut].join(' ');
 
 export function listDigest(rooms: PlanRoom[]): string {
   return hash('sha1', linesOf(rooms).map(factsOf).sort().join('\n'), 'base64url');
@@ -58,7 +70,9 @@ function changesSince(sent: PlanRoom[], rooms: PlanRoom[]): { change: string; li
     return { change: was.room.id === line.room.id ? 'Changed' : 'Moved', line, was };
   });
   const standing = new Set(rooms.map(({ id }) => id));
-  const cancelled = [...dropped.values()].flat().filter(({ userId, room }) => userId || !standing.has(room.id));
+  const cancelled = [...dropped.values()]
+    .flat()
+    .filter(({ userId, room }) => userId || !standing.has(room.id));
   return [...changes, ...cancelled.map((line) => ({ change: 'Cancelled', line }))];
 }
 
@@ -68,7 +82,9 @@ function guestNames(team: Person[]): (line: Line) => string {
 }
 
 function lineWords(line: Line): string {
-  return [line.room.roomNumber ?? roomKey(line.room.id), line.room.roomType, nightsWords(line)].filter(Boolean).join(', ');
+  return [line.room.roomNumber ?? roomKey(line.room.id), line.room.roomType, nightsWords(line)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function roomingLists({ plan, team, sent }: RoomingState): RoomingList[] {
@@ -93,13 +109,27 @@ export function roomingLists({ plan, team, sent }: RoomingState): RoomingList[] 
 }
 
 /** Only what a hotel needs: no email, phone, flight or mark of the office's. */
-export function roomingSheet({ plan, team, sent }: RoomingState, hotels: PlanHotel[], onlyChanges: boolean): OutgoingSheet {
+export function roomingSheet(
+  { plan, team, sent }: RoomingState,
+  hotels: PlanHotel[],
+  onlyChanges: boolean,
+): OutgoingSheet {
   const guestOf = guestNames(team);
   const rows = hotels.flatMap(({ id, name }) => {
     const cellsOf = (line: Line): string[] => {
       const { room, checkIn, checkOut } = line;
       const nights = String(nightCount(line));
-      return [name, roomKey(room.id), room.roomNumber ?? '', room.roomType, guestOf(line), checkIn, checkOut, nights, room.confirmation];
+      return [
+        name,
+        roomKey(room.id),
+        room.roomNumber ?? '',
+        room.roomType,
+        guestOf(line),
+        checkIn,
+        checkOut,
+        nights,
+        room.confirmation,
+      ];
     };
     if (!onlyChanges) return linesOf(roomsOf(plan, id)).map(cellsOf);
     return changesSince(sent.get(id)?.rooms ?? [], roomsOf(plan, id)).map(({ change, line, was }) => [
@@ -109,6 +139,10 @@ export function roomingSheet({ plan, team, sent }: RoomingState, hotels: PlanHot
     ]);
   });
   return onlyChanges
-    ? { name: `${plan.weekend.name} rooming changes`, tab: 'Changes', rows: [['Change', ...HEADINGS, 'Was'], ...rows] }
+    ? {
+        name: `${plan.weekend.name} rooming changes`,
+        tab: 'Changes',
+        rows: [['Change', ...HEADINGS, 'Was'], ...rows],
+      }
     : { name: `${plan.weekend.name} rooming list`, tab: 'Rooming list', rows: [HEADINGS, ...rows] };
 }

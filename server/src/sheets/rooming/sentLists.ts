@@ -21,11 +21,22 @@ export function roomKey(roomId: string): string {
 }
 
 export async function sentLists(db: Db, weekendId: string): Promise<Map<string, SentList>> {
-  const lists = await db.selectFrom('sentRoomingLists').selectAll().where('weekendId', '=', weekendId).execute();
-  return new Map(lists.map(({ hotelId, sentAt, rooms }) => [hotelId, { sentAt, rooms: JSON.parse(rooms) as PlanRoom[] }]));
+  const lists = await db
+    .selectFrom('sentRoomingLists')
+    .selectAll()
+    .where('weekendId', '=', weekendId)
+    .execute();
+  return new Map(
+    lists.map(({ hotelId, sentAt, rooms }) => [hotelId, { sentAt, rooms: JSON.parse(rooms) as PlanRoom[] }]),
+  );
 }
 
-export async function recordSent(trx: Trx, weekendId: string, hotelId: string, { sentAt, rooms }: SentList): Promise<void> {
+export async function recordSent(
+  trx: Trx,
+  weekendId: string,
+  hotelId: string,
+  { sentAt, rooms }: SentList,
+): Promise<void> {
   const list = { sentAt, rooms: JSON.stringify(rooms) };
   await trx
     .insertInto('sentRoomingLists')
