@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fileForm } from '../testing/apiClient';
 import { samplePdf } from '../testing/testFiles';
 import { startTestServer } from '../testing/testServer';
-import { newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
+import { editPlan, newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
 
 // The limits of docs/operator.md, with its figures written out, so that the two cannot drift apart unnoticed.
 
@@ -102,4 +102,37 @@ test('an account has 3,000 requests a minute, which costs its neighbours at the 
   }
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(3000);
   expect((await office.send('GET', '/me')).status).toBe(200);
+}, 120_000);
+
+test('a sheet may have 5 MB and 20,000 rows', async () => {
+  const preview = (text) => office.send('POST', '/people/import', fileForm(text, 'crew.csv'));
+  const rows = (count) =>
+    ['Name,Email', ...Array.from({ length: count }, (_, n) => `P ${n},p${n}@team.example`)].join('\n');
+  expect((await preview('x'.repeat(5 * MB + 1))).status).toBe(413);
+  expect((await preview(rows(20_000))).status).toBe(200);
+  const { status, body } = await preview(rows(20_100));
+  expect([400, 413]).toContain(status);
+  expect(body.message).toMatch(/20,?000/);
+}, 120_000);
+
+test('a weekend may have 25,000 records', async () => {
+  const { id } = await newWeekend(office);
+  await newItem(office, id);
+  const fill = editPlan(office, id, (plan) => ({
+    ...plan,
+    items: [
+      ...plan.items,
+      ...Array.from({ length: 25_000 }, (_, n) => ({ ...plan.items[0], id: `item${n}` })),
+    ],
+  }));
+  await expect(fill).rejects.toThrow(/gave 4(00|13).*25,?000/);
+  expect(await office.get(`/weekends/${id}/itinerary`)).toHaveLength(1);
+}, 120_000);
+
+test('an address has 1,000 sign-ins in 15 minutes', async () => {
+  const guess = (email) => server.nobody.send('POST', '/auth/login', { email, password: 'a wrong guess' });
+  server.passTime(15 * MINUTE_MS);
+  for (let attempt = 0; attempt < 999; attempt++) await guess('one@team.example');
+  expect((await guess('two@team.example')).status).toBe(401);
+  expect((await guess('three@team.example')).status).toBe(429);
 }, 120_000);
