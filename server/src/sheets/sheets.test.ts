@@ -84,6 +84,7 @@ describe('reading a plan', () => {
     '01/07/2027;9:00;8:55;Flight;Out ;BA 0389;bru;lhr;FERRAN/ZOE MS, WROBELSKA/LUCJA MS',
     '02/07/2027;06.20;;Call Time;Lobby;;;;Varga, Ilka',
     '04/07/2027;7:00 pm;1:00 am;Other;Pack down;;;;Varga, Imre, Ferrán, Zoë',
+    '-----;;;',
     '05/07/2027;2135;1740 +1;Flight;On;ba011;LHR;SIN;Varga Ilka',
   ].join('\r\n');
 

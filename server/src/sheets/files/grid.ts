@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@crew-travel/contract/sheetLimits';
 import { Refusal } from '../../platform/refusal';
 
@@ -33,7 +34,7 @@ export function tooManyColumns(): Refusal {
 /** Drops the differences that nobody can see in a cell. */
 export function tidyText(text: string): string {
   if (/^[ -~]*$/.test(text)) return text.trim();
-  return text
+  return stripVTControlCharacters(text)
     .replace(/\r\n?/g, '\n')
     .replace(/[\u00a0\u2007\u202f]/g, ' ')
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\u200b\u200e\u202a-\u202e\ufeff\ufffe\uffff]/gu, '')

@@ -7,6 +7,8 @@ import { isWorkbook, readWorkbook } from '../files/readWorkbook';
 import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
 import { quoted, type Place, type Questions } from './questions';
 
+/** A row that only draws a line. */
+const RULE = /^[-=_*`~]+$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
 
 export interface TableRow<Field extends string> {
@@ -29,7 +31,9 @@ function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid
   const headings = rows[index]?.cells ?? [];
   const fields = recogniseColumns(layout, headings, rowsBelow(rows, index));
   const repeated = headings.join('\t');
-  const body = rows.slice(index + 1).filter(({ cells }) => cells.join('\t') !== repeated);
+  const body = rows
+    .slice(index + 1)
+    .filter(({ cells }) => cells.join('\t') !== repeated && !RULE.test(cells.join('')));
   return { tab, rating, headings, fields, body };
 }
 

@@ -149,7 +149,12 @@ export function readItemRows(
     }
     if (said.title === '') said.title = said.flightIata ? flightTitle(said as Values<ItemField>) : route;
     if (said.title === '' || (said.title === undefined && !said.flightIata)) {
-      return questions.askToMend(row.place('title'), 'This row has no title.');
+      return questions.askToMend(
+        row.place('title'),
+        table.has('title')
+          ? 'This row has no title.'
+          : 'No column is headed “Title”, and this row is no flight.',
+      );
     }
     return { row, said: said as Values<ItemField>, times };
   }

@@ -155,7 +155,7 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
     if (!nights)
       return questions.askToMend(
         row.place('checkIn'),
-        `${nameOf(userId)} has no stay yet, so this row needs a check-in and a check-out.`,
+        `${userId ? `${nameOf(userId)} has no stay yet` : 'This room is new'}, so the row needs a check-in and a check-out.`,
       );
     const wordsOf = (field: string, value: string): string => {
       if (!value || field !== 'room') return value && dateInWords(value);
