@@ -1,6 +1,8 @@
+import type { Room } from '@crew-travel/contract/roomInput';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, LAPTOP, newMember, newWeekend, PHONE, screenshot, test } from './support';
 import { addCrew, flyToSilverstone, weekendWithFlights } from './support/rooming';
+import { importCells } from './support/sheets';
 
 const INN = {
   hotelName: 'The Paddock Inn',
@@ -122,6 +124,29 @@ test.describe('on a laptop', () => {
       await expect(page.getByText('Everyone has one')).toBeVisible();
     });
 
+    const rooms: Room[] = await office.get(`${path}/rooms`);
+    const numberOf = (room: Room) => `0${700 + rooms.indexOf(room)}`;
+    await test.step("the hotels' numbers are pasted in", async () => {
+      const names = new Map([ilka, zoe, ...crew].map(({ id, displayName }) => [id, displayName]));
+      const reply = rooms.flatMap((room, index) =>
+        room.occupantIds.map((id) => [
+          names.get(id)!.split(' ').reverse().join(', '),
+          numberOf(room),
+          `12E${300 + index}`,
+        ]),
+      );
+      await press(page, 'Import');
+      await importCells(
+        page,
+        [['Guest', 'Room', 'Confirmation'], ...reply].map((row) => row.join('\t')).join('\n'),
+      );
+      await expect(roomRow(page, 'Room 0700')).toContainText('12E300');
+      await screenshot(page, 'rooming-desk');
+      expect(await office.get(`${path}/rooms`)).toMatchObject(
+        rooms.map((room) => ({ id: room.id, roomNumber: numberOf(room), occupants: room.occupants })),
+      );
+    });
+
     await test.step('a crew member has it after an offline restart', async () => {
       const phone = await newDevice(PHONE);
       await phone.signIn(ilka, `${path}/room`);
@@ -129,7 +154,11 @@ test.describe('on a laptop', () => {
       await phone.goOffline();
       await phone.restart();
       await expect(phone.page.getByRole('status').getByText(/^Offline/)).toBeVisible();
-      await expect(phone.page.getByTestId('stay')).toContainText(/Zoë Ferrán.*4 nights/);
+      const stay = phone.page.getByTestId('stay');
+      await expect(stay).toContainText(
+        numberOf(rooms.find(({ occupantIds }) => occupantIds.includes(ilka.id))!),
+      );
+      await expect(stay).toContainText(/Zoë Ferrán.*4 nights/);
     });
   });
 
