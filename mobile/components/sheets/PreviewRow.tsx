@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, StatusChip } from '@/components/core';
 import { useIsWide } from '@/hooks/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/sheets/importWords';
-import { space } from '@/theme';
+import { measure, space } from '@/theme';
 
 const TONES = {
   new: 'green',
@@ -67,7 +67,7 @@ export function PreviewRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
   dense: { paddingVertical: space.sm },
-  place: { minWidth: 28, alignItems: 'center' },
+  place: { minWidth: measure.touch, alignItems: 'center' },
   fill: { flex: 1 },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   when: { width: 190 },

@@ -31,7 +31,7 @@ export function SourceStep({
         <ListRow
           icon="document-attach"
           title="Choose a file"
-          detail={reading ? 'Reading…' : '.xlsx or CSV, up to 5 MB and 20,000 rows'}
+          detail={reading ? 'Reading…' : '.xlsx or CSV, up to 5 MB'}
           accessibilityLabel="Choose a file"
           onPress={onChooseFile}
         />
