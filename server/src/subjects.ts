@@ -12,6 +12,7 @@ import { addPeople } from './people/routes';
 import { addPlan } from './plan/routes';
 import type { Api } from './platform/api';
 import type { Services } from './platform/services';
+import { addReadiness } from './readiness/routes';
 import { addRooms } from './rooms/routes';
 import { addSheets } from './sheets/routes';
 import { addWeekends } from './weekends/routes';
@@ -22,6 +23,7 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addPeople,
   addWeekends,
   addPlan,
+  addReadiness,
   addNotifications,
   addFlights,
   addCalendar,

@@ -1,6 +1,23 @@
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { EmptyState, ScreenFrame } from '@/components/core';
+import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
+import { DeletionCard } from '@/components/people/DeletionCard';
+import { ReadGate } from '@/components/readiness/ReadGate';
+import { useDeletions } from '@/hooks/api/useTeam';
 
 export default function OfficeDeletionsScreen(): ReactElement {
-  return <ScreenFrame title="Deletions" />;
+  const deletions = useDeletions();
+  return (
+    <ScreenFrame label="Office" title="Deletion requests" banner={<OfflineEditsNotice />}>
+      <ReadGate read={deletions}>
+        {(pending) =>
+          pending.length === 0 ? (
+            <EmptyState icon="trash" title="No requests" message="Anyone can ask in Settings for their data to be deleted. It is done within 30 days." />
+          ) : (
+            pending.map((deletion) => <DeletionCard key={deletion.userId} deletion={deletion} />)
+          )
+        }
+      </ReadGate>
+    </ScreenFrame>
+  );
 }

@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '@/components/core';
+import { PlanFrame } from '@/components/office/PlanFrame';
+import { SwapForm } from '@/components/weekendTools/SwapForm';
 
-export default function OfficeSwapScreen(_props: StaticScreenProps<{ weekendId: string }>): ReactElement {
-  return <ScreenFrame title="Swap" />;
+export default function OfficeSwapScreen({ route }: StaticScreenProps<{ weekendId: string; personId?: string }>): ReactElement {
+const { weekendId, personId } = route.params; return (<PlanFrame weekendId={weekendId} title="Swap a person">{(office) => <SwapForm office={office} personId={personId} />}</PlanFrame>);
 }

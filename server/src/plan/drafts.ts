@@ -122,7 +122,7 @@ export async function replaceDraft(
 }
 
 function summaryOf(steps: ChangeSet[]): string {
-  const named = steps.slice(0, 3).map(({ summary }) => summary.slice(0, 90));
+  const named = steps.slice(0, 3).map(({ summary }) => [...summary].slice(0, 90).join(''));
   return named.join('; ') + (steps.length > named.length ? `; and ${steps.length - named.length} more` : '');
 }
 

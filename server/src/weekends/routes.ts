@@ -3,6 +3,7 @@ import {
   airportSchema,
   listedWeekendSchema,
   newWeekendSchema,
+  weekendCopySchema,
   weekendEditSchema,
   weekendSchema,
 } from '@crew-travel/contract/weekends';
@@ -12,6 +13,7 @@ import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sendTagged, taggedAnswer } from '../platform/taggedAnswer';
 import { searchAirports } from './airports';
+import { copyWeekend } from './weekendCopy';
 import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
 
 export function addWeekends(api: Api, services: Services): void {
@@ -72,6 +74,12 @@ export function addWeekends(api: Api, services: Services): void {
       return DONE;
     },
   );
+
+  api.post('/weekends/:id/copy', { config, schema: { summary: 'Copy a weekend into a draft', params, body: weekendCopySchema, response: { 201: weekendSchema } } },
+    ({ viewer, params: { id }, body }, reply) => {
+      reply.code(201);
+      return inTransaction(db, (trx) => copyWeekend(services, trx, viewer, id, body));
+    });
 
   api.get(
     '/airports',

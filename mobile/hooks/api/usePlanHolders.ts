@@ -1,0 +1,20 @@
+import type { PlanHolder } from '@crew-travel/contract/readiness';
+import { teamPaths } from '@/lib/api/paths/team';
+import { showToast } from '@/lib/feedback/toast';
+import { countedPeople } from '@/lib/office/counted';
+import { useOfficeAction } from './useOfficeAction';
+import { useOfficeRead } from './useOfficeRead';
+import type { Read } from './useRead';
+
+export function usePlanHolders(weekendId: string): Read<PlanHolder[]> {
+  return useOfficeRead(teamPaths.holders(weekendId));
+}
+
+export function useRemind(weekendId: string): (holders: PlanHolder[]) => Promise<void> {
+  const { run } = useOfficeAction();
+  return async (holders) => {
+    const userIds = holders.map(({ userId }) => userId);
+    const sent = await run((api) => api.post(`${teamPaths.holders(weekendId)}/remind`, { userIds }));
+    if (sent) showToast(`A reminder is on its way to ${countedPeople(userIds.length)}.`);
+  };
+}

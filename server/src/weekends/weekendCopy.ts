@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { copiedPlan } from '@crew-travel/contract/planCopy';
+import { planWithoutPeople } from '@crew-travel/contract/planEdits';
+import { operationsBetween } from '@crew-travel/contract/planOperations';
+import { addDays, daysBetween } from '@crew-travel/contract/time';
+import type { Weekend, WeekendCopy } from '@crew-travel/contract/weekends';
+import { teamWeekend } from '../access/scope';
+import type { Viewer } from '../access/viewer';
+import { departedFrom } from '../people/peopleList';
+import { addDraftStep } from '../plan/drafts';
+import { emptyPlan, loadPlan } from '../plan/planStore';
+import { lockAndStampTeam, type Trx } from '../platform/database';
+import type { Services } from '../platform/services';
+import { createWeekend } from './weekendStore';
+
+/** The new weekend has no party until its draft is published, so no crew member sees it. */
+export async function copyWeekend(services: Services, trx: Trx, author: Viewer, sourceId: string, copy: WeekendCopy): Promise<Weekend> {
+  await lockAndStampTeam(trx, author.teamId);
+  const source = await teamWeekend(trx, author, sourceId);
+  const endDate = addDays(copy.startDate, daysBetween(source.startDate, source.endDate));
+  const weekend = await createWeekend(services, trx, author.teamId, { ...source, ...copy, endDate });
+  const staying = planWithoutPeople((await loadPlan(trx, source)).plan, await departedFrom(trx, author.teamId));
+  const { plan, timesToCheck } = copiedPlan(staying, weekend);
+  const warning = timesToCheck.length > 0 ? `. Check the times of ${timesToCheck.join(', ')}` : '';
+  await addDraftStep(services, trx, author, weekend.id, {
+    id: randomUUID(),
+    summary: [...`Copied from ${source.name}${warning}`].slice(0, 150).join(''),
+    operations: operationsBetween(emptyPlan(weekend), plan),
+  });
+  return weekend;
+}
