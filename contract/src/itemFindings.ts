@@ -51,14 +51,18 @@ function overlaps(legs: Leg[], named: (leg: Leg) => string): Fault[] {
   const faults: Fault[] = [];
   let underWay: Leg[] = [];
   for (const leg of legs) {
-    underWay = underWay.filter((earlier) => earlier.endsAt > leg.start.at || earlier.start.at === leg.start.at);
+    underWay = underWay.filter(
+      (earlier) => earlier.endsAt > leg.start.at || earlier.start.at === leg.start.at,
+    );
     for (const earlier of underWay) {
       if (earlier.type === 'flight' && leg.type === 'transfer') {
         const landing = instantInWords(earlier.endsAt, endZoneOf(earlier));
-        const words = (who: string) => `${named(leg)} leaves ${when(leg)}, before ${named(earlier)} lands ${landing} with ${who}.`;
+        const words = (who: string) =>
+          `${named(leg)} leaves ${when(leg)}, before ${named(earlier)} lands ${landing} with ${who}.`;
         faults.push({ kind: 'transferBeforeLanding', legs: [leg, earlier], words });
       } else if (inTwoPlaces(earlier, leg)) {
-        const words = (who: string) => `${who} cannot be at both ${named(earlier)} and ${named(leg)} on ${when(leg)}.`;
+        const words = (who: string) =>
+          `${who} cannot be at both ${named(earlier)} and ${named(leg)} on ${when(leg)}.`;
         faults.push({ kind: 'twoPlaces', legs: [leg, earlier], words });
       }
     }
@@ -75,14 +79,17 @@ function shortRests(legs: Leg[], named: (leg: Leg) => string): Fault[] {
   let night: { after: Leg; ms: number } | undefined;
   for (const leg of legs) {
     const legDay = dateAt(toInstant(Date.parse(leg.start.at) - DAY_TURNS_MS), leg.start.zone);
-    if (legDay !== day && lastToEnd) night = { after: lastToEnd, ms: Date.parse(leg.start.at) - Date.parse(lastToEnd.endsAt) };
+    if (legDay !== day && lastToEnd)
+      night = { after: lastToEnd, ms: Date.parse(leg.start.at) - Date.parse(lastToEnd.endsAt) };
     day = legDay;
     if (leg.type === 'callTime' && night) {
       const { after, ms } = night;
       const minutes = Math.floor(ms / MINUTE_MS);
       const rest = `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
-      const words = (who: string) => `Only ${rest} of rest for ${who} between ${named(after)} and ${named(leg)} on ${when(leg)}.`;
-      if (ms >= 0 && ms < leg.weekend.minRestHours * HOUR_MS) faults.push({ kind: 'shortRest', legs: [leg, after], words });
+      const words = (who: string) =>
+        `Only ${rest} of rest for ${who} between ${named(after)} and ${named(leg)} on ${when(leg)}.`;
+      if (ms >= 0 && ms < leg.weekend.minRestHours * HOUR_MS)
+        faults.push({ kind: 'shortRest', legs: [leg, after], words });
       night = undefined;
     }
     if (!lastToEnd || leg.endsAt > lastToEnd.endsAt) lastToEnd = leg;
@@ -100,10 +107,19 @@ function noWayHome(legs: Leg[], weekend: Weekend): Fault[] {
   const work = own.filter((leg) => !isTravel(leg) && dayOf(leg.start.at) <= weekend.endDate);
   const landsAtTheWeekend =
     work.some((leg) => leg.start.at > last.start.at) ||
-    (work.length === 0 && dayOf(last.endsAt) < weekend.endDate && sameClocks(last.endsAt, endZoneOf(last), weekend.timezone));
+    (work.length === 0 &&
+      dayOf(last.endsAt) < weekend.endDate &&
+      sameClocks(last.endsAt, endZoneOf(last), weekend.timezone));
   const onward = legs.find((leg) => leg.type === 'flight' && leg.start.at > last.start.at);
-  if (!landsAtTheWeekend || (onward && sameClocks(onward.start.at, onward.start.zone, weekend.timezone))) return [];
-  return [{ kind: 'noWayHome', legs: [last], words: (who) => `No flight home or onward for ${who} after ${last.title} on ${when(last)}.` }];
+  if (!landsAtTheWeekend || (onward && sameClocks(onward.start.at, onward.start.zone, weekend.timezone)))
+    return [];
+  return [
+    {
+      kind: 'noWayHome',
+      legs: [last],
+      words: (who) => `No flight home or onward for ${who} after ${last.title} on ${when(last)}.`,
+    },
+  ];
 }
 
 function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
@@ -111,8 +127,12 @@ function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
     plan.items.flatMap((item) => {
       const status = statusByItem.get(item.id);
       if (item.type === 'hotel' || status?.status === 'cancelled') return [];
-      const lateByMs = status?.departureEstimated ? Date.parse(status.departureEstimated) - Date.parse(item.start.at) : 0;
-      const endsAt = status?.arrivalEstimated ?? toInstant(Date.parse((item.end ?? item.start).at) + Math.max(0, lateByMs));
+      const lateByMs = status?.departureEstimated
+        ? Date.parse(status.departureEstimated) - Date.parse(item.start.at)
+        : 0;
+      const endsAt =
+        status?.arrivalEstimated ??
+        toInstant(Date.parse((item.end ?? item.start).at) + Math.max(0, lateByMs));
       return [{ ...item, weekend: plan.weekend, endsAt }];
     }),
   );
@@ -123,12 +143,19 @@ function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
 
 /** "Ilka Varga, Imre Varga and 4 more" */
 export function peopleInWords(names: string[]): string {
-  const shown = names.length > NAMES_SPELLED_OUT + 1 ? [...names.slice(0, NAMES_SPELLED_OUT), `${names.length - NAMES_SPELLED_OUT} more`] : names;
+  const shown =
+    names.length > NAMES_SPELLED_OUT + 1
+      ? [...names.slice(0, NAMES_SPELLED_OUT), `${names.length - NAMES_SPELLED_OUT} more`]
+      : names;
   return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : (shown[0] ?? '');
 }
 
 /** What is wrong with a weekend's items, seen together with the weekends around it. */
-export function itemFindings(checked: CheckedPlan, neighbours: CheckedPlan[], nameOf: (userId: string) => string): Finding[] {
+export function itemFindings(
+  checked: CheckedPlan,
+  neighbours: CheckedPlan[],
+  nameOf: (userId: string) => string,
+): Finding[] {
   const { weekend } = checked.plan;
   const isOwn = (leg: Leg): boolean => leg.weekend.id === weekend.id;
   const named = (leg: Leg): string => (isOwn(leg) ? leg.title : `${leg.title} (${leg.weekend.name})`);

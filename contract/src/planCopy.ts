@@ -11,7 +11,8 @@ import type { Weekend } from './weekends';
 export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesToCheck: string[] } {
   const days = daysBetween(source.weekend.startDate, weekend.startDate);
   const timesToCheck = new Set<string>();
-  const leftBehind = (moment: Moment): boolean => moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;
+  const leftBehind = (moment: Moment): boolean =>
+    moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;
   const laterNights = ({ checkIn, checkOut }: { checkIn: string; checkOut: string }) => ({
     checkIn: addDays(checkIn, days),
     checkOut: addDays(checkOut, days),
@@ -19,7 +20,9 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
 
   function copiedItem(item: PlanItem): PlanItem {
     const moved = (moment: Moment): Moment => {
-      const where = leftBehind(moment) ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const) : moment;
+      const where = leftBehind(moment)
+        ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const)
+        : moment;
       const wall = `${addDays(moment.wall.slice(0, 10), days)}${moment.wall.slice(10)}`;
       if (instantsShowing(wall, where.zone).length !== 1) timesToCheck.add(item.title);
       return momentAt(nearestInstant(wall, where.zone), where);

@@ -27,20 +27,26 @@ export function ticketsToReissue(plan: Plan, swap: Swap): TicketToReissue[] {
     .sort(byStart)
     .flatMap((item) => {
       const ticket = item.tickets.find(({ userId }) => userId === swap.leaverId);
-      return item.type === 'flight' || ticket ? [{ item, seat: ticket?.seat ?? '', bookingRef: ticket?.bookingRef ?? '' }] : [];
+      return item.type === 'flight' || ticket
+        ? [{ item, seat: ticket?.seat ?? '', bookingRef: ticket?.bookingRef ?? '' }]
+        : [];
     });
 }
 
 function bedsAfterSwap(bed: Occupancy, { leaverId, substituteId }: Swap, firstNight: string): Occupancy[] {
   if (bed.userId !== leaverId || bed.checkOut <= firstNight) return [bed];
   if (bed.checkIn >= firstNight) return [{ ...bed, userId: substituteId }];
-  return [{ ...bed, checkOut: firstNight }, { ...bed, userId: substituteId, checkIn: firstNight }];
+  return [
+    { ...bed, checkOut: firstNight },
+    { ...bed, userId: substituteId, checkIn: firstNight },
+  ];
 }
 
 /** Gives the substitute the leaver's items, bed and place in the party from `since` on. */
 export function planAfterSwap(plan: Plan, swap: Swap): Plan {
   const { leaverId, substituteId, since } = swap;
-  if (leaverId === substituteId) throw new FieldError('substituteId', 'Choose someone else as the substitute.');
+  if (leaverId === substituteId)
+    throw new FieldError('substituteId', 'Choose someone else as the substitute.');
   const firstNight = since ? dateAt(since, plan.weekend.timezone) : '';
   const swapped: Plan = {
     ...plan,
@@ -53,8 +59,13 @@ export function planAfterSwap(plan: Plan, swap: Swap): Plan {
           }
         : item,
     ),
-    rooms: plan.rooms.map((room) => ({ ...room, occupants: room.occupants.flatMap((bed) => bedsAfterSwap(bed, swap, firstNight)) })),
+    rooms: plan.rooms.map((room) => ({
+      ...room,
+      occupants: room.occupants.flatMap((bed) => bedsAfterSwap(bed, swap, firstNight)),
+    })),
     members: plan.members.filter(({ id }) => id !== leaverId),
   };
-  return partyOf(swapped).has(substituteId) ? swapped : { ...swapped, members: [...swapped.members, { id: substituteId }] };
+  return partyOf(swapped).has(substituteId)
+    ? swapped
+    : { ...swapped, members: [...swapped.members, { id: substituteId }] };
 }

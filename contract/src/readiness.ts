@@ -30,4 +30,6 @@ export const planHolderSchema = z.object({
 export type PlanHolder = z.infer<typeof planHolderSchema>;
 
 /** `POST /weekends/:id/receipts/remind` */
-export const remindSchema = z.object({ userIds: z.array(idSchema).min(1, 'Choose someone.').max(MAX_PEOPLE_ON_ITEM) });
+export const remindSchema = z.object({
+  userIds: z.array(idSchema).min(1, 'Choose someone.').max(MAX_PEOPLE_ON_ITEM),
+});

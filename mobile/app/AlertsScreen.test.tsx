@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { NotificationsRow } from '@/components/alerts/NotificationsRow';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { runtime } from '@/lib/runtime';
-import { AppProviders } from '@/providers/AppProviders';
+import { CrewProviders } from '@/providers/CrewProviders';
 import { selectOwnScope } from '@/store/selectors';
 import { startRealServer, type RealServer } from '@/testing/realServer';
 import { press, shutDown, signIn, SOON } from '@/testing/wholeApp';
@@ -37,9 +37,9 @@ test('on a phone that blocks notifications, settings are offered, the calendar s
 
   app.unmount();
   render(
-    <AppProviders>
+    <CrewProviders>
       <NotificationsRow />
-    </AppProviders>,
+    </CrewProviders>,
   );
   await screen.findByText(/server does not send them yet/, {}, SOON);
   fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);

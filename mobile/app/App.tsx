@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { OnDemand } from '@/components/core';
 import { ConfirmHost } from '@/components/core/ConfirmHost';
 import { ToastHost } from '@/components/core/ToastHost';
-import { AppProviders } from '@/providers/AppProviders';
+import { CrewProviders } from '@/providers/CrewProviders';
 import { Navigator } from './Navigator';
 
 export default function App(): ReactElement {
@@ -12,9 +12,9 @@ export default function App(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <OnDemand>
-        <AppProviders>
+        <CrewProviders>
           <Navigator />
-        </AppProviders>
+        </CrewProviders>
       </OnDemand>
       <ToastHost />
       <ConfirmHost />

@@ -17,7 +17,10 @@ export interface CheckedForm<Values, Checked> {
 }
 
 /** A form checked by the schema that the server uses. */
-export function useCheckedForm<Values extends object, Checked>(schema: ZodType<Checked>, initial: Values): CheckedForm<Values, Checked> {
+export function useCheckedForm<Values extends object, Checked>(
+  schema: ZodType<Checked>,
+  initial: Values,
+): CheckedForm<Values, Checked> {
   const [opened] = useState(initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({});

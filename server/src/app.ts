@@ -55,7 +55,8 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
     log[level]({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'request');
     done();
   });
-  api.setNotFoundHandler(() => {
+  // A route, where a not-found handler would lose to the web app's wildcard. It comes before the rules.
+  api.all('/*', { config: { access: 'public' }, schema: { hide: true } }, () => {
     throw new Refusal(404, 'notFound', 'The API has no such route.');
   });
   acceptEmptyJson(api);

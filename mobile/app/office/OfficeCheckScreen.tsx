@@ -6,6 +6,13 @@ import { ReadGate } from '@/components/readiness/ReadGate';
 import { useFindings } from '@/hooks/api/usePlanCheck';
 
 export default function OfficeCheckScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
-const { weekendId } = route.params; const check = useFindings(weekendId);
-return (<PlanFrame weekendId={weekendId} title="Plan check">{(office) => <ReadGate read={check}>{(findings) => <FindingList office={office} findings={findings} />}</ReadGate>}</PlanFrame>);
+  const { weekendId } = route.params;
+  const check = useFindings(weekendId);
+  return (
+    <PlanFrame weekendId={weekendId} title="Plan check">
+      {(office) => (
+        <ReadGate read={check}>{(findings) => <FindingList office={office} findings={findings} />}</ReadGate>
+      )}
+    </PlanFrame>
+  );
 }

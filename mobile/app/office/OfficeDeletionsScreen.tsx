@@ -12,7 +12,11 @@ export default function OfficeDeletionsScreen(): ReactElement {
       <ReadGate read={deletions}>
         {(pending) =>
           pending.length === 0 ? (
-            <EmptyState icon="trash" title="No requests" message="Anyone can ask in Settings for their data to be deleted. It is done within 30 days." />
+            <EmptyState
+              icon="trash"
+              title="No requests"
+              message="Anyone can ask in Settings for their data to be deleted. It is done within 30 days."
+            />
           ) : (
             pending.map((deletion) => <DeletionCard key={deletion.userId} deletion={deletion} />)
           )

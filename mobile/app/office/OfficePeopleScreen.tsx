@@ -8,7 +8,14 @@ import { usePeople } from '@/hooks/api/useTeam';
 export default function OfficePeopleScreen(): ReactElement {
   const people = usePeople();
   return (
-    <ScreenFrame label="Office" title="The people" width="desk" scroll={false} padded={false} banner={<OfflineEditsNotice />}>
+    <ScreenFrame
+      label="Office"
+      title="The people"
+      width="desk"
+      scroll={false}
+      padded={false}
+      banner={<OfflineEditsNotice />}
+    >
       <ReadGate read={people}>{(team) => <TeamDesk people={team} />}</ReadGate>
     </ScreenFrame>
   );

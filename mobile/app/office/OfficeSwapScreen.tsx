@@ -3,6 +3,13 @@ import type { ReactElement } from 'react';
 import { PlanFrame } from '@/components/office/PlanFrame';
 import { SwapForm } from '@/components/weekendTools/SwapForm';
 
-export default function OfficeSwapScreen({ route }: StaticScreenProps<{ weekendId: string; personId?: string }>): ReactElement {
-const { weekendId, personId } = route.params; return (<PlanFrame weekendId={weekendId} title="Swap a person">{(office) => <SwapForm office={office} personId={personId} />}</PlanFrame>);
+export default function OfficeSwapScreen({
+  route,
+}: StaticScreenProps<{ weekendId: string; personId?: string }>): ReactElement {
+  const { weekendId, personId } = route.params;
+  return (
+    <PlanFrame weekendId={weekendId} title="Swap a person">
+      {(office) => <SwapForm office={office} personId={personId} />}
+    </PlanFrame>
+  );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Conversation } from '@/components/chat/Conversation';
 import { LoadingState } from '@/components/core';
 import { TabFrame } from '@/components/shell/TabFrame';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
 import { useScope } from '@/hooks/useScope';
 import { useWeekendId } from '@/hooks/useWeekendId';
@@ -11,7 +11,7 @@ import { scopeId } from '@/store/scope';
 export default function ChatScreen(): ReactElement {
   const weekendId = useWeekendId();
   const scope = useScope();
-  const trip = useTrip(weekendId);
+  const trip = useOwnTrip(weekendId);
   const listed = useWeekends().data?.find(({ id }) => id === weekendId);
   const zone = (trip.data?.weekend ?? listed)?.timezone;
   if (!zone && trip.isPending) {

@@ -4,7 +4,7 @@ import { ErrorState, IconButton, LoadingState } from '@/components/core';
 import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
 import { Itinerary } from '@/components/itinerary/Itinerary';
 import { TabFrame } from '@/components/shell/TabFrame';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useRememberWeekend } from '@/hooks/useRememberWeekend';
 import { useWeekendId } from '@/hooks/useWeekendId';
 import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
@@ -18,7 +18,7 @@ const NOT_SAVED =
 export default function ItineraryScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation<NavigationProp<{ Itinerary: Params }, 'Itinerary'>>();
   const weekendId = useWeekendId();
-  const { data: trip, error, refetch } = useTrip(weekendId);
+  const { data: trip, error, refetch } = useOwnTrip(weekendId);
   useRememberWeekend(weekendId);
   const dutyPhone = trip?.weekend.dutyPhone;
 

@@ -3,7 +3,7 @@ import { EmptyState, ErrorState, LoadingState } from '@/components/core';
 import { RefusedNumbers } from '@/components/room/RefusedNumbers';
 import { StayDetails } from '@/components/room/StayDetails';
 import { TabFrame } from '@/components/shell/TabFrame';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useWeekendId } from '@/hooks/useWeekendId';
@@ -14,7 +14,7 @@ const NOT_SAVED = 'This weekend is not on this phone yet. It loads as soon as yo
 
 export default function RoomScreen(): ReactElement {
   const weekendId = useWeekendId();
-  const { data: trip, error, refetch } = useTrip(weekendId);
+  const { data: trip, error, refetch } = useOwnTrip(weekendId);
   const stays = staysFromTonight(trip?.stays ?? [], useNow());
   const pull = usePullToRefresh();
 

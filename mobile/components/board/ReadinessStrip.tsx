@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FigureStrip, type StripFigure } from '@/components/core';
+import { useOpenFindings } from '@/hooks/api/usePlanCheck';
+import { usePlanHolders } from '@/hooks/api/usePlanHolders';
 import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
 import { readinessOf } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
 
@@ -17,17 +20,27 @@ export function ReadinessStrip({
   office: OfficeView;
   actions: BoardActions;
 }): ReactElement {
+  const wide = useIsWide();
   const navigation = useNavigation();
   const weekendId = office.plan.weekend.id;
   const { party, withNoItem, withBed } = readinessOf(office.plan);
+  const findings = useOpenFindings(weekendId);
+  const unconfirmed = usePlanHolders(weekendId).data?.filter(({ state }) => state !== 'acknowledged');
 
-  const figures = [
+  const onDesk = [
     toSeeTo('No items', withNoItem, () => actions.show('people', { gapsOnly: true })),
     { label: 'With a bed', value: withBed, onPress: () => navigation.navigate('OfficeRooms', { weekendId }) },
   ];
   return (
     <FigureStrip
-      figures={[{ label: 'Party', value: party, onPress: () => actions.show('people', {}) }, ...figures]}
+      figures={[
+        { label: 'Party', value: party, onPress: () => actions.show('people', {}) },
+        ...(wide ? onDesk : []),
+        toSeeTo('To check', findings?.length, () => navigation.navigate('OfficeCheck', { weekendId })),
+        toSeeTo('Unconfirmed', unconfirmed?.length, () =>
+          navigation.navigate('OfficeReceipts', { weekendId }),
+        ),
+      ]}
     />
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ListRow, StatusChip } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { usePublishedPlan } from '@/hooks/api/useChat';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { clocksOf } from '@/lib/itinerary/clocks';
 import { dayClockText } from '@/lib/time/formats';
 import { space } from '@/theme';
@@ -15,7 +15,7 @@ import { useThreadSetting } from './threadContext';
 export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: string }): ReactElement | null {
   const navigation = useNavigation<NavigationProp<{ Itinerary: { itemId: string } }>>();
   const { zone, isOffice } = useThreadSetting();
-  const trip = useTrip(weekendId).data;
+  const trip = useOwnTrip(weekendId).data;
   const { plan } = usePublishedPlan(weekendId);
   const own = trip?.items.find(({ id }) => id === itemId);
   const planned = isOffice ? plan?.items.find(({ id }) => id === itemId) : undefined;

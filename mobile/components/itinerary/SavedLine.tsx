@@ -2,14 +2,14 @@ import type { Trip } from '@crew-travel/contract/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/core';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
 import { useAppSaved } from '@/hooks/useAppSaved';
 import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
 
 /** Shown only while the plan, its documents and the app itself would all open with no connection. */
 export function SavedLine({ trip: { weekend, revision } }: { trip: Trip }): ReactElement | null {
-  const planSaved = useTrip(weekend.id).saved;
+  const planSaved = useOwnTrip(weekend.id).saved;
   const documentsSaved = useDocumentsSaved(weekend.id);
   const appSaved = useAppSaved();
   const list = useWeekends();

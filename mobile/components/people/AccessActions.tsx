@@ -33,11 +33,20 @@ export function AccessActions({ person, mayLeave, onLink, onLeaving }: Props): R
     <Cluster>
       {phone ? <ActionButton {...button} icon="call" label="Call" onPress={() => call(phone)} /> : null}
       {isNotYetIn(person) && (
-        <ActionButton {...button} icon="link" label={state === 'notInvited' ? 'Invite' : 'New invite link'} onPress={() => showLink('invite')} />
+        <ActionButton
+          {...button}
+          icon="link"
+          label={state === 'notInvited' ? 'Invite' : 'New invite link'}
+          onPress={() => showLink('invite')}
+        />
       )}
       {state === 'invited' && <ActionButton {...button} label="Revoke invite" onPress={revoke} />}
-      {state === 'active' && <ActionButton {...button} icon="key" label="Reset password" onPress={() => showLink('reset-link')} />}
-      {state === 'deactivated' && <ActionButton {...button} label="Take back" onPress={() => setActive(id, true)} />}
+      {state === 'active' && (
+        <ActionButton {...button} icon="key" label="Reset password" onPress={() => showLink('reset-link')} />
+      )}
+      {state === 'deactivated' && (
+        <ActionButton {...button} label="Take back" onPress={() => setActive(id, true)} />
+      )}
       <ActionButton
         {...button}
         kind={state === 'deactivated' ? 'secondary' : 'danger'}

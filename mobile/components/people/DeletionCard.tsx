@@ -9,11 +9,15 @@ import { dateText } from '@/lib/time/formats';
 export function DeletionCard({ deletion }: { deletion: PendingDeletion }): ReactElement {
   const { userId, displayName, requestedAt, dueAt, owed } = deletion;
   const { erase, busy } = useTeamActions();
-  const debt = owed.length > 0 ? `The team still owes them ${owed.map(({ amount, currency }) => `${amount} ${currency}`).join(' and ')}.` : '';
+  const debt =
+    owed.length > 0
+      ? `The team still owes them ${owed.map(({ amount, currency }) => `${amount} ${currency}`).join(' and ')}.`
+      : '';
   const eraseNow = async (): Promise<void> => {
     const sure = await askToConfirm({
       title: `Delete ${displayName}’s data?`,
-      message: `${debt} Their account, papers, documents, assignments and messages go. This cannot be undone.`.trim(),
+      message:
+        `${debt} Their account, papers, documents, assignments and messages go. This cannot be undone.`.trim(),
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -26,7 +30,13 @@ export function DeletionCard({ deletion }: { deletion: PendingDeletion }): React
         Asked on {dateText(requestedAt.slice(0, 10))}. It happens by itself on {dateText(dueAt.slice(0, 10))}.
       </AppText>
       {debt ? <Notice tone="amber" message={`${debt} Pay first: the claims lose their name.`} /> : null}
-      <ActionButton kind="danger" label="Delete now" accessibilityLabel={`Delete ${displayName} now`} busy={busy} onPress={eraseNow} />
+      <ActionButton
+        kind="danger"
+        label="Delete now"
+        accessibilityLabel={`Delete ${displayName} now`}
+        busy={busy}
+        onPress={eraseNow}
+      />
     </Card>
   );
 }

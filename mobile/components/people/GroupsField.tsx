@@ -20,7 +20,11 @@ export function GroupsField({ known, value, onChange, error }: Props): ReactElem
     setTyped('');
   };
   return (
-    <FieldShell label="Groups" error={error} hint="A way to pick people. Changing a group moves nobody in any plan.">
+    <FieldShell
+      label="Groups"
+      error={error}
+      hint="A way to pick people. Changing a group moves nobody in any plan."
+    >
       {offered.length > 0 && (
         <Cluster>
           {offered.map((group) => (
@@ -28,7 +32,9 @@ export function GroupsField({ known, value, onChange, error }: Props): ReactElem
               key={group}
               label={group}
               selected={value.includes(group)}
-              onPress={() => onChange(value.includes(group) ? value.filter((other) => other !== group) : [...value, group])}
+              onPress={() =>
+                onChange(value.includes(group) ? value.filter((other) => other !== group) : [...value, group])
+              }
             />
           ))}
         </Cluster>

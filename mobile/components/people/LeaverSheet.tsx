@@ -26,11 +26,13 @@ export function LeaverSheet({ person, onClose }: { person: Person; onClose: () =
       label={hasLeft ? 'Has left' : 'Deactivate'}
       title={person.displayName}
       onClose={onClose}
-      footer={!hasLeft && <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />}
+      footer={
+        !hasLeft && <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />
+      }
     >
       <AppText tone="quiet">
-        Deactivating signs them out everywhere, stops their notifications and calendar, and clears their phone when it next connects. Their
-        items and beds stay until you hand them over.
+        Deactivating signs them out everywhere, stops their notifications and calendar, and clears their phone
+        when it next connects. Their items and beds stay until you hand them over.
       </AppText>
       <SectionHeading small title="Still holds" />
       <ReadGate read={holdings}>
@@ -42,9 +44,18 @@ export function LeaverSheet({ person, onClose }: { person: Person; onClose: () =
               <Card key={weekendId}>
                 <AppText variant="card">{weekendName}</AppText>
                 {lines.map((line, index) => (
-                  <AppText key={index} variant="note">{line}</AppText>
+                  <AppText key={index} variant="note">
+                    {line}
+                  </AppText>
                 ))}
-                <ActionButton kind="secondary" compact icon="swap-horizontal" label="Hand over" accessibilityLabel={`Hand over ${weekendName}`} onPress={() => handOver(weekendId)} />
+                <ActionButton
+                  kind="secondary"
+                  compact
+                  icon="swap-horizontal"
+                  label="Hand over"
+                  accessibilityLabel={`Hand over ${weekendName}`}
+                  onPress={() => handOver(weekendId)}
+                />
               </Card>
             ))
           )

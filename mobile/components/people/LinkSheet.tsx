@@ -27,11 +27,13 @@ export function LinkSheet({ link, onClose }: { link: ShownLink; onClose: () => v
         <QRCode value={url} size={200} quietZone={space.md} />
       </View>
       <Card>
-        <AppText variant="monoNote" selectable testID="issued-link">{url}</AppText>
+        <AppText variant="monoNote" selectable testID="issued-link">
+          {url}
+        </AppText>
       </Card>
       <AppText tone="quiet">
-        Let them scan it, or send it to them alone: whoever opens it chooses the password. It works once, until{' '}
-        {instantText(expiresAt, 'UTC')}, and is shown only now.
+        Let them scan it, or send it to them alone: whoever opens it chooses the password. It works once,
+        until {instantText(expiresAt, 'UTC')}, and is shown only now.
       </AppText>
     </Sheet>
   );

@@ -14,14 +14,23 @@ interface Props {
   onClose: () => void;
 }
 
-const BLANK: Required<NewPerson> = { displayName: '', email: '', phone: '', role: 'crew', groups: [], representedUserIds: [] };
+const BLANK: Required<NewPerson> = {
+  displayName: '',
+  email: '',
+  phone: '',
+  role: 'crew',
+  groups: [],
+  representedUserIds: [],
+};
 
 export function NewPersonSheet({ people, onLink, onClose }: Props): ReactElement {
   const form = useCheckedForm(newPersonSchema, BLANK);
   const { mayDiscard } = useUnsavedGuard(form.dirty);
   const writes = usePersonWrites();
   const invite = () =>
-    form.submit(async (person) => onLink({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }));
+    form.submit(async (person) =>
+      onLink({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }),
+    );
   const addOnly = () =>
     form.submit(async (person) => {
       await writes.add(person);

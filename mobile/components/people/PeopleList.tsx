@@ -50,12 +50,19 @@ export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
           <SearchField label="Search people" value={search} onChangeText={setSearch} />
           <Cluster>
             {shelves.map(({ key, label, members }) => (
-              <Chip key={key} label={`${label} ${members.length}`} selected={key === shelf?.key} onPress={() => setShelfKey(key)} />
+              <Chip
+                key={key}
+                label={`${label} ${members.length}`}
+                selected={key === shelf?.key}
+                onPress={() => setShelfKey(key)}
+              />
             ))}
           </Cluster>
         </View>
       }
-      ListEmptyComponent={<EmptyState icon="search" title="Nobody matches" message="Try part of a name, an email or a group." />}
+      ListEmptyComponent={
+        <EmptyState icon="search" title="Nobody matches" message="Try part of a name, an email or a group." />
+      }
     />
   );
 }

@@ -22,13 +22,22 @@ interface Props {
 export function PersonDetailsSheet({ person, people, onLink, onLeaving, onClose }: Props): ReactElement {
   const [opened] = useState(person);
   const { displayName, email, phone, role, groups, representedUserIds } = opened;
-  const form = useCheckedForm(newPersonSchema, { displayName, email, phone, role, groups, representedUserIds });
+  const form = useCheckedForm(newPersonSchema, {
+    displayName,
+    email,
+    phone,
+    role,
+    groups,
+    representedUserIds,
+  });
   const { mayDiscard } = useUnsavedGuard(form.dirty);
   const { edit } = usePersonWrites();
   const save = () =>
     form.submit(async (checked) => {
       // Only what was changed is sent, so that a colleague's edit of another field survives.
-      const changes = Object.entries(checked).filter(([name, value]) => !sameValue(value, Reflect.get(opened, name)));
+      const changes = Object.entries(checked).filter(
+        ([name, value]) => !sameValue(value, Reflect.get(opened, name)),
+      );
       await edit(person.id, Object.fromEntries(changes));
       showToast('Saved.');
       onClose();

@@ -16,7 +16,11 @@ interface Props {
 
 const ROLES = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
 
-export function PersonFields({ form: { values, errors, set, problem }, people, onSubmit }: Props): ReactElement {
+export function PersonFields({
+  form: { values, errors, set, problem },
+  people,
+  onSubmit,
+}: Props): ReactElement {
   const text = (name: 'displayName' | 'email' | 'phone') => ({
     value: values[name],
     error: errors[name],
@@ -50,7 +54,12 @@ export function PersonFields({ form: { values, errors, set, problem }, people, o
           error={errors.representedUserIds}
         />
       )}
-      <GroupsField known={[...groupsOf(people).keys()]} value={values.groups} onChange={set('groups')} error={errors.groups} />
+      <GroupsField
+        known={[...groupsOf(people).keys()]}
+        value={values.groups}
+        onChange={set('groups')}
+        error={errors.groups}
+      />
     </>
   );
 }

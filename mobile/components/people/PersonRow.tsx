@@ -24,15 +24,29 @@ export function PersonRow({ person, wide, onPress }: Props): ReactElement {
     >
       <Initials name={displayName} />
       <View style={styles.column}>
-        <AppText variant="strong" tone={state === 'deactivated' ? 'quiet' : 'ink'}>{displayName}</AppText>
-        {!wide && <AppText variant="note" tone="quiet">{position}</AppText>}
-        {!wide && phone ? <AppText variant="monoNote" tone="quiet">{phone}</AppText> : null}
+        <AppText variant="strong" tone={state === 'deactivated' ? 'quiet' : 'ink'}>
+          {displayName}
+        </AppText>
+        {!wide && (
+          <AppText variant="note" tone="quiet">
+            {position}
+          </AppText>
+        )}
+        {!wide && phone ? (
+          <AppText variant="monoNote" tone="quiet">
+            {phone}
+          </AppText>
+        ) : null}
       </View>
       {wide && (
         <>
           <AppText style={styles.column}>{position}</AppText>
-          <AppText tone="quiet" style={styles.column}>{email}</AppText>
-          <AppText variant="monoNote" style={styles.phone}>{phone}</AppText>
+          <AppText tone="quiet" style={styles.column}>
+            {email}
+          </AppText>
+          <AppText variant="monoNote" style={styles.phone}>
+            {phone}
+          </AppText>
         </>
       )}
       <View style={wide && styles.state}>
@@ -43,7 +57,14 @@ export function PersonRow({ person, wide, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: space.sm, borderTopWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+  },
   column: { flex: 1 },
   phone: { width: 170 },
   state: { width: 130, alignItems: 'flex-end' },

@@ -10,7 +10,10 @@ import { PeopleList } from './PeopleList';
 import { PersonDetailsSheet } from './PersonDetailsSheet';
 import { isNotYetIn } from './personWords';
 
-type Panel = { show: 'new' | 'everyone' } | { show: 'details' | 'leaver'; userId: string } | { show: 'link'; link: ShownLink };
+type Panel =
+  | { show: 'new' | 'everyone' }
+  | { show: 'details' | 'leaver'; userId: string }
+  | { show: 'link'; link: ShownLink };
 
 export function TeamDesk({ people }: { people: Person[] }): ReactElement {
   const navigation = useNavigation();
@@ -27,10 +30,27 @@ export function TeamDesk({ people }: { people: Person[] }): ReactElement {
         onOpen={(userId) => setPanel({ show: 'details', userId })}
         tools={
           <Cluster>
-            <ActionButton compact icon="person-add" label="Invite someone" onPress={() => setPanel({ show: 'new' })} />
-            <ActionButton compact kind="secondary" icon="grid" label="Add from a sheet" onPress={() => navigation.navigate('OfficeImport', { kind: 'people' })} />
+            <ActionButton
+              compact
+              icon="person-add"
+              label="Invite someone"
+              onPress={() => setPanel({ show: 'new' })}
+            />
+            <ActionButton
+              compact
+              kind="secondary"
+              icon="grid"
+              label="Add from a sheet"
+              onPress={() => navigation.navigate('OfficeImport', { kind: 'people' })}
+            />
             {notYetIn > 0 && (
-              <ActionButton compact kind="secondary" icon="mail" label={`Invite all ${notYetIn} not in yet`} onPress={() => setPanel({ show: 'everyone' })} />
+              <ActionButton
+                compact
+                kind="secondary"
+                icon="mail"
+                label={`Invite all ${notYetIn} not in yet`}
+                onPress={() => setPanel({ show: 'everyone' })}
+              />
             )}
           </Cluster>
         }
@@ -40,7 +60,14 @@ export function TeamDesk({ people }: { people: Person[] }): ReactElement {
       {panel?.show === 'link' && <LinkSheet link={panel.link} onClose={close} />}
       {panel?.show === 'leaver' && person && <LeaverSheet person={person} onClose={close} />}
       {panel?.show === 'details' && person && (
-        <PersonDetailsSheet key={person.id} person={person} people={people} onLink={showLink} onLeaving={() => setPanel({ show: 'leaver', userId: person.id })} onClose={close} />
+        <PersonDetailsSheet
+          key={person.id}
+          person={person}
+          people={people}
+          onLink={showLink}
+          onLeaving={() => setPanel({ show: 'leaver', userId: person.id })}
+          onClose={close}
+        />
       )}
     </>
   );

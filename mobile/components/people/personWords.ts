@@ -2,7 +2,11 @@ import type { Role } from '@crew-travel/contract/accounts';
 import type { Person } from '@crew-travel/contract/people';
 import type { StatusTone } from '@/components/core/StatusChip';
 
-export const ROLE_NAMES: Record<Role, string> = { crew: 'Crew', manager: 'Manager', coordinator: 'Coordinator' };
+export const ROLE_NAMES: Record<Role, string> = {
+  crew: 'Crew',
+  manager: 'Manager',
+  coordinator: 'Coordinator',
+};
 
 export const ROLE_HINTS: Record<Role, string> = {
   crew: 'Sees only their own part of each weekend.',

@@ -37,11 +37,20 @@ export function FindingCard({ weekendId, finding, nameOf, onDismiss }: Props): R
       <StatusChip label={ITEM_KINDS[kind] ?? 'Rooms'} tone={dismissed ? 'neutral' : 'amber'} />
       <AppText tone={dismissed ? 'quiet' : 'ink'}>{message}</AppText>
       {userIds.length > NAMES_IN_MESSAGE && (
-        <AppText variant="note" tone="quiet">{userIds.map(nameOf).sort().join(', ')}</AppText>
+        <AppText variant="note" tone="quiet">
+          {userIds.map(nameOf).sort().join(', ')}
+        </AppText>
       )}
       <Cluster>
-        {!dismissed && <ActionButton compact label="Fix" accessibilityLabel={`Fix: ${message}`} onPress={openFix} />}
-        <ActionButton compact kind="secondary" label={dismissed ? 'Bring back' : 'Dismiss'} onPress={() => onDismiss(id, !dismissed)} />
+        {!dismissed && (
+          <ActionButton compact label="Fix" accessibilityLabel={`Fix: ${message}`} onPress={openFix} />
+        )}
+        <ActionButton
+          compact
+          kind="secondary"
+          label={dismissed ? 'Bring back' : 'Dismiss'}
+          onPress={() => onDismiss(id, !dismissed)}
+        />
       </Cluster>
     </Card>
   );

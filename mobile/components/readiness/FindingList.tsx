@@ -7,7 +7,13 @@ import { FindingCard } from './FindingCard';
 
 const PAGE = 30;
 
-export function FindingList({ office, findings }: { office: OfficeView; findings: ListedFinding[] }): ReactElement {
+export function FindingList({
+  office,
+  findings,
+}: {
+  office: OfficeView;
+  findings: ListedFinding[];
+}): ReactElement {
   const { id: weekendId, minRestHours } = office.plan.weekend;
   const dismiss = useDismissal(weekendId);
   const [chosen, setChosen] = useState<'open' | 'dismissed'>('open');
@@ -31,15 +37,25 @@ export function FindingList({ office, findings }: { office: OfficeView; findings
       )}
       {shown.length === 0 && <EmptyState icon="checkmark-circle" title="Nothing to fix" />}
       {shown.slice(0, limit).map((finding) => (
-        <FindingCard key={finding.id} weekendId={weekendId} finding={finding} nameOf={office.nameOf} onDismiss={dismiss} />
+        <FindingCard
+          key={finding.id}
+          weekendId={weekendId}
+          finding={finding}
+          nameOf={office.nameOf}
+          onDismiss={dismiss}
+        />
       ))}
       {shown.length > limit && (
-        <ActionButton kind="secondary" label={`Show more of ${shown.length}`} onPress={() => setLimit(limit + PAGE)} />
+        <ActionButton
+          kind="secondary"
+          label={`Show more of ${shown.length}`}
+          onPress={() => setLimit(limit + PAGE)}
+        />
       )}
       <AppText variant="note" tone="quiet">
-        The check runs after every edit{office.drafting ? ', on your draft,' : ''} and takes in the weekends on either side. It looks for
-        clashes, transfers that leave before a landing, less than {minRestHours} h of rest before a call, no flight home, nothing planned,
-        and nights with no bed.
+        The check runs after every edit{office.drafting ? ', on your draft,' : ''} and takes in the weekends
+        on either side. It looks for clashes, transfers that leave before a landing, less than {minRestHours}{' '}
+        h of rest before a call, no flight home, nothing planned, and nights with no bed.
       </AppText>
     </>
   );

@@ -10,23 +10,39 @@ import { countedPeople } from '@/lib/office/counted';
 import { space } from '@/theme';
 import { HolderRow } from './HolderRow';
 
-export function HolderList({ weekendId, holders }: { weekendId: string; holders: PlanHolder[] }): ReactElement {
+export function HolderList({
+  weekendId,
+  holders,
+}: {
+  weekendId: string;
+  holders: PlanHolder[];
+}): ReactElement {
   const wide = useIsWide();
   const remind = useRemind(weekendId);
   const pushIsOff = useOutsideServices().data?.push === false;
-  const canRemind = ({ state }: PlanHolder): boolean => !pushIsOff && (state === 'notOnPhone' || state === 'onPhone');
+  const canRemind = ({ state }: PlanHolder): boolean =>
+    !pushIsOff && (state === 'notOnPhone' || state === 'onPhone');
   const behind = holders.filter(canRemind);
-  const count = (wanted: PlanHolder['state']): number => holders.filter(({ state }) => state === wanted).length;
+  const count = (wanted: PlanHolder['state']): number =>
+    holders.filter(({ state }) => state === wanted).length;
 
   if (holders.length === 0) {
-    return <EmptyState icon="people" title="Nobody is travelling yet" message="People appear here once a plan is published for them." />;
+    return (
+      <EmptyState
+        icon="people"
+        title="Nobody is travelling yet"
+        message="People appear here once a plan is published for them."
+      />
+    );
   }
   return (
     <FlashList
       data={holders}
       extraData={[wide, pushIsOff]}
       keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => <HolderRow holder={item} wide={wide} onRemind={canRemind(item) ? () => remind([item]) : undefined} />}
+      renderItem={({ item }) => (
+        <HolderRow holder={item} wide={wide} onRemind={canRemind(item) ? () => remind([item]) : undefined} />
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
@@ -39,10 +55,17 @@ export function HolderList({ weekendId, holders }: { weekendId: string; holders:
               { label: 'Got it', value: count('acknowledged') },
             ]}
           />
-          {pushIsOff && <Notice message="Push is off on this server, so reminders cannot reach a phone. Call instead." />}
+          {pushIsOff && (
+            <Notice message="Push is off on this server, so reminders cannot reach a phone. Call instead." />
+          )}
           {behind.length > 0 && (
             <Cluster>
-              <ActionButton compact icon="notifications" label={`Remind ${countedPeople(behind.length)}`} onPress={() => remind(behind)} />
+              <ActionButton
+                compact
+                icon="notifications"
+                label={`Remind ${countedPeople(behind.length)}`}
+                onPress={() => remind(behind)}
+              />
             </Cluster>
           )}
         </View>

@@ -27,7 +27,9 @@ export function HolderRow({ holder, wide, onRemind }: Props): ReactElement {
     <View testID="holder" style={[styles.row, { borderColor: palette.rule }]}>
       <Initials name={displayName} />
       <View style={[styles.facts, wide && styles.across]}>
-        <AppText variant="strong" style={wide && styles.column}>{displayName}</AppText>
+        <AppText variant="strong" style={wide && styles.column}>
+          {displayName}
+        </AppText>
         <View style={wide && styles.column}>
           <StatusChip {...STATE_CHIPS[state]} />
         </View>
@@ -39,13 +41,22 @@ export function HolderRow({ holder, wide, onRemind }: Props): ReactElement {
         )}
       </View>
       {onRemind && <IconButton icon="notifications" label={`Remind ${displayName}`} onPress={onRemind} />}
-      {phone && state !== 'acknowledged' ? <IconButton icon="call" label={`Call ${displayName}`} onPress={() => call(phone)} /> : null}
+      {phone && state !== 'acknowledged' ? (
+        <IconButton icon="call" label={`Call ${displayName}`} onPress={() => call(phone)} />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 56, paddingVertical: space.sm, borderTopWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+  },
   facts: { flex: 1, gap: space.xs, marginLeft: space.xs },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   column: { width: 230 },

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { PersonSwitcher } from '@/components/acting/PersonSwitcher';
 import { ScreenFrame } from '@/components/core';
-import { useTrip } from '@/hooks/api/useTrips';
+import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekendId } from '@/hooks/useWeekendId';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ViewAsBar } from './ViewAsBar';
@@ -13,7 +13,7 @@ interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'label'> {
 
 /** The frame of a weekend's tab: its name, whose it is, and how fresh it is. */
 export function TabFrame({ updatedAt, actions, banner, ...frame }: Props): ReactElement {
-  const trip = useTrip(useWeekendId());
+  const trip = useOwnTrip(useWeekendId());
   const weekend = trip.data?.weekend;
   return (
     <ScreenFrame

@@ -12,7 +12,12 @@ import { showToast } from '@/lib/feedback/toast';
 export function CopyForm({ source }: { source: Weekend }): ReactElement {
   const navigation = useNavigation();
   const copy = useCopyWeekend(source.id);
-  const form = useCheckedForm(weekendCopySchema, { name: '', venue: '', timezone: source.timezone, startDate: addDays(source.startDate, 7) });
+  const form = useCheckedForm(weekendCopySchema, {
+    name: '',
+    venue: '',
+    timezone: source.timezone,
+    startDate: addDays(source.startDate, 7),
+  });
   const { values, errors, set } = form;
   const { release } = useUnsavedGuard(form.dirty);
   const submit = () =>
@@ -26,13 +31,38 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
   return (
     <>
       <AppText tone="quiet">
-        The copy keeps every clock time, its people and who shares a room. Flight numbers, seats, references and room numbers stay behind.
+        The copy keeps every clock time, its people and who shares a room. Flight numbers, seats, references
+        and room numbers stay behind.
       </AppText>
       {form.problem && <Notice tone="red" message={form.problem} />}
-      <TextField label="Name" value={values.name} onChangeText={set('name')} error={errors.name} onSubmitEditing={submit} />
-      <TextField label="Venue" value={values.venue} onChangeText={set('venue')} error={errors.venue} onSubmitEditing={submit} />
-      <DateField label="First day" value={values.startDate} onChange={set('startDate')} error={errors.startDate} near={source.startDate} />
-      <ZoneField label="Time zone" value={values.timezone} onChange={set('timezone')} error={errors.timezone} on={values.startDate || undefined} />
+      <TextField
+        label="Name"
+        value={values.name}
+        onChangeText={set('name')}
+        error={errors.name}
+        onSubmitEditing={submit}
+      />
+      <TextField
+        label="Venue"
+        value={values.venue}
+        onChangeText={set('venue')}
+        error={errors.venue}
+        onSubmitEditing={submit}
+      />
+      <DateField
+        label="First day"
+        value={values.startDate}
+        onChange={set('startDate')}
+        error={errors.startDate}
+        near={source.startDate}
+      />
+      <ZoneField
+        label="Time zone"
+        value={values.timezone}
+        onChange={set('timezone')}
+        error={errors.timezone}
+        on={values.startDate || undefined}
+      />
       <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} />
     </>
   );

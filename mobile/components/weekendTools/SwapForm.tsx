@@ -19,7 +19,13 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   const { plan, people, nameOf, drafting } = office;
   const navigation = useNavigation();
   const { submit, busy } = usePlanWriter(plan.weekend.id);
-  const [choices, setChoices] = useState<SwapChoices>({ leaverId: personId, substituteId: undefined, span: 'whole', date: plan.weekend.startDate, clock: '00:00' });
+  const [choices, setChoices] = useState<SwapChoices>({
+    leaverId: personId,
+    substituteId: undefined,
+    span: 'whole',
+    date: plan.weekend.startDate,
+    clock: '00:00',
+  });
   const [tried, setTried] = useState(false);
   const [doneTickets, setDoneTickets] = useState<TicketToReissue[]>();
   const choose = (part: Partial<SwapChoices>): void => setChoices((before) => ({ ...before, ...part }));
@@ -28,11 +34,13 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   const errors = tried ? faults : {};
   const party = partyOf(plan);
   const handover = `${nameOf(leaverId ?? '')} to ${nameOf(substituteId ?? '')}`;
-  const counted = (kind: string): number => outcome?.operations.filter((operation) => operation.kind === kind).length ?? 0;
+  const counted = (kind: string): number =>
+    outcome?.operations.filter((operation) => operation.kind === kind).length ?? 0;
 
   const swap = async (): Promise<void> => {
     setTried(true);
-    if (outcome && (await submit({ summary: 'Swapped a person', operations: outcome.operations }))) setDoneTickets(outcome.tickets);
+    if (outcome && (await submit({ summary: 'Swapped a person', operations: outcome.operations })))
+      setDoneTickets(outcome.tickets);
   };
 
   if (doneTickets) {
@@ -46,7 +54,14 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   }
   return (
     <>
-      <PeopleField single label="Who drops out" people={people.filter(({ id }) => party.has(id))} value={leaverId ? [leaverId] : []} onChange={([id]) => choose({ leaverId: id })} error={errors.leaverId} />
+      <PeopleField
+        single
+        label="Who drops out"
+        people={people.filter(({ id }) => party.has(id))}
+        value={leaverId ? [leaverId] : []}
+        onChange={([id]) => choose({ leaverId: id })}
+        error={errors.leaverId}
+      />
       <PeopleField
         single
         label="Who takes over"
@@ -54,18 +69,39 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
         value={substituteId ? [substituteId] : []}
         onChange={([id]) => choose({ substituteId: id })}
         error={errors.substituteId}
-        hint={substituteId && party.has(substituteId) ? 'They are travelling already, and keep their own items too.' : undefined}
+        hint={
+          substituteId && party.has(substituteId)
+            ? 'They are travelling already, and keep their own items too.'
+            : undefined
+        }
       />
-      <Segmented label="For how long" options={SPANS} value={span} onChange={(value) => choose({ span: value })} />
+      <Segmented
+        label="For how long"
+        options={SPANS}
+        value={span}
+        onChange={(value) => choose({ span: value })}
+      />
       {span === 'since' && (
         <FieldPair ratio={1.5}>
-          <DateField label="From" value={date} onChange={(value) => choose({ date: value })} near={plan.weekend.startDate} error={errors.since} />
+          <DateField
+            label="From"
+            value={date}
+            onChange={(value) => choose({ date: value })}
+            near={plan.weekend.startDate}
+            error={errors.since}
+          />
           <TimeField label="Weekend time" value={clock} onChange={(value) => choose({ clock: value })} />
         </FieldPair>
       )}
       {outcome && (
         <>
-          <FigureStrip figures={[{ label: 'Items', value: counted('item') }, { label: 'Rooms', value: counted('room') }, { label: 'Tickets', value: outcome.tickets.length }]} />
+          <FigureStrip
+            figures={[
+              { label: 'Items', value: counted('item') },
+              { label: 'Rooms', value: counted('room') },
+              { label: 'Tickets', value: outcome.tickets.length },
+            ]}
+          />
           <TicketsToReissue tickets={outcome.tickets} handover={handover} />
         </>
       )}

@@ -11,19 +11,35 @@ interface Props {
 }
 
 function factsOf({ item, seat, bookingRef }: TicketToReissue): string {
-  const facts = [item.flightIata, instantText(item.start.at, item.start.zone), seat && `seat ${seat}`, bookingRef];
+  const facts = [
+    item.flightIata,
+    instantText(item.start.at, item.start.zone),
+    seat && `seat ${seat}`,
+    bookingRef,
+  ];
   return facts.filter(Boolean).join(' · ');
 }
 
 export function TicketsToReissue({ tickets, handover }: Props): ReactElement | null {
   if (tickets.length === 0) return null;
-  const lines = [`Reissue from ${handover}:`, ...tickets.map((ticket) => `${ticket.item.title} · ${factsOf(ticket)}`)];
+  const lines = [
+    `Reissue from ${handover}:`,
+    ...tickets.map((ticket) => `${ticket.item.title} · ${factsOf(ticket)}`),
+  ];
   return (
     <>
       <SectionHeading
         small
         title="Tickets to reissue"
-        trailing={<ActionButton compact kind="secondary" icon="copy" label="Copy list" onPress={() => copy(lines.join('\n'), 'List')} />}
+        trailing={
+          <ActionButton
+            compact
+            kind="secondary"
+            icon="copy"
+            label="Copy list"
+            onPress={() => copy(lines.join('\n'), 'List')}
+          />
+        }
       />
       <RowGroup>
         {tickets.map((ticket) => (

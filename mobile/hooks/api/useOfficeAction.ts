@@ -10,7 +10,10 @@ export interface OfficeAction {
 }
 
 export function useOfficeAction(...refresh: string[]): OfficeAction {
-  const { mutateAsync, isPending } = useOnlineWrite((api, write: (api: ApiClient) => Promise<unknown>) => write(api), { refresh });
+  const { mutateAsync, isPending } = useOnlineWrite(
+    (api, write: (api: ApiClient) => Promise<unknown>) => write(api),
+    { refresh },
+  );
   const run: OfficeAction['run'] = <Result>(write: (api: ApiClient) => Promise<Result>) =>
     mutateAsync(write).then(
       (result) => ({ result: result as Result }),

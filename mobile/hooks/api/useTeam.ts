@@ -26,7 +26,9 @@ export function usePersonWrites(): {
   invite: (person: NewPerson) => Promise<IssuedLink>;
   edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
 } {
-  const { mutateAsync } = useOnlineWrite((api, write: (api: ApiClient) => Promise<unknown>) => write(api), { refresh: [teamPaths.people] });
+  const { mutateAsync } = useOnlineWrite((api, write: (api: ApiClient) => Promise<unknown>) => write(api), {
+    refresh: [teamPaths.people],
+  });
   const write = <Result>(send: (api: ApiClient) => Promise<Result>) => mutateAsync(send) as Promise<Result>;
   return {
     add: (person) => write((api) => api.post(teamPaths.people, person)),
@@ -52,12 +54,15 @@ export function useTeamActions(): TeamActions {
     busy,
     issueLink: (userId, kind) => run((api) => api.post(`${teamPaths.person(userId)}/${kind}`)),
     revokeInvite: (userId) => run((api) => api.delete(`${teamPaths.person(userId)}/invite`)),
-    setActive: (userId, active) => run((api) => api.post(`${teamPaths.person(userId)}/${active ? 'reactivate' : 'deactivate'}`)),
+    setActive: (userId, active) =>
+      run((api) => api.post(`${teamPaths.person(userId)}/${active ? 'reactivate' : 'deactivate'}`)),
     mailInvites: () => run((api) => api.post(teamPaths.mailInvites)),
     erase: (userId) => run((api) => api.post(`${teamPaths.deletions}/${userId}`)),
   };
 }
 
 export function useCopyWeekend(weekendId: string): (copy: WeekendCopy) => Promise<Weekend> {
-  return useOnlineWrite((api, copy: WeekendCopy) => api.post<Weekend>(teamPaths.copy(weekendId), copy), { refresh: ['/weekends'] }).mutateAsync;
+  return useOnlineWrite((api, copy: WeekendCopy) => api.post<Weekend>(teamPaths.copy(weekendId), copy), {
+    refresh: ['/weekends'],
+  }).mutateAsync;
 }

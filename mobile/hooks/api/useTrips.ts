@@ -11,7 +11,7 @@ import { useStoredRead } from './useStoredRead';
 import { useWeekendsAhead } from './useWeekends';
 
 /** All of one weekend that concerns the person on screen: items, stays and changes. */
-export function useTrip(weekendId: string): Read<Trip> {
+export function useOwnTrip(weekendId: string): Read<Trip> {
   const withDraft = useAppState((state) => state.acting.withDraft);
   return useStoredRead(tripPaths.trip(weekendId), { params: withDraft ? { draft: true } : undefined });
 }

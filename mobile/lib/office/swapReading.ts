@@ -19,7 +19,10 @@ export interface SwapReading {
   outcome?: { operations: Operation[]; tickets: TicketToReissue[] };
 }
 
-export function readSwap(plan: Plan, { leaverId, substituteId, span, date, clock }: SwapChoices): SwapReading {
+export function readSwap(
+  plan: Plan,
+  { leaverId, substituteId, span, date, clock }: SwapChoices,
+): SwapReading {
   if (!leaverId) return { errors: { leaverId: 'Choose who drops out.' } };
   if (!substituteId) return { errors: { substituteId: 'Choose who takes over.' } };
   if (span === 'since' && !(date && clock)) return { errors: { since: 'Enter the day and the time.' } };

@@ -47,7 +47,7 @@ export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
 
   api.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return;
+    if (access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const actingAs = access === 'account' ? undefined : request.headers[ACTING_AS_HEADER];
     const viewer = await resolveViewer(services, token, actingAs);

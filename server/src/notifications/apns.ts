@@ -39,9 +39,16 @@ export function openApns({ token, bundleId, urls }: ApnsSettings): Gateway {
         // expo-notifications hands the app only what stands under `body`.
         payload: { body: data },
       });
-      const [failure] = (await providers[device.environment].send(notification, device.token)).failed;
+      const { environment } = device;
+      const provider = providers[environment];
+      const [failure] = (await provider.send(notification, device.token)).failed;
       if (!failure) return { outcome: 'sent' };
       const { status = 0, response, error } = failure;
+      // The library keeps a connection that has gone silent, and every later push would time out on it.
+      if (!status && providers[environment] === provider) {
+        providers[environment] = providerAt(urls[environment], token);
+        void provider.shutdown();
+      }
       if (status === 410) return { outcome: 'gone' };
       const reason = `APNs ${status}: ${response?.reason ?? error?.message}`;
       if (FINAL_STATUSES.includes(status) && response?.reason !== 'IdleTimeout')

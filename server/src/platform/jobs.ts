@@ -36,7 +36,8 @@ export interface NewJob {
 interface Worker {
   work: Work<never>;
   everyMs: number | undefined;
-  running: Set<Promise<void>>;
+  /** By job id. */
+  running: Map<string, Promise<void>>;
 }
 
 /** Background work as rows, written in the transaction that causes it and shared out between processes. */
@@ -56,12 +57,12 @@ export class Jobs {
   }
 
   handle<Payload>(kind: string, work: Work<Payload>): void {
-    this.workers.set(kind, { work, everyMs: undefined, running: new Set() });
+    this.workers.set(kind, { work, everyMs: undefined, running: new Map() });
   }
 
   /** Runs at this interval in one process at a time. */
   every(kind: string, everyMs: number, work: (signal: AbortSignal) => Promise<void>): void {
-    this.workers.set(kind, { work: (_payload, signal) => work(signal), everyMs, running: new Set() });
+    this.workers.set(kind, { work: (_payload, signal) => work(signal), everyMs, running: new Map() });
   }
 
   async add(trx: Trx, ...jobs: NewJob[]): Promise<void> {
@@ -114,7 +115,7 @@ export class Jobs {
   }
 
   private inFlight(): Promise<void>[] {
-    return [...this.workers.values()].flatMap(({ running }) => [...running]);
+    return [...this.workers.values()].flatMap(({ running }) => [...running.values()]);
   }
 
   private wake(): void {
@@ -149,14 +150,15 @@ export class Jobs {
         .orderBy('runAt')
         .limit(free)
         .execute()) {
-        if (!(await this.claim(job))) continue;
+        // A clock that jumps can end the lease of a job that is still running here.
+        if (worker.running.has(job.id) || !(await this.claim(job))) continue;
         const run: Promise<void> = this.run(job, worker)
           .catch((err: unknown) => this.log.error({ err, kind }, 'job could not be settled'))
           .finally(() => {
-            worker.running.delete(run);
+            worker.running.delete(job.id);
             this.wake();
           });
-        worker.running.add(run);
+        worker.running.set(job.id, run);
         started += 1;
       }
     }

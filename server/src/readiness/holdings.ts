@@ -27,7 +27,10 @@ export async function listHoldings(services: Services, viewer: Viewer, userId: s
         ),
       ...stays
         .filter(({ checkOut }) => checkOut >= today)
-        .map(({ hotelName, checkIn, checkOut }) => `A bed at ${hotelName} · ${dateInWords(checkIn)} to ${dateInWords(checkOut)}`),
+        .map(
+          ({ hotelName, checkIn, checkOut }) =>
+            `A bed at ${hotelName} · ${dateInWords(checkIn)} to ${dateInWords(checkOut)}`,
+        ),
     ];
     if (lines.length === 0 && endDate >= today) lines.push('A place in the travel party');
     if (lines.length > 0) holdings.push({ weekendId, weekendName: name, lines });

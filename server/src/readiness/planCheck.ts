@@ -14,7 +14,11 @@ import { hintOffice } from '../realtime/hints';
 /** Weekends this close are checked together: people go from one to the next without going home. */
 const NEIGHBOUR_DAYS = 14;
 
-export async function listFindings(services: Services, viewer: Viewer, weekendId: string): Promise<ListedFinding[]> {
+export async function listFindings(
+  services: Services,
+  viewer: Viewer,
+  weekendId: string,
+): Promise<ListedFinding[]> {
   const { db } = services;
   const { startDate, endDate } = await teamWeekend(db, viewer, weekendId);
   const nearby = await db
@@ -27,7 +31,11 @@ export async function listFindings(services: Services, viewer: Viewer, weekendId
     .execute();
   const neighbours = await Promise.all(nearby.map(({ id }) => readingFor(services, viewer, id)));
   const reading = await draftReadingFor(services, viewer, weekendId);
-  const dismissals = await db.selectFrom('dismissedFindings').select('findingKey').where('weekendId', '=', weekendId).execute();
+  const dismissals = await db
+    .selectFrom('dismissedFindings')
+    .select('findingKey')
+    .where('weekendId', '=', weekendId)
+    .execute();
   const dismissed = new Set(dismissals.map(({ findingKey }) => findingKey));
 
   return [...itemFindings(reading, neighbours, reading.nameOf), ...roomFindings(reading.plan, reading.nameOf)]
@@ -38,14 +46,27 @@ export async function listFindings(services: Services, viewer: Viewer, weekendId
     });
 }
 
-export function setDismissed(services: Services, viewer: Viewer, finding: { weekendId: string; findingKey: string }, dismissed: boolean): Promise<void> {
+export function setDismissed(
+  services: Services,
+  viewer: Viewer,
+  finding: { weekendId: string; findingKey: string },
+  dismissed: boolean,
+): Promise<void> {
   const { weekendId, findingKey } = finding;
   return inTransaction(services.db, async (trx) => {
     await teamWeekend(trx, viewer, weekendId);
     if (dismissed) {
-      await trx.insertInto('dismissedFindings').values(finding).onConflict((conflict) => conflict.doNothing()).execute();
+      await trx
+        .insertInto('dismissedFindings')
+        .values(finding)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     } else {
-      await trx.deleteFrom('dismissedFindings').where('weekendId', '=', weekendId).where('findingKey', '=', findingKey).execute();
+      await trx
+        .deleteFrom('dismissedFindings')
+        .where('weekendId', '=', weekendId)
+        .where('findingKey', '=', findingKey)
+        .execute();
     }
     hintOffice(services, trx, viewer.teamId, { topic: 'office', weekendId });
   });

@@ -23,7 +23,11 @@ function bitesAt({ before, after }: EntryChange, now: string): string {
 }
 
 /** How far the plan has got with each person. Only their own phone counts, never a manager's. */
-export async function listPlanHolders(db: Db, { id: weekendId, teamId }: Weekend, now: string): Promise<PlanHolder[]> {
+export async function listPlanHolders(
+  db: Db,
+  { id: weekendId, teamId }: Weekend,
+  now: string,
+): Promise<PlanHolder[]> {
   const travellers = db
     .selectFrom('travellers')
     .leftJoin('planReceipts', (join) =>
@@ -35,12 +39,23 @@ export async function listPlanHolders(db: Db, { id: weekendId, teamId }: Weekend
     .where('travellers.weekendId', '=', weekendId);
   const people = await travellers
     .innerJoin('users', 'users.id', 'travellers.userId')
-    .select(['users.id as userId', 'displayName', 'phone', 'passwordHash', 'inParty', 'revision', 'heldRevision', 'acknowledgedRevision'])
+    .select([
+      'users.id as userId',
+      'displayName',
+      'phone',
+      'passwordHash',
+      'inParty',
+      'revision',
+      'heldRevision',
+      'acknowledgedRevision',
+    ])
     .where('deactivatedAt', 'is', null)
     .execute();
   const unacknowledged = await travellers
     .innerJoin('revisions', (join) =>
-      join.onRef('revisions.userId', '=', 'travellers.userId').onRef('revisions.weekendId', '=', 'travellers.weekendId'),
+      join
+        .onRef('revisions.userId', '=', 'travellers.userId')
+        .onRef('revisions.weekendId', '=', 'travellers.weekendId'),
     )
     .select(['revisions.userId', 'revisions.revision', 'changes'])
     .where((row) => row('revisions.revision', '>', row.fn.coalesce('acknowledgedRevision', row.lit(0))))
@@ -53,21 +68,26 @@ export async function listPlanHolders(db: Db, { id: weekendId, teamId }: Weekend
   const names = await namesOfTeam(db, teamId);
 
   return people
-    .flatMap(({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): PlanHolder[] => {
-      const changes = netChanges(logOf.get(userId) ?? []);
-      if (!inParty && changes.length === 0) return [];
-      const [first] = changes
-        .map((change) => ({ change, at: bitesAt(change, now) }))
-        .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
-      const held = heldRevision ?? 0;
-      let state: PlanHolder['state'] = 'acknowledged';
-      if (!passwordHash) state = 'notSignedIn';
-      // A phone may hold a change that was since undone, though nothing is left to acknowledge.
-      else if (held < revision) state = 'notOnPhone';
-      else if (first) state = 'onPhone';
-      const soonest = first && { at: first.at, words: changeInWords(first.change, (id) => names.get(id) ?? FORMER_MEMBER) };
-      return [{ userId, displayName, phone, state, changeCount: changes.length, soonest: soonest ?? null }];
-    })
+    .flatMap(
+      ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): PlanHolder[] => {
+        const changes = netChanges(logOf.get(userId) ?? []);
+        if (!inParty && changes.length === 0) return [];
+        const [first] = changes
+          .map((change) => ({ change, at: bitesAt(change, now) }))
+          .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
+        const held = heldRevision ?? 0;
+        let state: PlanHolder['state'] = 'acknowledged';
+        if (!passwordHash) state = 'notSignedIn';
+        // A phone may hold a change that was since undone, though nothing is left to acknowledge.
+        else if (held < revision) state = 'notOnPhone';
+        else if (first) state = 'onPhone';
+        const soonest = first && {
+          at: first.at,
+          words: changeInWords(first.change, (id) => names.get(id) ?? FORMER_MEMBER),
+        };
+        return [{ userId, displayName, phone, state, changeCount: changes.length, soonest: soonest ?? null }];
+      },
+    )
     .sort(
       (a, b) =>
         Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||

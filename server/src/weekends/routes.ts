@@ -75,11 +75,22 @@ export function addWeekends(api: Api, services: Services): void {
     },
   );
 
-  api.post('/weekends/:id/copy', { config, schema: { summary: 'Copy a weekend into a draft', params, body: weekendCopySchema, response: { 201: weekendSchema } } },
+  api.post(
+    '/weekends/:id/copy',
+    {
+      config,
+      schema: {
+        summary: 'Copy a weekend into a draft',
+        params,
+        body: weekendCopySchema,
+        response: { 201: weekendSchema },
+      },
+    },
     ({ viewer, params: { id }, body }, reply) => {
       reply.code(201);
       return inTransaction(db, (trx) => copyWeekend(services, trx, viewer, id, body));
-    });
+    },
+  );
 
   api.get(
     '/airports',

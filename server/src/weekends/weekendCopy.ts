@@ -14,12 +14,21 @@ import type { Services } from '../platform/services';
 import { createWeekend } from './weekendStore';
 
 /** The new weekend has no party until its draft is published, so no crew member sees it. */
-export async function copyWeekend(services: Services, trx: Trx, author: Viewer, sourceId: string, copy: WeekendCopy): Promise<Weekend> {
+export async function copyWeekend(
+  services: Services,
+  trx: Trx,
+  author: Viewer,
+  sourceId: string,
+  copy: WeekendCopy,
+): Promise<Weekend> {
   await lockAndStampTeam(trx, author.teamId);
   const source = await teamWeekend(trx, author, sourceId);
   const endDate = addDays(copy.startDate, daysBetween(source.startDate, source.endDate));
   const weekend = await createWeekend(services, trx, author.teamId, { ...source, ...copy, endDate });
-  const staying = planWithoutPeople((await loadPlan(trx, source)).plan, await departedFrom(trx, author.teamId));
+  const staying = planWithoutPeople(
+    (await loadPlan(trx, source)).plan,
+    await departedFrom(trx, author.teamId),
+  );
   const { plan, timesToCheck } = copiedPlan(staying, weekend);
   const warning = timesToCheck.length > 0 ? `. Check the times of ${timesToCheck.join(', ')}` : '';
   await addDraftStep(services, trx, author, weekend.id, {

@@ -8,7 +8,7 @@ import { SessionGate } from './SessionGate';
 
 loadSharedChunkOnDemand();
 
-export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+export function CrewProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <Provider store={runtime.store}>
       <QueryClientProvider client={runtime.reads.client}>
