@@ -36,7 +36,10 @@ const storedTrip = () => phone.app.reads.peek<Trip>(phone.scope, tripPaths.trip(
 const fetchTrip = () => phone.app.reads.fetch<Trip>(phone.scope, tripPaths.trip(weekendId));
 
 async function managerOf(...drivers: SignedIn[]) {
-  return office.addMember('Mara Agent', { role: 'manager', representedUserIds: drivers.map(({ user }) => user.id) });
+  return office.addMember('Mara Agent', {
+    role: 'manager',
+    representedUserIds: drivers.map(({ user }) => user.id),
+  });
 }
 
 beforeAll(async () => void (server = await startRealServer()));
@@ -49,7 +52,13 @@ beforeEach(async () => {
   ilka = await office.addMember('Ilka Varga');
   const startAt = toInstant(Date.now() + 3 * DAY_MS);
   const date = startAt.slice(0, 10);
-  const weekend = { name: 'Round 3', venue: 'Suzuka', timezone: 'Asia/Tokyo', startDate: date, endDate: date };
+  const weekend = {
+    name: 'Round 3',
+    venue: 'Suzuka',
+    timezone: 'Asia/Tokyo',
+    startDate: date,
+    endDate: date,
+  };
   weekendId = (await office.call('POST', '/weekends', weekend)).id;
   const item = { type: 'callTime', title: 'Lobby call', startAt, assigneeIds: [ilka.user.id] };
   await office.call('POST', `/weekends/${weekendId}/itinerary`, item);
@@ -57,25 +66,30 @@ beforeEach(async () => {
 });
 
 describe('reads', () => {
-  test.each(['cut', 'portal'] as const)('the next weekend is fetched ahead and survives a restart: %s', async (signal) => {
-    await signIn(ilka);
-    await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
-    await soon(async () => expect(await storedTrip()).toBeDefined());
+  test.each(['cut', 'portal'] as const)(
+    'the next weekend is fetched ahead and survives a restart: %s',
+    async (signal) => {
+      await signIn(ilka);
+      await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
+      await soon(async () => expect(await storedTrip()).toBeDefined());
 
-    phone.setSignal(signal);
-    await phone.start();
-    await expect(fetchTrip()).rejects.toMatchObject({ code: 'offline' });
-    await phone.start();
-    expect(phone.state.session.account?.user.id).toBe(ilka.user.id);
-    expect((await storedTrip())?.items).toMatchObject([{ title: 'Lobby call' }]);
-  });
+      phone.setSignal(signal);
+      await phone.start();
+      await expect(fetchTrip()).rejects.toMatchObject({ code: 'offline' });
+      await phone.start();
+      expect(phone.state.session.account?.user.id).toBe(ilka.user.id);
+      expect((await storedTrip())?.items).toMatchObject([{ title: 'Lobby call' }]);
+    },
+  );
 
   test('an answer that arrives after a sign-out is neither given nor stored', async () => {
     const manager = await managerOf(ilka);
     await signIn(manager);
     const scope = { ...phone.scope, actingAs: ilka.user.id };
     const slow = phone.app.api(scope).get(tripPaths.trip(weekendId));
-    phone.app.session.handleError(Object.assign(new Error(), { status: 401, code: 'accountDeactivated', fields: {}, body: null }));
+    phone.app.session.handleError(
+      Object.assign(new Error(), { status: 401, code: 'accountDeactivated', fields: {}, body: null }),
+    );
     await expect(slow).rejects.toMatchObject({ code: 'scopeClosed' });
     await phone.app.vault(scope).write('late', true);
     expect(await phone.device.keys()).toEqual([]);

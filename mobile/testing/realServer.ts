@@ -27,13 +27,22 @@ export interface RealServer {
 /** Starts the real server, with empty data, on a free loopback port. */
 export async function startRealServer(): Promise<RealServer> {
   const root = path.join(__dirname, '../..');
-  const child = fork(path.join(root, 'server/testing/serveForApp.ts'), { cwd: root, execArgv: ['--import', 'tsx'] });
+  const child = fork(path.join(root, 'server/testing/serveForApp.ts'), {
+    cwd: root,
+    execArgv: ['--import', 'tsx'],
+  });
   const reply = async (): Promise<Json> => (await once(child, 'message'))[0];
   const { url } = await reply();
 
   async function call(token: string, method: string, route: string, data?: unknown): Promise<Json> {
     const headers = token ? { authorization: `Bearer ${token}` } : {};
-    const answer = await axios.request({ method, url: `${url}/api${route}`, data, headers, validateStatus: null });
+    const answer = await axios.request({
+      method,
+      url: `${url}/api${route}`,
+      data,
+      headers,
+      validateStatus: null,
+    });
     if (answer.status >= 300) throw new Error(`${method} ${route}: ${JSON.stringify(answer.data)}`);
     return answer.data;
   }

@@ -11,7 +11,8 @@ import { memoryDevice } from './memoryDevice';
 /** `portal` is a hotel's Wi-Fi page; with `losing-answers`, requests arrive but their answers do not. */
 export type Signal = 'up' | 'cut' | 'portal' | 'losing-answers';
 
-const PORTAL_ANSWER = 'HTTP/1.1 200 OK\r\ncontent-type: text/html\r\nconnection: close\r\n\r\n<h1>Hotel Wi-Fi</h1>';
+const PORTAL_ANSWER =
+  'HTTP/1.1 200 OK\r\ncontent-type: text/html\r\nconnection: close\r\n\r\n<h1>Hotel Wi-Fi</h1>';
 
 /** The app without screens, over memory, reaching the server through a connection that can be spoiled. */
 export class TestPhone {
@@ -43,7 +44,13 @@ export class TestPhone {
     this.server = `http://127.0.0.1:${(this.relay.address() as AddressInfo).port}`;
     this.kill();
     const kinds = [receiptKind, ...this.kinds];
-    this.app = createRuntime({ device: this.device, kinds, newId: randomUUID, defaultServer: '', allowPlainHttp: false });
+    this.app = createRuntime({
+      device: this.device,
+      kinds,
+      newId: randomUUID,
+      defaultServer: '',
+      allowPlainHttp: false,
+    });
     await this.app.session.restore();
     this.stops = [this.app.start(), keepTrips(this.app), () => this.app.reads.client.clear()];
     return this;
