@@ -1,0 +1,371 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
+import { momentAt } from '@crew-travel/contract/moments';
+import type { Plan } from '@crew-travel/contract/plan';
+import { HOTEL_DEFAULTS, ITEM_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/planRecords';
+import { planAfterSwap } from '@crew-travel/contract/planSwap';
+import type { Entry, Stay, Trip } from '@crew-travel/contract/trip';
+import fc from 'fast-check';
+import ICAL from 'ical.js';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { ApiClient } from '../../testing/apiClient';
+import { startPushMocks, type Phone, type PushMocks } from '../../testing/pushMocks';
+import { sendSheet } from '../../testing/sheets';
+import { startTestServer, type TestServer } from '../../testing/testServer';
+import { editPlan, newMember, newOffice, newWeekend, type Member } from '../../testing/testTeam';
+
+const CREW = ['Ilka Varga', 'Bram Okafor', 'Zoë Ferrán', 'Noor Haddad'];
+const ROOMS = ['701', '702'];
+const NIGHTS = { checkIn: '2027-07-02', checkOut: '2027-07-04' };
+const [CHECK_IN, CHECK_OUT] = ['Check in at The Mill', 'Check out of The Mill'];
+const PUSH_LINES = 4;
+
+// The model, which shares no code with the server. People are names, and items are known by their titles.
+
+interface Model {
+  /** Items by title, which have an `hour`, and rooms by number, which have none. */
+  records: Record<string, { hour?: number; people: string[] }>;
+  members: string[];
+}
+/** What one person should see: the details of each line, by its title. */
+type View = Record<string, string>;
+type Differences = Record<string, (string | undefined)[]>;
+
+const utc = (hour: number) => `2027-07-02T${hour - 1}:00:00Z`;
+const wall = (hour: number) => `2027-07-02T${hour}:00`;
+const except = (names: string[], name: string) => names.filter((other) => other !== name);
+const keysOf = (a: object, b: object) => Object.keys({ ...a, ...b });
+const inParty = ({ records, members }: Model, name: string) =>
+  members.includes(name) || Object.values(records).some(({ people }) => people.includes(name));
+
+function viewOf({ records }: Model, name: string): View {
+  const view: View = {};
+  for (const [key, { hour, people }] of Object.entries(records)) {
+    if (!people.includes(name)) continue;
+    if (hour) view[key] = utc(hour).slice(0, 16);
+    else Object.assign(view, { [CHECK_IN]: [key, ...except(people, name)].join(), [CHECK_OUT]: '' });
+  }
+  return view;
+}
+
+function differences(old: View, next: View): Differences {
+  const changed = keysOf(old, next).filter((title) => old[title] !== next[title]);
+  return Object.fromEntries(changed.map((title) => [title, [old[title], next[title]]]));
+}
+
+/** A hint carries no data, so it also goes to those who only share what changed. */
+function isHinted(old: Model, next: Model, name: string): boolean {
+  const sharesAChange = keysOf(old.records, next.records)
+    .map((key) => [old.records[key], next.records[key]])
+    .some(([a, b]) => !isDeepStrictEqual(a, b) && [a, b].some((record) => record?.people.includes(name)));
+  return sharesAChange || old.members.includes(name) !== next.members.includes(name);
+}
+
+function placed(model: Model, name: string, room?: string): Model {
+  const next = structuredClone(model);
+  for (const number of ROOMS) {
+    const others = except(model.records[number].people, name);
+    next.records[number].people = number === room ? [...others, name].sort() : others;
+  }
+  return next;
+}
+
+function swapped(model: Model, leaver: string, substitute: string, sinceHour: number | null): Model {
+  const next = placed(model, substitute);
+  for (const record of Object.values(next.records)) {
+    if (record.people.includes(leaver) && (record.hour ?? 24) >= (sinceHour ?? 0))
+      record.people = [...new Set([...except(record.people, leaver), substitute])].sort();
+  }
+  next.members = except(next.members, leaver);
+  if (!inParty(next, substitute)) next.members = [...next.members, substitute].sort();
+  return next;
+}
+
+const anyHour = fc.integer({ min: 11, max: 14 });
+const anyStep = fc.record({
+  kind: fc.constantFrom('add', 'move', 'assign', 'remove', 'place', 'place', 'import', 'swap', 'undo'),
+  fate: fc.constantFrom('live', 'live', 'published', 'discarded'),
+  pick: fc.nat(50),
+  hour: anyHour,
+  sinceHour: fc.option(anyHour, { freq: 2 }),
+  people: fc.subarray(CREW, { minLength: 1, maxLength: 3 }).map((names) => [...names].sort()),
+  pair: fc.shuffledSubarray(CREW, { minLength: 2, maxLength: 2 }),
+  room: fc.constantFrom(...ROOMS, ...ROOMS, undefined),
+});
+type Step = typeof anyStep extends fc.Arbitrary<infer Value> ? Value : never;
+
+// The real thing.
+
+/** Someone who follows `name`'s plan: that person, or their manager. */
+interface Reader {
+  name: string;
+  api: ApiClient;
+  phone: Phone;
+  feedUrl?: string;
+  hints: Hint[];
+}
+
+let mocks: PushMocks;
+let server: TestServer;
+let office: Member;
+const ids: Record<string, string> = {};
+const readers: Reader[] = [];
+
+async function follow(name: string, account: Member, api: ApiClient, feedUrl?: string): Promise<void> {
+  const hints: Hint[] = [];
+  (await account.connect()).on(HINT_EVENT, (hint: Hint) => hints.push(hint));
+  const phone = await mocks.newPhone(account, readers.length % 2 ? 'ios' : 'android');
+  readers.push({ name, api, phone, feedUrl, hints });
+}
+
+beforeAll(async () => {
+  mocks = await startPushMocks();
+  server = await startTestServer(mocks.env);
+  office = await newOffice(server);
+  for (const name of CREW) {
+    const member = await newMember(office, name);
+    ids[name] = member.id;
+    await follow(name, member, member, (await member.post('/me/calendar')).url);
+  }
+  const driverId = ids[CREW[0]];
+  const manager = await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [driverId] });
+  await follow(CREW[0], manager, manager.actingAs(driverId));
+});
+afterAll(async () => {
+  await server.discard();
+  await mocks.stop();
+});
+
+const namesOf = (userIds: string[]) => userIds.map((id) => CREW.find((name) => ids[name] === id)).sort();
+
+function detailsOf({ stay, startAt }: Entry): string {
+  if (!stay) return startAt.slice(0, 16);
+  return [stay.roomNumber, ...namesOf(stay.roommateIds)].join();
+}
+
+function withBed(plan: Plan, name: string, number?: string): Plan {
+  const rooms = plan.rooms.map((room) => {
+    const others = room.occupants.filter(({ userId }) => userId !== ids[name]);
+    const own = room.roomNumber === number ? [{ userId: ids[name], ...NIGHTS }] : [];
+    return { ...room, occupants: [...others, ...own] };
+  });
+  return { ...plan, rooms };
+}
+
+function withHotel(plan: Plan): Plan {
+  const hotel = { ...HOTEL_DEFAULTS, id: randomUUID(), name: 'The Mill' };
+  const room = { ...ROOM_DEFAULTS, ...NIGHTS, hotelId: hotel.id, beds: CREW.length };
+  const rooms = ROOMS.map((roomNumber, position) => ({ ...room, id: randomUUID(), roomNumber, position }));
+  return { ...plan, hotels: [hotel], rooms };
+}
+
+/** One weekend, edited on the server and in the model side by side. */
+class Run {
+  private model: Model = {
+    records: Object.fromEntries(ROOMS.map((number) => [number, { people: [] }])),
+    members: [],
+  };
+  /** Every state that has been live. */
+  private readonly states = [this.model];
+  private readonly undoable: { changeId: string; before: Model }[] = [];
+  private readonly imported = new Set<string>();
+  private readonly base: string;
+  private titleCount = 0;
+
+  constructor(private readonly weekendId: string) {
+    this.base = `/weekends/${weekendId}`;
+  }
+
+  async take(step: Step): Promise<void> {
+    const { base, model: before } = this;
+    if (step.kind === 'undo') {
+      const last = this.undoable.pop();
+      if (!last) return;
+      await office.post(`${base}/changes/${last.changeId}/undo`, { id: randomUUID() });
+      return this.check(last.before);
+    }
+    const next = await this.edit(step);
+    const changed = !isDeepStrictEqual(before, next);
+    if (step.fate !== 'live') {
+      await this.check(before);
+      if (step.fate === 'discarded' || !changed) return void (await office.delete(`${base}/draft`));
+      await office.post(`${base}/draft/publish`, { id: randomUUID() });
+    }
+    if (changed) this.undoable.push({ changeId: (await office.get(`${base}/changes`))[0].id, before });
+    await this.check(next);
+  }
+
+  /** Sends the edit, live or into the draft, and gives the model as it would leave it. */
+  private async edit(step: Step): Promise<Model> {
+    const { kind, fate, pair, room, sinceHour } = step;
+    const send = (change: (plan: Plan) => Plan) =>
+      editPlan(office, this.weekendId, change, fate === 'live' ? 'changes' : 'draft');
+    if (kind === 'import') return this.importSheet(step);
+    if (kind === 'place') {
+      await send((plan) => withBed(plan, pair[0], room));
+      return placed(this.model, pair[0], room);
+    }
+    if (kind === 'swap') {
+      const since = sinceHour ? this.moment(utc(sinceHour)).at : null;
+      const swap = { leaverId: ids[pair[0]], substituteId: ids[pair[1]], since };
+      await send((plan) => planAfterSwap(withBed(plan, pair[1]), swap));
+      return swapped(this.model, pair[0], pair[1], sinceHour);
+    }
+
+    const next = structuredClone(this.model);
+    const title = (kind !== 'add' && this.pickTitle(step.pick)) || this.freshTitle();
+    const old = next.records[title];
+    const hour = (kind === 'assign' && old?.hour) || step.hour;
+    const people = (kind === 'move' && old?.people) || step.people;
+    const removes = kind === 'remove' && old;
+    if (removes) delete next.records[title];
+    else next.records[title] = { hour, people };
+
+    const fields = { type: 'callTime' as const, title, assigneeIds: people.map((name) => ids[name]) };
+    const path = `${this.base}/itinerary`;
+    const id = (await office.get(path)).find((item: Entry) => item.title === title)?.id;
+    if (fate !== 'live') {
+      await send((plan) => {
+        const standing = plan.items.find((item) => item.id === id) ?? { ...ITEM_DEFAULTS, id: randomUUID() };
+        const item = { ...standing, ...fields, start: this.moment(utc(hour)) };
+        return {
+          ...plan,
+          items: [...plan.items.filter((other) => other.id !== id), ...(removes ? [] : [item])],
+        };
+      });
+    } else if (removes) await office.delete(`${path}/${id}`);
+    else if (old)
+      await office.patch(`${path}/${id}`, { assigneeIds: fields.assigneeIds, startAt: wall(hour) });
+    else await office.post(path, { ...fields, startAt: wall(hour) });
+    return next;
+  }
+
+  /** A new row, and one for an item that no sheet has named yet, so that the import has nothing to ask. */
+  private async importSheet({ pick, hour, people, fate }: Step): Promise<Model> {
+    const next = structuredClone(this.model);
+    const standing = this.pickTitle(pick);
+    const titles = [this.freshTitle(), ...(standing && !this.imported.has(standing) ? [standing] : [])];
+    for (const title of titles) {
+      this.imported.add(title);
+      next.records[title] = { hour, people };
+    }
+    const rows = titles.map((title) => `2027-07-02,${hour}:00,call time,${title},${people.join('; ')}`);
+    const sheet = ['Date,Start,Type,Title,People', ...rows].join('\n');
+    const path = `${this.base}/import/itinerary?apply=true`;
+    const answer = await sendSheet(office, path, sheet, fate === 'live' ? undefined : { into: 'draft' });
+    expect(answer.status, answer.body.message).toBe(200);
+    return next;
+  }
+
+  private moment = (instant: string) => momentAt(instant, { zone: 'Europe/London', zoneSource: 'weekend' });
+  private freshTitle = () => `Call ${(this.titleCount += 1) + 10}`;
+
+  private pickTitle(pick: number): string | undefined {
+    const titles = Object.keys(this.model.records).filter((key) => !ROOMS.includes(key));
+    return titles[pick % titles.length];
+  }
+
+  private async check(next: Model): Promise<void> {
+    const old = this.model;
+    this.states.push((this.model = next));
+    const pushCounts = readers.map(({ phone }) => phone.pushes().length);
+    await server.services.jobs.runDue();
+    server.passTime(60_000);
+    await server.services.jobs.runDue();
+    await Promise.all(
+      readers.map(async (reader, index) => {
+        const changed = Object.keys(differences(viewOf(old, reader.name), viewOf(next, reader.name)));
+        this.checkPushes(reader, pushCounts[index], changed);
+        await Promise.all([this.checkReads(reader), this.checkFeed(reader)]);
+        await this.checkHints(reader);
+      }),
+    );
+  }
+
+  private checkPushes({ name, phone }: Reader, earlier: number, changed: string[]): void {
+    const pushes = phone.pushes().slice(earlier);
+    expect(pushes, `pushes about ${name}`).toHaveLength(changed.length > 0 ? 1 : 0);
+    const told = pushes.flatMap(({ body }) => body.match(/Call \d+|Check (in at|out of) The Mill/g) ?? []);
+    expect(new Set(told).size).toBe(Math.min(changed.length, PUSH_LINES));
+    expect(changed).toEqual(expect.arrayContaining(told));
+  }
+
+  private async checkReads({ name, api }: Reader): Promise<void> {
+    const views = this.states.map((state) => viewOf(state, name));
+    const log = views
+      .slice(1)
+      .map((view, index) => differences(views[index], view))
+      .filter((changes) => Object.keys(changes).length > 0);
+    const answers = await Promise.all(
+      ['itinerary', 'room', 'trip'].map((part) => api.send('GET', `${this.base}/${part}`)),
+    );
+    const status = inParty(this.model, name) || log.length > 0 ? 200 : 403;
+    expect(
+      answers.map((answer) => answer.status),
+      `answers to ${name}`,
+    ).toEqual([status, status, status]);
+    if (status === 403) return;
+
+    const [items, stays, trip] = answers.map(({ body }) => body) as [Entry[], Stay[], Trip];
+    const view = viewOf(this.model, name);
+    expect(items.map((item) => [item.title, detailsOf(item)]).sort()).toEqual(Object.entries(view).sort());
+    expect(
+      stays.map((stay) => [stay.roomNumber, ...namesOf(stay.roommates.map(({ userId }) => userId))].join()),
+    ).toEqual(view[CHECK_IN] ? [view[CHECK_IN]] : []);
+    expect([trip.items, trip.stays]).toEqual([items, stays]);
+    const logged = trip.changeLog.map(({ changes }) =>
+      Object.fromEntries(
+        changes.map(({ before, after }) => [
+          (after ?? before)?.title,
+          [before, after].map((entry) => (entry ? detailsOf(entry) : undefined)),
+        ]),
+      ),
+    );
+    expect(logged, `the change log of ${name}`).toEqual(log);
+  }
+
+  /** What was ever theirs stays in the feed as cancelled, at the last time that they knew. */
+  private async checkFeed({ name, feedUrl }: Reader): Promise<void> {
+    if (!feedUrl) return;
+    const events = new ICAL.Component(ICAL.parse(await (await fetch(feedUrl)).text()))
+      .getAllSubcomponents('vevent')
+      .map((part) => new ICAL.Event(part))
+      .filter(({ uid }) => uid.startsWith(this.weekendId));
+    const ever: View = Object.assign({}, ...this.states.map((state) => viewOf(state, name)));
+    const dates: View = { [CHECK_IN]: NIGHTS.checkIn, [CHECK_OUT]: NIGHTS.checkOut };
+    const now = viewOf(this.model, name);
+    expect(
+      events.map(({ summary, startDate }) => `${summary} ${String(startDate).slice(0, 16)}`).sort(),
+    ).toEqual(
+      Object.entries(ever)
+        .map(([title, start]) => `${title in now ? '' : 'Cancelled: '}${title} ${dates[title] ?? start}`)
+        .sort(),
+    );
+  }
+
+  /** Counted from the start, so that a stray hint that arrives late fails a later check. */
+  private async checkHints({ name, hints }: Reader): Promise<void> {
+    const { weekendId, states } = this;
+    const expected = states
+      .filter((state, index) => index > 0 && isHinted(states[index - 1], state, name))
+      .map(() => ({ topic: 'trip', weekendId, personId: ids[name] }));
+    const heard = () => hints.filter((hint) => hint.weekendId === weekendId && hint.topic !== 'chat');
+    await expect
+      .poll(heard, { interval: 5, timeout: 5000, message: `hints about ${name}` })
+      .toEqual(expected);
+  }
+}
+
+test('after any edits, every channel gives each person what concerns them and nothing else', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyStep, { minLength: 14, maxLength: 18 }), async (steps) => {
+      const { id } = await newWeekend(office);
+      await editPlan(office, id, withHotel);
+      const run = new Run(id);
+      for (const step of steps) await run.take(step);
+    }),
+    { seed: 2027, numRuns: 4, unbiased: true, endOnFailure: true },
+  );
+  expect(mocks.refusals).toEqual([]);
+}, 120_000);
