@@ -27,6 +27,7 @@ export default function WeekendsScreen(): ReactElement | null {
   const isOffice = useIsCoordinator() && !actingAs;
   const { data, error, updatedAt, refetch } = useWeekends();
   const [soonest] = useWeekendsAhead();
+  const pullToRefresh = usePullToRefresh();
   // When the app reopens on a weekend this screen lies beneath it, and drawing it would hold Next up back.
   const isFocused = useIsFocused();
   const [wasSeen, setWasSeen] = useState(isFocused);
@@ -35,7 +36,7 @@ export default function WeekendsScreen(): ReactElement | null {
 
   return (
     <ScreenFrame
-      {...usePullToRefresh()}
+      {...pullToRefresh}
       back={false}
       label={team.name}
       title="Weekends"

@@ -1,11 +1,11 @@
 export const teamPaths = {
   people: '/people',
-  person: (userId: string) => `/people/${userId}`,
+  person: (userId: string): string => `/people/${userId}`,
   invites: '/invites',
   mailInvites: '/invites/mail',
   inviteSheet: '/invites/sheet',
   deletions: '/deletions',
-  findings: (weekendId: string) => `/weekends/${weekendId}/findings`,
-  holders: (weekendId: string) => `/weekends/${weekendId}/receipts`,
-  copy: (weekendId: string) => `/weekends/${weekendId}/copy`,
+  findings: (weekendId: string): string => `/weekends/${weekendId}/findings`,
+  holders: (weekendId: string): string => `/weekends/${weekendId}/receipts`,
+  copy: (weekendId: string): string => `/weekends/${weekendId}/copy`,
 };
