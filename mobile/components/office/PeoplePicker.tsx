@@ -28,7 +28,7 @@ interface Props {
   single?: boolean;
   /** A line under a name, in place of the person's groups. */
   detailOf?: (person: Person) => string | undefined;
-  /** Offers the weekend's party as one more group. */
+  /** Offers the weekend's party as one more group or, with `single`, even those of it who have left the team. */
   partyIds?: ReadonlySet<string>;
   doneLabel?: string;
   busy?: boolean;
@@ -52,7 +52,7 @@ export function PeoplePicker({
   const [chosen, setChosen] = useState<ReadonlySet<string>>(() => new Set(selectedIds));
   const found = people.filter(
     (person) =>
-      (isOnTeam(person) || selectedIds.includes(person.id)) &&
+      (isOnTeam(person) || selectedIds.includes(person.id) || (single && partyIds?.has(person.id))) &&
       matchesSearch([person.displayName, ...person.groups].join(' '), search),
   );
 

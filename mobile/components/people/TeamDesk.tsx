@@ -40,7 +40,8 @@ export function TeamDesk({ people }: { people: Person[] }): ReactElement {
               compact
               kind="secondary"
               icon="grid"
-              label="Add from a sheet"
+              label="Import"
+              accessibilityLabel="Import people from a sheet"
               onPress={() => navigation.navigate('OfficeImport', { kind: 'people' })}
             />
             {notYetIn > 0 && (

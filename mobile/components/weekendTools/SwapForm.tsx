@@ -58,6 +58,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
         single
         label="Who drops out"
         people={people.filter(({ id }) => party.has(id))}
+        partyIds={party}
         value={leaverId ? [leaverId] : []}
         onChange={([id]) => choose({ leaverId: id })}
         error={errors.leaverId}
