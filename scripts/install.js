@@ -1,6 +1,6 @@
 // Plain JavaScript with no dependencies, because it runs before anything is installed.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -26,12 +26,6 @@ function sqliteLoads() {
 }
 
 function npm(...args) {
-  if (existsSync(installRecord) && statSync(installRecord).nlink > 1) {
-    console.error(
-      'node_modules is out of date and hard-linked to another checkout. Link it again, or remove it.',
-    );
-    process.exit(1);
-  }
   console.error(`Running npm ${args[0]}. The first time takes a few minutes.`);
   const { status } = spawnSync('npm', [...args, '--global=false', '--dry-run=false', '--loglevel=error'], {
     cwd: root,

@@ -5,9 +5,9 @@ import { threads } from '@/lib/chat/threads';
 import { launchUrl } from '@/lib/navigation/launchUrl';
 import { runtime } from '@/lib/runtime';
 import { PASSWORD, startRealServer, type RealServer } from '@/testing/realServer';
+import { SOON } from '@/testing/wholeApp';
 import App from '../App';
 
-const SOON = { timeout: 20_000 };
 const press = async (name: string | RegExp) =>
   void fireEvent.press(await screen.findByRole('button', { name }, SOON));
 const type = async (label: string, text: string) =>

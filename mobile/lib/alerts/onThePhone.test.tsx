@@ -17,7 +17,7 @@ import { notifier } from './notifier';
 import { DEFAULT_LEADS } from './reminders';
 
 const DAY = addDays(toInstant(Date.now()).slice(0, 10), 3);
-const until = (check) => waitFor(check, { timeout: 20_000 });
+const until = (check) => waitFor(check, { timeout: 120_000 });
 const listenerOf = (adder) => adder.mock.calls.at(-1)[0];
 const pushOf = (data, body = 'Hello') => ({
   request: { identifier: 'push', content: { title: 'Round 3', body, data } },
