@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { CalendarLinkCard } from '@/components/alerts/CalendarLinkCard';
 import { PermissionNotice } from '@/components/alerts/PermissionNotice';
 import { ReminderSettings } from '@/components/alerts/ReminderSettings';
-import { AppText, ScreenFrame, SectionHeading } from '@/components/core';
+import { AppText, Notice, ScreenFrame, SectionHeading } from '@/components/core';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useAccount } from '@/hooks/useAccount';
 
 export default function AlertsScreen(): ReactElement {
-  const { user } = useAccount();
+  const { user, represented } = useAccount();
   return (
     <ScreenFrame title="Reminders and calendar" label={user.displayName} banner={<ConnectionNotice />}>
       <SectionHeading small title="Reminders" />
+      {represented.length > 0 && (
+        <Notice message="Reminders and the calendar cover your own travel, not your drivers’." />
+      )}
       <PermissionNotice />
       <ReminderSettings />
       <AppText variant="note" tone="quiet">

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PersonFrame } from '@/components/acting/PersonFrame';
 import { ActionButton, EmptyState } from '@/components/core';
 import { ClaimForm } from '@/components/expenses/ClaimForm';
@@ -8,11 +8,12 @@ import { ClaimTotals } from '@/components/expenses/ClaimTotals';
 import { CappedRows } from '@/components/forms/CappedRows';
 import { ReadState } from '@/components/forms/ReadState';
 import { useClaims } from '@/hooks/api/useClaims';
+import { usePersonSheet } from '@/hooks/usePersonSheet';
 import { refusedIn, standingOf } from '@/lib/papers/claimLines';
 
 export default function ExpensesScreen(): ReactElement {
   const { read, lines } = useClaims();
-  const [openKey, setOpenKey] = useState<string>();
+  const [openKey, setOpenKey] = usePersonSheet();
   const opened = lines.find(({ key }) => key === openKey);
   const close = () => setOpenKey(undefined);
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PersonFrame } from '@/components/acting/PersonFrame';
 import { ActionButton, AppText, EmptyState, RowGroup, SectionHeading } from '@/components/core';
 import { ReadState } from '@/components/forms/ReadState';
@@ -8,12 +8,13 @@ import { PaperSheet } from '@/components/papers/PaperSheet';
 import { RequestRow } from '@/components/papers/RequestRow';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/useActing';
+import { usePersonSheet } from '@/hooks/usePersonSheet';
 import { paperPaths } from '@/lib/api/paths/papers';
 
 export default function PapersScreen(): ReactElement {
   const { person, readOnly } = useActing();
   const { held, requests, unsent, outstanding } = usePapers();
-  const [openId, setOpenId] = useState<string>();
+  const [openId, setOpenId] = usePersonSheet();
   const papers = held.data ?? [];
   const request = requests.data?.find(({ id }) => id === openId);
   const entry = unsent.find(({ id }) => id === openId);

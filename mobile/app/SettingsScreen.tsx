@@ -12,7 +12,7 @@ import { confirmThen } from '@/lib/feedback/confirmThen';
 const DELETION_QUESTION = {
   title: 'Delete your data?',
   message:
-    'The travel office is told. Within 30 days your account, papers, documents, messages and unreviewed claims are removed for good. Approved and paid claims stay without your name.',
+    'The travel office is told. Within 30 days your account, papers, documents, messages and claims are removed for good. Only approved and paid amounts stay, without your name.',
   confirmLabel: 'Request deletion',
 };
 

@@ -1,11 +1,12 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
+import { WeekendReadState } from '@/components/acting/WeekendReadState';
 import { EmptyState, RowGroup, SectionHeading, StatusChip } from '@/components/core';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { DocumentSheet } from '@/components/documents/DocumentSheet';
-import { ReadState } from '@/components/forms/ReadState';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useDocuments } from '@/hooks/api/useDocuments';
+import { useActing } from '@/hooks/useActing';
 import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScope } from '@/hooks/useScope';
@@ -13,12 +14,16 @@ import { useWeekendId } from '@/hooks/useWeekendId';
 import { documentPaths } from '@/lib/api/paths/papers';
 import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/papers/words';
 
+const SAVED = { tone: 'green', icon: 'checkmark', label: 'Saved on this phone' } as const;
+const NOT_SAVED = { tone: 'neutral', icon: 'download', label: 'Not all on this phone yet' } as const;
+
 type Params = { documentId?: string } | undefined;
 
 export default function DocumentsScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation();
   const weekendId = useWeekendId();
   const read = useDocuments(useScope(), weekendId);
+  const { actingAs, readOnly } = useActing();
   const saved = useDocumentsSaved(weekendId);
   const documents = read.data ?? [];
   const opened = documents.find(({ id }) => id === route.params?.documentId);
@@ -26,7 +31,7 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
 
   return (
     <TabFrame {...usePullToRefresh()} title="Travel documents" updatedAt={read.updatedAt}>
-      <ReadState reads={[read]} />
+      <WeekendReadState read={read} />
       {read.data?.length === 0 && (
         <EmptyState
           icon="ticket"
@@ -49,13 +54,12 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
           )
         );
       })}
-      {documents.length > 0 && saved && (
-        <StatusChip tone="green" icon="checkmark" label="Saved on this phone" />
-      )}
+      {documents.length > 0 && !readOnly && <StatusChip {...(saved ? SAVED : NOT_SAVED)} />}
       {opened && (
         <DocumentSheet
           key={opened.id}
           document={opened}
+          owner={actingAs?.displayName}
           list={documentPaths.own(weekendId)}
           onClose={() => open()}
         />

@@ -1,32 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ListRow, RowGroup, StatusChip } from '@/components/core';
+import { ListRow, RowGroup } from '@/components/core';
+import { PaperworkRows } from '@/components/papers/PaperworkRows';
 import { TabFrame } from '@/components/shell/TabFrame';
-import { useClaims } from '@/hooks/api/useClaims';
-import { usePapers } from '@/hooks/api/usePapers';
 
 export default function MoreScreen(): ReactElement {
   const navigation = useNavigation();
-  const needed = usePapers().outstanding.length;
-  const unsent = useClaims().lines.filter((line) => line.unsent.length > 0).length;
   return (
     <TabFrame title="More">
-      <RowGroup>
-        <ListRow
-          icon="id-card"
-          title="Papers"
-          detail="Passport, visas, licences"
-          trailing={needed > 0 && <StatusChip tone="amber" label={`${needed} needed`} />}
-          onPress={() => navigation.navigate('Papers')}
-        />
-        <ListRow
-          icon="receipt"
-          title="Expenses"
-          detail="Receipts and claims"
-          trailing={unsent > 0 && <StatusChip tone="amber" label={`${unsent} unsent`} />}
-          onPress={() => navigation.navigate('Expenses')}
-        />
-      </RowGroup>
+      <PaperworkRows />
       <RowGroup>
         <ListRow
           icon="calendar"

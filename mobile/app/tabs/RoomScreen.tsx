@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, LoadingState } from '@/components/core';
+import { WeekendReadState } from '@/components/acting/WeekendReadState';
+import { EmptyState } from '@/components/core';
 import { RefusedNumbers } from '@/components/room/RefusedNumbers';
 import { StayDetails } from '@/components/room/StayDetails';
 import { TabFrame } from '@/components/shell/TabFrame';
@@ -7,43 +8,34 @@ import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useWeekendId } from '@/hooks/useWeekendId';
-import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
 import { staysFromTonight } from '@/lib/rooms/stayOrder';
-
-const NOT_SAVED = 'This weekend is not on this phone yet. It loads as soon as you have a connection.';
 
 export default function RoomScreen(): ReactElement {
   const weekendId = useWeekendId();
-  const { data: trip, error, refetch } = useOwnTrip(weekendId);
+  const read = useOwnTrip(weekendId);
+  const trip = read.data;
   const stays = staysFromTonight(trip?.stays ?? [], useNow());
   const pull = usePullToRefresh();
 
   return (
     <TabFrame title="Room" {...pull}>
       <RefusedNumbers weekendId={weekendId} />
-      {stays.length > 0 ? (
-        stays.map(({ stay, standing }, index) => (
-          <StayDetails
-            key={`${trip?.personId} ${stay.roomId} ${stay.checkIn}`}
-            weekendId={weekendId}
-            stay={stay}
-            standing={standing}
-            leading={index === 0}
-          />
-        ))
-      ) : trip || isRefusal(error) ? (
+      <WeekendReadState read={read} />
+      {stays.map(({ stay, standing }, index) => (
+        <StayDetails
+          key={`${trip?.personId} ${stay.roomId} ${stay.checkIn}`}
+          weekendId={weekendId}
+          stay={stay}
+          standing={standing}
+          leading={index === 0}
+        />
+      ))}
+      {trip && stays.length === 0 && (
         <EmptyState
           icon="bed"
           title="Room not yet allocated."
           message="The hotel, the room and any roommate appear here as soon as the travel office adds them."
         />
-      ) : error ? (
-        <ErrorState
-          message={isOffline(error) ? NOT_SAVED : errorWords(error)}
-          onRetry={() => void refetch()}
-        />
-      ) : (
-        <LoadingState />
       )}
     </TabFrame>
   );

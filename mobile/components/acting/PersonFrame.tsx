@@ -5,7 +5,7 @@ import { ViewAsBar } from '@/components/shell/ViewAsBar';
 import type { Read } from '@/hooks/api/useRead';
 import { useActing } from '@/hooks/useActing';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { PersonSwitcher } from './PersonSwitcher';
+import { PersonBar } from './PersonBar';
 
 interface Props extends Pick<ComponentProps<typeof ScreenFrame>, 'title' | 'footer' | 'children'> {
   read: Read<unknown>;
@@ -19,10 +19,10 @@ export function PersonFrame({ read, footer, ...frame }: Props): ReactElement {
       {...frame}
       {...usePullToRefresh()}
       label={person.displayName}
-      actions={<PersonSwitcher />}
       footer={readOnly ? undefined : footer}
       banner={
         <>
+          <PersonBar />
           <ViewAsBar />
           <ConnectionNotice updatedAt={read.updatedAt} failed={read.error !== null} />
         </>

@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import {
-  ActionButton,
-  AppText,
-  Card,
-  Cluster,
-  Divider,
-  ErrorState,
-  LoadingState,
-  Notice,
-  StatusChip,
-} from '@/components/core';
+import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { useCalendarLink, useCalendarWrite } from '@/hooks/api/useAlerts';
 import { errorWords } from '@/lib/api/errors';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -29,9 +20,10 @@ function subscribeTo(url: string): void {
 }
 
 export function CalendarLinkCard(): ReactElement {
-  const { data, url, error, refetch } = useCalendarLink();
+  const link = useCalendarLink();
+  const { data, url } = link;
   const write = useCalendarWrite();
-  if (!data) return error ? <ErrorState message={errorWords(error)} onRetry={refetch} /> : <LoadingState />;
+  if (!data) return <ReadState reads={[link]} />;
 
   async function endLink(action: keyof typeof QUESTIONS): Promise<void> {
     const message =

@@ -1,7 +1,7 @@
 import type { PushSettings } from '@crew-travel/contract/alerts';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { SwitchRow } from '@/components/core';
+import { ListRow, SwitchRow } from '@/components/core';
 import { usePushSettings, usePushSwitch } from '@/hooks/api/useAlerts';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
@@ -20,15 +20,17 @@ function detailFor({ platforms }: PushSettings, enabled: boolean): string {
 export function NotificationsRow(): ReactElement {
   const { data, error } = usePushSettings();
   const { mutate, isPending, variables } = usePushSwitch();
-  const enabled = isPending ? variables : (data?.enabled ?? true);
+  // A switch would claim a position that this phone does not know.
+  if (!data) return <ListRow title="Notifications" detail={error ? errorWords(error) : 'Checking…'} />;
+  const enabled = isPending ? variables : data.enabled;
   return (
     <View>
       <SwitchRow
         inset
         label="Notifications"
-        detail={data ? detailFor(data, enabled) : error ? errorWords(error) : 'Checking…'}
+        detail={detailFor(data, enabled)}
         value={enabled}
-        disabled={!data || isPending}
+        disabled={isPending}
         onChange={(on) =>
           mutate(on, { onError: (fault) => showToast({ tone: 'error', message: errorWords(fault) }) })
         }

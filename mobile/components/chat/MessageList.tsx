@@ -48,7 +48,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent }: P
   const [loading, setLoading] = useState(false);
   const [settled, setSettled] = useState(false);
   const startsAtEnd = startIndex === undefined;
-  const { follow, ...following } = useFollowing(list, { startsAtEnd, settled });
+  const { follow, onLayout, ...following } = useFollowing(list, { startsAtEnd, settled });
   const lowestIndex = rows.findLastIndex(({ key }) => key === inView?.lowestKey);
   const next = rows[lowestIndex + 1];
   // Up to just before the next row, so that the numbers that draw nothing are read too.
@@ -89,7 +89,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent }: P
   }
 
   return (
-    <View role="log" aria-label="Messages" style={styles.fill}>
+    <View role="log" aria-label="Messages" onLayout={onLayout} style={styles.fill}>
       <FlashList
         ref={list}
         {...following}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NotOnWeekend } from '@/components/acting/NotOnWeekend';
 import { EmptyState, ErrorState, LoadingState } from '@/components/core';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
@@ -22,8 +23,7 @@ function stateOf({ thread, error, keeper }: OpenThread): ReactElement {
       'The travel party and the travel office read this chat. Type @ to get someone’s attention.';
     return <EmptyState icon="chatbubbles" title="No messages yet" message={message} />;
   }
-  if (isRefusal(error))
-    return <EmptyState icon="lock-closed" title="This chat is closed" message={error.message} />;
+  if (isRefusal(error)) return <NotOnWeekend />;
   if (!error) return <LoadingState />;
   return (
     <ErrorState

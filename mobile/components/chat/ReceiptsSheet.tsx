@@ -4,16 +4,15 @@ import type { ReactElement } from 'react';
 import {
   ActionButton,
   AppText,
-  ErrorState,
   IconButton,
   Initials,
   ListRow,
-  LoadingState,
   Notice,
   RowGroup,
   SectionHeading,
   Sheet,
 } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { useAnnouncementReceipts, useRemind } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { call } from '@/lib/itinerary/reachOut';
@@ -26,7 +25,8 @@ interface Props {
 const people = (count: number): string => `${count} ${count === 1 ? 'person' : 'people'}`;
 
 export function ReceiptsSheet({ announcement, onClose }: Props): ReactElement {
-  const { data, error, refetch } = useAnnouncementReceipts(announcement);
+  const read = useAnnouncementReceipts(announcement);
+  const { data } = read;
   const remind = useRemind(announcement);
   const waiting = data?.waiting ?? [];
   const footer = waiting.length > 0 && (
@@ -50,12 +50,7 @@ export function ReceiptsSheet({ announcement, onClose }: Props): ReactElement {
       footer={footer}
     >
       <AppText tone="quiet">{excerptOf(announcement.body)}</AppText>
-      {!data &&
-        (error ? (
-          <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />
-        ) : (
-          <LoadingState />
-        ))}
+      <ReadState reads={[read]} />
       {data && waiting.length === 0 && <Notice tone="green" message="Nobody is left to confirm." />}
       {waiting.length > 0 && (
         <>

@@ -41,7 +41,9 @@ export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): Re
   const [typed, setTyped] = useState('');
   const [text, setText] = useState('');
   const { data, error } = useThreadSearch(weekendId, text);
-  const found = text === '' ? undefined : error ? heldMatches(thread, text) : data;
+  // What the phone holds shows at once, since a weak connection can take ten seconds to fail.
+  const found = text === '' ? undefined : (data ?? heldMatches(thread, text));
+  const searching = text !== '' && !data && !error;
 
   useEffect(() => {
     const pause = setTimeout(() => setText(typed.trim()), PAUSE_MS);
@@ -56,7 +58,7 @@ export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): Re
   return (
     <Sheet open scroll={false} title="Search the chat" onClose={onClose}>
       <SearchField autoFocus label="Search messages" maxLength={200} value={typed} onChangeText={setTyped} />
-      {text !== '' && error && (
+      {text !== '' && !data && error && (
         <Notice icon="cloud-offline" message="Only the messages on this phone were searched." />
       )}
       {text === '' && (
@@ -66,8 +68,8 @@ export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): Re
           message="Type a word from it, such as “gate” or “bus”."
         />
       )}
-      {text !== '' && !found && <LoadingState />}
-      {found?.length === 0 && (
+      {searching && found?.length === 0 && <LoadingState />}
+      {!searching && found?.length === 0 && (
         <EmptyState icon="search" title="Nothing found" message="Try fewer or shorter words." />
       )}
       {found && found.length > 0 && (
@@ -78,6 +80,7 @@ export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): Re
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}
+            ListFooterComponent={searching ? <LoadingState label="Searching older messages" /> : null}
             renderItem={({ item }) => (
               <ListRow
                 title={senderLabel(item)}

@@ -16,15 +16,22 @@ interface Props {
   document: TravelDocument;
   /** The stored list that it is kept under. The office keeps nothing. */
   list?: string;
+  /** Named where it is not the reader's own: a manager's drivers have passes for the same flight. */
+  owner?: string;
   onClose: () => void;
 }
 
 /** The reference's code has a side of its own, so that a gate's scanner never sees two codes at once. */
-export function DocumentSheet({ document, list, onClose }: Props): ReactElement {
+export function DocumentSheet({ document, list, owner, onClose }: Props): ReactElement {
   const { title, category, bookingRef, fileUrl, mime } = document;
   const [side, setSide] = useState<'file' | 'reference'>('file');
   return (
-    <Sheet open title={title} label={DOCUMENT_CATEGORIES[category].label} onClose={onClose}>
+    <Sheet
+      open
+      title={title}
+      label={[owner, DOCUMENT_CATEGORIES[category].label].filter(Boolean).join(' · ')}
+      onClose={onClose}
+    >
       {bookingRef && <Segmented label="Show" options={SIDES} value={side} onChange={setSide} />}
       {side === 'reference' && bookingRef ? (
         <View style={styles.reference}>
@@ -34,7 +41,7 @@ export function DocumentSheet({ document, list, onClose }: Props): ReactElement 
           <AppText variant="figure" selectable>
             {bookingRef}
           </AppText>
-          <AppText variant="note" tone="quiet">
+          <AppText variant="note" tone="quiet" style={styles.note}>
             Booking reference, for desks. It is not a boarding pass.
           </AppText>
         </View>
@@ -47,4 +54,5 @@ export function DocumentSheet({ document, list, onClose }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   reference: { alignItems: 'center', gap: space.sm },
+  note: { textAlign: 'center' },
 });

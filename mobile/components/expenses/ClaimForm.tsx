@@ -2,7 +2,7 @@ import { checkSpentOn } from '@crew-travel/contract/expenseRules';
 import { expenseFieldsSchema } from '@crew-travel/contract/expenses';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, ChoiceField, DateField, TextField } from '@/components/core';
+import { ActionButton, ChoiceField, DateField, Notice, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useClaims } from '@/hooks/api/useClaims';
@@ -11,12 +11,13 @@ import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { useNow } from '@/hooks/useNow';
 import { useSheetForm } from '@/hooks/useSheetForm';
-import type { ClaimLine } from '@/lib/papers/claimLines';
+import { lastCurrency, type ClaimLine } from '@/lib/papers/claimLines';
 import { claimWeekends } from '@/lib/papers/claimWeekends';
 import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/papers/words';
 import { space } from '@/theme';
 
 const NEAREST_WEEKENDS = 4;
+const NO_WEEKEND = 'A claim belongs to a weekend, and there is none to choose yet.';
 
 export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => void }): ReactElement {
   const { team } = useAccount();
@@ -24,21 +25,24 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
   const claims = useClaims();
   const now = useNow();
   const today = localToday(now);
-  const weekends = claimWeekends(useWeekends().data ?? [], today);
+  const listed = useWeekends().data;
+  const weekends = claimWeekends(listed ?? [], today);
+  const nearestId = weekends[0]?.id ?? '';
   const [allWeekends, setAllWeekends] = useState(false);
   const earlier = line?.fields;
   const form = useSheetForm(
     {
-      weekendId: earlier?.weekendId ?? weekends[0]?.id ?? '',
+      weekendId: earlier?.weekendId ?? '',
       amount: earlier?.amount ?? '',
-      currency: earlier?.currency ?? team.homeCurrency,
+      currency: earlier?.currency ?? lastCurrency(claims.lines, nearestId) ?? team.homeCurrency,
       category: earlier?.category ?? 'meals',
       spentOn: earlier?.spentOn ?? today,
       note: earlier?.note ?? '',
     },
     `claim ${line?.key ?? 'new'}`,
   );
-  const { weekendId } = form.values;
+  // The list may come only after the form has opened.
+  const weekendId = form.values.weekendId || nearestId;
   const offered = weekends.filter(
     ({ id }, place) => allWeekends || place < NEAREST_WEEKENDS || id === weekendId,
   );
@@ -46,14 +50,14 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
   const submit = () =>
     form.submit(
       expenseFieldsSchema,
-      form.values,
+      { ...form.values, weekendId },
       async (fields) => {
         checkSpentOn(fields.spentOn, now);
         await claims.save(fields, form.file.value, line);
       },
       {
         file: form.file.value || line ? undefined : 'Add a photo of the receipt.',
-        weekendId: weekendId ? undefined : 'Choose the weekend. You can claim once you are on one.',
+        weekendId: weekendId ? undefined : NO_WEEKEND,
       },
     );
 
@@ -66,6 +70,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
       onSubmit={submit}
       onClose={onClose}
     >
+      {listed && !weekendId && <Notice tone="amber" message={NO_WEEKEND} />}
       <PhotoField
         label="Receipt"
         hint={line && 'The receipt is kept, unless you add another.'}
@@ -96,6 +101,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
         label="Weekend"
         options={offered.map(({ id, name }) => ({ value: id, label: name }))}
         {...form.choice('weekendId')}
+        value={weekendId}
       />
       {offered.length < weekends.length && (
         <ActionButton compact kind="quiet" label="Show all weekends" onPress={() => setAllWeekends(true)} />

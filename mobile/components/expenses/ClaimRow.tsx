@@ -1,10 +1,9 @@
 import type { ExpenseFields } from '@crew-travel/contract/expenses';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, ListRow, StatusChip } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { AppText, Cluster, ListRow, StatusChip } from '@/components/core';
 import { EXPENSE_CATEGORIES, moneyText, STANDINGS, type Standing } from '@/lib/papers/words';
 import { dateText } from '@/lib/time/formats';
-import { space } from '@/theme';
 
 interface Props {
   claim: ExpenseFields;
@@ -24,15 +23,11 @@ export function ClaimRow({ claim, standing, owner, trouble, onPress }: Props): R
       title={owner ?? label}
       detail={[dateText(claim.spentOn), owner ? label : claim.note].filter(Boolean).join(' · ')}
       onPress={onPress}
-      trailing={
-        <View style={styles.end}>
-          <AppText variant="mono">{moneyText(claim)}</AppText>
-          <View>
-            <StatusChip {...STANDINGS[standing]} />
-          </View>
-        </View>
-      }
     >
+      <Cluster style={styles.figures}>
+        <AppText variant="mono">{moneyText(claim)}</AppText>
+        <StatusChip {...STANDINGS[standing]} />
+      </Cluster>
       {trouble && (
         <AppText variant="note" tone="red">
           {trouble}
@@ -43,5 +38,5 @@ export function ClaimRow({ claim, standing, owner, trouble, onPress }: Props): R
 }
 
 const styles = StyleSheet.create({
-  end: { alignItems: 'flex-end', gap: space.xs },
+  figures: { justifyContent: 'space-between', rowGap: 2, paddingTop: 2 },
 });

@@ -1,15 +1,8 @@
 import type { PaperFields } from '@crew-travel/contract/papers';
 import type { ReactElement } from 'react';
-import { AppText, Cluster, ListRow, StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
-import {
-  expiryWarning,
-  localToday,
-  PAPER_TYPES,
-  paperDetail,
-  STANDINGS,
-  type Standing,
-} from '@/lib/papers/words';
+import { AppText, ListRow } from '@/components/core';
+import { PAPER_TYPES, paperDetail, type Standing } from '@/lib/papers/words';
+import { PaperChips } from './PaperChips';
 
 interface Props {
   paper: PaperFields & { rejectReason?: string | null };
@@ -21,9 +14,7 @@ interface Props {
 }
 
 export function PaperRow({ paper, standing, owner, fulfilsRequest, onPress }: Props): ReactElement {
-  const today = localToday(useNow());
   const { label, icon } = PAPER_TYPES[paper.type];
-  const warning = standing !== 'rejected' && paper.expiresOn && expiryWarning(paper.expiresOn, today);
   return (
     <ListRow
       icon={icon}
@@ -31,13 +22,7 @@ export function PaperRow({ paper, standing, owner, fulfilsRequest, onPress }: Pr
       detail={paperDetail(paper)}
       onPress={onPress}
     >
-      <Cluster>
-        <StatusChip {...STANDINGS[standing]} />
-        {fulfilsRequest && <StatusChip tone="green" label="Request fulfilled" />}
-        {warning && (
-          <StatusChip tone={warning === 'Expired' ? 'red' : 'amber'} icon="warning" label={warning} />
-        )}
-      </Cluster>
+      <PaperChips paper={paper} standing={standing} fulfilsRequest={fulfilsRequest} />
       {paper.rejectReason && (
         <AppText variant="note" tone="red">
           {paper.rejectReason}

@@ -1,9 +1,8 @@
 import type { PaperRequest } from '@crew-travel/contract/papers';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Cluster, ListRow, StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
-import { localToday, PAPER_TYPES, STANDINGS } from '@/lib/papers/words';
-import { dateText } from '@/lib/time/formats';
+import { AppText, ListRow } from '@/components/core';
+import { PAPER_TYPES } from '@/lib/papers/words';
+import { RequestChips } from './RequestChips';
 
 interface Props {
   request: PaperRequest;
@@ -14,8 +13,7 @@ interface Props {
 }
 
 export function RequestRow({ request, owner, ...row }: Props): ReactElement {
-  const { type, description, dueDate, state, rejectReason } = request;
-  const today = localToday(useNow());
+  const { type, description, state, rejectReason } = request;
   const { label, icon } = PAPER_TYPES[type];
   return (
     <ListRow
@@ -24,15 +22,7 @@ export function RequestRow({ request, owner, ...row }: Props): ReactElement {
       title={owner ? `${owner} · ${label}` : label}
       detail={description || undefined}
     >
-      <Cluster>
-        <StatusChip {...STANDINGS[state]} />
-        {state === 'open' && dueDate && (
-          <StatusChip
-            tone={dueDate < today ? 'red' : 'neutral'}
-            label={`${dueDate < today ? 'Was due' : 'Due'} ${dateText(dueDate)}`}
-          />
-        )}
-      </Cluster>
+      <RequestChips request={request} />
       {state === 'open' && rejectReason && (
         <AppText variant="note" tone="red">
           Rejected: {rejectReason}

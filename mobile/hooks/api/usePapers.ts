@@ -8,6 +8,7 @@ import type {
 import type { ApiClient } from '@/lib/api/client';
 import type { UploadFile } from '@/lib/api/multipart';
 import { paperPaths } from '@/lib/api/paths/papers';
+import { outstandingOf } from '@/lib/papers/outstanding';
 import { paperKind } from '@/lib/papers/queueKinds';
 import type { QueueEntry } from '@/lib/queue/types';
 import { useQueue } from '../useQueue';
@@ -30,13 +31,11 @@ export function usePapers(): Papers {
   const held = useStoredRead<Paper[]>(paperPaths.own);
   const requests = useStoredRead<PaperRequest[]>(paperPaths.ownRequests);
   const { entries, add, discard } = useQueue(paperKind);
-  const isAnswered = (id: string) =>
-    entries.some(({ payload, refusal }) => payload.requestId === id && !refusal);
   return {
     held,
     requests,
     unsent: entries.filter(({ id }) => !held.data?.some(({ clientId }) => clientId === id)),
-    outstanding: requests.data?.filter(({ id, state }) => state === 'open' && !isAnswered(id)) ?? [],
+    outstanding: outstandingOf(requests.data ?? [], entries),
     async submit(fields, photo, refused) {
       await add(fields, { photo: photo ?? (refused && (await unsentFile(refused))) });
       if (refused) await discard(refused.id);

@@ -4,7 +4,10 @@ import type { ScrollViewProps } from 'react-native';
 
 const AT_THE_END = 40;
 
-interface Following extends Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag' | 'onContentSizeChange'> {
+interface Following extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'onScrollBeginDrag' | 'onContentSizeChange' | 'onLayout'
+> {
   follow(): void;
 }
 
@@ -24,6 +27,7 @@ export function useFollowing<Row>(
 ): Following {
   const last = useRef({ following: startsAtEnd, offset: 0, height: 0 });
   const toEnd = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  const keepAtEnd = (): void => void (last.current.following && toEnd());
   return {
     follow() {
       last.current.following = true;
@@ -40,8 +44,8 @@ export function useFollowing<Row>(
     onScrollBeginDrag() {
       last.current.following = false;
     },
-    onContentSizeChange() {
-      if (last.current.following) toEnd();
-    },
+    onContentSizeChange: keepAtEnd,
+    // The keyboard, a notice or a growing composer takes its room from the list's foot.
+    onLayout: keepAtEnd,
   };
 }

@@ -2,7 +2,9 @@ import type { PushData } from '@crew-travel/contract/push';
 import { CommonActions } from '@react-navigation/native';
 import type { AppStore } from '@/store';
 import { driverChosen } from '@/store/slices/actingSlice';
+import { askToConfirm } from '../feedback/confirm';
 import { navigationRef } from '../navigation/navigationRef';
+import { openSheets } from '../papers/openSheets';
 
 const TABS = { itinerary: 'Itinerary', room: 'Room', documents: 'Documents', chat: 'Chat' } as const;
 const SCREENS = { papers: 'Papers', expenses: 'Expenses', officeDeletions: 'OfficeDeletions' } as const;
@@ -42,7 +44,17 @@ export function openTarget(store: AppStore, data: PushData): void {
   }
   if (!isForThisAccount(store, data)) return;
   const driver = store.getState().session.account?.represented.find(({ id }) => id === data.personId);
-  store.dispatch(driverChosen(driver ?? null));
   const { name, params } = routeFor(data);
-  navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
+  function open(): void {
+    store.dispatch(driverChosen(driver ?? null));
+    navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
+  }
+
+  if (openSheets.size === 0 || driver?.id === store.getState().acting.person?.id) return open();
+  void askToConfirm({
+    title: `Switch to ${driver?.displayName ?? 'your own plan'}?`,
+    message: 'What is open now closes, and anything not yet submitted in it is lost.',
+    confirmLabel: 'Switch',
+    cancelLabel: 'Stay here',
+  }).then((agreed) => agreed && isForThisAccount(store, data) && open());
 }

@@ -5,7 +5,7 @@ import type { Queue } from '../queue/queue';
 import type { QueueEntry } from '../queue/types';
 import type { Scope } from '@/store/scope';
 import { ALREADY_REVIEWED } from '@crew-travel/contract/expenseRules';
-import { claimKind, type ClaimWrite } from './queueKinds';
+import { claimKeyOf, claimKind, type ClaimWrite } from './queueKinds';
 import type { Standing } from './words';
 
 /** A claim as its owner sees it: what the server holds, with what is still on this phone laid over it. */
@@ -34,7 +34,7 @@ export function claimLines(
   );
   for (const entry of entries) {
     const { payload } = entry;
-    const key = payload.action === 'add' ? entry.id : payload.claimKey;
+    const key = claimKeyOf(entry);
     const line = lines.get(key);
     const typed = payload.action === 'delete' || (line && isReviewed(line)) ? undefined : payload.fields;
     const fields = typed ?? line?.fields;
@@ -76,4 +76,9 @@ export function standingOf(line: ClaimLine): Standing {
   if (line.stored && (isReviewed(line) || line.unsent.length === 0)) return line.stored.status;
   if (refusedIn(line)) return 'refused';
   return isBeingDeleted(line) ? 'deleting' : 'pending';
+}
+
+/** Abroad, one receipt after another is in the same currency, and a yen amount must not slip through as euros. */
+export function lastCurrency(lines: readonly ClaimLine[], weekendId: string): string | undefined {
+  return lines.find(({ fields }) => fields.weekendId === weekendId)?.fields.currency;
 }

@@ -1,13 +1,16 @@
 import type { Expense, ExpenseFields } from '@crew-travel/contract/expenses';
 import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/papers';
 import { expensePaths, paperPaths } from '../api/paths/papers';
-import type { QueueKind } from '../queue/types';
+import type { QueueEntry, QueueKind } from '../queue/types';
 
 /** A change names its claim by the client id that made it, and by the server's id once that is known. */
 export type ClaimWrite =
   | { action: 'add'; fields: ExpenseFields }
   | { action: 'edit'; claimKey: string; expenseId?: string; fields: ExpenseFields }
   | { action: 'delete'; claimKey: string; expenseId?: string };
+
+export const claimKeyOf = ({ id, payload }: QueueEntry<ClaimWrite>): string =>
+  payload.action === 'add' ? id : payload.claimKey;
 
 export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
   name: 'claim',
@@ -19,8 +22,8 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
     await api.delete(path);
     return null;
   },
-  async delivered(stored, { id, payload }, { reads, scope }) {
-    const claimKey = payload.action === 'add' ? id : payload.claimKey;
+  async delivered(stored, entry, { reads, scope }) {
+    const claimKey = claimKeyOf(entry);
     await reads.update<Expense[]>(scope, expensePaths.own, (held) => {
       const others = held.filter(({ clientId }) => clientId !== claimKey);
       if (!stored) return others;

@@ -66,6 +66,6 @@ export function paperDetail(paper: {
   country: string;
   expiresOn?: string | null;
 }): string {
-  const expiry = paper.expiresOn ? ` · until ${dateWithYearText(paper.expiresOn)}` : '';
-  return `${paper.country} · ends ${paper.numberLast4}${expiry}`;
+  const expiry = paper.expiresOn ? `\nValid until ${dateWithYearText(paper.expiresOn)}` : '';
+  return `${paper.country} · number ends ${paper.numberLast4}${expiry}`;
 }

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { RowGroup, SectionHeading } from '@/components/core';
+import { useAccount } from '@/hooks/useAccount';
+import { useActing } from '@/hooks/useActing';
+import { PersonChoice } from './PersonChoice';
+
+/** For a manager's own home screen, which often has no trips at all. */
+export function DriverList(): ReactElement | null {
+  const { represented } = useAccount();
+  const { actingAs } = useActing();
+  if (actingAs || represented.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Your drivers" />
+      <RowGroup>
+        {represented.map((driver) => (
+          <PersonChoice key={driver.id} driver={driver} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

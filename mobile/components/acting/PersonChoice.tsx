@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Cluster, Initials, ListRow, StatusChip } from '@/components/core';
+import { useAccount } from '@/hooks/useAccount';
+import { useActing } from '@/hooks/useActing';
+import { usePersonNews } from '@/hooks/usePersonNews';
+import type { NamedPerson } from '@/store/slices/actingSlice';
+
+interface Props {
+  /** Null for the manager. */
+  driver: NamedPerson | null;
+  onChosen?: () => void;
+}
+
+/** Someone to switch to, with what would be a reason to. */
+export function PersonChoice({ driver, onChosen }: Props): ReactElement {
+  const { user } = useAccount();
+  const { person, actFor } = useActing();
+  const { id, displayName } = driver ?? user;
+  const { nextWeekend, planNews, papersNeeded } = usePersonNews(driver?.id ?? null);
+  const onScreen = id === person.id;
+  return (
+    <ListRow
+      title={driver ? displayName : 'Myself'}
+      detail={nextWeekend}
+      leading={<Initials name={displayName} strong={onScreen} />}
+      onPress={() => {
+        onChosen?.();
+        actFor(driver && { id, displayName });
+      }}
+    >
+      {(onScreen || planNews || papersNeeded) && (
+        <Cluster>
+          {onScreen && <StatusChip label="On screen" />}
+          {planNews && <StatusChip tone="amber" label={planNews} />}
+          {papersNeeded && <StatusChip tone="amber" label="Papers needed" />}
+        </Cluster>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Cluster, ListRow, RowGroup, StatusChip } from '@/components/core';
+import { usePapers } from '@/hooks/api/usePapers';
+import { useQueue } from '@/hooks/useQueue';
+import { claimKeyOf, claimKind } from '@/lib/papers/queueKinds';
+import type { QueueEntry } from '@/lib/queue/types';
+
+/** Takes one entry for each record that waits on this phone. */
+function chips(unsent: QueueEntry[], needed = 0): ReactElement | null {
+  if (unsent.length + needed === 0) return null;
+  const refused = unsent.filter(({ refusal }) => refusal).length;
+  return (
+    <Cluster>
+      {needed > 0 && <StatusChip tone="amber" label={`${needed} needed`} />}
+      {unsent.length > refused && <StatusChip tone="amber" label={`${unsent.length - refused} pending`} />}
+      {refused > 0 && <StatusChip tone="red" label={`${refused} not sent`} />}
+    </Cluster>
+  );
+}
+
+/** The ways to Papers and Expenses, with whatever is waiting in each. */
+export function PaperworkRows(): ReactElement {
+  const navigation = useNavigation();
+  const { outstanding, unsent } = usePapers();
+  const latestFirst = [...useQueue(claimKind).entries].reverse();
+  const firstOfEachClaim = new Map(latestFirst.map((entry) => [claimKeyOf(entry), entry]));
+  return (
+    <RowGroup>
+      <ListRow
+        icon="id-card"
+        title="Papers"
+        detail="Passport, visas, licences"
+        onPress={() => navigation.navigate('Papers')}
+      >
+        {chips(unsent, outstanding.length)}
+      </ListRow>
+      <ListRow
+        icon="receipt"
+        title="Expenses"
+        detail="Receipts and claims"
+        onPress={() => navigation.navigate('Expenses')}
+      >
+        {chips([...firstOfEachClaim.values()])}
+      </ListRow>
+    </RowGroup>
+  );
+}

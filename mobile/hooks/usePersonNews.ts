@@ -1,0 +1,40 @@
+import type { PaperRequest } from '@crew-travel/contract/papers';
+import { paperPaths } from '@/lib/api/paths/papers';
+import { paperKind } from '@/lib/papers/queueKinds';
+import { outstandingOf } from '@/lib/papers/outstanding';
+import type { QueueEntry, QueueKind } from '@/lib/queue/types';
+import { acknowledgedRevision, receiptKind } from '@/lib/trips/receipts';
+import { useAppState } from '@/store/hooks';
+import { useRead } from './api/useRead';
+import { useWeekendsAhead } from './api/useWeekends';
+import { useOwnScope } from './useScope';
+
+export interface PersonNews {
+  nextWeekend: string | undefined;
+  planNews: 'Plan changed' | 'New plan' | undefined;
+  papersNeeded: boolean;
+}
+
+/** What a manager has not seen to for a driver or, given null, for themselves, from what the phone keeps anyway. */
+export function usePersonNews(actingAs: string | null): PersonNews {
+  const scope = { ...useOwnScope(), actingAs };
+  const weekends = useWeekendsAhead(scope);
+  const requests = useRead<PaperRequest[]>({ scope, path: paperPaths.ownRequests, stored: true }).data;
+  const queue = useAppState((state) => state.queue);
+  const queuedFor = <Payload, Result>({ name }: QueueKind<Payload, Result>) =>
+    queue.filter(
+      (entry): entry is QueueEntry<Payload> => entry.kind === name && entry.scope.actingAs === actingAs,
+    );
+  const receipts = queuedFor(receiptKind);
+  const papers = queuedFor(paperKind);
+  const seenOfNewer = weekends.flatMap(({ id, revision, acknowledgedRevision: onServer }) => {
+    const seen = acknowledgedRevision(id, onServer, receipts);
+    return revision > seen ? [seen] : [];
+  });
+  const isChange = seenOfNewer.some((seen) => seen > 0);
+  return {
+    nextWeekend: weekends[0]?.name,
+    planNews: isChange ? 'Plan changed' : seenOfNewer.length > 0 ? 'New plan' : undefined,
+    papersNeeded: outstandingOf(requests ?? [], papers).length > 0,
+  };
+}
