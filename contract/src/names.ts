@@ -21,6 +21,7 @@ const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mstr', 'mx', 'dr', 'prof']);
 
 /** Lower case with no accents, for comparing and searching. */
 export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

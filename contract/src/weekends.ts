@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { freeText, idSchema, phoneSchema, plainDateSchema, requiredText, zoneSchema } from './common';
+import {
+  clientIdSchema,
+  freeText,
+  idSchema,
+  phoneSchema,
+  plainDateSchema,
+  requiredText,
+  zoneSchema,
+} from './common';
 
 const REST_HINT = 'Enter a number of hours from 0 to 24.';
 
@@ -32,7 +40,9 @@ export const listedWeekendSchema = weekendSchema.extend({
 export type ListedWeekend = z.infer<typeof listedWeekendSchema>;
 
 /** `POST /weekends` */
-export const newWeekendSchema = weekendFieldsSchema.partial({ dutyPhone: true, minRestHours: true });
+export const newWeekendSchema = weekendFieldsSchema
+  .partial({ dutyPhone: true, minRestHours: true })
+  .extend({ clientId: clientIdSchema.optional() });
 export type NewWeekend = z.infer<typeof newWeekendSchema>;
 
 /** `PATCH /weekends/:id`. A new zone needs `keep` once items follow the weekend's zone. */
@@ -42,12 +52,14 @@ export const weekendEditSchema = weekendFieldsSchema.partial().extend({
 export type WeekendEdit = z.infer<typeof weekendEditSchema>;
 
 /** `POST /weekends/:id/copy`: makes a new weekend, with the plan in the coordinator's draft. */
-export const weekendCopySchema = weekendFieldsSchema.pick({
-  name: true,
-  venue: true,
-  timezone: true,
-  startDate: true,
-});
+export const weekendCopySchema = weekendFieldsSchema
+  .pick({
+    name: true,
+    venue: true,
+    timezone: true,
+    startDate: true,
+  })
+  .extend({ clientId: clientIdSchema.optional() });
 export type WeekendCopy = z.infer<typeof weekendCopySchema>;
 
 /** A row of `GET /airports?search=`; an exact code comes first. */

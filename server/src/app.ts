@@ -3,7 +3,6 @@ import type { Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
 import { doneSchema } from '@crew-travel/contract/common';
 import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
-import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -18,6 +17,7 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { enforceAccessRules, type RuledRoute } from './access/routeRules';
 import type { Viewer } from './access/viewer';
 import { DONE, type Api } from './platform/api';
+import { compressAnswers } from './platform/compression';
 import { answerFor } from './platform/errorAnswers';
 import { Refusal } from './platform/refusal';
 import type { Services } from './platform/services';
@@ -32,6 +32,10 @@ function answerError(error: unknown, request: FastifyRequest, reply: FastifyRepl
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
   return reply.code(status).type('application/json; charset=utf-8').send(JSON.stringify(body));
+}
+
+function unusedCompiler(): never {
+  throw new Error('Schemas are compiled by zod.');
 }
 
 /** Many clients name JSON as the type of a POST or DELETE that has no body. */
@@ -67,7 +71,7 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
       (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
     await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
   }
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await compressAnswers(api);
   await api.register(multipart, { limits: { files: 1, fields: 20, parts: 25 } });
   await api.register(swagger, {
     transform: jsonSchemaTransform,
@@ -103,6 +107,10 @@ export async function buildApp(services: Services): Promise<{ app: FastifyInstan
     logController: new LogController({ disableRequestLogging: true }),
     // One hop: anything further left in X-Forwarded-For is the client's own word.
     trustProxy: config.behindProxy && ((_address, hop) => hop === 0),
+    // Given these, Fastify does not load the JSON Schema compilers that zod stands in for.
+    schemaController: {
+      compilersFactory: { buildValidator: unusedCompiler, buildSerializer: unusedCompiler },
+    },
     requestTimeout: REQUEST_PATIENCE_MS,
     frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
     ...(certificate && { serverFactory: (handler) => createSecureServer(certificate, handler) }),

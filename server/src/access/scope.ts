@@ -19,17 +19,27 @@ export function notInParty(): Error {
   return forbidden('You are not in the travel party of this weekend.');
 }
 
-/** A weekend of the viewer's team that has not been deleted, whoever is in its party. */
+/** A weekend of the viewer's team, deleted or not, whoever is in its party. */
+export async function anyTeamWeekend(
+  db: Db,
+  viewer: Pick<Viewer, 'teamId'>,
+  weekendId: string,
+): Promise<{ weekend: Weekend; deleted: boolean }> {
+  const row = await db.selectFrom('weekends').selectAll().where('id', '=', weekendId).executeTakeFirst();
+  if (!row) throw notFound('weekend');
+  requireSameTeam(viewer, row.teamId);
+  const { deletedAt, planStamp: _planStamp, ...weekend } = row;
+  return { weekend, deleted: deletedAt !== null };
+}
+
+/** The same, unless it has been deleted. */
 export async function teamWeekend(
   db: Db,
   viewer: Pick<Viewer, 'teamId'>,
   weekendId: string,
 ): Promise<Weekend> {
-  const row = await db.selectFrom('weekends').selectAll().where('id', '=', weekendId).executeTakeFirst();
-  if (!row) throw notFound('weekend');
-  requireSameTeam(viewer, row.teamId);
-  const { deletedAt, ...weekend } = row;
-  if (deletedAt) throw notFound('weekend');
+  const { weekend, deleted } = await anyTeamWeekend(db, viewer, weekendId);
+  if (deleted) throw notFound('weekend');
   return weekend;
 }
 

@@ -3,7 +3,7 @@ import { idSchema } from '@crew-travel/contract/common';
 import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/protocol';
 import { DAY_MS } from '@crew-travel/contract/time';
 import { sql } from 'kysely';
-import type { Db } from '../platform/database';
+import { preparedRead, type Db } from '../platform/database';
 import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hashOfToken } from './tokens';
@@ -23,29 +23,24 @@ export interface Viewer {
   acting: 'self' | 'manager' | 'viewAs';
   /** A coordinator acting as themselves, who reads all of the team. */
   isOffice: boolean;
-  /** Rises with each `lockAndStampTeam`; what was cached under an older one is void. */
+  /** Rises with each `stampPlans`; what was cached under an older one may be void. */
   teamStamp: number;
 }
 
-function compileSessionQuery(db: Db) {
-  return db
+const readSession = preparedRead((db) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('teams', 'teams.id', 'users.teamId')
     .select(['userId', 'expiresAt', 'endedByDeactivation', 'deactivatedAt', 'teamId', 'role', 'stamp'])
     .select(sql<string>`(select value from meta where name = 'epoch')`.as('epoch'))
-    .where('sessions.id', '=', '')
-    .compile();
-}
-
-const sessionQueries = new WeakMap<Db, ReturnType<typeof compileSessionQuery>>();
+    .where('sessions.id', '=', ''),
+);
 
 async function signedInViewer(services: Services, token: unknown): Promise<Viewer> {
-  const { db, readRow, clock } = services;
-  const query = sessionQueries.get(db) ?? compileSessionQuery(db);
-  sessionQueries.set(db, query);
+  const { db, clock } = services;
   const sessionId = typeof token === 'string' ? hashOfToken(token) : '';
-  const session = await readRow(query, [sessionId]);
+  const session = await readSession(services, sessionId);
   // A backup can be restored under a running server.
   if (session) services.epoch = session.epoch;
   if (session?.endedByDeactivation || session?.deactivatedAt) {

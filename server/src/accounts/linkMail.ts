@@ -1,6 +1,7 @@
 import { instantInWords } from '@crew-travel/contract/time';
-import { inTransaction, lockAndStampTeam } from '../platform/database';
+import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
+import { lockTeam } from '../platform/teamLock';
 import { storeLink } from './links';
 
 const SMTP_PATIENCE_MS = 10_000;
@@ -19,7 +20,7 @@ export async function mailLink(services: Services, tokenHash: string): Promise<v
       .where('usedAt', 'is', null)
       .where('expiresAt', '>', clock.instant());
     const found = await liveLink.executeTakeFirst();
-    if (found) await lockAndStampTeam(trx, found.teamId);
+    if (found) await lockTeam(trx, found.teamId);
     // Read again under the lock, so that a link revoked this instant gets no twin.
     const link = await liveLink.executeTakeFirst();
     if (!link) return undefined;

@@ -4,10 +4,11 @@ import { MINUTE_MS } from '@crew-travel/contract/time';
 import { hashOfToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
 import { renewAllowance, spendAllowance } from '../platform/allowances';
-import { inTransaction, lockAndStampTeam } from '../platform/database';
+import { inTransaction } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { lockTeam } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
@@ -83,7 +84,7 @@ export async function signInByLink(
     .executeTakeFirstOrThrow();
   const passwordHash = await hashPassword(password);
   const signedIn = await inTransaction(db, async (trx) => {
-    await lockAndStampTeam(trx, teamId);
+    await lockTeam(trx, teamId);
     await useUpLink(services, trx, kind, token);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
     await endSessions(services, trx, await sessionIdsOf(trx, id));

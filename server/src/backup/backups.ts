@@ -87,6 +87,7 @@ async function replaceRows(sqlite: Db, db: Db, attempt = 1): Promise<string[]> {
       // Together these void all that running servers and phones have cached.
       const stamp = Math.max(0, ...stamps.map((team) => team.stamp)) + 1;
       await target.updateTable('teams').set({ stamp }).execute();
+      await target.updateTable('weekends').set({ planStamp: stamp }).execute();
       await target.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
       return oldFiles;
     });

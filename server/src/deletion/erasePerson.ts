@@ -13,6 +13,7 @@ import { changePlan } from '../plan/changePlan';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { stampPlans } from '../platform/teamLock';
 import { eraseSharingMarks } from '../rooms/sharingStore';
 import { eraseFirstAnswers } from '../submissions/writeOnce';
 
@@ -90,6 +91,7 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
     })
     .where('id', '=', id)
     .execute();
+  await stampPlans(trx, user.teamId);
   await takeOffEveryPlan(services, trx, user);
   await eraseTickets(trx, user);
   await eraseFromChat(services, trx, id);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewDocument, TravelDocument } from '@crew-travel/contract/documents';
 import { FieldError } from '@crew-travel/contract/fieldError';
+import { partyOf } from '@crew-travel/contract/planRecords';
 import { requireActiveTeammates, requireWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';
@@ -48,6 +49,7 @@ export async function addDocument(
     return {
       summary: 'Added someone with a document to the party',
       operations: isMember ? [] : [{ kind: 'member', id: userId, before: null, after: {} }],
+      unlisted: partyOf(plan).has(userId),
     };
   });
   const id = randomUUID();

@@ -1,32 +1,35 @@
 import { factsByHand, type FlightStatus, type StatusByHand } from '@crew-travel/contract/flightStatus';
 import { sameValue } from '@crew-travel/contract/sameValue';
-import { teamWeekend } from '../access/scope';
+import { anyTeamWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { notify } from '../notifications/notify';
-import { freshReading } from '../plan/planReading';
 import { loadPlan } from '../plan/planStore';
-import { inTransaction, lockAndStampTeam, type Trx } from '../platform/database';
+import { inTransaction, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { lockTeam, stampPlans } from '../platform/teamLock';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { flightPush, isNews } from './flightPushes';
 import { flightsOf, legOf } from './legs';
 import { flightStatusByItem, scheduledStatus } from './statusStore';
 
-/** Runs a write, then tells everyone whose flight reads differently after it. Lock and stamp their teams first. */
+/** Runs a write, then tells everyone whose flight reads differently after it. Lock their teams first. */
 export async function changeStatus(
   services: Services,
   trx: Trx,
-  legs: { weekendId: string }[],
+  legs: { teamId: string; weekendId: string }[],
   write: { execute(): Promise<unknown> },
 ): Promise<void> {
   const readings = [];
-  for (const id of new Set(legs.map(({ weekendId }) => weekendId)))
-    readings.push(await freshReading(trx, id));
+  for (const [weekendId, leg] of new Map(legs.map((leg) => [leg.weekendId, leg]))) {
+    const { plan } = await loadPlan(trx, (await anyTeamWeekend(trx, leg, weekendId)).weekend);
+    readings.push({ plan, before: await flightStatusByItem(trx, plan) });
+  }
   await write.execute();
 
-  for (const { plan, statusByItem: before } of readings) {
+  for (const { plan, before } of readings) {
     const { id: weekendId, teamId } = plan.weekend;
+    await stampPlans(trx, teamId, weekendId);
     const after = await flightStatusByItem(trx, plan);
     const aboard = new Set<string>();
     for (const item of flightsOf(plan)) {
@@ -53,7 +56,7 @@ export function setStatusByHand(
 ): Promise<FlightStatus> {
   const { teamId } = viewer;
   return inTransaction(services.db, async (trx) => {
-    await lockAndStampTeam(trx, teamId);
+    await lockTeam(trx, teamId);
     const { plan } = await loadPlan(trx, await teamWeekend(trx, viewer, weekendId));
     const item = flightsOf(plan).find(({ id }) => id === itemId);
     if (!item) throw notFound('flight');
@@ -68,7 +71,7 @@ export function setStatusByHand(
           .values({ teamId, legKey, status })
           .onConflict((conflict) => conflict.columns(['teamId', 'legKey']).doUpdateSet({ status }))
       : trx.deleteFrom('flightOverrides').where('teamId', '=', teamId).where('legKey', '=', legKey);
-    const legs = trx.selectFrom('flightLegs').select('weekendId').where('teamId', '=', teamId);
+    const legs = trx.selectFrom('flightLegs').select(['teamId', 'weekendId']).where('teamId', '=', teamId);
     await changeStatus(services, trx, await legs.where('legKey', '=', legKey).execute(), write);
     return (await flightStatusByItem(trx, plan)).get(itemId) ?? scheduledStatus(item);
   });

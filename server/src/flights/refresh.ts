@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time';
 import { currentReading } from '../notifications/currentReading';
-import { inTransaction, lockAndStampTeam, type Trx } from '../platform/database';
+import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
+import { lockTeam } from '../platform/teamLock';
 import { changeStatus } from './changeStatus';
 import { SourceFault, type FlightSource, type ReportedLeg } from './source';
 
@@ -53,7 +54,7 @@ async function storeReport(services: Services, trx: Trx, flightKey: string, repo
     // Always in one order, so that two refreshes cannot wait for each other.
     .orderBy('teamId')
     .execute();
-  for (const teamId of new Set(legs.map((leg) => leg.teamId))) await lockAndStampTeam(trx, teamId);
+  for (const teamId of new Set(legs.map((leg) => leg.teamId))) await lockTeam(trx, teamId);
   const write = trx
     .updateTable('flightReports')
     .set({ legs: JSON.stringify(report), fetchedAt: services.clock.instant() })

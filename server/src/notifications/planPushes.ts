@@ -6,6 +6,7 @@ import { changeLogOf } from '../plan/revisions';
 import { inBatches, inTransaction, type Db, type Trx } from '../platform/database';
 import type { ServerEvents } from '../platform/events';
 import type { Services } from '../platform/services';
+import { lockTeam } from '../platform/teamLock';
 import { currentReading } from './currentReading';
 import { cutToBytes } from './gateway';
 import { definePush, notify, pushPlatforms } from './notify';
@@ -109,12 +110,8 @@ function endBursts(services: Services, weekendId: string): Promise<void> {
   const { db, clock } = services;
   return inTransaction(db, async (trx) => {
     // The lock that edits take, so that none slips between a burst's end and the next one's start.
-    const team = trx.selectFrom('weekends').select('teamId').where('id', '=', weekendId);
-    await trx
-      .updateTable('teams')
-      .set((row) => ({ stamp: row.ref('stamp') }))
-      .where('id', '=', team)
-      .execute();
+    const weekend = trx.selectFrom('weekends').select('teamId').where('id', '=', weekendId);
+    await lockTeam(trx, (await weekend.executeTakeFirstOrThrow()).teamId);
     const ended = await trx
       .deleteFrom('planBursts')
       .where('weekendId', '=', weekendId)

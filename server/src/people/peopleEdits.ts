@@ -4,10 +4,11 @@ import { requireActiveTeammates } from '../access/scope';
 import { revokeLinks } from '../accounts/links';
 import { emailInUse, insertAccount } from '../accounts/newAccounts';
 import { endSessions, sessionIdsOf } from '../accounts/sessions';
-import { afterCommit, inTransaction, lockAndStampTeam, type Trx } from '../platform/database';
+import { afterCommit, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { lockTeam, stampPlans } from '../platform/teamLock';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { accountRoom, officeRoom } from '../realtime/rooms';
 
@@ -20,7 +21,7 @@ export function changingPeople<Result>(
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(services.db, async (trx) => {
-    await lockAndStampTeam(trx, teamId);
+    await lockTeam(trx, teamId);
     hintOffice(services, trx, teamId, { topic: 'people' });
     return work(trx);
   });
@@ -95,6 +96,7 @@ export async function editPerson(services: Services, trx: Trx, user: User, edit:
     .set({ email, displayName, role, phone, groups })
     .where('id', '=', id)
     .execute();
+  if (displayName !== user.displayName) await stampPlans(trx, teamId);
   if (edit.representedUserIds) await setDrivers(trx, { ...user, role }, edit.representedUserIds);
   await hintPeople(services, trx, [id], { topic: 'account' });
 }

@@ -1,6 +1,7 @@
 import { byDisplayName } from '@crew-travel/contract/names';
 import type { Person } from '@crew-travel/contract/people';
 import { appendTo } from '@crew-travel/contract/personalPlan';
+import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -65,6 +66,11 @@ export async function namesOfTeam(db: Db, teamId: string): Promise<Map<string, s
     .where('teamId', '=', teamId)
     .execute();
   return new Map(users.map(({ id, displayName }) => [id, displayName]));
+}
+
+export async function namerOfTeam(db: Db, teamId: string): Promise<(userId: string) => string> {
+  const names = await namesOfTeam(db, teamId);
+  return (userId) => names.get(userId) ?? FORMER_MEMBER;
 }
 
 export async function departedFrom(db: Db, teamId: string): Promise<Set<string>> {

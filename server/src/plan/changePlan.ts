@@ -4,8 +4,9 @@ import type { HistoryEntry, Operation } from '@crew-travel/contract/planChanges'
 import { operationsBetween } from '@crew-travel/contract/planOperations';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { lockAndStampTeam, type Trx } from '../platform/database';
+import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
+import { stampPlans } from '../platform/teamLock';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
 import { findChangeSet, listHistory } from './history';
@@ -25,6 +26,8 @@ export interface PlanChange {
 export interface Proposal {
   summary: string;
   operations: Operation[];
+  /** Bookkeeping that changes nothing for anyone, and would only bury the history. */
+  unlisted?: boolean;
 }
 
 /**
@@ -37,7 +40,7 @@ export async function changePlan(
   { author, weekendId, id = randomUUID(), postToChat = false, skipLeavers = false }: PlanChange,
   propose: (stored: StoredPlan) => Proposal | Promise<Proposal>,
 ): Promise<{ entry: HistoryEntry; plan: Plan }> {
-  await lockAndStampTeam(trx, author.teamId);
+  await stampPlans(trx, author.teamId, weekendId);
   const stored = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
   const before = stored.plan;
   const replayed = await findChangeSet(trx, weekendId, id);
@@ -50,10 +53,11 @@ export async function changePlan(
   const createdAt = services.clock.instant();
   const facts = { id, summary: proposal.summary, authorId, createdAt, operationCount: operations.length };
   hintOffice(services, trx, author.teamId, { topic: 'office', weekendId });
-  if (operations.length === 0)
-    return { entry: { ...facts, number: 0, affectedCount: 0, undone: false }, plan: before };
+  const unlistedEntry = { ...facts, number: 0, affectedCount: 0, undone: false };
+  if (operations.length === 0) return { entry: unlistedEntry, plan: before };
 
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
+  if (proposal.unlisted) return { entry: unlistedEntry, plan: after };
   const { touched, revisions } = await recordRevisions(trx, before, after, { changeSetId: id, createdAt });
   const [latest] = await listHistory(trx, weekendId, { limit: 1 });
   const entry = { ...facts, number: (latest?.number ?? 0) + 1, affectedCount: revisions.size, undone: false };

@@ -19,7 +19,7 @@ import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Trx } from '../platform/database';
 import { notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { sendTagged, taggedAnswer } from '../platform/taggedAnswer';
+import { sendTagged } from '../platform/taggedAnswer';
 import { changePlan } from './changePlan';
 import { addDraftStep, draftOf, publishDraft, replaceDraft } from './drafts';
 import { findChangeSet, listHistory } from './history';
@@ -84,11 +84,7 @@ export function addChangeRoutes(api: Api, services: Services): void {
         response: { 200: officePlanSchema },
       },
     },
-    async (request, reply) => {
-      const {
-        viewer,
-        params: { id },
-      } = request;
+    async ({ viewer, params: { id } }, reply) => {
       const { plan, deleted, statusByItem } = await readingFor(services, viewer, id);
       if (deleted) throw notFound('weekend');
       const answer: OfficePlan = {
@@ -96,7 +92,7 @@ export function addChangeRoutes(api: Api, services: Services): void {
         draft: await draftOf(db, viewer, id),
         flightStatusByItem: Object.fromEntries(statusByItem),
       };
-      return sendTagged(request, reply, taggedAnswer(answer, viewer.accountId, services.epoch));
+      return sendTagged(reply, JSON.stringify(answer), viewer.accountId, services.epoch);
     },
   );
 

@@ -11,9 +11,10 @@ import { applyOperations } from '@crew-travel/contract/planOperations';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';
-import { lockAndStampTeam, type Db, type Trx } from '../platform/database';
+import type { Db, Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { lockTeam } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 import { changePlan } from './changePlan';
 import { applyChecked } from './checkedApply';
@@ -61,7 +62,7 @@ async function insertStep(
 }
 
 async function lockWeekend(services: Services, trx: Trx, author: Author, weekendId: string) {
-  await lockAndStampTeam(trx, author.teamId);
+  await lockTeam(trx, author.teamId);
   hintOffice(services, trx, author.teamId, { topic: 'office', weekendId });
   return teamWeekend(trx, author, weekendId);
 }

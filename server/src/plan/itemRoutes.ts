@@ -5,6 +5,8 @@ import type { PlanItem } from '@crew-travel/contract/plan';
 import { operationsFor } from '@crew-travel/contract/planOperations';
 import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip';
 import type { Viewer } from '../access/viewer';
+import { flightStatusByItem } from '../flights/statusStore';
+import { namerOfTeam } from '../people/peopleList';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
@@ -13,10 +15,9 @@ import { airportZone } from '../weekends/airports';
 import { changePlan } from './changePlan';
 import { conflictRefusal } from './checkedApply';
 import { officeItem } from './itinerary';
-import { freshReading } from './planReading';
-import type { StoredPlan } from './planStore';
+import type { RecordStamp, StoredPlan } from './planStore';
 
-function itemIn({ plan }: StoredPlan, itemId: string): PlanItem {
+function itemIn({ plan }: Pick<StoredPlan, 'plan'>, itemId: string): PlanItem {
   const item = plan.items.find(({ id }) => id === itemId);
   if (!item) throw notFound('item');
   return item;
@@ -45,7 +46,9 @@ function saveItem(
 ): Promise<ItineraryItem> {
   const id = itemId ?? randomUUID();
   return inTransaction(services.db, async (trx) => {
-    await changePlan(services, trx, { author, weekendId }, async (stored) => {
+    let standing: RecordStamp | undefined;
+    const { entry, plan } = await changePlan(services, trx, { author, weekendId }, async (stored) => {
+      standing = stored.stampOf('item', id);
       const old = itemId ? itemIn(stored, itemId) : undefined;
       if (old) await requireVersion(trx, stored, old, edit.version);
       const next = {
@@ -57,8 +60,21 @@ function saveItem(
         operations: operationsFor('item', old, next),
       };
     });
-    const reading = await freshReading(trx, weekendId);
-    return officeItem(reading, itemIn(reading, id));
+    const item = itemIn({ plan }, id);
+    const written = {
+      version: (standing?.version ?? 0) + 1,
+      updatedAt: entry.createdAt,
+      updatedBy: entry.authorId,
+    };
+    return officeItem(
+      {
+        plan,
+        stampOf: () => (entry.operationCount > 0 ? written : standing),
+        statusByItem: await flightStatusByItem(trx, { ...plan, items: [item] }),
+        nameOf: await namerOfTeam(trx, author.teamId),
+      },
+      item,
+    );
   });
 }
 

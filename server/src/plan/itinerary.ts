@@ -1,7 +1,7 @@
 import { byDisplayName } from '@crew-travel/contract/names';
 import { entryOf, inItineraryOrder } from '@crew-travel/contract/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan';
-import { entriesOfStay, stayOf } from '@crew-travel/contract/stayEntries';
+import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/stayEntries';
 import { toInstant } from '@crew-travel/contract/time';
 import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip';
 import type { PlanReading } from './planReading';
@@ -10,54 +10,57 @@ import type { RecordStamp } from './planStore';
 /** For a record that exists only in a draft. */
 const UNPUBLISHED = { version: 0, updatedAt: toInstant(0) };
 
-function itemOnWire(
-  reading: PlanReading,
-  entry: Entry,
+/** What a reading must hold for its items to be listed. */
+type Listing = Pick<PlanReading, 'plan' | 'stampOf' | 'statusByItem' | 'nameOf'>;
+
+/** The part of a listed item that is the same for everyone on it. */
+export type SharedFacts = Omit<ItineraryItem, keyof Entry | 'companions' | 'tickets'>;
+
+function factsOf(
+  listing: Listing,
+  id: string,
   assigneeIds: string[],
   stamp: RecordStamp | undefined,
-  readerId?: string,
-): ItineraryItem {
+): SharedFacts {
   const { version, updatedAt } = stamp ?? UNPUBLISHED;
-  const companions = assigneeIds
-    .filter((id) => id !== readerId)
-    .map((id) => ({ displayName: reading.nameOf(id) }));
-  return {
-    ...entry,
-    weekendId: reading.plan.weekend.id,
-    assigneeIds,
-    companions: companions.sort(byDisplayName),
-    flightStatus: reading.statusByItem.get(entry.id) ?? null,
-    version,
-    updatedAt,
-  };
+  const flightStatus = listing.statusByItem.get(id) ?? null;
+  return { weekendId: listing.plan.weekend.id, assigneeIds, flightStatus, version, updatedAt };
 }
 
-export function personalItinerary(reading: PlanReading, userId: string): ItineraryItem[] {
-  const { entries, stays } = reading.partOf(userId);
-  return entries.map((entry) => {
-    const item = entry.stay ? undefined : reading.itemById.get(entry.id);
-    if (item) return itemOnWire(reading, entry, item.assigneeIds, reading.stampOf('item', item.id), userId);
-    const stay = stays.find(
-      ({ hotelId, ...dates }) =>
-        entry.id.startsWith(hotelId) && entry.stay?.date === dates[entry.stay?.edge ?? 'checkIn'],
-    );
-    return itemOnWire(reading, entry, [userId], reading.stampOf('room', stay?.roomId ?? ''), userId);
-  });
+export function sharedFacts(listing: Listing, { id, assigneeIds }: PlanItem): SharedFacts {
+  return factsOf(listing, id, assigneeIds, listing.stampOf('item', id));
 }
 
-export function personalStays(reading: PlanReading, userId: string): Stay[] {
-  return reading.partOf(userId).stays.map((stay) => ({
-    ...stay,
-    roommates: stay.roommates.map((roommate) => ({
-      ...roommate,
-      displayName: reading.nameOf(roommate.userId),
-    })),
-  }));
+/** For a person's own check-in or check-out, which carries the version of their room. */
+export function sharedFactsOfStay(
+  listing: Listing,
+  entry: Entry,
+  userId: string,
+  stays: BareStay[],
+): SharedFacts {
+  const stay = stays.find(
+    ({ hotelId, ...dates }) =>
+      entry.id.startsWith(hotelId) && entry.stay?.date === dates[entry.stay?.edge ?? 'checkIn'],
+  );
+  return factsOf(listing, entry.id, [userId], listing.stampOf('room', stay?.roomId ?? ''));
 }
 
-export function officeItem(reading: PlanReading, item: PlanItem): ItineraryItem {
-  const listed = itemOnWire(reading, entryOf(item), item.assigneeIds, reading.stampOf('item', item.id));
-  return { ...listed, tickets: item.tickets };
+export function companionsOn({ nameOf }: Listing, userIds: string[]): { id: string; displayName: string }[] {
+  return userIds.map((id) => ({ id, displayName: nameOf(id) })).sort(byDisplayName);
+}
+
+export function withRoommateNames({ nameOf }: Listing, stay: BareStay): Stay {
+  const roommates = stay.roommates.map((roommate) => ({ ...roommate, displayName: nameOf(roommate.userId) }));
+  return { ...stay, roommates };
+}
+
+function listedForOffice(listing: Listing, entry: Entry, facts: SharedFacts): ItineraryItem {
+  const companions = companionsOn(listing, facts.assigneeIds).map(({ displayName }) => ({ displayName }));
+  return { ...entry, ...facts, companions };
+}
+
+export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
+  return { ...listedForOffice(listing, entryOf(item), sharedFacts(listing, item)), tickets: item.tickets };
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */
@@ -79,7 +82,7 @@ export function wholeItinerary(reading: PlanReading): ItineraryItem[] {
   return [
     ...items.map((item) => officeItem(reading, item)),
     ...[...stayItems.values()].map(({ entry, roomId, userIds }) =>
-      itemOnWire(reading, entry, userIds, reading.stampOf('room', roomId)),
+      listedForOffice(reading, entry, factsOf(reading, entry.id, userIds, reading.stampOf('room', roomId))),
     ),
   ].sort(inItineraryOrder);
 }

@@ -1,7 +1,7 @@
 import type { PlanReceipt } from '@crew-travel/contract/trip';
 import { notInParty, requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { inTransaction, type Db } from '../platform/database';
+import { inTransaction, preparedRead } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
@@ -11,14 +11,21 @@ export function receiptReaderOf(viewer: Viewer): string {
   return viewer.acting === 'viewAs' ? viewer.personId : viewer.accountId;
 }
 
-export async function acknowledgedRevisionOf(db: Db, viewer: Viewer, weekendId: string): Promise<number> {
-  const receipt = await db
+const readAcknowledged = preparedRead((db) =>
+  db
     .selectFrom('planReceipts')
     .select('acknowledgedRevision')
-    .where('weekendId', '=', weekendId)
-    .where('userId', '=', viewer.personId)
-    .where('readerId', '=', receiptReaderOf(viewer))
-    .executeTakeFirst();
+    .where('weekendId', '=', '')
+    .where('userId', '=', '')
+    .where('readerId', '=', ''),
+);
+
+export async function acknowledgedRevisionOf(
+  services: Services,
+  viewer: Viewer,
+  weekendId: string,
+): Promise<number> {
+  const receipt = await readAcknowledged(services, weekendId, viewer.personId, receiptReaderOf(viewer));
   return receipt?.acknowledgedRevision ?? 0;
 }
 

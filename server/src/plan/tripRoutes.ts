@@ -1,95 +1,28 @@
 import { doneSchema, idParamsSchema, switchSchema } from '@crew-travel/contract/common';
-import { changesBetweenEntries } from '@crew-travel/contract/entryChanges';
-import {
-  itineraryItemSchema,
-  planReceiptSchema,
-  staySchema,
-  tripSchema,
-  type Trip,
-} from '@crew-travel/contract/trip';
-import { LRUCache } from 'lru-cache';
+import { itineraryItemSchema, planReceiptSchema, staySchema, tripSchema } from '@crew-travel/contract/trip';
 import { z } from 'zod';
-import { notInParty } from '../access/scope';
-import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';
-import { forbidden, notFound } from '../platform/refusal';
+import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { sendTagged, taggedAnswer, type TaggedAnswer } from '../platform/taggedAnswer';
-import { personalItinerary, personalStays, wholeItinerary } from './itinerary';
-import { draftReadingFor, readingFor, type PlanReading } from './planReading';
-import { acknowledgedRevisionOf, recordReceipt } from './receipts';
-import { changeLogOf } from './revisions';
-
-const MAX_CACHED_ANSWER_BYTES = 96 * 1024 * 1024;
+import { sendTagged } from '../platform/taggedAnswer';
+import { wholeItinerary } from './itinerary';
+import { itineraryJson } from './packedTrips';
+import { draftReadingFor, readingFor } from './planReading';
+import { recordReceipt } from './receipts';
+import { openTrips, tripJson } from './trips';
 
 const draftQuerySchema = z.object({ draft: switchSchema });
-
-/** Open to the party and the office, and to someone taken off until they acknowledge the cancellations. */
-async function openReading(
-  services: Services,
-  viewer: Viewer,
-  weekendId: string,
-  draft?: string,
-): Promise<PlanReading> {
-  if (draft === 'true' && viewer.role !== 'coordinator')
-    throw forbidden('Only the travel office has drafts.');
-  const reading = await (draft === 'true' ? draftReadingFor : readingFor)(services, viewer, weekendId);
-  if (reading.party.has(viewer.personId) || (viewer.isOffice && !reading.deleted)) return reading;
-  const revision = reading.revisions.get(viewer.personId) ?? 0;
-  if (draft === 'true' || revision > (await acknowledgedRevisionOf(services.db, viewer, weekendId)))
-    return reading;
-  throw reading.deleted ? notFound('weekend') : notInParty();
-}
-
-async function tripOf(services: Services, viewer: Viewer, weekendId: string, draft?: string): Promise<Trip> {
-  const { personId } = viewer;
-  const reading = await openReading(services, viewer, weekendId, draft);
-  let revision = reading.revisions.get(personId) ?? 0;
-  const acknowledgedRevision = Math.min(
-    revision,
-    await acknowledgedRevisionOf(services.db, viewer, weekendId),
-  );
-  const log =
-    revision > acknowledgedRevision
-      ? await changeLogOf(services.db, weekendId, personId, acknowledgedRevision)
-      : [];
-  const changeLog = log.filter((logged) => logged.revision <= revision);
-  if (draft === 'true') {
-    const live = await readingFor(services, viewer, weekendId);
-    const changes = changesBetweenEntries(live.partOf(personId).entries, reading.partOf(personId).entries);
-    if (changes.length > 0) changeLog.push({ revision: (revision += 1), changes });
-  }
-  const items = personalItinerary(reading, personId);
-  const logged = changeLog.flatMap(({ changes }) => changes.flatMap(({ before, after }) => [before, after]));
-  const roommateIds = [...items, ...logged].flatMap((entry) => entry?.stay?.roommateIds ?? []);
-  return {
-    weekend: reading.plan.weekend,
-    personId,
-    inParty: reading.party.has(personId),
-    items,
-    stays: personalStays(reading, personId),
-    revision,
-    acknowledgedRevision,
-    changeLog,
-    names: Object.fromEntries(roommateIds.map((id) => [id, reading.nameOf(id)])),
-  };
-}
 
 /** What one person reads of a weekend. */
 export function addTripRoutes(api: Api, services: Services): void {
   const config = { access: 'person' } as const;
   const params = idParamsSchema;
-  const itineraries = new LRUCache<string, TaggedAnswer & { stamp: number }>({
-    maxSize: MAX_CACHED_ANSWER_BYTES,
-    sizeCalculation: ({ body }) => body.length + 500,
-  });
 
   api.get(
     '/weekends/:id/itinerary',
     {
-      config,
-      // Its bytes are sent as cached. The app reads /trip, which is compressed.
-      compress: false,
+      // Compressing would cost more than all the rest of it. The app reads /trip, which is compressed.
+      config: { ...config, compress: false },
       schema: {
         summary: "A person's itinerary, or the whole plan for a coordinator",
         params,
@@ -97,24 +30,15 @@ export function addTripRoutes(api: Api, services: Services): void {
         response: { 200: z.array(itineraryItemSchema) },
       },
     },
-    async (request, reply) => {
-      const {
-        viewer,
-        query,
-        params: { id },
-      } = request;
-      const whole = viewer.isOffice && query.mine !== 'true';
-      const key = `${services.epoch} ${id} ${viewer.personId} ${whole}`;
-      const cached = query.draft === 'true' ? undefined : itineraries.get(key);
-      if (cached && cached.stamp >= viewer.teamStamp) return sendTagged(request, reply, cached);
-
-      const reading = await openReading(services, viewer, id, query.draft);
-      const items = whole ? wholeItinerary(reading) : personalItinerary(reading, viewer.personId);
-      const answer = taggedAnswer(items, viewer.personId, services.epoch);
-      // Only the party's answers are kept: whether anyone else may read does not follow the team's stamp.
-      const followsStamp = query.draft !== 'true' && (whole || reading.party.has(viewer.personId));
-      if (followsStamp) itineraries.set(key, { ...answer, stamp: viewer.teamStamp });
-      return sendTagged(request, reply, answer);
+    async ({ viewer, params: { id }, query }, reply) => {
+      const drafted = query.draft === 'true';
+      if (viewer.isOffice && query.mine !== 'true') {
+        const reading = await (drafted ? draftReadingFor : readingFor)(services, viewer, id);
+        if (reading.deleted) throw notFound('weekend');
+        return sendTagged(reply, JSON.stringify(wholeItinerary(reading)), viewer.personId, services.epoch);
+      }
+      const trips = await openTrips(services, viewer, id, drafted);
+      return sendTagged(reply, itineraryJson(trips, viewer.personId), viewer.personId, services.epoch);
     },
   );
 
@@ -129,13 +53,10 @@ export function addTripRoutes(api: Api, services: Services): void {
         response: { 200: z.array(staySchema) },
       },
     },
-    async (request, reply) => {
-      const { viewer, query } = request;
-      const stays = personalStays(
-        await openReading(services, viewer, request.params.id, query.draft),
-        viewer.personId,
-      );
-      return sendTagged(request, reply, taggedAnswer(stays, viewer.personId, services.epoch));
+    async ({ viewer, params: { id }, query }, reply) => {
+      const { trips } = await openTrips(services, viewer, id, query.draft === 'true');
+      const stays = trips.get(viewer.personId)?.stays ?? [];
+      return sendTagged(reply, JSON.stringify(stays), viewer.personId, services.epoch);
     },
   );
 
@@ -150,10 +71,13 @@ export function addTripRoutes(api: Api, services: Services): void {
         response: { 200: tripSchema },
       },
     },
-    async (request, reply) => {
-      const trip = await tripOf(services, request.viewer, request.params.id, request.query.draft);
-      return sendTagged(request, reply, taggedAnswer(trip, trip.personId, services.epoch));
-    },
+    async ({ viewer, params: { id }, query }, reply) =>
+      sendTagged(
+        reply,
+        await tripJson(services, viewer, id, query.draft === 'true'),
+        viewer.personId,
+        services.epoch,
+      ),
   );
 
   api.post(

@@ -5,7 +5,7 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 export type Trx = Transaction<Tables>;
 
-/** Reads one committed row with a statement that is prepared once, for the query that every request makes. */
+/** Reads one committed row with a statement that is prepared once, for the queries that most requests make. */
 export type RowReader = <Row>(query: CompiledQuery<Row>, parameters: unknown[]) => Promise<Row | undefined>;
 
 export interface Connection {
@@ -45,14 +45,13 @@ export function inBatches<Value>(values: readonly Value[], size = 500): Value[][
   );
 }
 
-/**
- * Call first in every transaction that changes what a plan's readers get (plans, names, flight status) or
- * who is in the team. It queues such writes one behind another, and voids every process's cached plans.
- */
-export async function lockAndStampTeam(trx: Trx, teamId: string): Promise<void> {
-  await trx
-    .updateTable('teams')
-    .set((row) => ({ stamp: row('stamp', '+', 1) }))
-    .where('id', '=', teamId)
-    .execute();
+/** Compiles a query once. Write its parameters as empty strings, and give their values in that order. */
+export function preparedRead<Row>(
+  query: (db: Db) => { compile(): CompiledQuery<Row> },
+): (connection: Connection, ...parameters: string[]) => Promise<Row | undefined> {
+  const compiled = new WeakMap<Db, CompiledQuery<Row>>();
+  return ({ db, readRow }, ...parameters) => {
+    if (!compiled.has(db)) compiled.set(db, query(db).compile());
+    return readRow(compiled.get(db)!, parameters);
+  };
 }

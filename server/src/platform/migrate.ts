@@ -6,6 +6,7 @@ import * as sheets from './migrations/003-sheets';
 import * as rooms from './migrations/004-rooms';
 import * as chat from './migrations/005-chat';
 import * as files from './migrations/006-files';
+import * as planStamps from './migrations/007-plan-stamps';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-rooms': rooms,
   '005-chat': chat,
   '006-files': files,
+  '007-plan-stamps': planStamps,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -53,6 +53,8 @@ export function openSqlite(dataDir: string): Connection {
   writer.pragma('foreign_keys = ON');
   writer.pragma('secure_delete = ON');
   const reader = new Sqlite(sqliteFileIn(dataDir), { readonly: true });
+  // The system's own cache holds the file, so the driver's 16 MB for each connection would be a second copy.
+  for (const connection of [writer, reader]) connection.pragma('cache_size = -2000');
   const prepareRead = statementCache(reader);
   const database = { prepare: statementCache(writer), close: () => void writer.close() };
 

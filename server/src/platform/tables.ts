@@ -39,7 +39,8 @@ export interface Tables {
   /** `id` is the token's hash. A deactivation keeps the row, marked, so that the phone is told to wipe itself. */
   sessions: { id: string; userId: string; expiresAt: string; endedByDeactivation: Flag };
   links: { tokenHash: string; kind: string; userId: string | null; expiresAt: string; usedAt: string | null };
-  weekends: WeekendFields & { id: string; teamId: string; deletedAt: string | null };
+  /** `planStamp` is the team's stamp at the last write that changed what this weekend's readers get. */
+  weekends: WeekendFields & { id: string; teamId: string; deletedAt: string | null; planStamp: number };
   /** A removed record keeps its row with no `fields`, so that its version still rises if it comes back. */
   planRecords: {
     weekendId: string;

@@ -1,20 +1,33 @@
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
-import { readersOf } from '../access/scope';
+import { readersOf, type Reader } from '../access/scope';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { accountRoom, officeRoom } from './rooms';
 
+const RELAY_EVENT = 'hints';
+
+function hintOwnSockets({ io }: Services, readers: Reader[], hint: Hint): void {
+  for (const { accountId, personId } of readers)
+    io.local.to(accountRoom(accountId)).emit(HINT_EVENT, { ...hint, personId });
+}
+
+/** Processes pass on the whole list in one message, where one for each person would queue behind each other. */
+export function hintFromOtherProcesses(services: Services): void {
+  services.io.on(RELAY_EVENT, (readers: Reader[], hint: Hint) => hintOwnSockets(services, readers, hint));
+}
+
 /** Once the transaction commits, tells these people and their managers that there is something newer. */
 export async function hintPeople(
-  { io }: Services,
+  services: Services,
   trx: Trx,
   personIds: Iterable<string>,
   hint: Hint,
 ): Promise<void> {
   const readers = await readersOf(trx, personIds);
+  if (readers.length === 0) return;
   afterCommit(trx, () => {
-    for (const { accountId, personId } of readers)
-      io.to(accountRoom(accountId)).emit(HINT_EVENT, { ...hint, personId });
+    if (services.config.databaseUrl) services.io.serverSideEmit(RELAY_EVENT, readers, hint);
+    hintOwnSockets(services, readers, hint);
   });
 }
 

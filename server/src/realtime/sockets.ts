@@ -3,6 +3,7 @@ import type { Socket } from 'socket.io';
 import { resolveViewer, type Viewer } from '../access/viewer';
 import { answerFor } from '../platform/errorAnswers';
 import type { Services } from '../platform/services';
+import { hintFromOtherProcesses } from './hints';
 import { accountRoom, officeRoom, sessionRoom } from './rooms';
 
 /** Call it for each event: the session or the representation may have ended since the socket connected. */
@@ -34,6 +35,7 @@ export async function acceptSockets(services: Services, server: Server): Promise
     ? await shareBetweenProcesses(services, config.databaseUrl)
     : undefined;
   io.attach(server);
+  hintFromOtherProcesses(services);
 
   io.use((socket, next) => {
     viewerOfSocket(services, socket).then(

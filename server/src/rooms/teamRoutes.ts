@@ -11,8 +11,9 @@ import { z } from 'zod';
 import { requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';
-import { inBatches, inTransaction, lockAndStampTeam, type Db } from '../platform/database';
+import { inBatches, inTransaction, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
+import { lockTeam } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 import { knownHotels, pairings } from './pastWeekends';
 import { editSharingMarks, listSharingMarks } from './sharingStore';
@@ -64,7 +65,7 @@ export function addTeamRoomingRoutes(api: Api, services: Services): void {
     },
     async ({ viewer, body }) => {
       await inTransaction(db, async (trx) => {
-        await lockAndStampTeam(trx, viewer.teamId);
+        await lockTeam(trx, viewer.teamId);
         await requireTeammates(trx, viewer, body);
         await editSharingMarks(trx, viewer.teamId, body);
         hintOffice(services, trx, viewer.teamId, { topic: 'people' });

@@ -3,7 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import { sendTagged, taggedAnswer } from '../platform/taggedAnswer';
+import { sendTagged } from '../platform/taggedAnswer';
 import { hintOffice, hintPeople } from '../realtime/hints';
 
 /** Narrows a list to the person's rows. The office gets everyone's, unless it asks for its own. */
@@ -17,7 +17,7 @@ export function sendRows(
   reply: FastifyReply,
   rows: unknown[],
 ): FastifyReply {
-  return sendTagged(request, reply, taggedAnswer(rows, request.viewer.personId, epoch));
+  return sendTagged(reply, JSON.stringify(rows), request.viewer.personId, epoch);
 }
 
 export async function hintOwnerAndOffice(

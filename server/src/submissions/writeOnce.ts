@@ -1,6 +1,7 @@
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { JsonText } from '../platform/tables';
+import { lockTeam } from '../platform/teamLock';
 
 declare module '../platform/tables' {
   interface Tables {
@@ -8,21 +9,14 @@ declare module '../platform/tables' {
   }
 }
 
-/**
- * A team's writes queue on its row, so that a review, an edit, a repeat and a deletion each see the whole of
- * the one before. Unlike `lockAndStampTeam`, it leaves cached plans alone.
- */
+/** Under the team's lock a review, an edit, a repeat and a deletion each see the whole of the one before. */
 export function inTeamTurn<Result>(
   { db }: Services,
   teamId: string,
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(db, async (trx) => {
-    await trx
-      .updateTable('teams')
-      .set((row) => ({ stamp: row.ref('stamp') }))
-      .where('id', '=', teamId)
-      .execute();
+    await lockTeam(trx, teamId);
     return work(trx);
   });
 }

@@ -11,7 +11,8 @@ import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
-import { sendTagged, taggedAnswer } from '../platform/taggedAnswer';
+import { sendTagged } from '../platform/taggedAnswer';
+import { writeOnce } from '../submissions/writeOnce';
 import { searchAirports } from './airports';
 import { copyWeekend } from './weekendCopy';
 import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
@@ -32,7 +33,7 @@ export function addWeekends(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const weekends = await listWeekends(db, request.viewer);
-      return sendTagged(request, reply, taggedAnswer(weekends, request.viewer.personId, services.epoch));
+      return sendTagged(reply, JSON.stringify(weekends), request.viewer.personId, services.epoch);
     },
   );
 
@@ -42,9 +43,10 @@ export function addWeekends(api: Api, services: Services): void {
       config,
       schema: { summary: 'Create a weekend', body: newWeekendSchema, response: { 201: weekendSchema } },
     },
-    ({ viewer, body }, reply) => {
+    ({ viewer, body: { clientId, ...fields } }, reply) => {
       reply.code(201);
-      return inTransaction(db, (trx) => createWeekend(services, trx, viewer.teamId, body));
+      const write = { ...viewer, userId: viewer.accountId, action: 'create weekend', clientId };
+      return writeOnce(services, write, (trx) => createWeekend(services, trx, viewer.teamId, fields));
     },
   );
 
@@ -86,9 +88,10 @@ export function addWeekends(api: Api, services: Services): void {
         response: { 201: weekendSchema },
       },
     },
-    ({ viewer, params: { id }, body }, reply) => {
+    ({ viewer, params: { id }, body: { clientId, ...copy } }, reply) => {
       reply.code(201);
-      return inTransaction(db, (trx) => copyWeekend(services, trx, viewer, id, body));
+      const write = { ...viewer, userId: viewer.accountId, action: `copy weekend ${id}`, clientId };
+      return writeOnce(services, write, (trx) => copyWeekend(services, trx, viewer, id, copy));
     },
   );
 

@@ -9,19 +9,18 @@ import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';
 import { addDraftStep } from '../plan/drafts';
 import { emptyPlan, loadPlan } from '../plan/planStore';
-import { lockAndStampTeam, type Trx } from '../platform/database';
+import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { createWeekend } from './weekendStore';
 
-/** The new weekend has no party until its draft is published, so no crew member sees it. */
+/** Call it under the team's lock. The new weekend has no party until its draft is published, so no crew member sees it. */
 export async function copyWeekend(
   services: Services,
   trx: Trx,
   author: Viewer,
   sourceId: string,
-  copy: WeekendCopy,
+  copy: Omit<WeekendCopy, 'clientId'>,
 ): Promise<Weekend> {
-  await lockAndStampTeam(trx, author.teamId);
   const source = await teamWeekend(trx, author, sourceId);
   const endDate = addDays(copy.startDate, daysBetween(source.startDate, source.endDate));
   const weekend = await createWeekend(services, trx, author.teamId, { ...source, ...copy, endDate });

@@ -36,7 +36,7 @@ export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeeken
     .orderBy('id')
     .execute();
   return rows
-    .map(({ deletedAt, inParty, revision, acknowledgedRevision, ...weekend }) => ({
+    .map(({ deletedAt, planStamp: _planStamp, inParty, revision, acknowledgedRevision, ...weekend }) => ({
       ...weekend,
       inParty: inParty === 1,
       withdrawn: deletedAt !== null || !(inParty || viewer.isOffice),
@@ -50,11 +50,14 @@ export async function createWeekend(
   services: Services,
   trx: Trx,
   teamId: string,
-  fields: NewWeekend,
+  fields: Omit<NewWeekend, 'clientId'>,
 ): Promise<Weekend> {
   checkWeekendDates(fields);
   const weekend = { ...WEEKEND_DEFAULTS, ...fields, id: randomUUID(), teamId };
-  await trx.insertInto('weekends').values(weekend).execute();
+  await trx
+    .insertInto('weekends')
+    .values({ ...weekend, planStamp: 0 })
+    .execute();
   hintOffice(services, trx, teamId, { topic: 'office', weekendId: weekend.id });
   return weekend;
 }

@@ -10,8 +10,9 @@ import { changePlan } from '../../plan/changePlan';
 import { addDraftStep, draftOf, withDraft } from '../../plan/drafts';
 import { findChangeSet } from '../../plan/history';
 import { loadPlan } from '../../plan/planStore';
-import { inOneReading, inTransaction, lockAndStampTeam, type Db, type Trx } from '../../platform/database';
+import { inOneReading, inTransaction, type Db, type Trx } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { lockTeam } from '../../platform/teamLock';
 import type { Layout } from './columns';
 import { effectsOf, recall, remember, wasImported, type Learnt, type Memory } from './memory';
 import { previewOf, requireReady } from './preview';
@@ -61,7 +62,7 @@ export async function importIntoPlan<Field extends string>(
   const { id = randomUUID(), into = 'live' } = choices;
 
   async function work(trx: Trx): Promise<ImportPreview> {
-    if (apply) await lockAndStampTeam(trx, author.teamId);
+    if (apply) await lockTeam(trx, author.teamId);
     const { plan: live } = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
     const draft = into === 'draft' ? await draftOf(trx, author, weekendId) : [];
     const stepIds = draft.map((step) => step.id);
