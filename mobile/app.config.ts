@@ -30,11 +30,12 @@ function installed(file: string): string {
 }
 
 const fontFiles = [
-  'inter/400Regular/Inter_400Regular.ttf',
-  'inter/500Medium/Inter_500Medium.ttf',
-  'jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf',
-  'instrument-serif/400Regular_Italic/InstrumentSerif_400Regular_Italic.ttf',
-].map((file) => installed(`@expo-google-fonts/${file}`));
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
+  '@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf',
+  '@expo-google-fonts/instrument-serif/400Regular_Italic/InstrumentSerif_400Regular_Italic.ttf',
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+].map(installed);
 
 const config: ExpoConfig = {
   name: 'Crew Travel',

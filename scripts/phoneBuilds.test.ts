@@ -74,7 +74,7 @@ describe('the native projects that a team would generate', () => {
 
   it('have the scene manifest that current iOS needs, and the fonts', () => {
     expect(plist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
-    expect(plist.UIAppFonts).toContain('Inter_500Medium.ttf');
+    expect(plist.UIAppFonts).toEqual(expect.arrayContaining(['Inter_500Medium.ttf', 'Ionicons.ttf']));
   });
 
   it("use native modules of Expo's own SDK", () => {

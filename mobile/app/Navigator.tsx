@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { launchUrl } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
+import { stateFromPath } from '@/lib/navigation/stateFromPath';
 import { darkPalette, usePalette, type Palette } from '@/theme';
 import { rootStack } from './rootStack';
 
@@ -15,6 +16,7 @@ const linking = {
   prefixes: ['crewtravel://', ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : [])],
   // A screen opened from a link still has the weekend list to go back to.
   config: { initialRouteName: 'Weekends' as const },
+  getStateFromPath: stateFromPath,
 };
 
 const documentTitle = { formatter: (): string => 'Crew Travel' };

@@ -1,11 +1,9 @@
+import { isOwnWork } from '@/lib/queue/ownWork';
 import { runtime } from '@/lib/runtime';
-import { receiptKind } from '@/lib/trips/receipts';
 import { useAppState } from '@/store/hooks';
 
 /** `unsent` counts the claims, papers and messages that a sign-out would lose. */
 export function useSignOut(): { unsent: number; signOut(): Promise<void> } {
-  const unsent = useAppState(
-    (state) => state.queue.filter((entry) => entry.kind !== receiptKind.name).length,
-  );
+  const unsent = useAppState((state) => state.queue.filter(isOwnWork).length);
   return { unsent, signOut: runtime.session.signOut };
 }

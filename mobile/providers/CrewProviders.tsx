@@ -1,12 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import { loadSharedChunkOnDemand } from '@/lib/loading/sharedChunk';
+import { AfterFirstFrame } from '@/components/core';
 import { runtime } from '@/lib/runtime';
 import { BackgroundWork } from './BackgroundWork';
 import { SessionGate } from './SessionGate';
-
-loadSharedChunkOnDemand();
 
 export function CrewProviders({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -14,7 +12,9 @@ export function CrewProviders({ children }: { children: ReactNode }): ReactNode 
       <QueryClientProvider client={runtime.reads.client}>
         <SessionGate>
           {children}
-          <BackgroundWork />
+          <AfterFirstFrame>
+            <BackgroundWork />
+          </AfterFirstFrame>
         </SessionGate>
       </QueryClientProvider>
     </Provider>

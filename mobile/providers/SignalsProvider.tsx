@@ -4,9 +4,6 @@ import { keepReminders } from '@/lib/alerts/keepReminders';
 import { notifier } from '@/lib/alerts/notifier';
 import { runtime } from '@/lib/runtime';
 
-// Not in an effect: a sign-out unmounts the provider before it wipes.
-runtime.session.onWipe(() => notifier.wipe());
-
 /** Pushes and reminders for the signed-in account. */
 export function SignalsProvider(): null {
   useEffect(() => keepPush(runtime, notifier), []);

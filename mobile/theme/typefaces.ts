@@ -8,10 +8,12 @@ export const typefaces =
         medium: 'Inter-Medium',
         mono: 'JetBrainsMono-Medium',
         serif: 'InstrumentSerif-Italic',
+        icons: 'Ionicons',
       }
     : {
         regular: 'Inter_400Regular',
         medium: 'Inter_500Medium',
         mono: 'JetBrainsMono_500Medium',
         serif: 'InstrumentSerif_400Regular_Italic',
+        icons: 'Ionicons',
       };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { typeScale, usePalette, type TextVariant, type Tone } from '@/theme';
+import { atTextScale, typeScale, usePalette, type TextVariant, type Tone } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -12,11 +12,12 @@ interface Props extends TextProps {
 export function AppText({ variant = 'body', tone, heading, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const color = palette[tone ?? (variant === 'label' ? 'quiet' : 'ink')];
+  const mostScale = rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier;
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[typeScale[variant], { color }, style]}
+      style={atTextScale([typeScale[variant], { color }, style], mostScale)}
     />
   );
 }

@@ -1,12 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { usePalette, type Tone } from '@/theme';
+import { StyleSheet, Text } from 'react-native';
+import { typefaces, usePalette, type Tone } from '@/theme';
 
 type Outlined<Glyph> = Glyph extends `${infer Name}-outline` ? Name : never;
 
 /** An Ionicons name without its "-outline" ending. */
-export type IconName = Outlined<keyof typeof Ionicons.glyphMap>;
+export type IconName = Outlined<keyof typeof glyphs>;
 
 interface Props {
   name: IconName;
@@ -14,12 +14,23 @@ interface Props {
   tone?: Tone;
 }
 
-/** Always decoration: the words beside it, or its button's label, carry the meaning. */
+/**
+ * Always decoration: the words beside it, or its button's label, carry the meaning. The library's own
+ * component loads its font after mounting and then draws again; this font is there from the first frame.
+ */
 export function Icon({ name, size = 18, tone = 'ink' }: Props): ReactElement {
-  const palette = usePalette();
+  const color = usePalette()[tone];
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={`${name}-outline`} size={size} color={palette[tone]} style={{ lineHeight: size }} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { width: size, height: size, fontSize: size, lineHeight: size, color }]}
+    >
+      {String.fromCodePoint(glyphs[`${name}-outline`])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: typefaces.icons, flexShrink: 0, userSelect: 'none' },
+});

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
+
+/** With less room than this beside it, what trails goes under the words. */
+const LEAST_WORDS_WIDTH = 110;
 
 interface Props {
   title: string;
@@ -37,21 +40,24 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: Props): ReactElement {
+  const textScale = useTextScale();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} />)}
-      <View style={styles.words}>
-        <AppText variant="strong" tone={destructive ? 'red' : 'ink'}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="note" tone="quiet">
-            {detail}
+      <View style={styles.middle}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
+          <AppText variant="strong" tone={destructive ? 'red' : 'ink'}>
+            {title}
           </AppText>
-        ) : null}
-        {children}
+          {detail ? (
+            <AppText variant="note" tone="quiet">
+              {detail}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {onPress && !actions && <Icon name="chevron-forward" size={16} tone="quiet" />}
     </>
   );
@@ -80,6 +86,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1, gap: 2 },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
 });

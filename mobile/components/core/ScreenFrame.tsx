@@ -74,7 +74,7 @@ export function ScreenFrame({
             <ScreenTitle
               title={title}
               label={label}
-              compact={!wide && Boolean(goBack) && title.length > 16}
+              compact={!wide && Boolean(goBack) && title.length > (actions ? 13 : 16)}
             />
           </View>
           {actions ? <View style={styles.actions}>{actions}</View> : null}

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { typefaces } from '@/theme';
+import { atTextScale, typefaces } from '@/theme';
 import { AppText } from './AppText';
+
+/** A title is large already, and stays on screen. */
+const MOST_SCALE = 1.3;
 
 interface Props {
   title: string;
@@ -16,7 +19,7 @@ export function ScreenTitle({ title, label, compact = false }: Props): ReactElem
   return (
     <View style={styles.titles}>
       {label ? (
-        <AppText variant="label" numberOfLines={compact ? 1 : undefined}>
+        <AppText variant="label" numberOfLines={compact ? 1 : 2} maxFontSizeMultiplier={MOST_SCALE}>
           {label}
         </AppText>
       ) : null}
@@ -24,10 +27,12 @@ export function ScreenTitle({ title, label, compact = false }: Props): ReactElem
         variant={compact ? 'section' : 'title'}
         heading={1}
         numberOfLines={compact ? 2 : undefined}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MOST_SCALE}
       >
         {title.slice(0, lastWordAt)}
-        <Text style={[styles.serif, compact && styles.compactSerif]}>{title.slice(lastWordAt)}</Text>
+        <Text style={atTextScale([styles.serif, compact && styles.compactSerif], MOST_SCALE)}>
+          {title.slice(lastWordAt)}
+        </Text>
       </AppText>
     </View>
   );

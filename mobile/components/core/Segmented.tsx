@@ -54,13 +54,13 @@ export function Segmented<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.round },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: measure.touch / 2 },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: measure.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.round,
     borderWidth: 4,
   },

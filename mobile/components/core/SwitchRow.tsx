@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
-import { measure, space, usePalette } from '@/theme';
+import { lightPalette, measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -24,7 +24,7 @@ export function SwitchRow({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
-  const webThumb = { activeThumbColor: palette.card };
+  const webThumb = { activeThumbColor: lightPalette.card };
   return (
     <View style={[styles.row, inset && styles.inset, style]}>
       <View style={styles.words}>
@@ -40,9 +40,12 @@ export function SwitchRow({
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={{ false: palette.edge, true: palette.ink }}
+        trackColor={{
+          false: palette.edge,
+          true: palette === lightPalette ? palette.ink : lightPalette.green,
+        }}
         ios_backgroundColor={palette.edge}
-        thumbColor={palette.card}
+        thumbColor={lightPalette.card}
         {...webThumb}
       />
     </View>

@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { radius, space, typefaces, usePalette } from '@/theme';
+import { atTextScale, radius, space, typefaces, usePalette } from '@/theme';
 import { FieldShell } from './FieldShell';
 import { Icon, type IconName } from './Icon';
 
@@ -72,7 +72,7 @@ export function TextField({
             onBlur?.(event);
           }}
           style={[
-            styles.input,
+            atTextScale(styles.input),
             input.multiline && styles.multiline,
             { color: palette.ink, fontFamily: mono ? typefaces.mono : typefaces.regular },
           ]}

@@ -1,4 +1,5 @@
 export { ActionButton } from './ActionButton';
+export { AfterFirstFrame } from './AfterFirstFrame';
 export { AppText } from './AppText';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

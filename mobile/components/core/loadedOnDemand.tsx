@@ -1,4 +1,11 @@
-import { useEffect, useState, useSyncExternalStore, type ComponentType, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { createSlot } from '@/lib/feedback/slot';
 import { LoadingState } from './LoadingState';
 import { OnDemand } from './OnDemand';
@@ -13,6 +20,7 @@ function Rethrow({ failure }: { failure: Error }): never {
  */
 export function loadedOnDemand<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
+  whileLoading: (props: Props) => ReactNode = () => <LoadingState />,
 ): ComponentType<Props> {
   const slot = createSlot<{ default: ComponentType<Props> } | null>(null);
   return function LoadedOnDemand(props: Props): ReactElement {
@@ -23,7 +31,13 @@ export function loadedOnDemand<Props extends object>(
     }, []);
     return (
       <OnDemand>
-        {loaded ? <loaded.default {...props} /> : failure ? <Rethrow failure={failure} /> : <LoadingState />}
+        {loaded ? (
+          <loaded.default {...props} />
+        ) : failure ? (
+          <Rethrow failure={failure} />
+        ) : (
+          whileLoading(props)
+        )}
       </OnDemand>
     );
   };

@@ -69,8 +69,8 @@ export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 6, paddingLeft: space.lg, borderRadius: radius.card },
+  notice: { gap: space.xs, padding: space.sm, paddingLeft: space.lg, borderRadius: radius.card },
   head: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
-  summaries: { gap: 6, paddingRight: 10, paddingBottom: 6 },
+  summaries: { gap: 6, paddingRight: space.sm, paddingBottom: space.xs },
 });

@@ -11,11 +11,16 @@ import { dateAt, DAY_MS } from '@crew-travel/contract/time';
 /** Further off than this, a weekday alone could be taken for the wrong week. */
 const WEEKDAY_IS_ENOUGH_MS = 5 * DAY_MS;
 
-function figuresOf(line: PlanLine, nowMs: number): { value: string; caption: string }[] {
+interface Figure {
+  value: string;
+  caption: string;
+}
+
+function timesOf(line: PlanLine, nowMs: number): Figure[] {
   const { start } = clocksOf(line, line.weekendZone);
   const isNear = Date.parse(line.dueAt) - nowMs < WEEKDAY_IS_ENOUGH_MS;
   const qualifier = startQualifier(line);
-  const times = start.map(({ instant, zone, caption }) => {
+  return start.map(({ instant, zone, caption }) => {
     if (start.length > 1) return { value: dayClockText(instant, zone), caption };
     const day = (isNear ? weekdayText : dateText)(dateAt(instant, zone));
     return {
@@ -23,33 +28,43 @@ function figuresOf(line: PlanLine, nowMs: number): { value: string; caption: str
       caption: dotted(day, caption),
     };
   });
+}
+
+function detailsOf(line: PlanLine, nowMs: number): Figure[] {
   const details = [
     { value: flightBadge(line, nowMs).gate, caption: 'Gate' },
     { value: line.seat, caption: 'Seat' },
     { value: line.stay?.roomNumber, caption: 'Room' },
   ];
-  return [...times, ...details.flatMap(({ value, caption }) => (value ? [{ value, caption }] : []))];
+  return details.flatMap(({ value, caption }) => (value ? [{ value, caption }] : []));
 }
 
-/** The time, on both clocks where they differ, and then the gate, seat or room. */
+function drawn({ value, caption }: Figure): ReactElement {
+  return (
+    <View key={caption} accessible style={styles.figure}>
+      <AppText variant="figure" tone="onHero">
+        {value}
+      </AppText>
+      <AppText variant="label" tone="onHeroQuiet" style={styles.caption}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+/** The time, then the gate, seat or room. Two clocks keep a row to themselves, so a gate is never read with the wrong one. */
 export function HeroFigures({ line, nowMs }: { line: PlanLine; nowMs: number }): ReactElement {
+  const times = timesOf(line, nowMs).map(drawn);
   return (
     <>
-      {figuresOf(line, nowMs).map(({ value, caption }) => (
-        <View key={caption} accessible style={styles.figure}>
-          <AppText variant="figure" tone="onHero">
-            {value}
-          </AppText>
-          <AppText variant="label" tone="onHeroQuiet" style={styles.caption}>
-            {caption}
-          </AppText>
-        </View>
-      ))}
+      {times.length > 1 ? <View style={styles.clocks}>{times}</View> : times}
+      {detailsOf(line, nowMs).map(drawn)}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  clocks: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 18, rowGap: 10 },
   figure: { maxWidth: '100%' },
   caption: { letterSpacing: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Cluster, StatusChip } from '@/components/core';
-import { flightBadge } from '@/lib/itinerary/flightBadge';
+import { expectedLanding, flightBadge } from '@/lib/itinerary/flightBadge';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 
 const MARKS = {
@@ -25,11 +25,13 @@ export function ItemBadges({ line, nowMs, onHero = false, past = false }: Props)
   const badge = isFlight ? flightBadge(line, nowMs) : null;
   const flight = badge && (badge.tone !== 'neutral' || badge.asOf || !(past || onHero)) ? badge : null;
   const mark = onHero && line.mark === 'new' ? null : line.mark;
+  const landing = isFlight && !onHero && expectedLanding(line);
   if (!mark && !flight) return null;
   return (
     <Cluster style={styles.badges}>
       {mark && <StatusChip {...MARKS[mark]} />}
       {flight && <StatusChip label={flight.label} tone={flight.tone} />}
+      {landing && <StatusChip label={`Lands ${landing}`} tone={flight?.tone} />}
       {flight?.gate && !onHero ? (
         <StatusChip label={`Gate ${flight.gate}`} tone={past ? 'neutral' : 'ink'} />
       ) : null}

@@ -22,33 +22,32 @@ interface Props {
 
 export default function ItemSheet({ line, trip, onClose }: Props): ReactElement {
   const nowMs = useNow();
-  const actions = useItemActions(line, trip.weekend.dutyPhone);
+  const [first, ...others] = useItemActions(line, trip.weekend.dutyPhone).map((action) => ({
+    ...action,
+    onPress() {
+      onClose();
+      action.onPress();
+    },
+  }));
   return (
     <Sheet
       open
       label={dotted(TYPE_NAMES[line.type], dateText(dateAt(line.dueAt, line.startZone)))}
       title={line.title}
       onClose={onClose}
+      footer={first && <ActionButton {...first} />}
     >
       <ItemBadges line={line} nowMs={nowMs} />
       {line.differences.length > 0 && <DifferenceList differences={line.differences} />}
       <ClockPanel line={line} clocks={clocksOf(line, line.weekendZone)} />
       <ItemFacts line={line} names={trip.names} />
-      <Cluster>
-        {actions.map(({ onPress, ...action }, index) => (
-          <ActionButton
-            key={action.label}
-            compact
-            kind={index === 0 ? 'primary' : 'secondary'}
-            {...action}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-            style={styles.action}
-          />
-        ))}
-      </Cluster>
+      {others.length > 0 && (
+        <Cluster>
+          {others.map((action) => (
+            <ActionButton key={action.label} compact kind="secondary" {...action} style={styles.action} />
+          ))}
+        </Cluster>
+      )}
     </Sheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { Trip } from '@crew-travel/contract/trip';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { OnDemand } from '@/components/core';
+import { AfterFirstFrame, loadedOnDemand } from '@/components/core';
+import { useAccount } from '@/hooks/useAccount';
 import { useNextUp, usePlan } from '@/hooks/usePlan';
-import { space } from '@/theme';
+import { space, typeScale, useTextScale } from '@/theme';
 import { ChangesNotice } from './ChangesNotice';
 import { EmptyItinerary } from './EmptyItinerary';
 import { NextUpCard } from './NextUpCard';
@@ -11,11 +12,18 @@ import { SavedLine } from './SavedLine';
 import { useOpenLine } from './useOpenLine';
 
 // Next up is on screen before the list's code has even been read.
-const Timeline = lazy(() => import('./Timeline'));
-const ItemSheet = lazy(() => import('./ItemSheet'));
+const Timeline = loadedOnDemand(
+  () => import('./Timeline'),
+  ({ head }) => head,
+);
+const ItemSheet = loadedOnDemand(
+  () => import('./ItemSheet'),
+  () => null,
+);
 
 /** With less height than this, counted in text of normal size, pinning would crowd the timeline out. */
 const ROOM_TO_PIN = 620;
+const PERSON_BAR = 52;
 
 interface Props {
   trip: Trip;
@@ -30,8 +38,9 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
   const opened = lines.find(({ id }) => id === openItemId);
   const weekendId = trip.weekend.id;
 
-  const { height, fontScale } = useWindowDimensions();
-  const isPinned = height / fontScale >= ROOM_TO_PIN || lines.length === 0;
+  const textScale = useTextScale();
+  const personBar = useAccount().represented.length > 0 ? PERSON_BAR : 0;
+  const isPinned = useWindowDimensions().height / textScale >= ROOM_TO_PIN + personBar || lines.length === 0;
 
   const head = (
     <View style={styles.head}>
@@ -43,7 +52,13 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
         />
       )}
       <ChangesNotice lines={lines} onAcknowledge={acknowledge} />
-      {lines.length > 0 && <SavedLine trip={trip} />}
+      {lines.length > 0 && (
+        <View style={{ minHeight: typeScale.note.lineHeight * textScale }}>
+          <AfterFirstFrame>
+            <SavedLine trip={trip} />
+          </AfterFirstFrame>
+        </View>
+      )}
     </View>
   );
 
@@ -58,21 +73,15 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
         {lines.length === 0 ? (
           <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
         ) : (
-          <OnDemand fallback={isPinned ? null : head}>
-            <Timeline
-              key={String(isPinned)}
-              lines={lines}
-              head={isPinned ? undefined : head}
-              onOpen={({ id }) => onOpenItem(id)}
-            />
-          </OnDemand>
+          <Timeline
+            key={String(isPinned)}
+            lines={lines}
+            head={isPinned ? undefined : head}
+            onOpen={({ id }) => onOpenItem(id)}
+          />
         )}
       </View>
-      {opened && (
-        <OnDemand fallback={null}>
-          <ItemSheet line={opened} trip={trip} onClose={() => onOpenItem(undefined)} />
-        </OnDemand>
-      )}
+      {opened && <ItemSheet line={opened} trip={trip} onClose={() => onOpenItem(undefined)} />}
     </>
   );
 }
@@ -80,5 +89,6 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
 const styles = StyleSheet.create({
   pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
   head: { gap: space.sm, paddingHorizontal: space.gutter },
-  timeline: { flex: 1 },
+  // A day's heading slides out at the top as the next one arrives.
+  timeline: { flex: 1, overflow: 'hidden' },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { useBoardingPass } from '@/hooks/useBoardingPass';
+import { PLACE_NAMES } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { call, copy } from '@/lib/itinerary/reachOut';
 
@@ -21,13 +22,14 @@ export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
     : [];
   if (isStranded) return callOffice;
 
+  const place = type === 'transfer' ? PLACE_NAMES.transfer : 'Address';
   const openRoom = () => navigation.navigate('Weekend', { weekendId, screen: 'Room' });
   const actions: (ItemAction | false | '' | null)[] = [
     type === 'flight' && openPass && { label: 'Boarding pass', icon: 'ticket', onPress: openPass },
     driverPhone && { label: 'Call driver', icon: 'call', onPress: () => call(driverPhone) },
     line.stay && { label: 'Your room', icon: 'key', onPress: openRoom },
     bookingRef && { label: 'Copy reference', icon: 'copy', onPress: () => copy(bookingRef, 'Reference') },
-    location && { label: 'Copy address', icon: 'copy', onPress: () => copy(location, 'Address') },
+    location && { label: `Copy ${place.toLowerCase()}`, icon: 'copy', onPress: () => copy(location, place) },
   ];
   return [...actions.filter((action) => typeof action === 'object' && action !== null), ...callOffice];
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
+import { isOwnWork } from '@/lib/queue/ownWork';
 import { recentText } from '@/lib/time/formats';
 import { useAppState } from '@/store/hooks';
 import { selectIsExpired } from '@/store/selectors';
@@ -21,6 +22,7 @@ export function ConnectionNotice({ updatedAt, zone, failed = false }: Props): Re
   const navigation = useNavigation();
   const online = useOnline();
   const expired = useAppState(selectIsExpired);
+  const hasUnsent = useAppState((state) => state.queue.some(isOwnWork));
   const now = useNow();
   const isStale = failed && updatedAt !== undefined;
   if (online && !expired && !isStale) return null;
@@ -32,7 +34,7 @@ export function ConnectionNotice({ updatedAt, zone, failed = false }: Props): Re
   return (
     <Notice
       tone="amber"
-      title="Sign in to get changes"
+      title={hasUnsent ? 'Sign in to send and get changes' : 'Sign in to get changes'}
       message={`Your session has ended${since}`}
       action={{ label: 'Sign in', onPress: () => navigation.navigate('SignInAgain') }}
     />

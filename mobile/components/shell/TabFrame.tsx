@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { PersonSwitcher } from '@/components/acting/PersonSwitcher';
+import { PersonBar } from '@/components/acting/PersonBar';
 import { ScreenFrame } from '@/components/core';
 import { useOwnTrip } from '@/hooks/api/useTrips';
+import { useWeekends } from '@/hooks/api/useWeekends';
 import { useWeekendId } from '@/hooks/useWeekendId';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ViewAsBar } from './ViewAsBar';
@@ -12,21 +13,18 @@ interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'label'> {
 }
 
 /** The frame of a weekend's tab: its name, whose it is, and how fresh it is. */
-export function TabFrame({ updatedAt, actions, banner, ...frame }: Props): ReactElement {
-  const trip = useOwnTrip(useWeekendId());
-  const weekend = trip.data?.weekend;
+export function TabFrame({ updatedAt, banner, ...frame }: Props): ReactElement {
+  const weekendId = useWeekendId();
+  const trip = useOwnTrip(weekendId);
+  const listed = useWeekends().data?.find(({ id }) => id === weekendId);
+  const weekend = trip.data?.weekend ?? listed;
   return (
     <ScreenFrame
       {...frame}
       label={weekend?.name ?? 'Weekend'}
-      actions={
-        <>
-          {actions}
-          <PersonSwitcher />
-        </>
-      }
       banner={
         <>
+          <PersonBar />
           <ViewAsBar />
           <ConnectionNotice
             updatedAt={updatedAt ?? trip.updatedAt}

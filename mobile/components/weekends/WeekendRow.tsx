@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
-import { AppText, ListRow, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Cluster, ListRow, StatusChip, type StatusTone } from '@/components/core';
 import { useAcknowledged } from '@/hooks/usePlan';
 import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
 import { radius, space, usePalette } from '@/theme';
@@ -42,16 +42,14 @@ export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
           </AppText>
         </View>
       }
-      trailing={<UnreadBadge weekendId={id} />}
     >
       <AppText variant="note" tone="quiet">
         {startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}
       </AppText>
-      {chip && (
-        <View style={styles.chip}>
-          <StatusChip {...chip} />
-        </View>
-      )}
+      <Cluster style={chip && styles.chips}>
+        {chip && <StatusChip {...chip} />}
+        <UnreadBadge weekendId={id} />
+      </Cluster>
     </ListRow>
   );
 }
@@ -64,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.tile,
   },
-  chip: { paddingTop: space.xs },
+  chips: { paddingTop: space.xs },
 });

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Params } from '@/lib/api/client';
 import type { ReadSpec } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
@@ -23,16 +24,26 @@ export interface Read<T> {
 }
 
 export function useRead<T>(spec: ReadSpec, enabled = true): Read<T> {
-  const query = useQuery({
-    ...runtime.reads.options<T>(spec),
-    enabled: enabled && spec.scope.accountId !== '',
-  });
+  const options = runtime.reads.options<T>(spec);
+  const query = useQuery({ ...options, enabled: enabled && spec.scope.accountId !== '' });
+
+  // With nothing to show, the cache forgets a failure while it tries again, and every hint would flash a spinner.
+  const [failure, setFailure] = useState<{ key: string; error: Error } | null>(null);
+  const key = hashKey(options.queryKey);
+  if (!query.data && query.error && failure?.error !== query.error) setFailure({ key, error: query.error });
+  const error =
+    query.error ?? (!query.data && query.isFetching && failure?.key === key ? failure.error : null);
+
   return {
     data: query.data?.value,
-    error: query.error,
-    isPending: !query.data && !query.error,
+    error,
+    isPending: !query.data && !error,
     isFetching: query.isFetching,
-    refetch: () => query.refetch(),
+    refetch() {
+      const answer = query.refetch();
+      setFailure(null);
+      return answer;
+    },
     updatedAt: query.data?.fetchedAt,
     saved: query.data?.saved ?? false,
   };

@@ -1,3 +1,5 @@
+import { nextFrame } from './nextFrame';
+
 type LoadBundle = (path: string) => Promise<void>;
 
 /** Has Expo's loader fetch the code that on-demand screens share before the first of them. */
@@ -6,5 +8,6 @@ export function loadSharedChunkOnDemand(): void {
   const load = metro.__loadBundleAsync;
   const shared = document.getElementById('shared-chunk')?.dataset.src;
   if (!load || !shared) return;
-  metro.__loadBundleAsync = (path) => load(shared).then(() => load(path));
+  let drawn: Promise<void> | undefined;
+  metro.__loadBundleAsync = (path) => (drawn ??= nextFrame()).then(() => load(shared)).then(() => load(path));
 }

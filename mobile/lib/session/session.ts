@@ -16,10 +16,12 @@ import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
 import { accountPaths } from '../api/paths/account';
 import { tripPaths } from '../api/paths/trips';
+import { showToast } from '../feedback/toast';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
 import type { Device } from '../vault/device.types';
 import type { Vaults } from '../vault/vault';
+import { endedNotice } from './endedNotice';
 
 const ACCOUNT = 'account';
 const PLACE = 'place';
@@ -55,6 +57,7 @@ interface Parts {
 export function createSession({ store, device, vaults, api, reads, entries, defaultServer }: Parts): Session {
   const wipeListeners = new Set<() => unknown>();
   const current = () => store.getState().session;
+  let restoring: Promise<void> | undefined;
   let wiping: Promise<unknown> = Promise.resolve();
 
   function rememberPlace(): void {
@@ -66,10 +69,12 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
   watch(store, (state) => state.acting, rememberPlace);
   watch(store, (state) => state.place, rememberPlace);
 
+  const clearElsewhere = () => Promise.allSettled([...wipeListeners].map(async (listener) => listener()));
+
   async function wipe(deactivated = false): Promise<void> {
     store.dispatch(sessionClosed({ deactivated }));
     reads.client.clear();
-    wiping = Promise.allSettled([vaults.wipe(), ...[...wipeListeners].map(async (listener) => listener())]);
+    wiping = Promise.allSettled([vaults.wipe(), clearElsewhere()]);
     await wiping;
   }
 
@@ -86,7 +91,9 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
     const { server } = current();
     const kept = new Set(scopesOf(server, account).map((scope) => scope.actingAs));
     const ended = before ? scopesOf(server, before).filter((scope) => !kept.has(scope.actingAs)) : [];
+    const notice = endedNotice(before, ended, entries.all());
     await Promise.all(ended.map(dropPerson));
+    if (notice) showToast({ tone: 'error', message: notice });
     if (current().account?.user.id === account.user.id) await vaults.root.write(ACCOUNT, account);
   }
 
@@ -108,33 +115,38 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
     await wipe();
   }
 
+  async function restore(): Promise<void> {
+    try {
+      const [kept, token, account = null, place] = await Promise.all([
+        device.getServer(),
+        device.getToken(),
+        vaults.root.read<Identity>(ACCOUNT),
+        vaults.root.read<Place>(PLACE),
+      ]);
+      const server = kept ?? defaultServer;
+      if (account) {
+        const scopes = scopesOf(server, account);
+        const onScreen = scopes.filter(({ actingAs }) => actingAs === (place?.driverId ?? null));
+        // Read now, so that the first frame is the plan and not a spinner.
+        const paths = [tripPaths.weekends, ...(place?.weekendId ? [tripPaths.trip(place.weekendId)] : [])];
+        const firstReads = onScreen.flatMap((scope) => paths.map((path) => reads.peek(scope, path)));
+        await Promise.all([entries.restore(scopes), ...firstReads]);
+        store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
+        store.dispatch(weekendViewed(place?.weekendId ?? null));
+      } else if (kept) {
+        // A sign-out with no connection could not give up the push token.
+        wiping = clearElsewhere();
+      }
+      store.dispatch(sessionOpened({ server, account, token: account && token }));
+    } catch {
+      store.dispatch(vaultLocked());
+    }
+  }
+
   return {
     refreshAccount,
     signOut,
-    async restore() {
-      try {
-        const [kept, token, account = null, place] = await Promise.all([
-          device.getServer(),
-          device.getToken(),
-          vaults.root.read<Identity>(ACCOUNT),
-          vaults.root.read<Place>(PLACE),
-        ]);
-        const server = kept ?? defaultServer;
-        if (account) {
-          const scopes = scopesOf(server, account);
-          const onScreen = scopes.filter(({ actingAs }) => actingAs === (place?.driverId ?? null));
-          // Read now, so that the first frame is the plan and not a spinner.
-          const paths = [tripPaths.weekends, ...(place?.weekendId ? [tripPaths.trip(place.weekendId)] : [])];
-          const firstReads = onScreen.flatMap((scope) => paths.map((path) => reads.peek(scope, path)));
-          await Promise.all([entries.restore(scopes), ...firstReads]);
-          store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
-          store.dispatch(weekendViewed(place?.weekendId ?? null));
-        }
-        store.dispatch(sessionOpened({ server, account, token: account && token }));
-      } catch {
-        store.dispatch(vaultLocked());
-      }
-    },
+    restore: () => (restoring ??= restore().finally(() => (restoring = undefined))),
     async open(server, { token, user, team, represented }) {
       const before = current();
       const isSamePerson = before.server === server && before.account?.user.id === user.id;

@@ -30,6 +30,17 @@ async function writeFile(sealed: AESSealedData): Promise<string> {
   return IN_FILE + name;
 }
 
+/** The camera, the pickers and the share sheet all leave plain copies there. */
+function emptyCache(): void {
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch {
+      // The system keeps a few files of its own there.
+    }
+  }
+}
+
 // Android's AES module takes bytes only, not base64.
 const fromBase64 = (text: string) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
 
@@ -70,6 +81,7 @@ export function createDevice(): Device {
       await secrets.destroy();
       await AsyncStorage.multiRemove(await storageKeys());
       if (folder().exists) folder().delete();
+      emptyCache();
     },
   };
 }

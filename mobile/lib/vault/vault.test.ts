@@ -52,12 +52,15 @@ test('a wipe leaves nothing, and a late write brings nothing back', async () => 
   let isOpen = true;
   const vaults = restart(() => isOpen);
   await vaults.of(ilka).writeBytes('pass', new Uint8Array(100_000));
+  const pickedPhoto = new File(Paths.cache, 'passport.jpg');
+  pickedPhoto.write('plain');
   isOpen = false;
   await vaults.wipe();
   await vaults.of(ilka).write('room', '0712');
 
   expect(await createDevice().keys()).toEqual([]);
   expect(files()).toEqual([]);
+  expect(pickedPhoto.exists).toBe(false);
   expect(await SecureStore.getItemAsync('vaultKey')).toBeNull();
 });
 
