@@ -7,7 +7,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The PDF viewer's decoders for scanned pages, on the web.
-config.resolver.assetExts.push('wasm');
-
 module.exports = config;

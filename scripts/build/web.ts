@@ -5,6 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from '../expo';
 import { builtWebDir, mobileDir } from '../paths';
 import type { BuildTarget } from './freshness';
+import { addPdfReader } from './pdfReader';
 import { addServiceWorker } from './serviceWorker';
 import { deferSharedChunk } from './sharedChunk';
 
@@ -32,6 +33,7 @@ export const webTarget: BuildTarget = {
     'mobile',
     'scripts/web',
     'scripts/build/web.ts',
+    'scripts/build/pdfReader.ts',
     'scripts/build/serviceWorker.ts',
     'scripts/build/sharedChunk.ts',
   ],
@@ -42,6 +44,7 @@ export const webTarget: BuildTarget = {
     await expo(['export', '--platform', 'web', '--output-dir', staging]);
     await rm(join(staging, 'metadata.json'), { force: true });
     await deferSharedChunk(staging);
+    await addPdfReader(staging);
     await addServiceWorker(staging);
     await precompress(staging);
     await rm(builtWebDir, { recursive: true, force: true });
