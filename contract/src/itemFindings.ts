@@ -17,6 +17,7 @@ interface Leg extends PlanItem {
   weekend: Weekend;
   /** By the latest estimate; the start, when it has no end. */
   endsAt: string;
+  cancelled: boolean;
 }
 
 /** One person's fault. Those that differ only in the person become one finding. */
@@ -28,6 +29,7 @@ interface Fault {
 
 /** Work in the small hours belongs to the day before. */
 const DAY_TURNS_MS = 4 * HOUR_MS;
+const REBOOKED_WITHIN_MS = 48 * HOUR_MS;
 const NAMES_SPELLED_OUT = 3;
 
 const isTravel = (leg: Leg): boolean => leg.type === 'flight' || leg.type === 'transfer';
@@ -122,18 +124,42 @@ function noWayHome(legs: Leg[], weekend: Weekend): Fault[] {
   ];
 }
 
+/** A cancelled flight is settled once the person has another that leaves within two days, from or to the same place. */
+function notRebooked(cancelled: Leg, legs: Leg[]): Fault[] {
+  const replaces = ({ type, start, from, to }: Leg): boolean =>
+    type === 'flight' &&
+    Math.abs(Date.parse(start.at) - Date.parse(cancelled.start.at)) <= REBOOKED_WITHIN_MS &&
+    ((from !== null && from === cancelled.from) || to === cancelled.to);
+  if (legs.some(replaces)) return [];
+  const words = (who: string) =>
+    `${cancelled.title} on ${when(cancelled)} is cancelled, with no other flight for ${who}.`;
+  return [{ kind: 'flightCancelled', legs: [cancelled], words }];
+}
+
+function faultsOf(booked: Leg[], weekend: Weekend, named: (leg: Leg) => string): Fault[] {
+  const legs = booked.filter(({ cancelled }) => !cancelled);
+  const stranded = booked.filter(({ cancelled }) => cancelled).flatMap((leg) => notRebooked(leg, legs));
+  // A cancelled flight home is one fault, not two.
+  const isStranded = stranded.some((fault) => fault.legs[0]?.weekend.id === weekend.id);
+  return [
+    ...overlaps(legs, named),
+    ...shortRests(legs, named),
+    ...(isStranded ? stranded : noWayHome(legs, weekend)),
+  ];
+}
+
 function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
   const legs = plans.flatMap(({ plan, statusByItem }) =>
     plan.items.flatMap((item) => {
       const status = statusByItem.get(item.id);
-      if (item.type === 'hotel' || status?.status === 'cancelled') return [];
+      if (item.type === 'hotel') return [];
       const lateByMs = status?.departureEstimated
         ? Date.parse(status.departureEstimated) - Date.parse(item.start.at)
         : 0;
       const endsAt =
         status?.arrivalEstimated ??
         toInstant(Date.parse((item.end ?? item.start).at) + Math.max(0, lateByMs));
-      return [{ ...item, weekend: plan.weekend, endsAt }];
+      return [{ ...item, weekend: plan.weekend, endsAt, cancelled: status?.status === 'cancelled' }];
     }),
   );
   const byPerson = new Map<string, Leg[]>();
@@ -165,8 +191,7 @@ export function itemFindings(
   const peopleWith = new Map<string, string[]>();
 
   for (const userId of [...busy].sort()) {
-    const legs = legsOf.get(userId) ?? [];
-    for (const fault of [...overlaps(legs, named), ...shortRests(legs, named), ...noWayHome(legs, weekend)]) {
+    for (const fault of faultsOf(legsOf.get(userId) ?? [], weekend, named)) {
       if (!fault.legs.some(isOwn)) continue;
       const key = [fault.kind, ...fault.legs.flatMap((leg) => [leg.id, leg.start.at, leg.endsAt])].join(' ');
       faults.set(key, fault);

@@ -1,6 +1,7 @@
 import { FieldError } from './fieldError';
 import type { Occupancy, Plan, PlanItem } from './plan';
 import { byStart, partyOf } from './planRecords';
+import { holdsNight, joinedOccupancies, nightsIn, runsOf } from './roomNights';
 import { dateAt } from './time';
 
 export interface Swap {
@@ -33,12 +34,20 @@ export function ticketsToReissue(plan: Plan, swap: Swap): TicketToReissue[] {
     });
 }
 
-function bedsAfterSwap(bed: Occupancy, { leaverId, substituteId }: Swap, firstNight: string): Occupancy[] {
+/** A substitute who has a bed keeps it, and the leaver's comes free on those nights. */
+function bedsAfterSwap(
+  bed: Occupancy,
+  { leaverId, substituteId }: Swap,
+  firstNight: string,
+  ownBeds: Occupancy[],
+): Occupancy[] {
   if (bed.userId !== leaverId || bed.checkOut <= firstNight) return [bed];
-  if (bed.checkIn >= firstNight) return [{ ...bed, userId: substituteId }];
+  const needed = nightsIn(bed).filter(
+    (night) => night >= firstNight && !ownBeds.some((own) => holdsNight(own, night)),
+  );
   return [
-    { ...bed, checkOut: firstNight },
-    { ...bed, userId: substituteId, checkIn: firstNight },
+    ...(bed.checkIn < firstNight ? [{ ...bed, checkOut: firstNight }] : []),
+    ...runsOf(needed).map((nights) => ({ userId: substituteId, ...nights })),
   ];
 }
 
@@ -48,6 +57,9 @@ export function planAfterSwap(plan: Plan, swap: Swap): Plan {
   if (leaverId === substituteId)
     throw new FieldError('substituteId', 'Choose someone else as the substitute.');
   const firstNight = since ? dateAt(since, plan.weekend.timezone) : '';
+  const ownBeds = plan.rooms.flatMap(({ occupants }) =>
+    occupants.filter(({ userId }) => userId === substituteId),
+  );
   const swapped: Plan = {
     ...plan,
     items: plan.items.map((item) =>
@@ -59,10 +71,11 @@ export function planAfterSwap(plan: Plan, swap: Swap): Plan {
           }
         : item,
     ),
-    rooms: plan.rooms.map((room) => ({
-      ...room,
-      occupants: room.occupants.flatMap((bed) => bedsAfterSwap(bed, swap, firstNight)),
-    })),
+    rooms: plan.rooms.map((room) => {
+      if (!room.occupants.some(({ userId }) => userId === leaverId)) return room;
+      const beds = room.occupants.flatMap((bed) => bedsAfterSwap(bed, swap, firstNight, ownBeds));
+      return { ...room, occupants: joinedOccupancies(beds) };
+    }),
     members: plan.members.filter(({ id }) => id !== leaverId),
   };
   return partyOf(swapped).has(substituteId)

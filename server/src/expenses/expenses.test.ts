@@ -1,16 +1,21 @@
 import { planWithoutPeople } from '@crew-travel/contract/planEdits';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startPushMocks } from '../../testing/pushMocks';
 import { claimBody, newClaim, upload } from '../../testing/testFiles';
 import { startTestServer } from '../../testing/testServer';
 import { editPlan, newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
 
-let server, office;
+let server, mocks, office;
 beforeAll(async () => {
-  server = await startTestServer();
+  mocks = await startPushMocks();
+  server = await startTestServer(mocks.env);
   server.setTime('2027-04-01T21:15:00Z');
   office = await newOffice(server);
 });
-afterAll(() => server.discard());
+afterAll(async () => {
+  await server.discard();
+  await mocks.stop();
+});
 
 async function traveller() {
   const [ilka, { id: weekendId }] = await Promise.all([newMember(office, 'Ilka Varga'), newWeekend(office)]);
@@ -53,6 +58,36 @@ test('a claim moves only forwards, and its owner cannot change it after review',
   expect(statuses).toEqual([409, 200, 409, 200, 409]);
   expect((await ilka.send('PATCH', path, { amount: '99' })).body.message).toBe('Already reviewed');
   expect((await ilka.send('DELETE', path)).status).toBe(409);
+});
+
+test('each review is pushed to the owner and their manager, without the reason, and to nobody else', async () => {
+  const { ilka, weekendId } = await traveller();
+  const manager = await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [ilka.id] });
+  const colleague = await newMember(office, 'Imre Varga');
+  const phones = await Promise.all(
+    [ilka, manager, colleague, office].map((member) => mocks.newPhone(member)),
+  );
+  const [dinner, taxi] = [await newClaim(ilka, weekendId), await newClaim(ilka, weekendId, { amount: '7' })];
+  for (const [claim, status] of [
+    [dinner, 'approved'],
+    [dinner, 'approved'],
+    [dinner, 'paid'],
+    [taxi, 'rejected'],
+  ]) {
+    await review(claim, { status, rejectReason: 'A private journey' });
+    await server.services.jobs.runDue();
+  }
+  const [hers, managers, ...others] = phones.map((phone) => phone.pushes());
+  expect(hers.map(({ body }) => body)).toEqual([
+    'Your claim for 18.40 EUR was approved.',
+    'Your claim for 18.40 EUR was paid.',
+    'Your claim for 7.00 EUR was rejected.',
+  ]);
+  expect(hers[0].data).toMatchObject({ opens: 'expenses', personId: ilka.id });
+  expect(managers.map(({ title }) => title)).toEqual(
+    ['approved', 'paid', 'rejected'].map((status) => `Ilka Varga · Expense ${status}`),
+  );
+  expect(others).toEqual([[], []]);
 });
 
 test('of racing reviewers and a racing edit, exactly one wins', async () => {

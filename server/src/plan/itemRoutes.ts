@@ -11,7 +11,6 @@ import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { airportZone } from '../weekends/airports';
 import { changePlan } from './changePlan';
 import { conflictRefusal } from './checkedApply';
 import { officeItem } from './itinerary';
@@ -37,13 +36,14 @@ async function requireVersion(
 }
 
 /** Adds an item, or edits the one named: a change set of one. */
-function saveItem(
+async function saveItem(
   services: Services,
   author: Viewer,
   weekendId: string,
   edit: ItemEdit,
   itemId?: string,
 ): Promise<ItineraryItem> {
+  const { airportZone } = await import('../weekends/airports');
   const id = itemId ?? randomUUID();
   return inTransaction(services.db, async (trx) => {
     let standing: RecordStamp | undefined;

@@ -29,6 +29,8 @@ export interface PackedTrips {
 
 interface PackedTrip {
   itinerary: Uint32Array;
+  /** Of the itinerary, once it has been read. */
+  etag?: string;
   stays: Stay[];
   /** Those whom the check-ins name. */
   roommateIds: string[];

@@ -8,6 +8,7 @@ import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/planRecords
 import { dateInWords, instantInWords, offsetLabel } from '@crew-travel/contract/time';
 import type { ItineraryItem } from '@crew-travel/contract/trip';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { newDocument } from '../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { editPlan, newItem, newMember, newOffice, newWeekend, type Member } from '../../testing/testTeam';
 
@@ -223,6 +224,51 @@ describe('changes', () => {
     await office.post(`${base}/draft/publish`, { id: randomUUID() });
     expect(await askAgain()).toBe(200);
     expect(await seen()).toMatchObject([{ title: 'Early call' }]);
+  });
+
+  test('a new name, a flight status and a deletion each show on the very next read', async () => {
+    const [{ add, base, seen }, other] = [await weekendIn(), await weekendIn()];
+    const imre = await newMember(office, 'Imre Varga');
+    const { id } = await add({ type: 'flight', assigneeIds: [ilka.id, imre.id] });
+    await seen();
+    await other.add();
+    await seen();
+    await office.patch(`/people/${imre.id}`, { displayName: 'Imre Nagy' });
+    expect(await seen()).toMatchObject([{ companions: [{ displayName: 'Imre Nagy' }] }]);
+    await office.put(`${base}/itinerary/${id}/flight-status`, { status: 'cancelled' });
+    expect(await seen()).toMatchObject([{ flightStatus: { status: 'cancelled' } }]);
+    await office.delete(base);
+    expect(await seen()).toEqual([]);
+  });
+
+  test("each person's items are the office's, less their own name and other people's tickets", async () => {
+    const { add, base } = await weekendIn();
+    const crew = await Promise.all(
+      ['Zoë "Z" Ferrán', 'Bram 🏁', 'Bram 🏁', 'Åsa, Jr'].map((name) => newMember(office, name)),
+    );
+    const tickets = [1, 2].map((index) => ({ userId: crew[index].id, seat: `${index}A`, bookingRef: '' }));
+    const saved = await add({ title: 'Überfahrt \\ 東京', assigneeIds: crew.map(({ id }) => id), tickets });
+    const [{ tickets: _tickets, companions, ...shared }] = await office.get(`${base}/itinerary`);
+    expect(saved).toMatchObject({ ...shared, companions });
+    for (const member of crew) {
+      const own = companions.findIndex(({ displayName }) => displayName === member.displayName);
+      const seat = tickets.find(({ userId }) => userId === member.id)?.seat ?? '';
+      expect(await member.get(`${base}/itinerary`)).toEqual([
+        { ...shared, seat, companions: companions.toSpliced(own, 1) },
+      ]);
+    }
+  });
+
+  test('a document keeps someone in the party, and is in the history only if it brought them in', async () => {
+    const { id, add, base, seen } = await weekendIn();
+    const item = await add();
+    await newDocument(office, id, ilka.id);
+    expect(await office.get(`${base}/changes`)).toHaveLength(1);
+    await newDocument(office, id, office.id);
+    expect(await office.get(`${base}/changes`)).toHaveLength(2);
+    await office.delete(`${base}/itinerary/${item.id}`);
+    expect(await seen()).toEqual([]);
+    expect(await ilka.get(`${base}/trip`)).toMatchObject({ inParty: true });
   });
 
   test('undo never brings back someone who has left the team', async () => {

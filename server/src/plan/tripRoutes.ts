@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { sendTagged } from '../platform/taggedAnswer';
+import { etagOf, sendTagged, sendUnlessHeld } from '../platform/taggedAnswer';
 import { wholeItinerary } from './itinerary';
 import { itineraryJson } from './packedTrips';
 import { draftReadingFor, readingFor } from './planReading';
@@ -37,8 +37,11 @@ export function addTripRoutes(api: Api, services: Services): void {
         if (reading.deleted) throw notFound('weekend');
         return sendTagged(reply, JSON.stringify(wholeItinerary(reading)), viewer.personId, services.epoch);
       }
-      const trips = await openTrips(services, viewer, id, drafted);
-      return sendTagged(reply, itineraryJson(trips, viewer.personId), viewer.personId, services.epoch);
+      const packed = await openTrips(services, viewer, id, drafted);
+      const json = (): Buffer => itineraryJson(packed, viewer.personId);
+      const own = packed.trips.get(viewer.personId);
+      if (!own) return sendTagged(reply, json(), viewer.personId, services.epoch);
+      return sendUnlessHeld(reply, (own.etag ??= etagOf(json(), viewer.personId, services.epoch)), json);
     },
   );
 

@@ -25,7 +25,7 @@ const PUSH_LINES = 4;
 
 interface Model {
   /** Items by title, which have an `hour`, and rooms by number, which have none. */
-  records: Record<string, { hour?: number; people: string[] }>;
+  records: Record<string, { hour?: number; people: string[]; seats?: Record<string, string> }>;
   members: string[];
 }
 /** What one person should see: the details of each line, by its title. */
@@ -35,15 +35,17 @@ type Differences = Record<string, (string | undefined)[]>;
 const utc = (hour: number) => `2027-07-02T${hour - 1}:00:00Z`;
 const wall = (hour: number) => `2027-07-02T${hour}:00`;
 const except = (names: string[], name: string) => names.filter((other) => other !== name);
+const referenceFor = (seat: string) => `REF${seat}X`;
 const keysOf = (a: object, b: object) => Object.keys({ ...a, ...b });
 const inParty = ({ records, members }: Model, name: string) =>
   members.includes(name) || Object.values(records).some(({ people }) => people.includes(name));
 
 function viewOf({ records }: Model, name: string): View {
   const view: View = {};
-  for (const [key, { hour, people }] of Object.entries(records)) {
+  for (const [key, { hour, people, seats }] of Object.entries(records)) {
     if (!people.includes(name)) continue;
-    if (hour) view[key] = utc(hour).slice(0, 16);
+    const seat = seats?.[name];
+    if (hour) view[key] = utc(hour).slice(0, 16) + (seat ? ` ${seat} ${referenceFor(seat)}` : '');
     else Object.assign(view, { [CHECK_IN]: [key, ...except(people, name)].join(), [CHECK_OUT]: '' });
   }
   return view;
@@ -62,6 +64,15 @@ function isHinted(old: Model, next: Model, name: string): boolean {
   return sharesAChange || old.members.includes(name) !== next.members.includes(name);
 }
 
+/** A ticket goes with its holder's place on the item. */
+function withPeople(
+  record: Model['records'][string] | undefined,
+  people: string[],
+): Model['records'][string] {
+  const held = Object.entries(record?.seats ?? {}).filter(([name]) => people.includes(name));
+  return { people, ...(held.length > 0 && { seats: Object.fromEntries(held) }) };
+}
+
 function placed(model: Model, name: string, room?: string): Model {
   const next = structuredClone(model);
   for (const number of ROOMS) {
@@ -72,10 +83,14 @@ function placed(model: Model, name: string, room?: string): Model {
 }
 
 function swapped(model: Model, leaver: string, substitute: string, sinceHour: number | null): Model {
-  const next = placed(model, substitute);
-  for (const record of Object.values(next.records)) {
-    if (record.people.includes(leaver) && (record.hour ?? 24) >= (sinceHour ?? 0))
-      record.people = [...new Set([...except(record.people, leaver), substitute])].sort();
+  const next = structuredClone(model);
+  const hasBed = ROOMS.some((number) => model.records[number].people.includes(substitute));
+  for (const [key, record] of Object.entries(model.records)) {
+    const { hour, people } = record;
+    if (!people.includes(leaver) || (hour ?? 24) < (sinceHour ?? 0)) continue;
+    const arriving = hour || !hasBed ? [substitute] : [];
+    const after = [...new Set([...except(people, leaver), ...arriving])].sort();
+    next.records[key] = { ...(hour && { hour }), ...withPeople(record, after) };
   }
   next.members = except(next.members, leaver);
   if (!inParty(next, substitute)) next.members = [...next.members, substitute].sort();
@@ -84,7 +99,20 @@ function swapped(model: Model, leaver: string, substitute: string, sinceHour: nu
 
 const anyHour = fc.integer({ min: 11, max: 14 });
 const anyStep = fc.record({
-  kind: fc.constantFrom('add', 'move', 'assign', 'remove', 'place', 'place', 'import', 'swap', 'undo'),
+  kind: fc.constantFrom(
+    'add',
+    'move',
+    'assign',
+    'remove',
+    'ticket',
+    'ticket',
+    'clash',
+    'place',
+    'place',
+    'import',
+    'swap',
+    'undo',
+  ),
   fate: fc.constantFrom('live', 'live', 'published', 'discarded'),
   pick: fc.nat(50),
   hour: anyHour,
@@ -111,6 +139,7 @@ let server: TestServer;
 let office: Member;
 const ids: Record<string, string> = {};
 const readers: Reader[] = [];
+const count = { tickets: 0, clashes: 0 };
 
 async function follow(name: string, account: Member, api: ApiClient, feedUrl?: string): Promise<void> {
   const hints: Hint[] = [];
@@ -139,8 +168,8 @@ afterAll(async () => {
 
 const namesOf = (userIds: string[]) => userIds.map((id) => CREW.find((name) => ids[name] === id)).sort();
 
-function detailsOf({ stay, startAt }: Entry): string {
-  if (!stay) return startAt.slice(0, 16);
+function detailsOf({ stay, startAt, seat, bookingRef }: Entry): string {
+  if (!stay) return `${startAt.slice(0, 16)} ${seat} ${bookingRef}`.trim();
   return [stay.roomNumber, ...namesOf(stay.roommateIds)].join();
 }
 
@@ -171,6 +200,8 @@ class Run {
   private readonly undoable: { changeId: string; before: Model }[] = [];
   private readonly imported = new Set<string>();
   private readonly base: string;
+  /** Every booking reference that was ever issued, in a draft too. */
+  private readonly references: string[] = [];
   private titleCount = 0;
 
   constructor(private readonly weekendId: string) {
@@ -185,6 +216,7 @@ class Run {
       await office.post(`${base}/changes/${last.changeId}/undo`, { id: randomUUID() });
       return this.check(last.before);
     }
+    if (step.kind === 'clash') return this.clash(step);
     const next = await this.edit(step);
     const changed = !isDeepStrictEqual(before, next);
     if (step.fate !== 'live') {
@@ -196,12 +228,54 @@ class Run {
     await this.check(next);
   }
 
+  /** A draft moves an item and issues tickets, and the item is moved elsewhere or removed before it is published. */
+  private async clash(step: Step): Promise<void> {
+    const title = this.pickTitle(step.pick);
+    if (!title) return;
+    const [drafted, live] = [11, 12, 13].filter((hour) => hour !== this.model.records[title].hour);
+    await this.edit({ ...step, kind: 'move', fate: 'published', hour: drafted });
+    await this.edit({ ...step, kind: 'ticket', fate: 'published' });
+    await this.take({ ...step, kind: step.room ? 'move' : 'remove', fate: 'live', hour: live });
+    const refused = await office.send('POST', `${this.base}/draft/publish`, { id: randomUUID() });
+    expect(refused.body.code).toBe('planConflict');
+    await this.check(this.model);
+    await office.delete(`${this.base}/draft`);
+    count.clashes += 1;
+  }
+
+  /** Gives everyone on an item a new seat and reference. */
+  private async issueTickets({ pick, fate }: Step): Promise<Model> {
+    const next = structuredClone(this.model);
+    const title = this.pickTitle(pick);
+    if (!title) return next;
+    const seats: Record<string, string> = (next.records[title].seats = {});
+    const tickets = next.records[title].people.map((name) => {
+      const seat = (seats[name] = `${this.references.length + 10}C`);
+      this.references.push(referenceFor(seat));
+      return { userId: ids[name], seat, bookingRef: referenceFor(seat) };
+    });
+    const issue = (plan: Plan) => ({
+      ...plan,
+      items: plan.items.map((item) => (item.title === title ? { ...item, tickets } : item)),
+    });
+    await editPlan(office, this.weekendId, issue, fate === 'live' ? 'changes' : 'draft');
+    count.tickets += tickets.length;
+    return next;
+  }
+
+  /** The references in a text that are another person's, or were never published. */
+  private leaksIn(text: string, name: string): string[] {
+    const everOwn = JSON.stringify(this.states.map((state) => viewOf(state, name)));
+    return this.references.filter((reference) => text.includes(reference) && !everOwn.includes(reference));
+  }
+
   /** Sends the edit, live or into the draft, and gives the model as it would leave it. */
   private async edit(step: Step): Promise<Model> {
     const { kind, fate, pair, room, sinceHour } = step;
     const send = (change: (plan: Plan) => Plan) =>
       editPlan(office, this.weekendId, change, fate === 'live' ? 'changes' : 'draft');
     if (kind === 'import') return this.importSheet(step);
+    if (kind === 'ticket') return this.issueTickets(step);
     if (kind === 'place') {
       await send((plan) => withBed(plan, pair[0], room));
       return placed(this.model, pair[0], room);
@@ -209,7 +283,7 @@ class Run {
     if (kind === 'swap') {
       const since = sinceHour ? this.moment(utc(sinceHour)).at : null;
       const swap = { leaverId: ids[pair[0]], substituteId: ids[pair[1]], since };
-      await send((plan) => planAfterSwap(withBed(plan, pair[1]), swap));
+      await send((plan) => planAfterSwap(plan, swap));
       return swapped(this.model, pair[0], pair[1], sinceHour);
     }
 
@@ -220,7 +294,7 @@ class Run {
     const people = (kind === 'move' && old?.people) || step.people;
     const removes = kind === 'remove' && old;
     if (removes) delete next.records[title];
-    else next.records[title] = { hour, people };
+    else next.records[title] = { hour, ...withPeople(old, people) };
 
     const fields = { type: 'callTime' as const, title, assigneeIds: people.map((name) => ids[name]) };
     const path = `${this.base}/itinerary`;
@@ -248,7 +322,7 @@ class Run {
     const titles = [this.freshTitle(), ...(standing && !this.imported.has(standing) ? [standing] : [])];
     for (const title of titles) {
       this.imported.add(title);
-      next.records[title] = { hour, people };
+      next.records[title] = { hour, ...withPeople(next.records[title], people) };
     }
     const rows = titles.map((title) => `2027-07-02,${hour}:00,call time,${title},${people.join('; ')}`);
     const sheet = ['Date,Start,Type,Title,People', ...rows].join('\n');
@@ -286,6 +360,7 @@ class Run {
   private checkPushes({ name, phone }: Reader, earlier: number, changed: string[]): void {
     const pushes = phone.pushes().slice(earlier);
     expect(pushes, `pushes about ${name}`).toHaveLength(changed.length > 0 ? 1 : 0);
+    expect(this.leaksIn(JSON.stringify(pushes), name)).toEqual([]);
     const told = pushes.flatMap(({ body }) => body.match(/Call \d+|Check (in at|out of) The Mill/g) ?? []);
     expect(new Set(told).size).toBe(Math.min(changed.length, PUSH_LINES));
     expect(changed).toEqual(expect.arrayContaining(told));
@@ -305,6 +380,7 @@ class Run {
       answers.map((answer) => answer.status),
       `answers to ${name}`,
     ).toEqual([status, status, status]);
+    expect(this.leaksIn(answers.map(({ bytes }) => bytes).join(), name)).toEqual([]);
     if (status === 403) return;
 
     const [items, stays, trip] = answers.map(({ body }) => body) as [Entry[], Stay[], Trip];
@@ -328,7 +404,9 @@ class Run {
   /** What was ever theirs stays in the feed as cancelled, at the last time that they knew. */
   private async checkFeed({ name, feedUrl }: Reader): Promise<void> {
     if (!feedUrl) return;
-    const events = new ICAL.Component(ICAL.parse(await (await fetch(feedUrl)).text()))
+    const feed = await (await fetch(feedUrl)).text();
+    expect(feed).not.toMatch(/REF\d+CX/);
+    const events = new ICAL.Component(ICAL.parse(feed))
       .getAllSubcomponents('vevent')
       .map((part) => new ICAL.Event(part))
       .filter(({ uid }) => uid.startsWith(this.weekendId));
@@ -339,7 +417,10 @@ class Run {
       events.map(({ summary, startDate }) => `${summary} ${String(startDate).slice(0, 16)}`).sort(),
     ).toEqual(
       Object.entries(ever)
-        .map(([title, start]) => `${title in now ? '' : 'Cancelled: '}${title} ${dates[title] ?? start}`)
+        .map(
+          ([title, start]) =>
+            `${title in now ? '' : 'Cancelled: '}${title} ${dates[title] ?? start.slice(0, 16)}`,
+        )
         .sort(),
     );
   }
@@ -368,4 +449,5 @@ test('after any edits, every channel gives each person what concerns them and no
     { seed: 2027, numRuns: 4, unbiased: true, endOnFailure: true },
   );
   expect(mocks.refusals).toEqual([]);
+  expect(Math.min(count.tickets, count.clashes), 'the seed reaches tickets and conflicts').toBeGreaterThan(2);
 }, 120_000);

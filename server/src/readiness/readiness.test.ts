@@ -120,6 +120,50 @@ describe('the plan check', () => {
     expect(await kinds()).toEqual(['transferBeforeLanding']);
   });
 
+  async function setStatus(flightIata: string, status: object) {
+    const { id } = (await livePlan()).items.find((item) => item.flightIata === flightIata)!;
+    await office.put(`/weekends/${weekendId}/itinerary/${id}/flight-status`, status);
+  }
+
+  test.each([
+    ['its new landing', { arrivalEstimated: '2027-07-22T17:10:00Z' }, '19:10'],
+    ['its new take-off', { departureEstimated: '2027-07-22T15:00:00Z' }, '19:30'],
+  ])('finds the transfer that a delayed flight misses, by %s', async (_name, estimate, landing) => {
+    await planSoundTrip();
+    await add({ type: 'transfer', title: 'Airport van', startAt: '2027-07-22T18:45' });
+    expect(await kinds()).toEqual([]);
+    await setStatus('BA866', { status: 'delayed', ...estimate });
+    expect(await findings()).toMatchObject([
+      {
+        kind: 'transferBeforeLanding',
+        message: expect.stringContaining(`lands Thu 22 Jul ${landing} (UTC+2)`),
+      },
+    ]);
+    await setStatus('BA866', { status: 'onTime' });
+    expect(await kinds()).toEqual([]);
+  });
+
+  test('finds the rest that a delay cuts short', async () => {
+    await planSoundTrip();
+    await setStatus('BA866', { status: 'delayed', departureEstimated: '2027-07-22T20:30:00Z' });
+    expect(await findings()).toMatchObject([
+      { kind: 'shortRest', message: expect.stringContaining('Only 5 h 40 min of rest') },
+    ]);
+  });
+
+  test.each([
+    ['out', 'BA866', flight('LGW', 'BUD', '2027-07-22T15:30', '2027-07-22T19:00')],
+    ['home', 'BA867', flight('BUD', 'LHR', '2027-07-26T11:00', '2027-07-26T12:40')],
+  ])('finds a cancelled flight %s, until there is another', async (_way, flightIata, rebooked) => {
+    await planSoundTrip();
+    await setStatus(flightIata, { status: 'cancelled' });
+    expect(await findings()).toMatchObject([
+      { kind: 'flightCancelled', message: expect.stringContaining('no other flight for Ilka Varga') },
+    ]);
+    await add(rebooked);
+    expect(await kinds()).toEqual([]);
+  });
+
   test('finds someone with nothing planned', async () => {
     await editPlan(office, weekendId, (plan) => ({ ...plan, members: [{ id: ilka.id }] }));
     expect(await findings()).toMatchObject([{ kind: 'nothingPlanned', userIds: [ilka.id] }]);
@@ -217,6 +261,31 @@ test('a copy keeps clock times and people, drops bookings, and stays hidden unti
   expect(await livePlan()).toEqual(source);
 });
 
+test.each([
+  ['back', '2027-10-29', '2027-10-30T04:40', '2027-10-31T05:40', '2027-10-31T00:30'],
+  ['forward', '2028-03-24', '2028-03-25T05:40', '2028-03-26T04:40', '2028-03-26T01:30'],
+])(
+  'a copy onto the weekend when the clocks go %s keeps each call at its clock time',
+  async (_way, startDate, saturday, sunday, curfew) => {
+    await add({ title: 'Saturday call', startAt: '2027-07-24T06:40' });
+    await add({ title: 'Curfew', startAt: '2027-07-25T02:30' });
+    await add({ title: 'Sunday call', startAt: '2027-07-25T06:40' });
+    const copy = await office.post(`/weekends/${weekendId}/copy`, { ...HUNGARY, startDate });
+    const { summary } = await office.post(`/weekends/${copy.id}/draft/publish`, { id: randomUUID() });
+    const items: Json[] = await ilka.get(`/weekends/${copy.id}/itinerary`);
+    expect(items.map(({ startAt }) => startAt.slice(0, 16))).toEqual([saturday, curfew, sunday]);
+    expect(summary).toMatch(/Check the times of Curfew$/);
+  },
+);
+
+test('a weekend that is made or copied again with the same client id is made once', async () => {
+  for (const path of ['/weekends', `/weekends/${weekendId}/copy`]) {
+    const send = () => office.post(path, { ...HUNGARY, clientId: 'first press' });
+    expect(await send()).toEqual(await send());
+  }
+  expect(await office.get('/weekends')).toHaveLength(3);
+});
+
 describe('a swap', () => {
   async function swapFrom(since: string | null) {
     await planSoundTrip();
@@ -235,6 +304,36 @@ describe('a swap', () => {
     expect(trip.items).toHaveLength(5);
     expect(JSON.stringify(trip)).not.toContain('QX7P2M');
     expect([...partyOf(await livePlan())]).toEqual([zoe.id]);
+  });
+
+  test.each([
+    ['all of the nights', '2027-07-22', [['0800', '2027-07-22', '2027-07-26']]],
+    [
+      'the last two',
+      '2027-07-24',
+      [
+        ['0712', '2027-07-22', '2027-07-24'],
+        ['0800', '2027-07-24', '2027-07-26'],
+      ],
+    ],
+  ])('leaves a substitute in the bed that they have for %s', async (_nights, checkIn, stays) => {
+    await planSoundTrip();
+    const zoe = await newMember(office, 'Zoë Ferrán');
+    const own = {
+      hotelName: 'Hotel Duna',
+      hotelAddress: '',
+      roomNumber: '0800',
+      checkIn,
+      checkOut: '2027-07-26',
+    };
+    await office.post(`/weekends/${weekendId}/rooms`, { ...own, occupantIds: [zoe.id] });
+    await editPlan(office, weekendId, (plan) =>
+      planAfterSwap(plan, { leaverId: ilka.id, substituteId: zoe.id, since: null }),
+    );
+    const beds: Json[] = await zoe.get(`/weekends/${weekendId}/room`);
+    expect(beds.map((bed) => [bed.roomNumber, bed.checkIn, bed.checkOut])).toEqual(stays);
+    expect([...partyOf(await livePlan())]).toEqual([zoe.id]);
+    expect(await kinds()).toEqual([]);
   });
 
   test('in mid-weekend splits the bed and leaves the past alone', async () => {

@@ -7,10 +7,7 @@ import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { badFile } from './files/grid';
-import { importIntoPlan, type PlanImporter, type SheetUpload } from './importer/planImport';
-import { ITEM_IMPORTER } from './items/importItems';
-import { importPeople } from './people/importPeople';
-import { ROOM_IMPORTER } from './rooming/importRooms';
+import type { PlanImporter, SheetUpload } from './importer/planImport';
 
 const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
 
@@ -46,6 +43,7 @@ async function uploadOf(request: FastifyRequest, apply: string | undefined): Pro
   return { bytes, choices: choicesIn(sent), apply: apply === 'true' };
 }
 
+/** The importers, with their parsers and the airports, are loaded when a sheet first comes. */
 export function addImportRoutes(api: Api, services: Services): void {
   const config = { access: 'office' } as const;
   const shared = {
@@ -54,26 +52,26 @@ export function addImportRoutes(api: Api, services: Services): void {
     response: { 200: importPreviewSchema },
   };
 
-  function addPlanImport<Field extends string>(kind: string, importer: PlanImporter<Field>): void {
+  function addPlanImport<Field extends string>(kind: string, load: () => Promise<PlanImporter<Field>>): void {
     api.post(
       `/weekends/:id/import/${kind}`,
       { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
-      async (request) =>
-        importIntoPlan(
-          services,
-          request.viewer,
-          request.params.id,
-          importer,
-          await uploadOf(request, request.query.apply),
-        ),
+      async (request) => {
+        const upload = await uploadOf(request, request.query.apply);
+        const { importIntoPlan } = await import('./importer/planImport');
+        return importIntoPlan(services, request.viewer, request.params.id, await load(), upload);
+      },
     );
   }
-  addPlanImport('itinerary', ITEM_IMPORTER);
-  addPlanImport('rooms', ROOM_IMPORTER);
+  addPlanImport('itinerary', async () => (await import('./items/importItems')).ITEM_IMPORTER);
+  addPlanImport('rooms', async () => (await import('./rooming/importRooms')).ROOM_IMPORTER);
 
   api.post(
     '/people/import',
     { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } },
-    async (request) => importPeople(services, request.viewer, await uploadOf(request, request.query.apply)),
+    async (request) => {
+      const upload = await uploadOf(request, request.query.apply);
+      return (await import('./people/importPeople')).importPeople(services, request.viewer, upload);
+    },
   );
 }

@@ -13,7 +13,6 @@ import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sendTagged } from '../platform/taggedAnswer';
 import { writeOnce } from '../submissions/writeOnce';
-import { searchAirports } from './airports';
 import { copyWeekend } from './weekendCopy';
 import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
 
@@ -105,6 +104,6 @@ export function addWeekends(api: Api, services: Services): void {
         response: { 200: z.array(airportSchema) },
       },
     },
-    ({ query }) => searchAirports(query.search),
+    async ({ query }) => (await import('./airports')).searchAirports(query.search),
   );
 }
