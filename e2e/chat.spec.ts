@@ -5,7 +5,7 @@ import { operationsBetween } from '@crew-travel/contract/planOperations';
 import type { Page } from '@playwright/test';
 import { fillThread } from '../server/testing/chatCrowd';
 import { newParty, type Party } from '../server/testing/chatParty';
-import { expect, expectAccessible, LAPTOP, screenshot, SMALL_PHONE, test as base } from './support';
+import { expect, expectAccessible, LAPTOP, PHONE, screenshot, SMALL_PHONE, test as base } from './support';
 
 const test = base.extend<{ party: Party }>({
   party: async ({ server }, provide) => provide(await newParty(server)),
@@ -64,6 +64,11 @@ test('offline, history reads, and pending messages and unsent text survive a res
   await expect(composer(page)).toHaveValue('here now');
   await screenshot(page, 'chat-offline');
 
+  // As when the keyboard opens.
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(page.getByText('no, gate 6')).toBeInViewport();
+  await page.setViewportSize(PHONE.viewport);
+
   await device.goOnline();
   await button(page, 'Send').click();
   await expect(page.getByTestId('message')).toHaveCount(5);
@@ -72,6 +77,12 @@ test('offline, history reads, and pending messages and unsent text survive a res
     'no, gate 6',
     'here now',
   ]);
+
+  device.network.set('silent');
+  await button(page, 'Search the chat').click();
+  await page.getByLabel('Search messages').fill('which');
+  await expect(button(page, /Which gate/)).toBeVisible();
+  await expect(page.getByLabel('Searching older messages')).toBeVisible();
 });
 
 test('a refused message says why, and can be retried or discarded', async ({ party, device }) => {

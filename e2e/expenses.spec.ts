@@ -8,10 +8,12 @@ import {
   newMember,
   newWeekend,
   screenshot,
+  SMALL_PHONE,
   test,
 } from './support';
 import { button, field } from './support/board';
-import { photograph } from './support/photos';
+import { chooseFile, phonePhoto, photograph } from './support/photos';
+import { expectWholeWords } from './support/wholeWords';
 
 async function traveller(office) {
   const [ilka, weekend] = await Promise.all([newMember(office, 'Ilka Varga'), newWeekend(office)]);
@@ -62,16 +64,24 @@ test('Check 5: an amount of 0 is refused beside its field, and nothing is saved 
   device,
   page,
 }) => {
-  const { ilka } = await traveller(office);
+  const { ilka, weekend } = await traveller(office);
+  const earlier = await newClaim(ilka, weekend.id, { amount: '98500', currency: 'JPY' });
+  await page.setViewportSize(SMALL_PHONE.viewport);
   await device.signIn(ilka, '/expenses');
+  await expect(button(page, /98500\.00 JPY/)).toBeVisible();
+  await expectWholeWords(page);
   await button(page, 'New expense').click();
-  await photograph(page);
+  await expect(field(page, 'Currency')).toHaveValue('JPY');
+  await chooseFile(page, 'Library', await phonePhoto());
+  await button(page, 'Turn the photo').click();
+  await expect(page.getByAltText('Your photo').last()).toHaveJSProperty('naturalWidth', 4032);
+  await button(page, 'Use photo').click();
   await field(page, 'Amount').fill('0');
   await button(page, 'Submit').click();
   await expect(page.getByText('Enter an amount above 0.')).toBeVisible();
   await expect(page.getByAltText('The photo to send')).toBeVisible();
   await expectAccessible(page);
-  expect(await office.get('/expenses')).toEqual([]);
+  expect(await office.get('/expenses')).toMatchObject([{ id: earlier.id }]);
 });
 
 test('Check 6: approved and then paid shows as Paid with no Edit, and a late edit meets "Already reviewed"', async ({

@@ -1,6 +1,6 @@
 import { addDays } from '@crew-travel/contract/time';
 import sharp from 'sharp';
-import { newPaper, samplePdf } from '../server/testing/testFiles';
+import { newDocument, newPaper } from '../server/testing/testFiles';
 import {
   expect,
   expectAccessible,
@@ -9,11 +9,14 @@ import {
   newMember,
   newWeekend,
   screenshot,
+  SMALL_PHONE,
   test,
   TEST_PASSWORD,
 } from './support';
 import { button, dialog, field } from './support/board';
 import { chooseFile, phonePhoto, photograph } from './support/photos';
+import { halfBlackScans } from './support/scans';
+import { expectWholeWords } from './support/wholeWords';
 
 const inDays = (days: number) => addDays(new Date().toISOString().slice(0, 10), days);
 const comingWeekend = (office) => newWeekend(office, { startDate: inDays(3), endDate: inDays(5) });
@@ -50,10 +53,19 @@ test('Check 7: a photographed passport fulfils its request, and a rejection open
   await field(page, 'Last 4 of its number').fill('4821');
   await field(page, 'Country').fill('Hungary');
   await field(page, 'Expiry date').fill(inDays(40));
+  await device.appStored();
+  device.network.set('losing-answers');
   await button(page, 'Submit').click();
+  await expect(button(page, /Passport.*Pending/)).toBeVisible();
+  await device.restart('/');
+  await expect(button(page, /^Papers.*1 pending/)).toBeVisible();
+  await button(page, /^Papers/).click();
+  await expect(page.getByText('The team needs nothing just now.')).toBeVisible();
+  device.network.set('up');
   await expect(button(page, /Request fulfilled.*Expires in 4\d days/)).toBeVisible();
   await expect(desk.getByText('Fulfilled', { exact: true })).toBeVisible();
-  const [{ fileUrl }] = await ilka.get('/papers');
+  const [{ fileUrl }, ...repeats] = await ilka.get('/papers');
+  expect(repeats).toEqual([]);
   const { width, height } = await sharp((await ilka.send('GET', fileUrl)).bytes).metadata();
   expect(width / height).toBeCloseTo(1.5, 1);
 
@@ -99,16 +111,37 @@ test('Check 8: a manager switches driver, offline too, and a queued claim stays 
     await button(dialog(page), new RegExp(name)).click();
     await expect(button(page, `${name}: switch person`)).toBeVisible();
   }
+  const tab = (name: string) => page.getByRole('tab', { name }).click();
   const shown = (text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
 
+  await office.post('/paper-requests', { userId: bo.id, type: 'visa', description: 'For Japan' });
+  await newDocument(office, weekend.id, bo.id, { title: 'To London' });
+
+  await page.setViewportSize(SMALL_PHONE.viewport);
   await device.signIn(manager);
-  await switchTo('Ana Roca');
-  await page.goto(`/weekends/${weekend.id}/room`);
-  await expect(shown('412')).toBeVisible();
+  await expect(button(page, /^Bo Lund.*British round.*New plan.*Papers needed/)).toBeVisible();
+  await button(page, /^Ana Roca/).click();
+  await button(page, /^British round/).click();
+  await tab('Room');
+  await expect(page.getByTestId('stay').getByText('412')).toBeVisible();
   await switchTo('Bo Lund');
-  await expect(shown('518')).toBeVisible();
+  await expect(page.getByTestId('stay').getByText('518')).toBeVisible();
   await expect(shown('412')).toBeHidden();
-  await page.getByRole('tab', { name: 'More' }).click();
+  await tab('Documents');
+  await button(page, 'To London').click();
+  await expect(dialog(page)).toContainText('Bo Lund · Boarding pass');
+  await page.keyboard.press('Escape');
+  await tab('Chat');
+  await expect(shown('No messages yet')).toBeVisible();
+  await expectWholeWords(page);
+
+  await switchTo('Myself');
+  for (const name of ['Chat', 'Documents', 'Room']) {
+    await tab(name);
+    await expect(page.getByRole('main').getByRole('button', { name: 'See all weekends' })).toBeVisible();
+  }
+  await switchTo('Bo Lund');
+  await tab('More');
   await screenshot(page, 'more');
   await button(page, /^Papers/).click();
   await expect(shown(/Sweden/)).toBeVisible();
@@ -126,9 +159,15 @@ test('Check 8: a manager switches driver, offline too, and a queued claim stays 
   await expect(shown('No expenses yet.')).toBeVisible();
   await device.goOnline();
   await expect.poll(() => office.get('/expenses')).toMatchObject([{ userId: ana.id, amount: '19.99' }]);
+
+  await button(page, 'New expense').click();
+  await field(page, 'Amount').fill('7');
+  await office.patch(`/people/${manager.id}`, { representedUserIds: [ana.id] });
+  await expect(button(page, 'Myself: switch person')).toBeVisible();
+  await expect(field(page, 'Amount')).toBeHidden();
 });
 
-test('an uploaded boarding pass is fetched ahead, and opens from Next up with no connection', async ({
+test('a scanned boarding pass is fetched ahead, and opens from Next up with no connection', async ({
   office,
   device,
   page,
@@ -145,7 +184,7 @@ test('an uploaded boarding pass is fetched ahead, and opens from Next up with no
   const desk = await (await newDevice(LAPTOP)).signIn(office, `/office/weekends/${weekend.id}/documents`);
   await button(desk, 'New document').click();
   await choosePerson(desk, /^For/, 'Ilka Varga');
-  await chooseFile(desk, 'PDF', samplePdf('VARGA/ILKA  BA389  14C'));
+  await chooseFile(desk, 'PDF', halfBlackScans());
   await desk.getByRole('radio', { name: /To London/ }).click();
   await field(desk, 'Booking reference').fill('X7K2QP');
   await screenshot(desk, 'office-document');
@@ -158,8 +197,16 @@ test('an uploaded boarding pass is fetched ahead, and opens from Next up with no
   await device.goOffline();
   await device.restart(`/weekends/${weekend.id}/itinerary`);
   await button(page, 'Boarding pass').click();
-  await expect(page.getByRole('img', { name: 'To London, page 1' })).toBeVisible();
+  const pages = page.getByRole('img', { name: /^To London, page/ });
+  await expect(pages).toHaveCount(3);
+  const leftAndRight = (canvases: HTMLCanvasElement[]) =>
+    canvases.map((canvas) =>
+      [100, 1300].map((x) => canvas.getContext('2d')!.getImageData(x, 900, 1, 1).data[0]),
+    );
+  expect(await pages.evaluateAll(leftAndRight)).toEqual(Array(3).fill([0, 255]));
   await screenshot(page, 'pass');
+  await button(page, 'Enlarge').click();
+  await expect.poll(async () => (await pages.first().boundingBox()).width).toBeGreaterThan(800);
   await page.getByText('Reference', { exact: true }).click();
   await expect(page.getByRole('img', { name: 'QR code of the booking reference X7K2QP' })).toBeVisible();
   await screenshot(page, 'reference');
@@ -169,8 +216,13 @@ test('an uploaded boarding pass is fetched ahead, and opens from Next up with no
 
 test('Settings changes the password and signs out', async ({ server, office, device, page }) => {
   const ilka = await newMember(office, 'Ilka Varga');
-  await device.signIn(ilka, '/settings');
-  await expect(button(page, 'Change password')).toBeVisible();
+  await device.signIn(ilka);
+  await device.goOffline();
+  await button(page, 'Settings').click();
+  await expect(page.getByText('This needs a connection.')).toBeVisible();
+  await expect(page.getByRole('switch')).toHaveCount(0);
+  await device.goOnline();
+  await expect(page.getByRole('switch')).toBeChecked();
   await screenshot(page, 'settings');
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill(TEST_PASSWORD);

@@ -8,12 +8,14 @@ import { ClaimTotals } from '@/components/expenses/ClaimTotals';
 import { CappedRows } from '@/components/forms/CappedRows';
 import { ReadState } from '@/components/forms/ReadState';
 import { useClaims } from '@/hooks/api/useClaims';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { usePersonSheet } from '@/hooks/usePersonSheet';
 import { refusedIn, standingOf } from '@/lib/papers/claimLines';
 
 export default function ExpensesScreen(): ReactElement {
   const { read, lines } = useClaims();
   const [openKey, setOpenKey] = usePersonSheet();
+  const shown = useFirstScreenful(lines);
   const opened = lines.find(({ key }) => key === openKey);
   const close = () => setOpenKey(undefined);
 
@@ -25,7 +27,7 @@ export default function ExpensesScreen(): ReactElement {
     >
       <ClaimTotals claims={read.data ?? []} />
       <CappedRows
-        rows={lines}
+        rows={shown}
         draw={(line) => (
           <ClaimRow
             key={line.key}

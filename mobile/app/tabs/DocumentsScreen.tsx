@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { WeekendReadState } from '@/components/acting/WeekendReadState';
-import { EmptyState, RowGroup, SectionHeading, StatusChip } from '@/components/core';
-import { DocumentRow } from '@/components/documents/DocumentRow';
+import { EmptyState, StatusChip } from '@/components/core';
+import { DocumentGroup } from '@/components/documents/DocumentGroup';
 import { DocumentSheet } from '@/components/documents/DocumentSheet';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useDocuments } from '@/hooks/api/useDocuments';
@@ -39,21 +39,14 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
           message="Boarding passes and bookings appear here when the travel office adds them."
         />
       )}
-      {choicesOf(DOCUMENT_CATEGORIES).map(({ value, plural }) => {
-        const inCategory = documents.filter(({ category }) => category === value);
-        return (
-          inCategory.length > 0 && (
-            <Fragment key={value}>
-              <SectionHeading small title={plural} />
-              <RowGroup>
-                {inCategory.map((document) => (
-                  <DocumentRow key={document.id} document={document} onPress={() => open(document.id)} />
-                ))}
-              </RowGroup>
-            </Fragment>
-          )
-        );
-      })}
+      {choicesOf(DOCUMENT_CATEGORIES).map(({ value, plural }) => (
+        <DocumentGroup
+          key={value}
+          title={plural}
+          documents={documents.filter(({ category }) => category === value)}
+          onOpen={open}
+        />
+      ))}
       {documents.length > 0 && !readOnly && <StatusChip {...(saved ? SAVED : NOT_SAVED)} />}
       {opened && (
         <DocumentSheet

@@ -43,7 +43,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const [sent, setSent] = useState(0);
   const field = useRef<TextInput>(null);
   const rows = threadRows(thread, outbox.waiting, { accountId: keeper.scope.accountId, zone, firstNewSeq });
-  const { markedSeq, jumps, canReach, jumpTo } = useThreadJumps(keeper);
+  const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(keeper);
   const closePanel = (): void => setPanel(undefined);
   // A sheet would stay over another tab, such as the one that an item's card opens.
   if (panel && !open.focused) closePanel();
@@ -111,6 +111,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
             open={open}
             rows={rows}
             sent={sent}
+            jumping={jumping}
           />
         ) : (
           <NoMessages open={open} />

@@ -24,6 +24,7 @@ interface Props {
   rows: DrawnRow[];
   /** How many messages have been sent from this screen. Each one brings the list to its end. */
   sent: number;
+  jumping: boolean;
 }
 
 const keyOf = ({ key }: DrawnRow): string => key;
@@ -39,7 +40,7 @@ function startOf(rows: DrawnRow[], markedSeq: number | undefined): number | unde
 }
 
 /** Opens at the first unread message, or else at the latest, and marks as read what has been in view. */
-export function MessageList({ open: { thread, keeper, watched }, rows, sent }: Props): ReactElement {
+export function MessageList({ open: { thread, keeper, watched }, rows, sent, jumping }: Props): ReactElement {
   const list = useRef<FlashListRef<DrawnRow>>(null);
   const [sentBefore] = useState(sent);
   const { markedSeq } = useThreadSetting();
@@ -56,6 +57,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent }: P
     lowestIndex < 0 ? 0 : next && 'message' in next ? next.message.seq - 1 : (thread?.cursor ?? 0);
   const unread = thread ? unreadIn(thread, keeper.scope.accountId).length : 0;
   const hasOlder = thread !== undefined && firstSeq(thread) > 1;
+  const isAtTop = hasOlder && settled && inView?.topKey === rows[0]?.key;
   const isAway = lowestIndex >= 0 && rows.length - 1 - lowestIndex >= NEAR_THE_END;
 
   useEffect(() => {
@@ -106,9 +108,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent }: P
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {hasOlder && settled && inView?.topKey === rows[0]?.key && (
-        <OlderMessages loading={loading} onLoad={loadOlder} />
-      )}
+      {(jumping || isAtTop) && <OlderMessages loading={loading || jumping} onLoad={loadOlder} />}
       {isAway && (
         <ActionButton
           compact

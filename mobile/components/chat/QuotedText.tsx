@@ -12,12 +12,12 @@ interface Props {
   onInk?: boolean;
 }
 
-export function QuotedText({ quote, heading = quote.senderName, onInk = false }: Props): ReactElement {
+export function QuotedText({ quote, heading, onInk = false }: Props): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.quote, { borderColor: palette.edge }]}>
       <AppText variant="noteStrong" tone={onInk ? 'onInk' : 'ink'}>
-        {heading}
+        {heading ?? quote.senderName}
       </AppText>
       <AppText variant="note" tone={onInk ? 'rule' : 'quiet'} numberOfLines={2}>
         {quote.excerpt || DELETED_WORDS}

@@ -7,7 +7,7 @@ import type { UnsentText } from '@/hooks/chat/useUnsentText';
 import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { suggestMentions } from '@/lib/chat/mentionTyping';
-import { measure, space, typefaces, usePalette } from '@/theme';
+import { atTextScale, measure, space, typefaces, usePalette } from '@/theme';
 import { growingField, isSendKey } from './composerKeys';
 import { QuotedText } from './QuotedText';
 
@@ -104,7 +104,7 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
           multiline
           aria-label="Message"
           aria-invalid={tooLong}
-          placeholder={actingAs ? `Message for ${actingAs.displayName}` : 'Message the team'}
+          placeholder={actingAs ? `Write for ${actingAs.displayName.split(' ')[0]}` : 'Message the team'}
           placeholderTextColor={palette.quiet}
           value={text}
           onChangeText={type}
@@ -115,7 +115,12 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
           onBlur={() => setFocused(false)}
           onKeyPress={pressKey}
           numberOfLines={growingField.rows}
-          style={[styles.field, growingField.style, !onAnnounce && styles.fieldAlone, { color: palette.ink }]}
+          style={atTextScale([
+            styles.field,
+            growingField.style,
+            !onAnnounce && styles.fieldAlone,
+            { color: palette.ink },
+          ])}
         />
         <IconButton kind="ink" icon="arrow-up" label="Send" disabled={!canSend} onPress={send} />
       </View>

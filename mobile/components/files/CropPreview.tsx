@@ -11,7 +11,7 @@ import {
   type Corner,
   type CropFrame,
 } from '@/lib/files/cropFrame';
-import type { DraftPhoto } from '@/lib/files/preparePhoto';
+import type { DraftPhoto } from '@/lib/files/redraw.types';
 import { measure, space, usePalette } from '@/theme';
 import { CropHandle } from './CropHandle';
 

@@ -1,22 +1,18 @@
 import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
-import { lazy, type ReactElement } from 'react';
-import { ErrorState, LoadingState, OnDemand } from '@/components/core';
+import type { ReactElement } from 'react';
+import { ErrorState, loadedOnDemand } from '@/components/core';
 import { useFile, type FileSource } from '@/hooks/api/useFile';
 import { errorWords, isOffline } from '@/lib/api/errors';
+import { FileWait } from './FileWait';
 import { PhotoView } from './PhotoView';
 
-const PdfView = lazy(() => import('./PdfView'));
+const PdfView = loadedOnDemand(() => import('./PdfView'));
 
 export function FileView({ source, label }: { source: FileSource; label: string }): ReactElement {
   const { data, error, refetch } = useFile(source);
-  if (data?.mime === PDF_MIME)
-    return (
-      <OnDemand>
-        <PdfView bytes={data.bytes} label={label} />
-      </OnDemand>
-    );
+  if (data?.mime === PDF_MIME) return <PdfView bytes={data.bytes} label={label} />;
   if (data) return <PhotoView file={data} label={label} />;
-  if (!error) return <LoadingState />;
+  if (!error) return <FileWait />;
   const message = isOffline(error)
     ? 'This file is not saved on this device yet. Connect to open it.'
     : errorWords(error);

@@ -3,8 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import { AppText, ErrorState, LoadingState } from '@/components/core';
+import { AppText, LoadingState } from '@/components/core';
 import { forgetLocalFile } from '@/lib/files/localFile';
+import { PdfFailed } from './PdfFailed';
 
 /** The viewer reads only files. Emptying the folder first clears a copy that a crash left behind. */
 async function plainCopy(bytes: Uint8Array): Promise<string> {
@@ -29,8 +30,7 @@ export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: st
     return () => void copy.then(forgetLocalFile, () => undefined);
   }, [bytes]);
 
-  if (failed)
-    return <ErrorState title="This PDF could not be shown" message="It may be damaged or have a password." />;
+  if (failed) return <PdfFailed />;
   if (!uri) return <LoadingState />;
   return (
     <View accessibilityLabel={label}>

@@ -1,17 +1,14 @@
 import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActionButton, ErrorState, LoadingState, Notice } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { ActionButton, LoadingState, Notice } from '@/components/core';
 import { drawPdf, MAX_PAGES } from '@/lib/files/pdfPages.web';
-import { space, usePalette } from '@/theme';
-
-function download(bytes: Uint8Array, label: string): void {
-  const href = URL.createObjectURL(new Blob([bytes.slice()], { type: PDF_MIME }));
-  Object.assign(document.createElement('a'), { href, download: `${label}.pdf` }).click();
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
-}
+import { saveFile } from '@/lib/sheets/saveFile';
+import { space } from '@/theme';
+import { Enlargeable } from './Enlargeable';
+import { PdfFailed } from './PdfFailed';
 
 export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
-  const palette = usePalette();
   const holder = useRef<HTMLDivElement>(null);
   const [pages, setPages] = useState<number | 'failed'>();
 
@@ -26,26 +23,32 @@ export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: st
     };
   }, [bytes, label]);
 
+  const download = (
+    <ActionButton
+      compact
+      kind="secondary"
+      icon="download"
+      label="Download"
+      onPress={() => void saveFile({ bytes, name: `${label}.pdf`, mime: PDF_MIME })}
+      style={styles.button}
+    />
+  );
   return (
     <>
-      <div
-        ref={holder}
-        style={{ display: 'grid', gap: space.sm, background: palette.rule, padding: pages ? 1 : 0 }}
-      />
+      <Enlargeable moreButtons={download}>
+        <div ref={holder} style={{ display: 'grid', gap: space.sm }} />
+      </Enlargeable>
       {pages === undefined && <LoadingState />}
-      {pages === 'failed' && (
-        <ErrorState title="This PDF could not be shown" message="It may be damaged or have a password." />
-      )}
+      {pages === 'failed' && <PdfFailed />}
       {Number(pages) > MAX_PAGES && (
-        <Notice message={`These are the first ${MAX_PAGES} of ${pages} pages.`} />
+        <Notice
+          message={`These are the first ${MAX_PAGES} of ${pages} pages. Download it to see the rest.`}
+        />
       )}
-      <ActionButton
-        compact
-        kind="secondary"
-        icon="download"
-        label="Download"
-        onPress={() => download(bytes, label)}
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -13,17 +13,26 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(async () => null),
 }));
 
+const mockBitmaps = { held: 0 };
+
 // Each "file" holds just its size, so the test can see what the editor was asked to make.
 jest.mock('expo-image-manipulator', () => {
-  const editor = (size: { width: number; height: number }): object => ({
-    crop: editor,
-    resize: editor,
-    renderAsync: async () => ({ saveAsync: async () => ({ ...size, uri: `${size.width}x${size.height}` }) }),
-  });
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => editor({ width: 3024, height: 4032 }) },
-  };
+  function manipulate() {
+    let size = { width: 3024, height: 4032 };
+    const release = () => void (mockBitmaps.held -= 1);
+    const editor = {
+      release,
+      crop: () => editor,
+      resize: (to: typeof size) => void (size = to),
+      async renderAsync() {
+        mockBitmaps.held += 1;
+        return { release, saveAsync: async () => ({ ...size, uri: `${size.width}x${size.height}` }) };
+      },
+    };
+    mockBitmaps.held += 1;
+    return editor;
+  }
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 jest.mock('@/lib/files/localFile', () => ({
   readLocalFile: async (uri: string) => new TextEncoder().encode(uri),
@@ -48,6 +57,7 @@ test('Check 10: with the camera denied, the library and the settings are offered
   await waitFor(() => expect(onChange).toHaveBeenCalled());
   const [{ bytes, mime }] = onChange.mock.calls[0];
   expect([String.fromCharCode(...bytes), mime]).toEqual(['1200x1600', 'image/jpeg']);
+  expect(mockBitmaps.held).toBe(0);
 });
 
 test('a photo taken while Android ended the app comes back in the crop preview', async () => {

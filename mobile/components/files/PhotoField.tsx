@@ -1,12 +1,9 @@
 import { FieldError } from '@crew-travel/contract/fieldError';
-import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
-import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { ActionButton, Cluster, FieldShell, Notice } from '@/components/core';
 import type { SheetForm } from '@/hooks/useSheetForm';
 import type { CropFrame } from '@/lib/files/cropFrame';
-import { dataUri } from '@/lib/files/dataUri';
 import { forgetLocalFile } from '@/lib/files/localFile';
 import {
   CameraDenied,
@@ -15,8 +12,9 @@ import {
   photoFromLibrary,
   photoTakenWhileAway,
 } from '@/lib/files/pickFile';
-import { finishedPhoto, uprightPhoto, type DraftPhoto } from '@/lib/files/preparePhoto';
-import { radius, usePalette } from '@/theme';
+import { finishedPhoto, uprightPhoto } from '@/lib/files/preparePhoto';
+import type { DraftPhoto } from '@/lib/files/redraw.types';
+import { ChosenFile } from './ChosenFile';
 import { CropPreview } from './CropPreview';
 
 type Props = SheetForm<object>['file'] & { label: string; hint?: string };
@@ -25,9 +23,9 @@ const UNREADABLE = 'That could not be read as a photo. Try again, or choose anot
 
 /** The one way to add a picture: camera or library, then the crop preview. A PDF goes as it is. */
 export function PhotoField({ label, hint, value, error, onChange, whileAway }: Props): ReactElement {
-  const palette = usePalette();
   const [draft, setDraft] = useState<DraftPhoto>();
   const [busy, setBusy] = useState(false);
+  const [opening, setOpening] = useState(false);
   const [denied, setDenied] = useState(false);
   const [problem, setProblem] = useState<string>();
 
@@ -59,7 +57,8 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
       const uri = await whileAway(pick);
       if (!uri) return;
       setDenied(false);
-      setDraft(await uprightPhoto(uri));
+      setOpening(true);
+      setDraft(await uprightPhoto(uri).finally(() => setOpening(false)));
     });
   const pickPdf = () => attempt(() => whileAway(pdfFromFiles).then((pdf) => pdf && onChange(pdf)));
   const keep = (photo: DraftPhoto, frame: CropFrame) =>
@@ -67,16 +66,8 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
 
   return (
     <FieldShell label={label} error={problem ?? error} hint={value ? undefined : hint}>
-      {value?.mime === PDF_MIME && <Notice icon="document-text" message={value.name} />}
-      {value && value.mime !== PDF_MIME && (
-        <Image
-          source={{ uri: dataUri(value.bytes, value.mime) }}
-          accessibilityLabel="The photo to send"
-          cachePolicy="none"
-          contentFit="contain"
-          style={[styles.chosen, { backgroundColor: palette.well }]}
-        />
-      )}
+      {value && <ChosenFile file={value} />}
+      {opening && <Notice icon="hourglass" message="Opening the photo…" />}
       {denied && (
         <Notice
           tone="amber"
@@ -92,6 +83,7 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
           icon="camera"
           label="Camera"
           onPress={pickPhoto(photoFromCamera)}
+          style={styles.source}
         />
         <ActionButton
           compact
@@ -99,14 +91,15 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
           icon="images"
           label="Library"
           onPress={pickPhoto(photoFromLibrary)}
+          style={styles.source}
         />
-        <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} />
+        <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} style={styles.source} />
       </Cluster>
       {draft && (
         <CropPreview
           photo={draft}
           busy={busy}
-          onTurn={() => attempt(() => uprightPhoto(draft.uri, 90).then(setDraft))}
+          onTurn={() => attempt(() => uprightPhoto(draft.uri, { turn: true }).then(setDraft))}
           onUse={(frame) => keep(draft, frame)}
           onCancel={closePreview}
         />
@@ -116,5 +109,5 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
 }
 
 const styles = StyleSheet.create({
-  chosen: { height: 150, borderRadius: radius.tile },
+  source: { flexGrow: 1, paddingHorizontal: 9, gap: 5 },
 });

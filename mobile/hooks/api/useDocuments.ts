@@ -7,6 +7,8 @@ import { runtime } from '@/lib/runtime';
 import type { Scope } from '@/store/scope';
 import { useRead, type Read } from './useRead';
 
+const isPass = ({ category }: TravelDocument): number => Number(category === 'boardingPass');
+
 export function useDocuments(scope: Scope, weekendId: string): Read<TravelDocument[]> {
   return useRead({ scope, path: documentPaths.own(weekendId), stored: true });
 }
@@ -15,7 +17,10 @@ export function useDocuments(scope: Scope, weekendId: string): Read<TravelDocume
 export function useFilesAhead(scope: Scope, weekendId: string): boolean {
   const list = documentPaths.own(weekendId);
   const { data, saved } = useDocuments(scope, weekendId);
-  const fileUrls = data?.map(({ fileUrl }) => fileUrl) ?? [];
+  // On a weak connection a pass must not wait behind a hotel's brochure.
+  const fileUrls = [...(data ?? [])]
+    .sort((one, other) => isPass(other) - isPass(one))
+    .map(({ fileUrl }) => fileUrl);
   const files = useQuery({
     queryKey: scopedKey(scope, list, 'files', fileUrls),
     queryFn: () => saveFiles(runtime, scope, list, fileUrls),

@@ -1,9 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { ThreadKeeper, ThreadView } from '@/lib/chat/threadKeeper';
 import { threads } from '@/lib/chat/threads';
+import { throttled } from '@/lib/chat/throttled';
 import { useScope } from '../useScope';
+
+/** A burst of messages is drawn in batches. One alone is drawn at once. */
+const REDRAW_EVERY_MS = 80;
 
 export interface OpenThread extends ThreadView {
   keeper: ThreadKeeper;
@@ -21,7 +25,18 @@ const isInFront = (): boolean =>
 /** A weekend's thread for the person on screen, stored copy first. */
 export function useThread(weekendId: string): OpenThread {
   const keeper = threads.of(useScope(), weekendId);
-  const view = useSyncExternalStore(keeper.subscribe, keeper.read);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const paced = throttled(redraw, REDRAW_EVERY_MS);
+      const unsubscribe = keeper.subscribe(paced.call);
+      return () => {
+        unsubscribe();
+        paced.stop();
+      };
+    },
+    [keeper],
+  );
+  const view = useSyncExternalStore(subscribe, keeper.read);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
 

@@ -15,6 +15,8 @@ export interface ThreadJumps {
   markedSeq: number | undefined;
   /** Key the list by it: starting afresh at a row is exact, where scrolling over unmeasured rows is not. */
   jumps: number;
+  /** The messages between here and there are being fetched. */
+  jumping: boolean;
   canReach(seq: number): boolean;
   jumpTo(seq: number): void;
 }
@@ -22,6 +24,7 @@ export interface ThreadJumps {
 export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   const [markedSeq, setMarkedSeq] = useState<number>();
   const [jumps, setJumps] = useState(0);
+  const [jumping, setJumping] = useState(false);
 
   useEffect(() => {
     const fade = setTimeout(() => setMarkedSeq(undefined), MARKED_FOR_MS);
@@ -37,6 +40,7 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
 
   async function jumpTo(seq: number): Promise<void> {
     if (!canReach(seq)) return showToast('That message is too far back to show here. Search finds it.');
+    setJumping(true);
     while (missingBefore(seq - 1) > 0)
       await keeper.loadOlder(Math.min(MAX_PAGE, missingBefore(seq) + ROWS_ABOVE));
     setMarkedSeq(seq);
@@ -46,8 +50,11 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   return {
     markedSeq,
     jumps,
+    jumping,
     canReach,
     jumpTo: (seq) =>
-      void jumpTo(seq).catch((error: unknown) => showToast({ tone: 'error', message: errorWords(error) })),
+      void jumpTo(seq)
+        .catch((error: unknown) => showToast({ tone: 'error', message: errorWords(error) }))
+        .finally(() => setJumping(false)),
   };
 }

@@ -6,11 +6,12 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, waitFor } from '@testing-library/react-native';
 import * as expoPush from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Alert, Platform } from 'react-native';
 import { startRealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
 import { tripPaths } from '../api/paths/trips';
 import { navigationRef } from '../navigation/navigationRef';
+import { openSheets } from '../papers/openSheets';
 import { keepPush } from './keepPush';
 import { chooseLeads, keepReminders } from './keepReminders';
 import { notifier } from './notifier';
@@ -182,4 +183,12 @@ test('a tap opens the item as the right driver, even when it starts the app', as
   expect(navigationRef.getCurrentRoute().name).toBe('Weekend');
   await press({ opens: 'papers', personId: accountId, accountId });
   expect([navigationRef.getCurrentRoute().name, phone.scope.actingAs]).toEqual(['Papers', null]);
+
+  // A form that is open would close with the change of person, so that is asked first.
+  const alert = jest.spyOn(Alert, 'alert');
+  openSheets.add('a claim');
+  await press(data);
+  expect([alert.mock.lastCall[0], phone.scope.actingAs]).toEqual(['Switch to Ilka Varga?', null]);
+  await act(async () => alert.mock.lastCall[2].find(({ text }) => text === 'Switch').onPress());
+  expect([navigationRef.getCurrentRoute().name, phone.scope.actingAs]).toEqual(['Weekend', driver.id]);
 });

@@ -35,6 +35,17 @@ interface Reading {
 /** Runs break on the clock, so that loading an older page regroups nothing that is on screen. */
 const slotOf = ({ sentAt }: Message): number => Math.floor(Date.parse(sentAt) / RUN_MS);
 
+const days = new WeakMap<Message, { zone: string; date: string }>();
+
+/** Worked out once for each message: asking the zone is slow, and the rows are made again for each new one. */
+function dayOf(message: Message, zone: string): string {
+  const known = days.get(message);
+  if (known?.zone === zone) return known.date;
+  const date = dateAt(message.sentAt, zone);
+  days.set(message, { zone, date });
+  return date;
+}
+
 function continues(earlier: Message, later: Message): boolean {
   return (
     [earlier, later].every(({ kind, writtenAt }) => kind === 'text' && !writtenAt) &&
@@ -56,7 +67,7 @@ export function threadRows(
   let lastDay: string | undefined;
   for (const message of thread?.entries.filter(isShown) ?? []) {
     if (message.deleted && message.kind === 'planNotice') continue;
-    const date = dateAt(message.sentAt, zone);
+    const date = dayOf(message, zone);
     const day = date === lastDay ? undefined : date;
     const firstNew = message.seq === firstNewSeq;
     const leads = !previous || day !== undefined || firstNew || !continues(previous, message);

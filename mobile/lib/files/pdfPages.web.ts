@@ -1,6 +1,8 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Loaded into the page, so that no second script has to be fetched, offline or not.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { getDocument, GlobalWorkerOptions, version } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+/** The build puts the worker and the decoders for scans here, and the service worker keeps them. */
+const READER_FILES = `/pdfjs/${version}/`;
+GlobalWorkerOptions.workerSrc = `${READER_FILES}pdf.worker.min.mjs`;
 
 const PAGE_WIDTH = 1400;
 export const MAX_PAGES = 20;
@@ -13,8 +15,9 @@ export async function drawPdf(
   signal: AbortSignal,
 ): Promise<number> {
   // The reader takes over the buffer that it is given.
-  const pdf = await getDocument({ data: bytes.slice(), isEvalSupported: false }).promise;
+  const reading = getDocument({ data: bytes.slice(), isEvalSupported: false, wasmUrl: READER_FILES });
   try {
+    const pdf = await reading.promise;
     for (let number = 1; number <= Math.min(pdf.numPages, MAX_PAGES) && !signal.aborted; number += 1) {
       const page = await pdf.getPage(number);
       const viewport = page.getViewport({ scale: PAGE_WIDTH / page.getViewport({ scale: 1 }).width });
@@ -24,12 +27,14 @@ export async function drawPdf(
         role: 'img',
         ariaLabel: `${label}, page ${number}`,
       });
-      canvas.style.width = '100%';
+      canvas.style.cssText =
+        'width: 100%; box-sizing: border-box; border: 1px solid #8884; border-radius: 12px';
       await page.render({ canvas, viewport }).promise;
+      page.cleanup();
       if (!signal.aborted) holder.append(canvas);
     }
     return pdf.numPages;
   } finally {
-    await pdf.destroy();
+    await reading.destroy();
   }
 }

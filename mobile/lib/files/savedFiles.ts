@@ -30,21 +30,19 @@ export async function openFile(
   return bytes;
 }
 
-/** Fetches those that are missing, and says whether every one is now on this device. */
+/** Fetches those that are missing, in order, and says whether every one is now on this device. */
 export async function saveFiles(
   parts: Parts,
   scope: Scope,
   list: string,
   fileUrls: string[],
 ): Promise<boolean> {
-  const isSaved = (fileUrl: string) => parts.vault(scope).has(keyOf(list, fileUrl));
-  let all = true;
-  for (const fileUrl of fileUrls) {
-    if (await isSaved(fileUrl)) continue;
-    await openFile(parts, scope, list, fileUrl).catch(() => undefined);
-    all &&= await isSaved(fileUrl);
-  }
-  return all;
+  const missing = async (): Promise<string[]> => {
+    const saved = new Set(await parts.vault(scope).keys(keyOf(list, '')));
+    return fileUrls.filter((fileUrl) => !saved.has(keyOf(list, fileUrl)));
+  };
+  for (const fileUrl of await missing()) await openFile(parts, scope, list, fileUrl).catch(() => undefined);
+  return (await missing()).length === 0;
 }
 
 interface Row {
