@@ -73,8 +73,14 @@ test('the office sets a delay by hand, those aboard see it at once, and clearing
 }) => {
   const day = addDays(dateAt(toInstant(Date.now()), ZONE), 4);
   const { crew, weekend, item } = await flightAt(office, `${day}T22:50+09:00`);
+  await newItem(office, weekend.id, {
+    type: 'transfer',
+    title: 'Airport van',
+    startAt: `${addDays(day, 1)}T02:00`,
+    assigneeIds: [crew.id],
+  });
   const phone = await (await newDevice()).signIn(crew, `/weekends/${weekend.id}/itinerary`);
-  const row = phone.getByTestId('itinerary-item');
+  const row = phone.getByTestId('itinerary-item').filter({ hasText: 'Tokyo to Seoul' });
   await expect(row).toContainText('Scheduled');
 
   const page = await device.signIn(office, `/office/weekends/${weekend.id}/flights/${item.id}`);
@@ -83,12 +89,18 @@ test('the office sets a delay by hand, those aboard see it at once, and clearing
   await page.getByRole('button', { name: 'Save status' }).click();
   await expect(page.getByText('A delayed flight leaves after')).toBeVisible();
   await page.getByLabel('New departure').fill('0015');
+  await page.getByLabel('New arrival').fill('0245');
   await page.getByLabel('Gate', { exact: true }).fill('b12');
   await page.getByRole('button', { name: 'Save status' }).click();
 
   await expect(row).toContainText(/Delayed to \w{3} 00:15/);
   await expect(row).toContainText('Gate B12');
   await expect(page.getByText('Set by the office')).toBeVisible();
+  await expect(
+    page
+      .getByTestId('finding')
+      .filter({ hasText: /Airport van leaves .* before Tokyo to Seoul lands .* 02:45/ }),
+  ).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'flight-status');
   await page.setViewportSize(LAPTOP.viewport);

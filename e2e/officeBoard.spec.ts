@@ -24,7 +24,7 @@ test('a group with an exception is added to many items, which are then moved, an
 
   await selectFriday();
   await button(page, 'Add people').click();
-  await page.getByRole('checkbox', { name: 'Mechanics 5' }).click();
+  await page.getByRole('checkbox', { name: 'Mechanics · 5' }).click();
   await field(page, 'Search people').fill('soren');
   await page.keyboard.press('Enter');
   await button(page, 'Add them').click();
@@ -107,7 +107,7 @@ test('an item is repeated, filters narrow the board, and a hidden selection is l
   await page.keyboard.press('Control+a');
   await expect(page.getByText('4 selected')).toBeVisible();
   await button(page, 'Filter by person or group').click();
-  await page.getByRole('checkbox', { name: 'Mechanics 1' }).click();
+  await page.getByRole('checkbox', { name: 'Mechanics · 1' }).click();
   await button(page, 'Done').click();
   await button(page, 'Filter by day').click();
   await page.getByRole('radio', { name: 'Fri 2 Jul' }).click();

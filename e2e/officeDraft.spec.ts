@@ -65,15 +65,26 @@ test('a draft stays private through a reload, can be viewed as crew, and is publ
   expect(await ilka.get(`/weekends/${id}/messages`)).toHaveLength(1);
 });
 
-test('an urgent edit can skip the draft, and discarding the draft keeps it', async ({ device, office }) => {
+test('a draft’s deletion stays in view and can be taken back, and an urgent edit skips the draft', async ({
+  device,
+  office,
+}) => {
   const { id } = await weekendWithCall(office);
   await newItem(office, id, { title: 'Dinner', startAt: '2027-07-02T20:00' });
   const page = await device.signIn(office, boardPath(id));
   await button(page, 'Start a draft').click();
-  await page.getByRole('checkbox', { name: 'Select Dinner' }).click();
+  await page
+    .getByRole('checkbox', { name: /^Select all on/ })
+    .last()
+    .click();
   await button(page, 'Delete').click();
   await button(dialog(page), 'Delete').click();
-  await expect(boardRow(page, 'Dinner')).toHaveCount(0);
+  const deleted = page.getByTestId('deleted-item');
+  await expect(deleted).toHaveText([/06:40.*Lobby callDraft: deleted/, /20:00.*DinnerDraft: deleted/]);
+  await expectAccessible(page);
+  await button(page, 'Restore Lobby call').click();
+  await expect(deleted).toHaveText([/Dinner/]);
+  expect((await office.get(`/weekends/${id}/plan`)).draft).toMatchObject([{ summary: 'Deleted 1 item' }]);
   await retime(page, '610');
   await button(page, 'Save live now').click();
 

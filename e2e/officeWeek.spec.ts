@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { startPushMocks, type PushMocks } from '../server/testing/pushMocks';
 import {
   acceptInvite,
   expect,
@@ -8,10 +9,19 @@ import {
   newMember,
   newWeekend,
   screenshot,
-  test,
+  test as base,
 } from './support';
-import { addGroup, boardPath, boardRow, button, dialog, field, livePlan } from './support/board';
+import { addGroup, boardPath, boardRow, button, dialog, field, livePlan, pickPerson } from './support/board';
 import { importCells } from './support/sheets';
+
+const test = base.extend<{ push: PushMocks }>({
+  push: async ({ browserName: _any }, provide) => {
+    const push = await startPushMocks();
+    await provide(push);
+    await push.stop();
+  },
+  settings: ({ push }, provide) => provide(push.env),
+});
 
 const CREW = Array.from({ length: 90 }, (_, index) => ({
   name: `Crew ${index + 10}`,
@@ -39,20 +49,18 @@ async function openTool(page: Page, name: string): Promise<void> {
   await page.getByRole('navigation', { name: 'Weekend tools' }).getByText(name, { exact: true }).click();
 }
 
-async function pickPerson(page: Page, label: string, name: string): Promise<void> {
-  await button(page, `${label}: Choose a person`).click();
-  await field(page, 'Search people').filter({ visible: true }).fill(name);
-  await button(dialog(page), new RegExp(`^${name}`)).click();
-  await expect(dialog(page)).toBeHidden();
-}
-
 // Only what is still to come counts as held.
 test.beforeEach(({ server }) => server.setTime('2027-06-28T09:00:00Z'));
 
 test.describe('at a desk', () => {
   test.use(LAPTOP);
 
-  test('a week is imported, checked, published, changed, chased and copied', async ({ device, office }) => {
+  test('a week is imported, checked, published, changed, chased and copied', async ({
+    server,
+    push,
+    device,
+    office,
+  }) => {
     test.slow();
     const ilka = await newMember(office, 'Ilka Varga');
     const tom = await newMember(office, 'Tom Okafor');
@@ -120,11 +128,20 @@ test.describe('at a desk', () => {
       await expect(holder('Imre Varga')).toContainText('Not on their phone yet');
       await expect(holder('Crew 10')).toContainText('Not signed in yet');
       await screenshot(page, 'receipts-desk');
-      await holder('Crew 10').hover();
-      await expect(async () => {
-        await page.mouse.wheel(0, 10_000);
-        await expect(holder('Ilka Varga')).toContainText('Acknowledged', { timeout: 1000 });
-      }).toPass();
+      await field(page, 'Person or group').fill('varga');
+      await expect(page.getByTestId('holder')).toHaveCount(2);
+      await expect(holder('Ilka Varga')).toContainText('Acknowledged');
+
+      const phones = [await push.newPhone(ilka), await push.newPhone(imre)];
+      await button(page, 'Remind 1 person').click();
+      await expect(words(page, 'A reminder is on its way to 1 person.')).toBeVisible();
+      const reminders = async () => {
+        await server.services.jobs.runDue();
+        return phones.map(
+          (phone) => phone.pushes().filter((sent) => JSON.stringify(sent).includes('Got it')).length,
+        );
+      };
+      await expect.poll(reminders).toEqual([0, 1]);
     });
 
     await test.step('copy the weekend', async () => {

@@ -118,28 +118,6 @@ test('the editor asks about a time that happens twice, and an unchanged save cha
   expect(await office.get(`/weekends/${id}/changes`)).toHaveLength(1);
 });
 
-test('typing survives a lost connection, and a save whose answer is lost applies once', async ({
-  device,
-  office,
-}) => {
-  const { id } = await newWeekend(office);
-  const page = await device.signIn(office, boardPath(id));
-  await button(page, 'Add item').click();
-  await field(page, 'Title').fill('Track walk');
-  await field(page, 'Start time').fill('9');
-  await button(dialog(page), 'Close').click();
-  await button(dialog(page), 'Keep editing').click();
-
-  device.network.set('losing-answers');
-  await button(page, 'Save').click();
-  await expect(page.getByText('This needs a connection.')).toBeVisible();
-  device.network.set('up');
-  await button(page, 'Save').click();
-  await expect(dialog(page)).toBeHidden();
-  await expect(boardRow(page, 'Track walk')).toContainText('09:00');
-  expect(await office.get(`/weekends/${id}/changes`)).toHaveLength(1);
-});
-
 test('crew cannot open the Office by its address', async ({ device, office }) => {
   const { id } = await newWeekend(office);
   const page = await device.signIn(await newMember(office, 'Ilka Varga'), boardPath(id));

@@ -1,5 +1,5 @@
 import type { Plan } from '@crew-travel/contract/plan';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { freshEmail, type Member } from '../../server/testing/testTeam';
 
 export const boardPath = (weekendId: string): string => `/office/weekends/${weekendId}`;
@@ -30,4 +30,11 @@ export async function addGroup(office: Member, group: string, names: string[]): 
     );
   }
   return ids;
+}
+
+export async function pickPerson(page: Page, label: string, name: string): Promise<void> {
+  await button(page, `${label}: Choose a person`).click();
+  await field(page, 'Search people').filter({ visible: true }).fill(name);
+  await button(dialog(page), new RegExp(`^${name}`)).click();
+  await expect(dialog(page)).toBeHidden();
 }

@@ -1,58 +1,114 @@
-import { messagesByField } from '@crew-travel/contract/fieldError';
+import { FieldError, messagesByField } from '@crew-travel/contract/fieldError';
 import { sameValue } from '@crew-travel/contract/sameValue';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ZodType } from 'zod';
 import { errorWords, fieldErrors } from '@/lib/api/errors';
 
-export interface CheckedForm<Values, Checked> {
+export type Messages = Record<string, string | undefined>;
+
+export interface CheckedForm<Values> {
   values: Values;
-  errors: Partial<Record<string, string>>;
-  set: <Name extends keyof Values>(name: Name) => (value: Values[Name]) => void;
-  /** Sends the values if the schema takes them. A refusal stays on the form, with what was typed. */
-  submit: (send: (checked: Checked) => Promise<void>) => Promise<void>;
+  /** By field name or, within a list, by path. */
+  errors: Messages;
   dirty: boolean;
   busy: boolean;
   /** A failure that belongs to no field. */
-  problem: string | null;
+  problem: string | undefined;
+  change(part: Partial<Values>): void;
+  showErrors(errors: Messages): void;
+  /** The props of a field for a choice, a date or people. */
+  choice<Name extends keyof Values & string>(
+    name: Name,
+  ): { value: Values[Name]; error?: string; onChange(value: Values[Name]): void };
+  /** The props of a TextField. */
+  text<Name extends keyof Values & string>(
+    name: Name,
+  ): { value: Values[Name]; error?: string; onChangeText(text: Values[Name]): void };
+  /** Checks `input`, shows what is wrong beside its fields, and says whether `save` went through. */
+  submit<Checked>(
+    schema: ZodType<Checked>,
+    input: unknown,
+    save: (checked: Checked) => Promise<unknown>,
+    more?: Messages,
+  ): Promise<boolean>;
 }
 
-/** A form checked by the schema that the server uses. */
-export function useCheckedForm<Values extends object, Checked>(
-  schema: ZodType<Checked>,
+const fieldOf = (path: string): string => path.replace(/\..*/, '');
+
+/**
+ * A form checked by the schema that the server uses. A refusal stays on it, with what was typed.
+ * `hidden` names values that have no field to show an error beside.
+ */
+export function useCheckedForm<Values extends object>(
   initial: Values,
-): CheckedForm<Values, Checked> {
+  hidden: string[] = [],
+): CheckedForm<Values> {
   const [opened] = useState(initial);
   const [values, setValues] = useState(initial);
-  const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
-  const [problem, setProblem] = useState<string | null>(null);
+  const [errors, showErrors] = useState<Messages>({});
+  const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
+  const saving = useRef(false);
 
-  const showFailure = (error: unknown): void => {
-    const byField = fieldErrors(error);
-    setErrors(byField);
-    if (!Object.keys(byField).some((name) => name in values)) setProblem(errorWords(error));
-  };
+  function change(part: Partial<Values>): void {
+    setValues((before) => ({ ...before, ...part }));
+    showErrors((before) =>
+      Object.fromEntries(Object.entries(before).filter(([path]) => !(fieldOf(path) in part))),
+    );
+    setProblem(undefined);
+  }
+
+  const choice: CheckedForm<Values>['choice'] = (name) => ({
+    value: values[name],
+    error: errors[name],
+    onChange: (value) => {
+      const part: Partial<Values> = {};
+      part[name] = value;
+      change(part);
+    },
+  });
+
+  function refuse(found: Messages, otherwise?: string): false {
+    const messages = Object.entries(found).filter(([, message]) => message);
+    const beside = messages
+      .map(([path, message]) => [fieldOf(path), message] as const)
+      .filter(([name]) => name in values && !hidden.includes(name));
+    showErrors(Object.fromEntries(beside));
+    setProblem(beside.length > 0 ? undefined : (otherwise ?? messages[0]?.[1]));
+    return false;
+  }
 
   return {
     values,
     errors,
-    problem,
     busy,
+    problem,
     dirty: !sameValue(values, opened),
-    set: (name) => (value) => {
-      setValues((before) => ({ ...before, [name]: value }));
-      setErrors((before) => ({ ...before, [name]: undefined }));
+    change,
+    showErrors,
+    choice,
+    text(name) {
+      const { onChange, ...field } = choice(name);
+      return { ...field, onChangeText: onChange };
     },
-    async submit(send) {
-      if (busy) return;
-      const checked = schema.safeParse(values);
-      const issues = checked.error?.issues.map(({ path, message }) => ({ path: path.slice(0, 1), message }));
-      setErrors(messagesByField(issues ?? []));
-      setProblem(null);
-      if (!checked.success) return;
+    async submit(schema, input, save, more = {}) {
+      if (saving.current) return false;
+      const checked = schema.safeParse(input);
+      const extra = Object.entries(more).filter(([, message]) => message);
+      refuse({ ...messagesByField(checked.error?.issues ?? []), ...Object.fromEntries(extra) });
+      if (!checked.success || extra.length > 0) return false;
+      saving.current = true;
       setBusy(true);
-      await send(checked.data).catch(showFailure);
-      setBusy(false);
+      try {
+        await save(checked.data);
+        return true;
+      } catch (error) {
+        if (error instanceof FieldError) return refuse({ [error.field]: error.message });
+        return refuse(fieldErrors(error), errorWords(error));
+      } finally {
+        saving.current = false;
+        setBusy(false);
+      }
     },
   };
 }

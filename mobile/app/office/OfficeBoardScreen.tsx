@@ -11,9 +11,5 @@ export default function OfficeBoardScreen({
   const { weekendId, ...link } = route.params;
   const { office } = useOfficePlan(weekendId);
   if (office) return <WeekendBoard key={weekendId} office={office} link={link} />;
-  return (
-    <PlanFrame weekendId={weekendId} width="desk" title="Weekend board">
-      {() => null}
-    </PlanFrame>
-  );
+  return <PlanFrame weekendId={weekendId} width="desk" title="Weekend board" />;
 }

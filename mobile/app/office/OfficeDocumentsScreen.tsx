@@ -1,79 +1,34 @@
-import type { TravelDocument } from '@crew-travel/contract/documents';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, EmptyState, IconButton } from '@/components/core';
-import { DocumentForm } from '@/components/documents/DocumentForm';
-import { DocumentRow } from '@/components/documents/DocumentRow';
-import { DocumentSheet } from '@/components/documents/DocumentSheet';
-import { CappedRows } from '@/components/forms/CappedRows';
-import { ReadState } from '@/components/forms/ReadState';
+import { DESK_FRAME } from '@/components/desk/deskFrame';
+import { MainAction } from '@/components/desk/MainAction';
+import { ReadGate } from '@/components/forms/ReadGate';
 import { PlanFrame } from '@/components/office/PlanFrame';
-import { useDocumentDesk } from '@/hooks/api/useDocumentDesk';
-import { useOfficeRead } from '@/hooks/api/useOfficeRead';
-import { useTeamNames } from '@/hooks/api/useTeamNames';
-import { documentPaths } from '@/lib/api/paths/papers';
-import { confirmThen } from '@/lib/feedback/confirmThen';
-import { DOCUMENT_CATEGORIES } from '@/lib/papers/words';
+import { DocumentForm } from '@/components/review/DocumentForm';
+import { DocumentTable } from '@/components/review/DocumentTable';
+import { useWeekendDocuments } from '@/hooks/api/useDocumentDesk';
 
 export default function OfficeDocumentsScreen({
   route,
 }: StaticScreenProps<{ weekendId: string }>): ReactElement {
   const { weekendId } = route.params;
-  const read = useOfficeRead<TravelDocument[]>(documentPaths.all(weekendId));
-  const desk = useDocumentDesk(weekendId);
-  const { nameOf } = useTeamNames();
-  const [opened, setOpened] = useState<TravelDocument | 'new'>();
-  const byPerson = [...(read.data ?? [])].sort((one, other) =>
-    nameOf(one.userId).localeCompare(nameOf(other.userId)),
-  );
-  const close = () => setOpened(undefined);
-
-  const remove = ({ id, title, userId }: TravelDocument) =>
-    confirmThen(
-      {
-        title: `Remove ${title}?`,
-        message: `It goes from the phone of ${nameOf(userId)} too.`,
-        confirmLabel: 'Remove',
-      },
-      () => desk.remove(id),
-    );
-
+  const read = useWeekendDocuments(weekendId);
+  const [adding, setAdding] = useState(false);
   return (
     <PlanFrame
+      {...DESK_FRAME}
       weekendId={weekendId}
       title="Travel documents"
-      footer={<ActionButton label="New document" onPress={() => setOpened('new')} />}
+      actions={<MainAction icon="add" label="New document" onPress={() => setAdding(true)} />}
     >
-      {({ plan }) => (
+      {(office) => (
         <>
-          <ReadState reads={[read]} />
-          {read.data?.length === 0 && (
-            <EmptyState
-              icon="ticket"
-              title="No documents yet."
-              message="Upload boarding passes, bookings and confirmations. Each person sees only their own."
-            />
+          <ReadGate read={read}>
+            {(documents) => <DocumentTable office={office} documents={documents} />}
+          </ReadGate>
+          {adding && (
+            <DocumentForm weekendId={weekendId} items={office.live.items} onClose={() => setAdding(false)} />
           )}
-          <CappedRows
-            rows={byPerson}
-            draw={(document) => (
-              <DocumentRow
-                key={document.id}
-                document={document}
-                detail={`${nameOf(document.userId)} · ${DOCUMENT_CATEGORIES[document.category].label}`}
-                onPress={() => setOpened(document)}
-                actions={
-                  <IconButton
-                    icon="trash"
-                    label={`Remove ${document.title} of ${nameOf(document.userId)}`}
-                    onPress={() => void remove(document)}
-                  />
-                }
-              />
-            )}
-          />
-          {opened === 'new' && <DocumentForm weekendId={weekendId} items={plan.items} onClose={close} />}
-          {opened && opened !== 'new' && <DocumentSheet document={opened} onClose={close} />}
         </>
       )}
     </PlanFrame>

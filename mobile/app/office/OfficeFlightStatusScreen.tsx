@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
+import { FlightFindings } from '@/components/flightStatus/FlightFindings';
+import { FlightSummary } from '@/components/flightStatus/FlightSummary';
 import { StatusEditor } from '@/components/flightStatus/StatusEditor';
 import { PlanFrame } from '@/components/office/PlanFrame';
 
@@ -10,10 +12,20 @@ export default function OfficeFlightStatusScreen({
   const { weekendId, itemId } = route.params;
   return (
     <PlanFrame weekendId={weekendId} title="Flight status">
-      {({ live, flightStatusByItem }) => {
+      {(office) => {
+        const { live, flightStatusByItem } = office;
         const item = live.items.find(({ id, type }) => id === itemId && type === 'flight');
         return item ? (
-          <StatusEditor key={itemId} weekendId={weekendId} item={item} status={flightStatusByItem[itemId]} />
+          <>
+            <FlightSummary item={item} status={flightStatusByItem[itemId]} />
+            <FlightFindings office={office} itemId={itemId} />
+            <StatusEditor
+              key={itemId}
+              weekendId={weekendId}
+              item={item}
+              status={flightStatusByItem[itemId]}
+            />
+          </>
         ) : (
           <EmptyState
             icon="airplane"

@@ -10,7 +10,7 @@ export default function OfficeHistoryScreen({
 }: StaticScreenProps<{ weekendId: string }>): ReactElement {
   const [opened, setOpened] = useState<HistoryEntry | null>(null);
   return (
-    <PlanFrame weekendId={route.params.weekendId} title="Plan history">
+    <PlanFrame weekendId={route.params.weekendId} title="Plan history" width="desk">
       {(office) => (
         <>
           <HistoryPage office={office} onOpen={setOpened} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, IconButton, ScreenFrame } from '@/components/core';
+import { ScreenFrame } from '@/components/core';
+import { MainAction } from '@/components/desk/MainAction';
 import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
 import { OfficeWeekends } from '@/components/officeHome/OfficeWeekends';
 import { ServiceNotices } from '@/components/officeHome/ServiceNotices';
@@ -14,18 +15,16 @@ export default function OfficeHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const wide = useIsWide();
   const { team } = useAccount();
-  const create = {
-    label: 'New weekend',
-    icon: 'add',
-    onPress: () => navigation.navigate('OfficeNewWeekend'),
-  } as const;
+
   return (
     <ScreenFrame
       width="desk"
       label={team.name}
       title="Travel office"
       banner={<OfflineEditsNotice />}
-      actions={wide ? <ActionButton compact {...create} /> : <IconButton kind="ink" {...create} />}
+      actions={
+        <MainAction icon="add" label="New weekend" onPress={() => navigation.navigate('OfficeNewWeekend')} />
+      }
     >
       {wide ? (
         <View style={styles.desk}>

@@ -1,25 +1,28 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { WeekendFormFields } from '@/components/officeHome/WeekendFormFields';
-import { useCreateWeekend } from '@/hooks/api/useOfficeWeekends';
+import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
 import { useWeekendForm } from '@/hooks/board/useWeekendForm';
 import { errorWords } from '@/lib/api/errors';
 
 export default function OfficeNewWeekendScreen(): ReactElement {
   const navigation = useNavigation();
   const { form, errors, onChange, read, release } = useWeekendForm();
-  const create = useCreateWeekend();
+  const { create, busy } = useWeekendWrites();
+  const [problem, setProblem] = useState<string>();
 
   const save = (): void => {
     const { fields } = read();
-    if (!fields || create.isPending) return;
-    create.mutate(fields, {
-      onSuccess: ({ id }) => {
+    if (!fields || busy) return;
+    setProblem(undefined);
+    create(fields).then(
+      ({ id }) => {
         release();
         navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
       },
-    });
+      (error: unknown) => setProblem(errorWords(error)),
+    );
   };
 
   return (
@@ -28,8 +31,8 @@ export default function OfficeNewWeekendScreen(): ReactElement {
       title="Where to next?"
       footer={
         <>
-          {create.error && <Notice tone="red" message={errorWords(create.error)} />}
-          <ActionButton label="Create weekend" busy={create.isPending} onPress={save} />
+          {problem && <Notice tone="red" message={problem} />}
+          <ActionButton label="Create weekend" busy={busy} onPress={save} />
         </>
       }
     >

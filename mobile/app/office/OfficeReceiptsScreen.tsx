@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DESK_FRAME } from '@/components/desk/deskFrame';
+import { ReadGate } from '@/components/forms/ReadGate';
 import { PlanFrame } from '@/components/office/PlanFrame';
 import { HolderList } from '@/components/readiness/HolderList';
-import { ReadGate } from '@/components/readiness/ReadGate';
 import { usePlanHolders } from '@/hooks/api/usePlanHolders';
 
 export default function OfficeReceiptsScreen({
@@ -11,9 +12,9 @@ export default function OfficeReceiptsScreen({
   const { weekendId } = route.params;
   const read = usePlanHolders(weekendId);
   return (
-    <PlanFrame weekendId={weekendId} title="Who has the plan" width="desk" scroll={false} padded={false}>
-      {() => (
-        <ReadGate read={read}>{(holders) => <HolderList weekendId={weekendId} holders={holders} />}</ReadGate>
+    <PlanFrame {...DESK_FRAME} weekendId={weekendId} title="Who has the plan">
+      {(office) => (
+        <ReadGate read={read}>{(holders) => <HolderList office={office} holders={holders} />}</ReadGate>
       )}
     </PlanFrame>
   );

@@ -1,22 +1,19 @@
-import type { Person } from '@crew-travel/contract/people';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, ErrorState, LoadingState, ScreenFrame } from '@/components/core';
+import { ActionButton, ScreenFrame } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
 import { MarkManySheet } from '@/components/sharing/MarkManySheet';
 import { MarksSheet } from '@/components/sharing/MarksSheet';
 import { SharingList } from '@/components/sharing/SharingList';
-import { useOfficeRead } from '@/hooks/api/useOfficeRead';
 import { useSharingMarks } from '@/hooks/api/useRooming';
-import { errorWords } from '@/lib/api/errors';
-import { boardPaths } from '@/lib/api/paths/board';
+import { usePeople } from '@/hooks/api/useTeam';
 
 export default function OfficeSharingScreen(): ReactElement {
-  const people = useOfficeRead<Person[]>(boardPaths.people);
+  const people = usePeople();
   const marks = useSharingMarks();
   const [userId, setUserId] = useState<string | null>(null);
   const [markingMany, setMarkingMany] = useState(false);
   const team = people.data && marks.data && { people: people.data, marks: marks.data };
-  const error = people.error ?? marks.error;
 
   return (
     <ScreenFrame
@@ -32,13 +29,8 @@ export default function OfficeSharingScreen(): ReactElement {
           {userId && <MarksSheet {...team} userId={userId} onClose={() => setUserId(null)} />}
           {markingMany && <MarkManySheet {...team} onClose={() => setMarkingMany(false)} />}
         </>
-      ) : error ? (
-        <ErrorState
-          message={errorWords(error)}
-          onRetry={() => Promise.all([people.refetch(), marks.refetch()])}
-        />
       ) : (
-        <LoadingState />
+        <ReadState reads={[people, marks]} />
       )}
     </ScreenFrame>
   );

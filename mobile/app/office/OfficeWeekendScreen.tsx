@@ -10,9 +10,5 @@ export default function OfficeWeekendScreen({
   const { weekendId } = route.params;
   const { office } = useOfficePlan(weekendId);
   if (office) return <WeekendEditor office={office} />;
-  return (
-    <PlanFrame weekendId={weekendId} title="Edit weekend">
-      {() => null}
-    </PlanFrame>
-  );
+  return <PlanFrame weekendId={weekendId} title="Edit weekend" />;
 }

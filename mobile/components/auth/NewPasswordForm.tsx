@@ -1,7 +1,7 @@
 import { linkPasswordSchema, MIN_PASSWORD_LENGTH, type LinkHolder } from '@crew-travel/contract/accounts';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { ActionButton, AppText, ListRow, Initials, Notice, RowGroup } from '@/components/core';
+import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useHomeWhen } from '@/hooks/useHomeWhen';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -31,7 +31,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
       <RowGroup>
         <ListRow leading={<Initials name={name} />} title={name} detail={holder.email ?? undefined}>
           <AppText variant="note" tone="quiet">
-            {holder.teamName} · {serverName(server)}
+            {presetServer.isFixed ? holder.teamName : `${holder.teamName} · ${serverName(server)}`}
           </AppText>
         </ListRow>
       </RowGroup>

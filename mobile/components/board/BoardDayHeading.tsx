@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, IconButton } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
+import { dotted } from '@/lib/itinerary/itemWords';
 import { counted } from '@/lib/office/counted';
 import { space, usePalette } from '@/theme';
 
@@ -19,7 +20,11 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
   const palette = usePalette();
   const ids = items.map(({ id }) => id);
   const chosen = ids.filter((id) => selection?.has(id)).length;
-  const offsets = [...new Set(items.map(({ start }) => offsetLabel(start.at, start.zone)))];
+  // Items with one difference between their clock and UTC share a label, which is slow to work out.
+  const starts = new Map(
+    items.map(({ start }) => [Date.parse(`${start.wall}Z`) - Date.parse(start.at), start]),
+  );
+  const offsets = [...new Set([...starts.values()].map(({ at, zone }) => offsetLabel(at, zone)))];
   return (
     <View
       style={[
@@ -32,7 +37,8 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
         <Checkbox
           hideLabel
           label={`Select all on ${dateInWords(day)}`}
-          checked={chosen === ids.length || (chosen > 0 && 'mixed')}
+          disabled={ids.length === 0}
+          checked={chosen > 0 && (chosen === ids.length || 'mixed')}
           onChange={(on) => actions.select(ids, on)}
         />
       )}
@@ -40,7 +46,7 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
         {dateInWords(day)}
       </AppText>
       <AppText variant="monoNote" tone="quiet" style={styles.facts}>
-        {counted(items.length, 'item')} · {offsets.join(', ')}
+        {dotted(counted(items.length, 'item'), offsets.join(', '))}
       </AppText>
       <IconButton
         kind="bare"

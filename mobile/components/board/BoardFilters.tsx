@@ -1,4 +1,3 @@
-import { partyOf } from '@crew-travel/contract/planRecords';
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, FieldShell, SearchField, Sheet } from '@/components/core';
 import { PeopleField } from '@/components/office/PeopleField';
@@ -31,7 +30,7 @@ export function BoardFilters({ office, state: { view, filter }, actions }: Props
       <PeopleField
         label="Person or group"
         people={office.people}
-        partyIds={partyOf(office.plan)}
+        partyIds={office.partyIds}
         value={filter.personIds}
         onChange={(personIds) => actions.filterBy({ personIds })}
       />

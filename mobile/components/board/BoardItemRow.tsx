@@ -13,7 +13,7 @@ import {
 } from '@/lib/board/itemWords';
 import { measure, space, usePalette } from '@/theme';
 import { Audience } from './Audience';
-import { ItemMarks, type Marks } from './ItemMarks';
+import { isDisrupted, ItemMarks, type Marks } from './ItemMarks';
 
 interface Props extends Marks {
   item: PlanItem;
@@ -36,13 +36,15 @@ export const BoardItemRow = memo(function BoardItemRow({
   underCursor,
   actions,
   inDraft,
-  flightState,
+  flight,
 }: Props): ReactElement {
   const palette = usePalette();
   const [end, details] = [endInWords(item), detailsInWords(item)];
   const weekendClock = weekendClockInWords(item.start, weekendZone);
   const toggle = (): void => actions.select([item.id], !selected);
-  const marks = (inDraft || flightState) && <ItemMarks inDraft={inDraft} flightState={flightState} />;
+  const marks = (inDraft || isDisrupted(flight)) && (
+    <ItemMarks inDraft={inDraft} flight={flight} item={item} />
+  );
   const seenBy = <Audience count={item.assigneeIds.length} words={audience} />;
   const zones = (
     <AppText variant="monoNote" tone="quiet">

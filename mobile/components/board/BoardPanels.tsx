@@ -1,5 +1,3 @@
-import { partyOf } from '@crew-travel/contract/planRecords';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components/core';
 import { ItemEditor } from '@/components/itemEditor/ItemEditor';
@@ -32,10 +30,10 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
   const { panel } = state;
   if (!panel) return null;
 
-  const { plan, people } = office;
+  const { plan, people, partyIds } = office;
   const { apply, busy } = bulk;
   const onClose = (): void => actions.open(null);
-  const partyIds = partyOf(plan);
+
   const picker = { people, partyIds, busy, onClose };
   const leaveToView = (personId: string, withDraft: boolean): void => {
     onClose();
@@ -99,7 +97,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
           items={panel.items}
           busy={busy}
           onClose={onClose}
-          onRepeat={(days) => apply(() => repeating(panel.items, days, plan.items, randomUUID))}
+          onRepeat={(days, idFor) => apply(() => repeating(panel.items, days, plan.items, idFor))}
         />
       );
     case 'party':

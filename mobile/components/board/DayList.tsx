@@ -1,6 +1,9 @@
 import type { PlanItem } from '@crew-travel/contract/plan';
+import { sameValue } from '@crew-travel/contract/sameValue';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { DESK_LIST } from '@/components/desk/deskList';
+import { useDraftActions } from '@/hooks/api/useDraftActions';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { rowsByDay, type BoardRow } from '@/lib/board/boardRows';
@@ -8,13 +11,15 @@ import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { BoardDayHeading } from './BoardDayHeading';
 import { BoardItemRow } from './BoardItemRow';
+import { DeletedItemRow } from './DeletedItemRow';
 
 const NOTHING_SELECTED: ReadonlySet<string> = new Set();
-const PLACE_NOT_HELD = { disabled: true };
 
 interface Props {
   office: OfficeView;
   items: PlanItem[];
+  /** Those of the items that the draft deletes. */
+  deleted: ReadonlySet<PlanItem>;
   selection: ReadonlySet<string> | null;
   cursorId: string | null;
   actions: BoardActions;
@@ -22,12 +27,22 @@ interface Props {
   empty: ReactElement;
 }
 
-export function DayList({ office, items, selection, cursorId, actions, header, empty }: Props): ReactElement {
+export function DayList({
+  office,
+  items,
+  deleted,
+  selection,
+  cursorId,
+  actions,
+  header,
+  empty,
+}: Props): ReactElement {
   const wide = useIsWide();
   const list = useRef<FlashListRef<BoardRow>>(null);
-  const rows = rowsByDay(items);
-  const describe = peopleDescriber(office.people);
-  const liveItems = new Map(office.live.items.map((item) => [item.id, item]));
+  const { restore, busy } = useDraftActions(office);
+  const rows = useMemo(() => rowsByDay(items), [items]);
+  const describe = useMemo(() => peopleDescriber(office.people, office.partyIds), [office]);
+  const liveItems = useMemo(() => new Map(office.live.items.map((item) => [item.id, item])), [office]);
   const weekendZone = office.plan.weekend.timezone;
 
   const bringIntoView = useEffectEvent((itemId: string | null) => {
@@ -44,13 +59,15 @@ export function DayList({ office, items, selection, cursorId, actions, header, e
       return (
         <BoardDayHeading
           day={row.day}
-          items={row.items}
+          items={row.items.filter((item) => !deleted.has(item))}
           selection={selection ?? (wide ? NOTHING_SELECTED : null)}
           actions={actions}
         />
       );
     }
     const { item } = row;
+    if (deleted.has(item))
+      return <DeletedItemRow item={item} wide={wide} busy={busy} onRestore={() => void restore(item.id)} />;
     const live = liveItems.get(item.id);
     return (
       <BoardItemRow
@@ -61,8 +78,8 @@ export function DayList({ office, items, selection, cursorId, actions, header, e
         selecting={selection !== null}
         selected={selection?.has(item.id) ?? false}
         underCursor={item.id === cursorId}
-        inDraft={live === item ? undefined : live ? 'edited' : 'new'}
-        flightState={office.flightStatusByItem[item.id]?.status}
+        inDraft={live ? (live === item || sameValue(live, item) ? undefined : 'edited') : 'new'}
+        flight={office.flightStatusByItem[item.id]}
         actions={actions}
       />
     );
@@ -70,15 +87,14 @@ export function DayList({ office, items, selection, cursorId, actions, header, e
 
   return (
     <FlashList
+      {...DESK_LIST}
       ref={list}
       testID="board-days"
       data={rows}
       renderItem={renderRow}
       keyExtractor={({ key }) => key}
-      getItemType={(row) => ('day' in row ? 'day' : 'item')}
+      getItemType={(row) => ('day' in row ? 'day' : deleted.has(row.item) ? 'deleted' : 'item')}
       stickyHeaderIndices={rows.flatMap((row, index) => ('day' in row ? index : []))}
-      maintainVisibleContentPosition={PLACE_NOT_HELD}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />

@@ -1,18 +1,25 @@
 import type { FlightStatus } from '@crew-travel/contract/flightStatus';
+import type { PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
 import { StatusChip } from '@/components/core';
+import { useNow } from '@/hooks/useNow';
+import { planBadge } from '@/lib/flightStatus/planBadge';
 
 export interface Marks {
   inDraft?: 'new' | 'edited';
-  flightState?: FlightStatus['status'];
+  flight?: FlightStatus;
 }
 
-export function ItemMarks({ inDraft, flightState }: Marks): ReactElement {
+export function isDisrupted(flight: FlightStatus | undefined): boolean {
+  return flight?.status === 'delayed' || flight?.status === 'cancelled';
+}
+
+export function ItemMarks({ inDraft, flight, item }: Marks & { item: PlanItem }): ReactElement {
+  const { label, tone } = planBadge(item, flight, useNow());
   return (
     <>
       {inDraft && <StatusChip tone="amber" label={inDraft === 'new' ? 'Draft: new' : 'Draft: edited'} />}
-      {flightState === 'delayed' && <StatusChip tone="amber" label="Delayed" />}
-      {flightState === 'cancelled' && <StatusChip tone="red" label="Cancelled" />}
+      {isDisrupted(flight) && <StatusChip label={label} tone={tone} />}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import type { PlanItem } from '@crew-travel/contract/plan';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Chip, Cluster } from '@/components/core';
+import { Chip, type IconName } from '@/components/core';
+import { ChipStrip } from '@/components/desk/ChipStrip';
 import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
 
 interface Props {
@@ -16,6 +18,8 @@ interface Props {
 /** What else the editor offers for an item that is already in the plan. */
 export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props): ReactElement {
   const navigation = useNavigation();
+  const wide = useIsWide();
+  const iconFor = (icon: IconName): IconName | undefined => (wide ? icon : undefined);
   const leaveFor = (next: () => void) => async () => (await mayLeave()) && next();
   const isLiveFlight = office.live.items.some(({ id, type }) => id === item.id && type === 'flight');
   const openStatus = (): void => {
@@ -23,15 +27,15 @@ export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props):
     navigation.navigate('OfficeFlightStatus', { weekendId: office.plan.weekend.id, itemId: item.id });
   };
   return (
-    <Cluster>
-      {isLiveFlight && <Chip icon="pulse" label="Flight status" onPress={leaveFor(openStatus)} />}
-      <Chip icon="copy" label="Duplicate" onPress={leaveFor(() => actions.duplicate(item))} />
+    <ChipStrip>
+      {isLiveFlight && <Chip icon={iconFor('pulse')} label="Flight status" onPress={leaveFor(openStatus)} />}
+      <Chip icon={iconFor('copy')} label="Duplicate" onPress={leaveFor(() => actions.duplicate(item))} />
       <Chip
-        icon="repeat"
+        icon={iconFor('repeat')}
         label="Repeat"
         onPress={leaveFor(() => actions.open({ kind: 'repeat', items: [item] }))}
       />
-      <Chip icon="trash" label="Delete" onPress={onDelete} />
-    </Cluster>
+      <Chip icon={iconFor('trash')} label="Delete" onPress={onDelete} />
+    </ChipStrip>
   );
 }

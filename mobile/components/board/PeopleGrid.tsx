@@ -3,12 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, IconButton, Tappable } from '@/components/core';
+import { DESK_LIST } from '@/components/desk/deskList';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { daysOf } from '@/lib/board/boardDays';
 import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
-import { measure, space, usePalette } from '@/theme';
+import { measure, space, usePalette, useTextScale } from '@/theme';
 import { GridCell } from './GridCell';
 
 const COLUMNS = { desk: { name: 230, day: 130 }, phone: { name: 132, day: 58 } };
@@ -24,7 +25,8 @@ interface Props {
 export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [offset, setOffset] = useState(0);
   const column = COLUMNS[wide ? 'desk' : 'phone'];
   const allDays = filter.day ? [filter.day] : daysOf(office.plan);
@@ -103,11 +105,11 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
         ))}
       </View>
       <FlashList
+        {...DESK_LIST}
         testID="board-people"
         data={gridRows(office.plan, office.people, filter)}
         renderItem={renderRow}
         keyExtractor={({ person }) => person.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={empty}
       />
     </>

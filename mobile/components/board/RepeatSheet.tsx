@@ -2,6 +2,7 @@ import type { Plan, PlanItem } from '@crew-travel/contract/plan';
 import { dateInWords } from '@crew-travel/contract/time';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, FieldShell, Sheet } from '@/components/core';
+import { useStableIds } from '@/hooks/useStableIds';
 import { dayOf, daysOf } from '@/lib/board/boardDays';
 import { itemsInWords } from '@/lib/board/bulkEdits';
 import { counted } from '@/lib/office/counted';
@@ -13,12 +14,13 @@ interface Props {
   plan: Plan;
   items: PlanItem[];
   busy: boolean;
-  onRepeat: (days: string[]) => void;
+  onRepeat: (days: string[], idFor: (copy: string) => string) => void;
   onClose: () => void;
 }
 
 export function RepeatSheet({ plan, items, busy, onRepeat, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState<string[]>([]);
+  const idFor = useStableIds();
   const days = daysOf(plan, DAYS_AROUND).filter((day) => items.some((item) => dayOf(item) !== day));
   return (
     <Sheet
@@ -31,7 +33,7 @@ export function RepeatSheet({ plan, items, busy, onRepeat, onClose }: Props): Re
           label={chosen.length ? `Repeat on ${counted(chosen.length, 'day')}` : 'Choose the days'}
           disabled={chosen.length === 0}
           busy={busy}
-          onPress={() => onRepeat(chosen)}
+          onPress={() => onRepeat(chosen, idFor)}
         />
       }
     >

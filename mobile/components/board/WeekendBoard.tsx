@@ -1,12 +1,14 @@
 import { dateInWords } from '@crew-travel/contract/time';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { DESK_FRAME } from '@/components/desk/deskFrame';
 import { PlanFrame } from '@/components/office/PlanFrame';
 import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { useBoardLink, type BoardLink } from '@/hooks/board/useBoardLink';
 import { useBoardState } from '@/hooks/board/useBoardState';
 import { useBulkEdits } from '@/hooks/board/useBulkEdits';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSettled } from '@/hooks/useSettled';
 import { dayOf } from '@/lib/board/boardDays';
 import { itemsShown } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -28,8 +30,19 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
   const bulk = useBulkEdits(office, actions);
   const search = useRef<TextInput>(null);
   const { selection, cursorId } = state;
-  const filter = useDeferredValue(state.filter);
-  const shown = itemsShown(items, office.people, filter);
+  const typed = useSettled(state.filter.search);
+  const { types, day, personIds, gapsOnly } = state.filter;
+  const filter = useMemo(
+    () => ({ types, day, personIds, gapsOnly, search: typed }),
+    [types, day, personIds, gapsOnly, typed],
+  );
+  const { people, deletedItems } = office;
+  const listed = useMemo(
+    () => itemsShown([...items, ...deletedItems], people, filter),
+    [items, deletedItems, people, filter],
+  );
+  const deleted = useMemo(() => new Set(deletedItems), [deletedItems]);
+  const shown = listed.filter((item) => !deleted.has(item));
   // An edit reaches only what can be seen, never an item that a filter has since hidden.
   const selected = shown.filter(({ id }) => selection?.has(id));
 
@@ -43,7 +56,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
   const leaveSearch = (): void => {
     // The field's own blur comes a moment later, too late for a quick shortcut.
     search.current?.blur();
-    actions.moveCursor(shown[0]?.id ?? null);
+    actions.moveCursor(itemsShown(items, people, state.filter)[0]?.id ?? null);
   };
   useBoardLink(link, items, actions);
   useBoardKeys({
@@ -63,9 +76,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
   return (
     <PlanFrame
       weekendId={weekend.id}
-      width="desk"
-      scroll={false}
-      padded={false}
+      {...DESK_FRAME}
       title={weekend.name}
       label={wide ? ['Board', weekend.venue, dates, weekend.timezone].filter(Boolean).join(' · ') : 'Board'}
       actions={<BoardButtons office={office} actions={actions} onAddItem={addItem} />}
@@ -94,7 +105,8 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
             {state.view === 'days' ? (
               <DayList
                 office={office}
-                items={shown}
+                items={listed}
+                deleted={deleted}
                 selection={selection}
                 cursorId={cursorId}
                 actions={actions}

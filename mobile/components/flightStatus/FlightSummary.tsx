@@ -4,7 +4,7 @@ import type { PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
 import { AppText, Card, Cluster, Divider, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/useNow';
-import { flightBadge } from '@/lib/itinerary/flightBadge';
+import { planBadge } from '@/lib/flightStatus/planBadge';
 import { dotted, routeText } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
@@ -15,14 +15,12 @@ interface Props {
 
 /** The flight, and the badge that those aboard see now. */
 export function FlightSummary({ item, status }: Props): ReactElement {
-  const entry = entryOf(item);
-  const others = { weekendId: '', assigneeIds: [], companions: [], version: 0, updatedAt: '' };
-  const badge = flightBadge({ ...entry, ...others, flightStatus: status ?? null }, useNow());
+  const badge = planBadge(item, status, useNow());
   const origin = status?.setByOffice ? 'Set by the office' : 'From the flight source';
   return (
     <Card>
       <AppText variant="label">
-        {dotted(item.flightIata, routeText(entry), `${item.assigneeIds.length} aboard`)}
+        {dotted(item.flightIata, routeText(entryOf(item)), `${item.assigneeIds.length} aboard`)}
       </AppText>
       <AppText variant="card">{item.title}</AppText>
       <AppText variant="monoNote" tone="quiet">

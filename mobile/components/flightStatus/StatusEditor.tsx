@@ -1,13 +1,13 @@
 import type { FlightStatus } from '@crew-travel/contract/flightStatus';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan';
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, ChoiceField, Notice, TextField, TimeField } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { ActionButton, AppText, ChoiceField, Cluster, Notice, TextField, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/FieldPair';
 import { useStatusForm } from '@/hooks/alerts/useStatusForm';
 import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
 import { instantAtClock } from '@/lib/flightStatus/statusForm';
 import { instantText } from '@/lib/time/formats';
-import { FlightSummary } from './FlightSummary';
 
 const STATES = [
   { value: 'scheduled', label: 'Scheduled' },
@@ -43,7 +43,6 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
 
   return (
     <>
-      <FlightSummary item={item} status={status} />
       <ChoiceField
         label="Status"
         options={STATES}
@@ -82,15 +81,19 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
         {hasSource ? ' It outranks the flight source until you clear it.' : ''}
       </AppText>
       {failure ? <Notice tone="red" message={failure} /> : null}
-      <ActionButton label="Save status" busy={busy} onPress={save} />
-      {status?.setByOffice && (
-        <ActionButton
-          kind="secondary"
-          label={hasSource ? 'Clear and follow the source' : 'Clear status'}
-          disabled={busy}
-          onPress={clear}
-        />
-      )}
+      <Cluster>
+        <ActionButton label="Save status" busy={busy} style={styles.main} onPress={save} />
+        {status?.setByOffice && (
+          <ActionButton
+            kind="secondary"
+            label={hasSource ? 'Clear and follow the source' : 'Clear status'}
+            disabled={busy}
+            onPress={clear}
+          />
+        )}
+      </Cluster>
     </>
   );
 }
+
+const styles = StyleSheet.create({ main: { flexGrow: 1 } });

@@ -1,21 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, Notice, Sheet } from '@/components/core';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 
 interface Props {
   title: string;
   label?: string;
-  form: { dirty: boolean; busy: boolean; problem: string | undefined };
+  form: Pick<CheckedForm<unknown>, 'dirty' | 'busy' | 'problem' | 'errors'>;
   submitLabel: string;
   /** The sheet closes when it gives true. */
   onSubmit: () => Promise<boolean>;
   onClose: () => void;
   small?: boolean;
+  /** Another way to finish, under the main button. */
+  otherAction?: ReactNode;
   children: ReactNode;
 }
 
-export function FormSheet({ form, submitLabel, onSubmit, onClose, ...sheet }: Props): ReactElement {
+export function FormSheet({
+  form,
+  submitLabel,
+  onSubmit,
+  onClose,
+  otherAction,
+  ...sheet
+}: Props): ReactElement {
   const { mayDiscard } = useUnsavedGuard(form.dirty);
+  const problem = Object.keys(form.errors).length > 0 ? 'Check the marked fields.' : form.problem;
   return (
     <Sheet
       {...sheet}
@@ -23,12 +34,13 @@ export function FormSheet({ form, submitLabel, onSubmit, onClose, ...sheet }: Pr
       onClose={async () => (await mayDiscard()) && onClose()}
       footer={
         <>
-          {form.problem && <Notice tone="red" message={form.problem} />}
+          {problem && <Notice tone="red" message={problem} />}
           <ActionButton
             label={submitLabel}
             busy={form.busy}
             onPress={async () => (await onSubmit()) && onClose()}
           />
+          {otherAction}
         </>
       }
     />

@@ -4,7 +4,11 @@ import type { Read } from '@/hooks/api/useRead';
 import { errorWords } from '@/lib/api/errors';
 
 /** Stands in for reads that have nothing to show yet. */
-export function ReadState({ reads }: { reads: Read<unknown>[] }): ReactElement | null {
+export function ReadState({
+  reads,
+}: {
+  reads: Pick<Read<unknown>, 'data' | 'error' | 'refetch'>[];
+}): ReactElement | null {
   const missing = reads.filter(({ data }) => data === undefined);
   if (missing.length === 0) return null;
   const error = missing.find((read) => read.error)?.error;

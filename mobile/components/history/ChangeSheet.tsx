@@ -2,19 +2,10 @@ import type { HistoryEntry, Operation } from '@crew-travel/contract/planChanges'
 import { instantInWords } from '@crew-travel/contract/time';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import {
-  ActionButton,
-  AppText,
-  Cluster,
-  Divider,
-  ErrorState,
-  LoadingState,
-  Sheet,
-  StatusChip,
-} from '@/components/core';
+import { ActionButton, AppText, Cluster, Divider, Sheet, StatusChip } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { usePlanAction } from '@/hooks/api/usePlanAction';
 import { usePlanChange } from '@/hooks/api/usePlanHistory';
-import { errorWords } from '@/lib/api/errors';
 import type { OfficeView } from '@/lib/office/officeView';
 import { operationDescriber } from '@/lib/office/operationWords';
 import { space } from '@/theme';
@@ -29,7 +20,8 @@ interface Props {
 
 /** One change, field by field, with the way to undo it. */
 export function ChangeSheet({ office: { live, nameOf }, entry, onClose }: Props): ReactElement {
-  const { data: change, error, refetch } = usePlanChange(live.weekend.id, entry.id);
+  const read = usePlanChange(live.weekend.id, entry.id);
+  const change = read.data;
   const { undo, busy } = usePlanAction(live.weekend.id);
   const describe = operationDescriber(live, nameOf);
   const { undone } = change ?? entry;
@@ -90,10 +82,8 @@ export function ChangeSheet({ office: { live, nameOf }, entry, onClose }: Props)
           renderItem={renderOperation}
           ItemSeparatorComponent={Divider}
         />
-      ) : error ? (
-        <ErrorState message={errorWords(error)} onRetry={refetch} />
       ) : (
-        <LoadingState />
+        <ReadState reads={[read]} />
       )}
     </Sheet>
   );

@@ -1,18 +1,11 @@
 import type { HistoryEntry } from '@crew-travel/contract/planChanges';
 import { instantInWords } from '@crew-travel/contract/time';
-import { useState, type ReactElement } from 'react';
-import {
-  ActionButton,
-  EmptyState,
-  ErrorState,
-  Initials,
-  ListRow,
-  LoadingState,
-  RowGroup,
-  StatusChip,
-} from '@/components/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActionButton, EmptyState, ListRow, RowGroup, StatusChip } from '@/components/core';
+import { DeskRow, type Column } from '@/components/desk/DeskRow';
+import { useFitsColumns } from '@/components/desk/useFitsColumns';
+import { ReadState } from '@/components/forms/ReadState';
 import { HISTORY_PAGE, usePlanHistory } from '@/hooks/api/usePlanHistory';
-import { errorWords } from '@/lib/api/errors';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 
@@ -22,13 +15,19 @@ interface Props {
   onOpen: (entry: HistoryEntry) => void;
 }
 
+const reach = ({ affectedCount }: HistoryEntry): string =>
+  `${affectedCount > 0 ? countedPeople(affectedCount) : 'nobody'} affected`;
+
+const undoneChip = ({ undone }: HistoryEntry): ReactNode => undone && <StatusChip label="Undone" />;
+
 /** A page of the history, which goes on into the next when asked. */
 export function HistoryPage({ office, before, onOpen }: Props): ReactElement | null {
   const { id, timezone } = office.live.weekend;
-  const { data: entries, error, refetch } = usePlanHistory(id, before);
+  const wide = useFitsColumns();
+  const read = usePlanHistory(id, before);
+  const entries = read.data;
   const [continued, setContinued] = useState(false);
-  if (!entries)
-    return error ? <ErrorState message={errorWords(error)} onRetry={refetch} /> : <LoadingState />;
+  if (!entries) return <ReadState reads={[read]} />;
 
   const last = entries.at(-1);
   if (!last) {
@@ -40,19 +39,32 @@ export function HistoryPage({ office, before, onOpen }: Props): ReactElement | n
       />
     );
   }
+  const author = ({ authorId }: HistoryEntry): string => office.nameOf(authorId);
+  const when = ({ createdAt }: HistoryEntry): string => instantInWords(createdAt, timezone);
+  const columns: Column<HistoryEntry>[] = [
+    { title: 'When', look: 'code', width: 200, cell: when },
+    { title: 'What', look: 'name', flex: 3, cell: ({ summary }) => summary },
+    { title: 'Who', cell: author },
+    { title: 'Affected', look: 'quiet', width: 140, cell: reach },
+    { title: 'Undone', width: 70, cell: undoneChip },
+  ];
+
   return (
     <>
       <RowGroup>
-        {entries.map((entry) => (
-          <ListRow
-            key={entry.id}
-            leading={<Initials name={office.nameOf(entry.authorId)} />}
-            title={entry.summary}
-            detail={`${office.nameOf(entry.authorId)} · ${instantInWords(entry.createdAt, timezone)} · ${entry.affectedCount > 0 ? countedPeople(entry.affectedCount) : 'nobody'} affected`}
-            trailing={entry.undone && <StatusChip label="Undone" />}
-            onPress={() => onOpen(entry)}
-          />
-        ))}
+        {entries.map((entry) =>
+          wide ? (
+            <DeskRow key={entry.id} row={entry} columns={columns} onPress={() => onOpen(entry)} />
+          ) : (
+            <ListRow
+              key={entry.id}
+              title={entry.summary}
+              detail={`${author(entry)} · ${reach(entry)}\n${when(entry)}`}
+              trailing={undoneChip(entry)}
+              onPress={() => onOpen(entry)}
+            />
+          ),
+        )}
       </RowGroup>
       {entries.length === HISTORY_PAGE &&
         (continued ? (

@@ -73,8 +73,8 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
       footer={footer}
       onClose={async () => (await mayDiscard()) && onClose()}
     >
-      <ItemFormFields state={state} office={office} onSubmit={() => save()} />
       {tools?.(mayDiscard)}
+      <ItemFormFields state={state} office={office} onSubmit={() => save()} />
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { partyOf } from '@crew-travel/contract/planRecords';
 import type { ReactElement } from 'react';
 import { ChoiceField, Divider, TextField, type TextFieldProps } from '@/components/core';
 import { FieldPair } from '@/components/office/FieldPair';
@@ -75,7 +74,7 @@ export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement
       <PeopleField
         label="Who sees it"
         people={office.people}
-        partyIds={partyOf(office.plan)}
+        partyIds={office.partyIds}
         value={form.assigneeIds}
         error={errors.assigneeIds}
         hint={

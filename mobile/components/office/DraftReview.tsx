@@ -1,5 +1,5 @@
 import { changesByPerson } from '@crew-travel/contract/entryChanges';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   ActionButton,
@@ -29,7 +29,10 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
   const { publish, discard, dropStep, settle, busy } = useDraftActions(office);
   const [view, setView] = useState<'people' | 'edits'>('people');
   const [postToChat, setPostToChat] = useState(false);
-  const affected = [...changesByPerson(live, plan)].sort(([a], [b]) => nameOf(a).localeCompare(nameOf(b)));
+  const affected = useMemo(
+    () => [...changesByPerson(live, plan)].sort(([a], [b]) => nameOf(a).localeCompare(nameOf(b))),
+    [live, plan, nameOf],
+  );
 
   const footer = (
     <>

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 
 const LEAST_WIDTH = 360;
 
@@ -12,7 +12,8 @@ interface Props {
 
 /** Two fields side by side, or one over the other on a small phone or with large text. */
 export function FieldPair({ children, ratio = 1 }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const stacked = width / fontScale < LEAST_WIDTH;
   return (
     <View style={[styles.pair, !stacked && styles.row]}>

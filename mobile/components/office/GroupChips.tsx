@@ -30,7 +30,7 @@ export function GroupChips({ people, partyIds, chosen, onChoose }: Props): React
           ids.length > 0 && (
             <Chip
               key={index}
-              label={`${name} ${count > 0 && !whole ? `${count}/` : ''}${ids.length}`}
+              label={`${name} · ${count > 0 && !whole ? `${count}/` : ''}${ids.length}`}
               selected={whole}
               onPress={() => onChoose(ids, !whole)}
             />

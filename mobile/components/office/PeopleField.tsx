@@ -23,7 +23,7 @@ export function PeopleField({ label, value, onChange, error, hint, ...picker }: 
       <PickerField
         label={label}
         icon={picker.single ? 'person' : 'people'}
-        shown={peopleDescriber(picker.people)(value)}
+        shown={peopleDescriber(picker.people, picker.partyIds)(value)}
         placeholder={picker.single ? 'Choose a person' : 'Choose people'}
         error={error}
         hint={hint}

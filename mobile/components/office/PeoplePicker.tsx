@@ -99,7 +99,7 @@ export function PeoplePicker({
             <AppText variant="note" tone="quiet" numberOfLines={2} aria-live="polite">
               {chosen.size === 0
                 ? 'Nobody chosen'
-                : `${chosen.size} chosen: ${peopleDescriber(people)([...chosen])}`}
+                : `${chosen.size} chosen: ${peopleDescriber(people, partyIds)([...chosen])}`}
             </AppText>
             <ActionButton label={doneLabel} busy={busy} onPress={() => onDone([...chosen])} />
           </>

@@ -1,14 +1,15 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { ErrorState, LoadingState, Notice, ScreenFrame } from '@/components/core';
+import { Notice, ScreenFrame } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
-import { ApiError, errorWords } from '@/lib/api/errors';
+import { ApiError } from '@/lib/api/errors';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DraftBar } from './DraftBar';
 import { OfflineEditsNotice } from './OfflineEditsNotice';
 
 interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'children' | 'banner'> {
   weekendId: string;
-  children: (office: OfficeView) => ReactNode;
+  children?: (office: OfficeView) => ReactNode;
 }
 
 const isServerFault = (error: Error | null): boolean => error instanceof ApiError && error.status >= 500;
@@ -41,13 +42,7 @@ export function PlanFrame({ weekendId, children, footer, ...frame }: Props): Rea
         )
       }
     >
-      {office ? (
-        children(office)
-      ) : error ? (
-        <ErrorState message={errorWords(error)} onRetry={refetch} />
-      ) : (
-        <LoadingState />
-      )}
+      {office ? children?.(office) : <ReadState reads={[{ data: office, error, refetch }]} />}
     </ScreenFrame>
   );
 }

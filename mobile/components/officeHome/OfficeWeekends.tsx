@@ -3,31 +3,23 @@ import type { ListedWeekend } from '@crew-travel/contract/weekends';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Card,
-  EmptyState,
-  ErrorState,
-  ListRow,
-  LoadingState,
-  RowGroup,
-  SectionHeading,
-  StatusChip,
-} from '@/components/core';
+import { AppText, Card, EmptyState, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { useOfficeWeekends } from '@/hooks/api/useOfficeWeekends';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
-import { errorWords } from '@/lib/api/errors';
 import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
 import { radius, space, usePalette } from '@/theme';
 
 export function OfficeWeekends(): ReactElement {
   const palette = usePalette();
   const navigation = useNavigation();
+  const wide = useIsWide();
   const now = toInstant(useNow());
-  const { data, error, refetch } = useOfficeWeekends();
-  if (!data) return error ? <ErrorState message={errorWords(error)} onRetry={refetch} /> : <LoadingState />;
+  const read = useOfficeWeekends();
+  if (!read.data) return <ReadState reads={[read]} />;
 
-  const weekends = data.filter(({ withdrawn }) => !withdrawn);
+  const weekends = read.data.filter(({ withdrawn }) => !withdrawn);
   if (weekends.length === 0) {
     return (
       <Card>
@@ -51,7 +43,9 @@ export function OfficeWeekends(): ReactElement {
       <ListRow
         key={id}
         title={name}
-        detail={[venue, `${format(startDate)} – ${format(endDate)}`].filter(Boolean).join(' · ')}
+        detail={[`${format(startDate)} – ${format(endDate)}`, venue]
+          .filter(Boolean)
+          .join(wide ? ' · ' : '\n')}
         leading={
           <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
             <AppText variant="label">{monthText(startDate)}</AppText>

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, Cluster, ListRow, RowGroup, SectionHeading } from '@/components/core';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
+import { useTeamClaims, useTeamPapers } from '@/hooks/api/useReviews';
+import { useDeletions } from '@/hooks/api/useTeam';
 import { useIsWide } from '@/hooks/useIsWide';
+import { radius, space } from '@/theme';
 
 const LINKS = [
   { route: 'OfficePeople', icon: 'people', title: 'People', detail: 'Invite, group and deactivate' },
@@ -10,7 +13,7 @@ const LINKS = [
     route: 'OfficePapers',
     icon: 'id-card',
     title: 'Papers',
-    detail: 'Request and review passports, visas and licences',
+    detail: 'Passports, visas and licences',
   },
   { route: 'OfficeExpenses', icon: 'receipt', title: 'Expenses', detail: 'Approve, reject and mark paid' },
   {
@@ -21,19 +24,33 @@ const LINKS = [
   },
 ] as const;
 
+/** The team's screens, each with how much waits for the office there. */
 export function TeamLinks(): ReactElement {
   const navigation = useNavigation();
-  if (useIsWide()) {
+  const wide = useIsWide();
+  const waiting = {
+    OfficePeople: 0,
+    OfficePapers: useTeamPapers().data?.filter(({ status }) => status === 'submitted').length,
+    OfficeExpenses: useTeamClaims('submitted').data?.length,
+    OfficeDeletions: useDeletions().data?.length,
+  };
+  const links = LINKS.map(({ route, ...link }) => ({
+    ...link,
+    count: waiting[route] ?? 0,
+    accessibilityLabel: waiting[route] ? `${link.title}, ${waiting[route]} waiting` : link.title,
+    onPress: () => navigation.navigate(route),
+  }));
+
+  if (wide) {
     return (
       <>
         <SectionHeading small title="The team" />
         <RowGroup>
-          {LINKS.map(({ route, ...row }) => (
+          {links.map(({ count, ...row }) => (
             <ListRow
-              key={route}
+              key={row.title}
               {...row}
-              accessibilityLabel={row.title}
-              onPress={() => navigation.navigate(route)}
+              trailing={count > 0 && <StatusChip tone="amber" label={`${count} waiting`} />}
             />
           ))}
         </RowGroup>
@@ -41,14 +58,32 @@ export function TeamLinks(): ReactElement {
     );
   }
   return (
-    <Cluster style={styles.chips}>
-      {LINKS.map(({ route, icon, title }) => (
-        <Chip key={route} icon={icon} label={title} onPress={() => navigation.navigate(route)} />
+    <View style={styles.tiles}>
+      {links.map(({ icon, title, count, accessibilityLabel, onPress }) => (
+        <Card key={title} aria-label={accessibilityLabel} onPress={onPress} style={styles.tile}>
+          <Icon name={icon} />
+          <AppText variant="noteStrong" style={styles.title}>
+            {title}
+          </AppText>
+          {count > 0 && <StatusChip tone="amber" label={String(count)} />}
+        </Card>
       ))}
-    </Cluster>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    minWidth: 134,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 10,
+    borderRadius: radius.tile,
+  },
+  title: { flex: 1 },
 });

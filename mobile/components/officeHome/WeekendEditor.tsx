@@ -1,12 +1,11 @@
 import { partyOf } from '@crew-travel/contract/planRecords';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, Divider } from '@/components/core';
+import { ActionButton, IconButton } from '@/components/core';
 import { PlanFrame } from '@/components/office/PlanFrame';
-import { useDeleteWeekend } from '@/hooks/api/useOfficeWeekends';
+import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
 import { usePlanWriter } from '@/hooks/api/usePlanWriter';
 import { useWeekendForm } from '@/hooks/board/useWeekendForm';
-import { errorWords } from '@/lib/api/errors';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { counted, countedPeople } from '@/lib/office/counted';
@@ -19,7 +18,7 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
   const { id, name, timezone } = plan.weekend;
   const { form, errors, onChange, read, release } = useWeekendForm(plan);
   const { submit, busy } = usePlanWriter(id);
-  const deletion = useDeleteWeekend();
+  const deletion = useWeekendWrites();
 
   const save = async (): Promise<void> => {
     const { fields, operations } = read();
@@ -36,35 +35,27 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (!sure) return;
-    await deletion.mutateAsync(id).then(
-      () => {
-        release();
-        navigation.dispatch(StackActions.popTo('Office'));
-        showToast(`${name} is deleted.`);
-      },
-      (error: unknown) => showToast({ tone: 'error', message: errorWords(error) }),
-    );
+    if (!sure || !(await deletion.remove(id))) return;
+    release();
+    navigation.dispatch(StackActions.popTo('Office'));
+    showToast(`${name} is deleted.`);
   };
 
   return (
     <PlanFrame
       weekendId={id}
       title="Edit weekend"
+      actions={<IconButton icon="trash" label="Delete weekend" disabled={deletion.busy} onPress={remove} />}
       footer={<ActionButton label={drafting ? 'Add to draft' : 'Save'} busy={busy} onPress={save} />}
     >
       {() => (
-        <>
-          <WeekendFormFields
-            form={form}
-            errors={errors}
-            onChange={onChange}
-            onSubmit={save}
-            rezoned={form.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
-          />
-          <Divider />
-          <ActionButton kind="danger" label="Delete weekend" busy={deletion.isPending} onPress={remove} />
-        </>
+        <WeekendFormFields
+          form={form}
+          errors={errors}
+          onChange={onChange}
+          onSubmit={save}
+          rezoned={form.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
+        />
       )}
     </PlanFrame>
   );

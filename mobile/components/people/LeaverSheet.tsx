@@ -2,7 +2,7 @@ import type { Person } from '@crew-travel/contract/people';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Card, Notice, SectionHeading, Sheet } from '@/components/core';
-import { ReadGate } from '@/components/readiness/ReadGate';
+import { ReadGate } from '@/components/forms/ReadGate';
 import { useHoldings, useTeamActions } from '@/hooks/api/useTeam';
 import { showToast } from '@/lib/feedback/toast';
 

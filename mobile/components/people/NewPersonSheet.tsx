@@ -1,9 +1,9 @@
 import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contract/people';
 import type { ReactElement } from 'react';
-import { ActionButton, Sheet } from '@/components/core';
+import { ActionButton } from '@/components/core';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { usePersonWrites } from '@/hooks/api/useTeam';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
 import type { ShownLink } from './LinkSheet';
 import { PersonFields } from './PersonFields';
@@ -24,33 +24,30 @@ const BLANK: Required<NewPerson> = {
 };
 
 export function NewPersonSheet({ people, onLink, onClose }: Props): ReactElement {
-  const form = useCheckedForm(newPersonSchema, BLANK);
-  const { mayDiscard } = useUnsavedGuard(form.dirty);
-  const writes = usePersonWrites();
+  const form = useCheckedForm(BLANK);
+  const writes = usePersonWrites(people);
   const invite = () =>
-    form.submit(async (person) =>
+    form.submit(newPersonSchema, form.values, async (person) =>
       onLink({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }),
     );
   const addOnly = () =>
-    form.submit(async (person) => {
+    form.submit(newPersonSchema, form.values, async (person) => {
       await writes.add(person);
       showToast(`${person.displayName} can be assigned now, and invited later.`);
       onClose();
     });
 
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Invite someone"
-      onClose={async () => (await mayDiscard()) && onClose()}
-      footer={
-        <>
-          <ActionButton label="Create invite" busy={form.busy} onPress={invite} />
-          <ActionButton kind="quiet" compact label="Add without inviting" onPress={addOnly} />
-        </>
-      }
+      form={form}
+      submitLabel="Create invite"
+      // The link takes this sheet's place, so there is nothing to close.
+      onSubmit={() => invite().then(() => false)}
+      onClose={onClose}
+      otherAction={<ActionButton kind="quiet" compact label="Add without inviting" onPress={addOnly} />}
     >
       <PersonFields form={form} people={people} onSubmit={invite} />
-    </Sheet>
+    </FormSheet>
   );
 }

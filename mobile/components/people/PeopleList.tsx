@@ -1,14 +1,14 @@
-import { matchesSearch } from '@crew-travel/contract/names';
 import type { Person } from '@crew-travel/contract/people';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, Cluster, EmptyState, SearchField } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { Chip, EmptyState, StatusChip } from '@/components/core';
+import { ChipStrip } from '@/components/desk/ChipStrip';
+import type { Column } from '@/components/desk/DeskRow';
+import { DeskTable } from '@/components/desk/DeskTable';
+import { DeskTools } from '@/components/desk/DeskTools';
+import { useSearch } from '@/hooks/useSearch';
 import { groupsOf, isOnTeam } from '@/lib/office/peopleWords';
-import { space } from '@/theme';
 import { PersonRow } from './PersonRow';
-import { isNotYetIn } from './personWords';
+import { isNotYetIn, personLabel, positionOf, STATE_CHIPS } from './personWords';
 
 interface Props {
   people: Person[];
@@ -25,49 +25,52 @@ function shelvesOf(people: Person[]): { key: string; label: string; members: Per
   ].filter(({ members }) => members.length > 0);
 }
 
+const COLUMNS: Column<Person>[] = [
+  { title: 'Name', look: 'name', cell: ({ displayName }) => displayName },
+  { title: 'Role and groups', cell: positionOf },
+  { title: 'Email', look: 'quiet', cell: ({ email }) => email },
+  { title: 'Phone', look: 'code', width: 150, cell: ({ phone }) => phone },
+  { title: 'Account', width: 120, cell: ({ state }) => <StatusChip {...STATE_CHIPS[state]} /> },
+];
+
 export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
-  const wide = useIsWide();
-  const [search, setSearch] = useState('');
   const [shelfKey, setShelfKey] = useState('team');
   const shelves = shelvesOf(people);
   const shelf = shelves.find(({ key }) => key === shelfKey) ?? shelves[0];
-  const shown = (shelf?.members ?? []).filter(({ displayName, email, groups }) =>
-    matchesSearch([displayName, email, ...groups].join(' '), search),
-  );
+  const search = useSearch(shelf?.members ?? [], ({ displayName, email, groups }) => [
+    displayName,
+    email,
+    ...groups,
+  ]);
 
   return (
-    <FlashList
-      data={shown}
-      extraData={wide}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PersonRow person={item} wide={wide} onPress={onOpen} />}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.head}>
-          {tools}
-          <SearchField label="Search people" value={search} onChangeText={setSearch} />
-          <Cluster>
+    <DeskTable
+      rows={search.found}
+      keyOf={({ id }) => id}
+      columns={COLUMNS}
+      onOpen={({ id }) => onOpen(id)}
+      labelOf={personLabel}
+      phoneRow={(person) => <PersonRow person={person} onPress={() => onOpen(person.id)} />}
+      tools={
+        <>
+          <DeskTools search={search} searchLabel="Search people">
+            {tools}
+          </DeskTools>
+          <ChipStrip>
             {shelves.map(({ key, label, members }) => (
               <Chip
                 key={key}
-                label={`${label} ${members.length}`}
+                label={`${label} · ${members.length}`}
                 selected={key === shelf?.key}
                 onPress={() => setShelfKey(key)}
               />
             ))}
-          </Cluster>
-        </View>
+          </ChipStrip>
+        </>
       }
-      ListEmptyComponent={
+      empty={
         <EmptyState icon="search" title="Nobody matches" message="Try part of a name, an email or a group." />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
-  head: { gap: space.md, paddingBottom: space.md },
-});

@@ -1,15 +1,16 @@
 import { newPersonSchema, type Person } from '@crew-travel/contract/people';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Divider, Sheet } from '@/components/core';
+import { ActionButton, Divider, Notice, Sheet } from '@/components/core';
 import { usePersonWrites } from '@/hooks/api/useTeam';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
+import { dotted } from '@/lib/itinerary/itemWords';
 import { AccessActions } from './AccessActions';
 import type { ShownLink } from './LinkSheet';
 import { PersonFields } from './PersonFields';
-import { STATE_CHIPS } from './personWords';
+import { ROLE_NAMES, STATE_CHIPS } from './personWords';
 
 interface Props {
   person: Person;
@@ -22,7 +23,7 @@ interface Props {
 export function PersonDetailsSheet({ person, people, onLink, onLeaving, onClose }: Props): ReactElement {
   const [opened] = useState(person);
   const { displayName, email, phone, role, groups, representedUserIds } = opened;
-  const form = useCheckedForm(newPersonSchema, {
+  const form = useCheckedForm({
     displayName,
     email,
     phone,
@@ -31,9 +32,9 @@ export function PersonDetailsSheet({ person, people, onLink, onLeaving, onClose 
     representedUserIds,
   });
   const { mayDiscard } = useUnsavedGuard(form.dirty);
-  const { edit } = usePersonWrites();
+  const { edit } = usePersonWrites(people);
   const save = () =>
-    form.submit(async (checked) => {
+    form.submit(newPersonSchema, form.values, async (checked) => {
       // Only what was changed is sent, so that a colleague's edit of another field survives.
       const changes = Object.entries(checked).filter(
         ([name, value]) => !sameValue(value, Reflect.get(opened, name)),
@@ -46,10 +47,18 @@ export function PersonDetailsSheet({ person, people, onLink, onLeaving, onClose 
   return (
     <Sheet
       open
-      label={STATE_CHIPS[person.state].label}
+      label={dotted(
+        ROLE_NAMES[person.role],
+        person.state === 'active' ? 'Signed up' : STATE_CHIPS[person.state].label,
+      )}
       title={person.displayName}
       onClose={async () => (await mayDiscard()) && onClose()}
-      footer={<ActionButton label="Save" busy={form.busy} disabled={!form.dirty} onPress={save} />}
+      footer={
+        <>
+          {form.problem && <Notice tone="red" message={form.problem} />}
+          <ActionButton label="Save" busy={form.busy} disabled={!form.dirty} onPress={save} />
+        </>
+      }
     >
       <AccessActions person={person} mayLeave={mayDiscard} onLink={onLink} onLeaving={onLeaving} />
       <Divider />

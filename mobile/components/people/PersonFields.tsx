@@ -1,7 +1,7 @@
 import { roleSchema } from '@crew-travel/contract/accounts';
 import type { NewPerson, Person } from '@crew-travel/contract/people';
 import type { ReactElement } from 'react';
-import { ChoiceField, Notice, TextField } from '@/components/core';
+import { ChoiceField, TextField } from '@/components/core';
 import { PeopleField } from '@/components/office/PeopleField';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { groupsOf } from '@/lib/office/peopleWords';
@@ -9,29 +9,23 @@ import { GroupsField } from './GroupsField';
 import { ROLE_HINTS, ROLE_NAMES } from './personWords';
 
 interface Props {
-  form: CheckedForm<Required<NewPerson>, NewPerson>;
+  form: CheckedForm<Required<NewPerson>>;
   people: Person[];
   onSubmit: () => void;
 }
 
 const ROLES = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
 
-export function PersonFields({
-  form: { values, errors, set, problem },
-  people,
-  onSubmit,
-}: Props): ReactElement {
+export function PersonFields({ form, people, onSubmit }: Props): ReactElement {
+  const { values } = form;
   const text = (name: 'displayName' | 'email' | 'phone') => ({
-    value: values[name],
-    error: errors[name],
-    onChangeText: set(name),
+    ...form.text(name),
     onSubmitEditing: onSubmit,
     autoComplete: 'off' as const,
     autoCorrect: false,
   });
   return (
     <>
-      {problem && <Notice tone="red" message={problem} />}
       <TextField label="Name" autoCapitalize="words" {...text('displayName')} />
       <TextField label="Email" keyboardType="email-address" autoCapitalize="none" {...text('email')} />
       <TextField label="Phone" keyboardType="phone-pad" mono {...text('phone')} />
@@ -40,26 +34,16 @@ export function PersonFields({
         options={ROLES}
         value={values.role}
         hint={ROLE_HINTS[values.role]}
-        onChange={(role) => {
-          set('role')(role);
-          if (role !== 'manager') set('representedUserIds')([]);
-        }}
+        onChange={(role) => form.change({ role, ...(role !== 'manager' && { representedUserIds: [] }) })}
       />
       {values.role === 'manager' && (
         <PeopleField
           label="Represents"
           people={people.filter(({ role }) => role === 'crew')}
-          value={values.representedUserIds}
-          onChange={set('representedUserIds')}
-          error={errors.representedUserIds}
+          {...form.choice('representedUserIds')}
         />
       )}
-      <GroupsField
-        known={[...groupsOf(people).keys()]}
-        value={values.groups}
-        onChange={set('groups')}
-        error={errors.groups}
-      />
+      <GroupsField known={[...groupsOf(people).keys()]} {...form.choice('groups')} />
     </>
   );
 }

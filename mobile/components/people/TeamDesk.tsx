@@ -1,7 +1,8 @@
 import type { Person } from '@crew-travel/contract/people';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionButton, Cluster } from '@/components/core';
+import { useIsWide } from '@/hooks/useIsWide';
 import { InviteEveryoneSheet } from './InviteEveryoneSheet';
 import { LeaverSheet } from './LeaverSheet';
 import { LinkSheet, type ShownLink } from './LinkSheet';
@@ -10,18 +11,26 @@ import { PeopleList } from './PeopleList';
 import { PersonDetailsSheet } from './PersonDetailsSheet';
 import { isNotYetIn } from './personWords';
 
-type Panel =
+export type TeamPanel =
   | { show: 'new' | 'everyone' }
   | { show: 'details' | 'leaver'; userId: string }
   | { show: 'link'; link: ShownLink };
 
-export function TeamDesk({ people }: { people: Person[] }): ReactElement {
+interface Props {
+  people: Person[];
+  panel: TeamPanel | null;
+  setPanel: (panel: TeamPanel | null) => void;
+}
+
+export function TeamDesk({ people, panel, setPanel }: Props): ReactElement {
   const navigation = useNavigation();
-  const [panel, setPanel] = useState<Panel | null>(null);
+
   const close = (): void => setPanel(null);
   const showLink = (link: ShownLink): void => setPanel({ show: 'link', link });
   const person = panel && 'userId' in panel ? people.find(({ id }) => id === panel.userId) : undefined;
   const notYetIn = people.filter(isNotYetIn).length;
+  const wide = useIsWide();
+  const inviteAll = `Invite ${notYetIn > 1 ? 'all' : 'the'} ${notYetIn} not in yet`;
 
   return (
     <>
@@ -32,14 +41,8 @@ export function TeamDesk({ people }: { people: Person[] }): ReactElement {
           <Cluster>
             <ActionButton
               compact
-              icon="person-add"
-              label="Invite someone"
-              onPress={() => setPanel({ show: 'new' })}
-            />
-            <ActionButton
-              compact
               kind="secondary"
-              icon="grid"
+              icon="download"
               label="Import"
               accessibilityLabel="Import people from a sheet"
               onPress={() => navigation.navigate('OfficeImport', { kind: 'people' })}
@@ -49,7 +52,8 @@ export function TeamDesk({ people }: { people: Person[] }): ReactElement {
                 compact
                 kind="secondary"
                 icon="mail"
-                label={`Invite all ${notYetIn} not in yet`}
+                label={wide ? inviteAll : 'Invite all'}
+                accessibilityLabel={inviteAll}
                 onPress={() => setPanel({ show: 'everyone' })}
               />
             )}

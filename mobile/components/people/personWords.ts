@@ -25,3 +25,11 @@ export const STATE_CHIPS: Record<Person['state'], { label: string; tone: StatusT
 export function isNotYetIn({ state }: Person): boolean {
   return state !== 'active' && state !== 'deactivated';
 }
+
+export function positionOf({ role, groups }: Person): string {
+  return [ROLE_NAMES[role], ...groups].join(' · ');
+}
+
+export function personLabel(person: Person): string {
+  return `${person.displayName}, ${positionOf(person)}, ${STATE_CHIPS[person.state].label}`;
+}

@@ -1,11 +1,15 @@
 import type { ListedFinding } from '@crew-travel/contract/readiness';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, EmptyState, Segmented } from '@/components/core';
-import { useDismissal } from '@/hooks/api/usePlanCheck';
+import { Segmented, StatusChip } from '@/components/core';
+import type { Column } from '@/components/desk/DeskRow';
+import { DeskTable } from '@/components/desk/DeskTable';
+import { DeskTools } from '@/components/desk/DeskTools';
+import { NoRows } from '@/components/desk/NoRows';
+import { useSearch } from '@/hooks/useSearch';
 import type { OfficeView } from '@/lib/office/officeView';
-import { FindingCard } from './FindingCard';
-
-const PAGE = 30;
+import { FindingButtons } from './FindingButtons';
+import { FindingRow } from './FindingRow';
+import { findingChip, namesInFull } from './findingWords';
 
 export function FindingList({
   office,
@@ -15,48 +19,47 @@ export function FindingList({
   findings: ListedFinding[];
 }): ReactElement {
   const { id: weekendId, minRestHours } = office.plan.weekend;
-  const dismiss = useDismissal(weekendId);
   const [chosen, setChosen] = useState<'open' | 'dismissed'>('open');
-  const [limit, setLimit] = useState(PAGE);
   const open = findings.filter(({ dismissed }) => !dismissed);
   const dismissed = findings.filter((finding) => finding.dismissed);
-  const shown = chosen === 'dismissed' && dismissed.length > 0 ? dismissed : open;
+  const search = useSearch(chosen === 'dismissed' && dismissed.length > 0 ? dismissed : open, (finding) => [
+    findingChip(finding).label,
+    finding.message,
+    ...finding.userIds.map(office.nameOf),
+  ]);
+
+  const columns: Column<ListedFinding>[] = [
+    { title: 'Kind', width: 160, cell: (finding) => <StatusChip {...findingChip(finding)} /> },
+    {
+      title: 'Finding',
+      cell: (finding) => [finding.message, namesInFull(finding, office.nameOf)].filter(Boolean).join('\n'),
+    },
+  ];
+  const views = dismissed.length > 0 && (
+    <Segmented
+      label="Findings"
+      value={chosen}
+      onChange={setChosen}
+      options={[
+        { value: 'open', label: `Open ${open.length}` },
+        { value: 'dismissed', label: `Dismissed ${dismissed.length}` },
+      ]}
+    />
+  );
 
   return (
-    <>
-      {dismissed.length > 0 && (
-        <Segmented
-          label="Findings"
-          value={chosen}
-          onChange={setChosen}
-          options={[
-            { value: 'open', label: `Open ${open.length}` },
-            { value: 'dismissed', label: `Dismissed ${dismissed.length}` },
-          ]}
-        />
-      )}
-      {shown.length === 0 && <EmptyState icon="checkmark-circle" title="Nothing to fix" />}
-      {shown.slice(0, limit).map((finding) => (
-        <FindingCard
-          key={finding.id}
-          weekendId={weekendId}
-          finding={finding}
-          nameOf={office.nameOf}
-          onDismiss={dismiss}
-        />
-      ))}
-      {shown.length > limit && (
-        <ActionButton
-          kind="secondary"
-          label={`Show more of ${shown.length}`}
-          onPress={() => setLimit(limit + PAGE)}
-        />
-      )}
-      <AppText variant="note" tone="quiet">
-        The check runs after every edit{office.drafting ? ', on your draft,' : ''} and takes in the weekends
-        on either side. It looks for clashes, transfers that leave before a landing, less than {minRestHours}{' '}
-        h of rest before a call, no flight home, nothing planned, and nights with no bed.
-      </AppText>
-    </>
+    <DeskTable
+      rows={search.found}
+      keyOf={({ id }) => id}
+      columns={columns}
+      rowTestID="finding"
+      actions={{ width: 160, of: (finding) => <FindingButtons weekendId={weekendId} finding={finding} /> }}
+      phoneRow={(finding) => <FindingRow office={office} finding={finding} />}
+      tools={
+        findings.length > 0 && <DeskTools search={search} searchLabel="Person, item or kind" views={views} />
+      }
+      empty={<NoRows search={search} icon="checkmark-circle" title="Nothing to fix" />}
+      note={`The check runs after every edit${office.drafting ? ', on your draft,' : ''} and takes in the weekends on either side. It looks for clashes, transfers that leave before a landing, cancelled flights, less than ${minRestHours} h of rest before a call, no flight home, nothing planned, and nights with no bed.`}
+    />
   );
 }

@@ -1,52 +1,64 @@
 import type { PlanHolder } from '@crew-travel/contract/readiness';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActionButton, Cluster, EmptyState, FigureStrip, Notice } from '@/components/core';
+import { ActionButton, FigureStrip, IconButton, Notice, StatusChip } from '@/components/core';
+import type { Column } from '@/components/desk/DeskRow';
+import { DeskTable } from '@/components/desk/DeskTable';
+import { DeskTools } from '@/components/desk/DeskTools';
+import { NoRows } from '@/components/desk/NoRows';
 import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
 import { useRemind } from '@/hooks/api/usePlanHolders';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useSearch } from '@/hooks/useSearch';
+import { call } from '@/lib/itinerary/reachOut';
 import { countedPeople } from '@/lib/office/counted';
-import { space } from '@/theme';
-import { HolderRow } from './HolderRow';
+import type { OfficeView } from '@/lib/office/officeView';
+import { HOLDER_CHIPS, HolderRow, unseenInWords } from './HolderRow';
 
-export function HolderList({
-  weekendId,
-  holders,
-}: {
-  weekendId: string;
-  holders: PlanHolder[];
-}): ReactElement {
-  const wide = useIsWide();
-  const remind = useRemind(weekendId);
+const COLUMNS: Column<PlanHolder>[] = [
+  { title: 'Person', look: 'name', cell: ({ displayName }) => displayName },
+  { title: 'The plan', width: 160, cell: ({ state }) => <StatusChip {...HOLDER_CHIPS[state]} /> },
+  { title: 'Soonest change', look: 'quiet', flex: 2.4, cell: unseenInWords },
+  { title: 'Phone', look: 'code', width: 140, cell: ({ phone }) => phone },
+];
+
+export function HolderList({ office, holders }: { office: OfficeView; holders: PlanHolder[] }): ReactElement {
+  const { remind, busy } = useRemind(office.live.weekend.id);
   const pushIsOff = useOutsideServices().data?.push === false;
+  const search = useSearch(holders, ({ userId, displayName }) => [
+    displayName,
+    ...(office.peopleById.get(userId)?.groups ?? []),
+  ]);
   const canRemind = ({ state }: PlanHolder): boolean =>
     !pushIsOff && (state === 'notOnPhone' || state === 'onPhone');
-  const behind = holders.filter(canRemind);
+  const behind = search.found.filter(canRemind);
   const count = (wanted: PlanHolder['state']): number =>
-    holders.filter(({ state }) => state === wanted).length;
+    search.found.filter(({ state }) => state === wanted).length;
 
-  if (holders.length === 0) {
-    return (
-      <EmptyState
-        icon="people"
-        title="Nobody is travelling yet"
-        message="People appear here once a plan is published for them."
-      />
-    );
-  }
-  return (
-    <FlashList
-      data={holders}
-      extraData={[wide, pushIsOff]}
-      keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => (
-        <HolderRow holder={item} wide={wide} onRemind={canRemind(item) ? () => remind([item]) : undefined} />
+  const buttons = (holder: PlanHolder): ReactElement => (
+    <>
+      {canRemind(holder) && (
+        <IconButton
+          icon="notifications"
+          label={`Remind ${holder.displayName}`}
+          disabled={busy}
+          onPress={() => remind([holder])}
+        />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.head}>
+      {holder.phone && holder.state !== 'acknowledged' ? (
+        <IconButton icon="call" label={`Call ${holder.displayName}`} onPress={() => call(holder.phone)} />
+      ) : null}
+    </>
+  );
+
+  return (
+    <DeskTable
+      rows={search.found}
+      keyOf={({ userId }) => userId}
+      columns={COLUMNS}
+      rowTestID="holder"
+      actions={{ width: 96, of: buttons }}
+      phoneRow={(holder) => <HolderRow holder={holder} actions={buttons(holder)} />}
+      tools={
+        <>
           <FigureStrip
             figures={[
               { label: 'Not in', value: count('notSignedIn'), attention: count('notSignedIn') > 0 },
@@ -58,23 +70,27 @@ export function HolderList({
           {pushIsOff && (
             <Notice message="Push is off on this server, so reminders cannot reach a phone. Call instead." />
           )}
-          {behind.length > 0 && (
-            <Cluster>
+          <DeskTools search={search} searchLabel="Person or group">
+            {behind.length > 0 && (
               <ActionButton
                 compact
                 icon="notifications"
                 label={`Remind ${countedPeople(behind.length)}`}
+                busy={busy}
                 onPress={() => remind(behind)}
               />
-            </Cluster>
-          )}
-        </View>
+            )}
+          </DeskTools>
+        </>
+      }
+      empty={
+        <NoRows
+          search={search}
+          icon="people"
+          title="Nobody is travelling yet"
+          message="People appear here once a plan is published for them."
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
-  head: { gap: space.md, paddingBottom: space.md },
-});

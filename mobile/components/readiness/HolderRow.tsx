@@ -1,64 +1,42 @@
 import type { PlanHolder } from '@crew-travel/contract/readiness';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, Initials, StatusChip } from '@/components/core';
-import type { StatusTone } from '@/components/core/StatusChip';
-import { call } from '@/lib/itinerary/reachOut';
-import { space, usePalette } from '@/theme';
+import { AppText, StatusChip, type StatusTone } from '@/components/core';
+import { space } from '@/theme';
 
-const STATE_CHIPS: Record<PlanHolder['state'], { label: string; tone: StatusTone }> = {
+export const HOLDER_CHIPS: Record<PlanHolder['state'], { label: string; tone: StatusTone }> = {
   notSignedIn: { label: 'Not signed in yet', tone: 'red' },
   notOnPhone: { label: 'Not on their phone yet', tone: 'amber' },
   onPhone: { label: 'On their phone', tone: 'neutral' },
   acknowledged: { label: 'Acknowledged', tone: 'green' },
 };
 
-interface Props {
-  holder: PlanHolder;
-  wide: boolean;
-  /** Left out where a reminder would not reach them. */
-  onRemind?: () => void;
+export function unseenInWords({ soonest, changeCount }: PlanHolder): string {
+  return soonest ? `${soonest.words}${changeCount > 1 ? `, and ${changeCount - 1} more` : ''}` : '';
 }
 
-export function HolderRow({ holder, wide, onRemind }: Props): ReactElement {
-  const palette = usePalette();
-  const { displayName, phone, state, soonest, changeCount } = holder;
+/** On a phone: the name beside its buttons, over the whole width for what they have not seen. */
+export function HolderRow({ holder, actions }: { holder: PlanHolder; actions: ReactNode }): ReactElement {
   return (
-    <View testID="holder" style={[styles.row, { borderColor: palette.rule }]}>
-      <Initials name={displayName} />
-      <View style={[styles.facts, wide && styles.across]}>
-        <AppText variant="strong" style={wide && styles.column}>
-          {displayName}
-        </AppText>
-        <View style={wide && styles.column}>
-          <StatusChip {...STATE_CHIPS[state]} />
+    <View testID="holder" style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.who}>
+          <AppText variant="strong">{holder.displayName}</AppText>
+          <StatusChip {...HOLDER_CHIPS[holder.state]} />
         </View>
-        {soonest && (
-          <AppText variant="note" tone="quiet" numberOfLines={3} style={wide && styles.rest}>
-            {soonest.words}
-            {changeCount > 1 ? `, and ${changeCount - 1} more` : ''}
-          </AppText>
-        )}
+        {actions}
       </View>
-      {onRemind && <IconButton icon="notifications" label={`Remind ${displayName}`} onPress={onRemind} />}
-      {phone && state !== 'acknowledged' ? (
-        <IconButton icon="call" label={`Call ${displayName}`} onPress={() => call(phone)} />
-      ) : null}
+      {holder.soonest && (
+        <AppText variant="note" tone="quiet" numberOfLines={3}>
+          {unseenInWords(holder)}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: 56,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-  },
-  facts: { flex: 1, gap: space.xs, marginLeft: space.xs },
-  across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  column: { width: 230 },
-  rest: { flex: 1 },
+  row: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  who: { flex: 1, gap: space.xs },
 });

@@ -1,27 +1,27 @@
 import type { PlanHotel } from '@crew-travel/contract/plan';
-import { randomUUID } from 'expo-crypto';
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Sheet, TextField } from '@/components/core';
 import { useRoomForm } from '@/hooks/rooming/useRoomForm';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
+import { useStableIds } from '@/hooks/useStableIds';
 import { counted } from '@/lib/office/counted';
 import { blockValues, readBlock } from '@/lib/rooms/roomForms';
 import { RoomKindFields } from './RoomKindFields';
 import { SaveFooter } from './SaveFooter';
 
 export function BlockSheet({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDesk }): ReactElement {
-  const { plan } = desk.office;
+  // As it stood on opening, so that a second try after a lost answer makes the same rooms.
+  const [plan] = useState(desk.office.plan);
   const form = useRoomForm(blockValues(plan, desk.waiting), () => desk.open(null));
-  // Kept across tries, so that saving again after a lost answer does not add the block twice.
-  const ids = useRef<string[]>([]);
+  const idFor = useStableIds();
 
   const save = async (): Promise<void> => {
     const block = form.attempt((values) => readBlock(values, plan, hotel.id));
     if (!block) return;
-    while (ids.current.length < block.length) ids.current.push(randomUUID());
-    const added = block.map((room, index) => ({ ...room, id: ids.current[index] ?? '' }));
+
+    const added = block.map((room, index) => ({ ...room, id: idFor(index) }));
     const summary = `Added ${counted(added.length, 'room')} at ${hotel.name}`;
-    if (await desk.save(summary, { ...plan, rooms: [...plan.rooms, ...added] })) desk.open(null);
+    if (await desk.save(summary, { ...plan, rooms: [...plan.rooms, ...added] }, plan)) desk.open(null);
   };
 
   return (

@@ -1,13 +1,15 @@
 import { fillRooms } from '@crew-travel/contract/fillRooms';
+import type { Plan } from '@crew-travel/contract/plan';
+import { operationsBetween } from '@crew-travel/contract/planOperations';
 import { headCount } from '@crew-travel/contract/roomNights';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, AppText, Checkbox, ErrorState, LoadingState, Notice, Sheet } from '@/components/core';
+import { ActionButton, AppText, Checkbox, Notice, Sheet } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
+import { usePlanWriter } from '@/hooks/api/usePlanWriter';
 import { usePairings } from '@/hooks/api/useRooming';
-import { useFillDraft } from '@/hooks/rooming/useFillDraft';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
-import { errorWords } from '@/lib/api/errors';
 import { counted, countedPeople } from '@/lib/office/counted';
 import { isOnTeam } from '@/lib/office/peopleWords';
 import { FillOutcome } from './FillOutcome';
@@ -16,8 +18,9 @@ export function FillSheet({ desk }: { desk: RoomingDesk }): ReactElement {
   const navigation = useNavigation();
   const { office, marks, board, waiting, rules } = desk;
   const { plan, people } = office;
-  const { data: pairings, error, refetch } = usePairings();
-  const { propose, busy } = useFillDraft(office);
+  const past = usePairings();
+  const pairings = past.data;
+  const { submit, busy } = usePlanWriter(plan.weekend.id);
   const [includeLocals, setIncludeLocals] = useState(false);
   // A hotel in another zone is a stop on the way.
   const [hotelIds, setHotelIds] = useState(() =>
@@ -37,6 +40,8 @@ export function FillSheet({ desk }: { desk: RoomingDesk }): ReactElement {
       }),
     [plan, people, marks, pairings, hotelIds, includeLocals],
   );
+  const propose = (filled: Plan): Promise<boolean> =>
+    submit({ summary: 'Filled the rooms', operations: operationsBetween(plan, filled), proposal: true });
   const locals = waiting.filter(({ local }) => local).length;
   const unmarked = headCount(
     waiting
@@ -95,13 +100,7 @@ export function FillSheet({ desk }: { desk: RoomingDesk }): ReactElement {
           action={{ label: 'Who shares', onPress: openMarks }}
         />
       )}
-      {filling ? (
-        <FillOutcome filling={filling} nameOf={office.nameOf} />
-      ) : error ? (
-        <ErrorState message={errorWords(error)} onRetry={refetch} />
-      ) : (
-        <LoadingState />
-      )}
+      {filling ? <FillOutcome filling={filling} nameOf={office.nameOf} /> : <ReadState reads={[past]} />}
     </Sheet>
   );
 }

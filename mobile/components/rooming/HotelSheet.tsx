@@ -49,8 +49,8 @@ export function HotelSheet({ hotel, start, desk }: Props): ReactElement {
       />
       <TextField label="Phone" mono inputMode="tel" {...form.text('phone')} />
       <FieldPair>
-        <TimeField label="Check-in from" {...form.parsed('checkInFrom')} />
-        <TimeField label="Check-out by" {...form.parsed('checkOutBy')} />
+        <TimeField label="Check-in from" {...form.choice('checkInFrom')} />
+        <TimeField label="Check-out by" {...form.choice('checkOutBy')} />
       </FieldPair>
       <TextField label="Breakfast" {...form.text('breakfast')} />
       <TextField label="Parking" {...form.text('parking')} />
@@ -59,7 +59,7 @@ export function HotelSheet({ hotel, start, desk }: Props): ReactElement {
         label="Time zone"
         hint="Change it for a hotel on the way."
         on={startDate}
-        {...form.parsed('zone')}
+        {...form.choice('zone')}
       />
       {hotel && <HotelRemoval hotel={hotel} desk={desk} />}
     </Sheet>

@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
+import { DESK_LIST } from '@/components/desk/deskList';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSettled } from '@/hooks/useSettled';
 import { gridRows, personMatches } from '@/lib/rooms/gridRows';
 import { dateText, weekdayText } from '@/lib/time/formats';
-import { measure, space, usePalette } from '@/theme';
+import { measure, space, usePalette, useTextScale } from '@/theme';
 import type { GridLayout } from './gridLayout';
 import { HotelRow } from './HotelRow';
 import { RoomRow } from './RoomRow';
@@ -18,10 +20,10 @@ const FULL_DATE_WIDTH = 110;
 export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { board, office, held } = desk;
-  const filter = useDeferredValue(desk.filter);
+  const filter = { ...desk.filter, search: useSettled(desk.filter.search) };
   const { nights } = board;
   const labelWidth = LABEL_WIDTH[wide ? 'desk' : 'phone'] * fontScale;
   const nightWidth = Math.max(
@@ -74,11 +76,10 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
               ))}
             </View>
             <FlashList
+              {...DESK_LIST}
               data={rows}
               keyExtractor={({ id }) => id}
               getItemType={({ kind }) => kind}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               renderItem={({ item }) =>
                 item.kind === 'hotel' ? (
                   <HotelRow block={item.block} layout={layout} open={desk.open} />

@@ -5,7 +5,7 @@ import type { RoomForm } from '@/hooks/rooming/useRoomForm';
 import { ROOM_TYPES, type RoomKindValues } from '@/lib/rooms/roomForms';
 
 interface Props {
-  form: Pick<RoomForm<RoomKindValues>, 'values' | 'change' | 'text' | 'parsed'>;
+  form: Pick<RoomForm<RoomKindValues>, 'values' | 'change' | 'text' | 'choice'>;
   near: string;
 }
 
@@ -29,8 +29,8 @@ export function RoomKindFields({ form, near }: Props): ReactElement {
         <TextField label="Beds" mono inputMode="numeric" {...form.text('beds')} />
       </FieldPair>
       <FieldPair>
-        <DateField label="Held from" near={near} {...form.parsed('checkIn')} />
-        <DateField label="Held until" near={near} {...form.parsed('checkOut')} />
+        <DateField label="Held from" near={near} {...form.choice('checkIn')} />
+        <DateField label="Held until" near={near} {...form.choice('checkOut')} />
       </FieldPair>
     </>
   );

@@ -2,6 +2,7 @@ import type { SharingMarks } from '@crew-travel/contract/sharing';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton, EmptyState, IconButton } from '@/components/core';
+import { DESK_FRAME } from '@/components/desk/deskFrame';
 import { PlanFrame } from '@/components/office/PlanFrame';
 import { useRoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import { useRoomingLink, type RoomingLink } from '@/hooks/rooming/useRoomingLink';
@@ -51,9 +52,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
   return (
     <PlanFrame
       weekendId={weekend.id}
-      width="desk"
-      scroll={false}
-      padded={false}
+      {...DESK_FRAME}
       title="Rooms"
       actions={actions}
       footer={wide && heldBar}

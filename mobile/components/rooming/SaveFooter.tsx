@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActionButton, AppText } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
+import type { Messages } from '@/hooks/useCheckedForm';
 
 interface Props {
   label: string;
-  errors: Record<string, string>;
+  errors: Messages;
   desk: RoomingDesk;
   onSave: () => void;
 }

@@ -1,10 +1,12 @@
 import { headCount } from '@crew-travel/contract/roomNights';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Cluster, StatusChip } from '@/components/core';
+import { DESK_LIST } from '@/components/desk/deskList';
 import type { RoomingDesk } from '@/hooks/rooming/useRoomingDesk';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSettled } from '@/hooks/useSettled';
 import { personMatches } from '@/lib/rooms/gridRows';
 import { radius, space, usePalette } from '@/theme';
 import { DragArea } from './DragArea';
@@ -15,7 +17,7 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
   const { waiting, held, office } = desk;
-  const search = useDeferredValue(desk.filter.search);
+  const search = useSettled(desk.filter.search);
   const shown = search ? waiting.filter(({ userId }) => personMatches(userId, search, office)) : waiting;
   const lacking = headCount(waiting.filter(({ local }) => !local));
   const locals = waiting.filter(({ local }) => local).length;
@@ -45,12 +47,11 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
       {shown.length > 0 ? (
         <View style={wide && styles.list}>
           <FlashList
+            {...DESK_LIST}
             horizontal={!wide}
             data={shown}
             keyExtractor={({ userId, checkIn }) => `${userId} ${checkIn}`}
-            keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={wide ? styles.columnCards : styles.stripCards}
             renderItem={({ item }) => <WaitingCard want={item} desk={desk} wide={wide} />}
           />

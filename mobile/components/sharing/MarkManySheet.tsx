@@ -1,12 +1,11 @@
 import type { Person } from '@crew-travel/contract/people';
-import type { SharingMarks } from '@crew-travel/contract/sharing';
+import { sharingEditSchema, type SharingMarks } from '@crew-travel/contract/sharing';
 import type { ReactElement } from 'react';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { ActionButton, ChoiceField, Notice, Sheet } from '@/components/core';
+import { ChoiceField } from '@/components/core';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { PeopleField } from '@/components/office/PeopleField';
 import { useSharingEdit } from '@/hooks/api/useRooming';
-import { useRoomForm } from '@/hooks/rooming/useRoomForm';
-import { errorWords } from '@/lib/api/errors';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { GroupNameField } from './GroupNameField';
 
 const CHOICES = [
@@ -23,10 +22,9 @@ interface Values {
 
 /** Joining a group leaves a single as they are, so that marking all the mechanics costs nobody their room. */
 function editOf({ userIds, choice, sharingGroup }: Values) {
-  if (userIds.length === 0) throw new FieldError('userIds', 'Choose at least one person.');
   if (choice === 'single') return { userIds, single: true };
   if (choice === 'neither') return { userIds, single: false, sharingGroup: '' };
-  if (!sharingGroup.trim()) throw new FieldError('sharingGroup', 'Name the group.');
+
   return { userIds, sharingGroup };
 }
 
@@ -37,42 +35,27 @@ interface Props {
 }
 
 export function MarkManySheet({ people, marks, onClose }: Props): ReactElement {
-  const form = useRoomForm<Values>({ userIds: [], choice: 'group', sharingGroup: '' }, onClose);
-  const { mutate, isPending, error } = useSharingEdit();
-  const { userIds, choice } = form.values;
-
-  const save = (): void => {
-    const edit = form.attempt(editOf);
-    if (edit) mutate(edit, { onSuccess: onClose });
-  };
+  const form = useCheckedForm<Values>({ userIds: [], choice: 'group', sharingGroup: '' });
+  const send = useSharingEdit();
+  const { userIds, choice, sharingGroup } = form.values;
+  const save = (): Promise<boolean> =>
+    form.submit(sharingEditSchema, editOf(form.values), send, {
+      userIds: userIds.length > 0 ? undefined : 'Choose at least one person.',
+      sharingGroup: choice === 'group' && !sharingGroup.trim() ? 'Name the group.' : undefined,
+    });
 
   return (
-    <Sheet
-      open
+    <FormSheet
       label="Only the office sees this"
       title="Mark several people"
-      onClose={form.dismiss}
-      footer={
-        <>
-          {error && <Notice tone="red" message={errorWords(error)} />}
-          <ActionButton label="Save" busy={isPending} onPress={save} />
-        </>
-      }
+      form={form}
+      submitLabel="Save"
+      onSubmit={save}
+      onClose={onClose}
     >
-      <PeopleField
-        label="People"
-        people={people}
-        value={userIds}
-        error={form.errors.userIds}
-        onChange={(ids) => form.change({ userIds: ids })}
-      />
-      <ChoiceField
-        label="Mark them for"
-        options={CHOICES}
-        value={choice}
-        onChange={(value) => form.change({ choice: value })}
-      />
+      <PeopleField label="People" people={people} {...form.choice('userIds')} />
+      <ChoiceField label="Mark them for" options={CHOICES} {...form.choice('choice')} />
       {choice === 'group' && <GroupNameField marks={marks} {...form.text('sharingGroup')} />}
-    </Sheet>
+    </FormSheet>
   );
 }

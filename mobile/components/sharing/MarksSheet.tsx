@@ -1,14 +1,14 @@
 import type { Person } from '@crew-travel/contract/people';
 import { sameValue } from '@crew-travel/contract/sameValue';
-import type { SharingMarks } from '@crew-travel/contract/sharing';
+import { sharingEditSchema, type SharingMarks } from '@crew-travel/contract/sharing';
 import { noMarks } from '@crew-travel/contract/sharingRules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, AppText, FieldShell, Notice, Sheet, SwitchRow } from '@/components/core';
+import { ActionButton, AppText, FieldShell, SwitchRow } from '@/components/core';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { PeopleField } from '@/components/office/PeopleField';
 import { usePairings, useSharingEdit } from '@/hooks/api/useRooming';
-import { useRoomForm } from '@/hooks/rooming/useRoomForm';
-import { errorWords, fieldErrors } from '@/lib/api/errors';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { namesOf } from '@/lib/office/officeView';
 import { GroupNameField } from './GroupNameField';
 
@@ -21,34 +21,31 @@ interface Props {
 
 export function MarksSheet({ userId, people, marks, onClose }: Props): ReactElement {
   const [opened] = useState(marks.find((own) => own.userId === userId) ?? noMarks(userId));
-  const { values, change, text, dismiss } = useRoomForm(opened, onClose);
-  const { mutate, isPending, error } = useSharingEdit();
+  const form = useCheckedForm(opened);
+  const { values, change, text, errors: refused } = form;
+  const send = useSharingEdit();
   const { single, usualRoommateId, neverWithIds } = values;
   const nameOf = namesOf(people);
   const others = people.filter(({ id }) => id !== userId);
-  const refused = fieldErrors(error);
+
   const past = (usePairings().data ?? []).filter(({ userIds }) => userIds.includes(userId));
 
   // Only what was changed is sent, so a mark that another coordinator has set meanwhile stands.
-  const save = (): void => {
+  const save = (): Promise<boolean> => {
     const changed = Object.entries(values).filter(
       ([name, value]) => !sameValue(value, opened[name as keyof SharingMarks]),
     );
-    mutate({ userIds: [userId], ...Object.fromEntries(changed) }, { onSuccess: onClose });
+    return form.submit(sharingEditSchema, { userIds: [userId], ...Object.fromEntries(changed) }, send);
   };
 
   return (
-    <Sheet
-      open
+    <FormSheet
       label="Only the office sees this"
       title={nameOf(userId)}
-      onClose={dismiss}
-      footer={
-        <>
-          {error && <Notice tone="red" message={errorWords(error)} />}
-          <ActionButton label="Save" busy={isPending} onPress={save} />
-        </>
-      }
+      form={form}
+      submitLabel="Save"
+      onSubmit={save}
+      onClose={onClose}
     >
       <SwitchRow
         label="Single room"
@@ -58,7 +55,7 @@ export function MarksSheet({ userId, people, marks, onClose }: Props): ReactElem
       />
       {!single && (
         <>
-          <GroupNameField marks={marks} {...text('sharingGroup')} error={refused.sharingGroup} />
+          <GroupNameField marks={marks} {...text('sharingGroup')} />
           <View>
             <PeopleField
               single
@@ -96,6 +93,6 @@ export function MarksSheet({ userId, people, marks, onClose }: Props): ReactElem
           ))}
         </FieldShell>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, EmptyState, Initials, ListRow, SearchField } from '@/components/core';
+import { DESK_LIST } from '@/components/desk/deskList';
 import { namesOf } from '@/lib/office/officeView';
 import { isOnTeam } from '@/lib/office/peopleWords';
 import { marksText } from '@/lib/rooms/markWords';
@@ -38,10 +39,9 @@ export function SharingList({ people, marks, onOpen }: Props): ReactElement {
       <SearchField label="Find a person or group" value={search} onChangeText={setSearch} />
       <Card flush style={styles.card}>
         <FlashList
+          {...DESK_LIST}
           data={shown}
           keyExtractor={({ person }) => person.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <EmptyState icon="search" title="Nobody matches" message="Try another name or group." />

@@ -6,17 +6,15 @@ import {
   AppText,
   Card,
   EmptyState,
-  ErrorState,
   ListRow,
-  LoadingState,
   Notice,
   RowGroup,
   SectionHeading,
   Segmented,
 } from '@/components/core';
+import { ReadState } from '@/components/forms/ReadState';
 import { useRoomingLists } from '@/hooks/api/useRoomingLists';
 import { useSheetDownload } from '@/hooks/api/useSheetDownload';
-import { errorWords } from '@/lib/api/errors';
 import { sheetPaths } from '@/lib/api/paths/sheets';
 import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -59,12 +57,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
   return (
     <DeskColumns side={side}>
       <SectionHeading title="For the hotels" />
-      {!lists.data &&
-        (lists.error ? (
-          <ErrorState message={errorWords(lists.error)} onRetry={lists.refetch} />
-        ) : (
-          <LoadingState />
-        ))}
+      <ReadState reads={[lists]} />
       {lists.data?.length === 0 && (
         <EmptyState
           icon="bed"

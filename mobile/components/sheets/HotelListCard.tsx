@@ -6,7 +6,6 @@ import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } fro
 import { useMarkListSent } from '@/hooks/api/useRoomingLists';
 import { useSheetDownload } from '@/hooks/api/useSheetDownload';
 import { useNow } from '@/hooks/useNow';
-import { errorWords } from '@/lib/api/errors';
 import { sheetPaths } from '@/lib/api/paths/sheets';
 import { showToast } from '@/lib/feedback/toast';
 import { counted } from '@/lib/office/counted';
@@ -34,11 +33,8 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
     if (await download({ path, name, format, params: { hotelId } })) setTakenDigest(list.digest);
   }
 
-  function confirmSent(digest: string): void {
-    markSent.mutate(digest, {
-      onSuccess: () => showToast(`Marked as sent to ${hotelName}.`),
-      onError: (error) => showToast({ tone: 'error', message: errorWords(error) }),
-    });
+  async function confirmSent(digest: string): Promise<void> {
+    if (await markSent(digest)) showToast(`Marked as sent to ${hotelName}.`);
   }
 
   const size = [

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ErrorState, LoadingState, ScreenFrame } from '@/components/core';
+import { PlanFrame } from '@/components/office/PlanFrame';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
 import { usePlanAction } from '@/hooks/api/usePlanAction';
-import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
 import { ImportFlow } from './ImportFlow';
 
@@ -15,15 +14,9 @@ export function WeekendImport({
   weekendId: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const { office, error, refetch } = useOfficePlan(weekendId);
+  const { office } = useOfficePlan(weekendId);
   const { announce } = usePlanAction(weekendId);
-  if (!office) {
-    return (
-      <ScreenFrame title="Import" width="desk">
-        {error ? <ErrorState message={errorWords(error)} onRetry={refetch} /> : <LoadingState />}
-      </ScreenFrame>
-    );
-  }
+  if (!office) return <PlanFrame weekendId={weekendId} title="Import" width="desk" />;
   return (
     <ImportFlow
       kind={kind}

@@ -4,25 +4,26 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, DateField, Notice, TextField } from '@/components/core';
 import { ZoneField } from '@/components/office/ZoneField';
-import { useCopyWeekend } from '@/hooks/api/useTeam';
+import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
+import { dateText } from '@/lib/time/formats';
 
 export function CopyForm({ source }: { source: Weekend }): ReactElement {
   const navigation = useNavigation();
-  const copy = useCopyWeekend(source.id);
-  const form = useCheckedForm(weekendCopySchema, {
+  const { copy } = useWeekendWrites();
+  const form = useCheckedForm({
     name: '',
     venue: '',
     timezone: source.timezone,
     startDate: addDays(source.startDate, 7),
   });
-  const { values, errors, set } = form;
+
   const { release } = useUnsavedGuard(form.dirty);
   const submit = () =>
-    form.submit(async (details) => {
-      const { id } = await copy(details);
+    form.submit(weekendCopySchema, form.values, async (details) => {
+      const { id } = await copy(source.id, details);
       release();
       navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
       showToast('Copied into a draft. Nobody sees it until you publish.');
@@ -34,35 +35,16 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
         The copy keeps every clock time, its people and who shares a room. Flight numbers, seats, references
         and room numbers stay behind.
       </AppText>
-      {form.problem && <Notice tone="red" message={form.problem} />}
-      <TextField
-        label="Name"
-        value={values.name}
-        onChangeText={set('name')}
-        error={errors.name}
-        onSubmitEditing={submit}
-      />
-      <TextField
-        label="Venue"
-        value={values.venue}
-        onChangeText={set('venue')}
-        error={errors.venue}
-        onSubmitEditing={submit}
-      />
+      <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
+      <TextField label="Venue" {...form.text('venue')} onSubmitEditing={submit} />
       <DateField
         label="First day"
-        value={values.startDate}
-        onChange={set('startDate')}
-        error={errors.startDate}
+        hint={`In place of ${dateText(source.startDate)}. Every other day moves with it.`}
         near={source.startDate}
+        {...form.choice('startDate')}
       />
-      <ZoneField
-        label="Time zone"
-        value={values.timezone}
-        onChange={set('timezone')}
-        error={errors.timezone}
-        on={values.startDate || undefined}
-      />
+      <ZoneField label="Time zone" on={form.values.startDate} {...form.choice('timezone')} />
+      {form.problem && <Notice tone="red" message={form.problem} />}
       <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} />
     </>
   );

@@ -1,4 +1,3 @@
-import { partyOf } from '@crew-travel/contract/planRecords';
 import type { TicketToReissue } from '@crew-travel/contract/planSwap';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { FieldPair } from '@/components/office/FieldPair';
 import { PeopleField } from '@/components/office/PeopleField';
 import { usePlanWriter } from '@/hooks/api/usePlanWriter';
 import type { OfficeView } from '@/lib/office/officeView';
-import { readSwap, type SwapChoices } from '@/lib/office/swapReading';
+import { readSwap, type SwapChoices, type SwapReading } from '@/lib/office/swapReading';
 import { TicketsToReissue } from './TicketsToReissue';
 
 const SPANS = [
@@ -16,7 +15,7 @@ const SPANS = [
 ] as const;
 
 export function SwapForm({ office, personId }: { office: OfficeView; personId?: string }): ReactElement {
-  const { plan, people, nameOf, drafting } = office;
+  const { plan, people, nameOf, drafting, partyIds: party } = office;
   const navigation = useNavigation();
   const { submit, busy } = usePlanWriter(plan.weekend.id);
   const [choices, setChoices] = useState<SwapChoices>({
@@ -28,17 +27,24 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   });
   const [tried, setTried] = useState(false);
   const [doneTickets, setDoneTickets] = useState<TicketToReissue[]>();
-  const choose = (part: Partial<SwapChoices>): void => setChoices((before) => ({ ...before, ...part }));
+  // The swap that was sent. If its answer is lost, the plan may change under the form, and the tickets with it.
+  const [sent, setSent] = useState<SwapReading['outcome']>();
+  const choose = (part: Partial<SwapChoices>): void => {
+    setChoices((before) => ({ ...before, ...part }));
+    setSent(undefined);
+  };
   const { leaverId, substituteId, span, date, clock } = choices;
-  const { outcome, errors: faults } = readSwap(plan, choices);
-  const errors = tried ? faults : {};
-  const party = partyOf(plan);
+  const reading = readSwap(plan, choices);
+  const outcome = sent && !reading.outcome?.operations.length ? sent : reading.outcome;
+  const errors = tried && !outcome ? reading.errors : {};
+
   const handover = `${nameOf(leaverId ?? '')} to ${nameOf(substituteId ?? '')}`;
   const counted = (kind: string): number =>
     outcome?.operations.filter((operation) => operation.kind === kind).length ?? 0;
 
   const swap = async (): Promise<void> => {
     setTried(true);
+    setSent(outcome);
     if (outcome && (await submit({ summary: 'Swapped a person', operations: outcome.operations })))
       setDoneTickets(outcome.tickets);
   };
@@ -57,7 +63,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
       <PeopleField
         single
         label="Who drops out"
-        people={people.filter(({ id }) => party.has(id))}
+        people={people.filter(({ id }) => party.has(id) || id === leaverId)}
         partyIds={party}
         value={leaverId ? [leaverId] : []}
         onChange={([id]) => choose({ leaverId: id })}

@@ -4,9 +4,12 @@ import type { PlanItem } from '@crew-travel/contract/plan';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import { useState } from 'react';
 import { errorWords, fieldErrors } from '@/lib/api/errors';
+import { alertPaths } from '@/lib/api/paths/alerts';
+import { boardPaths } from '@/lib/api/paths/board';
+import { teamPaths } from '@/lib/api/paths/team';
 import { showToast } from '@/lib/feedback/toast';
 import { statusFormOf, statusToSend, type StatusForm } from '@/lib/flightStatus/statusForm';
-import { useStatusByHand } from '../api/useAlerts';
+import { useOfficeAction } from '../api/useOfficeAction';
 import { useUnsavedGuard } from '../useUnsavedGuard';
 
 interface StatusEditing {
@@ -26,39 +29,36 @@ export function useStatusForm(
   status: FlightStatus | undefined,
 ): StatusEditing {
   const [typed, setTyped] = useState<StatusForm | null>(null);
-  const [fault, setFault] = useState<FieldError | null>(null);
-  const write = useStatusByHand(weekendId, item.id);
+  const [fault, setFault] = useState<unknown>();
+  const { write, busy } = useOfficeAction(boardPaths.plan(weekendId), teamPaths.findings(weekendId));
   const standing = statusFormOf(item, status);
   const form = typed ?? standing;
   useUnsavedGuard(!sameValue(form, standing));
 
-  function send(byHand: StatusByHand | null): void {
-    write.mutate(byHand, {
-      onSuccess() {
-        setTyped(null);
-        showToast(byHand ? 'Status saved' : 'Status cleared');
-      },
-    });
+  async function send(read: () => StatusByHand | null): Promise<void> {
+    const path = alertPaths.statusByHand(weekendId, item.id);
+    setFault(undefined);
+    try {
+      const byHand = read();
+      await write((api) => (byHand ? api.put(path, byHand) : api.delete(path)));
+      setTyped(null);
+      showToast(byHand ? 'Status saved' : 'Status cleared');
+    } catch (error) {
+      setFault(error);
+    }
   }
 
-  const errors = fault ? { [fault.field]: fault.message } : fieldErrors(write.error);
+  const errors = fault instanceof FieldError ? { [fault.field]: fault.message } : fieldErrors(fault);
   return {
     form,
     errors,
-    failure: write.error && Object.keys(errors).length === 0 ? errorWords(write.error) : undefined,
-    busy: write.isPending,
+    busy,
+    failure: fault && Object.keys(errors).length === 0 ? errorWords(fault) : undefined,
     edit(fields) {
       setTyped({ ...form, ...fields });
-      setFault(null);
+      setFault(undefined);
     },
-    save() {
-      try {
-        send(statusToSend(item, form));
-      } catch (error) {
-        if (error instanceof FieldError) setFault(error);
-        else showToast({ tone: 'error', message: errorWords(error) });
-      }
-    },
-    clear: () => send(null),
+    save: () => void send(() => statusToSend(item, form)),
+    clear: () => void send(() => null),
   };
 }

@@ -1,8 +1,11 @@
-import type { NewDocument } from '@crew-travel/contract/documents';
+import type { NewDocument, TravelDocument } from '@crew-travel/contract/documents';
 import type { Upload } from '@crew-travel/contract/uploads';
 import type { UploadFile } from '@/lib/api/multipart';
 import { documentPaths, UPLOADS_PATH } from '@/lib/api/paths/papers';
-import { useOnlineWrite } from './useOnlineWrite';
+import { postEach } from '@/lib/office/postEach';
+import { useOfficeAction } from './useOfficeAction';
+import { useOfficeRead } from './useOfficeRead';
+import type { Read } from './useRead';
 
 interface Handout {
   file: UploadFile;
@@ -17,15 +20,21 @@ export interface DocumentDesk {
 
 export function useDocumentDesk(weekendId: string): DocumentDesk {
   const list = documentPaths.all(weekendId);
-  const give = useOnlineWrite(
-    async (api, { file, documents }: Handout) => {
-      const { fileUrl } = await api.upload<Upload>(UPLOADS_PATH, file);
-      for (const document of documents) await api.post(list, { ...document, fileUrl });
-    },
-    { refresh: [list] },
-  );
-  const remove = useOnlineWrite((api, id: string) => api.delete(documentPaths.one(weekendId, id)), {
-    refresh: [list],
-  });
-  return { give: give.mutateAsync, remove: remove.mutateAsync };
+  const { write } = useOfficeAction(list);
+  return {
+    give: ({ file, documents }) =>
+      write(async (api) => {
+        const { fileUrl } = await api.upload<Upload>(UPLOADS_PATH, file);
+        await postEach(
+          api,
+          list,
+          documents.map((document) => ({ ...document, fileUrl })),
+        );
+      }),
+    remove: (id) => write((api) => api.delete(documentPaths.one(weekendId, id))),
+  };
+}
+
+export function useWeekendDocuments(weekendId: string): Read<TravelDocument[]> {
+  return useOfficeRead(documentPaths.all(weekendId));
 }

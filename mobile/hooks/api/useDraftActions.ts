@@ -1,5 +1,7 @@
 import type { Conflict, HistoryEntry } from '@crew-travel/contract/planChanges';
+import { applyOperations } from '@crew-travel/contract/planOperations';
 import { boardPaths } from '@/lib/api/paths/board';
+import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { counted } from '@/lib/office/counted';
 import { chooseDrafting } from '@/lib/office/draftMode';
@@ -13,6 +15,8 @@ export interface DraftActions {
   /** Asks first, unless the draft is empty. */
   discard: () => Promise<boolean>;
   dropStep: (stepId: string) => Promise<unknown>;
+  /** Takes back the draft's deletion of an item. */
+  restore: (itemId: string) => Promise<void>;
   settle: (conflicts: Conflict[], keep: 'mine' | 'theirs') => Promise<unknown>;
   busy: boolean;
 }
@@ -23,10 +27,19 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
   const stepIds = draft.map(({ id }) => id);
 
   const publish = async (postToChat: boolean): Promise<boolean> => {
-    const done = await run((api) =>
-      sendOnce([weekendId, 'publish', stepIds], (id) =>
-        api.post<HistoryEntry>(boardPaths.publish(weekendId), { id, postToChat }),
-      ),
+    const done = await run(
+      (api) =>
+        sendOnce([weekendId, 'publish', stepIds], (id) =>
+          api.post<HistoryEntry>(boardPaths.publish(weekendId), { id, postToChat }),
+        ),
+      (read) => ({
+        ...read,
+        plan: applyOperations(
+          read.plan,
+          read.draft.flatMap((step) => step.operations),
+        ).plan,
+        draft: [],
+      }),
     );
     if (!done) return false;
     chooseDrafting(weekendId, false);
@@ -58,8 +71,15 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
       ]),
     );
 
+  const restore: DraftActions['restore'] = async (itemId) => {
+    // Restoring a draft's only deletion must not make the next edit live.
+    chooseDrafting(weekendId, true);
+    await run((api) => rewriteDraft(api, weekendId, (now) => draftKeeping(now.draft, itemId)));
+  };
+
   return {
     publish,
+    restore,
     discard,
     settle,
     busy,

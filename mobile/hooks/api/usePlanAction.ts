@@ -1,15 +1,22 @@
-import type { HistoryEntry } from '@crew-travel/contract/planChanges';
-import type { ApiClient } from '@/lib/api/client';
-import { errorWords } from '@/lib/api/errors';
+import type { HistoryEntry, OfficePlan } from '@crew-travel/contract/planChanges';
 import { boardPaths } from '@/lib/api/paths/board';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 import { undoChange } from '@/lib/office/planWrites';
-import { useOnlineWrite } from './useOnlineWrite';
+import type { Held } from '@/lib/query/reads';
+import { runtime } from '@/lib/runtime';
+import { useOwnScope } from '../useScope';
+import { useOfficeAction, type Outcome, type Send } from './useOfficeAction';
 
 export interface PlanAction {
-  /** Runs a write and reads the weekend again. A failure is shown, and gives undefined. */
-  run: <Result>(write: (api: ApiClient) => Promise<Result>) => Promise<{ result: Result } | undefined>;
+  /**
+   * Runs a write, and ends once the plan on screen shows it. `planAfter` says what the write did to the plan, which
+   * saves waiting for the whole of it again. A failure is shown, and gives undefined.
+   */
+  run: <Result>(
+    send: Send<Result>,
+    planAfter?: (read: OfficePlan, result: Result) => OfficePlan,
+  ) => Outcome<Result>;
   /** Says that a change is live and for how many, and offers to undo it. */
   announce: (verb: string, entry: HistoryEntry) => void;
   undo: (changeId: string) => Promise<boolean>;
@@ -20,16 +27,32 @@ const reach = ({ affectedCount }: HistoryEntry): string =>
   affectedCount === 0 ? 'Nobody’s plan changed.' : `The plan changed for ${countedPeople(affectedCount)}.`;
 
 export function usePlanAction(weekendId: string): PlanAction {
-  const { mutateAsync, isPending } = useOnlineWrite(
-    (api, write: (api: ApiClient) => Promise<unknown>) => write(api),
-    { refresh: [boardPaths.weekend(weekendId)] },
-  );
+  const scope = useOwnScope();
+  const action = useOfficeAction();
+  const path = boardPaths.plan(weekendId);
 
-  const run: PlanAction['run'] = <Result>(write: (api: ApiClient) => Promise<Result>) =>
-    mutateAsync(write).then(
-      (result) => ({ result: result as Result }),
-      (error: unknown) => void showToast({ tone: 'error', message: errorWords(error) }),
+  async function showPlan(change: (read: OfficePlan) => OfficePlan): Promise<void> {
+    const { client, options } = runtime.reads;
+    const { queryKey } = options<OfficePlan>({ scope, path, stored: false });
+    // An answer still on its way may be from before the write.
+    await client.cancelQueries({ queryKey, exact: true });
+    client.setQueryData<Held<OfficePlan> | null>(
+      queryKey,
+      (held) => held && { ...held, value: change(held.value), etag: null },
     );
+  }
+
+  const run: PlanAction['run'] = (send, planAfter) =>
+    action.run(async (api) => {
+      try {
+        const result = await send(api);
+        await (planAfter ? showPlan((read) => planAfter(read, result)) : runtime.reads.refresh(path));
+        return result;
+      } finally {
+        // The check and the receipts take longest to work out, and nobody need wait for them.
+        void runtime.reads.refresh(boardPaths.weekend(weekendId));
+      }
+    });
 
   const undo = async (changeId: string): Promise<boolean> => {
     const done = await run((api) => undoChange(api, weekendId, changeId));
@@ -43,5 +66,5 @@ export function usePlanAction(weekendId: string): PlanAction {
       action: entry.number > 0 ? { label: 'Undo', onPress: () => void undo(entry.id) } : undefined,
     });
 
-  return { run, announce, undo, busy: isPending };
+  return { run, announce, undo, busy: action.busy };
 }

@@ -10,11 +10,15 @@ export function usePlanHolders(weekendId: string): Read<PlanHolder[]> {
   return useOfficeRead(teamPaths.holders(weekendId));
 }
 
-export function useRemind(weekendId: string): (holders: PlanHolder[]) => Promise<void> {
-  const { run } = useOfficeAction();
-  return async (holders) => {
+export function useRemind(weekendId: string): {
+  remind: (holders: PlanHolder[]) => Promise<void>;
+  busy: boolean;
+} {
+  const { run, busy } = useOfficeAction();
+  const remind = async (holders: PlanHolder[]): Promise<void> => {
     const userIds = holders.map(({ userId }) => userId);
     const sent = await run((api) => api.post(`${teamPaths.holders(weekendId)}/remind`, { userIds }));
     if (sent) showToast(`A reminder is on its way to ${countedPeople(userIds.length)}.`);
   };
+  return { remind, busy };
 }

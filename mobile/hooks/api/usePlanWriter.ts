@@ -1,6 +1,6 @@
 import { showToast } from '@/lib/feedback/toast';
 import { chooseDrafting } from '@/lib/office/draftMode';
-import { dropDraftStep, sendEdit, type PlanEdit } from '@/lib/office/planWrites';
+import { dropDraftStep, planAfterEdit, sendEdit, type PlanEdit } from '@/lib/office/planWrites';
 import { useOfficePlan } from './useOfficePlan';
 import { usePlanAction } from './usePlanAction';
 
@@ -18,13 +18,17 @@ export function usePlanWriter(weekendId: string): PlanWriter {
   const submit = async (edit: PlanEdit): Promise<boolean> => {
     if (edit.operations.length === 0) return true;
     if (!office || busy) return false;
-    const outcome = (await run((api) => sendEdit(api, office, edit)))?.result;
+    const outcome = (await run((api) => sendEdit(api, office, edit), planAfterEdit))?.result;
     if (outcome?.went === 'live') announce('Saved', outcome.entry);
+    if (outcome?.went === 'already') showToast('That was saved the first time.');
     if (outcome?.went === 'draft') {
       // Undoing a draft's only edit must not make the next one live.
       chooseDrafting(weekendId, true);
-      const onPress = (): void => void run((api) => dropDraftStep(api, weekendId, outcome.stepId));
-      showToast({ message: 'Added to your draft.', action: { label: 'Undo', onPress } });
+      const onPress = (): void => void run((api) => dropDraftStep(api, weekendId, outcome.step.id));
+      showToast({
+        message: edit.proposal ? 'The proposal is in your draft.' : 'Added to your draft.',
+        action: { label: 'Undo', onPress },
+      });
     }
     return outcome !== undefined && outcome.went !== 'nowhere';
   };

@@ -1,8 +1,7 @@
 import type { KnownHotel, Pairing, SharingEdit, SharingMarks } from '@crew-travel/contract/sharing';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { roomPaths } from '@/lib/api/paths/rooms';
+import { useOfficeAction } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';
-import { useOnlineWrite } from './useOnlineWrite';
 import type { Read } from './useRead';
 
 export function useKnownHotels(): Read<KnownHotel[]> {
@@ -17,8 +16,7 @@ export function useSharingMarks(): Read<SharingMarks[]> {
   return useOfficeRead(roomPaths.sharing);
 }
 
-export function useSharingEdit(): UseMutationResult<unknown, Error, SharingEdit> {
-  return useOnlineWrite((api, edit: SharingEdit) => api.patch(roomPaths.sharing, edit), {
-    refresh: [roomPaths.sharing],
-  });
+export function useSharingEdit(): (edit: SharingEdit) => Promise<unknown> {
+  const { write } = useOfficeAction(roomPaths.sharing);
+  return (edit) => write((api) => api.patch(roomPaths.sharing, edit));
 }

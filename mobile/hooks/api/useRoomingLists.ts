@@ -1,8 +1,7 @@
 import type { RoomingList } from '@crew-travel/contract/sheets';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { sheetPaths } from '@/lib/api/paths/sheets';
+import { useOfficeAction, type Outcome } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';
-import { useOnlineWrite } from './useOnlineWrite';
 import type { Read } from './useRead';
 
 export function useRoomingLists(weekendId: string): Read<RoomingList[]> {
@@ -10,14 +9,7 @@ export function useRoomingLists(weekendId: string): Read<RoomingList[]> {
 }
 
 /** Takes the digest of the list that was sent. */
-export function useMarkListSent(
-  weekendId: string,
-  hotelId: string,
-): UseMutationResult<unknown, Error, string> {
-  return useOnlineWrite(
-    (api, digest: string) => api.post(sheetPaths.listSent(weekendId, hotelId), { digest }),
-    {
-      refresh: [sheetPaths.roomingLists(weekendId)],
-    },
-  );
+export function useMarkListSent(weekendId: string, hotelId: string): (digest: string) => Outcome<unknown> {
+  const { run } = useOfficeAction(sheetPaths.roomingLists(weekendId));
+  return (digest) => run((api) => api.post(sheetPaths.listSent(weekendId, hotelId), { digest }));
 }

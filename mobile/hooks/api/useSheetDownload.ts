@@ -1,9 +1,9 @@
 import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/sheetLimits';
 import type { Params } from '@/lib/api/client';
-import { errorWords } from '@/lib/api/errors';
-import { showToast } from '@/lib/feedback/toast';
+import { teamPaths } from '@/lib/api/paths/team';
+import { runtime } from '@/lib/runtime';
 import { saveFile } from '@/lib/sheets/saveFile';
-import { useOnlineWrite } from './useOnlineWrite';
+import { useOfficeAction } from './useOfficeAction';
 
 export interface SheetRequest {
   path: string;
@@ -21,20 +21,16 @@ interface SheetDownload {
 }
 
 export function useSheetDownload(): SheetDownload {
-  const { mutateAsync, isPending } = useOnlineWrite(
-    async (api, { path, name, format, method, params }: SheetRequest) => {
+  const { run, busy } = useOfficeAction();
+  const download: SheetDownload['download'] = async ({ path, name, format, method, params }) => {
+    const saved = await run(async (api) => {
       const bytes = await api.bytes(path, { method, params: { ...params, format } });
       const safeName = name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').slice(0, 80);
       await saveFile({ bytes, name: `${safeName.trim()}.${format}`, mime: SHEET_TYPES[format] });
-    },
-  );
-  const download: SheetDownload['download'] = (request) =>
-    mutateAsync(request).then(
-      () => true,
-      (error: unknown) => {
-        showToast({ tone: 'error', message: errorWords(error) });
-        return false;
-      },
-    );
-  return { download, busy: isPending };
+      // A sheet of links makes them.
+      if (method === 'POST') void runtime.reads.refresh(teamPaths.people);
+    });
+    return saved !== undefined;
+  };
+  return { download, busy };
 }

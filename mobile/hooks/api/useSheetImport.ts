@@ -1,11 +1,13 @@
 import type { ImportChoices, ImportKind, ImportPreview } from '@crew-travel/contract/sheets';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import type { ApiClient } from '@/lib/api/client';
 import { ApiError, errorWords } from '@/lib/api/errors';
 import type { UploadFile } from '@/lib/api/multipart';
+import { boardPaths } from '@/lib/api/paths/board';
 import { sheetPaths } from '@/lib/api/paths/sheets';
-import { useOnlineWrite } from './useOnlineWrite';
+import { teamPaths } from '@/lib/api/paths/team';
+import { runtime } from '@/lib/runtime';
+import { useOfficeAction, type Send } from './useOfficeAction';
 
 type Destination = NonNullable<ImportChoices['into']>;
 
@@ -53,21 +55,23 @@ export function useSheetImport(
   const [fault, setFault] = useState<string | null>(null);
   const latest = useRef(0);
   const send =
-    (apply: boolean) =>
-    (api: ApiClient, { file, sent }: { file: UploadFile; sent: ImportChoices }) =>
-      api.upload<ImportPreview>(
+    (file: UploadFile, sent: ImportChoices, apply: boolean): Send<ImportPreview> =>
+    (api) =>
+      api.upload(
         sheetPaths.import(kind, weekendId),
         { ...file, fields: { choices: JSON.stringify(sent) } },
         { params: { apply } },
       );
-  const reading = useOnlineWrite(send(false), { refresh: [] });
-  const applying = useOnlineWrite(send(true));
+  const reading = useOfficeAction();
+  const applying = useOfficeAction(
+    weekendId && kind !== 'people' ? boardPaths.plan(weekendId) : teamPaths.people,
+  );
 
   async function read(file: UploadFile, next: ImportChoices): Promise<void> {
     const turn = ++latest.current;
     setChoices(next);
     setFault(null);
-    await reading.mutateAsync({ file, sent: { ...next, into: against } }).then(
+    await reading.write(send(file, { ...next, into: against }, false)).then(
       (preview) => turn === latest.current && setShown({ file, preview, choices: next, id: randomUUID() }),
       (error: unknown) => turn === latest.current && setFault(errorWords(error)),
     );
@@ -78,7 +82,8 @@ export function useSheetImport(
     const { file, preview, id } = shown;
     setFault(null);
     return applying
-      .mutateAsync({ file, sent: { ...choices, into, remove, id, digest: preview.digest } })
+      .write(send(file, { ...choices, into, remove, id, digest: preview.digest }, true))
+      .finally(() => void runtime.reads.refresh())
       .catch(async (error: unknown) => {
         if (error instanceof ApiError && [409, 422].includes(error.status)) await read(file, choices);
         setFault(errorWords(error));
@@ -91,8 +96,8 @@ export function useSheetImport(
     preview: shown?.preview ?? null,
     choices,
     fault,
-    reading: reading.isPending,
-    applying: applying.isPending,
+    reading: reading.busy,
+    applying: applying.busy,
     current: shown?.choices === choices,
     open: (source) =>
       Promise.resolve(source()).then(

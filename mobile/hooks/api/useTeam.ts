@@ -1,11 +1,11 @@
 import type { PendingDeletion } from '@crew-travel/contract/deletion';
 import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contract/people';
-import type { Weekend, WeekendCopy } from '@crew-travel/contract/weekends';
+import { useRef, useState } from 'react';
 import type { ApiClient } from '@/lib/api/client';
+import { isOffline } from '@/lib/api/errors';
 import { teamPaths } from '@/lib/api/paths/team';
-import { useOfficeAction } from './useOfficeAction';
+import { useOfficeAction, type Outcome, type Send } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';
-import { useOnlineWrite } from './useOnlineWrite';
 import type { Read } from './useRead';
 
 export function usePeople(): Read<Person[]> {
@@ -21,23 +21,47 @@ export function useDeletions(): Read<PendingDeletion[]> {
 }
 
 /** The writes behind the person form. Their failures are left to the form, which shows them by field. */
-export function usePersonWrites(): {
-  add: (person: NewPerson) => Promise<Person>;
+export function usePersonWrites(people: readonly Person[]): {
+  add: (person: NewPerson) => Promise<unknown>;
   invite: (person: NewPerson) => Promise<IssuedLink>;
   edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
 } {
-  const { mutateAsync } = useOnlineWrite((api, write: (api: ApiClient) => Promise<unknown>) => write(api), {
-    refresh: [teamPaths.people],
-  });
-  const write = <Result>(send: (api: ApiClient) => Promise<Result>) => mutateAsync(send) as Promise<Result>;
+  const { write } = useOfficeAction(teamPaths.people);
+  const [knownIds] = useState(() => new Set(people.map(({ id }) => id)));
+  const unanswered = useRef(new Set<string>());
+
+  /** After a try with no answer, the person may be there already. They are then brought up to date, not refused. */
+  const once = <Result>(
+    person: NewPerson,
+    create: Send<Result>,
+    resume: (api: ApiClient, id: string) => Promise<Result>,
+  ) =>
+    write(async (api) => {
+      const team = unanswered.current.has(person.email) ? await api.get<Person[]>(teamPaths.people) : [];
+      const added = team.find(({ id, email }) => email === person.email && !knownIds.has(id));
+      if (added) return api.patch(teamPaths.person(added.id), person).then(() => resume(api, added.id));
+      return create(api).catch((error: unknown) => {
+        if (isOffline(error)) unanswered.current.add(person.email);
+        throw error;
+      });
+    });
+
   return {
-    add: (person) => write((api) => api.post(teamPaths.people, person)),
-    invite: (person) => write((api) => api.post(teamPaths.invites, person)),
+    add: (person) =>
+      once<unknown>(
+        person,
+        (api) => api.post(teamPaths.people, person),
+        async () => undefined,
+      ),
+    invite: (person) =>
+      once<IssuedLink>(
+        person,
+        (api) => api.post(teamPaths.invites, person),
+        (api, id) => api.post(`${teamPaths.person(id)}/invite`),
+      ),
     edit: (userId, changes) => write((api) => api.patch(teamPaths.person(userId), changes)),
   };
 }
-
-type Outcome<Result> = Promise<{ result: Result } | undefined>;
 
 export interface TeamActions {
   issueLink: (userId: string, kind: 'invite' | 'reset-link') => Outcome<IssuedLink>;
@@ -59,10 +83,4 @@ export function useTeamActions(): TeamActions {
     mailInvites: () => run((api) => api.post(teamPaths.mailInvites)),
     erase: (userId) => run((api) => api.post(`${teamPaths.deletions}/${userId}`)),
   };
-}
-
-export function useCopyWeekend(weekendId: string): (copy: WeekendCopy) => Promise<Weekend> {
-  return useOnlineWrite((api, copy: WeekendCopy) => api.post<Weekend>(teamPaths.copy(weekendId), copy), {
-    refresh: ['/weekends'],
-  }).mutateAsync;
 }

@@ -1,10 +1,9 @@
 import type { Person } from '@crew-travel/contract/people';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
-import { boardPaths } from '@/lib/api/paths/board';
-import { useOfficeRead } from './useOfficeRead';
+import { useMemo } from 'react';
+import { namesOf, type NameOf } from '@/lib/office/officeView';
+import { usePeople } from './useTeam';
 
-export function useTeamNames(): { people: Person[]; nameOf(userId: string): string } {
-  const { data } = useOfficeRead<Person[]>(boardPaths.people);
-  const names = new Map(data?.map(({ id, displayName }) => [id, displayName]));
-  return { people: data ?? [], nameOf: (userId) => names.get(userId) ?? (data ? FORMER_MEMBER : '…') };
+export function useTeamNames(): { people: Person[]; nameOf: NameOf } {
+  const { data } = usePeople();
+  return useMemo(() => ({ people: data ?? [], nameOf: data ? namesOf(data) : () => '…' }), [data]);
 }

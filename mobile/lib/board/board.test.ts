@@ -5,9 +5,10 @@ import { applyOperations, operationsFor } from '@crew-travel/contract/planOperat
 import { ITEM_DEFAULTS } from '@crew-travel/contract/planRecords';
 import { conflictInWords } from '../office/operationWords';
 import { peopleDescriber } from '../office/peopleWords';
+import { planAfterEdit } from '../office/planWrites';
 import { draftAfterSettling } from '../office/settleConflicts';
 import { gridRows, itemsShown, NO_FILTER, rowsByDay } from './boardRows';
-import { moving, repeating } from './bulkEdits';
+import { deleting, draftKeeping, moving, repeating } from './bulkEdits';
 
 const ZONE = 'Australia/Melbourne';
 
@@ -116,4 +117,50 @@ describe('a draft that conflicts with the live plan', () => {
       plan: { items: [{ start: { wall }, note: 'Bring passes' }] },
     });
   });
+});
+
+test('an item for the whole party is said so, whoever stays at home', () => {
+  const party = ['Ana', 'Ben', 'Cy', 'Zoë', 'Gus'];
+  const describe = peopleDescriber(people, new Set(party));
+  expect(describe(party)).toBe('Travel party');
+  expect(describe(['Ana', 'Ben', 'Cy', 'Dee', 'Eli'])).toBe('Mechanics');
+});
+
+test('the board is searched by booking reference', () => {
+  const booked = {
+    ...item('out', '2027-04-02T08:00', ['Ana']),
+    tickets: [{ userId: 'Ana', seat: '', bookingRef: 'K7Q20M' }],
+  };
+  expect(
+    itemsShown([booked, item('call', '2027-04-02T09:00')], people, { ...NO_FILTER, search: 'k7q2' }),
+  ).toEqual([booked]);
+});
+
+test('restoring a deleted item keeps the draft’s earlier edit of it', () => {
+  const live = planOf(item('call', '2027-04-02T08:00'));
+  const move = { id: 'move', ...moving(live.items, 30) };
+  const moved = applyOperations(live, move.operations).plan;
+  expect(draftKeeping([move, { id: 'delete', ...deleting(moved.items) }], 'call')).toEqual([move]);
+});
+
+test('a saved edit shows once, whether or not the server’s own answer came first', () => {
+  const plan = planOf(item('call', '2027-04-02T08:00'));
+  const { operations } = repeating(plan.items, ['2027-04-03'], plan.items, () => 'copy');
+  const step = { id: 'step', summary: '', operations: [...moving(plan.items, 30).operations, ...operations] };
+  const read = { plan, draft: [], flightStatusByItem: {} };
+  const entry = {
+    id: 'step',
+    number: 1,
+    summary: '',
+    authorId: 'Ana',
+    createdAt: '',
+    affectedCount: 0,
+    undone: false,
+  };
+
+  const live = planAfterEdit(read, { went: 'live', step, entry });
+  expect(live.plan.items.map(({ start }) => start.wall)).toEqual(['2027-04-02T08:30', '2027-04-03T08:00']);
+  expect(planAfterEdit(live, { went: 'live', step, entry })).toEqual(live);
+  const drafted = planAfterEdit(read, { went: 'draft', step });
+  expect(planAfterEdit(drafted, { went: 'draft', step })).toEqual({ ...read, draft: [step] });
 });

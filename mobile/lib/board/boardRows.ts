@@ -35,6 +35,7 @@ function textOf(item: PlanItem): string {
     item.vehicle,
     item.driverName,
     item.note,
+    ...item.tickets.map(({ bookingRef }) => bookingRef),
   ].join(' ');
 }
 

@@ -1,5 +1,6 @@
 import { momentDaysLater, momentMinutesLater } from '@crew-travel/contract/moments';
 import type { PlanItem } from '@crew-travel/contract/plan';
+import type { ChangeSet, Operation } from '@crew-travel/contract/planChanges';
 import { withMomentsMoved } from '@crew-travel/contract/planEdits';
 import { operationsFor } from '@crew-travel/contract/planOperations';
 import { sameValue } from '@crew-travel/contract/sameValue';
@@ -54,7 +55,7 @@ export function repeating(
   items: readonly PlanItem[],
   days: readonly string[],
   existing: readonly PlanItem[],
-  newId: () => string,
+  idFor: (copy: string) => string,
 ): PlanEdit {
   const copies: PlanItem[] = [];
   for (const item of items) {
@@ -65,11 +66,28 @@ export function repeating(
         other.start.at === copy.start.at &&
         other.title === copy.title &&
         sameValue(other.assigneeIds, copy.assigneeIds);
-      if (!existing.some(isTwin) && !copies.some(isTwin)) copies.push({ ...copy, id: newId(), tickets: [] });
+      if (!existing.some(isTwin) && !copies.some(isTwin))
+        copies.push({ ...copy, id: idFor(`${item.id} ${day}`), tickets: [] });
     }
   }
   return {
     summary: `Repeated ${itemsInWords(items)} on ${counted(days.length, 'day')}`,
     operations: copies.flatMap((copy) => operationsFor('item', undefined, copy)),
   };
+}
+
+/** The draft without its deletion of one item. Its other edits of that item stand. */
+export function draftKeeping(draft: readonly ChangeSet[], itemId: string): ChangeSet[] {
+  const isDeletion = ({ kind, after }: Operation): boolean => kind === 'item' && !after;
+  return draft.flatMap((step) => {
+    const operations = step.operations.filter(
+      (operation) => !(isDeletion(operation) && operation.id === itemId),
+    );
+    if (operations.length === step.operations.length) return [step];
+    if (operations.length === 0) return [];
+    const summary = operations.every(isDeletion)
+      ? `Deleted ${counted(operations.length, 'item')}`
+      : step.summary;
+    return [{ ...step, summary, operations }];
+  });
 }

@@ -1,8 +1,9 @@
 import { byDisplayName } from '@crew-travel/contract/names';
 import type { Person } from '@crew-travel/contract/people';
-import type { Plan } from '@crew-travel/contract/plan';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan';
 import type { ChangeSet, Conflict, OfficePlan } from '@crew-travel/contract/planChanges';
 import { applyOperations } from '@crew-travel/contract/planOperations';
+import { partyOf } from '@crew-travel/contract/planRecords';
 import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
 
 export type NameOf = (userId: string) => string;
@@ -14,6 +15,10 @@ export interface OfficeView {
   /** What crew see now. */
   live: Plan;
   draft: ChangeSet[];
+  /** Live items that the draft deletes. */
+  deletedItems: PlanItem[];
+  /** The travel party, with the draft applied. */
+  partyIds: ReadonlySet<string>;
   /** The draft's operations that no longer fit the live plan. They are left out of `plan`. */
   conflicts: Conflict[];
   /** Whether edits go into the draft. */
@@ -34,10 +39,14 @@ export function officeViewOf(read: OfficePlan, team: Person[], draftChosen: bool
   const { plan: live, draft, flightStatusByItem } = read;
   const departed = new Set(team.filter(({ state }) => state === 'deactivated').map(({ id }) => id));
   const operations = draft.flatMap((step) => step.operations);
+  const { plan, conflicts } =
+    operations.length > 0 ? applyOperations(live, operations, { departed }) : { plan: live, conflicts: [] };
+  const kept = new Set(plan.items.map(({ id }) => id));
   return {
-    ...(operations.length > 0
-      ? applyOperations(live, operations, { departed })
-      : { plan: live, conflicts: [] }),
+    plan,
+    conflicts,
+    deletedItems: live.items.filter(({ id }) => !kept.has(id)),
+    partyIds: partyOf(plan),
     live,
     draft,
     drafting: draftChosen || draft.length > 0,

@@ -1,5 +1,5 @@
-import { appendTo } from '@crew-travel/contract/personalPlan';
 import type { Person } from '@crew-travel/contract/people';
+import { appendTo } from '@crew-travel/contract/personalPlan';
 import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
 
 const MOST_EXCEPTIONS = 2;
@@ -18,17 +18,23 @@ export function groupsOf(people: readonly Person[]): Map<string, Person[]> {
 }
 
 /** Says a set of people as the office would: "Mechanics except Ilka Varga, Zoë Ferrán". */
-export function peopleDescriber(people: readonly Person[]): (userIds: readonly string[]) => string {
+export function peopleDescriber(
+  people: readonly Person[],
+  partyIds?: ReadonlySet<string>,
+): (userIds: readonly string[]) => string {
   const team = people.filter(isOnTeam);
+  const party = team.filter(({ id }) => partyIds?.has(id));
   const sets = [['Everyone', team] as const, ...groupsOf(people)].sort(([, a], [, b]) => b.length - a.length);
   const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
 
   return (userIds) => {
     const chosen = new Set(userIds);
+
     const unsaid = new Set(userIds);
     const whole: string[] = [];
     const partial: string[] = [];
     for (const [name, members] of chosen.size > 2 ? sets : []) {
+      if (members.length > chosen.size + MOST_EXCEPTIONS) continue;
       const missing = members.filter(({ id }) => !chosen.has(id));
       const fresh = members.filter(({ id }) => unsaid.has(id));
       if (missing.length > MOST_EXCEPTIONS || fresh.length < 2 * (missing.length + 1)) continue;
@@ -37,6 +43,11 @@ export function peopleDescriber(people: readonly Person[]): (userIds: readonly s
       for (const { id } of members) unsaid.delete(id);
     }
     const rest = [...unsaid].map((id) => names.get(id) ?? FORMER_MEMBER).sort((a, b) => a.localeCompare(b));
+    const isParty =
+      party.length < team.length && chosen.size === party.length && party.every(({ id }) => chosen.has(id));
+    const isOneGroup =
+      whole.length + partial.length === 1 && rest.length === 0 && !partial[0]?.startsWith('Everyone except');
+    if (isParty && chosen.size > MOST_NAMES && !isOneGroup) return 'Travel party';
     const more = rest.length - MOST_NAMES;
     const named = [...whole, ...rest.slice(0, MOST_NAMES)].join(', ') + (more > 0 ? ` and ${more} more` : '');
     // Semicolons keep the people who follow an exception from reading as part of it.

@@ -1,4 +1,5 @@
 import type { ChangeSet, HistoryEntry, OfficePlan, Operation } from '@crew-travel/contract/planChanges';
+import { applyOperations, operationsBetween } from '@crew-travel/contract/planOperations';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
@@ -6,7 +7,7 @@ import { ApiError } from '../api/errors';
 import { boardPaths } from '../api/paths/board';
 import { askToConfirm } from '../feedback/confirm';
 import { conflictQuestion, conflictsIn, type SignedConflict } from './conflictQuestion';
-import type { OfficeView } from './officeView';
+import { officeViewOf, type OfficeView } from './officeView';
 import { canKeepMine, settled } from './settleConflicts';
 
 export interface PlanEdit {
@@ -16,10 +17,14 @@ export interface PlanEdit {
   postToChat?: boolean;
   /** Goes live at once, even while drafting. */
   live?: boolean;
+  /** Goes into the draft, even when not drafting. */
+  proposal?: boolean;
 }
 
 export type EditOutcome =
-  { went: 'live'; entry: HistoryEntry } | { went: 'draft'; stepId: string } | { went: 'nowhere' };
+  | { went: 'live'; step: ChangeSet; entry: HistoryEntry }
+  | { went: 'draft'; step: ChangeSet }
+  | { went: 'already' | 'nowhere' };
 
 const MAX_SUMMARY = 300;
 
@@ -43,13 +48,12 @@ async function overruling(
   office: OfficeView,
 ): Promise<Operation[] | null> {
   const lost = conflicts.find((conflict) => !canKeepMine(conflict));
-  if (lost) {
-    const what =
-      lost.reason === 'removed'
-        ? `${lost.changedBy ?? 'Someone else'} removed “${lost.label}”`
-        : `“${lost.label}” is already in the plan`;
-    throw new ApiError(409, 'recordGone', `Not saved: ${what}.`);
-  }
+  if (lost)
+    throw new ApiError(
+      409,
+      'recordGone',
+      `Not saved: ${lost.changedBy ?? 'Someone else'} removed “${lost.label}”.`,
+    );
   if (!(await askToConfirm(conflictQuestion(conflicts, office.nameOf)))) return null;
   const keyOf = ({ kind, id }: Operation): string => `${kind} ${id}`;
   const conflictOf = new Map(conflicts.map((conflict) => [keyOf(conflict.operation), conflict]));
@@ -59,23 +63,35 @@ async function overruling(
   });
 }
 
+/** New records get their ids here, so one that exists came from an earlier try whose answer was lost. */
+async function amending(api: ApiClient, office: OfficeView, edit: PlanEdit): Promise<Operation[]> {
+  const read = await api.get<OfficePlan>(boardPaths.plan(office.live.weekend.id));
+  const plan = edit.live ? read.plan : officeViewOf(read, office.people, false).plan;
+  const additions = edit.operations.filter(({ before }) => !before);
+  const amended = operationsBetween(plan, applyOperations(plan, additions, { overwrite: true }).plan);
+  if (amended.length === additions.length && amended.every(({ before }) => !before))
+    throw new ApiError(409, 'recordExists', 'Not saved: this is already in the plan.');
+  return [...amended, ...edit.operations.filter(({ before }) => before)];
+}
+
 function post(
   api: ApiClient,
   office: OfficeView,
-  { live, postToChat, ...edit }: PlanEdit,
+  { live, proposal, postToChat, ...edit }: PlanEdit,
 ): Promise<EditOutcome> {
   const weekendId = office.live.weekend.id;
-  const step = { ...edit, summary: edit.summary.slice(0, MAX_SUMMARY) };
-  const intoDraft = office.drafting && !live;
-  return sendOnce([weekendId, intoDraft, step], async (id): Promise<EditOutcome> => {
-    if (!intoDraft) {
+  const change = { ...edit, summary: edit.summary.slice(0, MAX_SUMMARY) };
+  const intoDraft = proposal || (office.drafting && !live);
+  return sendOnce([weekendId, intoDraft, change], async (id): Promise<EditOutcome> => {
+    const step = { ...change, id };
+    if (!intoDraft)
       return {
         went: 'live',
-        entry: await api.post(boardPaths.changes(weekendId), { ...step, id, postToChat }),
+        step,
+        entry: await api.post(boardPaths.changes(weekendId), { ...step, postToChat }),
       };
-    }
-    await api.post(boardPaths.draft(weekendId), { ...step, id });
-    return { went: 'draft', stepId: id };
+    await api.post(boardPaths.draft(weekendId), step);
+    return { went: 'draft', step };
   });
 }
 
@@ -86,7 +102,10 @@ export async function sendEdit(api: ApiClient, office: OfficeView, edit: PlanEdi
   } catch (error) {
     const conflicts = conflictsIn(error);
     if (conflicts.length === 0) throw error;
-    const operations = await overruling(conflicts, edit.operations, office);
+    const operations = conflicts.some(({ reason }) => reason === 'exists')
+      ? await amending(api, office, edit)
+      : await overruling(conflicts, edit.operations, office);
+    if (operations?.length === 0) return { went: 'already' };
     return operations ? sendEdit(api, office, { ...edit, operations }) : { went: 'nowhere' };
   }
 }
@@ -120,4 +139,13 @@ export async function undoChange(api: ApiClient, weekendId: string, changeId: st
       `Not undone: ${who} has changed “${conflict.label}” since. Undo that first, or edit it.`,
     );
   }
+}
+
+/** The plan as the server holds it after an edit. The edit may be in `read` already. */
+export function planAfterEdit(read: OfficePlan, outcome: EditOutcome): OfficePlan {
+  if (outcome.went === 'live') {
+    return { ...read, plan: applyOperations(read.plan, outcome.step.operations, { overwrite: true }).plan };
+  }
+  if (outcome.went !== 'draft' || read.draft.some(({ id }) => id === outcome.step.id)) return read;
+  return { ...read, draft: [...read.draft, outcome.step] };
 }

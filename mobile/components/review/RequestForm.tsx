@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ChoiceField, DateField, TextField } from '@/components/core';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { PeopleField } from '@/components/office/PeopleField';
-import { usePaperDesk } from '@/hooks/api/usePapers';
+import { usePaperWrites } from '@/hooks/api/useReviews';
 import { useTeamNames } from '@/hooks/api/useTeamNames';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import { choicesOf, PAPER_TYPES } from '@/lib/papers/words';
 
 export function RequestForm({ onClose }: { onClose: () => void }): ReactElement {
-  const desk = usePaperDesk();
+  const desk = usePaperWrites();
   const { people } = useTeamNames();
   const form = useSheetForm({
     userId: [] as string[],

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton, Notice } from '@/components/core';
 import { errorWords } from '@/lib/api/errors';
+import { space } from '@/theme';
 import { RejectSheet } from './RejectSheet';
 
 interface Props {
@@ -24,9 +26,18 @@ export function ReviewButtons({ agreeLabel, onAgree, onReject }: Props): ReactEl
   return (
     <>
       {problem && <Notice tone="red" message={problem} />}
-      <ActionButton label={agreeLabel} busy={busy} onPress={agree} />
-      {onReject && <ActionButton kind="danger" label="Reject" onPress={() => setRejecting(true)} />}
+      <View style={styles.buttons}>
+        {onReject && (
+          <ActionButton kind="danger" label="Reject" disabled={busy} onPress={() => setRejecting(true)} />
+        )}
+        <ActionButton label={agreeLabel} busy={busy} style={styles.main} onPress={agree} />
+      </View>
       {onReject && rejecting && <RejectSheet onReject={onReject} onClose={() => setRejecting(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  main: { flex: 1 },
+});

@@ -1,10 +1,10 @@
 import type { Expense, ExpenseReview } from '@crew-travel/contract/expenses';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, Sheet } from '@/components/core';
-import { ReviewButtons } from '@/components/forms/ReviewButtons';
-import { useClaimReview } from '@/hooks/api/useClaims';
+import { ClaimFacts } from '@/components/expenses/ClaimFacts';
+import { useClaimVerdict } from '@/hooks/api/useReviews';
 import { moneyText } from '@/lib/papers/words';
-import { ClaimFacts } from './ClaimFacts';
+import { ReviewButtons } from './ReviewButtons';
 
 interface Props {
   opened: Expense;
@@ -17,7 +17,7 @@ interface Props {
 /** Holds the claim as it was opened, so that an amount never changes under the reviewer's finger. */
 export function ClaimReviewSheet({ opened, latest, owner, onClose }: Props): ReactElement {
   const [claim, setClaim] = useState(opened);
-  const send = useClaimReview(claim);
+  const send = useClaimVerdict(claim);
   const review = (verdict: ExpenseReview) => send(verdict).then(onClose);
 
   function footer(): ReactElement | undefined {

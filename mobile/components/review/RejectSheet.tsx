@@ -1,8 +1,8 @@
 import { rejectionSchema } from '@crew-travel/contract/reviews';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/core';
-import { useSheetForm } from '@/hooks/useSheetForm';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 
 interface Props {
   onReject: (rejectReason: string) => Promise<unknown>;
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function RejectSheet({ onReject, onClose }: Props): ReactElement {
-  const form = useSheetForm({ rejectReason: '' });
+  const form = useCheckedForm({ rejectReason: '' });
   const submit = () =>
     form.submit(rejectionSchema, form.values, ({ rejectReason }) => onReject(rejectReason));
   return (
