@@ -18,6 +18,11 @@ export function samplePdf(...pages: string[]): Buffer {
       ];
     }),
   ];
+  return pdfOfObjects(objects);
+}
+
+/** A PDF of these objects, numbered from 1, of which the first is the catalogue. */
+export function pdfOfObjects(objects: string[]): Buffer {
   let body = '%PDF-1.4\n';
   let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
   for (const [index, object] of objects.entries()) {
@@ -25,7 +30,7 @@ export function samplePdf(...pages: string[]): Buffer {
     body += `${index + 1} 0 obj\n${object}\nendobj\n`;
   }
   const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + table + trailer);
+  return Buffer.from(body + table + trailer, 'latin1');
 }
 
 /** Gives the file's address. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { NewTeam, SignedIn, TeamSetup } from '@crew-travel/contract/accounts';
 import type { IssuedLink, NewPerson } from '@crew-travel/contract/people';
-import { inTransaction, type Trx } from '../platform/database';
+import { inBatches, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import type { Tables } from '../platform/tables';
 import { issueLink, requireLiveLink, useUpLink } from './links';
 import { hashPassword } from './passwords';
 import { startSession } from './sessions';
@@ -13,30 +14,37 @@ export function emailInUse(email: string): Refusal {
   return new Refusal(409, 'emailInUse', message, { fields: { email: message } });
 }
 
-/** A person exists from here on, and can be assigned, though they have no password yet. */
-export async function insertAccount(
+/** People exist from here on, and can be assigned, though they have no password yet. */
+export async function insertAccounts(
   { clock }: Services,
   trx: Trx,
   teamId: string,
-  { email, displayName, role }: NewPerson,
-): Promise<string> {
-  const inserted = await trx
-    .insertInto('users')
-    .values({
+  people: NewPerson[],
+): Promise<Tables['users'][]> {
+  const users: Tables['users'][] = [];
+  for (const batch of inBatches(people)) {
+    const rows = batch.map(({ email, displayName, role, phone = '', groups = [] }) => ({
       id: randomUUID(),
       teamId,
       email,
       displayName,
       role,
-      phone: '',
-      groups: '[]',
+      phone,
+      groups: JSON.stringify([...new Set(groups)]),
       createdAt: clock.instant(),
-    })
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!inserted) throw emailInUse(email);
-  return inserted.id;
+    }));
+    const inserted = await trx
+      .insertInto('users')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returningAll()
+      .execute();
+    const emails = new Set(inserted.map(({ email }) => email));
+    const taken = batch.find(({ email }) => !emails.has(email));
+    if (taken) throw emailInUse(taken.email);
+    users.push(...inserted);
+  }
+  return users;
 }
 
 async function insertTeam(services: Services, trx: Trx, team: NewTeam): Promise<string> {
@@ -44,7 +52,10 @@ async function insertTeam(services: Services, trx: Trx, team: NewTeam): Promise<
   const id = randomUUID();
   await trx.insertInto('teams').values({ id, name, homeCurrency, stamp: 0 }).execute();
   await trx.deleteFrom('links').where('kind', '=', 'setup').where('usedAt', 'is', null).execute();
-  return insertAccount(services, trx, id, { email, displayName, role: 'coordinator' });
+  const [coordinator] = await insertAccounts(services, trx, id, [
+    { email, displayName, role: 'coordinator' },
+  ]);
+  return coordinator!.id;
 }
 
 /** The operator's way: makes a team and invites its first coordinator. */

@@ -1,9 +1,9 @@
 import { LINGER_MS } from '@crew-travel/contract/nextUp';
+import type { RoomFields } from '@crew-travel/contract/plan';
 import { addDays, instantInWords } from '@crew-travel/contract/time';
 import type { Entry, EntryChange } from '@crew-travel/contract/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
-import { readingFor, type PlanReading } from '../plan/planReading';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
 
@@ -11,9 +11,12 @@ const MAX_CACHED_CHARACTERS = 16 * 1024 * 1024;
 
 export interface FeedOwner {
   userId: string;
-  teamId: string;
   teamName: string;
-  teamStamp: number;
+}
+
+interface FeedWeekend {
+  weekendId: string;
+  name: string;
 }
 
 /** The last that happened to one line of someone's itinerary. */
@@ -40,16 +43,24 @@ async function lastChanges(db: Db, userId: string): Promise<Map<string, Map<stri
   return byWeekend;
 }
 
+/** The hotels' references for the rooms that someone has a bed in, without loading whole plans. */
+async function confirmationsOf(db: Db, userId: string, weekendId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('planRecords')
+    .select('fields')
+    .where('weekendId', '=', weekendId)
+    .where('kind', '=', 'room')
+    .where('fields', 'like', `%"${userId}"%`)
+    .execute();
+  return rows.map(({ fields }) => (JSON.parse(fields!) as RoomFields).confirmation);
+}
+
 const literally = (text: string): string =>
   text.replace(/[^\p{L}\p{N}\s]/gu, (mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`);
 
 /** Offices also type references and room numbers into titles and places. */
-function secretsHider(reading: PlanReading, userId: string, entries: Entry[]): (text: string) => string {
-  const { stays } = reading.partOf(userId);
-  const references = [
-    ...entries.map(({ bookingRef }) => bookingRef),
-    ...stays.map((stay) => stay.confirmation),
-  ];
+function secretsHider(entries: Entry[], confirmations: string[]): (text: string) => string {
+  const references = [...entries.map(({ bookingRef }) => bookingRef), ...confirmations];
   const patterns = [
     ...new Set(references.filter((reference) => reference.length >= 4).map(literally)),
     ...entries.flatMap(({ stay }) =>
@@ -88,18 +99,14 @@ function details(entry: Entry): string[] {
 /** iCalendar text holds no control characters, and a bare carriage return would start a property of its own. */
 const printable = (text: string): string => text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n]/gu, ' ');
 
-function eventsOf(
-  reading: PlanReading,
+async function eventsOf(
+  { db, config: { publicUrl } }: Services,
   userId: string,
+  { weekendId, name }: FeedWeekend,
   changes: LastChange[],
-  publicUrl: string,
-): ICalEventData[] {
-  const { id: weekendId, name } = reading.plan.weekend;
-  const hide = secretsHider(
-    reading,
-    userId,
-    changes.map(({ entry }) => entry),
-  );
+): Promise<ICalEventData[]> {
+  const entries = changes.map(({ entry }) => entry);
+  const hide = secretsHider(entries, await confirmationsOf(db, userId, weekendId));
   const shown = (text: string): string => printable(hide(text));
   return changes.map(({ entry, cancelled, revision, changedAt }) => ({
     ...timing(entry),
@@ -116,15 +123,16 @@ function eventsOf(
   }));
 }
 
-async function writeCalendar(services: Services, owner: FeedOwner): Promise<string> {
+async function writeCalendar(services: Services, owner: FeedOwner, weekends: FeedWeekend[]): Promise<string> {
   const calendar = new ICalCalendar({
     name: printable(`${owner.teamName} travel`).replaceAll('\n', ' '),
     prodId: { company: 'Crew Travel', product: 'Itinerary', language: 'EN' },
     ttl: 15 * 60,
   });
-  for (const [weekendId, changes] of await lastChanges(services.db, owner.userId)) {
-    const reading = await readingFor(services, owner, weekendId);
-    calendar.events(eventsOf(reading, owner.userId, [...changes.values()], services.config.publicUrl));
+  const changesByWeekend = await lastChanges(services.db, owner.userId);
+  for (const weekend of weekends) {
+    const changes = changesByWeekend.get(weekend.weekendId)?.values() ?? [];
+    calendar.events(await eventsOf(services, owner.userId, weekend, [...changes]));
   }
   return `${calendar.toString().trimEnd()}\r\n`;
 }
@@ -146,7 +154,7 @@ export async function calendarOf(services: Services, owner: FeedOwner): Promise<
   const basis = JSON.stringify([services.epoch, services.config.publicUrl, owner.teamName, weekends]);
   const cached = written.get(owner.userId);
   if (cached?.basis === basis) return cached.text;
-  const text = await writeCalendar(services, owner);
+  const text = await writeCalendar(services, owner, weekends);
   written.set(owner.userId, { basis, text });
   return text;
 }

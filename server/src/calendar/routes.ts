@@ -23,7 +23,7 @@ function ownerOfFeed(db: Db, token: string): Promise<FeedOwner | undefined> {
     .selectFrom('calendarFeeds')
     .innerJoin('users', 'users.id', 'userId')
     .innerJoin('teams', 'teams.id', 'teamId')
-    .select(['userId', 'teamId', 'teams.name as teamName', 'stamp as teamStamp'])
+    .select(['userId', 'teams.name as teamName'])
     .where('tokenHash', '=', hashOfToken(token))
     .where('deactivatedAt', 'is', null)
     .executeTakeFirst();

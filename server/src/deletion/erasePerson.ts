@@ -67,11 +67,13 @@ async function eraseTickets(trx: Trx, { id: userId, teamId }: Tables['users']): 
   }
 }
 
-/** SQLite's write-ahead log holds the old rows until it is emptied. */
-function emptyWriteAheadLog({ db, config, log }: Services): void {
+/** SQLite's write-ahead log holds the old rows until it is emptied, which a backup under way puts off. */
+function emptyWriteAheadLog(services: Services): void {
+  const { db, config, log } = services;
   if (config.databaseUrl) return;
-  sql`pragma wal_checkpoint(truncate)`
+  sql<{ busy: number }>`pragma wal_checkpoint(truncate)`
     .execute(db)
+    .then(({ rows }) => rows[0]?.busy && setTimeout(emptyWriteAheadLog, 1000, services).unref())
     .catch((err: unknown) => log.warn({ err }, 'checkpoint failed'));
 }
 

@@ -2,7 +2,7 @@ import { FieldError } from '@crew-travel/contract/fieldError';
 import type { NewPerson, PersonEdit } from '@crew-travel/contract/people';
 import { requireActiveTeammates } from '../access/scope';
 import { revokeLinks } from '../accounts/links';
-import { emailInUse, insertAccount } from '../accounts/newAccounts';
+import { emailInUse, insertAccounts } from '../accounts/newAccounts';
 import { endSessions, sessionIdsOf } from '../accounts/sessions';
 import { afterCommit, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
@@ -108,10 +108,9 @@ export async function addPerson(
   teamId: string,
   person: NewPerson,
 ): Promise<string> {
-  const id = await insertAccount(services, trx, teamId, person);
-  const user = await trx.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  await editPerson(services, trx, user, person);
-  return id;
+  const [user] = await insertAccounts(services, trx, teamId, [person]);
+  await setDrivers(trx, user!, person.representedUserIds ?? []);
+  return user!.id;
 }
 
 /** Ends sessions, sockets, links and representations at once. What they hold in plans stays until it is moved. */

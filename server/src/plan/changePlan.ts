@@ -6,7 +6,7 @@ import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import { stampPlans } from '../platform/teamLock';
+import { lockTeam, stampPlans } from '../platform/teamLock';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
 import { findChangeSet, listHistory } from './history';
@@ -40,7 +40,7 @@ export async function changePlan(
   { author, weekendId, id = randomUUID(), postToChat = false, skipLeavers = false }: PlanChange,
   propose: (stored: StoredPlan) => Proposal | Promise<Proposal>,
 ): Promise<{ entry: HistoryEntry; plan: Plan }> {
-  await stampPlans(trx, author.teamId, weekendId);
+  await lockTeam(trx, author.teamId);
   const stored = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
   const before = stored.plan;
   const replayed = await findChangeSet(trx, weekendId, id);
@@ -56,6 +56,7 @@ export async function changePlan(
   const unlistedEntry = { ...facts, number: 0, affectedCount: 0, undone: false };
   if (operations.length === 0) return { entry: unlistedEntry, plan: before };
 
+  await stampPlans(trx, author.teamId, weekendId);
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
   if (proposal.unlisted) return { entry: unlistedEntry, plan: after };
   const { touched, revisions } = await recordRevisions(trx, before, after, { changeSetId: id, createdAt });

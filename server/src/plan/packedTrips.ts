@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sameValue } from '@crew-travel/contract/sameValue';
 import type { BareStay } from '@crew-travel/contract/stayEntries';
 import type { Entry, Stay } from '@crew-travel/contract/trip';
 import type { Weekend } from '@crew-travel/contract/weekends';
 import { bytesOf, TextPacker, type Span } from '../platform/textPacker';
+import { giveWay } from '../platform/turns';
 import {
   companionsOn,
   sharedFacts,
@@ -50,7 +50,6 @@ interface PackedItem {
 
 const MAX_CACHED_BYTES = 64 * 1024 * 1024;
 const BYTES_A_PERSON = 300;
-const LONGEST_TURN_MS = 10;
 
 /** The names around the reader's own, less the last comma. */
 function withoutOwnName([start, end]: Span, [ownStart, ownEnd]: Span): Span[] {
@@ -103,7 +102,6 @@ export async function packTrips(reading: PlanReading, onlyUserId?: string): Prom
   const spansOf = itemPacker(reading, packer);
   const [open, close] = [packer.add('['), packer.add(']')];
   const trips = new Map<string, PackedTrip>();
-  let turnBegan = performance.now();
 
   for (const userId of reading.party) {
     if (onlyUserId && userId !== onlyUserId) continue;
@@ -117,8 +115,7 @@ export async function packTrips(reading: PlanReading, onlyUserId?: string): Prom
       stays: stays.map((stay) => withRoommateNames(reading, stay)),
       roommateIds: roommatesIn(entries),
     });
-    if (performance.now() - turnBegan > LONGEST_TURN_MS)
-      turnBegan = await nextTurn().then(() => performance.now());
+    await giveWay();
   }
   const { plan, deleted, revisions, nameOf } = reading;
   return { weekend: plan.weekend, deleted, revisions, nameOf, trips, bytes: packer.bytes() };

@@ -3,6 +3,9 @@ import type { Plan } from '@crew-travel/contract/plan';
 import { partyOf } from '@crew-travel/contract/planRecords';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip';
 import { inBatches, type Db, type Trx } from '../platform/database';
+import { giveWay } from '../platform/turns';
+
+const PEOPLE_IN_A_TURN = 250;
 
 export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<string, number>> {
   const travellers = db
@@ -23,8 +26,10 @@ export async function recordRevisions(
   const touched = peopleTouched(before, after);
   const current = await revisionByPerson(trx, weekendId);
   const revisions = new Map<string, Revision>();
-  for (const [userId, changes] of changesByPerson(before, after, touched)) {
-    revisions.set(userId, { revision: (current.get(userId) ?? 0) + 1, changes });
+  for (const userIds of inBatches([...touched], PEOPLE_IN_A_TURN)) {
+    for (const [userId, changes] of changesByPerson(before, after, new Set(userIds)))
+      revisions.set(userId, { revision: (current.get(userId) ?? 0) + 1, changes });
+    await giveWay();
   }
 
   const party = partyOf(after);

@@ -1,30 +1,15 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, DialectAdapter, Driver, TransactionSettings } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import type { CompiledQuery, DialectAdapter, Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './database';
+import { sqliteDriver } from './sqliteDriver';
 import type { Tables } from './tables';
 
 export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'crew-travel.sqlite');
-}
-
-/** A deferred transaction fails, without waiting, when another process writes before it does. */
-class WriteLockingDriver extends SqliteDriver {
-  override async beginTransaction(
-    connection: DatabaseConnection,
-    settings?: TransactionSettings,
-  ): Promise<void> {
-    const reading = settings?.accessMode === 'read only';
-    await connection.executeQuery(CompiledQuery.raw(reading ? 'begin' : 'begin immediate'));
-  }
-
-  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-    // After a full disk SQLite has rolled back already, and that error is the one worth reporting.
-    await super.rollbackTransaction(connection).catch(() => undefined);
-  }
 }
 
 /** Runs the migrations in one transaction, so that a crash or a second process cannot leave half a schema. */
@@ -52,6 +37,8 @@ export function openSqlite(dataDir: string): Connection {
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
   writer.pragma('secure_delete = ON');
+  // From here on the driver does the waiting.
+  writer.pragma('busy_timeout = 20');
   const reader = new Sqlite(sqliteFileIn(dataDir), { readonly: true });
   // The system's own cache holds the file, so the driver's 16 MB for each connection would be a second copy.
   for (const connection of [writer, reader]) connection.pragma('cache_size = -2000');
@@ -60,7 +47,10 @@ export function openSqlite(dataDir: string): Connection {
 
   class CrewTravelDialect extends SqliteDialect {
     override createDriver(): Driver {
-      return new WriteLockingDriver({ database });
+      return sqliteDriver({
+        writer: database,
+        reader: { prepare: prepareRead, close: () => void reader.close() },
+      });
     }
     override createAdapter(): DialectAdapter {
       return new AtomicMigrationAdapter();
@@ -71,9 +61,6 @@ export function openSqlite(dataDir: string): Connection {
     db,
     readRow: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
       prepareRead(sql).get(parameters) as Row | undefined,
-    close: async () => {
-      reader.close();
-      await db.destroy();
-    },
+    close: () => db.destroy(),
   };
 }

@@ -1,10 +1,11 @@
 import type { Holding } from '@crew-travel/contract/people';
-import { dateInWords, instantInWords } from '@crew-travel/contract/time';
+import { MAX_SPAN_DAYS } from '@crew-travel/contract/planRules';
+import { addDays, dateInWords, instantInWords } from '@crew-travel/contract/time';
 import type { Viewer } from '../access/viewer';
 import { readingFor } from '../plan/planReading';
 import type { Services } from '../platform/services';
 
-/** The items, tickets and beds that someone still has ahead of them, weekend by weekend. */
+/** The items, tickets and beds that someone still has ahead of them, weekend by weekend. A stay can outlast its weekend. */
 export async function listHoldings(services: Services, viewer: Viewer, userId: string): Promise<Holding[]> {
   const now = services.clock.instant();
   const today = now.slice(0, 10);
@@ -14,6 +15,7 @@ export async function listHoldings(services: Services, viewer: Viewer, userId: s
     .select(['weekendId', 'name', 'endDate'])
     .where('userId', '=', userId)
     .where('inParty', '=', 1)
+    .where('endDate', '>=', addDays(today, -MAX_SPAN_DAYS))
     .orderBy('startDate')
     .execute();
   const holdings: Holding[] = [];

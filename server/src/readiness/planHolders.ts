@@ -9,6 +9,7 @@ import type { EntryChange, Revision } from '@crew-travel/contract/trip';
 import type { Weekend } from '@crew-travel/contract/weekends';
 import { namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
+import { giveWay } from '../platform/turns';
 
 /** Sorts what is still to come first, soonest on top, and then what is already past. */
 function urgency(at: string | undefined, now: string): string {
@@ -64,6 +65,7 @@ export async function listPlanHolders(
   const logOf = new Map<string, Revision[]>();
   for (const { userId, revision, changes } of unacknowledged) {
     appendTo(logOf, userId, { revision, changes: JSON.parse(changes) as EntryChange[] });
+    await giveWay();
   }
   const names = await namesOfTeam(db, teamId);
 

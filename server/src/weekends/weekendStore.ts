@@ -15,6 +15,7 @@ import { emptyPlan } from '../plan/planStore';
 import { receiptReaderOf } from '../plan/receipts';
 import type { Db, Trx } from '../platform/database';
 import type { Services } from '../platform/services';
+import { stampPlans } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 
 export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeekend[]> {
@@ -87,6 +88,7 @@ export async function deleteWeekend(
     await services.events.announce(trx, 'weekendDeleting', { weekendId, teamId: author.teamId });
     return { summary: 'Deleted the weekend', operations: operationsBetween(plan, emptyPlan(plan.weekend)) };
   });
+  await stampPlans(trx, author.teamId, weekendId);
   await trx.deleteFrom('draftSteps').where('weekendId', '=', weekendId).execute();
   await trx
     .updateTable('weekends')

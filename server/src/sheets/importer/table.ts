@@ -1,12 +1,16 @@
 import { FieldError } from '@crew-travel/contract/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/sheets';
+import { makeRoomFor } from '../../platform/heap';
+import { giveWay } from '../../platform/turns';
 import { badFile, columnIndex, columnLetter, tidyText, tooManyRows, type Grid } from '../files/grid';
 import { readText } from '../files/readText';
 import { isWorkbook, readWorkbook } from '../files/readWorkbook';
 import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
 import { quoted, type Place, type Questions } from './questions';
 
+/** Few, since a workbook is compressed. */
+const BYTES_A_ROW = 15;
 /** A row that only draws a line. */
 const RULE = /^[-=_*`~]+$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
@@ -68,7 +72,9 @@ export async function readTable<Field extends string>(
   choices: ImportChoices,
   questions: Questions,
 ): Promise<Table<Field>> {
+  makeRoomFor(bytes.length / BYTES_A_ROW);
   const { tab, headings, fields, body } = await chooseTab(bytes, layout, questions);
+  await giveWay();
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
   if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);

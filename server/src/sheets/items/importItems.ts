@@ -3,6 +3,7 @@ import { FieldError } from '@crew-travel/contract/fieldError';
 import type { PlanItem } from '@crew-travel/contract/plan';
 import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
 import type { ImportRow } from '@crew-travel/contract/sheets';
+import { mapInTurns } from '../../platform/turns';
 import { tidyText } from '../files/grid';
 import type { Learnt } from '../importer/memory';
 import { printsOf, sheetWins, type Prints, type Values } from '../importer/merge';
@@ -20,14 +21,19 @@ import { settleTimes } from './rowTimes';
 const NAMES_SHOWN = 4;
 const labelOf = (field: ItemField): string => ITEM_LAYOUT.columns[field].label;
 
-function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[], version: string): Merged {
+async function mergeItems(
+  context: ImportContext<ItemColumn>,
+  exportedItems: PlanItem[],
+  version: string,
+): Promise<Merged> {
   const { table, plan, team, memory, questions, remove } = context;
   const zone = plan.weekend.timezone;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
   const words = (field: ItemField, value = ''): string =>
     fieldWords(field, value, (id) => names.get(id) ?? FORMER_MEMBER);
-  const valuesById = (items: PlanItem[]) => new Map(items.map((item) => [item.id, valuesOf(item, zone)]));
-  const [current, exported] = [valuesById(plan.items), valuesById(exportedItems)];
+  const valuesById = async (items: PlanItem[]) =>
+    new Map(await mapInTurns(items, (item) => [item.id, valuesOf(item, zone)] as const));
+  const [current, exported] = [await valuesById(plan.items), await valuesById(exportedItems)];
   const items = new Map(plan.items.map((item) => [item.id, item]));
   const learnt: Learnt = new Map();
 
@@ -139,23 +145,29 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
     }
   }
 
-  const read = readItemRows(context, (row) => exported.get(row.text('id')) ?? current.get(row.text('id')));
+  const read = await readItemRows(
+    context,
+    (row) => exported.get(row.text('id')) ?? current.get(row.text('id')),
+  );
   const marksByRow = new Map(
-    read.map((row) => {
+    await mapInTurns(read, (row) => {
       const { date, clock } = row.times.start;
-      return [row, marksOf({ ...row.said, start: `${date}T${clock.time}` })];
+      return [row, marksOf({ ...row.said, start: `${date}T${clock.time}` })] as const;
     }),
   );
   const rememberedIds = [...memory.keys()].flatMap((key) => (key.startsWith('item ') ? [key.slice(5)] : []));
-  const candidates = [...new Set([...rememberedIds, ...current.keys(), ...exported.keys()])].map((id) => {
-    const values = current.get(id);
-    const { when = '', detail = '' } = values ? describe(values) : {};
-    return { id, label: `${when}, ${detail}`, current: values && marksOf(values), remembered: baseOf(id) };
-  });
+  const candidates = await mapInTurns(
+    new Set([...rememberedIds, ...current.keys(), ...exported.keys()]),
+    (id) => {
+      const values = current.get(id);
+      const { when = '', detail = '' } = values ? describe(values) : {};
+      return { id, label: `${when}, ${detail}`, current: values && marksOf(values), remembered: baseOf(id) };
+    },
+  );
   const matched = matchItems(marksByRow, candidates, table.has('type'), questions);
   const isWhole = questions.openCount === 0;
-  const rows = [...marksByRow].flatMap(([row, marks]) =>
-    matched.has(row) ? (mergeRow(row, matched.get(row) ?? randomUUID(), marks) ?? []) : [],
+  const rows = await mapInTurns(marksByRow, ([row, marks]) =>
+    matched.has(row) ? mergeRow(row, matched.get(row) ?? randomUUID(), marks) : null,
   );
 
   const inSheet = new Set(matched.values());

@@ -1,6 +1,7 @@
 import { zoneSchema } from '@crew-travel/contract/common';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan';
 import { partyOf } from '@crew-travel/contract/planRecords';
+import { mapInTurns } from '../../platform/turns';
 import { airportZone } from '../../weekends/airports';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { peopleReader, peopleWriter } from '../cells/peopleCell';
@@ -44,10 +45,10 @@ const codeIn = (text: string): string =>
   /^[a-z]{3}$|(?<=\()[a-z]{3}(?=\)$)/i.exec(text)?.[0].toUpperCase() ?? '';
 
 /** Reads each row that raises no question. `exported` gives the values that an exported row was written from. */
-export function readItemRows(
+export async function readItemRows(
   context: ImportContext<ItemColumn>,
   exported: (row: Row) => ItemValues | undefined,
-): ItemRow[] {
+): Promise<ItemRow[]> {
   const { table, plan, team, questions } = context;
   const readTimes = timesReader(context);
   const readPeople = peopleReader(team, partyOf(plan), questions);
@@ -159,7 +160,7 @@ export function readItemRows(
     return { row, said: said as Values<ItemField>, times };
   }
 
-  const rows = table.rows.flatMap((row) => (questions.tooMany ? [] : (readRow(row) ?? [])));
+  const rows = await mapInTurns(table.rows, (row) => (questions.tooMany ? null : readRow(row)));
   return TICKET_FIELDS.some(table.has) ? withPassengersJoined(rows) : rows;
 }
 

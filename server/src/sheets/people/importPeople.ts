@@ -5,10 +5,12 @@ import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contr
 import type { ImportPreview, ImportRow } from '@crew-travel/contract/sheets';
 import { requireTeammate } from '../../access/scope';
 import type { Viewer } from '../../access/viewer';
-import { addPerson, changingPeople, editPerson } from '../../people/peopleEdits';
+import { insertAccounts } from '../../accounts/newAccounts';
+import { changingPeople, editPerson } from '../../people/peopleEdits';
 import { listPeople } from '../../people/peopleList';
 import { inBatches, type Db } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { mapInTurns } from '../../platform/turns';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { bareWord, type Layout } from '../importer/columns';
 import type { SheetUpload } from '../importer/planImport';
@@ -74,7 +76,7 @@ function readEntries(
   team: Person[],
   takenElsewhere: Set<string>,
   questions: Questions,
-): Entry[] {
+): Promise<Entry[]> {
   const byEmail = new Map(team.map((person) => [person.email, person]));
   const listed = new Set(rows.map((row) => row.text('email').toLowerCase()));
   const findUnlisted = nameMatcher(
@@ -147,7 +149,8 @@ function readEntries(
     }
     const person = {
       email,
-      displayName: known && nameMatcher([known])(name).person ? known.displayName : name,
+      displayName:
+        known && (name === known.displayName || nameMatcher([known])(name).person) ? known.displayName : name,
       role: (role || known?.role || 'crew') as Role,
       phone: phone || known?.phone || '',
       groups: groups.length > 0 ? groups : (known?.groups ?? []),
@@ -171,7 +174,7 @@ function readEntries(
         : previewRow(known ? (changes.length > 0 ? 'changed' : 'unchanged') : 'new', { ...facts, changes });
     return { shown, person, knownId: known?.id };
   }
-  return rows.flatMap((row) => (questions.tooMany ? [] : (readEntry(row) ?? [])));
+  return mapInTurns(rows, (row) => (questions.tooMany ? null : readEntry(row)));
 }
 
 async function emailsOfOtherTeams(db: Db, teamId: string, emails: string[]): Promise<Set<string>> {
@@ -202,7 +205,7 @@ export async function importPeople(
       teamId,
       table.rows.map((row) => row.text('email').toLowerCase()),
     );
-    const entries = readEntries(table.rows, await listPeople(services, db, teamId), taken, questions);
+    const entries = await readEntries(table.rows, await listPeople(services, db, teamId), taken, questions);
     return {
       entries,
       preview: previewOf(
@@ -217,9 +220,10 @@ export async function importPeople(
   return changingPeople(services, teamId, async (trx) => {
     const { entries, preview } = await read(trx);
     requireReady(preview, choices);
+    const newcomers = entries.filter(({ knownId }) => !knownId).map(({ person }) => person);
+    await insertAccounts(services, trx, teamId, newcomers);
     for (const { shown, person, knownId } of entries) {
-      if (!knownId) await addPerson(services, trx, teamId, person);
-      else if (shown.outcome === 'changed')
+      if (knownId && shown.outcome === 'changed')
         await editPerson(services, trx, await requireTeammate(trx, viewer, knownId), person);
     }
     return { ...preview, applied: true };

@@ -2,38 +2,25 @@ import { appendTo } from '@crew-travel/contract/personalPlan';
 import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan';
 import { ROOM_DEFAULTS } from '@crew-travel/contract/planRecords';
 import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
-import { overlaps, peakOf, roomName, withOccupants, type Nights } from '@crew-travel/contract/roomNights';
+import { roomName, withOccupants, type Nights } from '@crew-travel/contract/roomNights';
 import type { ImportRow } from '@crew-travel/contract/sheets';
 import { dateInWords } from '@crew-travel/contract/time';
-import { bareWord } from '../importer/columns';
+import { giveWay, mapInTurns } from '../../platform/turns';
 import type { Learnt } from '../importer/memory';
-import { printOf, printsOf, sheetWins, type Prints } from '../importer/merge';
+import { printsOf, sheetWins } from '../importer/merge';
 import type { ImportContext, Merged, PlanImporter } from '../importer/planImport';
 import { previewRow } from '../importer/preview';
 import { ROOM_LAYOUT, type RoomColumn } from './layout';
-import { matchRooms, type AnchoredLine } from './matchRooms';
-import { matchStays, staysByGuest } from './matchStays';
-import { readRoomLines, ROOM_FIELDS, type RoomField } from './readLines';
+import { matchRooms } from './matchRooms';
+import { ROOM_FIELDS } from './readLines';
+import { recallLines, stayKey, type Line } from './recallLines';
 import { nightsWords } from './roomingLists';
+import { likelyBeds, roomValues, valuesSaidBy, withValues } from './roomValues';
 import { sentLists, type SentList } from './sentLists';
 
-const BEDS_OF_TYPE = Object.entries({ twin: 2, triple: 3, quad: 4 });
 const labelOf = (field: RoomColumn): string => ROOM_LAYOUT.columns[field].label;
-const roomValues = (room: PlanRoom): Record<RoomField, string> => ({
-  roomNumber: room.roomNumber ?? '',
-  confirmation: room.confirmation,
-  roomType: room.roomType,
-  beds: String(room.beds),
-});
 
-interface Line extends AnchoredLine {
-  memoryKey: string;
-  /** How the sheet names the room. */
-  label: string;
-  base: Prints | undefined;
-}
-
-function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Merged {
+async function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Promise<Merged> {
   const { table, plan, team, memory, questions, remove } = context;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
   const nameOf = (userId: string | null): string =>
@@ -41,66 +28,17 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
   const before = new Map(plan.rooms.map((room) => [room.id, room]));
   const rooms = new Map(before);
   const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
-  const sentRooms = new Map([...sent.values()].flatMap((list) => list.rooms.map((room) => [room.id, room])));
-  const sentStays = staysByGuest([...sentRooms.values()]);
   const learnt: Learnt = new Map();
   let position = plan.rooms.reduce((next, room) => Math.max(next, room.position + 1), 0);
 
-  /** Our own list coming back is compared with the list as it was sent, unless it has been imported since. */
-  function baseOf(
-    memoryKey: string,
-    { line, hotel }: Pick<Line, 'line' | 'hotel'>,
-    asSent: Prints | undefined,
-  ) {
-    const remembered = memory.get(memoryKey);
-    const isReply = !remembered || (line.key && remembered.$sentAt !== sent.get(hotel.id)?.sentAt);
-    return isReply ? (asSent ?? remembered) : remembered;
-  }
-  const stampOf = ({ line, hotel }: Line): Prints =>
-    line.key ? { $sentAt: sent.get(hotel.id)?.sentAt ?? '' } : {};
-
-  const seen = new Map<string, number>();
-  const lines = matchStays(readRoomLines(context), context).map((matched): Line => {
-    const { line, hotel, held } = matched;
-    const guestKey = `stay ${line.userId} ${printOf(bareWord(hotel.name))}`;
-    seen.set(guestKey, (seen.get(guestKey) ?? 0) + 1);
-    const memoryKey = `${guestKey} ${seen.get(guestKey)}`;
-    const label = printOf(`:${line.key || line.roomNumber || line.confirmation}`);
-    const was = sentStays
-      .get(line.userId ?? '')
-      ?.find(({ room, own }) => room.hotelId === hotel.id && (!line.nights || overlaps(own, line.nights)));
-    const asSent = was && { ...printsOf({ room: was.room.id, ...was.own }), $roomId: was.room.id };
-    const base: Prints | undefined = line.userId ? baseOf(memoryKey, matched, asSent) : undefined;
-    const heldId = held?.room.hotelId === hotel.id ? held.room.id : undefined;
-    return { ...matched, memoryKey, label, base, anchorId: base?.$label === label ? base.$roomId : heldId };
-  });
+  const { lines, sentRooms, baseOf, stampOf } = recallLines(context, sent);
+  await giveWay();
   const roomOf = matchRooms(lines, plan.rooms, questions);
   const isWhole = questions.openCount === 0;
   const linesOfRoom = new Map<string, Line[]>();
   for (const [line, id] of roomOf) appendTo(linesOfRoom, id, line);
 
-  /** What the sheet says of a room, over all of its rows. Each guest may have a confirmation of their own. */
-  function saidOf(id: string): Partial<Record<RoomField, string>> {
-    return Object.fromEntries(
-      ROOM_FIELDS.flatMap((field) => {
-        const values = [...new Set(linesOfRoom.get(id)?.flatMap(({ line }) => line[field] || []))];
-        const joined = values.join(' / ');
-        return values.length > 0
-          ? [[field, field === 'confirmation' && joined.length <= 60 ? joined : values[0]]]
-          : [];
-      }),
-    );
-  }
-
-  function withValues(room: PlanRoom, values: Partial<Record<RoomField, string>>): PlanRoom {
-    const { beds, ...texts } = values;
-    return {
-      ...room,
-      ...texts,
-      ...(beds && { beds: Number(beds) }),
-      ...(texts.roomNumber && { numberFromGuest: false }),
-    };
-  }
+  const saidOf = (id: string) => valuesSaidBy(linesOfRoom.get(id)?.map(({ line }) => line) ?? []);
 
   function roomFor(id: string, { hotel }: Line, { checkIn, checkOut }: Nights): PlanRoom {
     if (!hotels.has(hotel.id)) hotels.set(hotel.id, hotel);
@@ -226,8 +164,8 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       changes,
     });
   }
-  const rows = lines.flatMap((line) =>
-    roomOf.has(line) ? (mergeLine(line, roomOf.get(line) ?? '') ?? []) : [],
+  const rows = await mapInTurns(lines, (line) =>
+    roomOf.has(line) ? mergeLine(line, roomOf.get(line) ?? '') : null,
   );
 
   // A reply of numbers alone, or a list of changes, is not a whole list: nobody is gone from it.
@@ -238,7 +176,7 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
   for (const room of plan.rooms.filter(({ hotelId }) => listed.has(hotelId))) {
     const hotelName = hotels.get(room.hotelId)?.name ?? '';
     for (const own of room.occupants) {
-      const memoryKey = `stay ${own.userId} ${printOf(bareWord(hotelName))} 1`;
+      const memoryKey = stayKey(own.userId, hotelName, 1);
       if (spokenOf.has(own) || !memory.has(memoryKey)) continue;
       const id = `${room.id} ${own.userId} ${own.checkIn}`;
       rows.push(
@@ -258,9 +196,7 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
   const finished = [...rooms.values()].map((room) => {
     const arriving = placed.get(room.id);
     const filled = arriving ? withOccupants(room, [...room.occupants, ...arriving]) : room;
-    if (before.has(room.id) || saidOf(room.id).beds) return filled;
-    const byType = BEDS_OF_TYPE.find(([type]) => bareWord(room.roomType).includes(type))?.[1] ?? 1;
-    return { ...filled, beds: Math.min(20, Math.max(byType, peakOf(filled.occupants))) };
+    return before.has(room.id) || saidOf(room.id).beds ? filled : { ...filled, beds: likelyBeds(filled) };
   });
   return { plan: { ...plan, hotels: [...hotels.values()], rooms: finished }, rows, learnt };
 }

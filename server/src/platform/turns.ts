@@ -1,0 +1,27 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const LONGEST_TURN_MS = 10;
+
+let turnBegan: number | undefined;
+
+/** Await it in long work. Once the thread has been held for a while, it lets waiting requests be served. */
+export async function giveWay(): Promise<void> {
+  if (turnBegan !== undefined && performance.now() - turnBegan > LONGEST_TURN_MS) await nextTurn();
+  if (turnBegan !== undefined) return;
+  turnBegan = performance.now();
+  setImmediate(() => (turnBegan = undefined));
+}
+
+/** Maps in order, giving way as it goes, and leaves out the nulls. */
+export async function mapInTurns<From, To>(
+  values: Iterable<From>,
+  map: (value: From) => To | null,
+): Promise<To[]> {
+  const mapped: To[] = [];
+  for (const value of values) {
+    const result = map(value);
+    if (result !== null) mapped.push(result);
+    await giveWay();
+  }
+  return mapped;
+}
