@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
+  expectWordsWhole,
   newItem,
   newMember,
+  newOffice,
   newWeekend,
   screenshot,
   SMALL_PHONE,
@@ -43,10 +45,12 @@ test('Check 2: a flight shows for its passenger, and not for other crew', async 
 });
 
 test('Check 3: after a restart with no connection the itinerary shows, under the offline banner', async ({
-  office,
+  server,
   device,
   page,
 }) => {
+  server.setTime(AT_HEATHROW);
+  const office = await newOffice(server);
   const ilka = await newMember(office, 'Ilka Varga');
   const { weekend, items } = await planFlyaway(office, [ilka, await newMember(office, 'Zoë Ferrán')]);
   await device.context.clock.install({ time: AT_HEATHROW });
@@ -122,7 +126,7 @@ test('a moved call time shows old beside new to its people, and nothing reaches 
     await expect.poll(() => acknowledged(who)).toBe(true);
   }
   await expect(row(other.page, 'Late call')).toContainText(/09:00\sAMUTC\+11/);
-  await expect(row(page, 'Lobby call')).toBeInViewport();
+  await expect(row(page, 'Lobby call')).toBeInViewport({ ratio: 1 });
   const overheard: unknown[] = [];
   (await imre.connect()).onAny((...event) => overheard.push(event));
 
@@ -132,8 +136,9 @@ test('a moved call time shows old beside new to its people, and nothing reaches 
     /now 06:10, was 06:40.*Cancelled: Team dinner/,
   );
   await expect(row(page, 'Lobby call')).toContainText('now 06:10, was 06:40');
-  await expectAccessible(page);
   await screenshot(page, 'itinerary-changed');
+  await expect(row(page, 'Lobby call')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
   await expect(other.page.getByTestId('plan-changes')).toBeHidden();
   expect(overheard).toEqual([]);
   expect(await acknowledged(imre)).toBe(true);
@@ -147,4 +152,34 @@ test('a moved call time shows old beside new to its people, and nothing reaches 
   expect(await acknowledged(ilka)).toBe(false);
   await device.goOnline();
   await expect.poll(() => acknowledged(ilka)).toBe(true);
+});
+
+test('at 200% text no word is cut, and the whole plan can be reached', async ({ office, device, page }) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const { weekend, items } = await planFlyaway(office, [ilka, await newMember(office, 'Zoë Ferrán')]);
+  await device.context.clock.install({ time: AT_HEATHROW });
+  await device.useLargeText();
+  await device.signIn(ilka);
+  await expect(page.getByText('Flight to Melbourne')).toHaveCSS('font-size', '40px');
+  await expectWordsWhole(page);
+
+  await page.getByRole('button', { name: /Albert Park/ }).click();
+  await gotIt(page).click();
+  await office.patch(`/weekends/${weekend.id}/itinerary/${items.van.id}`, { location: 'Arrivals, door 6' });
+  await expect(page.getByTestId('plan-changes')).toContainText('door 6');
+  await expect(page.getByRole('region', { name: 'What is next' })).toBeInViewport({ ratio: 0.5 });
+  await screenshot(page, 'itinerary-large');
+  await expectAccessible(page);
+  await expectWordsWhole(page);
+
+  await page.getByTestId('timeline').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(row(page, 'Flight home')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await expectWordsWhole(page);
+
+  await row(page, 'Flight home').click();
+  await expect(page.getByRole('button', { name: 'Copy reference' }).last()).toBeInViewport({ ratio: 1 });
+  await expectWordsWhole(page);
 });

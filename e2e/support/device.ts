@@ -28,6 +28,12 @@ export class Device {
     return page;
   }
 
+  /** Sets the browser's font size to twice the normal one, from the next page load. */
+  async useLargeText(): Promise<void> {
+    const session = await this.context.newCDPSession(this.page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  }
+
   /** Waits until the browser holds the whole app, and can start it with no connection. */
   async appStored(): Promise<void> {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, {

@@ -15,11 +15,12 @@ export function useAcknowledged(): (weekendId: string, onServer: number) => numb
   return (weekendId, onServer) => acknowledgedRevision(weekendId, onServer, entries);
 }
 
-export function usePlan(trip: Trip): { lines: PlanLine[]; acknowledge(): void } {
+export function usePlan(trip: Trip): { lines: PlanLine[]; acknowledged: number; acknowledge(): void } {
   const { add } = useQueue(receiptKind);
   const acknowledged = useAcknowledged()(trip.weekend.id, trip.acknowledgedRevision);
   return {
     lines: useMemo(() => planLines(trip, acknowledged), [trip, acknowledged]),
+    acknowledged,
     acknowledge() {
       // The revision on screen, so that one which arrives a moment later is not acknowledged unseen.
       const receipt = { weekendId: trip.weekend.id, revision: trip.revision, acknowledged: true };

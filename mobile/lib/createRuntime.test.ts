@@ -7,6 +7,7 @@ import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
 import { tripPaths } from './api/paths/trips';
+import { toastSlot } from './feedback/toast';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
 
@@ -184,6 +185,20 @@ describe('endings', () => {
     await office.call('PATCH', `/people/${manager.user.id}`, { representedUserIds: [] });
     await soon(async () => expect((await phone.device.keys()).join()).not.toContain(ilka.user.id));
     expect(phone.scope.actingAs).toBeNull();
+    await soon(() => expect(toastSlot.read()?.message).toBe('You no longer represent Ilka Varga.'));
+  });
+
+  test('what an offline sign-out could not give up is tried again at the next start', async () => {
+    await signIn(ilka);
+    const giveUp = jest.fn();
+    phone.app.session.onWipe(giveUp);
+    await phone.app.session.restore();
+    expect(giveUp).not.toHaveBeenCalled();
+
+    phone.setSignal('cut');
+    await phone.app.session.signOut();
+    await phone.app.session.restore();
+    expect(giveUp).toHaveBeenCalledTimes(2);
   });
 
   test('an expired session keeps the plan, and the queue goes once the same person signs in', async () => {

@@ -4,17 +4,28 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import Ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
-/** The browser fetches a face when text first needs it. On the web, a required font file is its address. */
-function face(family: string, address: number, display: FontDisplay = 'swap'): string {
+/** On the web, a required font file is its address. */
+function addFace(family: string, address: number, display: FontDisplay): void {
   document.fonts.add(new FontFace(family, `url("${address}")`, { display }));
-  // One stand-in for all, since looking up each system font delays the first frame.
-  return `${family}, system-ui`;
 }
 
+// Until its font comes, an icon is left blank, whereas text shows in the system's. Text fonts could not arrive
+// in time for the first frame, and asking for them would only delay it.
+addFace('Ionicons', Ionicons, 'block');
+requestAnimationFrame(() =>
+  setTimeout(() => {
+    addFace('Inter_400Regular', Inter_400Regular, 'swap');
+    addFace('Inter_500Medium', Inter_500Medium, 'swap');
+    addFace('JetBrainsMono_500Medium', JetBrainsMono_500Medium, 'swap');
+    addFace('InstrumentSerif_400Regular_Italic', InstrumentSerif_400Regular_Italic, 'swap');
+  }),
+);
+
+// One stand-in for all, since each system font takes time to look up.
 export const typefaces = {
-  regular: face('Inter_400Regular', Inter_400Regular),
-  medium: face('Inter_500Medium', Inter_500Medium),
-  mono: face('JetBrainsMono_500Medium', JetBrainsMono_500Medium),
-  serif: face('InstrumentSerif_400Regular_Italic', InstrumentSerif_400Regular_Italic),
-  icons: face('Ionicons', Ionicons, 'block'),
+  regular: 'Inter_400Regular, system-ui',
+  medium: 'Inter_500Medium, system-ui',
+  mono: 'JetBrainsMono_500Medium, system-ui',
+  serif: 'InstrumentSerif_400Regular_Italic, system-ui',
+  icons: 'Ionicons, system-ui',
 };

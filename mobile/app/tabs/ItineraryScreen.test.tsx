@@ -1,24 +1,21 @@
 import { HOUR_MS, toInstant } from '@crew-travel/contract/time';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import notifee from '@notifee/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { threads } from '@/lib/chat/threads';
+import { launch } from '@/lib/launch';
 import { launchUrl } from '@/lib/navigation/launchUrl';
+import { navigationRef } from '@/lib/navigation/navigationRef';
 import { runtime } from '@/lib/runtime';
 import { PASSWORD, startRealServer, type RealServer } from '@/testing/realServer';
-import { SOON } from '@/testing/wholeApp';
+import { press, shutDown, SOON, type } from '@/testing/wholeApp';
 import App from '../App';
-
-const press = async (name: string | RegExp) =>
-  void fireEvent.press(await screen.findByRole('button', { name }, SOON));
-const type = async (label: string, text: string) =>
-  void fireEvent.changeText(await screen.findByLabelText(label, {}, SOON), text);
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(async () => {
   threads.stop();
-  await server.stop();
-  runtime.reads.client.clear();
+  await shutDown(server);
 });
 
 test('on a phone, crew name their server, sign in, ring the driver and see a change', async () => {
@@ -31,7 +28,9 @@ test('on a phone, crew name their server, sign in, ring the driver and see a cha
   const item = await office.call('POST', `/weekends/${id}/itinerary`, { ...van, assigneeIds: [user.id] });
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
-  render(<App />);
+  launch();
+  expect(notifee.onBackgroundEvent).toHaveBeenCalled();
+  const firstRun = render(<App />);
   await type('Email', user.email);
   await type('Password', PASSWORD);
   await press('Sign in');
@@ -48,6 +47,14 @@ test('on a phone, crew name their server, sign in, ring the driver and see a cha
   await screen.findAllByText('Meeting point now Door 6, was Door 4', {}, SOON);
   expect(launchUrl()).toBe(`crewtravel://weekends/${id}/itinerary`);
 
+  firstRun.unmount();
+  render(<App />);
+  await screen.findByRole('heading', { name: 'Itinerary' }, SOON);
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Weekends', 'Weekend']);
+  await screen.findAllByText('Meeting point now Door 6, was Door 4', {}, SOON);
+
+  jest.mocked(notifee.cancelAllNotifications).mockClear();
   await act(() => runtime.session.signOut());
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled();
   expect(await screen.findByLabelText('Server', {}, SOON)).toHaveProp('value', server.url);
 });

@@ -4,13 +4,15 @@ import { AppText } from '@/components/core';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { instantText } from '@/lib/time/formats';
 import { DifferenceList } from './DifferenceList';
+import { useLineLimit } from './useLineLimit';
 
 const PREFIXES = { new: 'New: ', cancelled: 'Cancelled: ', changed: '' };
 
 export function ChangeSummary({ line, lines }: { line: PlanLine; lines?: number }): ReactElement {
+  const lineLimit = useLineLimit(lines);
   return (
     <View>
-      <AppText variant="noteStrong" numberOfLines={lines}>
+      <AppText variant="noteStrong" numberOfLines={lineLimit}>
         {line.mark && PREFIXES[line.mark]}
         {line.title}
         <AppText variant="note">, {instantText(line.dueAt, line.startZone)}</AppText>

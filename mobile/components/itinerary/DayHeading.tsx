@@ -5,15 +5,21 @@ import { longDateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
 
 export const DAY_HEADING_HEIGHT = 44;
+/** It sticks over the list, so it must leave room for the items. */
+const MOST_SCALE = 1.4;
 
 export function DayHeading({ date, near }: { date: string; near?: string }): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.heading, { backgroundColor: palette.page }]}>
-      <AppText variant="card" heading={2} style={styles.date}>
+      <AppText variant="card" heading={2} maxFontSizeMultiplier={MOST_SCALE} style={styles.date}>
         {longDateText(date)}
       </AppText>
-      {near && <AppText variant="label">{near}</AppText>}
+      {near && (
+        <AppText variant="label" maxFontSizeMultiplier={MOST_SCALE}>
+          {near}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/core';
 import type { Difference } from '@/lib/itinerary/differences';
 import { typefaces, type Tone } from '@/theme';
+import { useLineLimit } from './useLineLimit';
 
 interface Props {
   differences: Difference[];
@@ -13,10 +14,11 @@ interface Props {
 
 /** Old beside new, in words as well as with a stroke, for screen readers. */
 export function DifferenceList({ differences, tone, lines }: Props): ReactElement {
+  const lineLimit = useLineLimit(lines);
   return (
     <View style={styles.list}>
       {differences.map(({ label, now, was }) => (
-        <AppText key={label} variant="note" tone={tone} numberOfLines={lines}>
+        <AppText key={label} variant="note" tone={tone} numberOfLines={lineLimit}>
           {label} {now ? 'now ' : 'removed'}
           <Text style={styles.now}>{now}</Text>
           {was ? ', was ' : ''}

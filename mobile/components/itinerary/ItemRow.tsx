@@ -7,13 +7,16 @@ import { dotted, EDGE_NAMES, hotelHourText, TYPE_NAMES, whereText } from '@/lib/
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { isPast } from '@/lib/itinerary/timeline';
 import { clockText, dayClockText } from '@/lib/time/formats';
-import { radius, space, usePalette } from '@/theme';
+import { radius, space, usePalette, useTextScale } from '@/theme';
 import { ClockPanel } from './ClockPanel';
 import { DifferenceList } from './DifferenceList';
 import { ItemBadges } from './ItemBadges';
 import { textStyles } from './textStyles';
 import { TimeTile } from './TimeTile';
 import { TYPE_ICONS } from './typeIcons';
+
+/** With less room than this beside the time, the words go under it. */
+const LEAST_WORDS_WIDTH = 120;
 
 interface Props {
   line: PlanLine;
@@ -30,6 +33,7 @@ function endText(line: PlanLine, { instant, zone, dayShift }: Clock): string {
 
 export function ItemRow({ line, nowMs, onOpen }: Props): ReactElement {
   const palette = usePalette();
+  const textScale = useTextScale();
   const clocks = clocksOf(line, line.weekendZone);
   const past = isPast(line, nowMs);
   const cancelled = line.mark === 'cancelled';
@@ -49,7 +53,7 @@ export function ItemRow({ line, nowMs, onOpen }: Props): ReactElement {
     <Card testID="itinerary-item" onPress={() => onOpen(line)} style={[styles.card, quiet && styles.quiet]}>
       <View style={styles.main}>
         {!clocks.crossesZones && <TimeTile line={line} quiet={quiet} />}
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
           <View style={styles.head}>
             <AppText variant="card" tone={tone} style={[styles.title, cancelled && textStyles.struck]}>
               {line.title}
@@ -85,8 +89,8 @@ export function ItemRow({ line, nowMs, onOpen }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: 10 },
   quiet: { backgroundColor: 'transparent' },
-  main: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  words: { flex: 1, gap: 2, paddingTop: 2 },
+  main: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 2 },
   head: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },
   icon: { padding: 2 },

@@ -32,7 +32,7 @@ interface Props {
 }
 
 export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement {
-  const { lines, acknowledge } = usePlan(trip);
+  const { lines, acknowledged, acknowledge } = usePlan(trip);
   const nextUp = useNextUp(trip);
   const openElsewhere = useOpenLine();
   const opened = lines.find(({ id }) => id === openItemId);
@@ -74,7 +74,8 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
           <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
         ) : (
           <Timeline
-            key={String(isPinned)}
+            // "Got it" takes the marks off every row, and the list opens at now again.
+            key={`${isPinned} ${acknowledged}`}
             lines={lines}
             head={isPinned ? undefined : head}
             onOpen={({ id }) => onOpenItem(id)}

@@ -14,6 +14,7 @@ import { ItemBadges } from './ItemBadges';
 import { OtherLine } from './OtherLine';
 import { TYPE_ICONS } from './typeIcons';
 import { useItemActions } from './useItemActions';
+import { useLineLimit } from './useLineLimit';
 
 interface Props {
   nextUp: NextUp<PlanLine>;
@@ -24,6 +25,7 @@ interface Props {
 
 export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: Props): ReactElement {
   const palette = usePalette();
+  const lineLimit = useLineLimit(2);
   const nowMs = useNow();
   const dutyPhone = useWeekends().data?.find(({ id }) => id === lead.weekendId)?.dutyPhone;
   const [action] = useItemActions(lead, dutyPhone);
@@ -48,11 +50,11 @@ export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: P
             {countdownText(lead, nowMs)}
           </AppText>
         </View>
-        <AppText variant="section" tone="onHero" numberOfLines={2}>
+        <AppText variant="section" tone="onHero" numberOfLines={lineLimit}>
           {lead.title}
         </AppText>
         {where ? (
-          <AppText tone="onHero" numberOfLines={2}>
+          <AppText tone="onHero" numberOfLines={lineLimit}>
             {where}
           </AppText>
         ) : null}

@@ -2,7 +2,7 @@ import type { ItineraryItem } from '@crew-travel/contract/trip';
 import { instantOf, sampleItem, sampleTrip } from '@/testing/sampleTrip';
 import { dayClockText } from '../time/formats';
 import { clocksOf } from './clocks';
-import { flightBadge } from './flightBadge';
+import { expectedLanding, flightBadge } from './flightBadge';
 import { planLines } from './planLines';
 import { dialLink } from './reachOut';
 import { rowAtNow, timelineRows } from './timeline';
@@ -155,6 +155,15 @@ describe('the flight badge', () => {
       gate: 'B32',
       asOf: 'as of 23:50 (UTC+1), Thu\u00a01\u00a0Jul',
     });
+  });
+
+  test('gives a changed landing on the clock of where it lands', () => {
+    const long = sampleItem('Out', ['2027-07-02T12:30', LONDON], { end: ['2027-07-03T23:25', MELBOURNE] });
+    const landing = (status: string, wall: string) =>
+      expectedLanding({ ...long, flightStatus: { status, arrivalEstimated: instantOf([wall, MELBOURNE]) } });
+    expect(landing('delayed', '2027-07-04T00:05')).toBe('Sun 00:05 (UTC+10)');
+    expect(landing('onTime', '2027-07-03T23:25')).toBeNull();
+    expect(landing('cancelled', '2027-07-04T00:05')).toBeNull();
   });
 });
 
