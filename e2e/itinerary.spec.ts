@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
-  expectWordsWhole,
   newItem,
   newMember,
   newOffice,
@@ -12,6 +11,7 @@ import {
   test,
 } from './support';
 import { AT_HEATHROW, planFlyaway } from './support/flyaway';
+import { expectWholeWords } from './support/wholeWords';
 
 const RACE_FRIDAY_0545 = '2027-04-01T18:45:00Z';
 
@@ -161,7 +161,7 @@ test('at 200% text no word is cut, and the whole plan can be reached', async ({ 
   await device.useLargeText();
   await device.signIn(ilka);
   await expect(page.getByText('Flight to Melbourne')).toHaveCSS('font-size', '40px');
-  await expectWordsWhole(page);
+  await expectWholeWords(page);
 
   await page.getByRole('button', { name: /Albert Park/ }).click();
   await gotIt(page).click();
@@ -170,16 +170,51 @@ test('at 200% text no word is cut, and the whole plan can be reached', async ({ 
   await expect(page.getByRole('region', { name: 'What is next' })).toBeInViewport({ ratio: 0.5 });
   await screenshot(page, 'itinerary-large');
   await expectAccessible(page);
-  await expectWordsWhole(page);
+  await expectWholeWords(page);
 
   await page.getByTestId('timeline').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 600);
     await expect(row(page, 'Flight home')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
-  await expectWordsWhole(page);
+  await expectWholeWords(page);
 
   await row(page, 'Flight home').click();
   await expect(page.getByRole('button', { name: 'Copy reference' }).last()).toBeInViewport({ ratio: 1 });
-  await expectWordsWhole(page);
+  await expectWholeWords(page);
+});
+
+test('Next up gives the landing in the air, and never counts down to a cancelled flight', async ({
+  office,
+  device,
+  page,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const { weekend, items } = await planFlyaway(office, [ilka]);
+  const path = `/weekends/${weekend.id}/itinerary`;
+  const nextUp = page.getByRole('region', { name: 'What is next' });
+  await device.context.clock.install({ time: '2027-03-30T12:00:00Z' });
+  await gotIt(await device.signIn(ilka, path)).click();
+  await expect(nextUp).toContainText(/Van to the hotel.*Now.*Lands Wed 06:05 \(UTC\+11\)/s);
+  await screenshot(page, 'itinerary-in-the-air');
+
+  await office.patch(`${path}/${items.lobby.id}`, { startAt: '2027-04-02T06:10', location: 'Side door' });
+  await office.delete(`${path}/${items.dinner.id}`);
+  await newItem(office, weekend.id, {
+    title: 'Briefing',
+    startAt: '2027-04-03T08:00',
+    assigneeIds: [ilka.id],
+  });
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/Lobby callChanged.*dinnerCancelled.*BriefingNew/);
+  await expect(gotIt(page)).toBeInViewport({ ratio: 1 });
+  await screenshot(page, 'itinerary-review');
+  await gotIt(page).click();
+
+  await office.put(`${path}/${items.flightOut.id}/flight-status`, { status: 'cancelled' });
+  await device.context.clock.setSystemTime(AT_HEATHROW);
+  await device.restart();
+  await expect(nextUp).toContainText(/Next upcancelledFlight to Melbourne.*Call the office/);
+  await expect(nextUp.getByText('Mon 21:00')).toHaveCSS('text-decoration-line', 'line-through');
+  await screenshot(page, 'itinerary-cancelled');
 });

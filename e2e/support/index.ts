@@ -8,7 +8,7 @@ import { Device } from './device';
 import { Network } from './network';
 
 export * from '../../server/testing/testTeam';
-export { expectAccessible, expectWordsWhole, screenshot } from './inspection';
+export { expectAccessible, screenshot } from './inspection';
 export { LAPTOP, PHONE, SMALL_PHONE } from './screens';
 export { expect, type Device };
 

@@ -6,10 +6,11 @@ import { instantText } from '@/lib/time/formats';
 import { DifferenceList } from './DifferenceList';
 import { useLineLimit } from './useLineLimit';
 
+const MOST_LINES = 2;
 const PREFIXES = { new: 'New: ', cancelled: 'Cancelled: ', changed: '' };
 
-export function ChangeSummary({ line, lines }: { line: PlanLine; lines?: number }): ReactElement {
-  const lineLimit = useLineLimit(lines);
+export function ChangeSummary({ line }: { line: PlanLine }): ReactElement {
+  const lineLimit = useLineLimit(MOST_LINES);
   return (
     <View>
       <AppText variant="noteStrong" numberOfLines={lineLimit}>
@@ -17,7 +18,7 @@ export function ChangeSummary({ line, lines }: { line: PlanLine; lines?: number 
         {line.title}
         <AppText variant="note">, {instantText(line.dueAt, line.startZone)}</AppText>
       </AppText>
-      <DifferenceList differences={line.differences} lines={lines} />
+      <DifferenceList differences={line.differences} lines={MOST_LINES} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { ActionButton, AppText, Sheet } from '@/components/core';
 import { useActing } from '@/hooks/useActing';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { radius, space, usePalette } from '@/theme';
+import { ChangeReview } from './ChangeReview';
 import { ChangeSummary } from './ChangeSummary';
 
 /** More than this does not fit above the timeline, and nobody should acknowledge what they were not shown. */
@@ -52,7 +53,7 @@ export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | n
       {fits && !isWholePlan && (
         <View style={styles.summaries}>
           {marked.map((line) => (
-            <ChangeSummary key={line.id} line={line} lines={2} />
+            <ChangeSummary key={line.id} line={line} />
           ))}
         </View>
       )}
@@ -62,7 +63,7 @@ export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | n
         onClose={() => setReviewing(false)}
         footer={!readOnly && <ActionButton label="Got it" onPress={acknowledge} />}
       >
-        {reviewing && marked.map((line) => <ChangeSummary key={line.id} line={line} />)}
+        {reviewing && <ChangeReview lines={marked} />}
       </Sheet>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
 import { startQualifier, type ItemClocks } from '@/lib/itinerary/clocks';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { dayClockText } from '@/lib/time/formats';
 import { radius, space, usePalette } from '@/theme';
 import { textStyles } from './textStyles';
@@ -33,7 +33,7 @@ export function ClockPanel({ line, clocks, quiet = false }: Props): ReactElement
               <AppText
                 variant="mono"
                 tone={quiet ? 'quiet' : 'ink'}
-                style={[textStyles.clock, line.mark === 'cancelled' && textStyles.struck]}
+                style={[textStyles.clock, isCalledOff(line) && textStyles.struck]}
               >
                 {dayClockText(instant, zone)}
                 {dayShift && ` ${dayShift}`}

@@ -8,17 +8,18 @@ import { useLineLimit } from './useLineLimit';
 interface Props {
   differences: Difference[];
   tone?: Tone;
+  variant?: 'note' | 'body';
   /** The most lines that each may take, where the item's sheet has the rest. */
   lines?: number;
 }
 
 /** Old beside new, in words as well as with a stroke, for screen readers. */
-export function DifferenceList({ differences, tone, lines }: Props): ReactElement {
+export function DifferenceList({ differences, tone, variant = 'note', lines }: Props): ReactElement {
   const lineLimit = useLineLimit(lines);
   return (
     <View style={styles.list}>
       {differences.map(({ label, now, was }) => (
-        <AppText key={label} variant="note" tone={tone} numberOfLines={lineLimit}>
+        <AppText key={label} variant={variant} tone={tone} numberOfLines={lineLimit}>
           {label} {now ? 'now ' : 'removed'}
           <Text style={styles.now}>{now}</Text>
           {was ? ', was ' : ''}

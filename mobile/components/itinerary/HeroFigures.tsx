@@ -4,9 +4,10 @@ import { AppText } from '@/components/core';
 import { clocksOf, startQualifier } from '@/lib/itinerary/clocks';
 import { flightBadge } from '@/lib/itinerary/flightBadge';
 import { dotted } from '@/lib/itinerary/itemWords';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { clockText, dateText, dayClockText, weekdayText } from '@/lib/time/formats';
 import { dateAt, DAY_MS } from '@crew-travel/contract/time';
+import { textStyles } from './textStyles';
 
 /** Further off than this, a weekday alone could be taken for the wrong week. */
 const WEEKDAY_IS_ENOUGH_MS = 5 * DAY_MS;
@@ -14,6 +15,7 @@ const WEEKDAY_IS_ENOUGH_MS = 5 * DAY_MS;
 interface Figure {
   value: string;
   caption: string;
+  struck?: boolean;
 }
 
 function timesOf(line: PlanLine, nowMs: number): Figure[] {
@@ -39,10 +41,10 @@ function detailsOf(line: PlanLine, nowMs: number): Figure[] {
   return details.flatMap(({ value, caption }) => (value ? [{ value, caption }] : []));
 }
 
-function drawn({ value, caption }: Figure): ReactElement {
+function drawn({ value, caption, struck }: Figure): ReactElement {
   return (
     <View key={caption} accessible style={styles.figure}>
-      <AppText variant="figure" tone="onHero">
+      <AppText variant="figure" tone={struck ? 'onHeroQuiet' : 'onHero'} style={struck && textStyles.struck}>
         {value}
       </AppText>
       <AppText variant="label" tone="onHeroQuiet" style={styles.caption}>
@@ -54,11 +56,12 @@ function drawn({ value, caption }: Figure): ReactElement {
 
 /** The time, then the gate, seat or room. Two clocks keep a row to themselves, so a gate is never read with the wrong one. */
 export function HeroFigures({ line, nowMs }: { line: PlanLine; nowMs: number }): ReactElement {
-  const times = timesOf(line, nowMs).map(drawn);
+  const struck = isCalledOff(line);
+  const times = timesOf(line, nowMs).map((time) => drawn({ ...time, struck }));
   return (
     <>
       {times.length > 1 ? <View style={styles.clocks}>{times}</View> : times}
-      {detailsOf(line, nowMs).map(drawn)}
+      {!struck && detailsOf(line, nowMs).map(drawn)}
     </>
   );
 }

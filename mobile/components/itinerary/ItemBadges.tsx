@@ -3,12 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Cluster, StatusChip } from '@/components/core';
 import { expectedLanding, flightBadge } from '@/lib/itinerary/flightBadge';
 import type { PlanLine } from '@/lib/itinerary/planLines';
-
-const MARKS = {
-  new: { label: 'New', tone: 'amber' },
-  changed: { label: 'Changed', tone: 'amber' },
-  cancelled: { label: 'Cancelled', tone: 'red' },
-} as const;
+import { MARK_CHIPS } from './markChips';
 
 interface Props {
   line: PlanLine;
@@ -29,7 +24,7 @@ export function ItemBadges({ line, nowMs, onHero = false, past = false }: Props)
   if (!mark && !flight) return null;
   return (
     <Cluster style={styles.badges}>
-      {mark && <StatusChip {...MARKS[mark]} />}
+      {mark && <StatusChip {...MARK_CHIPS[mark]} />}
       {flight && <StatusChip label={flight.label} tone={flight.tone} />}
       {landing && <StatusChip label={`Lands ${landing}`} tone={flight?.tone} />}
       {flight?.gate && !onHero ? (

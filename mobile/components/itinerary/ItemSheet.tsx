@@ -38,7 +38,7 @@ export default function ItemSheet({ line, trip, onClose }: Props): ReactElement 
       footer={first && <ActionButton {...first} />}
     >
       <ItemBadges line={line} nowMs={nowMs} />
-      {line.differences.length > 0 && <DifferenceList differences={line.differences} />}
+      {line.differences.length > 0 && <DifferenceList differences={line.differences} variant="body" />}
       <ClockPanel line={line} clocks={clocksOf(line, line.weekendZone)} />
       <ItemFacts line={line} names={trip.names} />
       {others.length > 0 && (

@@ -1,8 +1,10 @@
+import { overAt } from '@crew-travel/contract/nextUp';
+import { offsetLabel, toInstant } from '@crew-travel/contract/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Tappable } from '@/components/core';
-import { offsetLabel } from '@crew-travel/contract/time';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { dayClockText } from '@/lib/time/formats';
 import { measure, space, usePalette } from '@/theme';
 import { countdownText } from './countdownText';
@@ -13,11 +15,23 @@ interface Props {
   onOpen(line: PlanLine): void;
 }
 
+const clockWithOffset = (instant: string, zone: string) =>
+  `${dayClockText(instant, zone)} (${offsetLabel(instant, zone)})`;
+
+/** When it starts or, once it has, when it ends. */
+function whenText(line: PlanLine, isAhead: boolean, nowMs: number): string | null {
+  if (isAhead) return `${clockWithOffset(line.dueAt, line.startZone)}, ${countdownText(line, nowMs)}`;
+  if (isCalledOff(line)) return 'Cancelled';
+  if (!line.endAt || line.type === 'hotel') return null;
+  const end = clockWithOffset(toInstant(overAt(line)), line.endZone ?? line.startZone);
+  return `${EDGE_NAMES[line.type].end} ${end}`;
+}
+
 /** The foot of the Next up card: what is under way while the next start leads, or the other way round. */
 export function OtherLine({ line, nowMs, onOpen }: Props): ReactElement {
   const palette = usePalette();
-  const { dueAt, startZone } = line;
-  const isAhead = Date.parse(dueAt) > nowMs;
+  const isAhead = Date.parse(line.dueAt) > nowMs;
+  const when = whenText(line, isAhead, nowMs);
   return (
     <Tappable onPress={() => onOpen(line)} style={[styles.line, { borderColor: palette.quiet }]}>
       <AppText variant="label" tone="onHeroQuiet">
@@ -25,9 +39,9 @@ export function OtherLine({ line, nowMs, onOpen }: Props): ReactElement {
       </AppText>
       <AppText variant="noteStrong" tone="onHero" style={styles.words}>
         {line.title}
-        {isAhead && (
+        {when && (
           <AppText variant="note" tone="onHeroQuiet">
-            {`\n${dayClockText(dueAt, startZone)} (${offsetLabel(dueAt, startZone)}), ${countdownText(line, nowMs)}`}
+            {`\n${when}`}
           </AppText>
         )}
       </AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
 import { startQualifier } from '@/lib/itinerary/clocks';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { clockText } from '@/lib/time/formats';
 import { radius, space, usePalette } from '@/theme';
 import { textStyles } from './textStyles';
@@ -17,7 +17,7 @@ export function TimeTile({ line, quiet }: { line: PlanLine; quiet: boolean }): R
       <AppText
         variant="mono"
         tone={quiet ? 'quiet' : 'ink'}
-        style={[textStyles.clock, line.mark === 'cancelled' && textStyles.struck]}
+        style={[textStyles.clock, isCalledOff(line) && textStyles.struck]}
       >
         {clockText(line.dueAt, line.startZone)}
       </AppText>

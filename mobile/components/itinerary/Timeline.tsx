@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
+import { ListCell } from '@/components/desk/ListCell';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PlanLine } from '@/lib/itinerary/planLines';
@@ -43,6 +44,7 @@ export default function Timeline({ lines, head, onOpen }: Props): ReactElement {
     <FlashList
       {...usePullToRefresh()}
       testID="timeline"
+      CellRendererComponent={ListCell}
       data={rows}
       extraData={nowMs}
       keyExtractor={(row) => row.key}

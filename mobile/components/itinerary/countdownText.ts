@@ -1,15 +1,15 @@
 import { LINGER_MS, overAt } from '@crew-travel/contract/nextUp';
 import { MINUTE_MS } from '@crew-travel/contract/time';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { durationText } from '@/lib/time/formats';
 
 /** Counts to the scheduled start; after it, to a delayed departure and then to the end. */
 export function countdownText(line: PlanLine, nowMs: number): string {
+  if (isCalledOff(line)) return 'cancelled';
   const until = (epochMs: number) => `in ${durationText(Math.max(epochMs - nowMs, MINUTE_MS))}`;
   const dueMs = Date.parse(line.dueAt);
   if (dueMs > nowMs) return until(dueMs);
-  if (line.flightStatus?.status === 'cancelled') return '';
 
   const expectedMs = Date.parse(line.flightStatus?.departureEstimated ?? line.dueAt);
   if (expectedMs > nowMs) return `expected ${until(expectedMs)}`;

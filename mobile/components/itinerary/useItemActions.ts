@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { useBoardingPass } from '@/hooks/useBoardingPass';
 import { PLACE_NAMES } from '@/lib/itinerary/itemWords';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { call, copy } from '@/lib/itinerary/reachOut';
 
 export interface ItemAction {
@@ -16,11 +16,10 @@ export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
   const navigation = useNavigation();
   const openPass = useBoardingPass(line.weekendId, line);
   const { type, weekendId, driverPhone, bookingRef, location } = line;
-  const isStranded = line.mark === 'cancelled' || line.flightStatus?.status === 'cancelled';
   const callOffice: ItemAction[] = dutyPhone
     ? [{ label: 'Call the office', icon: 'call', onPress: () => call(dutyPhone) }]
     : [];
-  if (isStranded) return callOffice;
+  if (isCalledOff(line)) return callOffice;
 
   const place = type === 'transfer' ? PLACE_NAMES.transfer : 'Address';
   const openRoom = () => navigation.navigate('Weekend', { weekendId, screen: 'Room' });

@@ -13,6 +13,11 @@ export interface PlanLine extends ItineraryItem {
   differences: Difference[];
 }
 
+/** Taken off the plan by the office, or cancelled by the airline. */
+export function isCalledOff({ mark, flightStatus }: PlanLine): boolean {
+  return mark === 'cancelled' || flightStatus?.status === 'cancelled';
+}
+
 function markOf(change: EntryChange | undefined): Mark | null {
   if (!change) return null;
   return change.after ? (change.before ? 'changed' : 'new') : 'cancelled';
