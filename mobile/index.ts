@@ -2,5 +2,5 @@ import { registerRootComponent } from 'expo';
 import App from './app/App';
 import { launch } from './lib/launch';
 
-launch();
 registerRootComponent(App);
+launch();

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable, type IconName } from '@/components/core';
 import { useChatBadge } from '@/hooks/useChatBadge';
 import { useWeekendId } from '@/hooks/useWeekendId';
@@ -32,7 +33,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const badge = name === 'Chat' ? unread : 0;
           const open = (): void => {
             const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!selected && !press.defaultPrevented) navigation.navigate(name);
+            if (selected || press.defaultPrevented) return;
+            if (Platform.OS === 'ios') void selectionAsync();
+            navigation.navigate(name);
           };
           return (
             <Tappable

@@ -31,7 +31,7 @@ export const dotted = (...parts: (string | null | undefined | false)[]): string 
   parts.filter(Boolean).join(' · ');
 
 /** Offices type "5", "T5" or "North Terminal". */
-export function terminalText(terminal: string): string {
+function terminalText(terminal: string): string {
   return /^(\d+[a-z]?|[a-z])$/i.test(terminal) ? `Terminal ${terminal}` : terminal;
 }
 
