@@ -17,7 +17,7 @@ const newPasswordSchema = passwordSchema.min(
 );
 const linkTokenSchema = requiredText(200, 'The link has no token.');
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),
@@ -51,7 +51,7 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export const linkPasswordSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
 export type LinkPassword = z.infer<typeof linkPasswordSchema>;
 
-export const linkKindSchema = z.enum(['invite', 'reset', 'setup']);
+const linkKindSchema = z.enum(['invite', 'reset', 'setup']);
 export type LinkKind = z.infer<typeof linkKindSchema>;
 
 /** `POST /auth/link`: whom a link is for, without using it up. 410 when it has expired or been used. */

@@ -5,11 +5,11 @@ import { clientIdSchema, freeText, idSchema, instantSchema, requiredText, type R
 const NUMBER_HINT = "Send a message's number, a whole number of 0 or more.";
 const LARGEST_SEQ = 2 ** 31 - 1;
 
-export const seqSchema = z.int({ error: NUMBER_HINT }).min(0, NUMBER_HINT).max(LARGEST_SEQ, NUMBER_HINT);
+const seqSchema = z.int({ error: NUMBER_HINT }).min(0, NUMBER_HINT).max(LARGEST_SEQ, NUMBER_HINT);
 const seqInAddressSchema = z.coerce.number({ error: NUMBER_HINT }).pipe(seqSchema);
 
 /** A stretch of the text, "@" included, that names people or a group. */
-export const mentionSchema = z.object({
+const mentionSchema = z.object({
   at: z.number(),
   length: z.number(),
   /** More than one where people share the name. Empty for a group. */
@@ -18,7 +18,7 @@ export const mentionSchema = z.object({
 });
 export type Mention = z.infer<typeof mentionSchema>;
 
-export const quoteSchema = z.object({
+const quoteSchema = z.object({
   seq: z.number(),
   senderName: z.string(),
   /** Empty once that message is deleted. */
@@ -55,7 +55,7 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 /** All that someone outside a message's audience gets of it. */
-export const placeholderSchema = z.object({
+const placeholderSchema = z.object({
   weekendId: idSchema,
   seq: z.number(),
   kind: z.literal('hidden'),
@@ -78,7 +78,7 @@ const messageBodySchema = z
   )
   .pipe(freeText(2 * MAX_MESSAGE_LENGTH));
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   /** Left out, it goes to everyone. */
   to: z
     .object({ kind: z.enum(['item', 'hotel'], { error: 'Choose item or hotel.' }), id: idSchema })

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clientIdSchema, freeText, idSchema, instantSchema, requiredText } from './common';
 import { fileUrlSchema } from './uploads';
 
-export const documentCategorySchema = z.enum(['boardingPass', 'booking', 'confirmation'], {
+const documentCategorySchema = z.enum(['boardingPass', 'booking', 'confirmation'], {
   error: 'Choose boardingPass, booking or confirmation.',
 });
 export type DocumentCategory = z.infer<typeof documentCategorySchema>;

@@ -5,10 +5,9 @@ import { EXPENSE_STATUSES } from './expenseRules';
 import { optionalReasonSchema, ownRowsQuerySchema, requireReasonToReject } from './reviews';
 import { fileUrlSchema } from './uploads';
 
-export const expenseCategorySchema = z.enum(['meals', 'transport', 'fuel', 'lodging', 'other'], {
+const expenseCategorySchema = z.enum(['meals', 'transport', 'fuel', 'lodging', 'other'], {
   error: 'Choose meals, transport, fuel, lodging or other.',
 });
-export type ExpenseCategory = z.infer<typeof expenseCategorySchema>;
 
 const statusSchema = z.enum(EXPENSE_STATUSES, { error: 'Choose submitted, approved, rejected or paid.' });
 const versionSchema = z.int32({ error: 'Give the version of the claim that you saw.' });

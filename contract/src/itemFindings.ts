@@ -168,7 +168,7 @@ function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
 }
 
 /** "Ilka Varga, Imre Varga and 4 more" */
-export function peopleInWords(names: string[]): string {
+function peopleInWords(names: string[]): string {
   const shown =
     names.length > NAMES_SPELLED_OUT + 1
       ? [...names.slice(0, NAMES_SPELLED_OUT), `${names.length - NAMES_SPELLED_OUT} more`]

@@ -3,7 +3,7 @@ import { clientIdSchema, freeText, idSchema, instantSchema, plainDateSchema, req
 import { optionalReasonSchema, requireReasonToReject } from './reviews';
 import { fileUrlSchema } from './uploads';
 
-export const paperTypeSchema = z.enum(['passport', 'visa', 'licence', 'other'], {
+const paperTypeSchema = z.enum(['passport', 'visa', 'licence', 'other'], {
   error: 'Choose passport, visa, licence or other.',
 });
 export type PaperType = z.infer<typeof paperTypeSchema>;

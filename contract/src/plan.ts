@@ -23,7 +23,7 @@ export const itemTypeSchema = z.enum(['flight', 'transfer', 'hotel', 'callTime',
 export type ItemType = z.infer<typeof itemTypeSchema>;
 
 /** An instant with the wall time and zone that were entered. Make one with moments.ts. */
-export const momentSchema = z.object({
+const momentSchema = z.object({
   at: instantSchema,
   wall: z.string().max(16),
   zone: zoneSchema,
@@ -81,7 +81,7 @@ export const hotelFieldsSchema = z.object({
 });
 export type HotelFields = z.infer<typeof hotelFieldsSchema>;
 
-export const occupancySchema = z.object({
+const occupancySchema = z.object({
   userId: idSchema,
   checkIn: plainDateSchema,
   checkOut: plainDateSchema,
@@ -107,8 +107,8 @@ export const roomFieldsSchema = z.object({
 });
 export type RoomFields = z.infer<typeof roomFieldsSchema>;
 
-export const planItemSchema = itemFieldsSchema.extend({ id: idSchema });
-export const planHotelSchema = hotelFieldsSchema.extend({ id: idSchema });
+const planItemSchema = itemFieldsSchema.extend({ id: idSchema });
+const planHotelSchema = hotelFieldsSchema.extend({ id: idSchema });
 export const planRoomSchema = roomFieldsSchema.extend({ id: idSchema });
 export type PlanItem = z.infer<typeof planItemSchema>;
 export type PlanHotel = z.infer<typeof planHotelSchema>;

@@ -24,7 +24,7 @@ function operationOn<Kind extends string, Shape extends z.ZodRawShape>(
  * One record's change. With no `before` it is added, and with no `after` it is removed; the other side then
  * holds the whole record. Otherwise both hold just the fields that change. Make them with planOperations.ts.
  */
-export const operationSchema = z.discriminatedUnion('kind', [
+const operationSchema = z.discriminatedUnion('kind', [
   operationOn('item', itemFieldsSchema),
   operationOn('hotel', hotelFieldsSchema),
   operationOn('room', roomFieldsSchema),
@@ -66,7 +66,6 @@ export type Publication = z.infer<typeof publicationSchema>;
 
 /** `POST /weekends/:id/changes`: live at once, and applied once however often it is sent. */
 export const liveChangeSchema = changeSetSchema.extend(publicationSchema.shape);
-export type LiveChange = z.infer<typeof liveChangeSchema>;
 
 /** `PUT /weekends/:id/draft` replaces the draft, to drop a step or settle a conflict; `DELETE` discards it. */
 export const draftSchema = z.object({ steps: z.array(changeSetSchema).max(MAX_DRAFT_STEPS) });

@@ -34,7 +34,7 @@ export function checkNights({ checkIn, checkOut }: { checkIn: string; checkOut: 
   }
 }
 
-export function checkRoom(room: RoomFields): void {
+function checkRoom(room: RoomFields): void {
   [room, ...room.occupants].forEach(checkNights);
 }
 

@@ -1,6 +1,6 @@
 // The app reads this file at start-up, so it holds no schemas.
 
-export const PUSH_PLACES = [
+const PUSH_PLACES = [
   'itinerary',
   'room',
   'documents',

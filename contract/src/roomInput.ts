@@ -54,7 +54,6 @@ export const givenNumberSchema = z.object({
   /** Sent again, it changes nothing. */
   clientId: idSchema.optional(),
 });
-export type GivenNumber = z.infer<typeof givenNumberSchema>;
 
 /** Two hotels of one chain can share a name, so a different address is a different hotel. */
 function hotelNamed(plan: Plan, name: string, address: string, newId: () => string): PlanHotel {

@@ -27,7 +27,7 @@ export const importChoicesSchema = z
   .partial();
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
 
-export const importQuestionSchema = z.object({
+const importQuestionSchema = z.object({
   key: z.string(),
   /** Questions of one topic have the same choices, and can be answered together. */
   topic: z.string(),
@@ -49,7 +49,7 @@ export type ImportQuestion = z.infer<typeof importQuestionSchema>;
 const outcomeSchema = z.enum(['new', 'changed', 'unchanged', 'gone', 'skipped']);
 export type ImportOutcome = z.infer<typeof outcomeSchema>;
 
-export const importRowSchema = z.object({
+const importRowSchema = z.object({
   outcome: outcomeSchema,
   /** The row's number in the sheet; null for what is gone from it. */
   row: z.number().nullable(),

@@ -17,7 +17,7 @@ export interface Postgres {
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-export function findPostgres(): string | undefined {
+function findPostgres(): string | undefined {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).reverse() : [];
   const initdb = findProgram(
     ['initdb'],

@@ -15,7 +15,7 @@ export interface ObjectStore {
 const KEYS = { accessKeyId: 'crew-travel', secretAccessKey: 'only-for-tests' };
 const PARTS = ['master', 'volume', 'filer', 's3'];
 
-export const findSeaweed = (): string | undefined => findProgram(['weed']);
+const findSeaweed = (): string | undefined => findProgram(['weed']);
 
 /** A throwaway S3-compatible server on loopback, with one bucket that accepts only signed requests. */
 export async function startSeaweed(): Promise<ObjectStore> {

@@ -6,6 +6,8 @@ import { fileForm } from '../testing/apiClient';
 import { samplePdf } from '../testing/testFiles';
 import { startTestServer } from '../testing/testServer';
 import { editPlan, newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
+import { lockThread } from './chat/threadLog';
+import { inTransaction } from './platform/database';
 
 // The limits of docs/operator.md, with its figures written out, so that the two cannot drift apart unnoticed.
 
@@ -69,6 +71,87 @@ test('a message may have 2,000 characters, and an item 2,000 people', async () =
   await expect(newItem(office, weekendId, { assigneeIds: Array(2001).fill(office.id) })).rejects.toThrow(
     'at most 2000',
   );
+});
+
+test('a photo may have 52 megapixels', async () => {
+  const photoOf = async (height) =>
+    fileForm(
+      await sharp({ create: { width: 8000, height, channels: 3, background: 'white' } })
+        .jpeg()
+        .toBuffer(),
+      'upload',
+    );
+  expect(await statusOf('/uploads', await photoOf(6500))).toBeLessThan(300);
+  expect(await statusOf('/uploads', await photoOf(6501))).toBe(413);
+});
+
+const idsOf = (count) => Array.from({ length: count }, (_, n) => `id${n}`);
+const roomWith = (details) => ({
+  hotelName: 'Inn',
+  hotelAddress: '',
+  checkIn: '2027-01-01',
+  checkOut: '2027-01-02',
+  occupantIds: [],
+  ...details,
+});
+const stepsOf = (count) => idsOf(count).map((id) => ({ id, summary: 'Nothing', operations: [] }));
+
+test.each([
+  ['a weekend, 90 days', 'PATCH', '/weekends/:id', { endDate: '2027-10-01' }, /endDate.*90 days/],
+  [
+    'a stay, 90 nights',
+    'POST',
+    '/weekends/:id/rooms',
+    roomWith({ checkOut: '2027-04-02' }),
+    /checkOut.*90 nights/,
+  ],
+  ['a room, 20 beds', 'POST', '/weekends/:id/rooms', roomWith({ beds: 21 }), /beds.*20/],
+  ['a draft, 1,000 edits', 'PUT', '/weekends/:id/draft', { steps: stepsOf(1001) }, /steps.*1000/],
+  ['a manager, 100 drivers', 'PATCH', '/people/anyone', { representedUserIds: idsOf(101) }, /at most 100/],
+  [
+    'those kept apart, 200',
+    'PATCH',
+    '/people/sharing',
+    { userIds: ['anyone'], neverWithIds: idsOf(201) },
+    /at most 200/,
+  ],
+  ['a page of history, 200', 'GET', '/weekends/:id/changes?limit=201', undefined, /limit.*200/],
+  ['a page of chat, 1,000', 'GET', '/weekends/:id/messages?limit=1001', undefined, /limit.*1000/],
+])('past the limit of %s, the field is named', async (_limit, method, path, body, message) => {
+  expect(await office.send(method, path.replace(':id', weekendId), body)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(message) },
+  });
+});
+
+test('an announcement has one reminder a minute, and the newest 50 are pinned', async () => {
+  const announcer = await newMember(office, 'Noor Haddad', { role: 'coordinator' });
+  const [crew, { id }] = [await newMember(office, 'Bram Okafor'), await newWeekend(office)];
+  await newItem(office, id, { assigneeIds: [crew.id] });
+  for (const clientId of idsOf(51))
+    await announcer.post('/messages', { weekendId: id, clientId, body: clientId, announcement: {} });
+  const pinned = (await crew.get(`/weekends/${id}/chat`)).pinned.map(({ body }) => body);
+  expect(pinned.sort()).toEqual(idsOf(51).slice(1).sort());
+  expect(await countUntilRefused(2, () => office.send('POST', `/weekends/${id}/messages/1/remind`))).toBe(1);
+});
+
+test('a socket may have 200 events waiting', async () => {
+  const socket = await office.connect();
+  const join = () => socket.emitWithAck('join', { weekendId });
+  // The first event waits for the database until all have arrived.
+  const answers = await inTransaction(server.services.db, async (trx) => {
+    await lockThread(trx, weekendId);
+    const all = [
+      socket.emitWithAck('message:send', { weekendId, clientId: 'held', body: 'Hello' }),
+      ...idsOf(200).map(join),
+    ];
+    await all[200];
+    return all;
+  });
+  expect((await Promise.all(answers)).map(({ status }) => status ?? 200)).toEqual([
+    ...Array(200).fill(200),
+    429,
+  ]);
 });
 
 test('an account has 10 wrong passwords in 15 minutes', async () => {

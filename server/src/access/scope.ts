@@ -9,12 +9,6 @@ export function requireSameTeam(viewer: Pick<Viewer, 'teamId'>, teamId: string):
   if (teamId !== viewer.teamId) throw forbidden();
 }
 
-/** A record with an owner is theirs, their managers' when acting for them, and their team's office's. */
-export function requireOwnerOrOffice(viewer: Viewer, record: { teamId: string; userId: string }): void {
-  requireSameTeam(viewer, record.teamId);
-  if (!viewer.isOffice && record.userId !== viewer.personId) throw forbidden();
-}
-
 export function notInParty(): Error {
   return forbidden('You are not in the travel party of this weekend.');
 }

@@ -83,7 +83,7 @@ export function placeholderFor({ weekendId, seq }: MessageRow): ThreadEntry {
 }
 
 /** Runs the query, and gives each row as this reader may see it. */
-export async function entriesFor(db: Db, reader: ThreadReader, query: MessageQuery): Promise<ThreadEntry[]> {
+async function entriesFor(db: Db, reader: ThreadReader, query: MessageQuery): Promise<ThreadEntry[]> {
   const rows = await query.select(readableBy(reader).as('readable')).execute();
   const wordsFor = await noticeWords(db, rows, reader.personId);
   return rows.map((row) =>

@@ -40,7 +40,7 @@ function instantOf(time: string | null, zone: string | undefined): string | null
 }
 
 /** One number can cover several take-offs in a day. Rather no status than that of another leg. */
-export function factsFromReport(item: PlanItem, legs: ReportedLeg[]): FlightFacts | undefined {
+function factsFromReport(item: PlanItem, legs: ReportedLeg[]): FlightFacts | undefined {
   const { start, end } = item;
   const [facts, ...others] = legs
     .filter(({ from }) => !from || !item.from || from === item.from)

@@ -3,11 +3,10 @@ import { netChanges } from '@crew-travel/contract/entryChanges';
 import { byDisplayName } from '@crew-travel/contract/names';
 import { appendTo } from '@crew-travel/contract/personalPlan';
 import { compareText } from '@crew-travel/contract/planRecords';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
 import type { PlanHolder } from '@crew-travel/contract/readiness';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip';
 import type { Weekend } from '@crew-travel/contract/weekends';
-import { namesOfTeam } from '../people/peopleList';
+import { namerOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import { giveWay } from '../platform/turns';
 
@@ -67,7 +66,7 @@ export async function listPlanHolders(
     appendTo(logOf, userId, { revision, changes: JSON.parse(changes) as EntryChange[] });
     await giveWay();
   }
-  const names = await namesOfTeam(db, teamId);
+  const nameOf = await namerOfTeam(db, teamId);
 
   return people
     .flatMap(
@@ -85,7 +84,7 @@ export async function listPlanHolders(
         else if (first) state = 'onPhone';
         const soonest = first && {
           at: first.at,
-          words: changeInWords(first.change, (id) => names.get(id) ?? FORMER_MEMBER),
+          words: changeInWords(first.change, nameOf),
         };
         return [{ userId, displayName, phone, state, changeCount: changes.length, soonest: soonest ?? null }];
       },

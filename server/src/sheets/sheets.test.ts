@@ -316,6 +316,16 @@ describe('rooms', () => {
     }
   });
 
+  test('a row of totals is no room, and a hotel called Total is one', async () => {
+    const { apply, rooms } = await desk();
+    await apply(
+      `${list('712,Zoë Ferrán,5 Jul,')}\nTotal,2027-07-01,3,Ilka Varga,5 Jul,\nTotal:,,2,,,`,
+      {},
+      'rooms',
+    );
+    expect(await rooms()).toEqual(['712 Zoë>05', '3 Ilka>05']);
+  });
+
   test('a reply numbers the guests’ own rooms, and can swap two numbers', async () => {
     const { apply, rooms } = await desk();
     await apply(list(',Mechanics,5 Jul', ',Engineers,5 Jul'), {}, 'rooms');

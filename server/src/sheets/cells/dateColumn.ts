@@ -9,7 +9,7 @@ const FAR_DAYS = 60;
 
 export type DateReader = (place: Place) => string | null;
 
-export function dateWithYear(date: string): string {
+function dateWithYear(date: string): string {
   return `${dateInWords(date)} ${date.slice(0, 4)}`;
 }
 

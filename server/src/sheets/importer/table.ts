@@ -13,6 +13,8 @@ import { quoted, type Place, type Questions } from './questions';
 const BYTES_A_ROW = 15;
 /** A row that only draws a line. */
 const RULE = /^[-=_*`~]+$/;
+/** A row that only adds up those above it. */
+const TOTAL = /^(grand |sub-?)?totals?:?[\d\s.,]*$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
 
 export interface TableRow<Field extends string> {
@@ -37,7 +39,10 @@ function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid
   const repeated = headings.join('\t');
   const body = rows
     .slice(index + 1)
-    .filter(({ cells }) => cells.join('\t') !== repeated && !RULE.test(cells.join('')));
+    .filter(
+      ({ cells }) =>
+        cells.join('\t') !== repeated && ![RULE, TOTAL].some((kind) => kind.test(cells.join(''))),
+    );
   return { tab, rating, headings, fields, body };
 }
 

@@ -35,7 +35,7 @@ const LONGEST_HOURS = { flight: 20, other: 12 };
 const TIME_RANGE = /^(\d\d?[:.h]?\d\d(?: ?[ap]m)?) ?(?:[-–—]|to) ?(\d\d?[:.h]?\d\d(?: ?[ap]m)?)$/i;
 
 /** A row that holds nothing but a date heads that day's rows. */
-export function isDayHeading({ cells }: Row, near: string): boolean {
+function isDayHeading({ cells }: Row, near: string): boolean {
   const [text = '', ...others] = cells.filter(Boolean);
   return others.length === 0 && Object.values(readDate(text, near)).some(Boolean);
 }
