@@ -165,6 +165,8 @@ test('Check 8: a manager switches driver, offline too, and a queued claim stays 
   await office.patch(`/people/${manager.id}`, { representedUserIds: [ana.id] });
   await expect(button(page, 'Myself: switch person')).toBeVisible();
   await expect(field(page, 'Amount')).toBeHidden();
+  await button(page, 'New expense').click();
+  await expect(dialog(page)).toContainText('A claim belongs to a weekend');
 });
 
 test('a scanned boarding pass is fetched ahead, and opens from Next up with no connection', async ({
@@ -181,6 +183,7 @@ test('a scanned boarding pass is fetched ahead, and opens from Next up with no c
     startAt: `${inDays(2)}T09:00`,
   } as const;
   await newItem(office, weekend.id, { ...flight, assigneeIds: [ilka.id] });
+  await newDocument(office, weekend.id, ilka.id, { category: 'booking', title: 'A brochure' });
   const desk = await (await newDevice(LAPTOP)).signIn(office, `/office/weekends/${weekend.id}/documents`);
   await button(desk, 'New document').click();
   await choosePerson(desk, /^For/, 'Ilka Varga');
@@ -191,7 +194,10 @@ test('a scanned boarding pass is fetched ahead, and opens from Next up with no c
   await button(desk, 'Upload').click();
   await expect(desk.getByText('Ref X7K2QP')).toBeVisible();
 
+  const firstFile = page.waitForRequest(/\/api\/files\//);
   await device.signIn(ilka, `/weekends/${weekend.id}/documents`);
+  const pass = (await ilka.get(`/weekends/${weekend.id}/documents`)).find(({ bookingRef }) => bookingRef);
+  expect((await firstFile).url()).toContain(pass.fileUrl);
   await expect(page.getByText('Saved on this phone', { exact: true })).toBeVisible();
   await screenshot(page, 'documents');
   await device.goOffline();

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Alert, Linking } from 'react-native';
+import { Alert, DeviceEventEmitter, Linking } from 'react-native';
 import { threads } from '@/lib/chat/threads';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { startRealServer, type RealServer } from '@/testing/realServer';
@@ -41,6 +41,13 @@ test('on a phone, crew confirm an announcement, ring a number, reply, and delete
   await signIn(server, ilka.user.email);
   await screen.findAllByText(/Suzuka/, {}, SOON);
   act(() => navigationRef.navigate('Weekend', { weekendId, screen: 'Chat' }));
+
+  await screen.findByTestId('pinned', {}, SOON);
+  const keyboard = { endCoordinates: { screenX: 0, screenY: 300, width: 390, height: 268 } };
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+  expect(screen.queryByTestId('pinned')).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+  expect(screen.getByTestId('pinned')).toBeTruthy();
 
   fireEvent.press((await screen.findAllByRole('button', { name: 'Got it' }, SOON))[0]!);
   await waitFor(

@@ -7,6 +7,7 @@ import { DocumentSheet } from '@/components/documents/DocumentSheet';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useDocuments } from '@/hooks/api/useDocuments';
 import { useActing } from '@/hooks/useActing';
+import { useAppSaved } from '@/hooks/useAppSaved';
 import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScope } from '@/hooks/useScope';
@@ -24,7 +25,9 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
   const weekendId = useWeekendId();
   const read = useDocuments(useScope(), weekendId);
   const { actingAs, readOnly } = useActing();
-  const saved = useDocumentsSaved(weekendId);
+  const filesSaved = useDocumentsSaved(weekendId);
+  // In a browser the viewer has to be stored too.
+  const saved = useAppSaved() && filesSaved;
   const documents = read.data ?? [];
   const opened = documents.find(({ id }) => id === route.params?.documentId);
   const open = (documentId?: string) => navigation.dispatch(CommonActions.setParams({ documentId }));

@@ -10,7 +10,7 @@ export function NotOnWeekend(): ReactElement {
     <EmptyState
       icon="calendar-clear"
       title={`${actingAs ? `${actingAs.displayName} is` : 'You are'} not on this weekend`}
-      message="It opens here if the travel office adds it to the plan."
+      message="If that is wrong, ask the travel office."
       action={{ label: 'See all weekends', onPress: goHome }}
     />
   );

@@ -6,7 +6,7 @@ import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';
 import type { DrawnRow } from '@/lib/chat/threadRows';
-import { space } from '@/theme';
+import { space, usePalette } from '@/theme';
 import { OlderMessages } from './OlderMessages';
 import { useThreadSetting } from './threadContext';
 import { ThreadLine } from './ThreadLine';
@@ -41,6 +41,7 @@ function startOf(rows: DrawnRow[], markedSeq: number | undefined): number | unde
 
 /** Opens at the first unread message, or else at the latest, and marks as read what has been in view. */
 export function MessageList({ open: { thread, keeper, watched }, rows, sent, jumping }: Props): ReactElement {
+  const palette = usePalette();
   const list = useRef<FlashListRef<DrawnRow>>(null);
   const [sentBefore] = useState(sent);
   const { markedSeq } = useThreadSetting();
@@ -117,7 +118,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent, jum
           label={unread > 0 ? `${unread} new` : 'Latest'}
           accessibilityLabel={unread > 0 ? `Jump to the latest, ${unread} new` : 'Jump to the latest'}
           onPress={follow}
-          style={styles.latest}
+          style={[styles.latest, unread > 0 && { borderColor: palette.page, borderWidth: 2 }]}
         />
       )}
     </View>

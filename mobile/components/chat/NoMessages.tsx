@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { NotOnWeekend } from '@/components/acting/NotOnWeekend';
 import { EmptyState, ErrorState, LoadingState } from '@/components/core';
 import type { OpenThread } from '@/hooks/chat/useThread';
@@ -34,9 +34,13 @@ function stateOf({ thread, error, keeper }: OpenThread): ReactElement {
 }
 
 export function NoMessages({ open }: { open: OpenThread }): ReactElement {
-  return <View style={styles.state}>{stateOf(open)}</View>;
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+      {stateOf(open)}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
-  state: { flex: 1, justifyContent: 'center', overflow: 'hidden', paddingHorizontal: space.gutter },
+  state: { flexGrow: 1, paddingHorizontal: space.gutter },
 });

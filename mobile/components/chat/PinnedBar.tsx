@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Tappable } from '@/components/core';
-import { measure, radius, space, usePalette } from '@/theme';
+import { useKeyboardShown } from '@/hooks/chat/useKeyboardShown';
+import { measure, radius, space, usePalette, useTextScale } from '@/theme';
 import { useThreadSetting } from './threadContext';
 
-/** What fits in the bar's three lines on a small phone. */
+/** What fits in the bar's three lines on a small phone, at the normal text size. */
 const SEEN_WHOLE = 70;
 
 /** Keeps the newest unconfirmed announcement in view, however much is written after it. */
 export function PinnedBar({ onOpen }: { onOpen: () => void }): ReactElement | null {
   const palette = usePalette();
   const { pinned, outbox, readOnly } = useThreadSetting();
+  const textScale = useTextScale();
+  const keyboardShown = useKeyboardShown();
   const newest = pinned.at(-1);
-  if (!newest) return null;
+  // Above the keyboard a small phone has room only for the composer and the last message.
+  if (!newest || keyboardShown) return null;
   // Nobody confirms what they have seen only part of.
-  const isWhole = newest.body.length <= SEEN_WHOLE && !newest.body.includes('\n') && !newest.itemId;
+  const isWhole =
+    newest.body.length <= SEEN_WHOLE / textScale ** 2 && !newest.body.includes('\n') && !newest.itemId;
   return (
     <View testID="pinned" style={[styles.bar, { backgroundColor: palette.amberWash }]}>
       <Tappable onPress={onOpen} style={styles.words}>

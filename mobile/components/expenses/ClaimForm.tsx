@@ -14,7 +14,7 @@ import { useSheetForm } from '@/hooks/useSheetForm';
 import { lastCurrency, type ClaimLine } from '@/lib/papers/claimLines';
 import { claimWeekends } from '@/lib/papers/claimWeekends';
 import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/papers/words';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 
 const NEAREST_WEEKENDS = 4;
 const NO_WEEKEND = 'A claim belongs to a weekend, and there is none to choose yet.';
@@ -23,6 +23,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
   const { team } = useAccount();
   const { person } = useActing();
   const claims = useClaims();
+  const textScale = useTextScale();
   const now = useNow();
   const today = localToday(now);
   const listed = useWeekends().data;
@@ -82,7 +83,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
           mono
           inputMode="decimal"
           placeholder="0.00"
-          style={styles.amount}
+          style={{ flexGrow: 2, flexBasis: 130 * textScale }}
           {...form.text('amount')}
         />
         <TextField
@@ -91,7 +92,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={3}
-          style={styles.currency}
+          style={{ flexGrow: 1, flexBasis: 80 * textScale }}
           {...form.text('currency')}
         />
       </View>
@@ -112,7 +113,5 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
 }
 
 const styles = StyleSheet.create({
-  money: { flexDirection: 'row', gap: space.md },
-  amount: { flex: 2 },
-  currency: { flex: 1 },
+  money: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Sheet } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Cluster, Sheet } from '@/components/core';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { useClaims } from '@/hooks/api/useClaims';
 import { useActing } from '@/hooks/useActing';
@@ -37,10 +38,10 @@ export function ClaimSheet({ line, onClose }: { line: ClaimLine; onClose: () => 
       onClose={onClose}
       footer={
         canChange && (
-          <>
-            <ActionButton label="Edit" onPress={() => setEditing(true)} />
-            <ActionButton kind="danger" label="Delete" onPress={remove} />
-          </>
+          <Cluster>
+            <ActionButton kind="danger" label="Delete" onPress={remove} style={styles.delete} />
+            <ActionButton label="Edit" onPress={() => setEditing(true)} style={styles.edit} />
+          </Cluster>
         )
       }
     >
@@ -56,3 +57,8 @@ export function ClaimSheet({ line, onClose }: { line: ClaimLine; onClose: () => 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  delete: { flexGrow: 1 },
+  edit: { flexGrow: 3 },
+});

@@ -23,6 +23,8 @@ const CORNERS: Corner[] = [
 ];
 /** Android delivers no touch outside a view, so the handles need room around the photo. */
 const MARGIN = measure.touch / 2;
+/** This screen does not scroll, and the photo needs its room. */
+const MOST_TEXT_SCALE = 1.4;
 
 interface Props {
   photo: DraftPhoto;
@@ -67,10 +69,10 @@ export function CropPreview({ photo, busy, onTurn, onUse, onCancel }: Props): Re
       >
         <View style={[styles.column, styles.header]}>
           <View style={styles.words}>
-            <AppText variant="section" heading={2}>
+            <AppText variant="section" heading={2} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
               Crop the photo
             </AppText>
-            <AppText variant="note" tone="quiet">
+            <AppText variant="note" tone="quiet" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
               Drag the corners. Check that it can be read.
             </AppText>
           </View>

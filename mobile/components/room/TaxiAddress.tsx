@@ -37,7 +37,11 @@ export function TaxiAddress({ stay, onClose }: { stay: Stay; onClose: () => void
               {hotelAddress}
             </AppText>
           ) : null}
-          {hotelPhone ? <AppText variant="figure">{hotelPhone}</AppText> : null}
+          {hotelPhone ? (
+            <AppText variant="figure" maxFontSizeMultiplier={1.4}>
+              {hotelPhone}
+            </AppText>
+          ) : null}
         </ScrollView>
         <View style={styles.column}>
           <ActionButton kind="secondary" label="Close" onPress={onClose} />
