@@ -9,8 +9,7 @@ test("at 200% text, none of a manager's screens for a driver splits a word", asy
   page,
 }) => {
   const { manager } = await playSeason(office);
-  const devTools = await device.context.newCDPSession(page);
-  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await device.useLargeText();
   const tab = (name: string) => page.getByRole('tab', { name });
   const back = () => button(page, 'Back').last().click();
   async function open(way, shown: string | RegExp) {

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { pdfOfObjects } from '../../server/testing/testFiles';
 
 interface PdfImage {
   width: number;
@@ -19,14 +20,7 @@ function pdfOf(images: PdfImage[]): Buffer {
       `<< /Subtype /Image /Width ${width} /Height ${height} ${coding} /Length ${bytes.length} >>\nstream\n${bytes.toString('latin1')}\nendstream`,
     ]),
   ];
-  let body = '%PDF-1.5\n';
-  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + table + trailer, 'latin1');
+  return pdfOfObjects(objects);
 }
 
 /** Grain makes it as costly to decode and encode as a real photo, which a drawing is not. */

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
+import { ListCell } from '@/components/desk/ListCell';
 import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';
@@ -97,6 +98,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent, jum
         ref={list}
         {...following}
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}

@@ -14,6 +14,7 @@ import {
   SearchField,
   Sheet,
 } from '@/components/core';
+import { ListCell } from '@/components/desk/ListCell';
 import { useThreadSearch } from '@/hooks/api/useChat';
 import type { Thread } from '@/lib/chat/thread';
 import { instantText } from '@/lib/time/formats';
@@ -77,6 +78,7 @@ export function SearchSheet({ weekendId, thread, canReach, onClose }: Props): Re
           <FlashList
             key={text}
             data={found}
+            CellRendererComponent={ListCell}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}

@@ -33,13 +33,13 @@ export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: st
       style={styles.button}
     />
   );
+  if (pages === 'failed') return <PdfFailed>{download}</PdfFailed>;
   return (
     <>
       <Enlargeable moreButtons={download}>
         <div ref={holder} style={{ display: 'grid', gap: space.sm }} />
       </Enlargeable>
       {pages === undefined && <LoadingState />}
-      {pages === 'failed' && <PdfFailed />}
       {Number(pages) > MAX_PAGES && (
         <Notice
           message={`These are the first ${MAX_PAGES} of ${pages} pages. Download it to see the rest.`}

@@ -1,8 +1,6 @@
 import type { CalendarLink, CalendarState, PushSettings } from '@crew-travel/contract/alerts';
-import type { FlightStatus, StatusByHand } from '@crew-travel/contract/flightStatus';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { alertPaths } from '@/lib/api/paths/alerts';
-import { boardPaths } from '@/lib/api/paths/board';
 import { scopedKey } from '@/lib/query/keys';
 import { runtime } from '@/lib/runtime';
 import { useOwnScope } from '../useScope';
@@ -46,18 +44,5 @@ export function useCalendarWrite(): UseMutationResult<void, Error, 'make' | 'rev
       return vault.remove(KEPT_LINK);
     },
     { refresh: [alertPaths.calendar] },
-  );
-}
-
-/** Sets a flight's status by hand or, given null, clears it. */
-export function useStatusByHand(
-  weekendId: string,
-  itemId: string,
-): UseMutationResult<FlightStatus, Error, StatusByHand | null> {
-  const path = alertPaths.statusByHand(weekendId, itemId);
-  return useOnlineWrite(
-    (api, status: StatusByHand | null) =>
-      status ? api.put<FlightStatus>(path, status) : api.delete<FlightStatus>(path),
-    { refresh: [boardPaths.plan(weekendId)] },
   );
 }

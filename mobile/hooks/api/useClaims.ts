@@ -1,4 +1,4 @@
-import type { Expense, ExpenseFields, ExpenseReview } from '@crew-travel/contract/expenses';
+import type { Expense, ExpenseFields } from '@crew-travel/contract/expenses';
 import type { UploadFile } from '@/lib/api/multipart';
 import { expensePaths } from '@/lib/api/paths/papers';
 import { changeClaim, claimLines, type ClaimLine } from '@/lib/papers/claimLines';
@@ -6,7 +6,6 @@ import { claimKind } from '@/lib/papers/queueKinds';
 import { runtime } from '@/lib/runtime';
 import { useQueue } from '../useQueue';
 import { useScope } from '../useScope';
-import { useOnlineWrite } from './useOnlineWrite';
 import type { Read } from './useRead';
 import { useStoredRead } from './useStoredRead';
 
@@ -30,14 +29,4 @@ export function useClaims(): Claims {
         : add({ action: 'add', fields }, { photo }),
     remove: (line) => changeClaim(runtime.queue, scope, line),
   };
-}
-
-/** The review names the version on screen, so that a late edit is never approved unseen. */
-export function useClaimReview({ id, version }: Expense): (review: ExpenseReview) => Promise<unknown> {
-  return useOnlineWrite(
-    (api, review: ExpenseReview) => api.post(expensePaths.review(id), { ...review, version }),
-    {
-      refresh: [expensePaths.all],
-    },
-  ).mutateAsync;
 }

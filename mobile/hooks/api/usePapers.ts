@@ -1,11 +1,4 @@
-import type {
-  NewPaperRequest,
-  Paper,
-  PaperFields,
-  PaperRequest,
-  PaperReview,
-} from '@crew-travel/contract/papers';
-import type { ApiClient } from '@/lib/api/client';
+import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/papers';
 import type { UploadFile } from '@/lib/api/multipart';
 import { paperPaths } from '@/lib/api/paths/papers';
 import { outstandingOf } from '@/lib/papers/outstanding';
@@ -13,7 +6,6 @@ import { paperKind } from '@/lib/papers/queueKinds';
 import type { QueueEntry } from '@/lib/queue/types';
 import { useQueue } from '../useQueue';
 import { unsentFile } from './useFile';
-import { useOnlineWrite } from './useOnlineWrite';
 import type { Read } from './useRead';
 import { useStoredRead } from './useStoredRead';
 
@@ -40,28 +32,5 @@ export function usePapers(): Papers {
       await add(fields, { photo: photo ?? (refused && (await unsentFile(refused))) });
       if (refused) await discard(refused.id);
     },
-  };
-}
-
-export interface PaperDesk {
-  request(requests: NewPaperRequest[]): Promise<unknown>;
-  cancel(requestId: string): Promise<unknown>;
-  review(paperId: string, review: PaperReview): Promise<unknown>;
-}
-
-export function usePaperDesk(): PaperDesk {
-  const { mutateAsync: write } = useOnlineWrite(
-    (api, send: (api: ApiClient) => Promise<unknown>) => send(api),
-    {
-      refresh: [paperPaths.all, paperPaths.requests],
-    },
-  );
-  return {
-    request: (requests) =>
-      write(async (api) => {
-        for (const request of requests) await api.post(paperPaths.requests, request);
-      }),
-    cancel: (requestId) => write((api) => api.post(paperPaths.cancel(requestId))),
-    review: (paperId, review) => write((api) => api.post(paperPaths.review(paperId), review)),
   };
 }
