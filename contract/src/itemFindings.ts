@@ -18,6 +18,8 @@ interface Leg extends PlanItem {
   /** By the latest estimate; the start, when it has no end. */
   endsAt: string;
   cancelled: boolean;
+  /** The working day to which it belongs. */
+  day: string;
 }
 
 /** One person's fault. Those that differ only in the person become one finding. */
@@ -80,10 +82,9 @@ function shortRests(legs: Leg[], named: (leg: Leg) => string): Fault[] {
   let lastToEnd: Leg | undefined;
   let night: { after: Leg; ms: number } | undefined;
   for (const leg of legs) {
-    const legDay = dateAt(toInstant(Date.parse(leg.start.at) - DAY_TURNS_MS), leg.start.zone);
-    if (legDay !== day && lastToEnd)
+    if (leg.day !== day && lastToEnd)
       night = { after: lastToEnd, ms: Date.parse(leg.start.at) - Date.parse(lastToEnd.endsAt) };
-    day = legDay;
+    day = leg.day;
     if (leg.type === 'callTime' && night) {
       const { after, ms } = night;
       const minutes = Math.floor(ms / MINUTE_MS);
@@ -159,7 +160,8 @@ function legsByPerson(plans: CheckedPlan[]): Map<string, Leg[]> {
       const endsAt =
         status?.arrivalEstimated ??
         toInstant(Date.parse((item.end ?? item.start).at) + Math.max(0, lateByMs));
-      return [{ ...item, weekend: plan.weekend, endsAt, cancelled: status?.status === 'cancelled' }];
+      const day = dateAt(toInstant(Date.parse(item.start.at) - DAY_TURNS_MS), item.start.zone);
+      return [{ ...item, weekend: plan.weekend, endsAt, day, cancelled: status?.status === 'cancelled' }];
     }),
   );
   const byPerson = new Map<string, Leg[]>();

@@ -46,3 +46,7 @@ test('taking out one name keeps the other mentions in place', () => {
   expect(erased.body).toBe('@Former member tell @Mechanics, @Sam Reed and @Former member');
   expect(erased.mentions).toEqual(findMentions(erased.body, roster));
 });
+
+test('the first 50 mentions of a message count', () => {
+  expect(found('@Ilka '.repeat(51))).toHaveLength(50);
+});

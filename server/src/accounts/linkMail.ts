@@ -25,7 +25,7 @@ export async function mailLink(services: Services, tokenHash: string): Promise<v
     const link = await liveLink.executeTakeFirst();
     if (!link) return undefined;
     const { kind, userId, expiresAt } = link;
-    return { ...link, ...(await storeLink(services, trx, { kind, userId, expiresAt })) };
+    return { ...(await storeLink(services, trx, { kind, userId, expiresAt })), ...link };
   });
   if (!letter) return;
 

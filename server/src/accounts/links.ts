@@ -2,7 +2,7 @@ import type { LinkKind } from '@crew-travel/contract/accounts';
 import type { IssuedLink } from '@crew-travel/contract/people';
 import { DAY_MS } from '@crew-travel/contract/time';
 import { hashOfToken, mintToken } from '../access/tokens';
-import type { Db, Trx } from '../platform/database';
+import { inBatches, type Db, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
@@ -23,35 +23,72 @@ function gone(kind: LinkKind, used: boolean): Refusal {
     : new Refusal(410, 'linkExpired', WHEN_EXPIRED[kind]);
 }
 
-export async function storeLink(
-  { config }: Services,
-  db: Db,
-  link: Pick<Tables['links'], 'kind' | 'userId' | 'expiresAt'>,
-): Promise<{ token: string; tokenHash: string; url: string }> {
-  const { token, hash: tokenHash } = mintToken();
-  await db
-    .insertInto('links')
-    .values({ ...link, tokenHash, usedAt: null })
-    .execute();
-  return { token, tokenHash, url: `${config.publicUrl}/${link.kind}/${token}` };
+type NewLink = Pick<Tables['links'], 'kind' | 'userId' | 'expiresAt'>;
+type MintedLink = NewLink & { token: string; tokenHash: string; url: string };
+
+async function storeLinks({ config }: Services, db: Db, links: NewLink[]): Promise<MintedLink[]> {
+  const minted = links.map((link) => {
+    const { token, hash: tokenHash } = mintToken();
+    return { ...link, token, tokenHash, url: `${config.publicUrl}/${link.kind}/${token}` };
+  });
+  const rows = minted.map(({ kind, userId, expiresAt, tokenHash }) => ({
+    kind,
+    userId,
+    expiresAt,
+    tokenHash,
+  }));
+  await db.insertInto('links').values(rows).execute();
+  return minted;
 }
 
-export async function revokeLinks(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('links').where('userId', '=', userId).where('usedAt', 'is', null).execute();
+export async function storeLink(services: Services, db: Db, link: NewLink): Promise<MintedLink> {
+  return (await storeLinks(services, db, [link]))[0]!;
 }
 
-/** Makes a single-use link in place of any that the person had, and mails it if asked and able. */
+export async function revokeLinks(db: Db, ...userIds: string[]): Promise<void> {
+  await db.deleteFrom('links').where('userId', 'in', userIds).where('usedAt', 'is', null).execute();
+}
+
+interface Issue {
+  kind: 'invite' | 'reset';
+  mail: boolean;
+}
+
+/** Gives each person a single-use link in place of any that they had, and mails it if asked and able. */
+export async function issueLinks(
+  services: Services,
+  trx: Trx,
+  { kind, mail }: Issue,
+  userIds: string[],
+): Promise<IssuedLink[]> {
+  const expiresAt = services.clock.instant(LIFE_MS[kind]);
+  const mailed = mail && Boolean(services.config.mail);
+  const issued: IssuedLink[] = [];
+  for (const batch of inBatches(userIds)) {
+    await revokeLinks(trx, ...batch);
+    const links = await storeLinks(
+      services,
+      trx,
+      batch.map((userId) => ({ kind, userId, expiresAt })),
+    );
+    if (mailed)
+      await services.jobs.add(
+        trx,
+        ...links.map(({ tokenHash }) => ({ kind: MAIL_LINK_JOB, payload: { tokenHash } })),
+      );
+    issued.push(
+      ...links.map(({ token, url }, index) => ({ userId: batch[index]!, token, url, expiresAt, mailed })),
+    );
+  }
+  return issued;
+}
+
 export async function issueLink(
   services: Services,
   trx: Trx,
-  { kind, userId, mail }: { kind: 'invite' | 'reset'; userId: string; mail: boolean },
+  issue: Issue & { userId: string },
 ): Promise<IssuedLink> {
-  await revokeLinks(trx, userId);
-  const expiresAt = services.clock.instant(LIFE_MS[kind]);
-  const { token, tokenHash, url } = await storeLink(services, trx, { kind, userId, expiresAt });
-  const mailed = mail && Boolean(services.config.mail);
-  if (mailed) await services.jobs.add(trx, { kind: MAIL_LINK_JOB, payload: { tokenHash } });
-  return { userId, token, url, expiresAt, mailed };
+  return (await issueLinks(services, trx, issue, [issue.userId]))[0]!;
 }
 
 /** The first run's link, or nothing once the server has a team. */

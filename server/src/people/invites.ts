@@ -1,5 +1,5 @@
 import type { IssuedLink, NewPerson, Person } from '@crew-travel/contract/people';
-import { issueLink } from '../accounts/links';
+import { issueLink, issueLinks } from '../accounts/links';
 import { emailInUse } from '../accounts/newAccounts';
 import type { Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
@@ -62,12 +62,11 @@ export async function inviteEveryone(
   if (people.length > 0 && mail && !services.config.mail) {
     throw new Refusal(409, 'mailOff', 'This server has no mail set up. Take the sheet of links instead.');
   }
-  const invited = [];
-  for (const person of people) {
-    invited.push({
-      person,
-      link: await issueLink(services, trx, { kind: 'invite', userId: person.id, mail }),
-    });
-  }
-  return invited;
+  const links = await issueLinks(
+    services,
+    trx,
+    { kind: 'invite', mail },
+    people.map(({ id }) => id),
+  );
+  return people.map((person, index) => ({ person, link: links[index]! }));
 }

@@ -73,7 +73,7 @@ async function setDrivers(trx: Trx, manager: User, driverIds: string[]): Promise
     .execute();
 }
 
-export async function editPerson(services: Services, trx: Trx, user: User, edit: PersonEdit): Promise<void> {
+async function storeEdit(services: Services, trx: Trx, user: User, edit: PersonEdit): Promise<void> {
   const { id, teamId } = user;
   const { email = user.email, displayName = user.displayName, role = user.role, phone = user.phone } = edit;
   if (email !== user.email) {
@@ -96,9 +96,28 @@ export async function editPerson(services: Services, trx: Trx, user: User, edit:
     .set({ email, displayName, role, phone, groups })
     .where('id', '=', id)
     .execute();
-  if (displayName !== user.displayName) await stampPlans(trx, teamId);
   if (edit.representedUserIds) await setDrivers(trx, { ...user, role }, edit.representedUserIds);
-  await hintPeople(services, trx, [id], { topic: 'account' });
+}
+
+/** The people are of one team. */
+export async function editPeople(
+  services: Services,
+  trx: Trx,
+  edits: { user: User; edit: PersonEdit }[],
+): Promise<void> {
+  for (const { user, edit } of edits) await storeEdit(services, trx, user, edit);
+  const renamed = edits.find(({ user, edit }) => edit.displayName && edit.displayName !== user.displayName);
+  if (renamed) await stampPlans(trx, renamed.user.teamId);
+  await hintPeople(
+    services,
+    trx,
+    edits.map(({ user }) => user.id),
+    { topic: 'account' },
+  );
+}
+
+export function editPerson(services: Services, trx: Trx, user: User, edit: PersonEdit): Promise<void> {
+  return editPeople(services, trx, [{ user, edit }]);
 }
 
 /** Adds someone without inviting them, and gives their id. */

@@ -24,12 +24,20 @@ import { loadPlan } from './planStore';
 
 type Author = Pick<Viewer, 'accountId' | 'teamId'>;
 
-export async function draftOf(db: Db, author: Author, weekendId: string): Promise<ChangeSet[]> {
-  const steps = await db
+function stepsOf(db: Db, author: Author, weekendId: string) {
+  return db
     .selectFrom('draftSteps')
-    .select(['id', 'summary', 'operations'])
     .where('weekendId', '=', weekendId)
-    .where('authorId', '=', author.accountId)
+    .where('authorId', '=', author.accountId);
+}
+
+export async function hasDraft(db: Db, author: Author, weekendId: string): Promise<boolean> {
+  return (await stepsOf(db, author, weekendId).select('id').limit(1).execute()).length > 0;
+}
+
+export async function draftOf(db: Db, author: Author, weekendId: string): Promise<ChangeSet[]> {
+  const steps = await stepsOf(db, author, weekendId)
+    .select(['id', 'summary', 'operations'])
     .orderBy('position')
     .execute();
   return steps.map((step) => ({ ...step, operations: JSON.parse(step.operations) as Operation[] }));

@@ -8,7 +8,7 @@ import { flightStatusByItem } from '../flights/statusStore';
 import { namerOfTeam } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
-import { withDraft } from './drafts';
+import { hasDraft, withDraft } from './drafts';
 import { loadPlan, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { cachedByWeekend, type StampedTeam } from './weekendCache';
@@ -61,6 +61,12 @@ export const readingFor = cachedByWeekend(loadReading, {
 });
 
 /** The weekend as it would be with this coordinator's draft published. */
-export function draftReadingFor({ db }: Services, viewer: Viewer, weekendId: string): Promise<PlanReading> {
+export async function draftReadingFor(
+  services: Services,
+  viewer: Viewer,
+  weekendId: string,
+): Promise<PlanReading> {
+  const { db } = services;
+  if (!(await hasDraft(db, viewer, weekendId))) return readingFor(services, viewer, weekendId);
   return inOneReading(db, (trx) => readPlan(trx, viewer, weekendId, (plan) => withDraft(trx, viewer, plan)));
 }

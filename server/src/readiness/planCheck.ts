@@ -9,6 +9,7 @@ import type { Viewer } from '../access/viewer';
 import { draftReadingFor, readingFor } from '../plan/planReading';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
+import { giveWay } from '../platform/turns';
 import { hintOffice } from '../realtime/hints';
 
 /** Weekends this close are checked together: people go from one to the next without going home. */
@@ -38,7 +39,11 @@ export async function listFindings(
     .execute();
   const dismissed = new Set(dismissals.map(({ findingKey }) => findingKey));
 
-  return [...itemFindings(reading, neighbours, reading.nameOf), ...roomFindings(reading.plan, reading.nameOf)]
+  const ofItems = itemFindings(reading, neighbours, reading.nameOf);
+  await giveWay();
+  const ofRooms = roomFindings(reading.plan, reading.nameOf);
+  await giveWay();
+  return [...ofItems, ...ofRooms]
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message))
     .map(({ key, at: _at, ...finding }) => {
       const id = createHash('sha256').update(key).digest('hex').slice(0, 32);

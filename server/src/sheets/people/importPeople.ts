@@ -3,10 +3,9 @@ import { emailSchema, phoneSchema } from '@crew-travel/contract/common';
 import { nameMatcher } from '@crew-travel/contract/names';
 import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contract/people';
 import type { ImportPreview, ImportRow } from '@crew-travel/contract/sheets';
-import { requireTeammate } from '../../access/scope';
 import type { Viewer } from '../../access/viewer';
 import { insertAccounts } from '../../accounts/newAccounts';
-import { changingPeople, editPerson } from '../../people/peopleEdits';
+import { changingPeople, editPeople } from '../../people/peopleEdits';
 import { listPeople } from '../../people/peopleList';
 import { inBatches, type Db } from '../../platform/database';
 import type { Services } from '../../platform/services';
@@ -220,12 +219,15 @@ export async function importPeople(
   return changingPeople(services, teamId, async (trx) => {
     const { entries, preview } = await read(trx);
     requireReady(preview, choices);
+    const users = await trx.selectFrom('users').selectAll().where('teamId', '=', teamId).execute();
+    const userById = new Map(users.map((user) => [user.id, user]));
+    const edits = entries.flatMap(({ shown, person: edit, knownId = '' }) => {
+      const user = userById.get(knownId);
+      return user && shown.outcome === 'changed' ? [{ user, edit }] : [];
+    });
+    await editPeople(services, trx, edits);
     const newcomers = entries.filter(({ knownId }) => !knownId).map(({ person }) => person);
     await insertAccounts(services, trx, teamId, newcomers);
-    for (const { shown, person, knownId } of entries) {
-      if (knownId && shown.outcome === 'changed')
-        await editPerson(services, trx, await requireTeammate(trx, viewer, knownId), person);
-    }
     return { ...preview, applied: true };
   });
 }
