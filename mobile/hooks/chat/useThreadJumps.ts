@@ -41,8 +41,7 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   async function jumpTo(seq: number): Promise<void> {
     if (!canReach(seq)) return showToast('That message is too far back to show here. Search finds it.');
     setJumping(true);
-    while (missingBefore(seq - 1) > 0)
-      await keeper.loadOlder(Math.min(MAX_PAGE, missingBefore(seq) + ROWS_ABOVE));
+    while (missingBefore(seq - 1) > 0) await keeper.loadOlder(missingBefore(seq) + ROWS_ABOVE);
     setMarkedSeq(seq);
     setJumps((count) => count + 1);
   }

@@ -1,5 +1,5 @@
 import type { Acknowledgement, CatchUp, ThreadEntry } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS } from '@crew-travel/contract/chatRules';
+import { CHAT_EVENTS, MAX_PAGE } from '@crew-travel/contract/chatRules';
 import type { Scope } from '@/store/scope';
 import { isRefusal } from '../api/errors';
 import { chatPaths } from '../api/paths/chat';
@@ -105,16 +105,23 @@ export class ThreadKeeper {
     if (hasGap(next) || entry.kind === 'announcement') void this.sync();
   }
 
-  async loadOlder(limit = OLDER_PAGE): Promise<void> {
+  /** The numbers have no gaps, so the pages of a long stretch can be asked for all at once. */
+  async loadOlder(count = OLDER_PAGE): Promise<void> {
     const { freshCopies, view } = this;
     const before = view.thread ? firstSeq(view.thread) : 1;
     if (before <= 1) return;
-    const params = { before, limit };
-    const page = await this.app
-      .api(this.scope)
-      .get<ThreadEntry[]>(chatPaths.messages(this.weekendId), { params });
+    const wanted = Math.min(count, before - 1);
+    const pages = await Promise.all(
+      Array.from({ length: Math.ceil(wanted / MAX_PAGE) }, (_, page) => {
+        const params = {
+          before: before - page * MAX_PAGE,
+          limit: Math.min(MAX_PAGE, count - page * MAX_PAGE),
+        };
+        return this.app.api(this.scope).get<ThreadEntry[]>(chatPaths.messages(this.weekendId), { params });
+      }),
+    );
     if (this.view.thread && freshCopies === this.freshCopies)
-      this.show({ thread: withEntries(this.view.thread, page) });
+      this.show({ thread: withEntries(this.view.thread, pages.flat()) });
   }
 
   /** While a thread is on screen, the server sends this account no pushes for it. */

@@ -176,6 +176,17 @@ function seeded(seed: number): (below: number) => number {
   return (below) => (state = (state * 48_271) % 2_147_483_647) % below;
 }
 
+test('a long stretch of older messages loads in one call, with no gap, and stops at the first', async () => {
+  const { weekendId, members } = await server.newCrowd(1, 3500);
+  const phone = await new ChatPhone(weekendId).signIn(members[0]!);
+  const from = (first: number) => Array.from({ length: 3501 - first }, (_, n) => `Message ${first + n}`);
+  const held = firstSeq(phone.thread!);
+  await phone.keeper.loadOlder(2030);
+  expect(phone.bodies).toEqual(from(held - 2030));
+  await phone.keeper.loadOlder(5000);
+  expect(phone.bodies).toEqual(from(1));
+});
+
 test('20 phones send 2,000 messages through faults: none lost, none doubled, one order', async () => {
   const { all, office, weekendId } = await newThread(20);
   const random = seeded(2027);
