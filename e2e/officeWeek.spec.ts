@@ -83,6 +83,8 @@ test.describe('at a desk', () => {
     await test.step('fix what the check finds, and publish', async () => {
       await openTool(page, 'Check');
       await expect(page.getByTestId('finding')).toHaveText([/Airport van leaves .* before Flight out lands/]);
+      // Under another screen, the board's rows measure nothing. It must not take that for room to draw all 300.
+      expect(await page.getByTestId('board-item').count()).toBeLessThan(60);
       await screenshot(page, 'check-desk');
       await button(page, /^Fix: Airport van/).click();
       await field(page, 'Start time').fill('10:15');

@@ -5,8 +5,9 @@ import { AppText, Card, Icon, ListRow, RowGroup, SectionHeading, StatusChip } fr
 import { useTeamClaims, useTeamPapers } from '@/hooks/api/useReviews';
 import { useDeletions } from '@/hooks/api/useTeam';
 import { useIsWide } from '@/hooks/useIsWide';
-import { radius, space } from '@/theme';
+import { radius, space, useTextScale } from '@/theme';
 
+const TILE_WIDTH = 134;
 const LINKS = [
   { route: 'OfficePeople', icon: 'people', title: 'People', detail: 'Invite, group and deactivate' },
   {
@@ -28,6 +29,7 @@ const LINKS = [
 export function TeamLinks(): ReactElement {
   const navigation = useNavigation();
   const wide = useIsWide();
+  const minWidth = TILE_WIDTH * useTextScale();
   const waiting = {
     OfficePeople: 0,
     OfficePapers: useTeamPapers().data?.filter(({ status }) => status === 'submitted').length,
@@ -60,7 +62,12 @@ export function TeamLinks(): ReactElement {
   return (
     <View style={styles.tiles}>
       {links.map(({ icon, title, count, accessibilityLabel, onPress }) => (
-        <Card key={title} aria-label={accessibilityLabel} onPress={onPress} style={styles.tile}>
+        <Card
+          key={title}
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          style={[styles.tile, { minWidth }]}
+        >
           <Icon name={icon} />
           <AppText variant="noteStrong" style={styles.title}>
             {title}
@@ -77,7 +84,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '45%',
-    minWidth: 134,
+
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Tappable } from '@/components/core';
 import { measure, radius, space, usePalette } from '@/theme';
 
-export const IMPORT_STEPS = ['Sheet', 'Columns', 'Review'] as const;
+const IMPORT_STEPS = ['Sheet', 'Columns', 'Review'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
 
 interface Props {

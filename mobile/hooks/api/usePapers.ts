@@ -3,7 +3,7 @@ import type { UploadFile } from '@/lib/api/multipart';
 import { paperPaths } from '@/lib/api/paths/papers';
 import { outstandingOf } from '@/lib/papers/outstanding';
 import { paperKind } from '@/lib/papers/queueKinds';
-import type { QueueEntry } from '@/lib/queue/types';
+import type { QueueEntry } from '@/store/slices/queueSlice';
 import { useQueue } from '../useQueue';
 import { unsentFile } from './useFile';
 import type { Read } from './useRead';

@@ -3,7 +3,7 @@ export const teamPaths = {
   person: (userId: string): string => `/people/${userId}`,
   invites: '/invites',
   mailInvites: '/invites/mail',
-  inviteSheet: '/invites/sheet',
+
   deletions: '/deletions',
   findings: (weekendId: string): string => `/weekends/${weekendId}/findings`,
   holders: (weekendId: string): string => `/weekends/${weekendId}/receipts`,
