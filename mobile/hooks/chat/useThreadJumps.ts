@@ -22,12 +22,15 @@ export interface ThreadJumps {
 }
 
 export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
-  const [markedSeq, setMarkedSeq] = useState<number>();
-  const [jumps, setJumps] = useState(0);
+  const [{ markedSeq, jumps }, setLast] = useState<{ markedSeq?: number; jumps: number }>({ jumps: 0 });
   const [jumping, setJumping] = useState(false);
 
   useEffect(() => {
-    const fade = setTimeout(() => setMarkedSeq(undefined), MARKED_FOR_MS);
+    // It can come due between a new jump and its drawing, and must not take that one's target away.
+    const fade = setTimeout(
+      () => setLast((last) => (last.jumps === jumps ? { jumps } : last)),
+      MARKED_FOR_MS,
+    );
     return () => clearTimeout(fade);
   }, [jumps]);
 
@@ -42,8 +45,7 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
     if (!canReach(seq)) return showToast('That message is too far back to show here. Search finds it.');
     setJumping(true);
     while (missingBefore(seq - 1) > 0) await keeper.loadOlder(missingBefore(seq) + ROWS_ABOVE);
-    setMarkedSeq(seq);
-    setJumps((count) => count + 1);
+    setLast((last) => ({ markedSeq: seq, jumps: last.jumps + 1 }));
   }
 
   return {
