@@ -39,7 +39,7 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
       <TextField label="Venue" {...form.text('venue')} onSubmitEditing={submit} />
       <DateField
         label="First day"
-        hint={`In place of ${dateText(source.startDate)}. Every other day moves with it.`}
+        hint={`In place of ${dateText(source.startDate)}. The other days move with it.`}
         near={source.startDate}
         {...form.choice('startDate')}
       />
