@@ -5,7 +5,7 @@ import { OnDemand } from '@/components/core';
 import { ConfirmHost } from '@/components/core/ConfirmHost';
 import { ToastHost } from '@/components/core/ToastHost';
 import { CrewProviders } from '@/providers/CrewProviders';
-import { Navigator } from './Navigator';
+import { Opening } from './Opening';
 
 export default function App(): ReactElement {
   return (
@@ -13,7 +13,7 @@ export default function App(): ReactElement {
       <StatusBar style="auto" />
       <OnDemand>
         <CrewProviders>
-          <Navigator />
+          <Opening />
         </CrewProviders>
       </OnDemand>
       <ToastHost />

@@ -1,7 +1,6 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
-import { launchUrl } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { stateFromPath } from '@/lib/navigation/stateFromPath';
 import { darkPalette, usePalette, type Palette } from '@/theme';
@@ -36,11 +35,8 @@ function navigationTheme(palette: Palette): Theme {
   };
 }
 
-export function Navigator(): ReactElement {
-  const [links] = useState(() => {
-    const url = launchUrl();
-    return { ...linking, getInitialURL: () => url };
-  });
+export function Navigator({ url }: { url: string | null }): ReactElement {
+  const [links] = useState(() => ({ ...linking, getInitialURL: () => url }));
   return (
     <Navigation
       ref={navigationRef}

@@ -67,6 +67,15 @@ beforeEach(async () => {
 });
 
 describe('reads', () => {
+  test('a restart has the coming weekend in memory before the first frame, viewed or not', async () => {
+    await signIn(ilka);
+    await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
+    await fetchTrip();
+    phone.setSignal('cut');
+    await phone.start();
+    expect(phone.app.reads.inMemory<Trip>(phone.scope, tripPaths.trip(weekendId))?.items).toHaveLength(1);
+  });
+
   test.each(['cut', 'portal'] as const)(
     'the next weekend is fetched ahead and survives a restart: %s',
     async (signal) => {

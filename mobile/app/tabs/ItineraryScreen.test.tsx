@@ -49,7 +49,9 @@ test('on a phone, crew name their server, sign in, ring the driver and see a cha
 
   firstRun.unmount();
   render(<App />);
-  await screen.findByRole('heading', { name: 'Itinerary' }, SOON);
+  expect(screen.getByTestId('next-up')).toHaveTextContent(/Van.*Door 6/);
+  expect(screen.queryByRole('tab')).toBeNull();
+  await screen.findByRole('tab', { name: 'Itinerary' }, SOON);
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Weekends', 'Weekend']);
   await screen.findAllByText('Meeting point now Door 6, was Door 4', {}, SOON);
 

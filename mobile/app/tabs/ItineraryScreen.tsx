@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ErrorState, IconButton, LoadingState } from '@/components/core';
+import { ErrorState, LoadingState } from '@/components/core';
+import { DutyPhoneButton } from '@/components/itinerary/DutyPhoneButton';
 import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
 import { Itinerary } from '@/components/itinerary/Itinerary';
 import { TabFrame } from '@/components/shell/TabFrame';
@@ -8,7 +9,6 @@ import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useRememberWeekend } from '@/hooks/useRememberWeekend';
 import { useWeekendId } from '@/hooks/useWeekendId';
 import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
-import { call } from '@/lib/itinerary/reachOut';
 
 type Params = { itemId?: string } | undefined;
 
@@ -20,18 +20,13 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
   const weekendId = useWeekendId();
   const { data: trip, error, refetch } = useOwnTrip(weekendId);
   useRememberWeekend(weekendId);
-  const dutyPhone = trip?.weekend.dutyPhone;
 
   return (
     <TabFrame
       title="Itinerary"
       scroll={false}
       padded={false}
-      actions={
-        dutyPhone ? (
-          <IconButton icon="call" label="Call the travel office" onPress={() => call(dutyPhone)} />
-        ) : null
-      }
+      actions={<DutyPhoneButton phone={trip?.weekend.dutyPhone} />}
     >
       {trip ? (
         <Itinerary

@@ -1,9 +1,14 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { nextFrame } from '@/lib/loading/nextFrame';
 
+interface Props {
+  children: ReactNode;
+  meanwhile?: ReactNode;
+}
+
 /** Renders its children once what is around them is on screen, so that they never hold it up. */
-export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
+export function AfterFirstFrame({ children, meanwhile }: Props): ReactNode {
   const [drawn, setDrawn] = useState(false);
-  useEffect(() => void nextFrame().then(() => startTransition(() => setDrawn(true))), []);
-  return drawn ? children : null;
+  useEffect(() => void nextFrame().then(() => setDrawn(true)), []);
+  return drawn ? children : meanwhile;
 }

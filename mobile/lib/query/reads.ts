@@ -40,6 +40,8 @@ export interface Reads {
   fetch<T>(scope: Scope, path: string): Promise<T | undefined>;
   /** What is held of a personal read, from memory or the vault, with no network call. */
   peek<T>(scope: Scope, path: string): Promise<T | undefined>;
+  /** The same at once, where it is in memory already. */
+  inMemory<T>(scope: Scope, path: string): T | undefined;
   /** Changes what is held of a personal read, such as with the answer to a write. */
   update<T>(scope: Scope, path: string, change: (value: T) => T): Promise<void>;
   /** Fetches again, for every person, what lies beneath these paths; with none, everything. */
@@ -142,6 +144,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     fetch: async <T>(scope: Scope, path: string) =>
       (await client.fetchQuery({ ...options<T>({ scope, path, stored: true }), staleTime: 0 }))?.value,
     peek: async <T>(scope: Scope, path: string) => (await held<T>({ scope, path, stored: true }))?.value,
+    inMemory: <T>(scope: Scope, path: string) =>
+      client.getQueryData<Held<T> | null>(keyOf({ scope, path, stored: true }))?.value,
     async update<T>(scope: Scope, path: string, change: (value: T) => T) {
       const spec = { scope, path, stored: true };
       await held<T>(spec);

@@ -15,10 +15,10 @@ import {
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
 import { accountPaths } from '../api/paths/account';
-import { tripPaths } from '../api/paths/trips';
 import { showToast } from '../feedback/toast';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
+import { readNextUp } from '../trips/readNextUp';
 import type { Device } from '../vault/device.types';
 import type { Vaults } from '../vault/vault';
 import { endedNotice } from './endedNotice';
@@ -128,8 +128,7 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
         const scopes = scopesOf(server, account);
         const onScreen = scopes.filter(({ actingAs }) => actingAs === (place?.driverId ?? null));
         // Read now, so that the first frame is the plan and not a spinner.
-        const paths = [tripPaths.weekends, ...(place?.weekendId ? [tripPaths.trip(place.weekendId)] : [])];
-        const firstReads = onScreen.flatMap((scope) => paths.map((path) => reads.peek(scope, path)));
+        const firstReads = onScreen.map((scope) => readNextUp(reads, scope, place?.weekendId));
         await Promise.all([entries.restore(scopes), ...firstReads]);
         store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
         store.dispatch(weekendViewed(place?.weekendId ?? null));
