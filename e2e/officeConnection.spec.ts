@@ -65,6 +65,17 @@ test('each kind of plan edit survives a broken connection, and applies once', as
     expect(await titles()).toHaveLength(3);
   });
 
+  await test.step('a publication, after which the board stops drafting by itself', async () => {
+    await button(page, 'Start a draft').click();
+    await boardRow(page, 'Flight home').click();
+    await field(page, 'Note').fill('One bag each');
+    await button(dialog(page), 'Add to draft').click();
+    await button(page, 'Review and publish').click();
+    await fail(device, button(dialog(page), /^Publish/));
+    await expect(button(page, 'Start a draft')).toBeVisible();
+    expect((await livePlan(office, id)).items.map(({ note }) => note)).toContain('One bag each');
+  });
+
   await test.step('a swap, whose tickets are still listed after the plan has changed under it', async () => {
     await button(page, 'Swap a person').click();
     await pickPerson(page, 'Who drops out', 'Ilka Varga');

@@ -2,17 +2,15 @@ import { addDays, dateAt, toInstant } from '@crew-travel/contract/time';
 import type { ListedWeekend } from '@crew-travel/contract/weekends';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, EmptyState, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
+import { Card, EmptyState, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
+import { DateTile } from '@/components/weekends/DateTile';
 import { ReadState } from '@/components/forms/ReadState';
 import { useOfficeWeekends } from '@/hooks/api/useOfficeWeekends';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
-import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
-import { radius, space, usePalette } from '@/theme';
+import { dateText, dateWithYearText } from '@/lib/time/formats';
 
 export function OfficeWeekends(): ReactElement {
-  const palette = usePalette();
   const navigation = useNavigation();
   const wide = useIsWide();
   const now = toInstant(useNow());
@@ -46,12 +44,7 @@ export function OfficeWeekends(): ReactElement {
         detail={[`${format(startDate)} – ${format(endDate)}`, venue]
           .filter(Boolean)
           .join(wide ? ' · ' : '\n')}
-        leading={
-          <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
-            <AppText variant="label">{monthText(startDate)}</AppText>
-            <AppText variant="figure">{startDate.slice(8)}</AppText>
-          </View>
-        }
+        leading={<DateTile date={startDate} />}
         trailing={startDate <= today && today <= endDate && <StatusChip tone="green" label="Under way" />}
         onPress={() => navigation.navigate('OfficeBoard', { weekendId: id })}
       />
@@ -75,13 +68,3 @@ export function OfficeWeekends(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    minWidth: 54,
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: 6,
-    borderRadius: radius.tile,
-  },
-});

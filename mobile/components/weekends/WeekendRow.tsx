@@ -1,12 +1,13 @@
 import type { ListedWeekend } from '@crew-travel/contract/weekends';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
 import { AppText, Cluster, ListRow, StatusChip, type StatusTone } from '@/components/core';
 import { useAcknowledged } from '@/hooks/usePlan';
-import { dateText, dateWithYearText, monthText } from '@/lib/time/formats';
-import { radius, space, usePalette } from '@/theme';
+import { dateText, dateWithYearText } from '@/lib/time/formats';
+import { space } from '@/theme';
+import { DateTile } from './DateTile';
 
 interface Props {
   weekend: ListedWeekend;
@@ -22,7 +23,6 @@ function chipOf(weekend: ListedWeekend, acknowledged: number): { label: string; 
 }
 
 export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
-  const palette = usePalette();
   const navigation = useNavigation();
   const { id, name, venue, startDate, endDate } = weekend;
   const acknowledged = useAcknowledged()(id, weekend.acknowledgedRevision);
@@ -34,14 +34,7 @@ export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
       title={name}
       detail={venue}
       onPress={() => navigation.navigate('Weekend', { weekendId: id })}
-      leading={
-        <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
-          <AppText variant="label">{monthText(startDate)}</AppText>
-          <AppText variant="figure" tone={past ? 'quiet' : 'ink'}>
-            {startDate.slice(8)}
-          </AppText>
-        </View>
-      }
+      leading={<DateTile date={startDate} quiet={past} />}
     >
       <AppText variant="note" tone="quiet">
         {startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}
@@ -55,12 +48,5 @@ export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    minWidth: 54,
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: 6,
-    borderRadius: radius.tile,
-  },
   chips: { paddingTop: space.xs },
 });

@@ -41,10 +41,10 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
         draft: [],
       }),
     );
-    if (!done) return false;
+    // With no answer too: a draft that is still there keeps drafting on, and one that was published must not.
     chooseDrafting(weekendId, false);
-    announce('Published', done.result);
-    return true;
+    if (done) announce('Published', done.result);
+    return done !== undefined;
   };
 
   const discard = async (): Promise<boolean> => {
@@ -61,8 +61,14 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
     return true;
   };
 
+  /** Emptying the draft by hand must not make the next edit live. */
+  const revise: typeof run = (send) => {
+    chooseDrafting(weekendId, true);
+    return run(send);
+  };
+
   const settle: DraftActions['settle'] = (conflicts, keep) =>
-    run((api) =>
+    revise((api) =>
       rewriteDraft(api, weekendId, (now) => [
         ...draftAfterSettling(draft, conflicts, keep).filter(({ id }) =>
           now.draft.some((step) => step.id === id),
@@ -72,9 +78,7 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
     );
 
   const restore: DraftActions['restore'] = async (itemId) => {
-    // Restoring a draft's only deletion must not make the next edit live.
-    chooseDrafting(weekendId, true);
-    await run((api) => rewriteDraft(api, weekendId, (now) => draftKeeping(now.draft, itemId)));
+    await revise((api) => rewriteDraft(api, weekendId, (now) => draftKeeping(now.draft, itemId)));
   };
 
   return {
@@ -83,6 +87,6 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
     discard,
     settle,
     busy,
-    dropStep: (stepId) => run((api) => dropDraftStep(api, weekendId, stepId)),
+    dropStep: (stepId) => revise((api) => dropDraftStep(api, weekendId, stepId)),
   };
 }

@@ -10,10 +10,22 @@ function withoutValues(error: Error & { code?: string }): object {
   return { type: error.name, code: error.code, message: isOurMistake ? error.message : undefined, frames };
 }
 
+/** The compressor reports a phone that leaves in mid-answer as an error, which for an operator it is not. */
+const isHangUp = (logged: unknown): boolean =>
+  logged instanceof Error && logged.message === 'premature close';
+
 /** JSON lines. Log ids and route patterns, never addresses, names, tokens or users' text. */
 export function openLog(config: Config, destination?: DestinationStream): Log {
   return pino(
-    { level: config.logLevel, serializers: { err: withoutValues, req: () => undefined } },
+    {
+      level: config.logLevel,
+      serializers: { err: withoutValues, req: () => undefined },
+      hooks: {
+        logMethod(entry, write) {
+          if (!isHangUp(entry[0])) write.apply(this, entry);
+        },
+      },
+    },
     destination,
   );
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/core';
+import { monthText } from '@/lib/time/formats';
+import { radius, space, usePalette } from '@/theme';
+
+/** Hidden from screen readers, since the row beside it gives the dates in full. */
+export function DateTile({ date, quiet = false }: { date: string; quiet?: boolean }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
+      <AppText variant="label">{monthText(date)}</AppText>
+      <AppText variant="figure" tone={quiet ? 'quiet' : 'ink'}>
+        {date.slice(8)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 54,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.tile,
+  },
+});
