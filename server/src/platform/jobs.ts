@@ -45,8 +45,9 @@ export class Jobs {
   private readonly workers = new Map<string, Worker>();
   private readonly stopping = new AbortController();
   private timer: NodeJS.Timeout | undefined;
-  private polling: Promise<unknown> = Promise.resolve();
+  private polling: Promise<void> = Promise.resolve();
   private pollWaiting = false;
+  private runsEnded = 0;
 
   constructor(
     private readonly db: Db,
@@ -93,9 +94,14 @@ export class Jobs {
     this.timer = setInterval(() => this.wake(), POLL_MS);
   }
 
-  /** Runs everything that is due, and waits for it. */
+  /** Runs everything that is due, and waits for it. A job that ends may have added one that the poll missed. */
   async runDue(): Promise<void> {
-    while ((await this.poll()) > 0 || this.inFlight().length > 0) await Promise.all(this.inFlight());
+    let endedBefore: number;
+    do {
+      endedBefore = this.runsEnded;
+      await this.poll();
+      await Promise.all(this.inFlight());
+    } while (this.runsEnded > endedBefore);
   }
 
   async stop(): Promise<void> {
@@ -122,24 +128,19 @@ export class Jobs {
     if (this.timer && !this.pollWaiting) void this.poll();
   }
 
-  private poll(): Promise<number> {
+  private poll(): Promise<void> {
     this.pollWaiting = true;
-    const started = this.polling
+    this.polling = this.polling
       .then(() => {
         this.pollWaiting = false;
         return this.startDueJobs();
       })
-      .catch((err: unknown) => {
-        this.log.error({ err }, 'jobs could not be read');
-        return 0;
-      });
-    this.polling = started;
-    return started;
+      .catch((err: unknown) => this.log.error({ err }, 'jobs could not be read'));
+    return this.polling;
   }
 
-  private async startDueJobs(): Promise<number> {
+  private async startDueJobs(): Promise<void> {
     const due = this.db.selectFrom('jobs').where('runAt', '<=', this.clock.instant());
-    let started = 0;
     for (const { kind } of await due.select('kind').distinct().execute()) {
       const worker = this.workers.get(kind);
       if (!worker || this.stopping.signal.aborted) continue;
@@ -156,13 +157,12 @@ export class Jobs {
           .catch((err: unknown) => this.log.error({ err, kind }, 'job could not be settled'))
           .finally(() => {
             worker.running.delete(job.id);
+            this.runsEnded += 1;
             this.wake();
           });
         worker.running.set(job.id, run);
-        started += 1;
       }
     }
-    return started;
   }
 
   private async claim({ id, runAt, attempts }: Tables['jobs']): Promise<boolean> {

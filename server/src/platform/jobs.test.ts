@@ -1,0 +1,41 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { startTestServer, type TestServer } from '../../testing/testServer';
+import { inTransaction } from './database';
+import { Jobs } from './jobs';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.discard());
+
+test('running what is due includes a job added by one that ends during the poll', async () => {
+  const { db, clock, log } = server.services;
+  const add = (kind: string) => inTransaction(db, (trx) => jobs.add(trx, { kind, payload: null }));
+  const second = vi.fn(async () => undefined);
+  let asked = false;
+  let endFirst: (() => void) | undefined;
+  const slowToAnswer = db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (asked && result.numAffectedRows === undefined) {
+        endFirst?.();
+        await pause(100);
+      }
+      return result;
+    },
+  });
+  const jobs = new Jobs(slowToAnswer, clock, log);
+  jobs.handle('first', async () => {
+    await new Promise<void>((resolve) => (endFirst = resolve));
+    await add('second');
+  });
+  jobs.handle('second', second);
+  await jobs.start();
+  await add('first');
+  await vi.waitFor(() => expect(endFirst).toBeDefined(), { timeout: 5000 });
+
+  asked = true;
+  await jobs.runDue();
+  expect(second).toHaveBeenCalledOnce();
+  await jobs.stop();
+});
