@@ -2,7 +2,7 @@ import type { PaperRequest } from '@crew-travel/contract/papers';
 import { paperPaths } from '@/lib/api/paths/papers';
 import { paperKind } from '@/lib/papers/queueKinds';
 import { outstandingOf } from '@/lib/papers/outstanding';
-import type { QueueEntry, QueueKind } from '@/lib/queue/types';
+import { entriesOf } from '@/lib/queue/entriesOf';
 import { acknowledgedRevision, receiptKind } from '@/lib/trips/receipts';
 import { useAppState } from '@/store/hooks';
 import { useRead } from './api/useRead';
@@ -21,12 +21,8 @@ export function usePersonNews(actingAs: string | null): PersonNews {
   const weekends = useWeekendsAhead(scope);
   const requests = useRead<PaperRequest[]>({ scope, path: paperPaths.ownRequests, stored: true }).data;
   const queue = useAppState((state) => state.queue);
-  const queuedFor = <Payload, Result>({ name }: QueueKind<Payload, Result>) =>
-    queue.filter(
-      (entry): entry is QueueEntry<Payload> => entry.kind === name && entry.scope.actingAs === actingAs,
-    );
-  const receipts = queuedFor(receiptKind);
-  const papers = queuedFor(paperKind);
+  const receipts = entriesOf(queue, receiptKind, scope);
+  const papers = entriesOf(queue, paperKind, scope);
   const seenOfNewer = weekends.flatMap(({ id, revision, acknowledgedRevision: onServer }) => {
     const seen = acknowledgedRevision(id, onServer, receipts);
     return revision > seen ? [seen] : [];

@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
+import { entriesOf } from '@/lib/queue/entriesOf';
 import type { AddOptions, QueueEntry, QueueKind } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
-import { scopeId } from '@/store/scope';
 import { useScope } from './useScope';
 
 export interface Queued<Payload> {
@@ -15,10 +15,8 @@ export interface Queued<Payload> {
 
 export function useQueue<Payload, Result>(kind: QueueKind<Payload, Result>): Queued<Payload> {
   const scope = useScope();
-  const isOurs = (entry: QueueEntry): entry is QueueEntry<Payload> =>
-    entry.kind === kind.name && scopeId(entry.scope) === scopeId(scope);
   return {
-    entries: useAppState((state) => state.queue.filter(isOurs), shallowEqual),
+    entries: useAppState((state) => entriesOf(state.queue, kind, scope), shallowEqual),
     add: (payload, options) => runtime.queue.add(kind, scope, payload, options),
     retry: runtime.queue.retry,
     discard: runtime.queue.discard,

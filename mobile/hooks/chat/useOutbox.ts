@@ -1,8 +1,12 @@
 import type { Message } from '@crew-travel/contract/chat';
 import { gotItKind, messageKind, type Outgoing } from '@/lib/chat/queueKinds';
 import { showToast } from '@/lib/feedback/toast';
+import { entriesOf } from '@/lib/queue/entriesOf';
 import type { QueueEntry } from '@/lib/queue/types';
-import { useQueue } from '../useQueue';
+import { runtime } from '@/lib/runtime';
+import { watch } from '@/store';
+import { useScope } from '../useScope';
+import { usePacedStore } from './usePacedStore';
 
 export interface Outbox {
   waiting: QueueEntry<Outgoing>[];
@@ -20,17 +24,24 @@ function notStored(): false {
   return false;
 }
 
+const readQueue = (): QueueEntry[] => runtime.store.getState().queue;
+const watchQueue = (onChange: () => void): (() => void) => watch(runtime.store, readQueue, onChange);
+
 /** What the person on screen has written or confirmed in a thread, and the server does not have yet. */
 export function useOutbox(weekendId: string): Outbox {
-  const messages = useQueue(messageKind);
-  const gotIts = useQueue(gotItKind);
+  const scope = useScope();
+  // Entries go one by one, and a redraw between each two would hold up the sending.
+  const queue = usePacedStore(watchQueue, readQueue);
   return {
-    waiting: messages.entries.filter(({ payload }) => payload.weekendId === weekendId),
-    send: (message) => messages.add({ ...message, weekendId }).then(() => true, notStored),
-    retry: (id) => void messages.retry(id).catch(notStored),
-    discard: (id) => void messages.discard(id).catch(notStored),
-    confirm: ({ seq }) => void gotIts.add({ weekendId, seq }).catch(notStored),
+    waiting: entriesOf(queue, messageKind, scope).filter(({ payload }) => payload.weekendId === weekendId),
+    send: (message) =>
+      runtime.queue.add(messageKind, scope, { ...message, weekendId }).then(() => true, notStored),
+    retry: (id) => void runtime.queue.retry(id).catch(notStored),
+    discard: (id) => void runtime.queue.discard(id).catch(notStored),
+    confirm: ({ seq }) => void runtime.queue.add(gotItKind, scope, { weekendId, seq }).catch(notStored),
     isConfirming: ({ seq }) =>
-      gotIts.entries.some(({ payload }) => payload.weekendId === weekendId && payload.seq === seq),
+      entriesOf(queue, gotItKind, scope).some(
+        ({ payload }) => payload.weekendId === weekendId && payload.seq === seq,
+      ),
   };
 }

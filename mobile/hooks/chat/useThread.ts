@@ -1,13 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { ThreadKeeper, ThreadView } from '@/lib/chat/threadKeeper';
 import { threads } from '@/lib/chat/threads';
-import { throttled } from '@/lib/chat/throttled';
 import { useScope } from '../useScope';
-
-/** A burst of messages is drawn in batches. One alone is drawn at once. */
-const REDRAW_EVERY_MS = 80;
+import { usePacedStore } from './usePacedStore';
 
 export interface OpenThread extends ThreadView {
   keeper: ThreadKeeper;
@@ -25,18 +22,7 @@ const isInFront = (): boolean =>
 /** A weekend's thread for the person on screen, stored copy first. */
 export function useThread(weekendId: string): OpenThread {
   const keeper = threads.of(useScope(), weekendId);
-  const subscribe = useCallback(
-    (redraw: () => void) => {
-      const paced = throttled(redraw, REDRAW_EVERY_MS);
-      const unsubscribe = keeper.subscribe(paced.call);
-      return () => {
-        unsubscribe();
-        paced.stop();
-      };
-    },
-    [keeper],
-  );
-  const view = useSyncExternalStore(subscribe, keeper.read);
+  const view = usePacedStore(keeper.subscribe, keeper.read);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
 

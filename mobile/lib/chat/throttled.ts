@@ -4,7 +4,8 @@ export function throttled(work: () => void, pauseMs: number): { call(): void; st
   let asked = false;
 
   function run(): void {
-    timer = asked ? setTimeout(run, pauseMs) : undefined;
+    // The pause starts once the work's drawing is done, or a slow phone would never get one.
+    timer = asked ? setTimeout(() => (timer = setTimeout(run, pauseMs))) : undefined;
     if (!asked) return;
     asked = false;
     work();
