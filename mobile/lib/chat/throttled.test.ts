@@ -11,5 +11,6 @@ test('one call runs at once, a burst runs once a pause, and its last call is not
   }
   jest.advanceTimersByTime(900);
   call();
-  expect(ranAt).toEqual([0, 80, 160, 1000].map((ms) => expect.closeTo(ms, -1)));
+  // The pause starts a turn after the work, and inside a timer the fake clock counts that turn as 1 ms.
+  expect(ranAt).toEqual([0, 80, 161, 1000]);
 });
