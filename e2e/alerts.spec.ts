@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
+import { addDays, HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { expect, expectAccessible, newItem, newMember, newWeekend, screenshot, test } from './support';
 
 async function crewWithCall(office, startAt) {

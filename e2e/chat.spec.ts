@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { momentMinutesLater } from '@crew-travel/contract/moments';
-import type { Plan } from '@crew-travel/contract/plan';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
+import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import type { Page } from '@playwright/test';
 import { fillThread } from '../server/testing/chatCrowd';
 import { newParty, type Party } from '../server/testing/chatParty';

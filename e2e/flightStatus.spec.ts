@@ -1,4 +1,4 @@
-import { addDays, clockAt, dateAt, HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
+import { addDays, clockAt, dateAt, HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { startMockFlightSource } from '../server/testing/mockFlightSource';
 import {
   expect,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@crew-travel/contract/time';
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { expect, expectAccessible, freshEmail, newMember, TEST_PASSWORD, test } from './support';
 
 const invitee = () => ({ email: freshEmail(), displayName: 'Søren Kjærby', role: 'crew' });

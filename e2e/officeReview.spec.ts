@@ -1,4 +1,4 @@
-import type { Plan } from '@crew-travel/contract/plan';
+import type { Plan } from '@crew-travel/contract/plan/plan';
 import { newClaim, newPaper } from '../server/testing/testFiles';
 import {
   editPlan,

@@ -1,4 +1,4 @@
-import { addDays } from '@crew-travel/contract/time';
+import { addDays } from '@crew-travel/contract/time/time';
 import sharp from 'sharp';
 import { newDocument, newPaper } from '../server/testing/testFiles';
 import {

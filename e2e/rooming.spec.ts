@@ -1,4 +1,4 @@
-import type { Room } from '@crew-travel/contract/roomInput';
+import type { Room } from '@crew-travel/contract/rooms/roomInput';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, LAPTOP, newMember, newWeekend, PHONE, screenshot, test } from './support';
 import { addCrew, flyToSilverstone, weekendWithFlights } from './support/rooming';

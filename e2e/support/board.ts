@@ -1,4 +1,4 @@
-import type { Plan } from '@crew-travel/contract/plan';
+import type { Plan } from '@crew-travel/contract/plan/plan';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { freshEmail, type Member } from '../../server/testing/testTeam';
 

@@ -1,7 +1,7 @@
-import type { NewItem } from '@crew-travel/contract/itemInput';
-import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/planRecords';
-import type { ItineraryItem } from '@crew-travel/contract/trip';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import type { NewItem } from '@crew-travel/contract/plan/itemInput';
+import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { randomUUID } from 'node:crypto';
 import { editPlan, newItem, newWeekend, type Member } from '../../server/testing/testTeam';
 

@@ -1,5 +1,5 @@
-import type { Person } from '@crew-travel/contract/people';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import type { Person } from '@crew-travel/contract/people/people';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { freshEmail, newItem, newWeekend, type Member } from '../../server/testing/testTeam';
 
 const FIRST_NAMES = 'Ada Bruno Carys Dario Elin Farid Greta Hugo Ines Jonas'.split(' ');

@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { NotificationsRow } from '@/components/alerts/NotificationsRow';
+import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { runtime } from '@/lib/runtime';
 import { CrewProviders } from '@/providers/CrewProviders';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { CalendarLinkCard } from '@/components/alerts/CalendarLinkCard';
-import { PermissionNotice } from '@/components/alerts/PermissionNotice';
-import { ReminderSettings } from '@/components/alerts/ReminderSettings';
+import { CalendarLinkCard } from '@/components/notifications/CalendarLinkCard';
+import { PermissionNotice } from '@/components/notifications/PermissionNotice';
+import { ReminderSettings } from '@/components/notifications/ReminderSettings';
 import { AppText, Notice, ScreenFrame, SectionHeading } from '@/components/core';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useAccount } from '@/hooks/useAccount';

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { PersonFrame } from '@/components/acting/PersonFrame';
+import { PersonFrame } from '@/components/shell/PersonFrame';
 import { ActionButton, EmptyState } from '@/components/core';
 import { ClaimForm } from '@/components/expenses/ClaimForm';
 import { ClaimRow } from '@/components/expenses/ClaimRow';
-import { ClaimSheet } from '@/components/expenses/ClaimSheet';
+import { ClaimDrawer } from '@/components/expenses/ClaimDrawer';
 import { ClaimTotals } from '@/components/expenses/ClaimTotals';
-import { CappedRows } from '@/components/forms/CappedRows';
-import { ReadState } from '@/components/forms/ReadState';
+import { CappedRows } from '@/components/core/CappedRows';
+import { ReadState } from '@/components/loading/ReadState';
 import { useClaims } from '@/hooks/api/useClaims';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
-import { usePersonSheet } from '@/hooks/usePersonSheet';
-import { refusedIn, standingOf } from '@/lib/papers/claimLines';
+import { usePersonDrawer } from '@/hooks/usePersonDrawer';
+import { refusedIn, standingOf } from '@/lib/paperwork/claimLines';
 
 export default function ExpensesScreen(): ReactElement {
   const { read, lines } = useClaims();
-  const [openKey, setOpenKey] = usePersonSheet();
+  const [openKey, setOpenKey] = usePersonDrawer();
   const shown = useFirstScreenful(lines);
   const opened = lines.find(({ key }) => key === openKey);
   const close = () => setOpenKey(undefined);
@@ -47,7 +47,7 @@ export default function ExpensesScreen(): ReactElement {
         />
       )}
       {openKey === 'new' && <ClaimForm onClose={close} />}
-      {opened && <ClaimSheet line={opened} onClose={close} />}
+      {opened && <ClaimDrawer line={opened} onClose={close} />}
     </PersonFrame>
   );
 }

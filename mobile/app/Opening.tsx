@@ -1,4 +1,4 @@
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
 import { AfterFirstFrame } from '@/components/core';
 import { FirstLook } from '@/components/itinerary/FirstLook';

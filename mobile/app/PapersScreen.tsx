@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
-import { PersonFrame } from '@/components/acting/PersonFrame';
+import { PersonFrame } from '@/components/shell/PersonFrame';
 import { ActionButton, AppText, EmptyState, RowGroup, SectionHeading } from '@/components/core';
-import { ReadState } from '@/components/forms/ReadState';
+import { ReadState } from '@/components/loading/ReadState';
 import { PaperForm } from '@/components/papers/PaperForm';
 import { PaperRow } from '@/components/papers/PaperRow';
-import { PaperSheet } from '@/components/papers/PaperSheet';
+import { PaperDrawer } from '@/components/papers/PaperDrawer';
 import { RequestRow } from '@/components/papers/RequestRow';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/useActing';
-import { usePersonSheet } from '@/hooks/usePersonSheet';
+import { usePersonDrawer } from '@/hooks/usePersonDrawer';
 import { paperPaths } from '@/lib/api/paths/papers';
 
 export default function PapersScreen(): ReactElement {
   const { person, readOnly } = useActing();
   const { held, requests, unsent, outstanding } = usePapers();
-  const [openId, setOpenId] = usePersonSheet();
+  const [openId, setOpenId] = usePersonDrawer();
   const papers = held.data ?? [];
   const request = requests.data?.find(({ id }) => id === openId);
   const entry = unsent.find(({ id }) => id === openId);
   const paper = papers.find(({ clientId }) => clientId === openId);
-  const sheet = { label: person.displayName, onClose: () => setOpenId(undefined) };
+  const drawer = { label: person.displayName, onClose: () => setOpenId(undefined) };
 
   return (
     <PersonFrame
@@ -78,10 +78,12 @@ export default function PapersScreen(): ReactElement {
         )
       )}
       {(openId === 'new' || request || entry?.refusal) && (
-        <PaperForm request={request} refused={entry} onClose={sheet.onClose} />
+        <PaperForm request={request} refused={entry} onClose={drawer.onClose} />
       )}
-      {entry && !entry.refusal && <PaperSheet {...sheet} paper={entry.payload} source={{ unsent: entry }} />}
-      {paper && <PaperSheet {...sheet} paper={paper} source={{ ...paper, list: paperPaths.own }} />}
+      {entry && !entry.refusal && (
+        <PaperDrawer {...drawer} paper={entry.payload} source={{ unsent: entry }} />
+      )}
+      {paper && <PaperDrawer {...drawer} paper={paper} source={{ ...paper, list: paperPaths.own }} />}
     </PersonFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { NotificationsRow } from '@/components/alerts/NotificationsRow';
+import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { Initials, ListRow, Notice, RowGroup, ScreenFrame } from '@/components/core';
 import { PasswordForm } from '@/components/settings/PasswordForm';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';

@@ -1,4 +1,4 @@
-import type { Identity } from '@crew-travel/contract/accounts';
+import type { Identity } from '@crew-travel/contract/people/accounts';
 import { useState } from 'react';
 import { useAppState } from '@/store/hooks';
 

@@ -1,4 +1,4 @@
-import type { ItineraryItem } from '@crew-travel/contract/trip';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useDocuments } from './api/useDocuments';
 import { useScope } from './useScope';

@@ -1,4 +1,4 @@
-import type { UnreadCount } from '@crew-travel/contract/chat';
+import type { UnreadCount } from '@crew-travel/contract/chat/chat';
 import { chatPaths } from '@/lib/api/paths/chat';
 import { useStoredRead } from './api/useStoredRead';
 

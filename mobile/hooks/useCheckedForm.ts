@@ -1,5 +1,5 @@
-import { FieldError, messagesByField } from '@crew-travel/contract/fieldError';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useRef, useState } from 'react';
 import type { ZodType } from 'zod';
 import { errorWords, fieldErrors } from '@/lib/api/errors';

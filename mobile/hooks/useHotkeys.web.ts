@@ -7,7 +7,7 @@ function isMeantForControl({ key, target }: KeyboardEvent, modified: boolean): b
   return key === 'Enter' && !modified && target.matches('button, a, [role=checkbox], [role=radio]');
 }
 
-/** Shortcuts for the screen while no sheet covers it, or for the one sheet that is open. */
+/** Shortcuts for the screen while no drawer covers it, or for the one drawer that is open. */
 export function useHotkeys(keys: Record<string, () => void>, where: 'screen' | 'dialog' = 'screen'): void {
   const focused = useIsFocused();
   useEffect(() => {

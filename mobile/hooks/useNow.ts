@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@crew-travel/contract/time';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

@@ -1,7 +1,7 @@
-import type { PaperRequest } from '@crew-travel/contract/papers';
+import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import { paperPaths } from '@/lib/api/paths/papers';
-import { paperKind } from '@/lib/papers/queueKinds';
-import { outstandingOf } from '@/lib/papers/outstanding';
+import { paperKind } from '@/lib/paperwork/queueKinds';
+import { outstandingOf } from '@/lib/paperwork/outstanding';
 import { entriesOf } from '@/lib/queue/entriesOf';
 import { acknowledgedRevision, receiptKind } from '@/lib/trips/receipts';
 import { useAppState } from '@/store/hooks';

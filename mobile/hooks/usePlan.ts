@@ -1,5 +1,5 @@
-import { nextUp, type NextUp } from '@crew-travel/contract/nextUp';
-import type { Trip } from '@crew-travel/contract/trip';
+import { nextUp, type NextUp } from '@crew-travel/contract/journey/nextUp';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useMemo } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';

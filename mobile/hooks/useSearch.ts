@@ -1,4 +1,4 @@
-import { matchesSearch } from '@crew-travel/contract/names';
+import { matchesSearch } from '@crew-travel/contract/people/names';
 import { useState } from 'react';
 import { useSettled } from './useSettled';
 

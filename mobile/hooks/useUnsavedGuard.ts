@@ -4,7 +4,7 @@ import { askToConfirm } from '@/lib/feedback/confirm';
 import { warnBeforeUnload } from '@/lib/feedback/unloadWarning';
 
 interface UnsavedGuard {
-  /** Asks first if there is typing to lose. Use it before closing a sheet. */
+  /** Asks first if there is typing to lose. Use it before closing a drawer. */
   mayDiscard: () => Promise<boolean>;
   /** Call after a save, just before navigating away, so that leaving asks nothing. */
   release: () => void;

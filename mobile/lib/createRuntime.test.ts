@@ -1,6 +1,6 @@
-import type { Identity, SignedIn } from '@crew-travel/contract/accounts';
-import { DAY_MS, toInstant } from '@crew-travel/contract/time';
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
+import { DAY_MS, toInstant } from '@crew-travel/contract/time/time';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { waitFor } from '@testing-library/react-native';
 import { selectIsExpired } from '@/store/selectors';
 import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';

@@ -1,5 +1,5 @@
 // What must happen as the bundle loads. Every other module runs only when it is first used.
-import { notifier } from './alerts/notifier';
+import { notifier } from '@/lib/notifications/notifier';
 import { loadSharedChunkOnDemand } from './loading/sharedChunk';
 import { runtime } from './runtime';
 import { hourText } from './time/formats';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { keepPush } from '@/lib/alerts/keepPush';
-import { keepReminders } from '@/lib/alerts/keepReminders';
-import { notifier } from '@/lib/alerts/notifier';
+import { keepPush } from '@/lib/notifications/keepPush';
+import { keepReminders } from '@/lib/notifications/keepReminders';
+import { notifier } from '@/lib/notifications/notifier';
 import { runtime } from '@/lib/runtime';
 
 /** Pushes and reminders for the signed-in account. */

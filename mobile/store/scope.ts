@@ -1,4 +1,4 @@
-import type { Identity } from '@crew-travel/contract/accounts';
+import type { Identity } from '@crew-travel/contract/people/accounts';
 
 /** Whose data a request, cache entry or queued write is. Fixed when the thing is made. */
 export interface Scope {

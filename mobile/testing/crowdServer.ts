@@ -1,4 +1,4 @@
-import type { SignedIn } from '@crew-travel/contract/accounts';
+import type { SignedIn } from '@crew-travel/contract/people/accounts';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';

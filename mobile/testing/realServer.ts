@@ -1,4 +1,4 @@
-import type { SignedIn } from '@crew-travel/contract/accounts';
+import type { SignedIn } from '@crew-travel/contract/people/accounts';
 import axios from 'axios';
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';

@@ -1,5 +1,5 @@
-import { instantsShowing } from '@crew-travel/contract/time';
-import type { ItineraryItem, Trip } from '@crew-travel/contract/trip';
+import { instantsShowing } from '@crew-travel/contract/time/time';
+import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 
 /** A wall time and its zone, as in `['2027-04-12T17:00', 'Asia/Tokyo']`. */
 export type When = [wall: string, zone: string];

@@ -1,6 +1,6 @@
-import type { NewItem } from '@crew-travel/contract/itemInput';
-import { addDays } from '@crew-travel/contract/time';
-import type { ItineraryItem } from '@crew-travel/contract/trip';
+import type { NewItem } from '@crew-travel/contract/plan/itemInput';
+import { addDays } from '@crew-travel/contract/time/time';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { editPlan, newItem, newWeekend, type Member } from '../../server/testing/testTeam';
 import type { Round } from './rounds';
 import { idsOf, type Team } from './team';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { NewExpense } from '@crew-travel/contract/expenses';
-import { addDays, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
+import type { NewExpense } from '@crew-travel/contract/paperwork/expenses';
+import { addDays, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { newClaim, newDocument, newPaper, samplePdf, upload } from '../../server/testing/testFiles';
 import type { Member } from '../../server/testing/testTeam';
 import { slipPhoto } from './pictures';

@@ -1,4 +1,4 @@
-import type { NewPerson } from '@crew-travel/contract/people';
+import type { NewPerson } from '@crew-travel/contract/people/people';
 import { newMember, type Member } from '../../server/testing/testTeam';
 
 export const COORDINATOR = { displayName: 'Olga Brandt', email: 'office@demo.example' };

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
-import { doneSchema } from '@crew-travel/contract/common';
-import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import { doneSchema } from '@crew-travel/contract/common/schemas';
+import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';

@@ -1,5 +1,5 @@
 import { request } from 'node:http';
-import { MINUTE_MS } from '@crew-travel/contract/time';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fileForm } from '../testing/apiClient';

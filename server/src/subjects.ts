@@ -12,9 +12,9 @@ import { addPeople } from './people/routes';
 import { addPlan } from './plan/routes';
 import type { Api } from './platform/api';
 import type { Services } from './platform/services';
-import { addReadiness } from './readiness/routes';
+import { addReadiness } from './checks/routes';
 import { addRooms } from './rooms/routes';
-import { addSheets } from './sheets/routes';
+import { addSheets } from './imports/routes';
 import { addWeekends } from './weekends/routes';
 
 /** Each adds its routes, jobs, listeners and socket events. */

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
+import { HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMockFlightSource } from '../testing/mockFlightSource';

@@ -1,4 +1,4 @@
-import { ACTING_AS_HEADER } from '@crew-travel/contract/protocol';
+import { ACTING_AS_HEADER } from '@crew-travel/contract/common/protocol';
 import { io, type Socket } from 'socket.io-client';
 
 /** Tests look at whatever the server sent, so answers are left untyped. */

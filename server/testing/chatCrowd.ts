@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SignedIn } from '@crew-travel/contract/accounts';
+import type { SignedIn } from '@crew-travel/contract/people/accounts';
 import { startSession } from '../src/accounts/sessions';
 import { addPerson, changingPeople } from '../src/people/peopleEdits';
 import { inBatches, inTransaction } from '../src/platform/database';

@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomBytes, type KeyObject } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Device } from '@crew-travel/contract/alerts';
+import type { Device } from '@crew-travel/contract/notifications/subscriptions';
 import type { Environment } from '../src/platform/config';
 import type { ApiClient } from './apiClient';
 import { APPLE_IDS, startMockApns } from './push/mockApns';

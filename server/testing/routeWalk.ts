@@ -1,5 +1,5 @@
-import type { ItineraryItem } from '@crew-travel/contract/trip';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { ApiClient } from './apiClient';
 import type { TestServer } from './testServer';
 import type { Member } from './testTeam';

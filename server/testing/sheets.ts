@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@crew-travel/contract/sheets';
+import type { ImportChoices } from '@crew-travel/contract/imports/sheets';
 import { fileForm, type Answer, type ApiClient } from './apiClient';
 
 export function sendSheet(

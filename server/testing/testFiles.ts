@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { NewDocument, TravelDocument } from '@crew-travel/contract/documents';
-import type { Expense, NewExpense } from '@crew-travel/contract/expenses';
-import type { NewPaper, Paper } from '@crew-travel/contract/papers';
+import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import type { Expense, NewExpense } from '@crew-travel/contract/paperwork/expenses';
+import type { NewPaper, Paper } from '@crew-travel/contract/paperwork/papers';
 import { fileForm, type ApiClient } from './apiClient';
 
 /** A real PDF with one page for each text, which must be plain ASCII with no brackets. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { EntryFrame } from '@/components/auth/EntryFrame';
-import { PasteLinkSheet } from '@/components/auth/PasteLinkSheet';
+import { PasteLinkDrawer } from '@/components/auth/PasteLinkDrawer';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { ListRow, Notice, RowGroup } from '@/components/core';
 import { useAppState } from '@/store/hooks';
@@ -32,7 +32,7 @@ export default function SignInScreen(): ReactElement {
           onPress={() => setPasting(true)}
         />
       </RowGroup>
-      {pasting && <PasteLinkSheet onClose={() => setPasting(false)} />}
+      {pasting && <PasteLinkDrawer onClose={() => setPasting(false)} />}
     </EntryFrame>
   );
 }

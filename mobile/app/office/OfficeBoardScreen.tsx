@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { WeekendBoard } from '@/components/board/WeekendBoard';
-import { PlanFrame } from '@/components/office/PlanFrame';
+import { WeekendBoard } from '@/components/office/board/WeekendBoard';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
 import type { BoardLink } from '@/hooks/board/useBoardLink';
 

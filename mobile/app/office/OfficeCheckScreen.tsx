@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { ReadGate } from '@/components/forms/ReadGate';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { FindingList } from '@/components/readiness/FindingList';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { ReadGate } from '@/components/loading/ReadGate';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { FindingList } from '@/components/office/checks/FindingList';
 import { useFindings } from '@/hooks/api/usePlanCheck';
 
 export default function OfficeCheckScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { CopyForm } from '@/components/weekendTools/CopyForm';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { CopyForm } from '@/components/office/weekendTools/CopyForm';
 
 export default function OfficeCopyScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState, ScreenFrame } from '@/components/core';
-import { ReadGate } from '@/components/forms/ReadGate';
-import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
-import { DeletionCard } from '@/components/people/DeletionCard';
+import { ReadGate } from '@/components/loading/ReadGate';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { DeletionCard } from '@/components/office/people/DeletionCard';
 import { useDeletions } from '@/hooks/api/useTeam';
 
 export default function OfficeDeletionsScreen(): ReactElement {

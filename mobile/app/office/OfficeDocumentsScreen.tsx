@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { MainAction } from '@/components/desk/MainAction';
-import { ReadGate } from '@/components/forms/ReadGate';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { DocumentForm } from '@/components/review/DocumentForm';
-import { DocumentTable } from '@/components/review/DocumentTable';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { MainAction } from '@/components/office/tables/MainAction';
+import { ReadGate } from '@/components/loading/ReadGate';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { DocumentForm } from '@/components/office/paperwork/DocumentForm';
+import { DocumentTable } from '@/components/office/paperwork/DocumentTable';
 import { useWeekendDocuments } from '@/hooks/api/useDocumentDesk';
 
 export default function OfficeDocumentsScreen({

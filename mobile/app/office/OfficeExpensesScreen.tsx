@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/core';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
-import { ClaimTable } from '@/components/review/ClaimTable';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { ClaimTable } from '@/components/office/paperwork/ClaimTable';
 
 export default function OfficeExpensesScreen(): ReactElement {
   return (

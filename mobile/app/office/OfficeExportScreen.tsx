@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { ExportDesk } from '@/components/sheets/ExportDesk';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { ExportDesk } from '@/components/office/imports/ExportDesk';
 
 export default function OfficeExportScreen({
   route,

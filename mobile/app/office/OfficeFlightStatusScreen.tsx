@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
-import { FlightFindings } from '@/components/flightStatus/FlightFindings';
-import { FlightSummary } from '@/components/flightStatus/FlightSummary';
-import { StatusEditor } from '@/components/flightStatus/StatusEditor';
-import { PlanFrame } from '@/components/office/PlanFrame';
+import { FlightFindings } from '@/components/office/flights/FlightFindings';
+import { FlightSummary } from '@/components/office/flights/FlightSummary';
+import { StatusEditor } from '@/components/office/flights/StatusEditor';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 
 export default function OfficeFlightStatusScreen({
   route,

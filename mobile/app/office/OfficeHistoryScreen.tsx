@@ -1,9 +1,9 @@
-import type { HistoryEntry } from '@crew-travel/contract/planChanges';
+import type { HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ChangeSheet } from '@/components/history/ChangeSheet';
-import { HistoryPage } from '@/components/history/HistoryPage';
-import { PlanFrame } from '@/components/office/PlanFrame';
+import { ChangeDrawer } from '@/components/office/history/ChangeDrawer';
+import { HistoryPage } from '@/components/office/history/HistoryPage';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 
 export default function OfficeHistoryScreen({
   route,
@@ -14,7 +14,7 @@ export default function OfficeHistoryScreen({
       {(office) => (
         <>
           <HistoryPage office={office} onOpen={setOpened} />
-          {opened && <ChangeSheet office={office} entry={opened} onClose={() => setOpened(null)} />}
+          {opened && <ChangeDrawer office={office} entry={opened} onClose={() => setOpened(null)} />}
         </>
       )}
     </PlanFrame>

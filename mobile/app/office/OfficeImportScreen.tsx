@@ -1,9 +1,9 @@
-import type { ImportKind } from '@crew-travel/contract/sheets';
+import type { ImportKind } from '@crew-travel/contract/imports/sheets';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState, ScreenFrame } from '@/components/core';
-import { ImportFlow } from '@/components/sheets/ImportFlow';
-import { WeekendImport } from '@/components/sheets/WeekendImport';
+import { ImportFlow } from '@/components/office/imports/ImportFlow';
+import { WeekendImport } from '@/components/office/imports/WeekendImport';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 

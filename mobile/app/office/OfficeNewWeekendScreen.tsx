@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
-import { WeekendFormFields } from '@/components/officeHome/WeekendFormFields';
+import { WeekendFormFields } from '@/components/office/home/WeekendFormFields';
 import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
 import { useWeekendForm } from '@/hooks/board/useWeekendForm';
 import { errorWords } from '@/lib/api/errors';

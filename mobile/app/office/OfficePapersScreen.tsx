@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ScreenFrame, Segmented } from '@/components/core';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { MainAction } from '@/components/desk/MainAction';
-import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
-import { PaperTable } from '@/components/review/PaperTable';
-import { RequestForm } from '@/components/review/RequestForm';
-import { RequestTable } from '@/components/review/RequestTable';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { MainAction } from '@/components/office/tables/MainAction';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { PaperTable } from '@/components/office/paperwork/PaperTable';
+import { RequestForm } from '@/components/office/paperwork/RequestForm';
+import { RequestTable } from '@/components/office/paperwork/RequestTable';
 
 const VIEWS = [
   { value: 'review', label: 'To review' },

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '@/components/core';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { MainAction } from '@/components/desk/MainAction';
-import { ReadGate } from '@/components/forms/ReadGate';
-import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
-import { TeamDesk, type TeamPanel } from '@/components/people/TeamDesk';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { MainAction } from '@/components/office/tables/MainAction';
+import { ReadGate } from '@/components/loading/ReadGate';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { TeamDesk, type TeamPanel } from '@/components/office/people/TeamDesk';
 import { usePeople } from '@/hooks/api/useTeam';
 
 export default function OfficePeopleScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { DESK_FRAME } from '@/components/desk/deskFrame';
-import { ReadGate } from '@/components/forms/ReadGate';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { HolderList } from '@/components/readiness/HolderList';
+import { DESK_FRAME } from '@/components/office/tables/deskFrame';
+import { ReadGate } from '@/components/loading/ReadGate';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { HolderList } from '@/components/office/planHolders/HolderList';
 import { usePlanHolders } from '@/hooks/api/usePlanHolders';
 
 export default function OfficeReceiptsScreen({

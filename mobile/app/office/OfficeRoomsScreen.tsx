@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ReadState } from '@/components/forms/ReadState';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { RoomingBoardView } from '@/components/rooming/RoomingBoardView';
+import { ReadState } from '@/components/loading/ReadState';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { RoomingBoardView } from '@/components/office/rooms/RoomingBoardView';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
 import { useSharingMarks } from '@/hooks/api/useRooming';
-import type { RoomingLink } from '@/hooks/rooming/useRoomingLink';
+import type { RoomingLink } from '@/hooks/rooms/useRoomingLink';
 
 export default function OfficeRoomsScreen({
   route,

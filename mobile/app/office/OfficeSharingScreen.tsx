@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ActionButton, ScreenFrame } from '@/components/core';
-import { ReadState } from '@/components/forms/ReadState';
-import { OfflineEditsNotice } from '@/components/office/OfflineEditsNotice';
-import { MarkManySheet } from '@/components/sharing/MarkManySheet';
-import { MarksSheet } from '@/components/sharing/MarksSheet';
-import { SharingList } from '@/components/sharing/SharingList';
+import { ReadState } from '@/components/loading/ReadState';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { MarkManyDrawer } from '@/components/office/roomSharing/MarkManyDrawer';
+import { MarksDrawer } from '@/components/office/roomSharing/MarksDrawer';
+import { SharingList } from '@/components/office/roomSharing/SharingList';
 import { useSharingMarks } from '@/hooks/api/useRooming';
 import { usePeople } from '@/hooks/api/useTeam';
 
@@ -26,8 +26,8 @@ export default function OfficeSharingScreen(): ReactElement {
       {team ? (
         <>
           <SharingList {...team} onOpen={setUserId} />
-          {userId && <MarksSheet {...team} userId={userId} onClose={() => setUserId(null)} />}
-          {markingMany && <MarkManySheet {...team} onClose={() => setMarkingMany(false)} />}
+          {userId && <MarksDrawer {...team} userId={userId} onClose={() => setUserId(null)} />}
+          {markingMany && <MarkManyDrawer {...team} onClose={() => setMarkingMany(false)} />}
         </>
       ) : (
         <ReadState reads={[people, marks]} />

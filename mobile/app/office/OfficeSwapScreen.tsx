@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { SwapForm } from '@/components/weekendTools/SwapForm';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { SwapForm } from '@/components/office/weekendTools/SwapForm';
 
 export default function OfficeSwapScreen({
   route,

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PlanFrame } from '@/components/office/PlanFrame';
-import { WeekendEditor } from '@/components/officeHome/WeekendEditor';
+import { PlanFrame } from '@/components/office/drafts/PlanFrame';
+import { WeekendEditor } from '@/components/office/home/WeekendEditor';
 import { useOfficePlan } from '@/hooks/api/useOfficePlan';
 
 export default function OfficeWeekendScreen({

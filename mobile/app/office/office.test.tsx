@@ -9,7 +9,7 @@ let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(() => shutDown(server));
 
-test('on a phone, a coordinator retimes an item in the bottom sheet and is asked before typing is lost', async () => {
+test('on a phone, a coordinator retimes an item in the drawer and is asked before typing is lost', async () => {
   const office = await server.newOffice();
   const { user } = await office.addMember('Pia Planner', { role: 'coordinator' });
   const dates = { timezone: 'Asia/Tokyo', startDate: '2027-04-09', endDate: '2027-04-11' };

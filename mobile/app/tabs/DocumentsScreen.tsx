@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { WeekendReadState } from '@/components/acting/WeekendReadState';
 import { EmptyState, StatusChip } from '@/components/core';
 import { DocumentGroup } from '@/components/documents/DocumentGroup';
-import { DocumentSheet } from '@/components/documents/DocumentSheet';
+import { DocumentDrawer } from '@/components/documents/DocumentDrawer';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useDocuments } from '@/hooks/api/useDocuments';
 import { useActing } from '@/hooks/useActing';
@@ -13,7 +13,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScope } from '@/hooks/useScope';
 import { useWeekendId } from '@/hooks/useWeekendId';
 import { documentPaths } from '@/lib/api/paths/papers';
-import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/papers/words';
+import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 
 const SAVED = { tone: 'green', icon: 'checkmark', label: 'Saved on this phone' } as const;
 const NOT_SAVED = { tone: 'neutral', icon: 'download', label: 'Not all on this phone yet' } as const;
@@ -52,7 +52,7 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
       ))}
       {documents.length > 0 && !readOnly && <StatusChip {...(saved ? SAVED : NOT_SAVED)} />}
       {opened && (
-        <DocumentSheet
+        <DocumentDrawer
           key={opened.id}
           document={opened}
           owner={actingAs?.displayName}

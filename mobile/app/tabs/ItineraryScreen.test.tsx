@@ -1,4 +1,4 @@
-import { HOUR_MS, toInstant } from '@crew-travel/contract/time';
+import { HOUR_MS, toInstant } from '@crew-travel/contract/time/time';
 import notifee from '@notifee/react-native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { WeekendReadState } from '@/components/acting/WeekendReadState';
 import { EmptyState } from '@/components/core';
-import { RefusedNumbers } from '@/components/room/RefusedNumbers';
-import { StayDetails } from '@/components/room/StayDetails';
+import { RefusedNumbers } from '@/components/myRoom/RefusedNumbers';
+import { StayDetails } from '@/components/myRoom/StayDetails';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/useNow';

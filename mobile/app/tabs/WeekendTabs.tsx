@@ -6,7 +6,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TabBar } from '@/components/tabs/TabBar';
+import { TabBar } from '@/components/shell/TabBar';
 import { WeekendIdContext } from '@/hooks/useWeekendId';
 import { lazyScreen } from '../lazyScreen';
 import ItineraryScreen from './ItineraryScreen';

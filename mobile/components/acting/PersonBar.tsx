@@ -4,7 +4,7 @@ import { AppText, Icon, Initials, Tappable } from '@/components/core';
 import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { measure, space, usePalette } from '@/theme';
-import { PersonSheet } from './PersonSheet';
+import { PersonDrawer } from './PersonDrawer';
 
 /** Names whose plan is on screen, for a manager, and changes it. It has a line of its own, so no name is cut short. */
 export function PersonBar(): ReactElement | null {
@@ -28,7 +28,7 @@ export function PersonBar(): ReactElement | null {
         </AppText>
         <Icon name="chevron-down" size={16} />
       </Tappable>
-      {open && <PersonSheet onClose={() => setOpen(false)} />}
+      {open && <PersonDrawer onClose={() => setOpen(false)} />}
     </>
   );
 }

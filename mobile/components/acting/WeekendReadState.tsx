@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ErrorState } from '@/components/core';
-import { ReadState } from '@/components/forms/ReadState';
+import { ReadState } from '@/components/loading/ReadState';
 import type { Read } from '@/hooks/api/useRead';
 import { isOffline, isRefusal } from '@/lib/api/errors';
 import { NotOnWeekend } from './NotOnWeekend';

@@ -1,4 +1,4 @@
-import type { LinkHolder, LinkKind } from '@crew-travel/contract/accounts';
+import type { LinkHolder, LinkKind } from '@crew-travel/contract/people/accounts';
 import { useState, type ReactNode } from 'react';
 import { EmptyState, ErrorState, LoadingState } from '@/components/core';
 import { useLinkHolder } from '@/hooks/api/useEntry';

@@ -1,4 +1,4 @@
-import type { LinkHolder, LinkKind } from '@crew-travel/contract/accounts';
+import type { LinkHolder, LinkKind } from '@crew-travel/contract/people/accounts';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, EmptyState } from '@/components/core';
 import { useGoHome } from '@/hooks/useHomeWhen';

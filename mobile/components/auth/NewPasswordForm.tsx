@@ -1,4 +1,8 @@
-import { linkPasswordSchema, MIN_PASSWORD_LENGTH, type LinkHolder } from '@crew-travel/contract/accounts';
+import {
+  linkPasswordSchema,
+  MIN_PASSWORD_LENGTH,
+  type LinkHolder,
+} from '@crew-travel/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';

@@ -1,4 +1,4 @@
-import { credentialsSchema } from '@crew-travel/contract/accounts';
+import { credentialsSchema } from '@crew-travel/contract/people/accounts';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, Notice, TextField } from '@/components/core';

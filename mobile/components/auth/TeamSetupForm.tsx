@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, teamSetupSchema } from '@crew-travel/contract/accounts';
+import { MIN_PASSWORD_LENGTH, teamSetupSchema } from '@crew-travel/contract/people/accounts';
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { ActionButton, Notice, SectionHeading, TextField } from '@/components/core';

@@ -1,4 +1,4 @@
-import type { Message } from '@crew-travel/contract/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Icon } from '@/components/core';

@@ -1,5 +1,5 @@
-import type { Message } from '@crew-travel/contract/chat';
-import { senderLabel } from '@crew-travel/contract/chatRules';
+import type { Message } from '@crew-travel/contract/chat/chat';
+import { senderLabel } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/core';

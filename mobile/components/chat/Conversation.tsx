@@ -1,5 +1,5 @@
-import type { Announcement, Message } from '@crew-travel/contract/chat';
-import { isMentioned } from '@crew-travel/contract/mentions';
+import type { Announcement, Message } from '@crew-travel/contract/chat/chat';
+import { isMentioned } from '@crew-travel/contract/chat/mentions';
 import { lazy, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton, OnDemand } from '@/components/core';
@@ -19,14 +19,14 @@ import { MessageList } from './MessageList';
 import { MuteButton } from './MuteButton';
 import { NoMessages } from './NoMessages';
 import { PinnedBar } from './PinnedBar';
-import { PinnedSheet } from './PinnedSheet';
-import { ReceiptsSheet } from './ReceiptsSheet';
-import { SearchSheet } from './SearchSheet';
+import { PinnedDrawer } from './PinnedDrawer';
+import { ReceiptsDrawer } from './ReceiptsDrawer';
+import { SearchDrawer } from './SearchDrawer';
 import { ThreadContext, type ThreadSetting } from './threadContext';
 
-const AnnounceSheet = lazy(() => import('./AnnounceSheet'));
-/** A sheet holds the focus until it has gone. */
-const SHEET_GONE_MS = 150;
+const AnnounceDrawer = lazy(() => import('./AnnounceDrawer'));
+/** A drawer holds the focus until it has gone. */
+const DRAWER_GONE_MS = 150;
 
 type Panel = { name: 'search' | 'pinned' | 'announce' } | { name: 'actions' | 'receipts'; message: Message };
 
@@ -45,7 +45,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const rows = threadRows(thread, outbox.waiting, { accountId: keeper.scope.accountId, zone, firstNewSeq });
   const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(keeper);
   const closePanel = (): void => setPanel(undefined);
-  // A sheet would stay over another tab, such as the one that an item's card opens.
+  // A drawer would stay over another tab, such as the one that an item's card opens.
   if (panel && !open.focused) closePanel();
 
   const setting: ThreadSetting = {
@@ -74,7 +74,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
 
   function startReply(message: Message): void {
     setUnsent({ ...unsent, replyTo: { ...quoteOf(message), audienceName: message.audienceName } });
-    setTimeout(() => field.current?.focus(), SHEET_GONE_MS);
+    setTimeout(() => field.current?.focus(), DRAWER_GONE_MS);
   }
 
   const actions = thread && (
@@ -120,14 +120,14 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
       {panel?.name === 'actions' && (
         <MessageActions message={panel.message} keeper={keeper} onReply={startReply} onClose={closePanel} />
       )}
-      {panel?.name === 'receipts' && <ReceiptsSheet announcement={panel.message} onClose={closePanel} />}
-      {panel?.name === 'pinned' && <PinnedSheet onClose={closePanel} />}
+      {panel?.name === 'receipts' && <ReceiptsDrawer announcement={panel.message} onClose={closePanel} />}
+      {panel?.name === 'pinned' && <PinnedDrawer onClose={closePanel} />}
       {panel?.name === 'search' && thread && (
-        <SearchSheet weekendId={weekendId} thread={thread} canReach={canReach} onClose={closePanel} />
+        <SearchDrawer weekendId={weekendId} thread={thread} canReach={canReach} onClose={closePanel} />
       )}
       {panel?.name === 'announce' && (
         <OnDemand fallback={null}>
-          <AnnounceSheet
+          <AnnounceDrawer
             weekendId={weekendId}
             text={unsent.text}
             onChangeText={(text) => setUnsent({ ...unsent, text })}

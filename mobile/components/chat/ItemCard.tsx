@@ -1,4 +1,4 @@
-import { entryOf } from '@crew-travel/contract/personalPlan';
+import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

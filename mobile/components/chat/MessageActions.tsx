@@ -1,7 +1,7 @@
-import type { Message } from '@crew-travel/contract/chat';
-import { excerptOf, senderLabel } from '@crew-travel/contract/chatRules';
+import type { Message } from '@crew-travel/contract/chat/chat';
+import { excerptOf, senderLabel } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
-import { AppText, ListRow, Notice, RowGroup, Sheet } from '@/components/core';
+import { AppText, ListRow, Notice, RowGroup, Drawer } from '@/components/core';
 import { useRetraction } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { openLink } from '@/lib/chat/openLink';
@@ -41,7 +41,7 @@ export function MessageActions({ message, keeper, onReply, onClose }: Props): Re
   }
 
   return (
-    <Sheet
+    <Drawer
       open
       small
       title={senderLabel(message)}
@@ -74,6 +74,6 @@ export function MessageActions({ message, keeper, onReply, onClose }: Props): Re
           <ListRow destructive icon="trash" title="Delete for everyone" onPress={() => void remove()} />
         )}
       </RowGroup>
-    </Sheet>
+    </Drawer>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
-import { ListCell } from '@/components/desk/ListCell';
+import { ListCell } from '@/components/core/ListCell';
 import { useFollowing } from '@/hooks/chat/useFollowing';
 import type { OpenThread } from '@/hooks/chat/useThread';
 import { firstSeq, unreadIn } from '@/lib/chat/thread';

@@ -1,4 +1,4 @@
-import type { Message } from '@crew-travel/contract/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useThreadSetting } from './threadContext';

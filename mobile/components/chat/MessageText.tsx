@@ -1,4 +1,4 @@
-import type { Mention } from '@crew-travel/contract/chat';
+import type { Mention } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { AppText } from '@/components/core';

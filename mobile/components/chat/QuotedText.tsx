@@ -1,4 +1,4 @@
-import type { Quote } from '@crew-travel/contract/chat';
+import type { Quote } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';

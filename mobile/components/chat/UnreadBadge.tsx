@@ -1,4 +1,4 @@
-import { MOST_UNREAD } from '@crew-travel/contract/chatRules';
+import { MOST_UNREAD } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusChip } from '@/components/core';

@@ -1,5 +1,5 @@
-import type { Roster } from '@crew-travel/contract/chat';
-import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chatRules';
+import type { Roster } from '@crew-travel/contract/chat/chat';
+import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chat/chatRules';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { AppText, Chip, IconButton } from '@/components/core';

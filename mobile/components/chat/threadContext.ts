@@ -1,4 +1,4 @@
-import type { Mention, Message } from '@crew-travel/contract/chat';
+import type { Mention, Message } from '@crew-travel/contract/chat/chat';
 import { createContext, useContext } from 'react';
 import type { Outbox } from '@/hooks/chat/useOutbox';
 

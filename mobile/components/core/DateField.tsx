@@ -5,7 +5,7 @@ import { isIsoDate, readTypedDate, spellDate } from '@/lib/typing/typedDate';
 import { IconButton } from './IconButton';
 import { loadedOnDemand } from './loadedOnDemand';
 import { ParsedField, type ParsedFieldProps } from './ParsedField';
-import { Sheet } from './Sheet';
+import { Drawer } from './Drawer';
 
 const MonthPicker = loadedOnDemand(() => import('./MonthPicker'));
 
@@ -43,7 +43,7 @@ export function DateField({ near, min, max, style, ...field }: Props): ReactElem
         }
         {...field}
       />
-      <Sheet open={picking} title={field.label} small onClose={() => setPicking(false)}>
+      <Drawer open={picking} title={field.label} small onClose={() => setPicking(false)}>
         <MonthPicker
           chosen={chosen}
           opensOn={chosen ?? anchor}
@@ -54,7 +54,7 @@ export function DateField({ near, min, max, style, ...field }: Props): ReactElem
             setPicking(false);
           }}
         />
-      </Sheet>
+      </Drawer>
     </View>
   );
 }

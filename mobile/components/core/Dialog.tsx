@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The layer over the app that sheets and questions share: it traps focus, and Escape or Back closes it. */
+/** The layer over the app that drawers and questions share: it traps focus, and Escape or Back closes it. */
 export function Dialog({ label, onClose, children }: Props): ReactElement {
   const palette = usePalette();
   const id = useId();

@@ -25,7 +25,7 @@ export { ScreenFrame } from './ScreenFrame';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
-export { Sheet } from './Sheet';
+export { Drawer } from './Drawer';
 export { StatusChip, type StatusTone } from './StatusChip';
 export { SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';

@@ -1,4 +1,4 @@
 import { createSlot } from '@/lib/feedback/slot';
 
-/** The ids of the open sheets and questions, the topmost last. */
+/** The ids of the open drawers and questions, the topmost last. */
 export const openDialogs = createSlot<readonly string[]>([]);

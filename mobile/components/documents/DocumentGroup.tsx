@@ -1,7 +1,7 @@
-import type { TravelDocument } from '@crew-travel/contract/documents';
+import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import type { ReactElement } from 'react';
 import { SectionHeading } from '@/components/core';
-import { CappedRows } from '@/components/forms/CappedRows';
+import { CappedRows } from '@/components/core/CappedRows';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { DocumentRow } from './DocumentRow';
 

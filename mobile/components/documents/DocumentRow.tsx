@@ -1,7 +1,7 @@
-import type { TravelDocument } from '@crew-travel/contract/documents';
+import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, ListRow } from '@/components/core';
-import { DOCUMENT_CATEGORIES } from '@/lib/papers/words';
+import { DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 
 interface Props {
   document: TravelDocument;

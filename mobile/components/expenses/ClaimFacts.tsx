@@ -1,9 +1,9 @@
-import type { Expense, ExpenseFields } from '@crew-travel/contract/expenses';
+import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
 import type { ReactElement } from 'react';
 import { AppText, Cluster, Notice, StatusChip } from '@/components/core';
 import { FileView } from '@/components/files/FileView';
 import type { QueueEntry } from '@/lib/queue/types';
-import { EXPENSE_CATEGORIES, STANDINGS, type Standing } from '@/lib/papers/words';
+import { EXPENSE_CATEGORIES, STANDINGS, type Standing } from '@/lib/paperwork/words';
 import { dateWithYearText } from '@/lib/time/formats';
 
 interface Props {

@@ -1,19 +1,19 @@
-import { checkSpentOn } from '@crew-travel/contract/expenseRules';
-import { expenseFieldsSchema } from '@crew-travel/contract/expenses';
+import { checkSpentOn } from '@crew-travel/contract/paperwork/expenseRules';
+import { expenseFieldsSchema } from '@crew-travel/contract/paperwork/expenses';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, ChoiceField, DateField, Notice, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
-import { FormSheet } from '@/components/forms/FormSheet';
+import { FormDrawer } from '@/components/forms/FormDrawer';
 import { useClaims } from '@/hooks/api/useClaims';
 import { useWeekends } from '@/hooks/api/useWeekends';
 import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { useNow } from '@/hooks/useNow';
-import { useSheetForm } from '@/hooks/useSheetForm';
-import { lastCurrency, type ClaimLine } from '@/lib/papers/claimLines';
-import { claimWeekends } from '@/lib/papers/claimWeekends';
-import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/papers/words';
+import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { lastCurrency, type ClaimLine } from '@/lib/paperwork/claimLines';
+import { claimWeekends } from '@/lib/paperwork/claimWeekends';
+import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/paperwork/words';
 import { space, useTextScale } from '@/theme';
 
 const NEAREST_WEEKENDS = 4;
@@ -31,7 +31,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
   const nearestId = weekends[0]?.id ?? '';
   const [allWeekends, setAllWeekends] = useState(false);
   const earlier = line?.fields;
-  const form = useSheetForm(
+  const form = useDrawerForm(
     {
       weekendId: earlier?.weekendId ?? '',
       amount: earlier?.amount ?? '',
@@ -63,7 +63,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
     );
 
   return (
-    <FormSheet
+    <FormDrawer
       title={line ? 'Edit expense' : 'New expense'}
       label={person.displayName}
       form={form}
@@ -108,7 +108,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
         <ActionButton compact kind="quiet" label="Show all weekends" onPress={() => setAllWeekends(true)} />
       )}
       <TextField label="Note" {...form.text('note')} />
-    </FormSheet>
+    </FormDrawer>
   );
 }
 

@@ -1,4 +1,4 @@
-import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
+import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
+import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import type { ReactElement } from 'react';
 import { ErrorState, loadedOnDemand } from '@/components/core';
 import { useFile, type FileSource } from '@/hooks/api/useFile';

@@ -34,7 +34,7 @@ export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: st
   if (!uri) return <LoadingState />;
   return (
     <View accessibilityLabel={label}>
-      {/* Pages turn sideways, so that they do not fight the sheet's own scrolling. */}
+      {/* Pages turn sideways, so that they do not fight the drawer's own scrolling. */}
       <Pdf
         horizontal
         enablePaging

@@ -1,9 +1,9 @@
-import { PDF_MIME } from '@crew-travel/contract/uploadLimits';
+import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, LoadingState, Notice } from '@/components/core';
 import { drawPdf, MAX_PAGES } from '@/lib/files/pdfPages.web';
-import { saveFile } from '@/lib/sheets/saveFile';
+import { saveFile } from '@/lib/imports/saveFile';
 import { space } from '@/theme';
 import { Enlargeable } from './Enlargeable';
 import { PdfFailed } from './PdfFailed';

@@ -1,8 +1,8 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { ActionButton, Cluster, FieldShell, Notice } from '@/components/core';
-import type { SheetForm } from '@/hooks/useSheetForm';
+import type { DrawerForm } from '@/hooks/useDrawerForm';
 import type { CropFrame } from '@/lib/files/cropFrame';
 import { forgetLocalFile } from '@/lib/files/localFile';
 import {
@@ -17,7 +17,7 @@ import type { DraftPhoto } from '@/lib/files/redraw.types';
 import { ChosenFile } from './ChosenFile';
 import { CropPreview } from './CropPreview';
 
-type Props = SheetForm<object>['file'] & { label: string; hint?: string };
+type Props = DrawerForm<object>['file'] & { label: string; hint?: string };
 
 const UNREADABLE = 'That could not be read as a photo. Try again, or choose another from the library.';
 

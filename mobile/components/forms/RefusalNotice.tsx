@@ -1,4 +1,4 @@
-import { ALREADY_REVIEWED } from '@crew-travel/contract/expenseRules';
+import { ALREADY_REVIEWED } from '@crew-travel/contract/paperwork/expenseRules';
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, Notice } from '@/components/core';
 import { confirmThen } from '@/lib/feedback/confirmThen';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Sheet } from '@/components/core';
+import { ActionButton, AppText, Drawer } from '@/components/core';
 import { useActing } from '@/hooks/useActing';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { radius, space, usePalette } from '@/theme';
@@ -57,14 +57,14 @@ export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | n
           ))}
         </View>
       )}
-      <Sheet
+      <Drawer
         open={reviewing}
         title={title}
         onClose={() => setReviewing(false)}
         footer={!readOnly && <ActionButton label="Got it" onPress={acknowledge} />}
       >
         {reviewing && <ChangeReview lines={marked} />}
-      </Sheet>
+      </Drawer>
     </View>
   );
 }

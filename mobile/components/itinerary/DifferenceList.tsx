@@ -9,7 +9,7 @@ interface Props {
   differences: Difference[];
   tone?: Tone;
   variant?: 'note' | 'body';
-  /** The most lines that each may take, where the item's sheet has the rest. */
+  /** The most lines that each may take, where the item's drawer has the rest. */
   lines?: number;
 }
 

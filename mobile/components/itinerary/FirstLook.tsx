@@ -1,4 +1,4 @@
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

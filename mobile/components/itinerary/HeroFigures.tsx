@@ -6,7 +6,7 @@ import { flightBadge } from '@/lib/itinerary/flightBadge';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { clockText, dateText, dayClockText, weekdayText } from '@/lib/time/formats';
-import { dateAt, DAY_MS } from '@crew-travel/contract/time';
+import { dateAt, DAY_MS } from '@crew-travel/contract/time/time';
 import { textStyles } from './textStyles';
 
 /** Further off than this, a weekday alone could be taken for the wrong week. */

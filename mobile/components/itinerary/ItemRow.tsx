@@ -1,4 +1,4 @@
-import { offsetLabel } from '@crew-travel/contract/time';
+import { offsetLabel } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '@/components/core';

@@ -1,4 +1,4 @@
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AfterFirstFrame, loadedOnDemand } from '@/components/core';
@@ -16,8 +16,8 @@ const Timeline = loadedOnDemand(
   () => import('./Timeline'),
   ({ head }) => head,
 );
-const ItemSheet = loadedOnDemand(
-  () => import('./ItemSheet'),
+const ItemDrawer = loadedOnDemand(
+  () => import('./ItemDrawer'),
   () => null,
 );
 
@@ -82,7 +82,7 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
           />
         )}
       </View>
-      {opened && <ItemSheet line={opened} trip={trip} onClose={() => onOpenItem(undefined)} />}
+      {opened && <ItemDrawer line={opened} trip={trip} onClose={() => onOpenItem(undefined)} />}
     </>
   );
 }

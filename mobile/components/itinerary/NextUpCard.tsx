@@ -1,4 +1,4 @@
-import type { NextUp } from '@crew-travel/contract/nextUp';
+import type { NextUp } from '@crew-travel/contract/journey/nextUp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';

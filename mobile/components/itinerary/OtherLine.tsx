@@ -1,5 +1,5 @@
-import { overAt } from '@crew-travel/contract/nextUp';
-import { offsetLabel, toInstant } from '@crew-travel/contract/time';
+import { overAt } from '@crew-travel/contract/journey/nextUp';
+import { offsetLabel, toInstant } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Tappable } from '@/components/core';

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/core';
-import { ListCell } from '@/components/desk/ListCell';
+import { ListCell } from '@/components/core/ListCell';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PlanLine } from '@/lib/itinerary/planLines';

@@ -1,5 +1,5 @@
-import { LINGER_MS, overAt } from '@crew-travel/contract/nextUp';
-import { MINUTE_MS } from '@crew-travel/contract/time';
+import { LINGER_MS, overAt } from '@crew-travel/contract/journey/nextUp';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { durationText } from '@/lib/time/formats';

@@ -1,4 +1,4 @@
-import type { ItemType } from '@crew-travel/contract/plan';
+import type { ItemType } from '@crew-travel/contract/plan/plan';
 import type { IconName } from '@/components/core';
 
 export const TYPE_ICONS: Record<ItemType, IconName> = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 
-/** Opens an item's sheet on its own weekend's itinerary. */
+/** Opens an item's drawer on its own weekend's itinerary. */
 export function useOpenLine(): (line: PlanLine) => void {
   const navigation = useNavigation();
   return ({ id, weekendId }) =>

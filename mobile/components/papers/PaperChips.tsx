@@ -1,8 +1,8 @@
-import type { PaperFields } from '@crew-travel/contract/papers';
+import type { PaperFields } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/useNow';
-import { expiryWarning, localToday, STANDINGS, type Standing } from '@/lib/papers/words';
+import { expiryWarning, localToday, STANDINGS, type Standing } from '@/lib/paperwork/words';
 
 interface Props {
   paper: PaperFields;

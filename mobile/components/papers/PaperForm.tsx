@@ -1,13 +1,17 @@
-import { paperFieldsSchema, type PaperFields, type PaperRequest } from '@crew-travel/contract/papers';
+import {
+  paperFieldsSchema,
+  type PaperFields,
+  type PaperRequest,
+} from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { ChoiceField, DateField, Notice, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
-import { FormSheet } from '@/components/forms/FormSheet';
+import { FormDrawer } from '@/components/forms/FormDrawer';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/useActing';
-import { useSheetForm } from '@/hooks/useSheetForm';
-import { choicesOf, PAPER_TYPES } from '@/lib/papers/words';
+import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 import type { QueueEntry } from '@/lib/queue/types';
 
 interface Props {
@@ -22,7 +26,7 @@ export function PaperForm({ request, refused, onClose }: Props): ReactElement {
   const papers = usePapers();
   const earlier = refused?.payload;
   const requestId = request?.id ?? earlier?.requestId;
-  const form = useSheetForm(
+  const form = useDrawerForm(
     {
       type: request?.type ?? earlier?.type ?? 'passport',
       numberLast4: earlier?.numberLast4 ?? '',
@@ -41,7 +45,7 @@ export function PaperForm({ request, refused, onClose }: Props): ReactElement {
     );
 
   return (
-    <FormSheet
+    <FormDrawer
       title={requestId ? PAPER_TYPES[form.values.type].label : 'New paper'}
       label={person.displayName}
       form={form}
@@ -69,6 +73,6 @@ export function PaperForm({ request, refused, onClose }: Props): ReactElement {
       />
       <TextField label="Country" autoComplete="country" {...form.text('country')} />
       <DateField label="Expiry date" hint="Leave it empty if there is none." {...form.choice('expiresOn')} />
-    </FormSheet>
+    </FormDrawer>
   );
 }

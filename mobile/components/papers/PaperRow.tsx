@@ -1,7 +1,7 @@
-import type { PaperFields } from '@crew-travel/contract/papers';
+import type { PaperFields } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { AppText, ListRow } from '@/components/core';
-import { PAPER_TYPES, paperDetail, type Standing } from '@/lib/papers/words';
+import { PAPER_TYPES, paperDetail, type Standing } from '@/lib/paperwork/words';
 import { PaperChips } from './PaperChips';
 
 interface Props {

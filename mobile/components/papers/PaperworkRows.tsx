@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Cluster, ListRow, RowGroup, StatusChip } from '@/components/core';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useQueue } from '@/hooks/useQueue';
-import { claimKeyOf, claimKind } from '@/lib/papers/queueKinds';
+import { claimKeyOf, claimKind } from '@/lib/paperwork/queueKinds';
 import type { QueueEntry } from '@/lib/queue/types';
 
 /** Takes one entry for each record that waits on this phone. */

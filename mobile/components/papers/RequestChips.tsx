@@ -1,8 +1,8 @@
-import type { PaperRequest } from '@crew-travel/contract/papers';
+import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/useNow';
-import { localToday, STANDINGS } from '@/lib/papers/words';
+import { localToday, STANDINGS } from '@/lib/paperwork/words';
 import { dateText } from '@/lib/time/formats';
 
 export function RequestChips({ request: { state, dueDate } }: { request: PaperRequest }): ReactElement {

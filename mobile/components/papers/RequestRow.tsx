@@ -1,7 +1,7 @@
-import type { PaperRequest } from '@crew-travel/contract/papers';
+import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, ListRow } from '@/components/core';
-import { PAPER_TYPES } from '@/lib/papers/words';
+import { PAPER_TYPES } from '@/lib/paperwork/words';
 import { RequestChips } from './RequestChips';
 
 interface Props {

@@ -1,20 +1,20 @@
-import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@crew-travel/contract/accounts';
+import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@crew-travel/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { PasswordField } from '@/components/auth/PasswordField';
-import { FormSheet } from '@/components/forms/FormSheet';
+import { FormDrawer } from '@/components/forms/FormDrawer';
 import { usePasswordChange } from '@/hooks/api/useAccountWrites';
-import { useSheetForm } from '@/hooks/useSheetForm';
+import { useDrawerForm } from '@/hooks/useDrawerForm';
 import { showToast } from '@/lib/feedback/toast';
 
 export function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
   const changePassword = usePasswordChange();
-  const form = useSheetForm({ currentPassword: '', password: '' });
+  const form = useDrawerForm({ currentPassword: '', password: '' });
   const submit = () =>
     form.submit(passwordChangeSchema, form.values, (change) =>
       changePassword(change).then(() => showToast('Password changed')),
     );
   return (
-    <FormSheet
+    <FormDrawer
       small
       title="Change password"
       form={form}
@@ -29,6 +29,6 @@ export function PasswordForm({ onClose }: { onClose: () => void }): ReactElement
         hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other devices are signed out.`}
         {...form.text('password')}
       />
-    </FormSheet>
+    </FormDrawer>
   );
 }

@@ -1,5 +1,5 @@
-import { dateAt, toInstant } from '@crew-travel/contract/time';
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import { dateAt, toInstant } from '@crew-travel/contract/time/time';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
 import { NextUpCard } from '@/components/itinerary/NextUpCard';

@@ -1,4 +1,4 @@
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

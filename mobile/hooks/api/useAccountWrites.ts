@@ -1,4 +1,4 @@
-import type { PasswordChange } from '@crew-travel/contract/accounts';
+import type { PasswordChange } from '@crew-travel/contract/people/accounts';
 import { settingsPaths } from '@/lib/api/paths/papers';
 import { useOnlineWrite } from './useOnlineWrite';
 

@@ -1,4 +1,4 @@
-import type { Airport } from '@crew-travel/contract/weekends';
+import type { Airport } from '@crew-travel/contract/plan/weekends';
 import { boardPaths } from '@/lib/api/paths/board';
 import { useOfficeRead } from './useOfficeRead';
 

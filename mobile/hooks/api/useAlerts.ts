@@ -1,4 +1,8 @@
-import type { CalendarLink, CalendarState, PushSettings } from '@crew-travel/contract/alerts';
+import type {
+  CalendarLink,
+  CalendarState,
+  PushSettings,
+} from '@crew-travel/contract/notifications/subscriptions';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { alertPaths } from '@/lib/api/paths/alerts';
 import { scopedKey } from '@/lib/query/keys';

@@ -1,6 +1,6 @@
-import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat';
-import type { Plan } from '@crew-travel/contract/plan';
-import type { OfficePlan } from '@crew-travel/contract/planChanges';
+import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { boardPaths } from '@/lib/api/paths/board';
 import { chatPaths } from '@/lib/api/paths/chat';

@@ -1,8 +1,8 @@
-import type { Expense, ExpenseFields } from '@crew-travel/contract/expenses';
+import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
 import type { UploadFile } from '@/lib/api/multipart';
 import { expensePaths } from '@/lib/api/paths/papers';
-import { changeClaim, claimLines, type ClaimLine } from '@/lib/papers/claimLines';
-import { claimKind } from '@/lib/papers/queueKinds';
+import { changeClaim, claimLines, type ClaimLine } from '@/lib/paperwork/claimLines';
+import { claimKind } from '@/lib/paperwork/queueKinds';
 import { runtime } from '@/lib/runtime';
 import { useQueue } from '../useQueue';
 import { useScope } from '../useScope';

@@ -1,5 +1,5 @@
-import type { NewDocument, TravelDocument } from '@crew-travel/contract/documents';
-import type { Upload } from '@crew-travel/contract/uploads';
+import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import type { Upload } from '@crew-travel/contract/common/uploads';
 import type { UploadFile } from '@/lib/api/multipart';
 import { documentPaths, UPLOADS_PATH } from '@/lib/api/paths/papers';
 import { postEach } from '@/lib/office/postEach';

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@crew-travel/contract/documents';
+import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { useQuery } from '@tanstack/react-query';
 import { documentPaths } from '@/lib/api/paths/papers';
 import { saveFiles } from '@/lib/files/savedFiles';

@@ -1,5 +1,5 @@
-import type { Conflict, HistoryEntry } from '@crew-travel/contract/planChanges';
-import { applyOperations } from '@crew-travel/contract/planOperations';
+import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { boardPaths } from '@/lib/api/paths/board';
 import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';

@@ -1,4 +1,4 @@
-import type { LinkHolder, LinkKind, SignedIn } from '@crew-travel/contract/accounts';
+import type { LinkHolder, LinkKind, SignedIn } from '@crew-travel/contract/people/accounts';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { accountPaths } from '@/lib/api/paths/account';
 import { serverOrigin } from '@/lib/api/serverAddress';

@@ -1,5 +1,5 @@
-import type { Person } from '@crew-travel/contract/people';
-import type { OfficePlan } from '@crew-travel/contract/planChanges';
+import type { Person } from '@crew-travel/contract/people/people';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import { useMemo, useSyncExternalStore } from 'react';
 import { boardPaths } from '@/lib/api/paths/board';
 import { chooseDrafting, draftingChosen } from '@/lib/office/draftMode';

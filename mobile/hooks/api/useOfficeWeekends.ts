@@ -1,5 +1,5 @@
-import type { OutsideServices } from '@crew-travel/contract/people';
-import type { ListedWeekend, NewWeekend, Weekend, WeekendCopy } from '@crew-travel/contract/weekends';
+import type { OutsideServices } from '@crew-travel/contract/people/people';
+import type { ListedWeekend, NewWeekend, Weekend, WeekendCopy } from '@crew-travel/contract/plan/weekends';
 import { boardPaths } from '@/lib/api/paths/board';
 import { teamPaths } from '@/lib/api/paths/team';
 import { sendOnce } from '@/lib/office/planWrites';

@@ -1,8 +1,8 @@
-import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/papers';
+import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { UploadFile } from '@/lib/api/multipart';
 import { paperPaths } from '@/lib/api/paths/papers';
-import { outstandingOf } from '@/lib/papers/outstanding';
-import { paperKind } from '@/lib/papers/queueKinds';
+import { outstandingOf } from '@/lib/paperwork/outstanding';
+import { paperKind } from '@/lib/paperwork/queueKinds';
 import type { QueueEntry } from '@/store/slices/queueSlice';
 import { useQueue } from '../useQueue';
 import { unsentFile } from './useFile';

@@ -1,4 +1,5 @@
-import type { HistoryEntry, OfficePlan } from '@crew-travel/contract/planChanges';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { boardPaths } from '@/lib/api/paths/board';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';

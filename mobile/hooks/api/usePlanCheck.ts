@@ -1,4 +1,4 @@
-import type { ListedFinding } from '@crew-travel/contract/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { teamPaths } from '@/lib/api/paths/team';
 import { useOfficeAction } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';

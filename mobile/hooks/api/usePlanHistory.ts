@@ -1,4 +1,4 @@
-import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/planChanges';
+import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { boardPaths } from '@/lib/api/paths/board';
 import { useOfficeRead } from './useOfficeRead';
 import type { Read } from './useRead';

@@ -1,4 +1,4 @@
-import type { PlanHolder } from '@crew-travel/contract/readiness';
+import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
 import { teamPaths } from '@/lib/api/paths/team';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';

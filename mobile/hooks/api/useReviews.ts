@@ -1,6 +1,11 @@
-import type { ExpenseStatus } from '@crew-travel/contract/expenseRules';
-import type { Expense, ExpenseReview } from '@crew-travel/contract/expenses';
-import type { NewPaperRequest, Paper, PaperRequest, PaperReview } from '@crew-travel/contract/papers';
+import type { ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
+import type { Expense, ExpenseReview } from '@crew-travel/contract/paperwork/expenses';
+import type {
+  NewPaperRequest,
+  Paper,
+  PaperRequest,
+  PaperReview,
+} from '@crew-travel/contract/paperwork/papers';
 import { expensePaths, paperPaths } from '@/lib/api/paths/papers';
 import { postEach } from '@/lib/office/postEach';
 import { useOfficeAction } from './useOfficeAction';

@@ -1,4 +1,4 @@
-import type { KnownHotel, Pairing, SharingEdit, SharingMarks } from '@crew-travel/contract/sharing';
+import type { KnownHotel, Pairing, SharingEdit, SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import { roomPaths } from '@/lib/api/paths/rooms';
 import { useOfficeAction } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';

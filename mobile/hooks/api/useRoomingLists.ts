@@ -1,4 +1,4 @@
-import type { RoomingList } from '@crew-travel/contract/sheets';
+import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import { sheetPaths } from '@/lib/api/paths/sheets';
 import { useOfficeAction, type Outcome } from './useOfficeAction';
 import { useOfficeRead } from './useOfficeRead';

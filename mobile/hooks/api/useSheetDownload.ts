@@ -1,8 +1,8 @@
-import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/sheetLimits';
+import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
 import type { Params } from '@/lib/api/client';
 import { teamPaths } from '@/lib/api/paths/team';
 import { runtime } from '@/lib/runtime';
-import { saveFile } from '@/lib/sheets/saveFile';
+import { saveFile } from '@/lib/imports/saveFile';
 import { useOfficeAction } from './useOfficeAction';
 
 export interface SheetRequest {

@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportKind, ImportPreview } from '@crew-travel/contract/sheets';
+import type { ImportChoices, ImportKind, ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { ApiError, errorWords } from '@/lib/api/errors';

@@ -1,5 +1,5 @@
-import type { PendingDeletion } from '@crew-travel/contract/deletion';
-import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contract/people';
+import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
+import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contract/people/people';
 import { useRef, useState } from 'react';
 import type { ApiClient } from '@/lib/api/client';
 import { isOffline } from '@/lib/api/errors';

@@ -1,4 +1,4 @@
-import type { Person } from '@crew-travel/contract/people';
+import type { Person } from '@crew-travel/contract/people/people';
 import { useMemo } from 'react';
 import { namesOf, type NameOf } from '@/lib/office/officeView';
 import { usePeople } from './useTeam';

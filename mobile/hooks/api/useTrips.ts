@@ -1,4 +1,4 @@
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { tripPaths } from '@/lib/api/paths/trips';
 import type { Held } from '@/lib/query/reads';

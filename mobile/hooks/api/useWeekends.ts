@@ -1,4 +1,4 @@
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useMemo } from 'react';
 import { tripPaths } from '@/lib/api/paths/trips';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';

@@ -1,4 +1,4 @@
-import type { PlanItem } from '@crew-travel/contract/plan';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { NO_FILTER } from '@/lib/board/boardRows';
 import { useHotkeys } from '../useHotkeys';
 import type { BoardActions, BoardState } from './useBoardState';

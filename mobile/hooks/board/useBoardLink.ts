@@ -1,4 +1,4 @@
-import type { PlanItem } from '@crew-travel/contract/plan';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/lib/feedback/toast';

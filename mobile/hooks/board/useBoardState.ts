@@ -1,4 +1,4 @@
-import type { ItemFields, PlanItem } from '@crew-travel/contract/plan';
+import type { ItemFields, PlanItem } from '@crew-travel/contract/plan/plan';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { NO_FILTER, type BoardFilter } from '@/lib/board/boardRows';
@@ -6,7 +6,7 @@ import { formOf, type EditorSubject } from '@/lib/board/itemForm';
 
 export type BoardView = 'days' | 'people';
 
-/** The sheet that is open over the board. */
+/** The drawer that is open over the board. */
 export type BoardPanel =
   | ({ kind: 'editor' } & EditorSubject)
   | { kind: 'addPeople' | 'removePeople' | 'move' | 'repeat'; items: PlanItem[] }

@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { PlanItem } from '@crew-travel/contract/plan';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { deleting, itemsInWords } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
@@ -10,7 +10,7 @@ import { usePlanWriter } from '../api/usePlanWriter';
 import type { BoardActions } from './useBoardState';
 
 export interface BulkEdits {
-  /** Saves an edit, then closes the open sheet and ends the selection. */
+  /** Saves an edit, then closes the open drawer and ends the selection. */
   apply: (makeEdit: () => PlanEdit) => Promise<void>;
   remove: (items: PlanItem[]) => Promise<void>;
   busy: boolean;

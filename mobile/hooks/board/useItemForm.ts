@@ -1,5 +1,5 @@
-import type { ItemFields } from '@crew-travel/contract/plan';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import type { ItemFields } from '@crew-travel/contract/plan/plan';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { readItemForm, type FormContext, type FormErrors, type ItemForm } from '@/lib/board/itemForm';
 import { useAirports } from '../api/useAirports';

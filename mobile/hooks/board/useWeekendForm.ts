@@ -1,5 +1,5 @@
-import type { Plan } from '@crew-travel/contract/plan';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useState } from 'react';
 import {
   readWeekendForm,

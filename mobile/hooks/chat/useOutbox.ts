@@ -1,4 +1,4 @@
-import type { Message } from '@crew-travel/contract/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import { gotItKind, messageKind, type Outgoing } from '@/lib/chat/queueKinds';
 import { showToast } from '@/lib/feedback/toast';
 import { entriesOf } from '@/lib/queue/entriesOf';

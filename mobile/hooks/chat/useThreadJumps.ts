@@ -1,4 +1,4 @@
-import { MAX_PAGE } from '@crew-travel/contract/chatRules';
+import { MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
 import { useEffect, useState } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { firstSeq } from '@/lib/chat/thread';

@@ -1,4 +1,4 @@
-import type { Quote } from '@crew-travel/contract/chat';
+import type { Quote } from '@crew-travel/contract/chat/chat';
 import { useEffect, useState } from 'react';
 import { STORED_DRAFT } from '@/lib/chat/createThreads';
 import { runtime } from '@/lib/runtime';

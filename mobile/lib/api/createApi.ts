@@ -1,4 +1,4 @@
-import { ACTING_AS_HEADER } from '@crew-travel/contract/protocol';
+import { ACTING_AS_HEADER } from '@crew-travel/contract/common/protocol';
 import type { AppStore } from '@/store';
 import type { Scope } from '@/store/scope';
 import { isScopeOpen } from '@/store/selectors';

@@ -1,4 +1,4 @@
-import { SESSION_EXPIRED } from '@crew-travel/contract/protocol';
+import { SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 
 const OFFLINE_WORDS = 'This needs a connection. Check yours and try again.';
 

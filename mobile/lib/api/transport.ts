@@ -1,4 +1,4 @@
-import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { errorFromAnswer, offlineError } from './errors';
 

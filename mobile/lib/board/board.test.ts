@@ -1,8 +1,8 @@
-import { readMoment } from '@crew-travel/contract/moments';
-import type { Person } from '@crew-travel/contract/people';
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import { applyOperations, operationsFor } from '@crew-travel/contract/planOperations';
-import { ITEM_DEFAULTS } from '@crew-travel/contract/planRecords';
+import { readMoment } from '@crew-travel/contract/plan/moments';
+import type { Person } from '@crew-travel/contract/people/people';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { applyOperations, operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { ITEM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { conflictInWords } from '../office/operationWords';
 import { peopleDescriber } from '../office/peopleWords';
 import { planAfterEdit } from '../office/planWrites';

@@ -1,5 +1,5 @@
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import { addDays, nightsBetween } from '@crew-travel/contract/time';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { addDays, nightsBetween } from '@crew-travel/contract/time/time';
 
 /** An item belongs to the day that it is where it starts. */
 export function dayOf(item: PlanItem): string {

@@ -1,10 +1,10 @@
-import { momentDaysLater, momentMinutesLater } from '@crew-travel/contract/moments';
-import type { PlanItem } from '@crew-travel/contract/plan';
-import type { ChangeSet, Operation } from '@crew-travel/contract/planChanges';
-import { withMomentsMoved } from '@crew-travel/contract/planEdits';
-import { operationsFor } from '@crew-travel/contract/planOperations';
-import { sameValue } from '@crew-travel/contract/sameValue';
-import { daysBetween } from '@crew-travel/contract/time';
+import { momentDaysLater, momentMinutesLater } from '@crew-travel/contract/plan/moments';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import type { ChangeSet, Operation } from '@crew-travel/contract/plan/planChanges';
+import { withMomentsMoved } from '@crew-travel/contract/plan/planEdits';
+import { operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { daysBetween } from '@crew-travel/contract/time/time';
 import { counted, countedPeople } from '../office/counted';
 import type { PlanEdit } from '../office/planWrites';
 import { dayOf } from './boardDays';

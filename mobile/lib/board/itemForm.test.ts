@@ -1,6 +1,6 @@
-import { momentAt } from '@crew-travel/contract/moments';
-import type { ItemFields } from '@crew-travel/contract/plan';
-import { ITEM_DEFAULTS } from '@crew-travel/contract/planRecords';
+import { momentAt } from '@crew-travel/contract/plan/moments';
+import type { ItemFields } from '@crew-travel/contract/plan/plan';
+import { ITEM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import {
   formOf,
   readEdge,

@@ -1,5 +1,5 @@
-import { FieldError, messagesByField } from '@crew-travel/contract/fieldError';
-import { momentAt, readMoment, type MomentZone } from '@crew-travel/contract/moments';
+import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
+import { momentAt, readMoment, type MomentZone } from '@crew-travel/contract/plan/moments';
 import {
   itemFieldsSchema,
   type ItemFields,
@@ -7,10 +7,16 @@ import {
   type Moment,
   type PlanItem,
   type Ticket,
-} from '@crew-travel/contract/plan';
-import { ITEM_DEFAULTS, withPeopleInOrder } from '@crew-travel/contract/planRecords';
-import { checkItem } from '@crew-travel/contract/planRules';
-import { addDays, daysBetween, instantsShowing, isRealDate, wallTimeAt } from '@crew-travel/contract/time';
+} from '@crew-travel/contract/plan/plan';
+import { ITEM_DEFAULTS, withPeopleInOrder } from '@crew-travel/contract/plan/planRecords';
+import { checkItem } from '@crew-travel/contract/plan/planRules';
+import {
+  addDays,
+  daysBetween,
+  instantsShowing,
+  isRealDate,
+  wallTimeAt,
+} from '@crew-travel/contract/time/time';
 
 export type Edge = 'start' | 'end';
 

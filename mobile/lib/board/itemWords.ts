@@ -1,5 +1,11 @@
-import type { Moment, PlanItem } from '@crew-travel/contract/plan';
-import { dateInWords, daysBetween, MINUTE_MS, offsetLabel, wallTimeAt } from '@crew-travel/contract/time';
+import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
+import {
+  dateInWords,
+  daysBetween,
+  MINUTE_MS,
+  offsetLabel,
+  wallTimeAt,
+} from '@crew-travel/contract/time/time';
 
 export const clockOf = ({ wall }: Moment): string => wall.slice(11);
 

@@ -1,7 +1,7 @@
-import type { Arrival, ReadElsewhere, UnreadCount } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS } from '@crew-travel/contract/chatRules';
-import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import type { Arrival, ReadElsewhere, UnreadCount } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { watch } from '@/store';
 import { scopeId, type Scope } from '@/store/scope';
 import { isScopeOpen, selectScope } from '@/store/selectors';

@@ -1,5 +1,5 @@
-import type { Roster } from '@crew-travel/contract/chat';
-import { foldText } from '@crew-travel/contract/names';
+import type { Roster } from '@crew-travel/contract/chat/chat';
+import { foldText } from '@crew-travel/contract/people/names';
 
 const MOST_SUGGESTED = 8;
 const BEING_TYPED = /(?:^|[\s(])@([^\s@][^\n@]{0,40})?$/;

@@ -1,6 +1,6 @@
-import type { Message, Quote } from '@crew-travel/contract/chat';
-import { excerptOf } from '@crew-travel/contract/chatRules';
-import { dateAt, offsetLabel } from '@crew-travel/contract/time';
+import type { Message, Quote } from '@crew-travel/contract/chat/chat';
+import { excerptOf } from '@crew-travel/contract/chat/chatRules';
+import { dateAt, offsetLabel } from '@crew-travel/contract/time/time';
 import { clockText, dateText } from '../time/formats';
 
 export const DELETED_WORDS = 'Message deleted';

@@ -1,5 +1,5 @@
-import type { Acknowledgement, Announcement, Message, Quote } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS } from '@crew-travel/contract/chatRules';
+import type { Acknowledgement, Announcement, Message, Quote } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import type { Scope } from '@/store/scope';
 import { errorFromAnswer, isRefusal } from '../api/errors';
 import { chatPaths } from '../api/paths/chat';

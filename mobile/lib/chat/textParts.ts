@@ -1,4 +1,4 @@
-import type { Mention } from '@crew-travel/contract/chat';
+import type { Mention } from '@crew-travel/contract/chat/chat';
 import { find as findLinks } from 'linkifyjs';
 import { dialLink } from '../itinerary/reachOut';
 

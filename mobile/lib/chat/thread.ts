@@ -1,5 +1,5 @@
-import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat';
-import { countsAsUnread, isShown, RECENT_HISTORY } from '@crew-travel/contract/chatRules';
+import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import { countsAsUnread, isShown, RECENT_HISTORY } from '@crew-travel/contract/chat/chatRules';
 
 /** What a phone holds of a thread: an unbroken run of numbers up to `cursor`, and any that came early. */
 export interface Thread {

@@ -1,5 +1,5 @@
-import type { Acknowledgement, CatchUp, ThreadEntry } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS, MAX_PAGE } from '@crew-travel/contract/chatRules';
+import type { Acknowledgement, CatchUp, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS, MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
 import type { Scope } from '@/store/scope';
 import { isRefusal } from '../api/errors';
 import { chatPaths } from '../api/paths/chat';

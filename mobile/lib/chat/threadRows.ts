@@ -1,6 +1,6 @@
-import type { Message } from '@crew-travel/contract/chat';
-import { isShown } from '@crew-travel/contract/chatRules';
-import { dateAt, MINUTE_MS } from '@crew-travel/contract/time';
+import type { Message } from '@crew-travel/contract/chat/chat';
+import { isShown } from '@crew-travel/contract/chat/chatRules';
+import { dateAt, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { QueueEntry } from '../queue/types';
 import type { Outgoing } from './queueKinds';
 import { firstSeq, type Thread } from './thread';

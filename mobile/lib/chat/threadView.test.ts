@@ -1,4 +1,4 @@
-import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat';
+import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { suggestMentions } from './mentionTyping';
 import { messageTimeText } from './messageWords';
 import { textParts } from './textParts';

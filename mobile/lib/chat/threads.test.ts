@@ -1,6 +1,6 @@
-import type { SignedIn } from '@crew-travel/contract/accounts';
-import type { Message, UnreadCount } from '@crew-travel/contract/chat';
-import { isShown } from '@crew-travel/contract/chatRules';
+import type { SignedIn } from '@crew-travel/contract/people/accounts';
+import type { Message, UnreadCount } from '@crew-travel/contract/chat/chat';
+import { isShown } from '@crew-travel/contract/chat/chatRules';
 import axios from 'axios';
 import { CrowdServer } from '@/testing/crowdServer';
 import { TestPhone, type Signal } from '@/testing/testPhone';

@@ -1,5 +1,5 @@
-import { MAX_SHEET_BYTES } from '@crew-travel/contract/sheetLimits';
-import { MAX_PDF_BYTES } from '@crew-travel/contract/uploadLimits';
+import { MAX_SHEET_BYTES } from '@crew-travel/contract/imports/sheetLimits';
+import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -7,8 +7,8 @@ import { shareAsync } from 'expo-sharing';
 import Pdf from 'react-native-pdf';
 import PdfView from '@/components/files/PdfView';
 import { runtime } from '../runtime';
-import { pickSheet } from '../sheets/pickSheet';
-import { saveFile } from '../sheets/saveFile';
+import { pickSheet } from '@/lib/imports/pickSheet';
+import { saveFile } from '@/lib/imports/saveFile';
 import { pdfFromFiles } from './pickFile';
 
 // The file system is Expo's own in-memory one.

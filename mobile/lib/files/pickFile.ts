@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { MAX_PDF_BYTES, PDF_MIME, TOO_LARGE_HINT } from '@crew-travel/contract/uploadLimits';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { MAX_PDF_BYTES, PDF_MIME, TOO_LARGE_HINT } from '@crew-travel/contract/common/uploadLimits';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import type { UploadFile } from '../api/multipart';

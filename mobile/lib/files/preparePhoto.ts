@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE, TOO_LARGE_HINT } from '@crew-travel/contract/uploadLimits';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE, TOO_LARGE_HINT } from '@crew-travel/contract/common/uploadLimits';
 import type { UploadFile } from '../api/multipart';
 import { frameInPixels, scaledToFit, type CropFrame } from './cropFrame';
 import { forgetLocalFile, readLocalFile } from './localFile';

@@ -1,5 +1,5 @@
-import { dateAt, daysBetween, offsetLabel } from '@crew-travel/contract/time';
-import type { Entry } from '@crew-travel/contract/trip';
+import { dateAt, daysBetween, offsetLabel } from '@crew-travel/contract/time/time';
+import type { Entry } from '@crew-travel/contract/trip/trip';
 
 /** One way to read an instant: on the clock of the place, or on the weekend's. */
 export interface Clock {

@@ -1,6 +1,6 @@
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
-import { dateAt, offsetLabel } from '@crew-travel/contract/time';
-import type { Entry, EntryChange, Trip } from '@crew-travel/contract/trip';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import { dateAt, offsetLabel } from '@crew-travel/contract/time/time';
+import type { Entry, EntryChange, Trip } from '@crew-travel/contract/trip/trip';
 import { clockText, dateText, hourText, instantText } from '../time/formats';
 import { EDGE_NAMES, PLACE_NAMES, routeText, TYPE_NAMES } from './itemWords';
 

@@ -1,6 +1,6 @@
-import type { FlightState } from '@crew-travel/contract/flightStatus';
-import { dateAt, offsetLabel } from '@crew-travel/contract/time';
-import type { ItineraryItem } from '@crew-travel/contract/trip';
+import type { FlightState } from '@crew-travel/contract/flights/flightStatus';
+import { dateAt, offsetLabel } from '@crew-travel/contract/time/time';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { clockText, dayClockText, recentText } from '../time/formats';
 
 const LOOKS = {

@@ -1,6 +1,6 @@
-import type { ItemType } from '@crew-travel/contract/plan';
-import { clockAt } from '@crew-travel/contract/time';
-import type { Entry } from '@crew-travel/contract/trip';
+import type { ItemType } from '@crew-travel/contract/plan/plan';
+import { clockAt } from '@crew-travel/contract/time/time';
+import type { Entry } from '@crew-travel/contract/trip/trip';
 import { clockText, hourText } from '../time/formats';
 
 export const TYPE_NAMES: Record<ItemType, string> = {

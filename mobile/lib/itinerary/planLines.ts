@@ -1,5 +1,5 @@
-import { inItineraryOrder } from '@crew-travel/contract/personalPlan';
-import type { EntryChange, ItineraryItem, Trip } from '@crew-travel/contract/trip';
+import { inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
+import type { EntryChange, ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { differences, type Difference } from './differences';
 import { unseenChanges } from './unseenChanges';
 

@@ -1,4 +1,4 @@
-import type { ItineraryItem } from '@crew-travel/contract/trip';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { instantOf, sampleItem, sampleTrip } from '@/testing/sampleTrip';
 import { dayClockText } from '../time/formats';
 import { clocksOf } from './clocks';

@@ -1,5 +1,5 @@
-import { overAt } from '@crew-travel/contract/nextUp';
-import { dateAt, daysBetween, MINUTE_MS, toInstant } from '@crew-travel/contract/time';
+import { overAt } from '@crew-travel/contract/journey/nextUp';
+import { dateAt, daysBetween, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { durationText } from '../time/formats';
 import type { PlanLine } from './planLines';
 

@@ -1,5 +1,5 @@
-import { changesBetweenEntries, netChanges } from '@crew-travel/contract/entryChanges';
-import type { EntryChange, Revision } from '@crew-travel/contract/trip';
+import { changesBetweenEntries, netChanges } from '@crew-travel/contract/trip/entryChanges';
+import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 
 /**
  * What has changed since a person last tapped "Got it". They may well have read an item without ever

@@ -1,5 +1,5 @@
-import type { Conflict, ConflictRefusal } from '@crew-travel/contract/planChanges';
-import { PLAN_CONFLICT } from '@crew-travel/contract/protocol';
+import type { Conflict, ConflictRefusal } from '@crew-travel/contract/plan/planChanges';
+import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { ApiError } from '../api/errors';
 import type { ConfirmQuestion } from '../feedback/question';
 import type { NameOf } from './officeView';

@@ -1,10 +1,11 @@
-import { byDisplayName } from '@crew-travel/contract/names';
-import type { Person } from '@crew-travel/contract/people';
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import type { ChangeSet, Conflict, OfficePlan } from '@crew-travel/contract/planChanges';
-import { applyOperations } from '@crew-travel/contract/planOperations';
-import { partyOf } from '@crew-travel/contract/planRecords';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+import { byDisplayName } from '@crew-travel/contract/people/names';
+import type { Person } from '@crew-travel/contract/people/people';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { ChangeSet, Conflict } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { partyOf } from '@crew-travel/contract/plan/planRecords';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 
 export type NameOf = (userId: string) => string;
 

@@ -1,8 +1,8 @@
-import type { ItemType, Moment, Occupancy, Plan, Ticket } from '@crew-travel/contract/plan';
-import type { Conflict, Operation } from '@crew-travel/contract/planChanges';
-import { recordsByKind } from '@crew-travel/contract/planOperations';
-import { sameValue } from '@crew-travel/contract/sameValue';
-import { dateInWords, instantInWords, isRealDate } from '@crew-travel/contract/time';
+import type { ItemType, Moment, Occupancy, Plan, Ticket } from '@crew-travel/contract/plan/plan';
+import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
+import { recordsByKind } from '@crew-travel/contract/plan/planOperations';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { dateInWords, instantInWords, isRealDate } from '@crew-travel/contract/time/time';
 import { TYPE_NAMES } from '../itinerary/itemWords';
 import type { NameOf } from './officeView';
 

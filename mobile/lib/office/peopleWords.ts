@@ -1,6 +1,6 @@
-import type { Person } from '@crew-travel/contract/people';
-import { appendTo } from '@crew-travel/contract/personalPlan';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+import type { Person } from '@crew-travel/contract/people/people';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 
 const MOST_EXCEPTIONS = 2;
 const MOST_NAMES = 3;

@@ -1,6 +1,7 @@
-import type { ChangeSet, HistoryEntry, OfficePlan, Operation } from '@crew-travel/contract/planChanges';
-import { applyOperations, operationsBetween } from '@crew-travel/contract/planOperations';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { ChangeSet, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';

@@ -1,4 +1,4 @@
-import type { ChangeSet, Conflict, Operation } from '@crew-travel/contract/planChanges';
+import type { ChangeSet, Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
 
 /** An edit holds only the fields that it changes, so it cannot bring back a removed record. */
 export function canKeepMine({ reason }: Conflict): boolean {

@@ -1,9 +1,9 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { readMoment } from '@crew-travel/contract/moments';
-import type { Plan } from '@crew-travel/contract/plan';
-import type { Operation } from '@crew-travel/contract/planChanges';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
-import { planAfterSwap, ticketsToReissue, type TicketToReissue } from '@crew-travel/contract/planSwap';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { readMoment } from '@crew-travel/contract/plan/moments';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { planAfterSwap, ticketsToReissue, type TicketToReissue } from '@crew-travel/contract/plan/planSwap';
 
 export interface SwapChoices {
   leaverId: string | undefined;

@@ -1,16 +1,16 @@
-import { FieldError, messagesByField } from '@crew-travel/contract/fieldError';
-import type { Plan } from '@crew-travel/contract/plan';
-import type { Operation } from '@crew-travel/contract/planChanges';
-import { planAfterWeekendEdit } from '@crew-travel/contract/planEdits';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
-import { checkItem, checkWeekendDates } from '@crew-travel/contract/planRules';
+import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
+import { planAfterWeekendEdit } from '@crew-travel/contract/plan/planEdits';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { checkItem, checkWeekendDates } from '@crew-travel/contract/plan/planRules';
 import {
   WEEKEND_DEFAULTS,
   weekendFieldsSchema,
   type Weekend,
   type WeekendEdit,
   type WeekendFields,
-} from '@crew-travel/contract/weekends';
+} from '@crew-travel/contract/plan/weekends';
 
 export type WeekendForm = Record<keyof WeekendFields, string> & { keep?: WeekendEdit['keep'] };
 

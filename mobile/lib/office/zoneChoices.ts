@@ -1,6 +1,6 @@
-import { matchesSearch } from '@crew-travel/contract/names';
-import { isKnownZone } from '@crew-travel/contract/time';
-import type { Airport } from '@crew-travel/contract/weekends';
+import { matchesSearch } from '@crew-travel/contract/people/names';
+import { isKnownZone } from '@crew-travel/contract/time/time';
+import type { Airport } from '@crew-travel/contract/plan/weekends';
 
 export interface ZoneChoice {
   zone: string;

@@ -1,4 +1,4 @@
-import type { Hint } from '@crew-travel/contract/hints';
+import type { Hint } from '@crew-travel/contract/common/hints';
 import { weekendIdIn } from '../api/paths/trips';
 
 const PATHS_BY_TOPIC: Record<Hint['topic'], RegExp> = {

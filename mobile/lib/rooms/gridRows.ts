@@ -1,6 +1,6 @@
-import { matchesSearch } from '@crew-travel/contract/names';
-import type { PlanRoom } from '@crew-travel/contract/plan';
-import type { HotelBlock, RoomingBoard, Waiting } from '@crew-travel/contract/roomingBoard';
+import { matchesSearch } from '@crew-travel/contract/people/names';
+import type { PlanRoom } from '@crew-travel/contract/plan/plan';
+import type { HotelBlock, RoomingBoard, Waiting } from '@crew-travel/contract/rooms/roomingBoard';
 import {
   commonNights,
   hasBedFor,
@@ -9,7 +9,7 @@ import {
   overlaps,
   roomName,
   type Nights,
-} from '@crew-travel/contract/roomNights';
+} from '@crew-travel/contract/plan/roomNights';
 import type { OfficeView } from '../office/officeView';
 
 export type GridRow =

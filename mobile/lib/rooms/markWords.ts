@@ -1,4 +1,4 @@
-import type { SharingMarks } from '@crew-travel/contract/sharing';
+import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import type { NameOf } from '../office/officeView';
 
 /** "Garage · usually with Imre Varga", or '' for someone with no marks. */

@@ -1,4 +1,4 @@
-import { nightCount, type Nights } from '@crew-travel/contract/roomNights';
+import { nightCount, type Nights } from '@crew-travel/contract/plan/roomNights';
 import { counted } from '../office/counted';
 import { dateText, monthText } from '../time/formats';
 

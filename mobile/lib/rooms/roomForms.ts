@@ -1,11 +1,11 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { hotelFieldsSchema, roomFieldsSchema } from '@crew-travel/contract/plan';
-import type { HotelFields, Plan, PlanRoom, RoomFields } from '@crew-travel/contract/plan';
-import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/planRecords';
-import { checkNights } from '@crew-travel/contract/planRules';
-import type { Waiting } from '@crew-travel/contract/roomingBoard';
-import { nextPosition, withOccupants, type Nights } from '@crew-travel/contract/roomNights';
-import { addDays } from '@crew-travel/contract/time';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { hotelFieldsSchema, roomFieldsSchema } from '@crew-travel/contract/plan/plan';
+import type { HotelFields, Plan, PlanRoom, RoomFields } from '@crew-travel/contract/plan/plan';
+import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
+import { checkNights } from '@crew-travel/contract/plan/planRules';
+import type { Waiting } from '@crew-travel/contract/rooms/roomingBoard';
+import { nextPosition, withOccupants, type Nights } from '@crew-travel/contract/plan/roomNights';
+import { addDays } from '@crew-travel/contract/time/time';
 
 const MAX_ROOMS_IN_BLOCK = 1000;
 

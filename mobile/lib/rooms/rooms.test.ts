@@ -1,5 +1,5 @@
-import { guest, INN, july, room, weekendOf } from '@crew-travel/contract/rooming.fixtures';
-import { stayOf } from '@crew-travel/contract/stayEntries';
+import { guest, INN, july, room, weekendOf } from '@crew-travel/contract/rooms/rooming.fixtures';
+import { stayOf } from '@crew-travel/contract/trip/stayEntries';
 import { readBlock, readRoom, roomValues, type RoomValues } from './roomForms';
 import { staysFromTonight } from './stayOrder';
 

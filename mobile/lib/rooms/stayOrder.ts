@@ -1,5 +1,5 @@
-import { addDays, clockAt, dateAt, toInstant } from '@crew-travel/contract/time';
-import type { Stay } from '@crew-travel/contract/trip';
+import { addDays, clockAt, dateAt, toInstant } from '@crew-travel/contract/time/time';
+import type { Stay } from '@crew-travel/contract/trip/trip';
 
 /** Until this hour, "tonight" is still the night that began yesterday. */
 const NIGHT_ENDS = '06:00';

@@ -1,4 +1,4 @@
-import type { LinkKind } from '@crew-travel/contract/accounts';
+import type { LinkKind } from '@crew-travel/contract/people/accounts';
 
 export interface AccountLink {
   kind: LinkKind;

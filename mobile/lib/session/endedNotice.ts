@@ -1,4 +1,4 @@
-import type { Identity } from '@crew-travel/contract/accounts';
+import type { Identity } from '@crew-travel/contract/people/accounts';
 import type { Scope } from '@/store/scope';
 import { isOwnWork } from '../queue/ownWork';
 import type { QueueEntry } from '../queue/types';

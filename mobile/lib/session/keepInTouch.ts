@@ -1,4 +1,4 @@
-import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import { watch, type AppStore } from '@/store';
 import type { Api } from '../api/createApi';
 import { accountPaths } from '../api/paths/account';

@@ -1,5 +1,5 @@
-import type { Identity, SignedIn } from '@crew-travel/contract/accounts';
-import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/protocol';
+import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
+import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 import { watch, type AppStore } from '@/store';
 import { scopesOf, type Scope } from '@/store/scope';
 import { selectOwnScope } from '@/store/selectors';

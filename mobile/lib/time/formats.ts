@@ -1,4 +1,4 @@
-import { dateAt, MINUTE_MS, offsetLabel, toInstant, wallTimeAt } from '@crew-travel/contract/time';
+import { dateAt, MINUTE_MS, offsetLabel, toInstant, wallTimeAt } from '@crew-travel/contract/time/time';
 import { getCalendars, getLocales } from 'expo-localization';
 
 // The device's locale decides how a time is written, and never which time it is: each wall time is worked

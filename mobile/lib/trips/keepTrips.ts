@@ -1,5 +1,5 @@
-import type { Trip } from '@crew-travel/contract/trip';
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { scopeId, type Scope } from '@/store/scope';
 import { tripPaths, weekendIdIn } from '../api/paths/trips';
 import type { Runtime } from '../createRuntime';

@@ -1,4 +1,4 @@
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import type { Scope } from '@/store/scope';
 import { tripPaths } from '../api/paths/trips';
 import type { Reads } from '../query/reads';

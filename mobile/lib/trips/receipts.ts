@@ -1,4 +1,4 @@
-import type { PlanReceipt, Trip } from '@crew-travel/contract/trip';
+import type { PlanReceipt, Trip } from '@crew-travel/contract/trip/trip';
 import { isRefusal } from '../api/errors';
 import { tripPaths } from '../api/paths/trips';
 import type { QueueEntry, QueueKind } from '../queue/types';

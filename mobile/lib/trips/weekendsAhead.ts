@@ -1,5 +1,5 @@
-import { addDays, toInstant } from '@crew-travel/contract/time';
-import type { ListedWeekend } from '@crew-travel/contract/weekends';
+import { addDays, toInstant } from '@crew-travel/contract/time/time';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 
 /** The way home lies outside a weekend's dates, so it stays at hand for a while after them. */
 const DAYS_TO_GET_HOME = 7;

@@ -1,4 +1,4 @@
-import type { Identity } from '@crew-travel/contract/accounts';
+import type { Identity } from '@crew-travel/contract/people/accounts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface HeldSession {

@@ -1,9 +1,9 @@
 // Run by `npm run keep-release`, under Jest because the app's code needs its preset.
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { tripPaths } from '@/lib/api/paths/trips';
 import { messageKind } from '@/lib/chat/queueKinds';
-import { claimKind, paperKind } from '@/lib/papers/queueKinds';
+import { claimKind, paperKind } from '@/lib/paperwork/queueKinds';
 import { queueKinds } from '@/lib/queue/kinds';
 import { receiptKind } from '@/lib/trips/receipts';
 import { startRealServer } from '../realServer';

@@ -1,4 +1,4 @@
-import type { Trip } from '@crew-travel/contract/trip';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import { tripPaths } from '@/lib/api/paths/trips';

@@ -1,4 +1,4 @@
-import type { SignedIn } from '@crew-travel/contract/accounts';
+import type { SignedIn } from '@crew-travel/contract/people/accounts';
 import type { Office, RealServer } from '../realServer';
 
 /** A phone's decrypted storage. Each byte of a value is one character, so that ids in it can be replaced. */

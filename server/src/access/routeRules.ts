@@ -1,4 +1,4 @@
-import { ACTING_AS_HEADER, EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import { ACTING_AS_HEADER, EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import type { Api } from '../platform/api';
 import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';

@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Tables } from '../platform/tables';

@@ -1,7 +1,7 @@
-import type { Role } from '@crew-travel/contract/accounts';
-import { idSchema } from '@crew-travel/contract/common';
-import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/protocol';
-import { DAY_MS } from '@crew-travel/contract/time';
+import type { Role } from '@crew-travel/contract/people/accounts';
+import { idSchema } from '@crew-travel/contract/common/schemas';
+import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { sql } from 'kysely';
 import { preparedRead, type Db } from '../platform/database';
 import { forbidden, Refusal } from '../platform/refusal';

@@ -1,5 +1,5 @@
-import { ACCOUNT_DEACTIVATED, SESSION_EXPIRED } from '@crew-travel/contract/protocol';
-import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time';
+import { ACCOUNT_DEACTIVATED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
+import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import {

@@ -1,4 +1,4 @@
-import { instantInWords } from '@crew-travel/contract/time';
+import { instantInWords } from '@crew-travel/contract/time/time';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';

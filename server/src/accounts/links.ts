@@ -1,6 +1,6 @@
-import type { LinkKind } from '@crew-travel/contract/accounts';
-import type { IssuedLink } from '@crew-travel/contract/people';
-import { DAY_MS } from '@crew-travel/contract/time';
+import type { LinkKind } from '@crew-travel/contract/people/accounts';
+import type { IssuedLink } from '@crew-travel/contract/people/people';
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { hashOfToken, mintToken } from '../access/tokens';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { NewTeam, SignedIn, TeamSetup } from '@crew-travel/contract/accounts';
-import type { IssuedLink, NewPerson } from '@crew-travel/contract/people';
+import type { NewTeam, SignedIn, TeamSetup } from '@crew-travel/contract/people/accounts';
+import type { IssuedLink, NewPerson } from '@crew-travel/contract/people/people';
 import { inBatches, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';

@@ -7,9 +7,9 @@ import {
   passwordChangeSchema,
   signedInSchema,
   teamSetupSchema,
-} from '@crew-travel/contract/accounts';
-import { doneSchema } from '@crew-travel/contract/common';
-import { MINUTE_MS } from '@crew-travel/contract/time';
+} from '@crew-travel/contract/people/accounts';
+import { doneSchema } from '@crew-travel/contract/common/schemas';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { clearLapsedAllowances } from '../platform/allowances';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';

@@ -1,5 +1,5 @@
-import type { Identity, SignedIn } from '@crew-travel/contract/accounts';
-import { byDisplayName } from '@crew-travel/contract/names';
+import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
+import { byDisplayName } from '@crew-travel/contract/people/names';
 import { mintToken } from '../access/tokens';
 import { SESSION_LIFE_MS } from '../access/viewer';
 import { afterCommit, inBatches, inTransaction, type Db, type Trx } from '../platform/database';

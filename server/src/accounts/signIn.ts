@@ -1,6 +1,11 @@
-import type { Credentials, LinkPassword, PasswordChange, SignedIn } from '@crew-travel/contract/accounts';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { MINUTE_MS } from '@crew-travel/contract/time';
+import type {
+  Credentials,
+  LinkPassword,
+  PasswordChange,
+  SignedIn,
+} from '@crew-travel/contract/people/accounts';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { hashOfToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
 import { renewAllowance, spendAllowance } from '../platform/allowances';

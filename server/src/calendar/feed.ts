@@ -1,7 +1,7 @@
-import { LINGER_MS } from '@crew-travel/contract/nextUp';
-import type { RoomFields } from '@crew-travel/contract/plan';
-import { addDays, instantInWords } from '@crew-travel/contract/time';
-import type { Entry, EntryChange } from '@crew-travel/contract/trip';
+import { LINGER_MS } from '@crew-travel/contract/journey/nextUp';
+import type { RoomFields } from '@crew-travel/contract/plan/plan';
+import { addDays, instantInWords } from '@crew-travel/contract/time/time';
+import type { Entry, EntryChange } from '@crew-travel/contract/trip/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/database';

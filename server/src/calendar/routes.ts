@@ -1,5 +1,5 @@
-import { calendarLinkSchema, calendarStateSchema } from '@crew-travel/contract/alerts';
-import { doneSchema } from '@crew-travel/contract/common';
+import { calendarLinkSchema, calendarStateSchema } from '@crew-travel/contract/notifications/subscriptions';
+import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { z } from 'zod';
 import { hashOfToken, mintToken } from '../access/tokens';
 import { DONE, type Api } from '../platform/api';

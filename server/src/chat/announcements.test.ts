@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { momentMinutesLater } from '@crew-travel/contract/moments';
-import type { Plan } from '@crew-travel/contract/plan';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
+import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import type { ApiClient } from '../../testing/apiClient';
 import { newParty, type Party } from '../../testing/chatParty';

@@ -1,9 +1,9 @@
-import type { Announcement, AnnouncementReceipts, Message } from '@crew-travel/contract/chat';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { byDisplayName } from '@crew-travel/contract/names';
-import type { Plan } from '@crew-travel/contract/plan';
-import { peopleNamedIn } from '@crew-travel/contract/planRecords';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import type { Announcement, AnnouncementReceipts, Message } from '@crew-travel/contract/chat/chat';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { byDisplayName } from '@crew-travel/contract/people/names';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { sql, type SqlBool } from 'kysely';
 import { requireWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';

@@ -1,7 +1,7 @@
-import type { Arrival, ThreadEntry } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS } from '@crew-travel/contract/chatRules';
-import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
-import { appendTo } from '@crew-travel/contract/personalPlan';
+import type { Arrival, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import type { Reader } from '../access/scope';
 import type { Services } from '../platform/services';
 import { accountRoom } from '../realtime/rooms';

@@ -1,6 +1,6 @@
-import type { Mention, Message, ThreadEntry } from '@crew-travel/contract/chat';
-import { excerptOf, isShown } from '@crew-travel/contract/chatRules';
-import { foldText } from '@crew-travel/contract/names';
+import type { Mention, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import { excerptOf, isShown } from '@crew-travel/contract/chat/chatRules';
+import { foldText } from '@crew-travel/contract/people/names';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';

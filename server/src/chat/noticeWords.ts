@@ -1,6 +1,6 @@
-import { changeInWords } from '@crew-travel/contract/changeWords';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
-import type { EntryChange } from '@crew-travel/contract/trip';
+import { changeInWords } from '@crew-travel/contract/trip/changeWords';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import { namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import type { ThreadReader } from './readers';

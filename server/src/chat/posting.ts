@@ -1,7 +1,7 @@
-import type { Message, NewMessage } from '@crew-travel/contract/chat';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { findMentions } from '@crew-travel/contract/mentions';
-import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time';
+import type { Message, NewMessage } from '@crew-travel/contract/chat/chat';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { findMentions } from '@crew-travel/contract/chat/mentions';
+import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { requireWeekend, teamWeekend } from '../access/scope';
 import { requireWriter, type Viewer } from '../access/viewer';
 import { inTransaction, type Db, type Trx } from '../platform/database';

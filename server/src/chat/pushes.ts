@@ -1,7 +1,7 @@
-import type { Mention } from '@crew-travel/contract/chat';
-import { senderLabel } from '@crew-travel/contract/chatRules';
-import { isMentioned } from '@crew-travel/contract/mentions';
-import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time';
+import type { Mention } from '@crew-travel/contract/chat/chat';
+import { senderLabel } from '@crew-travel/contract/chat/chatRules';
+import { isMentioned } from '@crew-travel/contract/chat/mentions';
+import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { Viewer } from '../access/viewer';
 import { definePush, notify, pushPlatforms, type Push } from '../notifications/notify';
 import { readingFor } from '../plan/planReading';

@@ -1,5 +1,5 @@
-import type { CatchUp, CatchUpQuery, ReadElsewhere, UnreadCount } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS, MOST_UNREAD, RECENT_HISTORY, SHOWN_KINDS } from '@crew-travel/contract/chatRules';
+import type { CatchUp, CatchUpQuery, ReadElsewhere, UnreadCount } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS, MOST_UNREAD, RECENT_HISTORY, SHOWN_KINDS } from '@crew-travel/contract/chat/chatRules';
 import { sql, type SqlBool } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { inTransaction, type Db } from '../platform/database';

@@ -1,5 +1,5 @@
-import type { Roster } from '@crew-travel/contract/chat';
-import { byDisplayName } from '@crew-travel/contract/names';
+import type { Roster } from '@crew-travel/contract/chat/chat';
+import { byDisplayName } from '@crew-travel/contract/people/names';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../access/scope';
 import type { Viewer } from '../access/viewer';

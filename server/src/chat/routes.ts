@@ -12,8 +12,8 @@ import {
   searchQuerySchema,
   threadEntrySchema,
   unreadCountSchema,
-} from '@crew-travel/contract/chat';
-import { doneSchema, idParamsSchema } from '@crew-travel/contract/common';
+} from '@crew-travel/contract/chat/chat';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import { z } from 'zod';
 import { requireWeekend } from '../access/scope';
 import { DONE, type Api } from '../platform/api';

@@ -1,6 +1,6 @@
-import { joinSchema, socketSendSchema, type Acknowledgement } from '@crew-travel/contract/chat';
-import { CHAT_EVENTS } from '@crew-travel/contract/chatRules';
-import { FieldError } from '@crew-travel/contract/fieldError';
+import { joinSchema, socketSendSchema, type Acknowledgement } from '@crew-travel/contract/chat/chat';
+import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Socket } from 'socket.io';
 import type { ZodType } from 'zod';
 import { requireWeekend } from '../access/scope';

@@ -1,4 +1,4 @@
-import type { Message } from '@crew-travel/contract/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import type { Flag, JsonText } from '../platform/tables';
 
 export interface MessageRow {

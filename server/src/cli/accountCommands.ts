@@ -1,6 +1,6 @@
-import { newTeamSchema } from '@crew-travel/contract/accounts';
-import { emailSchema } from '@crew-travel/contract/common';
-import type { IssuedLink } from '@crew-travel/contract/people';
+import { newTeamSchema } from '@crew-travel/contract/people/accounts';
+import { emailSchema } from '@crew-travel/contract/common/schemas';
+import type { IssuedLink } from '@crew-travel/contract/people/people';
 import { z } from 'zod';
 import { createTeam, issueLinkByEmail } from '../accounts/newAccounts';
 import { CommandError, withServices, type Command } from './command';

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY_MS } from '@crew-travel/contract/time';
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { newClaim, newDocument, newPaper, samplePdf, upload } from '../../testing/testFiles';
 import { startTestServer } from '../../testing/testServer';

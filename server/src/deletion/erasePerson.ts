@@ -1,7 +1,7 @@
-import type { Operation } from '@crew-travel/contract/planChanges';
-import { planWithoutPeople } from '@crew-travel/contract/planEdits';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
+import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { sql } from 'kysely';
 import { eraseFromChat } from '../chat/erasure';
 import { eraseDocuments } from '../documents/documentStore';

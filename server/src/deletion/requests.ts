@@ -1,5 +1,5 @@
-import { DELETION_AFTER_DAYS, type PendingDeletion } from '@crew-travel/contract/deletion';
-import { DAY_MS, toInstant } from '@crew-travel/contract/time';
+import { DELETION_AFTER_DAYS, type PendingDeletion } from '@crew-travel/contract/people/deletion';
+import { DAY_MS, toInstant } from '@crew-travel/contract/time/time';
 import { requireTeammate } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { owedTo } from '../expenses/expenseRows';

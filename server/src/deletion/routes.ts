@@ -1,7 +1,7 @@
-import { identitySchema } from '@crew-travel/contract/accounts';
-import { doneSchema, idParamsSchema } from '@crew-travel/contract/common';
-import { pendingDeletionSchema } from '@crew-travel/contract/deletion';
-import { HOUR_MS } from '@crew-travel/contract/time';
+import { identitySchema } from '@crew-travel/contract/people/accounts';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { pendingDeletionSchema } from '@crew-travel/contract/people/deletion';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
 import { identityOf } from '../accounts/sessions';
 import { DONE, type Api } from '../platform/api';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { NewDocument, TravelDocument } from '@crew-travel/contract/documents';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { partyOf } from '@crew-travel/contract/planRecords';
+import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { requireActiveTeammates, requireWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';

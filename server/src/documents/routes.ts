@@ -1,6 +1,6 @@
-import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
-import { newDocumentSchema, travelDocumentSchema } from '@crew-travel/contract/documents';
-import { ownRowsQuerySchema } from '@crew-travel/contract/reviews';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import { newDocumentSchema, travelDocumentSchema } from '@crew-travel/contract/paperwork/documents';
+import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
 import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';

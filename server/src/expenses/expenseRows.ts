@@ -1,5 +1,5 @@
-import { amountText, totalsByCurrency, type Money } from '@crew-travel/contract/amounts';
-import type { Expense, ExpenseQuery } from '@crew-travel/contract/expenses';
+import { amountText, totalsByCurrency, type Money } from '@crew-travel/contract/paperwork/amounts';
+import type { Expense, ExpenseQuery } from '@crew-travel/contract/paperwork/expenses';
 import type { Viewer } from '../access/viewer';
 import type { Db, Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';

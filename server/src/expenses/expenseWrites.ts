@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { hundredthsOf } from '@crew-travel/contract/amounts';
-import { ALREADY_REVIEWED, checkSpentOn, NEXT_STATUSES } from '@crew-travel/contract/expenseRules';
-import type { Expense, ExpenseEdit, ExpenseReview, NewExpense } from '@crew-travel/contract/expenses';
+import { hundredthsOf } from '@crew-travel/contract/paperwork/amounts';
+import { ALREADY_REVIEWED, checkSpentOn, NEXT_STATUSES } from '@crew-travel/contract/paperwork/expenseRules';
+import type {
+  Expense,
+  ExpenseEdit,
+  ExpenseReview,
+  NewExpense,
+} from '@crew-travel/contract/paperwork/expenses';
 import { notInParty, requireActiveTeammates, requireSameTeam, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';

@@ -1,4 +1,4 @@
-import { planWithoutPeople } from '@crew-travel/contract/planEdits';
+import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startPushMocks } from '../../testing/pushMocks';
 import { claimBody, newClaim, upload } from '../../testing/testFiles';

@@ -1,11 +1,11 @@
-import { doneSchema, idParamsSchema } from '@crew-travel/contract/common';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import {
   expenseEditSchema,
   expenseQuerySchema,
   expenseReviewSchema,
   expenseSchema,
   newExpenseSchema,
-} from '@crew-travel/contract/expenses';
+} from '@crew-travel/contract/paperwork/expenses';
 import { z } from 'zod';
 import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';

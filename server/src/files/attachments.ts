@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { FILE_URL_PREFIX } from '@crew-travel/contract/uploads';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { FILE_URL_PREFIX } from '@crew-travel/contract/common/uploads';
 import type { Viewer } from '../access/viewer';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';

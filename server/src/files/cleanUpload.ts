@@ -3,8 +3,8 @@ import {
   MAX_IMAGE_EDGE,
   PDF_MIME,
   TOO_LARGE_HINT,
-} from '@crew-travel/contract/uploadLimits';
-import { FieldError } from '@crew-travel/contract/fieldError';
+} from '@crew-travel/contract/common/uploadLimits';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Refusal } from '../platform/refusal';
 
 const IMAGE_MIMES = ['image/jpeg', 'image/png', 'image/webp'];

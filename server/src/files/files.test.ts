@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY_MS } from '@crew-travel/contract/time';
-import { MAX_IMAGE_BYTES, MAX_PDF_BYTES } from '@crew-travel/contract/uploadLimits';
+import { DAY_MS } from '@crew-travel/contract/time/time';
+import { MAX_IMAGE_BYTES, MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fileForm } from '../../testing/apiClient';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { idParamsSchema } from '@crew-travel/contract/common';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time';
-import { MAX_PDF_BYTES } from '@crew-travel/contract/uploadLimits';
-import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/uploads';
+import { idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
+import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
+import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/common/uploads';
 import type { FastifyRequest } from 'fastify';
 import { spendAllowance } from '../platform/allowances';
 import type { Api } from '../platform/api';

@@ -1,5 +1,9 @@
-import { factsByHand, type FlightStatus, type StatusByHand } from '@crew-travel/contract/flightStatus';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import {
+  factsByHand,
+  type FlightStatus,
+  type StatusByHand,
+} from '@crew-travel/contract/flights/flightStatus';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { anyTeamWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { notify } from '../notifications/notify';

@@ -1,6 +1,6 @@
-import type { FlightState, FlightStatus } from '@crew-travel/contract/flightStatus';
-import type { PlanItem } from '@crew-travel/contract/plan';
-import { DAY_MS, instantInWords, MINUTE_MS } from '@crew-travel/contract/time';
+import type { FlightState, FlightStatus } from '@crew-travel/contract/flights/flightStatus';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { DAY_MS, instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { currentReading } from '../notifications/currentReading';
 import { definePush } from '../notifications/notify';
 import { legOf } from './legs';

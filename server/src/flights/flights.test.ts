@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time';
+import { HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startMockFlightSource, type MockFlightSource } from '../../testing/mockFlightSource';
 import { startPushMocks, type PushMocks } from '../../testing/pushMocks';

@@ -1,6 +1,6 @@
-import { flightDate } from '@crew-travel/contract/flightNumber';
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import { sameValue } from '@crew-travel/contract/sameValue';
+import { flightDate } from '@crew-travel/contract/plan/flightNumber';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { inBatches, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { currentReading } from '../notifications/currentReading';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';

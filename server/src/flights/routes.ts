@@ -1,10 +1,10 @@
-import { idParamsSchema, idSchema, plainDateSchema } from '@crew-travel/contract/common';
+import { idParamsSchema, idSchema, plainDateSchema } from '@crew-travel/contract/common/schemas';
 import {
   flightStatusSchema,
   statusByHandSchema,
   type FlightStatus,
-} from '@crew-travel/contract/flightStatus';
-import { airportCodeSchema, flightNumberSchema } from '@crew-travel/contract/plan';
+} from '@crew-travel/contract/flights/flightStatus';
+import { airportCodeSchema, flightNumberSchema } from '@crew-travel/contract/plan/plan';
 import { z } from 'zod';
 import type { Viewer } from '../access/viewer';
 import { readingFor } from '../plan/planReading';

@@ -1,7 +1,11 @@
-import { freeText } from '@crew-travel/contract/common';
-import { flightStateSchema, type FlightFacts, type FlightState } from '@crew-travel/contract/flightStatus';
-import { readMoment } from '@crew-travel/contract/moments';
-import { toInstant } from '@crew-travel/contract/time';
+import { freeText } from '@crew-travel/contract/common/schemas';
+import {
+  flightStateSchema,
+  type FlightFacts,
+  type FlightState,
+} from '@crew-travel/contract/flights/flightStatus';
+import { readMoment } from '@crew-travel/contract/plan/moments';
+import { toInstant } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
 import { outsideUrlSchema } from '../notifications/settings';
 import { readSettings, type Environment } from '../platform/config';

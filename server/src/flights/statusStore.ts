@@ -1,12 +1,12 @@
-import { flightDate } from '@crew-travel/contract/flightNumber';
+import { flightDate } from '@crew-travel/contract/plan/flightNumber';
 import {
   DELAYED_FROM_MS,
   isPlausible,
   type FlightFacts,
   type FlightStatus,
-} from '@crew-travel/contract/flightStatus';
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import { nearestInstant } from '@crew-travel/contract/time';
+} from '@crew-travel/contract/flights/flightStatus';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { nearestInstant } from '@crew-travel/contract/time/time';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText, Tables } from '../platform/tables';
 import { flightsOf, legOf } from './legs';

@@ -1,4 +1,4 @@
-import type { Device } from '@crew-travel/contract/alerts';
+import type { Device } from '@crew-travel/contract/notifications/subscriptions';
 import type { Viewer } from '../access/viewer';
 import { inBatches, inTransaction, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';

@@ -1,6 +1,6 @@
 import { sign } from 'node:crypto';
-import { channelFor } from '@crew-travel/contract/push';
-import { MINUTE_MS } from '@crew-travel/contract/time';
+import { channelFor } from '@crew-travel/contract/notifications/push';
+import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
 import { RetryLater } from '../platform/jobs';
 import { PUSH_LIFE_SECONDS, type Gateway, type OutgoingPush } from './gateway';

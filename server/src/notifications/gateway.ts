@@ -1,5 +1,5 @@
-import type { Device } from '@crew-travel/contract/alerts';
-import type { PushData } from '@crew-travel/contract/push';
+import type { Device } from '@crew-travel/contract/notifications/subscriptions';
+import type { PushData } from '@crew-travel/contract/notifications/push';
 
 /** Long enough for a flight across the world and a night with no roaming. */
 export const PUSH_LIFE_SECONDS = 3 * 24 * 60 * 60;

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time';
+import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startPushMocks, type PushMocks } from '../../testing/pushMocks';

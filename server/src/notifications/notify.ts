@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { Device } from '@crew-travel/contract/alerts';
-import { appendTo } from '@crew-travel/contract/personalPlan';
-import type { PushTarget } from '@crew-travel/contract/push';
+import type { Device } from '@crew-travel/contract/notifications/subscriptions';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import type { PushTarget } from '@crew-travel/contract/notifications/push';
 import { readersOf, type Reader } from '../access/scope';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@crew-travel/contract/time';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startPushMocks, type PushMocks } from '../../testing/pushMocks';
 import { startTestServer, type TestServer } from '../../testing/testServer';

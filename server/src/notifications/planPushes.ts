@@ -1,6 +1,6 @@
-import { changeInWords } from '@crew-travel/contract/changeWords';
-import { netChanges } from '@crew-travel/contract/entryChanges';
-import type { EntryChange, Revision } from '@crew-travel/contract/trip';
+import { changeInWords } from '@crew-travel/contract/trip/changeWords';
+import { netChanges } from '@crew-travel/contract/trip/entryChanges';
+import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Reader } from '../access/scope';
 import { changeLogOf } from '../plan/revisions';
 import { inBatches, inTransaction, type Db, type Trx } from '../platform/database';

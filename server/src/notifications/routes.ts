@@ -1,6 +1,10 @@
-import { deviceSchema, pushChoiceSchema, pushSettingsSchema } from '@crew-travel/contract/alerts';
-import { doneSchema } from '@crew-travel/contract/common';
-import { outsideServicesSchema } from '@crew-travel/contract/people';
+import {
+  deviceSchema,
+  pushChoiceSchema,
+  pushSettingsSchema,
+} from '@crew-travel/contract/notifications/subscriptions';
+import { doneSchema } from '@crew-travel/contract/common/schemas';
+import { outsideServicesSchema } from '@crew-travel/contract/people/people';
 import { DONE, type Api } from '../platform/api';
 import type { Environment } from '../platform/config';
 import type { Services } from '../platform/services';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { ALREADY_REVIEWED } from '@crew-travel/contract/expenseRules';
-import type { NewPaper, Paper, PaperReview } from '@crew-travel/contract/papers';
+import { ALREADY_REVIEWED } from '@crew-travel/contract/paperwork/expenseRules';
+import type { NewPaper, Paper, PaperReview } from '@crew-travel/contract/paperwork/papers';
 import { requireActiveTeammates, requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile } from '../files/attachments';

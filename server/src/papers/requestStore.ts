@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { NewPaperRequest, Paper, PaperRequest } from '@crew-travel/contract/papers';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { NewPaperRequest, Paper, PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import { requireActiveTeammates, requireSameTeam, requireTeammate } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { notify } from '../notifications/notify';

@@ -1,12 +1,12 @@
-import { idParamsSchema } from '@crew-travel/contract/common';
+import { idParamsSchema } from '@crew-travel/contract/common/schemas';
 import {
   newPaperRequestSchema,
   newPaperSchema,
   paperRequestSchema,
   paperReviewSchema,
   paperSchema,
-} from '@crew-travel/contract/papers';
-import { ownRowsQuerySchema } from '@crew-travel/contract/reviews';
+} from '@crew-travel/contract/paperwork/papers';
+import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
 import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';

@@ -1,4 +1,4 @@
-import type { IssuedLink, NewPerson, Person } from '@crew-travel/contract/people';
+import type { IssuedLink, NewPerson, Person } from '@crew-travel/contract/people/people';
 import { issueLink, issueLinks } from '../accounts/links';
 import { emailInUse } from '../accounts/newAccounts';
 import type { Trx } from '../platform/database';

@@ -1,5 +1,5 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { NewPerson, PersonEdit } from '@crew-travel/contract/people';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { NewPerson, PersonEdit } from '@crew-travel/contract/people/people';
 import { requireActiveTeammates } from '../access/scope';
 import { revokeLinks } from '../accounts/links';
 import { emailInUse, insertAccounts } from '../accounts/newAccounts';

@@ -1,7 +1,7 @@
-import { byDisplayName } from '@crew-travel/contract/names';
-import type { Person } from '@crew-travel/contract/people';
-import { appendTo } from '@crew-travel/contract/personalPlan';
-import { FORMER_MEMBER } from '@crew-travel/contract/protocol';
+import { byDisplayName } from '@crew-travel/contract/people/names';
+import type { Person } from '@crew-travel/contract/people/people';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';

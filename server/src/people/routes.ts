@@ -1,10 +1,10 @@
-import { doneSchema, idParamsSchema } from '@crew-travel/contract/common';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import {
   issuedLinkSchema,
   newPersonSchema,
   personEditSchema,
   personSchema,
-} from '@crew-travel/contract/people';
+} from '@crew-travel/contract/people/people';
 import { z } from 'zod';
 import { requireTeammate } from '../access/scope';
 import type { Viewer } from '../access/viewer';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Plan } from '@crew-travel/contract/plan';
-import type { HistoryEntry, Operation } from '@crew-travel/contract/planChanges';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';

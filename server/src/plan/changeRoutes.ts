@@ -1,17 +1,16 @@
-import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import { officePlanSchema, type OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import {
   changeSetSchema,
   draftSchema,
   historyDetailSchema,
   historyEntrySchema,
   liveChangeSchema,
-  officePlanSchema,
   publicationSchema,
   type HistoryEntry,
-  type OfficePlan,
   type Publication,
-} from '@crew-travel/contract/planChanges';
-import { reverseOperations } from '@crew-travel/contract/planOperations';
+} from '@crew-travel/contract/plan/planChanges';
+import { reverseOperations } from '@crew-travel/contract/plan/planOperations';
 import { z } from 'zod';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';

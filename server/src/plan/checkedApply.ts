@@ -1,10 +1,10 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { Plan } from '@crew-travel/contract/plan';
-import type { Conflict, Operation } from '@crew-travel/contract/planChanges';
-import { applyOperations } from '@crew-travel/contract/planOperations';
-import { peopleNamedIn, type PeopleFields } from '@crew-travel/contract/planRecords';
-import { checkPlan } from '@crew-travel/contract/planRules';
-import { PLAN_CONFLICT } from '@crew-travel/contract/protocol';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { peopleNamedIn, type PeopleFields } from '@crew-travel/contract/plan/planRecords';
+import { checkPlan } from '@crew-travel/contract/plan/planRules';
+import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';

@@ -1,13 +1,13 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { Plan } from '@crew-travel/contract/plan';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { Plan } from '@crew-travel/contract/plan/plan';
 import {
   MAX_DRAFT_STEPS,
   type ChangeSet,
   type HistoryEntry,
   type Operation,
   type Publication,
-} from '@crew-travel/contract/planChanges';
-import { applyOperations } from '@crew-travel/contract/planOperations';
+} from '@crew-travel/contract/plan/planChanges';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';

@@ -1,4 +1,4 @@
-import type { HistoryDetail, HistoryEntry, Operation } from '@crew-travel/contract/planChanges';
+import type { HistoryDetail, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
 import type { Db } from '../platform/database';
 
 const LISTED = [

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
-import { itemAfterEdit, itemEditSchema, newItemSchema, type ItemEdit } from '@crew-travel/contract/itemInput';
-import type { PlanItem } from '@crew-travel/contract/plan';
-import { operationsFor } from '@crew-travel/contract/planOperations';
-import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import {
+  itemAfterEdit,
+  itemEditSchema,
+  newItemSchema,
+  type ItemEdit,
+} from '@crew-travel/contract/plan/itemInput';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flights/statusStore';
 import { namerOfTeam } from '../people/peopleList';

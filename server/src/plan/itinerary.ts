@@ -1,9 +1,9 @@
-import { byDisplayName } from '@crew-travel/contract/names';
-import { entryOf, inItineraryOrder } from '@crew-travel/contract/personalPlan';
-import type { PlanItem } from '@crew-travel/contract/plan';
-import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/stayEntries';
-import { toInstant } from '@crew-travel/contract/time';
-import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip';
+import { byDisplayName } from '@crew-travel/contract/people/names';
+import { entryOf, inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
+import { toInstant } from '@crew-travel/contract/time/time';
+import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
 import type { PlanReading } from './planReading';
 import type { RecordStamp } from './planStore';
 

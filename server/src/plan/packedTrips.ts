@@ -1,7 +1,7 @@
-import { sameValue } from '@crew-travel/contract/sameValue';
-import type { BareStay } from '@crew-travel/contract/stayEntries';
-import type { Entry, Stay } from '@crew-travel/contract/trip';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import type { BareStay } from '@crew-travel/contract/trip/stayEntries';
+import type { Entry, Stay } from '@crew-travel/contract/trip/trip';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { bytesOf, TextPacker, type Span } from '../platform/textPacker';
 import { giveWay } from '../platform/turns';
 import {

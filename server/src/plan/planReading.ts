@@ -1,7 +1,7 @@
-import type { FlightStatus } from '@crew-travel/contract/flightStatus';
-import { personalPlans, type PersonalPlan } from '@crew-travel/contract/personalPlan';
-import type { Plan, PlanItem } from '@crew-travel/contract/plan';
-import { partyOf } from '@crew-travel/contract/planRecords';
+import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
+import { personalPlans, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flights/statusStore';

@@ -1,7 +1,7 @@
-import type { Plan } from '@crew-travel/contract/plan';
-import type { Operation } from '@crew-travel/contract/planChanges';
-import { recordsByKind } from '@crew-travel/contract/planOperations';
-import type { Weekend } from '@crew-travel/contract/weekends';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
+import { recordsByKind } from '@crew-travel/contract/plan/planOperations';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { makeRoomFor } from '../platform/heap';
 import type { Tables } from '../platform/tables';

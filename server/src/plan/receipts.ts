@@ -1,4 +1,4 @@
-import type { PlanReceipt } from '@crew-travel/contract/trip';
+import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
 import { notInParty, requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { inTransaction, preparedRead } from '../platform/database';

@@ -1,7 +1,7 @@
-import { changesByPerson, peopleTouched } from '@crew-travel/contract/entryChanges';
-import type { Plan } from '@crew-travel/contract/plan';
-import { partyOf } from '@crew-travel/contract/planRecords';
-import type { EntryChange, Revision } from '@crew-travel/contract/trip';
+import { changesByPerson, peopleTouched } from '@crew-travel/contract/trip/entryChanges';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { partyOf } from '@crew-travel/contract/plan/planRecords';
+import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { giveWay } from '../platform/turns';
 

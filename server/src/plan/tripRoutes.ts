@@ -1,5 +1,10 @@
-import { doneSchema, idParamsSchema, switchSchema } from '@crew-travel/contract/common';
-import { itineraryItemSchema, planReceiptSchema, staySchema, tripSchema } from '@crew-travel/contract/trip';
+import { doneSchema, idParamsSchema, switchSchema } from '@crew-travel/contract/common/schemas';
+import {
+  itineraryItemSchema,
+  planReceiptSchema,
+  staySchema,
+  tripSchema,
+} from '@crew-travel/contract/trip/trip';
 import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import { notFound } from '../platform/refusal';

@@ -1,5 +1,5 @@
-import { changesBetweenEntries } from '@crew-travel/contract/entryChanges';
-import { entrySchema, type Entry, type Trip } from '@crew-travel/contract/trip';
+import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
+import { entrySchema, type Entry, type Trip } from '@crew-travel/contract/trip/trip';
 import { notInParty } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { forbidden, notFound } from '../platform/refusal';

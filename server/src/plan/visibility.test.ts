@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
-import { momentAt } from '@crew-travel/contract/moments';
-import type { Plan } from '@crew-travel/contract/plan';
-import { HOTEL_DEFAULTS, ITEM_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/planRecords';
-import { planAfterSwap } from '@crew-travel/contract/planSwap';
-import type { Entry, Stay, Trip } from '@crew-travel/contract/trip';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
+import { momentAt } from '@crew-travel/contract/plan/moments';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { HOTEL_DEFAULTS, ITEM_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
+import { planAfterSwap } from '@crew-travel/contract/plan/planSwap';
+import type { Entry, Stay, Trip } from '@crew-travel/contract/trip/trip';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { afterAll, beforeAll, expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import { toInstant } from '@crew-travel/contract/time';
+import { toInstant } from '@crew-travel/contract/time/time';
 
 /** The server's only source of the time, so that tests can move it. */
 export interface Clock {

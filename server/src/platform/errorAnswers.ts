@@ -1,5 +1,5 @@
-import type { RefusalBody } from '@crew-travel/contract/common';
-import { FieldError } from '@crew-travel/contract/fieldError';
+import type { RefusalBody } from '@crew-travel/contract/common/schemas';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { Refusal } from './refusal';
 

@@ -1,5 +1,5 @@
-import type { Plan } from '@crew-travel/contract/plan';
-import type { Revision } from '@crew-travel/contract/trip';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Revision } from '@crew-travel/contract/trip/trip';
 import type { Trx } from './database';
 
 export interface ServerEvents {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
-import { HOUR_MS } from '@crew-travel/contract/time';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import type { Clock } from './clock';
 import { afterCommit, inBatches, type Db, type Trx } from './database';
 import type { Log } from './log';

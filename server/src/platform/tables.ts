@@ -1,6 +1,6 @@
-import type { Role } from '@crew-travel/contract/accounts';
-import type { RecordKind } from '@crew-travel/contract/planChanges';
-import type { WeekendFields } from '@crew-travel/contract/weekends';
+import type { Role } from '@crew-travel/contract/people/accounts';
+import type { RecordKind } from '@crew-travel/contract/plan/planChanges';
+import type { WeekendFields } from '@crew-travel/contract/plan/weekends';
 
 // Columns hold only text and numbers, which both databases treat alike: instants are ISO text, a yes or no
 // is 1 or 0, and a list is JSON text. Never rely on how NULL sorts or on the case rules of LIKE.

@@ -1,4 +1,4 @@
-import { HINT_EVENT, type Hint } from '@crew-travel/contract/hints';
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import { readersOf, type Reader } from '../access/scope';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';

@@ -1,8 +1,8 @@
-import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
-import type { Plan } from '@crew-travel/contract/plan';
-import { operationsFor } from '@crew-travel/contract/planOperations';
-import { peopleNamedIn } from '@crew-travel/contract/planRecords';
-import { givenNumberSchema } from '@crew-travel/contract/roomInput';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
+import { givenNumberSchema } from '@crew-travel/contract/rooms/roomInput';
 import { changePlan, type Proposal } from '../plan/changePlan';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';

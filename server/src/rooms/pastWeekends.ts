@@ -1,7 +1,7 @@
-import { hotelKey } from '@crew-travel/contract/hotelNames';
-import type { HotelFields, RoomFields } from '@crew-travel/contract/plan';
-import type { KnownHotel, Pairing } from '@crew-travel/contract/sharing';
-import { pairsIn } from '@crew-travel/contract/sharingRules';
+import { hotelKey } from '@crew-travel/contract/rooms/hotelNames';
+import type { HotelFields, RoomFields } from '@crew-travel/contract/plan/plan';
+import type { KnownHotel, Pairing } from '@crew-travel/contract/rooms/sharing';
+import { pairsIn } from '@crew-travel/contract/rooms/sharingRules';
 import type { Db } from '../platform/database';
 
 // Hotels and pairings are read from the team's plans, so they need no upkeep and go when a plan does.

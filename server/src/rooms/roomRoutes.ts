@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common';
-import type { Plan, PlanHotel, PlanRoom } from '@crew-travel/contract/plan';
-import { operationsBetween, operationsFor } from '@crew-travel/contract/planOperations';
-import { compareText, peopleNamedIn } from '@crew-travel/contract/planRecords';
+import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import type { Plan, PlanHotel, PlanRoom } from '@crew-travel/contract/plan/plan';
+import { operationsBetween, operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { compareText, peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import {
   newRoomSchema,
   planWithNewRoom,
@@ -12,7 +12,7 @@ import {
   type Room,
   type RoomEdit,
   type SavedRoom,
-} from '@crew-travel/contract/roomInput';
+} from '@crew-travel/contract/rooms/roomInput';
 import { z } from 'zod';
 import type { Viewer } from '../access/viewer';
 import { changePlan } from '../plan/changePlan';

@@ -1,6 +1,6 @@
-import { FieldError } from '@crew-travel/contract/fieldError';
-import type { SharingEdit, SharingMarks } from '@crew-travel/contract/sharing';
-import { noMarks } from '@crew-travel/contract/sharingRules';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { SharingEdit, SharingMarks } from '@crew-travel/contract/rooms/sharing';
+import { noMarks } from '@crew-travel/contract/rooms/sharingRules';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Flag } from '../platform/tables';
 

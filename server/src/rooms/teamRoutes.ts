@@ -1,12 +1,12 @@
-import { doneSchema } from '@crew-travel/contract/common';
-import { FieldError } from '@crew-travel/contract/fieldError';
+import { doneSchema } from '@crew-travel/contract/common/schemas';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import {
   knownHotelSchema,
   pairingSchema,
   sharingEditSchema,
   sharingMarksSchema,
   type SharingEdit,
-} from '@crew-travel/contract/sharing';
+} from '@crew-travel/contract/rooms/sharing';
 import { z } from 'zod';
 import { requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';

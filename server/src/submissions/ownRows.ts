@@ -1,4 +1,4 @@
-import type { Hint } from '@crew-travel/contract/hints';
+import type { Hint } from '@crew-travel/contract/common/hints';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';

@@ -1,4 +1,4 @@
-import { amountText } from '@crew-travel/contract/amounts';
+import { amountText } from '@crew-travel/contract/paperwork/amounts';
 import { definePush } from '../notifications/notify';
 
 // Each is given its record's id, and says what stands when it is sent. Reasons stay off the lock screen.

@@ -1,5 +1,5 @@
-import { foldText } from '@crew-travel/contract/names';
-import type { Airport } from '@crew-travel/contract/weekends';
+import { foldText } from '@crew-travel/contract/people/names';
+import type { Airport } from '@crew-travel/contract/plan/weekends';
 // "code|name|city|zone", from Open Travel Data (CC BY); see NOTICE.md.
 import rows from './airports.json' with { type: 'json' };
 

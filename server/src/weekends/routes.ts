@@ -1,4 +1,4 @@
-import { doneSchema, idParamsSchema, requiredText } from '@crew-travel/contract/common';
+import { doneSchema, idParamsSchema, requiredText } from '@crew-travel/contract/common/schemas';
 import {
   airportSchema,
   listedWeekendSchema,
@@ -6,7 +6,7 @@ import {
   weekendCopySchema,
   weekendEditSchema,
   weekendSchema,
-} from '@crew-travel/contract/weekends';
+} from '@crew-travel/contract/plan/weekends';
 import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';

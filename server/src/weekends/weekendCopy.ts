@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { copiedPlan } from '@crew-travel/contract/planCopy';
-import { planWithoutPeople } from '@crew-travel/contract/planEdits';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
-import { addDays, daysBetween } from '@crew-travel/contract/time';
-import type { Weekend, WeekendCopy } from '@crew-travel/contract/weekends';
+import { copiedPlan } from '@crew-travel/contract/plan/planCopy';
+import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { addDays, daysBetween } from '@crew-travel/contract/time/time';
+import type { Weekend, WeekendCopy } from '@crew-travel/contract/plan/weekends';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';

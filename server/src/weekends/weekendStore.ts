@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { planAfterWeekendEdit } from '@crew-travel/contract/planEdits';
-import { operationsBetween } from '@crew-travel/contract/planOperations';
-import { checkWeekendDates } from '@crew-travel/contract/planRules';
+import { planAfterWeekendEdit } from '@crew-travel/contract/plan/planEdits';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { checkWeekendDates } from '@crew-travel/contract/plan/planRules';
 import {
   WEEKEND_DEFAULTS,
   type ListedWeekend,
   type NewWeekend,
   type Weekend,
   type WeekendEdit,
-} from '@crew-travel/contract/weekends';
+} from '@crew-travel/contract/plan/weekends';
 import type { Viewer } from '../access/viewer';
 import { changePlan } from '../plan/changePlan';
 import { emptyPlan } from '../plan/planStore';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS, toInstant } from '@crew-travel/contract/time';
+import { HOUR_MS, toInstant } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { runSql } from '../../../scripts/services/postgres';
 import { ApiClient } from '../../testing/apiClient';

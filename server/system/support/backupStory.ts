@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { expect } from 'vitest';
-import { EPOCH_HEADER } from '@crew-travel/contract/protocol';
+import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import { playSeason } from '../../../scripts/demo/season';
 import type { Environment } from '../../src/platform/config';
 import { newClaim } from '../../testing/testFiles';

@@ -1,5 +1,5 @@
-import { momentAt } from '@crew-travel/contract/moments';
-import { ITEM_DEFAULTS } from '@crew-travel/contract/planRecords';
+import { momentAt } from '@crew-travel/contract/plan/moments';
+import { ITEM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { expect } from 'vitest';
 import { fileForm, type Answer, type Json } from '../../testing/apiClient';
 import { claimBody, samplePdf } from '../../testing/testFiles';

@@ -1,5 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
-import type { NewTeam } from '@crew-travel/contract/accounts';
+import type { NewTeam } from '@crew-travel/contract/people/accounts';
 import { builtCli } from '../../../scripts/paths';
 import { endProcess, hasEnded, waitFor } from '../../../scripts/services/processes';
 import type { Environment } from '../../src/platform/config';

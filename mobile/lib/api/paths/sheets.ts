@@ -1,4 +1,4 @@
-import type { ImportKind } from '@crew-travel/contract/sheets';
+import type { ImportKind } from '@crew-travel/contract/imports/sheets';
 import { boardPaths } from './board';
 
 const { weekend } = boardPaths;

@@ -1,0 +1,197 @@
+import { z } from 'zod';
+import { isBlank, MAX_MESSAGE_LENGTH, MAX_PAGE, messageLength, SHOWN_KINDS } from './chatRules';
+import {
+  clientIdSchema,
+  freeText,
+  idSchema,
+  instantSchema,
+  requiredText,
+  type RefusalBody,
+} from '../common/schemas';
+
+const NUMBER_HINT = "Send a message's number, a whole number of 0 or more.";
+const LARGEST_SEQ = 2 ** 31 - 1;
+
+const seqSchema = z.int({ error: NUMBER_HINT }).min(0, NUMBER_HINT).max(LARGEST_SEQ, NUMBER_HINT);
+const seqInAddressSchema = z.coerce.number({ error: NUMBER_HINT }).pipe(seqSchema);
+
+/** A stretch of the text, "@" included, that names people or a group. */
+const mentionSchema = z.object({
+  at: z.number(),
+  length: z.number(),
+  /** More than one where people share the name. Empty for a group. */
+  userIds: z.array(idSchema),
+  group: z.string().nullable(),
+});
+export type Mention = z.infer<typeof mentionSchema>;
+
+const quoteSchema = z.object({
+  seq: z.number(),
+  senderName: z.string(),
+  /** Empty once that message is deleted. */
+  excerpt: z.string(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const messageSchema = z.object({
+  id: idSchema,
+  weekendId: idSchema,
+  seq: z.number(),
+  /** A `deletion` empties the message `targetSeq`. After an `erasure`, read the thread afresh. */
+  kind: z.enum([...SHOWN_KINDS, 'deletion', 'erasure']),
+  clientId: z.string(),
+  senderId: idSchema,
+  senderName: z.string(),
+  /** The driver for whom a manager wrote. */
+  forId: idSchema.nullable(),
+  forName: z.string().nullable(),
+  /** In a plan notice, the reader's own changes, one a line. */
+  body: z.string(),
+  sentAt: instantSchema,
+  /** Set on a message that waited a minute or more to be sent. */
+  writtenAt: instantSchema.nullable(),
+  deleted: z.boolean(),
+  targetSeq: z.number().nullable(),
+  replyTo: quoteSchema.nullable(),
+  mentions: z.array(mentionSchema),
+  /** The item or hotel to whose people it is addressed. Null for everyone. */
+  audienceName: z.string().nullable(),
+  /** An announcement's card. Readers look it up in their own itinerary, so it is current and theirs alone. */
+  itemId: idSchema.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** All that someone outside a message's audience gets of it. */
+const placeholderSchema = z.object({
+  weekendId: idSchema,
+  seq: z.number(),
+  kind: z.literal('hidden'),
+  body: z.literal(''),
+});
+
+export const threadEntrySchema = z.discriminatedUnion('kind', [messageSchema, placeholderSchema]);
+export type ThreadEntry = z.infer<typeof threadEntrySchema>;
+
+/** `message:new`. `actingAs` names the driver whose view of the thread it belongs to. */
+export type Arrival = ThreadEntry & { actingAs?: string };
+
+const messageBodySchema = z
+  .string({ error: 'Write a message.' })
+  .trim()
+  .refine((text) => !isBlank(text), 'Write a message.')
+  .refine(
+    (text) => messageLength(text) <= MAX_MESSAGE_LENGTH,
+    `Use at most ${MAX_MESSAGE_LENGTH} characters.`,
+  )
+  .pipe(freeText(2 * MAX_MESSAGE_LENGTH));
+
+const announcementSchema = z.object({
+  /** Left out, it goes to everyone. */
+  to: z
+    .object({ kind: z.enum(['item', 'hotel'], { error: 'Choose item or hotel.' }), id: idSchema })
+    .optional(),
+  itemId: idSchema.optional(),
+});
+export type Announcement = z.infer<typeof announcementSchema>;
+
+export const newMessageSchema = z.object(
+  {
+    weekendId: idSchema,
+    clientId: clientIdSchema,
+    body: messageBodySchema,
+    replyToSeq: seqSchema.optional(),
+    /** How long it waited on the phone. A duration, because the phone's clock may be wrong. */
+    waitedMs: z.number({ error: 'Send a number of milliseconds.' }).optional(),
+    announcement: announcementSchema.optional(),
+  },
+  { error: 'Send an object with clientId and body.' },
+);
+export type NewMessage = z.infer<typeof newMessageSchema>;
+
+export const socketSendSchema = newMessageSchema.extend({
+  weekendId: idSchema.optional(),
+  actingAs: idSchema.nullish(),
+});
+
+export const joinSchema = z.object(
+  {
+    weekendId: idSchema,
+    actingAs: idSchema.nullish(),
+    /** Listening without the thread on screen, so that pushes still come. */
+    background: z.boolean({ error: 'Send true or false.' }).optional(),
+  },
+  { error: 'Send an object with weekendId.' },
+);
+
+export type Acknowledgement<Answer> = ({ ok: true } & Answer) | ({ ok: false; status: number } & RefusalBody);
+
+const LIMIT_HINT = `Ask for 1 to ${MAX_PAGE} messages.`;
+
+export const pageQuerySchema = z.object({
+  after: seqInAddressSchema.optional(),
+  /** Gives the last `limit` entries below this number. */
+  before: seqInAddressSchema.optional(),
+  limit: z.coerce
+    .number({ error: LIMIT_HINT })
+    .int(LIMIT_HINT)
+    .min(1, LIMIT_HINT)
+    .max(MAX_PAGE, LIMIT_HINT)
+    .default(100),
+});
+
+export const searchQuerySchema = z.object({
+  text: requiredText(200, 'Enter something to search for.'),
+  limit: pageQuerySchema.shape.limit,
+});
+
+export const messageParamsSchema = z.object({ id: idSchema, seq: seqInAddressSchema });
+
+/** What the caller already holds: everything up to `after`, read under `edition`. */
+export const catchUpQuerySchema = z.object({
+  after: seqInAddressSchema.optional(),
+  edition: freeText(100).optional(),
+});
+export type CatchUpQuery = z.infer<typeof catchUpQuerySchema>;
+
+export const catchUpSchema = z.object({
+  /** Changes when a backup is restored or the reader's role changes, which voids what is held. */
+  edition: z.string(),
+  /** `entries` replace what is held, rather than follow it. */
+  fresh: z.boolean(),
+  entries: z.array(threadEntrySchema),
+  lastSeq: z.number(),
+  readSeq: z.number(),
+  muted: z.boolean(),
+  /** Announcements that wait for this reader's "Got it", oldest first. */
+  pinned: z.array(messageSchema),
+});
+export type CatchUp = z.infer<typeof catchUpSchema>;
+
+export const readMarkSchema = z.object({ seq: seqSchema });
+export const muteSchema = z.object({ muted: z.boolean({ error: 'Send true or false.' }) });
+
+/** `chat:read`, to each of the account's devices. */
+export interface ReadElsewhere {
+  weekendId: string;
+  personId: string;
+  readSeq: number;
+}
+
+export const unreadCountSchema = z.object({ weekendId: idSchema, unread: z.number() });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
+const namedSchema = z.object({ id: idSchema, displayName: z.string() });
+
+/** Whom one can mention. */
+export const rosterSchema = z.object({
+  people: z.array(namedSchema),
+  groups: z.array(z.string()),
+  ownGroups: z.array(z.string()),
+});
+export type Roster = z.infer<typeof rosterSchema>;
+
+export const announcementReceiptsSchema = z.object({
+  confirmed: z.array(namedSchema),
+  waiting: z.array(namedSchema.extend({ phone: z.string() })),
+});
+export type AnnouncementReceipts = z.infer<typeof announcementReceiptsSchema>;

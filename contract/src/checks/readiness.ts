@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../common/schemas';
+import { MAX_PEOPLE_ON_ITEM } from '../plan/plan';
+
+/** A row of `GET /weekends/:id/findings`: the plan check, with the coordinator's draft applied. */
+export const listedFindingSchema = z.object({
+  id: idSchema,
+  kind: z.string(),
+  message: z.string(),
+  userIds: z.array(idSchema),
+  itemIds: z.array(idSchema),
+  roomIds: z.array(idSchema),
+  dismissed: z.boolean(),
+});
+export type ListedFinding = z.infer<typeof listedFindingSchema>;
+
+/** `PUT /weekends/:id/findings/:findingId`. A dismissal lapses when the times or the people change. */
+export const dismissalSchema = z.object({ dismissed: z.boolean({ error: 'Send true or false.' }) });
+
+/** A row of `GET /weekends/:id/receipts`. Those whose changed item starts soonest come first. */
+export const planHolderSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  phone: z.string(),
+  state: z.enum(['notSignedIn', 'notOnPhone', 'onPhone', 'acknowledged']),
+  changeCount: z.number(),
+  /** The unacknowledged change that matters first. */
+  soonest: z.object({ at: instantSchema, words: z.string() }).nullable(),
+});
+export type PlanHolder = z.infer<typeof planHolderSchema>;
+
+/** `POST /weekends/:id/receipts/remind` */
+export const remindSchema = z.object({
+  userIds: z.array(idSchema).min(1, 'Choose someone.').max(MAX_PEOPLE_ON_ITEM),
+});

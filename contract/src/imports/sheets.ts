@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../common/schemas';
+import { MAX_RECORDS_IN_PLAN } from '../plan/plan';
+import { historyEntrySchema } from '../plan/planChanges';
+import { MAX_SHEET_ROWS } from './sheetLimits';
+
+export type ImportKind = 'itinerary' | 'rooms' | 'people';
+
+/** The optional multipart field `choices`, as JSON. The same file with the same choices reads the same way. */
+export const importChoicesSchema = z
+  .object({
+    /** By column letter, the field that it holds; an empty string leaves the column out. */
+    columns: z.record(z.string(), z.string()),
+    /** By a question's `key`, the `value` of a choice or a person's id. */
+    answers: z.record(z.string(), z.string()),
+    /** By cell, such as "K4", the text to read in its place. */
+    cells: z.record(z.string(), z.string().max(10_000)),
+    skipRows: z.array(z.int()).max(MAX_SHEET_ROWS),
+    /** The ids of the `gone` rows to remove. */
+    remove: z.array(z.string()).max(MAX_RECORDS_IN_PLAN),
+    into: z.enum(['live', 'draft'], { error: 'Choose live or draft.' }),
+    /** The sender's id for the change, so that sending it again does not repeat it. */
+    id: idSchema,
+    /** The preview's `digest`. Applying is refused if it would now do something else. */
+    digest: z.string(),
+  })
+  .partial();
+export type ImportChoices = z.infer<typeof importChoicesSchema>;
+
+const importQuestionSchema = z.object({
+  key: z.string(),
+  /** Questions of one topic have the same choices, and can be answered together. */
+  topic: z.string(),
+  row: z.number().nullable(),
+  cell: z.string().nullable(),
+  /** What the cell holds. */
+  value: z.string(),
+  message: z.string(),
+  choices: z.array(z.object({ value: z.string(), label: z.string() })),
+  /** Besides the choices: any person's id, new text for the cell, or a column for a field. */
+  remedy: z.enum(['person', 'text', 'columns']).nullable(),
+  /** Null while it is open. Some questions start with a safe answer. */
+  answer: z.string().nullable(),
+  /** How many rows raise it. */
+  rowCount: z.number(),
+});
+export type ImportQuestion = z.infer<typeof importQuestionSchema>;
+
+const outcomeSchema = z.enum(['new', 'changed', 'unchanged', 'gone', 'skipped']);
+export type ImportOutcome = z.infer<typeof outcomeSchema>;
+
+const importRowSchema = z.object({
+  outcome: outcomeSchema,
+  /** The row's number in the sheet; null for what is gone from it. */
+  row: z.number().nullable(),
+  /** For what is gone, what to list in `remove`. */
+  id: z.string().nullable(),
+  when: z.string(),
+  title: z.string(),
+  detail: z.string(),
+  changes: z.array(z.object({ field: z.string(), from: z.string(), to: z.string() })),
+});
+export type ImportRow = z.infer<typeof importRowSchema>;
+
+export const importPreviewSchema = z.object({
+  applied: z.boolean(),
+  /** The entry in the weekend's history, once a change is live. */
+  change: historyEntrySchema.nullable(),
+  digest: z.string(),
+  counts: z.record(outcomeSchema, z.number()),
+  questions: z.array(importQuestionSchema),
+  notices: z.array(z.string()),
+  columns: z.array(
+    z.object({
+      letter: z.string(),
+      heading: z.string(),
+      field: z.string().nullable(),
+      samples: z.array(z.string()),
+    }),
+  ),
+  /** What a column can hold. */
+  fields: z.array(z.object({ value: z.string(), label: z.string() })),
+  rows: z.array(importRowSchema),
+});
+export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+export const sheetFormatSchema = z.enum(['xlsx', 'csv'], { error: 'Choose xlsx or csv.' }).default('xlsx');
+
+/** A row of `GET /weekends/:id/rooming-lists`: where things stand with one hotel. */
+export const roomingListSchema = z.object({
+  hotelId: idSchema,
+  hotelName: z.string(),
+  roomCount: z.number(),
+  guestCount: z.number(),
+  unnumberedCount: z.number(),
+  sentAt: instantSchema.nullable(),
+  changes: z.array(z.object({ change: z.string(), guest: z.string(), detail: z.string() })),
+  /** Names the list as it stands. */
+  digest: z.string(),
+});
+export type RoomingList = z.infer<typeof roomingListSchema>;
+
+/** `POST /weekends/:id/rooming-lists/:hotelId/sent`. With a `digest`, it is refused if the list has changed. */
+export const listSentSchema = z.object({ digest: z.string().optional() });

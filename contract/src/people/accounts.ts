@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import {
+  currencySchema,
+  emailSchema,
+  freeText,
+  idSchema,
+  instantSchema,
+  requiredText,
+} from '../common/schemas';
+
+export const MIN_PASSWORD_LENGTH = 10;
+
+export const roleSchema = z.enum(['crew', 'manager', 'coordinator'], {
+  error: 'Choose crew, manager or coordinator.',
+});
+export type Role = z.infer<typeof roleSchema>;
+
+export const displayNameSchema = requiredText(100, 'Enter a name.');
+
+const passwordSchema = z.string({ error: 'Enter a password.' }).max(256, 'Use at most 256 characters.');
+const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+const linkTokenSchema = requiredText(200, 'The link has no token.');
+
+const accountSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  teamId: idSchema,
+  createdAt: instantSchema,
+  deletionRequestedAt: instantSchema.nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+/** `GET /me` */
+export const identitySchema = z.object({
+  user: accountSchema,
+  team: z.object({ id: idSchema, name: z.string(), homeCurrency: z.string() }),
+  represented: z.array(z.object({ id: idSchema, displayName: z.string() })),
+});
+export type Identity = z.infer<typeof identitySchema>;
+
+/** The answer of each route that signs someone in. */
+export const signedInSchema = identitySchema.extend({ token: z.string() });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** `POST /auth/login` */
+export const credentialsSchema = z.object({
+  email: freeText(254).toLowerCase().min(1, 'Enter your email address.'),
+  password: passwordSchema.min(1, 'Enter your password.'),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** `POST /auth/accept-invite` and `POST /auth/reset-password` */
+export const linkPasswordSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
+export type LinkPassword = z.infer<typeof linkPasswordSchema>;
+
+const linkKindSchema = z.enum(['invite', 'reset', 'setup']);
+export type LinkKind = z.infer<typeof linkKindSchema>;
+
+/** `POST /auth/link`: whom a link is for, without using it up. 410 when it has expired or been used. */
+export const linkQuestionSchema = z.object({ kind: linkKindSchema, token: linkTokenSchema });
+export const linkHolderSchema = z.object({
+  email: z.string().nullable(),
+  displayName: z.string().nullable(),
+  teamName: z.string().nullable(),
+});
+export type LinkHolder = z.infer<typeof linkHolderSchema>;
+
+export const newTeamSchema = z.object({
+  teamName: requiredText(100, "Enter the team's name."),
+  homeCurrency: currencySchema,
+  email: emailSchema,
+  displayName: displayNameSchema,
+});
+export type NewTeam = z.infer<typeof newTeamSchema>;
+
+/** `POST /auth/setup`: the first run's one-time link makes the team and signs its coordinator in. */
+export const teamSetupSchema = newTeamSchema.extend(linkPasswordSchema.shape);
+export type TeamSetup = z.infer<typeof teamSetupSchema>;
+
+/** `POST /me/password`: ends the account's other sessions. */
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -1,0 +1,58 @@
+import { momentAt } from './moments';
+import type { Moment, Plan, PlanItem } from './plan';
+import { addDays, daysBetween, instantsShowing, nearestInstant } from '../time/time';
+import type { Weekend } from './weekends';
+
+/**
+ * A weekend's plan on new dates and in a new zone, with the same clock times and people. What belongs to one
+ * booking is left behind, and so is an airport in the old weekend's zone. `timesToCheck` names the items whose
+ * clock time could not simply be kept.
+ */
+export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesToCheck: string[] } {
+  const days = daysBetween(source.weekend.startDate, weekend.startDate);
+  const timesToCheck = new Set<string>();
+  const leftBehind = (moment: Moment): boolean =>
+    moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;
+  const laterNights = ({ checkIn, checkOut }: { checkIn: string; checkOut: string }) => ({
+    checkIn: addDays(checkIn, days),
+    checkOut: addDays(checkOut, days),
+  });
+
+  function copiedItem(item: PlanItem): PlanItem {
+    const moved = (moment: Moment): Moment => {
+      const where = leftBehind(moment)
+        ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const)
+        : moment;
+      const wall = `${addDays(moment.wall.slice(0, 10), days)}${moment.wall.slice(10)}`;
+      if (instantsShowing(wall, where.zone).length !== 1) timesToCheck.add(item.title);
+      return momentAt(nearestInstant(wall, where.zone), where);
+    };
+    const [start, end] = [moved(item.start), item.end && moved(item.end)];
+    const endsTooSoon = end !== null && end.at < start.at;
+    if (endsTooSoon) timesToCheck.add(item.title);
+    return {
+      ...item,
+      start,
+      end: endsTooSoon ? null : end,
+      flightIata: null,
+      tickets: [],
+      ...(leftBehind(item.start) && { from: null, terminal: '' }),
+      ...(item.end && leftBehind(item.end) && { to: null }),
+    };
+  }
+
+  const plan: Plan = {
+    ...source,
+    weekend,
+    items: source.items.map(copiedItem),
+    rooms: source.rooms.map((room) => ({
+      ...room,
+      ...laterNights(room),
+      roomNumber: null,
+      numberFromGuest: false,
+      confirmation: '',
+      occupants: room.occupants.map((bed) => ({ ...bed, ...laterNights(bed) })),
+    })),
+  };
+  return { plan, timesToCheck: [...timesToCheck] };
+}

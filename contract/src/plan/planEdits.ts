@@ -1,0 +1,44 @@
+import { FieldError } from '../common/fieldError';
+import { momentAt, momentDaysLater } from './moments';
+import type { Moment, Plan, PlanItem } from './plan';
+import { keepingPeople } from './planRecords';
+import type { WeekendEdit } from './weekends';
+
+// Whole-plan edits. Each gives the plan as it should become; `operationsBetween` makes the change set.
+
+/** Applies `move` to an item's start and end, naming the item if a clock change gets in the way. */
+export function withMomentsMoved(item: PlanItem, move: (moment: Moment) => Moment): PlanItem {
+  try {
+    return { ...item, start: move(item.start), end: item.end && move(item.end) };
+  } catch (error) {
+    if (!(error instanceof FieldError)) throw error;
+    throw new FieldError(error.field, `${item.title}: ${error.message}`, error.code);
+  }
+}
+
+/** Times set by an airport or by hand stay as they are when the weekend's zone changes. */
+export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdit): Plan {
+  const weekend = { ...plan.weekend, ...fields };
+  if (weekend.timezone === plan.weekend.timezone) return { ...plan, weekend };
+
+  const rezone = (moment: Moment): Moment => {
+    if (moment.zoneSource !== 'weekend') return moment;
+    if (!keep) throw new FieldError('keep', 'Say whether the new zone keeps the clocks or the instants.');
+    return keep === 'clocks'
+      ? momentDaysLater(moment, 0, 'timezone', weekend.timezone)
+      : momentAt(moment.at, { ...moment, zone: weekend.timezone });
+  };
+  return { ...plan, weekend, items: plan.items.map((item) => withMomentsMoved(item, rezone)) };
+}
+
+/** Takes people off every item, out of every room and out of the party. */
+export function planWithoutPeople(plan: Plan, userIds: Iterable<string>): Plan {
+  const leaving = new Set(userIds);
+  const stays = (userId: string): boolean => !leaving.has(userId);
+  return {
+    ...plan,
+    items: plan.items.map((item) => keepingPeople(item, stays)),
+    rooms: plan.rooms.map((room) => keepingPeople(room, stays)),
+    members: plan.members.filter(({ id }) => stays(id)),
+  };
+}

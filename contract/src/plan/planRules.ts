@@ -1,0 +1,74 @@
+import type { z } from 'zod';
+import { FieldError } from '../common/fieldError';
+import { hotelFieldsSchema, itemFieldsSchema, MAX_RECORDS_IN_PLAN, roomFieldsSchema } from './plan';
+import type { ItemFields, Moment, Plan, RoomFields } from './plan';
+import type { Operation } from './planChanges';
+import { recordsByKind } from './planOperations';
+import { daysBetween, instantInWords, toInstant, wallTimeAt } from '../time/time';
+import { weekendFieldsSchema, type WeekendFields } from './weekends';
+
+// The rules that span fields. Each throws a `FieldError`, so forms and the server say the same thing.
+
+export const MAX_SPAN_DAYS = 90;
+
+function checkMoment({ at, wall, zone }: Moment, field: string): void {
+  if (at !== toInstant(Date.parse(at)) || at < '1980' || at >= '2200' || wallTimeAt(at, zone) !== wall) {
+    throw new FieldError(field, 'The clock time does not match the instant and its zone.');
+  }
+}
+
+export function checkItem({ start, end }: ItemFields): void {
+  checkMoment(start, 'startAt');
+  if (!end) return;
+  checkMoment(end, 'endAt');
+  if (end.at < start.at) {
+    const [ends, starts] = [instantInWords(end.at, end.zone), instantInWords(start.at, start.zone)];
+    throw new FieldError('endAt', `It would end on ${ends}, before it starts on ${starts}.`);
+  }
+}
+
+export function checkNights({ checkIn, checkOut }: { checkIn: string; checkOut: string }): void {
+  if (checkOut <= checkIn) throw new FieldError('checkOut', 'Check-out must be after check-in.');
+  if (daysBetween(checkIn, checkOut) > MAX_SPAN_DAYS) {
+    throw new FieldError('checkOut', `A stay can last at most ${MAX_SPAN_DAYS} nights.`);
+  }
+}
+
+function checkRoom(room: RoomFields): void {
+  [room, ...room.occupants].forEach(checkNights);
+}
+
+export function checkWeekendDates({
+  startDate,
+  endDate,
+}: Pick<WeekendFields, 'startDate' | 'endDate'>): void {
+  if (endDate < startDate) throw new FieldError('endDate', 'The last day cannot be before the first.');
+  if (daysBetween(startDate, endDate) > MAX_SPAN_DAYS) {
+    throw new FieldError('endDate', `A weekend can last at most ${MAX_SPAN_DAYS} days.`);
+  }
+}
+
+function whole<Fields>(schema: z.ZodType<Fields>, record: unknown): Fields {
+  const { data, error } = schema.safeParse(record);
+  if (!error) return data;
+  throw new FieldError(error.issues[0]?.path.join('.') ?? 'operations', error.issues[0]?.message ?? '');
+}
+
+/** Checks every record that the operations left in the plan. */
+export function checkPlan(plan: Plan, operations: Operation[]): void {
+  if (plan.items.length + plan.rooms.length + plan.hotels.length > MAX_RECORDS_IN_PLAN) {
+    throw new FieldError('operations', `A weekend holds at most ${MAX_RECORDS_IN_PLAN} items and rooms.`);
+  }
+  const records = recordsByKind(plan);
+  for (const { kind, id } of operations) {
+    const record = records[kind].get(id);
+    if (!record) continue;
+    if (kind === 'item') checkItem(whole(itemFieldsSchema, record));
+    if (kind === 'room') checkRoom(whole(roomFieldsSchema, record));
+    if (kind === 'hotel') whole(hotelFieldsSchema, record);
+    if (kind === 'weekend') checkWeekendDates(whole(weekendFieldsSchema, record));
+  }
+  if (plan.rooms.some((room) => !records.hotel.has(room.hotelId))) {
+    throw new FieldError('hotelId', "A room's hotel must be part of the weekend. Remove its rooms with it.");
+  }
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  clientIdSchema,
+  freeText,
+  idSchema,
+  phoneSchema,
+  plainDateSchema,
+  requiredText,
+  zoneSchema,
+} from '../common/schemas';
+
+const REST_HINT = 'Enter a number of hours from 0 to 24.';
+
+export const weekendFieldsSchema = z.object({
+  name: requiredText(120, "Enter the weekend's name."),
+  venue: freeText(160),
+  timezone: zoneSchema,
+  startDate: plainDateSchema,
+  endDate: plainDateSchema,
+  dutyPhone: phoneSchema,
+  /** The plan check reports less rest than this before a call time. */
+  minRestHours: z.number({ error: REST_HINT }).min(0, REST_HINT).max(24, REST_HINT),
+});
+export type WeekendFields = z.infer<typeof weekendFieldsSchema>;
+
+export const WEEKEND_DEFAULTS = { dutyPhone: '', minRestHours: 8 };
+
+export const weekendSchema = weekendFieldsSchema.extend({ id: idSchema, teamId: idSchema });
+export type Weekend = z.infer<typeof weekendSchema>;
+
+/** A row of `GET /weekends`, by start date. A coordinator gets the whole team's. */
+export const listedWeekendSchema = weekendSchema.extend({
+  /** False for a coordinator who is not travelling, and for someone taken off. */
+  inParty: z.boolean(),
+  /** Deleted or taken away: it is listed only until its cancellations are acknowledged. */
+  withdrawn: z.boolean(),
+  revision: z.number(),
+  acknowledgedRevision: z.number(),
+});
+export type ListedWeekend = z.infer<typeof listedWeekendSchema>;
+
+/** `POST /weekends` */
+export const newWeekendSchema = weekendFieldsSchema
+  .partial({ dutyPhone: true, minRestHours: true })
+  .extend({ clientId: clientIdSchema.optional() });
+export type NewWeekend = z.infer<typeof newWeekendSchema>;
+
+/** `PATCH /weekends/:id`. A new zone needs `keep` once items follow the weekend's zone. */
+export const weekendEditSchema = weekendFieldsSchema.partial().extend({
+  keep: z.enum(['clocks', 'instants'], { error: 'Choose clocks or instants.' }).optional(),
+});
+export type WeekendEdit = z.infer<typeof weekendEditSchema>;
+
+/** `POST /weekends/:id/copy`: makes a new weekend, with the plan in the coordinator's draft. */
+export const weekendCopySchema = weekendFieldsSchema
+  .pick({
+    name: true,
+    venue: true,
+    timezone: true,
+    startDate: true,
+  })
+  .extend({ clientId: clientIdSchema.optional() });
+export type WeekendCopy = z.infer<typeof weekendCopySchema>;
+
+/** A row of `GET /airports?search=`; an exact code comes first. */
+export const airportSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  city: z.string(),
+  zone: z.string(),
+});
+export type Airport = z.infer<typeof airportSchema>;

@@ -1,0 +1,82 @@
+import type { Occupancy, Plan, PlanItem, PlanRoom } from '../plan/plan';
+import { byStart, compareText } from '../plan/planRecords';
+import { entriesOfStay, placedAfterArrival, stayOf, type BareStay } from './stayEntries';
+import type { Entry } from './trip';
+
+export interface PersonalPlan {
+  entries: Entry[];
+  stays: BareStay[];
+}
+
+/** An item as one person gets it; with no person, as the office lists it. */
+export function entryOf(item: PlanItem, userId?: string): Entry {
+  const ticket = item.tickets.find((candidate) => candidate.userId === userId);
+  return {
+    id: item.id,
+    type: item.type,
+    title: item.title,
+    startAt: item.start.at,
+    startZone: item.start.zone,
+    endAt: item.end?.at ?? null,
+    endZone: item.end?.zone ?? null,
+    dueAt: item.start.at,
+    location: item.location,
+    note: item.note,
+    flightIata: item.flightIata,
+    from: item.from,
+    to: item.to,
+    terminal: item.terminal,
+    vehicle: item.vehicle,
+    driverName: item.driverName,
+    driverPhone: item.driverPhone,
+    seat: ticket?.seat ?? '',
+    bookingRef: ticket?.bookingRef ?? '',
+    stay: null,
+  };
+}
+
+function rankInTie(entry: Entry): number {
+  if (entry.stay?.edge === 'checkOut') return -1;
+  return entry.type === 'hotel' ? 1 : 0;
+}
+
+export function inItineraryOrder(a: Entry, b: Entry): number {
+  return (
+    compareText(a.dueAt, b.dueAt) ||
+    rankInTie(a) - rankInTie(b) ||
+    compareText(a.title, b.title) ||
+    compareText(a.id, b.id)
+  );
+}
+
+export function appendTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+/** Indexes a plan once, and then gives each person's part of it. This is the one place that decides it. */
+export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
+  const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
+  const itemsOf = new Map<string, PlanItem[]>();
+  const bedsOf = new Map<string, { own: Occupancy; room: PlanRoom }[]>();
+  for (const item of plan.items) for (const userId of item.assigneeIds) appendTo(itemsOf, userId, item);
+  for (const room of plan.rooms)
+    for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room });
+
+  return (userId) => {
+    const timed = (itemsOf.get(userId) ?? []).sort(byStart).map((item) => entryOf(item, userId));
+    const stays = (bedsOf.get(userId) ?? [])
+      .flatMap(({ own, room }) => {
+        const hotel = hotels.get(room.hotelId);
+        return hotel ? [stayOf(own, room, hotel, plan.weekend.timezone)] : [];
+      })
+      .sort((a, b) => compareText(a.checkIn, b.checkIn) || compareText(a.roomId, b.roomId));
+    const stayEntries = stays.flatMap((stay, index) => {
+      const visit = stays.slice(0, index).filter(({ hotelId }) => hotelId === stay.hotelId).length;
+      return entriesOfStay(stay, `${stay.hotelId}-${visit}`, timed);
+    });
+    const entries = [...timed.map((entry) => placedAfterArrival(entry, timed)), ...stayEntries];
+    return { entries: entries.sort(inItineraryOrder), stays };
+  };
+}

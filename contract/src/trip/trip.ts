@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../common/schemas';
+import { flightStatusSchema } from '../flights/flightStatus';
+import { itemTypeSchema, ticketSchema } from '../plan/plan';
+import { weekendSchema } from '../plan/weekends';
+
+// One person's part of a weekend. Nothing here holds another person's seat, reference, email or plans.
+
+/** A line of someone's itinerary, holding only what is theirs: if it differs, their plan has changed. */
+export const entrySchema = z.object({
+  id: z.string(),
+  type: itemTypeSchema,
+  title: z.string(),
+  startAt: instantSchema,
+  startZone: z.string(),
+  endAt: instantSchema.nullable(),
+  endZone: z.string().nullable(),
+  /** Where it stands in the day, and what Next up counts to: `startAt`, but a check-in follows the arrival. */
+  dueAt: instantSchema,
+  location: z.string(),
+  note: z.string(),
+  flightIata: z.string().nullable(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  terminal: z.string(),
+  vehicle: z.string(),
+  driverName: z.string(),
+  driverPhone: z.string(),
+  seat: z.string(),
+  bookingRef: z.string(),
+  /** Set on the check-in and check-out that are derived from a stay. */
+  stay: z
+    .object({
+      edge: z.enum(['checkIn', 'checkOut']),
+      hotelName: z.string(),
+      date: z.string(),
+      /** The hotel's hour: check-in from, or check-out by. */
+      clock: z.string(),
+      /** On the check-in only. */
+      roomNumber: z.string().nullable(),
+      roommateIds: z.array(idSchema),
+    })
+    .nullable(),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+/** A row of `GET /weekends/:id/itinerary`, in order of `dueAt`. */
+export const itineraryItemSchema = entrySchema.extend({
+  weekendId: idSchema,
+  assigneeIds: z.array(idSchema),
+  /** The others on it, by name. */
+  companions: z.array(z.object({ displayName: z.string() })),
+  /** Everyone's seats and references, in the office's answers only. */
+  tickets: z.array(ticketSchema).optional(),
+  flightStatus: flightStatusSchema.nullable(),
+  version: z.number(),
+  updatedAt: instantSchema,
+});
+export type ItineraryItem = z.infer<typeof itineraryItemSchema>;
+
+/** A row of `GET /weekends/:id/room`, in order of check-in. */
+export const staySchema = z.object({
+  roomId: idSchema,
+  hotelId: idSchema,
+  hotelName: z.string(),
+  hotelAddress: z.string(),
+  hotelLocalAddress: z.string(),
+  hotelPhone: z.string(),
+  zone: z.string(),
+  roomNumber: z.string().nullable(),
+  numberFromGuest: z.boolean(),
+  roomType: z.string(),
+  confirmation: z.string(),
+  checkIn: z.string(),
+  checkOut: z.string(),
+  checkInFrom: z.string(),
+  checkOutBy: z.string(),
+  breakfast: z.string(),
+  parking: z.string(),
+  wifi: z.string(),
+  /** `from` and `to` bound the nights that are shared, not the roommate's own stay. */
+  roommates: z.array(
+    z.object({ userId: idSchema, displayName: z.string(), from: z.string(), to: z.string() }),
+  ),
+});
+export type Stay = z.infer<typeof staySchema>;
+
+/** New (no `before`), cancelled (no `after`) or changed. */
+export const entryChangeSchema = z.object({
+  itemId: z.string(),
+  before: entrySchema.nullable(),
+  after: entrySchema.nullable(),
+});
+export type EntryChange = z.infer<typeof entryChangeSchema>;
+
+export const revisionSchema = z.object({ revision: z.number(), changes: z.array(entryChangeSchema) });
+export type Revision = z.infer<typeof revisionSchema>;
+
+/** `GET /weekends/:id/trip`: all that a phone keeps of a weekend, a coordinator's own part included. */
+export const tripSchema = z.object({
+  weekend: weekendSchema,
+  personId: idSchema,
+  inParty: z.boolean(),
+  items: z.array(itineraryItemSchema),
+  stays: z.array(staySchema),
+  revision: z.number(),
+  /** The reader's own: a manager's "Got it" is not the driver's. */
+  acknowledgedRevision: z.number(),
+  /** The revisions after `acknowledgedRevision`, oldest first. `netChanges` folds them. */
+  changeLog: z.array(revisionSchema),
+  /** Display names for the roommate ids in `items` and `changeLog`. */
+  names: z.record(z.string(), z.string()),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** `POST /weekends/:id/receipts`: this revision is stored on the phone, and perhaps acknowledged. */
+export const planReceiptSchema = z.object({
+  revision: z
+    .int({ error: 'Send the revision as it was read.' })
+    .min(0)
+    .max(2 ** 31 - 1),
+  acknowledged: z.boolean({ error: 'Send true or false.' }),
+});
+export type PlanReceipt = z.infer<typeof planReceiptSchema>;

@@ -1,0 +1,82 @@
+import type { Message } from '@crew-travel/contract/chat/chat';
+import { excerptOf } from '@crew-travel/contract/chat/chatRules';
+import type { ReactElement } from 'react';
+import {
+  ActionButton,
+  AppText,
+  IconButton,
+  Initials,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionHeading,
+  Drawer,
+} from '@/components/core';
+import { ReadState } from '@/components/loading/ReadState';
+import { useAnnouncementReceipts, useRemind } from '@/hooks/api/useChat';
+import { errorWords } from '@/lib/api/errors';
+import { call } from '@/lib/itinerary/reachOut';
+
+interface Props {
+  announcement: Message;
+  onClose: () => void;
+}
+
+const people = (count: number): string => `${count} ${count === 1 ? 'person' : 'people'}`;
+
+export function ReceiptsDrawer({ announcement, onClose }: Props): ReactElement {
+  const read = useAnnouncementReceipts(announcement);
+  const { data } = read;
+  const remind = useRemind(announcement);
+  const waiting = data?.waiting ?? [];
+  const footer = waiting.length > 0 && (
+    <>
+      {remind.error && <Notice tone="red" message={errorWords(remind.error)} />}
+      {remind.data && <Notice tone="green" message={`Reminded ${people(remind.data.reminded)}.`} />}
+      <ActionButton
+        label={`Remind ${people(waiting.length)}`}
+        busy={remind.isPending}
+        onPress={() => remind.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Drawer
+      open
+      title="Who has confirmed"
+      label={`To ${announcement.audienceName ?? 'everyone'}`}
+      onClose={onClose}
+      footer={footer}
+    >
+      <AppText tone="quiet">{excerptOf(announcement.body)}</AppText>
+      <ReadState reads={[read]} />
+      {data && waiting.length === 0 && <Notice tone="green" message="Nobody is left to confirm." />}
+      {waiting.length > 0 && (
+        <>
+          <SectionHeading small title={`Not yet · ${waiting.length}`} />
+          <RowGroup>
+            {waiting.map(({ id, displayName, phone }) => (
+              <ListRow
+                key={id}
+                title={displayName}
+                leading={<Initials name={displayName} />}
+                actions={
+                  phone ? (
+                    <IconButton icon="call" label={`Call ${displayName}`} onPress={() => call(phone)} />
+                  ) : null
+                }
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {data && data.confirmed.length > 0 && (
+        <>
+          <SectionHeading small title={`Confirmed · ${data.confirmed.length}`} />
+          <AppText>{data.confirmed.map(({ displayName }) => displayName).join(', ')}</AppText>
+        </>
+      )}
+    </Drawer>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Cluster, Drawer } from '@/components/core';
+import { RefusalNotice } from '@/components/forms/RefusalNotice';
+import { useClaims } from '@/hooks/api/useClaims';
+import { useActing } from '@/hooks/useActing';
+import { expensePaths } from '@/lib/api/paths/papers';
+import { confirmThen } from '@/lib/feedback/confirmThen';
+import {
+  isBeingDeleted,
+  isReviewed,
+  latestPhotoIn,
+  refusedIn,
+  standingOf,
+  type ClaimLine,
+} from '@/lib/paperwork/claimLines';
+import { moneyText } from '@/lib/paperwork/words';
+import { ClaimFacts } from './ClaimFacts';
+import { ClaimForm } from './ClaimForm';
+
+export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () => void }): ReactElement {
+  const { person, readOnly } = useActing();
+  const claims = useClaims();
+  const [editing, setEditing] = useState(false);
+  const refused = refusedIn(line);
+  const canChange = !readOnly && !isReviewed(line) && !isBeingDeleted(line);
+  const remove = () =>
+    confirmThen(
+      { title: 'Delete this claim?', message: 'Its receipt goes too.', confirmLabel: 'Delete claim' },
+      () => claims.remove(line).then(onClose),
+    );
+
+  return (
+    <Drawer
+      open
+      title={moneyText(line.fields)}
+      label={person.displayName}
+      onClose={onClose}
+      footer={
+        canChange && (
+          <Cluster>
+            <ActionButton kind="danger" label="Delete" onPress={remove} style={styles.delete} />
+            <ActionButton label="Edit" onPress={() => setEditing(true)} style={styles.edit} />
+          </Cluster>
+        )
+      }
+    >
+      {refused && <RefusalNotice entry={refused} />}
+      <ClaimFacts
+        claim={line.fields}
+        standing={standingOf(line)}
+        stored={line.stored}
+        unsent={isReviewed(line) ? undefined : latestPhotoIn(line)}
+        list={expensePaths.own}
+      />
+      {editing && <ClaimForm line={line} onClose={() => setEditing(false)} />}
+    </Drawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  delete: { flexGrow: 1 },
+  edit: { flexGrow: 3 },
+});

@@ -1,0 +1,45 @@
+import type { PushSettings } from '@crew-travel/contract/notifications/subscriptions';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ListRow, SwitchRow } from '@/components/core';
+import { usePushSettings, usePushSwitch } from '@/hooks/api/useAlerts';
+import { errorWords } from '@/lib/api/errors';
+import { showToast } from '@/lib/feedback/toast';
+import { space } from '@/theme';
+import { PermissionNotice } from './PermissionNotice';
+
+function detailFor({ platforms }: PushSettings, enabled: boolean): string {
+  if (!enabled) return 'Off. You will not hear of a moved flight or call until you open the app.';
+  const isServed = platforms.some((platform) => platform === Platform.OS || Platform.OS === 'web');
+  return isServed
+    ? 'Plan changes, flight news and chat, on your phone.'
+    : 'Your team’s server does not send them yet. Open the app to see changes.';
+}
+
+/** The account's switch for pushes, as a row of a RowGroup. */
+export function NotificationsRow(): ReactElement {
+  const { data, error } = usePushSettings();
+  const { mutate, isPending, variables } = usePushSwitch();
+  // A switch would claim a position that this phone does not know.
+  if (!data) return <ListRow title="Notifications" detail={error ? errorWords(error) : 'Checking…'} />;
+  const enabled = isPending ? variables : data.enabled;
+  return (
+    <View>
+      <SwitchRow
+        inset
+        label="Notifications"
+        detail={detailFor(data, enabled)}
+        value={enabled}
+        disabled={isPending}
+        onChange={(on) =>
+          mutate(on, { onError: (fault) => showToast({ tone: 'error', message: errorWords(fault) }) })
+        }
+      />
+      {enabled && <PermissionNotice only="blocked" style={styles.notice} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.lg, marginBottom: space.lg },
+});

@@ -1,0 +1,50 @@
+import { MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Divider, FieldShell, LoadingState, Segmented } from '@/components/core';
+import { useReminders } from '@/hooks/notifications/useReminders';
+import { LEAD_CHOICES, type RemindedType } from '@/lib/notifications/reminders';
+import { durationText, instantText } from '@/lib/time/formats';
+
+const LABELS: [RemindedType, string][] = [
+  ['flight', 'Before a flight'],
+  ['transfer', 'Before a transfer'],
+  ['callTime', 'Before a call time'],
+];
+
+const optionFor = (minutes: number) => ({
+  value: String(minutes),
+  label: minutes === 0 ? 'Off' : durationText(minutes * MINUTE_MS),
+});
+
+export function ReminderSettings(): ReactElement {
+  const { leads, coming, choose } = useReminders();
+  if (!leads) return <LoadingState />;
+  const [next] = coming;
+  return (
+    <Card>
+      {LABELS.map(([type, label]) => (
+        <FieldShell key={type} label={label}>
+          <Segmented
+            label={label}
+            options={[0, ...LEAD_CHOICES[type]].map(optionFor)}
+            value={String(leads[type])}
+            onChange={(minutes) => choose({ ...leads, [type]: Number(minutes) })}
+          />
+        </FieldShell>
+      ))}
+      <Divider />
+      <AppText variant="label">Next reminder</AppText>
+      {next ? (
+        <View>
+          <AppText variant="monoNote" tone="quiet">
+            {instantText(toInstant(next.atMs), next.item.startZone)}
+          </AppText>
+          <AppText variant="strong">“{next.title}”</AppText>
+        </View>
+      ) : (
+        <AppText tone="quiet">None is coming up.</AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { dateInWords, offsetLabel } from '@crew-travel/contract/time/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Checkbox, IconButton } from '@/components/core';
+import type { BoardActions } from '@/hooks/board/useBoardState';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { counted } from '@/lib/office/counted';
+import { space, usePalette } from '@/theme';
+
+interface Props {
+  day: string;
+  items: PlanItem[];
+  /** Null hides the day's checkbox. */
+  selection: ReadonlySet<string> | null;
+  actions: BoardActions;
+}
+
+export function BoardDayHeading({ day, items, selection, actions }: Props): ReactElement {
+  const palette = usePalette();
+  const ids = items.map(({ id }) => id);
+  const chosen = ids.filter((id) => selection?.has(id)).length;
+  // Items with one difference between their clock and UTC share a label, which is slow to work out.
+  const starts = new Map(
+    items.map(({ start }) => [Date.parse(`${start.wall}Z`) - Date.parse(start.at), start]),
+  );
+  const offsets = [...new Set([...starts.values()].map(({ at, zone }) => offsetLabel(at, zone)))];
+  return (
+    <View
+      style={[
+        styles.heading,
+        !selection && styles.noBox,
+        { backgroundColor: palette.page, borderColor: palette.rule },
+      ]}
+    >
+      {selection && (
+        <Checkbox
+          hideLabel
+          label={`Select all on ${dateInWords(day)}`}
+          disabled={ids.length === 0}
+          checked={chosen > 0 && (chosen === ids.length || 'mixed')}
+          onChange={(on) => actions.select(ids, on)}
+        />
+      )}
+      <AppText variant="card" heading={2}>
+        {dateInWords(day)}
+      </AppText>
+      <AppText variant="monoNote" tone="quiet" style={styles.facts}>
+        {dotted(counted(items.length, 'item'), offsets.join(', '))}
+      </AppText>
+      <IconButton
+        kind="bare"
+        icon="add"
+        label={`Add an item on ${dateInWords(day)}`}
+        onPress={() => actions.create({}, day)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: 3,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+  },
+  noBox: { paddingLeft: space.gutter },
+  facts: { flex: 1, paddingLeft: space.sm },
+});

@@ -1,0 +1,139 @@
+import { dateInWords } from '@crew-travel/contract/time/time';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Chip, Cluster, IconButton, SearchField, Segmented } from '@/components/core';
+import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
+import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
+import { counted } from '@/lib/office/counted';
+import type { OfficeView } from '@/lib/office/officeView';
+import { peopleDescriber } from '@/lib/office/peopleWords';
+import { space } from '@/theme';
+import { FilterChips } from './FilterChips';
+
+const VIEWS = [
+  { value: 'days', label: 'By day' },
+  { value: 'people', label: 'By person' },
+] as const;
+
+interface Props {
+  office: OfficeView;
+  state: BoardState;
+  actions: BoardActions;
+  searchRef: Ref<TextInput>;
+  onSearchDone: () => void;
+}
+
+export function BoardToolbar({
+  office,
+  state: { view, filter, selection },
+  actions,
+  searchRef,
+  onSearchDone,
+}: Props): ReactElement {
+  const wide = useIsWide();
+  const filters = filterCount(filter);
+  const people = peopleDescriber(office.people)(filter.personIds);
+  const day = filter.day ? dateInWords(filter.day) : '';
+  const views = (
+    <Segmented
+      label="View"
+      options={VIEWS}
+      value={view}
+      onChange={actions.show}
+      style={wide ? styles.deskViews : styles.phoneViews}
+    />
+  );
+  const clear = filters > 0 && (
+    <Chip
+      icon="close"
+      label={`Clear ${counted(filters, 'filter')}`}
+      onPress={() => actions.filterBy(NO_FILTER)}
+    />
+  );
+  const addToParty = (
+    <IconButton
+      icon="person-add"
+      label="Add people to the party"
+      onPress={() => actions.open({ kind: 'party' })}
+    />
+  );
+
+  if (wide) {
+    return (
+      <Cluster style={styles.bar}>
+        {views}
+        <SearchField
+          ref={searchRef}
+          label="Search the board"
+          value={filter.search}
+          style={styles.search}
+          onChangeText={(search) => actions.filterBy({ search })}
+          onSubmitEditing={onSearchDone}
+        />
+        <View style={styles.people}>
+          <Chip
+            icon="people"
+            role="button"
+            label={people || 'Person or group'}
+            accessibilityLabel={`Filter by person or group${people && `: ${people}`}`}
+            selected={people !== ''}
+            onPress={() => actions.open({ kind: 'filterPeople' })}
+          />
+        </View>
+        <Chip
+          icon="calendar-clear"
+          role="button"
+          label={day || 'Day'}
+          accessibilityLabel={`Filter by day${day && `: ${day}`}`}
+          selected={day !== ''}
+          onPress={() => actions.open({ kind: 'filterDay' })}
+        />
+        <FilterChips view={view} filter={filter} actions={actions} />
+        {clear}
+        <View style={styles.end}>
+          {addToParty}
+          <IconButton
+            icon="keypad"
+            label="Keyboard shortcuts"
+            onPress={() => actions.open({ kind: 'keys' })}
+          />
+        </View>
+      </Cluster>
+    );
+  }
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        {views}
+        <IconButton
+          icon="search"
+          kind={filters > 0 ? 'ink' : 'well'}
+          label="Search and filter"
+          onPress={() => actions.open({ kind: 'filters' })}
+        />
+        {view === 'people' ? (
+          addToParty
+        ) : (
+          <IconButton
+            icon="checkbox"
+            kind={selection ? 'ink' : 'well'}
+            label={selection ? 'Stop selecting' : 'Select items'}
+            onPress={selection ? actions.endSelection : () => actions.select([], true)}
+          />
+        )}
+      </View>
+      {clear && <Cluster>{clear}</Cluster>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.xs },
+  deskViews: { minWidth: 190 },
+  phoneViews: { flex: 1, marginRight: space.xs },
+  search: { flexGrow: 1, flexBasis: 140, maxWidth: 320 },
+  people: { maxWidth: 260 },
+  end: { flexDirection: 'row', marginLeft: 'auto' },
+});

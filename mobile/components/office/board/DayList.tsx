@@ -1,0 +1,102 @@
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { DESK_LIST } from '@/components/office/tables/deskList';
+import { useDraftActions } from '@/hooks/api/useDraftActions';
+import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
+import { rowsByDay, type BoardRow } from '@/lib/board/boardRows';
+import type { OfficeView } from '@/lib/office/officeView';
+import { peopleDescriber } from '@/lib/office/peopleWords';
+import { BoardDayHeading } from './BoardDayHeading';
+import { BoardItemRow } from './BoardItemRow';
+import { DeletedItemRow } from './DeletedItemRow';
+
+const NOTHING_SELECTED: ReadonlySet<string> = new Set();
+
+interface Props {
+  office: OfficeView;
+  items: PlanItem[];
+  /** Those of the items that the draft deletes. */
+  deleted: ReadonlySet<PlanItem>;
+  selection: ReadonlySet<string> | null;
+  cursorId: string | null;
+  actions: BoardActions;
+  header: ReactElement | null;
+  empty: ReactElement;
+}
+
+export function DayList({
+  office,
+  items,
+  deleted,
+  selection,
+  cursorId,
+  actions,
+  header,
+  empty,
+}: Props): ReactElement {
+  const wide = useIsWide();
+  const list = useRef<FlashListRef<BoardRow>>(null);
+  const { restore, busy } = useDraftActions(office);
+  const rows = useMemo(() => rowsByDay(items), [items]);
+  const describe = useMemo(() => peopleDescriber(office.people, office.partyIds), [office]);
+  const liveItems = useMemo(() => new Map(office.live.items.map((item) => [item.id, item])), [office]);
+  const weekendZone = office.plan.weekend.timezone;
+
+  const bringIntoView = useEffectEvent((itemId: string | null) => {
+    const index = rows.findIndex(({ key }) => key === itemId);
+    const visible = index >= 0 && list.current?.computeVisibleIndices();
+    if (visible && (index <= visible.startIndex + 1 || index >= visible.endIndex)) {
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  });
+  useEffect(() => bringIntoView(cursorId), [cursorId]);
+
+  const renderRow = ({ item: row }: { item: BoardRow }): ReactElement => {
+    if ('day' in row) {
+      return (
+        <BoardDayHeading
+          day={row.day}
+          items={row.items.filter((item) => !deleted.has(item))}
+          selection={selection ?? (wide ? NOTHING_SELECTED : null)}
+          actions={actions}
+        />
+      );
+    }
+    const { item } = row;
+    if (deleted.has(item))
+      return <DeletedItemRow item={item} wide={wide} busy={busy} onRestore={() => void restore(item.id)} />;
+    const live = liveItems.get(item.id);
+    return (
+      <BoardItemRow
+        item={item}
+        audience={describe(item.assigneeIds)}
+        weekendZone={weekendZone}
+        wide={wide}
+        selecting={selection !== null}
+        selected={selection?.has(item.id) ?? false}
+        underCursor={item.id === cursorId}
+        inDraft={live ? (live === item || sameValue(live, item) ? undefined : 'edited') : 'new'}
+        flight={office.flightStatusByItem[item.id]}
+        actions={actions}
+      />
+    );
+  };
+
+  return (
+    <FlashList
+      {...DESK_LIST}
+      ref={list}
+      testID="board-days"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ key }) => key}
+      getItemType={(row) => ('day' in row ? 'day' : deleted.has(row.item) ? 'deleted' : 'item')}
+      stickyHeaderIndices={rows.flatMap((row, index) => ('day' in row ? index : []))}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+    />
+  );
+}

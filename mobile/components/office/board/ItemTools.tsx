@@ -1,0 +1,41 @@
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Chip, type IconName } from '@/components/core';
+import { ChipStrip } from '@/components/office/tables/ChipStrip';
+import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { OfficeView } from '@/lib/office/officeView';
+
+interface Props {
+  item: PlanItem;
+  office: OfficeView;
+  actions: BoardActions;
+  mayLeave: () => Promise<boolean>;
+  onDelete: () => void;
+}
+
+/** What else the editor offers for an item that is already in the plan. */
+export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props): ReactElement {
+  const navigation = useNavigation();
+  const wide = useIsWide();
+  const iconFor = (icon: IconName): IconName | undefined => (wide ? icon : undefined);
+  const leaveFor = (next: () => void) => async () => (await mayLeave()) && next();
+  const isLiveFlight = office.live.items.some(({ id, type }) => id === item.id && type === 'flight');
+  const openStatus = (): void => {
+    actions.open(null);
+    navigation.navigate('OfficeFlightStatus', { weekendId: office.plan.weekend.id, itemId: item.id });
+  };
+  return (
+    <ChipStrip>
+      {isLiveFlight && <Chip icon={iconFor('pulse')} label="Flight status" onPress={leaveFor(openStatus)} />}
+      <Chip icon={iconFor('copy')} label="Duplicate" onPress={leaveFor(() => actions.duplicate(item))} />
+      <Chip
+        icon={iconFor('repeat')}
+        label="Repeat"
+        onPress={leaveFor(() => actions.open({ kind: 'repeat', items: [item] }))}
+      />
+      <Chip icon={iconFor('trash')} label="Delete" onPress={onDelete} />
+    </ChipStrip>
+  );
+}

@@ -1,0 +1,127 @@
+import { dateInWords } from '@crew-travel/contract/time/time';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, IconButton, Tappable } from '@/components/core';
+import { DESK_LIST } from '@/components/office/tables/deskList';
+import type { BoardActions } from '@/hooks/board/useBoardState';
+import { useIsWide } from '@/hooks/useIsWide';
+import { daysOf } from '@/lib/board/boardDays';
+import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows';
+import type { OfficeView } from '@/lib/office/officeView';
+import { measure, space, usePalette, useTextScale } from '@/theme';
+import { GridCell } from './GridCell';
+
+const COLUMNS = { desk: { name: 230, day: 130 }, phone: { name: 132, day: 58 } };
+
+interface Props {
+  office: OfficeView;
+  filter: BoardFilter;
+  actions: BoardActions;
+  empty: ReactElement;
+}
+
+/** The party against the days. Days that do not fit are paged, so that the names never scroll away. */
+export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElement {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
+  const [offset, setOffset] = useState(0);
+  const column = COLUMNS[wide ? 'desk' : 'phone'];
+  const allDays = filter.day ? [filter.day] : daysOf(office.plan);
+  const nothing = filter.day || filter.types.length > 0 ? 'None of these' : 'Nothing planned';
+  const fitting = Math.max(
+    1,
+    Math.floor((Math.min(width, measure.desk) - column.name) / (column.day * fontScale)),
+  );
+  const from = Math.max(0, Math.min(offset, allDays.length - fitting));
+  const days = allDays.slice(from, from + fitting);
+  const rule = { borderColor: palette.rule };
+  const nameColumn = [styles.name, { width: column.name }];
+
+  const renderRow = ({ item: { person, itemsByDay, nights } }: { item: GridRow }): ReactElement => {
+    const openPerson = (): void => actions.open({ kind: 'person', personId: person.id });
+    const idle = itemsByDay.size === 0;
+    return (
+      <View style={[styles.row, rule, { backgroundColor: palette.card }]}>
+        <Tappable
+          feedback="wash"
+          onPress={openPerson}
+          style={[nameColumn, idle && { backgroundColor: palette.amberWash }]}
+        >
+          <AppText variant={wide ? 'strong' : 'noteStrong'} numberOfLines={wide || idle ? 1 : 2}>
+            {person.displayName}
+          </AppText>
+          {(wide || idle) && (
+            <AppText variant="note" tone="quiet" numberOfLines={1}>
+              {idle ? nothing : person.groups.join(', ')}
+            </AppText>
+          )}
+        </Tappable>
+        {days.map((day) => (
+          <GridCell
+            key={day}
+            name={`${person.displayName}, ${dateInWords(day)}`}
+            items={itemsByDay.get(day)}
+            hasBed={nights.has(day)}
+            wide={wide}
+            onPress={
+              itemsByDay.has(day) ? openPerson : () => actions.create({ assigneeIds: [person.id] }, day)
+            }
+          />
+        ))}
+      </View>
+    );
+  };
+
+  return (
+    <>
+      <View style={[styles.row, styles.head, rule]}>
+        <View style={[nameColumn, styles.pager]}>
+          {allDays.length > fitting ? (
+            <>
+              <IconButton
+                icon="chevron-back"
+                label="Earlier days"
+                disabled={from === 0}
+                onPress={() => setOffset(from - fitting)}
+              />
+              <IconButton
+                icon="chevron-forward"
+                label="Later days"
+                disabled={from + fitting >= allDays.length}
+                onPress={() => setOffset(from + fitting)}
+              />
+            </>
+          ) : (
+            <AppText variant="label">Party</AppText>
+          )}
+        </View>
+        {days.map((day) => (
+          <AppText key={day} variant="label" style={[styles.day, wide ? styles.deskDay : styles.phoneDay]}>
+            {wide ? dateInWords(day) : dateInWords(day).split(' ').slice(0, 2).join('\n')}
+          </AppText>
+        ))}
+      </View>
+      <FlashList
+        {...DESK_LIST}
+        testID="board-people"
+        data={gridRows(office.plan, office.people, filter)}
+        renderItem={renderRow}
+        keyExtractor={({ person }) => person.id}
+        ListEmptyComponent={empty}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderBottomWidth: 1 },
+  head: { minHeight: measure.touch, alignItems: 'center' },
+  name: { justifyContent: 'center', paddingLeft: space.gutter, paddingRight: space.sm },
+  pager: { flexDirection: 'row', justifyContent: 'flex-start', alignItems: 'center' },
+  day: { flex: 1 },
+  deskDay: { paddingHorizontal: space.md },
+  phoneDay: { textAlign: 'center' },
+});

@@ -1,0 +1,59 @@
+import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { dateInWords } from '@crew-travel/contract/time/time';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, Chip, Cluster, FieldShell, Drawer } from '@/components/core';
+import { useStableIds } from '@/hooks/useStableIds';
+import { dayOf, daysOf } from '@/lib/board/boardDays';
+import { itemsInWords } from '@/lib/board/bulkEdits';
+import { counted } from '@/lib/office/counted';
+
+/** Teams arrive before a weekend's first day and leave after its last. */
+const DAYS_AROUND = 2;
+
+interface Props {
+  plan: Plan;
+  items: PlanItem[];
+  busy: boolean;
+  onRepeat: (days: string[], idFor: (copy: string) => string) => void;
+  onClose: () => void;
+}
+
+export function RepeatDrawer({ plan, items, busy, onRepeat, onClose }: Props): ReactElement {
+  const [chosen, setChosen] = useState<string[]>([]);
+  const idFor = useStableIds();
+  const days = daysOf(plan, DAYS_AROUND).filter((day) => items.some((item) => dayOf(item) !== day));
+  return (
+    <Drawer
+      open
+      small
+      title={`Repeat ${itemsInWords(items)}`}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label={chosen.length ? `Repeat on ${counted(chosen.length, 'day')}` : 'Choose the days'}
+          disabled={chosen.length === 0}
+          busy={busy}
+          onPress={() => onRepeat(chosen, idFor)}
+        />
+      }
+    >
+      <FieldShell
+        label="Also on"
+        hint="Copies keep the clock times and the people, but no seats or references."
+      >
+        <Cluster>
+          {days.map((day) => (
+            <Chip
+              key={day}
+              label={dateInWords(day)}
+              selected={chosen.includes(day)}
+              onPress={() =>
+                setChosen(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day])
+              }
+            />
+          ))}
+        </Cluster>
+      </FieldShell>
+    </Drawer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { StatusTone } from '@/components/core';
+import type { NameOf } from '@/lib/office/officeView';
+
+const ITEM_KINDS: Record<string, string> = {
+  twoPlaces: 'Two places at once',
+  transferBeforeLanding: 'Leaves before landing',
+  flightCancelled: 'Flight cancelled',
+  shortRest: 'Short rest',
+  noWayHome: 'No way home',
+  nothingPlanned: 'Nothing planned',
+};
+
+/** With more people than this, the message ends in "and 7 more". */
+const NAMES_IN_MESSAGE = 4;
+const MOST_NAMES = 30;
+
+export const isAboutRooms = ({ kind }: ListedFinding): boolean => !(kind in ITEM_KINDS);
+
+export function findingChip({ kind, dismissed }: ListedFinding): { label: string; tone: StatusTone } {
+  return { label: ITEM_KINDS[kind] ?? 'Rooms', tone: dismissed ? 'neutral' : 'amber' };
+}
+
+/** The people whom the message has no room to name, unless they are a crowd. */
+export function namesInFull({ userIds }: ListedFinding, nameOf: NameOf): string {
+  return userIds.length > NAMES_IN_MESSAGE && userIds.length <= MOST_NAMES
+    ? userIds.map(nameOf).sort().join(', ')
+    : '';
+}

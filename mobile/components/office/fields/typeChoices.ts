@@ -1,0 +1,11 @@
+import type { ItemType } from '@crew-travel/contract/plan/plan';
+import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
+import { TYPE_NAMES } from '@/lib/itinerary/itemWords';
+
+const COMMONEST_FIRST: ItemType[] = ['callTime', 'transfer', 'flight', 'hotel', 'other'];
+
+export const TYPE_CHOICES = COMMONEST_FIRST.map((value) => ({
+  value,
+  label: TYPE_NAMES[value],
+  icon: TYPE_ICONS[value],
+}));

@@ -1,0 +1,145 @@
+import type { Person } from '@crew-travel/contract/people/people';
+import type { ImportKind, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Notice, ScreenFrame } from '@/components/core';
+import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { useSheetImport } from '@/hooks/api/useSheetImport';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { counted } from '@/lib/office/counted';
+import { IMPORT_WORDS } from '@/lib/imports/importWords';
+import { pickSheet } from '@/lib/imports/pickSheet';
+import { ColumnsStep } from './ColumnsStep';
+import { ImportFooter } from './ImportFooter';
+import { ReviewStep } from './ReviewStep';
+import { SourceStep } from './SourceStep';
+import { StepBar, type ImportStep } from './StepBar';
+
+interface Props {
+  kind: ImportKind;
+  weekendId?: string;
+  label: string;
+  people: Person[];
+  /** While a draft is being made, an import joins it. */
+  drafting?: boolean;
+  onDone: (result: ImportPreview) => void;
+}
+
+export function ImportFlow({
+  kind,
+  weekendId,
+  label,
+  people,
+  drafting = false,
+  onDone,
+}: Props): ReactElement {
+  const sheet = useSheetImport(kind, weekendId, drafting ? 'draft' : 'live');
+  const [pasted, setPasted] = useState('');
+  const [mapping, setMapping] = useState(false);
+  const [ticked, setTicked] = useState<string[]>([]);
+  const { preview } = sheet;
+  const guard = useUnsavedGuard(pasted !== '' || Object.keys(sheet.choices).length > 0);
+
+  const step: ImportStep = preview ? (mapping ? 'Columns' : 'Review') : 'Sheet';
+  const remove = preview?.rows.flatMap(({ id }) => (id && ticked.includes(id) ? id : [])) ?? [];
+  const openCount = preview?.questions.filter(({ answer }) => answer === null).length ?? 0;
+  const changeCount = (preview ? preview.counts.new + preview.counts.changed : 0) + remove.length;
+  const titles = {
+    Sheet: IMPORT_WORDS[kind].question,
+    Columns: 'What is in each column?',
+    Review: 'Is this right?',
+  };
+
+  function goTo(next: ImportStep): void {
+    setMapping(next === 'Columns');
+    if (next !== 'Sheet') return;
+    setTicked([]);
+    sheet.close();
+  }
+
+  async function finish(into: 'live' | 'draft'): Promise<void> {
+    const result = await sheet.apply(into, remove);
+    if (!result) return;
+    guard.release();
+    onDone(result);
+  }
+
+  const button = { busy: sheet.applying, disabled: openCount > 0 || !sheet.current, style: styles.button };
+  const effect =
+    changeCount > 0
+      ? `${counted(changeCount, 'change')}, saved together or not at all.`
+      : 'This sheet changes nothing.';
+  const note = sheet.reading
+    ? 'Reading…'
+    : openCount > 0
+      ? `${counted(openCount, 'question')} to answer first.`
+      : effect;
+  const liveLabel =
+    changeCount === 0 && openCount === 0 ? 'Done' : kind === 'people' ? 'Save people' : 'Publish';
+  const footer = (
+    <ImportFooter note={note}>
+      {mapping && <ActionButton label="Continue" style={styles.button} onPress={() => goTo('Review')} />}
+      {!mapping && kind !== 'people' && (drafting || liveLabel !== 'Done') && (
+        <ActionButton
+          {...button}
+          kind={drafting ? 'primary' : 'secondary'}
+          label="Put in my draft"
+          onPress={() => void finish('draft')}
+        />
+      )}
+      {!mapping && !drafting && (
+        <ActionButton {...button} label={liveLabel} onPress={() => void finish('live')} />
+      )}
+    </ImportFooter>
+  );
+  const retry =
+    preview && !sheet.current ? { label: 'Try again', onPress: () => sheet.choose({}) } : undefined;
+
+  return (
+    <ScreenFrame
+      key={step}
+      width="desk"
+      label={label}
+      title={titles[step]}
+      back={preview ? () => goTo(mapping ? 'Review' : 'Sheet') : undefined}
+      footer={preview && footer}
+      banner={
+        <>
+          <StepBar step={step} onChoose={goTo} />
+          <OfflineEditsNotice />
+          {sheet.fault && <Notice tone="red" message={sheet.fault} action={retry} />}
+        </>
+      }
+    >
+      {!preview ? (
+        <SourceStep
+          kind={kind}
+          pasted={pasted}
+          reading={sheet.reading}
+          onPaste={setPasted}
+          onChooseFile={() => void sheet.open(pickSheet)}
+          onReadPasted={() =>
+            void sheet.open(() => ({
+              bytes: new TextEncoder().encode(pasted),
+              name: 'Pasted cells',
+              mime: 'text/plain',
+            }))
+          }
+        />
+      ) : mapping ? (
+        <ColumnsStep preview={preview} onChoose={sheet.choose} />
+      ) : (
+        <ReviewStep
+          sheet={sheet}
+          preview={preview}
+          people={people}
+          remove={remove}
+          onRemove={setTicked}
+          onOpenColumns={() => goTo('Columns')}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

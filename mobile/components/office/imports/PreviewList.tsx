@@ -1,0 +1,70 @@
+import type { ImportOutcome, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, Checkbox, Chip, Cluster, RowGroup } from '@/components/core';
+import { OUTCOME_WORDS } from '@/lib/imports/importWords';
+import { PreviewRow } from './PreviewRow';
+
+const PAGE = 50;
+const ORDER: ImportOutcome[] = ['gone', 'changed', 'new', 'skipped', 'unchanged'];
+
+interface Props {
+  preview: ImportPreview;
+  remove: string[];
+  onRemove: (ids: string[]) => void;
+}
+
+export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Props): ReactElement | null {
+  const [chosen, setChosen] = useState<ImportOutcome | null>(null);
+  const [limit, setLimit] = useState(PAGE);
+  const present = ORDER.filter((outcome) => counts[outcome] > 0);
+  const only = present.find((outcome) => outcome === chosen);
+  const listed = (only ? [only] : present).flatMap((outcome) =>
+    rows.filter((row) => row.outcome === outcome),
+  );
+  if (listed.length === 0) return null;
+
+  return (
+    <>
+      {present.length > 1 && (
+        <Cluster>
+          <Chip label="All" selected={!only} onPress={() => setChosen(null)} />
+          {present.map((outcome) => (
+            <Chip
+              key={outcome}
+              label={OUTCOME_WORDS[outcome]}
+              selected={outcome === only}
+              onPress={() => setChosen(outcome)}
+            />
+          ))}
+        </Cluster>
+      )}
+      {counts.gone > 0 && (
+        <Checkbox
+          label={`Remove what is gone from the sheet (${counts.gone})`}
+          detail="Whatever you do not tick stays in the plan."
+          checked={remove.length === counts.gone || (remove.length > 0 && 'mixed')}
+          onChange={(all) => onRemove(all ? rows.flatMap(({ id }) => id ?? []) : [])}
+        />
+      )}
+      <RowGroup>
+        {listed.slice(0, limit).map((row, index) => (
+          <PreviewRow
+            key={row.id ?? index}
+            row={row}
+            removing={row.id !== null && remove.includes(row.id)}
+            onRemoving={(removing) =>
+              onRemove(removing ? [...remove, row.id ?? ''] : remove.filter((id) => id !== row.id))
+            }
+          />
+        ))}
+      </RowGroup>
+      {listed.length > limit && (
+        <ActionButton
+          kind="secondary"
+          label={`Show more rows (${listed.length - limit})`}
+          onPress={() => setLimit(limit + 4 * PAGE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Person } from '@crew-travel/contract/people/people';
+import type { ImportChoices, ImportQuestion } from '@crew-travel/contract/imports/sheets';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, AppText, Card, Chip, Cluster, StatusChip, TextField } from '@/components/core';
+import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
+import { counted } from '@/lib/office/counted';
+
+interface Props {
+  question: ImportQuestion;
+  /** The other questions that have the same choices. */
+  alike: ImportQuestion[];
+  people: Person[];
+  onChoose: (choices: ImportChoices) => void;
+  onOpenColumns: () => void;
+}
+
+export function QuestionCard({ question, alike, people, onChoose, onOpenColumns }: Props): ReactElement {
+  const { key, row, cell, message, choices, remedy, answer, rowCount } = question;
+  const [text, setText] = useState(question.value);
+  const [picking, setPicking] = useState(false);
+  const reply = (value: string): void => onChoose({ answers: { [key]: value } });
+  const mend = (): void => onChoose({ cells: { [cell ?? '']: text } });
+  const picked = people.find(({ id }) => id === answer && !choices.some(({ value }) => value === id));
+  const others = alike.filter((other) => other.answer !== answer);
+  const where = [row && `Row ${row}`, cell && `Cell ${cell}`, rowCount > 1 && counted(rowCount, 'row')];
+
+  return (
+    <Card>
+      <Cluster>
+        <StatusChip
+          label={answer === null ? 'To answer' : 'Settled'}
+          tone={answer === null ? 'amber' : 'green'}
+        />
+        <AppText variant="label" tone="quiet">
+          {where.filter(Boolean).join(' · ')}
+        </AppText>
+      </Cluster>
+      <AppText variant="strong">{message}</AppText>
+      {remedy === 'text' && answer === null && (
+        <TextField
+          label={`Cell ${cell}`}
+          hideLabel
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={mend}
+          autoCorrect={false}
+        />
+      )}
+      <Cluster>
+        {choices.map(({ value, label }) => (
+          <Chip key={value} label={label} selected={value === answer} onPress={() => reply(value)} />
+        ))}
+        {remedy === 'person' && (
+          <Chip
+            icon="search"
+            label={picked?.displayName ?? 'Someone else'}
+            selected={Boolean(picked)}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        {remedy === 'text' && answer === null && (
+          <ActionButton compact label="Use this" onPress={mend} disabled={text === question.value} />
+        )}
+        {remedy === 'columns' && <ActionButton compact label="Choose columns" onPress={onOpenColumns} />}
+        {row !== null && answer === null && (
+          <ActionButton
+            compact
+            kind="quiet"
+            label={`Leave row ${row} out`}
+            onPress={() => onChoose({ skipRows: [row] })}
+          />
+        )}
+        {answer !== null && others.length > 0 && (
+          <ActionButton
+            compact
+            kind="secondary"
+            label={`Same for ${others.length} more`}
+            onPress={() =>
+              onChoose({ answers: Object.fromEntries(others.map((other) => [other.key, answer])) })
+            }
+          />
+        )}
+      </Cluster>
+      {picking && (
+        <PeoplePicker
+          single
+          title="Who is it?"
+          people={people}
+          selectedIds={picked ? [picked.id] : []}
+          onClose={() => setPicking(false)}
+          onDone={([id]) => {
+            setPicking(false);
+            if (id) reply(id);
+          }}
+        />
+      )}
+    </Card>
+  );
+}

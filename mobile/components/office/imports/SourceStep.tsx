@@ -1,0 +1,82 @@
+import type { ImportKind } from '@crew-travel/contract/imports/sheets';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Card, ListRow, RowGroup, SectionHeading, TextField } from '@/components/core';
+import { IMPORT_WORDS } from '@/lib/imports/importWords';
+import { space } from '@/theme';
+import { DeskColumns } from './DeskColumns';
+
+interface Props {
+  kind: ImportKind;
+  pasted: string;
+  reading: boolean;
+  onPaste: (text: string) => void;
+  onReadPasted: () => void;
+  onChooseFile: () => void;
+}
+
+export function SourceStep({
+  kind,
+  pasted,
+  reading,
+  onPaste,
+  onReadPasted,
+  onChooseFile,
+}: Props): ReactElement {
+  const { lead, example, more } = IMPORT_WORDS[kind];
+  const source = (
+    <>
+      <AppText tone="quiet">{lead}</AppText>
+      <RowGroup>
+        <ListRow
+          icon="document-attach"
+          title="Choose a file"
+          detail={reading ? 'Reading…' : '.xlsx or CSV, up to 5 MB'}
+          accessibilityLabel="Choose a file"
+          onPress={onChooseFile}
+        />
+      </RowGroup>
+      <TextField
+        label="Cells from a spreadsheet"
+        placeholder="Or paste them here, with their headings"
+        value={pasted}
+        onChangeText={onPaste}
+        multiline
+        numberOfLines={6}
+        mono
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ActionButton label="Read the cells" onPress={onReadPasted} disabled={!pasted.trim()} busy={reading} />
+    </>
+  );
+  return (
+    <DeskColumns side={source}>
+      <SectionHeading small title="A sheet can be as plain as this" />
+      <Card>
+        {example.map((cells, row) => (
+          <View key={row} style={styles.row}>
+            {cells.map((text) => (
+              <AppText
+                key={text}
+                variant={row === 0 ? 'noteStrong' : 'note'}
+                tone={row === 0 ? 'ink' : 'quiet'}
+                style={styles.cell}
+              >
+                {text}
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </Card>
+      <AppText variant="note" tone="quiet">
+        {more}
+      </AppText>
+    </DeskColumns>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,126 @@
+import { totalsByCurrency } from '@crew-travel/contract/paperwork/amounts';
+import { EXPENSE_STATUSES, type ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
+import type { Expense } from '@crew-travel/contract/paperwork/expenses';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText, ChoiceField, Cluster, Segmented } from '@/components/core';
+import type { Column } from '@/components/office/tables/DeskRow';
+import { DeskTable } from '@/components/office/tables/DeskTable';
+import { DeskTools } from '@/components/office/tables/DeskTools';
+import { NoRows } from '@/components/office/tables/NoRows';
+import { ClaimRow } from '@/components/expenses/ClaimRow';
+import { ReadState } from '@/components/loading/ReadState';
+import { useTeamClaims } from '@/hooks/api/useReviews';
+import { useTeamNames } from '@/hooks/api/useTeamNames';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSearch } from '@/hooks/useSearch';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { counted } from '@/lib/office/counted';
+import { EXPENSE_CATEGORIES, moneyText, STANDINGS } from '@/lib/paperwork/words';
+import { dateWithYearText } from '@/lib/time/formats';
+import { space, useTextScale } from '@/theme';
+import { ClaimReviewDrawer } from './ClaimReviewDrawer';
+
+const VIEWS = EXPENSE_STATUSES.map((value) => ({ value, label: STANDINGS[value].label }));
+
+const WIDTH_FOR_SEGMENTS = 380;
+
+const categoryOf = ({ category }: Expense): string => EXPENSE_CATEGORIES[category].label;
+
+/** The team's claims of one status. The total follows the search, so a name gives what that person is owed. */
+export function ClaimTable(): ReactElement {
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
+  const wide = useIsWide();
+  const [status, setStatus] = useState<ExpenseStatus>('submitted');
+  const [opened, setOpened] = useState<Expense>();
+  const read = useTeamClaims(status);
+  const { nameOf } = useTeamNames();
+  const claims = read.data ?? [];
+  const search = useSearch(claims, (claim) => [
+    nameOf(claim.userId),
+    claim.weekendName,
+    categoryOf(claim),
+    claim.note,
+    moneyText(claim),
+  ]);
+  const totals = totalsByCurrency(search.found).map(moneyText);
+
+  const views =
+    width / fontScale >= WIDTH_FOR_SEGMENTS ? (
+      <Segmented label="Status" options={VIEWS} value={status} onChange={setStatus} />
+    ) : (
+      <ChoiceField label="Status" options={VIEWS} value={status} onChange={setStatus} />
+    );
+
+  const columns: Column<Expense>[] = [
+    { title: 'Person', look: 'name', cell: ({ userId }) => nameOf(userId) },
+    { title: 'Spent on', look: 'code', width: 110, cell: ({ spentOn }) => dateWithYearText(spentOn) },
+    { title: 'Weekend', cell: ({ weekendName }) => weekendName },
+    { title: 'Category', width: 90, cell: categoryOf },
+    {
+      title: 'Note',
+      look: 'quiet',
+      flex: 1.6,
+      cell: ({ note, rejectReason }) => dotted(note, rejectReason && `Rejected: ${rejectReason}`),
+    },
+    { title: 'Amount', look: 'amount', width: 130, cell: moneyText },
+  ];
+
+  return (
+    <>
+      <DeskTable
+        rows={search.found}
+        keyOf={({ id }) => id}
+        columns={columns}
+        onOpen={setOpened}
+        phoneRow={(claim) => (
+          <ClaimRow
+            claim={claim}
+            standing={claim.status}
+            owner={nameOf(claim.userId)}
+            trouble={claim.rejectReason}
+            onPress={() => setOpened(claim)}
+          />
+        )}
+        tools={
+          <DeskTools search={search} searchLabel="Person, weekend or note" views={views}>
+            {totals.length > 0 && (
+              <Cluster testID="claim-totals" style={wide && styles.deskTotals}>
+                <AppText variant="label">{counted(search.found.length, 'claim')}</AppText>
+                <AppText variant="mono" style={styles.sums}>
+                  {totals.join(' + ')}
+                </AppText>
+              </Cluster>
+            )}
+          </DeskTools>
+        }
+        empty={
+          read.data ? (
+            <NoRows
+              search={search}
+              icon="receipt"
+              title={`No ${status} claims.`}
+              message="Claims appear here as people send them in."
+            />
+          ) : (
+            <ReadState reads={[read]} />
+          )
+        }
+      />
+      {opened && (
+        <ClaimReviewDrawer
+          opened={opened}
+          latest={claims.find(({ id }) => id === opened.id)}
+          owner={nameOf(opened.userId)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  deskTotals: { marginLeft: 'auto', paddingRight: space.lg },
+  sums: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,49 @@
+import { paperRequestFieldsSchema, type PaperType } from '@crew-travel/contract/paperwork/papers';
+import type { ReactElement } from 'react';
+import { ChoiceField, DateField, TextField } from '@/components/core';
+import { FormDrawer } from '@/components/forms/FormDrawer';
+import { PeopleField } from '@/components/office/fields/PeopleField';
+import { usePaperWrites } from '@/hooks/api/useReviews';
+import { useTeamNames } from '@/hooks/api/useTeamNames';
+import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
+
+export function RequestForm({ onClose }: { onClose: () => void }): ReactElement {
+  const desk = usePaperWrites();
+  const { people } = useTeamNames();
+  const form = useDrawerForm({
+    userId: [] as string[],
+    type: 'passport' as PaperType,
+    description: '',
+    dueDate: '',
+  });
+  const { userId: userIds, dueDate } = form.values;
+
+  const submit = () =>
+    form.submit(
+      paperRequestFieldsSchema,
+      { ...form.values, dueDate: dueDate || null },
+      (fields) => desk.request(userIds.map((userId) => ({ ...fields, userId, clientId: form.attemptId }))),
+      { userId: userIds.length > 0 ? undefined : 'Choose whom to ask.' },
+    );
+
+  return (
+    <FormDrawer
+      title="Request a paper"
+      form={form}
+      submitLabel="Send request"
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <PeopleField label="From" people={people} {...form.choice('userId')} />
+      <ChoiceField label="Type" options={choicesOf(PAPER_TYPES)} {...form.choice('type')} />
+      <TextField
+        label="What is needed"
+        multiline
+        placeholder="The photo page, for the visa"
+        {...form.text('description')}
+      />
+      <DateField label="Due date" hint="Optional." {...form.choice('dueDate')} />
+    </FormDrawer>
+  );
+}

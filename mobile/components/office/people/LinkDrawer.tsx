@@ -1,0 +1,44 @@
+import type { IssuedLink } from '@crew-travel/contract/people/people';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { ActionButton, AppText, Card, Notice, Drawer } from '@/components/core';
+import { copy } from '@/lib/itinerary/reachOut';
+import { instantText } from '@/lib/time/formats';
+import { radius, space } from '@/theme';
+
+export interface ShownLink extends IssuedLink {
+  kind: 'invite' | 'reset-link';
+  name: string;
+}
+
+export function LinkDrawer({ link, onClose }: { link: ShownLink; onClose: () => void }): ReactElement {
+  const { kind, name, url, expiresAt, mailed } = link;
+  return (
+    <Drawer
+      open
+      label={kind === 'invite' ? 'Invite' : 'Password reset'}
+      title={`Link for ${name}`}
+      onClose={onClose}
+      footer={<ActionButton icon="copy" label="Copy link" onPress={() => copy(url, 'Link')} />}
+    >
+      {mailed && <Notice tone="green" message="It is on its way by mail too." />}
+      <View style={styles.code} role="img" aria-label="QR code of the link">
+        <QRCode value={url} size={200} quietZone={space.md} />
+      </View>
+      <Card>
+        <AppText variant="monoNote" selectable testID="issued-link">
+          {url}
+        </AppText>
+      </Card>
+      <AppText tone="quiet">
+        Let them scan it, or send it to them alone: whoever opens it chooses the password. It works once,
+        until {instantText(expiresAt, 'UTC')}, and is shown only now.
+      </AppText>
+    </Drawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
+});

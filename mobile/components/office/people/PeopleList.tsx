@@ -1,0 +1,76 @@
+import type { Person } from '@crew-travel/contract/people/people';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Chip, EmptyState, StatusChip } from '@/components/core';
+import { ChipStrip } from '@/components/office/tables/ChipStrip';
+import type { Column } from '@/components/office/tables/DeskRow';
+import { DeskTable } from '@/components/office/tables/DeskTable';
+import { DeskTools } from '@/components/office/tables/DeskTools';
+import { useSearch } from '@/hooks/useSearch';
+import { groupsOf, isOnTeam } from '@/lib/office/peopleWords';
+import { PersonRow } from './PersonRow';
+import { isNotYetIn, personLabel, positionOf, STATE_CHIPS } from './personWords';
+
+interface Props {
+  people: Person[];
+  tools: ReactNode;
+  onOpen: (userId: string) => void;
+}
+
+function shelvesOf(people: Person[]): { key: string; label: string; members: Person[] }[] {
+  return [
+    { key: 'team', label: 'Everyone', members: people.filter(isOnTeam) },
+    { key: 'notIn', label: 'Not in yet', members: people.filter(isNotYetIn) },
+    ...[...groupsOf(people)].map(([label, members]) => ({ key: `group ${label}`, label, members })),
+    { key: 'left', label: 'Left', members: people.filter((person) => !isOnTeam(person)) },
+  ].filter(({ members }) => members.length > 0);
+}
+
+const COLUMNS: Column<Person>[] = [
+  { title: 'Name', look: 'name', cell: ({ displayName }) => displayName },
+  { title: 'Role and groups', cell: positionOf },
+  { title: 'Email', look: 'quiet', cell: ({ email }) => email },
+  { title: 'Phone', look: 'code', width: 150, cell: ({ phone }) => phone },
+  { title: 'Account', width: 120, cell: ({ state }) => <StatusChip {...STATE_CHIPS[state]} /> },
+];
+
+export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
+  const [shelfKey, setShelfKey] = useState('team');
+  const shelves = shelvesOf(people);
+  const shelf = shelves.find(({ key }) => key === shelfKey) ?? shelves[0];
+  const search = useSearch(shelf?.members ?? [], ({ displayName, email, groups }) => [
+    displayName,
+    email,
+    ...groups,
+  ]);
+
+  return (
+    <DeskTable
+      rows={search.found}
+      keyOf={({ id }) => id}
+      columns={COLUMNS}
+      onOpen={({ id }) => onOpen(id)}
+      labelOf={personLabel}
+      phoneRow={(person) => <PersonRow person={person} onPress={() => onOpen(person.id)} />}
+      tools={
+        <>
+          <DeskTools search={search} searchLabel="Search people">
+            {tools}
+          </DeskTools>
+          <ChipStrip>
+            {shelves.map(({ key, label, members }) => (
+              <Chip
+                key={key}
+                label={`${label} · ${members.length}`}
+                selected={key === shelf?.key}
+                onPress={() => setShelfKey(key)}
+              />
+            ))}
+          </ChipStrip>
+        </>
+      }
+      empty={
+        <EmptyState icon="search" title="Nobody matches" message="Try part of a name, an email or a group." />
+      }
+    />
+  );
+}

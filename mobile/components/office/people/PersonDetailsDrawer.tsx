@@ -1,0 +1,68 @@
+import { newPersonSchema, type Person } from '@crew-travel/contract/people/people';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, Divider, Notice, Drawer } from '@/components/core';
+import { usePersonWrites } from '@/hooks/api/useTeam';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { showToast } from '@/lib/feedback/toast';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { AccessActions } from './AccessActions';
+import type { ShownLink } from './LinkDrawer';
+import { PersonFields } from './PersonFields';
+import { ROLE_NAMES, STATE_CHIPS } from './personWords';
+
+interface Props {
+  person: Person;
+  people: Person[];
+  onLink: (link: ShownLink) => void;
+  onLeaving: () => void;
+  onClose: () => void;
+}
+
+export function PersonDetailsDrawer({ person, people, onLink, onLeaving, onClose }: Props): ReactElement {
+  const [opened] = useState(person);
+  const { displayName, email, phone, role, groups, representedUserIds } = opened;
+  const form = useCheckedForm({
+    displayName,
+    email,
+    phone,
+    role,
+    groups,
+    representedUserIds,
+  });
+  const { mayDiscard } = useUnsavedGuard(form.dirty);
+  const { edit } = usePersonWrites(people);
+  const save = () =>
+    form.submit(newPersonSchema, form.values, async (checked) => {
+      // Only what was changed is sent, so that a colleague's edit of another field survives.
+      const changes = Object.entries(checked).filter(
+        ([name, value]) => !sameValue(value, Reflect.get(opened, name)),
+      );
+      await edit(person.id, Object.fromEntries(changes));
+      showToast('Saved.');
+      onClose();
+    });
+
+  return (
+    <Drawer
+      open
+      label={dotted(
+        ROLE_NAMES[person.role],
+        person.state === 'active' ? 'Signed up' : STATE_CHIPS[person.state].label,
+      )}
+      title={person.displayName}
+      onClose={async () => (await mayDiscard()) && onClose()}
+      footer={
+        <>
+          {form.problem && <Notice tone="red" message={form.problem} />}
+          <ActionButton label="Save" busy={form.busy} disabled={!form.dirty} onPress={save} />
+        </>
+      }
+    >
+      <AccessActions person={person} mayLeave={mayDiscard} onLink={onLink} onLeaving={onLeaving} />
+      <Divider />
+      <PersonFields form={form} people={people} onSubmit={save} />
+    </Drawer>
+  );
+}

@@ -1,0 +1,49 @@
+import { roleSchema } from '@crew-travel/contract/people/accounts';
+import type { NewPerson, Person } from '@crew-travel/contract/people/people';
+import type { ReactElement } from 'react';
+import { ChoiceField, TextField } from '@/components/core';
+import { PeopleField } from '@/components/office/fields/PeopleField';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
+import { groupsOf } from '@/lib/office/peopleWords';
+import { GroupsField } from './GroupsField';
+import { ROLE_HINTS, ROLE_NAMES } from './personWords';
+
+interface Props {
+  form: CheckedForm<Required<NewPerson>>;
+  people: Person[];
+  onSubmit: () => void;
+}
+
+const ROLES = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
+
+export function PersonFields({ form, people, onSubmit }: Props): ReactElement {
+  const { values } = form;
+  const text = (name: 'displayName' | 'email' | 'phone') => ({
+    ...form.text(name),
+    onSubmitEditing: onSubmit,
+    autoComplete: 'off' as const,
+    autoCorrect: false,
+  });
+  return (
+    <>
+      <TextField label="Name" autoCapitalize="words" {...text('displayName')} />
+      <TextField label="Email" keyboardType="email-address" autoCapitalize="none" {...text('email')} />
+      <TextField label="Phone" keyboardType="phone-pad" mono {...text('phone')} />
+      <ChoiceField
+        label="Role"
+        options={ROLES}
+        value={values.role}
+        hint={ROLE_HINTS[values.role]}
+        onChange={(role) => form.change({ role, ...(role !== 'manager' && { representedUserIds: [] }) })}
+      />
+      {values.role === 'manager' && (
+        <PeopleField
+          label="Represents"
+          people={people.filter(({ role }) => role === 'crew')}
+          {...form.choice('representedUserIds')}
+        />
+      )}
+      <GroupsField known={[...groupsOf(people).keys()]} {...form.choice('groups')} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { PlanHotel } from '@crew-travel/contract/plan/plan';
+import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/components/core';
+import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { counted, countedPeople } from '@/lib/office/counted';
+
+export function HotelRemoval({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDesk }): ReactElement {
+  const { plan } = desk.office;
+  const own = plan.rooms.filter(({ hotelId }) => hotelId === hotel.id);
+  const empty = new Set(own.filter(({ occupants }) => occupants.length === 0));
+  const emptyRooms = counted(empty.size, 'empty room');
+
+  const release = (): Promise<boolean> =>
+    desk.save(`Released ${emptyRooms} at ${hotel.name}`, {
+      ...plan,
+      rooms: plan.rooms.filter((room) => !empty.has(room)),
+    });
+
+  const remove = async (): Promise<void> => {
+    const guests = countedPeople(new Set(own.flatMap(peopleNamedIn)).size);
+    const message = `This removes ${counted(own.length, 'room')}, with the beds of ${guests}.`;
+    const question = { title: `Remove ${hotel.name}?`, message, confirmLabel: 'Remove', destructive: true };
+    if (own.length > 0 && !(await askToConfirm(question))) return;
+    const hotels = plan.hotels.filter(({ id }) => id !== hotel.id);
+    const rooms = plan.rooms.filter(({ hotelId }) => hotelId !== hotel.id);
+    if (await desk.save(`Removed ${hotel.name}`, { ...plan, hotels, rooms })) desk.open(null);
+  };
+
+  return (
+    <>
+      {empty.size > 0 && (
+        <ActionButton
+          kind="secondary"
+          label={`Release ${emptyRooms}`}
+          disabled={desk.busy}
+          onPress={release}
+        />
+      )}
+      <ActionButton kind="danger" label="Remove the hotel" disabled={desk.busy} onPress={remove} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import type { PlanRoom } from '@crew-travel/contract/plan/plan';
+import { bedLines } from '@crew-travel/contract/rooms/roomingBoard';
+import { brokenMarks, suits } from '@crew-travel/contract/rooms/roomMoves';
+import { holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/plan/roomNights';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Tappable } from '@/components/core';
+import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { space, usePalette } from '@/theme';
+import { DragArea } from './DragArea';
+import { FreeBed } from './FreeBed';
+import { across, type GridLayout } from './gridLayout';
+import { GuestBar } from './GuestBar';
+
+interface Props {
+  room: PlanRoom;
+  layout: GridLayout;
+  desk: RoomingDesk;
+}
+
+export function RoomRow({ room, layout, desk }: Props): ReactElement {
+  const palette = usePalette();
+  const { held, board, office, rules } = desk;
+  const { wide, visibleWidth, labelWidth, lineHeight } = layout;
+  const name = roomName(room);
+  const place = held && held.roomId !== room.id ? () => void desk.move(held, room.id) : undefined;
+  const fits = held !== null && place !== undefined && suits(room, held, rules);
+  const faults = [
+    ...(board.findingsByRoom.get(room.id) ?? []).map(({ message }) => message),
+    ...brokenMarks(room, rules, office.nameOf),
+  ];
+  const detail = wide
+    ? dotted(room.roomType, room.numberFromGuest ? 'number from a guest' : room.confirmation)
+    : room.roomType;
+
+  return (
+    <DragArea
+      testID="room"
+      role="group"
+      aria-label={name}
+      onDrop={place}
+      style={[styles.room, { backgroundColor: palette.card, borderColor: palette.rule }]}
+    >
+      <View style={styles.row}>
+        <Tappable
+          feedback="wash"
+          aria-label={place ? `Put in ${name}` : `Edit ${name}`}
+          onPress={place ?? (() => desk.open({ kind: 'room', roomId: room.id }))}
+          style={[styles.label, { width: labelWidth, paddingLeft: wide ? space.lg : space.md }]}
+        >
+          <AppText variant="mono" tone={room.roomNumber ? 'ink' : 'quiet'} numberOfLines={2}>
+            {room.roomNumber ?? `#${room.position + 1}`}
+          </AppText>
+          {detail ? (
+            <AppText variant="note" tone="quiet" numberOfLines={1}>
+              {detail}
+            </AppText>
+          ) : null}
+        </Tappable>
+        <View style={styles.lines}>
+          {bedLines(room).map((guests, line) => {
+            const free = nightsIn(room).filter((night) => !guests.some((own) => holdsNight(own, night)));
+            return (
+              <View key={line} style={{ height: lineHeight }}>
+                {runsOf(line < room.beds ? free : []).map((run) => (
+                  <FreeBed
+                    key={run.checkIn}
+                    run={run}
+                    roomName={name}
+                    inviting={fits && run.checkIn < held.checkOut && held.checkIn < run.checkOut}
+                    layout={layout}
+                    onPress={place ?? (() => desk.open({ kind: 'chooseGuest', roomId: room.id }))}
+                  />
+                ))}
+                {guests.map((own) => (
+                  <GuestBar
+                    key={own.checkIn}
+                    guest={{ ...own, roomId: room.id }}
+                    desk={desk}
+                    style={across(layout, own)}
+                  />
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </View>
+      {faults.map((fault) => (
+        <View
+          key={fault}
+          style={[
+            styles.fault,
+            { width: visibleWidth, paddingLeft: wide ? labelWidth + space.xs : space.md },
+          ]}
+        >
+          <Icon name="warning" size={15} tone="red" />
+          <AppText variant="note" tone="red" style={styles.lines}>
+            {fault}
+          </AppText>
+        </View>
+      ))}
+    </DragArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { paddingVertical: 3, borderBottomWidth: 1 },
+  row: { flexDirection: 'row' },
+  label: { justifyContent: 'center', paddingRight: space.xs },
+  lines: { flex: 1 },
+  fault: { flexDirection: 'row', gap: 6, paddingVertical: space.xs, paddingRight: space.md },
+});

@@ -1,0 +1,51 @@
+import { addDays } from '@crew-travel/contract/time/time';
+import { weekendCopySchema, type Weekend } from '@crew-travel/contract/plan/weekends';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActionButton, AppText, DateField, Notice, TextField } from '@/components/core';
+import { ZoneField } from '@/components/office/fields/ZoneField';
+import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { showToast } from '@/lib/feedback/toast';
+import { dateText } from '@/lib/time/formats';
+
+export function CopyForm({ source }: { source: Weekend }): ReactElement {
+  const navigation = useNavigation();
+  const { copy } = useWeekendWrites();
+  const form = useCheckedForm({
+    name: '',
+    venue: '',
+    timezone: source.timezone,
+    startDate: addDays(source.startDate, 7),
+  });
+
+  const { release } = useUnsavedGuard(form.dirty);
+  const submit = () =>
+    form.submit(weekendCopySchema, form.values, async (details) => {
+      const { id } = await copy(source.id, details);
+      release();
+      navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
+      showToast('Copied into a draft. Nobody sees it until you publish.');
+    });
+
+  return (
+    <>
+      <AppText tone="quiet">
+        The copy keeps every clock time, its people and who shares a room. Flight numbers, seats, references
+        and room numbers stay behind.
+      </AppText>
+      <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
+      <TextField label="Venue" {...form.text('venue')} onSubmitEditing={submit} />
+      <DateField
+        label="First day"
+        hint={`In place of ${dateText(source.startDate)}. The other days move with it.`}
+        near={source.startDate}
+        {...form.choice('startDate')}
+      />
+      <ZoneField label="Time zone" on={form.values.startDate} {...form.choice('timezone')} />
+      {form.problem && <Notice tone="red" message={form.problem} />}
+      <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import type { TicketToReissue } from '@crew-travel/contract/plan/planSwap';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, DateField, FigureStrip, Notice, Segmented, TimeField } from '@/components/core';
+import { FieldPair } from '@/components/office/fields/FieldPair';
+import { PeopleField } from '@/components/office/fields/PeopleField';
+import { usePlanWriter } from '@/hooks/api/usePlanWriter';
+import type { OfficeView } from '@/lib/office/officeView';
+import { readSwap, type SwapChoices, type SwapReading } from '@/lib/office/swapReading';
+import { TicketsToReissue } from './TicketsToReissue';
+
+const SPANS = [
+  { value: 'whole', label: 'The whole weekend' },
+  { value: 'since', label: 'From a time on' },
+] as const;
+
+export function SwapForm({ office, personId }: { office: OfficeView; personId?: string }): ReactElement {
+  const { plan, people, nameOf, drafting, partyIds: party } = office;
+  const navigation = useNavigation();
+  const { submit, busy } = usePlanWriter(plan.weekend.id);
+  const [choices, setChoices] = useState<SwapChoices>({
+    leaverId: personId,
+    substituteId: undefined,
+    span: 'whole',
+    date: plan.weekend.startDate,
+    clock: '00:00',
+  });
+  const [tried, setTried] = useState(false);
+  const [doneTickets, setDoneTickets] = useState<TicketToReissue[]>();
+  // The swap that was sent. If its answer is lost, the plan may change under the form, and the tickets with it.
+  const [sent, setSent] = useState<SwapReading['outcome']>();
+  const choose = (part: Partial<SwapChoices>): void => {
+    setChoices((before) => ({ ...before, ...part }));
+    setSent(undefined);
+  };
+  const { leaverId, substituteId, span, date, clock } = choices;
+  const reading = readSwap(plan, choices);
+  const outcome = sent && !reading.outcome?.operations.length ? sent : reading.outcome;
+  const errors = tried && !outcome ? reading.errors : {};
+
+  const handover = `${nameOf(leaverId ?? '')} to ${nameOf(substituteId ?? '')}`;
+  const counted = (kind: string): number =>
+    outcome?.operations.filter((operation) => operation.kind === kind).length ?? 0;
+
+  const swap = async (): Promise<void> => {
+    setTried(true);
+    setSent(outcome);
+    if (outcome && (await submit({ summary: 'Swapped a person', operations: outcome.operations })))
+      setDoneTickets(outcome.tickets);
+  };
+
+  if (doneTickets) {
+    return (
+      <>
+        <Notice tone="green" message={`Handed over from ${handover}${drafting ? ', in your draft' : ''}.`} />
+        <TicketsToReissue tickets={doneTickets} handover={handover} />
+        <ActionButton label="Done" onPress={() => navigation.goBack()} />
+      </>
+    );
+  }
+  return (
+    <>
+      <PeopleField
+        single
+        label="Who drops out"
+        people={people.filter(({ id }) => party.has(id) || id === leaverId)}
+        partyIds={party}
+        value={leaverId ? [leaverId] : []}
+        onChange={([id]) => choose({ leaverId: id })}
+        error={errors.leaverId}
+      />
+      <PeopleField
+        single
+        label="Who takes over"
+        people={people.filter(({ id }) => id !== leaverId)}
+        value={substituteId ? [substituteId] : []}
+        onChange={([id]) => choose({ substituteId: id })}
+        error={errors.substituteId}
+        hint={
+          substituteId && party.has(substituteId)
+            ? 'They are travelling already, and keep their own items too.'
+            : undefined
+        }
+      />
+      <Segmented
+        label="For how long"
+        options={SPANS}
+        value={span}
+        onChange={(value) => choose({ span: value })}
+      />
+      {span === 'since' && (
+        <FieldPair ratio={1.5}>
+          <DateField
+            label="From"
+            value={date}
+            onChange={(value) => choose({ date: value })}
+            near={plan.weekend.startDate}
+            error={errors.since}
+          />
+          <TimeField label="Weekend time" value={clock} onChange={(value) => choose({ clock: value })} />
+        </FieldPair>
+      )}
+      {outcome && (
+        <>
+          <FigureStrip
+            figures={[
+              { label: 'Items', value: counted('item') },
+              { label: 'Rooms', value: counted('room') },
+              { label: 'Tickets', value: outcome.tickets.length },
+            ]}
+          />
+          <TicketsToReissue tickets={outcome.tickets} handover={handover} />
+        </>
+      )}
+      <ActionButton label={drafting ? 'Add the swap to the draft' : 'Swap'} busy={busy} onPress={swap} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { notifier } from '@/lib/notifications/notifier';
+import type { Permission } from '@/lib/notifications/notifier.types';
+
+/** What the system lets the app do, read again on coming back from its settings. `allow` asks for more. */
+export function usePermission(): { permission: Permission | undefined; allow: () => void } {
+  const [permission, setPermission] = useState<Permission>();
+
+  useEffect(() => {
+    const read = (): void => void notifier.permission().then(setPermission, () => undefined);
+    read();
+    const subscription = AppState.addEventListener('change', read);
+    return () => subscription.remove();
+  }, []);
+
+  async function allow(): Promise<void> {
+    // The system puts its question only once or twice; after that only its settings can change the answer.
+    await notifier.askPermission();
+    const answer = await notifier.permission();
+    setPermission(answer);
+    if (answer === permission) await notifier.openSettings(answer);
+  }
+  return { permission, allow: () => void allow().catch(() => undefined) };
+}

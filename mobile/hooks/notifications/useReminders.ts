@@ -1,0 +1,32 @@
+import { useSyncExternalStore } from 'react';
+import { chooseLeads, reminderLeads } from '@/lib/notifications/keepReminders';
+import { remindersFor, type ItemReminder, type ReminderLeads } from '@/lib/notifications/reminders';
+import { showToast } from '@/lib/feedback/toast';
+import { runtime } from '@/lib/runtime';
+import { useTripsAhead } from '@/hooks/api/useTrips';
+import { useNow } from '@/hooks/useNow';
+import { useOwnScope } from '@/hooks/useScope';
+
+interface Reminders {
+  /** Null until the device's choice has been read. */
+  leads: ReminderLeads | null;
+  coming: ItemReminder[];
+  choose: (leads: ReminderLeads) => void;
+}
+
+export function useReminders(): Reminders {
+  const leads = useSyncExternalStore(reminderLeads.watch, reminderLeads.read);
+  const trips = useTripsAhead(useOwnScope());
+  const nowMs = useNow();
+  return {
+    leads,
+    coming: leads ? remindersFor(trips, leads, nowMs) : [],
+    choose: (chosen) =>
+      void chooseLeads(runtime, chosen).catch(() =>
+        showToast({
+          tone: 'error',
+          message: 'Could not save that on this phone. Free some space and try again.',
+        }),
+      ),
+  };
+}

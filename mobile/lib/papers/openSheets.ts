@@ -1,2 +1,0 @@
-/** The sheets of a person's own screens that are open. Each would close, with its typing, on a change of person. */
-export const openSheets = new Set<string>();

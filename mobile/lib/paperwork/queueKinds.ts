@@ -1,0 +1,56 @@
+import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
+import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/paperwork/papers';
+import { expensePaths, paperPaths } from '@/lib/api/paths/papers';
+import type { QueueEntry, QueueKind } from '@/lib/queue/types';
+
+/** A change names its claim by the client id that made it, and by the server's id once that is known. */
+export type ClaimWrite =
+  | { action: 'add'; fields: ExpenseFields }
+  | { action: 'edit'; claimKey: string; expenseId?: string; fields: ExpenseFields }
+  | { action: 'delete'; claimKey: string; expenseId?: string };
+
+export const claimKeyOf = ({ id, payload }: QueueEntry<ClaimWrite>): string =>
+  payload.action === 'add' ? id : payload.claimKey;
+
+export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
+  name: 'claim',
+  async send({ id: clientId, payload, fileUrl: receiptUrl, earlier }, { api }) {
+    if (payload.action === 'add')
+      return api.post(expensePaths.all, { ...payload.fields, clientId, receiptUrl });
+    const path = expensePaths.one(payload.expenseId ?? (earlier as Expense).id);
+    if (payload.action === 'edit') return api.patch(path, { ...payload.fields, clientId, receiptUrl });
+    await api.delete(path);
+    return null;
+  },
+  async delivered(stored, entry, { reads, scope }) {
+    const claimKey = claimKeyOf(entry);
+    await reads.update<Expense[]>(scope, expensePaths.own, (held) => {
+      const others = held.filter(({ clientId }) => clientId !== claimKey);
+      if (!stored) return others;
+      // A replay gets its first answer, which a review may have overtaken.
+      return held.some((claim) => claim.id === stored.id && claim.version >= stored.version)
+        ? held
+        : [stored, ...others];
+    });
+    void reads.refresh(expensePaths.all);
+  },
+};
+
+export const paperKind: QueueKind<PaperFields, Paper> = {
+  name: 'paper',
+  send: ({ id: clientId, payload, fileUrl }, { api }) =>
+    api.post(paperPaths.all, { ...payload, clientId, fileUrl }),
+  async delivered(paper, { payload }, { reads, scope }) {
+    await reads.update<Paper[]>(scope, paperPaths.own, (held) =>
+      held.some(({ id }) => id === paper.id) ? held : [paper, ...held],
+    );
+    await reads.update<PaperRequest[]>(scope, paperPaths.ownRequests, (held) =>
+      held.map((request) =>
+        request.id === payload.requestId ? { ...request, state: 'fulfilled', paperId: paper.id } : request,
+      ),
+    );
+    void reads.refresh(paperPaths.all, paperPaths.requests);
+  },
+};
+
+export const paperKinds: QueueKind[] = [claimKind, paperKind];

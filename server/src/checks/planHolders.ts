@@ -1,0 +1,98 @@
+import { changeInWords } from '@crew-travel/contract/trip/changeWords';
+import { netChanges } from '@crew-travel/contract/trip/entryChanges';
+import { byDisplayName } from '@crew-travel/contract/people/names';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { compareText } from '@crew-travel/contract/plan/planRecords';
+import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
+import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { namerOfTeam } from '../people/peopleList';
+import type { Db } from '../platform/database';
+import { giveWay } from '../platform/turns';
+
+/** Sorts what is still to come first, soonest on top, and then what is already past. */
+function urgency(at: string | undefined, now: string): string {
+  if (!at) return '2';
+  return `${at >= now ? 0 : 1}${at}`;
+}
+
+/** A moved item bites at the earlier of its two times: someone either arrives late or waits for nothing. */
+function bitesAt({ before, after }: EntryChange, now: string): string {
+  const times = [before, after].flatMap((entry) => (entry ? [entry.dueAt] : []));
+  return times.sort((a, b) => compareText(urgency(a, now), urgency(b, now)))[0] ?? now;
+}
+
+/** How far the plan has got with each person. Only their own phone counts, never a manager's. */
+export async function listPlanHolders(
+  db: Db,
+  { id: weekendId, teamId }: Weekend,
+  now: string,
+): Promise<PlanHolder[]> {
+  const travellers = db
+    .selectFrom('travellers')
+    .leftJoin('planReceipts', (join) =>
+      join
+        .onRef('planReceipts.weekendId', '=', 'travellers.weekendId')
+        .onRef('planReceipts.userId', '=', 'travellers.userId')
+        .onRef('readerId', '=', 'travellers.userId'),
+    )
+    .where('travellers.weekendId', '=', weekendId);
+  const people = await travellers
+    .innerJoin('users', 'users.id', 'travellers.userId')
+    .select([
+      'users.id as userId',
+      'displayName',
+      'phone',
+      'passwordHash',
+      'inParty',
+      'revision',
+      'heldRevision',
+      'acknowledgedRevision',
+    ])
+    .where('deactivatedAt', 'is', null)
+    .execute();
+  const unacknowledged = await travellers
+    .innerJoin('revisions', (join) =>
+      join
+        .onRef('revisions.userId', '=', 'travellers.userId')
+        .onRef('revisions.weekendId', '=', 'travellers.weekendId'),
+    )
+    .select(['revisions.userId', 'revisions.revision', 'changes'])
+    .where((row) => row('revisions.revision', '>', row.fn.coalesce('acknowledgedRevision', row.lit(0))))
+    .orderBy('revisions.revision')
+    .execute();
+  const logOf = new Map<string, Revision[]>();
+  for (const { userId, revision, changes } of unacknowledged) {
+    appendTo(logOf, userId, { revision, changes: JSON.parse(changes) as EntryChange[] });
+    await giveWay();
+  }
+  const nameOf = await namerOfTeam(db, teamId);
+
+  return people
+    .flatMap(
+      ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): PlanHolder[] => {
+        const changes = netChanges(logOf.get(userId) ?? []);
+        if (!inParty && changes.length === 0) return [];
+        const [first] = changes
+          .map((change) => ({ change, at: bitesAt(change, now) }))
+          .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
+        const held = heldRevision ?? 0;
+        let state: PlanHolder['state'] = 'acknowledged';
+        if (!passwordHash) state = 'notSignedIn';
+        // A phone may hold a change that was since undone, though nothing is left to acknowledge.
+        else if (held < revision) state = 'notOnPhone';
+        else if (first) state = 'onPhone';
+        const soonest = first && {
+          at: first.at,
+          words: changeInWords(first.change, nameOf),
+        };
+        return [{ userId, displayName, phone, state, changeCount: changes.length, soonest: soonest ?? null }];
+      },
+    )
+    .sort(
+      (a, b) =>
+        Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||
+        compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)) ||
+        byDisplayName(a, b),
+    );
+}

@@ -1,0 +1,54 @@
+import { foldText } from '@crew-travel/contract/people/names';
+import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
+import { stringify } from 'csv-stringify/sync';
+import type { FastifyReply } from 'fastify';
+import { guardFormula } from './formulaGuard';
+
+const MAX_COLUMN_WIDTH = 48;
+
+export interface OutgoingSheet {
+  name: string;
+  tab: string;
+  /** The first row holds the headings. */
+  rows: string[][];
+}
+
+function csvBytes({ rows }: OutgoingSheet): Buffer {
+  const guarded = rows.map((row) => row.map(guardFormula));
+  // Excel needs the mark to read UTF-8, and in some countries splits an unquoted cell at a semicolon.
+  return Buffer.from(
+    stringify(guarded, { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ }),
+  );
+}
+
+async function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {
+  const { default: writeWorkbook } = await import('write-excel-file/node');
+  const cells = rows.map((row, index) =>
+    row.map((text) => ({
+      // A workbook reads _x0041_ as an escaped letter.
+      value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'),
+      type: String,
+      // Empty cells too, so that a hotel's "0712" is still text once it is typed in.
+      format: '@',
+      ...(index === 0 && { fontWeight: 'bold' as const }),
+    })),
+  );
+  const columns = (rows[0] ?? []).map((_, column) => {
+    const longest = rows.reduce((most, row) => Math.max(most, row[column]?.length ?? 0), 0);
+    return { width: Math.min(MAX_COLUMN_WIDTH, longest + 3) };
+  });
+  return writeWorkbook(cells, { sheet: tab, columns, stickyRowsCount: 1 }).toBuffer();
+}
+
+export async function sendSheet(
+  reply: FastifyReply,
+  sheet: OutgoingSheet,
+  format: SheetFormat,
+): Promise<FastifyReply> {
+  const fileName = (foldText(sheet.name).match(/[a-z\d]+/g) ?? []).join('-');
+  const bytes = format === 'csv' ? csvBytes(sheet) : await xlsxBytes(sheet);
+  return reply
+    .type(format === 'csv' ? `${SHEET_TYPES.csv}; charset=utf-8` : SHEET_TYPES.xlsx)
+    .header('content-disposition', `attachment; filename="${fileName}.${format}"`)
+    .send(bytes);
+}

@@ -1,0 +1,81 @@
+import { idParamsSchema, switchSchema } from '@crew-travel/contract/common/schemas';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { MAX_SHEET_BYTES, SHEET_TOO_LARGE } from '@crew-travel/contract/imports/sheetLimits';
+import {
+  importChoicesSchema,
+  importPreviewSchema,
+  type ImportChoices,
+} from '@crew-travel/contract/imports/sheets';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Api } from '../platform/api';
+import type { Services } from '../platform/services';
+import { badFile } from './files/grid';
+import type { PlanImporter, SheetUpload } from './importer/planImport';
+
+const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
+
+function choicesIn(sent: unknown): ImportChoices {
+  try {
+    return importChoicesSchema.parse(typeof sent === 'string' ? JSON.parse(sent) : sent);
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    throw new FieldError(
+      ['choices', ...(issue?.path ?? [])].join('.'),
+      issue?.message ?? 'Send the choices as JSON.',
+    );
+  }
+}
+
+async function uploadOf(request: FastifyRequest, apply: string | undefined): Promise<SheetUpload> {
+  const limits = { fileSize: MAX_SHEET_BYTES, fieldSize: MAX_CHOICES_BYTES };
+  let bytes: Buffer | undefined;
+  let sent: unknown = {};
+  try {
+    for await (const part of request.isMultipart() ? request.parts({ limits }) : []) {
+      if (part.type === 'file') bytes = await part.toBuffer();
+      else if (part.fieldname === 'choices') sent = part.value;
+      if (part.type === 'file' && part.file.truncated) throw badFile(413, SHEET_TOO_LARGE);
+    }
+  } catch (error) {
+    const { status, statusCode = status } = error as { status?: number; statusCode?: number };
+    throw statusCode === 413
+      ? badFile(413, SHEET_TOO_LARGE)
+      : badFile(400, 'The upload was cut short. Send it again.');
+  }
+  if (!bytes) throw new FieldError('file', 'Send the sheet as the multipart field "file".');
+  return { bytes, choices: choicesIn(sent), apply: apply === 'true' };
+}
+
+/** The importers, with their parsers and the airports, are loaded when a sheet first comes. */
+export function addImportRoutes(api: Api, services: Services): void {
+  const config = { access: 'office' } as const;
+  const shared = {
+    consumes: ['multipart/form-data'],
+    querystring: z.object({ apply: switchSchema }),
+    response: { 200: importPreviewSchema },
+  };
+
+  function addPlanImport<Field extends string>(kind: string, load: () => Promise<PlanImporter<Field>>): void {
+    api.post(
+      `/weekends/:id/import/${kind}`,
+      { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
+      async (request) => {
+        const upload = await uploadOf(request, request.query.apply);
+        const { importIntoPlan } = await import('./importer/planImport');
+        return importIntoPlan(services, request.viewer, request.params.id, await load(), upload);
+      },
+    );
+  }
+  addPlanImport('itinerary', async () => (await import('./items/importItems')).ITEM_IMPORTER);
+  addPlanImport('rooms', async () => (await import('./rooming/importRooms')).ROOM_IMPORTER);
+
+  api.post(
+    '/people/import',
+    { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } },
+    async (request) => {
+      const upload = await uploadOf(request, request.query.apply);
+      return (await import('./people/importPeople')).importPeople(services, request.viewer, upload);
+    },
+  );
+}

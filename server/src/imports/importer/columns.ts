@@ -1,0 +1,76 @@
+import { foldText } from '@crew-travel/contract/people/names';
+import type { GridRow } from '../files/grid';
+
+const ROWS_SEARCHED = 40;
+
+export interface Column {
+  label: string;
+  /** The usual headings, best first. One that ends in `?` counts only if the cells below it `fit`. */
+  headings: string;
+  fits?: (text: string) => boolean;
+  /** Several columns may hold it, such as "Guest 1" and "Guest 2". */
+  repeats?: boolean;
+}
+
+/** A kind of sheet. Fields take their columns in the order in which they are listed. */
+export interface Layout<Field extends string> {
+  columns: Record<Field, Column>;
+  /** One field of each list must have a column. */
+  needs: Field[][];
+}
+
+/** A word as it is compared: no case, accents, spaces or punctuation. */
+export function bareWord(text: string): string {
+  return foldText(text).replace(/[^\p{L}\d]/gu, '');
+}
+
+function bareHeading(text: string): string {
+  return bareWord(
+    text
+      .slice(0, 80)
+      .replace(/\([^)]*\)|\[[^\]]*\]/g, '')
+      .replace(/\d+$/, ''),
+  );
+}
+
+/** The field of each column, going by its heading. */
+export function recogniseColumns<Field extends string>(
+  { columns }: Layout<Field>,
+  headings: string[],
+  below: GridRow[],
+): (Field | null)[] {
+  const bare = headings.map(bareHeading);
+  const fields = headings.map((): Field | null => null);
+  for (const [field, { headings: usual, fits, repeats }] of Object.entries<Column>(columns)) {
+    const holdsIt = (index: number): boolean => {
+      const texts = below.flatMap(({ cells }) => cells[index] || []);
+      return 2 * texts.filter((text) => fits?.(text)).length > texts.length;
+    };
+    for (const heading of usual.split(' ')) {
+      const word = heading.replace('?', '');
+      const found = bare.flatMap((text, index) =>
+        text === word && !fields[index] && (word === heading || holdsIt(index)) ? [index] : [],
+      );
+      for (const index of repeats ? found : found.slice(0, 1)) fields[index] = field as Field;
+      if (found.length > 0 && !repeats) break;
+    }
+  }
+  return fields;
+}
+
+export function rowsBelow(rows: GridRow[], index: number): GridRow[] {
+  return rows.slice(index + 1, index + ROWS_SEARCHED);
+}
+
+/** The first row with the most usual headings; failing that, the first of the fullest. */
+export function findHeadings<Field extends string>(
+  layout: Layout<Field>,
+  rows: GridRow[],
+): { index: number; rating: number } {
+  const ratings = rows.slice(0, ROWS_SEARCHED).map(({ cells }, index) => {
+    const known = new Set(recogniseColumns(layout, cells, rowsBelow(rows, index)).filter(Boolean)).size;
+    return known > 1 ? 1000 * known : cells.filter(Boolean).length + known / 2;
+  });
+  const rating = Math.max(0, ...ratings);
+  return { index: ratings.indexOf(rating), rating };
+}

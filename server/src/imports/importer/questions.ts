@@ -1,0 +1,97 @@
+import type { ImportQuestion } from '@crew-travel/contract/imports/sheets';
+
+export const MAX_OPEN_QUESTIONS = 200;
+const MAX_QUOTED = 80;
+
+export interface Place {
+  row: number | null;
+  cell: string | null;
+  value: string;
+}
+
+export interface Asking {
+  key: string;
+  topic?: string;
+  place?: Place;
+  message: string;
+  /** Each is a value and its label. */
+  choices?: (readonly [string, string])[];
+  remedy?: ImportQuestion['remedy'];
+  accepts?: (answer: string) => boolean;
+  /** The answer that stands until another is given. Only for one that changes nothing. */
+  safely?: string;
+}
+
+export function quoted(text: string): string {
+  return `“${text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text}”`;
+}
+
+/** Gathers what a sheet leaves unclear, and hands back the answers that the office has already given. */
+export class Questions {
+  readonly notices = new Set<string>();
+  openCount = 0;
+  private readonly byKey = new Map<string, ImportQuestion>();
+  private readonly answers: Map<string, string>;
+
+  constructor(answers: Record<string, string> = {}) {
+    this.answers = new Map(Object.entries(answers));
+  }
+
+  /** Reading on would only bury the first questions. */
+  get tooMany(): boolean {
+    return this.openCount >= MAX_OPEN_QUESTIONS;
+  }
+
+  /** Null while the question is open. */
+  ask({
+    key,
+    topic = key,
+    place,
+    message,
+    choices = [],
+    remedy = null,
+    accepts,
+    safely,
+  }: Asking): string | null {
+    const asked = this.byKey.get(key);
+    if (asked) {
+      asked.rowCount++;
+      return asked.answer;
+    }
+    const given = this.answers.get(key);
+    const isValid = given !== undefined && (choices.some(([value]) => value === given) || accepts?.(given));
+    const answer = isValid ? given : (safely ?? null);
+    if (answer === null && this.tooMany) return null;
+    if (answer === null) this.openCount++;
+    const { row = null, cell = null, value = '' } = place ?? {};
+    const offered = choices.map(([choice, label]) => ({ value: choice, label }));
+    this.byKey.set(key, {
+      key,
+      topic,
+      row,
+      cell,
+      value,
+      message,
+      choices: offered,
+      remedy,
+      answer,
+      rowCount: 1,
+    });
+    return answer;
+  }
+
+  /** For a cell that cannot be read: it is typed again, or its row is left out. */
+  askToMend(place: Place, message: string): null {
+    this.ask({
+      key: `mend ${place.row} ${place.cell}`,
+      place,
+      message,
+      remedy: place.cell ? 'text' : 'columns',
+    });
+    return null;
+  }
+
+  list(): ImportQuestion[] {
+    return [...this.byKey.values()].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+  }
+}

@@ -1,0 +1,164 @@
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
+import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { makeRoomFor } from '../../platform/heap';
+import { giveWay } from '../../platform/turns';
+import { badFile, columnIndex, columnLetter, tidyText, tooManyRows, type Grid } from '../files/grid';
+import { readText } from '../files/readText';
+import { isWorkbook, readWorkbook } from '../files/readWorkbook';
+import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
+import { quoted, type Place, type Questions } from './questions';
+
+/** Few, since a workbook is compressed. */
+const BYTES_A_ROW = 15;
+/** A row that only draws a line. */
+const RULE = /^[-=_*`~]+$/;
+/** A row that only adds up those above it. */
+const TOTAL = /^(grand |sub-?)?totals?:?[\d\s.,]*$/i;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
+
+export interface TableRow<Field extends string> {
+  number: number;
+  cells: string[];
+  text(field: Field): string;
+  place(field: Field): Place;
+}
+
+export interface Table<Field extends string> extends Pick<ImportPreview, 'columns' | 'fields'> {
+  /** Empty until the columns are settled. */
+  rows: TableRow<Field>[];
+  /** The rows that the office chose to leave out. */
+  skipped: TableRow<Field>[];
+  has(field: Field): boolean;
+}
+
+function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid) {
+  const { index, rating } = findHeadings(layout, rows);
+  const headings = rows[index]?.cells ?? [];
+  const fields = recogniseColumns(layout, headings, rowsBelow(rows, index));
+  const repeated = headings.join('\t');
+  const body = rows
+    .slice(index + 1)
+    .filter(
+      ({ cells }) =>
+        cells.join('\t') !== repeated && ![RULE, TOTAL].some((kind) => kind.test(cells.join(''))),
+    );
+  return { tab, rating, headings, fields, body };
+}
+
+function unmetNeeds<Field extends string>({ needs }: Layout<Field>, fields: (Field | null)[]): Field[][] {
+  return needs.filter((anyOf) => !anyOf.some((field) => fields.includes(field)));
+}
+
+async function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, questions: Questions) {
+  const grids = isWorkbook(bytes)
+    ? await readWorkbook(bytes)
+    : [readText(bytes, (rows) => findHeadings(layout, rows).rating)];
+  const tabs = grids.filter(({ rows }) => rows.length > 0).map((grid) => headed(layout, grid));
+  const fitting = tabs.filter(
+    ({ fields, body }) => body.length > 0 && unmetNeeds(layout, fields).length === 0,
+  );
+  const offered = fitting.length > 0 ? fitting : tabs;
+  const [first] = offered;
+  if (!first) throw badFile(400, 'This sheet is empty.');
+  if (offered.length === 1) return first;
+  const answer = questions.ask({
+    key: 'tab',
+    message: 'This workbook has several tabs. Which one do you want to import now?',
+    choices: offered.map(({ tab }) => [tab ?? '', tab ?? '']),
+  });
+  return offered.find(({ tab }) => tab === answer) ?? first;
+}
+
+/** Finds the table in a file, and what each of its columns holds. */
+export async function readTable<Field extends string>(
+  bytes: Buffer,
+  layout: Layout<Field>,
+  choices: ImportChoices,
+  questions: Questions,
+): Promise<Table<Field>> {
+  makeRoomFor(bytes.length / BYTES_A_ROW);
+  const { tab, headings, fields, body } = await chooseTab(bytes, layout, questions);
+  await giveWay();
+  if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
+  if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
+  const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
+  const letters = Array.from({ length: width }, (_, index) => columnLetter(index));
+  const indexesOf = new Map<Field, number[]>();
+  letters.forEach((letter, index) => {
+    const chosen = choices.columns?.[letter];
+    if (chosen && !Object.hasOwn(layout.columns, chosen)) {
+      throw new FieldError('choices', `Column ${letter} cannot hold ${quoted(chosen)}.`);
+    }
+    const field = (chosen ?? fields[index]) as Field | undefined;
+    fields[index] = field || null;
+    if (field) indexesOf.set(field, [...(indexesOf.get(field) ?? []), index]);
+  });
+  const byNumber = new Map(body.map((row) => [row.number, row]));
+  for (const [cell, text] of Object.entries(choices.cells ?? {})) {
+    const [, letter = 'A', number] = /^([A-Z]{1,2})(\d+)$/.exec(cell) ?? [];
+    const row = byNumber.get(Number(number));
+    if (row) row.cells[columnIndex(letter)] = tidyText(text);
+  }
+
+  const labelOf = (field: Field): string => layout.columns[field].label;
+  for (const anyOf of unmetNeeds(layout, fields)) {
+    const message = `No column is headed ${anyOf.map(labelOf).map(quoted).join(' or ')}. Choose the one that holds it.`;
+    questions.ask({ key: `column ${anyOf[0]}`, message, remedy: 'columns' });
+  }
+  const isSettled = questions.openCount === 0;
+
+  const all = body.map(({ number, cells }): TableRow<Field> => {
+    const text = (field: Field): string =>
+      (indexesOf.get(field) ?? []).flatMap((index) => cells[index] || []).join('; ');
+    const place = (field: Field): Place => {
+      const indexes = indexesOf.get(field) ?? [];
+      const index = indexes.find((at) => cells[at]) ?? indexes[0];
+      return {
+        row: number,
+        cell: index === undefined ? null : `${letters[index]}${number}`,
+        value: text(field),
+      };
+    };
+    return { number, cells, text, place };
+  });
+  const skipRows = new Set(choices.skipRows);
+  const isSound = ({ number, cells }: TableRow<Field>): boolean => {
+    const at = (index: number): Place => ({
+      row: number,
+      cell: `${letters[index]}${number}`,
+      value: cells[index] ?? '',
+    });
+    const broken = cells.findIndex((text, index) => fields[index] && SPREADSHEET_ERROR.test(text));
+    if (broken >= 0)
+      questions.askToMend(at(broken), `The spreadsheet shows ${cells[broken]} here, in place of a value.`);
+    const spilt = tab === null ? cells.findIndex((text, index) => text && index >= headings.length) : -1;
+    if (spilt < 0 || fields[spilt]) return broken < 0;
+    const message =
+      'This row has more cells than there are headings. A separator inside a cell may have split it.';
+    return (
+      !!questions.ask({
+        key: 'spilt',
+        place: at(spilt),
+        message,
+        choices: [['ignore', 'Ignore the extra cells']],
+      }) && broken < 0
+    );
+  };
+
+  return {
+    rows: isSettled ? all.filter((row) => !skipRows.has(row.number) && isSound(row)) : [],
+    skipped: all.filter((row) => skipRows.has(row.number)),
+    has: (field) => indexesOf.has(field),
+    fields: Object.entries<Column>(layout.columns).map(([value, { label }]) => ({ value, label })),
+    columns: letters
+      .map((letter, index) => {
+        const samples = [...new Set(body.flatMap(({ cells }) => cells[index]?.slice(0, 60) || []))].slice(
+          0,
+          3,
+        );
+        return { letter, heading: headings[index] ?? '', field: fields[index] ?? null, samples };
+      })
+      .filter(({ heading, samples }) => heading || samples.length > 0),
+  };
+}

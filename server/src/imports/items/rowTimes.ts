@@ -1,0 +1,163 @@
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { momentAt, readMoment } from '@crew-travel/contract/plan/moments';
+import type { Moment } from '@crew-travel/contract/plan/plan';
+import {
+  addDays,
+  HOUR_MS,
+  instantInWords,
+  instantsShowing,
+  nearestInstant,
+  offsetLabel,
+} from '@crew-travel/contract/time/time';
+import { readClock, type Clock } from '../cells/clocks';
+import { dateColumn } from '../cells/dateColumn';
+import { readDate, splitDateAndTime } from '../cells/dates';
+import type { ImportContext } from '../importer/planImport';
+import { quoted, type Place } from '../importer/questions';
+import type { TableRow } from '../importer/table';
+import { timeValue, zonesOf, type ItemValues } from './itemValues';
+import type { ItemColumn } from './layout';
+
+type Row = TableRow<ItemColumn>;
+
+export interface TypedTime {
+  date: string | null;
+  clock: Clock;
+  place: Place;
+}
+export interface TypedTimes {
+  start: TypedTime & { date: string };
+  end: TypedTime | null;
+}
+
+// Longer than this, an end on the next day is more likely a slip than a night's work or a long flight.
+const LONGEST_HOURS = { flight: 20, other: 12 };
+const TIME_RANGE = /^(\d\d?[:.h]?\d\d(?: ?[ap]m)?) ?(?:[-–—]|to) ?(\d\d?[:.h]?\d\d(?: ?[ap]m)?)$/i;
+
+/** A row that holds nothing but a date heads that day's rows. */
+function isDayHeading({ cells }: Row, near: string): boolean {
+  const [text = '', ...others] = cells.filter(Boolean);
+  return others.length === 0 && Object.values(readDate(text, near)).some(Boolean);
+}
+
+/** Reads the rows' dates and clocks, from top to bottom. Gives null while a question is open. */
+export function timesReader({
+  table,
+  plan: { weekend },
+  questions,
+}: ImportContext<ItemColumn>): (row: Row) => TypedTimes | null {
+  function cellsOf(row: Row, dateField: ItemColumn, timeField: ItemColumn): { date: Place; time: Place } {
+    const [date, time] = [row.place(dateField), row.place(timeField)];
+    const [ownDate, ownTime] = splitDateAndTime(time.value);
+    if (ownDate && ownTime && !TIME_RANGE.test(time.value))
+      return { date: time, time: { ...time, value: ownTime } };
+    const clock = splitDateAndTime(date.value)[1];
+    const isInDateCell = !time.value && clock && !(time.cell && clock === '00:00');
+    return { date, time: isInDateCell ? { ...date, value: clock } : time };
+  }
+  const columnOf = (dateField: ItemColumn, timeField: ItemColumn) =>
+    dateColumn(
+      table.rows.map((row) => cellsOf(row, dateField, timeField).date.value),
+      weekend,
+      questions,
+    );
+  const [readStartDate, readEndDate] = [columnOf('date', 'start'), columnOf('endDate', 'end')];
+  const clockIn = (place: Place): Clock | null =>
+    readClock(place.value) ??
+    questions.askToMend(
+      place,
+      `${place.value ? `${quoted(place.value)} is not a time.` : 'This row has no time.'} Enter one such as 06:20.`,
+    );
+
+  let above: { place: Place; isHeading: boolean } | undefined;
+  function startDateIn(place: Place): string | null {
+    if (place.value) above = { place, isHeading: false };
+    if (place.value || !above) return readStartDate(place);
+    const message = 'This row has no date. Does an empty date mean the one above it?';
+    const choices = [['above', 'Yes, use the date above'] as const];
+    const isAgreed =
+      above.isHeading || questions.ask({ key: 'date above', place, message, choices, remedy: 'text' });
+    return isAgreed ? readStartDate(above.place) : null;
+  }
+
+  return (row) => {
+    if (isDayHeading(row, weekend.startDate)) {
+      above = { place: { ...row.place('date'), value: row.cells.find(Boolean) ?? '' }, isHeading: true };
+      return null;
+    }
+    const [start, end] = [cellsOf(row, 'date', 'start'), cellsOf(row, 'endDate', 'end')];
+    const range = end.time.value ? null : TIME_RANGE.exec(start.time.value);
+    const [startTime, endTime] = range
+      ? [
+          { ...start.time, value: range[1] ?? '' },
+          { ...start.time, value: range[2] ?? '' },
+        ]
+      : [start.time, end.time];
+    const [date, clock] = [startDateIn(start.date), clockIn(startTime)];
+    const endDate = end.date.value ? readEndDate(end.date) : null;
+    const hasEnd = !/^[-–]?$/.test(endTime.value) || (date !== null && endDate !== null && endDate !== date);
+    const endClock = hasEnd ? clockIn(endTime) : null;
+    if (!date || !clock || (hasEnd && !endClock) || (end.date.value && !endDate)) return null;
+    return {
+      start: { date: addDays(date, clock.daysLater ?? 0), clock, place: startTime },
+      end: endClock && { date: endDate, clock: endClock, place: endTime },
+    };
+  };
+}
+
+/** Settles a row's clocks in their zones, as the values of `start` and `end`. */
+export function settleTimes(
+  typed: TypedTimes,
+  values: ItemValues,
+  { plan, questions }: ImportContext<ItemColumn>,
+): { start: string; end: string } | null {
+  const zones = zonesOf(values, plan.weekend.timezone);
+  function momentOf(date: string, { clock, place }: TypedTime, zone: string): Moment | null {
+    const where = { zone, zoneSource: 'chosen' } as const;
+    try {
+      return readMoment(`${date}T${clock.time}${clock.offset}`, where, 'time');
+    } catch (error) {
+      if (!(error instanceof FieldError)) throw error;
+      if (error.code !== 'timeHappensTwice') return questions.askToMend(place, error.message);
+      const choices = instantsShowing(`${date}T${clock.time}`, zone).map(
+        (at, index) => [at, `The ${index ? 'second' : 'first'} (${offsetLabel(at, zone)})`] as const,
+      );
+      const at = questions.ask({ key: `twice ${place.cell}`, place, message: error.message, choices });
+      return at ? momentAt(at, where) : null;
+    }
+  }
+
+  const start = momentOf(typed.start.date, typed.start, zones.start);
+  if (!start || !typed.end) return start && { start: timeValue(start), end: '' };
+  const { date, clock, place } = typed.end;
+  const instantOn = (day: string): number =>
+    Date.parse(
+      clock.offset
+        ? `${day}T${clock.time}${clock.offset}`
+        : nearestInstant(`${day}T${clock.time}`, zones.end),
+    );
+  const days = [-1, 0, 1, 2].map((later) => addDays(typed.start.date, later));
+  const sameDay = typed.start.date;
+  const stated =
+    clock.daysLater !== null && (date ?? sameDay) === sameDay ? addDays(sameDay, clock.daysLater) : date;
+  const day = stated ?? days.find((candidate) => instantOn(candidate) >= Date.parse(start.at)) ?? sameDay;
+  const end = momentOf(day, typed.end, zones.end);
+  if (!end) return null;
+
+  const hours = (Date.parse(end.at) - Date.parse(start.at)) / HOUR_MS;
+  const ends = (): string => instantInWords(end.at, end.zone);
+  if (hours < 0) {
+    return questions.askToMend(
+      place,
+      `It would end on ${ends()}, before it starts on ${instantInWords(start.at, start.zone)}.`,
+    );
+  }
+  if (!stated && day !== sameDay && hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']) {
+    const message = `This would last ${Math.round(hours)} hours, until ${ends()}. Is that right?`;
+    if (
+      !questions.ask({ key: `long ${place.cell}`, place, message, choices: [['yes', 'Yes']], remedy: 'text' })
+    )
+      return null;
+  }
+  return { start: timeValue(start), end: timeValue(end) };
+}
