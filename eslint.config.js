@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { noFolderCycle } from './scripts/checks/folderCycles.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**', '**/__mocks__/**', '**/jest*'];
 
@@ -71,6 +72,12 @@ export default defineConfig(
       // A zod schema and its type share a name.
       '@typescript-eslint/no-redeclare': 'off',
     },
+  },
+  {
+    files: ['contract/src/**', 'server/src/**', 'mobile/**'],
+    ignores: ['server/src/**', 'mobile/lib/**'],
+    plugins: { folders: { rules: { 'no-cycle': noFolderCycle } } },
+    rules: { 'folders/no-cycle': 'error' },
   },
   {
     files: ['contract/src/**'],
