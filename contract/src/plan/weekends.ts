@@ -68,5 +68,9 @@ export const airportSchema = z.object({
   name: z.string(),
   city: z.string(),
   zone: z.string(),
+  /** ISO 3166, such as GB. */
+  country: z.string(),
+  latitude: z.number(),
+  longitude: z.number(),
 });
 export type Airport = z.infer<typeof airportSchema>;

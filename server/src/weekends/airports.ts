@@ -1,6 +1,6 @@
 import { foldText } from '@crew-travel/contract/people/names';
 import type { Airport } from '@crew-travel/contract/plan/weekends';
-// "code|name|city|zone", from Open Travel Data (CC BY); see NOTICE.md.
+// "code|name|city|zone|country|latitude|longitude", from Open Travel Data (CC BY); see NOTICE.md.
 import rows from './airports.json' with { type: 'json' };
 
 const MAX_FOUND = 12;
@@ -9,17 +9,21 @@ const rowByCode = new Map(rows.map((row) => [row.slice(0, 3), row]));
 let searchable: string[] | undefined;
 
 function airportOf(row: string): Airport {
-  const [code = '', name = '', city = '', zone = ''] = row.split('|');
-  return { code, name, city, zone };
+  const [code = '', name = '', city = '', zone = '', country = '', latitude, longitude] = row.split('|');
+  return { code, name, city, zone, country, latitude: Number(latitude), longitude: Number(longitude) };
+}
+
+export function findAirport(code: string): Airport | undefined {
+  const row = rowByCode.get(code);
+  return row ? airportOf(row) : undefined;
 }
 
 export function airportZone(code: string): string | undefined {
-  const row = rowByCode.get(code);
-  return row && airportOf(row).zone;
+  return findAirport(code)?.zone;
 }
 
 export function searchAirports(search: string): Airport[] {
-  const folded = (searchable ??= rows.map((row) => foldText(row.slice(0, row.lastIndexOf('|')))));
+  const folded = (searchable ??= rows.map((row) => foldText(row.split('|', 3).join('|'))));
   const words = foldText(search).split(/\s+/);
   const exact = rowByCode.get(search.toUpperCase());
   const named = rows.filter(
