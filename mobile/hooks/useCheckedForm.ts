@@ -1,21 +1,22 @@
-import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
-import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
+import { useForm, useFormState, useWatch, type FieldError, type FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
-import { errorWords, fieldErrors } from '@/lib/api/errors';
-
-export type Messages = Record<string, string | undefined>;
+import { errorWords } from '@/lib/api/errors';
+import { faultsIn, faultsOf, type Messages } from '@/lib/forms/faults';
 
 export interface CheckedForm<Values> {
   values: Values;
-  /** By field name or, within a list, by path. */
   errors: Messages;
-  dirty: boolean;
-  busy: boolean;
   /** A failure that belongs to no field. */
   problem: string | undefined;
-  change(part: Partial<Values>): void;
-  showErrors(errors: Messages): void;
+  dirty: boolean;
+  busy: boolean;
+  /** The same for each attempt until something is changed, so that a retry is not stored twice. */
+  attemptId: string;
+  change(part: Partial<Values> | ((values: Values) => Partial<Values>)): void;
+  /** Starts again from these values, with nothing left unsaved. */
+  reset(values: Values): void;
   /** The props of a field for a choice, a date or people. */
   choice<Name extends keyof Values & string>(
     name: Name,
@@ -24,91 +25,100 @@ export interface CheckedForm<Values> {
   text<Name extends keyof Values & string>(
     name: Name,
   ): { value: Values[Name]; error?: string; onChangeText(text: Values[Name]): void };
-  /** Checks `input`, shows what is wrong beside its fields, and says whether `save` went through. */
+  /**
+   * Saves what `check` makes of the values, and says whether that went through: `save` throws or gives false if
+   * not. `missing` adds faults that `check` cannot see, such as a file that is not chosen.
+   */
   submit<Checked>(
-    schema: ZodType<Checked>,
-    input: unknown,
-    save: (checked: Checked) => Promise<unknown>,
-    more?: Messages,
+    check: ZodType<Checked> | ((values: Values) => Checked),
+    save: (checked: Checked) => unknown,
+    missing?: Messages,
   ): Promise<boolean>;
 }
 
 const fieldOf = (path: string): string => path.replace(/\..*/, '');
 
 /**
- * A form checked by the schema that the server uses. A refusal stays on it, with what was typed.
- * `hidden` names values that have no field to show an error beside.
+ * Every form's state, checked by the rules that the server uses. A refusal stays on it, with what was typed.
+ * `otherFields` names the fields that show an error and are not a value of their own.
  */
 export function useCheckedForm<Values extends object>(
   initial: Values,
-  hidden: string[] = [],
+  otherFields: readonly string[] = [],
 ): CheckedForm<Values> {
-  const [opened] = useState(initial);
-  const [values, setValues] = useState(initial);
-  const [errors, showErrors] = useState<Messages>({});
-  const [problem, setProblem] = useState<string>();
-  const [busy, setBusy] = useState(false);
+  const { control, getValues, setValues, setError, clearErrors, handleSubmit, reset } = useForm<FieldValues>({
+    defaultValues: initial,
+  });
+  const values = useWatch({ control }) as Values;
+  const state = useFormState({ control });
+  const { root, ...byField } = state.errors as Record<string, FieldError>;
+  const errors: Messages = {};
+  for (const [name, { message, types }] of Object.entries(byField))
+    Object.assign(errors, { [name]: message }, types);
+  const [attemptId, setAttemptId] = useState(() => randomUUID());
   const saving = useRef(false);
+  const failedCheck = useRef<() => Messages>(undefined);
 
-  function change(part: Partial<Values>): void {
-    setValues((before) => ({ ...before, ...part }));
-    showErrors((before) =>
-      Object.fromEntries(Object.entries(before).filter(([path]) => !(fieldOf(path) in part))),
-    );
-    setProblem(undefined);
+  /** An error goes when its field is changed, or when a change elsewhere has put it right. */
+  const change: CheckedForm<Values>['change'] = (edit) => {
+    const before = getValues();
+    const part: FieldValues = typeof edit === 'function' ? edit(before as Values) : edit;
+    const changed = Object.keys(part).filter((name) => part[name] !== before[name]);
+    setValues(part, { shouldDirty: true });
+    const standing = Object.keys(failedCheck.current?.() ?? byField).map(fieldOf);
+    const mended = Object.keys(byField).filter((name) => changed.includes(name) || !standing.includes(name));
+    clearErrors(['root', ...mended]);
+    if (changed.length > 0) setAttemptId(randomUUID());
+  };
+
+  function show(faults: Messages, otherwise?: string): false {
+    const paths = Object.keys(faults).filter((path) => fieldOf(path) in values || otherFields.includes(path));
+    for (const path of paths) {
+      const within = Object.entries(faults).filter(([other]) => fieldOf(other) === fieldOf(path));
+      setError(fieldOf(path), { message: faults[path], types: Object.fromEntries(within) });
+    }
+    if (paths.length === 0) setError('root', { message: Object.values(faults)[0] ?? otherwise });
+    return false;
   }
+
+  const submit: CheckedForm<Values>['submit'] = async (check, save, missing = {}) => {
+    if (saving.current) return false;
+    const read = () =>
+      typeof check === 'function' ? check(getValues() as Values) : check.parse(getValues());
+    const lacking = Object.fromEntries(Object.entries(missing).filter(([, message]) => message));
+    const findFaults = (): Messages => ({ ...faultsOf(read), ...lacking });
+    const faults = findFaults();
+    clearErrors();
+    failedCheck.current = Object.keys(faults).length > 0 ? findFaults : undefined;
+    if (failedCheck.current) return show(faults);
+    saving.current = true;
+    return handleSubmit(async () => (await save(read())) !== false)()
+      .then(Boolean, (error: unknown) => show(faultsIn(error), errorWords(error)))
+      .finally(() => {
+        saving.current = false;
+      });
+  };
 
   const choice: CheckedForm<Values>['choice'] = (name) => ({
     value: values[name],
     error: errors[name],
-    onChange: (value) => {
-      const part: Partial<Values> = {};
-      part[name] = value;
-      change(part);
-    },
+    onChange: (value) => change((old) => ({ ...old, [name]: value })),
   });
-
-  function refuse(found: Messages, otherwise?: string): false {
-    const messages = Object.entries(found).filter(([, message]) => message);
-    const beside = messages
-      .map(([path, message]) => [fieldOf(path), message] as const)
-      .filter(([name]) => name in values && !hidden.includes(name));
-    showErrors(Object.fromEntries(beside));
-    setProblem(beside.length > 0 ? undefined : (otherwise ?? messages[0]?.[1]));
-    return false;
-  }
 
   return {
     values,
     errors,
-    busy,
-    problem,
-    dirty: !sameValue(values, opened),
+    problem: root?.message,
+    dirty: state.isDirty,
+    busy: state.isSubmitting,
+    attemptId,
     change,
-    showErrors,
+    reset,
+    submit,
     choice,
     text(name) {
       const { onChange, ...field } = choice(name);
       return { ...field, onChangeText: onChange };
-    },
-    async submit(schema, input, save, more = {}) {
-      if (saving.current) return false;
-      const checked = schema.safeParse(input);
-      const extra = Object.entries(more).filter(([, message]) => message);
-      refuse({ ...messagesByField(checked.error?.issues ?? []), ...Object.fromEntries(extra) });
-      if (!checked.success || extra.length > 0) return false;
-      saving.current = true;
-      setBusy(true);
-      try {
-        await save(checked.data);
-        return true;
-      } catch (error) {
-        if (error instanceof FieldError) return refuse({ [error.field]: error.message });
-        return refuse(fieldErrors(error), errorWords(error));
-      } finally {
-        saving.current = false;
-        setBusy(false);
-      }
     },
   };
 }

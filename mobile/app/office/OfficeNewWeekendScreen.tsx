@@ -1,29 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { WeekendFormFields } from '@/components/office/home/WeekendFormFields';
 import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
-import { useWeekendForm } from '@/hooks/board/useWeekendForm';
-import { errorWords } from '@/lib/api/errors';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { readWeekendForm, weekendFormOf } from '@/lib/office/weekendForm';
 
 export default function OfficeNewWeekendScreen(): ReactElement {
   const navigation = useNavigation();
-  const { form, errors, onChange, read, release } = useWeekendForm();
-  const { create, busy } = useWeekendWrites();
-  const [problem, setProblem] = useState<string>();
+  const form = useCheckedForm(weekendFormOf());
+  const { release } = useUnsavedGuard(form.dirty);
+  const { create } = useWeekendWrites();
 
-  const save = (): void => {
-    const { fields } = read();
-    if (!fields || busy) return;
-    setProblem(undefined);
-    create(fields).then(
-      ({ id }) => {
-        release();
-        navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
-      },
-      (error: unknown) => setProblem(errorWords(error)),
-    );
-  };
+  const save = (): Promise<boolean> =>
+    form.submit(readWeekendForm, async (fields) => {
+      const { id } = await create(fields);
+      release();
+      navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
+    });
 
   return (
     <ScreenFrame
@@ -31,12 +26,12 @@ export default function OfficeNewWeekendScreen(): ReactElement {
       title="Where to next?"
       footer={
         <>
-          {problem && <Notice tone="red" message={problem} />}
-          <ActionButton label="Create weekend" busy={busy} onPress={save} />
+          {form.problem && <Notice tone="red" message={form.problem} />}
+          <ActionButton label="Create weekend" busy={form.busy} onPress={save} />
         </>
       }
     >
-      <WeekendFormFields form={form} errors={errors} onChange={onChange} onSubmit={save} />
+      <WeekendFormFields form={form} onSubmit={save} />
     </ScreenFrame>
   );
 }

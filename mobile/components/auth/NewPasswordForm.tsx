@@ -6,7 +6,8 @@ import {
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
-import { useEntryForm } from '@/hooks/useEntryForm';
+import { useEntry } from '@/hooks/api/useEntry';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/useHomeWhen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { accountPaths } from '@/lib/api/paths/account';
@@ -24,10 +25,15 @@ interface Props {
 }
 
 export function NewPasswordForm({ kind, token, server, holder }: Props): ReactElement {
-  const form = useEntryForm(accountPaths.redeem[kind], linkPasswordSchema, { token, password: '' });
-  useHomeWhen(form.done);
+  const entry = useEntry();
+  const form = useCheckedForm({ password: '' });
+  useHomeWhen(entry.isSuccess);
   const isPhoneBrowser = !useIsWide() && presetServer.isFixed;
-  const submit = () => form.submit(server);
+  const submit = () =>
+    form.submit(
+      (values) => linkPasswordSchema.parse({ ...values, token }),
+      (body) => entry.mutateAsync({ server, path: accountPaths.redeem[kind], body }),
+    );
   const name = holder.displayName ?? '';
 
   return (
@@ -44,7 +50,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
         label={kind === 'invite' ? 'Password' : 'New password'}
         hint={`At least ${MIN_PASSWORD_LENGTH} characters. A few words are easy to type on a phone.`}
         onSubmitEditing={submit}
-        {...form.field('password')}
+        {...form.text('password')}
       />
       <OtherAccountNotice email={holder.email ?? ''} server={server} />
       {form.problem && <Notice tone="red" message={form.problem} />}

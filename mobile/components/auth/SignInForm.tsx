@@ -2,7 +2,8 @@ import { credentialsSchema } from '@crew-travel/contract/people/accounts';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, Notice, TextField } from '@/components/core';
-import { useEntryForm } from '@/hooks/useEntryForm';
+import { useEntry } from '@/hooks/api/useEntry';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/useHomeWhen';
 import { isOffline } from '@/lib/api/errors';
 import { accountPaths } from '@/lib/api/paths/account';
@@ -18,14 +19,18 @@ const NO_ANSWER = 'The server did not answer. Check its address and your connect
 export function SignInForm(): ReactElement {
   const { server, account } = useAppState((state) => state.session);
   const passwordInput = useRef<TextInput>(null);
-  const form = useEntryForm(accountPaths.login, credentialsSchema, {
+  const entry = useEntry();
+  const form = useCheckedForm({
     server: serverName(server),
     email: account?.user.email ?? '',
     password: '',
   });
-  useHomeWhen(form.done);
+  useHomeWhen(entry.isSuccess);
   const asksForServer = !presetServer.isFixed && !account;
-  const submit = () => form.submit(form.values.server);
+  const submit = () =>
+    form.submit(credentialsSchema, (body) =>
+      entry.mutateAsync({ server: form.values.server, path: accountPaths.login, body }),
+    );
 
   return (
     <>
@@ -37,24 +42,24 @@ export function SignInForm(): ReactElement {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          {...form.field('server')}
+          {...form.text('server')}
         />
       )}
       <EmailField
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
-        {...form.field('email')}
+        {...form.text('email')}
       />
       <PasswordField
         label="Password"
         ref={passwordInput}
         onSubmitEditing={submit}
-        {...form.field('password')}
+        {...form.text('password')}
       />
       <OtherAccountNotice email={form.values.email} server={server} />
       {form.problem && (
-        <Notice tone="red" message={asksForServer && isOffline(form.error) ? NO_ANSWER : form.problem} />
+        <Notice tone="red" message={asksForServer && isOffline(entry.error) ? NO_ANSWER : form.problem} />
       )}
       <ActionButton label="Sign in" busy={form.busy} onPress={submit} />
     </>

@@ -2,7 +2,8 @@ import { MIN_PASSWORD_LENGTH, teamSetupSchema } from '@crew-travel/contract/peop
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { ActionButton, Notice, SectionHeading, TextField } from '@/components/core';
-import { useEntryForm } from '@/hooks/useEntryForm';
+import { useEntry } from '@/hooks/api/useEntry';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/useHomeWhen';
 import { accountPaths } from '@/lib/api/paths/account';
 import { EmailField } from './EmailField';
@@ -10,43 +11,42 @@ import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
 
 export function TeamSetupForm({ token, server }: { token: string; server: string }): ReactElement {
-  const form = useEntryForm(accountPaths.redeem.setup, teamSetupSchema, {
-    token,
+  const entry = useEntry();
+  const form = useCheckedForm({
     teamName: '',
     homeCurrency: getLocales()[0].currencyCode ?? 'EUR',
     displayName: '',
     email: '',
     password: '',
   });
-  useHomeWhen(form.done);
-  const submit = () => form.submit(server);
+  useHomeWhen(entry.isSuccess);
+  const submit = () =>
+    form.submit(
+      (values) => teamSetupSchema.parse({ ...values, token }),
+      (body) => entry.mutateAsync({ server, path: accountPaths.redeem.setup, body }),
+    );
 
   return (
     <>
       <SectionHeading title="The team" />
-      <TextField label="Team name" autoCapitalize="words" {...form.field('teamName')} />
+      <TextField label="Team name" autoCapitalize="words" {...form.text('teamName')} />
       <TextField
         label="Home currency"
         hint="Three letters, such as EUR or GBP."
         mono
         autoCapitalize="characters"
         autoCorrect={false}
-        {...form.field('homeCurrency')}
+        {...form.text('homeCurrency')}
       />
       <SectionHeading title="You, its first coordinator" />
-      <TextField
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        {...form.field('displayName')}
-      />
-      <EmailField {...form.field('email')} />
+      <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...form.text('displayName')} />
+      <EmailField {...form.text('email')} />
       <PasswordField
         isNew
         label="Password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         onSubmitEditing={submit}
-        {...form.field('password')}
+        {...form.text('password')}
       />
       <OtherAccountNotice email={form.values.email} server={server} />
       {form.problem && <Notice tone="red" message={form.problem} />}

@@ -10,7 +10,8 @@ import { useWeekends } from '@/hooks/api/useWeekends';
 import { useAccount } from '@/hooks/useAccount';
 import { useActing } from '@/hooks/useActing';
 import { useNow } from '@/hooks/useNow';
-import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useFormFile } from '@/hooks/useFormFile';
 import { lastCurrency, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimWeekends } from '@/lib/paperwork/claimWeekends';
 import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/paperwork/words';
@@ -31,17 +32,16 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
   const nearestId = weekends[0]?.id ?? '';
   const [allWeekends, setAllWeekends] = useState(false);
   const earlier = line?.fields;
-  const form = useDrawerForm(
-    {
-      weekendId: earlier?.weekendId ?? '',
-      amount: earlier?.amount ?? '',
-      currency: earlier?.currency ?? lastCurrency(claims.lines, nearestId) ?? team.homeCurrency,
-      category: earlier?.category ?? 'meals',
-      spentOn: earlier?.spentOn ?? today,
-      note: earlier?.note ?? '',
-    },
-    `claim ${line?.key ?? 'new'}`,
-  );
+  const form = useCheckedForm({
+    weekendId: earlier?.weekendId ?? '',
+    amount: earlier?.amount ?? '',
+    currency: earlier?.currency ?? lastCurrency(claims.lines, nearestId) ?? team.homeCurrency,
+    category: earlier?.category ?? 'meals',
+    spentOn: earlier?.spentOn ?? today,
+    note: earlier?.note ?? '',
+    file: 0,
+  });
+  const photo = useFormFile(form, `claim ${line?.key ?? 'new'}`);
   // The list may come only after the form has opened.
   const weekendId = form.values.weekendId || nearestId;
   const offered = weekends.filter(
@@ -50,14 +50,13 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
 
   const submit = () =>
     form.submit(
-      expenseFieldsSchema,
-      { ...form.values, weekendId },
+      (values) => expenseFieldsSchema.parse({ ...values, weekendId }),
       async (fields) => {
         checkSpentOn(fields.spentOn, now);
-        await claims.save(fields, form.file.value, line);
+        await claims.save(fields, photo.value, line);
       },
       {
-        file: form.file.value || line ? undefined : 'Add a photo of the receipt.',
+        file: photo.value || line ? undefined : 'Add a photo of the receipt.',
         weekendId: weekendId ? undefined : NO_WEEKEND,
       },
     );
@@ -72,11 +71,7 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
       onClose={onClose}
     >
       {listed && !weekendId && <Notice tone="amber" message={NO_WEEKEND} />}
-      <PhotoField
-        label="Receipt"
-        hint={line && 'The receipt is kept, unless you add another.'}
-        {...form.file}
-      />
+      <PhotoField label="Receipt" hint={line && 'The receipt is kept, unless you add another.'} {...photo} />
       <View style={styles.money}>
         <TextField
           label="Amount"

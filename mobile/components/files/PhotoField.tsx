@@ -2,7 +2,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { ActionButton, Cluster, FieldShell, Notice } from '@/components/core';
-import type { DrawerForm } from '@/hooks/useDrawerForm';
+import type { FormFile } from '@/hooks/useFormFile';
 import type { CropFrame } from '@/lib/files/cropFrame';
 import { forgetLocalFile } from '@/lib/files/localFile';
 import {
@@ -17,7 +17,7 @@ import type { DraftPhoto } from '@/lib/files/redraw.types';
 import { ChosenFile } from './ChosenFile';
 import { CropPreview } from './CropPreview';
 
-type Props = DrawerForm<object>['file'] & { label: string; hint?: string };
+type Props = FormFile & { label: string; hint?: string };
 
 const UNREADABLE = 'That could not be read as a photo. Try again, or choose another from the library.';
 

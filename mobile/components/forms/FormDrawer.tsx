@@ -9,7 +9,7 @@ interface Props {
   form: Pick<CheckedForm<unknown>, 'dirty' | 'busy' | 'problem' | 'errors'>;
   submitLabel: string;
   /** The drawer closes when it gives true. */
-  onSubmit: () => Promise<boolean>;
+  onSubmit: () => Promise<boolean> | void;
   onClose: () => void;
   small?: boolean;
   /** Another way to finish, under the main button. */
@@ -38,7 +38,7 @@ export function FormDrawer({
           <ActionButton
             label={submitLabel}
             busy={form.busy}
-            onPress={async () => (await onSubmit()) && onClose()}
+            onPress={async () => (await onSubmit()) === true && onClose()}
           />
           {otherAction}
         </>

@@ -1,7 +1,9 @@
 import type { Stay } from '@crew-travel/contract/trip/trip';
-import { useState, type ReactElement } from 'react';
-import { ActionButton, Drawer, TextField } from '@/components/core';
-import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/core';
+import { FormDrawer } from '@/components/forms/FormDrawer';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 
 const LONGEST_NUMBER = 20;
 
@@ -12,26 +14,28 @@ interface Props {
   onClose: () => void;
 }
 
-export function NumberDrawer({ stay, current, onSave, onClose }: Props): ReactElement {
-  const [typed, setTyped] = useState(current);
-  const [error, setError] = useState<string | null>(null);
-  const roomNumber = typed.trim();
-  const { mayDiscard } = useUnsavedGuard(roomNumber !== current);
+function readNumber({ roomNumber }: { roomNumber: string }): string {
+  if (!roomNumber.trim()) throw new FieldError('roomNumber', 'Enter the room number.');
+  return roomNumber.trim();
+}
 
-  const save = (): void => {
-    if (!roomNumber) setError('Enter the room number.');
-    else if (roomNumber === current) onClose();
-    else onSave(roomNumber).then(onClose, () => setError('This could not be saved on the phone. Try again.'));
+export function NumberDrawer({ stay, current, onSave, onClose }: Props): ReactElement {
+  const form = useCheckedForm({ roomNumber: current });
+  const keep = async (roomNumber: string): Promise<void> => {
+    if (roomNumber !== current) await onSave(roomNumber);
+    onClose();
   };
+  const save = (): void => void form.submit(readNumber, keep);
 
   return (
-    <Drawer
-      open
+    <FormDrawer
       small
       label={stay.hotelName}
       title="Which room were you given?"
-      onClose={async () => (await mayDiscard()) && onClose()}
-      footer={<ActionButton label="Save the number" onPress={save} />}
+      form={form}
+      submitLabel="Save the number"
+      onSubmit={save}
+      onClose={onClose}
     >
       <TextField
         mono
@@ -42,14 +46,9 @@ export function NumberDrawer({ stay, current, onSave, onClose }: Props): ReactEl
         autoCorrect={false}
         returnKeyType="done"
         maxLength={LONGEST_NUMBER}
-        value={typed}
-        error={error}
-        onChangeText={(text) => {
-          setTyped(text);
-          setError(null);
-        }}
+        {...form.text('roomNumber')}
         onSubmitEditing={save}
       />
-    </Drawer>
+    </FormDrawer>
   );
 }

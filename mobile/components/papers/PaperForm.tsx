@@ -10,7 +10,8 @@ import { FormDrawer } from '@/components/forms/FormDrawer';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/useActing';
-import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useFormFile } from '@/hooks/useFormFile';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 import type { QueueEntry } from '@/lib/queue/types';
 
@@ -26,22 +27,20 @@ export function PaperForm({ request, refused, onClose }: Props): ReactElement {
   const papers = usePapers();
   const earlier = refused?.payload;
   const requestId = request?.id ?? earlier?.requestId;
-  const form = useDrawerForm(
-    {
-      type: request?.type ?? earlier?.type ?? 'passport',
-      numberLast4: earlier?.numberLast4 ?? '',
-      country: earlier?.country ?? '',
-      expiresOn: earlier?.expiresOn ?? '',
-    },
-    `paper ${requestId ?? 'new'}`,
-  );
+  const form = useCheckedForm({
+    type: request?.type ?? earlier?.type ?? 'passport',
+    numberLast4: earlier?.numberLast4 ?? '',
+    country: earlier?.country ?? '',
+    expiresOn: earlier?.expiresOn ?? '',
+    file: 0,
+  });
+  const photo = useFormFile(form, `paper ${requestId ?? 'new'}`);
 
   const submit = () =>
     form.submit(
-      paperFieldsSchema,
-      { ...form.values, expiresOn: form.values.expiresOn || null, requestId },
-      (fields) => papers.submit(fields, form.file.value, refused),
-      { file: form.file.value || refused ? undefined : 'Add a photo of the paper.' },
+      (values) => paperFieldsSchema.parse({ ...values, expiresOn: values.expiresOn || null, requestId }),
+      (fields) => papers.submit(fields, photo.value, refused),
+      { file: photo.value || refused ? undefined : 'Add a photo of the paper.' },
     );
 
   return (
@@ -61,7 +60,7 @@ export function PaperForm({ request, refused, onClose }: Props): ReactElement {
       <PhotoField
         label="Photo"
         hint={refused ? 'Your photo is kept, unless you add another.' : 'Lay it flat, with no glare.'}
-        {...form.file}
+        {...photo}
       />
       {!requestId && <ChoiceField label="Type" options={choicesOf(PAPER_TYPES)} {...form.choice('type')} />}
       <TextField

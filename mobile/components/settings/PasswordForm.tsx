@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { usePasswordChange } from '@/hooks/api/useAccountWrites';
-import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { showToast } from '@/lib/feedback/toast';
 
 export function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
   const changePassword = usePasswordChange();
-  const form = useDrawerForm({ currentPassword: '', password: '' });
+  const form = useCheckedForm({ currentPassword: '', password: '' });
   const submit = () =>
-    form.submit(passwordChangeSchema, form.values, (change) =>
+    form.submit(passwordChangeSchema, (change) =>
       changePassword(change).then(() => showToast('Password changed')),
     );
   return (

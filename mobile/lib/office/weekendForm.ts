@@ -1,4 +1,4 @@
-import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planAfterWeekendEdit } from '@crew-travel/contract/plan/planEdits';
@@ -12,14 +12,7 @@ import {
   type WeekendFields,
 } from '@crew-travel/contract/plan/weekends';
 
-export type WeekendForm = Record<keyof WeekendFields, string> & { keep?: WeekendEdit['keep'] };
-
-export interface WeekendReading {
-  fields?: WeekendFields;
-  /** For an existing weekend, the change set that makes the edit. */
-  operations: Operation[];
-  errors: Partial<Record<string, string>>;
-}
+export type WeekendForm = Record<keyof WeekendFields, string> & { keep: WeekendEdit['keep'] };
 
 export function weekendFormOf(weekend?: Weekend): WeekendForm {
   const known = {
@@ -31,7 +24,7 @@ export function weekendFormOf(weekend?: Weekend): WeekendForm {
     ...WEEKEND_DEFAULTS,
     ...weekend,
   };
-  return { ...known, minRestHours: String(known.minRestHours) };
+  return { ...known, keep: undefined, minRestHours: String(known.minRestHours) };
 }
 
 /** How many items a new zone would move. */
@@ -40,27 +33,23 @@ export function itemsInWeekendZone({ items }: Plan): number {
     .length;
 }
 
-/** `plan` holds the weekend as it was when the form opened, so that a change made meanwhile is noticed. */
-export function readWeekendForm(form: WeekendForm, plan?: Plan): WeekendReading {
+export function readWeekendForm(form: WeekendForm): WeekendFields {
   const rest = form.minRestHours.trim().replace(',', '.');
-  const { data: fields, error } = weekendFieldsSchema.safeParse({
-    ...form,
-    minRestHours: rest === '' ? NaN : Number(rest),
-  });
-  if (error) return { operations: [], errors: messagesByField(error.issues) };
+  const fields = weekendFieldsSchema.parse({ ...form, minRestHours: rest === '' ? NaN : Number(rest) });
+  checkWeekendDates(fields);
+  return fields;
+}
+
+/** `plan` holds the weekend as it was when the form opened, so that a change made meanwhile is noticed. */
+export function readWeekendEdit(form: WeekendForm, plan: Plan): Operation[] {
   try {
-    checkWeekendDates(fields);
-    if (!plan) return { fields, operations: [], errors: {} };
-    const edited = planAfterWeekendEdit(plan, { ...fields, keep: form.keep });
+    const edited = planAfterWeekendEdit(plan, { ...readWeekendForm(form), keep: form.keep });
     edited.items.forEach(checkItem);
-    return { fields, operations: operationsBetween(plan, edited), errors: {} };
-  } catch (refusal) {
-    if (!(refusal instanceof FieldError)) throw refusal;
-    return {
-      operations: [],
-      errors: {
-        [refusal.field in form || refusal.field === 'keep' ? refusal.field : 'timezone']: refusal.message,
-      },
-    };
+    return operationsBetween(plan, edited);
+  } catch (error) {
+    // Only a new zone can put an item's times wrong.
+    throw error instanceof FieldError && !(error.field in form)
+      ? new FieldError('timezone', error.message)
+      : error;
   }
 }

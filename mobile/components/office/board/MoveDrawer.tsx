@@ -1,8 +1,10 @@
 import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { instantInWords } from '@crew-travel/contract/time/time';
-import { useState, type ReactElement } from 'react';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, Notice, Segmented, Drawer, TextField } from '@/components/core';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useIsWide } from '@/hooks/useIsWide';
 import { itemsInWords } from '@/lib/board/bulkEdits';
 
@@ -22,17 +24,20 @@ interface Props {
 
 export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElement {
   const wide = useIsWide();
-  const [direction, setDirection] = useState<'earlier' | 'later'>('later');
-  const [typed, setTyped] = useState('');
-  const [tried, setTried] = useState(false);
+  const form = useCheckedForm({ direction: 'later' as 'earlier' | 'later', typed: '' });
+  const { direction, typed } = form.values;
   const size = /^\d+$/.test(typed.trim()) ? Number(typed) : 0;
   const minutes = size > 0 && size <= MOST_MINUTES ? size * (direction === 'later' ? 1 : -1) : 0;
-  const move = (): void => (minutes === 0 ? setTried(true) : onMove(minutes));
+  const read = (): number => {
+    if (minutes === 0) throw new FieldError('typed', `Enter whole minutes, from 1 to ${MOST_MINUTES}.`);
+    return minutes;
+  };
+  const move = (): Promise<boolean> => form.submit(read, onMove);
   const [first] = items;
 
   const type = (text: string): void => {
-    if (/^[+-]/.test(text)) setDirection(text.startsWith('-') ? 'earlier' : 'later');
-    setTyped(text.replace(/^[+-]/, ''));
+    if (/^[+-]/.test(text)) form.change({ direction: text.startsWith('-') ? 'earlier' : 'later' });
+    form.change({ typed: text.replace(/^[+-]/, '') });
   };
 
   return (
@@ -43,14 +48,13 @@ export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElemen
       onClose={onClose}
       footer={<ActionButton label="Move" busy={busy} onPress={move} />}
     >
-      <Segmented label="Direction" options={DIRECTIONS} value={direction} onChange={setDirection} />
+      <Segmented label="Direction" options={DIRECTIONS} {...form.choice('direction')} />
       <TextField
         mono
         label="Minutes"
         inputMode="numeric"
         autoFocus={wide}
-        value={typed}
-        error={tried && minutes === 0 ? `Enter whole minutes, from 1 to ${MOST_MINUTES}.` : undefined}
+        {...form.text('typed')}
         onChangeText={type}
         onSubmitEditing={move}
       />
@@ -60,7 +64,7 @@ export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElemen
             key={usual}
             label={usual}
             accessibilityLabel={`${usual} min`}
-            onPress={() => setTyped(usual)}
+            onPress={() => form.change({ typed: usual })}
           />
         ))}
       </Cluster>

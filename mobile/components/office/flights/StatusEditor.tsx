@@ -1,12 +1,19 @@
-import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
+import type { FlightStatus, StatusByHand } from '@crew-travel/contract/flights/flightStatus';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
-import type { ReactElement } from 'react';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, ChoiceField, Cluster, Notice, TextField, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
-import { useStatusForm } from '@/hooks/notifications/useStatusForm';
+import { useOfficeAction } from '@/hooks/api/useOfficeAction';
 import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
-import { instantAtClock } from '@/lib/flights/statusForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { alertPaths } from '@/lib/api/paths/alerts';
+import { boardPaths } from '@/lib/api/paths/board';
+import { teamPaths } from '@/lib/api/paths/team';
+import { showToast } from '@/lib/feedback/toast';
+import { instantAtClock, statusFormOf, statusToSend } from '@/lib/flights/statusForm';
 import { instantText } from '@/lib/time/formats';
 
 const STATES = [
@@ -25,32 +32,41 @@ interface Props {
 }
 
 export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
-  const { form, errors, failure, busy, edit, save, clear } = useStatusForm(weekendId, item, status);
+  const standing = statusFormOf(item, status);
+  const form = useCheckedForm(standing);
+  const { values, dirty, busy, reset } = form;
+  const { write } = useOfficeAction(boardPaths.plan(weekendId), teamPaths.findings(weekendId));
+  useUnsavedGuard(dirty);
+  // Until something is typed, the form follows the flight.
+  useEffect(() => {
+    if (!dirty && !sameValue(values, standing)) reset(standing);
+  });
+
+  async function send(byHand: StatusByHand | null): Promise<void> {
+    const path = alertPaths.statusByHand(weekendId, item.id);
+    await write((api) => (byHand ? api.put(path, byHand) : api.delete(path)));
+    reset(values);
+    showToast(byHand ? 'Status saved' : 'Status cleared');
+  }
+  const save = (): Promise<boolean> => form.submit((typed) => statusToSend(item, typed), send);
+  const clear = (): Promise<boolean> => form.submit(() => null, send);
   const hasSource = useOutsideServices().data?.flightSource === true && item.flightIata !== null;
 
   const timeField = (field: 'departureEstimated' | 'arrivalEstimated', label: string, planned: Moment) => {
-    const instant = instantAtClock(form[field], planned, form.daysLater);
+    const instant = instantAtClock(values[field], planned, values.daysLater);
     return (
       <TimeField
         label={label}
-        value={form[field]}
-        error={errors[field]}
         hint={instant ? instantText(instant, planned.zone) : 'The airport’s time, if known'}
-        onChange={(clock) => edit({ [field]: clock })}
+        {...form.choice(field)}
       />
     );
   };
 
   return (
     <>
-      <ChoiceField
-        label="Status"
-        options={STATES}
-        value={form.status}
-        error={errors.status}
-        onChange={(state) => edit({ status: state })}
-      />
-      {form.status === 'delayed' && (
+      <ChoiceField label="Status" options={STATES} {...form.choice('status')} />
+      {values.status === 'delayed' && (
         <>
           <FieldPair>
             {timeField('departureEstimated', 'New departure', item.start)}
@@ -59,28 +75,26 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
           <ChoiceField
             label="Late by"
             options={DAYS}
-            value={String(form.daysLater)}
-            onChange={(days) => edit({ daysLater: Number(days) })}
+            value={String(values.daysLater)}
+            onChange={(days) => form.change({ daysLater: Number(days) })}
           />
         </>
       )}
-      {form.status !== 'cancelled' && (
+      {values.status !== 'cancelled' && (
         <TextField
           mono
           label="Gate"
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={12}
-          value={form.departureGate}
-          error={errors.departureGate}
-          onChangeText={(departureGate) => edit({ departureGate })}
+          {...form.text('departureGate')}
         />
       )}
       <AppText variant="note" tone="quiet">
         Those aboard see it at once, and are notified of a delay, a cancellation or a new gate.
         {hasSource ? ' It outranks the flight source until you clear it.' : ''}
       </AppText>
-      {failure ? <Notice tone="red" message={failure} /> : null}
+      {form.problem && <Notice tone="red" message={form.problem} />}
       <Cluster>
         <ActionButton label="Save status" busy={busy} style={styles.main} onPress={save} />
         {status?.setByOffice && (

@@ -1,28 +1,34 @@
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton, IconButton } from '@/components/core';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
 import { usePlanWriter } from '@/hooks/api/usePlanWriter';
-import { useWeekendForm } from '@/hooks/board/useWeekendForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { counted, countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
-import { itemsInWeekendZone } from '@/lib/office/weekendForm';
+import { itemsInWeekendZone, readWeekendEdit, weekendFormOf } from '@/lib/office/weekendForm';
 import { WeekendFormFields } from './WeekendFormFields';
 
 export function WeekendEditor({ office: { plan, live, drafting } }: { office: OfficeView }): ReactElement {
   const navigation = useNavigation();
   const { id, name, timezone } = plan.weekend;
-  const { form, errors, onChange, read, release } = useWeekendForm(plan);
+  const [opened] = useState(plan.weekend);
+  const form = useCheckedForm(weekendFormOf(opened));
+  const { release } = useUnsavedGuard(form.dirty);
   const { submit, busy } = usePlanWriter(id);
   const deletion = useWeekendWrites();
 
   const save = async (): Promise<void> => {
-    const { fields, operations } = read();
-    if (!fields || !(await submit({ summary: 'Changed the weekend’s details', operations }))) return;
+    const saved = await form.submit(
+      (values) => readWeekendEdit(values, { ...plan, weekend: opened }),
+      (operations) => submit({ summary: 'Changed the weekend’s details', operations }),
+    );
+    if (!saved) return;
     release();
     navigation.goBack();
   };
@@ -51,10 +57,8 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
       {() => (
         <WeekendFormFields
           form={form}
-          errors={errors}
-          onChange={onChange}
           onSubmit={save}
-          rezoned={form.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
+          rezoned={form.values.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
         />
       )}
     </PlanFrame>

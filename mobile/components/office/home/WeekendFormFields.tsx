@@ -3,7 +3,8 @@ import { ChoiceField, DateField, SectionHeading, TextField } from '@/components/
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZoneField } from '@/components/office/fields/ZoneField';
 import { counted } from '@/lib/office/counted';
-import type { WeekendForm, WeekendReading } from '@/lib/office/weekendForm';
+import type { WeekendForm } from '@/lib/office/weekendForm';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
 
 const KEEP_CHOICES = [
   { value: 'clocks', label: 'Keep the clock times' },
@@ -16,63 +17,45 @@ const KEEP_HINTS = {
 };
 
 interface Props {
-  form: WeekendForm;
-  errors: WeekendReading['errors'];
-  onChange: (part: Partial<WeekendForm>) => void;
+  form: CheckedForm<WeekendForm>;
   onSubmit: () => void;
   /** How many items the chosen zone would move. */
   rezoned?: number;
 }
 
-export function WeekendFormFields({ form, errors, onChange, onSubmit, rezoned = 0 }: Props): ReactElement {
-  const field = (name: Exclude<keyof WeekendForm, 'keep'>) => ({
-    value: form[name],
-    error: errors[name],
-    onSubmitEditing: onSubmit,
-  });
+export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): ReactElement {
+  const { startDate, keep } = form.values;
   return (
     <>
       <TextField
         label="Name"
         placeholder="British Grand Prix"
-        {...field('name')}
-        onChangeText={(name) => onChange({ name })}
+        onSubmitEditing={onSubmit}
+        {...form.text('name')}
       />
-      <TextField
-        label="Venue"
-        placeholder="Silverstone"
-        {...field('venue')}
-        onChangeText={(venue) => onChange({ venue })}
-      />
+      <TextField label="Venue" placeholder="Silverstone" onSubmitEditing={onSubmit} {...form.text('venue')} />
       <SectionHeading small title="When" />
-      <DateField
-        label="First day"
-        {...field('startDate')}
-        onChange={(startDate) => onChange({ startDate })}
-      />
+      <DateField label="First day" onSubmitEditing={onSubmit} {...form.choice('startDate')} />
       <DateField
         label="Last day"
-        near={form.startDate}
+        near={startDate}
         hint="Travel may lie outside these days."
-        {...field('endDate')}
-        onChange={(endDate) => onChange({ endDate })}
+        onSubmitEditing={onSubmit}
+        {...form.choice('endDate')}
       />
       <ZoneField
         label="Time zone"
         hint="The clock at the venue."
-        on={form.startDate}
-        value={form.timezone}
-        error={errors.timezone}
-        onChange={(timezone) => onChange({ timezone })}
+        on={startDate}
+        {...form.choice('timezone')}
       />
       {rezoned > 0 && (
         <ChoiceField
           label={`What should happen to the ${counted(rezoned, 'item')} in the old zone?`}
           options={KEEP_CHOICES}
-          value={form.keep}
-          error={errors.keep && 'Choose one.'}
-          hint={form.keep ? KEEP_HINTS[form.keep] : 'Times set by an airport stay as they are.'}
-          onChange={(keep) => onChange({ keep })}
+          {...form.choice('keep')}
+          error={form.errors.keep && 'Choose one.'}
+          hint={keep ? KEEP_HINTS[keep] : 'Times set by an airport stay as they are.'}
         />
       )}
       <SectionHeading small title="On the road" />
@@ -81,16 +64,16 @@ export function WeekendFormFields({ form, errors, onChange, onSubmit, rezoned = 
           label="Duty phone"
           inputMode="tel"
           hint="One tap away for crew."
-          {...field('dutyPhone')}
-          onChangeText={(dutyPhone) => onChange({ dutyPhone })}
+          onSubmitEditing={onSubmit}
+          {...form.text('dutyPhone')}
         />
         <TextField
           mono
           label="Least rest, hours"
           inputMode="decimal"
           hint="Before a call time."
-          {...field('minRestHours')}
-          onChangeText={(minRestHours) => onChange({ minRestHours })}
+          onSubmitEditing={onSubmit}
+          {...form.text('minRestHours')}
         />
       </FieldPair>
     </>

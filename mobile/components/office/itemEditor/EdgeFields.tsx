@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, ChoiceField, Cluster, DateField, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZonePicker } from '@/components/office/fields/ZonePicker';
-import type { ItemFormState } from '@/hooks/board/useItemForm';
 import {
   AIRPORT_OF,
   hasDetail,
@@ -20,6 +19,7 @@ import { lengthInWords, weekendClockInWords } from '@/lib/board/itemWords';
 import { placeOfZone } from '@/lib/office/zoneChoices';
 import { space } from '@/theme';
 import { AirportField } from './AirportField';
+import type { ItemFormState } from './itemFormState';
 
 interface Props extends ItemFormState {
   edge: Edge;

@@ -1,16 +1,21 @@
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
+import type { ItemFields } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Checkbox, Drawer } from '@/components/core';
+import { ActionButton, AppText, Checkbox, Drawer, Notice } from '@/components/core';
 import { usePlanWriter } from '@/hooks/api/usePlanWriter';
-import { useItemForm } from '@/hooks/board/useItemForm';
+import { useAirports } from '@/hooks/api/useAirports';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHotkeys } from '@/hooks/useHotkeys';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import type { EditorSubject } from '@/lib/board/itemForm';
+import { readItemForm, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
+import { refuseFields } from '@/lib/forms/faults';
 import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ItemFormFields } from './ItemFormFields';
+
+const TIME_FIELDS = ['startDate', 'startAt', 'endDate', 'endAt'];
 
 interface Props extends EditorSubject {
   office: OfficeView;
@@ -21,28 +26,40 @@ interface Props extends EditorSubject {
 
 export function ItemEditor({ id, initial, original, office, onClose, tools }: Props): ReactElement {
   const { weekend } = office.plan;
-  const state = useItemForm(initial, weekend.timezone, original);
-  const { submit, busy } = usePlanWriter(weekend.id);
-  const { mayDiscard } = useUnsavedGuard(state.dirty);
+  const form = useCheckedForm(initial, TIME_FIELDS);
+  const { values, change, errors, problem, busy } = form;
+  const [from, to] = [useAirports(values.from), useAirports(values.to)];
+  const airportZones = { start: from.exact?.zone, end: to.exact?.zone };
+  const context = { weekendZone: weekend.timezone, original, airportZones };
+  const awaitsZone = (from.searching && !values.start.zone) || (to.searching && !values.end.zone);
+  const { submit } = usePlanWriter(weekend.id);
+  const { mayDiscard } = useUnsavedGuard(form.dirty);
   const [postToChat, setPostToChat] = useState(false);
-  const faults = Object.keys(state.errors).length;
+  const faults = Object.keys(errors).length;
   // A draft's item, or one in a zone that only the draft knows, has nothing to stand on in the live plan.
   const canSkipDraft =
     office.drafting &&
     weekend.timezone === office.live.weekend.timezone &&
     !office.draft.some((step) => step.operations.some((operation) => operation.id === id));
 
+  const read = (typed: ItemForm): ItemFields => {
+    const reading = readItemForm(typed, context);
+    return reading.item ?? refuseFields(reading.errors);
+  };
   const save = async (live = false): Promise<void> => {
-    const fields = state.waiting ? undefined : state.read();
-    if (!fields) return;
-    const summary = `${original ? 'Changed' : 'Added'} “${fields.title}”`;
-    const operations = operationsFor('item', original, { ...fields, id });
-    if (await submit({ summary, operations, postToChat, live })) onClose();
+    if (awaitsZone) return;
+    const saved = await form.submit(read, (fields) => {
+      const summary = `${original ? 'Changed' : 'Added'} “${fields.title}”`;
+      const operations = operationsFor('item', original, { ...fields, id });
+      return submit({ summary, operations, postToChat, live });
+    });
+    if (saved) onClose();
   };
   useHotkeys({ 'mod+Enter': () => void save() }, 'dialog');
 
   const footer = (
     <>
+      {problem && <Notice tone="red" message={problem} />}
       {faults > 0 && (
         <AppText variant="note" tone="red">
           Not saved: check the {faults === 1 ? 'field' : counted(faults, 'field')} marked in red.
@@ -57,7 +74,7 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
         )}
         <ActionButton
           label={office.drafting ? 'Add to draft' : 'Save'}
-          busy={busy || state.waiting}
+          busy={busy || awaitsZone}
           style={styles.main}
           onPress={() => save()}
         />
@@ -74,7 +91,11 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
       onClose={async () => (await mayDiscard()) && onClose()}
     >
       {tools?.(mayDiscard)}
-      <ItemFormFields state={state} office={office} onSubmit={() => save()} />
+      <ItemFormFields
+        state={{ form: values, change, context, errors }}
+        office={office}
+        onSubmit={() => save()}
+      />
     </Drawer>
   );
 }

@@ -3,13 +3,13 @@ import { ChoiceField, Divider, TextField, type TextFieldProps } from '@/componen
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
-import type { ItemFormState } from '@/hooks/board/useItemForm';
 import { useIsWide } from '@/hooks/useIsWide';
 import { hasDetail, hasTickets, type Detail } from '@/lib/board/itemForm';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { EdgeFields } from './EdgeFields';
 import { TicketFields } from './TicketFields';
+import type { ItemFormState } from './itemFormState';
 
 const EXAMPLE_TITLES = {
   flight: 'London to Melbourne',

@@ -2,10 +2,10 @@ import type { Ticket } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, Chip, Cluster, FieldShell } from '@/components/core';
-import type { ItemFormState } from '@/hooks/board/useItemForm';
 import type { NameOf } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { TicketRow } from './TicketRow';
+import type { ItemFormState } from './itemFormState';
 
 const SHOWN_AT_ONCE = 6;
 

@@ -8,7 +8,8 @@ import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { useDocumentDesk } from '@/hooks/api/useDocumentDesk';
 import { useTeamNames } from '@/hooks/api/useTeamNames';
-import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useFormFile } from '@/hooks/useFormFile';
 import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 import { dayClockText } from '@/lib/time/formats';
 
@@ -21,18 +22,17 @@ interface Props {
 export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement {
   const desk = useDocumentDesk(weekendId);
   const { people } = useTeamNames();
-  const form = useDrawerForm(
-    {
-      userId: [] as Person['id'][],
-      category: 'boardingPass' as DocumentCategory,
-      title: '',
-      bookingRef: '',
-      itemId: '',
-    },
-    `document ${weekendId}`,
-  );
+  const form = useCheckedForm({
+    userId: [] as Person['id'][],
+    category: 'boardingPass' as DocumentCategory,
+    title: '',
+    bookingRef: '',
+    itemId: '',
+    file: 0,
+  });
+  const photo = useFormFile(form, `document ${weekendId}`);
   const { userId: userIds, category, title, itemId } = form.values;
-  const file = form.file.value;
+  const file = photo.value;
   const theirItems = items.filter(
     ({ type, assigneeIds }) =>
       (category === 'boardingPass' ? type === 'flight' : type !== 'callTime') &&
@@ -44,8 +44,8 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
 
   const submit = () =>
     form.submit(
-      documentFieldsSchema,
-      { ...form.values, title: title.trim() || usualTitle, itemId: item?.id },
+      (values) =>
+        documentFieldsSchema.parse({ ...values, title: title.trim() || usualTitle, itemId: item?.id }),
       async (fields) =>
         file &&
         desk.give({
@@ -66,7 +66,7 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
         hint="Each of them sees the whole file."
         {...form.choice('userId')}
       />
-      <PhotoField label="File" hint="A PDF of up to 10 MB, or a photo." {...form.file} />
+      <PhotoField label="File" hint="A PDF of up to 10 MB, or a photo." {...photo} />
       <ChoiceField label="Category" options={choicesOf(DOCUMENT_CATEGORIES)} {...form.choice('category')} />
       {theirItems.length > 0 && (
         <ChoiceField

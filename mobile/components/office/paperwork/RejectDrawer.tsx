@@ -11,8 +11,7 @@ interface Props {
 
 export function RejectDrawer({ onReject, onClose }: Props): ReactElement {
   const form = useCheckedForm({ rejectReason: '' });
-  const submit = () =>
-    form.submit(rejectionSchema, form.values, ({ rejectReason }) => onReject(rejectReason));
+  const submit = () => form.submit(rejectionSchema, ({ rejectReason }) => onReject(rejectReason));
   return (
     <FormDrawer
       small

@@ -5,24 +5,23 @@ import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { usePaperWrites } from '@/hooks/api/useReviews';
 import { useTeamNames } from '@/hooks/api/useTeamNames';
-import { useDrawerForm } from '@/hooks/useDrawerForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 
 export function RequestForm({ onClose }: { onClose: () => void }): ReactElement {
   const desk = usePaperWrites();
   const { people } = useTeamNames();
-  const form = useDrawerForm({
+  const form = useCheckedForm({
     userId: [] as string[],
     type: 'passport' as PaperType,
     description: '',
     dueDate: '',
   });
-  const { userId: userIds, dueDate } = form.values;
+  const { userId: userIds } = form.values;
 
   const submit = () =>
     form.submit(
-      paperRequestFieldsSchema,
-      { ...form.values, dueDate: dueDate || null },
+      (values) => paperRequestFieldsSchema.parse({ ...values, dueDate: values.dueDate || null }),
       (fields) => desk.request(userIds.map((userId) => ({ ...fields, userId, clientId: form.attemptId }))),
       { userId: userIds.length > 0 ? undefined : 'Choose whom to ask.' },
     );

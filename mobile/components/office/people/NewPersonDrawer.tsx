@@ -27,11 +27,11 @@ export function NewPersonDrawer({ people, onLink, onClose }: Props): ReactElemen
   const form = useCheckedForm(BLANK);
   const writes = usePersonWrites(people);
   const invite = () =>
-    form.submit(newPersonSchema, form.values, async (person) =>
+    form.submit(newPersonSchema, async (person) =>
       onLink({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }),
     );
   const addOnly = () =>
-    form.submit(newPersonSchema, form.values, async (person) => {
+    form.submit(newPersonSchema, async (person) => {
       await writes.add(person);
       showToast(`${person.displayName} can be assigned now, and invited later.`);
       onClose();
@@ -43,7 +43,7 @@ export function NewPersonDrawer({ people, onLink, onClose }: Props): ReactElemen
       form={form}
       submitLabel="Create invite"
       // The link takes this drawer's place, so there is nothing to close.
-      onSubmit={() => invite().then(() => false)}
+      onSubmit={() => void invite()}
       onClose={onClose}
       otherAction={<ActionButton kind="quiet" compact label="Add without inviting" onPress={addOnly} />}
     >

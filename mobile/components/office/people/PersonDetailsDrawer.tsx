@@ -34,7 +34,7 @@ export function PersonDetailsDrawer({ person, people, onLink, onLeaving, onClose
   const { mayDiscard } = useUnsavedGuard(form.dirty);
   const { edit } = usePersonWrites(people);
   const save = () =>
-    form.submit(newPersonSchema, form.values, async (checked) => {
+    form.submit(newPersonSchema, async (checked) => {
       // Only what was changed is sent, so that a colleague's edit of another field survives.
       const changes = Object.entries(checked).filter(
         ([name, value]) => !sameValue(value, Reflect.get(opened, name)),

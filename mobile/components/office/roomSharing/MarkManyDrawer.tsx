@@ -39,7 +39,7 @@ export function MarkManyDrawer({ people, marks, onClose }: Props): ReactElement 
   const send = useSharingEdit();
   const { userIds, choice, sharingGroup } = form.values;
   const save = (): Promise<boolean> =>
-    form.submit(sharingEditSchema, editOf(form.values), send, {
+    form.submit((values) => sharingEditSchema.parse(editOf(values)), send, {
       userIds: userIds.length > 0 ? undefined : 'Choose at least one person.',
       sharingGroup: choice === 'group' && !sharingGroup.trim() ? 'Name the group.' : undefined,
     });

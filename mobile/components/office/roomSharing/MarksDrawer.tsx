@@ -35,7 +35,10 @@ export function MarksDrawer({ userId, people, marks, onClose }: Props): ReactEle
     const changed = Object.entries(values).filter(
       ([name, value]) => !sameValue(value, opened[name as keyof SharingMarks]),
     );
-    return form.submit(sharingEditSchema, { userIds: [userId], ...Object.fromEntries(changed) }, send);
+    return form.submit(
+      () => sharingEditSchema.parse({ userIds: [userId], ...Object.fromEntries(changed) }),
+      send,
+    );
   };
 
   return (

@@ -1,36 +1,35 @@
-import type { PlanHotel } from '@crew-travel/contract/plan/plan';
+import type { PlanHotel, RoomFields } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
-import { Drawer, TextField } from '@/components/core';
-import { useRoomForm } from '@/hooks/rooms/useRoomForm';
+import { TextField } from '@/components/core';
+import { FormDrawer } from '@/components/forms/FormDrawer';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { useStableIds } from '@/hooks/useStableIds';
 import { counted } from '@/lib/office/counted';
 import { blockValues, readBlock } from '@/lib/rooms/roomForms';
 import { RoomKindFields } from './RoomKindFields';
-import { SaveFooter } from './SaveFooter';
 
 export function BlockDrawer({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDesk }): ReactElement {
   // As it stood on opening, so that a second try after a lost answer makes the same rooms.
   const [plan] = useState(desk.office.plan);
-  const form = useRoomForm(blockValues(plan, desk.waiting), () => desk.open(null));
+  const form = useCheckedForm(blockValues(plan, desk.waiting));
   const idFor = useStableIds();
 
-  const save = async (): Promise<void> => {
-    const block = form.attempt((values) => readBlock(values, plan, hotel.id));
-    if (!block) return;
-
+  const add = async (block: RoomFields[]): Promise<void> => {
     const added = block.map((room, index) => ({ ...room, id: idFor(index) }));
     const summary = `Added ${counted(added.length, 'room')} at ${hotel.name}`;
     if (await desk.save(summary, { ...plan, rooms: [...plan.rooms, ...added] }, plan)) desk.open(null);
   };
+  const save = (): void => void form.submit((values) => readBlock(values, plan, hotel.id), add);
 
   return (
-    <Drawer
-      open
+    <FormDrawer
       label={hotel.name}
       title="Add a block of rooms"
-      onClose={form.dismiss}
-      footer={<SaveFooter label="Add the rooms" errors={form.errors} desk={desk} onSave={save} />}
+      form={form}
+      submitLabel={desk.office.drafting ? 'Add to draft' : 'Add the rooms'}
+      onSubmit={save}
+      onClose={() => desk.open(null)}
     >
       <TextField
         mono
@@ -42,6 +41,6 @@ export function BlockDrawer({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDe
         {...form.text('count')}
       />
       <RoomKindFields form={form} near={plan.weekend.startDate} />
-    </Drawer>
+    </FormDrawer>
   );
 }

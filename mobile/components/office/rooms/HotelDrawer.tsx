@@ -1,14 +1,14 @@
 import type { HotelFields, PlanHotel } from '@crew-travel/contract/plan/plan';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { Drawer, TextField, TimeField } from '@/components/core';
+import { TextField, TimeField } from '@/components/core';
+import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZoneField } from '@/components/office/fields/ZoneField';
-import { useRoomForm } from '@/hooks/rooms/useRoomForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { hotelValues, readHotel } from '@/lib/rooms/roomForms';
 import { HotelRemoval } from './HotelRemoval';
-import { SaveFooter } from './SaveFooter';
 
 interface Props {
   /** The hotel to edit, or else what a new one starts from. */
@@ -22,22 +22,22 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
   const [plan] = useState(desk.office.plan);
   const [id] = useState(() => hotel?.id ?? randomUUID());
   const { timezone, startDate } = plan.weekend;
-  const form = useRoomForm(hotelValues(hotel ?? start ?? {}, timezone), () => desk.open(null));
+  const form = useCheckedForm(hotelValues(hotel ?? start ?? {}, timezone));
 
-  const save = async (): Promise<void> => {
-    const fields = form.attempt((values) => readHotel(values, timezone));
-    if (!fields) return;
+  const saveHotel = async (fields: HotelFields): Promise<void> => {
     const hotels = [...plan.hotels.filter((other) => other.id !== id), { ...fields, id }];
     const saved = await desk.save(`${hotel ? 'Changed' : 'Added'} ${fields.name}`, { ...plan, hotels }, plan);
     if (saved) desk.open(hotel ? null : { kind: 'block', hotelId: id });
   };
+  const save = (): void => void form.submit((values) => readHotel(values, timezone), saveHotel);
 
   return (
-    <Drawer
-      open
+    <FormDrawer
       title={hotel ? 'Edit hotel' : 'New hotel'}
-      onClose={form.dismiss}
-      footer={<SaveFooter label="Save the hotel" errors={form.errors} desk={desk} onSave={save} />}
+      form={form}
+      submitLabel={desk.office.drafting ? 'Add to draft' : 'Save the hotel'}
+      onSubmit={save}
+      onClose={() => desk.open(null)}
     >
       <TextField label="Name" autoCapitalize="words" {...form.text('name')} />
       <TextField label="Address" multiline {...form.text('address')} />
@@ -62,6 +62,6 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
         {...form.choice('zone')}
       />
       {hotel && <HotelRemoval hotel={hotel} desk={desk} />}
-    </Drawer>
+    </FormDrawer>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, DateField, Divider, IconButton, Initials } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
-import type { RoomForm } from '@/hooks/rooms/useRoomForm';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import type { RoomValues } from '@/lib/rooms/roomForms';
 import { space } from '@/theme';
@@ -11,7 +11,7 @@ import { GuestPicker } from './GuestPicker';
 
 interface Props {
   room: PlanRoom;
-  form: RoomForm<RoomValues>;
+  form: CheckedForm<RoomValues>;
   desk: RoomingDesk;
 }
 

@@ -1,32 +1,33 @@
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { roomName } from '@crew-travel/contract/plan/roomNights';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Notice, Drawer, TextField } from '@/components/core';
+import { ActionButton, Notice, TextField } from '@/components/core';
+import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
-import { useRoomForm } from '@/hooks/rooms/useRoomForm';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { readRoom, roomValues } from '@/lib/rooms/roomForms';
 import { OccupantFields } from './OccupantFields';
 import { RoomKindFields } from './RoomKindFields';
-import { SaveFooter } from './SaveFooter';
 
 const CODE = { mono: true, autoCapitalize: 'characters', autoCorrect: false } as const;
 
 export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: RoomingDesk }): ReactElement {
   // As they stood on opening, so that another coordinator's change is noticed and not overwritten.
   const [{ plan, room }] = useState({ plan: desk.office.plan, room: current });
-  const form = useRoomForm(roomValues(room), () => desk.open(null));
+  const form = useCheckedForm(roomValues(room));
   const hotelName = plan.hotels.find(({ id }) => id === room.hotelId)?.name;
   const others = plan.rooms.filter(({ id }) => id !== room.id);
 
   const saveRooms = async (summary: string, rooms: PlanRoom[]): Promise<void> => {
     if (await desk.save(`${summary} at ${hotelName}`, { ...plan, rooms }, plan)) desk.open(null);
   };
-  const save = async (): Promise<void> => {
-    const next = form.attempt((values) => readRoom(values, room));
-    if (next) await saveRooms(`Changed ${roomName(next)}`, [...others, next]);
-  };
+  const save = (): void =>
+    void form.submit(
+      (values) => readRoom(values, room),
+      (next) => saveRooms(`Changed ${roomName(next)}`, [...others, next]),
+    );
   const remove = async (): Promise<void> => {
     const message = `${room.occupants.map(({ userId }) => desk.office.nameOf(userId)).join(' and ')} will have no bed.`;
     const question = {
@@ -40,12 +41,13 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
   };
 
   return (
-    <Drawer
-      open
+    <FormDrawer
       label={hotelName}
       title={roomName(room)}
-      onClose={form.dismiss}
-      footer={<SaveFooter label="Save the room" errors={form.errors} desk={desk} onSave={save} />}
+      form={form}
+      submitLabel={desk.office.drafting ? 'Add to draft' : 'Save the room'}
+      onSubmit={save}
+      onClose={() => desk.open(null)}
     >
       {desk.board.findingsByRoom.get(room.id)?.map(({ key, message }) => (
         <Notice key={key} tone="amber" message={message} />
@@ -63,6 +65,6 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
       <OccupantFields room={room} form={form} desk={desk} />
       <RoomKindFields form={form} near={room.checkIn} />
       <ActionButton kind="danger" label="Remove the room" disabled={desk.busy} onPress={remove} />
-    </Drawer>
+    </FormDrawer>
   );
 }

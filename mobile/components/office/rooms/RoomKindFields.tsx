@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Chip, Cluster, DateField, TextField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
-import type { RoomForm } from '@/hooks/rooms/useRoomForm';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { ROOM_TYPES, type RoomKindValues } from '@/lib/rooms/roomForms';
 
 interface Props {
-  form: Pick<RoomForm<RoomKindValues>, 'values' | 'change' | 'text' | 'choice'>;
+  form: Pick<CheckedForm<RoomKindValues>, 'values' | 'text' | 'choice'> & {
+    change(part: Partial<RoomKindValues>): void;
+  };
   near: string;
 }
 

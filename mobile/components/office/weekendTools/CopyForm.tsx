@@ -22,7 +22,7 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
 
   const { release } = useUnsavedGuard(form.dirty);
   const submit = () =>
-    form.submit(weekendCopySchema, form.values, async (details) => {
+    form.submit(weekendCopySchema, async (details) => {
       const { id } = await copy(source.id, details);
       release();
       navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));

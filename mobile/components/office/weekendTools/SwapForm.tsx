@@ -5,6 +5,8 @@ import { ActionButton, DateField, FigureStrip, Notice, Segmented, TimeField } fr
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { usePlanWriter } from '@/hooks/api/usePlanWriter';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';
 import { readSwap, type SwapChoices, type SwapReading } from '@/lib/office/swapReading';
 import { TicketsToReissue } from './TicketsToReissue';
@@ -18,36 +20,40 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   const { plan, people, nameOf, drafting, partyIds: party } = office;
   const navigation = useNavigation();
   const { submit, busy } = usePlanWriter(plan.weekend.id);
-  const [choices, setChoices] = useState<SwapChoices>({
-    leaverId: personId,
-    substituteId: undefined,
-    span: 'whole',
-    date: plan.weekend.startDate,
-    clock: '00:00',
-  });
-  const [tried, setTried] = useState(false);
+  const form = useCheckedForm<SwapChoices>(
+    {
+      leaverId: personId,
+      substituteId: undefined,
+      span: 'whole',
+      date: plan.weekend.startDate,
+      clock: '00:00',
+    },
+    ['since'],
+  );
+  const { values: choices, errors } = form;
   const [doneTickets, setDoneTickets] = useState<TicketToReissue[]>();
   // The swap that was sent. If its answer is lost, the plan may change under the form, and the tickets with it.
   const [sent, setSent] = useState<SwapReading['outcome']>();
   const choose = (part: Partial<SwapChoices>): void => {
-    setChoices((before) => ({ ...before, ...part }));
+    form.change(part);
     setSent(undefined);
   };
   const { leaverId, substituteId, span, date, clock } = choices;
   const reading = readSwap(plan, choices);
   const outcome = sent && !reading.outcome?.operations.length ? sent : reading.outcome;
-  const errors = tried && !outcome ? reading.errors : {};
 
   const handover = `${nameOf(leaverId ?? '')} to ${nameOf(substituteId ?? '')}`;
   const counted = (kind: string): number =>
     outcome?.operations.filter((operation) => operation.kind === kind).length ?? 0;
 
-  const swap = async (): Promise<void> => {
-    setTried(true);
-    setSent(outcome);
-    if (outcome && (await submit({ summary: 'Swapped a person', operations: outcome.operations })))
-      setDoneTickets(outcome.tickets);
-  };
+  const swap = (): Promise<boolean> =>
+    form.submit(
+      (chosen) => outcome ?? refuseFields(readSwap(plan, chosen).errors),
+      async ({ operations, tickets }) => {
+        setSent(outcome);
+        if (await submit({ summary: 'Swapped a person', operations })) setDoneTickets(tickets);
+      },
+    );
 
   if (doneTickets) {
     return (
