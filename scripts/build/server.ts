@@ -11,11 +11,19 @@ export const serverTarget: BuildTarget = {
   inputs: ['contract/src', 'server/src', 'package.json', 'scripts/build/server.ts'],
   output: builtCli,
   async build() {
-    const oldChunks = (await readdir(distDir)).filter((name) => name.startsWith('server-'));
-    await Promise.all(oldChunks.map((name) => rm(join(distDir, name))));
+    const outdated = (await readdir(distDir)).filter((name) => /^(server-|tasks$)/.test(name));
+    await Promise.all(outdated.map((name) => rm(join(distDir, name), { recursive: true })));
+    const sources = await readdir(join(rootDir, 'server/src'), { recursive: true });
+    const forThreads = ['platform/workers/thread.ts', ...sources.filter((path) => path.endsWith('.task.ts'))];
     await build({
       absWorkingDir: rootDir,
-      entryPoints: ['server/src/cli.ts'],
+      entryPoints: [
+        { in: 'server/src/cli.ts', out: 'cli' },
+        ...forThreads.map((path) => ({
+          in: `server/src/${path}`,
+          out: `tasks/${path.replace(/\.ts$/, '')}`,
+        })),
+      ],
       outdir: distDir,
       // One file would load both database drivers at every start.
       splitting: true,

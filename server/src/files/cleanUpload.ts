@@ -1,20 +1,12 @@
-import {
-  MAX_IMAGE_BYTES,
-  MAX_IMAGE_EDGE,
-  PDF_MIME,
-  TOO_LARGE_HINT,
-} from '@crew-travel/contract/common/uploadLimits';
+import { MAX_IMAGE_BYTES, PDF_MIME, TOO_LARGE_HINT } from '@crew-travel/contract/common/uploadLimits';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Refusal } from '../platform/refusal';
+import { PHOTO_LANE, workerTask } from '../platform/workers/pool';
+import type { CleanFile, default as shrinkPhotoTask } from './shrinkPhoto.task';
 
 const IMAGE_MIMES = ['image/jpeg', 'image/png', 'image/webp'];
-/** A small file can still unpack to gigabytes. This is more than a 48-megapixel photo. */
-const MAX_PIXELS = 52_000_000;
 
-export interface CleanFile {
-  bytes: Buffer;
-  mime: string;
-}
+const shrinkPhoto = workerTask<typeof shrinkPhotoTask>('files/shrinkPhoto', PHOTO_LANE);
 
 export function tooLarge(): Refusal {
   return new Refusal(413, 'tooLarge', TOO_LARGE_HINT, { fields: { file: TOO_LARGE_HINT } });
@@ -22,22 +14,6 @@ export function tooLarge(): Refusal {
 
 export function damagedFile(): FieldError {
   return new FieldError('file', 'This file is damaged or cut off. Send it again.', 'damagedFile');
-}
-
-/** Upright and within the size limits. Encoding it again leaves out the place and all other metadata. */
-async function cleanImage({ bytes, mime }: CleanFile): Promise<CleanFile> {
-  const { default: sharp } = await import('sharp');
-  const image = sharp(bytes, { failOn: 'error', autoOrient: true, limitInputPixels: MAX_PIXELS }).resize({
-    width: MAX_IMAGE_EDGE,
-    height: MAX_IMAGE_EDGE,
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-  // A screenshot of a boarding pass keeps its barcode sharp.
-  const lossless = mime === 'image/png' ? await image.clone().png().toBuffer() : undefined;
-  if (lossless && lossless.length <= MAX_IMAGE_BYTES) return { bytes: lossless, mime };
-  const photo = await image.flatten({ background: 'white' }).jpeg({ quality: 85 }).toBuffer();
-  return { bytes: photo, mime: 'image/jpeg' };
 }
 
 /** Judges an upload by its content, whatever its name and declared type say. */
@@ -53,7 +29,10 @@ export async function cleanUpload(bytes: Buffer): Promise<CleanFile> {
     throw new Refusal(415, 'unsupportedType', message, { fields: { file: message } });
   }
   if (bytes.length > MAX_IMAGE_BYTES) throw tooLarge();
-  return cleanImage({ bytes, mime }).catch((error: Error) => {
-    throw error.message.includes('pixel limit') ? tooLarge() : damagedFile();
+  // sharp asks for this, so that its libraries stay loaded when a thread ends.
+  await import('sharp');
+  return shrinkPhoto({ bytes, mime }).catch((error: Error) => {
+    if (error instanceof Refusal) throw error;
+    throw /pixel limit|timeout/.test(error.message) ? tooLarge() : damagedFile();
   });
 }

@@ -1,0 +1,93 @@
+import { deserialize, serialize } from 'node:v8';
+import { MessageChannel } from 'node:worker_threads';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { Piscina } from 'piscina';
+import { Refusal } from '../refusal';
+import type { TaskOutcome, TaskRequest } from './messages';
+
+/** Threads of its own for one kind of work, so that it never waits behind another kind. */
+export interface Lane {
+  threads: number;
+  /** How many tasks may wait for a thread. */
+  waiting: number;
+  seconds: number;
+  /** For each thread. Buffers and native or WebAssembly libraries are outside it, so a task bounds those itself. */
+  heapMb: number;
+}
+
+export const OFFICE_LANE: Lane = { threads: 2, waiting: 30, seconds: 60, heapMb: 1024 };
+export const PHOTO_LANE: Lane = { threads: 1, waiting: 100, seconds: 30, heapMb: 128 };
+
+const IDLE_THREAD_KEPT_MS = 60_000;
+const FROM_SOURCE = new URL(import.meta.url).pathname.endsWith('.ts');
+/** The build puts this module in `dist/`, and what threads load under `dist/tasks/`. */
+const TASKS_ROOT = new URL(FROM_SOURCE ? '../../' : 'tasks/', import.meta.url);
+
+const threadsByLane = new Map<Lane, Piscina<TaskRequest, TaskOutcome>>();
+
+/** A lane starts with its first task, and never keeps the process alive. */
+function threadsOf(lane: Lane): Piscina<TaskRequest, TaskOutcome> {
+  const threads =
+    threadsByLane.get(lane) ??
+    new Piscina({
+      filename: new URL(`platform/workers/${FROM_SOURCE ? 'threadFromSource' : 'thread'}.js`, TASKS_ROOT)
+        .href,
+      execArgv: [],
+      // With none, Piscina would not replace a stopped thread, and the tasks behind it would wait for ever.
+      minThreads: 1,
+      maxThreads: lane.threads,
+      maxQueue: lane.waiting,
+      stricterFIFO: true,
+      // Lets an idle thread collect its garbage.
+      atomics: 'disabled',
+      idleTimeout: IDLE_THREAD_KEPT_MS,
+      resourceLimits: { maxOldGenerationSizeMb: lane.heapMb },
+      // A thread that fails between tasks is replaced, and has nobody to tell.
+    }).on('error', (error: Error) => process.emitWarning(error));
+  threadsByLane.set(lane, threads);
+  return threads;
+}
+
+function refusalAtCap({ name, code, message }: NodeJS.ErrnoException, lane: Lane): Refusal | undefined {
+  const stopped = (need: string): Refusal =>
+    new Refusal(
+      413,
+      'tooLarge',
+      `This needs ${need}, so the server stopped it. Split it into smaller parts.`,
+    );
+  if (name === 'AbortError') return stopped(`more than ${lane.seconds} seconds`);
+  if (code === 'ERR_WORKER_OUT_OF_MEMORY') return stopped('too much memory');
+  if (message !== 'Task queue is at limit') return undefined;
+  return new Refusal(503, 'busy', 'The server has too many files to work through. Try again in a minute.');
+}
+
+/**
+ * Makes a function that runs the default export of `server/src/<path>.task.ts` in a worker thread. Import only the
+ * task's type, so that its libraries stay off the main thread. It takes and returns data, and may throw refusals.
+ */
+export function workerTask<Task extends (...args: never[]) => unknown>(
+  path: string,
+  lane = OFFICE_LANE,
+): (...args: Parameters<Task>) => Promise<Awaited<ReturnType<Task>>> {
+  const moduleUrl = new URL(`${path}.task.${FROM_SOURCE ? 'ts' : 'js'}`, TASKS_ROOT).href;
+  return async (...args) => {
+    const { port1: onStart, port2: started } = new MessageChannel();
+    const overtime = new AbortController();
+    let timer: NodeJS.Timeout | undefined;
+    onStart.once('message', () => (timer = setTimeout(() => overtime.abort(), lane.seconds * 1000).unref()));
+    try {
+      const outcome = await threadsOf(lane).run(
+        { moduleUrl, args: serialize(args), started },
+        { signal: overtime.signal, transferList: [started] },
+      );
+      if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
+      if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
+      return deserialize(outcome.result);
+    } catch (error) {
+      throw refusalAtCap(error as Error, lane) ?? error;
+    } finally {
+      onStart.close();
+      clearTimeout(timer);
+    }
+  };
+}
