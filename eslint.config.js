@@ -75,7 +75,7 @@ export default defineConfig(
   },
   {
     files: ['contract/src/**', 'server/src/**', 'mobile/**'],
-    ignores: ['server/src/**', 'mobile/lib/**'],
+    ignores: ['mobile/lib/**'],
     plugins: { folders: { rules: { 'no-cycle': noFolderCycle } } },
     rules: { 'folders/no-cycle': 'error' },
   },

@@ -4,13 +4,10 @@ import { inBatches, type Db } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
 import type { Viewer } from './viewer';
+import { membershipsOf, requireAccess, type WeekendAccess, type WeekendMembership } from './weekendAccess';
 
 export function requireSameTeam(viewer: Pick<Viewer, 'teamId'>, teamId: string): void {
   if (teamId !== viewer.teamId) throw forbidden();
-}
-
-export function notInParty(): Error {
-  return forbidden('You are not in the travel party of this weekend.');
 }
 
 /** A weekend of the viewer's team, deleted or not, whoever is in its party. */
@@ -37,18 +34,22 @@ export async function teamWeekend(
   return weekend;
 }
 
-/** A weekend is open to its travel party and to its team's office. */
+export async function requireMembership(
+  db: Db,
+  viewer: Viewer,
+  weekendId: string,
+  least: WeekendAccess,
+): Promise<WeekendMembership> {
+  const [membership] = await membershipsOf(db, viewer, weekendId);
+  if (!membership) throw notFound('weekend');
+  requireSameTeam(viewer, membership.weekend.teamId);
+  requireAccess(viewer, membership, least);
+  return membership;
+}
+
+/** A weekend that is open to the viewer. */
 export async function requireWeekend(db: Db, viewer: Viewer, weekendId: string): Promise<Weekend> {
-  const weekend = await teamWeekend(db, viewer, weekendId);
-  if (viewer.isOffice) return weekend;
-  const traveller = await db
-    .selectFrom('travellers')
-    .select('inParty')
-    .where('weekendId', '=', weekendId)
-    .where('userId', '=', viewer.personId)
-    .executeTakeFirst();
-  if (!traveller?.inParty) throw notInParty();
-  return weekend;
+  return (await requireMembership(db, viewer, weekendId, 'open')).weekend;
 }
 
 /** The person that a route's path names. */

@@ -94,6 +94,11 @@ export async function resolveViewer(services: Services, token: unknown, actingAs
   return actingAs && actingAs !== viewer.accountId ? actingFor(services.db, viewer, actingAs) : viewer;
 }
 
+/** Whose receipts and read positions are meant. A manager has their own for each driver; "View as" shows the person's. */
+export function readerIdOf({ acting, personId, accountId }: Viewer): string {
+  return acting === 'viewAs' ? personId : accountId;
+}
+
 export function requireWriter(viewer: Viewer): void {
   if (viewer.acting === 'viewAs') throw forbidden('"View as" is read-only.');
 }

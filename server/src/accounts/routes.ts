@@ -10,7 +10,7 @@ import {
 } from '@crew-travel/contract/people/accounts';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
-import { clearLapsedAllowances } from '../platform/allowances';
+import { clearLapsedAllowances } from '../platform/rateLimits';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { mailLink } from './linkMail';

@@ -8,7 +8,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { hashOfToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
-import { renewAllowance, spendAllowance } from '../platform/allowances';
+import { renewAllowance, spendAllowance } from '../platform/rateLimits';
 import { inTransaction } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';

@@ -5,7 +5,7 @@ import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { Viewer } from '../access/viewer';
 import { definePush, notify, pushPlatforms, type Push } from '../notifications/notify';
 import { readingFor } from '../plan/planReading';
-import { spendAllowance } from '../platform/allowances';
+import { spendAllowance } from '../platform/rateLimits';
 import { inTransaction, type Db, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';

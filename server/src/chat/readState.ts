@@ -2,6 +2,7 @@ import type { CatchUp, CatchUpQuery, ReadElsewhere, UnreadCount } from '@crew-tr
 import { CHAT_EVENTS, MOST_UNREAD, RECENT_HISTORY, SHOWN_KINDS } from '@crew-travel/contract/chat/chatRules';
 import { sql, type SqlBool } from 'kysely';
 import type { Viewer } from '../access/viewer';
+import { membershipsOf, weekendAccess } from '../access/weekendAccess';
 import { inTransaction, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintPeople } from '../realtime/hints';
@@ -70,10 +71,10 @@ export function setMuted(
 /** The viewer's weekends that have anything unread. */
 export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[]> {
   const reader = readerOf(viewer);
-  const travelling = db.selectFrom('travellers').select('weekendId').where('userId', '=', reader.personId);
+  const open = (await membershipsOf(db, viewer)).filter((own) => weekendAccess(viewer, own) === 'open');
+  if (open.length === 0) return [];
   const behind = await db
     .selectFrom('threads')
-    .innerJoin('weekends', 'weekends.id', 'threads.weekendId')
     .leftJoin('readPositions', (join) =>
       join
         .onRef('readPositions.weekendId', '=', 'threads.weekendId')
@@ -81,10 +82,8 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
         .on('readerId', '=', reader.accountId),
     )
     .select(['threads.weekendId', 'readSeq'])
-    .where('teamId', '=', viewer.teamId)
-    .where('deletedAt', 'is', null)
+    .where('threads.weekendId', 'in', open.map(({ weekend }) => weekend.id))
     .where(sql<SqlBool>`"lastSeq" > coalesce("readSeq", 0)`)
-    .$if(!reader.isOffice, (query) => query.where('weekends.id', 'in', travelling.where('inParty', '=', 1)))
     .execute();
 
   const counts: UnreadCount[] = [];

@@ -2,7 +2,7 @@ import type { Roster } from '@crew-travel/contract/chat/chat';
 import { byDisplayName } from '@crew-travel/contract/people/names';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../access/scope';
-import type { Viewer } from '../access/viewer';
+import { readerIdOf, type Viewer } from '../access/viewer';
 import type { Db } from '../platform/database';
 import type { Tables } from '../platform/tables';
 import type { MessageRow } from './tables';
@@ -12,9 +12,8 @@ export interface ThreadReader extends Reader {
   isOffice: boolean;
 }
 
-/** "View as" shows the person's own read position and pins. */
-export function readerOf({ accountId, personId, isOffice, acting }: Viewer): ThreadReader {
-  return { accountId: acting === 'viewAs' ? personId : accountId, personId, isOffice };
+export function readerOf(viewer: Viewer): ThreadReader {
+  return { accountId: readerIdOf(viewer), personId: viewer.personId, isOffice: viewer.isOffice };
 }
 
 /** The travel party, without those who have left the team. */

@@ -7,7 +7,7 @@ import type {
   ExpenseReview,
   NewExpense,
 } from '@crew-travel/contract/paperwork/expenses';
-import { notInParty, requireActiveTeammates, requireSameTeam, teamWeekend } from '../access/scope';
+import { requireActiveTeammates, requireMembership, requireSameTeam, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';
 import { notify } from '../notifications/notify';
@@ -24,13 +24,7 @@ const HINT = { topic: 'expenses' } as const;
 /** Whoever was ever in the party may claim: the money may have been spent before they were taken off. */
 async function requireTravelled(trx: Trx, viewer: Viewer, weekendId: string): Promise<void> {
   await teamWeekend(trx, viewer, weekendId);
-  if (viewer.isOffice) return;
-  const travelled = await trx
-    .selectFrom('travellers')
-    .select('userId')
-    .where((row) => row.and({ weekendId, userId: viewer.personId }))
-    .executeTakeFirst();
-  if (!travelled) throw notInParty();
+  await requireMembership(trx, viewer, weekendId, 'former');
 }
 
 async function requireOwnUnreviewed(trx: Trx, viewer: Viewer, id: string): Promise<TeamExpense> {

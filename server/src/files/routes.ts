@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/common/uploads';
 import type { FastifyRequest } from 'fastify';
-import { spendAllowance } from '../platform/allowances';
+import { spendAllowance } from '../platform/rateLimits';
 import type { Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
 import { notFound } from '../platform/refusal';

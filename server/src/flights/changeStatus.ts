@@ -14,8 +14,8 @@ import type { Services } from '../platform/services';
 import { lockTeam, stampPlans } from '../platform/teamLock';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { flightPush, isNews } from './flightPushes';
-import { flightsOf, legOf } from './legs';
-import { flightStatusByItem, scheduledStatus } from './statusStore';
+import { flightsOf, legOf } from '../flightData/legs';
+import { flightStatusByItem, scheduledStatus } from '../flightData/statusStore';
 
 /** Runs a write, then tells everyone whose flight reads differently after it. Lock their teams first. */
 export async function changeStatus(

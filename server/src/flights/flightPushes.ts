@@ -3,8 +3,8 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { DAY_MS, instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { currentReading } from '../notifications/currentReading';
 import { definePush } from '../notifications/notify';
-import { legOf } from './legs';
-import { scheduledStatus } from './statusStore';
+import { legOf } from '../flightData/legs';
+import { scheduledStatus } from '../flightData/statusStore';
 
 /** A source's estimate wobbles by a minute or two; only crossing a step of this size is news. */
 const DELAY_STEP_MS = 10 * MINUTE_MS;

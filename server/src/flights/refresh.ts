@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
+import type { ReportedLeg } from '../flightData/statusStore';
 import { currentReading } from '../notifications/currentReading';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
 import { changeStatus } from './changeStatus';
-import { SourceFault, type FlightSource, type ReportedLeg } from './source';
+import { SourceFault, type FlightSource } from './source';
 
 const REFRESH_EVERY_MS = 15 * MINUTE_MS;
 /** A flight that seems to have left may still be at its gate. */

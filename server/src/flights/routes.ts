@@ -12,10 +12,10 @@ import type { Api } from '../platform/api';
 import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { setStatusByHand } from './changeStatus';
-import { flightKeyOf, indexLegs } from './legs';
+import { flightKeyOf, indexLegs } from '../flightData/legs';
 import { keepFlightsFresh } from './refresh';
 import { openFlightSource } from './source';
-import { scheduledStatus } from './statusStore';
+import { scheduledStatus } from '../flightData/statusStore';
 
 /** The first leg of the flight that the viewer is on; for the office, that anyone in the team is. */
 async function statusFor(

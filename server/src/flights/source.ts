@@ -1,20 +1,17 @@
 import { freeText } from '@crew-travel/contract/common/schemas';
 import {
   flightStateSchema,
-  type FlightFacts,
   type FlightState,
 } from '@crew-travel/contract/flights/flightStatus';
 import { readMoment } from '@crew-travel/contract/plan/moments';
 import { toInstant } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
+import type { ReportedLeg } from '../flightData/statusStore';
 import { outsideUrlSchema } from '../notifications/settings';
 import { readSettings, type Environment } from '../platform/config';
 
 const PATIENCE_MS = 10_000;
 const MAX_ANSWER_BYTES = 1024 * 1024;
-
-/** One take-off as the source gave it. A time is an instant or, with no Z, the airport's wall time. */
-export type ReportedLeg = FlightFacts & { from: string | null };
 
 export type FlightSource = (flightIata: string, date: string, signal: AbortSignal) => Promise<ReportedLeg[]>;
 

@@ -10,7 +10,7 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
-import { flightStatusByItem } from '../flights/statusStore';
+import { flightStatusByItem } from '../flightData/statusStore';
 import { namerOfTeam } from '../people/peopleList';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Trx } from '../platform/database';
@@ -48,7 +48,7 @@ async function saveItem(
   edit: ItemEdit,
   itemId?: string,
 ): Promise<ItineraryItem> {
-  const { airportZone } = await import('../weekends/airports');
+  const { airportZone } = await import('../flightData/airports');
   const id = itemId ?? randomUUID();
   return inTransaction(services.db, async (trx) => {
     let standing: RecordStamp | undefined;

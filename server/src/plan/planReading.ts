@@ -4,7 +4,7 @@ import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { flightStatusByItem } from '../flights/statusStore';
+import { flightStatusByItem } from '../flightData/statusStore';
 import { namerOfTeam } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';

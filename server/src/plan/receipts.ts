@@ -1,15 +1,9 @@
 import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
-import { notInParty, requireSameTeam } from '../access/scope';
-import type { Viewer } from '../access/viewer';
+import { requireMembership } from '../access/scope';
+import { readerIdOf, type Viewer } from '../access/viewer';
 import { inTransaction, preparedRead } from '../platform/database';
-import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
-
-/** A manager has a "Got it" of their own for each driver; "View as" shows the person's. */
-export function receiptReaderOf(viewer: Viewer): string {
-  return viewer.acting === 'viewAs' ? viewer.personId : viewer.accountId;
-}
 
 const readAcknowledged = preparedRead((db) =>
   db
@@ -25,7 +19,7 @@ export async function acknowledgedRevisionOf(
   viewer: Viewer,
   weekendId: string,
 ): Promise<number> {
-  const receipt = await readAcknowledged(services, weekendId, viewer.personId, receiptReaderOf(viewer));
+  const receipt = await readAcknowledged(services, weekendId, viewer.personId, readerIdOf(viewer));
   return receipt?.acknowledgedRevision ?? 0;
 }
 
@@ -38,17 +32,9 @@ export function recordReceipt(
 ): Promise<void> {
   const { personId: userId, accountId: readerId } = viewer;
   return inTransaction(services.db, async (trx) => {
-    const traveller = await trx
-      .selectFrom('weekends')
-      .leftJoin('travellers', (join) => join.onRef('weekendId', '=', 'id').on('userId', '=', userId))
-      .select(['teamId', 'revision'])
-      .where('id', '=', weekendId)
-      .executeTakeFirst();
-    if (!traveller) throw notFound('weekend');
-    requireSameTeam(viewer, traveller.teamId);
-    if (traveller.revision === null && !viewer.isOffice) throw notInParty();
+    const { revision } = await requireMembership(trx, viewer, weekendId, 'former');
     // A revision that this server never made comes from before a restore, and says nothing of today's plan.
-    if (traveller.revision === null || receipt.revision > traveller.revision) return;
+    if (revision === null || receipt.revision > revision) return;
 
     const reached = {
       heldRevision: receipt.revision,

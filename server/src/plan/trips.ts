@@ -1,6 +1,6 @@
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
 import { entrySchema, type Entry, type Trip } from '@crew-travel/contract/trip/trip';
-import { notInParty } from '../access/scope';
+
 import type { Viewer } from '../access/viewer';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -23,7 +23,7 @@ export async function openTrips(
   if (packed.trips.has(personId) || (viewer.isOffice && !packed.deleted)) return packed;
   const revision = packed.revisions.get(personId) ?? 0;
   if (revision > (await acknowledgedRevisionOf(services, viewer, weekendId))) return packed;
-  throw packed.deleted ? notFound('weekend') : notInParty();
+  throw packed.deleted ? notFound('weekend') : forbidden('You are not in the travel party of this weekend.');
 }
 
 function entriesOf(packed: PackedTrips, personId: string): Entry[] {

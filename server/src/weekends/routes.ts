@@ -104,6 +104,6 @@ export function addWeekends(api: Api, services: Services): void {
         response: { 200: z.array(airportSchema) },
       },
     },
-    async ({ query }) => (await import('./airports')).searchAirports(query.search),
+    async ({ query }) => (await import('../flightData/airports')).searchAirports(query.search),
   );
 }

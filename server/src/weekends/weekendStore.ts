@@ -10,41 +10,22 @@ import {
   type WeekendEdit,
 } from '@crew-travel/contract/plan/weekends';
 import type { Viewer } from '../access/viewer';
+import { membershipsOf, weekendAccess } from '../access/weekendAccess';
 import { changePlan } from '../plan/changePlan';
 import { emptyPlan } from '../plan/planStore';
-import { receiptReaderOf } from '../plan/receipts';
 import type { Db, Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { stampPlans } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 
 export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeekend[]> {
-  const rows = await db
-    .selectFrom('weekends')
-    .leftJoin('travellers', (join) =>
-      join.onRef('travellers.weekendId', '=', 'id').on('travellers.userId', '=', viewer.personId),
-    )
-    .leftJoin('planReceipts', (join) =>
-      join
-        .onRef('planReceipts.weekendId', '=', 'id')
-        .on('planReceipts.userId', '=', viewer.personId)
-        .on('readerId', '=', receiptReaderOf(viewer)),
-    )
-    .selectAll('weekends')
-    .select(['inParty', 'revision', 'acknowledgedRevision'])
-    .where('teamId', '=', viewer.teamId)
-    .orderBy('startDate')
-    .orderBy('id')
-    .execute();
-  return rows
-    .map(({ deletedAt, planStamp: _planStamp, inParty, revision, acknowledgedRevision, ...weekend }) => ({
-      ...weekend,
-      inParty: inParty === 1,
-      withdrawn: deletedAt !== null || !(inParty || viewer.isOffice),
-      revision: revision ?? 0,
-      acknowledgedRevision: acknowledgedRevision ?? 0,
-    }))
-    .filter(({ withdrawn, revision, acknowledgedRevision }) => !withdrawn || revision > acknowledgedRevision);
+  return (await membershipsOf(db, viewer)).flatMap((membership) => {
+    const { weekend, inParty, revision, acknowledgedRevision } = membership;
+    const access = weekendAccess(viewer, membership);
+    const withdrawn = access === 'withdrawn';
+    if (access !== 'open' && !withdrawn) return [];
+    return { ...weekend, inParty, withdrawn, revision: revision ?? 0, acknowledgedRevision };
+  });
 }
 
 export async function createWeekend(

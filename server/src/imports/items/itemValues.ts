@@ -2,7 +2,7 @@ import { itemAfterEdit } from '@crew-travel/contract/plan/itemInput';
 import type { ItemType, Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { checkItem } from '@crew-travel/contract/plan/planRules';
 import { instantsShowing, offsetLabel } from '@crew-travel/contract/time/time';
-import { airportZone } from '../../weekends/airports';
+import { airportZone } from '../../flightData/airports';
 import { readClock } from '../cells/clocks';
 import type { ItemColumn } from './layout';
 

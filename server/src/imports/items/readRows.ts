@@ -2,7 +2,7 @@ import { zoneSchema } from '@crew-travel/contract/common/schemas';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { mapInTurns } from '../../platform/turns';
-import { airportZone } from '../../weekends/airports';
+import { airportZone } from '../../flightData/airports';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { peopleReader, peopleWriter } from '../cells/peopleCell';
 import { tidyText } from '../files/grid';

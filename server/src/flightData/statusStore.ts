@@ -10,7 +10,7 @@ import { nearestInstant } from '@crew-travel/contract/time/time';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText, Tables } from '../platform/tables';
 import { flightsOf, legOf } from './legs';
-import type { ReportedLeg } from './source';
+import type { ReportedLeg } from '../flights/source';
 
 declare module '../platform/tables' {
   interface Tables {
@@ -19,6 +19,9 @@ declare module '../platform/tables' {
     flightOverrides: { teamId: string; legKey: string; status: JsonText };
   }
 }
+
+/** One take-off as the source gave it. A time is an instant or, with no Z, the airport's wall time. */
+export type ReportedLeg = FlightFacts & { from: string | null };
 
 /** All that can be said of a flight of which nothing is known. */
 export function scheduledStatus({ flightIata, start }: PlanItem): FlightStatus {
