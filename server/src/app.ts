@@ -25,7 +25,7 @@ import { serveWebApp } from './platform/webApp';
 import { SUBJECTS } from './subjects';
 
 const REQUESTS_A_MINUTE = 3000;
-const REQUEST_PATIENCE_MS = 5 * 60_000;
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, body } = answerFor(error);
@@ -111,7 +111,7 @@ export async function buildApp(services: Services): Promise<{ app: FastifyInstan
     schemaController: {
       compilersFactory: { buildValidator: unusedCompiler, buildSerializer: unusedCompiler },
     },
-    requestTimeout: REQUEST_PATIENCE_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
     ...(certificate && { serverFactory: (handler) => createSecureServer(certificate, handler) }),
   });

@@ -6,7 +6,7 @@ import type { Config } from './platform/config';
 import { openServices, type ServiceOptions, type Services } from './platform/services';
 import { acceptSockets } from './realtime/sockets';
 
-const SHUTDOWN_PATIENCE_MS = 10_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface RunningServer {
   /** Where this process listens, which behind a proxy is not the public address. */
@@ -32,14 +32,14 @@ export async function startServer(config: Config, options?: ServiceOptions): Pro
       closeSockets,
       () => services.jobs.stop(),
       async () => {
-        const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_PATIENCE_MS);
+        const forcedClose = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
         const idleSweep = setInterval(() => {
           // Dropping the transport, unlike a disconnect, leaves clients trying to connect again.
           services.io.engine.close();
           app.server.closeIdleConnections();
         }, 20);
         await app.close();
-        clearTimeout(impatience);
+        clearTimeout(forcedClose);
         clearInterval(idleSweep);
       },
     );

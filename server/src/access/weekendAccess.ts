@@ -38,7 +38,11 @@ export function requireAccess(viewer: Viewer, membership: Membership, least: Wee
 export type WeekendMembership = Membership & { weekend: Weekend };
 
 /** Every weekend of the viewer's team by date, or the one named, whose team the caller must check. */
-export async function membershipsOf(db: Db, viewer: Viewer, weekendId?: string): Promise<WeekendMembership[]> {
+export async function membershipsOf(
+  db: Db,
+  viewer: Viewer,
+  weekendId?: string,
+): Promise<WeekendMembership[]> {
   const rows = await db
     .selectFrom('weekends')
     .leftJoin('travellers', (join) =>
@@ -56,11 +60,13 @@ export async function membershipsOf(db: Db, viewer: Viewer, weekendId?: string):
     .orderBy('startDate')
     .orderBy('id')
     .execute();
-  return rows.map(({ deletedAt, planStamp: _planStamp, inParty, revision, acknowledgedRevision, ...weekend }) => ({
-    weekend,
-    deleted: deletedAt !== null,
-    inParty: inParty === 1,
-    revision,
-    acknowledgedRevision: acknowledgedRevision ?? 0,
-  }));
+  return rows.map(
+    ({ deletedAt, planStamp: _planStamp, inParty, revision, acknowledgedRevision, ...weekend }) => ({
+      weekend,
+      deleted: deletedAt !== null,
+      inParty: inParty === 1,
+      revision,
+      acknowledgedRevision: acknowledgedRevision ?? 0,
+    }),
+  );
 }

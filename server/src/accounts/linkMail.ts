@@ -4,7 +4,7 @@ import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
 import { storeLink } from './links';
 
-const SMTP_PATIENCE_MS = 10_000;
+const SMTP_TIMEOUT_MS = 10_000;
 
 /** The link's own token was never stored, so the mail carries a twin that lives and dies with it. */
 export async function mailLink(services: Services, tokenHash: string): Promise<void> {
@@ -33,9 +33,9 @@ export async function mailLink(services: Services, tokenHash: string): Promise<v
   const { createTransport } = await import('nodemailer');
   await createTransport({
     url: config.mail.smtpUrl,
-    connectionTimeout: SMTP_PATIENCE_MS,
-    greetingTimeout: SMTP_PATIENCE_MS,
-    socketTimeout: SMTP_PATIENCE_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
   }).sendMail({
     from: config.mail.from,
     to: { name: letter.displayName, address: letter.email },

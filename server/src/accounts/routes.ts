@@ -10,7 +10,7 @@ import {
 } from '@crew-travel/contract/people/accounts';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
-import { clearLapsedAllowances } from '../platform/rateLimits';
+import { clearExpiredRateLimits } from '../platform/rateLimits';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { mailLink } from './linkMail';
@@ -30,7 +30,7 @@ export function addAccounts(api: Api, services: Services): void {
   jobs.handle<{ tokenHash: string }>(MAIL_LINK_JOB, ({ tokenHash }) => mailLink(services, tokenHash));
   jobs.every('sweepAccounts', SWEEP_MS, async () => {
     await closeExpiredSockets(services, 2 * SWEEP_MS);
-    await clearLapsedAllowances(services);
+    await clearExpiredRateLimits(services);
   });
 
   api.post(

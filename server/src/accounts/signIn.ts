@@ -8,7 +8,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { hashOfToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
-import { renewAllowance, spendAllowance } from '../platform/rateLimits';
+import { resetRateLimit, enforceRateLimit } from '../platform/rateLimits';
 import { inTransaction } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -21,7 +21,7 @@ import { endSessions, sessionIdsOf, startSession } from './sessions';
 
 const ATTEMPT_LIMIT = {
   perMs: 15 * MINUTE_MS,
-  whenSpent: 'Too many attempts. Wait 15 minutes, then try again.',
+  message: 'Too many attempts. Wait 15 minutes, then try again.',
 };
 const ATTEMPTS_PER_ACCOUNT = 10;
 /** Generous, because a whole team shares one hotel's address. */
@@ -33,14 +33,18 @@ async function accountWithPassword(
   services: Services,
   { email, password }: Credentials,
 ): Promise<Tables['users'] | undefined> {
-  await spendAllowance(services, { ...ATTEMPT_LIMIT, name: attemptsOn(email), times: ATTEMPTS_PER_ACCOUNT });
+  await enforceRateLimit(services, {
+    ...ATTEMPT_LIMIT,
+    name: attemptsOn(email),
+    times: ATTEMPTS_PER_ACCOUNT,
+  });
   const user = await services.db
     .selectFrom('users')
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
   if (!(await passwordMatches(user?.passwordHash, password))) return undefined;
-  await renewAllowance(services, attemptsOn(email));
+  await resetRateLimit(services, attemptsOn(email));
   return user;
 }
 
@@ -49,7 +53,7 @@ export async function signIn(
   credentials: Credentials,
   address: string,
 ): Promise<SignedIn> {
-  await spendAllowance(services, {
+  await enforceRateLimit(services, {
     ...ATTEMPT_LIMIT,
     name: `address ${hashOfToken(address)}`,
     times: ATTEMPTS_PER_ADDRESS,
@@ -96,7 +100,7 @@ export async function signInByLink(
     hintOffice(services, trx, teamId, { topic: 'people' });
     return startSession(services, trx, id);
   });
-  await renewAllowance(services, attemptsOn(email));
+  await resetRateLimit(services, attemptsOn(email));
   return signedIn;
 }
 

@@ -55,16 +55,16 @@ async function confirmationsOf(db: Db, userId: string, weekendId: string): Promi
   return rows.map(({ fields }) => (JSON.parse(fields!) as RoomFields).confirmation);
 }
 
-const literally = (text: string): string =>
+const escapeRegExp = (text: string): string =>
   text.replace(/[^\p{L}\p{N}\s]/gu, (mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`);
 
 /** Offices also type references and room numbers into titles and places. */
 function secretsHider(entries: Entry[], confirmations: string[]): (text: string) => string {
   const references = [...entries.map(({ bookingRef }) => bookingRef), ...confirmations];
   const patterns = [
-    ...new Set(references.filter((reference) => reference.length >= 4).map(literally)),
+    ...new Set(references.filter((reference) => reference.length >= 4).map(escapeRegExp)),
     ...entries.flatMap(({ stay }) =>
-      stay?.roomNumber ? [`(?<=(?:room|rm)\\W{0,3})${literally(stay.roomNumber)}`] : [],
+      stay?.roomNumber ? [`(?<=(?:room|rm)\\W{0,3})${escapeRegExp(stay.roomNumber)}`] : [],
     ),
   ];
   const secrets = patterns.length > 0 && new RegExp(patterns.join('|'), 'giu');

@@ -80,7 +80,7 @@ async function deliver(services: Services, weekendId: string, from: number, to: 
 }
 
 /** One delivery at a time for each thread, so that sockets get entries in order and a burst shares its reads. */
-function deliverInTurn(services: Services, { weekendId, seq }: Stored): void {
+function deliverInOrder(services: Services, { weekendId, seq }: Stored): void {
   const threads = progressOf.get(services) ?? new Map<string, Progress>();
   const key = `${services.epoch} ${weekendId}`;
   const progress = threads.get(key) ?? { first: seq, last: seq - 1, turn: Promise.resolve() };
@@ -97,9 +97,9 @@ function deliverInTurn(services: Services, { weekendId, seq }: Stored): void {
 
 export function announceEntry(services: Services, stored: Stored): void {
   if (services.config.databaseUrl) services.io.serverSideEmit(STORED_EVENT, stored);
-  deliverInTurn(services, stored);
+  deliverInOrder(services, stored);
 }
 
 export function deliverFromOtherProcesses(services: Services): void {
-  services.io.on(STORED_EVENT, (stored: Stored) => deliverInTurn(services, stored));
+  services.io.on(STORED_EVENT, (stored: Stored) => deliverInOrder(services, stored));
 }

@@ -26,7 +26,7 @@ async function storedMessage(db: Db, senderId: string, message: NewMessage): Pro
 }
 
 /** Counted from the messages themselves, so it holds across processes, costs no write and spares repeats. */
-async function requireCalmPace({ config, clock }: Services, trx: Trx, senderId: string): Promise<void> {
+async function enforcePostingRate({ config, clock }: Services, trx: Trx, senderId: string): Promise<void> {
   if (!config.rateLimits) return;
   const oldest = await trx
     .selectFrom('messages')
@@ -66,7 +66,7 @@ export async function postMessage(services: Services, viewer: Viewer, message: N
     if (repeated) return repeated;
 
     const weekend = await requireWeekend(trx, viewer, weekendId);
-    await requireCalmPace(services, trx, senderId);
+    await enforcePostingRate(services, trx, senderId);
     const mentions = body.includes('@') ? findMentions(body, await rosterOf(trx, weekendId, personId)) : [];
     const seq = await appendEntry(services, trx, {
       weekendId,

@@ -5,7 +5,7 @@ import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { Viewer } from '../access/viewer';
 import { definePush, notify, pushPlatforms, type Push } from '../notifications/notify';
 import { readingFor } from '../plan/planReading';
-import { spendAllowance } from '../platform/rateLimits';
+import { enforceRateLimit } from '../platform/rateLimits';
 import { inTransaction, type Db, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -134,11 +134,11 @@ export async function remindWaiting(services: Services, viewer: Viewer, posted: 
   const { weekendId, seq } = posted;
   const announcement = await requireAnnouncement(services.db, viewer, weekendId, seq);
   if (announcement.deleted) throw notFound('announcement');
-  await spendAllowance(services, {
+  await enforceRateLimit(services, {
     name: `remind ${weekendId} ${seq}`,
     times: 1,
     perMs: MINUTE_MS,
-    whenSpent: 'They were reminded less than a minute ago.',
+    message: 'They were reminded less than a minute ago.',
   });
   const watching = await accountsWatching(services, weekendId);
   return inTransaction(services.db, async (trx) => {

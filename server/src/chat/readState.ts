@@ -82,7 +82,11 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
         .on('readerId', '=', reader.accountId),
     )
     .select(['threads.weekendId', 'readSeq'])
-    .where('threads.weekendId', 'in', open.map(({ weekend }) => weekend.id))
+    .where(
+      'threads.weekendId',
+      'in',
+      open.map(({ weekend }) => weekend.id),
+    )
     .where(sql<SqlBool>`"lastSeq" > coalesce("readSeq", 0)`)
     .execute();
 

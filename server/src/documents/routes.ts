@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
-import { inTeamTurn, writeOnce } from '../submissions/writeOnce';
+import { withTeamLock, writeOnce } from '../submissions/writeOnce';
 import { addDocument, listDocuments, removeDocument, removeWeekendDocuments } from './documentStore';
 
 export function addDocuments(api: Api, services: Services): void {
@@ -66,7 +66,7 @@ export function addDocuments(api: Api, services: Services): void {
       },
     },
     async ({ viewer, params: { id: weekendId, documentId: id } }) => {
-      await inTeamTurn(services, viewer.teamId, (trx) =>
+      await withTeamLock(services, viewer.teamId, (trx) =>
         removeDocument(services, trx, viewer, { weekendId, id }),
       );
       return DONE;

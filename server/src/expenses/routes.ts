@@ -11,7 +11,7 @@ import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
-import { inTeamTurn, writeOnce } from '../submissions/writeOnce';
+import { withTeamLock, writeOnce } from '../submissions/writeOnce';
 import { listExpenses } from './expenseRows';
 import { addExpense, deleteExpense, editExpense, refuseWhileClaimed, reviewExpense } from './expenseWrites';
 
@@ -95,6 +95,6 @@ export function addExpenses(api: Api, services: Services): void {
       },
     },
     ({ viewer, params: { id }, body }) =>
-      inTeamTurn(services, viewer.teamId, (trx) => reviewExpense(services, trx, viewer, id, body)),
+      withTeamLock(services, viewer.teamId, (trx) => reviewExpense(services, trx, viewer, id, body)),
   );
 }

@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/common/uploads';
 import type { FastifyRequest } from 'fastify';
-import { spendAllowance } from '../platform/rateLimits';
+import { enforceRateLimit } from '../platform/rateLimits';
 import type { Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
 import { notFound } from '../platform/refusal';
@@ -61,11 +61,11 @@ export function addFiles(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const { accountId: uploaderId, teamId } = request.viewer;
-      await spendAllowance(services, {
+      await enforceRateLimit(services, {
         name: `uploads ${uploaderId}`,
         times: UPLOADS_AN_HOUR,
         perMs: HOUR_MS,
-        whenSpent: 'Too many uploads. Try again in an hour.',
+        message: 'Too many uploads. Try again in an hour.',
       });
       const { bytes, mime } = await cleanUpload(await receiveFile(request));
       const file = { id: randomUUID(), mime, size: bytes.length };

@@ -2,7 +2,7 @@ import { AwsClient } from 'aws4fetch';
 import { Refusal } from '../platform/refusal';
 import type { FileStore } from './fileStore';
 
-const PATIENCE_MS = 25_000;
+const TIMEOUT_MS = 25_000;
 
 interface Credentials {
   accessKeyId: string;
@@ -10,7 +10,7 @@ interface Credentials {
   region: string;
 }
 
-function storeAway(cause: unknown): Refusal {
+function storeUnavailable(cause: unknown): Refusal {
   const message = 'The server cannot reach its file store just now. Try again in a moment.';
   return Object.assign(new Refusal(503, 'unavailable', message), { cause });
 }
@@ -24,14 +24,14 @@ export function s3Store(bucketUrl: string, credentials: Credentials): FileStore 
       const response = await client.fetch(`${bucketUrl.replace(/\/$/, '')}/${key}`, {
         method,
         body: bytes && new Uint8Array(bytes),
-        signal: AbortSignal.timeout(PATIENCE_MS),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       const body = Buffer.from(await response.arrayBuffer());
       if (response.ok) return body;
       if (response.status === 404 && method !== 'PUT' && !body.includes('NoSuchBucket')) return undefined;
       throw new Error(`S3 answered ${method} with ${response.status}: ${body.toString('utf8', 0, 300)}`);
     } catch (error) {
-      throw storeAway(error);
+      throw storeUnavailable(error);
     }
   }
 

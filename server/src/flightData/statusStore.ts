@@ -10,7 +10,6 @@ import { nearestInstant } from '@crew-travel/contract/time/time';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText, Tables } from '../platform/tables';
 import { flightsOf, legOf } from './legs';
-import type { ReportedLeg } from '../flights/source';
 
 declare module '../platform/tables' {
   interface Tables {

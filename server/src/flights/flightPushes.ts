@@ -16,11 +16,11 @@ interface FlightNews {
   was: Pick<FlightStatus, 'status' | 'departureGate'>;
 }
 
-const isUpset = (status: FlightState): boolean => status === 'delayed' || status === 'cancelled';
+const isDisrupted = (status: FlightState): boolean => status === 'delayed' || status === 'cancelled';
 
 /** A delay, a cancellation, the end of either, or a new gate. */
 export function isNews(item: PlanItem, was: FlightStatus, now: FlightStatus): boolean {
-  if (was.status !== now.status && (isUpset(was.status) || isUpset(now.status))) return true;
+  if (was.status !== now.status && (isDisrupted(was.status) || isDisrupted(now.status))) return true;
   if (now.status === 'cancelled') return false;
   if (now.departureGate && now.departureGate !== was.departureGate) return true;
   const stepMs = now.setByOffice ? MINUTE_MS : DELAY_STEP_MS;
@@ -34,7 +34,7 @@ function headline(was: FlightNews['was'], now: FlightStatus): string {
   if (was.status === now.status && now.departureGate && now.departureGate !== was.departureGate)
     return `leaves from gate ${now.departureGate}`;
   if (now.status === 'delayed') return 'is delayed';
-  if (isUpset(was.status)) return `is no longer shown as ${was.status}`;
+  if (isDisrupted(was.status)) return `is no longer shown as ${was.status}`;
   return now.departureGate ? `leaves from gate ${now.departureGate}` : 'has a new departure time';
 }
 

@@ -31,7 +31,7 @@ async function isStillToLeave(services: Services, flightKey: string): Promise<bo
 }
 
 /** One statement decides who may ask, however many processes try. A failed request counts too. */
-async function claimTurn({ db, clock }: Services, flightKey: string): Promise<boolean> {
+async function claimRefresh({ db, clock }: Services, flightKey: string): Promise<boolean> {
   const askedAt = clock.instant();
   const claimed = await db
     .insertInto('flightReports')
@@ -64,7 +64,7 @@ async function storeReport(services: Services, trx: Trx, flightKey: string, repo
 }
 
 async function refresh(services: Services, source: FlightSource, flightKey: string, signal: AbortSignal) {
-  if (!(await claimTurn(services, flightKey)) || !(await isStillToLeave(services, flightKey))) return;
+  if (!(await claimRefresh(services, flightKey)) || !(await isStillToLeave(services, flightKey))) return;
   const [flightIata = '', date = ''] = flightKey.split(' ');
   const report = await source(flightIata, date, signal).catch((err: unknown) => {
     const reason = err instanceof SourceFault ? err.message : 'no JSON answer';
@@ -91,7 +91,7 @@ async function queueDueFlights(services: Services): Promise<void> {
 }
 
 /** Only jobs ask the source, so no number of phones adds a request, and no phone waits for it. */
-export function keepFlightsFresh(services: Services, source: FlightSource): void {
+export function scheduleFlightRefresh(services: Services, source: FlightSource): void {
   services.jobs.every('findDueFlights', MINUTE_MS, () => queueDueFlights(services));
   services.jobs.handle<string>('refreshFlight', (key, signal) => refresh(services, source, key, signal));
 }

@@ -13,7 +13,7 @@ import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { setStatusByHand } from './changeStatus';
 import { flightKeyOf, indexLegs } from '../flightData/legs';
-import { keepFlightsFresh } from './refresh';
+import { scheduleFlightRefresh } from './refresh';
 import { openFlightSource } from './source';
 import { scheduledStatus } from '../flightData/statusStore';
 
@@ -44,7 +44,7 @@ async function statusFor(
 export function addFlights(api: Api, services: Services): void {
   services.events.on('planChanged', (trx, { before, after }) => indexLegs(trx, before, after));
   const source = openFlightSource(services.config.env);
-  if (source) keepFlightsFresh(services, source);
+  if (source) scheduleFlightRefresh(services, source);
   const response = { 200: flightStatusSchema };
 
   api.get(

@@ -1,8 +1,5 @@
 import { freeText } from '@crew-travel/contract/common/schemas';
-import {
-  flightStateSchema,
-  type FlightState,
-} from '@crew-travel/contract/flights/flightStatus';
+import { flightStateSchema, type FlightState } from '@crew-travel/contract/flights/flightStatus';
 import { readMoment } from '@crew-travel/contract/plan/moments';
 import { toInstant } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
@@ -10,7 +7,7 @@ import type { ReportedLeg } from '../flightData/statusStore';
 import { outsideUrlSchema } from '../notifications/settings';
 import { readSettings, type Environment } from '../platform/config';
 
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 const MAX_ANSWER_BYTES = 1024 * 1024;
 
 export type FlightSource = (flightIata: string, date: string, signal: AbortSignal) => Promise<ReportedLeg[]>;
@@ -135,7 +132,7 @@ export function openFlightSource(env: Environment): FlightSource | undefined {
       headers: { accept: 'application/json', ...headers },
       // A redirect would carry the operator's key to another host.
       redirect: 'manual',
-      signal: AbortSignal.any([signal, AbortSignal.timeout(PATIENCE_MS)]),
+      signal: AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]),
     });
     if (!answer.ok) {
       await answer.body?.cancel();

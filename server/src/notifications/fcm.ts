@@ -7,7 +7,7 @@ import { PUSH_LIFE_SECONDS, type Gateway, type OutgoingPush } from './gateway';
 import type { FcmSettings } from './settings';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
-const GRANT_PATIENCE_MS = 10_000;
+const GRANT_TIMEOUT_MS = 10_000;
 
 const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 const failureSchema = z.object({
@@ -35,7 +35,7 @@ async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings)
   const answer = await fetch(tokenUrl, {
     method: 'POST',
     body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
-    signal: AbortSignal.timeout(GRANT_PATIENCE_MS),
+    signal: AbortSignal.timeout(GRANT_TIMEOUT_MS),
   });
   const grant = grantSchema.safeParse(await answer.json().catch(() => null)).data;
   if (!grant) throw new Error(`FCM refused the service account with ${answer.status}`);

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
-import { inTeamTurn, writeOnce } from '../submissions/writeOnce';
+import { withTeamLock, writeOnce } from '../submissions/writeOnce';
 import { addPaper, listPapers, reviewPaper } from './paperStore';
 import { addRequest, cancelRequest, listRequests } from './requestStore';
 
@@ -58,7 +58,7 @@ function addPaperRoutes(api: Api, services: Services): void {
       },
     },
     ({ viewer, params: { id }, body }) =>
-      inTeamTurn(services, viewer.teamId, (trx) => reviewPaper(services, trx, viewer, id, body)),
+      withTeamLock(services, viewer.teamId, (trx) => reviewPaper(services, trx, viewer, id, body)),
   );
 }
 
@@ -105,7 +105,7 @@ function addRequestRoutes(api: Api, services: Services): void {
       },
     },
     ({ viewer, params: { id } }) =>
-      inTeamTurn(services, viewer.teamId, (trx) => cancelRequest(services, trx, viewer, id)),
+      withTeamLock(services, viewer.teamId, (trx) => cancelRequest(services, trx, viewer, id)),
   );
 }
 

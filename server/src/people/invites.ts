@@ -7,7 +7,7 @@ import type { Services } from '../platform/services';
 import { addPerson, editPerson } from './peopleEdits';
 import { listPeople, personOf } from './peopleList';
 
-function isNotYetIn({ state }: Person): boolean {
+function hasNotJoined({ state }: Person): boolean {
   return state !== 'active' && state !== 'deactivated';
 }
 
@@ -34,7 +34,7 @@ export async function inviteByEmail(
 }
 
 export function reissueInvite(services: Services, trx: Trx, person: Person): Promise<IssuedLink> {
-  if (!isNotYetIn(person)) {
+  if (!hasNotJoined(person)) {
     throw new Refusal(
       409,
       'cannotInvite',
@@ -58,7 +58,7 @@ export async function inviteEveryone(
   teamId: string,
   mail: boolean,
 ): Promise<{ person: Person; link: IssuedLink }[]> {
-  const people = (await listPeople(services, trx, teamId)).filter(isNotYetIn);
+  const people = (await listPeople(services, trx, teamId)).filter(hasNotJoined);
   if (people.length > 0 && mail && !services.config.mail) {
     throw new Refusal(409, 'mailOff', 'This server has no mail set up. Take the sheet of links instead.');
   }

@@ -8,7 +8,6 @@ import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
-import { makeRoomFor } from '../platform/heap';
 import { Refusal } from '../platform/refusal';
 import { giveWay } from '../platform/turns';
 import type { StoredPlan } from './planStore';
@@ -60,7 +59,6 @@ export async function applyChecked(
   ) {
     throw new FieldError('operations', 'A change set can edit its own weekend, but not add or remove one.');
   }
-  makeRoomFor(operations.length);
   const departed = await departedFrom(db, teamId);
   const { plan, conflicts } = applyOperations(stored.plan, operations, { departed });
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);

@@ -3,7 +3,6 @@ import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { recordsByKind } from '@crew-travel/contract/plan/planOperations';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
-import { makeRoomFor } from '../platform/heap';
 import type { Tables } from '../platform/tables';
 
 export type RecordStamp = Pick<Tables['planRecords'], 'version' | 'updatedAt' | 'updatedBy'>;
@@ -28,7 +27,6 @@ export async function loadPlan(db: Db, weekend: Weekend): Promise<StoredPlan> {
     .orderBy('kind')
     .orderBy('id')
     .execute();
-  makeRoomFor(rows.length);
   const plan = emptyPlan(weekend);
   const stamps = new Map<string, RecordStamp>();
   for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {

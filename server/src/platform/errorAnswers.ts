@@ -4,7 +4,8 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { Refusal } from './refusal';
 
 const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR\w*|ENOSPC|EDQUOT|53100)$/;
-const DATABASE_AWAY = /^(SQLITE_BUSY\w*|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08\w{3}|57P0\d|53300|40P01)$/;
+const DATABASE_UNAVAILABLE =
+  /^(SQLITE_BUSY\w*|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08\w{3}|57P0\d|53300|40P01)$/;
 const CONNECTION_LOST = /Connection terminated|connection error|timeout exceeded when trying to connect/;
 
 const FRAMEWORK_REFUSALS: Record<number, RefusalBody> = {
@@ -46,7 +47,7 @@ export function answerFor(error: unknown): { status: number; body: RefusalBody }
     const full = "The server's disk is full or failing, so this was not saved. Tell its operator.";
     return { status: 507, body: { code: 'storageFull', message: full } };
   }
-  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+  if (DATABASE_UNAVAILABLE.test(code) || CONNECTION_LOST.test(message)) {
     const away = 'The server cannot reach its storage just now. Try again in a moment.';
     return { status: 503, body: { code: 'unavailable', message: away } };
   }

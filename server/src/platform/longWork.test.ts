@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
@@ -37,27 +35,4 @@ test('a long loop lets the event loop turn before it ends', async () => {
     return turned;
   });
   expect([seen[0], seen[2]]).toEqual([false, true]);
-});
-
-test("this Node's V8 keeps its young space small, and lets it grow for large work", async () => {
-  const script = `
-    import { getHeapSpaceStatistics } from 'node:v8';
-    import { keepHeapSmall, makeRoomFor } from ${JSON.stringify(new URL('heap.ts', import.meta.url).href)};
-    const size = () => getHeapSpaceStatistics().find((space) => space.space_name === 'new_space').space_size;
-    const sizeAfterWork = () => Array.from({ length: 1e6 }, (_, n) => ({ n })) && size();
-    keepHeapSmall();
-    const sizes = [size(), sizeAfterWork()];
-    makeRoomFor(1e6);
-    console.log(JSON.stringify([...sizes, sizeAfterWork()]));`;
-  const { stdout, stderr } = await promisify(execFile)(process.execPath, [
-    '--import',
-    'tsx',
-    '--input-type=module',
-    '-e',
-    script,
-  ]);
-  const [before, kept, grown] = JSON.parse(stdout);
-  expect(stderr).not.toMatch(/flag/);
-  expect(kept).toBeLessThanOrEqual(2 * before);
-  expect(grown).toBeGreaterThan(kept);
 });

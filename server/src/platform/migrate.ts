@@ -7,6 +7,7 @@ import * as rooms from './migrations/004-rooms';
 import * as chat from './migrations/005-chat';
 import * as files from './migrations/006-files';
 import * as planStamps from './migrations/007-plan-stamps';
+import * as receiptStamps from './migrations/008-receipt-stamps';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-chat': chat,
   '006-files': files,
   '007-plan-stamps': planStamps,
+  '008-receipt-stamps': receiptStamps,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,17 +1,17 @@
 import { Refusal } from './refusal';
 import type { Services } from './services';
 
-export interface Allowance {
+export interface RateLimit {
   name: string;
   times: number;
   perMs: number;
-  whenSpent: string;
+  message: string;
 }
 
 /** A rate limit that holds across processes. Call it outside a transaction; it throws a 429. */
-export async function spendAllowance(
+export async function enforceRateLimit(
   { db, clock, config }: Services,
-  { name, times, perMs, whenSpent }: Allowance,
+  { name, times, perMs, message }: RateLimit,
 ): Promise<void> {
   if (!config.rateLimits) return;
   await db
@@ -29,13 +29,13 @@ export async function spendAllowance(
     .executeTakeFirstOrThrow();
   if (spent <= times) return;
   const retryAfterSeconds = Math.ceil((Date.parse(renewsAt) - clock.nowMs()) / 1000);
-  throw new Refusal(429, 'tooManyRequests', whenSpent, { retryAfterSeconds });
+  throw new Refusal(429, 'tooManyRequests', message, { retryAfterSeconds });
 }
 
-export async function renewAllowance({ db }: Services, name: string): Promise<void> {
+export async function resetRateLimit({ db }: Services, name: string): Promise<void> {
   await db.deleteFrom('allowances').where('name', '=', name).execute();
 }
 
-export async function clearLapsedAllowances({ db, clock }: Services): Promise<void> {
+export async function clearExpiredRateLimits({ db, clock }: Services): Promise<void> {
   await db.deleteFrom('allowances').where('renewsAt', '<=', clock.instant()).execute();
 }

@@ -3,12 +3,12 @@ import { CompiledQuery, SelectQueryNode, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, Driver, QueryResult, SqliteDatabase, TransactionSettings } from 'kysely';
 import { giveWay } from './turns';
 
-const LOCK_PATIENCE_MS = 10_000;
+const LOCK_TIMEOUT_MS = 10_000;
 const LOCK_RETRY_MS = 5;
 
 /** SQLite's own wait for another process's write, such as a restore, would hold the thread. */
-async function whenFree<Result>(attempt: () => Promise<Result>): Promise<Result> {
-  const deadline = performance.now() + LOCK_PATIENCE_MS;
+async function retryWhileBusy<Result>(attempt: () => Promise<Result>): Promise<Result> {
+  const deadline = performance.now() + LOCK_TIMEOUT_MS;
   for (;;) {
     try {
       return await attempt();
@@ -21,7 +21,7 @@ async function whenFree<Result>(attempt: () => Promise<Result>): Promise<Result>
 }
 
 /** Takes the writing connection only once it needs it, so that a lone select never waits for a long write. */
-class Borrower implements DatabaseConnection {
+class RoutingConnection implements DatabaseConnection {
   private writing: DatabaseConnection | undefined;
 
   constructor(
@@ -35,7 +35,7 @@ class Borrower implements DatabaseConnection {
     if (!this.writing && SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
     if (this.writing) return this.writing.executeQuery(query);
     const writing = (this.writing = await this.writer.acquireConnection());
-    return whenFree(() => writing.executeQuery(query));
+    return retryWhileBusy(() => writing.executeQuery(query));
   }
 
   streamQuery(): never {
@@ -59,8 +59,8 @@ export function sqliteDriver(databases: { writer: SqliteDatabase; reader: Sqlite
       await Promise.all([writer.init(), reader.init()]);
       reading = await reader.acquireConnection();
     },
-    acquireConnection: async () => new Borrower(writer, reading),
-    releaseConnection: (connection: Borrower) => connection.release(),
+    acquireConnection: async () => new RoutingConnection(writer, reading),
+    releaseConnection: (connection: RoutingConnection) => connection.release(),
     // A deferred transaction fails, without waiting, when another process writes before it does.
     beginTransaction: (connection, { accessMode }: TransactionSettings) =>
       run(connection, accessMode === 'read only' ? 'begin' : 'begin immediate'),

@@ -19,6 +19,7 @@ export interface Tables {
     attempts: number;
     dedupeKey: string | null;
   };
+  /** The counters of `enforceRateLimit`. */
   allowances: { name: string; spent: number; renewsAt: string };
   teams: { id: string; name: string; homeCurrency: string; stamp: number };
   users: {
@@ -34,6 +35,8 @@ export interface Tables {
     deactivatedAt: string | null;
     deletionRequestedAt: string | null;
     erasedAt: string | null;
+    /** Rises with each "Got it" of this account, which voids the trips cached for it. */
+    receiptStamp: number;
   };
   representations: { managerId: string; driverId: string };
   /** `id` is the token's hash. A deactivation keeps the row, marked, so that the phone is told to wipe itself. */

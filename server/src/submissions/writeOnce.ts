@@ -10,7 +10,7 @@ declare module '../platform/tables' {
 }
 
 /** Under the team's lock a review, an edit, a repeat and a deletion each see the whole of the one before. */
-export function inTeamTurn<Result>(
+export function withTeamLock<Result>(
   { db }: Services,
   teamId: string,
   work: (trx: Trx) => Promise<Result>,
@@ -35,7 +35,7 @@ export function writeOnce<Answer>(
   { teamId, userId, action, clientId }: Write,
   work: (trx: Trx) => Promise<Answer>,
 ): Promise<Answer> {
-  return inTeamTurn(services, teamId, async (trx) => {
+  return withTeamLock(services, teamId, async (trx) => {
     if (!clientId) return work(trx);
     const first = await trx
       .selectFrom('firstAnswers')

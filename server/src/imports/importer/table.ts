@@ -1,7 +1,6 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
-import { makeRoomFor } from '../../platform/heap';
 import { giveWay } from '../../platform/turns';
 import { badFile, columnIndex, columnLetter, tidyText, tooManyRows, type Grid } from '../files/grid';
 import { readText } from '../files/readText';
@@ -9,8 +8,6 @@ import { isWorkbook, readWorkbook } from '../files/readWorkbook';
 import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
 import { quoted, type Place, type Questions } from './questions';
 
-/** Few, since a workbook is compressed. */
-const BYTES_A_ROW = 15;
 /** A row that only draws a line. */
 const RULE = /^[-=_*`~]+$/;
 /** A row that only adds up those above it. */
@@ -77,7 +74,6 @@ export async function readTable<Field extends string>(
   choices: ImportChoices,
   questions: Questions,
 ): Promise<Table<Field>> {
-  makeRoomFor(bytes.length / BYTES_A_ROW);
   const { tab, headings, fields, body } = await chooseTab(bytes, layout, questions);
   await giveWay();
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
