@@ -4,7 +4,7 @@ import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { ReminderSettings } from '@/components/notifications/ReminderSettings';
 import { AppText, Notice, ScreenFrame, SectionHeading } from '@/components/core';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/session/useAccount';
 
 export default function AlertsScreen(): ReactElement {
   const { user, represented } = useAccount();

@@ -7,9 +7,9 @@ import { ClaimDrawer } from '@/components/expenses/ClaimDrawer';
 import { ClaimTotals } from '@/components/expenses/ClaimTotals';
 import { CappedRows } from '@/components/core/CappedRows';
 import { ReadState } from '@/components/loading/ReadState';
-import { useClaims } from '@/hooks/api/useClaims';
-import { useFirstScreenful } from '@/hooks/useFirstScreenful';
-import { usePersonDrawer } from '@/hooks/usePersonDrawer';
+import { useClaims } from '@/hooks/api/useExpenses';
+import { useFirstScreenful } from '@/hooks/ui/useFirstScreenful';
+import { usePersonDrawer } from '@/hooks/session/usePersonDrawer';
 import { refusedIn, standingOf } from '@/lib/paperwork/claimLines';
 
 export default function ExpensesScreen(): ReactElement {

@@ -2,7 +2,7 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
 import { AfterFirstFrame } from '@/components/core';
 import { FirstLook } from '@/components/itinerary/FirstLook';
-import { tripPaths } from '@/lib/api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import { lastWeekendPath } from '@/lib/navigation/lastWeekendPath';
 import { launchUrl } from '@/lib/navigation/launchUrl';
 import { runtime } from '@/lib/runtime';
@@ -13,7 +13,7 @@ function tripToReopen(url: string | null): Trip | undefined {
   const state = runtime.store.getState();
   const { weekendId } = state.place;
   if (!weekendId || !url?.endsWith(`/${lastWeekendPath()}`)) return undefined;
-  return runtime.reads.inMemory(selectScope(state), tripPaths.trip(weekendId));
+  return runtime.reads.inMemory(selectScope(state), endpoints.weekends.trip(weekendId));
 }
 
 /** Starting the navigators takes longer than drawing Next up, so when the app reopens on a weekend that goes first. */

@@ -7,9 +7,9 @@ import { PaperRow } from '@/components/papers/PaperRow';
 import { PaperDrawer } from '@/components/papers/PaperDrawer';
 import { RequestRow } from '@/components/papers/RequestRow';
 import { usePapers } from '@/hooks/api/usePapers';
-import { useActing } from '@/hooks/useActing';
-import { usePersonDrawer } from '@/hooks/usePersonDrawer';
-import { paperPaths } from '@/lib/api/paths/papers';
+import { useActing } from '@/hooks/session/useActing';
+import { usePersonDrawer } from '@/hooks/session/usePersonDrawer';
+import { endpoints } from '@/lib/api/endpoints';
 
 export default function PapersScreen(): ReactElement {
   const { person, readOnly } = useActing();
@@ -83,7 +83,7 @@ export default function PapersScreen(): ReactElement {
       {entry && !entry.refusal && (
         <PaperDrawer {...drawer} paper={entry.payload} source={{ unsent: entry }} />
       )}
-      {paper && <PaperDrawer {...drawer} paper={paper} source={{ ...paper, list: paperPaths.own }} />}
+      {paper && <PaperDrawer {...drawer} paper={paper} source={{ ...paper, list: endpoints.papers.own }} />}
     </PersonFrame>
   );
 }

@@ -4,9 +4,9 @@ import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { Initials, ListRow, Notice, RowGroup, ScreenFrame } from '@/components/core';
 import { PasswordForm } from '@/components/settings/PasswordForm';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
-import { useDeletionRequest } from '@/hooks/api/useAccountWrites';
-import { useAccount } from '@/hooks/useAccount';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useDeletionRequest } from '@/hooks/api/useAccounts';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useSignOut } from '@/hooks/session/useSignOut';
 import { confirmThen } from '@/lib/feedback/confirmThen';
 
 const DELETION_QUESTION = {

@@ -1,12 +1,12 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useIsCoordinator, useIsSignedIn, useIsSignedOut } from '@/hooks/useAccount';
+import { useIsCoordinator, useIsSignedIn, useIsSignedOut } from '@/hooks/session/useAccount';
 import { homeRoutes, linkRoutes, signedOutRoutes } from './routes/auth';
 import { boardOfficeRoutes } from './routes/board';
 import { personalOfficeRoutes, personalRoutes } from './routes/personal';
 import { roomOfficeRoutes } from './routes/rooms';
 import { sheetOfficeRoutes } from './routes/sheets';
-import { signalOfficeRoutes, signalRoutes } from './routes/signals';
+import { flightOfficeRoutes, alertRoutes } from '@/app/routes/alerts';
 import { teamOfficeRoutes } from './routes/team';
 import WeekendTabs, { weekendTabLinks } from './tabs/WeekendTabs';
 
@@ -24,7 +24,7 @@ export const rootStack = createNativeStackNavigator({
           linking: { path: 'weekends/:weekendId', screens: weekendTabLinks },
         },
         ...personalRoutes,
-        ...signalRoutes,
+        ...alertRoutes,
       },
     },
     Coordinator: {
@@ -34,7 +34,7 @@ export const rootStack = createNativeStackNavigator({
         ...teamOfficeRoutes,
         ...roomOfficeRoutes,
         ...sheetOfficeRoutes,
-        ...signalOfficeRoutes,
+        ...flightOfficeRoutes,
         ...personalOfficeRoutes,
       },
     },

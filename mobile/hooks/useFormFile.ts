@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { UploadFile } from '@/lib/api/multipart';
 import { runtime } from '@/lib/runtime';
 import type { CheckedForm } from './useCheckedForm';
-import { useScope } from './useScope';
+import { useScope } from '@/hooks/session/useScope';
 
 export interface FormFile {
   value?: UploadFile;

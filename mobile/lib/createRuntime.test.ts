@@ -6,7 +6,7 @@ import { selectIsExpired } from '@/store/selectors';
 import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
-import { tripPaths } from './api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import { toastSlot } from './feedback/toast';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
@@ -33,8 +33,8 @@ const noteKind: QueueKind<string, string> = {
 
 const signIn = (who: SignedIn) => phone.app.session.open(phone.server, who);
 const queue = (text: string, after?: string) => phone.app.queue.add(noteKind, phone.scope, text, { after });
-const storedTrip = () => phone.app.reads.peek<Trip>(phone.scope, tripPaths.trip(weekendId));
-const fetchTrip = () => phone.app.reads.fetch<Trip>(phone.scope, tripPaths.trip(weekendId));
+const storedTrip = () => phone.app.reads.peek<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
+const fetchTrip = () => phone.app.reads.fetch<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
 
 async function managerOf(...drivers: SignedIn[]) {
   return office.addMember('Mara Agent', {
@@ -69,18 +69,20 @@ beforeEach(async () => {
 describe('reads', () => {
   test('a restart has the coming weekend in memory before the first frame, viewed or not', async () => {
     await signIn(ilka);
-    await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
+    await phone.app.reads.fetch(phone.scope, endpoints.weekends.all);
     await fetchTrip();
     phone.setSignal('cut');
     await phone.start();
-    expect(phone.app.reads.inMemory<Trip>(phone.scope, tripPaths.trip(weekendId))?.items).toHaveLength(1);
+    expect(
+      phone.app.reads.inMemory<Trip>(phone.scope, endpoints.weekends.trip(weekendId))?.items,
+    ).toHaveLength(1);
   });
 
   test.each(['cut', 'portal'] as const)(
     'the next weekend is fetched ahead and survives a restart: %s',
     async (signal) => {
       await signIn(ilka);
-      await phone.app.reads.fetch(phone.scope, tripPaths.weekends);
+      await phone.app.reads.fetch(phone.scope, endpoints.weekends.all);
       await soon(async () => expect(await storedTrip()).toBeDefined());
 
       phone.setSignal(signal);
@@ -96,7 +98,7 @@ describe('reads', () => {
     const manager = await managerOf(ilka);
     await signIn(manager);
     const scope = { ...phone.scope, actingAs: ilka.user.id };
-    const slow = phone.app.api(scope).get(tripPaths.trip(weekendId));
+    const slow = phone.app.api(scope).get(endpoints.weekends.trip(weekendId));
     phone.app.session.handleError(
       Object.assign(new Error(), { status: 401, code: 'accountDeactivated', fields: {}, body: null }),
     );

@@ -8,7 +8,7 @@ import { createEntryStore } from './queue/entryStore';
 import { createQueue, type Queue } from './queue/queue';
 import type { QueueKind } from './queue/types';
 import { createRealtime, type Realtime } from './realtime/realtime';
-import { keepInTouch, type Contact } from './session/keepInTouch';
+import { createSync, type Sync } from '@/lib/session/sync';
 import { createSession, type Session } from './session/session';
 import type { Device } from './vault/device.types';
 import { createVaults, type Vault } from './vault/vault';
@@ -21,7 +21,7 @@ export interface RuntimeOptions {
   allowPlainHttp: boolean;
 }
 
-export interface Runtime extends Contact {
+export interface Runtime extends Sync {
   store: AppStore;
   api(scope: Scope): ApiClient;
   /** For calls that need no session. */
@@ -56,7 +56,7 @@ export function createRuntime({
   });
 
   return {
-    ...keepInTouch({ store, api, reads, queue, realtime, session }),
+    ...createSync({ store, api, reads, queue, realtime, session }),
     store,
     api: api.as,
     openApi: api.open,

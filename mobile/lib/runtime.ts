@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { presetServer } from './api/presetServer';
 import { createRuntime } from './createRuntime';
-import { queueKinds } from './queue/kinds';
+import { queueKinds } from './queueKinds';
 import { createDevice } from './vault/device';
 
 export const runtime = createRuntime({

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { AfterFirstFrame } from '@/components/core';
 import { runtime } from '@/lib/runtime';
-import { BackgroundWork } from './BackgroundWork';
+import { BackgroundSync } from './BackgroundSync';
 import { SessionGate } from './SessionGate';
 
 export function CrewProviders({ children }: { children: ReactNode }): ReactNode {
@@ -13,7 +13,7 @@ export function CrewProviders({ children }: { children: ReactNode }): ReactNode 
         <SessionGate>
           {children}
           <AfterFirstFrame>
-            <BackgroundWork />
+            <BackgroundSync />
           </AfterFirstFrame>
         </SessionGate>
       </QueryClientProvider>

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { createRuntime, type Runtime } from '@/lib/createRuntime';
 import type { QueueKind } from '@/lib/queue/types';
-import { keepTrips } from '@/lib/trips/keepTrips';
+import { syncTrips } from '@/lib/trips/syncTrips';
 import { receiptKind } from '@/lib/trips/receipts';
 import { selectScope } from '@/store/selectors';
 import { memoryDevice } from './memoryDevice';
@@ -52,7 +52,7 @@ export class TestPhone {
       allowPlainHttp: false,
     });
     await this.app.session.restore();
-    this.stops = [this.app.start(), keepTrips(this.app), () => this.app.reads.client.clear()];
+    this.stops = [this.app.start(), syncTrips(this.app), () => this.app.reads.client.clear()];
     return this;
   }
 

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { WeekendBoard } from '@/components/office/board/WeekendBoard';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
-import { useOfficePlan } from '@/hooks/api/useOfficePlan';
+import { useOfficePlan } from '@/hooks/api/usePlan';
 import type { BoardLink } from '@/hooks/board/useBoardLink';
 
 export default function OfficeBoardScreen({

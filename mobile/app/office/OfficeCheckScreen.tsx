@@ -4,7 +4,7 @@ import { DESK_FRAME } from '@/components/office/tables/deskFrame';
 import { ReadGate } from '@/components/loading/ReadGate';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { FindingList } from '@/components/office/checks/FindingList';
-import { useFindings } from '@/hooks/api/usePlanCheck';
+import { useFindings } from '@/hooks/api/useChecks';
 
 export default function OfficeCheckScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
   const { weekendId } = route.params;

@@ -3,7 +3,7 @@ import { EmptyState, ScreenFrame } from '@/components/core';
 import { ReadGate } from '@/components/loading/ReadGate';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { DeletionCard } from '@/components/office/people/DeletionCard';
-import { useDeletions } from '@/hooks/api/useTeam';
+import { useDeletions } from '@/hooks/api/usePeople';
 
 export default function OfficeDeletionsScreen(): ReactElement {
   const deletions = useDeletions();

@@ -6,7 +6,7 @@ import { ReadGate } from '@/components/loading/ReadGate';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { DocumentForm } from '@/components/office/paperwork/DocumentForm';
 import { DocumentTable } from '@/components/office/paperwork/DocumentTable';
-import { useWeekendDocuments } from '@/hooks/api/useDocumentDesk';
+import { useWeekendDocuments } from '@/hooks/api/useDocuments';
 
 export default function OfficeDocumentsScreen({
   route,

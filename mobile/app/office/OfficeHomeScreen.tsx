@@ -7,8 +7,8 @@ import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotic
 import { OfficeWeekends } from '@/components/office/home/OfficeWeekends';
 import { ServiceNotices } from '@/components/office/home/ServiceNotices';
 import { TeamLinks } from '@/components/office/home/TeamLinks';
-import { useAccount } from '@/hooks/useAccount';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 
 export default function OfficeHomeScreen(): ReactElement {

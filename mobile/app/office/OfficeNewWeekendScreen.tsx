@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement } from 'react';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { WeekendFormFields } from '@/components/office/home/WeekendFormFields';
-import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
+import { useWeekendWrites } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { readWeekendForm, weekendFormOf } from '@/lib/office/weekendForm';

@@ -5,7 +5,7 @@ import { MainAction } from '@/components/office/tables/MainAction';
 import { ReadGate } from '@/components/loading/ReadGate';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { TeamDesk, type TeamPanel } from '@/components/office/people/TeamDesk';
-import { usePeople } from '@/hooks/api/useTeam';
+import { usePeople } from '@/hooks/api/usePeople';
 
 export default function OfficePeopleScreen(): ReactElement {
   const people = usePeople();

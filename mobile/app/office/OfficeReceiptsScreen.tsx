@@ -4,7 +4,7 @@ import { DESK_FRAME } from '@/components/office/tables/deskFrame';
 import { ReadGate } from '@/components/loading/ReadGate';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { HolderList } from '@/components/office/planHolders/HolderList';
-import { usePlanHolders } from '@/hooks/api/usePlanHolders';
+import { usePlanHolders } from '@/hooks/api/useChecks';
 
 export default function OfficeReceiptsScreen({
   route,

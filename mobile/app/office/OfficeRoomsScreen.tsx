@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ReadState } from '@/components/loading/ReadState';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { RoomingBoardView } from '@/components/office/rooms/RoomingBoardView';
-import { useOfficePlan } from '@/hooks/api/useOfficePlan';
-import { useSharingMarks } from '@/hooks/api/useRooming';
+import { useOfficePlan } from '@/hooks/api/usePlan';
+import { useSharingMarks } from '@/hooks/api/useRooms';
 import type { RoomingLink } from '@/hooks/rooms/useRoomingLink';
 
 export default function OfficeRoomsScreen({

@@ -5,8 +5,8 @@ import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotic
 import { MarkManyDrawer } from '@/components/office/roomSharing/MarkManyDrawer';
 import { MarksDrawer } from '@/components/office/roomSharing/MarksDrawer';
 import { SharingList } from '@/components/office/roomSharing/SharingList';
-import { useSharingMarks } from '@/hooks/api/useRooming';
-import { usePeople } from '@/hooks/api/useTeam';
+import { useSharingMarks } from '@/hooks/api/useRooms';
+import { usePeople } from '@/hooks/api/usePeople';
 
 export default function OfficeSharingScreen(): ReactElement {
   const people = usePeople();

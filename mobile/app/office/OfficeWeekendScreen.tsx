@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
 import { WeekendEditor } from '@/components/office/home/WeekendEditor';
-import { useOfficePlan } from '@/hooks/api/useOfficePlan';
+import { useOfficePlan } from '@/hooks/api/usePlan';
 
 export default function OfficeWeekendScreen({
   route,

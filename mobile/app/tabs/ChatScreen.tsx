@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Conversation } from '@/components/chat/Conversation';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
-import { useScope } from '@/hooks/useScope';
-import { useWeekendId } from '@/hooks/useWeekendId';
+import { useScope } from '@/hooks/session/useScope';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { scopeId } from '@/store/scope';
 
 export default function ChatScreen(): ReactElement {

@@ -5,14 +5,13 @@ import { EmptyState, StatusChip } from '@/components/core';
 import { DocumentGroup } from '@/components/documents/DocumentGroup';
 import { DocumentDrawer } from '@/components/documents/DocumentDrawer';
 import { TabFrame } from '@/components/shell/TabFrame';
-import { useDocuments } from '@/hooks/api/useDocuments';
-import { useActing } from '@/hooks/useActing';
-import { useAppSaved } from '@/hooks/useAppSaved';
-import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useScope } from '@/hooks/useScope';
-import { useWeekendId } from '@/hooks/useWeekendId';
-import { documentPaths } from '@/lib/api/paths/papers';
+import { useDocuments, useDocumentsSaved } from '@/hooks/api/useDocuments';
+import { useActing } from '@/hooks/session/useActing';
+import { useAppSaved } from '@/hooks/itinerary/useAppSaved';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useScope } from '@/hooks/session/useScope';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
+import { endpoints } from '@/lib/api/endpoints';
 import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 
 const SAVED = { tone: 'green', icon: 'checkmark', label: 'Saved on this phone' } as const;
@@ -56,7 +55,7 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
           key={opened.id}
           document={opened}
           owner={actingAs?.displayName}
-          list={documentPaths.own(weekendId)}
+          list={endpoints.documents.own(weekendId)}
           onClose={() => open()}
         />
       )}

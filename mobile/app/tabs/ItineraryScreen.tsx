@@ -6,8 +6,8 @@ import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
 import { Itinerary } from '@/components/itinerary/Itinerary';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useOwnTrip } from '@/hooks/api/useTrips';
-import { useRememberWeekend } from '@/hooks/useRememberWeekend';
-import { useWeekendId } from '@/hooks/useWeekendId';
+import { useRememberWeekend } from '@/hooks/navigation/useRememberWeekend';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
 
 type Params = { itemId?: string } | undefined;

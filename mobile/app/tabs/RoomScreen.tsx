@@ -5,9 +5,9 @@ import { RefusedNumbers } from '@/components/myRoom/RefusedNumbers';
 import { StayDetails } from '@/components/myRoom/StayDetails';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useOwnTrip } from '@/hooks/api/useTrips';
-import { useNow } from '@/hooks/useNow';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useWeekendId } from '@/hooks/useWeekendId';
+import { useNow } from '@/hooks/ui/useNow';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { staysFromTonight } from '@/lib/rooms/stayOrder';
 
 export default function RoomScreen(): ReactElement {

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TabBar } from '@/components/shell/TabBar';
-import { WeekendIdContext } from '@/hooks/useWeekendId';
+import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
 import { lazyScreen } from '../lazyScreen';
 import ItineraryScreen from './ItineraryScreen';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RowGroup, SectionHeading } from '@/components/core';
-import { useAccount } from '@/hooks/useAccount';
-import { useActing } from '@/hooks/useActing';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useActing } from '@/hooks/session/useActing';
 import { PersonChoice } from './PersonChoice';
 
 /** For a manager's own home screen, which often has no trips at all. */

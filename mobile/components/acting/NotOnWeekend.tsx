@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
-import { useActing } from '@/hooks/useActing';
-import { useGoHome } from '@/hooks/useHomeWhen';
+import { useActing } from '@/hooks/session/useActing';
+import { useGoHome } from '@/hooks/navigation/useHomeWhen';
 
 export function NotOnWeekend(): ReactElement {
   const { actingAs } = useActing();

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Initials, Tappable } from '@/components/core';
-import { useAccount } from '@/hooks/useAccount';
-import { useActing } from '@/hooks/useActing';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useActing } from '@/hooks/session/useActing';
 import { measure, space, usePalette } from '@/theme';
 import { PersonDrawer } from './PersonDrawer';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Cluster, Initials, ListRow, StatusChip } from '@/components/core';
-import { useAccount } from '@/hooks/useAccount';
-import { useActing } from '@/hooks/useActing';
-import { usePersonNews } from '@/hooks/usePersonNews';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useActing } from '@/hooks/session/useActing';
+import { usePersonNews } from '@/hooks/itinerary/usePersonNews';
 import type { NamedPerson } from '@/store/slices/actingSlice';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RowGroup, Drawer } from '@/components/core';
-import { useAccount } from '@/hooks/useAccount';
-import { useFirstScreenful } from '@/hooks/useFirstScreenful';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useFirstScreenful } from '@/hooks/ui/useFirstScreenful';
 import { PersonChoice } from './PersonChoice';
 
 export function PersonDrawer({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,9 +1,9 @@
 import type { LinkHolder, LinkKind } from '@crew-travel/contract/people/accounts';
 import { useState, type ReactNode } from 'react';
 import { EmptyState, ErrorState, LoadingState } from '@/components/core';
-import { useLinkHolder } from '@/hooks/api/useEntry';
-import { useIsSignedIn } from '@/hooks/useAccount';
-import { useGoHome } from '@/hooks/useHomeWhen';
+import { useLinkHolder } from '@/hooks/api/useAccounts';
+import { useIsSignedIn } from '@/hooks/session/useAccount';
+import { useGoHome } from '@/hooks/navigation/useHomeWhen';
 import { errorWords, isRefusal } from '@/lib/api/errors';
 
 const WAYS_ON: Record<LinkKind, string> = {

@@ -1,8 +1,8 @@
 import type { LinkHolder, LinkKind } from '@crew-travel/contract/people/accounts';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, EmptyState } from '@/components/core';
-import { useGoHome } from '@/hooks/useHomeWhen';
-import { useLinkServer } from '@/hooks/useLinkServer';
+import { useGoHome } from '@/hooks/navigation/useHomeWhen';
+import { useLinkServer } from '@/hooks/session/useLinkServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { LinkCheck } from './LinkCheck';
 

@@ -6,11 +6,11 @@ import {
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
-import { useEntry } from '@/hooks/api/useEntry';
+import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useHomeWhen } from '@/hooks/useHomeWhen';
-import { useIsWide } from '@/hooks/useIsWide';
-import { accountPaths } from '@/lib/api/paths/account';
+import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { endpoints } from '@/lib/api/endpoints';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { appLink } from '@/lib/session/accountLink';
@@ -32,7 +32,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
   const submit = () =>
     form.submit(
       (values) => linkPasswordSchema.parse({ ...values, token }),
-      (body) => entry.mutateAsync({ server, path: accountPaths.redeem[kind], body }),
+      (body) => entry.mutateAsync({ server, path: endpoints.account.redeem[kind], body }),
     );
   const name = holder.displayName ?? '';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/session/useSignOut';
 import { useAppState } from '@/store/hooks';
 
 /** Warns when getting in as `email` would wipe another account from this device. */

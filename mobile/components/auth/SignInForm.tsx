@@ -2,11 +2,11 @@ import { credentialsSchema } from '@crew-travel/contract/people/accounts';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, Notice, TextField } from '@/components/core';
-import { useEntry } from '@/hooks/api/useEntry';
+import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useHomeWhen } from '@/hooks/useHomeWhen';
+import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
 import { isOffline } from '@/lib/api/errors';
-import { accountPaths } from '@/lib/api/paths/account';
+import { endpoints } from '@/lib/api/endpoints';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { useAppState } from '@/store/hooks';
@@ -29,7 +29,7 @@ export function SignInForm(): ReactElement {
   const asksForServer = !presetServer.isFixed && !account;
   const submit = () =>
     form.submit(credentialsSchema, (body) =>
-      entry.mutateAsync({ server: form.values.server, path: accountPaths.login, body }),
+      entry.mutateAsync({ server: form.values.server, path: endpoints.account.login, body }),
     );
 
   return (

@@ -2,10 +2,10 @@ import { MIN_PASSWORD_LENGTH, teamSetupSchema } from '@crew-travel/contract/peop
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { ActionButton, Notice, SectionHeading, TextField } from '@/components/core';
-import { useEntry } from '@/hooks/api/useEntry';
+import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useHomeWhen } from '@/hooks/useHomeWhen';
-import { accountPaths } from '@/lib/api/paths/account';
+import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
+import { endpoints } from '@/lib/api/endpoints';
 import { EmailField } from './EmailField';
 import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
@@ -23,7 +23,7 @@ export function TeamSetupForm({ token, server }: { token: string; server: string
   const submit = () =>
     form.submit(
       (values) => teamSetupSchema.parse({ ...values, token }),
-      (body) => entry.mutateAsync({ server, path: accountPaths.redeem.setup, body }),
+      (body) => entry.mutateAsync({ server, path: endpoints.account.redeem.setup, body }),
     );
 
   return (

@@ -5,7 +5,7 @@ import { byStart } from '@crew-travel/contract/plan/planRecords';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, ChoiceField, Notice, Drawer, SwitchRow, TextField } from '@/components/core';
 import { usePublishedPlan } from '@/hooks/api/useChat';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { ItemChoice } from './ItemChoice';
 
 const EVERYONE = 'everyone';

@@ -9,7 +9,7 @@ import { useOutbox } from '@/hooks/chat/useOutbox';
 import { useThread } from '@/hooks/chat/useThread';
 import { useThreadJumps } from '@/hooks/chat/useThreadJumps';
 import { useUnsentText } from '@/hooks/chat/useUnsentText';
-import { useActing } from '@/hooks/useActing';
+import { useActing } from '@/hooks/session/useActing';
 import { isRefusal } from '@/lib/api/errors';
 import { quoteOf } from '@/lib/chat/messageWords';
 import { threadRows } from '@/lib/chat/threadRows';
@@ -35,15 +35,15 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const { person, readOnly } = useActing();
   const isOffice = useIsOffice();
   const open = useThread(weekendId);
-  const { thread, keeper, firstNewSeq } = open;
+  const { thread, chat, firstNewSeq } = open;
   const outbox = useOutbox(weekendId);
   const roster = useRoster(weekendId);
   const [unsent, setUnsent] = useUnsentText(weekendId);
   const [panel, setPanel] = useState<Panel>();
   const [sent, setSent] = useState(0);
   const field = useRef<TextInput>(null);
-  const rows = threadRows(thread, outbox.waiting, { accountId: keeper.scope.accountId, zone, firstNewSeq });
-  const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(keeper);
+  const rows = threadRows(thread, outbox.waiting, { accountId: chat.scope.accountId, zone, firstNewSeq });
+  const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(chat);
   const closePanel = (): void => setPanel(undefined);
   // A drawer would stay over another tab, such as the one that an item's card opens.
   if (panel && !open.focused) closePanel();
@@ -80,7 +80,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const actions = thread && (
     <>
       <IconButton icon="search" label="Search the chat" onPress={() => setPanel({ name: 'search' })} />
-      {!readOnly && <MuteButton keeper={keeper} muted={thread.muted} />}
+      {!readOnly && <MuteButton chat={chat} muted={thread.muted} />}
     </>
   );
   const composer = !readOnly && !isRefusal(open.error) && (
@@ -118,7 +118,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
         )}
       </TabFrame>
       {panel?.name === 'actions' && (
-        <MessageActions message={panel.message} keeper={keeper} onReply={startReply} onClose={closePanel} />
+        <MessageActions message={panel.message} chat={chat} onReply={startReply} onClose={closePanel} />
       )}
       {panel?.name === 'receipts' && <ReceiptsDrawer announcement={panel.message} onClose={closePanel} />}
       {panel?.name === 'pinned' && <PinnedDrawer onClose={closePanel} />}

@@ -6,7 +6,7 @@ import { useRetraction } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { openLink } from '@/lib/chat/openLink';
 import { textParts } from '@/lib/chat/textParts';
-import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
+import type { ChatThread } from '@/lib/chat/chatThread';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
@@ -16,16 +16,16 @@ const MOST_LINKS = 5;
 
 interface Props {
   message: Message;
-  keeper: ThreadKeeper;
+  chat: ChatThread;
   onReply: (message: Message) => void;
   onClose: () => void;
 }
 
-export function MessageActions({ message, keeper, onReply, onClose }: Props): ReactElement {
+export function MessageActions({ message, chat, onReply, onClose }: Props): ReactElement {
   const { zone, isOffice, readOnly, jumpTo } = useThreadSetting();
-  const deletion = useRetraction(keeper);
+  const deletion = useRetraction(chat);
   const { replyTo, body } = message;
-  const mayDelete = !readOnly && (isOffice || message.senderId === keeper.scope.accountId);
+  const mayDelete = !readOnly && (isOffice || message.senderId === chat.scope.accountId);
   // Inside a line of text a link is a small target, and a screen reader may not reach it.
   const links = textParts(body).flatMap(({ text, href }) => (href ? [{ text, href }] : []));
 

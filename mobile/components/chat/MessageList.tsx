@@ -41,7 +41,7 @@ function startOf(rows: DrawnRow[], markedSeq: number | undefined): number | unde
 }
 
 /** Opens at the first unread message, or else at the latest, and marks as read what has been in view. */
-export function MessageList({ open: { thread, keeper, watched }, rows, sent, jumping }: Props): ReactElement {
+export function MessageList({ open: { thread, chat, watched }, rows, sent, jumping }: Props): ReactElement {
   const palette = usePalette();
   const list = useRef<FlashListRef<DrawnRow>>(null);
   const [sentBefore] = useState(sent);
@@ -57,7 +57,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent, jum
   // Up to just before the next row, so that the numbers that draw nothing are read too.
   const seenSeq =
     lowestIndex < 0 ? 0 : next && 'message' in next ? next.message.seq - 1 : (thread?.cursor ?? 0);
-  const unread = thread ? unreadIn(thread, keeper.scope.accountId).length : 0;
+  const unread = thread ? unreadIn(thread, chat.scope.accountId).length : 0;
   const hasOlder = thread !== undefined && firstSeq(thread) > 1;
   const isAtTop = hasOlder && settled && inView?.topKey === rows[0]?.key;
   const isAway = lowestIndex >= 0 && rows.length - 1 - lowestIndex >= NEAR_THE_END;
@@ -68,8 +68,8 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent, jum
   }, []);
 
   useEffect(() => {
-    if (watched) keeper.markRead(seenSeq);
-  }, [keeper, watched, seenSeq]);
+    if (watched) chat.markRead(seenSeq);
+  }, [chat, watched, seenSeq]);
 
   const showSent = useEffectEvent(follow);
   useEffect(() => {
@@ -80,7 +80,7 @@ export function MessageList({ open: { thread, keeper, watched }, rows, sent, jum
     if (loading || !hasOlder) return;
     setLoading(true);
     // After a failure the button at the top is still there to try again.
-    void keeper
+    void chat
       .loadOlder()
       .catch(() => undefined)
       .then(() => setLoading(false));

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/core';
 import { useMute } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
-import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
+import type { ChatThread } from '@/lib/chat/chatThread';
 import { showToast } from '@/lib/feedback/toast';
 
-export function MuteButton({ keeper, muted }: { keeper: ThreadKeeper; muted: boolean }): ReactElement {
-  const mute = useMute(keeper);
+export function MuteButton({ chat, muted }: { chat: ChatThread; muted: boolean }): ReactElement {
+  const mute = useMute(chat);
   const toggle = (): void =>
     mute.mutate(!muted, {
       onSuccess: () =>

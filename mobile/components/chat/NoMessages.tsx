@@ -10,11 +10,11 @@ import { space } from '@/theme';
 const NOT_STORED =
   'This chat is not on this phone yet. What you write now is sent when you have a connection.';
 
-function stateOf({ thread, error, keeper }: OpenThread): ReactElement {
+function stateOf({ thread, error, chat }: OpenThread): ReactElement {
   if (thread && firstSeq(thread) > 1) {
     const action = {
       label: 'Show earlier messages',
-      onPress: () => void keeper.loadOlder().catch(() => undefined),
+      onPress: () => void chat.loadOlder().catch(() => undefined),
     };
     return <EmptyState icon="chatbubbles" title="No recent messages" action={action} />;
   }
@@ -28,7 +28,7 @@ function stateOf({ thread, error, keeper }: OpenThread): ReactElement {
   return (
     <ErrorState
       message={isOffline(error) ? NOT_STORED : errorWords(error)}
-      onRetry={() => void keeper.connect()}
+      onRetry={() => void chat.connect()}
     />
   );
 }

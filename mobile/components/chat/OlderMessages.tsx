@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, StatusChip } from '@/components/core';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/session/useOnline';
 import { space } from '@/theme';
 
 interface Props {

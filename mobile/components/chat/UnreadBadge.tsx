@@ -2,7 +2,7 @@ import { MOST_UNREAD } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusChip } from '@/components/core';
-import { useChatBadge } from '@/hooks/useChatBadge';
+import { useChatBadge } from '@/hooks/api/useChat';
 
 export function UnreadBadge({ weekendId }: { weekendId: string }): ReactElement | null {
   const unread = useChatBadge(weekendId);

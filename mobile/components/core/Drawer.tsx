@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space, usePalette } from '@/theme';
 import { Dialog } from './Dialog';
 import { loadedOnDemand } from './loadedOnDemand';

@@ -2,7 +2,7 @@ import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import type { ReactElement } from 'react';
 import { SectionHeading } from '@/components/core';
 import { CappedRows } from '@/components/core/CappedRows';
-import { useFirstScreenful } from '@/hooks/useFirstScreenful';
+import { useFirstScreenful } from '@/hooks/ui/useFirstScreenful';
 import { DocumentRow } from './DocumentRow';
 
 interface Props {

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer } from '@/components/core';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
-import { useClaims } from '@/hooks/api/useClaims';
-import { useActing } from '@/hooks/useActing';
-import { expensePaths } from '@/lib/api/paths/papers';
+import { useClaims } from '@/hooks/api/useExpenses';
+import { useActing } from '@/hooks/session/useActing';
+import { endpoints } from '@/lib/api/endpoints';
 import { confirmThen } from '@/lib/feedback/confirmThen';
 import {
   isBeingDeleted,
@@ -51,7 +51,7 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
         standing={standingOf(line)}
         stored={line.stored}
         unsent={isReviewed(line) ? undefined : latestPhotoIn(line)}
-        list={expensePaths.own}
+        list={endpoints.expenses.own}
       />
       {editing && <ClaimForm line={line} onClose={() => setEditing(false)} />}
     </Drawer>

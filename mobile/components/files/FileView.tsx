@@ -1,7 +1,7 @@
 import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import type { ReactElement } from 'react';
 import { ErrorState, loadedOnDemand } from '@/components/core';
-import { useFile, type FileSource } from '@/hooks/api/useFile';
+import { useFile, type FileSource } from '@/hooks/api/useFiles';
 import { errorWords, isOffline } from '@/lib/api/errors';
 import { FileWait } from './FileWait';
 import { PhotoView } from './PhotoView';

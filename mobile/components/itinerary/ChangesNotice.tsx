@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Drawer } from '@/components/core';
-import { useActing } from '@/hooks/useActing';
+import { useActing } from '@/hooks/session/useActing';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { radius, space, usePalette } from '@/theme';
 import { ChangeReview } from './ChangeReview';

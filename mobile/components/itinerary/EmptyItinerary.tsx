@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { NotOnWeekend } from '@/components/acting/NotOnWeekend';
 import { EmptyState } from '@/components/core';
-import { useIsCoordinator } from '@/hooks/useAccount';
-import { useActing } from '@/hooks/useActing';
+import { useIsCoordinator } from '@/hooks/session/useAccount';
+import { useActing } from '@/hooks/session/useActing';
 
 export function EmptyItinerary({
   weekendId,

@@ -2,8 +2,8 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AfterFirstFrame, loadedOnDemand } from '@/components/core';
-import { useAccount } from '@/hooks/useAccount';
-import { useNextUp, usePlan } from '@/hooks/usePlan';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useNextUp, useItinerary } from '@/hooks/itinerary/useItinerary';
 import { space, typeScale, useTextScale } from '@/theme';
 import { ChangesNotice } from './ChangesNotice';
 import { EmptyItinerary } from './EmptyItinerary';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement {
-  const { lines, acknowledged, acknowledge } = usePlan(trip);
+  const { lines, acknowledged, acknowledge } = useItinerary(trip);
   const nextUp = useNextUp(trip);
   const openElsewhere = useOpenLine();
   const opened = lines.find(({ id }) => id === openItemId);

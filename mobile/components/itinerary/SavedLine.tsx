@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/core';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
-import { useAppSaved } from '@/hooks/useAppSaved';
-import { useDocumentsSaved } from '@/hooks/useDocumentsSaved';
+import { useAppSaved } from '@/hooks/itinerary/useAppSaved';
+import { useDocumentsSaved } from '@/hooks/api/useDocuments';
 
 /** Shown only while the plan, its documents and the app itself would all open with no connection. */
 export function SavedLine({ trip: { weekend, revision } }: { trip: Trip }): ReactElement | null {

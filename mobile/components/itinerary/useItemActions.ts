@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
-import { useBoardingPass } from '@/hooks/useBoardingPass';
+import { useBoardingPass } from '@/hooks/itinerary/useBoardingPass';
 import { PLACE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { call, copy } from '@/lib/itinerary/reachOut';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
-import { useQueue } from '@/hooks/useQueue';
+import { useQueue } from '@/hooks/api/useWrite';
 import { roomNumberKind } from '@/lib/rooms/queueKinds';
 
 /** Shown apart from the stays, because the room that a number was meant for may be gone. */

@@ -1,7 +1,7 @@
 import type { PaperFields } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { expiryWarning, localToday, STANDINGS, type Standing } from '@/lib/paperwork/words';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { PaperFields } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Drawer } from '@/components/core';
 import { FileView } from '@/components/files/FileView';
-import type { FileSource } from '@/hooks/api/useFile';
+import type { FileSource } from '@/hooks/api/useFiles';
 import { PAPER_TYPES, paperDetail } from '@/lib/paperwork/words';
 
 interface Props {

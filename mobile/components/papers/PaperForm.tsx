@@ -9,7 +9,7 @@ import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { usePapers } from '@/hooks/api/usePapers';
-import { useActing } from '@/hooks/useActing';
+import { useActing } from '@/hooks/session/useActing';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Cluster, ListRow, RowGroup, StatusChip } from '@/components/core';
 import { usePapers } from '@/hooks/api/usePapers';
-import { useQueue } from '@/hooks/useQueue';
+import { useQueue } from '@/hooks/api/useWrite';
 import { claimKeyOf, claimKind } from '@/lib/paperwork/queueKinds';
 import type { QueueEntry } from '@/lib/queue/types';
 

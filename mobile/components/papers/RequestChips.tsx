@@ -1,7 +1,7 @@
 import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { localToday, STANDINGS } from '@/lib/paperwork/words';
 import { dateText } from '@/lib/time/formats';
 

@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@crew-travel/contract
 import type { ReactElement } from 'react';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
-import { usePasswordChange } from '@/hooks/api/useAccountWrites';
+import { usePasswordChange } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { showToast } from '@/lib/feedback/toast';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
+import { useNow } from '@/hooks/ui/useNow';
+import { useOnline } from '@/hooks/session/useOnline';
 import { isOwnWork } from '@/lib/queue/ownWork';
 import { recentText } from '@/lib/time/formats';
 import { useAppState } from '@/store/hooks';

@@ -3,8 +3,8 @@ import { ScreenFrame } from '@/components/core';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ViewAsBar } from './ViewAsBar';
 import type { Read } from '@/hooks/api/useRead';
-import { useActing } from '@/hooks/useActing';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useActing } from '@/hooks/session/useActing';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { PersonBar } from '@/components/acting/PersonBar';
 
 interface Props extends Pick<ComponentProps<typeof ScreenFrame>, 'title' | 'footer' | 'children'> {

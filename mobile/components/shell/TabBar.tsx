@@ -3,8 +3,8 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable, type IconName } from '@/components/core';
-import { useChatBadge } from '@/hooks/useChatBadge';
-import { useWeekendId } from '@/hooks/useWeekendId';
+import { useChatBadge } from '@/hooks/api/useChat';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { measure, radius, usePalette } from '@/theme';
 
 const ICONS: Record<string, IconName> = {

@@ -3,7 +3,7 @@ import { PersonBar } from '@/components/acting/PersonBar';
 import { ScreenFrame } from '@/components/core';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
-import { useWeekendId } from '@/hooks/useWeekendId';
+import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ViewAsBar } from './ViewAsBar';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
-import { useActing } from '@/hooks/useActing';
+import { useActing } from '@/hooks/session/useActing';
 
 export function ViewAsBar(): ReactElement | null {
   const navigation = useNavigation();

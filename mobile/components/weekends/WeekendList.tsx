@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
 import { NextUpCard } from '@/components/itinerary/NextUpCard';
 import { useOpenLine } from '@/components/itinerary/useOpenLine';
-import { useNow } from '@/hooks/useNow';
-import { useNextUp } from '@/hooks/usePlan';
+import { useNow } from '@/hooks/ui/useNow';
+import { useNextUp } from '@/hooks/itinerary/useItinerary';
 import { WeekendRow } from './WeekendRow';
 
 const PAST_AT_FIRST = 5;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
 import { AppText, Cluster, ListRow, StatusChip, type StatusTone } from '@/components/core';
-import { useAcknowledged } from '@/hooks/usePlan';
+import { useAcknowledged } from '@/hooks/itinerary/useItinerary';
 import { dateText, dateWithYearText } from '@/lib/time/formats';
 import { space } from '@/theme';
 import { DateTile } from './DateTile';

@@ -14,9 +14,9 @@ import { PaperworkRows } from '@/components/papers/PaperworkRows';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { ViewAsBar } from '@/components/shell/ViewAsBar';
 import { useWeekends, useWeekendsAhead } from '@/hooks/api/useWeekends';
-import { useAccount, useIsCoordinator } from '@/hooks/useAccount';
-import { useActing } from '@/hooks/useActing';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useAccount, useIsCoordinator } from '@/hooks/session/useAccount';
+import { useActing } from '@/hooks/session/useActing';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { errorWords } from '@/lib/api/errors';
 import { WeekendList } from './WeekendList';
 

@@ -1,16 +1,13 @@
-import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
-import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { boardPaths } from '@/lib/api/paths/board';
-import { chatPaths } from '@/lib/api/paths/chat';
-import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
-import { useAccount } from '../useAccount';
-import { useScope } from '../useScope';
-import { useOfficeRead } from './useOfficeRead';
-import { useOnlineWrite } from './useOnlineWrite';
-import { useRead, type Read } from './useRead';
-import { useStoredRead } from './useStoredRead';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useScope } from '@/hooks/session/useScope';
+import { endpoints } from '@/lib/api/endpoints';
+import type { ChatThread } from '@/lib/chat/chatThread';
+import { useOfficeRead, useRead, useStoredRead, type Read } from './useRead';
+import { useOnlineWrite } from './useWrite';
 
 /** A coordinator as themselves, and not viewing as someone else. */
 export function useIsOffice(): boolean {
@@ -19,40 +16,48 @@ export function useIsOffice(): boolean {
 }
 
 export function useRoster(weekendId: string): Roster | undefined {
-  return useStoredRead<Roster>(chatPaths.roster(weekendId)).data;
+  return useStoredRead<Roster>(endpoints.chat.roster(weekendId)).data;
 }
 
 export function useThreadSearch(weekendId: string, text: string): Read<Message[]> {
   return useRead(
-    { scope: useScope(), path: chatPaths.search(weekendId), params: { text }, stored: false },
+    { scope: useScope(), path: endpoints.chat.search(weekendId), params: { text }, stored: false },
     text !== '',
   );
 }
 
 /** The plan without the coordinator's draft. Crew never ask for it. */
 export function usePublishedPlan(weekendId: string): { plan: Plan | undefined; error: Error | null } {
-  const { data, error } = useOfficeRead<OfficePlan>(boardPaths.plan(weekendId), { enabled: useIsOffice() });
+  const { data, error } = useOfficeRead<OfficePlan>(endpoints.plan.whole(weekendId), {
+    enabled: useIsOffice(),
+  });
   return { plan: data?.plan, error };
 }
 
 export function useAnnouncementReceipts({ weekendId, seq }: Message): Read<AnnouncementReceipts> {
-  return useOfficeRead(chatPaths.receipts(weekendId, seq));
+  return useOfficeRead(endpoints.chat.receipts(weekendId, seq));
 }
 
 export function useRemind({ weekendId, seq }: Message): UseMutationResult<{ reminded: number }, Error, void> {
-  return useOnlineWrite((api) => api.post(chatPaths.remind(weekendId, seq)), { refresh: [] });
+  return useOnlineWrite((api) => api.post(endpoints.chat.remind(weekendId, seq)), { refresh: [] });
 }
 
-export function useRetraction(keeper: ThreadKeeper): UseMutationResult<void, Error, number> {
+export function useRetraction(chat: ChatThread): UseMutationResult<void, Error, number> {
   return useOnlineWrite(
-    (api, seq: number) => api.delete(chatPaths.message(keeper.weekendId, seq)).then(() => keeper.sync()),
+    (api, seq: number) => api.delete(endpoints.chat.message(chat.weekendId, seq)).then(() => chat.sync()),
     { acting: true, refresh: [] },
   );
 }
 
-export function useMute(keeper: ThreadKeeper): UseMutationResult<void, Error, boolean> {
+export function useMute(chat: ChatThread): UseMutationResult<void, Error, boolean> {
   return useOnlineWrite(
-    (api, muted: boolean) => api.put(chatPaths.mute(keeper.weekendId), { muted }).then(() => keeper.sync()),
+    (api, muted: boolean) => api.put(endpoints.chat.mute(chat.weekendId), { muted }).then(() => chat.sync()),
     { acting: true, refresh: [] },
   );
+}
+
+/** How many of a weekend's messages the person on screen has not read. */
+export function useChatBadge(weekendId: string): number {
+  const { data } = useStoredRead<UnreadCount[]>(endpoints.chat.unread);
+  return data?.find((count) => count.weekendId === weekendId)?.unread ?? 0;
 }

@@ -1,21 +1,26 @@
-import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import type { Upload } from '@crew-travel/contract/common/uploads';
+import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { useQuery } from '@tanstack/react-query';
-import { documentPaths } from '@/lib/api/paths/papers';
+import { useScope } from '@/hooks/session/useScope';
+import type { UploadFile } from '@/lib/api/multipart';
+import { endpoints } from '@/lib/api/endpoints';
 import { saveFiles } from '@/lib/files/savedFiles';
+import { postEach } from '@/lib/office/postEach';
 import { scopedKey } from '@/lib/query/keys';
 import { runtime } from '@/lib/runtime';
 import type { Scope } from '@/store/scope';
-import { useRead, type Read } from './useRead';
+import { useOfficeAction } from './useWrite';
+import { useOfficeRead, useRead, type Read } from './useRead';
 
 const isPass = ({ category }: TravelDocument): number => Number(category === 'boardingPass');
 
 export function useDocuments(scope: Scope, weekendId: string): Read<TravelDocument[]> {
-  return useRead({ scope, path: documentPaths.own(weekendId), stored: true });
+  return useRead({ scope, path: endpoints.documents.own(weekendId), stored: true });
 }
 
 /** Fetches a weekend's files ahead, and says when all are on this device. Any refresh tries the missing again. */
 export function useFilesAhead(scope: Scope, weekendId: string): boolean {
-  const list = documentPaths.own(weekendId);
+  const list = endpoints.documents.own(weekendId);
   const { data, saved } = useDocuments(scope, weekendId);
   // On a weak connection a pass must not wait behind a hotel's brochure.
   const fileUrls = [...(data ?? [])]
@@ -28,4 +33,41 @@ export function useFilesAhead(scope: Scope, weekendId: string): boolean {
     refetchInterval: ({ state }) => (state.data ? false : 60_000),
   });
   return saved && (fileUrls.length === 0 || files.data === true);
+}
+
+/** Whether every document of the weekend is stored on this device. */
+export function useDocumentsSaved(weekendId: string): boolean {
+  return useFilesAhead(useScope(), weekendId);
+}
+
+interface Handout {
+  file: UploadFile;
+  /** One for each person who gets the file. */
+  documents: Omit<NewDocument, 'fileUrl'>[];
+}
+
+export interface DocumentDesk {
+  give(handout: Handout): Promise<unknown>;
+  remove(documentId: string): Promise<unknown>;
+}
+
+export function useDocumentDesk(weekendId: string): DocumentDesk {
+  const list = endpoints.documents.all(weekendId);
+  const { write } = useOfficeAction(list);
+  return {
+    give: ({ file, documents }) =>
+      write(async (api) => {
+        const { fileUrl } = await api.upload<Upload>(endpoints.uploads, file);
+        await postEach(
+          api,
+          list,
+          documents.map((document) => ({ ...document, fileUrl })),
+        );
+      }),
+    remove: (id) => write((api) => api.delete(endpoints.documents.one(weekendId, id))),
+  };
+}
+
+export function useWeekendDocuments(weekendId: string): Read<TravelDocument[]> {
+  return useOfficeRead(endpoints.documents.all(weekendId));
 }

@@ -1,13 +1,19 @@
-import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/paperwork/papers';
+import type {
+  NewPaperRequest,
+  Paper,
+  PaperFields,
+  PaperRequest,
+  PaperReview,
+} from '@crew-travel/contract/paperwork/papers';
+import { useOfficeAction, useQueue } from './useWrite';
 import type { UploadFile } from '@/lib/api/multipart';
-import { paperPaths } from '@/lib/api/paths/papers';
+import { endpoints } from '@/lib/api/endpoints';
+import { postEach } from '@/lib/office/postEach';
 import { outstandingOf } from '@/lib/paperwork/outstanding';
 import { paperKind } from '@/lib/paperwork/queueKinds';
 import type { QueueEntry } from '@/store/slices/queueSlice';
-import { useQueue } from '../useQueue';
-import { unsentFile } from './useFile';
-import type { Read } from './useRead';
-import { useStoredRead } from './useStoredRead';
+import { unsentFile } from './useFiles';
+import { useOfficeRead, useStoredRead, type Read } from './useRead';
 
 export interface Papers {
   held: Read<Paper[]>;
@@ -20,8 +26,8 @@ export interface Papers {
 }
 
 export function usePapers(): Papers {
-  const held = useStoredRead<Paper[]>(paperPaths.own);
-  const requests = useStoredRead<PaperRequest[]>(paperPaths.ownRequests);
+  const held = useStoredRead<Paper[]>(endpoints.papers.own);
+  const requests = useStoredRead<PaperRequest[]>(endpoints.papers.ownRequests);
   const { entries, add, discard } = useQueue(paperKind);
   return {
     held,
@@ -32,5 +38,28 @@ export function usePapers(): Papers {
       await add(fields, { photo: photo ?? (refused && (await unsentFile(refused))) });
       if (refused) await discard(refused.id);
     },
+  };
+}
+
+export function useTeamPapers(): Read<Paper[]> {
+  return useOfficeRead(endpoints.papers.all);
+}
+
+export function usePaperRequests(): Read<PaperRequest[]> {
+  return useOfficeRead(endpoints.papers.requests);
+}
+
+export interface PaperWrites {
+  request(requests: NewPaperRequest[]): Promise<unknown>;
+  cancel(requestId: string): Promise<unknown>;
+  review(paperId: string, review: PaperReview): Promise<unknown>;
+}
+
+export function usePaperWrites(): PaperWrites {
+  const { write } = useOfficeAction(endpoints.papers.all, endpoints.papers.requests);
+  return {
+    request: (requests) => write((api) => postEach(api, endpoints.papers.requests, requests)),
+    cancel: (requestId) => write((api) => api.post(endpoints.papers.cancel(requestId))),
+    review: (paperId, review) => write((api) => api.post(endpoints.papers.review(paperId), review)),
   };
 }

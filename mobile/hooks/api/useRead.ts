@@ -1,5 +1,6 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useOwnScope, useScope } from '@/hooks/session/useScope';
 import type { Params } from '@/lib/api/client';
 import type { ReadSpec } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
@@ -47,4 +48,14 @@ export function useRead<T>(spec: ReadSpec, enabled = true): Read<T> {
     updatedAt: query.data?.fetchedAt,
     saved: query.data?.saved ?? false,
   };
+}
+
+/** Reads as the person on screen. The answer is stored, and shown before any network call. */
+export function useStoredRead<T>(path: string, { params, enabled }: ReadSettings = {}): Read<T> {
+  return useRead<T>({ scope: useScope(), path, params, stored: true }, enabled);
+}
+
+/** Reads as the account itself. The whole team's data is never stored on a device. */
+export function useOfficeRead<T>(path: string, { params, enabled }: ReadSettings = {}): Read<T> {
+  return useRead<T>({ scope: useOwnScope(), path, params, stored: false }, enabled);
 }

@@ -1,19 +1,20 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { tripPaths } from '@/lib/api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
 import type { Scope } from '@/store/scope';
-import { useScope } from '../useScope';
-import type { Read } from './useRead';
-import { useStoredRead } from './useStoredRead';
+import { useScope } from '@/hooks/session/useScope';
+import { useStoredRead, type Read } from './useRead';
 import { useWeekendsAhead } from './useWeekends';
 
 /** All of one weekend that concerns the person on screen: items, stays and changes. */
 export function useOwnTrip(weekendId: string): Read<Trip> {
   const withDraft = useAppState((state) => state.acting.withDraft);
-  return useStoredRead(tripPaths.trip(weekendId), { params: withDraft ? { draft: true } : undefined });
+  return useStoredRead(endpoints.weekends.trip(weekendId), {
+    params: withDraft ? { draft: true } : undefined,
+  });
 }
 
 function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {
@@ -24,7 +25,11 @@ function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {
 export function useTripsAhead(scope?: Scope): Trip[] {
   const onScreen = useScope();
   const queries = useWeekendsAhead(scope).map(({ id }) =>
-    runtime.reads.options<Trip>({ scope: scope ?? onScreen, path: tripPaths.trip(id), stored: true }),
+    runtime.reads.options<Trip>({
+      scope: scope ?? onScreen,
+      path: endpoints.weekends.trip(id),
+      stored: true,
+    }),
   );
   return useQueries({ queries, combine: heldTrips });
 }

@@ -1,16 +1,26 @@
-import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
+import type { OutsideServices } from '@crew-travel/contract/people/people';
+import type {
+  Airport,
+  ListedWeekend,
+  NewWeekend,
+  Weekend,
+  WeekendCopy,
+} from '@crew-travel/contract/plan/weekends';
 import { useMemo } from 'react';
-import { tripPaths } from '@/lib/api/paths/trips';
+import { useNow } from '@/hooks/ui/useNow';
+import { useScope } from '@/hooks/session/useScope';
+import { endpoints } from '@/lib/api/endpoints';
+import { sendOnce } from '@/lib/office/planWrites';
+import { runtime } from '@/lib/runtime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 import type { Scope } from '@/store/scope';
-import { useNow } from '../useNow';
-import { useScope } from '../useScope';
-import { useRead, type Read } from './useRead';
+import { useOfficeAction, type Outcome } from './useWrite';
+import { useOfficeRead, useRead, type Read } from './useRead';
 
 /** The weekend list of the person on screen, or of another scope. */
 export function useWeekends(scope?: Scope): Read<ListedWeekend[]> {
   const onScreen = useScope();
-  return useRead({ scope: scope ?? onScreen, path: tripPaths.weekends, stored: true });
+  return useRead({ scope: scope ?? onScreen, path: endpoints.weekends.all, stored: true });
 }
 
 /** The weekends that are under way or come next. */
@@ -20,4 +30,64 @@ export function useWeekendsAhead(scope?: Scope): ListedWeekend[] {
     .map(({ id }) => id)
     .join(' ');
   return useMemo(() => (data ?? []).filter(({ id }) => ids.split(' ').includes(id)), [data, ids]);
+}
+
+export function useOfficeWeekends(): Read<ListedWeekend[]> {
+  return useOfficeRead(endpoints.weekends.all);
+}
+
+export function useOutsideServices(): Read<OutsideServices> {
+  return useOfficeRead(endpoints.services);
+}
+
+export interface WeekendWrites {
+  create: (fields: NewWeekend) => Promise<Weekend>;
+  copy: (sourceId: string, details: WeekendCopy) => Promise<Weekend>;
+  remove: (weekendId: string) => Outcome<unknown>;
+  busy: boolean;
+}
+
+export function useWeekendWrites(): WeekendWrites {
+  const { write, run, busy } = useOfficeAction();
+  const refreshed = <Result>(result: Result): Result => {
+    void runtime.reads.refreshWhere((path) => path === endpoints.weekends.all);
+    return result;
+  };
+  const make = (path: string, fields: object): Promise<Weekend> =>
+    write((api) =>
+      sendOnce([path, fields], (clientId) => api.post<Weekend>(path, { ...fields, clientId })),
+    ).then(refreshed);
+  return {
+    busy,
+    create: (fields) => make(endpoints.weekends.all, fields),
+    copy: (sourceId, details) => make(endpoints.weekends.copy(sourceId), details),
+    remove: (weekendId) => run((api) => api.delete(endpoints.weekends.one(weekendId))).then(refreshed),
+  };
+}
+
+export interface AirportSearch {
+  airports: Airport[];
+  /** The airport whose code was typed. */
+  exact: Airport | undefined;
+  searching: boolean;
+  error: Error | null;
+}
+
+const LEAST_LETTERS = 3;
+const MOST_LETTERS = 40;
+
+export function useAirports(typed: string): AirportSearch {
+  const search = typed.trim().slice(0, MOST_LETTERS).toUpperCase();
+  const enabled = search.length >= LEAST_LETTERS;
+  const {
+    data = [],
+    isPending,
+    error,
+  } = useOfficeRead<Airport[]>(endpoints.airports, { params: { search }, enabled });
+  return {
+    airports: data,
+    exact: data.find(({ code }) => code === search),
+    searching: enabled && isPending,
+    error,
+  };
 }

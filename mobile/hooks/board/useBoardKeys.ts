@@ -1,6 +1,6 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { NO_FILTER } from '@/lib/board/boardRows';
-import { useHotkeys } from '../useHotkeys';
+import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import type { BoardActions, BoardState } from './useBoardState';
 
 export const KEY_GUIDE = [

@@ -6,7 +6,7 @@ import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import type { PlanEdit } from '@/lib/office/planWrites';
-import { usePlanWriter } from '../api/usePlanWriter';
+import { usePlanWriter } from '@/hooks/api/usePlan';
 import type { BoardActions } from './useBoardState';
 
 export interface BulkEdits {

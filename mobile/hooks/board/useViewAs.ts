@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { OfficeView } from '@/lib/office/officeView';
-import { useActing } from '../useActing';
+import { useActing } from '@/hooks/session/useActing';
 
 /** Opens the weekend's own tabs as one person gets them. Coming back to the board ends it. */
 export function useViewAs(office: OfficeView): (personId: string, withDraft: boolean) => void {

@@ -5,7 +5,7 @@ import { entriesOf } from '@/lib/queue/entriesOf';
 import type { QueueEntry } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
 import { watch } from '@/store';
-import { useScope } from '../useScope';
+import { useScope } from '@/hooks/session/useScope';
 import { usePacedStore } from './usePacedStore';
 
 export interface Outbox {

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { ThreadKeeper, ThreadView } from '@/lib/chat/threadKeeper';
+import type { ChatThread, ThreadView } from '@/lib/chat/chatThread';
 import { threads } from '@/lib/chat/threads';
-import { useScope } from '../useScope';
+import { useScope } from '@/hooks/session/useScope';
 import { usePacedStore } from './usePacedStore';
 
 export interface OpenThread extends ThreadView {
-  keeper: ThreadKeeper;
+  chat: ChatThread;
   focused: boolean;
 }
 
@@ -21,16 +21,16 @@ const isInFront = (): boolean =>
 
 /** A weekend's thread for the person on screen, stored copy first. */
 export function useThread(weekendId: string): OpenThread {
-  const keeper = threads.of(useScope(), weekendId);
-  const view = usePacedStore(keeper.subscribe, keeper.read);
+  const chat = threads.of(useScope(), weekendId);
+  const view = usePacedStore(chat.subscribe, chat.read);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
 
   useEffect(() => {
     if (!onScreen) return undefined;
-    void keeper.setWatched(true);
-    return () => void keeper.setWatched(false);
-  }, [keeper, onScreen]);
+    void chat.setWatched(true);
+    return () => void chat.setWatched(false);
+  }, [chat, onScreen]);
 
-  return { ...view, keeper, focused };
+  return { ...view, chat, focused };
 }

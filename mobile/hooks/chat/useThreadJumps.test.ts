@@ -1,11 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useThreadJumps } from './useThreadJumps';
 
-const keeper = { read: () => ({ thread: { entries: [{ seq: 1 }], cursor: 50 } }) };
+const chat = { read: () => ({ thread: { entries: [{ seq: 1 }], cursor: 50 } }) };
 
 test('a jump keeps its target when the fading of the last one comes due before it is drawn', async () => {
   jest.useFakeTimers();
-  const { result } = renderHook(() => useThreadJumps(keeper));
+  const { result } = renderHook(() => useThreadJumps(chat));
   await act(async () => result.current.jumpTo(10));
   await act(async () => {
     result.current.jumpTo(20);

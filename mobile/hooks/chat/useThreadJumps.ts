@@ -2,7 +2,7 @@ import { MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
 import { useEffect, useState } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { firstSeq } from '@/lib/chat/thread';
-import type { ThreadKeeper } from '@/lib/chat/threadKeeper';
+import type { ChatThread } from '@/lib/chat/chatThread';
 import { showToast } from '@/lib/feedback/toast';
 
 /** Everything between here and there is loaded, so a jump has a reach. */
@@ -21,7 +21,7 @@ export interface ThreadJumps {
   jumpTo(seq: number): void;
 }
 
-export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
+export function useThreadJumps(chat: ChatThread): ThreadJumps {
   const [{ markedSeq, jumps }, setLast] = useState<{ markedSeq?: number; jumps: number }>({ jumps: 0 });
   const [jumping, setJumping] = useState(false);
 
@@ -35,7 +35,7 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   }, [jumps]);
 
   function missingBefore(seq: number): number {
-    const { thread } = keeper.read();
+    const { thread } = chat.read();
     return thread ? firstSeq(thread) - Math.max(1, seq) : 0;
   }
 
@@ -44,7 +44,7 @@ export function useThreadJumps(keeper: ThreadKeeper): ThreadJumps {
   async function jumpTo(seq: number): Promise<void> {
     if (!canReach(seq)) return showToast('That message is too far back to show here. Search finds it.');
     setJumping(true);
-    while (missingBefore(seq - 1) > 0) await keeper.loadOlder(missingBefore(seq) + ROWS_ABOVE);
+    while (missingBefore(seq - 1) > 0) await chat.loadOlder(missingBefore(seq) + ROWS_ABOVE);
     setLast((last) => ({ markedSeq: seq, jumps: last.jumps + 1 }));
   }
 

@@ -2,7 +2,7 @@ import type { Quote } from '@crew-travel/contract/chat/chat';
 import { useEffect, useState } from 'react';
 import { STORED_DRAFT } from '@/lib/chat/createThreads';
 import { runtime } from '@/lib/runtime';
-import { useScope } from '../useScope';
+import { useScope } from '@/hooks/session/useScope';
 
 export interface UnsentText {
   text: string;

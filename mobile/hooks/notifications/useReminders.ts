@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
-import { chooseLeads, reminderLeads } from '@/lib/notifications/keepReminders';
+import { chooseLeads, reminderLeads } from '@/lib/notifications/syncReminders';
 import { remindersFor, type ItemReminder, type ReminderLeads } from '@/lib/notifications/reminders';
 import { showToast } from '@/lib/feedback/toast';
 import { runtime } from '@/lib/runtime';
 import { useTripsAhead } from '@/hooks/api/useTrips';
-import { useNow } from '@/hooks/useNow';
-import { useOwnScope } from '@/hooks/useScope';
+import { useNow } from '@/hooks/ui/useNow';
+import { useOwnScope } from '@/hooks/session/useScope';
 
 interface Reminders {
   /** Null until the device's choice has been read. */

@@ -1,14 +1,13 @@
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
-import type { RoomingBoard, Waiting } from '@crew-travel/contract/rooms/roomingBoard';
-import { roomingBoard } from '@crew-travel/contract/rooms/roomingBoard';
+import { roomingBoard, type RoomingBoard, type Waiting } from '@crew-travel/contract/rooms/roomingBoard';
 import {
   concernsAbout,
   isSameGuest,
   planWithGuestIn,
   planWithGuestsSwapped,
+  type Guest,
 } from '@crew-travel/contract/rooms/roomMoves';
-import type { Guest } from '@crew-travel/contract/rooms/roomMoves';
 import { roomName } from '@crew-travel/contract/plan/roomNights';
 import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import { sharingRules, type SharingRules } from '@crew-travel/contract/rooms/sharingRules';
@@ -16,9 +15,8 @@ import { useMemo, useState } from 'react';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import type { OfficeView } from '@/lib/office/officeView';
-import type { RoomFilter } from '@/lib/rooms/gridRows';
-import { waitingInOrder } from '@/lib/rooms/gridRows';
-import { usePlanWriter } from '@/hooks/api/usePlanWriter';
+import { waitingInOrder, type RoomFilter } from '@/lib/rooms/gridRows';
+import { usePlanWriter } from '@/hooks/api/usePlan';
 
 export type RoomingPanel =
   | { kind: 'addHotel' | 'fill' | 'tools' }

@@ -5,18 +5,17 @@ import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { watch } from '@/store';
 import { scopeId, type Scope } from '@/store/scope';
 import { isScopeOpen, selectScope } from '@/store/selectors';
-import { chatPaths } from '../api/paths/chat';
-import { tripPaths } from '../api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import type { Runtime } from '../createRuntime';
 import { deliveryListeners } from './queueKinds';
 import { unreadIn } from './thread';
-import { STORED_THREAD, ThreadKeeper } from './threadKeeper';
+import { STORED_THREAD, ChatThread } from './chatThread';
 
 export const STORED_DRAFT = 'unsentText ';
 
 export interface Threads {
-  /** The same keeper for as long as its person is on this phone. It fetches once told to connect. */
-  of(scope: Scope, weekendId: string): ThreadKeeper;
+  /** The same chat for as long as its person is on this phone. It fetches once told to connect. */
+  of(scope: Scope, weekendId: string): ChatThread;
   catchUp(): void;
   stop(): void;
 }
@@ -26,40 +25,39 @@ const ignore = (): undefined => undefined;
 /** Routes what the socket, the queue and the session say to the threads that this phone keeps. */
 export function createThreads(app: Runtime): Threads {
   const { store, realtime, reads } = app;
-  const keepers = new Map<string, ThreadKeeper>();
+  const chats = new Map<string, ChatThread>();
   const keyOf = (scope: Scope, weekendId: string) => `${scopeId(scope)} ${weekendId}`;
-  const keepersOf = (weekendId?: string) =>
-    [...keepers.values()].filter((keeper) => keeper.weekendId === weekendId);
+  const chatsOf = (weekendId?: string) => [...chats.values()].filter((chat) => chat.weekendId === weekendId);
 
   /** A kept thread knows its count before the server does, and offline too. */
-  async function publishUnread({ scope, weekendId, read }: ThreadKeeper): Promise<void> {
-    const counts = await reads.peek<UnreadCount[]>(scope, chatPaths.unread);
+  async function publishUnread({ scope, weekendId, read }: ChatThread): Promise<void> {
+    const counts = await reads.peek<UnreadCount[]>(scope, endpoints.chat.unread);
     const { thread, watched } = read();
     if (!thread || !counts || scope.readOnly) return;
     const unread = unreadIn(thread, scope.accountId).length;
     const shown = counts.find((count) => count.weekendId === weekendId)?.unread ?? 0;
     // On screen a new message is read a moment later, and the badge would only flicker.
     if (unread === shown || (watched && unread > shown)) return;
-    await reads.update<UnreadCount[]>(scope, chatPaths.unread, (held) => [
+    await reads.update<UnreadCount[]>(scope, endpoints.chat.unread, (held) => [
       ...held.filter((count) => count.weekendId !== weekendId),
       { weekendId, unread },
     ]);
   }
 
-  function of(scope: Scope, weekendId: string): ThreadKeeper {
-    const kept = keepers.get(keyOf(scope, weekendId));
+  function of(scope: Scope, weekendId: string): ChatThread {
+    const kept = chats.get(keyOf(scope, weekendId));
     if (kept) return kept;
-    const keeper = new ThreadKeeper(app, scope, weekendId);
-    keepers.set(keyOf(scope, weekendId), keeper);
-    keeper.subscribe(() => void publishUnread(keeper).catch(ignore));
-    return keeper;
+    const chat = new ChatThread(app, scope, weekendId);
+    chats.set(keyOf(scope, weekendId), chat);
+    chat.subscribe(() => void publishUnread(chat).catch(ignore));
+    return chat;
   }
 
-  function drop(isGone: (keeper: ThreadKeeper) => boolean): void {
-    for (const [key, keeper] of keepers) {
-      if (!isGone(keeper)) continue;
-      keeper.close();
-      keepers.delete(key);
+  function drop(isGone: (chat: ChatThread) => boolean): void {
+    for (const [key, chat] of chats) {
+      if (!isGone(chat)) continue;
+      chat.close();
+      chats.delete(key);
     }
   }
 
@@ -80,36 +78,36 @@ export function createThreads(app: Runtime): Threads {
   }
 
   function onArrival({ actingAs, ...entry }: Arrival): void {
-    for (const keeper of keepersOf(entry.weekendId)) {
+    for (const chat of chatsOf(entry.weekendId)) {
       // "View as" has no events of its own, and must not be shown the coordinator's.
-      if (keeper.scope.readOnly) void keeper.sync();
-      else if (keeper.scope.actingAs === (actingAs ?? null)) void keeper.receive(entry);
+      if (chat.scope.readOnly) void chat.sync();
+      else if (chat.scope.actingAs === (actingAs ?? null)) void chat.receive(entry);
     }
   }
 
   function onReadElsewhere({ weekendId, personId, readSeq }: ReadElsewhere): void {
-    const keeper = keepersOf(weekendId).find(({ scope }) => (scope.actingAs ?? scope.accountId) === personId);
-    if (keeper) keeper.markRead(readSeq, { report: false });
-    else void reads.refresh(chatPaths.unread);
+    const chat = chatsOf(weekendId).find(({ scope }) => (scope.actingAs ?? scope.accountId) === personId);
+    if (chat) chat.markRead(readSeq, { report: false });
+    else void reads.refresh(endpoints.chat.unread);
   }
 
   function onHint({ topic, weekendId }: Hint): void {
     // A plan change may have put someone into the party, or taken them out.
-    if (topic === 'chat' || topic === 'trip') keepersOf(weekendId).forEach((keeper) => void keeper.connect());
+    if (topic === 'chat' || topic === 'trip') chatsOf(weekendId).forEach((chat) => void chat.connect());
   }
 
-  const catchUp = () => keepers.forEach((keeper) => void keeper.connect());
+  const catchUp = () => chats.forEach((chat) => void chat.connect());
 
   deliveryListeners.set(reads, {
     async sent(scope, message) {
-      const keeper = of(scope, message.weekendId);
-      await keeper.receive(message);
-      await keeper.save();
+      const chat = of(scope, message.weekendId);
+      await chat.receive(message);
+      await chat.save();
     },
     async confirmed(scope, { weekendId, seq }) {
-      const keeper = of(scope, weekendId);
-      keeper.confirm(seq);
-      await keeper.save();
+      const chat = of(scope, weekendId);
+      chat.confirm(seq);
+      await chat.save();
     },
   });
 
@@ -126,8 +124,8 @@ export function createThreads(app: Runtime): Threads {
     watch(store, ({ session }) => session.account, dropClosedScopes),
     watch(store, selectScope, dropClosedScopes),
     reads.onAnswer(({ scope, path }, { value }) => {
-      if (path === tripPaths.weekends) forgetUnlisted(scope, value as ListedWeekend[]).catch(ignore);
-      if (path === chatPaths.unread) keepers.forEach((keeper) => void publishUnread(keeper).catch(ignore));
+      if (path === endpoints.weekends.all) forgetUnlisted(scope, value as ListedWeekend[]).catch(ignore);
+      if (path === endpoints.chat.unread) chats.forEach((chat) => void publishUnread(chat).catch(ignore));
     }),
   ];
 

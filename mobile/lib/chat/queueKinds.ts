@@ -2,7 +2,7 @@ import type { Acknowledgement, Announcement, Message, Quote } from '@crew-travel
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import type { Scope } from '@/store/scope';
 import { errorFromAnswer, isRefusal } from '../api/errors';
-import { chatPaths } from '../api/paths/chat';
+import { endpoints } from '@/lib/api/endpoints';
 import type { Reads } from '../query/reads';
 import type { QueueKind } from '../queue/types';
 
@@ -36,7 +36,7 @@ export const messageKind: QueueKind<Outgoing, Message> = {
       actingAs: scope.actingAs,
     }).catch(() => undefined);
     // A request gets through where a socket does not, and the server drops the repeat if both did.
-    if (!answer) return api.post<Message>(chatPaths.send, message);
+    if (!answer) return api.post<Message>(endpoints.chat.send, message);
     if (!answer.ok) throw errorFromAnswer(answer.status, answer);
     return answer.message;
   },
@@ -47,7 +47,7 @@ export const gotItKind: QueueKind<GotIt, void> = {
   name: 'gotIt',
   async send({ payload: { weekendId, seq } }, { api }) {
     try {
-      await api.post(chatPaths.gotIt(weekendId, seq));
+      await api.post(endpoints.chat.gotIt(weekendId, seq));
     } catch (error) {
       // Refused means that the thread is no longer theirs, and there is nothing left to confirm.
       if (!isRefusal(error)) throw error;

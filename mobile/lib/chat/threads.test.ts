@@ -4,7 +4,7 @@ import { isShown } from '@crew-travel/contract/chat/chatRules';
 import axios from 'axios';
 import { CrowdServer } from '@/testing/crowdServer';
 import { TestPhone, type Signal } from '@/testing/testPhone';
-import { chatPaths } from '../api/paths/chat';
+import { endpoints } from '@/lib/api/endpoints';
 import { createThreads, type Threads } from './createThreads';
 import { chatKinds, gotItKind, messageKind } from './queueKinds';
 import { firstSeq } from './thread';
@@ -17,8 +17,8 @@ afterAll(() => server.discard());
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-async function until(check: () => unknown, patienceMs = 30_000): Promise<void> {
-  for (const deadline = Date.now() + patienceMs; ; await pause(25)) {
+async function until(check: () => unknown, timeoutMs = 30_000): Promise<void> {
+  for (const deadline = Date.now() + timeoutMs; ; await pause(25)) {
     try {
       return void (await check());
     } catch (error) {
@@ -36,11 +36,11 @@ class ChatPhone extends TestPhone {
     phones.push(this);
   }
 
-  get keeper() {
+  get chat() {
     return this.threads!.of(this.scope, this.weekendId);
   }
   get thread() {
-    return this.keeper.read().thread;
+    return this.chat.read().thread;
   }
   get bodies() {
     return this.thread?.entries.filter(isShown).map(({ body }) => body);
@@ -53,8 +53,8 @@ class ChatPhone extends TestPhone {
     await super.start();
     await this.app.session.open(this.server, member);
     await this.start();
-    await this.app.reads.fetch(this.scope, chatPaths.unread);
-    await this.keeper.sync();
+    await this.app.reads.fetch(this.scope, endpoints.chat.unread);
+    await this.chat.sync();
     return this;
   }
 
@@ -62,7 +62,7 @@ class ChatPhone extends TestPhone {
     this.threads?.stop();
     await super.start();
     this.threads = createThreads(this.app);
-    void this.keeper.connect();
+    void this.chat.connect();
     return this;
   }
 
@@ -76,7 +76,7 @@ class ChatPhone extends TestPhone {
   }
 
   async unread() {
-    return (await this.app.reads.peek<UnreadCount[]>(this.scope, chatPaths.unread))?.[0]?.unread ?? 0;
+    return (await this.app.reads.peek<UnreadCount[]>(this.scope, endpoints.chat.unread))?.[0]?.unread ?? 0;
   }
 }
 
@@ -88,7 +88,7 @@ async function newThread(size: number, messages = 0) {
   });
   const all = await Promise.all(members.map((member) => new ChatPhone(weekendId).signIn(member)));
   const say = (body: string, more = {}) =>
-    office.post(chatPaths.send, { weekendId, clientId: body, body, ...more });
+    office.post(endpoints.chat.send, { weekendId, clientId: body, body, ...more });
   return { weekendId, office, members, all, ilka: all[0]!, zoe: all.at(-1)!, say };
 }
 
@@ -96,7 +96,7 @@ test('queued messages survive a restart and go in the order typed, ahead of one 
   const { ilka, zoe, say } = await newThread(2);
   await say('Which gate?');
   await until(() => expect(ilka.bodies).toEqual(['Which gate?']));
-  await ilka.keeper.save();
+  await ilka.chat.save();
   ilka.setSignal('cut');
   await ilka.type('gate 4');
   await ilka.type('no, gate 6');
@@ -125,17 +125,17 @@ test('a lost acknowledgement doubles nothing, and the same text again is a secon
 test("unread leaves out one's own and a repeat, and reading on one phone clears both", async () => {
   const { all, members, weekendId, say } = await newThread(1, 40);
   const [phone, tablet] = [all[0]!, await new ChatPhone(weekendId).signIn(members[0]!)];
-  phone.keeper.markRead(40);
+  phone.chat.markRead(40);
   phone.setSignal('cut');
   await phone.type('43');
   await say('41');
   const { data: second } = await say('42');
   phone.setSignal('up');
   await until(() => expect([phone.thread?.cursor, tablet.thread?.cursor]).toEqual([43, 43]));
-  await phone.keeper.receive(second);
+  await phone.chat.receive(second);
   await until(async () => expect([await phone.unread(), await tablet.unread()]).toEqual([2, 2]));
 
-  phone.keeper.markRead(43);
+  phone.chat.markRead(43);
   await until(async () => expect([await phone.unread(), await tablet.unread()]).toEqual([0, 0]));
 });
 
@@ -154,20 +154,20 @@ test('a phone that was away catches up with a deletion, and sends its Got it', a
   await until(() => expect(ilka.thread?.pinned).toHaveLength(1));
   ilka.setSignal('cut');
   await ilka.app.queue.add(gotItKind, ilka.scope, { weekendId, seq: 2 });
-  await office.delete(chatPaths.message(weekendId, 1));
+  await office.delete(endpoints.chat.message(weekendId, 1));
   ilka.setSignal('up');
   await until(() =>
     expect([ilka.bodies, ilka.thread?.pinned, ilka.waiting]).toEqual([['', 'Bus at 06:10'], [], []]),
   );
-  expect((await office.get(chatPaths.receipts(weekendId, 2))).data.waiting).toEqual([]);
+  expect((await office.get(endpoints.chat.receipts(weekendId, 2))).data.waiting).toEqual([]);
 });
 
 test('someone taken off the weekend loses the stored thread', async () => {
   const { ilka, office, weekendId } = await newThread(1, 3);
-  await ilka.keeper.save();
+  await ilka.chat.save();
   const [item] = (await office.get(`/weekends/${weekendId}/itinerary`)).data;
   await office.delete(`/weekends/${weekendId}/itinerary/${item.id}`);
-  await until(() => expect(ilka.keeper.read()).toMatchObject({ thread: undefined, error: { status: 403 } }));
+  await until(() => expect(ilka.chat.read()).toMatchObject({ thread: undefined, error: { status: 403 } }));
   await until(async () => expect(await ilka.app.vault(ilka.scope).keys('thread')).toEqual([]));
 });
 
@@ -181,9 +181,9 @@ test('a long stretch of older messages loads in one call, with no gap, and stops
   const phone = await new ChatPhone(weekendId).signIn(members[0]!);
   const from = (first: number) => Array.from({ length: 3501 - first }, (_, n) => `Message ${first + n}`);
   const held = firstSeq(phone.thread!);
-  await phone.keeper.loadOlder(2030);
+  await phone.chat.loadOlder(2030);
   expect(phone.bodies).toEqual(from(held - 2030));
-  await phone.keeper.loadOlder(5000);
+  await phone.chat.loadOlder(5000);
   expect(phone.bodies).toEqual(from(1));
 });
 
@@ -215,13 +215,13 @@ test('20 phones send 2,000 messages through faults: none lost, none doubled, one
 
   const pages = await Promise.all(
     [0, 1000].map((after) =>
-      office.get<Message[]>(chatPaths.messages(weekendId), { params: { after, limit: 1000 } }),
+      office.get<Message[]>(endpoints.chat.messages(weekendId), { params: { after, limit: 1000 } }),
     ),
   );
   const stored = pages.flatMap(({ data }) => data.map(({ body }) => body));
   expect(typed.map((_, sender) => stored.filter((body) => body.startsWith(`${sender}:`)))).toEqual(typed);
   for (const phone of all) {
-    while (firstSeq(phone.thread!) > 1) await phone.keeper.loadOlder(1000);
+    while (firstSeq(phone.thread!) > 1) await phone.chat.loadOlder(1000);
     expect(phone.bodies).toEqual(stored);
   }
 }, 300_000);

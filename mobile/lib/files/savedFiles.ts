@@ -1,6 +1,5 @@
 import type { Scope } from '@/store/scope';
-import { documentPaths, expensePaths, paperPaths } from '../api/paths/papers';
-import { tripPaths, weekendIdIn } from '../api/paths/trips';
+import { endpoints, weekendIdIn } from '@/lib/api/endpoints';
 import type { Runtime } from '../createRuntime';
 
 type Parts = Pick<Runtime, 'api' | 'vault' | 'reads'>;
@@ -59,9 +58,15 @@ export function dropWithdrawnFiles({ reads, vault }: Parts): () => void {
   }
 
   async function follow(scope: Scope, path: string, rows: Row[]): Promise<void> {
-    if (path === tripPaths.weekends)
+    if (path === endpoints.weekends.all)
       await drop(scope, `${PREFIX}${path}/`, (rest) => rows.some(({ id }) => rest.startsWith(`${id}/`)));
-    if ([paperPaths.own, expensePaths.own, documentPaths.own(weekendIdIn(path) ?? '')].includes(path))
+    if (
+      [
+        endpoints.papers.own,
+        endpoints.expenses.own,
+        endpoints.documents.own(weekendIdIn(path) ?? ''),
+      ].includes(path)
+    )
       await drop(scope, keyOf(path, ''), (url) =>
         rows.some((row) => (row.fileUrl ?? row.receiptUrl) === url),
       );

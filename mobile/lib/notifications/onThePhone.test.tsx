@@ -9,11 +9,11 @@ import * as expoPush from 'expo-notifications';
 import { Alert, Platform } from 'react-native';
 import { startRealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
-import { tripPaths } from '@/lib/api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { openDrawers } from '@/lib/paperwork/openDrawers';
-import { keepPush } from './keepPush';
-import { chooseLeads, keepReminders } from './keepReminders';
+import { listenForPushes } from './listenForPushes';
+import { chooseLeads, syncReminders } from './syncReminders';
 import { notifier } from './notifier';
 import { DEFAULT_LEADS } from './reminders';
 
@@ -71,8 +71,8 @@ async function signedInWithCall() {
   };
   const item = await office.call('POST', path, call);
   await phone.app.session.open(phone.server, ilka);
-  const pull = () => phone.app.reads.fetch(phone.scope, tripPaths.weekends);
-  stops.push(keepReminders(phone.app, notifier));
+  const pull = () => phone.app.reads.fetch(phone.scope, endpoints.weekends.all);
+  stops.push(syncReminders(phone.app, notifier));
   await pull();
   await until(() => expect(timesSet()).toEqual(['06:10']));
   return { item, edit: (fields) => office.call('PATCH', `${path}/${item.id}`, fields).then(pull) };
@@ -101,7 +101,7 @@ test('reminders are set again from the stored plan with no connection, and a sig
   set.clear();
   phone.setSignal('cut');
   await phone.start();
-  stops.push(keepReminders(phone.app, notifier), phone.app.session.onWipe(notifier.wipe));
+  stops.push(syncReminders(phone.app, notifier), phone.app.session.onWipe(notifier.wipe));
   await until(() => expect(timesSet()).toEqual(['06:25']));
   await phone.app.session.signOut();
   expect(timesSet()).toEqual([]);
@@ -131,7 +131,7 @@ test('the token is registered once a connection comes, and again when it changes
         .then(() => accepted.push(body)),
   });
   phone.setSignal('cut');
-  stops.push(keepPush({ ...phone.app, api }, notifier));
+  stops.push(listenForPushes({ ...phone.app, api }, notifier));
   await until(() => expect(phone.state.connection.online).toBe(false));
   phone.setSignal('up');
   await until(() => expect(accepted.at(-1)).toMatchObject({ token: 'a1b2c3', platform: Platform.OS }));
@@ -142,7 +142,7 @@ test('the token is registered once a connection comes, and again when it changes
 test("a push in the foreground is shown once, as plain text, and never another account's", async () => {
   const ilka = await office.addMember('Ilka Varga');
   await phone.app.session.open(phone.server, ilka);
-  stops.push(keepPush(phone.app, notifier));
+  stops.push(listenForPushes(phone.app, notifier));
   const receive = listenerOf(expoPush.addNotificationReceivedListener);
   receive(pushOf({ opens: 'itinerary', accountId: 'someone-else' }));
   receive(pushOf({ opens: 'itinerary', accountId: ilka.user.id }, 'Van <b>2\nGate 4'));
@@ -161,7 +161,7 @@ test('a tap opens the item as the right driver, even when it starts the app', as
   const accountId = manager.user.id;
   const data = { opens: 'itinerary', weekendId: 'w', itemId: 'i', personId: driver.id, accountId };
   expoPush.getLastNotificationResponse.mockReturnValueOnce({ notification: pushOf(data) });
-  stops.push(keepPush(phone.app, notifier));
+  stops.push(listenForPushes(phone.app, notifier));
   render(<Navigation ref={navigationRef} />);
   await until(() =>
     expect(navigationRef.getCurrentRoute().params).toEqual({

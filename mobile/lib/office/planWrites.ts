@@ -5,7 +5,7 @@ import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
-import { boardPaths } from '../api/paths/board';
+import { endpoints } from '@/lib/api/endpoints';
 import { askToConfirm } from '../feedback/confirm';
 import { conflictQuestion, conflictsIn, type SignedConflict } from './conflictQuestion';
 import { officeViewOf, type OfficeView } from './officeView';
@@ -66,7 +66,7 @@ async function overruling(
 
 /** New records get their ids here, so one that exists came from an earlier try whose answer was lost. */
 async function amending(api: ApiClient, office: OfficeView, edit: PlanEdit): Promise<Operation[]> {
-  const read = await api.get<OfficePlan>(boardPaths.plan(office.live.weekend.id));
+  const read = await api.get<OfficePlan>(endpoints.plan.whole(office.live.weekend.id));
   const plan = edit.live ? read.plan : officeViewOf(read, office.people, false).plan;
   const additions = edit.operations.filter(({ before }) => !before);
   const amended = operationsBetween(plan, applyOperations(plan, additions, { overwrite: true }).plan);
@@ -89,9 +89,9 @@ function post(
       return {
         went: 'live',
         step,
-        entry: await api.post(boardPaths.changes(weekendId), { ...step, postToChat }),
+        entry: await api.post(endpoints.plan.changes(weekendId), { ...step, postToChat }),
       };
-    await api.post(boardPaths.draft(weekendId), step);
+    await api.post(endpoints.plan.draft(weekendId), step);
     return { went: 'draft', step };
   });
 }
@@ -117,8 +117,8 @@ export async function rewriteDraft(
   weekendId: string,
   rewrite: (read: OfficePlan) => ChangeSet[],
 ): Promise<void> {
-  const read = await api.get<OfficePlan>(boardPaths.plan(weekendId));
-  await api.put(boardPaths.draft(weekendId), { steps: rewrite(read) });
+  const read = await api.get<OfficePlan>(endpoints.plan.whole(weekendId));
+  await api.put(endpoints.plan.draft(weekendId), { steps: rewrite(read) });
 }
 
 export function dropDraftStep(api: ApiClient, weekendId: string, stepId: string): Promise<void> {
@@ -128,7 +128,7 @@ export function dropDraftStep(api: ApiClient, weekendId: string, stepId: string)
 export async function undoChange(api: ApiClient, weekendId: string, changeId: string): Promise<HistoryEntry> {
   try {
     return await sendOnce([weekendId, 'undo', changeId], (id) =>
-      api.post(boardPaths.undo(weekendId, changeId), { id }),
+      api.post(endpoints.plan.undo(weekendId, changeId), { id }),
     );
   } catch (error) {
     const [conflict] = conflictsIn(error);

@@ -1,6 +1,6 @@
 import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
 import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/paperwork/papers';
-import { expensePaths, paperPaths } from '@/lib/api/paths/papers';
+import { endpoints } from '@/lib/api/endpoints';
 import type { QueueEntry, QueueKind } from '@/lib/queue/types';
 
 /** A change names its claim by the client id that made it, and by the server's id once that is known. */
@@ -16,15 +16,15 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
   name: 'claim',
   async send({ id: clientId, payload, fileUrl: receiptUrl, earlier }, { api }) {
     if (payload.action === 'add')
-      return api.post(expensePaths.all, { ...payload.fields, clientId, receiptUrl });
-    const path = expensePaths.one(payload.expenseId ?? (earlier as Expense).id);
+      return api.post(endpoints.expenses.all, { ...payload.fields, clientId, receiptUrl });
+    const path = endpoints.expenses.one(payload.expenseId ?? (earlier as Expense).id);
     if (payload.action === 'edit') return api.patch(path, { ...payload.fields, clientId, receiptUrl });
     await api.delete(path);
     return null;
   },
   async delivered(stored, entry, { reads, scope }) {
     const claimKey = claimKeyOf(entry);
-    await reads.update<Expense[]>(scope, expensePaths.own, (held) => {
+    await reads.update<Expense[]>(scope, endpoints.expenses.own, (held) => {
       const others = held.filter(({ clientId }) => clientId !== claimKey);
       if (!stored) return others;
       // A replay gets its first answer, which a review may have overtaken.
@@ -32,24 +32,24 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
         ? held
         : [stored, ...others];
     });
-    void reads.refresh(expensePaths.all);
+    void reads.refresh(endpoints.expenses.all);
   },
 };
 
 export const paperKind: QueueKind<PaperFields, Paper> = {
   name: 'paper',
   send: ({ id: clientId, payload, fileUrl }, { api }) =>
-    api.post(paperPaths.all, { ...payload, clientId, fileUrl }),
+    api.post(endpoints.papers.all, { ...payload, clientId, fileUrl }),
   async delivered(paper, { payload }, { reads, scope }) {
-    await reads.update<Paper[]>(scope, paperPaths.own, (held) =>
+    await reads.update<Paper[]>(scope, endpoints.papers.own, (held) =>
       held.some(({ id }) => id === paper.id) ? held : [paper, ...held],
     );
-    await reads.update<PaperRequest[]>(scope, paperPaths.ownRequests, (held) =>
+    await reads.update<PaperRequest[]>(scope, endpoints.papers.ownRequests, (held) =>
       held.map((request) =>
         request.id === payload.requestId ? { ...request, state: 'fulfilled', paperId: paper.id } : request,
       ),
     );
-    void reads.refresh(paperPaths.all, paperPaths.requests);
+    void reads.refresh(endpoints.papers.all, endpoints.papers.requests);
   },
 };
 

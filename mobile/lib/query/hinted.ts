@@ -1,5 +1,5 @@
 import type { Hint } from '@crew-travel/contract/common/hints';
-import { weekendIdIn } from '../api/paths/trips';
+import { weekendIdIn } from '@/lib/api/endpoints';
 
 const PATHS_BY_TOPIC: Record<Hint['topic'], RegExp> = {
   trip: /^\/weekends($|\/[^/]+\/(trip|room|itinerary)$)|^\/flights/,

@@ -1,5 +1,4 @@
-import { roomPaths } from '../api/paths/rooms';
-import { tripPaths } from '../api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import type { QueueKind } from '../queue/types';
 
 export interface NumberEntry {
@@ -12,6 +11,6 @@ export interface NumberEntry {
 export const roomNumberKind: QueueKind<NumberEntry> = {
   name: 'roomNumber',
   send: ({ id, payload: { weekendId, roomId, roomNumber } }, { api }) =>
-    api.put(roomPaths.number(weekendId, roomId), { roomNumber, clientId: id }),
-  delivered: (_, { payload }, { reads }) => reads.refresh(tripPaths.trip(payload.weekendId)),
+    api.put(endpoints.rooms.number(weekendId, roomId), { roomNumber, clientId: id }),
+  delivered: (_, { payload }, { reads }) => reads.refresh(endpoints.weekends.trip(payload.weekendId)),
 };

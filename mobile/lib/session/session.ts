@@ -14,7 +14,7 @@ import {
 } from '@/store/slices/sessionSlice';
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
-import { accountPaths } from '../api/paths/account';
+import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '../feedback/toast';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
@@ -25,7 +25,7 @@ import { endedNotice } from './endedNotice';
 
 const ACCOUNT = 'account';
 const PLACE = 'place';
-const LOGOUT_PATIENCE_MS = 3000;
+const LOGOUT_TIMEOUT_MS = 3000;
 
 interface Place {
   driverId: string | null;
@@ -98,7 +98,7 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
   }
 
   async function refreshAccount(): Promise<void> {
-    const account = await api.as(selectOwnScope(store.getState())).get<Identity>(accountPaths.me);
+    const account = await api.as(selectOwnScope(store.getState())).get<Identity>(endpoints.account.me);
     const before = current().account;
     if (JSON.stringify(account) === JSON.stringify(before)) return;
     store.dispatch(accountRefreshed(account));
@@ -107,10 +107,10 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
 
   async function signOut(): Promise<void> {
     // Told first, so that the server stops pushing to this phone; but a dead network must not hold the wipe up.
-    const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), LOGOUT_PATIENCE_MS);
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), LOGOUT_TIMEOUT_MS);
     const own = api.as(selectOwnScope(store.getState()));
-    await own.post(accountPaths.logout, {}, { signal: patience.signal }).catch(() => undefined);
+    await own.post(endpoints.account.logout, {}, { signal: timeout.signal }).catch(() => undefined);
     clearTimeout(timer);
     await wipe();
   }

@@ -1,14 +1,14 @@
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import type { Scope } from '@/store/scope';
-import { tripPaths } from '../api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import type { Reads } from '../query/reads';
 import { weekendsAhead } from './weekendsAhead';
 
 /** Brings into memory every stored weekend that Next up chooses from, so that its first answer is its last. */
 export async function readNextUp(reads: Reads, scope: Scope, lastViewed?: string | null): Promise<void> {
-  const readTrip = (weekendId: string) => reads.peek(scope, tripPaths.trip(weekendId));
+  const readTrip = (weekendId: string) => reads.peek(scope, endpoints.weekends.trip(weekendId));
   async function readAhead(): Promise<unknown> {
-    const weekends = await reads.peek<ListedWeekend[]>(scope, tripPaths.weekends);
+    const weekends = await reads.peek<ListedWeekend[]>(scope, endpoints.weekends.all);
     return Promise.all(weekendsAhead(weekends ?? [], Date.now()).map(({ id }) => readTrip(id)));
   }
   await Promise.all([readAhead(), lastViewed && readTrip(lastViewed)]);

@@ -1,6 +1,6 @@
 import type { PlanReceipt, Trip } from '@crew-travel/contract/trip/trip';
 import { isRefusal } from '../api/errors';
-import { tripPaths } from '../api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import type { QueueEntry, QueueKind } from '../queue/types';
 
 export interface Receipt extends PlanReceipt {
@@ -12,7 +12,7 @@ export const receiptKind: QueueKind<Receipt, void> = {
   name: 'receipt',
   async send({ payload: { weekendId, ...receipt } }, { api }) {
     try {
-      await api.post(tripPaths.receipts(weekendId), receipt);
+      await api.post(endpoints.weekends.receipts(weekendId), receipt);
     } catch (error) {
       // Refused means that the weekend or revision is gone, and nobody could do anything about that.
       if (!isRefusal(error)) throw error;
@@ -20,12 +20,12 @@ export const receiptKind: QueueKind<Receipt, void> = {
   },
   async delivered(_, { payload: { weekendId, revision, acknowledged } }, { reads, scope }) {
     if (!acknowledged) return;
-    const path = tripPaths.trip(weekendId);
+    const path = endpoints.weekends.trip(weekendId);
     await reads.update<Trip>(scope, path, (trip) => ({
       ...trip,
       acknowledgedRevision: Math.max(trip.acknowledgedRevision, revision),
     }));
-    await reads.refreshWhere((read) => read === path || read === tripPaths.weekends);
+    await reads.refreshWhere((read) => read === path || read === endpoints.weekends.all);
   },
 };
 

@@ -1,10 +1,10 @@
 // Run by `npm run keep-release`, under Jest because the app's code needs its preset.
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { tripPaths } from '@/lib/api/paths/trips';
+import { endpoints } from '@/lib/api/endpoints';
 import { messageKind } from '@/lib/chat/queueKinds';
 import { claimKind, paperKind } from '@/lib/paperwork/queueKinds';
-import { queueKinds } from '@/lib/queue/kinds';
+import { queueKinds } from '@/lib/queueKinds';
 import { receiptKind } from '@/lib/trips/receipts';
 import { startRealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
@@ -18,7 +18,7 @@ test('a phone with a stored plan and unsent writes is recorded', async () => {
   try {
     await phone.app.session.open(phone.server, ilka);
     const { scope, app, device } = phone;
-    const trip = await app.reads.fetch<Trip>(scope, tripPaths.trip(weekendId));
+    const trip = await app.reads.fetch<Trip>(scope, endpoints.weekends.trip(weekendId));
     phone.setSignal('cut');
 
     const photo = { bytes: new TextEncoder().encode(RECEIPT), name: 'receipt.pdf', mime: 'application/pdf' };

@@ -1,8 +1,8 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
-import { tripPaths } from '@/lib/api/paths/trips';
-import { queueKinds } from '@/lib/queue/kinds';
+import { endpoints } from '@/lib/api/endpoints';
+import { queueKinds } from '@/lib/queueKinds';
 import { startRealServer, type RealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
 import { arrangeWeekend, FIXTURES, namesOf, RECEIPT, type StoredPhone } from './storedPhone';
@@ -32,7 +32,7 @@ test.each(readdirSync(FIXTURES))(
 
     phone.setSignal('cut');
     await phone.start();
-    const trip = await phone.app.reads.peek<Trip>(phone.scope, tripPaths.trip(weekendId));
+    const trip = await phone.app.reads.peek<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
     expect(trip?.items).toMatchObject([{ title: 'Lobby call', startAt: '2024-07-02T05:40:00.000Z' }]);
 
     phone.setSignal('up');
@@ -45,7 +45,7 @@ test.each(readdirSync(FIXTURES))(
     expect(claims).toMatchObject([{ amount: '28.50', note: 'Taxi', userId: ilka.user.id }]);
     expect(await office.call('GET', claims[0].receiptUrl.replace('/api', ''))).toBe(RECEIPT);
     expect(await office.call('GET', '/papers')).toMatchObject([{ type: 'passport', numberLast4: '4821' }]);
-    expect(await phone.app.api(phone.scope).get(tripPaths.trip(weekendId))).toMatchObject({
+    expect(await phone.app.api(phone.scope).get(endpoints.weekends.trip(weekendId))).toMatchObject({
       acknowledgedRevision: 1,
     });
   },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, IconButton } from '@/components/core';
-import { useStartDraft } from '@/hooks/api/useOfficePlan';
+import { useStartDraft } from '@/hooks/api/usePlan';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
 
 interface Props {

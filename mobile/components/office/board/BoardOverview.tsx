@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, Cluster } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ReadinessStrip } from './ReadinessStrip';

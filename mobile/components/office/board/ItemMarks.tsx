@@ -2,7 +2,7 @@ import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
 import { StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { planBadge } from '@/lib/flights/planBadge';
 
 export interface Marks {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip, type IconName } from '@/components/core';
 import { ChipStrip } from '@/components/office/tables/ChipStrip';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
 
 interface Props {

@@ -5,7 +5,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, Notice, Segmented, Drawer, TextField } from '@/components/core';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { itemsInWords } from '@/lib/board/bulkEdits';
 
 const USUAL_MINUTES = ['5', '10', '15', '30', '60'];

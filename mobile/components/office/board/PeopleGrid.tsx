@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, IconButton, Tappable } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { daysOf } from '@/lib/board/boardDays';
 import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';

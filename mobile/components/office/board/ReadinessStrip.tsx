@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FigureStrip, type StripFigure } from '@/components/core';
-import { useOpenFindings } from '@/hooks/api/usePlanCheck';
-import { usePlanHolders } from '@/hooks/api/usePlanHolders';
+import { useOpenFindings, usePlanHolders } from '@/hooks/api/useChecks';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { readinessOf } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
 

@@ -13,7 +13,7 @@ import {
   type IconName,
 } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space } from '@/theme';
 
 interface Props {

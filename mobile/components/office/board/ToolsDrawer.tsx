@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ListRow, RowGroup, Drawer } from '@/components/core';
-import { useStartDraft } from '@/hooks/api/useOfficePlan';
+import { useStartDraft } from '@/hooks/api/usePlan';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import type { OfficeView } from '@/lib/office/officeView';
 import { useWeekendTools } from './useWeekendTools';

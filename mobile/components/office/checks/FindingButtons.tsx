@@ -2,7 +2,7 @@ import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Chip, Cluster } from '@/components/core';
-import { useDismissal } from '@/hooks/api/usePlanCheck';
+import { useDismissal } from '@/hooks/api/useChecks';
 import { isAboutRooms } from './findingWords';
 
 export function FindingButtons({

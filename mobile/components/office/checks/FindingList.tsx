@@ -5,7 +5,7 @@ import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
 import { NoRows } from '@/components/office/tables/NoRows';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/ui/useSearch';
 import type { OfficeView } from '@/lib/office/officeView';
 import { FindingButtons } from './FindingButtons';
 import { FindingRow } from './FindingRow';

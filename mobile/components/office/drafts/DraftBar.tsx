@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Cluster, StatusChip } from '@/components/core';
-import { useDraftActions } from '@/hooks/api/useDraftActions';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useDraftActions } from '@/hooks/api/useDraft';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { radius, space, usePalette } from '@/theme';

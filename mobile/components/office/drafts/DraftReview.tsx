@@ -11,7 +11,7 @@ import {
   Segmented,
   Drawer,
 } from '@/components/core';
-import { useDraftActions } from '@/hooks/api/useDraftActions';
+import { useDraftActions } from '@/hooks/api/useDraft';
 import { counted, countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Notice, ScreenFrame } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
-import { useOfficePlan } from '@/hooks/api/useOfficePlan';
+import { useOfficePlan } from '@/hooks/api/usePlan';
 import { ApiError } from '@/lib/api/errors';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DraftBar } from './DraftBar';

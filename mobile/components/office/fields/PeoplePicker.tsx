@@ -12,7 +12,7 @@ import {
   SearchField,
   Drawer,
 } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { isOnTeam, peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';
 import { GroupChips } from './GroupChips';

@@ -2,8 +2,8 @@ import { offsetLabel } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, EmptyState, ListRow, SearchField, Drawer } from '@/components/core';
-import { useAirports } from '@/hooks/api/useAirports';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useAirports } from '@/hooks/api/useWeekends';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { zoneChoices } from '@/lib/office/zoneChoices';
 import { space } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CappedRows } from '@/components/core/CappedRows';
 import { FindingRow } from '@/components/office/checks/FindingRow';
-import { useOpenFindings } from '@/hooks/api/usePlanCheck';
+import { useOpenFindings } from '@/hooks/api/useChecks';
 import type { OfficeView } from '@/lib/office/officeView';
 
 /** What the plan check says of this flight, so that a delay leads straight to the van that must wait. */

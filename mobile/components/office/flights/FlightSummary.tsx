@@ -3,7 +3,7 @@ import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
 import { AppText, Card, Cluster, Divider, StatusChip } from '@/components/core';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { planBadge } from '@/lib/flights/planBadge';
 import { dotted, routeText } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';

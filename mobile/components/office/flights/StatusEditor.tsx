@@ -5,13 +5,11 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, ChoiceField, Cluster, Notice, TextField, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
-import { useOfficeAction } from '@/hooks/api/useOfficeAction';
-import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
+import { useOfficeAction } from '@/hooks/api/useWrite';
+import { useOutsideServices } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { alertPaths } from '@/lib/api/paths/alerts';
-import { boardPaths } from '@/lib/api/paths/board';
-import { teamPaths } from '@/lib/api/paths/team';
+import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { instantAtClock, statusFormOf, statusToSend } from '@/lib/flights/statusForm';
 import { instantText } from '@/lib/time/formats';
@@ -35,7 +33,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   const standing = statusFormOf(item, status);
   const form = useCheckedForm(standing);
   const { values, dirty, busy, reset } = form;
-  const { write } = useOfficeAction(boardPaths.plan(weekendId), teamPaths.findings(weekendId));
+  const { write } = useOfficeAction(endpoints.plan.whole(weekendId), endpoints.plan.findings(weekendId));
   useUnsavedGuard(dirty);
   // Until something is typed, the form follows the flight.
   useEffect(() => {
@@ -43,7 +41,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   });
 
   async function send(byHand: StatusByHand | null): Promise<void> {
-    const path = alertPaths.statusByHand(weekendId, item.id);
+    const path = endpoints.plan.flightStatus(weekendId, item.id);
     await write((api) => (byHand ? api.put(path, byHand) : api.delete(path)));
     reset(values);
     showToast(byHand ? 'Status saved' : 'Status cleared');

@@ -5,7 +5,7 @@ import { ActionButton, EmptyState, ListRow, RowGroup, StatusChip } from '@/compo
 import { DeskRow, type Column } from '@/components/office/tables/DeskRow';
 import { useFitsColumns } from '@/components/office/tables/useFitsColumns';
 import { ReadState } from '@/components/loading/ReadState';
-import { HISTORY_PAGE, usePlanHistory } from '@/hooks/api/usePlanHistory';
+import { HISTORY_PAGE, usePlanHistory } from '@/hooks/api/usePlan';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 

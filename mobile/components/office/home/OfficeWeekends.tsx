@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { Card, EmptyState, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
 import { DateTile } from '@/components/weekends/DateTile';
 import { ReadState } from '@/components/loading/ReadState';
-import { useOfficeWeekends } from '@/hooks/api/useOfficeWeekends';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useNow } from '@/hooks/useNow';
+import { useOfficeWeekends } from '@/hooks/api/useWeekends';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useNow } from '@/hooks/ui/useNow';
 import { dateText, dateWithYearText } from '@/lib/time/formats';
 
 export function OfficeWeekends(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
-import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
+import { useOutsideServices } from '@/hooks/api/useWeekends';
 
 /** Says what the server's operator has not switched on, and what that means for the office. */
 export function ServiceNotices(): ReactElement {

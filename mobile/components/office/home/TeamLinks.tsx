@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
-import { useTeamClaims, useTeamPapers } from '@/hooks/api/useReviews';
-import { useDeletions } from '@/hooks/api/useTeam';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useTeamClaims } from '@/hooks/api/useExpenses';
+import { useTeamPapers } from '@/hooks/api/usePapers';
+import { useDeletions } from '@/hooks/api/usePeople';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { radius, space, useTextScale } from '@/theme';
 
 const TILE_WIDTH = 134;

@@ -2,7 +2,7 @@ import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ChoiceField, ListRow, Notice, Drawer, StatusChip } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 
 interface Props {

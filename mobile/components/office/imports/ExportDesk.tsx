@@ -13,9 +13,9 @@ import {
   Segmented,
 } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
-import { useRoomingLists } from '@/hooks/api/useRoomingLists';
-import { useSheetDownload } from '@/hooks/api/useSheetDownload';
-import { sheetPaths } from '@/lib/api/paths/sheets';
+import { useRoomingLists } from '@/hooks/api/useRooms';
+import { useSheetDownload } from '@/hooks/api/useSheets';
+import { endpoints } from '@/lib/api/endpoints';
 import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DeskColumns } from './DeskColumns';
@@ -49,7 +49,9 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           icon="share"
           label="Export the plan"
           busy={busy}
-          onPress={() => void download({ path: sheetPaths.plan(weekendId), name: `Plan ${name}`, format })}
+          onPress={() =>
+            void download({ path: endpoints.sheets.plan(weekendId), name: `Plan ${name}`, format })
+          }
         />
       </Card>
     </>

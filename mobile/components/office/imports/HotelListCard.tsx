@@ -3,10 +3,10 @@ import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
-import { useMarkListSent } from '@/hooks/api/useRoomingLists';
-import { useSheetDownload } from '@/hooks/api/useSheetDownload';
-import { useNow } from '@/hooks/useNow';
-import { sheetPaths } from '@/lib/api/paths/sheets';
+import { useMarkListSent } from '@/hooks/api/useRooms';
+import { useSheetDownload } from '@/hooks/api/useSheets';
+import { useNow } from '@/hooks/ui/useNow';
+import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { counted } from '@/lib/office/counted';
 import { recentText } from '@/lib/time/formats';
@@ -82,7 +82,7 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
             label="Changes only"
             accessibilityLabel={`Changes only for ${hotelName}`}
             disabled={busy}
-            onPress={() => void take(sheetPaths.roomChanges(weekendId), 'Rooming changes')}
+            onPress={() => void take(endpoints.sheets.roomChanges(weekendId), 'Rooming changes')}
           />
         )}
         <ActionButton
@@ -92,7 +92,7 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
           label="Rooming list"
           accessibilityLabel={`Rooming list for ${hotelName}`}
           disabled={busy}
-          onPress={() => void take(sheetPaths.rooms(weekendId), 'Rooming list')}
+          onPress={() => void take(endpoints.sheets.rooms(weekendId), 'Rooming list')}
         />
       </Cluster>
       {takenDigest && !isUpToDate && (

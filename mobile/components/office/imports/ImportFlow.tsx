@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
-import { useSheetImport } from '@/hooks/api/useSheetImport';
+import { useSheetImport } from '@/hooks/api/useSheets';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { counted } from '@/lib/office/counted';
 import { IMPORT_WORDS } from '@/lib/imports/importWords';

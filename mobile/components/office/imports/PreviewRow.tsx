@@ -2,7 +2,7 @@ import type { ImportRow } from '@crew-travel/contract/imports/sheets';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, StatusChip } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { measure, space } from '@/theme';
 

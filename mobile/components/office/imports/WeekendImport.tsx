@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
-import { useOfficePlan } from '@/hooks/api/useOfficePlan';
-import { usePlanAction } from '@/hooks/api/usePlanAction';
+import { useOfficePlan, usePlanAction } from '@/hooks/api/usePlan';
 import { showToast } from '@/lib/feedback/toast';
 import { ImportFlow } from './ImportFlow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ListRow, RowGroup, TextField } from '@/components/core';
-import { useAirports } from '@/hooks/api/useAirports';
+import { useAirports } from '@/hooks/api/useWeekends';
 import { errorWords } from '@/lib/api/errors';
 import { space } from '@/theme';
 

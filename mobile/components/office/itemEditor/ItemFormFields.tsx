@@ -3,7 +3,7 @@ import { ChoiceField, Divider, TextField, type TextFieldProps } from '@/componen
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { hasDetail, hasTickets, type Detail } from '@/lib/board/itemForm';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';

@@ -2,7 +2,7 @@ import type { Expense, ExpenseReview } from '@crew-travel/contract/paperwork/exp
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, Drawer } from '@/components/core';
 import { ClaimFacts } from '@/components/expenses/ClaimFacts';
-import { useClaimVerdict } from '@/hooks/api/useReviews';
+import { useClaimVerdict } from '@/hooks/api/useExpenses';
 import { moneyText } from '@/lib/paperwork/words';
 import { ReviewButtons } from './ReviewButtons';
 

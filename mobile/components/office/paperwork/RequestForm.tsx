@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ChoiceField, DateField, TextField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import { usePaperWrites } from '@/hooks/api/useReviews';
-import { useTeamNames } from '@/hooks/api/useTeamNames';
+import { usePaperWrites } from '@/hooks/api/usePapers';
+import { useTeamNames } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 

@@ -1,7 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster } from '@/components/core';
-import { useTeamActions } from '@/hooks/api/useTeam';
+import { useTeamActions } from '@/hooks/api/usePeople';
 import { showToast } from '@/lib/feedback/toast';
 import { call } from '@/lib/itinerary/reachOut';
 import type { ShownLink } from './LinkDrawer';

@@ -1,7 +1,7 @@
 import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Card, Notice } from '@/components/core';
-import { useTeamActions } from '@/hooks/api/useTeam';
+import { useTeamActions } from '@/hooks/api/usePeople';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { dateText } from '@/lib/time/formats';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Drawer } from '@/components/core';
-import { useOutsideServices } from '@/hooks/api/useOfficeWeekends';
-import { useSheetDownload } from '@/hooks/api/useSheetDownload';
-import { useTeamActions } from '@/hooks/api/useTeam';
-import { sheetPaths } from '@/lib/api/paths/sheets';
+import { useOutsideServices } from '@/hooks/api/useWeekends';
+import { useSheetDownload } from '@/hooks/api/useSheets';
+import { useTeamActions } from '@/hooks/api/usePeople';
+import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 
@@ -25,7 +25,12 @@ export function InviteEveryoneDrawer({
   };
   const takeSheet = async (): Promise<void> => {
     if (
-      await download({ path: sheetPaths.inviteLinks, method: 'POST', name: 'Invite links', format: 'xlsx' })
+      await download({
+        path: endpoints.sheets.inviteLinks,
+        method: 'POST',
+        name: 'Invite links',
+        format: 'xlsx',
+      })
     )
       onClose();
   };

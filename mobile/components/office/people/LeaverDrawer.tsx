@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Card, Notice, SectionHeading, Drawer } from '@/components/core';
 import { ReadGate } from '@/components/loading/ReadGate';
-import { useHoldings, useTeamActions } from '@/hooks/api/useTeam';
+import { useHoldings, useTeamActions } from '@/hooks/api/usePeople';
 import { showToast } from '@/lib/feedback/toast';
 
 /** Deactivates someone, beside the list of what they still hold. */

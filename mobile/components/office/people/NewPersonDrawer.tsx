@@ -2,7 +2,7 @@ import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contr
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
-import { usePersonWrites } from '@/hooks/api/useTeam';
+import { usePersonWrites } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { showToast } from '@/lib/feedback/toast';
 import type { ShownLink } from './LinkDrawer';

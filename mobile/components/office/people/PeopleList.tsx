@@ -5,7 +5,7 @@ import { ChipStrip } from '@/components/office/tables/ChipStrip';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/ui/useSearch';
 import { groupsOf, isOnTeam } from '@/lib/office/peopleWords';
 import { PersonRow } from './PersonRow';
 import { isNotYetIn, personLabel, positionOf, STATE_CHIPS } from './personWords';

@@ -2,7 +2,7 @@ import { newPersonSchema, type Person } from '@crew-travel/contract/people/peopl
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Divider, Notice, Drawer } from '@/components/core';
-import { usePersonWrites } from '@/hooks/api/useTeam';
+import { usePersonWrites } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';

@@ -2,7 +2,7 @@ import type { Person } from '@crew-travel/contract/people/people';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { InviteEveryoneDrawer } from './InviteEveryoneDrawer';
 import { LeaverDrawer } from './LeaverDrawer';
 import { LinkDrawer, type ShownLink } from './LinkDrawer';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import { useSharingEdit } from '@/hooks/api/useRooming';
+import { useSharingEdit } from '@/hooks/api/useRooms';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { GroupNameField } from './GroupNameField';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { ActionButton, AppText, FieldShell, SwitchRow } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import { usePairings, useSharingEdit } from '@/hooks/api/useRooming';
+import { usePairings, useSharingEdit } from '@/hooks/api/useRooms';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { namesOf } from '@/lib/office/officeView';
 import { GroupNameField } from './GroupNameField';

@@ -11,7 +11,7 @@ import {
   SearchField,
   Drawer,
 } from '@/components/core';
-import { useKnownHotels } from '@/hooks/api/useRooming';
+import { useKnownHotels } from '@/hooks/api/useRooms';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { errorWords } from '@/lib/api/errors';
 import { dotted } from '@/lib/itinerary/itemWords';

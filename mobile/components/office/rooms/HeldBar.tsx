@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Card, Chip, Cluster, IconButton } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { nightsText } from '@/lib/rooms/nightWords';
 import { space, usePalette } from '@/theme';
 import { FreeBedsChip } from './FreeBedsChip';

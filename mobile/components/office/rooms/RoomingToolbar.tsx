@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, FigureStrip, SearchField } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 import { FreeBedsChip } from './FreeBedsChip';
 import { useRoomingTools } from './useRoomingTools';

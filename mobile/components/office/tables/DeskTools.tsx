@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
-import type { Search } from '@/hooks/useSearch';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import type { Search } from '@/hooks/ui/useSearch';
 import { space } from '@/theme';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionButton, IconButton, type IconName } from '@/components/core';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 
 interface Props {
   label: string;

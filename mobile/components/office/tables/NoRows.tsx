@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
-import type { Search } from '@/hooks/useSearch';
+import type { Search } from '@/hooks/ui/useSearch';
 
 interface Props extends ComponentProps<typeof EmptyState> {
   search: Search<unknown>;

@@ -1,4 +1,4 @@
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useTextScale } from '@/theme';
 
 const MOST_SCALE = 1.25;

@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, DateField, Notice, TextField } from '@/components/core';
 import { ZoneField } from '@/components/office/fields/ZoneField';
-import { useWeekendWrites } from '@/hooks/api/useOfficeWeekends';
+import { useWeekendWrites } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionButton, DateField, FigureStrip, Notice, Segmented, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import { usePlanWriter } from '@/hooks/api/usePlanWriter';
+import { usePlanWriter } from '@/hooks/api/usePlan';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';

@@ -1,0 +1,46 @@
+import type { LinkHolder, LinkKind, PasswordChange, SignedIn } from '@crew-travel/contract/people/accounts';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { endpoints } from '@/lib/api/endpoints';
+import { serverOrigin } from '@/lib/api/serverAddress';
+import { runtime } from '@/lib/runtime';
+import { useOnlineWrite } from './useWrite';
+
+interface Attempt {
+  server: string;
+  path: string;
+  body: object;
+}
+
+/** Any of the ways in: signing in, or using up an invite, reset or set-up link. */
+export function useEntry(): UseMutationResult<void, Error, Attempt> {
+  return useMutation({
+    // The password is not kept in the cache.
+    gcTime: 0,
+    async mutationFn({ server, path, body }: Attempt) {
+      const origin = serverOrigin(server, __DEV__);
+      await runtime.session.open(origin, await runtime.openApi(origin).post<SignedIn>(path, body));
+    },
+  });
+}
+
+/** Whom a link is for. Asking does not use it up. */
+export function useLinkHolder(server: string, kind: LinkKind, token: string): UseQueryResult<LinkHolder> {
+  return useQuery({
+    queryKey: ['link', server, kind, token],
+    queryFn: () => runtime.openApi(server).post<LinkHolder>(endpoints.account.link, { kind, token }),
+    gcTime: 0,
+    // Never asked again by a general refresh: once used, the link would be reported as gone.
+    staleTime: 'static',
+  });
+}
+
+export function usePasswordChange(): (change: PasswordChange) => Promise<unknown> {
+  return useOnlineWrite((api, change: PasswordChange) => api.post(endpoints.account.password, change), {
+    refresh: [],
+  }).mutateAsync;
+}
+
+export function useDeletionRequest(): { requested: boolean; request(): Promise<unknown> } {
+  const { isSuccess, mutateAsync } = useOnlineWrite((api) => api.post(endpoints.account.deletion));
+  return { requested: isSuccess, request: () => mutateAsync() };
+}

@@ -1,0 +1,39 @@
+import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/readiness';
+import { endpoints } from '@/lib/api/endpoints';
+import { showToast } from '@/lib/feedback/toast';
+import { countedPeople } from '@/lib/office/counted';
+import { useOfficeAction } from './useWrite';
+import { useOfficeRead, type Read } from './useRead';
+
+export function useFindings(weekendId: string): Read<ListedFinding[]> {
+  return useOfficeRead(endpoints.plan.findings(weekendId));
+}
+
+/** Undefined until the check has answered. */
+export function useOpenFindings(weekendId: string): ListedFinding[] | undefined {
+  return useFindings(weekendId).data?.filter(({ dismissed }) => !dismissed);
+}
+
+export function useDismissal(weekendId: string): (findingId: string, dismissed: boolean) => void {
+  const path = endpoints.plan.findings(weekendId);
+  const { run } = useOfficeAction(path);
+  return (findingId, dismissed) =>
+    void run((api) => api.put(endpoints.plan.finding(weekendId, findingId), { dismissed }));
+}
+
+export function usePlanHolders(weekendId: string): Read<PlanHolder[]> {
+  return useOfficeRead(endpoints.weekends.receipts(weekendId));
+}
+
+export function useRemind(weekendId: string): {
+  remind: (holders: PlanHolder[]) => Promise<void>;
+  busy: boolean;
+} {
+  const { run, busy } = useOfficeAction();
+  const remind = async (holders: PlanHolder[]): Promise<void> => {
+    const userIds = holders.map(({ userId }) => userId);
+    const sent = await run((api) => api.post(endpoints.weekends.remind(weekendId), { userIds }));
+    if (sent) showToast(`A reminder is on its way to ${countedPeople(userIds.length)}.`);
+  };
+  return { remind, busy };
+}

@@ -1,0 +1,92 @@
+import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { endpoints } from '@/lib/api/endpoints';
+import { draftKeeping } from '@/lib/board/bulkEdits';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { counted } from '@/lib/office/counted';
+import { chooseDrafting } from '@/lib/office/draftMode';
+import type { OfficeView } from '@/lib/office/officeView';
+import { dropDraftStep, rewriteDraft, sendOnce } from '@/lib/office/planWrites';
+import { draftAfterSettling } from '@/lib/office/settleConflicts';
+import { usePlanAction } from './usePlan';
+
+export interface DraftActions {
+  publish: (postToChat: boolean) => Promise<boolean>;
+  /** Asks first, unless the draft is empty. */
+  discard: () => Promise<boolean>;
+  dropStep: (stepId: string) => Promise<unknown>;
+  /** Takes back the draft's deletion of an item. */
+  restore: (itemId: string) => Promise<void>;
+  settle: (conflicts: Conflict[], keep: 'mine' | 'theirs') => Promise<unknown>;
+  busy: boolean;
+}
+
+export function useDraftActions({ live, draft }: OfficeView): DraftActions {
+  const weekendId = live.weekend.id;
+  const { run, announce, busy } = usePlanAction(weekendId);
+  const stepIds = draft.map(({ id }) => id);
+
+  const publish = async (postToChat: boolean): Promise<boolean> => {
+    const done = await run(
+      (api) =>
+        sendOnce([weekendId, 'publish', stepIds], (id) =>
+          api.post<HistoryEntry>(endpoints.plan.publish(weekendId), { id, postToChat }),
+        ),
+      (read) => ({
+        ...read,
+        plan: applyOperations(
+          read.plan,
+          read.draft.flatMap((step) => step.operations),
+        ).plan,
+        draft: [],
+      }),
+    );
+    // With no answer too: a draft that is still there keeps drafting on, and one that was published must not.
+    chooseDrafting(weekendId, false);
+    if (done) announce('Published', done.result);
+    return done !== undefined;
+  };
+
+  const discard = async (): Promise<boolean> => {
+    if (draft.length > 0) {
+      const sure = await askToConfirm({
+        title: 'Discard the draft?',
+        message: `Its ${counted(draft.length, 'edit')} will be lost. The live plan stays as it is.`,
+        confirmLabel: 'Discard',
+        destructive: true,
+      });
+      if (!sure || !(await run((api) => api.delete(endpoints.plan.draft(weekendId))))) return false;
+    }
+    chooseDrafting(weekendId, false);
+    return true;
+  };
+
+  /** Emptying the draft by hand must not make the next edit live. */
+  const revise: typeof run = (send) => {
+    chooseDrafting(weekendId, true);
+    return run(send);
+  };
+
+  const settle: DraftActions['settle'] = (conflicts, keep) =>
+    revise((api) =>
+      rewriteDraft(api, weekendId, (now) => [
+        ...draftAfterSettling(draft, conflicts, keep).filter(({ id }) =>
+          now.draft.some((step) => step.id === id),
+        ),
+        ...now.draft.filter(({ id }) => !stepIds.includes(id)),
+      ]),
+    );
+
+  const restore: DraftActions['restore'] = async (itemId) => {
+    await revise((api) => rewriteDraft(api, weekendId, (now) => draftKeeping(now.draft, itemId)));
+  };
+
+  return {
+    publish,
+    restore,
+    discard,
+    settle,
+    busy,
+    dropStep: (stepId) => revise((api) => dropDraftStep(api, weekendId, stepId)),
+  };
+}

@@ -1,0 +1,42 @@
+import type { ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
+import type { Expense, ExpenseFields, ExpenseReview } from '@crew-travel/contract/paperwork/expenses';
+import { useOfficeAction, useQueue } from './useWrite';
+import { useScope } from '@/hooks/session/useScope';
+import type { UploadFile } from '@/lib/api/multipart';
+import { endpoints } from '@/lib/api/endpoints';
+import { changeClaim, claimLines, type ClaimLine } from '@/lib/paperwork/claimLines';
+import { claimKind } from '@/lib/paperwork/queueKinds';
+import { runtime } from '@/lib/runtime';
+import { useOfficeRead, useStoredRead, type Read } from './useRead';
+
+export interface Claims {
+  read: Read<Expense[]>;
+  lines: ClaimLine[];
+  save(fields: ExpenseFields, photo: UploadFile | undefined, line?: ClaimLine): Promise<unknown>;
+  remove(line: ClaimLine): Promise<void>;
+}
+
+export function useClaims(): Claims {
+  const scope = useScope();
+  const read = useStoredRead<Expense[]>(endpoints.expenses.own);
+  const { entries, add } = useQueue(claimKind);
+  return {
+    read,
+    lines: claimLines(read.data ?? [], entries),
+    save: (fields, photo, line) =>
+      line
+        ? changeClaim(runtime.queue, scope, line, fields, photo)
+        : add({ action: 'add', fields }, { photo }),
+    remove: (line) => changeClaim(runtime.queue, scope, line),
+  };
+}
+
+export function useTeamClaims(status: ExpenseStatus): Read<Expense[]> {
+  return useOfficeRead(endpoints.expenses.all, { params: { status } });
+}
+
+/** The review names the version on screen, so that a late edit is never approved unseen. */
+export function useClaimVerdict({ id, version }: Expense): (review: ExpenseReview) => Promise<unknown> {
+  const { write } = useOfficeAction(endpoints.expenses.all);
+  return (review) => write((api) => api.post(endpoints.expenses.review(id), { ...review, version }));
+}

@@ -1,0 +1,90 @@
+import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
+import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contract/people/people';
+import { useMemo, useRef, useState } from 'react';
+import type { ApiClient } from '@/lib/api/client';
+import { isOffline } from '@/lib/api/errors';
+import { endpoints } from '@/lib/api/endpoints';
+import { namesOf, type NameOf } from '@/lib/office/officeView';
+import { useOfficeAction, type Outcome, type Send } from './useWrite';
+import { useOfficeRead, type Read } from './useRead';
+
+export function usePeople(): Read<Person[]> {
+  return useOfficeRead(endpoints.people.all);
+}
+
+export function useHoldings(userId: string): Read<Holding[]> {
+  return useOfficeRead(endpoints.people.holdings(userId));
+}
+
+export function useDeletions(): Read<PendingDeletion[]> {
+  return useOfficeRead(endpoints.people.deletions);
+}
+
+/** The writes behind the person form. Their failures are left to the form, which shows them by field. */
+export function usePersonWrites(people: readonly Person[]): {
+  add: (person: NewPerson) => Promise<unknown>;
+  invite: (person: NewPerson) => Promise<IssuedLink>;
+  edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
+} {
+  const { write } = useOfficeAction(endpoints.people.all);
+  const [knownIds] = useState(() => new Set(people.map(({ id }) => id)));
+  const unanswered = useRef(new Set<string>());
+
+  /** After a try with no answer, the person may be there already. They are then brought up to date, not refused. */
+  const once = <Result>(
+    person: NewPerson,
+    create: Send<Result>,
+    resume: (api: ApiClient, id: string) => Promise<Result>,
+  ) =>
+    write(async (api) => {
+      const team = unanswered.current.has(person.email) ? await api.get<Person[]>(endpoints.people.all) : [];
+      const added = team.find(({ id, email }) => email === person.email && !knownIds.has(id));
+      if (added) return api.patch(endpoints.people.one(added.id), person).then(() => resume(api, added.id));
+      return create(api).catch((error: unknown) => {
+        if (isOffline(error)) unanswered.current.add(person.email);
+        throw error;
+      });
+    });
+
+  return {
+    add: (person) =>
+      once<unknown>(
+        person,
+        (api) => api.post(endpoints.people.all, person),
+        async () => undefined,
+      ),
+    invite: (person) =>
+      once<IssuedLink>(
+        person,
+        (api) => api.post(endpoints.people.invites, person),
+        (api, id) => api.post(endpoints.people.link(id, 'invite')),
+      ),
+    edit: (userId, changes) => write((api) => api.patch(endpoints.people.one(userId), changes)),
+  };
+}
+
+export interface TeamActions {
+  issueLink: (userId: string, kind: 'invite' | 'reset-link') => Outcome<IssuedLink>;
+  revokeInvite: (userId: string) => Outcome<unknown>;
+  setActive: (userId: string, active: boolean) => Outcome<Person>;
+  mailInvites: () => Outcome<IssuedLink[]>;
+  erase: (userId: string) => Outcome<unknown>;
+  busy: boolean;
+}
+
+export function useTeamActions(): TeamActions {
+  const { run, busy } = useOfficeAction(endpoints.people.all, endpoints.people.deletions);
+  return {
+    busy,
+    issueLink: (userId, kind) => run((api) => api.post(endpoints.people.link(userId, kind))),
+    revokeInvite: (userId) => run((api) => api.delete(endpoints.people.link(userId, 'invite'))),
+    setActive: (userId, active) => run((api) => api.post(endpoints.people.setActive(userId, active))),
+    mailInvites: () => run((api) => api.post(endpoints.people.mailInvites)),
+    erase: (userId) => run((api) => api.post(endpoints.people.erase(userId))),
+  };
+}
+
+export function useTeamNames(): { people: Person[]; nameOf: NameOf } {
+  const { data } = usePeople();
+  return useMemo(() => ({ people: data ?? [], nameOf: data ? namesOf(data) : () => '…' }), [data]);
+}

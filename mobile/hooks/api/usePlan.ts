@@ -1,0 +1,146 @@
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { Person } from '@crew-travel/contract/people/people';
+import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useOwnScope } from '@/hooks/session/useScope';
+import { endpoints } from '@/lib/api/endpoints';
+import { showToast } from '@/lib/feedback/toast';
+import { countedPeople } from '@/lib/office/counted';
+import { chooseDrafting, draftingChosen } from '@/lib/office/draftMode';
+import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
+import { dropDraftStep, planAfterEdit, sendEdit, undoChange, type PlanEdit } from '@/lib/office/planWrites';
+import type { Held } from '@/lib/query/reads';
+import { runtime } from '@/lib/runtime';
+import { useOfficeAction, type Outcome, type Send } from './useWrite';
+import { useOfficeRead, type Read } from './useRead';
+
+export interface OfficePlanRead {
+  office: OfficeView | undefined;
+  /** The last attempt's failure. What was read before it stays in `office`. */
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** A weekend's whole plan, with this coordinator's draft applied, and the team's people. */
+export function useOfficePlan(weekendId: string): OfficePlanRead {
+  const plan = useOfficeRead<OfficePlan>(endpoints.plan.whole(weekendId));
+  const people = useOfficeRead<Person[]>(endpoints.people.all);
+  const chosen = useSyncExternalStore(draftingChosen.watch, draftingChosen.read).includes(weekendId);
+  const office = useMemo(
+    () => plan.data && people.data && officeViewOf(plan.data, people.data, chosen),
+    [plan.data, people.data, chosen],
+  );
+  return {
+    office,
+    error: plan.error ?? people.error,
+    refetch: () => Promise.all([plan.refetch(), people.refetch()]),
+  };
+}
+
+export function useStartDraft(weekendId: string): () => void {
+  return () => chooseDrafting(weekendId, true);
+}
+
+export const HISTORY_PAGE = 50;
+
+/** One page of changes, newest first, from just below the number `before`. */
+export function usePlanHistory(weekendId: string, before?: number): Read<HistoryEntry[]> {
+  return useOfficeRead(endpoints.plan.changes(weekendId), { params: { before, limit: HISTORY_PAGE } });
+}
+
+export function usePlanChange(weekendId: string, changeId: string): Read<HistoryDetail> {
+  return useOfficeRead(endpoints.plan.change(weekendId, changeId));
+}
+
+export interface PlanAction {
+  /**
+   * Runs a write, and ends once the plan on screen shows it. `planAfter` says what the write did to the plan, which
+   * saves waiting for the whole of it again. A failure is shown, and gives undefined.
+   */
+  run: <Result>(
+    send: Send<Result>,
+    planAfter?: (read: OfficePlan, result: Result) => OfficePlan,
+  ) => Outcome<Result>;
+  /** Says that a change is live and for how many, and offers to undo it. */
+  announce: (verb: string, entry: HistoryEntry) => void;
+  undo: (changeId: string) => Promise<boolean>;
+  busy: boolean;
+}
+
+const reach = ({ affectedCount }: HistoryEntry): string =>
+  affectedCount === 0 ? 'Nobody’s plan changed.' : `The plan changed for ${countedPeople(affectedCount)}.`;
+
+export function usePlanAction(weekendId: string): PlanAction {
+  const scope = useOwnScope();
+  const action = useOfficeAction();
+  const path = endpoints.plan.whole(weekendId);
+
+  async function showPlan(change: (read: OfficePlan) => OfficePlan): Promise<void> {
+    const { client, options } = runtime.reads;
+    const { queryKey } = options<OfficePlan>({ scope, path, stored: false });
+    // An answer still on its way may be from before the write.
+    await client.cancelQueries({ queryKey, exact: true });
+    client.setQueryData<Held<OfficePlan> | null>(
+      queryKey,
+      (held) => held && { ...held, value: change(held.value), etag: null },
+    );
+  }
+
+  const run: PlanAction['run'] = (send, planAfter) =>
+    action.run(async (api) => {
+      try {
+        const result = await send(api);
+        await (planAfter ? showPlan((read) => planAfter(read, result)) : runtime.reads.refresh(path));
+        return result;
+      } finally {
+        // The check and the receipts take longest to work out, and nobody need wait for them.
+        void runtime.reads.refresh(endpoints.weekends.one(weekendId));
+      }
+    });
+
+  const undo = async (changeId: string): Promise<boolean> => {
+    const done = await run((api) => undoChange(api, weekendId, changeId));
+    if (done) showToast(`Undone. ${reach(done.result)}`);
+    return done !== undefined;
+  };
+
+  const announce: PlanAction['announce'] = (verb, entry) =>
+    showToast({
+      message: `${verb}. ${reach(entry)}`,
+      action: entry.number > 0 ? { label: 'Undo', onPress: () => void undo(entry.id) } : undefined,
+    });
+
+  return { run, announce, undo, busy: action.busy };
+}
+
+export interface PlanWriter {
+  /** True once the edit is saved, or if it changes nothing. It reports success, conflicts and errors itself. */
+  submit: (edit: PlanEdit) => Promise<boolean>;
+  busy: boolean;
+}
+
+/** The one way in which a screen changes the plan: live, or into the draft while drafting. */
+export function usePlanWriter(weekendId: string): PlanWriter {
+  const { office } = useOfficePlan(weekendId);
+  const { run, announce, busy } = usePlanAction(weekendId);
+
+  const submit = async (edit: PlanEdit): Promise<boolean> => {
+    if (edit.operations.length === 0) return true;
+    if (!office || busy) return false;
+    const outcome = (await run((api) => sendEdit(api, office, edit), planAfterEdit))?.result;
+    if (outcome?.went === 'live') announce('Saved', outcome.entry);
+    if (outcome?.went === 'already') showToast('That was saved the first time.');
+    if (outcome?.went === 'draft') {
+      // Undoing a draft's only edit must not make the next one live.
+      chooseDrafting(weekendId, true);
+      const onPress = (): void => void run((api) => dropDraftStep(api, weekendId, outcome.step.id));
+      showToast({
+        message: edit.proposal ? 'The proposal is in your draft.' : 'Added to your draft.',
+        action: { label: 'Undo', onPress },
+      });
+    }
+    return outcome !== undefined && outcome.went !== 'nowhere';
+  };
+
+  return { submit, busy };
+}

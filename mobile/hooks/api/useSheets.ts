@@ -1,0 +1,146 @@
+import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
+import type { ImportChoices, ImportKind, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import type { Params } from '@/lib/api/client';
+import { ApiError, errorWords } from '@/lib/api/errors';
+import type { UploadFile } from '@/lib/api/multipart';
+import { endpoints } from '@/lib/api/endpoints';
+import { saveFile } from '@/lib/imports/saveFile';
+import { runtime } from '@/lib/runtime';
+import { useOfficeAction, type Send } from './useWrite';
+
+type Destination = NonNullable<ImportChoices['into']>;
+
+export interface SheetImport {
+  file: UploadFile | null;
+  preview: ImportPreview | null;
+  choices: ImportChoices;
+  /** Why the last step failed. What was chosen is kept. */
+  fault: string | null;
+  reading: boolean;
+  applying: boolean;
+  /** Whether the preview shows the latest choices. */
+  current: boolean;
+  open: (source: () => UploadFile | null | Promise<UploadFile | null>) => Promise<void>;
+  close: () => void;
+  /** Adds to the choices, or with null forgets them all, and reads the sheet again. */
+  choose: (more: ImportChoices | null) => void;
+  apply: (into: Destination, remove: string[]) => Promise<ImportPreview | null>;
+}
+
+function withMore(choices: ImportChoices, more: ImportChoices): ImportChoices {
+  // Cells and columns belong to one tab.
+  if (more.answers?.tab) return more;
+  return {
+    columns: { ...choices.columns, ...more.columns },
+    answers: { ...choices.answers, ...more.answers },
+    cells: { ...choices.cells, ...more.cells },
+    skipRows: [...(choices.skipRows ?? []), ...(more.skipRows ?? [])],
+  };
+}
+
+/** The server keeps nothing between steps: the file is sent again with every choice. */
+export function useSheetImport(
+  kind: ImportKind,
+  weekendId: string | undefined,
+  against: Destination,
+): SheetImport {
+  const [shown, setShown] = useState<{
+    file: UploadFile;
+    preview: ImportPreview;
+    choices: ImportChoices;
+    id: string;
+  } | null>(null);
+  const [choices, setChoices] = useState<ImportChoices>({});
+  const [fault, setFault] = useState<string | null>(null);
+  const latest = useRef(0);
+  const send =
+    (file: UploadFile, sent: ImportChoices, apply: boolean): Send<ImportPreview> =>
+    (api) =>
+      api.upload(
+        endpoints.sheets.import(kind, weekendId),
+        { ...file, fields: { choices: JSON.stringify(sent) } },
+        { params: { apply } },
+      );
+  const reading = useOfficeAction();
+  const applying = useOfficeAction(
+    weekendId && kind !== 'people' ? endpoints.plan.whole(weekendId) : endpoints.people.all,
+  );
+
+  async function read(file: UploadFile, next: ImportChoices): Promise<void> {
+    const turn = ++latest.current;
+    setChoices(next);
+    setFault(null);
+    await reading.write(send(file, { ...next, into: against }, false)).then(
+      (preview) => turn === latest.current && setShown({ file, preview, choices: next, id: randomUUID() }),
+      (error: unknown) => turn === latest.current && setFault(errorWords(error)),
+    );
+  }
+
+  const apply: SheetImport['apply'] = async (into, remove) => {
+    if (!shown) return null;
+    const { file, preview, id } = shown;
+    setFault(null);
+    return applying
+      .write(send(file, { ...choices, into, remove, id, digest: preview.digest }, true))
+      .finally(() => void runtime.reads.refresh())
+      .catch(async (error: unknown) => {
+        if (error instanceof ApiError && [409, 422].includes(error.status)) await read(file, choices);
+        setFault(errorWords(error));
+        return null;
+      });
+  };
+
+  return {
+    file: shown?.file ?? null,
+    preview: shown?.preview ?? null,
+    choices,
+    fault,
+    reading: reading.busy,
+    applying: applying.busy,
+    current: shown?.choices === choices,
+    open: (source) =>
+      Promise.resolve(source()).then(
+        (file) => (file ? read(file, {}) : undefined),
+        (error: unknown) => setFault(errorWords(error)),
+      ),
+    close() {
+      latest.current++;
+      setShown(null);
+      setFault(null);
+    },
+    choose: (more) => void (shown && read(shown.file, more ? withMore(choices, more) : {})),
+    apply,
+  };
+}
+
+export interface SheetRequest {
+  path: string;
+  /** The file's name, without its ending. */
+  name: string;
+  format: SheetFormat;
+  method?: 'GET' | 'POST';
+  params?: Params;
+}
+
+interface SheetDownload {
+  /** True once the sheet has been saved or offered for sharing. A failure is shown. */
+  download: (request: SheetRequest) => Promise<boolean>;
+  busy: boolean;
+}
+
+export function useSheetDownload(): SheetDownload {
+  const { run, busy } = useOfficeAction();
+  const download: SheetDownload['download'] = async ({ path, name, format, method, params }) => {
+    const saved = await run(async (api) => {
+      const bytes = await api.bytes(path, { method, params: { ...params, format } });
+      const safeName = name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').slice(0, 80);
+      await saveFile({ bytes, name: `${safeName.trim()}.${format}`, mime: SHEET_TYPES[format] });
+      // A sheet of links makes them.
+      if (method === 'POST') void runtime.reads.refresh(endpoints.people.all);
+    });
+    return saved !== undefined;
+  };
+  return { download, busy };
+}

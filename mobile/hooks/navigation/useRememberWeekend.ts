@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useAppAction } from '@/store/hooks';
+import { weekendViewed } from '@/store/slices/placeSlice';
+import { useOwnTrip } from '@/hooks/api/useTrips';
+import { useScope } from '@/hooks/session/useScope';
+
+/** The app reopens on the last viewed weekend that is the person's own. */
+export function useRememberWeekend(weekendId: string): void {
+  const dispatch = useAppAction();
+  const { readOnly } = useScope();
+  const { data, isPending } = useOwnTrip(weekendId);
+  const isOwn = data?.inParty ?? false;
+  useEffect(() => {
+    if (!readOnly && !isPending) dispatch(weekendViewed(isOwn ? weekendId : null));
+  }, [dispatch, readOnly, isPending, isOwn, weekendId]);
+}

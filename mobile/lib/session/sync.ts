@@ -1,0 +1,109 @@
+import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
+import { watch, type AppStore } from '@/store';
+import type { Api } from '@/lib/api/createApi';
+import { endpoints } from '@/lib/api/endpoints';
+import { backoffMs } from '@/lib/backoff';
+import { isHinted } from '@/lib/query/hinted';
+import type { Reads } from '@/lib/query/reads';
+import type { Queue } from '@/lib/queue/queue';
+import type { Realtime } from '@/lib/realtime/realtime';
+import type { Session } from './session';
+
+/** Coming back online again sooner than this counts as flapping. */
+const STEADY_MS = 60_000;
+
+export interface Sync {
+  /** Asks the server for everything again: on start, on foreground and when the network changes. */
+  catchUp(): void;
+  start(): () => void;
+}
+
+interface Parts {
+  store: AppStore;
+  api: Api;
+  reads: Reads;
+  queue: Queue;
+  realtime: Realtime;
+  session: Session;
+}
+
+/** Pull is the truth: whatever suggests that there is something newer ends in a fetch here. */
+export function createSync({ store, api, reads, queue, realtime, session }: Parts): Sync {
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let recoveryTimer: ReturnType<typeof setTimeout> | undefined;
+  let recoveries = 0;
+  let recoveredAt = 0;
+  let running = false;
+
+  const checkAccount = () => void session.refreshAccount().catch(() => undefined);
+
+  function catchUp(): void {
+    if (!store.getState().session.account) return;
+    checkAccount();
+    realtime.wake();
+    queue.wake();
+    void reads.refresh();
+  }
+
+  function probeUntilOnline(failures = 0): void {
+    clearTimeout(probeTimer);
+    const { connection, session: held } = store.getState();
+    if (!running || connection.online || !held.account) return;
+    const again = () => probeUntilOnline(failures + 1);
+    const probe = () => api.open(held.server).get(endpoints.health).then(again, again);
+    probeTimer = setTimeout(() => void probe(), backoffMs(failures, 2000, 15_000));
+  }
+
+  // If one request always fails while the rest succeed, catching up is what takes us offline again.
+  function recover(): void {
+    recoveries = Date.now() - recoveredAt < STEADY_MS ? recoveries + 1 : 0;
+    recoveredAt = Date.now();
+    realtime.wake();
+    recoveryTimer ??= setTimeout(
+      () => {
+        recoveryTimer = undefined;
+        catchUp();
+      },
+      backoffMs(recoveries, 100, 30_000),
+    );
+  }
+
+  function onHint(hint: Hint): void {
+    if (hint.topic === 'account') checkAccount();
+    void reads.refreshWhere((path) => isHinted(path, hint));
+  }
+
+  return {
+    catchUp,
+    start() {
+      running = true;
+      const stops = [
+        realtime.on(HINT_EVENT, onHint),
+        realtime.on('connect', catchUp),
+        // A dropped socket may be the network, an ended session or a deactivation. The answer says which.
+        realtime.on('disconnect', () => store.getState().connection.online && checkAccount()),
+        watch(
+          store,
+          (state) => state.connection.online,
+          (online) => (online ? recover() : probeUntilOnline()),
+        ),
+        watch(
+          store,
+          (state) => state.connection.epoch,
+          (_, previous) => previous !== null && catchUp(),
+        ),
+        watch(store, (state) => state.session.token, catchUp),
+        realtime.start(),
+        queue.start(),
+      ];
+      probeUntilOnline();
+      return () => {
+        running = false;
+        clearTimeout(probeTimer);
+        clearTimeout(recoveryTimer);
+        recoveryTimer = undefined;
+        stops.forEach((stop) => stop());
+      };
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
+import { scopeId, type Scope } from '@/store/scope';
+import { endpoints, weekendIdIn } from '@/lib/api/endpoints';
+import type { Runtime } from '@/lib/createRuntime';
+import { receiptKind } from './receipts';
+import { isStillAhead, weekendsAhead } from './weekendsAhead';
+
+/**
+ * Keeps the stored weekends in step with the server's list, and tells the server which revision of each
+ * is stored, so that the office can see who has the plan.
+ */
+export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queue' | 'store'>): () => void {
+  const reported = new Set<string>();
+
+  async function followList(scope: Scope, weekends: ListedWeekend[]): Promise<void> {
+    const listed = new Set(weekends.map(({ id }) => id));
+    await reads.forget(scope, (path) => {
+      const weekendId = weekendIdIn(path);
+      return weekendId !== undefined && !listed.has(weekendId);
+    });
+
+    const ahead = weekendsAhead(weekends, Date.now());
+    for (const weekend of weekends.filter((listedOne) => isStillAhead(listedOne, Date.now()))) {
+      const path = endpoints.weekends.trip(weekend.id);
+      const stored = await reads.peek<Trip>(scope, path);
+      const isWanted = stored
+        ? stored.revision !== weekend.revision
+        : ahead.includes(weekend) || weekend.revision > weekend.acknowledgedRevision;
+      if (isWanted) await reads.fetch(scope, path);
+    }
+  }
+
+  async function report(scope: Scope, { weekend, revision, acknowledgedRevision }: Trip): Promise<void> {
+    const mark = `${store.getState().connection.epoch} ${scopeId(scope)} ${weekend.id} ${revision}`;
+    if (revision <= acknowledgedRevision || reported.has(mark)) return;
+    reported.add(mark);
+    await queue.add(receiptKind, scope, { weekendId: weekend.id, revision, acknowledged: false });
+  }
+
+  return reads.onAnswer(({ scope, path }, { value, saved }) => {
+    if (!saved) return;
+    // A failure here is made good by the next answer.
+    const ignore = () => undefined;
+    if (path === endpoints.weekends.all) followList(scope, value as ListedWeekend[]).catch(ignore);
+    if (path === endpoints.weekends.trip(weekendIdIn(path) ?? '')) report(scope, value as Trip).catch(ignore);
+  });
+}
