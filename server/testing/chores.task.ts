@@ -9,5 +9,5 @@ export default function chore(kind: string, value?: unknown): unknown {
   const hoard = [];
   while (kind === 'hoard') hoard.push(Array.from({ length: 1000 }, (_, n) => ({ n })));
   if (kind === 'hang') Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
-  return value;
+  return typeof value === 'function' ? value(kind) : value;
 }

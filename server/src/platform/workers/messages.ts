@@ -6,9 +6,18 @@ import type { Refusal } from '../refusal';
 
 export interface TaskRequest {
   moduleUrl: string;
-  args: Uint8Array;
-  /** Told when the task leaves the queue, which is when its time starts to count. */
-  started: MessagePort;
+  /** The arguments, without the functions at the indexes in `callbacks`. */
+  data: Uint8Array;
+  callbacks: number[];
+  /** Takes 'started' as the task leaves the queue, which is when its time begins to count, and each `Callback`. */
+  port: MessagePort;
+}
+
+export interface Callback {
+  index: number;
+  args: unknown[];
+  /** Takes `{ value }`, or null if the function threw. */
+  reply: MessagePort;
 }
 
 export type TaskOutcome =

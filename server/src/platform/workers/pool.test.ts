@@ -16,6 +16,12 @@ test('data, buffers and refusals come back as they left', async () => {
   await expect(chore('fail')).rejects.toThrow('A slip.');
 });
 
+test('a function among the arguments runs on the main thread, and its failure is the task’s', async () => {
+  expect(await chore('Ilka', async (name) => new Set([name]))).toEqual(new Set(['Ilka']));
+  const lost = new Error('Connection terminated');
+  await expect(chore('Ilka', () => Promise.reject(lost))).rejects.toBe(lost);
+});
+
 test('a task that fills its memory is refused, and the next one runs', async () => {
   const [greedy, next] = await Promise.allSettled([chore('hoard'), chore('echo', 1)]);
   expect(greedy.reason).toMatchObject({ status: 413, message: expect.stringContaining('memory') });

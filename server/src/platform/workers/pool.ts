@@ -3,7 +3,7 @@ import { MessageChannel } from 'node:worker_threads';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Piscina } from 'piscina';
 import { Refusal } from '../refusal';
-import type { TaskOutcome, TaskRequest } from './messages';
+import type { Callback, TaskOutcome, TaskRequest } from './messages';
 
 /** Threads of its own for one kind of work, so that it never waits behind another kind. */
 export interface Lane {
@@ -36,7 +36,6 @@ function threadsOf(lane: Lane): Piscina<TaskRequest, TaskOutcome> {
       // With none, Piscina would not replace a stopped thread, and the tasks behind it would wait for ever.
       minThreads: 1,
       maxThreads: lane.threads,
-      maxQueue: lane.waiting,
       stricterFIFO: true,
       // Lets an idle thread collect its garbage.
       atomics: 'disabled',
@@ -48,22 +47,56 @@ function threadsOf(lane: Lane): Piscina<TaskRequest, TaskOutcome> {
   return threads;
 }
 
-function refusalAtCap({ name, code, message }: NodeJS.ErrnoException, lane: Lane): Refusal | undefined {
-  const stopped = (need: string): Refusal =>
-    new Refusal(
-      413,
-      'tooLarge',
-      `This needs ${need}, so the server stopped it. Split it into smaller parts.`,
+function refusalAtCap({ name, code }: NodeJS.ErrnoException, lane: Lane): Refusal | undefined {
+  if (name !== 'AbortError' && code !== 'ERR_WORKER_OUT_OF_MEMORY') return undefined;
+  const need = name === 'AbortError' ? `more than ${lane.seconds} seconds` : 'too much memory';
+  return new Refusal(
+    413,
+    'tooLarge',
+    `This needs ${need}, so the server stopped it. Split it into smaller parts.`,
+  );
+}
+
+async function run(moduleUrl: string, lane: Lane, args: unknown[]): Promise<TaskOutcome> {
+  const threads = threadsOf(lane);
+  // Piscina's own limit does not count tasks that can be stopped.
+  if (threads.queueSize >= lane.waiting) {
+    throw new Refusal(503, 'busy', 'The server has too much long work waiting. Try again in a minute.');
+  }
+  const callbacks = args.flatMap((arg, index) => (typeof arg === 'function' ? [index] : []));
+  const data = serialize(args.map((arg, index) => (callbacks.includes(index) ? null : arg)));
+  const { port1: fromTask, port2: port } = new MessageChannel();
+  const overtime = new AbortController();
+  let timer: NodeJS.Timeout | undefined;
+  let callbackError: unknown;
+  fromTask.on('message', async (call: Callback | 'started') => {
+    if (call === 'started') return void (timer = setTimeout(() => overtime.abort(), lane.seconds * 1000));
+    try {
+      call.reply.postMessage({
+        value: await (args[call.index] as (...args: unknown[]) => unknown)(...call.args),
+      });
+    } catch (error) {
+      callbackError = error;
+      call.reply.postMessage(null);
+    }
+  });
+  try {
+    return await threads.run(
+      { moduleUrl, data, callbacks, port },
+      { signal: overtime.signal, transferList: [port] },
     );
-  if (name === 'AbortError') return stopped(`more than ${lane.seconds} seconds`);
-  if (code === 'ERR_WORKER_OUT_OF_MEMORY') return stopped('too much memory');
-  if (message !== 'Task queue is at limit') return undefined;
-  return new Refusal(503, 'busy', 'The server has too many files to work through. Try again in a minute.');
+  } catch (error) {
+    throw callbackError ?? refusalAtCap(error as Error, lane) ?? error;
+  } finally {
+    fromTask.removeAllListeners().close();
+    clearTimeout(timer);
+  }
 }
 
 /**
  * Makes a function that runs the default export of `server/src/<path>.task.ts` in a worker thread. Import only the
  * task's type, so that its libraries stay off the main thread. It takes and returns data, and may throw refusals.
+ * An argument that is an async function, such as a query, is called back on the main thread.
  */
 export function workerTask<Task extends (...args: never[]) => unknown>(
   path: string,
@@ -71,23 +104,9 @@ export function workerTask<Task extends (...args: never[]) => unknown>(
 ): (...args: Parameters<Task>) => Promise<Awaited<ReturnType<Task>>> {
   const moduleUrl = new URL(`${path}.task.${FROM_SOURCE ? 'ts' : 'js'}`, TASKS_ROOT).href;
   return async (...args) => {
-    const { port1: onStart, port2: started } = new MessageChannel();
-    const overtime = new AbortController();
-    let timer: NodeJS.Timeout | undefined;
-    onStart.once('message', () => (timer = setTimeout(() => overtime.abort(), lane.seconds * 1000).unref()));
-    try {
-      const outcome = await threadsOf(lane).run(
-        { moduleUrl, args: serialize(args), started },
-        { signal: overtime.signal, transferList: [started] },
-      );
-      if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
-      if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
-      return deserialize(outcome.result);
-    } catch (error) {
-      throw refusalAtCap(error as Error, lane) ?? error;
-    } finally {
-      onStart.close();
-      clearTimeout(timer);
-    }
+    const outcome = await run(moduleUrl, lane, args);
+    if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
+    if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
+    return deserialize(outcome.result);
   };
 }
