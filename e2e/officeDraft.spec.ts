@@ -107,7 +107,7 @@ test('two coordinators never overwrite each other unawares', async ({ device, of
   await other.patch(callPath, { startAt: '2027-07-02T07:00', note: 'Bring passes' });
   await button(page, 'Save').click();
   await expect(dialog(page)).toContainText('Pia Planner changed this first');
-  await expect(dialog(page)).toContainText('Theirs. Start: Fri 2 Jul 07:00');
+  await expect(dialog(page)).toContainText('Theirs. Time now 07:00, was 06:40');
   await button(page, 'Keep theirs').click();
   expect(await startOfCall()).toBe('07:00');
   await button(page, 'Save').click();
@@ -143,7 +143,7 @@ test('the history says who changed what, and undoes a change unless a later one 
   await button(page, /Olga Office/)
     .first()
     .click();
-  await expect(dialog(page)).toContainText('Start: Fri 2 Jul 06:10 (UTC+1), was Fri 2 Jul 06:40 (UTC+1)');
+  await expect(dialog(page)).toContainText('Time now 06:10, was 06:40 (Fri 2 Jul, UTC+1)');
   await expectAccessible(page);
   await button(page, 'Undo this change').click();
   await expect(page.getByText(/^Not undone: Pia Planner has changed/)).toBeVisible();

@@ -1,31 +1,33 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, requiredText } from '../common/schemas';
-import { hotelFieldsSchema, itemFieldsSchema, MAX_RECORDS_IN_PLAN, roomFieldsSchema } from './plan';
-import { weekendFieldsSchema } from './weekends';
+import { RECORD_KINDS, type FieldsOf, type RecordKind } from './kinds';
+import type { Part } from './parts';
+import { MAX_RECORDS_IN_PLAN, SCHEMAS } from './plan';
+
+export type { RecordKind };
 
 export const MAX_DRAFT_STEPS = 1000;
 
-function operationOn<Kind extends string, Shape extends z.ZodRawShape>(
-  kind: Kind,
-  fields: z.ZodObject<Shape>,
-) {
-  const someFields = fields.partial().nullable();
-  return z.object({ kind: z.literal(kind), id: idSchema, before: someFields, after: someFields });
-}
+type Side<Kind extends RecordKind> = Partial<FieldsOf<Kind>> | null;
 
 /**
  * One record's change. With no `before` it is added, and with no `after` it is removed; the other side then
- * holds the whole record. Otherwise both hold just the fields that change. Make them with planOperations.ts.
+ * holds the whole record. Otherwise only what differs between the two sides changes, and in a list of people only
+ * the people who differ. Make them with planOperations.ts.
  */
-const operationSchema = z.discriminatedUnion('kind', [
-  operationOn('item', itemFieldsSchema),
-  operationOn('hotel', hotelFieldsSchema),
-  operationOn('room', roomFieldsSchema),
-  operationOn('member', z.object({})),
-  operationOn('weekend', weekendFieldsSchema),
-]);
-export type Operation = z.infer<typeof operationSchema>;
-export type RecordKind = Operation['kind'];
+export type Operation = {
+  [Kind in RecordKind]: { kind: Kind; id: string; before: Side<Kind>; after: Side<Kind> };
+}[RecordKind];
+
+function operationOn(kind: RecordKind): z.ZodObject {
+  const someFields = (SCHEMAS[kind] as z.ZodObject).partial().nullable();
+  return z.object({ kind: z.literal(kind), id: idSchema, before: someFields, after: someFields });
+}
+
+const operationSchema = z.discriminatedUnion(
+  'kind',
+  RECORD_KINDS.map(operationOn) as [z.ZodObject],
+) as unknown as z.ZodType<Operation, Operation>;
 
 /** Why an operation cannot be applied: the record is no longer as its author saw it. */
 export interface Conflict {
@@ -33,8 +35,10 @@ export interface Conflict {
   /** The record's title, name or number. */
   label: string;
   reason: 'changed' | 'removed' | 'exists';
-  /** The values that stand now, for the fields that differ from the operation's `before`. */
+  /** The values that stand now, for the fields that clash. */
   current: Record<string, unknown>;
+  /** The parts that need a choice; the rest of the operation stands either way. A stale `version` has none. */
+  clashes?: Part[];
 }
 
 /** The body of a 409 with the code `planConflict`. */

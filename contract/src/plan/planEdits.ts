@@ -1,6 +1,7 @@
 import { FieldError } from '../common/fieldError';
 import { momentAt, momentDaysLater } from './moments';
 import type { Moment, Plan, PlanItem } from './plan';
+import { planOf } from './planOperations';
 import { keepingPeople } from './planRecords';
 import type { WeekendEdit } from './weekends';
 
@@ -35,10 +36,6 @@ export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdi
 export function planWithoutPeople(plan: Plan, userIds: Iterable<string>): Plan {
   const leaving = new Set(userIds);
   const stays = (userId: string): boolean => !leaving.has(userId);
-  return {
-    ...plan,
-    items: plan.items.map((item) => keepingPeople(item, stays)),
-    rooms: plan.rooms.map((room) => keepingPeople(room, stays)),
-    members: plan.members.filter(({ id }) => stays(id)),
-  };
+  const left = planOf(plan.weekend, (kind) => plan[`${kind}s`].map((record) => keepingPeople(record, stays)));
+  return { ...left, members: plan.members.filter(({ id }) => stays(id)) };
 }

@@ -1,63 +1,43 @@
-import type { Plan } from './plan';
-import type { Conflict, Operation, RecordKind } from './planChanges';
-import { keepingPeople, peopleNamedIn, withPeopleInOrder, type PeopleFields } from './planRecords';
 import { sameValue } from '../common/sameValue';
+import { pick, type Values } from './fields';
+import { KINDS, LISTED_KINDS, RECORD_KINDS, type ListedKind, type RecordKind, type RecordOf } from './kinds';
+import { changedParts, mergeEdit, withParts, type Part } from './parts';
+import type { Plan } from './plan';
+import type { Conflict, Operation } from './planChanges';
+import { keepingPeople, peopleNamedIn, withPeopleInOrder } from './planRecords';
 
-type Fields = PeopleFields & Record<string, unknown>;
-type AnyRecord = Fields & { id: string };
+type AnyRecord = Values & { id: string };
 type RecordsByKind = Record<RecordKind, Map<string, AnyRecord>>;
-type FieldsOf<Kind extends RecordKind> = Required<NonNullable<Extract<Operation, { kind: Kind }>['after']>>;
-
-const RECORD_KINDS: RecordKind[] = ['weekend', 'hotel', 'room', 'item', 'member'];
 
 export function recordsByKind(plan: Plan): RecordsByKind {
-  const byId = (records: AnyRecord[]) => new Map(records.map((record) => [record.id, record]));
-  return {
-    weekend: byId([plan.weekend]),
-    hotel: byId(plan.hotels),
-    room: byId(plan.rooms),
-    item: byId(plan.items),
-    member: byId(plan.members),
-  };
+  const byId = (kind: RecordKind): Map<string, AnyRecord> =>
+    new Map((kind === 'weekend' ? [plan.weekend] : plan[`${kind}s`]).map((record) => [record.id, record]));
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, byId(kind)])) as RecordsByKind;
 }
 
-function planOf(records: RecordsByKind): Plan {
-  const list = (kind: RecordKind): unknown[] => [...records[kind].values()];
-  return {
-    weekend: list('weekend')[0],
-    hotels: list('hotel'),
-    rooms: list('room'),
-    items: list('item'),
-    members: list('member'),
-  } as Plan;
+export function planOf(weekend: unknown, list: (kind: ListedKind) => unknown[]): Plan {
+  return { weekend, ...Object.fromEntries(LISTED_KINDS.map((kind) => [`${kind}s`, list(kind)])) } as Plan;
 }
 
-function pick(fields: Fields, names: string[]): Fields {
-  return Object.fromEntries(names.map((name) => [name, fields[name]]));
-}
-
-function withoutId({ id: _id, ...fields }: AnyRecord): Fields {
-  return fields;
-}
-
-function operationBetween(kind: RecordKind, id: string, old?: AnyRecord, next?: AnyRecord): Operation[] {
+function operationBetween(kind: RecordKind, id: string, old?: Values, next?: Values): Operation[] {
   if (old === next) return [];
-  const before = old ? withoutId(old) : null;
-  const after = next ? withPeopleInOrder(withoutId(next)) : null;
-  if (!before || !after) return [{ kind, id, before, after } as Operation];
-  const changed = Object.keys(after).filter((name) => !sameValue(before[name], after[name]));
-  if (changed.length === 0) return [];
-  return [{ kind, id, before: pick(before, changed), after: pick(after, changed) } as Operation];
+  const { fields, together } = KINDS[kind];
+  const after = next && withPeopleInOrder(next);
+  const changed = Object.keys(fields).filter((name) => !old || !after || !sameValue(old[name], after[name]));
+  if (old && after && changed.length === 0) return [];
+  const carried = changed.flatMap((name) => together?.find((set) => set.includes(name)) ?? name);
+  const side = (record?: Values): Values | null => (record ? pick(record, carried) : null);
+  return [{ kind, id, before: side(old), after: side(after) } as Operation];
 }
 
 /** The operation, if any, that adds (no `old`), edits or removes (no `next`) one record. */
 export function operationsFor<Kind extends RecordKind>(
   kind: Kind,
-  old: (FieldsOf<Kind> & { id: string }) | undefined,
-  next: (FieldsOf<Kind> & { id: string }) | undefined,
+  old: RecordOf<Kind> | undefined,
+  next: RecordOf<Kind> | undefined,
 ): Operation[] {
   const id = (old ?? next)?.id;
-  return id ? operationBetween(kind, id, old as AnyRecord | undefined, next as AnyRecord | undefined) : [];
+  return id ? operationBetween(kind, id, old, next) : [];
 }
 
 /** The fewest operations that turn one plan into the other: edit a copy of the plan, then call this. */
@@ -76,61 +56,70 @@ export function reverseOperations(operations: Operation[]): Operation[] {
     .reverse();
 }
 
-function conflictOf(operation: Operation, record: AnyRecord | undefined, stays: (id: string) => boolean) {
-  const before: Fields | null = operation.before;
-  const after: Fields | null = operation.after;
-  const named: Fields = record ?? before ?? after ?? {};
-  const label = String(named.title ?? named.name ?? named.roomNumber ?? `A ${operation.kind}`);
-  const conflict = (reason: Conflict['reason'], current: Fields = {}): Conflict => ({
-    operation,
-    label,
-    reason,
-    current,
-  });
-
-  if (operation.kind === 'member') return null;
-  if (!before) return record ? conflict('exists') : null;
-  if (!record) return after ? conflict('removed') : null;
-  const [seen, standing] = [keepingPeople(before, stays), keepingPeople(record, stays)];
-  const wanted = after && keepingPeople(after, stays);
-  const differing = Object.keys(after ?? withoutId(record)).filter(
-    (name) => !sameValue(seen[name], standing[name]) && !sameValue(wanted?.[name], standing[name]),
-  );
-  return differing.length > 0 ? conflict('changed', pick(record, differing)) : null;
-}
-
 export interface ApplyOptions {
   /** People who have left the team. They may stay where they are, but are put on nothing. */
   departed?: ReadonlySet<string>;
-  /** Applies an operation over a changed record too, for "keep mine". It is still reported. */
+  /** Applies the parts that conflict too. They are still reported. */
   overwrite?: boolean;
 }
 
-/** Applies operations in order. One that conflicts is left out and reported; publishing stops on any. */
+/** What an operation leaves of a record, and what stood in its way. */
+function outcomeOf(
+  { kind: name, before, after }: Operation,
+  record: Values | undefined,
+  { departed, overwrite }: ApplyOptions,
+): { next: Values | undefined; reason?: Conflict['reason']; clashes?: Part[] } {
+  const kind = KINDS[name];
+  const matters = ({ person }: Part): boolean => !person || !departed?.has(person.userId);
+  if (!before) {
+    const added = after ? { ...kind.defaults, ...after } : undefined;
+    return record && name !== 'member'
+      ? { next: overwrite ? added : record, reason: 'exists' }
+      : { next: added };
+  }
+  if (!record) return { next: undefined, ...(after && { reason: 'removed' }) };
+
+  const seen = { ...kind.defaults, ...before };
+  const edit = after && mergeEdit(kind, { seen: before, theirs: record, mine: after });
+  const clashes = (edit?.clashes ?? changedParts(kind, { seen, theirs: record, mine: record })).filter(
+    matters,
+  );
+  const reason = clashes.length > 0 ? 'changed' : undefined;
+  if (!edit) return { next: reason && !overwrite ? record : undefined, reason, clashes };
+  return {
+    next: withParts(kind, record, [...edit.merged, ...(overwrite ? clashes : [])], 'mine'),
+    reason,
+    clashes,
+  };
+}
+
+/** Applies operations in order. The parts that conflict are left out and reported; publishing stops on any. */
 export function applyOperations(
   plan: Plan,
   operations: Operation[],
-  { departed, overwrite }: ApplyOptions = {},
+  options: ApplyOptions = {},
 ): { plan: Plan; conflicts: Conflict[] } {
   const records = recordsByKind(plan);
-  const stays = (userId: string): boolean => !departed?.has(userId);
+  const stays = (userId: string): boolean => !options.departed?.has(userId);
   const conflicts: Conflict[] = [];
 
   for (const operation of operations) {
     const { kind, id } = operation;
     const record = records[kind].get(id);
-    const conflict = conflictOf(operation, record, stays);
-    if (conflict) conflicts.push(conflict);
-    if (conflict && !(overwrite && record)) continue;
-
-    if (!operation.after) {
+    const { next, reason, clashes = [] } = outcomeOf(operation, record, options);
+    if (reason) {
+      const label = KINDS[kind].nameOf({ ...operation.after, ...operation.before, ...record });
+      const current = Object.fromEntries(clashes.map(({ field }) => [field, record?.[field]]));
+      conflicts.push({ operation, label, reason, current, clashes });
+    }
+    if (!next) {
       records[kind].delete(id);
     } else if (kind !== 'member' || stays(id)) {
       const alreadyOn = new Set(peopleNamedIn(record));
-      const merged: AnyRecord = { ...record, ...operation.after, id };
-      const allowed = keepingPeople(merged, (userId) => stays(userId) || alreadyOn.has(userId));
-      records[kind].set(id, withPeopleInOrder(allowed));
+      const allowed = keepingPeople(next, (userId) => stays(userId) || alreadyOn.has(userId));
+      records[kind].set(id, { ...withPeopleInOrder(allowed), id });
     }
   }
-  return { plan: planOf(records), conflicts };
+  const [weekend] = records.weekend.values();
+  return { plan: planOf(weekend, (kind) => [...records[kind].values()]), conflicts };
 }

@@ -1,93 +1,87 @@
-import type { HotelFields, ItemFields, Plan, PlanItem, RoomFields } from './plan';
+import { defaultsOf, type PerPerson, type Values } from './fields';
+import { KINDS, LISTED_KINDS, type Kind } from './kinds';
+import type { Plan, PlanItem } from './plan';
 
-export const ITEM_DEFAULTS: Omit<ItemFields, 'type' | 'title' | 'start'> = {
-  end: null,
-  location: '',
-  note: '',
-  flightIata: null,
-  from: null,
-  to: null,
-  terminal: '',
-  vehicle: '',
-  driverName: '',
-  driverPhone: '',
-  assigneeIds: [],
-  tickets: [],
-};
+export const ITEM_DEFAULTS = defaultsOf(KINDS.item.fields);
+export const HOTEL_DEFAULTS = defaultsOf(KINDS.hotel.fields);
+export const ROOM_DEFAULTS = defaultsOf(KINDS.room.fields);
 
-export const HOTEL_DEFAULTS: Omit<HotelFields, 'name'> = {
-  address: '',
-  localAddress: '',
-  phone: '',
-  zone: null,
-  checkInFrom: '15:00',
-  checkOutBy: '11:00',
-  breakfast: '',
-  parking: '',
-  wifi: '',
-};
+/** The fields in which records name people. One that only its owner sees does not put them on the record. */
+const PEOPLE_FIELDS = Object.values<Kind>(KINDS).flatMap(({ fields }) =>
+  Object.entries(fields).flatMap(([name, { perPerson, seenBy }]) =>
+    perPerson ? [{ name, perPerson, isPrivate: seenBy === 'owner' }] : [],
+  ),
+);
+type PeopleField = (typeof PEOPLE_FIELDS)[number];
 
-export const ROOM_DEFAULTS: Omit<RoomFields, 'hotelId' | 'checkIn' | 'checkOut'> = {
-  roomNumber: null,
-  numberFromGuest: false,
-  roomType: '',
-  beds: 1,
-  confirmation: '',
-  position: 0,
-  occupants: [],
-};
+function rowsIn(record: object | null | undefined, { name }: PeopleField): unknown[] | undefined {
+  return (record as Values | null | undefined)?.[name] as unknown[] | undefined;
+}
 
-/** The travel party: those whom the office added, and everyone with an item or a bed. */
+function withRows<Some extends object>(
+  record: Some,
+  change: (rows: unknown[], field: PeopleField) => unknown[],
+): Some {
+  const copy = { ...record } as Values;
+  for (const field of PEOPLE_FIELDS) {
+    const rows = rowsIn(record, field);
+    if (rows) copy[field.name] = change(rows, field);
+  }
+  return copy as Some;
+}
+
+export function rowsByPerson(perPerson: PerPerson, rows: unknown): Map<string, unknown[]> {
+  const byPerson = new Map<string, unknown[]>();
+  for (const row of (rows ?? []) as unknown[]) {
+    const userId = perPerson.userIdOf(row);
+    byPerson.set(userId, [...(byPerson.get(userId) ?? []), row]);
+  }
+  return byPerson;
+}
+
+/** Who is on a record. Someone with two stays in a room is named twice. */
+export function peopleNamedIn(record: object | null | undefined): string[] {
+  let named: string[] = [];
+  for (const field of PEOPLE_FIELDS) {
+    const rows = field.isPrivate ? undefined : rowsIn(record, field);
+    if (rows) named = named.concat(rows.map(field.perPerson.userIdOf));
+  }
+  return named;
+}
+
+/** The travel party: those whom the office added, and everyone on a record. */
 export function partyOf(plan: Plan): Set<string> {
   const party = new Set(plan.members.map((member) => member.id));
-  for (const item of plan.items) for (const userId of item.assigneeIds) party.add(userId);
-  for (const room of plan.rooms) for (const { userId } of room.occupants) party.add(userId);
+  for (const kind of LISTED_KINDS)
+    for (const record of plan[`${kind}s`]) for (const userId of peopleNamedIn(record)) party.add(userId);
   return party;
 }
 
-/** The fields in which a record names people. */
-export type PeopleFields = Partial<
-  Pick<ItemFields, 'assigneeIds' | 'tickets'> & Pick<RoomFields, 'occupants'>
->;
-
-export function peopleNamedIn(fields: PeopleFields | null | undefined): string[] {
-  return [...(fields?.assigneeIds ?? []), ...(fields?.occupants ?? []).map(({ userId }) => userId)];
+/** A copy of a record, or of some of its fields, that names only the people who are kept. */
+export function keepingPeople<Some extends object>(record: Some, keep: (userId: string) => boolean): Some {
+  return withRows(record, (rows, { perPerson }) => rows.filter((row) => keep(perPerson.userIdOf(row))));
 }
 
-/** A copy of an item or a room, or of some of its fields, that names only the people who are kept. */
-export function keepingPeople<Fields extends PeopleFields>(
-  fields: Fields,
-  keep: (userId: string) => boolean,
-): Fields {
-  const { assigneeIds, tickets, occupants } = fields;
-  return {
-    ...fields,
-    ...(assigneeIds && { assigneeIds: assigneeIds.filter(keep) }),
-    ...(tickets && { tickets: tickets.filter(({ userId }) => keep(userId)) }),
-    ...(occupants && { occupants: occupants.filter(({ userId }) => keep(userId)) }),
-  };
+/** What is left of a record when someone is erased: that they were on it, and nothing that was theirs alone. */
+export function withoutPrivateRowsOf<Some extends object>(userId: string, record: Some): Some {
+  return withRows(record, (rows, { perPerson, isPrivate }) =>
+    rows.filter((row) => !isPrivate || perPerson.userIdOf(row) !== userId),
+  );
+}
+
+/** Puts a whole record's lists of people in one order, so that equal plans compare equal. */
+export function withPeopleInOrder<Whole extends object>(record: Whole): Whole {
+  const people = [...new Set(peopleNamedIn(record))].sort();
+  return withRows(record, (rows, { perPerson }) => {
+    const byPerson = rowsByPerson(perPerson, rows);
+    return people
+      .filter((userId) => byPerson.has(userId))
+      .flatMap((userId) => perPerson.rowsOf(userId, perPerson.detailsOf(byPerson.get(userId) ?? [])));
+  });
 }
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
-}
-
-/** Puts a whole record's lists of people in one order, so that equal plans compare equal. */
-export function withPeopleInOrder<Fields extends PeopleFields>(fields: Fields): Fields {
-  const { assigneeIds, tickets, occupants } = fields;
-  const assigned = new Set(assigneeIds);
-  const held = tickets?.filter(
-    ({ userId, seat, bookingRef }) => assigned.has(userId) && (seat || bookingRef),
-  );
-  const ticketOf = new Map(held?.map((ticket) => [ticket.userId, ticket]));
-  return {
-    ...fields,
-    ...(assigneeIds && { assigneeIds: [...assigned].sort() }),
-    ...(tickets && { tickets: [...ticketOf.values()].sort((a, b) => compareText(a.userId, b.userId)) }),
-    ...(occupants && {
-      occupants: [...occupants].sort((a, b) => compareText(a.userId + a.checkIn, b.userId + b.checkIn)),
-    }),
-  };
 }
 
 export function byStart(a: PlanItem, b: PlanItem): number {

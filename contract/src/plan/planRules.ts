@@ -1,11 +1,11 @@
-import type { z } from 'zod';
 import { FieldError } from '../common/fieldError';
-import { hotelFieldsSchema, itemFieldsSchema, MAX_RECORDS_IN_PLAN, roomFieldsSchema } from './plan';
+import type { FieldsOf, RecordKind } from './kinds';
+import { MAX_RECORDS_IN_PLAN, SCHEMAS } from './plan';
 import type { ItemFields, Moment, Plan, RoomFields } from './plan';
 import type { Operation } from './planChanges';
 import { recordsByKind } from './planOperations';
 import { daysBetween, instantInWords, toInstant, wallTimeAt } from '../time/time';
-import { weekendFieldsSchema, type WeekendFields } from './weekends';
+import type { WeekendFields } from './weekends';
 
 // The rules that span fields. Each throws a `FieldError`, so forms and the server say the same thing.
 
@@ -48,10 +48,17 @@ export function checkWeekendDates({
   }
 }
 
-function whole<Fields>(schema: z.ZodType<Fields>, record: unknown): Fields {
-  const { data, error } = schema.safeParse(record);
-  if (!error) return data;
-  throw new FieldError(error.issues[0]?.path.join('.') ?? 'operations', error.issues[0]?.message ?? '');
+const CHECKS: { [Kind in RecordKind]?: (fields: FieldsOf<Kind>) => void } = {
+  item: checkItem,
+  room: checkRoom,
+  weekend: checkWeekendDates,
+};
+
+function checkRecord<Kind extends RecordKind>(kind: Kind, record: unknown): void {
+  const { data, error } = SCHEMAS[kind].safeParse(record);
+  const [issue] = error?.issues ?? [];
+  if (issue) throw new FieldError(issue.path.join('.'), issue.message);
+  CHECKS[kind]?.(data as FieldsOf<Kind>);
 }
 
 /** Checks every record that the operations left in the plan. */
@@ -62,11 +69,7 @@ export function checkPlan(plan: Plan, operations: Operation[]): void {
   const records = recordsByKind(plan);
   for (const { kind, id } of operations) {
     const record = records[kind].get(id);
-    if (!record) continue;
-    if (kind === 'item') checkItem(whole(itemFieldsSchema, record));
-    if (kind === 'room') checkRoom(whole(roomFieldsSchema, record));
-    if (kind === 'hotel') whole(hotelFieldsSchema, record);
-    if (kind === 'weekend') checkWeekendDates(whole(weekendFieldsSchema, record));
+    if (record) checkRecord(kind, record);
   }
   if (plan.rooms.some((room) => !records.hotel.has(room.hotelId))) {
     throw new FieldError('hotelId', "A room's hotel must be part of the weekend. Remove its rooms with it.");

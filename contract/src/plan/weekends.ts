@@ -1,29 +1,13 @@
 import { z } from 'zod';
-import {
-  clientIdSchema,
-  freeText,
-  idSchema,
-  phoneSchema,
-  plainDateSchema,
-  requiredText,
-  zoneSchema,
-} from '../common/schemas';
+import { clientIdSchema, idSchema } from '../common/schemas';
+import { schemaOf } from './fieldRules';
+import { defaultsOf } from './fields';
+import { WEEKEND_FIELDS } from './weekendFields';
 
-const REST_HINT = 'Enter a number of hours from 0 to 24.';
+export type { WeekendFields } from './weekendFields';
 
-export const weekendFieldsSchema = z.object({
-  name: requiredText(120, "Enter the weekend's name."),
-  venue: freeText(160),
-  timezone: zoneSchema,
-  startDate: plainDateSchema,
-  endDate: plainDateSchema,
-  dutyPhone: phoneSchema,
-  /** The plan check reports less rest than this before a call time. */
-  minRestHours: z.number({ error: REST_HINT }).min(0, REST_HINT).max(24, REST_HINT),
-});
-export type WeekendFields = z.infer<typeof weekendFieldsSchema>;
-
-export const WEEKEND_DEFAULTS = { dutyPhone: '', minRestHours: 8 };
+export const weekendFieldsSchema = schemaOf(WEEKEND_FIELDS);
+export const WEEKEND_DEFAULTS = defaultsOf(WEEKEND_FIELDS);
 
 export const weekendSchema = weekendFieldsSchema.extend({ id: idSchema, teamId: idSchema });
 export type Weekend = z.infer<typeof weekendSchema>;

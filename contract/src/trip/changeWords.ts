@@ -1,50 +1,55 @@
-import { clockAt, dateAt, dateInWords, instantInWords, offsetLabel } from '../time/time';
+import {
+  differenceAsClause,
+  differenceIn,
+  plainWording,
+  type Difference,
+  type NameOf,
+} from '../plan/differences';
+import { clockWords, dateWords, eachInWords, type Values, type Worded, type Wording } from '../plan/fields';
+import { ITEM_FIELDS } from '../plan/itemFields';
+import { ROOM_FIELDS } from '../plan/roomFields';
+import { dateInWords, instantInWords } from '../time/time';
+import { ENTRY_DEFAULTS, ENTRY_FIELDS } from './entryFields';
 import type { Entry, EntryChange } from './trip';
 
-type NameOf = (userId: string) => string;
+const { type, title, note, ...details } = ENTRY_FIELDS;
 
-const DETAIL_LABELS = {
-  location: 'place',
-  flightIata: 'flight',
-  from: 'departure airport',
-  to: 'arrival airport',
-  terminal: 'terminal',
-  vehicle: 'vehicle',
-  driverName: 'driver',
-  driverPhone: "driver's phone",
-  seat: 'seat',
-} as const;
+/** What can differ for a person, the most pressing first. */
+const TOLD = Object.entries<Worded>({
+  start: ITEM_FIELDS.start,
+  end: ITEM_FIELDS.end,
+  date: { label: 'Date', words: dateWords },
+  clock: { label: 'Hour', words: clockWords },
+  roomNumber: ROOM_FIELDS.roomNumber,
+  roommateIds: {
+    label: 'Roommate',
+    words: eachInWords((userIds: string[], { nameOf }) => userIds.map(nameOf).join(' and ')),
+  },
+  ...details,
+  ...ITEM_FIELDS.tickets.perPerson.details,
+  title,
+  type,
+  note,
+});
 
-function nowAndWas(label: string, now: string | null, was: string | null): string[] {
-  if (now === was) return [];
-  if (!now) return [`${label} removed, was ${was}`];
-  return [`${label} now ${now}${was ? `, was ${was}` : ''}`];
+function valuesOf(entry: Entry): Values {
+  const { startAt, startZone, endAt, endZone, stay } = entry;
+  const times = { start: { at: startAt, zone: startZone }, end: endAt && { at: endAt, zone: endZone } };
+  return { ...ENTRY_DEFAULTS, ...entry, ...(stay ?? times) };
 }
 
-function movedTime(now: string, nowZone: string, was: string, wasZone: string): string {
-  const [date, offset] = [dateAt(now, nowZone), offsetLabel(now, nowZone)];
-  return date === dateAt(was, wasZone) && offset === offsetLabel(was, wasZone)
-    ? `now ${clockAt(now, nowZone)}, was ${clockAt(was, wasZone)} (${dateInWords(date)}, ${offset})`
-    : `now ${instantInWords(now, nowZone)}, was ${instantInWords(was, wasZone)}`;
+function toldOf({ before, after }: EntryChange, wording: Wording): [Worded, Difference][] {
+  if (!before || !after) return [];
+  const [was, now] = [valuesOf(before), valuesOf(after)];
+  return TOLD.flatMap(([name, field]): [Worded, Difference][] => {
+    const difference = differenceIn(field, [was[name], now[name]], wording, after.type);
+    return difference ? [[field, difference]] : [];
+  });
 }
 
-function timeDifferences(before: Entry, after: Entry): string[] {
-  if (after.startAt !== before.startAt || after.startZone !== before.startZone) {
-    return [movedTime(after.startAt, after.startZone, before.startAt, before.startZone)];
-  }
-  if (after.endAt === before.endAt) return [];
-  const end = ({ endAt, endZone }: Entry) => (endAt && endZone ? instantInWords(endAt, endZone) : null);
-  return nowAndWas(after.type === 'flight' ? 'arrival' : 'end', end(after), end(before));
-}
-
-function stayDifferences(before: NonNullable<Entry['stay']>, after: typeof before, nameOf: NameOf): string[] {
-  const roommates = (stay: typeof before) => stay.roommateIds.map(nameOf).join(' and ') || null;
-  return [
-    ...nowAndWas('date', dateInWords(after.date), dateInWords(before.date)),
-    ...nowAndWas('hour', after.clock, before.clock),
-    ...nowAndWas('room', after.roomNumber, before.roomNumber),
-    ...nowAndWas('roommate', roommates(after), roommates(before)),
-  ];
+/** Old beside new, for each thing that differs in a person's entry. */
+export function differencesIn(change: EntryChange, wording: Wording): Difference[] {
+  return toldOf(change, wording).map(([, difference]) => difference);
 }
 
 function whenInWords(entry: Entry): string {
@@ -52,20 +57,13 @@ function whenInWords(entry: Entry): string {
 }
 
 /** One line for a push, a chat notice or a preview: "Lobby call now 06:10, was 06:40 (Fri 2 Jul, UTC+1)". */
-export function changeInWords({ before, after }: EntryChange, nameOf: NameOf): string {
+export function changeInWords(change: EntryChange, nameOf: NameOf): string {
+  const { before, after } = change;
   if (!after) return before ? `Cancelled: ${before.title}, ${whenInWords(before)}` : '';
   if (!before) return `New: ${after.title}, ${whenInWords(after)}`;
-  const differences = [
-    ...(before.stay && after.stay
-      ? stayDifferences(before.stay, after.stay, nameOf)
-      : timeDifferences(before, after)),
-    ...(Object.keys(DETAIL_LABELS) as (keyof typeof DETAIL_LABELS)[]).flatMap((field) =>
-      nowAndWas(DETAIL_LABELS[field], after[field], before[field]),
-    ),
-    ...(after.title === before.title ? [] : [`was called ${before.title}`]),
-    ...(after.bookingRef === before.bookingRef ? [] : ['new booking reference']),
-    ...(after.note === before.note ? [] : [after.note ? `note: ${after.note}` : 'note removed']),
-  ];
-  const joined = differences.join('; ') || 'details changed';
+  const clauses = toldOf(change, plainWording(nameOf)).map(([{ brief = differenceAsClause }, difference]) =>
+    brief(difference),
+  );
+  const joined = clauses.join('; ') || 'details changed';
   return `${after.title}${joined.startsWith('now ') ? '' : ':'} ${joined}`;
 }

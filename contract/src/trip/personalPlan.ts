@@ -1,5 +1,7 @@
+import { namesOf, pick } from '../plan/fields';
 import type { Occupancy, Plan, PlanItem, PlanRoom } from '../plan/plan';
 import { byStart, compareText } from '../plan/planRecords';
+import { ENTRY_FIELDS } from './entryFields';
 import { entriesOfStay, placedAfterArrival, stayOf, type BareStay } from './stayEntries';
 import type { Entry } from './trip';
 
@@ -8,30 +10,22 @@ export interface PersonalPlan {
   stays: BareStay[];
 }
 
+const SEEN_AS_STORED = namesOf(ENTRY_FIELDS);
+
 /** An item as one person gets it; with no person, as the office lists it. */
 export function entryOf(item: PlanItem, userId?: string): Entry {
   const ticket = item.tickets.find((candidate) => candidate.userId === userId);
   return {
     id: item.id,
-    type: item.type,
-    title: item.title,
     startAt: item.start.at,
     startZone: item.start.zone,
     endAt: item.end?.at ?? null,
     endZone: item.end?.zone ?? null,
     dueAt: item.start.at,
-    location: item.location,
-    note: item.note,
-    flightIata: item.flightIata,
-    from: item.from,
-    to: item.to,
-    terminal: item.terminal,
-    vehicle: item.vehicle,
-    driverName: item.driverName,
-    driverPhone: item.driverPhone,
     seat: ticket?.seat ?? '',
     bookingRef: ticket?.bookingRef ?? '',
     stay: null,
+    ...pick(item, SEEN_AS_STORED),
   };
 }
 

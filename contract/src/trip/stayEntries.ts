@@ -1,5 +1,6 @@
 import type { Occupancy, PlanHotel, PlanRoom } from '../plan/plan';
-import { ITEM_DEFAULTS } from '../plan/planRecords';
+import { namesOf, pick } from '../plan/fields';
+import { ENTRY_DEFAULTS, STAY_FIELDS } from './entryFields';
 import { arrivalAt, departureAt } from './stayPlacement';
 import { addDays, clockAt, dateAt, nearestInstant } from '../time/time';
 import type { Entry, Stay } from './trip';
@@ -19,24 +20,15 @@ export function stayOf(own: Occupancy, room: PlanRoom, hotel: PlanHotel, weekend
     }))
     .filter(({ from, to }) => from < to);
   return {
+    ...pick({ ...hotel, ...room }, namesOf(STAY_FIELDS)),
     roomId: room.id,
-    hotelId: hotel.id,
     hotelName: hotel.name,
     hotelAddress: hotel.address,
     hotelLocalAddress: hotel.localAddress,
     hotelPhone: hotel.phone,
     zone: hotel.zone ?? weekendZone,
-    roomNumber: room.roomNumber,
-    numberFromGuest: room.numberFromGuest,
-    roomType: room.roomType,
-    confirmation: room.confirmation,
     checkIn: own.checkIn,
     checkOut: own.checkOut,
-    checkInFrom: hotel.checkInFrom,
-    checkOutBy: hotel.checkOutBy,
-    breakfast: hotel.breakfast,
-    parking: hotel.parking,
-    wifi: hotel.wifi,
     roommates,
   };
 }
@@ -55,7 +47,6 @@ export function placedAfterArrival(entry: Entry, entries: Entry[]): Entry {
  * `key` must survive a move to another room, so that the move reads as a change and not as a cancellation.
  */
 export function entriesOfStay(stay: BareStay, key: string, entries: Entry[]): Entry[] {
-  const { assigneeIds: _people, tickets: _tickets, end: _end, ...blank } = ITEM_DEFAULTS;
   const hours = {
     opensAt: nearestInstant(`${stay.checkIn}T${stay.checkInFrom}`, stay.zone),
     closesAt: nearestInstant(`${stay.checkOut}T${stay.checkOutBy}`, stay.zone),
@@ -66,7 +57,7 @@ export function entriesOfStay(stay: BareStay, key: string, entries: Entry[]): En
     const arriving = edge === 'checkIn';
     const at = arriving ? arrivesAt : departureAt(hours, arrivesAt, entries);
     return {
-      ...blank,
+      ...ENTRY_DEFAULTS,
       id: `${key}-${edge}`,
       type: 'hotel',
       title: `${arriving ? 'Check in at' : 'Check out of'} ${stay.hotelName}`,

@@ -1,31 +1,23 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { flightStatusSchema } from '../flights/flightStatus';
-import { itemTypeSchema, ticketSchema } from '../plan/plan';
+import { schemaOf, ticketSchema } from '../plan/fieldRules';
 import { weekendSchema } from '../plan/weekends';
+import { ENTRY_FIELDS, STAY_FIELDS } from './entryFields';
 
 // One person's part of a weekend. Nothing here holds another person's seat, reference, email or plans.
 
 /** A line of someone's itinerary, holding only what is theirs: if it differs, their plan has changed. */
-export const entrySchema = z.object({
+export const entrySchema = schemaOf(ENTRY_FIELDS).extend({
   id: z.string(),
-  type: itemTypeSchema,
-  title: z.string(),
   startAt: instantSchema,
   startZone: z.string(),
   endAt: instantSchema.nullable(),
   endZone: z.string().nullable(),
   /** Where it stands in the day, and what Next up counts to: `startAt`, but a check-in follows the arrival. */
   dueAt: instantSchema,
+  /** A stay's is the hotel's address, which may be longer than an item's place. */
   location: z.string(),
-  note: z.string(),
-  flightIata: z.string().nullable(),
-  from: z.string().nullable(),
-  to: z.string().nullable(),
-  terminal: z.string(),
-  vehicle: z.string(),
-  driverName: z.string(),
-  driverPhone: z.string(),
   seat: z.string(),
   bookingRef: z.string(),
   /** Set on the check-in and check-out that are derived from a stay. */
@@ -59,25 +51,15 @@ export const itineraryItemSchema = entrySchema.extend({
 export type ItineraryItem = z.infer<typeof itineraryItemSchema>;
 
 /** A row of `GET /weekends/:id/room`, in order of check-in. */
-export const staySchema = z.object({
+export const staySchema = schemaOf(STAY_FIELDS).extend({
   roomId: idSchema,
-  hotelId: idSchema,
   hotelName: z.string(),
   hotelAddress: z.string(),
   hotelLocalAddress: z.string(),
   hotelPhone: z.string(),
   zone: z.string(),
-  roomNumber: z.string().nullable(),
-  numberFromGuest: z.boolean(),
-  roomType: z.string(),
-  confirmation: z.string(),
   checkIn: z.string(),
   checkOut: z.string(),
-  checkInFrom: z.string(),
-  checkOutBy: z.string(),
-  breakfast: z.string(),
-  parking: z.string(),
-  wifi: z.string(),
   /** `from` and `to` bound the nights that are shared, not the roommate's own stay. */
   roommates: z.array(
     z.object({ userId: idSchema, displayName: z.string(), from: z.string(), to: z.string() }),

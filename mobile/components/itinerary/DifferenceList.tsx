@@ -1,7 +1,7 @@
+import type { Difference } from '@crew-travel/contract/plan/differences';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/core';
-import type { Difference } from '@/lib/itinerary/differences';
 import { typefaces, type Tone } from '@/theme';
 import { useLineLimit } from './useLineLimit';
 

@@ -1,3 +1,4 @@
+import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { dateAt } from '@crew-travel/contract/time/time';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { clocksOf } from '@/lib/itinerary/clocks';
-import { dotted, TYPE_NAMES } from '@/lib/itinerary/itemWords';
+import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
 import { ClockPanel } from './ClockPanel';

@@ -1,34 +1,45 @@
+import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
+import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroup } from '@/components/core';
 import { expectedLanding } from '@/lib/itinerary/flightBadge';
-import { dotted, hotelHourText, PLACE_NAMES, routeText } from '@/lib/itinerary/itemWords';
+import { dotted, hotelHourText, routeText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { durationText } from '@/lib/time/formats';
 import { space, useTextScale } from '@/theme';
 
 type Fact = [label: string, value: string | null | undefined | false, variant?: 'mono'];
 
+const PLACED = ['title', 'flightIata', 'terminal', 'location', 'driverName', 'driverPhone', 'note'];
+/** Any other text that crew may see gets a row of its own. */
+const OTHER_TEXTS = fieldsWith(ENTRY_FIELDS, 'control').filter((name) => !PLACED.includes(name));
+
 function factsOf(line: PlanLine, names: Trip['names']): Fact[] {
   const { type, startAt, endAt, stay } = line;
   const isJourney = type === 'flight' || type === 'transfer';
   const others = line.companions.map(({ displayName }) => displayName).join(', ');
+  const text = (name: (typeof OTHER_TEXTS)[number], variant?: 'mono'): Fact => [
+    labelOf(ENTRY_FIELDS[name], type),
+    line[name],
+    variant,
+  ];
   return [
-    ['Flight', line.flightIata, 'mono'],
+    text('flightIata', 'mono'),
     ['Route', routeText(line)],
-    ['Terminal', line.terminal],
+    text('terminal'),
     ['Expected to land', expectedLanding(line), 'mono'],
     ['Seat', line.seat, 'mono'],
     ['Reference', line.bookingRef, 'mono'],
-    [PLACE_NAMES[type], line.location],
+    text('location'),
     ['Room', stay?.roomNumber, 'mono'],
     ['Sharing with', stay?.roommateIds.flatMap((id) => names[id] ?? []).join(', ')],
     ['When', hotelHourText(line)],
-    ['Vehicle', line.vehicle],
+    ...OTHER_TEXTS.map((name) => text(name)),
     ['Driver', dotted(line.driverName, line.driverPhone)],
     ['Duration', endAt && type !== 'hotel' && durationText(Date.parse(endAt) - Date.parse(startAt))],
-    ['Note', line.note],
+    text('note'),
     [isJourney ? 'Also aboard' : 'With you', !stay && others],
   ];
 }

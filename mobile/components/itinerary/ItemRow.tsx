@@ -1,9 +1,10 @@
+import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { offsetLabel } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '@/components/core';
 import { clocksOf, type Clock } from '@/lib/itinerary/clocks';
-import { dotted, EDGE_NAMES, hotelHourText, TYPE_NAMES, whereText } from '@/lib/itinerary/itemWords';
+import { dotted, EDGE_NAMES, hotelHourText, whereText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { isPast } from '@/lib/itinerary/timeline';
 import { clockText, dayClockText } from '@/lib/time/formats';

@@ -1,7 +1,7 @@
+import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { useBoardingPass } from '@/hooks/itinerary/useBoardingPass';
-import { PLACE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { call, copy } from '@/lib/itinerary/reachOut';
 
@@ -21,7 +21,7 @@ export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
     : [];
   if (isCalledOff(line)) return callOffice;
 
-  const place = type === 'transfer' ? PLACE_NAMES.transfer : 'Address';
+  const place = type === 'transfer' ? ITEM_FIELDS.location.labels.transfer : 'Address';
   const openRoom = () => navigation.navigate('Weekend', { weekendId, screen: 'Room' });
   const actions: (ItemAction | false | '' | null)[] = [
     type === 'flight' && openPass && { label: 'Boarding pass', icon: 'ticket', onPress: openPass },

@@ -1,5 +1,6 @@
 import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
 import { endpoints } from '@/lib/api/endpoints';
 import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -7,7 +8,6 @@ import { counted } from '@/lib/office/counted';
 import { chooseDrafting } from '@/lib/office/draftMode';
 import type { OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, rewriteDraft, sendOnce } from '@/lib/office/planWrites';
-import { draftAfterSettling } from '@/lib/office/settleConflicts';
 import { usePlanAction } from './usePlan';
 
 export interface DraftActions {

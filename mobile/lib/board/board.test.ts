@@ -1,12 +1,10 @@
 import { readMoment } from '@crew-travel/contract/plan/moments';
 import type { Person } from '@crew-travel/contract/people/people';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { applyOperations, operationsFor } from '@crew-travel/contract/plan/planOperations';
+import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { ITEM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
-import { conflictInWords } from '../office/operationWords';
 import { peopleDescriber } from '../office/peopleWords';
 import { planAfterEdit } from '../office/planWrites';
-import { draftAfterSettling } from '../office/settleConflicts';
 import { gridRows, itemsShown, NO_FILTER, rowsByDay } from './boardRows';
 import { deleting, draftKeeping, moving, repeating } from './bulkEdits';
 
@@ -91,32 +89,6 @@ test('a repeat keeps the clock over a clock change, and repeating again adds not
     '2027-04-03T21:00:00.000Z',
   ]);
   expect(repeat(plan)).toEqual([]);
-});
-
-describe('a draft that conflicts with the live plan', () => {
-  const seen = item('Call', '2027-04-02T06:40');
-  const mine = { ...item('Call', '2027-04-02T06:10'), note: 'Bring passes' };
-  const live = applyOperations(planOf(seen), moving([seen], 20).operations).plan;
-  const draft = [{ id: 'step', summary: 'Edit', operations: operationsFor('item', seen, mine) }];
-  const { conflicts } = applyOperations(live, draft[0]!.operations);
-
-  test('shows both sides', () => {
-    expect(conflictInWords(conflicts[0]!, String)).toEqual([
-      'Theirs. Start: Fri 2 Apr 07:00 (UTC+11), was Fri 2 Apr 06:40 (UTC+11)',
-      'Yours. Start: Fri 2 Apr 06:10 (UTC+11), was Fri 2 Apr 06:40 (UTC+11)',
-    ]);
-  });
-
-  test.each([
-    ['mine', '2027-04-02T06:10'],
-    ['theirs', '2027-04-02T07:00'],
-  ] as const)('settles on %s, keeping what did not clash', (keep, wall) => {
-    const operations = draftAfterSettling(draft, conflicts, keep).flatMap((step) => step.operations);
-    expect(applyOperations(live, operations)).toMatchObject({
-      conflicts: [],
-      plan: { items: [{ start: { wall }, note: 'Bring passes' }] },
-    });
-  });
 });
 
 test('an item for the whole party is said so, whoever stays at home', () => {

@@ -3,28 +3,12 @@ import { clockAt } from '@crew-travel/contract/time/time';
 import type { Entry } from '@crew-travel/contract/trip/trip';
 import { clockText, hourText } from '../time/formats';
 
-export const TYPE_NAMES: Record<ItemType, string> = {
-  flight: 'Flight',
-  transfer: 'Transfer',
-  hotel: 'Hotel',
-  callTime: 'Call time',
-  other: 'Other',
-};
-
 export const EDGE_NAMES: Record<ItemType, { start: string; end: string }> = {
   flight: { start: 'Departs', end: 'Lands' },
   transfer: { start: 'Leaves', end: 'Arrives' },
   hotel: { start: 'From', end: 'Until' },
   callTime: { start: 'Be there', end: 'Until' },
   other: { start: 'Starts', end: 'Ends' },
-};
-
-export const PLACE_NAMES: Record<ItemType, string> = {
-  flight: 'Where',
-  transfer: 'Meeting point',
-  hotel: 'Address',
-  callTime: 'Place',
-  other: 'Place',
 };
 
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>

@@ -1,6 +1,9 @@
+import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import type { Difference } from '@crew-travel/contract/plan/differences';
+import { differencesIn } from '@crew-travel/contract/trip/changeWords';
 import { inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
 import type { EntryChange, ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
-import { differences, type Difference } from './differences';
+import { dateText, hourText } from '../time/formats';
 import { unseenChanges } from './unseenChanges';
 
 export type Mark = 'new' | 'changed' | 'cancelled';
@@ -26,6 +29,7 @@ function markOf(change: EntryChange | undefined): Mark | null {
 /** A trip's items in order, with the cancelled ones still in their places until they are acknowledged. */
 export function planLines({ weekend, items, changeLog, names }: Trip, acknowledged: number): PlanLine[] {
   const changes = new Map(unseenChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
+  const wording = { nameOf: (id: string) => names[id] ?? FORMER_MEMBER, date: dateText, clock: hourText };
   const gone = { weekendId: weekend.id, assigneeIds: [], companions: [], flightStatus: null, version: 0 };
   const cancelled = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] =>
     before && !after ? [{ ...before, ...gone, updatedAt: before.startAt }] : [],
@@ -37,7 +41,7 @@ export function planLines({ weekend, items, changeLog, names }: Trip, acknowledg
       weekendName: weekend.name,
       weekendZone: weekend.timezone,
       mark: markOf(change),
-      differences: change ? differences(change, names) : [],
+      differences: change ? differencesIn(change, wording) : [],
     };
   });
 }

@@ -1,9 +1,9 @@
 import type { Conflict, ConflictRefusal } from '@crew-travel/contract/plan/planChanges';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
+import { conflictInWords } from '@crew-travel/contract/plan/operationWords';
 import { ApiError } from '../api/errors';
 import type { ConfirmQuestion } from '../feedback/question';
 import type { NameOf } from './officeView';
-import { conflictInWords } from './operationWords';
 
 export type SignedConflict = Conflict & { changedBy?: string | null };
 
@@ -21,7 +21,11 @@ export function conflictQuestion(conflicts: SignedConflict[], nameOf: NameOf): C
   const more = conflicts.length - MOST_SHOWN;
   return {
     title: `${conflicts[0]?.changedBy ?? 'Someone else'} changed this first`,
-    message: [...paragraphs, ...(more > 0 ? [`And ${more} more.`] : [])].join('\n\n'),
+    message: [
+      ...paragraphs,
+      ...(more > 0 ? [`And ${more} more.`] : []),
+      'Anything else in your edit is saved either way.',
+    ].join('\n\n'),
     confirmLabel: 'Use mine',
     cancelLabel: 'Keep theirs',
   };

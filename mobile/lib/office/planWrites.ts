@@ -2,6 +2,7 @@ import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { ChangeSet, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { canKeepMine, settled } from '@crew-travel/contract/plan/settleConflicts';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -9,7 +10,6 @@ import { endpoints } from '@/lib/api/endpoints';
 import { askToConfirm } from '../feedback/confirm';
 import { conflictQuestion, conflictsIn, type SignedConflict } from './conflictQuestion';
 import { officeViewOf, type OfficeView } from './officeView';
-import { canKeepMine, settled } from './settleConflicts';
 
 export interface PlanEdit {
   /** What was done, for the history. It must name no people. */
@@ -42,8 +42,8 @@ export async function sendOnce<Answer>(
   return answer;
 }
 
-/** The operations rewritten to go over the other coordinator's change, or null if theirs is to stand. */
-async function overruling(
+/** The operations rewritten to go over or around the other coordinator's change; null if nothing is left. */
+async function settling(
   conflicts: SignedConflict[],
   operations: Operation[],
   office: OfficeView,
@@ -55,13 +55,14 @@ async function overruling(
       'recordGone',
       `Not saved: ${lost.changedBy ?? 'Someone else'} removed “${lost.label}”.`,
     );
-  if (!(await askToConfirm(conflictQuestion(conflicts, office.nameOf)))) return null;
+  const keep = (await askToConfirm(conflictQuestion(conflicts, office.nameOf))) ? 'mine' : 'theirs';
   const keyOf = ({ kind, id }: Operation): string => `${kind} ${id}`;
   const conflictOf = new Map(conflicts.map((conflict) => [keyOf(conflict.operation), conflict]));
-  return operations.flatMap((operation) => {
+  const rest = operations.flatMap((operation) => {
     const conflict = conflictOf.get(keyOf(operation));
-    return conflict ? settled({ ...conflict, operation }, 'mine') : [operation];
+    return conflict ? settled({ ...conflict, operation }, keep) : [operation];
   });
+  return rest.length > 0 ? rest : null;
 }
 
 /** New records get their ids here, so one that exists came from an earlier try whose answer was lost. */
@@ -105,7 +106,7 @@ export async function sendEdit(api: ApiClient, office: OfficeView, edit: PlanEdi
     if (conflicts.length === 0) throw error;
     const operations = conflicts.some(({ reason }) => reason === 'exists')
       ? await amending(api, office, edit)
-      : await overruling(conflicts, edit.operations, office);
+      : await settling(conflicts, edit.operations, office);
     if (operations?.length === 0) return { went: 'already' };
     return operations ? sendEdit(api, office, { ...edit, operations }) : { went: 'nowhere' };
   }

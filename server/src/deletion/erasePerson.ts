@@ -1,6 +1,7 @@
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { withoutPrivateRowsOf } from '@crew-travel/contract/plan/planRecords';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { sql } from 'kysely';
 import { eraseFromChat } from '../chat/erasure';
@@ -37,13 +38,10 @@ async function takeOffEveryPlan(
 
 function withoutTicketsOf(userId: string, operationsJson: string): string {
   const operations = JSON.parse(operationsJson) as Operation[];
-  for (const operation of operations) {
-    if (operation.kind !== 'item') continue;
-    for (const fields of [operation.before, operation.after]) {
-      if (fields?.tickets) fields.tickets = fields.tickets.filter((ticket) => ticket.userId !== userId);
-    }
-  }
-  return JSON.stringify(operations);
+  const erased = (side: object | null): object | null => side && withoutPrivateRowsOf(userId, side);
+  return JSON.stringify(
+    operations.map((one) => ({ ...one, before: erased(one.before), after: erased(one.after) })),
+  );
 }
 
 /** The history and drafts keep the person's id, which now reads "Former member", but no seat or reference. */

@@ -2,7 +2,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations } from '@crew-travel/contract/plan/planOperations';
-import { peopleNamedIn, type PeopleFields } from '@crew-travel/contract/plan/planRecords';
+import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
@@ -37,8 +37,8 @@ export async function conflictRefusal(
 
 function peopleAddedBy({ kind, id, before, after }: Operation): string[] {
   if (kind === 'member') return after ? [id] : [];
-  const already = new Set(peopleNamedIn(before as PeopleFields | null));
-  return peopleNamedIn(after as PeopleFields | null).filter((userId) => !already.has(userId));
+  const already = new Set(peopleNamedIn(before));
+  return peopleNamedIn(after).filter((userId) => !already.has(userId));
 }
 
 /**

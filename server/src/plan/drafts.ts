@@ -8,6 +8,7 @@ import {
   type Publication,
 } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';
@@ -43,7 +44,7 @@ export async function draftOf(db: Db, author: Author, weekendId: string): Promis
   return steps.map((step) => ({ ...step, operations: JSON.parse(step.operations) as Operation[] }));
 }
 
-/** The plan as it would be with the author's draft published, less any step that now conflicts. */
+/** The plan as it would be with the author's draft published, less any part that now conflicts. */
 export async function withDraft(db: Db, author: Author, plan: Plan): Promise<Plan> {
   const operations = (await draftOf(db, author, plan.weekend.id)).flatMap((step) => step.operations);
   return applyOperations(plan, operations, { departed: await departedFrom(db, author.teamId) }).plan;
@@ -119,13 +120,8 @@ export async function replaceDraft(
   const { conflicts } = applyOperations(stored.plan, operations, {
     departed: await departedFrom(trx, author.teamId),
   });
-  const conflicting = new Set(conflicts.map(({ operation }) => operation));
-  await applyChecked(
-    trx,
-    stored,
-    operations.filter((operation) => !conflicting.has(operation)),
-    true,
-  );
+  const rest = draftAfterSettling(steps, conflicts, 'theirs').flatMap((step) => step.operations);
+  await applyChecked(trx, stored, rest, true);
   await clearDraft(trx, author, weekendId);
   for (const [position, step] of steps.entries()) await insertStep(trx, author, weekendId, step, position);
 }

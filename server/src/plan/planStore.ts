@@ -1,6 +1,7 @@
+import { KINDS } from '@crew-travel/contract/plan/kinds';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
-import { recordsByKind } from '@crew-travel/contract/plan/planOperations';
+import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
@@ -13,10 +14,8 @@ export interface StoredPlan {
   stampOf(kind: string, id: string): RecordStamp | undefined;
 }
 
-const LIST_OF = { item: 'items', hotel: 'hotels', room: 'rooms', member: 'members' } as const;
-
 export function emptyPlan(weekend: Weekend): Plan {
-  return { weekend, items: [], hotels: [], rooms: [], members: [] };
+  return planOf(weekend, () => []);
 }
 
 export async function loadPlan(db: Db, weekend: Weekend): Promise<StoredPlan> {
@@ -31,7 +30,7 @@ export async function loadPlan(db: Db, weekend: Weekend): Promise<StoredPlan> {
   const stamps = new Map<string, RecordStamp>();
   for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {
     stamps.set(`${kind} ${id}`, { version, updatedAt, updatedBy });
-    if (fields) plan[LIST_OF[kind]].push(Object.assign(JSON.parse(fields), { id }));
+    if (fields) plan[`${kind}s`].push({ ...KINDS[kind].defaults, ...JSON.parse(fields), id });
   }
   return { plan, stampOf: (kind, id) => stamps.get(`${kind} ${id}`) };
 }

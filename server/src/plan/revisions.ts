@@ -1,4 +1,5 @@
 import { changesByPerson, peopleTouched } from '@crew-travel/contract/trip/entryChanges';
+import { changeWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
@@ -79,5 +80,8 @@ export async function changeLogOf(
     .where('revision', '>', since)
     .orderBy('revision')
     .execute();
-  return rows.map(({ revision, changes }) => ({ revision, changes: JSON.parse(changes) as EntryChange[] }));
+  return rows.map(({ revision, changes }) => ({
+    revision,
+    changes: (JSON.parse(changes) as EntryChange[]).map(changeWithDefaults),
+  }));
 }

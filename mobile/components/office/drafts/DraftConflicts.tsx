@@ -1,10 +1,10 @@
 import type { Conflict } from '@crew-travel/contract/plan/planChanges';
+import { conflictInWords } from '@crew-travel/contract/plan/operationWords';
+import { canKeepMine } from '@crew-travel/contract/plan/settleConflicts';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ActionButton, AppText, Card, Cluster, Notice } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
-import { conflictInWords } from '@/lib/office/operationWords';
-import { canKeepMine } from '@/lib/office/settleConflicts';
 import { space } from '@/theme';
 
 interface Props {

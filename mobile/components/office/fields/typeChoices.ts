@@ -1,6 +1,5 @@
-import type { ItemType } from '@crew-travel/contract/plan/plan';
+import { TYPE_NAMES, type ItemType } from '@crew-travel/contract/plan/itemFields';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
-import { TYPE_NAMES } from '@/lib/itinerary/itemWords';
 
 const COMMONEST_FIRST: ItemType[] = ['callTime', 'transfer', 'flight', 'hotel', 'other'];
 

@@ -1,12 +1,12 @@
 import type { HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
 import { instantInWords } from '@crew-travel/contract/time/time';
+import { operationDescriber } from '@crew-travel/contract/plan/operationWords';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Cluster, Divider, Drawer, StatusChip } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { usePlanAction, usePlanChange } from '@/hooks/api/usePlan';
 import type { OfficeView } from '@/lib/office/officeView';
-import { operationDescriber } from '@/lib/office/operationWords';
 import { space } from '@/theme';
 
 const VERB_TONES = { Added: 'green', Changed: 'amber', Removed: 'red' } as const;

@@ -1,0 +1,85 @@
+import { sameValue } from '../common/sameValue';
+import { defaultsOf, type Fields, type Values, type ValuesOf } from './fields';
+import { ITEM_FIELDS, type ItemFields } from './itemFields';
+import { HOTEL_FIELDS, ROOM_FIELDS, type RoomFields } from './roomFields';
+import { WEEKEND_FIELDS } from './weekendFields';
+
+/** As an edit's author saw it, as someone else has left it since, and as the author wants it. */
+export interface Sides<Value> {
+  seen: Value;
+  theirs: Value;
+  mine: Value;
+}
+
+export interface Kind<Defined extends Fields = Fields, Some = Values> {
+  fields: Defined;
+  defaults: Values;
+  /** What to call a record, of which only some fields may be known. */
+  nameOf(record: Some): string;
+  /** Fields that depend on each other. An edit of one carries the rest, as its author saw them. */
+  together?: readonly (readonly string[])[];
+  /** Sets of fields in which half of each of two edits would make a record that nobody wrote. */
+  unmixable?(sides: Sides<Some>): string[][];
+  /** Values that serve both of two edits, so that nobody need be asked. */
+  agreed?(sides: Sides<Some>): Some;
+}
+
+function kind<Defined extends Fields>(
+  fields: Defined,
+  rules: Omit<Kind<Defined, Partial<ValuesOf<Defined>>>, 'fields' | 'defaults'>,
+): Kind<Defined> {
+  return { fields, defaults: defaultsOf(fields), ...rules };
+}
+
+/** An airport belongs with a clock in its zone, and an end with a start that comes before it. */
+function unmixableTimes({ theirs, mine }: Sides<Partial<ItemFields>>): (keyof ItemFields)[][] {
+  const endsFirst = ({ start }: typeof mine, { end }: typeof mine) => start && end && end.at < start.at;
+  return [
+    theirs.start?.zone === mine.start?.zone ? [] : ['start', 'from'],
+    theirs.end?.zone === mine.end?.zone ? [] : ['end', 'to'],
+    endsFirst(mine, theirs) || endsFirst(theirs, mine) ? ['start', 'end'] : [],
+  ];
+}
+
+/** A room is held for longer when a guest needs it, whoever else was put in or taken out meanwhile. */
+function nightsForBoth({ seen, theirs, mine }: Sides<Partial<RoomFields>>): Partial<RoomFields> {
+  const agreed: Partial<RoomFields> = {};
+  for (const edge of ['checkIn', 'checkOut'] as const) {
+    const [their, my] = [theirs[edge], mine[edge]];
+    if (!their || !my || sameValue(seen.occupants, mine.occupants)) continue;
+    const longer = (edge === 'checkIn' ? my < their : my > their) ? mine : theirs;
+    const isNeeded = longer.occupants?.some(
+      (own) => own[edge] === longer[edge] && !seen.occupants?.some((known) => sameValue(known, own)),
+    );
+    if (isNeeded) agreed[edge] = longer[edge];
+  }
+  return agreed;
+}
+
+/** The records of a plan. `Plan` lists each kind but the weekend under its plural. */
+export const KINDS = {
+  weekend: kind(WEEKEND_FIELDS, { nameOf: ({ name }) => name ?? 'The weekend' }),
+  hotel: kind(HOTEL_FIELDS, { nameOf: ({ name }) => name ?? 'A hotel' }),
+  room: kind(ROOM_FIELDS, {
+    nameOf: ({ roomNumber }) => (roomNumber ? `Room ${roomNumber}` : 'A room'),
+    agreed: nightsForBoth,
+  }),
+  item: kind(ITEM_FIELDS, {
+    nameOf: ({ title }) => title ?? 'An item',
+    together: [
+      ['start', 'end', 'from', 'to'],
+      ['assigneeIds', 'tickets'],
+    ],
+    unmixable: unmixableTimes,
+  }),
+  /** Someone whom the office added to the party, by user id. `partyOf` adds everyone on another record. */
+  member: kind({}, { nameOf: () => 'The travel party' }),
+};
+
+export type RecordKind = keyof typeof KINDS;
+export type ListedKind = Exclude<RecordKind, 'weekend'>;
+export type FieldsOf<Name extends RecordKind> = ValuesOf<(typeof KINDS)[Name]['fields']>;
+export type RecordOf<Name extends RecordKind> = FieldsOf<Name> & { id: string };
+
+export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
+export const LISTED_KINDS = RECORD_KINDS.filter((name) => name !== 'weekend');

@@ -1,0 +1,80 @@
+import {
+  differenceAsClause,
+  differenceIn,
+  differenceInWords,
+  plainWording,
+  type NameOf,
+} from './differences';
+import type { Values } from './fields';
+import { KINDS, type Kind } from './kinds';
+import { changedParts, isMine, isTheirs, type Part } from './parts';
+import type { Plan } from './plan';
+import type { Conflict, Operation } from './planChanges';
+import { recordsByKind } from './planOperations';
+import { peopleNamedIn } from './planRecords';
+
+const MOST_NAMED = 8;
+
+/** A line for each part, but one for all who were put on and one for all who were taken off. */
+function partsInWords(
+  { fields }: Kind,
+  parts: Part[],
+  side: 'theirs' | 'mine',
+  nameOf: NameOf,
+  type?: unknown,
+): string[] {
+  const moved = new Map<string, string[]>();
+  const lines = parts.flatMap(({ field, person, seen, [side]: now }) => {
+    const worded = person ? fields[field]?.perPerson?.details[person.detail] : fields[field];
+    const difference = worded && differenceIn(worded, [seen, now], plainWording(nameOf), type);
+    if (!difference) return [];
+    if (!person) return differenceInWords(difference);
+    if (typeof now !== 'boolean') return `${nameOf(person.userId)}’s ${differenceAsClause(difference)}`;
+    const move = `${difference.label} ${now ? 'added' : 'taken off'}`;
+    moved.set(move, [...(moved.get(move) ?? []), nameOf(person.userId)]);
+    return [];
+  });
+  return [...[...moved].map(([move, names]) => `${move}: ${names.sort().join(', ')}`), ...lines];
+}
+
+export interface OperationInWords {
+  verb: 'Added' | 'Changed' | 'Removed';
+  label: string;
+  lines: string[];
+}
+
+export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Operation) => OperationInWords {
+  const records = recordsByKind(plan);
+  return ({ kind: name, id, before, after }) => {
+    const kind: Kind = KINDS[name];
+    const verb = !before ? 'Added' : after ? 'Changed' : 'Removed';
+    const record: Values = { ...records[name].get(id), ...before, ...after };
+    const label = kind.nameOf(record);
+    if (name === 'member') return { verb, label: nameOf(id), lines: [label] };
+    if (before && after) {
+      const parts = changedParts(kind, { seen: before, theirs: before, mine: after });
+      return { verb, label, lines: partsInWords(kind, parts, 'mine', nameOf, record.type) };
+    }
+    const start =
+      kind.fields.start && differenceIn(kind.fields.start, [null, record.start], plainWording(nameOf));
+    const names = [...new Set(peopleNamedIn(record))].map(nameOf);
+    const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
+    return {
+      verb,
+      label,
+      lines: [start?.now ?? '', names.slice(0, MOST_NAMED).join(', ') + more].filter(Boolean),
+    };
+  };
+}
+
+/** What the other coordinator did, and what this one wanted in its place: all that either choice drops. */
+export function conflictInWords({ operation, reason, clashes = [] }: Conflict, nameOf: NameOf): string[] {
+  if (reason === 'removed') return ['It has been removed.'];
+  if (reason === 'exists') return ['It is already in the plan.'];
+  const kind = KINDS[operation.kind];
+  const mine = operation.after ? partsInWords(kind, clashes.filter(isMine), 'mine', nameOf) : ['Delete it'];
+  return [
+    `Theirs. ${partsInWords(kind, clashes.filter(isTheirs), 'theirs', nameOf).join('. ')}`,
+    `Yours. ${mine.join('. ')}`,
+  ];
+}

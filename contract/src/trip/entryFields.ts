@@ -1,0 +1,38 @@
+import { defaultsOf, fieldsSeenBy } from '../plan/fields';
+import { ITEM_FIELDS } from '../plan/itemFields';
+import { HOTEL_FIELDS, ROOM_FIELDS } from '../plan/roomFields';
+import { WEEKEND_FIELDS } from '../plan/weekendFields';
+import type { Entry, EntryChange, Trip } from './trip';
+
+// The fields that reach crew as they are stored. The rest that they may see get another name or shape.
+
+const { start: _start, end: _end, assigneeIds: _people, ...ofItem } = fieldsSeenBy(ITEM_FIELDS, 'crew');
+export const ENTRY_FIELDS = ofItem;
+export const ENTRY_DEFAULTS = { ...defaultsOf(ENTRY_FIELDS), ...ITEM_FIELDS.tickets.perPerson.detailsOf([]) };
+
+const {
+  name: _name,
+  address: _address,
+  localAddress: _local,
+  phone: _phone,
+  zone: _zone,
+  ...ofHotel
+} = fieldsSeenBy(HOTEL_FIELDS, 'crew');
+export const STAY_FIELDS = { ...ofHotel, ...fieldsSeenBy(ROOM_FIELDS, 'crew') };
+const STAY_DEFAULTS = defaultsOf(STAY_FIELDS);
+
+export function changeWithDefaults({ itemId, before, after }: EntryChange): EntryChange {
+  const whole = (entry: Entry | null): Entry | null => entry && { ...ENTRY_DEFAULTS, ...entry };
+  return { itemId, before: whole(before), after: whole(after) };
+}
+
+/** A trip that an earlier release stored or sent, with the fields that have been added since. */
+export function tripWithDefaults(trip: Trip): Trip {
+  return {
+    ...trip,
+    weekend: { ...defaultsOf(WEEKEND_FIELDS), ...trip.weekend },
+    items: trip.items.map((item) => ({ ...ENTRY_DEFAULTS, ...item })),
+    stays: trip.stays.map((stay) => ({ ...STAY_DEFAULTS, ...stay })),
+    changeLog: trip.changeLog.map((step) => ({ ...step, changes: step.changes.map(changeWithDefaults) })),
+  };
+}
