@@ -1,19 +1,21 @@
-import { createHash } from 'node:crypto';
-import { itemFindings } from '@crew-travel/contract/checks/itemFindings';
-import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import { roomFindings } from '@crew-travel/contract/checks/roomFindings';
 import { addDays } from '@crew-travel/contract/time/time';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
+import { namesOfTeam } from '../people/peopleList';
 import { draftReadingFor, readingFor } from '../plan/planReading';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
-import { giveWay } from '../platform/turns';
+import { workerTask } from '../platform/workers/pool';
 import { hintOffice } from '../realtime/hints';
+import findingsIn from './findings.task';
 
 /** Weekends this close are checked together: people go from one to the next without going home. */
 const NEIGHBOUR_DAYS = 14;
+/** A check this small takes a few milliseconds, and need not queue behind imports. */
+const MAX_RECORDS_ON_MAIN_THREAD = 200;
+
+const findingsInWorker = workerTask<typeof findingsIn>('checks/findings');
 
 export async function listFindings(
   services: Services,
@@ -38,17 +40,15 @@ export async function listFindings(
     .where('weekendId', '=', weekendId)
     .execute();
   const dismissed = new Set(dismissals.map(({ findingKey }) => findingKey));
+  const names = await namesOfTeam(db, viewer.teamId);
 
-  const ofItems = itemFindings(reading, neighbours, reading.nameOf);
-  await giveWay();
-  const ofRooms = roomFindings(reading.plan, reading.nameOf);
-  await giveWay();
-  return [...ofItems, ...ofRooms]
-    .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message))
-    .map(({ key, at: _at, ...finding }) => {
-      const id = createHash('sha256').update(key).digest('hex').slice(0, 32);
-      return { ...finding, id, dismissed: dismissed.has(id) };
-    });
+  const records = [reading, ...neighbours].reduce(
+    (sum, { plan }) => sum + plan.items.length + plan.rooms.length,
+    0,
+  );
+  const check = records > MAX_RECORDS_ON_MAIN_THREAD ? findingsInWorker : findingsIn;
+  const dataOf = ({ plan, statusByItem }: typeof reading) => ({ plan, statusByItem });
+  return check(dataOf(reading), neighbours.map(dataOf), names, dismissed);
 }
 
 export function setDismissed(

@@ -10,8 +10,17 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { workerTask } from '../platform/workers/pool';
 import { badFile } from './files/grid';
-import type { PlanImporter, SheetUpload } from './importer/planImport';
+import { importIntoPlan, type PlanImporter, type SheetUpload } from './importer/planImport';
+import { changesSince } from './items/changesSince';
+import type importItemsTask from './items/importItems.task';
+import { importPeople } from './people/importPeople';
+import type importRoomsTask from './rooming/importRooms.task';
+import { sentLists } from './rooming/sentLists';
+
+const importItems = workerTask<typeof importItemsTask>('imports/items/importItems');
+const importRooms = workerTask<typeof importRoomsTask>('imports/rooming/importRooms');
 
 const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
 
@@ -47,7 +56,6 @@ async function uploadOf(request: FastifyRequest, apply: string | undefined): Pro
   return { bytes, choices: choicesIn(sent), apply: apply === 'true' };
 }
 
-/** The importers, with their parsers and the airports, are loaded when a sheet first comes. */
 export function addImportRoutes(api: Api, services: Services): void {
   const config = { access: 'office' } as const;
   const shared = {
@@ -56,26 +64,33 @@ export function addImportRoutes(api: Api, services: Services): void {
     response: { 200: importPreviewSchema },
   };
 
-  function addPlanImport<Field extends string>(kind: string, load: () => Promise<PlanImporter<Field>>): void {
+  function addPlanImport(kind: string, importer: PlanImporter): void {
     api.post(
       `/weekends/:id/import/${kind}`,
       { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
       async (request) => {
         const upload = await uploadOf(request, request.query.apply);
-        const { importIntoPlan } = await import('./importer/planImport');
-        return importIntoPlan(services, request.viewer, request.params.id, await load(), upload);
+        return importIntoPlan(services, request.viewer, request.params.id, importer, upload);
       },
     );
   }
-  addPlanImport('itinerary', async () => (await import('./items/importItems')).ITEM_IMPORTER);
-  addPlanImport('rooms', async () => (await import('./rooming/importRooms')).ROOM_IMPORTER);
+  addPlanImport('itinerary', {
+    summary: 'Imported the plan from a sheet',
+    propose: (upload, basis) =>
+      importItems(upload, basis, (version) => changesSince(services.db, basis.plan.weekend.id, version)),
+  });
+  addPlanImport('rooms', {
+    summary: 'Imported rooms from a sheet',
+    propose: async (upload, basis) =>
+      importRooms(upload, basis, await sentLists(services.db, basis.plan.weekend.id)),
+  });
 
   api.post(
     '/people/import',
     { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } },
     async (request) => {
       const upload = await uploadOf(request, request.query.apply);
-      return (await import('./people/importPeople')).importPeople(services, request.viewer, upload);
+      return importPeople(services, request.viewer, upload);
     },
   );
 }

@@ -11,17 +11,3 @@ export async function giveWay(): Promise<void> {
   turnBegan = performance.now();
   setImmediate(() => (turnBegan = undefined));
 }
-
-/** Maps in order, giving way as it goes, and leaves out the nulls. */
-export async function mapInTurns<From, To>(
-  values: Iterable<From>,
-  map: (value: From) => To | null,
-): Promise<To[]> {
-  const mapped: To[] = [];
-  for (const value of values) {
-    const result = map(value);
-    if (result !== null) mapped.push(result);
-    await giveWay();
-  }
-  return mapped;
-}

@@ -50,7 +50,7 @@ export async function recall(db: Db, weekendId: string, stepIds: string[]): Prom
   return memory;
 }
 
-async function lastNumber(db: Db, weekendId: string): Promise<number> {
+export async function lastImportNumber(db: Db, weekendId: string): Promise<number> {
   const last = await db
     .selectFrom('sheetImports')
     .select('number')
@@ -69,15 +69,13 @@ export async function wasImported(db: Db, weekendId: string, id: string): Promis
   return (await found.executeTakeFirst()) !== undefined;
 }
 
-export async function remember(
-  trx: Trx,
-  facts: Omit<Tables['sheetImports'], 'number' | 'memory'>,
-  known: Memory,
-  learnt: Learnt,
-): Promise<void> {
-  const news = [...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints));
+export function newsIn(learnt: Learnt, known: Memory): JsonText {
+  return JSON.stringify([...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints)));
+}
+
+export async function remember(trx: Trx, facts: Omit<Tables['sheetImports'], 'number'>): Promise<void> {
   const { weekendId } = facts;
-  const number = (await lastNumber(trx, weekendId)) + 1;
+  const number = (await lastImportNumber(trx, weekendId)) + 1;
   const drafted = trx.selectFrom('draftSteps').select('id').where('weekendId', '=', weekendId);
   await trx
     .deleteFrom('sheetImports')
@@ -87,7 +85,7 @@ export async function remember(
     .execute();
   await trx
     .insertInto('sheetImports')
-    .values({ ...facts, number, memory: JSON.stringify(news) })
+    .values({ ...facts, number })
     .execute();
 }
 
@@ -136,7 +134,7 @@ export async function followImports(trx: Trx, change: ServerEvents['planChanged'
     // Its step has left the draft. If this change does none of what it did, it was discarded.
     const done = new Set(effectsOf(operationsBetween(before, after)));
     if ((JSON.parse(effects) as string[]).some((effect) => done.has(effect))) {
-      const number = (await lastNumber(trx, weekendId)) + 1;
+      const number = (await lastImportNumber(trx, weekendId)) + 1;
       await update.set({ carrierId, state: 'live', number, effects: '[]' }).execute();
     } else {
       await trx.deleteFrom('sheetImports').where('weekendId', '=', weekendId).where('id', '=', id).execute();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Person } from '@crew-travel/contract/people/people';
 import type { Plan } from '@crew-travel/contract/plan/plan';
-import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import type { ImportChoices, ImportPreview, ImportRow } from '@crew-travel/contract/imports/sheets';
 import { teamWeekend } from '../../access/scope';
 import type { Viewer } from '../../access/viewer';
@@ -11,13 +11,22 @@ import { addDraftStep, draftOf, withDraft } from '../../plan/drafts';
 import { findChangeSet } from '../../plan/history';
 import { loadPlan } from '../../plan/planStore';
 import { inOneReading, inTransaction, type Db, type Trx } from '../../platform/database';
+import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import type { JsonText } from '../../platform/tables';
 import { lockTeam } from '../../platform/teamLock';
-import type { Layout } from './columns';
-import { effectsOf, recall, remember, wasImported, type Learnt, type Memory } from './memory';
-import { previewOf, requireReady } from './preview';
-import { Questions } from './questions';
-import { readTable, type Table } from './table';
+import {
+  effectsOf,
+  lastImportNumber,
+  recall,
+  remember,
+  wasImported,
+  type Learnt,
+  type Memory,
+} from './memory';
+import { requireReady } from './preview';
+import type { Questions } from './questions';
+import type { Table } from './table';
 
 export interface SheetUpload {
   bytes: Buffer;
@@ -25,11 +34,17 @@ export interface SheetUpload {
   apply: boolean;
 }
 
-export interface ImportContext<Field extends string> {
-  table: Table<Field>;
+/** What a file is compared with. */
+export interface ImportBasis {
   plan: Plan;
+  /** The plan without the draft that is being imported into. */
+  live: Plan;
   team: Person[];
   memory: Memory;
+}
+
+export interface ImportContext<Field extends string> extends ImportBasis {
+  table: Table<Field>;
   questions: Questions;
   /** The ids of what is gone from the sheet and is to be removed. */
   remove: Set<string>;
@@ -41,55 +56,68 @@ export interface Merged {
   learnt: Learnt;
 }
 
-/** A kind of sheet that changes a weekend's plan. */
-export interface PlanImporter<Field extends string> {
-  layout: Layout<Field>;
-  summary: string;
-  merge(db: Db, context: ImportContext<Field>): Promise<Merged>;
+/** For a preview alone it has nothing else. */
+export interface ImportProposal {
+  preview: ImportPreview;
+  operations?: Operation[];
+  /** What to remember of the file. */
+  news?: JsonText;
 }
 
-/** Previews a sheet, or applies it as one change set: live, or as a step of the coordinator's draft. */
-export async function importIntoPlan<Field extends string>(
+/** A kind of file that changes a weekend's plan. */
+export interface PlanImporter {
+  summary: string;
+  /** Long work for a worker thread. No lock or transaction is held meanwhile. */
+  propose(upload: SheetUpload, basis: ImportBasis): Promise<ImportProposal>;
+}
+
+const MAX_ATTEMPTS = 5;
+
+/** Previews a file, or applies it as one change set: live, or as a step of the coordinator's draft. */
+export async function importIntoPlan(
   services: Services,
   author: Viewer,
   weekendId: string,
-  importer: PlanImporter<Field>,
-  { bytes, choices, apply }: SheetUpload,
+  { summary, propose }: PlanImporter,
+  upload: SheetUpload,
 ): Promise<ImportPreview> {
-  await teamWeekend(services.db, author, weekendId);
-  const questions = new Questions(choices.answers);
-  const table = await readTable(bytes, importer.layout, choices, questions);
-  const { id = randomUUID(), into = 'live' } = choices;
+  const { id = randomUUID(), into = 'live' } = upload.choices;
 
-  async function work(trx: Trx): Promise<ImportPreview> {
-    if (apply) await lockTeam(trx, author.teamId);
-    const { plan: live } = await loadPlan(trx, await teamWeekend(trx, author, weekendId));
-    const draft = into === 'draft' ? await draftOf(trx, author, weekendId) : [];
+  /** `mark` changes whenever the basis does. */
+  async function standing(db: Db) {
+    const weekend = await teamWeekend(db, author, weekendId);
+    const stamp = await db.selectFrom('weekends').select('planStamp').where('id', '=', weekendId).execute();
+    const draft = into === 'draft' ? await draftOf(db, author, weekendId) : [];
     const stepIds = draft.map((step) => step.id);
-    const plan = stepIds.length > 0 ? await withDraft(trx, author, live) : live;
-    const memory = await recall(trx, weekendId, stepIds);
-    const team = await listPeople(services, trx, author.teamId);
-    const merged = await importer.merge(trx, {
-      table,
-      plan,
-      team,
-      memory,
-      questions,
-      remove: new Set(choices.remove),
-    });
-    const preview = previewOf(table, merged.rows, questions);
-    if (!apply) return preview;
+    const team = await listPeople(services, db, author.teamId);
+    const mark = JSON.stringify([stamp, stepIds, team, await lastImportNumber(db, weekendId)]);
+    return { weekend, draft, stepIds, team, mark };
+  }
+
+  async function read(db: Db): Promise<{ basis: ImportBasis; mark: string }> {
+    const { weekend, stepIds, team, mark } = await standing(db);
+    const { plan: live } = await loadPlan(db, weekend);
+    const plan = stepIds.length > 0 ? await withDraft(db, author, live) : live;
+    return { basis: { plan, live, team, memory: await recall(db, weekendId, stepIds) }, mark };
+  }
+
+  /** Null if the proposal's basis has changed. */
+  async function write(trx: Trx, proposal: ImportProposal, basisMark: string): Promise<ImportPreview | null> {
+    const { preview, operations = [], news = '[]' } = proposal;
+    await lockTeam(trx, author.teamId);
+    const { draft, mark } = await standing(trx);
     if (await wasImported(trx, weekendId, id)) {
       return { ...preview, applied: true, change: (await findChangeSet(trx, weekendId, id)) ?? null };
     }
-    requireReady(preview, choices);
+    if (mark !== basisMark) return null;
+    requireReady(preview, upload.choices);
 
-    const step = { id, summary: importer.summary, operations: operationsBetween(plan, merged.plan) };
+    const step = { id, summary, operations };
     // An import that adds nothing to a draft still stands or falls with it.
-    const carrier = into === 'draft' && step.operations.length > 0 ? step : draft.at(-1);
+    const carrier = into === 'draft' && operations.length > 0 ? step : draft.at(-1);
     const effects = JSON.stringify(effectsOf(carrier?.operations ?? []));
     const carried = { carrierId: carrier?.id ?? id, state: carrier ? 'drafted' : 'live', effects } as const;
-    await remember(trx, { weekendId, id, authorId: author.accountId, ...carried }, memory, merged.learnt);
+    await remember(trx, { weekendId, id, authorId: author.accountId, memory: news, ...carried });
     if (into === 'draft') {
       await addDraftStep(services, trx, author, weekendId, step);
       return { ...preview, applied: true };
@@ -97,5 +125,23 @@ export async function importIntoPlan<Field extends string>(
     const { entry } = await changePlan(services, trx, { author, weekendId, id }, () => step);
     return { ...preview, applied: true, change: entry };
   }
-  return (apply ? inTransaction : inOneReading)(services.db, work);
+
+  return untilWritten(async () => {
+    const { basis, mark } = await inOneReading(services.db, read);
+    const proposal = await propose(upload, basis);
+    return upload.apply ? inTransaction(services.db, (trx) => write(trx, proposal, mark)) : proposal.preview;
+  });
+}
+
+/** An import is worked out with no lock. If an edit got in before its write, `attempt` gives null and runs again. */
+export async function untilWritten(attempt: () => Promise<ImportPreview | null>): Promise<ImportPreview> {
+  for (let count = 0; count < MAX_ATTEMPTS; count++) {
+    const outcome = await attempt();
+    if (outcome) return outcome;
+  }
+  throw new Refusal(
+    409,
+    'previewOutdated',
+    'Other edits kept arriving, so nothing was imported. Check it again.',
+  );
 }

@@ -1,7 +1,6 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
-import { giveWay } from '../../platform/turns';
 import { badFile, columnIndex, columnLetter, tidyText, tooManyRows, type Grid } from '../files/grid';
 import { readText } from '../files/readText';
 import { isWorkbook, readWorkbook } from '../files/readWorkbook';
@@ -75,7 +74,6 @@ export async function readTable<Field extends string>(
   questions: Questions,
 ): Promise<Table<Field>> {
   const { tab, headings, fields, body } = await chooseTab(bytes, layout, questions);
-  await giveWay();
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
   if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);

@@ -2,7 +2,7 @@ import type { Person } from '@crew-travel/contract/people/people';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
 import { peopleWriter } from '../cells/peopleCell';
-import type { OutgoingSheet } from '../files/sendSheet';
+import type { OutgoingSheet } from '../files/writeSheet';
 import { valuesOf } from './itemValues';
 import { clockWords, fieldWords } from './itemWords';
 import { ITEM_LAYOUT, type ItemColumn } from './layout';

@@ -1,7 +1,6 @@
 import { zoneSchema } from '@crew-travel/contract/common/schemas';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
-import { mapInTurns } from '../../platform/turns';
 import { airportZone } from '../../flightData/airports';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { peopleReader, peopleWriter } from '../cells/peopleCell';
@@ -45,10 +44,10 @@ const codeIn = (text: string): string =>
   /^[a-z]{3}$|(?<=\()[a-z]{3}(?=\)$)/i.exec(text)?.[0].toUpperCase() ?? '';
 
 /** Reads each row that raises no question. `exported` gives the values that an exported row was written from. */
-export async function readItemRows(
+export function readItemRows(
   context: ImportContext<ItemColumn>,
   exported: (row: Row) => ItemValues | undefined,
-): Promise<ItemRow[]> {
+): ItemRow[] {
   const { table, plan, team, questions } = context;
   const readTimes = timesReader(context);
   const readPeople = peopleReader(team, partyOf(plan), questions);
@@ -160,7 +159,7 @@ export async function readItemRows(
     return { row, said: said as Values<ItemField>, times };
   }
 
-  const rows = await mapInTurns(table.rows, (row) => (questions.tooMany ? null : readRow(row)));
+  const rows = table.rows.flatMap((row) => (questions.tooMany ? [] : (readRow(row) ?? [])));
   return TICKET_FIELDS.some(table.has) ? withPassengersJoined(rows) : rows;
 }
 

@@ -1,7 +1,7 @@
 import { inviteEveryone } from '../../people/invites';
 import { changingPeople } from '../../people/peopleEdits';
 import type { Services } from '../../platform/services';
-import type { OutgoingSheet } from '../files/sendSheet';
+import type { OutgoingSheet } from '../files/writeSheet';
 
 /** Issues a fresh link to everyone who is not yet in; their older links stop working. */
 export async function inviteSheet(services: Services, teamId: string): Promise<OutgoingSheet> {

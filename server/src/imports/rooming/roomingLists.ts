@@ -6,7 +6,7 @@ import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { nightCount, type Nights } from '@crew-travel/contract/plan/roomNights';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import { dateInWords } from '@crew-travel/contract/time/time';
-import type { OutgoingSheet } from '../files/sendSheet';
+import type { OutgoingSheet } from '../files/writeSheet';
 import { roomKey, type SentList } from './sentLists';
 
 const HEADINGS = [

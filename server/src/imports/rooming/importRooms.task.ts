@@ -5,22 +5,22 @@ import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { roomName, withOccupants, type Nights } from '@crew-travel/contract/plan/roomNights';
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
 import { dateInWords } from '@crew-travel/contract/time/time';
-import { giveWay, mapInTurns } from '../../platform/turns';
 import type { Learnt } from '../importer/memory';
 import { printsOf, sheetWins } from '../importer/merge';
-import type { ImportContext, Merged, PlanImporter } from '../importer/planImport';
+import type { ImportBasis, ImportContext, ImportProposal, Merged, SheetUpload } from '../importer/planImport';
 import { previewRow } from '../importer/preview';
+import { proposeFromSheet } from '../importer/proposeFromSheet';
 import { ROOM_LAYOUT, type RoomColumn } from './layout';
 import { matchRooms } from './matchRooms';
 import { ROOM_FIELDS } from './readLines';
 import { recallLines, stayKey, type Line } from './recallLines';
 import { nightsWords } from './roomingLists';
 import { likelyBeds, roomValues, valuesSaidBy, withValues } from './roomValues';
-import { sentLists, type SentList } from './sentLists';
+import type { SentList } from './sentLists';
 
 const labelOf = (field: RoomColumn): string => ROOM_LAYOUT.columns[field].label;
 
-async function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Promise<Merged> {
+function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Merged {
   const { table, plan, team, memory, questions, remove } = context;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
   const nameOf = (userId: string | null): string =>
@@ -32,7 +32,6 @@ async function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, 
   let position = plan.rooms.reduce((next, room) => Math.max(next, room.position + 1), 0);
 
   const { lines, sentRooms, baseOf, stampOf } = recallLines(context, sent);
-  await giveWay();
   const roomOf = matchRooms(lines, plan.rooms, questions);
   const isWhole = questions.openCount === 0;
   const linesOfRoom = new Map<string, Line[]>();
@@ -164,8 +163,8 @@ async function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, 
       changes,
     });
   }
-  const rows = await mapInTurns(lines, (line) =>
-    roomOf.has(line) ? mergeLine(line, roomOf.get(line) ?? '') : null,
+  const rows = lines.flatMap((line) =>
+    roomOf.has(line) ? (mergeLine(line, roomOf.get(line) ?? '') ?? []) : [],
   );
 
   // A reply of numbers alone, or a list of changes, is not a whole list: nobody is gone from it.
@@ -201,8 +200,10 @@ async function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, 
   return { plan: { ...plan, hotels: [...hotels.values()], rooms: finished }, rows, learnt };
 }
 
-export const ROOM_IMPORTER: PlanImporter<RoomColumn> = {
-  layout: ROOM_LAYOUT,
-  summary: 'Imported rooms from a sheet',
-  merge: async (db, context) => mergeRooms(context, await sentLists(db, context.plan.weekend.id)),
-};
+export default function importRooms(
+  upload: SheetUpload,
+  basis: ImportBasis,
+  sent: Map<string, SentList>,
+): Promise<ImportProposal> {
+  return proposeFromSheet(upload, basis, ROOM_LAYOUT, (context) => mergeRooms(context, sent));
+}

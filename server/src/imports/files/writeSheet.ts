@@ -1,7 +1,7 @@
 import { foldText } from '@crew-travel/contract/people/names';
-import { SHEET_TYPES, type SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
+import type { SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
 import { stringify } from 'csv-stringify/sync';
-import type { FastifyReply } from 'fastify';
+import writeWorkbook from 'write-excel-file/node';
 import { guardFormula } from './formulaGuard';
 
 const MAX_COLUMN_WIDTH = 48;
@@ -13,6 +13,11 @@ export interface OutgoingSheet {
   rows: string[][];
 }
 
+export interface SheetFile {
+  fileName: string;
+  bytes: Buffer;
+}
+
 function csvBytes({ rows }: OutgoingSheet): Buffer {
   const guarded = rows.map((row) => row.map(guardFormula));
   // Excel needs the mark to read UTF-8, and in some countries splits an unquoted cell at a semicolon.
@@ -21,8 +26,7 @@ function csvBytes({ rows }: OutgoingSheet): Buffer {
   );
 }
 
-async function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {
-  const { default: writeWorkbook } = await import('write-excel-file/node');
+function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {
   const cells = rows.map((row, index) =>
     row.map((text) => ({
       // A workbook reads _x0041_ as an escaped letter.
@@ -40,15 +44,10 @@ async function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {
   return writeWorkbook(cells, { sheet: tab, columns, stickyRowsCount: 1 }).toBuffer();
 }
 
-export async function sendSheet(
-  reply: FastifyReply,
-  sheet: OutgoingSheet,
-  format: SheetFormat,
-): Promise<FastifyReply> {
-  const fileName = (foldText(sheet.name).match(/[a-z\d]+/g) ?? []).join('-');
-  const bytes = format === 'csv' ? csvBytes(sheet) : await xlsxBytes(sheet);
-  return reply
-    .type(format === 'csv' ? `${SHEET_TYPES.csv}; charset=utf-8` : SHEET_TYPES.xlsx)
-    .header('content-disposition', `attachment; filename="${fileName}.${format}"`)
-    .send(bytes);
+export async function writeSheet(sheet: OutgoingSheet, format: SheetFormat): Promise<SheetFile> {
+  const name = (foldText(sheet.name).match(/[a-z\d]+/g) ?? []).join('-');
+  return {
+    fileName: `${name}.${format}`,
+    bytes: format === 'csv' ? csvBytes(sheet) : await xlsxBytes(sheet),
+  };
 }

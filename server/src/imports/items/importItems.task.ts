@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
+import { applyOperations, reverseOperations } from '@crew-travel/contract/plan/planOperations';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
-import { mapInTurns } from '../../platform/turns';
+import type { JsonText } from '../../platform/tables';
 import { tidyText } from '../files/grid';
 import type { Learnt } from '../importer/memory';
 import { printsOf, sheetWins, type Prints, type Values } from '../importer/merge';
-import type { ImportContext, Merged, PlanImporter } from '../importer/planImport';
+import type { ImportBasis, ImportContext, ImportProposal, Merged, SheetUpload } from '../importer/planImport';
 import { previewRow } from '../importer/preview';
+import { proposeFromSheet } from '../importer/proposeFromSheet';
 import { quoted } from '../importer/questions';
-import { itemsAtVersion } from './exportedItems';
 import { idsIn, itemFrom, NO_VALUES, valuesOf, type ItemField, type ItemValues } from './itemValues';
 import { fieldWords } from './itemWords';
 import { ITEM_LAYOUT, type ItemColumn } from './layout';
@@ -21,19 +23,15 @@ import { settleTimes } from './rowTimes';
 const NAMES_SHOWN = 4;
 const labelOf = (field: ItemField): string => ITEM_LAYOUT.columns[field].label;
 
-async function mergeItems(
-  context: ImportContext<ItemColumn>,
-  exportedItems: PlanItem[],
-  version: string,
-): Promise<Merged> {
+function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[], version: string): Merged {
   const { table, plan, team, memory, questions, remove } = context;
   const zone = plan.weekend.timezone;
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
   const words = (field: ItemField, value = ''): string =>
     fieldWords(field, value, (id) => names.get(id) ?? FORMER_MEMBER);
-  const valuesById = async (items: PlanItem[]) =>
-    new Map(await mapInTurns(items, (item) => [item.id, valuesOf(item, zone)] as const));
-  const [current, exported] = [await valuesById(plan.items), await valuesById(exportedItems)];
+  const valuesById = (items: PlanItem[]) =>
+    new Map(items.map((item) => [item.id, valuesOf(item, zone)] as const));
+  const [current, exported] = [valuesById(plan.items), valuesById(exportedItems)];
   const items = new Map(plan.items.map((item) => [item.id, item]));
   const learnt: Learnt = new Map();
 
@@ -145,29 +143,23 @@ async function mergeItems(
     }
   }
 
-  const read = await readItemRows(
-    context,
-    (row) => exported.get(row.text('id')) ?? current.get(row.text('id')),
-  );
+  const read = readItemRows(context, (row) => exported.get(row.text('id')) ?? current.get(row.text('id')));
   const marksByRow = new Map(
-    await mapInTurns(read, (row) => {
+    read.map((row) => {
       const { date, clock } = row.times.start;
       return [row, marksOf({ ...row.said, start: `${date}T${clock.time}` })] as const;
     }),
   );
   const rememberedIds = [...memory.keys()].flatMap((key) => (key.startsWith('item ') ? [key.slice(5)] : []));
-  const candidates = await mapInTurns(
-    new Set([...rememberedIds, ...current.keys(), ...exported.keys()]),
-    (id) => {
-      const values = current.get(id);
-      const { when = '', detail = '' } = values ? describe(values) : {};
-      return { id, label: `${when}, ${detail}`, current: values && marksOf(values), remembered: baseOf(id) };
-    },
-  );
+  const candidates = [...new Set([...rememberedIds, ...current.keys(), ...exported.keys()])].map((id) => {
+    const values = current.get(id);
+    const { when = '', detail = '' } = values ? describe(values) : {};
+    return { id, label: `${when}, ${detail}`, current: values && marksOf(values), remembered: baseOf(id) };
+  });
   const matched = matchItems(marksByRow, candidates, table.has('type'), questions);
   const isWhole = questions.openCount === 0;
-  const rows = await mapInTurns(marksByRow, ([row, marks]) =>
-    matched.has(row) ? mergeRow(row, matched.get(row) ?? randomUUID(), marks) : null,
+  const rows = [...marksByRow].flatMap(([row, marks]) =>
+    matched.has(row) ? (mergeRow(row, matched.get(row) ?? randomUUID(), marks) ?? []) : [],
   );
 
   const inSheet = new Set(matched.values());
@@ -184,13 +176,22 @@ async function mergeItems(
   return { plan: { ...plan, items: [...items.values()] }, rows, learnt };
 }
 
-export const ITEM_IMPORTER: PlanImporter<ItemColumn> = {
-  layout: ITEM_LAYOUT,
-  summary: 'Imported the plan from a sheet',
-  async merge(db, context) {
+export default function importItems(
+  upload: SheetUpload,
+  basis: ImportBasis,
+  changesSince: (version: number) => Promise<JsonText[]>,
+): Promise<ImportProposal> {
+  /** The items as they were exported: the live plan with every later change taken back. */
+  async function itemsAt(version: string): Promise<PlanItem[]> {
+    if (!/^\d{1,9}$/.test(version)) return [];
+    const later = (await changesSince(Number(version))).flatMap((text) => JSON.parse(text) as Operation[]);
+    return applyOperations(basis.live, reverseOperations(later), { overwrite: true }).plan.items;
+  }
+
+  return proposeFromSheet(upload, basis, ITEM_LAYOUT, async (context) => {
     const ids = new Set(context.plan.items.map(({ id }) => id));
     // Another weekend's export has versions too, but they mean nothing here.
     const version = context.table.rows.find((row) => ids.has(row.text('id')))?.text('version') ?? '';
-    return mergeItems(context, await itemsAtVersion(db, context.plan, version), version);
-  },
-};
+    return mergeItems(context, await itemsAt(version), version);
+  });
+}
