@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -17,10 +18,10 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { enforceAccessRules, type RuledRoute } from './access/routeRules';
 import type { Viewer } from './access/viewer';
 import { DONE, type Api } from './platform/api';
-import { compressAnswers } from './platform/compression';
 import { answerFor } from './platform/errorAnswers';
 import { Refusal } from './platform/refusal';
 import type { Services } from './platform/services';
+import { GZIP_OPTIONS } from './platform/taggedAnswer';
 import { serveWebApp } from './platform/webApp';
 import { SUBJECTS } from './subjects';
 
@@ -71,7 +72,11 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
       (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
     await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
   }
-  await compressAnswers(api);
+  await api.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: GZIP_OPTIONS,
+    globalDecompression: false,
+  });
   await api.register(multipart, { limits: { files: 1, fields: 20, parts: 25 } });
   await api.register(swagger, {
     transform: jsonSchemaTransform,

@@ -25,6 +25,8 @@ export interface Viewer {
   isOffice: boolean;
   /** Rises with each `stampPlans`; what was cached under an older one may be void. */
   teamStamp: number;
+  /** The same for the reader's "Got it"s. */
+  receiptStamp: number;
 }
 
 const readSession = preparedRead((db) =>
@@ -32,7 +34,8 @@ const readSession = preparedRead((db) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('teams', 'teams.id', 'users.teamId')
-    .select(['userId', 'expiresAt', 'endedByDeactivation', 'deactivatedAt', 'teamId', 'role', 'stamp'])
+    .select(['userId', 'expiresAt', 'endedByDeactivation', 'deactivatedAt', 'teamId', 'role'])
+    .select(['stamp', 'receiptStamp'])
     .select(sql<string>`(select value from meta where name = 'epoch')`.as('epoch'))
     .where('sessions.id', '=', ''),
 );
@@ -56,7 +59,7 @@ async function signedInViewer(services: Services, token: unknown): Promise<Viewe
       .execute()
       .catch(() => undefined);
   }
-  const { userId, teamId, role, stamp } = session;
+  const { userId, teamId, role, stamp, receiptStamp } = session;
   return {
     accountId: userId,
     sessionId,
@@ -66,6 +69,7 @@ async function signedInViewer(services: Services, token: unknown): Promise<Viewe
     acting: 'self',
     isOffice: role === 'coordinator',
     teamStamp: stamp,
+    receiptStamp,
   };
 }
 
@@ -73,12 +77,13 @@ async function actingFor(db: Db, viewer: Viewer, actingAs: unknown): Promise<Vie
   const personId = idSchema.safeParse(actingAs).data ?? '';
   const teammate = db
     .selectFrom('users')
-    .select('id')
+    .select('receiptStamp')
     .where('id', '=', personId)
     .where('teamId', '=', viewer.teamId);
   if (viewer.role === 'coordinator') {
-    if (!(await teammate.executeTakeFirst())) throw forbidden('This person is not in your team.');
-    return { ...viewer, personId, acting: 'viewAs', isOffice: false };
+    const person = await teammate.executeTakeFirst();
+    if (!person) throw forbidden('This person is not in your team.');
+    return { ...viewer, personId, acting: 'viewAs', isOffice: false, receiptStamp: person.receiptStamp };
   }
   const represented = await teammate
     .innerJoin('representations', 'driverId', 'id')

@@ -73,6 +73,20 @@ export async function namerOfTeam(db: Db, teamId: string): Promise<(userId: stri
   return (userId) => names.get(userId) ?? FORMER_MEMBER;
 }
 
+/** Sorts these people once, and then lists any of them by name. */
+export function nameSorter(
+  everyone: Iterable<string>,
+  nameOf: (userId: string) => string,
+): (userIds: string[]) => string[] {
+  const people = [...everyone].map((id) => ({ id, displayName: nameOf(id) })).sort(byDisplayName);
+  const placeOf = new Map(people.map(({ id }, place) => [id, place]));
+  return (userIds) =>
+    userIds
+      .map((id) => placeOf.get(id)!)
+      .sort((a, b) => a - b)
+      .map((place) => people[place]!.displayName);
+}
+
 export async function departedFrom(db: Db, teamId: string): Promise<Set<string>> {
   const team = db.selectFrom('users').select('id').where('teamId', '=', teamId);
   return new Set((await team.where('deactivatedAt', 'is not', null).execute()).map(({ id }) => id));

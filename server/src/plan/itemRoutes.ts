@@ -11,7 +11,7 @@ import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
-import { namerOfTeam } from '../people/peopleList';
+import { namerOfTeam, nameSorter } from '../people/peopleList';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
@@ -76,7 +76,7 @@ async function saveItem(
         plan,
         stampOf: () => (entry.operationCount > 0 ? written : standing),
         statusByItem: await flightStatusByItem(trx, { ...plan, items: [item] }),
-        nameOf: await namerOfTeam(trx, author.teamId),
+        namesInOrder: nameSorter(item.assigneeIds, await namerOfTeam(trx, author.teamId)),
       },
       item,
     );

@@ -1,5 +1,4 @@
-import { byDisplayName } from '@crew-travel/contract/people/names';
-import { entryOf, inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
+import { entryOf, inItineraryOrder, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
 import { toInstant } from '@crew-travel/contract/time/time';
@@ -11,56 +10,60 @@ import type { RecordStamp } from './planStore';
 const UNPUBLISHED = { version: 0, updatedAt: toInstant(0) };
 
 /** What a reading must hold for its items to be listed. */
-type Listing = Pick<PlanReading, 'plan' | 'stampOf' | 'statusByItem' | 'nameOf'>;
+type Listing = Pick<PlanReading, 'plan' | 'stampOf' | 'statusByItem' | 'namesInOrder'>;
 
-/** The part of a listed item that is the same for everyone on it. */
-export type SharedFacts = Omit<ItineraryItem, keyof Entry | 'companions' | 'tickets'>;
-
-function factsOf(
-  listing: Listing,
-  id: string,
-  assigneeIds: string[],
-  stamp: RecordStamp | undefined,
-): SharedFacts {
-  const { version, updatedAt } = stamp ?? UNPUBLISHED;
-  const flightStatus = listing.statusByItem.get(id) ?? null;
-  return { weekendId: listing.plan.weekend.id, assigneeIds, flightStatus, version, updatedAt };
-}
-
-export function sharedFacts(listing: Listing, { id, assigneeIds }: PlanItem): SharedFacts {
-  return factsOf(listing, id, assigneeIds, listing.stampOf('item', id));
-}
-
-/** For a person's own check-in or check-out, which carries the version of their room. */
-export function sharedFactsOfStay(
+/** An entry, with its people and status. The reader is not their own companion. */
+function listed(
   listing: Listing,
   entry: Entry,
+  assigneeIds: string[],
+  stamp: RecordStamp | undefined,
+  readerId?: string,
+): ItineraryItem {
+  const { version, updatedAt } = stamp ?? UNPUBLISHED;
+  const others = listing.namesInOrder(assigneeIds.filter((id) => id !== readerId));
+  return {
+    ...entry,
+    weekendId: listing.plan.weekend.id,
+    assigneeIds,
+    flightStatus: listing.statusByItem.get(entry.id) ?? null,
+    version,
+    updatedAt,
+    companions: others.map((displayName) => ({ displayName })),
+  };
+}
+
+export function personalItinerary(
+  reading: PlanReading,
   userId: string,
-  stays: BareStay[],
-): SharedFacts {
-  const stay = stays.find(
-    ({ hotelId, ...dates }) =>
-      entry.id.startsWith(hotelId) && entry.stay?.date === dates[entry.stay?.edge ?? 'checkIn'],
-  );
-  return factsOf(listing, entry.id, [userId], listing.stampOf('room', stay?.roomId ?? ''));
+  { entries, stays }: PersonalPlan,
+): ItineraryItem[] {
+  return entries.map((entry) => {
+    const { id, stay } = entry;
+    if (!stay)
+      return listed(
+        reading,
+        entry,
+        reading.itemById.get(id)!.assigneeIds,
+        reading.stampOf('item', id),
+        userId,
+      );
+    // A check-in or check-out carries the version of its room.
+    const own = stays.find(
+      (candidate) => id.startsWith(candidate.hotelId) && stay.date === candidate[stay.edge],
+    );
+    return listed(reading, entry, [userId], reading.stampOf('room', own?.roomId ?? ''), userId);
+  });
 }
 
-export function companionsOn({ nameOf }: Listing, userIds: string[]): { id: string; displayName: string }[] {
-  return userIds.map((id) => ({ id, displayName: nameOf(id) })).sort(byDisplayName);
-}
-
-export function withRoommateNames({ nameOf }: Listing, stay: BareStay): Stay {
+export function withRoommateNames({ nameOf }: PlanReading, stay: BareStay): Stay {
   const roommates = stay.roommates.map((roommate) => ({ ...roommate, displayName: nameOf(roommate.userId) }));
   return { ...stay, roommates };
 }
 
-function listedForOffice(listing: Listing, entry: Entry, facts: SharedFacts): ItineraryItem {
-  const companions = companionsOn(listing, facts.assigneeIds).map(({ displayName }) => ({ displayName }));
-  return { ...entry, ...facts, companions };
-}
-
 export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
-  return { ...listedForOffice(listing, entryOf(item), sharedFacts(listing, item)), tickets: item.tickets };
+  const { id, assigneeIds, tickets } = item;
+  return { ...listed(listing, entryOf(item), assigneeIds, listing.stampOf('item', id)), tickets };
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */
@@ -82,7 +85,7 @@ export function wholeItinerary(reading: PlanReading): ItineraryItem[] {
   return [
     ...items.map((item) => officeItem(reading, item)),
     ...[...stayItems.values()].map(({ entry, roomId, userIds }) =>
-      listedForOffice(reading, entry, factsOf(reading, entry.id, userIds, reading.stampOf('room', roomId))),
+      listed(reading, entry, userIds, reading.stampOf('room', roomId)),
     ),
   ].sort(inItineraryOrder);
 }

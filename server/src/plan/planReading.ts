@@ -5,13 +5,13 @@ import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
-import { namerOfTeam } from '../people/peopleList';
+import { namerOfTeam, nameSorter } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hasDraft, withDraft } from './drafts';
 import { loadPlan, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
-import { cachedByWeekend, type StampedTeam } from './weekendCache';
+import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
 /** A weekend as it stood at one moment, with all that is needed to answer any of its readers. Never edit it. */
 export interface PlanReading extends StoredPlan {
@@ -22,6 +22,8 @@ export interface PlanReading extends StoredPlan {
   revisions: Map<string, number>;
   partOf(userId: string): PersonalPlan;
   nameOf(userId: string): string;
+  /** Of some of the party. */
+  namesInOrder(userIds: string[]): string[];
 }
 
 const MAX_CACHED_RECORDS = 30_000;
@@ -36,29 +38,38 @@ async function readPlan(
   const { weekend, deleted } = await anyTeamWeekend(db, team, weekendId);
   const { plan: live, stampOf } = await loadPlan(db, weekend);
   const plan = alter ? await alter(live) : live;
+  const party = partyOf(plan);
+  const nameOf = await namerOfTeam(db, weekend.teamId);
   return {
     plan,
     stampOf,
     deleted,
-    party: partyOf(plan),
+    party,
     itemById: new Map(plan.items.map((item) => [item.id, item])),
     statusByItem: await flightStatusByItem(db, plan),
     revisions: await revisionByPerson(db, weekendId),
     partOf: personalPlans(plan),
-    nameOf: await namerOfTeam(db, weekend.teamId),
+    nameOf,
+    namesInOrder: nameSorter(party, nameOf),
   };
 }
 
-/** A weekend of the viewer's team, deleted or not; the caller decides what the viewer may see of it. */
-export function loadReading({ db }: Services, team: StampedTeam, weekendId: string): Promise<PlanReading> {
-  return inOneReading(db, (trx) => readPlan(trx, team, weekendId));
-}
+const cachedReading = stampedCache<PlanReading>(
+  MAX_CACHED_RECORDS,
+  ({ plan }) => RECORDS_OF_AN_EMPTY_WEEKEND + plan.items.length + plan.rooms.length,
+);
 
-/** The same, kept until the weekend changes. */
-export const readingFor = cachedByWeekend(loadReading, {
-  maxSize: MAX_CACHED_RECORDS,
-  sizeOf: ({ plan }) => RECORDS_OF_AN_EMPTY_WEEKEND + plan.items.length + plan.rooms.length,
-});
+/** A weekend of the viewer's team, deleted or not, kept until it changes. The caller decides who may see what. */
+export async function readingFor(
+  services: Services,
+  team: StampedTeam,
+  weekendId: string,
+): Promise<PlanReading> {
+  const stamp = await planStampOf(services, team, weekendId);
+  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, () =>
+    inOneReading(services.db, (trx) => readPlan(trx, team, weekendId)),
+  );
+}
 
 /** The weekend as it would be with this coordinator's draft published. */
 export async function draftReadingFor(

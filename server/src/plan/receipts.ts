@@ -36,6 +36,13 @@ export function recordReceipt(
     // A revision that this server never made comes from before a restore, and says nothing of today's plan.
     if (revision === null || receipt.revision > revision) return;
 
+    if (receipt.acknowledged) {
+      await trx
+        .updateTable('users')
+        .set((row) => ({ receiptStamp: row('receiptStamp', '+', 1) }))
+        .where('id', '=', readerId)
+        .execute();
+    }
     const reached = {
       heldRevision: receipt.revision,
       acknowledgedRevision: receipt.acknowledged ? receipt.revision : 0,

@@ -7,14 +7,10 @@ import {
 } from '@crew-travel/contract/trip/trip';
 import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
-import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { etagOf, sendTagged, sendUnlessHeld } from '../platform/taggedAnswer';
-import { wholeItinerary } from './itinerary';
-import { itineraryJson } from './packedTrips';
-import { draftReadingFor, readingFor } from './planReading';
+import { sendFinished } from '../platform/taggedAnswer';
 import { recordReceipt } from './receipts';
-import { openTrips, tripJson } from './trips';
+import { tripAnswer } from './tripAnswers';
 
 const draftQuerySchema = z.object({ draft: switchSchema });
 
@@ -26,8 +22,7 @@ export function addTripRoutes(api: Api, services: Services): void {
   api.get(
     '/weekends/:id/itinerary',
     {
-      // Compressing would cost more than all the rest of it. The app reads /trip, which is compressed.
-      config: { ...config, compress: false },
+      config,
       schema: {
         summary: "A person's itinerary, or the whole plan for a coordinator",
         params,
@@ -36,17 +31,8 @@ export function addTripRoutes(api: Api, services: Services): void {
       },
     },
     async ({ viewer, params: { id }, query }, reply) => {
-      const drafted = query.draft === 'true';
-      if (viewer.isOffice && query.mine !== 'true') {
-        const reading = await (drafted ? draftReadingFor : readingFor)(services, viewer, id);
-        if (reading.deleted) throw notFound('weekend');
-        return sendTagged(reply, JSON.stringify(wholeItinerary(reading)), viewer.personId, services.epoch);
-      }
-      const packed = await openTrips(services, viewer, id, drafted);
-      const json = (): Buffer => itineraryJson(packed, viewer.personId);
-      const own = packed.trips.get(viewer.personId);
-      if (!own) return sendTagged(reply, json(), viewer.personId, services.epoch);
-      return sendUnlessHeld(reply, (own.etag ??= etagOf(json(), viewer.personId, services.epoch)), json);
+      const view = viewer.isOffice && query.mine !== 'true' ? 'everyItem' : 'items';
+      return sendFinished(reply, await tripAnswer(services, view, viewer, id, query.draft === 'true'));
     },
   );
 
@@ -61,11 +47,8 @@ export function addTripRoutes(api: Api, services: Services): void {
         response: { 200: z.array(staySchema) },
       },
     },
-    async ({ viewer, params: { id }, query }, reply) => {
-      const { trips } = await openTrips(services, viewer, id, query.draft === 'true');
-      const stays = trips.get(viewer.personId)?.stays ?? [];
-      return sendTagged(reply, JSON.stringify(stays), viewer.personId, services.epoch);
-    },
+    async ({ viewer, params: { id }, query }, reply) =>
+      sendFinished(reply, await tripAnswer(services, 'stays', viewer, id, query.draft === 'true')),
   );
 
   api.get(
@@ -80,12 +63,7 @@ export function addTripRoutes(api: Api, services: Services): void {
       },
     },
     async ({ viewer, params: { id }, query }, reply) =>
-      sendTagged(
-        reply,
-        await tripJson(services, viewer, id, query.draft === 'true'),
-        viewer.personId,
-        services.epoch,
-      ),
+      sendFinished(reply, await tripAnswer(services, 'trip', viewer, id, query.draft === 'true')),
   );
 
   api.post(

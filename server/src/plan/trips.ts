@@ -1,69 +1,71 @@
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
-import { entrySchema, type Entry, type Trip } from '@crew-travel/contract/trip/trip';
-
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
-import { forbidden, notFound } from '../platform/refusal';
+import { requireAccess } from '../access/weekendAccess';
+import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { itineraryJson, packTrips, roommatesIn, tripsFor, type PackedTrips } from './packedTrips';
-import { draftReadingFor } from './planReading';
+import { personalItinerary, withRoommateNames } from './itinerary';
+import { draftReadingFor, readingFor, type PlanReading } from './planReading';
 import { acknowledgedRevisionOf } from './receipts';
 import { changeLogOf } from './revisions';
 
-/** Open to the party and the office, and to someone taken off until they acknowledge the cancellations. */
-export async function openTrips(
+type TripChanges = Pick<Trip, 'revision' | 'acknowledgedRevision' | 'changeLog'>;
+
+/** Answers are cached, so whatever goes in here comes from the reading, and its writers call `stampPlans`. */
+function buildTrip(reading: PlanReading, personId: string, changes: TripChanges): Trip {
+  const part = reading.partOf(personId);
+  const changed = changes.changeLog.flatMap((logged) => logged.changes);
+  const entries = [
+    ...part.entries,
+    ...changed.map(({ before }) => before),
+    ...changed.map(({ after }) => after),
+  ];
+  const roommateIds = entries.flatMap((entry) => entry?.stay?.roommateIds ?? []);
+  return {
+    weekend: reading.plan.weekend,
+    personId,
+    inParty: reading.party.has(personId),
+    items: personalItinerary(reading, personId, part),
+    stays: part.stays.map((stay) => withRoommateNames(reading, stay)),
+    ...changes,
+    names: Object.fromEntries(roommateIds.map((id) => [id, reading.nameOf(id)])),
+  };
+}
+
+/** All that one person reads of a weekend. The coordinator's draft reads as one more revision. */
+export async function loadTrip(
   services: Services,
   viewer: Viewer,
   weekendId: string,
   drafted: boolean,
-): Promise<PackedTrips> {
+): Promise<Trip> {
   const { personId } = viewer;
   if (drafted && viewer.role !== 'coordinator') throw forbidden('Only the travel office has drafts.');
-  if (drafted) return packTrips(await draftReadingFor(services, viewer, weekendId), personId);
-  const packed = await tripsFor(services, viewer, weekendId);
-  if (packed.trips.has(personId) || (viewer.isOffice && !packed.deleted)) return packed;
-  const revision = packed.revisions.get(personId) ?? 0;
-  if (revision > (await acknowledgedRevisionOf(services, viewer, weekendId))) return packed;
-  throw packed.deleted ? notFound('weekend') : forbidden('You are not in the travel party of this weekend.');
-}
-
-function entriesOf(packed: PackedTrips, personId: string): Entry[] {
-  return entrySchema.array().parse(JSON.parse(itineraryJson(packed, personId).toString()));
-}
-
-/** The JSON of a `Trip`. A draft reads as one more revision. */
-export async function tripJson(
-  services: Services,
-  viewer: Viewer,
-  weekendId: string,
-  drafted: boolean,
-): Promise<Buffer> {
-  const { personId } = viewer;
-  const packed = await openTrips(services, viewer, weekendId, drafted);
-  let revision = packed.revisions.get(personId) ?? 0;
+  const live = await readingFor(services, viewer, weekendId);
+  const revision = live.revisions.get(personId) ?? 0;
   const acknowledgedRevision = Math.min(revision, await acknowledgedRevisionOf(services, viewer, weekendId));
+  const membership = {
+    deleted: live.deleted,
+    inParty: live.party.has(personId),
+    revision,
+    acknowledgedRevision,
+  };
+  if (!drafted) requireAccess(viewer, membership, 'withdrawn');
+
   const log =
     revision > acknowledgedRevision
       ? await changeLogOf(services.db, weekendId, personId, acknowledgedRevision)
       : [];
-  const changeLog = log.filter((logged) => logged.revision <= revision);
-  if (drafted) {
-    const live = await tripsFor(services, viewer, weekendId);
-    const changes = changesBetweenEntries(entriesOf(live, personId), entriesOf(packed, personId));
-    if (changes.length > 0) changeLog.push({ revision: (revision += 1), changes });
-  }
-  const own = packed.trips.get(personId);
-  const logged = changeLog.flatMap(({ changes }) => changes.flatMap(({ before, after }) => [before, after]));
-  const roommateIds = [...(own?.roommateIds ?? []), ...roommatesIn(logged)];
-  const rest: Omit<Trip, 'items'> = {
-    weekend: packed.weekend,
-    personId,
-    inParty: own !== undefined,
-    stays: own?.stays ?? [],
+  const changes = {
     revision,
     acknowledgedRevision,
-    changeLog,
-    names: Object.fromEntries(roommateIds.map((id) => [id, packed.nameOf(id)])),
+    changeLog: log.filter((logged) => logged.revision <= revision),
   };
-  const opening = Buffer.from(`${JSON.stringify(rest).slice(0, -1)},"items":`);
-  return Buffer.concat([opening, itineraryJson(packed, personId), Buffer.from('}')]);
+  if (!drafted) return buildTrip(live, personId, changes);
+
+  const draft = await draftReadingFor(services, viewer, weekendId);
+  const unpublished = changesBetweenEntries(live.partOf(personId).entries, draft.partOf(personId).entries);
+  if (unpublished.length > 0)
+    changes.changeLog.push({ revision: (changes.revision += 1), changes: unpublished });
+  return buildTrip(draft, personId, changes);
 }

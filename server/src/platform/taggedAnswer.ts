@@ -1,25 +1,48 @@
 import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
+/** Within a few percent of the default's size on this JSON, in half of its time. */
+export const GZIP_OPTIONS = { level: 3 };
+
 /** Covers all of an answer, whom it is for and the server's epoch. */
-export function etagOf(json: Buffer | string, personId: string, epoch: string): string {
+function etagOf(json: Buffer | string, personId: string, epoch: string): string {
   const digest = createHash('sha256').update(`${epoch} ${personId} `).update(json).digest('base64url');
   return `"${digest.slice(0, 27)}"`;
 }
 
-/** Answers 304 to a caller who holds this ETag, and makes the JSON only for one who does not. */
-export function sendUnlessHeld(reply: FastifyReply, etag: string, json: () => Buffer | string): FastifyReply {
+/** Answers 304 to a caller who holds this ETag. */
+function sendUnlessHeld(reply: FastifyReply, etag: string, body: () => Buffer | string): FastifyReply {
   reply.header('etag', etag);
   // A proxy that compresses marks the tag as weak, so it is looked for rather than compared.
   if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-  return reply.type('application/json; charset=utf-8').send(json());
+  return reply.type('application/json; charset=utf-8').send(body());
 }
 
-export function sendTagged(
-  reply: FastifyReply,
-  json: Buffer | string,
-  personId: string,
-  epoch: string,
-): FastifyReply {
+export function sendTagged(reply: FastifyReply, json: string, personId: string, epoch: string): FastifyReply {
   return sendUnlessHeld(reply, etagOf(json, personId, epoch), () => json);
+}
+
+/** Ready to send any number of times. It is kept as the app takes it, which is also an eighth of the size. */
+export interface FinishedAnswer {
+  etag: string;
+  gzipped: Buffer;
+}
+
+const gzipAsync = promisify(gzip);
+
+export async function finishAnswer(body: unknown, personId: string, epoch: string): Promise<FinishedAnswer> {
+  const json = Buffer.from(JSON.stringify(body));
+  // Copied, because zlib gives a slice of a much larger buffer.
+  return { etag: etagOf(json, personId, epoch), gzipped: Buffer.from(await gzipAsync(json, GZIP_OPTIONS)) };
+}
+
+export function sendFinished(reply: FastifyReply, { etag, gzipped }: FinishedAnswer): FastifyReply {
+  return sendUnlessHeld(reply.header('vary', 'accept-encoding'), etag, () => {
+    if (!negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip'])) return gunzipSync(gzipped);
+    reply.header('content-encoding', 'gzip');
+    return gzipped;
+  });
 }
