@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { clockReading } from '../src/platform/clock';
 import { startTestServer } from '../testing/testServer';
-import { newItem, TEST_PASSWORD } from '../testing/testTeam';
+import { editPlan, newItem, TEST_PASSWORD } from '../testing/testTeam';
 import { scratchSettings } from './support/scratch';
 import { at, runCli } from './support/serverProcess';
 import { viewOf } from './support/teamView';
@@ -16,6 +17,26 @@ const WAYS = {
   'restored as a backup': async (data, env) =>
     expect(await runCli(env, ['restore', data])).toMatchObject({ status: 0 }),
 };
+
+/** The stored draft is published, or else the last stored change undone, and then every record is edited. */
+async function expectEditable(office, weekendId) {
+  const base = `/weekends/${weekendId}`;
+  const stored = (await office.get(`${base}/changes`)).find(({ summary }) => !summary.includes('upgrade'));
+  if ((await office.get(`${base}/plan`)).draft.length > 0)
+    await office.post(`${base}/draft/publish`, { id: randomUUID() });
+  else if (stored) await office.post(`${base}/changes/${stored.id}/undo`, { id: randomUUID() });
+
+  const edited = (plan) => ({
+    ...plan,
+    weekend: { ...plan.weekend, venue: 'Edited' },
+    items: plan.items.map((item) => ({ ...item, note: 'Edited' })),
+    hotels: plan.hotels.map((hotel) => ({ ...hotel, parking: 'Edited' })),
+    rooms: plan.rooms.map((room) => ({ ...room, roomType: 'Edited' })),
+  });
+  const { plan } = await office.get(`${base}/plan`);
+  await editPlan(office, weekendId, edited, 'changes');
+  expect((await office.get(`${base}/plan`)).plan).toEqual(edited(plan));
+}
 
 const cases = readdirSync(FIXTURES).flatMap((release) => Object.keys(WAYS).map((way) => [release, way]));
 
@@ -38,4 +59,5 @@ test.each(cases)('the data folder of %s is whole when %s', async (release, way) 
     title: 'After the upgrade',
   });
   expect(item.title).toBe('After the upgrade');
+  for (const { id } of office.view['/weekends']) await expectEditable(at(server, office), id);
 });

@@ -44,7 +44,7 @@ export interface TextControl {
   multiline?: boolean;
   mono?: boolean;
   inputMode?: 'tel';
-  autoCapitalize?: 'characters';
+  autoCapitalize?: 'none' | 'words' | 'characters';
   autoCorrect?: boolean;
 }
 
@@ -133,6 +133,10 @@ export function namesOf<Defined extends object>(fields: Defined): (keyof Defined
 
 export function labelOf({ label, labels }: Pick<Worded, 'label' | 'labels'>, type?: unknown): string {
   return labels?.[String(type)] ?? label;
+}
+
+export function controlOf(defined: Field, type?: string): TextControl & { label: string } {
+  return { label: labelOf(defined, type), ...defined.control };
 }
 
 /** `words` for a value that reads the same whatever it stands beside. */

@@ -13,10 +13,20 @@ export const HOTEL_FIELDS = {
   name: field((rules) => rules.requiredText(160, "Enter the hotel's name."), {
     label: 'Name',
     seenBy: 'crew',
+    control: { autoCapitalize: 'words' },
   }),
-  address: textField(400, { label: 'Address', seenBy: 'crew' }),
-  localAddress: textField(400, { label: 'Local address', seenBy: 'crew' }),
-  phone: field((rules) => rules.phoneSchema, { label: 'Phone', seenBy: 'crew', initial: '' }),
+  address: textField(400, { label: 'Address', seenBy: 'crew', control: { multiline: true } }),
+  localAddress: textField(400, {
+    label: 'Address in the local script',
+    seenBy: 'crew',
+    control: { multiline: true, hint: 'Optional. Shown large for a taxi driver.' },
+  }),
+  phone: field((rules) => rules.phoneSchema, {
+    label: 'Phone',
+    seenBy: 'crew',
+    initial: '',
+    control: { mono: true, inputMode: 'tel' },
+  }),
   /** Null for the weekend's zone. */
   zone: field((rules) => rules.zoneSchema.nullable(), { label: 'Time zone', seenBy: 'crew', initial: null }),
   checkInFrom: field((rules) => rules.clockSchema, {
@@ -33,7 +43,11 @@ export const HOTEL_FIELDS = {
   }),
   breakfast: textField(500, { label: 'Breakfast', seenBy: 'crew' }),
   parking: textField(500, { label: 'Parking', seenBy: 'crew' }),
-  wifi: textField(500, { label: 'Wi-Fi', seenBy: 'crew' }),
+  wifi: textField(500, {
+    label: 'Wi-Fi',
+    seenBy: 'crew',
+    control: { autoCapitalize: 'none', autoCorrect: false },
+  }),
 };
 export type HotelFields = ValuesOf<typeof HOTEL_FIELDS>;
 

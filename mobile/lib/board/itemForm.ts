@@ -1,12 +1,13 @@
 import { FieldError, messagesByField } from '@crew-travel/contract/common/fieldError';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { fieldsWith, type Field } from '@crew-travel/contract/plan/fields';
+import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { momentAt, readMoment, type MomentZone } from '@crew-travel/contract/plan/moments';
 import {
   itemFieldsSchema,
   type ItemFields,
-  type ItemType,
   type Moment,
   type PlanItem,
-  type Ticket,
 } from '@crew-travel/contract/plan/plan';
 import { ITEM_DEFAULTS, withPeopleInOrder } from '@crew-travel/contract/plan/planRecords';
 import { checkItem } from '@crew-travel/contract/plan/planRules';
@@ -30,20 +31,15 @@ export interface TimeForm {
   instant: string | null;
 }
 
-const DETAILS_BY_TYPE = {
-  flight: ['flightIata', 'from', 'to', 'terminal'],
-  transfer: ['vehicle', 'driverName', 'driverPhone'],
-} as const;
+export const TEXT_BOXES = fieldsWith(ITEM_FIELDS, 'control');
+export type TextBox = (typeof TEXT_BOXES)[number];
 
-export type Detail = (typeof DETAILS_BY_TYPE)[keyof typeof DETAILS_BY_TYPE][number];
+const TYPED = [...TEXT_BOXES, 'from', 'to'] as const;
+type Typed = Record<(typeof TYPED)[number], string>;
 
-const DETAILS: readonly Detail[] = Object.values(DETAILS_BY_TYPE).flat();
-
-export type ItemForm = Record<Detail | 'title' | 'location' | 'note', string> &
+export type ItemForm = Omit<ItemFields, keyof Typed | Edge> &
+  Typed &
   Record<Edge, TimeForm> & {
-    type: ItemType;
-    assigneeIds: string[];
-    tickets: Ticket[];
     /** The last start date that could be read. An end on a later day moves along with it. */
     startedOn: string;
   };
@@ -76,15 +72,11 @@ function timeFormOf(moment: Moment | null | undefined, sameDayAs = ''): TimeForm
 
 /** The form for an item, or for as much of a new one as is known. */
 export function formOf(item: Partial<ItemFields>, date = ''): ItemForm {
-  const { flightIata, from, to, ...fields } = { ...ITEM_DEFAULTS, ...item };
+  const fields = { type: 'callTime' as const, ...ITEM_DEFAULTS, ...item };
   const start = item.start ? timeFormOf(item.start) : { ...timeFormOf(null), date };
   return {
-    type: 'callTime',
-    title: '',
     ...fields,
-    flightIata: flightIata ?? '',
-    from: from ?? '',
-    to: to ?? '',
+    ...(Object.fromEntries(TYPED.map((name) => [name, fields[name] ?? ''])) as Typed),
     start,
     end: timeFormOf(item.end, start.date),
     startedOn: start.date,
@@ -92,13 +84,9 @@ export function formOf(item: Partial<ItemFields>, date = ''): ItemForm {
 }
 
 /** A detail that the type does not call for is still shown, and kept, where an import put one. */
-export function hasDetail({ type }: ItemForm, detail: Detail, original?: ItemFields): boolean {
-  const own: readonly Detail[] = type === 'flight' || type === 'transfer' ? DETAILS_BY_TYPE[type] : [];
-  return own.includes(detail) || (original?.type === type && Boolean(original[detail]));
-}
-
-export function hasTickets({ type }: ItemForm, original?: ItemFields): boolean {
-  return type === 'flight' || (original?.type === type && original.tickets.length > 0);
+export function hasDetail({ type }: ItemForm, name: keyof ItemFields, original?: ItemFields): boolean {
+  const { types, initial }: Field = ITEM_FIELDS[name];
+  return !types || types.includes(type) || (original?.type === type && !sameValue(original[name], initial));
 }
 
 export function withStartDate(form: ItemForm, date: string): ItemForm {
@@ -181,14 +169,13 @@ export function readItemForm(
   form: ItemForm,
   context: FormContext,
 ): { item?: ItemFields; errors: FormErrors } {
-  const details = Object.fromEntries(
-    DETAILS.map((detail) => {
-      const typed = hasDetail(form, detail, context.original) ? form[detail].trim() : '';
-      return [detail, typed || ITEM_DEFAULTS[detail]];
-    }),
-  );
-  const tickets = hasTickets(form, context.original) ? form.tickets : [];
-  const { data, error } = untimedSchema.safeParse({ ...form, ...details, tickets });
+  const fields = Object.entries<Field>(ITEM_FIELDS).map(([key, { initial }]) => {
+    const name = key as keyof ItemFields;
+    const value = form[name];
+    const isBlank = (typeof value === 'string' && !value.trim()) || !hasDetail(form, name, context.original);
+    return [name, isBlank && initial !== undefined ? initial : value];
+  });
+  const { data, error } = untimedSchema.safeParse(Object.fromEntries(fields));
   const [start, end] = [readEdge(form, 'start', context), readEdge(form, 'end', context)];
   const errors = { ...messagesByField(error?.issues ?? []), ...end.errors, ...start.errors };
   if (!data || !start.moment || Object.keys(errors).length > 0) return { errors };

@@ -1,10 +1,12 @@
+import { controlOf } from '@crew-travel/contract/plan/fields';
+import { ITEM_FIELDS, type ItemFields } from '@crew-travel/contract/plan/itemFields';
 import type { ReactElement } from 'react';
 import { ChoiceField, Divider, TextField, type TextFieldProps } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import { hasDetail, hasTickets, type Detail } from '@/lib/board/itemForm';
+import { hasDetail, TEXT_BOXES, type TextBox } from '@/lib/board/itemForm';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { EdgeFields } from './EdgeFields';
@@ -19,6 +21,10 @@ const EXAMPLE_TITLES = {
   other: 'Team dinner',
 };
 
+const PLACED: TextBox[] = ['title', 'flightIata', 'terminal', 'driverName', 'driverPhone', 'note'];
+/** Any other text gets a line of its own, in the order of the definition. */
+const OTHER_TEXTS = TEXT_BOXES.filter((name) => !PLACED.includes(name));
+
 interface Props {
   state: ItemFormState;
   office: OfficeView;
@@ -28,21 +34,23 @@ interface Props {
 export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement {
   const wide = useIsWide();
   const { form, change, context, errors } = state;
-  const has = (detail: Detail): boolean => hasDetail(form, detail, context.original);
-  const text = (
-    field: Detail | 'title' | 'location' | 'note',
-    label: string,
-    more?: Partial<TextFieldProps>,
-  ): ReactElement => (
-    <TextField
-      label={label}
-      value={form[field]}
-      error={errors[field]}
-      onChangeText={(typed) => change((old) => ({ ...old, [field]: typed }))}
-      onSubmitEditing={more?.multiline ? undefined : onSubmit}
-      {...more}
-    />
-  );
+  const has = (name: keyof ItemFields): boolean => hasDetail(form, name, context.original);
+  const text = (name: TextBox, more?: Partial<TextFieldProps>): ReactElement | false => {
+    const control = controlOf(ITEM_FIELDS[name], form.type);
+    return (
+      has(name) && (
+        <TextField
+          key={name}
+          value={form[name]}
+          error={errors[name]}
+          onChangeText={(typed) => change({ [name]: typed })}
+          onSubmitEditing={control.multiline ? undefined : onSubmit}
+          {...control}
+          {...more}
+        />
+      )
+    );
+  };
   const edge = { form, change, context, errors, onSubmit, near: office.plan.weekend.startDate };
   const audience = form.assigneeIds.length;
 
@@ -54,17 +62,11 @@ export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement
         value={form.type}
         onChange={(type) => change((old) => ({ ...old, type }))}
       />
-      {text('title', 'Title', { placeholder: EXAMPLE_TITLES[form.type], autoFocus: wide })}
+      {text('title', { placeholder: EXAMPLE_TITLES[form.type], autoFocus: wide })}
       {(has('flightIata') || has('terminal')) && (
         <FieldPair ratio={1.9}>
-          {has('flightIata') &&
-            text('flightIata', 'Flight number', {
-              mono: true,
-              placeholder: 'BA123',
-              autoCapitalize: 'characters',
-              autoCorrect: false,
-            })}
-          {has('terminal') && text('terminal', 'Terminal')}
+          {text('flightIata')}
+          {text('terminal')}
         </FieldPair>
       )}
       <EdgeFields {...edge} edge="start" />
@@ -84,18 +86,15 @@ export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement
         }
         onChange={(assigneeIds) => change((old) => ({ ...old, assigneeIds }))}
       />
-      {hasTickets(form, context.original) && audience > 0 && (
-        <TicketFields form={form} change={change} nameOf={office.nameOf} />
-      )}
-      {text('location', form.type === 'transfer' ? 'Meeting point' : 'Place')}
-      {has('vehicle') && text('vehicle', 'Vehicle', { placeholder: 'Van 2, grey Transit' })}
+      {has('tickets') && audience > 0 && <TicketFields form={form} change={change} nameOf={office.nameOf} />}
+      {OTHER_TEXTS.map((name) => text(name))}
       {(has('driverName') || has('driverPhone')) && (
         <FieldPair>
-          {has('driverName') && text('driverName', 'Driver’s name')}
-          {has('driverPhone') && text('driverPhone', 'Driver’s phone', { inputMode: 'tel' })}
+          {text('driverName')}
+          {text('driverPhone')}
         </FieldPair>
       )}
-      {text('note', 'Note', { multiline: true, hint: 'Everyone on the item reads this.' })}
+      {text('note')}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { controlOf, fieldsWith } from '@crew-travel/contract/plan/fields';
 import type { HotelFields, PlanHotel } from '@crew-travel/contract/plan/plan';
+import { HOTEL_FIELDS } from '@crew-travel/contract/plan/roomFields';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { TextField, TimeField } from '@/components/core';
@@ -9,6 +11,9 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { hotelValues, readHotel } from '@/lib/rooms/roomForms';
 import { HotelRemoval } from './HotelRemoval';
+
+const TEXTS = fieldsWith(HOTEL_FIELDS, 'control');
+const ABOVE_HOURS = TEXTS.indexOf('phone') + 1;
 
 interface Props {
   /** The hotel to edit, or else what a new one starts from. */
@@ -30,6 +35,9 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
     if (saved) desk.open(hotel ? null : { kind: 'block', hotelId: id });
   };
   const save = (): void => void form.submit((values) => readHotel(values, timezone), saveHotel);
+  const text = (name: (typeof TEXTS)[number]): ReactElement => (
+    <TextField key={name} {...controlOf(HOTEL_FIELDS[name])} {...form.text(name)} />
+  );
 
   return (
     <FormDrawer
@@ -39,22 +47,12 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
       onSubmit={save}
       onClose={() => desk.open(null)}
     >
-      <TextField label="Name" autoCapitalize="words" {...form.text('name')} />
-      <TextField label="Address" multiline {...form.text('address')} />
-      <TextField
-        label="Address in the local script"
-        hint="Optional. Shown large for a taxi driver."
-        multiline
-        {...form.text('localAddress')}
-      />
-      <TextField label="Phone" mono inputMode="tel" {...form.text('phone')} />
+      {TEXTS.slice(0, ABOVE_HOURS).map(text)}
       <FieldPair>
-        <TimeField label="Check-in from" {...form.choice('checkInFrom')} />
-        <TimeField label="Check-out by" {...form.choice('checkOutBy')} />
+        <TimeField label={HOTEL_FIELDS.checkInFrom.label} {...form.choice('checkInFrom')} />
+        <TimeField label={HOTEL_FIELDS.checkOutBy.label} {...form.choice('checkOutBy')} />
       </FieldPair>
-      <TextField label="Breakfast" {...form.text('breakfast')} />
-      <TextField label="Parking" {...form.text('parking')} />
-      <TextField label="Wi-Fi" autoCapitalize="none" autoCorrect={false} {...form.text('wifi')} />
+      {TEXTS.slice(ABOVE_HOURS).map(text)}
       <ZoneField
         label="Time zone"
         hint="Change it for a hotel on the way."

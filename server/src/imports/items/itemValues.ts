@@ -1,42 +1,27 @@
+import { fieldsWith, namesOf, pick } from '@crew-travel/contract/plan/fields';
+import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { itemAfterEdit } from '@crew-travel/contract/plan/itemInput';
 import type { ItemType, Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { checkItem } from '@crew-travel/contract/plan/planRules';
 import { instantsShowing, offsetLabel } from '@crew-travel/contract/time/time';
 import { airportZone } from '../../flightData/airports';
 import { readClock } from '../cells/clocks';
-import type { ItemColumn } from './layout';
+import { ITEM_LAYOUT, type ItemColumn } from './layout';
 
-export const TEXT_FIELDS = [
-  'title',
-  'location',
-  'note',
-  'terminal',
-  'vehicle',
-  'driverName',
-  'driverPhone',
-] as const;
-export const TICKET_FIELDS = ['seat', 'bookingRef'] as const;
+const IN_SHEET = pick(ITEM_FIELDS, fieldsWith(ITEM_FIELDS, 'sheet'));
+
+/** The fields whose cell is their value. A flight number has a reading of its own. */
+export const TEXT_FIELDS = fieldsWith(IN_SHEET, 'control').filter((name) => name !== 'flightIata');
+export const TICKET_FIELDS = namesOf(ITEM_FIELDS.tickets.perPerson.details);
 
 export type ItemField = Exclude<ItemColumn, 'date' | 'endDate' | 'id' | 'version'>;
 /** An item as flat text, so that it can be compared with a row field by field. People are ids. */
 export type ItemValues = Record<ItemField, string>;
 export type TicketField = (typeof TICKET_FIELDS)[number];
 
-export const NO_VALUES: ItemValues = {
-  ...{
-    type: 'other',
-    title: '',
-    start: '',
-    end: '',
-    flightIata: '',
-    from: '',
-    to: '',
-    location: '',
-    people: '',
-  },
-  ...{ note: '', terminal: '', vehicle: '', driverName: '', driverPhone: '', seat: '', bookingRef: '' },
-  ...{ startZone: '', endZone: '' },
-};
+const { date: _date, endDate: _endDate, id: _id, version: _version, ...compared } = ITEM_LAYOUT.columns;
+const blanks = namesOf(compared).map((field) => [field, field === 'type' ? 'other' : '']);
+export const NO_VALUES = Object.fromEntries(blanks) as ItemValues;
 
 export const idsIn = (people: string): string[] => people.split(' ').filter(Boolean);
 
@@ -97,7 +82,9 @@ export function itemFrom(values: ItemValues, id: string, weekendZone: string, ol
   const made = itemAfterEdit(
     undefined,
     {
-      ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, values[field]])),
+      // A field that has no column stays as it is.
+      ...old,
+      ...pick(values, TEXT_FIELDS),
       type: values.type as ItemType,
       startAt: values.start,
       endAt: values.end || null,

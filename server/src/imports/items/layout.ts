@@ -1,3 +1,5 @@
+import { columnsOf } from '@crew-travel/contract/plan/fields';
+import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { readClock } from '../cells/clocks';
 import { readDate, splitDateAndTime } from '../cells/dates';
 import type { Layout } from '../importer/columns';
@@ -5,6 +7,8 @@ import type { Layout } from '../importer/columns';
 const isTime = (text: string): boolean => readClock(splitDateAndTime(text)[1] || text) !== null;
 const isCode = (text: string): boolean => /^[a-z]{3}$|\([A-Z]{3}\)/i.test(text);
 const isDate = (text: string): boolean => Object.values(readDate(text, '2028-01-01')).some(Boolean);
+
+const { type, title, flightIata, from, to, location, note, ...details } = columnsOf(ITEM_FIELDS);
 
 const columns = {
   date: {
@@ -25,29 +29,20 @@ const columns = {
       'end endtime endat ends endsat finish finishtime until arrivaltime arrtime sta eta time arrival? arrives? arrive? arr? to?',
     fits: isTime,
   },
-  type: { label: 'Type', headings: 'type itemtype kind category' },
-  title: { label: 'Title', headings: 'title what activity event item subject description name details' },
-  flightIata: {
-    label: 'Flight',
-    headings: 'flight flightno flightnumber flightnr flightiata flightcode flt fltno',
-  },
-  from: { label: 'From', headings: 'from origin departureairport fromairport departure? dep?', fits: isCode },
-  to: { label: 'To', headings: 'to destination dest arrivalairport toairport arrival? arr?', fits: isCode },
-  location: {
-    label: 'Location',
-    headings: 'location where place venue meetingpoint pickuppoint pickup address',
-  },
+  type,
+  title,
+  flightIata,
+  from: { ...from, fits: isCode },
+  to: { ...to, fits: isCode },
+  location,
   people: {
     label: 'People',
     headings:
       'people who person names name passengers passenger passengername travellers traveller travelers traveler crew staff personnel attendees participants assignees assignedto group groups email emails',
     repeats: true,
   },
-  note: { label: 'Note', headings: 'note notes comment comments remarks remark details description info' },
-  terminal: { label: 'Terminal', headings: 'terminal' },
-  vehicle: { label: 'Vehicle', headings: 'vehicle car van' },
-  driverName: { label: 'Driver', headings: 'driver drivername' },
-  driverPhone: { label: 'Driver phone', headings: 'driverphone drivermobile drivertel' },
+  note,
+  ...details,
   seat: { label: 'Seats', headings: 'seats seat seatno seatnumber' },
   bookingRef: {
     label: 'Booking references',

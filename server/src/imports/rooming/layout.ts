@@ -1,10 +1,14 @@
+import { columnsOf } from '@crew-travel/contract/plan/fields';
+import { ROOM_FIELDS } from '@crew-travel/contract/plan/roomFields';
 import { NAME_COLUMNS } from '../cells/nameColumns';
 import type { Layout } from '../importer/columns';
+
+const { roomNumber, ...details } = columnsOf(ROOM_FIELDS);
 
 const columns = {
   hotel: { label: 'Hotel', headings: 'hotel hotelname property accommodation' },
   address: { label: 'Address', headings: 'address hoteladdress' },
-  roomNumber: { label: 'Room', headings: 'roomnumber roomno roomnr room rm number zimmer chambre' },
+  roomNumber,
   name: {
     label: 'Guest',
     headings: 'guest guests guestname guestnames name names fullname occupant occupants who people person',
@@ -21,13 +25,7 @@ const columns = {
     headings: 'checkout checkoutdate departure departuredate depart departs dep dateout out to until',
   },
   nights: { label: 'Nights', headings: 'nights noofnights numberofnights' },
-  confirmation: {
-    label: 'Confirmation',
-    headings:
-      'confirmation confirmationnumber confirmationno confirmationcode conf confno reservation reservationnumber reservationno bookingreference bookingref bookingnumber reference ref',
-  },
-  roomType: { label: 'Room type', headings: 'roomtype type category' },
-  beds: { label: 'Beds', headings: 'beds' },
+  ...details,
   key: { label: 'Room key', headings: 'roomkey' },
   status: { label: 'Change', headings: 'change status' },
 };
