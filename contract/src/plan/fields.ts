@@ -111,6 +111,15 @@ export function defaultsOf<Defined extends Fields>(
   return Object.fromEntries(names.map((name) => [name, fields[name]?.initial])) as never;
 }
 
+/** Fills in the fields that a stored record lacks. Nearly all are whole, and those are not copied. */
+export function withDefaults<Stored extends object>(
+  stored: Stored,
+  defaults: Partial<NoInfer<Stored>>,
+): Stored {
+  for (const name in defaults) if (!(name in stored)) return { ...defaults, ...stored };
+  return stored;
+}
+
 export function columnsOf<Defined extends Fields>(
   fields: Defined,
 ): Record<NamesWith<Defined, { sheet: unknown }>, { label: string; headings: string }> {

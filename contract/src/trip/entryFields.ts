@@ -1,4 +1,4 @@
-import { defaultsOf, fieldsSeenBy } from '../plan/fields';
+import { defaultsOf, fieldsSeenBy, withDefaults } from '../plan/fields';
 import { ITEM_FIELDS } from '../plan/itemFields';
 import { HOTEL_FIELDS, ROOM_FIELDS } from '../plan/roomFields';
 import { WEEKEND_FIELDS } from '../plan/weekendFields';
@@ -22,7 +22,7 @@ export const STAY_FIELDS = { ...ofHotel, ...fieldsSeenBy(ROOM_FIELDS, 'crew') };
 const STAY_DEFAULTS = defaultsOf(STAY_FIELDS);
 
 export function changeWithDefaults({ itemId, before, after }: EntryChange): EntryChange {
-  const whole = (entry: Entry | null): Entry | null => entry && { ...ENTRY_DEFAULTS, ...entry };
+  const whole = (entry: Entry | null): Entry | null => entry && withDefaults(entry, ENTRY_DEFAULTS);
   return { itemId, before: whole(before), after: whole(after) };
 }
 
@@ -30,9 +30,9 @@ export function changeWithDefaults({ itemId, before, after }: EntryChange): Entr
 export function tripWithDefaults(trip: Trip): Trip {
   return {
     ...trip,
-    weekend: { ...defaultsOf(WEEKEND_FIELDS), ...trip.weekend },
-    items: trip.items.map((item) => ({ ...ENTRY_DEFAULTS, ...item })),
-    stays: trip.stays.map((stay) => ({ ...STAY_DEFAULTS, ...stay })),
+    weekend: withDefaults(trip.weekend, defaultsOf(WEEKEND_FIELDS)),
+    items: trip.items.map((item) => withDefaults(item, ENTRY_DEFAULTS)),
+    stays: trip.stays.map((stay) => withDefaults(stay, STAY_DEFAULTS)),
     changeLog: trip.changeLog.map((step) => ({ ...step, changes: step.changes.map(changeWithDefaults) })),
   };
 }

@@ -23,13 +23,14 @@ function listed(
   const { version, updatedAt } = stamp ?? UNPUBLISHED;
   const others = listing.namesInOrder(assigneeIds.filter((id) => id !== readerId));
   return {
-    ...entry,
     weekendId: listing.plan.weekend.id,
     assigneeIds,
     flightStatus: listing.statusByItem.get(entry.id) ?? null,
     version,
     updatedAt,
     companions: others.map((displayName) => ({ displayName })),
+    // Last, because adding fields after a leading spread is several times slower.
+    ...entry,
   };
 }
 
@@ -63,7 +64,7 @@ export function withRoommateNames({ nameOf }: PlanReading, stay: BareStay): Stay
 
 export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
   const { id, assigneeIds, tickets } = item;
-  return { ...listed(listing, entryOf(item), assigneeIds, listing.stampOf('item', id)), tickets };
+  return { tickets, ...listed(listing, entryOf(item), assigneeIds, listing.stampOf('item', id)) };
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */

@@ -1,3 +1,4 @@
+import { withDefaults } from '@crew-travel/contract/plan/fields';
 import { KINDS } from '@crew-travel/contract/plan/kinds';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
@@ -30,7 +31,8 @@ export async function loadPlan(db: Db, weekend: Weekend): Promise<StoredPlan> {
   const stamps = new Map<string, RecordStamp>();
   for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {
     stamps.set(`${kind} ${id}`, { version, updatedAt, updatedBy });
-    if (fields) plan[`${kind}s`].push({ ...KINDS[kind].defaults, ...JSON.parse(fields), id });
+    if (fields)
+      plan[`${kind}s`].push(withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults));
   }
   return { plan, stampOf: (kind, id) => stamps.get(`${kind} ${id}`) };
 }
