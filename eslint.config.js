@@ -75,7 +75,6 @@ export default defineConfig(
   },
   {
     files: ['contract/src/**', 'server/src/**', 'mobile/**'],
-    ignores: ['mobile/lib/**'],
     plugins: { folders: { rules: { 'no-cycle': noFolderCycle } } },
     rules: { 'folders/no-cycle': 'error' },
   },

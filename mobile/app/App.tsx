@@ -5,7 +5,7 @@ import { OnDemand } from '@/components/core';
 import { ConfirmHost } from '@/components/core/ConfirmHost';
 import { ToastHost } from '@/components/core/ToastHost';
 import { CrewProviders } from '@/providers/CrewProviders';
-import { Opening } from './Opening';
+import { Navigator } from './Navigator';
 
 export default function App(): ReactElement {
   return (
@@ -13,7 +13,7 @@ export default function App(): ReactElement {
       <StatusBar style="auto" />
       <OnDemand>
         <CrewProviders>
-          <Opening />
+          <Navigator />
         </CrewProviders>
       </OnDemand>
       <ToastHost />

@@ -1,6 +1,7 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
+import { launchUrl } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { stateFromPath } from '@/lib/navigation/stateFromPath';
 import { darkPalette, usePalette, type Palette } from '@/theme';
@@ -35,7 +36,8 @@ function navigationTheme(palette: Palette): Theme {
   };
 }
 
-export function Navigator({ url }: { url: string | null }): ReactElement {
+export function Navigator(): ReactElement {
+  const [url] = useState(launchUrl);
   const [links] = useState(() => ({ ...linking, getInitialURL: () => url }));
   return (
     <Navigation

@@ -7,7 +7,9 @@ import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
 import { endpoints } from '@/lib/api/endpoints';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { toastSlot } from './feedback/toast';
+import type { Held } from './query/reads';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
 
@@ -33,8 +35,8 @@ const noteKind: QueueKind<string, string> = {
 
 const signIn = (who: SignedIn) => phone.app.session.open(phone.server, who);
 const queue = (text: string, after?: string) => phone.app.queue.add(noteKind, phone.scope, text, { after });
-const storedTrip = () => phone.app.reads.peek<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
-const fetchTrip = () => phone.app.reads.fetch<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
+const storedTrip = () => phone.app.reads.peek(phone.scope, queryKeys.trip(weekendId));
+const fetchTrip = () => phone.app.reads.fetch(phone.scope, queryKeys.trip(weekendId));
 
 async function managerOf(...drivers: SignedIn[]) {
   return office.addMember('Mara Agent', {
@@ -69,20 +71,20 @@ beforeEach(async () => {
 describe('reads', () => {
   test('a restart has the coming weekend in memory before the first frame, viewed or not', async () => {
     await signIn(ilka);
-    await phone.app.reads.fetch(phone.scope, endpoints.weekends.all);
+    await phone.app.reads.fetch(phone.scope, queryKeys.weekends);
     await fetchTrip();
     phone.setSignal('cut');
     await phone.start();
-    expect(
-      phone.app.reads.inMemory<Trip>(phone.scope, endpoints.weekends.trip(weekendId))?.items,
-    ).toHaveLength(1);
+    const { client, options } = phone.app.reads;
+    const { queryKey } = options({ scope: phone.scope, key: queryKeys.trip(weekendId), stored: true });
+    expect(client.getQueryData<Held<Trip>>(queryKey)?.value.items).toHaveLength(1);
   });
 
   test.each(['cut', 'portal'] as const)(
     'the next weekend is fetched ahead and survives a restart: %s',
     async (signal) => {
       await signIn(ilka);
-      await phone.app.reads.fetch(phone.scope, endpoints.weekends.all);
+      await phone.app.reads.fetch(phone.scope, queryKeys.weekends);
       await soon(async () => expect(await storedTrip()).toBeDefined());
 
       phone.setSignal(signal);

@@ -1,6 +1,5 @@
 // What must happen as the bundle loads. Every other module runs only when it is first used.
 import { notifier } from '@/lib/notifications/notifier';
-import { loadSharedChunkOnDemand } from './loading/sharedChunk';
 import { runtime } from './runtime';
 import { hourText } from './time/formats';
 
@@ -11,5 +10,4 @@ export function launch(): void {
   setTimeout(() => hourText('00:00'));
   // Reading `notifier` sets its handlers, which a tap that starts the app needs at once.
   runtime.session.onWipe(notifier.wipe);
-  loadSharedChunkOnDemand();
 }

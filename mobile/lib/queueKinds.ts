@@ -1,7 +1,20 @@
-import { chatKinds } from '@/lib/chat/queueKinds';
-import { paperKinds } from '@/lib/paperwork/queueKinds';
-import { roomNumberKind } from '@/lib/rooms/queueKinds';
-import { receiptKind } from '@/lib/trips/receipts';
-import type { QueueKind } from '@/lib/queue/types';
+import { gotItKind, messageKind } from './chat/queueKinds';
+import { claimKind, paperKind } from './paperwork/queueKinds';
+import type { QueueEntry, QueueKind } from './queue/types';
+import { roomNumberKind } from './rooms/queueKinds';
+import { receiptKind } from './trips/receipts';
 
-export const queueKinds: QueueKind[] = [receiptKind, roomNumberKind, ...chatKinds, ...paperKinds];
+/** Every write that can wait for a connection. The queue itself knows none of them. */
+export const queueKinds: QueueKind[] = [
+  receiptKind,
+  roomNumberKind,
+  messageKind,
+  gotItKind,
+  claimKind,
+  paperKind,
+];
+
+/** Something that a person wrote or photographed, and would miss. An acknowledgement is not. */
+export function isOwnWork({ kind }: QueueEntry): boolean {
+  return kind !== receiptKind.name && kind !== gotItKind.name;
+}

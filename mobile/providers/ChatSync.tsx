@@ -24,15 +24,16 @@ export function ChatSync(): ReactNode {
   const [threads, setThreads] = useState<Threads>();
 
   useEffect(() => {
+    if (threads) return undefined;
     function load(): void {
       import('@/lib/chat/threads').then(
         (loaded) => setThreads(loaded.threads),
         () => undefined,
       );
     }
-    const timer = threads ? undefined : setTimeout(load, START_AFTER_MS);
+    const timer = setTimeout(load, START_AFTER_MS);
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') (threads?.catchUp ?? load)();
+      if (state === 'active') load();
     });
     return () => {
       clearTimeout(timer);

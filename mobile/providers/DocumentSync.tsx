@@ -2,12 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useFilesAhead } from '@/hooks/api/useDocuments';
 import { useRead } from '@/hooks/api/useRead';
 import { useWeekendsAhead } from '@/hooks/api/useWeekends';
-import { endpoints } from '@/lib/api/endpoints';
 import { dropWithdrawnFiles } from '@/lib/files/savedFiles';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
 import { scopeId, type Scope } from '@/store/scope';
 import { selectKeptScopes } from '@/store/selectors';
+import { queryKeys } from '@/lib/query/queryKeys';
 
 function WeekendFiles({ scope, weekendId }: { scope: Scope; weekendId: string }): null {
   useFilesAhead(scope, weekendId);
@@ -15,9 +15,9 @@ function WeekendFiles({ scope, weekendId }: { scope: Scope; weekendId: string })
 }
 
 function PersonFiles({ scope }: { scope: Scope }): ReactNode {
-  useRead({ scope, path: endpoints.papers.own, stored: true });
-  useRead({ scope, path: endpoints.papers.ownRequests, stored: true });
-  useRead({ scope, path: endpoints.expenses.own, stored: true });
+  useRead({ scope, key: queryKeys.ownPapers, stored: true });
+  useRead({ scope, key: queryKeys.ownPaperRequests, stored: true });
+  useRead({ scope, key: queryKeys.ownExpenses, stored: true });
   return useWeekendsAhead(scope).map(({ id }) => <WeekendFiles key={id} scope={scope} weekendId={id} />);
 }
 

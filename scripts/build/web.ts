@@ -7,7 +7,6 @@ import { builtWebDir, mobileDir } from '../paths';
 import type { BuildTarget } from './freshness';
 import { addPdfReader } from './pdfReader';
 import { addServiceWorker } from './serviceWorker';
-import { deferSharedChunk } from './sharedChunk';
 
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|otf|wasm|ico)$/;
 
@@ -35,7 +34,6 @@ export const webTarget: BuildTarget = {
     'scripts/build/web.ts',
     'scripts/build/pdfReader.ts',
     'scripts/build/serviceWorker.ts',
-    'scripts/build/sharedChunk.ts',
   ],
   output: builtWebDir,
   async build() {
@@ -43,7 +41,6 @@ export const webTarget: BuildTarget = {
     const staging = join(mobileDir, 'dist', 'web');
     await expo(['export', '--platform', 'web', '--output-dir', staging]);
     await rm(join(staging, 'metadata.json'), { force: true });
-    await deferSharedChunk(staging);
     await addPdfReader(staging);
     await addServiceWorker(staging);
     await precompress(staging);

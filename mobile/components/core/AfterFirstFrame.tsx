@@ -1,14 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { nextFrame } from '@/lib/loading/nextFrame';
 
-interface Props {
-  children: ReactNode;
-  meanwhile?: ReactNode;
-}
-
 /** Renders its children once what is around them is on screen, so that they never hold it up. */
-export function AfterFirstFrame({ children, meanwhile }: Props): ReactNode {
+export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
   const [drawn, setDrawn] = useState(false);
   useEffect(() => void nextFrame().then(() => setDrawn(true)), []);
-  return drawn ? children : meanwhile;
+  return drawn ? children : null;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { useOnline } from '@/hooks/session/useOnline';
-import { isOwnWork } from '@/lib/queue/ownWork';
+import { isOwnWork } from '@/lib/queueKinds';
 import { recentText } from '@/lib/time/formats';
 import { useAppState } from '@/store/hooks';
 import { selectIsExpired } from '@/store/selectors';

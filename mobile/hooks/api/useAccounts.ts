@@ -3,6 +3,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { endpoints } from '@/lib/api/endpoints';
 import { serverOrigin } from '@/lib/api/serverAddress';
 import { runtime } from '@/lib/runtime';
+import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
 import { useOnlineWrite } from './useWrite';
 
 interface Attempt {
@@ -26,7 +27,7 @@ export function useEntry(): UseMutationResult<void, Error, Attempt> {
 /** Whom a link is for. Asking does not use it up. */
 export function useLinkHolder(server: string, kind: LinkKind, token: string): UseQueryResult<LinkHolder> {
   return useQuery({
-    queryKey: ['link', server, kind, token],
+    queryKey: cacheKey(null, queryKeys.link, server, kind, token),
     queryFn: () => runtime.openApi(server).post<LinkHolder>(endpoints.account.link, { kind, token }),
     gcTime: 0,
     // Never asked again by a general refresh: once used, the link would be reported as gone.

@@ -5,25 +5,25 @@ import type {
 } from '@crew-travel/contract/notifications/subscriptions';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { endpoints } from '@/lib/api/endpoints';
-import { scopedKey } from '@/lib/query/keys';
 import { runtime } from '@/lib/runtime';
 import { useOwnScope } from '@/hooks/session/useScope';
+import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
 import { useOnlineWrite } from './useWrite';
 import { useRead, type Read } from './useRead';
 
 const KEPT_LINK = 'calendar link';
 
 export function usePushSettings(): Read<PushSettings> {
-  return useRead({ scope: useOwnScope(), path: endpoints.alerts.notifications, stored: true });
+  return useRead({ scope: useOwnScope(), key: queryKeys.pushSettings, stored: true });
 }
 
 /** The server gives a link only once, so `url` is known only on the device that made it. */
 export function useCalendarLink(): Read<CalendarState> & { url: string | undefined } {
   const scope = useOwnScope();
-  const state = useRead<CalendarState>({ scope, path: endpoints.alerts.calendar, stored: true });
+  const state = useRead({ scope, key: queryKeys.calendar, stored: true });
   const createdAt = state.data?.createdAt;
   const kept = useQuery({
-    queryKey: scopedKey(scope, endpoints.alerts.calendar, KEPT_LINK),
+    queryKey: cacheKey(scope, queryKeys.calendar, KEPT_LINK),
     queryFn: async () => (await runtime.vault(scope).read<CalendarLink>(KEPT_LINK)) ?? null,
   }).data;
   return { ...state, url: kept && kept.createdAt === createdAt ? kept.url : undefined };
@@ -33,7 +33,7 @@ export function usePushSwitch(): UseMutationResult<PushSettings, Error, boolean>
   return useOnlineWrite(
     (api, enabled: boolean) => api.put<PushSettings>(endpoints.alerts.notifications, { enabled }),
     {
-      refresh: [endpoints.alerts.notifications],
+      refresh: [queryKeys.pushSettings],
     },
   );
 }
@@ -47,6 +47,6 @@ export function useCalendarWrite(): UseMutationResult<void, Error, 'make' | 'rev
       await api.delete(endpoints.alerts.calendar);
       return vault.remove(KEPT_LINK);
     },
-    { refresh: [endpoints.alerts.calendar] },
+    { refresh: [queryKeys.calendar] },
   );
 }

@@ -1,11 +1,11 @@
-import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
-import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useScope } from '@/hooks/session/useScope';
 import { endpoints } from '@/lib/api/endpoints';
 import type { ChatThread } from '@/lib/chat/chatThread';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeRead, useRead, useStoredRead, type Read } from './useRead';
 import { useOnlineWrite } from './useWrite';
 
@@ -16,26 +16,24 @@ export function useIsOffice(): boolean {
 }
 
 export function useRoster(weekendId: string): Roster | undefined {
-  return useStoredRead<Roster>(endpoints.chat.roster(weekendId)).data;
+  return useStoredRead(queryKeys.roster(weekendId)).data;
 }
 
 export function useThreadSearch(weekendId: string, text: string): Read<Message[]> {
   return useRead(
-    { scope: useScope(), path: endpoints.chat.search(weekendId), params: { text }, stored: false },
+    { scope: useScope(), key: queryKeys.chatSearch(weekendId, text), stored: false },
     text !== '',
   );
 }
 
 /** The plan without the coordinator's draft. Crew never ask for it. */
 export function usePublishedPlan(weekendId: string): { plan: Plan | undefined; error: Error | null } {
-  const { data, error } = useOfficeRead<OfficePlan>(endpoints.plan.whole(weekendId), {
-    enabled: useIsOffice(),
-  });
+  const { data, error } = useOfficeRead(queryKeys.plan(weekendId), useIsOffice());
   return { plan: data?.plan, error };
 }
 
 export function useAnnouncementReceipts({ weekendId, seq }: Message): Read<AnnouncementReceipts> {
-  return useOfficeRead(endpoints.chat.receipts(weekendId, seq));
+  return useOfficeRead(queryKeys.announcementReceipts(weekendId, seq));
 }
 
 export function useRemind({ weekendId, seq }: Message): UseMutationResult<{ reminded: number }, Error, void> {
@@ -58,6 +56,6 @@ export function useMute(chat: ChatThread): UseMutationResult<void, Error, boolea
 
 /** How many of a weekend's messages the person on screen has not read. */
 export function useChatBadge(weekendId: string): number {
-  const { data } = useStoredRead<UnreadCount[]>(endpoints.chat.unread);
+  const { data } = useStoredRead(queryKeys.unread);
   return data?.find((count) => count.weekendId === weekendId)?.unread ?? 0;
 }

@@ -2,11 +2,12 @@ import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/rea
 import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
 export function useFindings(weekendId: string): Read<ListedFinding[]> {
-  return useOfficeRead(endpoints.plan.findings(weekendId));
+  return useOfficeRead(queryKeys.findings(weekendId));
 }
 
 /** Undefined until the check has answered. */
@@ -15,14 +16,13 @@ export function useOpenFindings(weekendId: string): ListedFinding[] | undefined 
 }
 
 export function useDismissal(weekendId: string): (findingId: string, dismissed: boolean) => void {
-  const path = endpoints.plan.findings(weekendId);
-  const { run } = useOfficeAction(path);
+  const { run } = useOfficeAction(queryKeys.findings(weekendId));
   return (findingId, dismissed) =>
     void run((api) => api.put(endpoints.plan.finding(weekendId, findingId), { dismissed }));
 }
 
 export function usePlanHolders(weekendId: string): Read<PlanHolder[]> {
-  return useOfficeRead(endpoints.weekends.receipts(weekendId));
+  return useOfficeRead(queryKeys.holders(weekendId));
 }
 
 export function useRemind(weekendId: string): {

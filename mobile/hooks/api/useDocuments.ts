@@ -6,29 +6,29 @@ import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
 import { saveFiles } from '@/lib/files/savedFiles';
 import { postEach } from '@/lib/office/postEach';
-import { scopedKey } from '@/lib/query/keys';
 import { runtime } from '@/lib/runtime';
 import type { Scope } from '@/store/scope';
+import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, useRead, type Read } from './useRead';
 
 const isPass = ({ category }: TravelDocument): number => Number(category === 'boardingPass');
 
 export function useDocuments(scope: Scope, weekendId: string): Read<TravelDocument[]> {
-  return useRead({ scope, path: endpoints.documents.own(weekendId), stored: true });
+  return useRead({ scope, key: queryKeys.ownDocuments(weekendId), stored: true });
 }
 
 /** Fetches a weekend's files ahead, and says when all are on this device. Any refresh tries the missing again. */
 export function useFilesAhead(scope: Scope, weekendId: string): boolean {
-  const list = endpoints.documents.own(weekendId);
+  const list = queryKeys.ownDocuments(weekendId);
   const { data, saved } = useDocuments(scope, weekendId);
   // On a weak connection a pass must not wait behind a hotel's brochure.
   const fileUrls = [...(data ?? [])]
     .sort((one, other) => isPass(other) - isPass(one))
     .map(({ fileUrl }) => fileUrl);
   const files = useQuery({
-    queryKey: scopedKey(scope, list, 'files', fileUrls),
-    queryFn: () => saveFiles(runtime, scope, list, fileUrls),
+    queryKey: cacheKey(scope, list, 'files', fileUrls),
+    queryFn: () => saveFiles(runtime, scope, list.path, fileUrls),
     enabled: saved && fileUrls.length > 0,
     refetchInterval: ({ state }) => (state.data ? false : 60_000),
   });
@@ -52,7 +52,7 @@ export interface DocumentDesk {
 }
 
 export function useDocumentDesk(weekendId: string): DocumentDesk {
-  const list = endpoints.documents.all(weekendId);
+  const list = queryKeys.documents(weekendId);
   const { write } = useOfficeAction(list);
   return {
     give: ({ file, documents }) =>
@@ -60,7 +60,7 @@ export function useDocumentDesk(weekendId: string): DocumentDesk {
         const { fileUrl } = await api.upload<Upload>(endpoints.uploads, file);
         await postEach(
           api,
-          list,
+          list.path,
           documents.map((document) => ({ ...document, fileUrl })),
         );
       }),
@@ -69,5 +69,5 @@ export function useDocumentDesk(weekendId: string): DocumentDesk {
 }
 
 export function useWeekendDocuments(weekendId: string): Read<TravelDocument[]> {
-  return useOfficeRead(endpoints.documents.all(weekendId));
+  return useOfficeRead(queryKeys.documents(weekendId));
 }

@@ -1,5 +1,6 @@
 import type { ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
 import type { Expense, ExpenseFields, ExpenseReview } from '@crew-travel/contract/paperwork/expenses';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, useQueue } from './useWrite';
 import { useScope } from '@/hooks/session/useScope';
 import type { UploadFile } from '@/lib/api/multipart';
@@ -18,7 +19,7 @@ export interface Claims {
 
 export function useClaims(): Claims {
   const scope = useScope();
-  const read = useStoredRead<Expense[]>(endpoints.expenses.own);
+  const read = useStoredRead(queryKeys.ownExpenses);
   const { entries, add } = useQueue(claimKind);
   return {
     read,
@@ -32,11 +33,11 @@ export function useClaims(): Claims {
 }
 
 export function useTeamClaims(status: ExpenseStatus): Read<Expense[]> {
-  return useOfficeRead(endpoints.expenses.all, { params: { status } });
+  return useOfficeRead(queryKeys.expenses(status));
 }
 
 /** The review names the version on screen, so that a late edit is never approved unseen. */
 export function useClaimVerdict({ id, version }: Expense): (review: ExpenseReview) => Promise<unknown> {
-  const { write } = useOfficeAction(endpoints.expenses.all);
+  const { write } = useOfficeAction(queryKeys.expenses());
   return (review) => write((api) => api.post(endpoints.expenses.review(id), { ...review, version }));
 }

@@ -5,6 +5,7 @@ import type {
   PaperRequest,
   PaperReview,
 } from '@crew-travel/contract/paperwork/papers';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, useQueue } from './useWrite';
 import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
@@ -26,8 +27,8 @@ export interface Papers {
 }
 
 export function usePapers(): Papers {
-  const held = useStoredRead<Paper[]>(endpoints.papers.own);
-  const requests = useStoredRead<PaperRequest[]>(endpoints.papers.ownRequests);
+  const held = useStoredRead(queryKeys.ownPapers);
+  const requests = useStoredRead(queryKeys.ownPaperRequests);
   const { entries, add, discard } = useQueue(paperKind);
   return {
     held,
@@ -42,11 +43,11 @@ export function usePapers(): Papers {
 }
 
 export function useTeamPapers(): Read<Paper[]> {
-  return useOfficeRead(endpoints.papers.all);
+  return useOfficeRead(queryKeys.papers);
 }
 
 export function usePaperRequests(): Read<PaperRequest[]> {
-  return useOfficeRead(endpoints.papers.requests);
+  return useOfficeRead(queryKeys.paperRequests);
 }
 
 export interface PaperWrites {
@@ -56,7 +57,7 @@ export interface PaperWrites {
 }
 
 export function usePaperWrites(): PaperWrites {
-  const { write } = useOfficeAction(endpoints.papers.all, endpoints.papers.requests);
+  const { write } = useOfficeAction(queryKeys.papers);
   return {
     request: (requests) => write((api) => postEach(api, endpoints.papers.requests, requests)),
     cancel: (requestId) => write((api) => api.post(endpoints.papers.cancel(requestId))),

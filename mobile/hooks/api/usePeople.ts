@@ -5,19 +5,20 @@ import type { ApiClient } from '@/lib/api/client';
 import { isOffline } from '@/lib/api/errors';
 import { endpoints } from '@/lib/api/endpoints';
 import { namesOf, type NameOf } from '@/lib/office/officeView';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
 export function usePeople(): Read<Person[]> {
-  return useOfficeRead(endpoints.people.all);
+  return useOfficeRead(queryKeys.people);
 }
 
 export function useHoldings(userId: string): Read<Holding[]> {
-  return useOfficeRead(endpoints.people.holdings(userId));
+  return useOfficeRead(queryKeys.holdings(userId));
 }
 
 export function useDeletions(): Read<PendingDeletion[]> {
-  return useOfficeRead(endpoints.people.deletions);
+  return useOfficeRead(queryKeys.deletions);
 }
 
 /** The writes behind the person form. Their failures are left to the form, which shows them by field. */
@@ -26,7 +27,7 @@ export function usePersonWrites(people: readonly Person[]): {
   invite: (person: NewPerson) => Promise<IssuedLink>;
   edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
 } {
-  const { write } = useOfficeAction(endpoints.people.all);
+  const { write } = useOfficeAction(queryKeys.people);
   const [knownIds] = useState(() => new Set(people.map(({ id }) => id)));
   const unanswered = useRef(new Set<string>());
 
@@ -73,7 +74,7 @@ export interface TeamActions {
 }
 
 export function useTeamActions(): TeamActions {
-  const { run, busy } = useOfficeAction(endpoints.people.all, endpoints.people.deletions);
+  const { run, busy } = useOfficeAction(queryKeys.people);
   return {
     busy,
     issueLink: (userId, kind) => run((api) => api.post(endpoints.people.link(userId, kind))),

@@ -1,9 +1,7 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
-import type { Person } from '@crew-travel/contract/people/people';
 import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useOwnScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
 import { chooseDrafting, draftingChosen } from '@/lib/office/draftMode';
@@ -11,6 +9,7 @@ import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, planAfterEdit, sendEdit, undoChange, type PlanEdit } from '@/lib/office/planWrites';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
@@ -23,8 +22,8 @@ export interface OfficePlanRead {
 
 /** A weekend's whole plan, with this coordinator's draft applied, and the team's people. */
 export function useOfficePlan(weekendId: string): OfficePlanRead {
-  const plan = useOfficeRead<OfficePlan>(endpoints.plan.whole(weekendId));
-  const people = useOfficeRead<Person[]>(endpoints.people.all);
+  const plan = useOfficeRead(queryKeys.plan(weekendId));
+  const people = useOfficeRead(queryKeys.people);
   const chosen = useSyncExternalStore(draftingChosen.watch, draftingChosen.read).includes(weekendId);
   const office = useMemo(
     () => plan.data && people.data && officeViewOf(plan.data, people.data, chosen),
@@ -45,11 +44,11 @@ export const HISTORY_PAGE = 50;
 
 /** One page of changes, newest first, from just below the number `before`. */
 export function usePlanHistory(weekendId: string, before?: number): Read<HistoryEntry[]> {
-  return useOfficeRead(endpoints.plan.changes(weekendId), { params: { before, limit: HISTORY_PAGE } });
+  return useOfficeRead(queryKeys.history(weekendId, { before, limit: HISTORY_PAGE }));
 }
 
 export function usePlanChange(weekendId: string, changeId: string): Read<HistoryDetail> {
-  return useOfficeRead(endpoints.plan.change(weekendId, changeId));
+  return useOfficeRead(queryKeys.change(weekendId, changeId));
 }
 
 export interface PlanAction {
@@ -73,11 +72,11 @@ const reach = ({ affectedCount }: HistoryEntry): string =>
 export function usePlanAction(weekendId: string): PlanAction {
   const scope = useOwnScope();
   const action = useOfficeAction();
-  const path = endpoints.plan.whole(weekendId);
+  const key = queryKeys.plan(weekendId);
 
   async function showPlan(change: (read: OfficePlan) => OfficePlan): Promise<void> {
     const { client, options } = runtime.reads;
-    const { queryKey } = options<OfficePlan>({ scope, path, stored: false });
+    const { queryKey } = options({ scope, key, stored: false });
     // An answer still on its way may be from before the write.
     await client.cancelQueries({ queryKey, exact: true });
     client.setQueryData<Held<OfficePlan> | null>(
@@ -90,11 +89,11 @@ export function usePlanAction(weekendId: string): PlanAction {
     action.run(async (api) => {
       try {
         const result = await send(api);
-        await (planAfter ? showPlan((read) => planAfter(read, result)) : runtime.reads.refresh(path));
+        await (planAfter ? showPlan((read) => planAfter(read, result)) : runtime.reads.refresh(key));
         return result;
       } finally {
         // The check and the receipts take longest to work out, and nobody need wait for them.
-        void runtime.reads.refresh(endpoints.weekends.one(weekendId));
+        void runtime.reads.refresh(queryKeys.allOfWeekend(weekendId));
       }
     });
 

@@ -1,14 +1,9 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOwnScope, useScope } from '@/hooks/session/useScope';
-import type { Params } from '@/lib/api/client';
 import type { ReadSpec } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
-
-export interface ReadSettings {
-  params?: Params;
-  enabled?: boolean;
-}
+import type { ReadKey } from '@/lib/query/queryKeys';
 
 export interface Read<T> {
   data: T | undefined;
@@ -24,7 +19,7 @@ export interface Read<T> {
   saved: boolean;
 }
 
-export function useRead<T>(spec: ReadSpec, enabled = true): Read<T> {
+export function useRead<T>(spec: ReadSpec<T>, enabled = true): Read<T> {
   const options = runtime.reads.options<T>(spec);
   const query = useQuery({ ...options, enabled: enabled && spec.scope.accountId !== '' });
 
@@ -51,11 +46,11 @@ export function useRead<T>(spec: ReadSpec, enabled = true): Read<T> {
 }
 
 /** Reads as the person on screen. The answer is stored, and shown before any network call. */
-export function useStoredRead<T>(path: string, { params, enabled }: ReadSettings = {}): Read<T> {
-  return useRead<T>({ scope: useScope(), path, params, stored: true }, enabled);
+export function useStoredRead<T>(key: ReadKey<T>, enabled = true): Read<T> {
+  return useRead<T>({ scope: useScope(), key, stored: true }, enabled);
 }
 
 /** Reads as the account itself. The whole team's data is never stored on a device. */
-export function useOfficeRead<T>(path: string, { params, enabled }: ReadSettings = {}): Read<T> {
-  return useRead<T>({ scope: useOwnScope(), path, params, stored: false }, enabled);
+export function useOfficeRead<T>(key: ReadKey<T>, enabled = true): Read<T> {
+  return useRead<T>({ scope: useOwnScope(), key, stored: false }, enabled);
 }

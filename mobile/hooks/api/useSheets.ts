@@ -8,6 +8,7 @@ import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
 import { saveFile } from '@/lib/imports/saveFile';
 import { runtime } from '@/lib/runtime';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, type Send } from './useWrite';
 
 type Destination = NonNullable<ImportChoices['into']>;
@@ -65,7 +66,7 @@ export function useSheetImport(
       );
   const reading = useOfficeAction();
   const applying = useOfficeAction(
-    weekendId && kind !== 'people' ? endpoints.plan.whole(weekendId) : endpoints.people.all,
+    weekendId && kind !== 'people' ? queryKeys.plan(weekendId) : queryKeys.people,
   );
 
   async function read(file: UploadFile, next: ImportChoices): Promise<void> {
@@ -138,7 +139,7 @@ export function useSheetDownload(): SheetDownload {
       const safeName = name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').slice(0, 80);
       await saveFile({ bytes, name: `${safeName.trim()}.${format}`, mime: SHEET_TYPES[format] });
       // A sheet of links makes them.
-      if (method === 'POST') void runtime.reads.refresh(endpoints.people.all);
+      if (method === 'POST') void runtime.reads.refresh(queryKeys.people);
     });
     return saved !== undefined;
   };

@@ -14,13 +14,14 @@ import { sendOnce } from '@/lib/office/planWrites';
 import { runtime } from '@/lib/runtime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 import type { Scope } from '@/store/scope';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction, type Outcome } from './useWrite';
 import { useOfficeRead, useRead, type Read } from './useRead';
 
 /** The weekend list of the person on screen, or of another scope. */
 export function useWeekends(scope?: Scope): Read<ListedWeekend[]> {
   const onScreen = useScope();
-  return useRead({ scope: scope ?? onScreen, path: endpoints.weekends.all, stored: true });
+  return useRead({ scope: scope ?? onScreen, key: queryKeys.weekends, stored: true });
 }
 
 /** The weekends that are under way or come next. */
@@ -33,11 +34,11 @@ export function useWeekendsAhead(scope?: Scope): ListedWeekend[] {
 }
 
 export function useOfficeWeekends(): Read<ListedWeekend[]> {
-  return useOfficeRead(endpoints.weekends.all);
+  return useOfficeRead(queryKeys.weekends);
 }
 
 export function useOutsideServices(): Read<OutsideServices> {
-  return useOfficeRead(endpoints.services);
+  return useOfficeRead(queryKeys.services);
 }
 
 export interface WeekendWrites {
@@ -50,7 +51,7 @@ export interface WeekendWrites {
 export function useWeekendWrites(): WeekendWrites {
   const { write, run, busy } = useOfficeAction();
   const refreshed = <Result>(result: Result): Result => {
-    void runtime.reads.refreshWhere((path) => path === endpoints.weekends.all);
+    void runtime.reads.refresh(queryKeys.weekends);
     return result;
   };
   const make = (path: string, fields: object): Promise<Weekend> =>
@@ -79,11 +80,7 @@ const MOST_LETTERS = 40;
 export function useAirports(typed: string): AirportSearch {
   const search = typed.trim().slice(0, MOST_LETTERS).toUpperCase();
   const enabled = search.length >= LEAST_LETTERS;
-  const {
-    data = [],
-    isPending,
-    error,
-  } = useOfficeRead<Airport[]>(endpoints.airports, { params: { search }, enabled });
+  const { data = [], isPending, error } = useOfficeRead(queryKeys.airports(search), enabled);
   return {
     airports: data,
     exact: data.find(({ code }) => code === search),

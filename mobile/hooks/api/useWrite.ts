@@ -8,10 +8,11 @@ import { entriesOf } from '@/lib/queue/entriesOf';
 import type { AddOptions, QueueEntry, QueueKind } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
+import type { KeyFilter } from '@/lib/query/queryKeys';
 
 interface WriteSettings {
-  /** Path prefixes to read again afterwards. Left out, every read on screen is. */
-  refresh?: string[];
+  /** What to read again afterwards. Left out, every read on screen is. */
+  refresh?: KeyFilter[];
   /** Send as the person on screen rather than as the account. */
   acting?: boolean;
 }
@@ -47,8 +48,8 @@ export interface OfficeAction {
 // With no answer, nobody knows whether the write arrived. Each Office write is therefore safe to repeat.
 const NO_ANSWER = 'No answer from the server. Check your connection and try again: nothing is saved twice.';
 
-/** The way in which the Office writes. `refresh` names the paths that are read again before a write ends. */
-export function useOfficeAction(...refresh: string[]): OfficeAction {
+/** The way in which the Office writes. `refresh` names what is read again before a write ends. */
+export function useOfficeAction(...refresh: KeyFilter[]): OfficeAction {
   const { mutateAsync, isPending } = useOnlineWrite((api, send: Send<unknown>) => send(api), { refresh });
   const write: OfficeAction['write'] = <Result>(send: Send<Result>) =>
     (mutateAsync(send) as Promise<Result>).catch((error: unknown) => {

@@ -7,6 +7,8 @@ import { useScope } from '@/hooks/session/useScope';
 import { usePacedStore } from './usePacedStore';
 
 export interface OpenThread extends ThreadView {
+  /** The last attempt's failure. */
+  error: Error | null;
   chat: ChatThread;
   focused: boolean;
 }
@@ -22,7 +24,7 @@ const isInFront = (): boolean =>
 /** A weekend's thread for the person on screen, stored copy first. */
 export function useThread(weekendId: string): OpenThread {
   const chat = threads.of(useScope(), weekendId);
-  const view = usePacedStore(chat.subscribe, chat.read);
+  const { data, error } = usePacedStore(chat.subscribe, chat.result);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
 
@@ -32,5 +34,5 @@ export function useThread(weekendId: string): OpenThread {
     return () => void chat.setWatched(false);
   }, [chat, onScreen]);
 
-  return { ...view, chat, focused };
+  return { watched: false, ...data, error, chat, focused };
 }

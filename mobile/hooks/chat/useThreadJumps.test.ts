@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useThreadJumps } from './useThreadJumps';
 
-const chat = { read: () => ({ thread: { entries: [{ seq: 1 }], cursor: 50 } }) };
+const chat = { view: { thread: { entries: [{ seq: 1 }], cursor: 50 } } };
 
 test('a jump keeps its target when the fading of the last one comes due before it is drawn', async () => {
   jest.useFakeTimers();

@@ -35,7 +35,7 @@ export function useThreadJumps(chat: ChatThread): ThreadJumps {
   }, [jumps]);
 
   function missingBefore(seq: number): number {
-    const { thread } = chat.read();
+    const { thread } = chat.view;
     return thread ? firstSeq(thread) - Math.max(1, seq) : 0;
   }
 

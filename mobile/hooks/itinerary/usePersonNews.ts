@@ -1,5 +1,3 @@
-import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
-import { endpoints } from '@/lib/api/endpoints';
 import { paperKind } from '@/lib/paperwork/queueKinds';
 import { outstandingOf } from '@/lib/paperwork/outstanding';
 import { entriesOf } from '@/lib/queue/entriesOf';
@@ -8,6 +6,7 @@ import { useAppState } from '@/store/hooks';
 import { useRead } from '@/hooks/api/useRead';
 import { useWeekendsAhead } from '@/hooks/api/useWeekends';
 import { useOwnScope } from '@/hooks/session/useScope';
+import { queryKeys } from '@/lib/query/queryKeys';
 
 export interface PersonNews {
   nextWeekend: string | undefined;
@@ -19,7 +18,7 @@ export interface PersonNews {
 export function usePersonNews(actingAs: string | null): PersonNews {
   const scope = { ...useOwnScope(), actingAs };
   const weekends = useWeekendsAhead(scope);
-  const requests = useRead<PaperRequest[]>({ scope, path: endpoints.papers.ownRequests, stored: true }).data;
+  const requests = useRead({ scope, key: queryKeys.ownPaperRequests, stored: true }).data;
   const queue = useAppState((state) => state.queue);
   const receipts = entriesOf(queue, receiptKind, scope);
   const papers = entriesOf(queue, paperKind, scope);

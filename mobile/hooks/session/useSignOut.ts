@@ -1,4 +1,4 @@
-import { isOwnWork } from '@/lib/queue/ownWork';
+import { isOwnWork } from '@/lib/queueKinds';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
 

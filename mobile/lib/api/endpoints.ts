@@ -105,7 +105,3 @@ export const endpoints = {
     review: (id: string): string => `/expenses/${id}/review`,
   },
 };
-
-export function weekendIdIn(path: string): string | undefined {
-  return /^\/weekends\/([^/?]+)/.exec(path)?.[1];
-}

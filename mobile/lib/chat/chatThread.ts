@@ -1,10 +1,11 @@
 import type { Acknowledgement, CatchUp, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS, MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
+import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import type { Scope } from '@/store/scope';
 import { isRefusal } from '@/lib/api/errors';
 import { endpoints } from '@/lib/api/endpoints';
-import { backoffMs } from '@/lib/backoff';
 import type { Runtime } from '@/lib/createRuntime';
+import { cacheKey, queryKeys, type CacheKey } from '@/lib/query/queryKeys';
 import {
   firstSeq,
   hasGap,
@@ -24,23 +25,19 @@ const REPORT_READ_AFTER_MS = 500;
 const RECHECK_MS = 30_000;
 
 export interface ThreadView {
-  thread: Thread | undefined;
-  /** The last attempt's failure. After a refusal there is no `thread`. */
-  error: unknown;
+  /** Undefined until it is stored or fetched, and after a refusal. */
+  thread?: Thread;
   watched: boolean;
   /** The first message that was unread when the thread came on screen. */
-  firstNewSeq: number | undefined;
+  firstNewSeq?: number;
 }
 
-/** Keeps one person's copy of one thread: stored, joined, and without gaps. */
+/** One person's copy of one thread. It lives in the query cache; this keeps it stored, joined and without gaps. */
 export class ChatThread {
-  private view: ThreadView = { thread: undefined, error: undefined, watched: false, firstNewSeq: undefined };
-  private readonly listeners = new Set<() => void>();
+  private readonly queryKey: CacheKey;
+  private readonly observer: QueryObserver<ThreadView>;
   private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly restored: Promise<void>;
-  private syncing: Promise<void> | undefined;
-  private syncAgain = false;
-  private failures = 0;
   private freshCopies = 0;
   private closed = false;
 
@@ -49,6 +46,21 @@ export class ChatThread {
     readonly scope: Scope,
     readonly weekendId: string,
   ) {
+    this.queryKey = cacheKey(scope, queryKeys.thread(weekendId));
+    this.observer = new QueryObserver<ThreadView>(app.reads.client, {
+      queryKey: this.queryKey,
+      queryFn: () => this.fetchMissed().catch((error: unknown) => this.fail(error)),
+      initialData: { watched: false },
+      staleTime: Infinity,
+      gcTime: Infinity,
+      // Unchanged entries keep their identity already, and comparing them all for each arrival would be slow.
+      structuralSharing: false,
+      notifyOnChangeProps: ['data', 'error'],
+      refetchInterval: ({ state: { data, error } }) => {
+        const mayBeBehind = data?.watched || error || (data?.thread && hasGap(data.thread));
+        return mayBeBehind && !isRefusal(error) ? RECHECK_MS : false;
+      },
+    });
     this.restored = app
       .vault(scope)
       .read<Thread>(STORED_THREAD + weekendId)
@@ -58,40 +70,38 @@ export class ChatThread {
       );
   }
 
-  readonly read = (): ThreadView => this.view;
+  readonly result = (): QueryObserverResult<ThreadView> => this.observer.getCurrentResult();
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  /** Only a thread with a listener is fetched. */
+  readonly subscribe = (listener: () => void): (() => void) => this.observer.subscribe(listener);
 
-  /** Joins and fetches side by side; the join's answer says whether anything fell between the two. */
-  async connect(): Promise<void> {
+  get view(): ThreadView {
+    return this.result().data ?? { watched: false };
+  }
+
+  /** Joins and fetches side by side. */
+  connect(): Promise<void> {
+    this.join();
+    return this.sync();
+  }
+
+  /** Has the socket bring new messages. Its answer says whether any fell between the last fetch and the join. */
+  join(): void {
     const { weekendId, scope } = this;
     const join = { weekendId, actingAs: scope.actingAs, background: !this.view.watched || scope.readOnly };
-    const joining = this.app.realtime.ask<Acknowledgement<{ lastSeq: number }>>(CHAT_EVENTS.join, join);
-    void Promise.all([joining, this.sync()]).then(
-      ([answer]) => {
+    this.app.realtime.ask<Acknowledgement<{ lastSeq: number }>>(CHAT_EVENTS.join, join).then(
+      async (answer) => {
+        await this.observer.getCurrentQuery().promise?.catch(() => undefined);
         if (answer.ok && answer.lastSeq > (this.view.thread?.cursor ?? 0)) void this.sync();
         if (!answer.ok && answer.status >= 429) this.after('join', RECHECK_MS, () => this.connect());
       },
       () => undefined,
     );
-    await this.syncing;
   }
 
   /** Fetches what was missed. Asked again meanwhile, it fetches once more afterwards. */
   sync(): Promise<void> {
-    this.syncAgain = true;
-    this.syncing ??= (async () => {
-      await this.restored;
-      while (this.syncAgain && !this.closed) {
-        this.syncAgain = false;
-        await this.fetchMissed().catch((error: unknown) => this.fail(error));
-      }
-      this.syncing = undefined;
-    })();
-    return this.syncing;
+    return this.app.reads.refresh(queryKeys.thread(this.weekendId));
   }
 
   async receive(entry: ThreadEntry): Promise<void> {
@@ -143,7 +153,8 @@ export class ChatThread {
     if (report) this.after('read', REPORT_READ_AFTER_MS, () => this.reportRead());
   }
 
-  confirm(seq: number): void {
+  async confirm(seq: number): Promise<void> {
+    await this.restored;
     const { thread } = this.view;
     if (thread) this.keep(withEntries({ ...thread, confirmed: [...thread.confirmed, seq] }, []));
   }
@@ -159,37 +170,36 @@ export class ChatThread {
   close(): void {
     this.closed = true;
     this.timers.forEach(clearTimeout);
+    this.observer.destroy();
+    this.app.reads.client.removeQueries({ queryKey: this.queryKey });
   }
 
   private firstUnread(): number | undefined {
     return this.view.thread && unreadIn(this.view.thread, this.scope.accountId)[0]?.seq;
   }
 
-  private async fetchMissed(): Promise<void> {
+  private async fetchMissed(): Promise<ThreadView> {
+    await this.restored;
     const params = { after: this.view.thread?.cursor, edition: this.view.thread?.edition };
-    const answer = await this.app
-      .api(this.scope)
-      .get<CatchUp>(endpoints.chat.catchUp(this.weekendId), { params });
-    const isFirst = !this.view.thread;
-    const thread = withCatchUp(this.view.thread, answer, Date.now());
-    const firstNewSeq = isFirst ? unreadIn(thread, this.scope.accountId)[0]?.seq : this.view.firstNewSeq;
-    this.failures = 0;
+    const api = this.app.api(this.scope);
+    const answer = await api.get<CatchUp>(endpoints.chat.catchUp(this.weekendId), { params });
+    // Read after the answer, so that what arrived over the socket meanwhile is kept.
+    const { view } = this;
+    const thread = withCatchUp(view.thread, answer, Date.now());
+    const firstNewSeq = view.thread ? view.firstNewSeq : unreadIn(thread, this.scope.accountId)[0]?.seq;
     if (answer.fresh) this.freshCopies += 1;
-    this.keep(thread, { error: undefined, firstNewSeq });
-    if (hasGap(thread)) this.syncAgain = true;
+    if (hasGap(thread)) void this.sync();
     if (thread.readSeq > answer.readSeq) this.after('read', REPORT_READ_AFTER_MS, () => this.reportRead());
-    if (this.view.watched) this.after('recheck', RECHECK_MS, () => this.sync());
+    this.after('save', SAVE_AFTER_MS, () => this.save());
+    return { ...view, thread, firstNewSeq };
   }
 
-  private async fail(error: unknown): Promise<void> {
+  private async fail(error: unknown): Promise<never> {
     if (isRefusal(error)) {
-      this.show({ thread: undefined, error });
-      return this.save();
+      this.show({ thread: undefined });
+      await this.save();
     }
-    this.show({ error });
-    // Offline, the return of the connection is what asks again.
-    if (this.app.store.getState().connection.online)
-      this.after('retry', backoffMs(this.failures++, 1000, 60_000), () => this.sync());
+    throw error;
   }
 
   private async reportRead(): Promise<void> {
@@ -199,15 +209,13 @@ export class ChatThread {
     if (seq) await api.post(endpoints.chat.read(this.weekendId), { seq }).catch(() => undefined);
   }
 
-  private keep(thread: Thread, more: Partial<ThreadView> = {}): void {
-    this.show({ thread, ...more });
+  private keep(thread: Thread): void {
+    this.show({ thread });
     this.after('save', SAVE_AFTER_MS, () => this.save());
   }
 
   private show(changes: Partial<ThreadView>): void {
-    if (this.closed) return;
-    this.view = { ...this.view, ...changes };
-    this.listeners.forEach((listener) => listener());
+    if (!this.closed) this.app.reads.client.setQueryData(this.queryKey, { ...this.view, ...changes });
   }
 
   /** Does the work once after a delay, however often it is asked for meanwhile. */

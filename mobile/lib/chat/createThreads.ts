@@ -1,13 +1,14 @@
-import type { Arrival, ReadElsewhere, UnreadCount } from '@crew-travel/contract/chat/chat';
+import type { Arrival, ReadElsewhere } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { watch } from '@/store';
 import { scopeId, type Scope } from '@/store/scope';
 import { isScopeOpen, selectScope } from '@/store/selectors';
-import { endpoints } from '@/lib/api/endpoints';
+import { isOutdatedBy, queryKeys } from '@/lib/query/queryKeys';
+import { removeAllBut } from '@/lib/vault/vault';
 import type { Runtime } from '../createRuntime';
-import { deliveryListeners } from './queueKinds';
+import { gotItKind, messageKind } from './queueKinds';
 import { unreadIn } from './thread';
 import { STORED_THREAD, ChatThread } from './chatThread';
 
@@ -16,7 +17,6 @@ export const STORED_DRAFT = 'unsentText ';
 export interface Threads {
   /** The same chat for as long as its person is on this phone. It fetches once told to connect. */
   of(scope: Scope, weekendId: string): ChatThread;
-  catchUp(): void;
   stop(): void;
 }
 
@@ -24,21 +24,22 @@ const ignore = (): undefined => undefined;
 
 /** Routes what the socket, the queue and the session say to the threads that this phone keeps. */
 export function createThreads(app: Runtime): Threads {
-  const { store, realtime, reads } = app;
+  const { store, realtime, reads, queue } = app;
   const chats = new Map<string, ChatThread>();
   const keyOf = (scope: Scope, weekendId: string) => `${scopeId(scope)} ${weekendId}`;
   const chatsOf = (weekendId?: string) => [...chats.values()].filter((chat) => chat.weekendId === weekendId);
 
   /** A kept thread knows its count before the server does, and offline too. */
-  async function publishUnread({ scope, weekendId, read }: ChatThread): Promise<void> {
-    const counts = await reads.peek<UnreadCount[]>(scope, endpoints.chat.unread);
-    const { thread, watched } = read();
+  async function publishUnread(chat: ChatThread): Promise<void> {
+    const { scope, weekendId } = chat;
+    const counts = await reads.peek(scope, queryKeys.unread);
+    const { thread, watched } = chat.view;
     if (!thread || !counts || scope.readOnly) return;
     const unread = unreadIn(thread, scope.accountId).length;
     const shown = counts.find((count) => count.weekendId === weekendId)?.unread ?? 0;
     // On screen a new message is read a moment later, and the badge would only flicker.
     if (unread === shown || (watched && unread > shown)) return;
-    await reads.update<UnreadCount[]>(scope, endpoints.chat.unread, (held) => [
+    await reads.update(scope, queryKeys.unread, (held) => [
       ...held.filter((count) => count.weekendId !== weekendId),
       { weekendId, unread },
     ]);
@@ -68,12 +69,9 @@ export function createThreads(app: Runtime): Threads {
   }
 
   async function forgetUnlisted(scope: Scope, weekends: ListedWeekend[]): Promise<void> {
-    const vault = app.vault(scope);
     for (const prefix of [STORED_THREAD, STORED_DRAFT]) {
-      const unlisted = (await vault.keys(prefix)).filter(
-        (key) => !weekends.some(({ id }) => key === prefix + id),
-      );
-      await Promise.all(unlisted.map(vault.remove));
+      const listed = weekends.map(({ id }) => prefix + id);
+      await removeAllBut(app.vault(scope), prefix, listed);
     }
   }
 
@@ -88,53 +86,43 @@ export function createThreads(app: Runtime): Threads {
   function onReadElsewhere({ weekendId, personId, readSeq }: ReadElsewhere): void {
     const chat = chatsOf(weekendId).find(({ scope }) => (scope.actingAs ?? scope.accountId) === personId);
     if (chat) chat.markRead(readSeq, { report: false });
-    else void reads.refresh(endpoints.chat.unread);
+    else void reads.refresh(queryKeys.unread);
   }
 
-  function onHint({ topic, weekendId }: Hint): void {
-    // A plan change may have put someone into the party, or taken them out.
-    if (topic === 'chat' || topic === 'trip') chatsOf(weekendId).forEach((chat) => void chat.connect());
+  // The cache fetches a hinted thread by itself, but someone who is new to the party has yet to join.
+  function onHint(hint: Hint): void {
+    for (const chat of chatsOf(hint.weekendId)) {
+      if (isOutdatedBy(queryKeys.thread(chat.weekendId), hint)) chat.join();
+    }
   }
 
-  const catchUp = () => chats.forEach((chat) => void chat.connect());
-
-  deliveryListeners.set(reads, {
-    async sent(scope, message) {
+  const stops = [
+    queue.onDelivered(messageKind, async (message, { scope }) => {
       const chat = of(scope, message.weekendId);
       await chat.receive(message);
       await chat.save();
-    },
-    async confirmed(scope, { weekendId, seq }) {
+    }),
+    queue.onDelivered(gotItKind, async (_, { scope, payload: { weekendId, seq } }) => {
       const chat = of(scope, weekendId);
-      chat.confirm(seq);
+      await chat.confirm(seq);
       await chat.save();
-    },
-  });
-
-  const stops = [
+    }),
     realtime.on(CHAT_EVENTS.arrived, onArrival),
     realtime.on(CHAT_EVENTS.read, onReadElsewhere),
     realtime.on(HINT_EVENT, onHint),
-    realtime.on('connect', catchUp),
-    watch(
-      store,
-      ({ connection }) => connection.online && connection.epoch,
-      (reached) => reached && catchUp(),
-    ),
+    realtime.on('connect', () => chats.forEach((chat) => chat.join())),
     watch(store, ({ session }) => session.account, dropClosedScopes),
     watch(store, selectScope, dropClosedScopes),
-    reads.onAnswer(({ scope, path }, { value }) => {
-      if (path === endpoints.weekends.all) forgetUnlisted(scope, value as ListedWeekend[]).catch(ignore);
-      if (path === endpoints.chat.unread) chats.forEach((chat) => void publishUnread(chat).catch(ignore));
+    reads.onAnswer(({ scope, key: { resource } }, { value }) => {
+      if (resource === 'weekends') forgetUnlisted(scope, value as ListedWeekend[]).catch(ignore);
+      if (resource === 'unread') chats.forEach((chat) => void publishUnread(chat).catch(ignore));
     }),
   ];
 
   return {
     of,
-    catchUp,
     stop() {
       stops.forEach((stop) => stop());
-      deliveryListeners.delete(reads);
       drop(() => true);
     },
   };

@@ -1,9 +1,7 @@
 import type { Acknowledgement, Announcement, Message, Quote } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
-import type { Scope } from '@/store/scope';
 import { errorFromAnswer, isRefusal } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
-import type { Reads } from '../query/reads';
 import type { QueueKind } from '../queue/types';
 
 export interface Outgoing {
@@ -17,14 +15,6 @@ export interface GotIt {
   weekendId: string;
   seq: number;
 }
-
-export interface DeliveryListener {
-  sent(scope: Scope, message: Message): Promise<void>;
-  confirmed(scope: Scope, gotIt: GotIt): Promise<void>;
-}
-
-/** The queue runs from start-up and the threads load later, so they sign up here, under their app's cache. */
-export const deliveryListeners = new WeakMap<Reads, DeliveryListener>();
 
 export const messageKind: QueueKind<Outgoing, Message> = {
   name: 'message',
@@ -40,7 +30,6 @@ export const messageKind: QueueKind<Outgoing, Message> = {
     if (!answer.ok) throw errorFromAnswer(answer.status, answer);
     return answer.message;
   },
-  delivered: (message, _entry, { reads, scope }) => deliveryListeners.get(reads)?.sent(scope, message),
 };
 
 export const gotItKind: QueueKind<GotIt, void> = {
@@ -53,7 +42,4 @@ export const gotItKind: QueueKind<GotIt, void> = {
       if (!isRefusal(error)) throw error;
     }
   },
-  delivered: (_, { payload }, { reads, scope }) => deliveryListeners.get(reads)?.confirmed(scope, payload),
 };
-
-export const chatKinds: QueueKind[] = [messageKind, gotItKind];

@@ -1,12 +1,13 @@
 import type { SignedIn } from '@crew-travel/contract/people/accounts';
-import type { Message, UnreadCount } from '@crew-travel/contract/chat/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import { isShown } from '@crew-travel/contract/chat/chatRules';
 import axios from 'axios';
 import { CrowdServer } from '@/testing/crowdServer';
 import { TestPhone, type Signal } from '@/testing/testPhone';
 import { endpoints } from '@/lib/api/endpoints';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { createThreads, type Threads } from './createThreads';
-import { chatKinds, gotItKind, messageKind } from './queueKinds';
+import { gotItKind, messageKind } from './queueKinds';
 import { firstSeq } from './thread';
 
 let server: CrowdServer;
@@ -32,7 +33,7 @@ class ChatPhone extends TestPhone {
   private threads: Threads | undefined;
 
   constructor(readonly weekendId: string) {
-    super(server.url, chatKinds);
+    super(server.url, [messageKind, gotItKind]);
     phones.push(this);
   }
 
@@ -40,7 +41,7 @@ class ChatPhone extends TestPhone {
     return this.threads!.of(this.scope, this.weekendId);
   }
   get thread() {
-    return this.chat.read().thread;
+    return this.chat.view.thread;
   }
   get bodies() {
     return this.thread?.entries.filter(isShown).map(({ body }) => body);
@@ -53,7 +54,7 @@ class ChatPhone extends TestPhone {
     await super.start();
     await this.app.session.open(this.server, member);
     await this.start();
-    await this.app.reads.fetch(this.scope, endpoints.chat.unread);
+    await this.app.reads.fetch(this.scope, queryKeys.unread);
     await this.chat.sync();
     return this;
   }
@@ -76,7 +77,7 @@ class ChatPhone extends TestPhone {
   }
 
   async unread() {
-    return (await this.app.reads.peek<UnreadCount[]>(this.scope, endpoints.chat.unread))?.[0]?.unread ?? 0;
+    return (await this.app.reads.peek(this.scope, queryKeys.unread))?.[0]?.unread ?? 0;
   }
 }
 
@@ -167,7 +168,9 @@ test('someone taken off the weekend loses the stored thread', async () => {
   await ilka.chat.save();
   const [item] = (await office.get(`/weekends/${weekendId}/itinerary`)).data;
   await office.delete(`/weekends/${weekendId}/itinerary/${item.id}`);
-  await until(() => expect(ilka.chat.read()).toMatchObject({ thread: undefined, error: { status: 403 } }));
+  await until(() =>
+    expect(ilka.chat.result()).toMatchObject({ data: { thread: undefined }, error: { status: 403 } }),
+  );
   await until(async () => expect(await ilka.app.vault(ilka.scope).keys('thread')).toEqual([]));
 });
 

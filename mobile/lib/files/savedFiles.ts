@@ -1,5 +1,6 @@
 import type { Scope } from '@/store/scope';
-import { endpoints, weekendIdIn } from '@/lib/api/endpoints';
+import type { ReadKey } from '@/lib/query/queryKeys';
+import { removeAllBut } from '@/lib/vault/vault';
 import type { Runtime } from '../createRuntime';
 
 type Parts = Pick<Runtime, 'api' | 'vault' | 'reads'>;
@@ -52,28 +53,20 @@ interface Row {
 
 /** Removes saved files once the server's answer shows their record or their weekend to be gone. */
 export function dropWithdrawnFiles({ reads, vault }: Parts): () => void {
-  async function drop(scope: Scope, prefix: string, stays: (rest: string) => boolean): Promise<void> {
-    const keys = await vault(scope).keys(prefix);
-    await Promise.all(keys.filter((key) => !stays(key.slice(prefix.length))).map(vault(scope).remove));
-  }
-
-  async function follow(scope: Scope, path: string, rows: Row[]): Promise<void> {
-    if (path === endpoints.weekends.all)
-      await drop(scope, `${PREFIX}${path}/`, (rest) => rows.some(({ id }) => rest.startsWith(`${id}/`)));
-    if (
-      [
-        endpoints.papers.own,
-        endpoints.expenses.own,
-        endpoints.documents.own(weekendIdIn(path) ?? ''),
-      ].includes(path)
-    )
-      await drop(scope, keyOf(path, ''), (url) =>
-        rows.some((row) => (row.fileUrl ?? row.receiptUrl) === url),
+  async function follow(scope: Scope, { resource, path }: ReadKey, rows: Row[]): Promise<void> {
+    const keepOnly = (prefix: string, nameOf: (row: Row) => string) =>
+      removeAllBut(
+        vault(scope),
+        prefix,
+        rows.map((row) => prefix + nameOf(row)),
       );
+    if (resource === 'weekends') await keepOnly(`${PREFIX}${path}/`, ({ id }) => `${id}/`);
+    if (['documents', 'papers', 'expenses'].includes(resource))
+      await keepOnly(keyOf(path, ''), ({ id, fileUrl, receiptUrl }) => fileUrl ?? receiptUrl ?? id);
   }
 
-  return reads.onAnswer(({ scope, path }, { value, saved }) => {
+  return reads.onAnswer(({ scope, key }, { value, saved }) => {
     // A failure here is made good by the next answer.
-    if (saved) follow(scope, path, value as Row[]).catch(() => undefined);
+    if (saved) follow(scope, key, value as Row[]).catch(() => undefined);
   });
 }

@@ -1,11 +1,10 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
-import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import type { Scope } from '@/store/scope';
 import { isScopeOpen, selectOwnScope } from '@/store/selectors';
-import { endpoints, weekendIdIn } from '@/lib/api/endpoints';
 import type { Runtime } from '@/lib/createRuntime';
 import { createSlot } from '@/lib/feedback/slot';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
+import { queryKeys } from '@/lib/query/queryKeys';
 import type { Notifier } from './notifier.types';
 import { DEFAULT_LEADS, remindersFor, type ReminderLeads } from './reminders';
 
@@ -23,12 +22,10 @@ export function chooseLeads(app: Runtime, leads: ReminderLeads): Promise<void> {
 }
 
 async function tripsAhead({ reads }: Runtime, scope: Scope): Promise<Trip[] | undefined> {
-  const weekends = await reads.peek<ListedWeekend[]>(scope, endpoints.weekends.all);
+  const weekends = await reads.peek(scope, queryKeys.weekends);
   if (!weekends) return undefined;
   const ahead = weekendsAhead(weekends, Date.now());
-  const trips = await Promise.all(
-    ahead.map(({ id }) => reads.peek<Trip>(scope, endpoints.weekends.trip(id))),
-  );
+  const trips = await Promise.all(ahead.map(({ id }) => reads.peek(scope, queryKeys.trip(id))));
   return trips.flatMap((trip) => trip ?? []);
 }
 
@@ -68,9 +65,8 @@ export function syncReminders(app: Runtime, notifier: Notifier): () => void {
 
   const stops = [
     reminderLeads.watch(syncSoon),
-    app.reads.onAnswer(({ scope: { actingAs }, path }) => {
-      const isPlan =
-        path === endpoints.weekends.all || path === endpoints.weekends.trip(weekendIdIn(path) ?? '');
+    app.reads.onAnswer(({ scope: { actingAs }, key: { resource } }) => {
+      const isPlan = resource === 'weekends' || resource === 'trip';
       if (isPlan && actingAs === null) syncSoon();
     }),
   ];

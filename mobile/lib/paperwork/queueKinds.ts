@@ -1,7 +1,8 @@
 import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
-import type { Paper, PaperFields, PaperRequest } from '@crew-travel/contract/paperwork/papers';
+import type { Paper, PaperFields } from '@crew-travel/contract/paperwork/papers';
 import { endpoints } from '@/lib/api/endpoints';
 import type { QueueEntry, QueueKind } from '@/lib/queue/types';
+import { queryKeys } from '@/lib/query/queryKeys';
 
 /** A change names its claim by the client id that made it, and by the server's id once that is known. */
 export type ClaimWrite =
@@ -24,7 +25,7 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
   },
   async delivered(stored, entry, { reads, scope }) {
     const claimKey = claimKeyOf(entry);
-    await reads.update<Expense[]>(scope, endpoints.expenses.own, (held) => {
+    await reads.update(scope, queryKeys.ownExpenses, (held) => {
       const others = held.filter(({ clientId }) => clientId !== claimKey);
       if (!stored) return others;
       // A replay gets its first answer, which a review may have overtaken.
@@ -32,7 +33,7 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
         ? held
         : [stored, ...others];
     });
-    void reads.refresh(endpoints.expenses.all);
+    void reads.refresh(queryKeys.expenses());
   },
 };
 
@@ -41,16 +42,14 @@ export const paperKind: QueueKind<PaperFields, Paper> = {
   send: ({ id: clientId, payload, fileUrl }, { api }) =>
     api.post(endpoints.papers.all, { ...payload, clientId, fileUrl }),
   async delivered(paper, { payload }, { reads, scope }) {
-    await reads.update<Paper[]>(scope, endpoints.papers.own, (held) =>
+    await reads.update(scope, queryKeys.ownPapers, (held) =>
       held.some(({ id }) => id === paper.id) ? held : [paper, ...held],
     );
-    await reads.update<PaperRequest[]>(scope, endpoints.papers.ownRequests, (held) =>
+    await reads.update(scope, queryKeys.ownPaperRequests, (held) =>
       held.map((request) =>
         request.id === payload.requestId ? { ...request, state: 'fulfilled', paperId: paper.id } : request,
       ),
     );
-    void reads.refresh(endpoints.papers.all, endpoints.papers.requests);
+    void reads.refresh(queryKeys.papers);
   },
 };
-
-export const paperKinds: QueueKind[] = [claimKind, paperKind];

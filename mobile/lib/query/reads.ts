@@ -1,10 +1,18 @@
+import type { Hint } from '@crew-travel/contract/common/hints';
 import { QueryClient, type Query, type QueryFunction } from '@tanstack/react-query';
-import type { Scope } from '@/store/scope';
-import type { Params } from '../api/client';
+import { scopeId, type Scope } from '@/store/scope';
 import type { Api } from '../api/createApi';
+import { endpoints } from '../api/endpoints';
 import { ApiError, isRefusal } from '../api/errors';
-import type { Vaults } from '../vault/vault';
-import { isBeneath, readKey, scopedKey, type ScopedKey } from './keys';
+import { removeAllBut, type Vaults } from '../vault/vault';
+import {
+  cacheKey,
+  isOutdatedBy,
+  matchesFilter,
+  type CacheKey,
+  type KeyFilter,
+  type ReadKey,
+} from './queryKeys';
 
 const STORED_PREFIX = 'read ';
 const FRESH_FOR_MS = 30_000;
@@ -18,16 +26,15 @@ export interface Held<T> {
   saved: boolean;
 }
 
-export interface ReadSpec {
+export interface ReadSpec<T = unknown> {
   scope: Scope;
-  path: string;
-  params?: Params;
+  key: ReadKey<T>;
   stored: boolean;
 }
 
 export interface ReadOptions<T> {
-  queryKey: ScopedKey;
-  queryFn: QueryFunction<Held<T> | null, ScopedKey>;
+  queryKey: CacheKey;
+  queryFn: QueryFunction<Held<T> | null, CacheKey>;
   staleTime: number;
   gcTime: number;
   meta: { spec: ReadSpec };
@@ -35,30 +42,30 @@ export interface ReadOptions<T> {
 
 export interface Reads {
   client: QueryClient;
-  options<T>(spec: ReadSpec): ReadOptions<T>;
+  options<T>(spec: ReadSpec<T>): ReadOptions<T>;
   /** Fetches and stores a personal read. */
-  fetch<T>(scope: Scope, path: string): Promise<T | undefined>;
+  fetch<T>(scope: Scope, key: ReadKey<T>): Promise<T | undefined>;
   /** What is held of a personal read, from memory or the vault, with no network call. */
-  peek<T>(scope: Scope, path: string): Promise<T | undefined>;
-  /** The same at once, where it is in memory already. */
-  inMemory<T>(scope: Scope, path: string): T | undefined;
+  peek<T>(scope: Scope, key: ReadKey<T>): Promise<T | undefined>;
   /** Changes what is held of a personal read, such as with the answer to a write. */
-  update<T>(scope: Scope, path: string, change: (value: T) => T): Promise<void>;
-  /** Fetches again, for every person, what lies beneath these paths; with none, everything. */
-  refresh(...prefixes: string[]): Promise<void>;
-  refreshWhere(matches: (path: string) => boolean): Promise<void>;
+  update<T>(scope: Scope, key: ReadKey<T>, change: (value: T) => T): Promise<void>;
+  /** Fetches these again, for every person; with none, everything. */
+  refresh(...filters: KeyFilter[]): Promise<void>;
+  refreshAfter(hint: Hint): Promise<void>;
   /** Tells of each answer that the server gives or confirms. */
   onAnswer(listener: (spec: ReadSpec, answer: Held<unknown>) => void): () => void;
-  /** Removes a person's reads whose path matches, from memory and the vault. */
-  forget(scope: Scope, matches: (path: string) => boolean): Promise<void>;
+  /** Removes a person's reads from memory. */
+  forgetPerson(scope: Scope): void;
+  /** Removes a person's reads of every other weekend, from memory and the vault. */
+  keepOnlyWeekends(scope: Scope, weekendIds: string[]): Promise<void>;
 }
 
-function vaultKey({ path, params }: ReadSpec): string {
+function vaultKey({ key: { path, params } }: ReadSpec): string {
   return `${STORED_PREFIX}${path}${params ? `?${JSON.stringify(params)}` : ''}`;
 }
 
-const keyOf = (spec: ReadSpec) => readKey(spec.scope, spec.path, spec.stored, spec.params);
-const pathOf = (query: Query) => String(query.queryKey[1]);
+const keyOf = ({ scope, key, stored }: ReadSpec) => cacheKey(scope, key, stored ? 'stored' : 'live');
+const readKeyOf = ({ queryKey }: Query) => (queryKey as CacheKey)[1];
 
 export function createReads(api: Api, vaults: Vaults): Reads {
   const client = new QueryClient({
@@ -101,8 +108,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
   async function load<T>(spec: ReadSpec, signal: AbortSignal): Promise<Held<T> | null> {
     const before = await held<T>(spec);
     try {
-      const { scope, path, params } = spec;
-      const changed = await api.as(scope).getChanged<T>(path, before?.etag ?? null, { params, signal });
+      const { path, params } = spec.key;
+      const changed = await api.as(spec.scope).getChanged<T>(path, before?.etag ?? null, { params, signal });
       const current = changed ?? before;
       return current ? await keep(spec, { ...current, fetchedAt: Date.now() }) : null;
     } catch (error) {
@@ -115,7 +122,7 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     }
   }
 
-  const options = <T>(spec: ReadSpec): ReadOptions<T> => ({
+  const options = <T>(spec: ReadSpec<T>): ReadOptions<T> => ({
     queryKey: keyOf(spec),
     queryFn: ({ signal }) => load<T>(spec, signal),
     meta: { spec },
@@ -123,8 +130,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     gcTime: spec.scope.readOnly ? 0 : spec.stored ? Infinity : 5 * 60_000,
   });
 
-  async function refreshWhere(matches: (path: string) => boolean): Promise<void> {
-    const queries = client.getQueryCache().findAll({ predicate: (query) => matches(pathOf(query)) });
+  async function refreshWhere(matches: (key: ReadKey) => boolean): Promise<void> {
+    const queries = client.getQueryCache().findAll({ predicate: (query) => matches(readKeyOf(query)) });
     await Promise.all(
       queries.map(async (query) => {
         // A request under way may have been answered before the news. Letting it finish, and then asking
@@ -135,19 +142,26 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     );
   }
 
+  function forget(scope: Scope, matches: (key: ReadKey) => boolean): void {
+    for (const query of client.getQueryCache().findAll({ queryKey: [scopeId(scope)] })) {
+      if (!matches(readKeyOf(query))) continue;
+      // Removing a read from under its screen would leave that screen loading for ever.
+      if (query.getObserversCount() === 0) client.getQueryCache().remove(query);
+      else if (query.state.data) void client.resetQueries({ queryKey: query.queryKey, exact: true });
+    }
+  }
+
   return {
     client,
     options,
-    refreshWhere,
-    refresh: (...prefixes) =>
-      refreshWhere((path) => prefixes.length === 0 || prefixes.some((prefix) => isBeneath(path, prefix))),
-    fetch: async <T>(scope: Scope, path: string) =>
-      (await client.fetchQuery({ ...options<T>({ scope, path, stored: true }), staleTime: 0 }))?.value,
-    peek: async <T>(scope: Scope, path: string) => (await held<T>({ scope, path, stored: true }))?.value,
-    inMemory: <T>(scope: Scope, path: string) =>
-      client.getQueryData<Held<T> | null>(keyOf({ scope, path, stored: true }))?.value,
-    async update<T>(scope: Scope, path: string, change: (value: T) => T) {
-      const spec = { scope, path, stored: true };
+    refresh: (...filters) =>
+      refreshWhere((key) => filters.length === 0 || filters.some((filter) => matchesFilter(key, filter))),
+    refreshAfter: (hint) => refreshWhere((key) => isOutdatedBy(key, hint)),
+    fetch: async <T>(scope: Scope, key: ReadKey<T>) =>
+      (await client.fetchQuery({ ...options<T>({ scope, key, stored: true }), staleTime: 0 }))?.value,
+    peek: async <T>(scope: Scope, key: ReadKey<T>) => (await held<T>({ scope, key, stored: true }))?.value,
+    async update<T>(scope: Scope, key: ReadKey<T>, change: (value: T) => T) {
+      const spec = { scope, key, stored: true };
       await held<T>(spec);
       const before = client.getQueryData<Held<T> | null>(keyOf(spec));
       if (!before) return;
@@ -161,18 +175,15 @@ export function createReads(api: Api, vaults: Vaults): Reads {
         const spec = event.query.meta?.spec as ReadSpec | undefined;
         if (spec && event.action.data) listener(spec, event.action.data as Held<unknown>);
       }),
-    async forget(scope, matches) {
-      const vault = vaults.of(scope);
-      const keys = (await vault.keys(STORED_PREFIX)).filter((key) =>
-        matches(key.slice(STORED_PREFIX.length)),
+    forgetPerson: (scope) => forget(scope, () => true),
+    async keepOnlyWeekends(scope, weekendIds) {
+      const folderOf = (id: string) => `${STORED_PREFIX}${endpoints.weekends.one(id)}/`;
+      await removeAllBut(
+        vaults.of(scope),
+        `${STORED_PREFIX}${endpoints.weekends.all}/`,
+        weekendIds.map(folderOf),
       );
-      await Promise.all(keys.map(vault.remove));
-      for (const query of client.getQueryCache().findAll({ queryKey: scopedKey(scope) })) {
-        if (!matches(pathOf(query))) continue;
-        // Removing a read from under its screen would leave that screen loading for ever.
-        if (query.getObserversCount() === 0) client.getQueryCache().remove(query);
-        else if (query.state.data) void client.resetQueries({ queryKey: query.queryKey, exact: true });
-      }
+      forget(scope, ({ weekendId }) => weekendId !== undefined && !weekendIds.includes(weekendId));
     },
   };
 }

@@ -1,10 +1,11 @@
 import type { Scope } from '@/store/scope';
+import { endpoints } from '../api/endpoints';
 import { ApiError, isRefusal } from '../api/errors';
 import { backoffMs } from '../backoff';
 import type { EntryStore } from './entryStore';
 import type { AddOptions, QueueEntry, QueueKind, SendContext } from './types';
 
-const UPLOADS = '/uploads';
+type DeliveryListener<P = unknown, R = unknown> = (result: R, entry: QueueEntry<P>) => Promise<unknown>;
 
 export interface Queue {
   /** Resolves once the entry is stored, and only then shows it as pending. */
@@ -14,6 +15,8 @@ export interface Queue {
   /** Drops an entry and those that wait for it. One that is being sent may still arrive. */
   discard(id: string): Promise<void>;
   photo: EntryStore['photo'];
+  /** Like a kind's own `delivered`, for a part of the app that starts later than the queue. */
+  onDelivered<P, R>(kind: QueueKind<P, R>, listener: DeliveryListener<P, R>): () => void;
   /** Tries every kind now, without waiting out its backoff. */
   wake(): void;
   start(): () => void;
@@ -37,6 +40,7 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
   const lanes = kinds.map((kind): Lane => ({ kind, busy: false, failures: 0 }));
   // For an entry that is added just as the one it waits for is delivered.
   const answers = new Map<string, unknown>();
+  const listeners = new Map<string, DeliveryListener>();
   let adding: Promise<unknown> = Promise.resolve();
   let running = false;
 
@@ -49,7 +53,7 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     if (!entry.photo || entry.fileUrl) return entry.fileUrl;
     const bytes = await entries.photo(entry);
     if (!bytes) throw new ApiError(400, 'photoLost', 'The photo is no longer on this phone. Take it again.');
-    const { fileUrl } = await api.upload<{ fileUrl: string }>(UPLOADS, { ...entry.photo, bytes });
+    const { fileUrl } = await api.upload<{ fileUrl: string }>(endpoints.uploads, { ...entry.photo, bytes });
     await entries.change(entry.id, { fileUrl });
     return fileUrl;
   }
@@ -64,7 +68,10 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
       answers.set(entry.id, result);
       await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
       // The server has it, so a failure to show it must not send it again or call it refused.
-      await Promise.allSettled([(async () => kind.delivered?.(result, entry, context))()]);
+      await Promise.allSettled([
+        (async () => kind.delivered?.(result, entry, context))(),
+        listeners.get(kind.name)?.(result, entry),
+      ]);
       await entries.remove(entry);
     } catch (error) {
       if (!isRefusal(error)) throw error;
@@ -130,6 +137,10 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     },
     discard,
     photo: entries.photo,
+    onDelivered({ name }, listener) {
+      listeners.set(name, listener as DeliveryListener);
+      return () => void listeners.delete(name);
+    },
     wake,
     start() {
       running = true;

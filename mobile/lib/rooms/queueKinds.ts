@@ -1,4 +1,5 @@
 import { endpoints } from '@/lib/api/endpoints';
+import { queryKeys } from '@/lib/query/queryKeys';
 import type { QueueKind } from '../queue/types';
 
 export interface NumberEntry {
@@ -12,5 +13,5 @@ export const roomNumberKind: QueueKind<NumberEntry> = {
   name: 'roomNumber',
   send: ({ id, payload: { weekendId, roomId, roomNumber } }, { api }) =>
     api.put(endpoints.rooms.number(weekendId, roomId), { roomNumber, clientId: id }),
-  delivered: (_, { payload }, { reads }) => reads.refresh(endpoints.weekends.trip(payload.weekendId)),
+  delivered: (_, { payload }, { reads }) => reads.refresh(queryKeys.trip(payload.weekendId)),
 };

@@ -1,6 +1,6 @@
 import type { Identity } from '@crew-travel/contract/people/accounts';
 import type { Scope } from '@/store/scope';
-import { isOwnWork } from '../queue/ownWork';
+import { isOwnWork } from '../queueKinds';
 import type { QueueEntry } from '../queue/types';
 
 /** What a manager is told when drivers are taken off their account, and what was unsent goes with them. */

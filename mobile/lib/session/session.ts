@@ -84,7 +84,8 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
       store.dispatch(driverChosen(null));
     }
     const unsent = entries.all().filter((entry) => entry.scope.actingAs === scope.actingAs);
-    await Promise.all([...unsent.map(entries.remove), reads.forget(scope, () => true), vaults.drop(scope)]);
+    reads.forgetPerson(scope);
+    await Promise.all([...unsent.map(entries.remove), vaults.drop(scope)]);
   }
 
   async function keepAccount(account: Identity, before: Identity | null): Promise<void> {

@@ -3,7 +3,6 @@ import { watch, type AppStore } from '@/store';
 import type { Api } from '@/lib/api/createApi';
 import { endpoints } from '@/lib/api/endpoints';
 import { backoffMs } from '@/lib/backoff';
-import { isHinted } from '@/lib/query/hinted';
 import type { Reads } from '@/lib/query/reads';
 import type { Queue } from '@/lib/queue/queue';
 import type { Realtime } from '@/lib/realtime/realtime';
@@ -27,7 +26,7 @@ interface Parts {
   session: Session;
 }
 
-/** Pull is the truth: whatever suggests that there is something newer ends in a fetch here. */
+/** Whatever suggests that there is something newer ends in a fetch here. */
 export function createSync({ store, api, reads, queue, realtime, session }: Parts): Sync {
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let recoveryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -70,7 +69,7 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
 
   function onHint(hint: Hint): void {
     if (hint.topic === 'account') checkAccount();
-    void reads.refreshWhere((path) => isHinted(path, hint));
+    void reads.refreshAfter(hint);
   }
 
   return {

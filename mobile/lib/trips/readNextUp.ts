@@ -1,14 +1,13 @@
-import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import type { Scope } from '@/store/scope';
-import { endpoints } from '@/lib/api/endpoints';
+import { queryKeys } from '@/lib/query/queryKeys';
 import type { Reads } from '../query/reads';
 import { weekendsAhead } from './weekendsAhead';
 
 /** Brings into memory every stored weekend that Next up chooses from, so that its first answer is its last. */
 export async function readNextUp(reads: Reads, scope: Scope, lastViewed?: string | null): Promise<void> {
-  const readTrip = (weekendId: string) => reads.peek(scope, endpoints.weekends.trip(weekendId));
+  const readTrip = (weekendId: string) => reads.peek(scope, queryKeys.trip(weekendId));
   async function readAhead(): Promise<unknown> {
-    const weekends = await reads.peek<ListedWeekend[]>(scope, endpoints.weekends.all);
+    const weekends = await reads.peek(scope, queryKeys.weekends);
     return Promise.all(weekendsAhead(weekends ?? [], Date.now()).map(({ id }) => readTrip(id)));
   }
   await Promise.all([readAhead(), lastViewed && readTrip(lastViewed)]);

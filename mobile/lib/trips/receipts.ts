@@ -1,4 +1,5 @@
-import type { PlanReceipt, Trip } from '@crew-travel/contract/trip/trip';
+import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { isRefusal } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
 import type { QueueEntry, QueueKind } from '../queue/types';
@@ -20,12 +21,12 @@ export const receiptKind: QueueKind<Receipt, void> = {
   },
   async delivered(_, { payload: { weekendId, revision, acknowledged } }, { reads, scope }) {
     if (!acknowledged) return;
-    const path = endpoints.weekends.trip(weekendId);
-    await reads.update<Trip>(scope, path, (trip) => ({
+    const key = queryKeys.trip(weekendId);
+    await reads.update(scope, key, (trip) => ({
       ...trip,
       acknowledgedRevision: Math.max(trip.acknowledgedRevision, revision),
     }));
-    await reads.refreshWhere((read) => read === path || read === endpoints.weekends.all);
+    await reads.refresh(key, queryKeys.weekends);
   },
 };
 

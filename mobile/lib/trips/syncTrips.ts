@@ -1,8 +1,8 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { scopeId, type Scope } from '@/store/scope';
-import { endpoints, weekendIdIn } from '@/lib/api/endpoints';
 import type { Runtime } from '@/lib/createRuntime';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { receiptKind } from './receipts';
 import { isStillAhead, weekendsAhead } from './weekendsAhead';
 
@@ -14,20 +14,17 @@ export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queu
   const reported = new Set<string>();
 
   async function followList(scope: Scope, weekends: ListedWeekend[]): Promise<void> {
-    const listed = new Set(weekends.map(({ id }) => id));
-    await reads.forget(scope, (path) => {
-      const weekendId = weekendIdIn(path);
-      return weekendId !== undefined && !listed.has(weekendId);
-    });
+    const weekendIds = weekends.map(({ id }) => id);
+    await reads.keepOnlyWeekends(scope, weekendIds);
 
     const ahead = weekendsAhead(weekends, Date.now());
     for (const weekend of weekends.filter((listedOne) => isStillAhead(listedOne, Date.now()))) {
-      const path = endpoints.weekends.trip(weekend.id);
-      const stored = await reads.peek<Trip>(scope, path);
+      const key = queryKeys.trip(weekend.id);
+      const stored = await reads.peek(scope, key);
       const isWanted = stored
         ? stored.revision !== weekend.revision
         : ahead.includes(weekend) || weekend.revision > weekend.acknowledgedRevision;
-      if (isWanted) await reads.fetch(scope, path);
+      if (isWanted) await reads.fetch(scope, key);
     }
   }
 
@@ -38,11 +35,11 @@ export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queu
     await queue.add(receiptKind, scope, { weekendId: weekend.id, revision, acknowledged: false });
   }
 
-  return reads.onAnswer(({ scope, path }, { value, saved }) => {
+  return reads.onAnswer(({ scope, key }, { value, saved }) => {
     if (!saved) return;
     // A failure here is made good by the next answer.
     const ignore = () => undefined;
-    if (path === endpoints.weekends.all) followList(scope, value as ListedWeekend[]).catch(ignore);
-    if (path === endpoints.weekends.trip(weekendIdIn(path) ?? '')) report(scope, value as Trip).catch(ignore);
+    if (key.resource === 'weekends') followList(scope, value as ListedWeekend[]).catch(ignore);
+    if (key.resource === 'trip') report(scope, value as Trip).catch(ignore);
   });
 }

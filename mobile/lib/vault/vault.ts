@@ -77,3 +77,9 @@ export function createVaults(device: Device, isOpen: (scope: Scope) => boolean):
     },
   };
 }
+
+/** Removes the entries under `prefix`, but for those whose keys start with one of `kept`. */
+export async function removeAllBut(vault: Vault, prefix: string, kept: string[]): Promise<void> {
+  const gone = (await vault.keys(prefix)).filter((key) => !kept.some((start) => key.startsWith(start)));
+  await Promise.all(gone.map(vault.remove));
+}

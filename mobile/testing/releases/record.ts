@@ -1,11 +1,10 @@
 // Run by `npm run keep-release`, under Jest because the app's code needs its preset.
-import type { Trip } from '@crew-travel/contract/trip/trip';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { endpoints } from '@/lib/api/endpoints';
 import { messageKind } from '@/lib/chat/queueKinds';
 import { claimKind, paperKind } from '@/lib/paperwork/queueKinds';
 import { queueKinds } from '@/lib/queueKinds';
 import { receiptKind } from '@/lib/trips/receipts';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { startRealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
 import { arrangeWeekend, FIXTURES, namesOf, RECEIPT, type StoredPhone } from './storedPhone';
@@ -18,7 +17,7 @@ test('a phone with a stored plan and unsent writes is recorded', async () => {
   try {
     await phone.app.session.open(phone.server, ilka);
     const { scope, app, device } = phone;
-    const trip = await app.reads.fetch<Trip>(scope, endpoints.weekends.trip(weekendId));
+    const trip = await app.reads.fetch(scope, queryKeys.trip(weekendId));
     phone.setSignal('cut');
 
     const photo = { bytes: new TextEncoder().encode(RECEIPT), name: 'receipt.pdf', mime: 'application/pdf' };

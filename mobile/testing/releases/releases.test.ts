@@ -1,8 +1,8 @@
-import type { Trip } from '@crew-travel/contract/trip/trip';
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import { endpoints } from '@/lib/api/endpoints';
 import { queueKinds } from '@/lib/queueKinds';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { startRealServer, type RealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
 import { arrangeWeekend, FIXTURES, namesOf, RECEIPT, type StoredPhone } from './storedPhone';
@@ -32,7 +32,7 @@ test.each(readdirSync(FIXTURES))(
 
     phone.setSignal('cut');
     await phone.start();
-    const trip = await phone.app.reads.peek<Trip>(phone.scope, endpoints.weekends.trip(weekendId));
+    const trip = await phone.app.reads.peek(phone.scope, queryKeys.trip(weekendId));
     expect(trip?.items).toMatchObject([{ title: 'Lobby call', startAt: '2024-07-02T05:40:00.000Z' }]);
 
     phone.setSignal('up');

@@ -13,6 +13,7 @@ import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
 import { instantAtClock, statusFormOf, statusToSend } from '@/lib/flights/statusForm';
 import { instantText } from '@/lib/time/formats';
+import { queryKeys } from '@/lib/query/queryKeys';
 
 const STATES = [
   { value: 'scheduled', label: 'Scheduled' },
@@ -33,7 +34,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   const standing = statusFormOf(item, status);
   const form = useCheckedForm(standing);
   const { values, dirty, busy, reset } = form;
-  const { write } = useOfficeAction(endpoints.plan.whole(weekendId), endpoints.plan.findings(weekendId));
+  const { write } = useOfficeAction(queryKeys.plan(weekendId), queryKeys.findings(weekendId));
   useUnsavedGuard(dirty);
   // Until something is typed, the form follows the flight.
   useEffect(() => {

@@ -1,0 +1,139 @@
+import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
+import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/readiness';
+import type { Hint } from '@crew-travel/contract/common/hints';
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import type { RoomingList } from '@crew-travel/contract/imports/sheets';
+import type { CalendarState, PushSettings } from '@crew-travel/contract/notifications/subscriptions';
+import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import type { Expense } from '@crew-travel/contract/paperwork/expenses';
+import type { Paper, PaperRequest } from '@crew-travel/contract/paperwork/papers';
+import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
+import type { Holding, OutsideServices, Person } from '@crew-travel/contract/people/people';
+import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import type { Airport, ListedWeekend } from '@crew-travel/contract/plan/weekends';
+import type { KnownHotel, Pairing, SharingMarks } from '@crew-travel/contract/rooms/sharing';
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import { scopeId, type Scope } from '@/store/scope';
+import type { Params } from '../api/client';
+import { endpoints } from '../api/endpoints';
+
+/** Every resource in the cache, with the hints after which it may be out of date. */
+const OUTDATED_BY = {
+  weekends: ['trip', 'office'],
+  trip: ['trip'],
+  plan: ['office'],
+  history: ['office'],
+  findings: ['office'],
+  holders: ['office', 'receipts', 'people'],
+  people: ['people'],
+  holdings: ['office', 'people'],
+  hotels: ['office'],
+  pairings: ['office', 'people'],
+  sharing: ['people'],
+  roomingLists: ['office', 'people'],
+  // A plan change may have put someone into the party, or taken them out.
+  thread: ['chat', 'trip'],
+  roster: ['trip', 'office', 'people'],
+  unread: ['chat'],
+  announcementReceipts: ['office', 'receipts'],
+  documents: ['documents', 'office'],
+  papers: ['papers'],
+  expenses: ['expenses'],
+  alerts: ['account'],
+  chatSearch: [],
+  airports: [],
+  services: [],
+  file: [],
+  link: [],
+} satisfies Record<string, Hint['topic'][]>;
+
+type Resource = keyof typeof OUTDATED_BY;
+
+/** Names one answer of the server, and says where to ask for it. */
+export interface ReadKey<Answer = unknown> {
+  resource: Resource;
+  weekendId?: string;
+  path: string;
+  params?: Params;
+  /** Never set: it carries the answer's type. */
+  answer?: Answer;
+}
+
+/** What to refresh. A whole key stands for its resource in its weekend, whatever the path and parameters. */
+export type KeyFilter = Partial<Pick<ReadKey, 'resource' | 'weekendId'>>;
+
+export type CacheKey = readonly [scope: string, key: ReadKey, ...variant: unknown[]];
+
+function key<Answer>(resource: Resource, path: string, weekendId?: string, params?: Params): ReadKey<Answer> {
+  return { resource, path, weekendId, params };
+}
+
+export const queryKeys = {
+  allOfWeekend: (weekendId: string): KeyFilter => ({ weekendId }),
+  weekends: key<ListedWeekend[]>('weekends', endpoints.weekends.all),
+  trip: (weekendId: string, params?: { draft: true }): ReadKey<Trip> =>
+    key('trip', endpoints.weekends.trip(weekendId), weekendId, params),
+
+  plan: (weekendId: string): ReadKey<OfficePlan> => key('plan', endpoints.plan.whole(weekendId), weekendId),
+  history: (weekendId: string, page: { before?: number; limit: number }): ReadKey<HistoryEntry[]> =>
+    key('history', endpoints.plan.changes(weekendId), weekendId, page),
+  change: (weekendId: string, id: string): ReadKey<HistoryDetail> =>
+    key('history', endpoints.plan.change(weekendId, id), weekendId),
+  findings: (weekendId: string): ReadKey<ListedFinding[]> =>
+    key('findings', endpoints.plan.findings(weekendId), weekendId),
+  holders: (weekendId: string): ReadKey<PlanHolder[]> =>
+    key('holders', endpoints.weekends.receipts(weekendId), weekendId),
+  airports: (search: string): ReadKey<Airport[]> =>
+    key('airports', endpoints.airports, undefined, { search }),
+  services: key<OutsideServices>('services', endpoints.services),
+
+  people: key<Person[]>('people', endpoints.people.all),
+  deletions: key<PendingDeletion[]>('people', endpoints.people.deletions),
+  holdings: (userId: string): ReadKey<Holding[]> => key('holdings', endpoints.people.holdings(userId)),
+
+  hotels: key<KnownHotel[]>('hotels', endpoints.rooms.hotels),
+  pairings: key<Pairing[]>('pairings', endpoints.rooms.pairings),
+  sharing: key<SharingMarks[]>('sharing', endpoints.rooms.sharing),
+  roomingLists: (weekendId: string): ReadKey<RoomingList[]> =>
+    key('roomingLists', endpoints.rooms.lists(weekendId), weekendId),
+
+  thread: (weekendId: string): ReadKey => key('thread', endpoints.chat.catchUp(weekendId), weekendId),
+  unread: key<UnreadCount[]>('unread', endpoints.chat.unread),
+  roster: (weekendId: string): ReadKey<Roster> => key('roster', endpoints.chat.roster(weekendId), weekendId),
+  chatSearch: (weekendId: string, text: string): ReadKey<Message[]> =>
+    key('chatSearch', endpoints.chat.search(weekendId), weekendId, { text }),
+  announcementReceipts: (weekendId: string, seq: number): ReadKey<AnnouncementReceipts> =>
+    key('announcementReceipts', endpoints.chat.receipts(weekendId, seq), weekendId),
+
+  ownDocuments: (weekendId: string): ReadKey<TravelDocument[]> =>
+    key('documents', endpoints.documents.own(weekendId), weekendId),
+  documents: (weekendId: string): ReadKey<TravelDocument[]> =>
+    key('documents', endpoints.documents.all(weekendId), weekendId),
+  ownPapers: key<Paper[]>('papers', endpoints.papers.own),
+  papers: key<Paper[]>('papers', endpoints.papers.all),
+  ownPaperRequests: key<PaperRequest[]>('papers', endpoints.papers.ownRequests),
+  paperRequests: key<PaperRequest[]>('papers', endpoints.papers.requests),
+  ownExpenses: key<Expense[]>('expenses', endpoints.expenses.own),
+  expenses: (status?: Expense['status']): ReadKey<Expense[]> =>
+    key('expenses', endpoints.expenses.all, undefined, { status }),
+  file: (urlOrQueueId: string): ReadKey => key('file', urlOrQueueId),
+
+  pushSettings: key<PushSettings>('alerts', endpoints.alerts.notifications),
+  calendar: key<CalendarState>('alerts', endpoints.alerts.calendar),
+  link: key('link', endpoints.account.link),
+};
+
+/** Where a key stands in the cache: under the server, the account and the person acted for, or under nobody. */
+export function cacheKey(scope: Scope | null, readKey: ReadKey, ...variant: unknown[]): CacheKey {
+  return [scope ? scopeId(scope) : '', readKey, ...variant];
+}
+
+export function matchesFilter(readKey: ReadKey, { resource, weekendId }: KeyFilter): boolean {
+  return (!resource || resource === readKey.resource) && (!weekendId || weekendId === readKey.weekendId);
+}
+
+/** A hint about one weekend leaves the others alone, but not what spans them all. */
+export function isOutdatedBy({ resource, weekendId }: ReadKey, hint: Hint): boolean {
+  const topics: Hint['topic'][] = OUTDATED_BY[resource];
+  return topics.includes(hint.topic) && (!weekendId || !hint.weekendId || weekendId === hint.weekendId);
+}
