@@ -13,6 +13,10 @@ function airportOf(row: string): Airport {
   return { code, name, city, zone, country, latitude: Number(latitude), longitude: Number(longitude) };
 }
 
+export function allAirports(): Airport[] {
+  return rows.map(airportOf);
+}
+
 export function findAirport(code: string): Airport | undefined {
   const row = rowByCode.get(code);
   return row ? airportOf(row) : undefined;

@@ -1,0 +1,27 @@
+import type { Itinerary, Pass, Problem, ReadingContext } from '../reading/reading';
+
+export interface DroppedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** One file or attachment that is being read. */
+export interface Source {
+  bytes: Uint8Array;
+  origin: string;
+  context: ReadingContext;
+  /** Shared by a file and all its attachments. */
+  allowance: { pages: number; attachments: number };
+}
+
+/** What the reader of one format found. */
+export interface Contents {
+  itineraries?: Itinerary[];
+  /** The cleaned text that they came from. */
+  text?: string;
+  /** The file itself, if it is fit to be filed as a confirmation. */
+  pdf?: Uint8Array;
+  passes?: Pass[];
+  problems?: Problem[];
+  attachments?: DroppedFile[];
+}

@@ -1,0 +1,171 @@
+import { takeDatesInFigures, takeDatesInWords, type WrittenDate } from './dates';
+import { takeFlightNumbers, type WrittenFlight } from './flightNumbers';
+import type { Place } from './gazetteer';
+import { takePlaces } from './places';
+import {
+  countWithin,
+  firstFrom,
+  inOrder,
+  lastBefore,
+  within,
+  type Found,
+  type Scanner,
+  type Span,
+} from './scanner';
+import { takeBareTimes, takeTimes, type WrittenTime } from './times';
+import { ARRIVAL, DEPARTURE, FROM_BEFORE, OTHER_MOMENT, PAPERWORK_MOMENT, TO_BEFORE } from './vocabulary';
+
+/** `other` is boarding, check-in and the like; `paperwork` is when something was booked or issued. */
+export type Role = 'departure' | 'arrival' | 'other' | 'paperwork';
+
+export interface Clue<Value> extends Found<Value> {
+  role?: Role;
+}
+
+/** All that may belong to a flight, each kind in the order of the text. */
+export interface Clues {
+  scanner: Scanner;
+  near: string;
+  flights: Found<WrittenFlight>[];
+  times: Clue<WrittenTime>[];
+  dates: Clue<WrittenDate>[];
+  places: Clue<Place>[];
+  /** In minutes. */
+  lengths: Found<number>[];
+  terminals: Found<string>[];
+}
+
+const TERMINAL =
+  /\b(?:(?:[Tt]erminal|TERMINAL|Aerogare|AEROGARE):? {1,2}T?(\d[A-Z]?|[A-Z]{1,2}|North|South)|T(\d[A-Z]?))(?![\w:]|\.\d)/g;
+const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
+const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
+const STEPS_FROM_LABEL: Record<Role, number> = { departure: 16, arrival: 16, other: 7, paperwork: 6 };
+
+/** Labels with no value between them, such as the headings of a table. */
+function runsOf(scanner: Scanner, labels: Found<Role>[], values: Span[]): Found<Role>[][] {
+  const runs: Found<Role>[][] = [];
+  for (const label of labels) {
+    const run = runs.at(-1) ?? [];
+    const last = run.at(-1);
+    if (!last || countWithin(values, last.end, label.start) > 0 || scanner.distance(last, label) > 6)
+      runs.push([label]);
+    else if (last.value === label.value) run[run.length - 1] = label;
+    else run.push(label);
+  }
+  return runs;
+}
+
+function applyHeadings({ scanner, times }: Clues, headings: Found<Role>[], last: Span, until: number): void {
+  const beneath = within(times, last.end, until);
+  const firstGap = beneath.findIndex(
+    (time, index) => scanner.distance(beneath[index - 1] ?? last, time) > 40,
+  );
+  const cells = firstGap < 0 ? beneath : beneath.slice(0, firstGap);
+  if (cells.length % headings.length !== 0) return;
+  cells.forEach((time, index) => (time.role = headings[index % headings.length]?.value));
+}
+
+function followsClosely({ scanner, flights }: Clues, time: Span, date: Span): boolean {
+  const isNear = scanner.distance(time, date) <= 3 || scanner.lineOf(time) === scanner.lineOf(date);
+  return isNear && countWithin(flights, time.end, date.start) === 0;
+}
+
+/** A table's later rows are like its first, whatever stands between them. */
+function repeatRows({ scanner, times }: Clues): void {
+  const rows = new Map<number, Clue<WrittenTime>[]>();
+  for (const time of times) if (!rows.get(scanner.lineOf(time))?.push(time)) rows.set(scanner.lineOf(time), [time]);
+  let model: Clue<WrittenTime>[] = [];
+  for (const row of rows.values()) {
+    if (row.length > 2 && row.every(({ role }) => role)) model = row;
+    else if (row.length === model.length) row.forEach((time, index) => (time.role ??= model[index]?.role));
+  }
+}
+
+function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
+  const { scanner, times, dates, places, flights } = clues;
+  const isOfFlight = label.value === 'departure' || label.value === 'arrival';
+  // "06:00 Bag drop closes"
+  const lead = lastBefore(times, label.start);
+  const isAlone = lead && !/\d/.test(scanner.after(label)) && !/\w/.test(scanner.before(lead, 20));
+  if (lead && !lead.role && isAlone && scanner.distance(lead, label) <= 1) {
+    lead.role = label.value;
+    return;
+  }
+  const kinds: Clue<unknown>[][] = isOfFlight ? [times, dates, places] : [times, dates];
+  for (const kind of kinds) {
+    const next = firstFrom(kind, label.end);
+    if (!next || next.start >= until || scanner.distance(label, next) > STEPS_FROM_LABEL[label.value])
+      continue;
+    if (!isOfFlight) {
+      const between = scanner.rest.slice(label.end, next.start);
+      const isApart =
+        /[a-z]{3}[.!] |\n.*\w/.test(between) ||
+        (between.includes('\n') && /[^\s:]/.test(between.replace(/^ (?:time|date|at|on)/i, '')));
+      if (isApart || countWithin(flights, label.end, next.start) > 0) continue;
+    }
+    // A date that comes well after this end's time is the next flight's.
+    const time = firstFrom(times, label.end);
+    if (isOfFlight && kind === dates && time && time.start < next.start && !followsClosely(clues, time, next)) continue;
+    next.role ??= label.value;
+    const rangeEnd = firstFrom(kind, next.end);
+    if (!isOfFlight && rangeEnd && RANGE.test(scanner.plain.slice(next.end, rangeEnd.start))) rangeEnd.role ??= label.value;
+  }
+}
+
+function giveRoles(clues: Clues): void {
+  const { scanner, times, dates, places, flights } = clues;
+  for (const place of places) {
+    const before = scanner.rest.slice(Math.max(0, place.start - 24), place.start);
+    // A word at the end of the line above is this place's label only if it has that line to itself.
+    if (/\S +\S+\n+$/.test(before)) continue;
+    if (FROM_BEFORE.test(before)) place.role = 'departure';
+    else if (TO_BEFORE.test(before) && !FROM_BEFORE.test(before.replace(TO_BEFORE, '')))
+      place.role = 'arrival';
+  }
+  const labels = inOrder(
+    scanner.find<Role>(PAPERWORK_MOMENT, () => 'paperwork'),
+    scanner.find<Role>(OTHER_MOMENT, () => 'other'),
+    scanner.find<Role>(DEPARTURE, () => 'departure'),
+    scanner.find<Role>(ARRIVAL, (_, span) => (/^ by\b/i.test(scanner.after(span, 4)) ? null : 'arrival')),
+  );
+  const values = inOrder<Span>(times, dates, places, flights);
+  const runs = runsOf(scanner, labels, values);
+  runs.forEach((run, index) => {
+    const [last, until] = [run.at(-1), runs[index + 1]?.[0]?.start ?? Infinity];
+    if (!last) return;
+    const next = firstFrom(values, last.end);
+    const hasBothEnds = ['departure', 'arrival'].every((role) => run.some(({ value }) => value === role));
+    const endsItsLine = !next || scanner.lineOf(next) > scanner.lineOf(last);
+    if (run.length > 1 && (endsItsLine || hasBothEnds)) applyHeadings(clues, run, last, until);
+    else applyLabel(clues, last, until);
+  });
+}
+
+/** The order matters: each pass takes what a later one would mistake. */
+export function takeClues(scanner: Scanner, near: string): Clues {
+  const inFigures = takeDatesInFigures(scanner, near);
+  const { times: clocks, lengths } = takeTimes(scanner);
+  scanner.take(GATE, () => true);
+  const terminals = scanner.take(
+    TERMINAL,
+    ([, long, short], span) =>
+      long ?? (/^ \d{3,4}\b/.test(scanner.after(span, 6)) && clocks.length > 1 ? null : short),
+  );
+  const flights = takeFlightNumbers(scanner);
+  const dates = inOrder(inFigures, takeDatesInWords(scanner, near));
+  const times = clocks.length < 2 && flights.length > 0 ? inOrder(clocks, takeBareTimes(scanner)) : clocks;
+  const clues: Clues = {
+    scanner,
+    near,
+    flights,
+    times,
+    dates,
+    lengths,
+    terminals,
+    places: takePlaces(scanner),
+  };
+  giveRoles(clues);
+  repeatRows(clues);
+  const isOfFlight = ({ role }: Clue<unknown>): boolean => role !== 'other' && role !== 'paperwork';
+  return { ...clues, times: clues.times.filter(isOfFlight), dates: clues.dates.filter(isOfFlight) };
+}

@@ -1,0 +1,56 @@
+import { flightNumberOf, isCommonAirline } from './airlines';
+import { MONTH } from './dates';
+import type { Found, Scanner, Span } from './scanner';
+import { FLIGHT_WORD, OPERATED_BY_BEFORE } from './vocabulary';
+
+export interface WrittenFlight {
+  number: string;
+  codeshare: string | null;
+}
+
+const CANDIDATE =
+  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-)?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
+const LABEL_BEFORE = new RegExp(`\\b(?:${FLIGHT_WORD})(?: (?:number|no|nr|n))?[\\s.:#°]{1,4}$`, 'i');
+const NO_FLIGHT_BEFORE =
+  /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)\W{1,3}$/i;
+const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|E[CU] ?261|UK ?261)$/;
+/** "FR 2 JUL" is a Friday. */
+const REST_OF_A_DATE = new RegExp(`^\\.? ?${MONTH}(?!\\.? \\d\\d?(?:,| 20\\d\\d))`, 'i');
+const REST_OF_A_POSTCODE = /^ \d[A-Z]{2}\b/;
+const MAX_STEPS_TO_CODESHARE = 90;
+
+function numberAt(
+  scanner: Scanner,
+  [written, airline = '', digits = '']: RegExpExecArray,
+  span: Span,
+): string | null {
+  const before = scanner.plain.slice(Math.max(0, span.start - 24), span.start);
+  const after = scanner.after(span, 24);
+  if (digits.length <= 2 && /^(?:FR|SA|SU|TU|AM) /.test(written) && REST_OF_A_DATE.test(after)) return null;
+  if (LABEL_BEFORE.test(before) && (isCommonAirline(airline) || !REST_OF_A_DATE.test(after))) {
+    return /^(?:NO|NR) /.test(written) ? null : flightNumberOf(airline, digits);
+  }
+  const isOther =
+    AIRCRAFT_OR_LAW.test(written) || NO_FLIGHT_BEFORE.test(before) || REST_OF_A_POSTCODE.test(after);
+  // "UP TO 23", in a text that is all capitals.
+  const isWord =
+    /^(?:TO|AT|OR|BY|NO|AS|AM|DE|LA|EN|OK|UK) /.test(written) &&
+    /\b[A-Z]{2,} $/.test(before) &&
+    digits.length < 4;
+  return isCommonAirline(airline) && !isOther && !isWord ? flightNumberOf(airline, digits) : null;
+}
+
+export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
+  const flights: Found<WrittenFlight>[] = [];
+  for (const found of scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span))) {
+    const last = flights.at(-1);
+    const isCodeshare =
+      last &&
+      last.value.number.slice(0, 2) !== found.value.slice(0, 2) &&
+      scanner.distance(last, found) < MAX_STEPS_TO_CODESHARE &&
+      OPERATED_BY_BEFORE.test(scanner.before(found, 70));
+    if (isCodeshare) last.value.codeshare = found.value;
+    else flights.push({ ...found, value: { number: found.value, codeshare: null } });
+  }
+  return flights;
+}

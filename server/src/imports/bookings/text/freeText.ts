@@ -1,0 +1,174 @@
+import { MAX_FLIGHTS_IN_BOOKING } from '@crew-travel/contract/imports/bookingLimits';
+import {
+  distinct,
+  unclear,
+  type Doubt,
+  type Itinerary,
+  type ReadingContext,
+  type Segment,
+} from '../reading/reading';
+import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
+import { takeClues, type Clues } from './clues';
+import { chooseLegs } from './layouts';
+import type { Leg } from './legs';
+import { referencesFor, takeReferences, type Reference } from './references';
+import { firstFrom, indexFrom, lastBefore, Scanner, within, type Found } from './scanner';
+import { seatingOf } from './seats';
+import { statusesOf } from './statuses';
+import { takeTravellers, type Travellers } from './travellers';
+
+const ADDRESS = /\b(?:https?:\/\/|www\.)\S+|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]+/g;
+/** When a forwarded or quoted mail was sent, which is no flight's time. */
+const MAIL_STAMP =
+  /^(?:(?:sent|gesendet|envoye|enviado(?: el)?|inviato|verzonden) ?:.{0,60}|(?:on|am|le|el|il|op) .{8,160}(?:\n.{0,80})?\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef)\b.{0,100})$/gim;
+const DATE_LINE = /^(?:date|datum|fecha|data) ?:.{0,60}$/gim;
+const MAIL_HEADER =
+  /^(?:(?:subject|betreff|objet|asunto|oggetto|onderwerp) ?:|(?:from|von|de|da|van) ?:.*@)/im;
+
+export interface Survey {
+  clues: Clues;
+  travellers: Travellers;
+  references: Found<Reference>[];
+}
+
+/** Finds everything in a cleaned text that may be part of a booking, before any of it is put together. */
+export function survey(text: string, { near, names }: ReadingContext): Survey {
+  const scanner = new Scanner(text);
+  scanner.take(MAIL_STAMP, () => true);
+  scanner.take(
+    DATE_LINE,
+    (_, { start }) =>
+      MAIL_HEADER.test(
+        scanner.plain
+          .slice(Math.max(0, start - 300), start)
+          .split('\n\n')
+          .at(-1) ?? '',
+      ) || null,
+  );
+  scanner.take(ADDRESS, () => true);
+  const references = takeReferences(scanner);
+  const travellers = takeTravellers(scanner, names);
+  return { clues: takeClues(scanner, near), travellers, references };
+}
+
+function terminalsOf(
+  { scanner, terminals }: Clues,
+  { places: [from, to], times: [leaves, lands] }: Leg,
+): Partial<Segment> {
+  if (!from || !to || !leaves || !lands) return {};
+  const last = to.end > lands.end ? to : lands;
+  const own = within(terminals, from.start, last.end + 60).filter(
+    (terminal) => terminal.start < last.end || scanner.distance(last, terminal) <= 6,
+  );
+  const [first, second] = [
+    own.filter(({ start }) => start < to.start),
+    own.filter(({ start }) => start > to.start),
+  ];
+  // With the two ends in columns, a lone terminal could be under either.
+  const isInColumns = to.start < leaves.start || lands.start < from.start;
+  const isBeside = !!second[0] && scanner.distance(to, second[0]) <= 2;
+  const [departure, arrival] =
+    first.length > 0 || !isInColumns
+      ? [first[0], second[0]]
+      : second.length === 2
+        ? second
+        : [undefined, isBeside ? second[0] : undefined];
+  return { departureTerminal: departure?.value ?? null, arrivalTerminal: arrival?.value ?? null };
+}
+
+/** A time beside a flight that no flight accounts for means that something was misread or left out. */
+function strayTimes({ scanner, times }: Clues, legs: Leg[]): Doubt[] {
+  const read = new Set(
+    legs.flatMap(({ fields, doubts }) => [
+      fields.departureTime,
+      fields.arrivalTime,
+      ...doubts.flatMap(({ choices }) => choices),
+    ]),
+  );
+  const strays = times.filter((time) => {
+    const beside = [lastBefore(legs, time.start), firstFrom(legs, time.start)];
+    return (
+      !read.has(time.value.time) &&
+      beside.some((leg) => leg && (time.role || scanner.distance(leg, time) <= 12))
+    );
+  });
+  const written = distinct(strays.map((time) => scanner.written(time))).slice(0, 6);
+  return written.length > 0
+    ? [
+        unclear(
+          'flights',
+          `It also gives ${written.join(', ')}, which fits none of the flights that were read.`,
+        ),
+      ]
+    : [];
+}
+
+/** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
+function mayTravelApart(legs: Leg[], { names, mentions }: Travellers): boolean {
+  const byGap = new Map<number, Set<string>>();
+  for (const { start, value } of mentions) {
+    const gap = indexFrom(legs, start);
+    byGap.set(gap, (byGap.get(gap) ?? new Set<string>()).add(value));
+  }
+  return [...byGap].some(([gap, named]) => gap > 0 && gap < legs.length && named.size < names.length);
+}
+
+/** Reads a confirmation in anybody's wording. The text has been through `cleanText`. */
+export function readFreeText(text: string, context: ReadingContext): Itinerary {
+  const { clues, travellers, references } = survey(text, context);
+  const { names } = travellers;
+  requireBookingSize(
+    Math.max(clues.flights.length, Math.min(clues.times.length / 4, MAX_FLIGHTS_IN_BOOKING + 1)),
+    names.length,
+  );
+  const legs = chooseLegs(clues);
+  const [statuses, seating, referenceByLeg] = [
+    statusesOf(clues, legs),
+    seatingOf(clues, legs, travellers),
+    referencesFor(legs, references),
+  ];
+
+  const segments = legs.map((leg, index) => {
+    const { reference = null, doubts = [] } = referenceByLeg[index] ?? {};
+    const status = statuses[index] ?? 'unknown';
+    const ofStatus = unclear(
+      'status',
+      'It says that something is cancelled or not confirmed, and not which flight.',
+      ['confirmed', 'cancelled'],
+    );
+    return checkedSegment({
+      ...leg.fields,
+      ...terminalsOf(clues, leg),
+      codeshare: leg.flight?.value.codeshare ?? null,
+      status,
+      passengers: (names.length > 0 ? names : [null]).map((name) => ({
+        name,
+        reference,
+        seat: seating.byLeg[index]?.get(name) ?? null,
+      })),
+      doubts: [...leg.doubts, ...doubts, ...(status === 'unknown' ? [ofStatus] : [])],
+      source: clues.scanner.excerpt(leg),
+    });
+  });
+  const current = segments.filter((_, index) => !legs[index]?.isFormer);
+  const doubts = [...travellers.doubts, ...strayTimes(clues, legs)];
+  if (mayTravelApart(legs, travellers))
+    doubts.push(unclear('travellers', 'It names several people, who may not all be on every flight.', names));
+  if (seating.unplaced.length > 0)
+    doubts.push(
+      unclear(
+        'seat',
+        `It does not say for whom, or on which flight, it gives ${seating.unplaced.join(', ')}.`,
+        seating.unplaced,
+      ),
+    );
+  return {
+    travellers: names,
+    // A flight that was only retimed is not also cancelled.
+    segments: segments.filter(
+      (segment, index) => !legs[index]?.isFormer || !current.some((other) => isSameFlight(segment, other)),
+    ),
+    stays: [],
+    doubts,
+  };
+}

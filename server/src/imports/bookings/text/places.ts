@@ -1,0 +1,89 @@
+import { findAirport } from '../../../flightData/airports';
+import {
+  bothOf,
+  isSamePlace,
+  placeCalled,
+  Precision,
+  REGULAR_AIRPORTS,
+  wordsIn,
+  type Place,
+} from './gazetteer';
+import { inOrder, TAKEN, type Found, type Scanner, type Span } from './scanner';
+
+const PHRASE = /\b[A-Z][A-Za-z]{0,30}(?:[ '(,./-]{1,3}[A-Za-z]{1,30}){0,5}\b/g;
+const AIRLINE_NAME =
+  /\b(?:(?:Hong Kong|[A-Z][a-z]{2,20}) Air(?:lines|ways)|[A-Z]{3,20} AIR(?:LINES|WAYS)|Air (?:Malta|Mauritius|Macau))\b/g;
+const OF_A_CLOCK = /^ (?:time|zeit)\b/i;
+/** Codes of small airports that nearly always mean something else. */
+const ABBREVIATIONS = new Set(
+  'ADT CHD INF PNR VAT TAX EUR USD GBP CHF AUD CAD AED GMT UTC CET BST EST EDT PST PDT CST CDT USA UAE ECO PDF APP REF ARR DEP MRS SAS KLM TAP ITA ANA LOT TUI AIR THE AND VIA ETA ETD STA STD NON SEQ PAX BAG'.split(
+    ' ',
+  ),
+);
+
+function namedPlaces(scanner: Scanner): Found<Place>[] {
+  return scanner.take(PHRASE, ([phrase], span) => {
+    const words = [...phrase.toLowerCase().matchAll(/[a-z]+/g)];
+    for (let last; (last = words.at(-1)); words.pop()) {
+      const place = placeCalled(words.map(([word]) => word).join(' '));
+      if (!place) continue;
+      span.end = span.start + last.index + last[0].length;
+      return OF_A_CLOCK.test(scanner.after(span, 6)) ? null : place;
+    }
+    return null;
+  });
+}
+
+function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
+  const airport = findAirport(code);
+  if (!airport || ABBREVIATIONS.has(code)) return false;
+  const [before, after] = [scanner.before(span, 24, scanner.rest), scanner.after(span, 24, scanner.rest)];
+  if (/[([]$/.test(before) && /^[)\]]/.test(after)) return true;
+  const partners = [
+    /\b([A-Z]{3}) ?(?:-|->|>|→|to|TO) ?$/.exec(before),
+    /^ ?(?:-|->|>|→|to|TO) ?([A-Z]{3})\b/.exec(after),
+  ];
+  if (partners.some((partner) => REGULAR_AIRPORTS.has(partner?.[1] ?? ''))) return true;
+  const around = wordsIn(`${scanner.before(span, 30)} ${scanner.after(span, 30)}`);
+  if (wordsIn(airport.city).some((word) => word.length > 3 && around.includes(word))) return true;
+  // Among other words in capitals, FOR and MAN are words too.
+  const neighbours = [/\b([A-Z]{2,}) $/.exec(before)?.[1], /^ ([A-Z]{2,})\b/.exec(after)?.[1]];
+  return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word));
+}
+
+/** "London Heathrow (LHR)" is one mention. */
+export function takePlaces(scanner: Scanner): Found<Place>[] {
+  scanner.take(AIRLINE_NAME, () => true);
+  const named = namedPlaces(scanner);
+  const coded = scanner.take(/\b[A-Z]{3}\b/g, ([code], span) =>
+    isAirportCode(scanner, code, span) ? code : null,
+  );
+  const joined = scanner
+    .take(/\b([A-Z]{3})([A-Z]{3})\b/g, ([, ...codes]) =>
+      codes.every((code) => REGULAR_AIRPORTS.has(code)) ? codes : null,
+    )
+    .flatMap(({ start, value }) =>
+      value.map((code, index) => ({ start: start + 3 * index, end: start + 3 * index + 3, value: code })),
+    );
+  const byCode = [...coded, ...joined].map((found) => ({
+    ...found,
+    value: { codes: [found.value], precision: Precision.code },
+  }));
+
+  const places: Found<Place>[] = [];
+  for (const place of inOrder(named, byCode)) {
+    const last = places.at(-1);
+    const gap = last && place.start - last.end < 40 ? scanner.rest.slice(last.end, place.start) : TAKEN;
+    // In "Birmingham (BHM)" the code has the last word, wherever the name alone would point.
+    const isItsCode = /^ ?\($/.test(gap) && place.value.precision === Precision.code;
+    if (
+      last &&
+      !gap.includes(TAKEN) &&
+      !gap.includes('\n\n') &&
+      (isItsCode || isSamePlace(last.value, place.value))
+    ) {
+      Object.assign(last, { end: place.end, value: bothOf(last.value, place.value) });
+    } else places.push({ ...place });
+  }
+  return places;
+}

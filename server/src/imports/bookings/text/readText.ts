@@ -1,0 +1,70 @@
+import { unclear, type Itinerary, type ReadingContext } from '../reading/reading';
+import { clarity, isEmpty, isSameFlight } from '../reading/segments';
+import { readDisplays } from './displays';
+import { readFreeText, survey } from './freeText';
+
+/** An agent may paste only a display's flights into a mail, and say in words whose they are. */
+function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingContext): Itinerary {
+  const { travellers, references } = survey(text, context);
+  const codes = new Set(references.map(({ value }) => value.code));
+  const [reference = null] = codes.size === 1 ? codes : [];
+  const borrowsNames = itinerary.travellers.length === 0 && travellers.names.length > 0;
+  const segments = itinerary.segments.map((segment) => ({
+    ...segment,
+    passengers: segment.passengers.flatMap((passenger) =>
+      (borrowsNames ? travellers.names : [passenger.name]).map((name) => ({
+        ...passenger,
+        name,
+        reference: passenger.reference ?? reference,
+      })),
+    ),
+  }));
+  if (!borrowsNames) return { ...itinerary, segments };
+  return {
+    ...itinerary,
+    segments,
+    travellers: travellers.names,
+    doubts: [...itinerary.doubts, ...travellers.doubts],
+  };
+}
+
+/** The bookings in a cleaned text: agents' displays if it has any, else one confirmation. */
+export function readText(text: string, context: ReadingContext): Itinerary[] {
+  const { itineraries, rest } = readDisplays(text, context.near);
+  const [first, ...others] = itineraries;
+  if (!first) return [readFreeText(text, context)].filter((itinerary) => !isEmpty(itinerary));
+
+  const shown = itineraries.flatMap(({ segments }) => segments);
+  const inWords = readFreeText(rest, context).segments.filter(
+    (segment) =>
+      segment.departureTime &&
+      (segment.from ?? segment.to) &&
+      !shown.some((other) => isSameFlight(segment, other) && other.departureTime === segment.departureTime),
+  );
+  first.doubts.push(
+    ...inWords.map(({ source }) =>
+      unclear('flights', `Outside the agent's display, it also says: ${source}`),
+    ),
+  );
+  return others.length > 0 ? itineraries : [withNamesFrom(rest, first, context)];
+}
+
+export interface TextReading {
+  text: string;
+  itineraries: Itinerary[];
+}
+
+/** Of two renderings of one source, the one that reads best. The second is tried only if the first leaves a doubt. */
+export function readClearest(text: string, otherText: string, context: ReadingContext): TextReading {
+  const itineraries = readText(text, context);
+  const isClear =
+    itineraries.length > 0 &&
+    itineraries.every(
+      ({ doubts, segments }) =>
+        doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0),
+    );
+  const others = isClear || otherText === text ? [] : readText(otherText, context);
+  return others.length > 0 && clarity(others) > clarity(itineraries)
+    ? { text: otherText, itineraries: others }
+    : { text, itineraries };
+}

@@ -1,0 +1,78 @@
+import { distinct, unclear, type Doubt } from '../reading/reading';
+import { isCommonAirline } from './airlines';
+import { placeCalled } from './gazetteer';
+import type { Leg } from './legs';
+import { inOrder, type Found, type Scanner } from './scanner';
+import { AIRLINE_WORD, NOT_A_NAME, REFERENCE } from './vocabulary';
+
+export interface Reference {
+  code: string;
+  /** From "BA/KX7P2Q". */
+  airline: string | undefined;
+  /** The airline's own outranks an agent's, and six characters outrank an order number. */
+  rank: number;
+}
+
+const CODE_AFTER_LABEL =
+  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+const ORDINARY_WORD =
+  /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
+
+export function takeReferences(scanner: Scanner): Found<Reference>[] {
+  const found = scanner.find(REFERENCE, ([label], span): Found<Reference> | null => {
+    const match = CODE_AFTER_LABEL.exec(scanner.rest.slice(span.end, span.end + 110));
+    const [written = '', words = '', mark = '', airline, code = ''] = match ?? [];
+    if (!match || NOT_A_NAME.test(code.replace(/\d/g, 'x')) || placeCalled(code.toLowerCase())) return null;
+    const isAnnounced =
+      /[:#]/.test(mark) || (!words && !/^(?:booking|reservation|confirmation|buchung)$/i.test(label));
+    const isFlight = isCommonAirline(/^(\w\w[A-Z]?)\d{1,4}$/.exec(code)?.[1] ?? '');
+    if (
+      isAnnounced
+        ? /^\D+$/.test(code) && ORDINARY_WORD.test(code)
+        : !/\d/.test(code) || ORDINARY_WORD.test(code)
+    )
+      return null;
+    if (isFlight && (!isAnnounced || !/ref|code|loca|pnr|num/i.test(scanner.before(span, 12) + label)))
+      return null;
+    const end = span.end + written.length;
+    const isAirlines =
+      !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
+    const rank = 2 * Number(isAirlines) + (/^\d+$/.test(code) && !airline ? -2 : Number(code.length === 6));
+    span.end = end;
+    return { start: end - code.length, end, value: { code, airline, rank } };
+  });
+  return scanner.remove(inOrder(found.map(({ value }) => value)));
+}
+
+/** The reference for each leg. */
+export function referencesFor(
+  legs: Leg[],
+  all: Found<Reference>[],
+): { reference: string | null; doubts: Doubt[] }[] {
+  const top = all.reduce((rank, { value }) => Math.max(rank, value.rank), -Infinity);
+  const best = all.filter(({ value }) => value.rank === top);
+  const codes = distinct(best.map(({ value }) => value.code));
+  const byAirline = new Map(best.map(({ value }) => [value.airline, value.code]));
+  const staysBetween = (shift: number): boolean =>
+    best.every(
+      ({ start }, index) =>
+        start > (legs[index + shift - 1]?.times[0]?.start ?? -1) &&
+        start < (legs[index + shift]?.times[0]?.start ?? Infinity),
+    );
+  const isOneEach = best.length === legs.length && (staysBetween(0) || staysBetween(1));
+  return legs.map(({ fields }, index) => {
+    const own =
+      codes.length === 1
+        ? codes[0]
+        : isOneEach
+          ? best[index]?.value.code
+          : byAirline.get(fields.flightNumber?.slice(0, 2) ?? '');
+    const isUnclear = !own && codes.length > 1;
+    return {
+      reference: own ?? null,
+      doubts: isUnclear
+        ? [unclear('reference', 'It has more than one booking reference.', codes.slice(0, 10))]
+        : [],
+    };
+  });
+}

@@ -1,0 +1,80 @@
+import { distinct } from '../reading/reading';
+import type { Clues } from './clues';
+import type { Leg } from './legs';
+import { firstFrom, indexFrom, lastBefore, type Found, type Span } from './scanner';
+import type { Travellers } from './travellers';
+import { SEAT } from './vocabulary';
+
+const MAX_STEPS_FROM_LABEL = 30;
+
+export interface Seating {
+  /** For each leg, by traveller. With nobody named, the key is null. */
+  byLeg: Map<string | null, string>[];
+  /** Seats that could not be tied to one person on one flight. */
+  unplaced: string[];
+}
+
+/** "012C" gives "12C". Null for "GATE", "INF" and the like. */
+export function seatOf(written: string | null | undefined): string | null {
+  return (
+    /^0*([1-9]\d{0,2}[A-L])$/.exec(written?.slice(0, 10).replace(/\s/g, '').toUpperCase() ?? '')?.[1] ?? null
+  );
+}
+
+function findSeats({ scanner }: Clues): Found<string>[] {
+  const labels = scanner.find(SEAT, () => true);
+  let last: Span | undefined;
+  return scanner.find(/(?<![\w.:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
+    const leads = [lastBefore(labels, span.start), last];
+    if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) return null;
+    last = span;
+    return seatOf(seat);
+  });
+}
+
+export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travellers): Seating {
+  const { scanner, flights } = clues;
+  const onItsLine = <Item extends Span>(item: Item | undefined, seat: Span): Item | undefined =>
+    item && scanner.lineOf(item) === scanner.lineOf(seat) && scanner.distance(item, seat) < 20
+      ? item
+      : undefined;
+  const seats = findSeats(clues);
+  const [first] = seats;
+  const leadsItsName =
+    !!first &&
+    !onItsLine(lastBefore(mentions, first.start), first) &&
+    !!onItsLine(firstFrom(mentions, first.end), first);
+
+  const seating: Seating = { byLeg: legs.map(() => new Map()), unplaced: [] };
+  const byOwner = new Map<string | null, Found<string>[]>();
+  for (const seat of seats) {
+    const mention = leadsItsName ? firstFrom(mentions, seat.end) : lastBefore(mentions, seat.start);
+    const isBeside =
+      mention &&
+      (onItsLine(mention, seat) ||
+        indexFrom(clues.times, mention.start) === indexFrom(clues.times, seat.start));
+    const owner = names.length <= 1 ? (names[0] ?? null) : isBeside ? mention.value : undefined;
+    if (owner === undefined) seating.unplaced.push(seat.value);
+    else if (!byOwner.get(owner)?.push(seat)) byOwner.set(owner, [seat]);
+  }
+
+  const legByNumber = new Map(legs.map(({ fields }, index) => [fields.flightNumber, index]));
+  for (const [owner, own] of byOwner) {
+    const isAmongLegs = own.some(
+      ({ start }) => start > (legs[0]?.start ?? 0) && start < (legs.at(-1)?.start ?? 0),
+    );
+    own.forEach((seat, position) => {
+      const above = indexFrom(legs, seat.start) - 1;
+      const aboveLeg = legs[above];
+      const isWithLeg =
+        isAmongLegs || (names.length <= 1 && !!aboveLeg && scanner.distance(aboveLeg, seat) <= 4);
+      const index =
+        legByNumber.get(onItsLine(lastBefore(flights, seat.start), seat)?.value.number ?? '') ??
+        (legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
+      const onLeg = seating.byLeg[index];
+      if (onLeg && (onLeg.get(owner) ?? seat.value) === seat.value) onLeg.set(owner, seat.value);
+      else seating.unplaced.push(seat.value);
+    });
+  }
+  return { ...seating, unplaced: distinct(seating.unplaced).slice(0, 20) };
+}

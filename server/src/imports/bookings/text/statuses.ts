@@ -1,0 +1,85 @@
+import type { Status } from '../reading/reading';
+import type { Clues } from './clues';
+import type { ChosenLeg } from './layouts';
+import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
+import { CANCELLED, CONDITION, CONFIRMED, CURRENT, REQUESTED, WAITLISTED } from './vocabulary';
+
+const WHOLE_BOOKING =
+  /\b(?:booking|reservation|trip|cancell?ation|quot|buchung|stornierung|reserva|prenotazione|boeking|option)/i;
+
+function sentenceAround(scanner: Scanner, span: Span): Span {
+  // A sentence runs on over a line that ends in a small letter, as wrapped small print does.
+  const lead =
+    scanner.plain
+      .slice(Math.max(0, span.start - 120), span.start)
+      .split(/[a-z]{3}[.!?]\s|\n\n|\n(?=[A-Z\d])|(?<![a-z,])\n/)
+      .at(-1) ?? '';
+  return {
+    start: span.start - lead.length,
+    end: span.end + (scanner.after(span, 80).split(/[.!?](?: |$)/)[0]?.length ?? 0),
+  };
+}
+
+/** What the text states, leaving out what its small print supposes. */
+export function statedStatuses(scanner: Scanner): Found<Status>[] {
+  const stated = (pattern: RegExp, status: Status): Found<Status>[] =>
+    scanner.take(pattern, (_, span) =>
+      CONDITION.test(scanner.rest.slice(sentenceAround(scanner, span).start, span.start)) ? null : status,
+    );
+  return inOrder(
+    stated(REQUESTED, 'requested'),
+    stated(CANCELLED, 'cancelled'),
+    stated(WAITLISTED, 'waitlisted'),
+    stated(CONFIRMED, 'confirmed'),
+  );
+}
+
+/** For each leg. A word such as "cancelled" that cannot be tied to one leg leaves those around it unknown. */
+export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Status[] {
+  const statuses = legs.map(({ isFormer }): Status => (isFormer ? 'cancelled' : 'confirmed'));
+  const stated = statedStatuses(scanner);
+  const replacements = scanner.find(CURRENT, () => true);
+  const legByNumber = new Map(
+    legs.map(({ fields }, index) => [fields.flightNumber, index] as const).reverse(),
+  );
+  const staysBetween = (shift: number): boolean =>
+    stated.every(
+      ({ start }, index) =>
+        start > (legs[index + shift - 1]?.start ?? -1) && start < (legs[index + shift]?.start ?? Infinity),
+    );
+  const isOneEach = stated.length === legs.length && (staysBetween(0) || staysBetween(1));
+
+  const loose: Found<Status>[] = [];
+  stated.forEach((word, position) => {
+    if (word.value === 'confirmed') return;
+    const sentence = sentenceAround(scanner, word);
+    const flight = [lastBefore(flights, word.start), firstFrom(flights, word.end)].find(
+      (near) => near && near.start >= sentence.start && near.end <= sentence.end,
+    );
+    const above = indexFrom(legs, word.start) - 1;
+    const aboveLeg = legs[above];
+    const isInside = !!aboveLeg && (word.start < aboveLeg.end || scanner.distance(aboveLeg, word) <= 2);
+    const index = flight
+      ? legByNumber.get(flight.value.number)
+      : isInside
+        ? above
+        : isOneEach && replacements.length === 0
+          ? position
+          : undefined;
+    if (index === undefined) loose.push(word);
+    else statuses[index] = word.value;
+  });
+
+  const explained = new Set(statuses);
+  for (const word of new Map(loose.reverse().map((found) => [found.value, found])).values()) {
+    if (explained.has(word.value) && word.value !== 'requested') continue;
+    const isOfAll =
+      replacements.length === 0 &&
+      WHOLE_BOOKING.test(scanner.written(sentenceAround(scanner, word))) &&
+      word.start < (legs[0]?.start ?? 0);
+    statuses.forEach((status, index) => {
+      if (status === 'confirmed') statuses[index] = isOfAll ? word.value : 'unknown';
+    });
+  }
+  return statuses;
+}

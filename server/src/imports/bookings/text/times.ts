@@ -1,0 +1,94 @@
+import { readClock } from '../../cells/clocks';
+import { inOrder, type Found, type Scanner, type Span } from './scanner';
+import { ARRIVAL, DEPARTURE, DURATION_BEFORE } from './vocabulary';
+
+export interface WrittenTime {
+  /** "06:20" */
+  time: string;
+  /** From a "+1" after it. */
+  daysLater: number | null;
+  /** "7:50" in a text that elsewhere says am or pm. */
+  lacksHalf: boolean;
+}
+
+const HALF = '(?: ?([ap])\\.? ?m\\b\\.?|([ap])\\b)';
+const WITH_COLON = new RegExp(
+  `(?<![\\d.+]|\\d:|(?:UTC|GMT) ?-)(\\d\\d?):(\\d\\d)(?::00)?(?!:?\\d)${HALF}?`,
+  'gi',
+);
+const WITH_HALF = new RegExp(`(?<![\\w:.,])(\\d\\d?)(?:\\.?(\\d\\d)${HALF}| ?([ap])m\\b)`, 'gi');
+const WITH_H = /(?<![\w:.,])(\d\d?)(?:h| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
+const WITH_DOT =
+  /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
+const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/g;
+const LENGTH =
+  /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|ore|horas?|uur)\.?,?(?: ?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
+const DAYS_LATER =
+  /^ {0,2}(?:h|hrs|uhr)? ?[([]?(?:(\+ ?[12]|(?<=[([])-1)(?![\d:.]| \d{3})|(next day|folgetag|lendemain))/i;
+const FLIGHT_LABEL_BEFORE = new RegExp(`(?:${DEPARTURE.source}|${ARRIVAL.source})\\W{1,4}$`, 'i');
+
+function isLength(scanner: Scanner, { start }: Span): boolean {
+  const before = scanner.plain.slice(Math.max(0, start - 60), start);
+  // At the end of a row of headings, the word says nothing of what starts the next line.
+  return DURATION_BEFORE.test(before) && !/\S {2}[^\n]{1,20}\n+$/.test(before);
+}
+
+function timeOf(
+  scanner: Scanner,
+  match: RegExpExecArray,
+  span: Span,
+): (WrittenTime & { hasHalf: boolean }) | null {
+  const [, hours = '', minutes = '00', ...halves] = match;
+  // German "am" leads to a date.
+  const half = Number(hours) > 12 ? undefined : halves.find(Boolean);
+  const clock = readClock(`${hours}:${minutes}${half ? `${half}m` : ''}`);
+  if (!clock || clock.daysLater) return null;
+  const [later = '', days, nextDay] = DAYS_LATER.exec(scanner.after(span, 20)) ?? [];
+  span.end += later.length;
+  const daysLater = days ? Number(days.replace(' ', '')) : nextDay ? 1 : null;
+  return {
+    time: clock.time,
+    daysLater,
+    hasHalf: !!half,
+    lacksHalf: !half && /^(?:[1-9]|1[0-2])$/.test(hours),
+  };
+}
+
+const minutesOf = ([, hours, minutes]: RegExpExecArray): number => 60 * Number(hours) + Number(minutes ?? 0);
+
+/** Times of day, and lengths of time in minutes. A text writes its clocks one way, so "1h30" beside "07:50" is a length. */
+export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; lengths: Found<number>[] } {
+  const take = (pattern: RegExp): Found<WrittenTime & { hasHalf: boolean }>[] =>
+    scanner.take(pattern, (match, span) => timeOf(scanner, match, span));
+  const labelled = scanner.take(/\b(\d\d?)[:h.](\d\d)\b/gi, (match, span) =>
+    isLength(scanner, span) ? minutesOf(match) : null,
+  );
+  const times = [...take(WITH_COLON), ...take(WITH_HALF)];
+  const padsHours = /\b0\dh\d\d\b/i.test(scanner.rest);
+  const hasClocks = times.length >= 2;
+  const withH = scanner.take(WITH_H, (match, span) =>
+    (padsHours ? match[1]?.length === 2 : !hasClocks) ? timeOf(scanner, match, span) : null,
+  );
+  const withDot = scanner.take(WITH_DOT, (match, span) => {
+    const isMarked =
+      /^ ?(?:uhr|h|hrs)\b/i.test(scanner.after(span, 6)) ||
+      FLIGHT_LABEL_BEFORE.test(scanner.before(span, 20));
+    return isMarked || times.length + withH.length < 2 ? timeOf(scanner, match, span) : null;
+  });
+  const all = inOrder(times, withH, withDot);
+  all.forEach((time, index) => {
+    const neighbours = [all[index - 1], all[index + 1]];
+    time.value.lacksHalf &&= neighbours.some(
+      (other) => other?.value.hasHalf && scanner.distance(time, other) < 8,
+    );
+  });
+  return { times: all, lengths: inOrder(labelled, scanner.take(LENGTH, minutesOf)) };
+}
+
+/** "0750", as agents write. Only for a text with no other clocks, once flight numbers and years are gone. */
+export function takeBareTimes(scanner: Scanner): Found<WrittenTime>[] {
+  return scanner.take(BARE, (match, span) => {
+    const time = timeOf(scanner, match, span);
+    return time && { ...time, lacksHalf: false };
+  });
+}

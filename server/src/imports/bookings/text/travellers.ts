@@ -1,0 +1,215 @@
+import { foldText, nameMatcher } from '@crew-travel/contract/people/names';
+import { distinct, unclear, type Doubt } from '../reading/reading';
+import { placeCalled } from './gazetteer';
+import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
+import {
+  BYSTANDER_BEFORE,
+  GREETING_BEFORE,
+  HEAD_COUNT,
+  NOT_A_NAME,
+  SIGN_OFF_BEFORE,
+  TITLE,
+  TRAVELLER,
+} from './vocabulary';
+
+export interface Travellers {
+  names: string[];
+  /** Every place where one of them is named. */
+  mentions: Found<string>[];
+  doubts: Doubt[];
+}
+
+const WORD = "[A-Z][A-Za-z'-]{0,30}(?![\\w'-])";
+const PARTICLE = '(?:van|von|de|der|den|del|della|di|da|dos|du|la|le|ter|al|el|bin)';
+const WORDS = `${WORD}(?: (?:${PARTICLE} ){0,2}${WORD}){0,4}`;
+const NAME = new RegExp(`^${WORDS}(?:(?: ?/ ?|, )${WORDS})?`);
+const NAME_IN_COLUMNS = new RegExp(`^(?:${WORD} {2})?${WORDS}`);
+const TITLES = new RegExp(`^(?:(?:${TITLE})\\.? {1,2}|M\\. ){1,2}`, 'i');
+const TITLE_WORD = new RegExp(`\\b(?:${TITLE})\\b\\.?`, 'gi');
+const BEFORE_A_NAME = new RegExp(`\\b(?:${TITLE})\\.? (?= ?[a-z])`, 'gi');
+const AS_ON_TICKETS =
+  /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
+const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
+const MAX_LIST_LINES = 60;
+
+export function withoutTitle(name: string): string {
+  return name.replace(TITLE_WORD, '').replace(/\s+/g, ' ').trim();
+}
+
+export function nameWords(name: string): string[] {
+  // Tickets spell ö as oe, so both are brought to o.
+  return (
+    foldText(withoutTitle(name))
+      .replace(/(?<=[aou])e|(?<=a)a|'/g, '')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+/** Allows for a name that is cut short, lacks a middle name, or has its title joined on. */
+export function isSamePerson(a: string, b: string): boolean {
+  const [fewer = [], more = []] = [nameWords(a), nameWords(b)].sort((x, y) => x.length - y.length);
+  const isJoined = (word: string, stem: string): boolean =>
+    word.startsWith(stem) && /^(?:mrs?|ms|miss|mstr|dr)?$/.test(word.slice(stem.length));
+  const isCut = Math.max(a.length, b.length) >= 20;
+  const matches = (word: string): boolean =>
+    more.some(
+      (other, index) =>
+        isJoined(word, other) ||
+        isJoined(other, word) ||
+        isJoined(word, other + (more[index + 1] ?? '')) ||
+        (isCut && (other.startsWith(word) || word.startsWith(other))),
+    );
+  return fewer.length > 0 && fewer.every(matches);
+}
+
+/** The name that starts here, if one does. */
+function nameAt(scanner: Scanner, at: number): Found<string> | null {
+  const title = TITLES.exec(scanner.rest.slice(at, at + 24))?.[0] ?? '';
+  const start = at + title.length;
+  const ahead = scanner.rest.slice(start, start + 90);
+  let written = (title.endsWith('  ') ? NAME_IN_COLUMNS : NAME).exec(ahead)?.[0] ?? '';
+  // The last word may be the label of what follows.
+  if (ahead.charAt(written.length) === ':' && written.split(' ').length > 2)
+    written = written.slice(0, written.lastIndexOf(' '));
+  if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
+  const stop = written.search(NOT_A_NAME);
+  if (stop >= 0) written = written.slice(0, stop);
+  const span = { start, end: start + written.replace(/[ ,/-]{1,3}$/, '').length };
+  const value = withoutTitle(scanner.written(span));
+  const words = foldText(value).match(/[\p{L}'-]+/gu) ?? [];
+  const isName = words.length >= (title ? 1 : 2) && (!!title || !placeCalled(words.join(' ')));
+  return isName ? { ...span, value } : null;
+}
+
+/** The names after a label, on its line or on those below. */
+function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[] {
+  const names: Found<string>[] = [];
+  const isLabel =
+    /^ ?#?\d{0,2} ?(?::|-|\||$| {2})/.test(scanner.after(label, 8)) || /for$/i.test(scanner.written(label));
+  if (!isLabel) return names;
+  const nextLine = (from: number): number =>
+    from + (scanner.rest.slice(from, from + 200).indexOf('\n') + 1 || Infinity);
+  for (let [at, line] = [label.end, 0]; at < until && line < MAX_LIST_LINES; line++) {
+    const bullet = BULLET.exec(scanner.rest.slice(at, at + 16))?.[0] ?? '';
+    if (names.length > 0 && bullet.includes('\n') && !/\d/.test(bullet)) break;
+    const name = nameAt(scanner, at + bullet.length);
+    // In a row of headings, the names start on the next line.
+    const isHeading = line === 0 && /^ {2}| \|/.test(scanner.after(label, 3));
+    if (!name || (names.length > 0 && /^ ?:/.test(scanner.after(name, 2)) && !/\d/.test(bullet))) {
+      if (!isHeading) break;
+      at = nextLine(at);
+      continue;
+    }
+    names.push(name);
+    const joiner = /^(?: \([\w ]{1,12}\))?(?:[,;] | (?:and|und|et|y|e|&) )/.exec(
+      scanner.after(name, 24),
+    )?.[0];
+    at = joiner && nameAt(scanner, name.end + joiner.length) ? name.end + joiner.length : nextLine(name.end);
+  }
+  return names;
+}
+
+function teamMentions(scanner: Scanner, team: string[]): Found<string>[] {
+  const match = nameMatcher(team.map((displayName) => ({ displayName })));
+  const known = new Set(team.flatMap(nameWords));
+  if (known.size === 0) return [];
+  const isKnown = (span: Span): boolean => nameWords(scanner.written(span)).every((word) => known.has(word));
+  return scanner.find(
+    /(?<![\w@.'-])[A-Z][A-Za-z'-]{1,30}(?:(?:,? {1,2}| ?\/ ?)[A-Za-z'-]{1,30}){1,4}/g,
+    ([phrase], span) => {
+      const ends = [...phrase.matchAll(/[A-Za-z'-]+/g)].map(
+        (word) => span.start + word.index + word[0].length,
+      );
+      if (!isKnown({ start: span.start, end: ends[0] ?? span.end })) return null;
+      for (const end of ends.slice(1).reverse()) {
+        const name = withoutTitle(scanner.written({ start: span.start, end }));
+        if (
+          !isKnown({ start: span.start, end }) ||
+          nameWords(name).length < 2 ||
+          match(name).candidates.length === 0
+        )
+          continue;
+        span.end = end;
+        return name;
+      }
+      return null;
+    },
+  );
+}
+
+/** One spelling for each person, the fullest first so that "Mr Doe" joins "John Doe". */
+function people(mentions: Found<string>[]): string[] {
+  const written = distinct(mentions.map(({ value }) => value)).slice(0, 500);
+  const kept: string[] = [];
+  for (const name of [...written].sort((a, b) => nameWords(b).length - nameWords(a).length)) {
+    if (!kept.some((other) => isSamePerson(name, other))) kept.push(name);
+  }
+  return written.filter((name) => kept.includes(name));
+}
+
+/** Takes the names out of the text, since Florence and Sofia are airports too. */
+export function takeTravellers(scanner: Scanner, team: string[]): Travellers {
+  const labels = scanner.find(TRAVELLER, (_, span) =>
+    /\b(?:hotel|company|agency|airline) $/i.test(scanner.before(span, 10)) ? null : true,
+  );
+  const listed = labels.flatMap((label, index) =>
+    listAfter(scanner, label, labels[index + 1]?.start ?? scanner.text.length),
+  );
+  const isFree =
+    (taken: Span[]) =>
+    (span: Span): boolean =>
+      (lastBefore(taken, span.start)?.end ?? 0) <= span.start &&
+      (firstFrom(taken, span.start)?.start ?? Infinity) >= span.end;
+  const ticketed = scanner
+    .find(AS_ON_TICKETS, ([name], span) =>
+      NOT_A_NAME.test(name) ? null : withoutTitle(scanner.written(span)),
+    )
+    .filter(isFree(listed));
+  const formal = inOrder(listed, ticketed);
+  const titled = scanner
+    .find(BEFORE_A_NAME, (_, span) => (isFree(formal)(span) ? nameAt(scanner, span.start) : null))
+    .map(({ value }) => value)
+    .filter(isFree(formal));
+  const marked = inOrder(formal, titled);
+  const ofTeam = teamMentions(scanner, team).filter(isFree(marked));
+  const all = scanner.remove(inOrder(marked, ofTeam));
+
+  const isBystander = (name: Span): boolean =>
+    BYSTANDER_BEFORE.test(scanner.before(name, 80)) ||
+    SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
+  const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
+  const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
+  const named = all.filter(inTheBody);
+  const names = people(named.length > 0 ? named : all.filter(isGreeted));
+
+  const doubts: Doubt[] = [];
+  const sure = people(formal.filter(inTheBody));
+  const firstLabel = labels[0]?.start ?? 0;
+  const isInTheList = (mention: Span, index: number): boolean => {
+    const above = named[index - 1];
+    return mention.start > firstLabel && !!above && scanner.distance(above, mention) < 30;
+  };
+  const likely = [...sure, ...people(named.filter(isInTheList))];
+  const strays =
+    sure.length > 0 ? names.filter((name) => !likely.some((other) => isSamePerson(name, other))) : [];
+  if (strays.length > 0)
+    doubts.push(
+      unclear('travellers', `It also names ${strays.join(', ')}, away from the passengers.`, names),
+    );
+  const count = scanner
+    .find(HEAD_COUNT, ([, heads]) => Number(heads))
+    .find(({ value }) => value > names.length);
+  if (count && names.length > 0)
+    doubts.push(unclear('travellers', `It is for ${count.value} people, and names ${names.length}.`, names));
+
+  const owners = new Map(
+    distinct(named.map(({ value }) => value))
+      .slice(0, 500)
+      .map((value) => [value, names.find((name) => isSamePerson(name, value))]),
+  );
+  return {
+    names,
+    mentions: named.map((mention) => ({ ...mention, value: owners.get(mention.value) ?? mention.value })),
+    doubts,
+  };
+}

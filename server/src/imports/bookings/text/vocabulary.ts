@@ -1,0 +1,121 @@
+import { anyOf } from './scanner';
+
+// English, German, French, Spanish, Italian, Dutch and Portuguese, without accents.
+
+export const MONTHS = [
+  'jan(?:uary|uar|uari|vier|v|eiro|ner)?|ene(?:ro)?|gen(?:naio)?',
+  'feb(?:ruary|ruar|ruari|rero|braio)?|fev(?:rier|r|ereiro)?',
+  'mar(?:ch|z|s|zo|co)?|maerz|mrz|maart|mrt',
+  'apr(?:il|ile)?|avr(?:il)?|abr(?:il)?',
+  'mayo?|maio?|mag(?:gio)?|mei',
+  'jun(?:e|i|io|ho)?|juin|giu(?:gno)?',
+  'jul(?:y|i|io|ho)?|juil(?:let|l)?|lug(?:lio)?',
+  'aug(?:ust|ustus)?|aout?|ago(?:sto)?',
+  'sep(?:t|tember|tembre|tiembre)?|set(?:t|tembre|embro)?',
+  'o[ck]t(?:ober|obre|ubre)?|ott(?:obre)?|outubro',
+  'nov(?:ember|embre|iembre|embro)?',
+  'de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?',
+];
+
+/** From Sunday. "Do" is Thursday in German and Sunday in Spanish. */
+export const WEEKDAYS = [
+  'sun?|sunday|son?|sonntag|dim(?:anche)?|dom?|domingo|domenica|zo|zondag',
+  'mon?|monday|montag|lun?|lundi|lunes|lunedi|ma|maandag|seg(?:unda(?:-feira)?)?',
+  'tu(?:es?)?|tuesday|die?|dienstag|mar?|mardi|martes|martedi|dinsdag|ter(?:ca(?:-feira)?)?',
+  'wed?|wednesday|mi|mittwoch|mer(?:credi|coledi)?|mie(?:rcoles)?|wo|woensdag|qua(?:rta(?:-feira)?)?',
+  'th(?:u|urs?)?|thursday|don?|donnerstag|jeu(?:di)?|jue(?:ves)?|gio(?:vedi)?|donderdag|qui(?:nta(?:-feira)?)?',
+  'fri?|friday|fre|freitag|ven(?:dredi|erdi)?|vie(?:rnes)?|vr|vrijdag|sex(?:ta(?:-feira)?)?',
+  'sat?|saturday|sam(?:stag|edi)?|sab(?:ado|ato)?|za|zaterdag',
+];
+
+export const FLIGHT_WORD = 'flights?|flt|flug|flugnummer|flugnr|vol|vuelo|volo|vlucht|vluchtnummer|voo';
+
+export const DEPARTURE =
+  anyOf(`dep, departs?, departure, departing, leaves?, leaving, take-?off, std, etd, abflug(?:zeit|ort|datum)?,
+  abreise, decollage, salida, sale, partenza, vertrek(?:tijd)?, partida`);
+export const ARRIVAL =
+  anyOf(`arr, arrives?, arrival, arriving, lands?, landing, sta, eta, ankunft(?:szeit|sort)?, landung,
+  arrivee, llegada, llega, arrivo, aankomst(?:tijd)?, chegada`);
+
+/** What a time or date may be, other than that of a flight. */
+export const OTHER_MOMENT =
+  anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
+  check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, deadline, latest, until, no later than, before, arrive by,
+  at the (?:airport|gate), hours:, einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
+  (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
+  (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit`);
+export const PAPERWORK_MOMENT =
+  anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) date, date of (?:booking|change|birth|purchase),
+  (?:booked|purchased|ordered|paid|made) on, printed, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
+  buchungsdatum, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
+  fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum`);
+export const DURATION_BEFORE =
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+
+export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
+export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
+
+export const OPERATED_BY_BEFORE =
+  /\b(?:operated (?:by|as)|marketed (?:by|as)|sold as|codeshare|durchgefuhrt (?:von|als)|(?:opere|effectue) par|operado por|operato da|uitgevoerd door)\b[^\d|]{0,45}$/i;
+
+export const CANCELLED =
+  anyOf(`cancell?ed, cancell?ation (?:confirmation|notice|of your), refunded, will not operate, storniert, annulliert,
+  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], annullat[oai], geannuleerd`);
+export const WAITLISTED = anyOf(
+  `wait[- ]?list(?:ed)?, waiting list, stand-?by, warteliste, liste d'attente, lista de espera, lista d'attesa, wachtlijst`,
+);
+export const REQUESTED =
+  anyOf(`not (?:yet )?(?:been )?(?:confirmed|booked), unconfirmed, on hold, status\\W{1,4}(?:on request|requested|pending),
+  (?:pending|awaiting) (?:confirmation|payment), quotation, your quote, option \\d, nicht bestatigt, unbestatigt, non confirmee?,
+  en attente de (?:confirmation|paiement), no confirmad[oa], pendiente de (?:confirmacion|pago), non confermat[oa], in attesa di conferma`);
+export const CONFIRMED = anyOf(`confirmed, bestatigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
+/** Marks the small print, which says what would happen. */
+export const CONDITION = anyOf(
+  `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will be, delayed or, flights are, falls, wenn, sollte, kann, konnen,
+  si, peut, peuvent, en cas, puede, pueden, en caso, se il, se la, in caso, puo, possono, indien`,
+  'i',
+);
+
+export const FORMER =
+  anyOf(`(?:original|previous|old|former) (?:flights?|itinerary|schedule|departure|details|times?), (?:was|previously|before|old):, originally,
+  (?:ursprunglich|bisherig|alt)e[rs]? (?:flug\\w*|verbindung), ancien (?:vol|horaire), vol initial, vuelo (?:original|anterior), volo (?:originale|precedente)`);
+export const CURRENT =
+  anyOf(`(?:new|updated|revised|replacement|alternative) (?:flights?|itinerary|schedule|departure|details|times?), (?:now|new):, rebooked,
+  neue[rs]? (?:flug\\w*|verbindung), umgebucht, nouve(?:au|l) (?:vol|horaire), nuevo vuelo, nuovo volo`);
+
+export const TITLE =
+  'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevr';
+export const TRAVELLER =
+  anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information))?, name of passenger, names?(?= ?:), pax,
+  prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
+  pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?`);
+export const GREETING_BEFORE =
+  /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
+/** Whoever wrote, booked or paid need not be travelling. */
+export const BYSTANDER_BEFORE =
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested) by|booker|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+export const SIGN_OFF_BEFORE =
+  /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
+export const HEAD_COUNT =
+  /\b(\d{1,2}) ?(?:x )?(?:adults|passengers|travell?ers|erwachsene|reisende|adultes|passagers|adultos|pasajeros|adulti|passeggeri|volwassenen)\b/gi;
+
+/** Words that stand beside a name, in capitals too, and are no part of it. */
+export const NOT_A_NAME = anyOf(
+  `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?tickets?, seats?, numbers?, names?, details, information, receipt, type, booking, reference,
+  confirmation, confirmed, reservation, itinerary, frequent, flyer, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
+  tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
+  must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, boarding, check, passport, id, travel, meal, extras,
+  summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepack, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
+  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or`,
+  'i',
+);
+
+export const SEAT = anyOf(
+  `seats?, sitz(?:platz|platze)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar`,
+);
+export const REFERENCE =
+  anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf,
+  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva, localizador,
+  confirmacion, prenotazione, conferma, boekings(?:code|nummer), reserveringsnummer`);
+export const AIRLINE_WORD =
+  /\b(?:airline|carrier|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia)/i;
