@@ -73,7 +73,8 @@ function followsClosely({ scanner, flights }: Clues, time: Span, date: Span): bo
 /** A table's later rows are like its first, whatever stands between them. */
 function repeatRows({ scanner, times }: Clues): void {
   const rows = new Map<number, Clue<WrittenTime>[]>();
-  for (const time of times) if (!rows.get(scanner.lineOf(time))?.push(time)) rows.set(scanner.lineOf(time), [time]);
+  for (const time of times)
+    if (!rows.get(scanner.lineOf(time))?.push(time)) rows.set(scanner.lineOf(time), [time]);
   let model: Clue<WrittenTime>[] = [];
   for (const row of rows.values()) {
     if (row.length > 2 && row.every(({ role }) => role)) model = row;
@@ -105,10 +106,12 @@ function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
     }
     // A date that comes well after this end's time is the next flight's.
     const time = firstFrom(times, label.end);
-    if (isOfFlight && kind === dates && time && time.start < next.start && !followsClosely(clues, time, next)) continue;
+    if (isOfFlight && kind === dates && time && time.start < next.start && !followsClosely(clues, time, next))
+      continue;
     next.role ??= label.value;
     const rangeEnd = firstFrom(kind, next.end);
-    if (!isOfFlight && rangeEnd && RANGE.test(scanner.plain.slice(next.end, rangeEnd.start))) rangeEnd.role ??= label.value;
+    if (!isOfFlight && rangeEnd && RANGE.test(scanner.plain.slice(next.end, rangeEnd.start)))
+      rangeEnd.role ??= label.value;
   }
 }
 

@@ -143,8 +143,18 @@ function datesOf(
   return isInside || follows ? [date, later] : [date];
 }
 
-function standsWithArrival({ scanner }: Clues, date: Span | undefined, [leaves, lands]: Ends<WrittenTime>): boolean {
-  return !!date && !!leaves && !!lands && date.start < lands.start && scanner.distance(date, lands) < scanner.distance(date, leaves);
+function standsWithArrival(
+  { scanner }: Clues,
+  date: Span | undefined,
+  [leaves, lands]: Ends<WrittenTime>,
+): boolean {
+  return (
+    !!date &&
+    !!leaves &&
+    !!lands &&
+    date.start < lands.start &&
+    scanner.distance(date, lands) < scanner.distance(date, leaves)
+  );
 }
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
