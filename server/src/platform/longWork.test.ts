@@ -9,7 +9,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.discard());
 
-test('a phone reads its plan, as last committed, while a long write is under way', async () => {
+test('a phone reads its plan for the first time, as last committed, while a long write is under way', async () => {
   const office = await newOffice(server);
   const [ilka, { id }] = [await newMember(office, 'Ilka Varga'), await newWeekend(office)];
   await newItem(office, id, { assigneeIds: [ilka.id] });
@@ -17,7 +17,6 @@ test('a phone reads its plan, as last committed, while a long write is under way
     (await ilka.get(`/weekends/${id}/trip`)).weekend.name,
     (await ilka.get('/weekends'))[0].name,
   ];
-  await names();
 
   await inTransaction(server.services.db, async (trx) => {
     await stampPlans(trx, office.teamId, id);

@@ -19,7 +19,12 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function statementCache(database: Sqlite.Database): (sql: string) => Sqlite.Statement {
+function withStatementCache(database: Sqlite.Database): {
+  prepare(sql: string): Sqlite.Statement;
+  close(): void;
+} {
+  // The system's own cache holds the file, so the driver's 16 MB for each connection would be a second copy.
+  database.pragma('cache_size = -2000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     maxSize: 500_000,
@@ -27,7 +32,7 @@ function statementCache(database: Sqlite.Database): (sql: string) => Sqlite.Stat
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => database.prepare(sql),
   });
-  return (sql) => statements.memo(sql);
+  return { prepare: (sql) => statements.memo(sql), close: () => void database.close() };
 }
 
 export function openSqlite(dataDir: string): Connection {
@@ -39,28 +44,22 @@ export function openSqlite(dataDir: string): Connection {
   writer.pragma('secure_delete = ON');
   // From here on the driver does the waiting.
   writer.pragma('busy_timeout = 20');
-  const reader = new Sqlite(sqliteFileIn(dataDir), { readonly: true });
-  // The system's own cache holds the file, so the driver's 16 MB for each connection would be a second copy.
-  for (const connection of [writer, reader]) connection.pragma('cache_size = -2000');
-  const prepareRead = statementCache(reader);
-  const database = { prepare: statementCache(writer), close: () => void writer.close() };
+  const openReader = () => withStatementCache(new Sqlite(sqliteFileIn(dataDir), { readonly: true }));
+  const databases = { writer: withStatementCache(writer), reader: openReader(), snapshots: openReader() };
 
   class CrewTravelDialect extends SqliteDialect {
     override createDriver(): Driver {
-      return sqliteDriver({
-        writer: database,
-        reader: { prepare: prepareRead, close: () => void reader.close() },
-      });
+      return sqliteDriver(databases);
     }
     override createAdapter(): DialectAdapter {
       return new AtomicMigrationAdapter();
     }
   }
-  const db = new Kysely<Tables>({ dialect: new CrewTravelDialect({ database }) });
+  const db = new Kysely<Tables>({ dialect: new CrewTravelDialect({ database: databases.writer }) });
   return {
     db,
     readRow: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
-      prepareRead(sql).get(parameters) as Row | undefined,
+      databases.reader.prepare(sql).get(parameters) as Row | undefined,
     close: () => db.destroy(),
   };
 }

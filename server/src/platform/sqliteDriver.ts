@@ -20,21 +20,29 @@ async function retryWhileBusy<Result>(attempt: () => Promise<Result>): Promise<R
   }
 }
 
-/** Takes the writing connection only once it needs it, so that a lone select never waits for a long write. */
+/** No read waits for a long write: a lone select and a read-only transaction each have a connection of their own. */
+type Role = 'writer' | 'reader' | 'snapshots';
+
+/** Decides which of SQLite's connections it needs only at its first statement. */
 class RoutingConnection implements DatabaseConnection {
-  private writing: DatabaseConnection | undefined;
+  private held: { driver: Driver; connection: DatabaseConnection } | undefined;
 
   constructor(
     private readonly writer: Driver,
     private readonly reading: DatabaseConnection,
   ) {}
 
+  async hold(driver: Driver): Promise<DatabaseConnection> {
+    this.held = { driver, connection: await driver.acquireConnection() };
+    return this.held.connection;
+  }
+
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     // SQLite answers at once, so without this a long transaction would never leave the thread.
     await giveWay();
-    if (!this.writing && SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
-    if (this.writing) return this.writing.executeQuery(query);
-    const writing = (this.writing = await this.writer.acquireConnection());
+    if (this.held) return this.held.connection.executeQuery(query);
+    if (SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
+    const writing = await this.hold(this.writer);
     return retryWhileBusy(() => writing.executeQuery(query));
   }
 
@@ -43,33 +51,36 @@ class RoutingConnection implements DatabaseConnection {
   }
 
   async release(): Promise<void> {
-    if (this.writing) await this.writer.releaseConnection(this.writing);
+    await this.held?.driver.releaseConnection(this.held.connection);
   }
 }
 
-export function sqliteDriver(databases: { writer: SqliteDatabase; reader: SqliteDatabase }): Driver {
+export function sqliteDriver(databases: Record<Role, SqliteDatabase>): Driver {
   const writer = new SqliteDriver({ database: databases.writer });
   const reader = new SqliteDriver({ database: databases.reader });
+  const snapshots = new SqliteDriver({ database: databases.snapshots });
   let reading: DatabaseConnection;
   const run = async (connection: DatabaseConnection, sql: string): Promise<void> =>
     void (await connection.executeQuery(CompiledQuery.raw(sql)));
 
   return {
     async init() {
-      await Promise.all([writer.init(), reader.init()]);
+      await Promise.all([writer.init(), reader.init(), snapshots.init()]);
       reading = await reader.acquireConnection();
     },
     acquireConnection: async () => new RoutingConnection(writer, reading),
     releaseConnection: (connection: RoutingConnection) => connection.release(),
-    // A deferred transaction fails, without waiting, when another process writes before it does.
-    beginTransaction: (connection, { accessMode }: TransactionSettings) =>
-      run(connection, accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    async beginTransaction(connection: RoutingConnection, { accessMode }: TransactionSettings) {
+      // A deferred transaction fails, without waiting, when another process writes before it does.
+      if (accessMode !== 'read only') return run(connection, 'begin immediate');
+      await connection.hold(snapshots);
+      await run(connection, 'begin');
+    },
     commitTransaction: (connection) => run(connection, 'commit'),
     // After a full disk SQLite has rolled back already, and that error is the one worth reporting.
     rollbackTransaction: (connection) => run(connection, 'rollback').catch(() => undefined),
     async destroy() {
-      await reader.destroy();
-      await writer.destroy();
+      for (const driver of [reader, snapshots, writer]) await driver.destroy();
     },
   };
 }
