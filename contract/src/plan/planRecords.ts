@@ -34,7 +34,9 @@ export function rowsByPerson(perPerson: PerPerson, rows: unknown): Map<string, u
   const byPerson = new Map<string, unknown[]>();
   for (const row of (rows ?? []) as unknown[]) {
     const userId = perPerson.userIdOf(row);
-    byPerson.set(userId, [...(byPerson.get(userId) ?? []), row]);
+    const own = byPerson.get(userId);
+    if (own) own.push(row);
+    else byPerson.set(userId, [row]);
   }
   return byPerson;
 }
@@ -74,9 +76,12 @@ export function withPeopleInOrder<Whole extends object>(record: Whole): Whole {
   const people = [...new Set(peopleNamedIn(record))].sort();
   return withRows(record, (rows, { perPerson }) => {
     const byPerson = rowsByPerson(perPerson, rows);
-    return people
-      .filter((userId) => byPerson.has(userId))
-      .flatMap((userId) => perPerson.rowsOf(userId, perPerson.detailsOf(byPerson.get(userId) ?? [])));
+    const inOrder: unknown[] = [];
+    for (const userId of people) {
+      const own = byPerson.get(userId);
+      if (own) inOrder.push(...perPerson.rowsOf(userId, perPerson.detailsOf(own)));
+    }
+    return inOrder;
   });
 }
 

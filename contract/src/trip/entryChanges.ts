@@ -1,4 +1,3 @@
-import { ENTRY_DEFAULTS } from './entryFields';
 import { inItineraryOrder, personalPlans } from './personalPlan';
 import type { Plan } from '../plan/plan';
 import { operationsBetween, recordsByKind } from '../plan/planOperations';
@@ -8,7 +7,7 @@ import type { Entry, EntryChange, Revision } from './trip';
 
 /** A check-in that only follows a moved flight is not a change of its own. */
 function withoutPlacement(entry: Entry | null): object | null {
-  return entry && { ...ENTRY_DEFAULTS, ...entry, dueAt: null, startAt: entry.stay ? null : entry.startAt };
+  return entry && { ...entry, dueAt: null, startAt: entry.stay ? null : entry.startAt };
 }
 
 function realChangesInOrder(changes: EntryChange[]): EntryChange[] {

@@ -8,6 +8,11 @@ import type { Entry, EntryChange, Trip } from './trip';
 
 const { start: _start, end: _end, assigneeIds: _people, ...ofItem } = fieldsSeenBy(ITEM_FIELDS, 'crew');
 export const ENTRY_FIELDS = ofItem;
+/** In the office's answers only. */
+export const OFFICE_FIELDS = {
+  ...fieldsSeenBy(ITEM_FIELDS, 'office'),
+  ...fieldsSeenBy(ITEM_FIELDS, 'owner'),
+};
 export const ENTRY_DEFAULTS = { ...defaultsOf(ENTRY_FIELDS), ...ITEM_FIELDS.tickets.perPerson.detailsOf([]) };
 
 const {
@@ -26,7 +31,7 @@ export function changeWithDefaults({ itemId, before, after }: EntryChange): Entr
   return { itemId, before: whole(before), after: whole(after) };
 }
 
-/** A trip that an earlier release stored or sent, with the fields that have been added since. */
+/** A trip that an earlier release stored, with the fields that have been added since. */
 export function tripWithDefaults(trip: Trip): Trip {
   return {
     ...trip,

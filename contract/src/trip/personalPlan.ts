@@ -12,20 +12,19 @@ export interface PersonalPlan {
 
 const SEEN_AS_STORED = namesOf(ENTRY_FIELDS);
 
-/** An item as one person gets it; with no person, as the office lists it. */
-export function entryOf(item: PlanItem, userId?: string): Entry {
-  const ticket = item.tickets.find((candidate) => candidate.userId === userId);
+/** An item as everyone on it gets it, and as the office lists it: with nobody's ticket. */
+export function entryOf(item: PlanItem): Entry {
   return {
     id: item.id,
+    ...pick(item, SEEN_AS_STORED),
     startAt: item.start.at,
     startZone: item.start.zone,
     endAt: item.end?.at ?? null,
     endZone: item.end?.zone ?? null,
     dueAt: item.start.at,
-    seat: ticket?.seat ?? '',
-    bookingRef: ticket?.bookingRef ?? '',
+    seat: '',
+    bookingRef: '',
     stay: null,
-    ...pick(item, SEEN_AS_STORED),
   };
 }
 
@@ -58,8 +57,16 @@ export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
   for (const room of plan.rooms)
     for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room });
 
+  const shared = new Map<PlanItem, Entry>();
+  const ownEntry = (item: PlanItem, userId: string): Entry => {
+    const entry = shared.get(item) ?? entryOf(item);
+    shared.set(item, entry);
+    const ticket = item.tickets.find((candidate) => candidate.userId === userId);
+    return { ...entry, seat: ticket?.seat ?? '', bookingRef: ticket?.bookingRef ?? '' };
+  };
+
   return (userId) => {
-    const timed = (itemsOf.get(userId) ?? []).sort(byStart).map((item) => entryOf(item, userId));
+    const timed = (itemsOf.get(userId) ?? []).sort(byStart).map((item) => ownEntry(item, userId));
     const stays = (bedsOf.get(userId) ?? [])
       .flatMap(({ own, room }) => {
         const hotel = hotels.get(room.hotelId);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { flightStatusSchema } from '../flights/flightStatus';
-import { schemaOf, ticketSchema } from '../plan/fieldRules';
+import { schemaOf } from '../plan/fieldRules';
 import { weekendSchema } from '../plan/weekends';
-import { ENTRY_FIELDS, STAY_FIELDS } from './entryFields';
+import { ENTRY_FIELDS, OFFICE_FIELDS, STAY_FIELDS } from './entryFields';
 
 // One person's part of a weekend. Nothing here holds another person's seat, reference, email or plans.
 
@@ -42,8 +42,7 @@ export const itineraryItemSchema = entrySchema.extend({
   assigneeIds: z.array(idSchema),
   /** The others on it, by name. */
   companions: z.array(z.object({ displayName: z.string() })),
-  /** Everyone's seats and references, in the office's answers only. */
-  tickets: z.array(ticketSchema).optional(),
+  ...schemaOf(OFFICE_FIELDS).partial().shape,
   flightStatus: flightStatusSchema.nullable(),
   version: z.number(),
   updatedAt: instantSchema,

@@ -1,4 +1,6 @@
 import type { Hint } from '@crew-travel/contract/common/hints';
+import { tripWithDefaults } from '@crew-travel/contract/trip/entryFields';
+import type { Trip } from '@crew-travel/contract/trip/trip';
 import { QueryClient, type Query, type QueryFunction } from '@tanstack/react-query';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Api } from '../api/createApi';
@@ -64,6 +66,11 @@ function vaultKey({ key: { path, params } }: ReadSpec): string {
   return `${STORED_PREFIX}${path}${params ? `?${JSON.stringify(params)}` : ''}`;
 }
 
+/** A trip that an earlier release stored lacks the fields that have been added since. */
+function upToDate({ key }: ReadSpec, stored: Held<unknown>): Held<unknown> {
+  return key.resource === 'trip' ? { ...stored, value: tripWithDefaults(stored.value as Trip) } : stored;
+}
+
 const keyOf = ({ scope, key, stored }: ReadSpec) => cacheKey(scope, key, stored ? 'stored' : 'live');
 const readKeyOf = ({ queryKey }: Query) => (queryKey as CacheKey)[1];
 
@@ -88,7 +95,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       .read<Held<T>>(vaultKey(spec))
       .catch(() => undefined);
     // Marked as old, so that showing it never stands in for asking the server.
-    if (stored && inMemory() === undefined) client.setQueryData(keyOf(spec), stored, { updatedAt: 1 });
+    if (stored && inMemory() === undefined)
+      client.setQueryData(keyOf(spec), upToDate(spec, stored), { updatedAt: 1 });
     return inMemory();
   }
 

@@ -25,7 +25,9 @@ test.each(readdirSync(FIXTURES))(
     const renamed = (text: string) =>
       stored.names.reduce((all, old, n) => all.replaceAll(old, names[n]!), text);
     for (const [key, value] of Object.entries(stored.entries)) {
-      await phone.device.set(renamed(key), new Uint8Array(Buffer.from(renamed(value), 'latin1')));
+      // Without `terminal`, it is also a trip from before a field was added.
+      const text = renamed(value).replaceAll('"terminal":"",', '');
+      await phone.device.set(renamed(key), new Uint8Array(Buffer.from(text, 'latin1')));
     }
     await phone.device.setServer(phone.server);
     await phone.device.setToken(ilka.token);
@@ -33,7 +35,9 @@ test.each(readdirSync(FIXTURES))(
     phone.setSignal('cut');
     await phone.start();
     const trip = await phone.app.reads.peek(phone.scope, queryKeys.trip(weekendId));
-    expect(trip?.items).toMatchObject([{ title: 'Lobby call', startAt: '2024-07-02T05:40:00.000Z' }]);
+    expect(trip?.items).toMatchObject([
+      { title: 'Lobby call', startAt: '2024-07-02T05:40:00.000Z', terminal: '' },
+    ]);
 
     phone.setSignal('up');
     await waitFor(() => expect(phone.state.queue).toEqual([]), { timeout: 40_000 });

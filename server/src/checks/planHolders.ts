@@ -7,6 +7,7 @@ import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { namerOfTeam } from '../people/peopleList';
+import { storedChanges } from '../plan/revisions';
 import type { Db } from '../platform/database';
 import { giveWay } from '../platform/turns';
 
@@ -63,7 +64,7 @@ export async function listPlanHolders(
     .execute();
   const logOf = new Map<string, Revision[]>();
   for (const { userId, revision, changes } of unacknowledged) {
-    appendTo(logOf, userId, { revision, changes: JSON.parse(changes) as EntryChange[] });
+    appendTo(logOf, userId, { revision, changes: storedChanges(changes) });
     await giveWay();
   }
   const nameOf = await namerOfTeam(db, teamId);

@@ -1,3 +1,5 @@
+import { namesOf, pick } from '@crew-travel/contract/plan/fields';
+import { OFFICE_FIELDS } from '@crew-travel/contract/trip/entryFields';
 import { entryOf, inItineraryOrder, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
@@ -63,8 +65,8 @@ export function withRoommateNames({ nameOf }: PlanReading, stay: BareStay): Stay
 }
 
 export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
-  const { id, assigneeIds, tickets } = item;
-  return { tickets, ...listed(listing, entryOf(item), assigneeIds, listing.stampOf('item', id)) };
+  const shared = listed(listing, entryOf(item), item.assigneeIds, listing.stampOf('item', item.id));
+  return { ...shared, ...pick(item, namesOf(OFFICE_FIELDS)) };
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */

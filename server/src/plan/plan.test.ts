@@ -191,6 +191,58 @@ describe('changes', () => {
     expect(await seen()).toMatchObject([{ title: 'First' }]);
   });
 
+  test('a draft, a live edit and an undo each change only their own people', async () => {
+    const { id, add, base } = await weekendIn();
+    const imre = await newMember(office, 'Imre Sándor');
+    const flight = await add({ type: 'flight' });
+    const tickets = [{ userId: ilka.id, seat: '12A', bookingRef: 'K7Q20M' }];
+    const seated = (plan: Plan) => ({
+      ...plan,
+      items: [{ ...plan.items[0], assigneeIds: [ilka.id, office.id], tickets }],
+    });
+    const standing = async () => (await office.get(`${base}/itinerary`))[0];
+
+    await editPlan(office, id, seated, 'draft');
+    await office.patch(`${base}/itinerary/${flight.id}`, { assigneeIds: [ilka.id, imre.id] });
+    const [live] = await office.get(`${base}/changes`);
+    await office.post(`${base}/draft/publish`, { id: randomUUID() });
+    expect(await standing()).toMatchObject({ assigneeIds: [ilka.id, imre.id, office.id].sort(), tickets });
+    await office.post(`${base}/changes/${live.id}/undo`, { id: randomUUID() });
+    expect(await standing()).toMatchObject({ assigneeIds: [ilka.id, office.id].sort(), tickets });
+  });
+
+  test('an item, its history, revisions and a draft that were stored before a field existed all work', async () => {
+    const { id, add, base, seen } = await weekendIn();
+    const call = await add();
+    await editPlan(
+      office,
+      id,
+      (plan) => ({ ...plan, items: [...plan.items, { ...plan.items[0], id: 'copy' }] }),
+      'draft',
+    );
+    const stored = {
+      planRecords: 'fields',
+      changeSets: 'operations',
+      draftSteps: 'operations',
+      revisions: 'changes',
+    };
+    for (const [table, column] of Object.entries(stored)) {
+      await server.services.db
+        .updateTable(table)
+        .set((row) => ({ [column]: row.fn('replace', [column, row.val('"terminal":"",'), row.val('')]) }))
+        .where('weekendId', '=', id)
+        .execute();
+    }
+
+    const [added] = await office.get(`${base}/changes`);
+    await office.post(`${base}/draft/publish`, { id: randomUUID() });
+    const { items, changeLog } = await ilka.get(`${base}/trip`);
+    expect([...items, changeLog[0].changes[0].after].map(({ terminal }) => terminal)).toEqual(['', '', '']);
+    for (const note of ['Team kit', '']) await office.patch(`${base}/itinerary/${call.id}`, { note });
+    await office.post(`${base}/changes/${added.id}/undo`, { id: randomUUID() });
+    expect(await seen()).toMatchObject([{ id: 'copy' }]);
+  });
+
   test('a change set sent again applies once', async () => {
     const { add, base, seen } = await weekendIn();
     const { id } = await add();

@@ -65,6 +65,10 @@ export async function recordRevisions(
   return { touched, revisions };
 }
 
+export function storedChanges(json: string): EntryChange[] {
+  return (JSON.parse(json) as EntryChange[]).map(changeWithDefaults);
+}
+
 /** A person's revisions after `since`, oldest first. */
 export async function changeLogOf(
   db: Db,
@@ -82,6 +86,6 @@ export async function changeLogOf(
     .execute();
   return rows.map(({ revision, changes }) => ({
     revision,
-    changes: (JSON.parse(changes) as EntryChange[]).map(changeWithDefaults),
+    changes: storedChanges(changes),
   }));
 }

@@ -1,4 +1,5 @@
 import { zoneSchema } from '@crew-travel/contract/common/schemas';
+import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { airportZone } from '../../flightData/airports';
@@ -20,7 +21,7 @@ import {
   type ItemValues,
   type TicketField,
 } from './itemValues';
-import { fieldWords, TYPE_WORDS } from './itemWords';
+import { fieldWords } from './itemWords';
 import type { ItemColumn } from './layout';
 import { timesReader, type TypedTimes } from './rowTimes';
 
@@ -70,7 +71,7 @@ export function readItemRows(
         key: `type ${word}`,
         place: row.place('type'),
         message,
-        choices: Object.entries(TYPE_WORDS),
+        choices: Object.entries(TYPE_NAMES),
       })
     );
   }
