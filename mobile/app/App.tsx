@@ -1,23 +1,30 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { OnDemand } from '@/components/core';
+import { AfterFirstFrame, OnDemand } from '@/components/core';
 import { ConfirmHost } from '@/components/core/ConfirmHost';
 import { ToastHost } from '@/components/core/ToastHost';
+import { BackgroundSync } from '@/providers/BackgroundSync';
+import { SessionGate } from '@/providers/SessionGate';
 import { CrewProviders } from '@/providers/CrewProviders';
 import { Navigator } from './Navigator';
 
 export default function App(): ReactElement {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="auto" />
-      <OnDemand>
-        <CrewProviders>
-          <Navigator />
-        </CrewProviders>
-      </OnDemand>
-      <ToastHost />
-      <ConfirmHost />
-    </SafeAreaProvider>
+    <CrewProviders>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="auto" />
+          <OnDemand>
+            <SessionGate>
+              <Navigator />
+              <AfterFirstFrame>
+                <BackgroundSync />
+              </AfterFirstFrame>
+            </SessionGate>
+          </OnDemand>
+          <ToastHost />
+          <ConfirmHost />
+        </SafeAreaProvider>
+      </CrewProviders>
   );
 }

@@ -8,7 +8,6 @@ import { startRealServer, type Office, type RealServer } from '@/testing/realSer
 import { TestPhone } from '@/testing/testPhone';
 import { endpoints } from '@/lib/api/endpoints';
 import { queryKeys } from '@/lib/query/queryKeys';
-import { toastSlot } from './feedback/toast';
 import type { Held } from './query/reads';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
@@ -198,7 +197,7 @@ describe('endings', () => {
     await office.call('PATCH', `/people/${manager.user.id}`, { representedUserIds: [] });
     await soon(async () => expect((await phone.device.keys()).join()).not.toContain(ilka.user.id));
     expect(phone.scope.actingAs).toBeNull();
-    await soon(() => expect(toastSlot.read()?.message).toBe('You no longer represent Ilka Varga.'));
+    await soon(() => expect(phone.state.overlay.toast?.message).toBe('You no longer represent Ilka Varga.'));
   });
 
   test('what an offline sign-out could not give up is tried again at the next start', async () => {

@@ -1,11 +1,13 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { actingSlice } from './slices/actingSlice';
+import { choicesSlice } from './slices/choicesSlice';
 import { connectionSlice } from './slices/connectionSlice';
+import { overlaySlice } from './slices/overlaySlice';
 import { placeSlice } from './slices/placeSlice';
 import { queueSlice } from './slices/queueSlice';
 import { sessionSlice } from './slices/sessionSlice';
 
-const reducer = combineSlices(sessionSlice, actingSlice, placeSlice, connectionSlice, queueSlice);
+const reducer = combineSlices(sessionSlice, actingSlice, placeSlice, connectionSlice, queueSlice, choicesSlice, overlaySlice);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppStore = Store<AppState>;

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { threads } from '@/lib/chat/threads';
 import { runtime } from '@/lib/runtime';
 import { PASSWORD, type RealServer } from './realServer';
 
@@ -18,8 +19,9 @@ export async function signIn(server: RealServer, email: string): Promise<void> {
   await press('Sign in');
 }
 
-/** Stops the server, and the cache's timers that would keep Jest waiting. */
+/** Stops the server, and the timers of chat and the cache, which would keep Jest waiting. */
 export async function shutDown(server: RealServer): Promise<void> {
+  threads.stop();
   await server.stop();
   const { client } = runtime.reads;
   for (const mutation of client.getMutationCache().getAll()) mutation.destroy();

@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Alert, DeviceEventEmitter, Linking } from 'react-native';
-import { threads } from '@/lib/chat/threads';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { startRealServer, type RealServer } from '@/testing/realServer';
 import { press, shutDown, signIn, SOON, type } from '@/testing/wholeApp';
@@ -8,10 +7,7 @@ import App from '../App';
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
-afterAll(async () => {
-  threads.stop();
-  await shutDown(server);
-});
+afterAll(() => shutDown(server));
 
 test('on a phone, crew confirm an announcement, ring a number, reply, and delete after the system asks', async () => {
   const office = await server.newOffice();

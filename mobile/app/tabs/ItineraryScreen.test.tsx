@@ -2,7 +2,6 @@ import { HOUR_MS, toInstant } from '@crew-travel/contract/time/time';
 import notifee from '@notifee/react-native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { threads } from '@/lib/chat/threads';
 import { launch } from '@/lib/launch';
 import { launchUrl } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
@@ -13,10 +12,7 @@ import App from '../App';
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
-afterAll(async () => {
-  threads.stop();
-  await shutDown(server);
-});
+afterAll(() => shutDown(server));
 
 test('on a phone, crew name their server, sign in, ring the driver and see a change', async () => {
   const office = await server.newOffice();

@@ -1,7 +1,8 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { questionSlot } from '@/lib/feedback/question';
+import { answerQuestion } from '@/lib/feedback/question';
 import { space } from '@/theme';
+import { useAppState } from '@/store/hooks';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -10,9 +11,9 @@ import { Dialog } from './Dialog';
 
 /** Draws `askToConfirm` on the web, which has no system alert with named buttons. */
 export function ConfirmHost(): ReactElement | null {
-  const question = useSyncExternalStore(questionSlot.watch, questionSlot.read);
+  const question = useAppState(({ overlay }) => overlay.question);
   if (!question) return null;
-  const decline = (): void => question.answer(false);
+  const decline = (): void => answerQuestion(false);
   return (
     <Dialog label={question.title} onClose={decline}>
       <View style={styles.centre}>
@@ -32,7 +33,7 @@ export function ConfirmHost(): ReactElement | null {
               compact
               kind={question.destructive ? 'danger' : 'primary'}
               label={question.confirmLabel}
-              onPress={() => question.answer(true)}
+              onPress={() => answerQuestion(true)}
             />
           </Cluster>
         </Card>

@@ -1,8 +1,8 @@
-import { useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { toastSlot } from '@/lib/feedback/toast';
 import { usePalette } from '@/theme';
-import { openDialogs } from './openDialogs';
+import { useAppAction, useAppState } from '@/store/hooks';
+import { dialogClosed, dialogOpened } from '@/store/slices/overlaySlice';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -15,13 +15,13 @@ interface Props {
 export function Dialog({ label, onClose, children }: Props): ReactElement {
   const palette = usePalette();
   const id = useId();
-  const covered = useSyncExternalStore(openDialogs.watch, openDialogs.read).slice(0, -1).includes(id);
+  const covered = useAppState(({ overlay }) => overlay.dialogIds.slice(0, -1).includes(id));
+  const dispatch = useAppAction();
 
   useEffect(() => {
-    toastSlot.write(null);
-    openDialogs.write([...openDialogs.read(), id]);
-    return () => openDialogs.write(openDialogs.read().filter((open) => open !== id));
-  }, [id]);
+    dispatch(dialogOpened(id));
+    return () => void dispatch(dialogClosed(id));
+  }, [dispatch, id]);
 
   return (
     <Modal

@@ -1,11 +1,11 @@
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toastSlot } from '@/lib/feedback/toast';
+import { hideToast, pressToastAction } from '@/lib/feedback/toast';
 import { measure, radius, space, usePalette } from '@/theme';
+import { useAppState } from '@/store/hooks';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { openDialogs } from './openDialogs';
 import { Tappable } from './Tappable';
 
 const BRIEF_MS = 4000;
@@ -16,20 +16,17 @@ const ABOVE_BARS = 84;
 export function ToastHost({ dialogId }: { dialogId?: string }): ReactElement | null {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const topmost = useSyncExternalStore(openDialogs.watch, openDialogs.read).at(-1);
-  const latest = useSyncExternalStore(toastSlot.watch, toastSlot.read);
-  const note = topmost === dialogId ? latest : null;
+  const note = useAppState(({ overlay }) => (overlay.dialogIds.at(-1) === dialogId ? overlay.toast : null));
 
   useEffect(() => {
     if (!note) return undefined;
     AccessibilityInfo.announceForAccessibility(note.message);
-    const stay = note.action || note.tone === 'error' ? LONG_MS : BRIEF_MS;
-    const timer = setTimeout(() => toastSlot.write(null), stay);
+    const stay = note.actionLabel || note.tone === 'error' ? LONG_MS : BRIEF_MS;
+    const timer = setTimeout(hideToast, stay);
     return () => clearTimeout(timer);
   }, [note]);
 
   if (!note) return null;
-  const { action } = note;
   return (
     <View style={[styles.layer, { bottom: bottom + ABOVE_BARS }]}>
       <View role="alert" style={[styles.toast, { backgroundColor: palette.ink }]}>
@@ -37,16 +34,13 @@ export function ToastHost({ dialogId }: { dialogId?: string }): ReactElement | n
         <AppText tone="onInk" style={styles.message}>
           {note.message}
         </AppText>
-        {action && (
+        {note.actionLabel && (
           <Tappable
             style={styles.action}
-            onPress={() => {
-              toastSlot.write(null);
-              action.onPress();
-            }}
+            onPress={pressToastAction}
           >
             <AppText variant="strong" tone="onInk" style={styles.actionLabel}>
-              {action.label}
+              {note.actionLabel}
             </AppText>
           </Tappable>
         )}

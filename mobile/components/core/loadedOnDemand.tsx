@@ -1,12 +1,4 @@
-import {
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { createSlot } from '@/lib/feedback/slot';
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { LoadingState } from './LoadingState';
 import { OnDemand } from './OnDemand';
 
@@ -22,13 +14,13 @@ export function loadedOnDemand<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
   whileLoading: (props: Props) => ReactNode = () => <LoadingState />,
 ): ComponentType<Props> {
-  const slot = createSlot<{ default: ComponentType<Props> } | null>(null);
+  let arrived: { default: ComponentType<Props> } | undefined;
   return function LoadedOnDemand(props: Props): ReactElement {
-    const loaded = useSyncExternalStore(slot.watch, slot.read);
+    const [loaded, setLoaded] = useState(arrived);
     const [failure, setFailure] = useState<Error | null>(null);
     useEffect(() => {
-      if (!slot.read()) load().then(slot.write, setFailure);
-    }, []);
+      if (!loaded) load().then((code) => setLoaded((arrived = code)), setFailure);
+    }, [loaded]);
     return (
       <OnDemand>
         {loaded ? (

@@ -7,7 +7,8 @@ import { askToConfirm } from '@/lib/feedback/confirm';
 import { counted } from '@/lib/office/counted';
 import { chooseDrafting } from '@/lib/office/draftMode';
 import type { OfficeView } from '@/lib/office/officeView';
-import { dropDraftStep, rewriteDraft, sendOnce } from '@/lib/office/planWrites';
+import { dropDraftStep, rewriteDraft } from '@/lib/office/planWrites';
+import { sendOnce } from '@/lib/api/sendOnce';
 import { usePlanAction } from './usePlan';
 
 export interface DraftActions {

@@ -1,15 +1,16 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useOwnScope } from '@/hooks/session/useScope';
 import { showToast } from '@/lib/feedback/toast';
 import { countedPeople } from '@/lib/office/counted';
-import { chooseDrafting, draftingChosen } from '@/lib/office/draftMode';
+import { chooseDrafting } from '@/lib/office/draftMode';
 import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, planAfterEdit, sendEdit, undoChange, type PlanEdit } from '@/lib/office/planWrites';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
 import { queryKeys } from '@/lib/query/queryKeys';
+import { useAppState } from '@/store/hooks';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
@@ -24,7 +25,7 @@ export interface OfficePlanRead {
 export function useOfficePlan(weekendId: string): OfficePlanRead {
   const plan = useOfficeRead(queryKeys.plan(weekendId));
   const people = useOfficeRead(queryKeys.people);
-  const chosen = useSyncExternalStore(draftingChosen.watch, draftingChosen.read).includes(weekendId);
+  const chosen = useAppState(({ choices }) => choices.drafting[weekendId] ?? false);
   const office = useMemo(
     () => plan.data && people.data && officeViewOf(plan.data, people.data, chosen),
     [plan.data, people.data, chosen],

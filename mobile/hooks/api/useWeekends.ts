@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { useNow } from '@/hooks/ui/useNow';
 import { useScope } from '@/hooks/session/useScope';
 import { endpoints } from '@/lib/api/endpoints';
-import { sendOnce } from '@/lib/office/planWrites';
+import { sendOnce } from '@/lib/api/sendOnce';
 import { runtime } from '@/lib/runtime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 import type { Scope } from '@/store/scope';

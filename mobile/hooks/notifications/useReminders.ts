@@ -1,11 +1,11 @@
-import { useSyncExternalStore } from 'react';
-import { chooseLeads, reminderLeads } from '@/lib/notifications/syncReminders';
+import { chooseLeads } from '@/lib/notifications/syncReminders';
 import { remindersFor, type ItemReminder, type ReminderLeads } from '@/lib/notifications/reminders';
 import { showToast } from '@/lib/feedback/toast';
 import { runtime } from '@/lib/runtime';
 import { useTripsAhead } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/ui/useNow';
 import { useOwnScope } from '@/hooks/session/useScope';
+import { useAppState } from '@/store/hooks';
 
 interface Reminders {
   /** Null until the device's choice has been read. */
@@ -15,7 +15,7 @@ interface Reminders {
 }
 
 export function useReminders(): Reminders {
-  const leads = useSyncExternalStore(reminderLeads.watch, reminderLeads.read);
+  const leads = useAppState(({ choices }) => choices.reminderLeads);
   const trips = useTripsAhead(useOwnScope());
   const nowMs = useNow();
   return {

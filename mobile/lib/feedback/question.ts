@@ -1,14 +1,18 @@
-import { createSlot } from './slot';
+import { questionChanged, type ConfirmQuestion } from '@/store/slices/overlaySlice';
+import { runtime } from '../runtime';
 
-export interface ConfirmQuestion {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
+export type { ConfirmQuestion };
+
+let onAnswer: ((confirmed: boolean) => void) | undefined;
+
+/** Asks in the app's own dialog. A question that is still open is declined. */
+export function showQuestion(question: ConfirmQuestion): Promise<boolean> {
+  onAnswer?.(false);
+  runtime.store.dispatch(questionChanged(question));
+  return new Promise((resolve) => (onAnswer = resolve));
 }
 
-/** The question that the web build's dialog is showing. Phones use the system's alert. */
-export const questionSlot = createSlot<(ConfirmQuestion & { answer: (confirmed: boolean) => void }) | null>(
-  null,
-);
+export function answerQuestion(confirmed: boolean): void {
+  runtime.store.dispatch(questionChanged(null));
+  onAnswer?.(confirmed);
+}

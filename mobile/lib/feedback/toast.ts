@@ -1,14 +1,25 @@
-import { createSlot } from './slot';
+import { toastChanged, type Toast } from '@/store/slices/overlaySlice';
+import { runtime } from '../runtime';
 
-export interface ToastNote {
-  message: string;
-  tone?: 'plain' | 'error';
+export interface ToastNote extends Omit<Toast, 'actionLabel'> {
   action?: { label: string; onPress: () => void };
 }
 
-export const toastSlot = createSlot<ToastNote | null>(null);
+// The store holds only data, so what the toast's button does waits here.
+let onAction: (() => void) | undefined;
 
 /** Shows a passing message at the foot of the screen, in place of any earlier one. */
 export function showToast(note: string | ToastNote): void {
-  toastSlot.write(typeof note === 'string' ? { message: note } : note);
+  const { action, ...toast }: ToastNote = typeof note === 'string' ? { message: note } : note;
+  onAction = action?.onPress;
+  runtime.store.dispatch(toastChanged({ ...toast, actionLabel: action?.label }));
+}
+
+export function hideToast(): void {
+  runtime.store.dispatch(toastChanged(null));
+}
+
+export function pressToastAction(): void {
+  hideToast();
+  onAction?.();
 }

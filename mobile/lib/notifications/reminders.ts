@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { dotted, whereText } from '@/lib/itinerary/itemWords';
 import { durationText, instantText } from '@/lib/time/formats';
+import type { ReminderLeads } from '@/store/slices/choicesSlice';
 import type { Reminder } from './notifier.types';
 
 /** iOS keeps 64 and Android about 50. The rest are set as these go by. */
@@ -15,8 +16,7 @@ export const LEAD_CHOICES = {
 } as const;
 export type RemindedType = keyof typeof LEAD_CHOICES;
 
-/** Minutes before each type of item, where 0 is no reminder. */
-export type ReminderLeads = Record<RemindedType, number>;
+export type { ReminderLeads };
 
 export const DEFAULT_LEADS: ReminderLeads = { flight: 180, transfer: 30, callTime: 30 };
 

@@ -2,9 +2,10 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { Scope } from '@/store/scope';
 import { isScopeOpen, selectOwnScope } from '@/store/selectors';
 import type { Runtime } from '@/lib/createRuntime';
-import { createSlot } from '@/lib/feedback/slot';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 import { queryKeys } from '@/lib/query/queryKeys';
+import { watch } from '@/store';
+import { reminderLeadsChosen } from '@/store/slices/choicesSlice';
 import type { Notifier } from './notifier.types';
 import { DEFAULT_LEADS, remindersFor, type ReminderLeads } from './reminders';
 
@@ -13,11 +14,8 @@ const ASKED_KEY = 'asked to notify';
 /** Lets a screen draw first, and a run of answers settle. */
 const SETTLE_MS = 500;
 
-/** This device's choice. Null until it has been read. */
-export const reminderLeads = createSlot<ReminderLeads | null>(null);
-
 export function chooseLeads(app: Runtime, leads: ReminderLeads): Promise<void> {
-  reminderLeads.write(leads);
+  app.store.dispatch(reminderLeadsChosen(leads));
   return app.vault(selectOwnScope(app.store.getState())).write(LEADS_KEY, leads);
 }
 
@@ -38,7 +36,7 @@ export function syncReminders(app: Runtime, notifier: Notifier): () => void {
   let scheduled = '';
 
   async function sync(): Promise<void> {
-    const [leads, trips] = [reminderLeads.read(), await tripsAhead(app, scope)];
+    const [leads, trips] = [app.store.getState().choices.reminderLeads, await tripsAhead(app, scope)];
     if (!leads || !trips) return;
     // Asked once there is a trip, when the question makes sense.
     if (trips.length > 0 && !(await vault.has(ASKED_KEY))) {
@@ -64,7 +62,7 @@ export function syncReminders(app: Runtime, notifier: Notifier): () => void {
   }
 
   const stops = [
-    reminderLeads.watch(syncSoon),
+    watch(app.store, ({ choices }) => choices.reminderLeads, syncSoon),
     app.reads.onAnswer(({ scope: { actingAs }, key: { resource } }) => {
       const isPlan = resource === 'weekends' || resource === 'trip';
       if (isPlan && actingAs === null) syncSoon();
@@ -73,10 +71,9 @@ export function syncReminders(app: Runtime, notifier: Notifier): () => void {
   void vault
     .read<ReminderLeads>(LEADS_KEY)
     .catch(() => undefined)
-    .then((stored) => reminderLeads.write({ ...DEFAULT_LEADS, ...stored }));
+    .then((stored) => app.store.dispatch(reminderLeadsChosen({ ...DEFAULT_LEADS, ...stored })));
   return () => {
     for (const stop of stops) stop();
     clearTimeout(timer);
-    reminderLeads.write(null);
   };
 }

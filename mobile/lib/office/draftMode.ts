@@ -1,9 +1,6 @@
-import { createSlot } from '../feedback/slot';
-
-/** The weekends on which drafting was switched on. A draft with edits in it needs no switch. */
-export const draftingChosen = createSlot<readonly string[]>([]);
+import { draftingSwitched } from '@/store/slices/choicesSlice';
+import { runtime } from '../runtime';
 
 export function chooseDrafting(weekendId: string, on: boolean): void {
-  const others = draftingChosen.read().filter((id) => id !== weekendId);
-  draftingChosen.write(on ? [...others, weekendId] : others);
+  runtime.store.dispatch(draftingSwitched({ weekendId, on }));
 }

@@ -1,9 +1,8 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { ChangeSet, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
-import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { canKeepMine, settled } from '@crew-travel/contract/plan/settleConflicts';
-import { randomUUID } from 'expo-crypto';
+import { sendOnce } from '@/lib/api/sendOnce';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
@@ -28,19 +27,6 @@ export type EditOutcome =
   | { went: 'already' | 'nowhere' };
 
 const MAX_SUMMARY = 300;
-
-let unanswered: { request: unknown; id: string } | undefined;
-
-/** Sends with a fresh id, but with the last one if that same request was never answered: it then applies once. */
-export async function sendOnce<Answer>(
-  request: unknown,
-  send: (id: string) => Promise<Answer>,
-): Promise<Answer> {
-  if (!unanswered || !sameValue(unanswered.request, request)) unanswered = { request, id: randomUUID() };
-  const answer = await send(unanswered.id);
-  unanswered = undefined;
-  return answer;
-}
 
 /** The operations rewritten to go over or around the other coordinator's change; null if nothing is left. */
 async function settling(

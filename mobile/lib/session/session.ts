@@ -12,10 +12,10 @@ import {
   sessionOpened,
   vaultLocked,
 } from '@/store/slices/sessionSlice';
+import { toastChanged } from '@/store/slices/overlaySlice';
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
-import { showToast } from '../feedback/toast';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
 import { readNextUp } from '../trips/readNextUp';
@@ -94,7 +94,7 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
     const ended = before ? scopesOf(server, before).filter((scope) => !kept.has(scope.actingAs)) : [];
     const notice = endedNotice(before, ended, entries.all());
     await Promise.all(ended.map(dropPerson));
-    if (notice) showToast({ tone: 'error', message: notice });
+    if (notice) store.dispatch(toastChanged({ tone: 'error', message: notice }));
     if (current().account?.user.id === account.user.id) await vaults.root.write(ACCOUNT, account);
   }
 
