@@ -24,6 +24,14 @@ const workspaceZones = [
 
 const zones = (list) => ['error', { basePath: import.meta.dirname, zones: list }];
 
+/** Every imported package is declared in one of these folders' manifests or, given none, in the nearest. */
+const declaredIn = (...folders) => ({
+  'import/no-extraneous-dependencies': [
+    'error',
+    { includeTypes: true, packageDir: folders.map((folder) => `${import.meta.dirname}/${folder}`) },
+  ],
+});
+
 const concernsOnlyTheApp = ({ rules = {} }) =>
   Object.keys(rules).some((rule) => /^(react|expo)\//.test(rule));
 
@@ -54,6 +62,7 @@ export default defineConfig(
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': zones([...workspaceZones, ...layerZones]),
+      ...declaredIn(),
       // tsc checks these, and faster.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
@@ -61,6 +70,9 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The root holds the server's libraries, and the tools that the workspaces share.
+  { files: ['server/**'], rules: declaredIn('.', 'server') },
+  { files: ['contract/**/*.{test,fixtures}.ts', 'mobile/assets/**'], rules: declaredIn('.', 'contract') },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

@@ -12,19 +12,19 @@ import { Navigator } from './Navigator';
 export default function App(): ReactElement {
   return (
     <CrewProviders>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="auto" />
-          <OnDemand>
-            <SessionGate>
-              <Navigator />
-              <AfterFirstFrame>
-                <BackgroundSync />
-              </AfterFirstFrame>
-            </SessionGate>
-          </OnDemand>
-          <ToastHost />
-          <ConfirmHost />
-        </SafeAreaProvider>
-      </CrewProviders>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <OnDemand>
+          <SessionGate>
+            <Navigator />
+            <AfterFirstFrame>
+              <BackgroundSync />
+            </AfterFirstFrame>
+          </SessionGate>
+        </OnDemand>
+        <ToastHost />
+        <ConfirmHost />
+      </SafeAreaProvider>
+    </CrewProviders>
   );
 }

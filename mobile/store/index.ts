@@ -7,7 +7,15 @@ import { placeSlice } from './slices/placeSlice';
 import { queueSlice } from './slices/queueSlice';
 import { sessionSlice } from './slices/sessionSlice';
 
-const reducer = combineSlices(sessionSlice, actingSlice, placeSlice, connectionSlice, queueSlice, choicesSlice, overlaySlice);
+const reducer = combineSlices(
+  sessionSlice,
+  actingSlice,
+  placeSlice,
+  connectionSlice,
+  queueSlice,
+  choicesSlice,
+  overlaySlice,
+);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppStore = Store<AppState>;

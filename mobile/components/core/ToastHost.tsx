@@ -35,10 +35,7 @@ export function ToastHost({ dialogId }: { dialogId?: string }): ReactElement | n
           {note.message}
         </AppText>
         {note.actionLabel && (
-          <Tappable
-            style={styles.action}
-            onPress={pressToastAction}
-          >
+          <Tappable style={styles.action} onPress={pressToastAction}>
             <AppText variant="strong" tone="onInk" style={styles.actionLabel}>
               {note.actionLabel}
             </AppText>

@@ -45,7 +45,9 @@ const press = async (name: string) => fireEvent.press(await screen.findByRole('b
 test('Check 10: with the camera denied, the library and the settings are offered, and the library works', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const onChange = jest.fn();
-  render(<PhotoField label="Photo" onChange={onChange} whileAway={(work) => work()} />, { wrapper: CrewProviders });
+  render(<PhotoField label="Photo" onChange={onChange} whileAway={(work) => work()} />, {
+    wrapper: CrewProviders,
+  });
 
   await press('Camera');
   await screen.findByText('The camera is not allowed');
@@ -64,6 +66,8 @@ test('Check 10: with the camera denied, the library and the settings are offered
 test('a photo taken while Android ended the app comes back in the crop preview', async () => {
   const assets = [{ uri: 'file:///camera.jpg', width: 1, height: 1 }];
   jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
-  render(<PhotoField label="Photo" onChange={jest.fn()} whileAway={(work) => work()} />, { wrapper: CrewProviders });
+  render(<PhotoField label="Photo" onChange={jest.fn()} whileAway={(work) => work()} />, {
+    wrapper: CrewProviders,
+  });
   expect(await screen.findByRole('button', { name: 'Use photo' })).toBeTruthy();
 });

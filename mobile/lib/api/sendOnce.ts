@@ -13,4 +13,3 @@ export async function sendOnce<Answer>(
   unanswered = undefined;
   return answer;
 }
-
