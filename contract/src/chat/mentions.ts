@@ -1,6 +1,6 @@
 import type { Mention, Roster } from './chat';
-import { foldText } from '../people/names';
 import { FORMER_MEMBER } from '../common/protocol';
+import { foldText } from '../text/matching';
 
 const MAX_MENTIONS = 50;
 /** An "@" that starts a word, unlike the one in an email address or a link. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isKnownZone, isRealDate } from '../time/time';
+import { PHONE_FIELD, tidyPhone } from '../text/phone';
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair does not survive UTF-8.
 const UNSTORABLE = /\0|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?:^|[^\uD800-\uDBFF])[\uDC00-\uDFFF]/;
@@ -42,10 +43,9 @@ export const emailSchema = freeText(254)
   .toLowerCase()
   .regex(/^[^\s@<>(),;:"\\]+@[^\s@<>(),;:"\\.]+(\.[^\s@<>(),;:"\\.]+)+$/, EMAIL_HINT);
 
-export const phoneSchema = freeText(40).regex(
-  /^$|^[+(]{0,2}\d[\d\s()./-]{2,}$/,
-  'Enter a phone number such as +44 7700 900123.',
-);
+export const phoneSchema = freeText(80)
+  .overwrite(tidyPhone)
+  .regex(PHONE_FIELD, 'Enter a phone number such as +44 7700 900123.');
 
 export const currencySchema = z
   .string({ error: 'Enter a currency code such as EUR.' })

@@ -1,46 +1,12 @@
+import { foldText, wordsOf } from '../text/matching';
+
 interface Named {
   displayName: string;
 }
 
-// Letters that Unicode does not split into a base letter and an accent.
-const WHOLE_LETTERS: Record<string, string> = {
-  ø: 'o',
-  æ: 'ae',
-  œ: 'oe',
-  ł: 'l',
-  ı: 'i',
-  ß: 'ss',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-};
 // How passports and airlines spell these letters.
 const TICKET_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
 const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mstr', 'mx', 'dr', 'prof']);
-
-/** Lower case with no accents, for comparing and searching. */
-export function foldText(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øæœłıßđðþħ]/g, (letter) => WHOLE_LETTERS[letter] ?? letter);
-}
-
-function wordsOf(text: string): string[] {
-  return foldText(text)
-    .replace(/['’]/g, '')
-    .split(/[\s,./()\u2010-\u2015-]+/)
-    .filter(Boolean);
-}
-
-/** True when every word searched for is somewhere in the text, whatever their accents and order. */
-export function matchesSearch(text: string, search: string): boolean {
-  const folded = wordsOf(text).join(' ');
-  return wordsOf(search).every((word) => folded.includes(word));
-}
 
 function spellingsOf(name: string): string[][] {
   const onTickets = name
@@ -95,3 +61,5 @@ export function byDisplayName(a: Named, b: Named): number {
   const [first, second] = [foldText(a.displayName), foldText(b.displayName)];
   return first < second ? -1 : Number(first > second);
 }
+
+export { foldText, matchesSearch } from '../text/matching';

@@ -1,4 +1,4 @@
-import { foldText } from '../people/names';
+import { foldText } from '../text/matching';
 
 function bare(text: string): string {
   return foldText(text).replace(/[\s,.]+/g, '');

@@ -1,8 +1,8 @@
-import { foldText } from '../people/names';
 import { appendTo } from '../trip/personalPlan';
 import type { PlanRoom } from '../plan/plan';
 import { overlaps } from '../plan/roomNights';
 import type { SharingMarks } from './sharing';
+import { foldText } from '../text/matching';
 
 export type Pair = [string, string];
 

@@ -1,4 +1,5 @@
 import { IANAZone } from 'luxon';
+import { writeDate } from './dateWords';
 
 // Three kinds of value, all strings: an instant (ISO 8601 in UTC), a wall time ("2027-04-09T07:30") that
 // means nothing without its zone, and a plain date ("2027-04-09"). The device's own zone is never read.
@@ -93,13 +94,9 @@ export function latestDateOnEarth(nowMs: number): string {
   return toInstant(nowMs + 14 * HOUR_MS).slice(0, 10);
 }
 
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
 /** "Fri 9 Apr", for text made where the reader's locale is not known. */
 export function dateInWords(date: string): string {
-  const day = new Date(`${date}T00:00Z`);
-  return `${WEEKDAYS[day.getUTCDay()]} ${day.getUTCDate()} ${MONTHS[day.getUTCMonth()]}`;
+  return writeDate(date, { weekday: true });
 }
 
 /** "Fri 9 Apr 07:30 (UTC+9)" */

@@ -1,5 +1,5 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, FieldShell, ListRow, RowGroup, SearchField } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';

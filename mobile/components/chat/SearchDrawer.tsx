@@ -1,6 +1,6 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
 import { isShown, senderLabel } from '@crew-travel/contract/chat/chatRules';
-import { matchesSearch } from '@crew-travel/contract/people/names';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,16 +1,17 @@
-import { DateTime } from 'luxon';
+import { writeDate } from '@crew-travel/contract/time/dateWords';
+import { isRealDate } from '@crew-travel/contract/time/time';
+import { readTypedDate } from '@crew-travel/contract/time/typedDate';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { isIsoDate, readTypedDate, spellDate } from '@/lib/typing/typedDate';
 import { IconButton } from './IconButton';
 import { loadedOnDemand } from './loadedOnDemand';
 import { ParsedField, type ParsedFieldProps } from './ParsedField';
 import { Drawer } from './Drawer';
+import { localToday } from '@/lib/time/formats';
 
 const MonthPicker = loadedOnDemand(() => import('./MonthPicker'));
 
 const WIDTH_FOR_WEEKDAY = 205;
-const withoutWeekday = (date: string): string => spellDate(date).slice(4);
 
 interface Props extends ParsedFieldProps {
   /** The date that an empty field's calendar opens on, and that settles a missing year. */
@@ -23,15 +24,17 @@ interface Props extends ParsedFieldProps {
 export function DateField({ near, min, max, style, ...field }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const [narrow, setNarrow] = useState(false);
-  const anchor = near && isIsoDate(near) ? near : DateTime.now().toISODate();
-  const chosen = isIsoDate(field.value) ? field.value : undefined;
+  const [today] = useState(() => localToday(Date.now()));
+  const setting = { today, max, near: near && isRealDate(near) ? near : undefined };
+  const anchor = setting.near ?? today;
+  const chosen = isRealDate(field.value) ? field.value : undefined;
   return (
     <View style={style} onLayout={(event) => setNarrow(event.nativeEvent.layout.width < WIDTH_FOR_WEEKDAY)}>
       <ParsedField
         placeholder="Day month year"
-        read={(text) => readTypedDate(text, anchor)}
-        show={narrow ? withoutWeekday : spellDate}
-        unreadable={`Type a date with the month’s name, such as ${withoutWeekday(anchor)}.`}
+        read={(text) => readTypedDate(text, setting)}
+        show={(date) => writeDate(date, { weekday: !narrow, year: true })}
+        unreadable={`Type a date with the month’s name, such as ${writeDate(anchor, { year: true })}.`}
         trailing={
           <IconButton
             kind="bare"

@@ -1,8 +1,8 @@
-import { DateTime } from 'luxon';
+import { monthAndYearInWords, writeDate } from '@crew-travel/contract/time/dateWords';
+import { toInstant } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
-import { spellDate } from '@/lib/typing/typedDate';
 import { measure, radius, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -10,6 +10,11 @@ import { Tappable } from './Tappable';
 
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const NoHeader = (): null => null;
+
+/** The first day of a month so many on from this date's. */
+function monthsLater(date: string, months: number): string {
+  return toInstant(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months)).slice(0, 10);
+}
 
 interface Props {
   chosen?: string;
@@ -21,16 +26,15 @@ interface Props {
 
 export default function MonthPicker({ chosen, opensOn, min, max, onPick }: Props): ReactElement {
   const palette = usePalette();
-  const [month, setMonth] = useState(() => DateTime.fromISO(opensOn).startOf('month'));
-  const first = month.toFormat('yyyy-MM-dd');
-  const step = (months: number) => () => setMonth(month.plus({ months }));
+  const [first, setFirst] = useState(monthsLater(opensOn, 0));
+  const step = (months: number) => () => setFirst(monthsLater(first, months));
 
   const renderDay = ({ date }: { date?: { dateString: string; day: number } }): ReactElement => {
     const day = date?.dateString ?? first;
     const barred = Boolean((min && day < min) || (max && day > max));
     return (
       <Tappable
-        aria-label={spellDate(day)}
+        aria-label={writeDate(day, { weekday: true, year: true })}
         disabled={barred}
         feedback={day === chosen ? 'dim' : 'wash'}
         onPress={() => onPick(day)}
@@ -49,7 +53,7 @@ export default function MonthPicker({ chosen, opensOn, min, max, onPick }: Props
         <IconButton kind="bare" icon="play-back" label="Previous year" onPress={step(-12)} />
         <IconButton icon="chevron-back" label="Previous month" onPress={step(-1)} />
         <AppText variant="card" aria-live="polite" style={styles.cell}>
-          {month.toFormat('LLLL yyyy')}
+          {monthAndYearInWords(first)}
         </AppText>
         <IconButton icon="chevron-forward" label="Next month" onPress={step(1)} />
         <IconButton kind="bare" icon="play-forward" label="Next year" onPress={step(12)} />

@@ -1,5 +1,5 @@
+import { readTypedTime } from '@crew-travel/contract/time/typedClock';
 import type { ReactElement } from 'react';
-import { readTypedTime } from '@/lib/typing/typedTime';
 import { ParsedField, type ParsedFieldProps } from './ParsedField';
 
 /** A 24-hour clock time, as HH:mm. Digits alone will do: 640 is 06:40. */

@@ -14,8 +14,9 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
 import { lastCurrency, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimWeekends } from '@/lib/paperwork/claimWeekends';
-import { choicesOf, EXPENSE_CATEGORIES, localToday } from '@/lib/paperwork/words';
+import { choicesOf, EXPENSE_CATEGORIES } from '@/lib/paperwork/words';
 import { space, useTextScale } from '@/theme';
+import { localToday } from '@/lib/time/formats';
 
 const NEAREST_WEEKENDS = 4;
 const NO_WEEKEND = 'A claim belongs to a weekend, and there is none to choose yet.';

@@ -5,8 +5,9 @@ import { clocksOf, startQualifier } from '@/lib/itinerary/clocks';
 import { flightBadge } from '@/lib/itinerary/flightBadge';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
-import { clockText, dateText, dayClockText, weekdayText } from '@/lib/time/formats';
+import { clockText, dateText, dayClockText } from '@/lib/time/formats';
 import { dateAt, DAY_MS } from '@crew-travel/contract/time/time';
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { textStyles } from './textStyles';
 
 /** Further off than this, a weekday alone could be taken for the wrong week. */
@@ -24,7 +25,7 @@ function timesOf(line: PlanLine, nowMs: number): Figure[] {
   const qualifier = startQualifier(line);
   return start.map(({ instant, zone, caption }) => {
     if (start.length > 1) return { value: dayClockText(instant, zone), caption };
-    const day = (isNear ? weekdayText : dateText)(dateAt(instant, zone));
+    const day = (isNear ? weekdayInWords : dateText)(dateAt(instant, zone));
     return {
       value: `${qualifier ? `${qualifier} ` : ''}${clockText(instant, zone)}`,
       caption: dotted(day, caption),

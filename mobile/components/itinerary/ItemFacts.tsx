@@ -1,13 +1,13 @@
 import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
 import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroup } from '@/components/core';
 import { expectedLanding } from '@/lib/itinerary/flightBadge';
 import { dotted, hotelHourText, routeText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
-import { durationText } from '@/lib/time/formats';
 import { space, useTextScale } from '@/theme';
 
 type Fact = [label: string, value: string | null | undefined | false, variant?: 'mono'];
@@ -38,7 +38,7 @@ function factsOf(line: PlanLine, names: Trip['names']): Fact[] {
     ['When', hotelHourText(line)],
     ...OTHER_TEXTS.map((name) => text(name)),
     ['Driver', dotted(line.driverName, line.driverPhone)],
-    ['Duration', endAt && type !== 'hotel' && durationText(Date.parse(endAt) - Date.parse(startAt))],
+    ['Duration', endAt && type !== 'hotel' && durationInWords(Date.parse(endAt) - Date.parse(startAt))],
     text('note'),
     [isJourney ? 'Also aboard' : 'With you', !stay && others],
   ];

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
 import { counted } from '@/lib/office/counted';
-import { shortDateText } from '@/lib/rooms/nightWords';
 import type { Standing } from '@/lib/rooms/stayOrder';
 import { space } from '@/theme';
 import { HotelAddress } from './HotelAddress';
 import { KeyCard } from './KeyCard';
 import { StayFacts } from './StayFacts';
+import { shortDateText } from '@/lib/time/formats';
 
 interface Props {
   weekendId: string;

@@ -1,10 +1,11 @@
 import { MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, FieldShell, LoadingState, Segmented } from '@/components/core';
 import { useReminders } from '@/hooks/notifications/useReminders';
 import { LEAD_CHOICES, type RemindedType } from '@/lib/notifications/reminders';
-import { durationText, instantText } from '@/lib/time/formats';
+import { instantText } from '@/lib/time/formats';
 
 const LABELS: [RemindedType, string][] = [
   ['flight', 'Before a flight'],
@@ -14,7 +15,7 @@ const LABELS: [RemindedType, string][] = [
 
 const optionFor = (minutes: number) => ({
   value: String(minutes),
-  label: minutes === 0 ? 'Off' : durationText(minutes * MINUTE_MS),
+  label: minutes === 0 ? 'Off' : durationInWords(minutes * MINUTE_MS),
 });
 
 export function ReminderSettings(): ReactElement {

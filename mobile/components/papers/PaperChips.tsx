@@ -2,7 +2,8 @@ import type { PaperFields } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
-import { expiryWarning, localToday, STANDINGS, type Standing } from '@/lib/paperwork/words';
+import { expiryWarning, STANDINGS, type Standing } from '@/lib/paperwork/words';
+import { localToday } from '@/lib/time/formats';
 
 interface Props {
   paper: PaperFields;

@@ -2,8 +2,8 @@ import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
 import { Cluster, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
-import { localToday, STANDINGS } from '@/lib/paperwork/words';
-import { dateText } from '@/lib/time/formats';
+import { STANDINGS } from '@/lib/paperwork/words';
+import { dateText, localToday } from '@/lib/time/formats';
 
 export function RequestChips({ request: { state, dueDate } }: { request: PaperRequest }): ReactElement {
   const today = localToday(useNow());

@@ -1,7 +1,7 @@
+import { monthInWords } from '@crew-travel/contract/time/dateWords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
-import { monthText } from '@/lib/time/formats';
 import { radius, space, usePalette } from '@/theme';
 
 /** Hidden from screen readers, since the row beside it gives the dates in full. */
@@ -9,7 +9,7 @@ export function DateTile({ date, quiet = false }: { date: string; quiet?: boolea
   const palette = usePalette();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: palette.well }]}>
-      <AppText variant="label">{monthText(date)}</AppText>
+      <AppText variant="label">{monthInWords(date)}</AppText>
       <AppText variant="figure" tone={quiet ? 'quiet' : 'ink'}>
         {date.slice(8)}
       </AppText>

@@ -1,4 +1,4 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { useState } from 'react';
 import { useSettled } from './useSettled';
 

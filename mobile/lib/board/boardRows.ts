@@ -1,9 +1,9 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import type { ItemType, Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { byStart, partyOf } from '@crew-travel/contract/plan/planRecords';
 import { nightsBetween } from '@crew-travel/contract/time/time';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { dayOf } from './boardDays';
 
 export interface BoardFilter {

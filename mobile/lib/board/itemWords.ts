@@ -1,11 +1,6 @@
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
-import {
-  dateInWords,
-  daysBetween,
-  MINUTE_MS,
-  offsetLabel,
-  wallTimeAt,
-} from '@crew-travel/contract/time/time';
+import { daysBetween, MINUTE_MS, offsetLabel, wallTimeAt } from '@crew-travel/contract/time/time';
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 
 export const clockOf = ({ wall }: Moment): string => wall.slice(11);
 
@@ -26,7 +21,7 @@ export function offsetsInWords({ start, end }: PlanItem): string {
 export function weekendClockInWords({ at, wall }: Moment, weekendZone: string): string {
   const there = wallTimeAt(at, weekendZone);
   if (there === wall) return '';
-  return `${dateInWords(there.slice(0, 10)).slice(0, 3)} ${there.slice(11)} ${offsetLabel(at, weekendZone)}`;
+  return `${weekdayInWords(there.slice(0, 10))} ${there.slice(11)} ${offsetLabel(at, weekendZone)}`;
 }
 
 export function detailsInWords(item: PlanItem): string {

@@ -1,5 +1,5 @@
 import type { Roster } from '@crew-travel/contract/chat/chat';
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 
 const MOST_SUGGESTED = 8;
 const BEING_TYPED = /(?:^|[\s(])@([^\s@][^\n@]{0,40})?$/;

@@ -1,6 +1,6 @@
 import type { Mention } from '@crew-travel/contract/chat/chat';
+import { dialLink } from '@crew-travel/contract/text/phone';
 import { find as findLinks } from 'linkifyjs';
-import { dialLink } from '../itinerary/reachOut';
 
 export interface TextPart {
   text: string;
@@ -11,7 +11,8 @@ export interface TextPart {
 type Span = Omit<TextPart, 'text'> & { start: number; end: number };
 
 /** An international or trunk prefix, or the North American pattern: gates, flights and dates have neither. */
-const PHONE = /(?<![\w+/:.-])(?:(?:\+|\(?0)\d[\d ()-]{6,20}\d|\(?\d{3}\)?[ -]\d{3}-\d{4})(?![\w:/])/g;
+const PHONE =
+  /(?<![\w+/:.-])(?:(?:\+|\(?0)\d[\d \u00a0()\u2011-]{6,20}\d|\(?\d{3}\)?[ \u00a0-]\d{3}[\u2011-]\d{4})(?![\w:/])/g;
 const DATE = /^\d\d-\d\d-\d{4}\b/;
 const OPENABLE = /^(https?|mailto):/i;
 

@@ -7,7 +7,7 @@ import {
 } from '@crew-travel/contract/flights/flightStatus';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { addDays, clockAt, HOUR_MS, instantsShowing } from '@crew-travel/contract/time/time';
-import { readTypedTime } from '@/lib/typing/typedTime';
+import { readTypedTime } from '@crew-travel/contract/time/typedClock';
 
 /** Times are clock readings at the airport, as a departure board gives them. */
 export interface StatusForm {

@@ -1,6 +1,6 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import { isKnownZone } from '@crew-travel/contract/time/time';
 import type { Airport } from '@crew-travel/contract/plan/weekends';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 
 export interface ZoneChoice {
   zone: string;

@@ -1,5 +1,5 @@
 import type { Money } from '@crew-travel/contract/paperwork/amounts';
-import { dateAt, daysBetween, toInstant } from '@crew-travel/contract/time/time';
+import { daysBetween } from '@crew-travel/contract/time/time';
 import { dateWithYearText } from '@/lib/time/formats';
 
 const EXPIRY_WARNING_DAYS = 60;
@@ -48,11 +48,6 @@ export function choicesOf<Value extends string, Words>(
 }
 
 export const moneyText = ({ amount, currency }: Money): string => `${amount} ${currency}`;
-
-/** Receipts and expiry dates go by the calendar where the person is. */
-export function localToday(nowMs: number): string {
-  return dateAt(toInstant(nowMs), new Intl.DateTimeFormat().resolvedOptions().timeZone);
-}
 
 export function expiryWarning(expiresOn: string, today: string): string | undefined {
   const days = daysBetween(today, expiresOn);

@@ -1,4 +1,3 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import type { HotelBlock, RoomingBoard, Waiting } from '@crew-travel/contract/rooms/roomingBoard';
 import {
@@ -10,6 +9,7 @@ import {
   roomName,
   type Nights,
 } from '@crew-travel/contract/plan/roomNights';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import type { OfficeView } from '../office/officeView';
 
 export type GridRow =

@@ -1,11 +1,6 @@
 import { nightCount, type Nights } from '@crew-travel/contract/plan/roomNights';
 import { counted } from '../office/counted';
-import { dateText, monthText } from '../time/formats';
-
-/** "2 Jul" */
-export function shortDateText(date: string): string {
-  return `${Number(date.slice(8))} ${monthText(date)}`;
-}
+import { dateText } from '../time/formats';
 
 /** "Thu 1 Jul – Mon 5 Jul · 4 nights" */
 export function nightsText(nights: Nights): string {

@@ -1,50 +1,53 @@
-import { dateAt, MINUTE_MS, offsetLabel, toInstant, wallTimeAt } from '@crew-travel/contract/time/time';
-import { getCalendars, getLocales } from 'expo-localization';
+import { clockAt, dateAt, MINUTE_MS, offsetLabel, toInstant } from '@crew-travel/contract/time/time';
+import { weekdayInWords, writeDate, type DateStyle } from '@crew-travel/contract/time/dateWords';
+import { languageTag, uses24Hours } from './deviceLocale';
 
-// The device's locale decides how a time is written, and never which time it is: each wall time is worked
-// out first and then formatted as if it were UTC.
+// The device's locale decides how a time is written, and never which time it is.
 
-function formatter(options: Intl.DateTimeFormatOptions): (wallTime: string) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (wallTime) => {
-    if (!format) {
-      const uses24Hours = options.hour ? getCalendars()[0].uses24hourClock : null;
-      format = new Intl.DateTimeFormat(getLocales()[0].languageTag, {
-        ...options,
-        ...(typeof uses24Hours === 'boolean' && { hourCycle: uses24Hours ? 'h23' : 'h12' }),
-        // Tickets and hotels use this calendar, whichever the locale prefers.
-        calendar: 'gregory',
-        timeZone: 'UTC',
-      });
-    }
-    return format.format(Date.parse(`${wallTime}${wallTime.includes('T') ? '' : 'T00:00'}Z`));
-  };
+const MONTH_FIRST = /^(en(-CA)?$|(ja|ko|zh|hu)\b)|-(US|PH)\b/;
+const TWELVE_HOURS = /^(en(-CA)?$|(ar|hi|ko)\b)|-(US|PH|AU|NZ|IN|SG|MY|HK|TW|AE|MX)\b/;
+
+let habits: { monthFirst: boolean; twelveHours: boolean } | undefined;
+
+function deviceHabits(): NonNullable<typeof habits> {
+  return (habits ??= {
+    monthFirst: MONTH_FIRST.test(languageTag()),
+    twelveHours: !(uses24Hours() ?? !TWELVE_HOURS.test(languageTag())),
+  });
 }
 
-const hourAndMinute = formatter({ hour: '2-digit', minute: '2-digit' });
+function dateAs(style: DateStyle): (date: string) => string {
+  return (date) => writeDate(date, { ...style, monthFirst: deviceHabits().monthFirst });
+}
 
-/** A plain date as "Fri". */
-export const weekdayText = formatter({ weekday: 'short' });
+/** A plain date as "9 Apr". */
+export const shortDateText = dateAs({});
 /** A plain date as "Fri 9 Apr". */
-export const dateText = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
+export const dateText = dateAs({ weekday: true });
 /** A plain date as "Friday 9 April". */
-export const longDateText = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
+export const longDateText = dateAs({ weekday: true, long: true });
 /** A plain date as "9 Apr 2027". */
-export const dateWithYearText = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
-export const monthText = formatter({ month: 'short' });
+export const dateWithYearText = dateAs({ year: true });
+
+/** Receipts, expiry dates and typed dates go by the calendar where the person is. */
+export function localToday(nowMs: number): string {
+  return toInstant(nowMs - new Date(nowMs).getTimezoneOffset() * MINUTE_MS).slice(0, 10);
+}
 
 /** A clock reading such as "15:00", in the device's 12 or 24 hours. */
 export function hourText(clock: string): string {
-  return hourAndMinute(`2000-01-01T${clock}`);
+  if (!deviceHabits().twelveHours) return clock;
+  const hour = Number(clock.slice(0, 2));
+  return `${String(hour % 12 || 12).padStart(2, '0')}${clock.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export function clockText(instant: string, zone: string): string {
-  return hourAndMinute(wallTimeAt(instant, zone));
+  return hourText(clockAt(instant, zone));
 }
 
 /** "Fri 07:30" */
 export function dayClockText(instant: string, zone: string): string {
-  return `${weekdayText(dateAt(instant, zone))} ${clockText(instant, zone)}`;
+  return `${weekdayInWords(dateAt(instant, zone))} ${clockText(instant, zone)}`;
 }
 
 /** "Fri 9 Apr 07:30 (UTC+9)" */
@@ -62,13 +65,4 @@ export function recentText(epochMs: number, zone: string, nowMs: number): string
     : `${time}, ${dateText(date).replaceAll(' ', '\u00a0')}`;
 }
 
-/** "45 min", "2 h 15 min", "3 days 4 h". Never rounded up, so a countdown never promises time that is not there. */
-export function durationText(ms: number): string {
-  const minutes = Math.floor(ms / MINUTE_MS);
-  const hours = Math.floor(minutes / 60);
-  const days = Math.floor(hours / 24);
-  if (days >= 7) return `${days} days`;
-  if (days >= 2) return `${days} days${hours % 24 ? ` ${hours % 24} h` : ''}`;
-  if (hours >= 1) return `${hours} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
-  return `${minutes} min`;
-}
+export { durationInWords as durationText } from '@crew-travel/contract/time/durations';

@@ -1,6 +1,6 @@
 import type { Mention } from '@crew-travel/contract/chat/chat';
 import { withoutMentionsOf } from '@crew-travel/contract/chat/mentions';
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { appendEntry, EMPTIED, lockThread } from './threadLog';

@@ -1,6 +1,6 @@
 import type { Mention, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { excerptOf, isShown } from '@crew-travel/contract/chat/chatRules';
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldForSearch } from '@crew-travel/contract/text/matching';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
@@ -124,7 +124,7 @@ export async function requireMessage(
   return row;
 }
 
-/** The newest messages that hold every word, whatever their case and accents. */
+/** The newest messages that hold every word, whatever their case, accents and apostrophes. */
 export async function searchThread(
   db: Db,
   reader: ThreadReader,
@@ -132,9 +132,9 @@ export async function searchThread(
   { text, limit }: { text: string; limit: number },
 ): Promise<Message[]> {
   let query = messagesOf(db, weekendId).where('searchText', '!=', '');
-  for (const word of foldText(text).split(/\s+/).slice(0, MAX_SEARCH_WORDS)) {
+  for (const word of foldForSearch(text).split(/\s+/).slice(0, MAX_SEARCH_WORDS)) {
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    query = query.where(sql<SqlBool>`"searchText" like ${pattern} escape '!'`);
+    query = query.where(sql<SqlBool>`replace("searchText", '''', '') like ${pattern} escape '!'`);
   }
   const rows = await query.where(readableBy(reader)).orderBy('seq', 'desc').limit(limit).execute();
   return rows.map(messageOnWire);

@@ -5,6 +5,7 @@ import { startTestServer, type TestServer } from '../../testing/testServer';
 import { newItem, newWeekend, TEST_PASSWORD } from '../../testing/testTeam';
 import { inTransaction } from '../platform/database';
 import { eraseFromChat } from './erasure';
+import { up as foldStoredPunctuation } from '../platform/migrations/009-search-punctuation';
 
 let server: TestServer;
 let party: Party;
@@ -249,6 +250,23 @@ test('search ignores case, accents and word order, and takes % and _ as text', a
   expect(await search('Van')).toEqual(['van_2 is full', 'Søren has the VAN keys']);
   expect(await search('100%')).toEqual(['Tank at 100%']);
   expect(await search('n_')).toEqual(['van_2 is full']);
+});
+
+test('search takes any apostrophe or none, also in messages stored by an earlier release', async () => {
+  const { ilka, base, say } = party;
+  const { db } = server.services;
+  await say(ilka, 'Ask O’Tierney');
+  await db
+    .updateTable('messages')
+    .set({ searchText: 'ask o’tierney' })
+    .where('body', '=', 'Ask O’Tierney')
+    .execute();
+  await foldStoredPunctuation(db);
+  await say(ilka, "O'Tierney is here");
+  for (const text of ["O'Tierney", 'O’Tierney', 'otierney']) {
+    const found = await ilka.get(`${base}/messages/search?text=${encodeURIComponent(text)}`);
+    expect(bodies(found)).toEqual(["O'Tierney is here", 'Ask O’Tierney']);
+  }
 });
 
 test("erasing a person removes their words and mentions, and voids phones' copies", async () => {

@@ -1,5 +1,5 @@
+import { foldText } from '@crew-travel/contract/text/matching';
 import { randomUUID } from 'node:crypto';
-import { foldText } from '@crew-travel/contract/people/names';
 import { afterCommit, inBatches, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { announceEntry } from './delivery';

@@ -8,6 +8,7 @@ import * as chat from './migrations/005-chat';
 import * as files from './migrations/006-files';
 import * as planStamps from './migrations/007-plan-stamps';
 import * as receiptStamps from './migrations/008-receipt-stamps';
+import * as searchPunctuation from './migrations/009-search-punctuation';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-files': files,
   '007-plan-stamps': planStamps,
   '008-receipt-stamps': receiptStamps,
+  '009-search-punctuation': searchPunctuation,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,5 +1,5 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
-import { dateInWords, offsetLabel } from '@crew-travel/contract/time/time';
+import { offsetLabel } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, IconButton } from '@/components/core';
@@ -7,6 +7,7 @@ import type { BoardActions } from '@/hooks/board/useBoardState';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { counted } from '@/lib/office/counted';
 import { space, usePalette } from '@/theme';
+import { dateText } from '@/lib/time/formats';
 
 interface Props {
   day: string;
@@ -36,14 +37,14 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
       {selection && (
         <Checkbox
           hideLabel
-          label={`Select all on ${dateInWords(day)}`}
+          label={`Select all on ${dateText(day)}`}
           disabled={ids.length === 0}
           checked={chosen > 0 && (chosen === ids.length || 'mixed')}
           onChange={(on) => actions.select(ids, on)}
         />
       )}
       <AppText variant="card" heading={2}>
-        {dateInWords(day)}
+        {dateText(day)}
       </AppText>
       <AppText variant="monoNote" tone="quiet" style={styles.facts}>
         {dotted(counted(items.length, 'item'), offsets.join(', '))}
@@ -51,7 +52,7 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
       <IconButton
         kind="bare"
         icon="add"
-        label={`Add an item on ${dateInWords(day)}`}
+        label={`Add an item on ${dateText(day)}`}
         onPress={() => actions.create({}, day)}
       />
     </View>

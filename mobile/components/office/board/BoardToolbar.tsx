@@ -1,4 +1,3 @@
-import { dateInWords } from '@crew-travel/contract/time/time';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip, Cluster, IconButton, SearchField, Segmented } from '@/components/core';
@@ -10,6 +9,7 @@ import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';
 import { FilterChips } from './FilterChips';
+import { dateText } from '@/lib/time/formats';
 
 const VIEWS = [
   { value: 'days', label: 'By day' },
@@ -34,7 +34,7 @@ export function BoardToolbar({
   const wide = useIsWide();
   const filters = filterCount(filter);
   const people = peopleDescriber(office.people)(filter.personIds);
-  const day = filter.day ? dateInWords(filter.day) : '';
+  const day = filter.day ? dateText(filter.day) : '';
   const views = (
     <Segmented
       label="View"

@@ -1,8 +1,8 @@
 import type { Plan } from '@crew-travel/contract/plan/plan';
-import { dateInWords } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/core';
 import { daysOf } from '@/lib/board/boardDays';
+import { dateText } from '@/lib/time/formats';
 
 const EVERY_DAY = { value: '', label: 'All days' };
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function DayChoice({ plan, day, onChange }: Props): ReactElement {
-  const options = [EVERY_DAY, ...daysOf(plan).map((value) => ({ value, label: dateInWords(value) }))];
+  const options = [EVERY_DAY, ...daysOf(plan).map((value) => ({ value, label: dateText(value) }))];
   return (
     <ChoiceField
       label="Day"

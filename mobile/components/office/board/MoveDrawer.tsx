@@ -1,12 +1,12 @@
 import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
-import { instantInWords } from '@crew-travel/contract/time/time';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, Notice, Segmented, Drawer, TextField } from '@/components/core';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { itemsInWords } from '@/lib/board/bulkEdits';
+import { instantText } from '@/lib/time/formats';
 
 const USUAL_MINUTES = ['5', '10', '15', '30', '60'];
 const MOST_MINUTES = 7 * 24 * 60;
@@ -72,7 +72,7 @@ export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElemen
         <Notice
           icon="time"
           title={first.title}
-          message={`Now ${instantInWords(momentMinutesLater(first.start, minutes).at, first.start.zone)}\nWas ${instantInWords(first.start.at, first.start.zone)}`}
+          message={`Now ${instantText(momentMinutesLater(first.start, minutes).at, first.start.zone)}\nWas ${instantText(first.start.at, first.start.zone)}`}
         />
       )}
     </Drawer>

@@ -1,4 +1,4 @@
-import { dateInWords } from '@crew-travel/contract/time/time';
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +11,7 @@ import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows'
 import type { OfficeView } from '@/lib/office/officeView';
 import { measure, space, usePalette, useTextScale } from '@/theme';
 import { GridCell } from './GridCell';
+import { dateText } from '@/lib/time/formats';
 
 const COLUMNS = { desk: { name: 230, day: 130 }, phone: { name: 132, day: 58 } };
 
@@ -62,7 +63,7 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
         {days.map((day) => (
           <GridCell
             key={day}
-            name={`${person.displayName}, ${dateInWords(day)}`}
+            name={`${person.displayName}, ${dateText(day)}`}
             items={itemsByDay.get(day)}
             hasBed={nights.has(day)}
             wide={wide}
@@ -100,7 +101,7 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
         </View>
         {days.map((day) => (
           <AppText key={day} variant="label" style={[styles.day, wide ? styles.deskDay : styles.phoneDay]}>
-            {wide ? dateInWords(day) : dateInWords(day).split(' ').slice(0, 2).join('\n')}
+            {wide ? dateText(day) : `${weekdayInWords(day)}\n${Number(day.slice(8))}`}
           </AppText>
         ))}
       </View>

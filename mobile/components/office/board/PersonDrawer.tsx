@@ -1,7 +1,6 @@
 import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
-import { dateInWords, instantInWords } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, EmptyState, ListRow, RowGroup, Drawer } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
@@ -9,6 +8,7 @@ import type { BoardActions } from '@/hooks/board/useBoardState';
 import type { BulkEdits } from '@/hooks/board/useBulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import type { OfficeView } from '@/lib/office/officeView';
+import { dateText, instantText } from '@/lib/time/formats';
 
 interface Props {
   personId: string;
@@ -66,7 +66,7 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
               key={item.id}
               icon={TYPE_ICONS[item.type]}
               title={item.title}
-              detail={instantInWords(item.start.at, item.start.zone)}
+              detail={instantText(item.start.at, item.start.zone)}
               onPress={() => actions.edit(item)}
             />
           ))}
@@ -77,7 +77,7 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
               title={[plan.hotels.find(({ id }) => id === room.hotelId)?.name, room.roomNumber]
                 .filter(Boolean)
                 .join(', room ')}
-              detail={`${dateInWords(stay.checkIn)} to ${dateInWords(stay.checkOut)}`}
+              detail={`${dateText(stay.checkIn)} to ${dateText(stay.checkOut)}`}
             />
           ))}
         </RowGroup>

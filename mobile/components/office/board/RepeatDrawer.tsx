@@ -1,11 +1,11 @@
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { dateInWords } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, FieldShell, Drawer } from '@/components/core';
 import { useStableIds } from '@/hooks/useStableIds';
 import { dayOf, daysOf } from '@/lib/board/boardDays';
 import { itemsInWords } from '@/lib/board/bulkEdits';
 import { counted } from '@/lib/office/counted';
+import { dateText } from '@/lib/time/formats';
 
 /** Teams arrive before a weekend's first day and leave after its last. */
 const DAYS_AROUND = 2;
@@ -45,7 +45,7 @@ export function RepeatDrawer({ plan, items, busy, onRepeat, onClose }: Props): R
           {days.map((day) => (
             <Chip
               key={day}
-              label={dateInWords(day)}
+              label={dateText(day)}
               selected={chosen.includes(day)}
               onPress={() =>
                 setChosen(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day])

@@ -1,4 +1,3 @@
-import { dateInWords } from '@crew-travel/contract/time/time';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { DESK_FRAME } from '@/components/office/tables/deskFrame';
@@ -21,6 +20,7 @@ import { BoardToolbar } from './BoardToolbar';
 import { DayList } from './DayList';
 import { PeopleGrid } from './PeopleGrid';
 import { SelectionBar } from './SelectionBar';
+import { dateText } from '@/lib/time/formats';
 
 export function WeekendBoard({ office, link }: { office: OfficeView; link: BoardLink }): ReactElement {
   const palette = usePalette();
@@ -71,7 +71,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
 
   const overview = <BoardOverview office={office} actions={actions} />;
   const empty = <BoardEmpty weekendId={weekend.id} state={state} actions={actions} onAddItem={addItem} />;
-  const dates = `${dateInWords(weekend.startDate)} – ${dateInWords(weekend.endDate)}`;
+  const dates = `${dateText(weekend.startDate)} – ${dateText(weekend.endDate)}`;
 
   return (
     <PlanFrame

@@ -1,5 +1,5 @@
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {

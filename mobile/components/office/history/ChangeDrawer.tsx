@@ -1,5 +1,4 @@
 import type { HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
-import { instantInWords } from '@crew-travel/contract/time/time';
 import { operationDescriber } from '@crew-travel/contract/plan/operationWords';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { ReadState } from '@/components/loading/ReadState';
 import { usePlanAction, usePlanChange } from '@/hooks/api/usePlan';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
+import { instantText } from '@/lib/time/formats';
 
 const VERB_TONES = { Added: 'green', Changed: 'amber', Removed: 'red' } as const;
 
@@ -71,7 +71,7 @@ export function ChangeDrawer({ office: { live, nameOf }, entry, onClose }: Props
       onClose={onClose}
     >
       <AppText variant="note" tone="quiet">
-        {nameOf(entry.authorId)} · {instantInWords(entry.createdAt, live.weekend.timezone)}
+        {nameOf(entry.authorId)} · {instantText(entry.createdAt, live.weekend.timezone)}
       </AppText>
       {change ? (
         <FlatList

@@ -1,5 +1,4 @@
 import type { HistoryEntry } from '@crew-travel/contract/plan/planChanges';
-import { instantInWords } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActionButton, EmptyState, ListRow, RowGroup, StatusChip } from '@/components/core';
 import { DeskRow, type Column } from '@/components/office/tables/DeskRow';
@@ -8,6 +7,7 @@ import { ReadState } from '@/components/loading/ReadState';
 import { HISTORY_PAGE, usePlanHistory } from '@/hooks/api/usePlan';
 import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
+import { instantText } from '@/lib/time/formats';
 
 interface Props {
   office: OfficeView;
@@ -40,7 +40,7 @@ export function HistoryPage({ office, before, onOpen }: Props): ReactElement | n
     );
   }
   const author = ({ authorId }: HistoryEntry): string => office.nameOf(authorId);
-  const when = ({ createdAt }: HistoryEntry): string => instantInWords(createdAt, timezone);
+  const when = ({ createdAt }: HistoryEntry): string => instantText(createdAt, timezone);
   const columns: Column<HistoryEntry>[] = [
     { title: 'When', look: 'code', width: 200, cell: when },
     { title: 'What', look: 'name', flex: 3, cell: ({ summary }) => summary },

@@ -1,4 +1,4 @@
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 import { useState, type ReactElement } from 'react';
 import { Chip, Cluster, FieldShell, IconButton, TextField } from '@/components/core';
 

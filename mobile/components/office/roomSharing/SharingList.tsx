@@ -1,7 +1,8 @@
-import { byDisplayName, matchesSearch } from '@crew-travel/contract/people/names';
+import { byDisplayName } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import { sharingRules } from '@crew-travel/contract/rooms/sharingRules';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { hotelKey } from '@crew-travel/contract/rooms/hotelNames';
-import { matchesSearch } from '@crew-travel/contract/people/names';
 import type { HotelFields } from '@crew-travel/contract/plan/plan';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,

@@ -1,3 +1,4 @@
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSettled } from '@/hooks/ui/useSettled';
 import { gridRows, personMatches } from '@/lib/rooms/gridRows';
-import { dateText, weekdayText } from '@/lib/time/formats';
+import { dateText } from '@/lib/time/formats';
 import { measure, space, usePalette, useTextScale } from '@/theme';
 import type { GridLayout } from './gridLayout';
 import { HotelRow } from './HotelRow';
@@ -71,7 +72,7 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
                 <AppText key={night} variant="label" tone="ink" style={[styles.night, { width: nightWidth }]}>
                   {nightWidth >= FULL_DATE_WIDTH
                     ? dateText(night)
-                    : `${weekdayText(night)}\n${Number(night.slice(8))}`}
+                    : `${weekdayInWords(night)}\n${Number(night.slice(8))}`}
                 </AppText>
               ))}
             </View>

@@ -6,9 +6,10 @@ import { AppText, Initials, Tappable } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { marksText } from '@/lib/rooms/markWords';
-import { nightsText, shortDateText } from '@/lib/rooms/nightWords';
+import { nightsText } from '@/lib/rooms/nightWords';
 import { radius, space, usePalette } from '@/theme';
 import { DragArea } from './DragArea';
+import { shortDateText } from '@/lib/time/formats';
 
 interface Props {
   want: Waiting;

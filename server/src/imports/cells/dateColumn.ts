@@ -1,7 +1,7 @@
 import { addDays, dateInWords } from '@crew-travel/contract/time/time';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { readDate, type DateOrder, type DateReadings } from '@crew-travel/contract/time/typedDate';
 import { quoted, type Place, type Questions } from '../importer/questions';
-import { readDate, type DateOrder, type DateReadings } from './dates';
 
 const ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 const NEAR_DAYS = 14;

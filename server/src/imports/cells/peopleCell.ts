@@ -1,6 +1,7 @@
-import { foldText, nameMatcher } from '@crew-travel/contract/people/names';
+import { nameMatcher } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { foldText } from '@crew-travel/contract/text/matching';
 import { bareWord } from '../importer/columns';
 import { quoted, type Place, type Questions } from '../importer/questions';
 

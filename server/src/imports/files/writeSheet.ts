@@ -1,5 +1,5 @@
-import { foldText } from '@crew-travel/contract/people/names';
 import type { SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
+import { foldText } from '@crew-travel/contract/text/matching';
 import { stringify } from 'csv-stringify/sync';
 import writeWorkbook from 'write-excel-file/node';
 import { guardFormula } from './formulaGuard';

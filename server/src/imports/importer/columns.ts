@@ -1,4 +1,4 @@
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 import type { GridRow } from '../files/grid';
 
 const ROWS_SEARCHED = 40;

@@ -4,8 +4,8 @@ import { itemAfterEdit } from '@crew-travel/contract/plan/itemInput';
 import type { ItemType, Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { checkItem } from '@crew-travel/contract/plan/planRules';
 import { instantsShowing, offsetLabel } from '@crew-travel/contract/time/time';
+import { readClock } from '@crew-travel/contract/time/typedClock';
 import { airportZone } from '../../flightData/airports';
-import { readClock } from '../cells/clocks';
 import { ITEM_LAYOUT, type ItemColumn } from './layout';
 
 const IN_SHEET = pick(ITEM_FIELDS, fieldsWith(ITEM_FIELDS, 'sheet'));

@@ -1,7 +1,7 @@
 import { columnsOf } from '@crew-travel/contract/plan/fields';
 import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
-import { readClock } from '../cells/clocks';
-import { readDate, splitDateAndTime } from '../cells/dates';
+import { readClock } from '@crew-travel/contract/time/typedClock';
+import { readDate, splitDateAndTime } from '@crew-travel/contract/time/typedDate';
 import type { Layout } from '../importer/columns';
 
 const isTime = (text: string): boolean => readClock(splitDateAndTime(text)[1] || text) !== null;

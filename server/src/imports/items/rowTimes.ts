@@ -9,9 +9,9 @@ import {
   nearestInstant,
   offsetLabel,
 } from '@crew-travel/contract/time/time';
-import { readClock, type Clock } from '../cells/clocks';
+import { readClock, type Clock } from '@crew-travel/contract/time/typedClock';
+import { readDate, splitDateAndTime } from '@crew-travel/contract/time/typedDate';
 import { dateColumn } from '../cells/dateColumn';
-import { readDate, splitDateAndTime } from '../cells/dates';
 import type { ImportContext } from '../importer/planImport';
 import { quoted, type Place } from '../importer/questions';
 import type { TableRow } from '../importer/table';

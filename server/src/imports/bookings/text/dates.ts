@@ -1,5 +1,5 @@
 import { dateInWords, daysBetween } from '@crew-travel/contract/time/time';
-import { readDate } from '../../cells/dates';
+import { readDate } from '@crew-travel/contract/time/typedDate';
 import { distinct } from '../reading/reading';
 import { inOrder, type Found, type Scanner, type Span } from './scanner';
 import { MONTHS, WEEKDAYS } from './vocabulary';

@@ -1,5 +1,5 @@
 import { addDays } from '@crew-travel/contract/time/time';
-import { readClock } from '../../cells/clocks';
+import { readClock } from '@crew-travel/contract/time/typedClock';
 import { unclear, type Doubt, type Itinerary, type Segment, type Status } from '../reading/reading';
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
 import { flightNumberOf } from './airlines';

@@ -1,4 +1,4 @@
-import { readClock } from '../../cells/clocks';
+import { readClock } from '@crew-travel/contract/time/typedClock';
 import { inOrder, type Found, type Scanner, type Span } from './scanner';
 import { ARRIVAL, DEPARTURE, DURATION_BEFORE } from './vocabulary';
 

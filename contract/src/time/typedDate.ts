@@ -1,5 +1,5 @@
-import { foldText } from '@crew-travel/contract/people/names';
-import { addDays, daysBetween, isRealDate } from '@crew-travel/contract/time/time';
+import { addDays, daysBetween, isRealDate } from './time';
+import { foldText } from '../text/matching';
 
 const MONTHS = [
   'january januar janvier enero gennaio',
@@ -82,4 +82,30 @@ export function readDate(text: string, near: string): DateReadings {
     date && (weekday ?? new Date(date).getUTCDay()) === new Date(date).getUTCDay() ? date : null,
   );
   return { dayFirst: readings[0] ?? null, monthFirst: readings.at(-1) ?? null };
+}
+
+/** What settles a year that was left out. */
+export interface DateSetting {
+  today: string;
+  /** A date that it belongs with, such as the weekend's first day. */
+  near?: string;
+  /** The latest that it can be, as for a receipt. */
+  max?: string;
+}
+
+const HALF_A_YEAR = 182;
+
+/** The middle of the twelve months in which a date with no year falls. Plans look ahead, and receipts back. */
+function middleOf({ today, near, max }: DateSetting): string {
+  if (max) return addDays(max, 7 - HALF_A_YEAR);
+  return near ? addDays(near, HALF_A_YEAR - 60) : addDays(today, HALF_A_YEAR - 7);
+}
+
+/** A date alone, as typed in a field. Null for what could be two, as "2/7/2027" could. */
+export function readTypedDate(text: string, setting: DateSetting): string | null {
+  if (splitDateAndTime(text)[1]) return null;
+  // The field shows a weekday, which goes stale as the day beside it is edited.
+  const date = text.replace(/^\s*[a-z]+/i, (word) => (weekdayOf(foldText(word.trim())) < 0 ? word : ''));
+  const { dayFirst, monthFirst } = readDate(date, middleOf(setting));
+  return dayFirst && monthFirst && dayFirst !== monthFirst ? null : (dayFirst ?? monthFirst);
 }

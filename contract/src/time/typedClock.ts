@@ -9,7 +9,7 @@ export interface Clock {
 
 const MINUTES_A_DAY = 24 * 60;
 const CLOCK =
-  /^(?:(\d{1,2})(?:[:.h ](\d\d)(?::\d\d(?:\.\d+)?)?|(?= ?[aph]))|(\d{1,2})(\d\d)) ?(?:([ap])\.?m\.?|h|hrs|uhr|lt|local)?/;
+  /^(?:(\d{1,2})(?:[:.h ](\d\d)(?::\d\d(?:\.\d+)?)?|(?= ?[aph]|$))|(\d{1,2})(\d\d)) ?(?:([ap])\.?m?\.?|h|hrs|uhr|lt|local)?/;
 const OFFSET = /^(?:z|utc|(?:utc|gmt)([+-])(\d{1,2})(?::?(\d\d))?|([+-])(\d\d):?(\d\d))$/;
 
 const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
@@ -19,14 +19,15 @@ function clockOf(minutes: number, daysLater: number | null, offset = ''): Clock 
   return { time, daysLater: minutes === MINUTES_A_DAY ? 1 : daysLater, offset };
 }
 
-/** Reads 9:00, 06.20, 9:30 am, 2135, 9h30, 17:40 +1, 02:30 UTC+11, or a spreadsheet's fraction of a day. */
+/** Reads 9, 06.20, 9:30 am, noon, 2135, 9h30, 17:40 +1, 02:30 UTC+11, or a spreadsheet's fraction of a day. */
 export function readClock(typed: string): Clock | null {
   const text = typed
     .slice(0, 60)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, ' ')
-    .replace(/^noon$/, '12:00');
+    .trim()
+    .replace(/^(12 )?(noon|midday)$/, '12:00');
   if (/^0[.,]\d{3,}$/.test(text))
     return clockOf(Math.round(Number(text.replace(',', '.')) * MINUTES_A_DAY), null);
   // Twenty-five past midnight, or a quarter of a day?
@@ -46,4 +47,10 @@ export function readClock(typed: string): Clock | null {
   if (!zone) return null;
   const [sign = '+', hoursAhead = 0, minutesAhead = 0] = zone.slice(1).filter(Boolean);
   return clockOf(total, null, `${sign}${twoDigits(hoursAhead)}:${twoDigits(minutesAhead)}`);
+}
+
+/** A time alone, as HH:mm, for a field that has its date and zone beside it. */
+export function readTypedTime(typed: string): string | null {
+  const clock = readClock(typed);
+  return clock && !clock.daysLater && !clock.offset ? clock.time : null;
 }
