@@ -1,3 +1,4 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { NotificationsRow } from '@/components/notifications/NotificationsRow';
@@ -24,7 +25,7 @@ function signOutQuestion(unsent: number) {
       confirmLabel: 'Sign out',
     };
   return {
-    title: unsent === 1 ? '1 item has not been sent' : `${unsent} items have not been sent`,
+    title: `${counted(unsent, 'item has', 'items have')} not been sent`,
     message: 'Signing out loses unsent claims, papers and messages. Connect first to send them.',
     confirmLabel: 'Sign out and lose them',
     cancelLabel: 'Stay signed in',

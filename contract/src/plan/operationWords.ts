@@ -12,6 +12,7 @@ import type { Plan } from './plan';
 import type { Conflict, Operation } from './planChanges';
 import { recordsByKind } from './planOperations';
 import { peopleNamedIn } from './planRecords';
+import { listInWords } from '../text/counts';
 
 const MOST_NAMED = 8;
 
@@ -58,11 +59,10 @@ export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Oper
     const start =
       kind.fields.start && differenceIn(kind.fields.start, [null, record.start], plainWording(nameOf));
     const names = [...new Set(peopleNamedIn(record))].map(nameOf);
-    const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
     return {
       verb,
       label,
-      lines: [start?.now ?? '', names.slice(0, MOST_NAMED).join(', ') + more].filter(Boolean),
+      lines: [start?.now ?? '', listInWords(names, MOST_NAMED)].filter(Boolean),
     };
   };
 }

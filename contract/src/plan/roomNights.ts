@@ -1,6 +1,7 @@
 import type { Occupancy, Plan, PlanRoom } from './plan';
 import { compareText } from './planRecords';
 import { addDays, dateInWords } from '../time/time';
+import { listInWords, plural } from '../text/counts';
 
 /** A run of nights. A night is named by the date on which it begins, so `checkOut` is not one of them. */
 export interface Nights {
@@ -135,5 +136,5 @@ export function nightsInWords(nights: readonly string[]): string {
     const last = addDays(checkOut, -1);
     return last === checkIn ? dateInWords(last) : `${dateInWords(checkIn)} to ${dateInWords(last)}`;
   });
-  return `the ${nights.length === 1 ? 'night' : 'nights'} of ${runs.join(' and ')}`;
+  return `the ${plural(nights.length, 'night')} of ${listInWords(runs)}`;
 }

@@ -11,6 +11,7 @@ import {
   withOccupants,
 } from '../plan/roomNights';
 import { pairsIn, type SharingRules } from './sharingRules';
+import { counted } from '../text/counts';
 
 /** Someone's run of nights: in a room, or with no `roomId` while they wait for one. */
 export interface Guest extends Occupancy {
@@ -81,7 +82,7 @@ export function concernsAbout(
     const people = peakOf(room.occupants);
     const moreCrowded = people > room.beds && people - room.beds > peakOf(old.occupants) - old.beds;
     const extra = nightsIn(room).filter((night) => !holdsNight(old, night));
-    const beds = room.beds === 1 ? '1 bed' : `${room.beds} beds`;
+    const beds = counted(room.beds, 'bed');
     const known = brokenMarks(old, rules, nameOf);
     return [
       ...(moreCrowded ? [`${roomName(room)} would have ${people} people and ${beds}.`] : []),

@@ -1,11 +1,11 @@
 import type { ImportKind } from '@crew-travel/contract/imports/sheets';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState, ScreenFrame } from '@/components/core';
 import { ImportFlow } from '@/components/office/imports/ImportFlow';
 import { WeekendImport } from '@/components/office/imports/WeekendImport';
 import { showToast } from '@/lib/feedback/toast';
-import { countedPeople } from '@/lib/office/counted';
 
 export default function OfficeImportScreen({
   route,

@@ -1,3 +1,4 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
 import { useSignOut } from '@/hooks/session/useSignOut';
@@ -16,8 +17,7 @@ export function OtherAccountNotice({
   const user = session.account?.user;
   if (!user || (user.email === email.trim().toLowerCase() && session.server === server)) return null;
 
-  const loss =
-    unsent === 1 ? ', with 1 item that has not been sent' : `, with ${unsent} items that have not been sent`;
+  const loss = `, with ${counted(unsent, 'item that has', 'items that have')} not been sent`;
   return (
     <Notice
       tone={unsent > 0 ? 'red' : 'amber'}

@@ -1,5 +1,6 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, FieldShell, ListRow, RowGroup, SearchField } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 function describe({ type, title, start, assigneeIds: { length } }: PlanItem) {
-  const detail = `${instantText(start.at, start.zone)} · ${length} ${length === 1 ? 'person' : 'people'}`;
+  const detail = `${instantText(start.at, start.zone)} · ${countedPeople(length)}`;
   return { icon: TYPE_ICONS[type], title, detail };
 }
 

@@ -1,5 +1,6 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
 import { excerptOf } from '@crew-travel/contract/chat/chatRules';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import {
   ActionButton,
@@ -22,8 +23,6 @@ interface Props {
   onClose: () => void;
 }
 
-const people = (count: number): string => `${count} ${count === 1 ? 'person' : 'people'}`;
-
 export function ReceiptsDrawer({ announcement, onClose }: Props): ReactElement {
   const read = useAnnouncementReceipts(announcement);
   const { data } = read;
@@ -32,9 +31,9 @@ export function ReceiptsDrawer({ announcement, onClose }: Props): ReactElement {
   const footer = waiting.length > 0 && (
     <>
       {remind.error && <Notice tone="red" message={errorWords(remind.error)} />}
-      {remind.data && <Notice tone="green" message={`Reminded ${people(remind.data.reminded)}.`} />}
+      {remind.data && <Notice tone="green" message={`Reminded ${countedPeople(remind.data.reminded)}.`} />}
       <ActionButton
-        label={`Remind ${people(waiting.length)}`}
+        label={`Remind ${countedPeople(waiting.length)}`}
         busy={remind.isPending}
         onPress={() => remind.mutate()}
       />

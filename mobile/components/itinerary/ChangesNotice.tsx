@@ -1,3 +1,4 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Drawer } from '@/components/core';
@@ -9,8 +10,6 @@ import { ChangeSummary } from './ChangeSummary';
 
 /** More than this does not fit above the timeline, and nobody should acknowledge what they were not shown. */
 const MOST_SHOWN = 2;
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 interface Props {
   lines: PlanLine[];

@@ -1,9 +1,9 @@
 import { nightCount } from '@crew-travel/contract/plan/roomNights';
 import type { Stay } from '@crew-travel/contract/trip/trip';
+import { counted, plural } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
-import { counted } from '@/lib/office/counted';
 import type { Standing } from '@/lib/rooms/stayOrder';
 import { space } from '@/theme';
 import { HotelAddress } from './HotelAddress';
@@ -36,7 +36,7 @@ export function StayDetails(props: Props): ReactElement {
         figures={[
           { label: 'Check-in', value: shortDateText(stay.checkIn) },
           { label: 'Check-out', value: shortDateText(stay.checkOut) },
-          { label: nights === 1 ? 'Night' : 'Nights', value: nights },
+          { label: plural(nights, 'Night'), value: nights },
         ]}
       />
       {stay.roommates.length > 0 && (

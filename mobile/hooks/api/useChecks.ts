@@ -1,7 +1,7 @@
 import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/readiness';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
-import { countedPeople } from '@/lib/office/counted';
 import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';

@@ -1,10 +1,10 @@
 import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
+import { counted } from '@crew-travel/contract/text/counts';
 import { endpoints } from '@/lib/api/endpoints';
 import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import { counted } from '@/lib/office/counted';
 import { chooseDrafting } from '@/lib/office/draftMode';
 import type { OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, rewriteDraft } from '@/lib/office/planWrites';

@@ -1,9 +1,9 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useMemo } from 'react';
 import { useOwnScope } from '@/hooks/session/useScope';
 import { showToast } from '@/lib/feedback/toast';
-import { countedPeople } from '@/lib/office/counted';
 import { chooseDrafting } from '@/lib/office/draftMode';
 import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, planAfterEdit, sendEdit, undoChange, type PlanEdit } from '@/lib/office/planWrites';

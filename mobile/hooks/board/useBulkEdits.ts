@@ -1,9 +1,9 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { deleting, itemsInWords } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
-import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import type { PlanEdit } from '@/lib/office/planWrites';
 import { usePlanWriter } from '@/hooks/api/usePlan';

@@ -5,7 +5,7 @@ import { withMomentsMoved } from '@crew-travel/contract/plan/planEdits';
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { daysBetween } from '@crew-travel/contract/time/time';
-import { counted, countedPeople } from '../office/counted';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import type { PlanEdit } from '../office/planWrites';
 import { dayOf } from './boardDays';
 

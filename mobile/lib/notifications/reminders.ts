@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import { dotted, whereText } from '@/lib/itinerary/itemWords';
-import { durationText, instantText } from '@/lib/time/formats';
+import { instantText } from '@/lib/time/formats';
 import type { ReminderLeads } from '@/store/slices/choicesSlice';
 import type { Reminder } from './notifier.types';
 
@@ -33,7 +34,7 @@ function reminderFor(item: ItineraryItem, leadMs: number, accountId: string): It
     item,
     id: `reminder ${weekendId} ${itemId}`,
     atMs: Date.parse(dueAt) - leadMs,
-    title: `${item.title} in ${durationText(leadMs)}`,
+    title: `${item.title} in ${durationInWords(leadMs)}`,
     body: dotted(instantText(dueAt, startZone), whereText(item)),
     data: { opens: 'itinerary', weekendId, itemId, personId: accountId, accountId },
   };

@@ -1,6 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import { listInWords } from '@crew-travel/contract/text/counts';
 
 const MOST_EXCEPTIONS = 2;
 const MOST_NAMES = 3;
@@ -48,8 +49,8 @@ export function peopleDescriber(
     const isOneGroup =
       whole.length + partial.length === 1 && rest.length === 0 && !partial[0]?.startsWith('Everyone except');
     if (isParty && chosen.size > MOST_NAMES && !isOneGroup) return 'Travel party';
-    const more = rest.length - MOST_NAMES;
-    const named = [...whole, ...rest.slice(0, MOST_NAMES)].join(', ') + (more > 0 ? ` and ${more} more` : '');
+    const said = [...whole, ...rest];
+    const named = rest.length > MOST_NAMES ? listInWords(said, whole.length + MOST_NAMES) : said.join(', ');
     // Semicolons keep the people who follow an exception from reading as part of it.
     return [...partial, named].filter(Boolean).join('; ');
   };

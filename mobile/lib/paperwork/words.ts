@@ -1,5 +1,6 @@
 import type { Money } from '@crew-travel/contract/paperwork/amounts';
 import { daysBetween } from '@crew-travel/contract/time/time';
+import { counted } from '@crew-travel/contract/text/counts';
 import { dateWithYearText } from '@/lib/time/formats';
 
 const EXPIRY_WARNING_DAYS = 60;
@@ -53,7 +54,7 @@ export function expiryWarning(expiresOn: string, today: string): string | undefi
   const days = daysBetween(today, expiresOn);
   if (days > EXPIRY_WARNING_DAYS) return undefined;
   if (days < 0) return 'Expired';
-  return days === 0 ? 'Expires today' : `Expires in ${days} ${days === 1 ? 'day' : 'days'}`;
+  return days === 0 ? 'Expires today' : `Expires in ${counted(days, 'day')}`;
 }
 
 export function paperDetail(paper: {

@@ -1,5 +1,5 @@
 import { nightCount, type Nights } from '@crew-travel/contract/plan/roomNights';
-import { counted } from '../office/counted';
+import { counted } from '@crew-travel/contract/text/counts';
 import { dateText } from '../time/formats';
 
 /** "Thu 1 Jul – Mon 5 Jul · 4 nights" */

@@ -1,4 +1,5 @@
 import type { Identity } from '@crew-travel/contract/people/accounts';
+import { counted } from '@crew-travel/contract/text/counts';
 import type { Scope } from '@/store/scope';
 import { isOwnWork } from '../queueKinds';
 import type { QueueEntry } from '../queue/types';
@@ -9,6 +10,6 @@ export function endedNotice(before: Identity | null, ended: Scope[], queue: Queu
   const names = before?.represented.filter(({ id }) => isEnded(id)).map(({ displayName }) => displayName);
   if (!names?.length) return null;
   const unsent = queue.filter((entry) => isOwnWork(entry) && isEnded(entry.scope.actingAs)).length;
-  const lost = unsent === 1 ? ' 1 unsent item was removed.' : ` ${unsent} unsent items were removed.`;
+  const lost = ` ${counted(unsent, 'unsent item was', 'unsent items were')} removed.`;
   return `You no longer represent ${names.join(', ')}.${unsent > 0 ? lost : ''}`;
 }

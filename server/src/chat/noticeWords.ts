@@ -1,6 +1,7 @@
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import type { EntryChange } from '@crew-travel/contract/trip/trip';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import type { ThreadReader } from './readers';
@@ -9,10 +10,6 @@ import type { MessageRow } from './tables';
 const MAX_LINES = 12;
 
 type Words = (row: MessageRow, reader: ThreadReader) => string;
-
-function counted(count: number, one: string, many: string): string {
-  return `${count} ${count === 1 ? one : many}`;
-}
 
 /** Gives each row's body. A plan notice's is the reader's own changes, and for the office what was published. */
 export async function noticeWords(db: Db, rows: MessageRow[], onlyPersonId?: string): Promise<Words> {
@@ -44,10 +41,9 @@ export async function noticeWords(db: Db, rows: MessageRow[], onlyPersonId?: str
       .slice(0, MAX_LINES)
       .map((change) => changeInWords(change, (userId) => names.get(userId) ?? FORMER_MEMBER));
     if (changes.length > MAX_LINES)
-      lines.push(`${counted(changes.length - MAX_LINES, 'more change', 'more changes')} in your itinerary`);
+      lines.push(`${counted(changes.length - MAX_LINES, 'more change')} in your itinerary`);
     const published = isOffice && changeSets.find(({ id }) => id === changeSetId);
-    if (published)
-      lines.unshift(`${published.summary} (${counted(published.affectedCount, 'person', 'people')})`);
+    if (published) lines.unshift(`${published.summary} (${countedPeople(published.affectedCount)})`);
     return lines.map((line) => line.replace(/\s+/g, ' ')).join('\n');
   };
 }

@@ -1,3 +1,4 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Copied } from '../backup/backups';
@@ -26,8 +27,6 @@ async function requireUnused(file: string): Promise<void> {
     probe.close();
   }
 }
-
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function report(done: string, { teams, files, missingFiles }: Copied): void {
   console.log(`${done}: ${counted(teams, 'team')}, ${counted(files, 'file')}.`);

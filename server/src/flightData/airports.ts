@@ -1,5 +1,5 @@
-import { foldText } from '@crew-travel/contract/people/names';
 import type { Airport } from '@crew-travel/contract/plan/weekends';
+import { foldForSearch } from '@crew-travel/contract/text/matching';
 // "code|name|city|zone|country|latitude|longitude", from Open Travel Data (CC BY); see NOTICE.md.
 import rows from './airports.json' with { type: 'json' };
 
@@ -27,8 +27,8 @@ export function airportZone(code: string): string | undefined {
 }
 
 export function searchAirports(search: string): Airport[] {
-  const folded = (searchable ??= rows.map((row) => foldText(row.split('|', 3).join('|'))));
-  const words = foldText(search).split(/\s+/);
+  const folded = (searchable ??= rows.map((row) => foldForSearch(row.split('|', 3).join('|'))));
+  const words = foldForSearch(search).split(/\s+/);
   const exact = rowByCode.get(search.toUpperCase());
   const named = rows.filter(
     (row, index) => row !== exact && words.every((word) => folded[index]?.includes(word)),

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { flightDate } from '@crew-travel/contract/plan/flightNumber';
 import type { NewItem } from '@crew-travel/contract/plan/itemInput';
-import { matchesSearch, nameMatcher } from '@crew-travel/contract/people/names';
+import { nameMatcher } from '@crew-travel/contract/people/names';
 import { nextUp } from '@crew-travel/contract/journey/nextUp';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { dateInWords, instantInWords, offsetLabel } from '@crew-travel/contract/time/time';
 import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
+import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { newDocument } from '../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../testing/testServer';

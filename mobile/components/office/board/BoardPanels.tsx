@@ -1,3 +1,4 @@
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { Drawer } from '@/components/core';
 import { ItemEditor } from '@/components/office/itemEditor/ItemEditor';
@@ -6,7 +7,6 @@ import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
 import type { BulkEdits } from '@/hooks/board/useBulkEdits';
 import { useViewAs } from '@/hooks/board/useViewAs';
 import { addingPeople, itemsInWords, moving, removingPeople, repeating } from '@/lib/board/bulkEdits';
-import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { BoardFilters } from './BoardFilters';
 import { DayChoice } from './DayChoice';

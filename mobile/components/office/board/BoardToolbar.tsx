@@ -1,10 +1,10 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip, Cluster, IconButton, SearchField, Segmented } from '@/components/core';
 import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
-import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';

@@ -1,10 +1,10 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { clockOf } from '@/lib/board/itemWords';
-import { counted } from '@/lib/office/counted';
 import { space, usePalette } from '@/theme';
 
 interface Props {

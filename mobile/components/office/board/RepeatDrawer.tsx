@@ -1,10 +1,10 @@
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, FieldShell, Drawer } from '@/components/core';
 import { useStableIds } from '@/hooks/useStableIds';
 import { dayOf, daysOf } from '@/lib/board/boardDays';
 import { itemsInWords } from '@/lib/board/bulkEdits';
-import { counted } from '@/lib/office/counted';
 import { dateText } from '@/lib/time/formats';
 
 /** Teams arrive before a weekend's first day and leave after its last. */

@@ -1,9 +1,9 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Cluster, StatusChip } from '@/components/core';
 import { useDraftActions } from '@/hooks/api/useDraft';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { radius, space, usePalette } from '@/theme';
 import { DraftReview } from './DraftReview';

@@ -1,4 +1,5 @@
 import { changesByPerson } from '@crew-travel/contract/trip/entryChanges';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
@@ -12,7 +13,6 @@ import {
   Drawer,
 } from '@/components/core';
 import { useDraftActions } from '@/hooks/api/useDraft';
-import { counted, countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { DraftConflicts } from './DraftConflicts';

@@ -1,11 +1,11 @@
 import type { HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActionButton, EmptyState, ListRow, RowGroup, StatusChip } from '@/components/core';
 import { DeskRow, type Column } from '@/components/office/tables/DeskRow';
 import { useFitsColumns } from '@/components/office/tables/useFitsColumns';
 import { ReadState } from '@/components/loading/ReadState';
 import { HISTORY_PAGE, usePlanHistory } from '@/hooks/api/usePlan';
-import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { instantText } from '@/lib/time/formats';
 

@@ -1,4 +1,5 @@
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, IconButton } from '@/components/core';
@@ -9,7 +10,6 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
-import { counted, countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { itemsInWeekendZone, readWeekendEdit, weekendFormOf } from '@/lib/office/weekendForm';
 import { WeekendFormFields } from './WeekendFormFields';

@@ -1,8 +1,8 @@
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ChoiceField, DateField, SectionHeading, TextField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZoneField } from '@/components/office/fields/ZoneField';
-import { counted } from '@/lib/office/counted';
 import type { WeekendForm } from '@/lib/office/weekendForm';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 

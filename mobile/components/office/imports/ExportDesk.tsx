@@ -1,4 +1,5 @@
 import type { SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
@@ -16,7 +17,6 @@ import { ReadState } from '@/components/loading/ReadState';
 import { useRoomingLists } from '@/hooks/api/useRooms';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { endpoints } from '@/lib/api/endpoints';
-import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DeskColumns } from './DeskColumns';
 import { HotelListCard } from './HotelListCard';

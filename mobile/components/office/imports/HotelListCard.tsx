@@ -1,6 +1,7 @@
 import type { SheetFormat } from '@crew-travel/contract/imports/sheetLimits';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
 import { useMarkListSent } from '@/hooks/api/useRooms';
@@ -8,7 +9,6 @@ import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useNow } from '@/hooks/ui/useNow';
 import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
-import { counted } from '@/lib/office/counted';
 import { recentText } from '@/lib/time/formats';
 
 const CHANGES_SHOWN = 8;

@@ -1,12 +1,12 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportKind, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { useSheetImport } from '@/hooks/api/useSheets';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { counted } from '@/lib/office/counted';
 import { IMPORT_WORDS } from '@/lib/imports/importWords';
 import { pickSheet } from '@/lib/imports/pickSheet';
 import { ColumnsStep } from './ColumnsStep';

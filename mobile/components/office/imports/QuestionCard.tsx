@@ -1,9 +1,9 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportChoices, ImportQuestion } from '@crew-travel/contract/imports/sheets';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Chip, Cluster, StatusChip, TextField } from '@/components/core';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
-import { counted } from '@/lib/office/counted';
 
 interface Props {
   question: ImportQuestion;

@@ -1,9 +1,9 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { FigureStrip, ListRow, Notice, RowGroup } from '@/components/core';
 import type { SheetImport } from '@/hooks/api/useSheets';
-import { counted } from '@/lib/office/counted';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { DeskColumns } from './DeskColumns';
 import { PreviewList } from './PreviewList';

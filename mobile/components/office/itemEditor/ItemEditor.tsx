@@ -1,5 +1,6 @@
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import type { ItemFields } from '@crew-travel/contract/plan/plan';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Checkbox, Drawer, Notice } from '@/components/core';
@@ -10,7 +11,6 @@ import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { readItemForm, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
 import { refuseFields } from '@/lib/forms/faults';
-import { counted } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ItemFormFields } from './ItemFormFields';

@@ -1,5 +1,6 @@
 import { controlOf } from '@crew-travel/contract/plan/fields';
 import { ITEM_FIELDS, type ItemFields } from '@crew-travel/contract/plan/itemFields';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ChoiceField, Divider, TextField, type TextFieldProps } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
@@ -7,7 +8,6 @@ import { PeopleField } from '@/components/office/fields/PeopleField';
 import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { hasDetail, TEXT_BOXES, type TextBox } from '@/lib/board/itemForm';
-import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { EdgeFields } from './EdgeFields';
 import { TicketFields } from './TicketFields';

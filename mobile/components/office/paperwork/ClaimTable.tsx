@@ -1,6 +1,7 @@
 import { totalsByCurrency } from '@crew-travel/contract/paperwork/amounts';
 import { EXPENSE_STATUSES, type ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, ChoiceField, Cluster, Segmented } from '@/components/core';
@@ -15,7 +16,6 @@ import { useTeamNames } from '@/hooks/api/usePeople';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { dotted } from '@/lib/itinerary/itemWords';
-import { counted } from '@/lib/office/counted';
 import { EXPENSE_CATEGORIES, moneyText, STANDINGS } from '@/lib/paperwork/words';
 import { dateWithYearText } from '@/lib/time/formats';
 import { space, useTextScale } from '@/theme';

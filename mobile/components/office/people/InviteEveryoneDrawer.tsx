@@ -1,3 +1,4 @@
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Drawer } from '@/components/core';
 import { useOutsideServices } from '@/hooks/api/useWeekends';
@@ -5,7 +6,6 @@ import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useTeamActions } from '@/hooks/api/usePeople';
 import { endpoints } from '@/lib/api/endpoints';
 import { showToast } from '@/lib/feedback/toast';
-import { countedPeople } from '@/lib/office/counted';
 
 export function InviteEveryoneDrawer({
   count,

@@ -1,4 +1,5 @@
 import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ActionButton, FigureStrip, IconButton, Notice, StatusChip } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
@@ -9,7 +10,6 @@ import { useOutsideServices } from '@/hooks/api/useWeekends';
 import { useRemind } from '@/hooks/api/useChecks';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { call } from '@/lib/itinerary/reachOut';
-import { countedPeople } from '@/lib/office/counted';
 import type { OfficeView } from '@/lib/office/officeView';
 import { HOLDER_CHIPS, HolderRow, unseenInWords } from './HolderRow';
 

@@ -1,11 +1,11 @@
 import type { PlanHotel, RoomFields } from '@crew-travel/contract/plan/plan';
+import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { useStableIds } from '@/hooks/useStableIds';
-import { counted } from '@/lib/office/counted';
 import { blockValues, readBlock } from '@/lib/rooms/roomForms';
 import { RoomKindFields } from './RoomKindFields';
 

@@ -2,6 +2,7 @@ import { fillRooms } from '@crew-travel/contract/rooms/fillRooms';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { headCount } from '@crew-travel/contract/plan/roomNights';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { ReadState } from '@/components/loading/ReadState';
 import { usePlanWriter } from '@/hooks/api/usePlan';
 import { usePairings } from '@/hooks/api/useRooms';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { counted, countedPeople } from '@/lib/office/counted';
 import { isOnTeam } from '@/lib/office/peopleWords';
 import { FillOutcome } from './FillOutcome';
 

@@ -1,10 +1,10 @@
 import type { PlanHotel } from '@crew-travel/contract/plan/plan';
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import { counted, countedPeople } from '@/lib/office/counted';
 
 export function HotelRemoval({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDesk }): ReactElement {
   const { plan } = desk.office;

@@ -1,9 +1,9 @@
 import type { HotelBlock } from '@crew-travel/contract/rooms/roomingBoard';
+import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, IconButton } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { counted } from '@/lib/office/counted';
 import { dateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
 import type { GridLayout } from './gridLayout';

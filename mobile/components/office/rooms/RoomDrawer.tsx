@@ -1,5 +1,6 @@
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { roomName } from '@crew-travel/contract/plan/roomNights';
+import { listInWords } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, TextField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
@@ -29,7 +30,7 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
       (next) => saveRooms(`Changed ${roomName(next)}`, [...others, next]),
     );
   const remove = async (): Promise<void> => {
-    const message = `${room.occupants.map(({ userId }) => desk.office.nameOf(userId)).join(' and ')} will have no bed.`;
+    const message = `${listInWords(room.occupants.map(({ userId }) => desk.office.nameOf(userId)))} will have no bed.`;
     const question = {
       title: `Remove ${roomName(room)}?`,
       message,

@@ -1,4 +1,4 @@
-import { foldText } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 
 export interface Span {
   start: number;

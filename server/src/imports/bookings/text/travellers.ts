@@ -1,4 +1,5 @@
-import { foldText, nameMatcher } from '@crew-travel/contract/people/names';
+import { nameMatcher } from '@crew-travel/contract/people/names';
+import { foldText } from '@crew-travel/contract/text/matching';
 import { distinct, unclear, type Doubt } from '../reading/reading';
 import { placeCalled } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
