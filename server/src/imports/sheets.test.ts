@@ -173,7 +173,11 @@ describe('reading a plan', () => {
       [Buffer.alloc(5 * 2 ** 20 + 1, 'a'), 413, /5 MB/],
       [calls() + '\n2027-07-02,06:20,Call'.repeat(20_001), 413, /20,000 rows/],
       [withTab(new Uint8Array(51 * 2 ** 20)), 413, /50 MB/],
-      [withTab(strToU8('<c r="XFD9"><v>1</v></c>')), 413, /200 columns/],
+      [
+        withTab(strToU8('<sheetData><row r="9"><c r="XFD9"><v>1</v></c></row></sheetData>')),
+        413,
+        /200 columns/,
+      ],
       [Buffer.from(calls('06:20,Zoë'), 'latin1'), 415, /CSV UTF-8/],
       [withTab(strToU8('')).subarray(0, 300), 400, /damaged/],
       [calls('06:20,"Call'), 400, /Row 2 has a quotation mark/],

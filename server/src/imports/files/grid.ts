@@ -5,10 +5,16 @@ import { Refusal } from '../../platform/refusal';
 /** Titles, headings and empty rows count towards this, but not towards the limit on rows. */
 export const MAX_ROW_NUMBER = 3 * MAX_SHEET_ROWS;
 
+/** Stands for a formula that a program wrote without its result. */
+export const UNCALCULATED = '#UNCALCULATED';
+
 export interface GridRow {
   /** As a spreadsheet numbers it. */
   number: number;
   cells: string[];
+  hidden?: boolean;
+  /** The indexes of the cells that are struck through, wholly or in part. */
+  struck?: number[];
 }
 
 /** One tab of a workbook, or a text file, as rows that are not empty. */

@@ -1,17 +1,25 @@
-import { MAX_SHEET_COLUMNS, MAX_UNPACKED_BYTES } from '@crew-travel/contract/imports/sheetLimits';
-import { Unzip, UnzipInflate } from 'fflate';
-import { badFile, columnIndex, MAX_ROW_NUMBER, tooManyColumns, tooManyRows } from './grid';
+import { MAX_UNPACKED_BYTES } from '@crew-travel/contract/imports/sheetLimits';
+import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import { badFile } from './grid';
 
-// The workbook library has no limits of its own, and leaves out merged cells, error cells and zero padding.
+// What the workbook library lacks: a limit on size, a quick way past empty formatted rows, and cells' fonts.
 
 const CHUNK_BYTES = 16 * 1024;
-const MAX_CELLS = 5_000_000;
-const LAST_EXCEL_ROW = 1_048_576;
+// Only before a neighbour that has an address: one without takes its place from the one before it.
+const EMPTY_CELL = /<c r="[^<>]*\/>(?=<c r=|<\/row>)/g;
+const EMPTY_ROW = /<row r="[^<>]*(?:\/>|><\/row>)(?=<row r=|<\/sheetData>)/g;
+/** Text whose first words have the cell's own font. The library would drop the rest. */
+const PLAIN_FIRST_RUN = /(?<=<(?:si|is)>)\s*<t\b[^<>]*>[^<]*<\/t>(?=\s*<r>)/g;
+/** The built-in date and time formats of East Asia and Thailand, which it does not know for dates. */
+const ASIAN_DATE_FORMAT = /(?<=<xf [^<>]{0,200}numFmtId=")(?:2[7-9]|3[0-6]|5[0-8]|7[1-9]|8[01])(?=")/g;
+export const STRIKE = /<(?:\w+:)?strike(?: val="(?:1|true)")? ?\/?>/;
 
-export type Parts = Map<string, string>;
+type Parts = Map<string, string>;
 
 /** Counts what really comes out, since the sizes that an archive states can be wrong. */
-export function unpack(bytes: Uint8Array): Parts {
+function unpack(bytes: Uint8Array): Parts {
+  // Throws if the archive's list of contents, at its end, is cut off.
+  unzipSync(bytes, { filter: () => false });
   const chunks = new Map<string, Uint8Array[]>();
   let unpacked = 0;
   const archive = new Unzip((file) => {
@@ -42,68 +50,40 @@ function attribute(tag: string, name: string): string {
   return new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1] ?? '';
 }
 
-/** Each tab's part, in the workbook's order. */
-export function tabsOf(parts: Parts): { part: string; hidden: boolean }[] {
-  const links = tagsOf(parts.get('xl/_rels/workbook.xml.rels') ?? '', 'Relationship');
+/** For each tab in the workbook's order, the addresses of the cells whose font is struck through. */
+function struckCells(parts: Parts): Set<string>[] {
+  const xmlOf = (name: string): string => parts.get(`xl/${name.replace(/^\/xl\//, '')}`) ?? '';
+  const styles = xmlOf('styles.xml');
+  const fonts = (styles.split(/<\/?(?:\w+:)?fonts\b/)[1] ?? '')
+    .split(/<(?:\w+:)?font\b/)
+    .slice(1)
+    .map((font) => STRIKE.test(font));
+  const isStruck = tagsOf(styles.split('cellXfs')[1] ?? '', 'xf').map(
+    (tag) => fonts[Number(attribute(tag, 'fontId'))],
+  );
+  if (!isStruck.includes(true)) return [];
+  const links = tagsOf(xmlOf('_rels/workbook.xml.rels'), 'Relationship');
   const targets = new Map(links.map((link) => [attribute(link, 'Id'), attribute(link, 'Target')]));
-  return tagsOf(parts.get('xl/workbook.xml') ?? '', 'sheet').map((tag) => ({
-    part: `xl/${targets.get(attribute(tag, 'id'))?.replace(/^\/xl\//, '')}`,
-    hidden: /hidden/i.test(attribute(tag, 'state')),
-  }));
+  return tagsOf(xmlOf('workbook.xml'), 'sheet').map((tab) => {
+    const cells = tagsOf(xmlOf(targets.get(attribute(tab, 'id')) ?? ''), 'c');
+    return new Set(
+      cells.filter((cell) => isStruck[Number(attribute(cell, 's'))]).map((cell) => attribute(cell, 'r')),
+    );
+  });
 }
 
-/** One far-off cell would otherwise be read as millions of empty ones. */
-export function requireBoundedTabs(tabs: string[]): void {
-  let area = 0;
-  for (const xml of tabs) {
-    let [height, width] = [0, 0];
-    for (const [tag, name] of xml.matchAll(/<(?:\w{1,9}:)?(c|row)\s[^<>]*>/g)) {
-      const [, letters = '', row = 0] = /\sr\s*=\s*["']([A-Z]*)(\d+)/.exec(tag) ?? [];
-      if (Number(row) > LAST_EXCEL_ROW) throw tooManyRows();
-      if (name === 'row' || tag.endsWith('/>')) continue;
-      [height, width] = [Math.max(height, Number(row)), Math.max(width, columnIndex(letters) + 1)];
-    }
-    area += height * width;
-    if (width > MAX_SHEET_COLUMNS) throw tooManyColumns();
-    if (height > MAX_ROW_NUMBER || area > MAX_CELLS) throw tooManyRows();
-  }
-}
-
-/** By style number, the digits of a format such as 0000, which shows 712 as 0712. */
-export function paddedStyles(parts: Parts): number[] {
-  const xml = parts.get('xl/styles.xml') ?? '';
-  const formats = new Map(
-    tagsOf(xml, 'numFmt').map((tag) => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')]),
-  );
-  return tagsOf(xml.split('cellXfs')[1] ?? '', 'xf').map(
-    (tag) => /^0{2,20}$/.exec(formats.get(attribute(tag, 'numFmtId')) ?? '')?.[0].length ?? 0,
-  );
-}
-
-/** Turns errors such as #N/A and padded numbers into the text that the spreadsheet shows. */
-export function asShown(xml: string, padding: number[]): string {
-  const withErrors = xml.replaceAll(' t="e"', ' t="str"');
-  if (!padding.some(Boolean)) return withErrors;
-  return withErrors.replace(
-    /<c (r="\w+") s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g,
-    (cell, place, style, digits) => {
-      const length = padding[Number(style)];
-      return length ? `<c ${place} t="str"><v>${String(digits).padStart(length, '0')}</v>` : cell;
-    },
-  );
-}
-
-/** A cell merged over several rows speaks for each of them. */
-export function fillMergedCells(rows: string[][], xml: string): void {
-  let budget = MAX_CELLS;
-  for (const tag of tagsOf(xml, 'mergeCell')) {
-    const [, letters = 'A', top = 0, bottom = 0] = /([A-Z]+)(\d+):[A-Z]+(\d+)/.exec(tag) ?? [];
-    const column = columnIndex(letters);
-    const text = rows[Number(top) - 1]?.[column];
-    if (!text || budget < 0) continue;
-    for (const row of rows.slice(Number(top), Number(bottom))) {
-      budget--;
-      if (row.some(Boolean)) row[column] = text;
-    }
-  }
+/** The workbook without its pictures and empty cells. Null for an archive of another kind. */
+export function trimWorkbook(bytes: Uint8Array): { trimmed: Uint8Array; struck: Set<string>[] } | null {
+  const parts = unpack(bytes);
+  if (![...parts.values()].some((xml) => /<(?:\w+:)?sheets[\s>]/.test(xml))) return null;
+  for (const [name, xml] of parts)
+    parts.set(name, xml.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '').replace(PLAIN_FIRST_RUN, '<r>$&</r>'));
+  const styles = parts.get('xl/styles.xml');
+  if (styles)
+    parts.set(
+      'xl/styles.xml',
+      styles.replace(ASIAN_DATE_FORMAT, (id) => (styles.includes(`<numFmt numFmtId="${id}"`) ? id : '14')),
+    );
+  const files = Object.fromEntries([...parts].map(([name, xml]) => [name, Buffer.from(xml)]));
+  return { trimmed: zipSync(files, { level: 0 }), struck: struckCells(parts) };
 }

@@ -14,7 +14,7 @@ export async function proposeFromSheet<Field extends string>(
   merge: (context: ImportContext<Field>) => Merged | Promise<Merged>,
 ): Promise<ImportProposal> {
   const questions = new Questions(choices.answers);
-  const table = await readTable(bytes, layout, choices, questions);
+  const table = readTable(bytes, layout, choices, questions);
   const { plan, rows, learnt } = await merge({ ...basis, table, questions, remove: new Set(choices.remove) });
   const preview = previewOf(table, rows, questions);
   if (!apply) return { preview };

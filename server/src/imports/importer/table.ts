@@ -1,7 +1,16 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
-import { badFile, columnIndex, columnLetter, tidyText, tooManyRows, type Grid } from '../files/grid';
+import {
+  badFile,
+  columnIndex,
+  columnLetter,
+  tidyText,
+  tooManyRows,
+  UNCALCULATED,
+  type Grid,
+  type GridRow,
+} from '../files/grid';
 import { readText } from '../files/readText';
 import { isWorkbook, readWorkbook } from '../files/readWorkbook';
 import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
@@ -11,11 +20,10 @@ import { quoted, type Place, type Questions } from './questions';
 const RULE = /^[-=_*`~]+$/;
 /** A row that only adds up those above it. */
 const TOTAL = /^(grand |sub-?)?totals?:?[\d\s.,]*$/i;
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|#{2,})$/;
+const ROWS_NAMED = 10;
 
-export interface TableRow<Field extends string> {
-  number: number;
-  cells: string[];
+export interface TableRow<Field extends string> extends GridRow {
   text(field: Field): string;
   place(field: Field): Place;
 }
@@ -25,7 +33,23 @@ export interface Table<Field extends string> extends Pick<ImportPreview, 'column
   rows: TableRow<Field>[];
   /** The rows that the office chose to leave out. */
   skipped: TableRow<Field>[];
+  /** The rows that are hidden or struck through. */
+  withdrawn: TableRow<Field>[];
   has(field: Field): boolean;
+}
+
+/** Most of its cells, since a note such as "cancelled" is often left standing. */
+function isStruckThrough({ cells, struck = [] }: GridRow): boolean {
+  return struck.length * 2 > cells.filter(Boolean).length;
+}
+
+function sayLeftOut(rows: GridRow[], why: string, questions: Questions): void {
+  const numbers = rows.slice(0, ROWS_NAMED).map(({ number }) => number);
+  const more = rows.length > ROWS_NAMED ? ` and ${rows.length - ROWS_NAMED} more` : '';
+  if (rows.length > 0)
+    questions.notices.add(
+      `Left out, as ${why} in the sheet: ${rows.length > 1 ? 'rows' : 'row'} ${numbers.join(', ')}${more}.`,
+    );
 }
 
 function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid) {
@@ -46,9 +70,9 @@ function unmetNeeds<Field extends string>({ needs }: Layout<Field>, fields: (Fie
   return needs.filter((anyOf) => !anyOf.some((field) => fields.includes(field)));
 }
 
-async function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, questions: Questions) {
+function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, questions: Questions) {
   const grids = isWorkbook(bytes)
-    ? await readWorkbook(bytes)
+    ? readWorkbook(bytes)
     : [readText(bytes, (rows) => findHeadings(layout, rows).rating)];
   const tabs = grids.filter(({ rows }) => rows.length > 0).map((grid) => headed(layout, grid));
   const fitting = tabs.filter(
@@ -67,13 +91,13 @@ async function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Fie
 }
 
 /** Finds the table in a file, and what each of its columns holds. */
-export async function readTable<Field extends string>(
+export function readTable<Field extends string>(
   bytes: Buffer,
   layout: Layout<Field>,
   choices: ImportChoices,
   questions: Questions,
-): Promise<Table<Field>> {
-  const { tab, headings, fields, body } = await chooseTab(bytes, layout, questions);
+): Table<Field> {
+  const { tab, headings, fields, body } = chooseTab(bytes, layout, questions);
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
   if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
@@ -92,7 +116,9 @@ export async function readTable<Field extends string>(
   for (const [cell, text] of Object.entries(choices.cells ?? {})) {
     const [, letter = 'A', number] = /^([A-Z]{1,2})(\d+)$/.exec(cell) ?? [];
     const row = byNumber.get(Number(number));
-    if (row) row.cells[columnIndex(letter)] = tidyText(text);
+    if (!row) continue;
+    row.cells[columnIndex(letter)] = tidyText(text);
+    row.struck &&= row.struck.filter((index) => index !== columnIndex(letter));
   }
 
   const labelOf = (field: Field): string => layout.columns[field].label;
@@ -102,7 +128,8 @@ export async function readTable<Field extends string>(
   }
   const isSettled = questions.openCount === 0;
 
-  const all = body.map(({ number, cells }): TableRow<Field> => {
+  const all = body.map((row): TableRow<Field> => {
+    const { number, cells } = row;
     const text = (field: Field): string =>
       (indexesOf.get(field) ?? []).flatMap((index) => cells[index] || []).join('; ');
     const place = (field: Field): Place => {
@@ -114,18 +141,48 @@ export async function readTable<Field extends string>(
         value: text(field),
       };
     };
-    return { number, cells, text, place };
+    return { ...row, text, place };
   });
   const skipRows = new Set(choices.skipRows);
-  const isSound = ({ number, cells }: TableRow<Field>): boolean => {
+  const isWithdrawn = (row: GridRow): boolean => row.hidden || isStruckThrough(row);
+  sayLeftOut(
+    all.filter(({ hidden }) => hidden),
+    'hidden',
+    questions,
+  );
+  sayLeftOut(
+    all.filter((row) => !row.hidden && isStruckThrough(row)),
+    'struck through',
+    questions,
+  );
+  const isSound = ({ number, cells, struck = [] }: TableRow<Field>): boolean => {
     const at = (index: number): Place => ({
       row: number,
       cell: `${letters[index]}${number}`,
       value: cells[index] ?? '',
     });
-    const broken = cells.findIndex((text, index) => fields[index] && SPREADSHEET_ERROR.test(text));
-    if (broken >= 0)
-      questions.askToMend(at(broken), `The spreadsheet shows ${cells[broken]} here, in place of a value.`);
+    const doubted = struck.filter((index) => fields[index]).map(at);
+    const isMeant = (place: Place): boolean =>
+      !!questions.ask({
+        key: `struck ${place.cell}`,
+        topic: 'struck',
+        place,
+        message: `${quoted(place.value)} is struck through, wholly or in part, but the rest of its row is not.`,
+        choices: [['keep', 'Import it as it is']],
+        remedy: 'text',
+      });
+    if (!doubted.every(isMeant)) return false;
+    const broken = cells.findIndex(
+      (text, index) => fields[index] && (text === UNCALCULATED || SPREADSHEET_ERROR.test(text)),
+    );
+    if (broken >= 0) {
+      questions.askToMend(
+        at(broken),
+        cells[broken] === UNCALCULATED
+          ? 'This formula was saved without its result. Open the file in a spreadsheet, and save it again.'
+          : `The spreadsheet shows ${cells[broken]} here, in place of a value.`,
+      );
+    }
     const spilt = tab === null ? cells.findIndex((text, index) => text && index >= headings.length) : -1;
     if (spilt < 0 || fields[spilt]) return broken < 0;
     const message =
@@ -141,8 +198,11 @@ export async function readTable<Field extends string>(
   };
 
   return {
-    rows: isSettled ? all.filter((row) => !skipRows.has(row.number) && isSound(row)) : [],
+    rows: isSettled
+      ? all.filter((row) => !skipRows.has(row.number) && !isWithdrawn(row) && isSound(row))
+      : [],
     skipped: all.filter((row) => skipRows.has(row.number)),
+    withdrawn: all.filter(isWithdrawn),
     has: (field) => indexesOf.has(field),
     fields: Object.entries<Column>(layout.columns).map(([value, { label }]) => ({ value, label })),
     columns: letters

@@ -80,11 +80,25 @@ export function timesReader({
     return isAgreed ? readStartDate(above.place) : null;
   }
 
-  return (row) => {
-    if (isDayHeading(row, weekend.startDate)) {
-      above = { place: { ...row.place('date'), value: row.cells.find(Boolean) ?? '' }, isHeading: true };
-      return null;
+  function headsDay(row: Row): boolean {
+    if (!isDayHeading(row, weekend.startDate)) return false;
+    above = { place: { ...row.place('date'), value: row.cells.find(Boolean) ?? '' }, isHeading: true };
+    return true;
+  }
+
+  // A row that is left out still dates those below it.
+  const leftOut = [...table.skipped, ...table.withdrawn].sort((a, b) => b.number - a.number);
+  function passRowsAbove({ number }: Row): void {
+    for (let row = leftOut.at(-1); row && row.number < number; row = leftOut.at(-1)) {
+      const { date } = cellsOf(row, 'date', 'start');
+      if (!headsDay(row) && date.value) above = { place: date, isHeading: false };
+      leftOut.pop();
     }
+  }
+
+  return (row) => {
+    passRowsAbove(row);
+    if (headsDay(row)) return null;
     const [start, end] = [cellsOf(row, 'date', 'start'), cellsOf(row, 'endDate', 'end')];
     const range = end.time.value ? null : TIME_RANGE.exec(start.time.value);
     const [startTime, endTime] = range

@@ -175,7 +175,7 @@ export default async function readPeople(
   takenElsewhere: (emails: string[]) => Promise<Set<string>>,
 ): Promise<{ preview: ImportPreview; newcomers: NewPerson[]; edits: Map<string, NewPerson> }> {
   const questions = new Questions(choices.answers);
-  const table = await readTable(bytes, PEOPLE_LAYOUT, choices, questions);
+  const table = readTable(bytes, PEOPLE_LAYOUT, choices, questions);
   const taken = await takenElsewhere(
     table.rows.map((row) =>
       row
