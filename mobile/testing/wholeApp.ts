@@ -23,7 +23,5 @@ export async function signIn(server: RealServer, email: string): Promise<void> {
 export async function shutDown(server: RealServer): Promise<void> {
   threads.stop();
   await server.stop();
-  const { client } = runtime.reads;
-  for (const mutation of client.getMutationCache().getAll()) mutation.destroy();
-  client.clear();
+  runtime.reads.client.clear();
 }

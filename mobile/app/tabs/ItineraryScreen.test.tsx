@@ -46,8 +46,7 @@ test('on a phone, crew name their server, sign in, ring the driver and see a cha
   firstRun.unmount();
   render(<App />);
   expect(screen.getByTestId('next-up')).toHaveTextContent(/Van.*Door 6/);
-  expect(screen.queryByRole('tab')).toBeNull();
-  await screen.findByRole('tab', { name: 'Itinerary' }, SOON);
+  expect(screen.getByRole('tab', { name: 'Itinerary' })).toBeOnTheScreen();
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Weekends', 'Weekend']);
   await screen.findAllByText('Meeting point now Door 6, was Door 4', {}, SOON);
 
