@@ -43,7 +43,7 @@ const readSession = preparedRead((db) =>
 async function signedInViewer(services: Services, token: unknown): Promise<Viewer> {
   const { db, clock } = services;
   const sessionId = typeof token === 'string' ? hashOfToken(token) : '';
-  const session = await readSession(services, sessionId);
+  const [session] = await readSession(services, sessionId);
   // A backup can be restored under a running server.
   if (session) services.epoch = session.epoch;
   if (session?.endedByDeactivation || session?.deactivatedAt) {

@@ -1,26 +1,33 @@
-import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
+import type { PlanReceipt, Revision } from '@crew-travel/contract/trip/trip';
 import { requireMembership } from '../access/scope';
 import { readerIdOf, type Viewer } from '../access/viewer';
 import { inTransaction, preparedRead } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
+import { storedChanges } from './revisions';
 
-const readAcknowledged = preparedRead((db) =>
-  db
+const readUnacknowledged = preparedRead((db) => {
+  const acknowledged = db
     .selectFrom('planReceipts')
     .select('acknowledgedRevision')
-    .where('weekendId', '=', '')
-    .where('userId', '=', '')
-    .where('readerId', '=', ''),
-);
+    .where((row) => row.and({ weekendId: '', userId: '', readerId: '' }));
+  return db
+    .selectFrom('revisions')
+    .select(['revision', 'changes'])
+    .where((row) => row.and({ weekendId: '', userId: '' }))
+    .where((row) => row('revision', '>', row.fn.coalesce(acknowledged, row.lit(0))))
+    .orderBy('revision');
+});
 
-export async function acknowledgedRevisionOf(
+/** The person's revisions to which this reader has not said "Got it", oldest first. */
+export async function unacknowledgedRevisions(
   services: Services,
   viewer: Viewer,
   weekendId: string,
-): Promise<number> {
-  const receipt = await readAcknowledged(services, weekendId, viewer.personId, readerIdOf(viewer));
-  return receipt?.acknowledgedRevision ?? 0;
+): Promise<Revision[]> {
+  const traveller = [weekendId, viewer.personId];
+  const rows = await readUnacknowledged(services, ...traveller, ...traveller, readerIdOf(viewer));
+  return rows.map(({ revision, changes }) => ({ revision, changes: storedChanges(changes) }));
 }
 
 /** Receipts only ever rise, so they may arrive late, twice or out of order. */

@@ -79,10 +79,10 @@ test("a tag outlives another person's change, and a 304 reads only the session",
   const askAgain = async () => (await ilka.send('GET', `${base}/trip`, undefined, held)).status;
   await newItem(office, id, { assigneeIds: [office.id] });
   expect(await askAgain()).toBe(304);
-  const readRow = vi.spyOn(server.services, 'readRow');
+  const readRows = vi.spyOn(server.services, 'readRows');
   expect(await askAgain()).toBe(304);
-  expect(readRow).toHaveBeenCalledTimes(1);
-  readRow.mockRestore();
+  expect(readRows).toHaveBeenCalledTimes(1);
+  readRows.mockRestore();
 });
 
 test('the cache shares a load, forgets a failure and stays within its size', async () => {

@@ -1,26 +1,24 @@
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
-import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { Entry, Trip } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
 import { requireAccess } from '../access/weekendAccess';
 import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { personalItinerary, withRoommateNames } from './itinerary';
 import { draftReadingFor, readingFor, type PlanReading } from './planReading';
-import { acknowledgedRevisionOf } from './receipts';
-import { changeLogOf } from './revisions';
+import { unacknowledgedRevisions } from './receipts';
 
 type TripChanges = Pick<Trip, 'revision' | 'acknowledgedRevision' | 'changeLog'>;
 
 /** Answers are cached, so whatever goes in here comes from the reading, and its writers call `stampPlans`. */
 function buildTrip(reading: PlanReading, personId: string, changes: TripChanges): Trip {
   const part = reading.partOf(personId);
-  const changed = changes.changeLog.flatMap((logged) => logged.changes);
-  const entries = [
-    ...part.entries,
-    ...changed.map(({ before }) => before),
-    ...changed.map(({ after }) => after),
-  ];
-  const roommateIds = entries.flatMap((entry) => entry?.stay?.roommateIds ?? []);
+  const names: Trip['names'] = {};
+  const nameRoommates = (entry: Entry | null): void =>
+    entry?.stay?.roommateIds.forEach((id) => (names[id] = reading.nameOf(id)));
+  part.entries.forEach(nameRoommates);
+  for (const logged of changes.changeLog)
+    for (const { before, after } of logged.changes) [before, after].forEach(nameRoommates);
   return {
     weekend: reading.plan.weekend,
     personId,
@@ -28,7 +26,7 @@ function buildTrip(reading: PlanReading, personId: string, changes: TripChanges)
     items: personalItinerary(reading, personId, part),
     stays: part.stays.map((stay) => withRoommateNames(reading, stay)),
     ...changes,
-    names: Object.fromEntries(roommateIds.map((id) => [id, reading.nameOf(id)])),
+    names,
   };
 }
 
@@ -43,7 +41,10 @@ export async function loadTrip(
   if (drafted && viewer.role !== 'coordinator') throw forbidden('Only the travel office has drafts.');
   const live = await readingFor(services, viewer, weekendId);
   const revision = live.revisions.get(personId) ?? 0;
-  const acknowledgedRevision = Math.min(revision, await acknowledgedRevisionOf(services, viewer, weekendId));
+  const log = await unacknowledgedRevisions(services, viewer, weekendId);
+  // Revisions have no gaps. Any that are newer than the reading wait for the next request.
+  const changeLog = log.filter((logged) => logged.revision <= revision);
+  const acknowledgedRevision = revision - changeLog.length;
   const membership = {
     deleted: live.deleted,
     inParty: live.party.has(personId),
@@ -52,15 +53,7 @@ export async function loadTrip(
   };
   if (!drafted) requireAccess(viewer, membership, 'withdrawn');
 
-  const log =
-    revision > acknowledgedRevision
-      ? await changeLogOf(services.db, weekendId, personId, acknowledgedRevision)
-      : [];
-  const changes = {
-    revision,
-    acknowledgedRevision,
-    changeLog: log.filter((logged) => logged.revision <= revision),
-  };
+  const changes = { revision, acknowledgedRevision, changeLog };
   if (!drafted) return buildTrip(live, personId, changes);
 
   const draft = await draftReadingFor(services, viewer, weekendId);

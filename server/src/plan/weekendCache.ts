@@ -47,6 +47,6 @@ const readPlanStamp = preparedRead((db) =>
  * very next one, and the weekend's own stamp is read only once the team's has moved.
  */
 export function planStampOf(services: Services, team: StampedTeam, weekendId: string): Promise<number> {
-  const read = async (): Promise<number> => (await readPlanStamp(services, weekendId))?.planStamp ?? 0;
+  const read = async (): Promise<number> => (await readPlanStamp(services, weekendId))[0]?.planStamp ?? 0;
   return cachedStamp(services, `${team.teamId} ${weekendId}`, team.teamStamp, read);
 }

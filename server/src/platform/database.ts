@@ -5,12 +5,12 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 export type Trx = Transaction<Tables>;
 
-/** Reads one committed row with a statement that is prepared once, for the queries that most requests make. */
-export type RowReader = <Row>(query: CompiledQuery<Row>, parameters: unknown[]) => Promise<Row | undefined>;
+/** Reads committed rows with a statement that is prepared once, for the queries that most requests make. */
+export type RowReader = <Row>(query: CompiledQuery<Row>, parameters: unknown[]) => Promise<Row[]>;
 
 export interface Connection {
   db: Db;
-  readRow: RowReader;
+  readRows: RowReader;
   close(): Promise<void>;
 }
 
@@ -48,10 +48,10 @@ export function inBatches<Value>(values: readonly Value[], size = 500): Value[][
 /** Compiles a query once. Write its parameters as empty strings, and give their values in that order. */
 export function preparedRead<Row>(
   query: (db: Db) => { compile(): CompiledQuery<Row> },
-): (connection: Connection, ...parameters: string[]) => Promise<Row | undefined> {
+): (connection: Connection, ...parameters: string[]) => Promise<Row[]> {
   const compiled = new WeakMap<Db, CompiledQuery<Row>>();
-  return ({ db, readRow }, ...parameters) => {
+  return ({ db, readRows }, ...parameters) => {
     if (!compiled.has(db)) compiled.set(db, query(db).compile());
-    return readRow(compiled.get(db)!, parameters);
+    return readRows(compiled.get(db)!, parameters);
   };
 }

@@ -20,10 +20,10 @@ export function openPostgres(databaseUrl: string, onError: (error: Error) => voi
   const statementNames = new Map<string, string>();
   return {
     db,
-    readRow: async <Row>({ sql }: CompiledQuery<Row>, values: unknown[]) => {
+    readRows: async <Row>({ sql }: CompiledQuery<Row>, values: unknown[]) => {
       if (!statementNames.has(sql)) statementNames.set(sql, `read_${statementNames.size}`);
       const { rows } = await pool.query({ name: statementNames.get(sql), text: sql, values });
-      return rows[0] as Row | undefined;
+      return rows as Row[];
     },
     close: () => db.destroy(),
   };

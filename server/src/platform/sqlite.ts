@@ -58,8 +58,8 @@ export function openSqlite(dataDir: string): Connection {
   const db = new Kysely<Tables>({ dialect: new CrewTravelDialect({ database: databases.writer }) });
   return {
     db,
-    readRow: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
-      databases.reader.prepare(sql).get(parameters) as Row | undefined,
+    readRows: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
+      databases.reader.prepare(sql).all(parameters) as Row[],
     close: () => db.destroy(),
   };
 }

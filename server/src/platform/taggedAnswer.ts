@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gunzipSync, gzip } from 'node:zlib';
+import { gunzipSync, gzip, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
 /** Within a few percent of the default's size on this JSON, in half of its time. */
-export const GZIP_OPTIONS = { level: 3 };
+export const GZIP_OPTIONS = { level: 3, memLevel: 6 };
 
 /** Covers all of an answer, whom it is for and the server's epoch. */
 function etagOf(json: Buffer | string, personId: string, epoch: string): string {
@@ -31,12 +31,14 @@ export interface FinishedAnswer {
   gzipped: Buffer;
 }
 
-const gzipAsync = promisify(gzip);
+/** Below this, handing the work to zlib's threads costs more than the millisecond that it takes. */
+const LARGE_ANSWER_BYTES = 256 * 1024;
 
 export async function finishAnswer(body: unknown, personId: string, epoch: string): Promise<FinishedAnswer> {
   const json = Buffer.from(JSON.stringify(body));
+  const gzipped = await (json.length < LARGE_ANSWER_BYTES ? gzipSync : promisify(gzip))(json, GZIP_OPTIONS);
   // Copied, because zlib gives a slice of a much larger buffer.
-  return { etag: etagOf(json, personId, epoch), gzipped: Buffer.from(await gzipAsync(json, GZIP_OPTIONS)) };
+  return { etag: etagOf(json, personId, epoch), gzipped: Buffer.from(gzipped) };
 }
 
 export function sendFinished(reply: FastifyReply, { etag, gzipped }: FinishedAnswer): FastifyReply {
