@@ -104,12 +104,17 @@ test('two coordinators never overwrite each other unawares', async ({ device, of
   const page = await device.signIn(office, boardPath(id));
 
   await retime(page, '610');
+  await field(page, 'Place').fill('Side door');
   await other.patch(callPath, { startAt: '2027-07-02T07:00', note: 'Bring passes' });
   await button(page, 'Save').click();
   await expect(dialog(page)).toContainText('Pia Planner changed this first');
   await expect(dialog(page)).toContainText('Theirs. Time now 07:00, was 06:40');
   await button(page, 'Keep theirs').click();
+  await expect(boardRow(page, 'Lobby call')).toContainText('Side door');
   expect(await startOfCall()).toBe('07:00');
+
+  await retime(page, '610');
+  await other.patch(callPath, { startAt: '2027-07-02T07:30' });
   await button(page, 'Save').click();
   await button(page, 'Use mine').click();
   await expect(boardRow(page, 'Lobby call')).toContainText('06:10');

@@ -1,4 +1,5 @@
 import { instantsShowing } from '@crew-travel/contract/time/time';
+import { ENTRY_DEFAULTS } from '@crew-travel/contract/trip/entryFields';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 
 /** A wall time and its zone, as in `['2027-04-12T17:00', 'Asia/Tokyo']`. */
@@ -22,17 +23,7 @@ export function sampleItem(
     startZone: start[1],
     endAt: end ? instantOf(end) : null,
     endZone: end?.[1] ?? null,
-    location: '',
-    note: '',
-    flightIata: null,
-    from: null,
-    to: null,
-    terminal: '',
-    vehicle: '',
-    driverName: '',
-    driverPhone: '',
-    seat: '',
-    bookingRef: '',
+    ...ENTRY_DEFAULTS,
     stay: null,
     assigneeIds: [],
     companions: [],
