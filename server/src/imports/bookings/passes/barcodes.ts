@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { toBuffer } from 'bwip-js/node';
-import { prepareZXingModule, readBarcodes, type ReadResult } from 'zxing-wasm/reader';
+import { raw } from 'bwip-js/node';
+import sharp from 'sharp';
+import { prepareZXingModule, readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 import type { Barcode, Symbology } from '../reading/reading';
-import { around, decodePicture, overlap, type Box, type Pixels } from './pictures';
+import { around, overlap, type Box, type Pixels } from './pictures';
 
 // Left to itself, the library would fetch this file from a public host.
 const wasm = readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'));
@@ -25,13 +26,20 @@ const SYMBOLOGIES: Record<string, Symbology> = {
   QRCode: 'qr',
   DataMatrix: 'dataMatrix',
 };
-const DRAWINGS = {
-  pdf417: { bcid: 'pdf417', scale: 5, padding: 6, columns: 6 },
-  aztec: { bcid: 'azteccode', scale: 7, padding: 6 },
-  qr: { bcid: 'qrcode', scale: 7, padding: 8 },
-  dataMatrix: { bcid: 'datamatrix', scale: 7, padding: 6 },
+const SCANNING: ReaderOptions = { formats: ['PDF417', 'Aztec', 'QRCode', 'DataMatrix'], tryInvert: false };
+const ENCODINGS = {
+  pdf417: { bcid: 'pdf417', columns: 6 },
+  aztec: { bcid: 'azteccode' },
+  qr: { bcid: 'qrcode' },
+  dataMatrix: { bcid: 'datamatrix' },
 };
+const DRAWN_WIDTH = 720;
+const QUIET_MODULES = 4;
 const MAX_SCANS = 12;
+
+function textIn({ bytes }: ReadResult): string {
+  return Buffer.from(bytes).toString('latin1');
+}
 
 function boxOf({ position }: ReadResult): Box {
   return around(
@@ -40,29 +48,22 @@ function boxOf({ position }: ReadResult): Box {
 }
 
 export async function scanOnce({ data, width, height }: Pixels): Promise<Scan> {
-  const results = await readBarcodes(
-    {
-      data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
-      width,
-      height,
-      colorSpace: 'srgb',
-    },
-    { formats: ['PDF417', 'Aztec', 'QRCode', 'DataMatrix'], tryInvert: false, returnErrors: true },
-  );
+  const shades = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
+  const results = await readBarcodes({ data: shades, width, height, colorSpace: 'srgb' }, { ...SCANNING, returnErrors: true });
   const sightings = results.flatMap((result) => {
     const symbology = SYMBOLOGIES[result.symbology];
     return result.isValid && symbology
-      ? { text: Buffer.from(result.bytes).toString('latin1'), symbology, box: boxOf(result) }
+      ? { text: textIn(result), symbology, box: boxOf(result) }
       : [];
   });
   return { sightings, smudges: results.filter(({ isValid }) => !isValid).map(boxOf) };
 }
 
 /** Barcodes side by side can hide each other, so those found are painted out and the rest is scanned again. */
-export async function scanAgain(pixels: Pixels, first: Scan): Promise<Scan> {
+export async function scanFully(pixels: Pixels): Promise<Scan> {
   const rest = { ...pixels, data: new Uint8Array(pixels.data) };
   const sightings: Sighting[] = [];
-  let scan = first;
+  let scan = await scanOnce(rest);
   for (let round = 0; scan.sightings.length > 0 && round < MAX_SCANS; round++) {
     sightings.push(...scan.sightings);
     for (const { left, top, right, bottom } of scan.sightings.map(({ box }) => box)) {
@@ -85,7 +86,18 @@ export async function scanAgain(pixels: Pixels, first: Scan): Promise<Scan> {
 
 /** A sharp PNG in the same symbology, or null if it does not read back as the same text. */
 export async function redraw({ text, symbology }: Barcode): Promise<Uint8Array | null> {
-  const png = await toBuffer({ ...DRAWINGS[symbology], text, binarytext: true, backgroundcolor: 'FFFFFF' });
-  const [readBack] = (await scanOnce(await decodePicture(png, 2000))).sightings;
-  return readBack?.text === text && readBack.symbology === symbology ? png : null;
+  const [symbol] = raw({ ...ENCODINGS[symbology], text, binarytext: true });
+  if (!symbol || !('pixs' in symbol)) return null;
+  const { pixs, pixx: width, pixy: height } = symbol;
+  const scale = Math.ceil(DRAWN_WIDTH / width);
+  const margin = QUIET_MODULES * scale;
+  const modules = Uint8Array.from(pixs, (isDark) => (isDark ? 0 : 255));
+  const png = await sharp(modules, { raw: { width, height: modules.length / width, channels: 1 } })
+    .resize({ width: width * scale, height: height * scale, fit: 'fill', kernel: 'nearest' })
+    .extend({ top: margin, bottom: margin, left: margin, right: margin, background: 'white' })
+    .toColourspace('b-w')
+    .png()
+    .toBuffer();
+  const [readBack] = await readBarcodes(png, { ...SCANNING, maxNumberOfSymbols: 1 });
+  return readBack && textIn(readBack) === text && SYMBOLOGIES[readBack.symbology] === symbology ? png : null;
 }

@@ -24,13 +24,10 @@ function edgeCounts({ data, width }: Pixels, area: Box, axis: Axis): Uint32Array
   for (let y = area.top + 2; y < area.bottom; y++) {
     for (let x = area.left + 2; x < area.right; x++) {
       const green = 4 * (y * width + x) + 1;
-      const [here = 0, last = 0, beforeLast = 0] = [
-        data[green],
-        data[green - stride],
-        data[green - 2 * stride],
-      ];
+      const last = data[green - stride] ?? 0;
+      if (last - (data[green] ?? 0) <= EDGE_CONTRAST) continue;
       const line = isRows ? y : x;
-      if (last - here > EDGE_CONTRAST && beforeLast - last <= EDGE_CONTRAST)
+      if ((data[green - 2 * stride] ?? 0) - last <= EDGE_CONTRAST)
         counts[line] = (counts[line] ?? 0) + 1;
     }
   }

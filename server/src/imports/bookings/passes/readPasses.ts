@@ -1,9 +1,10 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE } from '@crew-travel/contract/common/uploadLimits';
+import type { Sharp } from 'sharp';
 import { Unreadable, type Barcode, type Pass, type ReadingContext } from '../reading/reading';
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { isSamePerson, nameWords } from '../text/travellers';
-import { redraw, scanAgain, scanOnce, type Scan } from './barcodes';
+import {  redraw, scanFully, scanOnce, type Scan } from './barcodes';
 import { partPage, type Holding } from './partPage';
 import { decodePass, withPrintedTimes, type PassData } from './passData';
 import { cutOut, overlap, textOf, type Box, type Pixels, type Word } from './pictures';
@@ -79,13 +80,13 @@ function wordsWith(words: Word[], marks: string[], others: Candidate[]): Word[] 
 }
 
 export async function surveyPage(page: Page, context: ReadingContext): Promise<PageSurvey> {
-  const { names } = survey(cleanText(textOf(page.words)), context).travellers;
-  const unaccounted = (found: Candidate[]): string[] =>
-    names.filter((name) => !found.some(({ data }) => isSamePerson(name, data.name)));
-  let scan = await scanOnce(page.pixels);
-  const atFirst = candidatesOf(scan, context.near);
-  const isPlain = atFirst.length === 1 && names.length === 1 && scan.smudges.length === 0;
-  if (!isPlain) scan = await scanAgain(page.pixels, scan);
+  const { travellers, clues } = survey(cleanText(textOf(page.words)), context);
+  const { names } = travellers;
+  const unaccounted = (found: Candidate[]): string[] => names.filter((name) => !found.some(({ data }) => isSamePerson(name, data.name)));
+  const tellsOfOnePass = names.length === 1 && new Set(clues.flights.map(({ value }) => value.number)).size === 1;
+  const glance = tellsOfOnePass ? await scanOnce(page.pixels) : undefined;
+  const isAll = glance?.smudges.length === 0 && candidatesOf(glance, context.near).length === 1;
+  const scan = isAll ? glance : await scanFully(page.pixels);
   const candidates = candidatesOf(scan, context.near);
   // As many names as owners are those owners, however differently they are spelled.
   const others =
@@ -95,15 +96,15 @@ export async function surveyPage(page: Page, context: ReadingContext): Promise<P
 }
 
 async function pictureOf(pixels: Pixels, box: Box): Promise<Pass['picture']> {
-  const picture = cutOut(pixels, box).resize({
+  const picture = (): Sharp => cutOut(pixels, box).resize({
     width: MAX_IMAGE_EDGE,
     height: MAX_IMAGE_EDGE,
     fit: 'inside',
     withoutEnlargement: true,
   });
-  const lossless = await picture.clone().png().toBuffer();
+  const lossless = await picture().png({ compressionLevel: 3 }).toBuffer();
   if (lossless.length <= MAX_IMAGE_BYTES) return { bytes: lossless, mime: 'image/png' };
-  return { bytes: await picture.jpeg({ quality: 85 }).toBuffer(), mime: 'image/jpeg' };
+  return { bytes: await picture().jpeg({ quality: 85 }).toBuffer(), mime: 'image/jpeg' };
 }
 
 /** Some airlines print the passport number on the pass. */

@@ -5,6 +5,8 @@ export interface ReadingContext {
   near: string;
   /** The team, so that a name is found even where nothing marks it as one. */
   names: string[];
+  /** Those of them who book for others. A mail that only greets one of these is not taken to be theirs. */
+  bookers?: string[];
 }
 
 export interface Reading {
@@ -102,7 +104,7 @@ export interface Barcode {
 
 export interface Pass {
   origin: string;
-  /** From the barcode, which has room for 20 letters and may join a title on: "VARGA/ILKAMS". */
+  /** From the barcode, which has room for only 20 letters. */
   name: string;
   /** Each has the owner as its one passenger. A barcode holds no times, so those are often `missing`. */
   legs: Segment[];

@@ -18,6 +18,17 @@ const TWO_LETTER_CODES = new Map(
     .map((pair) => [pair.slice(0, 3), pair.slice(4)]),
 );
 
+/** For "Delta flight 2914". */
+export const CODES_BY_NAME = new Map(
+  `AA american, UA united, DL delta, WN southwest, AS alaska, B6 jetblue, NK spirit, F9 frontier, HA hawaiian, AC air canada,
+  WS westjet, AM aeromexico, LA latam, BA british airways, VS virgin atlantic, EI aer lingus, AF air france, KL klm,
+  LH lufthansa, LX swiss, OS austrian, SN brussels airlines, IB iberia, VY vueling, AZ ita airways, TP tap air portugal, AY finnair,
+  EW eurowings, U2 easyjet, FR ryanair, TK turkish airlines, EK emirates, EY etihad, QR qatar airways, GF gulf air,
+  SQ singapore airlines, CX cathay pacific, JL japan airlines, NH all nippon airways, QF qantas, NZ air new zealand`
+    .split(/,\s+/)
+    .map((pair) => [pair.slice(3), pair.slice(0, 2)]),
+);
+
 export function isCommonAirline(code: string): boolean {
   return COMMON_AIRLINES.has(code) || TWO_LETTER_CODES.has(code);
 }

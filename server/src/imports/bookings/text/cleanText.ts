@@ -3,9 +3,9 @@ import { tidyText } from '../../files/grid';
 import { Unreadable } from '../reading/reading';
 
 const WITHHELD = '[withheld]';
-/** An agent's entries for identity papers, with the indented line that one may run on to. */
+/** An agent's entries for identity papers, with the line that one may run on to. */
 const PAPERS_ENTRY =
-  /(\b(?:SSR ?|SR ?|[34])?(?:DOCS|DOCO|DOCA|FOID|PSPT)(?=[ /]?[A-Z\d]{2}|\/)).*(?:\n {2}(?!\d{1,3}[ .])\S*\/.*)?/g;
+  /(\b(?:SSR ?|SR ?|[34])?(?:DOCS|DOCO|DOCA|FOID|PSPT)(?=[ /]?[A-Z\d]{2}|\/)).*(?:\n(?!\d{1,3}[ .]|RP\/|VLOC|\w{6}\/\w\w )[A-Z\d]{0,30}\/.*)?/g;
 const PAPERS_NUMBER =
   /((?:pass[ae]?port[oe]?|pasaporte|paspoort|reisepass|pass-?(?:nummer|nr)|ausweis|document[oi]?|identity|\bID (?:card|n[ou])|\bDNI|\bNIE)[^\d\n]{0,30}?\n?)\b(?:[A-Z]{1,2} )?(?=[A-Z]{0,8}\d)[A-Z\d]{7,12}\b/gi;
 const PAPERS_HEADING =

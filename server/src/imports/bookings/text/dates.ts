@@ -32,6 +32,10 @@ const MONTH_FIRST = new RegExp(
   'gi',
 );
 
+export function isDateWord(word: string): boolean {
+  return [...MONTH_WORDS, ...WEEKDAY_WORDS].some((pattern) => pattern.test(word));
+}
+
 export function isNear(date: string, near: string): boolean {
   return Math.abs(daysBetween(near, date)) <= NEAR_DAYS;
 }

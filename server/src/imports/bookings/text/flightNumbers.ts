@@ -1,4 +1,4 @@
-import { flightNumberOf, isCommonAirline } from './airlines';
+import { CODES_BY_NAME, flightNumberOf, isCommonAirline } from './airlines';
 import { MONTH } from './dates';
 import type { Found, Scanner, Span } from './scanner';
 import { FLIGHT_WORD, OPERATED_BY_BEFORE } from './vocabulary';
@@ -10,9 +10,13 @@ export interface WrittenFlight {
 
 const CANDIDATE =
   /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-)?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
+const NAME_AND_NUMBER = new RegExp(
+  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?[ ,-]{1,3}(?:flight(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH})`,
+  'gi',
+);
 const LABEL_BEFORE = new RegExp(`\\b(?:${FLIGHT_WORD})(?: (?:number|no|nr|n))?[\\s.:#°]{1,4}$`, 'i');
 const NO_FLIGHT_BEFORE =
-  /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)\W{1,3}$/i;
+  /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)[ :(]{1,2}$/i;
 const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|E[CU] ?261|UK ?261)$/;
 /** "FR 2 JUL" is a Friday. */
 const REST_OF_A_DATE = new RegExp(`^\\.? ?${MONTH}(?!\\.? \\d\\d?(?:,| 20\\d\\d))`, 'i');
@@ -42,7 +46,12 @@ function numberAt(
 
 export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
   const flights: Found<WrittenFlight>[] = [];
-  for (const found of scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span))) {
+  const byCode = scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span));
+  // A text that has codes uses them throughout, and there "Emirates 2027" is a copyright line.
+  const byName = scanner.take(NAME_AND_NUMBER, ([, name = '', digits = '']) =>
+    byCode.length > 0 ? null : flightNumberOf(CODES_BY_NAME.get(name.toLowerCase()) ?? '', digits),
+  );
+  for (const found of [...byCode, ...byName]) {
     const last = flights.at(-1);
     const isCodeshare =
       last &&

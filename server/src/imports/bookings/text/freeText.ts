@@ -1,8 +1,6 @@
 import { MAX_FLIGHTS_IN_BOOKING } from '@crew-travel/contract/imports/bookingLimits';
 import {
-  distinct,
   unclear,
-  type Doubt,
   type Itinerary,
   type ReadingContext,
   type Segment,
@@ -10,9 +8,10 @@ import {
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
 import { takeClues, type Clues } from './clues';
 import { chooseLegs } from './layouts';
+import { leftoverDoubts } from './leftovers';
 import type { Leg } from './legs';
 import { referencesFor, takeReferences, type Reference } from './references';
-import { firstFrom, indexFrom, lastBefore, Scanner, within, type Found } from './scanner';
+import { Scanner, within, type Found } from './scanner';
 import { seatingOf } from './seats';
 import { statusesOf } from './statuses';
 import { takeTravellers, type Travellers } from './travellers';
@@ -32,7 +31,7 @@ export interface Survey {
 }
 
 /** Finds everything in a cleaned text that may be part of a booking, before any of it is put together. */
-export function survey(text: string, { near, names }: ReadingContext): Survey {
+export function survey(text: string, context: ReadingContext): Survey {
   const scanner = new Scanner(text);
   scanner.take(MAIL_STAMP, () => true);
   scanner.take(
@@ -47,8 +46,8 @@ export function survey(text: string, { near, names }: ReadingContext): Survey {
   );
   scanner.take(ADDRESS, () => true);
   const references = takeReferences(scanner);
-  const travellers = takeTravellers(scanner, names);
-  return { clues: takeClues(scanner, near), travellers, references };
+  const travellers = takeTravellers(scanner, context);
+  return { clues: takeClues(scanner, context.near), travellers, references };
 }
 
 function terminalsOf(
@@ -74,43 +73,6 @@ function terminalsOf(
         ? second
         : [undefined, isBeside ? second[0] : undefined];
   return { departureTerminal: departure?.value ?? null, arrivalTerminal: arrival?.value ?? null };
-}
-
-/** A time beside a flight that no flight accounts for means that something was misread or left out. */
-function strayTimes({ scanner, times }: Clues, legs: Leg[]): Doubt[] {
-  const read = new Set(
-    legs.flatMap(({ fields, doubts }) => [
-      fields.departureTime,
-      fields.arrivalTime,
-      ...doubts.flatMap(({ choices }) => choices),
-    ]),
-  );
-  const strays = times.filter((time) => {
-    const beside = [lastBefore(legs, time.start), firstFrom(legs, time.start)];
-    return (
-      !read.has(time.value.time) &&
-      beside.some((leg) => leg && (time.role || scanner.distance(leg, time) <= 12))
-    );
-  });
-  const written = distinct(strays.map((time) => scanner.written(time))).slice(0, 6);
-  return written.length > 0
-    ? [
-        unclear(
-          'flights',
-          `It also gives ${written.join(', ')}, which fits none of the flights that were read.`,
-        ),
-      ]
-    : [];
-}
-
-/** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
-function mayTravelApart(legs: Leg[], { names, mentions }: Travellers): boolean {
-  const byGap = new Map<number, Set<string>>();
-  for (const { start, value } of mentions) {
-    const gap = indexFrom(legs, start);
-    byGap.set(gap, (byGap.get(gap) ?? new Set<string>()).add(value));
-  }
-  return [...byGap].some(([gap, named]) => gap > 0 && gap < legs.length && named.size < names.length);
 }
 
 /** Reads a confirmation in anybody's wording. The text has been through `cleanText`. */
@@ -151,9 +113,7 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
     });
   });
   const current = segments.filter((_, index) => !legs[index]?.isFormer);
-  const doubts = [...travellers.doubts, ...strayTimes(clues, legs)];
-  if (mayTravelApart(legs, travellers))
-    doubts.push(unclear('travellers', 'It names several people, who may not all be on every flight.', names));
+  const doubts = [...travellers.doubts, ...leftoverDoubts(clues, legs, statuses, travellers)];
   if (seating.unplaced.length > 0)
     doubts.push(
       unclear(

@@ -21,7 +21,6 @@ export interface ChosenLeg extends Leg {
 }
 
 interface Attempt {
-  layout: Layout;
   legs: ChosenLeg[];
   score: number;
 }
@@ -94,7 +93,9 @@ function attempt(clues: Clues, layout: Layout, eras: Found<boolean>[]): Attempt 
     const before = legs[index - 1];
     return sum + leg.score + (before ? pointsForFollowing(before, leg) : 0);
   }, 0);
-  return { layout, legs, score };
+  const days = distinct(legs.flatMap(({ fields }) => [fields.departureDate, fields.arrivalDate]));
+  const written = new Set(clues.dates.flatMap(({ value }) => value.dates));
+  return { legs, score: score + 2 * days.filter((day) => written.has(day)).length };
 }
 
 /** Two times that fit two airports are a flight, even where no number was found for it. */

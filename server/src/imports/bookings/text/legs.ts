@@ -73,7 +73,7 @@ function timesOf(
     if (first.role !== 'arrival' && second.role !== 'departure') return [first, second];
   }
   const only = side === 'before' ? second : first;
-  return isItsOwn(only, flight) && only?.role !== 'arrival' ? [only] : [];
+  return !isItsOwn(only, flight) ? [] : only?.role === 'arrival' ? [undefined, only] : [only];
 }
 
 function placesOf({ scanner, places, times }: Clues, anchor: Span, core: Span, side: Side): Ends<Place> {
@@ -128,7 +128,9 @@ function datesOf(
   const at = indexFrom(dates, anchor.start) - Number(side === 'before');
   const [earlier, date, later] = [dates[at - 1], dates[at], dates[at + 1]];
   if (!date || scanner.distance(date, leg) > MAX_STEPS) return [];
-  if (countWithin(times, date.end, anchor.start) + countWithin(times, leg.end, date.start) > 0) return [];
+  // The times of the whole journey may stand between a date and its first flight.
+  const headsJourney = firstFrom(times, date.end)?.value.time === leaves?.value.time;
+  if (countWithin(times, date.end, anchor.start) > (headsJourney ? 2 : 0) || countWithin(times, leg.end, date.start) > 0) return [];
   const areColumns = (a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean =>
     countWithin(times, a.end, b.start) === 0 &&
     scanner.distance(a, b) <= (scanner.lineOf(a) === scanner.lineOf(b) ? 6 : 3) &&
@@ -158,16 +160,12 @@ function standsWithArrival(
 }
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
-function connectingDate(
-  previous: FlightFields | undefined,
-  from: string[],
-  to: string[],
-  time: string | null,
-): string | null {
-  if (!previous?.to || !previous.from || !previous.arrivalTime || !time) return null;
-  return from.includes(previous.to) && !to.includes(previous.from) && time > previous.arrivalTime
-    ? previous.arrivalDate
-    : null;
+function connectingDate(previous: Leg | undefined, [from, to]: Ends<Place>, time: string | null): string | null {
+  const [start, stop] = previous?.places ?? [];
+  const { arrivalDate = null, arrivalTime } = previous?.fields ?? {};
+  if (!start || !stop || !from || !to || !arrivalTime || !time) return null;
+  const isOnward = isSamePlace(stop.value, from.value) && !isSamePlace(start.value, to.value);
+  return isOnward && time > arrivalTime ? arrivalDate : null;
 }
 
 function doubtsOf(
@@ -224,7 +222,7 @@ export function readLeg(
 
   const [departureTime = null, arrivalTime = null] = times.map((time) => time?.value.time);
   const departureDate =
-    dates[0]?.value.dates[0] ?? connectingDate(previous?.fields, origins, destinations, departureTime);
+    dates[0]?.value.dates[0] ?? (layout.date === 'before' ? connectingDate(previous, places, departureTime) : null);
   const daysLater = times[1]?.value.daysLater;
   const arrivalDate =
     dates[1]?.value.dates[0] ?? (departureDate && daysLater ? addDays(departureDate, daysLater) : null);

@@ -21,6 +21,9 @@ const ABBREVIATIONS = new Set(
   ),
 );
 
+/** "Paris, FRA" is not Frankfurt. */
+const COUNTRIES = new Set(['FRA', 'AUS', 'CAN', 'IND', 'MEX', 'PER']);
+
 function namedPlaces(scanner: Scanner): Found<Place>[] {
   return scanner.take(PHRASE, ([phrase], span) => {
     const words = [...phrase.toLowerCase().matchAll(/[a-z]+/g)];
@@ -46,6 +49,10 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
   if (partners.some((partner) => REGULAR_AIRPORTS.has(partner?.[1] ?? ''))) return true;
   const around = wordsIn(`${scanner.before(span, 30)} ${scanner.after(span, 30)}`);
   if (wordsIn(airport.city).some((word) => word.length > 3 && around.includes(word))) return true;
+  if (COUNTRIES.has(code) && before.endsWith(', ')) return false;
+  const [lead, tail] = [scanner.before(span, 10), scanner.after(span, 10)];
+  const isBetweenValues = /(?:^|¤ {1,2})$/.test(before) && /^(?:$| {1,2}¤)/.test(after);
+  if (isBetweenValues && (/:\d\d +$/.test(lead) || (/^ +\d\d?:/.test(tail) && !/[a-z] +$/i.test(lead)))) return true;
   // Among other words in capitals, FOR and MAN are words too.
   const neighbours = [/\b([A-Z]{2,}) $/.exec(before)?.[1], /^ ([A-Z]{2,})\b/.exec(after)?.[1]];
   return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word));

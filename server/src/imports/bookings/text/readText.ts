@@ -1,5 +1,6 @@
 import { unclear, type Itinerary, type ReadingContext } from '../reading/reading';
 import { clarity, isEmpty, isSameFlight } from '../reading/segments';
+import { unfoldColumns } from './columns';
 import { readDisplays } from './displays';
 import { readFreeText, survey } from './freeText';
 
@@ -28,11 +29,24 @@ function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingConte
   };
 }
 
+function isClear({ doubts, segments }: Itinerary): boolean {
+  return doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0);
+}
+
+/** Flights side by side, and a message typed without capitals, are tried again in the usual form. */
+function readConfirmation(text: string, context: ReadingContext): Itinerary {
+  const asWritten = readFreeText(text, context);
+  if (isClear(asWritten) && !isEmpty(asWritten)) return asWritten;
+  const recast = isEmpty(asWritten) ? text.toUpperCase() : unfoldColumns(text);
+  const again = recast === text ? asWritten : readFreeText(recast, context);
+  return isClear(again) && !isEmpty(again) ? again : asWritten;
+}
+
 /** The bookings in a cleaned text: agents' displays if it has any, else one confirmation. */
 export function readText(text: string, context: ReadingContext): Itinerary[] {
   const { itineraries, rest } = readDisplays(text, context.near);
   const [first, ...others] = itineraries;
-  if (!first) return [readFreeText(text, context)].filter((itinerary) => !isEmpty(itinerary));
+  if (!first) return [readConfirmation(text, context)].filter((itinerary) => !isEmpty(itinerary));
 
   const shown = itineraries.flatMap(({ segments }) => segments);
   const inWords = readFreeText(rest, context).segments.filter(
@@ -57,13 +71,8 @@ export interface TextReading {
 /** Of two renderings of one source, the one that reads best. The second is tried only if the first leaves a doubt. */
 export function readClearest(text: string, otherText: string, context: ReadingContext): TextReading {
   const itineraries = readText(text, context);
-  const isClear =
-    itineraries.length > 0 &&
-    itineraries.every(
-      ({ doubts, segments }) =>
-        doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0),
-    );
-  const others = isClear || otherText === text ? [] : readText(otherText, context);
+  const isSettled = itineraries.length > 0 && itineraries.every(isClear);
+ const others = isSettled || otherText === text ? [] : readText(otherText, context);
   return others.length > 0 && clarity(others) > clarity(itineraries)
     ? { text: otherText, itineraries: others }
     : { text, itineraries };

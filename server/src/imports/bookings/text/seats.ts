@@ -1,7 +1,7 @@
 import { distinct } from '../reading/reading';
 import type { Clues } from './clues';
 import type { Leg } from './legs';
-import { firstFrom, indexFrom, lastBefore, type Found, type Span } from './scanner';
+import { firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
 import type { Travellers } from './travellers';
 import { SEAT } from './vocabulary';
 
@@ -59,6 +59,12 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
   }
 
   const legByNumber = new Map(legs.map(({ fields }, index) => [fields.flightNumber, index]));
+  const legOnItsLine = (seat: Span): number | undefined => {
+    const [from, to, ...more] = within(clues.places, seat.start - scanner.before(seat, 80).length, seat.end + scanner.after(seat, 80).length);
+    if (!from || !to || more.length > 0) return undefined;
+    const index = legs.findIndex(({ fields }) => from.value.codes.includes(fields.from ?? '') && to.value.codes.includes(fields.to ?? ''));
+    return index < 0 ? undefined : index;
+  };
   for (const [owner, own] of byOwner) {
     const isAmongLegs = own.some(
       ({ start }) => start > (legs[0]?.start ?? 0) && start < (legs.at(-1)?.start ?? 0),
@@ -70,7 +76,8 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
         isAmongLegs || (names.length <= 1 && !!aboveLeg && scanner.distance(aboveLeg, seat) <= 4);
       const index =
         legByNumber.get(onItsLine(lastBefore(flights, seat.start), seat)?.value.number ?? '') ??
-        (legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
+        legOnItsLine(seat) ??
+(legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
       const onLeg = seating.byLeg[index];
       if (onLeg && (onLeg.get(owner) ?? seat.value) === seat.value) onLeg.set(owner, seat.value);
       else seating.unplaced.push(seat.value);

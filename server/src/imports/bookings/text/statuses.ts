@@ -7,6 +7,13 @@ import { CANCELLED, CONDITION, CONFIRMED, CURRENT, REQUESTED, WAITLISTED } from 
 const WHOLE_BOOKING =
   /\b(?:booking|reservation|trip|cancell?ation|quot|buchung|stornierung|reserva|prenotazione|boeking|option)/i;
 
+const OF_THIS_BOOKING = /\b(?:been|was|were|we|i|now|above|this|these|status|wurden?|wir|ete|sido|stat[oaie])\b|\b(?:your|ihre?|votre|[st]u|tu[oa]) \w+ (?:is|are|ist|est|esta|e)\b/i;
+
+/** "Unused segments are automatically cancelled", beneath the flights. */
+function isGeneralRule(sentence: string): boolean {
+  return sentence.split(/\s+/).length > 4 && !OF_THIS_BOOKING.test(sentence);
+}
+
 function sentenceAround(scanner: Scanner, span: Span): Span {
   // A sentence runs on over a line that ends in a small letter, as wrapped small print does.
   const lead =
@@ -21,7 +28,7 @@ function sentenceAround(scanner: Scanner, span: Span): Span {
 }
 
 /** What the text states, leaving out what its small print supposes. */
-export function statedStatuses(scanner: Scanner): Found<Status>[] {
+function statedStatuses(scanner: Scanner): Found<Status>[] {
   const stated = (pattern: RegExp, status: Status): Found<Status>[] =>
     scanner.take(pattern, (_, span) =>
       CONDITION.test(scanner.rest.slice(sentenceAround(scanner, span).start, span.start)) ? null : status,
@@ -66,8 +73,8 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
         : isOneEach && replacements.length === 0
           ? position
           : undefined;
-    if (index === undefined) loose.push(word);
-    else statuses[index] = word.value;
+    if (index !== undefined) statuses[index] = word.value;
+    else if (above < legs.length - 1 || !isGeneralRule(scanner.plain.slice(sentence.start, sentence.end))) loose.push(word);
   });
 
   const explained = new Set(statuses);

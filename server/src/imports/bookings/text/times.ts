@@ -23,6 +23,7 @@ const WITH_DOT =
 const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/g;
 const LENGTH =
   /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|ore|horas?|uur)\.?,?(?: ?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
+const SEAT_H = /^\d+H(?! ?\d\d? ?M)/;
 const DAYS_LATER =
   /^ {0,2}(?:h|hrs|uhr)? ?[([]?(?:(\+ ?[12]|(?<=[([])-1)(?![\d:.]| \d{3})|(next day|folgetag|lendemain))/i;
 const FLIGHT_LABEL_BEFORE = new RegExp(`(?:${DEPARTURE.source}|${ARRIVAL.source})\\W{1,4}$`, 'i');
@@ -82,7 +83,7 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
       (other) => other?.value.hasHalf && scanner.distance(time, other) < 8,
     );
   });
-  return { times: all, lengths: inOrder(labelled, scanner.take(LENGTH, minutesOf)) };
+  return { times: all, lengths: inOrder(labelled, scanner.take(LENGTH, (match) => (SEAT_H.test(match[0]) ? null : minutesOf(match)))) };
 }
 
 /** "0750", as agents write. Only for a text with no other clocks, once flight numbers and years are gone. */

@@ -1,6 +1,6 @@
 import { nameMatcher } from '@crew-travel/contract/people/names';
 import { foldText } from '@crew-travel/contract/text/matching';
-import { distinct, unclear, type Doubt } from '../reading/reading';
+import { distinct, unclear, type Doubt, type ReadingContext } from '../reading/reading';
 import { placeCalled } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import {
@@ -8,8 +8,7 @@ import {
   GREETING_BEFORE,
   HEAD_COUNT,
   NOT_A_NAME,
-  SIGN_OFF_BEFORE,
-  TITLE,
+  SIGN_OFF_BEFORE, SIGNATURE_AFTER, TITLE,
   TRAVELLER,
 } from './vocabulary';
 
@@ -27,6 +26,8 @@ const NAME = new RegExp(`^${WORDS}(?:(?: ?/ ?|, )${WORDS})?`);
 const NAME_IN_COLUMNS = new RegExp(`^(?:${WORD} {2})?${WORDS}`);
 const TITLES = new RegExp(`^(?:(?:${TITLE})\\.? {1,2}|M\\. ){1,2}`, 'i');
 const TITLE_WORD = new RegExp(`\\b(?:${TITLE})\\b\\.?`, 'gi');
+/** "VARGA/ILKAMS" */
+const JOINED_TITLE = /(?<=[A-Z]{3})(?:MRS?|MISS|MSTR|(?<!\b(?:SHA|ADA|WILLIA))MS)$/;
 const BEFORE_A_NAME = new RegExp(`\\b(?:${TITLE})\\.? (?= ?[a-z])`, 'gi');
 const AS_ON_TICKETS =
   /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
@@ -34,7 +35,8 @@ const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
-  return name.replace(TITLE_WORD, '').replace(/\s+/g, ' ').trim();
+  const bare = name.replace(TITLE_WORD, '').replace(/\s+/g, ' ').trim();
+  return bare === name.trim() && name.includes('/') ? bare.replace(JOINED_TITLE, '') : bare;
 }
 
 export function nameWords(name: string): string[] {
@@ -78,7 +80,8 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   const span = { start, end: start + written.replace(/[ ,/-]{1,3}$/, '').length };
   const value = withoutTitle(scanner.written(span));
   const words = foldText(value).match(/[\p{L}'-]+/gu) ?? [];
-  const isName = words.length >= (title ? 1 : 2) && (!!title || !placeCalled(words.join(' ')));
+  const isPlaceOrDay = placeCalled(words.join(' ')) ?? (words.some(isDateWord) && words.every((word) => isDateWord(word) || placeCalled(word)));
+  const isName = title ? words.length > 0 : words.length > 1 && !isPlaceOrDay;
   return isName ? { ...span, value } : null;
 }
 
@@ -92,7 +95,7 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
     from + (scanner.rest.slice(from, from + 200).indexOf('\n') + 1 || Infinity);
   for (let [at, line] = [label.end, 0]; at < until && line < MAX_LIST_LINES; line++) {
     const bullet = BULLET.exec(scanner.rest.slice(at, at + 16))?.[0] ?? '';
-    if (names.length > 0 && bullet.includes('\n') && !/\d/.test(bullet)) break;
+    if (names.length > 0 && bullet.includes('\n') && !/\d[.)]/.test(bullet)) break;
     const name = nameAt(scanner, at + bullet.length);
     // In a row of headings, the names start on the next line.
     const isHeading = line === 0 && /^ {2}| \|/.test(scanner.after(label, 3));
@@ -149,7 +152,7 @@ function people(mentions: Found<string>[]): string[] {
 }
 
 /** Takes the names out of the text, since Florence and Sofia are airports too. */
-export function takeTravellers(scanner: Scanner, team: string[]): Travellers {
+export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: ReadingContext): Travellers {
   const labels = scanner.find(TRAVELLER, (_, span) =>
     /\b(?:hotel|company|agency|airline) $/i.test(scanner.before(span, 10)) ? null : true,
   );
@@ -177,6 +180,7 @@ export function takeTravellers(scanner: Scanner, team: string[]): Travellers {
 
   const isBystander = (name: Span): boolean =>
     BYSTANDER_BEFORE.test(scanner.before(name, 80)) ||
+ SIGNATURE_AFTER.test(scanner.plain.slice(name.end, name.end + 60)) ||
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
   const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
@@ -197,6 +201,10 @@ export function takeTravellers(scanner: Scanner, team: string[]): Travellers {
     doubts.push(
       unclear('travellers', `It also names ${strays.join(', ')}, away from the passengers.`, names),
     );
+  const mayHaveBooked = [...bookers, ...people(all.filter(isBystander))];
+  if (named.length === 0 && names.some((name) => mayHaveBooked.some((booker) => isSamePerson(name, booker)))) {
+    doubts.push(unclear('travellers', `It is addressed to ${names.join(', ')}, and does not say who travels.`, names));
+  }
   const count = scanner
     .find(HEAD_COUNT, ([, heads]) => Number(heads))
     .find(({ value }) => value > names.length);

@@ -86,7 +86,7 @@ export const CURRENT =
 export const TITLE =
   'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevr';
 export const TRAVELLER =
-  anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information))?, name of passenger, names?(?= ?:), pax,
+  anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
   prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
   pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?`);
 export const GREETING_BEFORE =
@@ -96,6 +96,8 @@ export const BYSTANDER_BEFORE =
   /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested) by|booker|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
+export const SIGNATURE_AFTER =
+  /^(?:\n| ?[|,-] )(?:[a-z&]{1,12} ){0,3}(?:travel|logistics|operations|office|account) (?:[a-z&]{1,12} ){0,2}(?:co-?ordinator|manager|consultant|assistant|executive|agent)/i;
 export const HEAD_COUNT =
   /\b(\d{1,2}) ?(?:x )?(?:adults|passengers|travell?ers|erwachsene|reisende|adultes|passagers|adultos|pasajeros|adulti|passeggeri|volwassenen)\b/gi;
 

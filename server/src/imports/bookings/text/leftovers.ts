@@ -1,0 +1,60 @@
+import { distinct, unclear, type Doubt, type Status } from '../reading/reading';
+import type { Clues } from './clues';
+import { isNear } from './dates';
+import { isSamePlace, Precision } from './gazetteer';
+import type { Leg } from './legs';
+import { firstFrom, indexFrom, lastBefore, type Span } from './scanner';
+import type { Travellers } from './travellers';
+
+// Signs, once the flights are read, that something was misread or left out.
+
+const BESIDE_STEPS = 12;
+
+/** Times, dates and airports that stand with a flight, and that no flight accounts for. */
+function strays({ scanner, times, dates, places, near }: Clues, legs: Leg[]): string[] {
+  const read = new Set(legs.flatMap(({ fields, doubts }) => [...Object.values(fields), ...doubts.flatMap(({ choices }) => choices)]));
+  const isBeside = (clue: Span, steps: number): boolean =>
+    [lastBefore(legs, clue.start), firstFrom(legs, clue.start)].some((leg) => leg?.isWhole && scanner.distance(leg, clue) <= steps);
+  const unread = [
+    ...times.filter((time) => !read.has(time.value.time) && isBeside(time, time.role ? Infinity : BESIDE_STEPS)),
+    ...dates.filter((date) => date.value.dates.every((day) => !read.has(day) && isNear(day, near)) && isBeside(date, date.role ? Infinity : BESIDE_STEPS)),
+    ...places.filter((place) => place.value.precision > Precision.city && !place.value.codes.some((code) => read.has(code)) && isBeside(place, 0)),
+  ];
+  return distinct(unread.map((clue) => scanner.written(clue))).slice(0, 6);
+}
+
+/** Nobody takes both, so they are offers, or an old flight and a new. */
+function excludeEachOther(a: Leg, b: Leg): boolean {
+  const [from, alsoFrom] = [a.places[0], b.places[0]];
+  return a.isWhole && b.isWhole && !!from && !!alsoFrom && isSamePlace(from.value, alsoFrom.value);
+}
+
+function leavesTooSoon({ fields: first }: Leg, { fields: next }: Leg): boolean {
+  const isKnown = !!first.to && first.to === next.from && !!first.arrivalDate && !!first.arrivalTime && !!next.departureDate && !!next.departureTime;
+  return isKnown && `${next.departureDate}${next.departureTime}` <= `${first.arrivalDate}${first.arrivalTime}`;
+}
+
+/** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
+function mayTravelApart(legs: Leg[], { names, mentions }: Travellers): boolean {
+  const byGap = new Map<number, Set<string>>();
+  for (const { start, value } of mentions) {
+    const gap = indexFrom(legs, start);
+    byGap.set(gap, (byGap.get(gap) ?? new Set<string>()).add(value));
+  }
+  return [...byGap].some(([gap, named]) => gap > 0 && gap < legs.length && named.size < names.length);
+}
+
+export function leftoverDoubts(clues: Clues, legs: Leg[], statuses: Status[], travellers: Travellers): Doubt[] {
+  const doubts: Doubt[] = [];
+  const unread = strays(clues, legs);
+  if (unread.length > 0) doubts.push(unclear('flights', `It also gives ${unread.join(', ')}, which fits none of the flights that were read.`));
+  if (mayTravelApart(legs, travellers)) doubts.push(unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names));
+  const confirmed = legs.filter((_, index) => statuses[index] === 'confirmed');
+  confirmed.forEach((leg, index) => {
+    const before = confirmed[index - 1];
+    if (!before || !(excludeEachOther(before, leg) || leavesTooSoon(before, leg))) return;
+    const numbers = distinct([before.fields.flightNumber, leg.fields.flightNumber]);
+    doubts.push(unclear('flights', `One person cannot take both flights: ${numbers.join(', ')}.`, numbers));
+  });
+  return doubts;
+}
