@@ -17,7 +17,15 @@ export interface SamplePass {
 /** In points from the top left of an A4 page. */
 export type Mark = { x: number; y: number } & ({ text: string } | { png: Buffer; width: number });
 
-export function barcodeText({ name, seat, reference = 'HT4R8M', flight = 'BA 866', route = 'LHR BUD', date = '2027-07-01', issuedOn }: SamplePass): string {
+export function barcodeText({
+  name,
+  seat,
+  reference = 'HT4R8M',
+  flight = 'BA 866',
+  route = 'LHR BUD',
+  date = '2027-07-01',
+  issuedOn,
+}: SamplePass): string {
   const [[airline, number], [from, to]] = [flight.split(' '), route.split(' ')];
   const leg = {
     operatingCarrierPNR: reference,
@@ -31,16 +39,37 @@ export function barcodeText({ name, seat, reference = 'HT4R8M', flight = 'BA 866
     checkInSequenceNumber: '0001',
     passengerStatus: '1',
   };
-  return encode({ data: { passengerName: name, legs: [leg], issuanceDate: issuedOn ? new Date(issuedOn) : undefined } });
+  return encode({
+    data: { passengerName: name, legs: [leg], issuanceDate: issuedOn ? new Date(issuedOn) : undefined },
+  });
 }
 
 export function barcodePng(pass: SamplePass): Promise<Buffer> {
-  return toBuffer({ bcid: pass.bcid ?? 'pdf417', text: barcodeText(pass), scale: 3, padding: 4, backgroundcolor: 'FFFFFF' });
+  return toBuffer({
+    bcid: pass.bcid ?? 'pdf417',
+    text: barcodeText(pass),
+    scale: 3,
+    padding: 4,
+    backgroundcolor: 'FFFFFF',
+  });
 }
 
 export async function printedPass(pass: SamplePass, x: number, y: number, barcodeAt = 90): Promise<Mark[]> {
-  const lines = ['BOARDING PASS', `Passenger: ${pass.name}`, `Flight ${pass.flight ?? 'BA 866'} Seat ${pass.seat}`, 'Boarding 08:05 Departure 08:45'];
-  return [...lines.map((text, line) => ({ x, y: y + 16 * line, text })), { x, y: y + barcodeAt, png: await barcodePng(pass), width: (pass.bcid ?? 'pdf417') === 'pdf417' ? 200 : 90 }];
+  const lines = [
+    'BOARDING PASS',
+    `Passenger: ${pass.name}`,
+    `Flight ${pass.flight ?? 'BA 866'} Seat ${pass.seat}`,
+    'Boarding 08:05 Departure 08:45',
+  ];
+  return [
+    ...lines.map((text, line) => ({ x, y: y + 16 * line, text })),
+    {
+      x,
+      y: y + barcodeAt,
+      png: await barcodePng(pass),
+      width: (pass.bcid ?? 'pdf417') === 'pdf417' ? 200 : 90,
+    },
+  ];
 }
 
 export function textPage(text: string): Mark[] {
@@ -49,7 +78,8 @@ export function textPage(text: string): Mark[] {
 
 export async function pdfOf(pages: Mark[][], trailer = ''): Promise<Buffer> {
   const objects = ['<</Type/Catalog/Pages 2 0 R>>', '', '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>'];
-  const stream = (content: string, keys = ''): number => objects.push(`<<${keys}/Length ${content.length}>>stream\n${content}\nendstream`);
+  const stream = (content: string, keys = ''): number =>
+    objects.push(`<<${keys}/Length ${content.length}>>stream\n${content}\nendstream`);
   const kids: string[] = [];
   for (const marks of pages) {
     let [content, images] = ['', ''];
@@ -58,9 +88,16 @@ export async function pdfOf(pages: Mark[][], trailer = ''): Promise<Buffer> {
         content += `BT/F 10 Tf ${mark.x} ${842 - mark.y} Td(${mark.text})Tj ET\n`;
         continue;
       }
-      const { data, info } = await sharp(mark.png).flatten().greyscale().raw().toBuffer({ resolveWithObject: true });
+      const { data, info } = await sharp(mark.png)
+        .flatten()
+        .greyscale()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
       const keys = `/Subtype/Image/Width ${info.width}/Height ${info.height}/ColorSpace/DeviceGray/BitsPerComponent 8/Filter/FlateDecode`;
-      const [id, height] = [stream(Buffer.from(zlibSync(data)).toString('latin1'), keys), (mark.width * info.height) / info.width];
+      const [id, height] = [
+        stream(Buffer.from(zlibSync(data)).toString('latin1'), keys),
+        (mark.width * info.height) / info.width,
+      ];
       images += `/I${id} ${id} 0 R`;
       content += `q ${mark.width} 0 0 ${height} ${mark.x} ${842 - mark.y - height} cm/I${id} Do Q\n`;
     }
@@ -74,14 +111,23 @@ export async function pdfOf(pages: Mark[][], trailer = ''): Promise<Buffer> {
     file += `${at + 1} 0 obj\n${object}\nendobj\n`;
   });
   const size = objects.length + 1;
-  return Buffer.from(`${file}xref\n0 ${size}\n${index}trailer<</Size ${size}/Root 1 0 R${trailer}>>\nstartxref\n${file.length}\n%%EOF`, 'latin1');
+  return Buffer.from(
+    `${file}xref\n0 ${size}\n${index}trailer<</Size ${size}/Root 1 0 R${trailer}>>\nstartxref\n${file.length}\n%%EOF`,
+    'latin1',
+  );
 }
 
-export function mailOf(subject: string, text: string, attachments: Record<string, string | Uint8Array> = {}): string {
+export function mailOf(
+  subject: string,
+  text: string,
+  attachments: Record<string, string | Uint8Array> = {},
+): string {
   const parts = Object.entries(attachments).map(
     ([name, content]) =>
       `Content-Type: application/octet-stream\nContent-Disposition: attachment; filename="${name}"\nContent-Transfer-Encoding: base64\n\n${Buffer.from(content).toString('base64')}`,
   );
-  const body = [`Content-Type: text/plain; charset=utf-8\n\n${text}`, ...parts].map((part) => `--part\n${part}\n`).join('');
+  const body = [`Content-Type: text/plain; charset=utf-8\n\n${text}`, ...parts]
+    .map((part) => `--part\n${part}\n`)
+    .join('');
   return `From: agent@agency.example\nSubject: ${subject}\nMIME-Version: 1.0\nContent-Type: multipart/mixed; boundary=part\n\n${body}--part--\n`;
 }

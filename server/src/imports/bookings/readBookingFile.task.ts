@@ -55,7 +55,12 @@ function bookingsOf({ itineraries = [], text = '', pdf }: Contents, origin: stri
 /** The libraries throw errors of every kind at a broken file. */
 function problemOf(error: unknown, origin: string): Problem {
   if (error instanceof Unreadable) return { origin, kind: error.kind, message: error.message };
-  return { origin, kind: 'damaged', message: 'This file is damaged. Save or download it again.' };
+  return {
+    origin,
+    kind: 'damaged',
+    message: 'This file is damaged. Save or download it again.',
+    cause: String(error),
+  };
 }
 
 async function readInto(reading: Reading, source: Source, depth: number): Promise<void> {

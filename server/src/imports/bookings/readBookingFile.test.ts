@@ -7,11 +7,13 @@ import { questionsOf, read, summaryOf, WEEKEND } from '../../../testing/bookings
 import { mailOf, pdfOf, printedPass, textPage } from '../../../testing/bookings/files';
 import { readDroppedFile } from './readDroppedFile';
 
-const TEXT = 'Booking reference: HT4R8M\nPassenger: Pavel Horak\nBA866 1 Jul 2027 Heathrow 08:45 Budapest 12:15';
+const TEXT =
+  'Booking reference: HT4R8M\nPassenger: Pavel Horak\nBA866 1 Jul 2027 Heathrow 08:45 Budapest 12:15';
 const READ = ['Pavel Horak | HT4R8M', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15'];
 
 const all = (reading) => [...summaryOf(reading), ...questionsOf(reading)];
-const jsonLd = (data, words = '') => `<html><script type="application/ld+json">${JSON.stringify(data)}</script><pre>${words}</pre></html>`;
+const jsonLd = (data, words = '') =>
+  `<html><script type="application/ld+json">${JSON.stringify(data)}</script><pre>${words}</pre></html>`;
 const reservation = (name: string, changes = {}, flightChanges = {}) => ({
   '@type': 'FlightReservation',
   reservationNumber: 'HT4R8M',
@@ -28,11 +30,24 @@ const reservation = (name: string, changes = {}, flightChanges = {}) => ({
   ...changes,
 });
 const calendar = (...lines: string[]) =>
-  ['BEGIN:VCALENDAR', 'BEGIN:VEVENT', 'SUMMARY:Flight BA866 LHR to BUD', 'DESCRIPTION:Booking reference: HT4R8M\\nPassenger: Pavel Horak', ...lines, 'END:VEVENT', 'END:VCALENDAR'].join('\r\n');
+  [
+    'BEGIN:VCALENDAR',
+    'BEGIN:VEVENT',
+    'SUMMARY:Flight BA866 LHR to BUD',
+    'DESCRIPTION:Booking reference: HT4R8M\\nPassenger: Pavel Horak',
+    ...lines,
+    'END:VEVENT',
+    'END:VCALENDAR',
+  ].join('\r\n');
 const IN_UTC = ['DTSTART:20270701T074500Z', 'DTEND:20270701T101500Z'];
 
 function outlookMail(body: string, attachment: Uint8Array) {
-  const file = (name: string, bytes: Uint8Array) => ({ name: `__substg1.0_${name}`, type: 2, length: bytes.length, binaryProvider: () => new Uint8Array(bytes) });
+  const file = (name: string, bytes: Uint8Array) => ({
+    name: `__substg1.0_${name}`,
+    type: 2,
+    length: bytes.length,
+    binaryProvider: () => new Uint8Array(bytes),
+  });
   return burn([
     { name: 'Root Entry', type: 5, length: 0, children: [1, 2] },
     file('1000001F', Buffer.from(body, 'utf16le')),
@@ -44,18 +59,31 @@ function outlookMail(body: string, attachment: Uint8Array) {
 
 describe('schema.org', () => {
   it('makes one flight of its passengers, each with their own seat', async () => {
-    const reading = await read(jsonLd({ '@graph': [reservation('Pavel Horak', { airplaneSeat: '12C' }), reservation('Nadia Brandt', { airplaneSeat: '12D' })] }));
+    const reading = await read(
+      jsonLd({
+        '@graph': [
+          reservation('Pavel Horak', { airplaneSeat: '12C' }),
+          reservation('Nadia Brandt', { airplaneSeat: '12D' }),
+        ],
+      }),
+    );
     expect(all(reading)).toEqual(['Pavel Horak; Nadia Brandt | HT4R8M', `${READ[1]} 12C 12D`]);
     expect(reading.bookings[0].document).toBeNull();
   });
 
   it('keeps a cancellation', async () => {
-    const reading = await read(jsonLd(reservation('Pavel Horak', { reservationStatus: 'https://schema.org/ReservationCancelled' })));
+    const reading = await read(
+      jsonLd(reservation('Pavel Horak', { reservationStatus: 'https://schema.org/ReservationCancelled' })),
+    );
     expect(all(reading)).toEqual([READ[0], `${READ[1]} cancelled`]);
   });
 
   it('lets the words settle a local time that is marked as UTC', async () => {
-    expect(all(await read(jsonLd(reservation('Pavel Horak', {}, { departureTime: '2027-07-01T08:45:00Z' }), TEXT)))).toEqual(READ);
+    expect(
+      all(
+        await read(jsonLd(reservation('Pavel Horak', {}, { departureTime: '2027-07-01T08:45:00Z' }), TEXT)),
+      ),
+    ).toEqual(READ);
   });
 
   it('asks when the words name a traveller whom the data leaves out', async () => {
@@ -70,7 +98,15 @@ describe('schema.org', () => {
       <p itemprop="underName" itemscope itemtype="http://schema.org/Person"><span itemprop="name">Pavel Horak</span></p>
       <p itemprop="reservationFor" itemscope itemtype="http://schema.org/Hotel"><span itemprop="name">Hotel Duna</span> <span itemprop="address">Fő utca 1</span></p></div>`);
     expect(bookings[0].stays).toMatchObject([
-      { hotel: 'Hotel Duna', address: 'Fő utca 1', checkIn: '2027-07-01', checkOut: '2027-07-05', guests: ['Pavel Horak'], reference: '88213', doubts: [] },
+      {
+        hotel: 'Hotel Duna',
+        address: 'Fő utca 1',
+        checkIn: '2027-07-01',
+        checkOut: '2027-07-05',
+        guests: ['Pavel Horak'],
+        reference: '88213',
+        doubts: [],
+      },
     ]);
   });
 });
@@ -86,20 +122,30 @@ describe('a calendar file', () => {
   });
 
   it('keeps a cancellation', async () => {
-    expect(all(await read(calendar(...IN_UTC, 'STATUS:CANCELLED')))).toEqual([READ[0], `${READ[1]} cancelled`]);
+    expect(all(await read(calendar(...IN_UTC, 'STATUS:CANCELLED')))).toEqual([
+      READ[0],
+      `${READ[1]} cancelled`,
+    ]);
   });
 });
 
 describe('mail', () => {
   it('gives a flight once, with its PDF, however many parts tell of it', async () => {
     const pdf = await pdfOf([textPage(TEXT)]);
-    const reading = await read(mailOf('Your flight BA866', 'Your ticket is attached.', { 'ticket.pdf': pdf, 'trip.ics': calendar(...IN_UTC) }));
+    const reading = await read(
+      mailOf('Your flight BA866', 'Your ticket is attached.', {
+        'ticket.pdf': pdf,
+        'trip.ics': calendar(...IN_UTC),
+      }),
+    );
     expect(all(reading)).toEqual(READ);
     expect(Buffer.from(reading.bookings[0].document.pdf)).toEqual(pdf);
   });
 
   it('reads a mail inside a mail, and names the attachment that is damaged', async () => {
-    const reading = await read(mailOf('Fwd', '', { 'inner.eml': mailOf('Booked', TEXT), 'terms.pdf': '%PDF-1.4 cut off' }));
+    const reading = await read(
+      mailOf('Fwd', '', { 'inner.eml': mailOf('Booked', TEXT), 'terms.pdf': '%PDF-1.4 cut off' }),
+    );
     expect(summaryOf(reading)).toEqual(READ);
     expect(reading.problems).toMatchObject([{ origin: 'dropped › terms.pdf', kind: 'damaged' }]);
   });
@@ -116,8 +162,20 @@ describe('mail', () => {
 
 describe('a PDF', () => {
   it('is read as it looks, in whatever order it was drawn', async () => {
-    const cells = ['BA866', '1 Jul 2027', 'Heathrow', '08:45', 'Budapest', '12:15'].map((text, column) => ({ x: 40 + 80 * column, y: 200, text }));
-    expect(all(await read(await pdfOf([[...cells.reverse(), ...textPage('Booking reference: HT4R8M\nPassenger: Pavel Horak')]])))).toEqual(READ);
+    const cells = ['BA866', '1 Jul 2027', 'Heathrow', '08:45', 'Budapest', '12:15'].map((text, column) => ({
+      x: 40 + 80 * column,
+      y: 200,
+      text,
+    }));
+    expect(
+      all(
+        await read(
+          await pdfOf([
+            [...cells.reverse(), ...textPage('Booking reference: HT4R8M\nPassenger: Pavel Horak')],
+          ]),
+        ),
+      ),
+    ).toEqual(READ);
   });
 
   it('is not kept when it holds a passport number', async () => {
@@ -127,7 +185,10 @@ describe('a PDF', () => {
 
   it('is read in a worker', async () => {
     const bytes = await pdfOf([await printedPass({ name: 'HORAK/PAVEL', seat: '12C' }, 40, 50)]);
-    expect(await readDroppedFile({ name: 'pass.txt', bytes }, WEEKEND)).toMatchObject({ passes: [{ name: 'HORAK/PAVEL' }], problems: [] });
+    expect(await readDroppedFile({ name: 'pass.txt', bytes }, WEEKEND)).toMatchObject({
+      passes: [{ name: 'HORAK/PAVEL' }],
+      problems: [],
+    });
   });
 });
 
@@ -140,24 +201,44 @@ describe('a bad file', () => {
     ['damaged', /damaged/, () => zipSync({ 'pass.json': Buffer.from('{') })],
     ['tooLarge', /20 MB/, () => Buffer.alloc(MAX_BOOKING_BYTES + 1)],
     ['tooLarge', /300 pages/, () => pdfOf(Array(301).fill([]))],
-    ['tooLarge', /5 mails deep/, () => Array(6).fill(0).reduce((inner) => mailOf('Fwd', '', { inner }), TEXT)],
+    [
+      'tooLarge',
+      /5 mails deep/,
+      () =>
+        Array(6)
+          .fill(0)
+          .reduce((inner) => mailOf('Fwd', '', { inner }), TEXT),
+    ],
     ['tooLarge', /nested/, () => '<div>'.repeat(600)],
     ['tooLarge', /200 flights/, () => `${TEXT}\n`.repeat(201)],
     ['unsupported', /Archives/, () => zipSync({ 'word/document.xml': Buffer.from(TEXT) })],
     ['unsupported', /HEIC/, () => '\0\0\0\x18ftypheic\0\0\0\0mif1heic'],
     ['nothingFound', /No flight/, () => ''],
   ])('is called %s: %s', async (kind, message, make) => {
-    expect(await read(await make())).toMatchObject({ bookings: [], passes: [], problems: [{ kind, message: expect.stringMatching(message) }] });
+    expect(await read(await make())).toMatchObject({
+      bookings: [],
+      passes: [],
+      problems: [{ kind, message: expect.stringMatching(message) }],
+    });
   });
 
   it('always gets an answer, however it is spoilt', async () => {
-    const files = [mailOf('Booked', TEXT), calendar(...IN_UTC), jsonLd(reservation('Pavel Horak')), zipSync({ 'pass.json': Buffer.from('{}') }, { mtime: '2027-01-01' })];
-    const property = fc.asyncProperty(fc.constantFrom(...files), fc.array(fc.tuple(fc.nat(), fc.nat(255))), async (file, edits) => {
-      const bytes = Buffer.from(file);
-      for (const [at, byte] of edits) bytes[at % bytes.length] = byte;
-      const { bookings, problems } = await read(bytes);
-      expect(bookings.length + problems.length).toBeGreaterThan(0);
-    });
+    const files = [
+      mailOf('Booked', TEXT),
+      calendar(...IN_UTC),
+      jsonLd(reservation('Pavel Horak')),
+      zipSync({ 'pass.json': Buffer.from('{}') }, { mtime: '2027-01-01' }),
+    ];
+    const property = fc.asyncProperty(
+      fc.constantFrom(...files),
+      fc.array(fc.tuple(fc.nat(), fc.nat(255))),
+      async (file, edits) => {
+        const bytes = Buffer.from(file);
+        for (const [at, byte] of edits) bytes[at % bytes.length] = byte;
+        const { bookings, problems } = await read(bytes);
+        expect(bookings.length + problems.length).toBeGreaterThan(0);
+      },
+    );
     await fc.assert(property, { seed: 17, numRuns: 200 });
   });
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { raw } from 'bwip-js/node';
+import bwip from 'bwip-js/node';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 import type { Barcode, Symbology } from '../reading/reading';
@@ -49,12 +49,13 @@ function boxOf({ position }: ReadResult): Box {
 
 export async function scanOnce({ data, width, height }: Pixels): Promise<Scan> {
   const shades = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
-  const results = await readBarcodes({ data: shades, width, height, colorSpace: 'srgb' }, { ...SCANNING, returnErrors: true });
+  const results = await readBarcodes(
+    { data: shades, width, height, colorSpace: 'srgb' },
+    { ...SCANNING, returnErrors: true },
+  );
   const sightings = results.flatMap((result) => {
     const symbology = SYMBOLOGIES[result.symbology];
-    return result.isValid && symbology
-      ? { text: textIn(result), symbology, box: boxOf(result) }
-      : [];
+    return result.isValid && symbology ? { text: textIn(result), symbology, box: boxOf(result) } : [];
   });
   return { sightings, smudges: results.filter(({ isValid }) => !isValid).map(boxOf) };
 }
@@ -86,7 +87,7 @@ export async function scanFully(pixels: Pixels): Promise<Scan> {
 
 /** A sharp PNG in the same symbology, or null if it does not read back as the same text. */
 export async function redraw({ text, symbology }: Barcode): Promise<Uint8Array | null> {
-  const [symbol] = raw({ ...ENCODINGS[symbology], text, binarytext: true });
+  const [symbol] = bwip.raw({ ...ENCODINGS[symbology], text, binarytext: true });
   if (!symbol || !('pixs' in symbol)) return null;
   const { pixs, pixx: width, pixy: height } = symbol;
   const scale = Math.ceil(DRAWN_WIDTH / width);

@@ -27,8 +27,7 @@ function edgeCounts({ data, width }: Pixels, area: Box, axis: Axis): Uint32Array
       const last = data[green - stride] ?? 0;
       if (last - (data[green] ?? 0) <= EDGE_CONTRAST) continue;
       const line = isRows ? y : x;
-      if ((data[green - 2 * stride] ?? 0) - last <= EDGE_CONTRAST)
-        counts[line] = (counts[line] ?? 0) + 1;
+      if ((data[green - 2 * stride] ?? 0) - last <= EDGE_CONTRAST) counts[line] = (counts[line] ?? 0) + 1;
     }
   }
   return counts;

@@ -27,7 +27,9 @@ describe('a pass', () => {
     ['qrcode', 'qr'],
     ['datamatrix', 'dataMatrix'],
   ])('is read from %s, and redrawn as the same', async (bcid, symbology) => {
-    const { passes, bookings, problems } = await read(await pdfOf([await printedPass({ ...pavel, bcid }, 40, 50), textPage('Conditions of carriage')]));
+    const { passes, bookings, problems } = await read(
+      await pdfOf([await printedPass({ ...pavel, bcid }, 40, 50), textPage('Conditions of carriage')]),
+    );
     expect([bookings, problems]).toEqual([[], []]);
     expect(passes).toMatchObject([{ name: pavel.name, barcode: { symbology, text: barcodeText(pavel) } }]);
     expect(passes[0].legs.map(flightLine)).toEqual(['BA866 LHR 07-01 08:45 BUD ? ? 12C']);
@@ -35,17 +37,32 @@ describe('a pass', () => {
   });
 
   it('takes its year from the weekend, and two letters for three', () => {
-    const { name, legs } = decodePass(barcodeText({ name: 'BRANDT/NADIAMS', seat: '1A', flight: 'EZY 8211', date: '2027-12-31' }), '2028-01-02');
-    expect([name, legs[0].flightNumber, legs[0].departureDate]).toEqual(['BRANDT/NADIA', 'U28211', '2027-12-31']);
+    const { name, legs } = decodePass(
+      barcodeText({ name: 'BRANDT/NADIAMS', seat: '1A', flight: 'EZY 8211', date: '2027-12-31' }),
+      '2028-01-02',
+    );
+    expect([name, legs[0].flightNumber, legs[0].departureDate]).toEqual([
+      'BRANDT/NADIA',
+      'U28211',
+      '2027-12-31',
+    ]);
   });
 
   it("is doubted when it is last year's", () => {
-    const { legs } = decodePass(barcodeText({ ...pavel, date: '2026-07-01', issuedOn: '2026-06-30' }), '2027-07-02');
+    const { legs } = decodePass(
+      barcodeText({ ...pavel, date: '2026-07-01', issuedOn: '2026-06-30' }),
+      '2027-07-02',
+    );
     expect(legs[0].doubts[0].message).toBe('This pass was issued in another year.');
   });
 
   it('is read from a tilted photo', async () => {
-    const photo = await sharp(await barcodePng(pavel)).resize(1100).rotate(9, { background: '#c8c0b0' }).blur(0.8).jpeg({ quality: 60 }).toBuffer();
+    const photo = await sharp(await barcodePng(pavel))
+      .resize(1100)
+      .rotate(9, { background: '#c8c0b0' })
+      .blur(0.8)
+      .jpeg({ quality: 60 })
+      .toBuffer();
     expect((await read(photo)).passes).toMatchObject([{ name: pavel.name }]);
   });
 
@@ -55,12 +72,18 @@ describe('a pass', () => {
         'pass.json': Buffer.from(
           JSON.stringify({
             barcodes: [{ format: 'PKBarcodeFormatAztec', message: barcodeText(pass) }],
-            boardingPass: { transitType: 'PKTransitTypeAir', auxiliaryFields: [{ key: 'boardingTime', label: 'BOARDING', value: '08:05' }] },
+            boardingPass: {
+              transitType: 'PKTransitTypeAir',
+              auxiliaryFields: [{ key: 'boardingTime', label: 'BOARDING', value: '08:05' }],
+            },
           }),
         ),
       });
     const { passes } = await read(zipSync({ 'a.pkpass': wallet(pavel), 'b.pkpass': wallet(petra) }));
-    expect(passes.flatMap(({ legs }) => legs.map(flightLine))).toEqual(['BA866 LHR 07-01 ? BUD ? ? 12C', 'BA866 LHR 07-01 ? BUD ? ? 12D']);
+    expect(passes.flatMap(({ legs }) => legs.map(flightLine))).toEqual([
+      'BA866 LHR 07-01 ? BUD ? ? 12C',
+      'BA866 LHR 07-01 ? BUD ? ? 12D',
+    ]);
   });
 });
 
@@ -68,16 +91,57 @@ describe('passes that share a page', () => {
   const PIXELS_A_POINT = 1600 / 842;
 
   it.each([
-    ['stacked', 'pdf417', [[40, 50], [40, 300], [40, 550]]],
-    ['side by side', 'pdf417', [[30, 50], [320, 50]]],
-    ['in a grid', 'pdf417', [[30, 50], [320, 50], [30, 450], [320, 450]]],
-    ['in a grid', 'azteccode', [[30, 50], [320, 50], [30, 450], [320, 450]]],
+    [
+      'stacked',
+      'pdf417',
+      [
+        [40, 50],
+        [40, 300],
+        [40, 550],
+      ],
+    ],
+    [
+      'side by side',
+      'pdf417',
+      [
+        [30, 50],
+        [320, 50],
+      ],
+    ],
+    [
+      'in a grid',
+      'pdf417',
+      [
+        [30, 50],
+        [320, 50],
+        [30, 450],
+        [320, 450],
+      ],
+    ],
+    [
+      'in a grid',
+      'azteccode',
+      [
+        [30, 50],
+        [320, 50],
+        [30, 450],
+        [320, 450],
+      ],
+    ],
   ])('each get only their own: %s, %s', async (_, bcid, corners) => {
-    const marks = await Promise.all(corners.map(([x, y], index) => printedPass({ ...crew[index], bcid }, x, y)));
+    const marks = await Promise.all(
+      corners.map(([x, y], index) => printedPass({ ...crew[index], bcid }, x, y)),
+    );
     const { passes, problems } = await read(await pdfOf([marks.flat()]));
     expect(problems).toEqual([]);
-    expect(passes.map(({ name }) => name).sort()).toEqual(crew.slice(0, corners.length).map(({ name }) => name).sort());
-    for (const { picture, barcode } of passes) expect(await barcodesIn(picture.bytes)).toEqual([barcode.text]);
+    expect(passes.map(({ name }) => name).sort()).toEqual(
+      crew
+        .slice(0, corners.length)
+        .map(({ name }) => name)
+        .sort(),
+    );
+    for (const { picture, barcode } of passes)
+      expect(await barcodesIn(picture.bytes)).toEqual([barcode.text]);
   });
 
   it('are cut where one ends, and not at the widest gap', async () => {
@@ -91,15 +155,29 @@ describe('passes that share a page', () => {
   it("give no picture that would show a neighbour whose barcode can't be read", async () => {
     const spoilt = await printedPass(petra, 40, 450);
     spoilt.at(-1).png = await sharp(spoilt.at(-1).png).blur(12).toBuffer();
-    const { passes, problems } = await read(await pdfOf([[...(await printedPass(pavel, 40, 50)), ...spoilt]]));
+    const { passes, problems } = await read(
+      await pdfOf([[...(await printedPass(pavel, 40, 50)), ...spoilt]]),
+    );
     expect(passes).toMatchObject([{ name: pavel.name, picture: null }]);
     expect(problems).toMatchObject([{ kind: 'unreadPass' }]);
   });
 
   it('are parted in a screenshot too', async () => {
-    const layers = await Promise.all([pavel, petra].map(async (pass, index) => ({ input: await barcodePng({ ...pass, bcid: 'qrcode' }), left: 100, top: 100 + 500 * index })));
-    const screenshot = await sharp({ create: { width: 600, height: 1100, channels: 3, background: 'white' } }).composite(layers).png().toBuffer();
+    const layers = await Promise.all(
+      [pavel, petra].map(async (pass, index) => ({
+        input: await barcodePng({ ...pass, bcid: 'qrcode' }),
+        left: 100,
+        top: 100 + 500 * index,
+      })),
+    );
+    const screenshot = await sharp({ create: { width: 600, height: 1100, channels: 3, background: 'white' } })
+      .composite(layers)
+      .png()
+      .toBuffer();
     const { passes } = await read(screenshot);
-    expect(await Promise.all(passes.map(({ picture }) => barcodesIn(picture.bytes)))).toEqual([[barcodeText(pavel)], [barcodeText(petra)]]);
+    expect(await Promise.all(passes.map(({ picture }) => barcodesIn(picture.bytes)))).toEqual([
+      [barcodeText(pavel)],
+      [barcodeText(petra)],
+    ]);
   });
 });

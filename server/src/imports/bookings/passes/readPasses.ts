@@ -4,7 +4,7 @@ import { Unreadable, type Barcode, type Pass, type ReadingContext } from '../rea
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { isSamePerson, nameWords } from '../text/travellers';
-import {  redraw, scanFully, scanOnce, type Scan } from './barcodes';
+import { redraw, scanFully, scanOnce, type Scan } from './barcodes';
 import { partPage, type Holding } from './partPage';
 import { decodePass, withPrintedTimes, type PassData } from './passData';
 import { cutOut, overlap, textOf, type Box, type Pixels, type Word } from './pictures';
@@ -82,8 +82,10 @@ function wordsWith(words: Word[], marks: string[], others: Candidate[]): Word[] 
 export async function surveyPage(page: Page, context: ReadingContext): Promise<PageSurvey> {
   const { travellers, clues } = survey(cleanText(textOf(page.words)), context);
   const { names } = travellers;
-  const unaccounted = (found: Candidate[]): string[] => names.filter((name) => !found.some(({ data }) => isSamePerson(name, data.name)));
-  const tellsOfOnePass = names.length === 1 && new Set(clues.flights.map(({ value }) => value.number)).size === 1;
+  const unaccounted = (found: Candidate[]): string[] =>
+    names.filter((name) => !found.some(({ data }) => isSamePerson(name, data.name)));
+  const tellsOfOnePass =
+    names.length === 1 && new Set(clues.flights.map(({ value }) => value.number)).size === 1;
   const glance = tellsOfOnePass ? await scanOnce(page.pixels) : undefined;
   const isAll = glance?.smudges.length === 0 && candidatesOf(glance, context.near).length === 1;
   const scan = isAll ? glance : await scanFully(page.pixels);
@@ -96,12 +98,13 @@ export async function surveyPage(page: Page, context: ReadingContext): Promise<P
 }
 
 async function pictureOf(pixels: Pixels, box: Box): Promise<Pass['picture']> {
-  const picture = (): Sharp => cutOut(pixels, box).resize({
-    width: MAX_IMAGE_EDGE,
-    height: MAX_IMAGE_EDGE,
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
+  const picture = (): Sharp =>
+    cutOut(pixels, box).resize({
+      width: MAX_IMAGE_EDGE,
+      height: MAX_IMAGE_EDGE,
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
   const lossless = await picture().png({ compressionLevel: 3 }).toBuffer();
   if (lossless.length <= MAX_IMAGE_BYTES) return { bytes: lossless, mime: 'image/png' };
   return { bytes: await picture().jpeg({ quality: 85 }).toBuffer(), mime: 'image/jpeg' };

@@ -21,6 +21,8 @@ export interface Problem {
   origin: string;
   kind: 'damaged' | 'locked' | 'tooLarge' | 'unsupported' | 'nothingFound' | 'unreadPass';
   message: string;
+  /** What was thrown, for the server's log and not for the screen. */
+  cause?: string;
 }
 
 export interface FlightFields {

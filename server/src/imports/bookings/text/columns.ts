@@ -3,7 +3,9 @@ const LIKE_A_FLIGHT = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b/;
 function halvesOf(line: string): [string, string] | null {
   const cells = line.split('  ');
   const middle = cells.length / 2;
-  return Number.isInteger(middle) ? [cells.slice(0, middle).join('  '), cells.slice(middle).join('  ')] : null;
+  return Number.isInteger(middle)
+    ? [cells.slice(0, middle).join('  '), cells.slice(middle).join('  ')]
+    : null;
 }
 
 /** Where two flights stand side by side, puts the right one beneath the left. */

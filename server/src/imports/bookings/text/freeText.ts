@@ -1,10 +1,5 @@
 import { MAX_FLIGHTS_IN_BOOKING } from '@crew-travel/contract/imports/bookingLimits';
-import {
-  unclear,
-  type Itinerary,
-  type ReadingContext,
-  type Segment,
-} from '../reading/reading';
+import { unclear, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
 import { takeClues, type Clues } from './clues';
 import { chooseLegs } from './layouts';

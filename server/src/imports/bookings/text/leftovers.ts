@@ -12,13 +12,31 @@ const BESIDE_STEPS = 12;
 
 /** Times, dates and airports that stand with a flight, and that no flight accounts for. */
 function strays({ scanner, times, dates, places, near }: Clues, legs: Leg[]): string[] {
-  const read = new Set(legs.flatMap(({ fields, doubts }) => [...Object.values(fields), ...doubts.flatMap(({ choices }) => choices)]));
+  const read = new Set(
+    legs.flatMap(({ fields, doubts }) => [
+      ...Object.values(fields),
+      ...doubts.flatMap(({ choices }) => choices),
+    ]),
+  );
   const isBeside = (clue: Span, steps: number): boolean =>
-    [lastBefore(legs, clue.start), firstFrom(legs, clue.start)].some((leg) => leg?.isWhole && scanner.distance(leg, clue) <= steps);
+    [lastBefore(legs, clue.start), firstFrom(legs, clue.start)].some(
+      (leg) => leg?.isWhole && scanner.distance(leg, clue) <= steps,
+    );
   const unread = [
-    ...times.filter((time) => !read.has(time.value.time) && isBeside(time, time.role ? Infinity : BESIDE_STEPS)),
-    ...dates.filter((date) => date.value.dates.every((day) => !read.has(day) && isNear(day, near)) && isBeside(date, date.role ? Infinity : BESIDE_STEPS)),
-    ...places.filter((place) => place.value.precision > Precision.city && !place.value.codes.some((code) => read.has(code)) && isBeside(place, 0)),
+    ...times.filter(
+      (time) => !read.has(time.value.time) && isBeside(time, time.role ? Infinity : BESIDE_STEPS),
+    ),
+    ...dates.filter(
+      (date) =>
+        date.value.dates.every((day) => !read.has(day) && isNear(day, near)) &&
+        isBeside(date, date.role ? Infinity : BESIDE_STEPS),
+    ),
+    ...places.filter(
+      (place) =>
+        place.value.precision > Precision.city &&
+        !place.value.codes.some((code) => read.has(code)) &&
+        isBeside(place, 0),
+    ),
   ];
   return distinct(unread.map((clue) => scanner.written(clue))).slice(0, 6);
 }
@@ -30,8 +48,16 @@ function excludeEachOther(a: Leg, b: Leg): boolean {
 }
 
 function leavesTooSoon({ fields: first }: Leg, { fields: next }: Leg): boolean {
-  const isKnown = !!first.to && first.to === next.from && !!first.arrivalDate && !!first.arrivalTime && !!next.departureDate && !!next.departureTime;
-  return isKnown && `${next.departureDate}${next.departureTime}` <= `${first.arrivalDate}${first.arrivalTime}`;
+  const isKnown =
+    !!first.to &&
+    first.to === next.from &&
+    !!first.arrivalDate &&
+    !!first.arrivalTime &&
+    !!next.departureDate &&
+    !!next.departureTime;
+  return (
+    isKnown && `${next.departureDate}${next.departureTime}` <= `${first.arrivalDate}${first.arrivalTime}`
+  );
 }
 
 /** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
@@ -44,11 +70,25 @@ function mayTravelApart(legs: Leg[], { names, mentions }: Travellers): boolean {
   return [...byGap].some(([gap, named]) => gap > 0 && gap < legs.length && named.size < names.length);
 }
 
-export function leftoverDoubts(clues: Clues, legs: Leg[], statuses: Status[], travellers: Travellers): Doubt[] {
+export function leftoverDoubts(
+  clues: Clues,
+  legs: Leg[],
+  statuses: Status[],
+  travellers: Travellers,
+): Doubt[] {
   const doubts: Doubt[] = [];
   const unread = strays(clues, legs);
-  if (unread.length > 0) doubts.push(unclear('flights', `It also gives ${unread.join(', ')}, which fits none of the flights that were read.`));
-  if (mayTravelApart(legs, travellers)) doubts.push(unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names));
+  if (unread.length > 0)
+    doubts.push(
+      unclear(
+        'flights',
+        `It also gives ${unread.join(', ')}, which fits none of the flights that were read.`,
+      ),
+    );
+  if (mayTravelApart(legs, travellers))
+    doubts.push(
+      unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names),
+    );
   const confirmed = legs.filter((_, index) => statuses[index] === 'confirmed');
   confirmed.forEach((leg, index) => {
     const before = confirmed[index - 1];

@@ -130,7 +130,11 @@ function datesOf(
   if (!date || scanner.distance(date, leg) > MAX_STEPS) return [];
   // The times of the whole journey may stand between a date and its first flight.
   const headsJourney = firstFrom(times, date.end)?.value.time === leaves?.value.time;
-  if (countWithin(times, date.end, anchor.start) > (headsJourney ? 2 : 0) || countWithin(times, leg.end, date.start) > 0) return [];
+  if (
+    countWithin(times, date.end, anchor.start) > (headsJourney ? 2 : 0) ||
+    countWithin(times, leg.end, date.start) > 0
+  )
+    return [];
   const areColumns = (a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean =>
     countWithin(times, a.end, b.start) === 0 &&
     scanner.distance(a, b) <= (scanner.lineOf(a) === scanner.lineOf(b) ? 6 : 3) &&
@@ -160,7 +164,11 @@ function standsWithArrival(
 }
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
-function connectingDate(previous: Leg | undefined, [from, to]: Ends<Place>, time: string | null): string | null {
+function connectingDate(
+  previous: Leg | undefined,
+  [from, to]: Ends<Place>,
+  time: string | null,
+): string | null {
   const [start, stop] = previous?.places ?? [];
   const { arrivalDate = null, arrivalTime } = previous?.fields ?? {};
   if (!start || !stop || !from || !to || !arrivalTime || !time) return null;
@@ -222,7 +230,8 @@ export function readLeg(
 
   const [departureTime = null, arrivalTime = null] = times.map((time) => time?.value.time);
   const departureDate =
-    dates[0]?.value.dates[0] ?? (layout.date === 'before' ? connectingDate(previous, places, departureTime) : null);
+    dates[0]?.value.dates[0] ??
+    (layout.date === 'before' ? connectingDate(previous, places, departureTime) : null);
   const daysLater = times[1]?.value.daysLater;
   const arrivalDate =
     dates[1]?.value.dates[0] ?? (departureDate && daysLater ? addDays(departureDate, daysLater) : null);

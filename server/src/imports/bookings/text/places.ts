@@ -52,7 +52,8 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
   if (COUNTRIES.has(code) && before.endsWith(', ')) return false;
   const [lead, tail] = [scanner.before(span, 10), scanner.after(span, 10)];
   const isBetweenValues = /(?:^|¤ {1,2})$/.test(before) && /^(?:$| {1,2}¤)/.test(after);
-  if (isBetweenValues && (/:\d\d +$/.test(lead) || (/^ +\d\d?:/.test(tail) && !/[a-z] +$/i.test(lead)))) return true;
+  if (isBetweenValues && (/:\d\d +$/.test(lead) || (/^ +\d\d?:/.test(tail) && !/[a-z] +$/i.test(lead))))
+    return true;
   // Among other words in capitals, FOR and MAN are words too.
   const neighbours = [/\b([A-Z]{2,}) $/.exec(before)?.[1], /^ ([A-Z]{2,})\b/.exec(after)?.[1]];
   return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word));

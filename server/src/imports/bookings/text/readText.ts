@@ -72,7 +72,7 @@ export interface TextReading {
 export function readClearest(text: string, otherText: string, context: ReadingContext): TextReading {
   const itineraries = readText(text, context);
   const isSettled = itineraries.length > 0 && itineraries.every(isClear);
- const others = isSettled || otherText === text ? [] : readText(otherText, context);
+  const others = isSettled || otherText === text ? [] : readText(otherText, context);
   return others.length > 0 && clarity(others) > clarity(itineraries)
     ? { text: otherText, itineraries: others }
     : { text, itineraries };

@@ -14,7 +14,7 @@ export interface Reference {
 }
 
 const CODE_AFTER_LABEL =
-  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
 

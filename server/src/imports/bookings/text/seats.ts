@@ -60,9 +60,16 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
 
   const legByNumber = new Map(legs.map(({ fields }, index) => [fields.flightNumber, index]));
   const legOnItsLine = (seat: Span): number | undefined => {
-    const [from, to, ...more] = within(clues.places, seat.start - scanner.before(seat, 80).length, seat.end + scanner.after(seat, 80).length);
+    const [from, to, ...more] = within(
+      clues.places,
+      seat.start - scanner.before(seat, 80).length,
+      seat.end + scanner.after(seat, 80).length,
+    );
     if (!from || !to || more.length > 0) return undefined;
-    const index = legs.findIndex(({ fields }) => from.value.codes.includes(fields.from ?? '') && to.value.codes.includes(fields.to ?? ''));
+    const index = legs.findIndex(
+      ({ fields }) =>
+        from.value.codes.includes(fields.from ?? '') && to.value.codes.includes(fields.to ?? ''),
+    );
     return index < 0 ? undefined : index;
   };
   for (const [owner, own] of byOwner) {
@@ -77,7 +84,7 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
       const index =
         legByNumber.get(onItsLine(lastBefore(flights, seat.start), seat)?.value.number ?? '') ??
         legOnItsLine(seat) ??
-(legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
+        (legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
       const onLeg = seating.byLeg[index];
       if (onLeg && (onLeg.get(owner) ?? seat.value) === seat.value) onLeg.set(owner, seat.value);
       else seating.unplaced.push(seat.value);

@@ -7,7 +7,8 @@ import { CANCELLED, CONDITION, CONFIRMED, CURRENT, REQUESTED, WAITLISTED } from 
 const WHOLE_BOOKING =
   /\b(?:booking|reservation|trip|cancell?ation|quot|buchung|stornierung|reserva|prenotazione|boeking|option)/i;
 
-const OF_THIS_BOOKING = /\b(?:been|was|were|we|i|now|above|this|these|status|wurden?|wir|ete|sido|stat[oaie])\b|\b(?:your|ihre?|votre|[st]u|tu[oa]) \w+ (?:is|are|ist|est|esta|e)\b/i;
+const OF_THIS_BOOKING =
+  /\b(?:been|was|were|we|i|now|above|this|these|status|wurden?|wir|ete|sido|stat[oaie])\b|\b(?:your|ihre?|votre|[st]u|tu[oa]) \w+ (?:is|are|ist|est|esta|e)\b/i;
 
 /** "Unused segments are automatically cancelled", beneath the flights. */
 function isGeneralRule(sentence: string): boolean {
@@ -74,7 +75,8 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
           ? position
           : undefined;
     if (index !== undefined) statuses[index] = word.value;
-    else if (above < legs.length - 1 || !isGeneralRule(scanner.plain.slice(sentence.start, sentence.end))) loose.push(word);
+    else if (above < legs.length - 1 || !isGeneralRule(scanner.plain.slice(sentence.start, sentence.end)))
+      loose.push(word);
   });
 
   const explained = new Set(statuses);

@@ -1,18 +1,27 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { confirmations, questionsOf, read, summaryOf, WEEKEND } from '../../../../testing/bookings/confirmations';
+import {
+  confirmations,
+  questionsOf,
+  read,
+  summaryOf,
+  WEEKEND,
+} from '../../../../testing/bookings/confirmations';
 import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = [1, 2, 3].flatMap(confirmations);
+const samples = [1, 2, 3, 4].flatMap(confirmations);
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
-  it.each(samples.filter(({ expected }) => expected[1] !== 'asks'))('reads: $title', async ({ text, expected }) => {
-    const reading = await read(text);
-    expect([...summaryOf(reading), ...questionsOf(reading)]).toEqual(expected);
-  });
+  it.each(samples.filter(({ expected }) => expected[1] !== 'asks'))(
+    'reads: $title',
+    async ({ text, expected }) => {
+      const reading = await read(text);
+      expect([...summaryOf(reading), ...questionsOf(reading)]).toEqual(expected);
+    },
+  );
 
   it.each(samples.filter(({ expected }) => expected[1] === 'asks'))('asks: $title', async ({ text }) => {
     expect(questionsOf(await read(text))).not.toEqual([]);
@@ -23,7 +32,11 @@ describe('confirmations', () => {
     ['BA866 1 Jul LHR 08:45 BUD 09:55', 'BA866 LHR 07-01 08:45 BUD 07-01 09:55', /too quick/],
     ['BA866 06/07/2027 LHR 08:45 BUD', 'BA866 LHR 07-06 08:45 BUD ? ?', /No arrival time/],
     ['BA866 03/04/2027 LHR 08:45 BUD 12:15', 'BA866 LHR 04-03 08:45 BUD 04-03 12:15', /3 Apr or Thu 4 Mar/],
-    ['BA866 1 Jul LHR to BUD\nBoarding 08:05\nArrives 12:15', 'BA866 LHR 07-01 ? BUD ? 12:15', /No departure time/],
+    [
+      'BA866 1 Jul LHR to BUD\nBoarding 08:05\nArrives 12:15',
+      'BA866 LHR 07-01 ? BUD ? 12:15',
+      /No departure time/,
+    ],
     ['1 Jul Heathrow 08:45 Budapest 12:15', '? LHR 07-01 08:45 BUD 07-01 12:15', /No flight number/],
     ['BA866 1 Jul London 08:45 Budapest 12:15', 'BA866 ? 07-01 08:45 BUD 07-01 12:15', /"London" can mean/],
   ])('asks about %s, with the rest filled in', async (flight, line, question) => {
@@ -72,7 +85,11 @@ describe("agents' displays", () => {
        1 AA  78Y 30JUN W DFWLHR*HK2   340P  650A  01JUL Q /DCAA*JK3M7P /E
        2  ARNK
        3 AA  21Y 05JUL M LHRDFW NN2  1200N  410P /E`,
-      ['Olivia Marsh; MARSH/OWEN | JK3M7P QPLMZA', 'AA78 DFW 06-30 15:40 LHR 07-01 06:50', 'AA21 LHR 07-05 12:00 DFW 07-05 16:10 requested'],
+      [
+        'Olivia Marsh; MARSH/OWEN | JK3M7P QPLMZA',
+        'AA78 DFW 06-30 15:40 LHR 07-01 06:50',
+        'AA21 LHR 07-05 12:00 DFW 07-05 16:10 requested',
+      ],
     ],
     [
       `7XK2PQ/WS LONOU 6TP2GWS AG 99999992 14JUN
@@ -87,7 +104,9 @@ describe("agents' displays", () => {
   });
 
   it('keeps two pasted displays apart, and files neither', async () => {
-    const { bookings } = await read(`1.HORAK/PAVEL MR\n2 BA 866 Y 01JUL 4 LHRBUD HK1 0845 1215\n\n1.BRANDT/NADIA MS\n2 LH1678 Y 01JUL 4 MUCBUD HK1 1115 1230`);
+    const { bookings } = await read(
+      `1.HORAK/PAVEL MR\n2 BA 866 Y 01JUL 4 LHRBUD HK1 0845 1215\n\n1.BRANDT/NADIA MS\n2 LH1678 Y 01JUL 4 MUCBUD HK1 1115 1230`,
+    );
     expect(bookings).toMatchObject([
       { travellers: ['HORAK/PAVEL'], segments: [{ flightNumber: 'BA866' }], document: null },
       { travellers: ['BRANDT/NADIA'], segments: [{ flightNumber: 'LH1678' }], document: null },
@@ -95,8 +114,12 @@ describe("agents' displays", () => {
   });
 
   it('takes the year from the weekend, across New Year', async () => {
-    const { bookings } = await read('1.HORAK/PAVEL MR\n2 EK 004 Y 31DEC 5 LHRDXB HK1 2040 0735 01JAN', { near: '2028-01-03' });
-    expect(bookings[0].segments).toMatchObject([{ departureDate: '2027-12-31', arrivalDate: '2028-01-01', doubts: [] }]);
+    const { bookings } = await read('1.HORAK/PAVEL MR\n2 EK 004 Y 31DEC 5 LHRDXB HK1 2040 0735 01JAN', {
+      near: '2028-01-03',
+    });
+    expect(bookings[0].segments).toMatchObject([
+      { departureDate: '2027-12-31', arrivalDate: '2028-01-01', doubts: [] },
+    ]);
   });
 
   it.each([
@@ -111,26 +134,50 @@ describe("agents' displays", () => {
 
 describe('any text', () => {
   const pieces = [...new Set(samples.flatMap(({ text }) => text.split(/(?<=\s)/)))];
-  const edit = fc.tuple(fc.nat(), fc.nat(4), fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary', maxLength: 4 })));
+  const edit = fc.tuple(
+    fc.nat(),
+    fc.nat(4),
+    fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary', maxLength: 4 })),
+  );
 
   it('never crashes, and never leaves a field empty without a doubt', () => {
-    const property = fc.property(fc.constantFrom(...samples), fc.array(edit, { maxLength: 12 }), ({ text }, edits) => {
-      const words = text.split(/(?<=\s)/);
-      for (const [at, removed, added] of edits) words.splice(at % words.length, removed, added);
-      for (const segment of readText(cleanText(words.join('')), WEEKEND).flatMap(({ segments }) => segments)) {
-        const doubted = segment.doubts.map(({ field }) => field);
-        expect(NEEDED_FIELDS.filter((field) => !segment[field] && !doubted.includes(field))).toEqual([]);
-      }
-    });
+    const property = fc.property(
+      fc.constantFrom(...samples),
+      fc.array(edit, { maxLength: 12 }),
+      ({ text }, edits) => {
+        const words = text.split(/(?<=\s)/);
+        for (const [at, removed, added] of edits) words.splice(at % words.length, removed, added);
+        for (const segment of readText(cleanText(words.join('')), WEEKEND).flatMap(
+          ({ segments }) => segments,
+        )) {
+          const doubted = segment.doubts.map(({ field }) => field);
+          expect(NEEDED_FIELDS.filter((field) => !segment[field] && !doubted.includes(field))).toEqual([]);
+        }
+      },
+    );
     fc.assert(property, { seed: 17, numRuns: 300 });
   });
 
   // At this length, work that grew with the square would outlast the test's time limit many times over.
-  it.each([' ', 'A', '1', 'A/', '1.A', 'Mr ', 'London ', '1 Jul ', 'Seat 1A ', 'Passenger: ', 'Departure ', 'ref ', 'cancelled ', 'passport ', 'a@', '>'])(
-    'gets through a flood of "%s"',
-    (piece) => {
-      const text = booking(`BA866 1 Jul LHR 08:45 BUD 12:15\n\n${piece.repeat(100_000 / piece.length)}`);
-      expect(readText(cleanText(text), WEEKEND)[0].segments[0].flightNumber).toBe('BA866');
-    },
-  );
+  it.each([
+    ' ',
+    'A',
+    '1',
+    'A/',
+    '1.A',
+    'Mr ',
+    'London ',
+    '1 Jul ',
+    'Seat 1A ',
+    'Passenger: ',
+    'Departure ',
+    'ref ',
+    'cancelled ',
+    'passport ',
+    'a@',
+    '>',
+  ])('gets through a flood of "%s"', (piece) => {
+    const text = booking(`BA866 1 Jul LHR 08:45 BUD 12:15\n\n${piece.repeat(100_000 / piece.length)}`);
+    expect(readText(cleanText(text), WEEKEND)[0].segments[0].flightNumber).toBe('BA866');
+  });
 });

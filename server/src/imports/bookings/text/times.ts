@@ -83,12 +83,20 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
       (other) => other?.value.hasHalf && scanner.distance(time, other) < 8,
     );
   });
-  return { times: all, lengths: inOrder(labelled, scanner.take(LENGTH, (match) => (SEAT_H.test(match[0]) ? null : minutesOf(match)))) };
+  return {
+    times: all,
+    lengths: inOrder(
+      labelled,
+      scanner.take(LENGTH, (match) => (SEAT_H.test(match[0]) ? null : minutesOf(match))),
+    ),
+  };
 }
 
 /** "0750", as agents write. Only for a text with no other clocks, once flight numbers and years are gone. */
 export function takeBareTimes(scanner: Scanner): Found<WrittenTime>[] {
   return scanner.take(BARE, (match, span) => {
+    const label = /([a-z.]{1,20}) ?[:#] {0,2}$/i.exec(scanner.before(span, 24))?.[1];
+    if (label && !/^(?:time|dep|arr|[se]t[ad])/i.test(label)) return null;
     const time = timeOf(scanner, match, span);
     return time && { ...time, lacksHalf: false };
   });

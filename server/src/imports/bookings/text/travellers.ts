@@ -1,6 +1,7 @@
 import { nameMatcher } from '@crew-travel/contract/people/names';
 import { foldText } from '@crew-travel/contract/text/matching';
 import { distinct, unclear, type Doubt, type ReadingContext } from '../reading/reading';
+import { isDateWord } from './dates';
 import { placeCalled } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import {
@@ -8,7 +9,9 @@ import {
   GREETING_BEFORE,
   HEAD_COUNT,
   NOT_A_NAME,
-  SIGN_OFF_BEFORE, SIGNATURE_AFTER, TITLE,
+  SIGN_OFF_BEFORE,
+  SIGNATURE_AFTER,
+  TITLE,
   TRAVELLER,
 } from './vocabulary';
 
@@ -80,7 +83,9 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   const span = { start, end: start + written.replace(/[ ,/-]{1,3}$/, '').length };
   const value = withoutTitle(scanner.written(span));
   const words = foldText(value).match(/[\p{L}'-]+/gu) ?? [];
-  const isPlaceOrDay = placeCalled(words.join(' ')) ?? (words.some(isDateWord) && words.every((word) => isDateWord(word) || placeCalled(word)));
+  const isPlaceOrDay =
+    placeCalled(words.join(' ')) ??
+    (words.some(isDateWord) && words.every((word) => isDateWord(word) || placeCalled(word)));
   const isName = title ? words.length > 0 : words.length > 1 && !isPlaceOrDay;
   return isName ? { ...span, value } : null;
 }
@@ -180,7 +185,7 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
 
   const isBystander = (name: Span): boolean =>
     BYSTANDER_BEFORE.test(scanner.before(name, 80)) ||
- SIGNATURE_AFTER.test(scanner.plain.slice(name.end, name.end + 60)) ||
+    SIGNATURE_AFTER.test(scanner.plain.slice(name.end, name.end + 60)) ||
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
   const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
@@ -202,8 +207,13 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
       unclear('travellers', `It also names ${strays.join(', ')}, away from the passengers.`, names),
     );
   const mayHaveBooked = [...bookers, ...people(all.filter(isBystander))];
-  if (named.length === 0 && names.some((name) => mayHaveBooked.some((booker) => isSamePerson(name, booker)))) {
-    doubts.push(unclear('travellers', `It is addressed to ${names.join(', ')}, and does not say who travels.`, names));
+  if (
+    named.length === 0 &&
+    names.some((name) => mayHaveBooked.some((booker) => isSamePerson(name, booker)))
+  ) {
+    doubts.push(
+      unclear('travellers', `It is addressed to ${names.join(', ')}, and does not say who travels.`, names),
+    );
   }
   const count = scanner
     .find(HEAD_COUNT, ([, heads]) => Number(heads))

@@ -42,6 +42,7 @@ export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
   check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, deadline, latest, until, no later than, before, arrive by,
   at the (?:airport|gate), hours:, einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
+  (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
   (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit`);
 export const PAPERWORK_MOMENT =
@@ -50,7 +51,7 @@ export const PAPERWORK_MOMENT =
   buchungsdatum, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum`);
 export const DURATION_BEFORE =
-  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
 
 export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
 export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
@@ -93,7 +94,7 @@ export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested) by|booker|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved) by|booker|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
 export const SIGNATURE_AFTER =
@@ -117,7 +118,8 @@ export const SEAT = anyOf(
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf,
-  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva, localizador,
+  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
+  airline(?=: \\w\\w/),
   confirmacion, prenotazione, conferma, boekings(?:code|nummer), reserveringsnummer`);
 export const AIRLINE_WORD =
   /\b(?:airline|carrier|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia)/i;
