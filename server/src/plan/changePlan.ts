@@ -7,6 +7,7 @@ import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam, stampPlans } from '../platform/teamLock';
+import { giveWay } from '../platform/turns';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
 import { findChangeSet, listHistory } from './history';
@@ -48,6 +49,7 @@ export async function changePlan(
 
   const proposal = await propose(stored);
   const after = await applyChecked(trx, stored, proposal.operations, skipLeavers);
+  await giveWay();
   const operations = operationsBetween(before, after);
   const { accountId: authorId } = author;
   const createdAt = services.clock.instant();

@@ -7,12 +7,13 @@ import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
-import type { Db } from '../platform/database';
+import { inBatches, type Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { giveWay } from '../platform/turns';
 import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
+const OPERATIONS_IN_A_TURN = 2000;
 const PEOPLE_FIELD = { item: 'assigneeIds', room: 'occupantIds', member: 'userId' } as const;
 
 export async function conflictRefusal(
@@ -62,8 +63,10 @@ export async function applyChecked(
   const departed = await departedFrom(db, teamId);
   const { plan, conflicts } = applyOperations(stored.plan, operations, { departed });
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
-  await giveWay();
-  checkPlan(plan, operations);
+  for (const batch of inBatches(operations, OPERATIONS_IN_A_TURN)) {
+    await giveWay();
+    checkPlan(plan, batch);
+  }
   for (const [kind, field] of Object.entries(PEOPLE_FIELD)) {
     const added = operations.filter((operation) => operation.kind === kind).flatMap(peopleAddedBy);
     await requireActiveTeammates(

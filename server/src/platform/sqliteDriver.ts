@@ -38,10 +38,10 @@ class RoutingConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    if (!this.held && SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
     // SQLite answers at once, so without this a long transaction would never leave the thread.
     await giveWay();
     if (this.held) return this.held.connection.executeQuery(query);
-    if (SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
     const writing = await this.hold(this.writer);
     return retryWhileBusy(() => writing.executeQuery(query));
   }

@@ -1,6 +1,7 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
+import { listInWords, plural } from '@crew-travel/contract/text/counts';
 import {
   badFile,
   columnIndex,
@@ -44,12 +45,12 @@ function isStruckThrough({ cells, struck = [] }: GridRow): boolean {
 }
 
 function sayLeftOut(rows: GridRow[], why: string, questions: Questions): void {
-  const numbers = rows.slice(0, ROWS_NAMED).map(({ number }) => number);
-  const more = rows.length > ROWS_NAMED ? ` and ${rows.length - ROWS_NAMED} more` : '';
-  if (rows.length > 0)
-    questions.notices.add(
-      `Left out, as ${why} in the sheet: ${rows.length > 1 ? 'rows' : 'row'} ${numbers.join(', ')}${more}.`,
-    );
+  if (rows.length === 0) return;
+  const numbers = listInWords(
+    rows.map(({ number }) => String(number)),
+    ROWS_NAMED,
+  );
+  questions.notices.add(`Left out, as ${why} in the sheet: ${plural(rows.length, 'row')} ${numbers}.`);
 }
 
 function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid) {

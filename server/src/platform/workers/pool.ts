@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
 import { MessageChannel } from 'node:worker_threads';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
@@ -104,9 +105,11 @@ export function workerTask<Task extends (...args: never[]) => unknown>(
 ): (...args: Parameters<Task>) => Promise<Awaited<ReturnType<Task>>> {
   const moduleUrl = new URL(`${path}.task.${FROM_SOURCE ? 'ts' : 'js'}`, TASKS_ROOT).href;
   return async (...args) => {
+    // Copying a large plan takes a while too, so each way gets a turn of the event loop to itself.
+    await nextTurn();
     const outcome = await run(moduleUrl, lane, args);
     if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
     if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
-    return deserialize(outcome.result);
+    return nextTurn(deserialize(outcome.result));
   };
 }
