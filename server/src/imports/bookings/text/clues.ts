@@ -92,7 +92,8 @@ function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
     lead.role = label.value;
     return;
   }
-  const kinds: Clue<unknown>[][] = isOfFlight ? [times, dates, places] : [times, dates];
+  const isOfDate = isOfFlight && /^ date ?:/i.test(scanner.after(label, 8));
+  const kinds: Clue<unknown>[][] = isOfDate ? [dates] : isOfFlight ? [times, dates, places] : [times, dates];
   for (const kind of kinds) {
     const next = firstFrom(kind, label.end);
     if (!next || next.start >= until || scanner.distance(label, next) > STEPS_FROM_LABEL[label.value])

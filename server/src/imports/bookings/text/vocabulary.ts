@@ -87,7 +87,7 @@ export const CURRENT =
 export const TITLE =
   'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevr';
 export const TRAVELLER =
-  anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
+  anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
   prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
   pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?`);
 export const GREETING_BEFORE =
