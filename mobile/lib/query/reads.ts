@@ -81,6 +81,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       queries: {
         networkMode: 'always',
         refetchOnWindowFocus: false,
+        // What is brought in from the vault stays in memory, and starts no timer.
+        gcTime: Infinity,
         retry: (failures, error) => failures < 2 && error instanceof ApiError && error.status >= 500,
       },
       mutations: { networkMode: 'always' },
