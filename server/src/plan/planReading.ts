@@ -9,12 +9,13 @@ import { namerOfTeam, nameSorter } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hasDraft, withDraft } from './drafts';
-import { loadPlan, type StoredPlan } from './planStore';
+import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
 /** A weekend as it stood at one moment, with all that is needed to answer any of its readers. Never edit it. */
 export interface PlanReading extends StoredPlan {
+  records: LoadedRecords;
   deleted: boolean;
   party: Set<string>;
   itemById: Map<string, PlanItem>;
@@ -33,16 +34,18 @@ async function readPlan(
   db: Db,
   team: Pick<Viewer, 'teamId'>,
   weekendId: string,
+  earlier?: LoadedRecords,
   alter?: (plan: Plan) => Promise<Plan>,
 ): Promise<PlanReading> {
   const { weekend, deleted } = await anyTeamWeekend(db, team, weekendId);
-  const { plan: live, stampOf } = await loadPlan(db, weekend);
+  const { plan: live, stampOf, records } = await loadPlan(db, weekend, earlier);
   const plan = alter ? await alter(live) : live;
   const party = partyOf(plan);
   const nameOf = await namerOfTeam(db, weekend.teamId);
   return {
     plan,
     stampOf,
+    records,
     deleted,
     party,
     itemById: new Map(plan.items.map((item) => [item.id, item])),
@@ -66,8 +69,8 @@ export async function readingFor(
   weekendId: string,
 ): Promise<PlanReading> {
   const stamp = await planStampOf(services, team, weekendId);
-  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, () =>
-    inOneReading(services.db, (trx) => readPlan(trx, team, weekendId)),
+  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, (outdated) =>
+    inOneReading(services.db, (trx) => readPlan(trx, team, weekendId, outdated?.records)),
   );
 }
 
@@ -78,6 +81,7 @@ export async function draftReadingFor(
   weekendId: string,
 ): Promise<PlanReading> {
   const { db } = services;
-  if (!(await hasDraft(db, viewer, weekendId))) return readingFor(services, viewer, weekendId);
-  return inOneReading(db, (trx) => readPlan(trx, viewer, weekendId, (plan) => withDraft(trx, viewer, plan)));
+  const live = await readingFor(services, viewer, weekendId);
+  if (!(await hasDraft(db, viewer, weekendId))) return live;
+  return inOneReading(db, (trx) => readPlan(trx, viewer, weekendId, live.records, (plan) => withDraft(trx, viewer, plan)));
 }

@@ -19,22 +19,40 @@ export function emptyPlan(weekend: Weekend): Plan {
   return planOf(weekend, () => []);
 }
 
-export async function loadPlan(db: Db, weekend: Weekend): Promise<StoredPlan> {
-  const rows = await db
+/** By kind and id. A removed record is null. */
+export type LoadedRecords = ReadonlyMap<string, RecordStamp & { record: object | null }>;
+
+const MAX_FETCHED_BY_ID = 500;
+
+/** Given the records of an earlier load, it fetches only those whose version differs, and shares the rest. */
+export async function loadPlan(
+  db: Db,
+  weekend: Weekend,
+  earlier?: LoadedRecords,
+): Promise<StoredPlan & { records: LoadedRecords }> {
+  const records = new Map(earlier);
+  const stampOf = (kind: string, id: string) => records.get(`${kind} ${id}`);
+  const listing = db
     .selectFrom('planRecords')
-    .select(['kind', 'id', 'fields', 'version', 'updatedAt', 'updatedBy'])
+    .select(['kind', 'id', 'version'])
     .where('weekendId', '=', weekend.id)
     .orderBy('kind')
-    .orderBy('id')
-    .execute();
-  const plan = emptyPlan(weekend);
-  const stamps = new Map<string, RecordStamp>();
+    .orderBy('id');
+  const listed = earlier && (await listing.execute());
+  const stale = listed?.filter(({ kind, id, version }) => stampOf(kind, id)?.version !== version);
+  const wanted =
+    stale && stale.length <= MAX_FETCHED_BY_ID ? listing.where('id', 'in', stale.map(({ id }) => id)) : listing;
+  const rows = stale?.length === 0 ? [] : await wanted.select(['fields', 'updatedAt', 'updatedBy']).execute();
   for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {
-    stamps.set(`${kind} ${id}`, { version, updatedAt, updatedBy });
-    if (fields)
-      plan[`${kind}s`].push(withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults));
+    const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
+    records.set(`${kind} ${id}`, { version, updatedAt, updatedBy, record });
   }
-  return { plan, stampOf: (kind, id) => stamps.get(`${kind} ${id}`) };
+  const plan = emptyPlan(weekend);
+  for (const { kind, id } of listed ?? rows) {
+    const record = stampOf(kind, id)?.record;
+    if (record) plan[`${kind}s`].push(record as never);
+  }
+  return { plan, stampOf, records };
 }
 
 /** Writes the records that the operations name, as they stand in the new plan. */

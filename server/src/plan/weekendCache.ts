@@ -9,7 +9,7 @@ type StampedCache<Value> = (
   services: Services,
   key: string,
   stamp: number,
-  load: () => Promise<Value>,
+  load: (outdated?: Value) => Promise<Value>,
 ) => Promise<Value>;
 
 /** A bounded cache that loads a key again once it is asked for with a higher stamp. Failures are not kept. */
@@ -23,7 +23,7 @@ export function stampedCache<Value>(maxSize: number, sizeOf: (value: Value) => n
     if (kept && kept.stamp >= stamp) return kept.value;
 
     // The promise is kept, so that ninety phones answering one hint share one load.
-    const loading = { stamp, value: load() };
+    const loading = { stamp, value: kept ? kept.value.then(load, () => load()) : load() };
     caches.set(services, cache.set(key, loading, { size: 1 }));
     const isLatest = (): boolean => cache.peek(key) === loading;
     loading.value.then(
