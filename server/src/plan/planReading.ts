@@ -83,5 +83,7 @@ export async function draftReadingFor(
   const { db } = services;
   const live = await readingFor(services, viewer, weekendId);
   if (!(await hasDraft(db, viewer, weekendId))) return live;
-  return inOneReading(db, (trx) => readPlan(trx, viewer, weekendId, live.records, (plan) => withDraft(trx, viewer, plan)));
+  return inOneReading(db, (trx) =>
+    readPlan(trx, viewer, weekendId, live.records, (plan) => withDraft(trx, viewer, plan)),
+  );
 }

@@ -41,7 +41,13 @@ export async function loadPlan(
   const listed = earlier && (await listing.execute());
   const stale = listed?.filter(({ kind, id, version }) => stampOf(kind, id)?.version !== version);
   const wanted =
-    stale && stale.length <= MAX_FETCHED_BY_ID ? listing.where('id', 'in', stale.map(({ id }) => id)) : listing;
+    stale && stale.length <= MAX_FETCHED_BY_ID
+      ? listing.where(
+          'id',
+          'in',
+          stale.map(({ id }) => id),
+        )
+      : listing;
   const rows = stale?.length === 0 ? [] : await wanted.select(['fields', 'updatedAt', 'updatedBy']).execute();
   for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {
     const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
