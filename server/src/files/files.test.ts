@@ -36,6 +36,14 @@ test('a sideways phone photo comes back upright, small and without its place', a
   ]);
 });
 
+test('four large progressive photos at once take the memory of one', async () => {
+  const large = await photo(8000, 6000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+  const before = process.memoryUsage.rss();
+  await Promise.all([1, 2, 3, 4].map(() => upload(ilka, large)));
+  // Each is decoded into 290 MB.
+  expect(process.resourceUsage().maxRSS * 1024 - before).toBeLessThan(650e6);
+}, 120_000);
+
 test('a file is judged by its content and its size', async () => {
   const jpeg = await photo(800, 600).toBuffer();
   const sent = async (bytes) =>

@@ -6,6 +6,7 @@ import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
+import { giveWay } from '../platform/turns';
 
 export type RecordStamp = Pick<Tables['planRecords'], 'version' | 'updatedAt' | 'updatedBy'>;
 
@@ -49,9 +50,12 @@ export async function loadPlan(
         )
       : listing;
   const rows = stale?.length === 0 ? [] : await wanted.select(['fields', 'updatedAt', 'updatedBy']).execute();
-  for (const { kind, id, fields, version, updatedAt, updatedBy } of rows) {
-    const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
-    records.set(`${kind} ${id}`, { version, updatedAt, updatedBy, record });
+  for (const batch of inBatches(rows)) {
+    await giveWay();
+    for (const { kind, id, fields, version, updatedAt, updatedBy } of batch) {
+      const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
+      records.set(`${kind} ${id}`, { version, updatedAt, updatedBy, record });
+    }
   }
   const plan = emptyPlan(weekend);
   for (const { kind, id } of listed ?? rows) {

@@ -6,7 +6,7 @@ import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { giveWay } from '../platform/turns';
 
-const PEOPLE_IN_A_TURN = 250;
+const PEOPLE_IN_A_TURN = 100;
 
 export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<string, number>> {
   const travellers = db
@@ -24,6 +24,7 @@ export async function recordRevisions(
   cause: { changeSetId: string; createdAt: string },
 ): Promise<{ touched: Set<string>; revisions: Map<string, Revision> }> {
   const weekendId = after.weekend.id;
+  await giveWay();
   const touched = peopleTouched(before, after);
   const current = await revisionByPerson(trx, weekendId);
   const revisions = new Map<string, Revision>();
