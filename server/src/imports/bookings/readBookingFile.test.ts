@@ -183,6 +183,16 @@ describe('a PDF', () => {
     expect(bookings[0].document).toEqual({ pdf: null, text: `${TEXT}\nPassport: [withheld]` });
   });
 
+  it("keeps each person's ticket apart, and files none of them", async () => {
+    const hers = 'Booking reference: PL4X8A\nPassenger: Nadia Brandt\nLH1678 1 Jul 2027 Munich 11:15 Budapest 12:30';
+    const reading = await read(await pdfOf([TEXT, 'This is not a boarding pass', hers].map(textPage)));
+    expect(questionsOf(reading)).toEqual([]);
+    expect(reading.bookings).toMatchObject([
+      { travellers: ['Pavel Horak'], segments: [{ flightNumber: 'BA866' }], document: null },
+      { travellers: ['Nadia Brandt'], segments: [{ flightNumber: 'LH1678' }], document: null },
+    ]);
+  });
+
   it('is read in a worker', async () => {
     const bytes = await pdfOf([await printedPass({ name: 'HORAK/PAVEL', seat: '12C' }, 40, 50)]);
     expect(await readDroppedFile({ name: 'pass.txt', bytes }, WEEKEND)).toMatchObject({

@@ -2,19 +2,62 @@ import { MAX_IMAGE_EDGE, MAX_PDF_BYTES } from '@crew-travel/contract/common/uplo
 import { MAX_BOOKING_PAGES } from '@crew-travel/contract/imports/bookingLimits';
 import { textOf } from '../passes/pictures';
 import { passesOn, surveyPage, type PageSurvey } from '../passes/readPasses';
-import { Unreadable, type Pass, type Problem } from '../reading/reading';
+import { Unreadable, type Pass, type Problem, type ReadingContext } from '../reading/reading';
 import { cleanText, heldPapers } from '../text/cleanText';
-import { readClearest } from '../text/readText';
+import { survey } from '../text/freeText';
+import { readClearest, type TextReading } from '../text/readText';
+import { isSamePerson } from '../text/travellers';
 import type { Contents, Source } from './contents';
-import { openPdf } from './pdfium';
+import { openPdf, type Pdf } from './pdfium';
 
 /** For a small or scanned barcode. */
 const CLOSE_UP_EDGE = 3400;
 const PASS_HEADING =
-  /^.{0,20}(?:boarding (?:pass|card)|bordkarte|carte d.embarquement|tarjeta de embarque|carta d.imbarco|instapkaart)(?![a-z]| [a-z]{2})/im;
+  /(?:^| {2})(?:boarding (?:pass|card)|bordkarte|carte d.embarquement|tarjeta de embarque|carta d.imbarco|instapkaart)(?:$| {2}| [-/|])/im;
+
+const UNREAD_PASS = 'This page seems to hold a pass whose barcode cannot be read. Download the pass again.';
+const ONLY_A_PICTURE = 'This page is a picture, and words in a picture are not read. Add the mail or the original PDF.';
+
+interface PageText {
+  seen: string;
+  stored: string;
+}
+
+function readPages(pages: PageText[], context: ReadingContext): TextReading {
+  const joined = (order: keyof PageText): string => cleanText(pages.map((page) => page[order]).join('\n\n'));
+  return readClearest(joined('seen'), joined('stored'), context);
+}
+
+/** An agent may send everybody's tickets as one file. A page that names other people then starts another booking. */
+function readTickets(pages: PageText[], context: ReadingContext): TextReading {
+  const text = cleanText(pages.map(({ seen }) => seen).join('\n\n'));
+  const tickets: { names: string[]; pages: PageText[] }[] = [];
+  for (const page of pages) {
+    const [last, { names }] = [tickets.at(-1), survey(cleanText(page.seen), context).travellers];
+    const goesOn = last && (last.names.length === 0 || names.every((name) => last.names.some((known) => isSamePerson(name, known))));
+    if (goesOn) Object.assign(last, { names: last.names.length > 0 ? last.names : names }).pages.push(page);
+    else tickets.push({ names, pages: [page] });
+  }
+  const apart = tickets.length > 1 ? tickets.map((ticket) => readPages(ticket.pages, context).itineraries) : [];
+  const eachStandsAlone = apart.length > 0 && apart.every((itineraries) => itineraries[0]?.segments[0]?.departureTime);
+  return eachStandsAlone ? { text, itineraries: apart.flat() } : readPages(pages, context);
+}
 
 function mayHideAPass({ candidates, strangers, words }: PageSurvey): boolean {
   return candidates.length > 0 ? strangers.length > 0 : PASS_HEADING.test(textOf(words));
+}
+
+async function examine(pdf: Pdf, index: number, context: ReadingContext): Promise<{ found: PageSurvey; isScan: boolean; text: PageText } | null> {
+  if (index >= pdf.pageCount) return null;
+  const page = await pdf.page(index, MAX_IMAGE_EDGE);
+  const isScan = ({ candidates, words, pixels }: PageSurvey): boolean =>
+    candidates.length + words.length === 0 && pixels.data.some((shade) => shade < 128);
+  let found = await surveyPage(page, context);
+  if (isScan(found) || mayHideAPass(found)) {
+    const closeUp = await surveyPage(await pdf.page(index, CLOSE_UP_EDGE), context);
+    if (closeUp.candidates.length > found.candidates.length) found = closeUp;
+  }
+  return { found, isScan: isScan(found), text: { seen: textOf(page.words), stored: page.text } };
 }
 
 export async function readPdf({ bytes, origin, context, allowance }: Source): Promise<Contents> {
@@ -25,44 +68,27 @@ export async function readPdf({ bytes, origin, context, allowance }: Source): Pr
     allowance.pages -= pdf.pageCount;
     const passes: Pass[] = [];
     const problems: Problem[] = [];
-    const [asSeen, asStored]: [string[], string[]] = [[], []];
-    for (let index = 0; index < pdf.pageCount; index++) {
-      const onPage = pdf.pageCount > 1 ? `${origin}, page ${index + 1}` : origin;
-      const page = await pdf.page(index, MAX_IMAGE_EDGE);
-      let found = await surveyPage(page, context);
-      const isScan =
-        found.candidates.length === 0 &&
-        page.words.length === 0 &&
-        page.pixels.data.some((shade) => shade < 128);
-      if (isScan || mayHideAPass(found)) {
-        const closeUp = await surveyPage(await pdf.page(index, CLOSE_UP_EDGE), context);
-        if (closeUp.candidates.length > found.candidates.length) found = closeUp;
-      }
-      passes.push(...(await passesOn(found, onPage, context)));
-      if (mayHideAPass(found)) {
-        problems.push({
-          origin: onPage,
-          kind: 'unreadPass',
-          message: 'This page seems to hold a pass whose barcode cannot be read. Download the pass again.',
-        });
-      } else if (found.candidates.length === 0) {
-        if (isScan)
-          problems.push({
-            origin: onPage,
-            kind: 'nothingFound',
-            message:
-              'This page is a picture, and words in a picture are not read. Add the mail or the original PDF.',
-          });
-        asSeen.push(textOf(page.words));
-        asStored.push(page.text);
-      }
+    const texts: PageText[] = [];
+    let page = await examine(pdf, 0, context);
+    for (let number = 1; page; number++) {
+      const { found, isScan, text } = page;
+      const onPage = pdf.pageCount > 1 ? `${origin}, page ${number}` : origin;
+      if (found.candidates.length === 0) texts.push(text);
+      if (mayHideAPass(found)) problems.push({ origin: onPage, kind: 'unreadPass', message: UNREAD_PASS });
+      if (isScan) problems.push({ origin: onPage, kind: 'nothingFound', message: ONLY_A_PICTURE });
+      // Pictures are encoded on other threads, so the next page is examined meanwhile.
+      const [made, next] = await Promise.allSettled([passesOn(found, onPage, context), examine(pdf, number, context)]);
+      if (made.status === 'rejected') throw made.reason;
+      if (next.status === 'rejected') throw next.reason;
+      passes.push(...made.value);
+      page = next.value;
     }
-    const [seen, stored] = [cleanText(asSeen.join('\n\n')), cleanText(asStored.join('\n\n'))];
+    const holdsPapers = texts.some(({ seen, stored }) => heldPapers(cleanText(`${seen}\n\n${stored}`)));
     const isOnlyText =
       passes.length + problems.length === 0 &&
       bytes.length <= MAX_PDF_BYTES &&
-      ![seen, stored].some(heldPapers);
-    return { ...readClearest(seen, stored, context), passes, problems, pdf: isOnlyText ? bytes : undefined };
+      !holdsPapers;
+    return { ...readTickets(texts, context), passes, problems, pdf: isOnlyText ? bytes : undefined };
   } finally {
     pdf.close();
   }

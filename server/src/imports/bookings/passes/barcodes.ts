@@ -57,7 +57,10 @@ export async function scanOnce({ data, width, height }: Pixels): Promise<Scan> {
     const symbology = SYMBOLOGIES[result.symbology];
     return result.isValid && symbology ? { text: textIn(result), symbology, box: boxOf(result) } : [];
   });
-  return { sightings, smudges: results.filter(({ isValid }) => !isValid).map(boxOf) };
+  // The corner of any table can look like a spoilt Data Matrix.
+  const usesDataMatrix = sightings.some(({ symbology }) => symbology === 'dataMatrix');
+  const unread = results.filter(({ isValid, symbology }) => !isValid && (symbology !== 'DataMatrix' || usesDataMatrix));
+  return { sightings, smudges: unread.map(boxOf) };
 }
 
 /** Barcodes side by side can hide each other, so those found are painted out and the rest is scanned again. */
@@ -99,6 +102,6 @@ export async function redraw({ text, symbology }: Barcode): Promise<Uint8Array |
     .toColourspace('b-w')
     .png()
     .toBuffer();
-  const [readBack] = await readBarcodes(png, { ...SCANNING, maxNumberOfSymbols: 1 });
+  const [readBack] = await readBarcodes(png, { ...SCANNING, tryRotate: false, tryDownscale: false, maxNumberOfSymbols: 1 });
   return readBack && textIn(readBack) === text && SYMBOLOGIES[readBack.symbology] === symbology ? png : null;
 }

@@ -87,6 +87,8 @@ export interface Itinerary {
   travellers: string[];
   segments: Segment[];
   stays: Stay[];
+  /** To be shown, with nothing to answer. */
+  notices?: string[];
   /** About the whole: whose it is, or a part that was not understood. */
   doubts: Doubt[];
 }

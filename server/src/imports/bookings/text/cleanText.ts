@@ -2,6 +2,7 @@ import { MAX_BOOKING_LETTERS } from '@crew-travel/contract/imports/bookingLimits
 import { tidyText } from '../../files/grid';
 import { Unreadable } from '../reading/reading';
 
+const PART_OF_NAME = / \((?:(?:first|given|last|family) names?|surname)\)/gi;
 const WITHHELD = '[withheld]';
 /** An agent's entries for identity papers, with the line that one may run on to. */
 const PAPERS_ENTRY =
@@ -33,7 +34,7 @@ export function cleanText(raw: string): string {
         .replace(/([-=_*.~])\1{3,}/g, '$1$1$1')
         .trimEnd(),
     );
-  const text = lines.join('\n').replace(/\n{3,}/g, '\n\n');
+  const text = lines.join('\n').replace(PART_OF_NAME, '').replace(/\n{3,}/g, '\n\n');
   if (text.length > MAX_BOOKING_LETTERS) {
     throw new Unreadable(
       'tooLarge',

@@ -16,6 +16,7 @@ const SEGMENT =
   /^(?:\d{1,3} ?\.? {1,2})?(?<airline>[A-Z\d]{2})(?::[A-Z\d]{2})?[ *]{0,2}(?<number>\d{1,4}) {0,2}[A-Z]? {1,2}(?<day>\d\d?)(?<month>[A-Z]{3})(?<year>\d\d)?(?: {1,2}(?<weekday>[1-7MTWQFJS]))?[ *]{1,3}(?<from>[A-Z]{3}) ?(?<to>[A-Z]{3})[ *]{1,3}(?:(?<status>[A-Z]{2}) ?(?<seats>\d{1,2})\b|FLWN)(?<rest>.{0,120})/;
 const LIKE_A_SEGMENT =
   /^\d{1,3} ?\.? {1,2}[A-Z\d]{2}[ *]{0,2}(?:\d{1,4}|OPEN) {0,2}[A-Z]? .{0,20}\b[A-Z]{6}\b/;
+const NOT_A_FLIGHT = /^\d{1,3} ?\.? {1,2}(?:HHL|HTL|HHT|CCR|CAR|TRN) /;
 const CLOCK = /(?<![\w/])([#*¥+-]?)(\d{3,4})([APNM]?)(?: ?([+#¥‡|-])(\d)?(?!\d))?(?![\w/])/g;
 const NAME =
   /(?<![\w./])\d{1,3}\. ?(?:I\/)?(\d{0,2})([A-Z][A-Z' -]{0,50}(?:\/(?:[A-Z'-]| (?! )){1,50}){1,9})/g;
@@ -70,8 +71,9 @@ function splitDisplays(text: string): Display[] {
 }
 
 function timesIn(rest: string, departureDate: string | null): Partial<Segment> {
-  // Amadeus can put the time of check-in first.
-  const [leaves, lands] = [...rest.matchAll(CLOCK)].slice(0, 3).slice(-2);
+  // Amadeus can put the time of check-in first, and an aircraft such as 320 after the date or the E.
+  const [clocks = ''] = rest.split(/(?<=\d{3}[APNM]? {1,2}\S?\d{3}\S{0,4}) {1,2}(?=\d\d[A-Z]{3}|[A-Z*/])/, 1);
+  const [leaves, lands] = [...clocks.matchAll(CLOCK)].slice(0, 3).slice(-2);
   if (!leaves || !lands) return {};
   const clock = ([, , digits = '', half = '']: RegExpExecArray): string | null =>
     readClock(
@@ -185,7 +187,8 @@ function readDisplay(display: Display, near: string): Itinerary {
       (segment) => segment.status === 'confirmed' || !confirmed.some((other) => isSameFlight(segment, other)),
     ),
     stays: [],
-    doubts: unread.slice(0, 10).map((line) => unclear('flights', `This line was not understood: ${line}`)),
+ notices: lines.some((line) => NOT_A_FLIGHT.test(line)) ? ['Its hotel, car or train is not read. Add that by hand.'] : [],
+ doubts: unread.slice(0, 10).map((line) => unclear('flights', `This line was not understood: ${line}`)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { kilometresBetween } from '@crew-travel/contract/flights/distance';
 import { allAirports, findAirport } from '../../../flightData/airports';
-import { AIRPORT_NAMES, BUSY_AIRPORTS, CITY_NAMES, SECOND_AIRPORTS } from './placeNames';
+import { AIRPORT_NAMES, BUSY_AIRPORTS, CITY_NAMES, DOMESTIC_NAMESAKES, SECOND_AIRPORTS } from './placeNames';
 import { plainLetters } from './scanner';
 
 /** How surely the words point at one airport. */
@@ -84,6 +84,13 @@ export function isSamePlace(a: Place, b: Place): boolean {
   if (a.precision === b.precision && a.precision !== Precision.city) return false;
   const [first, second] = [findAirport(a.codes[0] ?? ''), findAirport(b.codes[0] ?? '')];
   return !!first && !!second && kilometresBetween(first, second) < SAME_AREA_KM;
+}
+
+/** From Budapest, "Birmingham" is not the one in Alabama. */
+export function reachableFrom(otherEnd: string[], codes: string[]): string[] {
+  const countries = otherEnd.map((code) => findAirport(code)?.country);
+  const reachable = codes.filter((code) => !DOMESTIC_NAMESAKES.includes(code) || countries.includes(findAirport(code)?.country));
+  return reachable.length > 0 ? reachable : codes;
 }
 
 /** What two mentions of one place say together. */

@@ -5,6 +5,7 @@ import { isSamePlace, Precision } from './gazetteer';
 import type { Leg } from './legs';
 import { firstFrom, indexFrom, lastBefore, type Span } from './scanner';
 import type { Travellers } from './travellers';
+import { IN_UTC, NOT_A_CONFIRMATION } from './vocabulary';
 
 // Signs, once the flights are read, that something was misread or left out.
 
@@ -61,13 +62,15 @@ function leavesTooSoon({ fields: first }: Leg, { fields: next }: Leg): boolean {
 }
 
 /** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
-function mayTravelApart(legs: Leg[], { names, mentions }: Travellers): boolean {
+function mayTravelApart({ times }: Clues, legs: Leg[], { names, mentions }: Travellers): boolean {
+  const clocks = new Set(legs.map(({ fields }) => fields.departureTime));
+  const departures = legs.length > 1 ? times.filter(({ value }) => clocks.has(value.time)) : [];
   const byGap = new Map<number, Set<string>>();
   for (const { start, value } of mentions) {
-    const gap = indexFrom(legs, start);
+    const gap = indexFrom(departures, start);
     byGap.set(gap, (byGap.get(gap) ?? new Set<string>()).add(value));
   }
-  return [...byGap].some(([gap, named]) => gap > 0 && gap < legs.length && named.size < names.length);
+  return [...byGap].some(([gap, named]) => gap > 0 && gap < departures.length && named.size < names.length);
 }
 
 export function leftoverDoubts(
@@ -85,10 +88,17 @@ export function leftoverDoubts(
         `It also gives ${unread.join(', ')}, which fits none of the flights that were read.`,
       ),
     );
-  if (mayTravelApart(legs, travellers))
+  if (mayTravelApart(clues, legs, travellers))
     doubts.push(
       unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names),
     );
+  const { scanner } = clues;
+  const [request] = legs.length > 0 ? scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? 0) + 80 || null) : [];
+  if (request) doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
+  const isInUtc = (time: Span | undefined): boolean => !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
+  if (legs.length > 0 && (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))) {
+    doubts.push(unclear('flights', "Its times are in UTC, and were read as the airports' own."));
+  }
   const confirmed = legs.filter((_, index) => statuses[index] === 'confirmed');
   confirmed.forEach((leg, index) => {
     const before = confirmed[index - 1];

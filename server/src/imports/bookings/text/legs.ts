@@ -4,7 +4,7 @@ import { landingOf, type Landing } from '../reading/segments';
 import type { Clue, Clues, Role } from './clues';
 import { isNear, type WrittenDate } from './dates';
 import type { WrittenFlight } from './flightNumbers';
-import { isSamePlace, type Place } from './gazetteer';
+import { isSamePlace, reachableFrom, type Place } from './gazetteer';
 import {
   countWithin,
   covering,
@@ -164,15 +164,17 @@ function standsWithArrival(
 }
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
-function connectingDate(
-  previous: Leg | undefined,
+function connectingDate({ dates, scanner }: Clues, previous: Leg | undefined,
   [from, to]: Ends<Place>,
   time: string | null,
 ): string | null {
   const [start, stop] = previous?.places ?? [];
   const { arrivalDate = null, arrivalTime } = previous?.fields ?? {};
   if (!start || !stop || !from || !to || !arrivalTime || !time) return null;
-  const isOnward = isSamePlace(stop.value, from.value) && !isSamePlace(start.value, to.value);
+  // So does a flight back, but only where the text's one date heads them both.
+  const [heading] = dates.length === 1 ? dates : [];
+  const isDayTrip = !!heading && !/\w/.test(scanner.before(heading) + scanner.after(heading));
+  const isOnward = isSamePlace(stop.value, from.value) && (isDayTrip || !isSamePlace(start.value, to.value));
   return isOnward && time > arrivalTime ? arrivalDate : null;
 }
 
@@ -226,12 +228,13 @@ export function readLeg(
   const places = placesOf(clues, anchor, core, layout.places);
   const body = covering(core, ...places);
   const dates = datesOf(clues, times, anchor, body, layout.date);
-  const [origins = [], destinations = []] = [0, 1].map((end) => airportsOf(clues, places[end], body));
+  const [starts = [], ends = []] = [0, 1].map((end) => airportsOf(clues, places[end], body));
+ const [origins, destinations] = [reachableFrom(ends, starts), reachableFrom(starts, ends)];
 
   const [departureTime = null, arrivalTime = null] = times.map((time) => time?.value.time);
   const departureDate =
     dates[0]?.value.dates[0] ??
-    (layout.date === 'before' ? connectingDate(previous, places, departureTime) : null);
+    (layout.date === 'before' ? connectingDate(clues, previous, places, departureTime) : null);
   const daysLater = times[1]?.value.daysLater;
   const arrivalDate =
     dates[1]?.value.dates[0] ?? (departureDate && daysLater ? addDays(departureDate, daysLater) : null);

@@ -13,6 +13,7 @@ import { inOrder, TAKEN, type Found, type Scanner, type Span } from './scanner';
 const PHRASE = /\b[A-Z][A-Za-z]{0,30}(?:[ '(,./-]{1,3}[A-Za-z]{1,30}){0,5}\b/g;
 const AIRLINE_NAME =
   /\b(?:(?:Hong Kong|[A-Z][a-z]{2,20}) Air(?:lines|ways)|[A-Z]{3,20} AIR(?:LINES|WAYS)|Air (?:Malta|Mauritius|Macau))\b/g;
+const ZONE = /^(?:UTC|GMT|[A-Z]{1,2}[SDE]T|LT)$/;
 const OF_A_CLOCK = /^ (?:time|zeit)\b/i;
 /** Codes of small airports that nearly always mean something else. */
 const ABBREVIATIONS = new Set(
@@ -56,7 +57,7 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
     return true;
   // Among other words in capitals, FOR and MAN are words too.
   const neighbours = [/\b([A-Z]{2,}) $/.exec(before)?.[1], /^ ([A-Z]{2,})\b/.exec(after)?.[1]];
-  return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word));
+  return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word) || ZONE.test(word));
 }
 
 /** "London Heathrow (LHR)" is one mention. */
@@ -91,7 +92,6 @@ export function takePlaces(scanner: Scanner): Found<Place>[] {
       (isItsCode || isSamePlace(last.value, place.value))
     ) {
       Object.assign(last, { end: place.end, value: bothOf(last.value, place.value) });
-    } else places.push({ ...place });
-  }
-  return places;
+    } else places.push({ ...place });}
+  return places.filter((place) => !/\bvia:? $/i.test(scanner.before(place, 6)));
 }

@@ -24,7 +24,7 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     const [written = '', words = '', mark = '', airline, code = ''] = match ?? [];
     if (!match || NOT_A_NAME.test(code.replace(/\d/g, 'x')) || placeCalled(code.toLowerCase())) return null;
     const isAnnounced =
-      /[:#]/.test(mark) || (!words && !/^(?:booking|reservation|confirmation|buchung)$/i.test(label));
+      /[:#]/.test(mark) || / (?:is|ist|lautet|est|es|e)$/.test(words) || (!words && !/^(?:booking|reservation|confirmation|buchung)$/i.test(label));
     const isFlight = isCommonAirline(/^(\w\w[A-Z]?)\d{1,4}$/.exec(code)?.[1] ?? '');
     if (
       isAnnounced

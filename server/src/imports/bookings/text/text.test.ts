@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = [1, 2, 3, 4].flatMap(confirmations);
+const samples = [1, 2, 3, 4, 5].flatMap(confirmations);
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -29,7 +29,9 @@ describe('confirmations', () => {
 
   it.each([
     ['BA866 Fri 1 Jul LHR 08:45 BUD 12:15', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /weekday/],
-    ['BA866 1 Jul LHR 08:45 BUD 09:55', 'BA866 LHR 07-01 08:45 BUD 07-01 09:55', /too quick/],
+    ['Please cancel BA866 1 Jul LHR 08:45 BUD 12:15', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /may not be a confirmation/],
+['BA866 1 Jul LHR 08:45 UTC BUD 12:15 UTC', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /in UTC/],
+['BA866 1 Jul LHR 08:45 BUD 09:55', 'BA866 LHR 07-01 08:45 BUD 07-01 09:55', /too quick/],
     ['BA866 06/07/2027 LHR 08:45 BUD', 'BA866 LHR 07-06 08:45 BUD ? ?', /No arrival time/],
     ['BA866 03/04/2027 LHR 08:45 BUD 12:15', 'BA866 LHR 04-03 08:45 BUD 04-03 12:15', /3 Apr or Thu 4 Mar/],
     [
@@ -43,6 +45,11 @@ describe('confirmations', () => {
     const reading = await read(booking(flight));
     expect(summaryOf(reading)).toEqual(['Pavel Horak | HT4R8M', line]);
     expect(questionsOf(reading)).toEqual([expect.stringMatching(question)]);
+  });
+
+  it('does not take a mail that only greets the office to be hers', async () => {
+    const reading = await read('Dear Maren Holt,\nBA866 1 Jul LHR 08:45 BUD 12:15');
+    expect(questionsOf(reading)).toEqual(['It is addressed to Maren Holt, and does not say who travels.']);
   });
 
   it('asks whose a nameless booking is, and files it for nobody', async () => {
@@ -69,7 +76,7 @@ describe("agents' displays", () => {
       `RP/PRGXX2100/PRGXX2100   AA/SU  20JUN27/0900Z   HT4R8M
         1.HORAK/PAVEL MR   2.MOELLER/JUERGEN MR(ADT)
         3  BA 866 Y 01JUL 4 LHRBUD HX2  0845 1215  01JUL  E  BA/HT4R8M
-        4  W62202 Y 01JUL 4*LTNBUD HK2  0810 1135  01JUL  E  W6/NE5K2V
+        4  W62202 Y 01JUL 4*LTNBUD HK2  0810 1135  01JUL  E 0 321  W6/NE5K2V
         5  QR 202 N 05JUL 1 BUDDOH HL2  2210 2B 2310 0535+1 *1A/E*
         6 SSR RQST W6 HK2 LTNBUD/12CN,P1/12DN,P2/S4`,
       [

@@ -189,7 +189,9 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
   const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
-  const named = all.filter(inTheBody);
+  const isBookerAside = (mention: Found<string>): boolean =>
+    mention.start < (formal[0]?.start ?? 0) && bookers.some((booker) => isSamePerson(mention.value, booker));
+  const named = all.filter((mention) => inTheBody(mention) && !isBookerAside(mention));
   const names = people(named.length > 0 ? named : all.filter(isGreeted));
 
   const doubts: Doubt[] = [];

@@ -41,7 +41,8 @@ export const ARRIVAL =
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
   check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, deadline, latest, until, no later than, before, arrive by,
-  at the (?:airport|gate), hours:, einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
+  at the (?:airport|gate), hours:, hotline, mon? ?- ?(?:fri?|sat?|so|sun),
+  einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
   (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
   (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit`);
@@ -76,6 +77,11 @@ export const CONDITION = anyOf(
   si, peut, peuvent, en cas, puede, pueden, en caso, se il, se la, in caso, puo, possono, indien`,
   'i',
 );
+
+/** Somebody asks for a flight, or takes a person off one. */
+export const NOT_A_CONFIRMATION = anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
+  (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`);
+export const IN_UTC = /\btimes (?:are )?(?:shown )?(?:in )?\(?(?:UTC|GMT|Zulu)\b(?! ?[+-])/i;
 
 export const FORMER =
   anyOf(`(?:original|previous|old|former) (?:flights?|itinerary|schedule|departure|details|times?), (?:was|previously|before|old):, originally,
