@@ -10,7 +10,7 @@ import {
 
 export const WEEKEND: ReadingContext = {
   near: '2027-07-02',
- bookers: ['Maren Holt'],
+  bookers: ['Maren Holt'],
   names: [
     'Maren Holt',
     'Tomas Ekberg',

@@ -184,7 +184,8 @@ describe('a PDF', () => {
   });
 
   it("keeps each person's ticket apart, and files none of them", async () => {
-    const hers = 'Booking reference: PL4X8A\nPassenger: Nadia Brandt\nLH1678 1 Jul 2027 Munich 11:15 Budapest 12:30';
+    const hers =
+      'Booking reference: PL4X8A\nPassenger: Nadia Brandt\nLH1678 1 Jul 2027 Munich 11:15 Budapest 12:30';
     const reading = await read(await pdfOf([TEXT, 'This is not a boarding pass', hers].map(textPage)));
     expect(questionsOf(reading)).toEqual([]);
     expect(reading.bookings).toMatchObject([

@@ -16,7 +16,8 @@ const PASS_HEADING =
   /(?:^| {2})(?:boarding (?:pass|card)|bordkarte|carte d.embarquement|tarjeta de embarque|carta d.imbarco|instapkaart)(?:$| {2}| [-/|])/im;
 
 const UNREAD_PASS = 'This page seems to hold a pass whose barcode cannot be read. Download the pass again.';
-const ONLY_A_PICTURE = 'This page is a picture, and words in a picture are not read. Add the mail or the original PDF.';
+const ONLY_A_PICTURE =
+  'This page is a picture, and words in a picture are not read. Add the mail or the original PDF.';
 
 interface PageText {
   seen: string;
@@ -34,12 +35,17 @@ function readTickets(pages: PageText[], context: ReadingContext): TextReading {
   const tickets: { names: string[]; pages: PageText[] }[] = [];
   for (const page of pages) {
     const [last, { names }] = [tickets.at(-1), survey(cleanText(page.seen), context).travellers];
-    const goesOn = last && (last.names.length === 0 || names.every((name) => last.names.some((known) => isSamePerson(name, known))));
+    const goesOn =
+      last &&
+      (last.names.length === 0 ||
+        names.every((name) => last.names.some((known) => isSamePerson(name, known))));
     if (goesOn) Object.assign(last, { names: last.names.length > 0 ? last.names : names }).pages.push(page);
     else tickets.push({ names, pages: [page] });
   }
-  const apart = tickets.length > 1 ? tickets.map((ticket) => readPages(ticket.pages, context).itineraries) : [];
-  const eachStandsAlone = apart.length > 0 && apart.every((itineraries) => itineraries[0]?.segments[0]?.departureTime);
+  const apart =
+    tickets.length > 1 ? tickets.map((ticket) => readPages(ticket.pages, context).itineraries) : [];
+  const eachStandsAlone =
+    apart.length > 0 && apart.every((itineraries) => itineraries[0]?.segments[0]?.departureTime);
   return eachStandsAlone ? { text, itineraries: apart.flat() } : readPages(pages, context);
 }
 
@@ -47,7 +53,11 @@ function mayHideAPass({ candidates, strangers, words }: PageSurvey): boolean {
   return candidates.length > 0 ? strangers.length > 0 : PASS_HEADING.test(textOf(words));
 }
 
-async function examine(pdf: Pdf, index: number, context: ReadingContext): Promise<{ found: PageSurvey; isScan: boolean; text: PageText } | null> {
+async function examine(
+  pdf: Pdf,
+  index: number,
+  context: ReadingContext,
+): Promise<{ found: PageSurvey; isScan: boolean; text: PageText } | null> {
   if (index >= pdf.pageCount) return null;
   const page = await pdf.page(index, MAX_IMAGE_EDGE);
   const isScan = ({ candidates, words, pixels }: PageSurvey): boolean =>
@@ -77,17 +87,17 @@ export async function readPdf({ bytes, origin, context, allowance }: Source): Pr
       if (mayHideAPass(found)) problems.push({ origin: onPage, kind: 'unreadPass', message: UNREAD_PASS });
       if (isScan) problems.push({ origin: onPage, kind: 'nothingFound', message: ONLY_A_PICTURE });
       // Pictures are encoded on other threads, so the next page is examined meanwhile.
-      const [made, next] = await Promise.allSettled([passesOn(found, onPage, context), examine(pdf, number, context)]);
+      const [made, next] = await Promise.allSettled([
+        passesOn(found, onPage, context),
+        examine(pdf, number, context),
+      ]);
       if (made.status === 'rejected') throw made.reason;
       if (next.status === 'rejected') throw next.reason;
       passes.push(...made.value);
       page = next.value;
     }
     const holdsPapers = texts.some(({ seen, stored }) => heldPapers(cleanText(`${seen}\n\n${stored}`)));
-    const isOnlyText =
-      passes.length + problems.length === 0 &&
-      bytes.length <= MAX_PDF_BYTES &&
-      !holdsPapers;
+    const isOnlyText = passes.length + problems.length === 0 && bytes.length <= MAX_PDF_BYTES && !holdsPapers;
     return { ...readTickets(texts, context), passes, problems, pdf: isOnlyText ? bytes : undefined };
   } finally {
     pdf.close();

@@ -59,7 +59,9 @@ export async function scanOnce({ data, width, height }: Pixels): Promise<Scan> {
   });
   // The corner of any table can look like a spoilt Data Matrix.
   const usesDataMatrix = sightings.some(({ symbology }) => symbology === 'dataMatrix');
-  const unread = results.filter(({ isValid, symbology }) => !isValid && (symbology !== 'DataMatrix' || usesDataMatrix));
+  const unread = results.filter(
+    ({ isValid, symbology }) => !isValid && (symbology !== 'DataMatrix' || usesDataMatrix),
+  );
   return { sightings, smudges: unread.map(boxOf) };
 }
 
@@ -102,6 +104,11 @@ export async function redraw({ text, symbology }: Barcode): Promise<Uint8Array |
     .toColourspace('b-w')
     .png()
     .toBuffer();
-  const [readBack] = await readBarcodes(png, { ...SCANNING, tryRotate: false, tryDownscale: false, maxNumberOfSymbols: 1 });
+  const [readBack] = await readBarcodes(png, {
+    ...SCANNING,
+    tryRotate: false,
+    tryDownscale: false,
+    maxNumberOfSymbols: 1,
+  });
   return readBack && textIn(readBack) === text && SYMBOLOGIES[readBack.symbology] === symbology ? png : null;
 }

@@ -34,7 +34,10 @@ export function cleanText(raw: string): string {
         .replace(/([-=_*.~])\1{3,}/g, '$1$1$1')
         .trimEnd(),
     );
-  const text = lines.join('\n').replace(PART_OF_NAME, '').replace(/\n{3,}/g, '\n\n');
+  const text = lines
+    .join('\n')
+    .replace(PART_OF_NAME, '')
+    .replace(/\n{3,}/g, '\n\n');
   if (text.length > MAX_BOOKING_LETTERS) {
     throw new Unreadable(
       'tooLarge',

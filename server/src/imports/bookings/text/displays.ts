@@ -187,8 +187,10 @@ function readDisplay(display: Display, near: string): Itinerary {
       (segment) => segment.status === 'confirmed' || !confirmed.some((other) => isSameFlight(segment, other)),
     ),
     stays: [],
- notices: lines.some((line) => NOT_A_FLIGHT.test(line)) ? ['Its hotel, car or train is not read. Add that by hand.'] : [],
- doubts: unread.slice(0, 10).map((line) => unclear('flights', `This line was not understood: ${line}`)),
+    notices: lines.some((line) => NOT_A_FLIGHT.test(line))
+      ? ['Its hotel, car or train is not read. Add that by hand.']
+      : [],
+    doubts: unread.slice(0, 10).map((line) => unclear('flights', `This line was not understood: ${line}`)),
   };
 }
 

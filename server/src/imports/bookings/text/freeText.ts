@@ -5,7 +5,7 @@ import { takeClues, type Clues } from './clues';
 import { chooseLegs } from './layouts';
 import { leftoverDoubts } from './leftovers';
 import type { Leg } from './legs';
-import { referencesFor, takeReferences, type Reference } from './references';
+import { referencesFor, takeReferences, unlabelledReference, type Reference } from './references';
 import { Scanner, within, type Found } from './scanner';
 import { seatingOf } from './seats';
 import { statusesOf } from './statuses';
@@ -109,6 +109,7 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
   });
   const current = segments.filter((_, index) => !legs[index]?.isFormer);
   const doubts = [...travellers.doubts, ...leftoverDoubts(clues, legs, statuses, travellers)];
+  if (references.length === 0) doubts.push(...unlabelledReference(clues.scanner));
   if (seating.unplaced.length > 0)
     doubts.push(
       unclear(

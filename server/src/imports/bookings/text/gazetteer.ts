@@ -89,7 +89,9 @@ export function isSamePlace(a: Place, b: Place): boolean {
 /** From Budapest, "Birmingham" is not the one in Alabama. */
 export function reachableFrom(otherEnd: string[], codes: string[]): string[] {
   const countries = otherEnd.map((code) => findAirport(code)?.country);
-  const reachable = codes.filter((code) => !DOMESTIC_NAMESAKES.includes(code) || countries.includes(findAirport(code)?.country));
+  const reachable = codes.filter(
+    (code) => !DOMESTIC_NAMESAKES.includes(code) || countries.includes(findAirport(code)?.country),
+  );
   return reachable.length > 0 ? reachable : codes;
 }
 

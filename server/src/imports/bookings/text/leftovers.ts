@@ -93,9 +93,14 @@ export function leftoverDoubts(
       unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names),
     );
   const { scanner } = clues;
-  const [request] = legs.length > 0 ? scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? 0) + 80 || null) : [];
-  if (request) doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
-  const isInUtc = (time: Span | undefined): boolean => !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
+  const [request] =
+    legs.length > 0
+      ? scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? 0) + 80 || null)
+      : [];
+  if (request)
+    doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
+  const isInUtc = (time: Span | undefined): boolean =>
+    !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
   if (legs.length > 0 && (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))) {
     doubts.push(unclear('flights', "Its times are in UTC, and were read as the airports' own."));
   }

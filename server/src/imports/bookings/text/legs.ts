@@ -164,7 +164,9 @@ function standsWithArrival(
 }
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
-function connectingDate({ dates, scanner }: Clues, previous: Leg | undefined,
+function connectingDate(
+  { dates, scanner }: Clues,
+  previous: Leg | undefined,
   [from, to]: Ends<Place>,
   time: string | null,
 ): string | null {
@@ -229,7 +231,7 @@ export function readLeg(
   const body = covering(core, ...places);
   const dates = datesOf(clues, times, anchor, body, layout.date);
   const [starts = [], ends = []] = [0, 1].map((end) => airportsOf(clues, places[end], body));
- const [origins, destinations] = [reachableFrom(ends, starts), reachableFrom(starts, ends)];
+  const [origins, destinations] = [reachableFrom(ends, starts), reachableFrom(starts, ends)];
 
   const [departureTime = null, arrivalTime = null] = times.map((time) => time?.value.time);
   const departureDate =

@@ -57,7 +57,10 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
     return true;
   // Among other words in capitals, FOR and MAN are words too.
   const neighbours = [/\b([A-Z]{2,}) $/.exec(before)?.[1], /^ ([A-Z]{2,})\b/.exec(after)?.[1]];
-  return REGULAR_AIRPORTS.has(code) && neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word) || ZONE.test(word));
+  return (
+    REGULAR_AIRPORTS.has(code) &&
+    neighbours.every((word) => !word || REGULAR_AIRPORTS.has(word) || ZONE.test(word))
+  );
 }
 
 /** "London Heathrow (LHR)" is one mention. */
@@ -92,6 +95,7 @@ export function takePlaces(scanner: Scanner): Found<Place>[] {
       (isItsCode || isSamePlace(last.value, place.value))
     ) {
       Object.assign(last, { end: place.end, value: bothOf(last.value, place.value) });
-    } else places.push({ ...place });}
+    } else places.push({ ...place });
+  }
   return places.filter((place) => !/\bvia:? $/i.test(scanner.before(place, 6)));
 }

@@ -24,7 +24,9 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     const [written = '', words = '', mark = '', airline, code = ''] = match ?? [];
     if (!match || NOT_A_NAME.test(code.replace(/\d/g, 'x')) || placeCalled(code.toLowerCase())) return null;
     const isAnnounced =
-      /[:#]/.test(mark) || / (?:is|ist|lautet|est|es|e)$/.test(words) || (!words && !/^(?:booking|reservation|confirmation|buchung)$/i.test(label));
+      /[:#]/.test(mark) ||
+      / (?:is|ist|lautet|est|es|e)$/.test(words) ||
+      (!words && !/^(?:booking|reservation|confirmation|buchung)$/i.test(label));
     const isFlight = isCommonAirline(/^(\w\w[A-Z]?)\d{1,4}$/.exec(code)?.[1] ?? '');
     if (
       isAnnounced
@@ -42,6 +44,19 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     return { start: end - code.length, end, value: { code, airline, rank } };
   });
   return scanner.remove(inOrder(found.map(({ value }) => value)));
+}
+
+/** For a text in which no label marked one: six characters that are no word. */
+export function unlabelledReference(scanner: Scanner): Doubt[] {
+  const found = scanner.find(/(?<![\w/-])(?=\d*[A-Z])[A-Z\d]{6}(?![\w/-])/g, ([code]) =>
+    NOT_A_NAME.test(code) || /^(?:[AB][37]\d\d|CRJ|ATR|\d+X\d+KG)|^\D*[AEIOUY]\D*[AEIOUY]\D*$/.test(code)
+      ? null
+      : code,
+  );
+  const codes = distinct(found.map(({ value }) => value)).slice(0, 5);
+  return codes.length > 0
+    ? [unclear('reference', `Nothing says whether ${codes.join(' or ')} is the booking reference.`, codes)]
+    : [];
 }
 
 /** The reference for each leg. */

@@ -29,9 +29,13 @@ describe('confirmations', () => {
 
   it.each([
     ['BA866 Fri 1 Jul LHR 08:45 BUD 12:15', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /weekday/],
-    ['Please cancel BA866 1 Jul LHR 08:45 BUD 12:15', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /may not be a confirmation/],
-['BA866 1 Jul LHR 08:45 UTC BUD 12:15 UTC', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /in UTC/],
-['BA866 1 Jul LHR 08:45 BUD 09:55', 'BA866 LHR 07-01 08:45 BUD 07-01 09:55', /too quick/],
+    [
+      'Please cancel BA866 1 Jul LHR 08:45 BUD 12:15',
+      'BA866 LHR 07-01 08:45 BUD 07-01 12:15',
+      /may not be a confirmation/,
+    ],
+    ['BA866 1 Jul LHR 08:45 UTC BUD 12:15 UTC', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /in UTC/],
+    ['BA866 1 Jul LHR 08:45 BUD 09:55', 'BA866 LHR 07-01 08:45 BUD 07-01 09:55', /too quick/],
     ['BA866 06/07/2027 LHR 08:45 BUD', 'BA866 LHR 07-06 08:45 BUD ? ?', /No arrival time/],
     ['BA866 03/04/2027 LHR 08:45 BUD 12:15', 'BA866 LHR 04-03 08:45 BUD 04-03 12:15', /3 Apr or Thu 4 Mar/],
     [
@@ -50,6 +54,11 @@ describe('confirmations', () => {
   it('does not take a mail that only greets the office to be hers', async () => {
     const reading = await read('Dear Maren Holt,\nBA866 1 Jul LHR 08:45 BUD 12:15');
     expect(questionsOf(reading)).toEqual(['It is addressed to Maren Holt, and does not say who travels.']);
+  });
+
+  it('asks about a reference whose label it does not know', async () => {
+    const reading = await read('Kod rezervace: HT4R8M\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15');
+    expect(reading.bookings[0].doubts).toMatchObject([{ field: 'reference', choices: ['HT4R8M'] }]);
   });
 
   it('asks whose a nameless booking is, and files it for nobody', async () => {

@@ -79,7 +79,8 @@ export const CONDITION = anyOf(
 );
 
 /** Somebody asks for a flight, or takes a person off one. */
-export const NOT_A_CONFIRMATION = anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
+export const NOT_A_CONFIRMATION =
+  anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
   (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`);
 export const IN_UTC = /\btimes (?:are )?(?:shown )?(?:in )?\(?(?:UTC|GMT|Zulu)\b(?! ?[+-])/i;
 
