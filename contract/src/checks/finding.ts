@@ -1,3 +1,5 @@
+import type { Fix } from './readiness';
+
 /** Something that the plan check thinks is wrong. */
 export interface Finding {
   /** Stays the same while the fault does, so that a dismissal holds. It holds no names. */
@@ -5,9 +7,55 @@ export interface Finding {
   kind: string;
   message: string;
   userIds: string[];
-  /** The item to open for the fix comes first. */
+  /** Every item concerned, those of other weekends last. The one to open for the fix comes first. */
   itemIds: string[];
   roomIds: string[];
+  /** Ways to mend it in one step, the likeliest first. */
+  fixes: Fix[];
   /** The instant or date at which it bites, for ordering. */
   at: string;
+  /** Findings that name the same cause are told as one. */
+  cause?: string | undefined;
+}
+
+export type NameOf = (userId: string) => string;
+
+export const landingOf = (flight: { id: string }): string => `${flight.id} lands`;
+export const departureOf = (flight: { id: string }): string => `${flight.id} leaves`;
+
+const SPELLED_OUT = 3;
+
+/** "Ilka Varga, Imre Varga, Zoë Ferrán and 4 more" */
+export function listInWords(words: string[]): string {
+  const shown =
+    words.length > SPELLED_OUT + 1
+      ? [...words.slice(0, SPELLED_OUT), `${words.length - SPELLED_OUT} more`]
+      : words;
+  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : (shown[0] ?? '');
+}
+
+export const distinct = <Value>(values: Value[]): Value[] => [...new Set(values)];
+
+export function groupedBy<Value>(values: Value[], keyOf: (value: Value) => unknown): [Value, ...Value[]][] {
+  const groups = new Map<unknown, [Value, ...Value[]]>();
+  for (const value of values) {
+    const key = keyOf(value);
+    if (!groups.get(key)?.push(value)) groups.set(key, [value]);
+  }
+  return [...groups.values()];
+}
+
+/** The first finding of each cause takes in the rest. */
+export function oneForEachCause(findings: Finding[]): Finding[] {
+  return groupedBy(findings, (finding) => finding.cause ?? finding).map((all) => ({
+    ...all[0],
+    key: all.map(({ key }) => key).join('; '),
+    message: all
+      .slice(0, SPELLED_OUT)
+      .map(({ message }) => message)
+      .join(' '),
+    userIds: distinct(all.flatMap(({ userIds }) => userIds)),
+    itemIds: distinct(all.flatMap(({ itemIds }) => itemIds)),
+    roomIds: distinct(all.flatMap(({ roomIds }) => roomIds)),
+  }));
 }

@@ -2,6 +2,27 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { MAX_PEOPLE_ON_ITEM } from '../plan/plan';
 
+const editOfItem = z.object({ words: z.string(), itemId: idSchema });
+const userIds = z.array(idSchema);
+
+/** One part of a fix, with the `words` that say what it does. `planAfterFix` carries it out. */
+const fixEditSchema = z.discriminatedUnion('action', [
+  editOfItem.extend({ action: z.literal('takeOff'), userIds }),
+  editOfItem.extend({ action: z.literal('putOn'), userIds }),
+  editOfItem.extend({ action: z.literal('move'), userIds, startAt: instantSchema }),
+  editOfItem.extend({ action: z.literal('split'), userIds, startAt: instantSchema }),
+  editOfItem.extend({ action: z.literal('land'), endAt: instantSchema }),
+  z.object({
+    action: z.literal('stay'),
+    words: z.string(),
+    stays: z.array(
+      z.object({ roomId: idSchema, userId: idSchema, checkIn: z.string(), checkOut: z.string() }),
+    ),
+  }),
+]);
+export type FixEdit = z.infer<typeof fixEditSchema>;
+export type Fix = FixEdit[];
+
 /** A row of `GET /weekends/:id/findings`: the plan check, with the coordinator's draft applied. */
 export const listedFindingSchema = z.object({
   id: idSchema,
@@ -10,6 +31,7 @@ export const listedFindingSchema = z.object({
   userIds: z.array(idSchema),
   itemIds: z.array(idSchema),
   roomIds: z.array(idSchema),
+  fixes: z.array(z.array(fixEditSchema)),
   dismissed: z.boolean(),
 });
 export type ListedFinding = z.infer<typeof listedFindingSchema>;

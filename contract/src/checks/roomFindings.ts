@@ -1,20 +1,29 @@
-import type { Finding } from './finding';
-import { landingOf, nightOf, nightsAway, type Away } from '../journey/nightsAway';
+import {
+  departureOf,
+  distinct,
+  groupedBy,
+  landingOf,
+  listInWords,
+  type Finding,
+  type NameOf,
+} from './finding';
+import { nightAt, nightsAway, type Away } from '../journey/nightsAway';
+import { endZoneOf, isLost, plannedEndOf, type Step } from '../journey/steps';
 import { appendTo } from '../trip/personalPlan';
-import type { Moment, Occupancy, Plan, PlanHotel, PlanRoom } from '../plan/plan';
+import type { Occupancy, Plan, PlanHotel, PlanRoom } from '../plan/plan';
 import { compareText } from '../plan/planRecords';
 import {
   commonNights,
+  hasBedFor,
   holdsNight,
   nightsIn,
   nightsInWords,
   nightsOfRoom,
   overlaps,
   roomName,
+  runsOf,
 } from '../plan/roomNights';
-import { instantInWords } from '../time/time';
-
-type NameOf = (userId: string) => string;
+import { instantInWords, toInstant } from '../time/time';
 
 interface Bed {
   own: Occupancy;
@@ -23,20 +32,22 @@ interface Bed {
 }
 
 /** Whoever lands before this hour may well go straight to a bed that is held from the night before. */
-const LATEST_LANDING = '06:00';
+const LATEST_LANDING = 6;
 
 function finding(
   kind: string,
   nights: string[],
-  about: Partial<Pick<Finding, 'userIds' | 'itemIds' | 'roomIds'>>,
+  about: Partial<Pick<Finding, 'userIds' | 'itemIds' | 'roomIds' | 'fixes' | 'cause'>>,
   message: (when: string) => string,
 ): Finding[] {
   const [at] = nights;
   if (!at) return [];
-  const { userIds = [], itemIds = [], roomIds = [] } = about;
-  const subject = [userIds.length === 1 ? userIds : [], [...roomIds].sort()].flat();
+  const { userIds = [], itemIds = [], roomIds = [], fixes = [], cause } = about;
+  const subject = [userIds.length === 1 || roomIds.length === 0 ? userIds : [], [...roomIds].sort()].flat();
   const key = [kind, ...subject, at, nights.length].join(':');
-  return [{ key, kind, message: message(nightsInWords(nights)), userIds, itemIds, roomIds, at }];
+  return [
+    { key, kind, message: message(nightsInWords(nights)), userIds, itemIds, roomIds, fixes, at, cause },
+  ];
 }
 
 function placeOf({ room, hotel }: Omit<Bed, 'own'>): string {
@@ -49,47 +60,117 @@ function pairsOf<Value>(values: Value[]): [Value, Value][] {
   );
 }
 
-function timeOf({ at, zone }: Moment): string {
-  return instantInWords(at, zone);
+interface Guest {
+  userId: string;
+  away: Away;
+  beds: Bed[];
 }
 
-function unusedNights(bed: Bed, { arrival, departure }: Away, name: string): Finding[] {
-  const { own, room, hotel } = bed;
-  const about = { userIds: [own.userId], roomIds: [room.id] };
-  // A hotel with a zone of its own may be at the home airport, or at a stop on the way.
-  const isAt = ({ zone }: Moment): boolean => hotel.zone === null || hotel.zone === zone;
-  const nights = nightsIn(own);
-  const findings: Finding[] = [];
-  if (arrival && isAt(landingOf(arrival))) {
-    const landing = landingOf(arrival);
-    const early = nights.filter((night) => night < nightOf(landing, LATEST_LANDING));
-    const words = (when: string) =>
-      `${name} has a bed at ${hotel.name} on ${when}, but lands on ${timeOf(landing)}.`;
-    findings.push(...finding('bedBeforeArrival', early, about, words));
-  }
-  if (departure && isAt(departure.start)) {
-    const late = nights.filter((night) => night >= departure.start.wall.slice(0, 10));
-    const words = (when: string) =>
-      `${name} has a bed at ${hotel.name} on ${when}, but flies out on ${timeOf(departure.start)}.`;
-    findings.push(...finding('bedAfterDeparture', late, about, words));
-  }
-  return findings;
+function subjectOf(
+  guests: { userId: string }[],
+  nameOf: NameOf,
+): { userIds: string[]; who: string; isOne: boolean } {
+  const userIds = distinct(guests.map(({ userId }) => userId)).sort();
+  return { userIds, who: listInWords(userIds.map(nameOf).sort()), isOne: userIds.length === 1 };
 }
 
-function findingsOfPerson(userId: string, away: Away, beds: Bed[], name: string): Finding[] {
-  const userIds = [userId];
-  return [
-    ...finding('noBed', away.bedless, { userIds }, (when) => `${name} has no bed on ${when}.`),
-    ...pairsOf(beds).flatMap(([a, b]) =>
-      finding(
-        'twoRooms',
-        a.room === b.room ? [] : nightsIn(commonNights(a.own, b.own)),
-        { userIds, roomIds: [a.room.id, b.room.id] },
-        (when) => `${name} is in two rooms on ${when}: ${placeOf(a)} and ${placeOf(b)}.`,
-      ),
+/** Those who lack a bed on the same nights are one finding. Its fix lets them keep the room that they have. */
+function missingBeds(guests: Guest[], nameOf: NameOf): Finding[] {
+  return groupedBy(guests, ({ away }) => away.bedless.join()).flatMap((alike) => {
+    const nights = alike[0].away.bedless;
+    if (nights.length === 0) return [];
+    const stays = alike.flatMap(({ userId, away, beds }) =>
+      runsOf(nights.filter((night) => away.toBook.includes(night))).flatMap((run) => {
+        const bed = beds.find(({ own }) => own.checkOut === run.checkIn || own.checkIn === run.checkOut);
+        return bed && hasBedFor(bed.room, run) ? [{ roomId: bed.room.id, userId, ...run }] : [];
+      }),
+    );
+    const { userIds, who, isOne } = subjectOf(alike, nameOf);
+    const added = nightsInWords(distinct(stays.flatMap(nightsIn)).sort());
+    const words = `Keep ${subjectOf(stays, nameOf).who} in the same room for ${added}`;
+    const fixes = stays.length > 0 ? [[{ action: 'stay' as const, stays, words }]] : [];
+    return finding(
+      'noBed',
+      nights,
+      { userIds, fixes },
+      (when) => `${who} ${isOne ? 'has' : 'have'} no bed on ${when}.`,
+    );
+  });
+}
+
+interface Unused extends Bed {
+  userId: string;
+  isEarly: boolean;
+  flight: Step;
+  nights: string[];
+}
+
+/** A bed's nights before the flight in lands, or after the flight out has left. */
+function unusedNights({ userId, away: { arrival, departure }, beds }: Guest): Unused[] {
+  return beds.flatMap((bed) => {
+    // A hotel with a zone of its own may be at the home airport, or at a stop on the way.
+    const isAt = (zone: string): boolean => bed.hotel.zone === null || bed.hotel.zone === zone;
+    const unused = [];
+    if (arrival && isAt(endZoneOf(arrival))) {
+      const first = nightAt(plannedEndOf(arrival), endZoneOf(arrival), LATEST_LANDING);
+      unused.push({
+        isEarly: true,
+        flight: arrival,
+        nights: nightsIn(bed.own).filter((night) => night < first),
+      });
+    }
+    if (departure && !isLost(departure) && isAt(departure.item.startZone)) {
+      const gone = nightAt(departure.startMs, departure.item.startZone, 0);
+      unused.push({
+        isEarly: false,
+        flight: departure,
+        nights: nightsIn(bed.own).filter((night) => night >= gone),
+      });
+    }
+    return unused.filter(({ nights }) => nights.length > 0).map((found) => ({ ...found, ...bed, userId }));
+  });
+}
+
+function unusedBeds(guests: Guest[], nameOf: NameOf): Finding[] {
+  const groups = groupedBy(guests.flatMap(unusedNights), ({ flight, hotel, nights }) =>
+    [flight.item.id, hotel.id, nights].join(),
+  );
+  return groups.flatMap((alike) => {
+    const [{ isEarly, flight, hotel, nights }] = alike;
+    const { userIds, who, isOne } = subjectOf(alike, nameOf);
+    const stays = alike.flatMap(({ userId, own, room }) =>
+      runsOf(nightsIn(own).filter((night) => !nights.includes(night))).map((run) => ({
+        roomId: room.id,
+        userId,
+        ...run,
+      })),
+    );
+    const words = `Free the ${isOne ? 'bed' : 'beds'} of ${who} on ${nightsInWords(nights)}`;
+    const about = {
+      userIds,
+      itemIds: [flight.item.id],
+      roomIds: distinct(alike.map(({ room }) => room.id)),
+      fixes: stays.length === alike.length ? [[{ action: 'stay' as const, stays, words }]] : [],
+      cause: (isEarly ? landingOf : departureOf)(flight.item),
+    };
+    const travel = isEarly
+      ? `${isOne ? 'lands' : 'land'} on ${instantInWords(toInstant(plannedEndOf(flight)), endZoneOf(flight))}`
+      : `${isOne ? 'flies' : 'fly'} out on ${instantInWords(toInstant(flight.startMs), flight.item.startZone)}`;
+    const message = (when: string): string =>
+      `${who} ${isOne ? 'has' : 'have'} a bed at ${hotel.name} on ${when}, but ${travel}.`;
+    return finding(isEarly ? 'bedBeforeArrival' : 'bedAfterDeparture', nights, about, message);
+  });
+}
+
+function twoRooms({ userId, beds }: Guest, nameOf: NameOf): Finding[] {
+  return pairsOf(beds).flatMap(([a, b]) =>
+    finding(
+      'twoRooms',
+      a.room === b.room ? [] : nightsIn(commonNights(a.own, b.own)),
+      { userIds: [userId], roomIds: [a.room.id, b.room.id] },
+      (when) => `${nameOf(userId)} is in two rooms on ${when}: ${placeOf(a)} and ${placeOf(b)}.`,
     ),
-    ...beds.flatMap((bed) => unusedNights(bed, away, name)),
-  ];
+  );
 }
 
 function findingsOfRoom(room: PlanRoom, hotel: PlanHotel): Finding[] {
@@ -150,8 +231,15 @@ export function roomFindings(plan: Plan, nameOf: NameOf, away?: Map<string, Away
       for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room, hotel });
     return [...rooms.flatMap((room) => findingsOfRoom(room, hotel)), ...repeatedNumbers(rooms, hotel)];
   });
-  const ofPeople = [...(away ?? nightsAway(plan))].flatMap(([userId, nights]) =>
-    findingsOfPerson(userId, nights, bedsOf.get(userId) ?? [], nameOf(userId)),
-  );
-  return [...ofPeople, ...ofRooms];
+  const guests = [...(away ?? nightsAway(plan))].map(([userId, nights]): Guest => ({
+    userId,
+    away: nights,
+    beds: bedsOf.get(userId) ?? [],
+  }));
+  return [
+    ...missingBeds(guests, nameOf),
+    ...guests.flatMap((guest) => twoRooms(guest, nameOf)),
+    ...unusedBeds(guests, nameOf),
+    ...ofRooms,
+  ];
 }

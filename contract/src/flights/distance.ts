@@ -22,7 +22,13 @@ export function kilometresBetween(a: Position, b: Position): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, chord)));
 }
 
+/** "9,400 km" */
+export function kilometresInWords(km: number): string {
+  return `${String(Number(km.toPrecision(2))).replace(/\B(?=\d{3}$)/, ',')} km`;
+}
+
 export interface UnlikelyTime {
+  isTooLong: boolean;
   /** "MUC to SFO in 35 h 40 min is too long for 9,400 km." */
   message: string;
   /** The days to add to the landing that would make it fit, if a slip of the date explains it. */
@@ -43,13 +49,13 @@ export function unlikelyFlightTime(
   if (fits(flyingMs)) return null;
 
   const days = Math.ceil((leastMs - flyingMs) / DAY_MS);
-  const distance = String(Number(km.toPrecision(2))).replace(/\B(?=\d{3}$)/, ',');
   const route = `${from.code} to ${to.code}`;
   return {
+    isTooLong: flyingMs > mostMs,
     message:
       flyingMs <= 0
         ? `${route} lands before it leaves.`
-        : `${route} in ${durationInWords(flyingMs)} is too ${flyingMs > mostMs ? 'long' : 'quick'} for ${distance} km.`,
+        : `${route} in ${durationInWords(flyingMs)} is too ${flyingMs > mostMs ? 'long' : 'quick'} for ${kilometresInWords(km)}.`,
     daysOut: fits(flyingMs + days * DAY_MS) ? days : null,
   };
 }

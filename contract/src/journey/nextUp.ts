@@ -1,61 +1,67 @@
-import { DAY_MS, MINUTE_MS } from '../time/time';
-import type { ItineraryItem } from '../trip/trip';
+import { DAY_MS } from '../time/time';
+import type { Journey } from './journey';
+import { isFlight, isLost, LINGER_MS, overAt, type JourneyItem, type Step } from './steps';
 
-/** How long an item with no end stays under way, and how long any item leads once it has begun. */
-export const LINGER_MS = 15 * MINUTE_MS;
-
-export type Timed = Pick<ItineraryItem, 'type' | 'dueAt' | 'endAt'> &
-  Partial<Pick<ItineraryItem, 'flightStatus'>>;
-
-export interface NextUp<T> {
+export interface NextUp<Line> {
   /** What is under way. */
-  now: T | null;
+  now: Line | null;
   /** The next start, which whatever is under way never hides. */
-  next: T | null;
-  /** The one of the two that needs the person's attention. */
-  lead: T;
+  next: Line | null;
+  /** The one of the two that needs the person's attention, or the news that a flight is lost. */
+  lead: Line;
+  /** All else that is due, with what they cannot make last. */
+  beneath: Line[];
 }
 
-function delayMs({ dueAt, flightStatus }: Timed): number {
-  const estimate = flightStatus?.status === 'cancelled' ? null : flightStatus?.departureEstimated;
-  return estimate ? Math.max(0, Date.parse(estimate) - Date.parse(dueAt)) : 0;
+/** Whether the person can be there. A ride waits for its flight, and a long duty can be joined late. */
+export function canAttend(step: Step, nowMs: number): boolean {
+  const { trouble, meets } = step;
+  if (trouble?.kind === 'beforeArrival') return meets !== null || trouble.arrivesMs <= nowMs;
+  return !isLost(step) && trouble?.kind !== 'stranded' && trouble?.kind !== 'afterDeparture';
 }
 
-function leadsUntil(item: Timed): number {
-  return Date.parse(item.dueAt) + delayMs(item) + LINGER_MS;
-}
+/** A flight outranks what was planned for after its landing, and a hotel's hours are only a window. */
+const RANKS = { flight: 0, callTime: 1, transfer: 2, other: 3, hotel: 4 };
+const byRank = (a: Step, b: Step): number => RANKS[a.item.type] - RANKS[b.item.type];
 
-/** When an item is over. A delayed flight stays until it lands; a stay is not "under way" for three nights. */
-export function overAt(item: Timed): number {
-  const { type, dueAt, endAt, flightStatus } = item;
-  if (!endAt || endAt <= dueAt || type === 'hotel') return leadsUntil(item);
-  const landing = flightStatus?.status === 'cancelled' ? null : flightStatus?.arrivalEstimated;
-  const planned = Date.parse(endAt);
-  return landing ? Math.max(planned, Date.parse(landing)) : planned + delayMs(item);
-}
-
-/** A hotel's hours are a window, so at the same minute a fixed time comes first. */
-function byStart(a: Timed, b: Timed): number {
-  return Date.parse(a.dueAt) - Date.parse(b.dueAt) || Number(a.type === 'hotel') - Number(b.type === 'hotel');
-}
-
-/** A flight outranks what was planned for after its landing; otherwise the latest start is what is happening. */
-function byPresence(a: Timed, b: Timed): number {
-  const rank = ({ type }: Timed) => (type === 'flight' ? 0 : type === 'hotel' ? 2 : 1);
-  return rank(a) - rank(b) || Date.parse(b.dueAt) - Date.parse(a.dueAt);
+/** Of the steps between those two, the latest start is what is happening. */
+function byPresence(a: Step, b: Step): number {
+  const isOrdinary = ({ item }: Step): boolean => item.type !== 'flight' && item.type !== 'hotel';
+  return (isOrdinary(a) && isOrdinary(b) ? 0 : byRank(a, b)) || b.startMs - a.startMs || byRank(a, b);
 }
 
 /**
- * What a person must know now, from their items of any number of weekends, in any order. A countdown runs to
- * the scheduled time even when a flight is delayed, since bag drop may not move.
+ * What a person must know now. A cancelled or missed flight leads, when its turn comes, only as news: it gives way
+ * once it is replaced, or `isAcknowledged`.
  */
-export function nextUp<T extends Timed>(items: readonly T[], nowMs: number): NextUp<T> | null {
-  const hasBegun = (item: T) => Date.parse(item.dueAt) <= nowMs;
-  const now = items.filter((item) => hasBegun(item) && nowMs < overAt(item)).sort(byPresence)[0] ?? null;
-  const next = items.filter((item) => !hasBegun(item)).sort(byStart)[0] ?? null;
-  if (!now) return next && { now, next, lead: next };
+export function nextUp<Item extends JourneyItem>(
+  { steps }: Pick<Journey<Item>, 'steps'>,
+  nowMs: number,
+  isAcknowledged: (lost: Step<Item>) => boolean = () => false,
+): NextUp<Step<Item>> | null {
+  // A delayed flight keeps its planned turn until that has passed, since bag drop may not move.
+  const turnOf = (step: Step): number =>
+    isFlight(step) && nowMs < step.readyMs + LINGER_MS ? step.readyMs : step.startMs;
+  const standing = steps
+    .filter((step) => nowMs < overAt(step) && !step.replacedBy)
+    .sort((a, b) => turnOf(a) - turnOf(b) || byRank(a, b));
+  const open = standing.filter((step) => canAttend(step, nowMs));
+  const now = open.filter(({ startMs }) => startMs <= nowMs).sort(byPresence)[0] ?? null;
+  const next = open.find(({ startMs }) => startMs > nowMs) ?? null;
 
-  const isSettled = nowMs >= leadsUntil(now) && now.flightStatus?.status !== 'cancelled';
-  const nextIsNear = next !== null && Date.parse(next.dueAt) - overAt(now) < DAY_MS;
-  return { now, next, lead: isSettled && nextIsNear ? next : now };
+  const isSettled = !now || (nowMs >= now.startMs + LINGER_MS && !now.awaitsNews);
+  const givesWayTo = (step: Step): boolean => isSettled && (!now || turnOf(step) - overAt(now) < DAY_MS);
+  const news = standing.find((step) => isLost(step) && !isAcknowledged(step));
+  const coming = news && (!next || turnOf(news) <= turnOf(next)) ? news : next;
+  const lead = coming && givesWayTo(coming) ? coming : now;
+  if (!lead) return null;
+
+  const isDue = (step: Step<Item>): boolean => {
+    if (step === lead) return false;
+    const cause = step.trouble?.cause;
+    const dueMs = step.item.type === 'hotel' ? step.startMs : step.readyMs;
+    return dueMs <= (next?.startMs ?? Infinity) || cause === lead || cause === now;
+  };
+  const missed = standing.filter((step) => !canAttend(step, nowMs));
+  return { now, next, lead, beneath: [...open, ...missed].filter(isDue) };
 }

@@ -16,6 +16,8 @@ const DAY_BEGINS = '03:00';
 const MEETS_WITHIN_MS = 3 * HOUR_MS;
 /** A transfer or a call this long before a flight is the start of that journey. */
 const SETS_OFF_WITHIN_MS = 6 * HOUR_MS;
+/** With no transfer in the plan: an hour on the road, and two at the airport. */
+const TO_CATCH_A_FLIGHT_MS = 3 * HOUR_MS;
 
 function endOf(entry: Entry): string {
   return entry.endAt ?? entry.startAt;
@@ -106,6 +108,10 @@ export function departureAt(hours: HotelHours, arrivesAt: string, entries: Entry
   );
   const flight = flightOut(hours, duringStay);
   const setsOff = flight ? later(flight.startAt, -SETS_OFF_WITHIN_MS) : lastMorning;
-  const leaves = duringStay.find(({ startAt }) => startAt >= setsOff || startAt >= lastMorning);
-  return leaves?.startAt ?? (closesAt > arrivesAt ? closesAt : later(arrivesAt, MINUTE_MS));
+  const leaves =
+    duringStay.find(({ startAt }) => startAt >= setsOff || startAt >= lastMorning) ??
+    entries.find(({ type, startAt }) => (type === 'flight' || type === 'transfer') && startAt >= closesAt);
+  const due = leaves ? later(leaves.startAt, leaves.type === 'flight' ? -TO_CATCH_A_FLIGHT_MS : 0) : closesAt;
+  const leavesAt = due < closesAt ? due : closesAt;
+  return leavesAt > arrivesAt ? leavesAt : later(arrivesAt, MINUTE_MS);
 }

@@ -1,4 +1,4 @@
-import type { NextUp } from '@crew-travel/contract/journey/nextUp';
+import { canAttend, type NextUp } from '@crew-travel/contract/journey/nextUp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { dotted, whereText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { radius, space, usePalette } from '@/theme';
-import { countdownText } from './countdownText';
+import { countdownText, stateText } from './countdownText';
 import { DifferenceList } from './DifferenceList';
 import { HeroFigures } from './HeroFigures';
 import { ItemBadges } from './ItemBadges';
@@ -16,6 +16,9 @@ import { TYPE_ICONS } from './typeIcons';
 import { useItemActions } from './useItemActions';
 import { useLineLimit } from './useLineLimit';
 
+/** Past this many, what the person cannot make is left to the timeline. */
+const LINES_BENEATH = 2;
+
 interface Props {
   nextUp: NextUp<PlanLine>;
   /** The weekend on screen, which need not be named again. */
@@ -23,14 +26,14 @@ interface Props {
   onOpen(line: PlanLine): void;
 }
 
-export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: Props): ReactElement {
+export function NextUpCard({ nextUp: { now, next, lead, beneath }, weekendId, onOpen }: Props): ReactElement {
   const palette = usePalette();
   const lineLimit = useLineLimit(2);
   const nowMs = useNow();
   const dutyPhone = useWeekends().data?.find(({ id }) => id === lead.weekendId)?.dutyPhone;
   const [action] = useItemActions(lead, dutyPhone);
   const isUnderWay = lead === now;
-  const other = isUnderWay ? next : now;
+  const others = beneath.filter(({ step }, index) => index < LINES_BENEATH || canAttend(step, nowMs));
   const where = dotted(whereText(lead), lead.vehicle);
 
   return (
@@ -44,7 +47,7 @@ export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: P
         <View style={styles.head}>
           <Icon name={TYPE_ICONS[lead.type]} size={15} tone="onHeroQuiet" />
           <AppText variant="label" tone={isUnderWay ? 'onHero' : 'onHeroQuiet'} style={styles.state}>
-            {isUnderWay ? 'Now' : 'Next up'}
+            {stateText(lead, nowMs)}
           </AppText>
           <AppText variant="mono" tone="onHero">
             {countdownText(lead, nowMs)}
@@ -72,7 +75,15 @@ export function NextUpCard({ nextUp: { now, next, lead }, weekendId, onOpen }: P
         <HeroFigures line={lead} nowMs={nowMs} />
         {action && <ActionButton compact kind="onHero" {...action} style={styles.action} />}
       </View>
-      {other && <OtherLine line={other} nowMs={nowMs} onOpen={onOpen} />}
+      {others.map((line) => (
+        <OtherLine
+          key={`${line.weekendId} ${line.id}`}
+          line={line}
+          isFurther={line !== next}
+          nowMs={nowMs}
+          onOpen={onOpen}
+        />
+      ))}
     </View>
   );
 }

@@ -1,16 +1,19 @@
-import { overAt } from '@crew-travel/contract/journey/nextUp';
+import { overAt } from '@crew-travel/contract/journey/steps';
+import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
 import { offsetLabel, toInstant } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Tappable } from '@/components/core';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
-import { dayClockText } from '@/lib/time/formats';
+import { clockText, dayClockText } from '@/lib/time/formats';
 import { measure, space, usePalette } from '@/theme';
-import { countdownText } from './countdownText';
+import { countdownText, stateText } from './countdownText';
 
 interface Props {
   line: PlanLine;
+  /** Another line above it is next already. */
+  isFurther: boolean;
   nowMs: number;
   onOpen(line: PlanLine): void;
 }
@@ -19,23 +22,26 @@ const clockWithOffset = (instant: string, zone: string) =>
   `${dayClockText(instant, zone)} (${offsetLabel(instant, zone)})`;
 
 /** When it starts or, once it has, when it ends. */
-function whenText(line: PlanLine, isAhead: boolean, nowMs: number): string | null {
-  if (isAhead) return `${clockWithOffset(line.dueAt, line.startZone)}, ${countdownText(line, nowMs)}`;
+function whenText(line: PlanLine, nowMs: number): string | null {
   if (isCalledOff(line)) return 'Cancelled';
+  const start = clockWithOffset(line.dueAt, line.startZone);
+  const trouble = troubleInWords(line.step, clockText);
+  if (trouble) return `${start} · ${trouble}`;
+  if (line.step.startMs > nowMs || line.step.awaitsNews) return `${start}, ${countdownText(line, nowMs)}`;
   if (!line.endAt || line.type === 'hotel') return null;
-  const end = clockWithOffset(toInstant(overAt(line)), line.endZone ?? line.startZone);
+  const end = clockWithOffset(toInstant(overAt(line.step)), line.endZone ?? line.startZone);
   return `${EDGE_NAMES[line.type].end} ${end}`;
 }
 
-/** The foot of the Next up card: what is under way while the next start leads, or the other way round. */
-export function OtherLine({ line, nowMs, onOpen }: Props): ReactElement {
+/** The foot of the Next up card: something else that is under way or due. */
+export function OtherLine({ line, isFurther, nowMs, onOpen }: Props): ReactElement {
   const palette = usePalette();
-  const isAhead = Date.parse(line.dueAt) > nowMs;
-  const when = whenText(line, isAhead, nowMs);
+  const state = stateText(line, nowMs);
+  const when = whenText(line, nowMs);
   return (
     <Tappable onPress={() => onOpen(line)} style={[styles.line, { borderColor: palette.quiet }]}>
       <AppText variant="label" tone="onHeroQuiet">
-        {isAhead ? 'Next up' : 'Now'}
+        {isFurther && state === 'Next up' ? 'Also' : state}
       </AppText>
       <AppText variant="noteStrong" tone="onHero" style={styles.words}>
         {line.title}

@@ -74,7 +74,9 @@ export default function Timeline({ lines, head, onOpen }: Props): ReactElement {
           </View>
         ) : (
           <View style={styles.row}>
-            {!row.startsDay && <GapLine gap={row.gap} isNow={index === nowRow} />}
+            {(!row.startsDay || row.gap !== '') && (
+              <GapLine gap={row.gap} isNow={index === nowRow && !row.line.step.connection} />
+            )}
             <ItemRow line={row.line} nowMs={nowMs} onOpen={onOpen} />
           </View>
         )

@@ -1,21 +1,34 @@
-import { LINGER_MS, overAt } from '@crew-travel/contract/journey/nextUp';
+import { canAttend } from '@crew-travel/contract/journey/nextUp';
+import { isLost, LINGER_MS, overAt } from '@crew-travel/contract/journey/steps';
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
-import { durationText } from '@/lib/time/formats';
 
-/** Counts to the scheduled start; after it, to a delayed departure and then to the end. */
+/** Where a line stands on the Next up card. It says "Now" only of what the person can be doing. */
+export function stateText({ step }: PlanLine, nowMs: number): string {
+  const isAhead = step.startMs > nowMs;
+  if (isLost(step)) return isAhead && step.trouble?.kind === 'cancelled' ? 'Next up' : 'Flight';
+  if (!canAttend(step, nowMs)) return 'Affected';
+  if (isAhead) return 'Next up';
+  return step.awaitsNews ? 'Delayed' : 'Now';
+}
+
+/** Counts to the earlier of the planned and the expected start; after it, to a delayed departure and then to the end. */
 export function countdownText(line: PlanLine, nowMs: number): string {
+  const { step } = line;
   if (isCalledOff(line)) return 'cancelled';
-  const until = (epochMs: number) => `in ${durationText(Math.max(epochMs - nowMs, MINUTE_MS))}`;
-  const dueMs = Date.parse(line.dueAt);
-  if (dueMs > nowMs) return until(dueMs);
+  if (isLost(step)) return 'needs rebooking';
+  const until = (epochMs: number): string => `in ${durationInWords(Math.max(epochMs - nowMs, MINUTE_MS))}`;
+  // Nobody has promised that the ride will wait, so it gets no time of its own.
+  if (step.meets && step.trouble) return 'after you land';
+  if (step.readyMs > nowMs && line.type === 'flight') return until(step.readyMs);
+  if (step.startMs > nowMs) return `${line.type === 'flight' ? 'expected ' : ''}${until(step.startMs)}`;
+  if (step.awaitsNews) return 'no new time yet';
 
-  const expectedMs = Date.parse(line.flightStatus?.departureEstimated ?? line.dueAt);
-  if (expectedMs > nowMs) return `expected ${until(expectedMs)}`;
-  const lateMs = nowMs - Math.max(dueMs, expectedMs);
+  const lateMs = nowMs - step.startMs;
   if (lateMs < MINUTE_MS) return 'due now';
-  if (lateMs < LINGER_MS) return `due ${durationText(lateMs)} ago`;
+  if (lateMs < LINGER_MS) return `due ${durationInWords(lateMs)} ago`;
   const isJourney = line.type === 'flight' || line.type === 'transfer';
-  return `${isJourney ? EDGE_NAMES[line.type].end.toLowerCase() : 'ends'} ${until(overAt(line))}`;
+  return `${isJourney ? EDGE_NAMES[line.type].end.toLowerCase() : 'ends'} ${until(overAt(step))}`;
 }

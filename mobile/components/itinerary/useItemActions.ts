@@ -30,5 +30,6 @@ export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
     bookingRef && { label: 'Copy reference', icon: 'copy', onPress: () => copy(bookingRef, 'Reference') },
     location && { label: `Copy ${place.toLowerCase()}`, icon: 'copy', onPress: () => copy(location, place) },
   ];
-  return [...actions.filter((action) => typeof action === 'object' && action !== null), ...callOffice];
+  const own = actions.filter((action) => typeof action === 'object' && action !== null);
+  return line.step.trouble?.kind === 'missed' ? [...callOffice, ...own] : [...own, ...callOffice];
 }

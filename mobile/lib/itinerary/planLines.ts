@@ -1,4 +1,7 @@
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import { journeyOf, type Journey } from '@crew-travel/contract/journey/journey';
+import { stepOf, type Step } from '@crew-travel/contract/journey/steps';
+import { toInstant } from '@crew-travel/contract/time/time';
 import type { Difference } from '@crew-travel/contract/plan/differences';
 import { differencesIn } from '@crew-travel/contract/trip/changeWords';
 import { inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
@@ -12,6 +15,8 @@ export type Mark = 'new' | 'changed' | 'cancelled';
 export interface PlanLine extends ItineraryItem {
   weekendName: string;
   weekendZone: string;
+  /** Its expected times, and what is broken about it. */
+  step: Step<ItineraryItem>;
   mark: Mark | null;
   differences: Difference[];
 }
@@ -27,21 +32,33 @@ function markOf(change: EntryChange | undefined): Mark | null {
 }
 
 /** A trip's items in order, with the cancelled ones still in their places until they are acknowledged. */
-export function planLines({ weekend, items, changeLog, names }: Trip, acknowledged: number): PlanLine[] {
+export function planLines(
+  trip: Trip,
+  acknowledged: number,
+  journey: Journey<ItineraryItem> = journeyOf([trip]),
+): PlanLine[] {
+  const { weekend, changeLog, names } = trip;
   const changes = new Map(unseenChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
   const wording = { nameOf: (id: string) => names[id] ?? FORMER_MEMBER, date: dateText, clock: hourText };
   const gone = { weekendId: weekend.id, assigneeIds: [], companions: [], flightStatus: null, version: 0 };
   const cancelled = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] =>
     before && !after ? [{ ...before, ...gone, updatedAt: before.startAt }] : [],
   );
-  return [...items, ...cancelled].sort(inItineraryOrder).map((item) => {
+  const standing = journey.steps.filter((step) => step.weekend === weekend);
+  const lines = [...standing, ...cancelled.map((item) => stepOf(item, weekend))].map((step): PlanLine => {
+    const { item } = step;
     const change = changes.get(item.id);
     return {
       ...item,
+      step,
+      // A check-in has no time of its own to keep: it follows the arrival, however late.
+      dueAt:
+        item.type === 'hotel' && step.startMs > step.plannedStartMs ? toInstant(step.startMs) : item.dueAt,
       weekendName: weekend.name,
       weekendZone: weekend.timezone,
       mark: markOf(change),
       differences: change ? differencesIn(change, wording) : [],
     };
   });
+  return lines.sort(inItineraryOrder);
 }

@@ -4,7 +4,6 @@ import { dayClockText } from '../time/formats';
 import { clocksOf } from './clocks';
 import { expectedLanding, flightBadge } from './flightBadge';
 import { planLines } from './planLines';
-import { dialLink } from './reachOut';
 import { rowAtNow, timelineRows } from './timeline';
 
 const LONDON = 'Europe/London';
@@ -80,6 +79,25 @@ describe('the timeline', () => {
     ]);
     expect(rowAtNow(rowsOf(LONDON, items), Date.parse(instantOf(['2027-07-02T11:00', LONDON])))).toBe(2);
   });
+});
+
+test('a connection is timed as it is now expected', () => {
+  const first = sampleItem('First', ['2027-07-02T08:00', LONDON], {
+    type: 'flight',
+    from: 'EDI',
+    to: 'LHR',
+    end: ['2027-07-02T09:45', LONDON],
+  });
+  const second = sampleItem('Second', ['2027-07-02T10:50', LONDON], {
+    type: 'flight',
+    from: 'LHR',
+    to: 'NQY',
+  });
+  const flightStatus = { status: 'delayed', arrivalEstimated: instantOf(['2027-07-02T10:40', LONDON]) };
+  expect(outline(LONDON, [first, second]).at(-1)).toBe('1 h 5 min to connect|Second');
+  expect(outline(LONDON, [{ ...first, flightStatus }, second]).at(-1)).toBe(
+    '10 min to connect, was 1 h 5 min|Second',
+  );
 });
 
 describe('what changed', () => {
@@ -165,11 +183,4 @@ describe('the flight badge', () => {
     expect(landing('onTime', '2027-07-03T23:25')).toBeNull();
     expect(landing('cancelled', '2027-07-04T00:05')).toBeNull();
   });
-});
-
-test.each([
-  ['+44 (0)7700 900123', 'tel:+447700900123'],
-  ['(020) 7946-0000', 'tel:02079460000'],
-])('%s dials %s', (phone, link) => {
-  expect(dialLink(phone)).toBe(link);
 });

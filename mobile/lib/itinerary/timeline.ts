@@ -1,6 +1,7 @@
-import { overAt } from '@crew-travel/contract/journey/nextUp';
+import { endOf, isHeld, isLost, overAt } from '@crew-travel/contract/journey/steps';
+import { connectionInWords } from '@crew-travel/contract/journey/troubleWords';
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import { dateAt, daysBetween, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
-import { durationText } from '../time/formats';
 import type { PlanLine } from './planLines';
 
 const SHORTEST_GAP_MS = 5 * MINUTE_MS;
@@ -17,7 +18,7 @@ export interface LineRow {
   kind: 'line';
   key: string;
   line: PlanLine;
-  /** The time since the item before it on the same day, in words. */
+  /** The time to connect, or since the item before it on the same day, in words. */
   gap: string;
   startsDay: boolean;
 }
@@ -25,12 +26,17 @@ export interface LineRow {
 export type TimelineRow = DayRow | LineRow;
 
 function gapText(previous: PlanLine | undefined, line: PlanLine): string {
-  if (!previous || line.mark === 'cancelled') return '';
-  const hasEnd = previous.endAt !== null && previous.type !== 'hotel';
-  const gapMs = Date.parse(line.dueAt) - Date.parse((hasEnd && previous.endAt) || previous.dueAt);
+  const { step } = line;
+  if (step.connection) return connectionInWords(step);
+  // The time around a broken step would be a promise, and its chip says what is wrong.
+  if (!previous || line.mark === 'cancelled' || step.trouble || previous.step.trouble) return '';
+  const hasEnd = previous.step.endMs !== null && !isHeld(previous.step);
+  const gapMs =
+    (line.type === 'flight' ? step.readyMs : step.startMs) -
+    (hasEnd ? endOf(previous.step) : previous.step.startMs);
   if (gapMs < 0) return line.type === 'hotel' ? '' : 'Starts before that ends';
   if (gapMs < SHORTEST_GAP_MS) return '';
-  return `${durationText(gapMs)} ${hasEnd ? 'gap' : 'later'}`;
+  return `${durationInWords(gapMs)} ${hasEnd ? 'gap' : 'later'}`;
 }
 
 /** A heading begins whenever the day changes where an item starts, even backwards over the date line. */
@@ -47,7 +53,7 @@ export function timelineRows(lines: PlanLine[]): TimelineRow[] {
     }
     rows.push({ kind: 'line', key: line.id, line, gap: gapText(previous, line), startsDay });
     day = date;
-    if (line.mark !== 'cancelled') previous = line;
+    if (line.mark !== 'cancelled' && !isLost(line.step)) previous = line;
   }
   return rows;
 }
@@ -63,7 +69,7 @@ export function nearDayText(day: DayRow, currentZone: string, nowMs: number): st
 }
 
 export function isPast(line: PlanLine, nowMs: number): boolean {
-  return overAt(line) <= nowMs;
+  return overAt(line.step) <= nowMs;
 }
 
 /** The row of the first item that is not over, or -1. */

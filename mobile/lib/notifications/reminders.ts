@@ -1,8 +1,11 @@
-import { MINUTE_MS } from '@crew-travel/contract/time/time';
+import { journeyOf } from '@crew-travel/contract/journey/journey';
+import { isLost, type Step } from '@crew-travel/contract/journey/steps';
+import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
+import { MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { dotted, whereText } from '@/lib/itinerary/itemWords';
-import { instantText } from '@/lib/time/formats';
+import { clockText, instantText } from '@/lib/time/formats';
 import type { ReminderLeads } from '@/store/slices/choicesSlice';
 import type { Reminder } from './notifier.types';
 
@@ -25,17 +28,19 @@ export interface ItemReminder extends Reminder {
   item: ItineraryItem;
 }
 
-function reminderFor(item: ItineraryItem, leadMs: number, accountId: string): ItemReminder {
-  const { id: itemId, weekendId, startAt, startZone, flightStatus } = item;
-  // A delay never postpones it, since bag drop may not move. An earlier departure does bring it forward.
-  const estimate = flightStatus?.departureEstimated;
-  const dueAt = estimate && Date.parse(estimate) < Date.parse(startAt) ? estimate : startAt;
+function reminderFor(step: Step<ItineraryItem>, atMs: number, accountId: string): ItemReminder {
+  const { item, readyMs } = step;
+  const { id: itemId, weekendId } = item;
   return {
     item,
     id: `reminder ${weekendId} ${itemId}`,
-    atMs: Date.parse(dueAt) - leadMs,
-    title: `${item.title} in ${durationInWords(leadMs)}`,
-    body: dotted(instantText(dueAt, startZone), whereText(item)),
+    atMs,
+    title: `${item.title} in ${durationInWords(readyMs - atMs)}`,
+    body: dotted(
+      instantText(toInstant(readyMs), item.startZone),
+      whereText(item),
+      troubleInWords(step, clockText),
+    ),
     data: { opens: 'itinerary', weekendId, itemId, personId: accountId, accountId },
   };
 }
@@ -43,17 +48,14 @@ function reminderFor(item: ItineraryItem, leadMs: number, accountId: string): It
 /** The reminders still to come for a person's own trips, soonest first. */
 export function remindersFor(trips: Trip[], leads: ReminderLeads, nowMs: number): ItemReminder[] {
   const minutesBefore: Record<string, number | undefined> = leads;
-  return trips
-    .flatMap(({ items, personId }) =>
-      items.flatMap((item) => {
-        const minutes = minutesBefore[item.type];
-        const isWanted = minutes && item.flightStatus?.status !== 'cancelled';
-        return isWanted ? [{ item, personId, leadMs: minutes * MINUTE_MS }] : [];
-      }),
-    )
-    .filter(({ item, leadMs }) => Date.parse(item.startAt) - leadMs > nowMs)
-    .sort((a, b) => Date.parse(a.item.startAt) - a.leadMs - (Date.parse(b.item.startAt) - b.leadMs))
+  const accountId = trips[0]?.personId ?? '';
+  return journeyOf(trips)
+    .steps.flatMap((step) => {
+      const minutes = minutesBefore[step.item.type];
+      return minutes && !isLost(step) ? [{ step, atMs: step.readyMs - minutes * MINUTE_MS }] : [];
+    })
+    .filter(({ atMs }) => atMs > nowMs)
+    .sort((a, b) => a.atMs - b.atMs)
     .slice(0, MAX_REMINDERS)
-    .map(({ item, leadMs, personId }) => reminderFor(item, leadMs, personId))
-    .filter(({ atMs }) => atMs > nowMs);
+    .map(({ step, atMs }) => reminderFor(step, atMs, accountId));
 }

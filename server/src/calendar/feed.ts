@@ -1,4 +1,4 @@
-import { LINGER_MS } from '@crew-travel/contract/journey/nextUp';
+import { LINGER_MS } from '@crew-travel/contract/journey/steps';
 import type { RoomFields } from '@crew-travel/contract/plan/plan';
 import { addDays, instantInWords } from '@crew-travel/contract/time/time';
 import type { Entry, EntryChange } from '@crew-travel/contract/trip/trip';

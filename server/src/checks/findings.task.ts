@@ -1,21 +1,21 @@
 import { hash } from 'node:crypto';
-import { itemFindings, type CheckedPlan } from '@crew-travel/contract/checks/itemFindings';
+import { planFindings } from '@crew-travel/contract/checks/planFindings';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import { roomFindings } from '@crew-travel/contract/checks/roomFindings';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
-import { compareText } from '@crew-travel/contract/plan/planRecords';
+import type { PlanWithStatus } from '@crew-travel/contract/journey/planJourneys';
+import { findAirport } from '../flightData/airports';
 
 export default function findingsIn(
-  checked: CheckedPlan,
-  neighbours: CheckedPlan[],
+  checked: PlanWithStatus,
+  neighbours: PlanWithStatus[],
   names: Map<string, string>,
   dismissed: Set<string>,
 ): ListedFinding[] {
   const nameOf = (userId: string): string => names.get(userId) ?? FORMER_MEMBER;
-  return [...itemFindings(checked, neighbours, nameOf), ...roomFindings(checked.plan, nameOf)]
-    .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message))
-    .map(({ key, at: _at, ...finding }) => {
+  return planFindings(checked, neighbours, { nameOf, findAirport }).map(
+    ({ key, at: _at, cause: _cause, ...finding }) => {
       const id = hash('sha256', key).slice(0, 32);
       return { ...finding, id, dismissed: dismissed.has(id) };
-    });
+    },
+  );
 }

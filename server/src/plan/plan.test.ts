@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { flightDate } from '@crew-travel/contract/plan/flightNumber';
 import type { NewItem } from '@crew-travel/contract/plan/itemInput';
 import { nameMatcher } from '@crew-travel/contract/people/names';
+import { journeyOf } from '@crew-travel/contract/journey/journey';
 import { nextUp } from '@crew-travel/contract/journey/nextUp';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
@@ -145,7 +146,8 @@ describe('times', () => {
       { stay: { date: stay.checkIn } },
       { stay: { date: stay.checkOut } },
     ]);
-    expect(nextUp(items, Date.parse('2027-07-21T10:00Z'))?.lead.type).toBe('flight');
+    const trip = await ilka.get(`/weekends/${items[0].weekendId}/trip`);
+    expect(nextUp(journeyOf([trip]), Date.parse('2027-07-21T10:00Z'))?.lead.item.type).toBe('flight');
   });
 
   test.each([

@@ -1,0 +1,113 @@
+import { canAttend } from '../journey/nextUp';
+import type { PlanStep } from '../journey/planJourneys';
+import { dayAt, endOf, isDuty, isHeld } from '../journey/steps';
+import { foldText } from '../text/matching';
+import { durationInWords } from '../time/durations';
+import { HOUR_MS } from '../time/time';
+import { byItem, findingOf, named, peopleIn, startInWords, takeOff, type Case, type Check } from './faults';
+import { departureOf, groupedBy, landingOf, type Finding } from './finding';
+
+// Steps that a person can get to, but not both of, or not with enough sleep between.
+
+/** Work in the small hours belongs to the day before. */
+const DAY_TURNS_MS = 4 * HOUR_MS;
+/** The latest few are enough to show a clash, and keep a pile of copies from costing its square. */
+const MOST_UNDER_WAY = 5;
+
+interface Pair {
+  step: PlanStep;
+  earlier: PlanStep;
+}
+
+function pairsIn({ party }: Check, find: (steps: PlanStep[]) => Pair[]): (Case & Pair)[] {
+  const keepsBusy = (step: PlanStep): boolean =>
+    !isHeld(step) && canAttend(step, -Infinity) && step.trouble?.kind !== 'doubled';
+  return party.flatMap((travellers) =>
+    find(travellers.journey.steps.filter(keepsBusy).sort((a, b) => a.startMs - b.startMs)).map((pair) => ({
+      ...travellers,
+      ...pair,
+    })),
+  );
+}
+
+function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
+  const bothEnd = first.endMs !== null && second.endMs !== null;
+  // A call at the moment that the van leaves is the call for that van.
+  if (first.startMs === second.startMs && !bothEnd && isDuty(first) !== isDuty(second)) return false;
+  if (!isDuty(first) || !isDuty(second)) return true;
+  const [here, there] = [first.item.location, second.item.location];
+  return here && there ? here !== there && foldText(here) !== foldText(there) : bothEnd;
+}
+
+function clashesIn(steps: PlanStep[]): Pair[] {
+  const pairs: Pair[] = [];
+  let underWay: PlanStep[] = [];
+  for (const step of steps.filter(({ trouble }) => !trouble)) {
+    underWay = underWay.filter(
+      (earlier) => endOf(earlier) > step.startMs || earlier.startMs === step.startMs,
+    );
+    for (const earlier of underWay) if (inTwoPlaces(earlier, step)) pairs.push({ step, earlier });
+    if (underWay.push(step) > MOST_UNDER_WAY) underWay.shift();
+  }
+  return pairs;
+}
+
+export function clashes(check: Check): Finding[] {
+  return groupedBy(
+    pairsIn(check, clashesIn),
+    ({ step, earlier }) => `${step.item.id} ${earlier.item.id}`,
+  ).flatMap((cases) => {
+    const [{ step, earlier }] = cases;
+    return findingOf(check, {
+      kind: 'twoPlaces',
+      cases,
+      steps: [step, earlier],
+      words: (who) =>
+        `${who} cannot be at both ${named(check, earlier)} and ${named(check, step)} on ${startInWords(step)}.`,
+      cause: step.item.type === 'flight' ? departureOf(step.item) : undefined,
+      fixes: [step, earlier]
+        .filter(({ item }) => item.type !== 'flight')
+        .map((one) => [takeOff(check, one, peopleIn(cases))]),
+    });
+  });
+}
+
+const restOf = ({ step, earlier }: Pair): number => step.startMs - endOf(earlier);
+
+function shortRestsIn(steps: PlanStep[]): Pair[] {
+  const pairs: Pair[] = [];
+  let day: number | undefined;
+  let lastToEnd: PlanStep | undefined;
+  let beforeNight: PlanStep | undefined;
+  for (const step of steps) {
+    const today = dayAt(step.startMs - DAY_TURNS_MS, step.item.startZone);
+    if (today !== day) beforeNight = lastToEnd;
+    day = today;
+    if (step.item.type === 'callTime' && beforeNight) {
+      const pair = { step, earlier: beforeNight };
+      if (restOf(pair) >= 0 && restOf(pair) < step.weekend.minRestHours * HOUR_MS) pairs.push(pair);
+      beforeNight = undefined;
+    }
+    if (!lastToEnd || endOf(step) > endOf(lastToEnd)) lastToEnd = step;
+  }
+  return pairs;
+}
+
+export function shortRests(check: Check): Finding[] {
+  return byItem(pairsIn(check, shortRestsIn)).flatMap((cases) => {
+    const [least] = cases.sort((a, b) => restOf(a) - restOf(b));
+    const { step, earlier } = least;
+    const areAlike = cases.every((other) => other.earlier.item === earlier.item);
+    const [rest, call] = [durationInWords(restOf(least)), `${named(check, step)} on ${startInWords(step)}`];
+    return findingOf(check, {
+      kind: 'shortRest',
+      cases,
+      steps: [step, ...cases.map((found) => found.earlier)],
+      words: (who) =>
+        areAlike
+          ? `Only ${rest} of rest for ${who} between ${named(check, earlier)} and ${call}.`
+          : `Too little rest for ${who} before ${call}: only ${rest} after ${named(check, earlier)}.`,
+      cause: areAlike ? landingOf((earlier.meets ?? earlier).item) : undefined,
+    });
+  });
+}

@@ -1,0 +1,268 @@
+import { describe, expect, test } from 'vitest';
+import {
+  BARCELONA,
+  findAirport,
+  flight,
+  IMOLA,
+  item,
+  planAt,
+  statusOf,
+  weekendFrom,
+} from '../journey/journey.fixtures';
+import { planAfterFix } from './fixes';
+import { planFindings } from './planFindings';
+
+const nameOf = (id) => id[0].toUpperCase() + id.slice(1);
+const check = (plan, statuses = [], ...neighbours) =>
+  planFindings(
+    { plan, statusByItem: new Map(statuses) },
+    neighbours.map((other) => ({ plan: other })),
+    { nameOf, findAirport },
+  );
+const imola = (items, beds?) => planAt(IMOLA, items, beds);
+
+/** Gives the one finding, having shown that its first fix, if it has one, leaves none. */
+function onlyFinding(plan, statuses = [], ...neighbours) {
+  const found = check(plan, statuses, ...neighbours);
+  expect(found.map(({ message }) => message)).toHaveLength(1);
+  const [fix] = found[0].fixes;
+  if (fix)
+    expect(
+      check(
+        planAfterFix(plan, fix, () => 'added'),
+        statuses,
+        ...neighbours,
+      ),
+    ).toEqual([]);
+  return { ...found[0], fix: fix?.map(({ words }) => words) };
+}
+
+const BOTH = { assigneeIds: ['ilka', 'zoe'] };
+const ZOE = { assigneeIds: ['zoe'] };
+const LONDON = { zone: 'Europe/London' };
+const out = flight('LHR-BLQ', '13 09:00', '13 12:15');
+const home = flight('BLQ-LHR', '17 10:00', '17 11:20');
+const van = item('transfer', 'Van', '13 13:00', '13 13:45');
+const call = item('callTime', 'Garage call', '15 08:00');
+const shared = (...items) => items.map((one) => ({ ...one, ...BOTH }));
+
+describe('a sound plan has no finding', () => {
+  test.each([
+    ['someone who drives or is local', [call]],
+    ['an open jaw', [out, call, flight('VCE-LGW', '17 10:00', '17 11:20')]],
+    [
+      'a short connection that the airline sells',
+      [flight('LHR-MUC', '13 07:00', '13 09:55'), flight('MUC-BLQ', '13 10:30', '13 11:35'), home],
+    ],
+    [
+      'a change of airport',
+      [
+        flight('EDI-LHR', '13 07:00', '13 08:20'),
+        flight('LGW-BLQ', '13 12:00', '13 15:10'),
+        flight('BLQ-EDI', '17 10:00', '17 12:00'),
+      ],
+    ],
+    [
+      'a coach to Heathrow with no zone of its own',
+      [item('transfer', 'Coach to Heathrow', '13 06:00', '13 07:30'), out, home],
+    ],
+    [
+      'a taxi from home on its own clock',
+      [item('transfer', 'Taxi', '13 06:00', undefined, LONDON), out, home],
+    ],
+    [
+      'a bus to the airport on the same clocks',
+      [
+        item('transfer', 'Team bus', '13 06:00'),
+        flight('ZRH-BLQ', '13 09:00', '13 10:00'),
+        flight('BLQ-ZRH', '17 09:00', '17 10:00'),
+      ],
+    ],
+    [
+      'meeting before the flight on an event day',
+      [item('callTime', 'Meet at T5', '14 08:00'), flight('LHR-BLQ', '14 09:00', '14 12:15'), home],
+    ],
+    [
+      'work at the factory either side',
+      [item('other', 'Pit stop practice', '12 14:00'), out, call, home, item('other', 'Debrief', '18 09:00')],
+    ],
+    [
+      'a hire car for the weekend',
+      [...shared(out, call, home), van, item('other', 'Hire car', '13 13:00', '17 08:00', ZOE)],
+    ],
+    [
+      'a day visit',
+      [flight('LHR-BLQ', '15 04:00', '15 07:15'), call, flight('BLQ-LHR', '15 18:00', '15 19:20')],
+    ],
+    ['home with the truck', [out, call, item('transfer', 'Truck', '17 06:00', '18 18:00')]],
+    [
+      'no landing time, and no transfer until morning',
+      [flight('LHR-BLQ', '13 19:00'), item('transfer', 'Bus', '14 07:00'), home],
+    ],
+  ])('%s', (_, items) => {
+    expect(check(imola(items))).toEqual([]);
+  });
+
+  const next = (items, beds?) =>
+    planAt(BARCELONA, [...items, flight('BCN-LHR', '24 10:00', '24 11:20')], beds);
+  test.each([
+    [
+      'into Heathrow and out of Gatwick',
+      imola([out, home]),
+      next([flight('LGW-BCN', '18 09:00', '18 12:10')]),
+    ],
+    [
+      'home to London and out of Edinburgh',
+      imola([out, home]),
+      next([flight('EDI-BCN', '19 09:00', '19 12:45')]),
+    ],
+    ['by road from one to the next', imola([out], [['ilka', 13, 18]]), next([], [['ilka', 18, 24]])],
+    [
+      'a flight home filed under the next',
+      imola([out], [['ilka', 13, 17]]),
+      next([home, flight('LHR-BCN', '20 09:00', '20 12:10')], [['ilka', 20, 24]]),
+    ],
+    [
+      'a home race next',
+      imola([out, home], [['ilka', 13, 17]]),
+      planAt(weekendFrom('Silverstone', 21, 'Europe/London'), [], [['ilka', 20, 23]]),
+    ],
+  ])('%s', (_, first, second) => {
+    expect([...check(first, [], second), ...check(second, [], first)]).toEqual([]);
+  });
+});
+
+describe('a delay that cuts a connection', () => {
+  const legs = shared(flight('LHR-FRA', '13 07:10', '13 09:45'), flight('FRA-BLQ', '13 10:50', '13 12:10'));
+  const late = [statusOf(legs[0], 'delayed', '13 08:05', '13 10:40')];
+
+  test('is one finding, with all that follows from it', () => {
+    expect(onlyFinding(imola([...legs, ...shared(van, home)]), late)).toMatchObject({
+      kind: 'missedConnection',
+      message:
+        'LHR-FRA lands Thu 13 May 10:40 (UTC+2) with Ilka and Zoe. FRA-BLQ is likely missed: 10 min to connect, was 1 h 5 min.',
+      userIds: ['ilka', 'zoe'],
+      itemIds: ['FRA-BLQ', 'Van', 'LHR-FRA'],
+    });
+  });
+
+  test('is settled by a later flight', () => {
+    expect(
+      check(imola([...legs, ...shared(flight('FRA-BLQ later', '13 16:00', '13 17:20'), home)]), late),
+    ).toEqual([]);
+  });
+
+  test('a first leg moved past the second misses it too', () => {
+    const moved = [flight('LHR-FRA', '13 14:00', '13 16:35', BOTH), legs[1], ...shared(home)];
+    expect(onlyFinding(imola(moved))).toMatchObject({
+      kind: 'missedConnection',
+      itemIds: ['FRA-BLQ', 'LHR-FRA'],
+    });
+  });
+
+  test('the flights home do not replace a cancelled leg of the way out', () => {
+    const back = shared(flight('BLQ-FRA', '14 19:00', '14 20:20'), flight('FRA-LHR', '14 21:30', '14 22:10'));
+    for (const leg of legs)
+      expect(onlyFinding(imola([...legs, ...back]), [statusOf(leg, 'cancelled')]).kind).toBe(
+        'flightCancelled',
+      );
+  });
+});
+
+test('a flight rebooked to land at 17:25 leaves the van and the garage call before arrival', () => {
+  const items = shared(
+    flight('LHR-BLQ', '13 14:10', '13 17:25'),
+    van,
+    item('callTime', 'Garage call', '13 15:00'),
+    home,
+  );
+  expect(onlyFinding(imola(items))).toMatchObject({
+    kind: 'beforeArrival',
+    userIds: ['ilka', 'zoe'],
+    itemIds: ['Van', 'Garage call', 'LHR-BLQ'],
+    fix: [
+      'Move Van to Thu 13 May 18:10 (UTC+2)',
+      'Take Ilka and Zoe off Garage call, Thu 13 May 15:00 (UTC+2)',
+    ],
+  });
+});
+
+test('a van that others share is not moved for those who are late', () => {
+  const items = [out, flight('MUC-BLQ', '13 11:00', '13 12:05', ZOE), ...shared(van, home)];
+  expect(onlyFinding(imola(items), [statusOf(out, 'delayed', '13 11:00')])).toMatchObject({
+    userIds: ['ilka'],
+    fix: ['Give Ilka their own Van, Thu 13 May 15:00 (UTC+2)'],
+  });
+});
+
+test('home on Monday, yet out of Bologna on Tuesday, is found from either weekend', () => {
+  const first = imola([out, home]);
+  const second = planAt(BARCELONA, [
+    flight('BLQ-BCN', '18 10:00', '18 11:45'),
+    flight('BCN-LHR', '24 10:00', '24 11:20'),
+  ]);
+  for (const [plan, other] of [
+    [first, second],
+    [second, first],
+  ]) {
+    const { kind, message, itemIds } = check(plan, [], other).at(0);
+    expect([kind, itemIds.sort()]).toEqual(['notThere', ['BLQ-BCN', 'BLQ-LHR']]);
+    expect(message).toMatch(/^Ilka will not be in Bologna/);
+    expect(check(plan, [], other)).toHaveLength(1);
+  }
+});
+
+describe.each([17, 18])('straight on to the next weekend on the %ith, with no bed on Monday', (day) => {
+  const onward = flight('BLQ-BCN', `${day} 10:00`, `${day} 11:45`);
+  test.each([
+    ['first', [onward], []],
+    ['second', [], [onward]],
+  ])('is found when the %s holds the flight', (_, ofFirst, ofSecond) => {
+    const first = imola(shared(out, ...ofFirst), [
+      ['ilka', 13, 17],
+      ['zoe', 13, 17],
+    ]);
+    const second = planAt(BARCELONA, shared(...ofSecond, flight('BCN-LHR', '24 10:00', '24 11:20')), [
+      ['ilka', 18, 24],
+      ['zoe', 18, 24],
+    ]);
+    const found = [onlyFinding(first, [], second), onlyFinding(second, [], first)];
+    for (const { message } of found)
+      expect(message).toBe('Ilka and Zoe have no bed on the night of Mon 17 May.');
+    expect(found.map(({ fix }) => fix !== undefined)).toEqual([day === 18, day === 17]);
+  });
+});
+
+test.each([
+  ['twoFlights', [out, home, flight('BLQ-LGW', '17 18:00', '17 19:20')], ['BLQ-LGW', 'BLQ-LHR']],
+  ['noRide', [...shared(out, home), { ...van, ...ZOE }], ['Van', 'LHR-BLQ']],
+  [
+    'noRide',
+    [flight('LGW-BLQ', '13 18:00', '13 21:15'), { ...out, ...ZOE }, { ...van, ...ZOE }, ...shared(home)],
+    ['LGW-BLQ'],
+  ],
+  ['noLanding', [flight('LHR-BLQ', '13 09:00'), van, home], ['LHR-BLQ', 'Van']],
+  ['noWayHome', [...shared(out, call), { ...home, ...ZOE }], ['LHR-BLQ']],
+  ['afterDeparture', [out, call, flight('BLQ-LHR', '14 18:00', '14 19:20')], ['Garage call', 'BLQ-LHR']],
+  [
+    'afterDeparture',
+    [out, item('transfer', 'Van to the airport', '17 15:00'), home],
+    ['Van to the airport', 'BLQ-LHR'],
+  ],
+])('%s is found', (kind, items, itemIds) => {
+  expect(onlyFinding(imola(items))).toMatchObject({ kind, itemIds, userIds: ['ilka'] });
+});
+
+test('Munich to San Francisco in 35 hours is one finding, with the van and the bed that it seems to miss', () => {
+  const zone = 'America/Los_Angeles';
+  const items = [
+    flight('MUC-SFO', '12 16:00', '13 18:40'),
+    item('transfer', 'Van', '12 19:40', undefined, { zone }),
+    flight('SFO-MUC', '17 21:00', '18 17:10'),
+  ];
+  expect(onlyFinding(planAt(weekendFrom('Sonoma', 14, zone), items, [['ilka', 12, 17]]))).toMatchObject({
+    kind: 'unlikelyTime',
+    message: expect.stringContaining('MUC to SFO in 35 h 40 min is too long for 9,400 km.'),
+    fix: ['Let MUC-SFO land on Wed 12 May 18:40 (UTC-7)'],
+  });
+});

@@ -1,0 +1,57 @@
+import { nightsAway } from '../journey/nightsAway';
+import type { FindAirport } from '../journey/overland';
+import { planJourneys, type PlanWithStatus } from '../journey/planJourneys';
+import type { Plan } from '../plan/plan';
+import { compareText, partyOf } from '../plan/planRecords';
+import { clashes, shortRests } from './clashFindings';
+import { oneForEachCause, type Finding, type NameOf } from './finding';
+import { missingLandings, missingRides, missingWaysHome, unlikelyTimes } from './flightFindings';
+import type { Fix } from './readiness';
+import { roomFindings } from './roomFindings';
+import { troubleFindings } from './troubleFindings';
+
+function idlePeople(plan: Plan, nameOf: NameOf): Finding[] {
+  const busy = partyOf({ ...plan, members: [] });
+  return plan.members
+    .filter(({ id }) => !busy.has(id))
+    .map(({ id }) => ({
+      key: `nothingPlanned ${id}`,
+      kind: 'nothingPlanned',
+      message: `${nameOf(id)} is in the party with nothing planned.`,
+      userIds: [id],
+      itemIds: [],
+      roomIds: [],
+      fixes: [],
+      at: plan.weekend.startDate,
+    }));
+}
+
+/** What is wrong with a weekend, seen together with the weekends around it, soonest first. */
+export function planFindings(
+  checked: PlanWithStatus,
+  neighbours: readonly PlanWithStatus[],
+  { nameOf, findAirport }: { nameOf: NameOf; findAirport: FindAirport },
+): Finding[] {
+  const { plan } = checked;
+  const party = planJourneys(checked, neighbours, findAirport);
+  const check = { weekend: plan.weekend, party, nameOf, findAirport };
+  const ownIds = new Set(plan.items.map(({ id }) => id));
+  // A change set edits one weekend, so a fix for a neighbour's item is offered in that weekend's check.
+  const isOwn = (fix: Fix): boolean =>
+    fix.length > 0 && fix.every((edit) => edit.action === 'stay' || ownIds.has(edit.itemId));
+
+  // A cause comes before its effects.
+  return oneForEachCause([
+    ...unlikelyTimes(check, plan.items),
+    ...missingLandings(check),
+    ...troubleFindings(check),
+    ...clashes(check),
+    ...shortRests(check),
+    ...missingRides(check),
+    ...missingWaysHome(check),
+    ...idlePeople(plan, nameOf),
+    ...(plan.rooms.length > 0 ? roomFindings(plan, nameOf, nightsAway(plan, party)) : []),
+  ])
+    .map((finding) => ({ ...finding, fixes: finding.fixes.filter(isOwn) }))
+    .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message));
+}

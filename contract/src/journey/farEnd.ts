@@ -1,0 +1,73 @@
+import { foldText } from '../text/matching';
+import type { Weekend } from '../plan/weekends';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/time';
+import type { FindAirport } from './overland';
+import type { Passage } from './route';
+import { duringWeekend, endZoneOf, isDuty, isTransfer, plannedEndOf, sameClocks, type Step } from './steps';
+import {
+  goesToAirport,
+  goesToHotel,
+  namesAirport,
+  soundsLikeBase,
+  soundsLikeDeparture,
+  soundsLikeVenue,
+} from './wordSigns';
+
+/** A call or a transfer this long before a flight may be the start of that journey. */
+const SETTING_OFF_MS = { least: 30 * MINUTE_MS, most: 6 * HOUR_MS };
+
+/** What only the office knows. With it the journey finds more; it never finds otherwise. */
+export interface Knowledge {
+  findAirport?: FindAirport | undefined;
+  /** The ids of items that others attend while they are known to be at the venue. */
+  seenAtVenue?: ReadonlySet<string>;
+}
+
+export interface Approach extends Knowledge {
+  passage: Passage;
+  /** The weekend that it brings them to. */
+  reaches: Weekend | undefined;
+  /** Nothing before this was planned for the far end: they were on their way, or meant to be. */
+  notBeforeMs: number;
+  /** Some transfer meets the landing as it is now planned. */
+  isMet: boolean;
+}
+
+export function isPlainlyAtVenue({ item, weekend }: Step, { seenAtVenue }: Knowledge): boolean {
+  if (item.startZone !== weekend.timezone || soundsLikeBase(item)) return false;
+  const isNamed = weekend.venue !== '' && foldText(item.location).includes(foldText(weekend.venue));
+  return isNamed || soundsLikeVenue(item) || seenAtVenue?.has(item.id) === true;
+}
+
+/**
+ * Whether a step, due while the person is still on the ground short of where they are flying to, takes place at that
+ * far end. Most items carry the weekend's zone only because nobody chose another, so that zone proves little.
+ */
+export function isAtFarEnd(step: Step, approach: Approach): boolean {
+  const { item, weekend, plannedStartMs } = step;
+  const { passage, reaches, findAirport, isMet } = approach;
+  const { first, last } = passage;
+  if (goesToAirport(item)) return false;
+  const wasAfterLanding = last.plannedEndMs !== null && plannedStartMs >= last.plannedEndMs;
+  if (item.startZone !== weekend.timezone)
+    return item.startZone === endZoneOf(last) && (wasAfterLanding || item.startZone !== first.item.startZone);
+  if (wasAfterLanding) return reaches !== undefined || (isTransfer(step) && !goesToHotel(item));
+  if (weekend !== reaches || plannedStartMs < approach.notBeforeMs) return false;
+
+  const leaves = passage.flights.find(({ startMs }) => startMs > plannedStartMs) ?? last;
+  const origin = findAirport?.(leaves.item.from ?? '');
+  if (soundsLikeBase(item) || soundsLikeDeparture(item) || (origin && namesAirport(item, origin)))
+    return false;
+  if (approach.seenAtVenue?.has(item.id)) return true;
+
+  const leadMs = first.plannedStartMs - plannedStartMs;
+  const isOnEventDay = duringWeekend(weekend)(step);
+  if (!isOnEventDay && leadMs > (isDuty(step) ? DAY_MS : 2 * DAY_MS)) return false;
+  if (isPlainlyAtVenue(step, approach)) return true;
+  const isTooLateToSetOff = first.plannedStartMs - plannedEndOf(step) < SETTING_OFF_MS.least;
+  if (isDuty(step)) return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leadMs > SETTING_OFF_MS.most);
+
+  // A transfer that was left behind when the flight moved leaves the landing unmet.
+  const isOnFarClocks = origin !== undefined && !sameClocks(plannedStartMs, item.startZone, origin.zone);
+  return !isMet && (goesToHotel(item) || isOnFarClocks || (leaves === first && isTooLateToSetOff));
+}
