@@ -17,6 +17,7 @@ import Fastify, {
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccessRules, type RuledRoute } from './access/routeRules';
 import type { Viewer } from './access/viewer';
+import { serveAppLinkFiles } from './accounts/phoneApps';
 import { DONE, type Api } from './platform/api';
 import { answerFor } from './platform/errorAnswers';
 import { Refusal } from './platform/refusal';
@@ -126,6 +127,7 @@ export async function buildApp(services: Services): Promise<{ app: FastifyInstan
 
   let routes: RuledRoute[] = [];
   await app.register(async (api) => void (routes = await addApi(api, services)), { prefix: '/api' });
+  serveAppLinkFiles(app, config);
   await app.register((web) => serveWebApp(web, config));
   return { app, routes };
 }

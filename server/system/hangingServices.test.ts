@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { HOUR_MS, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMockFlightSource } from '../testing/mockFlightSource';
+import { startMockMailbox } from '../testing/mockMailbox';
 import { startPushMocks } from '../testing/pushMocks';
 import { startTestServer } from '../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
@@ -30,31 +30,14 @@ async function hangingBefore(address) {
   };
 }
 
-async function startMailbox() {
-  const recipients = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData(stream, { envelope }, done) {
-      recipients.push(envelope.rcptTo[0].address);
-      stream.resume().on('end', done);
-    },
-  }).on('error', () => undefined);
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
-  return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, recipients };
-}
-
 test('push, mail and the flight source hang: the app works on, and each catches up by itself', async () => {
   const [push, source, mailbox] = await Promise.all([
     startPushMocks(),
     startMockFlightSource(),
-    startMailbox(),
+    startMockMailbox(),
   ]);
-  onTestFinished(async () => void (await Promise.all([push.stop(), source.stop()])));
-  const addresses = [push.env.APNS_URL, push.env.FCM_URL, source.env.FLIGHT_SOURCE_URL, mailbox.url];
+  onTestFinished(async () => void (await Promise.all([push.stop(), source.stop(), mailbox.stop()])));
+  const addresses = [push.env.APNS_URL, push.env.FCM_URL, source.env.FLIGHT_SOURCE_URL, mailbox.env.SMTP_URL];
   const relays = await Promise.all(addresses.map(hangingBefore));
   const [APNS_URL, FCM_URL, FLIGHT_SOURCE_URL, SMTP_URL] = relays.map(({ url }) => url);
   const log = [];
@@ -102,7 +85,7 @@ test('push, mail and the flight source hang: the app works on, and each catches 
     await server.services.jobs.runDue();
     return {
       gate: (await status())?.departureGate,
-      mailed: mailbox.recipients.includes('new@team.example'),
+      mailed: mailbox.mailsTo('new@team.example').length > 0,
       pushed: phones.map((phone) => phone.pushes().length > 0),
     };
   };

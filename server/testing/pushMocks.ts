@@ -8,11 +8,14 @@ import type { ApiClient } from './apiClient';
 import { APPLE_IDS, startMockApns } from './push/mockApns';
 import { GOOGLE_IDS, startMockFcm } from './push/mockFcm';
 import { Phones, type Outage, type ReceivedPush } from './push/mockService';
+import { startMockWebPush } from './push/mockWebPush';
 
 export interface Phone {
   token: string;
   /** What the services have accepted for it, oldest first. Call `services.jobs.runDue()` before looking. */
   pushes(): ReceivedPush[];
+  /** The data of each message that would start its app while closed. */
+  wakes(): Record<string, string>[];
   uninstall(): void;
   failNext(...outages: Outage[]): void;
 }
@@ -21,7 +24,11 @@ export interface PushMocks {
   /** Settings that point a server at the stand-ins, with keys made for this run. */
   env: Environment;
   /** Issues a token and registers it for the member's session. A session holds one phone. */
-  newPhone(member: ApiClient, platform?: Device['platform'], environment?: string): Promise<Phone>;
+  newPhone(
+    member: ApiClient,
+    platform?: Device['platform'],
+    more?: { environment?: string; reminderLeads?: object },
+  ): Promise<Phone>;
   /** The reason for each request that was refused. */
   refusals: string[];
   stop(): Promise<void>;
@@ -29,14 +36,18 @@ export interface PushMocks {
 
 const pem = (key: KeyObject): string => key.export({ type: 'pkcs8', format: 'pem' }).toString();
 
-/** Stand-ins for APNs and FCM on loopback. */
-export async function startPushMocks(): Promise<PushMocks> {
-  const phones = new Phones();
+const newToken = (platform: string): string =>
+  platform === 'ios' ? randomBytes(32).toString('hex') : `id:${randomBytes(105).toString('base64url')}`;
+
+/** Stand-ins for APNs, FCM and a browser's push service on loopback. FCM's throttle goes by `nowMs`. */
+export async function startPushMocks(nowMs?: () => number): Promise<PushMocks> {
+  const phones = new Phones(nowMs);
   const apple = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const google = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const production = await startMockApns(phones, apple.publicKey, 'production');
   const sandbox = await startMockApns(phones, apple.publicKey, 'sandbox');
   const fcm = await startMockFcm(phones, google.publicKey);
+  const webPush = await startMockWebPush(phones);
 
   const folder = await mkdtemp(join(tmpdir(), 'crew-travel-push-'));
   const env = {
@@ -48,6 +59,7 @@ export async function startPushMocks(): Promise<PushMocks> {
     APNS_SANDBOX_URL: sandbox.url,
     FCM_SERVICE_ACCOUNT_FILE: join(folder, 'fcm.json'),
     FCM_URL: fcm.url,
+    WEB_PUSH_ORIGINS: webPush.url,
   };
   const account = { ...GOOGLE_IDS, private_key: pem(google.privateKey), token_uri: `${fcm.url}/token` };
   await writeFile(env.APNS_KEY_FILE, pem(apple.privateKey));
@@ -56,20 +68,28 @@ export async function startPushMocks(): Promise<PushMocks> {
   return {
     env,
     refusals: phones.refusals,
-    async newPhone(member, platform = 'ios', environment = 'production') {
-      const token =
-        platform === 'ios' ? randomBytes(32).toString('hex') : `id:${randomBytes(105).toString('base64url')}`;
-      phones.issued.set(token, environment);
-      await member.post('/me/devices', { token, platform, environment });
+    async newPhone(member, platform = 'ios', more = {}) {
+      const subscription =
+        platform === 'web'
+          ? webPush.subscribe((await member.get('/me/notifications')).webPushKey)
+          : undefined;
+      const token = subscription?.endpoint ?? newToken(platform);
+      phones.issued.set(token, more.environment ?? 'production');
+      await member.post('/me/devices', {
+        platform,
+        ...(subscription ? { subscription } : { token }),
+        ...more,
+      });
       return {
         token,
         pushes: () => phones.received.filter((push) => push.token === token),
+        wakes: () => phones.wakes.filter((wake) => wake.token === token).map(({ data }) => data),
         uninstall: () => void phones.uninstalled.add(token),
         failNext: (...outages) => void phones.outages.set(token, outages),
       };
     },
     async stop() {
-      await Promise.all([production.stop(), sandbox.stop(), fcm.stop()]);
+      await Promise.all([production.stop(), sandbox.stop(), fcm.stop(), webPush.stop()]);
       await rm(folder, { recursive: true, force: true });
     },
   };

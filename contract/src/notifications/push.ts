@@ -8,9 +8,10 @@ const PUSH_PLACES = [
   'papers',
   'expenses',
   'officeDeletions',
+  'officeReceipts',
 ] as const;
 
-/** What a tap opens. The first four places are tabs of a weekend, and need `weekendId`. */
+/** What a tap opens. The first four places are tabs of a weekend; they and the last need `weekendId`. */
 export interface PushTarget {
   opens: (typeof PUSH_PLACES)[number];
   weekendId?: string;
@@ -22,6 +23,24 @@ export interface PushTarget {
 /** The data of a push or a reminder: strings only, as FCM demands. */
 export interface PushData extends PushTarget {
   /** Whom it was sent to. A phone on which someone else is signed in by now ignores it. */
+  accountId: string;
+}
+
+/** What a notification shows. As JSON, it is the whole of a push to a browser. */
+export interface PushMessage {
+  /** Another with the same id replaces it. */
+  id: string;
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+/**
+ * Asks a closed app to fetch its plans. On iOS these fields are among a push's data; on Android they are a
+ * message of their own, since one that the system shows starts no code.
+ */
+export interface RefreshRequest {
+  refresh: 'plan';
   accountId: string;
 }
 
@@ -49,4 +68,10 @@ export function readPushData(data: Record<string, unknown> | undefined): PushDat
     if (typeof value === 'string') read[field] = value;
   }
   return read;
+}
+
+/** Where the web app starts for a tap on a notification, or for the link in a mail. */
+export function pathOfTap(data: PushData): string {
+  const fields = Object.entries(data).map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return `/?${fields.join('&')}`;
 }

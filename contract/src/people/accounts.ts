@@ -54,6 +54,18 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+/** `POST /auth/forgot-password` */
+export const forgottenPasswordSchema = credentialsSchema.pick({ email: true });
+
+/** `GET /auth/offer`: what the server has for someone who is not yet signed in. */
+export const serverOfferSchema = z.object({
+  /** Whether it can mail a reset link. */
+  mail: z.boolean(),
+  /** Where the operator's own builds can be had. */
+  phoneApps: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
+});
+export type ServerOffer = z.infer<typeof serverOfferSchema>;
+
 /** `POST /auth/accept-invite` and `POST /auth/reset-password` */
 export const linkPasswordSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
 export type LinkPassword = z.infer<typeof linkPasswordSchema>;
@@ -61,7 +73,7 @@ export type LinkPassword = z.infer<typeof linkPasswordSchema>;
 const linkKindSchema = z.enum(['invite', 'reset', 'setup']);
 export type LinkKind = z.infer<typeof linkKindSchema>;
 
-/** `POST /auth/link`: whom a link is for, without using it up. 410 when it has expired or been used. */
+/** `POST /auth/link`: whom a link is for, without using it up. 410, with the cause, when it does not work. */
 export const linkQuestionSchema = z.object({ kind: linkKindSchema, token: linkTokenSchema });
 export const linkHolderSchema = z.object({
   email: z.string().nullable(),

@@ -14,6 +14,8 @@ export const personSchema = z.object({
   state: z.enum(['notInvited', 'invited', 'inviteExpired', 'active', 'deactivated']),
   inviteExpiresAt: instantSchema.nullable(),
   deletionRequestedAt: instantSchema.nullable(),
+  /** When their mailbox refused the last mail for good. */
+  mailRefusedAt: instantSchema.nullable(),
 });
 export type Person = z.infer<typeof personSchema>;
 
@@ -45,6 +47,8 @@ export const issuedLinkSchema = z.object({
   url: z.string(),
   expiresAt: instantSchema,
   mailed: z.boolean(),
+  /** Why it will not open on their phone. */
+  warning: z.string().nullable(),
 });
 export type IssuedLink = z.infer<typeof issuedLinkSchema>;
 
@@ -60,6 +64,8 @@ export type Holding = z.infer<typeof holdingSchema>;
 export const outsideServicesSchema = z.object({
   push: z.boolean(),
   mail: z.boolean(),
+  /** The server's address is loopback, which no phone can open. */
+  localOnly: z.boolean(),
   flightSource: z.boolean(),
 });
 export type OutsideServices = z.infer<typeof outsideServicesSchema>;

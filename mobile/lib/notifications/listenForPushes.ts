@@ -16,7 +16,7 @@ export function listenForPushes(app: Runtime, notifier: Notifier): () => void {
   async function register(device: Device | undefined): Promise<void> {
     const { session, connection } = store.getState();
     // The server forgets a token with its session, and a restored backup may not have it.
-    const mark = `${session.token} ${connection.epoch} ${device?.token}`;
+    const mark = `${session.token} ${connection.epoch} ${JSON.stringify(device)}`;
     if (!device || !session.token || mark === registered) return;
     registered = mark;
     await api.post(endpoints.alerts.devices, device).catch(() => (registered = ''));

@@ -5,6 +5,7 @@ import {
   readPushData,
   type Channel,
   type PushData,
+  type PushMessage,
 } from '@crew-travel/contract/notifications/push';
 import notifee, {
   AlarmType,
@@ -20,7 +21,7 @@ import notifee, {
 import Constants from 'expo-constants';
 import * as expoPush from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { Message, Notifier } from './notifier.types';
+import type { Notifier } from './notifier.types';
 
 // Each event has one owner. expo-notifications gets the token, receives pushes, and hears taps on those that
 // the system showed. Notifee shows pushes in the foreground and reminders, and hears the taps on its own.
@@ -73,7 +74,7 @@ function asPlainText(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
 }
 
-function notificationOf({ id, title, body, data }: Message, channelId: Channel): Notification {
+function notificationOf({ id, title, body, data }: PushMessage, channelId: Channel): Notification {
   return {
     id,
     title: asPlainText(title),

@@ -1,15 +1,7 @@
 import type { Device } from '@crew-travel/contract/notifications/subscriptions';
-import type { PushData } from '@crew-travel/contract/notifications/push';
+import type { PushData, PushMessage } from '@crew-travel/contract/notifications/push';
 
-export interface Message {
-  /** Another with the same id replaces it. */
-  id: string;
-  title: string;
-  body: string;
-  data: PushData;
-}
-
-export interface Reminder extends Message {
+export interface Reminder extends PushMessage {
   atMs: number;
 }
 
@@ -19,7 +11,7 @@ export type Permission = 'allowed' | 'inexact' | 'blocked' | 'browser';
 export interface NotifierListeners {
   onToken(device: Device): void;
   /** A push that arrived while the app was open, which nothing has shown yet. */
-  onPush(message: Message): void;
+  onPush(message: PushMessage): void;
   onTap(data: PushData): void;
 }
 
@@ -30,7 +22,7 @@ export interface Notifier {
   openSettings(permission: Permission): Promise<void>;
   device(): Promise<Device | undefined>;
   listen(listeners: NotifierListeners): () => void;
-  show(message: Message): Promise<void>;
+  show(message: PushMessage): Promise<void>;
   /** Makes these the only reminders that are set. */
   schedule(reminders: Reminder[]): Promise<void>;
   /** Removes everything shown or set, and gives up the push token. */

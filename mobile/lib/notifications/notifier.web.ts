@@ -1,6 +1,7 @@
+import type { PushMessage } from '@crew-travel/contract/notifications/push';
 import { DAY_MS } from '@crew-travel/contract/time/time';
 import { showToast } from '@/lib/feedback/toast';
-import type { Message, Notifier, NotifierListeners } from './notifier.types';
+import type { Notifier, NotifierListeners } from './notifier.types';
 
 /** A browser's timer overflows at 25 days. */
 const LONGEST_WAIT_MS = 24 * DAY_MS;
@@ -8,7 +9,7 @@ const LONGEST_WAIT_MS = 24 * DAY_MS;
 let timers: ReturnType<typeof setTimeout>[] = [];
 let listening: NotifierListeners | undefined;
 
-async function show({ title, body, data }: Message): Promise<void> {
+async function show({ title, body, data }: PushMessage): Promise<void> {
   showToast({
     message: `${title}. ${body}`,
     action: { label: 'Open', onPress: () => listening?.onTap(data) },

@@ -13,6 +13,7 @@ function routeFor({ opens, weekendId, itemId }: PushData): { name: string; param
   if (opens === 'papers' || opens === 'expenses' || opens === 'officeDeletions')
     return { name: SCREENS[opens] };
   if (!weekendId) return { name: 'Weekends' };
+  if (opens === 'officeReceipts') return { name: 'OfficeReceipts', params: { weekendId } };
   return {
     name: 'Weekend',
     params: { weekendId, screen: TABS[opens], params: itemId ? { itemId } : undefined },

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startMockMailbox } from '../../testing/mockMailbox';
 import { CREWS_READERS, PRIVATE_MARK, WALKERS } from '../../testing/routeWalk';
 import { startTestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
@@ -7,9 +8,12 @@ import { buildApp } from '../app';
 const files = import.meta.glob('../**/*.walk.ts', { eager: true, import: 'expectations' });
 const expectations = Object.assign({}, ...Object.values(files));
 
-let server;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.discard());
+let server, mailbox;
+beforeAll(async () => {
+  mailbox = await startMockMailbox();
+  server = await startTestServer(mailbox.env);
+});
+afterAll(() => server.discard().then(mailbox.stop));
 
 async function freshWorld() {
   const [office, outsider] = await Promise.all([newOffice(server), newOffice(server)]);

@@ -1,10 +1,9 @@
 import { instantInWords } from '@crew-travel/contract/time/time';
+import { sendMail } from '../mail/sendMail';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
 import { storeLink } from './links';
-
-const SMTP_TIMEOUT_MS = 10_000;
 
 /** The link's own token was never stored, so the mail carries a twin that lives and dies with it. */
 export async function mailLink(services: Services, tokenHash: string): Promise<void> {
@@ -15,7 +14,7 @@ export async function mailLink(services: Services, tokenHash: string): Promise<v
       .selectFrom('links')
       .innerJoin('users', 'users.id', 'userId')
       .innerJoin('teams', 'teams.id', 'teamId')
-      .select(['kind', 'userId', 'expiresAt', 'email', 'displayName', 'teamId', 'teams.name as teamName'])
+      .select(['kind', 'userId', 'expiresAt', 'teamId', 'teams.name as teamName'])
       .where('tokenHash', '=', tokenHash)
       .where('usedAt', 'is', null)
       .where('expiresAt', '>', clock.instant());
@@ -27,28 +26,19 @@ export async function mailLink(services: Services, tokenHash: string): Promise<v
     const { kind, userId, expiresAt } = link;
     return { ...(await storeLink(services, trx, { kind, userId, expiresAt })), ...link };
   });
-  if (!letter) return;
+  if (!letter?.userId) return;
 
   const invited = letter.kind === 'invite';
-  const { createTransport } = await import('nodemailer');
-  await createTransport({
-    url: config.mail.smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  }).sendMail({
-    from: config.mail.from,
-    to: { name: letter.displayName, address: letter.email },
+  await sendMail(services, letter.userId, {
     subject: invited
       ? `${letter.teamName} has invited you to Crew Travel`
       : 'Reset your Crew Travel password',
-    text: [
-      `Hello ${letter.displayName},`,
+    paragraphs: [
       invited
         ? `${letter.teamName} keeps its travel in Crew Travel. Open this link to choose a password and see your plan:`
         : 'Open this link to choose a new password:',
       letter.url,
       `It works once, until ${instantInWords(letter.expiresAt, 'UTC')}. In the phone app, paste it on the sign-in screen.`,
-    ].join('\n\n'),
+    ],
   });
 }

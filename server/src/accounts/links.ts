@@ -2,26 +2,19 @@ import type { LinkKind } from '@crew-travel/contract/people/accounts';
 import type { IssuedLink } from '@crew-travel/contract/people/people';
 import { DAY_MS } from '@crew-travel/contract/time/time';
 import { hashOfToken, mintToken } from '../access/tokens';
+import { isLocalOnly } from '../platform/config';
 import { inBatches, type Db, type Trx } from '../platform/database';
-import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { deadLink, whyNoSuchLink, type LinkEnding } from './deadLinks';
 
 export const MAIL_LINK_JOB = 'mailLink';
 
 const LIFE_MS: Record<LinkKind, number> = { invite: 7 * DAY_MS, reset: DAY_MS, setup: 7 * DAY_MS };
 
-const WHEN_EXPIRED: Record<LinkKind, string> = {
-  invite: 'Invite expired, ask your coordinator',
-  reset: 'This reset link has expired. Ask your coordinator for a new one.',
-  setup: 'This set-up link has expired. Restart the server to print a new one.',
-};
-
-function gone(kind: LinkKind, used: boolean): Refusal {
-  return used
-    ? new Refusal(410, 'linkUsed', 'This link has already been used. Sign in, or ask your coordinator.')
-    : new Refusal(410, 'linkExpired', WHEN_EXPIRED[kind]);
-}
+const LOCAL_ONLY =
+  'No phone can open this link: its address works only on the computer that runs the server. ' +
+  'Its operator needs to set PUBLIC_URL.';
 
 type NewLink = Pick<Tables['links'], 'kind' | 'userId' | 'expiresAt'>;
 type MintedLink = NewLink & { token: string; tokenHash: string; url: string };
@@ -45,8 +38,22 @@ export async function storeLink(services: Services, db: Db, link: NewLink): Prom
   return (await storeLinks(services, db, [link]))[0]!;
 }
 
-export async function revokeLinks(db: Db, ...userIds: string[]): Promise<void> {
-  await db.deleteFrom('links').where('userId', 'in', userIds).where('usedAt', 'is', null).execute();
+async function endLinks(trx: Trx, userIds: string[], reason: LinkEnding): Promise<void> {
+  const ended = await trx
+    .deleteFrom('links')
+    .where('userId', 'in', userIds)
+    .where('usedAt', 'is', null)
+    .returning('tokenHash')
+    .execute();
+  for (const batch of inBatches(ended))
+    await trx
+      .insertInto('endedLinks')
+      .values(batch.map((link) => ({ ...link, reason })))
+      .execute();
+}
+
+export function revokeLinks(trx: Trx, userId: string): Promise<void> {
+  return endLinks(trx, [userId], 'linkRevoked');
 }
 
 interface Issue {
@@ -63,9 +70,10 @@ export async function issueLinks(
 ): Promise<IssuedLink[]> {
   const expiresAt = services.clock.instant(LIFE_MS[kind]);
   const mailed = mail && Boolean(services.config.mail);
+  const warning = isLocalOnly(services.config) ? LOCAL_ONLY : null;
   const issued: IssuedLink[] = [];
   for (const batch of inBatches(userIds)) {
-    await revokeLinks(trx, ...batch);
+    await endLinks(trx, batch, 'linkReplaced');
     const links = await storeLinks(
       services,
       trx,
@@ -77,7 +85,14 @@ export async function issueLinks(
         ...links.map(({ tokenHash }) => ({ kind: MAIL_LINK_JOB, payload: { tokenHash } })),
       );
     issued.push(
-      ...links.map(({ token, url }, index) => ({ userId: batch[index]!, token, url, expiresAt, mailed })),
+      ...links.map(({ token, url }, index) => ({
+        userId: batch[index]!,
+        token,
+        url,
+        expiresAt,
+        mailed,
+        warning,
+      })),
     );
   }
   return issued;
@@ -113,7 +128,9 @@ export async function requireLiveLink(
     .where('tokenHash', '=', hashOfToken(token))
     .where('kind', '=', kind)
     .executeTakeFirst();
-  if (!link || link.usedAt || link.expiresAt <= clock.instant()) throw gone(kind, Boolean(link?.usedAt));
+  if (!link) throw deadLink(kind, await whyNoSuchLink(db, token));
+  if (link.usedAt) throw deadLink(kind, 'linkUsed');
+  if (link.expiresAt <= clock.instant()) throw deadLink(kind, 'linkExpired');
   return link;
 }
 
@@ -133,6 +150,6 @@ export async function useUpLink(
     .where('usedAt', 'is', null)
     .returning('tokenHash')
     .execute();
-  if (!used.some(({ tokenHash }) => tokenHash === link.tokenHash)) throw gone(kind, true);
+  if (!used.some(({ tokenHash }) => tokenHash === link.tokenHash)) throw deadLink(kind, 'linkUsed');
   return link;
 }

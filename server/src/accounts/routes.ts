@@ -1,10 +1,12 @@
 import {
   credentialsSchema,
+  forgottenPasswordSchema,
   identitySchema,
   linkHolderSchema,
   linkPasswordSchema,
   linkQuestionSchema,
   passwordChangeSchema,
+  serverOfferSchema,
   signedInSchema,
   teamSetupSchema,
 } from '@crew-travel/contract/people/accounts';
@@ -13,9 +15,11 @@ import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { clearExpiredRateLimits } from '../platform/rateLimits';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { askForResetLink, FORGOTTEN_PASSWORD_JOB, mailResetLink } from './forgottenPassword';
 import { mailLink } from './linkMail';
 import { MAIL_LINK_JOB, requireLiveLink } from './links';
 import { setUpTeam } from './newAccounts';
+import { serverOfferOf } from './phoneApps';
 import { closeExpiredSockets, identityOf, signOut } from './sessions';
 import { changePassword, signIn, signInByLink } from './signIn';
 
@@ -26,8 +30,10 @@ export function addAccounts(api: Api, services: Services): void {
   const open = { access: 'public' } as const;
   const account = { access: 'account' } as const;
   const signedIn = { 200: signedInSchema };
+  const offer = serverOfferOf(services.config);
 
   jobs.handle<{ tokenHash: string }>(MAIL_LINK_JOB, ({ tokenHash }) => mailLink(services, tokenHash));
+  jobs.handle<string>(FORGOTTEN_PASSWORD_JOB, (userId) => mailResetLink(services, userId));
   jobs.every('sweepAccounts', SWEEP_MS, async () => {
     await closeExpiredSockets(services, 2 * SWEEP_MS);
     await clearExpiredRateLimits(services);
@@ -49,6 +55,31 @@ export function addAccounts(api: Api, services: Services): void {
     '/auth/reset-password',
     { config: open, schema: { summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn } },
     ({ body }) => signInByLink(services, 'reset', body),
+  );
+
+  api.get(
+    '/auth/offer',
+    {
+      config: open,
+      schema: { summary: 'Whether there is mail, and a phone app', response: { 200: serverOfferSchema } },
+    },
+    () => offer,
+  );
+
+  api.post(
+    '/auth/forgot-password',
+    {
+      config: open,
+      schema: {
+        summary: 'Ask for a reset link by mail',
+        body: forgottenPasswordSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    async ({ body, ip }) => {
+      await askForResetLink(services, body.email, ip);
+      return DONE;
+    },
   );
 
   api.post(

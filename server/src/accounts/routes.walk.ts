@@ -27,6 +27,8 @@ export const expectations: RouteExpectations = {
     request: async (_world, caller) => ({ token: await secondSession(caller) }),
   },
   'POST /auth/login': { allowed: ANYONE, request: ({ crew }) => ({ body: { email: crew.email, password } }) },
+  'GET /auth/offer': { allowed: ANYONE },
+  'POST /auth/forgot-password': { allowed: ANYONE, request: () => ({ body: { email: freshEmail() } }) },
   'POST /auth/link': {
     allowed: ANYONE,
     request: async (world) => ({ body: { kind: 'invite', token: await inviteToken(world) } }),

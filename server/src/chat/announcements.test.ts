@@ -129,7 +129,7 @@ describe('pushes', () => {
   test('each message gives one push, collapsed, and none to the sender or an outsider', async () => {
     const { ilka, zoe, imre, mara, say } = party;
     const phones = await phonesOf(ilka, mara, zoe, imre);
-    for (const clientId of ['a', 'a', 'b']) await say(zoe, 'Gate 4', { clientId });
+    for (const clientId of ['a', 'a', 'b']) await say(zoe, 'Gate 4', { clientId }).then(() => received());
     const [ilkas = [], maras = [], ...others] = await received(...phones);
     expect(ilkas).toMatchObject([
       { title: 'British round', body: 'Zoë Ferrán: Gate 4' },
@@ -187,7 +187,17 @@ describe('pushes', () => {
     expect(await counts(...phones)).toEqual([1, 1, 0]);
     await zoe.post(`${base}/messages/1/got-it`);
     await ilka.post(`${base}/chat/read`, { seq: 1 });
-    expect(await office.post(`${base}/messages/1/remind`)).toEqual({ reminded: 1 });
+    expect(await office.post(`${base}/messages/1/remind`)).toEqual({ ok: true, reminded: 1, unreached: [] });
     expect(await counts(...phones)).toEqual([2, 1, 0]);
+  });
+
+  test('a reminder names whom it could not reach, with a text for them', async () => {
+    const { office, ilka, zoe, base, say } = party;
+    await phonesOf(ilka);
+    await say(office, 'Use the side door', toTheBus());
+    expect(await office.post(`${base}/messages/1/remind`)).toMatchObject({
+      reminded: 1,
+      unreached: [{ userId: zoe.id, obstacle: 'noPush', text: expect.stringContaining('Use the side door') }],
+    });
   });
 });

@@ -1,21 +1,25 @@
 import type { Mention } from '@crew-travel/contract/chat/chat';
-import { senderLabel } from '@crew-travel/contract/chat/chatRules';
+import { excerptOf, senderLabel } from '@crew-travel/contract/chat/chatRules';
 import { isMentioned } from '@crew-travel/contract/chat/mentions';
 import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
+import type { Reminded } from '@crew-travel/contract/notifications/reach';
 import type { Viewer } from '../access/viewer';
-import { definePush, notify, pushPlatforms, type Push } from '../notifications/notify';
+import { definePush, notify, type Push } from '../notifications/notify';
+import { reachOf, remindedOf } from '../notifications/reach';
 import { readingFor } from '../plan/planReading';
+import type { StampedTeam } from '../plan/weekendCache';
 import { enforceRateLimit } from '../platform/rateLimits';
 import { inTransaction, type Db, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintPeople } from '../realtime/hints';
 import { receiptsOf, requireAnnouncement } from './announcements';
-import { messagesOf, type NamedRow } from './messageQueries';
-import { audienceOf, mayRead, threadMembers, threadReaders } from './readers';
+import { messagesOf, readableBy, type NamedRow } from './messageQueries';
+import { audienceOf, mayRead, threadMembers, threadReaders, type ThreadReader } from './readers';
 import { readSeqOf } from './readState';
 
 const FAN_OUT_JOB = 'chatPushes';
+const LINES_IN_A_BATCH = 4;
 
 interface Posted {
   weekendId: string;
@@ -33,17 +37,55 @@ function standingMessage(db: Db, { weekendId, seq }: Posted): Promise<NamedRow |
   return messagesOf(db, weekendId).where('seq', '=', seq).where('deleted', '=', 0).executeTakeFirst();
 }
 
-const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services, subject, { accountId }) => {
-  const { db } = services;
-  const { weekendId, seq, reason } = subject;
-  const message = await standingMessage(db, subject);
-  const weekend = await db
+function standingWeekend(db: Db, weekendId: string): Promise<(StampedTeam & { name: string }) | undefined> {
+  return db
     .selectFrom('weekends')
     .innerJoin('teams', 'teams.id', 'teamId')
     .select(['weekends.name', 'teamId', 'stamp as teamStamp'])
     .where('weekends.id', '=', weekendId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
+}
+
+/** Ordinary chat shares one notification: the latest that is unread, newest first. */
+const chatterPush = definePush<string>('chatter', async ({ db }, weekendId, { accountId }) => {
+  const weekend = await standingWeekend(db, weekendId);
+  const mute = db
+    .selectFrom('threadMutes')
+    .selectAll()
+    .where((row) => row.and({ weekendId, readerId: accountId }));
+  if (!weekend || (await mute.executeTakeFirst())) return undefined;
+  let latest: { reader: ThreadReader; unread: NamedRow[] } | undefined;
+  for (const reader of await threadReaders(db, weekendId, accountId)) {
+    const unread = await messagesOf(db, weekendId)
+      .where('seq', '>', await readSeqOf(db, reader, weekendId))
+      .where('kind', 'in', ['text', 'announcement'])
+      .where('deleted', '=', 0)
+      .where('senderId', '!=', accountId)
+      .where(readableBy(reader))
+      .orderBy('seq', 'desc')
+      .limit(LINES_IN_A_BATCH)
+      .execute();
+    if ((unread[0]?.seq ?? 0) > (latest?.unread[0]?.seq ?? 0)) latest = { reader, unread };
+  }
+  if (!latest) return undefined;
+  const lines = latest.unread.map(
+    (one, age) => `${senderLabel(one)}: ${age === 0 ? one.body : excerptOf(one.body)}`,
+  );
+  return {
+    title: weekend.name,
+    body: lines.join('\n'),
+    target: { opens: 'chat', weekendId, personId: latest.reader.personId },
+    collapseKey: weekendId,
+  };
+});
+
+/** One message that asks for attention, which nothing replaces. */
+const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services, subject, { accountId }) => {
+  const { db } = services;
+  const { weekendId, seq, reason } = subject;
+  const message = await standingMessage(db, subject);
+  const weekend = await standingWeekend(db, weekendId);
   if (!message || !weekend) return undefined;
   const audience = await audienceOf(db, message);
   const reader = (await threadReaders(db, weekendId, accountId)).find((view) => mayRead(view, audience));
@@ -65,8 +107,8 @@ const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services
     title: titles[reason],
     body: `${card}${senderLabel(message)}: ${message.body}`,
     target: { opens: 'chat', weekendId, personId: reader.personId },
-    // Ordinary chat shares one notification, and never replaces one that asks for attention.
-    collapseKey: reason === 'chat' ? weekendId : `${weekendId} ${seq}`,
+    collapseKey: `${weekendId} ${seq}`,
+    timeSensitive: reason === 'announcement' || reason === 'reminder',
   } satisfies Push;
 });
 
@@ -114,23 +156,24 @@ async function fanOut(services: Services, posted: Posted): Promise<void> {
   await inTransaction(db, async (trx) => {
     for (const reason of new Set(reasons.values())) {
       const accounts = [...reasons.keys()].filter((accountId) => reasons.get(accountId) === reason);
-      await notify(services, trx, chatPush, { accounts }, { ...posted, reason });
+      await (reason === 'chat'
+        ? notify(services, trx, chatterPush, { accounts }, weekendId, { paced: true, dedupeKey: weekendId })
+        : notify(services, trx, chatPush, { accounts }, { ...posted, reason }));
     }
   });
 }
 
 /** One row in the sender's transaction; who gets a push is worked out after they have their answer. */
-export async function queuePushes(services: Services, trx: Trx, posted: Posted): Promise<void> {
-  if (pushPlatforms(services).length > 0)
-    await services.jobs.add(trx, { kind: FAN_OUT_JOB, payload: posted });
+export function queuePushes(services: Services, trx: Trx, posted: Posted): Promise<void> {
+  return services.jobs.add(trx, { kind: FAN_OUT_JOB, payload: posted });
 }
 
 export function sendChatPushes(services: Services): void {
   services.jobs.handle<Posted>(FAN_OUT_JOB, (posted) => fanOut(services, posted));
 }
 
-/** Pushes an announcement again to those who have not confirmed it, and gives their number. */
-export async function remindWaiting(services: Services, viewer: Viewer, posted: Posted): Promise<number> {
+/** Sends an announcement again to those who have not confirmed it. */
+export async function remindWaiting(services: Services, viewer: Viewer, posted: Posted): Promise<Reminded> {
   const { weekendId, seq } = posted;
   const announcement = await requireAnnouncement(services.db, viewer, weekendId, seq);
   if (announcement.deleted) throw notFound('announcement');
@@ -142,10 +185,21 @@ export async function remindWaiting(services: Services, viewer: Viewer, posted: 
   });
   const watching = await accountsWatching(services, weekendId);
   return inTransaction(services.db, async (trx) => {
-    const waiting = (await receiptsOf(trx, announcement)).waiting.map(({ id }) => id);
-    const accounts = waiting.filter((id) => id !== viewer.accountId && !watching.has(id));
-    await notify(services, trx, chatPush, { accounts }, { ...posted, reason: 'reminder' });
-    await hintPeople(services, trx, waiting, { topic: 'chat', weekendId });
-    return waiting.length;
+    const { waiting } = await receiptsOf(trx, announcement);
+    const ids = waiting.map(({ id }) => id);
+    // Whoever has the thread open sees it pinned there.
+    const accounts = new Set(ids.filter((id) => id !== viewer.accountId && !watching.has(id)));
+    await notify(services, trx, chatPush, { accounts }, { ...posted, reason: 'reminder' }, { orMail: true });
+    await hintPeople(services, trx, ids, { topic: 'chat', weekendId });
+    const reach = await reachOf(services, trx, ids);
+    return remindedOf(
+      waiting.map(({ id, displayName, phone }) => ({
+        userId: id,
+        displayName,
+        phone,
+        obstacle: accounts.has(id) ? reach(id).obstacle : null,
+        text: `Hello ${displayName}, from the travel office: ${announcement.body}\nPlease reply, so that we know you have it.`,
+      })),
+    );
   });
 }

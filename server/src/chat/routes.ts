@@ -14,6 +14,7 @@ import {
   unreadCountSchema,
 } from '@crew-travel/contract/chat/chat';
 import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { remindedSchema } from '@crew-travel/contract/notifications/reach';
 import { z } from 'zod';
 import { requireWeekend } from '../access/scope';
 import { DONE, type Api } from '../platform/api';
@@ -112,12 +113,10 @@ function addAnnouncementRoutes(api: Api, services: Services): void {
       schema: {
         ...ofMessage,
         summary: 'Remind those who have not confirmed',
-        response: { 200: z.object({ reminded: z.number() }) },
+        response: { 200: remindedSchema },
       },
     },
-    async ({ viewer, params: { id, seq } }) => ({
-      reminded: await remindWaiting(services, viewer, { weekendId: id, seq }),
-    }),
+    ({ viewer, params: { id, seq } }) => remindWaiting(services, viewer, { weekendId: id, seq }),
   );
 }
 

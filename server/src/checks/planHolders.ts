@@ -1,14 +1,16 @@
+import { nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { byDisplayName } from '@crew-travel/contract/people/names';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
-import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
+import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
 import { storedChanges } from '../plan/revisions';
-import type { Db } from '../platform/database';
+import type { Services } from '../platform/services';
 import { giveWay } from '../platform/turns';
 
 /** Sorts what is still to come first, soonest on top, and then what is already past. */
@@ -17,18 +19,17 @@ function urgency(at: string | undefined, now: string): string {
   return `${at >= now ? 0 : 1}${at}`;
 }
 
-/** A moved item bites at the earlier of its two times: someone either arrives late or waits for nothing. */
-function bitesAt({ before, after }: EntryChange, now: string): string {
-  const times = [before, after].flatMap((entry) => (entry ? [entry.dueAt] : []));
-  return times.sort((a, b) => compareText(urgency(a, now), urgency(b, now)))[0] ?? now;
+function bitesAt(change: EntryChange, now: string): string {
+  return (nextToBite(change, now) ?? change.after ?? change.before)?.dueAt ?? now;
 }
 
 /** How far the plan has got with each person. Only their own phone counts, never a manager's. */
 export async function listPlanHolders(
-  db: Db,
+  services: Services,
   { id: weekendId, teamId }: Weekend,
-  now: string,
-): Promise<PlanHolder[]> {
+): Promise<ReachedHolder[]> {
+  const { db, clock } = services;
+  const now = clock.instant();
   const travellers = db
     .selectFrom('travellers')
     .leftJoin('planReceipts', (join) =>
@@ -68,17 +69,22 @@ export async function listPlanHolders(
     await giveWay();
   }
   const nameOf = await namerOfTeam(db, teamId);
+  const reach = await reachOf(
+    services,
+    db,
+    people.map(({ userId }) => userId),
+  );
 
   return people
     .flatMap(
-      ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): PlanHolder[] => {
+      ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
         const changes = netChanges(logOf.get(userId) ?? []);
         if (!inParty && changes.length === 0) return [];
         const [first] = changes
           .map((change) => ({ change, at: bitesAt(change, now) }))
           .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
         const held = heldRevision ?? 0;
-        let state: PlanHolder['state'] = 'acknowledged';
+        let state: ReachedHolder['state'] = 'acknowledged';
         if (!passwordHash) state = 'notSignedIn';
         // A phone may hold a change that was since undone, though nothing is left to acknowledge.
         else if (held < revision) state = 'notOnPhone';
@@ -87,7 +93,8 @@ export async function listPlanHolders(
           at: first.at,
           words: changeInWords(first.change, nameOf),
         };
-        return [{ userId, displayName, phone, state, changeCount: changes.length, soonest: soonest ?? null }];
+        const person = { userId, displayName, phone, reach: reach(userId) };
+        return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
       },
     )
     .sort(

@@ -1,32 +1,44 @@
+import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
-import { definePush, notify } from '../notifications/notify';
+import { counted } from '@crew-travel/contract/text/counts';
+import { notify } from '../notifications/notify';
+import { planReminder } from '../notifications/planPushes';
+import { remindedOf } from '../notifications/reach';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { listPlanHolders } from './planHolders';
 
-const planReminder = definePush<{ weekendId: string }>('planReminder', async ({ db }, { weekendId }) => {
-  const weekend = await db
-    .selectFrom('weekends')
-    .select('name')
-    .where('id', '=', weekendId)
-    .executeTakeFirst();
-  return (
-    weekend && {
-      title: weekend.name,
-      body: 'Your plan has changed. Open it, and tap "Got it" so that the office knows.',
-      target: { opens: 'itinerary', weekendId },
-      collapseKey: weekendId,
-    }
-  );
-});
+/** For the office to send from its own phone. It says the change itself, since the app may be out of reach. */
+function textFor({ displayName, soonest, changeCount }: ReachedHolder, { name }: Weekend): string {
+  const more = changeCount - 1;
+  return [
+    `Hello ${displayName}, your plan for ${name} has changed.`,
+    soonest && `${soonest.words}.`,
+    more > 0 && `And ${counted(more, 'more change')} in Crew Travel.`,
+    'Please reply, so that we know you have it.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
-/** Reaches only those of the people named who have something to acknowledge in this weekend. */
-export function remindOfPlan(services: Services, weekend: Weekend, userIds: string[]): Promise<void> {
+/** Meant only for those of the people named who have something to acknowledge in this weekend. */
+export async function remindOfPlan(
+  services: Services,
+  weekend: Weekend,
+  userIds: string[],
+): Promise<Reminded> {
   const wanted = new Set(userIds);
-  return inTransaction(services.db, async (trx) => {
-    const holders = await listPlanHolders(trx, weekend, services.clock.instant());
-    const behind = holders.filter(({ userId, state }) => wanted.has(userId) && state !== 'acknowledged');
-    const audience = { accounts: behind.map(({ userId }) => userId) };
-    await notify(services, trx, planReminder, audience, { weekendId: weekend.id }, { dedupeKey: weekend.id });
-  });
+  const holders = await listPlanHolders(services, weekend);
+  const behind = holders.filter(({ userId, state }) => wanted.has(userId) && state !== 'acknowledged');
+  const audience = { accounts: behind.map(({ userId }) => userId) };
+  const options = { dedupeKey: weekend.id, orMail: true };
+  await inTransaction(services.db, (trx) =>
+    notify(services, trx, planReminder, audience, { weekendId: weekend.id }, options),
+  );
+  return remindedOf(
+    behind.map((holder) => {
+      const { userId, displayName, phone, reach } = holder;
+      return { userId, displayName, phone, obstacle: reach.obstacle, text: textFor(holder, weekend) };
+    }),
+  );
 }

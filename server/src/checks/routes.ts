@@ -1,11 +1,7 @@
 import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
+import { reachedHolderSchema, remindedSchema } from '@crew-travel/contract/notifications/reach';
 import { holdingSchema } from '@crew-travel/contract/people/people';
-import {
-  dismissalSchema,
-  listedFindingSchema,
-  planHolderSchema,
-  remindSchema,
-} from '@crew-travel/contract/checks/readiness';
+import { dismissalSchema, listedFindingSchema, remindSchema } from '@crew-travel/contract/checks/readiness';
 import { z } from 'zod';
 import { requireTeammate, teamWeekend } from '../access/scope';
 import { DONE, type Api } from '../platform/api';
@@ -17,7 +13,7 @@ import { remindOfPlan } from './remind';
 
 /** What tells the office that a weekend is ready: the plan check, and who has the plan. */
 export function addReadiness(api: Api, services: Services): void {
-  const { db, clock } = services;
+  const { db } = services;
   const config = { access: 'office' } as const;
   const params = idParamsSchema;
   const done = { 200: doneSchema };
@@ -52,10 +48,9 @@ export function addReadiness(api: Api, services: Services): void {
     '/weekends/:id/receipts',
     {
       config,
-      schema: { summary: 'Who has the latest plan', params, response: { 200: z.array(planHolderSchema) } },
+      schema: { summary: 'Who has the latest plan', params, response: { 200: z.array(reachedHolderSchema) } },
     },
-    async ({ viewer, params: { id } }) =>
-      listPlanHolders(db, await teamWeekend(db, viewer, id), clock.instant()),
+    async ({ viewer, params: { id } }) => listPlanHolders(services, await teamWeekend(db, viewer, id)),
   );
 
   api.post(
@@ -66,13 +61,11 @@ export function addReadiness(api: Api, services: Services): void {
         summary: 'Remind people who have not acknowledged',
         params,
         body: remindSchema,
-        response: done,
+        response: { 200: remindedSchema },
       },
     },
-    async ({ viewer, params: { id }, body }) => {
-      await remindOfPlan(services, await teamWeekend(db, viewer, id), body.userIds);
-      return DONE;
-    },
+    async ({ viewer, params: { id }, body }) =>
+      remindOfPlan(services, await teamWeekend(db, viewer, id), body.userIds),
   );
 
   api.get(

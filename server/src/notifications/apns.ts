@@ -1,6 +1,6 @@
 import { connect } from 'node:net';
 import apn from '@parse/node-apn';
-import { PUSH_LIFE_SECONDS, type Gateway } from './gateway';
+import type { Gateway } from './gateway';
 import type { ApnsSettings } from './settings';
 
 /** These are about one token or one message, so sending it again cannot help. */
@@ -27,17 +27,19 @@ export function openApns({ token, bundleId, urls }: ApnsSettings): Gateway {
     sandbox: providerAt(urls.sandbox, token),
   };
   return {
-    async send(device, { title, body, data, replaceId }) {
+    async send(device, { id, title, body, data, lifeSeconds, timeSensitive, refresh }) {
       const notification = new apn.Notification({
         topic: bundleId,
         pushType: 'alert',
-        expiry: Math.floor(Date.now() / 1000) + PUSH_LIFE_SECONDS,
-        collapseId: replaceId,
+        expiry: Math.floor(Date.now() / 1000) + lifeSeconds,
+        collapseId: id,
         alert: { title, body },
         sound: 'default',
+        interruptionLevel: timeSensitive ? 'time-sensitive' : 'active',
+        contentAvailable: refresh !== undefined,
         threadId: `${data.opens} ${data.weekendId ?? ''}`,
         // expo-notifications hands the app only what stands under `body`.
-        payload: { body: data },
+        payload: { body: { ...data, ...refresh } },
       });
       const { environment } = device;
       const provider = providers[environment];

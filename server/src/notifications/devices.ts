@@ -1,38 +1,46 @@
+import { DEFAULT_LEADS } from '@crew-travel/contract/notifications/reminderLeads';
 import type { Device } from '@crew-travel/contract/notifications/subscriptions';
 import type { Viewer } from '../access/viewer';
 import { inBatches, inTransaction, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import type { Tables } from '../platform/tables';
+import type { StoredDevice } from './tables';
 
-declare module '../platform/tables' {
-  interface Tables {
-    /** A token has one owner, and lasts only as long as the session that registered it. */
-    devices: Device & { userId: string; sessionId: string };
-    mutedAccounts: { userId: string };
-  }
+function addressOf(device: Device): Pick<StoredDevice, 'token' | 'environment' | 'keys' | 'reminderLeads'> {
+  if (device.platform !== 'web') return { ...device, keys: null, reminderLeads: null };
+  const { subscription, reminderLeads = DEFAULT_LEADS } = device;
+  return {
+    token: subscription.endpoint,
+    environment: 'production',
+    keys: JSON.stringify(subscription.keys),
+    reminderLeads: JSON.stringify(reminderLeads),
+  };
 }
 
-export function registerDevice({ db }: Services, viewer: Viewer, device: Device): Promise<void> {
+export function registerDevice(services: Services, viewer: Viewer, device: Device): Promise<void> {
   const { accountId: userId, sessionId } = viewer;
-  const row = { ...device, userId, sessionId };
-  return inTransaction(db, async (trx) => {
-    // A session is one phone, so its new token replaces its old one.
-    await trx.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
+  const row = { ...addressOf(device), platform: device.platform, userId, sessionId };
+  return inTransaction(services.db, async (trx) => {
+    // A session is one device, so its new token replaces its old one.
+    await trx
+      .deleteFrom('devices')
+      .where('sessionId', '=', sessionId)
+      .where('token', '!=', row.token)
+      .execute();
     await trx
       .insertInto('devices')
-      .values(row)
+      .values({ ...row, remindedUntil: services.clock.instant() })
       .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
       .execute();
   });
 }
 
-/** The phones of those accounts that are still signed in and have not switched notifications off. */
+/** The devices of those accounts that are still signed in and have not switched notifications off. */
 export async function listeningDevices(
   { clock }: Services,
   db: Db,
   accountIds: string[],
-): Promise<Tables['devices'][]> {
-  const devices: Tables['devices'][] = [];
+): Promise<StoredDevice[]> {
+  const devices: StoredDevice[] = [];
   for (const batch of inBatches(accountIds)) {
     const listening = db
       .selectFrom('devices')
@@ -66,7 +74,8 @@ export function dropDevicesWithTheirOwners({ events }: Services): void {
     await trx.deleteFrom('devices').where('sessionId', 'in', sessionIds).execute();
   });
   events.on('personDeactivated', async (trx, { userId }) => {
-    await trx.deleteFrom('devices').where('userId', '=', userId).execute();
+    for (const table of ['devices', 'planNews', 'planChases'] as const)
+      await trx.deleteFrom(table).where('userId', '=', userId).execute();
     await setMuted(trx, userId, false);
   });
 }

@@ -2,8 +2,7 @@ import { sign } from 'node:crypto';
 import { channelFor } from '@crew-travel/contract/notifications/push';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
-import { RetryLater } from '../platform/jobs';
-import { PUSH_LIFE_SECONDS, type Gateway, type OutgoingPush } from './gateway';
+import { outageError, type Gateway, type OutgoingPush } from './gateway';
 import type { FcmSettings } from './settings';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -42,17 +41,26 @@ async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings)
   return { token: grant.access_token, renewAtMs: Date.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
 }
 
-function messageFor(token: string, { title, body, data, replaceId }: OutgoingPush): object {
+function messageFor(token: string, { id, title, body, data, lifeSeconds }: OutgoingPush): object {
   return {
     token,
     notification: { title, body },
     // The app gets `tag` as the id of a push that arrives while it is open.
-    data: { ...data, tag: replaceId },
+    data: { ...data, tag: id },
     android: {
       priority: 'HIGH',
-      ttl: `${PUSH_LIFE_SECONDS}s`,
-      notification: { channel_id: channelFor(data), tag: replaceId },
+      ttl: `${lifeSeconds}s`,
+      notification: { channel_id: channelFor(data), tag: id },
     },
+  };
+}
+
+/** Data alone starts a closed app. FCM slows a sender whose silent messages are often of high priority. */
+function refreshMessageFor(token: string, { refresh, timeSensitive, lifeSeconds }: OutgoingPush): object {
+  return {
+    token,
+    data: refresh,
+    android: { priority: timeSensitive ? 'HIGH' : 'NORMAL', ttl: `${lifeSeconds}s` },
   };
 }
 
@@ -68,25 +76,32 @@ export function openFcm(settings: FcmSettings): Gateway {
     return access.token;
   }
 
+  async function post(message: object, signal: AbortSignal): Promise<{ answer: Response; body: unknown }> {
+    const answer = await fetch(settings.sendUrl, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${await accessToken()}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ message }),
+      signal,
+    });
+    return { answer, body: await answer.json().catch(() => null) };
+  }
+
   return {
-    async send(device, push, signal) {
-      const answer = await fetch(settings.sendUrl, {
-        method: 'POST',
-        headers: { authorization: `Bearer ${await accessToken()}`, 'content-type': 'application/json' },
-        body: JSON.stringify({ message: messageFor(device.token, push) }),
-        signal,
-      });
-      const { error } = failureSchema.safeParse(await answer.json().catch(() => null)).data ?? {};
-      if (answer.ok) return { outcome: 'sent' };
+    async send({ token }, push, signal) {
+      const { answer, body } = await post(messageFor(token, push), signal);
+      if (answer.ok) {
+        // Its failure is no reason to show the push twice: the app's own polling makes it good.
+        if (push.refresh) await post(refreshMessageFor(token, push), signal).catch(() => undefined);
+        return { outcome: 'sent' };
+      }
+      const { error } = failureSchema.safeParse(body).data ?? {};
       const code = error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
       if (code === 'UNREGISTERED') return { outcome: 'gone' };
       const reason = `FCM ${answer.status}: ${code}`;
       if (code === 'INVALID_ARGUMENT' || code === 'SENDER_ID_MISMATCH') return { outcome: 'refused', reason };
 
       if (answer.status === 401) access = undefined;
-      // FCM asks for a minute's pause after a 429 that names no other.
-      const waitSeconds = Number(answer.headers.get('retry-after')) || (answer.status === 429 ? 60 : 0);
-      throw waitSeconds > 0 ? new RetryLater(Math.min(waitSeconds, 3600) * 1000) : new Error(reason);
+      throw outageError(answer, reason);
     },
     close: () => Promise.resolve(),
   };

@@ -1,19 +1,22 @@
-import type { Device } from '@crew-travel/contract/notifications/subscriptions';
-import type { PushData } from '@crew-travel/contract/notifications/push';
+import type { PushMessage, RefreshRequest } from '@crew-travel/contract/notifications/push';
+import { RetryLater } from '../platform/jobs';
+import type { StoredDevice } from './tables';
 
 /** Long enough for a flight across the world and a night with no roaming. */
 export const PUSH_LIFE_SECONDS = 3 * 24 * 60 * 60;
 
-// Both services take 4096 bytes a message; these leave room for the data and the envelope.
+// Every service takes 4096 bytes a message; these leave room for the data and the envelope.
 export const MAX_TITLE_BYTES = 300;
 export const MAX_BODY_BYTES = 2400;
 
-export interface OutgoingPush {
-  title: string;
-  body: string;
-  data: PushData;
-  /** A later push with the same id replaces this one on the phone. At most 64 bytes. */
-  replaceId: string;
+/** Its `id` has 32 characters of base64url, which is the most that a browser's push service takes. */
+export interface OutgoingPush extends PushMessage {
+  /** How long a service keeps it for a phone that is away. */
+  lifeSeconds: number;
+  /** It shows through Sleep Focus. */
+  timeSensitive: boolean;
+  /** Set when it tells of the plan. */
+  refresh: RefreshRequest | undefined;
 }
 
 /** `gone` is the service's word that the token is dead. Any other refusal may be our own settings. */
@@ -21,8 +24,14 @@ export type Delivery = { outcome: 'sent' } | { outcome: 'gone' } | { outcome: 'r
 
 /** One push service. `send` throws when trying again later may help. */
 export interface Gateway {
-  send(device: Device, push: OutgoingPush, signal: AbortSignal): Promise<Delivery>;
+  send(device: StoredDevice, push: OutgoingPush, signal: AbortSignal): Promise<Delivery>;
   close(): Promise<void>;
+}
+
+/** Obeys `Retry-After`. FCM asks for a minute's pause after a 429 that names no other. */
+export function outageError({ status, headers }: Response, reason: string): Error {
+  const waitSeconds = Number(headers.get('retry-after')) || (status === 429 ? 60 : 0);
+  return waitSeconds > 0 ? new RetryLater(Math.min(waitSeconds, 3600) * 1000) : new Error(reason);
 }
 
 const jsonBytes = (text: string): number => Buffer.byteLength(JSON.stringify(text)) - 2;

@@ -43,7 +43,7 @@ async function secondSession({ email }: Member): Promise<Member> {
   return new Member(server.url, await server.nobody.post('/auth/login', { email, password: TEST_PASSWORD }));
 }
 
-describe.each(['ios', 'android'] as const)('on %s', (platform) => {
+describe.each(['ios', 'android', 'web'] as const)('on %s', (platform) => {
   async function traveller() {
     const member = await newMember(office, 'Ilka Varga');
     return { member, phone: await mocks.newPhone(member, platform), to: { people: [member.id] } };
@@ -74,7 +74,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(phone.pushes()[0]?.body).toMatch(new RegExp(`^(?:${character}){300,}…$`, 'u'));
   });
 
-  test.each([429, 500, 503, platform === 'ios' ? 403 : 401])(
+  test.each([429, 500, 503, { ios: 403, android: 401, web: 408 }[platform]])(
     '%i is tried again later, once',
     async (status) => {
       const { member, phone, to } = await traveller();
@@ -103,7 +103,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     await send(to);
     await later(HOUR_MS);
     expect(mocks.refusals.slice(refusedBefore)).toEqual([
-      platform === 'ios' ? 'Unregistered' : 'UNREGISTERED',
+      { ios: 'Unregistered', android: 'UNREGISTERED', web: 'Web Push 410' }[platform],
     ]);
   });
 });
@@ -121,7 +121,7 @@ test("FCM's Retry-After is obeyed", async () => {
 
 test("a development build's token goes to Apple's sandbox", async () => {
   const member = await newMember(office, 'Ilka Varga');
-  const phone = await mocks.newPhone(member, 'ios', 'sandbox');
+  const phone = await mocks.newPhone(member, 'ios', { environment: 'sandbox' });
   await send({ people: [member.id] });
   expect(phone.pushes()).toHaveLength(1);
 });
@@ -163,7 +163,10 @@ test('the switch can be turned on again', async () => {
   const member = await newMember(office, 'Ilka Varga');
   const phone = await mocks.newPhone(member);
   await member.put('/me/notifications', { enabled: false });
-  expect(await member.get('/me/notifications')).toEqual({ enabled: false, platforms: ['ios', 'android'] });
+  expect(await member.get('/me/notifications')).toMatchObject({
+    enabled: false,
+    platforms: ['ios', 'android'],
+  });
   await send({ people: [member.id] }, 'Off');
   await member.put('/me/notifications', { enabled: true });
   await send({ people: [member.id] }, 'On');
@@ -185,8 +188,7 @@ test('a bad token is refused by name', async () => {
   expect([answer.status, Object.keys(answer.body.fields)]).toEqual([400, ['token']]);
 });
 
-test('the office sees whether push is on, and with no keys nothing is queued', async () => {
-  expect(await office.get('/services')).toEqual({ push: true, mail: false, flightSource: false });
+test('with no keys push is on for browsers, and nothing is queued for a phone', async () => {
   const keyless = await startTestServer();
   try {
     const { services } = keyless;
@@ -195,7 +197,12 @@ test('the office sees whether push is on, and with no keys nothing is queued', a
     await inTransaction(services.db, (trx) =>
       notify(services, trx, note, { people: [itsOffice.id] }, 'Hello', { delayMs: HOUR_MS }),
     );
-    expect((await itsOffice.get('/services')).push).toBe(false);
+    expect(await itsOffice.get('/services')).toEqual({
+      push: true,
+      mail: false,
+      localOnly: true,
+      flightSource: false,
+    });
     expect(await services.db.selectFrom('jobs').selectAll().where('kind', '=', 'push:ios').execute()).toEqual(
       [],
     );
@@ -214,6 +221,9 @@ test('faulty settings are named at start', () => {
     'FCM_SERVICE_ACCOUNT',
   );
   expect(() => readPushSettings({ FCM_URL: 'http://push.example' })).toThrow('FCM_URL: use an https address');
+  expect(() => readPushSettings({ WEB_PUSH_ORIGINS: 'https://a.example, http://b.example' })).toThrow(
+    'WEB_PUSH_ORIGINS',
+  );
 });
 
 test('any text is cut within its size and between characters', () => {

@@ -2,45 +2,58 @@ import {
   deviceSchema,
   pushChoiceSchema,
   pushSettingsSchema,
+  type PushSettings,
 } from '@crew-travel/contract/notifications/subscriptions';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { outsideServicesSchema } from '@crew-travel/contract/people/people';
 import { DONE, type Api } from '../platform/api';
-import type { Environment } from '../platform/config';
+import { isLocalOnly } from '../platform/config';
 import type { Services } from '../platform/services';
+import { checkSubscription } from './browserSubscriptions';
+import { chaseUnacknowledged } from './chasing';
 import { dropDevicesWithTheirOwners, isMuted, registerDevice, setMuted } from './devices';
 import { openFcm } from './fcm';
-import { pushPlatforms, sendPushesThrough, type Gateways } from './notify';
-import { pushPlanChanges } from './planPushes';
+import { phonePlatforms, setGateways, type Gateways } from './gateways';
+import { sendNotifications } from './delivery';
+import { tellOfPlanChanges } from './planBursts';
+import { mailPlanNews } from './planMail';
 import { readPushSettings } from './settings';
-
-async function openGateways(env: Environment): Promise<Gateways> {
-  const { apns, fcm } = readPushSettings(env);
-  const gateways: Gateways = new Map();
-  if (apns) gateways.set('ios', (await import('./apns')).openApns(apns));
-  if (fcm) gateways.set('android', openFcm(fcm));
-  return gateways;
-}
+import { openWebPush, webPushKeys } from './webPush';
 
 export async function addNotifications(api: Api, services: Services): Promise<void> {
   const { db, config } = services;
-  const gateways = await openGateways(config.env);
+  const { apns, fcm, webPushOrigins } = readPushSettings(config.env);
+  const gateways: Gateways = new Map([['web', openWebPush(services, webPushOrigins)]]);
+  if (apns) gateways.set('ios', (await import('./apns')).openApns(apns));
+  if (fcm) gateways.set('android', openFcm(fcm));
   api.addHook('onClose', () => Promise.all([...gateways.values()].map((gateway) => gateway.close())));
-  sendPushesThrough(services, gateways);
+  setGateways(services, gateways);
+  sendNotifications(services);
   dropDevicesWithTheirOwners(services);
-  pushPlanChanges(services);
+  tellOfPlanChanges(services);
+  mailPlanNews(services);
+  chaseUnacknowledged(services);
+
+  const mail = config.mail !== undefined;
+  const settingsOf = async (accountId: string): Promise<PushSettings> => ({
+    enabled: !(await isMuted(db, accountId)),
+    platforms: phonePlatforms(services),
+    webPushKey: (await webPushKeys(db)).publicKey,
+    mail,
+  });
 
   api.post(
     '/me/devices',
     {
       config: { access: 'account' },
       schema: {
-        summary: "Register this phone's push token",
+        summary: "Register this phone's push token, or this browser's subscription",
         body: deviceSchema,
         response: { 200: doneSchema },
       },
     },
     async ({ viewer, body }) => {
+      if (body.platform === 'web') checkSubscription(body.subscription, webPushOrigins);
       await registerDevice(services, viewer, body);
       return DONE;
     },
@@ -52,10 +65,7 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
       config: { access: 'account' },
       schema: { summary: 'Whether the account gets pushes', response: { 200: pushSettingsSchema } },
     },
-    async ({ viewer }) => ({
-      enabled: !(await isMuted(db, viewer.accountId)),
-      platforms: pushPlatforms(services),
-    }),
+    ({ viewer }) => settingsOf(viewer.accountId),
   );
 
   api.put(
@@ -63,14 +73,14 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
     {
       config: { access: 'account' },
       schema: {
-        summary: "Switch pushes on or off for all of the account's phones",
+        summary: "Switch the account's pushes and mailed news on or off",
         body: pushChoiceSchema,
         response: { 200: pushSettingsSchema },
       },
     },
     async ({ viewer, body: { enabled } }) => {
       await setMuted(db, viewer.accountId, !enabled);
-      return { enabled, platforms: pushPlatforms(services) };
+      return settingsOf(viewer.accountId);
     },
   );
 
@@ -82,7 +92,8 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
     },
     () => ({
       push: gateways.size > 0,
-      mail: config.mail !== undefined,
+      mail,
+      localOnly: isLocalOnly(config),
       flightSource: Boolean(config.env.FLIGHT_SOURCE_URL),
     }),
   );

@@ -20,6 +20,11 @@ const settingsSchema = z.object({
   APNS_SANDBOX_URL: outsideUrlSchema.default('https://api.sandbox.push.apple.com'),
   FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
   FCM_URL: outsideUrlSchema.default('https://fcm.googleapis.com'),
+  WEB_PUSH_ORIGINS: z
+    .string()
+    .default('')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(outsideUrlSchema)),
 });
 type Settings = z.infer<typeof settingsSchema>;
 
@@ -91,7 +96,9 @@ function fcmSettings({ FCM_SERVICE_ACCOUNT_FILE: file, FCM_URL }: Settings): Fcm
 export function readPushSettings(env: Environment): {
   apns: ApnsSettings | undefined;
   fcm: FcmSettings | undefined;
+  webPushOrigins: string[];
 } {
   const settings = readSettings(settingsSchema, env);
-  return { apns: apnsSettings(settings), fcm: fcmSettings(settings) };
+  const webPushOrigins = settings.WEB_PUSH_ORIGINS.map((address) => new URL(address).origin);
+  return { apns: apnsSettings(settings), fcm: fcmSettings(settings), webPushOrigins };
 }

@@ -81,6 +81,7 @@ async function storeEdit(services: Services, trx: Trx, user: User, edit: PersonE
       throw emailInUse(email);
     // A link sent to the wrong address must not work any more.
     await revokeLinks(trx, id);
+    await trx.updateTable('users').set({ mailRefusedAt: null }).where('id', '=', id).execute();
   }
   if (role !== user.role) {
     await requireAnotherCoordinator(trx, user);

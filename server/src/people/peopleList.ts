@@ -35,7 +35,7 @@ export async function listPeople(
   for (const { id, driverId } of await representations.execute()) appendTo(driversOf, id, driverId);
 
   return (await wanted.selectAll().execute()).sort(byDisplayName).map((user) => {
-    const { id, email, displayName, role, phone, deletionRequestedAt } = user;
+    const { id, email, displayName, role, phone, deletionRequestedAt, mailRefusedAt } = user;
     const inviteExpiresAt = inviteExpiry.get(id) ?? null;
     return {
       id,
@@ -48,6 +48,7 @@ export async function listPeople(
       state: stateOf(user, inviteExpiresAt, clock.instant()),
       inviteExpiresAt,
       deletionRequestedAt,
+      mailRefusedAt,
     };
   });
 }

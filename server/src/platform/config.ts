@@ -65,6 +65,11 @@ export interface Config {
   env: Environment;
 }
 
+/** Whether the server's links open only on its own computer. */
+export function isLocalOnly({ publicUrl }: Config): boolean {
+  return isLoopback(new URL(publicUrl).hostname);
+}
+
 function bothOrNeither(settings: Settings, first: keyof Settings, second: keyof Settings): void {
   if (!settings[first] !== !settings[second]) throw new SettingsError(`Set both ${first} and ${second}.`);
 }

@@ -9,6 +9,7 @@ import * as files from './migrations/006-files';
 import * as planStamps from './migrations/007-plan-stamps';
 import * as receiptStamps from './migrations/008-receipt-stamps';
 import * as searchPunctuation from './migrations/009-search-punctuation';
+import * as reach from './migrations/010-reach';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-plan-stamps': planStamps,
   '008-receipt-stamps': receiptStamps,
   '009-search-punctuation': searchPunctuation,
+  '010-reach': reach,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -35,6 +35,8 @@ export interface Tables {
     deactivatedAt: string | null;
     deletionRequestedAt: string | null;
     erasedAt: string | null;
+    /** Set while the last mail to this address was refused for good. */
+    mailRefusedAt: string | null;
     /** Rises with each "Got it" of this account, which voids the trips cached for it. */
     receiptStamp: number;
   };

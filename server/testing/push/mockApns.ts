@@ -47,7 +47,10 @@ export function startMockApns(phones: Phones, key: KeyObject, environment: strin
       return;
     }
     const { aps, body: data } = JSON.parse(payload.toString());
-    phones.received.push({ token, ...aps.alert, data, replaceId: request.headers['apns-collapse-id'] });
+    const replaceId = request.headers['apns-collapse-id'];
+    const timeSensitive = aps['interruption-level'] === 'time-sensitive';
+    phones.received.push({ token, ...aps.alert, data, replaceId, timeSensitive });
+    if (aps['content-available'] === 1) phones.wakes.push({ token, data });
     response.writeHead(200).end();
   });
   return listenOnLoopback(server);

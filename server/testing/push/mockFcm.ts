@@ -16,17 +16,20 @@ const STATUS_NAMES: Record<number, [status: string, errorCode?: string]> = {
   503: ['UNAVAILABLE', 'UNAVAILABLE'],
 };
 
+const BURST = 20;
+const REFILL_MS = 180_000;
+
 const dataKey = z.string().regex(/^(?!from$|message_type$|google\.|gcm\.)/);
 const sendSchema = z.strictObject({
   message: z
     .strictObject({
       token: z.string(),
-      notification: z.strictObject({ title: z.string(), body: z.string() }),
+      notification: z.strictObject({ title: z.string(), body: z.string() }).optional(),
       data: z.record(dataKey, z.string()),
       android: z.strictObject({
         priority: z.enum(['NORMAL', 'HIGH']),
         ttl: z.string().regex(/^\d+s$/),
-        notification: z.strictObject({ channel_id: z.string(), tag: z.string() }),
+        notification: z.strictObject({ channel_id: z.string(), tag: z.string() }).optional(),
       }),
     })
     .refine(
@@ -53,6 +56,14 @@ function isGoodGrant(form: URLSearchParams, key: KeyObject, tokenUrl: string): b
 /** FCM's HTTP v1 API and Google's token service, with their documented limits and refusals. */
 export function startMockFcm(phones: Phones, key: KeyObject): Promise<Listening> {
   const granted = new Set<string | undefined>();
+  const refilledAtMs = new Map<string, number>();
+  /** Past 20 at once and then one every 3 minutes, FCM answers 200 and holds the message back. */
+  function isThrottled(token: string): boolean {
+    const owedMs = Math.max(0, (refilledAtMs.get(token) ?? 0) - phones.nowMs());
+    if (owedMs > (BURST - 1) * REFILL_MS) return true;
+    refilledAtMs.set(token, phones.nowMs() + owedMs + REFILL_MS);
+    return false;
+  }
   const server = createServer(async (request, response) => {
     const body = await text(request);
     const refuse = (code: number): void => {
@@ -83,7 +94,10 @@ export function startMockFcm(phones: Phones, key: KeyObject): Promise<Listening>
     if (outage) return refuse(outage.status);
     if (phones.uninstalled.has(token)) return refuse(404);
     const { tag: _tag, ...data } = message.data;
-    phones.received.push({ token, ...notification, data, replaceId: android.notification.tag });
+    // The system shows a message with a `notification` block, and starts no code for it.
+    if (!notification) phones.wakes.push({ token, data });
+    else if (isThrottled(token)) phones.refusals.push('THROTTLED');
+    else phones.received.push({ token, ...notification, data, replaceId: android.notification?.tag ?? '' });
     answer(response, 200, { name: `projects/${GOOGLE_IDS.project_id}/messages/${phones.received.length}` });
   });
   return listenOnLoopback(server);

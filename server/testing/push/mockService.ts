@@ -11,6 +11,11 @@ export interface ReceivedPush {
   body: string;
   data: Record<string, string>;
   replaceId: string;
+  /** APNs only. */
+  timeSensitive?: boolean;
+  /** Web Push only: the text that the service worker is handed, and how long the service would keep it. */
+  payload?: string;
+  lifeSeconds?: number;
 }
 
 export interface Outage {
@@ -18,15 +23,19 @@ export interface Outage {
   retryAfterSeconds?: number;
 }
 
-/** What both stand-ins know of the phones, and what they were sent. */
+/** What the stand-ins know of the phones, and what they were sent. */
 export class Phones {
   readonly received: ReceivedPush[] = [];
+  /** What would start a closed app, with the data that it would be given. */
+  readonly wakes: { token: string; data: Record<string, string> }[] = [];
   /** Each token that was issued, with the APNs environment that it belongs to. */
   readonly issued = new Map<string, string>();
   readonly uninstalled = new Set<string>();
   /** The answers that a token's next pushes get. */
   readonly outages = new Map<string, Outage[]>();
   readonly refusals: string[] = [];
+
+  constructor(readonly nowMs: () => number = Date.now) {}
 }
 
 export interface Listening {
