@@ -24,6 +24,7 @@ import {
   runsOf,
 } from '../plan/roomNights';
 import { instantInWords, toInstant } from '../time/time';
+import { counted } from '../text/counts';
 
 interface Bed {
   own: Occupancy;
@@ -187,7 +188,7 @@ function findingsOfRoom(room: PlanRoom, hotel: PlanHotel): Finding[] {
   return [
     ...finding('overfullRoom', overfull, about(overfull), (when) => {
       const people = Math.max(...overfull.map((night) => sleepers(night).size));
-      return `${place} has ${people} people and ${room.beds === 1 ? '1 bed' : `${room.beds} beds`} on ${when}.`;
+      return `${place} has ${people} people and ${counted(room.beds, 'bed')} on ${when}.`;
     }),
     ...finding(
       'roomNotHeld',

@@ -61,5 +61,3 @@ export function byDisplayName(a: Named, b: Named): number {
   const [first, second] = [foldText(a.displayName), foldText(b.displayName)];
   return first < second ? -1 : Number(first > second);
 }
-
-export { foldText, matchesSearch } from '../text/matching';

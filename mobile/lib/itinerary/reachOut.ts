@@ -14,5 +14,3 @@ export function copy(text: string, what: string): void {
       showToast(copied ? `${what} copied` : { tone: 'error', message: 'Could not copy that.' }),
     );
 }
-
-export { dialLink };

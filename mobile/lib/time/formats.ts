@@ -64,5 +64,3 @@ export function recentText(epochMs: number, zone: string, nowMs: number): string
     ? time
     : `${time}, ${dateText(date).replaceAll(' ', '\u00a0')}`;
 }
-
-export { durationInWords as durationText } from '@crew-travel/contract/time/durations';
