@@ -49,6 +49,7 @@ export function sampleTrip(
       timezone,
       dutyPhone: '',
       minRestHours: 8,
+      airportLeadMinutes: 120,
       ...dates,
     },
     personId: 'ilka',

@@ -1,6 +1,7 @@
 import { dateWords, field, type ValuesOf } from './fields';
 
 const REST_HINT = 'Enter a number of hours from 0 to 24.';
+const LEAD_HINT = 'Enter whole minutes from 0 to 360.';
 
 /** Each is a column of `weekends`, and the whole party is sent all of them. */
 export const WEEKEND_FIELDS = {
@@ -22,6 +23,12 @@ export const WEEKEND_FIELDS = {
     label: 'Least rest',
     seenBy: 'crew',
     initial: 8,
+  }),
+  /** Crew are told to be at the airport this long before a flight. With 0 they are told no time. */
+  airportLeadMinutes: field(({ z }) => z.int({ error: LEAD_HINT }).min(0, LEAD_HINT).max(360, LEAD_HINT), {
+    label: 'Minutes at the airport',
+    seenBy: 'crew',
+    initial: 120,
   }),
 } satisfies Record<string, { seenBy: 'crew' }>;
 export type WeekendFields = ValuesOf<typeof WEEKEND_FIELDS>;

@@ -25,7 +25,7 @@ export type ListedWeekend = z.infer<typeof listedWeekendSchema>;
 
 /** `POST /weekends` */
 export const newWeekendSchema = weekendFieldsSchema
-  .partial({ dutyPhone: true, minRestHours: true })
+  .partial({ dutyPhone: true, minRestHours: true, airportLeadMinutes: true })
   .extend({ clientId: clientIdSchema.optional() });
 export type NewWeekend = z.infer<typeof newWeekendSchema>;
 

@@ -69,6 +69,7 @@ export function weekendOf(items: PlanItem[], rooms: PlanRoom[], hotels = [INN, L
     endDate: july(4),
     dutyPhone: '',
     minRestHours: 8,
+    airportLeadMinutes: 120,
   };
   return { weekend, items, rooms, hotels, members: [] };
 }

@@ -24,7 +24,12 @@ export function weekendFormOf(weekend?: Weekend): WeekendForm {
     ...WEEKEND_DEFAULTS,
     ...weekend,
   };
-  return { ...known, keep: undefined, minRestHours: String(known.minRestHours) };
+  return {
+    ...known,
+    keep: undefined,
+    minRestHours: String(known.minRestHours),
+    airportLeadMinutes: String(known.airportLeadMinutes),
+  };
 }
 
 /** How many items a new zone would move. */
@@ -33,9 +38,14 @@ export function itemsInWeekendZone({ items }: Plan): number {
     .length;
 }
 
+const typedNumber = (typed: string): number => (typed.trim() === '' ? NaN : Number(typed.replace(',', '.')));
+
 export function readWeekendForm(form: WeekendForm): WeekendFields {
-  const rest = form.minRestHours.trim().replace(',', '.');
-  const fields = weekendFieldsSchema.parse({ ...form, minRestHours: rest === '' ? NaN : Number(rest) });
+  const fields = weekendFieldsSchema.parse({
+    ...form,
+    minRestHours: typedNumber(form.minRestHours),
+    airportLeadMinutes: typedNumber(form.airportLeadMinutes),
+  });
   checkWeekendDates(fields);
   return fields;
 }

@@ -10,6 +10,7 @@ import * as planStamps from './migrations/007-plan-stamps';
 import * as receiptStamps from './migrations/008-receipt-stamps';
 import * as searchPunctuation from './migrations/009-search-punctuation';
 import * as reach from './migrations/010-reach';
+import * as airportLead from './migrations/011-airport-lead';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-receipt-stamps': receiptStamps,
   '009-search-punctuation': searchPunctuation,
   '010-reach': reach,
+  '011-airport-lead': airportLead,
 };
 
 export async function migrate(db: Db): Promise<void> {

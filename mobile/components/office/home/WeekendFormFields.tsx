@@ -76,6 +76,14 @@ export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): React
           {...form.text('minRestHours')}
         />
       </FieldPair>
+      <TextField
+        mono
+        label="Minutes at the airport"
+        inputMode="numeric"
+        hint="Crew see “Be at the airport by” this long before each flight. 0 leaves it out."
+        onSubmitEditing={onSubmit}
+        {...form.text('airportLeadMinutes')}
+      />
     </>
   );
 }
