@@ -3,6 +3,7 @@ import type { Scope } from '@/store/scope';
 import { isScopeOpen } from '@/store/selectors';
 import type { ApiClient } from './api/client';
 import { createApi } from './api/createApi';
+import { createZoneKeeper } from './api/zoneKeeper';
 import { createReads, type Reads } from './query/reads';
 import { createEntryStore } from './queue/entryStore';
 import { createQueue, type Queue } from './queue/queue';
@@ -43,11 +44,13 @@ export function createRuntime({
 }: RuntimeOptions): Runtime {
   const store = createAppStore();
   const vaults = createVaults(device, (scope) => isScopeOpen(store.getState(), scope));
-  const api = createApi({ store, newId, allowPlainHttp, onError: (error) => session.handleError(error) });
+  const zones = createZoneKeeper(vaults.root);
+  const api = createApi({ store, newId, allowPlainHttp, zones, onError: (error) => session.handleError(error) });
   const reads = createReads(api, vaults);
   const realtime = createRealtime(store);
   const entries = createEntryStore(store, vaults);
-  const session: Session = createSession({ store, device, vaults, api, reads, entries, defaultServer });
+  const session: Session = createSession({ store, device, vaults, api, reads, entries, zones, defaultServer });
+  session.onWipe(zones.forget);
   const queue = createQueue({
     entries,
     kinds,

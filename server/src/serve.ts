@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { RuledRoute } from './access/routeRules';
 import { issueSetupLink } from './accounts/links';
 import { buildApp } from './app';
+import { keepClockTimes } from './plan/keepClockTimes';
 import type { Config } from './platform/config';
 import { openServices, type ServiceOptions, type Services } from './platform/services';
 import { acceptSockets } from './realtime/sockets';
@@ -43,6 +44,8 @@ export async function startServer(config: Config, options?: ServiceOptions): Pro
         clearInterval(idleSweep);
       },
     );
+    await app.ready();
+    await keepClockTimes(services);
     await app.listen({ port: config.port, host: config.host });
 
     const { port } = app.server.address() as AddressInfo;

@@ -1,5 +1,7 @@
 /** On every answer of the API, holding the server's epoch. A Wi-Fi portal's page does not have it. */
 export const EPOCH_HEADER = 'x-crew-travel';
+/** On every answer to a session: the version of the table at `GET /zones`. */
+export const ZONE_RULES_HEADER = 'x-zone-rules';
 export const ACTING_AS_HEADER = 'x-acting-as';
 
 /** Error codes that the app acts on, beyond showing their message. */

@@ -1,5 +1,5 @@
-import { IANAZone } from 'luxon';
 import { writeDate } from './dateWords';
+import { isKnownZone, offsetMinutes } from './zones';
 
 // Three kinds of value, all strings: an instant (ISO 8601 in UTC), a wall time ("2027-04-09T07:30") that
 // means nothing without its zone, and a plain date ("2027-04-09"). The device's own zone is never read.
@@ -8,29 +8,10 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const MAX_REMEMBERED_OFFSETS = 20_000;
-const rememberedOffsets = new Map<string, number>();
-
-export function isKnownZone(zone: string): boolean {
-  return /^[A-Za-z][\w+-]*(\/[\w+-]+)+$|^UTC$/.test(zone) && IANAZone.create(zone).isValid;
-}
+export { isKnownZone, offsetMinutes };
 
 export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
-}
-
-/** Asking `Intl` is slow, and clocks only change on a quarter hour, so answers are remembered. */
-export function offsetMinutes(epochMs: number, zone: string): number {
-  const quarter = Math.floor(epochMs / QUARTER_HOUR_MS);
-  const key = `${zone} ${quarter}`;
-  let offset = rememberedOffsets.get(key);
-  if (offset === undefined) {
-    if (rememberedOffsets.size >= MAX_REMEMBERED_OFFSETS) rememberedOffsets.clear();
-    offset = IANAZone.create(zone).offset(quarter * QUARTER_HOUR_MS);
-    rememberedOffsets.set(key, offset);
-  }
-  return offset;
 }
 
 /** "UTC+5:30", "UTC-8", "UTC+0". Numeric, because zone names are ambiguous and unreliable on phones. */

@@ -4,9 +4,11 @@ import type { Scope } from '@/store/scope';
 import { isScopeOpen } from '@/store/selectors';
 import { serverAnswered, serverLost } from '@/store/slices/connectionSlice';
 import { createClient, type ApiClient } from './client';
+import { endpoints } from './endpoints';
 import { ApiError, expiredError } from './errors';
 import { serverOrigin } from './serverAddress';
 import { createTransport } from './transport';
+import type { ZoneKeeper } from './zoneKeeper';
 
 export interface Api {
   /** Calls as the scope's person. They fail, even in mid-flight, once that account has left the phone. */
@@ -19,11 +21,12 @@ interface Parts {
   store: AppStore;
   newId(): string;
   allowPlainHttp: boolean;
+  zones: ZoneKeeper;
   /** Told of each error that was answered to the current session. */
   onError(error: ApiError): void;
 }
 
-export function createApi({ store, newId, allowPlainHttp, onError }: Parts): Api {
+export function createApi({ store, newId, allowPlainHttp, zones, onError }: Parts): Api {
   const isOurs = (server: string) => server === store.getState().session.server;
   const transport = createTransport({
     answered: (server, epoch) => isOurs(server) && store.dispatch(serverAnswered(epoch)),
@@ -36,7 +39,7 @@ export function createApi({ store, newId, allowPlainHttp, onError }: Parts): Api
     }
   }
 
-  return {
+  const api: Api = {
     open: (server) =>
       createClient(async (request) => transport(serverOrigin(server, allowPlainHttp), request), newId),
 
@@ -52,6 +55,9 @@ export function createApi({ store, newId, allowPlainHttp, onError }: Parts): Api
         };
         try {
           const answer = await transport(serverOrigin(scope.server, allowPlainHttp), { ...request, headers });
+          // No answer is shown before the rules by which to read its times.
+          if (answer.zoneRules && request.url !== endpoints.zones)
+            await zones.follow(answer.zoneRules, () => api.as(scope).get(endpoints.zones));
           requireOpen(scope);
           return answer;
         } catch (error) {
@@ -61,4 +67,5 @@ export function createApi({ store, newId, allowPlainHttp, onError }: Parts): Api
         }
       }, newId),
   };
+  return api;
 }

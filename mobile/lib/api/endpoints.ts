@@ -9,6 +9,7 @@ export const endpoints = {
   health: '/health',
   services: '/services',
   airports: '/airports',
+  zones: '/zones',
   uploads: '/uploads',
   account: {
     me: '/me',

@@ -1,4 +1,4 @@
-import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
+import { EPOCH_HEADER, ZONE_RULES_HEADER } from '@crew-travel/contract/common/protocol';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { errorFromAnswer, offlineError } from './errors';
 
@@ -6,6 +6,7 @@ export interface Answer {
   status: number;
   data: unknown;
   etag: string | null;
+  zoneRules: string | null;
 }
 
 export interface TransportEvents {
@@ -23,6 +24,8 @@ function errorBody(data: unknown, { responseType }: AxiosRequestConfig): unknown
     return undefined;
   }
 }
+
+const textOf = (header: unknown): string | null => (typeof header === 'string' ? header : null);
 
 /** Sends one request. Only an answer that carries our server's header counts as an answer. */
 export function createTransport(events: TransportEvents): Transport {
@@ -44,7 +47,7 @@ export function createTransport(events: TransportEvents): Transport {
     }
     events.answered(server, epoch);
     if (response.status >= 400) throw errorFromAnswer(response.status, errorBody(response.data, request));
-    const etag: unknown = response.headers.etag;
-    return { status: response.status, data: response.data, etag: typeof etag === 'string' ? etag : null };
+    const { status, data, headers } = response;
+    return { status, data, etag: textOf(headers.etag), zoneRules: textOf(headers[ZONE_RULES_HEADER]) };
   };
 }

@@ -1,4 +1,5 @@
 import { isKnownZone } from '@crew-travel/contract/time/time';
+import { zoneNames } from '@crew-travel/contract/time/zones';
 import type { Airport } from '@crew-travel/contract/plan/weekends';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
 
@@ -44,13 +45,10 @@ export function placeOfZone(zone: string): string {
   return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-/**
- * Zones by their own name, then by the cities of airports, so that "Austin" finds America/Chicago.
- * Hermes cannot list its zones, so on a phone the airports carry the search.
- */
+/** Zones by their own name, then by the cities of airports, so that "Austin" finds America/Chicago. */
 export function zoneChoices(search: string, airports: readonly Airport[]): ZoneChoice[] {
   const typed = search.trim();
-  const every = typed === '' ? [] : (Intl.supportedValuesOf?.('timeZone') ?? []);
+  const every = typed === '' ? [] : zoneNames();
   const named = [...new Set([...OFTEN_RACED, ...every])].filter((zone) =>
     matchesSearch(zone.replaceAll('_', ' '), typed),
   );

@@ -16,6 +16,7 @@ import { toastChanged } from '@/store/slices/overlaySlice';
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
+import type { ZoneKeeper } from '../api/zoneKeeper';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
 import { readNextUp } from '../trips/readNextUp';
@@ -51,10 +52,11 @@ interface Parts {
   api: Api;
   reads: Reads;
   entries: EntryStore;
+  zones: ZoneKeeper;
   defaultServer: string;
 }
 
-export function createSession({ store, device, vaults, api, reads, entries, defaultServer }: Parts): Session {
+export function createSession({ store, device, vaults, api, reads, entries, zones, defaultServer }: Parts): Session {
   const wipeListeners = new Set<() => unknown>();
   const current = () => store.getState().session;
   let restoring: Promise<void> | undefined;
@@ -123,6 +125,7 @@ export function createSession({ store, device, vaults, api, reads, entries, defa
         device.getToken(),
         vaults.root.read<Identity>(ACCOUNT),
         vaults.root.read<Place>(PLACE),
+        zones.restore(),
       ]);
       const server = kept ?? defaultServer;
       if (account) {

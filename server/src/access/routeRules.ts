@@ -1,7 +1,8 @@
-import { ACTING_AS_HEADER, EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
+import { ACTING_AS_HEADER, EPOCH_HEADER, ZONE_RULES_HEADER } from '@crew-travel/contract/common/protocol';
 import type { Api } from '../platform/api';
 import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { ZONE_RULES_VERSION } from '../platform/zoneRulesVersion';
 import { requireWriter, resolveViewer, type Viewer } from './viewer';
 
 /**
@@ -51,7 +52,7 @@ export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const actingAs = access === 'account' ? undefined : request.headers[ACTING_AS_HEADER];
     const viewer = await resolveViewer(services, token, actingAs);
-    reply.header(EPOCH_HEADER, services.epoch);
+    reply.header(EPOCH_HEADER, services.epoch).header(ZONE_RULES_HEADER, ZONE_RULES_VERSION);
     if (access === 'office' && !viewer.isOffice) throw forbidden('Only the travel office can do this.');
     if (request.method !== 'GET' && request.method !== 'HEAD') requireWriter(viewer);
     request.viewer = viewer;

@@ -15,6 +15,7 @@ import { sendTagged } from '../platform/taggedAnswer';
 import { writeOnce } from '../submissions/writeOnce';
 import { copyWeekend } from './weekendCopy';
 import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
+import { zoneTable, zoneTableSchema } from './zoneTable';
 
 export function addWeekends(api: Api, services: Services): void {
   const { db } = services;
@@ -92,6 +93,14 @@ export function addWeekends(api: Api, services: Services): void {
       const write = { ...viewer, userId: viewer.accountId, action: `copy weekend ${id}`, clientId };
       return writeOnce(services, write, (trx) => copyWeekend(services, trx, viewer, id, copy));
     },
+  );
+
+  api.get(
+    '/zones',
+    {
+ config: { access: 'account' },
+ schema: { summary: 'The rules of every time zone', response: { 200: zoneTableSchema } } },
+    zoneTable,
   );
 
   api.get(

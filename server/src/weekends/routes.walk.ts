@@ -1,4 +1,4 @@
-import { ANY_OFFICE, OFFICE, OWN_ROWS, type RouteExpectations } from '../../testing/routeWalk';
+import { ANY_OFFICE, OFFICE, OWN_ROWS, SIGNED_IN, type RouteExpectations } from '../../testing/routeWalk';
 
 const details = {
   name: 'Hungarian round',
@@ -13,5 +13,6 @@ export const expectations: RouteExpectations = {
   'PATCH /weekends/:id': { allowed: OFFICE, request: () => ({ body: { name: 'Home race' } }) },
   'POST /weekends/:id/copy': { allowed: OFFICE, request: () => ({ body: details }) },
   'DELETE /weekends/:id': { allowed: OFFICE },
+  'GET /zones': { allowed: SIGNED_IN },
   'GET /airports': { allowed: ANY_OFFICE, request: () => ({ path: '/airports?search=lhr' }) },
 };

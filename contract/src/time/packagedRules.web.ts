@@ -1,0 +1,2 @@
+/** The app carries no rules of its own. */
+export const packagedRules = (): undefined => undefined;
