@@ -4,7 +4,7 @@ import { clockAt, MINUTE_MS, toInstant } from '../time/time';
 import { whereAt } from './journey';
 import { BARCELONA, flight, IMOLA, item, msAt, ownJourney, planAt, ROME, statusOf } from './journey.fixtures';
 import { canAttend, nextUp } from './nextUp';
-import { connectionInWords, troubleInWords } from './troubleWords';
+import { connectionInWords, knockOnInWords, troubleInWords } from './troubleWords';
 
 const journey = (items, statuses = [], beds = []) =>
   ownJourney([{ plan: planAt(IMOLA, items, beds), statusByItem: new Map(statuses) }]);
@@ -125,6 +125,7 @@ describe('a delay', () => {
     expect(card(late, '13 19:00')).toEqual(['Van']);
     expect(troubleInWords(stepIn(late, 'Van'))).toBe('Affected: you land at 18:35');
     expect(clockAt(toInstant(stepIn(late, 'Check in at Inn').startMs), ROME)).toBe('19:55');
+    expect(knockOnInWords(late.steps, out.id)).toBe('This affects Van.');
     expect(stepIn(late, 'LHR-BLQ').readyMs).toBe(Date.parse(out.start.at));
   });
 
@@ -144,6 +145,7 @@ describe('a delay', () => {
   test('never has someone on the flight that they missed', () => {
     const missed = landing('13 10:40');
     expect(nextUp(missed, msAt('13 11:00')).now).toBeNull();
+    expect(knockOnInWords(missed.steps, legs[0].id)).toBe('FRA-BLQ: 10 min to connect, was 1 h 5 min.');
     expect(whereAt(missed, msAt('13 11:00'))).toMatchObject({ kind: 'onTheWay', airport: 'FRA' });
   });
 });

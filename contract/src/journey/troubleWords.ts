@@ -1,3 +1,4 @@
+import { listInWords } from '../text/counts';
 import { durationInWords } from '../time/durations';
 import { clockAt, toInstant } from '../time/time';
 import { endOf, endZoneOf, type Step } from './steps';
@@ -35,4 +36,15 @@ export function troubleInWords({ trouble, connection, meets, replacedBy }: Step,
     default:
       return '';
   }
+}
+
+/** What one flight's news breaks for the person, as sentences for a push. */
+export function knockOnInWords(steps: Step[], flightId: string): string {
+  const hit = steps.filter(({ trouble, replacedBy }) => trouble?.cause?.item.id === flightId && !replacedBy);
+  const onward = hit.filter((step) => connectionInWords(step) !== '');
+  const others = hit.filter((step) => !onward.includes(step)).map(({ item }) => item.title);
+  return [
+    ...onward.map((step) => `${flightName(step)}: ${connectionInWords(step).toLowerCase()}.`),
+    ...(others.length > 0 ? [`This affects ${listInWords(others, 3)}.`] : []),
+  ].join(' ');
 }

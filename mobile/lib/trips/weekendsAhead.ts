@@ -14,8 +14,9 @@ export function isStillAhead({ endDate }: ListedWeekend, nowMs: number): boolean
 export function weekendsAhead(weekends: ListedWeekend[], nowMs: number): ListedWeekend[] {
   const today = toInstant(nowMs).slice(0, 10);
   const own = weekends.filter((weekend) => weekend.inParty && isStillAhead(weekend, nowMs));
-  return [
-    ...own.filter(({ startDate }) => startDate <= today),
-    ...own.filter(({ startDate }) => startDate > today).slice(0, COMING_WEEKENDS),
-  ];
+  const coming = own.filter(({ startDate }) => startDate > today);
+  // With no revision nothing was ever planned for the person, and such a weekend must not hide a later one.
+  const planned = coming.filter(({ revision }) => revision > 0);
+  const next = [...coming.slice(0, COMING_WEEKENDS), ...planned.slice(0, COMING_WEEKENDS)];
+  return own.filter((weekend) => weekend.startDate <= today || next.includes(weekend));
 }

@@ -36,6 +36,15 @@ export function scheduledStatus({ flightIata, start }: PlanItem): FlightStatus {
   };
 }
 
+export function withoutEstimates(known: FlightStatus): FlightStatus {
+  return { ...known, status: 'scheduled', departureEstimated: null, arrivalEstimated: null };
+}
+
+/** The plan, or a draft, has moved the flight past the time of its delay. */
+function isOvertaken({ status, departureEstimated }: FlightStatus, { start }: PlanItem): boolean {
+  return status === 'delayed' && departureEstimated !== null && Date.parse(departureEstimated) < Date.parse(start.at);
+}
+
 function instantOf(time: string | null, zone: string | undefined): string | null {
   if (!time || time.endsWith('Z')) return time;
   return zone ? nearestInstant(time, zone) : null;
@@ -97,7 +106,7 @@ export async function flightStatusByItem(db: Db, plan: Plan): Promise<Map<string
             item,
             reports.find((report) => report.flightKey === flightKey),
           );
-      if (status) statuses.set(item.id, status);
+      if (status) statuses.set(item.id, isOvertaken(status, item) ? withoutEstimates(status) : status);
     }
   }
   return statuses;

@@ -1,4 +1,6 @@
 import type { FlightState, FlightStatus } from '@crew-travel/contract/flights/flightStatus';
+import { journeyOf } from '@crew-travel/contract/journey/journey';
+import { knockOnInWords } from '@crew-travel/contract/journey/troubleWords';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { DAY_MS, instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { currentReading } from '../notifications/currentReading';
@@ -54,14 +56,17 @@ function details({ title, start }: PlanItem, was: FlightNews['was'], now: Flight
 
 export const flightPush = definePush<FlightNews>('flight', async (services, news, { personId }) => {
   const { weekendId, itemId, legKey, was } = news;
-  const { itemById, statusByItem } = await currentReading(services, weekendId);
+  const { plan, partOf, itemById, statusByItem } = await currentReading(services, weekendId);
   const item = itemById.get(itemId);
   if (!item?.assigneeIds.includes(personId) || legOf(item).legKey !== legKey) return undefined;
   const now = statusByItem.get(itemId) ?? scheduledStatus(item);
   if (services.clock.nowMs() - Date.parse(now.departureEstimated ?? item.start.at) > DAY_MS) return undefined;
+  const { entries, stays } = partOf(personId);
+  const items = entries.map((entry) => ({ ...entry, flightStatus: statusByItem.get(entry.id) ?? null }));
+  const knockOn = knockOnInWords(journeyOf([{ weekend: plan.weekend, items, stays }]).steps, itemId);
   return {
     title: `${item.flightIata ?? item.title} ${headline(was, now)}`,
-    body: details(item, was, now).filter(Boolean).join(' '),
+    body: [...details(item, was, now), knockOn].filter(Boolean).join(' '),
     target: { opens: 'itinerary', weekendId, itemId },
     collapseKey: legKey,
   };

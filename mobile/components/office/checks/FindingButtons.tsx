@@ -1,9 +1,10 @@
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Chip, Cluster } from '@/components/core';
 import { useDismissal } from '@/hooks/api/useChecks';
 import { isAboutRooms } from './findingWords';
+import { FixDrawer } from './FixDrawer';
 
 export function FindingButtons({
   weekendId,
@@ -14,14 +15,16 @@ export function FindingButtons({
 }): ReactElement {
   const navigation = useNavigation();
   const dismiss = useDismissal(weekendId);
-  const { id, kind, message, userIds, itemIds, roomIds, dismissed } = finding;
+  const { id, kind, message, userIds, itemIds, roomIds, fixes, dismissed } = finding;
+  const [isFixing, setFixing] = useState(false);
   const [personId] = userIds;
   const itemId = kind === 'noWayHome' ? undefined : itemIds[0];
 
-  const openFix = (): void =>
+  const editByHand = (): void =>
     isAboutRooms(finding)
       ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
       : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
+  const openFix = (): void => (fixes.length > 0 ? setFixing(true) : editByHand());
 
   return (
     <Cluster>
@@ -29,6 +32,11 @@ export function FindingButtons({
         <Chip selected role="button" label="Fix" accessibilityLabel={`Fix: ${message}`} onPress={openFix} />
       )}
       <Chip label={dismissed ? 'Bring back' : 'Dismiss'} onPress={() => dismiss(id, !dismissed)} />
+      {isFixing && (
+<FixDrawer weekendId={weekendId} finding={finding} onClose={() => setFixing(false)} onEditByHand={() => {
+setFixing(false);
+editByHand();
+}} />)}
     </Cluster>
   );
 }

@@ -59,7 +59,7 @@ export function FindingList({
         findings.length > 0 && <DeskTools search={search} searchLabel="Person, item or kind" views={views} />
       }
       empty={<NoRows search={search} icon="checkmark-circle" title="Nothing to fix" />}
-      note={`The check runs after every edit${office.drafting ? ', on your draft,' : ''} and takes in the weekends on either side. It looks for clashes, transfers that leave before a landing, cancelled flights, less than ${minRestHours} h of rest before a call, no flight home, nothing planned, and nights with no bed.`}
+      note={`The check runs after every edit${office.drafting ? ', on your draft,' : ''} and takes in the weekends on either side. It follows each person’s journey, and looks for clashes, missed connections, cancelled flights, anything before they arrive or after they leave, unlikely flight times, no ride, less than ${minRestHours} h of rest before a call, no flight home, nothing planned, and nights with no bed.`}
     />
   );
 }

@@ -10,6 +10,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { readItemForm, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
+import { isFlightTimeMeant } from '@/lib/board/flightTimeQuestion';
 import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
@@ -48,7 +49,8 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
   };
   const save = async (live = false): Promise<void> => {
     if (awaitsZone) return;
-    const saved = await form.submit(read, (fields) => {
+    const saved = await form.submit(read, async (fields) => {
+      if (!(await isFlightTimeMeant(fields, original, [from.exact, to.exact]))) return false;
       const summary = `${original ? 'Changed' : 'Added'} “${fields.title}”`;
       const operations = operationsFor('item', original, { ...fields, id });
       return submit({ summary, operations, postToChat, live });

@@ -1,6 +1,7 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { unlikelyFlightTime } from '@crew-travel/contract/flights/distance';
 import { momentAt, readMoment } from '@crew-travel/contract/plan/moments';
-import type { Moment } from '@crew-travel/contract/plan/plan';
+import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import {
   addDays,
   HOUR_MS,
@@ -8,9 +9,11 @@ import {
   instantsShowing,
   nearestInstant,
   offsetLabel,
+  toInstant,
 } from '@crew-travel/contract/time/time';
 import { readClock, type Clock } from '@crew-travel/contract/time/typedClock';
 import { readDate, splitDateAndTime } from '@crew-travel/contract/time/typedDate';
+import { findAirport } from '../../flightData/airports';
 import { dateColumn } from '../cells/dateColumn';
 import type { ImportContext } from '../importer/planImport';
 import { quoted, type Place } from '../importer/questions';
@@ -166,7 +169,21 @@ export function settleTimes(
       `It would end on ${ends()}, before it starts on ${instantInWords(start.at, start.zone)}.`,
     );
   }
-  if (!stated && day !== sameDay && hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']) {
+  const [from, to] = values.type === 'flight' ? [findAirport(values.from), findAirport(values.to)] : [];
+  const doubt = from && to && unlikelyFlightTime(from, to, Date.parse(end.at) - Date.parse(start.at));
+  const isPlannedSo = (item: PlanItem): boolean =>
+    item.from === values.from && item.to === values.to && item.start.at === start.at && item.end?.at === end.at;
+  if (doubt && !plan.items.some(isPlannedSo)) {
+    const likelier = doubt.daysOut ? [momentAt(toInstant(instantOn(addDays(day, doubt.daysOut))), end)] : [];
+    const choices = [
+      ...likelier.map(({ at, zone }) => [at, `It lands on ${instantInWords(at, zone)}`] as const),
+      [end.at, 'The times are right'] as const,
+    ];
+    const message = `${doubt.message} Does it land on ${ends()}?`;
+    const at = questions.ask({ key: `distance ${place.cell}`, place, message, choices, remedy: 'text' });
+    return at ? { start: timeValue(start), end: timeValue(momentAt(at, end)) } : null;
+  }
+  if (!(from && to) && !stated && day !== sameDay && hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']) {
     const message = `This would last ${Math.round(hours)} hours, until ${ends()}. Is that right?`;
     if (
       !questions.ask({ key: `long ${place.cell}`, place, message, choices: [['yes', 'Yes']], remedy: 'text' })
