@@ -45,11 +45,26 @@ export function createRuntime({
   const store = createAppStore();
   const vaults = createVaults(device, (scope) => isScopeOpen(store.getState(), scope));
   const zones = createZoneKeeper(vaults.root);
-  const api = createApi({ store, newId, allowPlainHttp, zones, onError: (error) => session.handleError(error) });
+  const api = createApi({
+    store,
+    newId,
+    allowPlainHttp,
+    zones,
+    onError: (error) => session.handleError(error),
+  });
   const reads = createReads(api, vaults);
   const realtime = createRealtime(store);
   const entries = createEntryStore(store, vaults);
-  const session: Session = createSession({ store, device, vaults, api, reads, entries, zones, defaultServer });
+  const session: Session = createSession({
+    store,
+    device,
+    vaults,
+    api,
+    reads,
+    entries,
+    zones,
+    defaultServer,
+  });
   session.onWipe(zones.forget);
   const queue = createQueue({
     entries,

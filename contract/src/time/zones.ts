@@ -21,14 +21,19 @@ function rulesOf(zone: string): ZoneRules | undefined {
   const known = remembered.get(zone);
   if (known || remembered.has(zone)) return known;
   const lowered = zone.toLowerCase();
-  const rules = packagedRules(zone) ?? table?.zones.find(({ names }) => names.some((name) => name.toLowerCase() === lowered));
+  const rules =
+    packagedRules(zone) ??
+    table?.zones.find(({ names }) => names.some((name) => name.toLowerCase() === lowered));
   if (remembered.size >= MAX_REMEMBERED_ZONES) remembered.clear();
   remembered.set(zone, rules);
   return rules;
 }
 
 export function isKnownZone(zone: string): boolean {
-  return /^[A-Za-z][\w+-]*(\/[\w+-]+)+$|^UTC$/.test(zone) && (rulesOf(zone) !== undefined || IANAZone.isValidZone(zone));
+  return (
+    /^[A-Za-z][\w+-]*(\/[\w+-]+)+$|^UTC$/.test(zone) &&
+    (rulesOf(zone) !== undefined || IANAZone.isValidZone(zone))
+  );
 }
 
 /**

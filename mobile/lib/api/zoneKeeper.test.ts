@@ -20,15 +20,22 @@ test('a plan from before the rules were kept opens, even in a zone that the phon
 
 test("the server's rules outrank the phone's, are fetched once a version, and outlast a restart", async () => {
   const stored = new Map();
-  const storage = { read: async (key) => stored.get(key), write: async (key, value) => void stored.set(key, value) };
-  const fetchTable = jest.fn().mockRejectedValueOnce(new Error('offline')).mockResolvedValue(tableOf('2027a', 60));
+  const storage = {
+    read: async (key) => stored.get(key),
+    write: async (key, value) => void stored.set(key, value),
+  };
+  const fetchTable = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('offline'))
+    .mockResolvedValue(tableOf('2027a', 60));
   const keeper = createZoneKeeper(storage);
   for (let answer = 0; answer < 4; answer++) await keeper.follow('2027a', fetchTable);
   expect(fetchTable).toHaveBeenCalledTimes(2);
 
   followZoneTable(undefined);
   await createZoneKeeper(storage).restore();
-  for (const zone of ['Europe/London', NEW_ZONE]) expect(instantInWords(NOON, zone)).toBe('Fri 22 Jan 13:00 (UTC+1)');
+  for (const zone of ['Europe/London', NEW_ZONE])
+    expect(instantInWords(NOON, zone)).toBe('Fri 22 Jan 13:00 (UTC+1)');
   await keeper.follow('2027b', async () => tableOf('2027b', -30));
   expect(instantInWords(NOON, NEW_ZONE)).toBe('Fri 22 Jan 11:30 (UTC-0:30)');
 });

@@ -13,7 +13,8 @@ export async function isFlightTimeMeant(
   [from, to]: (Airport | undefined)[],
 ): Promise<boolean> {
   const { type, start, end } = item;
-  if (type !== 'flight' || !end || !from || !to || (saved && sameValue(timingOf(saved), timingOf(item)))) return true;
+  if (type !== 'flight' || !end || !from || !to || (saved && sameValue(timingOf(saved), timingOf(item))))
+    return true;
   const doubt = unlikelyFlightTime(from, to, Date.parse(end.at) - Date.parse(start.at));
   if (!doubt) return true;
   return askToConfirm({

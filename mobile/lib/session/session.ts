@@ -56,7 +56,16 @@ interface Parts {
   defaultServer: string;
 }
 
-export function createSession({ store, device, vaults, api, reads, entries, zones, defaultServer }: Parts): Session {
+export function createSession({
+  store,
+  device,
+  vaults,
+  api,
+  reads,
+  entries,
+  zones,
+  defaultServer,
+}: Parts): Session {
   const wipeListeners = new Set<() => unknown>();
   const current = () => store.getState().session;
   let restoring: Promise<void> | undefined;

@@ -42,7 +42,11 @@ export function withoutEstimates(known: FlightStatus): FlightStatus {
 
 /** The plan, or a draft, has moved the flight past the time of its delay. */
 function isOvertaken({ status, departureEstimated }: FlightStatus, { start }: PlanItem): boolean {
-  return status === 'delayed' && departureEstimated !== null && Date.parse(departureEstimated) < Date.parse(start.at);
+  return (
+    status === 'delayed' &&
+    departureEstimated !== null &&
+    Date.parse(departureEstimated) < Date.parse(start.at)
+  );
 }
 
 function instantOf(time: string | null, zone: string | undefined): string | null {

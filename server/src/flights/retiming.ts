@@ -7,7 +7,9 @@ import { stampPlans } from '../platform/teamLock';
 
 function isRetimed(old: PlanItem, item: PlanItem): boolean {
   const isSameFlight = legOf({ ...old, from: null }).legKey === legOf({ ...item, from: null }).legKey;
-  return isSameFlight && (old.start.at !== item.start.at || old.end?.at !== item.end?.at || old.from !== item.from);
+  return (
+    isSameFlight && (old.start.at !== item.start.at || old.end?.at !== item.end?.at || old.from !== item.from)
+  );
 }
 
 function whatStillHolds(status: FlightStatus, old: PlanItem, item: PlanItem): FlightStatus | null {
@@ -31,10 +33,23 @@ export async function followRetimings(trx: Trx, before: Plan, after: Plan): Prom
     const { legKey } = legOf(item);
     const status = whatStillHolds(JSON.parse(byHand.status) as FlightStatus, old, item);
     if (!status && old.from !== item.from) continue;
-    await trx.deleteFrom('flightOverrides').where('teamId', '=', teamId).where('legKey', '=', legKey).execute();
-    if (status) await trx.insertInto('flightOverrides').values({ teamId, legKey, status: JSON.stringify(status) }).execute();
+    await trx
+      .deleteFrom('flightOverrides')
+      .where('teamId', '=', teamId)
+      .where('legKey', '=', legKey)
+      .execute();
+    if (status)
+      await trx
+        .insertInto('flightOverrides')
+        .values({ teamId, legKey, status: JSON.stringify(status) })
+        .execute();
 
-    const legs = trx.selectFrom('flightLegs').select('weekendId').where('teamId', '=', teamId).where('legKey', '=', legKey);
-    for (const other of await legs.where('weekendId', '!=', weekendId).execute()) await stampPlans(trx, teamId, other.weekendId);
+    const legs = trx
+      .selectFrom('flightLegs')
+      .select('weekendId')
+      .where('teamId', '=', teamId)
+      .where('legKey', '=', legKey);
+    for (const other of await legs.where('weekendId', '!=', weekendId).execute())
+      await stampPlans(trx, teamId, other.weekendId);
   }
 }

@@ -20,7 +20,11 @@ afterAll(() => server.discard());
 
 // British Columbia stopped putting its clocks back in 2026, which Node 20 does not know.
 async function inVancouver() {
-  const { id } = await newWeekend(office, { timezone: 'America/Vancouver', startDate: '2027-01-22', endDate: '2027-01-24' });
+  const { id } = await newWeekend(office, {
+    timezone: 'America/Vancouver',
+    startDate: '2027-01-22',
+    endDate: '2027-01-24',
+  });
   const base = `/weekends/${id}`;
   return {
     base,
@@ -44,12 +48,21 @@ test('under new rules a stored clock time stands, in the plan, a draft and the h
   await office.patch(`${base}/itinerary/${briefing.id}`, { startAt: '2027-01-23T07:40' });
   const [moved] = await office.get(`${base}/changes`);
   const { plan } = await office.get(`${base}/plan`);
-  const items = plan.items.map((item) => (item.title === 'Lobby call' ? { ...item, start: momentMinutesLater(item.start, 30) } : item));
-  await office.post(`${base}/draft`, { id: randomUUID(), summary: 'Later', operations: operationsBetween(plan, { ...plan, items }) });
+  const items = plan.items.map((item) =>
+    item.title === 'Lobby call' ? { ...item, start: momentMinutesLater(item.start, 30) } : item,
+  );
+  await office.post(`${base}/draft`, {
+    id: randomUUID(),
+    summary: 'Later',
+    operations: operationsBetween(plan, { ...plan, items }),
+  });
 
   const { db } = server.services;
   const asOldRulesHadIt = (table, column) =>
-    db.updateTable(table).set({ [column]: sql`replace(${sql.ref(column)}, 'T14:', 'T15:')` }).execute();
+    db
+      .updateTable(table)
+      .set({ [column]: sql`replace(${sql.ref(column)}, 'T14:', 'T15:')` })
+      .execute();
   await asOldRulesHadIt('planRecords', 'fields');
   await asOldRulesHadIt('draftSteps', 'operations');
   await asOldRulesHadIt('changeSets', 'operations');
@@ -58,7 +71,10 @@ test('under new rules a stored clock time stands, in the plan, a draft and the h
 
   expect(await starts()).toEqual(['01-05T14:00', '01-22T14:00', '01-23T14:40']);
   const { revision, changeLog } = await ilka.get(`${base}/trip`);
-  expect([revision, changeLog.at(-1).changes.map(({ after }) => after.title)]).toEqual([5, ['Lobby call', 'Briefing']]);
+  expect([revision, changeLog.at(-1).changes.map(({ after }) => after.title)]).toEqual([
+    5,
+    ['Lobby call', 'Briefing'],
+  ]);
   await office.post(`${base}/draft/publish`, { id: randomUUID() });
   await office.post(`${base}/changes/${moved.id}/undo`, { id: randomUUID() });
   expect(await starts()).toEqual(['01-05T14:00', '01-22T14:30', '01-23T14:10']);
@@ -66,12 +82,22 @@ test('under new rules a stored clock time stands, in the plan, a draft and the h
 
 test('a retiming drops the estimates, and only another number or day drops a cancellation', async () => {
   const { base, add } = await inVancouver();
-  const { id } = await add({ type: 'flight', flightIata: 'BA84', from: 'YVR', to: 'LHR', startAt: '2027-01-24T18:30' });
+  const { id } = await add({
+    type: 'flight',
+    flightIata: 'BA84',
+    from: 'YVR',
+    to: 'LHR',
+    startAt: '2027-01-24T18:30',
+  });
   const path = `${base}/itinerary/${id}`;
   const statusAfter = async (edit) => {
     await office.patch(path, edit);
     const [{ flightStatus }] = await ilka.get(`${base}/itinerary`);
-    return [flightStatus?.status ?? 'scheduled', flightStatus?.departureEstimated, flightStatus?.departureGate].filter(Boolean);
+    return [
+      flightStatus?.status ?? 'scheduled',
+      flightStatus?.departureEstimated,
+      flightStatus?.departureGate,
+    ].filter(Boolean);
   };
   const delay = { status: 'delayed', departureEstimated: '2027-01-24T22:00' };
 
@@ -82,7 +108,8 @@ test('a retiming drops the estimates, and only another number or day drops a can
   expect(await statusAfter({ startAt: '2027-01-24T23:30' })).toEqual(['scheduled', 'D52']);
 
   await office.put(`${path}/flight-status`, { status: 'cancelled' });
-  for (const edit of [{ startAt: '2027-01-24T19:00' }, { from: 'YXX' }]) expect(await statusAfter(edit)).toEqual(['cancelled']);
+  for (const edit of [{ startAt: '2027-01-24T19:00' }, { from: 'YXX' }])
+    expect(await statusAfter(edit)).toEqual(['cancelled']);
   expect(await statusAfter({ flightIata: 'BA86' })).toEqual(['scheduled']);
   expect(await statusAfter({ flightIata: 'BA84', startAt: '2027-01-25T19:00' })).toEqual(['scheduled']);
 });

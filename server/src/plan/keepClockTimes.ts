@@ -19,7 +19,11 @@ const FOLLOWED = 'zoneRules';
 function isMoment(value: unknown): value is Moment {
   const { at, wall, zone } = (value ?? {}) as Record<string, unknown>;
   // A step that a later one overwrote was never checked, and may hold anything.
-  return typeof zone === 'string' && typeof wall === 'string' && !Number.isNaN(Date.parse(`${wall}Z`) + Date.parse(String(at)));
+  return (
+    typeof zone === 'string' &&
+    typeof wall === 'string' &&
+    !Number.isNaN(Date.parse(`${wall}Z`) + Date.parse(String(at)))
+  );
 }
 
 /** The same JSON, with each moment at the instant that its clock time now means. */
@@ -36,7 +40,11 @@ function withClocksKept(json: string): string {
 /** Drafts and the history hold old values, which must still match the plan for publishing and undo. */
 async function keepInOperations(trx: Trx, weekendId: string): Promise<void> {
   for (const table of ['draftSteps', 'changeSets'] as const) {
-    const rows = await trx.selectFrom(table).select(['id', 'operations']).where('weekendId', '=', weekendId).execute();
+    const rows = await trx
+      .selectFrom(table)
+      .select(['id', 'operations'])
+      .where('weekendId', '=', weekendId)
+      .execute();
     for (const { id, operations } of rows) {
       const kept = withClocksKept(operations);
       if (kept === operations) continue;
@@ -62,10 +70,14 @@ async function keepInWeekend(services: Services, trx: Trx, teamId: string, weeke
   const [changeSetId, now] = [randomUUID(), services.clock.instant()];
   await stampPlans(trx, teamId, weekendId);
   const byEditor = new Map<string, Operation[]>();
-  for (const operation of operations) appendTo(byEditor, stampOf(operation.kind, operation.id)!.updatedBy, operation);
-  for (const [updatedBy, theirs] of byEditor) await storePlan(trx, after, theirs, { updatedAt: now, updatedBy });
+  for (const operation of operations)
+    appendTo(byEditor, stampOf(operation.kind, operation.id)!.updatedBy, operation);
+  for (const [updatedBy, theirs] of byEditor)
+    await storePlan(trx, after, theirs, { updatedAt: now, updatedBy });
   // People's reminders and calendars hold the old instants, so they are told; but not of what is over.
-  const items = plan.items.map((item, index) => ((item.end ?? item.start).at < now ? (after.items[index] ?? item) : item));
+  const items = plan.items.map((item, index) =>
+    (item.end ?? item.start).at < now ? (after.items[index] ?? item) : item,
+  );
   const before = { ...after, items };
   const { touched, revisions } = await recordRevisions(trx, before, after, { changeSetId, createdAt: now });
   const change = { changeSetId, authorId: '', postToChat: false, before: plan, after, revisions };
@@ -76,7 +88,11 @@ async function keepInWeekend(services: Services, trx: Trx, teamId: string, weeke
 /** Once for each release of the zone rules: moves every instant so that the clock time that was entered stands. */
 export async function keepClockTimes(services: Services): Promise<void> {
   const { db } = services;
-  const followed = await db.selectFrom('meta').select('value').where('name', '=', FOLLOWED).executeTakeFirst();
+  const followed = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('name', '=', FOLLOWED)
+    .executeTakeFirst();
   if (followed?.value === ZONE_RULES_VERSION) return;
   for (const { id, teamId } of await db.selectFrom('weekends').select(['id', 'teamId']).execute())
     await inTransaction(db, (trx) => keepInWeekend(services, trx, teamId, id));

@@ -98,8 +98,9 @@ export function addWeekends(api: Api, services: Services): void {
   api.get(
     '/zones',
     {
- config: { access: 'account' },
- schema: { summary: 'The rules of every time zone', response: { 200: zoneTableSchema } } },
+      config: { access: 'account' },
+      schema: { summary: 'The rules of every time zone', response: { 200: zoneTableSchema } },
+    },
     zoneTable,
   );
 

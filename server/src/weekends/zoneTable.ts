@@ -12,7 +12,9 @@ export const zoneTableSchema: z.ZodType<ZoneTable, ZoneTable> = z.object({
   version: z.string(),
   fromMs: z.number(),
   untilMs: z.number(),
-  zones: z.array(z.object({ names: z.array(z.string()), offsets: z.array(z.number()), changes: z.array(z.number()) })),
+  zones: z.array(
+    z.object({ names: z.array(z.string()), offsets: z.array(z.number()), changes: z.array(z.number()) }),
+  ),
 });
 
 function buildTable(): ZoneTable {

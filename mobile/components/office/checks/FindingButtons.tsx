@@ -33,10 +33,16 @@ export function FindingButtons({
       )}
       <Chip label={dismissed ? 'Bring back' : 'Dismiss'} onPress={() => dismiss(id, !dismissed)} />
       {isFixing && (
-<FixDrawer weekendId={weekendId} finding={finding} onClose={() => setFixing(false)} onEditByHand={() => {
-setFixing(false);
-editByHand();
-}} />)}
+        <FixDrawer
+          weekendId={weekendId}
+          finding={finding}
+          onClose={() => setFixing(false)}
+          onEditByHand={() => {
+            setFixing(false);
+            editByHand();
+          }}
+        />
+      )}
     </Cluster>
   );
 }

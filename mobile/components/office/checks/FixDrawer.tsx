@@ -43,7 +43,11 @@ export function FixDrawer({ weekendId, finding, onEditByHand, onClose }: Props):
           {fix.map(({ words }, line) => (
             <AppText key={line}>{words}</AppText>
           ))}
-          <ActionButton label={office?.drafting ? 'Add to draft' : 'Apply'} busy={busy} onPress={() => apply(fix)} />
+          <ActionButton
+            label={office?.drafting ? 'Add to draft' : 'Apply'}
+            busy={busy}
+            onPress={() => apply(fix)}
+          />
         </Card>
       ))}
     </Drawer>

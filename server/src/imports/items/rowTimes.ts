@@ -172,7 +172,10 @@ export function settleTimes(
   const [from, to] = values.type === 'flight' ? [findAirport(values.from), findAirport(values.to)] : [];
   const doubt = from && to && unlikelyFlightTime(from, to, Date.parse(end.at) - Date.parse(start.at));
   const isPlannedSo = (item: PlanItem): boolean =>
-    item.from === values.from && item.to === values.to && item.start.at === start.at && item.end?.at === end.at;
+    item.from === values.from &&
+    item.to === values.to &&
+    item.start.at === start.at &&
+    item.end?.at === end.at;
   if (doubt && !plan.items.some(isPlannedSo)) {
     const likelier = doubt.daysOut ? [momentAt(toInstant(instantOn(addDays(day, doubt.daysOut))), end)] : [];
     const choices = [
@@ -183,7 +186,12 @@ export function settleTimes(
     const at = questions.ask({ key: `distance ${place.cell}`, place, message, choices, remedy: 'text' });
     return at ? { start: timeValue(start), end: timeValue(momentAt(at, end)) } : null;
   }
-  if (!(from && to) && !stated && day !== sameDay && hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']) {
+  if (
+    !(from && to) &&
+    !stated &&
+    day !== sameDay &&
+    hours > LONGEST_HOURS[values.type === 'flight' ? 'flight' : 'other']
+  ) {
     const message = `This would last ${Math.round(hours)} hours, until ${ends()}. Is that right?`;
     if (
       !questions.ask({ key: `long ${place.cell}`, place, message, choices: [['yes', 'Yes']], remedy: 'text' })
