@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Rule } from './fieldRules';
+import type { NamedItem } from './linkWords';
 
 // What can be said of a field, and what follows from it. kinds.ts lists the records that have fields.
 
@@ -8,6 +9,8 @@ export interface Wording {
   nameOf: (userId: string) => string;
   date: (date: string) => string;
   clock: (clock: string) => string;
+  /** Only the office may be told of any item. */
+  itemOf?: (itemId: string) => NamedItem | undefined;
 }
 
 /** Old beside new. Either may be empty. */

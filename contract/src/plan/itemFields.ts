@@ -2,6 +2,7 @@ import { clockAt, dateAt, offsetLabel } from '../time/time';
 import type { Moment, Ticket } from './fieldRules';
 import { eachInWords, field, namesOf, textField } from './fields';
 import type { PerPerson, ValuesOf, Wording, Words } from './fields';
+import { linkInWords, MAX_LINK_MINUTES, type Link } from './linkWords';
 
 export const MAX_PEOPLE_ON_ITEM = 2000;
 
@@ -55,6 +56,8 @@ const TICKETS: PerPerson<Ticket, Omit<Ticket, 'userId'>> = {
   rowsOf: (userId, { seat, bookingRef }) => (seat || bookingRef ? [{ userId, seat, bookingRef }] : []),
 };
 
+const WHOLE_MINUTES = 'Enter whole minutes, within 90 days either way.';
+
 export const ITEM_FIELDS = {
   type: field(
     ({ z }) => z.enum(namesOf(TYPE_NAMES), { error: 'Choose flight, transfer, hotel, callTime or other.' }),
@@ -84,6 +87,29 @@ export const ITEM_FIELDS = {
     seenBy: 'crew',
     initial: null,
     words: momentWords,
+  }),
+  follows: field(
+    ({ z, idSchema }) =>
+      z
+        .object({
+          itemId: idSchema,
+          edge: z.enum(['start', 'end'], { error: 'Choose start or end.' }),
+          minutes: z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES),
+        })
+        .nullable(),
+    {
+      label: 'Link',
+      seenBy: 'office',
+      initial: null,
+      words: eachInWords((link: Link, wording) => linkInWords(link, wording.itemOf?.(link.itemId))),
+    },
+  ),
+  /** How far a follower has been moved for its flight's delay, on top of its link. */
+  delayMinutes: field(({ z }) => z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES), {
+    label: 'Wait for a delay',
+    seenBy: 'office',
+    initial: 0 as number,
+    words: eachInWords((minutes: number) => (minutes ? `${minutes} min` : '')),
   }),
   flightIata: field((rules) => rules.flightNumberSchema.nullable(), {
     label: 'Flight',

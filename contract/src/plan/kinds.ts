@@ -31,13 +31,14 @@ function kind<Defined extends Fields>(
   return { fields, defaults: defaultsOf(fields), ...rules };
 }
 
-/** An airport belongs with a clock in its zone, and an end with a start that comes before it. */
+/** An airport belongs with a clock in its zone, an end with a start before it, and a link with the start that it sets. */
 function unmixableTimes({ theirs, mine }: Sides<Partial<ItemFields>>): (keyof ItemFields)[][] {
   const endsFirst = ({ start }: typeof mine, { end }: typeof mine) => start && end && end.at < start.at;
   return [
     theirs.start?.zone === mine.start?.zone ? [] : ['start', 'from'],
     theirs.end?.zone === mine.end?.zone ? [] : ['end', 'to'],
     endsFirst(mine, theirs) || endsFirst(theirs, mine) ? ['start', 'end'] : [],
+    mine.follows ? ['start', 'follows'] : [],
   ];
 }
 
@@ -68,6 +69,7 @@ export const KINDS = {
     nameOf: ({ title }) => title ?? 'An item',
     together: [
       ['start', 'end', 'from', 'to'],
+      ['follows', 'start'],
       ['assigneeIds', 'tickets'],
     ],
     unmixable: unmixableTimes,

@@ -5,8 +5,9 @@ import {
   plainWording,
   type NameOf,
 } from './differences';
-import type { Values } from './fields';
+import type { Values, Wording } from './fields';
 import { KINDS, type Kind } from './kinds';
+import { itemsById } from './links';
 import { changedParts, isMine, isTheirs, type Part } from './parts';
 import type { Plan } from './plan';
 import type { Conflict, Operation } from './planChanges';
@@ -21,13 +22,14 @@ function partsInWords(
   { fields }: Kind,
   parts: Part[],
   side: 'theirs' | 'mine',
-  nameOf: NameOf,
+  wording: Wording,
   type?: unknown,
 ): string[] {
+  const { nameOf } = wording;
   const moved = new Map<string, string[]>();
   const lines = parts.flatMap(({ field, person, seen, [side]: now }) => {
     const worded = person ? fields[field]?.perPerson?.details[person.detail] : fields[field];
-    const difference = worded && differenceIn(worded, [seen, now], plainWording(nameOf), type);
+    const difference = worded && differenceIn(worded, [seen, now], wording, type);
     if (!difference) return [];
     if (!person) return differenceInWords(difference);
     if (typeof now !== 'boolean') return `${nameOf(person.userId)}’s ${differenceAsClause(difference)}`;
@@ -45,7 +47,8 @@ export interface OperationInWords {
 }
 
 export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Operation) => OperationInWords {
-  const records = recordsByKind(plan);
+  const [records, items] = [recordsByKind(plan), itemsById(plan.items)];
+  const wording: Wording = { ...plainWording(nameOf), itemOf: (itemId) => items.get(itemId) };
   return ({ kind: name, id, before, after }) => {
     const kind: Kind = KINDS[name];
     const verb = !before ? 'Added' : after ? 'Changed' : 'Removed';
@@ -54,10 +57,10 @@ export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Oper
     if (name === 'member') return { verb, label: nameOf(id), lines: [label] };
     if (before && after) {
       const parts = changedParts(kind, { seen: before, theirs: before, mine: after });
-      return { verb, label, lines: partsInWords(kind, parts, 'mine', nameOf, record.type) };
+      return { verb, label, lines: partsInWords(kind, parts, 'mine', wording, record.type) };
     }
     const start =
-      kind.fields.start && differenceIn(kind.fields.start, [null, record.start], plainWording(nameOf));
+      kind.fields.start && differenceIn(kind.fields.start, [null, record.start], wording);
     const names = [...new Set(peopleNamedIn(record))].map(nameOf);
     return {
       verb,
@@ -71,10 +74,10 @@ export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Oper
 export function conflictInWords({ operation, reason, clashes = [] }: Conflict, nameOf: NameOf): string[] {
   if (reason === 'removed') return ['It has been removed.'];
   if (reason === 'exists') return ['It is already in the plan.'];
-  const kind = KINDS[operation.kind];
-  const mine = operation.after ? partsInWords(kind, clashes.filter(isMine), 'mine', nameOf) : ['Delete it'];
+  const [kind, wording] = [KINDS[operation.kind], plainWording(nameOf)];
+  const mine = operation.after ? partsInWords(kind, clashes.filter(isMine), 'mine', wording) : ['Delete it'];
   return [
-    `Theirs. ${partsInWords(kind, clashes.filter(isTheirs), 'theirs', nameOf).join('. ')}`,
+    `Theirs. ${partsInWords(kind, clashes.filter(isTheirs), 'theirs', wording).join('. ')}`,
     `Yours. ${mine.join('. ')}`,
   ];
 }

@@ -1,3 +1,4 @@
+import { withFollowersPlaced } from './links';
 import { momentAt } from './moments';
 import type { Moment, Plan, PlanItem } from './plan';
 import { addDays, daysBetween, instantsShowing, nearestInstant } from '../time/time';
@@ -36,6 +37,7 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
       end: endsTooSoon ? null : end,
       flightIata: null,
       tickets: [],
+      delayMinutes: 0,
       ...(leftBehind(item.start) && { from: null, terminal: '' }),
       ...(item.end && leftBehind(item.end) && { to: null }),
     };
@@ -54,5 +56,5 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
       occupants: room.occupants.map((bed) => ({ ...bed, ...laterNights(bed) })),
     })),
   };
-  return { plan, timesToCheck: [...timesToCheck] };
+  return { plan: withFollowersPlaced(plan), timesToCheck: [...timesToCheck] };
 }

@@ -1,4 +1,5 @@
 import { FieldError } from '../common/fieldError';
+import { withFollowersPlaced } from './links';
 import { momentAt, momentDaysLater } from './moments';
 import type { Moment, Plan, PlanItem } from './plan';
 import { planOf } from './planOperations';
@@ -17,7 +18,7 @@ export function withMomentsMoved(item: PlanItem, move: (moment: Moment) => Momen
   }
 }
 
-/** Times set by an airport or by hand stay as they are when the weekend's zone changes. */
+/** Times set by an airport or by hand stay as they are when the weekend's zone changes, and linked ones go with their anchors. */
 export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdit): Plan {
   const weekend = { ...plan.weekend, ...fields };
   if (weekend.timezone === plan.weekend.timezone) return { ...plan, weekend };
@@ -29,7 +30,7 @@ export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdi
       ? momentDaysLater(moment, 0, 'timezone', weekend.timezone)
       : momentAt(moment.at, { ...moment, zone: weekend.timezone });
   };
-  return { ...plan, weekend, items: plan.items.map((item) => withMomentsMoved(item, rezone)) };
+  return withFollowersPlaced({ ...plan, weekend, items: plan.items.map((item) => withMomentsMoved(item, rezone)) });
 }
 
 /** Takes people off every item, out of every room and out of the party. */

@@ -48,7 +48,7 @@ export async function changePlan(
   if (replayed) return { entry: replayed, plan: before };
 
   const proposal = await propose(stored);
-  const after = await applyChecked(trx, stored, proposal.operations, skipLeavers);
+  const { plan: after } = await applyChecked(trx, stored, proposal.operations, skipLeavers);
   await giveWay();
   const operations = operationsBetween(before, after);
   const { accountId: authorId } = author;

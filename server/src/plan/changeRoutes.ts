@@ -7,21 +7,17 @@ import {
   historyEntrySchema,
   liveChangeSchema,
   publicationSchema,
-  type HistoryEntry,
-  type Publication,
 } from '@crew-travel/contract/plan/planChanges';
-import { reverseOperations } from '@crew-travel/contract/plan/planOperations';
 import { z } from 'zod';
 import { teamWeekend } from '../access/scope';
-import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';
-import { inTransaction, type Trx } from '../platform/database';
-import { notFound, Refusal } from '../platform/refusal';
+import { inTransaction } from '../platform/database';
+import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { sendTagged } from '../platform/taggedAnswer';
-import { changePlan } from './changePlan';
 import { addDraftStep, draftOf, publishDraft, replaceDraft } from './drafts';
 import { findChangeSet, listHistory } from './history';
+import { applyChange, undoChange } from './pairedChanges';
 import { readingFor } from './planReading';
 
 const MAX_CHANGE_SET_BYTES = 32 * 1024 * 1024;
@@ -35,33 +31,6 @@ const pageSchema = z.object({
     .optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
-
-async function undo(
-  services: Services,
-  trx: Trx,
-  author: Viewer,
-  { id: weekendId, changeId }: { id: string; changeId: string },
-  publication: Publication,
-): Promise<HistoryEntry> {
-  const { entry } = await changePlan(
-    services,
-    trx,
-    { author, weekendId, ...publication, skipLeavers: true },
-    async () => {
-      const change = await findChangeSet(trx, weekendId, changeId);
-      if (!change) throw notFound('change');
-      if (change.undone) throw new Refusal(409, 'alreadyUndone', 'This change has already been undone.');
-      await trx
-        .updateTable('changeSets')
-        .set({ undone: 1 })
-        .where('weekendId', '=', weekendId)
-        .where('id', '=', changeId)
-        .execute();
-      return { summary: `Undid: ${change.summary}`, operations: reverseOperations(change.operations) };
-    },
-  );
-  return entry;
-}
 
 /** The office's whole plan, and its change sets: live, drafted and past. */
 export function addChangeRoutes(api: Api, services: Services): void {
@@ -102,10 +71,7 @@ export function addChangeRoutes(api: Api, services: Services): void {
       bodyLimit,
       schema: { summary: 'Apply a change set', params, body: liveChangeSchema, response: published },
     },
-    async ({ viewer: author, params: { id: weekendId }, body }) => {
-      const change = { author, weekendId, id: body.id, postToChat: body.postToChat };
-      return (await inTransaction(db, (trx) => changePlan(services, trx, change, () => body))).entry;
-    },
+    ({ viewer, params: { id }, body }) => inTransaction(db, (trx) => applyChange(services, trx, viewer, id, body)),
   );
 
   api.get(
@@ -151,8 +117,8 @@ export function addChangeRoutes(api: Api, services: Services): void {
         response: published,
       },
     },
-    (request) =>
-      inTransaction(db, (trx) => undo(services, trx, request.viewer, request.params, request.body)),
+    ({ viewer, params: { id: weekendId, changeId }, body }) =>
+      inTransaction(db, (trx) => undoChange(services, trx, viewer, { weekendId, changeId }, body)),
   );
 
   api.post(

@@ -1,11 +1,14 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { delaysIn } from '@crew-travel/contract/journey/linkedDelays';
+import { refuseCircles, requireAnchors, withLinksKept } from '@crew-travel/contract/plan/links';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
-import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
+import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import { inBatches, type Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
@@ -42,16 +45,23 @@ function peopleAddedBy({ kind, id, before, after }: Operation): string[] {
   return peopleNamedIn(after).filter((userId) => !already.has(userId));
 }
 
+async function withFollowers(db: Db, before: Plan, edited: Plan): Promise<Plan> {
+  const anchorIds = new Set(edited.items.flatMap(({ follows }) => follows?.itemId ?? []));
+  const anchors = { ...edited, items: edited.items.filter(({ id }) => anchorIds.has(id)) };
+  return withLinksKept(before.items, edited, delaysIn(await flightStatusByItem(db, anchors)));
+}
+
 /**
- * Applies operations to a plan, or throws the conflict or the broken rule. A fresh edit that adds someone
- * who has left is refused; an older one (`skipLeavers`: a draft, an undo) goes through without them.
+ * Applies operations to a plan, with the `linked` ones that they bring about, or throws the conflict or the broken
+ * rule. A fresh edit that adds someone who has left, or a link to nothing, is refused; an older one (`skipLeavers`: a
+ * draft, an undo) goes through without them.
  */
 export async function applyChecked(
   db: Db,
   stored: StoredPlan,
   operations: Operation[],
   skipLeavers: boolean,
-): Promise<Plan> {
+): Promise<{ plan: Plan; linked: Operation[] }> {
   const { id: weekendId, teamId } = stored.plan.weekend;
   if (
     operations.some(
@@ -61,9 +71,13 @@ export async function applyChecked(
     throw new FieldError('operations', 'A change set can edit its own weekend, but not add or remove one.');
   }
   const departed = await departedFrom(db, teamId);
-  const { plan, conflicts } = applyOperations(stored.plan, operations, { departed });
+  const { plan: edited, conflicts } = applyOperations(stored.plan, operations, { departed });
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
-  for (const batch of inBatches(operations, OPERATIONS_IN_A_TURN)) {
+  refuseCircles(edited);
+  if (!skipLeavers) requireAnchors(stored.plan.items, edited);
+  const plan = await withFollowers(db, stored.plan, edited);
+  const linked = plan === edited ? [] : operationsBetween(edited, plan);
+  for (const batch of inBatches([...operations, ...linked], OPERATIONS_IN_A_TURN)) {
     await giveWay();
     checkPlan(plan, batch);
   }
@@ -76,5 +90,5 @@ export async function applyChecked(
       field,
     );
   }
-  return plan;
+  return { plan, linked };
 }

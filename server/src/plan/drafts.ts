@@ -1,4 +1,5 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { withLinksKept } from '@crew-travel/contract/plan/links';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import {
   MAX_DRAFT_STEPS,
@@ -47,7 +48,8 @@ export async function draftOf(db: Db, author: Author, weekendId: string): Promis
 /** The plan as it would be with the author's draft published, less any part that now conflicts. */
 export async function withDraft(db: Db, author: Author, plan: Plan): Promise<Plan> {
   const operations = (await draftOf(db, author, plan.weekend.id)).flatMap((step) => step.operations);
-  return applyOperations(plan, operations, { departed: await departedFrom(db, author.teamId) }).plan;
+  const departed = await departedFrom(db, author.teamId);
+  return withLinksKept(plan.items, applyOperations(plan, operations, { departed }).plan);
 }
 
 async function insertStep(
@@ -98,13 +100,13 @@ export async function addDraftStep(
   if (steps.length >= MAX_DRAFT_STEPS) {
     throw new FieldError('operations', `A draft holds at most ${MAX_DRAFT_STEPS} edits. Publish it first.`);
   }
-  await applyChecked(
+  const { linked } = await applyChecked(
     trx,
     { ...stored, plan: await withDraft(trx, author, stored.plan) },
     step.operations,
     false,
   );
-  await insertStep(trx, author, weekendId, step, steps.length);
+  await insertStep(trx, author, weekendId, { ...step, operations: [...step.operations, ...linked] }, steps.length);
 }
 
 /** The steps may still conflict with the live plan, which publishing reports; the rest must be sound. */

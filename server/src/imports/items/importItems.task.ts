@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { movesBetween, withLinksKept } from '@crew-travel/contract/plan/links';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations, reverseOperations } from '@crew-travel/contract/plan/planOperations';
@@ -158,9 +159,13 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
   });
   const matched = matchItems(marksByRow, candidates, table.has('type'), questions);
   const isWhole = questions.openCount === 0;
-  const rows = [...marksByRow].flatMap(([row, marks]) =>
-    matched.has(row) ? (mergeRow(row, matched.get(row) ?? randomUUID(), marks) ?? []) : [],
-  );
+  const rowByItem = new Map<string, ImportRow>();
+  const rows = [...marksByRow].flatMap(([row, marks]) => {
+    const id = matched.get(row) ?? randomUUID();
+    const merged = matched.has(row) ? mergeRow(row, id, marks) : null;
+    if (merged) rowByItem.set(id, merged);
+    return merged ?? [];
+  });
 
   const inSheet = new Set(matched.values());
   const inSkippedRows = new Set(table.skipped.flatMap(({ cells }) => cells));
@@ -173,7 +178,16 @@ function mergeItems(context: ImportContext<ItemColumn>, exportedItems: PlanItem[
   if (read.length > 0 && !table.has('people')) {
     questions.notices.add('No column says who is on each item, so only the office will see the new ones.');
   }
-  return { plan: { ...plan, items: [...items.values()] }, rows, learnt };
+  const edited = { ...plan, items: [...items.values()] };
+  for (const { was, now } of movesBetween(edited.items, withLinksKept(plan.items, edited).items)) {
+    const [old, next] = [valuesOf(was, zone), valuesOf(now, zone)];
+    const detail = `Moves with ${items.get(now.follows?.itemId ?? '')?.title}`;
+    const row = rowByItem.get(now.id) ?? previewRow('changed', {});
+    if (!rowByItem.has(now.id)) rows.push(row);
+    const changes = [...row.changes, ...changeOf('start', old.start, next.start)];
+    Object.assign(row, { ...describe(next), outcome: 'changed', detail, changes });
+  }
+  return { plan: edited, rows, learnt };
 }
 
 export default function importItems(

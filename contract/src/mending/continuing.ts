@@ -1,0 +1,100 @@
+import { planJourneys, type Travellers } from '../journey/planJourneys';
+import { isHireCar } from '../journey/wordSigns';
+import { itemsById, minutesBetween, UNLINKED } from '../plan/links';
+import type { Moment, Plan, PlanItem } from '../plan/plan';
+import { byStart } from '../plan/planRecords';
+import { airportSteps, type Edge } from './airportSteps';
+import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
+import { dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
+import { stayingFrom, stayingUntil } from './stays';
+
+export interface TwoPlans {
+  here: Plan;
+  next: Plan;
+}
+
+export interface Continuation {
+  userIds: string[];
+  /** The flight or the transfer from one weekend to the other. It belongs to the second, as their way there. */
+  leg: PlanItem;
+}
+
+/** What in the next weekend's plan already takes people on from this one. */
+export function waysOn({ here, next }: TwoPlans): PlanItem[] {
+  const homes = new Set(planJourneys({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from));
+  const setsOffHere = ({ type, start, end, from }: PlanItem): boolean =>
+    start.zone === here.weekend.timezone &&
+    start.wall.slice(0, 10) <= next.weekend.startDate &&
+    (type === 'flight' ? !homes.has(from) : type === 'transfer' && end !== null && start.zoneSource === 'chosen' && end.zoneSource === 'weekend');
+  return next.items.filter(setsOffHere).sort(byStart);
+}
+
+/**
+ * Takes people off the flights between a weekend and home, and off the rides at home. Their rides at the weekend's own
+ * airport, on the `edge` of the new leg, are carried over to it.
+ */
+function replacePassages(plan: Plan, items: Items, { userIds: chosen, leg }: Continuation, edge: Edge, idFor: IdFor): Map<Rerouted, string[]> {
+  const [party, planned] = [planJourneys({ plan }), itemsById(plan.items)];
+  const homeEdge = edge === 'start' ? 'end' : 'start';
+  const reroute = ({ journey, userIds: alike }: Travellers): Rerouted[] => {
+    const userIds = alike.filter((userId) => chosen.includes(userId));
+    const visits = journey.spells.filter(({ weekends }) => weekends.length > 0);
+    const passage = edge === 'start' ? visits.at(-1)?.departure : visits[0]?.arrival;
+    if (!passage || userIds.length === 0 || passage.flights.some(({ item }) => item.id === leg.id)) return [];
+    // A night's stop on the way makes two passages of one journey.
+    const index = journey.passages.indexOf(passage);
+    const whole = edge === 'start' ? journey.passages.slice(index) : journey.passages.slice(0, index + 1);
+    for (const part of whole) {
+      const rides = (at: Edge) => airportSteps(journey, oldFlightAt({ passage: part }, at), at, planned);
+      // Those who were going straight on already set off from where they do now.
+      const isKept = (at: Edge): boolean =>
+        leg.type === 'flight' && (at === edge ? part === passage : at === 'start' && part.first.item.from === leg.from);
+      const needless = ([edge, homeEdge] as const).flatMap((at) =>
+        isKept(at) ? [] : rides(at).filter(({ item }) => at === homeEdge || !isHireCar(item)),
+      );
+      for (const { item } of [...part.flights, ...needless]) takeOff(items, item.id, userIds);
+    }
+    const group = { userIds, journey, passage, start: leg, end: leg };
+    return [edge === 'start' ? { ...group, end: passage.last.item.record } : group];
+  };
+  return moveRides(items, party.flatMap(reroute), party, planned, idFor);
+}
+
+/** The rides to the new flight go into its weekend, where they can follow it. A ride that is there already serves. */
+function handOverRides(from: Items, to: Items, rideIds: string[], { userIds }: Rerouted, leg: PlanItem, idFor: IdFor): void {
+  const fixed = (moment: Moment): Moment => ({ ...moment, zoneSource: 'chosen' });
+  for (const ride of rideIds.flatMap((id) => from.get(id) ?? [])) {
+    if (ride.follows?.itemId !== leg.id && !rideIds.includes(ride.follows?.itemId ?? '')) continue;
+    const twin = [...to.values()].find(({ title, start }) => title === ride.title && start.at === ride.start.at);
+    const follows = { itemId: leg.id, edge: 'start' as const, minutes: minutesBetween(leg.start, ride.start) };
+    const handed = { ...ride, ...UNLINKED, follows, start: fixed(ride.start), end: ride.end && fixed(ride.end) };
+    putOn(to, twin ?? { ...handed, id: idFor(`${ride.id} handed over`), assigneeIds: [] }, userIds);
+    takeOff(from, ride.id, userIds);
+  }
+}
+
+/** Both weekends with these people going from the first to the second, and not home between them. */
+export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation, idFor: IdFor): TwoPlans {
+  const { userIds, leg } = continuation;
+  const [hereItems, nextItems] = [itemsById(plans.here.items), itemsById(plans.next.items)];
+  const leaving = replacePassages(plans.here, hereItems, continuation, 'start', idFor);
+  const arriving = replacePassages(plans.next, nextItems, continuation, 'end', idFor);
+  putOn(nextItems, leg, userIds);
+  for (const [group, rideIds] of leaving) dropMissedDuties(hereItems, { ...group, end: leg }, rideIds);
+  for (const [group, rideIds] of arriving) dropMissedDuties(nextItems, group, rideIds);
+  for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, leg, idFor);
+  for (const { id, assigneeIds } of hereItems.values())
+    if (assigneeIds.length === 0 && !plans.here.items.some((item) => item.id === id)) hereItems.delete(id);
+
+  const was = (groups: Map<Rerouted, unknown>, userId: string, edge: Edge): Moment | undefined => {
+    const group = [...groups.keys()].find((some) => some.userIds.includes(userId));
+    return group && momentOf(oldFlightAt(group, edge).item.record, edge);
+  };
+  return userIds.reduce(
+    ({ here, next }, userId) => ({
+      here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: leg.start }, idFor),
+      next: stayingFrom(next, userId, { was: was(arriving, userId, 'end'), now: momentOf(leg, 'end') }, idFor),
+    }),
+    { here: planWithItems(plans.here, hereItems), next: planWithItems(plans.next, nextItems) },
+  );
+}

@@ -1,0 +1,84 @@
+import { LATEST_LANDING } from '../checks/roomFindings';
+import { nightAt } from '../journey/nightsAway';
+import type { Moment, Occupancy, Plan, PlanRoom } from '../plan/plan';
+import { compareText, ROOM_DEFAULTS } from '../plan/planRecords';
+import { hasBedFor, holdsNight, nextPosition, nightsIn, overlaps, runsOf, withOccupants, type Nights } from '../plan/roomNights';
+import type { IdFor } from './itemEdits';
+
+interface Bed {
+  room: PlanRoom;
+  own: Occupancy;
+}
+
+/** When someone was to arrive or leave, if the plan said, and when they now do. */
+interface Retiming {
+  was: Moment | undefined;
+  now: Moment;
+}
+
+const nightOf = ({ at, zone }: Moment, endsAtHour?: number): string => nightAt(Date.parse(at), zone, endsAtHour);
+
+export function bedsOf(plan: Plan, userId: string): Bed[] {
+  return plan.rooms
+    .flatMap((room) => room.occupants.filter((own) => own.userId === userId).map((own) => ({ room, own })))
+    .sort((a, b) => compareText(a.own.checkIn, b.own.checkIn));
+}
+
+/** The room stays held: a hotel that is not told gives the whole stay away. */
+function freeing(plan: Plan, beds: Bed[], isUnused: (night: string) => boolean): Plan {
+  const trimmed = (own: Occupancy): Occupancy[] =>
+    beds.some((bed) => bed.own === own)
+      ? runsOf(nightsIn(own).filter((night) => !isUnused(night))).map((run) => ({ ...own, ...run }))
+      : [own];
+  const rooms = plan.rooms.map((room) =>
+    beds.some((bed) => bed.room === room) ? { ...room, occupants: room.occupants.flatMap(trimmed) } : room,
+  );
+  return { ...plan, rooms };
+}
+
+/** Nobody is put in with someone whom the office did not choose for them. */
+function canKeep(plan: Plan, { room, own }: Bed, nights: Nights): boolean {
+  const isRoommate = ({ userId }: Occupancy): boolean =>
+    room.occupants.some((other) => other.userId === userId && overlaps(other, own));
+  const isLetAgain = (other: PlanRoom): boolean =>
+    other !== room && other.hotelId === room.hotelId && other.roomNumber === room.roomNumber && overlaps(other, nights);
+  return (
+    hasBedFor(room, nights) &&
+    room.occupants.filter((other) => overlaps(other, nights)).every(isRoommate) &&
+    !(room.roomNumber && plan.rooms.some(isLetAgain))
+  );
+}
+
+/** In the same room where it can be kept, or else in a new one at that hotel. */
+function sleeping(plan: Plan, { room: { id: roomId }, own }: Bed, nights: Nights, idFor: IdFor): Plan {
+  const { userId } = own;
+  const beds = bedsOf(plan, userId);
+  const lacking = nightsIn(nights).filter((night) => !beds.some((bed) => holdsNight(bed.own, night)));
+  return runsOf(lacking).reduce((edited, run): Plan => {
+    const stay = { userId, ...run };
+    const rooms = edited.rooms.flatMap((room) => {
+      if (room.id !== roomId) return room;
+      if (canKeep(edited, { room, own }, run)) return withOccupants(room, [...room.occupants, stay]);
+      const { hotelId } = room;
+      const place = { id: idFor(`${hotelId} ${userId} ${run.checkIn}`), hotelId, position: nextPosition(edited, hotelId) };
+      return [room, { ...ROOM_DEFAULTS, ...place, ...run, beds: 1, occupants: [stay] }];
+    });
+    return { ...edited, rooms };
+  }, plan);
+}
+
+/** Makes someone's stay begin with their new arrival. */
+export function stayingFrom(plan: Plan, userId: string, { was, now }: Retiming, idFor: IdFor): Plan {
+  const beds = bedsOf(plan, userId).filter(({ own }) => !was || own.checkOut > nightOf(was));
+  const [first] = beds;
+  const freed = freeing(plan, beds, (night) => night < nightOf(now, LATEST_LANDING));
+  return first ? sleeping(freed, first, { checkIn: nightOf(now), checkOut: first.own.checkIn }, idFor) : plan;
+}
+
+/** Makes someone's stay end with their new departure. */
+export function stayingUntil(plan: Plan, userId: string, { was, now }: Retiming, idFor: IdFor): Plan {
+  const beds = bedsOf(plan, userId).filter(({ own }) => !was || own.checkIn < nightOf(was, 0));
+  const last = beds.at(-1);
+  const freed = freeing(plan, beds, (night) => night >= nightOf(now, 0));
+  return last ? sleeping(freed, last, { checkIn: last.own.checkOut, checkOut: nightOf(now) }, idFor) : plan;
+}

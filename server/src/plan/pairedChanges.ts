@@ -1,0 +1,63 @@
+import type { HistoryEntry, LiveChange, Publication } from '@crew-travel/contract/plan/planChanges';
+import { reverseOperations } from '@crew-travel/contract/plan/planOperations';
+import type { Viewer } from '../access/viewer';
+import type { Trx } from '../platform/database';
+import { notFound, Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { changePlan } from './changePlan';
+import { findChangeSet } from './history';
+
+// A change to two weekends is a change set in each, applied together and undone together. Their ids pair them.
+
+const SECOND_HALF = '--along';
+
+const otherHalfOf = (id: string): string => (id.endsWith(SECOND_HALF) ? id.slice(0, -SECOND_HALF.length) : id + SECOND_HALF);
+
+export async function applyChange(
+  services: Services,
+  trx: Trx,
+  author: Viewer,
+  weekendId: string,
+  { id, postToChat, summary, operations, alongWith }: LiveChange,
+): Promise<HistoryEntry> {
+  const { entry } = await changePlan(services, trx, { author, weekendId, id, postToChat }, () => ({ summary, operations }));
+  if (alongWith) {
+    const half = { author, weekendId: alongWith.weekendId, id: otherHalfOf(id), postToChat };
+    await changePlan(services, trx, half, () => ({ summary, operations: alongWith.operations }));
+  }
+  return entry;
+}
+
+export async function undoChange(
+  services: Services,
+  trx: Trx,
+  author: Viewer,
+  asked: { weekendId: string; changeId: string },
+  publication: Publication,
+): Promise<HistoryEntry> {
+  const undo = (weekendId: string, changeId: string, id: string) =>
+    changePlan(services, trx, { author, weekendId, ...publication, id, skipLeavers: true }, async () => {
+      const change = await findChangeSet(trx, weekendId, changeId);
+      if (!change) throw notFound('change');
+      if (change.undone) throw new Refusal(409, 'alreadyUndone', 'This change has already been undone.');
+      await trx
+        .updateTable('changeSets')
+        .set({ undone: 1 })
+        .where('weekendId', '=', weekendId)
+        .where('id', '=', changeId)
+        .execute();
+      return { summary: `Undid: ${change.summary}`, operations: reverseOperations(change.operations) };
+    });
+
+  const { entry } = await undo(asked.weekendId, asked.changeId, publication.id);
+  const half = await trx
+    .selectFrom('weekends')
+    .innerJoin('changeSets', 'changeSets.weekendId', 'weekends.id')
+    .select(['changeSets.weekendId', 'changeSets.id'])
+    .where('weekends.teamId', '=', author.teamId)
+    .where('weekends.deletedAt', 'is', null)
+    .where('changeSets.id', '=', otherHalfOf(asked.changeId))
+    .executeTakeFirst();
+  if (half) await undo(half.weekendId, half.id, otherHalfOf(publication.id));
+  return entry;
+}
