@@ -19,19 +19,30 @@ export function withLinkedDelays({ plan, statusByItem }: PlanWithStatus, trouble
     const moved = moves.map(({ now }) => now);
     const movedIds = moved.map(({ id }) => id);
     const edits = waits.map((wait): FixEdit => {
-      const chain = moved.filter((item) => [item, ...anchorsOf(item, items)].some(({ id }) => id === wait.itemId));
+      const chain = moved.filter((item) =>
+        [item, ...anchorsOf(item, items)].some(({ id }) => id === wait.itemId),
+      );
       const times = chain.map(({ title, start }) => `${title} to ${instantInWords(start.at, start.zone)}`);
       return { action: 'wait', ...wait, words: `Move ${listInWords(times)}` };
     });
     const cause = landingOf(flight);
     const broken = findings.find((finding) => finding.cause === cause);
     if (broken) {
-      const rest = (broken.fixes[0] ?? []).filter((edit) => edit.action === 'stay' || !movedIds.includes(edit.itemId));
-      const mended = { ...broken, itemIds: distinct([...broken.itemIds, ...movedIds]), fixes: [[...edits, ...rest]] };
+      const rest = (broken.fixes[0] ?? []).filter(
+        (edit) => edit.action === 'stay' || !movedIds.includes(edit.itemId),
+      );
+      const mended = {
+        ...broken,
+        itemIds: distinct([...broken.itemIds, ...movedIds]),
+        fixes: [[...edits, ...rest]],
+      };
       return findings.map((finding) => (finding === broken ? mended : finding));
     }
     const news = newsInWords(waits[0]?.delayMinutes ?? 0);
-    const titles = listInWords(moved.map(({ title }) => title), 3);
+    const titles = listInWords(
+      moved.map(({ title }) => title),
+      3,
+    );
     return findings.concat({
       key: ['linkedToDelay', ...moved.flatMap(({ id, start }) => [id, start.at])].join(' '),
       kind: 'linkedToDelay',

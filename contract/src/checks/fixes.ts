@@ -1,18 +1,15 @@
-import { momentAt, momentMinutesLater } from '../plan/moments';
+import { startingAt, UNLINKED } from '../plan/links';
+import { momentAt } from '../plan/moments';
 import type { Plan, PlanItem, PlanRoom } from '../plan/plan';
-import { withMomentsMoved } from '../plan/planEdits';
 import { keepingPeople } from '../plan/planRecords';
 import { overlaps, withOccupants } from '../plan/roomNights';
-import { MINUTE_MS } from '../time/time';
 import { distinct } from './finding';
 import type { Fix, FixEdit } from './readiness';
 
 type StayEdit = Extract<FixEdit, { action: 'stay' }>;
 
-function startingAt(item: PlanItem, startAt: string): PlanItem {
-  const minutes = (Date.parse(startAt) - Date.parse(item.start.at)) / MINUTE_MS;
-  return withMomentsMoved(item, (moment) => momentMinutesLater(moment, minutes));
-}
+/** Another ride is another booking, with a vehicle and a driver of its own. */
+export const UNBOOKED = { tickets: [], vehicle: '', driverName: '', driverPhone: '' };
 
 function itemsAfter(item: PlanItem, edit: Exclude<FixEdit, StayEdit>, newId: () => string): PlanItem[] {
   const without = (userIds: string[]): PlanItem => keepingPeople(item, (userId) => !userIds.includes(userId));
@@ -23,14 +20,20 @@ function itemsAfter(item: PlanItem, edit: Exclude<FixEdit, StayEdit>, newId: () 
       return [without(edit.userIds)];
     case 'putOn':
       return [{ ...item, assigneeIds: distinct([...item.assigneeIds, ...edit.userIds]) }];
+    case 'wait':
+      return [{ ...item, delayMinutes: edit.delayMinutes }];
     case 'move':
-      return [startingAt(item, edit.startAt)];
+      return [startingAt(item, Date.parse(edit.startAt))];
     case 'split': {
-      // Another ride is another booking, with a vehicle and a driver of its own.
-      const unbooked = { tickets: [], vehicle: '', driverName: '', driverPhone: '' };
       return [
         without(edit.userIds),
-        { ...startingAt(item, edit.startAt), ...unbooked, id: newId(), assigneeIds: edit.userIds },
+        {
+          ...startingAt(item, Date.parse(edit.startAt)),
+          ...UNBOOKED,
+          ...UNLINKED,
+          id: newId(),
+          assigneeIds: edit.userIds,
+        },
       ];
     }
   }
@@ -45,7 +48,7 @@ function roomAfter(room: PlanRoom, stays: StayEdit['stays']): PlanRoom {
   return withOccupants(room, [...kept, ...own]);
 }
 
-/** The plan as a fix leaves it; `operationsBetween` makes the change set. */
+/** The plan as a fix leaves it, before followers move; `operationsBetween` makes the change set. */
 export function planAfterFix(plan: Plan, fix: Fix, newId: () => string): Plan {
   return fix.reduce(
     (edited, edit): Plan =>

@@ -4,6 +4,7 @@ import { planJourneys, type PlanWithStatus } from '../journey/planJourneys';
 import type { Plan } from '../plan/plan';
 import { compareText, partyOf } from '../plan/planRecords';
 import { clashes, shortRests } from './clashFindings';
+import { withLinkedDelays } from './delayFindings';
 import { oneForEachCause, type Finding, type NameOf } from './finding';
 import { missingLandings, missingRides, missingWaysHome, unlikelyTimes } from './flightFindings';
 import type { Fix } from './readiness';
@@ -44,7 +45,7 @@ export function planFindings(
   return oneForEachCause([
     ...unlikelyTimes(check, plan.items),
     ...missingLandings(check),
-    ...troubleFindings(check),
+    ...withLinkedDelays(checked, troubleFindings(check)),
     ...clashes(check),
     ...shortRests(check),
     ...missingRides(check),

@@ -11,6 +11,7 @@ const fixEditSchema = z.discriminatedUnion('action', [
   editOfItem.extend({ action: z.literal('putOn'), userIds }),
   editOfItem.extend({ action: z.literal('move'), userIds, startAt: instantSchema }),
   editOfItem.extend({ action: z.literal('split'), userIds, startAt: instantSchema }),
+  editOfItem.extend({ action: z.literal('wait'), delayMinutes: z.int() }),
   editOfItem.extend({ action: z.literal('land'), endAt: instantSchema }),
   z.object({
     action: z.literal('stay'),

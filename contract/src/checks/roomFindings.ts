@@ -33,7 +33,7 @@ interface Bed {
 }
 
 /** Whoever lands before this hour may well go straight to a bed that is held from the night before. */
-const LATEST_LANDING = 6;
+export const LATEST_LANDING = 6;
 
 function finding(
   kind: string,

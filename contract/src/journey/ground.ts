@@ -24,7 +24,7 @@ const CARRIES_ON_WITHIN_MS = 45 * MINUTE_MS;
 /** Nobody is out of an airport sooner. */
 const LEAST_TO_GET_OUT_MS = 15 * MINUTE_MS;
 export const USUAL_TO_GET_OUT_MS = 45 * MINUTE_MS;
-const LONGEST_TO_GET_OUT_MS = 90 * MINUTE_MS;
+export const LONGEST_TO_GET_OUT_MS = 90 * MINUTE_MS;
 
 const isRide = (step: Step): boolean =>
   (isTransfer(step) || (isDuty(step) && isHireCar(step.item))) && !goesToAirport(step.item);

@@ -11,7 +11,10 @@ export function delaysIn(statusByItem: Statuses): DelayOf {
   return ({ edge, minutes }, anchor) => {
     const flightStatus = statusByItem?.get(anchor.id);
     if (!flightStatus) return 0;
-    const { plannedStartMs, plannedEndMs, startMs, endMs, readyMs } = timesOf({ ...entryOf(anchor), flightStatus });
+    const { plannedStartMs, plannedEndMs, startMs, endMs, readyMs } = timesOf({
+      ...entryOf(anchor),
+      flightStatus,
+    });
     // Bag drop may not move, so what comes before a departure is only ever brought forward.
     const leavesLateMs = (minutes < 0 ? readyMs : startMs) - plannedStartMs;
     const lateMs = edge === 'start' ? leavesLateMs : Math.max(0, (endMs ?? 0) - (plannedEndMs ?? 0));
@@ -25,7 +28,7 @@ export interface Wait {
   delayMinutes: number;
 }
 
-export function planAfterWaits(plan: Plan, waits: readonly Wait[]): Plan {
+function planAfterWaits(plan: Plan, waits: readonly Wait[]): Plan {
   const delayById = new Map(waits.map(({ itemId, delayMinutes }) => [itemId, delayMinutes]));
   const waiting = (item: PlanItem): PlanItem => {
     const delayMinutes = delayById.get(item.id);
@@ -49,9 +52,11 @@ export function delayProposals(plan: Plan, statusByItem: Statuses): DelayProposa
     const flight = follows && items.get(follows.itemId);
     if (!follows || flight?.type !== 'flight') continue;
     const flightStatus = statusByItem?.get(flight.id) ?? null;
-    if (flightStatus?.status === 'cancelled' || timesOf({ ...entryOf(flight), flightStatus }).awaitsNews) continue;
+    if (flightStatus?.status === 'cancelled' || timesOf({ ...entryOf(flight), flightStatus }).awaitsNews)
+      continue;
     const delayMinutes = delayOf(follows, flight);
-    if (Math.abs(delayMinutes - waited) * MINUTE_MS >= DELAYED_FROM_MS) appendTo(waitsByFlight, flight, { itemId, delayMinutes });
+    if (Math.abs(delayMinutes - waited) * MINUTE_MS >= DELAYED_FROM_MS)
+      appendTo(waitsByFlight, flight, { itemId, delayMinutes });
   }
   return [...waitsByFlight].map(([flight, waits]) => ({
     flight,

@@ -28,17 +28,32 @@ function stepsToAirport(steps: PlanStep[], flight: PlanStep): PlanStep[] {
     call.item.type === 'callTime' &&
     call.plannedStartMs <= plannedStartMs &&
     plannedStartMs - call.plannedStartMs <= CALL_FOR_RIDE_MS;
-  return before.filter((step) => isAtAirport(step) || rides.some((ride) => ride === step || isCallFor(step, ride)));
+  return before.filter(
+    (step) => isAtAirport(step) || rides.some((ride) => ride === step || isCallFor(step, ride)),
+  );
 }
 
 /** What takes someone to a flight, or on from it: rides, the calls for them, a hire car, bag drop. */
-export function airportSteps({ steps }: Journey<PlannedItem>, flight: PlanStep, edge: Edge, items: ItemsById): PlanStep[] {
-  const plain = edge === 'start' ? stepsToAirport(steps, flight) : steps.filter(({ meets }) => meets === flight);
-  return steps.filter((step) => plain.includes(step) || (isTransfer(step) && isLinked(step, [flight], edge, items)));
+export function airportSteps(
+  { steps }: Journey<PlannedItem>,
+  flight: PlanStep,
+  edge: Edge,
+  items: ItemsById,
+): PlanStep[] {
+  const plain =
+    edge === 'start' ? stepsToAirport(steps, flight) : steps.filter(({ meets }) => meets === flight);
+  return steps.filter(
+    (step) => plain.includes(step) || (isTransfer(step) && isLinked(step, [flight], edge, items)),
+  );
 }
 
 /** Whether a step on that side of the first of the `anchors`, a flight, takes its time from one of them. */
-export function isLinked(step: PlanStep, anchors: [PlanStep, ...PlanStep[]], edge: Edge, items: ItemsById): boolean {
+export function isLinked(
+  step: PlanStep,
+  anchors: [PlanStep, ...PlanStep[]],
+  edge: Edge,
+  items: ItemsById,
+): boolean {
   if (isFlight(step) || step.plannedStartMs < anchors[0].plannedStartMs !== (edge === 'start')) return false;
   return anchorsOf(step.item.record, items).some(({ id }) => anchors.some(({ item }) => item.id === id));
 }

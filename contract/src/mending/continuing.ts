@@ -1,4 +1,5 @@
-import { planJourneys, type Travellers } from '../journey/planJourneys';
+import { planJourneys, type PlannedItem, type PlanStep, type Travellers } from '../journey/planJourneys';
+import type { Spell } from '../journey/spells';
 import { isHireCar } from '../journey/wordSigns';
 import { itemsById, minutesBetween, UNLINKED } from '../plan/links';
 import type { Moment, Plan, PlanItem } from '../plan/plan';
@@ -19,13 +20,33 @@ export interface Continuation {
   leg: PlanItem;
 }
 
+/** The airport that most people leave one weekend from, and the one at which most arrive for the other. */
+export function airportsBetween({ here, next }: TwoPlans): Pick<PlanItem, 'from' | 'to'> {
+  const busiest = (
+    plan: Plan,
+    flightOf: (spell: Spell<PlannedItem>) => PlanStep | undefined,
+  ): PlanItem | undefined =>
+    planJourneys({ plan })
+      .flatMap(({ journey }) => journey.spells.filter(({ weekends }) => weekends.length > 0))
+      .flatMap((spell) => flightOf(spell)?.item.record ?? [])
+      .sort((a, b) => b.assigneeIds.length - a.assigneeIds.length)[0];
+  return {
+    from: busiest(here, ({ departure }) => departure?.first)?.from ?? null,
+    to: busiest(next, ({ arrival }) => arrival?.last)?.to ?? null,
+  };
+}
+
 /** What in the next weekend's plan already takes people on from this one. */
 export function waysOn({ here, next }: TwoPlans): PlanItem[] {
-  const homes = new Set(planJourneys({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from));
+  const homes = new Set(
+    planJourneys({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from),
+  );
   const setsOffHere = ({ type, start, end, from }: PlanItem): boolean =>
     start.zone === here.weekend.timezone &&
     start.wall.slice(0, 10) <= next.weekend.startDate &&
-    (type === 'flight' ? !homes.has(from) : type === 'transfer' && end !== null && start.zoneSource === 'chosen' && end.zoneSource === 'weekend');
+    (type === 'flight'
+      ? !homes.has(from)
+      : type === 'transfer' && end !== null && start.zoneSource === 'chosen' && end.zoneSource === 'weekend');
   return next.items.filter(setsOffHere).sort(byStart);
 }
 
@@ -33,7 +54,13 @@ export function waysOn({ here, next }: TwoPlans): PlanItem[] {
  * Takes people off the flights between a weekend and home, and off the rides at home. Their rides at the weekend's own
  * airport, on the `edge` of the new leg, are carried over to it.
  */
-function replacePassages(plan: Plan, items: Items, { userIds: chosen, leg }: Continuation, edge: Edge, idFor: IdFor): Map<Rerouted, string[]> {
+function replacePassages(
+  plan: Plan,
+  items: Items,
+  { userIds: chosen, leg }: Continuation,
+  edge: Edge,
+  idFor: IdFor,
+): Map<Rerouted, string[]> {
   const [party, planned] = [planJourneys({ plan }), itemsById(plan.items)];
   const homeEdge = edge === 'start' ? 'end' : 'start';
   const reroute = ({ journey, userIds: alike }: Travellers): Rerouted[] => {
@@ -48,7 +75,8 @@ function replacePassages(plan: Plan, items: Items, { userIds: chosen, leg }: Con
       const rides = (at: Edge) => airportSteps(journey, oldFlightAt({ passage: part }, at), at, planned);
       // Those who were going straight on already set off from where they do now.
       const isKept = (at: Edge): boolean =>
-        leg.type === 'flight' && (at === edge ? part === passage : at === 'start' && part.first.item.from === leg.from);
+        leg.type === 'flight' &&
+        (at === edge ? part === passage : at === 'start' && part.first.item.from === leg.from);
       const needless = ([edge, homeEdge] as const).flatMap((at) =>
         isKept(at) ? [] : rides(at).filter(({ item }) => at === homeEdge || !isHireCar(item)),
       );
@@ -61,15 +89,35 @@ function replacePassages(plan: Plan, items: Items, { userIds: chosen, leg }: Con
 }
 
 /** The rides to the new flight go into its weekend, where they can follow it. A ride that is there already serves. */
-function handOverRides(from: Items, to: Items, rideIds: string[], { userIds }: Rerouted, leg: PlanItem, idFor: IdFor): void {
+function handOverRides(
+  from: Items,
+  to: Items,
+  rideIds: string[],
+  { userIds }: Rerouted,
+  leg: PlanItem,
+  idFor: IdFor,
+): void {
   const fixed = (moment: Moment): Moment => ({ ...moment, zoneSource: 'chosen' });
   for (const ride of rideIds.flatMap((id) => from.get(id) ?? [])) {
     if (ride.follows?.itemId !== leg.id && !rideIds.includes(ride.follows?.itemId ?? '')) continue;
-    const twin = [...to.values()].find(({ title, start }) => title === ride.title && start.at === ride.start.at);
-    const follows = { itemId: leg.id, edge: 'start' as const, minutes: minutesBetween(leg.start, ride.start) };
-    const handed = { ...ride, ...UNLINKED, follows, start: fixed(ride.start), end: ride.end && fixed(ride.end) };
+    const twin = [...to.values()].find(
+      ({ title, start }) => title === ride.title && start.at === ride.start.at,
+    );
+    const follows = {
+      itemId: leg.id,
+      edge: 'start' as const,
+      minutes: minutesBetween(leg.start, ride.start),
+    };
+    const handed = {
+      ...ride,
+      ...UNLINKED,
+      follows,
+      start: fixed(ride.start),
+      end: ride.end && fixed(ride.end),
+    };
     putOn(to, twin ?? { ...handed, id: idFor(`${ride.id} handed over`), assigneeIds: [] }, userIds);
     takeOff(from, ride.id, userIds);
+    if (from.get(ride.id)?.assigneeIds.length === 0) from.delete(ride.id);
   }
 }
 
@@ -83,8 +131,6 @@ export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation
   for (const [group, rideIds] of leaving) dropMissedDuties(hereItems, { ...group, end: leg }, rideIds);
   for (const [group, rideIds] of arriving) dropMissedDuties(nextItems, group, rideIds);
   for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, leg, idFor);
-  for (const { id, assigneeIds } of hereItems.values())
-    if (assigneeIds.length === 0 && !plans.here.items.some((item) => item.id === id)) hereItems.delete(id);
 
   const was = (groups: Map<Rerouted, unknown>, userId: string, edge: Edge): Moment | undefined => {
     const group = [...groups.keys()].find((some) => some.userIds.includes(userId));
@@ -93,7 +139,12 @@ export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation
   return userIds.reduce(
     ({ here, next }, userId) => ({
       here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: leg.start }, idFor),
-      next: stayingFrom(next, userId, { was: was(arriving, userId, 'end'), now: momentOf(leg, 'end') }, idFor),
+      next: stayingFrom(
+        next,
+        userId,
+        { was: was(arriving, userId, 'end'), now: momentOf(leg, 'end') },
+        idFor,
+      ),
     }),
     { here: planWithItems(plans.here, hereItems), next: planWithItems(plans.next, nextItems) },
   );

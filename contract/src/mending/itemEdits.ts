@@ -8,12 +8,13 @@ export type Items = Map<string, PlanItem>;
 /** Gives a new record the same id each time that a proposal is worked out. */
 export type IdFor = (key: string) => string;
 
-/** Another ride is another booking, with a vehicle and a driver of its own. */
-export const UNBOOKED = { tickets: [], vehicle: '', driverName: '', driverPhone: '' };
-
 export function takeOff(items: Items, itemId: string, userIds: readonly string[]): void {
   const item = items.get(itemId);
-  if (item) items.set(itemId, keepingPeople(item, (userId) => !userIds.includes(userId)));
+  if (item)
+    items.set(
+      itemId,
+      keepingPeople(item, (userId) => !userIds.includes(userId)),
+    );
 }
 
 export function putOn(items: Items, added: PlanItem, userIds: readonly string[]): void {
@@ -23,8 +24,16 @@ export function putOn(items: Items, added: PlanItem, userIds: readonly string[])
 
 /** Travel that the edits left with nobody goes. A duty stays, for the office to retime or give to others. */
 export function planWithItems(plan: Plan, items: Items, keptId?: string): Plan {
-  const hadPeople = new Set(plan.items.filter(({ assigneeIds }) => assigneeIds.length > 0).map(({ id }) => id));
+  const hadPeople = new Set(
+    plan.items.filter(({ assigneeIds }) => assigneeIds.length > 0).map(({ id }) => id),
+  );
   const isNeedless = ({ id, type, assigneeIds }: PlanItem): boolean =>
-    (type === 'flight' || type === 'transfer') && assigneeIds.length === 0 && hadPeople.has(id) && id !== keptId;
-  return withLinksKept(plan.items, { ...plan, items: [...items.values()].filter((item) => !isNeedless(item)) });
+    (type === 'flight' || type === 'transfer') &&
+    assigneeIds.length === 0 &&
+    hadPeople.has(id) &&
+    id !== keptId;
+  return withLinksKept(plan.items, {
+    ...plan,
+    items: [...items.values()].filter((item) => !isNeedless(item)),
+  });
 }

@@ -19,15 +19,21 @@ export interface ProposalLine {
   userIds: string[];
 }
 
-export const isRemoval = ({ verb }: ProposalLine): boolean => ['Deleted', 'Taken off', 'Freed', 'Unlinked'].includes(verb);
+export const isRemoval = ({ verb }: ProposalLine): boolean =>
+  ['Deleted', 'Taken off', 'Freed', 'Unlinked'].includes(verb);
 
-const onlyIn = <Value>(some: Value[], others: Value[]): Value[] => some.filter((value) => !others.includes(value));
+const onlyIn = <Value>(some: Value[], others: Value[]): Value[] =>
+  some.filter((value) => !others.includes(value));
 const startOf = ({ start }: PlanItem): string => instantInWords(start.at, start.zone);
 
 function linesOfItem(was: PlanItem | undefined, now: PlanItem | undefined, item: PlanItem): ProposalLine[] {
   const topic = item.type === 'flight' ? 'flights' : item.type === 'transfer' ? 'transfers' : 'duties';
   const title = [item.flightIata, item.title].filter(Boolean).join(' ');
-  const line = (verb: ProposalLine['verb'], userIds: string[], ...details: (string | false)[]): ProposalLine => ({
+  const line = (
+    verb: ProposalLine['verb'],
+    userIds: string[],
+    ...details: (string | false)[]
+  ): ProposalLine => ({
     topic,
     verb,
     title,
@@ -36,15 +42,19 @@ function linesOfItem(was: PlanItem | undefined, now: PlanItem | undefined, item:
   });
   if (!was) return [line('New', item.assigneeIds, startOf(item), item.location, item.vehicle)];
   const off = onlyIn(was.assigneeIds, now?.assigneeIds ?? []);
-  const references = [...new Set(was.tickets.filter(({ userId }) => off.includes(userId)).map(({ bookingRef }) => bookingRef))].filter(Boolean);
+  const references = [
+    ...new Set(was.tickets.filter(({ userId }) => off.includes(userId)).map(({ bookingRef }) => bookingRef)),
+  ].filter(Boolean);
   const booked = references.length > 0 && `booked as ${listInWords(references)}`;
   if (!now) return [line('Deleted', off, startOf(was), booked, was.vehicle)];
 
   const on = onlyIn(now.assigneeIds, was.assigneeIds);
-  const place = now.location !== was.location && `at ${now.location}${was.location && `, was ${was.location}`}`;
+  const place =
+    now.location !== was.location && `at ${now.location}${was.location && `, was ${was.location}`}`;
   const hasMoved = now.start.at !== was.start.at || place !== false;
   return [
-    off.length > 0 && line('Taken off', off, startOf(was), booked, now.assigneeIds.length === 0 && 'nobody is left on it'),
+    off.length > 0 &&
+      line('Taken off', off, startOf(was), booked, now.assigneeIds.length === 0 && 'nobody is left on it'),
     hasMoved && line('Moved', now.assigneeIds, `${startOf(now)}, was ${startOf(was)}`, place),
     on.length > 0 && line('Put on', on, startOf(now)),
     was.follows !== null && !now.follows && !hasMoved && line('Unlinked', [], `Stays at ${startOf(now)}`),
@@ -54,7 +64,15 @@ function linesOfItem(was: PlanItem | undefined, now: PlanItem | undefined, item:
 function linesOfNights(before: Plan, after: Plan): ProposalLine[] {
   const nightsOf = ({ rooms }: Plan) =>
     rooms.flatMap(({ id, hotelId, occupants }) =>
-      occupants.flatMap((own) => nightsIn(own).map((night) => ({ key: `${id} ${own.userId} ${night}`, id, hotelId, night, userId: own.userId }))),
+      occupants.flatMap((own) =>
+        nightsIn(own).map((night) => ({
+          key: `${id} ${own.userId} ${night}`,
+          id,
+          hotelId,
+          night,
+          userId: own.userId,
+        })),
+      ),
     );
   const roomIds = new Set(before.rooms.map(({ id }) => id));
   const lines = (verb: 'Freed' | 'To book', plan: Plan, other: Plan): ProposalLine[] => {
@@ -78,13 +96,23 @@ function linesOfNights(before: Plan, after: Plan): ProposalLine[] {
 /** All that differs between a plan and what is proposed for it, with what is removed first. */
 export function proposalLines(before: Plan, after: Plan): ProposalLine[] {
   const [old, next] = [itemsById(before.items), itemsById(after.items)];
-  const items = [...new Map([...old, ...next]).values()].filter(({ id }) => old.get(id) !== next.get(id)).sort(byStart);
-  const lines = [...items.flatMap((item) => linesOfItem(old.get(item.id), next.get(item.id), item)), ...linesOfNights(before, after)];
+  const items = [...new Map([...old, ...next]).values()]
+    .filter(({ id }) => old.get(id) !== next.get(id))
+    .sort(byStart);
+  const lines = [
+    ...items.flatMap((item) => linesOfItem(old.get(item.id), next.get(item.id), item)),
+    ...linesOfNights(before, after),
+  ];
   return [...lines.filter(isRemoval), ...lines.filter((line) => !isRemoval(line))];
 }
 
 /** What the check would still say of these people, as far as it can tell without the server's list of airports. */
-export function findingsLeft(proposed: PlanWithStatus, neighbours: PlanWithStatus[], userIds: string[], nameOf: NameOf): Finding[] {
+export function findingsLeft(
+  proposed: PlanWithStatus,
+  neighbours: PlanWithStatus[],
+  userIds: string[],
+  nameOf: NameOf,
+): Finding[] {
   return planFindings(proposed, neighbours, { nameOf, findAirport: () => undefined }).filter((finding) =>
     finding.userIds.some((userId) => userIds.includes(userId)),
   );

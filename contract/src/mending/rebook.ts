@@ -32,7 +32,9 @@ export function strandedOn(planned: PlanWithStatus, flightId: string): string[] 
 }
 
 function flying({ plan, statusByItem }: PlanWithStatus): PlanItem[] {
-  return plan.items.filter(({ id, type }) => type === 'flight' && statusByItem?.get(id)?.status !== 'cancelled').sort(byStart);
+  return plan.items
+    .filter(({ id, type }) => type === 'flight' && statusByItem?.get(id)?.status !== 'cancelled')
+    .sort(byStart);
 }
 
 const isAt = (code: string | null, other: string | null): boolean => code !== null && code === other;
@@ -41,7 +43,8 @@ const isAt = (code: string | null, other: string | null): boolean => code !== nu
 export function flightsLike(planned: PlanWithStatus, flight: PlanItem): PlanItem[] {
   return flying(planned).filter((other) => {
     const isNear = Math.abs(Date.parse(other.start.at) - Date.parse(flight.start.at)) <= OFFERED_WITHIN_MS;
-    if (other.id === flight.id || !isNear || isAt(other.from, flight.to) || isAt(other.to, flight.from)) return false;
+    if (other.id === flight.id || !isNear || isAt(other.from, flight.to) || isAt(other.to, flight.from))
+      return false;
     const sameZones = other.start.zone === flight.start.zone && other.end?.zone === flight.end?.zone;
     return sameZones || isAt(other.from, flight.from) || isAt(other.to, flight.to);
   });
@@ -66,7 +69,8 @@ function carryReferences(items: Items, lost: PlanItem, { id }: PlanItem, userIds
   const leg = items.get(id);
   if (!leg?.flightIata || leg.flightIata.slice(0, 2) !== lost.flightIata?.slice(0, 2)) return;
   const carried = lost.tickets.filter(
-    ({ userId, bookingRef }) => bookingRef && userIds.includes(userId) && !leg.tickets.some((own) => own.userId === userId),
+    ({ userId, bookingRef }) =>
+      bookingRef && userIds.includes(userId) && !leg.tickets.some((own) => own.userId === userId),
   );
   items.set(id, { ...leg, tickets: [...leg.tickets, ...carried.map((ticket) => ({ ...ticket, seat: '' }))] });
 }
@@ -78,12 +82,17 @@ function changeFlights(items: Items, travellers: Travellers, flightId: string, w
   const [first, last] = [way.legs[0], way.legs.at(-1)];
   if (userIds.length === 0 || !lost || !first || !last) return [];
 
-  const passage = journey.passages.find(({ flights }) => flights.includes(lost)) ?? { flights: [lost], first: lost, last: lost };
+  const passage = journey.passages.find(({ flights }) => flights.includes(lost)) ?? {
+    flights: [lost],
+    first: lost,
+    last: lost,
+  };
   const old = passage.flights.map(({ item }) => item.record);
   const index = passage.flights.indexOf(lost);
   const from = index - legsSkipped(old.slice(0, index + 1).reverse(), first, 'start');
   const until = index + legsSkipped(old.slice(index), last, 'end') + 1;
-  for (const { id } of old.slice(from, until)) if (!way.legs.some((leg) => leg.id === id)) takeOff(items, id, userIds);
+  for (const { id } of old.slice(from, until))
+    if (!way.legs.some((leg) => leg.id === id)) takeOff(items, id, userIds);
   for (const leg of way.legs) {
     putOn(items, leg, userIds);
     carryReferences(items, lost.item.record, leg, userIds);
@@ -93,7 +102,9 @@ function changeFlights(items: Items, travellers: Travellers, flightId: string, w
 }
 
 function withNightsMended(plan: Plan, group: Rerouted, idFor: IdFor): Plan {
-  const [edge, staying] = group.passage.last.isInbound ? (['end', stayingFrom] as const) : (['start', stayingUntil] as const);
+  const [edge, staying] = group.passage.last.isInbound
+    ? (['end', stayingFrom] as const)
+    : (['start', stayingUntil] as const);
   const { record } = oldFlightAt(group, edge).item;
   if (record.id === group[edge].id) return plan;
   const retiming = { was: momentOf(record, edge), now: momentOf(group[edge], edge) };
@@ -106,17 +117,23 @@ export function planAfterRebooking(plan: Plan, { flightId, ways, mends }: Rebook
   // Someone who has been put on the new flight by hand still has the old one's rides.
   const lost = planned.get(flightId);
   const rivals = new Set(lost ? flightsLike({ plan }, lost).map(({ id }) => id) : []);
-  for (const { legs, userIds } of ways) for (const { id } of legs) if (rivals.has(id)) takeOff(original, id, userIds);
+  for (const { legs, userIds } of ways)
+    for (const { id } of legs) if (rivals.has(id)) takeOff(original, id, userIds);
   const party = planJourneys({ plan: { ...plan, items: [...original.values()] } });
 
-  const groups = ways.flatMap((way) => party.flatMap((travellers) => changeFlights(items, travellers, flightId, way)));
+  const groups = ways.flatMap((way) =>
+    party.flatMap((travellers) => changeFlights(items, travellers, flightId, way)),
+  );
   const rideIds = mends.transfers ? moveRides(items, groups, party, planned, idFor) : undefined;
   const oldRideIds = (group: Rerouted): string[] =>
     (['start', 'end'] as const)
       .flatMap((edge) => airportSteps(group.journey, oldFlightAt(group, edge), edge, planned))
       .map(({ item }) => item.id);
-  for (const group of mends.duties ? groups : []) dropMissedDuties(items, group, rideIds?.get(group) ?? oldRideIds(group));
+  for (const group of mends.duties ? groups : [])
+    dropMissedDuties(items, group, rideIds?.get(group) ?? oldRideIds(group));
 
   const edited = planWithItems(plan, items, flightId);
-  return mends.nights ? groups.reduce((mended, group) => withNightsMended(mended, group, idFor), edited) : edited;
+  return mends.nights
+    ? groups.reduce((mended, group) => withNightsMended(mended, group, idFor), edited)
+    : edited;
 }

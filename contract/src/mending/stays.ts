@@ -2,7 +2,16 @@ import { LATEST_LANDING } from '../checks/roomFindings';
 import { nightAt } from '../journey/nightsAway';
 import type { Moment, Occupancy, Plan, PlanRoom } from '../plan/plan';
 import { compareText, ROOM_DEFAULTS } from '../plan/planRecords';
-import { hasBedFor, holdsNight, nextPosition, nightsIn, overlaps, runsOf, withOccupants, type Nights } from '../plan/roomNights';
+import {
+  hasBedFor,
+  holdsNight,
+  nextPosition,
+  nightsIn,
+  overlaps,
+  runsOf,
+  withOccupants,
+  type Nights,
+} from '../plan/roomNights';
 import type { IdFor } from './itemEdits';
 
 interface Bed {
@@ -16,7 +25,8 @@ interface Retiming {
   now: Moment;
 }
 
-const nightOf = ({ at, zone }: Moment, endsAtHour?: number): string => nightAt(Date.parse(at), zone, endsAtHour);
+const nightOf = ({ at, zone }: Moment, endsAtHour?: number): string =>
+  nightAt(Date.parse(at), zone, endsAtHour);
 
 export function bedsOf(plan: Plan, userId: string): Bed[] {
   return plan.rooms
@@ -41,7 +51,10 @@ function canKeep(plan: Plan, { room, own }: Bed, nights: Nights): boolean {
   const isRoommate = ({ userId }: Occupancy): boolean =>
     room.occupants.some((other) => other.userId === userId && overlaps(other, own));
   const isLetAgain = (other: PlanRoom): boolean =>
-    other !== room && other.hotelId === room.hotelId && other.roomNumber === room.roomNumber && overlaps(other, nights);
+    other !== room &&
+    other.hotelId === room.hotelId &&
+    other.roomNumber === room.roomNumber &&
+    overlaps(other, nights);
   return (
     hasBedFor(room, nights) &&
     room.occupants.filter((other) => overlaps(other, nights)).every(isRoommate) &&
@@ -60,7 +73,11 @@ function sleeping(plan: Plan, { room: { id: roomId }, own }: Bed, nights: Nights
       if (room.id !== roomId) return room;
       if (canKeep(edited, { room, own }, run)) return withOccupants(room, [...room.occupants, stay]);
       const { hotelId } = room;
-      const place = { id: idFor(`${hotelId} ${userId} ${run.checkIn}`), hotelId, position: nextPosition(edited, hotelId) };
+      const place = {
+        id: idFor(`${hotelId} ${userId} ${run.checkIn}`),
+        hotelId,
+        position: nextPosition(edited, hotelId),
+      };
       return [room, { ...ROOM_DEFAULTS, ...place, ...run, beds: 1, occupants: [stay] }];
     });
     return { ...edited, rooms };

@@ -94,7 +94,10 @@ export const ITEM_FIELDS = {
         .object({
           itemId: idSchema,
           edge: z.enum(['start', 'end'], { error: 'Choose start or end.' }),
-          minutes: z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES),
+          minutes: z
+            .int(WHOLE_MINUTES)
+            .min(-MAX_LINK_MINUTES, WHOLE_MINUTES)
+            .max(MAX_LINK_MINUTES, WHOLE_MINUTES),
         })
         .nullable(),
     {
@@ -105,12 +108,16 @@ export const ITEM_FIELDS = {
     },
   ),
   /** How far a follower has been moved for its flight's delay, on top of its link. */
-  delayMinutes: field(({ z }) => z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES), {
-    label: 'Wait for a delay',
-    seenBy: 'office',
-    initial: 0 as number,
-    words: eachInWords((minutes: number) => (minutes ? `${minutes} min` : '')),
-  }),
+  delayMinutes: field(
+    ({ z }) =>
+      z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES),
+    {
+      label: 'Wait for a delay',
+      seenBy: 'office',
+      initial: 0 as number,
+      words: eachInWords((minutes: number) => (minutes ? `${minutes} min` : '')),
+    },
+  ),
   flightIata: field((rules) => rules.flightNumberSchema.nullable(), {
     label: 'Flight',
     seenBy: 'crew',

@@ -13,14 +13,18 @@ export type DelayOf = (link: Link, anchor: PlanItem) => number;
 
 export const UNLINKED = { follows: null, delayMinutes: 0 } as const;
 
-export const itemsById = (items: readonly PlanItem[]): Map<string, PlanItem> => new Map(items.map((item) => [item.id, item]));
+export const itemsById = (items: readonly PlanItem[]): Map<string, PlanItem> =>
+  new Map(items.map((item) => [item.id, item]));
 
 export function minutesBetween(from: Moment, to: Moment): number {
   return Math.round((Date.parse(to.at) - Date.parse(from.at)) / MINUTE_MS);
 }
 
 /** The item at another time, as long as before. */
-export function startingAt<Item extends Pick<ItemFields, 'start' | 'end'>>(item: Item, startMs: number): Item {
+export function startingAt<Item extends Pick<ItemFields, 'start' | 'end'>>(
+  item: Item,
+  startMs: number,
+): Item {
   const byMs = startMs - Date.parse(item.start.at);
   const moved = (moment: Moment): Moment => momentAt(toInstant(Date.parse(moment.at) + byMs), moment);
   return byMs === 0 ? item : { ...item, start: moved(item.start), end: item.end && moved(item.end) };
@@ -40,7 +44,8 @@ function inLinkOrder(items: ItemsById): { followers: PlanItem[]; circling: PlanI
   for (const item of items.values()) {
     const chain = new Set<PlanItem>();
     let next: PlanItem | undefined = item;
-    for (; next?.follows && !followers.has(next) && !chain.has(next); next = items.get(next.follows.itemId)) chain.add(next);
+    for (; next?.follows && !followers.has(next) && !chain.has(next); next = items.get(next.follows.itemId))
+      chain.add(next);
     if (next && chain.has(next)) circling.push(next);
     for (const follower of [...chain].reverse()) followers.add(follower);
   }
@@ -56,19 +61,26 @@ function keptLinked(item: PlanItem, items: ItemsById, before: ItemsById, delayOf
   if (gap === follows.minutes + item.delayMinutes) return item;
 
   const old = before.get(item.id);
-  const isSameEdge = old?.follows?.itemId === anchor.id && before.get(anchor.id)?.[old.follows.edge]?.at === edge.at;
+  const isSameEdge =
+    old?.follows?.itemId === anchor.id && before.get(anchor.id)?.[old.follows.edge]?.at === edge.at;
   // A retimed flight has taken its delay into the plan, so waiting for that too would move the follower twice.
   const waited = isSameEdge ? item.delayMinutes : 0;
   const isMovedByHand = old && old.start.at !== item.start.at && sameValue(old.follows, follows);
   if (!isMovedByHand)
-    return startingAt({ ...item, delayMinutes: waited }, Date.parse(edge.at) + (follows.minutes + waited) * MINUTE_MS);
+    return startingAt(
+      { ...item, delayMinutes: waited },
+      Date.parse(edge.at) + (follows.minutes + waited) * MINUTE_MS,
+    );
 
   // Whoever moves a van to meet a late flight, or back again, has not changed their mind about the gap.
   const offBy = (delay: number): number => Math.abs(gap - delay - follows.minutes);
   const expected = isSameEdge ? (delayOf?.(follows, anchor) ?? waited) : 0;
   const delayMinutes = offBy(expected) < offBy(waited) ? expected : waited;
   const minutes = gap - delayMinutes;
-  return { ...item, ...(Math.abs(minutes) > MAX_LINK_MINUTES ? UNLINKED : { follows: { ...follows, minutes }, delayMinutes }) };
+  return {
+    ...item,
+    ...(Math.abs(minutes) > MAX_LINK_MINUTES ? UNLINKED : { follows: { ...follows, minutes }, delayMinutes }),
+  };
 }
 
 /**
@@ -78,7 +90,8 @@ function keptLinked(item: PlanItem, items: ItemsById, before: ItemsById, delayOf
 export function withLinksKept(before: readonly PlanItem[], edited: Plan, delayOf?: DelayOf): Plan {
   if (!edited.items.some(({ follows, delayMinutes }) => follows ?? delayMinutes)) return edited;
   const [old, items] = [itemsById(before), itemsById(edited.items)];
-  for (const item of edited.items) if (!item.follows && item.delayMinutes) items.set(item.id, { ...item, ...UNLINKED });
+  for (const item of edited.items)
+    if (!item.follows && item.delayMinutes) items.set(item.id, { ...item, ...UNLINKED });
   for (const item of inLinkOrder(items).followers) items.set(item.id, keptLinked(item, items, old, delayOf));
   return { ...edited, items: [...items.values()] };
 }

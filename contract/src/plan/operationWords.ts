@@ -59,8 +59,7 @@ export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Oper
       const parts = changedParts(kind, { seen: before, theirs: before, mine: after });
       return { verb, label, lines: partsInWords(kind, parts, 'mine', wording, record.type) };
     }
-    const start =
-      kind.fields.start && differenceIn(kind.fields.start, [null, record.start], wording);
+    const start = kind.fields.start && differenceIn(kind.fields.start, [null, record.start], wording);
     const names = [...new Set(peopleNamedIn(record))].map(nameOf);
     return {
       verb,

@@ -30,7 +30,11 @@ export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdi
       ? momentDaysLater(moment, 0, 'timezone', weekend.timezone)
       : momentAt(moment.at, { ...moment, zone: weekend.timezone });
   };
-  return withFollowersPlaced({ ...plan, weekend, items: plan.items.map((item) => withMomentsMoved(item, rezone)) });
+  return withFollowersPlaced({
+    ...plan,
+    weekend,
+    items: plan.items.map((item) => withMomentsMoved(item, rezone)),
+  });
 }
 
 /** Takes people off every item, out of every room and out of the party. */

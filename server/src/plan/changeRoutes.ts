@@ -71,7 +71,8 @@ export function addChangeRoutes(api: Api, services: Services): void {
       bodyLimit,
       schema: { summary: 'Apply a change set', params, body: liveChangeSchema, response: published },
     },
-    ({ viewer, params: { id }, body }) => inTransaction(db, (trx) => applyChange(services, trx, viewer, id, body)),
+    ({ viewer, params: { id }, body }) =>
+      inTransaction(db, (trx) => applyChange(services, trx, viewer, id, body)),
   );
 
   api.get(

@@ -106,7 +106,13 @@ export async function addDraftStep(
     step.operations,
     false,
   );
-  await insertStep(trx, author, weekendId, { ...step, operations: [...step.operations, ...linked] }, steps.length);
+  await insertStep(
+    trx,
+    author,
+    weekendId,
+    { ...step, operations: [...step.operations, ...linked] },
+    steps.length,
+  );
 }
 
 /** The steps may still conflict with the live plan, which publishing reports; the rest must be sound. */

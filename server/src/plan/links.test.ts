@@ -23,7 +23,10 @@ let flightNumber = 100;
 async function chain(flyers: string[] = [], riders = flyers) {
   const { id } = await newWeekend(office);
   const base = `/weekends/${id}`;
-  const times = (start: string, end: string) => ({ startAt: `2027-07-02T${start}`, endAt: `2027-07-02T${end}` });
+  const times = (start: string, end: string) => ({
+    startAt: `2027-07-02T${start}`,
+    endAt: `2027-07-02T${end}`,
+  });
   const flight = await newItem(office, id, {
     ...{ type: 'flight', title: 'Secret charter', flightIata: `BA${flightNumber++}`, from: 'EDI', to: 'LHR' },
     ...times('07:30', '09:00'),
@@ -33,27 +36,40 @@ async function chain(flyers: string[] = [], riders = flyers) {
     ...{ type: 'transfer', title: 'Van', assigneeIds: riders, ...times('05:00', '05:40') },
     follows: { itemId: flight.id, edge: 'end', minutes: 60 },
   });
-  const call = await newItem(office, id, { title: 'Call', assigneeIds: riders, follows: { itemId: van.id, edge: 'end', minutes: 15 } });
-  const record = async (item, path = base) => (await office.get(`${path}/plan`)).plan.items.find((own) => own.id === item.id);
+  const call = await newItem(office, id, {
+    title: 'Call',
+    assigneeIds: riders,
+    follows: { itemId: van.id, edge: 'end', minutes: 15 },
+  });
+  const record = async (item, path = base) =>
+    (await office.get(`${path}/plan`)).plan.items.find((own) => own.id === item.id);
   const patch = (item, edit) => office.send('PATCH', `${base}/itinerary/${item.id}`, edit);
   return {
     ...{ id, base, flight, van, call, record, patch, times },
-    clocks: (path = base) => Promise.all([van, call].map(async (item) => (await record(item, path)).start.wall.slice(11))),
+    clocks: (path = base) =>
+      Promise.all([van, call].map(async (item) => (await record(item, path)).start.wall.slice(11))),
     land: (clock: string) => patch(flight, { endAt: `2027-07-02T${clock}` }),
     undo: async (index = 0) =>
-      office.send('POST', `${base}/changes/${(await office.get(`${base}/changes`))[index].id}/undo`, { id: randomUUID() }),
+      office.send('POST', `${base}/changes/${(await office.get(`${base}/changes`))[index].id}/undo`, {
+        id: randomUUID(),
+      }),
   };
 }
 
 const later = (ids: string[], minutes: number) => (plan) => ({
   ...plan,
-  items: plan.items.map((item) => (ids.includes(item.id) ? startingAt(item, Date.parse(item.start.at) + minutes * 60_000) : item)),
+  items: plan.items.map((item) =>
+    ids.includes(item.id) ? startingAt(item, Date.parse(item.start.at) + minutes * 60_000) : item,
+  ),
 });
 
 describe('followers move with their anchor', () => {
   test('in the same change set, as long as before, and back on undo', async () => {
     const { base, flight, van, clocks, land, undo } = await chain();
-    expect(van).toMatchObject({ follows: { itemId: flight.id, edge: 'end', minutes: 60 }, endAt: expect.stringContaining('T09:40') });
+    expect(van).toMatchObject({
+      follows: { itemId: flight.id, edge: 'end', minutes: 60 },
+      endAt: expect.stringContaining('T09:40'),
+    });
     expect(await clocks()).toEqual(['10:00', '10:55']);
     await land('09:30');
     expect(await clocks()).toEqual(['10:30', '11:25']);
@@ -89,8 +105,14 @@ describe('followers move with their anchor', () => {
     };
     await send('15:00', '?apply=true');
     const [garage, qualifying] = await office.get(`/weekends/${id}/itinerary`);
-    await office.patch(`/weekends/${id}/itinerary/${garage.id}`, { follows: { itemId: qualifying.id, edge: 'start', minutes: -45 } });
-    expect((await send('16:00')).rows[1]).toMatchObject({ outcome: 'changed', title: 'Garage', detail: 'Moves with Qualifying' });
+    await office.patch(`/weekends/${id}/itinerary/${garage.id}`, {
+      follows: { itemId: qualifying.id, edge: 'start', minutes: -45 },
+    });
+    expect((await send('16:00')).rows[1]).toMatchObject({
+      outcome: 'changed',
+      title: 'Garage',
+      detail: 'Moves with Qualifying',
+    });
     await send('16:00', '?apply=true');
     expect((await send('16:00', '?apply=true')).counts.changed).toBe(0);
     expect((await office.get(`/weekends/${id}/itinerary`))[0].startAt).toContain('T14:15');
@@ -98,9 +120,17 @@ describe('followers move with their anchor', () => {
 
   test('when the weekend changes zone, and in a copy of it', async () => {
     const { base, van, clocks, record } = await chain();
-    const copy = await office.post(`${base}/copy`, { name: 'Again', venue: 'Silverstone', timezone: 'Europe/London', startDate: '2027-08-06' });
+    const copy = await office.post(`${base}/copy`, {
+      name: 'Again',
+      venue: 'Silverstone',
+      timezone: 'Europe/London',
+      startDate: '2027-08-06',
+    });
     await office.post(`/weekends/${copy.id}/draft/publish`, { id: randomUUID() });
-    expect(await record(van, `/weekends/${copy.id}`)).toMatchObject({ follows: van.follows, start: { wall: '2027-08-06T10:00' } });
+    expect(await record(van, `/weekends/${copy.id}`)).toMatchObject({
+      follows: van.follows,
+      start: { wall: '2027-08-06T10:00' },
+    });
     await office.patch(base, { timezone: 'Europe/Rome', keep: 'clocks' });
     expect(await clocks()).toEqual(['11:00', '11:55']);
     expect((await record(van)).follows.minutes).toBe(60);
@@ -148,22 +178,31 @@ test('a link tells crew nothing of an anchor that they are not on', async () => 
   await editPlan(office, id, later([flight.id], 30), 'draft');
   await office.post(`${base}/draft/publish`, { id: randomUUID(), postToChat: true });
   const feed = await (await fetch((await ilka.post('/me/calendar')).url)).text();
-  const read = JSON.stringify([feed, ...(await Promise.all(['trip', 'itinerary', 'messages'].map((path) => ilka.get(`${base}/${path}`))))]);
+  const read = JSON.stringify([
+    feed,
+    ...(await Promise.all(['trip', 'itinerary', 'messages'].map((path) => ilka.get(`${base}/${path}`)))),
+  ]);
   expect(read).toContain('now 10:30');
-  for (const secret of [flight.id, flight.title, flight.flightIata, 'follows']) expect(read).not.toContain(secret);
+  for (const secret of [flight.id, flight.title, flight.flightIata, 'follows'])
+    expect(read).not.toContain(secret);
 });
 
 describe('a delay', () => {
   async function delayed() {
     const linked = await chain([(await newMember(office, `Flyer ${flightNumber}`)).id]);
     const { id, base, flight } = linked;
-    const findings = async () => (await office.get(`${base}/findings`)).filter(({ kind }) => kind !== 'noWayHome');
+    const findings = async () =>
+      (await office.get(`${base}/findings`)).filter(({ kind }) => kind !== 'noWayHome');
     const report = (status: string, clock?: string) =>
-      office.put(`${base}/itinerary/${flight.id}/flight-status`, { status, departureEstimated: clock && `2027-07-02T${clock}` });
+      office.put(`${base}/itinerary/${flight.id}/flight-status`, {
+        status,
+        departureEstimated: clock && `2027-07-02T${clock}`,
+      });
     const accept = async () => {
       const [finding, ...others] = await findings();
       expect(others).toEqual([]);
-      for (const _twice of [1, 2]) await editPlan(office, id, (plan) => planAfterFix(plan, finding.fixes[0], randomUUID));
+      for (let sent = 0; sent < 2; sent++)
+        await editPlan(office, id, (plan) => planAfterFix(plan, finding.fixes[0], randomUUID));
       expect(await findings()).toEqual([]);
       return linked.clocks();
     };
@@ -181,18 +220,23 @@ describe('a delay', () => {
     expect(await accept()).toEqual(['10:00', '10:55']);
   });
 
-  test.each(['accepted', 'met by hand'])('that was %s moves nothing twice when the flight is retimed', async (how) => {
-    const { flight, van, report, accept, clocks, patch, times, findings } = await delayed();
-    await report('delayed', '09:30');
-    await (how === 'accepted' ? accept() : patch(van, times('12:00', '12:40')));
-    await patch(flight, times('09:30', '11:00'));
-    expect([await clocks(), await findings()]).toEqual([['12:00', '12:55'], []]);
-  });
+  test.each(['accepted', 'met by hand'])(
+    'that was %s moves nothing twice when the flight is retimed',
+    async (how) => {
+      const { flight, van, report, accept, clocks, patch, times, findings } = await delayed();
+      await report('delayed', '09:30');
+      await (how === 'accepted' ? accept() : patch(van, times('12:00', '12:40')));
+      await patch(flight, times('09:30', '11:00'));
+      expect([await clocks(), await findings()]).toEqual([['12:00', '12:55'], []]);
+    },
+  );
 });
 
 test('a change to two weekends is applied, and undone, in both or in neither', async () => {
   const [here, next] = [await chain(), await chain()];
-  const renaming = (id: string, title: string) => [{ kind: 'item', id, before: { title }, after: { title: 'Coach' } }];
+  const renaming = (id: string, title: string) => [
+    { kind: 'item', id, before: { title }, after: { title: 'Coach' } },
+  ];
   const send = (weekendId: string, title: string, id = randomUUID()) =>
     office.send('POST', `${here.base}/changes`, {
       ...{ id, summary: 'Both', operations: renaming(here.van.id, 'Van') },
@@ -204,7 +248,7 @@ test('a change to two weekends is applied, and undone, in both or in neither', a
   expect((await send((await newWeekend(await newOffice(server))).id, 'Van')).status).toBe(403);
   expect(await titles()).toEqual(['Van', 'Van']);
   const id = randomUUID();
-  for (const _twice of [1, 2]) expect((await send(next.id, 'Van', id)).status).toBe(200);
+  for (let sent = 0; sent < 2; sent++) expect((await send(next.id, 'Van', id)).status).toBe(200);
   await here.patch(here.van, { title: 'Bus' });
   expect([(await next.undo()).status, await titles()]).toEqual([409, ['Bus', 'Coach']]);
   await here.undo();

@@ -11,7 +11,8 @@ import { findChangeSet } from './history';
 
 const SECOND_HALF = '--along';
 
-const otherHalfOf = (id: string): string => (id.endsWith(SECOND_HALF) ? id.slice(0, -SECOND_HALF.length) : id + SECOND_HALF);
+const otherHalfOf = (id: string): string =>
+  id.endsWith(SECOND_HALF) ? id.slice(0, -SECOND_HALF.length) : id + SECOND_HALF;
 
 export async function applyChange(
   services: Services,
@@ -20,7 +21,10 @@ export async function applyChange(
   weekendId: string,
   { id, postToChat, summary, operations, alongWith }: LiveChange,
 ): Promise<HistoryEntry> {
-  const { entry } = await changePlan(services, trx, { author, weekendId, id, postToChat }, () => ({ summary, operations }));
+  const { entry } = await changePlan(services, trx, { author, weekendId, id, postToChat }, () => ({
+    summary,
+    operations,
+  }));
   if (alongWith) {
     const half = { author, weekendId: alongWith.weekendId, id: otherHalfOf(id), postToChat };
     await changePlan(services, trx, half, () => ({ summary, operations: alongWith.operations }));
