@@ -6,6 +6,7 @@ import { NextUpCard } from '@/components/itinerary/NextUpCard';
 import { useOpenLine } from '@/components/itinerary/useOpenLine';
 import { useNow } from '@/hooks/ui/useNow';
 import { useNextUp } from '@/hooks/itinerary/useItinerary';
+import { BeforeYouGo } from './BeforeYouGo';
 import { WeekendRow } from './WeekendRow';
 
 const PAST_AT_FIRST = 5;
@@ -27,6 +28,7 @@ export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactE
   return (
     <>
       {nextUp && <NextUpCard nextUp={nextUp} onOpen={openLine} />}
+      <BeforeYouGo />
       {sections
         .filter(({ rows }) => rows.length > 0)
         .flatMap(({ title, rows }) => [

@@ -18,11 +18,12 @@ import { useAccount, useIsCoordinator } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { errorWords } from '@/lib/api/errors';
+import { BeforeYouGo } from './BeforeYouGo';
 import { WeekendList } from './WeekendList';
 
 export function WeekendsHome(): ReactElement {
   const navigation = useNavigation();
-  const { team } = useAccount();
+  const { team, represented } = useAccount();
   const { actingAs } = useActing();
   const isOffice = useIsCoordinator() && !actingAs;
   const { data, error, updatedAt, refetch } = useWeekends();
@@ -52,7 +53,7 @@ export function WeekendsHome(): ReactElement {
       <DriverList />
       {!data && !error && <LoadingState />}
       {!data && error && <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />}
-      {data?.length === 0 && (
+      {data?.length === 0 && (actingAs || represented.length === 0) && (
         <EmptyState
           icon="flag"
           title="No trips assigned yet."
@@ -63,7 +64,7 @@ export function WeekendsHome(): ReactElement {
           }
         />
       )}
-      {data && data.length > 0 && <WeekendList weekends={data} />}
+      {data && (data.length > 0 ? <WeekendList weekends={data} /> : <BeforeYouGo />)}
       {data && <PaperworkRows />}
     </ScreenFrame>
   );
