@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
 import { FlightFindings } from '@/components/office/flights/FlightFindings';
+import { FlightRemedies } from '@/components/office/flights/FlightRemedies';
 import { FlightSummary } from '@/components/office/flights/FlightSummary';
 import { StatusEditor } from '@/components/office/flights/StatusEditor';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
@@ -18,6 +19,7 @@ export default function OfficeFlightStatusScreen({
         return item ? (
           <>
             <FlightSummary item={item} status={flightStatusByItem[itemId]} />
+            <FlightRemedies office={office} item={item} />
             <FlightFindings office={office} itemId={itemId} />
             <StatusEditor
               key={itemId}

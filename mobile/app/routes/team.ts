@@ -17,6 +17,14 @@ export const teamOfficeRoutes = {
     screen: lazyScreen(() => import('../office/OfficeSwapScreen')),
     linking: 'office/weekends/:weekendId/swap',
   },
+  OfficeRebook: {
+    screen: lazyScreen(() => import('../office/OfficeRebookScreen')),
+    linking: 'office/weekends/:weekendId/flights/:itemId/rebook',
+  },
+  OfficeContinue: {
+    screen: lazyScreen(() => import('../office/OfficeContinueScreen')),
+    linking: 'office/weekends/:weekendId/continue',
+  },
   OfficeReceipts: {
     screen: lazyScreen(() => import('../office/OfficeReceiptsScreen')),
     linking: 'office/weekends/:weekendId/receipts',

@@ -1,11 +1,11 @@
 import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
-import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
 import { counted } from '@crew-travel/contract/text/counts';
 import { endpoints } from '@/lib/api/endpoints';
 import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { chooseDrafting } from '@/lib/office/draftMode';
+import { applyLinked } from '@/lib/office/linkedPlan';
 import type { OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, rewriteDraft } from '@/lib/office/planWrites';
 import { sendOnce } from '@/lib/api/sendOnce';
@@ -35,8 +35,8 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
         ),
       (read) => ({
         ...read,
-        plan: applyOperations(
-          read.plan,
+        plan: applyLinked(
+          read,
           read.draft.flatMap((step) => step.operations),
         ).plan,
         draft: [],

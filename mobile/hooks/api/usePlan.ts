@@ -1,8 +1,10 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
-import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
+import type { HistoryDetail, HistoryEntry, LiveChange } from '@crew-travel/contract/plan/planChanges';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useMemo } from 'react';
 import { useOwnScope } from '@/hooks/session/useScope';
+import { endpoints } from '@/lib/api/endpoints';
+import { sendOnce } from '@/lib/api/sendOnce';
 import { showToast } from '@/lib/feedback/toast';
 import { chooseDrafting } from '@/lib/office/draftMode';
 import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
@@ -142,5 +144,29 @@ export function usePlanWriter(weekendId: string): PlanWriter {
     return outcome !== undefined && outcome.went !== 'nowhere';
   };
 
+  return { submit, busy };
+}
+
+/** Changes this weekend and another together, live. `submit` reports success and errors itself. */
+export function usePairedChange(weekendId: string): {
+  submit: (change: Omit<LiveChange, 'id'>) => Promise<boolean>;
+  busy: boolean;
+} {
+  const { run, undo, busy } = usePlanAction(weekendId);
+  const submit = async (change: Omit<LiveChange, 'id'>): Promise<boolean> => {
+    const done = await run((api) =>
+      sendOnce([weekendId, change], (id) =>
+        api.post<HistoryEntry>(endpoints.plan.changes(weekendId), { ...change, id }),
+      ),
+    );
+    if (change.alongWith) void runtime.reads.refresh(queryKeys.allOfWeekend(change.alongWith.weekendId));
+    if (!done) return false;
+    const { id, number } = done.result;
+    showToast({
+      message: 'Saved in both weekends.',
+      action: number > 0 ? { label: 'Undo', onPress: () => void undo(id) } : undefined,
+    });
+    return true;
+  };
   return { submit, busy };
 }

@@ -1,3 +1,4 @@
+import { UNLINKED } from '@crew-travel/contract/plan/links';
 import type { ItemFields, PlanItem } from '@crew-travel/contract/plan/plan';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -48,7 +49,7 @@ function actionsOver(update: (change: (old: BoardState) => BoardState) => void):
     open: (panel) => set({ panel }),
     edit: (item) => set({ panel: { kind: 'editor', id: item.id, initial: formOf(item), original: item } }),
     create,
-    duplicate: (item) => create({ ...item, tickets: [] }, ''),
+    duplicate: (item) => create({ ...item, ...UNLINKED, tickets: [] }, ''),
     select: (itemIds, on) =>
       update((old) => {
         const selection = new Set(old.selection);

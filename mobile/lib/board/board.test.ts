@@ -136,3 +136,26 @@ test('a saved edit shows once, whether or not the server’s own answer came fir
   const drafted = planAfterEdit(read, { went: 'draft', step });
   expect(planAfterEdit(drafted, { went: 'draft', step })).toEqual({ ...read, draft: [step] });
 });
+
+describe('linked items', () => {
+  const practice = item('practice', '2027-04-02T10:00');
+  const garage = {
+    ...item('garage', '2027-04-02T09:15'),
+    follows: { itemId: 'practice', edge: 'start', minutes: -45 },
+  };
+  const plan = planOf(practice, garage);
+
+  test('a repeated follower follows its anchor’s copy, or else nothing', () => {
+    const links = (items) =>
+      repeating(items, ['2027-04-03'], plan.items, (key) => key).operations.map(({ after }) => after.follows);
+    expect(links([garage, practice])).toEqual([{ ...garage.follows, itemId: 'practice 2027-04-03' }, null]);
+    expect(links([garage])).toEqual([null]);
+  });
+
+  test('taking back a draft’s deletion of an anchor links its followers again', () => {
+    const step = { id: 'step', ...deleting([practice]) };
+    const { draft } = planAfterEdit({ plan, draft: [], flightStatusByItem: {} }, { went: 'draft', step });
+    expect(draft[0].operations).toHaveLength(2);
+    expect(draftKeeping(draft, 'practice')).toEqual([]);
+  });
+});

@@ -1,3 +1,4 @@
+import { minutesBetween, UNLINKED } from '@crew-travel/contract/plan/links';
 import { momentDaysLater, momentMinutesLater } from '@crew-travel/contract/plan/moments';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ChangeSet, Operation } from '@crew-travel/contract/plan/planChanges';
@@ -49,7 +50,8 @@ export function deleting(items: readonly PlanItem[]): PlanEdit {
 
 /**
  * Copies items onto other days at the same clock times, without seats or references, and leaves out any
- * copy that is already there. Throws a `FieldError` where a clock change is in the way.
+ * copy that is already there. A follower's copy follows its anchor's like on that day, if there is one.
+ * Throws a `FieldError` where a clock change is in the way.
  */
 export function repeating(
   items: readonly PlanItem[],
@@ -58,6 +60,21 @@ export function repeating(
   idFor: (copy: string) => string,
 ): PlanEdit {
   const copies: PlanItem[] = [];
+  const relinked = (copy: PlanItem): PlanItem => {
+    const { follows } = copy;
+    if (!follows) return copy;
+    const title = existing.find(({ id }) => id === follows.itemId)?.title;
+    const anchor = [...copies, ...existing].find((other) => {
+      const edge = other[follows.edge];
+      return (
+        other !== copy &&
+        other.title === title &&
+        edge &&
+        minutesBetween(edge, copy.start) === follows.minutes
+      );
+    });
+    return { ...copy, ...UNLINKED, follows: anchor ? { ...follows, itemId: anchor.id } : null };
+  };
   for (const item of items) {
     for (const day of days.filter((other) => other !== dayOf(item))) {
       const later = daysBetween(dayOf(item), day);
@@ -72,18 +89,21 @@ export function repeating(
   }
   return {
     summary: `Repeated ${itemsInWords(items)} on ${counted(days.length, 'day')}`,
-    operations: copies.flatMap((copy) => operationsFor('item', undefined, copy)),
+    operations: copies.flatMap((copy) => operationsFor('item', undefined, relinked(copy))),
   };
 }
 
-/** The draft without its deletion of one item. Its other edits of that item stand. */
+/** The draft without its deletion of one item, which unlinked its followers. Its other edits of that item stand. */
 export function draftKeeping(draft: readonly ChangeSet[], itemId: string): ChangeSet[] {
   const isDeletion = ({ kind, after }: Operation): boolean => kind === 'item' && !after;
+  const deletesIt = (operation: Operation): boolean => isDeletion(operation) && operation.id === itemId;
+  const unlinksFromIt = ({ kind, before, after }: Operation): boolean =>
+    kind === 'item' && before?.follows?.itemId === itemId && after?.follows === null;
   return draft.flatMap((step) => {
+    if (!step.operations.some(deletesIt)) return [step];
     const operations = step.operations.filter(
-      (operation) => !(isDeletion(operation) && operation.id === itemId),
+      (operation) => !deletesIt(operation) && !unlinksFromIt(operation),
     );
-    if (operations.length === step.operations.length) return [step];
     if (operations.length === 0) return [];
     const summary = operations.every(isDeletion)
       ? `Deleted ${counted(operations.length, 'item')}`

@@ -61,6 +61,9 @@ export interface FormContext {
   original?: ItemFields;
 }
 
+/** The fields that show an error of a time. */
+export const TIME_FIELDS = ['startDate', 'startAt', 'endDate', 'endAt'];
+
 export const AIRPORT_OF = { start: 'from', end: 'to' } as const;
 
 function timeFormOf(moment: Moment | null | undefined, sameDayAs = ''): TimeForm {

@@ -3,9 +3,9 @@ import type { Person } from '@crew-travel/contract/people/people';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { ChangeSet, Conflict } from '@crew-travel/contract/plan/planChanges';
-import { applyOperations } from '@crew-travel/contract/plan/planOperations';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
+import { applyLinked } from './linkedPlan';
 
 export type NameOf = (userId: string) => string;
 
@@ -40,8 +40,7 @@ export function officeViewOf(read: OfficePlan, team: Person[], draftChosen: bool
   const { plan: live, draft, flightStatusByItem } = read;
   const departed = new Set(team.filter(({ state }) => state === 'deactivated').map(({ id }) => id));
   const operations = draft.flatMap((step) => step.operations);
-  const { plan, conflicts } =
-    operations.length > 0 ? applyOperations(live, operations, { departed }) : { plan: live, conflicts: [] };
+  const { plan, conflicts } = applyLinked(read, operations, { departed });
   const kept = new Set(plan.items.map(({ id }) => id));
   return {
     plan,

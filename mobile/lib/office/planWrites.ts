@@ -8,6 +8,7 @@ import { ApiError } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
 import { askToConfirm } from '../feedback/confirm';
 import { conflictQuestion, conflictsIn, type SignedConflict } from './conflictQuestion';
+import { applyLinked } from './linkedPlan';
 import { officeViewOf, type OfficeView } from './officeView';
 
 export interface PlanEdit {
@@ -132,8 +133,11 @@ export async function undoChange(api: ApiClient, weekendId: string, changeId: st
 /** The plan as the server holds it after an edit. The edit may be in `read` already. */
 export function planAfterEdit(read: OfficePlan, outcome: EditOutcome): OfficePlan {
   if (outcome.went === 'live') {
-    return { ...read, plan: applyOperations(read.plan, outcome.step.operations, { overwrite: true }).plan };
+    return { ...read, plan: applyLinked(read, outcome.step.operations, { overwrite: true }).plan };
   }
   if (outcome.went !== 'draft' || read.draft.some(({ id }) => id === outcome.step.id)) return read;
-  return { ...read, draft: [...read.draft, outcome.step] };
+  const { step } = outcome;
+  const { edited, plan } = applyLinked(officeViewOf(read, [], true), step.operations);
+  const operations = [...step.operations, ...operationsBetween(edited, plan)];
+  return { ...read, draft: [...read.draft, { ...step, operations }] };
 }

@@ -31,6 +31,7 @@ export function BoardFilters({ office, state: { view, filter }, actions }: Props
         label="Person or group"
         people={office.people}
         partyIds={office.partyIds}
+        items={office.plan.items}
         value={filter.personIds}
         onChange={(personIds) => actions.filterBy({ personIds })}
       />

@@ -86,6 +86,7 @@ export const BoardItemRow = memo(function BoardItemRow({
               <AppText variant="strong" numberOfLines={1} style={styles.shrinks}>
                 {item.title}
               </AppText>
+              {item.follows && <Icon name="link" size={15} tone="quiet" />}
               {marks}
             </View>
             <AppText variant="note" tone="quiet" numberOfLines={1} style={styles.deskColumn}>
@@ -114,6 +115,7 @@ export const BoardItemRow = memo(function BoardItemRow({
               {seenBy}
               {marks && <Cluster>{marks}</Cluster>}
             </View>
+            {item.follows && <Icon name="link" tone="quiet" />}
             <Icon name={TYPE_ICONS[item.type]} tone="quiet" />
           </>
         )}

@@ -34,7 +34,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
   const { apply, busy } = bulk;
   const onClose = (): void => actions.open(null);
 
-  const picker = { people, partyIds, busy, onClose };
+  const picker = { people, partyIds, items: plan.items, busy, onClose };
   const leaveToView = (personId: string, withDraft: boolean): void => {
     onClose();
     viewAs(personId, withDraft);
@@ -84,6 +84,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
     case 'move':
       return (
         <MoveDrawer
+          office={office}
           items={panel.items}
           busy={busy}
           onClose={onClose}

@@ -22,13 +22,19 @@ export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props):
   const iconFor = (icon: IconName): IconName | undefined => (wide ? icon : undefined);
   const leaveFor = (next: () => void) => async () => (await mayLeave()) && next();
   const isLiveFlight = office.live.items.some(({ id, type }) => id === item.id && type === 'flight');
-  const openStatus = (): void => {
-    actions.open(null);
-    navigation.navigate('OfficeFlightStatus', { weekendId: office.plan.weekend.id, itemId: item.id });
-  };
+  const open = (screen: 'OfficeFlightStatus' | 'OfficeRebook') =>
+    leaveFor(() => {
+      actions.open(null);
+      navigation.navigate(screen, { weekendId: office.plan.weekend.id, itemId: item.id });
+    });
   return (
     <ChipStrip>
-      {isLiveFlight && <Chip icon={iconFor('pulse')} label="Flight status" onPress={leaveFor(openStatus)} />}
+      {isLiveFlight && (
+        <Chip icon={iconFor('pulse')} label="Flight status" onPress={open('OfficeFlightStatus')} />
+      )}
+      {item.type === 'flight' && item.assigneeIds.length > 0 && (
+        <Chip icon={iconFor('git-branch')} label="Rebook" onPress={open('OfficeRebook')} />
+      )}
       <Chip icon={iconFor('copy')} label="Duplicate" onPress={leaveFor(() => actions.duplicate(item))} />
       <Chip
         icon={iconFor('repeat')}

@@ -1,11 +1,15 @@
+import { movesBetween } from '@crew-travel/contract/plan/links';
 import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, Notice, Segmented, Drawer, TextField } from '@/components/core';
+import { MovesNotice } from '@/components/office/fields/MovesNotice';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import { itemsInWords } from '@/lib/board/bulkEdits';
+import { itemsInWords, moving } from '@/lib/board/bulkEdits';
+import { applyLinked } from '@/lib/office/linkedPlan';
+import type { OfficeView } from '@/lib/office/officeView';
 import { instantText } from '@/lib/time/formats';
 
 const USUAL_MINUTES = ['5', '10', '15', '30', '60'];
@@ -16,13 +20,14 @@ const DIRECTIONS = [
 ] as const;
 
 interface Props {
+  office: OfficeView;
   items: PlanItem[];
   busy: boolean;
   onMove: (minutes: number) => void;
   onClose: () => void;
 }
 
-export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElement {
+export function MoveDrawer({ office, items, busy, onMove, onClose }: Props): ReactElement {
   const wide = useIsWide();
   const form = useCheckedForm({ direction: 'later' as 'earlier' | 'later', typed: '' });
   const { direction, typed } = form.values;
@@ -34,6 +39,7 @@ export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElemen
   };
   const move = (): Promise<boolean> => form.submit(read, onMove);
   const [first] = items;
+  const { edited, plan } = applyLinked(office, moving(items, minutes).operations);
 
   const type = (text: string): void => {
     if (/^[+-]/.test(text)) form.change({ direction: text.startsWith('-') ? 'earlier' : 'later' });
@@ -75,6 +81,7 @@ export function MoveDrawer({ items, busy, onMove, onClose }: Props): ReactElemen
           message={`Now ${instantText(momentMinutesLater(first.start, minutes).at, first.start.zone)}\nWas ${instantText(first.start.at, first.start.zone)}`}
         />
       )}
+      <MovesNotice moves={movesBetween(edited.items, plan.items)} />
     </Drawer>
   );
 }

@@ -36,6 +36,11 @@ export function useWeekendTools(weekendId: string): WeekendTool[] {
       icon: 'swap-horizontal',
       onPress: () => navigation.navigate('OfficeSwap', weekend),
     },
+    {
+      label: 'Continue to next',
+      icon: 'arrow-forward',
+      onPress: () => navigation.navigate('OfficeContinue', weekend),
+    },
     { label: 'Export', icon: 'share', onPress: () => navigation.navigate('OfficeExport', weekend) },
     { label: 'Copy weekend', icon: 'copy', onPress: () => navigation.navigate('OfficeCopy', weekend) },
     { label: 'Edit weekend', icon: 'create', onPress: () => navigation.navigate('OfficeWeekend', weekend) },

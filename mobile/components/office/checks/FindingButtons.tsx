@@ -6,6 +6,8 @@ import { useDismissal } from '@/hooks/api/useChecks';
 import { isAboutRooms } from './findingWords';
 import { FixDrawer } from './FixDrawer';
 
+const NEEDS_REBOOKING = ['flightCancelled', 'missedConnection'];
+
 export function FindingButtons({
   weekendId,
   finding,
@@ -24,7 +26,11 @@ export function FindingButtons({
     isAboutRooms(finding)
       ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
       : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
-  const openFix = (): void => (fixes.length > 0 ? setFixing(true) : editByHand());
+  const openFix = (): void => {
+    if (itemId && NEEDS_REBOOKING.includes(kind)) navigation.navigate('OfficeRebook', { weekendId, itemId });
+    else if (fixes.length > 0) setFixing(true);
+    else editByHand();
+  };
 
   return (
     <Cluster>

@@ -15,6 +15,7 @@ const ITEM_KINDS: Record<string, string> = {
   noLanding: 'No landing time',
   unlikelyTime: 'Unlikely time',
   flightCancelled: 'Flight cancelled',
+  linkedToDelay: 'Linked times',
   shortRest: 'Short rest',
   noWayHome: 'No way home',
   nothingPlanned: 'Nothing planned',

@@ -1,5 +1,5 @@
 import type { Person } from '@crew-travel/contract/people/people';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, Cluster } from '@/components/core';
 import { groupsOf, isOnTeam } from '@/lib/office/peopleWords';
@@ -10,9 +10,11 @@ interface Props {
   partyIds?: ReadonlySet<string>;
   chosen: ReadonlySet<string>;
   onChoose: (userIds: string[], on: boolean) => void;
+  /** More chips, after the groups. */
+  children?: ReactNode;
 }
 
-export function GroupChips({ people, partyIds, chosen, onChoose }: Props): ReactElement {
+export function GroupChips({ people, partyIds, chosen, onChoose, children }: Props): ReactElement {
   const team = people.filter(isOnTeam);
   const party = team.filter(({ id }) => partyIds?.has(id));
   const sets = [
@@ -37,6 +39,7 @@ export function GroupChips({ people, partyIds, chosen, onChoose }: Props): React
           )
         );
       })}
+      {children}
     </Cluster>
   );
 }

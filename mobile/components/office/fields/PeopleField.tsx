@@ -1,4 +1,5 @@
 import type { Person } from '@crew-travel/contract/people/people';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { PeoplePicker } from './PeoplePicker';
@@ -11,6 +12,7 @@ interface Props {
   onChange: (userIds: string[]) => void;
   single?: boolean;
   partyIds?: ReadonlySet<string>;
+  items?: readonly PlanItem[];
   detailOf?: (person: Person) => string | undefined;
   error?: string | null;
   hint?: string;

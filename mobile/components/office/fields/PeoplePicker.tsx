@@ -1,4 +1,5 @@
 import type { Person } from '@crew-travel/contract/people/people';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import {
   ActionButton,
   AppText,
   Checkbox,
+  Chip,
   EmptyState,
   Initials,
   ListRow,
@@ -16,6 +18,7 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import { isOnTeam, peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';
 import { GroupChips } from './GroupChips';
+import { ItemPicker } from './ItemPicker';
 
 interface Props {
   title: string;
@@ -30,11 +33,13 @@ interface Props {
   detailOf?: (person: Person) => string | undefined;
   /** Offers the weekend's party as one more group or, with `single`, even those of it who have left the team. */
   partyIds?: ReadonlySet<string>;
+  /** Offers those on any of these. */
+  items?: readonly PlanItem[];
   doneLabel?: string;
   busy?: boolean;
 }
 
-/** Picks people by name or by group. Unticking someone after choosing a group makes an exception. */
+/** Picks people by name, by group or by an item that they are on. Unticking someone after choosing a group makes an exception. */
 export function PeoplePicker({
   title,
   people,
@@ -44,12 +49,14 @@ export function PeoplePicker({
   single = false,
   detailOf,
   partyIds,
+  items = [],
   doneLabel = 'Done',
   busy,
 }: Props): ReactElement {
   const wide = useIsWide();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ReadonlySet<string>>(() => new Set(selectedIds));
+  const [pickingItem, setPickingItem] = useState(false);
   const found = people.filter(
     (person) =>
       (isOnTeam(person) || selectedIds.includes(person.id) || (single && partyIds?.has(person.id))) &&
@@ -58,6 +65,9 @@ export function PeoplePicker({
 
   const choose = (userIds: string[], on: boolean): void =>
     setChosen((old) => new Set(on ? [...old, ...userIds] : [...old].filter((id) => !userIds.includes(id))));
+
+  const offeredIds = new Set(people.filter(isOnTeam).map(({ id }) => id));
+  const thoseOn = (item: PlanItem): string[] => item.assigneeIds.filter((id) => offeredIds.has(id));
 
   const takeOnlyMatch = (): void => {
     const [only, another] = found;
@@ -124,13 +134,25 @@ export function PeoplePicker({
         style={single && styles.toEdges}
         ListHeaderComponent={
           single || search !== '' ? null : (
-            <GroupChips people={people} partyIds={partyIds} chosen={chosen} onChoose={choose} />
+            <GroupChips people={people} partyIds={partyIds} chosen={chosen} onChoose={choose}>
+              {items.length > 0 && (
+                <Chip icon="list" label="Those on…" onPress={() => setPickingItem(true)} />
+              )}
+            </GroupChips>
           )
         }
         ListEmptyComponent={
           <EmptyState title="Nobody found" message="Check the spelling, or add them under People." />
         }
       />
+      {pickingItem && (
+        <ItemPicker
+          title="Those on which item?"
+          items={items.filter((item) => thoseOn(item).length > 0)}
+          onPick={(item) => choose(thoseOn(item), true)}
+          onClose={() => setPickingItem(false)}
+        />
+      )}
     </Drawer>
   );
 }

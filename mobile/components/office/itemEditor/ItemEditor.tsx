@@ -9,14 +9,13 @@ import { useAirports } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { readItemForm, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
+import { readItemForm, TIME_FIELDS, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
 import { isFlightTimeMeant } from '@/lib/board/flightTimeQuestion';
+import { linkedAsTyped } from '@/lib/board/linkForm';
 import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ItemFormFields } from './ItemFormFields';
-
-const TIME_FIELDS = ['startDate', 'startAt', 'endDate', 'endAt'];
 
 interface Props extends EditorSubject {
   office: OfficeView;
@@ -37,15 +36,17 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
   const { mayDiscard } = useUnsavedGuard(form.dirty);
   const [postToChat, setPostToChat] = useState(false);
   const faults = Object.keys(errors).length;
-  // A draft's item, or one in a zone that only the draft knows, has nothing to stand on in the live plan.
+  // A draft's item, or one with a zone or an anchor that only the draft knows, has nothing to stand on in the live plan.
   const canSkipDraft =
     office.drafting &&
     weekend.timezone === office.live.weekend.timezone &&
-    !office.draft.some((step) => step.operations.some((operation) => operation.id === id));
+    !office.draft.some((step) =>
+      step.operations.some((operation) => [id, values.follows?.itemId].includes(operation.id)),
+    );
 
   const read = (typed: ItemForm): ItemFields => {
     const reading = readItemForm(typed, context);
-    return reading.item ?? refuseFields(reading.errors);
+    return linkedAsTyped(reading.item ?? refuseFields(reading.errors), original, office.plan.items);
   };
   const save = async (live = false): Promise<void> => {
     if (awaitsZone) return;
@@ -94,6 +95,7 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
     >
       {tools?.(mayDiscard)}
       <ItemFormFields
+        itemId={id}
         state={{ form: values, change, context, errors }}
         office={office}
         onSubmit={() => save()}

@@ -10,6 +10,7 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import { hasDetail, TEXT_BOXES, type TextBox } from '@/lib/board/itemForm';
 import type { OfficeView } from '@/lib/office/officeView';
 import { EdgeFields } from './EdgeFields';
+import { LinkFields } from './LinkFields';
 import { TicketFields } from './TicketFields';
 import type { ItemFormState } from './itemFormState';
 
@@ -26,12 +27,13 @@ const PLACED: TextBox[] = ['title', 'flightIata', 'terminal', 'driverName', 'dri
 const OTHER_TEXTS = TEXT_BOXES.filter((name) => !PLACED.includes(name));
 
 interface Props {
+  itemId: string;
   state: ItemFormState;
   office: OfficeView;
   onSubmit: () => void;
 }
 
-export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement {
+export function ItemFormFields({ itemId, state, office, onSubmit }: Props): ReactElement {
   const wide = useIsWide();
   const { form, change, context, errors } = state;
   const has = (name: keyof ItemFields): boolean => hasDetail(form, name, context.original);
@@ -72,11 +74,13 @@ export function ItemFormFields({ state, office, onSubmit }: Props): ReactElement
       <EdgeFields {...edge} edge="start" />
       {form.type === 'flight' && <Divider />}
       <EdgeFields {...edge} edge="end" />
+      <LinkFields {...state} itemId={itemId} office={office} />
       <Divider />
       <PeopleField
         label="Who sees it"
         people={office.people}
         partyIds={office.partyIds}
+        items={office.plan.items}
         value={form.assigneeIds}
         error={errors.assigneeIds}
         hint={

@@ -1,0 +1,205 @@
+import { airportsBetween, plansAfterContinuing, waysOn } from '@crew-travel/contract/mending/continuing';
+import { findingsLeft, isRemoval, proposalLines } from '@crew-travel/contract/mending/proposal';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { countedPeople } from '@crew-travel/contract/text/counts';
+import { addDays } from '@crew-travel/contract/time/time';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  ActionButton,
+  AppText,
+  EmptyState,
+  FieldShell,
+  IconButton,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionHeading,
+} from '@/components/core';
+import { PeopleField } from '@/components/office/fields/PeopleField';
+import { DeskColumns } from '@/components/office/imports/DeskColumns';
+import { usePairedChange } from '@/hooks/api/usePlan';
+import { useStableIds } from '@/hooks/useStableIds';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { formOf, withZone, type ItemForm } from '@/lib/board/itemForm';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { withStatus } from '@/lib/office/linkedPlan';
+import type { OfficeView } from '@/lib/office/officeView';
+import { peopleDescriber } from '@/lib/office/peopleWords';
+import { LegDrawer } from './LegDrawer';
+import { legName, LegRow } from './LegRow';
+import { ProposalRow } from './ProposalRow';
+import { StillOpen } from './StillOpen';
+
+interface Props {
+  here: OfficeView;
+  next: OfficeView;
+  weekendChoice: ReactNode;
+}
+
+export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement {
+  const navigation = useNavigation();
+  const plans = { here: here.live, next: next.live };
+  const [from, to] = [plans.here.weekend, plans.next.weekend];
+  const { submit, busy } = usePairedChange(from.id);
+  const idFor = useStableIds();
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const [leg, setLeg] = useState<PlanItem>();
+  const [adding, setAdding] = useState<ItemForm>();
+  const { release } = useUnsavedGuard(leg !== undefined);
+  const drafted = [here, next].find(({ draft }) => draft.length > 0)?.live.weekend;
+
+  const after = leg && userIds.length > 0 ? plansAfterContinuing(plans, { userIds, leg }, idFor) : undefined;
+  const lines = (['here', 'next'] as const).flatMap((side) =>
+    after
+      ? proposalLines(plans[side], after[side]).map((line) => ({
+          ...line,
+          detail: dotted(plans[side].weekend.name, line.detail),
+        }))
+      : [],
+  );
+  const checked = after
+    ? [withStatus({ ...here, plan: after.here }), withStatus({ ...next, plan: after.next })]
+    : [];
+  const describe = peopleDescriber(here.people);
+
+  const dayAfter = addDays(from.endDate, 1);
+  const byRoad = (): ItemForm => {
+    const form = withZone(
+      formOf({ type: 'transfer', title: `${from.venue} to ${to.venue}` }, dayAfter),
+      'start',
+      from.timezone,
+    );
+    return { ...form, end: { ...form.end, zone: { zone: to.timezone, zoneSource: 'weekend' } } };
+  };
+  const save = async (): Promise<void> => {
+    const saved = await submit({
+      summary: `${countedPeople(userIds.length)} straight on from ${from.name} to ${to.name}`,
+      operations: operationsBetween(plans.here, (after ?? plans).here),
+      alongWith: { weekendId: to.id, operations: operationsBetween(plans.next, (after ?? plans).next) },
+    });
+    if (!saved) return;
+    release();
+    navigation.dispatch(StackActions.popTo('OfficeBoard', { weekendId: from.id }));
+  };
+
+  const side = (
+    <>
+      {weekendChoice}
+      <PeopleField
+        label="Who goes straight on"
+        people={here.people.filter(({ id }) => here.partyIds.has(id))}
+        items={plans.here.items}
+        value={userIds}
+        detailOf={({ id }) => (next.partyIds.has(id) ? undefined : `Not on ${to.name} yet`)}
+        onChange={setUserIds}
+      />
+      <FieldShell label="How they get there">
+        {leg ? (
+          <RowGroup>
+            <LegRow
+              leg={leg}
+              actions={
+                <IconButton
+                  kind="bare"
+                  icon="close"
+                  label={`Do not use ${legName(leg)}`}
+                  onPress={() => setLeg(undefined)}
+                />
+              }
+            />
+          </RowGroup>
+        ) : (
+          <RowGroup>
+            {waysOn(plans).map((way) => (
+              <LegRow
+                key={way.id}
+                leg={way}
+                accessibilityLabel={`Use ${legName(way)}`}
+                onPress={() => setLeg(way)}
+              />
+            ))}
+            <ListRow
+              icon="airplane"
+              title="A new flight"
+              onPress={() => setAdding(formOf({ type: 'flight', ...airportsBetween(plans) }, dayAfter))}
+            />
+            <ListRow icon="bus" title="By road or rail" onPress={() => setAdding(byRoad())} />
+          </RowGroup>
+        )}
+      </FieldShell>
+      {adding && (
+        <LegDrawer
+          initial={adding}
+          weekendZone={to.timezone}
+          onAdd={setLeg}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      {drafted && (
+        <Notice
+          tone="amber"
+          title={`Publish or discard your draft of ${drafted.name} first`}
+          message="This changes both live plans at once, and would leave out whatever is only in a draft."
+          action={{
+            label: 'Open it',
+            onPress: () => navigation.navigate('OfficeBoard', { weekendId: drafted.id }),
+          }}
+        />
+      )}
+      <DeskColumns side={side}>
+        {lines.length === 0 ? (
+          <EmptyState
+            icon="arrow-forward"
+            title={after ? 'They go straight on already' : 'Choose who goes on, and how'}
+            message="Their flights home and out are replaced, and the nights between are covered. It is all listed here first."
+          />
+        ) : (
+          <>
+            {[true, false].map((removes) => {
+              const own = lines.filter((line) => isRemoval(line) === removes);
+              return (
+                own.length > 0 && (
+                  <Fragment key={String(removes)}>
+                    <SectionHeading title={removes ? 'What is removed' : 'What takes its place'} />
+                    <RowGroup>
+                      {own.map((line, index) => (
+                        <ProposalRow key={index} line={line} describe={describe} />
+                      ))}
+                    </RowGroup>
+                  </Fragment>
+                )
+              );
+            })}
+            <StillOpen
+              findings={checked.flatMap((own) =>
+                findingsLeft(
+                  own,
+                  checked.filter((other) => other !== own),
+                  userIds,
+                  here.nameOf,
+                ),
+              )}
+            />
+            <AppText variant="note" tone="quiet">
+              Both weekends change together, and those concerned are told at once. Undo, in either, takes back
+              both.
+            </AppText>
+            <ActionButton
+              label="Change both weekends"
+              busy={busy}
+              disabled={drafted !== undefined}
+              onPress={save}
+            />
+          </>
+        )}
+      </DeskColumns>
+    </>
+  );
+}
