@@ -1,6 +1,9 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
+import { AfterFirstFrame } from '@/components/core';
+import { AppNoticeContext } from '@/components/core/ScreenFrame';
+import { PlanNewsBar } from '@/components/shell/PlanNewsBar';
 import { launchUrl } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { stateFromPath } from '@/lib/navigation/stateFromPath';
@@ -21,6 +24,12 @@ const linking = {
 
 const documentTitle = { formatter: (): string => 'Crew Travel' };
 
+const planNews = (
+  <AfterFirstFrame>
+    <PlanNewsBar />
+  </AfterFirstFrame>
+);
+
 function navigationTheme(palette: Palette): Theme {
   return {
     ...DefaultTheme,
@@ -40,11 +49,13 @@ export function Navigator(): ReactElement {
   const [url] = useState(launchUrl);
   const [links] = useState(() => ({ ...linking, getInitialURL: () => url }));
   return (
-    <Navigation
-      ref={navigationRef}
-      theme={navigationTheme(usePalette())}
-      linking={links}
-      documentTitle={documentTitle}
-    />
+    <AppNoticeContext value={planNews}>
+      <Navigation
+        ref={navigationRef}
+        theme={navigationTheme(usePalette())}
+        linking={links}
+        documentTitle={documentTitle}
+      />
+    </AppNoticeContext>
   );
 }

@@ -29,6 +29,17 @@ export const flightStatusSchema = z.object({
 });
 export type FlightStatus = z.infer<typeof flightStatusSchema>;
 
+/** What a person is asked to acknowledge of a flight that is not as planned. */
+export const flightNewsSchema = z.object({
+  status: z.enum(['early', 'delayed', 'cancelled']),
+  /** Null for a cancellation, and for a delay with no new time. */
+  departsAt: instantSchema.nullable(),
+  landsAt: instantSchema.nullable(),
+  /** The person's own steps that it breaks, in any weekend. */
+  affects: z.array(z.object({ itemId: z.string(), name: z.string(), trouble: z.string() })),
+});
+export type FlightNews = z.infer<typeof flightNewsSchema>;
+
 /** `PUT /weekends/:id/itinerary/:itemId/flight-status`. A time with no offset is the airport's wall time. */
 export const statusByHandSchema = z.object({
   status: flightStateSchema,

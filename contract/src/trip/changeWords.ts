@@ -10,6 +10,7 @@ import { ITEM_FIELDS } from '../plan/itemFields';
 import { ROOM_FIELDS } from '../plan/roomFields';
 import { dateInWords, instantInWords } from '../time/time';
 import { ENTRY_DEFAULTS, ENTRY_FIELDS } from './entryFields';
+import { flightDifferences, flightHeadline } from './flightNewsWords';
 import type { Entry, EntryChange } from './trip';
 
 const { type, title, note, ...details } = ENTRY_FIELDS;
@@ -49,21 +50,39 @@ function toldOf({ before, after }: EntryChange, wording: Wording): [Worded, Diff
 
 /** Old beside new, for each thing that differs in a person's entry. */
 export function differencesIn(change: EntryChange, wording: Wording): Difference[] {
-  return toldOf(change, wording).map(([, difference]) => difference);
+  const ofFlight = flightDifferences(change, wording);
+  return [
+    ...(change.restored && ofFlight.length === 0
+      ? [{ label: 'Status', now: 'back on', was: 'cancelled' }]
+      : []),
+    ...ofFlight,
+    ...toldOf(change, wording).map(([, difference]) => difference),
+  ];
 }
 
 function whenInWords(entry: Entry): string {
   return entry.stay ? dateInWords(entry.stay.date) : instantInWords(entry.startAt, entry.startZone);
 }
 
-/** One line for a push, a chat notice or a preview: "Lobby call now 06:10, was 06:40 (Fri 2 Jul, UTC+1)". */
-export function changeInWords(change: EntryChange, nameOf: NameOf): string {
-  const { before, after } = change;
+/** A change, less the headline that news of a flight has. */
+export function changeDetailInWords(change: EntryChange, nameOf: NameOf): string {
+  const { before, after, restored } = change;
   if (!after) return before ? `Cancelled: ${before.title}, ${whenInWords(before)}` : '';
-  if (!before) return `New: ${after.title}, ${whenInWords(after)}`;
-  const clauses = toldOf(change, plainWording(nameOf)).map(([{ brief = differenceAsClause }, difference]) =>
-    brief(difference),
-  );
+  const wording = plainWording(nameOf);
+  const clauses = [
+    ...toldOf(change, wording).map(([{ brief = differenceAsClause }, difference]) => brief(difference)),
+    ...flightDifferences(change, wording)
+      .filter(({ label }) => label !== 'Status')
+      .map(differenceAsClause),
+  ];
+  const whole = [`${after.title}, ${whenInWords(after)}`, ...clauses].join('; ');
+  if (!before || restored) return `${restored ? 'Back on' : 'New'}: ${whole}`;
+  if (flightHeadline(change) && (clauses.length === 0 || after.flightNews?.departsAt === null)) return whole;
   const joined = clauses.join('; ') || 'details changed';
   return `${after.title}${joined.startsWith('now ') ? '' : ':'} ${joined}`;
+}
+
+/** One line for a push, a chat notice or a preview: "Lobby call now 06:10, was 06:40 (Fri 2 Jul, UTC+1)". */
+export function changeInWords(change: EntryChange, nameOf: NameOf): string {
+  return [flightHeadline(change), changeDetailInWords(change, nameOf)].filter(Boolean).join('. ');
 }

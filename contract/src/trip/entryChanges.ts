@@ -3,20 +3,23 @@ import type { Plan } from '../plan/plan';
 import { operationsBetween, recordsByKind } from '../plan/planOperations';
 import { partyOf, peopleNamedIn } from '../plan/planRecords';
 import { sameValue } from '../common/sameValue';
-import type { Entry, EntryChange, Revision } from './trip';
+import { lastShown } from './lastShown';
+import type { Entry, EntryChange, Revision, ToldEntry } from './trip';
 
 /** A check-in that only follows a moved flight is not a change of its own. */
 function withoutPlacement(entry: Entry | null): object | null {
   return entry && { ...entry, dueAt: null, startAt: entry.stay ? null : entry.startAt };
 }
 
+export function isRealChange({ before, after, restored = false }: EntryChange): boolean {
+  return restored || !sameValue(withoutPlacement(before), withoutPlacement(after));
+}
+
 function realChangesInOrder(changes: EntryChange[]): EntryChange[] {
-  return changes
-    .filter(({ before, after }) => !sameValue(withoutPlacement(before), withoutPlacement(after)))
-    .sort((a, b) => {
-      const [first, second] = [a.after ?? a.before, b.after ?? b.before];
-      return first && second ? inItineraryOrder(first, second) : 0;
-    });
+  return changes.filter(isRealChange).sort((a, b) => {
+    const [first, second] = [a.after ?? a.before, b.after ?? b.before];
+    return first && second ? inItineraryOrder(first, second) : 0;
+  });
 }
 
 export function changesBetweenEntries(oldEntries: Entry[], nextEntries: Entry[]): EntryChange[] {
@@ -62,22 +65,44 @@ export function changesByPerson(
   );
 }
 
+/** The states that an entry went through. Null is "not in the plan", and the lists are newest first. */
+interface History {
+  first: ToldEntry | null;
+  held: (ToldEntry | null)[];
+  sent: (ToldEntry | null)[];
+  last: EntryChange;
+  lastRevision: number;
+}
+
+function foldHistory({ first, held, sent, last }: History): EntryChange {
+  const { itemId, after } = last;
+  if (!after) return { itemId, before: held.find(Boolean) ?? first ?? last.before, after };
+  const since = (shown: History['held']): EntryChange => {
+    const standing = [...shown, first].filter((state) => state !== null);
+    const isRestored = standing.length > 0 && shown.includes(null);
+    return { itemId, before: lastShown(standing, after), after, ...(isRestored && { restored: true }) };
+  };
+  const told = [since(held), ...(first && sent.length > 0 ? [since(sent)] : [])];
+  return told.find(isRealChange) ?? { itemId, before: first, after };
+}
+
 /**
- * Folds the revisions after `sinceRevision` into one change an entry: what the person last acknowledged,
- * beside what stands now. An entry that came and went stays as cancelled, since they may have seen it.
+ * Folds the revisions after `sinceRevision` into one change an entry: what the reader was last shown, beside what
+ * stands now. So a move that was put back is a change for those who saw it, and none for those who did not.
+ * An entry that came and went stays as cancelled.
  */
 export function netChanges(changeLog: Revision[], sinceRevision = 0): EntryChange[] {
-  const net = new Map<string, EntryChange>();
-  const lastStanding = new Map<string, Entry | null>();
-  for (const { changes } of changeLog.filter(({ revision }) => revision > sinceRevision)) {
+  const histories = new Map<string, History>();
+  const latest = { held: 0, sent: 0 };
+  for (const { revision, changes, shown } of changeLog.filter((step) => step.revision > sinceRevision)) {
     for (const change of changes) {
-      net.set(change.itemId, { ...change, before: (net.get(change.itemId) ?? change).before });
-      lastStanding.set(change.itemId, change.before);
+      const history = histories.get(change.itemId);
+      for (const how of ['held', 'sent'] as const)
+        if (history && latest[how] >= history.lastRevision) history[how].unshift(change.before);
+      const past = history ?? { first: change.before, held: [], sent: [] };
+      histories.set(change.itemId, { ...past, last: change, lastRevision: revision });
     }
+    if (shown) latest[shown] = revision;
   }
-  return realChangesInOrder(
-    [...net.values()].map((change) =>
-      change.after ? change : { ...change, before: change.before ?? lastStanding.get(change.itemId) ?? null },
-    ),
-  );
+  return realChangesInOrder([...histories.values()].map(foldHistory));
 }

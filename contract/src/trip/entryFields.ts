@@ -2,7 +2,7 @@ import { defaultsOf, fieldsSeenBy, withDefaults } from '../plan/fields';
 import { ITEM_FIELDS } from '../plan/itemFields';
 import { HOTEL_FIELDS, ROOM_FIELDS } from '../plan/roomFields';
 import { WEEKEND_FIELDS } from '../plan/weekendFields';
-import type { Entry, EntryChange, Trip } from './trip';
+import type { EntryChange, ToldEntry, Trip } from './trip';
 
 // The fields that reach crew as they are stored. The rest that they may see get another name or shape.
 
@@ -27,7 +27,7 @@ export const STAY_FIELDS = { ...ofHotel, ...fieldsSeenBy(ROOM_FIELDS, 'crew') };
 const STAY_DEFAULTS = defaultsOf(STAY_FIELDS);
 
 export function changeWithDefaults({ itemId, before, after }: EntryChange): EntryChange {
-  const whole = (entry: Entry | null): Entry | null => entry && withDefaults(entry, ENTRY_DEFAULTS);
+  const whole = (entry: ToldEntry | null): ToldEntry | null => entry && withDefaults(entry, ENTRY_DEFAULTS);
   return { itemId, before: whole(before), after: whole(after) };
 }
 

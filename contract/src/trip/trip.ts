@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
-import { flightStatusSchema } from '../flights/flightStatus';
+import { flightNewsSchema, flightStatusSchema } from '../flights/flightStatus';
 import { schemaOf } from '../plan/fieldRules';
 import { weekendSchema } from '../plan/weekends';
 import { ENTRY_FIELDS, OFFICE_FIELDS, STAY_FIELDS } from './entryFields';
@@ -66,15 +66,27 @@ export const staySchema = schemaOf(STAY_FIELDS).extend({
 });
 export type Stay = z.infer<typeof staySchema>;
 
+/** An entry as a revision tells it: with the news of its flight, where that is not as planned. */
+export const toldEntrySchema = entrySchema.extend({ flightNews: flightNewsSchema.optional() });
+export type ToldEntry = z.infer<typeof toldEntrySchema>;
+
 /** New (no `before`), cancelled (no `after`) or changed. */
 export const entryChangeSchema = z.object({
   itemId: z.string(),
-  before: entrySchema.nullable(),
-  after: entrySchema.nullable(),
+  before: toldEntrySchema.nullable(),
+  after: toldEntrySchema.nullable(),
 });
-export type EntryChange = z.infer<typeof entryChangeSchema>;
+export type EntryChange = z.infer<typeof entryChangeSchema> & {
+  /** Set by `netChanges`: it was shown as cancelled, and stands again. */
+  restored?: boolean;
+};
 
-export const revisionSchema = z.object({ revision: z.number(), changes: z.array(entryChangeSchema) });
+export const revisionSchema = z.object({
+  revision: z.number(),
+  changes: z.array(entryChangeSchema),
+  /** The plan as this revision left it was `held` by one of the reader's devices, or `sent` in a push or a mail. */
+  shown: z.enum(['held', 'sent']).optional(),
+});
 export type Revision = z.infer<typeof revisionSchema>;
 
 /** `GET /weekends/:id/trip`: all that a phone keeps of a weekend, a coordinator's own part included. */

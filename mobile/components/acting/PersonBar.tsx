@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Initials, Tappable } from '@/components/core';
+import { AppText, Icon, Initials, StatusChip, Tappable } from '@/components/core';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
+import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
+import { gravestNews, PLAN_NEWS } from '@/lib/trips/planNews';
+import { useAppState } from '@/store/hooks';
+import { selectKeptScopes } from '@/store/selectors';
 import { measure, space, usePalette } from '@/theme';
 import { PersonDrawer } from './PersonDrawer';
 
@@ -12,13 +16,16 @@ export function PersonBar(): ReactElement | null {
   const { represented } = useAccount();
   const { person, actingAs } = useActing();
   const [open, setOpen] = useState(false);
+  const others = useAppState(selectKeptScopes).filter((scope) => scope.actingAs !== (actingAs?.id ?? null));
+  const gravest = gravestNews(usePlanNews(others).map(({ news }) => news));
+  const elsewhere = gravest === PLAN_NEWS.new ? undefined : gravest;
   if (represented.length === 0) return null;
   const shown = actingAs?.displayName ?? 'Myself';
 
   return (
     <>
       <Tappable
-        aria-label={`${shown}: switch person`}
+        aria-label={`${shown}: switch person${elsewhere ? '. Another’s plan has changed' : ''}`}
         onPress={() => setOpen(true)}
         style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.edge }]}
       >
@@ -26,6 +33,7 @@ export function PersonBar(): ReactElement | null {
         <AppText variant="strong" style={styles.name}>
           {shown}
         </AppText>
+        {elsewhere && <StatusChip tone={elsewhere.tone} label="News for others" />}
         <Icon name="chevron-down" size={16} />
       </Tappable>
       {open && <PersonDrawer onClose={() => setOpen(false)} />}

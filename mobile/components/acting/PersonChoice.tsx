@@ -31,7 +31,7 @@ export function PersonChoice({ driver, onChosen }: Props): ReactElement {
       {(onScreen || planNews || papersNeeded) && (
         <Cluster>
           {onScreen && <StatusChip label="On screen" />}
-          {planNews && <StatusChip tone="amber" label={planNews} />}
+          {planNews && <StatusChip {...planNews} />}
           {papersNeeded && <StatusChip tone="amber" label="Papers needed" />}
         </Cluster>
       )}

@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, space, usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
+
+/** What the app has to say on every screen, under its title. */
+export const AppNoticeContext = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -50,6 +53,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const appNotice = useContext(AppNoticeContext);
   const goBack = back ?? (navigation?.canGoBack() ? () => navigation.goBack() : false);
   const bottom = inTabs ? 0 : insets.bottom;
   const lane = [styles.lane, { maxWidth: measure[width] }];
@@ -79,6 +83,7 @@ export function ScreenFrame({
           </View>
           {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
+        {navigation && appNotice ? <View style={[lane, styles.margins]}>{appNotice}</View> : null}
         {banner ? <View style={[lane, styles.margins, styles.banner]}>{banner}</View> : null}
         {scroll ? (
           <ScrollView

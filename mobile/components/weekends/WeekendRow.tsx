@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
 import { AppText, Cluster, ListRow, StatusChip, type StatusTone } from '@/components/core';
-import { useAcknowledged } from '@/hooks/itinerary/useItinerary';
+import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
+import { useScope } from '@/hooks/session/useScope';
+import type { PlanNews } from '@/lib/trips/planNews';
 import { dateText, dateWithYearText } from '@/lib/time/formats';
 import { space } from '@/theme';
 import { DateTile } from './DateTile';
@@ -15,18 +17,20 @@ interface Props {
   thisYear: string;
 }
 
-function chipOf(weekend: ListedWeekend, acknowledged: number): { label: string; tone: StatusTone } | null {
+function chipOf(
+  weekend: ListedWeekend,
+  news: PlanNews | undefined,
+): { label: string; tone: StatusTone } | null {
   if (weekend.withdrawn) return { label: 'Cancelled for you', tone: 'red' };
-  if (weekend.revision > acknowledged)
-    return { label: acknowledged === 0 ? 'New plan' : 'Plan changed', tone: 'amber' };
+  if (news) return news;
   return weekend.inParty ? null : { label: 'Not travelling', tone: 'neutral' };
 }
 
 export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
   const navigation = useNavigation();
   const { id, name, venue, startDate, endDate } = weekend;
-  const acknowledged = useAcknowledged()(id, weekend.acknowledgedRevision);
-  const chip = past ? null : chipOf(weekend, acknowledged);
+  const [waiting] = usePlanNews([useScope()], id);
+  const chip = past ? null : chipOf(weekend, waiting?.news);
   const format = startDate.startsWith(thisYear) ? dateText : dateWithYearText;
 
   return (

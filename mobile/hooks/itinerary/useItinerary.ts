@@ -1,21 +1,16 @@
 import { journeyOf, type Journey } from '@crew-travel/contract/journey/journey';
 import { nextUp, type NextUp } from '@crew-travel/contract/journey/nextUp';
 import type { Step } from '@crew-travel/contract/journey/steps';
+import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { useMemo } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
 import { planLines, type PlanLine } from '@/lib/itinerary/planLines';
-import { acknowledgedRevision, receiptKind } from '@/lib/trips/receipts';
+import { acknowledgedRevision, receiptKind, withQueuedReceipts } from '@/lib/trips/receipts';
 import { useTripsAhead } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/ui/useNow';
 import { useQueue } from '@/hooks/api/useWrite';
-
-/** The revision of a weekend that has been acknowledged, counting a "Got it" that is still queued. */
-export function useAcknowledged(): (weekendId: string, onServer: number) => number {
-  const { entries } = useQueue(receiptKind);
-  return (weekendId, onServer) => acknowledgedRevision(weekendId, onServer, entries);
-}
 
 /** The journey of the person on screen, across the weekends under way and to come, and the one on screen. */
 export function useJourney(onScreen?: Trip): { trips: Trip[]; journey: Journey<ItineraryItem> } {
@@ -28,11 +23,12 @@ export function useJourney(onScreen?: Trip): { trips: Trip[]; journey: Journey<I
 }
 
 export function useItinerary(trip: Trip): { lines: PlanLine[]; acknowledged: number; acknowledge(): void } {
-  const { add } = useQueue(receiptKind);
-  const acknowledged = useAcknowledged()(trip.weekend.id, trip.acknowledgedRevision);
+  const { add, entries } = useQueue(receiptKind);
+  const acknowledged = acknowledgedRevision(trip.weekend.id, trip.acknowledgedRevision, entries);
+  const seen = useMemo(() => withQueuedReceipts(trip, entries), [trip, entries]);
   const { journey } = useJourney(trip);
   return {
-    lines: useMemo(() => planLines(trip, acknowledged, journey), [trip, acknowledged, journey]),
+    lines: useMemo(() => planLines(seen, acknowledged, journey), [seen, acknowledged, journey]),
     acknowledged,
     acknowledge() {
       // The revision on screen, so that one which arrives a moment later is not acknowledged unseen.
@@ -43,15 +39,24 @@ export function useItinerary(trip: Trip): { lines: PlanLine[]; acknowledged: num
 }
 
 export function useNextUp(onScreen?: Trip): NextUp<PlanLine> | null {
-  const { trips, journey } = useJourney(onScreen);
-  const acknowledged = useAcknowledged();
-  const found = nextUp(journey, useNow());
+  const { trips: stored, journey } = useJourney(onScreen);
+  const { entries } = useQueue(receiptKind);
+  const trips = stored.map((trip) => withQueuedReceipts(trip, entries));
+  // A missed connection is news for as long as the flight that causes it is.
+  const isAcknowledged = ({ item, weekend, trouble }: Step): boolean => {
+    const trip = trips.find((candidate) => candidate.weekend === weekend);
+    const unseen = netChanges(trip?.changeLog ?? [], trip?.acknowledgedRevision);
+    return (
+      !unseen.some(({ itemId }) => itemId === item.id) && (!trouble?.cause || isAcknowledged(trouble.cause))
+    );
+  };
+  const found = nextUp(journey, useNow(), isAcknowledged);
   if (!found) return null;
 
   const steps = [found.lead, ...found.beneath];
   const lines = trips
     .filter((trip) => steps.some(({ weekend }) => weekend === trip.weekend))
-    .flatMap((trip) => planLines(trip, acknowledged(trip.weekend.id, trip.acknowledgedRevision), journey));
+    .flatMap((trip) => planLines(trip, trip.acknowledgedRevision, journey));
   const lineOf = (step: Step | null): PlanLine | null => lines.find((line) => line.step === step) ?? null;
   const [lead, ...beneath] = steps.flatMap((step) => lineOf(step) ?? []);
   return lead ? { lead, beneath, now: lineOf(found.now), next: lineOf(found.next) } : null;

@@ -1,16 +1,17 @@
 import { paperKind } from '@/lib/paperwork/queueKinds';
 import { outstandingOf } from '@/lib/paperwork/outstanding';
 import { entriesOf } from '@/lib/queue/entriesOf';
-import { acknowledgedRevision, receiptKind } from '@/lib/trips/receipts';
+import { gravestNews, type PlanNews } from '@/lib/trips/planNews';
 import { useAppState } from '@/store/hooks';
 import { useRead } from '@/hooks/api/useRead';
 import { useWeekendsAhead } from '@/hooks/api/useWeekends';
 import { useOwnScope } from '@/hooks/session/useScope';
 import { queryKeys } from '@/lib/query/queryKeys';
+import { usePlanNews } from './usePlanNews';
 
 export interface PersonNews {
   nextWeekend: string | undefined;
-  planNews: 'Plan changed' | 'New plan' | undefined;
+  planNews: PlanNews | undefined;
   papersNeeded: boolean;
 }
 
@@ -20,16 +21,11 @@ export function usePersonNews(actingAs: string | null): PersonNews {
   const weekends = useWeekendsAhead(scope);
   const requests = useRead({ scope, key: queryKeys.ownPaperRequests, stored: true }).data;
   const queue = useAppState((state) => state.queue);
-  const receipts = entriesOf(queue, receiptKind, scope);
   const papers = entriesOf(queue, paperKind, scope);
-  const seenOfNewer = weekends.flatMap(({ id, revision, acknowledgedRevision: onServer }) => {
-    const seen = acknowledgedRevision(id, onServer, receipts);
-    return revision > seen ? [seen] : [];
-  });
-  const isChange = seenOfNewer.some((seen) => seen > 0);
+  const waiting = usePlanNews([scope]);
   return {
     nextWeekend: weekends[0]?.name,
-    planNews: isChange ? 'Plan changed' : seenOfNewer.length > 0 ? 'New plan' : undefined,
+    planNews: gravestNews(waiting.map(({ news }) => news)),
     papersNeeded: outstandingOf(requests ?? [], papers).length > 0,
   };
 }

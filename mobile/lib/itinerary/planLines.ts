@@ -4,10 +4,10 @@ import { stepOf, type Step } from '@crew-travel/contract/journey/steps';
 import { toInstant } from '@crew-travel/contract/time/time';
 import type { Difference } from '@crew-travel/contract/plan/differences';
 import { differencesIn } from '@crew-travel/contract/trip/changeWords';
+import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { inItineraryOrder } from '@crew-travel/contract/trip/personalPlan';
 import type { EntryChange, ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { dateText, hourText } from '../time/formats';
-import { unseenChanges } from './unseenChanges';
 
 export type Mark = 'new' | 'changed' | 'cancelled';
 
@@ -17,6 +17,8 @@ export interface PlanLine extends ItineraryItem {
   weekendZone: string;
   /** Its expected times, and what is broken about it. */
   step: Step<ItineraryItem>;
+  /** What waits for "Got it". */
+  change: EntryChange | null;
   mark: Mark | null;
   differences: Difference[];
 }
@@ -38,7 +40,7 @@ export function planLines(
   journey: Journey<ItineraryItem> = journeyOf([trip]),
 ): PlanLine[] {
   const { weekend, changeLog, names } = trip;
-  const changes = new Map(unseenChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
+  const changes = new Map(netChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
   const wording = { nameOf: (id: string) => names[id] ?? FORMER_MEMBER, date: dateText, clock: hourText };
   const gone = { weekendId: weekend.id, assigneeIds: [], companions: [], flightStatus: null, version: 0 };
   const cancelled = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] =>
@@ -56,6 +58,7 @@ export function planLines(
         item.type === 'hotel' && step.startMs > step.plannedStartMs ? toInstant(step.startMs) : item.dueAt,
       weekendName: weekend.name,
       weekendZone: weekend.timezone,
+      change: change ?? null,
       mark: markOf(change),
       differences: change ? differencesIn(change, wording) : [],
     };

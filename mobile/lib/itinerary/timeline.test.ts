@@ -113,7 +113,7 @@ describe('what changed', () => {
     LONDON,
     [moved],
     [
-      { revision: 1, changes: [step(null, first), step(null, dinner)] },
+      { revision: 1, changes: [step(null, first), step(null, dinner)], shown: 'held' },
       { revision: 2, changes: [step(first, moved), step(dinner, null)] },
     ],
   );

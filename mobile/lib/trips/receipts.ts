@@ -1,4 +1,4 @@
-import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
+import type { PlanReceipt, Trip } from '@crew-travel/contract/trip/trip';
 import { queryKeys } from '@/lib/query/queryKeys';
 import { isRefusal } from '../api/errors';
 import { endpoints } from '@/lib/api/endpoints';
@@ -6,6 +6,13 @@ import type { QueueEntry, QueueKind } from '../queue/types';
 
 export interface Receipt extends PlanReceipt {
   weekendId: string;
+}
+
+function withHeld(trip: Trip, revisions: number[]): Trip {
+  const changeLog = trip.changeLog.map((step) =>
+    revisions.includes(step.revision) ? { ...step, shown: 'held' as const } : step,
+  );
+  return { ...trip, changeLog };
 }
 
 /** Tells the server which revision this phone holds and, after "Got it", which was acknowledged. */
@@ -20,8 +27,14 @@ export const receiptKind: QueueKind<Receipt, void> = {
     }
   },
   async delivered(_, { payload: { weekendId, revision, acknowledged } }, { reads, scope }) {
-    if (!acknowledged) return;
     const key = queryKeys.trip(weekendId);
+    if (!acknowledged) {
+      // A newer trip may have been fetched before the server knew of this receipt.
+      const stored = await reads.peek(scope, key);
+      if (stored && stored.revision > revision)
+        await reads.update(scope, key, (trip) => withHeld(trip, [revision]));
+      return;
+    }
     await reads.update(scope, key, (trip) => ({
       ...trip,
       acknowledgedRevision: Math.max(trip.acknowledgedRevision, revision),
@@ -38,4 +51,18 @@ export function acknowledgedRevision(
 ): number {
   const waiting = queued.filter(({ payload }) => payload.weekendId === weekendId && payload.acknowledged);
   return Math.max(onServer, ...waiting.map(({ payload }) => payload.revision));
+}
+
+/** A trip as it will read once this phone's receipts have been sent. */
+export function withQueuedReceipts(trip: Trip, queued: QueueEntry<Receipt>[]): Trip {
+  const weekendId = trip.weekend.id;
+  const own = queued.filter(({ payload }) => payload.weekendId === weekendId);
+  if (own.length === 0) return trip;
+  return {
+    ...withHeld(
+      trip,
+      own.map(({ payload }) => payload.revision),
+    ),
+    acknowledgedRevision: acknowledgedRevision(weekendId, trip.acknowledgedRevision, own),
+  };
 }

@@ -75,7 +75,37 @@ test('an item keeps its UID and raises its SEQUENCE as it moves, is cancelled an
   ]);
 });
 
-test('a stay is two plain dates, and no room number, reference, seat, note or roommate is in the feed', async () => {
+test('a flight and the van that meets it follow the news, and each change raises their SEQUENCE', async () => {
+  server.setTime('2027-06-30T12:00:00Z');
+  const { office, weekend, events, add } = await subscriber();
+  const route = { type: 'flight', title: 'Out', flightIata: 'BA541', from: 'BLQ', to: 'LHR' };
+  const flight = await add({ ...route, startAt: '2027-07-01T08:00Z', endAt: '2027-07-01T10:00Z' });
+  await add({ type: 'transfer', title: 'Van', startAt: '2027-07-01T10:45Z' });
+  const byHand = `/weekends/${weekend.id}/itinerary/${flight.id}/flight-status`;
+  const seen = [await events()];
+  for (const status of [
+    { status: 'delayed', departureEstimated: '2027-07-01T08:20Z' },
+    { status: 'delayed', departureEstimated: '2027-07-01T10:00Z' },
+    { status: 'cancelled' },
+    { status: 'onTime' },
+    { status: 'onTime', departureGate: '4' },
+  ]) {
+    await office.put(byHand, status);
+    seen.push(await events());
+  }
+  const inBrief = ({ sequence, status, summary, start }) =>
+    `${sequence} ${status} ${summary} ${start.slice(11, 16)}`;
+  expect(seen.map((both) => both.map(inBrief).join(' | '))).toEqual([
+    '1 CONFIRMED Out 08:00 | 2 CONFIRMED Van 10:45',
+    '2 CONFIRMED Delayed: Out 08:20 | 2 CONFIRMED Van 10:45',
+    '3 CONFIRMED Delayed: Out 10:00 | 3 CONFIRMED Van 12:45',
+    '4 CANCELLED Cancelled: Out 08:00 | 4 CONFIRMED Van 10:45',
+    '5 CONFIRMED Out 08:00 | 5 CONFIRMED Van 10:45',
+    '5 CONFIRMED Out 08:00 | 5 CONFIRMED Van 10:45',
+  ]);
+});
+
+test('a stay spans its nights, and no room number, reference, seat, note or roommate is in the feed', async () => {
   const { office, crew, weekend, text, events, add } = await subscriber();
   const hotel = { hotelName: 'Whittle Hall', hotelAddress: '1 Park Lane', roomNumber: 'W712' };
   const dates = { checkIn: '2027-07-01', checkOut: '2027-07-05' };
@@ -88,7 +118,7 @@ test('a stay is two plain dates, and no room number, reference, seat, note or ro
   await add({ type: 'flight', title: 'Out, ref qx(7+z', note: 'Door code ZZ99', tickets });
   await add({ title: 'Massage', location: 'Room W712' });
   expect(await events()).toMatchObject([
-    { summary: 'Check in at Whittle Hall', start: '2027-07-01', end: '2027-07-02' },
+    { summary: 'Stay at Whittle Hall', start: '2027-07-01', end: '2027-07-05' },
     { summary: 'Check out of Whittle Hall', start: '2027-07-05' },
     { summary: 'Out, ref …' },
     { location: 'Room …' },

@@ -1,11 +1,15 @@
-import { LINGER_MS } from '@crew-travel/contract/journey/steps';
+import { isLost, LINGER_MS, stepOf, type Step } from '@crew-travel/contract/journey/steps';
+import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { RoomFields } from '@crew-travel/contract/plan/plan';
-import { addDays, instantInWords } from '@crew-travel/contract/time/time';
-import type { Entry, EntryChange } from '@crew-travel/contract/trip/trip';
+import { addDays, instantInWords, toInstant } from '@crew-travel/contract/time/time';
+import type { Entry, EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
+import { withVersions, type FeedEvent } from './eventVersions';
+import { checkOutOf, feedSteps } from './feedJourney';
 
 const MAX_CACHED_CHARACTERS = 16 * 1024 * 1024;
 
@@ -14,14 +18,9 @@ export interface FeedOwner {
   teamName: string;
 }
 
-interface FeedWeekend {
-  weekendId: string;
-  name: string;
-}
-
 /** The last that happened to one line of someone's itinerary. */
 interface LastChange {
-  entry: Entry;
+  entry: ToldEntry;
   cancelled: boolean;
   revision: number;
   changedAt: string;
@@ -71,26 +70,46 @@ function secretsHider(entries: Entry[], confirmations: string[]): (text: string)
   return (text) => (secrets ? text.replace(secrets, '…') : text);
 }
 
-function timing({
-  stay,
-  startAt,
-  endAt,
-}: Entry): Pick<ICalEventData, 'start' | 'end' | 'allDay' | 'transparency'> {
-  if (!stay) return { start: new Date(startAt), end: new Date(endAt ?? Date.parse(startAt) + LINGER_MS) };
+function timing(
+  entry: Entry,
+  { startMs, endMs }: Step,
+  entries: Entry[],
+): Pick<ICalEventData, 'start' | 'end' | 'allDay' | 'transparency'> {
+  const { stay } = entry;
+  if (!stay)
+    return {
+      start: new Date(startMs),
+      end: new Date(endMs && endMs > startMs ? endMs : startMs + LINGER_MS),
+    };
   // A hotel's hours are a window, not an appointment.
-  const [start, end] = [new Date(stay.date), new Date(addDays(stay.date, 1))];
+  const [start, end] = [new Date(stay.date), new Date(checkOutOf(entry, entries) ?? addDays(stay.date, 1))];
   return { start, end, allDay: true, transparency: ICalEventTransparency.TRANSPARENT };
 }
 
+/** Some calendars ignore STATUS, so the title says it too. */
+function statusOf(step: Step, isRemoved: boolean): { status: ICalEventStatus; prefix: string } {
+  const flightState = step.item.flightStatus?.status;
+  if (isRemoved || flightState === 'cancelled')
+    return { status: ICalEventStatus.CANCELLED, prefix: 'Cancelled: ' };
+  if (isLost(step)) return { status: ICalEventStatus.TENTATIVE, prefix: `${troubleInWords(step)}: ` };
+  return { status: ICalEventStatus.CONFIRMED, prefix: flightState === 'delayed' ? 'Delayed: ' : '' };
+}
+
 /** Notes are left out, since they are where references, door codes and room numbers get written. */
-function details(entry: Entry): string[] {
-  const { stay, type, startAt, startZone, endAt, endZone, flightIata, from, to, terminal, vehicle } = entry;
+function details(entry: Entry, step: Step): string[] {
+  const { stay, type, startZone, endZone, flightIata, from, to, terminal, vehicle } = entry;
   if (stay) return [`${stay.edge === 'checkIn' ? 'From' : 'By'} ${stay.clock}, hotel time`];
   const [starts, ends] = type === 'flight' ? ['Departs', 'Lands'] : ['Starts', 'Ends'];
+  const timeInWords = (ms: number, plannedMs: number | null, zone: string): string =>
+    [...new Set([ms, plannedMs ?? ms])]
+      .map((time) => instantInWords(toInstant(time), zone))
+      .join(', planned ');
   return [
     [flightIata, from && to && `${from} to ${to}`].filter(Boolean).join(', '),
-    `${starts} ${instantInWords(startAt, startZone)}`,
-    endAt && endZone ? `${ends} ${instantInWords(endAt, endZone)}` : '',
+    `${starts} ${timeInWords(step.startMs, step.plannedStartMs, startZone)}`,
+    step.endMs && endZone ? `${ends} ${timeInWords(step.endMs, step.plannedEndMs, endZone)}` : '',
+    type === 'flight' && step.startMs > step.readyMs ? 'Bag drop may still close at the usual time.' : '',
+    troubleInWords(step),
     terminal && `Terminal: ${terminal}`,
     vehicle && `Vehicle: ${vehicle}`,
   ].filter(Boolean);
@@ -102,38 +121,51 @@ const printable = (text: string): string => text.replace(/\r\n?/g, '\n').replace
 async function eventsOf(
   { db, config: { publicUrl } }: Services,
   userId: string,
-  { weekendId, name }: FeedWeekend,
+  weekend: Weekend,
   changes: LastChange[],
-): Promise<ICalEventData[]> {
+  steps: Map<string, Step>,
+): Promise<FeedEvent[]> {
+  const { id: weekendId, name } = weekend;
   const entries = changes.map(({ entry }) => entry);
   const hide = secretsHider(entries, await confirmationsOf(db, userId, weekendId));
   const shown = (text: string): string => printable(hide(text));
-  return changes.map(({ entry, cancelled, revision, changedAt }) => ({
-    ...timing(entry),
-    id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
-    sequence: revision,
-    stamp: new Date(changedAt),
-    lastModified: new Date(changedAt),
-    // Some calendars ignore STATUS, so the title says it too.
-    status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    summary: `${cancelled ? 'Cancelled: ' : ''}${shown(entry.title)}`,
-    location: shown(entry.location || entry.from || '').trim() || null,
-    description: shown([name, ...details(entry), 'The Crew Travel app has the latest.'].join('\n')),
-    url: `${publicUrl}/weekends/${weekendId}/itinerary`,
-  }));
+  return changes.map(({ entry, cancelled, revision, changedAt }) => {
+    const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
+    const { status, prefix } = statusOf(step, cancelled);
+    const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;
+    const content = {
+      ...timing(entry, step, entries),
+      id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
+      status,
+      summary: shown(`${prefix}${title}`),
+      location: shown(entry.location || entry.from || '').trim() || null,
+      description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
+      url: `${publicUrl}/weekends/${weekendId}/itinerary`,
+    };
+    return { content, revision, changedAt };
+  });
 }
 
-async function writeCalendar(services: Services, owner: FeedOwner, weekends: FeedWeekend[]): Promise<string> {
+async function writeCalendar(services: Services, owner: FeedOwner, weekends: Weekend[]): Promise<string> {
   const calendar = new ICalCalendar({
     name: printable(`${owner.teamName} travel`).replaceAll('\n', ' '),
     prodId: { company: 'Crew Travel', product: 'Itinerary', language: 'EN' },
     ttl: 15 * 60,
   });
   const changesByWeekend = await lastChanges(services.db, owner.userId);
-  for (const weekend of weekends) {
-    const changes = changesByWeekend.get(weekend.weekendId)?.values() ?? [];
-    calendar.events(await eventsOf(services, owner.userId, weekend, [...changes]));
-  }
+  const parts = weekends.map((weekend) => {
+    const changes = [...(changesByWeekend.get(weekend.id)?.values() ?? [])];
+    return {
+      weekend,
+      changes,
+      standing: changes.flatMap(({ entry, cancelled }) => (cancelled ? [] : entry)),
+    };
+  });
+  const steps = await feedSteps(services, parts);
+  const events: FeedEvent[] = [];
+  for (const { weekend, changes } of parts)
+    events.push(...(await eventsOf(services, owner.userId, weekend, changes, steps)));
+  calendar.events(await withVersions(services, owner.userId, events));
   return `${calendar.toString().trimEnd()}\r\n`;
 }
 
@@ -142,12 +174,12 @@ const written = new LRUCache<string, { basis: string; text: string }>({
   sizeCalculation: ({ text }) => text.length,
 });
 
-/** A person's own items of all their weekends. Calendars ask all day, so it is written again only after a change. */
+/** A person's own items of all their weekends. Calendars ask all day, so it is written again only once one of those has changed. */
 export async function calendarOf(services: Services, owner: FeedOwner): Promise<string> {
   const weekends = await services.db
     .selectFrom('travellers')
     .innerJoin('weekends', 'weekends.id', 'weekendId')
-    .select(['weekendId', 'revision', 'name'])
+    .selectAll('weekends')
     .where('userId', '=', owner.userId)
     .orderBy('weekendId')
     .execute();

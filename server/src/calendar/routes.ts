@@ -6,11 +6,12 @@ import { DONE, type Api } from '../platform/api';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import type { JsonText } from '../platform/tables';
 import type { FeedOwner } from './feed';
 
 declare module '../platform/tables' {
   interface Tables {
-    calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
+    calendarFeeds: { userId: string; tokenHash: string; createdAt: string; versions: JsonText | null };
   }
 }
 

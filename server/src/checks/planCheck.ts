@@ -4,14 +4,13 @@ import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { namesOfTeam } from '../people/peopleList';
 import { draftReadingFor, readingFor } from '../plan/planReading';
+import { NEIGHBOUR_DAYS } from '../plan/toldFlights';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { workerTask } from '../platform/workers/pool';
 import { hintOffice } from '../realtime/hints';
 import findingsIn from './findings.task';
 
-/** Weekends this close are checked together: people go from one to the next without going home. */
-const NEIGHBOUR_DAYS = 14;
 /** A check this small takes a few milliseconds, and need not queue behind imports. */
 const MAX_RECORDS_ON_MAIN_THREAD = 200;
 

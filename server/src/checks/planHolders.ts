@@ -9,7 +9,7 @@ import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
-import { storedChanges } from '../plan/revisions';
+import { selectRevisions, storedRevision } from '../plan/revisions';
 import type { Services } from '../platform/services';
 import { giveWay } from '../platform/turns';
 
@@ -30,7 +30,7 @@ export async function listPlanHolders(
 ): Promise<ReachedHolder[]> {
   const { db, clock } = services;
   const now = clock.instant();
-  const travellers = db
+  const people = await db
     .selectFrom('travellers')
     .leftJoin('planReceipts', (join) =>
       join
@@ -38,8 +38,7 @@ export async function listPlanHolders(
         .onRef('planReceipts.userId', '=', 'travellers.userId')
         .onRef('readerId', '=', 'travellers.userId'),
     )
-    .where('travellers.weekendId', '=', weekendId);
-  const people = await travellers
+    .where('travellers.weekendId', '=', weekendId)
     .innerJoin('users', 'users.id', 'travellers.userId')
     .select([
       'users.id as userId',
@@ -53,19 +52,18 @@ export async function listPlanHolders(
     ])
     .where('deactivatedAt', 'is', null)
     .execute();
-  const unacknowledged = await travellers
-    .innerJoin('revisions', (join) =>
+  const unacknowledged = await selectRevisions(db, weekendId)
+    .leftJoin('planReceipts', (join) =>
       join
-        .onRef('revisions.userId', '=', 'travellers.userId')
-        .onRef('revisions.weekendId', '=', 'travellers.weekendId'),
+        .onRef('planReceipts.weekendId', '=', 'revisions.weekendId')
+        .onRef('planReceipts.userId', '=', 'revisions.userId')
+        .onRef('planReceipts.readerId', '=', 'revisions.userId'),
     )
-    .select(['revisions.userId', 'revisions.revision', 'changes'])
     .where((row) => row('revisions.revision', '>', row.fn.coalesce('acknowledgedRevision', row.lit(0))))
-    .orderBy('revisions.revision')
     .execute();
   const logOf = new Map<string, Revision[]>();
-  for (const { userId, revision, changes } of unacknowledged) {
-    appendTo(logOf, userId, { revision, changes: storedChanges(changes) });
+  for (const row of unacknowledged) {
+    appendTo(logOf, row.userId, storedRevision(row));
     await giveWay();
   }
   const nameOf = await namerOfTeam(db, teamId);

@@ -98,7 +98,14 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
   for (const erase of [eraseSharingMarks, eraseDocuments, erasePapers, eraseExpenses, eraseFirstAnswers])
     await erase(trx, id);
   await eraseFiles(services, trx, id);
-  for (const table of ['revisions', 'planReceipts', 'travellers', 'links'] as const) {
+  for (const table of [
+    'revisions',
+    'shownRevisions',
+    'toldFlights',
+    'planReceipts',
+    'travellers',
+    'links',
+  ] as const) {
     await trx.deleteFrom(table).where('userId', '=', id).execute();
   }
   await trx.deleteFrom('draftSteps').where('authorId', '=', id).execute();

@@ -1,15 +1,10 @@
 import { flightDate } from '@crew-travel/contract/plan/flightNumber';
-import {
-  DELAYED_FROM_MS,
-  isPlausible,
-  type FlightFacts,
-  type FlightStatus,
-} from '@crew-travel/contract/flights/flightStatus';
+import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { nearestInstant } from '@crew-travel/contract/time/time';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText, Tables } from '../platform/tables';
 import { flightsOf, legOf } from './legs';
+import { factsFromReport, type ReportedLeg } from './reportedFacts';
 
 declare module '../platform/tables' {
   interface Tables {
@@ -18,9 +13,6 @@ declare module '../platform/tables' {
     flightOverrides: { teamId: string; legKey: string; status: JsonText };
   }
 }
-
-/** One take-off as the source gave it. A time is an instant or, with no Z, the airport's wall time. */
-export type ReportedLeg = FlightFacts & { from: string | null };
 
 /** All that can be said of a flight of which nothing is known. */
 export function scheduledStatus({ flightIata, start }: PlanItem): FlightStatus {
@@ -47,27 +39,6 @@ function isOvertaken({ status, departureEstimated }: FlightStatus, { start }: Pl
     departureEstimated !== null &&
     Date.parse(departureEstimated) < Date.parse(start.at)
   );
-}
-
-function instantOf(time: string | null, zone: string | undefined): string | null {
-  if (!time || time.endsWith('Z')) return time;
-  return zone ? nearestInstant(time, zone) : null;
-}
-
-/** One number can cover several take-offs in a day. Rather no status than that of another leg. */
-function factsFromReport(item: PlanItem, legs: ReportedLeg[]): FlightFacts | undefined {
-  const { start, end } = item;
-  const [facts, ...others] = legs
-    .filter(({ from }) => !from || !item.from || from === item.from)
-    .map(({ from: _from, ...leg }) => ({
-      ...leg,
-      departureEstimated: instantOf(leg.departureEstimated, start.zone),
-      arrivalEstimated: instantOf(leg.arrivalEstimated, end?.zone),
-    }))
-    .filter(({ departureEstimated }) => !departureEstimated || isPlausible(departureEstimated, start.at));
-  if (!facts || others.length > 0) return undefined;
-  const isLate = Date.parse(facts.departureEstimated ?? start.at) - Date.parse(start.at) >= DELAYED_FROM_MS;
-  return isLate && facts.status !== 'cancelled' ? { ...facts, status: 'delayed' } : facts;
 }
 
 function reportedStatus(

@@ -1,13 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import {
   factsByHand,
   type FlightStatus,
   type StatusByHand,
 } from '@crew-travel/contract/flights/flightStatus';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { personalPlans } from '@crew-travel/contract/trip/personalPlan';
+import type { Revision } from '@crew-travel/contract/trip/trip';
 import { anyTeamWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { notify } from '../notifications/notify';
+import { extendBursts } from '../notifications/planBursts';
 import { loadPlan } from '../plan/planStore';
+import { raiseRevisions } from '../plan/revisions';
 import { inTransaction, type Trx } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -16,6 +22,24 @@ import { hintOffice, hintPeople } from '../realtime/hints';
 import { flightPush, isNews } from './flightPushes';
 import { flightsOf, legOf } from '../flightData/legs';
 import { flightStatusByItem, scheduledStatus } from '../flightData/statusStore';
+
+/** Raises a revision for each of these people who has news of a flight to acknowledge. */
+async function raiseFlightNews(
+  services: Services,
+  trx: Trx,
+  plan: Plan,
+  people: Set<string>,
+): Promise<Map<string, Revision>> {
+  const partOf = personalPlans(plan);
+  const flightsByPerson = [...people].map((userId) => {
+    const flights = partOf(userId).entries.filter(({ type }) => type === 'flight');
+    return [userId, flights.map((entry) => ({ itemId: entry.id, before: entry, after: entry }))] as const;
+  });
+  const cause = { changeSetId: randomUUID(), createdAt: services.clock.instant() };
+  const revisions = await raiseRevisions(trx, plan, new Map(flightsByPerson), cause);
+  await extendBursts(services, trx, plan.weekend.id, revisions);
+  return revisions;
+}
 
 /** Runs a write, then tells everyone whose flight reads differently after it. Lock their teams first. */
 export async function changeStatus(
@@ -35,16 +59,24 @@ export async function changeStatus(
     const { id: weekendId, teamId } = plan.weekend;
     await stampPlans(trx, teamId, weekendId);
     const after = await flightStatusByItem(trx, plan);
-    const aboard = new Set<string>();
-    for (const item of flightsOf(plan)) {
-      const was = before.get(item.id) ?? scheduledStatus(item);
-      const now = after.get(item.id) ?? scheduledStatus(item);
-      if (sameValue(was, now)) continue;
-      for (const userId of item.assigneeIds) aboard.add(userId);
+    const changed = flightsOf(plan)
+      .map((item) => ({
+        item,
+        was: before.get(item.id) ?? scheduledStatus(item),
+        now: after.get(item.id) ?? scheduledStatus(item),
+      }))
+      .filter(({ was, now }) => !sameValue(was, now));
+    const aboard = new Set(changed.flatMap(({ item }) => item.assigneeIds));
+    const revisions = await raiseFlightNews(services, trx, plan, aboard);
+    for (const { item, was, now } of changed) {
       if (!isNews(item, was, now)) continue;
       const { status, departureGate } = was;
       const news = { weekendId, itemId: item.id, legKey: legOf(item).legKey, was: { status, departureGate } };
-      await notify(services, trx, flightPush, { people: item.assigneeIds }, news);
+      // A revision brings its own push.
+      const people = item.assigneeIds.filter(
+        (id) => !revisions.get(id)?.changes.some(({ itemId }) => itemId === item.id),
+      );
+      await notify(services, trx, flightPush, { people }, news);
     }
     await hintPeople(services, trx, aboard, { topic: 'trip', weekendId });
     hintOffice(services, trx, teamId, { topic: 'office', weekendId });

@@ -68,6 +68,7 @@ export const flightPush = definePush<FlightNews>('flight', async (services, news
     title: `${item.flightIata ?? item.title} ${headline(was, now)}`,
     body: [...details(item, was, now), knockOn].filter(Boolean).join(' '),
     target: { opens: 'itinerary', weekendId, itemId },
-    collapseKey: legKey,
+    // As the push of a revision has it, so that the latest news of a flight replaces the rest.
+    collapseKey: `${weekendId} ${itemId}`,
   };
 });

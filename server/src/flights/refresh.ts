@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
-import type { ReportedLeg } from '../flightData/statusStore';
+import type { ReportedLeg } from '../flightData/reportedFacts';
 import { currentReading } from '../notifications/currentReading';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';

@@ -14,7 +14,6 @@ import type { Services } from '../platform/services';
 import { setStatusByHand } from './changeStatus';
 import { flightKeyOf, indexLegs } from '../flightData/legs';
 import { scheduleFlightRefresh } from './refresh';
-import { followRetimings } from './retiming';
 import { openFlightSource } from './source';
 import { scheduledStatus } from '../flightData/statusStore';
 
@@ -44,7 +43,6 @@ async function statusFor(
 
 export function addFlights(api: Api, services: Services): void {
   services.events.on('planChanged', (trx, { before, after }) => indexLegs(trx, before, after));
-  services.events.on('planChanged', (trx, { before, after }) => followRetimings(trx, before, after));
   const source = openFlightSource(services.config.env);
   if (source) scheduleFlightRefresh(services, source);
   const response = { 200: flightStatusSchema };

@@ -3,7 +3,7 @@ import { flightStateSchema, type FlightState } from '@crew-travel/contract/fligh
 import { readMoment } from '@crew-travel/contract/plan/moments';
 import { toInstant } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
-import type { ReportedLeg } from '../flightData/statusStore';
+import type { ReportedLeg } from '../flightData/reportedFacts';
 import { outsideUrlSchema } from '../notifications/settings';
 import { readSettings, type Environment } from '../platform/config';
 
@@ -45,6 +45,7 @@ const settingsSchema = z.object({
       legs: path(''),
       from: path('from'),
       status: path('status'),
+      departureScheduled: z.string().optional(),
       departureEstimated: path('departureEstimated'),
       departureGate: path('departureGate'),
       arrivalEstimated: path('arrivalEstimated'),
@@ -77,21 +78,40 @@ function readTime(text: string): string {
   return /(Z|[+-]\d\d:?\d\d)$/.test(text) ? at : wall;
 }
 
+function utcLabelOf(time: string | null): 'Z' | '+00:00' | null {
+  if (time?.endsWith('Z')) return 'Z';
+  return /[+-]00:?00$/.test(time ?? '') ? '+00:00' : null;
+}
+
+/** Where no path is given for it, the schedule is looked for beside the estimate, and done without if unreadable. */
+function scheduleBesideEstimate(leg: unknown, { departureEstimated }: Fields): string | null {
+  const beside = departureEstimated.replace('estimated', 'scheduled').replace('Estimated', 'Scheduled');
+  const time = beside !== departureEstimated && valueAt(leg, beside);
+  return typeof time === 'string' && z.iso.datetime({ local: true, offset: true }).safeParse(time).success
+    ? time
+    : null;
+}
+
 function readLeg(leg: unknown, fields: Fields, states: Map<string, FlightState>): ReportedLeg {
   const read = (field: keyof Fields, parse: (text: string) => string = String): string | null => {
     try {
-      const text = textSchema.parse(valueAt(leg, fields[field]));
+      const text = textSchema.parse(valueAt(leg, fields[field] ?? field));
       return text ? parse(text) : null;
     } catch {
-      throw new SourceFault(`${fields[field]} could not be read`);
+      throw new SourceFault(`${fields[field] ?? field} could not be read`);
     }
   };
   const word = read('status', plainWord);
   if (!word) throw new SourceFault(`the answer has no ${fields.status}`);
+  const guessed = fields.departureScheduled ? null : scheduleBesideEstimate(leg, fields);
   return {
     // A word that nobody has explained is never taken for "on time".
     status: states.get(word) ?? 'scheduled',
     from: read('from', (code) => code.toUpperCase()),
+    utcLabel: utcLabelOf(
+      read('departureEstimated') ?? guessed ?? read('departureScheduled') ?? read('arrivalEstimated'),
+    ),
+    departureScheduled: guessed ? readTime(guessed) : read('departureScheduled', readTime),
     departureEstimated: read('departureEstimated', readTime),
     departureGate: read('departureGate'),
     arrivalEstimated: read('arrivalEstimated', readTime),

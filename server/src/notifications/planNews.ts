@@ -1,12 +1,14 @@
 import { counted } from '@crew-travel/contract/text/counts';
 import { DAY_MS, toInstant } from '@crew-travel/contract/time/time';
 import { gravestFirst, nextToBite } from '@crew-travel/contract/trip/changeUrgency';
-import { changeInWords } from '@crew-travel/contract/trip/changeWords';
+import { changeDetailInWords, changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { netChanges } from '@crew-travel/contract/trip/entryChanges';
+import { flightHeadline } from '@crew-travel/contract/trip/flightNewsWords';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Reader } from '../access/scope';
 import type { PlanReading } from '../plan/planReading';
 import { changeLogOf } from '../plan/revisions';
+import { recordShown } from '../plan/shownRevisions';
 import { inBatches, type Db } from '../platform/database';
 import { cutToBytes } from './gateway';
 import type { Burst } from './tables';
@@ -38,7 +40,7 @@ export async function openNewsOf(
     .where((row) => row.and(key))
     .executeTakeFirst();
   return {
-    log: await changeLogOf(db, weekendId, personId, receipt?.acknowledgedRevision ?? 0),
+    log: await changeLogOf(db, weekendId, personId, receipt?.acknowledgedRevision ?? 0, accountId),
     heldRevision: receipt?.heldRevision ?? 0,
     pushedRevision: sent?.pushedRevision ?? 0,
     mailedRevision: sent?.mailedRevision ?? 0,
@@ -51,9 +53,16 @@ export async function recordSent(
   column: 'pushedRevision' | 'mailedRevision',
   sent: (Reader & { revision: number })[],
 ): Promise<void> {
-  for (const batch of inBatches(sent)) {
-    const rows = batch.map(({ accountId: readerId, personId: userId, revision }) => ({
-      ...{ weekendId, userId, readerId, pushedRevision: 0, mailedRevision: 0 },
+  const reached = sent.map(({ accountId: readerId, personId: userId, revision }) => ({
+    weekendId,
+    userId,
+    readerId,
+    revision,
+  }));
+  await recordShown(db, 'sent', reached);
+  for (const batch of inBatches(reached)) {
+    const rows = batch.map(({ revision, ...reader }) => ({
+      ...{ ...reader, pushedRevision: 0, mailedRevision: 0 },
       [column]: revision,
     }));
     await db
@@ -103,6 +112,24 @@ export function isPressing(changes: EntryChange[], nowMs: number): boolean {
 
 export function lineOf(change: EntryChange, { nameOf }: PlanReading): string {
   return cutToBytes(changeInWords(change, nameOf), MAX_LINE_BYTES);
+}
+
+/** A push that tells of one flight has the news for its title. */
+export function flightNewsPush(
+  change: EntryChange,
+  reading: PlanReading,
+): { title: string; line: string } | undefined {
+  const title = flightHeadline(change);
+  if (!title) return undefined;
+  const status = change.after?.flightNews?.status;
+  const gate = status !== 'cancelled' && reading.statusByItem.get(change.itemId)?.departureGate;
+  const sentences = [
+    `${cutToBytes(changeDetailInWords(change, reading.nameOf), MAX_LINE_BYTES)}.`,
+    gate && `Gate ${gate}.`,
+    status === 'delayed' && 'Bag drop may still close at the usual time.',
+    status === 'cancelled' && 'Ask the travel office what happens next.',
+  ];
+  return { title, line: sentences.filter(Boolean).join(' ') };
 }
 
 export function withRestCounted(lines: string[], more: number): string {

@@ -4,6 +4,7 @@ import { currentReading } from './currentReading';
 import { definePush } from './notify';
 import {
   changesOfBurst,
+  flightNewsPush,
   isPressing,
   lineOf,
   openNewsOf,
@@ -29,10 +30,11 @@ export const planPush = definePush<Burst>('plan', async (services, burst, reader
   const shown = changes.filter((change, place) => place < LINES_SHOWN || change === first);
   const more = netChanges(news.log).filter(({ itemId }) => !shown.some((told) => told.itemId === itemId));
   const reading = await currentReading(services, weekendId);
+  const ofFlight = changes.length === 1 ? flightNewsPush(first, reading) : undefined;
   return {
-    title: reading.plan.weekend.name,
+    title: ofFlight?.title ?? reading.plan.weekend.name,
     body: withRestCounted(
-      shown.map((change) => lineOf(change, reading)),
+      ofFlight ? [ofFlight.line] : shown.map((change) => lineOf(change, reading)),
       more.length,
     ),
     target: { opens: 'itinerary', weekendId, ...(changes.length === 1 && { itemId: first.itemId }) },

@@ -4,19 +4,17 @@ import { readerIdOf, type Viewer } from '../access/viewer';
 import { inTransaction, preparedRead } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
-import { storedChanges } from './revisions';
+import { selectRevisions, storedRevision } from './revisions';
+import { recordShown } from './shownRevisions';
 
 const readUnacknowledged = preparedRead((db) => {
   const acknowledged = db
     .selectFrom('planReceipts')
     .select('acknowledgedRevision')
     .where((row) => row.and({ weekendId: '', userId: '', readerId: '' }));
-  return db
-    .selectFrom('revisions')
-    .select(['revision', 'changes'])
-    .where((row) => row.and({ weekendId: '', userId: '' }))
-    .where((row) => row('revision', '>', row.fn.coalesce(acknowledged, row.lit(0))))
-    .orderBy('revision');
+  return selectRevisions(db, '', '')
+    .where('revisions.userId', '=', '')
+    .where((row) => row('revisions.revision', '>', row.fn.coalesce(acknowledged, row.lit(0))));
 });
 
 /** The person's revisions to which this reader has not said "Got it", oldest first. */
@@ -26,8 +24,10 @@ export async function unacknowledgedRevisions(
   weekendId: string,
 ): Promise<Revision[]> {
   const traveller = [weekendId, viewer.personId];
-  const rows = await readUnacknowledged(services, ...traveller, ...traveller, readerIdOf(viewer));
-  return rows.map(({ revision, changes }) => ({ revision, changes: storedChanges(changes) }));
+  const readerId = readerIdOf(viewer);
+  return (await readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId)).map(
+    storedRevision,
+  );
 }
 
 /** Receipts only ever rise, so they may arrive late, twice or out of order. */
@@ -43,13 +43,16 @@ export function recordReceipt(
     // A revision that this server never made comes from before a restore, and says nothing of today's plan.
     if (revision === null || receipt.revision > revision) return;
 
+    const reader = { weekendId, userId, readerId };
     if (receipt.acknowledged) {
-      await trx
-        .updateTable('users')
-        .set((row) => ({ receiptStamp: row('receiptStamp', '+', 1) }))
-        .where('id', '=', readerId)
-        .execute();
-    }
+      const shown = trx.deleteFrom('shownRevisions').where((row) => row.and(reader));
+      await shown.where('revision', '<=', receipt.revision).execute();
+    } else await recordShown(trx, 'held', [{ ...reader, revision: receipt.revision }]);
+    await trx
+      .updateTable('users')
+      .set((row) => ({ receiptStamp: row('receiptStamp', '+', 1) }))
+      .where('id', '=', readerId)
+      .execute();
     const reached = {
       heldRevision: receipt.revision,
       acknowledgedRevision: receipt.acknowledged ? receipt.revision : 0,
@@ -74,6 +77,8 @@ export function recordReceipt(
       )
       .execute();
     hintOffice(services, trx, viewer.teamId, { topic: 'receipts', weekendId });
-    if (receipt.acknowledged) await hintPeople(services, trx, [readerId], { topic: 'trip', weekendId });
+    // A late receipt changes what "was" is on the reader's other devices.
+    if (receipt.acknowledged || receipt.revision < revision)
+      await hintPeople(services, trx, [readerId], { topic: 'trip', weekendId });
   });
 }

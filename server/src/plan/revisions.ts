@@ -3,8 +3,12 @@ import { changeWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
+import type { SelectQueryBuilder } from 'kysely';
+import { followRetimings } from '../flightData/retiming';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { giveWay } from '../platform/turns';
+import type { Tables } from '../platform/tables';
+import { addFlightNews } from './toldFlights';
 
 const PEOPLE_IN_A_TURN = 100;
 
@@ -16,26 +20,47 @@ export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<s
   return new Map((await travellers.execute()).map(({ userId, revision }) => [userId, revision]));
 }
 
+interface Cause {
+  changeSetId: string;
+  createdAt: string;
+}
+
 /** Keeps the party up to date, and raises and records a revision for each person whose own plan differs. */
 export async function recordRevisions(
   trx: Trx,
   before: Plan,
   after: Plan,
-  cause: { changeSetId: string; createdAt: string },
+  cause: Cause,
 ): Promise<{ touched: Set<string>; revisions: Map<string, Revision> }> {
-  const weekendId = after.weekend.id;
+  // First, so that no revision tells of an estimate that this very change drops.
+  await followRetimings(trx, before, after);
   await giveWay();
   const touched = peopleTouched(before, after);
-  const current = await revisionByPerson(trx, weekendId);
-  const revisions = new Map<string, Revision>();
+  const changesOf = new Map<string, EntryChange[]>();
   for (const userIds of inBatches([...touched], PEOPLE_IN_A_TURN)) {
     for (const [userId, changes] of changesByPerson(before, after, new Set(userIds)))
-      revisions.set(userId, { revision: (current.get(userId) ?? 0) + 1, changes });
+      changesOf.set(userId, changes);
     await giveWay();
   }
+  return { touched, revisions: await raiseRevisions(trx, after, changesOf, cause, touched) };
+}
 
-  const party = partyOf(after);
-  for (const userIds of inBatches([...touched])) {
+/** Records each person's changes, with the news of the flights among them, as their next revision. */
+export async function raiseRevisions(
+  trx: Trx,
+  plan: Plan,
+  changesOf: Map<string, EntryChange[]>,
+  cause: Cause,
+  touched?: Set<string>,
+): Promise<Map<string, Revision>> {
+  const weekendId = plan.weekend.id;
+  const current = await revisionByPerson(trx, weekendId);
+  const revisions = new Map<string, Revision>();
+  for (const [userId, changes] of await addFlightNews(trx, plan, changesOf, Date.parse(cause.createdAt)))
+    revisions.set(userId, { revision: (current.get(userId) ?? 0) + 1, changes });
+
+  const party = partyOf(plan);
+  for (const userIds of inBatches([...(touched ?? revisions.keys())])) {
     const travellers = userIds.map((userId) => ({
       weekendId,
       userId,
@@ -63,11 +88,37 @@ export async function recordRevisions(
     }));
     await trx.insertInto('revisions').values(rows).execute();
   }
-  return { touched, revisions };
+  return revisions;
 }
 
-export function storedChanges(json: string): EntryChange[] {
-  return (JSON.parse(json) as EntryChange[]).map(changeWithDefaults);
+type RevisionRow = Pick<Tables['revisions'], 'userId' | 'revision' | 'changes'> & {
+  shown: Tables['shownRevisions']['shown'] | null;
+};
+
+export function storedRevision(row: RevisionRow): Revision {
+  const { revision, shown } = row;
+  const changes = (JSON.parse(row.changes) as EntryChange[]).map(changeWithDefaults);
+  return shown ? { revision, changes, shown } : { revision, changes };
+}
+
+/** A weekend's revisions, oldest first, and whether each was shown to a reader: unless given, its own person. */
+export function selectRevisions(
+  db: Db,
+  weekendId: string,
+  readerId?: string,
+): SelectQueryBuilder<Tables, 'revisions', RevisionRow> {
+  return db
+    .selectFrom('revisions')
+    .leftJoin('shownRevisions as reached', (join) =>
+      join
+        .onRef('reached.userId', '=', 'revisions.userId')
+        .onRef('reached.weekendId', '=', 'revisions.weekendId')
+        .onRef('reached.revision', '=', 'revisions.revision')
+        .on((row) => row('reached.readerId', '=', readerId ?? row.ref('revisions.userId'))),
+    )
+    .select(['revisions.userId', 'revisions.revision', 'changes', 'shown'])
+    .where('revisions.weekendId', '=', weekendId)
+    .orderBy('revisions.revision');
 }
 
 /** A person's revisions after `since`, oldest first. */
@@ -76,17 +127,8 @@ export async function changeLogOf(
   weekendId: string,
   userId: string,
   since: number,
+  readerId = userId,
 ): Promise<Revision[]> {
-  const rows = await db
-    .selectFrom('revisions')
-    .select(['revision', 'changes'])
-    .where('userId', '=', userId)
-    .where('weekendId', '=', weekendId)
-    .where('revision', '>', since)
-    .orderBy('revision')
-    .execute();
-  return rows.map(({ revision, changes }) => ({
-    revision,
-    changes: storedChanges(changes),
-  }));
+  const log = selectRevisions(db, weekendId, readerId).where('revisions.userId', '=', userId);
+  return (await log.where('revisions.revision', '>', since).execute()).map(storedRevision);
 }

@@ -1,5 +1,5 @@
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
-import type { Entry, Trip } from '@crew-travel/contract/trip/trip';
+import type { Entry, Revision, Trip } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
 import { requireAccess } from '../access/weekendAccess';
 import { forbidden } from '../platform/refusal';
@@ -43,7 +43,13 @@ export async function loadTrip(
   const revision = live.revisions.get(personId) ?? 0;
   const log = await unacknowledgedRevisions(services, viewer, weekendId);
   // Revisions have no gaps. Any that are newer than the reading wait for the next request.
-  const changeLog = log.filter((logged) => logged.revision <= revision);
+  const changeLog = log
+    .filter((logged) => logged.revision <= revision)
+    .map((logged): Revision => {
+      if (logged.revision < revision) return logged;
+      // That the newest was shown matters only once a later one, or a draft, follows. Until then the ETag stands.
+      return { revision, changes: logged.changes, ...(drafted && { shown: 'held' }) };
+    });
   const acknowledgedRevision = revision - changeLog.length;
   const membership = {
     deleted: live.deleted,

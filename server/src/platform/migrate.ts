@@ -11,6 +11,7 @@ import * as receiptStamps from './migrations/008-receipt-stamps';
 import * as searchPunctuation from './migrations/009-search-punctuation';
 import * as reach from './migrations/010-reach';
 import * as airportLead from './migrations/011-airport-lead';
+import * as flightNews from './migrations/012-flight-news';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-search-punctuation': searchPunctuation,
   '010-reach': reach,
   '011-airport-lead': airportLead,
+  '012-flight-news': flightNews,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,7 +1,7 @@
 import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { flightsOf, legOf } from '../flightData/legs';
-import { withoutEstimates } from '../flightData/statusStore';
+import { flightsOf, legOf } from './legs';
+import { withoutEstimates } from './statusStore';
 import type { Trx } from '../platform/database';
 import { stampPlans } from '../platform/teamLock';
 
