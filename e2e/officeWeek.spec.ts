@@ -124,16 +124,16 @@ test.describe('at a desk', () => {
       await openTool(page, 'Who has the plan');
       const holder = (name: string) =>
         page.getByTestId('holder').filter({ has: page.getByText(name, { exact: true }) });
-      await expect(holder('Imre Varga')).toContainText('Not on their phone yet');
-      await expect(holder('Crew 10')).toContainText('Not signed in yet');
+      await expect(holder('Imre Varga')).toContainText('Old plan');
+      await expect(holder('Crew 10')).toContainText('Not signed in');
       await screenshot(page, 'receipts-desk');
       await field(page, 'Person or group').fill('varga');
       await expect(page.getByTestId('holder')).toHaveCount(2);
-      await expect(holder('Ilka Varga')).toContainText('Acknowledged');
+      await expect(holder('Ilka Varga')).toContainText('Got it');
 
       const phones = [await push.newPhone(ilka), await push.newPhone(imre)];
       await button(page, 'Remind 1 person').click();
-      await expect(words(page, 'A reminder is on its way to 1 person.')).toBeVisible();
+      await expect(words(page, 'Reminder sent to 1 person.')).toBeVisible();
       const reminders = async () => {
         await server.services.jobs.runDue();
         return phones.map(

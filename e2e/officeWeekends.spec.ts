@@ -7,7 +7,7 @@ test('a coordinator creates a weekend and gives one person a flight, all from a 
 }) => {
   const [ilka, imre] = [await newMember(office, 'Ilka Varga'), await newMember(office, 'Imre Varga')];
   const page = await device.signIn(office, '/office');
-  await expect(page.getByText('Push is off')).toBeVisible();
+  await expect(page.getByText('No phone can reach this server')).toBeVisible();
   await button(page, 'Create a weekend').click();
   await button(page, 'Create weekend').click();
   await expect(page.getByText("Enter the weekend's name.")).toBeVisible();

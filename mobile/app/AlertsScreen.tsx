@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { CalendarLinkCard } from '@/components/notifications/CalendarLinkCard';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { ReminderSettings } from '@/components/notifications/ReminderSettings';
 import { AppText, Notice, ScreenFrame, SectionHeading } from '@/components/core';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useAccount } from '@/hooks/session/useAccount';
+
+const HOW_THEY_COME =
+  Platform.OS === 'web'
+    ? 'With this page closed they come from the server, so they need a connection and Notifications switched on.'
+    : 'They need no connection, and follow the plan as this phone last saw it.';
 
 export default function AlertsScreen(): ReactElement {
   const { user, represented } = useAccount();
@@ -17,8 +23,7 @@ export default function AlertsScreen(): ReactElement {
       <PermissionNotice />
       <ReminderSettings />
       <AppText variant="note" tone="quiet">
-        They need no connection, and follow the plan as this phone last saw it. A delay never postpones one.
-        They are not wake-up alarms: silent mode silences them.
+        {HOW_THEY_COME} A delay never postpones one. They are not wake-up alarms: silent mode silences them.
       </AppText>
       <SectionHeading small title="Calendar" />
       <CalendarLinkCard />

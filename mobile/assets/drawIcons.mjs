@@ -39,6 +39,11 @@ const PICTURES = {
   favicon: [96, { scale: 13, ground: INK, rounded: true }],
   splash: [512, { scale: 11, squares: INK }],
   'splash-dark': [512, { scale: 11 }],
+  '../public/icons/icon-192': [192, { scale: 10.5, ground: INK, rounded: true }],
+  '../public/icons/icon-512': [512, { scale: 10.5, ground: INK, rounded: true }],
+  '../public/icons/maskable-512': [512, { scale: 9, ground: INK }],
+  '../public/icons/apple-touch-icon': [180, { scale: 10.5, ground: INK }],
+  '../public/icons/badge': [96, { scale: 16, squares: WHITE, tip: WHITE }],
 };
 
 for (const [name, [size, look]] of Object.entries(PICTURES)) {

@@ -1,4 +1,5 @@
 // What must happen as the bundle loads. Every other module runs only when it is first used.
+import { homeScreen } from '@/lib/homeScreen/homeScreen';
 import { notifier } from '@/lib/notifications/notifier';
 import { runtime } from './runtime';
 
@@ -7,4 +8,5 @@ export function launch(): void {
   void runtime.session.restore();
   // Reading `notifier` sets its handlers, which a tap that starts the app needs at once.
   runtime.session.onWipe(notifier.wipe);
+  homeScreen.watchForOffer();
 }

@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
+import { homeScreen } from '@/lib/homeScreen/homeScreen';
 import { listenForPushes } from '@/lib/notifications/listenForPushes';
 import { syncReminders } from '@/lib/notifications/syncReminders';
 import { notifier } from '@/lib/notifications/notifier';
 import { runtime } from '@/lib/runtime';
 
-/** Pushes and reminders for the signed-in account. */
+/** What the signed-in account needs of the system: pushes, reminders and storage that lasts. */
 export function NotificationSync(): null {
   useEffect(() => listenForPushes(runtime, notifier), []);
   useEffect(() => syncReminders(runtime, notifier), []);
+  useEffect(() => homeScreen.askForLastingStorage(), []);
   return null;
 }

@@ -6,6 +6,7 @@ import { PREVIOUS_RELEASE } from '../web/previousRelease';
 
 const REGISTRATION = 'register-sw';
 const IN_WORKER = 'previous-release-sw';
+const PUSHES = 'pushes-sw';
 
 /** Lets the exported web app start at any of its routes with no connection. Answers of the API are never kept. */
 export async function addServiceWorker(webDir: string): Promise<void> {
@@ -13,6 +14,7 @@ export async function addServiceWorker(webDir: string): Promise<void> {
     entryPoints: {
       [REGISTRATION]: join(rootDir, 'scripts/web/registerWorker.ts'),
       [IN_WORKER]: join(rootDir, 'scripts/web/keepPreviousRelease.ts'),
+      [PUSHES]: join(rootDir, 'scripts/web/showPushes.ts'),
     },
     outdir: webDir,
     bundle: true,
@@ -35,8 +37,8 @@ export async function addServiceWorker(webDir: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     modifyURLPrefix: { '': '/' },
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api(\/|$)/, /^\/socket\.io\//],
-    importScripts: [`/${IN_WORKER}.js`],
+    navigateFallbackDenylist: [/^\/api(\/|$)/, /^\/socket\.io\//, /^\/\.well-known\//],
+    importScripts: [`/${IN_WORKER}.js`, `/${PUSHES}.js`],
     runtimeCaching: [
       {
         urlPattern: /\/(_expo\/static|assets)\//,

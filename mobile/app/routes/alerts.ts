@@ -1,6 +1,7 @@
 import { lazyScreen } from '@/app/lazyScreen';
 
 export const alertRoutes = {
+  HomeScreenGuide: { screen: lazyScreen(() => import('../HomeScreenGuideScreen')), linking: 'home-screen' },
   Alerts: { screen: lazyScreen(() => import('@/app/AlertsScreen')), linking: 'alerts' },
 };
 

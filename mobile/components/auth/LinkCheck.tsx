@@ -8,7 +8,7 @@ import { errorWords, isRefusal } from '@/lib/api/errors';
 
 const WAYS_ON: Record<LinkKind, string> = {
   invite: 'An invite works once, for 7 days. If you have already set a password, sign in with it.',
-  reset: 'Only the newest link works, and only once.',
+  reset: 'A reset link works once. If you have already used it, sign in.',
   setup: 'If the team is already set up, sign in. Otherwise restart the server for a new link.',
 };
 
@@ -22,19 +22,14 @@ interface Props {
 export function LinkCheck({ server, kind, token, children }: Props): ReactNode {
   const { data, error, refetch } = useLinkHolder(server, kind, token);
   const goHome = useGoHome();
-  const label = useIsSignedIn() ? 'Go to my weekends' : 'Go to sign-in';
+  const label = useIsSignedIn() ? 'Go to my weekends' : 'Sign in';
   // Signing another account out clears the cache, and by then the link has been used.
   const [holder, setHolder] = useState(data);
   if (data && !holder) setHolder(data);
   if (holder) return children(holder);
   if (!error) return <LoadingState label="Checking the link" />;
   if (!isRefusal(error)) return <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />;
-  return (
-    <EmptyState
-      icon="unlink"
-      title={error.message}
-      message={WAYS_ON[kind]}
-      action={{ label, onPress: goHome }}
-    />
-  );
+  // The server says what happened and then, mostly, what to do.
+  const [cause = '', advice = WAYS_ON[kind]] = error.message.split('. ');
+  return <EmptyState icon="unlink" title={cause} message={advice} action={{ label, onPress: goHome }} />;
 }

@@ -4,16 +4,15 @@ import {
   type LinkHolder,
 } from '@crew-travel/contract/people/accounts';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
-import { useIsWide } from '@/hooks/ui/useIsWide';
 import { endpoints } from '@/lib/api/endpoints';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
-import { appLink } from '@/lib/session/accountLink';
+import { homeScreen } from '@/lib/homeScreen/homeScreen';
+import { KeepOnPhone } from './KeepOnPhone';
 import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
 
@@ -28,7 +27,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
   const entry = useEntry();
   const form = useCheckedForm({ password: '' });
   useHomeWhen(entry.isSuccess);
-  const isPhoneBrowser = !useIsWide() && presetServer.isFixed;
+  const phone = homeScreen.tabOn();
   const submit = () =>
     form.submit(
       (values) => linkPasswordSchema.parse({ ...values, token }),
@@ -59,13 +58,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
         busy={form.busy}
         onPress={submit}
       />
-      {isPhoneBrowser && (
-        <ActionButton
-          kind="quiet"
-          label="Open in the phone app"
-          onPress={() => void Linking.openURL(appLink({ kind, token, server }))}
-        />
-      )}
+      {phone && <KeepOnPhone phone={phone} link={{ kind, token, server }} />}
     </>
   );
 }

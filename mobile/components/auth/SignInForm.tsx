@@ -11,6 +11,7 @@ import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { useAppState } from '@/store/hooks';
 import { EmailField } from './EmailField';
+import { ForgotPassword } from './ForgotPassword';
 import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
 
@@ -62,6 +63,11 @@ export function SignInForm(): ReactElement {
         <Notice tone="red" message={asksForServer && isOffline(entry.error) ? NO_ANSWER : form.problem} />
       )}
       <ActionButton label="Sign in" busy={form.busy} onPress={submit} />
+      <ForgotPassword
+        server={form.values.server}
+        email={form.values.email}
+        knownServer={server && form.values.server === serverName(server) ? server : undefined}
+      />
     </>
   );
 }

@@ -14,6 +14,7 @@ import {
   Drawer,
 } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
+import { ReminderOutcome } from '@/components/notifications/ReminderOutcome';
 import { useAnnouncementReceipts, useRemind } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { call } from '@/lib/itinerary/reachOut';
@@ -28,10 +29,10 @@ export function ReceiptsDrawer({ announcement, onClose }: Props): ReactElement {
   const { data } = read;
   const remind = useRemind(announcement);
   const waiting = data?.waiting ?? [];
+  const others = waiting.filter(({ id }) => !remind.data?.unreached.some(({ userId }) => userId === id));
   const footer = waiting.length > 0 && (
     <>
       {remind.error && <Notice tone="red" message={errorWords(remind.error)} />}
-      {remind.data && <Notice tone="green" message={`Reminded ${countedPeople(remind.data.reminded)}.`} />}
       <ActionButton
         label={`Remind ${countedPeople(waiting.length)}`}
         busy={remind.isPending}
@@ -51,11 +52,12 @@ export function ReceiptsDrawer({ announcement, onClose }: Props): ReactElement {
       <AppText tone="quiet">{excerptOf(announcement.body)}</AppText>
       <ReadState reads={[read]} />
       {data && waiting.length === 0 && <Notice tone="green" message="Nobody is left to confirm." />}
-      {waiting.length > 0 && (
+      {remind.data && waiting.length > 0 && <ReminderOutcome {...remind.data} />}
+      {others.length > 0 && (
         <>
-          <SectionHeading small title={`Not yet · ${waiting.length}`} />
+          <SectionHeading small title={`Not yet · ${others.length}`} />
           <RowGroup>
-            {waiting.map(({ id, displayName, phone }) => (
+            {others.map(({ id, displayName, phone }) => (
               <ListRow
                 key={id}
                 title={displayName}

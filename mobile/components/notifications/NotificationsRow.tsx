@@ -8,11 +8,13 @@ import { showToast } from '@/lib/feedback/toast';
 import { space } from '@/theme';
 import { PermissionNotice } from './PermissionNotice';
 
-function detailFor({ platforms }: PushSettings, enabled: boolean): string {
+function detailFor({ platforms, mail }: PushSettings, enabled: boolean): string {
   if (!enabled) return 'Off. You will not hear of a moved flight or call until you open the app.';
-  const isServed = platforms.some((platform) => platform === Platform.OS || Platform.OS === 'web');
-  return isServed
-    ? 'Plan changes, flight news and chat, on your phone.'
+  const isServed = Platform.OS === 'web' || platforms.some((platform) => platform === Platform.OS);
+  if (isServed)
+    return `Plan changes, flight news and chat.${mail ? ' A change that does not reach your phone is mailed.' : ''}`;
+  return mail
+    ? 'Your team’s server cannot push to this app, so plan changes are mailed to you.'
     : 'Your team’s server does not send them yet. Open the app to see changes.';
 }
 
@@ -35,7 +37,7 @@ export function NotificationsRow(): ReactElement {
           mutate(on, { onError: (fault) => showToast({ tone: 'error', message: errorWords(fault) }) })
         }
       />
-      {enabled && <PermissionNotice only="blocked" style={styles.notice} />}
+      {enabled && <PermissionNotice when={(obstacle) => obstacle !== 'inexact'} style={styles.notice} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
+import { LEAD_CHOICES, type RemindedType } from '@crew-travel/contract/notifications/reminderLeads';
 import { MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider, FieldShell, LoadingState, Segmented } from '@/components/core';
 import { useReminders } from '@/hooks/notifications/useReminders';
-import { LEAD_CHOICES, type RemindedType } from '@/lib/notifications/reminders';
 import { instantText } from '@/lib/time/formats';
 
 const LABELS: [RemindedType, string][] = [

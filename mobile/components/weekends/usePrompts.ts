@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { usePushSettings } from '@/hooks/api/useAlerts';
 import { usePermission } from '@/hooks/notifications/usePermission';
@@ -15,13 +16,27 @@ export interface Prompt {
 /** All that the app asks of this device. Nothing of the kind stands on the itinerary, or over it. */
 export function usePrompts(): Prompt[] {
   const { permission, allow } = usePermission();
+  const navigation = useNavigation();
   const wantsPushes = usePushSettings().data?.enabled;
   const prompts: (Prompt | false | undefined)[] = [
-    permission === 'blocked' &&
+    (permission === 'blocked' || permission === 'unasked') &&
       wantsPushes && {
         icon: 'notifications',
         title: 'Allow notifications',
         detail: 'Hear of a delay or an earlier call while the app is closed.',
+        onPress: allow,
+      },
+    permission === 'notOnHomeScreen' && {
+      icon: 'add-circle',
+      title: 'Add to your home screen',
+      detail: 'Only there does an iPhone keep your plan, and tell you of changes.',
+      onPress: () => navigation.navigate('HomeScreenGuide'),
+    },
+    permission === 'unregistered' &&
+      wantsPushes && {
+        icon: 'notifications-off',
+        title: 'Notifications could not be set up',
+        detail: 'None will arrive in this browser. Tap to try again.',
         onPress: allow,
       },
     permission === 'inexact' && {

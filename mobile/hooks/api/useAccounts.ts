@@ -1,5 +1,17 @@
-import type { LinkHolder, LinkKind, PasswordChange, SignedIn } from '@crew-travel/contract/people/accounts';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type {
+  LinkHolder,
+  LinkKind,
+  PasswordChange,
+  ServerOffer,
+  SignedIn,
+} from '@crew-travel/contract/people/accounts';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { endpoints } from '@/lib/api/endpoints';
 import { serverOrigin } from '@/lib/api/serverAddress';
 import { runtime } from '@/lib/runtime';
@@ -32,6 +44,20 @@ export function useLinkHolder(server: string, kind: LinkKind, token: string): Us
     gcTime: 0,
     // Never asked again by a general refresh: once used, the link would be reported as gone.
     staleTime: 'static',
+  });
+}
+
+export function useServerOffer(server: string | undefined): ServerOffer | undefined {
+  return useQuery({
+    queryKey: cacheKey(null, queryKeys.serverOffer, server ?? ''),
+    queryFn: server ? () => runtime.openApi(server).get<ServerOffer>(endpoints.account.offer) : skipToken,
+  }).data;
+}
+
+export function useResetLinkRequest(server: string): UseMutationResult<unknown, Error, { email: string }> {
+  return useMutation({
+    mutationFn: async (body) =>
+      runtime.openApi(serverOrigin(server, __DEV__)).post(endpoints.account.forgotPassword, body),
   });
 }
 

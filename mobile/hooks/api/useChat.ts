@@ -1,3 +1,4 @@
+import type { Reminded } from '@crew-travel/contract/notifications/reach';
 import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { UseMutationResult } from '@tanstack/react-query';
@@ -36,7 +37,7 @@ export function useAnnouncementReceipts({ weekendId, seq }: Message): Read<Annou
   return useOfficeRead(queryKeys.announcementReceipts(weekendId, seq));
 }
 
-export function useRemind({ weekendId, seq }: Message): UseMutationResult<{ reminded: number }, Error, void> {
+export function useRemind({ weekendId, seq }: Message): UseMutationResult<Reminded, Error, void> {
   return useOnlineWrite((api) => api.post(endpoints.chat.remind(weekendId, seq)), { refresh: [] });
 }
 

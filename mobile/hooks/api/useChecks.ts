@@ -1,7 +1,6 @@
-import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/readiness';
-import { countedPeople } from '@crew-travel/contract/text/counts';
+import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
+import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { endpoints } from '@/lib/api/endpoints';
-import { showToast } from '@/lib/feedback/toast';
 import { queryKeys } from '@/lib/query/queryKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
@@ -21,19 +20,20 @@ export function useDismissal(weekendId: string): (findingId: string, dismissed: 
     void run((api) => api.put(endpoints.plan.finding(weekendId, findingId), { dismissed }));
 }
 
-export function usePlanHolders(weekendId: string): Read<PlanHolder[]> {
+export function usePlanHolders(weekendId: string): Read<ReachedHolder[]> {
   return useOfficeRead(queryKeys.holders(weekendId));
 }
 
+/** `remind` gives what came of it, or undefined after showing a failure. */
 export function useRemind(weekendId: string): {
-  remind: (holders: PlanHolder[]) => Promise<void>;
+  remind: (holders: ReachedHolder[]) => Promise<Reminded | undefined>;
   busy: boolean;
 } {
-  const { run, busy } = useOfficeAction();
-  const remind = async (holders: PlanHolder[]): Promise<void> => {
+  const { run, busy } = useOfficeAction(queryKeys.holders(weekendId));
+  const remind = async (holders: ReachedHolder[]): Promise<Reminded | undefined> => {
     const userIds = holders.map(({ userId }) => userId);
-    const sent = await run((api) => api.post(endpoints.weekends.remind(weekendId), { userIds }));
-    if (sent) showToast(`A reminder is on its way to ${countedPeople(userIds.length)}.`);
+    return (await run((api) => api.post<Reminded>(endpoints.weekends.remind(weekendId), { userIds })))
+      ?.result;
   };
   return { remind, busy };
 }

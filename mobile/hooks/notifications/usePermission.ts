@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Permission } from '@/lib/notifications/notifier.types';
+import { useAppState } from '@/store/hooks';
 
 /** What the system lets the app do, read again on coming back from its settings. `allow` asks for more. */
 export function usePermission(): { permission: Permission | undefined; allow: () => void } {
   const [permission, setPermission] = useState<Permission>();
+  const isRefused = useAppState(({ choices }) => choices.pushRefused) && permission === 'allowed';
 
   useEffect(() => {
     const read = (): void => void notifier.permission().then(setPermission, () => undefined);
@@ -21,5 +23,8 @@ export function usePermission(): { permission: Permission | undefined; allow: ()
     setPermission(answer);
     if (answer === permission) await notifier.openSettings(answer);
   }
-  return { permission, allow: () => void allow().catch(() => undefined) };
+  return {
+    permission: isRefused ? 'unregistered' : permission,
+    allow: () => void allow().catch(() => undefined),
+  };
 }

@@ -1,5 +1,7 @@
+import type { ItemReminder } from '@crew-travel/contract/notifications/reminders';
+import type { ReminderLeads } from '@crew-travel/contract/notifications/reminderLeads';
 import { chooseLeads } from '@/lib/notifications/syncReminders';
-import { remindersFor, type ItemReminder, type ReminderLeads } from '@/lib/notifications/reminders';
+import { remindersFor } from '@/lib/notifications/reminders';
 import { showToast } from '@/lib/feedback/toast';
 import { runtime } from '@/lib/runtime';
 import { useTripsAhead } from '@/hooks/api/useTrips';

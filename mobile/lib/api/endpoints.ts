@@ -16,6 +16,8 @@ export const endpoints = {
     login: '/auth/login',
     logout: '/auth/logout',
     link: '/auth/link',
+    offer: '/auth/offer',
+    forgotPassword: '/auth/forgot-password',
     /** Where each kind of link is used up. */
     redeem: { invite: '/auth/accept-invite', reset: '/auth/reset-password', setup: '/auth/setup' },
     password: '/me/password',

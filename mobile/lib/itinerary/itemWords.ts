@@ -14,20 +14,7 @@ export const EDGE_NAMES: Record<ItemType, { start: string; end: string }> = {
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-/** Offices type "5", "T5" or "North Terminal". */
-function terminalText(terminal: string): string {
-  return /^(\d+[a-z]?|[a-z])$/i.test(terminal) ? `Terminal ${terminal}` : terminal;
-}
-
-export function routeText({ from, to }: Entry): string {
-  return from && to ? `${from} to ${to}` : from ? `From ${from}` : to ? `To ${to}` : '';
-}
-
-/** Where to be, in one line. */
-export function whereText(entry: Entry): string {
-  if (entry.type !== 'flight') return entry.location;
-  return dotted(entry.flightIata, routeText(entry), terminalText(entry.terminal), entry.location);
-}
+export { routeText, whereText } from '@crew-travel/contract/trip/placeWords';
 
 /** Explains a hotel's time where it is the person's own arrival or departure and not the hotel's hour. */
 export function hotelHourText({ stay, startAt, startZone, dueAt }: Entry): string {

@@ -6,6 +6,12 @@ export function call(phone: string): void {
   Linking.openURL(dialLink(phone)).catch(() => showToast(`This device cannot call. The number is ${phone}.`));
 }
 
+/** Opens the device's messages with the text written. iOS reads the body after "&", and Android after "?". */
+export function sendText(phone: string, text: string): void {
+  const link = `${dialLink(phone).replace('tel:', 'sms:')}?&body=${encodeURIComponent(text)}`;
+  Linking.openURL(link).catch(() => showToast('This device cannot send texts. Copy the text instead.'));
+}
+
 export function copy(text: string, what: string): void {
   import('expo-clipboard')
     .then((clipboard) => clipboard.setStringAsync(text))

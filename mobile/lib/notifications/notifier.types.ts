@@ -5,11 +5,21 @@ export interface Reminder extends PushMessage {
   atMs: number;
 }
 
-/** `inexact`: Android may hold a reminder back to save battery. `browser`: no pushes, and reminders only in the page. */
-export type Permission = 'allowed' | 'inexact' | 'blocked' | 'browser';
+/** `inexact`: Android may hold a reminder back to save battery. Those after `blocked` are a browser's. */
+export type Permission =
+  | 'allowed'
+  | 'inexact'
+  | 'blocked'
+  | 'unasked'
+  | 'notOnHomeScreen'
+  | 'blockedInBrowser'
+  | 'unsupported'
+  | 'unregistered';
 
 export interface NotifierListeners {
   onToken(device: Device): void;
+  /** A browser can subscribe only from now on. */
+  onAllowed(): void;
   /** A push that arrived while the app was open, which nothing has shown yet. */
   onPush(message: PushMessage): void;
   onTap(data: PushData): void;
@@ -20,7 +30,8 @@ export interface Notifier {
   permission(): Promise<Permission>;
   askPermission(): Promise<void>;
   openSettings(permission: Permission): Promise<void>;
-  device(): Promise<Device | undefined>;
+  /** `serverKey` fetches the key to which a browser ties its subscription. */
+  device(serverKey: () => Promise<string>): Promise<Device | undefined>;
   listen(listeners: NotifierListeners): () => void;
   show(message: PushMessage): Promise<void>;
   /** Makes these the only reminders that are set. */

@@ -1,3 +1,4 @@
+import { DEFAULT_LEADS } from '@crew-travel/contract/notifications/reminderLeads';
 import { addDays, DAY_MS, toInstant } from '@crew-travel/contract/time/time';
 import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
@@ -15,7 +16,6 @@ import { queryKeys } from '@/lib/query/queryKeys';
 import { listenForPushes } from './listenForPushes';
 import { chooseLeads, syncReminders } from './syncReminders';
 import { notifier } from './notifier';
-import { DEFAULT_LEADS } from './reminders';
 
 const DAY = addDays(toInstant(Date.now()).slice(0, 10), 3);
 const until = (check) => waitFor(check, { timeout: 120_000 });

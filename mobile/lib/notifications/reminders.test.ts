@@ -1,6 +1,7 @@
+import { DEFAULT_LEADS } from '@crew-travel/contract/notifications/reminderLeads';
 import { toInstant } from '@crew-travel/contract/time/time';
 import { instantOf, sampleItem, sampleTrip } from '@/testing/sampleTrip';
-import { DEFAULT_LEADS, remindersFor } from './reminders';
+import { remindersFor } from './reminders';
 
 const TOKYO = 'Asia/Tokyo';
 const NOW = Date.parse('2027-04-08T00:00Z');

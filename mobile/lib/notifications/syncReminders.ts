@@ -1,4 +1,6 @@
+import { DEFAULT_LEADS, type ReminderLeads } from '@crew-travel/contract/notifications/reminderLeads';
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { Platform } from 'react-native';
 import type { Scope } from '@/store/scope';
 import { isScopeOpen, selectOwnScope } from '@/store/selectors';
 import type { Runtime } from '@/lib/createRuntime';
@@ -7,7 +9,7 @@ import { queryKeys } from '@/lib/query/queryKeys';
 import { watch } from '@/store';
 import { reminderLeadsChosen } from '@/store/slices/choicesSlice';
 import type { Notifier } from './notifier.types';
-import { DEFAULT_LEADS, remindersFor, type ReminderLeads } from './reminders';
+import { remindersFor } from './reminders';
 
 const LEADS_KEY = 'reminder leads';
 const ASKED_KEY = 'asked to notify';
@@ -38,8 +40,8 @@ export function syncReminders(app: Runtime, notifier: Notifier): () => void {
   async function sync(): Promise<void> {
     const [leads, trips] = [app.store.getState().choices.reminderLeads, await tripsAhead(app, scope)];
     if (!leads || !trips) return;
-    // Asked once there is a trip, when the question makes sense.
-    if (trips.length > 0 && !(await vault.has(ASKED_KEY))) {
+    // Asked once there is a trip, when the question makes sense. A browser asks only from a tap.
+    if (Platform.OS !== 'web' && trips.length > 0 && !(await vault.has(ASKED_KEY))) {
       await notifier.askPermission();
       await vault.write(ASKED_KEY, true);
     }

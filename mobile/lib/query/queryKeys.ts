@@ -1,5 +1,6 @@
+import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
-import type { ListedFinding, PlanHolder } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import type { Hint } from '@crew-travel/contract/common/hints';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';
@@ -81,7 +82,7 @@ export const queryKeys = {
     key('history', endpoints.plan.change(weekendId, id), weekendId),
   findings: (weekendId: string): ReadKey<ListedFinding[]> =>
     key('findings', endpoints.plan.findings(weekendId), weekendId),
-  holders: (weekendId: string): ReadKey<PlanHolder[]> =>
+  holders: (weekendId: string): ReadKey<ReachedHolder[]> =>
     key('holders', endpoints.weekends.receipts(weekendId), weekendId),
   airports: (search: string): ReadKey<Airport[]> =>
     key('airports', endpoints.airports, undefined, { search }),
@@ -121,6 +122,7 @@ export const queryKeys = {
   pushSettings: key<PushSettings>('alerts', endpoints.alerts.notifications),
   calendar: key<CalendarState>('alerts', endpoints.alerts.calendar),
   link: key('link', endpoints.account.link),
+  serverOffer: key('link', endpoints.account.offer),
 };
 
 /** Where a key stands in the cache: under the server, the account and the person acted for, or under nobody. */

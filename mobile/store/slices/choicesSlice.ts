@@ -1,8 +1,6 @@
+import type { ReminderLeads } from '@crew-travel/contract/notifications/reminderLeads';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionClosed } from './sessionSlice';
-
-/** Minutes before each type of item, where 0 is no reminder. */
-export type ReminderLeads = Record<'flight' | 'transfer' | 'callTime', number>;
 
 /** What the account has chosen on this device alone. */
 export interface ChoicesState {
@@ -10,9 +8,11 @@ export interface ChoicesState {
   drafting: Record<string, boolean>;
   /** Null until they have been read from the vault. */
   reminderLeads: ReminderLeads | null;
+  /** Pushes were allowed in this browser, and its push service or the server would not set them up. */
+  pushRefused: boolean;
 }
 
-const initialState: ChoicesState = { drafting: {}, reminderLeads: null };
+const initialState: ChoicesState = { drafting: {}, reminderLeads: null, pushRefused: false };
 
 export const choicesSlice = createSlice({
   name: 'choices',
@@ -24,8 +24,11 @@ export const choicesSlice = createSlice({
     reminderLeadsChosen(state, { payload }: PayloadAction<ReminderLeads>) {
       state.reminderLeads = payload;
     },
+    pushSettled(state, { payload }: PayloadAction<{ refused: boolean }>) {
+      state.pushRefused = payload.refused;
+    },
   },
   extraReducers: (builder) => builder.addCase(sessionClosed, () => initialState),
 });
 
-export const { draftingSwitched, reminderLeadsChosen } = choicesSlice.actions;
+export const { draftingSwitched, pushSettled, reminderLeadsChosen } = choicesSlice.actions;

@@ -46,6 +46,7 @@ async function teamAboard(details: object = {}) {
   const times = { startAt: '2027-11-08T22:50', endAt: '2027-11-09T13:05' };
   const item = await newItem(office, weekend.id, { ...flight, ...times, assigneeIds: [crew.id], ...details });
   const itemPath = `/weekends/${weekend.id}/itinerary/${item.id}`;
+  await crew.post(`/weekends/${weekend.id}/receipts`, { revision: 1, acknowledged: true });
   const phone = await mocks.newPhone(crew);
   return {
     office,

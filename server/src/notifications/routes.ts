@@ -9,6 +9,7 @@ import { outsideServicesSchema } from '@crew-travel/contract/people/people';
 import { DONE, type Api } from '../platform/api';
 import { isLocalOnly } from '../platform/config';
 import type { Services } from '../platform/services';
+import { remindBrowsers } from './browserReminders';
 import { checkSubscription } from './browserSubscriptions';
 import { chaseUnacknowledged } from './chasing';
 import { dropDevicesWithTheirOwners, isMuted, registerDevice, setMuted } from './devices';
@@ -33,6 +34,7 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
   tellOfPlanChanges(services);
   mailPlanNews(services);
   chaseUnacknowledged(services);
+  remindBrowsers(services);
 
   const mail = config.mail !== undefined;
   const settingsOf = async (accountId: string): Promise<PushSettings> => ({

@@ -384,6 +384,7 @@ class Run {
     if (status === 403) return;
 
     const [items, stays, trip] = answers.map(({ body }) => body) as [Entry[], Stay[], Trip];
+    await api.post(`${this.base}/receipts`, { revision: trip.revision, acknowledged: false });
     const view = viewOf(this.model, name);
     expect(items.map((item) => [item.title, detailsOf(item)]).sort()).toEqual(Object.entries(view).sort());
     expect(

@@ -7,12 +7,12 @@ export function ServiceNotices(): ReactElement {
   const { data: services } = useOutsideServices();
   return (
     <>
-      {services?.push === false && (
+      {services?.localOnly && (
         <Notice
           tone="amber"
-          icon="notifications-off"
-          title="Push is off"
-          message="Crew see a change only when they open the app, so call about anything urgent. Whoever runs the server can switch it on."
+          icon="phone-portrait"
+          title="No phone can reach this server"
+          message="Its address works only on the computer that runs it. Its operator needs to give it a public https address."
         />
       )}
       {services?.mail === false && (

@@ -13,7 +13,7 @@ export interface ShownLink extends IssuedLink {
 }
 
 export function LinkDrawer({ link, onClose }: { link: ShownLink; onClose: () => void }): ReactElement {
-  const { kind, name, url, expiresAt, mailed } = link;
+  const { kind, name, url, expiresAt, mailed, warning } = link;
   return (
     <Drawer
       open
@@ -22,7 +22,10 @@ export function LinkDrawer({ link, onClose }: { link: ShownLink; onClose: () => 
       onClose={onClose}
       footer={<ActionButton icon="copy" label="Copy link" onPress={() => copy(url, 'Link')} />}
     >
-      {mailed && <Notice tone="green" message="It is on its way by mail too." />}
+      {warning && <Notice tone="amber" message={warning} />}
+      {mailed && (
+        <Notice icon="mail" message="It is being mailed too. If their mailbox refuses it, People says so." />
+      )}
       <View style={styles.code} role="img" aria-label="QR code of the link">
         <QRCode value={url} size={200} quietZone={space.md} />
       </View>

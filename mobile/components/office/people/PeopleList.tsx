@@ -8,7 +8,7 @@ import { DeskTools } from '@/components/office/tables/DeskTools';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { groupsOf, isOnTeam } from '@/lib/office/peopleWords';
 import { PersonRow } from './PersonRow';
-import { isNotYetIn, personLabel, positionOf, STATE_CHIPS } from './personWords';
+import { chipOf, isNotYetIn, personLabel, positionOf } from './personWords';
 
 interface Props {
   people: Person[];
@@ -30,7 +30,7 @@ const COLUMNS: Column<Person>[] = [
   { title: 'Role and groups', cell: positionOf },
   { title: 'Email', look: 'quiet', cell: ({ email }) => email },
   { title: 'Phone', look: 'code', width: 150, cell: ({ phone }) => phone },
-  { title: 'Account', width: 120, cell: ({ state }) => <StatusChip {...STATE_CHIPS[state]} /> },
+  { title: 'Account', width: 120, cell: (person) => <StatusChip {...chipOf(person)} /> },
 ];
 
 export function PeopleList({ people, tools, onOpen }: Props): ReactElement {

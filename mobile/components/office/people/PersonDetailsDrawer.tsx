@@ -60,6 +60,14 @@ export function PersonDetailsDrawer({ person, people, onLink, onLeaving, onClose
         </>
       }
     >
+      {person.mailRefusedAt && (
+        <Notice
+          tone="amber"
+          icon="mail"
+          title="Mail refused"
+          message={`The last mail to ${person.email} was refused for good. Check the address, or pass links on yourself.`}
+        />
+      )}
       <AccessActions person={person} mayLeave={mayDiscard} onLink={onLink} onLeaving={onLeaving} />
       <Divider />
       <PersonFields form={form} people={people} onSubmit={save} />

@@ -1,17 +1,17 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
 import { AppText, Initials, ListRow, StatusChip } from '@/components/core';
-import { personLabel, positionOf, STATE_CHIPS } from './personWords';
+import { chipOf, personLabel, positionOf } from './personWords';
 
 export function PersonRow({ person, onPress }: { person: Person; onPress: () => void }): ReactElement {
-  const { displayName, phone, state } = person;
+  const { displayName, phone } = person;
   return (
     <ListRow
       title={displayName}
       detail={positionOf(person)}
       accessibilityLabel={personLabel(person)}
       leading={<Initials name={displayName} />}
-      trailing={<StatusChip {...STATE_CHIPS[state]} />}
+      trailing={<StatusChip {...chipOf(person)} />}
       onPress={onPress}
     >
       {phone ? (

@@ -22,6 +22,13 @@ export const STATE_CHIPS: Record<Person['state'], { label: string; tone: StatusT
   deactivated: { label: 'Left', tone: 'neutral' },
 };
 
+/** "Invited" would hide that the invite never arrived. */
+export function chipOf({ state, mailRefusedAt }: Person): { label: string; tone: StatusTone } {
+  return mailRefusedAt && state !== 'deactivated'
+    ? { label: 'Mail refused', tone: 'red' }
+    : STATE_CHIPS[state];
+}
+
 export function isNotYetIn({ state }: Person): boolean {
   return state !== 'active' && state !== 'deactivated';
 }
@@ -31,5 +38,5 @@ export function positionOf({ role, groups }: Person): string {
 }
 
 export function personLabel(person: Person): string {
-  return `${person.displayName}, ${positionOf(person)}, ${STATE_CHIPS[person.state].label}`;
+  return `${person.displayName}, ${positionOf(person)}, ${chipOf(person).label}`;
 }

@@ -1,39 +1,53 @@
-import type { PlanHolder } from '@crew-travel/contract/checks/readiness';
+import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
 import { countedPeople } from '@crew-travel/contract/text/counts';
-import type { ReactElement } from 'react';
-import { ActionButton, FigureStrip, IconButton, Notice, StatusChip } from '@/components/core';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, Drawer, FigureStrip, IconButton, StatusChip } from '@/components/core';
+import { ReminderOutcome, sentInWords } from '@/components/notifications/ReminderOutcome';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
 import { NoRows } from '@/components/office/tables/NoRows';
-import { useOutsideServices } from '@/hooks/api/useWeekends';
 import { useRemind } from '@/hooks/api/useChecks';
 import { useSearch } from '@/hooks/ui/useSearch';
+import { showToast } from '@/lib/feedback/toast';
 import { call } from '@/lib/itinerary/reachOut';
 import type { OfficeView } from '@/lib/office/officeView';
-import { HOLDER_CHIPS, HolderRow, unseenInWords } from './HolderRow';
+import { HOLDER_CHIPS, HolderRow, ReachText, unseenInWords } from './HolderRow';
 
-const COLUMNS: Column<PlanHolder>[] = [
+const STATES = Object.keys(HOLDER_CHIPS) as ReachedHolder['state'][];
+
+const COLUMNS: Column<ReachedHolder>[] = [
   { title: 'Person', look: 'name', cell: ({ displayName }) => displayName },
-  { title: 'The plan', width: 160, cell: ({ state }) => <StatusChip {...HOLDER_CHIPS[state]} /> },
+  { title: 'The plan', width: 130, cell: ({ state }) => <StatusChip {...HOLDER_CHIPS[state]} /> },
+  { title: 'Reached by', width: 164, cell: ({ reach }) => <ReachText reach={reach} /> },
   { title: 'Soonest change', look: 'quiet', flex: 2.4, cell: unseenInWords },
   { title: 'Phone', look: 'code', width: 140, cell: ({ phone }) => phone },
 ];
 
-export function HolderList({ office, holders }: { office: OfficeView; holders: PlanHolder[] }): ReactElement {
-  const { remind, busy } = useRemind(office.live.weekend.id);
-  const pushIsOff = useOutsideServices().data?.push === false;
+export function HolderList({
+  office,
+  holders,
+}: {
+  office: OfficeView;
+  holders: ReachedHolder[];
+}): ReactElement {
+  const { remind: send, busy } = useRemind(office.live.weekend.id);
+  const [outcome, setOutcome] = useState<Reminded>();
+  async function remind(chosen: ReachedHolder[]): Promise<void> {
+    const sent = await send(chosen);
+    if (sent?.unreached.length === 0) showToast(sentInWords(sent));
+    else setOutcome(sent);
+  }
   const search = useSearch(holders, ({ userId, displayName }) => [
     displayName,
     ...(office.peopleById.get(userId)?.groups ?? []),
   ]);
-  const canRemind = ({ state }: PlanHolder): boolean =>
-    !pushIsOff && (state === 'notOnPhone' || state === 'onPhone');
+  const canRemind = ({ state }: ReachedHolder): boolean => state !== 'acknowledged';
   const behind = search.found.filter(canRemind);
-  const count = (wanted: PlanHolder['state']): number =>
+  const count = (wanted: ReachedHolder['state']): number =>
     search.found.filter(({ state }) => state === wanted).length;
 
-  const buttons = (holder: PlanHolder): ReactElement => (
+  const buttons = (holder: ReachedHolder): ReactElement => (
     <>
       {canRemind(holder) && (
         <IconButton
@@ -50,47 +64,55 @@ export function HolderList({ office, holders }: { office: OfficeView; holders: P
   );
 
   return (
-    <DeskTable
-      rows={search.found}
-      keyOf={({ userId }) => userId}
-      columns={COLUMNS}
-      rowTestID="holder"
-      actions={{ width: 96, of: buttons }}
-      phoneRow={(holder) => <HolderRow holder={holder} actions={buttons(holder)} />}
-      tools={
-        <>
-          <FigureStrip
-            figures={[
-              { label: 'Not in', value: count('notSignedIn'), attention: count('notSignedIn') > 0 },
-              { label: 'Old plan', value: count('notOnPhone'), attention: count('notOnPhone') > 0 },
-              { label: 'On phone', value: count('onPhone') },
-              { label: 'Got it', value: count('acknowledged') },
-            ]}
+    <>
+      <DeskTable
+        rows={search.found}
+        keyOf={({ userId }) => userId}
+        columns={COLUMNS}
+        rowTestID="holder"
+        actions={{ width: 96, of: buttons }}
+        phoneRow={(holder) => <HolderRow holder={holder} actions={buttons(holder)} />}
+        tools={
+          <>
+            <FigureStrip
+              figures={STATES.map((state) => ({
+                label: HOLDER_CHIPS[state].label,
+                value: count(state),
+                attention: (state === 'notSignedIn' || state === 'notOnPhone') && count(state) > 0,
+              }))}
+            />
+            <DeskTools search={search} searchLabel="Person or group">
+              {behind.length > 0 && (
+                <ActionButton
+                  compact
+                  icon="notifications"
+                  label={`Remind ${countedPeople(behind.length)}`}
+                  busy={busy}
+                  onPress={() => remind(behind)}
+                />
+              )}
+            </DeskTools>
+          </>
+        }
+        empty={
+          <NoRows
+            search={search}
+            icon="people"
+            title="Nobody is travelling yet"
+            message="People appear here once a plan is published for them."
           />
-          {pushIsOff && (
-            <Notice message="Push is off on this server, so reminders cannot reach a phone. Call instead." />
-          )}
-          <DeskTools search={search} searchLabel="Person or group">
-            {behind.length > 0 && (
-              <ActionButton
-                compact
-                icon="notifications"
-                label={`Remind ${countedPeople(behind.length)}`}
-                busy={busy}
-                onPress={() => remind(behind)}
-              />
-            )}
-          </DeskTools>
-        </>
-      }
-      empty={
-        <NoRows
-          search={search}
-          icon="people"
-          title="Nobody is travelling yet"
-          message="People appear here once a plan is published for them."
-        />
-      }
-    />
+        }
+      />
+      {outcome && (
+        <Drawer
+          open
+          label={office.live.weekend.name}
+          title="Who was not reached"
+          onClose={() => setOutcome(undefined)}
+        >
+          <ReminderOutcome {...outcome} />
+        </Drawer>
+      )}
+    </>
   );
 }
