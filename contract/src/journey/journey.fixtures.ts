@@ -88,14 +88,14 @@ export const BARCELONA = weekendFrom('Barcelona', 21, 'Europe/Madrid');
 export type Bed = [userId: string, checkIn: number, checkOut: number];
 
 export function planAt(weekend: Weekend, items: PlanItem[], beds: Bed[] = []): Plan {
-  const hotel = { ...HOTEL_DEFAULTS, id: `${weekend.id} inn`, name: 'Inn' };
+  const hotel = { ...HOTEL_DEFAULTS, id: `${weekend.id}-inn`, name: 'Inn' };
   const rooms = beds.map(([userId, checkIn, checkOut], position) => {
     const nights = { checkIn: may(checkIn), checkOut: may(checkOut) };
     const occupants = [{ userId, ...nights }];
     return {
       ...ROOM_DEFAULTS,
       ...nights,
-      id: `${weekend.id} ${position}`,
+      id: `${weekend.id}-${position}`,
       hotelId: hotel.id,
       position,
       occupants,
