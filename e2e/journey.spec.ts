@@ -1,12 +1,36 @@
-import { expect, expectAccessible, LAPTOP, newItem, newMember, newWeekend, screenshot, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  LAPTOP,
+  newItem,
+  newMember,
+  newWeekend,
+  screenshot,
+  test,
+} from './support';
 import { boardPath, boardRow, button, dialog, field } from './support/board';
 
-test("a browser with other zone rules draws and edits by the server's, offline too", async ({ office, device, newDevice }) => {
+test("a browser with other zone rules draws and edits by the server's, offline too", async ({
+  office,
+  device,
+  newDevice,
+}) => {
   const ilka = await newMember(office, 'Ilka Varga');
-  const { id } = await newWeekend(office, { timezone: 'America/Vancouver', startDate: '2027-01-22', endDate: '2027-01-24' });
+  const { id } = await newWeekend(office, {
+    timezone: 'America/Vancouver',
+    startDate: '2027-01-22',
+    endDate: '2027-01-24',
+  });
   const add = (details) => newItem(office, id, { assigneeIds: [ilka.id], ...details });
   await add({ title: 'Lobby call', startAt: '2027-01-22T07:00' });
-  await add({ type: 'flight', title: 'Flight home', from: 'YVR', to: 'LHR', startAt: '2027-01-24T18:30', endAt: '2027-01-25T10:50' });
+  await add({
+    type: 'flight',
+    title: 'Flight home',
+    from: 'YVR',
+    to: 'LHR',
+    startAt: '2027-01-24T18:30',
+    endAt: '2027-01-25T10:50',
+  });
   const desk = await newDevice(LAPTOP);
   for (const { context } of [desk, device]) {
     await context.addInitScript(() => {
@@ -42,16 +66,38 @@ test("a browser with other zone rules draws and edits by the server's, offline t
   await expect(call).toContainText(/07:15.*UTC-7/);
 });
 
-test('a delay shows the traveller and the office the same break, and Fix mends it', async ({ office, device, newDevice }) => {
+test('a delay shows the traveller and the office the same break, and Fix mends it', async ({
+  office,
+  device,
+  newDevice,
+}) => {
   const ilka = await newMember(office, 'Ilka Varga');
-  const { id } = await newWeekend(office, { name: 'Italian round', timezone: 'Europe/Rome', startDate: '2027-05-14', endDate: '2027-05-16' });
+  const { id } = await newWeekend(office, {
+    name: 'Italian round',
+    timezone: 'Europe/Rome',
+    startDate: '2027-05-14',
+    endDate: '2027-05-16',
+  });
   const add = (details) => newItem(office, id, { assigneeIds: [ilka.id], ...details });
   const fly = (title, flightIata, from, to, startAt, endAt) =>
-    add({ type: 'flight', title, flightIata, from, to, startAt: `2027-05-${startAt}`, endAt: `2027-05-${endAt}` });
+    add({
+      type: 'flight',
+      title,
+      flightIata,
+      from,
+      to,
+      startAt: `2027-05-${startAt}`,
+      endAt: `2027-05-${endAt}`,
+    });
   const first = await fly('Flight to Frankfurt', 'LH921', 'LHR', 'FRA', '13T07:10', '13T09:45');
   const second = await fly('Flight to Bologna', 'LH284', 'FRA', 'BLQ', '13T10:50', '13T12:10');
   await fly('Flight home', 'BA541', 'BLQ', 'LHR', '17T12:00', '17T13:20');
-  await add({ type: 'transfer', title: 'Van to the hotel', startAt: '2027-05-13T13:00', driverPhone: '+39 051 000000' });
+  await add({
+    type: 'transfer',
+    title: 'Van to the hotel',
+    startAt: '2027-05-13T13:00',
+    driverPhone: '+39 051 000000',
+  });
   await ilka.post(`/weekends/${id}/receipts`, { revision: 4, acknowledged: true });
   const statusOf = (flight) => `/weekends/${id}/itinerary/${flight.id}/flight-status`;
 
@@ -65,7 +111,9 @@ test('a delay shows the traveller and the office the same break, and Fix mends i
   await expect(nextUp).toContainText('Connection likely missed');
   await screenshot(phone, 'journey-connection');
   const page = await (await newDevice(LAPTOP)).signIn(office, `${boardPath(id)}/check`);
-  await expect(page.getByTestId('finding')).toHaveText([/Flight to Bologna is likely missed: 10 min to connect, was 1 h 5/]);
+  await expect(page.getByTestId('finding')).toHaveText([
+    /Flight to Bologna is likely missed: 10 min to connect, was 1 h 5/,
+  ]);
 
   await office.delete(statusOf(first));
   await office.put(statusOf(second), { status: 'delayed', departureEstimated: '2027-05-13T12:50' });

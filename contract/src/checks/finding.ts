@@ -1,3 +1,4 @@
+import { listInWords as wholeListInWords } from '../text/counts';
 import type { Fix } from './readiness';
 
 /** Something that the plan check thinks is wrong. */
@@ -25,13 +26,9 @@ export const departureOf = (flight: { id: string }): string => `${flight.id} lea
 
 const SPELLED_OUT = 3;
 
-/** "Ilka Varga, Imre Varga, Zoë Ferrán and 4 more" */
+/** "Ilka Varga, Imre Varga, Zoë Ferrán and 4 more", but never "and 1 more". */
 export function listInWords(words: string[]): string {
-  const shown =
-    words.length > SPELLED_OUT + 1
-      ? [...words.slice(0, SPELLED_OUT), `${words.length - SPELLED_OUT} more`]
-      : words;
-  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : (shown[0] ?? '');
+  return wholeListInWords(words, words.length > SPELLED_OUT + 1 ? SPELLED_OUT : Infinity);
 }
 
 export const distinct = <Value>(values: Value[]): Value[] => [...new Set(values)];

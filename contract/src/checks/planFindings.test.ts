@@ -94,6 +94,30 @@ describe('a sound plan has no finding', () => {
       'a day visit',
       [flight('LHR-BLQ', '15 04:00', '15 07:15'), call, flight('BLQ-LHR', '15 18:00', '15 19:20')],
     ],
+    [
+      'flights that name no airports',
+      [item('flight', 'Out', '15 05:00', '15 07:00'), call, item('flight', 'Back', '15 17:00', '15 19:00')],
+    ],
+    [
+      'a night at the home airport',
+      [
+        item('hotel', 'Airport hotel', '12 20:00', '13 06:00', LONDON),
+        item('transfer', 'Shuttle', '13 06:30', undefined, LONDON),
+        out,
+        van,
+        home,
+      ],
+    ],
+    [
+      'a call for the van, and one at the gate',
+      [
+        item('callTime', 'Boarding', '13 08:30', undefined, LONDON),
+        out,
+        item('callTime', 'Arrivals hall', '13 13:00'),
+        van,
+        home,
+      ],
+    ],
     ['home with the truck', [out, call, item('transfer', 'Truck', '17 06:00', '18 18:00')]],
     [
       'no landing time, and no transfer until morning',
@@ -185,6 +209,21 @@ test('a flight rebooked to land at 17:25 leaves the van and the garage call befo
       'Take Ilka and Zoe off Garage call, Thu 13 May 15:00 (UTC+2)',
     ],
   });
+});
+
+test('on one clock, the work that follows a van shows that it is at the far end', () => {
+  const flights = [flight('MUC-BLQ', '13 16:20', '13 17:25'), flight('BLQ-MUC', '17 10:00', '17 11:10')];
+  const { itemIds } = onlyFinding(imola([...flights, van, item('callTime', 'Garage call', '13 15:00')]));
+  expect(itemIds).toEqual(['Van', 'Garage call', 'MUC-BLQ']);
+});
+
+test('those who have landed show where an item is, whatever it is called', () => {
+  const items = [
+    { ...out, ...ZOE },
+    flight('LHR-BLQ later', '14 09:00', '14 12:15'),
+    ...shared(item('other', 'Cena', '13 20:00'), home),
+  ];
+  expect(onlyFinding(imola(items))).toMatchObject({ kind: 'beforeArrival', userIds: ['ilka'] });
 });
 
 test('a van that others share is not moved for those who are late', () => {

@@ -29,8 +29,12 @@ export interface Approach extends Knowledge {
   reaches: Weekend | undefined;
   /** Nothing before this was planned for the far end: they were on their way, or meant to be. */
   notBeforeMs: number;
-  /** Some transfer meets the landing as it is now planned. */
-  isMet: boolean;
+}
+
+/** Given when no transfer meets the landing as it is now planned. */
+export interface UnmetLanding {
+  /** The start of the last duty at the far end that the landing is too late for. */
+  missedWorkMs: number;
 }
 
 export function isPlainlyAtVenue({ item, weekend }: Step, { seenAtVenue }: Knowledge): boolean {
@@ -43,13 +47,14 @@ export function isPlainlyAtVenue({ item, weekend }: Step, { seenAtVenue }: Knowl
  * Whether a step, due while the person is still on the ground short of where they are flying to, takes place at that
  * far end. Most items carry the weekend's zone only because nobody chose another, so that zone proves little.
  */
-export function isAtFarEnd(step: Step, approach: Approach): boolean {
+export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding): boolean {
   const { item, weekend, plannedStartMs } = step;
-  const { passage, reaches, findAirport, isMet } = approach;
+  const { passage, reaches, findAirport } = approach;
   const { first, last } = passage;
-  if (goesToAirport(item)) return false;
   const wasAfterLanding = last.plannedEndMs !== null && plannedStartMs >= last.plannedEndMs;
-  if (item.startZone !== weekend.timezone)
+  const hasOwnZone = item.startZone !== weekend.timezone;
+  if (!(hasOwnZone || wasAfterLanding || weekend === reaches) || goesToAirport(item)) return false;
+  if (hasOwnZone)
     return item.startZone === endZoneOf(last) && (wasAfterLanding || item.startZone !== first.item.startZone);
   if (wasAfterLanding) return reaches !== undefined || (isTransfer(step) && !goesToHotel(item));
   if (weekend !== reaches || plannedStartMs < approach.notBeforeMs) return false;
@@ -68,6 +73,9 @@ export function isAtFarEnd(step: Step, approach: Approach): boolean {
   if (isDuty(step)) return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leadMs > SETTING_OFF_MS.most);
 
   // A transfer that was left behind when the flight moved leaves the landing unmet.
-  const isOnFarClocks = origin !== undefined && !sameClocks(plannedStartMs, item.startZone, origin.zone);
-  return !isMet && (goesToHotel(item) || isOnFarClocks || (leaves === first && isTooLateToSetOff));
+  if (!unmet) return false;
+  if (goesToHotel(item) || (leaves === first && isTooLateToSetOff)) return true;
+  // Without the airport's name, "Taxi to Heathrow" would pass for one.
+  if (!origin) return false;
+  return plannedStartMs < unmet.missedWorkMs || !sameClocks(plannedStartMs, item.startZone, origin.zone);
 }

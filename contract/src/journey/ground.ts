@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../time/time';
-import { isAtFarEnd, isPlainlyAtVenue, type Approach, type Knowledge } from './farEnd';
+import { isAtFarEnd, isPlainlyAtVenue, type Approach, type Knowledge, type UnmetLanding } from './farEnd';
 import type { Passage } from './route';
 import type { Spell } from './spells';
 import {
@@ -39,9 +39,7 @@ function rideMeeting(flight: Step, steps: Step[]): Step | undefined {
   const within = (landsMs: number, waitMs: number) =>
     steps.filter(({ plannedStartMs }) => plannedStartMs >= landsMs && plannedStartMs <= landsMs + waitMs);
   const landings = [plannedEndOf(flight), endOf(flight)];
-  const firstThings = landings.flatMap(
-    (landsMs) => within(landsMs, 2 * MEETS_WITHIN_MS).find(({ item }) => item.type !== 'hotel') ?? [],
-  );
+  const firstThings = landings.flatMap((landsMs) => within(landsMs, 2 * MEETS_WITHIN_MS)[0] ?? []);
   return [...landings.flatMap((landsMs) => within(landsMs, MEETS_WITHIN_MS)), ...firstThings].find(isRide);
 }
 
@@ -71,19 +69,18 @@ const isInTheAir = ({ flights }: Passage, { plannedStartMs }: Step): boolean =>
     (flight) => !isLost(flight) && plannedStartMs > flight.startMs && plannedStartMs < endOf(flight),
   );
 
-function markArrival(steps: Step[], known: Omit<Approach, 'isMet'>): void {
+function markArrival(steps: Step[], known: Approach): void {
   const { passage } = known;
   const { last: flight } = passage;
   const lost = passage.flights.find(isLost);
-  const isBeyond = (step: Step, isMet: boolean): boolean =>
-    step.plannedStartMs >= endOf(flight) ||
-    isInTheAir(passage, step) ||
-    isAtFarEnd(step, { ...known, isMet });
-  const planned = rideMeeting(
-    flight,
-    steps.filter((step) => step.plannedStartMs >= flight.plannedStartMs && isBeyond(step, true)),
-  );
-  const beyond = steps.filter((step) => step.item.type !== 'hotel' && isBeyond(step, planned !== undefined));
+  const isBeyond = (step: Step, unmet?: UnmetLanding): boolean =>
+    step.item.type !== 'hotel' &&
+    (step.plannedStartMs >= endOf(flight) || isInTheAir(passage, step) || isAtFarEnd(step, known, unmet));
+  const plainly = steps.filter((step) => isBeyond(step));
+  const planned = rideMeeting(flight, plainly);
+  const missedWork = plainly.filter((step) => isDuty(step) && step.plannedStartMs < plannedEndOf(flight));
+  const unmet = { missedWorkMs: missedWork.at(-1)?.plannedStartMs ?? 0 };
+  const beyond = planned ? plainly : steps.filter((step) => isBeyond(step, unmet));
   const checkIns = steps.filter(
     (step) => known.reaches && step.item.type === 'hotel' && step.plannedStartMs >= plannedEndOf(flight),
   );
@@ -92,7 +89,7 @@ function markArrival(steps: Step[], known: Omit<Approach, 'isMet'>): void {
     // Only what follows straight on: they may well get there by a way that the plan never hears of.
     const untilMs = Math.max(plannedEndOf(flight) + MEETS_WITHIN_MS, planned?.plannedStartMs ?? 0);
     for (const step of [...beyond, ...checkIns]) {
-      if (step.plannedStartMs <= untilMs && isAtFarEnd(step, { ...known, isMet: true }))
+      if (step.plannedStartMs <= untilMs && isAtFarEnd(step, known))
         step.trouble = { kind: 'stranded', cause: lost };
     }
     return;

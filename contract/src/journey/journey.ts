@@ -28,9 +28,9 @@ export function journeyOf<Item extends JourneyItem>(
   knowledge: Knowledge = {},
 ): Journey<Item> {
   const visits = [...parts].sort((a, b) => Date.parse(a.weekend.startDate) - Date.parse(b.weekend.startDate));
-  const steps = visits
-    .flatMap(({ weekend, items }) => items.map((item) => stepOf(item, weekend)))
-    .sort((a, b) => a.plannedStartMs - b.plannedStartMs);
+  const steps: Step<Item>[] = [];
+  for (const { weekend, items } of visits) for (const item of items) steps.push(stepOf(item, weekend));
+  steps.sort((a, b) => a.plannedStartMs - b.plannedStartMs);
 
   const flights = inFlyingOrder(steps.filter(isFlight));
   for (const { weekend } of visits) markDirections(weekend, flights, steps);

@@ -45,10 +45,9 @@ function nightsOfSpell(from: string, to: string): string[] {
 }
 
 /** A night on a coach, or in a hotel that the office typed in as an item, needs no room. */
-function nightsLookedAfter(step: Step): string[] {
+function givesABed(step: Step): boolean {
   const { type } = step.item;
-  const canLastANight = (type === 'transfer' || type === 'hotel') && endOf(step) - step.startMs > DAY_MS / 8;
-  return canLastANight ? nightsOfSpell(nightOfStart(step, 0), nightOfEnd(step)) : [];
+  return (type === 'transfer' || type === 'hotel') && endOf(step) - step.startMs > DEAD_OF_NIGHT * HOUR_MS;
 }
 
 /** Where no flight marks an end of the trip: how far it surely runs, and how far it most likely does. */
@@ -118,7 +117,9 @@ function awayOf({ steps, spells: all, visits }: Journey<PlannedItem>, weekend: W
     (spell) => !here.includes(spell) && (spell.weekends.length === 0 || bedsAt(spell.weekends[0]).length > 0),
   );
 
-  const lookedAfter = new Set(steps.flatMap(nightsLookedAfter));
+  const lookedAfter = new Set(
+    steps.filter(givesABed).flatMap((step) => nightsOfSpell(nightOfStart(step, 0), nightOfEnd(step))),
+  );
   const hasBed = (night: string): boolean =>
     visits.some(({ stays }) => stays.some((bed) => holdsNight(bed, night)));
   const lacking = (nights: string[]): string[] =>

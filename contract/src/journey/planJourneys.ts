@@ -1,10 +1,12 @@
 import type { FlightStatus } from '../flights/flightStatus';
 import type { Occupancy, Plan, PlanItem } from '../plan/plan';
 import { byStart, partyOf } from '../plan/planRecords';
-import { appendTo, entryOf } from '../trip/personalPlan';
+import type { Weekend } from '../plan/weekends';
+import { addDays } from '../time/time';
+import { appendTo } from '../trip/personalPlan';
 import { journeyOf, type Journey, type JourneyPart } from './journey';
 import type { FindAirport } from './overland';
-import { endOf, isFlight, type JourneyItem, type Step } from './steps';
+import { endOf, isFlight, timesOf, type JourneyItem, type Step } from './steps';
 
 export interface PlanWithStatus {
   plan: Plan;
@@ -14,6 +16,8 @@ export interface PlanWithStatus {
 /** An item of the office's plan, as the journey takes it. */
 export interface PlannedItem extends JourneyItem {
   record: PlanItem;
+  /** Its place in its plan. */
+  index: number;
 }
 export type PlanStep = Step<PlannedItem>;
 
@@ -23,15 +27,48 @@ export interface Travellers {
   journey: Journey<PlannedItem>;
 }
 
+const NEIGHBOUR_DAYS = 14;
+
+/** Weekends that touch these dates are taken together: people go from one to the next without going home. */
+export function neighbourhoodOf({ startDate, endDate }: Pick<Weekend, 'startDate' | 'endDate'>): {
+  from: string;
+  to: string;
+} {
+  return { from: addDays(startDate, -NEIGHBOUR_DAYS), to: addDays(endDate, NEIGHBOUR_DAYS) };
+}
+
+function plannedItem(record: PlanItem, index: number, flightStatus: FlightStatus | null): PlannedItem {
+  const { id, type, title, location, flightIata, from, to, start, end } = record;
+  const [dueAt, startZone, endAt, endZone] = [start.at, start.zone, end?.at ?? null, end?.zone ?? null];
+  const times = timesOf({ dueAt, endAt, flightStatus });
+  return {
+    id,
+    type,
+    title,
+    location,
+    flightIata,
+    from,
+    to,
+    dueAt,
+    startZone,
+    endAt,
+    endZone,
+    flightStatus,
+    times,
+    record,
+    index,
+  };
+}
+
 /** Indexes a plan once. `likeness` is equal for people whose parts are. */
 function partsOf({
   plan,
   statusByItem,
 }: PlanWithStatus): (userId: string) => JourneyPart<PlannedItem> & { likeness: string } {
-  const itemsOf = new Map<string, (PlannedItem & { index: number })[]>();
+  const itemsOf = new Map<string, PlannedItem[]>();
   const bedsOf = new Map<string, Occupancy[]>();
   [...plan.items].sort(byStart).forEach((record, index) => {
-    const item = { ...entryOf(record), flightStatus: statusByItem?.get(record.id) ?? null, record, index };
+    const item = plannedItem(record, index, statusByItem?.get(record.id) ?? null);
     for (const userId of record.assigneeIds) appendTo(itemsOf, userId, item);
   });
   for (const room of plan.rooms) for (const own of room.occupants) appendTo(bedsOf, own.userId, own);

@@ -12,6 +12,8 @@ const OPEN_DELAY_MS = 6 * HOUR_MS;
 type Place = 'location' | 'startZone' | 'endZone' | 'from' | 'to';
 export type JourneyItem = Pick<Entry, 'id' | 'type' | 'title' | 'dueAt' | 'endAt' | 'flightIata' | Place> & {
   flightStatus?: FlightStatus | null;
+  /** Its `timesOf`, where many journeys share the item. */
+  times?: Times;
 };
 
 export interface Times {
@@ -87,15 +89,22 @@ export function timesOf({
 /** An item on its own, before the journey relates it to the others. */
 export function stepOf<Item extends JourneyItem>(item: Item, weekend: Weekend): Step<Item> {
   const trouble = item.flightStatus?.status === 'cancelled' ? ({ kind: 'cancelled' } as const) : null;
+  const times = item.times ?? timesOf(item);
+  // Spelled out, since a spread would give steps many shapes and make the check several times slower.
   return {
     item,
     weekend,
+    plannedStartMs: times.plannedStartMs,
+    plannedEndMs: times.plannedEndMs,
+    startMs: times.startMs,
+    endMs: times.endMs,
+    readyMs: times.readyMs,
+    awaitsNews: times.awaitsNews,
     trouble,
     isInbound: false,
     connection: null,
     replacedBy: null,
     meets: null,
-    ...timesOf(item),
   };
 }
 

@@ -1,4 +1,4 @@
-import { nightsAway } from '../journey/nightsAway';
+import { nightsAway, type Away } from '../journey/nightsAway';
 import { appendTo } from '../trip/personalPlan';
 import type { Occupancy, Plan, PlanRoom } from '../plan/plan';
 import { compareText } from '../plan/planRecords';
@@ -23,6 +23,8 @@ export interface FillRequest {
   /** Gives the weekend's nights to people with no flight too. */
   includeLocals?: boolean;
   departed?: ReadonlySet<string>;
+  /** Each person's nights, where more is known of them than this plan says. */
+  away?: Map<string, Away>;
 }
 
 export interface Filling {
@@ -167,12 +169,12 @@ function stepsOf(rooms: Allocation, rules: SharingRules): ((want: Occupancy) => 
  * since only the hotel can grant that.
  */
 export function fillRooms(plan: Plan, request: FillRequest): Filling {
-  const { marks, pairedBefore, hotelIds, includeLocals, departed } = request;
+  const { marks, pairedBefore, hotelIds, includeLocals, departed, away = nightsAway(plan) } = request;
   const rules = sharingRules(marks, [...pairsIn(plan.rooms), ...pairedBefore]);
   // In this order, neighbours have the same group and the same nights, and so end up together.
   const orderOf = ({ userId, checkIn, checkOut }: Occupancy): string =>
     [rules.groupOf(userId), checkIn, checkOut, userId].join('\n');
-  const wanted = [...nightsAway(plan)]
+  const wanted = [...away]
     .filter(([userId, { travels }]) => (travels || includeLocals) && !departed?.has(userId))
     .flatMap(([userId, { toBook }]) => runsOf(toBook).map((nights) => ({ userId, ...nights })))
     .map((want) => ({ want, order: orderOf(want) }))

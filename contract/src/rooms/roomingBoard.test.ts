@@ -1,4 +1,7 @@
 import { expect, test } from 'vitest';
+import * as season from '../journey/journey.fixtures';
+import { nightsAway } from '../journey/nightsAway';
+import { planJourneys } from '../journey/planJourneys';
 import { flight, guest, item, july, room, weekendOf } from './rooming.fixtures';
 import { bedLines, roomingBoard } from './roomingBoard';
 import { concernsAbout, planWithGuestIn, planWithGuestsSwapped } from './roomMoves';
@@ -71,4 +74,14 @@ test('a move by hand asks about what it would break, and not about what was alre
   ]);
   const renumbered = { ...crowded, rooms: [{ ...crowded.rooms[0], roomNumber: '14' }] };
   expect(concernsAbout(crowded, renumbered, rules, String)).toEqual([]);
+});
+
+test('someone whom the last weekend flies straight here waits for a bed from that night', () => {
+  const last = season.planAt(season.IMOLA, [
+    season.flight('LHR-BLQ', '13 09:00', '13 12:15'),
+    season.flight('BLQ-BCN', '17 10:00', '17 11:45'),
+  ]);
+  const plan = season.planAt(season.BARCELONA, [season.flight('BCN-LHR', '24 10:00', '24 11:20')]);
+  const { waiting } = roomingBoard(plan, String, nightsAway(plan, planJourneys({ plan }, [{ plan: last }])));
+  expect(waiting).toMatchObject([{ checkIn: season.may(17), checkOut: season.may(24), local: false }]);
 });

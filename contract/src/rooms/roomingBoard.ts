@@ -53,7 +53,11 @@ function blockOf(hotel: PlanHotel, rooms: PlanRoom[]): HotelBlock {
 }
 
 /** All that the rooming board shows, worked out in one pass over the plan. */
-export function roomingBoard(plan: Plan, nameOf: (userId: string) => string): RoomingBoard {
+export function roomingBoard(
+  plan: Plan,
+  nameOf: (userId: string) => string,
+  away = nightsAway(plan),
+): RoomingBoard {
   const roomsAt = new Map<string, PlanRoom[]>();
   const roomByEdge = new Map<string, string>();
   for (const room of plan.rooms) {
@@ -65,7 +69,6 @@ export function roomingBoard(plan: Plan, nameOf: (userId: string) => string): Ro
     .sort((a, b) => compareText(a.name, b.name))
     .map((hotel) => blockOf(hotel, roomsAt.get(hotel.id) ?? []));
 
-  const away = nightsAway(plan);
   const nights = new Set(hotels.flatMap(({ byNight }) => [...byNight.keys()]));
   const waiting = [...away].flatMap(([userId, { travels, bedless, toBook }]) => {
     const wanted = [...new Set([...bedless, ...toBook])].sort();

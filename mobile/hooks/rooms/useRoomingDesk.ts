@@ -1,3 +1,4 @@
+import type { Away } from '@crew-travel/contract/journey/nightsAway';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { roomingBoard, type RoomingBoard, type Waiting } from '@crew-travel/contract/rooms/roomingBoard';
@@ -17,6 +18,7 @@ import { showToast } from '@/lib/feedback/toast';
 import type { OfficeView } from '@/lib/office/officeView';
 import { waitingInOrder, type RoomFilter } from '@/lib/rooms/gridRows';
 import { usePlanWriter } from '@/hooks/api/usePlan';
+import { useNightsAway } from './useNightsAway';
 
 export type RoomingPanel =
   | { kind: 'addHotel' | 'fill' | 'tools' }
@@ -27,6 +29,7 @@ export type RoomingPanel =
 /** The rooming board's state, and every edit that is made on it. */
 export interface RoomingDesk {
   office: OfficeView;
+  away: Map<string, Away>;
   board: RoomingBoard;
   waiting: Waiting[];
   marks: SharingMarks[];
@@ -60,7 +63,8 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
   const [filter, setFilter] = useState<RoomFilter>({ search: '', freeOnly: false });
   const [panel, open] = useState<RoomingPanel | null>(null);
   const [hand, setHand] = useState<{ guest: Guest; dragging: boolean } | null>(null);
-  const board = useMemo(() => roomingBoard(plan, nameOf), [plan, nameOf]);
+  const away = useNightsAway(office);
+  const board = useMemo(() => roomingBoard(plan, nameOf, away), [plan, nameOf, away]);
   const waiting = useMemo(() => waitingInOrder(board, office), [board, office]);
   const rules = useMemo(() => sharingRules(marks), [marks]);
 
@@ -87,6 +91,7 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
 
   return {
     office,
+    away,
     board,
     waiting,
     marks,

@@ -33,12 +33,13 @@ export function FillDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
       pairings &&
       fillRooms(plan, {
         marks,
+        away: desk.away,
         includeLocals,
         pairedBefore: pairings.map(({ userIds }) => userIds),
         hotelIds: new Set(hotelIds),
         departed: new Set(people.filter((person) => !isOnTeam(person)).map(({ id }) => id)),
       }),
-    [plan, people, marks, pairings, hotelIds, includeLocals],
+    [desk.away, plan, people, marks, pairings, hotelIds, includeLocals],
   );
   const propose = (filled: Plan): Promise<boolean> =>
     submit({ summary: 'Filled the rooms', operations: operationsBetween(plan, filled), proposal: true });

@@ -1,0 +1,44 @@
+import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import { nightsAway, type Away } from '@crew-travel/contract/journey/nightsAway';
+import {
+  neighbourhoodOf,
+  planJourneys,
+  type PlanWithStatus,
+} from '@crew-travel/contract/journey/planJourneys';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useOfficeWeekends } from '@/hooks/api/useWeekends';
+import { useOwnScope } from '@/hooks/session/useScope';
+import type { OfficeView } from '@/lib/office/officeView';
+import { queryKeys } from '@/lib/query/queryKeys';
+import type { Held } from '@/lib/query/reads';
+import { runtime } from '@/lib/runtime';
+
+function heldPlans(results: UseQueryResult<Held<OfficePlan> | null>[]): OfficePlan[] {
+  return results.flatMap(({ data }) => (data ? [data.value] : []));
+}
+
+function withStatus({
+  plan,
+  flightStatusByItem,
+}: Pick<OfficePlan, 'plan' | 'flightStatusByItem'>): PlanWithStatus {
+  return { plan, statusByItem: new Map(Object.entries(flightStatusByItem)) };
+}
+
+/** Each person's nights away as the plan check counts them: with flight statuses, and the neighbouring weekends. */
+export function useNightsAway({ plan, flightStatusByItem }: OfficeView): Map<string, Away> {
+  const scope = useOwnScope();
+  const { from, to } = neighbourhoodOf(plan.weekend);
+  const queries = (useOfficeWeekends().data ?? [])
+    .filter(
+      ({ id, withdrawn, startDate, endDate }) =>
+        id !== plan.weekend.id && !withdrawn && endDate >= from && startDate <= to,
+    )
+    .map(({ id }) => runtime.reads.options({ scope, key: queryKeys.plan(id), stored: false }));
+  const neighbours = useQueries({ queries, combine: heldPlans });
+  return useMemo(
+    () =>
+      nightsAway(plan, planJourneys(withStatus({ plan, flightStatusByItem }), neighbours.map(withStatus))),
+    [plan, flightStatusByItem, neighbours],
+  );
+}
