@@ -61,7 +61,7 @@ test('Check 11: with the flight source unreachable, the last status shows with i
 
   const page = await device.signIn(crew, `/weekends/${weekend.id}/itinerary`);
   const row = page.getByTestId('itinerary-item');
-  await expect(row).toContainText(new RegExp(`Delayed to .*${clockAt(estimated, ZONE)}`));
+  await expect(row).toContainText(new RegExp(`${clockAt(estimated, ZONE)}.*Delayed 50 min`));
   await expect(row).toContainText(`as of ${clockAt(fetchedAt, ZONE)} (UTC+9)`);
   await expect(row).toContainText('Gate 112');
 });
@@ -93,7 +93,7 @@ test('the office sets a delay by hand, those aboard see it at once, and clearing
   await page.getByLabel('Gate', { exact: true }).fill('b12');
   await page.getByRole('button', { name: 'Save status' }).click();
 
-  await expect(row).toContainText(/Delayed to \w{3} 00:15/);
+  await expect(row).toContainText(/\w{3}00:15.*Delayed 1 h 25 min/);
   await expect(row).toContainText('Gate B12');
   await expect(page.getByText('Set by the office')).toBeVisible();
   await expect(

@@ -60,7 +60,7 @@ test('Check 3: after a restart with no connection the itinerary shows, under the
   await page.getByRole('button', { name: /Albert Park/ }).click();
   await gotIt(page).click();
   await device.appStored();
-  await expect(page.getByText('Everything is saved on this phone')).toBeVisible();
+  await expect(page.getByLabel('Everything is saved on this phone')).toBeVisible();
   await screenshot(page, 'itinerary-flyaway');
 
   await office.put(`/weekends/${weekend.id}/itinerary/${items.flightOut.id}/flight-status`, {
@@ -69,7 +69,7 @@ test('Check 3: after a restart with no connection the itinerary shows, under the
     departureGate: 'B32',
   });
   await expect(page.getByRole('region', { name: 'What is next' })).toContainText(
-    /Delayed to 22:15.*as of.*Mon 21:00.*B32/,
+    /LHR.*MEL22:1521:00Mon · UTC\+107:2006:05Wed \+2 · UTC\+11.*Delayed 1 h 15 minas of.*airport by 19:00.*B32/,
   );
   await screenshot(page, 'itinerary-delayed');
 
@@ -77,13 +77,13 @@ test('Check 3: after a restart with no connection the itinerary shows, under the
   await device.restart('/');
   await expect(page.getByText(/^Offline – last updated \d\d:\d\d/)).toBeVisible();
   await expect(row(page, 'Flight to Melbourne')).toContainText(
-    /Mon 21:00LHR · UTC\+1Tue 07:00Event time · UTC\+11/,
+    /Mon22:15UTC\+1.*Event time: departs Tue 08:15 \(UTC\+11\)/,
   );
   await expectAccessible(page);
   await screenshot(page, 'itinerary-offline');
 
   await row(page, 'Flight to Melbourne').click();
-  await expect(page.getByRole('dialog')).toContainText(/Wed 06:05 \+2.*34C.*K7Q2M0.*23 h 5 min.*Zoë Ferrán/);
+  await expect(page.getByRole('dialog')).toContainText(/23 h 5 min.*07:20.*Wed \+2.*34C.*K7Q2M0.*Zoë Ferrán/);
   await expect(page.getByRole('dialog')).not.toContainText('K7Q2M1');
   await expectAccessible(page);
 
@@ -133,9 +133,9 @@ test('a moved call time shows old beside new to its people, and nothing reaches 
   await office.patch(`${path}/${items.lobby.id}`, { startAt: '2027-04-02T06:10' });
   await office.delete(`${path}/${items.dinner.id}`);
   await expect(page.getByTestId('plan-changes')).toContainText(
-    /now 06:10, was 06:40.*Cancelled: Team dinner/,
+    /^30 min earlier: Lobby call.*now 06:10, was 06:40.*Cancelled: Team dinner/,
   );
-  await expect(row(page, 'Lobby call')).toContainText('now 06:10, was 06:40');
+  await expect(row(page, 'Lobby call')).toContainText(/06:10.*30 min earlierwas 06:40/);
   await screenshot(page, 'itinerary-changed');
   await expect(row(page, 'Lobby call')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
@@ -200,13 +200,18 @@ test('Next up gives the landing in the air, and never counts down to a cancelled
 
   await office.patch(`${path}/${items.lobby.id}`, { startAt: '2027-04-02T06:10', location: 'Side door' });
   await office.delete(`${path}/${items.dinner.id}`);
-  await newItem(office, weekend.id, {
-    title: 'Briefing',
-    startAt: '2027-04-03T08:00',
-    assigneeIds: [ilka.id],
-  });
+  for (const hour of [10, 11, 12, 13])
+    await newItem(office, weekend.id, {
+      title: 'Briefing',
+      startAt: `2027-04-03T${hour}:00`,
+      assigneeIds: [ilka.id],
+    });
+  await expect(page.getByTestId('plan-changes')).toContainText('6 changes');
+  await expect(gotIt(page)).toBeHidden();
   await page.getByRole('button', { name: 'Review' }).click();
-  await expect(page.getByRole('dialog')).toContainText(/Lobby callChanged.*dinnerCancelled.*BriefingNew/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /30 min earlier: Lobby call.*Cancelled: Team dinner.*4 items addedBriefing/,
+  );
   await expect(gotIt(page)).toBeInViewport({ ratio: 1 });
   await screenshot(page, 'itinerary-review');
   await gotIt(page).click();
@@ -215,6 +220,6 @@ test('Next up gives the landing in the air, and never counts down to a cancelled
   await device.context.clock.setSystemTime(AT_HEATHROW);
   await device.restart();
   await expect(nextUp).toContainText(/Next upcancelledFlight to Melbourne.*Call the office/);
-  await expect(nextUp.getByText('Mon 21:00')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(nextUp.getByText('21:00', { exact: true })).toHaveCSS('text-decoration-line', 'line-through');
   await screenshot(page, 'itinerary-cancelled');
 });

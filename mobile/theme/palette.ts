@@ -11,6 +11,7 @@ export const lightPalette = {
   onInk: '#FFFFFF',
   quiet: '#65655D',
   hero: '#1C1C1A',
+  heroRule: '#45453F',
   onHero: '#FFFFFF',
   onHeroQuiet: '#B9B9B0',
   amber: '#D4A017',

@@ -4,6 +4,7 @@ import { WeekendReadState } from '@/components/acting/WeekendReadState';
 import { EmptyState, StatusChip } from '@/components/core';
 import { DocumentGroup } from '@/components/documents/DocumentGroup';
 import { DocumentDrawer } from '@/components/documents/DocumentDrawer';
+import { PassScreen } from '@/components/documents/PassScreen';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useDocuments, useDocumentsSaved } from '@/hooks/api/useDocuments';
 import { useActing } from '@/hooks/session/useActing';
@@ -50,7 +51,10 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
         />
       ))}
       {documents.length > 0 && !readOnly && <StatusChip {...(saved ? SAVED : NOT_SAVED)} />}
-      {opened && (
+      {opened?.category === 'boardingPass' && (
+        <PassScreen pass={opened} documents={documents} onChoose={open} onClose={() => open()} />
+      )}
+      {opened && opened.category !== 'boardingPass' && (
         <DocumentDrawer
           key={opened.id}
           document={opened}

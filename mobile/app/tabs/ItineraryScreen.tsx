@@ -1,9 +1,10 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ErrorState, LoadingState } from '@/components/core';
+import { AfterFirstFrame, ErrorState, LoadingState } from '@/components/core';
 import { DutyPhoneButton } from '@/components/itinerary/DutyPhoneButton';
 import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
 import { Itinerary } from '@/components/itinerary/Itinerary';
+import { SavedMark } from '@/components/itinerary/SavedMark';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useRememberWeekend } from '@/hooks/navigation/useRememberWeekend';
@@ -26,7 +27,12 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
       title="Itinerary"
       scroll={false}
       padded={false}
-      actions={<DutyPhoneButton phone={trip?.weekend.dutyPhone} />}
+      actions={
+        <>
+          <AfterFirstFrame>{trip && <SavedMark trip={trip} />}</AfterFirstFrame>
+          <DutyPhoneButton phone={trip?.weekend.dutyPhone} />
+        </>
+      }
     >
       {trip ? (
         <Itinerary

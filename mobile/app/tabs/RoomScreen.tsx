@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { WeekendReadState } from '@/components/acting/WeekendReadState';
 import { EmptyState } from '@/components/core';
+import { TonightCard } from '@/components/itinerary/TonightCard';
 import { RefusedNumbers } from '@/components/myRoom/RefusedNumbers';
 import { StayDetails } from '@/components/myRoom/StayDetails';
 import { TabFrame } from '@/components/shell/TabFrame';
@@ -21,6 +22,7 @@ export default function RoomScreen(): ReactElement {
     <TabFrame title="Room" {...pull}>
       <RefusedNumbers weekendId={weekendId} />
       <WeekendReadState read={read} />
+      {trip && <TonightCard trip={trip} />}
       {stays.map(({ stay, standing }, index) => (
         <StayDetails
           key={`${trip?.personId} ${stay.roomId} ${stay.checkIn}`}

@@ -6,7 +6,7 @@ import { AppText, Card, ListRow, StatusChip } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { usePublishedPlan } from '@/hooks/api/useChat';
 import { useOwnTrip } from '@/hooks/api/useTrips';
-import { clocksOf } from '@/lib/itinerary/clocks';
+import { startClocks } from '@/lib/itinerary/clocks';
 import { dayClockText } from '@/lib/time/formats';
 import { space } from '@/theme';
 import { useThreadSetting } from './threadContext';
@@ -35,7 +35,7 @@ export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: str
         onPress={own && (() => navigation.navigate('Itinerary', { itemId }))}
       >
         {standing ? (
-          clocksOf(standing, zone).start.map((clock) => (
+          startClocks(standing, zone).map((clock) => (
             <AppText key={clock.caption} variant="mono">
               {dayClockText(clock.instant, clock.zone)}{' '}
               <AppText variant="monoNote" tone="quiet">

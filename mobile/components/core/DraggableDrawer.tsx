@@ -3,27 +3,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, usePalette } from '@/theme';
-import { clipped } from './clipping';
+import { space, usePalette } from '@/theme';
 import { DrawerBody, type DrawerContent } from './DrawerBody';
+import { DrawerGrip, GRIP_HEIGHT } from './DrawerGrip';
 
-const GRIP_HEIGHT = 24;
 const SLIDE = { duration: 220 };
-
-function Grip(): ReactElement {
-  const palette = usePalette();
-  return (
-    <View style={styles.grip}>
-      <View style={[styles.bar, { backgroundColor: palette.edge }]} />
-    </View>
-  );
-}
 
 function Ground(): ReactElement {
   return <View style={[styles.ground, { backgroundColor: usePalette().card }]} />;
 }
 
-export default function DraggableDrawer(content: DrawerContent): ReactElement {
+export function DraggableDrawer(content: DrawerContent): ReactElement {
   const drawer = useRef<GorhomSheet>(null);
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -32,7 +22,7 @@ export default function DraggableDrawer(content: DrawerContent): ReactElement {
   const tallest = room - top - GRIP_HEIGHT - space.lg;
   return (
     <GestureHandlerRootView
-      style={[styles.root, clipped]}
+      style={styles.root}
       onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
     >
       <GorhomSheet
@@ -46,7 +36,7 @@ export default function DraggableDrawer(content: DrawerContent): ReactElement {
         enablePanDownToClose
         enableOverDrag={false}
         enableContentPanningGesture={false}
-        handleComponent={Grip}
+        handleComponent={DrawerGrip}
         backgroundComponent={Ground}
         onClose={() => {
           content.onClose();
@@ -65,12 +55,7 @@ export default function DraggableDrawer(content: DrawerContent): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, pointerEvents: 'box-none' },
-  grip: {
-    height: GRIP_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  root: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   // It runs on below the screen, so that no gap opens while the drawer changes height.
   ground: {
     position: 'absolute',
@@ -81,5 +66,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: space.gutter,
     borderTopRightRadius: space.gutter,
   },
-  bar: { width: 36, height: 4, borderRadius: radius.round },
 });

@@ -4,10 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space, usePalette } from '@/theme';
 import { Dialog } from './Dialog';
-import { loadedOnDemand } from './loadedOnDemand';
+import { DraggableDrawer } from './DraggableDrawer';
 import { DrawerBody, type DrawerContent } from './DrawerBody';
-
-const DraggableDrawer = loadedOnDemand(() => import('./DraggableDrawer'));
 
 interface Props extends DrawerContent {
   open: boolean;

@@ -72,7 +72,7 @@ export function ScreenFrame({
           (Boolean(footer) || !scroll) && { paddingBottom: bottom },
         ]}
       >
-        <View style={[lane, styles.bar]}>
+        <View style={[lane, styles.bar, inTabs && styles.barInTabs]}>
           {goBack && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
           <View style={[styles.title, !goBack && styles.titleAlone]}>
             <ScreenTitle
@@ -84,7 +84,9 @@ export function ScreenFrame({
           {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
         {navigation && appNotice ? <View style={[lane, styles.margins]}>{appNotice}</View> : null}
-        {banner ? <View style={[lane, styles.margins, styles.banner]}>{banner}</View> : null}
+        {banner ? (
+          <View style={[lane, styles.margins, styles.banner, inTabs && styles.bannerInTabs]}>{banner}</View>
+        ) : null}
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -119,10 +121,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter - 4,
     paddingVertical: space.md,
   },
+  // The tabs take their share of the height already.
+  barInTabs: { paddingTop: space.sm, paddingBottom: 2 },
   title: { flex: 1 },
   titleAlone: { paddingLeft: 4 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   banner: { gap: space.sm, paddingBottom: space.sm },
+  bannerInTabs: { gap: space.xs, paddingBottom: space.xs },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs },
   footer: { gap: space.sm, paddingVertical: space.md },
 });

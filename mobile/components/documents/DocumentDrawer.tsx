@@ -1,58 +1,20 @@
-import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import { AppText, Segmented, Drawer } from '@/components/core';
-import { FileView } from '@/components/files/FileView';
+import type { ComponentProps, ReactElement } from 'react';
+import { Drawer } from '@/components/core';
+import { dotted } from '@/lib/itinerary/itemWords';
 import { DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
-import { space } from '@/theme';
+import { DocumentView } from './DocumentView';
 
-const SIDES = [
-  { value: 'file', label: 'Document' },
-  { value: 'reference', label: 'Reference' },
-] as const;
-
-interface Props {
-  document: TravelDocument;
-  /** The stored list that it is kept under. The office keeps nothing. */
-  list?: string;
-  /** Named where it is not the reader's own: a manager's drivers have passes for the same flight. */
+interface Props extends ComponentProps<typeof DocumentView> {
+  /** Named where it is not the reader's own. */
   owner?: string;
   onClose: () => void;
 }
 
-/** The reference's code has a side of its own, so that a gate's scanner never sees two codes at once. */
 export function DocumentDrawer({ document, list, owner, onClose }: Props): ReactElement {
-  const { title, category, bookingRef, fileUrl, mime } = document;
-  const [side, setSide] = useState<'file' | 'reference'>('file');
+  const label = dotted(owner, DOCUMENT_CATEGORIES[document.category].label);
   return (
-    <Drawer
-      open
-      title={title}
-      label={[owner, DOCUMENT_CATEGORIES[category].label].filter(Boolean).join(' · ')}
-      onClose={onClose}
-    >
-      {bookingRef && <Segmented label="Show" options={SIDES} value={side} onChange={setSide} />}
-      {side === 'reference' && bookingRef ? (
-        <View style={styles.reference}>
-          <View accessible role="img" aria-label={`QR code of the booking reference ${bookingRef}`}>
-            <QRCode value={bookingRef} size={220} quietZone={24} />
-          </View>
-          <AppText variant="figure" selectable>
-            {bookingRef}
-          </AppText>
-          <AppText variant="note" tone="quiet" style={styles.note}>
-            Booking reference, for desks. It is not a boarding pass.
-          </AppText>
-        </View>
-      ) : (
-        <FileView source={{ fileUrl, mime, list }} label={title} />
-      )}
+    <Drawer open title={document.title} label={label} onClose={onClose}>
+      <DocumentView document={document} list={list} />
     </Drawer>
   );
 }
-
-const styles = StyleSheet.create({
-  reference: { alignItems: 'center', gap: space.sm },
-  note: { textAlign: 'center' },
-});

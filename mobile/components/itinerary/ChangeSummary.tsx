@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/core';
-import type { PlanLine } from '@/lib/itinerary/planLines';
+import { moveText } from '@/lib/itinerary/changeNews';
+import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { instantText } from '@/lib/time/formats';
 import { DifferenceList } from './DifferenceList';
-import { useLineLimit } from './useLineLimit';
 
-const MOST_LINES = 2;
-const PREFIXES = { new: 'New: ', cancelled: 'Cancelled: ', changed: '' };
-
+/** One change in full, led by what it means: "45 min earlier: Lobby call". */
 export function ChangeSummary({ line }: { line: PlanLine }): ReactElement {
-  const lineLimit = useLineLimit(MOST_LINES);
+  const move = moveText(line);
+  const meaning = isCalledOff(line) ? 'Cancelled' : move;
   return (
-    <View>
-      <AppText variant="noteStrong" numberOfLines={lineLimit}>
-        {line.mark && PREFIXES[line.mark]}
-        {line.title}
-        <AppText variant="note">, {instantText(line.dueAt, line.startZone)}</AppText>
-      </AppText>
-      <DifferenceList differences={line.differences} lines={MOST_LINES} />
+    <View accessible testID="plan-change">
+      <AppText variant="strong">{meaning ? `${meaning}: ${line.title}` : line.title}</AppText>
+      {!move && <AppText variant="note">{instantText(line.dueAt, line.startZone)}</AppText>}
+      <DifferenceList differences={line.differences} dated />
     </View>
   );
 }

@@ -3,37 +3,61 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Drawer } from '@/components/core';
 import { useActing } from '@/hooks/session/useActing';
-import type { PlanLine } from '@/lib/itinerary/planLines';
-import { radius, space, usePalette } from '@/theme';
-import { ChangeReview } from './ChangeReview';
+import type { ChangeNews } from '@/lib/itinerary/changeNews';
+import { instantText } from '@/lib/time/formats';
+import { measure, radius, space, usePalette } from '@/theme';
 import { ChangeSummary } from './ChangeSummary';
 
-/** More than this does not fit above the timeline, and nobody should acknowledge what they were not shown. */
-const MOST_SHOWN = 2;
+/** More than this would bury the day, so the rest are reviewed in a drawer. */
+const MOST_SHOWN = 3;
 
 interface Props {
-  lines: PlanLine[];
+  news: ChangeNews;
+  /** Its first lines have scrolled out of sight. */
+  isClipped: boolean;
   onAcknowledge(): void;
 }
 
-export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | null {
+/** "Got it" follows all that it covers, and gives way to "Review" while any of that is hidden. */
+export function ChangesNotice({ news, isClipped, onAcknowledge }: Props): ReactElement | null {
   const palette = usePalette();
   const { actingAs, readOnly } = useActing();
   const [reviewing, setReviewing] = useState(false);
-  const marked = lines.filter(({ mark }) => mark !== null);
-  if (marked.length === 0) return null;
+  const { altered, isFirstPlan } = news;
+  const added = isFirstPlan ? [] : news.added;
+  const count = altered.length + added.length;
+  if (count === 0 && !isFirstPlan) return null;
 
-  const whose = actingAs ? `${actingAs.displayName}’s plan` : 'your plan';
-  const isWholePlan = lines.every(({ mark }) => mark === 'new');
-  const fits = isWholePlan || marked.length <= MOST_SHOWN;
-  const title = isWholePlan
-    ? `${counted(marked.length, 'new item')} on ${whose}`
-    : `${counted(marked.length, 'change')} to ${whose}`;
+  const whose = actingAs && `${actingAs.displayName}’s plan`;
+  const title =
+    count === 0
+      ? `${whose ?? 'Your plan'} is ready`
+      : `${counted(count, 'change')} to ${whose ?? 'your plan'}`;
+  const isWhole = count === 0 || (!isClipped && Math.max(altered.length, added.length) <= MOST_SHOWN);
 
   function acknowledge(): void {
     setReviewing(false);
     onAcknowledge();
   }
+
+  const changes = (most: number): ReactElement => (
+    <>
+      {altered.slice(0, most).map((line) => (
+        <ChangeSummary key={line.id} line={line} />
+      ))}
+      {added.length > 0 && (
+        <View accessible testID="plan-change">
+          <AppText variant="strong">{counted(added.length, 'item')} added</AppText>
+          {added.length <= most &&
+            added.map(({ id, title: what, dueAt, startZone }) => (
+              <AppText key={id} variant="note">
+                {what}, {instantText(dueAt, startZone)}
+              </AppText>
+            ))}
+        </View>
+      )}
+    </>
+  );
 
   return (
     <View
@@ -42,35 +66,31 @@ export function ChangesNotice({ lines, onAcknowledge }: Props): ReactElement | n
       aria-live="polite"
       style={[styles.notice, { backgroundColor: palette.amberWash }]}
     >
-      <View style={styles.head}>
-        <AppText variant="strong" style={styles.title}>
+      {count > 0 && <View style={styles.changes}>{changes(MOST_SHOWN)}</View>}
+      <View style={styles.foot}>
+        <AppText
+          variant={count === 0 ? 'strong' : 'note'}
+          tone={count === 0 ? 'ink' : 'quiet'}
+          style={styles.title}
+        >
           {title}
         </AppText>
-        {fits && !readOnly && <ActionButton compact label="Got it" onPress={acknowledge} />}
-        {!fits && <ActionButton compact label="Review" onPress={() => setReviewing(true)} />}
+        {isWhole && !readOnly && <ActionButton compact label="Got it" onPress={acknowledge} />}
+        {!isWhole && <ActionButton compact label="Review" onPress={() => setReviewing(true)} />}
       </View>
-      {fits && !isWholePlan && (
-        <View style={styles.summaries}>
-          {marked.map((line) => (
-            <ChangeSummary key={line.id} line={line} />
-          ))}
-        </View>
+      {reviewing && (
+        <Drawer open title={title} onClose={() => setReviewing(false)}>
+          {changes(Infinity)}
+          {!readOnly && <ActionButton label="Got it" onPress={acknowledge} />}
+        </Drawer>
       )}
-      <Drawer
-        open={reviewing}
-        title={title}
-        onClose={() => setReviewing(false)}
-        footer={!readOnly && <ActionButton label="Got it" onPress={acknowledge} />}
-      >
-        {reviewing && <ChangeReview lines={marked} />}
-      </Drawer>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.xs, padding: space.sm, paddingLeft: space.lg, borderRadius: radius.card },
-  head: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  notice: { marginTop: space.sm, padding: 6, paddingLeft: space.lg, borderRadius: radius.hero },
+  changes: { gap: space.sm, paddingTop: 6, paddingRight: 10 },
+  foot: { minHeight: measure.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
-  summaries: { gap: 6, paddingRight: space.sm, paddingBottom: space.xs },
 });

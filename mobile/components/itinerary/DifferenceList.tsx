@@ -11,19 +11,29 @@ interface Props {
   variant?: 'note' | 'body';
   /** The most lines that each may take, where the item's drawer has the rest. */
   lines?: number;
+  /** Says which day a moved time is on, where nothing else does. */
+  dated?: boolean;
 }
 
 /** Old beside new, in words as well as with a stroke, for screen readers. */
-export function DifferenceList({ differences, tone, variant = 'note', lines }: Props): ReactElement {
+export function DifferenceList({
+  differences,
+  tone,
+  variant = 'note',
+  lines,
+  dated = false,
+}: Props): ReactElement {
   const lineLimit = useLineLimit(lines);
+  const firstDated = differences.find(({ when }) => when)?.label;
   return (
     <View style={styles.list}>
-      {differences.map(({ label, now, was }) => (
+      {differences.map(({ label, now, was, when }) => (
         <AppText key={label} variant={variant} tone={tone} numberOfLines={lineLimit}>
           {label} {now ? 'now ' : 'removed'}
           <Text style={styles.now}>{now}</Text>
           {was ? ', was ' : ''}
           <Text style={styles.was}>{was}</Text>
+          {dated && label === firstDated ? ` (${when})` : ''}
         </AppText>
       ))}
     </View>

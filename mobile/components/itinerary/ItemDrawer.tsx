@@ -3,16 +3,16 @@ import { dateAt } from '@crew-travel/contract/time/time';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Cluster, Drawer } from '@/components/core';
+import { ActionButton, Cluster, Drawer, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
-import { clocksOf } from '@/lib/itinerary/clocks';
 import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
-import { ClockPanel } from './ClockPanel';
+import { AirportBy } from './AirportBy';
 import { DifferenceList } from './DifferenceList';
 import { ItemBadges } from './ItemBadges';
 import { ItemFacts } from './ItemFacts';
+import { Ticket } from './Ticket';
 import { useItemActions } from './useItemActions';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
   onClose(): void;
 }
 
-export default function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
+export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
   const nowMs = useNow();
   const [first, ...others] = useItemActions(line, trip.weekend.dutyPhone).map((action) => ({
     ...action,
@@ -38,9 +38,11 @@ export default function ItemDrawer({ line, trip, onClose }: Props): ReactElement
       onClose={onClose}
       footer={first && <ActionButton {...first} />}
     >
+      {line.mark === 'cancelled' && <StatusChip label="Cancelled" tone="red" />}
       <ItemBadges line={line} nowMs={nowMs} />
       {line.differences.length > 0 && <DifferenceList differences={line.differences} variant="body" />}
-      <ClockPanel line={line} clocks={clocksOf(line, line.weekendZone)} />
+      <Ticket line={line} />
+      <AirportBy line={line} nowMs={nowMs} />
       <ItemFacts line={line} names={trip.names} />
       {others.length > 0 && (
         <Cluster>

@@ -1,99 +1,115 @@
 import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
-import { offsetLabel } from '@crew-travel/contract/time/time';
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon } from '@/components/core';
-import { clocksOf, type Clock } from '@/lib/itinerary/clocks';
+import { AppText, Icon, Tappable } from '@/components/core';
+import { edgesOf, eventTimeText, type Edges } from '@/lib/itinerary/edges';
 import { dotted, EDGE_NAMES, hotelHourText, whereText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { isPast } from '@/lib/itinerary/timeline';
-import { clockText, dayClockText } from '@/lib/time/formats';
-import { radius, space, usePalette, useTextScale } from '@/theme';
-import { ClockPanel } from './ClockPanel';
-import { DifferenceList } from './DifferenceList';
+import { measure, space, useTextScale } from '@/theme';
+import { AirportBy } from './AirportBy';
 import { ItemBadges } from './ItemBadges';
+import { RowChange } from './RowChange';
+import { RowTime } from './RowTime';
 import { textStyles } from './textStyles';
-import { TimeTile } from './TimeTile';
+import { Ticket } from './Ticket';
 import { TYPE_ICONS } from './typeIcons';
+import { useLineLimit } from './useLineLimit';
 
 /** With less room than this beside the time, the words go under it. */
-const LEAST_WORDS_WIDTH = 120;
+const LEAST_WORDS_WIDTH = 130;
 
 interface Props {
   line: PlanLine;
   nowMs: number;
+  /** Next up shows this one in full, so a flight needs no second ticket. */
+  isLead: boolean;
+  /** In a first plan everything is new, which needs no mark. */
+  marksNew: boolean;
   onOpen(line: PlanLine): void;
 }
 
-function endText(line: PlanLine, { instant, zone, dayShift }: Clock): string {
-  const time = dayShift ? `${dayClockText(instant, zone)} ${dayShift}` : clockText(instant, zone);
-  const offset = offsetLabel(instant, zone);
-  const clocksChange = offset !== offsetLabel(line.dueAt, line.startZone);
-  return `${EDGE_NAMES[line.type].end} ${time}${clocksChange ? ` (${offset})` : ''}`;
+function endText(line: PlanLine, { start, end }: Edges): string {
+  if (!end) return '';
+  const day = end.dayShift || end.isAway ? `${weekdayInWords(end.date)} ` : '';
+  const offset = end.offset === start.offset ? '' : ` (${end.offset})`;
+  return `${EDGE_NAMES[line.type].end} ${day}${end.clock}${offset}`;
 }
 
-export function ItemRow({ line, nowMs, onOpen }: Props): ReactElement {
-  const palette = usePalette();
+export function ItemRow({ line, nowMs, isLead, marksNew, onOpen }: Props): ReactElement {
   const textScale = useTextScale();
-  const clocks = clocksOf(line, line.weekendZone);
+  const lineLimit = useLineLimit(2);
+  const edges = edgesOf(line);
   const past = isPast(line, nowMs);
   const cancelled = line.mark === 'cancelled';
   const quiet = past || cancelled;
-  const tone = quiet ? 'quiet' : 'ink';
-  const end = clocks.crossesZones ? undefined : clocks.end[0];
-  const where = whereText(line);
+  const isTicket = line.type === 'flight' && !isLead && !cancelled;
+  const eventTime = !isTicket && !cancelled && eventTimeText(line, edges);
   const facts = dotted(
-    end && endText(line, end),
-    line.seat && `Seat ${line.seat}`,
+    whereText(isTicket ? { ...line, from: null, to: null } : line),
+    line.type !== 'flight' && endText(line, edges),
+    line.seat && !isLead && `Seat ${line.seat}`,
     line.stay?.roomNumber && `Room ${line.stay.roomNumber}`,
     line.vehicle,
     hotelHourText(line),
+    !cancelled && line.note.replace(/\s+/g, ' '),
   );
 
   return (
-    <Card testID="itinerary-item" onPress={() => onOpen(line)} style={[styles.card, quiet && styles.quiet]}>
-      <View style={styles.main}>
-        {!clocks.crossesZones && <TimeTile line={line} quiet={quiet} />}
-        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
-          <View style={styles.head}>
-            <AppText variant="card" tone={tone} style={[styles.title, cancelled && textStyles.struck]}>
-              {line.title}
-            </AppText>
-            <View role="img" aria-label={TYPE_NAMES[line.type]} style={styles.icon}>
-              <Icon name={TYPE_ICONS[line.type]} tone="quiet" />
-            </View>
+    <Tappable testID="itinerary-item" feedback="wash" onPress={() => onOpen(line)} style={styles.row}>
+      {!isTicket && <RowTime line={line} start={edges.start} quiet={quiet} />}
+      <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }, isTicket && styles.roomy]}>
+        <View style={styles.head}>
+          <AppText
+            variant="strong"
+            tone={quiet ? 'quiet' : 'ink'}
+            style={[styles.title, cancelled && textStyles.struck]}
+          >
+            {line.title}
+          </AppText>
+          <View role="img" aria-label={TYPE_NAMES[line.type]} style={styles.icon}>
+            <Icon name={TYPE_ICONS[line.type]} size={16} tone="quiet" />
           </View>
-          {where ? <AppText tone={tone}>{where}</AppText> : null}
-          {facts ? (
-            <AppText variant="note" tone="quiet">
-              {facts}
-            </AppText>
-          ) : null}
-          {line.note && !cancelled ? (
-            <AppText variant="note" tone="quiet" numberOfLines={3}>
-              {line.note}
-            </AppText>
-          ) : null}
         </View>
+        {facts ? (
+          <AppText variant="note" tone="quiet" numberOfLines={line.note ? lineLimit : undefined}>
+            {facts}
+          </AppText>
+        ) : null}
+        {eventTime ? (
+          <AppText variant="note" tone="quiet">
+            {eventTime}
+          </AppText>
+        ) : null}
+        {isTicket && (
+          <View style={styles.ticket}>
+            <Ticket line={line} look={past ? 'past' : 'page'} />
+            <AirportBy line={line} nowMs={nowMs} />
+          </View>
+        )}
+        <ItemBadges line={line} nowMs={nowMs} past={past} style={styles.badges} />
+        {line.mark && (marksNew || line.mark !== 'new') && <RowChange line={line} />}
       </View>
-      {clocks.crossesZones && <ClockPanel line={line} clocks={clocks} quiet={quiet} />}
-      <ItemBadges line={line} nowMs={nowMs} past={past} />
-      {line.differences.length > 0 && (
-        <View style={[styles.differences, { backgroundColor: palette.amberWash }]}>
-          <DifferenceList differences={line.differences} lines={3} />
-        </View>
-      )}
-    </Card>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, gap: 10 },
-  quiet: { backgroundColor: 'transparent' },
-  main: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 2 },
+  row: {
+    minHeight: measure.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.md,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  roomy: { paddingVertical: space.xs },
   head: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },
-  icon: { padding: 2 },
-  differences: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.tile },
+  icon: { paddingTop: 3 },
+  ticket: { gap: space.xs, paddingTop: space.sm },
+  badges: { paddingTop: space.xs, paddingBottom: 2 },
 });

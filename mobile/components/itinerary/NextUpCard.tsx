@@ -1,79 +1,95 @@
 import { canAttend, type NextUp } from '@crew-travel/contract/journey/nextUp';
+import { durationInWords } from '@crew-travel/contract/time/durations';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
-import { useWeekends } from '@/hooks/api/useWeekends';
 import { useNow } from '@/hooks/ui/useNow';
+import { edgesOf, eventTimeText } from '@/lib/itinerary/edges';
 import { dotted, whereText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
+import type { Tonight } from '@/lib/itinerary/tonight';
 import { radius, space, usePalette } from '@/theme';
-import { countdownText, stateText } from './countdownText';
+import { AirportBy } from './AirportBy';
+import { countdownText, isDistant, stateText } from './countdownText';
 import { DifferenceList } from './DifferenceList';
+import { FootLine } from './FootLine';
 import { HeroFigures } from './HeroFigures';
 import { ItemBadges } from './ItemBadges';
 import { OtherLine } from './OtherLine';
+import { Ticket } from './Ticket';
 import { TYPE_ICONS } from './typeIcons';
 import { useItemActions } from './useItemActions';
 import { useLineLimit } from './useLineLimit';
 
 /** Past this many, what the person cannot make is left to the timeline. */
 const LINES_BENEATH = 2;
+const LANDMARK = { testID: 'next-up', role: 'region', 'aria-label': 'What is next' } as const;
 
 interface Props {
   nextUp: NextUp<PlanLine>;
   /** The weekend on screen, which need not be named again. */
   weekendId?: string;
+  /** That weekend's bed and morning. */
+  tonight?: Tonight | null;
+  /** It is scrolling away under its bar, which is Next up meanwhile. */
+  isShrunk?: boolean;
   onOpen(line: PlanLine): void;
 }
 
-export function NextUpCard({ nextUp: { now, next, lead, beneath }, weekendId, onOpen }: Props): ReactElement {
+export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpen }: Props): ReactElement {
+  const { now, next, lead, beneath } = nextUp;
+  const navigation = useNavigation();
   const palette = usePalette();
   const lineLimit = useLineLimit(2);
   const nowMs = useNow();
-  const dutyPhone = useWeekends().data?.find(({ id }) => id === lead.weekendId)?.dutyPhone;
-  const [action] = useItemActions(lead, dutyPhone);
-  const isUnderWay = lead === now;
+  const [action] = useItemActions(lead, lead.step.weekend.dutyPhone);
+  const isFlight = lead.type === 'flight';
+  const isElsewhere = lead.weekendId !== weekendId;
   const others = beneath.filter(({ step }, index) => index < LINES_BENEATH || canAttend(step, nowMs));
-  const where = dotted(whereText(lead), lead.vehicle);
+  const where = dotted(whereText({ ...lead, from: null, to: null }), lead.vehicle);
+  const aside = dotted(isElsewhere && lead.weekendName, !isFlight && eventTimeText(lead, edgesOf(lead)));
+  const morning = tonight?.morning?.id === lead.id ? null : tonight?.morning;
 
   return (
-    <View
-      testID="next-up"
-      role="region"
-      aria-label="What is next"
-      style={[styles.card, { backgroundColor: palette.hero }]}
-    >
-      <Tappable onPress={() => onOpen(lead)} style={styles.words}>
-        <View style={styles.head}>
-          <Icon name={TYPE_ICONS[lead.type]} size={15} tone="onHeroQuiet" />
-          <AppText variant="label" tone={isUnderWay ? 'onHero' : 'onHeroQuiet'} style={styles.state}>
-            {stateText(lead, nowMs)}
-          </AppText>
-          <AppText variant="mono" tone="onHero">
-            {countdownText(lead, nowMs)}
-          </AppText>
+    <View {...(!isShrunk && LANDMARK)} style={[styles.card, { backgroundColor: palette.hero }]}>
+      <View style={styles.main}>
+        <Tappable onPress={() => onOpen(lead)} style={styles.item}>
+          <View>
+            <View style={styles.head}>
+              <Icon name={TYPE_ICONS[lead.type]} size={15} tone="onHeroQuiet" />
+              <AppText variant="label" tone={lead === now ? 'onHero' : 'onHeroQuiet'} style={styles.state}>
+                {stateText(lead, nowMs)}
+              </AppText>
+              <AppText variant="strong" tone="onHero">
+                {countdownText(lead, nowMs)}
+              </AppText>
+            </View>
+            <AppText variant="section" tone="onHero" numberOfLines={lineLimit}>
+              {lead.title}
+            </AppText>
+            {where ? (
+              <AppText tone="onHero" numberOfLines={lineLimit}>
+                {where}
+              </AppText>
+            ) : null}
+            {aside ? (
+              <AppText variant="note" tone="onHeroQuiet">
+                {aside}
+              </AppText>
+            ) : null}
+          </View>
+          {isFlight && <Ticket line={lead} look="hero" dated={isDistant(lead, nowMs)} />}
+          <ItemBadges line={lead} nowMs={nowMs} onHero />
+          <AirportBy line={lead} nowMs={nowMs} onHero />
+          {isElsewhere && lead.differences.length > 0 && (
+            <DifferenceList differences={lead.differences} tone="amber" lines={1} />
+          )}
+        </Tappable>
+        <View style={styles.figures}>
+          <HeroFigures line={lead} nowMs={nowMs} />
+          {action && <ActionButton compact kind="onHero" {...action} style={styles.action} />}
         </View>
-        <AppText variant="section" tone="onHero" numberOfLines={lineLimit}>
-          {lead.title}
-        </AppText>
-        {where ? (
-          <AppText tone="onHero" numberOfLines={lineLimit}>
-            {where}
-          </AppText>
-        ) : null}
-        {lead.weekendId !== weekendId && (
-          <AppText variant="note" tone="onHeroQuiet" numberOfLines={1}>
-            {lead.weekendName}
-          </AppText>
-        )}
-      </Tappable>
-      <ItemBadges line={lead} nowMs={nowMs} onHero />
-      {lead.weekendId !== weekendId && lead.differences.length > 0 && (
-        <DifferenceList differences={lead.differences} tone="onHero" lines={1} />
-      )}
-      <View style={styles.figures}>
-        <HeroFigures line={lead} nowMs={nowMs} />
-        {action && <ActionButton compact kind="onHero" {...action} style={styles.action} />}
       </View>
       {others.map((line) => (
         <OtherLine
@@ -84,19 +100,29 @@ export function NextUpCard({ nextUp: { now, next, lead, beneath }, weekendId, on
           onOpen={onOpen}
         />
       ))}
+      {tonight && weekendId && (
+        <FootLine
+          testID="tonight"
+          label="Tonight"
+          title={tonight.stayText}
+          detail={morning && `${morning.text}, in ${durationInWords(morning.atMs - nowMs)}`}
+          onPress={() => navigation.navigate('Weekend', { weekendId, screen: 'Room' })}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: space.lg, borderRadius: radius.hero },
-  words: { gap: 2 },
+  card: { borderRadius: radius.hero },
+  main: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 14 },
+  item: { gap: space.sm },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    marginBottom: space.xs,
+    marginBottom: 2,
   },
   state: { flexGrow: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 18, rowGap: 10 },

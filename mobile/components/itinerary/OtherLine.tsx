@@ -2,13 +2,12 @@ import { overAt } from '@crew-travel/contract/journey/steps';
 import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
 import { offsetLabel, toInstant } from '@crew-travel/contract/time/time';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Tappable } from '@/components/core';
+import { edgesOf } from '@/lib/itinerary/edges';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { clockText, dayClockText } from '@/lib/time/formats';
-import { measure, space, usePalette } from '@/theme';
 import { countdownText, stateText } from './countdownText';
+import { FootLine } from './FootLine';
 
 interface Props {
   line: PlanLine;
@@ -24,7 +23,7 @@ const clockWithOffset = (instant: string, zone: string) =>
 /** When it starts or, once it has, when it ends. */
 function whenText(line: PlanLine, nowMs: number): string | null {
   if (isCalledOff(line)) return 'Cancelled';
-  const start = clockWithOffset(line.dueAt, line.startZone);
+  const start = clockWithOffset(edgesOf(line).start.instant, line.startZone);
   const trouble = troubleInWords(line.step, clockText);
   if (trouble) return `${start} · ${trouble}`;
   if (line.step.startMs > nowMs || line.step.awaitsNews) return `${start}, ${countdownText(line, nowMs)}`;
@@ -35,36 +34,14 @@ function whenText(line: PlanLine, nowMs: number): string | null {
 
 /** The foot of the Next up card: something else that is under way or due. */
 export function OtherLine({ line, isFurther, nowMs, onOpen }: Props): ReactElement {
-  const palette = usePalette();
   const state = stateText(line, nowMs);
-  const when = whenText(line, nowMs);
   return (
-    <Tappable onPress={() => onOpen(line)} style={[styles.line, { borderColor: palette.quiet }]}>
-      <AppText variant="label" tone="onHeroQuiet">
-        {isFurther && state === 'Next up' ? 'Also' : state}
-      </AppText>
-      <AppText variant="noteStrong" tone="onHero" style={styles.words}>
-        {line.title}
-        {when && (
-          <AppText variant="note" tone="onHeroQuiet">
-            {`\n${when}`}
-          </AppText>
-        )}
-      </AppText>
-    </Tappable>
+    <FootLine
+      label={isFurther && state === 'Next up' ? 'Also' : state}
+      title={line.title}
+      detail={whenText(line, nowMs)}
+      isTrouble={line.step.trouble !== null}
+      onPress={() => onOpen(line)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    minHeight: measure.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginTop: 2,
-    marginBottom: -space.md,
-    paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  words: { flex: 1 },
-});

@@ -1,91 +1,161 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/core';
-import { ListCell } from '@/components/core/ListCell';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Icon, Tappable } from '@/components/core';
+import { useDayScroll } from '@/hooks/itinerary/useDayScroll';
+import { useGrowingCount } from '@/hooks/ui/useGrowingCount';
 import { useNow } from '@/hooks/ui/useNow';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { PlanLine } from '@/lib/itinerary/planLines';
-import { isPast, nearDayText, rowAtNow, timelineRows, type TimelineRow } from '@/lib/itinerary/timeline';
-import { space } from '@/theme';
-import { DayHeading } from './DayHeading';
-import { GapLine } from './GapLine';
-import { ItemRow } from './ItemRow';
+import {
+  firstRows,
+  foldPast,
+  isPast,
+  nearDayText,
+  rowCount,
+  timelineDays,
+  type Day,
+} from '@/lib/itinerary/timeline';
+import { measure, space } from '@/theme';
+import { DayCard } from './DayCard';
+import { DayStrip } from './DayStrip';
+import { BAR_HEIGHT, NextUpBar } from './NextUpBar';
+
+/** The card's own padding: any further, and its first line would be cut. */
+const SHRINKS_AFTER = space.md;
+const LEAST_ROW_HEIGHT = 52;
+/** The title, the strip, the smallest card and the tabs. */
+const LEAST_AROUND_ROWS = 340;
 
 interface Props {
   lines: PlanLine[];
-  /** Scrolls with the list where it cannot be pinned. The list then starts at now, with the past folded away. */
-  head?: ReactElement;
+  /** What Next up leads with, which may be another weekend's. */
+  lead: PlanLine | undefined;
+  marksNew: boolean;
+  card(isShrunk: boolean): ReactNode;
+  /** `isClipped` once its top has scrolled out of sight. */
+  notice(isClipped: boolean): ReactNode;
   onOpen(line: PlanLine): void;
 }
 
-function openingRow(rows: TimelineRow[], nowRow: number): number | undefined {
-  const row = rows[nowRow];
-  if (row?.kind !== 'line' || nowRow <= 1) return undefined;
-  return row.startsDay ? nowRow - 1 : nowRow;
-}
-
-export default function Timeline({ lines, head, onOpen }: Props): ReactElement {
+/** The days from now on, under Next up. The card scrolls with them and leaves a bar behind. */
+export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props): ReactElement {
   const nowMs = useNow();
-  const [showsPast, setShowsPast] = useState(!head);
-  const folded = showsPast
-    ? 0
-    : Math.max(
-        0,
-        lines.findIndex((line) => !isPast(line, nowMs)),
-      );
-  const rows = useMemo(() => timelineRows(lines.slice(folded)), [lines, folded]);
-  const headings = useMemo(() => rows.flatMap((row, index) => (row.kind === 'day' ? [index] : [])), [rows]);
-  const nowRow = rowAtNow(rows, nowMs);
+  const { height } = useWindowDimensions();
+  const pull = usePullToRefresh();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const cardHeight = useRef(0);
+  const covered = lead ? BAR_HEIGHT : 0;
+  const { dayInView, hasJumped, holdDay, measureDays, follow, jumpTo } = useDayScroll(
+    scroller,
+    content,
+    covered,
+  );
+  const [isShrunk, setIsShrunk] = useState(false);
+  const [isNoticeClipped, setIsNoticeClipped] = useState(false);
+  const [unfoldedFrom, setUnfoldedFrom] = useState(Infinity);
+
+  const days = timelineDays(lines);
+  const shown = foldPast(days, nowMs, unfoldedFrom);
+  const screenful = Math.max(1, Math.ceil((height - LEAST_AROUND_ROWS) / LEAST_ROW_HEIGHT));
+  const drawnCount = useGrowingCount(rowCount(shown), screenful);
+  const drawn = hasJumped ? shown : firstRows(shown, drawnCount);
   const currentZone = lines.find((line) => !isPast(line, nowMs))?.startZone;
-  const [opensAt] = useState(() => openingRow(rows, nowRow));
+  const lastFolded = days.findLastIndex((day) => !shown.includes(day));
+
+  function onScroll(offset: number): void {
+    setIsShrunk(offset > SHRINKS_AFTER);
+    setIsNoticeClipped(offset > Math.max(0, cardHeight.current - covered) + SHRINKS_AFTER);
+    follow(offset);
+  }
+
+  function showDay(day: Day): void {
+    setUnfoldedFrom(Math.min(unfoldedFrom, days.indexOf(day)));
+    jumpTo(day.key);
+  }
+
+  function showNow(): void {
+    setUnfoldedFrom(Infinity);
+    jumpTo();
+  }
+
+  function restAfter({ key }: Day): Day['rows'][number]['gap'] {
+    const gap = days[days.findIndex((day) => day.key === key) + 1]?.rows[0]?.gap;
+    return gap?.kind === 'rest' ? gap : null;
+  }
+
+  const earlier = (
+    <Tappable
+      aria-label="Show earlier items"
+      onPress={() => setUnfoldedFrom(lastFolded)}
+      style={styles.earlier}
+    >
+      <AppText variant="noteStrong" tone="quiet">
+        Earlier
+      </AppText>
+      <Icon name="chevron-up" size={14} tone="quiet" />
+    </Tappable>
+  );
 
   return (
-    <FlashList
-      {...usePullToRefresh()}
-      testID="timeline"
-      CellRendererComponent={ListCell}
-      data={rows}
-      extraData={nowMs}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      stickyHeaderIndices={headings}
-      initialScrollIndex={opensAt}
-      ListHeaderComponent={
-        head && (
-          <>
-            {head}
-            {folded > 0 && (
-              <ActionButton
-                compact
-                kind="quiet"
-                label="Show earlier items"
-                onPress={() => setShowsPast(true)}
-              />
-            )}
-          </>
-        )
-      }
-      contentContainerStyle={styles.content}
-      renderItem={({ item: row, index, target }) =>
-        row.kind === 'day' ? (
-          <View aria-hidden={target === 'StickyHeader'}>
-            <DayHeading date={row.date} near={nearDayText(row, currentZone ?? row.zone, nowMs)} />
+    <>
+      <DayStrip
+        days={days}
+        chosen={dayInView ?? shown[0]?.key}
+        marksNew={marksNew}
+        nowMs={nowMs}
+        onChoose={showDay}
+        onNow={showNow}
+      />
+      <View style={styles.fill}>
+        <ScrollView
+          ref={scroller}
+          testID="timeline"
+          refreshControl={<RefreshControl {...pull} />}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+          onContentSizeChange={measureDays}
+        >
+          <View ref={content} collapsable={false} style={styles.content}>
+            <View onLayout={({ nativeEvent }) => void (cardHeight.current = nativeEvent.layout.height)}>
+              {card(isShrunk)}
+            </View>
+            {notice(isNoticeClipped)}
+            {drawn.map((day, index) => (
+              <View
+                key={day.key}
+                ref={holdDay(day.key)}
+                collapsable={false}
+                // The last day needs room beneath it to reach the top.
+                style={hasJumped && index === drawn.length - 1 && { minHeight: height - 4 * measure.touch }}
+              >
+                <DayCard
+                  day={day}
+                  near={nearDayText(day, currentZone, nowMs)}
+                  action={index === 0 && lastFolded >= 0 ? earlier : undefined}
+                  rest={restAfter(day) ?? undefined}
+                  leadId={lead?.id}
+                  marksNew={marksNew}
+                  nowMs={nowMs}
+                  onOpen={onOpen}
+                />
+              </View>
+            ))}
           </View>
-        ) : (
-          <View style={styles.row}>
-            {(!row.startsDay || row.gap !== '') && (
-              <GapLine gap={row.gap} isNow={index === nowRow && !row.line.step.connection} />
-            )}
-            <ItemRow line={row.line} nowMs={nowMs} onOpen={onOpen} />
-          </View>
-        )
-      }
-    />
+        </ScrollView>
+        {lead && isShrunk && <NextUpBar line={lead} nowMs={nowMs} onPress={showNow} />}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.gutter },
-  content: { paddingBottom: space.gutter },
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  earlier: {
+    minHeight: measure.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
 });

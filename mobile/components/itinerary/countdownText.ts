@@ -1,7 +1,7 @@
 import { canAttend } from '@crew-travel/contract/journey/nextUp';
-import { isLost, LINGER_MS, overAt } from '@crew-travel/contract/journey/steps';
+import { dayAt, isLost, LINGER_MS, overAt } from '@crew-travel/contract/journey/steps';
 import { durationInWords } from '@crew-travel/contract/time/durations';
-import { MINUTE_MS } from '@crew-travel/contract/time/time';
+import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 
@@ -14,15 +14,25 @@ export function stateText({ step }: PlanLine, nowMs: number): string {
   return step.awaitsNews ? 'Delayed' : 'Now';
 }
 
+/** So far off that it is counted in days, and needs its date. */
+export function isDistant({ step }: PlanLine, nowMs: number): boolean {
+  return step.readyMs - nowMs >= 2 * DAY_MS;
+}
+
 /** Counts to the earlier of the planned and the expected start; after it, to a delayed departure and then to the end. */
-export function countdownText(line: PlanLine, nowMs: number): string {
+export function countdownText(line: PlanLine, nowMs: number, length: 'full' | 'brief' = 'full'): string {
   const { step } = line;
   if (isCalledOff(line)) return 'cancelled';
   if (isLost(step)) return 'needs rebooking';
   const until = (epochMs: number): string => `in ${durationInWords(Math.max(epochMs - nowMs, MINUTE_MS))}`;
   // Nobody has promised that the ride will wait, so it gets no time of its own.
   if (step.meets && step.trouble) return 'after you land';
-  if (step.readyMs > nowMs && line.type === 'flight') return until(step.readyMs);
+  if (isDistant(line, nowMs))
+    return `in ${dayAt(step.readyMs, line.startZone) - dayAt(nowMs, line.startZone)} days`;
+  const isDelayed = line.type === 'flight' && step.startMs > step.readyMs && step.startMs > nowMs;
+  if (isDelayed && length === 'brief') return 'delayed';
+  if (step.readyMs > nowMs && line.type === 'flight')
+    return `${isDelayed ? 'planned ' : ''}${until(step.readyMs)}`;
   if (step.startMs > nowMs) return `${line.type === 'flight' ? 'expected ' : ''}${until(step.startMs)}`;
   if (step.awaitsNews) return 'no new time yet';
 

@@ -1,43 +1,59 @@
+import { journeyOf } from '@crew-travel/contract/journey/journey';
 import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { instantOf, sampleItem, sampleTrip } from '@/testing/sampleTrip';
 import { dayClockText } from '../time/formats';
-import { clocksOf } from './clocks';
+import { changeNews, moveText } from './changeNews';
+import { airportByText, edgesOf, eventTimeText } from './edges';
 import { expectedLanding, flightBadge } from './flightBadge';
 import { planLines } from './planLines';
-import { rowAtNow, timelineRows } from './timeline';
+import { foldPast, timelineDays, type Day } from './timeline';
+import { tonightOf } from './tonight';
 
 const LONDON = 'Europe/London';
 const MELBOURNE = 'Australia/Melbourne';
 const LOS_ANGELES = 'America/Los_Angeles';
 
+const linesOf = (zone: string, items: ItineraryItem[]) => planLines(sampleTrip(zone, items), 0);
+const msAt = (wall: string) => Date.parse(instantOf([wall, LONDON]));
+
 function readings(item: ItineraryItem, weekendZone: string): string[] {
-  const { start, end } = clocksOf(item, weekendZone);
-  return [...start, ...end].map(({ instant, zone, caption, dayShift }) =>
-    [dayClockText(instant, zone), dayShift, caption].filter(Boolean).join(' '),
+  const [line] = linesOf(weekendZone, [item]);
+  const edges = edgesOf(line);
+  const own = [edges.start, edges.end].map(
+    (edge) =>
+      edge && [dayClockText(edge.instant, edge.zone), edge.dayShift, edge.offset].filter(Boolean).join(' '),
   );
+  return [...own, eventTimeText(line, edges)].filter(Boolean);
 }
 
-const rowsOf = (zone: string, items: ItineraryItem[]) => timelineRows(planLines(sampleTrip(zone, items), 0));
-const outline = (zone: string, items: ItineraryItem[]) =>
-  rowsOf(zone, items).map((row) => (row.kind === 'day' ? row.date : `${row.gap}|${row.line.title}`));
+const outlineOf = (days: Day[]) =>
+  days.flatMap(({ date, rows }) => [
+    date,
+    ...rows.map(({ gap, line }) => `${gap?.text ?? ''}|${line.title}`),
+  ]);
+const outline = (zone: string, items: ItineraryItem[]) => outlineOf(timelineDays(linesOf(zone, items)));
 
 describe('clocks', () => {
   test('a flight from another zone shows both clocks with their weekdays, under the day where it starts', () => {
     const flight = sampleItem('Out', ['2027-03-29T21:00', LONDON], { type: 'flight', from: 'LHR' });
-    expect(readings(flight, MELBOURNE)).toEqual(['Mon 21:00 LHR · UTC+1', 'Tue 07:00 Event time · UTC+11']);
+    expect(readings(flight, MELBOURNE)).toEqual([
+      'Mon 21:00 UTC+1',
+      'Event time: departs Tue 07:00 (UTC+11)',
+    ]);
     expect(outline(MELBOURNE, [flight])[0]).toBe('2027-03-29');
   });
 
   test('an overnight flight lands "+1"', () => {
     const flight = sampleItem('Home', ['2027-11-08T22:50', 'America/Sao_Paulo'], {
+      type: 'flight',
       from: 'GRU',
       to: 'LHR',
       end: ['2027-11-09T13:05', LONDON],
     });
     expect(readings(flight, 'America/Sao_Paulo')).toEqual([
-      'Mon 22:50 GRU · UTC-3',
-      'Tue 13:05 +1 LHR · UTC+0',
-      'Tue 10:05 Event time · UTC-3',
+      'Mon 22:50 UTC-3',
+      'Tue 13:05 +1 UTC+0',
+      'Event time: lands Tue 10:05 (UTC-3)',
     ]);
   });
 
@@ -52,7 +68,7 @@ describe('clocks', () => {
 
   test('another zone with the same offset needs no second clock', () => {
     const flight = sampleItem('Hop', ['2027-07-21T09:00', 'Europe/Vienna']);
-    expect(clocksOf(flight, 'Europe/Budapest').crossesZones).toBe(false);
+    expect(readings(flight, 'Europe/Budapest')).toEqual(['Wed 09:00 UTC+2']);
   });
 });
 
@@ -65,20 +81,80 @@ describe('the timeline', () => {
     expect(outline(LOS_ANGELES, [van, flight])).toEqual(['2027-04-13', '|Flight', '2027-04-12', '|Van']);
   });
 
-  test('says what lies between the items of a day, and opens at the first that is not over', () => {
-    const items = [
-      sampleItem('Lobby', ['2027-07-02T06:40', LONDON]),
-      sampleItem('Garage', ['2027-07-02T08:00', LONDON], { end: ['2027-07-02T12:00', LONDON] }),
-      sampleItem('Lunch', ['2027-07-02T12:45', LONDON], { end: ['2027-07-02T13:30', LONDON] }),
-      sampleItem('Media', ['2027-07-02T13:15', LONDON]),
-    ];
-    expect(outline(LONDON, items).slice(2)).toEqual([
-      '1 h 20 min later|Garage',
-      '45 min gap|Lunch',
-      'Starts before that ends|Media',
+  const longDay = [
+    sampleItem('Lobby', ['2027-07-02T06:40', LONDON]),
+    sampleItem('Garage', ['2027-07-02T08:00', LONDON], { end: ['2027-07-03T00:30', LONDON] }),
+    sampleItem('Lunch', ['2027-07-02T12:45', LONDON], { end: ['2027-07-02T13:30', LONDON] }),
+    sampleItem('Call', ['2027-07-03T06:00', LONDON]),
+  ];
+
+  test('names no gap but the rest, which runs from the latest end', () => {
+    expect(outline(LONDON, longDay)).toEqual([
+      '2027-07-02',
+      '|Lobby',
+      '|Garage',
+      '|Lunch',
+      '2027-07-03',
+      '5 h 30 min of rest|Call',
     ]);
-    expect(rowAtNow(rowsOf(LONDON, items), Date.parse(instantOf(['2027-07-02T11:00', LONDON])))).toBe(2);
+    expect(timelineDays(linesOf(LONDON, longDay))[1].rows[0].gap.isTight).toBe(true);
   });
+
+  test('folds what is over, keeps what is under way, and shows all once the weekend is past', () => {
+    const days = timelineDays(linesOf(LONDON, longDay));
+    expect(outlineOf(foldPast(days, msAt('2027-07-02T15:00'))).slice(0, 3)).toEqual([
+      '2027-07-02',
+      '|Garage',
+      '2027-07-03',
+    ]);
+    expect(foldPast(days, msAt('2027-07-02T15:00'), 0)).toEqual(days);
+    expect(foldPast(days, msAt('2027-08-01T00:00'))).toEqual(days);
+  });
+});
+
+test('a delay moves the large time and never the time to be at the airport', () => {
+  const flightStatus = { status: 'delayed', departureEstimated: instantOf(['2027-07-03T00:45', LONDON]) };
+  const [line] = linesOf(LONDON, [
+    sampleItem('Out', ['2027-07-02T23:30', LONDON], { type: 'flight', flightStatus }),
+  ]);
+  expect(edgesOf(line).start).toMatchObject({ clock: '00:45', date: '2027-07-03', planned: 'Fri 23:30' });
+  expect(airportByText(line, msAt('2027-07-02T12:00'))).toBe('Be at the airport by Fri 21:30');
+  expect(airportByText(line, msAt('2027-07-03T00:00'))).toBe('');
+});
+
+describe('tonight', () => {
+  const stay = {
+    zone: LONDON,
+    checkIn: '2027-07-02',
+    checkOut: '2027-07-03',
+    roomNumber: '0712',
+    breakfast: '',
+  };
+  const items = [
+    sampleItem('Drinks', ['2027-07-03T00:30', LONDON]),
+    sampleItem('Lobby', ['2027-07-03T04:30', LONDON]),
+  ];
+  const at = (wall: string, breakfast = '') =>
+    tonightOf([{ ...stay, breakfast }], journeyOf([sampleTrip(LONDON, items)]), msAt(wall));
+
+  test.each([
+    ['2027-07-02T17:59', undefined],
+    ['2027-07-02T18:00', 'Lobby 04:30'],
+    ['2027-07-03T04:00', 'Lobby 04:30'],
+    ['2027-07-03T04:30', undefined],
+    ['2027-07-03T20:00', undefined],
+  ])('at %s the morning is %s', (wall, text) => expect(at(wall)?.morning?.text).toBe(text));
+
+  test.each([
+    ['From 5:30, second floor', ' · Breakfast 05:30'],
+    ['06:30–10:00', ' · Breakfast 06:30'],
+    ['Included, 06:30 to 10:00 in the bar', ' · Breakfast 06:30'],
+    ['Served until 10:00', ''],
+    ['Weekdays 06:30, weekends 07:30', ''],
+    ['€12.50', ''],
+  ])('breakfast "%s" reads "%s"', (breakfast, text) =>
+    expect(at('2027-07-02T22:00', breakfast).stayText).toBe(`Room 0712${text}`),
+  );
 });
 
 test('a connection is timed as it is now expected', () => {
@@ -127,6 +203,27 @@ describe('what changed', () => {
       ]);
     },
   );
+
+  test('earlier starts come first, then cancellations, and a first plan is no change', () => {
+    const [lateLobby, media] = [
+      sampleItem('Lobby', ['2027-07-02T08:10', LONDON]),
+      sampleItem('Media', ['2027-07-02T12:00', LONDON]),
+    ];
+    const earlyDinner = sampleItem('Dinner', ['2027-07-02T19:15', LONDON]);
+    const changes = [step(first, lateLobby), step(media, null), step(dinner, earlyDinner)];
+    const { altered } = changeNews(
+      planLines(sampleTrip(LONDON, [lateLobby, earlyDinner], [{ revision: 2, changes }]), 1),
+      1,
+    );
+    expect(altered.map((line) => moveText(line) || line.mark)).toEqual([
+      '45 min earlier',
+      'cancelled',
+      '1 h 30 min later',
+    ]);
+
+    const published = sampleTrip(LONDON, [first, dinner], trip.changeLog.slice(0, 1));
+    expect(changeNews(planLines(published, 0), 0)).toMatchObject({ altered: [], isFirstPlan: true });
+  });
 
   test('"Got it" clears both', () => {
     expect(planLines(trip, 2)).toMatchObject([{ title: 'Lobby', mark: null, differences: [] }]);

@@ -1,78 +1,111 @@
-import { endOf, isHeld, isLost, overAt } from '@crew-travel/contract/journey/steps';
+import { canAttend } from '@crew-travel/contract/journey/nextUp';
+import { dayAt, endOf, endZoneOf, isHeld, overAt, type Step } from '@crew-travel/contract/journey/steps';
 import { connectionInWords } from '@crew-travel/contract/journey/troubleWords';
 import { durationInWords } from '@crew-travel/contract/time/durations';
-import { dateAt, daysBetween, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
+import { dateAt, daysBetween, HOUR_MS, toInstant } from '@crew-travel/contract/time/time';
+import { airportByMs } from './edges';
 import type { PlanLine } from './planLines';
 
-const SHORTEST_GAP_MS = 5 * MINUTE_MS;
+/** What happens before this hour belongs to the evening before. */
+const DAY_TURNS_MS = 3 * HOUR_MS;
+/** A shorter gap over that hour is only a wait, and a longer one needs no counting. */
+const REST_MS = { least: 3 * HOUR_MS, most: 14 * HOUR_MS };
 
-export interface DayRow {
-  kind: 'day';
+export interface Gap {
+  kind: 'connection' | 'rest';
+  text: string;
+  isTight: boolean;
+}
+
+export interface TimelineRow {
+  line: PlanLine;
+  /** What lies before it, where that matters. */
+  gap: Gap | null;
+}
+
+export interface Day {
   key: string;
   date: string;
   /** Where its first item starts, which decides whether it is "Today". */
   zone: string;
+  rows: TimelineRow[];
 }
 
-export interface LineRow {
-  kind: 'line';
-  key: string;
-  line: PlanLine;
-  /** The time to connect, or since the item before it on the same day, in words. */
-  gap: string;
-  startsDay: boolean;
+/** The day, counted from 1970, that a moment belongs to for someone who stays up past midnight. */
+export const wakingDayAt = (epochMs: number, zone: string): number => dayAt(epochMs - DAY_TURNS_MS, zone);
+
+const busyUntil = (step: Step): number => (isHeld(step) ? step.startMs : endOf(step));
+
+function connectionBefore({ step }: PlanLine): Gap | null {
+  const text = connectionInWords(step);
+  const isTight = step.trouble?.kind === 'atRisk' || step.trouble?.kind === 'missed';
+  return text ? { kind: 'connection', text, isTight } : null;
 }
 
-export type TimelineRow = DayRow | LineRow;
-
-function gapText(previous: PlanLine | undefined, line: PlanLine): string {
-  const { step } = line;
-  if (step.connection) return connectionInWords(step);
-  // The time around a broken step would be a promise, and its chip says what is wrong.
-  if (!previous || line.mark === 'cancelled' || step.trouble || previous.step.trouble) return '';
-  const hasEnd = previous.step.endMs !== null && !isHeld(previous.step);
-  const gapMs =
-    (line.type === 'flight' ? step.readyMs : step.startMs) -
-    (hasEnd ? endOf(previous.step) : previous.step.startMs);
-  if (gapMs < 0) return line.type === 'hotel' ? '' : 'Starts before that ends';
-  if (gapMs < SHORTEST_GAP_MS) return '';
-  return `${durationInWords(gapMs)} ${hasEnd ? 'gap' : 'later'}`;
+function restBetween(last: Step, { step, startZone }: PlanLine): Gap | null {
+  const [fromMs, toMs] = [busyUntil(last), airportByMs(step) ?? step.readyMs];
+  const restMs = toMs - fromMs;
+  const isOvernight = wakingDayAt(step.readyMs, startZone) > wakingDayAt(fromMs, endZoneOf(last));
+  if (!isOvernight || restMs < REST_MS.least || restMs > REST_MS.most) return null;
+  return {
+    kind: 'rest',
+    text: `${fromMs === last.startMs ? 'Under ' : ''}${durationInWords(restMs)} of rest`,
+    isTight: restMs < step.weekend.minRestHours * HOUR_MS,
+  };
 }
 
-/** A heading begins whenever the day changes where an item starts, even backwards over the date line. */
-export function timelineRows(lines: PlanLine[]): TimelineRow[] {
-  const rows: TimelineRow[] = [];
-  let day: string | undefined;
-  let previous: PlanLine | undefined;
+/** A day begins whenever the date changes where an item starts, even backwards over the date line. */
+export function timelineDays(lines: PlanLine[]): Day[] {
+  const days: Day[] = [];
+  let last: Step | undefined;
   for (const line of lines) {
-    const date = dateAt(line.dueAt, line.startZone);
-    const startsDay = date !== day;
-    if (startsDay) {
-      rows.push({ kind: 'day', key: `${date} ${line.id}`, date, zone: line.startZone });
-      previous = undefined;
+    const { step, dueAt, startZone: zone } = line;
+    const keepsBusy = line.mark !== 'cancelled' && line.type !== 'hotel' && canAttend(step, step.startMs);
+    const gap = connectionBefore(line) ?? (last && keepsBusy ? restBetween(last, line) : null);
+    const date = dateAt(dueAt, zone);
+    const day = days.at(-1);
+    if (day?.date === date) day.rows.push({ line, gap });
+    else {
+      const repeats = days.filter((earlier) => earlier.date === date).length;
+      days.push({ key: `${date} ${repeats}`, date, zone, rows: [{ line, gap }] });
     }
-    rows.push({ kind: 'line', key: line.id, line, gap: gapText(previous, line), startsDay });
-    day = date;
-    if (line.mark !== 'cancelled' && !isLost(line.step)) previous = line;
+    if (keepsBusy && (!last || busyUntil(step) > busyUntil(last))) last = step;
   }
-  return rows;
-}
-
-/**
- * "Today" or "Tomorrow", but only where that is true both there and where the person now is: on Monday
- * evening in London, Melbourne's Wednesday is not tomorrow.
- */
-export function nearDayText(day: DayRow, currentZone: string, nowMs: number): string | undefined {
-  const today = dateAt(toInstant(nowMs), day.zone);
-  if (today !== dateAt(toInstant(nowMs), currentZone)) return undefined;
-  return ['Today', 'Tomorrow'][daysBetween(today, day.date)];
+  return days;
 }
 
 export function isPast(line: PlanLine, nowMs: number): boolean {
   return overAt(line.step) <= nowMs;
 }
 
-/** The row of the first item that is not over, or -1. */
-export function rowAtNow(rows: TimelineRow[], nowMs: number): number {
-  return rows.findIndex((row) => row.kind === 'line' && !isPast(row.line, nowMs));
+/** The days without what is over, except from the day `unfoldedFrom` on. Once all is over, nothing is folded. */
+export function foldPast(days: Day[], nowMs: number, unfoldedFrom = Infinity): Day[] {
+  const shown = days
+    .map((day, index) => {
+      const rows = index >= unfoldedFrom ? day.rows : day.rows.filter(({ line }) => !isPast(line, nowMs));
+      return rows.length === day.rows.length ? day : { ...day, rows };
+    })
+    .filter(({ rows }) => rows.length > 0);
+  return shown.length > 0 ? shown : days;
+}
+
+export const rowCount = (days: Day[]): number => days.reduce((sum, { rows }) => sum + rows.length, 0);
+
+export function firstRows(days: Day[], count: number): Day[] {
+  let left = count;
+  return days.flatMap((day) => {
+    const room = left;
+    left -= day.rows.length;
+    return left >= 0 ? day : room > 0 ? { ...day, rows: day.rows.slice(0, room) } : [];
+  });
+}
+
+/**
+ * "Today" or "Tomorrow", but only where that is true both there and where the person now is: on Monday
+ * evening in London, Melbourne's Wednesday is not tomorrow.
+ */
+export function nearDayText(day: Day, currentZone: string | undefined, nowMs: number): string | undefined {
+  const today = dateAt(toInstant(nowMs), day.zone);
+  if (today !== dateAt(toInstant(nowMs), currentZone ?? day.zone)) return undefined;
+  return ['Today', 'Tomorrow'][daysBetween(today, day.date)];
 }

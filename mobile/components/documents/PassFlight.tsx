@@ -1,0 +1,33 @@
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FigureStrip } from '@/components/core';
+import { ItemBadges } from '@/components/itinerary/ItemBadges';
+import { Ticket } from '@/components/itinerary/Ticket';
+import { useItinerary } from '@/hooks/itinerary/useItinerary';
+import { useNow } from '@/hooks/ui/useNow';
+import { flightBadge } from '@/lib/itinerary/flightBadge';
+import { space } from '@/theme';
+
+/** The flight as it stands now, which a pass printed yesterday does not know. */
+export function PassFlight({ trip, itemId }: { trip: Trip; itemId: string }): ReactElement | null {
+  const nowMs = useNow();
+  const line = useItinerary(trip).lines.find(({ id }) => id === itemId);
+  if (line?.type !== 'flight') return null;
+  const figures = [
+    { label: 'Flight', value: line.flightIata ?? '–' },
+    { label: 'Gate', value: flightBadge(line, nowMs).gate ?? '–' },
+    { label: 'Seat', value: line.seat || '–' },
+  ];
+  return (
+    <View style={styles.flight}>
+      <Ticket line={line} />
+      <ItemBadges line={line} nowMs={nowMs} gateShown />
+      <FigureStrip figures={figures} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flight: { gap: space.sm },
+});

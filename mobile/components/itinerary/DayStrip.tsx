@@ -1,0 +1,89 @@
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, Tappable } from '@/components/core';
+import { isPast, type Day } from '@/lib/itinerary/timeline';
+import { longDateText } from '@/lib/time/formats';
+import { measure, radius, space, usePalette } from '@/theme';
+
+/** It stays on screen, so it must leave room for the items. */
+const MOST_SCALE = 1.3;
+const DAYS_BEFORE_CHOSEN = 2;
+
+interface Props {
+  days: Day[];
+  chosen: string | undefined;
+  marksNew: boolean;
+  nowMs: number;
+  onChoose(day: Day): void;
+  onNow(): void;
+}
+
+export function DayStrip({ days, chosen, marksNew, nowMs, onChoose, onNow }: Props): ReactElement {
+  const palette = usePalette();
+  const strip = useRef<ScrollView>(null);
+  const firstShown = Math.max(0, days.findIndex(({ key }) => key === chosen) - DAYS_BEFORE_CHOSEN);
+  const scrolledTo = useRef(0);
+  useEffect(() => {
+    if (scrolledTo.current === firstShown) return;
+    scrolledTo.current = firstShown;
+    strip.current?.scrollTo({ x: firstShown * measure.touch, animated: false });
+  }, [firstShown]);
+
+  return (
+    <View style={styles.strip}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
+        {days.map((day) => {
+          const isChosen = day.key === chosen;
+          const isOver = day.rows.every(({ line }) => isPast(line, nowMs));
+          const isChanged = day.rows.some(({ line: { mark } }) => mark && (marksNew || mark !== 'new'));
+          return (
+            <Tappable
+              key={day.key}
+              aria-label={`${longDateText(day.date)}${isChanged ? ', changed' : ''}${isChosen ? ', shown' : ''}`}
+              onPress={() => onChoose(day)}
+              style={[styles.day, isChosen && { backgroundColor: palette.card, borderColor: palette.ink }]}
+            >
+              <AppText variant="monoNote" tone="quiet" maxFontSizeMultiplier={MOST_SCALE}>
+                {weekdayInWords(day.date)}
+              </AppText>
+              <AppText
+                variant="mono"
+                tone={isOver && !isChosen ? 'quiet' : 'ink'}
+                maxFontSizeMultiplier={MOST_SCALE}
+                style={styles.number}
+              >
+                {Number(day.date.slice(8))}
+              </AppText>
+              {isChanged && <View style={[styles.dot, { backgroundColor: palette.amber }]} />}
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+      <Tappable onPress={onNow} style={styles.now}>
+        <View style={[styles.pill, { backgroundColor: palette.well }]}>
+          <AppText variant="noteStrong" maxFontSizeMultiplier={MOST_SCALE}>
+            Now
+          </AppText>
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 6 },
+  day: {
+    width: measure.touch,
+    minHeight: measure.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.tile,
+  },
+  number: { lineHeight: 18 },
+  dot: { position: 'absolute', bottom: 10, right: 3, width: 7, height: 7, borderRadius: radius.round },
+  now: { minHeight: measure.touch, justifyContent: 'center' },
+  pill: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 14, borderRadius: radius.round },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Tappable } from '@/components/core';
+import { measure, space, usePalette, useTextScale } from '@/theme';
+
+/** With less room than this beside the label, the words go under it. */
+const LEAST_WORDS_WIDTH = 140;
+
+interface Props {
+  label: string;
+  title: string;
+  detail?: string | null;
+  /** The detail says what is broken. */
+  isTrouble?: boolean;
+  testID?: string;
+  onPress(): void;
+}
+
+/** A line at the foot of the Next up card. */
+export function FootLine({ label, title, detail, isTrouble = false, ...press }: Props): ReactElement {
+  const palette = usePalette();
+  const textScale = useTextScale();
+  return (
+    <Tappable {...press} style={[styles.line, { borderColor: palette.heroRule }]}>
+      <AppText variant="label" tone="onHeroQuiet" style={{ minWidth: 58 * textScale }}>
+        {label}
+      </AppText>
+      <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
+        <AppText variant="noteStrong" tone="onHero">
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="note" tone={isTrouble ? 'amber' : 'onHeroQuiet'}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: measure.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import { durationInWords } from '@crew-travel/contract/time/durations';
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon } from '@/components/core';
+import { useTonight } from '@/hooks/itinerary/useTonight';
+import { useNow } from '@/hooks/ui/useNow';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { space } from '@/theme';
+
+/** In the evening: the room, breakfast, the morning's first start, and how long there is until then. */
+export function TonightCard({ trip }: { trip: Trip }): ReactElement | null {
+  const tonight = useTonight(trip);
+  const nowMs = useNow();
+  if (!tonight) return null;
+  const { stayText, morning } = tonight;
+  return (
+    <Card testID="tonight" style={styles.card}>
+      <View style={styles.head}>
+        <Icon name="moon" size={14} tone="quiet" />
+        <AppText variant="label" style={styles.label}>
+          Tonight
+        </AppText>
+        {morning && <AppText variant="noteStrong">{durationInWords(morning.atMs - nowMs)} to go</AppText>}
+      </View>
+      <AppText variant="strong">{dotted(stayText, morning?.text)}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.md },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  label: { flexGrow: 1 },
+});
