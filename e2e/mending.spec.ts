@@ -99,7 +99,8 @@ test('22 people go from a cancelled flight onto three, with rides, duties and ni
     'Departure time': '900',
     'Arrival time': '1210',
   });
-  await onto('FR195', 'All who are left · 3');
+  await page.getByRole('group', { name: 'FR195' }).getByRole('textbox', { name: 'Seats' }).fill('3');
+  actions++;
   await expect(page.getByRole('group', { name: 'Hotel nights' })).toContainText('Freed');
   await expectAccessible(page);
   await screenshot(page, 'rebook-placed');
@@ -155,7 +156,6 @@ test('a van is linked to its flight, moves with it, and waits for a delay at one
   await boardRow(page, 'BA540').click();
   await button(page, 'Flight status').click();
   await expect(page.getByText('Van: 14:15, was 12:15')).toBeVisible();
-  await screenshot(page, 'link-delay');
   await button(page, 'Move it').click();
   await expect(button(page, 'Move it')).toBeHidden();
   expect(await van()).toMatchObject({
@@ -163,6 +163,12 @@ test('a van is linked to its flight, moves with it, and waits for a delay at one
     follows: { minutes: 50 },
     assigneeIds: flight.assigneeIds,
   });
+
+  await report({ status: 'onTime' });
+  await expect(page.getByText(/^Move Van to .* 12:15/)).toBeVisible();
+  await onBothScreens(page, 'link-delay');
+  await button(page, /^Fix: London to Bologna is back on time/).click();
+  await expect.poll(van).toMatchObject({ start: { wall: at('14 12:15') }, delayMinutes: 0 });
 
   await report({ status: 'cancelled' });
   await button(page, /^Fix: .* is cancelled/).click();
@@ -208,7 +214,6 @@ test('two people continue to the next weekend, and one undo puts both weekends b
   );
   expect(flights.map(({ flightIata }) => flightIata).sort()).toEqual(['BA473', 'BA540', 'VY6531']);
   expect([await here.findings(), await next.findings()]).toEqual([[], []]);
-  await screenshot(page, 'continued');
   const [change] = await office.get(`/weekends/${next.id}/changes`);
   await office.post(`/weekends/${next.id}/changes/${change.id}/undo`, { id: 'undo' });
   expect(await plans()).toEqual(before);

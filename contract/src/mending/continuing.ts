@@ -16,9 +16,12 @@ export interface TwoPlans {
 
 export interface Continuation {
   userIds: string[];
-  /** The flight or the transfer from one weekend to the other. It belongs to the second, as their way there. */
-  leg: PlanItem;
+  /** The flights, or the transfer, from one weekend to the other. They belong to the second, as the way there. */
+  legs: PlanItem[];
 }
+
+/** With its first and last legs. */
+type Crossing = Continuation & Record<Edge, PlanItem>;
 
 /** The airport that most people leave one weekend from, and the one at which most arrive for the other. */
 export function airportsBetween({ here, next }: TwoPlans): Pick<PlanItem, 'from' | 'to'> {
@@ -52,12 +55,12 @@ export function waysOn({ here, next }: TwoPlans): PlanItem[] {
 
 /**
  * Takes people off the flights between a weekend and home, and off the rides at home. Their rides at the weekend's own
- * airport, on the `edge` of the new leg, are carried over to it.
+ * airport, on the `edge` of the new way, are carried over to it.
  */
 function replacePassages(
   plan: Plan,
   items: Items,
-  { userIds: chosen, leg }: Continuation,
+  { userIds: chosen, legs, start, end }: Crossing,
   edge: Edge,
   idFor: IdFor,
 ): Map<Rerouted, string[]> {
@@ -67,7 +70,8 @@ function replacePassages(
     const userIds = alike.filter((userId) => chosen.includes(userId));
     const visits = journey.spells.filter(({ weekends }) => weekends.length > 0);
     const passage = edge === 'start' ? visits.at(-1)?.departure : visits[0]?.arrival;
-    if (!passage || userIds.length === 0 || passage.flights.some(({ item }) => item.id === leg.id)) return [];
+    const isLeg = ({ item }: PlanStep): boolean => legs.some(({ id }) => id === item.id);
+    if (!passage || userIds.length === 0 || passage.flights.every(isLeg)) return [];
     // A night's stop on the way makes two passages of one journey.
     const index = journey.passages.indexOf(passage);
     const whole = edge === 'start' ? journey.passages.slice(index) : journey.passages.slice(0, index + 1);
@@ -75,14 +79,14 @@ function replacePassages(
       const rides = (at: Edge) => airportSteps(journey, oldFlightAt({ passage: part }, at), at, planned);
       // Those who were going straight on already set off from where they do now.
       const isKept = (at: Edge): boolean =>
-        leg.type === 'flight' &&
-        (at === edge ? part === passage : at === 'start' && part.first.item.from === leg.from);
+        start.type === 'flight' &&
+        (at === edge ? part === passage : at === 'start' && part.first.item.from === start.from);
       const needless = ([edge, homeEdge] as const).flatMap((at) =>
         isKept(at) ? [] : rides(at).filter(({ item }) => at === homeEdge || !isHireCar(item)),
       );
       for (const { item } of [...part.flights, ...needless]) takeOff(items, item.id, userIds);
     }
-    const group = { userIds, journey, passage, start: leg, end: leg };
+    const group = { userIds, journey, passage, start, end };
     return [edge === 'start' ? { ...group, end: passage.last.item.record } : group];
   };
   return moveRides(items, party.flatMap(reroute), party, planned, idFor);
@@ -123,14 +127,17 @@ function handOverRides(
 
 /** Both weekends with these people going from the first to the second, and not home between them. */
 export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation, idFor: IdFor): TwoPlans {
-  const { userIds, leg } = continuation;
+  const { userIds, legs } = continuation;
   const [hereItems, nextItems] = [itemsById(plans.here.items), itemsById(plans.next.items)];
-  const leaving = replacePassages(plans.here, hereItems, continuation, 'start', idFor);
-  const arriving = replacePassages(plans.next, nextItems, continuation, 'end', idFor);
-  putOn(nextItems, leg, userIds);
-  for (const [group, rideIds] of leaving) dropMissedDuties(hereItems, { ...group, end: leg }, rideIds);
+  const [start, end] = [legs[0], legs.at(-1)].map((leg) => leg && (nextItems.get(leg.id) ?? leg));
+  if (!start || !end) return plans;
+  const crossing = { ...continuation, start, end };
+  const leaving = replacePassages(plans.here, hereItems, crossing, 'start', idFor);
+  const arriving = replacePassages(plans.next, nextItems, crossing, 'end', idFor);
+  for (const leg of legs) putOn(nextItems, leg, userIds);
+  for (const [group, rideIds] of leaving) dropMissedDuties(hereItems, { ...group, end }, rideIds);
   for (const [group, rideIds] of arriving) dropMissedDuties(nextItems, group, rideIds);
-  for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, leg, idFor);
+  for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, start, idFor);
 
   const was = (groups: Map<Rerouted, unknown>, userId: string, edge: Edge): Moment | undefined => {
     const group = [...groups.keys()].find((some) => some.userIds.includes(userId));
@@ -138,11 +145,11 @@ export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation
   };
   return userIds.reduce(
     ({ here, next }, userId) => ({
-      here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: leg.start }, idFor),
+      here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: start.start }, idFor),
       next: stayingFrom(
         next,
         userId,
-        { was: was(arriving, userId, 'end'), now: momentOf(leg, 'end') },
+        { was: was(arriving, userId, 'end'), now: momentOf(end, 'end') },
         idFor,
       ),
     }),

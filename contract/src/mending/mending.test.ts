@@ -83,9 +83,9 @@ const nightsOf = (plan, userId) =>
       .filter((own) => own.userId === userId)
       .map((own) => `${own.checkIn.slice(8)}-${own.checkOut.slice(8)}`),
   );
-const rebook = (plan, lost, ways, mends = MENDS) =>
+const rebook = (plan, lost, ways, mends = MENDS, statusByItem = undefined) =>
   planAfterRebooking(
-    plan,
+    { plan, statusByItem },
     { flightId: lost.id, mends, ways: ways.map(([userIds, ...legs]) => ({ legs, userIds })) },
     idMaker(),
   );
@@ -136,6 +136,51 @@ describe('rebooking', () => {
     const plan = rebook(first, out, [[CREW.slice(1), evening]]);
     expect(plan.items.filter(({ title }) => title === 'Van')).toMatchObject([all]);
     expect(found(plan, cancelled(out))).toEqual([]);
+  });
+
+  test('meets a new flight when it is expected, if that one is late too', () => {
+    const statusByItem = new Map([statusOf(out, 'cancelled'), statusOf(evening, 'delayed', '13 18:00')]);
+    const plan = rebook(
+      { ...imola, items: [...imola.items, evening] },
+      out,
+      [[CREW, evening]],
+      MENDS,
+      statusByItem,
+    );
+    expect([dayOf(plan, 'ada', 13).at(-1), found(plan, statusByItem)]).toEqual(['22:10 Van', []]);
+  });
+
+  test('finishes for those who were put on the new flight by hand', () => {
+    const plan = rebook({ ...imola, items: [...imola.items, { ...evening, ...all }] }, out, [
+      [CREW, evening],
+    ]);
+    expect(dayOf(plan, 'ada', 13)).toEqual(['14:00 Coach to the airport', '17:00 LHR-BLQ', '21:10 Van']);
+  });
+
+  test('a night flight a day later frees the bed that was held for an early arrival, and keeps the hire car’s return', () => {
+    const zone = 'Asia/Tokyo';
+    const lost = flight('LHR-HND', '11 09:00', '12 06:50', everyone);
+    const items = [
+      lost,
+      item('other', 'Hire car', '12 08:00', '17 09:00', { ...everyone, zone }),
+      item('callTime', 'Garage', '12 14:00', '12 18:00', { ...everyone, zone }),
+      item('callTime', 'Race', '16 12:00', '16 16:00', { ...everyone, zone }),
+      flight('HND-LHR', '17 13:00', '17 19:00', everyone),
+    ];
+    const before = weekend({ ...IMOLA, timezone: zone }, items, 11, 17);
+    const plan = rebook(before, lost, [
+      [
+        everyone.assigneeIds,
+        fresh('LHR-FRA', '12 08:00', '12 10:30'),
+        fresh('FRA-HND', '12 13:00', '13 08:30'),
+      ],
+    ]);
+    expect([dayOf(plan, 'ada', 12), nightsOf(plan, 'ada')]).toEqual([
+      ['08:00 LHR-FRA', '13:00 FRA-HND'],
+      ['13-17'],
+    ]);
+    expect(plan.items[1]).toMatchObject({ start: { wall: `${may(13)}T09:40` }, end: items[1].end });
+    expect(found(plan, cancelled(lost))).toEqual([]);
   });
 
   test('changes only flights when told to', () => {
@@ -242,8 +287,8 @@ describe('continuing to the next weekend', () => {
   );
   const before = { here: imola, next: barcelona };
   const onward = fresh('BLQ-BCN', '18 14:00', '18 15:45');
-  const going = (plans, userIds, leg) => {
-    const after = plansAfterContinuing(plans, { userIds, leg }, idMaker());
+  const going = (plans, userIds, ...legs) => {
+    const after = plansAfterContinuing(plans, { userIds, legs }, idMaker());
     expectSavable(plans.here, after.here);
     expectSavable(plans.next, after.next);
     expect([
@@ -294,6 +339,22 @@ describe('continuing to the next weekend', () => {
       [],
     ]);
     expect([nightsOf(here, 'ada'), nightsOf(next, 'ada')]).toEqual([['13-17'], ['17-24']]);
+  });
+
+  test('with a connection, the rides go by its first and last legs', () => {
+    const { next } = going(
+      before,
+      ['ada'],
+      fresh('BLQ-MUC', '18 14:00', '18 15:10'),
+      fresh('MUC-BCN', '18 16:30', '18 18:30'),
+    );
+    expect(dayOf(next, 'ada', 18)).toEqual([
+      '10:45 Lobby',
+      '11:00 Shuttle',
+      '14:00 BLQ-MUC',
+      '16:30 MUC-BCN',
+      '19:20 Bus',
+    ]);
   });
 
   test('by road, they need no airport rides', () => {

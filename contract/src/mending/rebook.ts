@@ -1,9 +1,12 @@
+import { delayProposals } from '../journey/linkedDelays';
 import { planJourneys, type PlanWithStatus, type Travellers } from '../journey/planJourneys';
-import { isLost } from '../journey/steps';
+import { endOf, isLost, timesOf } from '../journey/steps';
 import { itemsById } from '../plan/links';
+import { momentAt } from '../plan/moments';
 import type { Plan, PlanItem } from '../plan/plan';
 import { byStart } from '../plan/planRecords';
-import { DAY_MS } from '../time/time';
+import { DAY_MS, toInstant } from '../time/time';
+import { entryOf } from '../trip/personalPlan';
 import { airportSteps, type Edge } from './airportSteps';
 import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
 import { airportAt, dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
@@ -79,7 +82,7 @@ function changeFlights(items: Items, travellers: Travellers, flightId: string, w
   const userIds = travellers.userIds.filter((userId) => way.userIds.includes(userId));
   const { journey } = travellers;
   const lost = journey.steps.find(({ item }) => item.id === flightId);
-  const [first, last] = [way.legs[0], way.legs.at(-1)];
+  const [first, last] = [way.legs[0], way.legs.at(-1)].map((leg) => leg && (items.get(leg.id) ?? leg));
   if (userIds.length === 0 || !lost || !first || !last) return [];
 
   const passage = journey.passages.find(({ flights }) => flights.includes(lost)) ?? {
@@ -112,7 +115,11 @@ function withNightsMended(plan: Plan, group: Rerouted, idFor: IdFor): Plan {
 }
 
 /** The lost flight stays, for whoever is left on it and as the record of what happened. */
-export function planAfterRebooking(plan: Plan, { flightId, ways, mends }: Rebooking, idFor: IdFor): Plan {
+export function planAfterRebooking(
+  { plan, statusByItem }: PlanWithStatus,
+  { flightId, ways, mends }: Rebooking,
+  idFor: IdFor,
+): Plan {
   const [planned, items, original] = [itemsById(plan.items), itemsById(plan.items), itemsById(plan.items)];
   // Someone who has been put on the new flight by hand still has the old one's rides.
   const lost = planned.get(flightId);
@@ -125,12 +132,23 @@ export function planAfterRebooking(plan: Plan, { flightId, ways, mends }: Rebook
     party.flatMap((travellers) => changeFlights(items, travellers, flightId, way)),
   );
   const rideIds = mends.transfers ? moveRides(items, groups, party, planned, idFor) : undefined;
+  // The new flight may itself be running late.
+  for (const { moves } of delayProposals({ ...plan, items: [...items.values()] }, statusByItem))
+    for (const { was, now } of moves) if (was.start !== planned.get(was.id)?.start) items.set(now.id, now);
+  const asExpected = (leg: PlanItem): PlanItem => {
+    const landsMs = endOf(timesOf({ ...entryOf(leg), flightStatus: statusByItem?.get(leg.id) ?? null }));
+    return { ...leg, end: momentAt(toInstant(landsMs), momentOf(leg, 'end')) };
+  };
   const oldRideIds = (group: Rerouted): string[] =>
     (['start', 'end'] as const)
       .flatMap((edge) => airportSteps(group.journey, oldFlightAt(group, edge), edge, planned))
       .map(({ item }) => item.id);
   for (const group of mends.duties ? groups : [])
-    dropMissedDuties(items, group, rideIds?.get(group) ?? oldRideIds(group));
+    dropMissedDuties(
+      items,
+      { ...group, end: asExpected(group.end) },
+      rideIds?.get(group) ?? oldRideIds(group),
+    );
 
   const edited = planWithItems(plan, items, flightId);
   return mends.nights

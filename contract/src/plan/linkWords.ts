@@ -17,7 +17,7 @@ export interface NamedItem {
 export const MAX_LINK_MINUTES = 90 * 24 * 60;
 
 /** "BA540 lands", "Qualifying starts" */
-export function edgeInWords(edge: Link['edge'], anchor: NamedItem | undefined): string {
+function edgeInWords(edge: Link['edge'], anchor: NamedItem | undefined): string {
   if (anchor?.type === 'flight')
     return `${anchor.flightIata ?? anchor.title} ${edge === 'end' ? 'lands' : 'leaves'}`;
   return `${anchor?.title ?? 'another item'} ${edge}s`;

@@ -52,6 +52,13 @@ function inLinkOrder(items: ItemsById): { followers: PlanItem[]; circling: PlanI
   return { followers: [...followers], circling };
 }
 
+/** A retimed flight has taken its delay into the plan, so waiting for that too would move a follower twice. */
+function delayLeft(delayMinutes: number, was: PlanItem | undefined, now: PlanItem): number {
+  if (was?.start.at !== now.start.at) return 0;
+  const landsLaterBy = was.end && now.end ? minutesBetween(was.end, now.end) : 0;
+  return delayMinutes - Math.max(0, Math.min(delayMinutes, landsLaterBy));
+}
+
 function keptLinked(item: PlanItem, items: ItemsById, before: ItemsById, delayOf?: DelayOf): PlanItem {
   const { follows } = item;
   const anchor = follows && items.get(follows.itemId);
@@ -61,10 +68,11 @@ function keptLinked(item: PlanItem, items: ItemsById, before: ItemsById, delayOf
   if (gap === follows.minutes + item.delayMinutes) return item;
 
   const old = before.get(item.id);
-  const isSameEdge =
-    old?.follows?.itemId === anchor.id && before.get(anchor.id)?.[old.follows.edge]?.at === edge.at;
-  // A retimed flight has taken its delay into the plan, so waiting for that too would move the follower twice.
-  const waited = isSameEdge ? item.delayMinutes : 0;
+  const oldAnchor =
+    old?.follows?.edge === follows.edge && old.follows.itemId === anchor.id
+      ? before.get(anchor.id)
+      : undefined;
+  const waited = delayLeft(item.delayMinutes, oldAnchor, anchor);
   const isMovedByHand = old && old.start.at !== item.start.at && sameValue(old.follows, follows);
   if (!isMovedByHand)
     return startingAt(
@@ -74,7 +82,7 @@ function keptLinked(item: PlanItem, items: ItemsById, before: ItemsById, delayOf
 
   // Whoever moves a van to meet a late flight, or back again, has not changed their mind about the gap.
   const offBy = (delay: number): number => Math.abs(gap - delay - follows.minutes);
-  const expected = isSameEdge ? (delayOf?.(follows, anchor) ?? waited) : 0;
+  const expected = oldAnchor?.[follows.edge]?.at === edge.at ? (delayOf?.(follows, anchor) ?? waited) : 0;
   const delayMinutes = offBy(expected) < offBy(waited) ? expected : waited;
   const minutes = gap - delayMinutes;
   return {

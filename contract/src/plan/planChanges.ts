@@ -7,8 +7,6 @@ import { MAX_RECORDS_IN_PLAN, SCHEMAS } from './plan';
 export type { RecordKind };
 
 export const MAX_DRAFT_STEPS = 1000;
-/** Leaves room for what marks the second half's id. */
-const MAX_PAIRED_ID = 50;
 
 type Side<Kind extends RecordKind> = Partial<FieldsOf<Kind>> | null;
 
@@ -64,16 +62,11 @@ export const publicationSchema = z.object({ id: idSchema, postToChat: z.boolean(
 export type Publication = z.infer<typeof publicationSchema>;
 
 /** `POST /weekends/:id/changes`: live at once, and applied once however often it is sent. */
-export const liveChangeSchema = changeSetSchema
-  .extend({
-    ...publicationSchema.shape,
-    /** The same change's part in another weekend. Both parts are applied, and later undone, or neither is. */
-    alongWith: z.object({ weekendId: idSchema, operations: changeSetSchema.shape.operations }).optional(),
-  })
-  .refine(({ id, alongWith }) => !alongWith || id.length <= MAX_PAIRED_ID, {
-    path: ['id'],
-    error: `A change to two weekends needs an id of at most ${MAX_PAIRED_ID} characters.`,
-  });
+export const liveChangeSchema = changeSetSchema.extend({
+  ...publicationSchema.shape,
+  /** The same change's part in another weekend. Both parts are applied, and later undone, or neither is. */
+  alongWith: z.object({ weekendId: idSchema, operations: changeSetSchema.shape.operations }).optional(),
+});
 export type LiveChange = z.infer<typeof liveChangeSchema>;
 
 /** `PUT /weekends/:id/draft` replaces the draft, to drop a step or settle a conflict; `DELETE` discards it. */

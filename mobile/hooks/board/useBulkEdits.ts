@@ -41,12 +41,18 @@ export function useBulkEdits(office: OfficeView, actions: BoardActions): BulkEdi
     if (items.length === 0) return;
     const audience = new Set(items.flatMap((item) => item.assigneeIds)).size;
     const when = office.drafting ? 'once you publish' : 'at once';
+    const told =
+      audience === 0
+        ? 'Nobody is on it, so nobody is told.'
+        : `${countedPeople(audience)} will see the cancellation ${when}.`;
+    const ids = new Set(items.map(({ id }) => id));
+    const followers = office.plan.items.filter(
+      ({ id, follows }) => follows && ids.has(follows.itemId) && !ids.has(id),
+    );
     const sure = await askToConfirm({
       title: `Delete ${itemsInWords(items)}?`,
       message:
-        audience === 0
-          ? 'Nobody is on it, so nobody is told.'
-          : `${countedPeople(audience)} will see the cancellation ${when}.`,
+        followers.length > 0 ? `${told} ${itemsInWords(followers)} will be unlinked, and not move.` : told,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -1,4 +1,5 @@
-import { anchorsOf, itemsById, minutesBetween, startingAt } from '@crew-travel/contract/plan/links';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { anchorsOf, itemsById, minutesBetween, startingAt, UNLINKED } from '@crew-travel/contract/plan/links';
 import type { Link } from '@crew-travel/contract/plan/linkWords';
 import { momentAt } from '@crew-travel/contract/plan/moments';
 import type { ItemFields, Moment, PlanItem } from '@crew-travel/contract/plan/plan';
@@ -62,19 +63,15 @@ export function timesFrom(
   return { start, startedOn, ...(ends && { end }) };
 }
 
-/** Gives a new link the gap that was typed. One that the item had already is left to `withLinksKept`. */
+/** Gives a new or edited link the gap that is shown. An untouched one is left to `withLinksKept`. */
 export function linkedAsTyped(
   item: ItemFields,
   original: ItemFields | undefined,
   items: readonly PlanItem[],
 ): ItemFields {
-  const { follows } = item;
-  if (follows && follows.itemId === original?.follows?.itemId && follows.edge === original.follows.edge)
-    return { ...item, follows: original.follows, delayMinutes: original.delayMinutes };
+  const { follows, delayMinutes } = item;
+  if (sameValue([follows, delayMinutes], [original?.follows, original?.delayMinutes])) return item;
   const edge = follows && items.find(({ id }) => id === follows.itemId)?.[follows.edge];
-  return {
-    ...item,
-    delayMinutes: 0,
-    follows: follows && edge ? { ...follows, minutes: minutesBetween(edge, item.start) } : null,
-  };
+  if (!follows || !edge) return { ...item, ...UNLINKED };
+  return { ...item, follows: { ...follows, minutes: minutesBetween(edge, item.start) - delayMinutes } };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { withLinksKept } from '@crew-travel/contract/plan/links';
 import { momentAt } from '@crew-travel/contract/plan/moments';
 import type { Moment, Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
@@ -63,7 +64,7 @@ async function keepInWeekend(services: Services, trx: Trx, teamId: string, weeke
   await lockTeam(trx, teamId);
   await keepInOperations(trx, weekendId);
   const { plan, stampOf } = await loadPlan(trx, (await anyTeamWeekend(trx, { teamId }, weekendId)).weekend);
-  const after = JSON.parse(withClocksKept(JSON.stringify(plan))) as Plan;
+  const after = withLinksKept(plan.items, JSON.parse(withClocksKept(JSON.stringify(plan))) as Plan);
   const operations = operationsBetween(plan, after);
   if (operations.length === 0) return;
 

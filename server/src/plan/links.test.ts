@@ -220,6 +220,14 @@ describe('a delay', () => {
     expect(await accept()).toEqual(['10:00', '10:55']);
   });
 
+  test('still stands when only the landing time is corrected', async () => {
+    const { report, accept, clocks, land, findings } = await delayed();
+    await report('delayed', '09:30');
+    await accept();
+    await land('09:05');
+    expect([await clocks(), await findings()]).toEqual([['12:00', '12:55'], []]);
+  });
+
   test.each(['accepted', 'met by hand'])(
     'that was %s moves nothing twice when the flight is retimed',
     async (how) => {

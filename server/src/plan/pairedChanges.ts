@@ -1,3 +1,4 @@
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { HistoryEntry, LiveChange, Publication } from '@crew-travel/contract/plan/planChanges';
 import { reverseOperations } from '@crew-travel/contract/plan/planOperations';
 import type { Viewer } from '../access/viewer';
@@ -10,9 +11,15 @@ import { findChangeSet } from './history';
 // A change to two weekends is a change set in each, applied together and undone together. Their ids pair them.
 
 const SECOND_HALF = '--along';
+const MAX_PAIRED_ID = 50;
 
 const otherHalfOf = (id: string): string =>
   id.endsWith(SECOND_HALF) ? id.slice(0, -SECOND_HALF.length) : id + SECOND_HALF;
+
+function idForOtherHalf(id: string): string {
+  if (id.length <= MAX_PAIRED_ID) return otherHalfOf(id);
+  throw new FieldError('id', `A change to two weekends needs an id of at most ${MAX_PAIRED_ID} characters.`);
+}
 
 export async function applyChange(
   services: Services,
@@ -26,7 +33,7 @@ export async function applyChange(
     operations,
   }));
   if (alongWith) {
-    const half = { author, weekendId: alongWith.weekendId, id: otherHalfOf(id), postToChat };
+    const half = { author, weekendId: alongWith.weekendId, id: idForOtherHalf(id), postToChat };
     await changePlan(services, trx, half, () => ({ summary, operations: alongWith.operations }));
   }
   return entry;
@@ -62,6 +69,6 @@ export async function undoChange(
     .where('weekends.deletedAt', 'is', null)
     .where('changeSets.id', '=', otherHalfOf(asked.changeId))
     .executeTakeFirst();
-  if (half) await undo(half.weekendId, half.id, otherHalfOf(publication.id));
+  if (half) await undo(half.weekendId, half.id, idForOtherHalf(publication.id));
   return entry;
 }

@@ -1,20 +1,40 @@
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { Fix, ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Chip, Cluster } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { AppText, Chip, Cluster } from '@/components/core';
 import { useDismissal } from '@/hooks/api/useChecks';
 import { isAboutRooms } from './findingWords';
 import { FixDrawer } from './FixDrawer';
+import { useFix } from './useFix';
 
 const NEEDS_REBOOKING = ['flightCancelled', 'missedConnection'];
 
-export function FindingButtons({
-  weekendId,
-  finding,
-}: {
+interface Props {
   weekendId: string;
   finding: ListedFinding;
-}): ReactElement {
+}
+
+/** Moving linked times removes nothing, so it says what it does and asks no more. */
+function FixAtOnce({ weekendId, finding, fix }: Props & { fix: Fix }): ReactElement {
+  const { apply } = useFix(weekendId, finding);
+  return (
+    <>
+      <AppText variant="noteStrong" style={styles.line}>
+        {fix.map(({ words }) => `${words}?`).join(' ')}
+      </AppText>
+      <Chip
+        selected
+        role="button"
+        label="Fix"
+        accessibilityLabel={`Fix: ${finding.message}`}
+        onPress={() => apply(fix)}
+      />
+    </>
+  );
+}
+
+export function FindingButtons({ weekendId, finding }: Props): ReactElement {
   const navigation = useNavigation();
   const dismiss = useDismissal(weekendId);
   const { id, kind, message, userIds, itemIds, roomIds, fixes, dismissed } = finding;
@@ -26,15 +46,18 @@ export function FindingButtons({
     isAboutRooms(finding)
       ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
       : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
+  const rebooks = NEEDS_REBOOKING.includes(kind);
+  const linkedMove = !rebooks && fixes.find((fix) => fix.every(({ action }) => action === 'wait'));
   const openFix = (): void => {
-    if (itemId && NEEDS_REBOOKING.includes(kind)) navigation.navigate('OfficeRebook', { weekendId, itemId });
+    if (itemId && rebooks) navigation.navigate('OfficeRebook', { weekendId, itemId });
     else if (fixes.length > 0) setFixing(true);
     else editByHand();
   };
 
   return (
     <Cluster>
-      {!dismissed && (
+      {!dismissed && linkedMove && <FixAtOnce weekendId={weekendId} finding={finding} fix={linkedMove} />}
+      {!dismissed && !linkedMove && (
         <Chip selected role="button" label="Fix" accessibilityLabel={`Fix: ${message}`} onPress={openFix} />
       )}
       <Chip label={dismissed ? 'Bring back' : 'Dismiss'} onPress={() => dismiss(id, !dismissed)} />
@@ -52,3 +75,7 @@ export function FindingButtons({
     </Cluster>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { width: '100%' },
+});

@@ -34,7 +34,7 @@ export function FlightRemedies({ office, item }: { office: OfficeView; item: Pla
         moves={moves}
         action={{ label: plural(moves.length, 'Move it', 'Move them'), onPress: accept }}
       />
-      {item.assigneeIds.length > 0 && (
+      {(stranded > 0 || office.flightStatusByItem[item.id]?.status === 'delayed') && (
         <ActionButton
           icon="git-branch"
           {...(stranded > 0

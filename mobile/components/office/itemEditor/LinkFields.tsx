@@ -1,6 +1,6 @@
 import { delaysIn } from '@crew-travel/contract/journey/linkedDelays';
 import { minutesBetween, movesBetween, UNLINKED, withLinksKept } from '@crew-travel/contract/plan/links';
-import { edgeInWords, linkInWords, type Link } from '@crew-travel/contract/plan/linkWords';
+import { linkInWords, type Link } from '@crew-travel/contract/plan/linkWords';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -82,8 +82,7 @@ function LinkCard({ link, anchor, delayMinutes, onChange, onUnlink }: CardProps)
         />
       )}
       <AppText variant="note" tone="quiet">
-        {waits}It moves when the time that {edgeInWords(link.edge, anchor)} does. Typing another start changes
-        the gap.
+        {waits}It moves with {anchor.title}. Typing another start time changes the gap.
       </AppText>
     </Card>
   );
@@ -114,6 +113,7 @@ export function LinkFields({ itemId, office, form, change, context, errors }: Pr
     const waited = link.edge === follows?.edge ? delayMinutes : 0;
     change((old) => ({
       follows: link,
+      delayMinutes: waited,
       ...timesFrom(old, item[link.edge] ?? item.start, link.minutes + waited, context),
     }));
   };

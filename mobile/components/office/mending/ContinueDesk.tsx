@@ -1,34 +1,21 @@
-import { airportsBetween, plansAfterContinuing, waysOn } from '@crew-travel/contract/mending/continuing';
+import { plansAfterContinuing } from '@crew-travel/contract/mending/continuing';
 import { findingsLeft, isRemoval, proposalLines } from '@crew-travel/contract/mending/proposal';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { countedPeople } from '@crew-travel/contract/text/counts';
-import { addDays } from '@crew-travel/contract/time/time';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  ActionButton,
-  AppText,
-  EmptyState,
-  FieldShell,
-  IconButton,
-  ListRow,
-  Notice,
-  RowGroup,
-  SectionHeading,
-} from '@/components/core';
+import { ActionButton, AppText, EmptyState, Notice, RowGroup, SectionHeading } from '@/components/core';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { DeskColumns } from '@/components/office/imports/DeskColumns';
 import { usePairedChange } from '@/hooks/api/usePlan';
 import { useStableIds } from '@/hooks/useStableIds';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { formOf, withZone, type ItemForm } from '@/lib/board/itemForm';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { withStatus } from '@/lib/office/linkedPlan';
 import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
-import { LegDrawer } from './LegDrawer';
-import { legName, LegRow } from './LegRow';
+import { OnwardLegs } from './OnwardLegs';
 import { ProposalRow } from './ProposalRow';
 import { StillOpen } from './StillOpen';
 
@@ -45,12 +32,12 @@ export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement
   const { submit, busy } = usePairedChange(from.id);
   const idFor = useStableIds();
   const [userIds, setUserIds] = useState<string[]>([]);
-  const [leg, setLeg] = useState<PlanItem>();
-  const [adding, setAdding] = useState<ItemForm>();
-  const { release } = useUnsavedGuard(leg !== undefined);
+  const [legs, setLegs] = useState<PlanItem[]>([]);
+  const { release } = useUnsavedGuard(legs.length > 0);
   const drafted = [here, next].find(({ draft }) => draft.length > 0)?.live.weekend;
 
-  const after = leg && userIds.length > 0 ? plansAfterContinuing(plans, { userIds, leg }, idFor) : undefined;
+  const after =
+    legs.length > 0 && userIds.length > 0 ? plansAfterContinuing(plans, { userIds, legs }, idFor) : undefined;
   const lines = (['here', 'next'] as const).flatMap((side) =>
     after
       ? proposalLines(plans[side], after[side]).map((line) => ({
@@ -64,15 +51,6 @@ export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement
     : [];
   const describe = peopleDescriber(here.people);
 
-  const dayAfter = addDays(from.endDate, 1);
-  const byRoad = (): ItemForm => {
-    const form = withZone(
-      formOf({ type: 'transfer', title: `${from.venue} to ${to.venue}` }, dayAfter),
-      'start',
-      from.timezone,
-    );
-    return { ...form, end: { ...form.end, zone: { zone: to.timezone, zoneSource: 'weekend' } } };
-  };
   const save = async (): Promise<void> => {
     const saved = await submit({
       summary: `${countedPeople(userIds.length)} straight on from ${from.name} to ${to.name}`,
@@ -95,48 +73,7 @@ export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement
         detailOf={({ id }) => (next.partyIds.has(id) ? undefined : `Not on ${to.name} yet`)}
         onChange={setUserIds}
       />
-      <FieldShell label="How they get there">
-        {leg ? (
-          <RowGroup>
-            <LegRow
-              leg={leg}
-              actions={
-                <IconButton
-                  kind="bare"
-                  icon="close"
-                  label={`Do not use ${legName(leg)}`}
-                  onPress={() => setLeg(undefined)}
-                />
-              }
-            />
-          </RowGroup>
-        ) : (
-          <RowGroup>
-            {waysOn(plans).map((way) => (
-              <LegRow
-                key={way.id}
-                leg={way}
-                accessibilityLabel={`Use ${legName(way)}`}
-                onPress={() => setLeg(way)}
-              />
-            ))}
-            <ListRow
-              icon="airplane"
-              title="A new flight"
-              onPress={() => setAdding(formOf({ type: 'flight', ...airportsBetween(plans) }, dayAfter))}
-            />
-            <ListRow icon="bus" title="By road or rail" onPress={() => setAdding(byRoad())} />
-          </RowGroup>
-        )}
-      </FieldShell>
-      {adding && (
-        <LegDrawer
-          initial={adding}
-          weekendZone={to.timezone}
-          onAdd={setLeg}
-          onClose={() => setAdding(undefined)}
-        />
-      )}
+      <OnwardLegs here={here} next={next} legs={legs} onChange={setLegs} />
     </>
   );
 

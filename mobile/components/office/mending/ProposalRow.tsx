@@ -1,7 +1,10 @@
 import type { ProposalLine } from '@crew-travel/contract/mending/proposal';
+import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
-import { AppText, ListRow, StatusChip, type StatusTone } from '@/components/core';
-import { dotted } from '@/lib/itinerary/itemWords';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Cluster, StatusChip, type StatusTone } from '@/components/core';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { space } from '@/theme';
 
 const TONES: Record<ProposalLine['verb'], StatusTone> = {
   Deleted: 'red',
@@ -20,18 +23,30 @@ interface Props {
 }
 
 export function ProposalRow({ line: { verb, title, detail, userIds }, describe }: Props): ReactElement {
+  const wide = useIsWide();
+  const who = `${userIds.length > 2 ? `${countedPeople(userIds.length)}: ` : ''}${describe(userIds)}`;
   return (
-    <ListRow
-      testID="proposal-line"
-      title={title}
-      detail={detail}
-      trailing={<StatusChip label={verb} tone={TONES[verb]} />}
-    >
-      {userIds.length > 0 && (
-        <AppText variant="note">
-          {dotted(describe(userIds), userIds.length > 2 ? String(userIds.length) : '')}
+    <View testID="proposal-line" style={[styles.row, wide && styles.desk]}>
+      <Cluster style={wide && styles.verb}>
+        <StatusChip label={verb} tone={TONES[verb]} />
+      </Cluster>
+      <View style={wide && styles.what}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="note" tone="quiet">
+          {detail}
         </AppText>
-      )}
-    </ListRow>
+      </View>
+      <AppText variant="note" style={wide && styles.who}>
+        {who}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.lg },
+  desk: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  verb: { minWidth: 84 },
+  what: { flex: 3 },
+  who: { flex: 2 },
+});

@@ -50,7 +50,7 @@ export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanIte
   const idFor = useStableIds();
   const [chosen, setChosen] = useState<Way[]>([]);
   const [mends, setMends] = useState<Rebooking['mends']>({ transfers: true, duties: true, nights: true });
-  const { release } = useUnsavedGuard(chosen.length > 0);
+  const { release } = useUnsavedGuard(chosen.length > 0 && lost.assigneeIds.length > 0);
 
   const planned = withStatus(office);
   const stranded = useMemo(() => strandedOn(withStatus(office), lost.id), [office, lost.id]);
@@ -65,7 +65,7 @@ export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanIte
   }));
   const movedIds = ways.flatMap(({ userIds }) => userIds);
   const leftIds = passengerIds.filter((id) => !movedIds.includes(id));
-  const proposed = planAfterRebooking(plan, { flightId: lost.id, ways, mends }, idFor);
+  const proposed = planAfterRebooking(planned, { flightId: lost.id, ways, mends }, idFor);
   const lines = movedIds.length > 0 ? proposalLines(plan, proposed) : [];
   const describe = peopleDescriber(people);
   const isCancelled = office.flightStatusByItem[lost.id]?.status === 'cancelled';
@@ -76,6 +76,9 @@ export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanIte
     release();
     navigation.dispatch(StackActions.popTo('OfficeBoard', { weekendId }));
   };
+
+  if (passengerIds.length === 0)
+    return <EmptyState icon="checkmark-circle" title={`Nobody is left on ${legName(lost)}`} />;
 
   const side = (
     <>
