@@ -16,12 +16,12 @@ export const importChoicesSchema = z
     /** By cell, such as "K4", the text to read in its place. */
     cells: z.record(z.string(), z.string().max(10_000)),
     skipRows: z.array(z.int()).max(MAX_SHEET_ROWS),
-    /** The ids of the `gone` rows to remove. */
-    remove: z.array(z.string()).max(MAX_RECORDS_IN_PLAN),
+    /** The ids of the preview's `losses` that are ticked, which include its `gone` rows. */
+    remove: z.array(z.string()).max(MAX_RECORDS_IN_PLAN + MAX_SHEET_ROWS),
     into: z.enum(['live', 'draft'], { error: 'Choose live or draft.' }),
     /** The sender's id for the change, so that sending it again does not repeat it. */
     id: idSchema,
-    /** The preview's `digest`. Applying is refused if it would now do something else. */
+    /** The `digest` of the preview with these choices. Applying is refused if it would now do something else. */
     digest: z.string(),
   })
   .partial();
@@ -41,6 +41,8 @@ const importQuestionSchema = z.object({
   remedy: z.enum(['person', 'text', 'columns']).nullable(),
   /** Null while it is open. Some questions start with a safe answer. */
   answer: z.string().nullable(),
+  /** The answer is the one that the team gave in an earlier import. Another replaces it. */
+  isRemembered: z.boolean(),
   /** How many rows raise it. */
   rowCount: z.number(),
 });
@@ -62,12 +64,22 @@ const importRowSchema = z.object({
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
+const importLossSchema = z.object({
+  /** It happens only if this is listed in `remove`. Null for a lesser one, which comes with the import. */
+  id: z.string().nullable(),
+  message: z.string(),
+  detail: z.string(),
+});
+export type ImportLoss = z.infer<typeof importLossSchema>;
+
 export const importPreviewSchema = z.object({
   applied: z.boolean(),
   /** The entry in the weekend's history, once a change is live. */
   change: historyEntrySchema.nullable(),
   digest: z.string(),
   counts: z.record(outcomeSchema, z.number()),
+  /** What people would lose. */
+  losses: z.array(importLossSchema),
   questions: z.array(importQuestionSchema),
   notices: z.array(z.string()),
   columns: z.array(

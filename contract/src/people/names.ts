@@ -1,19 +1,8 @@
 import { foldText, wordsOf } from '../text/matching';
+import { formsAgree, formsOf, isSlipFor, looseWords, spellingsOf, withoutTitles } from './nameForms';
 
 interface Named {
   displayName: string;
-}
-
-// How passports and airlines spell these letters.
-const TICKET_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
-const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mstr', 'mx', 'dr', 'prof']);
-
-function spellingsOf(name: string): string[][] {
-  const onTickets = name
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[äöüåø]/g, (letter) => TICKET_LETTERS[letter] ?? letter);
-  return [wordsOf(name), wordsOf(onTickets)];
 }
 
 function anyOrderKey(words: string[]): string {
@@ -30,31 +19,88 @@ function eachWordBegins(typed: string[], name: string[]): boolean {
     });
 }
 
-export interface NameMatch<Person> {
-  /** Set only when exactly one person has this whole name. Anything less is a question to ask. */
-  person: Person | null;
-  candidates: Person[];
+/** 0 without the surname, give or take a slip; more as the first name agrees too. */
+function likeness(typed: string[], [first = '', ...rest]: string[]): number {
+  const surnames = rest.filter((word) => word.length > 3 || word === rest.at(-1));
+  const surname = typed.find((word) => surnames.some((own) => isSlipFor(word, own)));
+  if (!surname) return 0;
+  const others = typed.filter((word) => word !== surname);
+  return (
+    Number(surnames.includes(surname)) +
+    Number(others.some((word) => word[0] === first[0])) +
+    Number(others.some((word) => isSlipFor(word, first) || word.startsWith(first)))
+  );
 }
 
-/** Finds people by a name as sheets and tickets write it: "VARGA/ILKA MS", "Varga, Ilka". */
+export interface NameMatch<Person> {
+  /** Set only when this is the first name and surname of exactly one person. Anything less is a question. */
+  person: Person | null;
+  /** Those whose name it is, or begins. */
+  candidates: Person[];
+  /** Failing those, who may be meant, the likeliest first: Tom Berg for "BERG/THOMAS". */
+  likely?: Person[];
+}
+
+/** Finds people by a name as sheets and tickets write it: "Varga, Ilka", "MUELLER/JOERG PETERMR". */
 export function nameMatcher<Person extends Named>(people: Person[]): (typed: string) => NameMatch<Person> {
-  const spelled = people.map((person) => ({ person, spellings: spellingsOf(person.displayName) }));
+  const spelled = people.map((person) => ({
+    person,
+    spellings: spellingsOf(person.displayName),
+    forms: formsOf(person.displayName),
+  }));
   const byWholeName = new Map<string, Set<Person>>();
   for (const { person, spellings } of spelled) {
     for (const key of spellings.map(anyOrderKey)) {
       byWholeName.set(key, (byWholeName.get(key) ?? new Set<Person>()).add(person));
     }
   }
+  const those = (fits: (entry: (typeof spelled)[number]) => boolean): Person[] =>
+    spelled.filter(fits).map(({ person }) => person);
+
   return (typed) => {
     const allWords = wordsOf(typed);
-    const words = allWords.filter((word) => !TITLES.has(word));
-    const whole = [...(byWholeName.get(anyOrderKey(allWords)) ?? byWholeName.get(anyOrderKey(words)) ?? [])];
+    const words = withoutTitles(allWords);
+    const written = formsOf(typed);
+    const exact = byWholeName.get(anyOrderKey(allWords)) ?? byWholeName.get(anyOrderKey(words));
+    // A name that was cut may spell one person exactly and still be another's.
+    const agreeing =
+      exact && !written.some(({ mayBeCut }) => mayBeCut)
+        ? []
+        : those(({ forms }) => forms.some((form) => written.some((other) => formsAgree(form, other))));
+    const whole = [...new Set([...(exact ?? []), ...agreeing])];
     if (whole.length > 0 || words.length === 0) {
       return { person: whole.length === 1 ? (whole[0] ?? null) : null, candidates: whole };
     }
-    const partial = spelled.filter(({ spellings }) => spellings.some((name) => eachWordBegins(words, name)));
-    return { person: null, candidates: partial.map(({ person }) => person) };
+    const candidates = those(({ spellings }) => spellings.some((name) => eachWordBegins(words, name)));
+    if (candidates.length > 0) return { person: null, candidates };
+    const likely = spelled
+      .map(({ person, spellings }) => ({
+        person,
+        score: Math.max(...spellings.map((name) => likeness(words, name))),
+      }))
+      .filter(({ score }) => score > 0)
+      .sort((a, b) => b.score - a.score);
+    return { person: null, candidates, likely: likely.map(({ person }) => person) };
   };
+}
+
+/** Those for whom this is a first name, a surname or initials, as at the head of a narrow column. */
+export function peopleCalled<Person extends Named>(people: Person[], typed: string): Person[] {
+  const words = withoutTitles(wordsOf(typed));
+  const letters = wordsOf(typed).join('');
+  const initialsOf = (name: string[]): string => name.map((word) => word[0]).join('');
+  const isShortFor = (name: string[]): boolean =>
+    (words.some((word) => name.includes(word)) && eachWordBegins(words, name)) ||
+    [name, [name[0] ?? '', name.at(-1) ?? '']].map(initialsOf).includes(letters);
+  return people.filter(({ displayName }) => spellingsOf(displayName).some(isShortFor));
+}
+
+/** Whether two mentions in one booking are of one person. There, a part of the name is enough: "Mr Doe". */
+export function isSamePerson(a: string, b: string): boolean {
+  const [fewer = [], more = []] = [looseWords(a), looseWords(b)].sort((x, y) => x.length - y.length);
+  if (fewer.length > 0 && fewer.every((word) => more.includes(word))) return true;
+  const others = formsOf(b);
+  return formsOf(a).some((form) => others.some((other) => formsAgree(form, other)));
 }
 
 export function byDisplayName(a: Named, b: Named): number {

@@ -73,9 +73,9 @@ function outcomeOf(
   const matters = ({ person }: Part): boolean => !person || !departed?.has(person.userId);
   if (!before) {
     const added = after ? { ...kind.defaults, ...after } : undefined;
-    return record && name !== 'member'
-      ? { next: overwrite ? added : record, reason: 'exists' }
-      : { next: added };
+    // Two people who add the very same record agree.
+    const differs = record && name !== 'member' && operationBetween(name, '', record, added).length > 0;
+    return differs ? { next: overwrite ? added : record, reason: 'exists' } : { next: added };
   }
   if (!record) return { next: undefined, ...(after && { reason: 'removed' }) };
 

@@ -27,7 +27,7 @@ export interface SheetImport {
   close: () => void;
   /** Adds to the choices, or with null forgets them all, and reads the sheet again. */
   choose: (more: ImportChoices | null) => void;
-  apply: (into: Destination, remove: string[]) => Promise<ImportPreview | null>;
+  apply: (into: Destination) => Promise<ImportPreview | null>;
 }
 
 function withMore(choices: ImportChoices, more: ImportChoices): ImportChoices {
@@ -38,6 +38,7 @@ function withMore(choices: ImportChoices, more: ImportChoices): ImportChoices {
     answers: { ...choices.answers, ...more.answers },
     cells: { ...choices.cells, ...more.cells },
     skipRows: [...(choices.skipRows ?? []), ...(more.skipRows ?? [])],
+    remove: more.remove ?? choices.remove,
   };
 }
 
@@ -79,12 +80,12 @@ export function useSheetImport(
     );
   }
 
-  const apply: SheetImport['apply'] = async (into, remove) => {
+  const apply: SheetImport['apply'] = async (into) => {
     if (!shown) return null;
     const { file, preview, id } = shown;
     setFault(null);
     return applying
-      .write(send(file, { ...choices, into, remove, id, digest: preview.digest }, true))
+      .write(send(file, { ...choices, into, id, digest: preview.digest }, true))
       .finally(() => void runtime.reads.refresh())
       .catch(async (error: unknown) => {
         if (error instanceof ApiError && [409, 422].includes(error.status)) await read(file, choices);

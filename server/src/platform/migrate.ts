@@ -12,6 +12,7 @@ import * as searchPunctuation from './migrations/009-search-punctuation';
 import * as reach from './migrations/010-reach';
 import * as airportLead from './migrations/011-airport-lead';
 import * as flightNews from './migrations/012-flight-news';
+import * as importHabits from './migrations/013-import-habits';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-reach': reach,
   '011-airport-lead': airportLead,
   '012-flight-news': flightNews,
+  '013-import-habits': importHabits,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -36,14 +36,15 @@ export function ImportFlow({
   const sheet = useSheetImport(kind, weekendId, drafting ? 'draft' : 'live');
   const [pasted, setPasted] = useState('');
   const [mapping, setMapping] = useState(false);
-  const [ticked, setTicked] = useState<string[]>([]);
   const { preview } = sheet;
   const guard = useUnsavedGuard(pasted !== '' || Object.keys(sheet.choices).length > 0);
 
   const step: ImportStep = preview ? (mapping ? 'Columns' : 'Review') : 'Sheet';
-  const remove = preview?.rows.flatMap(({ id }) => (id && ticked.includes(id) ? id : [])) ?? [];
+  const ticked = new Set(sheet.choices.remove);
+  const removedCount = preview?.rows.filter(({ id }) => id && ticked.has(id)).length ?? 0;
+  const untickedCount = preview?.losses.filter(({ id }) => id && !ticked.has(id)).length ?? 0;
   const openCount = preview?.questions.filter(({ answer }) => answer === null).length ?? 0;
-  const changeCount = (preview ? preview.counts.new + preview.counts.changed : 0) + remove.length;
+  const changeCount = (preview ? preview.counts.new + preview.counts.changed : 0) + removedCount;
   const titles = {
     Sheet: IMPORT_WORDS[kind].question,
     Columns: 'What is in each column?',
@@ -52,13 +53,11 @@ export function ImportFlow({
 
   function goTo(next: ImportStep): void {
     setMapping(next === 'Columns');
-    if (next !== 'Sheet') return;
-    setTicked([]);
-    sheet.close();
+    if (next === 'Sheet') sheet.close();
   }
 
   async function finish(into: 'live' | 'draft'): Promise<void> {
-    const result = await sheet.apply(into, remove);
+    const result = await sheet.apply(into);
     if (!result) return;
     guard.release();
     onDone(result);
@@ -73,7 +72,7 @@ export function ImportFlow({
     ? 'Reading…'
     : openCount > 0
       ? `${counted(openCount, 'question')} to answer first.`
-      : effect;
+      : effect + (untickedCount > 0 ? ` ${untickedCount} not ticked, and left as before.` : '');
   const liveLabel =
     changeCount === 0 && openCount === 0 ? 'Done' : kind === 'people' ? 'Save people' : 'Publish';
   const footer = (
@@ -129,14 +128,7 @@ export function ImportFlow({
       ) : mapping ? (
         <ColumnsStep preview={preview} onChoose={sheet.choose} />
       ) : (
-        <ReviewStep
-          sheet={sheet}
-          preview={preview}
-          people={people}
-          remove={remove}
-          onRemove={setTicked}
-          onOpenColumns={() => goTo('Columns')}
-        />
+        <ReviewStep sheet={sheet} preview={preview} people={people} onOpenColumns={() => goTo('Columns')} />
       )}
     </ScreenFrame>
   );

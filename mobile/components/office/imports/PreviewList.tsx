@@ -1,6 +1,6 @@
 import type { ImportOutcome, ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Checkbox, Chip, Cluster, RowGroup } from '@/components/core';
+import { ActionButton, Chip, Cluster, RowGroup } from '@/components/core';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { PreviewRow } from './PreviewRow';
 
@@ -10,10 +10,9 @@ const ORDER: ImportOutcome[] = ['gone', 'changed', 'new', 'skipped', 'unchanged'
 interface Props {
   preview: ImportPreview;
   remove: string[];
-  onRemove: (ids: string[]) => void;
 }
 
-export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Props): ReactElement | null {
+export function PreviewList({ preview: { rows, counts }, remove }: Props): ReactElement | null {
   const [chosen, setChosen] = useState<ImportOutcome | null>(null);
   const [limit, setLimit] = useState(PAGE);
   const present = ORDER.filter((outcome) => counts[outcome] > 0);
@@ -38,24 +37,9 @@ export function PreviewList({ preview: { rows, counts }, remove, onRemove }: Pro
           ))}
         </Cluster>
       )}
-      {counts.gone > 0 && (
-        <Checkbox
-          label={`Remove what is gone from the sheet (${counts.gone})`}
-          detail="Whatever you do not tick stays in the plan."
-          checked={remove.length === counts.gone || (remove.length > 0 && 'mixed')}
-          onChange={(all) => onRemove(all ? rows.flatMap(({ id }) => id ?? []) : [])}
-        />
-      )}
       <RowGroup>
         {listed.slice(0, limit).map((row, index) => (
-          <PreviewRow
-            key={row.id ?? index}
-            row={row}
-            removing={row.id !== null && remove.includes(row.id)}
-            onRemoving={(removing) =>
-              onRemove(removing ? [...remove, row.id ?? ''] : remove.filter((id) => id !== row.id))
-            }
-          />
+          <PreviewRow key={row.id ?? index} row={row} removing={row.id !== null && remove.includes(row.id)} />
         ))}
       </RowGroup>
       {listed.length > limit && (

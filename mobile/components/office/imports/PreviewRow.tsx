@@ -1,7 +1,7 @@
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Checkbox, StatusChip } from '@/components/core';
+import { AppText, StatusChip } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { measure, space } from '@/theme';
@@ -17,21 +17,17 @@ const TONES = {
 interface Props {
   row: ImportRow;
   removing: boolean;
-  onRemoving: (removing: boolean) => void;
 }
 
 export function PreviewRow({
   row: { outcome, row, when, title, detail, changes },
   removing,
-  onRemoving,
 }: Props): ReactElement {
   const wide = useIsWide();
   return (
     <View style={[styles.row, wide && styles.dense]}>
       <View style={styles.place}>
-        {outcome === 'gone' ? (
-          <Checkbox hideLabel label={`Remove ${title}`} checked={removing} onChange={onRemoving} />
-        ) : (
+        {row !== null && (
           <AppText variant="monoNote" tone="quiet" aria-label={`Row ${row}`}>
             {row}
           </AppText>

@@ -28,7 +28,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
     <Card>
       <Cluster>
         <StatusChip
-          label={answer === null ? 'To answer' : 'Settled'}
+          label={answer === null ? 'To answer' : question.isRemembered ? 'As last time' : 'Settled'}
           tone={answer === null ? 'amber' : 'green'}
         />
         <AppText variant="label" tone="quiet">

@@ -6,6 +6,7 @@ import { FigureStrip, ListRow, Notice, RowGroup } from '@/components/core';
 import type { SheetImport } from '@/hooks/api/useSheets';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { DeskColumns } from './DeskColumns';
+import { LossList } from './LossList';
 import { PreviewList } from './PreviewList';
 import { QuestionList } from './QuestionList';
 
@@ -13,15 +14,13 @@ interface Props {
   sheet: SheetImport;
   preview: ImportPreview;
   people: Person[];
-  remove: string[];
-  onRemove: (ids: string[]) => void;
   onOpenColumns: () => void;
 }
 
-export function ReviewStep({ sheet, preview, people, remove, onRemove, onOpenColumns }: Props): ReactElement {
+export function ReviewStep({ sheet, preview, people, onOpenColumns }: Props): ReactElement {
   const { counts, columns, notices, questions } = preview;
   const unused = columns.filter(({ field, samples }) => !field && samples.length > 0);
-  const { cells = {}, skipRows = [] } = sheet.choices;
+  const { cells = {}, skipRows = [], remove = [] } = sheet.choices;
   const mended = Object.keys(cells).length + skipRows.length;
   const side = (
     <>
@@ -63,8 +62,11 @@ export function ReviewStep({ sheet, preview, people, remove, onRemove, onOpenCol
     </>
   );
   return (
-    <DeskColumns side={side}>
-      <PreviewList preview={preview} remove={remove} onRemove={onRemove} />
-    </DeskColumns>
+    <>
+      <LossList losses={preview.losses} ticked={remove} onTick={(ids) => sheet.choose({ remove: ids })} />
+      <DeskColumns side={side}>
+        <PreviewList preview={preview} remove={remove} />
+      </DeskColumns>
+    </>
   );
 }

@@ -38,7 +38,7 @@ export function SourceStep({
       </RowGroup>
       <TextField
         label="Cells from a spreadsheet"
-        placeholder="Or paste them here, with their headings"
+        placeholder="Or paste them here"
         value={pasted}
         onChangeText={onPaste}
         multiline

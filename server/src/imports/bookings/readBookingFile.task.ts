@@ -1,3 +1,4 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import {
   BOOKING_TOO_LARGE,
   MAX_ATTACHMENTS,
@@ -17,7 +18,6 @@ import {
 } from './reading/reading';
 import { requireBookingSize } from './reading/segments';
 import { withoutRepeats } from './repeats';
-import { isSamePerson } from './text/travellers';
 
 const NOTHING_FOUND =
   'No flight, hotel booking or boarding pass was found in this. In a picture, only a barcode is read.';

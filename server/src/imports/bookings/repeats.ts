@@ -1,6 +1,6 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import type { Booking, Pass, Segment } from './reading/reading';
 import { isEmpty, NEEDED_FIELDS } from './reading/segments';
-import { isSamePerson } from './text/travellers';
 
 /** True when `fuller` says all that `segment` does. */
 function covers(fuller: Segment, segment: Segment): boolean {

@@ -13,10 +13,13 @@ function dateWithYear(date: string): string {
   return `${dateInWords(date)} ${date.slice(0, 4)}`;
 }
 
+function isWithin(days: number, date: string | null, { startDate, endDate }: Weekend): boolean {
+  return date !== null && date >= addDays(startDate, -days) && date <= addDays(endDate, days);
+}
+
 /** Reads one column's dates. Day or month first is decided by the column, then by the weekend, else asked. */
 export function dateColumn(texts: string[], weekend: Weekend, questions: Questions): DateReader {
-  const within = (days: number, date: string | null): boolean =>
-    date !== null && date >= addDays(weekend.startDate, -days) && date <= addDays(weekend.endDate, days);
+  const within = (days: number, date: string | null): boolean => isWithin(days, date, weekend);
   const readings = new Map([...new Set(texts)].map((text) => [text, readDate(text, weekend.startDate)]));
   const telling = [...readings.values()].filter(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
   const possible = ORDERS.filter((order) => telling.every((reading) => reading[order]));
@@ -56,4 +59,19 @@ export function dateColumn(texts: string[], weekend: Weekend, questions: Questio
     }
     return date;
   };
+}
+
+/** A sheet with no date near the weekend is most likely another weekend's, or last year's. */
+export function askIfFarOff(
+  dated: { date: string; place: Place }[],
+  weekend: Weekend,
+  questions: Questions,
+): void {
+  const [first] = dated;
+  if (!first || dated.some(({ date }) => isWithin(NEAR_DAYS, date, weekend))) return;
+  questions.ask({
+    key: 'far off',
+    message: `Every date in this sheet is over ${NEAR_DAYS} days from ${weekend.name}, which starts on ${dateWithYear(weekend.startDate)}. Row ${first.place.row} has ${dateWithYear(first.date)}. Is it the right sheet?`,
+    choices: [['yes', 'Yes, import these dates']],
+  });
 }

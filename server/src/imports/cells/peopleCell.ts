@@ -1,18 +1,44 @@
-import { nameMatcher } from '@crew-travel/contract/people/names';
+import { withoutTitles } from '@crew-travel/contract/people/nameForms';
+import { nameMatcher, peopleCalled } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
-import { foldText } from '@crew-travel/contract/text/matching';
+import { foldText, wordsOf } from '@crew-travel/contract/text/matching';
 import { bareWord } from '../importer/columns';
 import { quoted, type Place, type Questions } from '../importer/questions';
 
 const MAX_CANDIDATES = 8;
+const MAX_LIKELY = 3;
 const NOBODY = /^(-*|n\/a|none|nobody)$/i;
 const EVERYONE = /^(all|everyone|everybody|all(crew|staff|team)|(whole)?team)$/;
 
 /** The ids of the people that a cell names, or null while a question about one is open. */
 export type PeopleReader = (place: Place) => string[] | null;
 
+export interface Naming {
+  ids: string[];
+  /** What was written, with people as ids. It stays the same when a group's members change. */
+  terms: string[];
+}
+
+export interface NamingReader {
+  inCell(place: Place): Naming | null;
+  /** For where there is little room: a first name, a surname or initials that fit one person are enough. */
+  inShort(place: Place, among?: (person: Person) => boolean): Naming | null;
+}
+
 export function peopleReader(team: Person[], party: Set<string>, questions: Questions): PeopleReader {
+  const { inCell } = namingReader(team, party, questions);
+  return (place) => inCell(place)?.ids ?? null;
+}
+
+export function joinNamings(namings: (Naming | null)[]): Naming | null {
+  if (namings.includes(null)) return null;
+  const all = (part: keyof Naming): string[] =>
+    [...new Set(namings.flatMap((own) => own?.[part] ?? []))].sort();
+  return { ids: all('ids'), terms: all('terms') };
+}
+
+export function namingReader(team: Person[], party: Set<string>, questions: Questions): NamingReader {
   const present = team.filter(({ state }) => state !== 'deactivated');
   const presentIds = new Set(present.map(({ id }) => id));
   const byEmail = new Map(present.map((person) => [person.email, person]));
@@ -23,10 +49,7 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
 
   const lookedUp = new Map<string, ReturnType<typeof findName>>();
   function lookUp(typed: string) {
-    // Tickets can run the title into the first name: VARGA/ILKAMS.
-    const found = lookedUp.get(typed) ?? findName(typed);
-    const retried = found.candidates.length === 0 && /\/\w+(MRS?|MS|MISS)$/.test(typed);
-    const match = retried ? findName(typed.replace(/(MRS?|MS|MISS)$/, '')) : found;
+    const match = lookedUp.get(typed) ?? findName(typed);
     lookedUp.set(typed, match);
     return match;
   }
@@ -42,12 +65,12 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
     return group && person ? null : (group ?? (person && [person.id]));
   }
 
-  function askWho(typed: string, place: Place): string[] | null {
+  function askWho(typed: string, place: Place, candidates = lookUp(typed).candidates): string[] | null {
     const group = groups.get(bareWord(typed));
-    const { candidates } = lookUp(typed);
-    const offers: [string, string, string[]][] = candidates
-      .slice(0, MAX_CANDIDATES)
-      .map(({ id, displayName, email }) => [id, `${displayName} (${email})`, [id]]);
+    const { likely = [] } = lookUp(typed);
+    const offers: [string, string, string[]][] = (
+      candidates.length > 0 ? candidates.slice(0, MAX_CANDIDATES) : likely.slice(0, MAX_LIKELY)
+    ).map(({ id, displayName, email }) => [id, `${displayName} (${email})`, [id]]);
     if (group) offers.push(['group', `The group of ${group.length}`, group]);
     else if (EVERYONE.test(bareWord(typed))) {
       const travelling = [...party].filter((id) => presentIds.has(id));
@@ -61,6 +84,14 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
       // "Varga" can be one sister in this row and the other in the next.
       key: candidates.length > 1 ? `${topic} ${place.row}` : topic,
       topic,
+      // It is asked again when the team gains someone else whom it could mean.
+      rememberAs:
+        candidates.length > 1
+          ? undefined
+          : `who ${withoutTitles(wordsOf(typed)).sort().join(' ')} ${offers
+              .map(([value]) => value)
+              .sort()
+              .join()}`,
       place,
       message: offers.length > 0 ? `Who is ${quoted(typed)}?` : `${quoted(typed)} ${unknown}.`,
       choices: [
@@ -82,29 +113,52 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
     for (let at = 0; at < pieces.length && !questions.tooMany; at++) {
       const [piece = '', next] = pieces.slice(at, at + 2);
       const pair = `${piece}, ${next}`;
-      const isPair = next !== undefined && !certainly(piece) && lookUp(pair).candidates.length > 0;
+      const isPair =
+        next !== undefined &&
+        !certainly(piece) &&
+        (lookUp(pair).candidates.length > 0 ||
+          (!next.includes(' ') && !certainly(next) && !!lookUp(pair).likely?.length));
       names.push(isPair ? pair : piece);
       if (isPair) at++;
     }
     return names;
   }
 
-  function readList(text: string, place: Place): string[] | null {
+  function readList(text: string, idsOf: (name: string) => string[] | null): Naming | null {
     const found = text
       .split(/[;\n]/)
       .map((part) => part.trim())
       .filter((part) => !NOBODY.test(part))
       .flatMap(namesIn)
-      .map((name) => certainly(name) ?? askWho(name, place));
-    return found.includes(null) || questions.tooMany ? null : found.flatMap((ids) => ids ?? []);
+      .map((name) => {
+        const [ids, word] = [idsOf(name), bareWord(name.replace(/^all (the )?/i, ''))];
+        return ids && { ids, terms: groups.has(word) || EVERYONE.test(bareWord(name)) ? [word] : ids };
+      });
+    return questions.tooMany ? null : joinNamings(found);
   }
 
-  return (place) => {
+  function inCell(place: Place): Naming | null {
     if (place.value.length > 100_000) return questions.askToMend(place, 'This cell names too many people.');
-    const [wanted = '', ...others] = place.value.split(/\b(?:except|without|excluding) /i);
-    const [ids, excepted] = [readList(wanted, place), readList(others.join(';'), place)];
-    return ids && excepted && [...new Set(ids)].filter((id) => !excepted.includes(id)).sort();
-  };
+    const [first = '', ...others] = place.value.split(/\b(?:except|without|excluding) /i);
+    const idsOf = (name: string) => certainly(name) ?? askWho(name, place);
+    const [wanted, excepted] = [readList(first, idsOf), readList(others.join(';'), idsOf)];
+    if (!wanted || !excepted) return null;
+    return {
+      ids: wanted.ids.filter((id) => !excepted.ids.includes(id)),
+      terms: [...wanted.terms, ...excepted.terms.map((term) => `-${term}`)],
+    };
+  }
+
+  const inShort: NamingReader['inShort'] = (place, among = () => true) =>
+    readList(place.value, (name) => {
+      const sure = certainly(name) ?? groups.get(`${bareWord(name)}s`);
+      if (sure) return sure;
+      const called = peopleCalled(present.filter(among), name);
+      if (called.length === 1 && !groups.has(bareWord(name))) return called.map(({ id }) => id);
+      return askWho(name, place, called.length > 0 ? called : undefined);
+    });
+
+  return { inCell, inShort };
 }
 
 /** How to write each person so that they read back as themselves: by name, or by email if that is unclear. */

@@ -27,7 +27,7 @@ export interface Difference {
 
 /**
  * Whether the sheet's value replaces the app's, given what the sheet said last time. An edit made in the app
- * is kept; if the sheet has changed too, the office is asked.
+ * is kept; if the sheet has changed too, the office is asked. What no sheet has said was entered in the app.
  */
 export function sheetWins(
   { base, app, sheet }: { base: string | undefined; app: string; sheet: string },
@@ -35,15 +35,15 @@ export function sheetWins(
   describe: () => Difference,
 ): boolean {
   if (app === sheet || printOf(app) === printOf(sheet)) return false;
-  if (base === undefined || base === printOf(app)) return true;
-  const bothChanged = base !== printOf(sheet);
+  if ((base ?? '') === printOf(app)) return true;
+  const bothChanged = (base ?? '') !== printOf(sheet);
   const { key, place, subject, inApp, inSheet } = describe();
   const answer = questions.ask({
     key,
     topic: bothChanged ? 'conflict' : 'kept',
     place,
     message: bothChanged
-      ? `${subject} was changed in the app, and in the sheet too. Which is right?`
+      ? `${subject} ${base === undefined ? 'is not the same in the app and the sheet' : 'was changed in the app, and in the sheet too'}. Which is right?`
       : `${subject} was changed in the app, and the sheet has not caught up.`,
     choices: [
       ['app', `Keep the app’s: ${inApp || 'nothing'}`],

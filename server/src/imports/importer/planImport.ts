@@ -15,6 +15,8 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { JsonText } from '../../platform/tables';
 import { lockTeam } from '../../platform/teamLock';
+import { habitsOf, keepHabits, type Habits } from './habits';
+import type { Losses } from './losses';
 import {
   effectsOf,
   lastImportNumber,
@@ -24,6 +26,7 @@ import {
   type Learnt,
   type Memory,
 } from './memory';
+import type { IdMaker } from './newIds';
 import { requireReady } from './preview';
 import type { Questions } from './questions';
 import type { Table } from './table';
@@ -41,6 +44,7 @@ export interface ImportBasis {
   live: Plan;
   team: Person[];
   memory: Memory;
+  habits: Habits;
 }
 
 export interface ImportContext<Field extends string> extends ImportBasis {
@@ -48,6 +52,8 @@ export interface ImportContext<Field extends string> extends ImportBasis {
   questions: Questions;
   /** The ids of what is gone from the sheet and is to be removed. */
   remove: Set<string>;
+  losses: Losses;
+  newId: IdMaker;
 }
 
 export interface Merged {
@@ -62,6 +68,7 @@ export interface ImportProposal {
   operations?: Operation[];
   /** What to remember of the file. */
   news?: JsonText;
+  newHabits?: Habits;
 }
 
 /** A kind of file that changes a weekend's plan. */
@@ -98,7 +105,8 @@ export async function importIntoPlan(
     const { weekend, stepIds, team, mark } = await standing(db);
     const { plan: live } = await loadPlan(db, weekend);
     const plan = stepIds.length > 0 ? await withDraft(db, author, live) : live;
-    return { basis: { plan, live, team, memory: await recall(db, weekendId, stepIds) }, mark };
+    const [memory, habits] = [await recall(db, weekendId, stepIds), await habitsOf(db, author.teamId)];
+    return { basis: { plan, live, team, memory, habits }, mark };
   }
 
   /** Null if the proposal's basis has changed. */
@@ -118,6 +126,7 @@ export async function importIntoPlan(
     const effects = JSON.stringify(effectsOf(carrier?.operations ?? []));
     const carried = { carrierId: carrier?.id ?? id, state: carrier ? 'drafted' : 'live', effects } as const;
     await remember(trx, { weekendId, id, authorId: author.accountId, memory: news, ...carried });
+    await keepHabits(trx, author.teamId, proposal.newHabits);
     if (into === 'draft') {
       await addDraftStep(services, trx, author, weekendId, step);
       return { ...preview, applied: true };

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type {
   ImportChoices,
+  ImportLoss,
   ImportOutcome,
   ImportPreview,
   ImportRow,
@@ -13,7 +14,16 @@ export function previewRow(outcome: ImportOutcome, facts: Partial<ImportRow>): I
   return { outcome, row: null, id: null, when: '', title: '', detail: '', changes: [], ...facts };
 }
 
-export function previewOf(table: Table<string>, read: ImportRow[], questions: Questions): ImportPreview {
+function removalOf({ outcome, id, title, when, detail }: ImportRow): ImportLoss[] {
+  return outcome === 'gone' ? [{ id, message: `Remove ${title}`, detail: `${when} · ${detail}` }] : [];
+}
+
+export function previewOf(
+  table: Pick<Table<string>, 'skipped' | 'columns' | 'fields'>,
+  read: ImportRow[],
+  questions: Questions,
+  losses: ImportLoss[] = [],
+): ImportPreview {
   const skipped = table.skipped.map(({ number, cells }) =>
     previewRow('skipped', { row: number, title: cells.filter(Boolean).join(', ').slice(0, 200) }),
   );
@@ -28,6 +38,7 @@ export function previewOf(table: Table<string>, read: ImportRow[], questions: Qu
     change: null,
     digest: hash('sha1', JSON.stringify(read.filter(({ outcome }) => outcome !== 'unchanged')), 'base64url'),
     counts,
+    losses: [...losses, ...read.flatMap(removalOf)].sort((a, b) => Number(!a.id) - Number(!b.id)),
     questions: questions.list(),
     notices,
     columns: table.columns,

@@ -1,6 +1,8 @@
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import type { Layout } from './columns';
+import { Losses } from './losses';
 import { newsIn } from './memory';
+import { idMaker } from './newIds';
 import type { ImportBasis, ImportContext, ImportProposal, Merged, SheetUpload } from './planImport';
 import { previewOf } from './preview';
 import { Questions } from './questions';
@@ -13,10 +15,18 @@ export async function proposeFromSheet<Field extends string>(
   layout: Layout<Field>,
   merge: (context: ImportContext<Field>) => Merged | Promise<Merged>,
 ): Promise<ImportProposal> {
-  const questions = new Questions(choices.answers);
+  const questions = new Questions(choices.answers, basis.habits);
   const table = readTable(bytes, layout, choices, questions);
-  const { plan, rows, learnt } = await merge({ ...basis, table, questions, remove: new Set(choices.remove) });
-  const preview = previewOf(table, rows, questions);
+  const remove = new Set(choices.remove);
+  const losses = new Losses(remove);
+  const newId = idMaker(basis.plan, basis.live);
+  const { plan, rows, learnt } = await merge({ ...basis, table, questions, remove, losses, newId });
+  const preview = previewOf(table, rows, questions, losses.list);
   if (!apply) return { preview };
-  return { preview, operations: operationsBetween(basis.plan, plan), news: newsIn(learnt, basis.memory) };
+  return {
+    preview,
+    operations: operationsBetween(basis.plan, plan),
+    news: newsIn(learnt, basis.memory),
+    newHabits: questions.newHabits,
+  };
 }

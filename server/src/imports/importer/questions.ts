@@ -1,4 +1,5 @@
 import type { ImportQuestion } from '@crew-travel/contract/imports/sheets';
+import { habitKey, type Habits } from './habits';
 
 export const MAX_OPEN_QUESTIONS = 200;
 const MAX_QUOTED = 80;
@@ -20,6 +21,8 @@ export interface Asking {
   accepts?: (answer: string) => boolean;
   /** The answer that stands until another is given. Only for one that changes nothing. */
   safely?: string;
+  /** Keeps the answer under this name, for the team's later imports. */
+  rememberAs?: string;
 }
 
 export function quoted(text: string): string {
@@ -29,12 +32,24 @@ export function quoted(text: string): string {
 /** Gathers what a sheet leaves unclear, and hands back the answers that the office has already given. */
 export class Questions {
   readonly notices = new Set<string>();
+  /** What to keep for the team if this import is applied. */
+  readonly newHabits: Habits = new Map();
   openCount = 0;
   private readonly byKey = new Map<string, ImportQuestion>();
   private readonly answers: Map<string, string>;
+  private readonly habits: Habits;
 
-  constructor(answers: Record<string, string> = {}) {
+  constructor(answers: Record<string, string> = {}, habits: Habits = new Map()) {
     this.answers = new Map(Object.entries(answers));
+    this.habits = habits;
+  }
+
+  recall(name: string): string | undefined {
+    return this.habits.get(habitKey(name));
+  }
+
+  remember(name: string, value: string): void {
+    if (this.recall(name) !== value) this.newHabits.set(habitKey(name), value);
   }
 
   /** Reading on would only bury the first questions. */
@@ -52,15 +67,21 @@ export class Questions {
     remedy = null,
     accepts,
     safely,
+    rememberAs,
   }: Asking): string | null {
     const asked = this.byKey.get(key);
     if (asked) {
       asked.rowCount++;
       return asked.answer;
     }
-    const given = this.answers.get(key);
-    const isValid = given !== undefined && (choices.some(([value]) => value === given) || accepts?.(given));
-    const answer = isValid ? given : (safely ?? null);
+    const ifValid = (reply: string | undefined): string | undefined =>
+      reply !== undefined && (choices.some(([value]) => value === reply) || accepts?.(reply))
+        ? reply
+        : undefined;
+    const given = ifValid(this.answers.get(key));
+    const recalled = rememberAs ? ifValid(this.recall(rememberAs)) : undefined;
+    const answer = given ?? recalled ?? safely ?? null;
+    if (rememberAs && given !== undefined) this.remember(rememberAs, given);
     if (answer === null && this.tooMany) return null;
     if (answer === null) this.openCount++;
     const { row = null, cell = null, value = '' } = place ?? {};
@@ -75,6 +96,7 @@ export class Questions {
       choices: offered,
       remedy,
       answer,
+      isRemembered: given === undefined && recalled !== undefined,
       rowCount: 1,
     });
     return answer;

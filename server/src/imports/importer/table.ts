@@ -1,7 +1,7 @@
-import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { MAX_SHEET_ROWS } from '@crew-travel/contract/imports/sheetLimits';
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { listInWords, plural } from '@crew-travel/contract/text/counts';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import {
   badFile,
   columnIndex,
@@ -14,7 +14,8 @@ import {
 } from '../files/grid';
 import { readText } from '../files/readText';
 import { isWorkbook, readWorkbook } from '../files/readWorkbook';
-import { findHeadings, recogniseColumns, rowsBelow, type Column, type Layout } from './columns';
+import { chosenColumns } from './chosenColumns';
+import { findHeadings, rateHeadings, type Column, type Layout } from './columns';
 import { quoted, type Place, type Questions } from './questions';
 
 /** A row that only draws a line. */
@@ -54,9 +55,7 @@ function sayLeftOut(rows: GridRow[], why: string, questions: Questions): void {
 }
 
 function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid) {
-  const { index, rating } = findHeadings(layout, rows);
-  const headings = rows[index]?.cells ?? [];
-  const fields = recogniseColumns(layout, headings, rowsBelow(rows, index));
+  const { index, headings, fields } = findHeadings(layout, rows);
   const repeated = headings.join('\t');
   const body = rows
     .slice(index + 1)
@@ -64,7 +63,7 @@ function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid
       ({ cells }) =>
         cells.join('\t') !== repeated && ![RULE, TOTAL].some((kind) => kind.test(cells.join(''))),
     );
-  return { tab, rating, headings, fields, body };
+  return { tab, headings, fields, body };
 }
 
 function unmetNeeds<Field extends string>({ needs }: Layout<Field>, fields: (Field | null)[]): Field[][] {
@@ -74,7 +73,7 @@ function unmetNeeds<Field extends string>({ needs }: Layout<Field>, fields: (Fie
 function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, questions: Questions) {
   const grids = isWorkbook(bytes)
     ? readWorkbook(bytes)
-    : [readText(bytes, (rows) => findHeadings(layout, rows).rating)];
+    : [readText(bytes, (rows) => rateHeadings(layout, rows).rating)];
   const tabs = grids.filter(({ rows }) => rows.length > 0).map((grid) => headed(layout, grid));
   const fitting = tabs.filter(
     ({ fields, body }) => body.length > 0 && unmetNeeds(layout, fields).length === 0,
@@ -98,21 +97,15 @@ export function readTable<Field extends string>(
   choices: ImportChoices,
   questions: Questions,
 ): Table<Field> {
-  const { tab, headings, fields, body } = chooseTab(bytes, layout, questions);
+  const found = chooseTab(bytes, layout, questions);
+  const { tab, headings, body } = found;
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
   if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
   const letters = Array.from({ length: width }, (_, index) => columnLetter(index));
   const indexesOf = new Map<Field, number[]>();
-  letters.forEach((letter, index) => {
-    const chosen = choices.columns?.[letter];
-    if (chosen && !Object.hasOwn(layout.columns, chosen)) {
-      throw new FieldError('choices', `Column ${letter} cannot hold ${quoted(chosen)}.`);
-    }
-    const field = (chosen ?? fields[index]) as Field | undefined;
-    fields[index] = field || null;
-    if (field) indexesOf.set(field, [...(indexesOf.get(field) ?? []), index]);
-  });
+  const fields = chosenColumns(layout, found, letters, choices, questions);
+  fields.forEach((field, index) => field && appendTo(indexesOf, field, index));
   const byNumber = new Map(body.map((row) => [row.number, row]));
   for (const [cell, text] of Object.entries(choices.cells ?? {})) {
     const [, letter = 'A', number] = /^([A-Z]{1,2})(\d+)$/.exec(cell) ?? [];
@@ -184,7 +177,10 @@ export function readTable<Field extends string>(
           : `The spreadsheet shows ${cells[broken]} here, in place of a value.`,
       );
     }
-    const spilt = tab === null ? cells.findIndex((text, index) => text && index >= headings.length) : -1;
+    const spilt =
+      tab === null && headings.length > 0
+        ? cells.findIndex((text, index) => text && index >= headings.length)
+        : -1;
     if (spilt < 0 || fields[spilt]) return broken < 0;
     const message =
       'This row has more cells than there are headings. A separator inside a cell may have split it.';

@@ -7,6 +7,7 @@ import { listPeople } from '../../people/peopleList';
 import { inBatches, type Db } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { workerTask } from '../../platform/workers/pool';
+import { habitKey, habitsOf, keepHabits, staffRowOf } from '../importer/habits';
 import { untilWritten, type SheetUpload } from '../importer/planImport';
 import { requireReady } from '../importer/preview';
 import type readPeopleTask from './readPeople.task';
@@ -35,11 +36,17 @@ export function importPeople(
   const { db } = services;
   return untilWritten(async () => {
     const team = await listPeople(services, db, teamId);
-    const { preview, newcomers, edits } = await readPeople(upload, team, (emails) =>
-      emailsOfOtherTeams(db, teamId, emails),
+    const { preview, entries, newHabits } = await readPeople(
+      upload,
+      team,
+      await habitsOf(db, teamId),
+      (emails) => emailsOfOtherTeams(db, teamId, emails),
     );
     if (!upload.apply) return preview;
     requireReady(preview, upload.choices);
+    const newcomers = entries.flatMap(({ knownId, person }) => (knownId ? [] : person));
+    const changed = entries.filter(({ shown }) => shown.outcome === 'changed');
+    const edits = new Map(changed.map(({ knownId, person }) => [knownId, person]));
 
     return changingPeople(services, teamId, async (trx) => {
       const taken = await emailsOfOtherTeams(
@@ -54,7 +61,14 @@ export function importPeople(
         return edit ? [{ user, edit }] : [];
       });
       await editPeople(services, trx, edited);
-      await insertAccounts(services, trx, teamId, newcomers);
+      const added = await insertAccounts(services, trx, teamId, newcomers);
+      const newIds = new Map(added.map(({ email, id }) => [email, id]));
+      for (const { knownId, person, prints, shown } of entries) {
+        const id = knownId ?? newIds.get(person.email);
+        if (id && shown.outcome !== 'skipped')
+          newHabits.set(habitKey(staffRowOf(id)), JSON.stringify(prints));
+      }
+      await keepHabits(trx, teamId, newHabits);
       return { ...preview, applied: true };
     });
   });

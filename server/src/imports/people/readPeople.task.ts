@@ -1,48 +1,26 @@
 import { displayNameSchema, type Role } from '@crew-travel/contract/people/accounts';
 import { emailSchema, phoneSchema } from '@crew-travel/contract/common/schemas';
 import { nameMatcher } from '@crew-travel/contract/people/names';
-import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contract/people/people';
-import type { ImportPreview, ImportRow } from '@crew-travel/contract/imports/sheets';
+import { newPersonSchema, type Person } from '@crew-travel/contract/people/people';
+import type { ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { checkedCell, codeCell } from '../cells/fieldCell';
-import { bareWord, type Layout } from '../importer/columns';
+import { bareWord } from '../importer/columns';
+import type { Habits } from '../importer/habits';
+import { Losses } from '../importer/losses';
+import { printOf } from '../importer/merge';
 import type { SheetUpload } from '../importer/planImport';
-import { previewOf, previewRow } from '../importer/preview';
+import { previewOf } from '../importer/preview';
 import { Questions, quoted } from '../importer/questions';
 import { readTable, type TableRow } from '../importer/table';
-import { NAME_COLUMNS, nameIn } from '../cells/nameColumns';
-
-const columns = {
-  name: { label: 'Name', headings: 'name fullname displayname person crewmember member employee who' },
-  ...NAME_COLUMNS,
-  email: { label: 'Email', headings: 'email emailaddress workemail mail' },
-  groups: { label: 'Groups', headings: 'groups group department dept section', repeats: true },
-  phone: {
-    label: 'Phone',
-    headings: 'phone mobile phonenumber mobilenumber mobilephone phoneno telephone tel cell',
-  },
-  role: { label: 'Role', headings: 'role approle access' },
-};
-type PersonColumn = keyof typeof columns;
-const PEOPLE_LAYOUT: Layout<PersonColumn> = { columns, needs: [['name', 'lastName'], ['email']] };
+import { nameIn } from '../cells/nameColumns';
+import { PEOPLE_LAYOUT, type PersonColumn } from './layout';
+import { lastSaidOf, mergePerson, type Entry } from './mergePerson';
 
 const ROLES: Record<Role, RegExp> = {
   crew: /^(crew|driver|mechanic|engineer|staff)s?$/,
   manager: /^(manager|drivermanager|agent)$/,
   coordinator: /^coordinator$/,
 };
-const SHOWN = {
-  displayName: 'Name',
-  email: 'Email',
-  role: 'Role',
-  phone: 'Phone',
-  groups: 'Groups',
-} as const;
-
-interface Entry {
-  shown: ImportRow;
-  person: NewPerson;
-  knownId: string | undefined;
-}
 
 function roleIn(row: TableRow<PersonColumn>, questions: Questions): string | null {
   const word = bareWord(row.text('role'));
@@ -52,6 +30,7 @@ function roleIn(row: TableRow<PersonColumn>, questions: Questions): string | nul
     questions.ask({
       key: `role ${word}`,
       topic: 'role',
+      rememberAs: `role ${word}`,
       place: row.place('role'),
       message: `What may a ${quoted(row.text('role'))} do in the app?`,
       choices: [
@@ -68,7 +47,9 @@ function readEntries(
   team: Person[],
   takenElsewhere: Set<string>,
   questions: Questions,
+  losses: Losses,
 ): Entry[] {
+  const byListedEmail = new Map(team.map((person) => [lastSaidOf(person, questions).email, person]));
   const byEmail = new Map(team.map((person) => [person.email, person]));
   const listed = new Set(rows.map((row) => row.text('email').toLowerCase()));
   const findUnlisted = nameMatcher(
@@ -121,7 +102,8 @@ function readEntries(
       return questions.askToMend(emailPlace, `${email} already has an account on this server.`);
     rowOfEmail.set(email, row.number);
 
-    let known = byEmail.get(email);
+    const formerly = byListedEmail.get(printOf(email));
+    let known = byEmail.get(email) ?? (formerly && !listed.has(formerly.email) ? formerly : undefined);
     const namesake = known ? null : findUnlisted(name).person;
     if (namesake) {
       const message = `${namesake.displayName} is already in the team, as ${namesake.email}.`;
@@ -139,32 +121,8 @@ function readEntries(
       if (!answer) return null;
       if (answer === 'same') known = namesake;
     }
-    const person = {
-      email,
-      displayName:
-        known && (name === known.displayName || nameMatcher([known])(name).person) ? known.displayName : name,
-      role: (role || known?.role || 'crew') as Role,
-      phone: phone || known?.phone || '',
-      groups: groups.length > 0 ? groups : (known?.groups ?? []),
-    };
-    const changes = (Object.keys(SHOWN) as (keyof typeof SHOWN)[])
-      .map((field) => ({
-        field: SHOWN[field],
-        from: [known?.[field]].flat().sort().join(', '),
-        to: [person[field]].flat().sort().join(', '),
-      }))
-      .filter(({ from, to }) => known && from !== to);
-    const facts = {
-      row: row.number,
-      when: person.role,
-      title: person.displayName,
-      detail: [email, ...person.groups].join(' · '),
-    };
-    const shown =
-      known?.state === 'deactivated'
-        ? previewRow('skipped', { ...facts, detail: 'Has left the team' })
-        : previewRow(known ? (changes.length > 0 ? 'changed' : 'unchanged') : 'new', { ...facts, changes });
-    return { shown, person, knownId: known?.id };
+    const said = { email, displayName: name, role, phone, groups: groups.sort().join(', ') };
+    return mergePerson(row, said, known, questions, losses);
   }
   return rows.flatMap((row) => (questions.tooMany ? [] : (readEntry(row) ?? [])));
 }
@@ -172,9 +130,11 @@ function readEntries(
 export default async function readPeople(
   { bytes, choices }: SheetUpload,
   team: Person[],
+  habits: Habits,
   takenElsewhere: (emails: string[]) => Promise<Set<string>>,
-): Promise<{ preview: ImportPreview; newcomers: NewPerson[]; edits: Map<string, NewPerson> }> {
-  const questions = new Questions(choices.answers);
+): Promise<{ preview: ImportPreview; entries: Entry[]; newHabits: Habits }> {
+  const questions = new Questions(choices.answers, habits);
+  const losses = new Losses(choices.remove);
   const table = readTable(bytes, PEOPLE_LAYOUT, choices, questions);
   const taken = await takenElsewhere(
     table.rows.map((row) =>
@@ -185,18 +145,7 @@ export default async function readPeople(
         .trim(),
     ),
   );
-  const entries = readEntries(table.rows, team, taken, questions);
-  return {
-    preview: previewOf(
-      table,
-      entries.map(({ shown }) => shown),
-      questions,
-    ),
-    newcomers: entries.flatMap(({ knownId, person }) => (knownId ? [] : [person])),
-    edits: new Map(
-      entries.flatMap(({ knownId, person, shown }) =>
-        knownId && shown.outcome === 'changed' ? [[knownId, person]] : [],
-      ),
-    ),
-  };
+  const entries = readEntries(table.rows, team, taken, questions, losses);
+  const rows = entries.map(({ shown }) => shown);
+  return { preview: previewOf(table, rows, questions, losses.list), entries, newHabits: questions.newHabits };
 }

@@ -1,9 +1,9 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import { unclear, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
 import { checkedSegment, FIELD_WORDS, isEmpty, isSameFlight, NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { readClearest } from '../text/readText';
-import { isSamePerson } from '../text/travellers';
 import type { Contents } from './contents';
 import { parseHtml } from './html';
 import { readReservations } from './schemaOrg';

@@ -1,3 +1,4 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import { MAX_IMAGE_EDGE, MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import { MAX_BOOKING_PAGES } from '@crew-travel/contract/imports/bookingLimits';
 import { textOf } from '../passes/pictures';
@@ -6,7 +7,6 @@ import { Unreadable, type Pass, type Problem, type ReadingContext } from '../rea
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { readClearest, type TextReading } from '../text/readText';
-import { isSamePerson } from '../text/travellers';
 import type { Contents, Source } from './contents';
 import { openPdf, type Pdf } from './pdfium';
 

@@ -1,9 +1,10 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE } from '@crew-travel/contract/common/uploadLimits';
 import type { Sharp } from 'sharp';
 import { Unreadable, type Barcode, type Pass, type ReadingContext } from '../reading/reading';
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
-import { isSamePerson, nameWords } from '../text/travellers';
+import { nameWords } from '../text/travellers';
 import { redraw, scanFully, scanOnce, type Scan } from './barcodes';
 import { partPage, type Holding } from './partPage';
 import { decodePass, withPrintedTimes, type PassData } from './passData';

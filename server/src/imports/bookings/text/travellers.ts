@@ -1,4 +1,5 @@
-import { nameMatcher } from '@crew-travel/contract/people/names';
+import { looseWords } from '@crew-travel/contract/people/nameForms';
+import { isSamePerson, nameMatcher } from '@crew-travel/contract/people/names';
 import { foldText } from '@crew-travel/contract/text/matching';
 import { distinct, unclear, type Doubt, type ReadingContext } from '../reading/reading';
 import { isDateWord } from './dates';
@@ -43,29 +44,7 @@ export function withoutTitle(name: string): string {
 }
 
 export function nameWords(name: string): string[] {
-  // Tickets spell ö as oe, so both are brought to o.
-  return (
-    foldText(withoutTitle(name))
-      .replace(/(?<=[aou])e|(?<=a)a|'/g, '')
-      .match(/\p{L}+/gu) ?? []
-  );
-}
-
-/** Allows for a name that is cut short, lacks a middle name, or has its title joined on. */
-export function isSamePerson(a: string, b: string): boolean {
-  const [fewer = [], more = []] = [nameWords(a), nameWords(b)].sort((x, y) => x.length - y.length);
-  const isJoined = (word: string, stem: string): boolean =>
-    word.startsWith(stem) && /^(?:mrs?|ms|miss|mstr|dr)?$/.test(word.slice(stem.length));
-  const isCut = Math.max(a.length, b.length) >= 20;
-  const matches = (word: string): boolean =>
-    more.some(
-      (other, index) =>
-        isJoined(word, other) ||
-        isJoined(other, word) ||
-        isJoined(word, other + (more[index + 1] ?? '')) ||
-        (isCut && (other.startsWith(word) || word.startsWith(other))),
-    );
-  return fewer.length > 0 && fewer.every(matches);
+  return looseWords(withoutTitle(name));
 }
 
 /** The name that starts here, if one does. */
