@@ -13,6 +13,8 @@ export interface Finding {
   roomIds: string[];
   /** Ways to mend it in one step, the likeliest first. */
   fixes: Fix[];
+  /** The neighbouring weekend whose check has the fix. */
+  fixInWeekendId?: string | undefined;
   /** The instant or date at which it bites, for ordering. */
   at: string;
   /** Findings that name the same cause are told as one. */

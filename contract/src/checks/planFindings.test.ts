@@ -249,6 +249,7 @@ test('home on Monday, yet out of Bologna on Tuesday, is found from either weeken
     expect(message).toMatch(/^Ilka will not be in Bologna/);
     expect(check(plan, [], other)).toHaveLength(1);
   }
+  expect(check(first, [], second)[0].fixInWeekendId).toBe('Barcelona');
 });
 
 describe.each([17, 18])('straight on to the next weekend on the %ith, with no bed on Monday', (day) => {
@@ -268,7 +269,10 @@ describe.each([17, 18])('straight on to the next weekend on the %ith, with no be
     const found = [onlyFinding(first, [], second), onlyFinding(second, [], first)];
     for (const { message } of found)
       expect(message).toBe('Ilka and Zoe have no bed on the night of Mon 17 May.');
-    expect(found.map(({ fix }) => fix !== undefined)).toEqual([day === 18, day === 17]);
+    const fix = ['Keep Ilka and Zoe in the same room for the night of Mon 17 May'];
+    expect(found.map((one) => one.fix ?? one.fixInWeekendId)).toEqual(
+      day === 18 ? [fix, 'Imola'] : ['Barcelona', fix],
+    );
   });
 });
 

@@ -40,6 +40,15 @@ export function planFindings(
   // A change set edits one weekend, so a fix for a neighbour's item is offered in that weekend's check.
   const isOwn = (fix: Fix): boolean =>
     fix.length > 0 && fix.every((edit) => edit.action === 'stay' || ownIds.has(edit.itemId));
+  function withOwnFixes(finding: Finding): Finding {
+    const fixes = finding.fixes.filter(isOwn);
+    const edits = fixes.length > 0 ? [] : finding.fixes.flat();
+    const [itemId] = edits.flatMap((edit) =>
+      edit.action === 'stay' || ownIds.has(edit.itemId) ? [] : edit.itemId,
+    );
+    const holder = itemId && neighbours.find((other) => other.plan.items.some(({ id }) => id === itemId));
+    return { ...finding, fixes, ...(holder && { fixInWeekendId: holder.plan.weekend.id }) };
+  }
 
   // A cause comes before its effects.
   return oneForEachCause([
@@ -53,6 +62,6 @@ export function planFindings(
     ...idlePeople(plan, nameOf),
     ...(plan.rooms.length > 0 ? roomFindings(plan, nameOf, nightsAway(plan, party)) : []),
   ])
-    .map((finding) => ({ ...finding, fixes: finding.fixes.filter(isOwn) }))
+    .map(withOwnFixes)
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message));
 }

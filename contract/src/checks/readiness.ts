@@ -33,6 +33,7 @@ export const listedFindingSchema = z.object({
   itemIds: z.array(idSchema),
   roomIds: z.array(idSchema),
   fixes: z.array(z.array(fixEditSchema)),
+  fixInWeekendId: idSchema.optional(),
   dismissed: z.boolean(),
 });
 export type ListedFinding = z.infer<typeof listedFindingSchema>;

@@ -38,16 +38,16 @@ export const LATEST_LANDING = 6;
 function finding(
   kind: string,
   nights: string[],
-  about: Partial<Pick<Finding, 'userIds' | 'itemIds' | 'roomIds' | 'fixes' | 'cause'>>,
+  about: Partial<Pick<Finding, 'userIds' | 'itemIds' | 'roomIds' | 'fixes' | 'fixInWeekendId' | 'cause'>>,
   message: (when: string) => string,
 ): Finding[] {
   const [at] = nights;
   if (!at) return [];
-  const { userIds = [], itemIds = [], roomIds = [], fixes = [], cause } = about;
+  const { userIds = [], itemIds = [], roomIds = [], fixes = [], ...more } = about;
   const subject = [userIds.length === 1 || roomIds.length === 0 ? userIds : [], [...roomIds].sort()].flat();
   const key = [kind, ...subject, at, nights.length].join(':');
   return [
-    { key, kind, message: message(nightsInWords(nights)), userIds, itemIds, roomIds, fixes, at, cause },
+    { key, kind, message: message(nightsInWords(nights)), userIds, itemIds, roomIds, fixes, at, ...more },
   ];
 }
 
@@ -93,7 +93,7 @@ function missingBeds(guests: Guest[], nameOf: NameOf): Finding[] {
     return finding(
       'noBed',
       nights,
-      { userIds, fixes },
+      { userIds, fixes, fixInWeekendId: fixes.length > 0 ? undefined : alike[0].away.bedlessAt?.id },
       (when) => `${who} ${isOne ? 'has' : 'have'} no bed on ${when}.`,
     );
   });

@@ -20,6 +20,8 @@ export interface Away {
   travels: boolean;
   /** The nights that their own plan proves them away, and that have no bed. */
   bedless: string[];
+  /** The neighbouring weekend at which they spend all of those, if there is one. */
+  bedlessAt: Weekend | undefined;
   /** The nights to book at the venue: as `bedless`, but to the weekend's edge where a flight is missing. */
   toBook: string[];
   arrival: PlanStep | null;
@@ -80,13 +82,14 @@ function spellsAround<Item>(weekend: Weekend, spells: Spell<Item>[]): Spell<Item
 
 /** `untimedMs` is how long a flight with no landing time is taken to last. */
 function nightsOf(
-  { arrival, departure }: Spell,
+  { weekends, arrival, departure }: Spell,
   open: Nights,
   { endDate }: Weekend,
   untimedMs: number,
 ): string[] {
   const came = arrival?.last;
-  const landed = came && nightAt(came.endMs ?? came.startMs + untimedMs, endZoneOf(came));
+  const zone = came?.item.endZone ?? weekends[0]?.timezone;
+  const landed = came && nightAt(came.endMs ?? came.startMs + untimedMs, zone ?? came.item.startZone);
   // A later weekend's flight from the wrong place says nothing of how long they stay.
   const isAstray =
     departure?.first.trouble?.kind === 'elsewhere' && departure.first.weekend !== came?.weekend;
@@ -126,9 +129,12 @@ function awayOf({ steps, spells: all, visits }: Journey<PlannedItem>, weekend: W
     [...new Set(nights)].filter((night) => isOurs(night) && !lookedAfter.has(night) && !hasBed(night)).sort();
   const nightsIfOpen = (some: Spell[], open: Nights, untimedMs = DAY_MS): string[] =>
     some.flatMap((spell) => nightsOf(spell, open, weekend, untimedMs));
+  const bedlessHere = lacking(nightsIfOpen(here, ends.sure));
+  const elsewhere = onTheWay.find((spell) => lacking(nightsIfOpen([spell], between)).length > 0);
   return {
     travels,
-    bedless: travels ? lacking([...nightsIfOpen(here, ends.sure), ...nightsIfOpen(onTheWay, between)]) : [],
+    bedlessAt: bedlessHere.length > 0 ? undefined : elsewhere?.weekends[0],
+    bedless: travels ? lacking([...bedlessHere, ...nightsIfOpen(onTheWay, between)]) : [],
     toBook: lacking(nightsIfOpen(here, ends.likely, 0)),
     arrival: here[0]?.arrival?.last ?? null,
     departure: here.at(-1)?.departure?.first ?? null,

@@ -56,7 +56,7 @@ function weekendReached(
 function goesStraightOn(came: Step, { item, startMs }: Step, home: Home): boolean {
   if (item.from !== null && item.from === came.item.to) return true;
   const isFromHome = item.from === null || item.startZone === home?.startZone;
-  return !isFromHome && sameClocks(startMs, item.startZone, endZoneOf(came));
+  return !isFromHome && sameClocks(startMs, item.startZone, came.item.endZone ?? came.weekend.timezone);
 }
 
 function isStopover(came: Step, leaves: Step, home: Home): boolean {

@@ -1,10 +1,9 @@
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import { addDays } from '@crew-travel/contract/time/time';
+import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { namesOfTeam } from '../people/peopleList';
 import { draftReadingFor, readingFor } from '../plan/planReading';
-import { NEIGHBOUR_DAYS } from '../plan/toldFlights';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { workerTask } from '../platform/workers/pool';
@@ -22,14 +21,14 @@ export async function listFindings(
   weekendId: string,
 ): Promise<ListedFinding[]> {
   const { db } = services;
-  const { startDate, endDate } = await teamWeekend(db, viewer, weekendId);
+  const { from, to } = neighbourhoodOf(await teamWeekend(db, viewer, weekendId));
   const nearby = await db
     .selectFrom('weekends')
     .select('id')
     .where('teamId', '=', viewer.teamId)
     .where('id', '!=', weekendId)
-    .where('endDate', '>=', addDays(startDate, -NEIGHBOUR_DAYS))
-    .where('startDate', '<=', addDays(endDate, NEIGHBOUR_DAYS))
+    .where('endDate', '>=', from)
+    .where('startDate', '<=', to)
     .execute();
   const neighbours = await Promise.all(nearby.map(({ id }) => readingFor(services, viewer, id)));
   const reading = await draftReadingFor(services, viewer, weekendId);

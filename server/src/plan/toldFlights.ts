@@ -1,10 +1,10 @@
+import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { FlightNews } from '@crew-travel/contract/flights/flightStatus';
 import { flightNewsToTell, flightOutlooks } from '@crew-travel/contract/journey/flightNews';
 import type { JourneyPart } from '@crew-travel/contract/journey/journey';
 import type { JourneyItem } from '@crew-travel/contract/journey/steps';
 import type { Plan } from '@crew-travel/contract/plan/plan';
-import { addDays } from '@crew-travel/contract/time/time';
 import { isRealChange } from '@crew-travel/contract/trip/entryChanges';
 import { isSameTakeOff } from '@crew-travel/contract/trip/flightNewsWords';
 import { personalPlans } from '@crew-travel/contract/trip/personalPlan';
@@ -22,9 +22,6 @@ declare module '../platform/tables' {
     toldFlights: { weekendId: string; userId: string; itemId: string; news: JsonText };
   }
 }
-
-/** Weekends this close are one journey: people go from one to the next without going home. */
-export const NEIGHBOUR_DAYS = 14;
 
 type ChangesByPerson = Map<string, EntryChange[]>;
 type PartOf = (userId: string) => JourneyPart<JourneyItem>;
@@ -46,8 +43,8 @@ async function partsAround(trx: Trx, plan: Plan): Promise<PartOf[]> {
     .where('teamId', '=', weekend.teamId)
     .where('id', '!=', weekend.id)
     .where('deletedAt', 'is', null)
-    .where('endDate', '>=', addDays(weekend.startDate, -NEIGHBOUR_DAYS))
-    .where('startDate', '<=', addDays(weekend.endDate, NEIGHBOUR_DAYS))
+    .where('endDate', '>=', neighbourhoodOf(weekend).from)
+    .where('startDate', '<=', neighbourhoodOf(weekend).to)
     .execute();
   const parts = [await partsOf(trx, plan)];
   for (const { id } of nearby) {
