@@ -8,6 +8,7 @@ import { addFiles } from './files/routes';
 import { addFlights } from './flights/routes';
 import { addNotifications } from './notifications/routes';
 import { addPapers } from './papers/routes';
+import { addParty } from './party/routes';
 import { addPeople } from './people/routes';
 import { addPlan } from './plan/routes';
 import type { Api } from './platform/api';
@@ -23,6 +24,7 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addPeople,
   addWeekends,
   addPlan,
+  addParty,
   addReadiness,
   addNotifications,
   addFlights,

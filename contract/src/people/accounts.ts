@@ -5,6 +5,7 @@ import {
   freeText,
   idSchema,
   instantSchema,
+  phoneSchema,
   requiredText,
 } from '../common/schemas';
 
@@ -66,9 +67,13 @@ export const serverOfferSchema = z.object({
 });
 export type ServerOffer = z.infer<typeof serverOfferSchema>;
 
-/** `POST /auth/accept-invite` and `POST /auth/reset-password` */
+/** `POST /auth/reset-password` */
 export const linkPasswordSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
 export type LinkPassword = z.infer<typeof linkPasswordSchema>;
+
+/** `POST /auth/accept-invite` */
+export const inviteAcceptanceSchema = linkPasswordSchema.extend({ sharedPhone: phoneSchema.optional() });
+export type InviteAcceptance = z.infer<typeof inviteAcceptanceSchema>;
 
 const linkKindSchema = z.enum(['invite', 'reset', 'setup']);
 export type LinkKind = z.infer<typeof linkKindSchema>;

@@ -161,6 +161,21 @@ export const ITEM_FIELDS = {
       headings: 'location where place venue meetingpoint pickuppoint pickup address',
     },
   }),
+  /** Of the place, and so of every item that names it: see places.ts. A hotel item's place is its address. */
+  address: field(
+    ({ freeText }) =>
+      freeText(600).refine((typed) => !/^https?:/i.test(typed), 'Enter the address or its coordinates, not a link.'),
+    {
+      label: 'Address',
+      labels: { hotel: 'On the map' },
+      seenBy: 'crew',
+      initial: '',
+      types: ['flight', 'transfer', 'callTime', 'other'],
+      brief: ({ now }) => (now ? `address: ${now}` : 'address removed'),
+      sheet: { headings: 'address streetaddress fulladdress coordinates gps latlong' },
+      control: { label: 'Address or coordinates' },
+    },
+  ),
   vehicle: textField(100, {
     label: 'Vehicle',
     seenBy: 'crew',

@@ -11,6 +11,7 @@ import type { Weekend } from './weekends';
  */
 export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesToCheck: string[] } {
   const days = daysBetween(source.weekend.startDate, weekend.startDate);
+  const isSameVenue = weekend.venue !== '' && weekend.venue === source.weekend.venue && weekend.timezone === source.weekend.timezone;
   const timesToCheck = new Set<string>();
   const leftBehind = (moment: Moment): boolean =>
     moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;
@@ -37,6 +38,8 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
       end: endsTooSoon ? null : end,
       flightIata: null,
       tickets: [],
+      // "Paddock" is another place at another venue.
+      ...(!isSameVenue && { address: '' }),
       delayMinutes: 0,
       ...(leftBehind(item.start) && { from: null, terminal: '' }),
       ...(item.end && leftBehind(item.end) && { to: null }),

@@ -8,6 +8,8 @@ import {
   type ValuesOf,
 } from './fields';
 
+const COORDINATES = /^$|^-?[1-8]?\d\.\d+[, ] *-?(1[0-7]\d|[1-9]?\d)\.\d+$/;
+
 /** Each weekend keeps its own copy of a hotel, so that editing it never rewrites another weekend. */
 export const HOTEL_FIELDS = {
   name: field((rules) => rules.requiredText(160, "Enter the hotel's name."), {
@@ -21,6 +23,16 @@ export const HOTEL_FIELDS = {
     seenBy: 'crew',
     control: { multiline: true, hint: 'Optional. Shown large for a taxi driver.' },
   }),
+  coordinates: field(
+    ({ freeText }) => freeText(60).regex(COORDINATES, 'Enter latitude and longitude, such as 45.6156, 9.2811.'),
+    {
+      label: 'Coordinates',
+      seenBy: 'crew',
+      initial: '',
+      sheet: { headings: 'coordinates hotelcoordinates gps latlong' },
+      control: { mono: true, hint: 'Optional. Directions uses them in place of the address.' },
+    },
+  ),
   phone: field((rules) => rules.phoneSchema, {
     label: 'Phone',
     seenBy: 'crew',

@@ -1,4 +1,5 @@
 import { namesOf, pick } from '../plan/fields';
+import { addressBook } from '../plan/places';
 import type { Occupancy, Plan, PlanItem, PlanRoom } from '../plan/plan';
 import { byStart, compareText } from '../plan/planRecords';
 import { ENTRY_FIELDS } from './entryFields';
@@ -57,9 +58,10 @@ export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
   for (const room of plan.rooms)
     for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room });
 
+  const addressOf = addressBook(plan);
   const shared = new Map<PlanItem, Entry>();
   const ownEntry = (item: PlanItem, userId: string): Entry => {
-    const entry = shared.get(item) ?? entryOf(item);
+    const entry = shared.get(item) ?? { ...entryOf(item), address: item.address || addressOf(item) };
     shared.set(item, entry);
     const ticket = item.tickets.find((candidate) => candidate.userId === userId);
     return { ...entry, seat: ticket?.seat ?? '', bookingRef: ticket?.bookingRef ?? '' };

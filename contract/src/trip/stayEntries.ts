@@ -67,6 +67,7 @@ export function entriesOfStay(stay: BareStay, key: string, entries: Entry[]): En
       endZone: null,
       dueAt: at,
       location: stay.hotelAddress,
+      address: stay.coordinates,
       seat: '',
       bookingRef: '',
       stay: {

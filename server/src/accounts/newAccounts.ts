@@ -32,6 +32,7 @@ export async function insertAccounts(
       phone,
       groups: JSON.stringify([...new Set(groups)]),
       createdAt: clock.instant(),
+      sharedPhone: '',
       receiptStamp: 0,
     }));
     const inserted = await trx

@@ -2,6 +2,7 @@ import {
   credentialsSchema,
   forgottenPasswordSchema,
   identitySchema,
+  inviteAcceptanceSchema,
   linkHolderSchema,
   linkPasswordSchema,
   linkQuestionSchema,
@@ -47,7 +48,7 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.post(
     '/auth/accept-invite',
-    { config: open, schema: { summary: 'Accept an invite', body: linkPasswordSchema, response: signedIn } },
+    { config: open, schema: { summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn } },
     ({ body }) => signInByLink(services, 'invite', body),
   );
 

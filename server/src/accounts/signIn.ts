@@ -1,6 +1,6 @@
 import type {
   Credentials,
-  LinkPassword,
+  InviteAcceptance,
   PasswordChange,
   SignedIn,
 } from '@crew-travel/contract/people/accounts';
@@ -14,7 +14,7 @@ import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { lockTeam } from '../platform/teamLock';
-import { hintOffice } from '../realtime/hints';
+import { hintFellowTravellers, hintOffice } from '../realtime/hints';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions, sessionIdsOf, startSession } from './sessions';
@@ -82,7 +82,7 @@ export async function signIn(
 export async function signInByLink(
   services: Services,
   kind: 'invite' | 'reset',
-  { token, password }: LinkPassword,
+  { token, password, sharedPhone }: InviteAcceptance,
 ): Promise<SignedIn> {
   const { db } = services;
   const { userId } = await requireLiveLink(services, db, kind, token);
@@ -95,7 +95,8 @@ export async function signInByLink(
   const signedIn = await inTransaction(db, async (trx) => {
     await lockTeam(trx, teamId);
     await useUpLink(services, trx, kind, token);
-    await trx.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+    await trx.updateTable('users').set({ passwordHash, sharedPhone }).where('id', '=', id).execute();
+    if (sharedPhone) await hintFellowTravellers(services, trx, [id]);
     await endSessions(services, trx, await sessionIdsOf(trx, id));
     hintOffice(services, trx, teamId, { topic: 'people' });
     return startSession(services, trx, id);

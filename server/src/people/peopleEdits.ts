@@ -9,7 +9,7 @@ import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { lockTeam, stampPlans } from '../platform/teamLock';
-import { hintOffice, hintPeople } from '../realtime/hints';
+import { hintFellowTravellers, hintOffice, hintPeople } from '../realtime/hints';
 import { accountRoom, officeRoom } from '../realtime/rooms';
 
 type User = Tables['users'];
@@ -109,12 +109,9 @@ export async function editPeople(
   for (const { user, edit } of edits) await storeEdit(services, trx, user, edit);
   const renamed = edits.find(({ user, edit }) => edit.displayName && edit.displayName !== user.displayName);
   if (renamed) await stampPlans(trx, renamed.user.teamId);
-  await hintPeople(
-    services,
-    trx,
-    edits.map(({ user }) => user.id),
-    { topic: 'account' },
-  );
+  const userIds = edits.map(({ user }) => user.id);
+  await hintPeople(services, trx, userIds, { topic: 'account' });
+  await hintFellowTravellers(services, trx, userIds);
 }
 
 export function editPerson(services: Services, trx: Trx, user: User, edit: PersonEdit): Promise<void> {
@@ -142,11 +139,12 @@ export async function deactivatePerson(
   if (deactivatedAt) return;
   await trx
     .updateTable('users')
-    .set({ deactivatedAt: services.clock.instant() })
+    .set({ deactivatedAt: services.clock.instant(), sharedPhone: '' })
     .where('id', '=', id)
     .execute();
   await revokeLinks(trx, id);
   await endRepresentations(services, trx, id);
   await endSessions(services, trx, await sessionIdsOf(trx, id), { byDeactivation: true });
+  await hintFellowTravellers(services, trx, [id]);
   await services.events.announce(trx, 'personDeactivated', { userId: id, teamId });
 }

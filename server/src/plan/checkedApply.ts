@@ -1,6 +1,7 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { delaysIn } from '@crew-travel/contract/journey/linkedDelays';
 import { refuseCircles, requireAnchors, withLinksKept } from '@crew-travel/contract/plan/links';
+import { withPlacesKept } from '@crew-travel/contract/plan/places';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
@@ -75,7 +76,7 @@ export async function applyChecked(
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
   refuseCircles(edited);
   if (!skipLeavers) requireAnchors(stored.plan.items, edited);
-  const plan = await withFollowers(db, stored.plan, edited);
+  const plan = withPlacesKept(stored.plan, await withFollowers(db, stored.plan, edited));
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
   for (const batch of inBatches([...operations, ...linked], OPERATIONS_IN_A_TURN)) {
     await giveWay();

@@ -1,6 +1,6 @@
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import { readersOf, type Reader } from '../access/scope';
-import { afterCommit, type Trx } from '../platform/database';
+import { afterCommit, inBatches, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { accountRoom, officeRoom } from './rooms';
 
@@ -29,6 +29,18 @@ export async function hintPeople(
     if (services.config.databaseUrl) services.io.serverSideEmit(RELAY_EVENT, readers, hint);
     hintOwnSockets(services, readers, hint);
   });
+}
+
+/** Tells everyone who has a weekend with one of these people that its list of the party is out of date. */
+export async function hintFellowTravellers(services: Services, trx: Trx, userIds: string[]): Promise<void> {
+  const fellows = new Set<string>();
+  const travelling = trx.selectFrom('travellers').where('inParty', '=', 1);
+  for (const batch of inBatches(userIds)) {
+    const weekends = travelling.select('weekendId').where('userId', 'in', batch);
+    const rows = await travelling.select('userId').distinct().where('weekendId', 'in', weekends).execute();
+    for (const { userId } of rows) fellows.add(userId);
+  }
+  await hintPeople(services, trx, fellows, { topic: 'party' });
 }
 
 export function hintOffice({ io }: Services, trx: Trx, teamId: string, hint: Hint): void {

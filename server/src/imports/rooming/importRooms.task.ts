@@ -148,10 +148,11 @@ function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentLi
       if (held) takeOut(held.room.id, held.own);
       appendTo(placed, roomId, { userId, ...own });
     }
-    const standing = hotels.get(hotel.id) ?? hotel;
-    if (line.address && !standing.address) {
-      hotels.set(hotel.id, { ...standing, address: line.address });
-      changes.push({ field: 'Address', from: '', to: line.address });
+    for (const name of ['address', 'coordinates'] as const) {
+      const standing = hotels.get(hotel.id) ?? hotel;
+      if (!line[name] || standing[name]) continue;
+      hotels.set(hotel.id, { ...standing, [name]: line[name] });
+      changes.push({ field: labelOf(name), from: '', to: line[name] });
     }
     const { roomNumber, confirmation } = rooms.get(roomId) ?? ROOM_DEFAULTS;
     const detail = [hotel.name, roomNumber ? `Room ${roomNumber}` : 'No number yet', confirmation]

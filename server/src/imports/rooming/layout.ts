@@ -1,5 +1,5 @@
 import { columnsOf } from '@crew-travel/contract/plan/fields';
-import { ROOM_FIELDS } from '@crew-travel/contract/plan/roomFields';
+import { HOTEL_FIELDS, ROOM_FIELDS } from '@crew-travel/contract/plan/roomFields';
 import { NAME_COLUMNS } from '../cells/nameColumns';
 import type { Layout } from '../importer/columns';
 
@@ -8,6 +8,7 @@ const { roomNumber, ...details } = columnsOf(ROOM_FIELDS);
 const columns = {
   hotel: { label: 'Hotel', headings: 'hotel hotelname property accommodation' },
   address: { label: 'Address', headings: 'address hoteladdress' },
+  ...columnsOf(HOTEL_FIELDS),
   roomNumber,
   name: {
     label: 'Guest',

@@ -18,7 +18,7 @@ export const ROOM_FIELDS = ['roomNumber', 'confirmation', 'roomType', 'beds'] as
 export type RoomField = (typeof ROOM_FIELDS)[number];
 
 /** One guest on one row, or a row with no guest. An empty field is one that the sheet does not say. */
-export interface RoomLine extends Record<RoomField | 'hotel' | 'address' | 'key', string> {
+export interface RoomLine extends Record<RoomField | 'hotel' | 'address' | 'coordinates' | 'key', string> {
   row: TableRow<RoomColumn>;
   userId: string | null;
   nights: Nights | null;
@@ -67,6 +67,7 @@ export function readRoomLines({ table, plan, team, questions }: ImportContext<Ro
     const texts = {
       hotel: checkedCell(given('hotel'), hotelFieldsSchema.shape.name, questions),
       address: checkedCell(given('address'), hotelFieldsSchema.shape.address, questions),
+      coordinates: checkedCell(given('coordinates'), hotelFieldsSchema.shape.coordinates, questions),
       roomNumber: codeCell(given('roomNumber'), roomFieldsSchema.shape.roomNumber, questions),
       confirmation: codeCell(given('confirmation'), roomFieldsSchema.shape.confirmation, questions),
       roomType: checkedCell(given('roomType'), roomFieldsSchema.shape.roomType, questions),

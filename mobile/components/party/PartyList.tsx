@@ -1,0 +1,39 @@
+import type { PartyMember } from '@crew-travel/contract/people/party';
+import { Fragment, type ReactElement } from 'react';
+import { AppText, SearchField, SectionHeading } from '@/components/core';
+import { CappedRows } from '@/components/core/CappedRows';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useSearch } from '@/hooks/ui/useSearch';
+import { dotted } from '@/lib/itinerary/itemWords';
+import { byGroup } from '@/lib/party/partyWords';
+import { ContactRow } from './ContactRow';
+
+export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
+  const { user } = useAccount();
+  const { text, setText, found } = useSearch(party, ({ displayName, groups }) => [displayName, ...groups]);
+  const sections = found === party ? byGroup(party) : [{ name: 'Found', members: found }];
+  return (
+    <>
+      <SearchField label="Find a name or group" value={text} onChangeText={setText} />
+      {sections.map(({ name, members }) => (
+        <Fragment key={name}>
+          <SectionHeading small title={`${name} · ${members.length}`} />
+          <CappedRows
+            rows={members}
+            draw={({ id, displayName, groups, phone }) => (
+              <ContactRow
+                key={id}
+                name={displayName}
+                detail={dotted(id === user.id && 'You', ...groups.filter((group) => group !== name))}
+                phone={id === user.id ? '' : phone}
+              />
+            )}
+          />
+        </Fragment>
+      ))}
+      <AppText variant="note" tone="quiet">
+        Each person chooses in Settings whether to share their number.
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { mapsAppOfBrowser, type MapsApp } from './mapsLink';
+
+export const mapsApp = (): MapsApp => mapsAppOfBrowser(navigator.userAgent);
