@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { Initials, ListRow, Notice, RowGroup, ScreenFrame } from '@/components/core';
 import { PasswordForm } from '@/components/settings/PasswordForm';
+import { SharedNumberRow } from '@/components/settings/SharedNumberRow';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useDeletionRequest } from '@/hooks/api/useAccounts';
 import { useAccount } from '@/hooks/session/useAccount';
@@ -47,6 +48,7 @@ export default function SettingsScreen(): ReactElement {
           title={user.displayName}
           detail={user.email}
         />
+        <SharedNumberRow />
       </RowGroup>
       <RowGroup>
         <NotificationsRow />

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { NewExpense } from '@crew-travel/contract/paperwork/expenses';
+import { startingAt } from '@crew-travel/contract/plan/links';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { addDays, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { newClaim, newDocument, newPaper, samplePdf, upload } from '../../server/testing/testFiles';
 import type { Member } from '../../server/testing/testTeam';
 import { slipPhoto } from './pictures';
 import { planRound, type PlannedRound } from './planRound';
-import { FLYAWAY, LATER_ROUND, PAST_ROUND } from './rounds';
+import { DOUBLE_HEADER, FLYAWAY, PAST_ROUND } from './rounds';
 import { inviteTeam, type Team } from './team';
 
 async function acknowledge(member: Member, weekendId: string): Promise<void> {
@@ -13,15 +15,35 @@ async function acknowledge(member: Member, weekendId: string): Promise<void> {
   await member.post(`/weekends/${weekendId}/receipts`, { revision, acknowledged: true });
 }
 
-async function changeThePlan({ office, tom }: Team, { id, day, flightOut, firstCall }: PlannedRound) {
-  const later = (instant: string): string => toInstant(Date.parse(instant) + 40 * MINUTE_MS);
-  await office.put(`/weekends/${id}/itinerary/${flightOut.id}/flight-status`, {
-    status: 'delayed',
-    departureEstimated: later(flightOut.startAt),
-    arrivalEstimated: later(flightOut.endAt!),
-    departureGate: 'B36',
-  });
-  await office.patch(`/weekends/${id}/itinerary/${firstCall.id}`, { startAt: `${day(1)}T06:10` });
+/** Someone's flights of the way that they have yet to finish: out, or else home. */
+function flightsAhead({ items, day }: PlannedRound, { id }: Member, now: string): PlanItem[] {
+  const flights = items.filter(({ type, assigneeIds }) => type === 'flight' && assigneeIds.includes(id));
+  const out = flights.filter(({ start }) => start.at < day(3));
+  return out.some(({ start }) => start.at > now) ? out : flights.slice(out.length);
+}
+
+/** The season's only trouble: a short delay for the crew, and one that puts the drivers' connection at risk. */
+async function delayFlights({ office, ilka, nico }: Team, round: PlannedRound, now: string): Promise<void> {
+  function delay({ id, start, end }: PlanItem, lateMs: number, departureGate: string): Promise<unknown> {
+    const [departureEstimated, arrivalEstimated] = [start, end!].map(({ at }) => toInstant(Date.parse(at) + lateMs));
+    const status = { status: 'delayed', departureEstimated, arrivalEstimated, departureGate };
+    return office.put(`/weekends/${round.id}/itinerary/${id}/flight-status`, status);
+  }
+  await delay(flightsAhead(round, ilka, now)[0]!, 40 * MINUTE_MS, '36');
+  const [first, onward] = flightsAhead(round, nico, now) as [PlanItem, PlanItem];
+  await delay(first, Date.parse(onward.start.at) - Date.parse(first.end!.at) - 35 * MINUTE_MS, '12');
+}
+
+/** The next lobby call, or the last if none is left. Only Tom has seen it. */
+async function callEarlier({ office, tom }: Team, { id, items }: PlannedRound, now: string): Promise<void> {
+  const calls = items.filter(({ title }) => title === 'Lobby call');
+  const call = calls.find(({ start }) => start.at > now) ?? calls.at(-1)!;
+  const date = call.start.wall.slice(0, 10);
+  const isMoved = ({ start }: PlanItem): boolean => start.wall.startsWith(`${date}T06`);
+  await editPlan(office, id, (plan) => ({
+    ...plan,
+    items: plan.items.map((item) => (isMoved(item) ? startingAt(item, Date.parse(item.start.at) - 30 * MINUTE_MS) : item)),
+  }));
   await acknowledge(tom, id);
 }
 
@@ -32,21 +54,23 @@ async function talk({ office, ilka, tom, soren, manager, nico }: Team, weekendId
   const question = await say(tom, 'Has the freight cleared customs?');
   await say(soren, 'Cleared this morning. All six crates are at the circuit.', { replyToSeq: question.seq });
   await say(manager.actingAs(nico.id), 'Nico will meet you at the gate.');
-  await say(office, '@Mechanics the first lobby call is now 06:10, as the paddock opens early.', {
+  await say(office, 'The next lobby call is now 06:10, as the paddock opens early.', {
     announcement: {},
   });
   await say(ilka, 'I have the spare radios in my hand luggage.');
 }
 
-async function handOutDocuments({ office, ilka, nico, freya }: Team, { id, flightOut }: PlannedRound) {
-  for (const member of [ilka, nico, freya, office]) {
-    const { seat, bookingRef } = (await member.get(`/weekends/${id}/trip`)).items[0];
-    const fileUrl = await upload(office, samplePdf(`SAMPLE PASS  BA5 LHR-HND  ${seat}`));
+async function handOutDocuments({ office, ilka, tom, nico, freya }: Team, round: PlannedRound, now: string) {
+  const { id } = round;
+  for (const member of [ilka, tom, nico, freya]) {
+    const { id: itemId, title, flightIata, from, to, tickets } = flightsAhead(round, member, now)[0]!;
+    const { seat, bookingRef } = tickets.find(({ userId }) => userId === member.id)!;
+    const fileUrl = await upload(office, samplePdf(`SAMPLE PASS  ${flightIata} ${from}-${to}  ${seat}`));
     await newDocument(office, id, member.id, {
-      title: 'BA5 to Tokyo',
+      title: `${flightIata} ${title}`,
       fileUrl,
       bookingRef,
-      itemId: flightOut.id,
+      itemId,
     });
     const voucher = await upload(office, samplePdf('SAMPLE  Hotel confirmation'));
     await newDocument(office, id, member.id, {
@@ -59,7 +83,7 @@ async function handOutDocuments({ office, ilka, nico, freya }: Team, { id, fligh
 
 async function collectPapers({ office, ilka, nico, freya, zoe }: Team, today: string): Promise<void> {
   const held = [
-    [ilka, 'passport', 'Hungary', 45],
+    [ilka, 'passport', 'Hungary', 58],
     [nico, 'licence', 'Portugal', 300],
     [freya, 'passport', 'Sweden', 1500],
     [zoe, 'passport', 'Spain', 900],
@@ -87,7 +111,7 @@ async function claimExpenses({ office, ilka, tom, nico }: Team, { id, day }: Pla
     [nico, 'transport', '48.00', 'Taxi to the physio', []],
   ];
   for (const [index, [member, category, amount, note, reviews]] of claims.entries()) {
-    const spentOn = day(index);
+    const spentOn = day(2 + index);
     const receiptUrl = await upload(
       member,
       await slipPhoto('RECEIPT', [spentOn, note, `TOTAL EUR ${amount}`]),
@@ -100,20 +124,19 @@ async function claimExpenses({ office, ilka, tom, nico }: Team, { id, day }: Pla
   }
 }
 
-/** A sample season around today, made through the API alone. */
-export async function playSeason(office: Member): Promise<Team> {
-  const today = toInstant(Date.now()).slice(0, 10);
+/** A sample season around now, made through the API alone. */
+export async function playSeason(office: Member, now = toInstant(Date.now())): Promise<Team> {
+  const today = now.slice(0, 10);
   const team = await inviteTeam(office);
-  const past = await planRound(team, PAST_ROUND, today);
-  const flyaway = await planRound(team, FLYAWAY, today);
-  const later = await planRound(team, LATER_ROUND, today);
-  const travellers = Object.values(team).filter((member) => member !== team.manager && member !== team.kenji);
-  for (const { id } of [past, flyaway, later]) {
-    await Promise.all(travellers.map((member) => acknowledge(member, id)));
-  }
-  await changeThePlan(team, flyaway);
+  const rounds: PlannedRound[] = [];
+  for (const round of [PAST_ROUND, FLYAWAY, ...DOUBLE_HEADER]) rounds.push(await planRound(team, round, today));
+  const [past, flyaway] = rounds as [PlannedRound, PlannedRound];
+  const attentive = team.crew.filter((member) => member !== team.kenji);
+  for (const { id } of rounds) await Promise.all(attentive.map((member) => acknowledge(member, id)));
+  await delayFlights(team, flyaway, now);
+  await callEarlier(team, flyaway, now);
   await talk(team, flyaway.id);
-  await handOutDocuments(team, flyaway);
+  await handOutDocuments(team, flyaway, now);
   await collectPapers(team, today);
   await claimExpenses(team, past);
   return team;

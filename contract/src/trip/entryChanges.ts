@@ -1,4 +1,5 @@
 import { inItineraryOrder, personalPlans } from './personalPlan';
+import { peopleRedirected } from '../plan/places';
 import type { Plan } from '../plan/plan';
 import { operationsBetween, recordsByKind } from '../plan/planOperations';
 import { partyOf, peopleNamedIn } from '../plan/planRecords';
@@ -36,7 +37,7 @@ export function changesBetweenEntries(oldEntries: Entry[], nextEntries: Entry[])
 
 /** Everyone who sees a record that differs between two plans, before or after. */
 export function peopleTouched(oldPlan: Plan, nextPlan: Plan): Set<string> {
-  const touched = new Set<string>();
+  const touched = new Set(peopleRedirected(oldPlan, nextPlan));
   const operations = operationsBetween(oldPlan, nextPlan);
   for (const plan of [oldPlan, nextPlan]) {
     const records = recordsByKind(plan);

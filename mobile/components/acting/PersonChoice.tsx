@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { Cluster, Initials, ListRow, StatusChip } from '@/components/core';
+import { AppText, Cluster, Initials, ListRow, StatusChip } from '@/components/core';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
+import { useNextStep } from '@/hooks/itinerary/useNextStep';
 import { usePersonNews } from '@/hooks/itinerary/usePersonNews';
 import type { NamedPerson } from '@/store/slices/actingSlice';
+
+const TROUBLES_SHOWN = 3;
 
 interface Props {
   /** Null for the manager. */
@@ -17,6 +20,7 @@ export function PersonChoice({ driver, onChosen }: Props): ReactElement {
   const { person, actFor } = useActing();
   const { id, displayName } = driver ?? user;
   const { nextWeekend, planNews, papersNeeded } = usePersonNews(driver?.id ?? null);
+  const { step, troubles } = useNextStep(driver?.id ?? null);
   const onScreen = id === person.id;
   return (
     <ListRow
@@ -28,6 +32,18 @@ export function PersonChoice({ driver, onChosen }: Props): ReactElement {
         actFor(driver && { id, displayName });
       }}
     >
+      {step && (
+        <>
+          <AppText variant="noteStrong">{step.title}</AppText>
+          <AppText variant="note">{step.when}</AppText>
+        </>
+      )}
+      {troubles.slice(0, TROUBLES_SHOWN).map((trouble, index) => (
+        <Cluster key={index}><StatusChip {...trouble} /></Cluster>
+      ))}
+      {troubles.length > TROUBLES_SHOWN && (
+        <AppText variant="note">And {troubles.length - TROUBLES_SHOWN} more affected</AppText>
+      )}
       {(onScreen || planNews || papersNeeded) && (
         <Cluster>
           {onScreen && <StatusChip label="On screen" />}

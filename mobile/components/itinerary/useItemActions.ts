@@ -1,9 +1,9 @@
-import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { useBoardingPass } from '@/hooks/itinerary/useBoardingPass';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { call, copy } from '@/lib/itinerary/reachOut';
+import { destinationOf, openDirections } from '@/lib/places/directions';
 
 export interface ItemAction {
   label: string;
@@ -15,20 +15,21 @@ export interface ItemAction {
 export function useItemActions(line: PlanLine, dutyPhone = ''): ItemAction[] {
   const navigation = useNavigation();
   const openPass = useBoardingPass(line.weekendId, line);
-  const { type, weekendId, driverPhone, bookingRef, location } = line;
+  const { type, weekendId, driverPhone, bookingRef } = line;
   const callOffice: ItemAction[] = dutyPhone
     ? [{ label: 'Call the office', icon: 'call', onPress: () => call(dutyPhone) }]
     : [];
   if (isCalledOff(line)) return callOffice;
 
-  const place = type === 'transfer' ? ITEM_FIELDS.location.labels.transfer : 'Address';
+  const destination = destinationOf(line);
   const openRoom = () => navigation.navigate('Weekend', { weekendId, screen: 'Room' });
   const actions: (ItemAction | false | '' | null)[] = [
     type === 'flight' && openPass && { label: 'Boarding pass', icon: 'ticket', onPress: openPass },
     driverPhone && { label: 'Call driver', icon: 'call', onPress: () => call(driverPhone) },
     line.stay && { label: 'Your room', icon: 'key', onPress: openRoom },
+    destination && { label: 'Directions', icon: 'navigate', onPress: () => openDirections(destination) },
     bookingRef && { label: 'Copy reference', icon: 'copy', onPress: () => copy(bookingRef, 'Reference') },
-    location && { label: `Copy ${place.toLowerCase()}`, icon: 'copy', onPress: () => copy(location, place) },
+    destination && { label: 'Copy address', icon: 'copy', onPress: () => copy(destination, 'Address') },
   ];
   const own = actions.filter((action) => typeof action === 'object' && action !== null);
   return line.step.trouble?.kind === 'missed' ? [...callOffice, ...own] : [...own, ...callOffice];

@@ -1,33 +1,29 @@
+import { hotelDestination } from '@crew-travel/contract/plan/places';
 import type { Stay } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Card, Cluster, IconButton } from '@/components/core';
 import { call, copy } from '@/lib/itinerary/reachOut';
-import { space } from '@/theme';
+import { openDirections } from '@/lib/places/directions';
+import { space, useTextScale } from '@/theme';
 import { TaxiAddress } from './TaxiAddress';
 
 export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
+  const textScale = useTextScale();
   const [showing, setShowing] = useState(false);
   const { hotelName, hotelAddress, hotelLocalAddress, hotelPhone } = stay;
   const address = hotelAddress || hotelLocalAddress;
+  const destination = hotelDestination({ ...stay, name: hotelName, address, localAddress: hotelLocalAddress });
   return (
     <Card>
-      <View style={styles.lines}>
+      <Cluster>
+<View style={[styles.lines, { flexBasis: 130 * textScale }]}>
         <AppText variant="label">Address</AppText>
         <AppText selectable tone={address ? 'ink' : 'quiet'}>
           {address || 'The travel office has not added it yet.'}
         </AppText>
       </View>
-      <Cluster>
-        <ActionButton
-          compact
-          kind="secondary"
-          icon="car"
-          label="Show a taxi driver"
-          style={styles.main}
-          onPress={() => setShowing(true)}
-        />
-        {address ? (
+{address ? (
           <IconButton
             icon="copy"
             label="Copy the address"
@@ -37,13 +33,26 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
         {hotelPhone ? (
           <IconButton icon="call" label="Call the hotel" onPress={() => call(hotelPhone)} />
         ) : null}
+</Cluster>
+      <Cluster>
+        <ActionButton
+          compact
+          kind="secondary"
+          icon="car"
+          label="Show a taxi driver"
+          style={styles.main}
+          onPress={() => setShowing(true)}
+        />
+        {destination ? (
+          <ActionButton compact kind="secondary" icon="navigate" label="Directions" style={styles.main} onPress={() => openDirections(destination)} />
+        ) : null}
       </Cluster>
-      {showing && <TaxiAddress stay={stay} onClose={() => setShowing(false)} />}
+            {showing && <TaxiAddress stay={stay} onClose={() => setShowing(false)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: space.xs },
+  lines: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   main: { flexGrow: 1 },
 });

@@ -3,7 +3,9 @@ import type { Stay } from '@crew-travel/contract/trip/trip';
 import { counted, plural } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
+import { FigureStrip, RowGroup } from '@/components/core';
+import { ContactRow } from '@/components/party/ContactRow';
+import { useParty } from '@/hooks/api/useParty';
 import type { Standing } from '@/lib/rooms/stayOrder';
 import { space } from '@/theme';
 import { HotelAddress } from './HotelAddress';
@@ -28,6 +30,7 @@ function sharingText(stay: Stay, { from, to }: Stay['roommates'][number]): strin
 
 export function StayDetails(props: Props): ReactElement {
   const { stay, leading } = props;
+  const party = useParty(props.weekendId).data;
   const nights = nightCount(stay);
   return (
     <View testID="stay" style={[styles.stay, !leading && styles.later]}>
@@ -42,10 +45,10 @@ export function StayDetails(props: Props): ReactElement {
       {stay.roommates.length > 0 && (
         <RowGroup>
           {stay.roommates.map((roommate) => (
-            <ListRow
+            <ContactRow
               key={`${roommate.userId} ${roommate.from}`}
-              leading={<Initials name={roommate.displayName} />}
-              title={roommate.displayName}
+              name={roommate.displayName}
+              phone={party?.find(({ id }) => id === roommate.userId)?.phone}
               detail={sharingText(stay, roommate)}
             />
           ))}

@@ -22,7 +22,5 @@ export function byGroup(party: readonly PartyMember[]): { name: string; members:
 export function aboardText({ type, companions }: ItineraryItem): string {
   if (type !== 'transfer' || companions.length === 0) return '';
   const names = companions.map(({ displayName }) => displayName.split(' ')[0] ?? '');
-  const named = names.length > NAMES_IN_A_ROW ? names.slice(0, NAMES_IN_A_ROW - 1) : names;
-  const rest = names.length - named.length;
-  return `With ${listInWords(rest > 0 ? [...named, `${rest} more`] : named)}`;
+  return `With ${listInWords(names, names.length > NAMES_IN_A_ROW ? NAMES_IN_A_ROW - 1 : NAMES_IN_A_ROW)}`;
 }

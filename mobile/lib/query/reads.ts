@@ -58,6 +58,8 @@ export interface Reads {
   onAnswer(listener: (spec: ReadSpec, answer: Held<unknown>) => void): () => void;
   /** Removes a person's reads from memory. */
   forgetPerson(scope: Scope): void;
+  /** Removes these reads from the vault. */
+  unstore(scope: Scope, keys: ReadKey[]): Promise<void>;
   /** Removes a person's reads of every other weekend, from memory and the vault. */
   keepOnlyWeekends(scope: Scope, weekendIds: string[]): Promise<void>;
 }
@@ -186,6 +188,11 @@ export function createReads(api: Api, vaults: Vaults): Reads {
         if (spec && event.action.data) listener(spec, event.action.data as Held<unknown>);
       }),
     forgetPerson: (scope) => forget(scope, () => true),
+    async unstore(scope, keys) {
+      const vault = vaults.of(scope);
+      const unwanted = keys.map((key) => vaultKey({ scope, key, stored: true }));
+      for (const name of await vault.keys(STORED_PREFIX)) if (unwanted.includes(name)) await vault.remove(name);
+    },
     async keepOnlyWeekends(scope, weekendIds) {
       const folderOf = (id: string) => `${STORED_PREFIX}${endpoints.weekends.one(id)}/`;
       await removeAllBut(

@@ -9,6 +9,7 @@ import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { hasDetail, TEXT_BOXES, type TextBox } from '@/lib/board/itemForm';
 import type { OfficeView } from '@/lib/office/officeView';
+import { addressHelp } from './addressHelp';
 import { EdgeFields } from './EdgeFields';
 import { LinkFields } from './LinkFields';
 import { TicketFields } from './TicketFields';
@@ -91,7 +92,7 @@ export function ItemFormFields({ itemId, state, office, onSubmit }: Props): Reac
         onChange={(assigneeIds) => change((old) => ({ ...old, assigneeIds }))}
       />
       {has('tickets') && audience > 0 && <TicketFields form={form} change={change} nameOf={office.nameOf} />}
-      {OTHER_TEXTS.map((name) => text(name))}
+      {OTHER_TEXTS.map((name) => text(name, name === 'address' ? addressHelp(office.plan, state) : undefined))}
       {(has('driverName') || has('driverPhone')) && (
         <FieldPair>
           {text('driverName')}
