@@ -13,7 +13,9 @@ function Party({ scope, weekendId }: { scope: Scope; weekendId: string }): null 
 }
 
 function TripsAhead({ scope }: { scope: Scope }): ReactNode {
-  return useTripsAhead(scope).map(({ weekend }) => <Party key={weekend.id} scope={scope} weekendId={weekend.id} />);
+  return useTripsAhead(scope).map(({ weekend }) => (
+    <Party key={weekend.id} scope={scope} weekendId={weekend.id} />
+  ));
 }
 
 /** Fetches the current and next weekends with their parties, for a manager's drivers too, whichever screen is open. */

@@ -17,7 +17,9 @@ function roomingOf({ round, groups, day }: Week): Pick<Plan, 'hotels' | 'rooms'>
   const comforts = { breakfast: 'From 05:30, ground floor', wifi: 'Network "Guest", no password' };
   const hotel = { ...HOTEL_DEFAULTS, ...round.hotel, ...comforts, id: randomUUID() };
   const parties = Object.values(groups).flatMap((ids) =>
-    ids === groups.Drivers ? ids.map((id) => [id]) : ids.flatMap((_, index) => (index % 2 ? [] : [ids.slice(index, index + 2)])),
+    ids === groups.Drivers
+      ? ids.map((id) => [id])
+      : ids.flatMap((_, index) => (index % 2 ? [] : [ids.slice(index, index + 2)])),
   );
   const rooms = parties.map((guests, position) => {
     const isSingle = guests.length === 1;
@@ -36,7 +38,11 @@ function roomingOf({ round, groups, day }: Week): Pick<Plan, 'hotels' | 'rooms'>
 }
 
 /** An event from Thursday to Sunday, published as one change set. */
-export async function planRound({ office, idsByGroup }: Team, round: Round, today: string): Promise<PlannedRound> {
+export async function planRound(
+  { office, idsByGroup }: Team,
+  round: Round,
+  today: string,
+): Promise<PlannedRound> {
   const { name, venue, timezone } = round;
   const sinceMonday = (new Date(today).getUTCDay() + 6) % 7;
   const day = (days: number): string => addDays(today, 7 * round.week - sinceMonday + days);

@@ -37,10 +37,17 @@ const SESSIONS = [
 
 function itemOf({ round }: Week, assigneeIds: string[], item: NewItem): PlanItem {
   const zones = { weekendZone: round.timezone, airportZone: (code: string) => findAirport(code)?.zone };
-  return { ...withPeopleInOrder(itemAfterEdit(undefined, { ...item, assigneeIds }, zones)), id: randomUUID() };
+  return {
+    ...withPeopleInOrder(itemAfterEdit(undefined, { ...item, assigneeIds }, zones)),
+    id: randomUUID(),
+  };
 }
 
-function flightOf(week: Week, people: string[], [flightIata, from, day, leaves, to, landsOn, lands]: Leg): PlanItem {
+function flightOf(
+  week: Week,
+  people: string[],
+  [flightIata, from, day, leaves, to, landsOn, lands]: Leg,
+): PlanItem {
   return itemOf(week, people, {
     ...{ type: 'flight', title: `${CITIES[from]} to ${CITIES[to]}`, flightIata, from, to },
     startAt: `${week.day(day)}T${leaves}`,
@@ -82,7 +89,13 @@ function trackDay(week: Week, day: number, sessions: (typeof SESSIONS)[number]):
   const garage = [groups['Car 7 mechanics'], groups['Car 8 mechanics'], groups['Tyres and trucks']];
   const isEvent = sessions.length > 0;
   const vans = [...garage, engineers, [...groups.Hospitality, ...media], ...(isEvent ? [drivers] : [])];
-  const add = (people: string[], title: string, location: string, clocks: string[], more: Partial<NewItem> = {}) => {
+  const add = (
+    people: string[],
+    title: string,
+    location: string,
+    clocks: string[],
+    more: Partial<NewItem> = {},
+  ) => {
     const [startAt = '', endAt] = clocks.map((clock) => `${week.day(day)}T${clock}`);
     return itemOf(week, people, { type: 'other', title, location, startAt, endAt, ...more });
   };
@@ -91,7 +104,10 @@ function trackDay(week: Week, day: number, sessions: (typeof SESSIONS)[number]):
     const van = { type: 'transfer', vehicle: `Van ${index + 1}` } as const;
     const there = garage.includes(aboard) ? ['06:50', '07:15'] : ['07:45', '08:10'];
     const back = aboard === drivers ? ['17:30', '17:55'] : ['20:00', '20:25'];
-    return [add(aboard, 'Hotel to circuit', round.hotel.name, there, van), add(aboard, 'Circuit to hotel', 'Paddock', back, van)];
+    return [
+      add(aboard, 'Hotel to circuit', round.hotel.name, there, van),
+      add(aboard, 'Circuit to hotel', 'Paddock', back, van),
+    ];
   });
   const daily = [
     ...rides,
@@ -99,12 +115,22 @@ function trackDay(week: Week, day: number, sessions: (typeof SESSIONS)[number]):
     add([...garage.flat(), ...engineers], 'Lunch', 'Team hospitality', ['12:00', '12:40']),
   ];
   if (!isEvent)
-    return [...daily, add(garage.flat(), 'Garage build', 'Paddock', ['07:30', '12:00'], { address: round.paddock })];
+    return [
+      ...daily,
+      add(garage.flat(), 'Garage build', 'Paddock', ['07:30', '12:00'], { address: round.paddock }),
+    ];
   return [
     ...daily,
-    add([...engineers, ...drivers], 'Briefing', 'Engineering office', ['08:45', '09:30'], { type: 'callTime' }),
-    add([...drivers, ...media], day === 5 ? 'Autograph session' : 'Interviews', 'Paddock', ['16:45', '17:15']),
-    ...sessions.map(([title, ...clocks]) => add([...garage.flat(), ...engineers, ...drivers], title, 'Garage 14', clocks)),
+    add([...engineers, ...drivers], 'Briefing', 'Engineering office', ['08:45', '09:30'], {
+      type: 'callTime',
+    }),
+    add([...drivers, ...media], day === 5 ? 'Autograph session' : 'Interviews', 'Paddock', [
+      '16:45',
+      '17:15',
+    ]),
+    ...sessions.map(([title, ...clocks]) =>
+      add([...garage.flat(), ...engineers, ...drivers], title, 'Garage 14', clocks),
+    ),
   ];
 }
 
@@ -119,8 +145,17 @@ export function itemsOf(week: Week): PlanItem[] {
     return [...travel(week, way, crew, [legs.crew]), ...travel(week, way, groups.Drivers, legs.drivers)];
   });
   const coach = itemOf(week, everyone, {
-    ...{ type: 'transfer', title: `Coach to ${round.hotel.name}`, location: 'Hotel car park', vehicle: 'Team coach' },
+    ...{
+      type: 'transfer',
+      title: `Coach to ${round.hotel.name}`,
+      location: 'Hotel car park',
+      vehicle: 'Team coach',
+    },
     ...{ startAt: `${day(0)}T11:00`, endAt: `${day(0)}T16:00`, note: 'One stop for lunch.' },
   });
-  return [...flown, ...(round.out ? [] : [coach]), ...SESSIONS.flatMap((sessions, index) => trackDay(week, 2 + index, sessions))];
+  return [
+    ...flown,
+    ...(round.out ? [] : [coach]),
+    ...SESSIONS.flatMap((sessions, index) => trackDay(week, 2 + index, sessions)),
+  ];
 }

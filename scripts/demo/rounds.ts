@@ -1,5 +1,13 @@
 /** Days count from the Monday of the round's week, and times are on each airport's own clocks. */
-export type Leg = [number: string, from: string, day: number, leaves: string, to: string, day: number, lands: string];
+export type Leg = [
+  number: string,
+  from: string,
+  day: number,
+  leaves: string,
+  to: string,
+  day: number,
+  lands: string,
+];
 
 export interface Round {
   name: string;

@@ -4,7 +4,7 @@ import { startingAt } from '@crew-travel/contract/plan/links';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { addDays, MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { newClaim, newDocument, newPaper, samplePdf, upload } from '../../server/testing/testFiles';
-import type { Member } from '../../server/testing/testTeam';
+import { editPlan, type Member } from '../../server/testing/testTeam';
 import { slipPhoto } from './pictures';
 import { planRound, type PlannedRound } from './planRound';
 import { DOUBLE_HEADER, FLYAWAY, PAST_ROUND } from './rounds';
@@ -25,7 +25,9 @@ function flightsAhead({ items, day }: PlannedRound, { id }: Member, now: string)
 /** The season's only trouble: a short delay for the crew, and one that puts the drivers' connection at risk. */
 async function delayFlights({ office, ilka, nico }: Team, round: PlannedRound, now: string): Promise<void> {
   function delay({ id, start, end }: PlanItem, lateMs: number, departureGate: string): Promise<unknown> {
-    const [departureEstimated, arrivalEstimated] = [start, end!].map(({ at }) => toInstant(Date.parse(at) + lateMs));
+    const [departureEstimated, arrivalEstimated] = [start, end!].map(({ at }) =>
+      toInstant(Date.parse(at) + lateMs),
+    );
     const status = { status: 'delayed', departureEstimated, arrivalEstimated, departureGate };
     return office.put(`/weekends/${round.id}/itinerary/${id}/flight-status`, status);
   }
@@ -42,7 +44,9 @@ async function callEarlier({ office, tom }: Team, { id, items }: PlannedRound, n
   const isMoved = ({ start }: PlanItem): boolean => start.wall.startsWith(`${date}T06`);
   await editPlan(office, id, (plan) => ({
     ...plan,
-    items: plan.items.map((item) => (isMoved(item) ? startingAt(item, Date.parse(item.start.at) - 30 * MINUTE_MS) : item)),
+    items: plan.items.map((item) =>
+      isMoved(item) ? startingAt(item, Date.parse(item.start.at) - 30 * MINUTE_MS) : item,
+    ),
   }));
   await acknowledge(tom, id);
 }
@@ -129,7 +133,8 @@ export async function playSeason(office: Member, now = toInstant(Date.now())): P
   const today = now.slice(0, 10);
   const team = await inviteTeam(office);
   const rounds: PlannedRound[] = [];
-  for (const round of [PAST_ROUND, FLYAWAY, ...DOUBLE_HEADER]) rounds.push(await planRound(team, round, today));
+  for (const round of [PAST_ROUND, FLYAWAY, ...DOUBLE_HEADER])
+    rounds.push(await planRound(team, round, today));
   const [past, flyaway] = rounds as [PlannedRound, PlannedRound];
   const attentive = team.crew.filter((member) => member !== team.kenji);
   for (const { id } of rounds) await Promise.all(attentive.map((member) => acknowledge(member, id)));

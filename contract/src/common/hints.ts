@@ -7,7 +7,17 @@ export interface Hint {
    * `receipts`: who holds a weekend's plan. `people`: the team list. `account`: `GET /me`.
    * `party`: who travels, and their shared numbers.
    */
-  topic: 'trip' | 'office' | 'receipts' | 'people' | 'party' | 'account' | 'documents' | 'papers' | 'expenses' | 'chat';
+  topic:
+    | 'trip'
+    | 'office'
+    | 'receipts'
+    | 'people'
+    | 'party'
+    | 'account'
+    | 'documents'
+    | 'papers'
+    | 'expenses'
+    | 'chat';
   weekendId?: string;
   /** Whose data it is: the account itself, or a driver whom it represents. */
   personId?: string;

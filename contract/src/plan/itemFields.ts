@@ -164,7 +164,10 @@ export const ITEM_FIELDS = {
   /** Of the place, and so of every item that names it: see places.ts. A hotel item's place is its address. */
   address: field(
     ({ freeText }) =>
-      freeText(600).refine((typed) => !/^https?:/i.test(typed), 'Enter the address or its coordinates, not a link.'),
+      freeText(600).refine(
+        (typed) => !/^https?:/i.test(typed),
+        'Enter the address or its coordinates, not a link.',
+      ),
     {
       label: 'Address',
       labels: { hotel: 'On the map' },

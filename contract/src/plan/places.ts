@@ -12,7 +12,9 @@ const ONES_HOTEL = /^(the )?(team )?(hotel|(hotel )?(lobby|reception|entrance|ca
 const bare = (name: string): string => wordsOf(name).join(' ');
 
 /** What a maps app is asked for. Coordinates are exact, and a name helps it with a vague address. */
-export function hotelDestination(hotel: Pick<PlanHotel, 'name' | 'address' | 'localAddress' | 'coordinates'>): string {
+export function hotelDestination(
+  hotel: Pick<PlanHotel, 'name' | 'address' | 'localAddress' | 'coordinates'>,
+): string {
   const address = hotel.address || hotel.localAddress;
   return hotel.coordinates || (address && `${hotel.name}, ${address}`);
 }
@@ -34,7 +36,8 @@ function addressesOf(items: readonly PlanItem[], placeOf: (item: Placed) => stri
   const addresses = new Map<string, string>();
   for (const item of items) {
     const place = item.address && placeOf(item);
-    if (place) addresses.set(place, (addresses.get(place) ?? item.address) === item.address ? item.address : '');
+    if (place)
+      addresses.set(place, (addresses.get(place) ?? item.address) === item.address ? item.address : '');
   }
   return addresses;
 }
@@ -46,7 +49,9 @@ export function addressBook(plan: Places): (item: Placed) => string {
   return (item) => {
     const place = placeOf(item);
     if (place && !addresses.has(place)) {
-      const [hotel, namesake] = plan.hotels.filter(({ name }) => placeOf({ ...item, location: name }) === place);
+      const [hotel, namesake] = plan.hotels.filter(
+        ({ name }) => placeOf({ ...item, location: name }) === place,
+      );
       addresses.set(place, hotel && !namesake ? hotelDestination(hotel) : '');
     }
     return addresses.get(place) ?? '';
@@ -97,7 +102,10 @@ function itemsWithAddressesKept(before: Places, edited: Places): PlanItem[] {
  */
 export function withPlacesKept(before: Places, edited: Plan): Plan {
   const hotels = edited.hotels.map((hotel) =>
-    withoutStaleCoordinates(hotel, before.hotels.find(({ id }) => id === hotel.id)),
+    withoutStaleCoordinates(
+      hotel,
+      before.hotels.find(({ id }) => id === hotel.id),
+    ),
   );
   const items = itemsWithAddressesKept(before, edited);
   const isComplete =

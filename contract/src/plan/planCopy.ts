@@ -11,7 +11,10 @@ import type { Weekend } from './weekends';
  */
 export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesToCheck: string[] } {
   const days = daysBetween(source.weekend.startDate, weekend.startDate);
-  const isSameVenue = weekend.venue !== '' && weekend.venue === source.weekend.venue && weekend.timezone === source.weekend.timezone;
+  const isSameVenue =
+    weekend.venue !== '' &&
+    weekend.venue === source.weekend.venue &&
+    weekend.timezone === source.weekend.timezone;
   const timesToCheck = new Set<string>();
   const leftBehind = (moment: Moment): boolean =>
     moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;

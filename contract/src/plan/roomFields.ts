@@ -24,7 +24,8 @@ export const HOTEL_FIELDS = {
     control: { multiline: true, hint: 'Optional. Shown large for a taxi driver.' },
   }),
   coordinates: field(
-    ({ freeText }) => freeText(60).regex(COORDINATES, 'Enter latitude and longitude, such as 45.6156, 9.2811.'),
+    ({ freeText }) =>
+      freeText(60).regex(COORDINATES, 'Enter latitude and longitude, such as 45.6156, 9.2811.'),
     {
       label: 'Coordinates',
       seenBy: 'crew',

@@ -11,7 +11,12 @@ export default function MoreScreen(): ReactElement {
   return (
     <TabFrame title="More">
       <RowGroup>
-        <ListRow icon="people" title="Who’s here" detail="The travel party, by group" onPress={() => navigation.navigate('Party', { weekendId })} />
+        <ListRow
+          icon="people"
+          title="Who’s here"
+          detail="The travel party, by group"
+          onPress={() => navigation.navigate('Party', { weekendId })}
+        />
       </RowGroup>
       <PaperworkRows />
       <RowGroup>

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
+import { RowGroup, SectionHeading } from '@/components/core';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { PersonChoice } from './PersonChoice';
 
 /** For a manager's own home screen, which often has no trips at all. */
 export function DriverList(): ReactElement | null {
-  const navigation = useNavigation();
   const { represented } = useAccount();
   const { actingAs } = useActing();
   if (actingAs || represented.length === 0) return null;
   return (
     <>
-      <SectionHeading title="Your drivers" trailing={represented.length > 1 && <ActionButton compact kind="secondary" icon="list" label="Timeline" onPress={() => navigation.navigate('Drivers')} />} />
+      <SectionHeading title="Your drivers" />
       <RowGroup>
         {represented.map((driver) => (
           <PersonChoice key={driver.id} driver={driver} />

@@ -39,7 +39,9 @@ export function PersonChoice({ driver, onChosen }: Props): ReactElement {
         </>
       )}
       {troubles.slice(0, TROUBLES_SHOWN).map((trouble, index) => (
-        <Cluster key={index}><StatusChip {...trouble} /></Cluster>
+        <Cluster key={index}>
+          <StatusChip {...trouble} />
+        </Cluster>
       ))}
       {troubles.length > TROUBLES_SHOWN && (
         <AppText variant="note">And {troubles.length - TROUBLES_SHOWN} more affected</AppText>

@@ -5,6 +5,7 @@ import {
 } from '@crew-travel/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
+import { ShareNumberFields } from '@/components/party/ShareNumberFields';
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
@@ -12,6 +13,7 @@ import { endpoints } from '@/lib/api/endpoints';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
+import { readNumberChoice } from '@/lib/party/numberChoice';
 import { KeepOnPhone } from './KeepOnPhone';
 import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
@@ -25,12 +27,15 @@ interface Props {
 
 export function NewPasswordForm({ kind, token, server, holder }: Props): ReactElement {
   const entry = useEntry();
-  const form = useCheckedForm({ password: '' });
+  const form = useCheckedForm({ password: '', shares: false, sharedPhone: '' });
   useHomeWhen(entry.isSuccess);
   const phone = homeScreen.tabOn();
   const submit = () =>
     form.submit(
-      (values) => linkPasswordSchema.parse({ ...values, token }),
+      (values) => ({
+        ...linkPasswordSchema.parse({ ...values, token }),
+        ...(kind === 'invite' && readNumberChoice(values)),
+      }),
       (body) => entry.mutateAsync({ server, path: endpoints.account.redeem[kind], body }),
     );
   const name = holder.displayName ?? '';
@@ -51,6 +56,13 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
         onSubmitEditing={submit}
         {...form.text('password')}
       />
+      {kind === 'invite' && (
+        <ShareNumberFields
+          shares={form.values.shares}
+          onSwitch={(shares) => form.change({ shares })}
+          number={form.text('sharedPhone')}
+        />
+      )}
       <OtherAccountNotice email={holder.email ?? ''} server={server} />
       {form.problem && <Notice tone="red" message={form.problem} />}
       <ActionButton

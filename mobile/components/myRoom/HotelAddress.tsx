@@ -13,17 +13,22 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
   const [showing, setShowing] = useState(false);
   const { hotelName, hotelAddress, hotelLocalAddress, hotelPhone } = stay;
   const address = hotelAddress || hotelLocalAddress;
-  const destination = hotelDestination({ ...stay, name: hotelName, address, localAddress: hotelLocalAddress });
+  const destination = hotelDestination({
+    ...stay,
+    name: hotelName,
+    address,
+    localAddress: hotelLocalAddress,
+  });
   return (
     <Card>
       <Cluster>
-<View style={[styles.lines, { flexBasis: 130 * textScale }]}>
-        <AppText variant="label">Address</AppText>
-        <AppText selectable tone={address ? 'ink' : 'quiet'}>
-          {address || 'The travel office has not added it yet.'}
-        </AppText>
-      </View>
-{address ? (
+        <View style={[styles.lines, { flexBasis: 130 * textScale }]}>
+          <AppText variant="label">Address</AppText>
+          <AppText selectable tone={address ? 'ink' : 'quiet'}>
+            {address || 'The travel office has not added it yet.'}
+          </AppText>
+        </View>
+        {address ? (
           <IconButton
             icon="copy"
             label="Copy the address"
@@ -33,7 +38,7 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
         {hotelPhone ? (
           <IconButton icon="call" label="Call the hotel" onPress={() => call(hotelPhone)} />
         ) : null}
-</Cluster>
+      </Cluster>
       <Cluster>
         <ActionButton
           compact
@@ -44,10 +49,17 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
           onPress={() => setShowing(true)}
         />
         {destination ? (
-          <ActionButton compact kind="secondary" icon="navigate" label="Directions" style={styles.main} onPress={() => openDirections(destination)} />
+          <ActionButton
+            compact
+            kind="secondary"
+            icon="navigate"
+            label="Directions"
+            style={styles.main}
+            onPress={() => openDirections(destination)}
+          />
         ) : null}
       </Cluster>
-            {showing && <TaxiAddress stay={stay} onClose={() => setShowing(false)} />}
+      {showing && <TaxiAddress stay={stay} onClose={() => setShowing(false)} />}
     </Card>
   );
 }

@@ -18,7 +18,9 @@ export function Companions({ item, trip }: { item: ItineraryItem; trip: Trip }):
   const [showsAll, setShowsAll] = useState(false);
   const ids = item.stay?.roommateIds ?? item.assigneeIds.filter((id) => id !== trip.personId);
   const listed = party.filter(({ id }) => ids.includes(id));
-  const names = item.stay ? ids.flatMap((id) => trip.names[id] ?? []) : item.companions.map(({ displayName }) => displayName);
+  const names = item.stay
+    ? ids.flatMap((id) => trip.names[id] ?? [])
+    : item.companions.map(({ displayName }) => displayName);
   const people = [
     ...listed.map(({ id, displayName, phone }) => ({ key: id, name: displayName, phone })),
     ...names
@@ -37,7 +39,12 @@ export function Companions({ item, trip }: { item: ItineraryItem; trip: Trip }):
         ))}
       </RowGroup>
       {shown.length < people.length && (
-        <ActionButton compact kind="secondary" label={`Show all ${people.length}`} onPress={() => setShowsAll(true)} />
+        <ActionButton
+          compact
+          kind="secondary"
+          label={`Show all ${people.length}`}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );

@@ -30,7 +30,7 @@ export function ContactRow({ name, detail, phone }: Props): ReactElement {
               icon="chatbubble"
               label="Text"
               style={styles.half}
-              onPress={() => sendText(phone, '')}
+              onPress={() => sendText(phone)}
             />
           </Cluster>
         </Drawer>

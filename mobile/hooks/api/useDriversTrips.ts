@@ -25,7 +25,10 @@ export function useDriversTrips(): DriversTrips {
 
   const lists = useQueries({ queries: represented.map(({ id }) => query(id, queryKeys.weekends)) });
   const wanted = represented.flatMap((driver, index) =>
-    weekendsAhead(lists[index]?.data?.value ?? [], nowMs).map(({ id }) => ({ driver, key: queryKeys.trip(id) })),
+    weekendsAhead(lists[index]?.data?.value ?? [], nowMs).map(({ id }) => ({
+      driver,
+      key: queryKeys.trip(id),
+    })),
   );
   const answers = useQueries({ queries: wanted.map(({ driver, key }) => query(driver.id, key)) });
   const held = answers.flatMap(({ data }) => data ?? []);

@@ -20,7 +20,10 @@ export function usePhoneSharing(): Read<PhoneSharing> {
 
 /** An empty number withdraws it. */
 export function useSharePhone(): (choice: { sharedPhone: string }) => Promise<unknown> {
-  return useOnlineWrite((api, choice: { sharedPhone: string }) => api.put(endpoints.account.sharedPhone, choice), {
-    refresh: [queryKeys.phoneSharing],
-  }).mutateAsync;
+  return useOnlineWrite(
+    (api, choice: { sharedPhone: string }) => api.put(endpoints.account.sharedPhone, choice),
+    {
+      refresh: [queryKeys.phoneSharing],
+    },
+  ).mutateAsync;
 }

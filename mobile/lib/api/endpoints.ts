@@ -21,6 +21,7 @@ export const endpoints = {
     /** Where each kind of link is used up. */
     redeem: { invite: '/auth/accept-invite', reset: '/auth/reset-password', setup: '/auth/setup' },
     password: '/me/password',
+    sharedPhone: '/me/shared-phone',
     deletion: '/me/deletion',
   },
   alerts: { devices: '/me/devices', notifications: '/me/notifications', calendar: '/me/calendar' },
@@ -29,6 +30,7 @@ export const endpoints = {
     one: weekend,
     copy: (id: string): string => `${weekend(id)}/copy`,
     trip: (id: string): string => `${weekend(id)}/trip`,
+    party: (id: string): string => `${weekend(id)}/party`,
     receipts: (id: string): string => `${weekend(id)}/receipts`,
     remind: (id: string): string => `${weekend(id)}/receipts/remind`,
   },

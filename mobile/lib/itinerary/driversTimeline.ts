@@ -26,10 +26,20 @@ export function driversTimeline(drivers: NamedPerson[], trips: Trip[], nowMs: nu
     const journey = journeyOf(own);
     for (const line of own.flatMap((trip) => planLines(trip, trip.revision, journey))) {
       if (overAt(line.step) <= nowMs) continue;
-      const key = [line.weekendId, line.id, line.dueAt, line.stay?.roomNumber, troubleInWords(line.step)].join();
+      const key = [
+        line.weekendId,
+        line.id,
+        line.dueAt,
+        line.stay?.roomNumber,
+        troubleInWords(line.step),
+      ].join();
       const others = rows.get(key)?.drivers ?? [];
       // A seat is one person's.
-      rows.set(key, { key, line: others.length > 0 ? { ...line, seat: '' } : line, drivers: [...others, driver] });
+      rows.set(key, {
+        key,
+        line: others.length > 0 ? { ...line, seat: '' } : line,
+        drivers: [...others, driver],
+      });
     }
   }
   const days: SharedDay[] = [];

@@ -7,9 +7,9 @@ export function call(phone: string): void {
 }
 
 /** Opens the device's messages with the text written. iOS reads the body after "&", and Android after "?". */
-export function sendText(phone: string, text: string): void {
-  const link = `${dialLink(phone).replace('tel:', 'sms:')}?&body=${encodeURIComponent(text)}`;
-  Linking.openURL(link).catch(() => showToast('This device cannot send texts. Copy the text instead.'));
+export function sendText(phone: string, text = ''): void {
+  const link = `${dialLink(phone).replace('tel:', 'sms:')}${text && `?&body=${encodeURIComponent(text)}`}`;
+  Linking.openURL(link).catch(() => showToast(`This device cannot send texts. The number is ${phone}.`));
 }
 
 export function copy(text: string, what: string): void {

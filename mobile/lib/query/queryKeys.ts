@@ -9,6 +9,7 @@ import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
 import type { Paper, PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
+import type { PartyMember, PhoneSharing } from '@crew-travel/contract/people/party';
 import type { Holding, OutsideServices, Person } from '@crew-travel/contract/people/people';
 import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import type { Airport, ListedWeekend } from '@crew-travel/contract/plan/weekends';
@@ -22,6 +23,8 @@ import { endpoints } from '../api/endpoints';
 const OUTDATED_BY = {
   weekends: ['trip', 'office'],
   trip: ['trip'],
+  party: ['party', 'office', 'people'],
+  phoneSharing: ['party', 'account'],
   plan: ['office'],
   history: ['office'],
   findings: ['office'],
@@ -74,6 +77,9 @@ export const queryKeys = {
   weekends: key<ListedWeekend[]>('weekends', endpoints.weekends.all),
   trip: (weekendId: string, params?: { draft: true }): ReadKey<Trip> =>
     key('trip', endpoints.weekends.trip(weekendId), weekendId, params),
+  party: (weekendId: string): ReadKey<PartyMember[]> =>
+    key('party', endpoints.weekends.party(weekendId), weekendId),
+  phoneSharing: key<PhoneSharing>('phoneSharing', endpoints.account.sharedPhone),
 
   plan: (weekendId: string): ReadKey<OfficePlan> => key('plan', endpoints.plan.whole(weekendId), weekendId),
   history: (weekendId: string, page: { before?: number; limit: number }): ReadKey<HistoryEntry[]> =>

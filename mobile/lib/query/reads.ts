@@ -191,7 +191,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     async unstore(scope, keys) {
       const vault = vaults.of(scope);
       const unwanted = keys.map((key) => vaultKey({ scope, key, stored: true }));
-      for (const name of await vault.keys(STORED_PREFIX)) if (unwanted.includes(name)) await vault.remove(name);
+      for (const name of await vault.keys(STORED_PREFIX))
+        if (unwanted.includes(name)) await vault.remove(name);
     },
     async keepOnlyWeekends(scope, weekendIds) {
       const folderOf = (id: string) => `${STORED_PREFIX}${endpoints.weekends.one(id)}/`;

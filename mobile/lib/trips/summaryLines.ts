@@ -38,7 +38,10 @@ function onTheGround(label: string, step: Step<ItineraryItem>): SummaryLine {
 }
 
 /** A weekend in three lines: out, hotel and home. */
-export function summaryLines({ weekend, stays, items }: Trip, journey: Journey<ItineraryItem>): SummaryLine[] {
+export function summaryLines(
+  { weekend, stays, items }: Trip,
+  journey: Journey<ItineraryItem>,
+): SummaryLine[] {
   const { out, back, comesFrom, goesOnTo } = outlineOf(journey, weekend);
   const steps = journey.steps.filter((step) => step.weekend === weekend && step.item.type !== 'hotel');
   const [first, last] = [steps[0], steps.slice(1).at(-1)];
@@ -53,7 +56,9 @@ export function summaryLines({ weekend, stays, items }: Trip, journey: Journey<I
   function wayBack(): SummaryLine {
     if (back) return flown(goesOnTo ? 'Then' : 'Home', back);
     if (goesOnTo) return { label: 'Then', title: `Straight on to ${goesOnTo.name}` };
-    return last && isTransfer(last) ? onTheGround('Home', last) : { label: 'Home', title: 'No travel booked' };
+    return last && isTransfer(last)
+      ? onTheGround('Home', last)
+      : { label: 'Home', title: 'No travel booked' };
   }
 
   const nights = stays.reduce((sum, stay) => sum + nightCount(stay), 0);

@@ -19,7 +19,10 @@ export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queu
 
     const ahead = weekendsAhead(weekends, Date.now());
     const unsynced = weekends.filter((weekend) => !ahead.includes(weekend));
-    await reads.unstore(scope, unsynced.map(({ id }) => queryKeys.party(id)));
+    await reads.unstore(
+      scope,
+      unsynced.map(({ id }) => queryKeys.party(id)),
+    );
     for (const weekend of weekends.filter((listedOne) => isStillAhead(listedOne, Date.now()))) {
       const key = queryKeys.trip(weekend.id);
       const stored = await reads.peek(scope, key);

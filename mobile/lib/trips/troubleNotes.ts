@@ -15,7 +15,10 @@ function brokenNote(step: Step): TroubleNote {
 
 function delayNote(step: Step): TroubleNote {
   const lateMs = step.startMs - step.plannedStartMs;
-  return { label: `${flightName(step)} · ${lateMs > 0 ? `${durationInWords(lateMs)} late` : 'Delayed'}`, tone: 'amber' };
+  return {
+    label: `${flightName(step)} · ${lateMs > 0 ? `${durationInWords(lateMs)} late` : 'Delayed'}`,
+    tone: 'amber',
+  };
 }
 
 /** What is wrong with these steps, each by name: lost flights, then delays, then what they cause. */

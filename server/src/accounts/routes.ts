@@ -48,7 +48,10 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.post(
     '/auth/accept-invite',
-    { config: open, schema: { summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn } },
+    {
+      config: open,
+      schema: { summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn },
+    },
     ({ body }) => signInByLink(services, 'invite', body),
   );
 

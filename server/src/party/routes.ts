@@ -21,7 +21,9 @@ async function listParty(db: Db, weekendId: string): Promise<PartyMember[]> {
     .select(['id', 'displayName', 'groups', 'sharedPhone as phone'])
     .orderBy('id')
     .execute();
-  return members.sort(byDisplayName).map((member) => ({ ...member, groups: JSON.parse(member.groups) as string[] }));
+  return members
+    .sort(byDisplayName)
+    .map((member) => ({ ...member, groups: JSON.parse(member.groups) as string[] }));
 }
 
 export function addParty(api: Api, services: Services): void {

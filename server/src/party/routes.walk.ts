@@ -3,5 +3,8 @@ import { CREWS_READERS, SIGNED_IN, type RouteExpectations } from '../../testing/
 export const expectations: RouteExpectations = {
   'GET /weekends/:id/party': { allowed: CREWS_READERS },
   'GET /me/shared-phone': { allowed: SIGNED_IN },
-  'PUT /me/shared-phone': { allowed: SIGNED_IN, request: () => ({ body: { sharedPhone: '+44 7700 900101' } }) },
+  'PUT /me/shared-phone': {
+    allowed: SIGNED_IN,
+    request: () => ({ body: { sharedPhone: '+44 7700 900101' } }),
+  },
 };

@@ -12,7 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.discard());
 
-const addressesIn = async (id: string) => (await ada.get(`/weekends/${id}/trip`)).items.map(({ address }) => address);
+const addressesIn = async (id: string) =>
+  (await ada.get(`/weekends/${id}/trip`)).items.map(({ address }) => address);
 
 async function weekend() {
   const { id } = await newWeekend(office);
@@ -52,7 +53,11 @@ test('a name does not carry an address to another home, zone or venue', async ()
   expect(await addressesIn(id)).toEqual(['', 'Heathrow', '']);
 
   const next = { name: 'Next', venue: 'Donington', timezone: 'Europe/London' };
-  const copy = await office.post(`/weekends/${id}/copy`, { ...next, startDate: '2027-07-16', endDate: '2027-07-18' });
+  const copy = await office.post(`/weekends/${id}/copy`, {
+    ...next,
+    startDate: '2027-07-16',
+    endDate: '2027-07-18',
+  });
   const copied = await office.get(`/weekends/${copy.id}/itinerary?draft=true`);
   expect(copied.map(({ address }) => address)).toEqual(['', '', '', '']);
 });

@@ -432,7 +432,8 @@ class Run {
     const expected = states
       .filter((state, index) => index > 0 && isHinted(states[index - 1], state, name))
       .map(() => ({ topic: 'trip', weekendId, personId: ids[name] }));
-    const heard = () => hints.filter((hint) => hint.weekendId === weekendId && hint.topic !== 'chat');
+    const heard = () =>
+      hints.filter((hint) => hint.weekendId === weekendId && !['chat', 'party'].includes(hint.topic));
     await expect
       .poll(heard, { interval: 5, timeout: 5000, message: `hints about ${name}` })
       .toEqual(expected);

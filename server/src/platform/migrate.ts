@@ -13,6 +13,7 @@ import * as reach from './migrations/010-reach';
 import * as airportLead from './migrations/011-airport-lead';
 import * as flightNews from './migrations/012-flight-news';
 import * as importHabits from './migrations/013-import-habits';
+import * as sharedPhones from './migrations/014-shared-phones';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-airport-lead': airportLead,
   '012-flight-news': flightNews,
   '013-import-habits': importHabits,
+  '014-shared-phones': sharedPhones,
 };
 
 export async function migrate(db: Db): Promise<void> {

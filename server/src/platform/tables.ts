@@ -29,6 +29,8 @@ export interface Tables {
     displayName: string;
     role: Role;
     phone: string;
+    /** What the person has chosen to give fellow travellers. `phone` is the office's. */
+    sharedPhone: string;
     groups: JsonText;
     passwordHash: string | null;
     createdAt: string;

@@ -92,7 +92,9 @@ export function ItemFormFields({ itemId, state, office, onSubmit }: Props): Reac
         onChange={(assigneeIds) => change((old) => ({ ...old, assigneeIds }))}
       />
       {has('tickets') && audience > 0 && <TicketFields form={form} change={change} nameOf={office.nameOf} />}
-      {OTHER_TEXTS.map((name) => text(name, name === 'address' ? addressHelp(office.plan, state) : undefined))}
+      {OTHER_TEXTS.map((name) =>
+        text(name, name === 'address' ? addressHelp(office.plan, state) : undefined),
+      )}
       {(has('driverName') || has('driverPhone')) && (
         <FieldPair>
           {text('driverName')}

@@ -4,7 +4,10 @@ import { zoneOfEdge } from '@/lib/board/itemForm';
 import type { ItemFormState } from './itemFormState';
 
 /** Shows the address that the typed place already has in this weekend. */
-export function addressHelp(plan: Plan, { form, context }: ItemFormState): { placeholder: string; hint: string } {
+export function addressHelp(
+  plan: Plan,
+  { form, context }: ItemFormState,
+): { placeholder: string; hint: string } {
   const zone = zoneOfEdge(form, 'start', context)?.zone ?? context.weekendZone;
   const known = addressBook(plan)({ location: form.location, start: { zone } });
   return {
