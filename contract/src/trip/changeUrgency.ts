@@ -17,8 +17,9 @@ export function nextToBite({ before, after }: EntryChange, now: string): Entry |
   return old && next && old.dueAt < next.dueAt ? old : (next ?? old);
 }
 
-/** Cancellations, then changes, then what is new. */
+/** Cancellations, the airline's too, then changes, then what is new. */
 export function gravestFirst(a: EntryChange, b: EntryChange): number {
-  const rank = ({ before, after }: EntryChange): number => Number(Boolean(after)) + Number(!before);
+  const rank = ({ before, after }: EntryChange): number =>
+    !after || after.flightNews?.status === 'cancelled' ? 0 : 1 + Number(!before);
   return rank(a) - rank(b);
 }

@@ -1,3 +1,4 @@
+import { routeText } from '@crew-travel/contract/trip/placeWords';
 import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
 import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
@@ -6,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroup } from '@/components/core';
 import { expectedLanding } from '@/lib/itinerary/flightBadge';
-import { dotted, hotelHourText, routeText } from '@/lib/itinerary/itemWords';
+import { dotted, hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { space, useTextScale } from '@/theme';
 

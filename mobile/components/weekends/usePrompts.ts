@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
 import { usePushSettings } from '@/hooks/api/useAlerts';
 import { usePermission } from '@/hooks/notifications/usePermission';
+import { homeScreen } from '@/lib/homeScreen/homeScreen';
 
 /** A row under Before you go. */
 export interface Prompt {
@@ -26,10 +27,10 @@ export function usePrompts(): Prompt[] {
         detail: 'Hear of a delay or an earlier call while the app is closed.',
         onPress: allow,
       },
-    permission === 'notOnHomeScreen' && {
+    (permission === 'notOnHomeScreen' || (permission === 'unasked' && homeScreen.tabOn() === 'android')) && {
       icon: 'add-circle',
       title: 'Add to your home screen',
-      detail: 'Only there does an iPhone keep your plan, and tell you of changes.',
+      detail: 'From there it keeps your plan, and tells you of changes.',
       onPress: () => navigation.navigate('HomeScreenGuide'),
     },
     permission === 'unregistered' &&

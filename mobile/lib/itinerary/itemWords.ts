@@ -14,8 +14,6 @@ export const EDGE_NAMES: Record<ItemType, { start: string; end: string }> = {
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export { routeText, whereText } from '@crew-travel/contract/trip/placeWords';
-
 /** Explains a hotel's time where it is the person's own arrival or departure and not the hotel's hour. */
 export function hotelHourText({ stay, startAt, startZone, dueAt }: Entry): string {
   if (!stay) return dueAt === startAt ? '' : `After you arrive. Opens ${clockText(startAt, startZone)}.`;

@@ -33,6 +33,27 @@ test('the newest push, which is all that an offline phone keeps, leads with what
   expect(managersPhone.pushes().at(-1)).toMatchObject({ body: 'Open Papers to photograph it.' });
 });
 
+test('a flight that the airline cancelled leads the chat, ahead of earlier changes', async () => {
+  const { mocks, office, ilka, weekendId, base, moveTo, say, wait, gotIt } =
+    await newToldCrew('2027-07-01T08:00Z');
+  const flight = await newItem(office, weekendId, {
+    type: 'flight',
+    title: 'Home',
+    flightIata: 'BA392',
+    from: 'LHR',
+    startAt: '2027-07-04T19:00',
+    assigneeIds: [ilka.id],
+  });
+  await gotIt(ilka).then(() => wait(1));
+  const phone = await mocks.newPhone(ilka, 'android');
+  await moveTo('06:10').then(() => wait(1));
+  await office
+    .put(`${base}/itinerary/${flight.id}/flight-status`, { status: 'cancelled' })
+    .then(() => wait(1));
+  await say('Anyone for dinner?').then(() => wait(0));
+  expect(phone.pushes().at(-1).body).toMatch(/^[^\n]*cancelled.*Lobby call now 06:10.*Anyone for dinner/is);
+});
+
 test("a busy chat is batched within FCM's throttle, and holds up neither a mention nor a change", async () => {
   const { mocks, ilka, say, moveTo, wait, fetchPlan } = await newToldCrew('2027-06-20T10:00Z');
   const phone = await mocks.newPhone(ilka, 'android');

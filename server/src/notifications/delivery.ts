@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { channelFor, pathOfTap } from '@crew-travel/contract/notifications/push';
+import type { Reader } from '../access/scope';
 import { sendMail } from '../mail/sendMail';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
+import { hintOffice } from '../realtime/hints';
 import { listeningDevices } from './devices';
 import { driverPrefix } from './driverPrefix';
 import { cutToBytes, MAX_BODY_BYTES, MAX_TITLE_BYTES, PUSH_LIFE_SECONDS, type OutgoingPush } from './gateway';
@@ -12,7 +14,6 @@ import { waitForTurn } from './pacing';
 import { reachOf, wantsNews } from './reach';
 import type { StoredDevice } from './tables';
 import { ledByUnfetchedNews } from './unfetchedNews';
-import type { Reader } from '../access/scope';
 
 /** Who may read it is decided again here, since a job can wait for hours. */
 async function pushOf(services: Services, job: NotificationJob): Promise<Push | undefined> {
@@ -21,15 +22,24 @@ async function pushOf(services: Services, job: NotificationJob): Promise<Push | 
   return push && { ...push, title: `${prefix}${push.title}` };
 }
 
-function outgoing({ clock }: Services, job: NotificationJob, push: Push): OutgoingPush {
-  const { id, kind, accountId, personId } = job;
-  const replaces = push.collapseKey ? `${kind} ${push.collapseKey} ${personId}` : id;
+/** Pushes that open the same place under the same key replace each other, whatever their kind. */
+function replaceIdOf({ id, personId }: NotificationJob, { collapseKey, target }: Push): string {
+  const replaces = collapseKey ? `${target.opens} ${collapseKey} ${personId}` : id;
+  return createHash('sha256').update(replaces).digest('base64url').slice(0, 32);
+}
+
+function outgoing(
+  { clock }: Services,
+  { accountId, personId }: Reader,
+  id: string,
+  push: Push,
+): OutgoingPush {
   const isOfPlan = channelFor(push.target) === 'plan';
   const secondsLeft = push.expiresAt
     ? (Date.parse(push.expiresAt) - clock.nowMs()) / 1000
     : PUSH_LIFE_SECONDS;
   return {
-    id: createHash('sha256').update(replaces).digest('base64url').slice(0, 32),
+    id,
     title: cutToBytes(push.title, MAX_TITLE_BYTES),
     body: cutToBytes(push.body, MAX_BODY_BYTES),
     data: { personId, ...push.target, accountId },
@@ -53,8 +63,11 @@ function recordMiss(
       .set({ failedAt: services.clock.instant() })
       .where('token', '=', token);
     await (isGone ? trx.deleteFrom('devices').where('token', '=', token) : mark).execute();
-    // If it was failing already, the mail was queued beside the push or after its first try.
-    if (job.orMail && !failedAt) await mailWithoutPush(services, trx, [job]);
+    // If it was failing already, the office knows, and the mail was queued beside the push or after its first try.
+    if (failedAt) return;
+    if (job.orMail) await mailWithoutPush(services, trx, [job]);
+    const owner = trx.selectFrom('users').select('teamId').where('id', '=', device.userId);
+    hintOffice(services, trx, (await owner.executeTakeFirstOrThrow()).teamId, { topic: 'people' });
   });
 }
 
@@ -72,7 +85,7 @@ async function deliverPush(services: Services, job: NotificationJob, signal: Abo
 
   const led = await ledByUnfetchedNews(services, job, push);
   const delivery = await gateway
-    .send(device, outgoing(services, job, led), signal)
+    .send(device, outgoing(services, job, replaceIdOf(job, push), led), signal)
     .catch(async (error: unknown) => {
       // The job's own log line leaves messages out. A gateway's hold a status and a code, and nobody's data.
       log.warn({ kind, reason: error instanceof Error && error.message }, 'push failed');

@@ -1,3 +1,4 @@
+import { routeText } from '@crew-travel/contract/trip/placeWords';
 import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
@@ -5,7 +6,7 @@ import type { ReactElement } from 'react';
 import { AppText, Card, Cluster, Divider, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { planBadge } from '@/lib/flights/planBadge';
-import { dotted, routeText } from '@/lib/itinerary/itemWords';
+import { dotted } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
 interface Props {
