@@ -51,6 +51,8 @@ export function FindingButtons({ weekendId, finding }: Props): ReactElement {
   const openFix = (): void => {
     if (itemId && rebooks) navigation.navigate('OfficeRebook', { weekendId, itemId });
     else if (fixes.length > 0) setFixing(true);
+    else if (finding.fixInWeekendId)
+      navigation.navigate('OfficeCheck', { weekendId: finding.fixInWeekendId });
     else editByHand();
   };
 
