@@ -4,6 +4,7 @@ export const personalRoutes = {
   Papers: { screen: lazyScreen(() => import('../PapersScreen')), linking: 'papers' },
   Expenses: { screen: lazyScreen(() => import('../ExpensesScreen')), linking: 'expenses' },
   Party: { screen: lazyScreen(() => import('../PartyScreen')), linking: 'party/:weekendId' },
+  Drivers: { screen: lazyScreen(() => import('../DriversScreen')), linking: 'drivers' },
   Settings: { screen: lazyScreen(() => import('../SettingsScreen')), linking: 'settings' },
 };
 

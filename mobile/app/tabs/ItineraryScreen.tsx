@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AfterFirstFrame, ErrorState, LoadingState } from '@/components/core';
+import { WeekendReadState } from '@/components/acting/WeekendReadState';
+import { AfterFirstFrame } from '@/components/core';
 import { DutyPhoneButton } from '@/components/itinerary/DutyPhoneButton';
 import { EmptyItinerary } from '@/components/itinerary/EmptyItinerary';
 import { Itinerary } from '@/components/itinerary/Itinerary';
@@ -9,17 +10,15 @@ import { TabFrame } from '@/components/shell/TabFrame';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useRememberWeekend } from '@/hooks/navigation/useRememberWeekend';
 import { useWeekendId } from '@/hooks/navigation/useWeekendId';
-import { errorWords, isOffline, isRefusal } from '@/lib/api/errors';
+import { isRefusal } from '@/lib/api/errors';
 
 type Params = { itemId?: string } | undefined;
-
-const NOT_SAVED =
-  'This weekend is not on this phone yet. It loads, and stays, as soon as you have a connection.';
 
 export default function ItineraryScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation<NavigationProp<{ Itinerary: Params }, 'Itinerary'>>();
   const weekendId = useWeekendId();
-  const { data: trip, error, refetch } = useOwnTrip(weekendId);
+  const read = useOwnTrip(weekendId);
+  const { data: trip, error } = read;
   useRememberWeekend(weekendId);
 
   return (
@@ -43,13 +42,8 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
         />
       ) : isRefusal(error) ? (
         <EmptyItinerary weekendId={weekendId} inParty={false} />
-      ) : error ? (
-        <ErrorState
-          message={isOffline(error) ? NOT_SAVED : errorWords(error)}
-          onRetry={() => void refetch()}
-        />
       ) : (
-        <LoadingState />
+        <WeekendReadState read={read} />
       )}
     </TabFrame>
   );

@@ -4,6 +4,7 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer, StatusChip } from '@/components/core';
+import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
 import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
@@ -43,7 +44,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
       {line.differences.length > 0 && <DifferenceList differences={line.differences} variant="body" />}
       <Ticket line={line} />
       <AirportBy line={line} nowMs={nowMs} />
-      <ItemFacts line={line} names={trip.names} />
+      <ItemFacts line={line} />
       {others.length > 0 && (
         <Cluster>
           {others.map((action) => (
@@ -51,6 +52,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
           ))}
         </Cluster>
       )}
+      <Companions item={line} trip={trip} />
     </Drawer>
   );
 }

@@ -1,7 +1,6 @@
 import { routeText } from '@crew-travel/contract/trip/placeWords';
 import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
 import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
-import type { Trip } from '@crew-travel/contract/trip/trip';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,10 +16,8 @@ const PLACED = ['title', 'flightIata', 'terminal', 'location', 'driverName', 'dr
 /** Any other text that crew may see gets a row of its own. */
 const OTHER_TEXTS = fieldsWith(ENTRY_FIELDS, 'control').filter((name) => !PLACED.includes(name));
 
-function factsOf(line: PlanLine, names: Trip['names']): Fact[] {
+function factsOf(line: PlanLine): Fact[] {
   const { type, startAt, endAt, stay } = line;
-  const isJourney = type === 'flight' || type === 'transfer';
-  const others = line.companions.map(({ displayName }) => displayName).join(', ');
   const text = (name: (typeof OTHER_TEXTS)[number], variant?: 'mono'): Fact => [
     labelOf(ENTRY_FIELDS[name], type),
     line[name],
@@ -35,19 +32,17 @@ function factsOf(line: PlanLine, names: Trip['names']): Fact[] {
     ['Reference', line.bookingRef, 'mono'],
     text('location'),
     ['Room', stay?.roomNumber, 'mono'],
-    ['Sharing with', stay?.roommateIds.flatMap((id) => names[id] ?? []).join(', ')],
     ['When', hotelHourText(line)],
     ...OTHER_TEXTS.map((name) => text(name)),
     ['Driver', dotted(line.driverName, line.driverPhone)],
     ['Duration', endAt && type !== 'hotel' && durationInWords(Date.parse(endAt) - Date.parse(startAt))],
     text('note'),
-    [isJourney ? 'Also aboard' : 'With you', !stay && others],
   ];
 }
 
-export function ItemFacts({ line, names }: { line: PlanLine; names: Trip['names'] }): ReactElement | null {
+export function ItemFacts({ line }: { line: PlanLine }): ReactElement | null {
   const textScale = useTextScale();
-  const facts = factsOf(line, names).filter(([, value]) => value);
+  const facts = factsOf(line).filter(([, value]) => value);
   if (facts.length === 0) return null;
   return (
     <RowGroup>

@@ -8,6 +8,7 @@ import { edgesOf, eventTimeText, type Edges } from '@/lib/itinerary/edges';
 import { dotted, EDGE_NAMES, hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { isPast } from '@/lib/itinerary/timeline';
+import { aboardText } from '@/lib/party/partyWords';
 import { measure, space, useTextScale } from '@/theme';
 import { AirportBy } from './AirportBy';
 import { ItemBadges } from './ItemBadges';
@@ -55,6 +56,7 @@ export function ItemRow({ line, nowMs, isLead, marksNew, onOpen }: Props): React
     line.vehicle,
     hotelHourText(line),
     !cancelled && line.note.replace(/\s+/g, ' '),
+    aboardText(line),
   );
 
   return (

@@ -1,10 +1,9 @@
-import type { Trip } from '@crew-travel/contract/trip/trip';
+import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary, useNextUp } from '@/hooks/itinerary/useItinerary';
 import { useTonight } from '@/hooks/itinerary/useTonight';
 import { changeNews } from '@/lib/itinerary/changeNews';
-import type { PlanLine } from '@/lib/itinerary/planLines';
 import { space } from '@/theme';
 import { ChangesNotice } from './ChangesNotice';
 import { EmptyItinerary } from './EmptyItinerary';
@@ -12,6 +11,7 @@ import { ItemDrawer } from './ItemDrawer';
 import { NextUpCard } from './NextUpCard';
 import { Timeline } from './Timeline';
 import { useOpenLine } from './useOpenLine';
+import { WeekendSummary } from './WeekendSummary';
 
 interface Props {
   trip: Trip;
@@ -27,12 +27,27 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
   const opened = lines.find(({ id }) => id === openItemId);
   const weekendId = trip.weekend.id;
   const news = changeNews(lines, acknowledged);
+  const isLater =
+    nextUp !== null &&
+    nextUp.lead.step.weekend.startDate < trip.weekend.startDate &&
+    trip.items.length > 0 &&
+    trip.items.every(({ dueAt }) => dueAt > nextUp.lead.dueAt);
 
-  const open = (line: PlanLine): void =>
+  const open = (line: ItineraryItem): void =>
     line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line);
   const card = (isShrunk: boolean): ReactElement | null =>
-    nextUp && (
-      <NextUpCard nextUp={nextUp} tonight={tonight} weekendId={weekendId} isShrunk={isShrunk} onOpen={open} />
+    isLater ? (
+      <WeekendSummary trip={trip} onOpen={open} />
+    ) : (
+      nextUp && (
+        <NextUpCard
+          nextUp={nextUp}
+          tonight={tonight}
+          weekendId={weekendId}
+          isShrunk={isShrunk}
+          onOpen={open}
+        />
+      )
     );
 
   if (lines.length === 0) {
@@ -47,7 +62,7 @@ export function Itinerary({ trip, openItemId, onOpenItem }: Props): ReactElement
     <>
       <Timeline
         lines={lines}
-        lead={nextUp?.lead}
+        lead={isLater ? undefined : nextUp?.lead}
         marksNew={!news.isFirstPlan}
         card={card}
         notice={(isClipped) => (

@@ -1,3 +1,4 @@
+import { absencesOf } from '@crew-travel/contract/journey/absences';
 import { dateAt, toInstant } from '@crew-travel/contract/time/time';
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useState, type ReactElement } from 'react';
@@ -5,14 +6,18 @@ import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
 import { NextUpCard } from '@/components/itinerary/NextUpCard';
 import { useOpenLine } from '@/components/itinerary/useOpenLine';
 import { useNow } from '@/hooks/ui/useNow';
-import { useNextUp } from '@/hooks/itinerary/useItinerary';
+import { useJourney, useNextUp } from '@/hooks/itinerary/useItinerary';
 import { BeforeYouGo } from './BeforeYouGo';
 import { WeekendRow } from './WeekendRow';
 
 const PAST_AT_FIRST = 5;
 
 export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactElement {
-  const now = toInstant(useNow());
+  const nowMs = useNow();
+  const now = toInstant(nowMs);
+  const away = absencesOf(useJourney().journey).find(
+    ({ leavesMs, returnsMs }) => leavesMs <= nowMs && nowMs < returnsMs,
+  );
   const nextUp = useNextUp();
   const openLine = useOpenLine();
   const [showsAll, setShowsAll] = useState(false);
@@ -39,6 +44,7 @@ export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactE
                 key={weekend.id}
                 weekend={weekend}
                 past={isPast(weekend)}
+                away={away?.weekends.some(({ id }) => id === weekend.id) ? away : undefined}
                 thisYear={now.slice(0, 4)}
               />
             ))}

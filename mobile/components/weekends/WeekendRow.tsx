@@ -1,3 +1,4 @@
+import type { Absence } from '@crew-travel/contract/journey/absences';
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -8,12 +9,15 @@ import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
 import { useScope } from '@/hooks/session/useScope';
 import type { PlanNews } from '@/lib/trips/planNews';
 import { dateText, dateWithYearText } from '@/lib/time/formats';
+import { awayText } from '@/lib/trips/absenceWords';
 import { space } from '@/theme';
 import { DateTile } from './DateTile';
 
 interface Props {
   weekend: ListedWeekend;
   past: boolean;
+  /** The person's own dates, once they have left for it. */
+  away: Absence | undefined;
   thisYear: string;
 }
 
@@ -26,7 +30,7 @@ function chipOf(
   return weekend.inParty ? null : { label: 'Not travelling', tone: 'neutral' };
 }
 
-export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
+export function WeekendRow({ weekend, past, away, thisYear }: Props): ReactElement {
   const navigation = useNavigation();
   const { id, name, venue, startDate, endDate } = weekend;
   const [waiting] = usePlanNews([useScope()], id);
@@ -43,6 +47,7 @@ export function WeekendRow({ weekend, past, thisYear }: Props): ReactElement {
       <AppText variant="note" tone="quiet">
         {startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}
       </AppText>
+      {away && <AppText variant="noteStrong">{awayText(away)}</AppText>}
       <Cluster style={chip && styles.chips}>
         {chip && <StatusChip {...chip} />}
         <UnreadBadge weekendId={id} />
