@@ -29,9 +29,11 @@ test('on a phone, a coordinator rebooks a flight into a draft, and the van goes 
   await press('Use this flight');
   await press('All who are left · 1');
   await press('Rebook 1 person in a draft');
-  await screen.findByText('The proposal is in your draft.', {}, SOON);
+  await screen.findByText('Draft: new', {}, SOON);
+  await press('Review and publish');
+  await press('Publish to 1 person');
+  await screen.findByText(/^Published/, {}, SOON);
 
-  await office.call('POST', `/weekends/${id}/draft/publish`, { id: 'rebooked' });
   expect(await office.call('GET', `/weekends/${id}/itinerary`)).toMatchObject([
     { title: 'Out', assigneeIds: [] },
     { title: 'London to Bologna', assigneeIds: [user.id] },

@@ -296,14 +296,15 @@ describe('changes', () => {
     expect(await seen()).toEqual([]);
   });
 
-  test("each person's items are the office's, less their own name and other people's tickets", async () => {
+  test("each person's items are the office's, less links, their own name and other people's tickets", async () => {
     const { add, base } = await weekendIn();
     const crew = await Promise.all(
       ['Zoë "Z" Ferrán', 'Bram 🏁', 'Bram 🏁', 'Åsa, Jr'].map((name) => newMember(office, name)),
     );
     const tickets = [1, 2].map((index) => ({ userId: crew[index].id, seat: `${index}A`, bookingRef: '' }));
     const saved = await add({ title: 'Überfahrt \\ 東京', assigneeIds: crew.map(({ id }) => id), tickets });
-    const [{ tickets: _tickets, companions, ...shared }] = await office.get(`${base}/itinerary`);
+    const [{ tickets: _tickets, follows: _follows, delayMinutes: _delay, companions, ...shared }] =
+      await office.get(`${base}/itinerary`);
     expect(saved).toMatchObject({ ...shared, companions });
     for (const member of crew) {
       const own = companions.findIndex(({ displayName }) => displayName === member.displayName);
