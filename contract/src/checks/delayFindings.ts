@@ -5,6 +5,7 @@ import { durationInWords } from '../time/durations';
 import { instantInWords, MINUTE_MS } from '../time/time';
 import { listInWords } from '../text/counts';
 import { distinct, landingOf, type Finding } from './finding';
+import { editsItem } from './fixes';
 import type { FixEdit } from './readiness';
 
 function newsInWords(delayMinutes: number): string {
@@ -29,7 +30,7 @@ export function withLinkedDelays({ plan, statusByItem }: PlanWithStatus, trouble
     const broken = findings.find((finding) => finding.cause === cause);
     if (broken) {
       const rest = (broken.fixes[0] ?? []).filter(
-        (edit) => edit.action === 'stay' || !movedIds.includes(edit.itemId),
+        (edit) => !editsItem(edit) || !movedIds.includes(edit.itemId),
       );
       const mended = {
         ...broken,

@@ -6,12 +6,13 @@ import { overlaps, withOccupants } from '../plan/roomNights';
 import { distinct } from './finding';
 import type { Fix, FixEdit } from './readiness';
 
+type ItemEdit = Extract<FixEdit, { itemId: string }>;
 type StayEdit = Extract<FixEdit, { action: 'stay' }>;
 
 /** Another ride is another booking, with a vehicle and a driver of its own. */
 export const UNBOOKED = { tickets: [], vehicle: '', driverName: '', driverPhone: '' };
 
-function itemsAfter(item: PlanItem, edit: Exclude<FixEdit, StayEdit>, newId: () => string): PlanItem[] {
+function itemsAfter(item: PlanItem, edit: ItemEdit, newId: () => string): PlanItem[] {
   const without = (userIds: string[]): PlanItem => keepingPeople(item, (userId) => !userIds.includes(userId));
   switch (edit.action) {
     case 'land':
@@ -48,18 +49,23 @@ function roomAfter(room: PlanRoom, stays: StayEdit['stays']): PlanRoom {
   return withOccupants(room, [...kept, ...own]);
 }
 
+export const editsItem = (edit: FixEdit): edit is ItemEdit => 'itemId' in edit;
+
+function planAfterEdit(plan: Plan, edit: FixEdit, newId: () => string): Plan {
+  if (editsItem(edit))
+    return {
+      ...plan,
+      items: plan.items.flatMap((item) => (item.id === edit.itemId ? itemsAfter(item, edit, newId) : [item])),
+    };
+  if (edit.action === 'stay')
+    return { ...plan, rooms: plan.rooms.map((room) => roomAfter(room, edit.stays)) };
+  const records = plan[`${edit.kind}s`].map((record) =>
+    keepingPeople(record, (userId) => userId !== edit.userId),
+  );
+  return { ...plan, [`${edit.kind}s`]: records };
+}
+
 /** The plan as a fix leaves it, before followers move; `operationsBetween` makes the change set. */
 export function planAfterFix(plan: Plan, fix: Fix, newId: () => string): Plan {
-  return fix.reduce(
-    (edited, edit): Plan =>
-      edit.action === 'stay'
-        ? { ...edited, rooms: edited.rooms.map((room) => roomAfter(room, edit.stays)) }
-        : {
-            ...edited,
-            items: edited.items.flatMap((item) =>
-              item.id === edit.itemId ? itemsAfter(item, edit, newId) : [item],
-            ),
-          },
-    plan,
-  );
+  return fix.reduce((edited, edit) => planAfterEdit(edited, edit, newId), plan);
 }

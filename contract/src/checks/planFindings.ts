@@ -6,6 +6,7 @@ import { compareText, partyOf } from '../plan/planRecords';
 import { clashes, shortRests } from './clashFindings';
 import { withLinkedDelays } from './delayFindings';
 import { oneForEachCause, type Finding, type NameOf } from './finding';
+import { editsItem } from './fixes';
 import { missingLandings, missingRides, missingWaysHome, unlikelyTimes } from './flightFindings';
 import type { Fix } from './readiness';
 import { roomFindings } from './roomFindings';
@@ -31,7 +32,11 @@ function idlePeople(plan: Plan, nameOf: NameOf): Finding[] {
 export function planFindings(
   checked: PlanWithStatus,
   neighbours: readonly PlanWithStatus[],
-  { nameOf, findAirport }: { nameOf: NameOf; findAirport: FindAirport },
+  {
+    nameOf,
+    findAirport,
+    departed,
+  }: { nameOf: NameOf; findAirport: FindAirport; departed?: ReadonlySet<string> },
 ): Finding[] {
   const { plan } = checked;
   const party = planJourneys(checked, neighbours, findAirport);
@@ -39,12 +44,12 @@ export function planFindings(
   const ownIds = new Set(plan.items.map(({ id }) => id));
   // A change set edits one weekend, so a fix for a neighbour's item is offered in that weekend's check.
   const isOwn = (fix: Fix): boolean =>
-    fix.length > 0 && fix.every((edit) => edit.action === 'stay' || ownIds.has(edit.itemId));
+    fix.length > 0 && fix.every((edit) => !editsItem(edit) || ownIds.has(edit.itemId));
   function withOwnFixes(finding: Finding): Finding {
     const fixes = finding.fixes.filter(isOwn);
     const edits = fixes.length > 0 ? [] : finding.fixes.flat();
     const [itemId] = edits.flatMap((edit) =>
-      edit.action === 'stay' || ownIds.has(edit.itemId) ? [] : edit.itemId,
+      !editsItem(edit) || ownIds.has(edit.itemId) ? [] : edit.itemId,
     );
     const holder = itemId && neighbours.find((other) => other.plan.items.some(({ id }) => id === itemId));
     return { ...finding, fixes, ...(holder && { fixInWeekendId: holder.plan.weekend.id }) };
@@ -60,7 +65,7 @@ export function planFindings(
     ...missingRides(check),
     ...missingWaysHome(check),
     ...idlePeople(plan, nameOf),
-    ...(plan.rooms.length > 0 ? roomFindings(plan, nameOf, nightsAway(plan, party)) : []),
+    ...(plan.rooms.length > 0 ? roomFindings(plan, nameOf, nightsAway(plan, party), departed) : []),
   ])
     .map(withOwnFixes)
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
+import { LISTED_KINDS } from '../plan/kinds';
 import { MAX_PEOPLE_ON_ITEM } from '../plan/plan';
 
 const editOfItem = z.object({ words: z.string(), itemId: idSchema });
@@ -13,6 +14,7 @@ const fixEditSchema = z.discriminatedUnion('action', [
   editOfItem.extend({ action: z.literal('split'), userIds, startAt: instantSchema }),
   editOfItem.extend({ action: z.literal('wait'), delayMinutes: z.int() }),
   editOfItem.extend({ action: z.literal('land'), endAt: instantSchema }),
+  z.object({ action: z.literal('release'), words: z.string(), kind: z.enum(LISTED_KINDS), userId: idSchema }),
   z.object({
     action: z.literal('stay'),
     words: z.string(),

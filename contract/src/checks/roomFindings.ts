@@ -174,6 +174,22 @@ function twoRooms({ userId, beds }: Guest, nameOf: NameOf): Finding[] {
   );
 }
 
+function bedsOfLeaver({ userId, beds }: Guest, nameOf: NameOf): Finding[] {
+  const words = `Free the bed of ${nameOf(userId)}`;
+  const about = {
+    userIds: [userId],
+    roomIds: distinct(beds.map(({ room }) => room.id)),
+    fixes: [[{ action: 'release' as const, kind: 'room' as const, userId, words }]],
+  };
+  const places = listInWords(distinct(beds.map(placeOf)));
+  return finding(
+    'leaverInRoom',
+    distinct(beds.flatMap(({ own }) => nightsIn(own))).sort(),
+    about,
+    () => `${nameOf(userId)} has left the team, but still has a bed in ${places}.`,
+  );
+}
+
 function findingsOfRoom(room: PlanRoom, hotel: PlanHotel): Finding[] {
   const sleepers = (night: string): Set<string> =>
     new Set(room.occupants.filter((own) => holdsNight(own, night)).map(({ userId }) => userId));
@@ -221,7 +237,12 @@ function repeatedNumbers(rooms: PlanRoom[], hotel: PlanHotel): Finding[] {
 }
 
 /** What the plan check finds in the rooms. A weekend with no rooms yet has not forgotten any. */
-export function roomFindings(plan: Plan, nameOf: NameOf, away?: Map<string, Away>): Finding[] {
+export function roomFindings(
+  plan: Plan,
+  nameOf: NameOf,
+  away?: Map<string, Away>,
+  departed?: ReadonlySet<string>,
+): Finding[] {
   if (plan.rooms.length === 0) return [];
   const roomsAt = new Map<string, PlanRoom[]>();
   for (const room of plan.rooms) appendTo(roomsAt, room.hotelId, room);
@@ -232,12 +253,15 @@ export function roomFindings(plan: Plan, nameOf: NameOf, away?: Map<string, Away
       for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room, hotel });
     return [...rooms.flatMap((room) => findingsOfRoom(room, hotel)), ...repeatedNumbers(rooms, hotel)];
   });
-  const guests = [...(away ?? nightsAway(plan))].map(([userId, nights]): Guest => ({
+  const everyone = [...(away ?? nightsAway(plan))].map(([userId, nights]): Guest => ({
     userId,
     away: nights,
     beds: bedsOf.get(userId) ?? [],
   }));
+  const hasLeft = ({ userId }: Guest): boolean => departed?.has(userId) ?? false;
+  const guests = everyone.filter((guest) => !hasLeft(guest));
   return [
+    ...everyone.filter(hasLeft).flatMap((guest) => bedsOfLeaver(guest, nameOf)),
     ...missingBeds(guests, nameOf),
     ...guests.flatMap((guest) => twoRooms(guest, nameOf)),
     ...unusedBeds(guests, nameOf),

@@ -5,7 +5,7 @@ import { nightsAway } from '../journey/nightsAway';
 import { roomFindings } from '../checks/roomFindings';
 import { flight, guest, item, july, room, weekendOf } from './rooming.fixtures';
 import { holdsNight, nightCount, nightsIn, runsOf } from '../plan/roomNights';
-import { noMarks } from './sharingRules';
+import { noMarks, sharingRules } from './sharingRules';
 
 const BOTH = new Set(['inn', 'lodge']);
 const trip = (userIds, from = 1, to = 5) => [
@@ -229,4 +229,69 @@ test('with a room for each, the plan check is left with nothing to say', () => {
     }),
     { seed: 5, numRuns: 100 },
   );
+});
+
+test('four people fit two twins, whichever two of them are never to share', () => {
+  const people = [...'abcd'];
+  for (const [one, other] of ['ab', 'ac', 'ad', 'bc', 'bd', 'cd']) {
+    const marks = people.map((id) =>
+      marked(id, { sharingGroup: 'Garage', neverWithIds: id === one ? [other] : [] }),
+    );
+    const filling = fill(weekendOf(trip(people), twins(2)), { marks });
+    expect(filling.unplaced).toEqual([]);
+    expect(together(filling)).not.toContain(`${one}+${other}`);
+  }
+});
+
+test('a full hotel of 300 takes the last two, who are never to share, and parts no usual roommates', () => {
+  const people = Array.from({ length: 300 }, (_, index) => `p${100 + index}`);
+  const special = { p100: { usualRoommateId: 'p101' }, p398: { neverWithIds: ['p399'] } };
+  const marks = people.map((id) => marked(id, { sharingGroup: 'Garage', ...special[id] }));
+  const filling = fill(weekendOf(trip(people), twins(150)), { marks });
+  expect(filling.unplaced).toEqual([]);
+  expect(together(filling)).toContain('p100+p101');
+});
+
+test('everyone gets a bed whenever trying every arrangement finds one', () => {
+  const six = PEOPLE.slice(0, 6);
+  const person = fc.record({
+    days,
+    single: fc.nat(9).map((roll) => roll === 0),
+    sharingGroup: fc.constantFrom('Garage', 'Garage', 'Garage', 'Office'),
+    neverWithIds: fc.subarray(six, { maxLength: 1 }),
+  });
+  const tight = fc.tuple(
+    fc.array(person, { minLength: 6, maxLength: 6 }),
+    fc.constantFrom([2, 2, 2], [1, 2, 3], [3, 3], [1, 1, 2, 2], [2, 2, 2, 1]),
+  );
+  let solvable = 0;
+  fc.assert(
+    fc.property(tight, ([people, sizes]) => {
+      const marks = people.map((own, index) => marked(six[index], own));
+      const { mayPair } = sharingRules(marks);
+      const fits = ([next, ...rest], rooms) =>
+        !next ||
+        rooms.some(
+          (guests, at) =>
+            guests.length < sizes[at] &&
+            guests.every((other) => mayPair(next, other)) &&
+            fits(rest, rooms.with(at, [...guests, next])),
+        );
+      if (
+        !fits(
+          six,
+          sizes.map(() => []),
+        )
+      )
+        return;
+      solvable++;
+      const plan = weekendOf(
+        people.flatMap((own, index) => trip([six[index]], ...own.days)),
+        sizes.map((beds, position) => room(`room${position}`, [], { beds, position })),
+      );
+      expect(fill(plan, { marks }).unplaced).toEqual([]);
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+  expect(solvable).toBeGreaterThan(40);
 });

@@ -11,6 +11,7 @@ import {
   nightsIn,
 } from '../plan/roomNights';
 import { oneNight, overlaps, peakOf, runsOf, spanOf, type Nights } from '../plan/roomNights';
+import { reshuffle, type Proposed } from './reshuffle';
 import type { SharingMarks } from './sharing';
 import { pairsIn, sharingRules, type Pair, type SharingRules } from './sharingRules';
 import { Vacancies, type VacancyWish } from './vacancies';
@@ -35,7 +36,6 @@ export interface Filling {
 
 /** One proposal under way. It works on copies of the rooms, and only ever adds guests to them. */
 class Allocation {
-  readonly placed: Occupancy[] = [];
   /** The runs of nights that still have no bed. */
   readonly waiting: Set<Occupancy>;
   private readonly waitingOf = new Map<string, Occupancy[]>();
@@ -47,6 +47,7 @@ class Allocation {
     rooms: PlanRoom[],
     wanted: Occupancy[],
     private readonly rules: SharingRules,
+    private readonly proposed: Proposed,
   ) {
     this.waiting = new Set(wanted);
     for (const want of wanted) appendTo(this.waitingOf, want.userId, want);
@@ -116,7 +117,7 @@ class Allocation {
     const { userId } = want;
     const bed = { userId, ...commonNights(want, available) };
     room.occupants = joinedOccupancies([...room.occupants, bed]);
-    this.placed.push(bed);
+    appendTo(this.proposed, room.id, bed);
     appendTo(this.roomsOf, userId, room);
     this.offer(room);
     this.waiting.delete(want);
@@ -180,12 +181,23 @@ export function fillRooms(plan: Plan, request: FillRequest): Filling {
     .map((want) => ({ want, order: orderOf(want) }))
     .sort((a, b) => compareText(a.order, b.order))
     .map(({ want }) => want);
-  const rooms = plan.rooms.map((room) => ({ ...room }));
-  const offered = rooms
+  const offered = plan.rooms
     .filter(({ hotelId }) => hotelIds.has(hotelId))
     .sort((a, b) => compareText(a.hotelId, b.hotelId) || a.position - b.position);
 
-  const allocation = new Allocation(offered, wanted, rules);
-  for (const step of stepsOf(allocation, rules)) for (const want of allocation.waiting) step(want);
-  return { plan: { ...plan, rooms }, placed: allocation.placed, unplaced: [...allocation.waiting] };
+  const proposed: Proposed = new Map();
+  const filled = (room: PlanRoom): PlanRoom => ({
+    ...room,
+    occupants: joinedOccupancies([...room.occupants, ...(proposed.get(room.id) ?? [])]),
+  });
+  const allocate = (waiting: Occupancy[]): Occupancy[] => {
+    const allocation = new Allocation(offered.map(filled), waiting, rules, proposed);
+    for (const step of stepsOf(allocation, rules)) for (const want of allocation.waiting) step(want);
+    return [...allocation.waiting];
+  };
+  const leftOver = allocate(wanted);
+  // Moving guests can leave a room empty for part of someone's nights, which a second round gives them.
+  const unplaced = leftOver.length > 0 ? allocate(reshuffle(offered, proposed, leftOver, rules)) : [];
+  const rooms = plan.rooms.map((room) => (proposed.get(room.id)?.length ? filled(room) : room));
+  return { plan: { ...plan, rooms }, placed: [...proposed.values()].flat(), unplaced };
 }

@@ -51,6 +51,10 @@ export type Room = z.infer<typeof roomSchema>;
 /** `PUT /weekends/:id/rooms/:roomId/number`: the number that an occupant was given at the desk. */
 export const givenNumberSchema = z.object({
   roomNumber: requiredText(20, 'Enter the room number.'),
+  /** The number that the guest saw, or null for none. If another has been entered since, that one stands. */
+  replaces: freeText(20).nullish(),
+  /** The guest has looked again, and the number is right although another room has it. */
+  lookedAgain: z.boolean({ error: 'Send true or false.' }).optional(),
   /** Sent again, it changes nothing. */
   clientId: idSchema.optional(),
 });

@@ -52,8 +52,12 @@ export function brokenMarks(
   rules: SharingRules,
   nameOf: (userId: string) => string,
 ): string[] {
+  const withGroup = (userId: string): string => `${nameOf(userId)} (${rules.marksOf(userId).sharingGroup})`;
   const broken = pairsIn([room]).flatMap((pair) => [
     ...(rules.keptApart(...pair) ? [`${pair.map(nameOf).join(' and ')} are marked never to share.`] : []),
+    ...(rules.acrossGroups(...pair)
+      ? [`${pair.map(withGroup).join(' and ')} are in different sharing groups.`]
+      : []),
     ...pair
       .filter((id) => rules.marksOf(id).single)
       .map((id) => `${nameOf(id)} is marked for a single room.`),
@@ -64,7 +68,9 @@ export function brokenMarks(
 /** Whether the room has a bed for the guest, beside nobody whom the marks keep from them. */
 export function suits(room: PlanRoom, guest: Occupancy, rules: SharingRules): boolean {
   const clashes = ({ userId }: Occupancy): boolean =>
-    rules.keptApart(userId, guest.userId) || [userId, guest.userId].some((id) => rules.marksOf(id).single);
+    rules.keptApart(userId, guest.userId) ||
+    rules.acrossGroups(userId, guest.userId) ||
+    [userId, guest.userId].some((id) => rules.marksOf(id).single);
   return hasBedFor(room, guest) && !room.occupants.some((own) => overlaps(own, guest) && clashes(own));
 }
 

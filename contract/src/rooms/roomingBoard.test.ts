@@ -85,3 +85,30 @@ test('someone whom the last weekend flies straight here waits for a bed from tha
   const { waiting } = roomingBoard(plan, String, nightsAway(plan, planJourneys({ plan }, [{ plan: last }])));
   expect(waiting).toMatchObject([{ checkIn: season.may(17), checkOut: season.may(24), local: false }]);
 });
+
+test('a move across sharing groups asks first, unless the two usually share', () => {
+  const plan = weekendOf([], [room('a', [guest('zoe', 1, 5)])]);
+  const moved = planWithGuestIn(plan, { ...guest('imre', 1, 5), roomId: null }, 'a');
+  const asked = (imre) =>
+    concernsAbout(
+      plan,
+      moved,
+      sharingRules([
+        { ...noMarks('zoe'), sharingGroup: 'Women' },
+        { ...noMarks('imre'), ...imre },
+      ]),
+      String,
+    );
+  expect(asked({ sharingGroup: 'Men' })).toEqual([
+    'imre (Men) and zoe (Women) are in different sharing groups.',
+  ]);
+  expect(asked({ sharingGroup: 'women' })).toEqual([]);
+  expect(asked({ sharingGroup: 'Men', usualRoommateId: 'zoe' })).toEqual([]);
+});
+
+test('someone who has left the team is marked in their room', () => {
+  const plan = weekendOf([], [room('a', [guest('zoe', 1, 5), guest('imre', 1, 5)], { roomNumber: '12' })]);
+  expect(roomingBoard(plan, String, undefined, new Set(['imre'])).findingsByRoom.get('a')).toMatchObject([
+    { message: 'imre has left the team, but still has a bed in Room 12 at Inn.' },
+  ]);
+});

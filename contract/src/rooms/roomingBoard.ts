@@ -57,6 +57,7 @@ export function roomingBoard(
   plan: Plan,
   nameOf: (userId: string) => string,
   away = nightsAway(plan),
+  departed?: ReadonlySet<string>,
 ): RoomingBoard {
   const roomsAt = new Map<string, PlanRoom[]>();
   const roomByEdge = new Map<string, string>();
@@ -81,7 +82,7 @@ export function roomingBoard(
   });
 
   const findingsByRoom = new Map<string, Finding[]>();
-  for (const finding of roomFindings(plan, nameOf, away))
+  for (const finding of roomFindings(plan, nameOf, away, departed))
     for (const roomId of finding.roomIds) appendTo(findingsByRoom, roomId, finding);
   return { nights: [...nights].sort(), hotels, waiting, findingsByRoom };
 }

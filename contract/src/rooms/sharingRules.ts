@@ -12,6 +12,8 @@ export interface SharingRules {
   groupOf(userId: string): string;
   pastRoommatesOf(userId: string): string[];
   keptApart(a: string, b: string): boolean;
+  /** Each is in a sharing group, but not the same one, and they are not usual roommates. */
+  acrossGroups(a: string, b: string): boolean;
   /** Whether a proposal may put these two together: never on a guess. */
   mayPair(a: string, b: string): boolean;
 }
@@ -48,15 +50,16 @@ export function sharingRules(
   const pastRoommatesOf = (userId: string): string[] => past.get(userId) ?? [];
   const keptApart = (a: string, b: string): boolean =>
     marksOf(a).neverWithIds.includes(b) || marksOf(b).neverWithIds.includes(a);
+  const areUsual = (a: string, b: string): boolean =>
+    marksOf(a).usualRoommateId === b || marksOf(b).usualRoommateId === a;
+  const acrossGroups = (a: string, b: string): boolean =>
+    groupOf(a) !== '' && groupOf(b) !== '' && groupOf(a) !== groupOf(b) && !areUsual(a, b);
 
   const mayPair = (a: string, b: string): boolean => {
     if (marksOf(a).single || marksOf(b).single || keptApart(a, b)) return false;
     return (
-      (groupOf(a) !== '' && groupOf(a) === groupOf(b)) ||
-      marksOf(a).usualRoommateId === b ||
-      marksOf(b).usualRoommateId === a ||
-      pastRoommatesOf(a).includes(b)
+      (groupOf(a) !== '' && groupOf(a) === groupOf(b)) || areUsual(a, b) || pastRoommatesOf(a).includes(b)
     );
   };
-  return { marksOf, groupOf, pastRoommatesOf, keptApart, mayPair };
+  return { marksOf, groupOf, pastRoommatesOf, keptApart, acrossGroups, mayPair };
 }

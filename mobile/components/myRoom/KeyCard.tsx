@@ -84,7 +84,7 @@ export function KeyCard({ weekendId, stay, standing, leading }: Props): ReactEle
         <NumberDrawer
           stay={stay}
           current={number ?? ''}
-          onSave={(roomNumber) => add({ weekendId, roomId, roomNumber })}
+          onSave={(roomNumber) => add({ weekendId, roomId, roomNumber, replaces: number })}
           onClose={() => setEntering(false)}
         />
       )}

@@ -58,13 +58,13 @@ function stillThere(guest: Guest | undefined, plan: Plan, waiting: Waiting[]): G
 }
 
 export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): RoomingDesk {
-  const { plan, nameOf } = office;
+  const { plan, nameOf, departed } = office;
   const { submit, busy } = usePlanWriter(plan.weekend.id);
   const [filter, setFilter] = useState<RoomFilter>({ search: '', freeOnly: false });
   const [panel, open] = useState<RoomingPanel | null>(null);
   const [hand, setHand] = useState<{ guest: Guest; dragging: boolean } | null>(null);
   const away = useNightsAway(office);
-  const board = useMemo(() => roomingBoard(plan, nameOf, away), [plan, nameOf, away]);
+  const board = useMemo(() => roomingBoard(plan, nameOf, away, departed), [plan, nameOf, away, departed]);
   const waiting = useMemo(() => waitingInOrder(board, office), [board, office]);
   const rules = useMemo(() => sharingRules(marks), [marks]);
 

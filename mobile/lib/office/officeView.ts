@@ -27,6 +27,8 @@ export interface OfficeView {
   /** The whole team by name, deactivated people included. */
   people: Person[];
   peopleById: ReadonlyMap<string, Person>;
+  /** Those who have left the team. */
+  departed: ReadonlySet<string>;
   nameOf: NameOf;
   flightStatusByItem: OfficePlan['flightStatusByItem'];
 }
@@ -52,6 +54,7 @@ export function officeViewOf(read: OfficePlan, team: Person[], draftChosen: bool
     drafting: draftChosen || draft.length > 0,
     people: [...team].sort(byDisplayName),
     peopleById: new Map(team.map((person) => [person.id, person])),
+    departed,
     nameOf: namesOf(team),
     flightStatusByItem,
   };

@@ -6,12 +6,15 @@ export interface NumberEntry {
   weekendId: string;
   roomId: string;
   roomNumber: string;
+  /** The number on screen when this one was typed. */
+  replaces?: string | null;
+  lookedAgain?: boolean;
 }
 
 /** A room number is typed at a hotel's desk, often before the phone is on its Wi-Fi. */
 export const roomNumberKind: QueueKind<NumberEntry> = {
   name: 'roomNumber',
-  send: ({ id, payload: { weekendId, roomId, roomNumber } }, { api }) =>
-    api.put(endpoints.rooms.number(weekendId, roomId), { roomNumber, clientId: id }),
+  send: ({ id, payload: { weekendId, roomId, ...given } }, { api }) =>
+    api.put(endpoints.rooms.number(weekendId, roomId), { ...given, clientId: id }),
   delivered: (_, { payload }, { reads }) => reads.refresh(queryKeys.trip(payload.weekendId)),
 };

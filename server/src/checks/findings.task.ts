@@ -10,9 +10,10 @@ export default function findingsIn(
   neighbours: PlanWithStatus[],
   names: Map<string, string>,
   dismissed: Set<string>,
+  departed: Set<string>,
 ): ListedFinding[] {
   const nameOf = (userId: string): string => names.get(userId) ?? FORMER_MEMBER;
-  return planFindings(checked, neighbours, { nameOf, findAirport }).map(
+  return planFindings(checked, neighbours, { nameOf, findAirport, departed }).map(
     ({ key, at: _at, cause: _cause, ...finding }) => {
       const id = hash('sha256', key).slice(0, 32);
       return { ...finding, id, dismissed: dismissed.has(id) };

@@ -2,7 +2,7 @@ import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { namesOfTeam } from '../people/peopleList';
+import { departedFrom, namesOfTeam } from '../people/peopleList';
 import { draftReadingFor, readingFor } from '../plan/planReading';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -46,7 +46,13 @@ export async function listFindings(
   );
   const check = records > MAX_RECORDS_ON_MAIN_THREAD ? findingsInWorker : findingsIn;
   const dataOf = ({ plan, statusByItem }: typeof reading) => ({ plan, statusByItem });
-  return check(dataOf(reading), neighbours.map(dataOf), names, dismissed);
+  return check(
+    dataOf(reading),
+    neighbours.map(dataOf),
+    names,
+    dismissed,
+    await departedFrom(db, viewer.teamId),
+  );
 }
 
 export function setDismissed(

@@ -109,8 +109,8 @@ export function addExportRoutes(api: Api, services: Services): void {
     },
     ({ viewer, params: { id, hotelId }, body }) =>
       inTransaction(services.db, async (trx) => {
-        const { plan } = await stateOf(trx, viewer, id);
-        const rooms = hotelsOf(plan, hotelId).flatMap((hotel) => roomsOf(plan, hotel.id));
+        const state = await stateOf(trx, viewer, id);
+        const rooms = hotelsOf(state.plan, hotelId).flatMap((hotel) => roomsOf(state, hotel.id));
         if (body?.digest && body.digest !== listDigest(rooms)) {
           throw new Refusal(
             409,

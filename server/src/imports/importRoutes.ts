@@ -16,6 +16,7 @@ import { importIntoPlan, type PlanImporter, type SheetUpload } from './importer/
 import { changesSince } from './items/changesSince';
 import type importItemsTask from './items/importItems.task';
 import { importPeople } from './people/importPeople';
+import { guestHistory } from './rooming/formerRooms';
 import type importRoomsTask from './rooming/importRooms.task';
 import { sentLists } from './rooming/sentLists';
 
@@ -82,7 +83,10 @@ export function addImportRoutes(api: Api, services: Services): void {
   addPlanImport('rooms', {
     summary: 'Imported rooms from a sheet',
     propose: async (upload, basis) =>
-      importRooms(upload, basis, await sentLists(services.db, basis.plan.weekend.id)),
+      importRooms(upload, basis, {
+        sent: await sentLists(services.db, basis.plan.weekend.id),
+        history: await guestHistory(services.db, basis.plan.weekend.id),
+      }),
   });
 
   api.post(

@@ -347,8 +347,8 @@ describe('rooms', () => {
     expect(await rooms()).toEqual(['3-12 Ilka>05 Imre>05', '0712 Zoë>05 Łucja>05']);
   });
 
-  test('a move in the app outlives the same sheet, and a move in the sheet is applied', async () => {
-    const { office, weekend, apply, rooms } = await desk();
+  test('a move in the app outlives the same sheet, and a move in the sheet is asked about', async () => {
+    const { office, weekend, apply, send, rooms } = await desk();
     await apply(list('1,Ilka Varga,5 Jul', '2,Imre Varga,5 Jul'), {}, 'rooms');
     await editPlan(office, weekend.id, (plan) => ({
       ...plan,
@@ -357,7 +357,9 @@ describe('rooms', () => {
     await apply(list('1,Ilka Varga,5 Jul', '2,Imre Varga,5 Jul'), {}, 'rooms');
     expect(await rooms()).toEqual(['1 Imre>05', '2 Ilka>05']);
     await apply(list('1,Imre Varga,5 Jul', '2,Ilka Varga,5 Jul'), {}, 'rooms');
-    await apply(list('1,Imre Varga,5 Jul', '1,Ilka Varga,5 Jul'), {}, 'rooms');
+    const together = list('1,Imre Varga,5 Jul', '1,Ilka Varga,5 Jul');
+    const [{ key }] = (await send(together, {}, 'rooms')).body.questions;
+    await apply(together, { answers: { [key]: 'sheet' } }, 'rooms');
     expect(await rooms()).toEqual(['1 Ilka>05 Imre>05', '2']);
   });
 

@@ -173,6 +173,26 @@ describe('an occupant', () => {
     expect(await office.get(`${path}/rooms`)).toMatchObject([{ roomNumber: '0721', numberFromGuest: true }]);
   });
 
+  test('does not overwrite a newer number with one typed offline', async () => {
+    const { zoe, lucja, path, addRoom } = await team();
+    const number = `${path}/rooms/${(await addRoom({ occupantIds: [zoe.id, lucja.id] })).id}/number`;
+    await lucja.put(number, { roomNumber: '21', replaces: null });
+    expect((await zoe.send('PUT', number, { roomNumber: '12', replaces: null })).body.code).toBe(
+      'numberChanged',
+    );
+    await zoe.put(number, { roomNumber: '22', replaces: '21' });
+    expect(await lucja.get(`${path}/room`)).toMatchObject([{ roomNumber: '22' }]);
+  });
+
+  test("is asked to look again at another room's number", async () => {
+    const { zoe, imre, path, addRoom } = await team();
+    await addRoom({ occupantIds: [imre.id], roomNumber: '12A' });
+    const number = `${path}/rooms/${(await addRoom({ occupantIds: [zoe.id] })).id}/number`;
+    expect((await zoe.send('PUT', number, { roomNumber: '12a' })).body.code).toBe('numberTaken');
+    await zoe.put(number, { roomNumber: '12a', lookedAgain: true });
+    expect(await zoe.get(`${path}/room`)).toMatchObject([{ roomNumber: '12a', roommates: [] }]);
+  });
+
   test("cannot change the office's number, or touch another's room", async () => {
     const { office, zoe, imre, path, addRoom } = await team();
     const { id } = await addRoom({ occupantIds: [zoe.id] });

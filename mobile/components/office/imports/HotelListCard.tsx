@@ -34,7 +34,9 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
   }
 
   async function confirmSent(digest: string): Promise<void> {
-    if (await markSent(digest)) showToast(`Marked as sent to ${hotelName}.`);
+    if (!(await markSent(digest))) return;
+    setTakenDigest(null);
+    showToast(`Marked as sent to ${hotelName}.`);
   }
 
   const size = [
@@ -95,10 +97,10 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
           onPress={() => void take(endpoints.sheets.rooms(weekendId), 'Rooming list')}
         />
       </Cluster>
-      {takenDigest && !isUpToDate && (
+      {!isUpToDate && (
         <Notice
           message="Once the hotel has it, changes are counted from this list."
-          action={{ label: 'Mark as sent', onPress: () => confirmSent(takenDigest) }}
+          action={{ label: 'Mark as sent', onPress: () => confirmSent(takenDigest ?? list.digest) }}
         />
       )}
     </Card>

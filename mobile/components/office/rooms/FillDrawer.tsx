@@ -11,13 +11,12 @@ import { ReadState } from '@/components/loading/ReadState';
 import { usePlanWriter } from '@/hooks/api/usePlan';
 import { usePairings } from '@/hooks/api/useRooms';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { isOnTeam } from '@/lib/office/peopleWords';
 import { FillOutcome } from './FillOutcome';
 
 export function FillDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
   const navigation = useNavigation();
   const { office, marks, board, waiting, rules } = desk;
-  const { plan, people } = office;
+  const { plan, departed } = office;
   const past = usePairings();
   const pairings = past.data;
   const { submit, busy } = usePlanWriter(plan.weekend.id);
@@ -37,9 +36,9 @@ export function FillDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
         includeLocals,
         pairedBefore: pairings.map(({ userIds }) => userIds),
         hotelIds: new Set(hotelIds),
-        departed: new Set(people.filter((person) => !isOnTeam(person)).map(({ id }) => id)),
+        departed,
       }),
-    [desk.away, plan, people, marks, pairings, hotelIds, includeLocals],
+    [desk.away, plan, departed, marks, pairings, hotelIds, includeLocals],
   );
   const propose = (filled: Plan): Promise<boolean> =>
     submit({ summary: 'Filled the rooms', operations: operationsBetween(plan, filled), proposal: true });

@@ -21,7 +21,8 @@ export function GuestBar({ guest, desk, style }: Props): ReactElement {
   const palette = usePalette();
   const { held, office } = desk;
   const name = office.nameOf(guest.userId);
-  const groups = office.peopleById.get(guest.userId)?.groups.join(', ');
+  const hasLeft = office.departed.has(guest.userId);
+  const groups = hasLeft ? 'Left the team' : office.peopleById.get(guest.userId)?.groups.join(', ');
   const isHeld = held?.roomId === guest.roomId && isSameGuest(held, guest);
   const canSwap = held !== null && held.roomId !== guest.roomId && held.userId !== guest.userId;
   const swap = canSwap ? () => void desk.swap(held, guest) : undefined;
@@ -34,7 +35,12 @@ export function GuestBar({ guest, desk, style }: Props): ReactElement {
         onPress={swap ?? (() => desk.hold(isHeld ? null : guest))}
         style={styles.target}
       >
-        <View style={[styles.bar, { backgroundColor: isHeld ? palette.ink : palette.well }]}>
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor: isHeld ? palette.ink : hasLeft ? palette.redWash : palette.well },
+          ]}
+        >
           <Initials name={name} size={26} />
           {width >= WIDTH_FOR_NAME && (
             <AppText

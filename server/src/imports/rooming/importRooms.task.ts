@@ -1,210 +1,134 @@
-import { appendTo } from '@crew-travel/contract/trip/personalPlan';
-import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan/plan';
-import { ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
-import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
-import { roomName, withOccupants, type Nights } from '@crew-travel/contract/plan/roomNights';
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
-import { dateInWords } from '@crew-travel/contract/time/time';
-import type { Learnt } from '../importer/memory';
-import { printsOf, sheetWins } from '../importer/merge';
-import type { ImportBasis, ImportContext, ImportProposal, Merged, SheetUpload } from '../importer/planImport';
+import type { Occupancy, PlanHotel, PlanRoom } from '@crew-travel/contract/plan/plan';
+import { ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
+import { roomName, withOccupants } from '@crew-travel/contract/plan/roomNights';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { printsOf } from '../importer/merge';
+import type { ImportBasis, ImportProposal, Merged, SheetUpload } from '../importer/planImport';
 import { previewRow } from '../importer/preview';
 import { proposeFromSheet } from '../importer/proposeFromSheet';
-import { ROOM_LAYOUT, type RoomColumn } from './layout';
+import { labelOf, ROOM_LAYOUT } from './layout';
 import { matchRooms } from './matchRooms';
-import { ROOM_FIELDS } from './readLines';
-import { recallLines, stayKey, type Line } from './recallLines';
+import { matchStays } from './matchStays';
+import { readRoomLines } from './readLines';
+import { recallLines, stampOf, stayKey, type Line } from './recallLines';
+import { changesInRoom, detailedRooms } from './roomDetails';
+import { roomingOf, type Rooming, type RoomingPast } from './rooming';
 import { nightsWords } from './roomingLists';
-import { likelyBeds, roomValues, valuesSaidBy, withValues } from './roomValues';
-import type { SentList } from './sentLists';
+import { likelyBeds } from './roomValues';
+import { agreedWishes } from './sharing';
+import { newStayOf, wishOf, type Wish } from './wishes';
 
-const labelOf = (field: RoomColumn): string => ROOM_LAYOUT.columns[field].label;
+/** A sheet fills these in, and never replaces them. */
+const HOTEL_DETAILS = ['address', 'coordinates'] as const;
 
-function mergeRooms(context: ImportContext<RoomColumn>, sent: Map<string, SentList>): Merged {
-  const { table, plan, team, memory, questions, remove } = context;
-  const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
-  const nameOf = (userId: string | null): string =>
-    userId ? (names.get(userId) ?? FORMER_MEMBER) : 'No guest yet';
-  const before = new Map(plan.rooms.map((room) => [room.id, room]));
-  const rooms = new Map(before);
-  const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
-  const learnt: Learnt = new Map();
-  let position = plan.rooms.reduce((next, room) => Math.max(next, room.position + 1), 0);
-
-  const { lines, sentRooms, baseOf, stampOf } = recallLines(context, sent);
-  const roomOf = matchRooms(lines, plan.rooms, questions);
-  const isWhole = questions.openCount === 0;
-  const linesOfRoom = new Map<string, Line[]>();
-  for (const [line, id] of roomOf) appendTo(linesOfRoom, id, line);
-
-  const saidOf = (id: string) => valuesSaidBy(linesOfRoom.get(id)?.map(({ line }) => line) ?? []);
-
-  function roomFor(id: string, { hotel }: Line, { checkIn, checkOut }: Nights): PlanRoom {
-    if (!hotels.has(hotel.id)) hotels.set(hotel.id, hotel);
-    return (
-      rooms.get(id) ??
-      withValues(
-        { ...ROOM_DEFAULTS, id, hotelId: hotel.id, checkIn, checkOut, position: position++ },
-        saidOf(id),
-      )
-    );
-  }
-
-  function takeOut(roomId: string, own: Occupancy): void {
-    const room = rooms.get(roomId);
-    if (room) rooms.set(roomId, { ...room, occupants: room.occupants.filter((other) => other !== own) });
-  }
-
-  const roomChanges = new Map<string, ImportRow['changes']>();
-  for (const [id, [first]] of linesOfRoom) {
-    if (!first) continue;
-    const [room, was, said] = [before.get(id), sentRooms.get(id), saidOf(id)];
-    const base = baseOf(`room ${id}`, first, was && printsOf(roomValues(was)));
-    learnt.set(`room ${id}`, { ...base, ...printsOf(said), ...stampOf(first) });
-    if (!room) continue;
-    const taken = ROOM_FIELDS.flatMap((field) => {
-      const [app, sheet] = [roomValues(room)[field], said[field]];
-      if (!sheet) return [];
-      const subject = `${roomName(room)}: ${labelOf(field)}`;
-      const difference = {
-        key: `differs ${first.line.row.number} ${field}`,
-        place: first.line.row.place(field),
-        subject,
-        inApp: app,
-        inSheet: sheet,
-      };
-      return sheetWins({ base: base?.[field], app, sheet }, questions, () => difference)
-        ? [{ field, from: app, to: sheet }]
-        : [];
-    });
-    rooms.set(id, withValues(room, Object.fromEntries(taken.map(({ field, to }) => [field, to]))));
-    roomChanges.set(
-      id,
-      taken.map((change) => ({ ...change, field: labelOf(change.field) })),
-    );
-  }
-
-  const placed = new Map<string, Occupancy[]>();
-  function mergeLine(matched: Line, sheetRoomId: string): ImportRow | null {
-    const { line, hotel, held, base } = matched;
-    const { row, userId } = line;
-    const nights = line.nights ?? held?.own ?? before.get(sheetRoomId);
-    if (!nights)
-      return questions.askToMend(
-        row.place('checkIn'),
-        `${userId ? `${nameOf(userId)} has no stay yet` : 'This room is new'}, so the row needs a check-in and a check-out.`,
-      );
-    const wordsOf = (field: string, value: string): string => {
-      if (!value || field !== 'room') return value && dateInWords(value);
-      const room = rooms.get(value);
-      return room ? roomName(room) : `Room ${line.roomNumber}`.trim();
-    };
-    const changes = [...(roomChanges.get(sheetRoomId) ?? [])];
-    const settle = (field: 'room' | 'checkIn' | 'checkOut', app: string, sheet: string): string => {
-      const column = field === 'room' ? 'roomNumber' : field;
-      const [inApp, inSheet] = [wordsOf(field, app), wordsOf(field, sheet)];
-      const subject = `${nameOf(userId)}: ${labelOf(column)}`;
-      const difference = {
-        key: `stay differs ${row.number} ${userId} ${field}`,
-        place: row.place(column),
-        subject,
-        inApp,
-        inSheet,
-      };
-      if (!sheetWins({ base: base?.[field], app, sheet }, questions, () => difference)) return app;
-      if (app) changes.push({ field: field === 'room' ? 'Moves' : labelOf(field), from: inApp, to: inSheet });
-      return sheet;
-    };
-    const roomId = userId ? settle('room', held?.room.id ?? '', sheetRoomId) : sheetRoomId;
-    const dateOf = (field: keyof Nights): string =>
-      held ? settle(field, held.own[field], nights[field]) : nights[field];
-    const own = { checkIn: dateOf('checkIn'), checkOut: dateOf('checkOut') };
-    if (own.checkOut <= own.checkIn)
-      return questions.askToMend(
-        row.place('checkOut'),
-        'With the date kept from the app, check-out would not be after check-in.',
-      );
-    const facts = { row: row.number, when: nightsWords(own), title: nameOf(userId) };
-    if (userId) {
-      const prints = printsOf({ room: sheetRoomId, ...line.nights });
-      learnt.set(matched.memoryKey, {
-        ...base,
-        ...prints,
-        $roomId: sheetRoomId,
-        $label: matched.label,
-        ...stampOf(matched),
-      });
-    }
-    if (!roomId) return previewRow('unchanged', { ...facts, detail: 'Taken out in the app' });
-
-    const isNew = userId ? !held : !before.has(roomId);
-    rooms.set(roomId, roomFor(roomId, matched, own));
-    const isMoved =
-      !held ||
-      held.room.id !== roomId ||
-      held.own.checkIn !== own.checkIn ||
-      held.own.checkOut !== own.checkOut;
-    if (userId && isMoved) {
-      if (held) takeOut(held.room.id, held.own);
-      appendTo(placed, roomId, { userId, ...own });
-    }
-    for (const name of ['address', 'coordinates'] as const) {
-      const standing = hotels.get(hotel.id) ?? hotel;
-      if (!line[name] || standing[name]) continue;
-      hotels.set(hotel.id, { ...standing, [name]: line[name] });
-      changes.push({ field: labelOf(name), from: '', to: line[name] });
-    }
-    const { roomNumber, confirmation } = rooms.get(roomId) ?? ROOM_DEFAULTS;
-    const detail = [hotel.name, roomNumber ? `Room ${roomNumber}` : 'No number yet', confirmation]
-      .filter(Boolean)
-      .join(' · ');
-    return previewRow(isNew ? 'new' : changes.length > 0 ? 'changed' : 'unchanged', {
-      ...facts,
-      detail,
-      changes,
-    });
-  }
-  const rows = lines.flatMap((line) =>
-    roomOf.has(line) ? (mergeLine(line, roomOf.get(line) ?? '') ?? []) : [],
-  );
-
-  // A reply of numbers alone, or a list of changes, is not a whole list: nobody is gone from it.
-  const listed = new Set(
-    table.has('checkIn') && !table.has('status') && isWhole ? lines.map(({ hotel }) => hotel.id) : [],
-  );
+/** The guests whom an earlier sheet listed and this one does not, and the stays of those that are ticked. */
+function goneFrom(lines: Line[], rooming: Rooming): { rows: ImportRow[]; ticked: Occupancy[] } {
+  const { plan, memory, remove, learnt, nameOf } = rooming;
+  const hotels = new Map(lines.map(({ hotel }) => [hotel.id, hotel]));
   const spokenOf = new Set(lines.map(({ held }) => held?.own));
-  for (const room of plan.rooms.filter(({ hotelId }) => listed.has(hotelId))) {
-    const hotelName = hotels.get(room.hotelId)?.name ?? '';
-    for (const own of room.occupants) {
-      const memoryKey = stayKey(own.userId, hotelName, 1);
-      if (spokenOf.has(own) || !memory.has(memoryKey)) continue;
+  const ticked: Occupancy[] = [];
+  const rows = plan.rooms.flatMap((room) =>
+    room.occupants.flatMap((own) => {
+      const hotel = hotels.get(room.hotelId);
+      if (!hotel || spokenOf.has(own)) return [];
+      const memoryKey = stayKey(own.userId, hotel.name, 1);
+      if (!memory.has(memoryKey)) return [];
       const id = `${room.id} ${own.userId} ${own.checkIn}`;
-      rows.push(
-        previewRow('gone', {
-          id,
-          when: nightsWords(own),
-          title: nameOf(own.userId),
-          detail: `${hotelName} · ${roomName(room)}`,
-        }),
-      );
-      if (!remove.has(id)) continue;
-      takeOut(room.id, own);
-      if (!learnt.has(memoryKey)) learnt.set(memoryKey, null);
-    }
-  }
+      if (remove.has(id)) {
+        ticked.push(own);
+        learnt.set(memoryKey, null);
+      }
+      const detail = `${hotel.name} · ${roomName(room)}`;
+      return previewRow('gone', { id, when: nightsWords(own), title: nameOf(own.userId), detail });
+    }),
+  );
+  return { rows, ticked };
+}
 
-  const finished = [...rooms.values()].map((room) => {
-    const arriving = placed.get(room.id);
-    const filled = arriving ? withOccupants(room, [...room.occupants, ...arriving]) : room;
-    return before.has(room.id) || saidOf(room.id).beds ? filled : { ...filled, beds: likelyBeds(filled) };
+function hotelsAfter(wishes: Wish[], { plan }: Rooming): Map<string, PlanHotel> {
+  const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
+  for (const { hotel, line } of wishes.filter(({ roomId, sheetRoomId }) => roomId === sheetRoomId)) {
+    const filled = { ...(hotels.get(hotel.id) ?? hotel) };
+    for (const name of HOTEL_DETAILS) filled[name] ||= line[name];
+    hotels.set(hotel.id, filled);
+  }
+  return hotels;
+}
+
+function rowOf(wish: Wish, rooms: Map<string, PlanRoom>, { roomById, nameOf }: Rooming): ImportRow {
+  const { line, hotel, held, roomId, sheetRoomId, nights } = wish;
+  const changes = [...changesInRoom(roomById.get(sheetRoomId), rooms.get(sheetRoomId)), ...wish.changes];
+  for (const name of roomId === sheetRoomId ? HOTEL_DETAILS : [])
+    if (line[name] && !hotel[name]) changes.push({ field: labelOf(name), from: '', to: line[name] });
+  const { roomNumber, confirmation } = rooms.get(roomId) ?? ROOM_DEFAULTS;
+  const place = [hotel.name, roomNumber ? `Room ${roomNumber}` : 'No number yet', confirmation];
+  const inApp = roomId ? 'Moved in the app' : 'Taken out in the app';
+  const isNew = roomId !== '' && (line.userId ? !held : !roomById.has(roomId));
+  return previewRow(isNew ? 'new' : changes.length > 0 ? 'changed' : 'unchanged', {
+    row: line.row.number,
+    when: nightsWords(nights),
+    title: nameOf(line.userId),
+    detail: roomId === sheetRoomId ? place.filter(Boolean).join(' · ') : inApp,
+    changes,
   });
-  return { plan: { ...plan, hotels: [...hotels.values()], rooms: finished }, rows, learnt };
+}
+
+function mergeRooms(rooming: Rooming): Merged {
+  const { table, plan, questions, roomById, learnt, nameOf } = rooming;
+  const lines = recallLines(matchStays(readRoomLines(rooming), rooming), rooming);
+  const roomOf = matchRooms(lines, rooming);
+  // A reply of numbers alone, or a list of changes, is not a whole list: nobody is gone from it.
+  const isWhole = table.has('checkIn') && !table.has('status') && questions.openCount === 0;
+  const gone = goneFrom(isWhole ? lines : [], rooming);
+  const wishes = lines.flatMap((line) => {
+    const roomId = roomOf.get(line);
+    return (roomId && wishOf(line, roomId, rooming)) || [];
+  });
+  // New rooms are listed in the order of the sheet.
+  const agreed = agreedWishes(wishes, rooming).sort((a, b) => a.line.row.number - b.line.row.number);
+  const detailed = detailedRooms(agreed, rooming);
+
+  const leaving = new Set(gone.ticked);
+  const arriving = new Map<string, Occupancy[]>();
+  for (const wish of agreed.filter(({ line }) => line.userId)) {
+    const { line, held, base, label, sheetRoomId } = wish;
+    const said = { ...printsOf({ room: sheetRoomId, ...line.nights }), $roomId: sheetRoomId, $label: label };
+    learnt.set(wish.memoryKey, { ...base, ...said, ...stampOf(rooming, wish) });
+    const stay = newStayOf(wish);
+    if (stay) appendTo(arriving, wish.roomId, stay);
+    if (stay && held) leaving.add(held.own);
+  }
+  const hasBeds = new Set(agreed.flatMap(({ line, sheetRoomId }) => (line.beds ? sheetRoomId : [])));
+  const rooms = [...detailed.values()].map((room) => {
+    const [staying, added] = [room.occupants.filter((own) => !leaving.has(own)), arriving.get(room.id)];
+    const filled = added ? withOccupants(room, [...staying, ...added]) : { ...room, occupants: staying };
+    return roomById.has(room.id) || hasBeds.has(room.id) ? filled : { ...filled, beds: likelyBeds(filled) };
+  });
+
+  const goingAhead = new Set(agreed.map(({ memoryKey }) => memoryKey));
+  const leftOut = wishes
+    .filter(({ memoryKey }) => !goingAhead.has(memoryKey))
+    .map(({ line, nights }) =>
+      previewRow('unchanged', {
+        row: line.row.number,
+        when: nightsWords(nights),
+        title: nameOf(line.userId),
+        detail: 'Left as in the app',
+      }),
+    );
+  const rows = [...agreed.map((wish) => rowOf(wish, detailed, rooming)), ...leftOut];
+  return {
+    plan: { ...plan, hotels: [...hotelsAfter(agreed, rooming).values()], rooms },
+    rows: [...rows.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)), ...gone.rows],
+    learnt,
+  };
 }
 
 export default function importRooms(
   upload: SheetUpload,
   basis: ImportBasis,
-  sent: Map<string, SentList>,
+  past: RoomingPast,
 ): Promise<ImportProposal> {
-  return proposeFromSheet(upload, basis, ROOM_LAYOUT, (context) => mergeRooms(context, sent));
+  return proposeFromSheet(upload, basis, ROOM_LAYOUT, (context) => mergeRooms(roomingOf(context, past)));
 }

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
-import type { PlanRoom } from '@crew-travel/contract/plan/plan';
-import { quoted, type Questions } from '../importer/questions';
+import { quoted } from '../importer/questions';
 import type { MatchedLine } from './matchStays';
+import type { Rooming } from './rooming';
 import { roomKey } from './sentLists';
 
 export interface AnchoredLine extends MatchedLine {
@@ -19,8 +18,7 @@ function grouped<Line>(lines: Line[], keyOf: (line: Line) => string): Map<string
 /** The id of each line's room, which is a fresh one for a room that the plan does not have. */
 export function matchRooms<Line extends AnchoredLine>(
   lines: Line[],
-  rooms: PlanRoom[],
-  questions: Questions,
+  { plan: { rooms }, questions, newId }: Rooming,
 ): Map<Line, string> {
   const roomOf = new Map<Line, string>();
   const claimed = new Set<string>();
@@ -28,6 +26,8 @@ export function matchRooms<Line extends AnchoredLine>(
   const byNumber = new Map(rooms.map((room) => [`${room.hotelId} ${room.roomNumber ?? ''}`, room.id]));
   const keyOf = ({ hotel, line }: Line): string => `${hotel.id} ${line.key}`;
   const knownId = (line: Line): string | undefined => byKey.get(keyOf(line)) ?? line.anchorId;
+  const freshId = (group: Line[]): string =>
+    newId('room', ...group.map(({ hotel, line }) => [hotel.id, line.roomNumber, line.userId, line.nights]));
   const settle = (group: Line[], id: string): void => {
     claimed.add(id);
     for (const line of group) {
@@ -40,15 +40,21 @@ export function matchRooms<Line extends AnchoredLine>(
     lines.filter(({ line }) => line.roomNumber),
     ({ hotel, line }) => `${hotel.id} ${line.roomNumber}`,
   );
-  const theirOwn = (group: Line[]) => group.map(knownId).find((id) => id && !claimed.has(id));
+  const theirOwn = (group: Line[]): string | undefined =>
+    [...grouped(group, (line) => knownId(line) ?? '')]
+      .sort(([, a], [, b]) => b.length - a.length)
+      .map(([id]) => id)
+      .find((id) => id && !claimed.has(id));
   const staysPut = new Set([...numbered.values()].flat().map(knownId));
-  // In turn: a room that keeps its number, a move to a room that the sheet leaves alone, a new number, a new room.
+  // In turn: a room that keeps its number, a move to a room that the sheet leaves alone, a new number (first
+  // from the guests who are in the room now), a new room.
   const rules: ((group: Line[], withNumber: string | undefined) => string | false | undefined)[] = [
     (group, withNumber) => group.some((line) => knownId(line) === withNumber) && withNumber,
     (group, withNumber) =>
       !staysPut.has(withNumber) && !group.some((line) => byKey.has(keyOf(line))) && withNumber,
+    (group) => theirOwn(group.filter((line) => knownId(line) === line.held?.room.id)),
     theirOwn,
-    (_, withNumber) => (withNumber && !claimed.has(withNumber) ? withNumber : randomUUID()),
+    (group, withNumber) => (withNumber && !claimed.has(withNumber) ? withNumber : freshId(group)),
   ];
   for (const rule of rules) {
     for (const [number, group] of numbered) {
@@ -91,7 +97,7 @@ export function matchRooms<Line extends AnchoredLine>(
       const { hotel, line } = together[0] ?? first;
       const held = spare.get(`${hotel.id} ${line.nights?.checkIn} ${line.nights?.checkOut}`);
       const empty = line.userId ? undefined : held?.find(({ id }) => !claimed.has(id));
-      settle(together, joined || (empty?.id ?? randomUUID()));
+      settle(together, joined || (empty?.id ?? freshId(together)));
     }
   }
   return roomOf;

@@ -1,18 +1,20 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { hotelFieldsSchema, roomFieldsSchema } from '@crew-travel/contract/plan/plan';
-import { partyOf } from '@crew-travel/contract/plan/planRecords';
+import { compareText, partyOf } from '@crew-travel/contract/plan/planRecords';
 import { checkNights } from '@crew-travel/contract/plan/planRules';
 import type { Nights } from '@crew-travel/contract/plan/roomNights';
 import { addDays } from '@crew-travel/contract/time/time';
-import { dateColumn } from '../cells/dateColumn';
+import { askIfFarOff, dateColumn } from '../cells/dateColumn';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { nameIn } from '../cells/nameColumns';
 import { peopleReader } from '../cells/peopleCell';
 import type { ImportContext } from '../importer/planImport';
 import type { TableRow } from '../importer/table';
 import type { RoomColumn } from './layout';
+import { roomNumberReader } from './roomNumbers';
 
-const NOT_YET = /^(tb[acd]\.?|[-–?]+|n\/a|pending|unknown)$/i;
+const NOT_YET =
+  /^(tb[acd]\.?|[-–?]+|n\/a|pending|unknown|on arrival|at check.?in|to follow|confirmed|booked|ok|yes)$/i;
 
 export const ROOM_FIELDS = ['roomNumber', 'confirmation', 'roomType', 'beds'] as const;
 export type RoomField = (typeof ROOM_FIELDS)[number];
@@ -24,8 +26,17 @@ export interface RoomLine extends Record<RoomField | 'hotel' | 'address' | 'coor
   nights: Nights | null;
 }
 
+/** Sorted by what they say, so that nothing that follows can depend on the order of the rows. */
+function inOwnOrder(lines: RoomLine[]): RoomLine[] {
+  return lines
+    .map((line) => ({ line, order: JSON.stringify([line.nights, { ...line, row: null }]) }))
+    .sort((a, b) => compareText(a.order, b.order))
+    .map(({ line }) => line);
+}
+
 export function readRoomLines({ table, plan, team, questions }: ImportContext<RoomColumn>): RoomLine[] {
   const readPeople = peopleReader(team, partyOf(plan), questions);
+  const readNumber = roomNumberReader(plan.rooms, questions);
   const datesIn = (field: RoomColumn) =>
     dateColumn(
       table.rows.map((row) => row.text(field)),
@@ -68,7 +79,7 @@ export function readRoomLines({ table, plan, team, questions }: ImportContext<Ro
       hotel: checkedCell(given('hotel'), hotelFieldsSchema.shape.name, questions),
       address: checkedCell(given('address'), hotelFieldsSchema.shape.address, questions),
       coordinates: checkedCell(given('coordinates'), hotelFieldsSchema.shape.coordinates, questions),
-      roomNumber: codeCell(given('roomNumber'), roomFieldsSchema.shape.roomNumber, questions),
+      roomNumber: readNumber(given('roomNumber')),
       confirmation: codeCell(given('confirmation'), roomFieldsSchema.shape.confirmation, questions),
       roomType: checkedCell(given('roomType'), roomFieldsSchema.shape.roomType, questions),
       beds: /^([1-9]|1\d|20)?$/.test(row.text('beds'))
@@ -81,9 +92,14 @@ export function readRoomLines({ table, plan, team, questions }: ImportContext<Ro
     return (guests.length > 0 ? guests : [null]).map((userId) => ({ ...facts, userId }));
   }
 
-  return table.rows.flatMap((row) => {
+  const lines = table.rows.flatMap((row) => {
     if (!/^cancel/i.test(row.text('status'))) return questions.tooMany ? [] : readRow(row);
     table.skipped.push(row);
     return [];
   });
+  const dated = lines.flatMap(({ nights, row }) =>
+    nights ? { date: nights.checkIn, place: row.place('checkIn') } : [],
+  );
+  askIfFarOff(dated, plan.weekend, questions);
+  return inOwnOrder(lines);
 }

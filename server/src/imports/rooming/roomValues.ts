@@ -8,6 +8,9 @@ import { ROOM_FIELDS, type RoomField, type RoomLine } from './readLines';
 
 const BEDS_OF_TYPE = Object.entries({ twin: 2, triple: 3, quad: 4 });
 
+const bedsOfType = (roomType: string): number | undefined =>
+  BEDS_OF_TYPE.find(([type]) => bareWord(roomType).includes(type))?.[1];
+
 export function roomValues({
   roomNumber,
   confirmation,
@@ -21,7 +24,7 @@ export function roomValues({
 export function valuesSaidBy(lines: RoomLine[]): Values<RoomField> {
   return Object.fromEntries(
     ROOM_FIELDS.flatMap((field) => {
-      const values = [...new Set(lines.flatMap((line) => line[field] || []))];
+      const values = [...new Set(lines.flatMap((line) => line[field] || []))].sort();
       const joined = values.join(' / ');
       return values.length > 0
         ? [[field, field === 'confirmation' && joined.length <= 60 ? joined : values[0]]]
@@ -40,8 +43,12 @@ export function withValues(room: PlanRoom, values: Values<RoomField>): PlanRoom 
   };
 }
 
+export function bedsSaidBy(lines: RoomLine[]): number | undefined {
+  const { beds, roomType = '' } = valuesSaidBy(lines);
+  return beds ? Number(beds) : bedsOfType(roomType);
+}
+
 /** For a new room whose beds the sheet does not give. */
 export function likelyBeds({ roomType, occupants }: PlanRoom): number {
-  const byType = BEDS_OF_TYPE.find(([type]) => bareWord(roomType).includes(type))?.[1] ?? 1;
-  return Math.min(20, Math.max(byType, peakOf(occupants)));
+  return Math.min(20, Math.max(bedsOfType(roomType) ?? 1, peakOf(occupants)));
 }

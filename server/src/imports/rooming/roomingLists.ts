@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import type { Plan, PlanHotel, PlanRoom } from '@crew-travel/contract/plan/plan';
+import { keepingPeople } from '@crew-travel/contract/plan/planRecords';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { nightCount, type Nights } from '@crew-travel/contract/plan/roomNights';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';
@@ -36,8 +37,13 @@ export interface RoomingState {
 export const nightsWords = ({ checkIn, checkOut }: Nights): string =>
   `${dateInWords(checkIn)} to ${dateInWords(checkOut)}`;
 
-export function roomsOf({ rooms }: Plan, hotelId: string): PlanRoom[] {
-  return rooms.filter((room) => room.hotelId === hotelId).sort((a, b) => a.position - b.position);
+/** A hotel's rooms as it is told of them: whoever has left the team is not coming. */
+export function roomsOf({ plan, team }: RoomingState, hotelId: string): PlanRoom[] {
+  const present = new Set(team.flatMap(({ id, state }) => (state === 'deactivated' ? [] : id)));
+  return plan.rooms
+    .filter((room) => room.hotelId === hotelId)
+    .map((room) => keepingPeople(room, (userId) => present.has(userId)))
+    .sort((a, b) => a.position - b.position);
 }
 
 function linesOf(rooms: PlanRoom[]): Line[] {
@@ -64,8 +70,12 @@ function changesSince(sent: PlanRoom[], rooms: PlanRoom[]): { change: string; li
   };
   const dropped = new Map<string, Line[]>();
   for (const line of onlyIn(before, after)) appendTo(dropped, line.userId ?? line.room.id, line);
-  const changes = onlyIn(after, before).map((line) => {
-    const was = dropped.get(line.userId ?? line.room.id)?.shift();
+  // A room whose guests have gone is one that the hotel already holds.
+  const held = new Map(
+    linesOf(sent.map((room) => ({ ...room, occupants: [] }))).map((line) => [line.room.id, line]),
+  );
+  const changes = onlyIn(after, [...before, ...held.values()]).map((line) => {
+    const was = line.userId ? dropped.get(line.userId)?.shift() : held.get(line.room.id);
     if (!was) return { change: 'New', line };
     return { change: was.room.id === line.room.id ? 'Changed' : 'Moved', line, was };
   });
@@ -87,10 +97,11 @@ function lineWords(line: Line): string {
     .join(', ');
 }
 
-export function roomingLists({ plan, team, sent }: RoomingState): RoomingList[] {
+export function roomingLists(state: RoomingState): RoomingList[] {
+  const { plan, team, sent } = state;
   const guestOf = guestNames(team);
   return plan.hotels.map(({ id, name }) => {
-    const [rooms, list] = [roomsOf(plan, id), sent.get(id)];
+    const [rooms, list] = [roomsOf(state, id), sent.get(id)];
     return {
       hotelId: id,
       hotelName: name,
@@ -109,11 +120,8 @@ export function roomingLists({ plan, team, sent }: RoomingState): RoomingList[] 
 }
 
 /** Only what a hotel needs: no email, phone, flight or mark of the office's. */
-export function roomingSheet(
-  { plan, team, sent }: RoomingState,
-  hotels: PlanHotel[],
-  onlyChanges: boolean,
-): OutgoingSheet {
+export function roomingSheet(state: RoomingState, hotels: PlanHotel[], onlyChanges: boolean): OutgoingSheet {
+  const { plan, team, sent } = state;
   const guestOf = guestNames(team);
   const rows = hotels.flatMap(({ id, name }) => {
     const cellsOf = (line: Line): string[] => {
@@ -131,8 +139,8 @@ export function roomingSheet(
         room.confirmation,
       ];
     };
-    if (!onlyChanges) return linesOf(roomsOf(plan, id)).map(cellsOf);
-    return changesSince(sent.get(id)?.rooms ?? [], roomsOf(plan, id)).map(({ change, line, was }) => [
+    if (!onlyChanges) return linesOf(roomsOf(state, id)).map(cellsOf);
+    return changesSince(sent.get(id)?.rooms ?? [], roomsOf(state, id)).map(({ change, line, was }) => [
       change,
       ...cellsOf(line),
       was ? lineWords(was) : '',
