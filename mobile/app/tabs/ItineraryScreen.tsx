@@ -37,8 +37,8 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
         <Itinerary
           key={`${weekendId} ${trip.personId}`}
           trip={trip}
-          openItemId={route.params?.itemId}
-          onOpenItem={(itemId) => navigation.setParams({ itemId })}
+          linkedId={route.params?.itemId}
+          onLinkClosed={() => navigation.setParams({ itemId: undefined })}
         />
       ) : isRefusal(error) ? (
         <EmptyItinerary weekendId={weekendId} inParty={false} />

@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { nextFrame } from '@/lib/loading/nextFrame';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { whenIdle } from '@/lib/loading/whenIdle';
 
-/** Renders its children once what is around them is on screen, so that they never hold it up. */
+/** Renders its children once what is around them is on screen, so that they hold up neither that nor a tap. */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
   const [drawn, setDrawn] = useState(false);
-  useEffect(() => void nextFrame().then(() => setDrawn(true)), []);
+  useEffect(() => whenIdle(() => startTransition(() => setDrawn(true))), []);
   return drawn ? children : null;
 }

@@ -1,20 +1,30 @@
+import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/core';
-import { moveText } from '@/lib/itinerary/changeNews';
-import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
-import { instantText } from '@/lib/time/formats';
+import { useNow } from '@/hooks/ui/useNow';
+import { meaningOf } from '@/lib/itinerary/changeNews';
+import { edgesOf } from '@/lib/itinerary/edges';
+import type { PlanLine } from '@/lib/itinerary/planLines';
+import { dateText, instantText } from '@/lib/time/formats';
+import { isDistant } from './countdownText';
 import { DifferenceList } from './DifferenceList';
 
 /** One change in full, led by what it means: "45 min earlier: Lobby call". */
 export function ChangeSummary({ line }: { line: PlanLine }): ReactElement {
-  const move = moveText(line);
-  const meaning = isCalledOff(line) ? 'Cancelled' : move;
+  const nowMs = useNow();
+  const { meaning, details } = meaningOf(line);
+  const { instant, zone, date, offset } = edgesOf(line).start;
+  const day = (isDistant(line, nowMs) ? dateText : weekdayInWords)(date);
+  const isDated = details.some(({ when, now }) => when !== undefined || now.startsWith(dateText(date)));
   return (
     <View accessible testID="plan-change">
       <AppText variant="strong">{meaning ? `${meaning}: ${line.title}` : line.title}</AppText>
-      {!move && <AppText variant="note">{instantText(line.dueAt, line.startZone)}</AppText>}
-      <DifferenceList differences={line.differences} dated />
+      {!isDated && <AppText variant="note">{instantText(instant, zone)}</AppText>}
+      <DifferenceList
+        differences={details}
+        dayOf={(when) => when.replace(`${dateText(date)}, ${offset}`, `${day}, ${offset}`)}
+      />
     </View>
   );
 }

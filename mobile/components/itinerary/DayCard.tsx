@@ -4,7 +4,7 @@ import { AppText, Divider } from '@/components/core';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import type { Day, Gap } from '@/lib/itinerary/timeline';
 import { longDateText } from '@/lib/time/formats';
-import { radius, space, usePalette } from '@/theme';
+import { measure, radius, space, usePalette } from '@/theme';
 import { GapLine } from './GapLine';
 import { ItemRow } from './ItemRow';
 
@@ -47,12 +47,11 @@ export function DayCard({ day, near, action, rest, leadId, ...row }: Props): Rea
 
 const styles = StyleSheet.create({
   heading: {
-    minHeight: 40,
+    minHeight: measure.touch,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    marginTop: space.xs,
     paddingHorizontal: 2,
     alignContent: 'center',
   },

@@ -47,15 +47,16 @@ export function DayStrip({ days, chosen, marksNew, nowMs, onChoose, onNow }: Pro
               <AppText variant="monoNote" tone="quiet" maxFontSizeMultiplier={MOST_SCALE}>
                 {weekdayInWords(day.date)}
               </AppText>
-              <AppText
-                variant="mono"
-                tone={isOver && !isChosen ? 'quiet' : 'ink'}
-                maxFontSizeMultiplier={MOST_SCALE}
-                style={styles.number}
-              >
-                {Number(day.date.slice(8))}
-              </AppText>
-              {isChanged && <View style={[styles.dot, { backgroundColor: palette.amber }]} />}
+              <View style={[styles.date, isChanged && { backgroundColor: palette.amber }]}>
+                <AppText
+                  variant="mono"
+                  tone={isChanged ? 'onAmber' : isOver && !isChosen ? 'quiet' : 'ink'}
+                  maxFontSizeMultiplier={MOST_SCALE}
+                  style={styles.number}
+                >
+                  {Number(day.date.slice(8))}
+                </AppText>
+              </View>
             </Tappable>
           );
         })}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   number: { lineHeight: 18 },
-  dot: { position: 'absolute', bottom: 10, right: 3, width: 7, height: 7, borderRadius: radius.round },
+  date: { minWidth: 28, alignItems: 'center', borderRadius: radius.round },
   now: { minHeight: measure.touch, justifyContent: 'center' },
   pill: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 14, borderRadius: radius.round },
 });

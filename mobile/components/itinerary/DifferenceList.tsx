@@ -12,17 +12,11 @@ interface Props {
   /** The most lines that each may take, where the item's drawer has the rest. */
   lines?: number;
   /** Says which day a moved time is on, where nothing else does. */
-  dated?: boolean;
+  dayOf?(when: string): string;
 }
 
 /** Old beside new, in words as well as with a stroke, for screen readers. */
-export function DifferenceList({
-  differences,
-  tone,
-  variant = 'note',
-  lines,
-  dated = false,
-}: Props): ReactElement {
+export function DifferenceList({ differences, tone, variant = 'note', lines, dayOf }: Props): ReactElement {
   const lineLimit = useLineLimit(lines);
   const firstDated = differences.find(({ when }) => when)?.label;
   return (
@@ -33,7 +27,7 @@ export function DifferenceList({
           <Text style={styles.now}>{now}</Text>
           {was ? ', was ' : ''}
           <Text style={styles.was}>{was}</Text>
-          {dated && label === firstDated ? ` (${when})` : ''}
+          {dayOf && when && label === firstDated ? ` (${dayOf(when).replaceAll(' ', '\u00a0')})` : ''}
         </AppText>
       ))}
     </View>

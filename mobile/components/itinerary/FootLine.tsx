@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Tappable } from '@/components/core';
 import { measure, space, usePalette, useTextScale } from '@/theme';
+import { DottedParts } from './DottedParts';
 
 /** With less room than this beside the label, the words go under it. */
 const LEAST_WORDS_WIDTH = 140;
 
 interface Props {
   label: string;
-  title: string;
-  detail?: string | null;
+  title: string[];
+  detail: string[];
   /** The detail says what is broken. */
   isTrouble?: boolean;
   testID?: string;
@@ -26,14 +27,10 @@ export function FootLine({ label, title, detail, isTrouble = false, ...press }: 
         {label}
       </AppText>
       <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
-        <AppText variant="noteStrong" tone="onHero">
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="note" tone={isTrouble ? 'amber' : 'onHeroQuiet'}>
-            {detail}
-          </AppText>
-        ) : null}
+        <DottedParts variant="noteStrong" tone="onHero" parts={title} />
+        {detail.length > 0 && (
+          <DottedParts variant="note" tone={isTrouble ? 'amber' : 'onHeroQuiet'} parts={detail} />
+        )}
       </View>
     </Tappable>
   );

@@ -24,7 +24,7 @@ export function ItemBadges({
   line,
   nowMs,
   onHero = false,
-  gateShown = onHero,
+  gateShown = false,
   past = false,
   style,
 }: Props): ReactElement | null {

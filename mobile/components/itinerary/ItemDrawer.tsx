@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer, StatusChip } from '@/components/core';
 import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
+import { meaningOf } from '@/lib/itinerary/changeNews';
 import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
@@ -41,8 +42,8 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
     >
       {line.mark === 'cancelled' && <StatusChip label="Cancelled" tone="red" />}
       <ItemBadges line={line} nowMs={nowMs} />
-      {line.differences.length > 0 && <DifferenceList differences={line.differences} variant="body" />}
       <Ticket line={line} />
+      {line.differences.length > 0 && <DifferenceList differences={meaningOf(line).details} variant="body" />}
       <AirportBy line={line} nowMs={nowMs} />
       <ItemFacts line={line} />
       {others.length > 0 && (

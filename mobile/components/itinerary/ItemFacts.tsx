@@ -1,11 +1,8 @@
-import { routeText } from '@crew-travel/contract/trip/placeWords';
 import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
 import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
-import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroup } from '@/components/core';
-import { expectedLanding } from '@/lib/itinerary/flightBadge';
 import { dotted, hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { space, useTextScale } from '@/theme';
@@ -17,7 +14,7 @@ const PLACED = ['title', 'flightIata', 'terminal', 'location', 'driverName', 'dr
 const OTHER_TEXTS = fieldsWith(ENTRY_FIELDS, 'control').filter((name) => !PLACED.includes(name));
 
 function factsOf(line: PlanLine): Fact[] {
-  const { type, startAt, endAt, stay } = line;
+  const { type, stay } = line;
   const text = (name: (typeof OTHER_TEXTS)[number], variant?: 'mono'): Fact => [
     labelOf(ENTRY_FIELDS[name], type),
     line[name],
@@ -25,9 +22,7 @@ function factsOf(line: PlanLine): Fact[] {
   ];
   return [
     text('flightIata', 'mono'),
-    ['Route', routeText(line)],
     text('terminal'),
-    ['Expected to land', expectedLanding(line), 'mono'],
     ['Seat', line.seat, 'mono'],
     ['Reference', line.bookingRef, 'mono'],
     text('location'),
@@ -35,7 +30,6 @@ function factsOf(line: PlanLine): Fact[] {
     ['When', hotelHourText(line)],
     ...OTHER_TEXTS.map((name) => text(name)),
     ['Driver', dotted(line.driverName, line.driverPhone)],
-    ['Duration', endAt && type !== 'hotel' && durationInWords(Date.parse(endAt) - Date.parse(startAt))],
     text('note'),
   ];
 }

@@ -3,7 +3,7 @@ import { canAttend, type NextUp } from '@crew-travel/contract/journey/nextUp';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { edgesOf, eventTimeText } from '@/lib/itinerary/edges';
@@ -25,6 +25,8 @@ import { useLineLimit } from './useLineLimit';
 
 /** Past this many, what the person cannot make is left to the timeline. */
 const LINES_BENEATH = 2;
+/** On a narrower phone the button fits beside the gate and seat only without its icon. */
+const WIDTH_FOR_ICON = 360;
 const LANDMARK = { testID: 'next-up', role: 'region', 'aria-label': 'What is next' } as const;
 
 interface Props {
@@ -45,6 +47,7 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
   const lineLimit = useLineLimit(2);
   const nowMs = useNow();
   const [action] = useItemActions(lead, lead.step.weekend.dutyPhone);
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_ICON;
   const isFlight = lead.type === 'flight';
   const isElsewhere = lead.weekendId !== weekendId;
   const others = beneath.filter(({ step }, index) => index < LINES_BENEATH || canAttend(step, nowMs));
@@ -81,7 +84,7 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
             ) : null}
           </View>
           {isFlight && <Ticket line={lead} look="hero" dated={isDistant(lead, nowMs)} />}
-          <ItemBadges line={lead} nowMs={nowMs} onHero />
+          <ItemBadges line={lead} nowMs={nowMs} onHero gateShown />
           <AirportBy line={lead} nowMs={nowMs} onHero />
           {isElsewhere && lead.differences.length > 0 && (
             <DifferenceList differences={lead.differences} tone="amber" lines={1} />
@@ -89,7 +92,15 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
         </Tappable>
         <View style={styles.figures}>
           <HeroFigures line={lead} nowMs={nowMs} />
-          {action && <ActionButton compact kind="onHero" {...action} style={styles.action} />}
+          {action && (
+            <ActionButton
+              compact
+              kind="onHero"
+              {...action}
+              icon={isNarrow ? undefined : action.icon}
+              style={styles.action}
+            />
+          )}
         </View>
       </View>
       {others.map((line) => (
@@ -105,8 +116,8 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
         <FootLine
           testID="tonight"
           label="Tonight"
-          title={tonight.stayText}
-          detail={morning && `${morning.text}, in ${durationInWords(morning.atMs - nowMs)}`}
+          title={tonight.stay}
+          detail={morning ? [`${morning.text}, in ${durationInWords(morning.atMs - nowMs)}`] : []}
           onPress={() => navigation.navigate('Weekend', { weekendId, screen: 'Room' })}
         />
       )}
@@ -126,6 +137,6 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   state: { flexGrow: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 18, rowGap: 10 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 10 },
   action: { marginLeft: 'auto' },
 });

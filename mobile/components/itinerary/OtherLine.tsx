@@ -21,15 +21,15 @@ const clockWithOffset = (instant: string, zone: string) =>
   `${dayClockText(instant, zone)} (${offsetLabel(instant, zone)})`;
 
 /** When it starts or, once it has, when it ends. */
-function whenText(line: PlanLine, nowMs: number): string | null {
-  if (isCalledOff(line)) return 'Cancelled';
+function whenText(line: PlanLine, nowMs: number): string[] {
+  if (isCalledOff(line)) return ['Cancelled'];
   const start = clockWithOffset(edgesOf(line).start.instant, line.startZone);
   const trouble = troubleInWords(line.step, clockText);
-  if (trouble) return `${start} · ${trouble}`;
-  if (line.step.startMs > nowMs || line.step.awaitsNews) return `${start}, ${countdownText(line, nowMs)}`;
-  if (!line.endAt || line.type === 'hotel') return null;
+  if (trouble) return [trouble, start];
+  if (line.step.startMs > nowMs || line.step.awaitsNews) return [`${start}, ${countdownText(line, nowMs)}`];
+  if (!line.endAt || line.type === 'hotel') return [];
   const end = clockWithOffset(toInstant(overAt(line.step)), line.endZone ?? line.startZone);
-  return `${EDGE_NAMES[line.type].end} ${end}`;
+  return [`${EDGE_NAMES[line.type].end} ${end}`];
 }
 
 /** The foot of the Next up card: something else that is under way or due. */
@@ -38,7 +38,7 @@ export function OtherLine({ line, isFurther, nowMs, onOpen }: Props): ReactEleme
   return (
     <FootLine
       label={isFurther && state === 'Next up' ? 'Also' : state}
-      title={line.title}
+      title={[line.title]}
       detail={whenText(line, nowMs)}
       isTrouble={line.step.trouble !== null}
       onPress={() => onOpen(line)}

@@ -94,7 +94,7 @@ export function Ticket({ line, look = 'page', dated = false }: Props): ReactElem
         {end && time(end, true)}
       </View>
       {eventTime && !isOff ? (
-        <AppText variant="note" tone={soft}>
+        <AppText variant="note" tone={soft} style={styles.eventTime}>
           {eventTime}
         </AppText>
       ) : null}
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   clocks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, maxWidth: '100%' },
   endClocks: { flexDirection: 'row-reverse' },
   endWords: { textAlign: 'right' },
+  eventTime: { marginTop: space.xs },
   large: { fontSize: 26, lineHeight: 32, letterSpacing: -1 },
 });

@@ -12,6 +12,7 @@ import {
   isPast,
   nearDayText,
   rowCount,
+  rowsFilling,
   timelineDays,
   type Day,
 } from '@/lib/itinerary/timeline';
@@ -22,9 +23,8 @@ import { BAR_HEIGHT, NextUpBar } from './NextUpBar';
 
 /** The card's own padding: any further, and its first line would be cut. */
 const SHRINKS_AFTER = space.md;
-const LEAST_ROW_HEIGHT = 52;
-/** The title, the strip, the smallest card and the tabs. */
-const LEAST_AROUND_ROWS = 340;
+/** The least that the title, the strip, the card, a heading and the tabs take. */
+const AROUND_ROWS = { usually: 370, withTicket: 450 };
 
 interface Props {
   lines: PlanLine[];
@@ -57,7 +57,10 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
 
   const days = timelineDays(lines);
   const shown = foldPast(days, nowMs, unfoldedFrom);
-  const screenful = Math.max(1, Math.ceil((height - LEAST_AROUND_ROWS) / LEAST_ROW_HEIGHT));
+  const screenful = rowsFilling(
+    shown,
+    height - AROUND_ROWS[lead?.type === 'flight' ? 'withTicket' : 'usually'],
+  );
   const drawnCount = useGrowingCount(rowCount(shown), screenful);
   const drawn = hasJumped ? shown : firstRows(shown, drawnCount);
   const currentZone = lines.find((line) => !isPast(line, nowMs))?.startZone;

@@ -3,17 +3,18 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '@/components/core';
-import { useTonight } from '@/hooks/itinerary/useTonight';
+import { useJourney } from '@/hooks/itinerary/useItinerary';
 import { useNow } from '@/hooks/ui/useNow';
-import { dotted } from '@/lib/itinerary/itemWords';
+import { tonightOf } from '@/lib/itinerary/tonight';
 import { space } from '@/theme';
+import { DottedParts } from './DottedParts';
 
 /** In the evening: the room, breakfast, the morning's first start, and how long there is until then. */
 export function TonightCard({ trip }: { trip: Trip }): ReactElement | null {
-  const tonight = useTonight(trip);
   const nowMs = useNow();
+  const tonight = tonightOf(trip.stays, useJourney(trip).journey, nowMs);
   if (!tonight) return null;
-  const { stayText, morning } = tonight;
+  const { stay, morning } = tonight;
   return (
     <Card testID="tonight" style={styles.card}>
       <View style={styles.head}>
@@ -23,7 +24,7 @@ export function TonightCard({ trip }: { trip: Trip }): ReactElement | null {
         </AppText>
         {morning && <AppText variant="noteStrong">{durationInWords(morning.atMs - nowMs)} to go</AppText>}
       </View>
-      <AppText variant="strong">{dotted(stayText, morning?.text)}</AppText>
+      <DottedParts variant="strong" parts={morning ? [...stay, morning.text] : stay} />
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactE
   const away = absencesOf(useJourney().journey).find(
     ({ leavesMs, returnsMs }) => leavesMs <= nowMs && nowMs < returnsMs,
   );
-  const nextUp = useNextUp();
+  const nextUp = useNextUp(useJourney());
   const openLine = useOpenLine();
   const [showsAll, setShowsAll] = useState(false);
   // A weekend is not past while its way home is still to come, or its cancellation is unread.

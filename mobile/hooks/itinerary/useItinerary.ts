@@ -12,8 +12,13 @@ import { useTripsAhead } from '@/hooks/api/useTrips';
 import { useNow } from '@/hooks/ui/useNow';
 import { useQueue } from '@/hooks/api/useWrite';
 
+export interface Travel {
+  trips: Trip[];
+  journey: Journey<ItineraryItem>;
+}
+
 /** The journey of the person on screen, across the weekends under way and to come, and the one on screen. */
-export function useJourney(onScreen?: Trip): { trips: Trip[]; journey: Journey<ItineraryItem> } {
+export function useJourney(onScreen?: Trip): Travel {
   const ahead = useTripsAhead();
   return useMemo(() => {
     const others = ahead.filter(({ weekend }) => weekend.id !== onScreen?.weekend.id);
@@ -22,12 +27,21 @@ export function useJourney(onScreen?: Trip): { trips: Trip[]; journey: Journey<I
   }, [ahead, onScreen]);
 }
 
-export function useItinerary(trip: Trip): { lines: PlanLine[]; acknowledged: number; acknowledge(): void } {
+export interface OwnItinerary {
+  lines: PlanLine[];
+  travel: Travel;
+  acknowledged: number;
+  acknowledge(): void;
+}
+
+export function useItinerary(trip: Trip): OwnItinerary {
   const { add, entries } = useQueue(receiptKind);
   const acknowledged = acknowledgedRevision(trip.weekend.id, trip.acknowledgedRevision, entries);
   const seen = useMemo(() => withQueuedReceipts(trip, entries), [trip, entries]);
-  const { journey } = useJourney(trip);
+  const travel = useJourney(trip);
+  const { journey } = travel;
   return {
+    travel,
     lines: useMemo(() => planLines(seen, acknowledged, journey), [seen, acknowledged, journey]),
     acknowledged,
     acknowledge() {
@@ -38,8 +52,7 @@ export function useItinerary(trip: Trip): { lines: PlanLine[]; acknowledged: num
   };
 }
 
-export function useNextUp(onScreen?: Trip): NextUp<PlanLine> | null {
-  const { trips: stored, journey } = useJourney(onScreen);
+export function useNextUp({ trips: stored, journey }: Travel): NextUp<PlanLine> | null {
   const { entries } = useQueue(receiptKind);
   const trips = stored.map((trip) => withQueuedReceipts(trip, entries));
   // A missed connection is news for as long as the flight that causes it is.

@@ -1,11 +1,20 @@
+import { isLost } from '@crew-travel/contract/journey/steps';
+import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
+import type { Difference } from '@crew-travel/contract/plan/differences';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { isCalledOff, type PlanLine } from './planLines';
 
-/** How far the office has moved an item's start since the last "Got it". Negative is earlier. */
+/** How far an item's start has been moved, or a flight brought forward, since the last "Got it". Negative is earlier. */
 function movedByMs({ change }: PlanLine): number {
   if (!change?.before || !change.after || change.after.stay) return 0;
-  return Date.parse(change.after.startAt) - Date.parse(change.before.startAt);
+  const { before, after } = change;
+  const expectedMs = ({ flightNews, startAt }: typeof after): number =>
+    Date.parse(flightNews?.departsAt ?? startAt);
+  return (
+    Date.parse(after.startAt) - Date.parse(before.startAt) ||
+    Math.min(0, expectedMs(after) - expectedMs(before))
+  );
 }
 
 /** "45 min earlier". Empty where the start stands. */
@@ -22,11 +31,27 @@ export function delayText({ step, flightStatus }: PlanLine): string {
     : '';
 }
 
+function statusText(line: PlanLine): string {
+  if (isCalledOff(line)) return 'Cancelled';
+  if (line.change?.restored) return 'Back on';
+  if (!line.change?.after?.flightNews) return '';
+  return line.step.trouble?.kind === 'missed' ? troubleInWords(line.step) : delayText(line);
+}
+
+/** What a change comes to, in a few words, and the differences that those leave unsaid. */
+export function meaningOf(line: PlanLine): { meaning: string; details: Difference[] } {
+  const status = statusText(line);
+  if (!status) return { meaning: moveText(line), details: line.differences };
+  const isSaid = ({ label, was }: Difference): boolean =>
+    label === 'Status' && (was !== 'cancelled' || line.change?.restored === true);
+  return { meaning: status, details: line.differences.filter((difference) => !isSaid(difference)) };
+}
+
 /** What would make someone late comes first, then what they would turn up to for nothing. */
 function urgency(line: PlanLine): number {
-  if (isCalledOff(line)) return 1;
+  if (isCalledOff(line) || isLost(line.step)) return 1;
   const ms = movedByMs(line);
-  return ms < 0 ? 0 : ms > 0 ? 2 : 3;
+  return ms < 0 ? 0 : ms > 0 || delayText(line) ? 2 : 3;
 }
 
 export interface ChangeNews {

@@ -1,5 +1,5 @@
 import type { FlightState } from '@crew-travel/contract/flights/flightStatus';
-import { dateAt, offsetLabel } from '@crew-travel/contract/time/time';
+import { dateAt } from '@crew-travel/contract/time/time';
 import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { clockText, dayClockText, recentText } from '../time/formats';
 
@@ -21,20 +21,6 @@ export interface FlightBadge {
 /** An estimate on the same clock as the scheduled time beside it, with its weekday when that differs. */
 function estimateText(estimate: string, scheduled: string, zone: string): string {
   return (dateAt(estimate, zone) === dateAt(scheduled, zone) ? clockText : dayClockText)(estimate, zone);
-}
-
-/** When a flight is now expected to land, on the clock of where it lands. Null while that is as planned. */
-export function expectedLanding({
-  flightStatus,
-  startAt,
-  startZone,
-  endAt,
-  endZone,
-}: ItineraryItem): string | null {
-  const landing = flightStatus?.status === 'cancelled' ? null : flightStatus?.arrivalEstimated;
-  if (!landing || (endAt && Date.parse(landing) === Date.parse(endAt))) return null;
-  const zone = endZone ?? startZone;
-  return `${estimateText(landing, endAt ?? startAt, zone)} (${offsetLabel(landing, zone)})`;
 }
 
 export function flightBadge({ flightStatus, startAt, startZone }: ItineraryItem, nowMs: number): FlightBadge {

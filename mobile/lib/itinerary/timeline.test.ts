@@ -4,7 +4,7 @@ import { instantOf, sampleItem, sampleTrip } from '@/testing/sampleTrip';
 import { dayClockText } from '../time/formats';
 import { changeNews, moveText } from './changeNews';
 import { airportByText, edgesOf, eventTimeText } from './edges';
-import { expectedLanding, flightBadge } from './flightBadge';
+import { flightBadge } from './flightBadge';
 import { planLines } from './planLines';
 import { foldPast, timelineDays, type Day } from './timeline';
 import { tonightOf } from './tonight';
@@ -153,7 +153,7 @@ describe('tonight', () => {
     ['Weekdays 06:30, weekends 07:30', ''],
     ['€12.50', ''],
   ])('breakfast "%s" reads "%s"', (breakfast, text) =>
-    expect(at('2027-07-02T22:00', breakfast).stayText).toBe(`Room 0712${text}`),
+    expect(at('2027-07-02T22:00', breakfast).stay.join(' · ')).toBe(`Room 0712${text}`),
   );
 });
 
@@ -275,9 +275,17 @@ describe('the flight badge', () => {
   test('gives a changed landing on the clock of where it lands', () => {
     const long = sampleItem('Out', ['2027-07-02T12:30', LONDON], { end: ['2027-07-03T23:25', MELBOURNE] });
     const landing = (status: string, wall: string) =>
-      expectedLanding({ ...long, flightStatus: { status, arrivalEstimated: instantOf([wall, MELBOURNE]) } });
-    expect(landing('delayed', '2027-07-04T00:05')).toBe('Sun 00:05 (UTC+10)');
-    expect(landing('onTime', '2027-07-03T23:25')).toBeNull();
-    expect(landing('cancelled', '2027-07-04T00:05')).toBeNull();
+      edgesOf(
+        linesOf(MELBOURNE, [
+          {
+            ...long,
+            type: 'flight',
+            flightStatus: { status, arrivalEstimated: instantOf([wall, MELBOURNE]) },
+          },
+        ])[0],
+      ).end;
+    expect(landing('delayed', '2027-07-04T00:05')).toMatchObject({ clock: '00:05', planned: 'Sat 23:25' });
+    expect(landing('onTime', '2027-07-03T23:25').planned).toBeNull();
+    expect(landing('cancelled', '2027-07-04T00:05').planned).toBeNull();
   });
 });

@@ -11,6 +11,8 @@ const DAY_TURNS_MS = 3 * HOUR_MS;
 /** A shorter gap over that hour is only a wait, and a longer one needs no counting. */
 const REST_MS = { least: 3 * HOUR_MS, most: 14 * HOUR_MS };
 
+const LEAST_HEIGHTS = { row: 52, ticket: 150 };
+
 export interface Gap {
   kind: 'connection' | 'rest';
   text: string;
@@ -90,6 +92,16 @@ export function foldPast(days: Day[], nowMs: number, unfoldedFrom = Infinity): D
 }
 
 export const rowCount = (days: Day[]): number => days.reduce((sum, { rows }) => sum + rows.length, 0);
+
+/** How many of the first rows it takes to fill a height, by the least that each can be. */
+export function rowsFilling(days: Day[], height: number): number {
+  let left = height;
+  const rows = days.flatMap((day) => day.rows);
+  const last = rows.findIndex(
+    ({ line }, index) => (left -= LEAST_HEIGHTS[line.type === 'flight' && index > 0 ? 'ticket' : 'row']) <= 0,
+  );
+  return last < 0 ? rows.length : last + 1;
+}
 
 export function firstRows(days: Day[], count: number): Day[] {
   let left = count;

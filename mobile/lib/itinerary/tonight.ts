@@ -6,7 +6,6 @@ import type { ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
 import { staysFromTonight } from '../rooms/stayOrder';
 import { clockText, hourText } from '../time/formats';
 import { airportByMs } from './edges';
-import { dotted } from './itemWords';
 import { wakingDayAt } from './timeline';
 
 const EVENING = { from: '18:00', until: '05:00' };
@@ -16,8 +15,8 @@ const BREAKFAST_OPENS =
   /^(?:(?!til|\bends|\bto\b)\D)*(\d\d?:\d\d)(?:\s*(?:am)?\s*(?:[-–]|to|until)\s*\d\d?:\d\d)?(?![^]*\d:\d\d)/i;
 
 export interface Tonight {
-  /** "Room 0712 · Breakfast 05:30" */
-  stayText: string;
+  /** "Room 0712", then "Breakfast 05:30" where that is known. */
+  stay: string[];
   /** The first thing next morning: "Lobby call 06:10". */
   morning: { id: string; text: string; atMs: number } | null;
 }
@@ -43,5 +42,5 @@ export function tonightOf(stays: Stay[], { steps }: Journey<ItineraryItem>, nowM
 
   const breakfast = BREAKFAST_OPENS.exec(stay.breakfast)?.[1]?.padStart(5, '0');
   const room = stay.roomNumber ? `Room ${stay.roomNumber}` : stay.hotelName;
-  return { stayText: dotted(room, breakfast && `Breakfast ${hourText(breakfast)}`), morning };
+  return { stay: breakfast ? [room, `Breakfast ${hourText(breakfast)}`] : [room], morning };
 }

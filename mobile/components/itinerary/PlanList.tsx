@@ -1,0 +1,75 @@
+import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNextUp, type OwnItinerary } from '@/hooks/itinerary/useItinerary';
+import { useNow } from '@/hooks/ui/useNow';
+import { changeNews } from '@/lib/itinerary/changeNews';
+import { tonightOf } from '@/lib/itinerary/tonight';
+import { space } from '@/theme';
+import { ChangesNotice } from './ChangesNotice';
+import { EmptyItinerary } from './EmptyItinerary';
+import { NextUpCard } from './NextUpCard';
+import { Timeline } from './Timeline';
+import { useOpenLine } from './useOpenLine';
+import { WeekendSummary } from './WeekendSummary';
+
+interface Props {
+  trip: Trip;
+  itinerary: OwnItinerary;
+  onOpenItem(itemId: string): void;
+}
+
+/** Next up, what has changed, and the days. */
+export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
+  const { lines, travel, acknowledged, acknowledge } = itinerary;
+  const nextUp = useNextUp(travel);
+  const tonight = tonightOf(trip.stays, travel.journey, useNow());
+  const openElsewhere = useOpenLine();
+  const weekendId = trip.weekend.id;
+  const news = changeNews(lines, acknowledged);
+  const isLater =
+    nextUp !== null &&
+    nextUp.lead.step.weekend.startDate < trip.weekend.startDate &&
+    trip.items.length > 0 &&
+    trip.items.every(({ dueAt }) => dueAt > nextUp.lead.dueAt);
+
+  const open = (line: ItineraryItem): void =>
+    line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line);
+  const card = (isShrunk: boolean): ReactElement | null =>
+    isLater ? (
+      <WeekendSummary trip={trip} onOpen={open} />
+    ) : (
+      nextUp && (
+        <NextUpCard
+          nextUp={nextUp}
+          tonight={tonight}
+          weekendId={weekendId}
+          isShrunk={isShrunk}
+          onOpen={open}
+        />
+      )
+    );
+
+  if (lines.length === 0) {
+    return (
+      <>
+        <View style={styles.margins}>{card(false)}</View>
+        <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
+      </>
+    );
+  }
+  return (
+    <Timeline
+      lines={lines}
+      lead={isLater ? undefined : nextUp?.lead}
+      marksNew={!news.isFirstPlan}
+      card={card}
+      notice={(isClipped) => <ChangesNotice news={news} isClipped={isClipped} onAcknowledge={acknowledge} />}
+      onOpen={open}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { paddingHorizontal: space.gutter },
+});
