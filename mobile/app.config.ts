@@ -46,11 +46,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   updates: { enabled: false },
-  extra: { serverUrl: serverUrl?.replace(/\/$/, ''), linkDomain, apnsMode },
+  extra: { serverUrl: serverUrl?.replace(/\/$/, ''), linkDomain },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
     associatedDomains: linkDomain ? [`applinks:${linkDomain}`] : undefined,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -64,6 +65,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: INK,
     },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkDomain
       ? [
@@ -111,7 +113,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: INK, mode: apnsMode }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: INK, mode: apnsMode, enableBackgroundRemoteNotifications: true }],
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
   ],

@@ -72,6 +72,13 @@ describe('the native projects that a team would generate', () => {
     });
   });
 
+  it('may show news through Sleep Focus, fetch in the background, and ask for exact alarms', () => {
+    expect(entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+    expect(plist.UIBackgroundModes).toEqual(expect.arrayContaining(['remote-notification', 'processing']));
+    expect(plist.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
+    expect(android['uses-permission']).toContainEqual({ $: { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM' } });
+  });
+
   it('have the scene manifest that current iOS needs, and the fonts', () => {
     expect(plist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
     expect(plist.UIAppFonts).toEqual(expect.arrayContaining(['Inter_500Medium.ttf', 'Ionicons.ttf']));

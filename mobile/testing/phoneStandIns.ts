@@ -11,11 +11,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => require('./nodeCrypto'));
+jest.mock('expo-linking', () => require('./phoneLinks'));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+    getItem: jest.fn((key: string) => items.get(key) ?? null),
     getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
     setItemAsync: jest.fn(async (key: string, value: string) => void items.set(key, value)),
     deleteItemAsync: jest.fn(async (key: string) => void items.delete(key)),

@@ -1,9 +1,12 @@
 import type { LinkHolder, LinkKind } from '@crew-travel/contract/people/accounts';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ActionButton, EmptyState } from '@/components/core';
 import { useGoHome } from '@/hooks/navigation/useHomeWhen';
 import { useLinkServer } from '@/hooks/session/useLinkServer';
 import { serverName } from '@/lib/api/serverAddress';
+import { noteLinkUsed } from '@/lib/navigation/launchUrl';
+import { runtime } from '@/lib/runtime';
+import { watch } from '@/store';
 import { LinkCheck } from './LinkCheck';
 
 interface Props {
@@ -17,6 +20,7 @@ interface Props {
 export function LinkGate({ kind, token, server: named, children }: Props): ReactElement {
   const { server, mustAsk, agree } = useLinkServer(token, named);
   const goHome = useGoHome();
+  useEffect(() => watch(runtime.store, ({ session }) => session.token, (opened) => opened && noteLinkUsed(token)), [token]);
   if (!mustAsk) {
     return (
       <LinkCheck key={token} server={server} kind={kind} token={token}>

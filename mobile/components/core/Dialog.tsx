@@ -1,8 +1,9 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme';
 import { useAppAction, useAppState } from '@/store/hooks';
 import { dialogClosed, dialogOpened } from '@/store/slices/overlaySlice';
+import { DialogLayer } from './DialogLayer';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -24,21 +25,13 @@ export function Dialog({ label, onClose, children }: Props): ReactElement {
   }, [dispatch, id]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={Platform.OS === 'web' && covered}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <DialogLayer label={label} covered={covered} onClose={onClose}>
       <View style={[styles.layer, { backgroundColor: palette.scrim }]}>
         <View style={styles.content}>{children}</View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
       <ToastHost dialogId={id} />
-    </Modal>
+    </DialogLayer>
   );
 }
 

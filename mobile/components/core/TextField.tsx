@@ -10,6 +10,7 @@ import {
 import { atTextScale, radius, space, typefaces, usePalette } from '@/theme';
 import { FieldShell } from './FieldShell';
 import { Icon, type IconName } from './Icon';
+import { useEcho } from './useEcho';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -41,6 +42,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const [value, echo] = useEcho(input.value);
   const outline = error ? palette.red : focused ? palette.ink : palette.edge;
   return (
     <FieldShell label={hideLabel ? undefined : label} error={error} hint={hint} style={style}>
@@ -63,6 +65,11 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={palette.quiet}
           {...input}
+          value={value}
+          onChangeText={(typed) => {
+            echo(typed);
+            input.onChangeText?.(typed);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { AppText, LoadingState } from '@/components/core';
+import { useLateUnmount } from '@/components/core/DialogLayer';
 import { forgetLocalFile } from '@/lib/files/localFile';
 import { PdfFailed } from './PdfFailed';
 
@@ -23,6 +24,8 @@ export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: st
   const [uri, setUri] = useState<string>();
   const [failed, setFailed] = useState(false);
   const [place, setPlace] = useState('');
+  // Android's viewer closes its document as it is unmounted, and a page still being drawn then crashes the app.
+  useLateUnmount(Platform.OS === 'android');
 
   useEffect(() => {
     const copy = plainCopy(bytes);

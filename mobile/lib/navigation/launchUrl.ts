@@ -1,10 +1,29 @@
-import { getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+import { runtime } from '../runtime';
+import { findAccountLink } from '../session/accountLink';
 import { lastWeekendPath } from './lastWeekendPath';
+
+const USED_LINK = 'usedLink';
+
+// Android keeps the last link for as long as the process lives, which is longer than the screens do.
+addEventListener('url', () => clearInitialURL());
+
+/** Android starts an app from its recent apps with the link that first opened it. */
+export function noteLinkUsed(token: string): void {
+  SecureStore.setItemAsync(USED_LINK, token).catch(() => undefined);
+}
+
+function isReplayed(link: string): boolean {
+  const token = findAccountLink(link)?.token;
+  return token !== undefined && runtime.store.getState().session.account !== null && SecureStore.getItem(USED_LINK) === token;
+}
 
 /** The link that opened the app, else the last viewed weekend. */
 export function launchUrl(): string | null {
   const link = getLinkingURL();
+  if (link) clearInitialURL();
   const path = lastWeekendPath();
-  const isOwnLink = link !== null && !link.includes('expo-development-client');
+  const isOwnLink = link !== null && !link.includes('expo-development-client') && !isReplayed(link);
   return isOwnLink ? link : path && `crewtravel://${path}`;
 }

@@ -6,3 +6,6 @@ export function launchUrl(): string {
   if (path && location.pathname === '/' && history.state === null) history.replaceState(null, '', `/${path}`);
   return location.href;
 }
+
+/** A browser replays no link by itself. */
+export function noteLinkUsed(): void {}
