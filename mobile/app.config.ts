@@ -113,7 +113,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: INK, mode: apnsMode, enableBackgroundRemoteNotifications: true }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: INK,
+        mode: apnsMode,
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',

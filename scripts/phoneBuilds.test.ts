@@ -76,7 +76,9 @@ describe('the native projects that a team would generate', () => {
     expect(entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
     expect(plist.UIBackgroundModes).toEqual(expect.arrayContaining(['remote-notification', 'processing']));
     expect(plist.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
-    expect(android['uses-permission']).toContainEqual({ $: { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM' } });
+    expect(android['uses-permission']).toContainEqual({
+      $: { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM' },
+    });
   });
 
   it('have the scene manifest that current iOS needs, and the fonts', () => {

@@ -11,4 +11,10 @@ module.exports = {
   clearLastNotificationResponse: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(async () => undefined),
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  scheduleNotificationAsync: jest.fn(async () => undefined),
+  cancelScheduledNotificationAsync: jest.fn(async () => undefined),
+  registerTaskAsync: jest.fn(async () => null),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  BackgroundNotificationTaskResult: { NewData: 0, NoData: 1, Failed: 2 },
 };

@@ -17,17 +17,17 @@ export default function App(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <DialogHost carried={SCREEN_CONTEXTS}>
-<OnDemand>
-          <SessionGate>
-            <Navigator />
-            <AfterFirstFrame>
-              <BackgroundSync />
-            </AfterFirstFrame>
-          </SessionGate>
-        </OnDemand>
-        <ToastHost />
-        <ConfirmHost />
-</DialogHost>
+          <OnDemand>
+            <SessionGate>
+              <Navigator />
+              <AfterFirstFrame>
+                <BackgroundSync />
+              </AfterFirstFrame>
+            </SessionGate>
+          </OnDemand>
+          <ToastHost />
+          <ConfirmHost />
+        </DialogHost>
       </SafeAreaProvider>
     </CrewProviders>
   );

@@ -1,4 +1,9 @@
-import { NavigationContainerRefContext, NavigationContext, NavigationRouteContext, PreventRemoveContext } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  NavigationContext,
+  NavigationRouteContext,
+  PreventRemoveContext,
+} from '@react-navigation/native';
 import { ThreadContext } from '@/components/chat/threadContext';
 import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
+import { registerBackgroundTasks } from '@/lib/notifications/backgroundTasks';
 import { listenForPushes } from '@/lib/notifications/listenForPushes';
 import { syncReminders } from '@/lib/notifications/syncReminders';
 import { notifier } from '@/lib/notifications/notifier';
@@ -9,6 +10,7 @@ import { runtime } from '@/lib/runtime';
 export function NotificationSync(): null {
   useEffect(() => listenForPushes(runtime, notifier), []);
   useEffect(() => syncReminders(runtime, notifier), []);
+  useEffect(() => registerBackgroundTasks(), []);
   useEffect(() => homeScreen.askForLastingStorage(), []);
   return null;
 }

@@ -12,6 +12,15 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => require('./nodeCrypto'));
 jest.mock('expo-linking', () => require('./phoneLinks'));
+jest.mock('expo-application', () => ({
+  getIosPushNotificationServiceEnvironmentAsync: jest.fn(async () => 'production'),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+  unregisterTaskAsync: jest.fn(async () => undefined),
+}));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();

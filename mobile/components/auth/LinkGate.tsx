@@ -20,7 +20,15 @@ interface Props {
 export function LinkGate({ kind, token, server: named, children }: Props): ReactElement {
   const { server, mustAsk, agree } = useLinkServer(token, named);
   const goHome = useGoHome();
-  useEffect(() => watch(runtime.store, ({ session }) => session.token, (opened) => opened && noteLinkUsed(token)), [token]);
+  useEffect(
+    () =>
+      watch(
+        runtime.store,
+        ({ session }) => session.token,
+        (opened) => opened && noteLinkUsed(token),
+      ),
+    [token],
+  );
   if (!mustAsk) {
     return (
       <LinkCheck key={token} server={server} kind={kind} token={token}>

@@ -28,16 +28,22 @@ export const HostContext = createContext<Host | null>(null);
 export const LayerIdContext = createContext('');
 export const LayerClosedContext = createContext(false);
 
-function hostOver(setLayers: (change: (layers: Layer[]) => Layer[]) => void, carried: readonly object[]): Host {
+function hostOver(
+  setLayers: (change: (layers: Layer[]) => Layer[]) => void,
+  carried: readonly object[],
+): Host {
   const lingering = new Set<string>();
-  const removeClosed = (id: string): void => setLayers((layers) => layers.filter((layer) => layer.id !== id || !layer.isClosed));
+  const removeClosed = (id: string): void =>
+    setLayers((layers) => layers.filter((layer) => layer.id !== id || !layer.isClosed));
   return {
     carried: carried as Context<unknown>[],
     unmountLate: (id) => void lingering.add(id),
     show(id, content) {
       const shown = { id, content, isClosed: false };
       setLayers((layers) =>
-        layers.some((layer) => layer.id === id) ? layers.map((layer) => (layer.id === id ? shown : layer)) : [...layers, shown],
+        layers.some((layer) => layer.id === id)
+          ? layers.map((layer) => (layer.id === id ? shown : layer))
+          : [...layers, shown],
       );
     },
     close(id) {
@@ -63,7 +69,12 @@ export function DialogHost({ carried, children }: DialogHostProps): ReactElement
         {children}
       </View>
       {layers.map(({ id, content, isClosed }) => (
-        <View key={id} collapsable={false} aria-hidden={id !== top?.id} style={[StyleSheet.absoluteFill, isClosed && styles.closed]}>
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={id !== top?.id}
+          style={[StyleSheet.absoluteFill, isClosed && styles.closed]}
+        >
           <LayerIdContext value={id}>
             <LayerClosedContext value={isClosed}>{content}</LayerClosedContext>
           </LayerIdContext>

@@ -1,4 +1,12 @@
-import { useContext, useEffect, useId, useLayoutEffect, type Context, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  type Context,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { HostContext, LayerClosedContext, LayerIdContext } from './DialogHost';
 import type { DialogLayerProps } from './DialogLayer.types';
@@ -24,7 +32,13 @@ function InHost({ children }: { children: ReactNode }): null {
 }
 
 /** Reads each context here, and provides it again around the children in the host. */
-function Carrying({ contexts, children }: { contexts: Context<unknown>[]; children: ReactNode }): ReactElement {
+function Carrying({
+  contexts,
+  children,
+}: {
+  contexts: Context<unknown>[];
+  children: ReactNode;
+}): ReactElement {
   const [First, ...rest] = contexts;
   if (!First) return <InHost>{children}</InHost>;
   return (

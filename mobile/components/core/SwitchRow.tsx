@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
 import { lightPalette, measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
+import { useEcho } from './useEcho';
 
 interface Props {
   label: string;
@@ -24,6 +25,7 @@ export function SwitchRow({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
+  const [isOn, echo] = useEcho(value);
   const webThumb = { activeThumbColor: lightPalette.card };
   return (
     <View style={[styles.row, inset && styles.inset, style]}>
@@ -37,8 +39,11 @@ export function SwitchRow({
       </View>
       <Switch
         aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        value={isOn}
+        onValueChange={(chosen) => {
+          echo(chosen);
+          onChange(chosen);
+        }}
         disabled={disabled}
         trackColor={{
           false: palette.edge,

@@ -1,8 +1,15 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { DialogHost } from '@/components/core/DialogHost';
 import { CrewProviders } from '@/providers/CrewProviders';
 import { PhotoField } from './PhotoField';
+
+const Providers = ({ children }) => (
+  <CrewProviders>
+    <DialogHost carried={[]}>{children}</DialogHost>
+  </CrewProviders>
+);
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
@@ -46,7 +53,7 @@ test('Check 10: with the camera denied, the library and the settings are offered
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const onChange = jest.fn();
   render(<PhotoField label="Photo" onChange={onChange} whileAway={(work) => work()} />, {
-    wrapper: CrewProviders,
+    wrapper: Providers,
   });
 
   await press('Camera');
@@ -67,7 +74,7 @@ test('a photo taken while Android ended the app comes back in the crop preview',
   const assets = [{ uri: 'file:///camera.jpg', width: 1, height: 1 }];
   jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
   render(<PhotoField label="Photo" onChange={jest.fn()} whileAway={(work) => work()} />, {
-    wrapper: CrewProviders,
+    wrapper: Providers,
   });
   expect(await screen.findByRole('button', { name: 'Use photo' })).toBeTruthy();
 });

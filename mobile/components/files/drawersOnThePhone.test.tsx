@@ -93,6 +93,9 @@ test('on Android a drawer with a PDF is hidden at once, and its viewer is left t
   await openBoth(<Claim hasPdf />);
   await waitFor(() => screen.UNSAFE_getByType(Pdf), SOON);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-  expect([reachable(), screen.UNSAFE_queryAllByType(Pdf).length]).toEqual([['Claims'], Platform.OS === 'android' ? 1 : 0]);
+  expect([reachable(), screen.UNSAFE_queryAllByType(Pdf).length]).toEqual([
+    ['Claims'],
+    Platform.OS === 'android' ? 1 : 0,
+  ]);
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Pdf).length).toBe(0), SOON);
 });

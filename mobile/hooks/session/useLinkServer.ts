@@ -1,7 +1,6 @@
-import { useLinkingURL } from 'expo-linking';
 import { useState } from 'react';
 import { presetServer } from '@/lib/api/presetServer';
-import { findAccountLink } from '@/lib/session/accountLink';
+import { serverOfLink } from '@/lib/navigation/launchUrl';
 import { useAppState } from '@/store/hooks';
 
 export interface LinkServer {
@@ -14,9 +13,8 @@ export interface LinkServer {
 /** Which server a link belongs to: the one that it names, else the one that it came from, else this phone's. */
 export function useLinkServer(token: string, named: string | undefined): LinkServer {
   const known = useAppState((state) => state.session.server);
-  const opened = findAccountLink(useLinkingURL() ?? '');
   const [agreed, setAgreed] = useState<string>();
-  const linked = named ?? (opened?.token === token ? opened.server : undefined);
+  const linked = named ?? serverOfLink(token);
   const server = presetServer.isFixed ? known : (linked ?? known);
   return {
     server,

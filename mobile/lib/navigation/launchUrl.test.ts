@@ -1,13 +1,14 @@
 import { systemLinks } from '@/testing/phoneLinks';
 import { runtime } from '@/lib/runtime';
 import { sessionClosed, sessionOpened } from '@/store/slices/sessionSlice';
-import { launchUrl, noteLinkUsed } from './launchUrl';
+import { launchUrl, noteLinkUsed, serverOfLink } from './launchUrl';
 
 const INVITE = 'https://travel.example.com/invite/first-token';
 
 test('a link is followed once, whether it started the app or came while it ran', () => {
   systemLinks.start(INVITE);
   expect([launchUrl(), launchUrl()]).toEqual([INVITE, null]);
+  expect(serverOfLink('first-token')).toBe('https://travel.example.com');
   systemLinks.open(INVITE);
   expect(launchUrl()).toBeNull();
 });

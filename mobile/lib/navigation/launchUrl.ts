@@ -6,8 +6,20 @@ import { lastWeekendPath } from './lastWeekendPath';
 
 const USED_LINK = 'usedLink';
 
-// Android keeps the last link for as long as the process lives, which is longer than the screens do.
-addEventListener('url', () => clearInitialURL());
+let lastLink = '';
+
+/** Android keeps the last link for as long as the process lives, which is longer than the screens do. */
+function takeLink(link: string): void {
+  lastLink = link;
+  clearInitialURL();
+}
+addEventListener('url', ({ url }) => takeLink(url));
+
+/** The server from which the link with this token came, if it was the last to open the app. */
+export function serverOfLink(token: string): string | undefined {
+  const opened = findAccountLink(lastLink);
+  return opened?.token === token ? opened.server : undefined;
+}
 
 /** Android starts an app from its recent apps with the link that first opened it. */
 export function noteLinkUsed(token: string): void {
@@ -16,13 +28,17 @@ export function noteLinkUsed(token: string): void {
 
 function isReplayed(link: string): boolean {
   const token = findAccountLink(link)?.token;
-  return token !== undefined && runtime.store.getState().session.account !== null && SecureStore.getItem(USED_LINK) === token;
+  return (
+    token !== undefined &&
+    runtime.store.getState().session.account !== null &&
+    SecureStore.getItem(USED_LINK) === token
+  );
 }
 
 /** The link that opened the app, else the last viewed weekend. */
 export function launchUrl(): string | null {
   const link = getLinkingURL();
-  if (link) clearInitialURL();
+  if (link) takeLink(link);
   const path = lastWeekendPath();
   const isOwnLink = link !== null && !link.includes('expo-development-client') && !isReplayed(link);
   return isOwnLink ? link : path && `crewtravel://${path}`;

@@ -9,3 +9,6 @@ export function launchUrl(): string {
 
 /** A browser replays no link by itself. */
 export function noteLinkUsed(): void {}
+
+/** A page has only its own server. */
+export function serverOfLink(): undefined {}

@@ -1,30 +1,15 @@
-import type { Device } from '@crew-travel/contract/notifications/subscriptions';
-import {
-  CHANNEL_NAMES,
-  channelFor,
-  readPushData,
-  type Channel,
-  type PushData,
-  type PushMessage,
-} from '@crew-travel/contract/notifications/push';
-import notifee, {
-  AlarmType,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  AndroidStyle,
-  AuthorizationStatus,
-  EventType,
-  TriggerType,
-  type Event,
-  type Notification,
-} from '@notifee/react-native';
-import Constants from 'expo-constants';
+import { channelFor, readPushData, type PushData } from '@crew-travel/contract/notifications/push';
+import notifee, { AuthorizationStatus, EventType, type Event } from '@notifee/react-native';
 import * as expoPush from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { createChannels, notificationOf } from './notifeeContent';
 import type { Notifier } from './notifier.types';
+import { deviceWith, dropToken, takeToken } from './pushToken';
+import { allowsExactAlarms, setSystemReminders } from './systemReminders';
 
 // Each event has one owner. expo-notifications gets the token, receives pushes, and hears taps on those that
-// the system showed. Notifee shows pushes in the foreground and reminders, and hears the taps on its own.
+// the system showed. Notifee shows pushes in the foreground and Android's reminders, and hears the taps on its own.
+// A reminder on iOS takes the way of a push.
 
 const ignore = (): undefined => undefined;
 
@@ -51,50 +36,6 @@ function onSystemTap(response: expoPush.NotificationResponse | null): void {
 notifee.onBackgroundEvent(async (event) => onNotifeeEvent(event));
 notifee.onForegroundEvent(onNotifeeEvent);
 
-function deviceWith({ data }: expoPush.DevicePushToken): Device {
-  const isSandbox =
-    Platform.OS === 'ios' && (__DEV__ || Constants.expoConfig?.extra?.apnsMode === 'development');
-  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-  return { token: String(data), platform, environment: isSandbox ? 'sandbox' : 'production' };
-}
-
-function createChannels(): Promise<void> {
-  const channels = Object.entries(CHANNEL_NAMES).map(([id, name]) => ({
-    id,
-    name,
-    sound: 'default',
-    importance: id === 'office' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
-  }));
-  return notifee.createChannels(channels);
-}
-
-/** On Android, Notifee reads titles and bodies as HTML. */
-function asPlainText(text: string): string {
-  if (Platform.OS !== 'android') return text;
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
-}
-
-function notificationOf({ id, title, body, data }: PushMessage, channelId: Channel): Notification {
-  return {
-    id,
-    title: asPlainText(title),
-    body: asPlainText(body),
-    data: { ...data },
-    ios: { sound: 'default' },
-    android: {
-      channelId,
-      smallIcon: 'notification_icon',
-      pressAction: { id: 'default' },
-      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) } }),
-    },
-  };
-}
-
-async function allowsExactAlarms(): Promise<boolean> {
-  const { android } = await notifee.getNotificationSettings();
-  return Platform.OS !== 'android' || android.alarm !== AndroidNotificationSetting.DISABLED;
-}
-
 export const notifier: Notifier = {
   async permission() {
     const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -107,7 +48,7 @@ export const notifier: Notifier = {
 
   async device() {
     await createChannels();
-    return deviceWith(await expoPush.getDevicePushTokenAsync());
+    return takeToken();
   },
 
   listen({ onToken, onPush, onTap }) {
@@ -119,7 +60,7 @@ export const notifier: Notifier = {
     };
     expoPush.setNotificationHandler({ handleNotification: () => Promise.resolve(hidden) });
     const subscriptions = [
-      expoPush.addPushTokenListener((token) => onToken(deviceWith(token))),
+      expoPush.addPushTokenListener((token) => void deviceWith(token).then(onToken, ignore)),
       expoPush.addNotificationResponseReceivedListener(onSystemTap),
       expoPush.addNotificationReceivedListener(({ request: { identifier, content } }) => {
         const data = readPushData(content.data);
@@ -145,27 +86,15 @@ export const notifier: Notifier = {
   show: (message) =>
     notifee.displayNotification(notificationOf(message, channelFor(message.data))).then(ignore),
 
-  async schedule(reminders) {
-    const wanted = new Set(reminders.map(({ id }) => id));
-    const stale = (await notifee.getTriggerNotificationIds()).filter((id) => !wanted.has(id));
-    if (stale.length > 0) await notifee.cancelTriggerNotifications(stale);
-    await createChannels();
-    // Android drops an exact alarm for which it has no permission.
-    const isExact = await allowsExactAlarms();
-    const type = isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-    for (const reminder of reminders) {
-      if (reminder.atMs <= Date.now()) continue;
-      await notifee.createTriggerNotification(notificationOf(reminder, 'reminders'), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: reminder.atMs,
-        alarmManager: { type },
-      });
-    }
-  },
+  schedule: (reminders) => setSystemReminders(reminders),
 
   async wipe() {
     // After an offline sign-out the server still has the token. Giving it up may need a connection, so nothing waits.
-    expoPush.unregisterForNotificationsAsync().catch(ignore);
-    await Promise.all([notifee.cancelAllNotifications(), expoPush.dismissAllNotificationsAsync()]);
+    void dropToken();
+    await Promise.all([
+      setSystemReminders([]),
+      notifee.cancelAllNotifications(),
+      expoPush.dismissAllNotificationsAsync(),
+    ]);
   },
 };

@@ -1,18 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import { DEFAULT_LEADS } from '@crew-travel/contract/notifications/reminderLeads';
-import { addDays, DAY_MS, toInstant } from '@crew-travel/contract/time/time';
+import { addDays, toInstant } from '@crew-travel/contract/time/time';
 import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
-import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, waitFor } from '@testing-library/react-native';
+import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
+import { BackgroundTaskResult, unregisterTaskAsync } from 'expo-background-task';
 import * as expoPush from 'expo-notifications';
-import { Alert, Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
+import { createRuntime } from '@/lib/createRuntime';
+import { isLostBySignOut } from '@/lib/queueKinds';
+import { receiptKind } from '@/lib/trips/receipts';
+import { standInForReminders, runTask } from '@/testing/phoneSystem';
 import { startRealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { openDrawers } from '@/lib/paperwork/openDrawers';
 import { queryKeys } from '@/lib/query/queryKeys';
+import { defineBackgroundTasks, registerBackgroundTasks } from './backgroundTasks';
 import { listenForPushes } from './listenForPushes';
 import { chooseLeads, syncReminders } from './syncReminders';
 import { notifier } from './notifier';
@@ -29,9 +36,10 @@ const screens = { Weekends: Blank, Weekend: Blank, Papers: Blank };
 const Navigation = createStaticNavigation(createNativeStackNavigator({ screens }));
 
 let server, office, phone, stops;
-/** The system's list of reminders. Whatever joins it has passed Notifee's own checks. */
-const set = new Map();
-const timesSet = () => [...set.values()].map(({ trigger }) => toInstant(trigger.timestamp).slice(11, 16));
+const set = standInForReminders();
+/** When each shows, in UTC, once the phone has flown to Austin. */
+const timesSet = () =>
+  [...set.values()].map(({ firesAt }) => toInstant(firesAt('America/Chicago')).slice(11, 16));
 const allowExactAlarms = (alarm) =>
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1, android: { alarm } });
 
@@ -39,12 +47,6 @@ beforeAll(async () => {
   server = await startRealServer();
   office = await server.newOffice();
   notifee.getInitialNotification.mockResolvedValue(null);
-  notifee.getTriggerNotificationIds.mockImplementation(async () => [...set.keys()]);
-  notifee.cancelTriggerNotifications.mockImplementation(async (ids) => ids.forEach((id) => set.delete(id)));
-  notifee.cancelAllNotifications.mockImplementation(async () => set.clear());
-  notifee.createTriggerNotification.mockImplementation(async (shown, trigger) => {
-    set.set(shown.id, { ...validateNotification(shown), trigger: validateTrigger(trigger) });
-  });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
@@ -82,9 +84,13 @@ test('a reminder follows the plan and the chosen lead, and goes with its item', 
   const { item, edit } = await signedInWithCall();
   expect(notifee.requestPermission).toHaveBeenCalled();
   expect([...set.values()][0]).toMatchObject({
-    title: 'Lobby call in 30 min',
+    title: 'Lobby call at 15:40',
+    body: expect.stringMatching(/15:40 \(UTC\+9\)(\n|<br>)Plan last checked \d\d:\d\d \(UTC\+9\), \w{3}/),
     data: { itemId: item.id },
-    trigger: { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } },
+    ...Platform.select({
+      android: { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } },
+      ios: { interruptionLevel: 'timeSensitive' },
+    }),
   });
   await edit({ startAt: `${DAY}T15:10` });
   await until(() => expect(timesSet()).toEqual(['05:40']));
@@ -108,16 +114,92 @@ test('reminders are set again from the stored plan with no connection, and a sig
   expect(expoPush.unregisterForNotificationsAsync).toHaveBeenCalled();
 });
 
-test('without leave for exact alarms, Android gets an inexact one rather than none', async () => {
+test('without leave for exact alarms, Android gets an inexact one, and an exact one on coming back with leave', async () => {
   allowExactAlarms(0);
-  const data = { opens: 'itinerary', accountId: 'ilka' };
-  await notifier.schedule([{ id: 'one', title: 'Call', body: 'Soon', data, atMs: Date.now() + DAY_MS }]);
-  expect([await notifier.permission(), set.get('one').trigger.alarmManager.type]).toEqual(
+  await signedInWithCall();
+  const alarmType = () => [...set.values()][0].alarmManager?.type;
+  expect([await notifier.permission(), alarmType()]).toEqual(
     Platform.select({
       android: ['inexact', AlarmType.SET_AND_ALLOW_WHILE_IDLE],
-      ios: ['allowed', AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+      ios: ['allowed', undefined],
     }),
   );
+  phone.setSignal('cut');
+  allowExactAlarms(1);
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await until(() =>
+    expect(alarmType()).toBe(Platform.select({ android: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE })),
+  );
+});
+
+test('a reminder that the system is holding back stays, unless its item has moved', async () => {
+  const reminder = { id: 'one', title: 'Call', body: '', data: {}, atMs: Date.now() - 1000 };
+  set.set(`one ${reminder.atMs}`, {});
+  await notifier.schedule([reminder]);
+  expect(set.size).toBe(1);
+  await notifier.schedule([{ ...reminder, atMs: reminder.atMs - 1000 }]);
+  expect(set.size).toBe(0);
+});
+
+/** The app as the system starts it for a task: nothing restored, no socket, no queue and no screen. */
+async function withAppClosed(on) {
+  const { device } = phone;
+  const app = createRuntime({
+    device,
+    kinds: [receiptKind],
+    newId: randomUUID,
+    defaultServer: '',
+    allowPlainHttp: false,
+  });
+  defineBackgroundTasks(app);
+  registerBackgroundTasks();
+  return runTask(on).finally(() => app.reads.client.clear());
+}
+
+test('with the app closed, a push or the timer fetches the plan and sets the reminders again', async () => {
+  const { item } = await signedInWithCall();
+  await chooseLeads(phone.app, { ...DEFAULT_LEADS, callTime: 60 });
+  stops.pop()();
+  phone.kill();
+  const weekend = `/weekends/${item.weekendId}`;
+  await office.call('PATCH', `${weekend}/itinerary/${item.id}`, { startAt: `${DAY}T15:10` });
+  expect([await withAppClosed('push'), timesSet()]).toEqual([
+    expoPush.BackgroundNotificationTaskResult.NewData,
+    ['05:10'],
+  ]);
+  expect(await office.call('GET', `${weekend}/receipts`)).toMatchObject([{ state: 'onPhone' }]);
+
+  await office.call('PATCH', `${weekend}/itinerary/${item.id}`, { assigneeIds: [] });
+  phone.signal = 'cut';
+  phone.sockets.forEach((socket) => socket.destroy());
+  expect([await withAppClosed('timer'), timesSet()]).toEqual([BackgroundTaskResult.Failed, ['05:10']]);
+  phone.signal = 'up';
+  expect([await withAppClosed('timer'), timesSet()]).toEqual([BackgroundTaskResult.Success, []]);
+});
+
+test('a token that an offline sign-out could not drop is dropped by the next task, which then ends', async () => {
+  expoPush.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  expect(await withAppClosed('timer')).toBe(BackgroundTaskResult.Failed);
+  expect(unregisterTaskAsync).not.toHaveBeenCalled();
+  expect(await withAppClosed('timer')).toBe(BackgroundTaskResult.Success);
+  expect(unregisterTaskAsync).toHaveBeenCalled();
+});
+
+test('a sign-out would lose an unsent "Got it", and not the mere note that the plan is stored', async () => {
+  await phone.app.session.open(phone.server, await office.addMember('Ilka Varga'));
+  phone.setSignal('cut');
+  for (const acknowledged of [false, true])
+    await phone.app.queue.add(receiptKind, phone.scope, { weekendId: 'w', revision: 1, acknowledged });
+  expect(phone.state.queue.map(isLostBySignOut)).toEqual([false, true]);
+});
+
+test("an iPhone's token is for the service that its build was signed for", async () => {
+  const environments = [];
+  for (const signedFor of ['development', 'production']) {
+    getIosPushNotificationServiceEnvironmentAsync.mockResolvedValue(signedFor);
+    environments.push((await notifier.device()).environment);
+  }
+  expect(environments).toEqual([Platform.select({ ios: 'sandbox', android: 'production' }), 'production']);
 });
 
 test('the token is registered once a connection comes, and again when it changes', async () => {

@@ -177,8 +177,8 @@ test('those aboard hear of a gate, a delay, its end and a cancellation, each onc
   const scheduled = 'Scheduled Mon 8 Nov 22:50 (UTC-3).';
   expect(told().map(({ title, body }) => `${title} | ${body}`)).toEqual([
     `BA246 leaves from gate B1 | ${scheduled} Gate B1.`,
-    `BA246 is delayed | Now expected Tue 9 Nov 00:02 (UTC-3). ${scheduled} Gate B1. Bag drop may still close at the usual time.`,
-    `BA246 is no longer shown as delayed | ${scheduled} Gate C7, was B1.`,
+    'BA246 is delayed | Home: departure now Tue 9 Nov 00:02 (UTC-3), was Mon 8 Nov 22:50 (UTC-3); arrival now 14:17, was 13:05 (Tue 9 Nov, UTC+0). Gate B1. Bag drop may still close at the usual time.',
+    'BA246 is back to its planned time | Home: departure now Mon 8 Nov 22:50 (UTC-3), was Tue 9 Nov 00:02 (UTC-3); arrival now 13:05, was 14:17 (Tue 9 Nov, UTC+0). Gate C7.',
     'BA246 is cancelled | Home, Mon 8 Nov 22:50 (UTC-3). Ask the travel office what happens next.',
   ]);
   expect(grounded.pushes()).toEqual([]);
