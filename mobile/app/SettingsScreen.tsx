@@ -27,7 +27,8 @@ function signOutQuestion(unsent: number) {
     };
   return {
     title: `${counted(unsent, 'item has', 'items have')} not been sent`,
-    message: 'Signing out loses unsent claims, papers and messages. Connect first to send them.',
+    message:
+      'Signing out loses unsent claims, papers and messages, and any unsent “Got it”. Connect first to send them.',
     confirmLabel: 'Sign out and lose them',
     cancelLabel: 'Stay signed in',
   };

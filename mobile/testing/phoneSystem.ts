@@ -26,7 +26,9 @@ export function standInForReminders() {
   });
   jest
     .mocked(expoPush.getAllScheduledNotificationsAsync)
-    .mockImplementation(async () => [...set.keys()].map((identifier) => ({ identifier })));
+    .mockImplementation(async () =>
+      [...set].map(([identifier, content]) => ({ identifier, content, trigger: null })),
+    );
   jest
     .mocked(expoPush.cancelScheduledNotificationAsync)
     .mockImplementation(async (id) => void set.delete(id));

@@ -68,7 +68,7 @@ export class TestPhone {
     this.relay.close();
   }
 
-  private kill(): void {
+  kill(): void {
     this.stops.splice(0).forEach((stop) => stop());
   }
 

@@ -14,6 +14,12 @@ export interface FlightOutlook {
   affects: FlightNews['affects'];
 }
 
+/** What a missed connection strands is the doing of the flight before it. */
+function firstCauseOf({ trouble }: Step): Step | undefined {
+  const cause = trouble?.cause;
+  return cause?.trouble?.kind === 'missed' ? firstCauseOf(cause) : cause;
+}
+
 /** By item id, for every flight of one person's weekends. */
 export function flightOutlooks(parts: readonly JourneyPart<JourneyItem>[]): Map<string, FlightOutlook> {
   const { steps } = journeyOf(parts);
@@ -27,7 +33,8 @@ export function flightOutlooks(parts: readonly JourneyPart<JourneyItem>[]): Map<
   const affectedBy = (flight: Step): FlightNews['affects'] =>
     troubled.flatMap((step) => {
       const { item, trouble } = step;
-      if (trouble?.cause !== flight || trouble.kind === plannedTrouble.get(item.id)) return [];
+      if (!trouble || firstCauseOf(step) !== flight || trouble.kind === plannedTrouble.get(item.id))
+        return [];
       const name = isFlight(step) ? `the connection to ${flightName(step)}` : item.title;
       return [{ itemId: item.id, name, trouble: trouble.kind }];
     });
@@ -41,12 +48,7 @@ function newsOf({ flight, affects }: FlightOutlook): FlightNews | undefined {
   const untimed = { departsAt: null, landsAt: null, affects };
   if (item.flightStatus?.status === 'cancelled') return { status: 'cancelled', ...untimed };
   if (awaitsNews) return { status: 'delayed', ...untimed };
-  if (
-    startMs === plannedStartMs &&
-    endOf(flight) <= (flight.plannedEndMs ?? Infinity) &&
-    affects.length === 0
-  )
-    return undefined;
+  if (startMs === plannedStartMs && endOf(flight) <= (flight.plannedEndMs ?? Infinity)) return undefined;
   const times = { departsAt: toInstant(startMs), landsAt: endMs === null ? null : toInstant(endMs) };
   return { status: startMs < plannedStartMs ? 'early' : 'delayed', ...times, affects };
 }

@@ -99,6 +99,27 @@ test('a short delay is news only for the passenger whose connection, in the next
   expect((await imre.get(`${base}/trip`)).revision).toBe(1);
 });
 
+test('an onward flight that is on time has no news of its own when a delay makes it missed', async () => {
+  const { office, ilka, weekendId, base, byHand, read } = await flyingHome();
+  const add = (item: object) => newItem(office, weekendId, { assigneeIds: [ilka.id], ...item });
+  await add({
+    type: 'flight',
+    title: 'Onward',
+    flightIata: 'EI3200',
+    from: 'DUB',
+    to: 'KIR',
+    startAt: at('22:20'),
+    endAt: at('23:10'),
+  });
+  await add({ type: 'transfer', title: 'Taxi home', startAt: at('23:40'), startZone: 'Europe/Dublin' });
+  await read();
+  await office.put(byHand, delayedTo('21:00'));
+  const [{ changes }] = (await ilka.get(`${base}/trip`)).changeLog;
+  expect(changes.map(({ after }) => [after.title, after.flightNews.affects.map(({ name }) => name)])).toEqual(
+    [['Home', ['the connection to EI3200', 'Taxi home']]],
+  );
+});
+
 test('a retiming or a rebooking ends the old news in its own revision', async () => {
   const { ilka, base, edit, read, newsAfter } = await flyingHome();
   await newsAfter(delayedTo('22:00'));
