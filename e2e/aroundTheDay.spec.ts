@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 import { playSeason } from '../scripts/demo/season';
-import { expect, expectAccessible, newItem, newOffice, newWeekend, PHONE, screenshot, SMALL_PHONE, test, TEST_PASSWORD } from './support';
-import { button } from './support/board';
+import {
+  expect,
+  expectAccessible,
+  newItem,
+  newOffice,
+  newWeekend,
+  PHONE,
+  screenshot,
+  SMALL_PHONE,
+  test,
+  TEST_PASSWORD,
+} from './support';
+import { boardPath, boardRow, button, field } from './support/board';
 
 const FRIDAY_AT_FUJI = '2027-05-14T07:20:00.000Z';
 
@@ -23,7 +34,11 @@ async function season({ server, device }) {
 
 test.slow();
 
-test('crew see their own dates and debts, get directions, and reach those who share a number', async ({ server, device, page }) => {
+test('crew see their own dates and debts, get directions, and reach those who share a number', async ({
+  server,
+  device,
+  page,
+}) => {
   const { ilka, zoe } = await season({ server, device });
   const opened: string[] = [];
   await page.exposeFunction('handOver', (url: string) => opened.push(url));
@@ -35,7 +50,9 @@ test('crew see their own dates and debts, get directions, and reach those who sh
   await look(page, 'before-you-go');
 
   await button(page, /^Away Tue 1 Jun to Mon 14 Jun/).click();
-  await expect(page.getByTestId('weekend-summary')).toContainText(/LHR → VIE.*Gasthof Murblick6 nights.*Straight on to Hungarian round/);
+  await expect(page.getByTestId('weekend-summary')).toContainText(
+    /LHR → VIE.*Gasthof Murblick6 nights.*Straight on to Hungarian round/,
+  );
   await look(page, 'later-weekend');
   await back(page);
 
@@ -80,14 +97,20 @@ test('crew see their own dates and debts, get directions, and reach those who sh
   await expect(shown(page, '+44 7700 900212')).toBeVisible();
 });
 
-test("a manager sees each driver's next step and trouble, and one timeline, offline too", async ({ server, device, page }) => {
+test("a manager sees each driver's next step and trouble, and one timeline, offline too", async ({
+  server,
+  device,
+  page,
+}) => {
   const { office, manager, nico } = await season({ server, device });
   const dates = { startDate: '2027-05-25', endDate: '2027-05-25' };
   const { id } = await newWeekend(office, { name: 'Tyre test', ...dates });
   await newItem(office, id, { title: 'Seat fitting', startAt: '2027-05-25T09:00', assigneeIds: [nico.id] });
   await device.signIn(manager);
   for (const name of [/^Nico/, /^Freya/, /^Ravi/])
-    await expect(button(page, name).last()).toContainText(/InterviewsFri 14 May 16:45.*AY62 · 1 h 30 min late.*Connection at risk/);
+    await expect(button(page, name).last()).toContainText(
+      /InterviewsFri 14 May 16:45.*AY62 · 1 h 30 min late.*Connection at risk/,
+    );
   await expect(page.getByText('No trips assigned yet.')).toHaveCount(0);
   await look(page, 'drivers');
 
@@ -102,7 +125,9 @@ test("a manager sees each driver's next step and trouble, and one timeline, offl
   await expect(page.getByRole('dialog')).toContainText('Seat fitting');
   await page.keyboard.press('Escape');
   await button(page, 'Nico Almeida: switch person').last().click();
-  await button(page, /^Freya/).last().click();
+  await button(page, /^Freya/)
+    .last()
+    .click();
   await expect(shown(page, 'Freya Lindqvist is not on this weekend')).toBeVisible();
 });
 
@@ -120,4 +145,20 @@ test('a number can be shared on joining', async ({ office, page }) => {
   await expect(shown(page, 'No trips assigned yet.')).toBeVisible();
   await button(page, 'Settings').click();
   await expect(shown(page, 'Shared: +44 7700 900123')).toBeVisible();
+});
+
+test("the office corrects a place's address on any of its items", async ({ office, device, page }) => {
+  const { id } = await newWeekend(office);
+  const atPaddock = { location: 'Paddock', assigneeIds: [office.id] };
+  await newItem(office, id, { ...atPaddock, address: 'Gate 1, Dadford Road' });
+  await newItem(office, id, { ...atPaddock, title: 'Briefing' });
+  await device.signIn(office, boardPath(id));
+  await boardRow(page, 'Briefing').click();
+  await shown(page, '“Paddock” is at Gate 1, Dadford Road.').scrollIntoViewIfNeeded();
+  await look(page, 'address-field');
+  await field(page, 'Address or coordinates').fill('Gate 2');
+  await button(page, 'Save').click();
+  const addresses = async () =>
+    (await office.get(`/weekends/${id}/trip`)).items.map(({ address }) => address);
+  await expect.poll(addresses).toEqual(['Gate 2', 'Gate 2']);
 });

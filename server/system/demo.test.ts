@@ -19,5 +19,7 @@ test.each([
   const weekends = await office.get('/weekends');
   expect(weekends.map(({ startDate }) => new Date(startDate).getUTCDay())).toEqual([4, 4, 4, 4]);
   const findings = await Promise.all(weekends.map(({ id }) => office.get(`/weekends/${id}/findings`)));
-  expect(findings.flat().map(({ message }) => message)).toEqual(expected.map((part) => expect.stringContaining(part)));
+  expect(findings.flat().map(({ message }) => message)).toEqual(
+    expected.map((part) => expect.stringContaining(part)),
+  );
 });

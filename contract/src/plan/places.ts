@@ -11,6 +11,13 @@ const ONES_HOTEL = /^(the )?(team )?(hotel|(hotel )?(lobby|reception|entrance|ca
 
 const bare = (name: string): string => wordsOf(name).join(' ');
 
+export function leavesPlace(
+  was: Pick<PlanItem, 'location'> | undefined,
+  now: Pick<PlanItem, 'location'>,
+): boolean {
+  return bare(was?.location || now.location) !== bare(now.location);
+}
+
 /** What a maps app is asked for. Coordinates are exact, and a name helps it with a vague address. */
 export function hotelDestination(
   hotel: Pick<PlanHotel, 'name' | 'address' | 'localAddress' | 'coordinates'>,
@@ -76,12 +83,12 @@ function itemsWithAddressesKept(before: Places, edited: Places): PlanItem[] {
   const old = new Map(before.items.map((item) => [item.id, item]));
   const knownAddressOf = addressBook(before);
   const isRewritten = ({ id, address }: PlanItem): boolean => address !== (old.get(id)?.address ?? '');
-  const isMoved = (item: PlanItem): boolean => placeOf(old.get(item.id) ?? item) !== placeOf(item);
+  const isMoved = (item: PlanItem): boolean => leavesPlace(old.get(item.id), item);
   const corrections = addressesOf(edited.items.filter(isRewritten), placeOf);
 
   const corrected = edited.items.map((item) => {
     if (!item.address || isRewritten(item)) return item;
-    if (isMoved(item) && knownAddressOf(item)) return { ...item, address: '' };
+    if (isMoved(item)) return { ...item, address: '' };
     const address = item.address === knownAddressOf(item) && corrections.get(placeOf(item));
     return address ? { ...item, address } : item;
   });
@@ -97,8 +104,8 @@ function itemsWithAddressesKept(before: Places, edited: Places): PlanItem[] {
 }
 
 /**
- * Completes an edit. An address corrected on one item is corrected for its place, an item sent to a known place takes
- * that place's address, and a place keeps its address when the item that held it goes.
+ * Completes an edit. An address corrected on one item is corrected for its place, an item sent elsewhere leaves
+ * its address behind, and a place keeps its address when the item that held it goes.
  */
 export function withPlacesKept(before: Places, edited: Plan): Plan {
   const hotels = edited.hotels.map((hotel) =>

@@ -5,8 +5,7 @@ import { useActing } from '@/hooks/session/useActing';
 import { useNextStep } from '@/hooks/itinerary/useNextStep';
 import { usePersonNews } from '@/hooks/itinerary/usePersonNews';
 import type { NamedPerson } from '@/store/slices/actingSlice';
-
-const TROUBLES_SHOWN = 3;
+import { TroubleList } from './TroubleList';
 
 interface Props {
   /** Null for the manager. */
@@ -38,14 +37,7 @@ export function PersonChoice({ driver, onChosen }: Props): ReactElement {
           <AppText variant="note">{step.when}</AppText>
         </>
       )}
-      {troubles.slice(0, TROUBLES_SHOWN).map((trouble, index) => (
-        <Cluster key={index}>
-          <StatusChip {...trouble} />
-        </Cluster>
-      ))}
-      {troubles.length > TROUBLES_SHOWN && (
-        <AppText variant="note">And {troubles.length - TROUBLES_SHOWN} more affected</AppText>
-      )}
+      <TroubleList troubles={troubles} />
       {(onScreen || planNews || papersNeeded) && (
         <Cluster>
           {onScreen && <StatusChip label="On screen" />}

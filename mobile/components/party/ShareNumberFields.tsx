@@ -12,7 +12,7 @@ export function ShareNumberFields({ shares, onSwitch, number }: Props): ReactEle
     <>
       <SwitchRow
         label="Share my number"
-        detail="Those who travel with you, and their managers, can call or text you."
+        detail="Those who travel with you, their managers and the office can call or text you."
         value={shares}
         onChange={onSwitch}
       />

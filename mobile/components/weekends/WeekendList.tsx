@@ -25,31 +25,36 @@ export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactE
   const isPast = ({ id, endDate, timezone, withdrawn }: ListedWeekend) =>
     endDate < dateAt(now, timezone) && id !== nextUp?.lead.weekendId && !withdrawn;
   const past = weekends.filter(isPast).reverse();
-  const sections = [
-    { title: 'Upcoming', rows: weekends.filter((weekend) => !isPast(weekend)) },
-    { title: 'Past', rows: showsAll ? past : past.slice(0, PAST_AT_FIRST) },
-  ];
+  const coming = weekends.filter((weekend) => !isPast(weekend));
+  const underWay = coming.filter((weekend) => away?.weekends.some(({ id }) => id === weekend.id));
+  const section = (title: string, rows: ListedWeekend[]): ReactElement | false =>
+    rows.length > 0 && (
+      <>
+        <SectionHeading title={title} />
+        <RowGroup>
+          {rows.map((weekend) => (
+            <WeekendRow
+              key={weekend.id}
+              weekend={weekend}
+              past={isPast(weekend)}
+              away={weekend === underWay[0] ? away : undefined}
+              thisYear={now.slice(0, 4)}
+            />
+          ))}
+        </RowGroup>
+      </>
+    );
 
   return (
     <>
       {nextUp && <NextUpCard nextUp={nextUp} onOpen={openLine} />}
+      {section('Under way', underWay)}
       <BeforeYouGo />
-      {sections
-        .filter(({ rows }) => rows.length > 0)
-        .flatMap(({ title, rows }) => [
-          <SectionHeading key={title} title={title} />,
-          <RowGroup key={`${title} rows`}>
-            {rows.map((weekend) => (
-              <WeekendRow
-                key={weekend.id}
-                weekend={weekend}
-                past={isPast(weekend)}
-                away={away?.weekends.some(({ id }) => id === weekend.id) ? away : undefined}
-                thisYear={now.slice(0, 4)}
-              />
-            ))}
-          </RowGroup>,
-        ])}
+      {section(
+        'Upcoming',
+        coming.filter((weekend) => !underWay.includes(weekend)),
+      )}
+      {section('Past', showsAll ? past : past.slice(0, PAST_AT_FIRST))}
       {!showsAll && past.length > PAST_AT_FIRST && (
         <ActionButton kind="secondary" label="Show earlier weekends" onPress={() => setShowsAll(true)} />
       )}

@@ -39,9 +39,11 @@ test('an address is entered once, corrected anywhere, and outlives its item', as
   expect(await addressesIn(id)).toEqual(['Gate 1', 'Gate 1', '']);
 
   await office.delete(pathOf(others));
-  await add('Factory', { address: 'Unit 4' });
+  const visit = await add('Factory', { address: 'Unit 4' });
   await office.patch(pathOf(first), { location: 'Factory' });
   expect(await addressesIn(id)).toEqual(['Unit 4', 'Gate 1', '', 'Unit 4']);
+  await office.patch(pathOf(visit), { location: 'Wind tunnel' });
+  expect(await addressesIn(id)).toEqual(['Unit 4', 'Gate 1', '', '']);
 });
 
 test('a name does not carry an address to another home, zone or venue', async () => {

@@ -1,4 +1,4 @@
-import { addressBook } from '@crew-travel/contract/plan/places';
+import { addressBook, leavesPlace } from '@crew-travel/contract/plan/places';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { zoneOfEdge } from '@/lib/board/itemForm';
 import type { ItemFormState } from './itemFormState';
@@ -10,6 +10,12 @@ export function addressHelp(
 ): { placeholder: string; hint: string } {
   const zone = zoneOfEdge(form, 'start', context)?.zone ?? context.weekendZone;
   const known = addressBook(plan)({ location: form.location, start: { zone } });
+  const { original } = context;
+  if (original?.address && original.address === form.address && leavesPlace(original, form))
+    return {
+      placeholder: known,
+      hint: `This is the address of “${original.location}”, so saving takes it off this item.`,
+    };
   return {
     placeholder: known,
     hint: known
