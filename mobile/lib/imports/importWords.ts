@@ -3,40 +3,54 @@ import type { ImportKind, ImportOutcome } from '@crew-travel/contract/imports/sh
 interface KindWords {
   question: string;
   lead: string;
-  /** A small table that would import, headings first. */
-  example: string[][];
+  /** Small tables that would import, headings first, by their titles. */
+  examples: Record<string, string[][]>;
   more: string;
 }
 
 export const IMPORT_WORDS: Record<ImportKind, KindWords> = {
   itinerary: {
     question: 'Where is the plan?',
-    lead: 'One row for each flight, transfer or call. Nobody sees anything until you have checked it and published.',
-    example: [
-      ['Date', 'Start', 'Title', 'People'],
-      ['2 Jul', '06:20', 'Lobby call', 'Mechanics'],
-      ['2 Jul', '09:30', 'Briefing', 'Ana Silva'],
-    ],
-    more: 'Also read: End, Type, Flight, From, To, Location, Note, Seat and Booking reference. Times are local to each airport, or else to the weekend.',
+    lead: 'Your travel sheet, a schedule, or a few rows of either. Nobody sees anything until you have checked it and published.',
+    examples: {
+      'A row for each person': [
+        ['Name', 'Out date', 'Out flight', 'Dep', 'Hotel'],
+        ['Ana Silva', '1 Jul', 'BA389', '09:00', 'Abbey Inn'],
+      ],
+      'Or marks under departments or people': [
+        ['Date', 'Time', 'Activity', 'Drivers', 'Ana'],
+        ['2 Jul', '09:30', 'Briefing', 'x', '✓'],
+      ],
+      'Or a row for each item': [
+        ['Date', 'Start', 'Title', 'People'],
+        ['2 Jul', '06:20', 'Lobby call', 'Mechanics'],
+        ['2 Jul', '09:30', 'Briefing', 'Ana Silva'],
+      ],
+    },
+    more: 'Also read: return and connecting flights, Route, Arr, Seat, Reference, Room type, Sharing with, End, Type, Location and Note. Times are local to each airport, or else to the weekend.',
   },
   rooms: {
     question: 'Where are the rooms?',
     lead: 'One row for each guest: your own rooming list, or the hotel’s reply with numbers and confirmations.',
-    example: [
-      ['Guest', 'Room', 'Confirmation'],
-      ['Ana Silva', '0712', 'HX4410'],
-      ['BERG/TOM MR', '3-12', 'HX4411'],
-    ],
+    examples: {
+      'A sheet can be as plain as this': [
+        ['Guest', 'Room', 'Confirmation'],
+        ['Ana Silva', '0712', 'HX4410'],
+        ['BERG/TOM MR', '3-12', 'HX4411'],
+      ],
+    },
     more: 'A guest with no stay yet also needs Hotel, Check-in and Check-out. Also read: Address, Room type and Beds.',
   },
   people: {
     question: 'Where is the team?',
     lead: 'One row for each person. They can be put on the plan at once, and invited when you are ready.',
-    example: [
-      ['Name', 'Email', 'Groups'],
-      ['Ana Silva', 'ana@…', 'Engineers'],
-      ['Tom Berg', 'tom@…', 'Car 7'],
-    ],
+    examples: {
+      'A sheet can be as plain as this': [
+        ['Name', 'Email', 'Groups'],
+        ['Ana Silva', 'ana@…', 'Engineers'],
+        ['Tom Berg', 'tom@…', 'Car 7'],
+      ],
+    },
     more: 'Also read: Phone, Role, First name and Last name. People already in the team are found by email and updated.',
   },
 };

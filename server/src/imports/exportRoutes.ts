@@ -22,6 +22,9 @@ import { recordSent, sentLists } from './rooming/sentLists';
 
 const exportSheet = workerTask<typeof exportSheetTask>('imports/exportSheet');
 
+/** What has a row each. */
+const planShapeSchema = z.enum(['items', 'people'], { error: 'Choose items or people.' }).default('items');
+
 async function sendSheet(
   reply: FastifyReply,
   ...[content, format]: Parameters<typeof exportSheet>
@@ -55,10 +58,17 @@ export function addExportRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/export/itinerary',
-    { config, schema: { summary: 'The plan as a sheet', params, querystring } },
+    {
+      config,
+      schema: {
+        summary: 'The plan as a sheet',
+        params,
+        querystring: querystring.extend({ shape: planShapeSchema }),
+      },
+    },
     async ({ viewer, params: { id }, query }, reply) => {
       const { plan, team, version } = await readState(viewer, id);
-      return sendSheet(reply, { ofPlan: [plan, team, version] }, query.format);
+      return sendSheet(reply, { ofPlan: [plan, team, version], shape: query.shape }, query.format);
     },
   );
 

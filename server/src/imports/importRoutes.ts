@@ -13,14 +13,14 @@ import type { Services } from '../platform/services';
 import { workerTask } from '../platform/workers/pool';
 import { badFile } from './files/grid';
 import { importIntoPlan, type PlanImporter, type SheetUpload } from './importer/planImport';
+import type importPlanTask from './importPlan.task';
 import { changesSince } from './items/changesSince';
-import type importItemsTask from './items/importItems.task';
 import { importPeople } from './people/importPeople';
 import { guestHistory } from './rooming/formerRooms';
 import type importRoomsTask from './rooming/importRooms.task';
 import { sentLists } from './rooming/sentLists';
 
-const importItems = workerTask<typeof importItemsTask>('imports/items/importItems');
+const importPlan = workerTask<typeof importPlanTask>('imports/importPlan');
 const importRooms = workerTask<typeof importRoomsTask>('imports/rooming/importRooms');
 
 const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
@@ -78,7 +78,7 @@ export function addImportRoutes(api: Api, services: Services): void {
   addPlanImport('itinerary', {
     summary: 'Imported the plan from a sheet',
     propose: (upload, basis) =>
-      importItems(upload, basis, (version) => changesSince(services.db, basis.plan.weekend.id, version)),
+      importPlan(upload, basis, (version) => changesSince(services.db, basis.plan.weekend.id, version)),
   });
   addPlanImport('rooms', {
     summary: 'Imported rooms from a sheet',

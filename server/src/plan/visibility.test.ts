@@ -315,19 +315,28 @@ class Run {
     return next;
   }
 
-  /** A new row, and one for an item that no sheet has named yet, so that the import has nothing to ask. */
+  /** A new row, and one for an item that no sheet has named yet, which gains its people. The office takes the sheet's word. */
   private async importSheet({ pick, hour, people, fate }: Step): Promise<Model> {
     const next = structuredClone(this.model);
     const standing = this.pickTitle(pick);
     const titles = [this.freshTitle(), ...(standing && !this.imported.has(standing) ? [standing] : [])];
     for (const title of titles) {
       this.imported.add(title);
-      next.records[title] = { hour, ...withPeople(next.records[title], people) };
+      const aboard = [...new Set([...(next.records[title]?.people ?? []), ...people])].sort();
+      next.records[title] = { hour, ...withPeople(next.records[title], aboard) };
     }
     const rows = titles.map((title) => `2027-07-02,${hour}:00,call time,${title},${people.join('; ')}`);
     const sheet = ['Date,Start,Type,Title,People', ...rows].join('\n');
-    const path = `${this.base}/import/itinerary?apply=true`;
-    const answer = await sendSheet(office, path, sheet, fate === 'live' ? undefined : { into: 'draft' });
+    const path = `${this.base}/import/itinerary`;
+    const into = fate === 'live' ? 'live' : 'draft';
+    const answers = {};
+    // Saying which item a row is can raise a question about its time.
+    for (let round = 0; round < 2; round++) {
+      for (const { key, topic, choices, answer } of (await sendSheet(office, path, sheet, { into, answers }))
+        .body.questions)
+        answers[key] = answer ?? choices.at(topic.startsWith('tie') ? 0 : -1).value;
+    }
+    const answer = await sendSheet(office, `${path}?apply=true`, sheet, { into, answers });
     expect(answer.status, answer.body.message).toBe(200);
     return next;
   }

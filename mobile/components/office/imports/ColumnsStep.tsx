@@ -16,7 +16,9 @@ export function ColumnsStep({ preview: { columns, fields, questions }, onChoose 
   const open = columns.find(({ letter }) => letter === openLetter);
 
   function assign(letter: string, field: string): void {
-    const isShared = ['', 'people', 'name', 'groups'].includes(field);
+    // With a row for each person, every flight has a date, a time and so on of its own.
+    const hasLegs = columns.filter((column) => column.field === 'flightIata').length > 1;
+    const isShared = hasLegs || ['', 'people', 'name', 'groups', 'mark', 'flightIata'].includes(field);
     const replaced = columns.filter((column) => !isShared && column.field === field);
     onChoose({
       columns: { ...Object.fromEntries(replaced.map((column) => [column.letter, ''])), [letter]: field },

@@ -54,6 +54,28 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           }
         />
       </Card>
+      <Card>
+        <AppText variant="card" heading={3}>
+          A row for each person
+        </AppText>
+        <AppText variant="note" tone="quiet">
+          Flights out and back, references, hotel and who shares. It imports back too.
+        </AppText>
+        <ActionButton
+          kind="secondary"
+          icon="share"
+          label="Export the travel sheet"
+          busy={busy}
+          onPress={() =>
+            void download({
+              path: endpoints.sheets.plan(weekendId),
+              name: `Travel ${name}`,
+              format,
+              params: { shape: 'people' },
+            })
+          }
+        />
+      </Card>
     </>
   );
   return (

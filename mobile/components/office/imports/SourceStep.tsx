@@ -1,5 +1,5 @@
 import type { ImportKind } from '@crew-travel/contract/imports/sheets';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Card, ListRow, RowGroup, SectionHeading, TextField } from '@/components/core';
 import { IMPORT_WORDS } from '@/lib/imports/importWords';
@@ -23,7 +23,7 @@ export function SourceStep({
   onReadPasted,
   onChooseFile,
 }: Props): ReactElement {
-  const { lead, example, more } = IMPORT_WORDS[kind];
+  const { lead, examples, more } = IMPORT_WORDS[kind];
   const source = (
     <>
       <AppText tone="quiet">{lead}</AppText>
@@ -52,23 +52,27 @@ export function SourceStep({
   );
   return (
     <DeskColumns side={source}>
-      <SectionHeading small title="A sheet can be as plain as this" />
-      <Card>
-        {example.map((cells, row) => (
-          <View key={row} style={styles.row}>
-            {cells.map((text) => (
-              <AppText
-                key={text}
-                variant={row === 0 ? 'noteStrong' : 'note'}
-                tone={row === 0 ? 'ink' : 'quiet'}
-                style={styles.cell}
-              >
-                {text}
-              </AppText>
+      {Object.entries(examples).map(([title, example]) => (
+        <Fragment key={title}>
+          <SectionHeading small title={title} />
+          <Card>
+            {example.map((cells, row) => (
+              <View key={row} style={styles.row}>
+                {cells.map((text) => (
+                  <AppText
+                    key={text}
+                    variant={row === 0 ? 'noteStrong' : 'note'}
+                    tone={row === 0 ? 'ink' : 'quiet'}
+                    style={styles.cell}
+                  >
+                    {text}
+                  </AppText>
+                ))}
+              </View>
             ))}
-          </View>
-        ))}
-      </Card>
+          </Card>
+        </Fragment>
+      ))}
       <AppText variant="note" tone="quiet">
         {more}
       </AppText>

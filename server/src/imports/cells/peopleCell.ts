@@ -86,7 +86,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
       topic,
       // It is asked again when the team gains someone else whom it could mean.
       rememberAs:
-        candidates.length > 1
+        candidates.length > 1 && place.row !== null
           ? undefined
           : `who ${withoutTitles(wordsOf(typed)).sort().join(' ')} ${offers
               .map(([value]) => value)

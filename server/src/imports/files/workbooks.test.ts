@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import importItems from '../items/importItems.task';
+import importPlan from '../importPlan.task';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -117,7 +117,7 @@ describe('rows that are not meant', () => {
   const plan = { weekend, items: [], hotels: [], rooms: [], members: [] };
   async function imported(rows, choices = {}) {
     const bytes = workbook([row(1, ['Date', 'Start', 'Title', 'Note']), ...rows]);
-    const { preview, operations } = await importItems(
+    const { preview, operations } = await importPlan(
       { bytes, choices, apply: true },
       { plan, live: plan, team: [], memory: new Map() },
     );

@@ -3,14 +3,16 @@ import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { airportZone } from '../../flightData/airports';
+import { askIfFarOff } from '../cells/dateColumn';
 import { checkedCell, codeCell } from '../cells/fieldCell';
-import { peopleReader, peopleWriter } from '../cells/peopleCell';
+import { joinNamings, namingReader, peopleWriter } from '../cells/peopleCell';
 import { tidyText } from '../files/grid';
 import { bareWord } from '../importer/columns';
-import type { Values } from '../importer/merge';
-import type { ImportContext } from '../importer/planImport';
+import type { Prints, Values } from '../importer/merge';
 import { quoted } from '../importer/questions';
 import type { TableRow } from '../importer/table';
+import { marksOf } from './itemMemory';
+import type { ItemSheet } from './itemSheet';
 import {
   idsIn,
   TEXT_FIELDS,
@@ -27,11 +29,19 @@ import { timesReader, type TypedTimes } from './rowTimes';
 
 type Row = TableRow<ItemColumn>;
 
-export interface ItemRow {
+interface ReadRow {
   row: Row;
   /** Only the fields that the sheet has columns for. */
   said: Values<ItemField>;
   times: TypedTimes;
+  /** Its people and groups, as the sheet names them. */
+  terms: string[];
+}
+
+export interface ItemRow extends ReadRow {
+  /** With the rows of its other passengers. */
+  rows: Row[];
+  marks: Prints;
 }
 
 const TYPE_PATTERNS = {
@@ -45,13 +55,11 @@ const codeIn = (text: string): string =>
   /^[a-z]{3}$|(?<=\()[a-z]{3}(?=\)$)/i.exec(text)?.[0].toUpperCase() ?? '';
 
 /** Reads each row that raises no question. `exported` gives the values that an exported row was written from. */
-export function readItemRows(
-  context: ImportContext<ItemColumn>,
-  exported: (row: Row) => ItemValues | undefined,
-): ItemRow[] {
+export function readItemRows(context: ItemSheet, exported: (row: Row) => ItemValues | undefined): ItemRow[] {
   const { table, plan, team, questions } = context;
   const readTimes = timesReader(context);
-  const readPeople = peopleReader(team, partyOf(plan), questions);
+  const { inCell } = namingReader(team, partyOf(plan), questions);
+  const { namingOf = (row: Row) => inCell(row.place('people')) } = context;
   const nameOf = peopleWriter(team);
   const flownThrough = new Set([
     ...plan.items.flatMap(({ from, to }) => [from, to]),
@@ -69,6 +77,7 @@ export function readItemRows(
       known?.[0] ??
       questions.ask({
         key: `type ${word}`,
+        rememberAs: `type ${word}`,
         place: row.place('type'),
         message,
         choices: Object.entries(TYPE_NAMES),
@@ -89,6 +98,7 @@ export function readItemRows(
     const message = `Is ${quoted(place.value)} the airport, with its clocks in ${zone}?`;
     const answer = questions.ask({
       key: `airport ${code}`,
+      rememberAs: `airport ${code} ${plan.weekend.timezone}`,
       place,
       message,
       choices: [
@@ -108,7 +118,7 @@ export function readItemRows(
       if (colon < 0 && field === 'seat' && people.length > 1) {
         return questions.askToMend(place, 'Say whose seat each is, as in “Name: 12A; Other name: 12B”.');
       }
-      const owners = colon < 0 ? people : readPeople({ ...place, value: entry.slice(0, colon) });
+      const owners = colon < 0 ? people : inCell({ ...place, value: entry.slice(0, colon) })?.ids;
       const text = codeCell(
         { ...place, value: entry.slice(colon + 1).trim() },
         ticketSchema.shape[field],
@@ -121,7 +131,7 @@ export function readItemRows(
     return ticketsValue(held);
   }
 
-  function readRow(row: Row): ItemRow | null {
+  function readRow(row: Row): ReadRow | null {
     const times = readTimes(row);
     if (!times && row.cells.filter(Boolean).length === 1) return null;
     const was = exported(row);
@@ -140,7 +150,12 @@ export function readItemRows(
     for (const side of ['from', 'to'] as const) read(side, () => airportIn(row, side, type));
     for (const field of ['startZone', 'endZone'] as const)
       read(field, () => checkedCell(row.place(field), zoneSchema, questions));
-    read('people', () => readPeople(row.place('people'))?.join(' ') ?? null);
+    let terms: string[] | undefined;
+    read('people', () => {
+      const naming = namingOf(row);
+      terms = naming?.terms;
+      return naming && naming.ids.join(' ');
+    });
     for (const field of TICKET_FIELDS) read(field, () => ticketsOf(row, field, idsIn(said.people ?? '')));
     if (!times || Object.values(said).includes(null)) return null;
 
@@ -148,7 +163,8 @@ export function readItemRows(
     if ((row.text('from') && !said.from) || (row.text('to') && !said.to)) {
       said.location = said.location ? `${said.location} (${route})` : route;
     }
-    if (said.title === '') said.title = said.flightIata ? flightTitle(said as Values<ItemField>) : route;
+    if (said.title === '' && said.flightIata) delete said.title;
+    if (said.title === '') said.title = route;
     if (said.title === '' || (said.title === undefined && !said.flightIata)) {
       return questions.askToMend(
         row.place('title'),
@@ -157,31 +173,39 @@ export function readItemRows(
           : 'No column is headed “Title”, and this row is no flight.',
       );
     }
-    return { row, said: said as Values<ItemField>, times };
+    return { row, said: said as Values<ItemField>, times, terms: terms ?? idsIn(said.people ?? '') };
   }
 
   const rows = table.rows.flatMap((row) => (questions.tooMany ? [] : (readRow(row) ?? [])));
-  return TICKET_FIELDS.some(table.has) ? withPassengersJoined(rows) : rows;
-}
-
-export function flightTitle({ from, to, flightIata }: Values<ItemField>): string {
-  return from && to ? `${from} to ${to}` : `Flight ${flightIata}`;
+  askIfFarOff(
+    rows.map(({ times }) => times.start),
+    plan.weekend,
+    questions,
+  );
+  const byFlight = new Map<unknown, [ReadRow, ...ReadRow[]]>();
+  for (const read of rows) {
+    const key = flightKeyOf(read) ?? read;
+    if (!byFlight.get(key)?.push(read)) byFlight.set(key, [read]);
+  }
+  return [...byFlight.values()].map(joined);
 }
 
 /** An agent's list gives each passenger a row of their own; they are still on one flight. */
-function withPassengersJoined(rows: ItemRow[]): ItemRow[] {
-  const firstOf = new Map<string, Values<ItemField>>();
-  return rows.filter(({ row, said, times: { start, end } }) => {
-    if (!said.flightIata || row.text('version')) return true;
-    const { people = '', seat: _seat, bookingRef: _bookingRef, ...shared } = said;
-    const key = JSON.stringify([shared, start.date, start.clock, end?.date, end?.clock]);
-    const first = firstOf.get(key);
-    if (!first) return firstOf.set(key, said);
-    if (people) first.people = [...new Set(idsIn(`${first.people} ${people}`))].sort().join(' ');
-    for (const field of TICKET_FIELDS) {
-      if (said[field])
-        first[field] = ticketsValue([...ticketsIn(first[field] ?? ''), ...ticketsIn(said[field])]);
-    }
-    return false;
-  });
+function flightKeyOf({ row, said, times: { start, end } }: ReadRow): string | null {
+  if (!said.flightIata || row.text('version')) return null;
+  const { people: _people, seat: _seat, bookingRef: _bookingRef, ...shared } = said;
+  return JSON.stringify([shared, start.date, start.clock, end?.date, end?.clock]);
+}
+
+function joined(passengers: [ReadRow, ...ReadRow[]]): ItemRow {
+  const [first] = passengers;
+  const said = { ...first.said };
+  const { ids = [], terms = [] } =
+    joinNamings(passengers.map((own) => ({ ids: idsIn(own.said.people ?? ''), terms: own.terms }))) ?? {};
+  if ('people' in said) said.people = ids.join(' ');
+  for (const field of TICKET_FIELDS.filter((name) => name in said))
+    said[field] = ticketsValue(passengers.flatMap((own) => ticketsIn(own.said[field] ?? '')).sort());
+  const { date, clock } = first.times.start;
+  const marks = marksOf({ ...said, people: terms.join(' '), start: `${date}T${clock.time}` });
+  return { ...first, said, terms, marks, rows: passengers.map(({ row }) => row) };
 }

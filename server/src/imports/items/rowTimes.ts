@@ -4,6 +4,7 @@ import { momentAt, readMoment } from '@crew-travel/contract/plan/moments';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import {
   addDays,
+  dateInWords,
   HOUR_MS,
   instantInWords,
   instantsShowing,
@@ -18,6 +19,7 @@ import { dateColumn } from '../cells/dateColumn';
 import type { ImportContext } from '../importer/planImport';
 import { quoted, type Place } from '../importer/questions';
 import type { TableRow } from '../importer/table';
+import type { ItemSheet } from './itemSheet';
 import { timeValue, zonesOf, type ItemValues } from './itemValues';
 import type { ItemColumn } from './layout';
 
@@ -35,6 +37,8 @@ export interface TypedTimes {
 
 // Longer than this, an end on the next day is more likely a slip than a night's work or a long flight.
 const LONGEST_HOURS = { flight: 20, other: 12 };
+const EVENING_FROM = '17:00';
+export const NIGHT_UNTIL = '04:00';
 const TIME_RANGE = /^(\d\d?[:.h]?\d\d(?: ?[ap]m)?) ?(?:[-–—]|to) ?(\d\d?[:.h]?\d\d(?: ?[ap]m)?)$/i;
 
 /** A row that holds nothing but a date heads that day's rows. */
@@ -48,7 +52,8 @@ export function timesReader({
   table,
   plan: { weekend },
   questions,
-}: ImportContext<ItemColumn>): (row: Row) => TypedTimes | null {
+  datesRunDown,
+}: ItemSheet): (row: Row) => TypedTimes | null {
   function cellsOf(row: Row, dateField: ItemColumn, timeField: ItemColumn): { date: Place; time: Place } {
     const [date, time] = [row.place(dateField), row.place(timeField)];
     const [ownDate, ownTime] = splitDateAndTime(time.value);
@@ -79,13 +84,31 @@ export function timesReader({
     const message = 'This row has no date. Does an empty date mean the one above it?';
     const choices = [['above', 'Yes, use the date above'] as const];
     const isAgreed =
-      above.isHeading || questions.ask({ key: 'date above', place, message, choices, remedy: 'text' });
+      above.isHeading ||
+      questions.ask({
+        key: 'date above',
+        place,
+        message,
+        choices,
+        remedy: 'text',
+        rememberAs: 'date above',
+        safely: datesRunDown ? 'above' : undefined,
+      });
     return isAgreed ? readStartDate(above.place) : null;
+  }
+
+  let isEvening = false;
+  /** Under one day's heading, the small hours that follow its evening belong to the next. */
+  function isPastMidnight(clock: Clock | null, hasOwnDate: boolean): boolean {
+    const isPast = !!clock && isEvening && !hasOwnDate && clock.time < NIGHT_UNTIL;
+    isEvening = clock ? isPast || clock.time >= EVENING_FROM : isEvening && !hasOwnDate;
+    return isPast;
   }
 
   function headsDay(row: Row): boolean {
     if (!isDayHeading(row, weekend.startDate)) return false;
     above = { place: { ...row.place('date'), value: row.cells.find(Boolean) ?? '' }, isHeading: true };
+    isEvening = false;
     return true;
   }
 
@@ -93,7 +116,8 @@ export function timesReader({
   const leftOut = [...table.skipped, ...table.withdrawn].sort((a, b) => b.number - a.number);
   function passRowsAbove({ number }: Row): void {
     for (let row = leftOut.at(-1); row && row.number < number; row = leftOut.at(-1)) {
-      const { date } = cellsOf(row, 'date', 'start');
+      const { date, time } = cellsOf(row, 'date', 'start');
+      isPastMidnight(readClock(time.value), !!date.value);
       if (!headsDay(row) && date.value) above = { place: date, isHeading: false };
       leftOut.pop();
     }
@@ -111,12 +135,19 @@ export function timesReader({
         ]
       : [start.time, end.time];
     const [date, clock] = [startDateIn(start.date), clockIn(startTime)];
+    const isNextDay = isPastMidnight(clock, !!start.date.value) && clock?.daysLater === null;
     const endDate = end.date.value ? readEndDate(end.date) : null;
     const hasEnd = !/^[-–]?$/.test(endTime.value) || (date !== null && endDate !== null && endDate !== date);
     const endClock = hasEnd ? clockIn(endTime) : null;
     if (!date || !clock || (hasEnd && !endClock) || (end.date.value && !endDate)) return null;
+    const day = addDays(date, clock.daysLater ?? Number(isNextDay));
+    if (isNextDay) {
+      questions.notices.add(
+        `Row ${row.number}: ${clock.time} follows an evening row, so it is read as the next day, ${dateInWords(day)}.`,
+      );
+    }
     return {
-      start: { date: addDays(date, clock.daysLater ?? 0), clock, place: startTime },
+      start: { date: day, clock, place: startTime },
       end: endClock && { date: endDate, clock: endClock, place: endTime },
     };
   };

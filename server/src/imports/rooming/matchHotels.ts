@@ -3,7 +3,8 @@ import { HOTEL_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { overlaps } from '@crew-travel/contract/plan/roomNights';
 import { foldText } from '@crew-travel/contract/text/matching';
 import { bareWord } from '../importer/columns';
-import { quoted } from '../importer/questions';
+import type { ImportContext } from '../importer/planImport';
+import { quoted, type Place } from '../importer/questions';
 import type { RoomLine } from './readLines';
 import type { Rooming, Stay } from './rooming';
 
@@ -26,36 +27,45 @@ function areAlike(a: string, b: string): boolean {
 
 const choicesOf = (hotels: PlanHotel[]) => hotels.map(({ id, name }) => [id, name] as const);
 
+/** The weekend's hotel of this name, or a new one. It asks first if another is alike, or is where `guests` stay. */
+export function hotelCalled(
+  { name, address }: Pick<PlanHotel, 'name' | 'address'>,
+  place: Place,
+  guests: Stay[],
+  { plan, questions, newId }: Omit<ImportContext<never>, 'table'>,
+): PlanHotel | null {
+  const word = bareWord(name);
+  const known = plan.hotels.find((hotel) => bareWord(hotel.name) === word);
+  if (known) return known;
+  const likely = plan.hotels.filter(
+    (hotel) => areAlike(hotel.name, name) || guests.some(({ room }) => room.hotelId === hotel.id),
+  );
+  const answer =
+    likely.length === 0
+      ? 'new'
+      : questions.ask({
+          key: `hotel ${word}`,
+          place,
+          message: `Which hotel is this? The weekend has none called ${quoted(name)}.`,
+          choices: [...choicesOf(likely), ['new', 'A new hotel']],
+          rememberAs: `hotel ${plan.weekend.id} ${word}`,
+        });
+  if (answer === null) return null;
+  return (
+    likely.find(({ id }) => id === answer) ?? { ...HOTEL_DEFAULTS, id: newId('hotel', word), name, address }
+  );
+}
+
 /** Gives a line's hotel: undefined where its guest's own stay settles that, and null while a question is open. */
 export function hotelFinder(
   lines: RoomLine[],
   rooming: Rooming,
 ): (line: RoomLine) => PlanHotel | null | undefined {
-  const { plan, questions, newId, stays, former, roomByKey, nameOf } = rooming;
+  const { plan, questions, stays, former, roomByKey, nameOf } = rooming;
   const byId = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
   const byName = new Map<string, PlanHotel | null>(plan.hotels.map((hotel) => [bareWord(hotel.name), hotel]));
   const staysOf = ({ userId, nights }: RoomLine): Stay[] =>
     (stays.get(userId ?? '') ?? []).filter(({ own }) => !nights || overlaps(own, nights));
-
-  function unknownHotel({ hotel: name, address, row }: RoomLine): PlanHotel | null {
-    const word = bareWord(name);
-    const guests = lines.filter((line) => line.hotel === name).flatMap(staysOf);
-    const likely = plan.hotels.filter(
-      (hotel) => areAlike(hotel.name, name) || guests.some(({ room }) => room.hotelId === hotel.id),
-    );
-    const answer =
-      likely.length === 0
-        ? 'new'
-        : questions.ask({
-            key: `hotel ${word}`,
-            place: row.place('hotel'),
-            message: `Which hotel is this? The weekend has none called ${quoted(name)}.`,
-            choices: [...choicesOf(likely), ['new', 'A new hotel']],
-            rememberAs: `hotel ${plan.weekend.id} ${word}`,
-          });
-    if (answer === null) return null;
-    return byId.get(answer) ?? { ...HOTEL_DEFAULTS, id: newId('hotel', word), name, address };
-  }
 
   function unnamedHotel(line: RoomLine): PlanHotel | null | undefined {
     const { row, userId, roomNumber } = line;
@@ -88,7 +98,13 @@ export function hotelFinder(
     if (!line.hotel) return keyed ?? unnamedHotel(line);
     const word = bareWord(line.hotel);
     if (keyed && bareWord(keyed.name) === word) return keyed;
-    if (!byName.has(word)) byName.set(word, unknownHotel(line));
+    if (!byName.has(word)) {
+      const guests = lines.filter(({ hotel }) => hotel === line.hotel).flatMap(staysOf);
+      byName.set(
+        word,
+        hotelCalled({ name: line.hotel, address: line.address }, line.row.place('hotel'), guests, rooming),
+      );
+    }
     return byName.get(word);
   };
 }

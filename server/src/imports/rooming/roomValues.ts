@@ -49,6 +49,6 @@ export function bedsSaidBy(lines: RoomLine[]): number | undefined {
 }
 
 /** For a new room whose beds the sheet does not give. */
-export function likelyBeds({ roomType, occupants }: PlanRoom): number {
+export function likelyBeds({ roomType, occupants }: Pick<PlanRoom, 'roomType' | 'occupants'>): number {
   return Math.min(20, Math.max(bedsOfType(roomType) ?? 1, peakOf(occupants)));
 }

@@ -1,0 +1,40 @@
+import { bareWord } from '../importer/columns';
+import { printOf } from '../importer/merge';
+import type { ImportContext, Merged } from '../importer/planImport';
+import { mergeItems } from '../items/mergeItems';
+import { itemTable } from './itemRows';
+import type { PlanColumn } from './layout';
+import { mergeLodgings } from './masterRooms';
+import { readTravellers } from './masterRows';
+import { readLodgings } from './masterStays';
+
+type Context = ImportContext<PlanColumn>;
+
+/** A sheet with a row for each person gives their flights, and then whatever its other columns hold. */
+export function mergeMaster(context: Context): Merged {
+  const { table } = context;
+  const travellers = readTravellers(context);
+  const userIds = new Set(travellers.flatMap(({ naming }) => naming.ids));
+  const passengers = new Map(
+    travellers.flatMap(({ flights, naming }) => flights.map(({ row }) => [row, naming] as const)),
+  );
+  const flightHeadings = table.columns.flatMap(({ field, heading }) =>
+    field === 'flightIata' ? bareWord(heading) : [],
+  );
+  const flights = mergeItems({
+    ...context,
+    table: itemTable(table, [...passengers.keys()]),
+    namingOf: (row) => passengers.get(row) ?? null,
+    speaksFor: { userIds, form: printOf(flightHeadings.join()) },
+  });
+
+  /** Each runs if the sheet has its column, on the plan as those before it leave it. */
+  const parts: [PlanColumn, (soFar: Context) => Merged][] = [
+    ['hotel', (soFar) => mergeLodgings(readLodgings(travellers, flights.timesOf, soFar), userIds, soFar)],
+  ];
+  return parts.reduce<Merged>((merged, [column, merge]) => {
+    if (!table.has(column)) return merged;
+    const { plan, rows, learnt } = merge({ ...context, plan: merged.plan });
+    return { plan, rows: [...merged.rows, ...rows], learnt: new Map([...merged.learnt, ...learnt]) };
+  }, flights);
+}
