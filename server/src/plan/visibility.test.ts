@@ -429,7 +429,7 @@ class Run {
       Object.entries(ever)
         .map(
           ([title, start]) =>
-            `${title in now ? '' : 'Cancelled: '}${title} ${dates[title] ?? start.slice(0, 16)}`,
+            `${title in now ? '' : 'Cancelled: '}${title.replace('Check in', 'Stay')} ${dates[title] ?? start.slice(0, 16)}`,
         )
         .sort(),
     );
