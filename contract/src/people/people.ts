@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { displayNameSchema, roleSchema } from './accounts';
-import { emailSchema, idSchema, instantSchema, phoneSchema, requiredText } from '../common/schemas';
+import { emailSchema, freeText, idSchema, instantSchema, phoneSchema, requiredText } from '../common/schemas';
 
 /** A row of `GET /people`, which only the office reads. */
 export const personSchema = z.object({
   id: idSchema,
+  /** Empty for someone known by name alone. */
   email: z.string(),
   displayName: z.string(),
   role: roleSchema,
@@ -19,8 +20,15 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
+const emailOrNoneSchema = freeText(254)
+  .toLowerCase()
+  .superRefine((typed, context) => {
+    const fault = typed && emailSchema.safeParse(typed).error?.issues[0]?.message;
+    if (fault) context.addIssue(fault);
+  });
+
 const personDetailsSchema = z.object({
-  email: emailSchema,
+  email: emailOrNoneSchema,
   displayName: displayNameSchema,
   role: roleSchema,
   phone: phoneSchema,
@@ -28,13 +36,18 @@ const personDetailsSchema = z.object({
   representedUserIds: z.array(idSchema).max(100, 'A manager can represent at most 100 people.'),
 });
 
-/** `POST /people` adds someone; `POST /invites` adds and invites them. */
+/** `POST /people` adds someone, for whom a name is enough. */
 export const newPersonSchema = personDetailsSchema.partial({
+  email: true,
   phone: true,
   groups: true,
   representedUserIds: true,
 });
 export type NewPerson = z.infer<typeof newPersonSchema>;
+
+/** `POST /invites` adds and invites them. */
+export const inviteeSchema = newPersonSchema.extend({ email: emailSchema });
+export type Invitee = z.infer<typeof inviteeSchema>;
 
 /** `PATCH /people/:id` */
 export const personEditSchema = personDetailsSchema.partial();

@@ -21,9 +21,12 @@ export function useDeletions(): Read<PendingDeletion[]> {
   return useOfficeRead(queryKeys.deletions);
 }
 
+const knownAs = ({ email, displayName }: NewPerson): string => email || displayName;
+
 /** The writes behind the person form. Their failures are left to the form, which shows them by field. */
 export function usePersonWrites(people: readonly Person[]): {
-  add: (person: NewPerson) => Promise<unknown>;
+  /** Gives their id. */
+  add: (person: NewPerson) => Promise<string>;
   invite: (person: NewPerson) => Promise<IssuedLink>;
   edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
 } {
@@ -38,21 +41,23 @@ export function usePersonWrites(people: readonly Person[]): {
     resume: (api: ApiClient, id: string) => Promise<Result>,
   ) =>
     write(async (api) => {
-      const team = unanswered.current.has(person.email) ? await api.get<Person[]>(endpoints.people.all) : [];
-      const added = team.find(({ id, email }) => email === person.email && !knownIds.has(id));
+      const team = unanswered.current.has(knownAs(person))
+        ? await api.get<Person[]>(endpoints.people.all)
+        : [];
+      const added = team.find((other) => knownAs(other) === knownAs(person) && !knownIds.has(other.id));
       if (added) return api.patch(endpoints.people.one(added.id), person).then(() => resume(api, added.id));
       return create(api).catch((error: unknown) => {
-        if (isOffline(error)) unanswered.current.add(person.email);
+        if (isOffline(error)) unanswered.current.add(knownAs(person));
         throw error;
       });
     });
 
   return {
     add: (person) =>
-      once<unknown>(
+      once(
         person,
-        (api) => api.post(endpoints.people.all, person),
-        async () => undefined,
+        async (api) => (await api.post<Person>(endpoints.people.all, person)).id,
+        async (_api, id) => id,
       ),
     invite: (person) =>
       once<IssuedLink>(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewTeam, SignedIn, TeamSetup } from '@crew-travel/contract/people/accounts';
 import type { IssuedLink, NewPerson } from '@crew-travel/contract/people/people';
+import { sql } from 'kysely';
 import { inBatches, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -14,7 +15,7 @@ export function emailInUse(email: string): Refusal {
   return new Refusal(409, 'emailInUse', message, { fields: { email: message } });
 }
 
-/** People exist from here on, and can be assigned, though they have no password yet. */
+/** People exist from here on, and can be assigned, though they have no password yet. Their order is kept. */
 export async function insertAccounts(
   { clock }: Services,
   trx: Trx,
@@ -23,7 +24,7 @@ export async function insertAccounts(
 ): Promise<Tables['users'][]> {
   const users: Tables['users'][] = [];
   for (const batch of inBatches(people)) {
-    const rows = batch.map(({ email, displayName, role, phone = '', groups = [] }) => ({
+    const rows = batch.map(({ email = '', displayName, role, phone = '', groups = [] }) => ({
       id: randomUUID(),
       teamId,
       email,
@@ -38,13 +39,15 @@ export async function insertAccounts(
     const inserted = await trx
       .insertInto('users')
       .values(rows)
-      .onConflict((conflict) => conflict.column('email').doNothing())
+      .onConflict((conflict) => conflict.column('email').where('email', '<>', sql.lit('')).doNothing())
       .returningAll()
       .execute();
-    const emails = new Set(inserted.map(({ email }) => email));
-    const taken = batch.find(({ email }) => !emails.has(email));
-    if (taken) throw emailInUse(taken.email);
-    users.push(...inserted);
+    const byId = new Map(inserted.map((user) => [user.id, user]));
+    for (const { id, email } of rows) {
+      const user = byId.get(id);
+      if (!user) throw emailInUse(email);
+      users.push(user);
+    }
   }
   return users;
 }

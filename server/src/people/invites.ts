@@ -1,4 +1,4 @@
-import type { IssuedLink, NewPerson, Person } from '@crew-travel/contract/people/people';
+import type { Invitee, IssuedLink, Person } from '@crew-travel/contract/people/people';
 import { issueLink, issueLinks } from '../accounts/links';
 import { emailInUse } from '../accounts/newAccounts';
 import type { Trx } from '../platform/database';
@@ -16,7 +16,7 @@ export async function inviteByEmail(
   services: Services,
   trx: Trx,
   teamId: string,
-  invitee: NewPerson,
+  invitee: Invitee,
 ): Promise<IssuedLink> {
   const known = await trx
     .selectFrom('users')
@@ -41,6 +41,12 @@ export function reissueInvite(services: Services, trx: Trx, person: Person): Pro
       `${person.displayName} already has a password, or has left the team.`,
     );
   }
+  if (!person.email)
+    throw new Refusal(
+      409,
+      'cannotInvite',
+      `Give ${person.displayName} an email address first, to sign in with.`,
+    );
   return issueLink(services, trx, { kind: 'invite', userId: person.id, mail: true });
 }
 
@@ -51,14 +57,16 @@ export function issueResetLink(services: Services, trx: Trx, person: Person): Pr
   return issueLink(services, trx, { kind: 'reset', userId: person.id, mail: true });
 }
 
-/** Fresh links for everyone who is not yet in; their older links stop working. */
+/** Fresh links for everyone with an email who is not yet in; their older links stop working. */
 export async function inviteEveryone(
   services: Services,
   trx: Trx,
   teamId: string,
   mail: boolean,
 ): Promise<{ person: Person; link: IssuedLink }[]> {
-  const people = (await listPeople(services, trx, teamId)).filter(hasNotJoined);
+  const people = (await listPeople(services, trx, teamId)).filter(
+    (person) => person.email && hasNotJoined(person),
+  );
   if (people.length > 0 && mail && !services.config.mail) {
     throw new Refusal(409, 'mailOff', 'This server has no mail set up. Take the sheet of links instead.');
   }

@@ -77,7 +77,9 @@ async function storeEdit(services: Services, trx: Trx, user: User, edit: PersonE
   const { id, teamId } = user;
   const { email = user.email, displayName = user.displayName, role = user.role, phone = user.phone } = edit;
   if (email !== user.email) {
-    if (await trx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
+    if (!email && user.passwordHash)
+      throw new FieldError('email', `${user.displayName} signs in with an email, so they need one.`);
+    if (email && (await trx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()))
       throw emailInUse(email);
     // A link sent to the wrong address must not work any more.
     await revokeLinks(trx, id);

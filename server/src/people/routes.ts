@@ -1,5 +1,6 @@
 import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import {
+  inviteeSchema,
   issuedLinkSchema,
   newPersonSchema,
   personEditSchema,
@@ -126,7 +127,7 @@ export function addPeople(api: Api, services: Services): void {
       config,
       schema: {
         summary: 'Add and invite someone',
-        body: newPersonSchema,
+        body: inviteeSchema,
         response: { 201: issuedLinkSchema },
       },
     },

@@ -14,6 +14,7 @@ import * as airportLead from './migrations/011-airport-lead';
 import * as flightNews from './migrations/012-flight-news';
 import * as importHabits from './migrations/013-import-habits';
 import * as sharedPhones from './migrations/014-shared-phones';
+import * as peopleWithoutApp from './migrations/015-people-without-app';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -31,6 +32,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-flight-news': flightNews,
   '013-import-habits': importHabits,
   '014-shared-phones': sharedPhones,
+  '015-people-without-app': peopleWithoutApp,
 };
 
 export async function migrate(db: Db): Promise<void> {

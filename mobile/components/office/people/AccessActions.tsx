@@ -5,7 +5,7 @@ import { useTeamActions } from '@/hooks/api/usePeople';
 import { showToast } from '@/lib/feedback/toast';
 import { call } from '@/lib/itinerary/reachOut';
 import type { ShownLink } from './LinkDrawer';
-import { isNotYetIn } from './personWords';
+import { canBeInvited } from './personWords';
 
 interface Props {
   person: Person;
@@ -32,7 +32,7 @@ export function AccessActions({ person, mayLeave, onLink, onLeaving }: Props): R
   return (
     <Cluster>
       {phone ? <ActionButton {...button} icon="call" label="Call" onPress={() => call(phone)} /> : null}
-      {isNotYetIn(person) && (
+      {canBeInvited(person) && (
         <ActionButton
           {...button}
           icon="link"

@@ -1,4 +1,9 @@
-import { newPersonSchema, type NewPerson, type Person } from '@crew-travel/contract/people/people';
+import {
+  inviteeSchema,
+  newPersonSchema,
+  type NewPerson,
+  type Person,
+} from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
@@ -10,7 +15,11 @@ import { PersonFields } from './PersonFields';
 
 interface Props {
   people: Person[];
-  onLink: (link: ShownLink) => void;
+  /** What the form starts with. */
+  displayName?: string;
+  /** Without it, the person can only be added. */
+  onLink?: (link: ShownLink) => void;
+  onAdded?: (userId: string) => void;
   onClose: () => void;
 }
 
@@ -23,31 +32,36 @@ const BLANK: Required<NewPerson> = {
   representedUserIds: [],
 };
 
-export function NewPersonDrawer({ people, onLink, onClose }: Props): ReactElement {
-  const form = useCheckedForm(BLANK);
+export function NewPersonDrawer({ people, displayName = '', onLink, onAdded, onClose }: Props): ReactElement {
+  const form = useCheckedForm({ ...BLANK, displayName });
   const writes = usePersonWrites(people);
   const invite = () =>
-    form.submit(newPersonSchema, async (person) =>
-      onLink({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }),
+    form.submit(inviteeSchema, async (person) =>
+      onLink?.({ ...(await writes.invite(person)), kind: 'invite', name: person.displayName }),
     );
   const addOnly = () =>
     form.submit(newPersonSchema, async (person) => {
-      await writes.add(person);
+      const userId = await writes.add(person);
       showToast(`${person.displayName} can be assigned now, and invited later.`);
       onClose();
+      onAdded?.(userId);
     });
+  const invites = onLink !== undefined && (form.values.email.trim() !== '' || form.values.displayName === '');
+  const submit = invites ? invite : addOnly;
 
   return (
     <FormDrawer
-      title="Invite someone"
+      title={onLink ? 'Invite someone' : 'Add someone'}
       form={form}
-      submitLabel="Create invite"
-      // The link takes this drawer's place, so there is nothing to close.
-      onSubmit={() => void invite()}
+      submitLabel={invites ? 'Create invite' : 'Add without inviting'}
+      // An invite's link takes this drawer's place, so there is nothing to close.
+      onSubmit={() => void submit()}
       onClose={onClose}
-      otherAction={<ActionButton kind="quiet" compact label="Add without inviting" onPress={addOnly} />}
+      otherAction={
+        invites && <ActionButton kind="quiet" compact label="Add without inviting" onPress={addOnly} />
+      }
     >
-      <PersonFields form={form} people={people} onSubmit={invite} />
+      <PersonFields form={form} people={people} onSubmit={submit} />
     </FormDrawer>
   );
 }

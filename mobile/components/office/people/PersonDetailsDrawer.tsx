@@ -2,7 +2,7 @@ import { newPersonSchema, type Person } from '@crew-travel/contract/people/peopl
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Divider, Notice, Drawer } from '@/components/core';
-import { usePersonWrites } from '@/hooks/api/usePeople';
+import { usePersonWrites, useTeamActions } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
@@ -10,7 +10,7 @@ import { dotted } from '@/lib/itinerary/itemWords';
 import { AccessActions } from './AccessActions';
 import type { ShownLink } from './LinkDrawer';
 import { PersonFields } from './PersonFields';
-import { ROLE_NAMES, STATE_CHIPS } from './personWords';
+import { chipOf, ROLE_NAMES } from './personWords';
 
 interface Props {
   person: Person;
@@ -33,30 +33,39 @@ export function PersonDetailsDrawer({ person, people, onLink, onLeaving, onClose
   });
   const { mayDiscard } = useUnsavedGuard(form.dirty);
   const { edit } = usePersonWrites(people);
-  const save = () =>
+  const { issueLink } = useTeamActions();
+  const gainsEmail = opened.state === 'notInvited' && !email && form.values.email.trim() !== '';
+  const save = ({ andInvite = false } = {}) =>
     form.submit(newPersonSchema, async (checked) => {
       // Only what was changed is sent, so that a colleague's edit of another field survives.
       const changes = Object.entries(checked).filter(
         ([name, value]) => !sameValue(value, Reflect.get(opened, name)),
       );
       await edit(person.id, Object.fromEntries(changes));
-      showToast('Saved.');
+      const issued = andInvite && (await issueLink(person.id, 'invite'));
+      if (issued) return onLink({ ...issued.result, kind: 'invite', name: checked.displayName });
+      if (!andInvite) showToast('Saved.');
       onClose();
     });
 
   return (
     <Drawer
       open
-      label={dotted(
-        ROLE_NAMES[person.role],
-        person.state === 'active' ? 'Signed up' : STATE_CHIPS[person.state].label,
-      )}
+      label={dotted(ROLE_NAMES[person.role], person.state === 'active' ? 'Signed up' : chipOf(person).label)}
       title={person.displayName}
       onClose={async () => (await mayDiscard()) && onClose()}
       footer={
         <>
           {form.problem && <Notice tone="red" message={form.problem} />}
-          <ActionButton label="Save" busy={form.busy} disabled={!form.dirty} onPress={save} />
+          <ActionButton label="Save" busy={form.busy} disabled={!form.dirty} onPress={() => save()} />
+          {gainsEmail && (
+            <ActionButton
+              kind="quiet"
+              compact
+              label="Save and invite"
+              onPress={() => save({ andInvite: true })}
+            />
+          )}
         </>
       }
     >
@@ -70,7 +79,7 @@ export function PersonDetailsDrawer({ person, people, onLink, onLeaving, onClose
       )}
       <AccessActions person={person} mayLeave={mayDiscard} onLink={onLink} onLeaving={onLeaving} />
       <Divider />
-      <PersonFields form={form} people={people} onSubmit={save} />
+      <PersonFields form={form} people={people} onSubmit={() => save()} />
     </Drawer>
   );
 }

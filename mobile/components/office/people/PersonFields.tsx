@@ -27,7 +27,17 @@ export function PersonFields({ form, people, onSubmit }: Props): ReactElement {
   return (
     <>
       <TextField label="Name" autoCapitalize="words" {...text('displayName')} />
-      <TextField label="Email" keyboardType="email-address" autoCapitalize="none" {...text('email')} />
+      <TextField
+        label="Email"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        hint={
+          values.email
+            ? undefined
+            : 'Needed only to invite them. Without one, send their plan as a link, a text or on paper.'
+        }
+        {...text('email')}
+      />
       <TextField label="Phone" keyboardType="phone-pad" mono {...text('phone')} />
       <ChoiceField
         label="Role"

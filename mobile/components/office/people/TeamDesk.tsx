@@ -9,7 +9,7 @@ import { LinkDrawer, type ShownLink } from './LinkDrawer';
 import { NewPersonDrawer } from './NewPersonDrawer';
 import { PeopleList } from './PeopleList';
 import { PersonDetailsDrawer } from './PersonDetailsDrawer';
-import { isNotYetIn } from './personWords';
+import { canBeInvited } from './personWords';
 
 export type TeamPanel =
   | { show: 'new' | 'everyone' }
@@ -28,7 +28,7 @@ export function TeamDesk({ people, panel, setPanel }: Props): ReactElement {
   const close = (): void => setPanel(null);
   const showLink = (link: ShownLink): void => setPanel({ show: 'link', link });
   const person = panel && 'userId' in panel ? people.find(({ id }) => id === panel.userId) : undefined;
-  const notYetIn = people.filter(isNotYetIn).length;
+  const notYetIn = people.filter(canBeInvited).length;
   const wide = useIsWide();
   const inviteAll = `Invite ${notYetIn > 1 ? 'all' : 'the'} ${notYetIn} not in yet`;
 

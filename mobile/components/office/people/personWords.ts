@@ -23,7 +23,8 @@ export const STATE_CHIPS: Record<Person['state'], { label: string; tone: StatusT
 };
 
 /** "Invited" would hide that the invite never arrived. */
-export function chipOf({ state, mailRefusedAt }: Person): { label: string; tone: StatusTone } {
+export function chipOf({ state, email, mailRefusedAt }: Person): { label: string; tone: StatusTone } {
+  if (state === 'notInvited' && !email) return { label: 'No app', tone: 'neutral' };
   return mailRefusedAt && state !== 'deactivated'
     ? { label: 'Mail refused', tone: 'red' }
     : STATE_CHIPS[state];
@@ -31,6 +32,10 @@ export function chipOf({ state, mailRefusedAt }: Person): { label: string; tone:
 
 export function isNotYetIn({ state }: Person): boolean {
   return state !== 'active' && state !== 'deactivated';
+}
+
+export function canBeInvited(person: Person): boolean {
+  return isNotYetIn(person) && person.email !== '';
 }
 
 export function positionOf({ role, groups }: Person): string {

@@ -16,7 +16,7 @@ const readPeople = workerTask<typeof readPeopleTask>('imports/people/readPeople'
 
 async function emailsOfOtherTeams(db: Db, teamId: string, emails: string[]): Promise<Set<string>> {
   const taken = new Set<string>();
-  for (const batch of inBatches(emails)) {
+  for (const batch of inBatches(emails.filter(Boolean))) {
     const users = db
       .selectFrom('users')
       .select('email')
@@ -27,7 +27,7 @@ async function emailsOfOtherTeams(db: Db, teamId: string, emails: string[]): Pro
   return taken;
 }
 
-/** Adds and updates people, matched by email. It invites nobody and removes nobody. */
+/** Adds and updates people, matched by email or, where there is none, by name. It invites nobody and removes nobody. */
 export function importPeople(
   services: Services,
   { teamId }: Viewer,
@@ -62,9 +62,9 @@ export function importPeople(
       });
       await editPeople(services, trx, edited);
       const added = await insertAccounts(services, trx, teamId, newcomers);
-      const newIds = new Map(added.map(({ email, id }) => [email, id]));
+      const newIds = new Map(added.map(({ id }, index) => [newcomers[index], id]));
       for (const { knownId, person, prints, shown } of entries) {
-        const id = knownId ?? newIds.get(person.email);
+        const id = knownId ?? newIds.get(person);
         if (id && shown.outcome !== 'skipped')
           newHabits.set(habitKey(staffRowOf(id)), JSON.stringify(prints));
       }

@@ -22,4 +22,4 @@ const columns = {
 
 export type PersonColumn = keyof typeof columns;
 
-export const PEOPLE_LAYOUT: Layout<PersonColumn> = { columns, needs: [['name', 'lastName'], ['email']] };
+export const PEOPLE_LAYOUT: Layout<PersonColumn> = { columns, needs: [['name', 'lastName']] };

@@ -23,7 +23,7 @@ type PersonValues = Record<keyof typeof COLUMN_OF, string>;
 
 export interface Entry {
   shown: ImportRow;
-  person: NewPerson;
+  person: NewPerson & { email: string };
   knownId: string | undefined;
   /** What staff lists have now said of them. */
   prints: Prints;
@@ -88,7 +88,12 @@ export function mergePerson(
   const { email, displayName, phone, role } = values;
   const groups =
     known && values.groups !== said.groups ? known.groups : said.groups.split(', ').filter(Boolean);
-  const facts = { row: row.number, when: role, title: displayName, detail: [email, ...groups].join(' · ') };
+  const facts = {
+    row: row.number,
+    when: role,
+    title: displayName,
+    detail: [email || 'No email', ...groups].join(' · '),
+  };
   const shown = hasLeft
     ? previewRow('skipped', { ...facts, detail: 'Has left the team' })
     : previewRow(known ? (changes.length > 0 ? 'changed' : 'unchanged') : 'new', { ...facts, changes });

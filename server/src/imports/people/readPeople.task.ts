@@ -1,5 +1,5 @@
 import { displayNameSchema, type Role } from '@crew-travel/contract/people/accounts';
-import { emailSchema, phoneSchema } from '@crew-travel/contract/common/schemas';
+import { phoneSchema } from '@crew-travel/contract/common/schemas';
 import { nameMatcher } from '@crew-travel/contract/people/names';
 import { newPersonSchema, type Person } from '@crew-travel/contract/people/people';
 import type { ImportPreview } from '@crew-travel/contract/imports/sheets';
@@ -15,6 +15,7 @@ import { readTable, type TableRow } from '../importer/table';
 import { nameIn } from '../cells/nameColumns';
 import { PEOPLE_LAYOUT, type PersonColumn } from './layout';
 import { lastSaidOf, mergePerson, type Entry } from './mergePerson';
+import { nameAloneFinder } from './nameAlone';
 
 const ROLES: Record<Role, RegExp> = {
   crew: /^(crew|driver|mechanic|engineer|staff)s?$/,
@@ -51,7 +52,7 @@ function readEntries(
 ): Entry[] {
   const byListedEmail = new Map(team.map((person) => [lastSaidOf(person, questions).email, person]));
   const byEmail = new Map(team.map((person) => [person.email, person]));
-  const listed = new Set(rows.map((row) => row.text('email').toLowerCase()));
+  const listed = new Set(rows.map((row) => row.text('email').toLowerCase()).filter(Boolean));
   const findUnlisted = nameMatcher(
     team.filter(({ email, state }) => !listed.has(email) && state !== 'deactivated'),
   );
@@ -61,6 +62,11 @@ function readEntries(
     return spellings.get(word) ?? (spellings.set(word, group) && group);
   };
   const rowOfEmail = new Map<string, number>();
+  const findByNameAlone = nameAloneFinder(team, listed, questions);
+  const listedByName = new Set(
+    rows.map((row) => !row.text('email') && findUnlisted(nameIn(row).value).person),
+  );
+  const matched = new Set<string>();
 
   function readEntry(row: TableRow<PersonColumn>): Entry | null {
     const [namePlace, emailPlace] = [nameIn(row), row.place('email')];
@@ -74,7 +80,7 @@ function readEntries(
     );
     const email = checkedCell(
       { ...emailPlace, value: emailPlace.value.replace(/^mailto:/i, '') },
-      emailSchema,
+      newPersonSchema.shape.email.unwrap(),
       questions,
     );
     const [phone, role] = [codeCell(row.place('phone'), phoneSchema, questions), roleIn(row, questions)];
@@ -90,12 +96,12 @@ function readEntries(
     const groupFault = newPersonSchema.shape.groups.safeParse(groups).error?.issues[0]?.message;
     if (groupFault) return questions.askToMend(row.place('groups'), groupFault);
     if (name === '') return questions.askToMend(namePlace, 'This row has no name.');
-    if (email === '')
-      return questions.askToMend(
-        emailPlace,
-        'Everyone needs an email address of their own, to sign in with.',
-      );
     if (name === null || email === null || phone === null || role === null) return null;
+    const said = { email, displayName: name, role, phone, groups: groups.sort().join(', ') };
+    if (email === '') {
+      const named = findByNameAlone(name, namePlace);
+      return named && mergePerson(row, said, named.known, questions, losses);
+    }
     if (rowOfEmail.has(email))
       return questions.askToMend(emailPlace, `Row ${rowOfEmail.get(email)} has this address too.`);
     if (takenElsewhere.has(email))
@@ -105,7 +111,9 @@ function readEntries(
     const formerly = byListedEmail.get(printOf(email));
     let known = byEmail.get(email) ?? (formerly && !listed.has(formerly.email) ? formerly : undefined);
     const namesake = known ? null : findUnlisted(name).person;
-    if (namesake) {
+    if (namesake?.email === '')
+      known = matched.has(namesake.id) || listedByName.has(namesake) ? undefined : namesake;
+    else if (namesake) {
       const message = `${namesake.displayName} is already in the team, as ${namesake.email}.`;
       const choices = [
         ['same', 'Change their address'],
@@ -121,7 +129,7 @@ function readEntries(
       if (!answer) return null;
       if (answer === 'same') known = namesake;
     }
-    const said = { email, displayName: name, role, phone, groups: groups.sort().join(', ') };
+    if (known) matched.add(known.id);
     return mergePerson(row, said, known, questions, losses);
   }
   return rows.flatMap((row) => (questions.tooMany ? [] : (readEntry(row) ?? [])));
