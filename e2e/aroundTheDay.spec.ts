@@ -124,7 +124,9 @@ test("a manager sees each driver's next step and trouble, and one timeline, offl
   await rows.getByText('Seat fitting').click();
   await expect(page.getByRole('dialog')).toContainText('Seat fitting');
   await page.keyboard.press('Escape');
-  await button(page, /^Nico Almeida.*switch person/).last().click();
+  await button(page, /^Nico Almeida.*switch person/)
+    .last()
+    .click();
   await button(page, /^Freya/)
     .last()
     .click();
