@@ -56,6 +56,7 @@ export function sampleTrip(
     inParty: true,
     items,
     stays: [],
+    vehicles: [],
     revision: changeLog.at(-1)?.revision ?? 0,
     acknowledgedRevision: 0,
     changeLog,

@@ -15,6 +15,7 @@ import type { Api } from './platform/api';
 import type { Services } from './platform/services';
 import { addReadiness } from './checks/routes';
 import { addRooms } from './rooms/routes';
+import { addVehicles } from './vehicles/routes';
 import { addSheets } from './imports/routes';
 import { addWeekends } from './weekends/routes';
 
@@ -31,6 +32,7 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addCalendar,
   addSheets,
   addRooms,
+  addVehicles,
   addChat,
   addFiles,
   addDocuments,

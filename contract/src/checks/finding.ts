@@ -11,6 +11,7 @@ export interface Finding {
   /** Every item concerned, those of other weekends last. The one to open for the fix comes first. */
   itemIds: string[];
   roomIds: string[];
+  vehicleIds?: string[];
   /** Ways to mend it in one step, the likeliest first. */
   fixes: Fix[];
   /** The neighbouring weekend whose check has the fix. */

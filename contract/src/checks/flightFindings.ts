@@ -99,6 +99,7 @@ const transferMeeting = ({ journey, step }: Case): PlanStep | undefined =>
 
 /** Everything that counts as a way from the airport. */
 function hasRide({ journey, step: flight }: Case, { weekend }: Check): boolean {
+  if (journey.visits.some((visit) => visit.weekend === weekend && visit.vehicles?.length)) return true;
   return journey.steps.some(
     (step) => step.meets === flight || (step.weekend === weekend && isHireCar(step.item)),
   );

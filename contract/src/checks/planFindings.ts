@@ -3,6 +3,7 @@ import type { FindAirport } from '../journey/overland';
 import { planJourneys, type PlanWithStatus } from '../journey/planJourneys';
 import type { Plan } from '../plan/plan';
 import { compareText, partyOf } from '../plan/planRecords';
+import { groundTravel } from '../vehicles/groundTravel';
 import { clashes, shortRests } from './clashFindings';
 import { withLinkedDelays } from './delayFindings';
 import { oneForEachCause, type Finding, type NameOf } from './finding';
@@ -11,6 +12,7 @@ import { missingLandings, missingRides, missingWaysHome, unlikelyTimes } from '.
 import type { Fix } from './readiness';
 import { roomFindings } from './roomFindings';
 import { troubleFindings } from './troubleFindings';
+import { vehicleFindings } from './vehicleFindings';
 
 function idlePeople(plan: Plan, nameOf: NameOf): Finding[] {
   const busy = partyOf({ ...plan, members: [] });
@@ -66,6 +68,9 @@ export function planFindings(
     ...missingWaysHome(check),
     ...idlePeople(plan, nameOf),
     ...(plan.rooms.length > 0 ? roomFindings(plan, nameOf, nightsAway(plan, party), departed) : []),
+    ...(plan.vehicles.length > 0
+      ? vehicleFindings(plan, { nameOf, departed, travelOf: groundTravel(plan, party) })
+      : []),
   ])
     .map(withOwnFixes)
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.message, b.message));

@@ -34,6 +34,7 @@ export const listedFindingSchema = z.object({
   userIds: z.array(idSchema),
   itemIds: z.array(idSchema),
   roomIds: z.array(idSchema),
+  vehicleIds: z.array(idSchema).optional(),
   fixes: z.array(z.array(fixEditSchema)),
   fixInWeekendId: idSchema.optional(),
   dismissed: z.boolean(),

@@ -1,6 +1,7 @@
 import type { FlightStatus } from '../flights/flightStatus';
-import type { Occupancy, Plan, PlanItem } from '../plan/plan';
+import type { Occupancy, Plan, PlanItem, PlanVehicle } from '../plan/plan';
 import { byStart, partyOf } from '../plan/planRecords';
+import { aboard } from '../plan/vehicleFields';
 import type { Weekend } from '../plan/weekends';
 import { addDays } from '../time/time';
 import { appendTo } from '../trip/personalPlan';
@@ -72,10 +73,14 @@ function partsOf({
     for (const userId of record.assigneeIds) appendTo(itemsOf, userId, item);
   });
   for (const room of plan.rooms) for (const own of room.occupants) appendTo(bedsOf, own.userId, own);
+  const vehiclesOf = new Map<string, PlanVehicle[]>();
+  for (const vehicle of plan.vehicles)
+    for (const userId of aboard(vehicle)) appendTo(vehiclesOf, userId, vehicle);
   return (userId) => {
+    const vehicles = vehiclesOf.get(userId) ?? [];
     const [items, stays] = [itemsOf.get(userId) ?? [], bedsOf.get(userId) ?? []];
-    const likeness = `${items.map(({ index }) => index).join()} ${stays.map((bed) => bed.checkIn + bed.checkOut).join()}`;
-    return { weekend: plan.weekend, items, stays, likeness };
+    const likeness = `${items.map(({ index }) => index).join()} ${stays.map((bed) => bed.checkIn + bed.checkOut).join()} ${vehicles.length}`;
+    return { weekend: plan.weekend, items, stays, vehicles, likeness };
   };
 }
 

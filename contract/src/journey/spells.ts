@@ -19,6 +19,8 @@ export interface Spell<Item = JourneyItem> {
 export interface Visit {
   weekend: Weekend;
   stays: readonly Nights[];
+  /** Only whether they have one counts: people in different cars can share a journey. */
+  vehicles?: readonly unknown[];
 }
 
 /** The airport from which they first set off, where that is known. */

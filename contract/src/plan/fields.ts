@@ -40,6 +40,16 @@ export interface PerPerson<Row = unknown, Details = Record<string, unknown>> {
   rowsOf(userId: string, details: Details): Row[];
 }
 
+/** For a plain list of user ids. */
+export function listedAs(label: string): PerPerson<string, { isOn: boolean }> {
+  return {
+    details: { isOn: { label } },
+    userIdOf: (userId) => userId,
+    detailsOf: (rows) => ({ isOn: rows.length > 0 }),
+    rowsOf: (userId, { isOn }) => (isOn ? [userId] : []),
+  };
+}
+
 export interface TextControl {
   label?: string;
   placeholder?: string;
@@ -53,7 +63,13 @@ export interface TextControl {
 
 export interface Traits<Value = unknown> extends Worded<Value> {
   /** `crew` is everyone on the record. An `owner` gets only their own rows, and they are erased with them. */
-  seenBy: 'crew' | 'owner' | 'office';
+  seenBy: 'crew' | 'owner' | 'driver' | 'office';
+  /** A copy of the weekend leaves it behind. */
+  ofOneBooking?: true;
+  /** It holds a `Moment`, which moves with the weekend's zone and with a copy. */
+  isMoment?: true;
+  /** Its name in the API, where that differs. */
+  sentAs?: string;
   /** For a new record, and for one stored before the field existed: every added field needs it. */
   initial?: Value;
   perPerson?: Value extends (infer Row)[] ? PerPerson<Row> : PerPerson;

@@ -1,6 +1,6 @@
 import { clockAt, dateAt, offsetLabel } from '../time/time';
 import type { Moment, Ticket } from './fieldRules';
-import { eachInWords, field, namesOf, textField } from './fields';
+import { eachInWords, field, listedAs, namesOf, textField } from './fields';
 import type { PerPerson, ValuesOf, Wording, Words } from './fields';
 import { linkInWords, MAX_LINK_MINUTES, type Link } from './linkWords';
 
@@ -36,13 +36,6 @@ function momentWords(was: When, now: When, wording: Wording): Words {
   return { was: inFull(old), now: inFull(next) };
 }
 
-const ASSIGNEES: PerPerson<string, { isOn: boolean }> = {
-  details: { isOn: { label: 'People' } },
-  userIdOf: (userId) => userId,
-  detailsOf: (rows) => ({ isOn: rows.length > 0 }),
-  rowsOf: (userId, { isOn }) => (isOn ? [userId] : []),
-};
-
 const TICKETS: PerPerson<Ticket, Omit<Ticket, 'userId'>> = {
   details: {
     seat: { label: 'Seat' },
@@ -77,12 +70,14 @@ export const ITEM_FIELDS = {
   }),
   start: field((rules) => rules.momentSchema, {
     label: 'Time',
+    isMoment: true,
     seenBy: 'crew',
     words: momentWords,
     brief: ({ now, was, when }) => `now ${now}, was ${was}${when ? ` (${when})` : ''}`,
   }),
   end: field((rules) => rules.momentSchema.nullable(), {
     label: 'End',
+    isMoment: true,
     labels: { flight: 'Landing', transfer: 'Arrival' },
     seenBy: 'crew',
     initial: null,
@@ -113,6 +108,7 @@ export const ITEM_FIELDS = {
       z.int(WHOLE_MINUTES).min(-MAX_LINK_MINUTES, WHOLE_MINUTES).max(MAX_LINK_MINUTES, WHOLE_MINUTES),
     {
       label: 'Wait for a delay',
+      ofOneBooking: true,
       seenBy: 'office',
       initial: 0 as number,
       words: eachInWords((minutes: number) => (minutes ? `${minutes} min` : '')),
@@ -120,6 +116,7 @@ export const ITEM_FIELDS = {
   ),
   flightIata: field((rules) => rules.flightNumberSchema.nullable(), {
     label: 'Flight',
+    ofOneBooking: true,
     seenBy: 'crew',
     initial: null,
     types: ['flight'],
@@ -213,10 +210,11 @@ export const ITEM_FIELDS = {
       z
         .array(idSchema, { error: 'List the people by id.' })
         .max(MAX_PEOPLE_ON_ITEM, `Assign at most ${MAX_PEOPLE_ON_ITEM} people.`),
-    { label: 'People', seenBy: 'crew', initial: [] as string[], perPerson: ASSIGNEES },
+    { label: 'People', seenBy: 'crew', initial: [] as string[], perPerson: listedAs('People') },
   ),
   tickets: field((rules) => rules.ticketSchema.array().max(MAX_PEOPLE_ON_ITEM), {
     label: 'Seats and references',
+    ofOneBooking: true,
     seenBy: 'owner',
     initial: [] as Ticket[],
     types: ['flight'],

@@ -2,6 +2,7 @@ import { sameValue } from '../common/sameValue';
 import { defaultsOf, type Fields, type Values, type ValuesOf } from './fields';
 import { ITEM_FIELDS, type ItemFields } from './itemFields';
 import { HOTEL_FIELDS, ROOM_FIELDS, type RoomFields } from './roomFields';
+import { VEHICLE_FIELDS } from './vehicleFields';
 import { WEEKEND_FIELDS } from './weekendFields';
 
 /** As an edit's author saw it, as someone else has left it since, and as the author wants it. */
@@ -74,6 +75,7 @@ export const KINDS = {
     ],
     unmixable: unmixableTimes,
   }),
+  vehicle: kind(VEHICLE_FIELDS, { nameOf: ({ name }) => name ?? 'A car' }),
   /** Someone whom the office added to the party, by user id. `partyOf` adds everyone on another record. */
   member: kind({}, { nameOf: () => 'The travel party' }),
 };

@@ -22,6 +22,7 @@ export const planRoomSchema = roomFieldsSchema.extend({ id: idSchema });
 export type PlanItem = RecordOf<'item'>;
 export type PlanHotel = RecordOf<'hotel'>;
 export type PlanRoom = RecordOf<'room'>;
+export type PlanVehicle = RecordOf<'vehicle'>;
 export type Plan = { weekend: Weekend } & { [Kind in ListedKind as `${Kind}s`]: RecordOf<Kind>[] };
 
 const lists = LISTED_KINDS.map((kind) => [

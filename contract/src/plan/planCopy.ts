@@ -1,6 +1,10 @@
+import { pick, type Values } from './fields';
+import { KINDS, type Kind, type ListedKind } from './kinds';
 import { withFollowersPlaced } from './links';
 import { momentAt } from './moments';
-import type { Moment, Plan, PlanItem } from './plan';
+import type { Moment, Plan, PlanItem, PlanVehicle } from './plan';
+import { withMomentsMoved } from './planEdits';
+import { HANDOVERS } from './vehicleFields';
 import { addDays, daysBetween, instantsShowing, nearestInstant } from '../time/time';
 import type { Weekend } from './weekends';
 
@@ -23,42 +27,49 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
     checkOut: addDays(checkOut, days),
   });
 
-  function copiedItem(item: PlanItem): PlanItem {
+  function copied<Some extends Values>(record: Some, kind: ListedKind): Some {
+    const { fields, defaults, nameOf }: Kind = KINDS[kind];
     const moved = (moment: Moment): Moment => {
       const where = leftBehind(moment)
         ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const)
         : moment;
       const wall = `${addDays(moment.wall.slice(0, 10), days)}${moment.wall.slice(10)}`;
-      if (instantsShowing(wall, where.zone).length !== 1) timesToCheck.add(item.title);
+      if (instantsShowing(wall, where.zone).length !== 1) timesToCheck.add(nameOf(record));
       return momentAt(nearestInstant(wall, where.zone), where);
     };
-    const [start, end] = [moved(item.start), item.end && moved(item.end)];
+    const booked = Object.keys(fields).filter((name) => fields[name]?.ofOneBooking);
+    return { ...withMomentsMoved(record, moved, kind), ...pick(defaults, booked) };
+  }
+
+  function copiedItem(item: PlanItem): PlanItem {
+    const copy = copied(item, 'item');
+    const { start, end } = copy;
     const endsTooSoon = end !== null && end.at < start.at;
     if (endsTooSoon) timesToCheck.add(item.title);
     return {
-      ...item,
-      start,
+      ...copy,
       end: endsTooSoon ? null : end,
-      flightIata: null,
-      tickets: [],
       // "Paddock" is another place at another venue.
       ...(!isSameVenue && { address: '' }),
-      delayMinutes: 0,
       ...(leftBehind(item.start) && { from: null, terminal: '' }),
       ...(item.end && leftBehind(item.end) && { to: null }),
     };
+  }
+
+  function copiedVehicle(vehicle: PlanVehicle): PlanVehicle {
+    const copy = copied(vehicle, 'vehicle');
+    for (const edge of isSameVenue ? [] : HANDOVERS) copy[edge] &&= { ...copy[edge], location: '' };
+    return copy;
   }
 
   const plan: Plan = {
     ...source,
     weekend,
     items: source.items.map(copiedItem),
+    vehicles: source.vehicles.map(copiedVehicle),
     rooms: source.rooms.map((room) => ({
-      ...room,
+      ...copied(room, 'room'),
       ...laterNights(room),
-      roomNumber: null,
-      numberFromGuest: false,
-      confirmation: '',
       occupants: room.occupants.map((bed) => ({ ...bed, ...laterNights(bed) })),
     })),
   };

@@ -1,20 +1,31 @@
 import { FieldError } from '../common/fieldError';
+import type { Values } from './fields';
+import { KINDS, type Kind, type ListedKind } from './kinds';
 import { withFollowersPlaced } from './links';
 import { momentAt, momentDaysLater } from './moments';
-import type { Moment, Plan, PlanItem } from './plan';
+import type { Moment, Plan } from './plan';
 import { planOf } from './planOperations';
 import { keepingPeople } from './planRecords';
 import type { WeekendEdit } from './weekends';
 
 // Whole-plan edits. Each gives the plan as it should become; `operationsBetween` makes the change set.
 
-/** Applies `move` to an item's start and end, naming the item if a clock change gets in the way. */
-export function withMomentsMoved(item: PlanItem, move: (moment: Moment) => Moment): PlanItem {
+/** Applies `move` to each of a record's times, naming the record if a clock change gets in the way. */
+export function withMomentsMoved<Some extends Values>(
+  record: Some,
+  move: (moment: Moment) => Moment,
+  kind: ListedKind = 'item',
+): Some {
+  const { fields, nameOf }: Kind = KINDS[kind];
   try {
-    return { ...item, start: move(item.start), end: item.end && move(item.end) };
+    const moved = Object.entries(fields).flatMap(([name, { isMoment }]) => {
+      const moment = isMoment && (record[name] as Moment | null);
+      return moment ? [[name, { ...moment, ...move(moment) }]] : [];
+    });
+    return { ...record, ...Object.fromEntries(moved) };
   } catch (error) {
     if (!(error instanceof FieldError)) throw error;
-    throw new FieldError(error.field, `${item.title}: ${error.message}`, error.code);
+    throw new FieldError(error.field, `${nameOf(record)}: ${error.message}`, error.code);
   }
 }
 
@@ -30,11 +41,9 @@ export function planAfterWeekendEdit(plan: Plan, { keep, ...fields }: WeekendEdi
       ? momentDaysLater(moment, 0, 'timezone', weekend.timezone)
       : momentAt(moment.at, { ...moment, zone: weekend.timezone });
   };
-  return withFollowersPlaced({
-    ...plan,
-    weekend,
-    items: plan.items.map((item) => withMomentsMoved(item, rezone)),
-  });
+  return withFollowersPlaced(
+    planOf(weekend, (kind) => plan[`${kind}s`].map((record) => withMomentsMoved(record, rezone, kind))),
+  );
 }
 
 /** Takes people off every item, out of every room and out of the party. */

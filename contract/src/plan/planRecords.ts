@@ -5,6 +5,7 @@ import type { Plan, PlanItem } from './plan';
 export const ITEM_DEFAULTS = defaultsOf(KINDS.item.fields);
 export const HOTEL_DEFAULTS = defaultsOf(KINDS.hotel.fields);
 export const ROOM_DEFAULTS = defaultsOf(KINDS.room.fields);
+export const VEHICLE_DEFAULTS = defaultsOf(KINDS.vehicle.fields);
 
 /** The fields in which records name people. One that only its owner sees does not put them on the record. */
 const PEOPLE_FIELDS = Object.values<Kind>(KINDS).flatMap(({ fields }) =>
@@ -49,6 +50,10 @@ export function peopleNamedIn(record: object | null | undefined): string[] {
     if (rows) named = named.concat(rows.map(field.perPerson.userIdOf));
   }
   return named;
+}
+
+export function recordCount(plan: Plan): number {
+  return LISTED_KINDS.reduce((count, kind) => count + (kind === 'member' ? 0 : plan[`${kind}s`].length), 0);
 }
 
 /** The travel party: those whom the office added, and everyone on a record. */

@@ -4,6 +4,8 @@ import { MAX_RECORDS_IN_PLAN, SCHEMAS } from './plan';
 import type { ItemFields, Moment, Plan, RoomFields } from './plan';
 import type { Operation } from './planChanges';
 import { recordsByKind } from './planOperations';
+import { recordCount } from './planRecords';
+import type { VehicleFields } from './vehicleFields';
 import { daysBetween, instantInWords, toInstant, wallTimeAt } from '../time/time';
 import type { WeekendFields } from './weekends';
 
@@ -38,6 +40,13 @@ function checkRoom(room: RoomFields): void {
   [room, ...room.occupants].forEach(checkNights);
 }
 
+export function checkVehicle({ pickUp, dropOff }: VehicleFields): void {
+  if (pickUp) checkMoment(pickUp, 'pickUp.at');
+  if (dropOff) checkMoment(dropOff, 'dropOff.at');
+  if (pickUp && dropOff && dropOff.at < pickUp.at)
+    throw new FieldError('dropOff.at', 'The car would go back before it is picked up.');
+}
+
 export function checkWeekendDates({
   startDate,
   endDate,
@@ -51,6 +60,7 @@ export function checkWeekendDates({
 const CHECKS: { [Kind in RecordKind]?: (fields: FieldsOf<Kind>) => void } = {
   item: checkItem,
   room: checkRoom,
+  vehicle: checkVehicle,
   weekend: checkWeekendDates,
 };
 
@@ -63,7 +73,7 @@ function checkRecord<Kind extends RecordKind>(kind: Kind, record: unknown): void
 
 /** Checks every record that the operations left in the plan. */
 export function checkPlan(plan: Plan, operations: Operation[]): void {
-  if (plan.items.length + plan.rooms.length + plan.hotels.length > MAX_RECORDS_IN_PLAN) {
+  if (recordCount(plan) > MAX_RECORDS_IN_PLAN) {
     throw new FieldError('operations', `A weekend holds at most ${MAX_RECORDS_IN_PLAN} items and rooms.`);
   }
   const records = recordsByKind(plan);

@@ -1,7 +1,8 @@
 import { FieldError } from '../common/fieldError';
-import type { Occupancy, Plan, PlanItem } from './plan';
+import type { Occupancy, Plan, PlanItem, PlanVehicle } from './plan';
 import { byStart, partyOf } from './planRecords';
 import { holdsNight, joinedOccupancies, nightsIn, runsOf } from './roomNights';
+import { aboard, ridersOf } from './vehicleFields';
 import { dateAt } from '../time/time';
 
 export interface Swap {
@@ -51,7 +52,23 @@ function bedsAfterSwap(
   ];
 }
 
-/** Gives the substitute the leaver's items, bed and place in the party from `since` on. */
+function vehicleAfterSwap(
+  vehicle: PlanVehicle,
+  { leaverId, substituteId, since }: Swap,
+  isSeated: boolean,
+): PlanVehicle {
+  const isBack = since !== null && vehicle.dropOff !== null && vehicle.dropOff.at < since;
+  if (isBack || !aboard(vehicle).includes(leaverId)) return vehicle;
+  const swapped = (userIds: string[]): string[] => [
+    ...new Set(userIds.map((id) => (id === leaverId ? substituteId : id))),
+  ];
+  // A substitute who has a seat keeps it, but a car is never left without its driver.
+  const riderIds = isSeated ? vehicle.riderIds.filter((id) => id !== leaverId) : swapped(vehicle.riderIds);
+  const driverIds = swapped(vehicle.driverIds);
+  return { ...vehicle, driverIds, riderIds: ridersOf({ driverIds, riderIds }) };
+}
+
+/** Gives the substitute the leaver's items, bed, car and place in the party from `since` on. */
 export function planAfterSwap(plan: Plan, swap: Swap): Plan {
   const { leaverId, substituteId, since } = swap;
   if (leaverId === substituteId)
@@ -60,8 +77,10 @@ export function planAfterSwap(plan: Plan, swap: Swap): Plan {
   const ownBeds = plan.rooms.flatMap(({ occupants }) =>
     occupants.filter(({ userId }) => userId === substituteId),
   );
+  const isSeated = plan.vehicles.flatMap(aboard).includes(substituteId);
   const swapped: Plan = {
     ...plan,
+    vehicles: plan.vehicles.map((vehicle) => vehicleAfterSwap(vehicle, swap, isSeated)),
     items: plan.items.map((item) =>
       takesOver(item, swap)
         ? {

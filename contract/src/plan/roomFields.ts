@@ -95,18 +95,21 @@ export const ROOM_FIELDS = {
   /** Text, never a number: "0712" and "712" are different rooms. Null until it is known. */
   roomNumber: field((rules) => rules.requiredText(20, 'Enter the room number.').nullable(), {
     label: 'Room',
+    ofOneBooking: true,
     seenBy: 'crew',
     initial: null,
     sheet: { headings: 'roomnumber roomno roomnr room rm number zimmer chambre' },
   }),
   numberFromGuest: field(({ z }) => z.boolean(), {
     label: 'Number',
+    ofOneBooking: true,
     seenBy: 'crew',
     initial: false,
     words: eachInWords((fromGuest: boolean) => (fromGuest ? 'from a guest' : 'from the office')),
   }),
   confirmation: textField(60, {
     label: 'Confirmation',
+    ofOneBooking: true,
     seenBy: 'crew',
     sheet: {
       headings:
@@ -145,7 +148,13 @@ export const ROOM_FIELDS = {
   occupants: field(
     ({ z, idSchema, plainDateSchema }) =>
       z.array(z.object({ userId: idSchema, checkIn: plainDateSchema, checkOut: plainDateSchema })).max(100),
-    { label: 'Guests', seenBy: 'office', initial: [] as Occupancy[], perPerson: OCCUPANTS },
+    {
+      label: 'Guests',
+      sentAs: 'occupantIds',
+      seenBy: 'office',
+      initial: [] as Occupancy[],
+      perPerson: OCCUPANTS,
+    },
   ),
 };
 export type RoomFields = ValuesOf<typeof ROOM_FIELDS>;

@@ -71,5 +71,5 @@ export function weekendOf(items: PlanItem[], rooms: PlanRoom[], hotels = [INN, L
     minRestHours: 8,
     airportLeadMinutes: 120,
   };
-  return { weekend, items, rooms, hotels, members: [] };
+  return { weekend, items, rooms, hotels, vehicles: [], members: [] };
 }

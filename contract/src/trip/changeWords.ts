@@ -8,12 +8,15 @@ import {
 import { clockWords, dateWords, eachInWords, type Values, type Worded, type Wording } from '../plan/fields';
 import { ITEM_FIELDS } from '../plan/itemFields';
 import { ROOM_FIELDS } from '../plan/roomFields';
+import { listInWords } from '../text/counts';
 import { dateInWords, instantInWords } from '../time/time';
 import { ENTRY_DEFAULTS, ENTRY_FIELDS } from './entryFields';
 import { flightDifferences, flightHeadline } from './flightNewsWords';
 import type { Entry, EntryChange } from './trip';
 
 const { type, title, note, ...details } = ENTRY_FIELDS;
+
+const peopleWords = eachInWords((userIds: string[], { nameOf }) => listInWords(userIds.map(nameOf)));
 
 /** What can differ for a person, the most pressing first. */
 const TOLD = Object.entries<Worded>({
@@ -22,11 +25,10 @@ const TOLD = Object.entries<Worded>({
   date: { label: 'Date', words: dateWords },
   clock: { label: 'Hour', words: clockWords },
   roomNumber: ROOM_FIELDS.roomNumber,
-  roommateIds: {
-    label: 'Roommate',
-    words: eachInWords((userIds: string[], { nameOf }) => userIds.map(nameOf).join(' and ')),
-  },
+  roommateIds: { label: 'Roommate', words: peopleWords },
   ...details,
+  driverIds: { label: 'Driver', words: peopleWords },
+  riderIds: { label: 'Riders', words: peopleWords },
   ...ITEM_FIELDS.tickets.perPerson.details,
   title,
   type,
@@ -34,9 +36,9 @@ const TOLD = Object.entries<Worded>({
 });
 
 function valuesOf(entry: Entry): Values {
-  const { startAt, startZone, endAt, endZone, stay } = entry;
+  const { startAt, startZone, endAt, endZone, stay, car } = entry;
   const times = { start: { at: startAt, zone: startZone }, end: endAt && { at: endAt, zone: endZone } };
-  return { ...ENTRY_DEFAULTS, ...entry, ...(stay ?? times) };
+  return { ...ENTRY_DEFAULTS, ...entry, ...(stay ?? car ?? times) };
 }
 
 function toldOf({ before, after }: EntryChange, wording: Wording): [Worded, Difference][] {
@@ -61,6 +63,7 @@ export function differencesIn(change: EntryChange, wording: Wording): Difference
 }
 
 function whenInWords(entry: Entry): string {
+  if (entry.car) return entry.vehicle;
   return entry.stay ? dateInWords(entry.stay.date) : instantInWords(entry.startAt, entry.startZone);
 }
 

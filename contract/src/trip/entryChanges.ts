@@ -7,9 +7,9 @@ import { sameValue } from '../common/sameValue';
 import { lastShown } from './lastShown';
 import type { Entry, EntryChange, Revision, ToldEntry } from './trip';
 
-/** A check-in that only follows a moved flight is not a change of its own. */
+/** A check-in or a car that only follows a moved flight is not a change of its own. */
 function withoutPlacement(entry: Entry | null): object | null {
-  return entry && { ...entry, dueAt: null, startAt: entry.stay ? null : entry.startAt };
+  return entry && { ...entry, dueAt: null, startAt: (entry.stay ?? entry.car) ? null : entry.startAt };
 }
 
 export function isRealChange({ before, after, restored = false }: EntryChange): boolean {
@@ -61,7 +61,7 @@ export function changesByPerson(
   const [old, next] = [personalPlans(oldPlan), personalPlans(nextPlan)];
   return new Map(
     [...people]
-      .map((userId) => [userId, changesBetweenEntries(old(userId).entries, next(userId).entries)] as const)
+      .map((userId) => [userId, changesBetweenEntries(old(userId).watched, next(userId).watched)] as const)
       .filter(([, changes]) => changes.length > 0),
   );
 }

@@ -34,7 +34,7 @@ export function changeWithDefaults({ itemId, before, after }: EntryChange): Entr
 /** A trip that an earlier release stored, with the fields that have been added since. */
 export function tripWithDefaults(trip: Trip): Trip {
   return {
-    ...trip,
+    ...withDefaults(trip, { vehicles: [] }),
     weekend: withDefaults(trip.weekend, defaultsOf(WEEKEND_FIELDS)),
     items: trip.items.map((item) => withDefaults(item, ENTRY_DEFAULTS)),
     stays: trip.stays.map((stay) => withDefaults(stay, STAY_DEFAULTS)),

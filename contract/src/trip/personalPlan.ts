@@ -1,14 +1,19 @@
 import { namesOf, pick } from '../plan/fields';
 import { addressBook } from '../plan/places';
-import type { Occupancy, Plan, PlanItem, PlanRoom } from '../plan/plan';
+import type { Occupancy, Plan, PlanItem, PlanRoom, PlanVehicle } from '../plan/plan';
 import { byStart, compareText } from '../plan/planRecords';
+import { aboard } from '../plan/vehicleFields';
 import { ENTRY_FIELDS } from './entryFields';
 import { entriesOfStay, placedAfterArrival, stayOf, type BareStay } from './stayEntries';
 import type { Entry } from './trip';
+import { handoverEntries, ownVehicle, seatEntries } from './vehicleEntries';
 
 export interface PersonalPlan {
   entries: Entry[];
   stays: BareStay[];
+  vehicles: PlanVehicle[];
+  /** All whose changes they are told of: the entries, and their place in each vehicle. */
+  watched: Entry[];
 }
 
 const SEEN_AS_STORED = namesOf(ENTRY_FIELDS);
@@ -57,6 +62,9 @@ export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
   for (const item of plan.items) for (const userId of item.assigneeIds) appendTo(itemsOf, userId, item);
   for (const room of plan.rooms)
     for (const own of room.occupants) appendTo(bedsOf, own.userId, { own, room });
+  const vehiclesOf = new Map<string, PlanVehicle[]>();
+  for (const vehicle of [...plan.vehicles].sort((a, b) => compareText(a.id, b.id)))
+    for (const userId of aboard(vehicle)) appendTo(vehiclesOf, userId, vehicle);
 
   const addressOf = addressBook(plan);
   const shared = new Map<PlanItem, Entry>();
@@ -80,6 +88,9 @@ export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
       return entriesOfStay(stay, `${stay.hotelId}-${visit}`, timed);
     });
     const entries = [...timed.map((entry) => placedAfterArrival(entry, timed)), ...stayEntries];
-    return { entries: entries.sort(inItineraryOrder), stays };
+    const vehicles = (vehiclesOf.get(userId) ?? []).map((vehicle) => ownVehicle(vehicle, userId));
+    for (const vehicle of vehicles) entries.push(...handoverEntries(vehicle, timed));
+    entries.sort(inItineraryOrder);
+    return { entries, stays, vehicles, watched: entries.concat(seatEntries(vehicles, timed, plan.weekend)) };
   };
 }

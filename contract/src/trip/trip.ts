@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { flightNewsSchema, flightStatusSchema } from '../flights/flightStatus';
 import { schemaOf } from '../plan/fieldRules';
+import { VEHICLE_FIELDS } from '../plan/vehicleFields';
 import { weekendSchema } from '../plan/weekends';
 import { ENTRY_FIELDS, OFFICE_FIELDS, STAY_FIELDS } from './entryFields';
 
@@ -33,6 +34,8 @@ export const entrySchema = schemaOf(ENTRY_FIELDS).extend({
       roommateIds: z.array(idSchema),
     })
     .nullable(),
+  /** Set on someone's place in a car, which is told in changes but is no item. */
+  car: z.object({ driverIds: z.array(idSchema), riderIds: z.array(idSchema) }).optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 
@@ -96,12 +99,14 @@ export const tripSchema = z.object({
   inParty: z.boolean(),
   items: z.array(itineraryItemSchema),
   stays: z.array(staySchema),
+  /** Those that they are in. For a rider, `reference` is empty, and `pickUp` and `dropOff` are null. */
+  vehicles: z.array(schemaOf(VEHICLE_FIELDS).extend({ id: idSchema })),
   revision: z.number(),
   /** The reader's own: a manager's "Got it" is not the driver's. */
   acknowledgedRevision: z.number(),
   /** The revisions after `acknowledgedRevision`, oldest first. `netChanges` folds them. */
   changeLog: z.array(revisionSchema),
-  /** Display names for the roommate ids in `items` and `changeLog`. */
+  /** Display names for roommates and those in their cars, now or in `changeLog`. */
   names: z.record(z.string(), z.string()),
 });
 export type Trip = z.infer<typeof tripSchema>;

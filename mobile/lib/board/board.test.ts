@@ -27,7 +27,7 @@ function planOf(...items: PlanItem[]): Plan {
     minRestHours: 8,
     ...dates,
   };
-  return { weekend, items, hotels: [], rooms: [], members: [] };
+  return { weekend, items, hotels: [], rooms: [], vehicles: [], members: [] };
 }
 
 const people = ['Ana', 'Ben', 'Cy', 'Dee', 'Eli', 'Zoë', 'Gus', 'Hal', 'Ida'].map((name, index): Person => ({

@@ -36,7 +36,7 @@ async function lastChanges(db: Db, userId: string): Promise<Map<string, Map<stri
     byWeekend.set(weekendId, byItem);
     for (const { itemId, before, after } of JSON.parse(changes) as EntryChange[]) {
       const entry = after ?? before;
-      if (entry) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
+      if (entry && !entry.car) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
     }
   }
   return byWeekend;

@@ -5,7 +5,7 @@ import type { Viewer } from '../access/viewer';
 import { readingFor } from '../plan/planReading';
 import type { Services } from '../platform/services';
 
-/** The items, tickets and beds that someone still has ahead of them, weekend by weekend. A stay can outlast its weekend. */
+/** The items, tickets, beds and cars that someone still has ahead of them, weekend by weekend. A stay can outlast its weekend. */
 export async function listHoldings(services: Services, viewer: Viewer, userId: string): Promise<Holding[]> {
   const now = services.clock.instant();
   const today = now.slice(0, 10);
@@ -20,7 +20,7 @@ export async function listHoldings(services: Services, viewer: Viewer, userId: s
     .execute();
   const holdings: Holding[] = [];
   for (const { weekendId, name, endDate } of weekends) {
-    const { entries, stays } = (await readingFor(services, viewer, weekendId)).partOf(userId);
+    const { entries, stays, vehicles } = (await readingFor(services, viewer, weekendId)).partOf(userId);
     const lines = [
       ...entries
         .filter((entry) => !entry.stay && (entry.endAt ?? entry.startAt) >= now)
@@ -33,6 +33,9 @@ export async function listHoldings(services: Services, viewer: Viewer, userId: s
           ({ hotelName, checkIn, checkOut }) =>
             `A bed at ${hotelName} · ${dateInWords(checkIn)} to ${dateInWords(checkOut)}`,
         ),
+      ...(endDate >= today ? vehicles : []).map(
+        (vehicle) => `${vehicle.driverIds.includes(userId) ? 'Drives' : 'A seat in'} ${vehicle.name}`,
+      ),
     ];
     if (lines.length === 0 && endDate >= today) lines.push('A place in the travel party');
     if (lines.length > 0) holdings.push({ weekendId, weekendName: name, lines });

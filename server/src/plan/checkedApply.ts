@@ -1,5 +1,6 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { delaysIn } from '@crew-travel/contract/journey/linkedDelays';
+import { KINDS, type Kind } from '@crew-travel/contract/plan/kinds';
 import { refuseCircles, requireAnchors, withLinksKept } from '@crew-travel/contract/plan/links';
 import { withPlacesKept } from '@crew-travel/contract/plan/places';
 import type { Plan } from '@crew-travel/contract/plan/plan';
@@ -8,6 +9,7 @@ import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/p
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { requireActiveTeammates } from '../access/scope';
 import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
@@ -18,7 +20,6 @@ import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
 const OPERATIONS_IN_A_TURN = 2000;
-const PEOPLE_FIELD = { item: 'assigneeIds', room: 'occupantIds', member: 'userId' } as const;
 
 export async function conflictRefusal(
   db: Db,
@@ -40,10 +41,18 @@ export async function conflictRefusal(
   return new Refusal(409, PLAN_CONFLICT, message, { conflicts });
 }
 
-function peopleAddedBy({ kind, id, before, after }: Operation): string[] {
-  if (kind === 'member') return after ? [id] : [];
-  const already = new Set(peopleNamedIn(before));
-  return peopleNamedIn(after).filter((userId) => !already.has(userId));
+/** By the field that a refusal should name. */
+function peopleAddedBy(operations: Operation[]): Map<string, string[]> {
+  const added = new Map<string, string[]>();
+  for (const { kind, id, before, after } of operations) {
+    if (kind === 'member' && after) appendTo(added, 'userId', id);
+    const { fields }: Kind = KINDS[kind];
+    const already = new Set(peopleNamedIn(before));
+    for (const [name, value] of Object.entries(after ?? {}))
+      for (const userId of fields[name]?.perPerson ? peopleNamedIn({ [name]: value }) : [])
+        if (!already.has(userId)) appendTo(added, fields[name]?.sentAs ?? name, userId);
+  }
+  return added;
 }
 
 async function withFollowers(db: Db, before: Plan, edited: Plan): Promise<Plan> {
@@ -82,8 +91,7 @@ export async function applyChecked(
     await giveWay();
     checkPlan(plan, batch);
   }
-  for (const [kind, field] of Object.entries(PEOPLE_FIELD)) {
-    const added = operations.filter((operation) => operation.kind === kind).flatMap(peopleAddedBy);
+  for (const [field, added] of peopleAddedBy(operations)) {
     await requireActiveTeammates(
       db,
       teamId,

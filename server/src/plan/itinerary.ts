@@ -1,4 +1,5 @@
 import { namesOf, pick } from '@crew-travel/contract/plan/fields';
+import { HANDOVERS } from '@crew-travel/contract/plan/vehicleFields';
 import { OFFICE_FIELDS } from '@crew-travel/contract/trip/entryFields';
 import { entryOf, inItineraryOrder, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
@@ -39,10 +40,12 @@ function listed(
 export function personalItinerary(
   reading: PlanReading,
   userId: string,
-  { entries, stays }: PersonalPlan,
+  { entries, stays, vehicles }: PersonalPlan,
 ): ItineraryItem[] {
   return entries.map((entry) => {
     const { id, stay } = entry;
+    const vehicle = vehicles.find((own) => HANDOVERS.some((edge) => id === `${own.id}-${edge}`));
+    if (vehicle) return listed(reading, entry, [userId], reading.stampOf('vehicle', vehicle.id), userId);
     if (!stay)
       return listed(
         reading,

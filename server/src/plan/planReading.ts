@@ -1,7 +1,7 @@
 import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { personalPlans, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { partyOf } from '@crew-travel/contract/plan/planRecords';
+import { partyOf, recordCount } from '@crew-travel/contract/plan/planRecords';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
@@ -59,7 +59,7 @@ async function readPlan(
 
 const cachedReading = stampedCache<PlanReading>(
   MAX_CACHED_RECORDS,
-  ({ plan }) => RECORDS_OF_AN_EMPTY_WEEKEND + plan.items.length + plan.rooms.length,
+  ({ plan }) => RECORDS_OF_AN_EMPTY_WEEKEND + recordCount(plan),
 );
 
 /** A weekend of the viewer's team, deleted or not, kept until it changes. The caller decides who may see what. */

@@ -1,3 +1,4 @@
+import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
 import type { Entry, Revision, Trip } from '@crew-travel/contract/trip/trip';
 import type { Viewer } from '../access/viewer';
@@ -14,17 +15,20 @@ type TripChanges = Pick<Trip, 'revision' | 'acknowledgedRevision' | 'changeLog'>
 function buildTrip(reading: PlanReading, personId: string, changes: TripChanges): Trip {
   const part = reading.partOf(personId);
   const names: Trip['names'] = {};
-  const nameRoommates = (entry: Entry | null): void =>
-    entry?.stay?.roommateIds.forEach((id) => (names[id] = reading.nameOf(id)));
-  part.entries.forEach(nameRoommates);
+  const nameOthers = (entry: Entry | null): void =>
+    (entry?.car ? aboard(entry.car) : entry?.stay?.roommateIds)?.forEach(
+      (id) => (names[id] = reading.nameOf(id)),
+    );
+  part.watched.forEach(nameOthers);
   for (const logged of changes.changeLog)
-    for (const { before, after } of logged.changes) [before, after].forEach(nameRoommates);
+    for (const { before, after } of logged.changes) [before, after].forEach(nameOthers);
   return {
     weekend: reading.plan.weekend,
     personId,
     inParty: reading.party.has(personId),
     items: personalItinerary(reading, personId, part),
     stays: part.stays.map((stay) => withRoommateNames(reading, stay)),
+    vehicles: part.vehicles,
     ...changes,
     names,
   };
@@ -63,7 +67,7 @@ export async function loadTrip(
   if (!drafted) return buildTrip(live, personId, changes);
 
   const draft = await draftReadingFor(services, viewer, weekendId);
-  const unpublished = changesBetweenEntries(live.partOf(personId).entries, draft.partOf(personId).entries);
+  const unpublished = changesBetweenEntries(live.partOf(personId).watched, draft.partOf(personId).watched);
   if (unpublished.length > 0)
     changes.changeLog.push({ revision: (changes.revision += 1), changes: unpublished });
   return buildTrip(draft, personId, changes);
