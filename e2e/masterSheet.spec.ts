@@ -17,12 +17,19 @@ function masterSheet(crew: string[]): string {
     const reference = `KX7P${10 + CREW.indexOf(name)}`;
     return `${name},${OUT[Math.floor(at / 30)]},${reference},${home},Copse Lodge,Twin,${crew[at ^ 1]}`;
   });
-  return ['Name,Out date,Out flight,Route,Dep,Arr,PNR,Ret date,Ret flight,Route,Dep,Arr,Hotel,Room type,Sharing with', ...rows]
+  return [
+    'Name,Out date,Out flight,Route,Dep,Arr,PNR,Ret date,Ret flight,Route,Dep,Arr,Hotel,Room type,Sharing with',
+    ...rows,
+  ]
     .join('\n')
     .replace('\nTom Berg', '\nBERG/THOMASMR');
 }
 
-test('a 60-person master sheet reaches the phones in 10 clicks, and its next version in 4', async ({ office, device, newDevice }) => {
+test('a 60-person master sheet reaches the phones in 10 clicks, and its next version in 4', async ({
+  office,
+  device,
+  newDevice,
+}) => {
   const weekend = await newWeekend(office);
   const ilka = await newMember(office, CREW[0]!);
   const staff = CREW.slice(1).map((name, at) => `${name},crew${at}@team.example`);
@@ -39,7 +46,11 @@ test('a 60-person master sheet reaches the phones in 10 clicks, and its next ver
     clicks = 0;
     await click(button('Import').or(button('Bring in a sheet')).first());
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), click(button('Choose a file'))]);
-    await chooser.setFiles({ name: 'travel.csv', mimeType: 'text/csv', buffer: Buffer.from(masterSheet(crew)) });
+    await chooser.setFiles({
+      name: 'travel.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(masterSheet(crew)),
+    });
   }
   async function publish(): Promise<void> {
     await click(button('Publish'));
@@ -73,5 +84,7 @@ test('a 60-person master sheet reaches the phones in 10 clicks, and its next ver
   await expect(onPhone('SN2093')).toBeVisible();
   const flights: { flightIata: string }[] = await ilka.get(`/weekends/${weekend.id}/itinerary`);
   expect(flights.flatMap(({ flightIata }) => flightIata ?? [])).toEqual(['SN2093', 'BA398']);
-  expect(await ilka.get(`/weekends/${weekend.id}/room`)).toMatchObject([{ roommates: [{ displayName: CREW[31] }] }]);
+  expect(await ilka.get(`/weekends/${weekend.id}/room`)).toMatchObject([
+    { roommates: [{ displayName: CREW[31] }] },
+  ]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isSamePerson, nameMatcher, peopleCalled } from './names';
+import { isSamePerson, nameMatcher, shortNameMatcher } from './names';
 
 const team = [
   ...['Jörg Müller', 'Tom Berg', 'Zoë María Ferrán', 'Ilka Varga', 'Imre Varga', 'Piet van der Meer'],
@@ -7,6 +7,7 @@ const team = [
   ...['Christian Papadakisz', 'Christiane Papadakisz', 'Maria Garcia'],
 ].map((displayName) => ({ displayName }));
 const match = nameMatcher(team);
+const called = shortNameMatcher(team);
 const names = (people) => people.map(({ displayName }) => displayName);
 
 test.each([
@@ -43,10 +44,10 @@ test.each(['Ilka and Imre Varga', 'Ilka & Imre Varga', 'Ilka Varga, Nia Holt', '
 );
 
 test('a first name, a surname or initials give everyone whom they fit', () => {
-  expect(names(peopleCalled(team, 'Ilka'))).toEqual(['Ilka Varga']);
-  expect(names(peopleCalled(team, 'Mueller'))).toEqual(['Jörg Müller']);
-  expect(names(peopleCalled(team, 'Z.F.'))).toEqual(['Zoë María Ferrán']);
-  expect(names(peopleCalled(team, 'Tom B'))).toEqual(['Tom Berg']);
-  expect(names(peopleCalled(team, 'IV'))).toEqual(['Ilka Varga', 'Imre Varga']);
-  expect(peopleCalled(team, 'Dan')).toEqual([]);
+  expect(names(called('Ilka'))).toEqual(['Ilka Varga']);
+  expect(names(called('Mueller'))).toEqual(['Jörg Müller']);
+  expect(names(called('Z.F.'))).toEqual(['Zoë María Ferrán']);
+  expect(names(called('Tom B'))).toEqual(['Tom Berg']);
+  expect(names(called('IV'))).toEqual(['Ilka Varga', 'Imre Varga']);
+  expect(called('Dan')).toEqual([]);
 });

@@ -37,7 +37,7 @@ export interface NameMatch<Person> {
   person: Person | null;
   /** Those whose name it is, or begins. */
   candidates: Person[];
-  /** Failing those, who may be meant, the likeliest first: Tom Berg for "BERG/THOMAS". */
+  /** Failing those, who is most likely meant: Tom Berg for "BERG/THOMAS". */
   likely?: Person[];
 }
 
@@ -73,26 +73,30 @@ export function nameMatcher<Person extends Named>(people: Person[]): (typed: str
     }
     const candidates = those(({ spellings }) => spellings.some((name) => eachWordBegins(words, name)));
     if (candidates.length > 0) return { person: null, candidates };
-    const likely = spelled
-      .map(({ person, spellings }) => ({
-        person,
-        score: Math.max(...spellings.map((name) => likeness(words, name))),
-      }))
-      .filter(({ score }) => score > 0)
-      .sort((a, b) => b.score - a.score);
-    return { person: null, candidates, likely: likely.map(({ person }) => person) };
+    const scores = spelled.map(({ spellings }) =>
+      Math.max(...spellings.map((name) => likeness(words, name))),
+    );
+    const best = scores.reduce((most, score) => Math.max(most, score), 1);
+    return { person: null, candidates, likely: people.filter((_, at) => scores[at] === best) };
   };
 }
 
-/** Those for whom this is a first name, a surname or initials, as at the head of a narrow column. */
-export function peopleCalled<Person extends Named>(people: Person[], typed: string): Person[] {
-  const words = withoutTitles(wordsOf(typed));
-  const letters = wordsOf(typed).join('');
+/** Finds everyone for whom this is a first name, a surname or initials, as at the head of a narrow column. */
+export function shortNameMatcher<Person extends Named>(people: Person[]): (typed: string) => Person[] {
   const initialsOf = (name: string[]): string => name.map((word) => word[0]).join('');
-  const isShortFor = (name: string[]): boolean =>
-    (words.some((word) => name.includes(word)) && eachWordBegins(words, name)) ||
-    [name, [name[0] ?? '', name.at(-1) ?? '']].map(initialsOf).includes(letters);
-  return people.filter(({ displayName }) => spellingsOf(displayName).some(isShortFor));
+  const spelled = people.map((person) => {
+    const spellings = spellingsOf(person.displayName);
+    const initials = spellings.flatMap((name) => [name, [name[0] ?? '', name.at(-1) ?? '']].map(initialsOf));
+    return { person, spellings, initials };
+  });
+  return (typed) => {
+    const [words, letters] = [withoutTitles(wordsOf(typed)), wordsOf(typed).join('')];
+    const isShortFor = (name: string[]): boolean =>
+      words.some((word) => name.includes(word)) && eachWordBegins(words, name);
+    return spelled
+      .filter(({ spellings, initials }) => initials.includes(letters) || spellings.some(isShortFor))
+      .map(({ person }) => person);
+  };
 }
 
 /** Whether two mentions in one booking are of one person. There, a part of the name is enough: "Mr Doe". */

@@ -77,6 +77,19 @@ describe('edits made in the app', () => {
     expect(desk.items()[0]).toBe('07-01T09:00 BA389 Ilka:14F Noor Tom Zoë:1A Bags');
   });
 
+  test('are kept over an import that version 0.2 remembered, with one fingerprint for a whole list', async () => {
+    const desk = await deskWith(PLAN);
+    for (const prints of desk['memory'].values())
+      for (const key of Object.keys(prints)) if (/^\$(listed|sheet|what|day)| /.test(key)) delete prints[key];
+    desk.edit('Out', { assigneeIds: ['Zoë'], tickets: [{ userId: 'Zoë', seat: '1A', bookingRef: '' }] });
+    const { counts } = await desk.send(changed('Drivers', 'Tom Berg').slice(0, -1));
+    expect(counts).toMatchObject({ changed: 1, gone: 1 });
+    expect([desk.items()[0], desk.items()[2]]).toEqual([
+      '07-01T09:00 BA389 Zoë:1A Bags',
+      '07-02T09:30 Briefing Tom',
+    ]);
+  });
+
   test('a value that no sheet has said is not replaced unasked', async () => {
     const desk = await deskWith(['Date,Start,Title', '2 Jul,06:20,Lobby']);
     desk.edit('Lobby', { note: 'Boots' });

@@ -5,7 +5,7 @@ import { ActionButton, AppText, Card, Checkbox, Icon, StatusChip } from '@/compo
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, space, usePalette } from '@/theme';
 
-const PAGE = 24;
+const PAGE = { desk: 80, phone: 20 };
 
 interface Props {
   losses: ImportLoss[];
@@ -13,11 +13,11 @@ interface Props {
   onTick: (ids: string[]) => void;
 }
 
-/** Leads every preview. One tick covers only the lines that are in view. */
+/** Leads every preview. One tick covers only the lines that are listed. */
 export function LossList({ losses, ticked, onTick }: Props): ReactElement | null {
   const wide = useIsWide();
   const palette = usePalette();
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(wide ? PAGE.desk : PAGE.phone);
   if (losses.length === 0) return null;
 
   const idsOf = (list: ImportLoss[]): string[] => list.flatMap(({ id }) => id ?? []);

@@ -1,5 +1,5 @@
 import { withoutTitles } from '@crew-travel/contract/people/nameForms';
-import { nameMatcher, peopleCalled } from '@crew-travel/contract/people/names';
+import { nameMatcher, shortNameMatcher } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { foldText, wordsOf } from '@crew-travel/contract/text/matching';
@@ -43,6 +43,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
   const presentIds = new Set(present.map(({ id }) => id));
   const byEmail = new Map(present.map((person) => [person.email, person]));
   const findName = nameMatcher(present);
+  const findShort = shortNameMatcher(present);
   const findLeaver = nameMatcher(team.filter(({ id }) => !presentIds.has(id)));
   const groups = new Map<string, string[]>();
   for (const { id, groups: own } of present) for (const group of own) appendTo(groups, bareWord(group), id);
@@ -153,7 +154,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
     readList(place.value, (name) => {
       const sure = certainly(name) ?? groups.get(`${bareWord(name)}s`);
       if (sure) return sure;
-      const called = peopleCalled(present.filter(among), name);
+      const called = findShort(name).filter(among);
       if (called.length === 1 && !groups.has(bareWord(name))) return called.map(({ id }) => id);
       return askWho(name, place, called.length > 0 ? called : undefined);
     });

@@ -176,6 +176,8 @@ export function mergeItems(
     const item = items.get(id);
     if (!item || !values || !remembered || inSheet.has(candidate)) continue;
     if (inSkippedRows.has(tidyText(values.title)) || inSkippedRows.has(values.flightIata)) continue;
+    // A sheet of flights says nothing of the calls, nor a schedule of the flights.
+    if (!table.has(values.flightIata ? 'flightIata' : 'title')) continue;
     if (scope.replaces.has(candidate)) {
       shown.set(id, previewRow('gone', { id, ...describe(values) }));
       if (remove.has(id) && items.delete(id)) learnt.set(`item ${id}`, null);

@@ -25,7 +25,8 @@ export function mergeMaster(context: Context): Merged {
     ...context,
     table: itemTable(table, [...passengers.keys()]),
     namingOf: (row) => passengers.get(row) ?? null,
-    speaksFor: { userIds, form: printOf(flightHeadings.join()) },
+    // With one flight to a row, a person's others may be in another file.
+    speaksFor: flightHeadings.length > 1 ? { userIds, form: printOf(flightHeadings.join()) } : undefined,
   });
 
   /** Each runs if the sheet has its column, on the plan as those before it leave it. */

@@ -5,7 +5,8 @@ import { recogniseColumns, rowsBelow, type Column, type Headings } from '../impo
 import { isFlightNumber, LEG_COLUMNS, PERSON_COLUMNS, type LegColumn, type PlanColumn } from './layout';
 
 const OUT = /\b(?:out|outbound|outward|outgoing|ob|hin|aller)\b/;
-const BACK = /\b(?:ret|rtn|return|returning|back|home|homebound|inbound|in|ib|retour)\b/;
+const INBOUND = /\b(?:inbound|in|ib)\b/;
+const BACK = new RegExp(`\\b(?:ret|rtn|return|returning|back|home|homebound|retour)\\b|${INBOUND.source}`);
 const WHICH_LEG = new RegExp(
   `${OUT.source}|${BACK.source}|\\b(?:leg|connecting|onward|\\d(?:st|nd|rd|th)?)\\b`,
   'g',
@@ -85,9 +86,13 @@ export function legsOf(allColumns: ImportPreview['columns']): Leg[] {
   );
   const holding = (field: LegColumn) => columns.filter((column) => column.field === field);
   const flights = holding('flightIata');
-  const named = flights.findIndex(({ words }, at) => (at > 0 || flights.length === 1) && BACK.test(words));
+  // "Inbound" before any other flight is the way to the race.
+  const named = flights.findIndex(({ words }, at) => BACK.test(words) && (at > 0 || !INBOUND.test(words)));
   const firstReturn = named < 0 ? Math.ceil(flights.length / 2) : named;
-  const legs = flights.map((_, at): Leg => ({ letters: {}, isReturn: at >= firstReturn }));
+  const legs = flights.map(({ words }, at): Leg => ({
+    letters: {},
+    isReturn: at >= firstReturn && !(named === 0 && OUT.test(words)),
+  }));
 
   // A field that every flight has goes to them in order. Any other goes with the columns that it stands among.
   let [block, seen] = [0, new Set<LegColumn>()];

@@ -56,8 +56,12 @@ export function mergeLodgings(
   const learn = (userId: string, prints: Prints): void =>
     void learnt.set(`guest ${userId}`, { ...baseOf(userId), ...learnt.get(`guest ${userId}`), ...prints });
   const placingOf = (party: RoomParty): string => printOf([party.guests[0].hotel.id, ...idsOf(party)].join());
-  const stayWords = (stay: Stay): string =>
-    `${nameOf(stay.own.userId)} ${matesOf(stay).length > 0 ? `shares with ${namesOf(matesOf(stay))}` : 'is alone'} at ${hotels.get(stay.room.hotelId)?.name}`;
+  /** It names the hotel only if that is not the one in the sheet. */
+  function stayWords(stay: Stay, { hotel }: Guest): string {
+    const mates = namesOf(matesOf(stay));
+    const where = stay.room.hotelId === hotel.id ? '' : ` at ${hotels.get(stay.room.hotelId)?.name}`;
+    return `${nameOf(stay.own.userId)} is ${mates ? `with ${mates}` : 'alone'}${where}`;
+  }
 
   function isInPlace(party: RoomParty): boolean {
     const [ids, { hotel, held }] = [idsOf(party), party.guests[0]];
@@ -109,7 +113,7 @@ export function mergeLodgings(
         ids.length > 1
           ? `Put ${namesOf(ids)} in one room at ${hotel.name}`
           : `Put ${namesOf(ids)} alone at ${hotel.name}`,
-      detail: `Now ${stays.map(stayWords).join('; ')}`,
+      detail: `Now ${stays.map((stay) => stayWords(stay, guests[0])).join('; ')}`,
     });
   }
 
@@ -268,7 +272,7 @@ export function mergeLodgings(
       // Until the sharing is ticked, a newcomer still needs a bed.
       const alone: RoomParty = { guests: [{ ...guest, roomNumber: '', confirmation: '' }], joining: [] };
       if (!held && !baseOf(userId)) return mergeGuest(alone.guests[0], alone, roomFor(alone));
-      const detail = held ? `Left as it is: ${stayWords(held)}` : 'Taken out in the app';
+      const detail = held ? `Left as it is: ${stayWords(held, guest)}` : 'Taken out in the app';
       return previewRow('unchanged', {
         row: row.number,
         when: held ? nightsWords(held.own) : '',

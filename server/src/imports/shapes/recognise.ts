@@ -1,4 +1,4 @@
-import { nameMatcher, peopleCalled } from '@crew-travel/contract/people/names';
+import { nameMatcher, shortNameMatcher } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import type { GridRow } from '../files/grid';
@@ -50,11 +50,11 @@ function marksHeadings(plain: Found, rows: GridRow[], isOfTeam: Test): Found | n
 
 /** The plan in any of its shapes: a row for each item, the same with marks, or a row for each person. */
 export function planLayout(team: Person[]): Layout<PlanColumn> {
-  const findName = nameMatcher(team);
+  const [findName, findShort] = [nameMatcher(team), shortNameMatcher(team)];
   const groups = new Set(team.flatMap((person) => person.groups.map(bareWord)));
   const isNameOrGroup: Test = (text) => groups.has(bareWord(text)) || !!findName(text).person;
   const isOfTeam: Test = (text) =>
-    groups.has(bareWord(text)) || groups.has(`${bareWord(text)}s`) || peopleCalled(team, text).length > 0;
+    groups.has(bareWord(text)) || groups.has(`${bareWord(text)}s`) || findShort(text).length > 0;
   const namesPeople: Test = (text) => [text, ...text.split(/[;,\n]/, 2)].some(isNameOrGroup);
 
   function isMaster(master: Found, found: Found, rows: GridRow[]): boolean {

@@ -53,6 +53,11 @@ describe('a row for each person', () => {
     expect(await desk.send(MASTER)).toMatchObject({ applied: true, operations: [], losses: [] });
   });
 
+  test('its columns may stand in any order', async () => {
+    const desk = await deskWith(MASTER.map((line) => line.split(',').reverse().join()));
+    expect([desk.items(), desk.rooms()]).toEqual([FLIGHTS, ROOMS]);
+  });
+
   test('with no flight home, check-out is asked once', async () => {
     const desk = new SheetDesk();
     const sheet = [HEADINGS, `Tom Berg,,${OUT},,,own arrangements,,,,Abbey Inn,Single,,`];
