@@ -17,7 +17,9 @@ export async function expectAccessible(page: Page): Promise<void> {
 /** Saves NAME.png and NAME-dark.png, in SCREENSHOT_DIR or else with the test's results. */
 export async function screenshot(page: Page, name: string): Promise<void> {
   const folder = process.env.SCREENSHOT_DIR ?? test.info().outputDir;
-  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(() =>
+    new Promise((idle) => requestIdleCallback(idle, { timeout: 500 })).then(() => document.fonts.ready),
+  );
   for (const [colorScheme, suffix] of [
     ['dark', '-dark'],
     ['light', ''],

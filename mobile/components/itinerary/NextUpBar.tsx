@@ -34,7 +34,7 @@ export function NextUpBar({ line, nowMs, onPress }: Props): ReactElement {
       <Tappable
         aria-label={`${stateText(line, nowMs)}: ${clock} ${offset}, ${line.title}, ${countdown}`}
         onPress={onPress}
-        style={[styles.bar, { backgroundColor: palette.hero }]}
+        style={[styles.bar, { backgroundColor: palette.hero, borderColor: palette.edge }]}
       >
         <Icon name={TYPE_ICONS[line.type]} size={15} tone="onHeroQuiet" />
         <AppText
@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
   ground: { position: 'absolute', top: 0, left: 0, right: 0, height: BAR_HEIGHT / 2 },
   bar: {
     height: BAR_HEIGHT,
+    // Parts it from the rest of the card, which slides away beneath.
+    borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

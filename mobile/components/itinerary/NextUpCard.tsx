@@ -127,7 +127,7 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.hero },
-  main: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 14 },
+  main: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.md },
   item: { gap: space.sm },
   head: {
     flexDirection: 'row',

@@ -15,10 +15,11 @@ const PAST_AT_FIRST = 5;
 export function WeekendList({ weekends }: { weekends: ListedWeekend[] }): ReactElement {
   const nowMs = useNow();
   const now = toInstant(nowMs);
-  const away = absencesOf(useJourney().journey).find(
+  const travel = useJourney();
+  const away = absencesOf(travel.journey).find(
     ({ leavesMs, returnsMs }) => leavesMs <= nowMs && nowMs < returnsMs,
   );
-  const nextUp = useNextUp(useJourney());
+  const nextUp = useNextUp(travel);
   const openLine = useOpenLine();
   const [showsAll, setShowsAll] = useState(false);
   // A weekend is not past while its way home is still to come, or its cancellation is unread.

@@ -1,0 +1,2 @@
+/** A phone's build embeds its fonts. */
+export function loadTypefaces(): void {}
