@@ -50,6 +50,8 @@ export function sampleTrip(
       dutyPhone: '',
       minRestHours: 8,
       airportLeadMinutes: 120,
+      country: '',
+      passportMonths: 0,
       ...dates,
     },
     personId: 'ilka',

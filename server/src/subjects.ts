@@ -1,4 +1,5 @@
 import { addAccounts } from './accounts/routes';
+import { addAttention } from './attention/routes';
 import { addCalendar } from './calendar/routes';
 import { addChat } from './chat/routes';
 import { addDeletion } from './deletion/routes';
@@ -27,6 +28,7 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addPlan,
   addParty,
   addReadiness,
+  addAttention,
   addNotifications,
   addFlights,
   addCalendar,

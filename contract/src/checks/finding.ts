@@ -18,6 +18,8 @@ export interface Finding {
   fixInWeekendId?: string | undefined;
   /** The instant or date at which it bites, for ordering. */
   at: string;
+  /** The instant or date after which it is past, where that is not the end of its items. */
+  until?: string | undefined;
   /** Findings that name the same cause are told as one. */
   cause?: string | undefined;
 }

@@ -4,7 +4,7 @@ import type { PlanStep } from '../journey/planJourneys';
 import { endOf, endZoneOf, isDuty, isFlight, isLost, isTransfer, sameClocks } from '../journey/steps';
 import { goesToAirport, isHireCar, soundsLikeBase } from '../journey/wordSigns';
 import type { PlanItem } from '../plan/plan';
-import { DAY_MS, HOUR_MS, instantInWords, toInstant } from '../time/time';
+import { addDays, DAY_MS, HOUR_MS, instantInWords, toInstant } from '../time/time';
 import {
   byItem,
   casesOf,
@@ -167,6 +167,8 @@ export function missingWaysHome(check: Check): Finding[] {
       .map(([back]): Fix => back.map((leg) => putOn(check, leg, peopleIn(cases))));
     const words = (who: string): string =>
       `No flight home or onward for ${who} after ${named(check, flight)} on ${startInWords(flight)}.`;
-    return findingOf(check, { kind: 'noWayHome', cases, steps: [flight], words, fixes }, true);
+    return findingOf(check, { kind: 'noWayHome', cases, steps: [flight], words, fixes }, true).map(
+      (finding) => ({ ...finding, until: addDays(check.weekend.endDate, 1) }),
+    );
   });
 }

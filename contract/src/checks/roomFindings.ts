@@ -47,7 +47,18 @@ function finding(
   const subject = [userIds.length === 1 || roomIds.length === 0 ? userIds : [], [...roomIds].sort()].flat();
   const key = [kind, ...subject, at, nights.length].join(':');
   return [
-    { key, kind, message: message(nightsInWords(nights)), userIds, itemIds, roomIds, fixes, at, ...more },
+    {
+      key,
+      kind,
+      message: message(nightsInWords(nights)),
+      userIds,
+      itemIds,
+      roomIds,
+      fixes,
+      at,
+      until: nights.at(-1),
+      ...more,
+    },
   ];
 }
 

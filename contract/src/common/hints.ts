@@ -5,12 +5,13 @@ export interface Hint {
   /**
    * `trip`: a person's weekend list or plan. `office`: a weekend's whole plan, draft or history.
    * `receipts`: who holds a weekend's plan. `people`: the team list. `account`: `GET /me`.
-   * `party`: who travels, and their shared numbers.
+   * `party`: who travels, and their shared numbers. `attention`: the office's Needs you.
    */
   topic:
     | 'trip'
     | 'office'
     | 'receipts'
+    | 'attention'
     | 'people'
     | 'party'
     | 'account'

@@ -25,7 +25,13 @@ export type ListedWeekend = z.infer<typeof listedWeekendSchema>;
 
 /** `POST /weekends` */
 export const newWeekendSchema = weekendFieldsSchema
-  .partial({ dutyPhone: true, minRestHours: true, airportLeadMinutes: true })
+  .partial({
+    dutyPhone: true,
+    minRestHours: true,
+    airportLeadMinutes: true,
+    country: true,
+    passportMonths: true,
+  })
   .extend({ clientId: clientIdSchema.optional() });
 export type NewWeekend = z.infer<typeof newWeekendSchema>;
 
@@ -46,7 +52,7 @@ export const weekendCopySchema = weekendFieldsSchema
   .extend({ clientId: clientIdSchema.optional() });
 export type WeekendCopy = z.infer<typeof weekendCopySchema>;
 
-/** A row of `GET /airports?search=`; an exact code comes first. */
+/** A row of `GET /airports?search=`; an exact code comes first, then the busy airports. */
 export const airportSchema = z.object({
   code: z.string(),
   name: z.string(),

@@ -70,6 +70,8 @@ export function weekendOf(items: PlanItem[], rooms: PlanRoom[], hotels = [INN, L
     dutyPhone: '',
     minRestHours: 8,
     airportLeadMinutes: 120,
+    country: '',
+    passportMonths: 0,
   };
   return { weekend, items, rooms, hotels, vehicles: [], members: [] };
 }

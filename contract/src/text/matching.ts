@@ -47,3 +47,24 @@ export function matchesSearch(text: string, search: string): boolean {
   const folded = wordsOf(text).join(' ');
   return wordsOf(search).every((word) => folded.includes(word));
 }
+
+/** 0 for the name itself, 1 for whole words of it, 2 for the starts of its words, and Infinity for anything less. */
+export function matchRank(name: string, search: string): number {
+  const [own, sought] = [wordsOf(name), wordsOf(search)];
+  if (own.join(' ') === sought.join(' ')) return 0;
+  if (sought.every((word) => own.includes(word))) return 1;
+  return sought.every((word) => own.some((whole) => whole.startsWith(word))) ? 2 : Infinity;
+}
+
+/** Those with a name that matches, closest first. Equals keep their order. */
+export function bestMatches<Value>(
+  values: readonly Value[],
+  search: string,
+  namesOf: (value: Value) => string[],
+): Value[] {
+  return values
+    .map((value) => ({ value, rank: Math.min(...namesOf(value).map((name) => matchRank(name, search))) }))
+    .filter(({ rank }) => rank < Infinity)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ value }) => value);
+}

@@ -28,6 +28,7 @@ export function weekendFormOf(weekend?: Weekend): WeekendForm {
     ...known,
     keep: undefined,
     minRestHours: String(known.minRestHours),
+    passportMonths: String(known.passportMonths),
     airportLeadMinutes: String(known.airportLeadMinutes),
   };
 }
@@ -44,6 +45,7 @@ export function readWeekendForm(form: WeekendForm): WeekendFields {
   const fields = weekendFieldsSchema.parse({
     ...form,
     minRestHours: typedNumber(form.minRestHours),
+    passportMonths: typedNumber(form.passportMonths),
     airportLeadMinutes: typedNumber(form.airportLeadMinutes),
   });
   checkWeekendDates(fields);

@@ -92,6 +92,7 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
     .where('id', '=', id)
     .execute();
   await stampPlans(trx, user.teamId);
+  await trx.deleteFrom('storedChecks').where('teamId', '=', user.teamId).execute();
   await takeOffEveryPlan(services, trx, user);
   await eraseTickets(trx, user);
   await eraseFromChat(services, trx, id);

@@ -1,7 +1,8 @@
 import { kilometresBetween, unlikelyFlightTime } from '@crew-travel/contract/flights/distance';
-import { HOUR_MS } from '@crew-travel/contract/time/time';
+import { HOUR_MS, offsetMinutes } from '@crew-travel/contract/time/time';
+import { CIRCUITS } from '@crew-travel/contract/venues/circuits';
 import { expect, test } from 'vitest';
-import { findAirport } from './airports';
+import { allAirports, findAirport, searchAirports } from './airports';
 
 function judged(route: string, hours: number) {
   const [from, to] = route.split('-').map((code) => findAirport(code)!);
@@ -33,4 +34,29 @@ test.each([
   ['LHR-SIN', -11, 'LHR to SIN lands before it leaves.', 1],
 ])('%s in %d hours is not', (route, hours, message, daysOut) => {
   expect(judged(route, hours)).toMatchObject({ message, daysOut });
+});
+
+test.each([
+  ['austin', 'AUS'],
+  ['london', 'LHR'],
+  ['birmingham', 'BHX'],
+  ['melbourne', 'MEL'],
+])('a search for %s leads with %s', (search, code) => {
+  expect(searchAirports(search)[0]?.code).toBe(code);
+});
+
+test('every circuit lies near an airport of its country that keeps its clocks', () => {
+  const clocks = (zone: string) =>
+    ['2027-01-15', '2027-07-15'].map((day) => offsetMinutes(Date.parse(day), zone)).join();
+  const airports = allAirports();
+  const astray = CIRCUITS.filter(
+    (circuit) =>
+      !airports.some(
+        (airport) =>
+          airport.country === circuit.country.replace('MC', 'FR') &&
+          kilometresBetween(airport, circuit) < 120 &&
+          clocks(airport.zone) === clocks(circuit.zone),
+      ),
+  );
+  expect(astray).toEqual([]);
 });

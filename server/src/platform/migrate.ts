@@ -15,6 +15,7 @@ import * as flightNews from './migrations/012-flight-news';
 import * as importHabits from './migrations/013-import-habits';
 import * as sharedPhones from './migrations/014-shared-phones';
 import * as peopleWithoutApp from './migrations/015-people-without-app';
+import * as season from './migrations/016-season';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-import-habits': importHabits,
   '014-shared-phones': sharedPhones,
   '015-people-without-app': peopleWithoutApp,
+  '016-season': season,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -23,7 +23,12 @@ export async function copyWeekend(
 ): Promise<Weekend> {
   const source = await teamWeekend(trx, author, sourceId);
   const endDate = addDays(copy.startDate, daysBetween(source.startDate, source.endDate));
-  const weekend = await createWeekend(services, trx, author.teamId, { ...source, ...copy, endDate });
+  const weekend = await createWeekend(services, trx, author.teamId, {
+    ...source,
+    ...copy,
+    endDate,
+    country: '',
+  });
   const staying = planWithoutPeople(
     (await loadPlan(trx, source)).plan,
     await departedFrom(trx, author.teamId),

@@ -17,6 +17,7 @@ import type { Db, Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { stampPlans } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
+import { likelyCountry, withCountryKept } from './weekendCountry';
 
 export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeekend[]> {
   return (await membershipsOf(db, viewer)).flatMap((membership) => {
@@ -35,7 +36,13 @@ export async function createWeekend(
   fields: Omit<NewWeekend, 'clientId'>,
 ): Promise<Weekend> {
   checkWeekendDates(fields);
-  const weekend = { ...WEEKEND_DEFAULTS, ...fields, id: randomUUID(), teamId };
+  const weekend = {
+    ...WEEKEND_DEFAULTS,
+    ...fields,
+    country: fields.country || likelyCountry(fields),
+    id: randomUUID(),
+    teamId,
+  };
   await trx
     .insertInto('weekends')
     .values({ ...weekend, planStamp: 0 })
@@ -53,7 +60,10 @@ export async function editWeekend(
 ): Promise<Weekend> {
   const { plan } = await changePlan(services, trx, { author, weekendId }, (stored) => ({
     summary: 'Edited the weekend',
-    operations: operationsBetween(stored.plan, planAfterWeekendEdit(stored.plan, edit)),
+    operations: operationsBetween(
+      stored.plan,
+      planAfterWeekendEdit(stored.plan, withCountryKept(stored.plan.weekend, edit)),
+    ),
   }));
   return plan.weekend;
 }

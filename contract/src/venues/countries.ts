@@ -1,0 +1,24 @@
+import { getCountryDataList } from 'countries-list';
+import { bestMatches, wordsOf } from '../text/matching';
+
+const COUNTRIES = getCountryDataList().map(({ iso2, iso3, name, native, alias = [] }) => ({
+  code: iso2 as string,
+  name,
+  names: [name, native, ...alias, iso2, iso3],
+}));
+
+const bare = (name: string): string => wordsOf(name).join('');
+const codeByName = new Map(COUNTRIES.flatMap(({ code, names }) => names.map((name) => [bare(name), code])));
+
+export function countryName(code: string): string {
+  return COUNTRIES.find((country) => country.code === code)?.name ?? code;
+}
+
+/** The ISO code of a country as people write it: "Japan", "JPN", "U.S.A.". */
+export function countryCodeOf(written: string): string | undefined {
+  return codeByName.get(bare(written));
+}
+
+export function searchCountries(search: string): { code: string; name: string }[] {
+  return bestMatches(COUNTRIES, search, ({ names }) => names);
+}

@@ -1,0 +1,14 @@
+import { lapsingPapers, planProblems, unconfirmedChanges } from './planLines';
+import type { LineSource } from './season';
+import { overduePapers, waitingClaims, waitingDeletions, waitingPapers } from './teamLines';
+
+/** Everything that Needs you lists. The app reads it again on the hints listed for `attention` in its query keys. */
+export const LINE_SOURCES: LineSource[] = [
+  planProblems,
+  lapsingPapers,
+  unconfirmedChanges,
+  overduePapers,
+  waitingPapers,
+  waitingClaims,
+  waitingDeletions,
+];
