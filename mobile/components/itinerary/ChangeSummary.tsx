@@ -20,7 +20,7 @@ export function ChangeSummary({ line }: { line: PlanLine }): ReactElement {
   return (
     <View accessible testID="plan-change">
       <AppText variant="strong">{meaning ? `${meaning}: ${line.title}` : line.title}</AppText>
-      {!isDated && <AppText variant="note">{instantText(instant, zone)}</AppText>}
+      {!isDated && <AppText variant="note">{line.car ? line.vehicle : instantText(instant, zone)}</AppText>}
       <DifferenceList
         differences={details}
         dayOf={(when) => when.replace(`${dateText(date)}, ${offset}`, `${day}, ${offset}`)}

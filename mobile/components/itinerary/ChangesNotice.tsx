@@ -49,9 +49,9 @@ export function ChangesNotice({ news, isClipped, onAcknowledge }: Props): ReactE
         <View accessible testID="plan-change">
           <AppText variant="strong">{counted(added.length, 'item')} added</AppText>
           {added.length <= most &&
-            added.map(({ id, title: what, dueAt, startZone }) => (
-              <AppText key={id} variant="note">
-                {what}, {instantText(dueAt, startZone)}
+            added.map((line) => (
+              <AppText key={line.id} variant="note">
+                {line.title}, {line.car ? line.vehicle : instantText(line.dueAt, line.startZone)}
               </AppText>
             ))}
         </View>

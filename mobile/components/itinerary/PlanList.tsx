@@ -1,6 +1,7 @@
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MyCars } from '@/components/myCar/MyCars';
 import { useNextUp, type OwnItinerary } from '@/hooks/itinerary/useItinerary';
 import { useNow } from '@/hooks/ui/useNow';
 import { changeNews } from '@/lib/itinerary/changeNews';
@@ -21,12 +22,12 @@ interface Props {
 
 /** Next up, what has changed, and the days. */
 export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
-  const { lines, travel, acknowledged, acknowledge } = itinerary;
+  const { lines, carChanges, travel, acknowledged, acknowledge } = itinerary;
   const nextUp = useNextUp(travel);
   const tonight = tonightOf(trip.stays, travel.journey, useNow());
   const openElsewhere = useOpenLine();
   const weekendId = trip.weekend.id;
-  const news = changeNews(lines, acknowledged);
+  const news = changeNews([...lines, ...carChanges], acknowledged);
   const isLater =
     nextUp !== null &&
     nextUp.lead.step.weekend.startDate < trip.weekend.startDate &&
@@ -49,11 +50,20 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
         />
       )
     );
+  const notice = (isClipped: boolean): ReactElement => (
+    <>
+      <ChangesNotice news={news} isClipped={isClipped} onAcknowledge={acknowledge} />
+      <MyCars trip={trip} />
+    </>
+  );
 
   if (lines.length === 0) {
     return (
       <>
-        <View style={styles.margins}>{card(false)}</View>
+        <View style={styles.margins}>
+          {card(false)}
+          {trip.inParty && notice(false)}
+        </View>
         <EmptyItinerary weekendId={weekendId} inParty={trip.inParty} />
       </>
     );
@@ -64,7 +74,7 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
       lead={isLater ? undefined : nextUp?.lead}
       marksNew={!news.isFirstPlan}
       card={card}
-      notice={(isClipped) => <ChangesNotice news={news} isClipped={isClipped} onAcknowledge={acknowledge} />}
+      notice={notice}
       onOpen={open}
     />
   );

@@ -29,6 +29,8 @@ export function useJourney(onScreen?: Trip): Travel {
 
 export interface OwnItinerary {
   lines: PlanLine[];
+  /** Changes to their car, which are told with the rest but have no place in a day. */
+  carChanges: PlanLine[];
   travel: Travel;
   acknowledged: number;
   acknowledge(): void;
@@ -40,9 +42,13 @@ export function useItinerary(trip: Trip): OwnItinerary {
   const seen = useMemo(() => withQueuedReceipts(trip, entries), [trip, entries]);
   const travel = useJourney(trip);
   const { journey } = travel;
+  const told = useMemo(() => {
+    const all = planLines(seen, acknowledged, journey);
+    return { lines: all.filter(({ car }) => !car), carChanges: all.filter(({ car }) => car) };
+  }, [seen, acknowledged, journey]);
   return {
+    ...told,
     travel,
-    lines: useMemo(() => planLines(seen, acknowledged, journey), [seen, acknowledged, journey]),
     acknowledged,
     acknowledge() {
       // The revision on screen, so that one which arrives a moment later is not acknowledged unseen.

@@ -1,6 +1,4 @@
-import type { Away } from '@crew-travel/contract/journey/nightsAway';
-import type { Plan } from '@crew-travel/contract/plan/plan';
-import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { nightsAway, type Away } from '@crew-travel/contract/journey/nightsAway';
 import { roomingBoard, type RoomingBoard, type Waiting } from '@crew-travel/contract/rooms/roomingBoard';
 import {
   concernsAbout,
@@ -13,12 +11,10 @@ import { roomName } from '@crew-travel/contract/plan/roomNights';
 import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import { sharingRules, type SharingRules } from '@crew-travel/contract/rooms/sharingRules';
 import { useMemo, useState } from 'react';
-import { askToConfirm } from '@/lib/feedback/confirm';
-import { showToast } from '@/lib/feedback/toast';
 import type { OfficeView } from '@/lib/office/officeView';
 import { waitingInOrder, type RoomFilter } from '@/lib/rooms/gridRows';
-import { usePlanWriter } from '@/hooks/api/usePlan';
-import { useNightsAway } from './useNightsAway';
+import { useHand, type Hand } from '@/hooks/board/useHand';
+import { usePlanJourneys } from '@/hooks/board/usePlanJourneys';
 
 export type RoomingPanel =
   | { kind: 'addHotel' | 'fill' | 'tools' }
@@ -27,7 +23,7 @@ export type RoomingPanel =
   | { kind: 'marks'; userId: string };
 
 /** The rooming board's state, and every edit that is made on it. */
-export interface RoomingDesk {
+export interface RoomingDesk extends Hand<Guest> {
   office: OfficeView;
   away: Map<string, Away>;
   board: RoomingBoard;
@@ -36,60 +32,36 @@ export interface RoomingDesk {
   rules: SharingRules;
   filter: RoomFilter;
   panel: RoomingPanel | null;
-  /** Whoever was tapped or is being dragged, until they are put somewhere. */
-  held: Guest | null;
-  dragging: boolean;
-  busy: boolean;
   setFilter(filter: RoomFilter): void;
   open(panel: RoomingPanel | null): void;
-  hold(guest: Guest | null): void;
-  drag(guest: Guest | null): void;
   move(guest: Guest, roomId: string | null): Promise<boolean>;
   swap(a: Guest, b: Guest): Promise<boolean>;
-  /** Saves the difference from `from`, asking first if it crowds a room, lengthens it or breaks a mark. */
-  save(summary: string, next: Plan, from?: Plan): Promise<boolean>;
-}
-
-/** A guest whom someone else has moved in the meantime is no longer in hand. */
-function stillThere(guest: Guest | undefined, plan: Plan, waiting: Waiting[]): Guest | null {
-  if (!guest) return null;
-  const place = guest.roomId ? plan.rooms.find(({ id }) => id === guest.roomId)?.occupants : waiting;
-  return place?.some((own) => isSameGuest(own, guest)) ? guest : null;
 }
 
 export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): RoomingDesk {
   const { plan, nameOf, departed } = office;
-  const { submit, busy } = usePlanWriter(plan.weekend.id);
   const [filter, setFilter] = useState<RoomFilter>({ search: '', freeOnly: false });
   const [panel, open] = useState<RoomingPanel | null>(null);
-  const [hand, setHand] = useState<{ guest: Guest; dragging: boolean } | null>(null);
-  const away = useNightsAway(office);
+  const party = usePlanJourneys(office);
+  const away = useMemo(() => nightsAway(plan, party), [plan, party]);
   const board = useMemo(() => roomingBoard(plan, nameOf, away, departed), [plan, nameOf, away, departed]);
   const waiting = useMemo(() => waitingInOrder(board, office), [board, office]);
   const rules = useMemo(() => sharingRules(marks), [marks]);
 
-  const save: RoomingDesk['save'] = async (summary, next, from = plan) => {
-    if (busy) {
-      showToast('The last edit is still being saved. Try again in a moment.');
-      return false;
-    }
-    const concerns = concernsAbout(from, next, rules, nameOf);
-    const question = { title: 'Go ahead anyway?', message: concerns.join('\n'), confirmLabel: 'Go ahead' };
-    if (concerns.length > 0 && !(await askToConfirm(question))) return false;
-    return submit({ summary, operations: operationsBetween(from, next) });
+  const isStillThere = (guest: Guest): boolean => {
+    const place = guest.roomId ? plan.rooms.find(({ id }) => id === guest.roomId)?.occupants : waiting;
+    return place?.some((own) => isSameGuest(own, guest)) ?? false;
   };
-  const putDown = async (summary: string, next: Plan): Promise<boolean> => {
-    const putting = hand;
-    const saved = await save(summary, next);
-    if (saved) setHand((now) => (now === putting ? null : now));
-    return saved;
-  };
+  const { putDown, ...hand } = useHand(plan, isStillThere, (before, after) =>
+    concernsAbout(before, after, rules, nameOf),
+  );
   const nameOfRoom = (roomId: string | null): string => {
     const room = plan.rooms.find(({ id }) => id === roomId);
     return room ? roomName(room) : 'the waiting list';
   };
 
   return {
+    ...hand,
     office,
     away,
     board,
@@ -98,18 +70,13 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
     rules,
     filter,
     panel,
-    held: stillThere(hand?.guest, plan, waiting),
-    dragging: hand?.dragging ?? false,
-    busy,
     setFilter,
     open,
-    save,
     hold(guest) {
-      setHand(guest && { guest, dragging: false });
+      hand.hold(guest);
       // The search that found them would hide the rooms that they can go to.
       if (guest) setFilter((old) => ({ ...old, search: '' }));
     },
-    drag: (guest) => setHand(guest && { guest, dragging: true }),
     move: (guest, roomId) =>
       putDown(
         roomId ? `Put a guest in ${nameOfRoom(roomId)}` : `Took a guest out of ${nameOfRoom(guest.roomId)}`,

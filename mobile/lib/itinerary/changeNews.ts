@@ -7,7 +7,7 @@ import { isCalledOff, type PlanLine } from './planLines';
 
 /** How far an item's start has been moved, or a flight brought forward, since the last "Got it". Negative is earlier. */
 function movedByMs({ change }: PlanLine): number {
-  if (!change?.before || !change.after || change.after.stay) return 0;
+  if (!change?.before || !change.after || change.after.stay || change.after.car) return 0;
   const { before, after } = change;
   const expectedMs = ({ flightNews, startAt }: typeof after): number =>
     Date.parse(flightNews?.departsAt ?? startAt);

@@ -33,7 +33,7 @@ function markOf(change: EntryChange | undefined): Mark | null {
   return change.after ? (change.before ? 'changed' : 'new') : 'cancelled';
 }
 
-/** A trip's items in order, with the cancelled ones still in their places until they are acknowledged. */
+/** A trip's items in order, with the cancelled ones and any change of car among them until they are acknowledged. */
 export function planLines(
   trip: Trip,
   acknowledged: number,
@@ -43,11 +43,12 @@ export function planLines(
   const changes = new Map(netChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));
   const wording = { nameOf: (id: string) => names[id] ?? FORMER_MEMBER, date: dateText, clock: hourText };
   const gone = { weekendId: weekend.id, assigneeIds: [], companions: [], flightStatus: null, version: 0 };
-  const cancelled = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] =>
-    before && !after ? [{ ...before, ...gone, updatedAt: before.startAt }] : [],
-  );
+  const unlisted = [...changes.values()].flatMap(({ before, after }): ItineraryItem[] => {
+    const entry = after ? after.car && after : before;
+    return entry ? [{ ...entry, ...gone, updatedAt: entry.startAt }] : [];
+  });
   const standing = journey.steps.filter((step) => step.weekend === weekend);
-  const lines = [...standing, ...cancelled.map((item) => stepOf(item, weekend))].map((step): PlanLine => {
+  const lines = [...standing, ...unlisted.map((item) => stepOf(item, weekend))].map((step): PlanLine => {
     const { item } = step;
     const change = changes.get(item.id);
     return {

@@ -13,6 +13,7 @@ export function useWeekendTools(weekendId: string): WeekendTool[] {
   const weekend = { weekendId };
   return [
     { label: 'Rooms', icon: 'bed', onPress: () => navigation.navigate('OfficeRooms', weekend) },
+    { label: 'Cars', icon: 'car', onPress: () => navigation.navigate('OfficeCars', weekend) },
     {
       label: 'Import',
       icon: 'download',

@@ -43,9 +43,11 @@ export function FindingButtons({ weekendId, finding }: Props): ReactElement {
   const itemId = kind === 'noWayHome' ? undefined : itemIds[0];
 
   const editByHand = (): void =>
-    isAboutRooms(finding)
-      ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
-      : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
+    finding.vehicleIds
+      ? navigation.navigate('OfficeCars', { weekendId })
+      : isAboutRooms(finding)
+        ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
+        : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
   const rebooks = NEEDS_REBOOKING.includes(kind);
   const linkedMove = !rebooks && fixes.find((fix) => fix.every(({ action }) => action === 'wait'));
   const openFix = (): void => {

@@ -25,10 +25,17 @@ const ITEM_KINDS: Record<string, string> = {
 const NAMES_IN_MESSAGE = 4;
 const MOST_NAMES = 30;
 
-export const isAboutRooms = ({ kind }: ListedFinding): boolean => !(kind in ITEM_KINDS);
+export const isAboutRooms = ({ kind, vehicleIds }: ListedFinding): boolean =>
+  !(kind in ITEM_KINDS) && !vehicleIds;
 
-export function findingChip({ kind, dismissed }: ListedFinding): { label: string; tone: StatusTone } {
-  return { label: ITEM_KINDS[kind] ?? 'Rooms', tone: dismissed ? 'neutral' : 'amber' };
+export function findingChip({ kind, vehicleIds, dismissed }: ListedFinding): {
+  label: string;
+  tone: StatusTone;
+} {
+  return {
+    label: ITEM_KINDS[kind] ?? (vehicleIds ? 'Cars' : 'Rooms'),
+    tone: dismissed ? 'neutral' : 'amber',
+  };
 }
 
 /** The people whom the message has no room to name, unless they are a crowd. */

@@ -1,17 +1,17 @@
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { bedLines } from '@crew-travel/contract/rooms/roomingBoard';
-import { brokenMarks, suits } from '@crew-travel/contract/rooms/roomMoves';
+import { brokenMarks, isSameGuest, suits, type Guest } from '@crew-travel/contract/rooms/roomMoves';
 import { holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/plan/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/components/core';
+import { FreePlace, TakenPlace } from '@/components/office/placing/PlaceBars';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { dotted } from '@/lib/itinerary/itemWords';
+import { nightsText } from '@/lib/rooms/nightWords';
 import { space, usePalette } from '@/theme';
-import { DragArea } from './DragArea';
-import { FreeBed } from './FreeBed';
+import { DragArea } from '@/components/office/placing/DragArea';
 import { across, type GridLayout } from './gridLayout';
-import { GuestBar } from './GuestBar';
 
 interface Props {
   room: PlanRoom;
@@ -33,6 +33,19 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
   const detail = wide
     ? dotted(room.roomType, room.numberFromGuest ? 'number from a guest' : room.confirmation)
     : room.roomType;
+
+  const guestBar = (guest: Guest): ReactElement => (
+    <TakenPlace
+      key={guest.checkIn}
+      who={guest}
+      desk={desk}
+      detail={nightsText(guest)}
+      note={office.peopleById.get(guest.userId)?.groups.join(', ')}
+      isHeld={held?.roomId === room.id && isSameGuest(held, guest)}
+      onSwap={held && place && held.userId !== guest.userId ? () => void desk.swap(held, guest) : undefined}
+      style={across(layout, guest)}
+    />
+  );
 
   return (
     <DragArea
@@ -64,23 +77,16 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
             return (
               <View key={line} style={{ height: lineHeight }}>
                 {runsOf(line < room.beds ? free : []).map((run) => (
-                  <FreeBed
+                  <FreePlace
                     key={run.checkIn}
-                    run={run}
-                    roomName={name}
+                    words="Free bed"
+                    label={`Free bed in ${name}, ${nightsText(run)}`}
                     inviting={fits && run.checkIn < held.checkOut && held.checkIn < run.checkOut}
-                    layout={layout}
+                    style={across(layout, run)}
                     onPress={place ?? (() => desk.open({ kind: 'chooseGuest', roomId: room.id }))}
                   />
                 ))}
-                {guests.map((own) => (
-                  <GuestBar
-                    key={own.checkIn}
-                    guest={{ ...own, roomId: room.id }}
-                    desk={desk}
-                    style={across(layout, own)}
-                  />
-                ))}
+                {guests.map((own) => guestBar({ ...own, roomId: room.id }))}
               </View>
             );
           })}

@@ -112,6 +112,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
             figures={[
               { label: 'Items', value: counted('item') },
               { label: 'Rooms', value: counted('room') },
+              ...(plan.vehicles.length > 0 ? [{ label: 'Cars', value: counted('vehicle') }] : []),
               { label: 'Tickets', value: outcome.tickets.length },
             ]}
           />

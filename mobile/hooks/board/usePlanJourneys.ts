@@ -1,9 +1,9 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
-import { nightsAway, type Away } from '@crew-travel/contract/journey/nightsAway';
 import {
   neighbourhoodOf,
   planJourneys,
   type PlanWithStatus,
+  type Travellers,
 } from '@crew-travel/contract/journey/planJourneys';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -25,8 +25,8 @@ function withStatus({
   return { plan, statusByItem: new Map(Object.entries(flightStatusByItem)) };
 }
 
-/** Each person's nights away as the plan check counts them: with flight statuses, and the neighbouring weekends. */
-export function useNightsAway({ plan, flightStatusByItem }: OfficeView): Map<string, Away> {
+/** Everyone's journeys as the plan check sees them: with flight statuses, and the neighbouring weekends. */
+export function usePlanJourneys({ plan, flightStatusByItem }: OfficeView): Travellers[] {
   const scope = useOwnScope();
   const { from, to } = neighbourhoodOf(plan.weekend);
   const queries = (useOfficeWeekends().data ?? [])
@@ -37,8 +37,7 @@ export function useNightsAway({ plan, flightStatusByItem }: OfficeView): Map<str
     .map(({ id }) => runtime.reads.options({ scope, key: queryKeys.plan(id), stored: false }));
   const neighbours = useQueries({ queries, combine: heldPlans });
   return useMemo(
-    () =>
-      nightsAway(plan, planJourneys(withStatus({ plan, flightStatusByItem }), neighbours.map(withStatus))),
+    () => planJourneys(withStatus({ plan, flightStatusByItem }), neighbours.map(withStatus)),
     [plan, flightStatusByItem, neighbours],
   );
 }

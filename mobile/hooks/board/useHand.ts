@@ -1,0 +1,54 @@
+import type { Plan } from '@crew-travel/contract/plan/plan';
+import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { useState } from 'react';
+import { usePlanWriter } from '@/hooks/api/usePlan';
+import { useHotkeys } from '@/hooks/ui/useHotkeys';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
+
+/** Placing people on a board: whoever was tapped or is being dragged is in hand until they are put somewhere. */
+export interface Hand<Who> {
+  held: Who | null;
+  dragging: boolean;
+  busy: boolean;
+  hold: (who: Who | null) => void;
+  drag: (who: Who | null) => void;
+  /** Saves the difference from `from`, asking first about any concern. */
+  save: (summary: string, next: Plan, from?: Plan) => Promise<boolean>;
+}
+
+export function useHand<Who>(
+  plan: Plan,
+  isStillThere: (who: Who) => boolean,
+  concernsAbout: (before: Plan, after: Plan) => string[],
+): Hand<Who> & { putDown: (summary: string, next: Plan) => Promise<boolean> } {
+  const { submit, busy } = usePlanWriter(plan.weekend.id);
+  const [hand, setHand] = useState<{ who: Who; dragging: boolean } | null>(null);
+  useHotkeys({ Escape: () => setHand(null) });
+
+  const save: Hand<Who>['save'] = async (summary, next, from = plan) => {
+    if (busy) {
+      showToast('The last edit is still being saved. Try again in a moment.');
+      return false;
+    }
+    const concerns = concernsAbout(from, next);
+    const question = { title: 'Go ahead anyway?', message: concerns.join('\n'), confirmLabel: 'Go ahead' };
+    if (concerns.length > 0 && !(await askToConfirm(question))) return false;
+    return submit({ summary, operations: operationsBetween(from, next) });
+  };
+
+  return {
+    // Someone whom another coordinator has moved in the meantime is no longer in hand.
+    held: hand && isStillThere(hand.who) ? hand.who : null,
+    dragging: hand?.dragging ?? false,
+    busy,
+    save,
+    hold: (who) => setHand(who ? { who, dragging: false } : null),
+    drag: (who) => setHand(who ? { who, dragging: true } : null),
+    async putDown(summary, next) {
+      const saved = await save(summary, next);
+      if (saved) setHand((now) => (now === hand ? null : now));
+      return saved;
+    },
+  };
+}
