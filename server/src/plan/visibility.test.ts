@@ -149,7 +149,7 @@ async function follow(name: string, account: Member, api: ApiClient, feedUrl?: s
 }
 
 beforeAll(async () => {
-  mocks = await startPushMocks();
+  mocks = await startPushMocks(() => server.services.clock.nowMs());
   server = await startTestServer(mocks.env);
   office = await newOffice(server);
   for (const name of CREW) {
@@ -354,7 +354,8 @@ class Run {
     this.states.push((this.model = next));
     const pushCounts = readers.map(({ phone }) => phone.pushes().length);
     await server.services.jobs.runDue();
-    server.passTime(60_000);
+    // FCM lets a phone have one push in three minutes.
+    server.passTime(180_000);
     await server.services.jobs.runDue();
     await Promise.all(
       readers.map(async (reader, index) => {
