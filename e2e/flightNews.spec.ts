@@ -45,6 +45,7 @@ test('flight news follows a passenger and her manager round the app, until "Got 
   await setStatus({ status: 'cancelled' });
   await expect(notice).toContainText(/cancelled/i);
   await expect(page.getByTestId('next-up').last()).toContainText(/cancelled/i);
+  await expect(page.getByText(/min earlier/)).toHaveCount(0);
   await screenshot(page, 'flight-news-cancelled');
   await expect.poll(() => stateIn(inJapan)).toBe('onPhone');
   await page.getByRole('button', { name: 'Got it' }).click();

@@ -13,7 +13,8 @@ function movedByMs({ change }: PlanLine): number {
     Date.parse(flightNews?.departsAt ?? startAt);
   return (
     Date.parse(after.startAt) - Date.parse(before.startAt) ||
-    Math.min(0, expectedMs(after) - expectedMs(before))
+    // A cancellation, or a delay with no new time, brings nothing forward.
+    (after.flightNews?.departsAt === null ? 0 : Math.min(0, expectedMs(after) - expectedMs(before)))
   );
 }
 
