@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { MAX_RECORDS_IN_PLAN } from '../plan/plan';
 import { historyEntrySchema } from '../plan/planChanges';
+import { MAX_BOOKING_FILES } from './bookingLimits';
 import { MAX_SHEET_ROWS } from './sheetLimits';
 
 export type ImportKind = 'itinerary' | 'rooms' | 'people';
@@ -23,9 +24,27 @@ export const importChoicesSchema = z
     id: idSchema,
     /** The `digest` of the preview with these choices. Applying is refused if it would now do something else. */
     digest: z.string(),
+    /** For bookings: the keys of files that were read ahead, in place of the files. */
+    read: z.array(z.string()).max(MAX_BOOKING_FILES),
   })
   .partial();
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
+
+/** `POST /weekends/:id/import/bookings/read` */
+export const readBookingsSchema = z.object({ keys: z.array(z.string()) });
+export type ReadBookings = z.infer<typeof readBookingsSchema>;
+
+/** The file and the words from which a booking was read. */
+const importSourceSchema = z.object({ origin: z.string(), text: z.string() });
+export type ImportSource = z.infer<typeof importSourceSchema>;
+
+const importFieldSchema = z.object({
+  name: z.string(),
+  label: z.string(),
+  kind: z.enum(['text', 'code', 'date', 'time']),
+  value: z.string(),
+});
+export type ImportField = z.infer<typeof importFieldSchema>;
 
 const importQuestionSchema = z.object({
   key: z.string(),
@@ -37,8 +56,11 @@ const importQuestionSchema = z.object({
   value: z.string(),
   message: z.string(),
   choices: z.array(z.object({ value: z.string(), label: z.string() })),
-  /** Besides the choices: any person's id, new text for the cell, or a column for a field. */
-  remedy: z.enum(['person', 'text', 'columns']).nullable(),
+  /** Besides the choices: any person's id, new text for the cell, a column for a field, or a form. */
+  remedy: z.enum(['person', 'text', 'columns', 'fields']).nullable(),
+  /** The form, with what was found. It is answered as a query string: `from=LHR&to=BUD`. */
+  fields: z.array(importFieldSchema).optional(),
+  source: importSourceSchema.optional(),
   /** Null while it is open. Some questions start with a safe answer. */
   answer: z.string().nullable(),
   /** The answer is the one that the team gave in an earlier import. Another replaces it. */
@@ -61,6 +83,7 @@ const importRowSchema = z.object({
   title: z.string(),
   detail: z.string(),
   changes: z.array(z.object({ field: z.string(), from: z.string(), to: z.string() })),
+  sources: z.array(importSourceSchema).optional(),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
@@ -93,6 +116,10 @@ export const importPreviewSchema = z.object({
   /** What a column can hold. */
   fields: z.array(z.object({ value: z.string(), label: z.string() })),
   rows: z.array(importRowSchema),
+  /** For bookings: the other weekends for which legs or stays were left. */
+  elsewhere: z.array(z.object({ weekendId: idSchema, name: z.string(), count: z.number() })).optional(),
+  /** For bookings: false when they only file documents, which starts no draft and leaves nothing to undo. */
+  changesPlan: z.boolean().optional(),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 

@@ -19,6 +19,10 @@ export const travelDocumentSchema = z.object({
   fileUrl: z.string(),
   mime: z.string(),
   uploadedAt: instantSchema,
+  /** A pass's barcode, drawn afresh, as a data URI. Without `hasPage`, its file is only that barcode. */
+  barcode: z.object({ image: z.string(), symbology: z.string(), hasPage: z.boolean() }).optional(),
+  /** A pass whose flight was rebooked, or whose owner is off it. Only the office's list has these. */
+  isWithdrawn: z.boolean().optional(),
 });
 export type TravelDocument = z.infer<typeof travelDocumentSchema>;
 

@@ -5,6 +5,10 @@ export const sheetOfficeRoutes = {
     screen: lazyScreen(() => import('../office/OfficeImportScreen')),
     linking: 'office/import/:kind',
   },
+  OfficeBookings: {
+    screen: lazyScreen(() => import('../office/OfficeBookingsScreen')),
+    linking: 'office/weekends/:weekendId/bookings',
+  },
   OfficeExport: {
     screen: lazyScreen(() => import('../office/OfficeExportScreen')),
     linking: 'office/weekends/:weekendId/export',

@@ -13,6 +13,7 @@ import { dotted } from '@/lib/itinerary/itemWords';
 import { measure, space, usePalette } from '@/theme';
 import { DocumentView } from './DocumentView';
 import { PassFlight } from './PassFlight';
+import { PassView } from './PassView';
 
 interface Props {
   pass: TravelDocument;
@@ -28,7 +29,8 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
   const palette = usePalette();
   const { top, left, right } = useSafeAreaInsets();
   const { person } = useActing();
-  const { weekendId, itemId } = pass;
+  const { weekendId, itemId, barcode } = pass;
+  const list = endpoints.documents.own(weekendId);
   const trip = useOwnTrip(weekendId).data;
   const passes = documents
     .filter((other) => other.category === 'boardingPass' && itemId !== null && other.itemId === itemId)
@@ -44,11 +46,12 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
             label={dotted(person.displayName, 'Boarding pass')}
             onClose={onClose}
           >
+            {barcode && <PassView key={pass.id} pass={pass} barcode={barcode} list={list} />}
             {trip && itemId && <PassFlight trip={trip} itemId={itemId} />}
             {passes.length > 1 && (
               <Segmented label="Pass" options={passes} value={pass.id} onChange={onChoose} />
             )}
-            <DocumentView key={pass.id} document={pass} list={endpoints.documents.own(weekendId)} />
+            {!barcode && <DocumentView key={pass.id} document={pass} list={list} />}
           </DrawerBody>
         </View>
       </View>

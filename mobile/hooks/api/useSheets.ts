@@ -8,13 +8,15 @@ import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
 import { saveFile } from '@/lib/imports/saveFile';
 import { runtime } from '@/lib/runtime';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { queryKeys, type KeyFilter } from '@/lib/query/queryKeys';
 import { useOfficeAction, type Send } from './useWrite';
 
-type Destination = NonNullable<ImportChoices['into']>;
+export type Destination = NonNullable<ImportChoices['into']>;
 
-export interface SheetImport {
-  file: UploadFile | null;
+export type SheetImport = Import<UploadFile>;
+
+export interface Import<Source> {
+  file: Source | null;
   preview: ImportPreview | null;
   choices: ImportChoices;
   /** Why the last step failed. What was chosen is kept. */
@@ -23,7 +25,7 @@ export interface SheetImport {
   applying: boolean;
   /** Whether the preview shows the latest choices. */
   current: boolean;
-  open: (source: () => UploadFile | null | Promise<UploadFile | null>) => Promise<void>;
+  open: (source: () => Source | null | Promise<Source | null>, choices?: ImportChoices) => Promise<void>;
   close: () => void;
   /** Adds to the choices, or with null forgets them all, and reads the sheet again. */
   choose: (more: ImportChoices | null) => void;
@@ -42,14 +44,14 @@ function withMore(choices: ImportChoices, more: ImportChoices): ImportChoices {
   };
 }
 
-/** The server keeps nothing between steps: the file is sent again with every choice. */
-export function useSheetImport(
-  kind: ImportKind,
-  weekendId: string | undefined,
+/** The steps of any import: a preview after every choice, and then applying just what it showed. */
+export function useImport<Source>(
+  send: (file: Source, choices: ImportChoices, apply: boolean) => Send<ImportPreview>,
+  changed: KeyFilter,
   against: Destination,
-): SheetImport {
+): Import<Source> {
   const [shown, setShown] = useState<{
-    file: UploadFile;
+    file: Source;
     preview: ImportPreview;
     choices: ImportChoices;
     id: string;
@@ -57,20 +59,10 @@ export function useSheetImport(
   const [choices, setChoices] = useState<ImportChoices>({});
   const [fault, setFault] = useState<string | null>(null);
   const latest = useRef(0);
-  const send =
-    (file: UploadFile, sent: ImportChoices, apply: boolean): Send<ImportPreview> =>
-    (api) =>
-      api.upload(
-        endpoints.sheets.import(kind, weekendId),
-        { ...file, fields: { choices: JSON.stringify(sent) } },
-        { params: { apply } },
-      );
   const reading = useOfficeAction();
-  const applying = useOfficeAction(
-    weekendId && kind !== 'people' ? queryKeys.plan(weekendId) : queryKeys.people,
-  );
+  const applying = useOfficeAction(changed);
 
-  async function read(file: UploadFile, next: ImportChoices): Promise<void> {
+  async function read(file: Source, next: ImportChoices): Promise<void> {
     const turn = ++latest.current;
     setChoices(next);
     setFault(null);
@@ -80,7 +72,7 @@ export function useSheetImport(
     );
   }
 
-  const apply: SheetImport['apply'] = async (into) => {
+  const apply: Import<Source>['apply'] = async (into) => {
     if (!shown) return null;
     const { file, preview, id } = shown;
     setFault(null);
@@ -102,9 +94,9 @@ export function useSheetImport(
     reading: reading.busy,
     applying: applying.busy,
     current: shown?.choices === choices,
-    open: (source) =>
+    open: (source, kept = {}) =>
       Promise.resolve(source()).then(
-        (file) => (file ? read(file, {}) : undefined),
+        (file) => (file ? read(file, kept) : undefined),
         (error: unknown) => setFault(errorWords(error)),
       ),
     close() {
@@ -115,6 +107,27 @@ export function useSheetImport(
     choose: (more) => void (shown && read(shown.file, more ? withMore(choices, more) : {})),
     apply,
   };
+}
+
+/** The server keeps nothing between steps: the file is sent again with every choice. */
+export function useSheetImport(
+  kind: ImportKind,
+  weekendId: string | undefined,
+  against: Destination,
+): SheetImport {
+  const send =
+    (file: UploadFile, sent: ImportChoices, apply: boolean): Send<ImportPreview> =>
+    (api) =>
+      api.upload(
+        endpoints.sheets.import(kind, weekendId),
+        { ...file, fields: { choices: JSON.stringify(sent) } },
+        { params: { apply } },
+      );
+  return useImport(
+    send,
+    weekendId && kind !== 'people' ? queryKeys.plan(weekendId) : queryKeys.people,
+    against,
+  );
 }
 
 export interface SheetRequest {

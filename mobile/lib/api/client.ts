@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import { multipartBody, type UploadFile } from './multipart';
+import { multipartBody, type UploadFile, type UploadForm } from './multipart';
 import type { Answer } from './transport';
 
 const READ_TIMEOUT_MS = 10_000;
@@ -27,7 +27,7 @@ export interface ApiClient {
   patch<T>(path: string, body?: unknown, options?: CallOptions): Promise<T>;
   delete<T>(path: string, options?: CallOptions): Promise<T>;
   bytes(path: string, options?: CallOptions & { method?: 'GET' | 'POST' }): Promise<Uint8Array<ArrayBuffer>>;
-  upload<T>(path: string, file: UploadFile, options?: CallOptions): Promise<T>;
+  upload<T>(path: string, file: UploadFile | UploadForm, options?: CallOptions): Promise<T>;
 }
 
 export function createClient(

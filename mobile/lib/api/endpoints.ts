@@ -68,6 +68,10 @@ export const endpoints = {
     listSent: (weekendId: string, hotelId: string): string =>
       `${weekend(weekendId)}/rooming-lists/${hotelId}/sent`,
   },
+  bookings: {
+    import: (weekendId: string): string => `${weekend(weekendId)}/import/bookings`,
+    read: (weekendId: string): string => `${weekend(weekendId)}/import/bookings/read`,
+  },
   sheets: {
     inviteLinks: '/invites/sheet',
     import: (kind: ImportKind, weekendId = ''): string =>

@@ -6,26 +6,35 @@ export interface UploadFile {
   fields?: Record<string, string>;
 }
 
+export interface UploadForm extends Pick<UploadFile, 'fields'> {
+  files: UploadFile[];
+}
+
 /**
- * One file as a multipart body. React Native's FormData takes only paths, which would put
+ * Files as a multipart body. React Native's FormData takes only paths, which would put
  * a plain copy of a passport on disk; bytes work the same on phones, in browsers and in Node.
  */
-export function multipartBody(file: UploadFile, boundary: string): { body: ArrayBuffer; type: string } {
+export function multipartBody(
+  form: UploadFile | UploadForm,
+  boundary: string,
+): { body: ArrayBuffer; type: string } {
   const encoder = new TextEncoder();
-  const name = file.name.replace(/["\\\r\n]/g, '_');
-  const fields = Object.entries(file.fields ?? {}).map(
-    ([field, value]) =>
-      `--${boundary}\r\nContent-Disposition: form-data; name="${field}"\r\n\r\n${value}\r\n`,
-  );
-  const head = encoder.encode(
-    fields.join('') +
-      `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n` +
-      `Content-Type: ${file.mime || 'application/octet-stream'}\r\n\r\n`,
-  );
-  const foot = encoder.encode(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(head.length + file.bytes.length + foot.length);
-  body.set(head);
-  body.set(file.bytes, head.length);
-  body.set(foot, head.length + file.bytes.length);
+  const opening = `--${boundary}\r\nContent-Disposition: form-data; name=`;
+  const parts = [
+    ...Object.entries(form.fields ?? {}).map(([field, value]) => `${opening}"${field}"\r\n\r\n${value}\r\n`),
+    ...('files' in form ? form.files : [form]).flatMap(({ name, mime, bytes }) => [
+      `${opening}"file"; filename="${name.replace(/["\\\r\n]/g, '_')}"\r\n`,
+      `Content-Type: ${mime || 'application/octet-stream'}\r\n\r\n`,
+      bytes,
+      '\r\n',
+    ]),
+    `--${boundary}--\r\n`,
+  ].map((part) => (typeof part === 'string' ? encoder.encode(part) : part));
+  const body = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
+  let filled = 0;
+  for (const part of parts) {
+    body.set(part, filled);
+    filled += part.length;
+  }
   return { body: body.buffer, type: `multipart/form-data; boundary=${boundary}` };
 }

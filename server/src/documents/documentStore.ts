@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { passedFlight } from '@crew-travel/contract/paperwork/passes';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { requireActiveTeammates, requireWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { attachFile, detachFiles } from '../files/attachments';
 import { changePlan } from '../plan/changePlan';
-import type { Db, Trx } from '../platform/database';
+import { inBatches, type Db, type Trx } from '../platform/database';
+import type { ServerEvents } from '../platform/events';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { hintOffice, hintPeople } from '../realtime/hints';
 import { hintOwnerAndOffice, ownerFilter } from '../submissions/ownRows';
+import { currentDocuments, documentOf, type DocumentRow } from './standing';
 
-declare module '../platform/tables' {
-  interface Tables {
-    documents: TravelDocument;
-  }
-}
+type NewRow = Omit<DocumentRow, 'id' | 'weekendId' | 'mime' | 'uploadedAt'>;
 
 export async function listDocuments(
   db: Db,
@@ -24,13 +24,32 @@ export async function listDocuments(
   mine: string | undefined,
 ): Promise<TravelDocument[]> {
   await requireWeekend(db, viewer, weekendId);
-  return db
-    .selectFrom('documents')
-    .selectAll()
-    .where((row) => row.and({ weekendId, ...ownerFilter(viewer, mine) }))
-    .orderBy('uploadedAt')
-    .orderBy('id')
-    .execute();
+  const owner = ownerFilter(viewer, mine);
+  const documents = await currentDocuments(db, { weekendId, ...owner });
+  return owner.userId
+    ? documents.filter(({ isWithdrawn }) => !isWithdrawn)
+    : documents.map((document) => ({ ...document, barcode: undefined }));
+}
+
+export async function insertDocuments(
+  services: Services,
+  trx: Trx,
+  author: Viewer,
+  weekendId: string,
+  documents: NewRow[],
+): Promise<DocumentRow[]> {
+  const rows: DocumentRow[] = [];
+  const uploadedAt = services.clock.instant();
+  for (const document of documents) {
+    const id = randomUUID();
+    const mime = await attachFile(trx, author, { ...document, recordId: id, field: 'fileUrl' });
+    rows.push({ ...document, id, weekendId, mime, uploadedAt });
+  }
+  for (const batch of inBatches(rows)) await trx.insertInto('documents').values(batch).execute();
+  const hint = { topic: 'documents', weekendId } as const;
+  hintOffice(services, trx, author.teamId, hint);
+  await hintPeople(services, trx, new Set(rows.map(({ userId }) => userId)), hint);
+  return rows;
 }
 
 /** Its owner joins the travel party by name, and so stays in it when their last item or bed is taken away. */
@@ -41,7 +60,7 @@ export async function addDocument(
   weekendId: string,
   { userId, category, title, fileUrl, bookingRef, itemId = null }: NewDocument,
 ): Promise<TravelDocument> {
-  await changePlan(services, trx, { author, weekendId }, async ({ plan }) => {
+  const { plan: published } = await changePlan(services, trx, { author, weekendId }, async ({ plan }) => {
     await requireActiveTeammates(trx, author.teamId, [userId], 'userId');
     if (itemId && !plan.items.some(({ id }) => id === itemId))
       throw new FieldError('itemId', "This item is not in the weekend's published plan.");
@@ -52,22 +71,12 @@ export async function addDocument(
       unlisted: partyOf(plan).has(userId),
     };
   });
-  const id = randomUUID();
-  const document = {
-    id,
-    weekendId,
-    userId,
-    category,
-    title,
-    bookingRef: bookingRef || null,
-    itemId,
-    fileUrl,
-    mime: await attachFile(trx, author, { recordId: id, userId, fileUrl, field: 'fileUrl' }),
-    uploadedAt: services.clock.instant(),
-  };
-  await trx.insertInto('documents').values(document).execute();
-  await hintOwnerAndOffice(services, trx, { ...author, userId }, { topic: 'documents', weekendId });
-  return document;
+  const item = category === 'boardingPass' ? published.items.find(({ id }) => id === itemId) : undefined;
+  const flight = item ? JSON.stringify(passedFlight(item)) : null;
+  const given = { userId, category, title, bookingRef: bookingRef || null, itemId, fileUrl, flight };
+  const unread = { barcode: null, issuedOn: null, importId: null, fingerprint: null };
+  const [row] = await insertDocuments(services, trx, author, weekendId, [{ ...given, ...unread }]);
+  return documentOf(row as DocumentRow);
 }
 
 export async function removeDocument(
@@ -80,10 +89,20 @@ export async function removeDocument(
   const removed = await trx
     .deleteFrom('documents')
     .where((row) => row.and({ weekendId, id }))
-    .returning('userId')
+    .returning(['userId', 'itemId', 'category', 'barcode', 'uploadedAt'])
     .executeTakeFirst();
   if (!removed) throw notFound('document');
-  await detachFiles(services, trx, [id]);
+  const { barcode, uploadedAt, ...leg } = removed;
+  // The passes that it replaced must not come back in its place.
+  const replaced = barcode
+    ? await trx
+        .deleteFrom('documents')
+        .where((row) => row.and({ weekendId, ...leg }))
+        .where('uploadedAt', '<=', uploadedAt)
+        .returning('id')
+        .execute()
+    : [];
+  await detachFiles(services, trx, [id, ...replaced.map((row) => row.id)]);
   await hintOwnerAndOffice(services, trx, { ...viewer, ...removed }, { topic: 'documents', weekendId });
 }
 
@@ -102,4 +121,49 @@ export async function removeWeekendDocuments(services: Services, trx: Trx, weeke
 
 export async function eraseDocuments(trx: Trx, userId: string): Promise<void> {
   await trx.deleteFrom('documents').where('userId', '=', userId).execute();
+}
+
+/** Tells those whose passes this change may withdraw or bring back, and those whose import it publishes or undoes. */
+export async function hintDocumentOwners(
+  services: Services,
+  trx: Trx,
+  { after, changeSetId, revisions }: ServerEvents['planChanged'],
+): Promise<void> {
+  const weekendId = after.weekend.id;
+  const carried = trx
+    .selectFrom('sheetImports')
+    .select('id')
+    .where((row) => row.and({ weekendId, carrierId: changeSetId }));
+  const owners = trx.selectFrom('documents').select('userId').distinct().where('weekendId', '=', weekendId);
+  const ofPasses = await owners.where('category', '=', 'boardingPass').execute();
+  const ofImports = await owners.where('importId', 'in', carried).execute();
+  const told = [...ofPasses.filter(({ userId }) => revisions.has(userId)), ...ofImports];
+  await hintPeople(services, trx, new Set(told.map(({ userId }) => userId)), {
+    topic: 'documents',
+    weekendId,
+  });
+}
+
+/** What a discarded draft would have filed was never shown to anyone. */
+export async function removeDiscardedDocuments(services: Services, trx: Trx): Promise<void> {
+  const kept = trx
+    .selectFrom('sheetImports')
+    .select('id')
+    .where((row) =>
+      row.or([
+        row('state', '!=', 'drafted'),
+        row('carrierId', 'in', trx.selectFrom('draftSteps').select('id')),
+      ]),
+    );
+  const removed = await trx
+    .deleteFrom('documents')
+    .where('importId', 'is not', null)
+    .where('importId', 'not in', kept)
+    .returning('id')
+    .execute();
+  await detachFiles(
+    services,
+    trx,
+    removed.map(({ id }) => id),
+  );
 }

@@ -1,18 +1,29 @@
 import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
 import { newDocumentSchema, travelDocumentSchema } from '@crew-travel/contract/paperwork/documents';
 import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
 import { DONE, type Api } from '../platform/api';
+import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
 import { withTeamLock, writeOnce } from '../submissions/writeOnce';
-import { addDocument, listDocuments, removeDocument, removeWeekendDocuments } from './documentStore';
+import {
+  addDocument,
+  listDocuments,
+  removeDiscardedDocuments,
+  removeDocument,
+  removeWeekendDocuments,
+} from './documentStore';
 
 export function addDocuments(api: Api, services: Services): void {
   const office = { access: 'office' } as const;
 
   services.events.on('weekendDeleting', (trx, { weekendId }) =>
     removeWeekendDocuments(services, trx, weekendId),
+  );
+  services.jobs.every('clearDiscardedDocuments', HOUR_MS, () =>
+    inTransaction(services.db, (trx) => removeDiscardedDocuments(services, trx)),
   );
 
   api.get(

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { idParamsSchema } from '@crew-travel/contract/common/schemas';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
-import { FILE_URL_PREFIX, uploadSchema } from '@crew-travel/contract/common/uploads';
+import { uploadSchema } from '@crew-travel/contract/common/uploads';
 import type { FastifyRequest } from 'fastify';
 import { enforceRateLimit } from '../platform/rateLimits';
 import type { Api } from '../platform/api';
@@ -13,6 +12,7 @@ import type { Services } from '../platform/services';
 import { dropUnusedFiles, REMOVE_FILE_JOB, requireReadableFile } from './attachments';
 import { cleanUpload, damagedFile, tooLarge } from './cleanUpload';
 import { openFileStore } from './openFileStore';
+import { storeFile } from './storeFile';
 
 /** A phone can lose its connection for days between sending a photo and sending its claim. */
 const UNUSED_KEPT_MS = 7 * DAY_MS;
@@ -46,7 +46,7 @@ async function clearUnusedUploads(services: Services): Promise<void> {
 }
 
 export function addFiles(api: Api, services: Services): void {
-  const { db, clock, jobs } = services;
+  const { db, jobs } = services;
   const store = openFileStore(services.config);
   const config = { access: 'person' } as const;
 
@@ -60,28 +60,15 @@ export function addFiles(api: Api, services: Services): void {
       schema: { summary: 'Upload a photo or a PDF as multipart `file`', response: { 201: uploadSchema } },
     },
     async (request, reply) => {
-      const { accountId: uploaderId, teamId } = request.viewer;
       await enforceRateLimit(services, {
-        name: `uploads ${uploaderId}`,
+        name: `uploads ${request.viewer.accountId}`,
         times: UPLOADS_AN_HOUR,
         perMs: HOUR_MS,
         message: 'Too many uploads. Try again in an hour.',
       });
-      const { bytes, mime } = await cleanUpload(await receiveFile(request));
-      const file = { id: randomUUID(), mime, size: bytes.length };
-      // The row comes first, so that no crash leaves bytes that a deletion cannot find.
-      await db
-        .insertInto('files')
-        .values({ ...file, teamId, uploaderId, createdAt: clock.instant() })
-        .execute();
-      try {
-        await store.put(file.id, bytes);
-      } catch (error) {
-        await inTransaction(db, (trx) => dropUnusedFiles(services, trx, [file.id]));
-        throw error;
-      }
+      const file = await cleanUpload(await receiveFile(request));
       reply.code(201);
-      return { ...file, fileUrl: `${FILE_URL_PREFIX}${file.id}` };
+      return storeFile(services, store, request.viewer, file);
     },
   );
 

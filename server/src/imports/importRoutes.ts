@@ -23,9 +23,9 @@ import { sentLists } from './rooming/sentLists';
 const importPlan = workerTask<typeof importPlanTask>('imports/importPlan');
 const importRooms = workerTask<typeof importRoomsTask>('imports/rooming/importRooms');
 
-const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
+export const MAX_CHOICES_BYTES = 2 * 1024 * 1024;
 
-function choicesIn(sent: unknown): ImportChoices {
+export function choicesIn(sent: unknown): ImportChoices {
   try {
     return importChoicesSchema.parse(typeof sent === 'string' ? JSON.parse(sent) : sent);
   } catch (error) {

@@ -1,6 +1,7 @@
 import { fileForm } from '../../testing/apiClient';
 import { ANY_OFFICE, OFFICE, type RouteExpectations } from '../../testing/routeWalk';
 
+const BOOKING = 'Flight BA866, 1 July 2027, from LHR 08:45 to BUD 12:15';
 const sending = (text: string) => () => ({ body: fileForm(text, 'sheet.csv') });
 
 export const expectations: RouteExpectations = {
@@ -10,6 +11,8 @@ export const expectations: RouteExpectations = {
     allowed: OFFICE,
     request: sending('Date,Start,Title\n2027-07-02,06:20,Call'),
   },
+  'POST /weekends/:id/import/bookings': { allowed: OFFICE, request: sending(BOOKING) },
+  'POST /weekends/:id/import/bookings/read': { allowed: OFFICE, request: sending(BOOKING) },
   'POST /weekends/:id/import/rooms': { allowed: OFFICE, request: sending('Guest,Room\nIlka Varga,12') },
   'GET /weekends/:id/export/itinerary': { allowed: OFFICE },
   'GET /weekends/:id/export/rooms': { allowed: OFFICE },

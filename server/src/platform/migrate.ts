@@ -16,6 +16,7 @@ import * as importHabits from './migrations/013-import-habits';
 import * as sharedPhones from './migrations/014-shared-phones';
 import * as peopleWithoutApp from './migrations/015-people-without-app';
 import * as season from './migrations/016-season';
+import * as passes from './migrations/017-passes';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014-shared-phones': sharedPhones,
   '015-people-without-app': peopleWithoutApp,
   '016-season': season,
+  '017-passes': passes,
 };
 
 export async function migrate(db: Db): Promise<void> {

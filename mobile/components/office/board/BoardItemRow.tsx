@@ -1,7 +1,7 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Checkbox, Cluster, Icon, Tappable } from '@/components/core';
+import { AppText, Checkbox, Cluster, Icon, StatusChip, Tappable } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import {
@@ -18,6 +18,9 @@ import { isDisrupted, ItemMarks, type Marks } from './ItemMarks';
 interface Props extends Marks {
   item: PlanItem;
   audience: string;
+  /** "Passes 28 of 30", and the names of the two. */
+  passes?: string;
+  withoutPass?: string;
   weekendZone: string;
   wide: boolean;
   selecting: boolean;
@@ -29,6 +32,8 @@ interface Props extends Marks {
 export const BoardItemRow = memo(function BoardItemRow({
   item,
   audience,
+  passes,
+  withoutPass,
   weekendZone,
   wide,
   selecting,
@@ -42,10 +47,18 @@ export const BoardItemRow = memo(function BoardItemRow({
   const [end, details] = [endInWords(item), detailsInWords(item)];
   const weekendClock = weekendClockInWords(item.start, weekendZone);
   const toggle = (): void => actions.select([item.id], !selected);
-  const marks = (inDraft || isDisrupted(flight)) && (
-    <ItemMarks inDraft={inDraft} flight={flight} item={item} />
+  const marks = (inDraft || isDisrupted(flight) || passes) && (
+    <>
+      <ItemMarks inDraft={inDraft} flight={flight} item={item} />
+      {passes && <StatusChip label={passes} tone={withoutPass ? 'amber' : 'green'} />}
+    </>
   );
-  const seenBy = <Audience count={item.assigneeIds.length} words={audience} />;
+  const seenBy = (
+    <>
+      <Audience count={item.assigneeIds.length} words={audience} />
+      {withoutPass ? <AppText variant="noteStrong">{`No pass: ${withoutPass}`}</AppText> : null}
+    </>
+  );
   const zones = (
     <AppText variant="monoNote" tone="quiet">
       {offsetsInWords(item)}

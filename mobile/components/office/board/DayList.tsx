@@ -1,8 +1,11 @@
+import { passCountInWords, passCounts } from '@crew-travel/contract/paperwork/passes';
+import { listInWords } from '@crew-travel/contract/text/counts';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { DESK_LIST } from '@/components/office/tables/deskList';
+import { useWeekendDocuments } from '@/hooks/api/useDocuments';
 import { useDraftActions } from '@/hooks/api/useDraft';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -13,6 +16,7 @@ import { BoardDayHeading } from './BoardDayHeading';
 import { BoardItemRow } from './BoardItemRow';
 import { DeletedItemRow } from './DeletedItemRow';
 
+const NAMES_WITHOUT_PASS = 6;
 const NOTHING_SELECTED: ReadonlySet<string> = new Set();
 
 interface Props {
@@ -43,6 +47,8 @@ export function DayList({
   const rows = useMemo(() => rowsByDay(items), [items]);
   const describe = useMemo(() => peopleDescriber(office.people, office.partyIds), [office]);
   const liveItems = useMemo(() => new Map(office.live.items.map((item) => [item.id, item])), [office]);
+  const documents = useWeekendDocuments(office.plan.weekend.id).data;
+  const passes = useMemo(() => passCounts(office.plan.items, documents ?? []), [office, documents]);
   const weekendZone = office.plan.weekend.timezone;
 
   const bringIntoView = useEffectEvent((itemId: string | null) => {
@@ -69,6 +75,7 @@ export function DayList({
     if (deleted.has(item))
       return <DeletedItemRow item={item} wide={wide} busy={busy} onRestore={() => void restore(item.id)} />;
     const live = liveItems.get(item.id);
+    const passCount = passes.get(item.id);
     return (
       <BoardItemRow
         item={item}
@@ -79,6 +86,8 @@ export function DayList({
         selected={selection?.has(item.id) ?? false}
         underCursor={item.id === cursorId}
         inDraft={live ? (live === item || sameValue(live, item) ? undefined : 'edited') : 'new'}
+        passes={passCount && passCountInWords(passCount)}
+        withoutPass={listInWords((passCount?.missingIds ?? []).map(office.nameOf).sort(), NAMES_WITHOUT_PASS)}
         flight={office.flightStatusByItem[item.id]}
         actions={actions}
       />

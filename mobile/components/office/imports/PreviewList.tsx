@@ -10,9 +10,14 @@ const ORDER: ImportOutcome[] = ['gone', 'changed', 'new', 'skipped', 'unchanged'
 interface Props {
   preview: ImportPreview;
   remove: string[];
+  Row?: typeof PreviewRow;
 }
 
-export function PreviewList({ preview: { rows, counts }, remove }: Props): ReactElement | null {
+export function PreviewList({
+  preview: { rows, counts },
+  remove,
+  Row = PreviewRow,
+}: Props): ReactElement | null {
   const [chosen, setChosen] = useState<ImportOutcome | null>(null);
   const [limit, setLimit] = useState(PAGE);
   const present = ORDER.filter((outcome) => counts[outcome] > 0);
@@ -39,7 +44,7 @@ export function PreviewList({ preview: { rows, counts }, remove }: Props): React
       )}
       <RowGroup>
         {listed.slice(0, limit).map((row, index) => (
-          <PreviewRow key={row.id ?? index} row={row} removing={row.id !== null && remove.includes(row.id)} />
+          <Row key={row.id ?? index} row={row} removing={row.id !== null && remove.includes(row.id)} />
         ))}
       </RowGroup>
       {listed.length > limit && (

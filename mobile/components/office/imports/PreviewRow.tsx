@@ -6,7 +6,7 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
 import { measure, space } from '@/theme';
 
-const TONES = {
+export const OUTCOME_TONES = {
   new: 'green',
   changed: 'amber',
   gone: 'red',
@@ -17,6 +17,18 @@ const TONES = {
 interface Props {
   row: ImportRow;
   removing: boolean;
+}
+
+export function ChangeLine({ field, from, to }: ImportRow['changes'][number]): ReactElement {
+  return (
+    <AppText variant="note">
+      {`${field}: `}
+      <AppText variant="note" tone="quiet" style={styles.old}>
+        {from}
+      </AppText>
+      {from && to ? ` → ${to}` : to}
+    </AppText>
+  );
 }
 
 export function PreviewRow({
@@ -39,14 +51,8 @@ export function PreviewRow({
         </AppText>
         <View style={wide && styles.fill}>
           <AppText variant="strong">{title}</AppText>
-          {changes.map(({ field, from, to }) => (
-            <AppText key={field} variant="note">
-              {`${field}: `}
-              <AppText variant="note" tone="quiet" style={styles.old}>
-                {from}
-              </AppText>
-              {from && to ? ` → ${to}` : to}
-            </AppText>
+          {changes.map((change) => (
+            <ChangeLine key={change.field} {...change} />
           ))}
         </View>
         <AppText variant="note" tone="quiet" style={wide && styles.fill}>
@@ -54,7 +60,7 @@ export function PreviewRow({
         </AppText>
       </View>
       <View style={[styles.outcome, wide && styles.outcomeColumn]}>
-        <StatusChip label={removing ? 'Remove' : OUTCOME_WORDS[outcome]} tone={TONES[outcome]} />
+        <StatusChip label={removing ? 'Remove' : OUTCOME_WORDS[outcome]} tone={OUTCOME_TONES[outcome]} />
       </View>
     </View>
   );

@@ -4,6 +4,8 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Chip, Cluster, StatusChip, TextField } from '@/components/core';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
+import { FoundFields } from './FoundFields';
+import { SourceQuote } from './SourceQuote';
 
 interface Props {
   question: ImportQuestion;
@@ -11,18 +13,20 @@ interface Props {
   alike: ImportQuestion[];
   people: Person[];
   onChoose: (choices: ImportChoices) => void;
-  onOpenColumns: () => void;
+  onOpenColumns?: () => void;
 }
 
 export function QuestionCard({ question, alike, people, onChoose, onOpenColumns }: Props): ReactElement {
-  const { key, row, cell, message, choices, remedy, answer, rowCount } = question;
+  const { key, row, cell, message, choices, remedy, answer, rowCount, source, fields } = question;
   const [text, setText] = useState(question.value);
   const [picking, setPicking] = useState(false);
   const reply = (value: string): void => onChoose({ answers: { [key]: value } });
   const mend = (): void => onChoose({ cells: { [cell ?? '']: text } });
   const picked = people.find(({ id }) => id === answer && !choices.some(({ value }) => value === id));
   const others = alike.filter((other) => other.answer !== answer);
-  const where = [row && `Row ${row}`, cell && `Cell ${cell}`, rowCount > 1 && counted(rowCount, 'row')];
+  const where = source
+    ? []
+    : [row && `Row ${row}`, cell && `Cell ${cell}`, rowCount > 1 && counted(rowCount, 'row')];
 
   return (
     <Card>
@@ -36,6 +40,8 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
         </AppText>
       </Cluster>
       <AppText variant="strong">{message}</AppText>
+      {source && <SourceQuote {...source} />}
+      {fields && <FoundFields fields={fields} answer={answer} onAnswer={reply} />}
       {remedy === 'text' && answer === null && (
         <TextField
           label={`Cell ${cell}`}
@@ -53,7 +59,9 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
         {remedy === 'person' && (
           <Chip
             icon="search"
-            label={picked?.displayName ?? 'Someone else'}
+            label={
+              picked?.displayName ?? (source && choices.length < 2 ? 'Choose the person' : 'Someone else')
+            }
             selected={Boolean(picked)}
             onPress={() => setPicking(true)}
           />
@@ -61,8 +69,10 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
         {remedy === 'text' && answer === null && (
           <ActionButton compact label="Use this" onPress={mend} disabled={text === question.value} />
         )}
-        {remedy === 'columns' && <ActionButton compact label="Choose columns" onPress={onOpenColumns} />}
-        {row !== null && answer === null && (
+        {remedy === 'columns' && onOpenColumns && (
+          <ActionButton compact label="Choose columns" onPress={onOpenColumns} />
+        )}
+        {row !== null && !source && answer === null && (
           <ActionButton
             compact
             kind="quiet"

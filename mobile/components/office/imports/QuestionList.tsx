@@ -10,7 +10,7 @@ interface Props {
   questions: ImportQuestion[];
   people: Person[];
   onChoose: (choices: ImportChoices) => void;
-  onOpenColumns: () => void;
+  onOpenColumns?: () => void;
 }
 
 /** Questions keep their places as they are answered, and the next open ones come into view. */

@@ -18,7 +18,8 @@ interface Props {
   documents: TravelDocument[];
 }
 
-const categoryOf = ({ category }: TravelDocument): string => DOCUMENT_CATEGORIES[category].label;
+const categoryOf = ({ category, isWithdrawn }: TravelDocument): string =>
+  isWithdrawn ? 'Pass, no longer offered' : DOCUMENT_CATEGORIES[category].label;
 
 export function DocumentTable({ office: { live, people, nameOf }, documents }: Props): ReactElement {
   const desk = useDocumentDesk(live.weekend.id);

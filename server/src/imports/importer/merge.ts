@@ -23,6 +23,8 @@ export interface Difference {
   subject: string;
   inApp: string;
   inSheet: string;
+  /** What is imported, if it is no sheet. */
+  noun?: string;
 }
 
 /**
@@ -37,17 +39,17 @@ export function sheetWins(
   if (app === sheet || printOf(app) === printOf(sheet)) return false;
   if ((base ?? '') === printOf(app)) return true;
   const bothChanged = (base ?? '') !== printOf(sheet);
-  const { key, place, subject, inApp, inSheet } = describe();
+  const { key, place, subject, inApp, inSheet, noun = 'sheet' } = describe();
   const answer = questions.ask({
     key,
     topic: bothChanged ? 'conflict' : 'kept',
     place,
     message: bothChanged
-      ? `${subject} ${base === undefined ? 'is not the same in the app and the sheet' : 'was changed in the app, and in the sheet too'}. Which is right?`
-      : `${subject} was changed in the app, and the sheet has not caught up.`,
+      ? `${subject} ${base === undefined ? `is not the same in the app and the ${noun}` : `was changed in the app, and in the ${noun} too`}. Which is right?`
+      : `${subject} was changed in the app, and the ${noun} has not caught up.`,
     choices: [
       ['app', `Keep the app’s: ${inApp || 'nothing'}`],
-      ['sheet', `Use the sheet’s: ${inSheet || 'nothing'}`],
+      ['sheet', `Use the ${noun}’s: ${inSheet || 'nothing'}`],
     ],
     safely: bothChanged ? undefined : 'app',
   });

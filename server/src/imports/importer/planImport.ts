@@ -72,21 +72,23 @@ export interface ImportProposal {
 }
 
 /** A kind of file that changes a weekend's plan. */
-export interface PlanImporter {
+export interface PlanImporter<Upload = SheetUpload> {
   summary: string;
   /** Long work for a worker thread. No lock or transaction is held meanwhile. */
-  propose(upload: SheetUpload, basis: ImportBasis): Promise<ImportProposal>;
+  propose(upload: Upload, basis: ImportBasis): Promise<ImportProposal>;
+  /** Stores what the last proposal brings besides the plan, in the same transaction. */
+  alsoWrite?(trx: Trx, importId: string): Promise<void>;
 }
 
 const MAX_ATTEMPTS = 5;
 
 /** Previews a file, or applies it as one change set: live, or as a step of the coordinator's draft. */
-export async function importIntoPlan(
+export async function importIntoPlan<Upload extends Omit<SheetUpload, 'bytes'>>(
   services: Services,
   author: Viewer,
   weekendId: string,
-  { summary, propose }: PlanImporter,
-  upload: SheetUpload,
+  { summary, propose, alsoWrite }: PlanImporter<Upload>,
+  upload: Upload,
 ): Promise<ImportPreview> {
   const { id = randomUUID(), into = 'live' } = upload.choices;
 
@@ -127,6 +129,7 @@ export async function importIntoPlan(
     const carried = { carrierId: carrier?.id ?? id, state: carrier ? 'drafted' : 'live', effects } as const;
     await remember(trx, { weekendId, id, authorId: author.accountId, memory: news, ...carried });
     await keepHabits(trx, author.teamId, proposal.newHabits);
+    await alsoWrite?.(trx, id);
     if (into === 'draft') {
       await addDraftStep(services, trx, author, weekendId, step);
       return { ...preview, applied: true };

@@ -52,7 +52,8 @@ export function requireReady(preview: ImportPreview, { digest }: ImportChoices):
   const open = preview.questions.filter(({ answer }) => answer === null);
   const [first] = open;
   if (first) {
-    const where = first.row ? `Row ${first.row}${first.cell ? `, cell ${first.cell}` : ''}: ` : '';
+    const inSheet = first.row ? `Row ${first.row}${first.cell ? `, cell ${first.cell}` : ''}: ` : '';
+    const where = first.source ? `${first.source.origin}: ` : inSheet;
     const more = open.length > 1 ? ` There are ${open.length} questions in all.` : '';
     throw new Refusal(422, 'openQuestions', `Nothing was imported. ${where}${first.message}${more}`, {
       questions: open,

@@ -18,6 +18,8 @@ export interface Asking {
   /** Each is a value and its label. */
   choices?: (readonly [string, string])[];
   remedy?: ImportQuestion['remedy'];
+  fields?: ImportQuestion['fields'];
+  source?: ImportQuestion['source'];
   accepts?: (answer: string) => boolean;
   /** The answer that stands until another is given. Only for one that changes nothing. */
   safely?: string;
@@ -44,6 +46,11 @@ export class Questions {
     this.habits = habits;
   }
 
+  /** The answer as it was sent, right or wrong. */
+  given(key: string): string | undefined {
+    return this.answers.get(key);
+  }
+
   recall(name: string): string | undefined {
     return this.habits.get(habitKey(name));
   }
@@ -65,6 +72,8 @@ export class Questions {
     message,
     choices = [],
     remedy = null,
+    fields,
+    source,
     accepts,
     safely,
     rememberAs,
@@ -95,6 +104,8 @@ export class Questions {
       message,
       choices: offered,
       remedy,
+      ...(fields && { fields }),
+      ...(source && { source }),
       answer,
       isRemembered: given === undefined && recalled !== undefined,
       rowCount: 1,

@@ -48,7 +48,7 @@ function boxOf({ position }: ReadResult): Box {
 }
 
 export async function scanOnce({ data, width, height }: Pixels): Promise<Scan> {
-  const shades = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
+  const shades = new Uint8ClampedArray(data.buffer as ArrayBuffer, data.byteOffset, data.length);
   const results = await readBarcodes(
     { data: shades, width, height, colorSpace: 'srgb' },
     { ...SCANNING, returnErrors: true },

@@ -162,7 +162,7 @@ describe('passes that share a page', () => {
     expect(problems).toMatchObject([{ kind: 'unreadPass' }]);
   });
 
-  it('are parted in a screenshot too', async () => {
+  it('give only their barcodes in a picture, where a neighbour could go unseen', async () => {
     const layers = await Promise.all(
       [pavel, petra].map(async (pass, index) => ({
         input: await barcodePng({ ...pass, bcid: 'qrcode' }),
@@ -175,7 +175,8 @@ describe('passes that share a page', () => {
       .png()
       .toBuffer();
     const { passes } = await read(screenshot);
-    expect(await Promise.all(passes.map(({ picture }) => barcodesIn(picture.bytes)))).toEqual([
+    expect(passes.map(({ picture }) => picture)).toEqual([null, null]);
+    expect(await Promise.all(passes.map(({ barcode }) => barcodesIn(barcode.png)))).toEqual([
       [barcodeText(pavel)],
       [barcodeText(petra)],
     ]);

@@ -157,9 +157,14 @@ export async function passesOn(page: PageSurvey, origin: string, context: Readin
       ...strangers,
       ...othersThan(candidate).flatMap((other) => [...other.barcodes, ...other.words]),
     ];
-    const printed = textOf(words.filter((word) => overlap(word, part)));
+    const ownWords = words.filter((word) => overlap(word, part));
+    const printed = textOf(ownWords);
+    // Where the pass is only a picture, a neighbour whose barcode goes unseen would leave no trace.
+    const isOnlyTheirs =
+      wordsWith(ownWords, marksOf(candidate.data), []).length > 0 &&
+      !foreign.some((box) => overlap(box, part));
     const [picture, pass] = await Promise.all([
-      foreign.some((box) => overlap(box, part)) ? null : pictureOf(pixels, part),
+      isOnlyTheirs ? pictureOf(pixels, part) : null,
       passFrom(candidate.barcode, candidate.data, printed, origin, context),
     ]);
     passes.push({ ...pass, picture });

@@ -116,7 +116,7 @@ export interface Pass {
   issuedOn: string | null;
   /** `png` is drawn afresh, and has been read back as `text`. */
   barcode: Barcode & { png: Uint8Array };
-  /** This pass and no other. Null when it has no page, or cannot safely be parted from another person's. */
+  /** This pass and no other. Null for a wallet pass, a photo or a scan, and where the page cannot safely be parted. */
   picture: { bytes: Uint8Array; mime: string } | null;
 }
 

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Icon, ListRow, RowGroup, Tappable, TextField } from '@/components/core';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { measure, radius, space, usePalette } from '@/theme';
+
+const KINDS = [
+  {
+    icon: 'mail',
+    title: 'Confirmations',
+    detail: 'Mails with their attachments, PDF e-tickets and calendar files',
+  },
+  {
+    icon: 'airplane',
+    title: 'An agent’s display',
+    detail: 'Amadeus, Sabre or Galileo, with many passengers',
+  },
+  {
+    icon: 'ticket',
+    title: 'Boarding passes',
+    detail: 'A PDF of everyone’s, wallet passes, screenshots and photos',
+  },
+] as const;
+
+interface Props {
+  isHovering: boolean;
+  reading: boolean;
+  pasted: string;
+  onPaste: (text: string) => void;
+  onReadPasted: () => void;
+  onChooseFiles: () => void;
+}
+
+export function DropStep({
+  isHovering,
+  reading,
+  pasted,
+  onPaste,
+  onReadPasted,
+  onChooseFiles,
+}: Props): ReactElement {
+  const wide = useIsWide();
+  const palette = usePalette();
+  const look = isHovering
+    ? { backgroundColor: palette.amberWash, borderColor: palette.ink }
+    : { backgroundColor: palette.card, borderColor: palette.edge };
+  return (
+    <View style={wide ? styles.desk : styles.stack}>
+      <View style={[styles.stack, wide && styles.main]}>
+        <Tappable
+          aria-label="Choose files"
+          onPress={onChooseFiles}
+          style={[styles.zone, wide && styles.deskZone, look]}
+        >
+          <Icon name="document-attach" size={32} />
+          <AppText variant="card" style={styles.centred}>
+            {isHovering ? 'Let go to read them' : wide ? 'Choose files, or drop them here' : 'Choose files'}
+          </AppText>
+          <AppText variant="note" tone="quiet" style={styles.centred}>
+            Up to 200 at once, of 20 MB each
+          </AppText>
+        </Tappable>
+        <TextField
+          label="Or paste a booking"
+          placeholder="An agent’s display, or the words of a mail"
+          value={pasted}
+          onChangeText={onPaste}
+          multiline
+          numberOfLines={6}
+          mono
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <ActionButton label="Read the text" onPress={onReadPasted} disabled={!pasted.trim()} busy={reading} />
+      </View>
+      <View style={[styles.stack, wide && styles.side]}>
+        <RowGroup>
+          {KINDS.map((kind) => (
+            <ListRow key={kind.title} {...kind} />
+          ))}
+        </RowGroup>
+        <AppText variant="note" tone="quiet">
+          They are read on the team’s own server. Nobody sees anything until you have checked it and
+          published.
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  stack: { gap: space.lg },
+  main: { flex: 1 },
+  side: { width: '36%', maxWidth: measure.sidePanel },
+  zone: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: radius.hero,
+  },
+  deskZone: { minHeight: 240 },
+  centred: { textAlign: 'center' },
+});

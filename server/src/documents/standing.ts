@@ -1,0 +1,96 @@
+import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import { passStillBoards, type PassedFlight } from '@crew-travel/contract/paperwork/passes';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { inBatches, type Db } from '../platform/database';
+import type { JsonText } from '../platform/tables';
+
+// Whether a document is offered is worked out when it is read, so undoing any edit brings back what it took.
+
+export interface DocumentRow extends Omit<TravelDocument, 'barcode' | 'isWithdrawn'> {
+  /** A pass's `PassedFlight`. */
+  flight: JsonText | null;
+  barcode: JsonText | null;
+  issuedOn: string | null;
+  /** The import with which it stands or falls, and what tells the same one when it is dropped again. */
+  importId: string | null;
+  fingerprint: string | null;
+}
+
+declare module '../platform/tables' {
+  interface Tables {
+    documents: DocumentRow;
+  }
+}
+
+/** Oldest first: those given by hand, and those of the imports that are live or in the given draft steps. */
+export async function standingDocuments(
+  db: Db,
+  { weekendId, userId }: { weekendId: string; userId?: string },
+  stepIds: string[] = [],
+): Promise<DocumentRow[]> {
+  const rows = await db
+    .selectFrom('documents')
+    .leftJoin('sheetImports as imports', (join) =>
+      join.onRef('imports.weekendId', '=', 'documents.weekendId').onRef('imports.id', '=', 'importId'),
+    )
+    .selectAll('documents')
+    .select(['state', 'carrierId'])
+    .where('documents.weekendId', '=', weekendId)
+    .$if(userId !== undefined, (query) => query.where('userId', '=', userId ?? ''))
+    .orderBy('uploadedAt')
+    .orderBy('number')
+    .orderBy('documents.id')
+    .execute();
+  return rows.flatMap(({ state, carrierId, ...row }) =>
+    !row.importId || state === 'live' || (state === 'drafted' && stepIds.includes(carrierId ?? ''))
+      ? row
+      : [],
+  );
+}
+
+const isPassForItem = ({ category, itemId }: DocumentRow): boolean => category === 'boardingPass' && !!itemId;
+
+export function isWithdrawn(row: DocumentRow, item: PlanItem | undefined): boolean {
+  const was = JSON.parse(row.flight ?? 'null') as PassedFlight | null;
+  return isPassForItem(row) && !passStillBoards(row.userId, was, item);
+}
+
+async function itemsOfPasses(db: Db, weekendId: string, rows: DocumentRow[]): Promise<Map<string, PlanItem>> {
+  const items = new Map<string, PlanItem>();
+  for (const ids of inBatches([...new Set(rows.filter(isPassForItem).map(({ itemId }) => itemId ?? ''))])) {
+    const records = await db
+      .selectFrom('planRecords')
+      .select(['id', 'fields'])
+      .where((record) => record.and({ weekendId, kind: 'item' }))
+      .where('id', 'in', ids)
+      .execute();
+    for (const { id, fields } of records) if (fields) items.set(id, JSON.parse(fields) as PlanItem);
+  }
+  return items;
+}
+
+export function documentOf(row: DocumentRow): TravelDocument {
+  const { flight: _flight, issuedOn: _issuedOn, importId: _importId, fingerprint: _print, ...shown } = row;
+  return {
+    ...shown,
+    barcode: row.barcode ? (JSON.parse(row.barcode) as TravelDocument['barcode']) : undefined,
+  };
+}
+
+/** A weekend's documents as they stand. A pass that was read replaces its owner's earlier ones for that leg. */
+export async function currentDocuments(
+  db: Db,
+  whose: { weekendId: string; userId?: string },
+): Promise<TravelDocument[]> {
+  const rows = await standingDocuments(db, whose);
+  const items = await itemsOfPasses(db, whose.weekendId, rows);
+  const replaced = new Set<string>();
+  const current = rows.toReversed().flatMap((row) => {
+    const leg = `${row.category} ${row.userId} ${row.itemId}`;
+    if (replaced.has(leg)) return [];
+    if (isWithdrawn(row, items.get(row.itemId ?? ''))) return { ...documentOf(row), isWithdrawn: true };
+    if (row.barcode) replaced.add(leg);
+    return documentOf(row);
+  });
+  return current.reverse();
+}

@@ -1,0 +1,113 @@
+import { passedFlight } from '@crew-travel/contract/paperwork/passes';
+import { listInWords } from '@crew-travel/contract/text/counts';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { isWithdrawn, type DocumentRow } from '../../../documents/standing';
+import { distinct } from '../reading/reading';
+import { askAbout, leaveOut } from './asking';
+import type { Entry, Filing, Joining } from './drop';
+import { setTicket, type Boarding } from './joinFlights';
+import type { SettledStay } from './joinStays';
+
+const issueOf = ({ leg }: Boarding): string | null => leg.entry.pass?.issuedOn ?? null;
+
+/** Of one person's passes for one flight, the one to file: none that they have had, and none older than another. */
+function newestPass(joining: Joining, dropped: Boarding[], held: DocumentRow[]): Boarding | undefined {
+  const latest =
+    distinct([...dropped.map(issueOf), ...held.map(({ issuedOn }) => issuedOn)])
+      .sort()
+      .at(-1) ?? '';
+  const seen = new Set(held.map(({ fingerprint }) => fingerprint));
+  const fresh = dropped.filter((boarding) => {
+    const { leg, ticket } = boarding;
+    if (seen.has(leg.entry.fingerprint)) return false;
+    seen.add(leg.entry.fingerprint);
+    const isOlder = (issueOf(boarding) ?? latest) < latest;
+    if (isOlder) leaveOut(joining, leg, `${joining.nameOf(ticket.userId)} has a newer pass`);
+    return !isOlder;
+  });
+  const [first, second] = fresh;
+  if (!first || !second) return first;
+  const answer = askAbout(joining, first.leg, `newest ${first.itemId} ${first.ticket.userId}`, {
+    message: `${joining.nameOf(first.ticket.userId)} has ${fresh.length} passes for ${first.leg.title}. Which is the newest?`,
+    choices: fresh.map(({ leg, ticket }) => [
+      leg.key,
+      `Seat ${ticket.seat || 'not given'} (${leg.entry.origin})`,
+    ]),
+  });
+  return fresh.find(({ leg }) => leg.key === answer);
+}
+
+/** Also sets each pass's seat. `news` says what each person gets, by item and person. */
+export function filePasses(
+  joining: Joining,
+  boardings: Boarding[],
+): { filings: Filing[]; news: Map<string, string> } {
+  const [dropped, stored] = [new Map<string, Boarding[]>(), new Map<string, DocumentRow[]>()];
+  for (const boarding of boardings.filter(({ leg }) => leg.entry.pass))
+    appendTo(dropped, `${boarding.itemId} ${boarding.ticket.userId}`, boarding);
+  for (const row of joining.documents)
+    if (row.category === 'boardingPass' && !isWithdrawn(row, joining.items.get(row.itemId ?? '')))
+      appendTo(stored, `${row.itemId} ${row.userId}`, row);
+
+  const news = new Map<string, string>();
+  const filings = [...dropped].flatMap(([place, own]): Filing[] => {
+    const newest = newestPass(joining, own, stored.get(place) ?? []);
+    const item = joining.items.get(newest?.itemId ?? '');
+    if (!newest || !item) return [];
+    const { entry, segment, title } = newest.leg;
+    const { userId, seat, bookingRef } = newest.ticket;
+    if (seat) setTicket(joining, item.id, userId, { seat });
+    news.set(
+      place,
+      `${stored.has(place) ? 'newer pass' : 'pass'}${entry.pass?.hasPage ? '' : ' (barcode only)'}`,
+    );
+    if (stored.has(place))
+      joining.losses.tell({
+        message: `${joining.nameOf(userId)}’s earlier pass for ${title}`,
+        detail: `Replaced by ${entry.origin}`,
+      });
+    return [
+      {
+        number: entry.number,
+        fingerprint: entry.fingerprint,
+        userId,
+        category: 'boardingPass',
+        title: `${title} ${segment.from} to ${segment.to}`,
+        bookingRef: bookingRef || null,
+        itemId: item.id,
+        flight: JSON.stringify(passedFlight(item)),
+        issuedOn: issueOf(newest),
+      },
+    ];
+  });
+  return { filings, news };
+}
+
+/** A confirmation goes to the one person whom it names, once something in it has joined the plan. */
+export function fileConfirmations(joining: Joining, boardings: Boarding[], stays: SettledStay[]): Filing[] {
+  const parts = new Map<Entry, { userId: string; title: string; reference: string | null }[]>();
+  for (const { leg, ticket } of boardings)
+    appendTo(parts, leg.entry, { userId: ticket.userId, title: leg.title, reference: ticket.bookingRef });
+  for (const { entry, userIds, title, read } of stays)
+    for (const userId of userIds) appendTo(parts, entry, { userId, title, reference: read.reference });
+
+  const held = new Set(joining.documents.map(({ userId, fingerprint }) => `${userId} ${fingerprint}`));
+  return [...parts].flatMap(([{ number, fingerprint, pass, segments }, own]): Filing[] => {
+    const [userId, another] = distinct(own.map((part) => part.userId));
+    if (pass || !fingerprint || !userId || another || held.has(`${userId} ${fingerprint}`)) return [];
+    held.add(`${userId} ${fingerprint}`);
+    return [
+      {
+        number,
+        fingerprint,
+        userId,
+        category: segments.length > 0 ? 'booking' : 'confirmation',
+        title: listInWords(distinct(own.map(({ title }) => title)), 4).slice(0, 200),
+        bookingRef: own[0]?.reference?.slice(0, 40) || null,
+        itemId: null,
+        flight: null,
+        issuedOn: null,
+      },
+    ];
+  });
+}
