@@ -54,6 +54,11 @@ describe('nobody comes off a flight unless that is ticked', () => {
     expect(desk.items()[1]).toBe('07-02T06:20 Lobby call Ilka Imre');
   });
 
+  test('a flight moves to another day only if the office says so', async () => {
+    const desk = await deskWith(PLAN);
+    expect(open(await desk.send(changed('1 Jul', '30 Jun')))).toMatchObject([{ topic: 'edited' }]);
+  });
+
   test('a part can be declared the whole', async () => {
     const desk = await deskWith(PLAN);
     expect((await desk.send(PLAN.slice(0, 2))).counts.gone).toBe(0);

@@ -1,3 +1,4 @@
+import { planOf } from '@crew-travel/contract/plan/planOperations';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import importPlan from '../importPlan.task';
@@ -114,7 +115,7 @@ test.each([
 
 describe('rows that are not meant', () => {
   const weekend = { id: 'w', timezone: 'Europe/London', startDate: '2027-07-02', endDate: '2027-07-04' };
-  const plan = { weekend, items: [], hotels: [], rooms: [], members: [] };
+  const plan = planOf(weekend, () => []);
   async function imported(rows, choices = {}) {
     const bytes = workbook([row(1, ['Date', 'Start', 'Title', 'Note']), ...rows]);
     const { preview, operations } = await importPlan(

@@ -66,7 +66,8 @@ export function settleScope(matches: Matches, candidates: Candidate[], questions
         ['same', `The same item, with a new ${item.remembered?.$day === row.marks.$day ? 'title' : 'date'}`],
         ['new', 'Another item'],
       ],
-      safely: isLikely ? 'same' : undefined,
+      // On another day it is another flight, so the office must say.
+      safely: isLikely && !row.said.flightIata ? 'same' : undefined,
     });
     if (answer === null) matches.delete(row);
     if (answer !== 'same') return;
