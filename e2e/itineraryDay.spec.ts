@@ -70,7 +70,7 @@ test('race day shows 4 rows on opening and 8 once scrolled, with a strip of days
   await expect.poll(async () => (await nextUp.boundingBox()).height).toBe(44);
   await expect(nextUp).toContainText(/06:40Lobby callin 3\d min/);
   await expect(nextUp).toBeInViewport({ ratio: 1 });
-  await scrollTo(page, 150);
+  await page.getByTestId('timeline').evaluate((list, heading) => void (list.scrollTop += heading), 44);
   await expect.poll(() => wholeRows(page)).toBeGreaterThanOrEqual(8);
   await look(page, 'scrolled');
   await expectAccessible(page);

@@ -76,7 +76,12 @@ export function ItemRow({ line, nowMs, isLead, marksNew, onOpen }: Props): React
           </View>
         </View>
         {facts ? (
-          <AppText variant="note" tone="quiet" numberOfLines={line.note ? lineLimit : undefined}>
+          <AppText
+            variant="note"
+            tone="quiet"
+            numberOfLines={line.note ? lineLimit : undefined}
+            style={styles.facts}
+          >
             {facts}
           </AppText>
         ) : null}
@@ -106,13 +111,14 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: space.md,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: space.xs,
   },
   words: { flexGrow: 1, flexShrink: 1 },
-  roomy: { paddingVertical: space.xs },
+  facts: { lineHeight: 17 },
+  roomy: { paddingVertical: 6 },
   head: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },
   icon: { paddingTop: 3 },
   ticket: { gap: space.xs, paddingTop: space.sm },
-  badges: { paddingTop: space.xs, paddingBottom: 2 },
+  badges: { paddingTop: space.xs, paddingBottom: space.xs },
 });
