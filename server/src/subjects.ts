@@ -7,6 +7,7 @@ import { addDocuments } from './documents/routes';
 import { addExpenses } from './expenses/routes';
 import { addFiles } from './files/routes';
 import { addFlights } from './flights/routes';
+import { addHandouts } from './handouts/routes';
 import { addNotifications } from './notifications/routes';
 import { addPapers } from './papers/routes';
 import { addParty } from './party/routes';
@@ -32,6 +33,7 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addNotifications,
   addFlights,
   addCalendar,
+  addHandouts,
   addSheets,
   addRooms,
   addVehicles,

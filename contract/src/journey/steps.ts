@@ -116,6 +116,13 @@ export const isDuty = ({ item }: Step): boolean => item.type === 'callTime' || i
 export const isLost = ({ trouble }: Step): boolean =>
   trouble?.kind === 'cancelled' || trouble?.kind === 'missed';
 
+/** When to be at the airport. A delay never moves it, since bag drop may not; whoever connects is there already. */
+export function airportByMs(step: Step): number | null {
+  const leadMs = step.weekend.airportLeadMinutes * MINUTE_MS;
+  const applies = step.item.type === 'flight' && leadMs > 0 && !step.connection && !isLost(step);
+  return applies ? step.readyMs - leadMs : null;
+}
+
 export const endOf = ({ startMs, endMs }: Times): number => endMs ?? startMs;
 export const plannedEndOf = ({ plannedStartMs, plannedEndMs }: Times): number =>
   plannedEndMs ?? plannedStartMs;

@@ -2,12 +2,19 @@ import { z } from 'zod';
 import { planHolderSchema } from '../checks/readiness';
 import { doneSchema, idSchema } from '../common/schemas';
 
-const obstacleSchema = z.enum(['notSignedIn', 'switchedOff', 'mailRefused', 'pushFailing', 'noPush']);
+const obstacleSchema = z.enum([
+  'noApp',
+  'notSignedIn',
+  'switchedOff',
+  'mailRefused',
+  'pushFailing',
+  'noPush',
+]);
 export type Obstacle = z.infer<typeof obstacleSchema>;
 
-/** How news gets to someone by itself. `obstacle` says why, just when there is no way. */
+/** How news gets to someone. `obstacle` says why none does by itself: a personal `link` waits to be opened. */
 export const reachSchema = z.object({
-  ways: z.array(z.enum(['phoneApp', 'webApp', 'mail'])),
+  ways: z.array(z.enum(['phoneApp', 'webApp', 'mail', 'link'])),
   obstacle: obstacleSchema.nullable(),
 });
 export type Reach = z.infer<typeof reachSchema>;

@@ -1,4 +1,4 @@
-import { endZoneOf, isLost, LINGER_MS, sameClocks } from '@crew-travel/contract/journey/steps';
+import { airportByMs, endZoneOf, LINGER_MS, sameClocks } from '@crew-travel/contract/journey/steps';
 import { dateAt, daysBetween, MINUTE_MS, offsetLabel, toInstant } from '@crew-travel/contract/time/time';
 import { clockText, dayClockText } from '../time/formats';
 import { EDGE_NAMES } from './itemWords';
@@ -64,13 +64,6 @@ export function eventTimeText({ type, weekendZone }: PlanLine, edges: Edges): st
     return `${EDGE_NAMES[type][name].toLowerCase()} ${time}`;
   });
   return away.length > 0 ? `Event time: ${away.join(', ')}` : '';
-}
-
-/** When to be at the airport. A delay never moves it, since bag drop may not; whoever connects is there already. */
-export function airportByMs(step: PlanLine['step']): number | null {
-  const leadMs = step.weekend.airportLeadMinutes * MINUTE_MS;
-  const applies = step.item.type === 'flight' && leadMs > 0 && !step.connection && !isLost(step);
-  return applies ? step.readyMs - leadMs : null;
 }
 
 export function airportByText({ step, mark, startZone }: PlanLine, nowMs: number): string {

@@ -1,9 +1,16 @@
 import { canAttend } from '@crew-travel/contract/journey/nextUp';
-import { dayAt, endOf, endZoneOf, isHeld, overAt, type Step } from '@crew-travel/contract/journey/steps';
+import {
+  airportByMs,
+  dayAt,
+  endOf,
+  endZoneOf,
+  isHeld,
+  overAt,
+  type Step,
+} from '@crew-travel/contract/journey/steps';
 import { connectionInWords } from '@crew-travel/contract/journey/troubleWords';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { dateAt, daysBetween, HOUR_MS, toInstant } from '@crew-travel/contract/time/time';
-import { airportByMs } from './edges';
 import type { PlanLine } from './planLines';
 
 /** What happens before this hour belongs to the evening before. */

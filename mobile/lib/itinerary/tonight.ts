@@ -1,11 +1,10 @@
 import type { Journey } from '@crew-travel/contract/journey/journey';
 import { canAttend } from '@crew-travel/contract/journey/nextUp';
 import { clockAt, DAY_MS, toInstant } from '@crew-travel/contract/time/time';
-import { dayAt } from '@crew-travel/contract/journey/steps';
+import { airportByMs, dayAt } from '@crew-travel/contract/journey/steps';
 import type { ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
 import { staysFromTonight } from '../rooms/stayOrder';
 import { clockText, hourText } from '../time/formats';
-import { airportByMs } from './edges';
 import { wakingDayAt } from './timeline';
 
 const EVENING = { from: '18:00', until: '05:00' };

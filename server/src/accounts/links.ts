@@ -16,6 +16,10 @@ const LOCAL_ONLY =
   'No phone can open this link: its address works only on the computer that runs the server. ' +
   'Its operator needs to set PUBLIC_URL.';
 
+export function localOnlyWarning({ config }: Services): string | null {
+  return isLocalOnly(config) ? LOCAL_ONLY : null;
+}
+
 type NewLink = Pick<Tables['links'], 'kind' | 'userId' | 'expiresAt'>;
 type MintedLink = NewLink & { token: string; tokenHash: string; url: string };
 
@@ -70,7 +74,7 @@ export async function issueLinks(
 ): Promise<IssuedLink[]> {
   const expiresAt = services.clock.instant(LIFE_MS[kind]);
   const mailed = mail && Boolean(services.config.mail);
-  const warning = isLocalOnly(services.config) ? LOCAL_ONLY : null;
+  const warning = localOnlyWarning(services);
   const issued: IssuedLink[] = [];
   for (const batch of inBatches(userIds)) {
     await endLinks(trx, batch, 'linkReplaced');

@@ -117,11 +117,13 @@ test('a stay spans its nights, and no room number, reference, seat, note or room
   const tickets = [{ userId: crew.id, seat: '31K', bookingRef: 'QX(7+Z' }];
   await add({ type: 'flight', title: 'Out, ref qx(7+z', note: 'Door code ZZ99', tickets });
   await add({ title: 'Massage', location: 'Room W712' });
+  await add({ title: 'Physio, Suite W712', location: 'Zimmer w712' });
   expect(await events()).toMatchObject([
     { summary: 'Stay at Whittle Hall', start: '2027-07-01', end: '2027-07-05' },
     { summary: 'Check out of Whittle Hall', start: '2027-07-05' },
     { summary: 'Out, ref …' },
     { location: 'Room …' },
+    { summary: 'Physio, Suite …', location: 'Zimmer …' },
   ]);
   expect((await text()).replaceAll('\r\n ', '')).not.toMatch(/W712|QX\(|31K|ZZ99|Olga/i);
 });

@@ -6,6 +6,7 @@ import { addDays, instantInWords, toInstant } from '@crew-travel/contract/time/t
 import type { Entry, EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
+import { secretsHider } from '../plan/secretsHider';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { withVersions, type FeedEvent } from './eventVersions';
@@ -36,7 +37,7 @@ async function lastChanges(db: Db, userId: string): Promise<Map<string, Map<stri
     byWeekend.set(weekendId, byItem);
     for (const { itemId, before, after } of JSON.parse(changes) as EntryChange[]) {
       const entry = after ?? before;
-      if (entry && !entry.car) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
+      if (entry) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
     }
   }
   return byWeekend;
@@ -52,22 +53,6 @@ async function confirmationsOf(db: Db, userId: string, weekendId: string): Promi
     .where('fields', 'like', `%"${userId}"%`)
     .execute();
   return rows.map(({ fields }) => (JSON.parse(fields!) as RoomFields).confirmation);
-}
-
-const escapeRegExp = (text: string): string =>
-  text.replace(/[^\p{L}\p{N}\s]/gu, (mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`);
-
-/** Offices also type references and room numbers into titles and places. */
-function secretsHider(entries: Entry[], confirmations: string[]): (text: string) => string {
-  const references = [...entries.map(({ bookingRef }) => bookingRef), ...confirmations];
-  const patterns = [
-    ...new Set(references.filter((reference) => reference.length >= 4).map(escapeRegExp)),
-    ...entries.flatMap(({ stay }) =>
-      stay?.roomNumber ? [`(?<=(?:room|rm)\\W{0,3})${escapeRegExp(stay.roomNumber)}`] : [],
-    ),
-  ];
-  const secrets = patterns.length > 0 && new RegExp(patterns.join('|'), 'giu');
-  return (text) => (secrets ? text.replace(secrets, '…') : text);
 }
 
 function timing(
@@ -127,23 +112,29 @@ async function eventsOf(
 ): Promise<FeedEvent[]> {
   const { id: weekendId, name } = weekend;
   const entries = changes.map(({ entry }) => entry);
-  const hide = secretsHider(entries, await confirmationsOf(db, userId, weekendId));
+  const hide = secretsHider(
+    [...entries.map(({ bookingRef }) => bookingRef), ...(await confirmationsOf(db, userId, weekendId))],
+    entries.flatMap(({ stay }) => stay?.roomNumber ?? []),
+  );
   const shown = (text: string): string => printable(hide(text));
-  return changes.map(({ entry, cancelled, revision, changedAt }) => {
-    const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
-    const { status, prefix } = statusOf(step, cancelled);
-    const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;
-    const content = {
-      ...timing(entry, step, entries),
-      id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
-      status,
-      summary: shown(`${prefix}${title}`),
-      location: shown(entry.location || entry.from || '').trim() || null,
-      description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
-      url: `${publicUrl}/weekends/${weekendId}/itinerary`,
-    };
-    return { content, revision, changedAt };
-  });
+  return changes
+    .filter(({ entry }) => !entry.car)
+    .map(({ entry, cancelled, revision, changedAt }) => {
+      const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
+      const { status, prefix } = statusOf(step, cancelled);
+      const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;
+      const content = {
+        ...timing(entry, step, entries),
+        id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
+        status,
+        summary: shown(`${prefix}${title}`),
+        location:
+          printable(hide(entry.location || entry.from || '', entry.stay ? [] : undefined)).trim() || null,
+        description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
+        url: `${publicUrl}/weekends/${weekendId}/itinerary`,
+      };
+      return { content, revision, changedAt };
+    });
 }
 
 async function writeCalendar(services: Services, owner: FeedOwner, weekends: Weekend[]): Promise<string> {
@@ -158,7 +149,7 @@ async function writeCalendar(services: Services, owner: FeedOwner, weekends: Wee
     return {
       weekend,
       changes,
-      standing: changes.flatMap(({ entry, cancelled }) => (cancelled ? [] : entry)),
+      standing: changes.flatMap(({ entry, cancelled }) => (cancelled || entry.car ? [] : entry)),
     };
   });
   const steps = await feedSteps(services, parts);

@@ -4,7 +4,7 @@ import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { byDisplayName } from '@crew-travel/contract/people/names';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
-import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
+import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { reachOf } from '../notifications/reach';
@@ -72,6 +72,16 @@ export async function listPlanHolders(
     db,
     people.map(({ userId }) => userId),
   );
+  const links = await db
+    .selectFrom('personalLinks')
+    .select('userId')
+    .where('weekendId', '=', weekendId)
+    .execute();
+  const linked = new Set(links.map(({ userId }) => userId));
+  const reachWithLink = (userId: string): Reach => {
+    const { ways, obstacle } = reach(userId);
+    return { ways: linked.has(userId) ? [...ways, 'link'] : ways, obstacle };
+  };
 
   return people
     .flatMap(
@@ -83,7 +93,7 @@ export async function listPlanHolders(
           .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
         const held = heldRevision ?? 0;
         let state: ReachedHolder['state'] = 'acknowledged';
-        if (!passwordHash) state = 'notSignedIn';
+        if (!passwordHash && !linked.has(userId) && held === 0) state = 'notSignedIn';
         // A phone may hold a change that was since undone, though nothing is left to acknowledge.
         else if (held < revision) state = 'notOnPhone';
         else if (first) state = 'onPhone';
@@ -91,7 +101,7 @@ export async function listPlanHolders(
           at: first.at,
           words: changeInWords(first.change, nameOf),
         };
-        const person = { userId, displayName, phone, reach: reach(userId) };
+        const person = { userId, displayName, phone, reach: reachWithLink(userId) };
         return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
       },
     )

@@ -9,13 +9,17 @@ import type { Services } from '../platform/services';
 import { listPlanHolders } from './planHolders';
 
 /** For the office to send from its own phone. It says the change itself, since the app may be out of reach. */
-function textFor({ displayName, soonest, changeCount }: ReachedHolder, { name }: Weekend): string {
+function textFor({ displayName, soonest, changeCount, reach }: ReachedHolder, { name }: Weekend): string {
   const more = changeCount - 1;
+  const hasLink = reach.ways.includes('link');
+  const where = hasLink ? 'on your page' : reach.obstacle === 'noApp' ? 'to follow' : 'in Crew Travel';
   return [
     `Hello ${displayName}, your plan for ${name} has changed.`,
     soonest && `${soonest.words}.`,
-    more > 0 && `And ${counted(more, 'more change')} in Crew Travel.`,
-    'Please reply, so that we know you have it.',
+    more > 0 && `And ${counted(more, 'more change')} ${where}.`,
+    hasLink
+      ? 'Open the link that we sent you, and press Got it.'
+      : 'Please reply, so that we know you have it.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -1,8 +1,6 @@
 import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
 import type { Plan, PlanHotel } from '@crew-travel/contract/plan/plan';
 import { listSentSchema, roomingListSchema, sheetFormatSchema } from '@crew-travel/contract/imports/sheets';
-import { SHEET_TYPES } from '@crew-travel/contract/imports/sheetLimits';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
@@ -13,28 +11,14 @@ import { DONE, type Api } from '../platform/api';
 import { inOneReading, inTransaction, type Db } from '../platform/database';
 import { notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { workerTask } from '../platform/workers/pool';
 import { hintOffice } from '../realtime/hints';
-import type exportSheetTask from './exportSheet.task';
 import { inviteSheet } from './people/inviteSheet';
 import { listDigest, roomingLists, roomingSheet, roomsOf } from './rooming/roomingLists';
 import { recordSent, sentLists } from './rooming/sentLists';
-
-const exportSheet = workerTask<typeof exportSheetTask>('imports/exportSheet');
+import { sendSheet } from './sendSheet';
 
 /** What has a row each. */
 const planShapeSchema = z.enum(['items', 'people'], { error: 'Choose items or people.' }).default('items');
-
-async function sendSheet(
-  reply: FastifyReply,
-  ...[content, format]: Parameters<typeof exportSheet>
-): Promise<FastifyReply> {
-  const { fileName, bytes } = await exportSheet(content, format);
-  return reply
-    .type(format === 'csv' ? `${SHEET_TYPES.csv}; charset=utf-8` : SHEET_TYPES.xlsx)
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(bytes);
-}
 
 function hotelsOf({ hotels }: Plan, hotelId: string | undefined): PlanHotel[] {
   if (hotelId && !hotels.some(({ id }) => id === hotelId)) throw notFound('hotel');

@@ -8,15 +8,16 @@ import { gatewayFor } from './gateways';
 import type { StoredDevice } from './tables';
 
 interface Addressee {
+  hasEmail: boolean;
   hasAccount: boolean;
   isMuted: boolean;
   mail: 'works' | 'refused' | 'none';
   devices: StoredDevice[];
 }
 
-function reachFor({ hasAccount, isMuted, mail, devices }: Addressee): Reach {
+function reachFor({ hasEmail, hasAccount, isMuted, mail, devices }: Addressee): Reach {
   const blocked = (obstacle: Obstacle): Reach => ({ ways: [], obstacle });
-  if (!hasAccount) return blocked('notSignedIn');
+  if (!hasAccount) return blocked(hasEmail ? 'notSignedIn' : 'noApp');
   if (isMuted) return blocked('switchedOff');
   const working = devices.filter(({ failedAt }) => !failedAt);
   const ways: Reach['ways'] = [];
@@ -52,12 +53,13 @@ export async function reachOf(
     const users = db
       .selectFrom('users')
       .leftJoin('mutedAccounts', 'userId', 'id')
-      .select(['id', 'passwordHash', 'mailRefusedAt', 'userId as mutedId'])
+      .select(['id', 'email', 'passwordHash', 'mailRefusedAt', 'userId as mutedId'])
       .where('id', 'in', batch)
       .where('deactivatedAt', 'is', null);
-    for (const { id, passwordHash, mailRefusedAt, mutedId } of await users.execute()) {
+    for (const { id, email, passwordHash, mailRefusedAt, mutedId } of await users.execute()) {
       const mailbox = mailRefusedAt ? 'refused' : 'works';
       const addressee: Addressee = {
+        hasEmail: email !== '',
         hasAccount: passwordHash !== null,
         isMuted: mutedId !== null,
         mail: services.config.mail ? mailbox : 'none',
@@ -75,7 +77,7 @@ export function hasPush({ ways }: Reach): boolean {
 
 /** A mailbox that refused one mail is still offered the next, since only that shows that it has been mended. */
 export function wantsNews({ obstacle }: Reach): boolean {
-  return obstacle !== 'notSignedIn' && obstacle !== 'switchedOff';
+  return obstacle !== 'noApp' && obstacle !== 'notSignedIn' && obstacle !== 'switchedOff';
 }
 
 /** What to tell the office of a reminder that was meant for these people. */

@@ -1,0 +1,67 @@
+import { counted } from '@crew-travel/contract/text/counts';
+import { html } from 'hono/html';
+import { dutyInWords, weekendInWords, type Edition } from '../edition';
+import type { Itinerary } from '../itinerary';
+import { dotted, type Day } from '../lines';
+import type { Manifest } from '../manifest';
+import { accented, dayInWords, dayTables, sheetOf, type Markup } from './frame';
+
+const smallPrint = (edition: Edition): string => dotted('All times are local', dutyInWords(edition));
+
+export function itinerarySheet(edition: Edition, name: string, { days, cars }: Itinerary): Markup {
+  return sheetOf(
+    edition,
+    { name, about: [dotted(weekendInWords(edition), smallPrint(edition)), ...cars] },
+    dayTables(days, 'Booking'),
+  );
+}
+
+export function scheduleSheet(
+  edition: Edition,
+  days: Day[],
+  { group, date }: { group?: string; date?: string },
+): Markup {
+  const kind = date ? 'Day sheet' : 'Movement schedule';
+  const when = date ? dotted(edition.weekend.venue, dayInWords(date)) : weekendInWords(edition);
+  const about = [dotted(group ?? 'Everyone', when), smallPrint(edition)];
+  return sheetOf(
+    edition,
+    { name: dotted(kind, group), title: accented(kind), about },
+    dayTables(days, 'Who'),
+  );
+}
+
+export function manifestSheet(edition: Edition, { title, facts, headings, rows }: Manifest): Markup {
+  const classOf = (column: number): string => ['title', 'quiet'][column] ?? 'code';
+  return sheetOf(
+    edition,
+    {
+      name: dotted('Manifest', title),
+      title: html`${title} <i>manifest</i>`,
+      about: [...facts, counted(rows.length, 'passenger')],
+    },
+    html`<table class="rows">
+      <colgroup>
+        <col class="narrow" />
+        <col class="name" />
+        <col span="${headings.length - 1}" />
+        <col class="narrow" />
+      </colgroup>
+      <thead>
+        <tr class="headings">
+          ${['No.', ...headings, 'Here'].map((name) => html`<th scope="col" class="label">${name}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(
+          (cells, index) =>
+            html`<tr>
+              <td class="code quiet">${index + 1}</td>
+              ${cells.map((cell, column) => html`<td class="${classOf(column)}">${cell}</td>`)}
+              <td><span class="tick"></span></td>
+            </tr>`,
+        )}
+      </tbody>
+    </table>`,
+  );
+}
