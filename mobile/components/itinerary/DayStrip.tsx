@@ -1,6 +1,6 @@
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Tappable } from '@/components/core';
 import { isPast, type Day } from '@/lib/itinerary/timeline';
 import { longDateText } from '@/lib/time/formats';
@@ -21,14 +21,15 @@ interface Props {
 
 export function DayStrip({ days, chosen, marksNew, nowMs, onChoose, onNow }: Props): ReactElement {
   const palette = usePalette();
+  const { width } = useWindowDimensions();
   const strip = useRef<ScrollView>(null);
   const firstShown = Math.max(0, days.findIndex(({ key }) => key === chosen) - DAYS_BEFORE_CHOSEN);
   const scrolledTo = useRef(0);
   useEffect(() => {
-    if (scrolledTo.current === firstShown) return;
+    if (scrolledTo.current === 0 && firstShown === 0) return;
     scrolledTo.current = firstShown;
     strip.current?.scrollTo({ x: firstShown * measure.touch, animated: false });
-  }, [firstShown]);
+  }, [firstShown, width]);
 
   return (
     <View style={styles.strip}>

@@ -27,7 +27,6 @@ import { useLineLimit } from './useLineLimit';
 const LINES_BENEATH = 2;
 /** On a narrower phone the button fits beside the gate and seat only without its icon. */
 const WIDTH_FOR_ICON = 360;
-const LANDMARK = { testID: 'next-up', role: 'region', 'aria-label': 'What is next' } as const;
 
 interface Props {
   nextUp: NextUp<PlanLine>;
@@ -46,7 +45,8 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
   const palette = usePalette();
   const lineLimit = useLineLimit(2);
   const nowMs = useNow();
-  const [action] = useItemActions(lead, lead.step.weekend.dutyPhone);
+  // Ringing the office is the thing to do only when something is broken.
+  const [action] = useItemActions(lead, lead.step.trouble ? lead.step.weekend.dutyPhone : '');
   const isNarrow = useWindowDimensions().width < WIDTH_FOR_ICON;
   const isFlight = lead.type === 'flight';
   const isElsewhere = lead.weekendId !== weekendId;
@@ -56,7 +56,12 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
   const morning = tonight?.morning?.id === lead.id ? null : tonight?.morning;
 
   return (
-    <View {...(!isShrunk && LANDMARK)} style={[styles.card, { backgroundColor: palette.hero }]}>
+    <View
+      role="region"
+      testID={isShrunk ? undefined : 'next-up'}
+      aria-label={isShrunk ? lead.title : 'What is next'}
+      style={[styles.card, { backgroundColor: palette.hero }]}
+    >
       <View style={styles.main}>
         <Tappable onPress={() => onOpen(lead)} style={styles.item}>
           <View>
