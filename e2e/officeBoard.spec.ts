@@ -133,19 +133,19 @@ test('the grid shows who has nothing, fills the gap, and takes someone off the w
   await button(page, 'Add people to the party').click();
   await page.getByRole('checkbox', { name: 'Tom Okafor' }).click();
   await button(page, 'Add them').click();
-  await button(page, /^1\s*No items/).click();
+  await button(page, /^1\/2\s*Have an itinerary/).click();
   await expect(button(page, /^Ilka Varga/)).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'Tom Okafor, Sat 3 Jul: nothing planned').click();
   await field(page, 'Title').fill('Tyre fitting');
   await field(page, 'Start time').fill('8');
   await button(page, 'Save').click();
-  await button(page, /^2\s*Party/).click();
+  await button(page, /^2\s*Travelling/).click();
   await expect(button(page, 'Tom Okafor, Sat 3 Jul: 1 item from 08:00')).toBeVisible();
 
   await button(page, 'Ilka Varga, Fri 2 Jul: 1 item from 06:40').click();
   await button(page, 'Take off this weekend').click();
   await button(dialog(page), 'Take off').click();
-  await expect(button(page, /^1\s*Party/)).toBeVisible();
+  await expect(button(page, /^1\s*Travelling/)).toBeVisible();
   expect((await livePlan(office, id)).items.flatMap(({ assigneeIds }) => assigneeIds)).toEqual([tom]);
 });

@@ -17,7 +17,7 @@ test('a coordinator creates a weekend and gives one person a flight, all from a 
   await button(page, 'Open calendar').last().click();
   await button(page, 'Sun 24 Oct 2027').click();
   await button(page, /^Time zone/).click();
-  await field(page, 'Search a city, airport or zone').fill('austin');
+  await field(page, 'Search a circuit, city or zone').fill('austin');
   await button(page, /America\/Chicago/)
     .first()
     .click();

@@ -1,6 +1,8 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 import { useIsCoordinator, useIsSignedIn, useIsSignedOut } from '@/hooks/session/useAccount';
+import { RootLayout } from './RootLayout';
 import { homeRoutes, linkRoutes, signedOutRoutes } from './routes/auth';
 import { boardOfficeRoutes } from './routes/board';
 import { personalOfficeRoutes, personalRoutes } from './routes/personal';
@@ -12,6 +14,7 @@ import WeekendTabs, { weekendTabLinks } from './tabs/WeekendTabs';
 
 // The app opens on the first screen that the session allows, so the order of the groups matters.
 export const rootStack = createNativeStackNavigator({
+  layout: (props) => createElement(RootLayout, props),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },

@@ -5,7 +5,7 @@ import { historyEntrySchema } from '../plan/planChanges';
 import { MAX_BOOKING_FILES } from './bookingLimits';
 import { MAX_SHEET_ROWS } from './sheetLimits';
 
-export type ImportKind = 'itinerary' | 'rooms' | 'people';
+export type ImportKind = 'itinerary' | 'rooms' | 'people' | 'season';
 
 /** The optional multipart field `choices`, as JSON. The same file with the same choices reads the same way. */
 export const importChoicesSchema = z

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenFrame } from '@/components/core';
 import { MainAction } from '@/components/office/tables/MainAction';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
+import { FirstSteps } from '@/components/office/home/FirstSteps';
+import { NeedsYou } from '@/components/office/home/NeedsYou';
 import { OfficeWeekends } from '@/components/office/home/OfficeWeekends';
+import { SeasonFigures } from '@/components/office/home/SeasonFigures';
 import { ServiceNotices } from '@/components/office/home/ServiceNotices';
 import { TeamLinks } from '@/components/office/home/TeamLinks';
 import { useAccount } from '@/hooks/session/useAccount';
@@ -26,29 +29,24 @@ export default function OfficeHomeScreen(): ReactElement {
         <MainAction icon="add" label="New weekend" onPress={() => navigation.navigate('OfficeNewWeekend')} />
       }
     >
-      {wide ? (
-        <View style={styles.desk}>
-          <View style={[styles.column, styles.weekends]}>
-            <OfficeWeekends />
-          </View>
-          <View style={styles.column}>
-            <TeamLinks />
-            <ServiceNotices />
-          </View>
+      <SeasonFigures />
+      <View style={wide ? styles.desk : styles.column}>
+        <View style={[styles.column, wide && styles.half]}>
+          <FirstSteps />
+          <NeedsYou />
+          {!wide && <TeamLinks />}
         </View>
-      ) : (
-        <>
-          <TeamLinks />
+        <View style={[styles.column, wide && styles.half]}>
           <OfficeWeekends />
           <ServiceNotices />
-        </>
-      )}
+        </View>
+      </View>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   desk: { flexDirection: 'row', gap: space.xl },
-  column: { flex: 1, gap: space.md },
-  weekends: { flex: 2 },
+  column: { gap: space.md },
+  half: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@crew-travel/contract/imports/sheets';
-import { countedPeople } from '@crew-travel/contract/text/counts';
+import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState, ScreenFrame } from '@/components/core';
@@ -12,14 +12,15 @@ export default function OfficeImportScreen({
 }: StaticScreenProps<{ kind: ImportKind; weekendId?: string }>): ReactElement {
   const navigation = useNavigation();
   const { kind, weekendId } = route.params;
-  if (kind === 'people') {
+  if (kind === 'people' || kind === 'season') {
     return (
       <ImportFlow
         kind={kind}
-        label="Import · People"
+        label={`Import · ${kind === 'people' ? 'People' : 'Season'}`}
         people={[]}
         onDone={({ counts }) => {
-          showToast(`Added ${countedPeople(counts.new)}, and updated ${counts.changed}.`);
+          const added = kind === 'people' ? countedPeople(counts.new) : counted(counts.new, 'weekend');
+          showToast(`Added ${added}, and updated ${counts.changed}.`);
           navigation.goBack();
         }}
       />

@@ -1,10 +1,11 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScreenFrame, Segmented } from '@/components/core';
 import { DESK_FRAME } from '@/components/office/tables/deskFrame';
 import { MainAction } from '@/components/office/tables/MainAction';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { PaperTable } from '@/components/office/paperwork/PaperTable';
-import { RequestForm } from '@/components/office/paperwork/RequestForm';
+import { RequestForm, type RequestStart } from '@/components/office/paperwork/RequestForm';
 import { RequestTable } from '@/components/office/paperwork/RequestTable';
 
 const VIEWS = [
@@ -13,14 +14,23 @@ const VIEWS = [
   { value: 'held', label: 'Reviewed' },
 ] as const;
 
-export default function OfficePapersScreen(): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('review');
-  const [requesting, setRequesting] = useState(false);
+/** `askOf` opens a request to that person. */
+type Link = { view?: string; askOf?: string; type?: 'passport' | 'visa' } | undefined;
+
+export default function OfficePapersScreen({
+  route: { params: link = {} },
+}: StaticScreenProps<Link>): ReactElement {
+  const [view, setView] = useState(
+    VIEWS.find(({ value }) => value === link.view)?.value ?? (link.askOf ? 'requests' : 'review'),
+  );
+  const [request, setRequest] = useState<RequestStart | null>(
+    link.askOf ? { userId: [link.askOf], type: link.type === 'visa' ? 'visa' : 'passport' } : null,
+  );
   const views = <Segmented label="Show" options={VIEWS} value={view} onChange={setView} />;
 
   function startRequest(): void {
     setView('requests');
-    setRequesting(true);
+    setRequest({ userId: [], type: 'passport' });
   }
 
   return (
@@ -36,7 +46,7 @@ export default function OfficePapersScreen(): ReactElement {
       ) : (
         <PaperTable views={views} reviewed={view === 'held'} />
       )}
-      {requesting && <RequestForm onClose={() => setRequesting(false)} />}
+      {request && <RequestForm start={request} onClose={() => setRequest(null)} />}
     </ScreenFrame>
   );
 }

@@ -8,6 +8,7 @@ const message = (weekendId: string, seq: number): string => `${weekend(weekendId
 export const endpoints = {
   health: '/health',
   services: '/services',
+  office: { attention: '/office/attention', readiness: '/office/readiness' },
   airports: '/airports',
   zones: '/zones',
   uploads: '/uploads',
@@ -75,7 +76,11 @@ export const endpoints = {
   sheets: {
     inviteLinks: '/invites/sheet',
     import: (kind: ImportKind, weekendId = ''): string =>
-      kind === 'people' ? '/people/import' : `${weekend(weekendId)}/import/${kind}`,
+      kind === 'people'
+        ? '/people/import'
+        : kind === 'season'
+          ? '/weekends/import'
+          : `${weekend(weekendId)}/import/${kind}`,
     plan: (weekendId: string): string => `${weekend(weekendId)}/export/itinerary`,
     rooms: (weekendId: string): string => `${weekend(weekendId)}/export/rooms`,
     roomChanges: (weekendId: string): string => `${weekend(weekendId)}/export/room-changes`,

@@ -41,6 +41,18 @@ export const IMPORT_WORDS: Record<ImportKind, KindWords> = {
     },
     more: 'A guest with no stay yet also needs Hotel, Check-in and Check-out. Also read: Address, Room type and Beds.',
   },
+  season: {
+    question: 'Where is the calendar?',
+    lead: 'One row for each weekend. A circuit gives its time zone and country. Crew see a weekend only once they are on its plan.',
+    examples: {
+      'A sheet can be as plain as this': [
+        ['Event', 'Circuit', 'From', 'To'],
+        ['Italian round', 'Monza', '16 Apr', '18 Apr'],
+        ['Dutch round', 'Assen', '25 Jun', '27 Jun'],
+      ],
+    },
+    more: 'Also read: Dates such as 16–18 Apr, Country and Time zone. Weekends that you already have are updated, and none is removed.',
+  },
   people: {
     question: 'Where is the team?',
     lead: 'One row for each person. They can be put on the plan at once, and invited when you are ready.',

@@ -1,11 +1,15 @@
 import { isKnownZone } from '@crew-travel/contract/time/time';
 import { zoneNames } from '@crew-travel/contract/time/zones';
 import type { Airport } from '@crew-travel/contract/plan/weekends';
-import { matchesSearch } from '@crew-travel/contract/text/matching';
+import { bestMatches } from '@crew-travel/contract/text/matching';
+import { CIRCUITS } from '@crew-travel/contract/venues/circuits';
+import { countryName } from '@crew-travel/contract/venues/countries';
 
 export interface ZoneChoice {
   zone: string;
   place: string;
+  /** An ISO code, or '' where it is not known. */
+  country: string;
 }
 
 const MOST_CHOICES = 30;
@@ -45,20 +49,39 @@ export function placeOfZone(zone: string): string {
   return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-/** Zones by their own name, then by the cities of airports, so that "Austin" finds America/Chicago. */
+/** The closest match first, and of equals the best known: circuits, the usual zones, airports, then any zone. */
 export function zoneChoices(search: string, airports: readonly Airport[]): ZoneChoice[] {
   const typed = search.trim();
-  const every = typed === '' ? [] : zoneNames();
-  const named = [...new Set([...OFTEN_RACED, ...every])].filter((zone) =>
-    matchesSearch(zone.replaceAll('_', ' '), typed),
-  );
-  const choices = [
-    ...(named.length === 0 && isKnownZone(typed) ? [typed] : named).map((zone) => ({
+  const countryByZone = new Map([...airports, ...CIRCUITS].map(({ zone, country }) => [zone, country]));
+  const ofZone = (zone: string) => {
+    const [place, country] = [placeOfZone(zone), countryByZone.get(zone) ?? ''];
+    return {
       zone,
-      place: placeOfZone(zone),
+      place,
+      country,
+      names: [place, zone, zone.replaceAll('_', ' '), country && countryName(country)],
+    };
+  };
+  if (typed === '') return OFTEN_RACED.map(ofZone);
+
+  const places = [
+    ...CIRCUITS.map(({ zone, name, otherNames, country }) => ({
+      zone,
+      place: name,
+      country,
+      names: [name, ...otherNames],
     })),
-    ...airports.map(({ zone, city }) => ({ zone, place: city })),
+    ...OFTEN_RACED.map(ofZone),
+    ...airports.map(({ zone, city, name, code, country }) => ({
+      zone,
+      place: city,
+      country,
+      names: [city, code, `${city} ${name}`],
+    })),
+    ...zoneNames().map(ofZone),
   ];
-  const distinct = new Map(choices.map((choice) => [`${choice.zone} ${choice.place}`, choice]));
+  const found = bestMatches(places, typed, ({ names }) => names);
+  if (found.length === 0 && isKnownZone(typed)) return [ofZone(typed)];
+  const distinct = new Map(found.map((choice) => [`${choice.zone} ${choice.place}`, choice]));
   return [...distinct.values()].slice(0, MOST_CHOICES);
 }

@@ -1,5 +1,6 @@
 import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
+import type { AttentionLine, WeekendReadiness } from '@crew-travel/contract/checks/attention';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import type { Hint } from '@crew-travel/contract/common/hints';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
@@ -27,7 +28,8 @@ const OUTDATED_BY = {
   phoneSharing: ['party', 'account'],
   plan: ['office'],
   history: ['office'],
-  findings: ['office'],
+  findings: ['office', 'papers', 'people'],
+  attention: ['attention', 'office', 'receipts', 'people', 'documents', 'papers', 'expenses'],
   holders: ['office', 'receipts', 'people'],
   people: ['people'],
   holdings: ['office', 'people'],
@@ -90,6 +92,8 @@ export const queryKeys = {
     key('findings', endpoints.plan.findings(weekendId), weekendId),
   holders: (weekendId: string): ReadKey<ReachedHolder[]> =>
     key('holders', endpoints.weekends.receipts(weekendId), weekendId),
+  attention: key<AttentionLine[]>('attention', endpoints.office.attention),
+  readiness: key<WeekendReadiness[]>('attention', endpoints.office.readiness),
   airports: (search: string): ReadKey<Airport[]> =>
     key('airports', endpoints.airports, undefined, { search }),
   services: key<OutsideServices>('services', endpoints.services),

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import type { Json } from '../../testing/apiClient';
-import { newClaim, newPaper } from '../../testing/testFiles';
+import { newClaim, newDocument, newPaper } from '../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { editPlan, newItem, newMember, newOffice, newWeekend, type Member } from '../../testing/testTeam';
 
@@ -134,6 +134,19 @@ test('names those who lack a change to something soon, until they confirm it', a
   await confirm(id);
   expect(await kinds()).toEqual([]);
   expect(await office.get('/office/readiness')).toMatchObject([{ confirmed: 1 }]);
+});
+
+test('names those with no pass for tomorrow’s flight', async () => {
+  const { id, out, home } = await soundRound();
+  await newDocument(office, id, ilka.id, { itemId: home.id });
+  server.setTime('2027-07-20T20:00:00.000Z');
+  expect(await kinds()).toEqual([]);
+  server.setTime('2027-07-21T06:00:00.000Z');
+  expect(await lines()).toMatchObject([
+    { weekendId: id, message: expect.stringContaining('Ilka Varga has no boarding pass for BA866') },
+  ]);
+  await newDocument(office, id, ilka.id, { itemId: out.id });
+  expect(await kinds()).toEqual([]);
 });
 
 test('a passport that runs out is in each weekend’s check, and in the list once', async () => {

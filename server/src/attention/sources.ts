@@ -1,3 +1,4 @@
+import { missingPasses } from './passLines';
 import { lapsingPapers, planProblems, unconfirmedChanges } from './planLines';
 import type { LineSource } from './season';
 import { overduePapers, waitingClaims, waitingDeletions, waitingPapers } from './teamLines';
@@ -7,6 +8,7 @@ export const LINE_SOURCES: LineSource[] = [
   planProblems,
   lapsingPapers,
   unconfirmedChanges,
+  missingPasses,
   overduePapers,
   waitingPapers,
   waitingClaims,

@@ -19,6 +19,7 @@ import { importPeople } from './people/importPeople';
 import { guestHistory } from './rooming/formerRooms';
 import type importRoomsTask from './rooming/importRooms.task';
 import { sentLists } from './rooming/sentLists';
+import { importSeason } from './season/importSeason';
 
 const importPlan = workerTask<typeof importPlanTask>('imports/importPlan');
 const importRooms = workerTask<typeof importRoomsTask>('imports/rooming/importRooms');
@@ -89,12 +90,11 @@ export function addImportRoutes(api: Api, services: Services): void {
       }),
   });
 
-  api.post(
-    '/people/import',
-    { config, schema: { ...shared, summary: 'Preview or apply a sheet: people' } },
-    async (request) => {
-      const upload = await uploadOf(request, request.query.apply);
-      return importPeople(services, request.viewer, upload);
-    },
-  );
+  for (const [subject, importer] of Object.entries({ people: importPeople, weekends: importSeason })) {
+    api.post(
+      `/${subject}/import`,
+      { config, schema: { ...shared, summary: `Preview or apply a sheet: ${subject}` } },
+      async (request) => importer(services, request.viewer, await uploadOf(request, request.query.apply)),
+    );
+  }
 }

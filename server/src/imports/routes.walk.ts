@@ -7,6 +7,7 @@ const sending = (text: string) => () => ({ body: fileForm(text, 'sheet.csv') });
 export const expectations: RouteExpectations = {
   'POST /invites/sheet': { allowed: ANY_OFFICE },
   'POST /people/import': { allowed: ANY_OFFICE, request: sending('Name,Email\nNia Holt,nia@team.example') },
+  'POST /weekends/import': { allowed: ANY_OFFICE, request: sending('Circuit,Date\nMonza,2027-09-03') },
   'POST /weekends/:id/import/itinerary': {
     allowed: OFFICE,
     request: sending('Date,Start,Title\n2027-07-02,06:20,Call'),

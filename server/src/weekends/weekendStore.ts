@@ -34,13 +34,14 @@ export async function createWeekend(
   trx: Trx,
   teamId: string,
   fields: Omit<NewWeekend, 'clientId'>,
+  id: string = randomUUID(),
 ): Promise<Weekend> {
   checkWeekendDates(fields);
   const weekend = {
     ...WEEKEND_DEFAULTS,
     ...fields,
     country: fields.country || likelyCountry(fields),
-    id: randomUUID(),
+    id,
     teamId,
   };
   await trx

@@ -45,6 +45,12 @@ export function BoardEmpty({ weekendId, state, actions, onAddItem }: Props): Rea
         label="Bring in a sheet"
         onPress={() => navigation.navigate('OfficeImport', { kind: 'itinerary', weekendId })}
       />
+      <ActionButton
+        compact
+        kind="secondary"
+        label="Bring in bookings"
+        onPress={() => navigation.navigate('OfficeBookings', { weekendId })}
+      />
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, Cluster } from '@/components/core';
+import { Chip } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -13,42 +13,33 @@ interface Props {
   actions: BoardActions;
 }
 
-/** How ready the weekend is, and the way to each of its other screens. */
+/** A phone shows the screens of everyday work. The rest are under Tools. */
+const EVERYDAY_GROUPS = 2;
+
 export function BoardOverview({ office, actions }: Props): ReactElement {
   const wide = useIsWide();
-  const figures = <ReadinessStrip office={office} actions={actions} />;
-  const tools = useWeekendTools(office.plan.weekend.id).map((tool) => (
-    <Chip key={tool.label} bare={wide} {...tool} />
-  ));
-
-  return wide ? (
-    <View style={styles.desk}>
-      <View style={styles.deskFigures}>{figures}</View>
-      <Cluster role="navigation" aria-label="Weekend tools" style={styles.deskTools}>
-        {tools}
-      </Cluster>
-    </View>
-  ) : (
-    <View style={styles.phone}>
-      <View style={styles.margins}>{figures}</View>
-      <ScrollView
-        horizontal
-        role="navigation"
-        aria-label="Weekend tools"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.margins, styles.phoneTools]}
-      >
-        {tools}
-      </ScrollView>
+  const groups = useWeekendTools(office.plan.weekend.id).slice(0, EVERYDAY_GROUPS);
+  return (
+    <View style={styles.overview}>
+      <View style={styles.margins}>
+        <ReadinessStrip office={office} actions={actions} />
+      </View>
+      {!wide && (
+        <ScrollView
+          horizontal
+          role="navigation"
+          aria-label="Weekend tools"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[styles.margins, styles.overview]}
+        >
+          {groups.flatMap(({ tools }) => tools.map((tool) => <Chip key={tool.label} {...tool} />))}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { flexDirection: 'row', alignItems: 'center', gap: space.gutter, paddingHorizontal: space.gutter },
-  deskFigures: { flex: 4, minWidth: 480 },
-  deskTools: { flex: 5, gap: 0 },
-  phone: { gap: space.sm },
+  overview: { gap: space.sm },
   margins: { paddingHorizontal: space.gutter },
-  phoneTools: { gap: space.sm },
 });

@@ -64,6 +64,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
       return (
         <PeoplePicker
           {...picker}
+          canAdd
           title={`Add people to ${itemsInWords(panel.items)}`}
           doneLabel="Add them"
           onDone={(ids) => apply(() => addingPeople(panel.items, ids))}
@@ -106,6 +107,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
         <PeoplePicker
           {...picker}
           people={people.filter(({ id }) => !partyIds.has(id))}
+          canAdd
           title="Add people to the party"
           doneLabel="Add them"
           onDone={(ids) =>

@@ -1,11 +1,12 @@
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Tappable } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useSidebarWidths } from '@/hooks/ui/useSidebarWidths';
 import { daysOf } from '@/lib/board/boardDays';
 import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -26,7 +27,7 @@ interface Props {
 export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
-  const { width } = useWindowDimensions();
+  const width = useSidebarWidths().screen;
   const fontScale = useTextScale();
   const [offset, setOffset] = useState(0);
   const column = COLUMNS[wide ? 'desk' : 'phone'];

@@ -1,3 +1,4 @@
+import { plural } from '@crew-travel/contract/text/counts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FigureStrip, type StripFigure } from '@/components/core';
@@ -7,9 +8,9 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import { readinessOf } from '@/lib/board/boardRows';
 import type { OfficeView } from '@/lib/office/officeView';
 
-/** A count that should be zero. A dash stands for one that is not known yet. */
-function toSeeTo(label: string, count: number | undefined, onPress: () => void): StripFigure {
-  return { label, value: count ?? '–', attention: Boolean(count), onPress };
+/** "38/40", on amber while some are missing. A dash stands for a count that is not known, or is of nobody. */
+function share(label: string, count: number, of: number, onPress: () => void): StripFigure {
+  return { label, value: of > 0 ? `${count}/${of}` : '–', attention: count < of, onPress };
 }
 
 export function ReadinessStrip({
@@ -23,22 +24,30 @@ export function ReadinessStrip({
   const navigation = useNavigation();
   const weekendId = office.plan.weekend.id;
   const { party, withNoItem, withBed } = readinessOf(office.plan);
-  const findings = useOpenFindings(weekendId);
-  const unconfirmed = usePlanHolders(weekendId).data?.filter(({ state }) => state !== 'acknowledged');
+  const problems = useOpenFindings(weekendId)?.length;
+  const holders = usePlanHolders(weekendId).data ?? [];
+  const confirmed = holders.filter(({ state }) => state === 'acknowledged').length;
 
+  const beds = share('Have a bed', withBed, party, () => navigation.navigate('OfficeRooms', { weekendId }));
   const onDesk = [
-    toSeeTo('No items', withNoItem, () => actions.show('people', { gapsOnly: true })),
-    { label: 'With a bed', value: withBed, onPress: () => navigation.navigate('OfficeRooms', { weekendId }) },
+    share('Have an itinerary', party - withNoItem, party, () => actions.show('people', { gapsOnly: true })),
+    // A weekend with no rooms has forgotten none.
+    { ...beds, attention: beds.attention && withBed > 0 },
   ];
   return (
     <FigureStrip
       figures={[
-        { label: 'Party', value: party, onPress: () => actions.show('people', {}) },
+        { label: 'Travelling', value: party, onPress: () => actions.show('people', {}) },
         ...(wide ? onDesk : []),
-        toSeeTo('To check', findings?.length, () => navigation.navigate('OfficeCheck', { weekendId })),
-        toSeeTo('Unconfirmed', unconfirmed?.length, () =>
+        share(wide ? 'Have confirmed' : 'Confirmed', confirmed, holders.length, () =>
           navigation.navigate('OfficeReceipts', { weekendId }),
         ),
+        {
+          label: plural(problems ?? 0, 'Problem'),
+          value: problems ?? '–',
+          attention: Boolean(problems),
+          onPress: () => navigation.navigate('OfficeCheck', { weekendId }),
+        },
       ]}
     />
   );

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { ListRow, RowGroup, Drawer } from '@/components/core';
+import { Fragment, type ReactElement } from 'react';
+import { ListRow, RowGroup, Drawer, SectionHeading } from '@/components/core';
 import { useStartDraft } from '@/hooks/api/usePlan';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import type { OfficeView } from '@/lib/office/officeView';
 import { useWeekendTools } from './useWeekendTools';
 
-/** On a phone, all that a desk has across the top of the board. */
+/** On a phone, all that a desk has in its sidebar and across the top of the board. */
 export function ToolsDrawer({
   office,
   actions,
@@ -14,7 +14,7 @@ export function ToolsDrawer({
   actions: BoardActions;
 }): ReactElement {
   const { id, name } = office.plan.weekend;
-  const tools = useWeekendTools(id);
+  const groups = useWeekendTools(id);
   const startDraft = useStartDraft(id);
   const close = (): void => actions.open(null);
   const closeAnd = (act: () => void) => () => {
@@ -41,11 +41,16 @@ export function ToolsDrawer({
           />
         )}
       </RowGroup>
-      <RowGroup>
-        {tools.map(({ label, icon, onPress }) => (
-          <ListRow key={label} icon={icon} title={label} onPress={closeAnd(onPress)} />
-        ))}
-      </RowGroup>
+      {groups.map(({ title, tools }) => (
+        <Fragment key={title}>
+          <SectionHeading small title={title} />
+          <RowGroup>
+            {tools.map(({ label, icon, onPress }) => (
+              <ListRow key={label} icon={icon} title={label} onPress={closeAnd(onPress)} />
+            ))}
+          </RowGroup>
+        </Fragment>
+      ))}
     </Drawer>
   );
 }

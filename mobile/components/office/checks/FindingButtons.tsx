@@ -1,3 +1,4 @@
+import { isAboutPapers, needsRebooking } from '@crew-travel/contract/checks/findingKinds';
 import type { Fix, ListedFinding } from '@crew-travel/contract/checks/readiness';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -7,8 +8,6 @@ import { useDismissal } from '@/hooks/api/useChecks';
 import { isAboutRooms } from './findingWords';
 import { FixDrawer } from './FixDrawer';
 import { useFix } from './useFix';
-
-const NEEDS_REBOOKING = ['flightCancelled', 'missedConnection'];
 
 interface Props {
   weekendId: string;
@@ -48,10 +47,15 @@ export function FindingButtons({ weekendId, finding }: Props): ReactElement {
       : isAboutRooms(finding)
         ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
         : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
-  const rebooks = NEEDS_REBOOKING.includes(kind);
+  const rebooks = needsRebooking(finding);
   const linkedMove = !rebooks && fixes.find((fix) => fix.every(({ action }) => action === 'wait'));
   const openFix = (): void => {
     if (itemId && rebooks) navigation.navigate('OfficeRebook', { weekendId, itemId });
+    else if (isAboutPapers(finding))
+      navigation.navigate('OfficePapers', {
+        askOf: personId,
+        type: kind === 'visaExpires' ? 'visa' : 'passport',
+      });
     else if (fixes.length > 0) setFixing(true);
     else if (finding.fixInWeekendId)
       navigation.navigate('OfficeCheck', { weekendId: finding.fixInWeekendId });

@@ -18,6 +18,8 @@ const ITEM_KINDS: Record<string, string> = {
   linkedToDelay: 'Linked times',
   shortRest: 'Short rest',
   noWayHome: 'No way home',
+  passportExpires: 'Passport',
+  visaExpires: 'Visa',
   nothingPlanned: 'Nothing planned',
 };
 

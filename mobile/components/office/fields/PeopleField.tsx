@@ -11,6 +11,7 @@ interface Props {
   value: readonly string[];
   onChange: (userIds: string[]) => void;
   single?: boolean;
+  canAdd?: boolean;
   partyIds?: ReadonlySet<string>;
   items?: readonly PlanItem[];
   detailOf?: (person: Person) => string | undefined;

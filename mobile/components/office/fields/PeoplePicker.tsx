@@ -17,6 +17,7 @@ import {
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { isOnTeam, peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';
+import { AddPersonRow } from './AddPersonRow';
 import { GroupChips } from './GroupChips';
 import { ItemPicker } from './ItemPicker';
 
@@ -29,6 +30,8 @@ interface Props {
   onClose: () => void;
   /** One tap picks one person. */
   single?: boolean;
+  /** Offers to add someone who is not in the team yet. */
+  canAdd?: boolean;
   /** A line under a name, in place of the person's groups. */
   detailOf?: (person: Person) => string | undefined;
   /** Offers the weekend's party as one more group or, with `single`, even those of it who have left the team. */
@@ -47,6 +50,7 @@ export function PeoplePicker({
   onDone,
   onClose,
   single = false,
+  canAdd = false,
   detailOf,
   partyIds,
   items = [],
@@ -69,13 +73,17 @@ export function PeoplePicker({
   const offeredIds = new Set(people.filter(isOnTeam).map(({ id }) => id));
   const thoseOn = (item: PlanItem): string[] => item.assigneeIds.filter((id) => offeredIds.has(id));
 
+  const take = (userId: string): void => {
+    if (single) return onDone([userId]);
+    choose([userId], !chosen.has(userId));
+    setSearch('');
+  };
+  const newName = canAdd ? search.trim() : '';
+
   const takeOnlyMatch = (): void => {
     const [only, another] = found;
     if (search === '' && !single) return onDone([...chosen]);
-    if (!only || another) return;
-    if (single) return onDone([only.id]);
-    choose([only.id], !chosen.has(only.id));
-    setSearch('');
+    if (only && !another) take(only.id);
   };
 
   const renderPerson = ({ item: person }: { item: Person }): ReactElement => {
@@ -142,7 +150,18 @@ export function PeoplePicker({
           )
         }
         ListEmptyComponent={
-          <EmptyState title="Nobody found" message="Check the spelling, or add them under People." />
+          newName ? (
+            <AddPersonRow name={newName} onAdded={take} />
+          ) : (
+            <EmptyState title="Nobody found" message="Check the spelling, or add them under People." />
+          )
+        }
+        ListFooterComponent={
+          canAdd && search === '' ? (
+            <AppText variant="note" tone="quiet" style={[styles.hint, single && styles.inset]}>
+              Someone missing? Search for their full name to add them.
+            </AppText>
+          ) : null
         }
       />
       {pickingItem && (
@@ -158,5 +177,7 @@ export function PeoplePicker({
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingVertical: space.md },
+  inset: { paddingHorizontal: space.lg },
   toEdges: { marginHorizontal: -space.lg },
 });

@@ -7,7 +7,8 @@ interface Props {
   label: string;
   /** An IANA zone, or '' for none. */
   value: string;
-  onChange: (zone: string) => void;
+  /** With the country of the place that was picked, or ''. */
+  onChange: (zone: string, country: string) => void;
   /** The date for which the offset is shown; today when left out. */
   on?: string;
   error?: string | null;
@@ -34,8 +35,8 @@ export function ZoneField({ label, value, onChange, on, error, hint }: Props): R
           title={label}
           at={at}
           onClose={() => setPicking(false)}
-          onPick={(zone) => {
-            onChange(zone);
+          onPick={(zone, country) => {
+            onChange(zone, country);
             setPicking(false);
           }}
         />

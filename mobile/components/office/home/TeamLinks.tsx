@@ -1,77 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, ListRow, RowGroup, SectionHeading, StatusChip } from '@/components/core';
-import { useTeamClaims } from '@/hooks/api/useExpenses';
-import { useTeamPapers } from '@/hooks/api/usePapers';
-import { useDeletions } from '@/hooks/api/usePeople';
-import { useIsWide } from '@/hooks/ui/useIsWide';
+import { AppText, Card, Icon, StatusChip } from '@/components/core';
+import { labelWithCount, useWaiting } from '@/components/office/navigation/useWaiting';
 import { radius, space, useTextScale } from '@/theme';
 
 const TILE_WIDTH = 134;
-const LINKS = [
-  { route: 'OfficePeople', icon: 'people', title: 'People', detail: 'Invite, group and deactivate' },
-  {
-    route: 'OfficePapers',
-    icon: 'id-card',
-    title: 'Papers',
-    detail: 'Passports, visas and licences',
-  },
-  { route: 'OfficeExpenses', icon: 'receipt', title: 'Expenses', detail: 'Approve, reject and mark paid' },
-  {
-    route: 'OfficeDeletions',
-    icon: 'trash-bin',
-    title: 'Deletions',
-    detail: 'Requests to remove someone’s data',
-  },
-] as const;
 
-/** The team's screens, each with how much waits for the office there. */
+/** On a phone, what a desk has in its rail. */
 export function TeamLinks(): ReactElement {
   const navigation = useNavigation();
-  const wide = useIsWide();
   const minWidth = TILE_WIDTH * useTextScale();
-  const waiting = {
-    OfficePeople: 0,
-    OfficePapers: useTeamPapers().data?.filter(({ status }) => status === 'submitted').length,
-    OfficeExpenses: useTeamClaims('submitted').data?.length,
-    OfficeDeletions: useDeletions().data?.length,
-  };
-  const links = LINKS.map(({ route, ...link }) => ({
-    ...link,
-    count: waiting[route] ?? 0,
-    accessibilityLabel: waiting[route] ? `${link.title}, ${waiting[route]} waiting` : link.title,
-    onPress: () => navigation.navigate(route),
-  }));
-
-  if (wide) {
-    return (
-      <>
-        <SectionHeading small title="The team" />
-        <RowGroup>
-          {links.map(({ count, ...row }) => (
-            <ListRow
-              key={row.title}
-              {...row}
-              trailing={count > 0 && <StatusChip tone="amber" label={`${count} waiting`} />}
-            />
-          ))}
-        </RowGroup>
-      </>
-    );
-  }
+  const links = useWaiting();
   return (
     <View style={styles.tiles}>
-      {links.map(({ icon, title, count, accessibilityLabel, onPress }) => (
+      {links.map(({ place, count }) => (
         <Card
-          key={title}
-          aria-label={accessibilityLabel}
-          onPress={onPress}
+          key={place.label}
+          aria-label={labelWithCount(place, count)}
+          onPress={() => navigation.dispatch(CommonActions.navigate(place.screen))}
           style={[styles.tile, { minWidth }]}
         >
-          <Icon name={icon} />
+          <Icon name={place.icon} />
           <AppText variant="noteStrong" style={styles.title}>
-            {title}
+            {place.label}
           </AppText>
           {count > 0 && <StatusChip tone="amber" label={String(count)} />}
         </Card>

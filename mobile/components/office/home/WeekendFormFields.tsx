@@ -1,7 +1,9 @@
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ChoiceField, DateField, SectionHeading, TextField } from '@/components/core';
+import { CountryField } from '@/components/office/fields/CountryField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
+import { VenueField } from '@/components/office/fields/VenueField';
 import { ZoneField } from '@/components/office/fields/ZoneField';
 import type { WeekendForm } from '@/lib/office/weekendForm';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
@@ -33,7 +35,7 @@ export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): React
         onSubmitEditing={onSubmit}
         {...form.text('name')}
       />
-      <TextField label="Venue" placeholder="Silverstone" onSubmitEditing={onSubmit} {...form.text('venue')} />
+      <VenueField onLocate={form.change} onSubmit={onSubmit} {...form.text('venue')} />
       <SectionHeading small title="When" />
       <DateField label="First day" onSubmitEditing={onSubmit} {...form.choice('startDate')} />
       <DateField
@@ -48,6 +50,7 @@ export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): React
         hint="The clock at the venue."
         on={startDate}
         {...form.choice('timezone')}
+        onChange={(timezone, country) => form.change({ timezone, country })}
       />
       {rezoned > 0 && (
         <ChoiceField
@@ -58,6 +61,18 @@ export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): React
           hint={keep ? KEEP_HINTS[keep] : 'Times set by an airport stay as they are.'}
         />
       )}
+      <SectionHeading small title="At the border" />
+      <FieldPair ratio={1.5}>
+        <CountryField hint="Visas for it are checked." {...form.choice('country')} />
+        <TextField
+          mono
+          label="Passport months"
+          inputMode="numeric"
+          hint="Valid after the trip."
+          onSubmitEditing={onSubmit}
+          {...form.text('passportMonths')}
+        />
+      </FieldPair>
       <SectionHeading small title="On the road" />
       <FieldPair ratio={1.5}>
         <TextField

@@ -74,11 +74,15 @@ export function ImportFlow({
       ? `${counted(openCount, 'question')} to answer first.`
       : effect + (untickedCount > 0 ? ` ${untickedCount} not ticked, and left as before.` : '');
   const liveLabel =
-    changeCount === 0 && openCount === 0 ? 'Done' : kind === 'people' ? 'Save people' : 'Publish';
+    changeCount === 0 && openCount === 0
+      ? 'Done'
+      : weekendId
+        ? 'Publish'
+        : `Save ${kind === 'people' ? 'people' : 'weekends'}`;
   const footer = (
     <ImportFooter note={note}>
       {mapping && <ActionButton label="Continue" style={styles.button} onPress={() => goTo('Review')} />}
-      {!mapping && kind !== 'people' && (drafting || liveLabel !== 'Done') && (
+      {!mapping && weekendId !== undefined && (drafting || liveLabel !== 'Done') && (
         <ActionButton
           {...button}
           kind={drafting ? 'primary' : 'secondary'}

@@ -78,6 +78,7 @@ export function ItemFormFields({ itemId, state, office, onSubmit }: Props): Reac
       <LinkFields {...state} itemId={itemId} office={office} />
       <Divider />
       <PeopleField
+        canAdd
         label="Who sees it"
         people={office.people}
         partyIds={office.partyIds}

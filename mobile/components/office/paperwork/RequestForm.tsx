@@ -8,15 +8,15 @@ import { useTeamNames } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 
-export function RequestForm({ onClose }: { onClose: () => void }): ReactElement {
+export interface RequestStart {
+  userId: string[];
+  type: PaperType;
+}
+
+export function RequestForm({ start, onClose }: { start: RequestStart; onClose: () => void }): ReactElement {
   const desk = usePaperWrites();
   const { people } = useTeamNames();
-  const form = useCheckedForm({
-    userId: [] as string[],
-    type: 'passport' as PaperType,
-    description: '',
-    dueDate: '',
-  });
+  const form = useCheckedForm({ ...start, description: '', dueDate: '' });
   const { userId: userIds } = form.values;
 
   const submit = () =>

@@ -3,6 +3,7 @@ import { weekendCopySchema, type Weekend } from '@crew-travel/contract/plan/week
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, DateField, Notice, TextField } from '@/components/core';
+import { VenueField } from '@/components/office/fields/VenueField';
 import { ZoneField } from '@/components/office/fields/ZoneField';
 import { useWeekendWrites } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -36,7 +37,11 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
         and room numbers stay behind.
       </AppText>
       <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
-      <TextField label="Venue" {...form.text('venue')} onSubmitEditing={submit} />
+      <VenueField
+        {...form.text('venue')}
+        onLocate={({ timezone }) => form.change({ timezone })}
+        onSubmit={submit}
+      />
       <DateField
         label="First day"
         hint={`In place of ${dateText(source.startDate)}. The other days move with it.`}

@@ -77,6 +77,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
       />
       <PeopleField
         single
+        canAdd
         label="Who takes over"
         people={people.filter(({ id }) => id !== leaverId)}
         value={substituteId ? [substituteId] : []}

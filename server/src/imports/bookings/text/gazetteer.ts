@@ -1,6 +1,7 @@
 import { kilometresBetween } from '@crew-travel/contract/flights/distance';
 import { allAirports, findAirport } from '../../../flightData/airports';
-import { AIRPORT_NAMES, BUSY_AIRPORTS, CITY_NAMES, DOMESTIC_NAMESAKES, SECOND_AIRPORTS } from './placeNames';
+import { BUSY_AIRPORTS, DOMESTIC_NAMESAKES } from '../../../flightData/busyAirports';
+import { AIRPORT_NAMES, CITY_NAMES, SECOND_AIRPORTS } from './placeNames';
 import { plainLetters } from './scanner';
 
 /** How surely the words point at one airport. */
