@@ -9,6 +9,7 @@ import type { OutgoingSheet } from '../files/writeSheet';
 import { valuesOf } from '../items/itemValues';
 import { clockWords } from '../items/itemWords';
 import { staysByGuest } from '../rooming/rooming';
+import { carCellOf } from './carCell';
 
 const OF_A_FLIGHT = ['date', 'flight', 'route', 'dep', 'arr', 'seat', 'reference'];
 const OF_A_STAY = ['Hotel', 'Room type', 'Room number', 'Sharing with', 'Check-in', 'Check-out'];
@@ -32,7 +33,7 @@ function flightCells(item: PlanItem, userId: string, weekendZone: string): strin
   ];
 }
 
-/** The travel party with a row for each: their numbered flights out and back, and their longest stay. */
+/** The travel party with a row for each: their numbered flights out and back, their longest stay and their car. */
 export function masterSheet(plan: Plan, team: Person[]): OutgoingSheet {
   const { weekend } = plan;
   const [party, nameOf, stays] = [partyOf(plan), peopleWriter(team), staysByGuest(plan.rooms)];
@@ -79,6 +80,7 @@ export function masterSheet(plan: Plan, team: Person[]): OutgoingSheet {
       }),
     ),
     ...stayCells(id),
+    carCellOf(id, plan.vehicles),
   ]);
   const flightHeadings = ways.flatMap(({ legs }) =>
     legs.flatMap((leg) => OF_A_FLIGHT.map((part) => `${leg} ${part}`)),
@@ -86,6 +88,6 @@ export function masterSheet(plan: Plan, team: Person[]): OutgoingSheet {
   return {
     name: `${weekend.name} travel`,
     tab: 'Travel',
-    rows: [['Name', 'Dept', ...flightHeadings, ...OF_A_STAY], ...rows],
+    rows: [['Name', 'Dept', ...flightHeadings, ...OF_A_STAY, 'Car'], ...rows],
   };
 }

@@ -68,6 +68,7 @@ export const PERSON_COLUMNS = {
     label: 'Hotel confirmation',
     headings: 'hotelconfirmation hotelconf hotelref hotelreference hotelbookingref',
   },
+  car: { label: 'Car', headings: 'car hirecar carhire rentalcar vehicle carno carnumber carallocation' },
 } satisfies Record<string, Column>;
 
 export type PlanColumn = ItemColumn | keyof typeof PERSON_COLUMNS | 'route' | 'mark';

@@ -4,6 +4,7 @@ import type { ImportContext, Merged } from '../importer/planImport';
 import { mergeItems } from '../items/mergeItems';
 import { itemTable } from './itemRows';
 import type { PlanColumn } from './layout';
+import { mergeCars } from './masterCars';
 import { mergeLodgings } from './masterRooms';
 import { readTravellers } from './masterRows';
 import { readLodgings } from './masterStays';
@@ -32,6 +33,7 @@ export function mergeMaster(context: Context): Merged {
   /** Each runs if the sheet has its column, on the plan as those before it leave it. */
   const parts: [PlanColumn, (soFar: Context) => Merged][] = [
     ['hotel', (soFar) => mergeLodgings(readLodgings(travellers, flights.timesOf, soFar), userIds, soFar)],
+    ['car', (soFar) => mergeCars(travellers, soFar)],
   ];
   return parts.reduce<Merged>((merged, [column, merge]) => {
     if (!table.has(column)) return merged;
