@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dialLink } from '@crew-travel/contract/text/phone';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 import { sendSheet } from '../../testing/sheets';
 import { startTestServer } from '../../testing/testServer';
 import { newMember, newOffice, newWeekend } from '../../testing/testTeam';
@@ -87,4 +88,35 @@ test('an answer holds for the whole team, and one sheet in two drafts is publish
   const { items, hotels, rooms } = (await office.get(`${base}/plan`)).plan;
   expect([items.length, hotels.length, rooms.length]).toEqual([1, 1, 1]);
   expect((await draft(colleague)).body.counts).toMatchObject({ new: 0, changed: 0 });
+});
+
+test('a workbook with a row for each person, under merged headings, goes in, out and in again', async () => {
+  const { office } = await team();
+  const base = `/weekends/${(await newWeekend(office)).id}`;
+  const send = async (sheet) => (await sendSheet(office, `${base}/import/itinerary?apply=true`, sheet)).body;
+  const over = (value) => [{ value, columnSpan: 5 }, null, null, null, null];
+  const leg = ['Date', 'Flight', 'From', 'To', 'Dep'];
+  const flight = (day, ...cells) => [
+    { value: day, format: 'd mmm yyyy' },
+    ...cells,
+    { value: 0.375, format: 'hh:mm' },
+  ];
+  await send(
+    await writeWorkbook([
+      [{ value: 'Name', rowSpan: 2 }, ...over('Outbound'), ...over('Return'), { value: 'Hotel', rowSpan: 2 }],
+      [null, ...leg, ...leg, null],
+      [
+        'Tom Berg',
+        ...flight(46569, 'BA389', 'BRU', 'LHR'),
+        ...flight(46573, 'BA392', 'LHR', 'BRU'),
+        'Copse Lodge',
+      ],
+    ]).toBuffer(),
+  );
+  const exported = async (format) =>
+    (await office.send('GET', `${base}/export/itinerary?shape=people&format=${format}`)).bytes;
+  expect(String(await exported('csv'))).toContain(
+    'Tom Berg,Guests,2027-07-01,BA389,BRU-LHR,09:00,,,,2027-07-05,BA392,LHR-BRU,09:00,,,,Copse Lodge,,,,2027-07-01,2027-07-05',
+  );
+  expect((await send(await exported('xlsx'))).counts).toMatchObject({ new: 0, changed: 0, unchanged: 3 });
 });
