@@ -29,7 +29,7 @@ export default function AlertsScreen(): ReactElement {
       <CalendarLinkCard />
       <AppText variant="note" tone="quiet">
         Some calendars refresh only once a day, so the app has the latest. Anyone with the link can see your
-        times and places, but no room numbers or references.
+        times, titles and places. It leaves out notes, and the room number and references that the app holds for you.
       </AppText>
     </ScreenFrame>
   );

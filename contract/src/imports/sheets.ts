@@ -61,6 +61,8 @@ const importQuestionSchema = z.object({
   /** The form, with what was found. It is answered as a query string: `from=LHR&to=BUD`. */
   fields: z.array(importFieldSchema).optional(),
   source: importSourceSchema.optional(),
+  /** For a `person`: the name as written, with which someone new can be added. */
+  name: z.string().optional(),
   /** Null while it is open. Some questions start with a safe answer. */
   answer: z.string().nullable(),
   /** The answer is the one that the team gave in an earlier import. Another replaces it. */

@@ -9,6 +9,10 @@ export const sheetOfficeRoutes = {
     screen: lazyScreen(() => import('../office/OfficeBookingsScreen')),
     linking: 'office/weekends/:weekendId/bookings',
   },
+  OfficePrint: {
+    screen: lazyScreen(() => import('../office/OfficePrintScreen')),
+    linking: 'office/weekends/:weekendId/print',
+  },
   OfficeExport: {
     screen: lazyScreen(() => import('../office/OfficeExportScreen')),
     linking: 'office/weekends/:weekendId/export',

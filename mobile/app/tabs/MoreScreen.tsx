@@ -3,11 +3,16 @@ import type { ReactElement } from 'react';
 import { ListRow, RowGroup } from '@/components/core';
 import { PaperworkRows } from '@/components/papers/PaperworkRows';
 import { TabFrame } from '@/components/shell/TabFrame';
+import { usePrint } from '@/hooks/api/useHandouts';
 import { useWeekendId } from '@/hooks/navigation/useWeekendId';
+import { useScope } from '@/hooks/session/useScope';
+import { endpoints } from '@/lib/api/endpoints';
 
 export default function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const weekendId = useWeekendId();
+  const { actingAs, accountId } = useScope();
+  const print = usePrint({ acting: true });
   return (
     <TabFrame title="More">
       <RowGroup>
@@ -17,6 +22,7 @@ export default function MoreScreen(): ReactElement {
           detail="The travel party, by group"
           onPress={() => navigation.navigate('Party', { weekendId })}
         />
+        <ListRow icon="print" title="Print the itinerary" detail="Or save it as a PDF" onPress={() => print(endpoints.handouts.person(weekendId, actingAs ?? accountId))} />
       </RowGroup>
       <PaperworkRows />
       <RowGroup>

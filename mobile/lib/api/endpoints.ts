@@ -85,6 +85,13 @@ export const endpoints = {
     rooms: (weekendId: string): string => `${weekend(weekendId)}/export/rooms`,
     roomChanges: (weekendId: string): string => `${weekend(weekendId)}/export/room-changes`,
   },
+  handouts: {
+    ofPerson: (weekendId: string, userId: string): string => `${weekend(weekendId)}/people/${userId}/handout`,
+    link: (weekendId: string, userId: string): string => `${weekend(weekendId)}/people/${userId}/link`,
+    person: (weekendId: string, userId: string): string => `${weekend(weekendId)}/print/person/${userId}`,
+    forParty: (weekendId: string, page: 'schedule' | 'day' | 'people'): string => `${weekend(weekendId)}/print/${page}`,
+    manifest: (weekendId: string, id: string): string => `${weekend(weekendId)}/print/manifest/${id}`,
+  },
   chat: {
     send: '/messages',
     unread: '/chat/unread',

@@ -15,6 +15,7 @@ import type { Holding, OutsideServices, Person } from '@crew-travel/contract/peo
 import type { HistoryDetail, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import type { Airport, ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import type { KnownHotel, Pairing, SharingMarks } from '@crew-travel/contract/rooms/sharing';
+import type { Handout } from '@crew-travel/contract/trip/handouts';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Params } from '../api/client';
@@ -94,6 +95,7 @@ export const queryKeys = {
     key('holders', endpoints.weekends.receipts(weekendId), weekendId),
   attention: key<AttentionLine[]>('attention', endpoints.office.attention),
   readiness: key<WeekendReadiness[]>('attention', endpoints.office.readiness),
+  handout: (weekendId: string, userId: string): ReadKey<Handout> => key('holders', endpoints.handouts.ofPerson(weekendId, userId), weekendId),
   airports: (search: string): ReadKey<Airport[]> =>
     key('airports', endpoints.airports, undefined, { search }),
   services: key<OutsideServices>('services', endpoints.services),

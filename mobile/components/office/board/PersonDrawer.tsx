@@ -1,9 +1,10 @@
 import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, EmptyState, ListRow, RowGroup, Drawer } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
+import { SendPlanDrawer } from '@/components/office/handouts/SendPlanDrawer';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import type { BulkEdits } from '@/hooks/board/useBulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -21,6 +22,7 @@ interface Props {
 /** All that one person has in the weekend. */
 export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Props): ReactElement {
   const { plan, draft } = office;
+  const [sending, setSending] = useState(false);
   const name = office.nameOf(personId);
   const items = plan.items.filter(({ assigneeIds }) => assigneeIds.includes(personId)).sort(byStart);
   const beds = plan.rooms.flatMap((room) =>
@@ -41,6 +43,7 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
     }));
   };
 
+  if (sending) return <SendPlanDrawer office={office} userId={personId} onClose={() => actions.open(null)} />;
   return (
     <Drawer
       open
@@ -56,6 +59,7 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
         />
         <Chip icon="eye" label="View as" onPress={() => onViewAs(false)} />
         {draft.length > 0 && <Chip icon="eye" label="View with the draft" onPress={() => onViewAs(true)} />}
+        <Chip icon="share" label="Send the plan" onPress={() => setSending(true)} />
       </Cluster>
       {items.length + beds.length === 0 ? (
         <EmptyState title="Nothing planned" message="They see the weekend and its chat, and no items." />

@@ -4,6 +4,7 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Card, Chip, Cluster, StatusChip, TextField } from '@/components/core';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
+import { NewPersonDrawer } from '@/components/office/people/NewPersonDrawer';
 import { FoundFields } from './FoundFields';
 import { SourceQuote } from './SourceQuote';
 
@@ -20,6 +21,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
   const { key, row, cell, message, choices, remedy, answer, rowCount, source, fields } = question;
   const [text, setText] = useState(question.value);
   const [picking, setPicking] = useState(false);
+  const [adding, setAdding] = useState(false);
   const reply = (value: string): void => onChoose({ answers: { [key]: value } });
   const mend = (): void => onChoose({ cells: { [cell ?? '']: text } });
   const picked = people.find(({ id }) => id === answer && !choices.some(({ value }) => value === id));
@@ -66,6 +68,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
             onPress={() => setPicking(true)}
           />
         )}
+        {remedy === 'person' && answer === null && <Chip icon="person-add" label="Add as a new person" onPress={() => setAdding(true)} />}
         {remedy === 'text' && answer === null && (
           <ActionButton compact label="Use this" onPress={mend} disabled={text === question.value} />
         )}
@@ -91,6 +94,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
           />
         )}
       </Cluster>
+      {adding && <NewPersonDrawer people={people} displayName={question.name} onAdded={reply} onClose={() => setAdding(false)} />}
       {picking && (
         <PeoplePicker
           single

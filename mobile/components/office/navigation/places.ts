@@ -34,6 +34,7 @@ const WEEKEND_PLACES: Record<string, Place[]> = {
     { label: 'Add bookings', icon: 'document-attach', screen: 'OfficeBookings' },
     { label: 'Import', icon: 'download', screen: 'OfficeImport', params: { kind: 'itinerary' } },
     { label: 'Export', icon: 'share', screen: 'OfficeExport' },
+    { label: 'Print', icon: 'print', screen: 'OfficePrint' },
   ],
   Rearrange: [
     { label: 'Swap a person', icon: 'swap-horizontal', screen: 'OfficeSwap' },

@@ -1,11 +1,9 @@
 import type { IssuedLink } from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import { ActionButton, AppText, Card, Notice, Drawer } from '@/components/core';
+import { ActionButton, AppText, Notice, Drawer } from '@/components/core';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
-import { radius, space } from '@/theme';
+import { LinkCode } from './LinkCode';
 
 export interface ShownLink extends IssuedLink {
   kind: 'invite' | 'reset-link';
@@ -26,14 +24,7 @@ export function LinkDrawer({ link, onClose }: { link: ShownLink; onClose: () => 
       {mailed && (
         <Notice icon="mail" message="It is being mailed too. If their mailbox refuses it, People says so." />
       )}
-      <View style={styles.code} role="img" aria-label="QR code of the link">
-        <QRCode value={url} size={200} quietZone={space.md} />
-      </View>
-      <Card>
-        <AppText variant="monoNote" selectable testID="issued-link">
-          {url}
-        </AppText>
-      </Card>
+      <LinkCode url={url} />
       <AppText tone="quiet">
         Let them scan it, or send it to them alone: whoever opens it chooses the password. It works once,
         until {instantText(expiresAt, 'UTC')}, and is shown only now.
@@ -41,7 +32,3 @@ export function LinkDrawer({ link, onClose }: { link: ShownLink; onClose: () => 
     </Drawer>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
-});

@@ -3,6 +3,7 @@ import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Drawer, FigureStrip, IconButton, StatusChip } from '@/components/core';
 import { ReminderOutcome, sentInWords } from '@/components/notifications/ReminderOutcome';
+import { SendPlanDrawer } from '@/components/office/handouts/SendPlanDrawer';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
@@ -33,6 +34,7 @@ export function HolderList({
 }): ReactElement {
   const { remind: send, busy } = useRemind(office.live.weekend.id);
   const [outcome, setOutcome] = useState<Reminded>();
+  const [sendingTo, setSendingTo] = useState<string>();
   async function remind(chosen: ReachedHolder[]): Promise<void> {
     const sent = await send(chosen);
     if (sent?.unreached.length === 0) showToast(sentInWords(sent));
@@ -60,6 +62,7 @@ export function HolderList({
       {holder.phone && holder.state !== 'acknowledged' ? (
         <IconButton icon="call" label={`Call ${holder.displayName}`} onPress={() => call(holder.phone)} />
       ) : null}
+      <IconButton icon="share" label={`Send the plan to ${holder.displayName}`} onPress={() => setSendingTo(holder.userId)} />
     </>
   );
 
@@ -70,7 +73,7 @@ export function HolderList({
         keyOf={({ userId }) => userId}
         columns={COLUMNS}
         rowTestID="holder"
-        actions={{ width: 96, of: buttons }}
+        actions={{ width: 140, of: buttons }}
         phoneRow={(holder) => <HolderRow holder={holder} actions={buttons(holder)} />}
         tools={
           <>
@@ -103,6 +106,7 @@ export function HolderList({
           />
         }
       />
+      {sendingTo && <SendPlanDrawer office={office} userId={sendingTo} onClose={() => setSendingTo(undefined)} />}
       {outcome && (
         <Drawer
           open

@@ -31,6 +31,15 @@ export function peopleReader(team: Person[], party: Set<string>, questions: Ques
   return (place) => inCell(place)?.ids ?? null;
 }
 
+/** Someone with no email gets a stand-in, so that an export tells two of one name apart. */
+function addressOf({ id, email, displayName }: Person): string {
+  return email || `${[...wordsOf(displayName), id.slice(0, 6)].join('.')}@no-email`;
+}
+
+export function toldApart({ displayName, email, groups }: Person): string {
+  return `${displayName} (${email || groups.join(', ') || 'no email'})`;
+}
+
 export function joinNamings(namings: (Naming | null)[]): Naming | null {
   if (namings.includes(null)) return null;
   const all = (part: keyof Naming): string[] =>
@@ -41,7 +50,7 @@ export function joinNamings(namings: (Naming | null)[]): Naming | null {
 export function namingReader(team: Person[], party: Set<string>, questions: Questions): NamingReader {
   const present = team.filter(({ state }) => state !== 'deactivated');
   const presentIds = new Set(present.map(({ id }) => id));
-  const byEmail = new Map(present.map((person) => [person.email, person]));
+  const byEmail = new Map(present.map((person) => [addressOf(person), person]));
   const findName = nameMatcher(present);
   const findShort = shortNameMatcher(present);
   const findLeaver = nameMatcher(team.filter(({ id }) => !presentIds.has(id)));
@@ -71,7 +80,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
     const { likely = [] } = lookUp(typed);
     const offers: [string, string, string[]][] = (
       candidates.length > 0 ? candidates.slice(0, MAX_CANDIDATES) : likely.slice(0, MAX_LIKELY)
-    ).map(({ id, displayName, email }) => [id, `${displayName} (${email})`, [id]]);
+    ).map((person) => [person.id, toldApart(person), [person.id]]);
     if (group) offers.push(['group', `The group of ${group.length}`, group]);
     else if (EVERYONE.test(bareWord(typed))) {
       const travelling = [...party].filter((id) => presentIds.has(id));
@@ -100,6 +109,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
         ['nobody', 'Leave this name out'],
       ],
       remedy: 'person',
+      name: typed,
       accepts: (id) => presentIds.has(id),
     });
     if (answer === null) return null;
@@ -171,7 +181,7 @@ export function peopleWriter(team: Person[]): (userId: string) => string {
     !groups.has(bareWord(name)) &&
     !!findName(name).person;
   const written = new Map(
-    team.map(({ id, displayName, email }) => [id, isClear(displayName) ? displayName : email]),
+    team.map((person) => [person.id, isClear(person.displayName) ? person.displayName : addressOf(person)]),
   );
   return (userId) => written.get(userId) ?? '';
 }

@@ -20,6 +20,8 @@ export interface Asking {
   remedy?: ImportQuestion['remedy'];
   fields?: ImportQuestion['fields'];
   source?: ImportQuestion['source'];
+  /** The name that a `person` question is about. */
+  name?: string;
   accepts?: (answer: string) => boolean;
   /** The answer that stands until another is given. Only for one that changes nothing. */
   safely?: string;
@@ -74,6 +76,7 @@ export class Questions {
     remedy = null,
     fields,
     source,
+    name,
     accepts,
     safely,
     rememberAs,
@@ -104,6 +107,7 @@ export class Questions {
       message,
       choices: offered,
       remedy,
+      name,
       ...(fields && { fields }),
       ...(source && { source }),
       answer,

@@ -1,6 +1,7 @@
 import { nameMatcher } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { foldText } from '@crew-travel/contract/text/matching';
+import { toldApart } from '../cells/peopleCell';
 import { quoted, type Place, type Questions } from '../importer/questions';
 
 /** Says whom a row with no email means: someone known, someone new, or null while that is a question. */
@@ -19,10 +20,7 @@ export function nameAloneFinder(
       place,
       message: `Who is ${quoted(name)}?`,
       choices: [
-        ...candidates.map(
-          ({ id, displayName, email, groups }) =>
-            [id, `${displayName} (${email || groups.join(', ') || 'no email'})`] as const,
-        ),
+        ...candidates.map((person) => [person.id, toldApart(person)] as const),
         ['other', 'Add another person'],
       ],
     });
