@@ -29,7 +29,8 @@ export default function AlertsScreen(): ReactElement {
       <CalendarLinkCard />
       <AppText variant="note" tone="quiet">
         Some calendars refresh only once a day, so the app has the latest. Anyone with the link can see your
-        times, titles and places. It leaves out notes, and the room number and references that the app holds for you.
+        times, titles and places. It leaves out notes, and the room number and references that the app holds
+        for you.
       </AppText>
     </ScreenFrame>
   );

@@ -22,7 +22,12 @@ export default function MoreScreen(): ReactElement {
           detail="The travel party, by group"
           onPress={() => navigation.navigate('Party', { weekendId })}
         />
-        <ListRow icon="print" title="Print the itinerary" detail="Or save it as a PDF" onPress={() => print(endpoints.handouts.person(weekendId, actingAs ?? accountId))} />
+        <ListRow
+          icon="print"
+          title="Print the itinerary"
+          detail="Or save it as a PDF"
+          onPress={() => print(endpoints.handouts.person(weekendId, actingAs ?? accountId))}
+        />
       </RowGroup>
       <PaperworkRows />
       <RowGroup>

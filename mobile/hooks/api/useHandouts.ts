@@ -15,7 +15,10 @@ export function useHandout(weekendId: string, userId: string): Read<Handout> {
   return useOfficeRead(queryKeys.handout(weekendId, userId));
 }
 
-export function usePersonalLink(weekendId: string, userId: string): { make: () => Outcome<PersonalLink>; revoke: () => Outcome<unknown>; busy: boolean } {
+export function usePersonalLink(
+  weekendId: string,
+  userId: string,
+): { make: () => Outcome<PersonalLink>; revoke: () => Outcome<unknown>; busy: boolean } {
   const { run, busy } = useOfficeAction(queryKeys.handout(weekendId, userId));
   const path = endpoints.handouts.link(weekendId, userId);
   return { busy, make: () => run((api) => api.post(path)), revoke: () => run((api) => api.delete(path)) };
@@ -29,7 +32,10 @@ export function usePrint({ acting = false } = {}): (path: string, params?: Param
   return (path, params) => {
     if (busy) return;
     setBusy(true);
-    printPage(async () => new TextDecoder().decode(await runtime.api(scope).bytes(path, { params })), scope.server)
+    printPage(
+      async () => new TextDecoder().decode(await runtime.api(scope).bytes(path, { params })),
+      scope.server,
+    )
       .catch((error: unknown) => showToast({ tone: 'error', message: errorWords(error) }))
       .finally(() => setBusy(false));
   };

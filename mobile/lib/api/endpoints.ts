@@ -89,7 +89,8 @@ export const endpoints = {
     ofPerson: (weekendId: string, userId: string): string => `${weekend(weekendId)}/people/${userId}/handout`,
     link: (weekendId: string, userId: string): string => `${weekend(weekendId)}/people/${userId}/link`,
     person: (weekendId: string, userId: string): string => `${weekend(weekendId)}/print/person/${userId}`,
-    forParty: (weekendId: string, page: 'schedule' | 'day' | 'people'): string => `${weekend(weekendId)}/print/${page}`,
+    forParty: (weekendId: string, page: 'schedule' | 'day' | 'people'): string =>
+      `${weekend(weekendId)}/print/${page}`,
     manifest: (weekendId: string, id: string): string => `${weekend(weekendId)}/print/manifest/${id}`,
   },
   chat: {

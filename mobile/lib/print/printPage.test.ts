@@ -8,7 +8,9 @@ const print = () => printPage(async () => '<html><head></head></html>', 'https:/
 test('a phone prints the page with its server’s fonts, and closing the dialog is no failure', async () => {
   jest.mocked(printAsync).mockRejectedValueOnce(new Error('Printing did not complete'));
   await print();
-  expect(jest.mocked(printAsync).mock.calls[0]?.[0].html).toContain('<head><base href="https://travel.example/">');
+  expect(jest.mocked(printAsync).mock.calls[0]?.[0].html).toContain(
+    '<head><base href="https://travel.example/">',
+  );
   jest.mocked(printAsync).mockRejectedValueOnce(new Error('No print service'));
   await expect(print()).rejects.toThrow('No print service');
 });

@@ -3,7 +3,11 @@ import { showToast } from '../feedback/toast';
 /** Prints from a tab of its own, since phones' browsers print the app in place of a frame. Call it within the press. */
 export async function printPage(load: () => Promise<string>, _server: string): Promise<void> {
   const tab = window.open();
-  if (!tab) return showToast({ tone: 'error', message: 'The browser blocked the page. Allow pop-ups for this site.' });
+  if (!tab)
+    return showToast({
+      tone: 'error',
+      message: 'The browser blocked the page. Allow pop-ups for this site.',
+    });
   tab.document.body.textContent = 'Making the pages…';
   const html = await load().catch((error: unknown) => {
     tab.close();

@@ -95,7 +95,8 @@ export const queryKeys = {
     key('holders', endpoints.weekends.receipts(weekendId), weekendId),
   attention: key<AttentionLine[]>('attention', endpoints.office.attention),
   readiness: key<WeekendReadiness[]>('attention', endpoints.office.readiness),
-  handout: (weekendId: string, userId: string): ReadKey<Handout> => key('holders', endpoints.handouts.ofPerson(weekendId, userId), weekendId),
+  handout: (weekendId: string, userId: string): ReadKey<Handout> =>
+    key('holders', endpoints.handouts.ofPerson(weekendId, userId), weekendId),
   airports: (search: string): ReadKey<Airport[]> =>
     key('airports', endpoints.airports, undefined, { search }),
   services: key<OutsideServices>('services', endpoints.services),

@@ -54,9 +54,18 @@ test('two of one name and no email stay apart through an export, and an unknown 
   const [first] = [await twin(), await twin()];
   const [from, to] = [await newWeekend(office), await newWeekend(office)];
   await newItem(office, from.id, { assigneeIds: [first.id] });
-  const [written] = /sam\.lee\.\w+@no-email/.exec(await office.get(`/weekends/${from.id}/export/itinerary?format=csv`));
-  const send = (who) => sendSheet(office, `/weekends/${to.id}/import/itinerary?apply=true`, `Date,Time,Title,People\n2027-07-02,07:00,Lobby call,${who}`);
+  const [written] = /sam\.lee\.\w+@no-email/.exec(
+    await office.get(`/weekends/${from.id}/export/itinerary?format=csv`),
+  );
+  const send = (who) =>
+    sendSheet(
+      office,
+      `/weekends/${to.id}/import/itinerary?apply=true`,
+      `Date,Time,Title,People\n2027-07-02,07:00,Lobby call,${who}`,
+    );
   await send(written);
   expect(await office.get(`/weekends/${to.id}/itinerary`)).toMatchObject([{ assigneeIds: [first.id] }]);
-  expect((await send('Olga Office; Nia Holt')).body.questions).toMatchObject([{ remedy: 'person', name: 'Nia Holt' }]);
+  expect((await send('Olga Office; Nia Holt')).body.questions).toMatchObject([
+    { remedy: 'person', name: 'Nia Holt' },
+  ]);
 });

@@ -28,7 +28,13 @@ function ridesOf({ items, vehicles }: Plan): Ride[] {
       return { id, icon: TYPE_ICONS[type], title, detail, count: assigneeIds.length };
     });
   const cars = vehicles
-    .map((car): Ride => ({ id: car.id, icon: 'car', title: car.name, detail: car.plate, count: aboard(car).length }))
+    .map((car): Ride => ({
+      id: car.id,
+      icon: 'car',
+      title: car.name,
+      detail: car.plate,
+      count: aboard(car).length,
+    }))
     .sort((a, b) => a.title.localeCompare(b.title, undefined, { numeric: true }));
   return [...timed, ...cars].filter(({ count }) => count > 0);
 }
@@ -38,7 +44,13 @@ export function ManifestList({ plan }: { plan: Plan }): ReactElement {
   const { download, busy } = useSheetDownload();
   const rides = ridesOf(plan);
   if (rides.length === 0)
-    return <EmptyState icon="bus" title="No passengers yet" message="Each flight, transfer and car appears here once someone is on it." />;
+    return (
+      <EmptyState
+        icon="bus"
+        title="No passengers yet"
+        message="Each flight, transfer and car appears here once someone is on it."
+      />
+    );
   return (
     <CappedRows
       rows={rides}
@@ -52,8 +64,17 @@ export function ManifestList({ plan }: { plan: Plan }): ReactElement {
             detail={dotted(detail, countedPeople(count))}
             actions={
               <>
-                <IconButton icon="print" label={`Print the manifest of ${title}`} onPress={() => print(path)} />
-                <IconButton icon="download" label={`Save the manifest of ${title} as a sheet`} disabled={busy} onPress={() => void download({ path, name: `Manifest ${title}`, format: 'xlsx' })} />
+                <IconButton
+                  icon="print"
+                  label={`Print the manifest of ${title}`}
+                  onPress={() => print(path)}
+                />
+                <IconButton
+                  icon="download"
+                  label={`Save the manifest of ${title} as a sheet`}
+                  disabled={busy}
+                  onPress={() => void download({ path, name: `Manifest ${title}`, format: 'xlsx' })}
+                />
               </>
             }
           />

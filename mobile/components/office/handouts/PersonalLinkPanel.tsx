@@ -15,7 +15,12 @@ interface Props {
 
 function mayEnd(verb: 'Replace' | 'Revoke'): Promise<boolean> {
   const message = 'The link that they have stops working at once.';
-  return askToConfirm({ title: `${verb} the link?`, confirmLabel: `${verb} link`, message, destructive: true });
+  return askToConfirm({
+    title: `${verb} the link?`,
+    confirmLabel: `${verb} link`,
+    message,
+    destructive: true,
+  });
 }
 
 export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): ReactElement {
@@ -40,7 +45,12 @@ export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): R
         <Cluster>
           <ActionButton compact icon="copy" label="Copy link" onPress={() => copy(url, 'Link')} />
           {phone ? (
-            <ActionButton {...button} icon="chatbubble" label="Text link" onPress={() => sendText(phone, `Your plan for ${weekend.name}: ${url}`)} />
+            <ActionButton
+              {...button}
+              icon="chatbubble"
+              label="Text link"
+              onPress={() => sendText(phone, `Your plan for ${weekend.name}: ${url}`)}
+            />
           ) : null}
           {revokeButton}
         </Cluster>
@@ -56,7 +66,11 @@ export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): R
       </AppText>
       <Cluster>
         {hasLink ? (
-          <ActionButton {...button} label="Replace" onPress={async () => (await mayEnd('Replace')) && show()} />
+          <ActionButton
+            {...button}
+            label="Replace"
+            onPress={async () => (await mayEnd('Replace')) && show()}
+          />
         ) : (
           <ActionButton compact icon="link" label="Create link" busy={busy} onPress={show} />
         )}

@@ -1,7 +1,17 @@
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { AppText, Card, Chip, ChoiceField, Cluster, ListRow, Notice, RowGroup, SectionHeading } from '@/components/core';
+import {
+  AppText,
+  Card,
+  Chip,
+  ChoiceField,
+  Cluster,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionHeading,
+} from '@/components/core';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
 import { DeskColumns } from '@/components/office/imports/DeskColumns';
 import { usePrint } from '@/hooks/api/useHandouts';
@@ -30,11 +40,26 @@ export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
       {office.draft.length > 0 && <Notice message="Pages hold what is published. Your draft is left out." />}
       <SectionHeading title="The plan" />
       {groups.size > 0 && (
-        <ChoiceField label="For" options={['', ...groups.keys()].map((value) => ({ value, label: value || 'Everyone' }))} value={group ?? ''} onChange={setChosen} />
+        <ChoiceField
+          label="For"
+          options={['', ...groups.keys()].map((value) => ({ value, label: value || 'Everyone' }))}
+          value={group ?? ''}
+          onChange={setChosen}
+        />
       )}
       <RowGroup>
-        <ListRow icon="list" title="Movement schedule" detail="Every day, with who is on what" onPress={() => printFor('schedule')} />
-        <ListRow icon="people" title="Itineraries" detail={`${countedPeople((groups.get(chosen) ?? party).length)}, a page each, with references`} onPress={() => printFor('people')} />
+        <ListRow
+          icon="list"
+          title="Movement schedule"
+          detail="Every day, with who is on what"
+          onPress={() => printFor('schedule')}
+        />
+        <ListRow
+          icon="people"
+          title="Itineraries"
+          detail={`${countedPeople((groups.get(chosen) ?? party).length)}, a page each, with references`}
+          onPress={() => printFor('people')}
+        />
         <ListRow icon="person" title="One person’s itinerary" onPress={() => setPicking(true)} />
       </RowGroup>
       <Card>
@@ -42,11 +67,18 @@ export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
           Day sheet
         </AppText>
         <AppText variant="note" tone="quiet">
-          In large type, for the garage wall. Like the schedule, it leaves out references, seats, room numbers and notes.
+          In large type, for the garage wall. Like the schedule, it leaves out references, seats, room numbers
+          and notes.
         </AppText>
         <Cluster>
           {daysOf(live).map((date) => (
-            <Chip key={date} icon="print" label={dateText(date)} accessibilityLabel={`Print the day sheet of ${dateText(date)}`} onPress={() => printFor('day', date)} />
+            <Chip
+              key={date}
+              icon="print"
+              label={dateText(date)}
+              accessibilityLabel={`Print the day sheet of ${dateText(date)}`}
+              onPress={() => printFor('day', date)}
+            />
           ))}
         </Cluster>
       </Card>

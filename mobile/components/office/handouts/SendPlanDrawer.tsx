@@ -1,5 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, Card, Cluster, Divider, Drawer, Notice, SectionHeading } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  Cluster,
+  Divider,
+  Drawer,
+  Notice,
+  SectionHeading,
+} from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useHandout, usePrint } from '@/hooks/api/useHandouts';
 import { endpoints } from '@/lib/api/endpoints';
@@ -32,8 +41,20 @@ export function SendPlanDrawer({ office, userId, onClose }: Props): ReactElement
           <SectionHeading small title="Text or paper" />
           <AppText tone="quiet">These have their references and room, and will not follow a change.</AppText>
           <Cluster>
-            <ActionButton compact kind="secondary" icon="copy" label="Copy as text" onPress={() => copy(data.text, 'Itinerary')} />
-            <ActionButton compact kind="secondary" icon="print" label="Print" onPress={() => print(endpoints.handouts.person(weekend.id, userId))} />
+            <ActionButton
+              compact
+              kind="secondary"
+              icon="copy"
+              label="Copy as text"
+              onPress={() => copy(data.text, 'Itinerary')}
+            />
+            <ActionButton
+              compact
+              kind="secondary"
+              icon="print"
+              label="Print"
+              onPress={() => print(endpoints.handouts.person(weekend.id, userId))}
+            />
           </Cluster>
           <Card>
             <AppText variant="note" selectable testID="itinerary-text">

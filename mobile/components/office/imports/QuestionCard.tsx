@@ -68,7 +68,9 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
             onPress={() => setPicking(true)}
           />
         )}
-        {remedy === 'person' && answer === null && <Chip icon="person-add" label="Add as a new person" onPress={() => setAdding(true)} />}
+        {remedy === 'person' && answer === null && (
+          <Chip icon="person-add" label="Add as a new person" onPress={() => setAdding(true)} />
+        )}
         {remedy === 'text' && answer === null && (
           <ActionButton compact label="Use this" onPress={mend} disabled={text === question.value} />
         )}
@@ -94,7 +96,14 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
           />
         )}
       </Cluster>
-      {adding && <NewPersonDrawer people={people} displayName={question.name} onAdded={reply} onClose={() => setAdding(false)} />}
+      {adding && (
+        <NewPersonDrawer
+          people={people}
+          displayName={question.name}
+          onAdded={reply}
+          onClose={() => setAdding(false)}
+        />
+      )}
       {picking && (
         <PeoplePicker
           single

@@ -62,7 +62,11 @@ export function HolderList({
       {holder.phone && holder.state !== 'acknowledged' ? (
         <IconButton icon="call" label={`Call ${holder.displayName}`} onPress={() => call(holder.phone)} />
       ) : null}
-      <IconButton icon="share" label={`Send the plan to ${holder.displayName}`} onPress={() => setSendingTo(holder.userId)} />
+      <IconButton
+        icon="share"
+        label={`Send the plan to ${holder.displayName}`}
+        onPress={() => setSendingTo(holder.userId)}
+      />
     </>
   );
 
@@ -106,7 +110,9 @@ export function HolderList({
           />
         }
       />
-      {sendingTo && <SendPlanDrawer office={office} userId={sendingTo} onClose={() => setSendingTo(undefined)} />}
+      {sendingTo && (
+        <SendPlanDrawer office={office} userId={sendingTo} onClose={() => setSendingTo(undefined)} />
+      )}
       {outcome && (
         <Drawer
           open
