@@ -6,6 +6,7 @@ import {
   newItem,
   newMember,
   newWeekend,
+  screenshot,
   test,
   type Member,
 } from './support';
@@ -158,4 +159,43 @@ test('the history says who changed what, and undoes a change unless a later one 
   await button(page, 'Undo this change').click();
   await expect(button(page, /Pia Planner/)).toContainText('Undone');
   expect((await livePlan(office, id)).items[0]?.start.wall).toBe('2027-07-02T06:10');
+});
+
+test('drafting and View as outlive a reload, and no edit loses or hides a part', async ({
+  device,
+  office,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  const { id } = await newWeekend(office);
+  const tickets = [{ userId: ilka.id, seat: '14C', bookingRef: '' }];
+  await newItem(office, id, { type: 'flight', title: 'Hop', assigneeIds: [ilka.id], tickets });
+  const page = await device.signIn(office, boardPath(id));
+  await button(page, 'Start a draft').click();
+  await button(page, 'View as').click();
+  await button(dialog(page), 'Ilka Varga').click();
+  const viewing = page.getByRole('main').getByText('Viewing as Ilka Varga');
+  await expect(viewing).toBeVisible();
+  await page.reload();
+  await expect(viewing).toBeVisible();
+  await button(page, 'Exit').click();
+
+  await page.goto(new URL(boardPath(id), page.url()).href);
+  await boardRow(page, 'Hop').click();
+  await dialog(page).getByText('Transfer', { exact: true }).click();
+  await button(page, 'Add to draft').click();
+  await expect(page.getByText('Ilka Varga’s seat removed, was 14C')).toBeVisible();
+  await button(page, 'Drop them and save').click();
+
+  await page.getByText('Edit weekend').or(page.getByLabel('Edit weekend')).first().click();
+  await field(page, 'First day').fill('2027-07-09');
+  await field(page, 'Last day').fill('2027-07-11');
+  await field(page, 'Duty phone').fill('+44 7700 900123');
+  await page.getByText('Move it 7 days later').click();
+  await screenshot(page, 'weekend-move');
+  await button(page, 'Add to draft').click();
+  await expect(boardRow(page, 'Hop')).toBeVisible();
+  await button(page, 'Review and publish').click();
+  await expect(dialog(page)).toContainText('Duty phone now +44 7700 900123');
+  await expect(dialog(page)).toContainText('Fri 9 Jul 06:40');
+  await screenshot(page, 'draft-for-everyone');
 });

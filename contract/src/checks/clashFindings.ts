@@ -36,7 +36,9 @@ function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
   if (first.startMs === second.startMs && !bothEnd && isDuty(first) !== isDuty(second)) return false;
   if (!isDuty(first) || !isDuty(second)) return true;
   const [here, there] = [first.item.location, second.item.location];
-  return here && there ? here !== there && foldText(here) !== foldText(there) : bothEnd;
+  if (here && there) return here !== there && foldText(here) !== foldText(there);
+  const areCalls = first.item.type === 'callTime' && second.item.type === 'callTime';
+  return bothEnd || (areCalls && first.startMs === second.startMs);
 }
 
 function clashesIn(steps: PlanStep[]): Pair[] {

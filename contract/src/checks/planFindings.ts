@@ -5,6 +5,7 @@ import type { Plan } from '../plan/plan';
 import { compareText, partyOf } from '../plan/planRecords';
 import { groundTravel } from '../vehicles/groundTravel';
 import { clashes, shortRests } from './clashFindings';
+import { leftByCopy } from './copyFindings';
 import { withLinkedDelays } from './delayFindings';
 import { oneForEachCause, type Finding, type NameOf } from './finding';
 import { editsItem } from './fixes';
@@ -59,6 +60,7 @@ export function planFindings(
 
   // A cause comes before its effects.
   return oneForEachCause([
+    ...leftByCopy(plan),
     ...unlikelyTimes(check, plan.items),
     ...missingLandings(check),
     ...withLinkedDelays(checked, troubleFindings(check)),

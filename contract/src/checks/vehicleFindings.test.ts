@@ -160,7 +160,7 @@ describe('whole-plan edits', () => {
       timezone: 'America/Chicago',
       startDate: '2027-07-09',
     };
-    expect(copiedPlan(plan, weekend).plan.vehicles).toMatchObject([
+    expect(copiedPlan(plan, weekend).vehicles).toMatchObject([
       {
         driverIds: ['a'],
         plate: '',

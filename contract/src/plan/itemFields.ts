@@ -114,6 +114,23 @@ export const ITEM_FIELDS = {
       words: eachInWords((minutes: number) => (minutes ? `${minutes} min` : '')),
     },
   ),
+  /** What a copy of the weekend could not keep, and what it `left` there. The check lists each until that changes. */
+  notKept: field(
+    ({ z, freeText }) =>
+      z
+        .array(
+          z.object({ field: z.enum(['from', 'to', 'start', 'end']), was: freeText(20), left: freeText(20) }),
+        )
+        .max(4)
+        .nullable(),
+    {
+      label: 'Not kept',
+      ofOneBooking: true,
+      seenBy: 'office',
+      initial: null,
+      words: () => ({ was: '', now: '' }),
+    },
+  ),
   flightIata: field((rules) => rules.flightNumberSchema.nullable(), {
     label: 'Flight',
     ofOneBooking: true,

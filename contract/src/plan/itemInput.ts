@@ -9,7 +9,7 @@ const typedTimeSchema = freeText(40).min(1, 'Enter a date and time.');
 
 /** An item as the API and the editor take it; `PATCH /weekends/:id/itinerary/:itemId` sends any part. */
 export const itemEditSchema = itemFieldsSchema
-  .omit({ start: true, end: true, delayMinutes: true })
+  .omit({ start: true, end: true, delayMinutes: true, notKept: true })
   .extend({
     startAt: typedTimeSchema,
     endAt: typedTimeSchema.nullable(),

@@ -69,14 +69,30 @@ export function operationDescriber(plan: Plan, nameOf: NameOf): (operation: Oper
   };
 }
 
+/** What an operation that cannot go through would have done. */
+export function droppedInWords({ operation, clashes = [] }: Conflict, nameOf: NameOf): string[] {
+  const { kind, before, after } = operation;
+  if (!after) return ['Delete it'];
+  const parts =
+    before && clashes.length === 0
+      ? changedParts(KINDS[kind], { seen: before, theirs: before, mine: after })
+      : clashes.filter(isMine);
+  return partsInWords(KINDS[kind], parts, 'mine', plainWording(nameOf));
+}
+
 /** What the other coordinator did, and what this one wanted in its place: all that either choice drops. */
-export function conflictInWords({ operation, reason, clashes = [] }: Conflict, nameOf: NameOf): string[] {
-  if (reason === 'removed') return ['It has been removed.'];
-  if (reason === 'exists') return ['It is already in the plan.'];
-  const [kind, wording] = [KINDS[operation.kind], plainWording(nameOf)];
-  const mine = operation.after ? partsInWords(kind, clashes.filter(isMine), 'mine', wording) : ['Delete it'];
-  return [
-    `Theirs. ${partsInWords(kind, clashes.filter(isTheirs), 'theirs', wording).join('. ')}`,
-    `Yours. ${mine.join('. ')}`,
-  ];
+export function conflictInWords(conflict: Conflict, nameOf: NameOf): string[] {
+  const { operation, reason, clashes = [] } = conflict;
+  const changed = partsInWords(
+    KINDS[operation.kind],
+    clashes.filter(isTheirs),
+    'theirs',
+    plainWording(nameOf),
+  );
+  const theirs = {
+    removed: 'It has been removed.',
+    exists: 'It is already in the plan.',
+    changed: `Theirs. ${changed.join('. ')}`,
+  };
+  return [theirs[reason], `Yours. ${droppedInWords(conflict, nameOf).join('. ')}`];
 }

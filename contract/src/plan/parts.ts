@@ -33,6 +33,12 @@ export function changedParts({ fields, defaults }: Kind, sides: Sides<Values>): 
   });
 }
 
+export function valueOfPart({ fields }: Kind, values: Values, { field, person }: Part): unknown {
+  const perPerson = fields[field]?.perPerson;
+  if (!person || !perPerson) return values[field];
+  return perPerson.detailsOf(rowsByPerson(perPerson, values[field]).get(person.userId) ?? [])[person.detail];
+}
+
 /** The values with one side of these parts put in. */
 export function withParts(
   { fields }: Kind,
@@ -67,10 +73,13 @@ export function mergeEdit(kind: Kind, sides: Sides<Values>): { merged: Part[]; c
 
   // Taking someone off takes their seat with them, so it cannot stand beside a new one.
   const onOrOff = differing.filter(({ field, person }) => person && kind.fields[field]?.seenBy !== 'owner');
+  const both = withParts(kind, sides.theirs, differing.filter(isMine), 'mine');
   const sets = [
     ...differing.map((part) => [part]),
     ...onOrOff.map(({ person }) => differing.filter((part) => part.person?.userId === person?.userId)),
-    ...(kind.unmixable?.(sides) ?? []).map((names) => differing.filter(({ field }) => names.includes(field))),
+    ...(kind.unmixable?.({ ...sides, both }) ?? []).map((names) =>
+      differing.filter(({ field }) => names.includes(field)),
+    ),
   ];
   const clashing = new Set(sets.filter((set) => set.some(isMine) && set.some(isTheirs)).flat());
   return {

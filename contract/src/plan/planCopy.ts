@@ -4,56 +4,88 @@ import { withFollowersPlaced } from './links';
 import { momentAt } from './moments';
 import type { Moment, Plan, PlanItem, PlanVehicle } from './plan';
 import { withMomentsMoved } from './planEdits';
+import { HOTEL_DEFAULTS } from './planRecords';
+import { nightsLater, wallDaysLater } from './planShift';
 import { HANDOVERS } from './vehicleFields';
-import { addDays, daysBetween, instantsShowing, nearestInstant } from '../time/time';
+import { flightsAtVenue } from './venueAirports';
+import { daysBetween, instantsShowing, nearestInstant } from '../time/time';
 import type { Weekend } from './weekends';
+
+/** The name of a copied hotel at another venue, until the office gives it a real one. */
+export const UNBOOKED_HOTEL = 'Hotel to be confirmed';
+
+export type NotKept = NonNullable<PlanItem['notKept']>[number];
+
+/** An airport's code or a time's clock reading, as `notKept` holds it. */
+export function readingOf(item: PlanItem, field: NotKept['field']): string {
+  const value = item[field];
+  return typeof value === 'string' ? value : (value?.wall.slice(11) ?? '');
+}
 
 /**
  * A weekend's plan on new dates and in a new zone, with the same clock times and people. What belongs to one
- * booking is left behind, and so is an airport in the old weekend's zone. `timesToCheck` names the items whose
- * clock time could not simply be kept.
+ * booking is left behind and, at another venue, so are the old one's airports, hotels and addresses.
  */
-export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesToCheck: string[] } {
+export function copiedPlan(source: Plan, weekend: Weekend): Plan {
   const days = daysBetween(source.weekend.startDate, weekend.startDate);
-  const isSameVenue =
-    weekend.venue !== '' &&
-    weekend.venue === source.weekend.venue &&
-    weekend.timezone === source.weekend.timezone;
-  const timesToCheck = new Set<string>();
-  const leftBehind = (moment: Moment): boolean =>
-    moment.zone === source.weekend.timezone && moment.zone !== weekend.timezone;
-  const laterNights = ({ checkIn, checkOut }: { checkIn: string; checkOut: string }) => ({
-    checkIn: addDays(checkIn, days),
-    checkOut: addDays(checkOut, days),
-  });
+  const isSameZone = weekend.timezone === source.weekend.timezone;
+  const isSameVenue = isSameZone && weekend.venue !== '' && weekend.venue === source.weekend.venue;
+  const atVenue = flightsAtVenue(source);
+  const isLeft = (item: PlanItem, side: 'from' | 'to'): boolean => !isSameVenue && atVenue[side].has(item);
+  // The airport for Spa is in Germany, and so is the van that waits there.
+  const zonesOf = (areLeft: boolean): (string | undefined)[] =>
+    source.items
+      .filter(({ type }) => type === 'flight')
+      .flatMap((flight) => [
+        ...(isLeft(flight, 'from') === areLeft ? [flight.start.zone] : []),
+        ...(isLeft(flight, 'to') === areLeft ? [flight.end?.zone] : []),
+      ]);
+  const elsewhere = new Set(zonesOf(false));
+  const venueZones = new Set([
+    source.weekend.timezone,
+    ...zonesOf(true).filter((zone) => !elsewhere.has(zone)),
+  ]);
+
+  function moved(
+    moment: Moment,
+    isAtVenue = venueZones.has(moment.zone) && moment.zone !== weekend.timezone,
+  ): Moment {
+    const where = isAtVenue ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const) : moment;
+    return momentAt(nearestInstant(wallDaysLater(moment.wall, days), where.zone), where);
+  }
 
   function copied<Some extends Values>(record: Some, kind: ListedKind): Some {
-    const { fields, defaults, nameOf }: Kind = KINDS[kind];
-    const moved = (moment: Moment): Moment => {
-      const where = leftBehind(moment)
-        ? ({ zone: weekend.timezone, zoneSource: 'weekend' } as const)
-        : moment;
-      const wall = `${addDays(moment.wall.slice(0, 10), days)}${moment.wall.slice(10)}`;
-      if (instantsShowing(wall, where.zone).length !== 1) timesToCheck.add(nameOf(record));
-      return momentAt(nearestInstant(wall, where.zone), where);
-    };
+    const { fields, defaults }: Kind = KINDS[kind];
     const booked = Object.keys(fields).filter((name) => fields[name]?.ofOneBooking);
     return { ...withMomentsMoved(record, moved, kind), ...pick(defaults, booked) };
   }
 
-  function copiedItem(item: PlanItem): PlanItem {
-    const copy = copied(item, 'item');
-    const { start, end } = copy;
-    const endsTooSoon = end !== null && end.at < start.at;
-    if (endsTooSoon) timesToCheck.add(item.title);
+  function route(flight: PlanItem): Partial<PlanItem> {
+    const [leaves, lands] = [isLeft(flight, 'from'), isLeft(flight, 'to')];
+    const movedAt = (moment: Moment, airport: string | null): Moment =>
+      airport ? moved(moment, false) : moved(moment);
     return {
-      ...copy,
-      end: endsTooSoon ? null : end,
-      // "Paddock" is another place at another venue.
-      ...(!isSameVenue && { address: '' }),
-      ...(leftBehind(item.start) && { from: null, terminal: '' }),
-      ...(item.end && leftBehind(item.end) && { to: null }),
+      start: leaves ? moved(flight.start, true) : movedAt(flight.start, flight.from),
+      // Another route takes another time.
+      end: leaves || lands ? null : flight.end && movedAt(flight.end, flight.to),
+      ...(leaves && { from: null, terminal: '' }),
+      ...(lands && { to: null }),
     };
+  }
+
+  function copiedItem(item: PlanItem): PlanItem {
+    const copy = { ...copied(item, 'item'), ...(item.type === 'flight' && route(item)) };
+    if (copy.end && copy.end.at < copy.start.at) copy.end = null;
+    // "Paddock" is another place at another venue.
+    if (!isSameVenue) copy.address = '';
+    const isInDoubt = (time: Moment | string | null): boolean =>
+      time !== null && typeof time !== 'string' && instantsShowing(time.wall, time.zone).length > 1;
+    const notKept = (['from', 'to', 'start', 'end'] as const).flatMap((field) => {
+      const [was, left] = [readingOf(item, field), readingOf(copy, field)];
+      if (was !== left || isInDoubt(copy[field])) return { field, was, left };
+      return item.notKept?.find((earlier) => earlier.field === field && left === '') ?? [];
+    });
+    return { ...copy, notKept: notKept.length > 0 ? notKept : null };
   }
 
   function copiedVehicle(vehicle: PlanVehicle): PlanVehicle {
@@ -62,16 +94,16 @@ export function copiedPlan(source: Plan, weekend: Weekend): { plan: Plan; timesT
     return copy;
   }
 
-  const plan: Plan = {
+  return withFollowersPlaced({
     ...source,
     weekend,
     items: source.items.map(copiedItem),
     vehicles: source.vehicles.map(copiedVehicle),
-    rooms: source.rooms.map((room) => ({
-      ...copied(room, 'room'),
-      ...laterNights(room),
-      occupants: room.occupants.map((bed) => ({ ...bed, ...laterNights(bed) })),
-    })),
-  };
-  return { plan: withFollowersPlaced(plan), timesToCheck: [...timesToCheck] };
+    hotels: source.hotels.map((hotel, index) =>
+      isSameVenue
+        ? hotel
+        : { ...HOTEL_DEFAULTS, id: hotel.id, name: UNBOOKED_HOTEL + (index ? ` ${index + 1}` : '') },
+    ),
+    rooms: source.rooms.map((room) => nightsLater(copied(room, 'room'), days)),
+  });
 }

@@ -5,6 +5,7 @@ import { changedParts, mergeEdit, withParts, type Part } from './parts';
 import type { Plan } from './plan';
 import type { Conflict, Operation } from './planChanges';
 import { keepingPeople, peopleNamedIn, withPeopleInOrder } from './planRecords';
+import { shiftBetween, shifted } from './planShift';
 
 type AnyRecord = Values & { id: string };
 type RecordsByKind = Record<RecordKind, Map<string, AnyRecord>>;
@@ -21,11 +22,12 @@ export function planOf(weekend: unknown, list: (kind: ListedKind) => unknown[]):
 
 function operationBetween(kind: RecordKind, id: string, old?: Values, next?: Values): Operation[] {
   if (old === next) return [];
-  const { fields, together } = KINDS[kind];
+  const { fields, together, namedBy } = KINDS[kind];
   const after = next && withPeopleInOrder(next);
   const changed = Object.keys(fields).filter((name) => !old || !after || !sameValue(old[name], after[name]));
   if (old && after && changed.length === 0) return [];
   const carried = changed.flatMap((name) => together?.find((set) => set.includes(name)) ?? name);
+  if (namedBy) carried.push(namedBy);
   const side = (record?: Values): Values | null => (record ? pick(record, carried) : null);
   return [{ kind, id, before: side(old), after: side(after) } as Operation];
 }
@@ -75,7 +77,9 @@ function outcomeOf(
     const added = after ? { ...kind.defaults, ...after } : undefined;
     // Two people who add the very same record agree.
     const differs = record && name !== 'member' && operationBetween(name, '', record, added).length > 0;
-    return differs ? { next: overwrite ? added : record, reason: 'exists' } : { next: added };
+    if (!differs) return { next: added };
+    const clashes = changedParts(kind, { seen: record, theirs: record, mine: added ?? {} });
+    return { next: overwrite ? added : record, reason: 'exists', clashes };
   }
   if (!record) return { next: undefined, ...(after && { reason: 'removed' }) };
 
@@ -91,6 +95,13 @@ function outcomeOf(
     reason,
     clashes,
   };
+}
+
+/** A new zone also holds for the times that were entered after its author chose it. */
+function withZoneFollowed(before: Plan, edited: Plan): Plan {
+  if (!edited.weekend || edited.weekend.timezone === before.weekend.timezone) return edited;
+  const shift = { ...shiftBetween(before, edited), days: 0 };
+  return planOf(edited.weekend, (kind) => edited[`${kind}s`].map((record) => shifted(record, kind, shift)));
 }
 
 /** Applies operations in order. The parts that conflict are left out and reported; publishing stops on any. */
@@ -121,5 +132,6 @@ export function applyOperations(
     }
   }
   const [weekend] = records.weekend.values();
-  return { plan: planOf(weekend, (kind) => [...records[kind].values()]), conflicts };
+  const edited = planOf(weekend, (kind) => [...records[kind].values()]);
+  return { plan: withZoneFollowed(plan, edited), conflicts };
 }

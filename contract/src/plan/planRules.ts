@@ -1,5 +1,5 @@
 import { FieldError } from '../common/fieldError';
-import type { FieldsOf, RecordKind } from './kinds';
+import { naming, type FieldsOf, type RecordKind } from './kinds';
 import { MAX_RECORDS_IN_PLAN, SCHEMAS } from './plan';
 import type { ItemFields, Moment, Plan, RoomFields } from './plan';
 import type { Operation } from './planChanges';
@@ -71,15 +71,16 @@ function checkRecord<Kind extends RecordKind>(kind: Kind, record: unknown): void
   CHECKS[kind]?.(data as FieldsOf<Kind>);
 }
 
-/** Checks every record that the operations left in the plan. */
-export function checkPlan(plan: Plan, operations: Operation[]): void {
+/** Checks every record that the operations left in the plan. Away from a record's own editor, a refusal `namesRecord`. */
+export function checkPlan(plan: Plan, operations: Operation[], namesRecord = false): void {
   if (recordCount(plan) > MAX_RECORDS_IN_PLAN) {
     throw new FieldError('operations', `A weekend holds at most ${MAX_RECORDS_IN_PLAN} items and rooms.`);
   }
   const records = recordsByKind(plan);
   for (const { kind, id } of operations) {
     const record = records[kind].get(id);
-    if (record) checkRecord(kind, record);
+    if (record && namesRecord) naming(kind, record, () => checkRecord(kind, record));
+    else if (record) checkRecord(kind, record);
   }
   if (plan.rooms.some((room) => !records.hotel.has(room.hotelId))) {
     throw new FieldError('hotelId', "A room's hotel must be part of the weekend. Remove its rooms with it.");

@@ -19,7 +19,8 @@ export interface TicketToReissue {
 }
 
 function takesOver(item: PlanItem, { leaverId, since }: Swap): boolean {
-  return item.assigneeIds.includes(leaverId) && (!since || item.start.at >= since);
+  const isStillRunning = since !== null && item.type === 'hotel' && (!item.end || item.end.at > since);
+  return item.assigneeIds.includes(leaverId) && (!since || item.start.at >= since || isStillRunning);
 }
 
 /** A ticket is in the leaver's name, so the substitute gets the flight but not its seat or reference. */

@@ -70,6 +70,13 @@ export interface Occupancy {
   checkOut: string;
 }
 
+/** The most people who sleep there on any one night. */
+export function peakOf(occupants: readonly Omit<Occupancy, 'userId'>[]): number {
+  const sleepersOn = (night: string): number =>
+    occupants.filter(({ checkIn, checkOut }) => checkIn <= night && night < checkOut).length;
+  return Math.max(0, ...occupants.map(({ checkIn }) => sleepersOn(checkIn)));
+}
+
 const OCCUPANTS: PerPerson<Occupancy, { stays: Occupancy[] }> = {
   details: {
     stays: {

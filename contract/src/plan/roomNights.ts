@@ -1,5 +1,6 @@
 import type { Occupancy, Plan, PlanRoom } from './plan';
 import { compareText } from './planRecords';
+import { peakOf } from './roomFields';
 import { addDays, dateInWords } from '../time/time';
 import { listInWords, plural } from '../text/counts';
 
@@ -86,12 +87,6 @@ export function runsOf(nights: readonly string[]): Nights[] {
 
 export function headCount(beds: readonly { userId: string }[]): number {
   return new Set(beds.map(({ userId }) => userId)).size;
-}
-
-/** The most people who sleep there on any one night. */
-export function peakOf(occupants: readonly Nights[]): number {
-  const sleepersOn = (night: string): number => occupants.filter((own) => holdsNight(own, night)).length;
-  return Math.max(0, ...occupants.map(({ checkIn }) => sleepersOn(checkIn)));
 }
 
 export function hasBedFor(room: PlanRoom, nights: Nights): boolean {

@@ -38,6 +38,8 @@ export type NewWeekend = z.infer<typeof newWeekendSchema>;
 /** `PATCH /weekends/:id`. A new zone needs `keep` once items follow the weekend's zone. */
 export const weekendEditSchema = weekendFieldsSchema.partial().extend({
   keep: z.enum(['clocks', 'instants'], { error: 'Choose clocks or instants.' }).optional(),
+  /** Moves every item, room and car by as many days as the first day moves. */
+  movePlan: z.boolean({ error: 'Send true or false.' }).optional(),
 });
 export type WeekendEdit = z.infer<typeof weekendEditSchema>;
 

@@ -10,7 +10,8 @@ import {
   nightCount,
   nightsIn,
 } from '../plan/roomNights';
-import { oneNight, overlaps, peakOf, runsOf, spanOf, type Nights } from '../plan/roomNights';
+import { peakOf } from '../plan/roomFields';
+import { oneNight, overlaps, runsOf, spanOf, type Nights } from '../plan/roomNights';
 import { reshuffle, type Proposed } from './reshuffle';
 import type { SharingMarks } from './sharing';
 import { pairsIn, sharingRules, type Pair, type SharingRules } from './sharingRules';

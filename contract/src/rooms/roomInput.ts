@@ -6,7 +6,8 @@ import { hotelFieldsSchema, planRoomSchema, roomFieldsSchema } from '../plan/pla
 import type { Occupancy, Plan, PlanHotel, PlanRoom } from '../plan/plan';
 import { HOTEL_DEFAULTS, peopleNamedIn, ROOM_DEFAULTS } from '../plan/planRecords';
 import { checkNights } from '../plan/planRules';
-import { nextPosition, overlaps, peakOf, spanOf, withOccupants, type Nights } from '../plan/roomNights';
+import { peakOf } from '../plan/roomFields';
+import { nextPosition, overlaps, spanOf, withOccupants, type Nights } from '../plan/roomNights';
 
 const MAX_BEDS = 20;
 

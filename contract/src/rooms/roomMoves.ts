@@ -1,4 +1,5 @@
 import type { Occupancy, Plan, PlanRoom } from '../plan/plan';
+import { peakOf } from '../plan/roomFields';
 import {
   covers,
   hasBedFor,
@@ -6,7 +7,6 @@ import {
   nightsIn,
   nightsInWords,
   overlaps,
-  peakOf,
   roomName,
   withOccupants,
 } from '../plan/roomNights';

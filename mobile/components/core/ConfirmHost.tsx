@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { answerQuestion } from '@/lib/feedback/question';
 import { space } from '@/theme';
 import { useAppState } from '@/store/hooks';
@@ -15,13 +15,17 @@ export function ConfirmHost(): ReactElement | null {
   if (!question) return null;
   const decline = (): void => answerQuestion(false);
   return (
-    <Dialog label={question.title} onClose={decline}>
+    <Dialog label={question.title} onClose={() => question.needsAnswer || decline()}>
       <View style={styles.centre}>
         <Card style={styles.card}>
           <AppText variant="section" heading={2}>
             {question.title}
           </AppText>
-          {question.message ? <AppText tone="quiet">{question.message}</AppText> : null}
+          {question.message ? (
+            <ScrollView tabIndex={question.message.includes('\n') ? 0 : undefined}>
+              <AppText tone="quiet">{question.message}</AppText>
+            </ScrollView>
+          ) : null}
           <Cluster style={styles.buttons}>
             <ActionButton
               compact
@@ -50,6 +54,6 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     pointerEvents: 'box-none',
   },
-  card: { width: '100%', maxWidth: 420, padding: space.gutter },
+  card: { width: '100%', maxWidth: 420, maxHeight: '100%', padding: space.gutter },
   buttons: { justifyContent: 'flex-end', marginTop: space.sm },
 });

@@ -22,7 +22,8 @@ export interface DraftActions {
   busy: boolean;
 }
 
-export function useDraftActions({ live, draft }: OfficeView): DraftActions {
+export function useDraftActions(office: OfficeView): DraftActions {
+  const { live, draft } = office;
   const weekendId = live.weekend.id;
   const { run, announce, busy } = usePlanAction(weekendId);
   const stepIds = draft.map(({ id }) => id);
@@ -88,6 +89,6 @@ export function useDraftActions({ live, draft }: OfficeView): DraftActions {
     discard,
     settle,
     busy,
-    dropStep: (stepId) => revise((api) => dropDraftStep(api, weekendId, stepId)),
+    dropStep: (stepId) => revise((api) => dropDraftStep(api, office, stepId)),
   };
 }

@@ -132,16 +132,17 @@ export function usePlanWriter(weekendId: string): PlanWriter {
     const outcome = (await run((api) => sendEdit(api, office, edit), planAfterEdit))?.result;
     if (outcome?.went === 'live') announce('Saved', outcome.entry);
     if (outcome?.went === 'already') showToast('That was saved the first time.');
+    if (outcome?.went === 'nowhere') showToast('Kept theirs. There was nothing else to save.');
     if (outcome?.went === 'draft') {
       // Undoing a draft's only edit must not make the next one live.
       chooseDrafting(weekendId, true);
-      const onPress = (): void => void run((api) => dropDraftStep(api, weekendId, outcome.step.id));
+      const onPress = (): void => void run((api) => dropDraftStep(api, office, outcome.step.id));
       showToast({
         message: edit.proposal ? 'The proposal is in your draft.' : 'Added to your draft.',
         action: { label: 'Undo', onPress },
       });
     }
-    return outcome !== undefined && outcome.went !== 'nowhere';
+    return outcome !== undefined;
   };
 
   return { submit, busy };

@@ -121,6 +121,8 @@ export function withZone(form: ItemForm, edge: Edge, chosen: string | null): Ite
 export function zoneOfEdge(form: ItemForm, edge: Edge, context: FormContext): MomentZone | null {
   const atAirport = hasDetail(form, AIRPORT_OF[edge], context.original);
   const held = form[edge].zone;
+  // Someone may have corrected the weekend's zone since the form was opened.
+  if (held?.zoneSource === 'weekend') return { ...held, zone: context.weekendZone };
   if (held && (atAirport || held.zoneSource !== 'airport' || context.original?.type === form.type))
     return held;
   if (atAirport && form[AIRPORT_OF[edge]].trim() !== '') {

@@ -14,7 +14,7 @@ export function askToConfirm(question: ConfirmQuestion): Promise<boolean> {
           onPress: () => resolve(true),
         },
       ],
-      { cancelable: true, onDismiss: () => resolve(false) },
+      { cancelable: !question.needsAnswer, onDismiss: () => resolve(false) },
     );
   });
 }

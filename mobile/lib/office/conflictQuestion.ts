@@ -7,25 +7,19 @@ import type { NameOf } from './officeView';
 
 export type SignedConflict = Conflict & { changedBy?: string | null };
 
-const MOST_SHOWN = 3;
-
 export function conflictsIn(error: unknown): SignedConflict[] {
   if (!(error instanceof ApiError) || error.code !== PLAN_CONFLICT) return [];
   return (error.body as Partial<ConflictRefusal>).conflicts ?? [];
 }
 
 export function conflictQuestion(conflicts: SignedConflict[], nameOf: NameOf): ConfirmQuestion {
-  const paragraphs = conflicts
-    .slice(0, MOST_SHOWN)
-    .map((conflict) => [conflict.label, ...conflictInWords(conflict, nameOf)].join('\n'));
-  const more = conflicts.length - MOST_SHOWN;
+  const paragraphs = conflicts.map((conflict) =>
+    [conflict.label, ...conflictInWords(conflict, nameOf)].join('\n'),
+  );
   return {
     title: `${conflicts[0]?.changedBy ?? 'Someone else'} changed this first`,
-    message: [
-      ...paragraphs,
-      ...(more > 0 ? [`And ${more} more.`] : []),
-      'Anything else in your edit is saved either way.',
-    ].join('\n\n'),
+    message: [...paragraphs, 'Anything else in your edit is saved either way.'].join('\n\n'),
+    needsAnswer: true,
     confirmLabel: 'Use mine',
     cancelLabel: 'Keep theirs',
   };

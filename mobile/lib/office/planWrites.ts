@@ -1,7 +1,15 @@
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
+import { operationDescriber } from '@crew-travel/contract/plan/operationWords';
 import type { ChangeSet, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
-import { canKeepMine, settled } from '@crew-travel/contract/plan/settleConflicts';
+import {
+  canKeepMine,
+  draftWithout,
+  editsRestingOn,
+  recordKeyOf,
+  settled,
+} from '@crew-travel/contract/plan/settleConflicts';
 import { sendOnce } from '@/lib/api/sendOnce';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -43,10 +51,9 @@ async function settling(
       `Not saved: ${lost.changedBy ?? 'Someone else'} removed “${lost.label}”.`,
     );
   const keep = (await askToConfirm(conflictQuestion(conflicts, office.nameOf))) ? 'mine' : 'theirs';
-  const keyOf = ({ kind, id }: Operation): string => `${kind} ${id}`;
-  const conflictOf = new Map(conflicts.map((conflict) => [keyOf(conflict.operation), conflict]));
+  const conflictOf = new Map(conflicts.map((conflict) => [recordKeyOf(conflict.operation), conflict]));
   const rest = operations.flatMap((operation) => {
-    const conflict = conflictOf.get(keyOf(operation));
+    const conflict = conflictOf.get(recordKeyOf(operation));
     return conflict ? settled({ ...conflict, operation }, keep) : [operation];
   });
   return rest.length > 0 ? rest : null;
@@ -109,8 +116,29 @@ export async function rewriteDraft(
   await api.put(endpoints.plan.draft(weekendId), { steps: rewrite(read) });
 }
 
-export function dropDraftStep(api: ApiClient, weekendId: string, stepId: string): Promise<void> {
-  return rewriteDraft(api, weekendId, ({ draft }) => draft.filter(({ id }) => id !== stepId));
+/** Asks first if later edits cannot stand without the step. */
+export async function dropDraftStep(
+  api: ApiClient,
+  { plan, nameOf }: OfficeView,
+  stepId: string,
+): Promise<void> {
+  const weekendId = plan.weekend.id;
+  const { draft } = await api.get<OfficePlan>(endpoints.plan.whole(weekendId));
+  const resting = editsRestingOn(draft, stepId);
+  const lost = resting.filter(({ after }) => after).map(operationDescriber(plan, nameOf));
+  const question = {
+    title: 'Take out your later edits to it too?',
+    message: lost.map(({ label, lines }) => [label, ...lines].join('\n')).join('\n\n'),
+    confirmLabel: 'Take out',
+    destructive: true,
+  };
+  if (lost.length > 0 && !(await askToConfirm(question))) return;
+  const stays = (operation: Operation): boolean => !resting.some((listed) => sameValue(listed, operation));
+  await rewriteDraft(api, weekendId, (now) =>
+    draftWithout(now.draft, stepId)
+      .map((step) => ({ ...step, operations: step.operations.filter(stays) }))
+      .filter(({ operations }) => operations.length > 0),
+  );
 }
 
 export async function undoChange(api: ApiClient, weekendId: string, changeId: string): Promise<HistoryEntry> {

@@ -31,6 +31,12 @@ export function readSwap(
     const since = span === 'since' ? readMoment(`${date}T${clock}`, where, 'since').at : null;
     const swap = { leaverId, substituteId, since };
     const operations = operationsBetween(plan, planAfterSwap(plan, swap));
+    if (operations.every(({ kind }) => kind === 'member')) {
+      const when = since ? 'from that time on' : 'this weekend';
+      return {
+        errors: { leaverId: `There is nothing to hand over: they have no item, bed or car ${when}.` },
+      };
+    }
     return { errors: {}, outcome: { operations, tickets: ticketsToReissue(plan, swap) } };
   } catch (error) {
     if (error instanceof FieldError) return { errors: { [error.field]: error.message } };

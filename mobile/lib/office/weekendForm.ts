@@ -1,8 +1,10 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { namesOf, pick } from '@crew-travel/contract/plan/fields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planAfterWeekendEdit } from '@crew-travel/contract/plan/planEdits';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { recordCount } from '@crew-travel/contract/plan/planRecords';
 import { checkItem, checkWeekendDates } from '@crew-travel/contract/plan/planRules';
 import {
   WEEKEND_DEFAULTS,
@@ -11,8 +13,12 @@ import {
   type WeekendEdit,
   type WeekendFields,
 } from '@crew-travel/contract/plan/weekends';
+import { daysBetween, isRealDate } from '@crew-travel/contract/time/time';
 
-export type WeekendForm = Record<keyof WeekendFields, string> & { keep: WeekendEdit['keep'] };
+export type WeekendForm = Record<keyof WeekendFields, string> & {
+  keep: WeekendEdit['keep'];
+  plan: 'moves' | 'stays' | undefined;
+};
 
 export function weekendFormOf(weekend?: Weekend): WeekendForm {
   const known = {
@@ -27,6 +33,7 @@ export function weekendFormOf(weekend?: Weekend): WeekendForm {
   return {
     ...known,
     keep: undefined,
+    plan: undefined,
     minRestHours: String(known.minRestHours),
     passportMonths: String(known.passportMonths),
     airportLeadMinutes: String(known.airportLeadMinutes),
@@ -37,6 +44,11 @@ export function weekendFormOf(weekend?: Weekend): WeekendForm {
 export function itemsInWeekendZone({ items }: Plan): number {
   return items.filter(({ start, end }) => start.zoneSource === 'weekend' || end?.zoneSource === 'weekend')
     .length;
+}
+
+/** How many days the plan would move with the form's first day; 0 if there is no plan to move. */
+export function daysToMove({ startDate }: WeekendForm, plan: Plan): number {
+  return isRealDate(startDate) && recordCount(plan) > 0 ? daysBetween(plan.weekend.startDate, startDate) : 0;
 }
 
 const typedNumber = (typed: string): number => (typed.trim() === '' ? NaN : Number(typed.replace(',', '.')));
@@ -52,12 +64,17 @@ export function readWeekendForm(form: WeekendForm): WeekendFields {
   return fields;
 }
 
-/** `plan` holds the weekend as it was when the form opened, so that a change made meanwhile is noticed. */
-export function readWeekendEdit(form: WeekendForm, plan: Plan): Operation[] {
+/** The edit starts from the weekend as it was `opened`, so that a change made meanwhile is noticed. */
+export function readWeekendEdit(form: WeekendForm, plan: Plan, opened: Weekend): Operation[] {
   try {
-    const edited = planAfterWeekendEdit(plan, { ...readWeekendForm(form), keep: form.keep });
+    const fields = readWeekendForm(form);
+    const changed = namesOf(fields).filter((name) => fields[name] !== opened[name]);
+    if (changed.includes('startDate') && daysToMove(form, plan) !== 0 && !form.plan)
+      throw new FieldError('plan', 'Choose one.');
+    const edit = { ...pick(fields, changed), keep: form.keep, movePlan: form.plan === 'moves' };
+    const edited = planAfterWeekendEdit(plan, edit);
     edited.items.forEach(checkItem);
-    return operationsBetween(plan, edited);
+    return operationsBetween({ ...plan, weekend: opened }, { ...edited, weekend: { ...opened, ...fields } });
   } catch (error) {
     // Only a new zone can put an item's times wrong.
     throw error instanceof FieldError && !(error.field in form)

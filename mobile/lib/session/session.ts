@@ -3,7 +3,8 @@ import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-tra
 import { watch, type AppStore } from '@/store';
 import { scopesOf, type Scope } from '@/store/scope';
 import { selectOwnScope } from '@/store/selectors';
-import { driverChosen } from '@/store/slices/actingSlice';
+import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
+import { draftingSwitched } from '@/store/slices/choicesSlice';
 import { weekendViewed } from '@/store/slices/placeSlice';
 import {
   accountRefreshed,
@@ -23,9 +24,11 @@ import { readNextUp } from '../trips/readNextUp';
 import type { Device } from '../vault/device.types';
 import type { Vaults } from '../vault/vault';
 import { endedNotice } from './endedNotice';
+import { rememberedViewAs, rememberViewAs } from './tabMemory';
 
 const ACCOUNT = 'account';
 const PLACE = 'place';
+const DRAFTING = 'drafting';
 const LOGOUT_TIMEOUT_MS = 3000;
 
 interface Place {
@@ -79,6 +82,16 @@ export function createSession({
   }
   watch(store, (state) => state.acting, rememberPlace);
   watch(store, (state) => state.place, rememberPlace);
+  watch(
+    store,
+    (state) => state.acting,
+    (acting) => restoring ?? rememberViewAs(current().account?.user.id, acting),
+  );
+  watch(
+    store,
+    (state) => state.choices.drafting,
+    (drafting) => current().account && vaults.root.write(DRAFTING, drafting).catch(() => undefined),
+  );
 
   const clearElsewhere = () => Promise.allSettled([...wipeListeners].map(async (listener) => listener()));
 
@@ -129,11 +142,12 @@ export function createSession({
 
   async function restore(): Promise<void> {
     try {
-      const [kept, token, account = null, place] = await Promise.all([
+      const [kept, token, account = null, place, drafting] = await Promise.all([
         device.getServer(),
         device.getToken(),
         vaults.root.read<Identity>(ACCOUNT),
         vaults.root.read<Place>(PLACE),
+        vaults.root.read<Record<string, boolean>>(DRAFTING),
         zones.restore(),
       ]);
       const server = kept ?? defaultServer;
@@ -145,6 +159,10 @@ export function createSession({
         await Promise.all([entries.restore(scopes), ...firstReads]);
         store.dispatch(driverChosen(account.represented.find(({ id }) => id === place?.driverId) ?? null));
         store.dispatch(weekendViewed(place?.weekendId ?? null));
+        for (const [weekendId, on] of Object.entries(drafting ?? {}))
+          store.dispatch(draftingSwitched({ weekendId, on }));
+        const viewAs = rememberedViewAs(account.user.id);
+        if (viewAs) store.dispatch(viewAsStarted(viewAs));
       } else if (kept) {
         // A sign-out with no connection could not give up the push token.
         wiping = clearElsewhere();

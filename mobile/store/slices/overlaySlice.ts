@@ -12,6 +12,8 @@ export interface ConfirmQuestion {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Either answer drops something, so Escape and a tap outside give neither. */
+  needsAnswer?: boolean;
 }
 
 /** What lies over the screens. */

@@ -271,10 +271,14 @@ test.each([
     await add({ title: 'Curfew', startAt: '2027-07-25T02:30' });
     await add({ title: 'Sunday call', startAt: '2027-07-25T06:40' });
     const copy = await office.post(`/weekends/${weekendId}/copy`, { ...HUNGARY, startDate });
-    const { summary } = await office.post(`/weekends/${copy.id}/draft/publish`, { id: randomUUID() });
+    await office.post(`/weekends/${copy.id}/draft/publish`, { id: randomUUID() });
     const items: Json[] = await ilka.get(`/weekends/${copy.id}/itinerary`);
     expect(items.map(({ startAt }) => startAt.slice(0, 16))).toEqual([saturday, curfew, sunday]);
-    expect(summary).toMatch(/Check the times of Curfew$/);
+    expect(await office.get(`/weekends/${copy.id}/findings`)).toContainEqual(
+      expect.objectContaining({
+        message: expect.stringMatching(/^Curfew was copied without its time .*02:30/),
+      }),
+    );
   },
 );
 

@@ -89,7 +89,7 @@ export async function applyChecked(
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
   for (const batch of inBatches([...operations, ...linked], OPERATIONS_IN_A_TURN)) {
     await giveWay();
-    checkPlan(plan, batch);
+    checkPlan(plan, batch, skipLeavers);
   }
   for (const [field, added] of peopleAddedBy(operations)) {
     await requireActiveTeammates(

@@ -9,6 +9,7 @@ import {
   type Publication,
 } from '@crew-travel/contract/plan/planChanges';
 import { applyOperations } from '@crew-travel/contract/plan/planOperations';
+import { shiftBetween, shiftedDraft } from '@crew-travel/contract/plan/planShift';
 import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
@@ -86,6 +87,11 @@ async function clearDraft(trx: Trx, author: Author, weekendId: string): Promise<
     .execute();
 }
 
+async function storeDraft(trx: Trx, author: Author, weekendId: string, steps: ChangeSet[]): Promise<void> {
+  await clearDraft(trx, author, weekendId);
+  for (const [position, step] of steps.entries()) await insertStep(trx, author, weekendId, step, position);
+}
+
 /** Checks a step against the plan as the draft leaves it, and saves it once however often it is sent. */
 export async function addDraftStep(
   services: Services,
@@ -130,8 +136,24 @@ export async function replaceDraft(
   });
   const rest = draftAfterSettling(steps, conflicts, 'theirs').flatMap((step) => step.operations);
   await applyChecked(trx, stored, rest, true);
-  await clearDraft(trx, author, weekendId);
-  for (const [position, step] of steps.entries()) await insertStep(trx, author, weekendId, step, position);
+  await storeDraft(trx, author, weekendId, steps);
+}
+
+/** When the live plan moves to another zone or other days, everyone's drafts go with it. */
+export async function shiftDrafts(trx: Trx, { before, after }: { before: Plan; after: Plan }): Promise<void> {
+  const { id: weekendId, timezone, startDate } = before.weekend;
+  if (timezone === after.weekend.timezone && startDate === after.weekend.startDate) return;
+  const shift = shiftBetween(before, after);
+  const authors = await trx
+    .selectFrom('draftSteps')
+    .select('authorId')
+    .distinct()
+    .where('weekendId', '=', weekendId)
+    .execute();
+  for (const { authorId } of authors) {
+    const author = { accountId: authorId, teamId: before.weekend.teamId };
+    await storeDraft(trx, author, weekendId, shiftedDraft(await draftOf(trx, author, weekendId), shift));
+  }
 }
 
 function summaryOf(steps: ChangeSet[]): string {

@@ -1,5 +1,5 @@
 import type { HistoryDetail, HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
-import type { Db } from '../platform/database';
+import type { Db, Trx } from '../platform/database';
 
 const LISTED = [
   'id',
@@ -35,4 +35,29 @@ export async function findChangeSet(
     .where('id', '=', id)
     .executeTakeFirst();
   return row && { ...row, undone: row.undone === 1, operations: JSON.parse(row.operations) as Operation[] };
+}
+
+const updateOf = (trx: Trx, weekendId: string, id: string) =>
+  trx.updateTable('changeSets').where('weekendId', '=', weekendId).where('id', '=', id);
+
+export async function recordUndo(
+  trx: Trx,
+  weekendId: string,
+  { id, undoes }: { id: string; undoes: string },
+): Promise<void> {
+  await updateOf(trx, weekendId, id).set({ undoes }).execute();
+}
+
+/** Undoing an undo lets the change behind it stand again, and so on back. Gives the change that began it all. */
+export async function markUndone(
+  trx: Trx,
+  weekendId: string,
+  id: string,
+  undone = true,
+): Promise<Pick<HistoryEntry, 'summary' | 'undone'>> {
+  const { summary, undoes } = await updateOf(trx, weekendId, id)
+    .set({ undone: undone ? 1 : 0 })
+    .returning(['summary', 'undoes'])
+    .executeTakeFirstOrThrow();
+  return undoes ? markUndone(trx, weekendId, undoes, !undone) : { summary, undone };
 }

@@ -6,7 +6,7 @@ import type { Trx } from '../platform/database';
 import { notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { changePlan } from './changePlan';
-import { findChangeSet } from './history';
+import { findChangeSet, markUndone, recordUndo } from './history';
 
 // A change to two weekends is a change set in each, applied together and undone together. Their ids pair them.
 
@@ -46,19 +46,21 @@ export async function undoChange(
   asked: { weekendId: string; changeId: string },
   publication: Publication,
 ): Promise<HistoryEntry> {
-  const undo = (weekendId: string, changeId: string, id: string) =>
-    changePlan(services, trx, { author, weekendId, ...publication, id, skipLeavers: true }, async () => {
+  async function undo(weekendId: string, changeId: string, id: string): Promise<{ entry: HistoryEntry }> {
+    let isFresh = false;
+    const asChange = { author, weekendId, ...publication, id, skipLeavers: true };
+    const done = await changePlan(services, trx, asChange, async () => {
       const change = await findChangeSet(trx, weekendId, changeId);
       if (!change) throw notFound('change');
       if (change.undone) throw new Refusal(409, 'alreadyUndone', 'This change has already been undone.');
-      await trx
-        .updateTable('changeSets')
-        .set({ undone: 1 })
-        .where('weekendId', '=', weekendId)
-        .where('id', '=', changeId)
-        .execute();
-      return { summary: `Undid: ${change.summary}`, operations: reverseOperations(change.operations) };
+      isFresh = true;
+      const first = await markUndone(trx, weekendId, changeId);
+      const summary = `${first.undone ? 'Undid' : 'Redid'}: ${first.summary}`;
+      return { summary, operations: reverseOperations(change.operations) };
     });
+    if (isFresh) await recordUndo(trx, weekendId, { id, undoes: changeId });
+    return done;
+  }
 
   const { entry } = await undo(asked.weekendId, asked.changeId, publication.id);
   const half = await trx

@@ -303,8 +303,16 @@ describe('changes', () => {
     );
     const tickets = [1, 2].map((index) => ({ userId: crew[index].id, seat: `${index}A`, bookingRef: '' }));
     const saved = await add({ title: 'Überfahrt \\ 東京', assigneeIds: crew.map(({ id }) => id), tickets });
-    const [{ tickets: _tickets, follows: _follows, delayMinutes: _delay, companions, ...shared }] =
-      await office.get(`${base}/itinerary`);
+    const [
+      {
+        tickets: _tickets,
+        follows: _follows,
+        delayMinutes: _delay,
+        notKept: _notKept,
+        companions,
+        ...shared
+      },
+    ] = await office.get(`${base}/itinerary`);
     expect(saved).toMatchObject({ ...shared, companions });
     for (const member of crew) {
       const own = companions.findIndex(({ displayName }) => displayName === member.displayName);

@@ -17,6 +17,7 @@ import * as sharedPhones from './migrations/014-shared-phones';
 import * as peopleWithoutApp from './migrations/015-people-without-app';
 import * as season from './migrations/016-season';
 import * as passes from './migrations/017-passes';
+import * as undoLinks from './migrations/018-undo-links';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -37,6 +38,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '015-people-without-app': peopleWithoutApp,
   '016-season': season,
   '017-passes': passes,
+  '018-undo-links': undoLinks,
 };
 
 export async function migrate(db: Db): Promise<void> {

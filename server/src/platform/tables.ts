@@ -86,6 +86,8 @@ export interface Tables {
     operationCount: number;
     affectedCount: number;
     undone: Flag;
+    /** For an undo: the change that it took back. */
+    undoes: string | null;
     createdAt: string;
   };
   draftSteps: {

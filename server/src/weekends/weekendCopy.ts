@@ -7,7 +7,7 @@ import type { Weekend, WeekendCopy } from '@crew-travel/contract/plan/weekends';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom } from '../people/peopleList';
-import { addDraftStep } from '../plan/drafts';
+import { addDraftStep, withDraft } from '../plan/drafts';
 import { emptyPlan, loadPlan } from '../plan/planStore';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -30,15 +30,13 @@ export async function copyWeekend(
     country: '',
   });
   const staying = planWithoutPeople(
-    (await loadPlan(trx, source)).plan,
+    await withDraft(trx, author, (await loadPlan(trx, source)).plan),
     await departedFrom(trx, author.teamId),
   );
-  const { plan, timesToCheck } = copiedPlan(staying, weekend);
-  const warning = timesToCheck.length > 0 ? `. Check the times of ${timesToCheck.join(', ')}` : '';
   await addDraftStep(services, trx, author, weekend.id, {
     id: randomUUID(),
-    summary: [...`Copied from ${source.name}${warning}`].slice(0, 150).join(''),
-    operations: operationsBetween(emptyPlan(weekend), plan),
+    summary: `Copied from ${source.name}`,
+    operations: operationsBetween(emptyPlan(weekend), copiedPlan(staying, weekend)),
   });
   return weekend;
 }

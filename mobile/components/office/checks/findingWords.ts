@@ -12,6 +12,7 @@ const ITEM_KINDS: Record<string, string> = {
   notThere: 'Not there',
   twoFlights: 'Two flights',
   noRide: 'No ride',
+  notKept: 'Not copied',
   noLanding: 'No landing time',
   unlikelyTime: 'Unlikely time',
   flightCancelled: 'Flight cancelled',

@@ -1,6 +1,6 @@
 import type { Conflict } from '@crew-travel/contract/plan/planChanges';
 import { conflictInWords } from '@crew-travel/contract/plan/operationWords';
-import { canKeepMine } from '@crew-travel/contract/plan/settleConflicts';
+import { canKeepMine, conflictsByRecord } from '@crew-travel/contract/plan/settleConflicts';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ActionButton, AppText, Card, Cluster, Notice } from '@/components/core';
@@ -24,9 +24,10 @@ export function DraftConflicts({ conflicts, nameOf, busy, onSettle }: Props): Re
       onPress={() => onSettle(which, keep)}
     />
   );
+  const records = conflictsByRecord(conflicts);
   return (
     <FlatList
-      data={conflicts}
+      data={records}
       extraData={busy}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
@@ -36,24 +37,24 @@ export function DraftConflicts({ conflicts, nameOf, busy, onSettle }: Props): Re
         />
       }
       ListFooterComponent={
-        conflicts.length > 1 ? (
+        records.length > 1 ? (
           <Cluster>
             {button('Keep all of theirs', conflicts, 'theirs')}
             {conflicts.every(canKeepMine) && button('Use all of mine', conflicts, 'mine')}
           </Cluster>
         ) : null
       }
-      renderItem={({ item: conflict }) => (
+      renderItem={({ item: own }) => (
         <Card>
-          <AppText variant="strong">{conflict.label}</AppText>
-          {conflictInWords(conflict, nameOf).map((line) => (
+          <AppText variant="strong">{own[0]?.label}</AppText>
+          {[...new Set(own.flatMap((conflict) => conflictInWords(conflict, nameOf)))].map((line) => (
             <AppText key={line} variant="note">
               {line}
             </AppText>
           ))}
           <Cluster>
-            {button(canKeepMine(conflict) ? 'Keep theirs' : 'Drop my edit', [conflict], 'theirs')}
-            {canKeepMine(conflict) && button('Use mine', [conflict], 'mine')}
+            {button(own.every(canKeepMine) ? 'Keep theirs' : 'Drop my edit', own, 'theirs')}
+            {own.every(canKeepMine) && button('Use mine', own, 'mine')}
           </Cluster>
         </Card>
       )}

@@ -1,9 +1,12 @@
+import { operationDescriber } from '@crew-travel/contract/plan/operationWords';
+import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { changesByPerson } from '@crew-travel/contract/trip/entryChanges';
 import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  AppText,
   Checkbox,
   Divider,
   EmptyState,
@@ -32,6 +35,9 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
   const affected = useMemo(
     () => [...changesByPerson(live, plan)].sort(([a], [b]) => nameOf(a).localeCompare(nameOf(b))),
     [live, plan, nameOf],
+  );
+  const forEveryone = operationsFor('weekend', live.weekend, plan.weekend).flatMap(
+    (operation) => operationDescriber(plan, nameOf)(operation).lines,
   );
 
   const footer = (
@@ -66,7 +72,10 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
             value={view}
             onChange={setView}
             options={[
-              { value: 'people', label: `For ${countedPeople(affected.length)}` },
+              {
+                value: 'people',
+                label: `For ${forEveryone.length > 0 ? 'everyone' : countedPeople(affected.length)}`,
+              },
               { value: 'edits', label: counted(draft.length, 'edit') },
             ]}
           />
@@ -80,8 +89,20 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
               renderItem={({ item: [userId, changes] }) => (
                 <PersonChanges name={nameOf(userId)} changes={changes} nameOf={nameOf} />
               )}
+              ListHeaderComponent={
+                forEveryone.length > 0 ? (
+                  <View style={styles.everyone}>
+                    <AppText variant="strong">Everyone in the party</AppText>
+                    <AppText variant="note" tone="quiet">
+                      {forEveryone.join('\n')}
+                    </AppText>
+                  </View>
+                ) : null
+              }
               ListEmptyComponent={
-                <EmptyState title="Nobody’s plan changes" message="Publishing will notify nobody." />
+                forEveryone.length > 0 ? null : (
+                  <EmptyState title="Nobody’s plan changes" message="Publishing will notify nobody." />
+                )
               }
             />
           ) : (
@@ -115,5 +136,6 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.sm },
   main: { flex: 1 },
+  everyone: { gap: space.xs, paddingVertical: space.md },
   toEdges: { marginHorizontal: -space.lg },
 });

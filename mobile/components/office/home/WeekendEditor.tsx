@@ -11,7 +11,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import type { OfficeView } from '@/lib/office/officeView';
-import { itemsInWeekendZone, readWeekendEdit, weekendFormOf } from '@/lib/office/weekendForm';
+import { daysToMove, itemsInWeekendZone, readWeekendEdit, weekendFormOf } from '@/lib/office/weekendForm';
 import { WeekendFormFields } from './WeekendFormFields';
 
 export function WeekendEditor({ office: { plan, live, drafting } }: { office: OfficeView }): ReactElement {
@@ -25,7 +25,7 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
 
   const save = async (): Promise<void> => {
     const saved = await form.submit(
-      (values) => readWeekendEdit(values, { ...plan, weekend: opened }),
+      (values) => readWeekendEdit(values, plan, opened),
       (operations) => submit({ summary: 'Changed the weekend’s details', operations }),
     );
     if (!saved) return;
@@ -58,6 +58,7 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
         <WeekendFormFields
           form={form}
           onSubmit={save}
+          days={form.values.startDate === opened.startDate ? 0 : daysToMove(form.values, plan)}
           rezoned={form.values.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
         />
       )}

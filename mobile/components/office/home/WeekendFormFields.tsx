@@ -23,9 +23,11 @@ interface Props {
   onSubmit: () => void;
   /** How many items the chosen zone would move. */
   rezoned?: number;
+  /** How many days the plan could move with the first day. */
+  days?: number;
 }
 
-export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): ReactElement {
+export function WeekendFormFields({ form, onSubmit, rezoned = 0, days = 0 }: Props): ReactElement {
   const { startDate, keep } = form.values;
   return (
     <>
@@ -45,6 +47,20 @@ export function WeekendFormFields({ form, onSubmit, rezoned = 0 }: Props): React
         onSubmitEditing={onSubmit}
         {...form.choice('endDate')}
       />
+      {days !== 0 && (
+        <ChoiceField
+          label="Should the plan move with the weekend?"
+          options={[
+            {
+              value: 'moves',
+              label: `Move it ${counted(Math.abs(days), 'day')} ${days > 0 ? 'later' : 'earlier'}`,
+            },
+            { value: 'stays', label: 'Leave it on its dates' },
+          ]}
+          hint="Items, nights and cars keep their clock times. Flights and rooms that are booked need rebooking."
+          {...form.choice('plan')}
+        />
+      )}
       <ZoneField
         label="Time zone"
         hint="The clock at the venue."

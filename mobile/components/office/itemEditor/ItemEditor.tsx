@@ -12,6 +12,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { readItemForm, TIME_FIELDS, type EditorSubject, type ItemForm } from '@/lib/board/itemForm';
 import { isFlightTimeMeant } from '@/lib/board/flightTimeQuestion';
 import { linkedAsTyped } from '@/lib/board/linkForm';
+import { mayDropDetails } from '@/lib/board/typeQuestion';
 import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
@@ -52,6 +53,7 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
     if (awaitsZone) return;
     const saved = await form.submit(read, async (fields) => {
       if (!(await isFlightTimeMeant(fields, original, [from.exact, to.exact]))) return false;
+      if (!(await mayDropDetails(values, { ...fields, id }, original, office))) return false;
       const summary = `${original ? 'Changed' : 'Added'} “${fields.title}”`;
       const operations = operationsFor('item', original, { ...fields, id });
       return submit({ summary, operations, postToChat, live });

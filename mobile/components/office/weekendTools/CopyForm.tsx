@@ -1,3 +1,4 @@
+import { recordCount } from '@crew-travel/contract/plan/planRecords';
 import { addDays } from '@crew-travel/contract/time/time';
 import { weekendCopySchema, type Weekend } from '@crew-travel/contract/plan/weekends';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -5,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ActionButton, AppText, DateField, Notice, TextField } from '@/components/core';
 import { VenueField } from '@/components/office/fields/VenueField';
 import { ZoneField } from '@/components/office/fields/ZoneField';
+import { useOfficePlan } from '@/hooks/api/usePlan';
 import { useWeekendWrites } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
@@ -14,6 +16,8 @@ import { dateText } from '@/lib/time/formats';
 export function CopyForm({ source }: { source: Weekend }): ReactElement {
   const navigation = useNavigation();
   const { copy } = useWeekendWrites();
+  const { office } = useOfficePlan(source.id);
+  const isEmpty = office && recordCount(office.plan) + office.partyIds.size === 0;
   const form = useCheckedForm({
     name: '',
     venue: '',
@@ -27,15 +31,27 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
       const { id } = await copy(source.id, details);
       release();
       navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
-      showToast('Copied into a draft. Nobody sees it until you publish.');
+      showToast(
+        isEmpty
+          ? 'The weekend is made. There was no plan to copy.'
+          : 'Copied into a draft. Nobody sees it until you publish.',
+      );
     });
 
   return (
     <>
       <AppText tone="quiet">
         The copy keeps every clock time, its people and who shares a room. Flight numbers, seats, references
-        and room numbers stay behind.
+        and room numbers stay behind. At another venue, so do its airports and hotels: the check lists each
+        until you fill it in.
       </AppText>
+      {isEmpty && (
+        <Notice
+          tone="amber"
+          message="This weekend has no plan to copy. Another coordinator’s draft is not copied."
+        />
+      )}
+      {office?.draft[0] && <Notice tone="amber" message="The copy includes the edits in your draft." />}
       <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
       <VenueField
         {...form.text('venue')}

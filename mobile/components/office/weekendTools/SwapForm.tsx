@@ -37,6 +37,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
   const choose = (part: Partial<SwapChoices>): void => {
     form.change(part);
     setSent(undefined);
+    setDoneTickets(undefined);
   };
   const { leaverId, substituteId, span, date, clock } = choices;
   const reading = readSwap(plan, choices);
@@ -55,7 +56,8 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
       },
     );
 
-  if (doneTickets) {
+  // After a conflict, some of it may still be the leaver's.
+  if (doneTickets && !reading.outcome) {
     return (
       <>
         <Notice tone="green" message={`Handed over from ${handover}${drafting ? ', in your draft' : ''}.`} />

@@ -1,5 +1,5 @@
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
-import { peakOf } from '@crew-travel/contract/plan/roomNights';
+import { peakOf } from '@crew-travel/contract/plan/roomFields';
 import { bareWord } from '../importer/columns';
 import type { Values } from '../importer/merge';
 import { ROOM_FIELDS, type RoomField, type RoomLine } from './readLines';

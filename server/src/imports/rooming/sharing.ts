@@ -1,7 +1,8 @@
 import { groupedBy } from '@crew-travel/contract/checks/finding';
 import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan/plan';
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
-import { peakOf, roomName } from '@crew-travel/contract/plan/roomNights';
+import { peakOf } from '@crew-travel/contract/plan/roomFields';
+import { roomName } from '@crew-travel/contract/plan/roomNights';
 import { pairsIn } from '@crew-travel/contract/rooms/sharingRules';
 import { listInWords } from '@crew-travel/contract/text/counts';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';

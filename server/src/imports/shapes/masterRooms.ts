@@ -1,13 +1,13 @@
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
 import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
+import { peakOf } from '@crew-travel/contract/plan/roomFields';
 import {
   covers,
   nightsIn,
   nightsInWords,
   holdsNight,
   overlaps,
-  peakOf,
   roomName,
   withOccupants,
   type Nights,
