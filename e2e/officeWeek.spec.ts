@@ -74,7 +74,7 @@ test.describe('at a desk', () => {
       await expect(button(page, 'Invite all 90 not in yet')).toBeVisible();
       await screenshot(page, 'people-desk');
       await page.goto(boardPath(id));
-      await openTool(page, 'Import');
+      await openTool(page, 'Import plan');
       await importCells(page, PLAN_SHEET.join('\n'), 'Put in my draft');
       await expect(boardRow(page, 'Airport van')).toBeVisible();
       expect((await livePlan(office, id)).items).toEqual([]);

@@ -13,7 +13,7 @@ function withoutPlacement(entry: Entry | null): object | null {
 }
 
 export function isRealChange({ before, after, restored = false }: EntryChange): boolean {
-  return restored || !sameValue(withoutPlacement(before), withoutPlacement(after));
+  return restored || !before !== !after || !sameValue(withoutPlacement(before), withoutPlacement(after));
 }
 
 function realChangesInOrder(changes: EntryChange[]): EntryChange[] {

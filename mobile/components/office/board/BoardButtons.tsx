@@ -16,6 +16,12 @@ export function BoardButtons({ office, actions, onAddItem }: Props): ReactElemen
   const startDraft = useStartDraft(office.plan.weekend.id);
   return wide ? (
     <Cluster>
+      <IconButton icon="keypad" label="Keyboard shortcuts" onPress={() => actions.open({ kind: 'keys' })} />
+      <IconButton
+        icon="person-add"
+        label="Add people to the party"
+        onPress={() => actions.open({ kind: 'party' })}
+      />
       <ActionButton
         compact
         kind="secondary"

@@ -51,13 +51,6 @@ export function BoardToolbar({
       onPress={() => actions.filterBy(NO_FILTER)}
     />
   );
-  const addToParty = (
-    <IconButton
-      icon="person-add"
-      label="Add people to the party"
-      onPress={() => actions.open({ kind: 'party' })}
-    />
-  );
 
   if (wide) {
     return (
@@ -91,14 +84,6 @@ export function BoardToolbar({
         />
         <FilterChips view={view} filter={filter} actions={actions} />
         {clear}
-        <View style={styles.end}>
-          {addToParty}
-          <IconButton
-            icon="keypad"
-            label="Keyboard shortcuts"
-            onPress={() => actions.open({ kind: 'keys' })}
-          />
-        </View>
       </Cluster>
     );
   }
@@ -113,7 +98,11 @@ export function BoardToolbar({
           onPress={() => actions.open({ kind: 'filters' })}
         />
         {view === 'people' ? (
-          addToParty
+          <IconButton
+            icon="person-add"
+            label="Add people to the party"
+            onPress={() => actions.open({ kind: 'party' })}
+          />
         ) : (
           <IconButton
             icon="checkbox"
@@ -135,5 +124,4 @@ const styles = StyleSheet.create({
   phoneViews: { flex: 1, marginRight: space.xs },
   search: { flexGrow: 1, flexBasis: 140, maxWidth: 320 },
   people: { maxWidth: 260 },
-  end: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -104,6 +104,8 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
           <View style={[styles.table, wide && [styles.boxed, { borderColor: palette.rule }]]}>
             {state.view === 'days' ? (
               <DayList
+                // The list does not move its pinned day when it gains a header.
+                key={String(wide)}
                 office={office}
                 items={listed}
                 deleted={deleted}

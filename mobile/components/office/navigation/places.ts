@@ -32,8 +32,8 @@ const WEEKEND_PLACES: Record<string, Place[]> = {
   ],
   'In and out': [
     { label: 'Add bookings', icon: 'document-attach', screen: 'OfficeBookings' },
-    { label: 'Import', icon: 'download', screen: 'OfficeImport', params: { kind: 'itinerary' } },
-    { label: 'Export', icon: 'share', screen: 'OfficeExport' },
+    { label: 'Import plan', icon: 'download', screen: 'OfficeImport', params: { kind: 'itinerary' } },
+    { label: 'Export sheets', icon: 'share', screen: 'OfficeExport' },
     { label: 'Print', icon: 'print', screen: 'OfficePrint' },
   ],
   Rearrange: [
