@@ -1,12 +1,12 @@
 import { MAX_BOOKING_BYTES, MAX_DROP_BYTES } from '@crew-travel/contract/imports/bookingLimits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import type { DroppedFile } from './droppedFile';
 
 /** The picker's copies can hold passport numbers, so they are read and deleted at once. */
-export async function pickBookings(): Promise<DroppedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true });
-  const copies = (assets ?? []).map(({ name, uri }) => ({ name, copy: new File(uri) }));
+async function readCopies(picked: { name: string; uri: string }[]): Promise<DroppedFile[]> {
+  const copies = picked.map(({ name, uri }) => ({ name, copy: new File(uri) }));
   const files: DroppedFile[] = [];
   let room = MAX_DROP_BYTES;
   try {
@@ -21,3 +21,18 @@ export async function pickBookings(): Promise<DroppedFile[]> {
     for (const { copy } of copies) copy.delete();
   }
 }
+
+export async function pickBookings(): Promise<DroppedFile[]> {
+  return readCopies((await getDocumentAsync({ multiple: true })).assets ?? []);
+}
+
+/** Screenshots are in the photo library, which a phone's file picker does not show. */
+export const pickPassPhotos: typeof pickBookings | undefined = async () => {
+  const { assets } = await launchImageLibraryAsync({
+    allowsMultipleSelection: true,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return readCopies(
+    (assets ?? []).map(({ fileName, uri }, index) => ({ name: fileName ?? `Photo ${index + 1}`, uri })),
+  );
+};

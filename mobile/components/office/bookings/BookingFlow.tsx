@@ -11,7 +11,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
 import { pastedFile, type DroppedFile } from '@/lib/imports/droppedFile';
-import { pickBookings } from '@/lib/imports/pickBookings';
+import { pickBookings, pickPassPhotos } from '@/lib/imports/pickBookings';
 import type { OfficeView } from '@/lib/office/officeView';
 import { BookingReview } from './BookingReview';
 import { DropStep } from './DropStep';
@@ -41,7 +41,12 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
     setFiles(all);
     read(all);
   }
-  const pick = (): void => void pickBookings().then(add, (error: unknown) => showToast(errorWords(error)));
+  const addingFrom = (picker: typeof pickBookings) => (): void =>
+    void picker().then(add, (error: unknown) => showToast(errorWords(error)));
+  const pickers = {
+    onChooseFiles: addingFrom(pickBookings),
+    onChoosePhotos: pickPassPhotos && addingFrom(pickPassPhotos),
+  };
   const isHovering = useFileDrop(add);
   const readBrought = useEffectEvent(() => brought && read(brought));
   useEffect(() => readBrought(), []);
@@ -112,7 +117,7 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
       }
     >
       {preview ? (
-        <BookingReview drop={drop} preview={preview} people={office.people} onAddFiles={pick} />
+        <BookingReview drop={drop} preview={preview} people={office.people} {...pickers} />
       ) : (
         <DropStep
           isHovering={isHovering}
@@ -120,7 +125,7 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
           pasted={pasted}
           onPaste={setPasted}
           onReadPasted={() => add([pastedFile(pasted)])}
-          onChooseFiles={pick}
+          {...pickers}
         />
       )}
     </ScreenFrame>

@@ -15,10 +15,11 @@ interface Props {
   drop: BookingImport;
   preview: ImportPreview;
   people: Person[];
-  onAddFiles: () => void;
+  onChooseFiles: () => void;
+  onChoosePhotos?: () => void;
 }
 
-export function BookingReview({ drop, preview, people, onAddFiles }: Props): ReactElement {
+export function BookingReview({ drop, preview, people, onChooseFiles, onChoosePhotos }: Props): ReactElement {
   const { remove = [], answers = {}, skipRows = [] } = drop.choices;
   const side = (
     <>
@@ -37,8 +38,9 @@ export function BookingReview({ drop, preview, people, onAddFiles }: Props): Rea
           icon="document-attach"
           title="Add more files"
           detail={`${counted(drop.file?.length ?? 0, 'file')} so far`}
-          onPress={onAddFiles}
+          onPress={onChooseFiles}
         />
+        {onChoosePhotos && <ListRow icon="images" title="Add photos" onPress={onChoosePhotos} />}
         {Object.keys(answers).length + skipRows.length > 0 && (
           <ListRow icon="arrow-undo" title="Start the answers again" onPress={() => drop.choose(null)} />
         )}

@@ -8,7 +8,7 @@ const KINDS = [
   {
     icon: 'mail',
     title: 'Confirmations',
-    detail: 'Mails with their attachments, PDF e-tickets and calendar files',
+    detail: 'Mails with their attachments, PDF tickets and calendar files',
   },
   {
     icon: 'airplane',
@@ -29,6 +29,7 @@ interface Props {
   onPaste: (text: string) => void;
   onReadPasted: () => void;
   onChooseFiles: () => void;
+  onChoosePhotos?: () => void;
 }
 
 export function DropStep({
@@ -38,6 +39,7 @@ export function DropStep({
   onPaste,
   onReadPasted,
   onChooseFiles,
+  onChoosePhotos,
 }: Props): ReactElement {
   const wide = useIsWide();
   const palette = usePalette();
@@ -60,6 +62,9 @@ export function DropStep({
             Up to 200 at once, of 20 MB each
           </AppText>
         </Tappable>
+        {onChoosePhotos && (
+          <ActionButton kind="secondary" icon="images" label="Choose photos" onPress={onChoosePhotos} />
+        )}
         <TextField
           label="Or paste a booking"
           placeholder="An agent’s display, or the words of a mail"

@@ -50,7 +50,10 @@ export function dropReaders(services: Services): (viewer: Viewer, weekendId: str
           .update(JSON.stringify([context, file.name]))
           .update(file.bytes)
           .digest('base64url');
-        const reading = kept.get(`${owner} ${key}`) ?? (await readDroppedFile(file, context));
+        const earlier = kept.get(`${owner} ${key}`);
+        // A file that ran out of time on a busy server gets another try.
+        const isSettled = earlier?.problems.every(({ kind }) => kind !== 'tooLarge');
+        const reading = earlier && isSettled ? earlier : await readDroppedFile(file, context);
         kept.set(`${owner} ${key}`, reading);
         for (const { cause } of reading.problems)
           if (cause) services.log.info({ cause }, 'unreadable booking');

@@ -8,6 +8,7 @@ import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend, type Member } from '../../../testing/testTeam';
 import { removeDiscardedDocuments } from '../../documents/documentStore';
 import { inTransaction } from '../../platform/database';
+import { up as migratePasses } from '../../platform/migrations/017-passes';
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -244,6 +245,21 @@ describe('passes', () => {
     expect(await countAfter({ assigneeIds: [nadia.id] })).toBe(0);
     const nextDay = { startAt: '2027-07-02T08:45', endAt: '2027-07-02T12:15' };
     expect(await countAfter({ assigneeIds: [pavel.id], ...nextDay })).toBe(0);
+  });
+
+  test('stored before passes knew their flight are judged by the history', async () => {
+    const { id, base, flight, passesOf } = await booked();
+    const [out, home] = [await flight('BA866'), await flight('BA867')];
+    for (const item of [out, home]) await newDocument(office, id, pavel.id, { itemId: item.id });
+    server.passTime(1000);
+    await office.patch(`${base}/itinerary/${out.id}`, { flightIata: 'BA868' });
+    const { db } = server.services;
+    for (const column of ['flight', 'barcode', 'issuedOn', 'importId', 'fingerprint'])
+      await db.schema.alterTable('documents').dropColumn(column).execute();
+    await migratePasses(db);
+    expect(await passesOf(pavel)).toMatchObject([{ itemId: home.id }]);
+    await office.patch(`${base}/itinerary/${home.id}`, { flightIata: 'BA869' });
+    expect(await passesOf(pavel)).toEqual([]);
   });
 
   test('are erased with their owner, in a draft too', async () => {

@@ -30,10 +30,11 @@ function bookingsOf({ itineraries = [], text = '', pdf }: Contents, origin: stri
   ]);
   const isPersonal =
     !!first &&
+    itineraries.every(({ passedOver = [] }) => passedOver.length === 0) &&
     others.every((name) => isSamePerson(name, first)) &&
     !allDoubts.some(({ field }) => field === 'travellers');
   return itineraries.map((itinerary) => {
-    const { travellers, segments, stays, doubts } = itinerary;
+    const { travellers, segments, stays, doubts, notices = [], passedOver = [] } = itinerary;
     const isNameless =
       segments.some(({ passengers }) => passengers.some(({ name }) => !name)) ||
       stays.some(({ guests }) => guests.length === 0);
@@ -41,6 +42,10 @@ function bookingsOf({ itineraries = [], text = '', pdf }: Contents, origin: stri
     return {
       ...itinerary,
       origin,
+      notices: [
+        ...notices,
+        ...passedOver.map((words) => `“${words}”, beneath the passengers, was not read as a name.`),
+      ],
       doubts: isNameless
         ? [
             ...doubts,

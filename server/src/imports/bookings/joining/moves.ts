@@ -99,8 +99,11 @@ export function offerMoves(
 
   for (const { itemId, ticket } of boardings) {
     const [flight, own = []] = [items.get(itemId), flightsOf.get(ticket.userId)];
-    if (!flight || own.some(({ id }) => id === itemId)) continue;
+    if (!flight) continue;
+    const isNew = !own.some(({ id }) => id === itemId);
     const isReissued = (old: PlanItem): boolean =>
+      isNew &&
+      !!ticket.bookingRef &&
       haveOneRoute(old, flight) &&
       old.tickets.some(
         ({ userId, bookingRef }) => userId === ticket.userId && bookingRef === ticket.bookingRef,

@@ -89,6 +89,8 @@ export interface Itinerary {
   stays: Stay[];
   /** To be shown, with nothing to answer. */
   notices?: string[];
+  /** Words that were not taken for a name, and could be one. */
+  passedOver?: string[];
   /** About the whole: whose it is, or a part that was not understood. */
   doubts: Doubt[];
 }

@@ -19,7 +19,8 @@ const [MONTH_WORDS, WEEKDAY_WORDS] = [MONTHS.map(whole), WEEKDAYS.map(whole)];
 
 const WEEKDAY_BEFORE = new RegExp(`\\b${WEEKDAY}\\.?,? {0,2}(?:(?:the|den|der|le) )?$`, 'i');
 const WEEKDAY_AFTER = new RegExp(`^ ?\\(${WEEKDAY}\\.?\\)`, 'i');
-const YEAR_FIRST = /(?<![\d/.-])(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T|(?!\d))/g;
+const YEAR_FIRST = /(?<![\d/.-])(20\d\d)([-/]|\. ?)(\d\d?)\2(\d\d?)(?:T|(?!\d))/g;
+const EAST_ASIAN = /(?<!\d)(?:(20\d\d) ?[年년] ?)?(\d\d?) ?[月월] ?(\d\d?) ?[日일]/g;
 const IN_FIGURES = /(?<![\w/.:])(\d\d?)([-/.]) ?(\d\d?)\2 ?((?:19|20)\d\d|(?<! )\d\d)(?![\d:]|[./]\d)/g;
 const WITHOUT_YEAR = /(?<![\w/.:,])(\d\d?)(?:(\.)(\d\d?)\.|\/(\d\d))(?![\d/])/g;
 const YEAR = `(?:\\.?,? {0,2}(?:del? )?[-/]?(20\\d\\d)(?!\\d)|(?:\\.? '?|[-/'])?(\\d\\d)(?![\\w:]|\\.\\d| ${MONTH}))?`;
@@ -28,7 +29,7 @@ const DAY_FIRST = new RegExp(
   'gi',
 );
 const MONTH_FIRST = new RegExp(
-  `\\b(${MONTH})\\.?[ -]?(\\d\\d?)(?:st|nd|rd|th)?(?![\\w:])(?:,? (20\\d\\d)(?!\\d))?`,
+  `\\b(?:(20[1-3]\\d)\\.? )?(${MONTH})\\.?[ -]?(\\d\\d?)(?:st|nd|rd|th)?(?![\\w:])(?:,? (20\\d\\d)(?!\\d))?`,
   'gi',
 );
 
@@ -90,6 +91,9 @@ export function takeDatesInFigures(scanner: Scanner, near: string): Found<Writte
     scanner.take(YEAR_FIRST, ([, year, , month = '', day = ''], span) =>
       settled(scanner, span, [dateOf(day, month, year, near)], near),
     ),
+    scanner.take(EAST_ASIAN, ([, year, month = '', day = ''], span) =>
+      settled(scanner, span, [dateOf(day, month, year, near)], near),
+    ),
     scanner.take(IN_FIGURES, ([, a = '', mark, b = '', year], span) => eitherWay(span, a, mark, b, year)),
     scanner.take(WITHOUT_YEAR, ([, a = '', mark, afterDot, afterSlash = ''], span) => {
       const date = eitherWay(span, a, mark, afterDot ?? afterSlash);
@@ -114,8 +118,8 @@ export function takeDatesInWords(scanner: Scanner, near: string): Found<WrittenD
       near,
     );
   });
-  const monthFirst = scanner.take(MONTH_FIRST, ([, month = '', day = '', year], span) =>
-    settled(scanner, span, [dateOf(day, month, year, near)], near),
+  const monthFirst = scanner.take(MONTH_FIRST, ([, leadingYear, month = '', day = '', year], span) =>
+    settled(scanner, span, [dateOf(day, month, year ?? leadingYear, near)], near),
   );
   return inOrder(dayFirst, monthFirst);
 }

@@ -11,7 +11,15 @@ export interface WrittenFlight {
 const CANDIDATE =
   /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-)?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
 const NAME_AND_NUMBER = new RegExp(
-  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?[ ,-]{1,3}(?:flight(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH})`,
+  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH})`,
+  'gi',
+);
+const AIRLINE_NAME = new RegExp(
+  `\\b(${[...CODES_BY_NAME.keys()].join('|')})( air ?(?:lines|ways))?\\b`,
+  'gi',
+);
+const NUMBER_ALONE = new RegExp(
+  `\\b(?:${FLIGHT_WORD})(?:\\s?(?:#|number|no\\.?):?\\s{0,2}|:? {1,2}(?=\\d{3}))(\\d{2,4})(?![\\w-]|[.,:/]\\d| ${MONTH})`,
   'gi',
 );
 const LABEL_BEFORE = new RegExp(`\\b(?:${FLIGHT_WORD})(?: (?:number|no|nr|n))?[\\s.:#°]{1,4}$`, 'i');
@@ -44,6 +52,16 @@ function numberAt(
   return isCommonAirline(airline) && !isOther && !isWord ? flightNumberOf(airline, digits) : null;
 }
 
+/** "Flight # 1847", in a text that names just one airline. "American" alone may be a credit card. */
+function takeNumbersAlone(scanner: Scanner): Found<string>[] {
+  const named = scanner.find(AIRLINE_NAME, ([, name = '', suffix]) =>
+    suffix || /air|jet/i.test(name) ? CODES_BY_NAME.get(name.toLowerCase()) : null,
+  );
+  const [airline, another] = new Set(named.map(({ value }) => value));
+  if (!airline || another) return [];
+  return scanner.take(NUMBER_ALONE, ([, digits = '']) => flightNumberOf(airline, digits));
+}
+
 export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
   const flights: Found<WrittenFlight>[] = [];
   const byCode = scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span));
@@ -51,7 +69,8 @@ export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
   const byName = scanner.take(NAME_AND_NUMBER, ([, name = '', digits = '']) =>
     byCode.length > 0 ? null : flightNumberOf(CODES_BY_NAME.get(name.toLowerCase()) ?? '', digits),
   );
-  for (const found of [...byCode, ...byName]) {
+  const whole = [...byCode, ...byName];
+  for (const found of whole.length > 0 ? whole : takeNumbersAlone(scanner)) {
     const last = flights.at(-1);
     const isCodeshare =
       last &&

@@ -125,6 +125,7 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
       (segment, index) => !legs[index]?.isFormer || !current.some((other) => isSameFlight(segment, other)),
     ),
     stays: [],
+    passedOver: travellers.passedOver,
     doubts,
   };
 }

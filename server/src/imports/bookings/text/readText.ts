@@ -1,6 +1,6 @@
 import { unclear, type Itinerary, type ReadingContext } from '../reading/reading';
 import { clarity, isEmpty, isSameFlight } from '../reading/segments';
-import { unfoldColumns } from './columns';
+import { partCells, unfoldColumns, unstackColumns, withoutHeadlineTimes } from './columns';
 import { readDisplays } from './displays';
 import { readFreeText, survey } from './freeText';
 
@@ -25,6 +25,7 @@ function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingConte
     ...itinerary,
     segments,
     travellers: travellers.names,
+    passedOver: travellers.passedOver,
     doubts: [...itinerary.doubts, ...travellers.doubts],
   };
 }
@@ -33,13 +34,18 @@ function isClear({ doubts, segments }: Itinerary): boolean {
   return doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0);
 }
 
-/** Flights side by side, and a message typed without capitals, are tried again in the usual form. */
+/** A table that has lost its shape, and a message typed without capitals, are tried again in the usual form. */
 function readConfirmation(text: string, context: ReadingContext): Itinerary {
   const asWritten = readFreeText(text, context);
   if (isClear(asWritten) && !isEmpty(asWritten)) return asWritten;
-  const recast = isEmpty(asWritten) ? text.toUpperCase() : unfoldColumns(text);
-  const again = recast === text ? asWritten : readFreeText(recast, context);
-  return isClear(again) && !isEmpty(again) ? again : asWritten;
+  const recasts = isEmpty(asWritten)
+    ? [text.toUpperCase()]
+    : [unfoldColumns(text), unstackColumns(text), withoutHeadlineTimes(text)];
+  for (const recast of [partCells(text), ...recasts].filter((other) => other !== text)) {
+    const again = readFreeText(recast, context);
+    if (isClear(again) && !isEmpty(again)) return again;
+  }
+  return asWritten;
 }
 
 /** The bookings in a cleaned text: agents' displays if it has any, else one confirmation. */

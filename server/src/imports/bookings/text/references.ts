@@ -9,7 +9,7 @@ export interface Reference {
   code: string;
   /** From "BA/KX7P2Q". */
   airline: string | undefined;
-  /** The airline's own outranks an agent's, and six characters outrank an order number. */
+  /** The airline's own outranks an agent's, and a short code outranks an order number. */
   rank: number;
 }
 
@@ -39,7 +39,7 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     const end = span.end + written.length;
     const isAirlines =
       !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
-    const rank = 2 * Number(isAirlines) + (/^\d+$/.test(code) && !airline ? -2 : Number(code.length === 6));
+    const rank = 2 * Number(isAirlines) + (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
     span.end = end;
     return { start: end - code.length, end, value: { code, airline, rank } };
   });

@@ -1,9 +1,10 @@
 import { distinct } from '../reading/reading';
+import { isCommonAirline } from './airlines';
 import type { Clues } from './clues';
 import type { Leg } from './legs';
 import { firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
 import type { Travellers } from './travellers';
-import { SEAT } from './vocabulary';
+import { OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 
 const MAX_STEPS_FROM_LABEL = 30;
 
@@ -24,8 +25,11 @@ export function seatOf(written: string | null | undefined): string | null {
 function findSeats({ scanner }: Clues): Found<string>[] {
   const labels = scanner.find(SEAT, () => true);
   let last: Span | undefined;
-  return scanner.find(/(?<![\w.:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
-    const leads = [lastBefore(labels, span.start), last];
+  return scanner.find(/(?<![\w.]|\d[:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
+    const label = lastBefore(labels, span.start);
+    const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
+    if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
+    const leads = [label, last];
     if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) return null;
     last = span;
     return seatOf(seat);

@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = [1, 2, 3, 4, 5].flatMap(confirmations);
+const samples = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].flatMap(confirmations);
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -57,7 +57,7 @@ describe('confirmations', () => {
   });
 
   it('asks about a reference whose label it does not know', async () => {
-    const reading = await read('Kod rezervace: HT4R8M\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15');
+    const reading = await read('Uzsakymo kodas: HT4R8M\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15');
     expect(reading.bookings[0].doubts).toMatchObject([{ field: 'reference', choices: ['HT4R8M'] }]);
   });
 

@@ -20,7 +20,7 @@ const WITH_HALF = new RegExp(`(?<![\\w:.,])(\\d\\d?)(?:\\.?(\\d\\d)${HALF}| ?([a
 const WITH_H = /(?<![\w:.,])(\d\d?)(?:h| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
 const WITH_DOT =
   /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
-const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/g;
+const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
 const LENGTH =
   /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|ore|horas?|uur)\.?,?(?: ?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
 const SEAT_H = /^\d+H(?! ?\d\d? ?M)/;
@@ -76,7 +76,12 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
       FLIGHT_LABEL_BEFORE.test(scanner.before(span, 20));
     return isMarked || times.length + withH.length < 2 ? timeOf(scanner, match, span) : null;
   });
-  const all = inOrder(times, withH, withDot);
+  // "6:45pm / 18:45" is one time.
+  const all = inOrder(times, withH, withDot).filter((time, index, list) => {
+    const last = list[index - 1];
+    const isRestated = last?.value.time === time.value.time && last.value.hasHalf !== time.value.hasHalf;
+    return !isRestated || !/^ ?[/(] ?$/.test(scanner.plain.slice(last.end, time.start));
+  });
   all.forEach((time, index) => {
     const neighbours = [all[index - 1], all[index + 1]];
     time.value.lacksHalf &&= neighbours.some(

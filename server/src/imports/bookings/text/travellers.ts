@@ -21,6 +21,8 @@ export interface Travellers {
   /** Every place where one of them is named. */
   mentions: Found<string>[];
   doubts: Doubt[];
+  /** Words beneath the passengers that were taken for a heading, and could be somebody outside the team. */
+  passedOver: string[];
 }
 
 const WORD = "[A-Z][A-Za-z'-]{0,30}(?![\\w'-])";
@@ -36,6 +38,8 @@ const BEFORE_A_NAME = new RegExp(`\\b(?:${TITLE})\\.? (?= ?[a-z])`, 'gi');
 const AS_ON_TICKETS =
   /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
+/** A label may come in two languages: "Billete/Ticket:". */
+const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -83,7 +87,7 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
     const name = nameAt(scanner, at + bullet.length);
     // In a row of headings, the names start on the next line.
     const isHeading = line === 0 && /^ {2}| \|/.test(scanner.after(label, 3));
-    if (!name || (names.length > 0 && /^ ?:/.test(scanner.after(name, 2)) && !/\d/.test(bullet))) {
+    if (!name || (names.length > 0 && ENDS_A_LABEL.test(scanner.after(name, 30)) && !/\d/.test(bullet))) {
       if (!isHeading) break;
       at = nextLine(at);
       continue;
@@ -97,9 +101,24 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
   return names;
 }
 
-function teamMentions(scanner: Scanner, team: string[]): Found<string>[] {
+/** Any heading reads like a name. Beneath one of the team, a line needs a title, a number, a cell or a known word. */
+function headingsIn(
+  scanner: Scanner,
+  [first, ...others]: Found<string>[],
+  known: Set<string>,
+): Found<string>[] {
+  const isFamiliar = ({ value }: Found<string>): boolean => nameWords(value).some((word) => known.has(word));
+  const isBare = (name: Found<string>): boolean =>
+    !scanner.before(name) &&
+    !scanner.after(name) &&
+    scanner.written(name) === name.value &&
+    !/[/,]/.test(name.value);
+  const end = others.findLastIndex((name) => isFamiliar(name) || !isBare(name)) + 1;
+  return first && isFamiliar(first) ? others.slice(end) : [];
+}
+
+function teamMentions(scanner: Scanner, team: string[], known: Set<string>): Found<string>[] {
   const match = nameMatcher(team.map((displayName) => ({ displayName })));
-  const known = new Set(team.flatMap(nameWords));
   if (known.size === 0) return [];
   const isKnown = (span: Span): boolean => nameWords(scanner.written(span)).every((word) => known.has(word));
   return scanner.find(
@@ -140,9 +159,12 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
   const labels = scanner.find(TRAVELLER, (_, span) =>
     /\b(?:hotel|company|agency|airline) $/i.test(scanner.before(span, 10)) ? null : true,
   );
-  const listed = labels.flatMap((label, index) =>
+  const known = new Set(team.flatMap(nameWords));
+  const lists = labels.map((label, index) =>
     listAfter(scanner, label, labels[index + 1]?.start ?? scanner.text.length),
   );
+  const headings = new Set(lists.flatMap((list) => headingsIn(scanner, list, known)));
+  const listed = lists.flat().filter((name) => !headings.has(name));
   const isFree =
     (taken: Span[]) =>
     (span: Span): boolean =>
@@ -159,7 +181,7 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     .map(({ value }) => value)
     .filter(isFree(formal));
   const marked = inOrder(formal, titled);
-  const ofTeam = teamMentions(scanner, team).filter(isFree(marked));
+  const ofTeam = teamMentions(scanner, team, known).filter(isFree(marked));
   const all = scanner.remove(inOrder(marked, ofTeam));
 
   const isBystander = (name: Span): boolean =>
@@ -211,5 +233,6 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     names,
     mentions: named.map((mention) => ({ ...mention, value: owners.get(mention.value) ?? mention.value })),
     doubts,
+    passedOver: distinct([...headings].map(({ value }) => value)).slice(0, 5),
   };
 }

@@ -1,6 +1,14 @@
-import { anyOf } from './scanner';
+import { anyOf, plainLetters } from './scanner';
 
-// English, German, French, Spanish, Italian, Dutch and Portuguese, without accents.
+// English, German, French, Spanish, Italian, Dutch and Portuguese, and the commonest words of these, without accents:
+const MORE_LANGUAGES = ['sv', 'da', 'nb', 'fi', 'pl', 'cs', 'hu', 'tr'];
+
+/** As it stands in a date, which in some languages is not as it stands alone. */
+function monthIn(language: string, month: number): string {
+  const format = new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+  const name = format.formatToParts(Date.UTC(2000, month)).find(({ type }) => type === 'month');
+  return plainLetters(name?.value ?? '').toLowerCase();
+}
 
 export const MONTHS = [
   'jan(?:uary|uar|uari|vier|v|eiro|ner)?|ene(?:ro)?|gen(?:naio)?',
@@ -15,7 +23,9 @@ export const MONTHS = [
   'o[ck]t(?:ober|obre|ubre)?|ott(?:obre)?|outubro',
   'nov(?:ember|embre|iembre|embro)?',
   'de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?',
-];
+].map((usual, month) =>
+  [...new Set([usual, ...MORE_LANGUAGES.map((language) => monthIn(language, month))])].join('|'),
+);
 
 /** From Sunday. "Do" is Thursday in German and Sunday in Spanish. */
 export const WEEKDAYS = [
@@ -32,27 +42,30 @@ export const FLIGHT_WORD = 'flights?|flt|flug|flugnummer|flugnr|vol|vuelo|volo|v
 
 export const DEPARTURE =
   anyOf(`dep, departs?, departure, departing, leaves?, leaving, take-?off, std, etd, abflug(?:zeit|ort|datum)?,
-  abreise, decollage, salida, sale, partenza, vertrek(?:tijd)?, partida`);
+  abreise, decollage, salida, sale, partenza, vertrek(?:tijd)?, partida, a[vf]gang, avreise, lahto, wylot, odlet, indulas, kalkis`);
 export const ARRIVAL =
   anyOf(`arr, arrives?, arrival, arriving, lands?, landing, sta, eta, ankunft(?:szeit|sort)?, landung,
-  arrivee, llegada, llega, arrivo, aankomst(?:tijd)?, chegada`);
+  arrivee, llegada, llega, arrivo, aankomst(?:tijd)?, chegada, ankomst, saapuminen, przylot, prilet, erkezes, varis`);
 
 /** What a time or date may be, other than that of a flight. */
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
   check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, deadline, latest, until, no later than, before, arrive by,
-  at the (?:airport|gate), hours:, hotline, mon? ?- ?(?:fri?|sat?|so|sun),
+  at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
+  montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), mon? ?- ?(?:fri?|sat?|so|sun),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
   (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
-  (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit`);
+  (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit,
+  incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
   anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) date, date of (?:booking|change|birth|purchase),
   (?:booked|purchased|ordered|paid|made) on, printed, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
-  buchungsdatum, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
-  fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum`);
+  buchungsdatum, (?:tag|datum) der buchung, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
+  fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
+  bokningsdatum, bestillingsdato, data (?:wystawienia|rezerwacji), datum vystaveni, duzenlenme tarihi`);
 export const DURATION_BEFORE =
-  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
 
 export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
 export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
@@ -60,9 +73,11 @@ export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|n
 export const OPERATED_BY_BEFORE =
   /\b(?:operated (?:by|as)|marketed (?:by|as)|sold as|codeshare|durchgefuhrt (?:von|als)|(?:opere|effectue) par|operado por|operato da|uitgevoerd door)\b[^\d|]{0,45}$/i;
 
-export const CANCELLED =
+const CANCELLED_WORD =
   anyOf(`cancell?ed, cancell?ation (?:confirmation|notice|of your), refunded, will not operate, storniert, annulliert,
-  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], annullat[oai], geannuleerd`);
+  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], annullat[oai], geannuleerd,
+  avboka[dt], install[dt], aflyst, annulleret, kansellert, avbestilt, peru(?:ute)?ttu, anulowan[aeoy], odwolan[aeoy], zrusen[aoy]?, torolve, toroltuk, iptal edil(?:di|mistir)`);
+export const CANCELLED = new RegExp(`${CANCELLED_WORD.source}|欠航|取消|取り消|キャンセル|취소|결항`, 'gi');
 export const WAITLISTED = anyOf(
   `wait[- ]?list(?:ed)?, waiting list, stand-?by, warteliste, liste d'attente, lista de espera, lista d'attesa, wachtlijst`,
 );
@@ -96,7 +111,8 @@ export const TITLE =
 export const TRAVELLER =
   anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
   prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
-  pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?`);
+  pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?,
+  passagerare, passasjer(?:er)?, rejsende, matkustajat?, pasazer(?:owie)?, cestujici, utas(?:ok)?, yolcu`);
 export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
@@ -116,17 +132,20 @@ export const NOT_A_NAME = anyOf(
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
   must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, boarding, check, passport, id, travel, meal, extras,
   summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepack, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
-  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or`,
+  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or,
+  code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,
   'i',
 );
 
 export const SEAT = anyOf(
-  `seats?, sitz(?:platz|platze)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar`,
+  `seats?, sitz(?:platz|platze)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar,
+  sittplats, sete, istumapaikka, miejsce, sedadlo, ulohely, koltuk`,
 );
 export const REFERENCE =
-  anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf,
+  anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
   check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
   airline(?=: \\w\\w/),
-  confirmacion, prenotazione, conferma, boekings(?:code|nummer), reserveringsnummer`);
+  confirmacion, prenotazione, conferma, boekings(?:code|nummer), reserveringsnummer,
+  (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
 export const AIRLINE_WORD =
   /\b(?:airline|carrier|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia)/i;
