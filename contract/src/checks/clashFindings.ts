@@ -1,10 +1,20 @@
 import { canAttend } from '../journey/nextUp';
 import type { PlanStep } from '../journey/planJourneys';
-import { dayAt, endOf, isDuty, isHeld } from '../journey/steps';
+import { dayAt, endOf, isDuty, isFlight, isHeld, isTransfer } from '../journey/steps';
 import { foldText } from '../text/matching';
 import { durationInWords } from '../time/durations';
 import { HOUR_MS } from '../time/time';
-import { byItem, findingOf, named, peopleIn, startInWords, takeOff, type Case, type Check } from './faults';
+import {
+  byItem,
+  findingOf,
+  named,
+  peopleIn,
+  rideAt,
+  startInWords,
+  takeOff,
+  type Case,
+  type Check,
+} from './faults';
 import { departureOf, groupedBy, landingOf, type Finding } from './finding';
 
 // Steps that a person can get to, but not both of, or not with enough sleep between.
@@ -13,6 +23,12 @@ import { departureOf, groupedBy, landingOf, type Finding } from './finding';
 const DAY_TURNS_MS = 4 * HOUR_MS;
 /** The latest few are enough to show a clash, and keep a pile of copies from costing its square. */
 const MOST_UNDER_WAY = 5;
+/** People step out of a duty this long, for lunch or a meeting. */
+const SHIFT_MS = 6 * HOUR_MS;
+/** Anything longer, such as a parking space or a 24-hour race, goes on while people do other things. */
+const LONGEST_DUTY_MS = 20 * HOUR_MS;
+
+const lengthOf = (step: PlanStep): number => endOf(step) - step.startMs;
 
 interface Pair {
   step: PlanStep;
@@ -21,7 +37,10 @@ interface Pair {
 
 function pairsIn({ party }: Check, find: (steps: PlanStep[]) => Pair[]): (Case & Pair)[] {
   const keepsBusy = (step: PlanStep): boolean =>
-    !isHeld(step) && canAttend(step, -Infinity) && step.trouble?.kind !== 'doubled';
+    !isHeld(step) &&
+    !(isDuty(step) && lengthOf(step) > LONGEST_DUTY_MS) &&
+    canAttend(step, -Infinity) &&
+    step.trouble?.kind !== 'doubled';
   return party.flatMap((travellers) =>
     find(travellers.journey.steps.filter(keepsBusy).sort((a, b) => a.startMs - b.startMs)).map((pair) => ({
       ...travellers,
@@ -34,7 +53,11 @@ function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
   const bothEnd = first.endMs !== null && second.endMs !== null;
   // A call at the moment that the van leaves is the call for that van.
   if (first.startMs === second.startMs && !bothEnd && isDuty(first) !== isDuty(second)) return false;
+  // That one is found as late to the airport.
+  if (isTransfer(first) && isFlight(second) && !second.connection) return false;
   if (!isDuty(first) || !isDuty(second)) return true;
+  const [shorter, longer] = lengthOf(first) < lengthOf(second) ? [first, second] : [second, first];
+  if (lengthOf(longer) >= SHIFT_MS && 3 * lengthOf(shorter) <= lengthOf(longer)) return false;
   const [here, there] = [first.item.location, second.item.location];
   if (here && there) return here !== there && foldText(here) !== foldText(there);
   const areCalls = first.item.type === 'callTime' && second.item.type === 'callTime';
@@ -54,21 +77,29 @@ function clashesIn(steps: PlanStep[]): Pair[] {
   return pairs;
 }
 
+/** An item that overlaps several others is one mistake. */
 export function clashes(check: Check): Finding[] {
-  return groupedBy(
+  const pairs = groupedBy(
     pairsIn(check, clashesIn),
     ({ step, earlier }) => `${step.item.id} ${earlier.item.id}`,
-  ).flatMap((cases) => {
+  );
+  const counts = new Map<string, number>();
+  for (const { item } of pairs.flatMap(([{ step, earlier }]) => [step, earlier]))
+    counts.set(item.id, (counts.get(item.id) ?? 0) + 1);
+  const countOf = ({ item }: PlanStep): number => counts.get(item.id) ?? 0;
+
+  return pairs.flatMap((cases) => {
     const [{ step, earlier }] = cases;
+    const [suspect, other] = countOf(earlier) > countOf(step) ? [earlier, step] : [step, earlier];
     return findingOf(check, {
       kind: 'twoPlaces',
       cases,
-      steps: [step, earlier],
+      steps: [suspect, other],
       words: (who) =>
         `${who} cannot be at both ${named(check, earlier)} and ${named(check, step)} on ${startInWords(step)}.`,
-      cause: step.item.type === 'flight' ? departureOf(step.item) : undefined,
-      fixes: [step, earlier]
-        .filter(({ item }) => item.type !== 'flight')
+      cause: isFlight(step) ? departureOf(step.item) : `${suspect.item.id} overlaps`,
+      fixes: [suspect, other]
+        .filter((one) => !isFlight(one))
         .map((one) => [takeOff(check, one, peopleIn(cases))]),
     });
   });
@@ -101,6 +132,13 @@ export function shortRests(check: Check): Finding[] {
     const { step, earlier } = least;
     const areAlike = cases.every((other) => other.earlier.item === earlier.item);
     const [rest, call] = [durationInWords(restOf(least)), `${named(check, step)} on ${startInWords(step)}`];
+    const restedMs = endOf(earlier) + step.weekend.minRestHours * HOUR_MS;
+    const isFreeUntilThen = cases.every(({ journey }) =>
+      journey.steps.every(
+        ({ item, startMs }) =>
+          item === step.item || startMs < step.startMs || startMs > restedMs + lengthOf(step),
+      ),
+    );
     return findingOf(check, {
       kind: 'shortRest',
       cases,
@@ -109,6 +147,7 @@ export function shortRests(check: Check): Finding[] {
         areAlike
           ? `Only ${rest} of rest for ${who} between ${named(check, earlier)} and ${call}.`
           : `Too little rest for ${who} before ${call}: only ${rest} after ${named(check, earlier)}.`,
+      fixes: isFreeUntilThen ? [[rideAt(check, step, peopleIn(cases), restedMs)]] : [],
       cause: areAlike ? landingOf((earlier.meets ?? earlier).item) : undefined,
     });
   });

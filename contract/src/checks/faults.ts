@@ -2,7 +2,7 @@ import type { FindAirport } from '../journey/overland';
 import type { PlanStep, Travellers } from '../journey/planJourneys';
 import { endOf, endZoneOf, timesOf } from '../journey/steps';
 import type { Weekend } from '../plan/weekends';
-import { instantInWords, toInstant } from '../time/time';
+import { HOUR_MS, instantInWords, MINUTE_MS, toInstant } from '../time/time';
 import { distinct, groupedBy, listInWords, type Finding, type NameOf } from './finding';
 import type { Fix, FixEdit } from './readiness';
 
@@ -18,12 +18,11 @@ export interface Case extends Travellers {
   step: PlanStep;
 }
 
-interface Fault {
+interface Fault extends Pick<Finding, 'cause' | 'settlesCause'> {
   kind: string;
   cases: Pick<Case, 'userIds'>[];
   steps: PlanStep[];
   words: (who: string) => string;
-  cause?: string | undefined;
   fixes?: Fix[];
 }
 
@@ -76,10 +75,16 @@ export function rideAt(check: Check, { item }: PlanStep, userIds: string[], star
     : { ...edit, action: 'split', words: `Give ${namesOf(check, userIds)} their own ${item.title}, ${when}` };
 }
 
+/** Has a ride reach the airport when the weekend asks. It is taken to last an hour unless it has an end. */
+export function rideInTime(check: Check, ride: PlanStep, flight: PlanStep, userIds: string[]): FixEdit {
+  const leadMs = Math.max(HOUR_MS, flight.weekend.airportLeadMinutes * MINUTE_MS);
+  return rideAt(check, ride, userIds, flight.readyMs - leadMs - (endOf(ride) - ride.startMs || HOUR_MS));
+}
+
 /** Nothing, for a fault that lies wholly in other weekends. */
 export function findingOf(
   check: Check,
-  { kind, cases, steps, words, cause, fixes = [] }: Fault,
+  { kind, cases, steps, words, cause, settlesCause, fixes = [] }: Fault,
   isOurs = false,
 ): Finding[] {
   const own = new Set(steps.filter(({ weekend }) => weekend === check.weekend).map(({ item }) => item.id));
@@ -98,6 +103,7 @@ export function findingOf(
       fixes,
       at: items[0]?.dueAt ?? check.weekend.startDate,
       cause,
+      settlesCause,
     },
   ];
 }

@@ -22,6 +22,8 @@ export interface Finding {
   until?: string | undefined;
   /** Findings that name the same cause are told as one. */
   cause?: string | undefined;
+  /** Mending this one settles the others of its cause, so their fixes are left out. */
+  settlesCause?: boolean | undefined;
 }
 
 export type NameOf = (userId: string) => string;
@@ -47,6 +49,15 @@ export function groupedBy<Value>(values: Value[], keyOf: (value: Value) => unkno
   return [...groups.values()];
 }
 
+/** First a fix that mends them all, then those for the first alone. */
+function fixesOfAll([first, ...rest]: [Finding, ...Finding[]]): Fix[] {
+  const [own] = first.fixes;
+  if (!own || first.settlesCause) return first.fixes;
+  const edits = [...own, ...rest.flatMap(({ fixes }) => fixes[0] ?? [])];
+  const whole = groupedBy(edits, ({ words }) => words).map(([edit]) => edit);
+  return own.length > 0 && whole.length > own.length ? [whole, ...first.fixes] : first.fixes;
+}
+
 /** The first finding of each cause takes in the rest. */
 export function oneForEachCause(findings: Finding[]): Finding[] {
   return groupedBy(findings, (finding) => finding.cause ?? finding).map((all) => ({
@@ -58,6 +69,7 @@ export function oneForEachCause(findings: Finding[]): Finding[] {
       .join(' '),
     userIds: distinct(all.flatMap(({ userIds }) => userIds)),
     itemIds: distinct(all.flatMap(({ itemIds }) => itemIds)),
+    fixes: fixesOfAll(all),
     roomIds: distinct(all.flatMap(({ roomIds }) => roomIds)),
   }));
 }

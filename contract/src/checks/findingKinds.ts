@@ -7,6 +7,7 @@ const BREAKS_JOURNEY = [
   'transferBeforeLanding',
   'beforeArrival',
   'afterDeparture',
+  'lateToAirport',
   'notThere',
   'twoFlights',
   'linkedToDelay',

@@ -1,8 +1,10 @@
 import { startingAt, UNLINKED } from '../plan/links';
 import { momentAt } from '../plan/moments';
 import type { Plan, PlanItem, PlanRoom } from '../plan/plan';
+import { withMomentsMoved } from '../plan/planEdits';
 import { keepingPeople } from '../plan/planRecords';
 import { overlaps, withOccupants } from '../plan/roomNights';
+import { nearestInstant } from '../time/time';
 import { distinct } from './finding';
 import type { Fix, FixEdit } from './readiness';
 
@@ -17,6 +19,10 @@ function itemsAfter(item: PlanItem, edit: ItemEdit, newId: () => string): PlanIt
   switch (edit.action) {
     case 'land':
       return [{ ...item, end: momentAt(edit.endAt, item.end ?? item.start) }];
+    case 'rezone': {
+      const where = { zone: edit.zone, zoneSource: 'chosen' } as const;
+      return [withMomentsMoved(item, ({ wall }) => momentAt(nearestInstant(wall, edit.zone), where))];
+    }
     case 'takeOff':
       return [without(edit.userIds)];
     case 'putOn':

@@ -1,8 +1,9 @@
 import { unlikelyFlightTime } from '../flights/distance';
 import { USUAL_TO_GET_OUT_MS } from '../journey/ground';
 import type { PlanStep } from '../journey/planJourneys';
-import { endOf, endZoneOf, isDuty, isFlight, isLost, isTransfer, sameClocks } from '../journey/steps';
-import { goesToAirport, isHireCar, soundsLikeBase } from '../journey/wordSigns';
+import { MISSED_UNDER_MS } from '../journey/route';
+import { endOf, endZoneOf, isDuty, isFlight, isHeld, isLost, isTransfer, sameClocks } from '../journey/steps';
+import { goesToAirport, goesToHotel, isHireCar, soundsLikeBase, soundsOverland } from '../journey/wordSigns';
 import type { PlanItem } from '../plan/plan';
 import { addDays, DAY_MS, HOUR_MS, instantInWords, toInstant } from '../time/time';
 import {
@@ -14,14 +15,15 @@ import {
   peopleIn,
   putOn,
   rideAt,
+  rideInTime,
   startInWords,
   type Case,
   type Check,
 } from './faults';
-import { groupedBy, landingOf, type Finding } from './finding';
+import { departureOf, groupedBy, landingOf, type Finding } from './finding';
 import type { Fix } from './readiness';
 
-// What a flight lacks: a time that fits, a landing time, a ride from the airport, or a way back.
+// What a flight lacks: a time that fits, a landing time, a ride to or from the airport, or a way back.
 
 /** A transfer this long after the last of the work is the way home. */
 const ROAD_HOME_MS = 2.5 * HOUR_MS;
@@ -49,6 +51,7 @@ export function unlikelyTimes({ findAirport }: Check, items: PlanItem[]): Findin
         fixes: doubt.daysOut ? [[{ action: 'land', itemId: id, endAt, words }]] : [],
         at: start.at,
         cause: landingOf({ id }),
+        settlesCause: true,
       },
     ];
   });
@@ -75,6 +78,32 @@ export function missingLandings(check: Check): Finding[] {
       `${named(check, flight)} has no landing time, so ${who} may not be there for ${named(check, ride)} on ${startInWords(ride)}.`;
     const steps = [flight, ...group.map((found) => found.ride)];
     return findingOf(check, { kind: 'noLanding', cases: group, steps, words, cause: landingOf(flight.item) });
+  });
+}
+
+/** A ride that sets off before its flight, but is not there when the gate closes. */
+export function lateToAirport(check: Check): Finding[] {
+  const cases = check.party.flatMap((travellers) =>
+    travellers.journey.passages.flatMap(({ first: flight }) => {
+      const { steps } = travellers.journey;
+      const step = steps.slice(0, steps.indexOf(flight)).findLast(isTransfer);
+      if (!step || flight.startMs - endOf(step) >= MISSED_UNDER_MS || flight.trouble || flight.awaitsNews)
+        return [];
+      return step.trouble || isHeld(step) ? [] : [{ ...travellers, step, flight }];
+    }),
+  );
+  return groupedBy(cases, ({ step, flight }) => `${step.item.id} ${flight.item.id}`).flatMap((group) => {
+    const [{ step: ride, flight }] = group;
+    return findingOf(check, {
+      kind: 'lateToAirport',
+      cases: group,
+      steps: [ride, flight],
+      words: (who) =>
+        `${named(check, ride)} ${ride.endMs === null ? 'leaves' : 'arrives'} ${endInWords(ride)}, ` +
+        `too late for ${who} to catch ${named(check, flight)} on ${instantInWords(toInstant(flight.startMs), flight.item.startZone)}.`,
+      cause: departureOf(flight.item),
+      fixes: [[rideInTime(check, ride, flight, peopleIn(group))]],
+    });
   });
 }
 
@@ -134,22 +163,38 @@ export function missingRides(check: Check): Finding[] {
   });
 }
 
+function isRoadHome(step: PlanStep): boolean {
+  const { item } = step;
+  if (step.meets || goesToAirport(item)) return false;
+  const isLong = endOf(step) - step.startMs >= ROAD_HOME_MS;
+  if (isTransfer(step)) return isLong || soundsLikeBase(item) || (soundsOverland(item) && !goesToHotel(item));
+  // "Load the truck" is work, but not if it takes until another day.
+  return isDuty(step) && endOf(step) - step.startMs > DAY_MS / 2 && soundsOverland(item);
+}
+
+/** Their next bed, on the same clocks and with no flight to it, begins as this one ends. */
+function drivesOn({ visits, spells }: Case['journey'], weekend: Check['weekend']): boolean {
+  const index = visits.findIndex((visit) => visit.weekend === weekend);
+  const [here, next] = [visits[index], visits[index + 1]];
+  if (!here || !next || !sameClocks(Date.parse(weekend.endDate), weekend.timezone, next.weekend.timezone))
+    return false;
+  const fliesThere = spells.some(({ weekends, arrival }) => arrival && weekends.includes(next.weekend));
+  return (
+    !fliesThere && here.stays.some(({ checkOut }) => next.stays.some(({ checkIn }) => checkIn === checkOut))
+  );
+}
+
 function isLeftThere({ journey, step: flight, back }: Arrival, { weekend }: Check): boolean {
   if (back) return false;
   const after = journey.steps.filter(
     (step) => step.weekend === weekend && step.plannedStartMs > flight.plannedStartMs,
   );
-  const lastWork = after.filter((step) => isDuty(step) && !soundsLikeBase(step.item)).at(-1);
-  const goesByRoad = after.some(
-    (step) =>
-      isTransfer(step) &&
-      !step.meets &&
-      !goesToAirport(step.item) &&
-      step.startMs > (lastWork ?? flight).startMs &&
-      (endOf(step) - step.startMs >= ROAD_HOME_MS || soundsLikeBase(step.item)),
-  );
+  const lastWork = after.findLast((step) => isDuty(step) && !soundsLikeBase(step.item) && !isRoadHome(step));
+  const goesByRoad = after.some((step) => step.startMs > (lastWork ?? flight).startMs && isRoadHome(step));
   return (
-    !goesByRoad && (lastWork !== undefined || sameClocks(endOf(flight), endZoneOf(flight), weekend.timezone))
+    !goesByRoad &&
+    !drivesOn(journey, weekend) &&
+    (lastWork !== undefined || sameClocks(endOf(flight), endZoneOf(flight), weekend.timezone))
   );
 }
 

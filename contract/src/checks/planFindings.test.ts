@@ -118,6 +118,42 @@ describe('a sound plan has no finding', () => {
         home,
       ],
     ],
+    ...['Fahrt zum Flughafen', 'Navette vers l’aéroport', 'Team coach'].map((title) => [
+      `“${title}” before the flight, with no ride at the far end`,
+      [item('transfer', title, '13 06:00'), out, call, home],
+    ]),
+    [
+      'any ride that is linked to the departure',
+      [
+        item('transfer', 'Kisbusz', '13 11:00', undefined, {
+          follows: { itemId: 'LHR-BLQ', edge: 'start', minutes: -250 },
+        }),
+        flight('LHR-BLQ', '13 14:10', '13 17:25'),
+        home,
+      ],
+    ],
+    [
+      'a car for the weekend, by any name',
+      [out, item('transfer', 'Golf', '13 13:00', '17 08:00'), call, home],
+    ],
+    [
+      'a hire car in Italian',
+      [...shared(out, home), van, item('other', 'Ritiro noleggio', '13 13:00', undefined, ZOE)],
+    ],
+    [
+      'parking for the whole trip',
+      [item('other', 'Parking', '13 06:30', '17 13:00', LONDON), out, van, home],
+    ],
+    ['the bus to that car park', [out, home, item('transfer', 'Bus to airport car park', '17 12:50')]],
+    [
+      'lunch during a day in the garage',
+      [
+        item('callTime', 'Work', '15 08:00', '15 20:00', { location: 'Garage 12' }),
+        item('other', 'Lunch', '15 12:00', '15 13:00', { location: 'Hospitality' }),
+      ],
+    ],
+    ['home by road, with no end', [out, call, item('transfer', 'Rückfahrt mit LKW', '16 20:00')]],
+    ['driving home as a duty', [out, call, item('other', 'Drive the truck back', '17 08:00', '18 20:00')]],
     ['home with the truck', [out, call, item('transfer', 'Truck', '17 06:00', '18 18:00')]],
     [
       'no landing time, and no transfer until morning',
@@ -145,6 +181,11 @@ describe('a sound plan has no finding', () => {
       'a flight home filed under the next',
       imola([out], [['ilka', 13, 17]]),
       next([home, flight('LHR-BCN', '20 09:00', '20 12:10')], [['ilka', 20, 24]]),
+    ],
+    [
+      'by road to the next, whose flights are not booked yet',
+      imola([out, call], [['ilka', 13, 17]]),
+      planAt(BARCELONA, [], [['ilka', 17, 24]]),
     ],
     [
       'a home race next',
@@ -307,5 +348,80 @@ test('Munich to San Francisco in 35 hours is one finding, with the van and the b
     kind: 'unlikelyTime',
     message: expect.stringContaining('MUC to SFO in 35 h 40 min is too long for 9,400 km.'),
     fix: ['Let MUC-SFO land on Wed 12 May 18:40 (UTC-7)'],
+  });
+});
+
+test.each([
+  ['Navetta per l’albergo', ''],
+  ['Shuttle zum Hotel', ''],
+  ['Pickup BLQ', ''],
+  ['Van', 'Bologna airport'],
+])('“%s” %s is left behind by a later flight on the same clocks', (title, location) => {
+  const flights = [flight('MUC-BLQ', '13 16:20', '13 17:25'), flight('BLQ-MUC', '17 10:00', '17 11:10')];
+  const { fix } = onlyFinding(
+    imola([...flights, item('transfer', title, '13 11:00', undefined, { location })]),
+  );
+  expect(fix).toEqual([`Move ${title} to Thu 13 May 18:10 (UTC+2)`]);
+});
+
+test.each([
+  ['afterDeparture', 'Shuttle zum Flughafen', '17 14:00', undefined],
+  ['afterDeparture', 'Van to BLQ', '17 14:00', undefined],
+  ['afterDeparture', 'Bus from the hotel', '17 11:00', '17 12:00'],
+  ['lateToAirport', 'Van', '17 08:50', '17 09:50'],
+  ['lateToAirport', 'Van', '17 09:30', '17 10:30'],
+  ['lateToAirport', 'Van', '17 09:50', undefined],
+])('%s: “%s” at %s is moved to catch the flight home', (kind, title, start, end) => {
+  expect(onlyFinding(imola([out, item('transfer', title, start, end), home]))).toMatchObject({
+    kind,
+    fix: [`Move ${title} to Mon 17 May 07:00 (UTC+2)`],
+  });
+});
+
+test.each([
+  [item('callTime', 'Meet at Silverstone Circuit', '13 05:30'), 'Thu 13 May 05:30 (UTC+1)'],
+  [item('transfer', 'Coach', '17 12:00'), 'Mon 17 May 12:00 (UTC+1)'],
+])('an item at home that was left on the venue’s clock can be put on its own', (atHome, when) => {
+  const plan = imola([out, van, home, atHome]);
+  const [, fix] = onlyFinding(plan).fixes;
+  expect(fix[0].words).toContain(when);
+  expect(check(planAfterFix(plan, fix, String))).toEqual([]);
+});
+
+test('a hire car is no bed', () => {
+  const car = item('transfer', 'Hire car', '13 13:00', '17 08:00');
+  expect(onlyFinding(imola([out, car, home], [['ilka', 13, 16]])).kind).toBe('noBed');
+});
+
+describe('one Fix mends all that one cause breaks', () => {
+  const beds = [['ilka', 13, 17]];
+
+  test('a flight home that is delayed overnight', () => {
+    const plan = imola([out, home, item('transfer', 'Coach', '17 12:00', undefined, LONDON)], beds);
+    expect(onlyFinding(plan, [statusOf(home, 'delayed', '18 09:00')]).fix).toEqual([
+      'Move Coach to Tue 18 May 11:00 (UTC+1)',
+      'Keep Ilka in the same room for the night of Mon 17 May',
+    ]);
+  });
+
+  test('a landing after midnight, before an early call', () => {
+    const plan = imola([out, van, item('callTime', 'Call', '14 06:00'), home]);
+    expect(onlyFinding(plan, [statusOf(out, 'delayed', '13 21:00')]).fix).toHaveLength(2);
+  });
+
+  test('of two flights home, the bed shows which is meant', () => {
+    const plan = imola([out, flight('BLQ-LGW', '16 20:00', '16 21:20'), home], beds);
+    expect(onlyFinding(plan).fix).toEqual(['Take Ilka off BLQ-LGW, Sun 16 May 20:00 (UTC+2)']);
+  });
+
+  test('a second way home, with a connection', () => {
+    const legs = [flight('BLQ-FRA', '18 07:00', '18 08:30'), flight('FRA-LHR', '18 10:00', '18 10:40')];
+    expect(onlyFinding(imola([out, home, ...legs])).fix).toHaveLength(2);
+  });
+
+  test('an end typed as pm', () => {
+    const shuttle = item('transfer', 'Shuttle', '15 07:00', '15 19:30');
+    const plan = imola([shuttle, call, item('other', 'Qualifying', '15 15:00', '15 16:00')]);
+    expect(onlyFinding(plan).itemIds).toEqual(['Shuttle', 'Garage call', 'Qualifying']);
   });
 });

@@ -9,7 +9,13 @@ import { leftByCopy } from './copyFindings';
 import { withLinkedDelays } from './delayFindings';
 import { oneForEachCause, type Finding, type NameOf } from './finding';
 import { editsItem } from './fixes';
-import { missingLandings, missingRides, missingWaysHome, unlikelyTimes } from './flightFindings';
+import {
+  lateToAirport,
+  missingLandings,
+  missingRides,
+  missingWaysHome,
+  unlikelyTimes,
+} from './flightFindings';
 import type { Fix } from './readiness';
 import { roomFindings } from './roomFindings';
 import { troubleFindings } from './troubleFindings';
@@ -64,6 +70,7 @@ export function planFindings(
     ...unlikelyTimes(check, plan.items),
     ...missingLandings(check),
     ...withLinkedDelays(checked, troubleFindings(check)),
+    ...lateToAirport(check),
     ...clashes(check),
     ...shortRests(check),
     ...missingRides(check),

@@ -13,6 +13,7 @@ const fixEditSchema = z.discriminatedUnion('action', [
   editOfItem.extend({ action: z.literal('move'), userIds, startAt: instantSchema }),
   editOfItem.extend({ action: z.literal('split'), userIds, startAt: instantSchema }),
   editOfItem.extend({ action: z.literal('wait'), delayMinutes: z.int() }),
+  editOfItem.extend({ action: z.literal('rezone'), zone: z.string() }),
   editOfItem.extend({ action: z.literal('land'), endAt: instantSchema }),
   z.object({ action: z.literal('release'), words: z.string(), kind: z.enum(LISTED_KINDS), userId: idSchema }),
   z.object({

@@ -86,6 +86,14 @@ function subjectOf(
   return { userIds, who: listInWords(userIds.map(nameOf).sort()), isOne: userIds.length === 1 };
 }
 
+/** The cause, where it is only a delay of the flight out that keeps someone for those nights. */
+function delayBehind({ departure, bedless: [first = ''] }: Away): string | undefined {
+  const isKept = departure && departure.startMs > departure.plannedStartMs;
+  return isKept && first >= nightAt(departure.plannedStartMs, departure.item.startZone)
+    ? landingOf(departure.item)
+    : undefined;
+}
+
 /** Those who lack a bed on the same nights are one finding. Its fix lets them keep the room that they have. */
 function missingBeds(guests: Guest[], nameOf: NameOf): Finding[] {
   return groupedBy(guests, ({ away }) => away.bedless.join()).flatMap((alike) => {
@@ -101,10 +109,16 @@ function missingBeds(guests: Guest[], nameOf: NameOf): Finding[] {
     const added = nightsInWords(distinct(stays.flatMap(nightsIn)).sort());
     const words = `Keep ${subjectOf(stays, nameOf).who} in the same room for ${added}`;
     const fixes = stays.length > 0 ? [[{ action: 'stay' as const, stays, words }]] : [];
+    const [cause, ...others] = distinct(alike.map(({ away }) => delayBehind(away)));
     return finding(
       'noBed',
       nights,
-      { userIds, fixes, fixInWeekendId: fixes.length > 0 ? undefined : alike[0].away.bedlessAt?.id },
+      {
+        userIds,
+        fixes,
+        cause: others.length > 0 ? undefined : cause,
+        fixInWeekendId: fixes.length > 0 ? undefined : alike[0].away.bedlessAt?.id,
+      },
       (when) => `${who} ${isOne ? 'has' : 'have'} no bed on ${when}.`,
     );
   });

@@ -1,7 +1,10 @@
 import { kilometresBetween, kilometresInWords } from '../flights/distance';
+import { nightAt } from '../journey/nightsAway';
 import type { PlanStep } from '../journey/planJourneys';
-import { isFlight, isLost } from '../journey/steps';
+import { endOf, endZoneOf, isFlight, isLost, isTransfer } from '../journey/steps';
 import { connectionInWords } from '../journey/troubleWords';
+import { holdsNight } from '../plan/roomNights';
+import { HOUR_MS, instantInWords, nearestInstant } from '../time/time';
 import {
   byItem,
   casesOf,
@@ -10,17 +13,21 @@ import {
   named,
   peopleIn,
   rideAt,
+  rideInTime,
   startInWords,
   takeOff,
   type Case,
   type Check,
 } from './faults';
 import { departureOf, groupedBy, landingOf, listInWords, type Finding } from './finding';
+import type { Fix } from './readiness';
 
 // What people's journeys say is broken, gathered by its cause.
 
 type Group = [Case, ...Case[]];
 type Kind = NonNullable<PlanStep['trouble']>['kind'];
+
+const RIDE_TO_FLIGHT_WITHIN_MS = 5 * HOUR_MS;
 
 const causeOf = ({ step }: Case): PlanStep => step.trouble?.cause ?? step;
 
@@ -50,6 +57,20 @@ function connectionVerdict(check: Check, step: PlanStep): string {
   const wait = connectionInWords(step);
   const verdict = isMissed ? `${(step.connection?.wait?.ms ?? 0) > 0 ? 'likely ' : ''}missed` : 'at risk';
   return `${named(check, step)} is ${verdict}${wait && `: ${wait.toLowerCase()}`}.`;
+}
+
+/** An item at home that was left on the weekend's clock only seems to be missed, and reminds at the wrong time. */
+function onHomeClock({ journey, step }: Case, flight: PlanStep): Fix {
+  const passage = journey.passages.find(({ flights }) => flights.some(({ item }) => item === flight.item));
+  const { id: itemId, title, start, assigneeIds } = step.item.record;
+  const isTheirs = assigneeIds.every((userId) => flight.item.record.assigneeIds.includes(userId));
+  if (!passage || !isTheirs || start.zone !== step.weekend.timezone) return [];
+  const { first, last } = passage;
+  const zone = last.isInbound ? first.item.startZone : endZoneOf(last);
+  const at = nearestInstant(start.wall, zone);
+  const fits = last.isInbound ? Date.parse(at) < first.plannedStartMs : Date.parse(at) >= endOf(last);
+  const words = `If ${title} is ${last.isInbound ? 'before they fly' : 'after they land'}, put it on the clock there: ${instantInWords(at, zone)}`;
+  return fits && zone !== start.zone ? [{ action: 'rezone', itemId, zone, words }] : [];
 }
 
 function lateLanding(check: Check, cases: Group): Finding[] {
@@ -87,7 +108,15 @@ function lateLanding(check: Check, cases: Group): Finding[] {
       ? 'connectionAtRisk'
       : onTheGround;
   const steps = [...onward.filter(isLost), ...late, ...cases.map(({ step }) => step), flight];
-  return findingOf(check, { kind, cases, steps, words, cause: landingOf(flight.item), fixes: [edits] });
+  const rezoned = ground.flatMap(([found]) => onHomeClock(found, flight));
+  const fixes = rezoned.length === ground.length ? [edits, rezoned] : [edits];
+  return findingOf(check, { kind, cases, steps, words, cause: landingOf(flight.item), fixes });
+}
+
+function hasRideTo({ journey }: Case, { startMs }: PlanStep): boolean {
+  return journey.steps.some(
+    (ride) => isTransfer(ride) && ride.startMs < startMs && startMs - ride.startMs < RIDE_TO_FLIGHT_WITHIN_MS,
+  );
 }
 
 function leftBehind(check: Check, cases: Group): Finding[] {
@@ -95,26 +124,42 @@ function leftBehind(check: Check, cases: Group): Finding[] {
   const groups = byItem(cases);
   const steps = groups.map(([{ step }]) => step);
   const what = listInWords(steps.map((step) => `${named(check, step)} on ${startInWords(step)}`));
+  const edits = groups.map((group) => {
+    const [{ step }] = group;
+    return isTransfer(step) && !hasRideTo(group[0], flight)
+      ? rideInTime(check, step, flight, peopleIn(group))
+      : takeOff(check, step, peopleIn(group));
+  });
   return findingOf(check, {
     kind: 'afterDeparture',
     cases,
     steps: [...steps, flight],
     words: (who) => `${named(check, flight)} leaves ${startInWords(flight)} with ${who}, before ${what}.`,
     cause: departureOf(flight.item),
-    fixes: [groups.map((group) => takeOff(check, group[0].step, peopleIn(group)))],
+    fixes: [edits],
   });
 }
 
 function twoFlights(check: Check, cases: Group): Finding[] {
-  const steps = [cases[0].step, causeOf(cases[0])];
+  const [{ step: later, journey }] = cases;
+  const earlier = causeOf(cases[0]);
+  const steps = [later, earlier];
+  // Their bed shows which of the two was meant.
+  const [night = '', laterNight] = [earlier, later].map(({ startMs, item }) =>
+    nightAt(startMs, item.startZone),
+  );
+  const stays = journey.visits.flatMap((visit) => visit.stays);
+  const sleepsBetween = stays.some((stay) => holdsNight(stay, night));
+  const isLaterMeant = stays.length > 0 && night !== laterNight && sleepsBetween !== earlier.isInbound;
   const both = steps.map((step) => `${named(check, step)} on ${startInWords(step)}`).reverse();
   return findingOf(check, {
     kind: 'twoFlights',
     cases,
     steps,
-    words: (who) =>
-      `Two flights ${causeOf(cases[0]).isInbound ? 'out' : 'home'} for ${who}: ${both.join(' and ')}.`,
-    fixes: steps.map((step) => [takeOff(check, step, peopleIn(cases))]),
+    words: (who) => `Two flights ${earlier.isInbound ? 'out' : 'home'} for ${who}: ${both.join(' and ')}.`,
+    cause: (earlier.isInbound ? landingOf : departureOf)(earlier.item),
+    settlesCause: true,
+    fixes: (isLaterMeant ? [earlier, later] : steps).map((step) => [takeOff(check, step, peopleIn(cases))]),
   });
 }
 
@@ -127,7 +172,12 @@ function notThere(check: Check, cases: Group): Finding[] {
     `${who} will not be in ${there.city} (${there.code}) for ${named(check, leaves)} on ${startInWords(leaves)}: ` +
     `${named(check, came)} lands ${endInWords(came)} in ${here.city} (${here.code}), ` +
     `${kilometresInWords(kilometresBetween(here, there))} away.`;
-  const fixes = [[takeOff(check, leaves, peopleIn(cases))]];
+  const legsOn = cases.flatMap((found) => {
+    const { flights = [found.step] } =
+      found.journey.passages.find((way) => way.flights.includes(found.step)) ?? {};
+    return flights.slice(flights.indexOf(found.step)).map((step) => ({ ...found, step }));
+  });
+  const fixes = [byItem(legsOn).map((group) => takeOff(check, group[0].step, peopleIn(group)))];
   return findingOf(check, { kind: 'notThere', cases, steps: [leaves, ...cases.map(causeOf)], words, fixes });
 }
 
@@ -140,11 +190,11 @@ export function troubleFindings(check: Check): Finding[] {
     ...groupedBy(upsets, (found) => rootOf(found).item).flatMap((cases) =>
       (isLost(rootOf(cases[0])) ? lostFlight : lateLanding)(check, cases),
     ),
-    ...groupedBy(ofKind('afterDeparture'), (found) => causeOf(found).item).flatMap((cases) =>
-      leftBehind(check, cases),
-    ),
     ...groupedBy(ofKind('doubled'), (found) => `${found.step.item.id} ${causeOf(found).item.id}`).flatMap(
       (cases) => twoFlights(check, cases),
+    ),
+    ...groupedBy(ofKind('afterDeparture'), (found) => causeOf(found).item).flatMap((cases) =>
+      leftBehind(check, cases),
     ),
     ...byItem(ofKind('elsewhere')).flatMap((cases) => notThere(check, cases)),
   ];

@@ -1,6 +1,5 @@
-import { foldText } from '../text/matching';
 import type { Weekend } from '../plan/weekends';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, offsetMinutes } from '../time/time';
 import type { FindAirport } from './overland';
 import type { Passage } from './route';
 import { duringWeekend, endZoneOf, isDuty, isTransfer, plannedEndOf, sameClocks, type Step } from './steps';
@@ -8,6 +7,7 @@ import {
   goesToAirport,
   goesToHotel,
   namesAirport,
+  namesVenue,
   soundsLikeBase,
   soundsLikeDeparture,
   soundsLikeVenue,
@@ -15,6 +15,8 @@ import {
 
 /** A call or a transfer this long before a flight may be the start of that journey. */
 const SETTING_OFF_MS = { least: 30 * MINUTE_MS, most: 6 * HOUR_MS };
+/** Hardly any flight leaves between midnight and this time of day. */
+const FIRST_FLIGHTS_MS = 6 * HOUR_MS;
 
 /** What only the office knows. With it the journey finds more; it never finds otherwise. */
 export interface Knowledge {
@@ -39,8 +41,18 @@ export interface UnmetLanding {
 
 export function isPlainlyAtVenue({ item, weekend }: Step, { seenAtVenue }: Knowledge): boolean {
   if (item.startZone !== weekend.timezone || soundsLikeBase(item)) return false;
-  const isNamed = weekend.venue !== '' && foldText(item.location).includes(foldText(weekend.venue));
-  return isNamed || soundsLikeVenue(item) || seenAtVenue?.has(item.id) === true;
+  return seenAtVenue?.has(item.id) === true || soundsLikeVenue(item) || namesVenue(item, weekend.venue);
+}
+
+/** A ride that is timed to catch the flight, and is linked to it or too early in the day to have met another. */
+function catchesFlight({ item, plannedStartMs }: Step, { first, last }: Passage): boolean {
+  if (item.follows?.itemId === first.item.id && item.follows.edge === 'start') return true;
+  const leadMs = first.plannedStartMs - plannedStartMs;
+  if (leadMs < SETTING_OFF_MS.least || leadMs > SETTING_OFF_MS.most) return false;
+  const otherLeftMs = plannedStartMs - (plannedEndOf(last) - first.plannedStartMs);
+  return (
+    (otherLeftMs + offsetMinutes(otherLeftMs, first.item.startZone) * MINUTE_MS) % DAY_MS < FIRST_FLIGHTS_MS
+  );
 }
 
 /**
@@ -60,8 +72,7 @@ export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding)
   if (weekend !== reaches || plannedStartMs < approach.notBeforeMs) return false;
 
   const leaves = passage.flights.find(({ startMs }) => startMs > plannedStartMs) ?? last;
-  const origin = findAirport?.(leaves.item.from ?? '');
-  if (soundsLikeBase(item) || soundsLikeDeparture(item) || (origin && namesAirport(item, origin)))
+  if (soundsLikeBase(item) || soundsLikeDeparture(item) || namesAirport(item, leaves.item.from, findAirport))
     return false;
   if (approach.seenAtVenue?.has(item.id)) return true;
 
@@ -69,13 +80,17 @@ export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding)
   const isOnEventDay = duringWeekend(weekend)(step);
   if (!isOnEventDay && leadMs > (isDuty(step) ? DAY_MS : 2 * DAY_MS)) return false;
   if (isPlainlyAtVenue(step, approach)) return true;
+  if (namesAirport({ title: '', location: item.location }, last.item.to, findAirport)) return true;
   const isTooLateToSetOff = first.plannedStartMs - plannedEndOf(step) < SETTING_OFF_MS.least;
   if (isDuty(step)) return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leadMs > SETTING_OFF_MS.most);
 
   // A transfer that was left behind when the flight moved leaves the landing unmet.
   if (!unmet) return false;
   if (goesToHotel(item) || (leaves === first && isTooLateToSetOff)) return true;
+  if (catchesFlight(step, passage)) return false;
+  if (namesAirport(item, last.item.to, findAirport)) return true;
   // Without the airport's name, "Taxi to Heathrow" would pass for one.
+  const origin = findAirport?.(leaves.item.from ?? '');
   if (!origin) return false;
   return plannedStartMs < unmet.missedWorkMs || !sameClocks(plannedStartMs, item.startZone, origin.zone);
 }

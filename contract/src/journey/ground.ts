@@ -13,7 +13,7 @@ import {
   plannedEndOf,
   type Step,
 } from './steps';
-import { goesToAirport, isHireCar } from './wordSigns';
+import { goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeBase } from './wordSigns';
 
 // What a person's flights mean for their steps on the ground.
 
@@ -35,6 +35,11 @@ function postpone(step: Step, startMs: number): void {
   step.startMs = startMs;
 }
 
+/** When they can be out of the airport. A plan that allows less than is usual is taken at its word. */
+function outOfAirportMs(flight: Step, { plannedStartMs }: Step): number {
+  return endOf(flight) + Math.max(0, Math.min(LEAST_TO_GET_OUT_MS, plannedStartMs - plannedEndOf(flight)));
+}
+
 function rideMeeting(flight: Step, steps: Step[]): Step | undefined {
   const within = (landsMs: number, waitMs: number) =>
     steps.filter(({ plannedStartMs }) => plannedStartMs >= landsMs && plannedStartMs <= landsMs + waitMs);
@@ -52,8 +57,7 @@ function waitForLanding(flight: Step, first: Step, steps: Step[]): number {
     const carriesOn = before.endMs !== null && plannedWaitMs >= 0 && plannedWaitMs <= CARRIES_ON_WITHIN_MS;
     if (ride !== first && !carriesOn) break;
     ride.meets = flight;
-    const leastMs = ride === first ? Math.max(0, Math.min(LEAST_TO_GET_OUT_MS, plannedWaitMs)) : 0;
-    if (ride.plannedStartMs < endOf(before) + leastMs) {
+    if (ride.plannedStartMs < (ride === first ? outOfAirportMs(flight, ride) : endOf(before))) {
       const isUsable = plannedWaitMs >= 0 && plannedWaitMs <= LONGEST_TO_GET_OUT_MS;
       postpone(ride, endOf(before) + (isUsable ? plannedWaitMs : USUAL_TO_GET_OUT_MS));
       ride.trouble = { kind: 'beforeArrival', cause: flight, arrivesMs: endOf(flight) };
@@ -101,10 +105,25 @@ function markArrival(steps: Step[], known: Approach): void {
   const arrivesMs = ride ? waitForLanding(flight, ride, beyond) : endOf(flight);
   for (const step of beyond) {
     const needsRide = ride !== undefined && step.plannedStartMs > ride.plannedStartMs;
-    if (!step.meets && step.plannedStartMs < (needsRide ? arrivesMs : endOf(flight)))
+    if (
+      !step.meets &&
+      step.plannedStartMs < Math.max(needsRide ? arrivesMs : 0, outOfAirportMs(flight, step))
+    )
       step.trouble = { kind: 'beforeArrival', cause: flight, arrivesMs };
   }
   for (const step of checkIns) postpone(step, arrivesMs);
+}
+
+/** Whether a transfer that is due after a flight has left was meant to take them to it. */
+function wasToCatch(
+  { item, plannedStartMs }: Step,
+  { first, last }: Passage,
+  { findAirport }: Knowledge,
+): boolean {
+  if (goesToAirport(item)) return true;
+  if (plannedStartMs - first.startMs > 4 * MEETS_WITHIN_MS) return false;
+  const isBehind = leavesHotel(item) || namesAirport(item, first.item.from, findAirport);
+  return isBehind && !soundsLikeBase(item) && !namesAirport(item, last.item.to, findAirport);
 }
 
 /** Work at the venue, or the ride to the airport, once the flight out has left. */
@@ -123,7 +142,7 @@ function markDeparture(
     const isLeftBehind = isDuty(step)
       ? isInTheAir(passage, step) || (isOnEventDay(step) && isPlainlyAtVenue(step, knowledge))
       : isTransfer(step) &&
-        goesToAirport(item) &&
+        wasToCatch(step, passage, knowledge) &&
         (!onward || onward.first.plannedStartMs - plannedStartMs > 8 * MEETS_WITHIN_MS);
     if (isLeftBehind) step.trouble = { kind: 'afterDeparture', cause: flight };
   }

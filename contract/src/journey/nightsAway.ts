@@ -6,7 +6,7 @@ import { addDays, DAY_MS, daysBetween, HOUR_MS, MINUTE_MS, offsetMinutes, toInst
 import type { Journey } from './journey';
 import { planJourneys, type PlannedItem, type PlanStep, type Travellers } from './planJourneys';
 import type { Spell } from './spells';
-import { duringWeekend, endOf, endZoneOf, isDuty, type Step } from './steps';
+import { duringWeekend, endOf, endZoneOf, isDuty, isHeld, isTransfer, type Step } from './steps';
 
 /** Whoever is on the ground at this hour needs a bed: after landing at 00:30, but not before a 01:30 flight. */
 const DEAD_OF_NIGHT = 4;
@@ -48,8 +48,8 @@ function nightsOfSpell(from: string, to: string): string[] {
 
 /** A night on a coach, or in a hotel that the office typed in as an item, needs no room. */
 function givesABed(step: Step): boolean {
-  const { type } = step.item;
-  return (type === 'transfer' || type === 'hotel') && endOf(step) - step.startMs > DEAD_OF_NIGHT * HOUR_MS;
+  const isLong = endOf(step) - step.startMs > DEAD_OF_NIGHT * HOUR_MS;
+  return isLong && (isTransfer(step) ? !isHeld(step) : step.item.type === 'hotel');
 }
 
 /** Where no flight marks an end of the trip: how far it surely runs, and how far it most likely does. */

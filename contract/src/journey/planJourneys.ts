@@ -39,7 +39,7 @@ export function neighbourhoodOf({ startDate, endDate }: Pick<Weekend, 'startDate
 }
 
 function plannedItem(record: PlanItem, index: number, flightStatus: FlightStatus | null): PlannedItem {
-  const { id, type, title, location, flightIata, from, to, start, end } = record;
+  const { id, type, title, location, flightIata, from, to, start, end, follows } = record;
   const [dueAt, startZone, endAt, endZone] = [start.at, start.zone, end?.at ?? null, end?.zone ?? null];
   const times = timesOf({ dueAt, endAt, flightStatus });
   return {
@@ -55,6 +55,7 @@ function plannedItem(record: PlanItem, index: number, flightStatus: FlightStatus
     endAt,
     endZone,
     flightStatus,
+    follows,
     times,
     record,
     index,

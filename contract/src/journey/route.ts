@@ -3,7 +3,7 @@ import { LONGEST_CONNECTION_MS } from './direction';
 import { endOf, endZoneOf, isLost, plannedEndOf, type JourneyItem, type Step } from './steps';
 
 /** Gates close about this long before a flight leaves. */
-const MISSED_UNDER_MS = 20 * MINUTE_MS;
+export const MISSED_UNDER_MS = 20 * MINUTE_MS;
 /** Airlines sell shorter connections than this, so one is at risk only once a delay has cut it. */
 const AT_RISK_UNDER_MS = 45 * MINUTE_MS;
 const CHANGE_OF_AIRPORT_MS = HOUR_MS;

@@ -1,4 +1,5 @@
 import type { FlightStatus } from '../flights/flightStatus';
+import type { Link } from '../plan/linkWords';
 import type { Weekend } from '../plan/weekends';
 import { DAY_MS, HOUR_MS, MINUTE_MS, offsetMinutes } from '../time/time';
 import type { Entry } from '../trip/trip';
@@ -12,6 +13,8 @@ const OPEN_DELAY_MS = 6 * HOUR_MS;
 type Place = 'location' | 'startZone' | 'endZone' | 'from' | 'to';
 export type JourneyItem = Pick<Entry, 'id' | 'type' | 'title' | 'dueAt' | 'endAt' | 'flightIata' | Place> & {
   flightStatus?: FlightStatus | null;
+  /** Known only to the office. */
+  follows?: Link | null;
   /** Its `timesOf`, where many journeys share the item. */
   times?: Times;
 };
@@ -130,10 +133,13 @@ export const endZoneOf = ({ item }: Step): string => item.endZone ?? item.startZ
 
 /** A stay or a hire car is held for days, and keeps nobody busy meanwhile. */
 export function isHeld(step: Step): boolean {
-  const { item } = step;
-  return (
-    item.type === 'hotel' || (endOf(step) - step.startMs > DAY_MS / 2 && !isFlight(step) && isHireCar(item))
-  );
+  const { item, weekend, startMs } = step;
+  if (item.type === 'hotel') return true;
+  if (endOf(step) - startMs <= DAY_MS / 2 || isFlight(step)) return false;
+  // Whatever it is called, no ride lasts from the weekend's first day to its last.
+  const days = [startMs, endOf(step)].map((ms) => dayAt(ms, weekend.timezone) * DAY_MS) as [number, number];
+  const lastsThrough = days[0] <= Date.parse(weekend.startDate) && days[1] >= Date.parse(weekend.endDate);
+  return isHireCar(item) || (isTransfer(step) && lastsThrough && weekend.startDate < weekend.endDate);
 }
 
 export function overAt(step: Step): number {

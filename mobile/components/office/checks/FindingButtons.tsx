@@ -47,7 +47,7 @@ export function FindingButtons({ weekendId, finding }: Props): ReactElement {
       : isAboutRooms(finding)
         ? navigation.navigate('OfficeRooms', { weekendId, roomId: roomIds[0], personId })
         : navigation.navigate('OfficeBoard', itemId ? { weekendId, itemId } : { weekendId, personId });
-  const rebooks = needsRebooking(finding);
+  const rebooks = needsRebooking(finding) || (kind === 'connectionAtRisk' && fixes.length === 0);
   const linkedMove = !rebooks && fixes.find((fix) => fix.every(({ action }) => action === 'wait'));
   const openFix = (): void => {
     if (itemId && rebooks) navigation.navigate('OfficeRebook', { weekendId, itemId });

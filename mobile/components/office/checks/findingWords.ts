@@ -7,6 +7,7 @@ const ITEM_KINDS: Record<string, string> = {
   transferBeforeLanding: 'Leaves before landing',
   beforeArrival: 'Before arrival',
   afterDeparture: 'After departure',
+  lateToAirport: 'Late to the airport',
   missedConnection: 'Missed connection',
   connectionAtRisk: 'Connection at risk',
   notThere: 'Not there',
