@@ -35,10 +35,10 @@ test('Check 4: a claim made offline is pending, outlives a restart and an edit, 
   await field(page, 'Amount').fill('18,40');
   await screenshot(page, 'claim-form');
   await button(page, 'Submit').click();
-  await expect(button(page, /18\.40 EUR.*Pending/)).toBeVisible();
+  await expect(button(page, /18\.40 GBP.*Pending/)).toBeVisible();
 
   await device.restart();
-  await button(page, /18\.40 EUR.*Pending/).click();
+  await button(page, /18\.40 GBP.*Pending/).click();
   await expect(page.getByAltText('Receipt')).toBeVisible();
   await screenshot(page, 'claim-sheet');
   await button(page, 'Edit').click();
@@ -52,7 +52,7 @@ test('Check 4: a claim made offline is pending, outlives a restart and an edit, 
   await button(page, 'Stay signed in').click();
   await device.restart('/expenses');
   await device.goOnline();
-  await expect(button(page, /1284\.50 EUR.*Submitted/)).toBeVisible();
+  await expect(button(page, /1284\.50 GBP.*Submitted/)).toBeVisible();
   const claims = await office.get('/expenses');
   expect(claims).toMatchObject([{ userId: ilka.id, amount: '1284.50', status: 'submitted' }]);
   const receipt = await sharp((await office.send('GET', claims[0].receiptUrl)).bytes).metadata();
@@ -68,10 +68,10 @@ test('Check 5: an amount of 0 is refused beside its field, and nothing is saved 
   const earlier = await newClaim(ilka, weekend.id, { amount: '98500', currency: 'JPY' });
   await page.setViewportSize(SMALL_PHONE.viewport);
   await device.signIn(ilka, '/expenses');
-  await expect(button(page, /98500\.00 JPY/)).toBeVisible();
+  await expect(button(page, /98500 JPY/)).toBeVisible();
   await expectWholeWords(page);
   await button(page, 'New expense').click();
-  await expect(field(page, 'Currency')).toHaveValue('JPY');
+  await expect(button(page, 'Currency: JPY')).toBeVisible();
   await chooseFile(page, 'Library', await phonePhoto());
   await button(page, 'Turn the photo').click();
   await expect(page.getByAltText('Your photo').last()).toHaveJSProperty('naturalWidth', 4032);
@@ -119,4 +119,90 @@ test('Check 6: approved and then paid shows as Paid with no Edit, and a late edi
   await page.keyboard.press('Escape');
   await expect(page.getByTestId('claim-totals')).toHaveText(/submitted62\.00 GBP.*paid18\.40 EUR/);
   await screenshot(page, 'expenses');
+});
+
+test('a pile of receipts goes in one after another, and nothing refused is a dead end', async ({
+  office,
+  device,
+  page,
+}) => {
+  const { ilka, weekend } = await traveller(office);
+  const { id } = await newClaim(ilka, weekend.id, { note: 'Dinner' });
+  await office.post(`/expenses/${id}/review`, { status: 'rejected', rejectReason: 'Leave out the wine' });
+  await device.signIn(ilka, '/expenses');
+  await button(page, /Rejected/).click();
+  await button(page, 'Correct and send again').click();
+  await field(page, 'Amount').fill('12');
+  await button(page, 'Submit').click();
+  await expect(button(page, /Dinner.*12\.00 EUR.*Submitted/)).toBeVisible();
+
+  await button(page, 'New expense').click();
+  await chooseFile(page, 'Library', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'));
+  await expect(page.getByText('This is a HEIC photo')).toBeVisible();
+  const roll = await sharp({ create: { width: 600, height: 4800, channels: 3, background: 'silver' } })
+    .jpeg()
+    .toBuffer();
+  await chooseFile(page, 'Library', roll);
+  await expect(page.getByText(/Hard to read.*200 × 1600/s)).toBeVisible();
+  await screenshot(page, 'crop-tall');
+  await button(page, 'Use photo').click();
+  await button(page, 'Currency: GBP').click();
+  await field(page, 'Search currencies').fill('yen');
+  await button(page, /^JPY/).click();
+  await field(page, 'Amount').fill('1,200');
+  await button(page, 'Submit and add another').click();
+  await expect(page.getByText('Your claim for 1200 JPY is saved.')).toBeVisible();
+  await expect(button(page, 'Currency: JPY')).toBeVisible();
+  await expect.poll(() => office.get('/expenses')).toHaveLength(3);
+  await screenshot(page, 'claim-another');
+
+  await page
+    .context()
+    .route('**/api/uploads', (route) => route.fulfill({ status: 413, body: 'Request Entity Too Large' }));
+  await chooseFile(page, 'Library', roll);
+  await button(page, 'Use photo').click();
+  await page.getByAltText('The photo to send').waitFor();
+  await field(page, 'Amount').fill('800');
+  await button(page, 'Submit').click();
+  await expect(button(page, /800 JPY.*too large for the proxy/)).toBeVisible();
+  await device.restart('/');
+  await button(page, /^Unsent/).click();
+  await screenshot(page, 'unsent');
+  await button(page, 'Discard: Claim for 800 JPY').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Nothing is waiting.')).toBeVisible();
+});
+
+test('the office sees what one person is owed, exports it and pays it together', async ({
+  office,
+  newDevice,
+}) => {
+  const [ana, dana] = await Promise.all(['Ana Roca', 'Dana Roca'].map((name) => newMember(office, name)));
+  const [home, away] = [await newWeekend(office), await newWeekend(office, { name: 'Belgian round' })];
+  for (const { id } of [home, away]) await newItem(office, id, { assigneeIds: [ana.id, dana.id] });
+  for (const { id } of [
+    await newClaim(ana, home.id),
+    await newClaim(ana, away.id, { amount: '10.10' }),
+    await newClaim(dana, home.id, { amount: '540', note: 'Taxi with Ana Roca' }),
+  ])
+    await office.post(`/expenses/${id}/review`, { status: 'approved' });
+  const desk = await (await newDevice(LAPTOP)).signIn(office, '/office/expenses');
+  const total = desk.getByTestId('claim-totals');
+  await desk.getByText('Approved', { exact: true }).click();
+  await field(desk, 'Person, weekend or note').fill('Ana Roca');
+  await expect(total).toHaveText('2 claims28.50 EUR');
+  await button(desk, 'Weekend: All').click();
+  await button(desk, /^Belgian round/).click();
+  await expect(total).toHaveText('1 claim10.10 EUR');
+  await button(desk, 'Weekend: Belgian round').click();
+  await button(desk, 'All').click();
+  const [sheet] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Export').click()]);
+  expect(sheet.suggestedFilename()).toBe('Expenses approved Ana Roca.xlsx');
+  await screenshot(desk, 'office-owed');
+  await desk.setViewportSize(SMALL_PHONE.viewport);
+  await expectAccessible(desk);
+  await screenshot(desk, 'office-owed-phone');
+  await button(desk, 'Mark 2 paid').click();
+  await button(desk, 'Mark paid').click();
+  await expect.poll(() => office.get('/expenses?status=approved')).toMatchObject([{ userId: dana.id }]);
 });

@@ -244,3 +244,46 @@ test('Settings changes the password and signs out', async ({ server, office, dev
   await button(page.getByRole('alertdialog').or(dialog(page)), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
+
+test('a new paper answers the open request, and can be corrected, removed, and tied by the office', async ({
+  office,
+  device,
+  page,
+  newDevice,
+}) => {
+  const ilka = await newMember(office, 'Ilka Varga');
+  await office.post('/paper-requests', { userId: ilka.id, type: 'passport', description: 'The photo page' });
+  const state = async () => (await ilka.get('/paper-requests'))[0].state;
+  await device.signIn(ilka, '/papers');
+  await button(page, 'New paper').click();
+  await expect(page.getByRole('radio', { name: 'The photo page' })).toBeChecked();
+  await photograph(page);
+  await field(page, 'Last 4 of its number').fill('4821');
+  await field(page, 'Country').fill('Hungary');
+  await screenshot(page, 'paper-form');
+  await button(page, 'Submit').click();
+  await expect.poll(state).toBe('fulfilled');
+
+  const [{ id }] = await ilka.get('/papers');
+  await office.post(`/papers/${id}/review`, { status: 'rejected', rejectReason: 'The number ends 4827' });
+  await button(page, /ends 4821.*Rejected/).click();
+  await button(page, 'Correct and send again').click();
+  await field(page, 'Last 4 of its number').fill('4827');
+  await button(page, 'Submit').click();
+  await button(page, /Hungary · number ends 4827.*Request fulfilled/).click();
+  await button(page, 'Remove').click();
+  await button(page, 'Remove paper').click();
+  await expect(button(page, /Passport.*Open/)).toBeVisible();
+
+  await newPaper(ilka, { expiresOn: inDays(-10) });
+  const desk = await (await newDevice(LAPTOP)).signIn(office, '/office/papers');
+  await button(desk, /Ilka Varga · Passport/).click();
+  await button(desk, 'Tie to it').waitFor();
+  await screenshot(desk, 'office-paper');
+  await button(desk, 'Tie to it').click();
+  await expect.poll(state).toBe('fulfilled');
+  await button(desk, 'Accept').click();
+  await expect(desk.getByText('This paper has expired')).toBeVisible();
+  await button(desk, 'Accept anyway').click();
+  await expect(desk.getByText('Nothing to review.')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PersonFrame } from '@/components/shell/PersonFrame';
 import { ActionButton, EmptyState } from '@/components/core';
-import { ClaimForm } from '@/components/expenses/ClaimForm';
+import { NewClaims } from '@/components/expenses/ClaimForm';
 import { ClaimRow } from '@/components/expenses/ClaimRow';
 import { ClaimDrawer } from '@/components/expenses/ClaimDrawer';
 import { ClaimTotals } from '@/components/expenses/ClaimTotals';
@@ -46,7 +46,7 @@ export default function ExpensesScreen(): ReactElement {
           message="Photograph a receipt to claim it back. It works with no connection."
         />
       )}
-      {openKey === 'new' && <ClaimForm onClose={close} />}
+      {openKey === 'new' && <NewClaims onClose={close} />}
       {opened && <ClaimDrawer line={opened} onClose={close} />}
     </PersonFrame>
   );

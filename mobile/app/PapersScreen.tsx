@@ -5,6 +5,7 @@ import { ReadState } from '@/components/loading/ReadState';
 import { PaperForm } from '@/components/papers/PaperForm';
 import { PaperRow } from '@/components/papers/PaperRow';
 import { PaperDrawer } from '@/components/papers/PaperDrawer';
+import { RemovePaperButton } from '@/components/papers/RemovePaperButton';
 import { RequestRow } from '@/components/papers/RequestRow';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/session/useActing';
@@ -19,6 +20,11 @@ export default function PapersScreen(): ReactElement {
   const request = requests.data?.find(({ id }) => id === openId);
   const entry = unsent.find(({ id }) => id === openId);
   const paper = papers.find(({ clientId }) => clientId === openId);
+  // A paper is looked at by its client id, and corrected by its own or through the request that it reopened.
+  const rejected = papers.find(
+    ({ id, type, rejectReason }) =>
+      rejectReason && (id === openId || (type === request?.type && rejectReason === request.rejectReason)),
+  );
   const drawer = { label: person.displayName, onClose: () => setOpenId(undefined) };
 
   return (
@@ -77,13 +83,29 @@ export default function PapersScreen(): ReactElement {
           />
         )
       )}
-      {(openId === 'new' || request || entry?.refusal) && (
-        <PaperForm request={request} refused={entry} onClose={drawer.onClose} />
+      {(openId === 'new' || request || rejected || entry?.refusal) && (
+        <PaperForm request={request} refused={entry} rejected={rejected} onClose={drawer.onClose} />
       )}
       {entry && !entry.refusal && (
         <PaperDrawer {...drawer} paper={entry.payload} source={{ unsent: entry }} />
       )}
-      {paper && <PaperDrawer {...drawer} paper={paper} source={{ ...paper, list: endpoints.papers.own }} />}
+      {paper && (
+        <PaperDrawer
+          {...drawer}
+          paper={paper}
+          source={{ ...paper, list: endpoints.papers.own }}
+          footer={
+            !readOnly && (
+              <>
+                {paper.status === 'rejected' && (
+                  <ActionButton label="Correct and send again" onPress={() => setOpenId(paper.id)} />
+                )}
+                <RemovePaperButton paper={paper} requests={requests.data} onRemoved={drawer.onClose} />
+              </>
+            )
+          }
+        />
+      )}
     </PersonFrame>
   );
 }

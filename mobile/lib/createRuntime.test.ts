@@ -8,6 +8,8 @@ import { startRealServer, type Office, type RealServer } from '@/testing/realSer
 import { TestPhone } from '@/testing/testPhone';
 import { endpoints } from '@/lib/api/endpoints';
 import { queryKeys } from '@/lib/query/queryKeys';
+import { changeClaim, claimLines } from './paperwork/claimLines';
+import { claimKind } from './paperwork/queueKinds';
 import type { Held } from './query/reads';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
@@ -228,4 +230,30 @@ describe('endings', () => {
     await signIn(await server.signIn(ilka.user.email));
     await soon(() => expect(delivered).toEqual(['claim, Ilka Varga']));
   });
+});
+
+test('a claim that was queued with a code that is no currency waits, receipt and all, to be corrected', async () => {
+  await signIn(ilka);
+  const { app, scope } = phone;
+  const fields = {
+    weekendId,
+    amount: '1200.00',
+    currency: 'YEN',
+    category: 'meals',
+    spentOn: '2024-07-02',
+  } as const;
+  const photo = {
+    name: 'receipt.pdf',
+    mime: 'application/pdf',
+    bytes: new TextEncoder().encode('%PDF-1.4\n%%EOF'),
+  };
+  await app.queue.add(claimKind, scope, { action: 'add', fields }, { photo });
+  await soon(() => expect(app.store.getState().queue[0]?.refusal?.fields.currency).toContain('YEN is not'));
+
+  const [line] = claimLines([], app.store.getState().queue as never);
+  await changeClaim(app.queue, scope, line!, { ...fields, currency: 'JPY' });
+  await soon(() => expect(app.store.getState().queue).toEqual([]));
+  expect(await office.call('GET', '/expenses')).toMatchObject([
+    { amount: '1200.00', currency: 'JPY', receiptMime: photo.mime },
+  ]);
 });

@@ -18,6 +18,7 @@ function PersonFiles({ scope }: { scope: Scope }): ReactNode {
   useRead({ scope, key: queryKeys.ownPapers, stored: true });
   useRead({ scope, key: queryKeys.ownPaperRequests, stored: true });
   useRead({ scope, key: queryKeys.ownExpenses, stored: true });
+  useRead({ scope, key: queryKeys.claimWeekends, stored: true });
   return useWeekendsAhead(scope).map(({ id }) => <WeekendFiles key={id} scope={scope} weekendId={id} />);
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { amountText, hundredthsOf, readAmount, totalsByCurrency } from './amounts';
+import { moneyText, readMoney, searchCurrencies } from './currencies';
 
 test.each([
   ['18,40', 1840],
@@ -49,3 +50,22 @@ test('totals are exact, and never cross currencies', () => {
     { amount: '0.30', currency: 'GBP' },
   ]);
 });
+
+test.each(['1,200', '1.200', '1 200', '1200.00', '1,200.00', '１，２００'])('%s yen are 1200', (amount) => {
+  const money = readMoney({ amount, currency: 'JPY' });
+  expect([money.amount, moneyText(money)]).toEqual(['1200.00', '1200 JPY']);
+});
+
+test.each([
+  ['12.50', 'JPY', 'no decimals'],
+  ['1,20', 'KRW', 'no decimals'],
+  ['100,001', 'JPY', 'at most 100000'],
+  ['1,200', 'EUR', 'two decimals'],
+  ['12.375', 'BHD', 'two decimals'],
+  ['5', 'YEN', 'YEN is not a currency'],
+  ['5', 'EUO', 'EUO is not a currency'],
+])('%s %s is refused', (amount, currency, words) =>
+  expect(() => readMoney({ amount, currency })).toThrow(words),
+);
+
+test('a currency is found by its name', () => expect(searchCurrencies('yen')[0].code).toBe('JPY'));

@@ -9,14 +9,20 @@ const GROUPED = [
   /^([1-9]\d{0,2}(?:\.\d{3})+),(\d{1,2})$/,
   /^([1-9]\d{0,2}(?:,\d{2,3})*,\d{3})\.(\d{1,2})$/,
 ];
+// With no decimals in the currency, any mark before three digits is a thousands mark.
+const GROUPED_WHOLE = /^([1-9]\d{0,2}(?:[.,]\d{3})+)$/;
+const WHOLE_HINT = 'This currency has no decimals. Enter a whole amount, such as 1200.';
 
 export type AmountReading = { hundredths: number; problem?: never } | { hundredths?: never; problem: string };
 
-/** Reads an amount as people type it. It never rounds, and never guesses what "1,284" means. */
-export function readAmount(typed: string): AmountReading {
+/** Reads an amount as people type it. It never rounds, and takes "1,284" only in a currency that `isWhole`. */
+export function readAmount(typed: string, isWhole = false): AmountReading {
   const text = typed.normalize('NFKC').trim();
   if (!/\d/.test(text) || /[^\d.,'’ -]/.test(text)) return { problem: 'Enter an amount such as 18.40.' };
-  const parts = [PLAIN, ...GROUPED].map((form) => form.exec(text.replace(/^-/, ''))).find(Boolean);
+  const parts = [PLAIN, ...GROUPED, ...(isWhole ? [GROUPED_WHOLE] : [])]
+    .map((form) => form.exec(text.replace(/^-/, '')))
+    .find(Boolean);
+  if (isWhole && (!parts || Number(parts[2] ?? 0) > 0)) return { problem: WHOLE_HINT };
   if (!parts) return { problem: 'Use at most two decimals and no thousands mark, such as 1284.50.' };
 
   const [, whole = '', decimals = ''] = parts;

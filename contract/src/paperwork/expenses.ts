@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountText, readAmount } from './amounts';
+import { readAmount } from './amounts';
 import {
   clientIdSchema,
   currencySchema,
@@ -19,15 +19,13 @@ const expenseCategorySchema = z.enum(['meals', 'transport', 'fuel', 'lodging', '
 const statusSchema = z.enum(EXPENSE_STATUSES, { error: 'Choose submitted, approved, rejected or paid.' });
 const versionSchema = z.int32({ error: 'Give the version of the claim that you saw.' });
 
-/** Takes an amount as typed, and gives it as "1284.50". */
+/** As it was typed. What it means depends on the currency: see `readMoney`. */
 const amountSchema = z
   .string({ error: 'Give the amount as text, such as "18.40".' })
   .max(30, 'Enter an amount such as 18.40.')
-  .transform((typed, context) => {
-    const { hundredths, problem } = readAmount(typed);
-    if (hundredths !== undefined) return amountText(hundredths);
-    context.addIssue({ code: 'custom', message: problem });
-    return z.NEVER;
+  .superRefine((typed, context) => {
+    const { problem } = readAmount(typed);
+    if (problem && readAmount(typed, true).problem) context.addIssue({ code: 'custom', message: problem });
   });
 
 export const expenseSchema = z.object({
@@ -85,5 +83,28 @@ export type ExpenseReview = z.infer<typeof expenseReviewSchema>;
 export const expenseQuerySchema = ownRowsQuerySchema.extend({
   status: statusSchema.optional(),
   weekendId: idSchema.optional(),
+  userId: idSchema.optional(),
 });
 export type ExpenseQuery = z.infer<typeof expenseQuerySchema>;
+
+const MAX_CLAIMS_IN_PAYMENT = 1000;
+
+/** `POST /expenses/payments`: one person's approved claims, as the office saw them. All are marked paid, or none. */
+export const paymentSchema = z.object({
+  clientId: clientIdSchema.optional(),
+  expenseIds: z
+    .array(idSchema, { error: 'List the claims by id.' })
+    .min(1, 'Choose a claim.')
+    .max(MAX_CLAIMS_IN_PAYMENT, `Pay at most ${MAX_CLAIMS_IN_PAYMENT} claims together. Choose a weekend.`),
+});
+
+/** A row of `GET /expenses/weekends`: a weekend that a claim can be for. */
+export const claimWeekendSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  /** The venue's, where its country is known. */
+  currency: z.string().optional(),
+});
+export type ClaimWeekend = z.infer<typeof claimWeekendSchema>;

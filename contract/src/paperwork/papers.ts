@@ -79,3 +79,6 @@ export const newPaperRequestSchema = paperRequestFieldsSchema.extend({
   clientId: clientIdSchema.optional(),
 });
 export type NewPaperRequest = z.infer<typeof newPaperRequestSchema>;
+
+/** `POST /paper-requests/:id/fulfil` */
+export const fulfilmentSchema = z.object({ paperId: idSchema });

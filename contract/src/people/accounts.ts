@@ -8,6 +8,7 @@ import {
   phoneSchema,
   requiredText,
 } from '../common/schemas';
+import { isCurrency } from '../paperwork/currencies';
 
 export const MIN_PASSWORD_LENGTH = 10;
 
@@ -89,7 +90,7 @@ export type LinkHolder = z.infer<typeof linkHolderSchema>;
 
 export const newTeamSchema = z.object({
   teamName: requiredText(100, "Enter the team's name."),
-  homeCurrency: currencySchema,
+  homeCurrency: currencySchema.refine(isCurrency, 'Enter a currency code such as EUR, GBP or USD.'),
   email: emailSchema,
   displayName: displayNameSchema,
 });

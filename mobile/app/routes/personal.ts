@@ -3,6 +3,7 @@ import { lazyScreen } from '../lazyScreen';
 export const personalRoutes = {
   Papers: { screen: lazyScreen(() => import('../PapersScreen')), linking: 'papers' },
   Expenses: { screen: lazyScreen(() => import('../ExpensesScreen')), linking: 'expenses' },
+  Unsent: { screen: lazyScreen(() => import('../UnsentScreen')), linking: 'unsent' },
   Party: { screen: lazyScreen(() => import('../PartyScreen')), linking: 'party/:weekendId' },
   Drivers: { screen: lazyScreen(() => import('../DriversScreen')), linking: 'drivers' },
   Settings: { screen: lazyScreen(() => import('../SettingsScreen')), linking: 'settings' },

@@ -1,3 +1,4 @@
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer } from '@/components/core';
@@ -14,7 +15,6 @@ import {
   standingOf,
   type ClaimLine,
 } from '@/lib/paperwork/claimLines';
-import { moneyText } from '@/lib/paperwork/words';
 import { ClaimFacts } from './ClaimFacts';
 import { ClaimForm } from './ClaimForm';
 
@@ -22,14 +22,17 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
   const { person, readOnly } = useActing();
   const claims = useClaims();
   const [editing, setEditing] = useState(false);
+  const [correcting, setCorrecting] = useState(false);
   const refused = refusedIn(line);
   const canChange = !readOnly && !isReviewed(line) && !isBeingDeleted(line);
+  const rejected = !readOnly && line.stored?.status === 'rejected' ? line.stored : undefined;
   const remove = () =>
     confirmThen(
       { title: 'Delete this claim?', message: 'Its receipt goes too.', confirmLabel: 'Delete claim' },
       () => claims.remove(line).then(onClose),
     );
 
+  if (correcting) return <ClaimForm rejected={rejected} onClose={onClose} />;
   return (
     <Drawer
       open
@@ -37,11 +40,15 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
       label={person.displayName}
       onClose={onClose}
       footer={
-        canChange && (
-          <Cluster>
-            <ActionButton kind="danger" label="Delete" onPress={remove} style={styles.delete} />
-            <ActionButton label="Edit" onPress={() => setEditing(true)} style={styles.edit} />
-          </Cluster>
+        rejected ? (
+          <ActionButton label="Correct and send again" onPress={() => setCorrecting(true)} />
+        ) : (
+          canChange && (
+            <Cluster>
+              <ActionButton kind="danger" label="Delete" onPress={remove} style={styles.delete} />
+              <ActionButton label="Edit" onPress={() => setEditing(true)} style={styles.edit} />
+            </Cluster>
+          )
         )
       }
     >

@@ -1,63 +1,96 @@
+import { isCurrency, moneyText, readMoney } from '@crew-travel/contract/paperwork/currencies';
 import { checkSpentOn } from '@crew-travel/contract/paperwork/expenseRules';
-import { expenseFieldsSchema } from '@crew-travel/contract/paperwork/expenses';
+import {
+  expenseFieldsSchema,
+  type Expense,
+  type ExpenseFields,
+} from '@crew-travel/contract/paperwork/expenses';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, ChoiceField, DateField, Notice, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
-import { useClaims } from '@/hooks/api/useExpenses';
-import { useWeekends } from '@/hooks/api/useWeekends';
+import { useClaims, useClaimWeekends } from '@/hooks/api/useExpenses';
+import { useFileLoader } from '@/hooks/api/useFiles';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { useNow } from '@/hooks/ui/useNow';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
+import { endpoints } from '@/lib/api/endpoints';
 import { lastCurrency, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimWeekends } from '@/lib/paperwork/claimWeekends';
 import { choicesOf, EXPENSE_CATEGORIES } from '@/lib/paperwork/words';
 import { space, useTextScale } from '@/theme';
 import { localToday } from '@/lib/time/formats';
+import { CurrencyField } from './CurrencyField';
 
 const NEAREST_WEEKENDS = 4;
 const NO_WEEKEND = 'A claim belongs to a weekend, and there is none to choose yet.';
 
-export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => void }): ReactElement {
+interface Props {
+  /** The claim to edit. */
+  line?: ClaimLine;
+  /** A rejected claim, to correct and send as a new one. */
+  rejected?: Expense;
+  /** The claim just submitted, whose weekend, day and currency this one starts with. */
+  previous?: ExpenseFields;
+  onAnother?: (submitted: ExpenseFields) => void;
+  onClose: () => void;
+}
+
+export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Props): ReactElement {
   const { team } = useAccount();
   const { person } = useActing();
   const claims = useClaims();
+  const loadFile = useFileLoader();
   const textScale = useTextScale();
   const now = useNow();
   const today = localToday(now);
-  const listed = useWeekends().data;
+  const listed = useClaimWeekends();
   const weekends = claimWeekends(listed ?? [], today);
-  const nearestId = weekends[0]?.id ?? '';
   const [allWeekends, setAllWeekends] = useState(false);
-  const earlier = line?.fields;
+  const earlier = line?.fields ?? rejected;
+  const start = earlier ?? previous;
   const form = useCheckedForm({
-    weekendId: earlier?.weekendId ?? '',
+    weekendId: start?.weekendId ?? '',
     amount: earlier?.amount ?? '',
-    currency: earlier?.currency ?? lastCurrency(claims.lines, nearestId) ?? team.homeCurrency,
+    currency: start?.currency ?? '',
     category: earlier?.category ?? 'meals',
-    spentOn: earlier?.spentOn ?? today,
+    spentOn: start?.spentOn ?? today,
     note: earlier?.note ?? '',
     file: 0,
   });
-  const photo = useFormFile(form, `claim ${line?.key ?? 'new'}`);
+  const photo = useFormFile(form, `claim ${line?.key ?? rejected?.id ?? 'new'}`);
+  const keptReceipt = rejected?.receiptUrl
+    ? { fileUrl: rejected.receiptUrl, mime: rejected.receiptMime ?? '', list: endpoints.expenses.own }
+    : undefined;
   // The list may come only after the form has opened.
-  const weekendId = form.values.weekendId || nearestId;
+  const weekendId = form.values.weekendId || (weekends[0]?.id ?? '');
   const offered = weekends.filter(
     ({ id }, place) => allWeekends || place < NEAREST_WEEKENDS || id === weekendId,
   );
+  const likely = [
+    lastCurrency(claims.lines, weekendId),
+    weekends.find(({ id }) => id === weekendId)?.currency,
+    team.homeCurrency,
+  ];
+  const currency = form.values.currency || (likely.find((code) => code && isCurrency(code)) ?? '');
 
-  const submit = () =>
+  function read(values: typeof form.values): ExpenseFields {
+    const fields = expenseFieldsSchema.parse({ ...values, weekendId, currency });
+    checkSpentOn(fields.spentOn, now);
+    return { ...fields, ...readMoney(fields, line?.stored) };
+  }
+  const submit = (then?: Props['onAnother']) =>
     form.submit(
-      (values) => expenseFieldsSchema.parse({ ...values, weekendId }),
+      read,
       async (fields) => {
-        checkSpentOn(fields.spentOn, now);
-        await claims.save(fields, photo.value, line);
+        await claims.save(fields, photo.value ?? (keptReceipt && (await loadFile(keptReceipt))), line);
+        then?.(fields);
       },
       {
-        file: photo.value || line ? undefined : 'Add a photo of the receipt.',
+        file: photo.value || line || keptReceipt ? undefined : 'Add a photo of the receipt.',
         weekendId: weekendId ? undefined : NO_WEEKEND,
       },
     );
@@ -68,32 +101,30 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
       label={person.displayName}
       form={form}
       submitLabel={line ? 'Save' : 'Submit'}
-      onSubmit={submit}
+      onSubmit={() => submit()}
       onClose={onClose}
+      otherAction={
+        onAnother && (
+          <ActionButton
+            compact
+            kind="quiet"
+            label="Submit and add another"
+            disabled={form.busy}
+            onPress={() => submit(onAnother)}
+          />
+        )
+      }
     >
       {listed && !weekendId && <Notice tone="amber" message={NO_WEEKEND} />}
-      <PhotoField label="Receipt" hint={line && 'The receipt is kept, unless you add another.'} {...photo} />
-      <View style={styles.money}>
-        <TextField
-          label="Amount"
-          mono
-          inputMode="decimal"
-          placeholder="0.00"
-          style={{ flexGrow: 2, flexBasis: 130 * textScale }}
-          {...form.text('amount')}
-        />
-        <TextField
-          label="Currency"
-          mono
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={3}
-          style={{ flexGrow: 1, flexBasis: 80 * textScale }}
-          {...form.text('currency')}
-        />
-      </View>
-      <ChoiceField label="Category" options={choicesOf(EXPENSE_CATEGORIES)} {...form.choice('category')} />
-      <DateField label="Date" max={today} {...form.choice('spentOn')} />
+      {previous && <Notice tone="green" message={`Your claim for ${moneyText(previous)} is saved.`} />}
+      {rejected?.rejectReason && (
+        <Notice tone="red" title="The last one was rejected" message={rejected.rejectReason} />
+      )}
+      <PhotoField
+        label="Receipt"
+        hint={earlier && 'The receipt is kept, unless you add another.'}
+        {...photo}
+      />
       <ChoiceField
         label="Weekend"
         options={offered.map(({ id, name }) => ({ value: id, label: name }))}
@@ -103,8 +134,38 @@ export function ClaimForm({ line, onClose }: { line?: ClaimLine; onClose: () => 
       {offered.length < weekends.length && (
         <ActionButton compact kind="quiet" label="Show all weekends" onPress={() => setAllWeekends(true)} />
       )}
+      <View style={styles.money}>
+        <TextField
+          label="Amount"
+          mono
+          inputMode="decimal"
+          placeholder="0"
+          style={{ flexGrow: 2, flexBasis: 130 * textScale }}
+          {...form.text('amount')}
+          // Once an amount is typed, its currency no longer follows the weekend.
+          onChangeText={(amount) => form.change({ amount, currency })}
+        />
+        <View style={{ flexGrow: 1, flexBasis: 120 * textScale }}>
+          <CurrencyField likely={likely} {...form.choice('currency')} value={currency} />
+        </View>
+      </View>
+      <ChoiceField label="Category" options={choicesOf(EXPENSE_CATEGORIES)} {...form.choice('category')} />
+      <DateField label="Date" max={today} {...form.choice('spentOn')} />
       <TextField label="Note" {...form.text('note')} />
     </FormDrawer>
+  );
+}
+
+/** A pile of receipts, each in a fresh form. */
+export function NewClaims({ onClose }: Pick<Props, 'onClose'>): ReactElement {
+  const [sent, setSent] = useState<ExpenseFields[]>([]);
+  return (
+    <ClaimForm
+      key={sent.length}
+      previous={sent.at(-1)}
+      onAnother={(fields) => setSent([...sent, fields])}
+      onClose={onClose}
+    />
   );
 }
 

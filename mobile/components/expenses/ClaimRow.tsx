@@ -1,8 +1,9 @@
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import type { ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Cluster, ListRow, StatusChip } from '@/components/core';
-import { EXPENSE_CATEGORIES, moneyText, STANDINGS, type Standing } from '@/lib/paperwork/words';
+import { EXPENSE_CATEGORIES, STANDINGS, type Standing } from '@/lib/paperwork/words';
 import { dateText } from '@/lib/time/formats';
 
 interface Props {

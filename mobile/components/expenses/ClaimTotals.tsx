@@ -1,10 +1,11 @@
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import { totalsByCurrency } from '@crew-travel/contract/paperwork/amounts';
 import { EXPENSE_STATUSES } from '@crew-travel/contract/paperwork/expenseRules';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '@/components/core';
-import { moneyText, STANDINGS } from '@/lib/paperwork/words';
+import { STANDINGS } from '@/lib/paperwork/words';
 
 export function ClaimTotals({ claims }: { claims: readonly Expense[] }): ReactElement | null {
   if (claims.length === 0) return null;

@@ -1,11 +1,14 @@
+import { MAX_IMAGE_EDGE } from '@crew-travel/contract/common/uploadLimits';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, AppText, IconButton } from '@/components/core';
 import { Dialog } from '@/components/core/Dialog';
 import {
+  frameInPixels,
   scaledToFit,
+  storedSize,
   WHOLE_PHOTO,
   withCornerMoved,
   type Corner,
@@ -25,6 +28,8 @@ const CORNERS: Corner[] = [
 const MARGIN = measure.touch / 2;
 /** This screen does not scroll, and the photo needs its room. */
 const MOST_TEXT_SCALE = 1.4;
+/** A till roll has about 40 letters to the line. */
+const LEAST_READABLE_PIXELS = 400;
 
 interface Props {
   photo: DraftPhoto;
@@ -39,10 +44,16 @@ export function CropPreview({ photo, busy, onTurn, onUse, onCancel }: Props): Re
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [frame, setFrame] = useState(WHOLE_PHOTO);
+  // Never sharper on screen than it will be stored.
+  const mostPoints = MAX_IMAGE_EDGE / PixelRatio.get();
   const { width, height } = scaledToFit(photo, {
-    width: room.width - 2 * MARGIN,
-    height: room.height - 2 * MARGIN,
+    width: Math.min(room.width - 2 * MARGIN, mostPoints),
+    height: Math.min(room.height - 2 * MARGIN, mostPoints),
   });
+  const part = frameInPixels(frame, photo);
+  const stored = storedSize(part);
+  const losesPrint =
+    stored.width < part.width && Math.min(stored.width, stored.height) < LEAST_READABLE_PIXELS;
   const shade = {
     borderLeftWidth: frame.left * width,
     borderTopWidth: frame.top * height,
@@ -72,8 +83,13 @@ export function CropPreview({ photo, busy, onTurn, onUse, onCancel }: Props): Re
             <AppText variant="section" heading={2} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
               Crop the photo
             </AppText>
-            <AppText variant="note" tone="quiet" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              Drag the corners. Check that it can be read.
+            <AppText
+              variant="note"
+              tone={losesPrint ? 'red' : 'quiet'}
+              maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            >
+              {losesPrint ? 'Hard to read. Crop it shorter.' : 'Drag the corners.'}
+              {`\nStored at ${stored.width} × ${stored.height} pixels.`}
             </AppText>
           </View>
           <IconButton icon="refresh" label="Turn the photo" disabled={busy} onPress={turn} />

@@ -19,7 +19,8 @@ import { CropPreview } from './CropPreview';
 
 type Props = FormFile & { label: string; hint?: string };
 
-const UNREADABLE = 'That could not be read as a photo. Try again, or choose another from the library.';
+const UNREADABLE =
+  'That could not be read as a photo. Try again, or choose a JPEG or PNG: not every device opens HEIC.';
 
 /** The one way to add a picture: camera or library, then the crop preview. A PDF goes as it is. */
 export function PhotoField({ label, hint, value, error, onChange, whileAway }: Props): ReactElement {

@@ -5,6 +5,8 @@ import { usePapers } from '@/hooks/api/usePapers';
 import { useQueue } from '@/hooks/api/useWrite';
 import { claimKeyOf, claimKind } from '@/lib/paperwork/queueKinds';
 import type { QueueEntry } from '@/lib/queue/types';
+import { isOwnWork } from '@/lib/queueKinds';
+import { useAppState } from '@/store/hooks';
 
 /** Takes one entry for each record that waits on this phone. */
 function chips(unsent: QueueEntry[], needed = 0): ReactElement | null {
@@ -23,6 +25,7 @@ function chips(unsent: QueueEntry[], needed = 0): ReactElement | null {
 export function PaperworkRows(): ReactElement {
   const navigation = useNavigation();
   const { outstanding, unsent } = usePapers();
+  const hasUnsent = useAppState((state) => state.queue.some(isOwnWork));
   const latestFirst = [...useQueue(claimKind).entries].reverse();
   const firstOfEachClaim = new Map(latestFirst.map((entry) => [claimKeyOf(entry), entry]));
   return (
@@ -43,6 +46,14 @@ export function PaperworkRows(): ReactElement {
       >
         {chips([...firstOfEachClaim.values()])}
       </ListRow>
+      {hasUnsent && (
+        <ListRow
+          icon="cloud-offline"
+          title="Unsent"
+          detail="All that waits on this device"
+          onPress={() => navigation.navigate('Unsent')}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -1,14 +1,21 @@
 import type { ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
-import type { Expense, ExpenseFields, ExpenseReview } from '@crew-travel/contract/paperwork/expenses';
+import type {
+  ClaimWeekend,
+  Expense,
+  ExpenseFields,
+  ExpenseReview,
+} from '@crew-travel/contract/paperwork/expenses';
 import { queryKeys } from '@/lib/query/queryKeys';
-import { useOfficeAction, useQueue } from './useWrite';
+import { useOfficeAction, useQueue, type Outcome } from './useWrite';
 import { useScope } from '@/hooks/session/useScope';
 import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
+import { sendOnce } from '@/lib/api/sendOnce';
 import { changeClaim, claimLines, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimKind } from '@/lib/paperwork/queueKinds';
 import { runtime } from '@/lib/runtime';
 import { useOfficeRead, useStoredRead, type Read } from './useRead';
+import { useWeekends } from './useWeekends';
 
 export interface Claims {
   read: Read<Expense[]>;
@@ -32,6 +39,12 @@ export function useClaims(): Claims {
   };
 }
 
+/** A phone that has not been online since it was updated holds only the list of its own weekends. */
+export function useClaimWeekends(): ClaimWeekend[] | undefined {
+  const listed = useWeekends().data;
+  return useStoredRead(queryKeys.claimWeekends).data ?? listed?.filter(({ withdrawn }) => !withdrawn);
+}
+
 export function useTeamClaims(status: ExpenseStatus): Read<Expense[]> {
   return useOfficeRead(queryKeys.expenses(status));
 }
@@ -40,4 +53,13 @@ export function useTeamClaims(status: ExpenseStatus): Read<Expense[]> {
 export function useClaimVerdict({ id, version }: Expense): (review: ExpenseReview) => Promise<unknown> {
   const { write } = useOfficeAction(queryKeys.expenses());
   return (review) => write((api) => api.post(endpoints.expenses.review(id), { ...review, version }));
+}
+
+export function usePayment(): { pay: (claims: readonly Expense[]) => Outcome<unknown>; busy: boolean } {
+  const { run, busy } = useOfficeAction(queryKeys.expenses());
+  const pay = (claims: readonly Expense[]): Outcome<unknown> => {
+    const [path, expenseIds] = [endpoints.expenses.payments, claims.map(({ id }) => id)];
+    return run((api) => sendOnce([path, expenseIds], (clientId) => api.post(path, { clientId, expenseIds })));
+  };
+  return { pay, busy };
 }

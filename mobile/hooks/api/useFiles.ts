@@ -24,6 +24,12 @@ async function load(source: FileSource, onScreen: Scope, own: Scope): Promise<Up
   return { bytes, mime, name: '' };
 }
 
+/** For sending a file again with a new record. */
+export function useFileLoader(): (source: FileSource) => Promise<UploadFile> {
+  const [onScreen, own] = [useScope(), useOwnScope()];
+  return async (source) => ({ ...(await load(source, onScreen, own)), name: 'file' });
+}
+
 export function useFile(source: FileSource): UseQueryResult<UploadFile> {
   const onScreen = useScope();
   const own = useOwnScope();

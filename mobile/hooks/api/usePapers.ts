@@ -6,7 +6,7 @@ import type {
   PaperReview,
 } from '@crew-travel/contract/paperwork/papers';
 import { queryKeys } from '@/lib/query/queryKeys';
-import { useOfficeAction, useQueue } from './useWrite';
+import { useOfficeAction, useOnlineWrite, useQueue } from './useWrite';
 import type { UploadFile } from '@/lib/api/multipart';
 import { endpoints } from '@/lib/api/endpoints';
 import { postEach } from '@/lib/office/postEach';
@@ -42,6 +42,13 @@ export function usePapers(): Papers {
   };
 }
 
+/** For its owner, their manager and the office alike. */
+export function usePaperRemoval(): (paperId: string) => Promise<unknown> {
+  const settings = { acting: true, refresh: [queryKeys.papers] };
+  return useOnlineWrite((api, paperId: string) => api.delete(endpoints.papers.one(paperId)), settings)
+    .mutateAsync;
+}
+
 export function useTeamPapers(): Read<Paper[]> {
   return useOfficeRead(queryKeys.papers);
 }
@@ -53,14 +60,16 @@ export function usePaperRequests(): Read<PaperRequest[]> {
 export interface PaperWrites {
   request(requests: NewPaperRequest[]): Promise<unknown>;
   cancel(requestId: string): Promise<unknown>;
+  tie(requestId: string, paperId: string): Promise<unknown>;
   review(paperId: string, review: PaperReview): Promise<unknown>;
 }
 
 export function usePaperWrites(): PaperWrites {
-  const { write } = useOfficeAction(queryKeys.papers);
+  const { write, run } = useOfficeAction(queryKeys.papers);
   return {
     request: (requests) => write((api) => postEach(api, endpoints.papers.requests, requests)),
     cancel: (requestId) => write((api) => api.post(endpoints.papers.cancel(requestId))),
+    tie: (requestId, paperId) => run((api) => api.post(endpoints.papers.fulfil(requestId), { paperId })),
     review: (paperId, review) => write((api) => api.post(endpoints.papers.review(paperId), review)),
   };
 }

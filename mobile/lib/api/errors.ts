@@ -21,6 +21,15 @@ export function offlineError(): ApiError {
   return new ApiError(0, 'offline', OFFLINE_WORDS);
 }
 
+/** A proxy in front of the server has a smaller limit than the server itself. */
+export function tooLargeError(): ApiError {
+  return new ApiError(
+    413,
+    'tooLarge',
+    'This is too large for the proxy in front of the server. Send a smaller file, or ask whoever runs the server to raise its upload limit.',
+  );
+}
+
 export function expiredError(): ApiError {
   return new ApiError(401, SESSION_EXPIRED, 'Your session has ended. Sign in again to continue.');
 }

@@ -1,6 +1,6 @@
 import { EPOCH_HEADER, ZONE_RULES_HEADER } from '@crew-travel/contract/common/protocol';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import { errorFromAnswer, offlineError } from './errors';
+import { errorFromAnswer, offlineError, tooLargeError } from './errors';
 
 export interface Answer {
   status: number;
@@ -41,6 +41,7 @@ export function createTransport(events: TransportEvents): Transport {
       if (request.signal?.aborted) throw offlineError();
     }
     const epoch: unknown = response?.headers[EPOCH_HEADER];
+    if (response?.status === 413 && typeof epoch !== 'string') throw tooLargeError();
     if (!response || typeof epoch !== 'string') {
       events.lost(server);
       throw offlineError();

@@ -1,3 +1,5 @@
+import { MAX_IMAGE_EDGE } from '@crew-travel/contract/common/uploadLimits';
+
 export interface Size {
   width: number;
   height: number;
@@ -50,4 +52,8 @@ export function frameInPixels(
 export function scaledToFit({ width, height }: Size, space: Size, maxScale = Infinity): Size {
   const scale = Math.min(space.width / width, space.height / height, maxScale);
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+export function storedSize(part: Size): Size {
+  return scaledToFit(part, { width: MAX_IMAGE_EDGE, height: MAX_IMAGE_EDGE }, 1);
 }

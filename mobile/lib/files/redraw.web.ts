@@ -1,9 +1,22 @@
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { DraftPhoto, Redrawing } from './redraw.types';
+
+const HEIC_MARK = /^ftyp(hei|hev|mif1|msf1)/;
+const HEIC_HINT =
+  'This is a HEIC photo, which this browser cannot open. Save it as a JPEG, or send a screenshot of it.';
+
+async function decoded(file: Blob): Promise<ImageBitmap> {
+  try {
+    return await createImageBitmap(file);
+  } catch (error) {
+    throw HEIC_MARK.test(await file.slice(4, 12).text()) ? new FieldError('file', HEIC_HINT) : error;
+  }
+}
 
 /** The browser decodes and scales off the main thread. The image editor's web version does both in script. */
 export async function redraw(uri: string, { turn, cut, quality }: Redrawing): Promise<DraftPhoto> {
   const file = await (await fetch(uri)).blob();
-  const photo = await createImageBitmap(file);
+  const photo = await decoded(file);
   if (!turn && !cut) {
     // A browser shows it upright already.
     const { width, height } = photo;

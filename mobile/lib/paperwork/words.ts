@@ -1,4 +1,3 @@
-import type { Money } from '@crew-travel/contract/paperwork/amounts';
 import { daysBetween } from '@crew-travel/contract/time/time';
 import { counted } from '@crew-travel/contract/text/counts';
 import { dateWithYearText } from '@/lib/time/formats';
@@ -47,8 +46,6 @@ export function choicesOf<Value extends string, Words>(
 ): (Words & { value: Value })[] {
   return (Object.keys(table) as Value[]).map((value) => ({ ...table[value], value }));
 }
-
-export const moneyText = ({ amount, currency }: Money): string => `${amount} ${currency}`;
 
 export function expiryWarning(expiresOn: string, today: string): string | undefined {
   const days = daysBetween(today, expiresOn);

@@ -7,7 +7,7 @@ import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import type { CalendarState, PushSettings } from '@crew-travel/contract/notifications/subscriptions';
 import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
-import type { Expense } from '@crew-travel/contract/paperwork/expenses';
+import type { ClaimWeekend, Expense } from '@crew-travel/contract/paperwork/expenses';
 import type { Paper, PaperRequest } from '@crew-travel/contract/paperwork/papers';
 import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
 import type { PartyMember, PhoneSharing } from '@crew-travel/contract/people/party';
@@ -46,6 +46,7 @@ const OUTDATED_BY = {
   documents: ['documents', 'office'],
   papers: ['papers'],
   expenses: ['expenses'],
+  claimWeekends: ['trip', 'office'],
   alerts: ['account'],
   chatSearch: [],
   airports: [],
@@ -127,6 +128,7 @@ export const queryKeys = {
   papers: key<Paper[]>('papers', endpoints.papers.all),
   ownPaperRequests: key<PaperRequest[]>('papers', endpoints.papers.ownRequests),
   paperRequests: key<PaperRequest[]>('papers', endpoints.papers.requests),
+  claimWeekends: key<ClaimWeekend[]>('claimWeekends', endpoints.expenses.weekends),
   ownExpenses: key<Expense[]>('expenses', endpoints.expenses.own),
   expenses: (status?: Expense['status']): ReadKey<Expense[]> =>
     key('expenses', endpoints.expenses.all, undefined, { status }),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { hundredthsOf } from '@crew-travel/contract/paperwork/amounts';
+import { readMoney } from '@crew-travel/contract/paperwork/currencies';
 import { ALREADY_REVIEWED, checkSpentOn, NEXT_STATUSES } from '@crew-travel/contract/paperwork/expenseRules';
 import type {
   Expense,
@@ -16,7 +18,7 @@ import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { hintOwnerAndOffice } from '../submissions/ownRows';
-import { claimReviewPush } from '../submissions/pushes';
+import { claimReviewPush, paymentPush } from '../submissions/pushes';
 import { requireExpense, type TeamExpense } from './expenseRows';
 
 const HINT = { topic: 'expenses' } as const;
@@ -60,6 +62,7 @@ export async function addExpense(
   { amount, note = '', ...fields }: NewExpense,
 ): Promise<Expense> {
   const { teamId, personId: userId } = viewer;
+  const hundredths = hundredthsOf(readMoney({ amount, currency: fields.currency }).amount);
   checkSpentOn(fields.spentOn, services.clock.nowMs());
   await requireActiveTeammates(trx, teamId, [userId], 'userId');
   await requireTravelled(trx, viewer, fields.weekendId);
@@ -73,7 +76,7 @@ export async function addExpense(
       teamId,
       userId,
       note,
-      hundredths: hundredthsOf(amount),
+      hundredths,
       receiptMime: await attachReceipt(trx, viewer, id, fields.receiptUrl),
       status: 'submitted',
       version: 1,
@@ -95,7 +98,9 @@ export async function editExpense(
   const expense = await requireOwnUnreviewed(trx, viewer, id);
   if (fields.spentOn) checkSpentOn(fields.spentOn, services.clock.nowMs());
   if (fields.weekendId) await requireTravelled(trx, viewer, fields.weekendId);
-  const change = { ...fields, hundredths: hundredthsOf(amount ?? expense.amount) };
+  const typed = { amount: amount ?? expense.amount, currency: fields.currency ?? expense.currency };
+  const money = (amount ?? fields.currency) ? readMoney(typed, expense) : expense;
+  const change = { ...fields, hundredths: hundredthsOf(money.amount) };
   if (!receiptUrl || receiptUrl === expense.receiptUrl) return storeChange(services, trx, expense, change);
 
   await detachFiles(services, trx, [id]);
@@ -132,6 +137,30 @@ export async function reviewExpense(
     reviewerId: status === 'paid' ? expense.reviewerId : viewer.accountId,
     rejectReason: status === 'rejected' ? rejectReason : null,
   });
+}
+
+/** An approved claim can no longer be edited, so its id settles the amount. */
+export async function payExpenses(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  ids: string[],
+): Promise<void> {
+  const owners = new Set<string>();
+  for (const id of new Set(ids)) {
+    const expense = await requireExpense(trx, id);
+    requireSameTeam(viewer, expense.teamId);
+    if (owners.add(expense.userId).size > 1)
+      throw new FieldError('expenseIds', 'A payment covers the claims of one person.');
+    if (expense.status !== 'approved')
+      throw new Refusal(
+        409,
+        'notApproved',
+        `Nothing was marked: one of these claims is ${expense.status}, not approved.`,
+      );
+    await storeChange(services, trx, expense, { status: 'paid' });
+  }
+  await notify(services, trx, paymentPush, { people: [...owners] }, ids);
 }
 
 export async function refuseWhileClaimed(trx: Trx, weekendId: string): Promise<void> {

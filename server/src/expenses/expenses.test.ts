@@ -126,3 +126,71 @@ test('someone taken off a weekend can still claim for it, and claims keep it fro
   expect(await ilka.get('/expenses')).toMatchObject([{ weekendName: 'British round' }]);
   expect((await office.send('DELETE', `/weekends/${weekendId}`)).body.code).toBe('weekendHasClaims');
 });
+
+test('an amount is read in its currency, and a stored claim keeps a code that is none', async () => {
+  const { ilka, weekendId } = await traveller();
+  const body = claimBody(weekendId, await upload(ilka), { amount: '1,200', currency: 'YEN' });
+  expect((await ilka.send('POST', '/expenses', body)).body.fields).toHaveProperty('currency');
+  const claim = await ilka.post('/expenses', { ...body, currency: 'jpy' });
+  const edit = async (fields) => (await ilka.send('PATCH', `/expenses/${claim.id}`, fields)).body;
+  expect(claim).toMatchObject({ amount: '1200.00', currency: 'JPY' });
+  expect(await edit({ amount: '9,000' })).toMatchObject({ amount: '9000.00' });
+  await edit({ amount: '12.50', currency: 'EUR' });
+  expect((await edit({ currency: 'JPY' })).fields.amount).toContain('no decimals');
+
+  await server.services.db
+    .updateTable('expenses')
+    .set({ currency: 'YEN' })
+    .where('id', '=', claim.id)
+    .execute();
+  expect((await ilka.post('/expenses', body)).id).toBe(claim.id);
+  expect(await edit({ currency: 'YEN', note: 'Ramen' })).toMatchObject({ amount: '12.50', note: 'Ramen' });
+  expect((await review(claim, { status: 'approved' })).body).toMatchObject({
+    status: 'approved',
+    currency: 'YEN',
+  });
+});
+
+test('a weekend that someone was taken off is offered with its currency, and a deleted or a stranger’s is not', async () => {
+  const { ilka, weekendId } = await traveller();
+  const [deleted] = await Promise.all([newWeekend(office), newWeekend(office)]);
+  await newItem(office, deleted.id, { assigneeIds: [ilka.id] });
+  await office.delete(`/weekends/${deleted.id}`);
+  await editPlan(office, weekendId, (plan) => planWithoutPeople(plan, [ilka.id]));
+  expect(await ilka.get('/expenses/weekends')).toMatchObject([{ id: weekendId, currency: 'GBP' }]);
+});
+
+test('one person’s claims are paid together or not at all, with one push, and exported as they are filtered', async () => {
+  const [{ ilka, weekendId }, other] = await Promise.all([traveller(), traveller()]);
+  const claims = [
+    await newClaim(ilka, weekendId, { note: '=Dinner' }),
+    await newClaim(ilka, weekendId, { amount: '1200', currency: 'JPY' }),
+    await newClaim(other.ilka, other.weekendId),
+    await newClaim(ilka, weekendId),
+  ];
+  for (const claim of claims.slice(0, 3)) await review(claim, { status: 'approved' });
+  await server.services.jobs.runDue();
+  const phone = await mocks.newPhone(ilka, 'android');
+  const pay = async (...places) => {
+    const body = {
+      clientId: `payment-${places.join('')}`,
+      expenseIds: places.map((place) => claims[place].id),
+    };
+    return (await office.send('POST', '/expenses/payments', body)).status;
+  };
+  expect([await pay(0, 2), await pay(0, 3), await pay(0, 1), await pay(0, 1), await pay(1)]).toEqual([
+    400, 409, 200, 200, 409,
+  ]);
+  await server.services.jobs.runDue();
+  expect(phone.pushes().map(({ body }) => body)).toEqual(['18.40 EUR and 1200 JPY, for 2 claims.']);
+
+  const rows = async (filter) =>
+    String((await office.send('GET', `/expenses/export?format=csv&${filter}`)).bytes)
+      .trim()
+      .split('\r\n')
+      .slice(1);
+  expect(await rows(`userId=${ilka.id}&status=paid`)).toHaveLength(2);
+  expect(await rows(`weekendId=${weekendId}&search=dinner`)).toEqual([
+    expect.stringContaining("Ilka Varga,2024-07-02,British round,meals,18.40,EUR,'=Dinner,paid"),
+  ]);
+});

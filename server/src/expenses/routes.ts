@@ -1,29 +1,40 @@
-import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { doneSchema, freeText, idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { sheetFormatSchema } from '@crew-travel/contract/imports/sheets';
 import {
+  claimWeekendSchema,
   expenseEditSchema,
   expenseQuerySchema,
   expenseReviewSchema,
   expenseSchema,
   newExpenseSchema,
+  paymentSchema,
 } from '@crew-travel/contract/paperwork/expenses';
 import { z } from 'zod';
 import type { Viewer } from '../access/viewer';
+import { sendSheet } from '../imports/sendSheet';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
 import { withTeamLock, writeOnce } from '../submissions/writeOnce';
+import { claimSheet } from './claimSheet';
+import { listClaimWeekends } from './claimWeekends';
 import { listExpenses } from './expenseRows';
-import { addExpense, deleteExpense, editExpense, refuseWhileClaimed, reviewExpense } from './expenseWrites';
+import {
+  addExpense,
+  deleteExpense,
+  editExpense,
+  payExpenses,
+  refuseWhileClaimed,
+  reviewExpense,
+} from './expenseWrites';
 
 function ownWrite({ teamId, personId }: Viewer, action: string, clientId: string | undefined) {
   return { teamId, userId: personId, action, clientId };
 }
 
-export function addExpenses(api: Api, services: Services): void {
+function addOwnRoutes(api: Api, services: Services): void {
   const config = { access: 'person' } as const;
   const params = idParamsSchema;
-
-  services.events.on('weekendDeleting', (trx, { weekendId }) => refuseWhileClaimed(trx, weekendId));
 
   api.get(
     '/expenses',
@@ -37,6 +48,19 @@ export function addExpenses(api: Api, services: Services): void {
     },
     async (request, reply) =>
       sendRows(services, request, reply, await listExpenses(services.db, request.viewer, request.query)),
+  );
+
+  api.get(
+    '/expenses/weekends',
+    {
+      config,
+      schema: {
+        summary: 'The weekends that a person can claim for',
+        response: { 200: z.array(claimWeekendSchema) },
+      },
+    },
+    async (request, reply) =>
+      sendRows(services, request, reply, await listClaimWeekends(services.db, request.viewer)),
   );
 
   api.post(
@@ -82,11 +106,49 @@ export function addExpenses(api: Api, services: Services): void {
         return DONE;
       }),
   );
+}
+
+function addOfficeRoutes(api: Api, services: Services): void {
+  const config = { access: 'office' } as const;
+  const params = idParamsSchema;
+
+  api.get(
+    '/expenses/export',
+    {
+      config,
+      schema: {
+        summary: "The team's claims as a sheet",
+        querystring: expenseQuerySchema.extend({
+          format: sheetFormatSchema,
+          search: freeText(200).optional(),
+        }),
+      },
+    },
+    async ({ viewer, query: { format, ...filter } }, reply) =>
+      sendSheet(reply, await claimSheet(services.db, viewer, filter), format),
+  );
+
+  api.post(
+    '/expenses/payments',
+    {
+      config,
+      schema: {
+        summary: "Mark one person's approved claims paid together",
+        body: paymentSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    ({ viewer, body }) =>
+      writeOnce(services, ownWrite(viewer, 'pay claims', body.clientId), async (trx) => {
+        await payExpenses(services, trx, viewer, body.expenseIds);
+        return DONE;
+      }),
+  );
 
   api.post(
     '/expenses/:id/review',
     {
-      config: { access: 'office' },
+      config,
       schema: {
         summary: 'Approve a claim, reject it or mark it paid',
         params,
@@ -97,4 +159,10 @@ export function addExpenses(api: Api, services: Services): void {
     ({ viewer, params: { id }, body }) =>
       withTeamLock(services, viewer.teamId, (trx) => reviewExpense(services, trx, viewer, id, body)),
   );
+}
+
+export function addExpenses(api: Api, services: Services): void {
+  services.events.on('weekendDeleting', (trx, { weekendId }) => refuseWhileClaimed(trx, weekendId));
+  addOwnRoutes(api, services);
+  addOfficeRoutes(api, services);
 }

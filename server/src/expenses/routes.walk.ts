@@ -1,4 +1,5 @@
 import {
+  ANY_OFFICE,
   OFFICE,
   OWN_ROWS,
   PRIVATE_MARK,
@@ -13,6 +14,15 @@ async function claimPath({ crew, weekend }: WalkWorld): Promise<string> {
 
 export const expectations: RouteExpectations = {
   'GET /expenses': { allowed: OWN_ROWS, request: (world) => claimPath(world).then(() => ({})) },
+  'GET /expenses/weekends': { allowed: OWN_ROWS },
+  'GET /expenses/export': { allowed: ANY_OFFICE, request: (world) => claimPath(world).then(() => ({})) },
+  'POST /expenses/payments': {
+    allowed: OFFICE,
+    async request(world) {
+      const { id } = await world.office.post(`${await claimPath(world)}/review`, { status: 'approved' });
+      return { body: { expenseIds: [id] } };
+    },
+  },
   'POST /expenses': {
     allowed: ['crew', 'manager', 'coordinator'],
     request: async ({ crew, weekend }, caller) => ({

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ALREADY_REVIEWED } from '@crew-travel/contract/paperwork/expenseRules';
-import type { NewPaper, Paper, PaperReview } from '@crew-travel/contract/paperwork/papers';
+import type { NewPaper, Paper, PaperRequest, PaperReview } from '@crew-travel/contract/paperwork/papers';
 import { requireActiveTeammates, requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { attachFile } from '../files/attachments';
+import { attachFile, detachFiles } from '../files/attachments';
 import type { Db, Trx } from '../platform/database';
-import { notFound, Refusal } from '../platform/refusal';
+import { forbidden, notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOwnerAndOffice, ownerFilter } from '../submissions/ownRows';
-import { fulfilRequest, reopenRequestOf } from './requestStore';
+import { fulfilRequest, reopenRequestOf, requireTeamRequest } from './requestStore';
 
 type PaperRow = Paper & { teamId: string };
 
@@ -54,6 +54,13 @@ export async function addPaper(
   return paper;
 }
 
+async function requireTeamPaper(trx: Trx, viewer: Viewer, id: string): Promise<PaperRow> {
+  const paper = await trx.selectFrom('papers').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!paper) throw notFound('paper');
+  requireSameTeam(viewer, paper.teamId);
+  return paper;
+}
+
 export async function reviewPaper(
   services: Services,
   trx: Trx,
@@ -61,9 +68,7 @@ export async function reviewPaper(
   id: string,
   { status, rejectReason = null }: PaperReview,
 ): Promise<Paper> {
-  const submitted = await trx.selectFrom('papers').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!submitted) throw notFound('paper');
-  requireSameTeam(viewer, submitted.teamId);
+  const submitted = await requireTeamPaper(trx, viewer, id);
   if (submitted.status !== 'submitted')
     throw new Refusal(409, ALREADY_REVIEWED, `Already reviewed: this paper was ${submitted.status}.`);
 
@@ -73,6 +78,34 @@ export async function reviewPaper(
   if (status === 'rejected') await reopenRequestOf(services, trx, paper);
   await hintOwnerAndOffice(services, trx, paper, { topic: 'papers' });
   return paper;
+}
+
+export async function removePaper(services: Services, trx: Trx, viewer: Viewer, id: string): Promise<void> {
+  const paper = await requireTeamPaper(trx, viewer, id);
+  if (!viewer.isOffice && paper.userId !== viewer.personId)
+    throw forbidden('Only its owner or the office can remove a paper.');
+  await reopenRequestOf(services, trx, paper);
+  await trx.deleteFrom('papers').where('id', '=', id).execute();
+  await detachFiles(services, trx, [id]);
+  await hintOwnerAndOffice(services, trx, paper, { topic: 'papers' });
+}
+
+/** Lets a paper that was sent without its request answer it. */
+export async function tiePaper(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  { requestId, paperId }: { requestId: string; paperId: string },
+): Promise<PaperRequest> {
+  const request = await requireTeamRequest(trx, viewer, requestId);
+  const paper = await requireTeamPaper(trx, viewer, paperId);
+  if (paper.status === 'rejected')
+    throw new Refusal(409, 'paperRejected', 'A rejected paper cannot answer a request.');
+  if (request.state !== 'open' && request.paperId !== paperId)
+    throw new Refusal(409, 'requestClosed', `This request is already ${request.state}.`);
+  await fulfilRequest(trx, requestId, paper);
+  await hintOwnerAndOffice(services, trx, paper, { topic: 'papers' });
+  return requireTeamRequest(trx, viewer, requestId);
 }
 
 export async function erasePapers(trx: Trx, userId: string): Promise<void> {

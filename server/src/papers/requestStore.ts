@@ -22,6 +22,13 @@ function findRequest(db: Db, id: string): Promise<RequestRow | undefined> {
   return db.selectFrom('paperRequests').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export async function requireTeamRequest(db: Db, viewer: Viewer, id: string): Promise<RequestRow> {
+  const request = await findRequest(db, id);
+  if (!request) throw notFound('request');
+  requireSameTeam(viewer, request.teamId);
+  return request;
+}
+
 export function listRequests(db: Db, viewer: Viewer, mine: string | undefined): Promise<PaperRequest[]> {
   return db
     .selectFrom('paperRequests')
@@ -64,9 +71,7 @@ export async function cancelRequest(
   viewer: Viewer,
   id: string,
 ): Promise<PaperRequest> {
-  const request = await findRequest(trx, id);
-  if (!request) throw notFound('request');
-  requireSameTeam(viewer, request.teamId);
+  const request = await requireTeamRequest(trx, viewer, id);
   if (request.state === 'fulfilled')
     throw new Refusal(409, 'alreadyFulfilled', 'A paper has already been sent for this request.');
   await trx.updateTable('paperRequests').set({ state: 'cancelled' }).where('id', '=', id).execute();
@@ -98,6 +103,7 @@ export async function reopenRequestOf(
     .set({ state: 'open', paperId: null, rejectReason })
     .where('paperId', '=', id)
     .returning('id')
-    .executeTakeFirst();
-  if (reopened) await notify(services, trx, paperRequestPush, { people: [userId] }, reopened.id);
+    .execute();
+  for (const request of reopened)
+    await notify(services, trx, paperRequestPush, { people: [userId] }, request.id);
 }

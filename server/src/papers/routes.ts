@@ -1,5 +1,6 @@
-import { idParamsSchema } from '@crew-travel/contract/common/schemas';
+import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import {
+  fulfilmentSchema,
   newPaperRequestSchema,
   newPaperSchema,
   paperRequestSchema,
@@ -8,11 +9,11 @@ import {
 } from '@crew-travel/contract/paperwork/papers';
 import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
 import { z } from 'zod';
-import type { Api } from '../platform/api';
+import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
 import { withTeamLock, writeOnce } from '../submissions/writeOnce';
-import { addPaper, listPapers, reviewPaper } from './paperStore';
+import { addPaper, listPapers, removePaper, reviewPaper, tiePaper } from './paperStore';
 import { addRequest, cancelRequest, listRequests } from './requestStore';
 
 const person = { access: 'person' } as const;
@@ -44,6 +45,27 @@ function addPaperRoutes(api: Api, services: Services): void {
       const write = { ...viewer, userId: viewer.personId, action: 'add paper', clientId: body.clientId };
       return writeOnce(services, write, (trx) => addPaper(services, trx, viewer, body));
     },
+  );
+
+  api.delete(
+    '/papers/:id',
+    {
+      config: person,
+      schema: {
+        summary: 'Remove a paper and its file, and reopen its request',
+        params: idParamsSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    ({ viewer, params: { id } }) =>
+      writeOnce(
+        services,
+        { ...viewer, userId: viewer.personId, action: 'remove paper', clientId: id },
+        async (trx) => {
+          await removePaper(services, trx, viewer, id);
+          return DONE;
+        },
+      ),
   );
 
   api.post(
@@ -92,6 +114,21 @@ function addRequestRoutes(api: Api, services: Services): void {
       const write = { ...viewer, userId: body.userId, action: 'request paper', clientId: body.clientId };
       return writeOnce(services, write, (trx) => addRequest(services, trx, viewer, body));
     },
+  );
+
+  api.post(
+    '/paper-requests/:id/fulfil',
+    {
+      config: office,
+      schema: {
+        summary: 'Tie a paper on file to an open request',
+        params: idParamsSchema,
+        body: fulfilmentSchema,
+        response: { 200: paperRequestSchema },
+      },
+    },
+    ({ viewer, params: { id: requestId }, body }) =>
+      withTeamLock(services, viewer.teamId, (trx) => tiePaper(services, trx, viewer, { ...body, requestId })),
   );
 
   api.post(

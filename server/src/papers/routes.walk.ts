@@ -28,6 +28,10 @@ export const expectations: RouteExpectations = {
       return { body: paperBody(fileUrl, { requestId: await requestId(world) }) };
     },
   },
+  'DELETE /papers/:id': {
+    allowed: ['crew', 'manager', 'coordinator'],
+    request: async ({ crew }) => ({ path: `/papers/${(await newPaper(crew)).id}` }),
+  },
   'POST /papers/:id/review': {
     allowed: OFFICE,
     request: async ({ crew }) => ({
@@ -39,6 +43,13 @@ export const expectations: RouteExpectations = {
   'POST /paper-requests': {
     allowed: OFFICE,
     request: ({ crew }) => ({ body: { userId: crew.id, type: 'visa', description: 'For Japan' } }),
+  },
+  'POST /paper-requests/:id/fulfil': {
+    allowed: OFFICE,
+    request: async (world) => ({
+      path: `/paper-requests/${await requestId(world)}/fulfil`,
+      body: { paperId: (await newPaper(world.crew)).id },
+    }),
   },
   'POST /paper-requests/:id/cancel': {
     allowed: OFFICE,

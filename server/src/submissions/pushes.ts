@@ -1,4 +1,6 @@
-import { amountText } from '@crew-travel/contract/paperwork/amounts';
+import { amountText, totalsByCurrency, type Money } from '@crew-travel/contract/paperwork/amounts';
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
+import { counted, listInWords } from '@crew-travel/contract/text/counts';
 import { definePush } from '../notifications/notify';
 
 // Each is given its record's id, and says what stands when it is sent. Reasons stay off the lock screen.
@@ -17,14 +19,33 @@ export const paperRequestPush = definePush<string>('paperRequest', async ({ db }
   };
 });
 
+function moneyOf({ hundredths, currency }: { hundredths: number; currency: string }): Money {
+  return { amount: amountText(hundredths), currency };
+}
+
 export const claimReviewPush = definePush<string>('claimReview', async ({ db }, id) => {
   const claim = await db.selectFrom('expenses').selectAll().where('id', '=', id).executeTakeFirst();
   return (
     claim && {
       title: `Expense ${claim.status}`,
-      body: `Your claim for ${amountText(claim.hundredths)} ${claim.currency} was ${claim.status}.`,
+      body: `Your claim for ${moneyText(moneyOf(claim))} was ${claim.status}.`,
       target: { opens: 'expenses' },
       collapseKey: `claim ${id}`,
     }
   );
+});
+
+export const paymentPush = definePush<string[]>('payment', async ({ db }, ids) => {
+  const claims = await db
+    .selectFrom('expenses')
+    .select(['hundredths', 'currency'])
+    .where('id', 'in', ids)
+    .execute();
+  const totals = totalsByCurrency(claims.map(moneyOf)).map(moneyText);
+  return {
+    title: 'Expenses paid',
+    body: `${listInWords(totals)}, for ${counted(claims.length, 'claim')}.`,
+    target: { opens: 'expenses' },
+    collapseKey: `claim ${ids[0]}`,
+  };
 });

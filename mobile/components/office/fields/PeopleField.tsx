@@ -3,7 +3,7 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { PeoplePicker } from './PeoplePicker';
-import { PickerField } from './PickerField';
+import { PickerField } from '@/components/forms/PickerField';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
-import { PickerField } from './PickerField';
+import { PickerField } from '@/components/forms/PickerField';
 import { ZonePicker } from './ZonePicker';
 
 interface Props {

@@ -1,9 +1,9 @@
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import type { Expense, ExpenseReview } from '@crew-travel/contract/paperwork/expenses';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Notice, Drawer } from '@/components/core';
 import { ClaimFacts } from '@/components/expenses/ClaimFacts';
 import { useClaimVerdict } from '@/hooks/api/useExpenses';
-import { moneyText } from '@/lib/paperwork/words';
 import { ReviewButtons } from './ReviewButtons';
 
 interface Props {

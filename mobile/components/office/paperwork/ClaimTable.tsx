@@ -1,10 +1,9 @@
-import { totalsByCurrency } from '@crew-travel/contract/paperwork/amounts';
+import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import { EXPENSE_STATUSES, type ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
-import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText, ChoiceField, Cluster, Segmented } from '@/components/core';
+import { useWindowDimensions } from 'react-native';
+import { ChoiceField, Segmented } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
@@ -13,13 +12,13 @@ import { ClaimRow } from '@/components/expenses/ClaimRow';
 import { ReadState } from '@/components/loading/ReadState';
 import { useTeamClaims } from '@/hooks/api/useExpenses';
 import { useTeamNames } from '@/hooks/api/usePeople';
-import { useIsWide } from '@/hooks/ui/useIsWide';
-import { useSearch } from '@/hooks/ui/useSearch';
 import { dotted } from '@/lib/itinerary/itemWords';
-import { EXPENSE_CATEGORIES, moneyText, STANDINGS } from '@/lib/paperwork/words';
+import { EXPENSE_CATEGORIES, STANDINGS } from '@/lib/paperwork/words';
 import { dateWithYearText } from '@/lib/time/formats';
-import { space, useTextScale } from '@/theme';
+import { useTextScale } from '@/theme';
 import { ClaimReviewDrawer } from './ClaimReviewDrawer';
+import { ClaimTools } from './ClaimTools';
+import { useClaimFilter } from './useClaimFilter';
 
 const VIEWS = EXPENSE_STATUSES.map((value) => ({ value, label: STANDINGS[value].label }));
 
@@ -27,24 +26,17 @@ const WIDTH_FOR_SEGMENTS = 380;
 
 const categoryOf = ({ category }: Expense): string => EXPENSE_CATEGORIES[category].label;
 
-/** The team's claims of one status. The total follows the search, so a name gives what that person is owed. */
+/** The team's claims of one status. */
 export function ClaimTable(): ReactElement {
   const { width } = useWindowDimensions();
   const fontScale = useTextScale();
-  const wide = useIsWide();
   const [status, setStatus] = useState<ExpenseStatus>('submitted');
   const [opened, setOpened] = useState<Expense>();
   const read = useTeamClaims(status);
   const { nameOf } = useTeamNames();
   const claims = read.data ?? [];
-  const search = useSearch(claims, (claim) => [
-    nameOf(claim.userId),
-    claim.weekendName,
-    categoryOf(claim),
-    claim.note,
-    moneyText(claim),
-  ]);
-  const totals = totalsByCurrency(search.found).map(moneyText);
+  const filter = useClaimFilter(claims);
+  const { search, shown } = filter;
 
   const views =
     width / fontScale >= WIDTH_FOR_SEGMENTS ? (
@@ -70,7 +62,7 @@ export function ClaimTable(): ReactElement {
   return (
     <>
       <DeskTable
-        rows={search.found}
+        rows={shown}
         keyOf={({ id }) => id}
         columns={columns}
         onOpen={setOpened}
@@ -84,16 +76,10 @@ export function ClaimTable(): ReactElement {
           />
         )}
         tools={
-          <DeskTools search={search} searchLabel="Person, weekend or note" views={views}>
-            {totals.length > 0 && (
-              <Cluster testID="claim-totals" style={wide && styles.deskTotals}>
-                <AppText variant="label">{counted(search.found.length, 'claim')}</AppText>
-                <AppText variant="mono" style={styles.sums}>
-                  {totals.join(' + ')}
-                </AppText>
-              </Cluster>
-            )}
-          </DeskTools>
+          <>
+            <DeskTools search={search} searchLabel="Person, weekend or note" views={views} />
+            <ClaimTools status={status} claims={claims} filter={filter} nameOf={nameOf} />
+          </>
         }
         empty={
           read.data ? (
@@ -101,7 +87,11 @@ export function ClaimTable(): ReactElement {
               search={search}
               icon="receipt"
               title={`No ${status} claims.`}
-              message="Claims appear here as people send them in."
+              message={
+                claims.length > 0
+                  ? 'Choose another person or weekend.'
+                  : 'Claims appear here as people send them in.'
+              }
             />
           ) : (
             <ReadState reads={[read]} />
@@ -119,8 +109,3 @@ export function ClaimTable(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  deskTotals: { marginLeft: 'auto', paddingRight: space.lg },
-  sums: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-});

@@ -1,4 +1,4 @@
-import type { Paper, PaperReview } from '@crew-travel/contract/paperwork/papers';
+import type { Paper } from '@crew-travel/contract/paperwork/papers';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Column } from '@/components/office/tables/DeskRow';
@@ -9,12 +9,12 @@ import { ReadState } from '@/components/loading/ReadState';
 import { PaperChips } from '@/components/papers/PaperChips';
 import { PaperRow } from '@/components/papers/PaperRow';
 import { PaperDrawer } from '@/components/papers/PaperDrawer';
-import { usePaperWrites, useTeamPapers } from '@/hooks/api/usePapers';
+import { useTeamPapers } from '@/hooks/api/usePapers';
 import { useTeamNames } from '@/hooks/api/usePeople';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { PAPER_TYPES, paperDetail, STANDINGS } from '@/lib/paperwork/words';
-import { ReviewButtons } from './ReviewButtons';
+import { PaperActions } from './PaperActions';
 
 const typeOf = ({ type }: Paper): string => PAPER_TYPES[type].label;
 
@@ -23,7 +23,6 @@ const expiryOf = ({ status, expiresOn }: Paper): string => (status === 'rejected
 
 export function PaperTable({ views, reviewed }: { views: ReactNode; reviewed: boolean }): ReactElement {
   const read = useTeamPapers();
-  const writes = usePaperWrites();
   const { nameOf } = useTeamNames();
   const [openId, setOpenId] = useState<string>();
   const opened = read.data?.find(({ id }) => id === openId);
@@ -31,7 +30,6 @@ export function PaperTable({ views, reviewed }: { views: ReactNode; reviewed: bo
   if (reviewed) papers.sort((one, other) => compareText(expiryOf(one), expiryOf(other)));
   const search = useSearch(papers, (paper) => [nameOf(paper.userId), typeOf(paper), paper.country]);
   const close = (): void => setOpenId(undefined);
-  const review = ({ id }: Paper, verdict: PaperReview) => writes.review(id, verdict).then(close);
 
   const columns: Column<Paper>[] = [
     { title: 'Person', look: 'name', cell: ({ userId }) => nameOf(userId) },
@@ -83,15 +81,7 @@ export function PaperTable({ views, reviewed }: { views: ReactNode; reviewed: bo
           source={opened}
           label={nameOf(opened.userId)}
           onClose={close}
-          footer={
-            opened.status === 'submitted' && (
-              <ReviewButtons
-                agreeLabel="Accept"
-                onAgree={() => review(opened, { status: 'accepted' })}
-                onReject={(rejectReason) => review(opened, { status: 'rejected', rejectReason })}
-              />
-            )
-          }
+          footer={<PaperActions paper={opened} onDone={close} />}
         />
       )}
     </>

@@ -11,6 +11,8 @@ export interface OutgoingSheet {
   tab: string;
   /** The first row holds the headings. */
   rows: string[][];
+  /** A workbook holds this column as numbers, so that it can be added up. */
+  amountColumn?: number;
 }
 
 export interface SheetFile {
@@ -26,16 +28,20 @@ function csvBytes({ rows }: OutgoingSheet): Buffer {
   );
 }
 
-function xlsxBytes({ rows, tab }: OutgoingSheet): Promise<Buffer> {
+function xlsxBytes({ rows, tab, amountColumn }: OutgoingSheet): Promise<Buffer> {
   const cells = rows.map((row, index) =>
-    row.map((text) => ({
-      // A workbook reads _x0041_ as an escaped letter.
-      value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'),
-      type: String,
-      // Empty cells too, so that a hotel's "0712" is still text once it is typed in.
-      format: '@',
-      ...(index === 0 && { fontWeight: 'bold' as const }),
-    })),
+    row.map((text, column) =>
+      index > 0 && column === amountColumn
+        ? { value: Number(text), type: Number, format: '0.00' }
+        : {
+            // A workbook reads _x0041_ as an escaped letter.
+            value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'),
+            type: String,
+            // Empty cells too, so that a hotel's "0712" is still text once it is typed in.
+            format: '@',
+            ...(index === 0 && { fontWeight: 'bold' as const }),
+          },
+    ),
   );
   const columns = (rows[0] ?? []).map((_, column) => {
     const longest = rows.reduce((most, row) => Math.max(most, row[column]?.length ?? 0), 0);
