@@ -13,7 +13,6 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const ONCE_READ = { timeout: 60_000 };
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
 afterAll(() => shutDown(server));
@@ -42,17 +41,17 @@ test('on a phone, a coordinator picks a booking and a photo, and completes the f
   await screen.findAllByRole('button', { name: /Office|Imola/ }, SOON);
   act(() => navigationRef.navigate('OfficeBookings', { weekendId: id }));
   await press('Choose files');
-  await screen.findByText('BA540: No arrival time was found.', {}, ONCE_READ);
+  await screen.findByText('BA540: No arrival time was found.', {}, SOON);
   await type('Lands at', '1110');
   await press('Use these');
-  await screen.findByText('LHR to BLQ · BA540', {}, ONCE_READ);
+  await screen.findByText('LHR to BLQ · BA540', {}, SOON);
   await press('Add photos');
-  await screen.findByText(/^blank.png: /, {}, ONCE_READ);
+  await screen.findByText(/^blank.png: /, {}, SOON);
   await press('Publish');
-  await screen.findByText(/^Added\./, {}, ONCE_READ);
+  await screen.findByText(/^Added\./, {}, SOON);
 
   expect(await office.call('GET', `/weekends/${id}/itinerary`)).toMatchObject([
     { flightIata: 'BA540', endAt: '2027-05-13T09:10:00.000Z', assigneeIds: [user.id] },
   ]);
   expect(copies.map(({ exists }) => exists)).toEqual([false, false]);
-}, 150_000);
+});

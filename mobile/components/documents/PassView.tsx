@@ -20,6 +20,8 @@ interface Props {
 /** The barcode comes inside the list of documents, so it is on the phone before any file is. */
 export function PassView({ pass: { title, fileUrl, mime }, barcode, list }: Props): ReactElement {
   const [side, setSide] = useState<'barcode' | 'page'>('barcode');
+  // A PDF417's rows may be any height, and tall ones are easier to aim at.
+  const isStriped = barcode.symbology === 'pdf417';
   return (
     <>
       {barcode.hasPage && <Segmented label="Show" options={SIDES} value={side} onChange={setSide} />}
@@ -31,8 +33,8 @@ export function PassView({ pass: { title, fileUrl, mime }, barcode, list }: Prop
             source={{ uri: barcode.image }}
             accessibilityLabel="Barcode for the gate"
             cachePolicy="none"
-            contentFit="contain"
-            style={barcode.symbology === 'pdf417' ? styles.stripes : styles.square}
+            contentFit={isStriped ? 'fill' : 'contain'}
+            style={isStriped ? styles.stripes : styles.square}
           />
         </View>
       )}

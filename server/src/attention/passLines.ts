@@ -51,7 +51,7 @@ export const missingPasses: LineSource = async (services, { viewer, now, nameOf,
       urgency: 'soon',
       at,
       action: 'Add passes',
-      path: `/office/weekends/${weekend.id}/documents`,
+      path: `/office/weekends/${weekend.id}/bookings`,
     });
   }
   return lines;

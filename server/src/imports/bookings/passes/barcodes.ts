@@ -28,11 +28,14 @@ const SYMBOLOGIES: Record<string, Symbology> = {
 };
 const SCANNING: ReaderOptions = { formats: ['PDF417', 'Aztec', 'QRCode', 'DataMatrix'], tryInvert: false };
 const ENCODINGS = {
-  pdf417: { bcid: 'pdf417', columns: 6 },
-  aztec: { bcid: 'azteccode' },
-  qr: { bcid: 'qrcode' },
-  dataMatrix: { bcid: 'datamatrix' },
+  pdf417: 'pdf417',
+  aztec: 'azteccode',
+  qr: 'qrcode',
+  dataMatrix: 'datamatrix',
 };
+/** The fewer its columns, the wider a PDF417's bars are on a phone. */
+const FEWEST_COLUMNS = 4;
+const LETTERS_A_COLUMN = 60;
 const DRAWN_WIDTH = 720;
 const QUIET_MODULES = 4;
 const MAX_SCANS = 12;
@@ -92,7 +95,9 @@ export async function scanFully(pixels: Pixels): Promise<Scan> {
 
 /** A sharp PNG in the same symbology, or null if it does not read back as the same text. */
 export async function redraw({ text, symbology }: Barcode): Promise<Uint8Array | null> {
-  const [symbol] = bwip.raw({ ...ENCODINGS[symbology], text, binarytext: true });
+  const columns = Math.max(FEWEST_COLUMNS, Math.ceil(text.length / LETTERS_A_COLUMN));
+  const shape = symbology === 'pdf417' && { columns };
+  const [symbol] = bwip.raw({ bcid: ENCODINGS[symbology], ...shape, text, binarytext: true });
   if (!symbol || !('pixs' in symbol)) return null;
   const { pixs, pixx: width, pixy: height } = symbol;
   const scale = Math.ceil(DRAWN_WIDTH / width);

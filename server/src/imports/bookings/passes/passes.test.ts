@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { flightLine, read } from '../../../../testing/bookings/confirmations';
 import { barcodePng, barcodeText, pdfOf, printedPass, textPage } from '../../../../testing/bookings/files';
-import { scanFully } from './barcodes';
+import { redraw, scanFully } from './barcodes';
 import { decodePass } from './passData';
 import { decodePicture } from './pictures';
 
@@ -34,6 +34,11 @@ describe('a pass', () => {
     expect(passes).toMatchObject([{ name: pavel.name, barcode: { symbology, text: barcodeText(pavel) } }]);
     expect(passes[0].legs.map(flightLine)).toEqual(['BA866 LHR 07-01 08:45 BUD ? ? 12C']);
     expect(await barcodesIn(passes[0].barcode.png)).toEqual([barcodeText(pavel)]);
+  });
+
+  it('is redrawn with four legs and a signature too', async () => {
+    const text = barcodeText(pavel).repeat(8) + '^1aZ9+/q'.repeat(25);
+    expect(await barcodesIn(await redraw({ text, symbology: 'pdf417' }))).toEqual([text]);
   });
 
   it('takes its year from the weekend, and two letters for three', () => {
