@@ -81,7 +81,7 @@ export const unconfirmedChanges: LineSource = async (services, { weekends, now }
     lines.push({
       kind: 'unconfirmedChange',
       weekendId: weekend.id,
-      message: `${who} ${plural(behind.length, 'has', 'have')} not confirmed a change. The soonest: ${first.words}.`,
+      message: `${who} ${plural(behind.length, 'has', 'have')} not confirmed a change. The soonest is “${first.words}”.`,
       at: first.at,
       urgency: first.at <= services.clock.instant(CHANGE_MS.urgent) ? 'now' : 'soon',
       action: 'Remind',
