@@ -75,9 +75,19 @@ test('a guest is added from an import, and says Got it on a link that needs no s
   await screenshot(page, 'handouts-link');
 });
 
+/** Stands in for the print dialog, which would keep the page from being saved as a PDF. */
+function withoutPrintDialog(): void {
+  const open = window.open.bind(window);
+  window.open = () => {
+    const tab = open()!;
+    tab.print = () => void (tab.document.body.dataset.printedWithFonts = tab.document.fonts.status);
+    return tab;
+  };
+}
+test.beforeEach(({ page }) => page.addInitScript(withoutPrintDialog));
+
 /** The words of each printed page. */
 async function printed(tab: Page, name: string, format: 'A4' | 'Letter'): Promise<string[]> {
-  await tab.evaluate(() => document.fonts.ready.then(() => undefined));
   const pdf = await tab.pdf({ format, path: test.info().outputPath(`${name}-${format}.pdf`) });
   const library = await PDFiumLibrary.init();
   const pages = [...(await library.loadDocument(pdf)).pages()].map((page) =>
@@ -121,7 +131,7 @@ test('pages print whole on A4 and Letter, each with its version and headings', a
     check: (pages: string[]) => void,
   ): Promise<void> {
     const [tab] = await Promise.all([page.waitForEvent('popup'), button(page, label).click()]);
-    await expect(tab.getByRole('heading', { level: 1 }).first()).toBeVisible();
+    await expect(tab.locator('body')).toHaveAttribute('data-printed-with-fonts', 'loaded');
     for (const format of ['A4', 'Letter'] as const) {
       const pages = await printed(tab, name, format);
       for (const words of pages) expect(words).toMatch(/plan version \d+ · 30 jun 2027 12:/i);

@@ -1,4 +1,5 @@
 import { journeyOf } from '@crew-travel/contract/journey/journey';
+import { nextUp } from '@crew-travel/contract/journey/nextUp';
 import type { NameOf } from '@crew-travel/contract/plan/differences';
 import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
@@ -79,10 +80,17 @@ export function fullItinerary(sources: Sources, userId: string, nameOf: NameOf):
 }
 
 /** For the personal link, which may be forwarded. */
-export function discreetItinerary(sources: Sources, userId: string, discreet: Discretion): Itinerary {
+export function discreetItinerary(
+  sources: Sources,
+  userId: string,
+  discreet: Discretion,
+  nowMs: number,
+): Itinerary & { next: Line | null } {
   const part = sources[0].partOf(userId);
   const steps = stepsOf(sources, userId, (entry) => discreet.entry(entry, [userId]));
+  const lead = nextUp({ steps }, nowMs)?.lead;
   return {
+    next: lead ? lineOf(lead) : null,
     days: daysOf(steps.map((step) => withStay(step, part))),
     cars: part.vehicles.map((car) => discreet.text(carInWords(car, userId))),
   };

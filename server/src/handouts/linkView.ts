@@ -44,7 +44,7 @@ export async function linkViewOf(
     edition,
     name: nameOf(personId),
     inParty: party.has(personId),
-    ...discreetItinerary(readings, personId, discreet),
+    ...discreetItinerary(readings, personId, discreet, services.clock.nowMs()),
     news: log.length > 0 ? { revision, epoch: services.epoch, changes: words } : null,
   };
 }

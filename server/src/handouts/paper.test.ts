@@ -67,7 +67,7 @@ test('a group gets only its own people and items', async () => {
 
 test("a person's page has their own references and nobody else's", async () => {
   const own = await words(`person/${world.ada.id}`);
-  expect(own).toMatch(/You ride in Car 1 .*Seat 22B Ref ZM4R8T.*With Gus Guest Room 815/);
+  expect(own).toMatch(/You ride in Car 1 .*Seat 22B · Ref ZM4R8T.*With Gus Guest Room 815/);
   expect(own).not.toMatch(/31K|HZ559017/);
   const [, ada, gus] = (await page('people')).split('class="sheet"').map(wordsOn);
   expect([ada, gus]).toEqual([expect.stringContaining('Seat 22B'), expect.stringContaining('Seat 31K')]);
@@ -79,7 +79,7 @@ test('a manifest has a row for each passenger of a flight, a coach or a car, as 
   expect(await words(`manifest/${flight.id}`)).toContain(
     '1 Ada Brandt Mechanics 22B ZM4R8T 2 Gus Guest Guests 31K QX7K2P',
   );
-  expect(await words(`manifest/${coach.id}`)).toMatch(/Blue Iveco · Driver Paolo Neri.*2 passengers/);
+  expect(await words(`manifest/${coach.id}`)).toMatch(/2 passengers.*Blue Iveco · Driver Paolo Neri/);
   expect(await words(`manifest/${car.id}`)).toMatch(
     /GK 402 TP.*1 Ada Brandt Mechanics Rider 2 Gus Guest Guests Driver/,
   );
@@ -90,4 +90,17 @@ test('a manifest has a row for each passenger of a flight, a coach or a car, as 
   ]);
   expect(await page(`manifest/${car.id}?format=xlsx`)).toMatch(/^PK/);
   expect((await office.send('GET', `${world.base}/print/manifest/none`)).status).toBe(404);
+});
+
+test('a ride waits for a late flight on shared pages too, unless some on it are not aboard', async () => {
+  const { base, flight, coach } = await paperWeekend(office);
+  const read = async (path) => wordsOn(await office.get(`${base}/print/${path}`));
+  await office.put(`${base}/itinerary/${flight.id}/flight-status`, {
+    status: 'delayed',
+    departureEstimated: '2027-07-01T10:00',
+  });
+  expect(await read('day?date=2027-07-01')).toContain('13:45 planned 11:45 Coach to the hotel');
+  expect(await read(`manifest/${coach.id}`)).toContain('Thu 1 Jul 13:45 · planned 11:45');
+  await office.patch(`${base}/itinerary/${coach.id}`, { assigneeIds: [...coach.assigneeIds, office.id] });
+  expect(await read('schedule')).toContain('11:45 Coach to the hotel Some land late');
 });

@@ -91,7 +91,7 @@ test('it shows the times now expected, and never a draft', async () => {
   });
   await editPlan(office, weekend.id, (plan) => ({ ...plan, items: [] }), 'draft');
   expect(wordsOn(await page())).toMatch(
-    /10:00 UTC\+1 planned 08:00 London to Milan Delayed.*Lands 13:00.*13:45 planned 11:45 Coach/,
+    /Next up · Thursday 1 July 10:00.*10:00 UTC\+1 planned 08:00 London to Milan Delayed.*Lands 13:00.*13:45 planned 11:45 Coach/,
   );
 });
 

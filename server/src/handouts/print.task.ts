@@ -1,11 +1,12 @@
-import type { PlanWithStatus } from '@crew-travel/contract/journey/planJourneys';
 import { personalPlans } from '@crew-travel/contract/trip/personalPlan';
 import type { Edition } from './edition';
 import { fullItinerary, type Sources } from './itinerary';
 import { dotted } from './lines';
-import { dayTables, documentOf } from './pages/frame';
+import { dayTables } from './pages/dayTables';
+import { documentOf } from './pages/frame';
 import { itinerarySheet, scheduleSheet } from './pages/paperSheets';
 import { scheduleOf, type Traveller } from './schedule';
+import type { Plans } from './sharedLines';
 
 export interface PartyPrint {
   kind: 'schedule' | 'itineraries';
@@ -13,11 +14,11 @@ export interface PartyPrint {
   date?: string;
 }
 
-/** The pages that cover the whole party, or a group of it. `plans` are the weekend's, and then its neighbours'. */
+/** The pages that cover the whole party, or a group of it. */
 export default function printForParty(
   print: PartyPrint,
   edition: Edition,
-  plans: Required<PlanWithStatus>[],
+  plans: Plans,
   party: Traveller[],
 ): Buffer {
   const { kind, group, date } = print;
@@ -35,5 +36,7 @@ export default function printForParty(
   const sheets = audience.map(({ id, displayName }) =>
     itinerarySheet(edition, displayName, fullItinerary(sources, id, nameOf)),
   );
-  return Buffer.from(documentOf(titled('Itineraries'), 'paper', sheets.length > 0 ? sheets : dayTables([])));
+  return Buffer.from(
+    documentOf(titled('Itineraries'), 'loose', sheets.length > 0 ? sheets : dayTables([], 'personal')),
+  );
 }

@@ -14,14 +14,19 @@ import { workerTask } from '../platform/workers/pool';
 import { basisOf, type Basis } from './basis';
 import { fullItinerary } from './itinerary';
 import { dotted } from './lines';
-import { manifestAsSheet, manifestOf } from './manifest';
+import { manifestAsSheet, type default as manifestTask } from './manifest.task';
 import { documentOf } from './pages/frame';
 import { itinerarySheet, manifestSheet } from './pages/paperSheets';
 import type { default as printTask, PartyPrint } from './print.task';
 import type { Traveller } from './schedule';
 import { sendPage } from './sendPage';
+import type { Plans } from './sharedLines';
 
 const printForParty = workerTask<typeof printTask>('handouts/print');
+const manifestOf = workerTask<typeof manifestTask>('handouts/manifest');
+
+const asData = (readings: Basis['readings']): Plans =>
+  readings.map(({ plan, statusByItem }) => ({ plan, statusByItem })) as Plans;
 
 function groupCalled(typed: string | undefined, party: Traveller[]): string | undefined {
   if (!typed) return undefined;
@@ -46,8 +51,12 @@ export function addPrintRoutes(api: Api, services: Services): void {
 
   async function partyPages(viewer: Viewer, weekendId: string, print: PartyPrint): Promise<Buffer> {
     const { edition, readings, party } = await basisWithParty(viewer, weekendId);
-    const plans = readings.map(({ plan, statusByItem }) => ({ plan, statusByItem }));
-    return printForParty({ ...print, group: groupCalled(print.group, party) }, edition, plans, party);
+    return printForParty(
+      { ...print, group: groupCalled(print.group, party) },
+      edition,
+      asData(readings),
+      party,
+    );
   }
 
   for (const [path, kind, summary, querystring] of [
@@ -91,7 +100,7 @@ export function addPrintRoutes(api: Api, services: Services): void {
     },
     async ({ viewer, params: { id, itemId }, query: { format } }, reply) => {
       const { edition, readings, party } = await basisWithParty(viewer, id);
-      const manifest = manifestOf(readings[0], party, itemId);
+      const manifest = await manifestOf(asData(readings), party, itemId);
       if (format) return sendSheet(reply, manifestAsSheet(edition, manifest), format);
       return sendPage(
         reply,

@@ -1,4 +1,4 @@
-import { endOf, endZoneOf, isHeld, stepOf } from '@crew-travel/contract/journey/steps';
+import { endOf, endZoneOf, isHeld } from '@crew-travel/contract/journey/steps';
 import type { Person } from '@crew-travel/contract/people/people';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import { dateAt, toInstant } from '@crew-travel/contract/time/time';
@@ -8,7 +8,8 @@ import type { Entry } from '@crew-travel/contract/trip/trip';
 import { handoverEntries } from '@crew-travel/contract/trip/vehicleEntries';
 import { discretionFor } from './discretion';
 import type { Sources } from './itinerary';
-import { daysOf, lineOf, type Day, type EntryStep } from './lines';
+import { daysOf, said, type Day, type EntryStep } from './lines';
+import { sharedLiner } from './sharedLines';
 
 export type Traveller = Pick<Person, 'id' | 'displayName' | 'groups'>;
 
@@ -32,7 +33,7 @@ function whoInShort(
   return [...whole, ...[...unnamed].map(({ displayName }) => displayName)];
 }
 
-/** Each item, each car's pick-up and return, and each hotel's check-ins and check-outs by day, with those of the audience who are on it. */
+/** Items, cars' pick-ups and returns, and check-ins and check-outs, each with those of the audience on it. */
 function movementsOf(
   [{ plan, partOf }]: Sources,
   audience: Traveller[],
@@ -71,7 +72,7 @@ export function scheduleOf(
   audience: Traveller[],
   { group, date }: { group?: string; date?: string },
 ): Day[] {
-  const [{ plan, statusByItem }] = sources;
+  const sharedLineOf = sharedLiner(sources);
   const discreet = discretionFor(sources.map((source) => source.plan));
   const groups = new Map<string, Traveller[]>();
   for (const person of audience) for (const name of person.groups) appendTo(groups, name, person);
@@ -82,15 +83,18 @@ export function scheduleOf(
       entry,
       people.map(({ id }) => id),
     );
-    const step = stepOf({ flightStatus: statusByItem.get(entry.id) ?? null, ...shown }, plan.weekend);
+    const { step, line } = sharedLineOf(shown);
     if (date && !touches(step, date)) return [];
     const isRollCall = !date && (entry.type === 'flight' || entry.type === 'transfer');
     const who =
       isRollCall || people.length <= MOST_NAMED
         ? people.map(({ displayName }) => displayName)
         : whoInShort(people, audience, largestFirst, group ? `All ${group}` : 'Everyone');
-    const aside = [`${who.join(', ')}${people.length > MOST_NAMED ? ` (${people.length})` : ''}`];
-    return { startMs: step.startMs, line: { ...lineOf(step, { isShared: true }), aside } };
+    const aside = said(
+      ...who.map((name, index) => (index < who.length - 1 ? `${name},` : name)),
+      people.length > MOST_NAMED && `(${people.length})`,
+    );
+    return { startMs: step.startMs, line: { ...line, aside } };
   });
   timed.sort(
     (a, b) =>

@@ -1,16 +1,15 @@
-import { writeDate } from '@crew-travel/contract/time/dateWords';
 import { html, raw } from 'hono/html';
 import { stampInWords, type Edition } from '../edition';
-import { dotted, type Day, type Line } from '../lines';
+import { dotted } from '../lines';
 import { STYLES } from './styles';
 
 /** The `html` tag escapes every string that is put into it. */
 export type Markup = ReturnType<typeof html>;
 
-/** A whole document. `wall` is printed large. */
+/** A whole document. `wall` is printed large, and `loose` pages are handed out singly, so they have no numbers. */
 export function documentOf(
   title: string,
-  kind: 'link' | 'paper' | 'wall',
+  kind: 'link' | 'paper' | 'wall' | 'loose',
   content: Markup | Markup[],
 ): string {
   // prettier-ignore
@@ -75,53 +74,8 @@ export function sheetOf(
   </table>`;
 }
 
-type Aside = 'Booking' | 'Who';
-
-function rowOf({ clock, clockNotes, title, flag, isLost, facts, aside }: Line, asideClass?: string): Markup {
-  return html`<tr class="${isLost ? 'lost' : ''}">
-    <th scope="row" class="clock">
-      <time>${clock}</time> ${clockNotes.map((words) => html`<small>${words}</small>`)}
-    </th>
-    <td>
-      <p class="title"><span>${title}</span> ${flag && html`<span class="flag">${flag}</span>`}</p>
-      ${facts.map((fact) => html`<p class="note">${fact}</p>`)}
-    </td>
-    ${asideClass && html`<td class="${asideClass}">${aside.map((words) => html`<p>${words}</p>`)}</td>`}
+export function headingRow(names: string[]): Markup {
+  return html`<tr class="headings">
+    ${names.map((name) => html`<th scope="col" class="label">${name}</th>`)}
   </tr>`;
-}
-
-export const dayInWords = (date: string): string => writeDate(date, { weekday: true, long: true });
-
-/** A table for each day, whose head is repeated where the day runs on to another page. */
-export function dayTables(days: Day[], aside?: Aside): Markup[] {
-  if (days.length === 0) return [html`<p class="rows">Nothing is planned.</p>`];
-  const asideClass = aside?.toLowerCase();
-  // One person's columns explain themselves, and their page is short of room.
-  const headings =
-    aside === 'Who' &&
-    ['Time', 'What', aside].map((name) => html`<th scope="col" class="label">${name}</th>`);
-  return days.map(
-    ({ date, lines }) =>
-      html`<table class="rows">
-        <colgroup>
-          <col class="time" />
-          <col />
-          ${asideClass && html`<col class="${asideClass}" />`}
-        </colgroup>
-        <thead>
-          <tr>
-            <th colspan="${aside ? 3 : 2}"><h2>${dayInWords(date)}</h2></th>
-          </tr>
-          ${
-            headings &&
-            html`<tr class="headings">
-              ${headings}
-            </tr>`
-          }
-        </thead>
-        <tbody>
-          ${lines.map((line) => rowOf(line, asideClass))}
-        </tbody>
-      </table>`,
-  );
 }

@@ -2,7 +2,9 @@ import { dialLink } from '@crew-travel/contract/text/phone';
 import { html } from 'hono/html';
 import { dutyInWords, stampInWords, weekendInWords, type Edition } from '../edition';
 import type { Itinerary } from '../itinerary';
-import { accented, dayTables, documentOf, sheetOf, type Markup } from './frame';
+import type { Line } from '../lines';
+import { dayInWords, dayTables, factsOf, titleOf } from './dayTables';
+import { accented, documentOf, sheetOf, type Markup } from './frame';
 
 /** What Got it would acknowledge. A restore changes the epoch, after which a revision's number means another plan. */
 export interface News {
@@ -17,6 +19,7 @@ export interface LinkView extends Itinerary {
   name: string;
   inParty: boolean;
   news: News | null;
+  next: Line | null;
 }
 
 const SMALL_PRINT =
@@ -38,13 +41,22 @@ function gotItForm({ revision, epoch, changes }: News): Markup {
   </form>`;
 }
 
+function nextUpCard(line: Line): Markup {
+  return html`<section class="next on-screen ${line.isLost && 'lost'}">
+    <h2 class="label">Next up · ${dayInWords(line.date)}</h2>
+    <p class="clock"><time>${line.clock}</time> <small>${line.clockNotes.join(', ')}</small></p>
+    ${titleOf(line)} ${factsOf(line)}
+  </section>`;
+}
+
 /** Its title names nobody, since a chat's preview of the link shows it. */
-export function linkPage({ edition, name, inParty, days, cars, news }: LinkView): string {
+export function linkPage({ edition, name, inParty, days, cars, news, next }: LinkView): string {
   const { dutyPhone } = edition.weekend;
   const thanks =
     days.length > 0 &&
     html`<p class="notice done on-screen">The travel office knows that you have this plan.</p>`;
-  const content = html`${news ? gotItForm(news) : thanks} ${dayTables(days)}
+  const content = html`${news ? gotItForm(news) : thanks} ${next && nextUpCard(next)}
+    ${dayTables(days, 'phone')}
     <footer>
       ${inParty && dutyPhone && html`<a class="button" href="${dialLink(dutyPhone)}">${dutyInWords(edition)}</a>`}
       <p class="note">${SMALL_PRINT}</p>

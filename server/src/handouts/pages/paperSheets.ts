@@ -3,8 +3,9 @@ import { html } from 'hono/html';
 import { dutyInWords, weekendInWords, type Edition } from '../edition';
 import type { Itinerary } from '../itinerary';
 import { dotted, type Day } from '../lines';
-import type { Manifest } from '../manifest';
-import { accented, dayInWords, dayTables, sheetOf, type Markup } from './frame';
+import type { Manifest } from '../manifest.task';
+import { dayInWords, dayTables } from './dayTables';
+import { accented, headingRow, sheetOf, type Markup } from './frame';
 
 const smallPrint = (edition: Edition): string => dotted('All times are local', dutyInWords(edition));
 
@@ -12,7 +13,7 @@ export function itinerarySheet(edition: Edition, name: string, { days, cars }: I
   return sheetOf(
     edition,
     { name, about: [dotted(weekendInWords(edition), smallPrint(edition)), ...cars] },
-    dayTables(days, 'Booking'),
+    dayTables(days, 'personal'),
   );
 }
 
@@ -22,12 +23,14 @@ export function scheduleSheet(
   { group, date }: { group?: string; date?: string },
 ): Markup {
   const kind = date ? 'Day sheet' : 'Movement schedule';
-  const when = date ? dotted(edition.weekend.venue, dayInWords(date)) : weekendInWords(edition);
+  const when = date
+    ? dotted(edition.weekend.venue, days[0]?.date !== date && dayInWords(date))
+    : weekendInWords(edition);
   const about = [dotted(group ?? 'Everyone', when), smallPrint(edition)];
   return sheetOf(
     edition,
     { name: dotted(kind, group), title: accented(kind), about },
-    dayTables(days, 'Who'),
+    dayTables(days, 'shared'),
   );
 }
 
@@ -38,7 +41,7 @@ export function manifestSheet(edition: Edition, { title, facts, headings, rows }
     {
       name: dotted('Manifest', title),
       title: html`${title} <i>manifest</i>`,
-      about: [...facts, counted(rows.length, 'passenger')],
+      about: [dotted(facts[0], counted(rows.length, 'passenger')), dotted(...facts.slice(1))],
     },
     html`<table class="rows">
       <colgroup>
@@ -48,9 +51,7 @@ export function manifestSheet(edition: Edition, { title, facts, headings, rows }
         <col class="narrow" />
       </colgroup>
       <thead>
-        <tr class="headings">
-          ${['No.', ...headings, 'Here'].map((name) => html`<th scope="col" class="label">${name}</th>`)}
-        </tr>
+        ${headingRow(['No.', ...headings, 'Here'])}
       </thead>
       <tbody>
         ${rows.map(

@@ -1,14 +1,13 @@
-import { stepOf } from '@crew-travel/contract/journey/steps';
 import { aboard, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/vehicleFields';
 import { counted } from '@crew-travel/contract/text/counts';
 import { dateInWords, instantInWords } from '@crew-travel/contract/time/time';
 import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import type { OutgoingSheet } from '../imports/files/writeSheet';
-import type { PlanReading } from '../plan/planReading';
 import { notFound } from '../platform/refusal';
 import { stampInWords, type Edition } from './edition';
-import { dotted, lineOf, said } from './lines';
+import { dotted, said } from './lines';
 import type { Traveller } from './schedule';
+import { sharedLiner, type Plans } from './sharedLines';
 
 export interface Manifest {
   title: string;
@@ -19,11 +18,8 @@ export interface Manifest {
 }
 
 /** `party` is in order of name. */
-export function manifestOf(
-  { plan, statusByItem }: Pick<PlanReading, 'plan' | 'statusByItem'>,
-  party: Traveller[],
-  id: string,
-): Manifest {
+export default function manifestOf(plans: Plans, party: Traveller[], id: string): Manifest {
+  const [{ plan }] = plans;
   const listOf = (
     userIds: string[],
     columns: Record<string, (userId: string) => string | undefined>,
@@ -62,8 +58,11 @@ export function manifestOf(
 
   const item = plan.items.find((candidate) => candidate.id === id);
   if (!item) throw notFound('flight, coach or car');
-  const step = stepOf({ flightStatus: statusByItem.get(id) ?? null, ...entryOf(item) }, plan.weekend);
-  const { title, date, clock, clockNotes, flag, facts } = lineOf(step, { isShared: true });
+  // A manifest goes to the airline or the coach's driver, and the note is for the passengers.
+  const { title, date, clock, clockNotes, flag, facts } = sharedLiner(plans)({
+    ...entryOf(item),
+    note: '',
+  }).line;
   const tickets = new Map(item.tickets.map((ticket) => [ticket.userId, ticket]));
   return {
     title,
