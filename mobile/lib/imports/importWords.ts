@@ -63,7 +63,7 @@ export const IMPORT_WORDS: Record<ImportKind, KindWords> = {
         ['Tom Berg', 'tom@…', 'Car 7'],
       ],
     },
-    more: 'Also read: Phone, Role, First name and Last name. People already in the team are found by email and updated.',
+    more: 'Also read: Phone, Role, First name and Last name. A name alone is enough. People already in the team are found by email or name, and updated.',
   },
 };
 

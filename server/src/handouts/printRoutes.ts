@@ -25,8 +25,10 @@ import type { Plans } from './sharedLines';
 const printForParty = workerTask<typeof printTask>('handouts/print');
 const manifestOf = workerTask<typeof manifestTask>('handouts/manifest');
 
-const asData = (readings: Basis['readings']): Plans =>
-  readings.map(({ plan, statusByItem }) => ({ plan, statusByItem })) as Plans;
+function asData([own, ...neighbours]: Plans): Plans {
+  const dataOf = ({ plan, statusByItem }: Plans[0]): Plans[0] => ({ plan, statusByItem });
+  return [dataOf(own), ...neighbours.map(dataOf)];
+}
 
 function groupCalled(typed: string | undefined, party: Traveller[]): string | undefined {
   if (!typed) return undefined;

@@ -31,7 +31,7 @@ h2 { font-size: 1.15rem; letter-spacing: -.01em }
 .clock small { display: block; font-size: .75rem; color: var(--quiet) }
 .title { font-size: 1.03rem; font-weight: 500; letter-spacing: -.01em }
 .lost .title > span:first-child, .lost time { text-decoration: line-through }
-.flag { display: inline-block; padding: .05rem .55rem; border-radius: 1rem; font-size: .78rem; letter-spacing: 0; background: var(--amber); color: #1C1C1A }
+.flag { display: inline-block; padding: .05rem .55rem; border-radius: .65rem; font-size: .78rem; letter-spacing: 0; background: var(--amber); color: #1C1C1A }
 .lost .flag { background: var(--red-wash); color: var(--red) }
 .running { display: flex; justify-content: space-between; gap: 0 2rem; padding-bottom: .8rem }
 .rows { margin-top: 1.3rem }
@@ -65,7 +65,7 @@ footer { margin-top: 1.4rem }
   .rows > tbody > :last-child > :last-child { border-bottom-right-radius: 1rem }
   .next { --quiet: #B9B9B0; margin-top: 1rem; padding: 1.1rem; border-radius: 18px; background: var(--hero); color: #FFF }
   .next time { font-size: 2.3rem }
-  .next .clock small { display: inline }
+  .next .clock { margin-bottom: .5rem; line-height: 1.25 }
   .next .title { font-size: 1.2rem; margin-bottom: .2rem }
   .notice { display: grid; gap: .6rem; margin-top: 1.2rem; padding: 1rem; border-radius: 1rem; background: var(--amber-wash) }
   .notice ul { display: grid; gap: .35rem; padding-left: 1.1rem }
