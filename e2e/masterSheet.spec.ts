@@ -44,7 +44,7 @@ test('a 60-person master sheet reaches the phones in 10 clicks, and its next ver
   const choice = (name: string | RegExp) => page.getByRole('checkbox', { name });
   async function open(crew: string[]): Promise<void> {
     clicks = 0;
-    await click(button('Import').or(button('Bring in a sheet')).first());
+    await click(button('Import plan'));
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), click(button('Choose a file'))]);
     await chooser.setFiles({
       name: 'travel.csv',
