@@ -72,3 +72,9 @@ export function ridersOf({ driverIds, riderIds }: Seated): string[] {
 export function aboard(vehicle: Seated): string[] {
   return [...vehicle.driverIds, ...ridersOf(vehicle)];
 }
+
+/** As they are shown: the drivers and then the riders, each by name. */
+export function aboardByName(vehicle: Seated, nameOf: (userId: string) => string): string[] {
+  const byName = (a: string, b: string): number => nameOf(a).localeCompare(nameOf(b));
+  return [...[...vehicle.driverIds].sort(byName), ...ridersOf(vehicle).sort(byName)];
+}

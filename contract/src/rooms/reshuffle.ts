@@ -1,5 +1,5 @@
 import type { Occupancy, PlanRoom } from '../plan/plan';
-import { covers, hasBedFor, nightsIn, oneNight, overlaps } from '../plan/roomNights';
+import { covers, hasBedFor, holdsNight, nightsIn, oneNight, overlaps } from '../plan/roomNights';
 import type { SharingRules } from './sharingRules';
 
 /** By room id, the guests whom a proposal adds. Only they may be moved. */
@@ -54,10 +54,24 @@ export function reshuffle(
     return { rooms: rooms.filter((_, index) => free[index]?.length), nights: new Set(free.flat()) };
   }
 
+  /** By counting alone: those who cannot share need a room each, and the rest could at best fill the largest. */
+  const counts = new Map<string, { alone: number; others: number; held: number }>();
+  const mostBeds = Math.max(1, ...rooms.map(({ beds }) => beds));
+  function mightFit({ userId }: Occupancy, night: string): boolean {
+    if (!counts.has(night)) {
+      const held = rooms.filter((room) => holdsNight(room, night));
+      const guests = held.flatMap(guestsOf).filter((own) => holdsNight(own, night));
+      const alone = guests.filter((own) => rules.staysAlone(own.userId)).length;
+      counts.set(night, { alone, others: guests.length - alone, held: held.length });
+    }
+    const { alone = 0, others = 0, held = 0 } = counts.get(night) ?? {};
+    return (held - alone) * mostBeds - others >= (rules.staysAlone(userId) ? mostBeds : 1);
+  }
+
   const inOrder = [...rooms.filter((room) => !hasUsualPair(room)), ...rooms.filter(hasUsualPair)];
   function findBed(guest: Occupancy): boolean {
     const { rooms: open, nights } = (spare ??= spareBeds());
-    if (!nightsIn(guest).every((night) => nights.has(night))) return false;
+    if (!nightsIn(guest).every((night) => nights.has(night) && mightFit(guest, night))) return false;
     const limit = Math.min(TRIES_IN_ALL, tried + TRIES_FOR_ONE);
 
     function place([want, ...rest]: Occupancy[], moves: number, touched: PlanRoom[]): boolean {
@@ -80,6 +94,7 @@ export function reshuffle(
     for (let moves = 0; moves <= MOST_MOVES && tried < limit; moves++) {
       if (!place([guest], moves, [])) continue;
       spare = undefined;
+      counts.clear();
       return true;
     }
     return false;

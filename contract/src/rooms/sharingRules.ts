@@ -14,6 +14,8 @@ export interface SharingRules {
   keptApart(a: string, b: string): boolean;
   /** Each is in a sharing group, but not the same one, and they are not usual roommates. */
   acrossGroups(a: string, b: string): boolean;
+  /** A proposal can put nobody with them. */
+  staysAlone(userId: string): boolean;
   /** Whether a proposal may put these two together: never on a guess. */
   mayPair(a: string, b: string): boolean;
 }
@@ -61,5 +63,7 @@ export function sharingRules(
       (groupOf(a) !== '' && groupOf(a) === groupOf(b)) || areUsual(a, b) || pastRoommatesOf(a).includes(b)
     );
   };
-  return { marksOf, groupOf, pastRoommatesOf, keptApart, acrossGroups, mayPair };
+  const staysAlone = (userId: string): boolean =>
+    marksOf(userId).single || !(groupOf(userId) || marksOf(userId).usualRoommateId || past.has(userId));
+  return { staysAlone, marksOf, groupOf, pastRoommatesOf, keptApart, acrossGroups, mayPair };
 }

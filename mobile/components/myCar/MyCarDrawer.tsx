@@ -1,6 +1,6 @@
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
-import { aboard, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/vehicleFields';
+import { aboardByName, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/vehicleFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { AppText, Drawer, IconButton, ListRow, RowGroup } from '@/components/core';
@@ -20,6 +20,7 @@ interface Props {
 export function MyCarDrawer({ label, vehicle, trip, onClose }: Props): ReactElement {
   const party = useParty(trip.weekend.id).data;
   const { name, plate, reference, driverIds } = vehicle;
+  const nameOf = (userId: string): string => trip.names[userId] ?? FORMER_MEMBER;
   const handovers = HANDOVERS.flatMap((edge) => (vehicle[edge] ? { edge, ...vehicle[edge] } : []));
   return (
     <Drawer open label={label} title={name} onClose={onClose}>
@@ -51,10 +52,10 @@ export function MyCarDrawer({ label, vehicle, trip, onClose }: Props): ReactElem
         </RowGroup>
       )}
       <RowGroup>
-        {aboard(vehicle).map((userId) => (
+        {aboardByName(vehicle, nameOf).map((userId) => (
           <ContactRow
             key={userId}
-            name={trip.names[userId] ?? FORMER_MEMBER}
+            name={nameOf(userId)}
             detail={driverIds.includes(userId) ? 'Driver' : undefined}
             phone={userId === trip.personId ? '' : party?.find((member) => member.id === userId)?.phone}
           />

@@ -3,6 +3,7 @@ import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { editPlan, newMember, newOffice, newWeekend } from '../../testing/testTeam';
+import { newToldCrew } from '../../testing/toldCrew';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -132,4 +133,16 @@ test('bad input names its field, and a stale edit is refused', async () => {
   expect(await office.get(`${path}/vehicles`)).toEqual([car]);
   expect(await office.patch(carPath, { ...car, seats: 7 })).toEqual({ ...car, seats: 7, version: 2 });
   expect((await office.send('PATCH', carPath, car)).status).toBe(409);
+});
+
+test('a push tells a rider of the car, and only its driver of the hire', async () => {
+  const { mocks, office, ilka, base, wait } = await newToldCrew('2027-06-20T10:00Z');
+  const zoe = await newMember(office, 'Zoë Ferrán');
+  const phones = [await mocks.newPhone(ilka), await mocks.newPhone(zoe)];
+  await office.post(`${base}/vehicles`, { name: 'Car 1', driverIds: [zoe.id], riderIds: [ilka.id], ...HIRE });
+  await wait(2);
+  const [rider, driver] = phones.map((phone) => phone.pushes().map(({ body }) => body));
+  expect(rider).toEqual(['New: Your car, Car 1']);
+  expect(driver).toEqual([expect.stringContaining('New: Pick up Car 1, Thu 1 Jul 10:37')]);
+  expect(driver[0]).not.toContain(HIRE.reference);
 });

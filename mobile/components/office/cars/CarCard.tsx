@@ -1,5 +1,5 @@
 import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
-import { aboard } from '@crew-travel/contract/plan/vehicleFields';
+import { aboardByName } from '@crew-travel/contract/plan/vehicleFields';
 import { counted } from '@crew-travel/contract/text/counts';
 import { freeSeats, suitsVehicle } from '@crew-travel/contract/vehicles/fillVehicles';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDes
   const line = { height: measure.touch * useTextScale() };
   const { held, office, travelOf, open } = desk;
   const { id: vehicleId, name, plate, seats, driverIds } = vehicle;
-  const people = aboard(vehicle);
+  const people = aboardByName(vehicle, office.nameOf);
   const free = counted(freeSeats(vehicle), 'free seat');
   const coming = held && !people.includes(held.userId) ? held : undefined;
   const place = coming && (() => void desk.move(coming, vehicleId));

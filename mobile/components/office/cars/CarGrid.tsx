@@ -33,7 +33,11 @@ export function CarGrid({ desk }: { desk: CarsDesk }): ReactElement {
   );
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      testID="car-grid"
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <FlashList
           {...DESK_LIST}

@@ -106,7 +106,7 @@ function guessColumns<Field extends string>({ columns }: Layout<Field>, rows: Gr
 export function findHeadings<Field extends string>(layout: Layout<Field>, rows: GridRow[]): Headings<Field> {
   const { index, rating } = rateHeadings(layout, rows);
   const headings = rows[index]?.cells ?? [];
-  const isData = rating < KNOWN_HEADING && headings.some((text) => /^\+?\d|\w@\w/.test(text));
+  const isData = rating < KNOWN_HEADING && headings.some((text) => /^[+A-Z]?\d|\w@\w/.test(text));
   if (isData) return { index: -1, headings: [], fields: guessColumns(layout, rowsBelow(rows, -1)) };
   const found = { index, headings, fields: recogniseColumns(layout, headings, rowsBelow(rows, index)) };
   return layout.reshape?.(found, rows) ?? found;

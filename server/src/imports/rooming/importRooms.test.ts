@@ -162,6 +162,12 @@ describe('a hotel’s reply', () => {
     expect(rooms()).toEqual(['AB 0701 X12345', 'CD 0702 X12346']);
   });
 
+  test('numbers that start with a letter need no headings either', async () => {
+    const { apply, rooms } = desk([twin('AB'), twin('CD')]);
+    await apply(['Ada Holt\tB12', 'Cai Jones\tB14']);
+    expect(rooms()).toEqual(['AB B12', 'CD B14']);
+  });
+
   test('a guest’s number that it confirms becomes the office’s', async () => {
     const { at, apply } = desk([twin('AB', { roomNumber: '12', numberFromGuest: true })]);
     expect((await apply(reply('A 12'))).counts.changed).toBe(1);
