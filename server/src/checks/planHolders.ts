@@ -11,7 +11,7 @@ import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
 import { selectRevisions, storedRevision } from '../plan/revisions';
 import type { Services } from '../platform/services';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 
 /** Sorts what is still to come first, soonest on top, and then what is already past. */
 function urgency(at: string | undefined, now: string): string {
@@ -64,7 +64,7 @@ export async function listPlanHolders(
   const logOf = new Map<string, Revision[]>();
   for (const row of unacknowledged) {
     appendTo(logOf, row.userId, storedRevision(row));
-    await giveWay();
+    await yieldToRequests();
   }
   const nameOf = await namerOfTeam(db, teamId);
   const reach = await reachOf(

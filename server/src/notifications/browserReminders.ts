@@ -5,7 +5,7 @@ import { personalItinerary } from '../plan/itinerary';
 import type { PlanReading } from '../plan/planReading';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { currentReading } from './currentReading';
 import { listeningDevices } from './devices';
 import { definePush, notify } from './notify';
@@ -104,7 +104,7 @@ export function remindBrowsers(services: Services): void {
       signal.throwIfAborted();
       if (device.reminderLeads)
         await remind(services, device, JSON.parse(device.reminderLeads) as ReminderLeads);
-      await giveWay();
+      await yieldToRequests();
     }
   });
 }

@@ -5,7 +5,7 @@ import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { inBatches, inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { CHASED_WITHIN_MS, nextChaseStep, type ChaseStep } from './chaseRules';
 import { currentReading } from './currentReading';
 import { definePush, notify } from './notify';
@@ -37,7 +37,7 @@ const whoIsLeft = definePush<string>('whoIsLeft', async (services, weekendId, { 
     const { log } = await openNewsOf(db, weekendId, themselves(userId));
     const ahead = netChanges(log).flatMap((change) => nextToBite(change, clock.instant()) ?? []);
     if (ahead.some(({ dueAt }) => dueAt <= clock.instant(CHASED_WITHIN_MS))) names.push(nameOf(userId));
-    await giveWay();
+    await yieldToRequests();
   }
   if (names.length === 0) return undefined;
   const who = listInWords(names.sort(new Intl.Collator('en').compare));
@@ -86,7 +86,7 @@ async function chaseWeekend(services: Services, weekendId: string): Promise<void
   for (const was of await due.execute()) {
     const { log } = await openNewsOf(db, weekendId, themselves(was.userId));
     steps.push({ was, step: nextChaseStep(was, log, nowMs) });
-    await giveWay();
+    await yieldToRequests();
   }
   await inTransaction(db, async (trx) => {
     const taken: Record<ChaseStep['action'], string[]> = { resend: [], tellOffice: [], wait: [] };

@@ -7,7 +7,7 @@ import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam, stampPlans } from '../platform/teamLock';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
 import { findChangeSet, listHistory } from './history';
@@ -49,7 +49,7 @@ export async function changePlan(
 
   const proposal = await propose(stored);
   const { plan: after } = await applyChecked(trx, stored, proposal.operations, skipLeavers);
-  await giveWay();
+  await yieldToRequests();
   const operations = operationsBetween(before, after);
   const { accountId: authorId } = author;
   const createdAt = services.clock.instant();

@@ -15,7 +15,7 @@ import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import { inBatches, type Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
@@ -88,7 +88,7 @@ export async function applyChecked(
   const plan = withPlacesKept(stored.plan, await withFollowers(db, stored.plan, edited));
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
   for (const batch of inBatches([...operations, ...linked], OPERATIONS_IN_A_TURN)) {
-    await giveWay();
+    await yieldToRequests();
     checkPlan(plan, batch, skipLeavers);
   }
   for (const [field, added] of peopleAddedBy(operations)) {

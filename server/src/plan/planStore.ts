@@ -6,7 +6,7 @@ import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 
 export type RecordStamp = Pick<Tables['planRecords'], 'version' | 'updatedAt' | 'updatedBy'>;
 
@@ -51,7 +51,7 @@ export async function loadPlan(
       : listing;
   const rows = stale?.length === 0 ? [] : await wanted.select(['fields', 'updatedAt', 'updatedBy']).execute();
   for (const batch of inBatches(rows)) {
-    await giveWay();
+    await yieldToRequests();
     for (const { kind, id, fields, version, updatedAt, updatedBy } of batch) {
       const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
       records.set(`${kind} ${id}`, { version, updatedAt, updatedBy, record });

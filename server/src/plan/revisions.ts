@@ -6,7 +6,7 @@ import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { SelectQueryBuilder } from 'kysely';
 import { followRetimings } from '../flightData/retiming';
 import { inBatches, type Db, type Trx } from '../platform/database';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import type { Tables } from '../platform/tables';
 import { addFlightNews } from './toldFlights';
 
@@ -34,13 +34,13 @@ export async function recordRevisions(
 ): Promise<{ touched: Set<string>; revisions: Map<string, Revision> }> {
   // First, so that no revision tells of an estimate that this very change drops.
   await followRetimings(trx, before, after);
-  await giveWay();
+  await yieldToRequests();
   const touched = peopleTouched(before, after);
   const changesOf = new Map<string, EntryChange[]>();
   for (const userIds of inBatches([...touched], PEOPLE_IN_A_TURN)) {
     for (const [userId, changes] of changesByPerson(before, after, new Set(userIds)))
       changesOf.set(userId, changes);
-    await giveWay();
+    await yieldToRequests();
   }
   return { touched, revisions: await raiseRevisions(trx, after, changesOf, cause, touched) };
 }

@@ -13,7 +13,7 @@ import { anyTeamWeekend } from '../access/scope';
 import { flightStatusByItem } from '../flightData/statusStore';
 import type { Trx } from '../platform/database';
 import type { JsonText } from '../platform/tables';
-import { giveWay } from '../platform/turns';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { loadPlan } from './planStore';
 
 declare module '../platform/tables' {
@@ -111,7 +111,7 @@ export async function addFlightNews(
     }
     const real = told.filter((change) => !isOfFlight(change) || isRealChange(change));
     if (real.length > 0) result.set(userId, real);
-    await giveWay();
+    await yieldToRequests();
   }
   return result;
 }

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { CompiledQuery, SelectQueryNode, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, Driver, QueryResult, SqliteDatabase, TransactionSettings } from 'kysely';
-import { giveWay } from './turns';
+import { yieldToRequests } from './yieldToRequests';
 
 const LOCK_TIMEOUT_MS = 10_000;
 const LOCK_RETRY_MS = 5;
@@ -40,7 +40,7 @@ class RoutingConnection implements DatabaseConnection {
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     if (!this.held && SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
     // SQLite answers at once, so without this a long transaction would never leave the thread.
-    await giveWay();
+    await yieldToRequests();
     if (this.held) return this.held.connection.executeQuery(query);
     const writing = await this.hold(this.writer);
     return retryWhileBusy(() => writing.executeQuery(query));

@@ -5,7 +5,7 @@ const LONGEST_TURN_MS = 10;
 let turnBegan: number | undefined;
 
 /** Await it in long work. Once the thread has been held for a while, it lets waiting requests be served. */
-export async function giveWay(): Promise<void> {
+export async function yieldToRequests(): Promise<void> {
   if (turnBegan !== undefined && performance.now() - turnBegan > LONGEST_TURN_MS) await nextTurn();
   if (turnBegan !== undefined) return;
   turnBegan = performance.now();
