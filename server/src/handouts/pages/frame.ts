@@ -1,7 +1,7 @@
 import { html, raw } from 'hono/html';
 import { stampInWords, type Edition } from '../edition';
 import { dotted } from '../lines';
-import { STYLES } from './styles';
+import { PAGE_NUMBERS, STYLES } from './styles';
 
 /** The `html` tag escapes every string that is put into it. */
 export type Markup = ReturnType<typeof html>;
@@ -13,7 +13,7 @@ export function documentOf(
   content: Markup | Markup[],
 ): string {
   // prettier-ignore
-  const style = html`<style>${raw(STYLES)}</style>`;
+  const style = html`<style>${raw(kind === 'loose' ? STYLES : STYLES + PAGE_NUMBERS)}</style>`;
   return String(
     html`<!doctype html>
       <html lang="en">

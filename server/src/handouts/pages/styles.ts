@@ -75,10 +75,7 @@ footer { margin-top: 1.4rem }
   .button:active { transform: scale(.985) }
 }
 
-@page {
-  margin: 12mm 13mm 15mm;
-  @bottom-right { content: counter(page) " / " counter(pages); font: 500 7.5pt "JetBrains Mono", monospace; color: #65655D }
-}
+@page { margin: 12mm 13mm 15mm }
 @media print {
   html { font-size: 9.6pt }
   html:has(.wall) { font-size: 12.5pt }
@@ -100,3 +97,6 @@ footer { margin-top: 1.4rem }
   .flag, .lost .flag { background: none; border: 1pt solid; line-height: 1.2 }
 }
 `;
+
+export const PAGE_NUMBERS =
+  '@page { @bottom-right { content: counter(page) " / " counter(pages); font: 500 7.5pt "JetBrains Mono", monospace; color: #65655D } }';
