@@ -146,7 +146,7 @@ test('a pile of receipts goes in one after another, and nothing refused is a dea
   await expect(page.getByText(/Hard to read.*200 × 1600/s)).toBeVisible();
   await screenshot(page, 'crop-tall');
   await button(page, 'Use photo').click();
-  await button(page, 'Currency: GBP').click();
+  await button(page, 'Currency: EUR').click();
   await field(page, 'Search currencies').fill('yen');
   await button(page, /^JPY/).click();
   await field(page, 'Amount').fill('1,200');

@@ -66,10 +66,19 @@ export function shiftBetween(before: Plan, after: Plan): Shift {
     ).length +
     after.rooms.filter(({ id, checkIn }) => checkIns.get(id) === addDays(checkIn, -shift.days)).length;
 
-  return [0, daysBetween(before.weekend.startDate, after.weekend.startDate)]
-    .flatMap((days) => (['clocks', 'instants'] as const).map((keep) => ({ ...zones, days, keep })))
-    .map((shift) => ({ shift, fitting: recordsFitting(shift) }))
-    .reduce((best, next) => (next.fitting > best.fitting ? next : best)).shift;
+  const likeliest = (days: number): Shift | undefined => {
+    const [clocks, instants] = [
+      { ...zones, days, keep: 'clocks' },
+      { ...zones, days, keep: 'instants' },
+    ] as const;
+    const [byClock, byInstant] = [recordsFitting(clocks), recordsFitting(instants)];
+    if (byClock + byInstant === 0) return undefined;
+    return byInstant > byClock ? instants : clocks;
+  };
+
+  // If anything stayed on its day, it was not the whole plan that moved.
+  const days = daysBetween(before.weekend.startDate, after.weekend.startDate);
+  return likeliest(0) ?? likeliest(days) ?? { ...zones, days: 0, keep: 'clocks' };
 }
 
 /** A draft that itself changes the zone or the first day is not moved for that: its author is asked. */

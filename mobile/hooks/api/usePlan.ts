@@ -70,7 +70,9 @@ export interface PlanAction {
 }
 
 const reach = ({ affectedCount }: HistoryEntry): string =>
-  affectedCount === 0 ? 'Nobody’s plan changed.' : `The plan changed for ${countedPeople(affectedCount)}.`;
+  affectedCount === 0
+    ? 'No itinerary changed, so nobody was notified.'
+    : `The plan changed for ${countedPeople(affectedCount)}.`;
 
 export function usePlanAction(weekendId: string): PlanAction {
   const scope = useOwnScope();
