@@ -43,8 +43,9 @@ interface Standing {
 }
 
 const JOB = 'checkSeason';
-/** Lets a run of edits share one check. */
+/** These let a run of edits share one check of its neighbours. */
 const AFTER_EDIT_MS = 5000;
+const AFTER_READ_MS = 2000;
 
 async function standingsOf({ db, clock }: Services, teamId: string): Promise<Standing[]> {
   const today = clock.instant().slice(0, 10);
@@ -92,6 +93,7 @@ async function checkAgain(services: Services, { weekend }: Standing): Promise<St
 
 async function storeOutdated(services: Services, teamId: string, signal: AbortSignal): Promise<void> {
   const { db } = services;
+  if (signal.aborted) return;
   const standings = await standingsOf(services, teamId);
   for (const standing of standings.filter(({ isCurrent }) => !isCurrent)) {
     const { weekend, planStamp, surroundings } = standing;
@@ -122,12 +124,17 @@ async function storeOutdated(services: Services, teamId: string, signal: AbortSi
     .execute();
 }
 
-function storeLater({ jobs }: Services, trx: Trx, teamId: string, delayMs = 0): Promise<void> {
+function storeLater({ jobs }: Services, trx: Trx, teamId: string, delayMs: number): Promise<void> {
   return jobs.add(trx, { kind: JOB, payload: teamId, delayMs, dedupeKey: `${JOB} ${teamId} ${delayMs}` });
 }
 
 export function keepChecksStored(services: Services): void {
-  services.jobs.handle<string>(JOB, (teamId, signal) => storeOutdated(services, teamId, signal));
+  // One at a time, so that a read never waits behind more than one of their checks.
+  let latest = Promise.resolve();
+  services.jobs.handle<string>(JOB, (teamId, signal) => {
+    const store = (): Promise<void> => storeOutdated(services, teamId, signal);
+    return (latest = latest.then(store, store));
+  });
   services.events.on('planChanged', (trx, { after }) =>
     storeLater(services, trx, after.weekend.teamId, AFTER_EDIT_MS),
   );
@@ -151,6 +158,6 @@ export async function seasonChecks(
     checks.push({ ...check, weekend, findings });
   }
   if (standings.some(({ isCurrent }) => !isCurrent))
-    await inTransaction(services.db, (trx) => storeLater(services, trx, teamId));
+    await inTransaction(services.db, (trx) => storeLater(services, trx, teamId, AFTER_READ_MS));
   return checks;
 }
