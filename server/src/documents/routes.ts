@@ -22,6 +22,8 @@ export function addDocuments(api: Api, services: Services): void {
   services.events.on('weekendDeleting', (trx, { weekendId }) =>
     removeWeekendDocuments(services, trx, weekendId),
   );
+  services.events.on('draftReplaced', (trx) => removeDiscardedDocuments(services, trx));
+  // A draft also ends when its author is erased, or when publishing it changes nothing.
   services.jobs.every('clearDiscardedDocuments', HOUR_MS, () =>
     inTransaction(services.db, (trx) => removeDiscardedDocuments(services, trx)),
   );

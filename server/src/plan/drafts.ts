@@ -137,6 +137,7 @@ export async function replaceDraft(
   const rest = draftAfterSettling(steps, conflicts, 'theirs').flatMap((step) => step.operations);
   await applyChecked(trx, stored, rest, true);
   await storeDraft(trx, author, weekendId, steps);
+  await services.events.announce(trx, 'draftReplaced', { weekendId });
 }
 
 /** When the live plan moves to another zone or other days, everyone's drafts go with it. */

@@ -12,6 +12,8 @@ export interface ServerEvents {
     /** By user id, for just the people whose own plan differs. */
     revisions: Map<string, Revision>;
   };
+  /** Some or all of its steps may have been discarded. */
+  draftReplaced: { weekendId: string };
   /** Throw a `Refusal` to keep the weekend. */
   weekendDeleting: { weekendId: string; teamId: string };
   personDeactivated: { userId: string; teamId: string };
@@ -25,6 +27,7 @@ type Listener<Name extends keyof ServerEvents> = (trx: Trx, event: ServerEvents[
 export class TransactionEvents {
   private readonly listeners: { [Name in keyof ServerEvents]: Listener<Name>[] } = {
     planChanged: [],
+    draftReplaced: [],
     weekendDeleting: [],
     personDeactivated: [],
     sessionsEnding: [],

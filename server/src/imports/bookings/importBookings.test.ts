@@ -6,8 +6,6 @@ import { barcodePng } from '../../../testing/bookings/files';
 import { newDocument } from '../../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend, type Member } from '../../../testing/testTeam';
-import { removeDiscardedDocuments } from '../../documents/documentStore';
-import { inTransaction } from '../../platform/database';
 import { up as migratePasses } from '../../platform/migrations/017-passes';
 
 vi.setConfig({ testTimeout: 120_000 });
@@ -218,7 +216,6 @@ describe('passes', () => {
     expect(await passesOf(pavel)).toEqual([]);
     await office.put(`${base}/draft`, { steps: [] });
     expect(await passesOf(pavel)).toEqual([]);
-    await inTransaction(db, (trx) => removeDiscardedDocuments(server.services, trx));
     expect(await fileCount()).toBe(before);
 
     await apply(files, { into: 'draft' });
