@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { RuledRoute } from './access/routeRules';
 import { issueSetupLink } from './accounts/links';
 import { buildApp } from './app';
+import { tellUntoldNews } from './flights/changeStatus';
 import { keepClockTimes } from './plan/keepClockTimes';
 import type { Config } from './platform/config';
 import { openServices, type ServiceOptions, type Services } from './platform/services';
@@ -46,6 +47,7 @@ export async function startServer(config: Config, options?: ServiceOptions): Pro
     );
     await app.ready();
     await keepClockTimes(services);
+    await tellUntoldNews(services);
     await app.listen({ port: config.port, host: config.host });
 
     const { port } = app.server.address() as AddressInfo;

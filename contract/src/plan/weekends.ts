@@ -18,6 +18,8 @@ export const listedWeekendSchema = weekendSchema.extend({
   inParty: z.boolean(),
   /** Deleted or taken away: it is listed only until its cancellations are acknowledged. */
   withdrawn: z.boolean(),
+  /** They are still in the party, but all that was planned for them has gone. */
+  emptied: z.literal(true).optional(),
   revision: z.number(),
   acknowledgedRevision: z.number(),
 });

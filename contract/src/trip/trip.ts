@@ -87,7 +87,7 @@ export type EntryChange = z.infer<typeof entryChangeSchema> & {
 export const revisionSchema = z.object({
   revision: z.number(),
   changes: z.array(entryChangeSchema),
-  /** The plan as this revision left it was `held` by one of the reader's devices, or `sent` in a push or a mail. */
+  /** The plan as this revision left it was `held` by the reader's open app, or only `sent`: by push, by mail or to a closed app. */
   shown: z.enum(['held', 'sent']).optional(),
 });
 export type Revision = z.infer<typeof revisionSchema>;
@@ -118,5 +118,7 @@ export const planReceiptSchema = z.object({
     .min(0)
     .max(2 ** 31 - 1),
   acknowledged: z.boolean({ error: 'Send true or false.' }),
+  /** Stored while the app was out of sight, so nobody need have seen it. */
+  inBackground: z.boolean({ error: 'Send true or false.' }).optional(),
 });
 export type PlanReceipt = z.infer<typeof planReceiptSchema>;

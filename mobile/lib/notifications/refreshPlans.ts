@@ -12,7 +12,7 @@ async function fetchTrip({ reads, api, queue }: Runtime, scope: Scope, weekendId
   const key = queryKeys.trip(weekendId);
   const [stored, trip] = [await reads.peek(scope, key), await reads.fetch(scope, key)];
   if (!trip || trip.revision === stored?.revision) return;
-  const receipt = { revision: trip.revision, acknowledged: false };
+  const receipt = { revision: trip.revision, acknowledged: false, inBackground: true };
   // The queue runs only while the app is open.
   await api(scope)
     .post(endpoints.weekends.receipts(weekendId), receipt)

@@ -26,12 +26,12 @@ export const receiptKind: QueueKind<Receipt, void> = {
       if (!isRefusal(error)) throw error;
     }
   },
-  async delivered(_, { payload: { weekendId, revision, acknowledged } }, { reads, scope }) {
+  async delivered(_, { payload: { weekendId, revision, acknowledged, inBackground } }, { reads, scope }) {
     const key = queryKeys.trip(weekendId);
     if (!acknowledged) {
       // A newer trip may have been fetched before the server knew of this receipt.
       const stored = await reads.peek(scope, key);
-      if (stored && stored.revision > revision)
+      if (stored && stored.revision > revision && !inBackground)
         await reads.update(scope, key, (trip) => withHeld(trip, [revision]));
       return;
     }
@@ -56,7 +56,7 @@ export function acknowledgedRevision(
 /** A trip as it will read once this phone's receipts have been sent. */
 export function withQueuedReceipts(trip: Trip, queued: QueueEntry<Receipt>[]): Trip {
   const weekendId = trip.weekend.id;
-  const own = queued.filter(({ payload }) => payload.weekendId === weekendId);
+  const own = queued.filter(({ payload }) => payload.weekendId === weekendId && !payload.inBackground);
   if (own.length === 0) return trip;
   return {
     ...withHeld(

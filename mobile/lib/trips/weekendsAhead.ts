@@ -15,8 +15,8 @@ export function weekendsAhead(weekends: ListedWeekend[], nowMs: number): ListedW
   const today = toInstant(nowMs).slice(0, 10);
   const own = weekends.filter((weekend) => weekend.inParty && isStillAhead(weekend, nowMs));
   const coming = own.filter(({ startDate }) => startDate > today);
-  // With no revision nothing was ever planned for the person, and such a weekend must not hide a later one.
-  const planned = coming.filter(({ revision }) => revision > 0);
+  // A weekend with nothing planned for the person must not hide a later one.
+  const planned = coming.filter(({ revision, emptied }) => revision > 0 && !emptied);
   const next = [...coming.slice(0, COMING_WEEKENDS), ...planned.slice(0, COMING_WEEKENDS)];
   return own.filter((weekend) => weekend.startDate <= today || next.includes(weekend));
 }

@@ -1,11 +1,13 @@
 import { DELAYED_FROM_MS, isPlausible, type FlightFacts } from '@crew-travel/contract/flights/flightStatus';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
-import { DAY_MS, MINUTE_MS, nearestInstant } from '@crew-travel/contract/time/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, nearestInstant } from '@crew-travel/contract/time/time';
 
 /** Flights seldom leave early, so a minute early fits the plan as badly as this many late. */
 const WEIGHT_OF_EARLY = 5;
 /** How much longer or shorter than planned a flight may be expected to take. */
 const USUAL_LENGTH_ERROR_MS = 45 * MINUTE_MS;
+/** This long before a flight, its estimate is nearly always its schedule. */
+const BEFORE_DELAYS_MS = 6 * HOUR_MS;
 
 /** One take-off as the source gave it. A time is an instant or, with no Z, the airport's wall time. */
 export interface ReportedLeg extends FlightFacts {
@@ -13,6 +15,8 @@ export interface ReportedLeg extends FlightFacts {
   departureScheduled?: string | null;
   /** How its times said that they are UTC. Some sources say so of the airport's clock, most often as `+00:00`. */
   utcLabel?: 'Z' | '+00:00' | null;
+  /** Whether such times are really the airport's, once an early reply has shown it. */
+  isWallTime?: boolean | undefined;
 }
 
 type Flight = Pick<PlanItem, 'start' | 'end' | 'from'>;
@@ -59,6 +63,7 @@ function likelierReading(leg: ReportedLeg, flight: Flight): Reading {
   // A Z is nearly always true, so only the schedule may overrule it.
   if (leg.utcLabel !== '+00:00' && !(leg.utcLabel && leg.departureScheduled)) return asLabelled;
   const asWallTime = readLeg(leg, flight, true);
+  if (!leg.departureScheduled && leg.isWallTime !== undefined) return leg.isWallTime ? asWallTime : asLabelled;
   const arrivalMisfit = (reading: Reading): number =>
     misfit({ ...reading, departureScheduled: null }, flight);
   // Where the departure airport keeps UTC, only the arrival tells the two apart.
@@ -69,21 +74,56 @@ function likelierReading(leg: ReportedLeg, flight: Flight): Reading {
 }
 
 /** One number can cover several take-offs and days. Rather no status than that of another. */
-export function factsFromReport(flight: Flight, legs: ReportedLeg[]): FlightFacts | undefined {
+function matchOf(flight: Flight, legs: ReportedLeg[]): { leg: ReportedLeg; facts: FlightFacts; movedMs: number } | undefined {
   const { start } = flight;
   const [nearest, next] = legs
     .filter(({ from }) => !from || !flight.from || from === flight.from)
-    .map((leg) => likelierReading(leg, flight))
+    .map((leg) => ({ leg, ...likelierReading(leg, flight) }))
     .filter(({ departureScheduled }) => Math.abs(msAfter(departureScheduled, start.at) ?? 0) < DAY_MS / 2)
     .filter(({ departureEstimated }) => !departureEstimated || isPlausible(departureEstimated, start.at))
-    .map(({ departureScheduled, ...facts }) => ({
+    .map(({ leg, departureScheduled, ...facts }) => ({
+      leg,
       facts,
       movedMs: msAfter(departureScheduled, start.at) ?? 0,
     }))
     .sort((a, b) => Math.abs(a.movedMs) - Math.abs(b.movedMs));
-  if (!nearest || (next && Math.abs(next.movedMs) === Math.abs(nearest.movedMs))) return undefined;
-  const { facts, movedMs } = nearest;
-  const lateMs = msAfter(facts.departureEstimated, start.at);
+  return nearest && next && Math.abs(next.movedMs) === Math.abs(nearest.movedMs) ? undefined : nearest;
+}
+
+/** Undefined unless the estimate is the plan's time on just one of the two clocks. */
+function showsWallTime(leg: ReportedLeg, flight: Flight, nowMs: number): boolean | undefined {
+  if (leg.utcLabel !== '+00:00' || Date.parse(flight.start.at) - nowMs < BEFORE_DELAYS_MS) return undefined;
+  const [asWallTime, asLabelled] = [true, false].map(
+    (isWall) => msAfter(readLeg(leg, flight, isWall).departureEstimated, flight.start.at) === 0,
+  );
+  return asWallTime === asLabelled ? undefined : asWallTime;
+}
+
+/**
+ * A reply, with what the last one knew and it does not: which clock it is on, and any take-off that it leaves out.
+ * Undefined if it has stopped speaking of these flights at all. Silence withdraws no cancellation.
+ */
+export function reportAfter(
+  last: ReportedLeg[],
+  reply: ReportedLeg[],
+  flights: Flight[],
+  nowMs: number,
+): ReportedLeg[] | undefined {
+  const legs = reply.map((leg) => {
+    const flight = flights.find(({ from }) => !from || !leg.from || from === leg.from);
+    const known = flight && matchOf(flight, last)?.leg.isWallTime;
+    return { ...leg, isWallTime: known ?? (flight && showsWallTime(leg, flight, nowMs)) };
+  });
+  const unanswered = flights.filter((flight) => !matchOf(flight, legs));
+  const kept = new Set(unanswered.flatMap((flight) => matchOf(flight, last)?.leg ?? []));
+  return kept.size > 0 && unanswered.length === flights.length ? undefined : [...legs, ...kept];
+}
+
+export function factsFromReport(flight: Flight, legs: ReportedLeg[]): FlightFacts | undefined {
+  const match = matchOf(flight, legs);
+  if (!match) return undefined;
+  const { facts, movedMs } = match;
+  const lateMs = msAfter(facts.departureEstimated, flight.start.at);
   // By the source's own schedule too, so that a delay which the plan has overtaken never reads as leaving early.
   const isLate = lateMs !== null && (lateMs < 0 ? lateMs - movedMs : lateMs) >= DELAYED_FROM_MS;
   return isLate && facts.status !== 'cancelled' ? { ...facts, status: 'delayed' } : facts;

@@ -6,6 +6,7 @@ import {
 } from '@crew-travel/contract/flights/flightStatus';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { Plan } from '@crew-travel/contract/plan/plan';
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { personalPlans } from '@crew-travel/contract/trip/personalPlan';
 import type { Revision } from '@crew-travel/contract/trip/trip';
 import { anyTeamWeekend, teamWeekend } from '../access/scope';
@@ -81,6 +82,33 @@ export async function changeStatus(
     await hintPeople(services, trx, aboard, { topic: 'trip', weekendId });
     hintOffice(services, trx, teamId, { topic: 'office', weekendId });
   }
+}
+
+/** Release 0.2.0 raised no revision for flight news, so what it left would pass for acknowledged. */
+export async function tellUntoldNews(services: Services): Promise<void> {
+  const { db, clock } = services;
+  const weekends = await db
+    .selectFrom('flightLegs')
+    .select(['teamId', 'weekendId'])
+    .distinct()
+    .where('departsAt', '>=', clock.instant(-DAY_MS))
+    .where('itemId', 'not in', db.selectFrom('toldFlights').select('itemId'))
+    .where((row) =>
+      row('legKey', 'in', db.selectFrom('flightOverrides').select('legKey')).or(
+        'flightKey',
+        'in',
+        db.selectFrom('flightReports').select('flightKey'),
+      ),
+    )
+    .execute();
+  for (const { teamId, weekendId } of weekends)
+    await inTransaction(db, async (trx) => {
+      await lockTeam(trx, teamId);
+      const { plan } = await loadPlan(trx, (await anyTeamWeekend(trx, { teamId }, weekendId)).weekend);
+      const aboard = new Set(flightsOf(plan).flatMap(({ assigneeIds }) => assigneeIds));
+      const revisions = await raiseFlightNews(services, trx, plan, aboard);
+      if (revisions.size > 0) await stampPlans(trx, teamId, weekendId);
+    });
 }
 
 /** Sets the status of the team's leg or, given null, hands it back to the source. Gives what crew now see. */

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { newItem, newMember, newWeekend } from '../../testing/testTeam';
 import { newToldCrew } from '../../testing/toldCrew';
+import { tellUntoldNews } from './changeStatus';
 
 const at = (clock: string) => `2027-07-05T${clock}`;
 const delayedTo = (clock: string) => ({ status: 'delayed', departureEstimated: at(clock) });
@@ -140,4 +141,16 @@ test('someone who is put on a delayed flight is told when the delay is withdrawn
   await edit({ assigneeIds: [ilka.id] });
   expect(await read()).toMatch(/^BA838 is delayed. New: Home.*departure now 22:00/);
   expect(await newsAfter(null)).toMatch(/departure now 20:00, was 22:00/);
+});
+
+test('a cancellation that an earlier release stored waits for "Got it" after the upgrade, once', async () => {
+  const { server, office, base, read } = await flyingHome();
+  const { teamId } = (await office.get(`${base}/trip`)).weekend;
+  const known = await office.get('/flights/BA838/status?date=2027-07-05');
+  const status = JSON.stringify({ ...known, status: 'cancelled', setByOffice: true });
+  await server.services.db.insertInto('flightOverrides').values({ teamId, legKey: 'BA838 2027-07-05 LHR', status }).execute();
+  await tellUntoldNews(server.services);
+  expect(await read()).toMatch(/BA838 is cancelled/);
+  await tellUntoldNews(server.services);
+  expect(await read()).toBeUndefined();
 });

@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
-import type { ReportedLeg } from '../flightData/reportedFacts';
+import { anyTeamWeekend } from '../access/scope';
+import { reportAfter, type ReportedLeg } from '../flightData/reportedFacts';
 import { currentReading } from '../notifications/currentReading';
+import { loadPlan } from '../plan/planStore';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
@@ -47,15 +49,23 @@ async function claimRefresh({ db, clock }: Services, flightKey: string): Promise
   return claimed !== undefined;
 }
 
-async function storeReport(services: Services, trx: Trx, flightKey: string, report: ReportedLeg[]) {
+async function storeReport(services: Services, trx: Trx, flightKey: string, reply: ReportedLeg[]) {
   const legs = await trx
     .selectFrom('flightLegs')
-    .select(['teamId', 'weekendId'])
+    .select(['teamId', 'weekendId', 'itemId'])
     .where('flightKey', '=', flightKey)
     // Always in one order, so that two refreshes cannot wait for each other.
     .orderBy('teamId')
     .execute();
   for (const teamId of new Set(legs.map((leg) => leg.teamId))) await lockTeam(trx, teamId);
+  const flights = [];
+  for (const leg of legs) {
+    const { plan } = await loadPlan(trx, (await anyTeamWeekend(trx, leg, leg.weekendId)).weekend);
+    flights.push(...plan.items.filter(({ id }) => id === leg.itemId));
+  }
+  const last = await trx.selectFrom('flightReports').select('legs').where('flightKey', '=', flightKey).executeTakeFirst();
+  const report = reportAfter(JSON.parse(last?.legs ?? '[]') as ReportedLeg[], reply, flights, services.clock.nowMs());
+  if (!report) return;
   const write = trx
     .updateTable('flightReports')
     .set({ legs: JSON.stringify(report), fetchedAt: services.clock.instant() })

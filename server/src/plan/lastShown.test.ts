@@ -61,3 +61,21 @@ test('an item that is deleted, read and brought back by Undo is back on', async 
   await office.post(`${base}/changes/${deletion.id}/undo`, { id: randomUUID() }).then(() => fetchPlan(ilka));
   expect([await notice(), await state()]).toEqual([['Back on: Lobby call, Fri 2 Jul 06:40'], 'onPhone']);
 });
+
+test('a plan that was only fetched in the background is on the phone, but is not what "was"', async () => {
+  const { ilka, base, moveTo, notice, state } = await lobbyCall();
+  await moveTo('07:10');
+  await ilka.post(`${base}/receipts`, { revision: 2, acknowledged: false, inBackground: true });
+  expect(await state()).toBe('onPhone');
+  await moveTo('07:30');
+  expect(await notice()).toEqual(['Lobby call now 07:30, was 06:40']);
+});
+
+test('a weekend is listed as emptied once nothing is left of a member’s plan', async () => {
+  const { office, ilka, base, item } = await lobbyCall();
+  const operations = [{ kind: 'member', id: ilka.id, before: null, after: {} }];
+  await office.post(`${base}/changes`, { id: randomUUID(), summary: 'Added Ilka', operations });
+  expect((await ilka.get('/weekends'))[0].emptied).toBeUndefined();
+  await office.delete(`${base}/itinerary/${item.id}`);
+  expect(await ilka.get('/weekends')).toMatchObject([{ inParty: true, emptied: true }]);
+});

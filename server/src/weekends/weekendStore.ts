@@ -19,13 +19,36 @@ import { stampPlans } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
 import { likelyCountry, withCountryKept } from './weekendCountry';
 
+async function emptiedWeekendIds(db: Db, userId: string): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('planRecords as member')
+    .select('member.weekendId')
+    .where('member.weekendId', 'in', db.selectFrom('travellers').select('weekendId').where('userId', '=', userId).where('inParty', '=', 1).where('revision', '>', 0))
+    .where('member.kind', '=', 'member')
+    .where('member.id', '=', userId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('planRecords as own')
+            .select('own.id')
+            .whereRef('own.weekendId', '=', 'member.weekendId')
+            .where('own.fields', 'like', `%"${userId}"%`),
+        ),
+      ),
+    )
+    .execute();
+  return new Set(rows.map(({ weekendId }) => weekendId));
+}
+
 export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeekend[]> {
+  const emptied = await emptiedWeekendIds(db, viewer.personId);
   return (await membershipsOf(db, viewer)).flatMap((membership) => {
     const { weekend, inParty, revision, acknowledgedRevision } = membership;
     const access = weekendAccess(viewer, membership);
     const withdrawn = access === 'withdrawn';
     if (access !== 'open' && !withdrawn) return [];
-    return { ...weekend, inParty, withdrawn, revision: revision ?? 0, acknowledgedRevision };
+    const listed = { ...weekend, inParty, withdrawn, revision: revision ?? 0, acknowledgedRevision };
+    return emptied.has(weekend.id) ? { ...listed, emptied: true as const } : listed;
   });
 }
 
