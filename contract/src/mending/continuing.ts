@@ -5,9 +5,10 @@ import { itemsById, minutesBetween, UNLINKED } from '../plan/links';
 import type { Moment, Plan, PlanItem } from '../plan/plan';
 import { byStart } from '../plan/planRecords';
 import { airportSteps, type Edge } from './airportSteps';
+import { withCarsMended } from './cars';
 import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
 import { dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
-import { stayingFrom, stayingUntil } from './stays';
+import { housing, stayingFrom, stayingUntil } from './stays';
 
 export interface TwoPlans {
   here: Plan;
@@ -16,7 +17,7 @@ export interface TwoPlans {
 
 export interface Continuation {
   userIds: string[];
-  /** The flights, or the transfer, from one weekend to the other. They belong to the second, as the way there. */
+  /** The flights, or the transfer, from one weekend to the other. New ones go into the second, as the way there. */
   legs: PlanItem[];
 }
 
@@ -39,7 +40,7 @@ export function airportsBetween({ here, next }: TwoPlans): Pick<PlanItem, 'from'
   };
 }
 
-/** What in the next weekend's plan already takes people on from this one. */
+/** What in either plan already takes people on from this weekend to the next. */
 export function waysOn({ here, next }: TwoPlans): PlanItem[] {
   const homes = new Set(
     planJourneys({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from),
@@ -50,7 +51,13 @@ export function waysOn({ here, next }: TwoPlans): PlanItem[] {
     (type === 'flight'
       ? !homes.has(from)
       : type === 'transfer' && end !== null && start.zoneSource === 'chosen' && end.zoneSource === 'weekend');
-  return next.items.filter(setsOffHere).sort(byStart);
+  const goal = airportsBetween({ here, next }).to;
+  const fliesThere = ({ type, start, end, to }: PlanItem): boolean =>
+    type === 'flight' &&
+    start.wall.slice(0, 10) >= here.weekend.endDate &&
+    !homes.has(to) &&
+    (here.weekend.timezone === next.weekend.timezone ? to === goal : end?.zone === next.weekend.timezone);
+  return [...here.items.filter(fliesThere), ...next.items].filter(setsOffHere).sort(byStart);
 }
 
 /**
@@ -129,21 +136,27 @@ function handOverRides(
 export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation, idFor: IdFor): TwoPlans {
   const { userIds, legs } = continuation;
   const [hereItems, nextItems] = [itemsById(plans.here.items), itemsById(plans.next.items)];
-  const [start, end] = [legs[0], legs.at(-1)].map((leg) => leg && (nextItems.get(leg.id) ?? leg));
+  const filedHere = new Set([...hereItems.keys()].filter((id) => !nextItems.has(id)));
+  const holderOf = ({ id }: PlanItem): Items => (filedHere.has(id) ? hereItems : nextItems);
+  const [start, end] = [legs[0], legs.at(-1)].map((leg) => leg && (holderOf(leg).get(leg.id) ?? leg));
   if (!start || !end) return plans;
   const crossing = { ...continuation, start, end };
   const leaving = replacePassages(plans.here, hereItems, crossing, 'start', idFor);
   const arriving = replacePassages(plans.next, nextItems, crossing, 'end', idFor);
-  for (const leg of legs) putOn(nextItems, leg, userIds);
+  for (const leg of legs) putOn(holderOf(leg), leg, userIds);
   for (const [group, rideIds] of leaving) dropMissedDuties(hereItems, { ...group, end }, rideIds);
   for (const [group, rideIds] of arriving) dropMissedDuties(nextItems, group, rideIds);
-  for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, start, idFor);
+  if (!filedHere.has(start.id))
+    for (const [group, rideIds] of leaving) handOverRides(hereItems, nextItems, rideIds, group, start, idFor);
+  // A link cannot reach into another weekend.
+  for (const item of nextItems.values())
+    if (filedHere.has(item.follows?.itemId ?? '')) nextItems.set(item.id, { ...item, ...UNLINKED });
 
   const was = (groups: Map<Rerouted, unknown>, userId: string, edge: Edge): Moment | undefined => {
     const group = [...groups.keys()].find((some) => some.userIds.includes(userId));
     return group && momentOf(oldFlightAt(group, edge).item.record, edge);
   };
-  return userIds.reduce(
+  const { here, next } = userIds.reduce(
     ({ here, next }, userId) => ({
       here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: start.start }, idFor),
       next: stayingFrom(
@@ -155,4 +168,8 @@ export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation
     }),
     { here: planWithItems(plans.here, hereItems), next: planWithItems(plans.next, nextItems) },
   );
+  return {
+    here: withCarsMended(plans.here, here),
+    next: withCarsMended(plans.next, housing(next, userIds, momentOf(end, 'end'), idFor)),
+  };
 }

@@ -183,6 +183,41 @@ describe('rebooking', () => {
     expect(found(plan, cancelled(lost))).toEqual([]);
   });
 
+  test('a car is collected when its driver now lands, and riders change to the car that fits their flight', () => {
+    const pickUp = { ...item('other', 'Desk', '13 11:40').start, location: 'Hire desk' };
+    const car = (id, driverIds, riderIds) => ({
+      id,
+      name: id,
+      seats: 2,
+      plate: '',
+      reference: '',
+      pickUp,
+      dropOff: null,
+      driverIds,
+      riderIds,
+    });
+    const before = {
+      ...weekend(IMOLA, [out, late, home], 13, 17),
+      vehicles: [car('Golf', ['ada'], ['ben']), car('Polo', ['cai'], ['dov'])],
+    };
+    const plan = rebook(before, out, [
+      [['ada', 'dov', 'eli'], evening],
+      [['ben', 'cai'], nextDay],
+    ]);
+    expectSavable(before, plan);
+    expect(plan.vehicles).toMatchObject([
+      { riderIds: ['dov'], pickUp: { wall: `${may(13)}T20:40`, location: 'Hire desk' } },
+      { riderIds: ['ben'], pickUp: { wall: `${may(14)}T12:40`, location: 'VCE airport' } },
+    ]);
+    expect(found(plan, cancelled(out))).toEqual([]);
+    const lines = proposalLines(before, plan).filter(({ title }) => title === 'Golf');
+    expect(lines.map(({ verb, userIds }) => `${verb} ${userIds}`)).toEqual([
+      'Taken off ben',
+      'Moved ada',
+      'Put on dov',
+    ]);
+  });
+
   test('changes only flights when told to', () => {
     const plan = rebook(imola, out, [[CREW, nextDay]], { transfers: false, duties: false, nights: false });
     expect(proposalLines(imola, plan).map(({ topic }) => topic)).toEqual(['flights', 'flights']);
@@ -354,6 +389,22 @@ describe('continuing to the next weekend', () => {
       '14:00 BLQ-MUC',
       '16:30 MUC-BCN',
       '19:20 Bus',
+    ]);
+  });
+
+  test('someone with no room there yet gets one, until their flight home', () => {
+    const plans = { here: imola, next: { ...barcelona, rooms: barcelona.rooms.slice(1) } };
+    expect(nightsOf(going(plans, ['ada'], onward).next, 'ada')).toEqual(['18-24']);
+  });
+
+  test('a flight on that is filed under the first weekend is offered, and stays there', () => {
+    const plans = { ...before, here: { ...imola, items: [...imola.items, onward] } };
+    expect(waysOn(plans)).toEqual([onward]);
+    const { here, next } = going(plans, ['ada'], onward);
+    expect([dayOf(here, 'ada', 18), dayOf(next, 'ada', 18), nightsOf(next, 'ada')]).toEqual([
+      ['10:45 Lobby', '11:00 Shuttle', '14:00 BLQ-BCN'],
+      ['16:35 Bus'],
+      ['18-24'],
     ]);
   });
 

@@ -2,9 +2,10 @@ import { groupedBy, type Finding, type NameOf } from '../checks/finding';
 import { planFindings } from '../checks/planFindings';
 import type { PlanWithStatus } from '../journey/planJourneys';
 import { itemsById } from '../plan/links';
-import type { Plan, PlanItem } from '../plan/plan';
+import type { Plan, PlanItem, PlanVehicle } from '../plan/plan';
 import { byStart } from '../plan/planRecords';
 import { nightsIn, nightsInWords } from '../plan/roomNights';
+import { aboard, HANDOVERS, VEHICLE_FIELDS } from '../plan/vehicleFields';
 import { listInWords } from '../text/counts';
 import { instantInWords } from '../time/time';
 
@@ -51,14 +52,39 @@ function linesOfItem(was: PlanItem | undefined, now: PlanItem | undefined, item:
   const on = onlyIn(now.assigneeIds, was.assigneeIds);
   const place =
     now.location !== was.location && `at ${now.location}${was.location && `, was ${was.location}`}`;
+  // The plan does not know how many a van holds, so the office is shown how full it gets.
+  const load =
+    now.type === 'transfer' &&
+    `${now.assigneeIds.length} in ${now.vehicle || 'all'}, was ${was.assigneeIds.length}`;
   const hasMoved = now.start.at !== was.start.at || place !== false;
   return [
     off.length > 0 &&
       line('Taken off', off, startOf(was), booked, now.assigneeIds.length === 0 && 'nobody is left on it'),
     hasMoved && line('Moved', now.assigneeIds, `${startOf(now)}, was ${startOf(was)}`, place),
-    on.length > 0 && line('Put on', on, startOf(now)),
+    on.length > 0 && line('Put on', on, startOf(now), load),
     was.follows !== null && !now.follows && !hasMoved && line('Unlinked', [], `Stays at ${startOf(now)}`),
   ].filter((some) => some !== false);
+}
+
+function linesOfVehicle(was: PlanVehicle, now: PlanVehicle): ProposalLine[] {
+  const line = (verb: ProposalLine['verb'], userIds: string[], detail: string): ProposalLine[] =>
+    userIds.length > 0 ? [{ topic: 'transfers', verb, title: now.name, detail, userIds }] : [];
+  const load = `${aboard(now).length} of ${now.seats} seats taken`;
+  const moves = HANDOVERS.flatMap((name) => {
+    const [old, next] = [was[name], now[name]].map(
+      (handover) =>
+        handover &&
+        [instantInWords(handover.at, handover.zone), handover.location].filter(Boolean).join(' at '),
+    );
+    return old === next
+      ? []
+      : line('Moved', now.driverIds, `${VEHICLE_FIELDS[name].label} ${next}, was ${old}`);
+  });
+  return [
+    ...line('Taken off', onlyIn(aboard(was), aboard(now)), load),
+    ...moves,
+    ...line('Put on', onlyIn(aboard(now), aboard(was)), load),
+  ];
 }
 
 function linesOfNights(before: Plan, after: Plan): ProposalLine[] {
@@ -75,12 +101,15 @@ function linesOfNights(before: Plan, after: Plan): ProposalLine[] {
       ),
     );
   const roomIds = new Set(before.rooms.map(({ id }) => id));
+  const guestIds = new Set(nightsOf(before).map(({ userId }) => userId));
+  const bedOf = ({ id, userId }: { id: string; userId: string }): string =>
+    roomIds.has(id) ? 'Their own bed' : `A new room${guestIds.has(userId) ? ', as theirs is taken,' : ''}`;
   const lines = (verb: 'Freed' | 'To book', plan: Plan, other: Plan): ProposalLine[] => {
     const common = new Set(nightsOf(other).map(({ key }) => key));
     const changed = nightsOf(plan).filter(({ key }) => !common.has(key));
     const stays = groupedBy(changed, ({ id, userId }) => `${id} ${userId}`).map((own) => ({
       ...own[0],
-      detail: `${roomIds.has(own[0].id) ? 'Their own bed' : 'A new room, as theirs is taken,'} for ${nightsInWords(own.map(({ night }) => night))}`,
+      detail: `${bedOf(own[0])} for ${nightsInWords(own.map(({ night }) => night))}`,
     }));
     return groupedBy(stays, ({ hotelId, detail }) => hotelId + detail).map((alike) => ({
       topic: 'nights',
@@ -101,6 +130,9 @@ export function proposalLines(before: Plan, after: Plan): ProposalLine[] {
     .sort(byStart);
   const lines = [
     ...items.flatMap((item) => linesOfItem(old.get(item.id), next.get(item.id), item)),
+    ...after.vehicles.flatMap((now) =>
+      linesOfVehicle(before.vehicles.find(({ id }) => id === now.id) ?? now, now),
+    ),
     ...linesOfNights(before, after),
   ];
   return [...lines.filter(isRemoval), ...lines.filter((line) => !isRemoval(line))];

@@ -8,6 +8,7 @@ import { byStart } from '../plan/planRecords';
 import { DAY_MS, toInstant } from '../time/time';
 import { entryOf } from '../trip/personalPlan';
 import { airportSteps, type Edge } from './airportSteps';
+import { withCarsMended } from './cars';
 import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
 import { airportAt, dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
 import { stayingFrom, stayingUntil } from './stays';
@@ -27,10 +28,10 @@ export interface Rebooking {
   mends: Record<'transfers' | 'duties' | 'nights', boolean>;
 }
 
-/** Those who will not be on a flight, as it is cancelled or they land too late for it. */
-export function strandedOn(planned: PlanWithStatus, flightId: string): string[] {
+/** Those who will not be on a flight, as it is cancelled or they land too late for it; or those hit some other way. */
+export function strandedOn(planned: PlanWithStatus, flightId: string, isHit = isLost): string[] {
   return planJourneys(planned)
-    .filter(({ journey }) => journey.steps.some((step) => step.item.id === flightId && isLost(step)))
+    .filter(({ journey }) => journey.steps.some((step) => step.item.id === flightId && isHit(step)))
     .flatMap(({ userIds }) => userIds);
 }
 
@@ -150,7 +151,8 @@ export function planAfterRebooking(
       rideIds?.get(group) ?? oldRideIds(group),
     );
 
-  const edited = planWithItems(plan, items, flightId);
+  const flown = planWithItems(plan, items, flightId);
+  const edited = mends.transfers ? withCarsMended({ ...plan, items: [...original.values()] }, flown) : flown;
   return mends.nights
     ? groups.reduce((mended, group) => withNightsMended(mended, group, idFor), edited)
     : edited;

@@ -1,5 +1,6 @@
+import { groupedBy } from '../checks/finding';
 import { LATEST_LANDING } from '../checks/roomFindings';
-import { nightAt } from '../journey/nightsAway';
+import { nightAt, nightsAway } from '../journey/nightsAway';
 import type { Moment, Occupancy, Plan, PlanRoom } from '../plan/plan';
 import { compareText, ROOM_DEFAULTS } from '../plan/planRecords';
 import {
@@ -62,6 +63,16 @@ function canKeep(plan: Plan, { room, own }: Bed, nights: Nights): boolean {
   );
 }
 
+function singleRoom(plan: Plan, hotelId: string, stay: Occupancy, idFor: IdFor): PlanRoom {
+  const { userId, ...nights } = stay;
+  const place = {
+    id: idFor(`${hotelId} ${userId} ${stay.checkIn}`),
+    hotelId,
+    position: nextPosition(plan, hotelId),
+  };
+  return { ...ROOM_DEFAULTS, ...place, ...nights, beds: 1, occupants: [stay] };
+}
+
 /** In the same room where it can be kept, or else in a new one at that hotel. */
 function sleeping(plan: Plan, { room: { id: roomId }, own }: Bed, nights: Nights, idFor: IdFor): Plan {
   const { userId } = own;
@@ -72,13 +83,7 @@ function sleeping(plan: Plan, { room: { id: roomId }, own }: Bed, nights: Nights
     const rooms = edited.rooms.flatMap((room) => {
       if (room.id !== roomId) return room;
       if (canKeep(edited, { room, own }, run)) return withOccupants(room, [...room.occupants, stay]);
-      const { hotelId } = room;
-      const place = {
-        id: idFor(`${hotelId} ${userId} ${run.checkIn}`),
-        hotelId,
-        position: nextPosition(edited, hotelId),
-      };
-      return [room, { ...ROOM_DEFAULTS, ...place, ...run, beds: 1, occupants: [stay] }];
+      return [room, singleRoom(edited, room.hotelId, stay, idFor)];
     });
     return { ...edited, rooms };
   }, plan);
@@ -90,6 +95,25 @@ export function stayingFrom(plan: Plan, userId: string, { was, now }: Retiming, 
   const [first] = beds;
   const freed = freeing(plan, beds, (night) => night < nightOf(now, LATEST_LANDING));
   return first ? sleeping(freed, first, { checkIn: nightOf(now), checkOut: first.own.checkIn }, idFor) : plan;
+}
+
+/** Gives those of these people who have no bed yet a room where most of the party stays, from their arrival. */
+export function housing(plan: Plan, userIds: string[], arrival: Moment, idFor: IdFor): Plan {
+  const guests = plan.rooms.flatMap(({ hotelId, occupants }) => occupants.map(() => hotelId));
+  const hotelId = groupedBy(guests, String).sort((a, b) => b.length - a.length)[0]?.[0];
+  const bedless = userIds.filter((userId) => bedsOf(plan, userId).length === 0);
+  if (!hotelId || bedless.length === 0) return plan;
+  const away = nightsAway(plan);
+  return bedless.reduce((edited, userId) => {
+    const leaves = away.get(userId)?.departure?.item.record.start;
+    const stay = {
+      userId,
+      checkIn: nightOf(arrival),
+      checkOut: leaves ? nightOf(leaves) : plan.weekend.endDate,
+    };
+    if (stay.checkOut <= stay.checkIn) return edited;
+    return { ...edited, rooms: [...edited.rooms, singleRoom(edited, hotelId, stay, idFor)] };
+  }, plan);
 }
 
 /** Makes someone's stay end with their new departure. */

@@ -50,14 +50,22 @@ export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queu
     const mark = `${store.getState().connection.epoch} ${place} ${revision} ${inBackground}`;
     if (revision <= acknowledgedRevision || reported.has(mark)) return;
     reported.add(mark);
-    await queue.add(receiptKind, scope, { weekendId: weekend.id, revision, acknowledged: false, ...(inBackground && { inBackground }) });
+    await queue.add(receiptKind, scope, {
+      weekendId: weekend.id,
+      revision,
+      acknowledged: false,
+      ...(inBackground && { inBackground }),
+    });
   }
 
   let reading: ReturnType<typeof setTimeout> | undefined;
   const foreground = AppState.addEventListener('change', (state) => {
     clearTimeout(reading);
     if (state === 'active' && unseen.size > 0)
-      reading = setTimeout(() => [...unseen.values()].forEach((held) => void report(...held).catch(ignore)), READ_AFTER_MS);
+      reading = setTimeout(
+        () => [...unseen.values()].forEach((held) => void report(...held).catch(ignore)),
+        READ_AFTER_MS,
+      );
   });
   const stopAnswers = reads.onAnswer(({ scope, key }, { value, saved }) => {
     if (!saved) return;

@@ -63,7 +63,8 @@ function likelierReading(leg: ReportedLeg, flight: Flight): Reading {
   // A Z is nearly always true, so only the schedule may overrule it.
   if (leg.utcLabel !== '+00:00' && !(leg.utcLabel && leg.departureScheduled)) return asLabelled;
   const asWallTime = readLeg(leg, flight, true);
-  if (!leg.departureScheduled && leg.isWallTime !== undefined) return leg.isWallTime ? asWallTime : asLabelled;
+  if (!leg.departureScheduled && leg.isWallTime !== undefined)
+    return leg.isWallTime ? asWallTime : asLabelled;
   const arrivalMisfit = (reading: Reading): number =>
     misfit({ ...reading, departureScheduled: null }, flight);
   // Where the departure airport keeps UTC, only the arrival tells the two apart.
@@ -74,7 +75,10 @@ function likelierReading(leg: ReportedLeg, flight: Flight): Reading {
 }
 
 /** One number can cover several take-offs and days. Rather no status than that of another. */
-function matchOf(flight: Flight, legs: ReportedLeg[]): { leg: ReportedLeg; facts: FlightFacts; movedMs: number } | undefined {
+function matchOf(
+  flight: Flight,
+  legs: ReportedLeg[],
+): { leg: ReportedLeg; facts: FlightFacts; movedMs: number } | undefined {
   const { start } = flight;
   const [nearest, next] = legs
     .filter(({ from }) => !from || !flight.from || from === flight.from)

@@ -148,7 +148,10 @@ test('a cancellation that an earlier release stored waits for "Got it" after the
   const { teamId } = (await office.get(`${base}/trip`)).weekend;
   const known = await office.get('/flights/BA838/status?date=2027-07-05');
   const status = JSON.stringify({ ...known, status: 'cancelled', setByOffice: true });
-  await server.services.db.insertInto('flightOverrides').values({ teamId, legKey: 'BA838 2027-07-05 LHR', status }).execute();
+  await server.services.db
+    .insertInto('flightOverrides')
+    .values({ teamId, legKey: 'BA838 2027-07-05 LHR', status })
+    .execute();
   await tellUntoldNews(server.services);
   expect(await read()).toMatch(/BA838 is cancelled/);
   await tellUntoldNews(server.services);

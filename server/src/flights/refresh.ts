@@ -63,8 +63,17 @@ async function storeReport(services: Services, trx: Trx, flightKey: string, repl
     const { plan } = await loadPlan(trx, (await anyTeamWeekend(trx, leg, leg.weekendId)).weekend);
     flights.push(...plan.items.filter(({ id }) => id === leg.itemId));
   }
-  const last = await trx.selectFrom('flightReports').select('legs').where('flightKey', '=', flightKey).executeTakeFirst();
-  const report = reportAfter(JSON.parse(last?.legs ?? '[]') as ReportedLeg[], reply, flights, services.clock.nowMs());
+  const last = await trx
+    .selectFrom('flightReports')
+    .select('legs')
+    .where('flightKey', '=', flightKey)
+    .executeTakeFirst();
+  const report = reportAfter(
+    JSON.parse(last?.legs ?? '[]') as ReportedLeg[],
+    reply,
+    flights,
+    services.clock.nowMs(),
+  );
   if (!report) return;
   const write = trx
     .updateTable('flightReports')

@@ -47,7 +47,10 @@ export function recordReceipt(
     if (receipt.acknowledged) {
       const shown = trx.deleteFrom('shownRevisions').where((row) => row.and(reader));
       await shown.where('revision', '<=', receipt.revision).execute();
-    } else await recordShown(trx, receipt.inBackground ? 'sent' : 'held', [{ ...reader, revision: receipt.revision }]);
+    } else
+      await recordShown(trx, receipt.inBackground ? 'sent' : 'held', [
+        { ...reader, revision: receipt.revision },
+      ]);
     await trx
       .updateTable('users')
       .set((row) => ({ receiptStamp: row('receiptStamp', '+', 1) }))

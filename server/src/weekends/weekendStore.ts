@@ -23,7 +23,16 @@ async function emptiedWeekendIds(db: Db, userId: string): Promise<Set<string>> {
   const rows = await db
     .selectFrom('planRecords as member')
     .select('member.weekendId')
-    .where('member.weekendId', 'in', db.selectFrom('travellers').select('weekendId').where('userId', '=', userId).where('inParty', '=', 1).where('revision', '>', 0))
+    .where(
+      'member.weekendId',
+      'in',
+      db
+        .selectFrom('travellers')
+        .select('weekendId')
+        .where('userId', '=', userId)
+        .where('inParty', '=', 1)
+        .where('revision', '>', 0),
+    )
     .where('member.kind', '=', 'member')
     .where('member.id', '=', userId)
     .where(({ not, exists, selectFrom }) =>

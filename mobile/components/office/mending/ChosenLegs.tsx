@@ -14,10 +14,12 @@ interface Props {
   legs: PlanItem[];
   /** The airport to get to. Until the legs reach it, a connection is offered. */
   goal: string | null;
+  /** Flights of another weekend that may be among the legs. They too are booked already, and not edited here. */
+  others?: PlanItem[];
   onChange: (legs: PlanItem[]) => void;
 }
 
-export function ChosenLegs({ office, legs, goal, onChange }: Props): ReactElement {
+export function ChosenLegs({ office, legs, goal, others = [], onChange }: Props): ReactElement {
   const [editing, setEditing] = useState<PlanItem>();
   const { items, weekend } = office.plan;
   const last = legs.at(-1);
@@ -29,7 +31,7 @@ export function ChosenLegs({ office, legs, goal, onChange }: Props): ReactElemen
           leg={leg}
           actions={
             <>
-              {!items.some(({ id }) => id === leg.id) && (
+              {![...items, ...others].some(({ id }) => id === leg.id) && (
                 <IconButton
                   kind="bare"
                   icon="create"

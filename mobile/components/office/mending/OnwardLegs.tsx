@@ -26,7 +26,13 @@ export function OnwardLegs({ here, next, legs, onChange }: Props): ReactElement 
     <FieldShell label="How they get there">
       <Card flush>
         {legs.length > 0 ? (
-          <ChosenLegs office={next} legs={legs} goal={airports.to} onChange={onChange} />
+          <ChosenLegs
+            office={next}
+            legs={legs}
+            goal={airports.to}
+            others={plans.here.items}
+            onChange={onChange}
+          />
         ) : (
           <LegChoices
             planned={waysOn(plans)}

@@ -54,8 +54,12 @@ export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanIte
 
   const planned = withStatus(office);
   const stranded = useMemo(() => strandedOn(withStatus(office), lost.id), [office, lost.id]);
+  const atRisk = useMemo(
+    () => strandedOn(withStatus(office), lost.id, ({ trouble }) => trouble?.kind === 'atRisk'),
+    [office, lost.id],
+  );
   // The plan cannot know of someone who overslept, so anyone aboard can be rebooked where nobody must be.
-  const aboard = stranded.length > 0 ? stranded : lost.assigneeIds;
+  const aboard = stranded.length + atRisk.length > 0 ? [...stranded, ...atRisk] : lost.assigneeIds;
   const passengerIds = people
     .filter((person) => isOnTeam(person) && aboard.includes(person.id))
     .map(({ id }) => id);
@@ -86,7 +90,11 @@ export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanIte
         <LegRow
           leg={lost}
           trailing={
-            stranded.length > 0 && <StatusChip tone="red" label={isCancelled ? 'Cancelled' : 'Missed'} />
+            stranded.length > 0 ? (
+              <StatusChip tone="red" label={isCancelled ? 'Cancelled' : 'Missed'} />
+            ) : (
+              atRisk.length > 0 && <StatusChip tone="amber" label="At risk" />
+            )
           }
         />
       </Card>
