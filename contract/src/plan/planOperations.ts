@@ -42,14 +42,17 @@ export function operationsFor<Kind extends RecordKind>(
   return id ? operationBetween(kind, id, old, next) : [];
 }
 
+/** Compares each record only as its operation is asked for, so a caller can pause between them. */
+export function* eachOperationBetween(oldPlan: Plan, nextPlan: Plan): Generator<Operation> {
+  const [old, next] = [recordsByKind(oldPlan), recordsByKind(nextPlan)];
+  for (const kind of RECORD_KINDS)
+    for (const id of new Set([...old[kind].keys(), ...next[kind].keys()]))
+      yield* operationBetween(kind, id, old[kind].get(id), next[kind].get(id));
+}
+
 /** The fewest operations that turn one plan into the other: edit a copy of the plan, then call this. */
 export function operationsBetween(oldPlan: Plan, nextPlan: Plan): Operation[] {
-  const [old, next] = [recordsByKind(oldPlan), recordsByKind(nextPlan)];
-  return RECORD_KINDS.flatMap((kind) =>
-    [...new Set([...old[kind].keys(), ...next[kind].keys()])].flatMap((id) =>
-      operationBetween(kind, id, old[kind].get(id), next[kind].get(id)),
-    ),
-  );
+  return [...eachOperationBetween(oldPlan, nextPlan)];
 }
 
 export function reverseOperations(operations: Operation[]): Operation[] {
@@ -104,17 +107,21 @@ function withZoneFollowed(before: Plan, edited: Plan): Plan {
   return planOf(edited.weekend, (kind) => edited[`${kind}s`].map((record) => shifted(record, kind, shift)));
 }
 
-/** Applies operations in order. The parts that conflict are left out and reported; publishing stops on any. */
-export function applyOperations(
+interface Applied {
+  plan: Plan;
+  conflicts: Conflict[];
+}
+
+/** Takes operations one at a time, so a caller can pause between them. */
+export function planEditor(
   plan: Plan,
-  operations: Operation[],
-  options: ApplyOptions = {},
-): { plan: Plan; conflicts: Conflict[] } {
+  options: ApplyOptions,
+): { apply: (operation: Operation) => void; finish: () => Applied } {
   const records = recordsByKind(plan);
   const stays = (userId: string): boolean => !options.departed?.has(userId);
   const conflicts: Conflict[] = [];
 
-  for (const operation of operations) {
+  function apply(operation: Operation): void {
     const { kind, id } = operation;
     const record = records[kind].get(id);
     const { next, reason, clashes = [] } = outcomeOf(operation, record, options);
@@ -131,7 +138,18 @@ export function applyOperations(
       records[kind].set(id, { ...withPeopleInOrder(allowed), id });
     }
   }
-  const [weekend] = records.weekend.values();
-  const edited = planOf(weekend, (kind) => [...records[kind].values()]);
-  return { plan: withZoneFollowed(plan, edited), conflicts };
+
+  function finish(): Applied {
+    const [weekend] = records.weekend.values();
+    const edited = planOf(weekend, (kind) => [...records[kind].values()]);
+    return { plan: withZoneFollowed(plan, edited), conflicts };
+  }
+  return { apply, finish };
+}
+
+/** Applies operations in order. The parts that conflict are left out and reported; publishing stops on any. */
+export function applyOperations(plan: Plan, operations: Operation[], options: ApplyOptions = {}): Applied {
+  const { apply, finish } = planEditor(plan, options);
+  operations.forEach(apply);
+  return finish();
 }

@@ -1,6 +1,7 @@
 import { inItineraryOrder, personalPlans } from './personalPlan';
 import { peopleRedirected } from '../plan/places';
 import type { Plan } from '../plan/plan';
+import type { Operation } from '../plan/planChanges';
 import { operationsBetween, recordsByKind } from '../plan/planOperations';
 import { partyOf, peopleNamedIn } from '../plan/planRecords';
 import { sameValue } from '../common/sameValue';
@@ -35,10 +36,9 @@ export function changesBetweenEntries(oldEntries: Entry[], nextEntries: Entry[])
   );
 }
 
-/** Everyone who sees a record that differs between two plans, before or after. */
-export function peopleTouched(oldPlan: Plan, nextPlan: Plan): Set<string> {
+/** Everyone who sees a record that the operations between two plans name, before or after. */
+export function peopleTouched(oldPlan: Plan, nextPlan: Plan, operations: Operation[]): Set<string> {
   const touched = new Set(peopleRedirected(oldPlan, nextPlan));
-  const operations = operationsBetween(oldPlan, nextPlan);
   for (const plan of [oldPlan, nextPlan]) {
     const records = recordsByKind(plan);
     const peopleOf = (kind: keyof typeof records, id: string): Iterable<string> => {
@@ -52,16 +52,18 @@ export function peopleTouched(oldPlan: Plan, nextPlan: Plan): Set<string> {
   return touched;
 }
 
-/** What changes for each person, leaving out those for whom nothing does. The preview and publishing share it. */
-export function changesByPerson(
-  oldPlan: Plan,
-  nextPlan: Plan,
-  people = peopleTouched(oldPlan, nextPlan),
-): Map<string, EntryChange[]> {
+/** Indexes two plans once, and then gives what changes for a person. The preview and publishing share it. */
+export function personalChanges(oldPlan: Plan, nextPlan: Plan): (userId: string) => EntryChange[] {
   const [old, next] = [personalPlans(oldPlan), personalPlans(nextPlan)];
+  return (userId) => changesBetweenEntries(old(userId).watched, next(userId).watched);
+}
+
+/** Leaves out those for whom nothing changes. */
+export function changesByPerson(oldPlan: Plan, nextPlan: Plan): Map<string, EntryChange[]> {
+  const changesOf = personalChanges(oldPlan, nextPlan);
   return new Map(
-    [...people]
-      .map((userId) => [userId, changesBetweenEntries(old(userId).watched, next(userId).watched)] as const)
+    [...peopleTouched(oldPlan, nextPlan, operationsBetween(oldPlan, nextPlan))]
+      .map((userId) => [userId, changesOf(userId)] as const)
       .filter(([, changes]) => changes.length > 0),
   );
 }

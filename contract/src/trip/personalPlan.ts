@@ -19,10 +19,11 @@ export interface PersonalPlan {
 const SEEN_AS_STORED = namesOf(ENTRY_FIELDS);
 
 /** An item as everyone on it gets it, and as the office lists it: with nobody's ticket. */
-export function entryOf(item: PlanItem): Entry {
+export function entryOf(item: PlanItem, address = item.address): Entry {
   return {
     id: item.id,
     ...pick(item, SEEN_AS_STORED),
+    address,
     startAt: item.start.at,
     startZone: item.start.zone,
     endAt: item.end?.at ?? null,
@@ -69,10 +70,10 @@ export function personalPlans(plan: Plan): (userId: string) => PersonalPlan {
   const addressOf = addressBook(plan);
   const shared = new Map<PlanItem, Entry>();
   const ownEntry = (item: PlanItem, userId: string): Entry => {
-    const entry = shared.get(item) ?? { ...entryOf(item), address: item.address || addressOf(item) };
-    shared.set(item, entry);
+    let entry = shared.get(item);
+    if (!entry) shared.set(item, (entry = entryOf(item, item.address || addressOf(item))));
     const ticket = item.tickets.find((candidate) => candidate.userId === userId);
-    return { ...entry, seat: ticket?.seat ?? '', bookingRef: ticket?.bookingRef ?? '' };
+    return ticket ? { ...entry, seat: ticket.seat, bookingRef: ticket.bookingRef } : entry;
   };
 
   return (userId) => {

@@ -2,16 +2,15 @@ import { nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { byDisplayName } from '@crew-travel/contract/people/names';
-import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
-import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
+import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
-import { selectRevisions, storedRevision } from '../plan/revisions';
+import { changeLogOf } from '../plan/revisions';
 import type { Services } from '../platform/services';
-import { yieldToRequests } from '../platform/yieldToRequests';
+import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
 
 /** Sorts what is still to come first, soonest on top, and then what is already past. */
 function urgency(at: string | undefined, now: string): string {
@@ -52,18 +51,10 @@ export async function listPlanHolders(
     ])
     .where('deactivatedAt', 'is', null)
     .execute();
-  const unacknowledged = await selectRevisions(db, weekendId)
-    .leftJoin('planReceipts', (join) =>
-      join
-        .onRef('planReceipts.weekendId', '=', 'revisions.weekendId')
-        .onRef('planReceipts.userId', '=', 'revisions.userId')
-        .onRef('planReceipts.readerId', '=', 'revisions.userId'),
-    )
-    .where((row) => row('revisions.revision', '>', row.fn.coalesce('acknowledgedRevision', row.lit(0))))
-    .execute();
-  const logOf = new Map<string, Revision[]>();
-  for (const row of unacknowledged) {
-    appendTo(logOf, row.userId, storedRevision(row));
+  const changesOf = new Map<string, EntryChange[]>();
+  for (const { userId, revision, acknowledgedRevision } of people) {
+    const since = acknowledgedRevision ?? 0;
+    if (since < revision) changesOf.set(userId, netChanges(await changeLogOf(db, weekendId, userId, since)));
     await yieldToRequests();
   }
   const nameOf = await namerOfTeam(db, teamId);
@@ -83,10 +74,9 @@ export async function listPlanHolders(
     return { ways: linked.has(userId) ? [...ways, 'link'] : ways, obstacle };
   };
 
-  return people
-    .flatMap(
+  const holders = await mapYielding(people,
       ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
-        const changes = netChanges(logOf.get(userId) ?? []);
+        const changes = changesOf.get(userId) ?? [];
         if (!inParty && changes.length === 0) return [];
         const [first] = changes
           .map((change) => ({ change, at: bitesAt(change, now) }))
@@ -104,8 +94,8 @@ export async function listPlanHolders(
         const person = { userId, displayName, phone, reach: reachWithLink(userId) };
         return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
       },
-    )
-    .sort(
+    );
+  return holders.flat().sort(
       (a, b) =>
         Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||
         compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)) ||

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { HistoryEntry, Operation } from '@crew-travel/contract/plan/planChanges';
-import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { eachOperationBetween } from '@crew-travel/contract/plan/planOperations';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam, stampPlans } from '../platform/teamLock';
-import { yieldToRequests } from '../platform/yieldToRequests';
+import { listYielding } from '../platform/yieldToRequests';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
 import { findChangeSet, listHistory } from './history';
@@ -49,8 +49,7 @@ export async function changePlan(
 
   const proposal = await propose(stored);
   const { plan: after } = await applyChecked(trx, stored, proposal.operations, skipLeavers);
-  await yieldToRequests();
-  const operations = operationsBetween(before, after);
+  const operations = await listYielding(eachOperationBetween(before, after));
   const { accountId: authorId } = author;
   const createdAt = services.clock.instant();
   const facts = { id, summary: proposal.summary, authorId, createdAt, operationCount: operations.length };
@@ -61,7 +60,7 @@ export async function changePlan(
   await stampPlans(trx, author.teamId, weekendId);
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
   if (proposal.unlisted) return { entry: unlistedEntry, plan: after };
-  const { touched, revisions } = await recordRevisions(trx, before, after, { changeSetId: id, createdAt });
+  const { touched, revisions } = await recordRevisions(trx, before, after, operations, { changeSetId: id, createdAt });
   const [latest] = await listHistory(trx, weekendId, { limit: 1 });
   const entry = { ...facts, number: (latest?.number ?? 0) + 1, affectedCount: revisions.size, undone: false };
   await trx

@@ -5,7 +5,7 @@ import { refuseCircles, requireAnchors, withLinksKept } from '@crew-travel/contr
 import { withPlacesKept } from '@crew-travel/contract/plan/places';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
-import { applyOperations, operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { operationsBetween, planEditor } from '@crew-travel/contract/plan/planOperations';
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
@@ -15,11 +15,11 @@ import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import { inBatches, type Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
-import { yieldToRequests } from '../platform/yieldToRequests';
+import { mapYielding } from '../platform/yieldToRequests';
 import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
-const OPERATIONS_IN_A_TURN = 2000;
+const OPERATIONS_CHECKED_AT_ONCE = 500;
 
 export async function conflictRefusal(
   db: Db,
@@ -81,16 +81,16 @@ export async function applyChecked(
     throw new FieldError('operations', 'A change set can edit its own weekend, but not add or remove one.');
   }
   const departed = await departedFrom(db, teamId);
-  const { plan: edited, conflicts } = applyOperations(stored.plan, operations, { departed });
+  const editor = planEditor(stored.plan, { departed });
+  await mapYielding(operations, editor.apply);
+  const { plan: edited, conflicts } = editor.finish();
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
   refuseCircles(edited);
   if (!skipLeavers) requireAnchors(stored.plan.items, edited);
   const plan = withPlacesKept(stored.plan, await withFollowers(db, stored.plan, edited));
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
-  for (const batch of inBatches([...operations, ...linked], OPERATIONS_IN_A_TURN)) {
-    await yieldToRequests();
-    checkPlan(plan, batch, skipLeavers);
-  }
+  const batches = inBatches([...operations, ...linked], OPERATIONS_CHECKED_AT_ONCE);
+  await mapYielding(batches, (batch) => checkPlan(plan, batch, skipLeavers));
   for (const [field, added] of peopleAddedBy(operations)) {
     await requireActiveTeammates(
       db,

@@ -6,6 +6,7 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
 import { toInstant } from '@crew-travel/contract/time/time';
 import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
+import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
 import type { PlanReading } from './planReading';
 import type { RecordStamp } from './planStore';
 
@@ -73,11 +74,12 @@ export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */
-export function wholeItinerary(reading: PlanReading): ItineraryItem[] {
+export async function wholeItinerary(reading: PlanReading): Promise<ItineraryItem[]> {
   const { weekend, items, hotels, rooms } = reading.plan;
   const hotelById = new Map(hotels.map((hotel) => [hotel.id, hotel]));
   const stayItems = new Map<string, { entry: Entry; roomId: string; userIds: string[] }>();
   for (const room of rooms) {
+    await yieldToRequests();
     const hotel = hotelById.get(room.hotelId);
     if (!hotel) continue;
     for (const own of room.occupants) {
@@ -88,10 +90,11 @@ export function wholeItinerary(reading: PlanReading): ItineraryItem[] {
       }
     }
   }
-  return [
-    ...items.map((item) => officeItem(reading, item)),
-    ...[...stayItems.values()].map(({ entry, roomId, userIds }) =>
-      listed(reading, entry, userIds, reading.stampOf('room', roomId)),
-    ),
-  ].sort(inItineraryOrder);
+  const stays = await mapYielding(stayItems.values(), ({ entry, roomId, userIds }) =>
+    listed(reading, entry, userIds, reading.stampOf('room', roomId)),
+  );
+  const all = stays.concat(await mapYielding(items, (item) => officeItem(reading, item))).sort(inItineraryOrder);
+  // Turning them into JSON takes a while too.
+  await yieldToRequests();
+  return all;
 }

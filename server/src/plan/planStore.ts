@@ -77,15 +77,16 @@ export async function storePlan(
     await trx.updateTable('weekends').set(weekendFields).where('id', '=', weekendId).execute();
   }
   const records = recordsByKind(plan);
-  const rows = operations.flatMap(({ kind, id }) => {
-    const record = records[kind].get(id);
-    const fields = record ? JSON.stringify({ ...record, id: undefined }) : null;
-    return kind === 'weekend' ? [] : [{ weekendId, kind, id, fields, version: 1, ...stamp }];
-  });
-  for (const batch of inBatches(rows)) {
+  const named = operations.flatMap(({ kind, id }) => (kind === 'weekend' ? [] : { kind, id }));
+  for (const batch of inBatches(named)) {
+    const rows = batch.map(({ kind, id }) => {
+      const record = records[kind].get(id);
+      const fields = record ? JSON.stringify({ ...record, id: undefined }) : null;
+      return { weekendId, kind, id, fields, version: 1, ...stamp };
+    });
     await trx
       .insertInto('planRecords')
-      .values(batch)
+      .values(rows)
       .onConflict((conflict) =>
         conflict.columns(['weekendId', 'kind', 'id']).doUpdateSet((row) => ({
           ...stamp,

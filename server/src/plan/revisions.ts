@@ -1,6 +1,7 @@
-import { changesByPerson, peopleTouched } from '@crew-travel/contract/trip/entryChanges';
+import { peopleTouched, personalChanges } from '@crew-travel/contract/trip/entryChanges';
 import { changeWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
+import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { SelectQueryBuilder } from 'kysely';
@@ -9,8 +10,6 @@ import { inBatches, type Db, type Trx } from '../platform/database';
 import { yieldToRequests } from '../platform/yieldToRequests';
 import type { Tables } from '../platform/tables';
 import { addFlightNews } from './toldFlights';
-
-const PEOPLE_IN_A_TURN = 100;
 
 export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<string, number>> {
   const travellers = db
@@ -30,17 +29,20 @@ export async function recordRevisions(
   trx: Trx,
   before: Plan,
   after: Plan,
+  operations: Operation[],
   cause: Cause,
 ): Promise<{ touched: Set<string>; revisions: Map<string, Revision> }> {
   // First, so that no revision tells of an estimate that this very change drops.
   await followRetimings(trx, before, after);
   await yieldToRequests();
-  const touched = peopleTouched(before, after);
+  const touched = peopleTouched(before, after, operations);
+  await yieldToRequests();
+  const changesFor = personalChanges(before, after);
   const changesOf = new Map<string, EntryChange[]>();
-  for (const userIds of inBatches([...touched], PEOPLE_IN_A_TURN)) {
-    for (const [userId, changes] of changesByPerson(before, after, new Set(userIds)))
-      changesOf.set(userId, changes);
+  for (const userId of touched) {
     await yieldToRequests();
+    const changes = changesFor(userId);
+    if (changes.length > 0) changesOf.set(userId, changes);
   }
   return { touched, revisions: await raiseRevisions(trx, after, changesOf, cause, touched) };
 }

@@ -5,6 +5,7 @@ import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import type { CompiledQuery, DialectAdapter, Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './database';
+import { offloadLargeCommits } from './largeCommits';
 import { sqliteDriver } from './sqliteDriver';
 import type { Tables } from './tables';
 
@@ -49,7 +50,7 @@ export function openSqlite(dataDir: string): Connection {
 
   class CrewTravelDialect extends SqliteDialect {
     override createDriver(): Driver {
-      return sqliteDriver(databases);
+      return sqliteDriver(databases, offloadLargeCommits(writer));
     }
     override createAdapter(): DialectAdapter {
       return new AtomicMigrationAdapter();

@@ -37,6 +37,10 @@ class RoutingConnection implements DatabaseConnection {
     return this.held.connection;
   }
 
+  holds(driver: Driver): boolean {
+    return this.held?.driver === driver;
+  }
+
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     if (!this.held && SelectQueryNode.is(query.query)) return this.reading.executeQuery(query);
     // SQLite answers at once, so without this a long transaction would never leave the thread.
@@ -55,7 +59,7 @@ class RoutingConnection implements DatabaseConnection {
   }
 }
 
-export function sqliteDriver(databases: Record<Role, SqliteDatabase>): Driver {
+export function sqliteDriver(databases: Record<Role, SqliteDatabase>, commitWrite: (commit: () => Promise<void>) => Promise<void>): Driver {
   const writer = new SqliteDriver({ database: databases.writer });
   const reader = new SqliteDriver({ database: databases.reader });
   const snapshots = new SqliteDriver({ database: databases.snapshots });
@@ -76,7 +80,10 @@ export function sqliteDriver(databases: Record<Role, SqliteDatabase>): Driver {
       await connection.hold(snapshots);
       await run(connection, 'begin');
     },
-    commitTransaction: (connection) => run(connection, 'commit'),
+    commitTransaction(connection: RoutingConnection) {
+      const commit = (): Promise<void> => run(connection, 'commit');
+      return connection.holds(writer) ? commitWrite(commit) : commit();
+    },
     // After a full disk SQLite has rolled back already, and that error is the one worth reporting.
     rollbackTransaction: (connection) => run(connection, 'rollback').catch(() => undefined),
     async destroy() {

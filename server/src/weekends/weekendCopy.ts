@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { copiedPlan } from '@crew-travel/contract/plan/planCopy';
 import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
-import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { eachOperationBetween } from '@crew-travel/contract/plan/planOperations';
 import { addDays, daysBetween } from '@crew-travel/contract/time/time';
 import type { Weekend, WeekendCopy } from '@crew-travel/contract/plan/weekends';
 import { teamWeekend } from '../access/scope';
@@ -11,6 +11,7 @@ import { addDraftStep, withDraft } from '../plan/drafts';
 import { emptyPlan, loadPlan } from '../plan/planStore';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
+import { listYielding } from '../platform/yieldToRequests';
 import { createWeekend } from './weekendStore';
 
 /** Call it under the team's lock. The new weekend has no party until its draft is published, so no crew member sees it. */
@@ -36,7 +37,7 @@ export async function copyWeekend(
   await addDraftStep(services, trx, author, weekend.id, {
     id: randomUUID(),
     summary: `Copied from ${source.name}`,
-    operations: operationsBetween(emptyPlan(weekend), copiedPlan(staying, weekend)),
+    operations: await listYielding(eachOperationBetween(emptyPlan(weekend), copiedPlan(staying, weekend))),
   });
   return weekend;
 }

@@ -7,7 +7,7 @@ import type { Refusal } from '../refusal';
 export interface TaskRequest {
   moduleUrl: string;
   /** The arguments, without the functions at the indexes in `callbacks`. */
-  data: Uint8Array;
+  data: Uint8Array[];
   callbacks: number[];
   /** Takes 'started' as the task leaves the queue, which is when its time begins to count, and each `Callback`. */
   port: MessagePort;

@@ -1,9 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as afterWaitingEvents } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
 import { MessageChannel } from 'node:worker_threads';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Piscina } from 'piscina';
 import { Refusal } from '../refusal';
+import { mapYielding } from '../yieldToRequests';
 import type { Callback, TaskOutcome, TaskRequest } from './messages';
 
 /** Threads of its own for one kind of work, so that it never waits behind another kind. */
@@ -59,13 +60,13 @@ function refusalAtCap({ name, code }: NodeJS.ErrnoException, lane: Lane): Refusa
 }
 
 async function run(moduleUrl: string, lane: Lane, args: unknown[]): Promise<TaskOutcome> {
+  const callbacks = args.flatMap((arg, index) => (typeof arg === 'function' ? [index] : []));
+  const data = await mapYielding(args, (arg) => serialize(typeof arg === 'function' ? null : arg));
   const threads = threadsOf(lane);
   // Piscina's own limit does not count tasks that can be stopped.
   if (threads.queueSize >= lane.waiting) {
     throw new Refusal(503, 'busy', 'The server has too much long work waiting. Try again in a minute.');
   }
-  const callbacks = args.flatMap((arg, index) => (typeof arg === 'function' ? [index] : []));
-  const data = serialize(args.map((arg, index) => (callbacks.includes(index) ? null : arg)));
   const { port1: fromTask, port2: port } = new MessageChannel();
   const overtime = new AbortController();
   let timer: NodeJS.Timeout | undefined;
@@ -106,10 +107,10 @@ export function workerTask<Task extends (...args: never[]) => unknown>(
   const moduleUrl = new URL(`${path}.task.${FROM_SOURCE ? 'ts' : 'js'}`, TASKS_ROOT).href;
   return async (...args) => {
     // Copying a large plan takes a while too, so each way gets a turn of the event loop to itself.
-    await nextTurn();
+    await afterWaitingEvents();
     const outcome = await run(moduleUrl, lane, args);
     if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
     if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
-    return nextTurn(deserialize(outcome.result));
+    return afterWaitingEvents(deserialize(outcome.result));
   };
 }

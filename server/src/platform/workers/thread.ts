@@ -23,7 +23,7 @@ export default async function runTask({
 }: TaskRequest): Promise<TaskOutcome> {
   const { default: task } = (await import(moduleUrl)) as { default: (...args: unknown[]) => unknown };
   port.postMessage('started');
-  const args = deserialize(data) as unknown[];
+  const args = data.map((arg): unknown => deserialize(arg));
   for (const index of callbacks) args[index] = (...given: unknown[]) => callBack(port, index, given);
   try {
     return { result: serialize(await task(...args)) };

@@ -1,0 +1,35 @@
+import { statSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import type { Database } from 'better-sqlite3';
+import type checkpoint from './checkpoint.task';
+import { workerTask } from './workers/pool';
+
+const LARGE_LOG_BYTES = 16 * 1024 * 1024;
+
+const checkpointInWorker = workerTask<typeof checkpoint>('platform/checkpoint');
+
+/**
+ * A commit flushes SQLite's write-ahead log and copies it into the database, which after a large write would hold
+ * the main thread. This wraps a commit so that other threads do both.
+ */
+export function offloadLargeCommits(writer: Database): (commit: () => Promise<void>) => Promise<void> {
+  const logFile = `${writer.name}-wal`;
+  const usualPages = writer.pragma('wal_autocheckpoint', { simple: true });
+  // Otherwise the file would keep its largest size.
+  writer.pragma(`journal_size_limit = ${LARGE_LOG_BYTES}`);
+  let isCopying = false;
+
+  return async (commit) => {
+    if (isCopying || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES) return commit();
+    const log = await open(logFile, 'r+');
+    await log.datasync().finally(() => log.close());
+    isCopying = true;
+    writer.pragma('wal_autocheckpoint = 0');
+    // If the worker fails, the next commit does the copying.
+    const resume = (): void => {
+      isCopying = false;
+      if (writer.open) writer.pragma(`wal_autocheckpoint = ${usualPages}`);
+    };
+    await commit().finally(() => void checkpointInWorker(writer.name).then(resume, resume));
+  };
+}
