@@ -74,28 +74,31 @@ export async function listPlanHolders(
     return { ways: linked.has(userId) ? [...ways, 'link'] : ways, obstacle };
   };
 
-  const holders = await mapYielding(people,
-      ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
-        const changes = changesOf.get(userId) ?? [];
-        if (!inParty && changes.length === 0) return [];
-        const [first] = changes
-          .map((change) => ({ change, at: bitesAt(change, now) }))
-          .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
-        const held = heldRevision ?? 0;
-        let state: ReachedHolder['state'] = 'acknowledged';
-        if (!passwordHash && !linked.has(userId) && held === 0) state = 'notSignedIn';
-        // A phone may hold a change that was since undone, though nothing is left to acknowledge.
-        else if (held < revision) state = 'notOnPhone';
-        else if (first) state = 'onPhone';
-        const soonest = first && {
-          at: first.at,
-          words: changeInWords(first.change, nameOf),
-        };
-        const person = { userId, displayName, phone, reach: reachWithLink(userId) };
-        return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
-      },
-    );
-  return holders.flat().sort(
+  const holders = await mapYielding(
+    people,
+    ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
+      const changes = changesOf.get(userId) ?? [];
+      if (!inParty && changes.length === 0) return [];
+      const [first] = changes
+        .map((change) => ({ change, at: bitesAt(change, now) }))
+        .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
+      const held = heldRevision ?? 0;
+      let state: ReachedHolder['state'] = 'acknowledged';
+      if (!passwordHash && !linked.has(userId) && held === 0) state = 'notSignedIn';
+      // A phone may hold a change that was since undone, though nothing is left to acknowledge.
+      else if (held < revision) state = 'notOnPhone';
+      else if (first) state = 'onPhone';
+      const soonest = first && {
+        at: first.at,
+        words: changeInWords(first.change, nameOf),
+      };
+      const person = { userId, displayName, phone, reach: reachWithLink(userId) };
+      return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
+    },
+  );
+  return holders
+    .flat()
+    .sort(
       (a, b) =>
         Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||
         compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)) ||

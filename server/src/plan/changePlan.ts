@@ -60,7 +60,10 @@ export async function changePlan(
   await stampPlans(trx, author.teamId, weekendId);
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
   if (proposal.unlisted) return { entry: unlistedEntry, plan: after };
-  const { touched, revisions } = await recordRevisions(trx, before, after, operations, { changeSetId: id, createdAt });
+  const { touched, revisions } = await recordRevisions(trx, before, after, operations, {
+    changeSetId: id,
+    createdAt,
+  });
   const [latest] = await listHistory(trx, weekendId, { limit: 1 });
   const entry = { ...facts, number: (latest?.number ?? 0) + 1, affectedCount: revisions.size, undone: false };
   await trx

@@ -93,7 +93,9 @@ export async function wholeItinerary(reading: PlanReading): Promise<ItineraryIte
   const stays = await mapYielding(stayItems.values(), ({ entry, roomId, userIds }) =>
     listed(reading, entry, userIds, reading.stampOf('room', roomId)),
   );
-  const all = stays.concat(await mapYielding(items, (item) => officeItem(reading, item))).sort(inItineraryOrder);
+  const all = stays
+    .concat(await mapYielding(items, (item) => officeItem(reading, item)))
+    .sort(inItineraryOrder);
   // Turning them into JSON takes a while too.
   await yieldToRequests();
   return all;

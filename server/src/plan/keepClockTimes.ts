@@ -80,7 +80,10 @@ async function keepInWeekend(services: Services, trx: Trx, teamId: string, weeke
     (item.end ?? item.start).at < now ? (after.items[index] ?? item) : item,
   );
   const before = { ...after, items };
-  const { touched, revisions } = await recordRevisions(trx, before, after, operationsBetween(before, after), { changeSetId, createdAt: now });
+  const { touched, revisions } = await recordRevisions(trx, before, after, operationsBetween(before, after), {
+    changeSetId,
+    createdAt: now,
+  });
   const change = { changeSetId, authorId: '', postToChat: false, before: plan, after, revisions };
   await services.events.announce(trx, 'planChanged', change);
   await hintPeople(services, trx, touched, { topic: 'trip', weekendId });

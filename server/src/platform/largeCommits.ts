@@ -20,7 +20,8 @@ export function offloadLargeCommits(writer: Database): (commit: () => Promise<vo
   let isCopying = false;
 
   return async (commit) => {
-    if (isCopying || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES) return commit();
+    if (isCopying || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
+      return commit();
     const log = await open(logFile, 'r+');
     await log.datasync().finally(() => log.close());
     isCopying = true;

@@ -59,7 +59,10 @@ class RoutingConnection implements DatabaseConnection {
   }
 }
 
-export function sqliteDriver(databases: Record<Role, SqliteDatabase>, commitWrite: (commit: () => Promise<void>) => Promise<void>): Driver {
+export function sqliteDriver(
+  databases: Record<Role, SqliteDatabase>,
+  commitWrite: (commit: () => Promise<void>) => Promise<void>,
+): Driver {
   const writer = new SqliteDriver({ database: databases.writer });
   const reader = new SqliteDriver({ database: databases.reader });
   const snapshots = new SqliteDriver({ database: databases.snapshots });

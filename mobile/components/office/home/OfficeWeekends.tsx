@@ -48,7 +48,7 @@ export function OfficeWeekends(): ReactElement {
   if (weekends.length === 0) {
     return (
       <>
-        {heading}{' '}
+        {heading}
         <Card>
           <EmptyState
             icon="flag"
