@@ -8,9 +8,11 @@ import {
   requiredText,
   type RefusalBody,
 } from '../common/schemas';
+import { fileUrlSchema } from '../common/uploads';
 
 const NUMBER_HINT = "Send a message's number, a whole number of 0 or more.";
 const LARGEST_SEQ = 2 ** 31 - 1;
+const MAX_ABOUT_LENGTH = 500;
 
 const seqSchema = z.int({ error: NUMBER_HINT }).min(0, NUMBER_HINT).max(LARGEST_SEQ, NUMBER_HINT);
 const seqInAddressSchema = z.coerce.number({ error: NUMBER_HINT }).pipe(seqSchema);
@@ -37,8 +39,11 @@ export const messageSchema = z.object({
   id: idSchema,
   weekendId: idSchema,
   seq: z.number(),
-  /** A `deletion` empties the message `targetSeq`. After an `erasure`, read the thread afresh. */
-  kind: z.enum([...SHOWN_KINDS, 'deletion', 'erasure']),
+  /**
+   * A `deletion` empties the message `targetSeq`, and `done` closes its conversation's open questions.
+   * After an `erasure`, read the thread afresh.
+   */
+  kind: z.enum([...SHOWN_KINDS, 'deletion', 'done', 'erasure']),
   clientId: z.string(),
   senderId: idSchema,
   senderName: z.string(),
@@ -58,6 +63,15 @@ export const messageSchema = z.object({
   audienceName: z.string().nullable(),
   /** An announcement's card. Readers look it up in their own itinerary, so it is current and theirs alone. */
   itemId: idSchema.nullable(),
+  /** The first message of the private conversation that it is part of. */
+  conversationSeq: z.number().nullable(),
+  /** Between one person and the office: a question, or the office's answer. */
+  toOffice: z.boolean(),
+  /** Where a question stands. Null on every other message. */
+  question: z.enum(['open', 'answered', 'done']).nullable(),
+  /** The item or room that a question quotes, as its sender saw it. */
+  about: z.string().nullable(),
+  photoUrl: z.string().nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -78,7 +92,6 @@ export type Arrival = ThreadEntry & { actingAs?: string };
 const messageBodySchema = z
   .string({ error: 'Write a message.' })
   .trim()
-  .refine((text) => !isBlank(text), 'Write a message.')
   .refine(
     (text) => messageLength(text) <= MAX_MESSAGE_LENGTH,
     `Use at most ${MAX_MESSAGE_LENGTH} characters.`,
@@ -94,24 +107,32 @@ const announcementSchema = z.object({
 });
 export type Announcement = z.infer<typeof announcementSchema>;
 
-export const newMessageSchema = z.object(
+const messageFieldsSchema = z.object(
   {
     weekendId: idSchema,
     clientId: clientIdSchema,
-    body: messageBodySchema,
+    body: messageBodySchema.default(''),
     replyToSeq: seqSchema.optional(),
     /** How long it waited on the phone. A duration, because the phone's clock may be wrong. */
     waitedMs: z.number({ error: 'Send a number of milliseconds.' }).optional(),
     announcement: announcementSchema.optional(),
+    toOffice: z.boolean({ error: 'Send true or false.' }).optional(),
+    about: freeText(MAX_ABOUT_LENGTH).optional(),
+    photoUrl: fileUrlSchema.optional(),
   },
   { error: 'Send an object with clientId and body.' },
 );
+
+const saysSomething = ({ body, photoUrl }: { body: string; photoUrl?: string | undefined }): boolean =>
+  photoUrl !== undefined || !isBlank(body);
+const SAYS_NOTHING = { path: ['body'], error: 'Write a message.' };
+
+export const newMessageSchema = messageFieldsSchema.refine(saysSomething, SAYS_NOTHING);
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
-export const socketSendSchema = newMessageSchema.extend({
-  weekendId: idSchema.optional(),
-  actingAs: idSchema.nullish(),
-});
+export const socketSendSchema = messageFieldsSchema
+  .extend({ weekendId: idSchema.optional(), actingAs: idSchema.nullish() })
+  .refine(saysSomething, SAYS_NOTHING);
 
 export const joinSchema = z.object(
   {
@@ -141,6 +162,7 @@ export const pageQuerySchema = z.object({
 
 export const searchQuerySchema = z.object({
   text: requiredText(200, 'Enter something to search for.'),
+  before: seqInAddressSchema.optional(),
   limit: pageQuerySchema.shape.limit,
 });
 
@@ -181,6 +203,13 @@ export const unreadCountSchema = z.object({ weekendId: idSchema, unread: z.numbe
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 
 const namedSchema = z.object({ id: idSchema, displayName: z.string() });
+
+/** Narrows the roster to those who would read such a message. */
+export const rosterQuerySchema = z.object({
+  replyToSeq: seqInAddressSchema.optional(),
+  toOffice: z.stringbool({ error: 'Send true or false.' }).optional(),
+});
+export type Addressing = z.infer<typeof rosterQuerySchema>;
 
 /** Whom one can mention. */
 export const rosterSchema = z.object({

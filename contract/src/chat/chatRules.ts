@@ -26,7 +26,7 @@ export function isBlank(text: string): boolean {
   return /^[\s\p{Cc}\p{Cf}]*$/u.test(text);
 }
 
-/** Placeholders, deletions and erasures only hold a number. */
+/** The other kinds only hold a number, or change an earlier message. */
 export function isShown(entry: ThreadEntry): entry is Message {
   return SHOWN_KINDS.some((kind) => kind === entry.kind);
 }
@@ -40,6 +40,12 @@ const EXCERPT_LENGTH = 140;
 export function excerptOf(body: string): string {
   const characters = [...body.replace(/\s+/g, ' ')];
   return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+}
+
+/** What stands for a message where only words fit: a quote, a push, a list. */
+export function gistOf({ body, photoUrl }: Pick<Message, 'body' | 'photoUrl'>): string {
+  if (!photoUrl) return body;
+  return isBlank(body) ? 'Photo' : `Photo: ${body}`;
 }
 
 export function senderLabel({ senderName, forName }: Pick<Message, 'senderName' | 'forName'>): string {

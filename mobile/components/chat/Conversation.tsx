@@ -1,8 +1,8 @@
 import type { Announcement, Message } from '@crew-travel/contract/chat/chat';
 import { isMentioned } from '@crew-travel/contract/chat/mentions';
-import { lazy, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { IconButton, OnDemand } from '@/components/core';
+import { IconButton } from '@/components/core';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useIsOffice, useRoster } from '@/hooks/api/useChat';
 import { useOutbox } from '@/hooks/chat/useOutbox';
@@ -13,6 +13,7 @@ import { useActing } from '@/hooks/session/useActing';
 import { isRefusal } from '@/lib/api/errors';
 import { quoteOf } from '@/lib/chat/messageWords';
 import { threadRows } from '@/lib/chat/threadRows';
+import AnnounceDrawer from './AnnounceDrawer';
 import { WritingBar } from './WritingBar';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
@@ -24,7 +25,6 @@ import { ReceiptsDrawer } from './ReceiptsDrawer';
 import { SearchDrawer } from './SearchDrawer';
 import { ThreadContext, type ThreadSetting } from './threadContext';
 
-const AnnounceDrawer = lazy(() => import('./AnnounceDrawer'));
 /** A drawer holds the focus until it has gone. */
 const DRAWER_GONE_MS = 150;
 
@@ -126,15 +126,13 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
         <SearchDrawer weekendId={weekendId} thread={thread} canReach={canReach} onClose={closePanel} />
       )}
       {panel?.name === 'announce' && (
-        <OnDemand fallback={null}>
-          <AnnounceDrawer
-            weekendId={weekendId}
-            text={unsent.text}
-            onChangeText={(text) => setUnsent({ ...unsent, text })}
-            onSend={(announcement) => void send(announcement)}
-            onClose={closePanel}
-          />
-        </OnDemand>
+        <AnnounceDrawer
+          weekendId={weekendId}
+          text={unsent.text}
+          onChangeText={(text) => setUnsent({ ...unsent, text })}
+          onSend={(announcement) => void send(announcement)}
+          onClose={closePanel}
+        />
       )}
     </ThreadContext>
   );

@@ -14,6 +14,11 @@ function message(seq: number, more: Partial<Message> = {}): Message {
     replyTo: null,
     audienceName: null,
     itemId: null,
+    conversationSeq: null,
+    toOffice: false,
+    question: null,
+    about: null,
+    photoUrl: null,
   };
   const sender = { senderId: 'zoe', senderName: 'Zoë', sentAt: '2027-04-08T14:50:00.000Z' };
   return {

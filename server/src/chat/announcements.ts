@@ -18,18 +18,24 @@ import type { NewEntry } from './threadLog';
 
 const MOST_PINNED = 50;
 
+/** The people on an item or in a hotel. */
+export function peopleOf(plan: Plan, audienceId: string): string[] {
+  const item = plan.items.find(({ id }) => id === audienceId);
+  return (
+    item?.assigneeIds ?? plan.rooms.filter(({ hotelId }) => hotelId === audienceId).flatMap(peopleNamedIn)
+  );
+}
+
 function addressees(plan: Plan, { kind, id }: NonNullable<Announcement['to']>): Partial<NewEntry> {
   const item = kind === 'item' ? plan.items.find((candidate) => candidate.id === id) : undefined;
   const hotel = kind === 'hotel' ? plan.hotels.find((candidate) => candidate.id === id) : undefined;
   const audienceName = item?.title ?? hotel?.name;
   if (!audienceName) throw new FieldError('announcement.to', `This ${kind} is not in the published plan.`);
-  const onlyFor =
-    item?.assigneeIds ?? plan.rooms.filter(({ hotelId }) => hotelId === id).flatMap(peopleNamedIn);
+  const onlyFor = peopleOf(plan, id);
   if (onlyFor.length === 0) throw new FieldError('announcement.to', `${audienceName} has no people yet.`);
-  return { audienceName, onlyFor };
+  return { audienceName, audienceId: id, onlyFor };
 }
 
-/** The audience is fixed now, so that a later change to the plan shows a conversation to nobody new. */
 export async function announcementFields(
   trx: Trx,
   viewer: Viewer,
@@ -62,7 +68,7 @@ export async function pinnedFor(db: Db, reader: ThreadReader, weekendId: string)
     .where('kind', '=', 'announcement')
     .where('deleted', '=', 0)
     .where('senderId', '!=', accountId)
-    .where(addressedTo(personId))
+    .where(addressedTo(personId, { still: true }))
     .where(
       sql<SqlBool>`exists (select 1 from travellers
         where "weekendId" = ${weekendId} and "userId" = ${personId} and "inParty" = 1)`,
@@ -99,7 +105,7 @@ export function confirmAnnouncement(
 /** Only a person's own "Got it" counts: their manager's does not. */
 export async function receiptsOf(db: Db, announcement: NamedRow): Promise<AnnouncementReceipts> {
   const { weekendId, seq, senderId } = announcement;
-  const audience = await audienceOf(db, announcement);
+  const audience = await audienceOf(db, announcement, { still: true });
   const party = await partyMembers(db, weekendId).select(['id', 'displayName', 'phone']).execute();
   const asked = party.filter(({ id }) => id !== senderId && (audience?.has(id) ?? true)).sort(byDisplayName);
   const receipts = await db

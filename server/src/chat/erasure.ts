@@ -1,9 +1,10 @@
 import type { Mention } from '@crew-travel/contract/chat/chat';
 import { withoutMentionsOf } from '@crew-travel/contract/chat/mentions';
 import { foldText } from '@crew-travel/contract/text/matching';
+import { detachFiles } from '../files/attachments';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import { appendEntry, EMPTIED, lockThread } from './threadLog';
+import { appendEntry, emptyMessages, lockThread } from './threadLog';
 
 async function eraseMentions(trx: Trx, weekendId: string, userId: string): Promise<number> {
   const mentioning = await trx
@@ -44,14 +45,13 @@ export async function eraseFromChat(services: Services, trx: Trx, userId: string
 
   for (const { weekendId } of threads) {
     await lockThread(trx, weekendId);
-    await trx
-      .updateTable('messages')
-      .set(EMPTIED)
-      .where('weekendId', '=', weekendId)
-      .where('senderId', '=', userId)
-      // A plan notice that they published holds other people's changes and none of their words.
-      .where('kind', 'in', ['text', 'announcement'])
-      .execute();
+    await emptyMessages(services, trx, weekendId, (row) =>
+      row.or([
+        // A plan notice that they published holds other people's changes and none of their words.
+        row('senderId', '=', userId).and('kind', 'in', ['text', 'announcement']),
+        row('forId', '=', userId).and('officePart', '=', 'question'),
+      ]),
+    );
     const mentions = await eraseMentions(trx, weekendId, userId);
     const written = trx.selectFrom('messages').select('seq').where('weekendId', '=', weekendId);
     const wasKnown =
@@ -69,4 +69,28 @@ export async function eraseFromChat(services: Services, trx: Trx, userId: string
   }
   await trx.deleteFrom('messageAudiences').where('userId', '=', userId).execute();
   await trx.deleteFrom('threadMutes').where('readerId', '=', userId).execute();
+}
+
+export async function removeThread(services: Services, trx: Trx, weekendId: string): Promise<void> {
+  await lockThread(trx, weekendId);
+  const withPhotos = await trx
+    .selectFrom('messages')
+    .select('id')
+    .where('weekendId', '=', weekendId)
+    .where('photoUrl', 'is not', null)
+    .execute();
+  await detachFiles(
+    services,
+    trx,
+    withPhotos.map(({ id }) => id),
+  );
+  for (const table of [
+    'messages',
+    'messageAudiences',
+    'messageReceipts',
+    'readPositions',
+    'threadMutes',
+    'threads',
+  ] as const)
+    await trx.deleteFrom(table).where('weekendId', '=', weekendId).execute();
 }

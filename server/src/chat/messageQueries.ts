@@ -1,5 +1,5 @@
 import type { Mention, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
-import { excerptOf, isShown } from '@crew-travel/contract/chat/chatRules';
+import { excerptOf, gistOf, isShown } from '@crew-travel/contract/chat/chatRules';
 import { foldForSearch } from '@crew-travel/contract/text/matching';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../platform/database';
@@ -16,6 +16,8 @@ export interface NamedRow extends MessageRow {
   forName: string | null;
   quotedName: string | null;
   quotedBody: string | null;
+  quotedPhotoUrl: string | null;
+  question: Message['question'];
 }
 
 export type MessageQuery = SelectQueryBuilder<Tables, 'messages', NamedRow>;
@@ -27,8 +29,16 @@ const ofTarget = (value: RawBuilder<unknown>): RawBuilder<string | null> =>
   sql`(select ${value} from messages target
     where target."weekendId" = messages."weekendId" and target.seq = messages."targetSeq")`;
 
+/** The office's next word in the conversation decides it, so a question whose answer is deleted is open again. */
+export const questionState: RawBuilder<Message['question']> =
+  sql`case when messages."officePart" = 'question' then coalesce(
+  (select case when answer.kind = 'done' then 'done' else 'answered' end from messages answer
+    where answer."officePart" = 'answer' and answer."weekendId" = messages."weekendId"
+    and answer."conversationSeq" = messages."conversationSeq" and answer.seq > messages.seq and answer.deleted = 0
+    order by answer.seq limit 1), 'open') end`;
+
 /** Names and quotes are looked up on each read, so that a deletion or an erasure leaves no copy. */
-export function messagesOf(db: Db, weekendId: string): MessageQuery {
+export function namedMessages(db: Db): MessageQuery {
   return db
     .selectFrom('messages')
     .selectAll()
@@ -37,14 +47,20 @@ export function messagesOf(db: Db, weekendId: string): MessageQuery {
       nameOf('messages.forId').$castTo<string | null>().as('forName'),
       ofTarget(nameOf('target.senderId')).as('quotedName'),
       ofTarget(sql`target.body`).as('quotedBody'),
-    ])
-    .where('weekendId', '=', weekendId);
+      ofTarget(sql`target."photoUrl"`).as('quotedPhotoUrl'),
+      questionState.as('question'),
+    ]);
 }
 
-export function addressedTo(personId: string): RawBuilder<SqlBool> {
+export function messagesOf(db: Db, weekendId: string): MessageQuery {
+  return namedMessages(db).where('weekendId', '=', weekendId);
+}
+
+/** With `still`, not what they keep from before they were taken off its item or hotel. */
+export function addressedTo(personId: string, { still = false } = {}): RawBuilder<SqlBool> {
   return sql`(messages."audienceSeq" is null or exists (select 1 from "messageAudiences" audience
     where audience."weekendId" = messages."weekendId" and audience.seq = messages."audienceSeq"
-    and audience."userId" = ${personId}))`;
+    and audience."userId" = ${personId} ${still ? sql`and audience."takenOff" = 0` : sql``}))`;
 }
 
 export function readableBy({ isOffice, personId }: ThreadReader): RawBuilder<SqlBool> {
@@ -54,6 +70,7 @@ export function readableBy({ isOffice, personId }: ThreadReader): RawBuilder<Sql
 export function messageOnWire(row: NamedRow): Message {
   const { id, weekendId, seq, kind, clientId, senderId, senderName, forId, forName, targetSeq } = row;
   const isReply = kind === 'text' && targetSeq !== null && !row.deleted;
+  const quoted = gistOf({ body: row.quotedBody ?? '', photoUrl: row.quotedPhotoUrl });
   return {
     id,
     weekendId,
@@ -70,11 +87,16 @@ export function messageOnWire(row: NamedRow): Message {
     deleted: row.deleted === 1,
     targetSeq: kind === 'deletion' ? targetSeq : null,
     replyTo: isReply
-      ? { seq: targetSeq, senderName: row.quotedName ?? '', excerpt: excerptOf(row.quotedBody ?? '') }
+      ? { seq: targetSeq, senderName: row.quotedName ?? '', excerpt: excerptOf(quoted) }
       : null,
     mentions: JSON.parse(row.mentions) as Mention[],
     audienceName: row.audienceName,
     itemId: row.itemId,
+    conversationSeq: row.conversationSeq,
+    toOffice: row.officePart !== null,
+    question: row.question,
+    about: row.about,
+    photoUrl: row.photoUrl,
   };
 }
 
@@ -129,9 +151,10 @@ export async function searchThread(
   db: Db,
   reader: ThreadReader,
   weekendId: string,
-  { text, limit }: { text: string; limit: number },
+  { text, before, limit }: { text: string; before?: number | undefined; limit: number },
 ): Promise<Message[]> {
   let query = messagesOf(db, weekendId).where('searchText', '!=', '');
+  if (before !== undefined) query = query.where('seq', '<', before);
   for (const word of foldForSearch(text).split(/\s+/).slice(0, MAX_SEARCH_WORDS)) {
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
     query = query.where(sql<SqlBool>`replace("searchText", '''', '') like ${pattern} escape '!'`);

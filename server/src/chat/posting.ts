@@ -2,17 +2,21 @@ import type { Message, NewMessage } from '@crew-travel/contract/chat/chat';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { findMentions } from '@crew-travel/contract/chat/mentions';
 import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
+import { randomUUID } from 'node:crypto';
 import { requireWeekend, teamWeekend } from '../access/scope';
 import { requireWriter, type Viewer } from '../access/viewer';
 import { inTransaction, type Db, type Trx } from '../platform/database';
 import type { ServerEvents } from '../platform/events';
 import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { hintOffice } from '../realtime/hints';
+import { addressFields } from './addressing';
 import { announcementFields } from './announcements';
 import { messageOnWire, messagesOf, requireMessage } from './messageQueries';
+import { attachPhoto } from './photos';
 import { queuePushes } from './pushes';
 import { readerOf, rosterOf } from './readers';
-import { appendEntry, EMPTIED, lockThread, type NewEntry } from './threadLog';
+import { appendEntry, emptyMessages, lockThread } from './threadLog';
 
 const BURST = { messages: 60, perMs: 30_000 };
 const LONGEST_WAIT_MS = 365 * DAY_MS;
@@ -44,20 +48,21 @@ async function enforcePostingRate({ config, clock }: Services, trx: Trx, senderI
   });
 }
 
-/** A reply goes only to those who could read what it answers. */
-async function replyFields(trx: Trx, viewer: Viewer, message: NewMessage): Promise<Partial<NewEntry>> {
-  if (message.replyToSeq === undefined) return {};
-  if (message.announcement) throw new FieldError('replyToSeq', 'An announcement cannot be a reply.');
-  const target = await requireMessage(trx, readerOf(viewer), message.weekendId, message.replyToSeq);
-  if (target.kind === 'planNotice') throw new FieldError('replyToSeq', 'A plan notice cannot be answered.');
-  return { targetSeq: target.seq, audienceSeq: target.audienceSeq, audienceName: target.audienceName };
+function requireCoherent({ announcement, replyToSeq, toOffice, about }: NewMessage): void {
+  if (announcement && replyToSeq !== undefined)
+    throw new FieldError('replyToSeq', 'An announcement cannot be a reply.');
+  if (announcement && toOffice)
+    throw new FieldError('toOffice', 'An announcement cannot go to the office alone.');
+  if (about && !toOffice)
+    throw new FieldError('about', 'Only a message to the office can quote an item or a room.');
 }
 
 /** The socket and `POST /messages` both end here. It answers only once the message is stored. */
 export async function postMessage(services: Services, viewer: Viewer, message: NewMessage): Promise<Message> {
-  const { weekendId, clientId, body, waitedMs = 0, announcement } = message;
+  const { weekendId, clientId, body, waitedMs = 0, announcement, about, photoUrl = null } = message;
   const { accountId: senderId, personId } = viewer;
   requireWriter(viewer);
+  requireCoherent(message);
   return inTransaction(services.db, async (trx) => {
     await teamWeekend(trx, viewer, weekendId);
     await lockThread(trx, weekendId);
@@ -67,8 +72,17 @@ export async function postMessage(services: Services, viewer: Viewer, message: N
 
     const weekend = await requireWeekend(trx, viewer, weekendId);
     await enforcePostingRate(services, trx, senderId);
-    const mentions = body.includes('@') ? findMentions(body, await rosterOf(trx, weekendId, personId)) : [];
+    const address = await (announcement
+      ? announcementFields(trx, viewer, weekend, announcement)
+      : addressFields(trx, viewer, weekendId, message));
+    const mentions = body.includes('@')
+      ? findMentions(body, await rosterOf(trx, weekendId, personId, address.onlyFor))
+      : [];
+    const id = randomUUID();
+    // Before the message is stored, or it would itself make the sender a reader of the file.
+    if (photoUrl) await attachPhoto(trx, viewer, id, photoUrl);
     const seq = await appendEntry(services, trx, {
+      id,
       weekendId,
       kind: 'text',
       senderId,
@@ -77,11 +91,14 @@ export async function postMessage(services: Services, viewer: Viewer, message: N
       body,
       mentions: JSON.stringify(mentions),
       writtenAt: waitedMs >= MINUTE_MS ? services.clock.instant(-Math.min(waitedMs, LONGEST_WAIT_MS)) : null,
-      ...(await replyFields(trx, viewer, message)),
-      ...(announcement && (await announcementFields(trx, viewer, weekend, announcement))),
+      about: about || null,
+      photoUrl,
+      ...address,
     });
+    const stored = await messagesOf(trx, weekendId).where('seq', '=', seq).executeTakeFirstOrThrow();
+    if (stored.officePart) hintOffice(services, trx, viewer.teamId, { topic: 'attention' });
     await queuePushes(services, trx, { weekendId, seq });
-    return messageOnWire(await messagesOf(trx, weekendId).where('seq', '=', seq).executeTakeFirstOrThrow());
+    return messageOnWire(stored);
   });
 }
 
@@ -95,16 +112,17 @@ export function deleteMessage(
   return inTransaction(services.db, async (trx) => {
     await requireWeekend(trx, viewer, weekendId);
     await lockThread(trx, weekendId);
-    const { senderId, deleted, audienceSeq } = await requireMessage(trx, readerOf(viewer), weekendId, seq);
+    const { senderId, deleted, audienceSeq, officePart } = await requireMessage(
+      trx,
+      readerOf(viewer),
+      weekendId,
+      seq,
+    );
     if (!viewer.isOffice && senderId !== viewer.accountId)
       throw forbidden('Only its sender or the travel office can delete a message.');
     if (deleted) return;
-    await trx
-      .updateTable('messages')
-      .set(EMPTIED)
-      .where('weekendId', '=', weekendId)
-      .where('seq', '=', seq)
-      .execute();
+    await emptyMessages(services, trx, weekendId, (row) => row('seq', '=', seq));
+    if (officePart) hintOffice(services, trx, viewer.teamId, { topic: 'attention' });
     const deletion = { kind: 'deletion', senderId: viewer.accountId, targetSeq: seq, audienceSeq } as const;
     await appendEntry(services, trx, { weekendId, ...deletion });
   });

@@ -1,8 +1,9 @@
 import type { Mention } from '@crew-travel/contract/chat/chat';
-import { excerptOf, senderLabel } from '@crew-travel/contract/chat/chatRules';
+import { excerptOf, gistOf, senderLabel } from '@crew-travel/contract/chat/chatRules';
 import { isMentioned } from '@crew-travel/contract/chat/mentions';
 import { instantInWords, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { Reminded } from '@crew-travel/contract/notifications/reach';
+import type { Reader } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { definePush, notify, type Push } from '../notifications/notify';
 import { reachOf, remindedOf } from '../notifications/reach';
@@ -26,7 +27,7 @@ interface Posted {
   seq: number;
 }
 
-type Reason = 'chat' | 'mention' | 'announcement' | 'reminder';
+type Reason = 'chat' | 'mention' | 'announcement' | 'reminder' | 'question' | 'answer';
 
 /** The sockets that have a thread on screen. */
 export function watchingRoom(weekendId: string): string {
@@ -70,7 +71,7 @@ const chatterPush = definePush<string>('chatter', async ({ db }, weekendId, { ac
   }
   if (!latest) return undefined;
   const lines = latest.unread.map(
-    (one, age) => `${senderLabel(one)}: ${age === 0 ? one.body : excerptOf(one.body)}`,
+    (one, age) => `${senderLabel(one)}: ${age === 0 ? gistOf(one) : excerptOf(gistOf(one))}`,
   );
   return {
     title: weekend.name,
@@ -102,10 +103,12 @@ const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services
     mention: `Mentioned in ${weekend.name}`,
     announcement: `Announcement · ${weekend.name}`,
     reminder: `Please confirm · ${weekend.name}`,
+    question: `Question for the office · ${weekend.name}`,
+    answer: `The office answered · ${weekend.name}`,
   };
   return {
     title: titles[reason],
-    body: `${card}${senderLabel(message)}: ${message.body}`,
+    body: `${card}${senderLabel(message)}: ${gistOf(message)}${message.about ? `\nAbout ${message.about}` : ''}`,
     target: { opens: 'chat', weekendId, personId: reader.personId },
     collapseKey: `${weekendId} ${seq}`,
     timeSensitive: reason === 'announcement' || reason === 'reminder',
@@ -150,6 +153,8 @@ async function fanOut(services: Services, posted: Posted): Promise<void> {
     if (accountId === message.senderId || watching.has(accountId) || !mayRead(reader, audience)) continue;
     if (message.kind === 'announcement' && (audience?.has(personId) ?? true))
       reasons.set(accountId, 'announcement');
+    else if (message.officePart === 'question' && reader.isOffice) reasons.set(accountId, 'question');
+    else if (message.officePart === 'answer' && audience?.has(personId)) reasons.set(accountId, 'answer');
     else if (mentioned.has(personId)) reasons.set(accountId, 'mention');
     else if (!muted.has(accountId) && !reasons.has(accountId)) reasons.set(accountId, 'chat');
   }
@@ -170,6 +175,17 @@ export function queuePushes(services: Services, trx: Trx, posted: Posted): Promi
 
 export function sendChatPushes(services: Services): void {
   services.jobs.handle<Posted>(FAN_OUT_JOB, (posted) => fanOut(services, posted));
+}
+
+/** They may have read past its number already, so it goes as a reminder. */
+export async function pushToNewcomers(
+  services: Services,
+  trx: Trx,
+  posted: Posted,
+  newcomers: Reader[],
+): Promise<void> {
+  const accounts = new Set(newcomers.map(({ accountId }) => accountId));
+  await notify(services, trx, chatPush, { accounts }, { ...posted, reason: 'reminder' });
 }
 
 /** Sends an announcement again to those who have not confirmed it. */

@@ -108,6 +108,17 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
   return counts;
 }
 
+/** It changes whenever numbers that a phone already holds would now read differently. */
+async function editionFor(db: Db, epoch: string, reader: ThreadReader, weekendId: string): Promise<string> {
+  if (reader.isOffice) return `${epoch} office`;
+  const gained = await db
+    .selectFrom('messageAudiences')
+    .select('seq')
+    .where((row) => row.and({ userId: reader.personId, weekendId, addedLater: 1 }))
+    .execute();
+  return `${epoch} crew${gained.length || ''}`;
+}
+
 /** All that a phone needs to open a thread or close a gap, in one answer whose size does not grow with it. */
 export async function catchUp(
   { db, epoch }: Services,
@@ -116,7 +127,7 @@ export async function catchUp(
   held: CatchUpQuery,
 ): Promise<CatchUp> {
   const reader = readerOf(viewer);
-  const edition = `${epoch} ${reader.isOffice ? 'office' : 'crew'}`;
+  const edition = await editionFor(db, epoch, reader, weekendId);
   const lastSeq = await lastSeqOf(db, weekendId);
   const readSeq = await readSeqOf(db, reader, weekendId);
   const since = (after: number) =>

@@ -1,4 +1,5 @@
 import type { Roster } from '@crew-travel/contract/chat/chat';
+import type { Role } from '@crew-travel/contract/people/accounts';
 import { byDisplayName } from '@crew-travel/contract/people/names';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../access/scope';
@@ -64,6 +65,7 @@ export async function threadReaders(
 export async function audienceOf(
   db: Db,
   { weekendId, audienceSeq }: Pick<MessageRow, 'weekendId' | 'audienceSeq'>,
+  { still = false } = {},
 ): Promise<Set<string> | undefined> {
   if (audienceSeq === null) return undefined;
   const rows = await db
@@ -71,6 +73,7 @@ export async function audienceOf(
     .select('userId')
     .where('weekendId', '=', weekendId)
     .where('seq', '=', audienceSeq)
+    .$if(still, (query) => query.where('takenOff', '=', 0))
     .execute();
   return new Set(rows.map(({ userId }) => userId));
 }
@@ -82,11 +85,12 @@ export function mayRead(reader: ThreadReader, audience: Set<string> | undefined)
 export interface ThreadMember {
   id: string;
   displayName: string;
+  role: Role;
   groups: string[];
 }
 
 export async function threadMembers(db: Db, weekendId: string): Promise<ThreadMember[]> {
-  const columns = ['id', 'displayName', 'groups'] as const;
+  const columns = ['id', 'displayName', 'role', 'groups'] as const;
   const rows = await partyMembers(db, weekendId)
     .select(columns)
     .union(coordinators(db, weekendId).select(columns))
@@ -94,8 +98,17 @@ export async function threadMembers(db: Db, weekendId: string): Promise<ThreadMe
   return rows.map((row) => ({ ...row, groups: JSON.parse(row.groups) as string[] }));
 }
 
-export async function rosterOf(db: Db, weekendId: string, personId: string): Promise<Roster> {
-  const members = await threadMembers(db, weekendId);
+/** Whom a message can mention. With `onlyFor`, that is these people and the office. */
+export async function rosterOf(
+  db: Db,
+  weekendId: string,
+  personId: string,
+  onlyFor?: Iterable<string>,
+): Promise<Roster> {
+  const audience = onlyFor && new Set(onlyFor);
+  const members = (await threadMembers(db, weekendId)).filter(({ id, role }) =>
+    mayRead({ accountId: id, personId: id, isOffice: role === 'coordinator' }, audience),
+  );
   return {
     people: members.map(({ id, displayName }) => ({ id, displayName })).sort(byDisplayName),
     groups: [...new Set(members.flatMap(({ groups }) => groups))].sort(),

@@ -8,6 +8,7 @@ import {
   newMessageSchema,
   pageQuerySchema,
   readMarkSchema,
+  rosterQuerySchema,
   rosterSchema,
   searchQuerySchema,
   threadEntrySchema,
@@ -17,13 +18,19 @@ import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas
 import { remindedSchema } from '@crew-travel/contract/notifications/reach';
 import { z } from 'zod';
 import { requireWeekend } from '../access/scope';
+import { shareFilesBy } from '../files/attachments';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { addressFields } from './addressing';
 import { confirmAnnouncement, receiptsOf, requireAnnouncement } from './announcements';
 import { deliverFromOtherProcesses } from './delivery';
+import { removeThread } from './erasure';
+import { followPlan } from './followPlan';
 import { pageOf, searchThread } from './messageQueries';
+import { readsPhoto } from './photos';
 import { deleteMessage, postMessage, postPlanNotice } from './posting';
 import { remindWaiting, sendChatPushes } from './pushes';
+import { markDone } from './questions';
 import { readerOf, rosterOf } from './readers';
 import { catchUp, markRead, setMuted, unreadCounts } from './readState';
 import { serveChatSocket } from './socketEvents';
@@ -83,6 +90,11 @@ function addMessageRoutes(api: Api, services: Services): void {
     '/weekends/:id/messages/:seq',
     { config: person, schema: { ...ofMessage, summary: "Delete one's own message or, for the office, any" } },
     ({ viewer, params }) => deleteMessage(services, viewer, params.id, params.seq).then(() => DONE),
+  );
+  api.post(
+    '/weekends/:id/messages/:seq/done',
+    { config: office, schema: { ...ofMessage, summary: 'Mark a question to the office as done' } },
+    ({ viewer, params }) => markDone(services, viewer, params.id, params.seq).then(() => DONE),
   );
 }
 
@@ -150,11 +162,17 @@ function addReaderRoutes(api: Api, services: Services): void {
     '/weekends/:id/thread-people',
     {
       config: person,
-      schema: { ...ofThread, summary: 'Whom one can mention', response: { 200: rosterSchema } },
+      schema: {
+        ...ofThread,
+        summary: 'Whom one can mention',
+        querystring: rosterQuerySchema,
+        response: { 200: rosterSchema },
+      },
     },
-    async ({ viewer, params }) => {
+    async ({ viewer, params, query }) => {
       await requireWeekend(db, viewer, params.id);
-      return rosterOf(db, params.id, viewer.personId);
+      const { onlyFor } = await addressFields(db, viewer, params.id, query);
+      return rosterOf(db, params.id, viewer.personId, onlyFor);
     },
   );
   api.post(
@@ -189,6 +207,9 @@ export function addChat(api: Api, services: Services): void {
   addReaderRoutes(api, services);
   services.io.on('connection', (socket) => serveChatSocket(services, socket));
   services.events.on('planChanged', (trx, change) => postPlanNotice(services, trx, change));
+  services.events.on('planChanged', (trx, change) => followPlan(services, trx, change));
+  services.events.on('weekendDeleting', (trx, { weekendId }) => removeThread(services, trx, weekendId));
+  shareFilesBy(readsPhoto);
   deliverFromOtherProcesses(services);
   sendChatPushes(services);
 }

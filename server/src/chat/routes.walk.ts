@@ -52,6 +52,13 @@ export const expectations: RouteExpectations = {
     allowed: OFFICE,
     request: afterAnnouncing((seq) => `/messages/${seq}/remind`),
   },
+  'POST /weekends/:id/messages/:seq/done': {
+    allowed: OFFICE,
+    async request(world) {
+      const { seq } = await world.crew.post('/messages', { ...draft(world), toOffice: true });
+      return { path: `/weekends/${world.weekend.id}/messages/${seq}/done` };
+    },
+  },
   'GET /chat/unread': { allowed: OWN_ROWS },
   'GET /weekends/:id/chat': { allowed: CREWS_READERS, request: afterAnnouncing(() => '/chat') },
   'GET /weekends/:id/thread-people': { allowed: CREWS_READERS },

@@ -1,25 +1,40 @@
 import { foldText } from '@crew-travel/contract/text/matching';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { detachFiles } from '../files/attachments';
 import { afterCommit, inBatches, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
+import type { Tables } from '../platform/tables';
 import { announceEntry } from './delivery';
 import type { MessageRow } from './tables';
 
 export type NewEntry = Pick<MessageRow, 'weekendId' | 'kind' | 'senderId'> &
   Partial<Omit<MessageRow, 'seq' | 'searchText'>> & {
-    /** Makes this the start of a conversation that only these people and the office may read. */
+    /** Only these people, their managers and the office may read it. */
     onlyFor?: Iterable<string> | undefined;
   };
 
-/** The columns of a message whose words are gone. */
-export const EMPTIED = {
-  deleted: 1,
-  body: '',
-  searchText: '',
-  mentions: '[]',
-  itemId: null,
-  changeSetId: null,
-} as const;
+/** Takes away the words and photos of these messages, which keep their numbers. */
+export async function emptyMessages(
+  services: Services,
+  trx: Trx,
+  weekendId: string,
+  which: ExpressionOrFactory<Tables, 'messages', SqlBool>,
+): Promise<void> {
+  const nothing = { about: null, photoUrl: null, itemId: null, changeSetId: null };
+  const emptied = await trx
+    .updateTable('messages')
+    .set({ ...nothing, deleted: 1, body: '', searchText: '', mentions: '[]' })
+    .where('weekendId', '=', weekendId)
+    .where(which)
+    .returning('id')
+    .execute();
+  await detachFiles(
+    services,
+    trx,
+    emptied.map(({ id }) => id),
+  );
+}
 
 async function advance(trx: Trx, weekendId: string, by: number): Promise<number> {
   const { lastSeq } = await trx
@@ -43,16 +58,15 @@ export async function lockThread(trx: Trx, weekendId: string): Promise<void> {
  * become visible in order, in every process.
  */
 export async function appendEntry(services: Services, trx: Trx, entry: NewEntry): Promise<number> {
-  const { onlyFor, weekendId, body = '', ...given } = entry;
+  const { onlyFor, weekendId, id = randomUUID(), body = '', ...given } = entry;
   const seq = await advance(trx, weekendId, 1);
-  const id = randomUUID();
   const defaults = { clientId: id, mentions: '[]', sentAt: services.clock.instant(), deleted: 0 } as const;
   await trx
     .insertInto('messages')
     .values({
       ...defaults,
       ...given,
-      ...(onlyFor && { audienceSeq: seq }),
+      ...(onlyFor && { audienceSeq: seq, conversationSeq: given.conversationSeq ?? seq }),
       id,
       weekendId,
       seq,

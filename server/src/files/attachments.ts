@@ -1,21 +1,30 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { FILE_URL_PREFIX } from '@crew-travel/contract/common/uploads';
+import type { Generated } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import type { Tables } from '../platform/tables';
+import type { Flag, Tables } from '../platform/tables';
 
 declare module '../platform/tables' {
   interface Tables {
     /** `id` is the key in the file store. */
     files: { id: string; teamId: string; uploaderId: string; mime: string; size: number; createdAt: string };
-    /** The file of a document, paper or claim, and whose record that is. */
-    attachments: { recordId: string; fileId: string; userId: string };
+    /** The file of a document, paper, claim or message, and whose record that is. */
+    attachments: { recordId: string; fileId: string; userId: string; shared: Generated<Flag> };
   }
 }
 
 export const REMOVE_FILE_JOB = 'removeFile';
+
+type SharingRule = (db: Db, viewer: Viewer, fileUrl: string) => Promise<boolean>;
+const sharingRules = new Set<SharingRule>();
+
+/** Lets a subject say who reads the files that it attaches as `shared`. */
+export function shareFilesBy(rule: SharingRule): void {
+  sharingRules.add(rule);
+}
 
 async function findFile(db: Db, fileId: string): Promise<Tables['files'] | undefined> {
   return db.selectFrom('files').selectAll().where('id', '=', fileId).executeTakeFirst();
@@ -24,9 +33,16 @@ async function findFile(db: Db, fileId: string): Promise<Tables['files'] | undef
 /** A file is its uploader's until it is attached. From then on it is read by whoever may read its record. */
 async function mayRead(db: Db, viewer: Viewer, file: Tables['files']): Promise<boolean> {
   if (file.teamId !== viewer.teamId) return false;
-  const owners = await db.selectFrom('attachments').select('userId').where('fileId', '=', file.id).execute();
-  if (owners.length === 0) return file.uploaderId === viewer.accountId;
-  return viewer.isOffice || owners.some(({ userId }) => userId === viewer.personId);
+  const uses = await db
+    .selectFrom('attachments')
+    .select(['userId', 'shared'])
+    .where('fileId', '=', file.id)
+    .execute();
+  if (uses.length === 0) return file.uploaderId === viewer.accountId;
+  if (uses.some(({ userId, shared }) => !shared && (viewer.isOffice || userId === viewer.personId)))
+    return true;
+  for (const rule of sharingRules) if (await rule(db, viewer, FILE_URL_PREFIX + file.id)) return true;
+  return false;
 }
 
 export async function requireReadableFile(db: Db, viewer: Viewer, fileId: string): Promise<Tables['files']> {
@@ -71,20 +87,25 @@ interface Attachment {
   fileUrl: string;
   /** The field of the request that named the file. */
   field: string;
+  /** Its readers are not the owner and the office, but those whom a sharing rule lets in. */
+  shared?: boolean;
 }
 
 /** Gives a record its file, and answers with the file's type. */
 export async function attachFile(
   trx: Trx,
   viewer: Viewer,
-  { recordId, userId, fileUrl, field }: Attachment,
+  { recordId, userId, fileUrl, field, shared }: Attachment,
 ): Promise<string> {
   const file = await findFile(trx, fileUrl.slice(FILE_URL_PREFIX.length));
   if (!file) throw new FieldError(field, 'This file is no longer on the server. Send it again.', 'fileGone');
   // The second test keeps a former manager from reaching a driver's passport through a record of their own.
   if (file.uploaderId !== viewer.accountId || !(await mayRead(trx, viewer, file)))
     throw forbidden('A file can be attached only by whoever uploaded it.');
-  await trx.insertInto('attachments').values({ recordId, fileId: file.id, userId }).execute();
+  await trx
+    .insertInto('attachments')
+    .values({ recordId, fileId: file.id, userId, shared: shared ? 1 : 0 })
+    .execute();
   return file.mime;
 }
 

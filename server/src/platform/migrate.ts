@@ -18,6 +18,7 @@ import * as peopleWithoutApp from './migrations/015-people-without-app';
 import * as season from './migrations/016-season';
 import * as passes from './migrations/017-passes';
 import * as undoLinks from './migrations/018-undo-links';
+import * as officeQuestions from './migrations/019-office-questions';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016-season': season,
   '017-passes': passes,
   '018-undo-links': undoLinks,
+  '019-office-questions': officeQuestions,
 };
 
 export async function migrate(db: Db): Promise<void> {
