@@ -15,7 +15,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { enforceAccessRules, type RuledRoute } from './access/routeRules';
+import { enforceAccessRules, forAnyone, type RuledRoute } from './access/routeRules';
 import type { Viewer } from './access/viewer';
 import { serveAppLinkFiles } from './accounts/phoneApps';
 import { DONE, type Api } from './platform/api';
@@ -62,7 +62,7 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
     done();
   });
   // A route, where a not-found handler would lose to the web app's wildcard. It comes before the rules.
-  api.all('/*', { config: { access: 'public' }, schema: { hide: true } }, () => {
+  api.all('/*', forAnyone({ hide: true }), () => {
     throw new Refusal(404, 'notFound', 'The API has no such route.');
   });
   acceptEmptyJson(api);
@@ -88,16 +88,11 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
     },
   });
 
-  const open = { access: 'public' } as const;
-  api.get(
-    '/health',
-    { config: open, schema: { summary: 'Ready to serve', response: { 200: doneSchema } } },
-    async () => {
-      await db.selectFrom('meta').select('name').limit(1).execute();
-      return DONE;
-    },
-  );
-  api.get('/openapi.json', { config: open, schema: { summary: 'This document' } }, () => api.swagger());
+  api.get('/health', forAnyone({ summary: 'Ready to serve', response: { 200: doneSchema } }), async () => {
+    await db.selectFrom('meta').select('name').limit(1).execute();
+    return DONE;
+  });
+  api.get('/openapi.json', forAnyone({ summary: 'This document' }), () => api.swagger());
   for (const addSubject of SUBJECTS) await addSubject(api, services);
   return routes;
 }

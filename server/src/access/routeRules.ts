@@ -1,17 +1,26 @@
 import { ACTING_AS_HEADER, EPOCH_HEADER, ZONE_RULES_HEADER } from '@crew-travel/contract/common/protocol';
+import type { FastifySchema } from 'fastify';
 import type { Api } from '../platform/api';
 import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { ZONE_RULES_VERSION } from '../platform/zoneRulesVersion';
 import { requireWriter, resolveViewer, type Viewer } from './viewer';
 
-/**
- * - `public`: no session. The route checks a token of its own, if any.
- * - `account`: the signed-in account itself; `X-Acting-As` is ignored.
- * - `person`: the account or the person acted for. The route narrows it with scope.ts.
- * - `office`: a coordinator acting as themselves.
- */
 export type AccessRule = 'public' | 'account' | 'person' | 'office';
+
+/** Makes a route's options of its schema and the rule. */
+function openTo(access: AccessRule) {
+  return <Schema extends FastifySchema>(schema: Schema) => ({ config: { access }, schema });
+}
+
+/** No session. The route checks a token of its own, if any. */
+export const forAnyone = openTo('public');
+/** The signed-in account itself; `X-Acting-As` is ignored. */
+export const forAccount = openTo('account');
+/** The account or the person acted for. The route narrows it with scope.ts. */
+export const forPerson = openTo('person');
+/** A coordinator acting as themselves. */
+export const forOffice = openTo('office');
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -13,6 +13,7 @@ import {
 } from '@crew-travel/contract/people/accounts';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
+import { forAccount, forAnyone } from '../access/routeRules';
 import { clearExpiredRateLimits } from '../platform/rateLimits';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
@@ -28,8 +29,6 @@ const SWEEP_MS = 10 * MINUTE_MS;
 
 export function addAccounts(api: Api, services: Services): void {
   const { db, jobs } = services;
-  const open = { access: 'public' } as const;
-  const account = { access: 'account' } as const;
   const signedIn = { 200: signedInSchema };
   const offer = serverOfferOf(services.config);
 
@@ -42,44 +41,35 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.post(
     '/auth/login',
-    { config: open, schema: { summary: 'Sign in', body: credentialsSchema, response: signedIn } },
+    forAnyone({ summary: 'Sign in', body: credentialsSchema, response: signedIn }),
     ({ body, ip }) => signIn(services, body, ip),
   );
 
   api.post(
     '/auth/accept-invite',
-    {
-      config: open,
-      schema: { summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn },
-    },
+    forAnyone({ summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn }),
     ({ body }) => signInByLink(services, 'invite', body),
   );
 
   api.post(
     '/auth/reset-password',
-    { config: open, schema: { summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn } },
+    forAnyone({ summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn }),
     ({ body }) => signInByLink(services, 'reset', body),
   );
 
   api.get(
     '/auth/offer',
-    {
-      config: open,
-      schema: { summary: 'Whether there is mail, and a phone app', response: { 200: serverOfferSchema } },
-    },
+    forAnyone({ summary: 'Whether there is mail, and a phone app', response: { 200: serverOfferSchema } }),
     () => offer,
   );
 
   api.post(
     '/auth/forgot-password',
-    {
-      config: open,
-      schema: {
-        summary: 'Ask for a reset link by mail',
-        body: forgottenPasswordSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forAnyone({
+      summary: 'Ask for a reset link by mail',
+      body: forgottenPasswordSchema,
+      response: { 200: doneSchema },
+    }),
     async ({ body, ip }) => {
       await askForResetLink(services, body.email, ip);
       return DONE;
@@ -88,20 +78,17 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.post(
     '/auth/setup',
-    { config: open, schema: { summary: 'Set up the first team', body: teamSetupSchema, response: signedIn } },
+    forAnyone({ summary: 'Set up the first team', body: teamSetupSchema, response: signedIn }),
     ({ body }) => setUpTeam(services, body),
   );
 
   api.post(
     '/auth/link',
-    {
-      config: open,
-      schema: {
-        summary: 'See whom a link is for',
-        body: linkQuestionSchema,
-        response: { 200: linkHolderSchema },
-      },
-    },
+    forAnyone({
+      summary: 'See whom a link is for',
+      body: linkQuestionSchema,
+      response: { 200: linkHolderSchema },
+    }),
     async ({ body }) => {
       const { userId } = await requireLiveLink(services, db, body.kind, body.token);
       if (!userId) return { email: null, displayName: null, teamName: null };
@@ -112,7 +99,7 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.post(
     '/auth/logout',
-    { config: account, schema: { summary: 'End this session', response: { 200: doneSchema } } },
+    forAccount({ summary: 'End this session', response: { 200: doneSchema } }),
     async ({ viewer }) => {
       await signOut(services, viewer.sessionId);
       return DONE;
@@ -121,19 +108,13 @@ export function addAccounts(api: Api, services: Services): void {
 
   api.get(
     '/me',
-    {
-      config: account,
-      schema: { summary: 'The account, its team and its drivers', response: { 200: identitySchema } },
-    },
+    forAccount({ summary: 'The account, its team and its drivers', response: { 200: identitySchema } }),
     ({ viewer }) => identityOf(db, viewer.accountId),
   );
 
   api.post(
     '/me/password',
-    {
-      config: account,
-      schema: { summary: 'Change the password', body: passwordChangeSchema, response: { 200: doneSchema } },
-    },
+    forAccount({ summary: 'Change the password', body: passwordChangeSchema, response: { 200: doneSchema } }),
     async ({ viewer, body }) => {
       await changePassword(services, viewer, body);
       return DONE;

@@ -8,6 +8,7 @@ import {
 import { breaksJourney } from '@crew-travel/contract/checks/findingKinds';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { seasonOf, type Season } from './season';
@@ -47,30 +48,23 @@ async function listReadiness({ db }: Services, { weekends }: Season): Promise<We
 
 /** The office's view across the season. */
 export function addAttention(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   keepChecksStored(services);
 
   api.get(
     '/office/attention',
-    {
-      config,
-      schema: {
-        summary: 'What needs the office, most urgent first',
-        response: { 200: z.array(attentionLineSchema) },
-      },
-    },
+    forOffice({
+      summary: 'What needs the office, most urgent first',
+      response: { 200: z.array(attentionLineSchema) },
+    }),
     async ({ viewer }) => listAttention(services, await seasonOf(services, viewer)),
   );
 
   api.get(
     '/office/readiness',
-    {
-      config,
-      schema: {
-        summary: 'How ready each coming weekend is',
-        response: { 200: z.array(weekendReadinessSchema) },
-      },
-    },
+    forOffice({
+      summary: 'How ready each coming weekend is',
+      response: { 200: z.array(weekendReadinessSchema) },
+    }),
     async ({ viewer }) => listReadiness(services, await seasonOf(services, viewer)),
   );
 }

@@ -1,6 +1,7 @@
 import { calendarLinkSchema, calendarStateSchema } from '@crew-travel/contract/notifications/subscriptions';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { z } from 'zod';
+import { forAccount, forAnyone } from '../access/routeRules';
 import { hashOfToken, mintToken } from '../access/tokens';
 import { DONE, type Api } from '../platform/api';
 import type { Db } from '../platform/database';
@@ -32,15 +33,11 @@ function ownerOfFeed(db: Db, token: string): Promise<FeedOwner | undefined> {
 
 export function addCalendar(api: Api, services: Services): void {
   const { db, clock, events } = services;
-  const config = { access: 'account' } as const;
   events.on('personDeactivated', (trx, { userId }) => revokeFeed(trx, userId));
 
   api.get(
     '/me/calendar',
-    {
-      config,
-      schema: { summary: 'When the calendar link was made', response: { 200: calendarStateSchema } },
-    },
+    forAccount({ summary: 'When the calendar link was made', response: { 200: calendarStateSchema } }),
     async ({ viewer }) => {
       const feed = db.selectFrom('calendarFeeds').select('createdAt').where('userId', '=', viewer.accountId);
       return (await feed.executeTakeFirst()) ?? { createdAt: null };
@@ -49,13 +46,10 @@ export function addCalendar(api: Api, services: Services): void {
 
   api.post(
     '/me/calendar',
-    {
-      config,
-      schema: {
-        summary: 'Make a calendar link, which replaces any other',
-        response: { 200: calendarLinkSchema },
-      },
-    },
+    forAccount({
+      summary: 'Make a calendar link, which replaces any other',
+      response: { 200: calendarLinkSchema },
+    }),
     async ({ viewer }) => {
       const { token, hash } = mintToken();
       const feed = { userId: viewer.accountId, tokenHash: hash, createdAt: clock.instant() };
@@ -73,16 +67,13 @@ export function addCalendar(api: Api, services: Services): void {
 
   api.delete(
     '/me/calendar',
-    { config, schema: { summary: 'Revoke the calendar link', response: { 200: doneSchema } } },
+    forAccount({ summary: 'Revoke the calendar link', response: { 200: doneSchema } }),
     ({ viewer }) => revokeFeed(db, viewer.accountId).then(() => DONE),
   );
 
   api.get(
     '/calendar/:token/travel.ics',
-    {
-      config: { access: 'public' },
-      schema: { summary: "A person's calendar feed", params: z.object({ token: z.string() }) },
-    },
+    forAnyone({ summary: "A person's calendar feed", params: z.object({ token: z.string() }) }),
     async ({ params }, reply) => {
       const owner = await ownerOfFeed(db, params.token);
       if (!owner) throw notFound('calendar link');

@@ -3,6 +3,7 @@ import { reachedHolderSchema, remindedSchema } from '@crew-travel/contract/notif
 import { holdingSchema } from '@crew-travel/contract/people/people';
 import { dismissalSchema, listedFindingSchema, remindSchema } from '@crew-travel/contract/checks/readiness';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { requireTeammate, teamWeekend } from '../access/scope';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
@@ -14,30 +15,23 @@ import { remindOfPlan } from './remind';
 /** What tells the office that a weekend is ready: the plan check, and who has the plan. */
 export function addReadiness(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
   const done = { 200: doneSchema };
 
   api.get(
     '/weekends/:id/findings',
-    {
-      config,
-      schema: { summary: 'The plan check', params, response: { 200: z.array(listedFindingSchema) } },
-    },
+    forOffice({ summary: 'The plan check', params, response: { 200: z.array(listedFindingSchema) } }),
     ({ viewer, params: { id } }) => listFindings(services, viewer, id),
   );
 
   api.put(
     '/weekends/:id/findings/:findingId',
-    {
-      config,
-      schema: {
-        summary: 'Dismiss a finding, or bring it back',
-        params: params.extend({ findingId: idSchema }),
-        body: dismissalSchema,
-        response: done,
-      },
-    },
+    forOffice({
+      summary: 'Dismiss a finding, or bring it back',
+      params: params.extend({ findingId: idSchema }),
+      body: dismissalSchema,
+      response: done,
+    }),
     async ({ viewer, params: { id, findingId }, body }) => {
       await setDismissed(services, viewer, { weekendId: id, findingKey: findingId }, body.dismissed);
       return DONE;
@@ -46,34 +40,29 @@ export function addReadiness(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/receipts',
-    {
-      config,
-      schema: { summary: 'Who has the latest plan', params, response: { 200: z.array(reachedHolderSchema) } },
-    },
+    forOffice({
+      summary: 'Who has the latest plan',
+      params,
+      response: { 200: z.array(reachedHolderSchema) },
+    }),
     async ({ viewer, params: { id } }) => listPlanHolders(services, await teamWeekend(db, viewer, id)),
   );
 
   api.post(
     '/weekends/:id/receipts/remind',
-    {
-      config,
-      schema: {
-        summary: 'Remind people who have not acknowledged',
-        params,
-        body: remindSchema,
-        response: { 200: remindedSchema },
-      },
-    },
+    forOffice({
+      summary: 'Remind people who have not acknowledged',
+      params,
+      body: remindSchema,
+      response: { 200: remindedSchema },
+    }),
     async ({ viewer, params: { id }, body }) =>
       remindOfPlan(services, await teamWeekend(db, viewer, id), body.userIds),
   );
 
   api.get(
     '/people/:id/holdings',
-    {
-      config,
-      schema: { summary: 'What someone still holds', params, response: { 200: z.array(holdingSchema) } },
-    },
+    forOffice({ summary: 'What someone still holds', params, response: { 200: z.array(holdingSchema) } }),
     async ({ viewer, params: { id } }) =>
       listHoldings(services, viewer, (await requireTeammate(db, viewer, id)).id),
   );

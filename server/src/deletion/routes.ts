@@ -3,21 +3,18 @@ import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas
 import { pendingDeletionSchema } from '@crew-travel/contract/people/deletion';
 import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
+import { forAccount, forOffice } from '../access/routeRules';
 import { identityOf } from '../accounts/sessions';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { eraseEarly, eraseThoseDue, listDeletions, requestDeletion } from './requests';
 
 export function addDeletion(api: Api, services: Services): void {
-  const office = { access: 'office' } as const;
   services.jobs.every('eraseThoseDue', HOUR_MS, () => eraseThoseDue(services));
 
   api.post(
     '/me/deletion',
-    {
-      config: { access: 'account' },
-      schema: { summary: "Ask for one's data to be deleted", response: { 200: identitySchema } },
-    },
+    forAccount({ summary: "Ask for one's data to be deleted", response: { 200: identitySchema } }),
     async ({ viewer }) => {
       await requestDeletion(services, viewer);
       return identityOf(services.db, viewer.accountId);
@@ -26,23 +23,17 @@ export function addDeletion(api: Api, services: Services): void {
 
   api.get(
     '/deletions',
-    {
-      config: office,
-      schema: { summary: 'Deletions that are waiting', response: { 200: z.array(pendingDeletionSchema) } },
-    },
+    forOffice({ summary: 'Deletions that are waiting', response: { 200: z.array(pendingDeletionSchema) } }),
     ({ viewer }) => listDeletions(services.db, viewer.teamId),
   );
 
   api.post(
     '/deletions/:id',
-    {
-      config: office,
-      schema: {
-        summary: 'Carry out a deletion early',
-        params: idParamsSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forOffice({
+      summary: 'Carry out a deletion early',
+      params: idParamsSchema,
+      response: { 200: doneSchema },
+    }),
     async ({ viewer, params: { id } }) => {
       await eraseEarly(services, viewer, id);
       return DONE;

@@ -3,6 +3,7 @@ import { newDocumentSchema, travelDocumentSchema } from '@crew-travel/contract/p
 import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
 import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -17,8 +18,6 @@ import {
 } from './documentStore';
 
 export function addDocuments(api: Api, services: Services): void {
-  const office = { access: 'office' } as const;
-
   services.events.on('weekendDeleting', (trx, { weekendId }) =>
     removeWeekendDocuments(services, trx, weekendId),
   );
@@ -30,15 +29,12 @@ export function addDocuments(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/documents',
-    {
-      config: { access: 'person' },
-      schema: {
-        summary: "A person's travel documents, or everyone's for a coordinator",
-        params: idParamsSchema,
-        querystring: ownRowsQuerySchema,
-        response: { 200: z.array(travelDocumentSchema) },
-      },
-    },
+    forPerson({
+      summary: "A person's travel documents, or everyone's for a coordinator",
+      params: idParamsSchema,
+      querystring: ownRowsQuerySchema,
+      response: { 200: z.array(travelDocumentSchema) },
+    }),
     async (request, reply) => {
       const { viewer, params, query } = request;
       return sendRows(
@@ -52,15 +48,12 @@ export function addDocuments(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/documents',
-    {
-      config: office,
-      schema: {
-        summary: 'Give someone a travel document, which adds them to the party',
-        params: idParamsSchema,
-        body: newDocumentSchema,
-        response: { 201: travelDocumentSchema },
-      },
-    },
+    forOffice({
+      summary: 'Give someone a travel document, which adds them to the party',
+      params: idParamsSchema,
+      body: newDocumentSchema,
+      response: { 201: travelDocumentSchema },
+    }),
     ({ viewer, params: { id }, body }, reply) => {
       reply.code(201);
       const write = { ...viewer, userId: body.userId, action: `add document ${id}`, clientId: body.clientId };
@@ -70,14 +63,11 @@ export function addDocuments(api: Api, services: Services): void {
 
   api.delete(
     '/weekends/:id/documents/:documentId',
-    {
-      config: office,
-      schema: {
-        summary: 'Remove a travel document',
-        params: idParamsSchema.extend({ documentId: idSchema }),
-        response: { 200: doneSchema },
-      },
-    },
+    forOffice({
+      summary: 'Remove a travel document',
+      params: idParamsSchema.extend({ documentId: idSchema }),
+      response: { 200: doneSchema },
+    }),
     async ({ viewer, params: { id: weekendId, documentId: id } }) => {
       await withTeamLock(services, viewer.teamId, (trx) =>
         removeDocument(services, trx, viewer, { weekendId, id }),

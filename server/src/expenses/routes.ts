@@ -10,6 +10,7 @@ import {
   paymentSchema,
 } from '@crew-travel/contract/paperwork/expenses';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import type { Viewer } from '../access/viewer';
 import { sendSheet } from '../imports/sendSheet';
 import { DONE, type Api } from '../platform/api';
@@ -33,42 +34,32 @@ function ownWrite({ teamId, personId }: Viewer, action: string, clientId: string
 }
 
 function addOwnRoutes(api: Api, services: Services): void {
-  const config = { access: 'person' } as const;
   const params = idParamsSchema;
 
   api.get(
     '/expenses',
-    {
-      config,
-      schema: {
-        summary: "A person's claims, or everyone's for a coordinator",
-        querystring: expenseQuerySchema,
-        response: { 200: z.array(expenseSchema) },
-      },
-    },
+    forPerson({
+      summary: "A person's claims, or everyone's for a coordinator",
+      querystring: expenseQuerySchema,
+      response: { 200: z.array(expenseSchema) },
+    }),
     async (request, reply) =>
       sendRows(services, request, reply, await listExpenses(services.db, request.viewer, request.query)),
   );
 
   api.get(
     '/expenses/weekends',
-    {
-      config,
-      schema: {
-        summary: 'The weekends that a person can claim for',
-        response: { 200: z.array(claimWeekendSchema) },
-      },
-    },
+    forPerson({
+      summary: 'The weekends that a person can claim for',
+      response: { 200: z.array(claimWeekendSchema) },
+    }),
     async (request, reply) =>
       sendRows(services, request, reply, await listClaimWeekends(services.db, request.viewer)),
   );
 
   api.post(
     '/expenses',
-    {
-      config,
-      schema: { summary: 'Submit a claim', body: newExpenseSchema, response: { 201: expenseSchema } },
-    },
+    forPerson({ summary: 'Submit a claim', body: newExpenseSchema, response: { 201: expenseSchema } }),
     ({ viewer, body }, reply) => {
       reply.code(201);
       return writeOnce(services, ownWrite(viewer, 'add claim', body.clientId), (trx) =>
@@ -79,15 +70,12 @@ function addOwnRoutes(api: Api, services: Services): void {
 
   api.patch(
     '/expenses/:id',
-    {
-      config,
-      schema: {
-        summary: 'Edit a claim that has not been reviewed',
-        params,
-        body: expenseEditSchema,
-        response: { 200: expenseSchema },
-      },
-    },
+    forPerson({
+      summary: 'Edit a claim that has not been reviewed',
+      params,
+      body: expenseEditSchema,
+      response: { 200: expenseSchema },
+    }),
     ({ viewer, params: { id }, body: { clientId, ...edit } }) =>
       writeOnce(services, ownWrite(viewer, `edit claim ${id}`, clientId), (trx) =>
         editExpense(services, trx, viewer, id, edit),
@@ -96,10 +84,11 @@ function addOwnRoutes(api: Api, services: Services): void {
 
   api.delete(
     '/expenses/:id',
-    {
-      config,
-      schema: { summary: 'Delete a claim that has not been reviewed', params, response: { 200: doneSchema } },
-    },
+    forPerson({
+      summary: 'Delete a claim that has not been reviewed',
+      params,
+      response: { 200: doneSchema },
+    }),
     ({ viewer, params: { id } }) =>
       writeOnce(services, ownWrite(viewer, 'delete claim', id), async (trx) => {
         await deleteExpense(services, trx, viewer, id);
@@ -109,35 +98,28 @@ function addOwnRoutes(api: Api, services: Services): void {
 }
 
 function addOfficeRoutes(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
 
   api.get(
     '/expenses/export',
-    {
-      config,
-      schema: {
-        summary: "The team's claims as a sheet",
-        querystring: expenseQuerySchema.extend({
-          format: sheetFormatSchema,
-          search: freeText(200).optional(),
-        }),
-      },
-    },
+    forOffice({
+      summary: "The team's claims as a sheet",
+      querystring: expenseQuerySchema.extend({
+        format: sheetFormatSchema,
+        search: freeText(200).optional(),
+      }),
+    }),
     async ({ viewer, query: { format, ...filter } }, reply) =>
       sendSheet(reply, await claimSheet(services.db, viewer, filter), format),
   );
 
   api.post(
     '/expenses/payments',
-    {
-      config,
-      schema: {
-        summary: "Mark one person's approved claims paid together",
-        body: paymentSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forOffice({
+      summary: "Mark one person's approved claims paid together",
+      body: paymentSchema,
+      response: { 200: doneSchema },
+    }),
     ({ viewer, body }) =>
       writeOnce(services, ownWrite(viewer, 'pay claims', body.clientId), async (trx) => {
         await payExpenses(services, trx, viewer, body.expenseIds);
@@ -147,15 +129,12 @@ function addOfficeRoutes(api: Api, services: Services): void {
 
   api.post(
     '/expenses/:id/review',
-    {
-      config,
-      schema: {
-        summary: 'Approve a claim, reject it or mark it paid',
-        params,
-        body: expenseReviewSchema,
-        response: { 200: expenseSchema },
-      },
-    },
+    forOffice({
+      summary: 'Approve a claim, reject it or mark it paid',
+      params,
+      body: expenseReviewSchema,
+      response: { 200: expenseSchema },
+    }),
     ({ viewer, params: { id }, body }) =>
       withTeamLock(services, viewer.teamId, (trx) => reviewExpense(services, trx, viewer, id, body)),
   );

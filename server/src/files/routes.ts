@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { MAX_PDF_BYTES } from '@crew-travel/contract/common/uploadLimits';
 import { uploadSchema } from '@crew-travel/contract/common/uploads';
 import type { FastifyRequest } from 'fastify';
+import { forPerson } from '../access/routeRules';
 import { enforceRateLimit } from '../platform/rateLimits';
 import type { Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
@@ -48,17 +49,13 @@ async function clearUnusedUploads(services: Services): Promise<void> {
 export function addFiles(api: Api, services: Services): void {
   const { db, jobs } = services;
   const store = openFileStore(services.config);
-  const config = { access: 'person' } as const;
 
   jobs.handle<string>(REMOVE_FILE_JOB, (fileId) => store.remove(fileId));
   jobs.every('clearUnusedUploads', 6 * HOUR_MS, () => clearUnusedUploads(services));
 
   api.post(
     '/uploads',
-    {
-      config,
-      schema: { summary: 'Upload a photo or a PDF as multipart `file`', response: { 201: uploadSchema } },
-    },
+    forPerson({ summary: 'Upload a photo or a PDF as multipart `file`', response: { 201: uploadSchema } }),
     async (request, reply) => {
       await enforceRateLimit(services, {
         name: `uploads ${request.viewer.accountId}`,
@@ -74,7 +71,7 @@ export function addFiles(api: Api, services: Services): void {
 
   api.get(
     '/files/:id',
-    { config, schema: { summary: 'Download a file', params: idParamsSchema } },
+    forPerson({ summary: 'Download a file', params: idParamsSchema }),
     async ({ viewer, params }, reply) => {
       const { id, mime } = await requireReadableFile(db, viewer, params.id);
       const bytes = await store.get(id);

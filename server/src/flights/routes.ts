@@ -6,6 +6,7 @@ import {
 } from '@crew-travel/contract/flights/flightStatus';
 import { airportCodeSchema, flightNumberSchema } from '@crew-travel/contract/plan/plan';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import type { Viewer } from '../access/viewer';
 import { readingFor } from '../plan/planReading';
 import type { Api } from '../platform/api';
@@ -49,35 +50,26 @@ export function addFlights(api: Api, services: Services): void {
 
   api.get(
     '/flights/:iata/status',
-    {
-      config: { access: 'person' },
-      schema: {
-        summary: "A flight's last known status, by its date at the departure airport",
-        params: z.object({ iata: flightNumberSchema }),
-        querystring: z.object({ date: plainDateSchema, from: airportCodeSchema.optional() }),
-        response,
-      },
-    },
+    forPerson({
+      summary: "A flight's last known status, by its date at the departure airport",
+      params: z.object({ iata: flightNumberSchema }),
+      querystring: z.object({ date: plainDateSchema, from: airportCodeSchema.optional() }),
+      response,
+    }),
     ({ viewer, params, query }) =>
       statusFor(services, viewer, flightKeyOf(params.iata, query.date), query.from),
   );
 
   const byHand = '/weekends/:id/itinerary/:itemId/flight-status';
-  const config = { access: 'office' } as const;
   const params = idParamsSchema.extend({ itemId: idSchema });
 
   api.put(
     byHand,
-    {
-      config,
-      schema: { summary: "Set a flight's status by hand", params, body: statusByHandSchema, response },
-    },
+    forOffice({ summary: "Set a flight's status by hand", params, body: statusByHandSchema, response }),
     (request) => setStatusByHand(services, request.viewer, request.params, request.body),
   );
 
-  api.delete(
-    byHand,
-    { config, schema: { summary: 'Clear a status set by hand', params, response } },
-    (request) => setStatusByHand(services, request.viewer, request.params, null),
+  api.delete(byHand, forOffice({ summary: 'Clear a status set by hand', params, response }), (request) =>
+    setStatusByHand(services, request.viewer, request.params, null),
   );
 }

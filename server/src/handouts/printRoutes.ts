@@ -3,6 +3,7 @@ import { freeText, idParamsSchema, idSchema, plainDateSchema } from '@crew-trave
 import { sheetFormatSchema } from '@crew-travel/contract/imports/sheets';
 import { foldText } from '@crew-travel/contract/text/matching';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import { requireTeammate, requireWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { sendSheet } from '../imports/sendSheet';
@@ -40,7 +41,6 @@ function groupCalled(typed: string | undefined, party: Traveller[]): string | un
 
 export function addPrintRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
   const forGroup = z.object({ group: freeText(50).optional() });
 
@@ -68,7 +68,7 @@ export function addPrintRoutes(api: Api, services: Services): void {
   ] as const) {
     api.get(
       `/weekends/:id/print/${path}`,
-      { config, schema: { summary, params, querystring } },
+      forOffice({ summary, params, querystring }),
       async ({ viewer, params: { id }, query }, reply) =>
         sendPage(reply, await partyPages(viewer, id, { kind, ...query })),
     );
@@ -76,10 +76,7 @@ export function addPrintRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/print/person/:userId',
-    {
-      config: { access: 'person' },
-      schema: { summary: "One person's itinerary, to print", params: params.extend({ userId: idSchema }) },
-    },
+    forPerson({ summary: "One person's itinerary, to print", params: params.extend({ userId: idSchema }) }),
     async ({ viewer, params: { id, userId } }, reply) => {
       if (!viewer.isOffice && userId !== viewer.personId) throw forbidden();
       await requireWeekend(db, viewer, id);
@@ -92,14 +89,11 @@ export function addPrintRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/print/manifest/:itemId',
-    {
-      config,
-      schema: {
-        summary: 'Who is on a flight, coach or car: to print or, with a format, as a sheet',
-        params: params.extend({ itemId: idSchema }),
-        querystring: z.object({ format: sheetFormatSchema.unwrap().optional() }),
-      },
-    },
+    forOffice({
+      summary: 'Who is on a flight, coach or car: to print or, with a format, as a sheet',
+      params: params.extend({ itemId: idSchema }),
+      querystring: z.object({ format: sheetFormatSchema.unwrap().optional() }),
+    }),
     async ({ viewer, params: { id, itemId }, query: { format } }, reply) => {
       const { edition, readings, party } = await basisWithParty(viewer, id);
       const manifest = await manifestOf(asData(readings), party, itemId);

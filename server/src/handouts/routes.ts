@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { z } from 'zod';
+import { forAnyone } from '../access/routeRules';
 import type { Api } from '../platform/api';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -25,10 +26,7 @@ export async function addHandouts(api: Api, services: Services): Promise<void> {
 
   api.get(
     '/fonts/:file',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'A typeface of the printed pages', params: z.object({ file: z.string() }) },
-    },
+    forAnyone({ summary: 'A typeface of the printed pages', params: z.object({ file: z.string() }) }),
     async ({ params }, reply) => {
       const font = FONTS.find(({ file }) => file === params.file);
       if (!font) throw notFound('font');

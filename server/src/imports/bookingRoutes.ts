@@ -9,6 +9,7 @@ import {
 import { importPreviewSchema, readBookingsSchema } from '@crew-travel/contract/imports/sheets';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { openFileStore } from '../files/openFileStore';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
@@ -73,20 +74,16 @@ async function readAll(
 
 export function addBookingRoutes(api: Api, services: Services): void {
   const [store, readerFor] = [openFileStore(services.config), dropReaders(services)];
-  const config = { access: 'office' } as const;
   const shared = { consumes: ['multipart/form-data'], params: idParamsSchema };
 
   api.post(
     '/weekends/:id/import/bookings',
-    {
-      config,
-      schema: {
-        ...shared,
-        summary: 'Preview or apply confirmations and boarding passes',
-        querystring: z.object({ apply: switchSchema }),
-        response: { 200: importPreviewSchema },
-      },
-    },
+    forOffice({
+      ...shared,
+      summary: 'Preview or apply confirmations and boarding passes',
+      querystring: z.object({ apply: switchSchema }),
+      response: { 200: importPreviewSchema },
+    }),
     async (request) => {
       const { viewer, params, query } = request;
       const reader = await readerFor(viewer, params.id);
@@ -106,14 +103,11 @@ export function addBookingRoutes(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/import/bookings/read',
-    {
-      config,
-      schema: {
-        ...shared,
-        summary: 'Read files ahead, so that an import can name them by key',
-        response: { 200: readBookingsSchema },
-      },
-    },
+    forOffice({
+      ...shared,
+      summary: 'Read files ahead, so that an import can name them by key',
+      response: { 200: readBookingsSchema },
+    }),
     async (request) => {
       const reader = await readerFor(request.viewer, request.params.id);
       const { files } = await receiveDrop(request);

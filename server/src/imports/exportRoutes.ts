@@ -2,6 +2,7 @@ import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/comm
 import type { Plan, PlanHotel } from '@crew-travel/contract/plan/plan';
 import { listSentSchema, roomingListSchema, sheetFormatSchema } from '@crew-travel/contract/imports/sheets';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { listPeople } from '../people/peopleList';
@@ -27,7 +28,6 @@ function hotelsOf({ hotels }: Plan, hotelId: string | undefined): PlanHotel[] {
 
 /** Sheets are made from the published plan: a draft never leaves the office. */
 export function addExportRoutes(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
   const querystring = z.object({ format: sheetFormatSchema });
 
@@ -42,14 +42,11 @@ export function addExportRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/export/itinerary',
-    {
-      config,
-      schema: {
-        summary: 'The plan as a sheet',
-        params,
-        querystring: querystring.extend({ shape: planShapeSchema }),
-      },
-    },
+    forOffice({
+      summary: 'The plan as a sheet',
+      params,
+      querystring: querystring.extend({ shape: planShapeSchema }),
+    }),
     async ({ viewer, params: { id }, query }, reply) => {
       const { plan, team, version } = await readState(viewer, id);
       return sendSheet(reply, { ofPlan: [plan, team, version], shape: query.shape }, query.format);
@@ -62,10 +59,7 @@ export function addExportRoutes(api: Api, services: Services): void {
   })) {
     api.get(
       `/weekends/:id/export/${name}`,
-      {
-        config,
-        schema: { summary, params, querystring: querystring.extend({ hotelId: idSchema.optional() }) },
-      },
+      forOffice({ summary, params, querystring: querystring.extend({ hotelId: idSchema.optional() }) }),
       async ({ viewer, params: { id }, query }, reply) => {
         const state = await readState(viewer, id);
         return sendSheet(
@@ -79,28 +73,22 @@ export function addExportRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/rooming-lists',
-    {
-      config,
-      schema: {
-        summary: 'What each hotel has been sent',
-        params,
-        response: { 200: z.array(roomingListSchema) },
-      },
-    },
+    forOffice({
+      summary: 'What each hotel has been sent',
+      params,
+      response: { 200: z.array(roomingListSchema) },
+    }),
     async ({ viewer, params: { id } }) => roomingLists(await readState(viewer, id)),
   );
 
   api.post(
     '/weekends/:id/rooming-lists/:hotelId/sent',
-    {
-      config,
-      schema: {
-        summary: "Note that a hotel's list has been sent",
-        params: params.extend({ hotelId: idSchema }),
-        body: listSentSchema.nullish(),
-        response: { 200: doneSchema },
-      },
-    },
+    forOffice({
+      summary: "Note that a hotel's list has been sent",
+      params: params.extend({ hotelId: idSchema }),
+      body: listSentSchema.nullish(),
+      response: { 200: doneSchema },
+    }),
     ({ viewer, params: { id, hotelId }, body }) =>
       inTransaction(services.db, async (trx) => {
         const state = await stateOf(trx, viewer, id);
@@ -120,7 +108,7 @@ export function addExportRoutes(api: Api, services: Services): void {
 
   api.post(
     '/invites/sheet',
-    { config, schema: { summary: 'A sheet of fresh invite links for everyone not yet in', querystring } },
+    forOffice({ summary: 'A sheet of fresh invite links for everyone not yet in', querystring }),
     async ({ viewer, query }, reply) =>
       sendSheet(reply, await inviteSheet(services, viewer.teamId), query.format),
   );

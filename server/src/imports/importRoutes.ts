@@ -8,6 +8,7 @@ import {
 } from '@crew-travel/contract/imports/sheets';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { workerTask } from '../platform/workers/pool';
@@ -59,7 +60,6 @@ async function uploadOf(request: FastifyRequest, apply: string | undefined): Pro
 }
 
 export function addImportRoutes(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const shared = {
     consumes: ['multipart/form-data'],
     querystring: z.object({ apply: switchSchema }),
@@ -69,7 +69,7 @@ export function addImportRoutes(api: Api, services: Services): void {
   function addPlanImport(kind: string, importer: PlanImporter): void {
     api.post(
       `/weekends/:id/import/${kind}`,
-      { config, schema: { ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema } },
+      forOffice({ ...shared, summary: `Preview or apply a sheet: ${kind}`, params: idParamsSchema }),
       async (request) => {
         const upload = await uploadOf(request, request.query.apply);
         return importIntoPlan(services, request.viewer, request.params.id, importer, upload);
@@ -93,7 +93,7 @@ export function addImportRoutes(api: Api, services: Services): void {
   for (const [subject, importer] of Object.entries({ people: importPeople, weekends: importSeason })) {
     api.post(
       `/${subject}/import`,
-      { config, schema: { ...shared, summary: `Preview or apply a sheet: ${subject}` } },
+      forOffice({ ...shared, summary: `Preview or apply a sheet: ${subject}` }),
       async (request) => importer(services, request.viewer, await uploadOf(request, request.query.apply)),
     );
   }

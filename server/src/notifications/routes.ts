@@ -6,6 +6,7 @@ import {
 } from '@crew-travel/contract/notifications/subscriptions';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { outsideServicesSchema } from '@crew-travel/contract/people/people';
+import { forAccount, forOffice } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
 import { isLocalOnly } from '../platform/config';
 import type { Services } from '../platform/services';
@@ -46,14 +47,11 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
 
   api.post(
     '/me/devices',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: "Register this phone's push token, or this browser's subscription",
-        body: deviceSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forAccount({
+      summary: "Register this phone's push token, or this browser's subscription",
+      body: deviceSchema,
+      response: { 200: doneSchema },
+    }),
     async ({ viewer, body }) => {
       if (body.platform === 'web') checkSubscription(body.subscription, webPushOrigins);
       await registerDevice(services, viewer, body);
@@ -63,23 +61,17 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
 
   api.get(
     '/me/notifications',
-    {
-      config: { access: 'account' },
-      schema: { summary: 'Whether the account gets pushes', response: { 200: pushSettingsSchema } },
-    },
+    forAccount({ summary: 'Whether the account gets pushes', response: { 200: pushSettingsSchema } }),
     ({ viewer }) => settingsOf(viewer.accountId),
   );
 
   api.put(
     '/me/notifications',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: "Switch the account's pushes and mailed news on or off",
-        body: pushChoiceSchema,
-        response: { 200: pushSettingsSchema },
-      },
-    },
+    forAccount({
+      summary: "Switch the account's pushes and mailed news on or off",
+      body: pushChoiceSchema,
+      response: { 200: pushSettingsSchema },
+    }),
     async ({ viewer, body: { enabled } }) => {
       await setMuted(db, viewer.accountId, !enabled);
       return settingsOf(viewer.accountId);
@@ -88,10 +80,7 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
 
   api.get(
     '/services',
-    {
-      config: { access: 'office' },
-      schema: { summary: 'What the operator has switched on', response: { 200: outsideServicesSchema } },
-    },
+    forOffice({ summary: 'What the operator has switched on', response: { 200: outsideServicesSchema } }),
     () => ({
       push: gateways.size > 0,
       mail,

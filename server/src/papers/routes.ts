@@ -9,6 +9,7 @@ import {
 } from '@crew-travel/contract/paperwork/papers';
 import { ownRowsQuerySchema } from '@crew-travel/contract/paperwork/reviews';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { sendRows } from '../submissions/ownRows';
@@ -16,30 +17,21 @@ import { withTeamLock, writeOnce } from '../submissions/writeOnce';
 import { addPaper, listPapers, removePaper, reviewPaper, tiePaper } from './paperStore';
 import { addRequest, cancelRequest, listRequests } from './requestStore';
 
-const person = { access: 'person' } as const;
-const office = { access: 'office' } as const;
-
 function addPaperRoutes(api: Api, services: Services): void {
   api.get(
     '/papers',
-    {
-      config: person,
-      schema: {
-        summary: "A person's papers, or everyone's for a coordinator",
-        querystring: ownRowsQuerySchema,
-        response: { 200: z.array(paperSchema) },
-      },
-    },
+    forPerson({
+      summary: "A person's papers, or everyone's for a coordinator",
+      querystring: ownRowsQuerySchema,
+      response: { 200: z.array(paperSchema) },
+    }),
     async (request, reply) =>
       sendRows(services, request, reply, await listPapers(services.db, request.viewer, request.query.mine)),
   );
 
   api.post(
     '/papers',
-    {
-      config: person,
-      schema: { summary: 'Submit a paper', body: newPaperSchema, response: { 201: paperSchema } },
-    },
+    forPerson({ summary: 'Submit a paper', body: newPaperSchema, response: { 201: paperSchema } }),
     ({ viewer, body }, reply) => {
       reply.code(201);
       const write = { ...viewer, userId: viewer.personId, action: 'add paper', clientId: body.clientId };
@@ -49,14 +41,11 @@ function addPaperRoutes(api: Api, services: Services): void {
 
   api.delete(
     '/papers/:id',
-    {
-      config: person,
-      schema: {
-        summary: 'Remove a paper and its file, and reopen its request',
-        params: idParamsSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forPerson({
+      summary: 'Remove a paper and its file, and reopen its request',
+      params: idParamsSchema,
+      response: { 200: doneSchema },
+    }),
     ({ viewer, params: { id } }) =>
       writeOnce(
         services,
@@ -70,15 +59,12 @@ function addPaperRoutes(api: Api, services: Services): void {
 
   api.post(
     '/papers/:id/review',
-    {
-      config: office,
-      schema: {
-        summary: 'Accept a paper, or reject it and reopen its request',
-        params: idParamsSchema,
-        body: paperReviewSchema,
-        response: { 200: paperSchema },
-      },
-    },
+    forOffice({
+      summary: 'Accept a paper, or reject it and reopen its request',
+      params: idParamsSchema,
+      body: paperReviewSchema,
+      response: { 200: paperSchema },
+    }),
     ({ viewer, params: { id }, body }) =>
       withTeamLock(services, viewer.teamId, (trx) => reviewPaper(services, trx, viewer, id, body)),
   );
@@ -87,28 +73,22 @@ function addPaperRoutes(api: Api, services: Services): void {
 function addRequestRoutes(api: Api, services: Services): void {
   api.get(
     '/paper-requests',
-    {
-      config: person,
-      schema: {
-        summary: 'What the team has asked of a person, or of everyone for a coordinator, in every state',
-        querystring: ownRowsQuerySchema,
-        response: { 200: z.array(paperRequestSchema) },
-      },
-    },
+    forPerson({
+      summary: 'What the team has asked of a person, or of everyone for a coordinator, in every state',
+      querystring: ownRowsQuerySchema,
+      response: { 200: z.array(paperRequestSchema) },
+    }),
     async (request, reply) =>
       sendRows(services, request, reply, await listRequests(services.db, request.viewer, request.query.mine)),
   );
 
   api.post(
     '/paper-requests',
-    {
-      config: office,
-      schema: {
-        summary: 'Ask someone for a paper',
-        body: newPaperRequestSchema,
-        response: { 201: paperRequestSchema },
-      },
-    },
+    forOffice({
+      summary: 'Ask someone for a paper',
+      body: newPaperRequestSchema,
+      response: { 201: paperRequestSchema },
+    }),
     ({ viewer, body }, reply) => {
       reply.code(201);
       const write = { ...viewer, userId: body.userId, action: 'request paper', clientId: body.clientId };
@@ -118,29 +98,23 @@ function addRequestRoutes(api: Api, services: Services): void {
 
   api.post(
     '/paper-requests/:id/fulfil',
-    {
-      config: office,
-      schema: {
-        summary: 'Tie a paper on file to an open request',
-        params: idParamsSchema,
-        body: fulfilmentSchema,
-        response: { 200: paperRequestSchema },
-      },
-    },
+    forOffice({
+      summary: 'Tie a paper on file to an open request',
+      params: idParamsSchema,
+      body: fulfilmentSchema,
+      response: { 200: paperRequestSchema },
+    }),
     ({ viewer, params: { id: requestId }, body }) =>
       withTeamLock(services, viewer.teamId, (trx) => tiePaper(services, trx, viewer, { ...body, requestId })),
   );
 
   api.post(
     '/paper-requests/:id/cancel',
-    {
-      config: office,
-      schema: {
-        summary: 'Cancel an open request',
-        params: idParamsSchema,
-        response: { 200: paperRequestSchema },
-      },
-    },
+    forOffice({
+      summary: 'Cancel an open request',
+      params: idParamsSchema,
+      response: { 200: paperRequestSchema },
+    }),
     ({ viewer, params: { id } }) =>
       withTeamLock(services, viewer.teamId, (trx) => cancelRequest(services, trx, viewer, id)),
   );

@@ -8,6 +8,7 @@ import {
 } from '@crew-travel/contract/people/party';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { z } from 'zod';
+import { forAccount, forPerson } from '../access/routeRules';
 import { requireWeekend } from '../access/scope';
 import { partyMembers } from '../chat/readers';
 import type { Api } from '../platform/api';
@@ -28,7 +29,6 @@ async function listParty(db: Db, weekendId: string): Promise<PartyMember[]> {
 
 export function addParty(api: Api, services: Services): void {
   const { db } = services;
-  const account = { access: 'account' } as const;
   const sharing = ['sharedPhone', 'phone as officePhone'] as const;
 
   services.events.on('planChanged', async (trx, { before, after }) => {
@@ -40,14 +40,11 @@ export function addParty(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/party',
-    {
-      config: { access: 'person' },
-      schema: {
-        summary: 'The travel party, with the numbers that are shared',
-        params: idParamsSchema,
-        response: { 200: z.array(partyMemberSchema) },
-      },
-    },
+    forPerson({
+      summary: 'The travel party, with the numbers that are shared',
+      params: idParamsSchema,
+      response: { 200: z.array(partyMemberSchema) },
+    }),
     async ({ viewer, params: { id } }, reply) => {
       await requireWeekend(db, viewer, id);
       return sendTagged(reply, JSON.stringify(await listParty(db, id)), viewer.personId, services.epoch);
@@ -56,24 +53,18 @@ export function addParty(api: Api, services: Services): void {
 
   api.get(
     '/me/shared-phone',
-    {
-      config: account,
-      schema: { summary: 'The number that fellow travellers get', response: { 200: phoneSharingSchema } },
-    },
+    forAccount({ summary: 'The number that fellow travellers get', response: { 200: phoneSharingSchema } }),
     ({ viewer }) =>
       db.selectFrom('users').select(sharing).where('id', '=', viewer.accountId).executeTakeFirstOrThrow(),
   );
 
   api.put(
     '/me/shared-phone',
-    {
-      config: account,
-      schema: {
-        summary: 'Share a number, or withdraw it',
-        body: sharedPhoneSchema,
-        response: { 200: phoneSharingSchema },
-      },
-    },
+    forAccount({
+      summary: 'Share a number, or withdraw it',
+      body: sharedPhoneSchema,
+      response: { 200: phoneSharingSchema },
+    }),
     ({ viewer: { accountId, teamId }, body: { sharedPhone } }) =>
       inTransaction(db, async (trx) => {
         await hintFellowTravellers(services, trx, [accountId]);

@@ -7,6 +7,7 @@ import {
   personSchema,
 } from '@crew-travel/contract/people/people';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { requireTeammate } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { revokeLinks } from '../accounts/links';
@@ -25,7 +26,6 @@ import {
 import { listPeople, personOf } from './peopleList';
 
 export function addPeople(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
   const onePerson = { 200: personSchema };
 
@@ -41,20 +41,17 @@ export function addPeople(api: Api, services: Services): void {
 
   api.get(
     '/people',
-    { config, schema: { summary: 'The team', response: { 200: z.array(personSchema) } } },
+    forOffice({ summary: 'The team', response: { 200: z.array(personSchema) } }),
     ({ viewer }) => listPeople(services, services.db, viewer.teamId),
   );
 
   api.post(
     '/people',
-    {
-      config,
-      schema: {
-        summary: 'Add someone without inviting them',
-        body: newPersonSchema,
-        response: { 201: personSchema },
-      },
-    },
+    forOffice({
+      summary: 'Add someone without inviting them',
+      body: newPersonSchema,
+      response: { 201: personSchema },
+    }),
     ({ viewer: { teamId }, body }, reply) => {
       reply.code(201);
       return changingPeople(services, teamId, async (trx) =>
@@ -65,7 +62,7 @@ export function addPeople(api: Api, services: Services): void {
 
   api.patch(
     '/people/:id',
-    { config, schema: { summary: 'Edit someone', params, body: personEditSchema, response: onePerson } },
+    forOffice({ summary: 'Edit someone', params, body: personEditSchema, response: onePerson }),
     (request) =>
       changingPerson(request, async (trx, user) => {
         await editPerson(services, trx, user, request.body);
@@ -75,7 +72,7 @@ export function addPeople(api: Api, services: Services): void {
 
   api.post(
     '/people/:id/deactivate',
-    { config, schema: { summary: 'Deactivate someone', params, response: onePerson } },
+    forOffice({ summary: 'Deactivate someone', params, response: onePerson }),
     (request) =>
       changingPerson(request, async (trx, user) => {
         await requireAnotherCoordinator(trx, user);
@@ -86,7 +83,7 @@ export function addPeople(api: Api, services: Services): void {
 
   api.post(
     '/people/:id/reactivate',
-    { config, schema: { summary: 'Take someone back', params, response: onePerson } },
+    forOffice({ summary: 'Take someone back', params, response: onePerson }),
     (request) =>
       changingPerson(request, async (trx, user) => {
         await trx.updateTable('users').set({ deactivatedAt: null }).where('id', '=', user.id).execute();
@@ -96,14 +93,14 @@ export function addPeople(api: Api, services: Services): void {
 
   api.post(
     '/people/:id/invite',
-    { config, schema: { summary: 'Issue a fresh invite', params, response: { 200: issuedLinkSchema } } },
+    forOffice({ summary: 'Issue a fresh invite', params, response: { 200: issuedLinkSchema } }),
     (request) =>
       changingPerson(request, async (trx, user) => reissueInvite(services, trx, await asListed(trx, user))),
   );
 
   api.delete(
     '/people/:id/invite',
-    { config, schema: { summary: 'Revoke an invite', params, response: { 200: doneSchema } } },
+    forOffice({ summary: 'Revoke an invite', params, response: { 200: doneSchema } }),
     (request) =>
       changingPerson(request, async (trx, user) => {
         await revokeLinks(trx, user.id);
@@ -113,24 +110,18 @@ export function addPeople(api: Api, services: Services): void {
 
   api.post(
     '/people/:id/reset-link',
-    {
-      config,
-      schema: { summary: 'Issue a password reset link', params, response: { 200: issuedLinkSchema } },
-    },
+    forOffice({ summary: 'Issue a password reset link', params, response: { 200: issuedLinkSchema } }),
     (request) =>
       changingPerson(request, async (trx, user) => issueResetLink(services, trx, await asListed(trx, user))),
   );
 
   api.post(
     '/invites',
-    {
-      config,
-      schema: {
-        summary: 'Add and invite someone',
-        body: inviteeSchema,
-        response: { 201: issuedLinkSchema },
-      },
-    },
+    forOffice({
+      summary: 'Add and invite someone',
+      body: inviteeSchema,
+      response: { 201: issuedLinkSchema },
+    }),
     ({ viewer: { teamId }, body }, reply) => {
       reply.code(201);
       return changingPeople(services, teamId, (trx) => inviteByEmail(services, trx, teamId, body));
@@ -139,13 +130,10 @@ export function addPeople(api: Api, services: Services): void {
 
   api.post(
     '/invites/mail',
-    {
-      config,
-      schema: {
-        summary: 'Mail a fresh invite to everyone not yet in',
-        response: { 200: z.array(issuedLinkSchema) },
-      },
-    },
+    forOffice({
+      summary: 'Mail a fresh invite to everyone not yet in',
+      response: { 200: z.array(issuedLinkSchema) },
+    }),
     async ({ viewer: { teamId } }) => {
       const invited = await changingPeople(services, teamId, (trx) =>
         inviteEveryone(services, trx, teamId, true),

@@ -9,6 +9,7 @@ import {
   publicationSchema,
 } from '@crew-travel/contract/plan/planChanges';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { teamWeekend } from '../access/scope';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
@@ -35,7 +36,6 @@ const pageSchema = z.object({
 /** The office's whole plan, and its change sets: live, drafted and past. */
 export function addChangeRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
   const bodyLimit = MAX_CHANGE_SET_BYTES;
   const params = idParamsSchema;
   const changeParams = params.extend({ changeId: idSchema });
@@ -44,14 +44,11 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/plan',
-    {
-      config,
-      schema: {
-        summary: "The whole plan, and the coordinator's draft",
-        params,
-        response: { 200: officePlanSchema },
-      },
-    },
+    forOffice({
+      summary: "The whole plan, and the coordinator's draft",
+      params,
+      response: { 200: officePlanSchema },
+    }),
     async ({ viewer, params: { id } }, reply) => {
       const { plan, deleted, statusByItem } = await readingFor(services, viewer, id);
       if (deleted) throw notFound('weekend');
@@ -67,9 +64,8 @@ export function addChangeRoutes(api: Api, services: Services): void {
   api.post(
     '/weekends/:id/changes',
     {
-      config,
+      ...forOffice({ summary: 'Apply a change set', params, body: liveChangeSchema, response: published }),
       bodyLimit,
-      schema: { summary: 'Apply a change set', params, body: liveChangeSchema, response: published },
     },
     ({ viewer, params: { id }, body }) =>
       inTransaction(db, (trx) => applyChange(services, trx, viewer, id, body)),
@@ -77,29 +73,23 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.get(
     '/weekends/:id/changes',
-    {
-      config,
-      schema: {
-        summary: 'The history, newest first',
-        params,
-        querystring: pageSchema,
-        response: { 200: z.array(historyEntrySchema) },
-      },
-    },
+    forOffice({
+      summary: 'The history, newest first',
+      params,
+      querystring: pageSchema,
+      response: { 200: z.array(historyEntrySchema) },
+    }),
     async ({ viewer, params: { id }, query }) =>
       listHistory(db, (await teamWeekend(db, viewer, id)).id, query),
   );
 
   api.get(
     '/weekends/:id/changes/:changeId',
-    {
-      config,
-      schema: {
-        summary: 'One change, with its operations',
-        params: changeParams,
-        response: { 200: historyDetailSchema },
-      },
-    },
+    forOffice({
+      summary: 'One change, with its operations',
+      params: changeParams,
+      response: { 200: historyDetailSchema },
+    }),
     async ({ viewer, params: { id, changeId } }) => {
       const change = await findChangeSet(db, (await teamWeekend(db, viewer, id)).id, changeId);
       if (!change) throw notFound('change');
@@ -109,15 +99,12 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/changes/:changeId/undo',
-    {
-      config,
-      schema: {
-        summary: 'Undo a change',
-        params: changeParams,
-        body: publicationSchema,
-        response: published,
-      },
-    },
+    forOffice({
+      summary: 'Undo a change',
+      params: changeParams,
+      body: publicationSchema,
+      response: published,
+    }),
     ({ viewer, params: { id: weekendId, changeId }, body }) =>
       inTransaction(db, (trx) => undoChange(services, trx, viewer, { weekendId, changeId }, body)),
   );
@@ -125,9 +112,13 @@ export function addChangeRoutes(api: Api, services: Services): void {
   api.post(
     '/weekends/:id/draft',
     {
-      config,
+      ...forOffice({
+        summary: 'Add a change set to the draft',
+        params,
+        body: changeSetSchema,
+        response: done,
+      }),
       bodyLimit,
-      schema: { summary: 'Add a change set to the draft', params, body: changeSetSchema, response: done },
     },
     async ({ viewer, params: { id }, body }) => {
       await inTransaction(db, (trx) => addDraftStep(services, trx, viewer, id, body));
@@ -137,11 +128,7 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.put(
     '/weekends/:id/draft',
-    {
-      config,
-      bodyLimit,
-      schema: { summary: 'Replace the draft', params, body: draftSchema, response: done },
-    },
+    { ...forOffice({ summary: 'Replace the draft', params, body: draftSchema, response: done }), bodyLimit },
     async ({ viewer, params: { id }, body }) => {
       await inTransaction(db, (trx) => replaceDraft(services, trx, viewer, id, body.steps));
       return DONE;
@@ -150,7 +137,7 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.delete(
     '/weekends/:id/draft',
-    { config, schema: { summary: 'Discard the draft', params, response: done } },
+    forOffice({ summary: 'Discard the draft', params, response: done }),
     async ({ viewer, params: { id } }) => {
       await inTransaction(db, (trx) => replaceDraft(services, trx, viewer, id, []));
       return DONE;
@@ -159,15 +146,12 @@ export function addChangeRoutes(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/draft/publish',
-    {
-      config,
-      schema: {
-        summary: 'Publish the draft as one change',
-        params,
-        body: publicationSchema,
-        response: published,
-      },
-    },
+    forOffice({
+      summary: 'Publish the draft as one change',
+      params,
+      body: publicationSchema,
+      response: published,
+    }),
     ({ viewer, params: { id }, body }) =>
       inTransaction(db, (trx) => publishDraft(services, trx, viewer, id, body)),
   );

@@ -9,6 +9,7 @@ import {
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { itineraryItemSchema, type ItineraryItem } from '@crew-travel/contract/trip/trip';
+import { forOffice } from '../access/routeRules';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
 import { namerOfTeam, nameSorter } from '../people/peopleList';
@@ -84,20 +85,16 @@ async function saveItem(
 }
 
 export function addItemRoutes(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema.extend({ itemId: idSchema });
 
   api.post(
     '/weekends/:id/itinerary',
-    {
-      config,
-      schema: {
-        summary: 'Add an item',
-        params: idParamsSchema,
-        body: newItemSchema,
-        response: { 201: itineraryItemSchema },
-      },
-    },
+    forOffice({
+      summary: 'Add an item',
+      params: idParamsSchema,
+      body: newItemSchema,
+      response: { 201: itineraryItemSchema },
+    }),
     ({ viewer, params: { id }, body }, reply) => {
       reply.code(201);
       return saveItem(services, viewer, id, body);
@@ -106,21 +103,18 @@ export function addItemRoutes(api: Api, services: Services): void {
 
   api.patch(
     '/weekends/:id/itinerary/:itemId',
-    {
-      config,
-      schema: {
-        summary: 'Edit an item',
-        params,
-        body: itemEditSchema,
-        response: { 200: itineraryItemSchema },
-      },
-    },
+    forOffice({
+      summary: 'Edit an item',
+      params,
+      body: itemEditSchema,
+      response: { 200: itineraryItemSchema },
+    }),
     ({ viewer, params: { id, itemId }, body }) => saveItem(services, viewer, id, body, itemId),
   );
 
   api.delete(
     '/weekends/:id/itinerary/:itemId',
-    { config, schema: { summary: 'Remove an item', params, response: { 200: doneSchema } } },
+    forOffice({ summary: 'Remove an item', params, response: { 200: doneSchema } }),
     async ({ viewer: author, params: { id: weekendId, itemId } }) => {
       await inTransaction(services.db, (trx) =>
         changePlan(services, trx, { author, weekendId }, (stored) => {

@@ -6,6 +6,7 @@ import { overlaps } from '@crew-travel/contract/plan/roomNights';
 import { sameWords } from '@crew-travel/contract/rooms/hotelNames';
 import { givenNumberSchema } from '@crew-travel/contract/rooms/roomInput';
 import type { z } from 'zod';
+import { forPerson } from '../access/routeRules';
 import { changePlan, type Proposal } from '../plan/changePlan';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
@@ -50,15 +51,12 @@ function numberGiven(
 export function addGuestNumberRoute(api: Api, services: Services): void {
   api.put(
     '/weekends/:id/rooms/:roomId/number',
-    {
-      config: { access: 'person' },
-      schema: {
-        summary: 'Enter or correct the number of your own room, unless the office has set it',
-        params: idParamsSchema.extend({ roomId: idSchema }),
-        body: givenNumberSchema,
-        response: { 200: doneSchema },
-      },
-    },
+    forPerson({
+      summary: 'Enter or correct the number of your own room, unless the office has set it',
+      params: idParamsSchema.extend({ roomId: idSchema }),
+      body: givenNumberSchema,
+      response: { 200: doneSchema },
+    }),
     async ({ viewer: author, params: { id: weekendId, roomId }, body }) => {
       await inTransaction(services.db, (trx) =>
         changePlan(services, trx, { author, weekendId, id: body.clientId }, ({ plan }) =>

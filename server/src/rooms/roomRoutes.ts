@@ -14,6 +14,7 @@ import {
   type SavedRoom,
 } from '@crew-travel/contract/rooms/roomInput';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import type { Viewer } from '../access/viewer';
 import { changePlan } from '../plan/changePlan';
 import { conflictRefusal } from '../plan/checkedApply';
@@ -83,15 +84,11 @@ function saveRoom(
 
 /** One room at a time, for scripts and outside clients. The rooming board sends change sets. */
 export function addRoomRoutes(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema.extend({ roomId: idSchema });
 
   api.get(
     '/weekends/:id/rooms',
-    {
-      config,
-      schema: { summary: 'Every room', params: idParamsSchema, response: { 200: z.array(roomSchema) } },
-    },
+    forOffice({ summary: 'Every room', params: idParamsSchema, response: { 200: z.array(roomSchema) } }),
     async ({ viewer, params: { id } }) => {
       const reading = await readingFor(services, viewer, id);
       if (reading.deleted) throw notFound('weekend');
@@ -101,15 +98,12 @@ export function addRoomRoutes(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/rooms',
-    {
-      config,
-      schema: {
-        summary: 'Add a room',
-        params: idParamsSchema,
-        body: newRoomSchema,
-        response: { 201: roomSchema },
-      },
-    },
+    forOffice({
+      summary: 'Add a room',
+      params: idParamsSchema,
+      body: newRoomSchema,
+      response: { 201: roomSchema },
+    }),
     ({ viewer, params: { id }, body }, reply) => {
       reply.code(201);
       return saveRoom(services, viewer, id, 'Added', (_, { plan }) =>
@@ -120,17 +114,14 @@ export function addRoomRoutes(api: Api, services: Services): void {
 
   api.patch(
     '/weekends/:id/rooms/:roomId',
-    {
-      config,
-      schema: { summary: 'Edit a room', params, body: roomEditSchema, response: { 200: roomSchema } },
-    },
+    forOffice({ summary: 'Edit a room', params, body: roomEditSchema, response: { 200: roomSchema } }),
     ({ viewer, params: { id, roomId }, body }) =>
       saveRoom(services, viewer, id, 'Edited', (trx, stored) => editRoom(trx, stored, roomId, body)),
   );
 
   api.delete(
     '/weekends/:id/rooms/:roomId',
-    { config, schema: { summary: 'Remove a room', params, response: { 200: doneSchema } } },
+    forOffice({ summary: 'Remove a room', params, response: { 200: doneSchema } }),
     async ({ viewer: author, params: { id: weekendId, roomId } }) => {
       await inTransaction(services.db, (trx) =>
         changePlan(services, trx, { author, weekendId }, ({ plan }) => ({

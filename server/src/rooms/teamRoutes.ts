@@ -8,6 +8,7 @@ import {
   type SharingEdit,
 } from '@crew-travel/contract/rooms/sharing';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import { requireSameTeam } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { DONE, type Api } from '../platform/api';
@@ -34,35 +35,28 @@ async function requireTeammates(db: Db, viewer: Viewer, edit: SharingEdit): Prom
 /** What the office knows about rooming beyond any one weekend. */
 export function addTeamRoomingRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
 
   api.get(
     '/hotels',
-    {
-      config,
-      schema: { summary: "The hotels of the team's weekends", response: { 200: z.array(knownHotelSchema) } },
-    },
+    forOffice({ summary: "The hotels of the team's weekends", response: { 200: z.array(knownHotelSchema) } }),
     ({ viewer }) => knownHotels(db, viewer.teamId),
   );
 
   api.get(
     '/people/pairings',
-    { config, schema: { summary: 'Who has shared a room', response: { 200: z.array(pairingSchema) } } },
+    forOffice({ summary: 'Who has shared a room', response: { 200: z.array(pairingSchema) } }),
     ({ viewer }) => pairings(db, viewer.teamId),
   );
 
   api.get(
     '/people/sharing',
-    { config, schema: { summary: 'The sharing marks', response: { 200: z.array(sharingMarksSchema) } } },
+    forOffice({ summary: 'The sharing marks', response: { 200: z.array(sharingMarksSchema) } }),
     ({ viewer }) => listSharingMarks(db, viewer.teamId),
   );
 
   api.patch(
     '/people/sharing',
-    {
-      config,
-      schema: { summary: 'Set sharing marks', body: sharingEditSchema, response: { 200: doneSchema } },
-    },
+    forOffice({ summary: 'Set sharing marks', body: sharingEditSchema, response: { 200: doneSchema } }),
     async ({ viewer, body }) => {
       await inTransaction(db, async (trx) => {
         await lockTeam(trx, viewer.teamId);

@@ -13,6 +13,7 @@ import {
 } from '@crew-travel/contract/vehicles/vehicleInput';
 import { byVehicleName } from '@crew-travel/contract/vehicles/vehicleMoves';
 import { z } from 'zod';
+import { forOffice } from '../access/routeRules';
 import type { Viewer } from '../access/viewer';
 import { changePlan } from '../plan/changePlan';
 import { conflictRefusal } from '../plan/checkedApply';
@@ -63,15 +64,15 @@ function saveVehicle(
 
 /** One vehicle at a time, for scripts and outside clients. The board sends change sets, and crew read their trip. */
 export function addVehicles(api: Api, services: Services): void {
-  const config = { access: 'office' } as const;
   const params = idParamsSchema.extend({ vehicleId: idSchema });
 
   api.get(
     '/weekends/:id/vehicles',
-    {
-      config,
-      schema: { summary: 'Every vehicle', params: idParamsSchema, response: { 200: z.array(vehicleSchema) } },
-    },
+    forOffice({
+      summary: 'Every vehicle',
+      params: idParamsSchema,
+      response: { 200: z.array(vehicleSchema) },
+    }),
     async ({ viewer, params: { id: weekendId } }) => {
       const { plan, deleted, stampOf } = await readingFor(services, viewer, weekendId);
       if (deleted) throw notFound('weekend');
@@ -83,15 +84,12 @@ export function addVehicles(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/vehicles',
-    {
-      config,
-      schema: {
-        summary: 'Add a vehicle',
-        params: idParamsSchema,
-        body: newVehicleSchema,
-        response: { 201: vehicleSchema },
-      },
-    },
+    forOffice({
+      summary: 'Add a vehicle',
+      params: idParamsSchema,
+      body: newVehicleSchema,
+      response: { 201: vehicleSchema },
+    }),
     ({ viewer, params: { id }, body }, reply) => {
       reply.code(201);
       return saveVehicle(services, viewer, id, body);
@@ -100,21 +98,18 @@ export function addVehicles(api: Api, services: Services): void {
 
   api.patch(
     '/weekends/:id/vehicles/:vehicleId',
-    {
-      config,
-      schema: {
-        summary: 'Edit a vehicle',
-        params,
-        body: vehicleEditSchema,
-        response: { 200: vehicleSchema },
-      },
-    },
+    forOffice({
+      summary: 'Edit a vehicle',
+      params,
+      body: vehicleEditSchema,
+      response: { 200: vehicleSchema },
+    }),
     ({ viewer, params: { id, vehicleId }, body }) => saveVehicle(services, viewer, id, body, vehicleId),
   );
 
   api.delete(
     '/weekends/:id/vehicles/:vehicleId',
-    { config, schema: { summary: 'Remove a vehicle', params, response: { 200: doneSchema } } },
+    forOffice({ summary: 'Remove a vehicle', params, response: { 200: doneSchema } }),
     async ({ viewer: author, params: { id: weekendId, vehicleId } }) => {
       await inTransaction(services.db, (trx) =>
         changePlan(services, trx, { author, weekendId }, ({ plan }) => {

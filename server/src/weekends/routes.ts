@@ -8,6 +8,7 @@ import {
   weekendSchema,
 } from '@crew-travel/contract/plan/weekends';
 import { z } from 'zod';
+import { forAccount, forOffice, forPerson } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -19,18 +20,14 @@ import { zoneTable, zoneTableSchema } from './zoneTable';
 
 export function addWeekends(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
   const params = idParamsSchema;
 
   api.get(
     '/weekends',
-    {
-      config: { access: 'person' },
-      schema: {
-        summary: "A person's weekends, or all of the team's for a coordinator",
-        response: { 200: z.array(listedWeekendSchema) },
-      },
-    },
+    forPerson({
+      summary: "A person's weekends, or all of the team's for a coordinator",
+      response: { 200: z.array(listedWeekendSchema) },
+    }),
     async (request, reply) => {
       const weekends = await listWeekends(db, request.viewer);
       return sendTagged(reply, JSON.stringify(weekends), request.viewer.personId, services.epoch);
@@ -39,10 +36,7 @@ export function addWeekends(api: Api, services: Services): void {
 
   api.post(
     '/weekends',
-    {
-      config,
-      schema: { summary: 'Create a weekend', body: newWeekendSchema, response: { 201: weekendSchema } },
-    },
+    forOffice({ summary: 'Create a weekend', body: newWeekendSchema, response: { 201: weekendSchema } }),
     ({ viewer, body: { clientId, ...fields } }, reply) => {
       reply.code(201);
       const write = { ...viewer, userId: viewer.accountId, action: 'create weekend', clientId };
@@ -52,25 +46,19 @@ export function addWeekends(api: Api, services: Services): void {
 
   api.patch(
     '/weekends/:id',
-    {
-      config,
-      schema: {
-        summary: 'Edit a weekend',
-        params,
-        body: weekendEditSchema,
-        response: { 200: weekendSchema },
-      },
-    },
+    forOffice({
+      summary: 'Edit a weekend',
+      params,
+      body: weekendEditSchema,
+      response: { 200: weekendSchema },
+    }),
     ({ viewer, params: { id }, body }) =>
       inTransaction(db, (trx) => editWeekend(services, trx, viewer, id, body)),
   );
 
   api.delete(
     '/weekends/:id',
-    {
-      config,
-      schema: { summary: 'Delete a weekend, and tell its people', params, response: { 200: doneSchema } },
-    },
+    forOffice({ summary: 'Delete a weekend, and tell its people', params, response: { 200: doneSchema } }),
     async ({ viewer, params: { id } }) => {
       await inTransaction(db, (trx) => deleteWeekend(services, trx, viewer, id));
       return DONE;
@@ -79,15 +67,12 @@ export function addWeekends(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/copy',
-    {
-      config,
-      schema: {
-        summary: 'Copy a weekend into a draft',
-        params,
-        body: weekendCopySchema,
-        response: { 201: weekendSchema },
-      },
-    },
+    forOffice({
+      summary: 'Copy a weekend into a draft',
+      params,
+      body: weekendCopySchema,
+      response: { 201: weekendSchema },
+    }),
     ({ viewer, params: { id }, body: { clientId, ...copy } }, reply) => {
       reply.code(201);
       const write = { ...viewer, userId: viewer.accountId, action: `copy weekend ${id}`, clientId };
@@ -97,23 +82,17 @@ export function addWeekends(api: Api, services: Services): void {
 
   api.get(
     '/zones',
-    {
-      config: { access: 'account' },
-      schema: { summary: 'The rules of every time zone', response: { 200: zoneTableSchema } },
-    },
+    forAccount({ summary: 'The rules of every time zone', response: { 200: zoneTableSchema } }),
     zoneTable,
   );
 
   api.get(
     '/airports',
-    {
-      config,
-      schema: {
-        summary: 'Find airports by code, name or city',
-        querystring: z.object({ search: requiredText(80, 'Enter a code, a name or a city.') }),
-        response: { 200: z.array(airportSchema) },
-      },
-    },
+    forOffice({
+      summary: 'Find airports by code, name or city',
+      querystring: z.object({ search: requiredText(80, 'Enter a code, a name or a city.') }),
+      response: { 200: z.array(airportSchema) },
+    }),
     async ({ query }) => (await import('../flightData/airports')).searchAirports(query.search),
   );
 }
