@@ -115,6 +115,12 @@ test('a delay shows the traveller and the office the same break, and Fix mends i
     /Flight to Bologna is likely missed: 10 min to connect, was 1 h 5/,
   ]);
 
+  await office.put(statusOf(first), { status: 'delayed', departureEstimated: '2027-05-13T07:45' });
+  await button(page, /^Fix: .* is at risk/).click();
+  await expect(button(page, 'A new flight')).toBeVisible();
+  await screenshot(page, 'journey-at-risk');
+  await page.goBack();
+
   await office.delete(statusOf(first));
   await office.put(statusOf(second), { status: 'delayed', departureEstimated: '2027-05-13T12:50' });
   await device.context.clock.setSystemTime('2027-05-13T13:40+02:00');

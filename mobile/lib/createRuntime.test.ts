@@ -2,6 +2,7 @@ import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
 import { DAY_MS, toInstant } from '@crew-travel/contract/time/time';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { selectIsExpired } from '@/store/selectors';
 import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
@@ -108,6 +109,19 @@ describe('reads', () => {
     await expect(slow).rejects.toMatchObject({ code: 'scopeClosed' });
     await phone.app.vault(scope).write('late', true);
     expect(await phone.device.keys()).toEqual([]);
+  });
+
+  test('a plan fetched in the background counts as shown only once the app is open', async () => {
+    const shown = async () => (await fetchTrip())?.changeLog.at(-1)?.shown;
+    const { currentState } = AppState;
+    await signIn(ilka);
+    try {
+      AppState.currentState = 'background';
+      await soon(async () => expect(await shown()).toBe('sent'));
+    } finally {
+      AppState.currentState = currentState;
+    }
+    await soon(async () => expect(await shown()).toBe('held'));
   });
 
   test('View as stores nothing and queues nothing', async () => {

@@ -69,7 +69,8 @@ export function oneForEachCause(findings: Finding[]): Finding[] {
       .join(' '),
     userIds: distinct(all.flatMap(({ userIds }) => userIds)),
     itemIds: distinct(all.flatMap(({ itemIds }) => itemIds)),
-    fixes: fixesOfAll(all),
     roomIds: distinct(all.flatMap(({ roomIds }) => roomIds)),
+    ...(all.some(({ vehicleIds }) => vehicleIds) && { vehicleIds: distinct(all.flatMap(({ vehicleIds = [] }) => vehicleIds)) }),
+    fixes: fixesOfAll(all),
   }));
 }

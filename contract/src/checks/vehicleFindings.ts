@@ -1,11 +1,11 @@
-import { endZoneOf } from '../journey/steps';
+import { endOf, endZoneOf, plannedEndOf } from '../journey/steps';
 import type { Plan, PlanVehicle } from '../plan/plan';
 import { aboard, ridersOf } from '../plan/vehicleFields';
 import { counted } from '../text/counts';
 import { instantInWords, toInstant } from '../time/time';
 import { canTake, SIDES, type AirportCall, type Side, type TravelOf } from '../vehicles/groundTravel';
 import { byVehicleName } from '../vehicles/vehicleMoves';
-import { groupedBy, listInWords, type Finding, type NameOf } from './finding';
+import { groupedBy, landingOf, listInWords, type Finding, type NameOf } from './finding';
 
 interface Knowledge {
   nameOf: NameOf;
@@ -39,8 +39,10 @@ function misfits(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowled
     const [{ own }] = riders;
     const userIds = riders.map(({ userId }) => userId);
     const who = `${listInWords(userIds.map(nameOf).sort())} ${verb}${userIds.length === 1 ? 's' : ''}`;
+    const delayed = [own.flight, theirs.flight].find((flight) => endOf(flight) > plannedEndOf(flight));
     return {
       kind: 'flightsDoNotFit',
+      cause: side === 'arrival' && delayed ? landingOf(delayed.item) : undefined,
       key: ['flightsDoNotFit', id, own.atMs, theirs.atMs, ...userIds].join(' '),
       message: `${who} ${callInWords(own, side)}, but ${nameOf(driverId)}, who drives ${name}, ${verb}s ${callInWords(theirs, side)}.`,
       userIds: [...userIds, driverId],

@@ -7,6 +7,7 @@ import {
   goesToAirport,
   goesToHotel,
   namesAirport,
+  namesEndOfRide,
   namesVenue,
   soundsLikeBase,
   soundsLikeDeparture,
@@ -82,7 +83,12 @@ export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding)
   if (isPlainlyAtVenue(step, approach)) return true;
   if (namesAirport({ title: '', location: item.location }, last.item.to, findAirport)) return true;
   const isTooLateToSetOff = first.plannedStartMs - plannedEndOf(step) < SETTING_OFF_MS.least;
-  if (isDuty(step)) return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leadMs > SETTING_OFF_MS.most);
+  if (isDuty(step)) {
+    const aheadMinutes = offsetMinutes(plannedStartMs, item.startZone) - offsetMinutes(plannedStartMs, first.item.startZone);
+    // Its time may have been meant on the clock at home.
+    const leastLeadMs = leadMs - Math.max(0, aheadMinutes) * MINUTE_MS;
+    return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leastLeadMs > SETTING_OFF_MS.most);
+  }
 
   // A transfer that was left behind when the flight moved leaves the landing unmet.
   if (!unmet) return false;
@@ -92,5 +98,7 @@ export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding)
   // Without the airport's name, "Taxi to Heathrow" would pass for one.
   const origin = findAirport?.(leaves.item.from ?? '');
   if (!origin) return false;
-  return plannedStartMs < unmet.missedWorkMs || !sameClocks(plannedStartMs, item.startZone, origin.zone);
+  if (plannedStartMs < unmet.missedWorkMs) return true;
+  const startsElsewhere = item.location !== '' && !namesEndOfRide(item);
+  return !startsElsewhere && !sameClocks(plannedStartMs, item.startZone, origin.zone);
 }

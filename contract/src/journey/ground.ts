@@ -13,7 +13,7 @@ import {
   plannedEndOf,
   type Step,
 } from './steps';
-import { goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeBase } from './wordSigns';
+import { goalOf, goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeBase } from './wordSigns';
 
 // What a person's flights mean for their steps on the ground.
 
@@ -122,7 +122,7 @@ function wasToCatch(
 ): boolean {
   if (goesToAirport(item)) return true;
   if (plannedStartMs - first.startMs > 4 * MEETS_WITHIN_MS) return false;
-  const isBehind = leavesHotel(item) || namesAirport(item, first.item.from, findAirport);
+  const isBehind = leavesHotel(item) || namesAirport({ title: goalOf(item.title), location: item.location }, first.item.from, findAirport);
   return isBehind && !soundsLikeBase(item) && !namesAirport(item, last.item.to, findAirport);
 }
 

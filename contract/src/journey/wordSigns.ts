@@ -39,6 +39,7 @@ const isMetThere = saying(`${anyOf('accueil|prise en charge|arrivee|arrivo|ritir
 
 export const goesToAirport = (item: Worded): boolean => namesAirportAsGoal(item) && !isMetThere(item);
 export const goesToHotel = saying(TO + HOTEL, `${AIRPORT} ?- ?${HOTEL}`);
+export const namesEndOfRide = saying(AIRPORT, HOTEL);
 export const leavesHotel = saying(FROM + HOTEL, `${HOTEL} ${TO}`, anyOf('lobby'));
 export const isHireCar = saying(
   anyOf(
@@ -68,6 +69,10 @@ export const soundsOverland = saying(
     'lkw|zug|bahn|fahre|camion|camiao|treno?|trein|traghetto|vrachtwagen',
   ),
 );
+
+const GOAL = new RegExp(`${TO}.*`);
+/** The part of a title that says where it goes. */
+export const goalOf = (title: string): string => GOAL.exec(foldText(title))?.[0] ?? '';
 
 const SAID_OF_ANY_AIRPORT = new Set(['airport', 'international', 'regional', 'municipal', 'city', 'field']);
 const wordsOf = (text: string): string[] => foldText(text).split(/[^a-z0-9]+/);
