@@ -67,7 +67,7 @@ beforeEach(async () => {
   weekendId = (await office.call('POST', '/weekends', weekend)).id;
   const item = { type: 'callTime', title: 'Lobby call', startAt, assigneeIds: [ilka.user.id] };
   await office.call('POST', `/weekends/${weekendId}/itinerary`, item);
-  phone = await new TestPhone(server.url, [noteKind]).start();
+  phone = await new TestPhone(server.url, [noteKind, claimKind]).start();
 });
 
 describe('reads', () => {
@@ -111,17 +111,19 @@ describe('reads', () => {
     expect(await phone.device.keys()).toEqual([]);
   });
 
-  test('a plan fetched in the background counts as shown only once the app is open', async () => {
-    const shown = async () => (await fetchTrip())?.changeLog.at(-1)?.shown;
-    const { currentState } = AppState;
+  test.each([
+    ['background', 'sent'],
+    ['active', 'held'],
+  ] as const)('a plan fetched while the app is %s counts as %s', async (state, shown) => {
+    const base = `/weekends/${weekendId}`;
+    AppState.currentState = state;
     await signIn(ilka);
-    try {
-      AppState.currentState = 'background';
-      await soon(async () => expect(await shown()).toBe('sent'));
-    } finally {
-      AppState.currentState = currentState;
-    }
-    await soon(async () => expect(await shown()).toBe('held'));
+    const [call] = (await fetchTrip())!.items;
+    await soon(async () =>
+      expect(await office.call('GET', `${base}/receipts`)).toMatchObject([{ state: 'onPhone' }]),
+    );
+    await office.call('PATCH', `${base}/itinerary/${call!.id}`, { location: 'Car park' });
+    expect((await fetchTrip())?.changeLog[0]?.shown).toBe(shown);
   });
 
   test('View as stores nothing and queues nothing', async () => {

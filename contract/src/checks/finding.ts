@@ -70,7 +70,9 @@ export function oneForEachCause(findings: Finding[]): Finding[] {
     userIds: distinct(all.flatMap(({ userIds }) => userIds)),
     itemIds: distinct(all.flatMap(({ itemIds }) => itemIds)),
     roomIds: distinct(all.flatMap(({ roomIds }) => roomIds)),
-    ...(all.some(({ vehicleIds }) => vehicleIds) && { vehicleIds: distinct(all.flatMap(({ vehicleIds = [] }) => vehicleIds)) }),
+    ...(all.some(({ vehicleIds }) => vehicleIds) && {
+      vehicleIds: distinct(all.flatMap(({ vehicleIds = [] }) => vehicleIds)),
+    }),
     fixes: fixesOfAll(all),
   }));
 }

@@ -154,9 +154,22 @@ describe('a sound plan has no finding', () => {
     ],
     ['home by road, with no end', [out, call, item('transfer', 'Rückfahrt mit LKW', '16 20:00')]],
     ['driving home as a duty', [out, call, item('other', 'Drive the truck back', '17 08:00', '18 20:00')]],
-    ['a bus from a place of its own', [item('transfer', 'Bus', '13 11:30', undefined, { location: 'Brackley' }), flight('LHR-BLQ', '13 14:10', '13 17:25'), home]],
-    ['setting off on an event day', [item('callTime', 'Leave Brackley', '14 03:00'), flight('LHR-BLQ', '14 09:00', '14 12:15'), home]],
-    ['a coach that is named after the flight it meets', [out, home, item('transfer', 'Bologna flight coach', '17 13:10')]],
+    [
+      'a bus from a place of its own',
+      [
+        item('transfer', 'Bus', '13 11:30', undefined, { location: 'Brackley' }),
+        flight('LHR-BLQ', '13 14:10', '13 17:25'),
+        home,
+      ],
+    ],
+    [
+      'setting off on an event day',
+      [item('callTime', 'Leave Brackley', '14 03:00'), flight('LHR-BLQ', '14 09:00', '14 12:15'), home],
+    ],
+    [
+      'a coach that is named after the flight it meets',
+      [out, home, item('transfer', 'Bologna flight coach', '17 13:10')],
+    ],
     ['home with the truck', [out, call, item('transfer', 'Truck', '17 06:00', '18 18:00')]],
     [
       'no landing time, and no transfer until morning',
@@ -399,7 +412,15 @@ test('a delay that leaves five minutes to a call, and two cars without their dri
     item('callTime', 'Set-up', '13 17:20', undefined, drivers),
     { ...home, assigneeIds: ['ada', 'ben', 'ilka', 'zoe'] },
   ];
-  const car = (id, riderId) => ({ id, name: id, seats: 4, driverIds: [id], riderIds: [riderId], pickUp: null, dropOff: null });
+  const car = (id, riderId) => ({
+    id,
+    name: id,
+    seats: 4,
+    driverIds: [id],
+    riderIds: [riderId],
+    pickUp: null,
+    dropOff: null,
+  });
   const plan = { ...imola(items), vehicles: [car('ada', 'ilka'), car('ben', 'zoe')] };
   expect(check(plan, [statusOf(out, 'delayed', '13 14:00')])).toMatchObject([
     { kind: 'beforeArrival', userIds: ['ada', 'ben', 'ilka', 'zoe'], vehicleIds: ['ada', 'ben'] },

@@ -84,7 +84,8 @@ export function isAtFarEnd(step: Step, approach: Approach, unmet?: UnmetLanding)
   if (namesAirport({ title: '', location: item.location }, last.item.to, findAirport)) return true;
   const isTooLateToSetOff = first.plannedStartMs - plannedEndOf(step) < SETTING_OFF_MS.least;
   if (isDuty(step)) {
-    const aheadMinutes = offsetMinutes(plannedStartMs, item.startZone) - offsetMinutes(plannedStartMs, first.item.startZone);
+    const aheadMinutes =
+      offsetMinutes(plannedStartMs, item.startZone) - offsetMinutes(plannedStartMs, first.item.startZone);
     // Its time may have been meant on the clock at home.
     const leastLeadMs = leadMs - Math.max(0, aheadMinutes) * MINUTE_MS;
     return leadMs < SETTING_OFF_MS.least || (isOnEventDay && leastLeadMs > SETTING_OFF_MS.most);

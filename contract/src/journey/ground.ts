@@ -122,7 +122,9 @@ function wasToCatch(
 ): boolean {
   if (goesToAirport(item)) return true;
   if (plannedStartMs - first.startMs > 4 * MEETS_WITHIN_MS) return false;
-  const isBehind = leavesHotel(item) || namesAirport({ title: goalOf(item.title), location: item.location }, first.item.from, findAirport);
+  const isBehind =
+    leavesHotel(item) ||
+    namesAirport({ title: goalOf(item.title), location: item.location }, first.item.from, findAirport);
   return isBehind && !soundsLikeBase(item) && !namesAirport(item, last.item.to, findAirport);
 }
 
