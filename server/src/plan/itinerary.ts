@@ -7,7 +7,7 @@ import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip
 import { toInstant } from '@crew-travel/contract/time/time';
 import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
 import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
-import type { PlanReading } from './planReading';
+import type { PlanReading, SharedFacts } from './planReading';
 import type { RecordStamp } from './planStore';
 
 /** For a record that exists only in a draft. */
@@ -16,26 +16,22 @@ const UNPUBLISHED = { version: 0, updatedAt: toInstant(0) };
 /** What a reading must hold for its items to be listed. */
 type Listing = Pick<PlanReading, 'plan' | 'stampOf' | 'statusByItem' | 'namesInOrder'>;
 
-/** An entry, with its people and status. The reader is not their own companion. */
-function listed(
-  listing: Listing,
-  entry: Entry,
-  assigneeIds: string[],
-  stamp: RecordStamp | undefined,
-  readerId?: string,
-): ItineraryItem {
+function factsOf(listing: Listing, id: string, assigneeIds: string[], stamp?: RecordStamp): SharedFacts {
   const { version, updatedAt } = stamp ?? UNPUBLISHED;
-  const others = listing.namesInOrder(assigneeIds.filter((id) => id !== readerId));
   return {
     weekendId: listing.plan.weekend.id,
     assigneeIds,
-    flightStatus: listing.statusByItem.get(entry.id) ?? null,
+    flightStatus: listing.statusByItem.get(id) ?? null,
     version,
     updatedAt,
-    companions: others.map((displayName) => ({ displayName })),
-    // Last, because adding fields after a leading spread is several times slower.
-    ...entry,
+    companions: listing.namesInOrder(assigneeIds).map((displayName) => ({ displayName })),
   };
+}
+
+function listed(entry: Entry, facts: SharedFacts, companions = facts.companions): ItineraryItem {
+  const { weekendId, assigneeIds, flightStatus, version, updatedAt } = facts;
+  // One spread, and last: adding fields after a leading spread is several times slower.
+  return { weekendId, assigneeIds, flightStatus, version, updatedAt, companions, ...entry };
 }
 
 export function personalItinerary(
@@ -43,23 +39,26 @@ export function personalItinerary(
   userId: string,
   { entries, stays, vehicles }: PersonalPlan,
 ): ItineraryItem[] {
+  const { itemById, sharedFacts, stampOf } = reading;
+  const ownName = reading.nameOf(userId);
+
+  function factsFor({ id, stay }: Entry): SharedFacts {
+    const item = itemById.get(id);
+    if (item) {
+      const facts = factsOf(reading, id, item.assigneeIds, stampOf('item', id));
+      sharedFacts.set(id, facts);
+      return facts;
+    }
+    // A pick-up or a check-in carries the version of its car or room.
+    const car = vehicles.find((own) => HANDOVERS.some((edge) => id === `${own.id}-${edge}`));
+    const bed = stay && stays.find((own) => id.startsWith(own.hotelId) && stay.date === own[stay.edge]);
+    return factsOf(reading, id, [userId], car ? stampOf('vehicle', car.id) : stampOf('room', bed?.roomId ?? ''));
+  }
+
   return entries.map((entry) => {
-    const { id, stay } = entry;
-    const vehicle = vehicles.find((own) => HANDOVERS.some((edge) => id === `${own.id}-${edge}`));
-    if (vehicle) return listed(reading, entry, [userId], reading.stampOf('vehicle', vehicle.id), userId);
-    if (!stay)
-      return listed(
-        reading,
-        entry,
-        reading.itemById.get(id)!.assigneeIds,
-        reading.stampOf('item', id),
-        userId,
-      );
-    // A check-in or check-out carries the version of its room.
-    const own = stays.find(
-      (candidate) => id.startsWith(candidate.hotelId) && stay.date === candidate[stay.edge],
-    );
-    return listed(reading, entry, [userId], reading.stampOf('room', own?.roomId ?? ''), userId);
+    const facts = sharedFacts.get(entry.id) ?? factsFor(entry);
+    const own = facts.companions.findIndex(({ displayName }) => displayName === ownName);
+    return listed(entry, facts, facts.companions.toSpliced(own, 1));
   });
 }
 
@@ -69,8 +68,8 @@ export function withRoommateNames({ nameOf }: PlanReading, stay: BareStay): Stay
 }
 
 export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
-  const shared = listed(listing, entryOf(item), item.assigneeIds, listing.stampOf('item', item.id));
-  return { ...shared, ...pick(item, namesOf(OFFICE_FIELDS)) };
+  const facts = factsOf(listing, item.id, item.assigneeIds, listing.stampOf('item', item.id));
+  return Object.assign(listed(entryOf(item), facts), pick(item, namesOf(OFFICE_FIELDS)));
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */
@@ -91,7 +90,7 @@ export async function wholeItinerary(reading: PlanReading): Promise<ItineraryIte
     }
   }
   const stays = await mapYielding(stayItems.values(), ({ entry, roomId, userIds }) =>
-    listed(reading, entry, userIds, reading.stampOf('room', roomId)),
+    listed(entry, factsOf(reading, entry.id, userIds, reading.stampOf('room', roomId))),
   );
   const all = stays
     .concat(await mapYielding(items, (item) => officeItem(reading, item)))

@@ -2,6 +2,7 @@ import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { personalPlans, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { partyOf, recordCount } from '@crew-travel/contract/plan/planRecords';
+import type { Entry, ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
@@ -13,6 +14,9 @@ import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
+/** What an itinerary adds to an entry. It is the same for all of an item's people, but that nobody is their own companion. */
+export type SharedFacts = Omit<ItineraryItem, keyof Entry>;
+
 /** A weekend as it stood at one moment, with all that is needed to answer any of its readers. Never edit it. */
 export interface PlanReading extends StoredPlan {
   records: LoadedRecords;
@@ -21,6 +25,8 @@ export interface PlanReading extends StoredPlan {
   itemById: Map<string, PlanItem>;
   statusByItem: Map<string, FlightStatus>;
   revisions: Map<string, number>;
+  /** By item, filled in as each is first read. */
+  sharedFacts: Map<string, SharedFacts>;
   partOf(userId: string): PersonalPlan;
   nameOf(userId: string): string;
   /** Of some of the party. */
@@ -51,6 +57,7 @@ async function readPlan(
     itemById: new Map(plan.items.map((item) => [item.id, item])),
     statusByItem: await flightStatusByItem(db, plan),
     revisions: await revisionByPerson(db, weekendId),
+    sharedFacts: new Map(),
     partOf: personalPlans(plan),
     nameOf,
     namesInOrder: nameSorter(party, nameOf),
