@@ -15,10 +15,10 @@ import { addPeople } from './people/routes';
 import { addPlan } from './plan/routes';
 import type { Api } from './platform/api';
 import type { Services } from './platform/services';
-import { addReadiness } from './checks/routes';
+import { addChecks } from './checks/routes';
 import { addRooms } from './rooms/routes';
 import { addVehicles } from './vehicles/routes';
-import { addSheets } from './imports/routes';
+import { addImports } from './imports/routes';
 import { addWeekends } from './weekends/routes';
 
 /** Each adds its routes, jobs, listeners and socket events. */
@@ -28,13 +28,13 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addWeekends,
   addPlan,
   addParty,
-  addReadiness,
+  addChecks,
   addAttention,
   addNotifications,
   addFlights,
   addCalendar,
   addHandouts,
-  addSheets,
+  addImports,
   addRooms,
   addVehicles,
   addChat,

@@ -55,7 +55,6 @@ export const planHolderSchema = z.object({
   /** The unacknowledged change that matters first. */
   soonest: z.object({ at: instantSchema, words: z.string() }).nullable(),
 });
-export type PlanHolder = z.infer<typeof planHolderSchema>;
 
 /** `POST /weekends/:id/receipts/remind` */
 export const remindSchema = z.object({

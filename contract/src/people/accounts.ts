@@ -70,7 +70,6 @@ export type ServerOffer = z.infer<typeof serverOfferSchema>;
 
 /** `POST /auth/reset-password` */
 export const linkPasswordSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
-export type LinkPassword = z.infer<typeof linkPasswordSchema>;
 
 /** `POST /auth/accept-invite` */
 export const inviteAcceptanceSchema = linkPasswordSchema.extend({ sharedPhone: phoneSchema.optional() });

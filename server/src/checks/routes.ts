@@ -13,7 +13,7 @@ import { listPlanHolders } from './planHolders';
 import { remindOfPlan } from './remind';
 
 /** What tells the office that a weekend is ready: the plan check, and who has the plan. */
-export function addReadiness(api: Api, services: Services): void {
+export function addChecks(api: Api, services: Services): void {
   const { db } = services;
   const params = idParamsSchema;
   const done = { 200: doneSchema };

@@ -1,10 +1,9 @@
-import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import { wordsOfClaim } from '@crew-travel/contract/paperwork/claimSearch';
 import type { Expense, ExpenseQuery } from '@crew-travel/contract/paperwork/expenses';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
 import type { Viewer } from '../access/viewer';
 import type { OutgoingSheet } from '../imports/files/writeSheet';
-import { namesOfTeam } from '../people/peopleList';
+import { namerOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import { listExpenses } from './expenseRows';
 
@@ -14,8 +13,7 @@ export async function claimSheet(
   viewer: Viewer,
   { search, ...query }: ExpenseQuery & { search?: string },
 ): Promise<OutgoingSheet> {
-  const names = await namesOfTeam(db, viewer.teamId);
-  const nameOf = (userId: string): string => names.get(userId) ?? FORMER_MEMBER;
+  const nameOf = await namerOfTeam(db, viewer.teamId);
   const columns: Record<string, (claim: Expense) => string> = {
     Person: ({ userId }) => nameOf(userId),
     'Spent on': ({ spentOn }) => spentOn,

@@ -7,7 +7,7 @@ import { forgetStaffRow } from './importer/habits';
 import { followImports } from './importer/memory';
 import { addImportRoutes } from './importRoutes';
 
-export function addSheets(api: Api, services: Services): void {
+export function addImports(api: Api, services: Services): void {
   services.events.on('planChanged', async (trx, change) => {
     await followImports(trx, change);
     await hintDocumentOwners(services, trx, change);

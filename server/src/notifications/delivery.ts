@@ -10,7 +10,7 @@ import { driverPrefix } from './driverPrefix';
 import { cutToBytes, MAX_BODY_BYTES, MAX_TITLE_BYTES, PUSH_LIFE_SECONDS, type OutgoingPush } from './gateway';
 import { gatewayFor } from './gateways';
 import { composePush, jobThrough, mailWithoutPush, type NotificationJob, type Push } from './notify';
-import { waitForTurn } from './pacing';
+import { pacingDelayMs } from './pacing';
 import { reachOf, wantsNews } from './reach';
 import type { StoredDevice } from './tables';
 import { ledByUnfetchedNews } from './unfetchedNews';
@@ -79,7 +79,7 @@ async function deliverPush(services: Services, job: NotificationJob, signal: Abo
   const gateway = device && gatewayFor(services, device.platform);
   const push = gateway && (await pushOf(services, job));
   if (!device || !gateway || !push) return;
-  const delayMs = job.paced ? await waitForTurn(services, device) : 0;
+  const delayMs = job.paced ? await pacingDelayMs(services, device) : 0;
   if (delayMs > 0)
     return inTransaction(db, (trx) => jobs.add(trx, jobThrough(device.platform, { ...job, delayMs })));
 

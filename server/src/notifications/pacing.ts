@@ -8,7 +8,7 @@ const THEN_EVERY_MS = 5 * MINUTE_MS;
 const AFTER_A_RACE_MS = 1000;
 
 /** Spends one of the device's paced pushes and gives 0, or gives how long to wait for the next. */
-export async function waitForTurn(
+export async function pacingDelayMs(
   { db, clock }: Services,
   { token, pacedUntil }: StoredDevice,
 ): Promise<number> {

@@ -52,7 +52,12 @@ export function personalItinerary(
     // A pick-up or a check-in carries the version of its car or room.
     const car = vehicles.find((own) => HANDOVERS.some((edge) => id === `${own.id}-${edge}`));
     const bed = stay && stays.find((own) => id.startsWith(own.hotelId) && stay.date === own[stay.edge]);
-    return factsOf(reading, id, [userId], car ? stampOf('vehicle', car.id) : stampOf('room', bed?.roomId ?? ''));
+    return factsOf(
+      reading,
+      id,
+      [userId],
+      car ? stampOf('vehicle', car.id) : stampOf('room', bed?.roomId ?? ''),
+    );
   }
 
   return entries.map((entry) => {
