@@ -39,17 +39,21 @@ const TERMINAL =
   /\b(?:(?:[Tt]erminal|TERMINAL|Aerogare|AEROGARE):? {1,2}T?(\d[A-Z]?|[A-Z]{1,2}|North|South)|T(\d[A-Z]?))(?![\w:]|\.\d)/g;
 const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
 const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
+const ROUTE_MARK = /^[)\]]? ?(?:-{1,2}>?|[>→➔✈]) ?[([]?$/;
 const STEPS_FROM_LABEL: Record<Role, number> = { departure: 16, arrival: 16, other: 7, paperwork: 6 };
 
 /** Labels with no value between them, such as the headings of a table. */
 function runsOf(scanner: Scanner, labels: Found<Role>[], values: Span[]): Found<Role>[][] {
+  // "Departure date" and "Departure time" head one clock, and "Boarding" and "Gate closes" two.
+  const areTwoColumns = (a: Found<Role>, b: Span): boolean =>
+    a.value === 'other' && scanner.plain.slice(a.end, b.start).includes('  ');
   const runs: Found<Role>[][] = [];
   for (const label of labels) {
     const run = runs.at(-1) ?? [];
     const last = run.at(-1);
     if (!last || countWithin(values, last.end, label.start) > 0 || scanner.distance(last, label) > 6)
       runs.push([label]);
-    else if (last.value === label.value) run[run.length - 1] = label;
+    else if (last.value === label.value && !areTwoColumns(last, label)) run[run.length - 1] = label;
     else run.push(label);
   }
   return runs;
@@ -116,6 +120,20 @@ function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
   }
 }
 
+/** "London - Prague" says which way it goes. A longer chain names each stop as both ends. */
+function markRoutes({ scanner, places }: Clues): void {
+  const leadsOn = (index: number): boolean => {
+    const [from, to] = [places[index], places[index + 1]];
+    return !!from && !!to && ROUTE_MARK.test(scanner.plain.slice(from.end, to.start));
+  };
+  places.forEach((from, index) => {
+    const to = places[index + 1];
+    if (!to || !leadsOn(index) || leadsOn(index - 1) || leadsOn(index + 1)) return;
+    from.role ??= 'departure';
+    to.role ??= 'arrival';
+  });
+}
+
 function giveRoles(clues: Clues): void {
   const { scanner, times, dates, places, flights } = clues;
   for (const place of places) {
@@ -169,6 +187,7 @@ export function takeClues(scanner: Scanner, near: string): Clues {
     places: takePlaces(scanner),
   };
   giveRoles(clues);
+  markRoutes(clues);
   repeatRows(clues);
   const isOfFlight = ({ role }: Clue<unknown>): boolean => role !== 'other' && role !== 'paperwork';
   return { ...clues, times: clues.times.filter(isOfFlight), dates: clues.dates.filter(isOfFlight) };

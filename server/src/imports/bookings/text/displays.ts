@@ -21,6 +21,9 @@ const NOT_A_FLIGHT = /^\d{1,3} ?\.? {1,2}(?:HHL|HTL|HHT|CCR|CAR|TRN) /;
 const CLOCK = /(?<![\w/])([#*¥+-]?)(\d{3,4})([APNM]?)(?: ?([+#¥‡|-])(\d)?(?!\d))?(?![\w/])/g;
 const NAME =
   /(?<![\w./])\d{1,3}\. ?(?:I\/)?(\d{0,2})([A-Z][A-Z' -]{0,50}(?:\/(?:[A-Z'-]| (?! )){1,50}){1,9})/g;
+/** "HK 12C NA 1.1 FERRAN/ZOE" */
+const SEAT_AND_NAME =
+  /(?:^|\b[A-Z]{2} {1,2})(\d{1,3}[A-L])\b(?:.{0,24}\d\.\d {0,2}|.{0,24} {2})([A-Z][A-Z' -]{0,50}\/.*)/;
 const AIRLINE_REFERENCE = /(?:\/DC[A-Z\d]{2}\*|\b[A-Z\d]{2}[/*])([A-Z\d]{5,8})\b/;
 /** Amadeus ends its heading with the agent's reference, Galileo starts with it, and Sabre gives it a line. */
 const AGENT_REFERENCE =
@@ -53,7 +56,8 @@ function namesIn(line: string): string[] {
 /** Several may be pasted one after another. Each starts at its heading, or at its first name. */
 function splitDisplays(text: string): Display[] {
   const displays: Display[] = [{ lines: [], names: [], flights: [] }];
-  const lines = text.split('\n').map((line) => line.slice(0, 400));
+  // Sabre wraps a long segment before the airline's reference.
+  const lines = text.replaceAll('\n/DC', ' /DC').split('\n').map((line) => line.slice(0, 400));
   lines.forEach((line, index) => {
     const isFirstName = (candidate = ''): boolean =>
       /^1\.(?: ?\d{0,2}[A-Z][A-Z' -]{1,50}\/[A-Z]{2})/.test(candidate) &&
@@ -68,13 +72,20 @@ function splitDisplays(text: string): Display[] {
     if (flight) display?.flights.push(flight);
     else if (display?.flights.length === 0) display.names.push(...namesIn(line));
   });
+  // Amadeus repeats the heading above the airlines' references.
+  displays.forEach(({ flights, lines: own }, index) => {
+    const above = displays[index - 1];
+    if (flights.length === 0 && above?.lines.includes(own[0] ?? '')) above.lines = [...above.lines, ...own];
+  });
   return displays.filter(({ flights }) => flights.length > 0);
 }
 
 function timesIn(rest: string, departureDate: string | null): Partial<Segment> {
-  // Amadeus can put the time of check-in first, and an aircraft such as 320 after the date or the E.
+  // Amadeus can put the time of check-in first, and an aircraft such as 320 last.
   const [clocks = ''] = rest.split(/(?<=\d{3}[APNM]? {1,2}\S?\d{3}\S{0,4}) {1,2}(?=\d\d[A-Z]{3}|[A-Z*/])/, 1);
-  const [leaves, lands] = [...clocks.matchAll(CLOCK)].slice(0, 3).slice(-2);
+  const all = [...clocks.matchAll(CLOCK)];
+  const full = all.filter(([, , digits = '', half]) => digits.length === 4 || half);
+  const [leaves, lands] = (full.length > 1 ? full : all).slice(0, 3).slice(-2);
   if (!leaves || !lands) return {};
   const clock = ([, , digits = '', half = '']: RegExpExecArray): string | null =>
     readClock(
@@ -88,18 +99,20 @@ function timesIn(rest: string, departureDate: string | null): Partial<Segment> {
   return { departureTime: clock(leaves), arrivalTime: clock(lands), arrivalDate };
 }
 
-/** Amadeus: "BRULHR/12CN,P1/12DN,P2". Sabre: "BRULHR HK 12C NA 1.1 FERRAN/ZOE". */
+/** Amadeus: "BRULHR/12CN,P1/12DN,P2". The others give a route, and then a line for each seat. */
 function seatsByRoute({ lines, names }: Display): Map<string, string | null> {
   const seats = new Map<string, string | null>();
+  let pair: string | undefined;
   for (const line of lines) {
     const [, route, list = ''] = /\b(?:RQST|SEAT|NSST) .{0,12}\b([A-Z]{6})[/ ](.*)/.exec(line) ?? [];
     for (const [, seat, passenger] of list.matchAll(/\b(\d{1,3}[A-L])[A-Z]{0,2}\b(?:,P(\d+))?/g)) {
       const number = passenger ?? /\/P(\d+)$/.exec(list)?.[1] ?? (names.length === 1 ? 1 : 0);
       seats.set(`${route} ${names[Number(number) - 1]}`, seatOf(seat));
     }
-    const [, pair, seat, owner = ''] =
-      /\b([A-Z]{6}) {1,2}[A-Z]{2} {1,2}(\d{1,3}[A-L])\b.{0,24}\d\.\d {0,2}([A-Z].*)/.exec(line) ?? [];
-    if (pair) seats.set(`${pair} ${names.find((name) => isSamePerson(name, owner))}`, seatOf(seat));
+    pair = /\b\d\d[A-Z]{3} {1,2}([A-Z]{6})\b/.exec(line)?.[1] ?? pair;
+    const [, seat, owner] = SEAT_AND_NAME.exec(line) ?? [];
+    const name = owner && names.find((own) => isSamePerson(own, withoutTitle(owner)));
+    if (name) seats.set(`${pair} ${name}`, seatOf(seat));
   }
   return seats;
 }
@@ -111,6 +124,7 @@ function readDisplay(display: Display, near: string): Itinerary {
     .find(Boolean);
   const vendors = lines.flatMap((line) => [
     ...line.matchAll(/(?:VLOC-|^\d{1,2}\. ?)([A-Z\d]{2})\*([A-Z\d]{5,8})\b/g),
+    ...line.matchAll(/([A-Z\d]{2})\/([A-Z\d]{5,8})(?: +|$)/gy),
   ]);
   const byAirline = new Map(vendors.map(([, airline, code]) => [airline, code]));
   const seats = seatsByRoute(display);
@@ -178,8 +192,10 @@ function readDisplay(display: Display, near: string): Itinerary {
   });
 
   const confirmed = segments.filter(({ status }) => status === 'confirmed');
+  const headsSeats = (line: string): boolean =>
+    flights.some(({ groups: { number = '', from, to } = {} }) => line.endsWith(`${from}${to}`) && line.includes(number));
   const unread = lines.filter(
-    (line) => LIKE_A_SEGMENT.test(line) && !SEGMENT.test(line) && !/ \d\.\d/.test(line),
+    (line) => LIKE_A_SEGMENT.test(line) && !SEGMENT.test(line) && !headsSeats(line) && !/ \d\.\d/.test(line),
   );
   return {
     travellers: names,

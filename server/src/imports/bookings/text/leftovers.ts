@@ -5,7 +5,7 @@ import { isSamePlace, Precision } from './gazetteer';
 import type { Leg } from './legs';
 import { firstFrom, indexFrom, lastBefore, type Span } from './scanner';
 import type { Travellers } from './travellers';
-import { IN_UTC, NOT_A_CONFIRMATION } from './vocabulary';
+import { BY_LAND, IN_UTC, NOT_A_CONFIRMATION } from './vocabulary';
 
 // Signs, once the flights are read, that something was misread or left out.
 
@@ -99,6 +99,8 @@ export function leftoverDoubts(
       : [];
   if (request)
     doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
+  for (const leg of legs.filter((one) => BY_LAND.test(scanner.excerpt(one))))
+    doubts.push(unclear('flights', `${leg.fields.flightNumber ?? 'One leg'} may be a train or a coach.`));
   const isInUtc = (time: Span | undefined): boolean =>
     !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
   if (legs.length > 0 && (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))) {

@@ -198,6 +198,8 @@ function doubtsOf(
     if (time?.value.lacksHalf) doubts.push(unclear(field, `${scanner.written(time)} has no am or pm.`));
   });
   if (date?.value.doubt) doubts.push(unclear('departureDate', date.value.doubt, date.value.dates));
+  if (date && times[0]?.value.daysLater)
+    doubts.push(unclear('departureDate', `It leaves at ${scanner.written(times[0])}, which may be a later day.`));
   // "1 Jul - 5 Jul" is the whole trip.
   const rival = date && lastBefore(dates, date.start);
   if (
@@ -237,7 +239,9 @@ export function readLeg(
   const departureDate =
     dates[0]?.value.dates[0] ??
     (layout.date === 'before' ? connectingDate(clues, previous, places, departureTime) : null);
-  const daysLater = times[1]?.value.daysLater;
+  // Where both times have a "+1", each counts from the day on which the journey starts.
+  const [leavesLater, landsLater] = times.map((time) => time?.value.daysLater);
+  const daysLater = landsLater && landsLater - (leavesLater ?? 0);
   const arrivalDate =
     dates[1]?.value.dates[0] ?? (departureDate && daysLater ? addDays(departureDate, daysLater) : null);
   const when = { departureDate: departureDate ?? clues.near, departureTime, arrivalDate, arrivalTime };

@@ -22,8 +22,8 @@ const ABBREVIATIONS = new Set(
   ),
 );
 
-/** "Paris, FRA" is not Frankfurt. */
-const COUNTRIES = new Set(['FRA', 'AUS', 'CAN', 'IND', 'MEX', 'PER']);
+/** "Paris, FRA" is not Frankfurt, nor is "FRANCE" a flight from there to Nice. */
+const COUNTRIES = new Set(['FRANCE', 'FRA', 'AUS', 'CAN', 'IND', 'MEX', 'PER']);
 
 function namedPlaces(scanner: Scanner): Found<Place>[] {
   return scanner.take(PHRASE, ([phrase], span) => {
@@ -71,8 +71,8 @@ export function takePlaces(scanner: Scanner): Found<Place>[] {
     isAirportCode(scanner, code, span) ? code : null,
   );
   const joined = scanner
-    .take(/\b([A-Z]{3})([A-Z]{3})\b/g, ([, ...codes]) =>
-      codes.every((code) => REGULAR_AIRPORTS.has(code)) ? codes : null,
+    .take(/\b([A-Z]{3})([A-Z]{3})\b/g, ([word, ...codes]) =>
+      !COUNTRIES.has(word) && codes.every((code) => REGULAR_AIRPORTS.has(code)) ? codes : null,
     )
     .flatMap(({ start, value }) =>
       value.map((code, index) => ({ start: start + 3 * index, end: start + 3 * index + 3, value: code })),

@@ -4,9 +4,11 @@ import type { Clues } from './clues';
 import type { Leg } from './legs';
 import { firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
 import type { Travellers } from './travellers';
-import { OPERATED_BY_BEFORE, SEAT } from './vocabulary';
+import { BAGGAGE, OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 
 const MAX_STEPS_FROM_LABEL = 30;
+const FORMER_SEAT_BEFORE = /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
+const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
 
 export interface Seating {
   /** For each leg, by traveller. With nobody named, the key is null. */
@@ -22,18 +24,29 @@ export function seatOf(written: string | null | undefined): string | null {
   );
 }
 
-function findSeats({ scanner }: Clues): Found<string>[] {
-  const labels = scanner.find(SEAT, () => true);
+/** "30K" is also how tickets write 30 kg. Under headings for both, it is `unsure`. */
+function findSeats({ scanner }: Clues): { seats: Found<string>[]; unsure: string[] } {
+  const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
+  const unsure: string[] = [];
   let last: Span | undefined;
-  return scanner.find(/(?<![\w.]|\d[:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
+  const seats = scanner.find(/(?<![\w.]|\d[:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
     const label = lastBefore(labels, span.start);
     const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
     if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
     const leads = [label, last];
     if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) return null;
+    if (FORMER_SEAT_BEFORE.test(scanner.before(span, 30))) return null;
+    const bag = LIKE_KILOS.test(seat) && lastBefore(ofBags, span.start);
+    if (bag && scanner.distance(bag, span) <= MAX_STEPS_FROM_LABEL) {
+      const nearer = label && label.start > bag.start ? label : bag;
+      const isItsLabel = scanner.distance(nearer, span) <= 3;
+      if (!isItsLabel) unsure.push(seat);
+      if (!isItsLabel || nearer === bag) return null;
+    }
     last = span;
     return seatOf(seat);
   });
+  return { seats, unsure };
 }
 
 export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travellers): Seating {
@@ -42,14 +55,14 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
     item && scanner.lineOf(item) === scanner.lineOf(seat) && scanner.distance(item, seat) < 20
       ? item
       : undefined;
-  const seats = findSeats(clues);
+  const { seats, unsure } = findSeats(clues);
   const [first] = seats;
   const leadsItsName =
     !!first &&
     !onItsLine(lastBefore(mentions, first.start), first) &&
     !!onItsLine(firstFrom(mentions, first.end), first);
 
-  const seating: Seating = { byLeg: legs.map(() => new Map()), unplaced: [] };
+  const seating: Seating = { byLeg: legs.map(() => new Map()), unplaced: unsure };
   const byOwner = new Map<string | null, Found<string>[]>();
   for (const seat of seats) {
     const mention = leadsItsName ? firstFrom(mentions, seat.end) : lastBefore(mentions, seat.start);

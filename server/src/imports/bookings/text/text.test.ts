@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].flatMap(confirmations);
+const samples = Array.from({ length: 15 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -55,6 +55,14 @@ describe('confirmations', () => {
     const reading = await read('Dear Maren Holt,\nBA866 1 Jul LHR 08:45 BUD 12:15');
     expect(questionsOf(reading)).toEqual(['It is addressed to Maren Holt, and does not say who travels.']);
   });
+
+  it.each(['Copy sent to Nadia Brandt', 'Line manager: Nadia Brandt', 'Uzsakovas\nMaren Holt'])(
+    'puts nobody on the flight unasked for "%s" beneath the passengers',
+    async (aside) => {
+      const reading = await read(booking(`${aside}\nBA866 1 Jul LHR 08:45 BUD 12:15`));
+      expect(questionsOf(reading)).toEqual([expect.stringMatching(/away from the passengers/)]);
+    },
+  );
 
   it('asks about a reference whose label it does not know', async () => {
     const reading = await read('Uzsakymo kodas: HT4R8M\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15');

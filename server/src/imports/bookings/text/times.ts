@@ -101,7 +101,7 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
 export function takeBareTimes(scanner: Scanner): Found<WrittenTime>[] {
   return scanner.take(BARE, (match, span) => {
     const label = /([a-z.]{1,20}) ?[:#] {0,2}$/i.exec(scanner.before(span, 24))?.[1];
-    if (label && !/^(?:time|dep|arr|[se]t[ad])/i.test(label)) return null;
+    if (label && !/^(?:time|dep|arr)/i.test(label) && !FLIGHT_LABEL_BEFORE.test(`${label}:`)) return null;
     const time = timeOf(scanner, match, span);
     return time && { ...time, lacksHalf: false };
   });

@@ -1,11 +1,13 @@
 import { looseWords } from '@crew-travel/contract/people/nameForms';
-import { isSamePerson, nameMatcher } from '@crew-travel/contract/people/names';
+import { isSamePerson, nameMatcher, type NameMatch } from '@crew-travel/contract/people/names';
 import { foldText } from '@crew-travel/contract/text/matching';
+import { LRUCache } from 'lru-cache';
 import { distinct, unclear, type Doubt, type ReadingContext } from '../reading/reading';
 import { isDateWord } from './dates';
 import { placeCalled } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import {
+  BYSTANDER_ABOVE,
   BYSTANDER_BEFORE,
   GREETING_BEFORE,
   HEAD_COUNT,
@@ -25,6 +27,12 @@ export interface Travellers {
   passedOver: string[];
 }
 
+interface Roster {
+  /** Every word of the team's names. */
+  known: Set<string>;
+  match(typed: string): NameMatch<unknown>;
+}
+
 const WORD = "[A-Z][A-Za-z'-]{0,30}(?![\\w'-])";
 const PARTICLE = '(?:van|von|de|der|den|del|della|di|da|dos|du|la|le|ter|al|el|bin)';
 const WORDS = `${WORD}(?: (?:${PARTICLE} ){0,2}${WORD}){0,4}`;
@@ -40,6 +48,9 @@ const AS_ON_TICKETS =
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
 /** A label may come in two languages: "Billete/Ticket:". */
 const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
+/** A name that a label or a sentence leads up to is no entry in the list above it. */
+const WORDS_BEFORE = /[a-z]{2}(?: ?: {0,2}| )$/i;
+const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|und|et)\\b)[.: ]{0,4}`, 'gi');
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -117,8 +128,16 @@ function headingsIn(
   return first && isFamiliar(first) ? others.slice(end) : [];
 }
 
-function teamMentions(scanner: Scanner, team: string[], known: Set<string>): Found<string>[] {
-  const match = nameMatcher(team.map((displayName) => ({ displayName })));
+/** Every file and page of a drop is read for one team, and indexing it takes longer than reading a page. */
+const rosters = new LRUCache<string, Roster, string[]>({
+  max: 4,
+  memoMethod: (_key, _stale, { context: team }) => ({
+    known: new Set(team.flatMap(nameWords)),
+    match: nameMatcher(team.map((displayName) => ({ displayName }))),
+  }),
+});
+
+function teamMentions(scanner: Scanner, { known, match }: Roster): Found<string>[] {
   if (known.size === 0) return [];
   const isKnown = (span: Span): boolean => nameWords(scanner.written(span)).every((word) => known.has(word));
   return scanner.find(
@@ -159,11 +178,11 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
   const labels = scanner.find(TRAVELLER, (_, span) =>
     /\b(?:hotel|company|agency|airline) $/i.test(scanner.before(span, 10)) ? null : true,
   );
-  const known = new Set(team.flatMap(nameWords));
+  const roster = rosters.memo(JSON.stringify(team), { context: team });
   const lists = labels.map((label, index) =>
     listAfter(scanner, label, labels[index + 1]?.start ?? scanner.text.length),
   );
-  const headings = new Set(lists.flatMap((list) => headingsIn(scanner, list, known)));
+  const headings = new Set(lists.flatMap((list) => headingsIn(scanner, list, roster.known)));
   const listed = lists.flat().filter((name) => !headings.has(name));
   const isFree =
     (taken: Span[]) =>
@@ -181,26 +200,31 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     .map(({ value }) => value)
     .filter(isFree(formal));
   const marked = inOrder(formal, titled);
-  const ofTeam = teamMentions(scanner, team, known).filter(isFree(marked));
+  const ofTeam = teamMentions(scanner, roster).filter(isFree(marked));
   const all = scanner.remove(inOrder(marked, ofTeam));
 
   const isBystander = (name: Span): boolean =>
     BYSTANDER_BEFORE.test(scanner.before(name, 80)) ||
+    BYSTANDER_ABOVE.test(scanner.plain.slice(Math.max(0, name.start - 60), name.start)) ||
     SIGNATURE_AFTER.test(scanner.plain.slice(name.end, name.end + 60)) ||
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
   const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
+  const isBooker = ({ value }: Found<string>): boolean => bookers.some((booker) => isSamePerson(value, booker));
   const isBookerAside = (mention: Found<string>): boolean =>
-    mention.start < (formal[0]?.start ?? 0) && bookers.some((booker) => isSamePerson(mention.value, booker));
+    mention.start < (formal[0]?.start ?? 0) && isBooker(mention);
   const named = all.filter((mention) => inTheBody(mention) && !isBookerAside(mention));
   const names = people(named.length > 0 ? named : all.filter(isGreeted));
 
   const doubts: Doubt[] = [];
   const sure = people(formal.filter(inTheBody));
   const firstLabel = labels[0]?.start ?? 0;
-  const isInTheList = (mention: Span, index: number): boolean => {
+  const isInTheList = (mention: Found<string>, index: number): boolean => {
     const above = named[index - 1];
-    return mention.start > firstLabel && !!above && scanner.distance(above, mention) < 30;
+    // The office is named in most bookings, under any heading.
+    const reach = isBooker(mention) ? 5 : 30;
+    const isNear = mention.start > firstLabel && !!above && scanner.distance(above, mention) < reach;
+    return isNear && !WORDS_BEFORE.test(scanner.before(mention, 40, scanner.rest).replace(IN_A_LIST, ''));
   };
   const likely = [...sure, ...people(named.filter(isInTheList))];
   const strays =

@@ -56,7 +56,7 @@ export const OTHER_MOMENT =
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
   (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
-  (?<!carta d')imbarco, chiusura, chiude, entro, instappen, inchecken, sluit,
+  (?<!carta d')imbarco, accettazione, chiusura, chiude, entro, instappen, inchecken, sluit,
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
   anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) date, date of (?:booking|change|birth|purchase),
@@ -93,10 +93,17 @@ export const CONDITION = anyOf(
   'i',
 );
 
-/** Somebody asks for a flight, or takes a person off one. */
+/** Somebody asks for a flight, takes a person off one, or did not get as far as buying it. */
 export const NOT_A_CONFIRMATION =
   anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
-  (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`);
+  (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver),
+  (?:payment|card|booking) (?:was |has |has been |is )?(?:declined|refused|failed|unsuccessful|incomplete), (?:complete|finish|continue|resume) your (?:booking|purchase|search),
+  price alert, your (?:recent|saved) search, zahlung (?:ist |wurde )?(?:fehlgeschlagen|abgelehnt), paiement (?:a ete )?refuse, pago (?:ha sido )?rechazado, pagamento (?:rifiutato|recusado)`);
+/** Airlines sell trains and coaches under flight numbers. */
+export const BY_LAND = anyOf(
+  `train, rail(?:way)?, (?:bus|coach|central) station, by (?:bus|coach), (?:haupt)?bahnhof, hbf, zug, tgv, gare, estacion, tren, stazione, treno, centraal, trein`,
+  'i',
+);
 export const IN_UTC = /\btimes (?:are )?(?:shown )?(?:in )?\(?(?:UTC|GMT|Zulu)\b(?! ?[+-])/i;
 
 export const FORMER =
@@ -117,7 +124,9 @@ export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved) by|booker|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+export const BYSTANDER_ABOVE =
+  /\n(?:\w{1,12} )?(?:contact|booker|booked by|billing|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
 export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
 export const SIGNATURE_AFTER =
@@ -140,6 +149,9 @@ export const NOT_A_NAME = anyOf(
 export const SEAT = anyOf(
   `seats?, sitz(?:platz|platze)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar,
   sittplats, sete, istumapaikka, miejsce, sedadlo, ulohely, koltuk`,
+);
+export const BAGGAGE = anyOf(
+  `bags?, baggage, luggage, allowance, (?:frei)?gepack, bagages?, equipaje, franquicia, bagaglio, bagagem`,
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
