@@ -91,7 +91,7 @@ test.describe('at a desk', () => {
   });
 });
 
-test('on a phone, a reissue is ticked, a question answered, and a leg passed to the next weekend', async ({
+test('on a phone, a reissue is accepted, a time filled in, and a leg passed to the next weekend', async ({
   office,
   device,
   page,
@@ -111,7 +111,11 @@ test('on a phone, a reissue is ticked, a question answered, and a leg passed to 
   await page.getByLabel('Or paste a booking').fill(display(['ALDER/ADA MS'], 'HT4R8M', legs));
   await screenshot(page, 'bookings-phone-drop');
   await button(page, 'Read the text').click();
-  await page.getByRole('checkbox', { name: /Take Ada Alder off BA866/ }).click();
+  await expect(page.getByText(/Take Ada Alder off BA866/)).toBeVisible();
+  await expect(button(page, 'Publish')).toBeDisabled();
+  await screenshot(page, 'bookings-phone-reissue');
+  await page.getByText('Take them off').click();
+  await expect(page.getByText(/Ada Alder’s place on BA866/)).toBeVisible();
 
   await page.evaluate((text) => {
     const dataTransfer = new DataTransfer();

@@ -47,7 +47,6 @@ test('the Office counts what waits, and its tables are searched and fit a small 
     await page.getByRole('checkbox', { name: 'Ilka Varga' }).click();
     await button(page, 'Done').click();
     await expect(page.getByRole('radiogroup', { name: 'Goes with' }).getByRole('radio')).toHaveText([
-      'Nothing',
       /^Flight out/,
     ]);
   });

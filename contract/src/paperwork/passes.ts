@@ -1,3 +1,4 @@
+import { normaliseFlightNumber } from '../plan/flightNumber';
 import type { PlanItem } from '../plan/plan';
 import { HOUR_MS } from '../time/time';
 import type { TravelDocument } from './documents';
@@ -25,6 +26,24 @@ export function passStillBoards(
     (was.start.wall.slice(0, 10) === item.start.wall.slice(0, 10) ||
       Math.abs(Date.parse(was.start.at) - Date.parse(item.start.at)) < LONGEST_RETIMING_MS)
   );
+}
+
+/** The flight of a pass that was given none: the one that its title names, or else its owner's only one. */
+export function flightOfPass(
+  items: readonly PlanItem[],
+  userId: string,
+  title: string,
+): PlanItem | undefined {
+  const numbers = (title.match(/\b(?:[a-z][a-z\d]|\d[a-z]) ?\d{1,4}\b/gi) ?? []).map(normaliseFlightNumber);
+  const [, start, end] = /\b([A-Z]{3})(?:\W{1,3}| to )([A-Z]{3})\b/.exec(title) ?? [];
+  const [flight, another] = items.filter(
+    ({ type, assigneeIds, flightIata, from, to }) =>
+      type === 'flight' &&
+      assigneeIds.includes(userId) &&
+      (numbers.length === 0 || numbers.includes(flightIata)) &&
+      (!start || (from === start && to === end)),
+  );
+  return another ? undefined : flight;
 }
 
 export interface PassCount {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
-import { passedFlight } from '@crew-travel/contract/paperwork/passes';
+import { flightOfPass, passedFlight } from '@crew-travel/contract/paperwork/passes';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { requireActiveTeammates, requireWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
@@ -71,9 +71,21 @@ export async function addDocument(
       unlisted: partyOf(plan).has(userId),
     };
   });
-  const item = category === 'boardingPass' ? published.items.find(({ id }) => id === itemId) : undefined;
+  // Only a pass that knows its flight can be withdrawn with it.
+  const item =
+    category === 'boardingPass'
+      ? (published.items.find(({ id }) => id === itemId) ?? flightOfPass(published.items, userId, title))
+      : undefined;
   const flight = item ? JSON.stringify(passedFlight(item)) : null;
-  const given = { userId, category, title, bookingRef: bookingRef || null, itemId, fileUrl, flight };
+  const given = {
+    userId,
+    category,
+    title,
+    bookingRef: bookingRef || null,
+    itemId: item?.id ?? itemId,
+    fileUrl,
+    flight,
+  };
   const unread = { barcode: null, issuedOn: null, importId: null, fingerprint: null };
   const [row] = await insertDocuments(services, trx, author, weekendId, [{ ...given, ...unread }]);
   return documentOf(row as DocumentRow);

@@ -33,9 +33,10 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
   const photo = useFormFile(form, `document ${weekendId}`);
   const { userId: userIds, category, title, itemId } = form.values;
   const file = photo.value;
+  const isPass = category === 'boardingPass';
   const theirItems = items.filter(
     ({ type, assigneeIds }) =>
-      (category === 'boardingPass' ? type === 'flight' : type !== 'callTime') &&
+      (isPass ? type === 'flight' : type !== 'callTime') &&
       userIds.length > 0 &&
       userIds.every((userId) => assigneeIds.includes(userId)),
   );
@@ -55,6 +56,7 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
       {
         file: file ? undefined : 'Add a PDF or a photo.',
         userId: userIds.length > 0 ? undefined : 'Choose whose it is.',
+        itemId: isPass && theirItems.length > 0 && !item ? 'Choose its flight.' : undefined,
       },
     );
 
@@ -71,9 +73,9 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
       {theirItems.length > 0 && (
         <ChoiceField
           label="Goes with"
-          hint="A flight opens the boarding pass that goes with it."
+          hint={isPass ? 'The flight opens its pass, until it is rebooked.' : undefined}
           options={[
-            { value: '', label: 'Nothing' },
+            ...(isPass ? [] : [{ value: '', label: 'Nothing' }]),
             ...theirItems.map(({ id, title: name, start }) => ({
               value: id,
               label: `${name} · ${dayClockText(start.at, start.zone)}`,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { passCounts } from '@crew-travel/contract/paperwork/passes';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { display, HOME, OUT, passesPdf, sendDrop } from '../../../testing/bookings/drops';
-import { barcodePng } from '../../../testing/bookings/files';
+import { barcodePng, pdfOf, printedPass, textPage } from '../../../testing/bookings/files';
 import { newDocument } from '../../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend, type Member } from '../../../testing/testTeam';
@@ -55,6 +55,20 @@ async function desk(details = {}) {
 }
 const open = ({ questions }) => questions.filter(({ answer }) => answer === null);
 
+function hotelPage(changes = {}) {
+  const stay = {
+    '@context': 'http://schema.org',
+    '@type': 'LodgingReservation',
+    reservationNumber: 'H4410',
+    underName: { '@type': 'Person', name: 'Nadia Brandt' },
+    reservationFor: { '@type': 'LodgingBusiness', name: 'Hotel Duna', address: '3 Sample Quay' },
+    checkinDate: '2027-07-01',
+    checkoutDate: '2027-07-05',
+    ...changes,
+  };
+  return `<html><script type="application/ld+json">${JSON.stringify(stay)}</script></html>`;
+}
+
 describe('bookings', () => {
   test('make one item for each flight, file one-person confirmations, and add nothing twice', async () => {
     const { apply, plan, flightsOf, documentsOf } = await desk();
@@ -73,8 +87,8 @@ describe('bookings', () => {
     expect((await nadia.send('GET', own.fileUrl)).status).toBe(403);
   });
 
-  test('a reissue takes people off only by a tick, and the old booking does not put them back', async () => {
-    const { apply, preview, flightsOf, documentsOf } = await desk();
+  test('a reissue applies nothing until it is answered, and the old booking puts nobody back', async () => {
+    const { apply, send, preview, flightsOf, documentsOf } = await desk();
     const first = display([PAVEL, NADIA]);
     await apply([first]);
     expect(await documentsOf(office)).toEqual([]);
@@ -83,15 +97,28 @@ describe('bookings', () => {
       HOME,
       'BA 870 Y 03JUL 6 LHRBUD HL#  2030 2355  03JUL',
     ]);
-    const { losses } = await preview([reissued]);
-    expect(losses.map(({ message }) => message)).toEqual([
-      'Take Pavel Horák off BA866, Thu 1 Jul 08:45',
-      'Take Nadia Brandt off BA866, Thu 1 Jul 08:45',
+    expect((await send('?apply=true', [reissued])).status).toBe(422);
+    expect(await flightsOf(pavel)).toEqual(['BA866 HT4R8M', 'BA867 HT4R8M']);
+    const [his, hers] = open(await preview([reissued]));
+    expect([his.message, hers.topic]).toEqual([
+      'Take Pavel Horák off BA866, Thu 1 Jul 08:45? Now booked on BA868, Thu 1 Jul 14:30.',
+      his.topic,
     ]);
-    await apply([reissued], { remove: [losses[0].id] });
+    const { losses } = await apply([reissued], { answers: { [his.key]: 'off', [hers.key]: 'stay' } });
+    expect(losses).toMatchObject([{ message: 'Pavel Horák’s place on BA866, Thu 1 Jul 08:45' }]);
     await apply([first]);
+    await apply([reissued]);
     expect(await flightsOf(pavel)).toEqual(['BA868 HT4R8M', 'BA867 HT4R8M']);
     expect(await flightsOf(nadia)).toHaveLength(3);
+  });
+
+  test('a cancelled segment is a question for those who are on the flight', async () => {
+    const { apply, preview, flightsOf } = await desk();
+    await apply([display([PAVEL])]);
+    const files = [display([PAVEL], 'HT4R8M', [OUT.replace('HK', 'HX'), HOME])];
+    const [{ key }] = open(await preview(files));
+    await apply(files, { answers: { [key]: 'off' } });
+    expect(await flightsOf(pavel)).toEqual(['BA867 HT4R8M']);
   });
 
   test('a booking and its reissue in one drop ask which stands', async () => {
@@ -149,16 +176,7 @@ describe('bookings', () => {
 
   test('a hotel confirmation gives its guest a room, once', async () => {
     const { base, apply, plan, documentsOf } = await desk();
-    const stay = {
-      '@context': 'http://schema.org',
-      '@type': 'LodgingReservation',
-      reservationNumber: 'H4410',
-      underName: { '@type': 'Person', name: 'Nadia Brandt' },
-      reservationFor: { '@type': 'LodgingBusiness', name: 'Hotel Duna', address: '3 Sample Quay' },
-      checkinDate: '2027-07-01',
-      checkoutDate: '2027-07-05',
-    };
-    const files = [`<html><script type="application/ld+json">${JSON.stringify(stay)}</script></html>`];
+    const files = [hotelPage()];
     await apply(files);
     await apply(files);
     expect((await plan()).rooms).toMatchObject([{ confirmation: 'H4410' }]);
@@ -166,6 +184,21 @@ describe('bookings', () => {
       { hotelName: 'Hotel Duna', checkOut: '2027-07-05' },
     ]);
     expect(await documentsOf(nadia)).toMatchObject([{ category: 'confirmation' }]);
+  });
+
+  test.each([
+    ['other nights', { checkoutDate: '2027-07-06T11:00:00+02:00' }, [{ checkOut: '2027-07-06' }]],
+    ['another hotel', { reservationFor: { name: 'Park Inn' } }, [{ hotelName: 'Park Inn' }]],
+    ['a cancellation', { reservationStatus: 'http://schema.org/ReservationCancelled' }, []],
+  ])('a hotel confirmation with %s changes the bed only by a tick', async (_, changes, after) => {
+    const { base, apply } = await desk();
+    await apply([hotelPage()]);
+    const { losses } = await apply([hotelPage(changes)]);
+    expect(await nadia.get(`${base}/room`)).toMatchObject([
+      { hotelName: 'Hotel Duna', checkOut: '2027-07-05' },
+    ]);
+    await apply([hotelPage(changes)], { remove: losses.map(({ id }) => id) });
+    expect(await nadia.get(`${base}/room`)).toMatchObject(after);
   });
 
   test('an oversized file spoils no other, and too many files are refused', async () => {
@@ -187,7 +220,7 @@ describe('passes', () => {
   }
 
   test('reach their own person and leg, and only a newer one replaces another', async () => {
-    const { apply, plan, flight, flightsOf, passesOf } = await booked();
+    const { apply, preview, plan, flight, flightsOf, passesOf } = await booked();
     const first = await passesPdf([{ name: 'HORAK/PAVEL', seat: '12C', issuedOn: '2027-06-29' }]);
     await apply([first]);
     await apply([first]);
@@ -200,10 +233,43 @@ describe('passes', () => {
       [itemId, { held: 1, missingIds: [nadia.id] }],
     ]);
 
-    await apply([await pass('3A', '2027-06-30')]);
+    const newer = [await pass('3A', '2027-06-30')];
+    expect((await preview(newer)).losses).toMatchObject([
+      { message: 'Pavel Horák’s earlier pass for BA866' },
+    ]);
+    await apply(newer);
     await apply([first, await pass('30F', '2027-06-28')]);
     expect(await passesOf(pavel)).toMatchObject([{ barcode: { hasPage: false } }]);
     expect(await flightsOf(pavel)).toContain('BA866 3A HT4R8M');
+  });
+
+  test('and a booking are all read from a PDF that takes two turns', async () => {
+    const { apply, flightsOf } = await desk();
+    const pages = [
+      textPage(display([PAVEL, NADIA], 'HT4R8M', [OUT])),
+      await printedPass({ name: 'HORAK/PAVEL', seat: '12C' }, 40, 50),
+      ...Array(38).fill([]),
+      await printedPass({ name: 'BRANDT/NADIA', seat: '12D' }, 40, 50),
+    ];
+    await apply([await pdfOf(pages)]);
+    expect([await flightsOf(pavel), await flightsOf(nadia)]).toEqual([
+      ['BA866 12C HT4R8M'],
+      ['BA866 12D HT4R8M'],
+    ]);
+  });
+
+  test('given by hand with no flight, go with the one that their title names, or the only one', async () => {
+    const { id, base, flight, passesOf } = await booked();
+    const [out, home] = [await flight('BA866'), await flight('BA867')];
+    const give = async (title) => (await newDocument(office, id, pavel.id, { title })).itemId;
+    expect([await give('Pass ba 0866'), await give('BUD-LHR'), await give('Either')]).toEqual([
+      out.id,
+      home.id,
+      null,
+    ]);
+    await office.patch(`${base}/itinerary/${out.id}`, { assigneeIds: [nadia.id] });
+    expect((await passesOf(pavel)).map(({ title }) => title).sort()).toEqual(['BUD-LHR', 'Either']);
+    expect([await give('Boarding pass'), await give('SN2093')]).toEqual([home.id, null]);
   });
 
   test('wait in a draft, go with it, and follow undo', async () => {

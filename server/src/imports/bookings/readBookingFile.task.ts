@@ -7,7 +7,7 @@ import {
   MAX_MAIL_DEPTH,
 } from '@crew-travel/contract/imports/bookingLimits';
 import { readByContent } from './formats/byContent';
-import type { Contents, DroppedFile, Source } from './formats/contents';
+import type { Contents, DroppedFile, Source, Turn } from './formats/contents';
 import {
   missing,
   Unreadable,
@@ -15,12 +15,15 @@ import {
   type Problem,
   type Reading,
   type ReadingContext,
+  type Segment,
 } from './reading/reading';
 import { requireBookingSize } from './reading/segments';
 import { withoutRepeats } from './repeats';
 
 const NOTHING_FOUND =
   'No flight, hotel booking or boarding pass was found in this. In a picture, only a barcode is read.';
+
+export type PartReading = Reading & Pick<Contents, 'nextTurn'>;
 
 function bookingsOf({ itineraries = [], text = '', pdf }: Contents, origin: string): Booking[] {
   const [first, ...others] = itineraries.flatMap(({ travellers }) => travellers);
@@ -68,7 +71,7 @@ function problemOf(error: unknown, origin: string): Problem {
   };
 }
 
-async function readInto(reading: Reading, source: Source, depth: number): Promise<void> {
+async function readInto(reading: PartReading, source: Source, depth: number): Promise<void> {
   const { bytes, origin, allowance } = source;
   try {
     if (bytes.length > MAX_BOOKING_BYTES) throw new Unreadable('tooLarge', BOOKING_TOO_LARGE);
@@ -84,6 +87,7 @@ async function readInto(reading: Reading, source: Source, depth: number): Promis
     reading.bookings.push(...bookings);
     reading.passes.push(...passes);
     reading.problems.push(...problems);
+    if (contents.nextTurn) reading.nextTurn = contents.nextTurn;
     allowance.attachments -= attachments.length;
     if (attachments.length > 0 && allowance.attachments < 0) {
       throw new Unreadable(
@@ -94,7 +98,7 @@ async function readInto(reading: Reading, source: Source, depth: number): Promis
     for (const { name, bytes: inner } of attachments) {
       await readInto(
         reading,
-        { ...source, bytes: inner, origin: `${origin} › ${name.slice(0, 100)}` },
+        { ...source, turn: undefined, bytes: inner, origin: `${origin} › ${name.slice(0, 100)}` },
         depth + 1,
       );
     }
@@ -107,15 +111,25 @@ async function readInto(reading: Reading, source: Source, depth: number): Promis
 export default async function readBookingFile(
   { name, bytes }: DroppedFile,
   context: ReadingContext,
-): Promise<Reading> {
-  const reading: Reading = { bookings: [], passes: [], problems: [] };
+  turn?: Turn,
+  legsOfEarlierPasses: Segment[] = [],
+): Promise<PartReading> {
+  const reading: PartReading = { bookings: [], passes: [], problems: [] };
   await readInto(
     reading,
-    { bytes, origin: name, context, allowance: { pages: MAX_BOOKING_PAGES, attachments: MAX_ATTACHMENTS } },
+    {
+      bytes,
+      origin: name,
+      context,
+      turn,
+      allowance: { pages: MAX_BOOKING_PAGES, attachments: MAX_ATTACHMENTS },
+    },
     0,
   );
+  if (reading.nextTurn) return reading;
   const { bookings, passes, problems } = reading;
-  if (bookings.length + passes.length + problems.length === 0)
+  const passed = [...legsOfEarlierPasses, ...passes.flatMap(({ legs }) => legs)];
+  if (bookings.length + passed.length + problems.length === 0)
     problems.push({ origin: name, kind: 'nothingFound', message: NOTHING_FOUND });
-  return { bookings: withoutRepeats(bookings, passes), passes, problems };
+  return { bookings: withoutRepeats(bookings, passed), passes, problems };
 }

@@ -41,7 +41,7 @@ const calendar = (...lines: string[]) =>
   ].join('\r\n');
 const IN_UTC = ['DTSTART:20270701T074500Z', 'DTEND:20270701T101500Z'];
 
-function outlookMail(body: string, attachment: Uint8Array) {
+function outlookMail(body: string | Buffer, attachment: Uint8Array) {
   const file = (name: string, bytes: Uint8Array) => ({
     name: `__substg1.0_${name}`,
     type: 2,
@@ -50,7 +50,7 @@ function outlookMail(body: string, attachment: Uint8Array) {
   });
   return burn([
     { name: 'Root Entry', type: 5, length: 0, children: [1, 2] },
-    file('1000001F', Buffer.from(body, 'utf16le')),
+    typeof body === 'string' ? file('1000001F', Buffer.from(body, 'utf16le')) : file('10090102', body),
     { name: '__attach_version1.0_#00000000', type: 1, length: 0, children: [3, 4] },
     file('3707001F', Buffer.from('ticket', 'utf16le')),
     file('37010102', attachment),
@@ -153,6 +153,17 @@ describe('mail', () => {
   it("reads Outlook's format, with its attachments", async () => {
     const reading = await read(outlookMail(TEXT, Buffer.from(TEXT.replace('Pavel Horak', 'Nadia Brandt'))));
     expect(all(reading)).toEqual(['Pavel Horak; Nadia Brandt | HT4R8M', READ[1], READ[1]]);
+  });
+
+  it('reads an Outlook mail whose HTML is held only inside RTF', async () => {
+    const words = TEXT.replace('Pavel Horak', "J\\'fcrgen M\\'f6ller").replaceAll(
+      '\n',
+      '{\\*\\htmltag0 <br>}',
+    );
+    const rtf = Buffer.from(`{\\rtf1\\ansi\\ansicpg1252\\fromhtml1 {\\*\\htmltag0 <html>}${words}}`);
+    const header = Buffer.from(new Uint32Array([rtf.length + 12, rtf.length, 0x414c454d, 0]).buffer);
+    const reading = await read(outlookMail(Buffer.concat([header, rtf]), Buffer.from('Terms')));
+    expect(all(reading)).toEqual(['Jürgen Möller | HT4R8M', READ[1]]);
   });
 
   it('passes over what is struck out', async () => {

@@ -1,5 +1,5 @@
 import { isSamePerson } from '@crew-travel/contract/people/names';
-import type { Booking, Pass, Segment } from './reading/reading';
+import type { Booking, Segment } from './reading/reading';
 import { isEmpty, NEEDED_FIELDS } from './reading/segments';
 
 /** True when `fuller` says all that `segment` does. */
@@ -23,11 +23,8 @@ function covers(fuller: Segment, segment: Segment): boolean {
 }
 
 /** A mail often tells of a flight in its words, its PDF and its calendar file. The fullest telling stays, a PDF's if they are equal. */
-export function withoutRepeats(bookings: Booking[], passes: Pass[]): Booking[] {
-  const kept = new Set([
-    ...passes.flatMap(({ legs }) => legs),
-    ...bookings.flatMap(({ segments }) => segments),
-  ]);
+export function withoutRepeats(bookings: Booking[], legsOfPasses: Segment[]): Booking[] {
+  const kept = new Set([...legsOfPasses, ...bookings.flatMap(({ segments }) => segments)]);
   const pdfsLast = [...bookings].sort((a, b) => Number(!!a.document?.pdf) - Number(!!b.document?.pdf));
   for (const segment of pdfsLast.flatMap(({ segments }) => segments)) {
     if ([...kept].some((other) => other !== segment && covers(other, segment))) kept.delete(segment);

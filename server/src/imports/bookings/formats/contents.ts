@@ -5,6 +5,20 @@ export interface DroppedFile {
   bytes: Uint8Array;
 }
 
+export interface PageText {
+  seen: string;
+  stored: string;
+}
+
+/** A long PDF is read in turns, so that no task nears its time limit or holds a worker for long. */
+export interface Turn {
+  firstPage: number;
+  pageCount: number;
+  /** Of the earlier pages that held no pass. They are read together, in the last turn. */
+  texts: PageText[];
+  wasOnlyText: boolean;
+}
+
 /** One file or attachment that is being read. */
 export interface Source {
   bytes: Uint8Array;
@@ -12,6 +26,7 @@ export interface Source {
   context: ReadingContext;
   /** Shared by a file and all its attachments. */
   allowance: { pages: number; attachments: number };
+  turn?: Turn;
 }
 
 /** What the reader of one format found. */
@@ -24,4 +39,5 @@ export interface Contents {
   passes?: Pass[];
   problems?: Problem[];
   attachments?: DroppedFile[];
+  nextTurn?: Turn;
 }

@@ -7,7 +7,7 @@ import { Unreadable, type Pass, type Problem, type ReadingContext } from '../rea
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { readClearest, type TextReading } from '../text/readText';
-import type { Contents, Source } from './contents';
+import type { Contents, PageText, Source } from './contents';
 import { openPdf, type Pdf } from './pdfium';
 
 /** For a small or scanned barcode. */
@@ -18,11 +18,6 @@ const PASS_HEADING =
 const UNREAD_PASS = 'This page seems to hold a pass whose barcode cannot be read. Download the pass again.';
 const ONLY_A_PICTURE =
   'This page is a picture, and words in a picture are not read. Add the mail or the original PDF.';
-
-interface PageText {
-  seen: string;
-  stored: string;
-}
 
 function readPages(pages: PageText[], context: ReadingContext): TextReading {
   const joined = (order: keyof PageText): string => cleanText(pages.map((page) => page[order]).join('\n\n'));
@@ -57,8 +52,7 @@ async function examine(
   pdf: Pdf,
   index: number,
   context: ReadingContext,
-): Promise<{ found: PageSurvey; isScan: boolean; text: PageText } | null> {
-  if (index >= pdf.pageCount) return null;
+): Promise<{ found: PageSurvey; isScan: boolean; text: PageText }> {
   const page = await pdf.page(index, MAX_IMAGE_EDGE);
   const isScan = ({ candidates, words, pixels }: PageSurvey): boolean =>
     candidates.length + words.length === 0 && pixels.data.some((shade) => shade < 128);
@@ -70,7 +64,7 @@ async function examine(
   return { found, isScan: isScan(found), text: { seen: textOf(page.words), stored: page.text } };
 }
 
-export async function readPdf({ bytes, origin, context, allowance }: Source): Promise<Contents> {
+export async function readPdf({ bytes, origin, context, allowance, turn }: Source): Promise<Contents> {
   const pdf = await openPdf(bytes);
   try {
     if (pdf.pageCount > allowance.pages)
@@ -78,9 +72,10 @@ export async function readPdf({ bytes, origin, context, allowance }: Source): Pr
     allowance.pages -= pdf.pageCount;
     const passes: Pass[] = [];
     const problems: Problem[] = [];
-    const texts: PageText[] = [];
-    let page = await examine(pdf, 0, context);
-    for (let number = 1; page; number++) {
+    const { firstPage = 0, pageCount = pdf.pageCount, texts = [], wasOnlyText = true } = turn ?? {};
+    const end = Math.min(pdf.pageCount, firstPage + pageCount);
+    let page = firstPage < end && (await examine(pdf, firstPage, context));
+    for (let number = firstPage + 1; page; number++) {
       const { found, isScan, text } = page;
       const onPage = pdf.pageCount > 1 ? `${origin}, page ${number}` : origin;
       if (found.candidates.length === 0) texts.push(text);
@@ -89,16 +84,19 @@ export async function readPdf({ bytes, origin, context, allowance }: Source): Pr
       // Pictures are encoded on other threads, so the next page is examined meanwhile.
       const [made, next] = await Promise.allSettled([
         passesOn(found, onPage, context),
-        examine(pdf, number, context),
+        number < end && examine(pdf, number, context),
       ]);
       if (made.status === 'rejected') throw made.reason;
       if (next.status === 'rejected') throw next.reason;
       passes.push(...made.value);
       page = next.value;
     }
+    const isOnlyText = wasOnlyText && passes.length + problems.length === 0;
+    if (end < pdf.pageCount)
+      return { passes, problems, nextTurn: { firstPage: end, pageCount, texts, wasOnlyText: isOnlyText } };
     const holdsPapers = texts.some(({ seen, stored }) => heldPapers(cleanText(`${seen}\n\n${stored}`)));
-    const isOnlyText = passes.length + problems.length === 0 && bytes.length <= MAX_PDF_BYTES && !holdsPapers;
-    return { ...readTickets(texts, context), passes, problems, pdf: isOnlyText ? bytes : undefined };
+    const isFit = isOnlyText && bytes.length <= MAX_PDF_BYTES && !holdsPapers;
+    return { ...readTickets(texts, context), passes, problems, pdf: isFit ? bytes : undefined };
   } finally {
     pdf.close();
   }

@@ -75,11 +75,11 @@ export function withoutOutdated(joining: Joining, legs: Leg[]): Leg[] {
   }));
 }
 
-/** Offers to take people off the flights that the drop cancels, or books something else in place of. */
+/** Asks whether people come off the flights that the drop cancels or replaces. Neither answer is safe to assume. */
 export function offerMoves(
   joining: Joining,
   legs: Leg[],
-  boardings: { itemId: string; ticket: Leg['tickets'][number] }[],
+  boardings: { leg: Leg; itemId: string; ticket: Leg['tickets'][number] }[],
 ): void {
   const { plan, items, losses, nameOf } = joining;
   const flightsOf = new Map<string, PlanItem[]>();
@@ -87,17 +87,26 @@ export function offerMoves(
     for (const userId of item.assigneeIds) appendTo(flightsOf, userId, item);
   const settled = new Set(boardings.map(({ itemId, ticket }) => `off ${itemId} ${ticket.userId}`));
 
-  function offer(old: PlanItem, userId: string, detail: string): void {
+  function offer(old: PlanItem, userId: string, leg: Leg, detail: string, safely?: 'stay'): void {
     const id = `off ${old.id} ${userId}`;
     if (settled.has(id)) return;
     settled.add(id);
-    if (!losses.offer(id, { message: `Take ${nameOf(userId)} off ${flightInWords(old)}`, detail })) return;
+    const answer = askAbout(joining, { ...leg, key: userId }, `off ${old.id}`, {
+      message: `Take ${nameOf(userId)} off ${flightInWords(old)}? ${detail}.`,
+      choices: [
+        ['off', 'Take them off'],
+        ['stay', leg.status === 'confirmed' ? 'Keep both flights' : 'Keep them on it'],
+      ],
+      safely,
+    });
+    if (answer !== 'off') return;
+    losses.tell({ message: `${nameOf(userId)}’s place on ${flightInWords(old)}`, detail });
     takeOff(items, old.id, [userId]);
     const holdsWork = old.note || plan.items.some(({ follows }) => follows?.itemId === old.id);
     if (items.get(old.id)?.assigneeIds.length === 0 && !holdsWork) items.delete(old.id);
   }
 
-  for (const { itemId, ticket } of boardings) {
+  for (const { leg, itemId, ticket } of boardings) {
     const [flight, own = []] = [items.get(itemId), flightsOf.get(ticket.userId)];
     if (!flight) continue;
     const isNew = !own.some(({ id }) => id === itemId);
@@ -109,14 +118,14 @@ export function offerMoves(
         ({ userId, bookingRef }) => userId === ticket.userId && bookingRef === ticket.bookingRef,
       );
     for (const old of own.filter((item) => areAlternatives(item, flight) || isReissued(item)))
-      offer(old, ticket.userId, `Now booked on ${flightInWords(flight)}`);
+      offer(old, ticket.userId, leg, `Now booked on ${flightInWords(flight)}`, isNew ? undefined : 'stay');
   }
   for (const leg of legs.filter(({ status, tickets }) => status !== 'confirmed' && tickets.length > 0)) {
     const userIds = leg.tickets.map(({ userId }) => userId);
     leaveOut(joining, leg, `${STATUS_WORDS[leg.status]}: ${userIds.map(nameOf).join(', ')}`);
     for (const userId of userIds) {
       const old = plannedFlight(flightsOf.get(userId) ?? [], leg.segment);
-      if (old) offer(old, userId, `${STATUS_WORDS[leg.status]}, says ${leg.entry.origin}`);
+      if (old) offer(old, userId, leg, `${STATUS_WORDS[leg.status]}, says ${leg.entry.origin}`);
     }
   }
 }

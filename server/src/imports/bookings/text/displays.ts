@@ -57,7 +57,10 @@ function namesIn(line: string): string[] {
 function splitDisplays(text: string): Display[] {
   const displays: Display[] = [{ lines: [], names: [], flights: [] }];
   // Sabre wraps a long segment before the airline's reference.
-  const lines = text.replaceAll('\n/DC', ' /DC').split('\n').map((line) => line.slice(0, 400));
+  const lines = text
+    .replaceAll('\n/DC', ' /DC')
+    .split('\n')
+    .map((line) => line.slice(0, 400));
   lines.forEach((line, index) => {
     const isFirstName = (candidate = ''): boolean =>
       /^1\.(?: ?\d{0,2}[A-Z][A-Z' -]{1,50}\/[A-Z]{2})/.test(candidate) &&
@@ -193,7 +196,9 @@ function readDisplay(display: Display, near: string): Itinerary {
 
   const confirmed = segments.filter(({ status }) => status === 'confirmed');
   const headsSeats = (line: string): boolean =>
-    flights.some(({ groups: { number = '', from, to } = {} }) => line.endsWith(`${from}${to}`) && line.includes(number));
+    flights.some(
+      ({ groups: { number = '', from, to } = {} }) => line.endsWith(`${from}${to}`) && line.includes(number),
+    );
   const unread = lines.filter(
     (line) => LIKE_A_SEGMENT.test(line) && !SEGMENT.test(line) && !headsSeats(line) && !/ \d\.\d/.test(line),
   );

@@ -199,7 +199,9 @@ function doubtsOf(
   });
   if (date?.value.doubt) doubts.push(unclear('departureDate', date.value.doubt, date.value.dates));
   if (date && times[0]?.value.daysLater)
-    doubts.push(unclear('departureDate', `It leaves at ${scanner.written(times[0])}, which may be a later day.`));
+    doubts.push(
+      unclear('departureDate', `It leaves at ${scanner.written(times[0])}, which may be a later day.`),
+    );
   // "1 Jul - 5 Jul" is the whole trip.
   const rival = date && lastBefore(dates, date.start);
   if (

@@ -7,7 +7,8 @@ import type { Travellers } from './travellers';
 import { BAGGAGE, OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 
 const MAX_STEPS_FROM_LABEL = 30;
-const FORMER_SEAT_BEFORE = /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
+const FORMER_SEAT_BEFORE =
+  /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
 const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
 
 export interface Seating {

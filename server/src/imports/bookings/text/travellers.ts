@@ -210,7 +210,8 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
   const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
-  const isBooker = ({ value }: Found<string>): boolean => bookers.some((booker) => isSamePerson(value, booker));
+  const isBooker = ({ value }: Found<string>): boolean =>
+    bookers.some((booker) => isSamePerson(value, booker));
   const isBookerAside = (mention: Found<string>): boolean =>
     mention.start < (formal[0]?.start ?? 0) && isBooker(mention);
   const named = all.filter((mention) => inTheBody(mention) && !isBookerAside(mention));
