@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import { hasDraft } from '../plan/drafts';
+import { weekendsAround } from '../plan/neighbours';
 import { draftReadingFor, readingFor, type PlanReading } from '../plan/planReading';
 import { stampedCache, type StampedTeam } from '../plan/weekendCache';
 import { inTransaction } from '../platform/database';
@@ -38,15 +38,7 @@ export async function checkWeekend(
 ): Promise<PlanCheck> {
   const { db } = services;
   const { teamId } = weekend;
-  const { from, to } = neighbourhoodOf(weekend);
-  const around = await db
-    .selectFrom('weekends')
-    .select(['id', 'planStamp'])
-    .where('teamId', '=', teamId)
-    .where('endDate', '>=', from)
-    .where('startDate', '<=', to)
-    .orderBy('id')
-    .execute();
+  const around = await weekendsAround(db, weekend);
   const neighbourIds = around.flatMap(({ id }) => (id === weekend.id ? [] : id));
   const team: StampedTeam = { teamId, teamStamp: Math.max(0, ...around.map(({ planStamp }) => planStamp)) };
   const departed = await departedFrom(db, teamId);

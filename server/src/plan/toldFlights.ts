@@ -1,4 +1,3 @@
-import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { FlightNews } from '@crew-travel/contract/flights/flightStatus';
 import { flightNewsToTell, flightOutlooks } from '@crew-travel/contract/journey/flightNews';
@@ -14,6 +13,7 @@ import { flightStatusByItem } from '../flightData/statusStore';
 import type { Trx } from '../platform/database';
 import type { JsonText } from '../platform/tables';
 import { yieldToRequests } from '../platform/yieldToRequests';
+import { neighbourIdsOf } from './neighbours';
 import { loadPlan } from './planStore';
 
 declare module '../platform/tables' {
@@ -37,17 +37,8 @@ async function partsOf(trx: Trx, plan: Plan): Promise<PartOf> {
 
 async function partsAround(trx: Trx, plan: Plan): Promise<PartOf[]> {
   const { weekend } = plan;
-  const nearby = await trx
-    .selectFrom('weekends')
-    .select('id')
-    .where('teamId', '=', weekend.teamId)
-    .where('id', '!=', weekend.id)
-    .where('deletedAt', 'is', null)
-    .where('endDate', '>=', neighbourhoodOf(weekend).from)
-    .where('startDate', '<=', neighbourhoodOf(weekend).to)
-    .execute();
   const parts = [await partsOf(trx, plan)];
-  for (const { id } of nearby) {
+  for (const id of await neighbourIdsOf(trx, weekend)) {
     const neighbour = await loadPlan(trx, (await anyTeamWeekend(trx, weekend, id)).weekend);
     parts.push(await partsOf(trx, neighbour.plan));
   }
