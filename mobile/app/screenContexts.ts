@@ -1,4 +1,5 @@
 import {
+  LinkingContext,
   NavigationContainerRefContext,
   NavigationContext,
   NavigationRouteContext,
@@ -9,6 +10,7 @@ import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
 
 /** On a phone a drawer is drawn above the navigator. Of the contexts within that, it gets only these. */
 export const SCREEN_CONTEXTS = [
+  LinkingContext,
   NavigationContainerRefContext,
   NavigationContext,
   NavigationRouteContext,

@@ -13,10 +13,7 @@ interface Props extends DrawerContent {
   small?: boolean;
 }
 
-/**
- * It rises from the bottom on a phone, and stands at the side on a desk. To open one drawer from another, render it
- * among the first one's children: iOS presents only nested modals over each other.
- */
+/** It rises from the bottom on a phone, and stands at the side on a desk. One among its children closes with it. */
 export function Drawer({ open, small = false, ...content }: Props): ReactElement | null {
   const palette = usePalette();
   const wide = useIsWide();
