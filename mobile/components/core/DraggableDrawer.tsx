@@ -29,6 +29,8 @@ export function DraggableDrawer(content: DrawerContent): ReactElement {
         ref={drawer}
         // Detached, the drawer leaves the clipping to our root.
         detached
+        // The library reports a close only after a slide, so a drag to the very bottom must leave it a point to go.
+        bottomInset={1}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
