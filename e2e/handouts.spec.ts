@@ -24,7 +24,7 @@ test('a guest is added from an import, and says Got it on a link that needs no s
   device,
   newDevice,
 }) => {
-  const { weekend, base, flight, call } = await paperWeekend(office);
+  const { weekend, base, flight, call, gus } = await paperWeekend(office);
   const page = await device.signIn(office, `/office/import/itinerary?weekendId=${weekend.id}`);
   await pasteCells(
     page,
@@ -42,6 +42,13 @@ test('a guest is added from an import, and says Got it on a link that needs no s
   await button(page, 'Copy as text').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('Ref QX7K2P');
   await button(page, 'Create link').click();
+  await expect(page.getByTestId('issued-link')).toBeVisible();
+  await office.post(`${base}/people/${gus.id}/link`);
+  await expect(page.getByText('has since been replaced or revoked')).toBeVisible();
+  await expect(page.getByTestId('issued-link')).toBeHidden();
+  await screenshot(page, 'handouts-superseded');
+  await button(page, 'Replace').click();
+  await button(page, 'Replace link').click();
   const url = await page.getByTestId('issued-link').innerText();
   await screenshot(page, 'handouts-send');
   await page.keyboard.press('Escape');

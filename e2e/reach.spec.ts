@@ -187,11 +187,16 @@ keyless(
     await button(page, 'Copy the text for Zoë Ferrán').click();
     await expect
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-      .toMatch(/^Hello Zoë Ferrán.*Lobby call, Fri 2 Jul 06:40/);
+      .toMatch(/^Hello Zoë Ferrán.*\nNew: Lobby call, Fri 2 Jul 06:40/);
     await page.setViewportSize(PHONE.viewport);
     await page.reload();
     await expect(page.getByTestId('holder')).toHaveCount(3);
     await screenshot(page, 'reach-holders-phone');
+
+    await page.setViewportSize(LAPTOP.viewport);
+    await page.goto('/office');
+    await expect(page.getByText('No alert here when someone misses a change')).toBeVisible();
+    await screenshot(page, 'reach-office-alerts');
   },
 );
 

@@ -37,7 +37,7 @@ export function KeepOnPhone({
         <>
           <SectionHeading
             small
-            title={download ? 'Or keep this page on your phone' : 'Then keep it on your phone'}
+            title={download ? 'Or accept here, then keep this page' : 'Then keep it on your phone'}
           />
           <HomeScreenSteps phone={phone} />
         </>

@@ -38,11 +38,13 @@ const OBSTACLES: Record<Exclude<Permission, 'allowed'>, { message: string; label
 interface Props {
   /** Left out, any obstacle is shown. */
   when?: (permission: Permission) => boolean;
+  /** What this reader would miss. */
+  title?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Says what stands between the app and the lock screen, if anything does. */
-export function PermissionNotice({ when, style }: Props): ReactElement | null {
+export function PermissionNotice({ when, title, style }: Props): ReactElement | null {
   const { permission, allow } = usePermission();
   if (!permission || permission === 'allowed' || when?.(permission) === false) return null;
   const { message, label } = OBSTACLES[permission];
@@ -52,6 +54,7 @@ export function PermissionNotice({ when, style }: Props): ReactElement | null {
       tone="amber"
       icon="notifications-off"
       style={style}
+      title={title}
       message={message}
       {...(label && { action: { label, onPress } })}
     />

@@ -6,6 +6,7 @@ import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { liveLinks } from '../handouts/personalLinks';
 import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
 import { changeLogOf } from '../plan/revisions';
@@ -63,12 +64,7 @@ export async function listPlanHolders(
     db,
     people.map(({ userId }) => userId),
   );
-  const links = await db
-    .selectFrom('personalLinks')
-    .select('userId')
-    .where('weekendId', '=', weekendId)
-    .execute();
-  const linked = new Set(links.map(({ userId }) => userId));
+  const linked = await liveLinks(services, teamId, weekendId);
   const reachWithLink = (userId: string): Reach => {
     const { ways, obstacle } = reach(userId);
     return { ways: linked.has(userId) ? [...ways, 'link'] : ways, obstacle };

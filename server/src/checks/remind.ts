@@ -1,28 +1,46 @@
 import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { counted } from '@crew-travel/contract/text/counts';
+import { gravestFirst, nextToBite } from '@crew-travel/contract/trip/changeUrgency';
+import { changeInWords } from '@crew-travel/contract/trip/changeWords';
+import { netChanges } from '@crew-travel/contract/trip/entryChanges';
+import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import { notify } from '../notifications/notify';
+import { openNewsOf } from '../notifications/planNews';
 import { planReminder } from '../notifications/planPushes';
 import { remindedOf } from '../notifications/reach';
+import { namerOfTeam } from '../people/peopleList';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { listPlanHolders } from './planHolders';
 
-/** For the office to send from its own phone. It says the change itself, since the app may be out of reach. */
-function textFor({ displayName, soonest, changeCount, reach }: ReachedHolder, { name }: Weekend): string {
-  const more = changeCount - 1;
+const CHANGES_IN_BRIEF = 3;
+
+/** For the office to send from its own phone. Someone with nowhere to look gets every change in it. */
+function textFor({ displayName, reach }: ReachedHolder, { name }: Weekend, changes: string[]): string {
   const hasLink = reach.ways.includes('link');
-  const where = hasLink ? 'on your page' : reach.obstacle === 'noApp' ? 'to follow' : 'in Crew Travel';
+  const hasApp = reach.obstacle !== 'noApp' && reach.obstacle !== 'notSignedIn';
+  const told = hasLink || hasApp ? changes.slice(0, CHANGES_IN_BRIEF) : changes;
+  const more = changes.length - told.length;
   return [
     `Hello ${displayName}, your plan for ${name} has changed.`,
-    soonest && `${soonest.words}.`,
-    more > 0 && `And ${counted(more, 'more change')} ${where}.`,
+    ...told,
+    more > 0 && `And ${counted(more, 'more change')} ${hasLink ? 'on your page' : 'in Crew Travel'}.`,
     hasLink
       ? 'Open the link that we sent you, and press Got it.'
       : 'Please reply, so that we know you have it.',
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
+}
+
+/** What is still to come leads, the gravest first. */
+async function unacknowledgedChanges({ db, clock }: Services, weekendId: string, userId: string): Promise<EntryChange[]> {
+  const { log } = await openNewsOf(db, weekendId, { accountId: userId, personId: userId });
+  const now = clock.instant();
+  const past = (change: EntryChange): number => Number(!nextToBite(change, now));
+  return netChanges(log).sort((a, b) => past(a) - past(b) || gravestFirst(a, b));
 }
 
 /** Meant only for those of the people named who have something to acknowledge in this weekend. */
@@ -39,10 +57,14 @@ export async function remindOfPlan(
   await inTransaction(services.db, (trx) =>
     notify(services, trx, planReminder, audience, { weekendId: weekend.id }, options),
   );
-  return remindedOf(
-    behind.map((holder) => {
-      const { userId, displayName, phone, reach } = holder;
-      return { userId, displayName, phone, obstacle: reach.obstacle, text: textFor(holder, weekend) };
-    }),
-  );
+  const nameOf = await namerOfTeam(services.db, weekend.teamId);
+  const people = [];
+  for (const holder of behind) {
+    const { userId, displayName, phone, reach } = holder;
+    const changes = reach.obstacle ? await unacknowledgedChanges(services, weekend.id, userId) : [];
+    const words = changes.map((change) => changeInWords(change, nameOf));
+    people.push({ userId, displayName, phone, obstacle: reach.obstacle, text: textFor(holder, weekend, words) });
+    await yieldToRequests();
+  }
+  return remindedOf(people);
 }

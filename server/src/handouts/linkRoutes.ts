@@ -13,7 +13,7 @@ import { fullItinerary } from './itinerary';
 import { itineraryText } from './itineraryText';
 import { linkViewOf } from './linkView';
 import { endedLinkPage, linkPage } from './pages/linkPage';
-import { hasLink, linkExpiry, openLink, replaceLink, revokeLink, type OpenedLink } from './personalLinks';
+import { isLinkOver, linkExpiry, liveLinks, openLink, replaceLink, revokeLink, type OpenedLink } from './personalLinks';
 import { sendPage } from './sendPage';
 
 const pathOf = (token: string): string => `/api/itinerary/${token}`;
@@ -42,7 +42,7 @@ export function addHandOverRoutes(api: Api, services: Services): void {
       const { edition, readings } = await basisOf(services, viewer.teamId, weekendId);
       return {
         text: itineraryText(edition, displayName, fullItinerary(readings, userId, readings[0].nameOf)),
-        hasLink: await hasLink(db, { weekendId, userId }),
+        linkMadeAt: (await liveLinks(services, viewer.teamId, weekendId)).get(userId) ?? null,
       };
     },
   );
@@ -54,11 +54,11 @@ export function addHandOverRoutes(api: Api, services: Services): void {
       schema: { summary: 'Make or replace a personal link', params, response: { 201: personalLinkSchema } },
     },
     async ({ viewer, params: { id: weekendId, userId } }, reply) => {
-      const token = await replaceLink(services, viewer, { weekendId, userId });
-      const { edition, readings } = await basisOf(services, viewer.teamId, weekendId);
-      const expiresAt = linkExpiry(readings, userId);
-      const warning = expiresAt <= edition.madeAt ? ALREADY_OVER : localOnlyWarning(services);
-      return reply.code(201).send({ url: services.config.publicUrl + pathOf(token), expiresAt, warning });
+      const { token, madeAt } = await replaceLink(services, viewer, { weekendId, userId });
+      const basis = await basisOf(services, viewer.teamId, weekendId);
+      const expiresAt = linkExpiry(basis.readings, userId);
+      const warning = isLinkOver(basis, userId) ? ALREADY_OVER : localOnlyWarning(services);
+      return reply.code(201).send({ url: services.config.publicUrl + pathOf(token), madeAt, expiresAt, warning });
     },
   );
 
@@ -90,7 +90,7 @@ export function addLinkPage(api: Api, services: Services): void {
     const link = await openLink(services.db, token);
     if (!link) return sendPage(reply.code(404), endedLinkPage());
     const basis = await basisOf(services, link.reader.teamId, link.weekendId);
-    const isOver = linkExpiry(basis.readings, link.reader.personId) <= basis.edition.madeAt;
+    const isOver = isLinkOver(basis, link.reader.personId);
     return isOver ? sendPage(reply.code(410), endedLinkPage()) : answer(link, basis);
   }
 

@@ -61,8 +61,8 @@ test('the page is their plan in plain HTML, with nothing private; the text has t
   ])
     expect(wordsOn(html)).toContain(words);
 
-  const { text, hasLink } = await office.get(`${path}/handout`);
-  expect(hasLink).toBe(true);
+  const { text, linkMadeAt } = await office.get(`${path}/handout`);
+  expect(linkMadeAt).toMatch(/^2027-06-30T10:/);
   expect(text).toMatch(
     /^Gus Guest: Italian round[^]*Seat 31K · Ref NEW123[^]*Room 815[^]*Door code ZZ99[^]*Plan version \d/,
   );
@@ -115,6 +115,20 @@ test('only Got it acknowledges, and only what that page showed', async () => {
   expect(await holder()).toMatchObject({ state: 'acknowledged', changeCount: 0 });
 });
 
+test('the ready-written text leads with the gravest change, and has them all where there is nowhere to look', async () => {
+  const { office, base, gus, ada, call, coach, flight, add, page, gotIt, edit } = await linked();
+  await gotIt(await page());
+  await edit(flight, { terminal: '3' });
+  await edit(coach, { location: 'Door 4' });
+  await add({ title: 'Dinner', startAt: '2027-07-01T20:00' });
+  await office.delete(`${base}/itinerary/${call.id}`);
+  const textTo = async ({ id }) => (await office.post(`${base}/receipts/remind`, { userIds: [id] })).unreached[0].text;
+  expect(await textTo(gus)).toMatch(/changed\.\nCancelled: Lobby call.*\n.+\n.+\nAnd 1 more change on your page/);
+  const whole = await textTo(ada);
+  for (const title of ['London to Milan', 'Coach to the hotel', 'Dinner', 'Hotel del Parco']) expect(whole).toContain(title);
+  expect(whole).not.toContain('more change');
+});
+
 test('someone taken off the weekend reads the cancellations', async () => {
   const { office, base, page } = await linked();
   await office.delete(base);
@@ -138,10 +152,11 @@ test('it ends when replaced or revoked, on deactivation, and a week after their 
   expect(await statusOf(third)).toBe(404);
 
   const last = await another();
+  const standing = async () => [await statusOf(last), (await holder()).reach.ways, (await office.get(`${path}/handout`)).linkMadeAt !== null];
   expect(expiresAt).toBe('2027-07-12T09:00:00.000Z');
   await add({ startAt: '2027-07-06T12:00' });
   server.setTime('2027-07-13T09:50:00Z');
-  expect(await statusOf(last)).toBe(200);
+  expect(await standing()).toEqual([200, ['link'], true]);
   server.setTime('2027-07-13T10:00:00Z');
-  expect(await statusOf(last)).toBe(410);
+  expect(await standing()).toEqual([410, [], false]);
 });

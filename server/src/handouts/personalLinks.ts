@@ -8,7 +8,9 @@ import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { lockTeam } from '../platform/teamLock';
+import { yieldToRequests } from '../platform/yieldToRequests';
 import { hintOffice } from '../realtime/hints';
+import { basisOf, type Basis } from './basis';
 import { stepsOf, type Sources } from './itinerary';
 
 declare module '../platform/tables' {
@@ -32,12 +34,21 @@ export function linkExpiry(sources: Sources, userId: string): string {
   return toInstant(lastMs + LIFE_AFTER_LAST_ITEM_MS);
 }
 
-export async function hasLink(db: Db, owner: LinkOwner): Promise<boolean> {
-  const link = db
-    .selectFrom('personalLinks')
-    .select('userId')
-    .where((row) => row.and(owner));
-  return (await link.executeTakeFirst()) !== undefined;
+export function isLinkOver({ readings, edition }: Basis, userId: string): boolean {
+  return linkExpiry(readings, userId) <= edition.madeAt;
+}
+
+/** For each person whose link to this weekend still opens, when it was made. */
+export async function liveLinks(services: Services, teamId: string, weekendId: string): Promise<Map<string, string>> {
+  const links = await services.db.selectFrom('personalLinks').select(['userId', 'createdAt']).where('weekendId', '=', weekendId).execute();
+  const live = new Map<string, string>();
+  if (links.length === 0) return live;
+  const basis = await basisOf(services, teamId, weekendId);
+  for (const { userId, createdAt } of links) {
+    if (!isLinkOver(basis, userId)) live.set(userId, createdAt);
+    await yieldToRequests();
+  }
+  return live;
 }
 
 export async function deleteLinks(trx: Trx, of: Pick<LinkOwner, 'userId'> | LinkOwner): Promise<void> {
@@ -66,16 +77,17 @@ export async function revokeLink(services: Services, office: Viewer, owner: Link
 }
 
 /** Gives the token of a new link, which takes the place of any earlier one. */
-export function replaceLink(services: Services, office: Viewer, owner: LinkOwner): Promise<string> {
+export function replaceLink(services: Services, office: Viewer, owner: LinkOwner): Promise<{ token: string; madeAt: string }> {
   return inTransaction(services.db, async (trx) => {
     const { displayName, deactivatedAt } = await revokeIn(services, trx, office, owner);
     if (deactivatedAt) throw new Refusal(409, 'cannotLink', `${displayName} has left the team.`);
     const { token, hash: tokenHash } = mintToken();
+    const madeAt = services.clock.instant();
     await trx
       .insertInto('personalLinks')
-      .values({ ...owner, tokenHash, createdAt: services.clock.instant() })
+      .values({ ...owner, tokenHash, createdAt: madeAt })
       .execute();
-    return token;
+    return { token, madeAt };
   });
 }
 

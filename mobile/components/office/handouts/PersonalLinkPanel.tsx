@@ -10,7 +10,9 @@ interface Props {
   weekend: { id: string; name: string };
   userId: string;
   phone: string;
-  hasLink: boolean;
+  linkMadeAt: string | null;
+  /** False while `linkMadeAt` could not be read again. */
+  isCurrent: boolean;
 }
 
 function mayEnd(verb: 'Replace' | 'Revoke'): Promise<boolean> {
@@ -23,9 +25,14 @@ function mayEnd(verb: 'Replace' | 'Revoke'): Promise<boolean> {
   });
 }
 
-export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): ReactElement {
+function whyEnded({ madeAt, expiresAt, warning }: PersonalLink): string {
+  return warning && expiresAt <= madeAt ? warning : 'The link that you made has since been replaced or revoked.';
+}
+
+export function PersonalLinkPanel({ weekend, userId, phone, linkMadeAt, isCurrent }: Props): ReactElement {
   const { make, revoke, busy } = usePersonalLink(weekend.id, userId);
   const [made, setMade] = useState<PersonalLink>();
+  const hasLink = linkMadeAt !== null;
   const button = { compact: true, kind: 'secondary', disabled: busy } as const;
   const show = async (): Promise<void> => setMade((await make())?.result);
   const end = async (): Promise<void> => {
@@ -33,7 +40,7 @@ export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): R
   };
   const revokeButton = <ActionButton {...button} kind="danger" label="Revoke" onPress={end} />;
 
-  if (made) {
+  if (made && (made.madeAt === linkMadeAt || !isCurrent)) {
     const { url, warning } = made;
     return (
       <>
@@ -59,6 +66,7 @@ export function PersonalLinkPanel({ weekend, userId, phone, hasLink }: Props): R
   }
   return (
     <>
+      {made && !busy && <Notice tone="amber" message={whyEnded(made)} />}
       <AppText tone="quiet">
         {hasLink
           ? 'They have a link. It cannot be shown again: replace it if they have lost it.'

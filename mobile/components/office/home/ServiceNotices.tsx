@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/core';
+import { PermissionNotice } from '@/components/notifications/PermissionNotice';
+import { usePushSettings } from '@/hooks/api/useAlerts';
 import { useOutsideServices } from '@/hooks/api/useWeekends';
 
-/** Says what the server's operator has not switched on, and what that means for the office. */
+/** Says what is not switched on, at the server or on this device, and what that means for the office. */
 export function ServiceNotices(): ReactElement {
   const { data: services } = useOutsideServices();
+  const wantsPushes = usePushSettings().data?.enabled;
   return (
     <>
+      {wantsPushes && services?.mail === false && (
+        <PermissionNotice title="No alert here when someone misses a change" when={(obstacle) => obstacle !== 'inexact'} />
+      )}
       {services?.localOnly && (
         <Notice
           tone="amber"
