@@ -1,6 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createStaticNavigation, useIsFocused, useLinkTo, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  useIsFocused,
+  useLinkTo,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
@@ -17,7 +24,8 @@ const phoneSource = ['app', 'components', 'hooks', 'lib', 'providers', 'store', 
   .map((file) => readFileSync(file, 'utf8'))
   .join('\n');
 const namesIn = (text, pattern) => [...new Set(text.match(pattern))].sort();
-const importsFrom = (library) => namesIn(phoneSource, new RegExp(`import \\{[^}]*\\} from '${library}'`, 'g')).join();
+const importsFrom = (library) =>
+  namesIn(phoneSource, new RegExp(`import \\{[^}]*\\} from '${library}'`, 'g')).join();
 
 const OF_THE_HOST = ['HostContext', 'LayerClosedContext', 'LayerIdContext'];
 const COVERED_BY_A_DRAWER = ['AppNoticeContext', 'BottomTabBarHeightContext'];

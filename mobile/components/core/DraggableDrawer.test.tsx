@@ -11,12 +11,10 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 jest.useFakeTimers();
 
 const CONTENT = 300;
-let position;
 
-function Content() {
-  position = useBottomSheet().animatedPosition;
-  return <Text>Lobby call</Text>;
-}
+const Probe = () => <Text>Lobby call</Text>;
+const Content = () => <Probe sheet={useBottomSheet()} />;
+const top = () => screen.UNSAFE_getByType(Probe).props.sheet.animatedPosition.get();
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const drawer = (onClose) => (
@@ -51,7 +49,7 @@ test('it rises to the height of its content, and stays in the room that a keyboa
   render(drawer(onClose));
   for (const room of [800, 400, 800]) {
     await layOut(room);
-    expect(position.get()).toBe(room - CONTENT - GRIP_HEIGHT);
+    expect(top()).toBe(room - CONTENT - GRIP_HEIGHT);
   }
   expect(onClose).not.toHaveBeenCalled();
 });
@@ -60,7 +58,7 @@ test('a long drag asks its owner to close it, and it comes back each time that t
   const [outdated, onClose] = [jest.fn(), jest.fn()];
   render(drawer(outdated));
   await layOut(800);
-  const open = position.get();
+  const open = top();
   screen.rerender(drawer(onClose));
   for (const [distance, asked] of [
     [30, 0],
@@ -69,7 +67,7 @@ test('a long drag asks its owner to close it, and it comes back each time that t
     [400, 3],
   ]) {
     await dragDown(distance);
-    expect([distance, onClose.mock.calls.length, position.get()]).toEqual([distance, asked, open]);
+    expect([distance, onClose.mock.calls.length, top()]).toEqual([distance, asked, open]);
   }
   expect(outdated).not.toHaveBeenCalled();
 });

@@ -36,7 +36,11 @@ function textFor({ displayName, reach }: ReachedHolder, { name }: Weekend, chang
 }
 
 /** What is still to come leads, the gravest first. */
-async function unacknowledgedChanges({ db, clock }: Services, weekendId: string, userId: string): Promise<EntryChange[]> {
+async function unacknowledgedChanges(
+  { db, clock }: Services,
+  weekendId: string,
+  userId: string,
+): Promise<EntryChange[]> {
   const { log } = await openNewsOf(db, weekendId, { accountId: userId, personId: userId });
   const now = clock.instant();
   const past = (change: EntryChange): number => Number(!nextToBite(change, now));
@@ -63,7 +67,13 @@ export async function remindOfPlan(
     const { userId, displayName, phone, reach } = holder;
     const changes = reach.obstacle ? await unacknowledgedChanges(services, weekend.id, userId) : [];
     const words = changes.map((change) => changeInWords(change, nameOf));
-    people.push({ userId, displayName, phone, obstacle: reach.obstacle, text: textFor(holder, weekend, words) });
+    people.push({
+      userId,
+      displayName,
+      phone,
+      obstacle: reach.obstacle,
+      text: textFor(holder, weekend, words),
+    });
     await yieldToRequests();
   }
   return remindedOf(people);

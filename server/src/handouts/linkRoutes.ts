@@ -13,7 +13,15 @@ import { fullItinerary } from './itinerary';
 import { itineraryText } from './itineraryText';
 import { linkViewOf } from './linkView';
 import { endedLinkPage, linkPage } from './pages/linkPage';
-import { isLinkOver, linkExpiry, liveLinks, openLink, replaceLink, revokeLink, type OpenedLink } from './personalLinks';
+import {
+  isLinkOver,
+  linkExpiry,
+  liveLinks,
+  openLink,
+  replaceLink,
+  revokeLink,
+  type OpenedLink,
+} from './personalLinks';
 import { sendPage } from './sendPage';
 
 const pathOf = (token: string): string => `/api/itinerary/${token}`;
@@ -58,7 +66,9 @@ export function addHandOverRoutes(api: Api, services: Services): void {
       const basis = await basisOf(services, viewer.teamId, weekendId);
       const expiresAt = linkExpiry(basis.readings, userId);
       const warning = isLinkOver(basis, userId) ? ALREADY_OVER : localOnlyWarning(services);
-      return reply.code(201).send({ url: services.config.publicUrl + pathOf(token), madeAt, expiresAt, warning });
+      return reply
+        .code(201)
+        .send({ url: services.config.publicUrl + pathOf(token), madeAt, expiresAt, warning });
     },
   );
 

@@ -122,10 +122,14 @@ test('the ready-written text leads with the gravest change, and has them all whe
   await edit(coach, { location: 'Door 4' });
   await add({ title: 'Dinner', startAt: '2027-07-01T20:00' });
   await office.delete(`${base}/itinerary/${call.id}`);
-  const textTo = async ({ id }) => (await office.post(`${base}/receipts/remind`, { userIds: [id] })).unreached[0].text;
-  expect(await textTo(gus)).toMatch(/changed\.\nCancelled: Lobby call.*\n.+\n.+\nAnd 1 more change on your page/);
+  const textTo = async ({ id }) =>
+    (await office.post(`${base}/receipts/remind`, { userIds: [id] })).unreached[0].text;
+  expect(await textTo(gus)).toMatch(
+    /changed\.\nCancelled: Lobby call.*\n.+\n.+\nAnd 1 more change on your page/,
+  );
   const whole = await textTo(ada);
-  for (const title of ['London to Milan', 'Coach to the hotel', 'Dinner', 'Hotel del Parco']) expect(whole).toContain(title);
+  for (const title of ['London to Milan', 'Coach to the hotel', 'Dinner', 'Hotel del Parco'])
+    expect(whole).toContain(title);
   expect(whole).not.toContain('more change');
 });
 
@@ -152,7 +156,11 @@ test('it ends when replaced or revoked, on deactivation, and a week after their 
   expect(await statusOf(third)).toBe(404);
 
   const last = await another();
-  const standing = async () => [await statusOf(last), (await holder()).reach.ways, (await office.get(`${path}/handout`)).linkMadeAt !== null];
+  const standing = async () => [
+    await statusOf(last),
+    (await holder()).reach.ways,
+    (await office.get(`${path}/handout`)).linkMadeAt !== null,
+  ];
   expect(expiresAt).toBe('2027-07-12T09:00:00.000Z');
   await add({ startAt: '2027-07-06T12:00' });
   server.setTime('2027-07-13T09:50:00Z');

@@ -39,8 +39,16 @@ export function isLinkOver({ readings, edition }: Basis, userId: string): boolea
 }
 
 /** For each person whose link to this weekend still opens, when it was made. */
-export async function liveLinks(services: Services, teamId: string, weekendId: string): Promise<Map<string, string>> {
-  const links = await services.db.selectFrom('personalLinks').select(['userId', 'createdAt']).where('weekendId', '=', weekendId).execute();
+export async function liveLinks(
+  services: Services,
+  teamId: string,
+  weekendId: string,
+): Promise<Map<string, string>> {
+  const links = await services.db
+    .selectFrom('personalLinks')
+    .select(['userId', 'createdAt'])
+    .where('weekendId', '=', weekendId)
+    .execute();
   const live = new Map<string, string>();
   if (links.length === 0) return live;
   const basis = await basisOf(services, teamId, weekendId);
@@ -77,7 +85,11 @@ export async function revokeLink(services: Services, office: Viewer, owner: Link
 }
 
 /** Gives the token of a new link, which takes the place of any earlier one. */
-export function replaceLink(services: Services, office: Viewer, owner: LinkOwner): Promise<{ token: string; madeAt: string }> {
+export function replaceLink(
+  services: Services,
+  office: Viewer,
+  owner: LinkOwner,
+): Promise<{ token: string; madeAt: string }> {
   return inTransaction(services.db, async (trx) => {
     const { displayName, deactivatedAt } = await revokeIn(services, trx, office, owner);
     if (deactivatedAt) throw new Refusal(409, 'cannotLink', `${displayName} has left the team.`);

@@ -26,7 +26,9 @@ function mayEnd(verb: 'Replace' | 'Revoke'): Promise<boolean> {
 }
 
 function whyEnded({ madeAt, expiresAt, warning }: PersonalLink): string {
-  return warning && expiresAt <= madeAt ? warning : 'The link that you made has since been replaced or revoked.';
+  return warning && expiresAt <= madeAt
+    ? warning
+    : 'The link that you made has since been replaced or revoked.';
 }
 
 export function PersonalLinkPanel({ weekend, userId, phone, linkMadeAt, isCurrent }: Props): ReactElement {

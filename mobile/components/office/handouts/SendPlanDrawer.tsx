@@ -36,7 +36,11 @@ export function SendPlanDrawer({ office, userId, onClose }: Props): ReactElement
       {data && (
         <>
           <SectionHeading small title="Personal link" />
-          <PersonalLinkPanel {...{ weekend, userId, phone }} linkMadeAt={data.linkMadeAt} isCurrent={!handout.error} />
+          <PersonalLinkPanel
+            {...{ weekend, userId, phone }}
+            linkMadeAt={data.linkMadeAt}
+            isCurrent={!handout.error}
+          />
           <Divider />
           <SectionHeading small title="Text or paper" />
           <AppText tone="quiet">These have their references and room, and will not follow a change.</AppText>

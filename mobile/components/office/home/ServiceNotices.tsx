@@ -11,7 +11,10 @@ export function ServiceNotices(): ReactElement {
   return (
     <>
       {wantsPushes && services?.mail === false && (
-        <PermissionNotice title="No alert here when someone misses a change" when={(obstacle) => obstacle !== 'inexact'} />
+        <PermissionNotice
+          title="No alert here when someone misses a change"
+          when={(obstacle) => obstacle !== 'inexact'}
+        />
       )}
       {services?.localOnly && (
         <Notice
