@@ -6,16 +6,33 @@ import type { Plan, PlanHotel, PlanItem } from './plan';
 type Placed = Pick<PlanItem, 'location'> & { start: { zone: string } };
 type Places = Pick<Plan, 'items' | 'hotels'>;
 
+const SPELT_WORD = /^[a-z]{4,}$/;
 const ONES_HOME = /\bhome\b/;
 const ONES_HOTEL = /^(the )?(team )?(hotel|(hotel )?(lobby|reception|entrance|car park))$/;
 
 const bare = (name: string): string => wordsOf(name).join(' ');
 
+/** One letter of one word is wrong, missing or swapped. "Gate A" and "Hall 2" have no such word to get wrong. */
+function isRespelling(was: string, now: string): boolean {
+  const [old, next] = [wordsOf(was), wordsOf(now)];
+  if (old.length !== next.length) return old.join('') === next.join('');
+  const [changed = 0, ...more] = old.flatMap((word, index) => (word === next[index] ? [] : index));
+  const [one = '', other = ''] = [old[changed], next[changed]];
+  if (more.length > 0 || ![one, other].every((word) => SPELT_WORD.test(word))) return false;
+  const from = [...one, ''].findIndex((letter, index) => letter !== other[index]);
+  const [a, b] = [one.slice(from), other.slice(from)];
+  const swapped = a.charAt(1) + a.charAt(0) + a.slice(2);
+  return b === swapped || b === a.slice(1) || [a, a.slice(1)].includes(b.slice(1));
+}
+
+/** A name that is only spelt better stays the same place, unless the new spelling has an address of its own. */
 export function leavesPlace(
   was: Pick<PlanItem, 'location'> | undefined,
   now: Pick<PlanItem, 'location'>,
+  addressThere: string,
 ): boolean {
-  return bare(was?.location || now.location) !== bare(now.location);
+  if (!was?.location || bare(was.location) === bare(now.location)) return false;
+  return addressThere !== '' || !isRespelling(was.location, now.location);
 }
 
 /** What a maps app is asked for. Coordinates are exact, and a name helps it with a vague address. */
@@ -83,11 +100,16 @@ function itemsWithAddressesKept(before: Places, edited: Places): PlanItem[] {
   const old = new Map(before.items.map((item) => [item.id, item]));
   const knownAddressOf = addressBook(before);
   const isRewritten = ({ id, address }: PlanItem): boolean => address !== (old.get(id)?.address ?? '');
-  const isMoved = (item: PlanItem): boolean => leavesPlace(old.get(item.id), item);
+  const isMoved = (item: PlanItem): boolean => leavesPlace(old.get(item.id), item, knownAddressOf(item));
   const corrections = addressesOf(edited.items.filter(isRewritten), placeOf);
 
   const corrected = edited.items.map((item) => {
-    if (!item.address || isRewritten(item)) return item;
+    if (isRewritten(item)) return item;
+    if (!item.address) {
+      const was = old.get(item.id);
+      const isRespelt = was && was.start.zone === item.start.zone && !isMoved(item) && !knownAddressOf(item);
+      return isRespelt && knownAddressOf(was) ? { ...item, address: knownAddressOf(was) } : item;
+    }
     if (isMoved(item)) return { ...item, address: '' };
     const address = item.address === knownAddressOf(item) && corrections.get(placeOf(item));
     return address ? { ...item, address } : item;

@@ -53,6 +53,16 @@ test("the feed holds a person's own items of every weekend, at the right instant
   ]);
 });
 
+test("an event has its place's address, also one given later on another person's item", async () => {
+  const { events, add } = await subscriber();
+  await add({ location: 'Paddock' });
+  const [before] = await events();
+  await add({ location: 'Paddock', address: 'Gate 1, Dadford Road', assigneeIds: [] });
+  const [after] = await events();
+  expect([before.location, after.location]).toEqual(['Paddock', 'Paddock, Gate 1, Dadford Road']);
+  expect(after.sequence).toBeGreaterThan(before.sequence);
+});
+
 test('an item keeps its UID and raises its SEQUENCE as it moves, is cancelled and comes back', async () => {
   const { office, crew, weekend, events, add } = await subscriber();
   const path = `/weekends/${weekend.id}/itinerary/${(await add()).id}`;

@@ -80,6 +80,11 @@ function statusOf(step: Step, isRemoved: boolean): { status: ICalEventStatus; pr
   return { status: ICalEventStatus.CONFIRMED, prefix: flightState === 'delayed' ? 'Delayed: ' : '' };
 }
 
+/** The place with its address, for the calendar's map. A stay's place is its address already. */
+function whereabouts({ location, from, address, stay }: Entry): string {
+  return [location || from, !stay && address].filter(Boolean).join(', ');
+}
+
 /** Notes are left out, since they are where references, door codes and room numbers get written. */
 function details(entry: Entry, step: Step): string[] {
   const { stay, type, startZone, endZone, flightIata, from, to, terminal, vehicle } = entry;
@@ -128,8 +133,7 @@ async function eventsOf(
         id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
         status,
         summary: shown(`${prefix}${title}`),
-        location:
-          printable(hide(entry.location || entry.from || '', entry.stay ? [] : undefined)).trim() || null,
+        location: printable(hide(whereabouts(entry), entry.stay ? [] : undefined)).trim() || null,
         description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
         url: `${publicUrl}/weekends/${weekendId}/itinerary`,
       };

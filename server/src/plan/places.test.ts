@@ -46,6 +46,24 @@ test('an address is entered once, corrected anywhere, and outlives its item', as
   expect(await addressesIn(id)).toEqual(['Unit 4', 'Gate 1', '', '']);
 });
 
+test.each([
+  ['Padock gate', 'Paddock gate', 'Dadford Road'],
+  ['Paddcok', 'Paddock', 'Dadford Road'],
+  ['Pit lane', 'Pitlane', 'Dadford Road'],
+  ['Gate A', 'Gate B', ''],
+  ['Terminal 2', 'Terminal 3', ''],
+  ['North gate', 'South gate', ''],
+  ['East gate', 'West gate', ''],
+])('"%s" renamed "%s" has the address "%s"', async (was, location, kept) => {
+  const { id, add, pathOf } = await weekend();
+  const [holder, borrower] = [await add(was, { address: 'Dadford Road' }), await add(was), await add(was)];
+  await office.patch(pathOf(borrower), { location });
+  expect(await addressesIn(id)).toEqual(['Dadford Road', kept, 'Dadford Road']);
+  await office.delete(pathOf(borrower));
+  await office.patch(pathOf(holder), { location });
+  expect(await addressesIn(id)).toEqual([kept, 'Dadford Road']);
+});
+
 test('a name does not carry an address to another home, zone or venue', async () => {
   const { id, add } = await weekend();
   await add('Home', { address: '1 Private Lane', assigneeIds: [] });

@@ -11,7 +11,7 @@ export function addressHelp(
   const zone = zoneOfEdge(form, 'start', context)?.zone ?? context.weekendZone;
   const known = addressBook(plan)({ location: form.location, start: { zone } });
   const { original } = context;
-  if (original?.address && original.address === form.address && leavesPlace(original, form))
+  if (original?.address && original.address === form.address && leavesPlace(original, form, known))
     return {
       placeholder: known,
       hint: `This is the address of “${original.location}”, so saving takes it off this item.`,
