@@ -54,6 +54,8 @@ test('crew see their own dates and debts, get directions, and reach those who sh
     /LHR → VIE.*Gasthof Murblick6 nights.*Straight on to Hungarian round/,
   );
   await look(page, 'later-weekend');
+  await page.reload();
+  await expect(page.getByTestId('weekend-summary')).toContainText(/Next up.*Japanese round/);
   await back(page);
 
   await button(page, /^Japanese round/).click();
@@ -163,4 +165,23 @@ test("the office corrects a place's address on any of its items", async ({ offic
   const addresses = async () =>
     (await office.get(`/weekends/${id}/trip`)).items.map(({ address }) => address);
   await expect.poll(addresses).toEqual(['Gate 2', 'Gate 2']);
+});
+
+test('the office sets how early to be at the airport', async ({ office, device, page }) => {
+  const { id } = await newWeekend(office);
+  const flight = { type: 'flight', title: 'Flight out', from: 'LHR', to: 'VIE', startAt: '2027-07-02T12:30' };
+  await newItem(office, id, { ...flight, assigneeIds: [office.id] });
+  await device.context.clock.install({ time: '2027-07-02T05:00:00Z' });
+  await device.signIn(office, `${boardPath(id)}/edit`);
+  await page.getByLabel('Minutes at the airport').fill('soon');
+  await button(page, /^Save/).click();
+  await expect(page.getByLabel('Minutes at the airport')).toHaveAttribute('aria-invalid', 'true');
+  await look(page, 'airport-lead');
+  await page.getByLabel('Minutes at the airport').fill('150');
+  await button(page, /^Save/).click();
+  await expect
+    .poll(async () => (await office.get(`/weekends/${id}/trip`)).weekend.airportLeadMinutes)
+    .toBe(150);
+  await page.goto(`/weekends/${id}/itinerary`);
+  await expect(page.getByTestId('next-up')).toContainText(/Be at the airport by.*10:00/);
 });

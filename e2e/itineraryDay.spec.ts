@@ -228,6 +228,7 @@ test('a call moved at night leads with what it means, and Got it never shows whi
   await managers.restart();
   await scrollPastTheChanges();
   await expect(theirs.getByTestId('next-up')).toBeInViewport({ ratio: 1 });
+  expect((await theirs.getByTestId('timeline').boundingBox()).height).toBeGreaterThan(SHORT_PHONE.height / 2);
   await expectWholeWords(theirs);
   await look(theirs, 'large');
   await button(theirs, 'Review').click();

@@ -1,14 +1,11 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { loadedOnDemand } from '@/components/core/loadedOnDemand';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { isInOffice } from '@/lib/navigation/officeStack';
+import { lazyScreen } from './lazyScreen';
 
-const Sidebar = loadedOnDemand(
-  () => import('@/components/office/navigation/Sidebar'),
-  () => null,
-);
+const Sidebar = lazyScreen('OfficeSidebar', () => null);
 
 /** Stands around the whole stack, so that the Office's sidebar stays while its screens change. */
 export function RootLayout({

@@ -1,7 +1,7 @@
 import type { StaticParamList } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 import { useIsCoordinator, useIsSignedIn, useIsSignedOut } from '@/hooks/session/useAccount';
+import { createStack } from './navigators';
 import { RootLayout } from './RootLayout';
 import { homeRoutes, linkRoutes, signedOutRoutes } from './routes/auth';
 import { boardOfficeRoutes } from './routes/board';
@@ -13,7 +13,7 @@ import { teamOfficeRoutes } from './routes/team';
 import WeekendTabs, { weekendTabLinks } from './tabs/WeekendTabs';
 
 // The app opens on the first screen that the session allows, so the order of the groups matters.
-export const rootStack = createNativeStackNavigator({
+export const rootStack = createStack({
   layout: (props) => createElement(RootLayout, props),
   screenOptions: { headerShown: false },
   groups: {

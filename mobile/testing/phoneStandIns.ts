@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
 jest.mock('expo-crypto', () => require('./nodeCrypto'));
 jest.mock('expo-linking', () => require('./phoneLinks'));
 jest.mock('expo-application', () => ({

@@ -1,4 +1,5 @@
-export { darkPalette, lightPalette, usePalette, type Palette, type Tone } from './palette';
+export { darkPalette, lightPalette, PaletteContext, usePalette, type Palette, type Tone } from './palette';
+export { sharedStyle } from './sharedStyle';
 export { atTextScale, useTextScale } from './textScale';
 export { typefaces } from './typefaces';
 export { typeScale, type TextVariant } from './typeScale';

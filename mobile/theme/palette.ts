@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { createContext, useContext } from 'react';
 
 export const lightPalette = {
   page: '#F8F8F5',
@@ -47,22 +46,9 @@ export const darkPalette: Palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-// Every piece of text reads the palette, so they share one subscription to the system's setting.
-const watchers = new Set<() => void>();
-let current = Appearance.getColorScheme() === 'dark' ? darkPalette : lightPalette;
-
-Appearance.addChangeListener(({ colorScheme }) => {
-  current = colorScheme === 'dark' ? darkPalette : lightPalette;
-  watchers.forEach((watcher) => watcher());
-});
-
-function watch(watcher: () => void): () => void {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
-}
-
-const read = (): Palette => current;
+/** Every piece of text reads the palette, so they share one subscription to the system's setting. */
+export const PaletteContext = createContext<Palette>(lightPalette);
 
 export function usePalette(): Palette {
-  return useSyncExternalStore(watch, read);
+  return useContext(PaletteContext);
 }

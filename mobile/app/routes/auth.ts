@@ -1,7 +1,7 @@
 import { lazyScreen } from '../lazyScreen';
 import WeekendsScreen from '../WeekendsScreen';
 
-const SignInScreen = lazyScreen(() => import('../auth/SignInScreen'));
+const SignInScreen = lazyScreen('SignInScreen');
 
 export const signedOutRoutes = {
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
@@ -14,7 +14,7 @@ export const homeRoutes = {
 
 /** Opened from a link, whether or not anyone is signed in. */
 export const linkRoutes = {
-  AcceptInvite: { screen: lazyScreen(() => import('../auth/AcceptInviteScreen')), linking: 'invite/:token' },
-  ResetPassword: { screen: lazyScreen(() => import('../auth/ResetPasswordScreen')), linking: 'reset/:token' },
-  Setup: { screen: lazyScreen(() => import('../auth/SetupScreen')), linking: 'setup/:token' },
+  AcceptInvite: { screen: lazyScreen('AcceptInviteScreen'), linking: 'invite/:token' },
+  ResetPassword: { screen: lazyScreen('ResetPasswordScreen'), linking: 'reset/:token' },
+  Setup: { screen: lazyScreen('SetupScreen'), linking: 'setup/:token' },
 };

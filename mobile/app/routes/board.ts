@@ -1,21 +1,21 @@
 import { lazyScreen } from '../lazyScreen';
 
 export const boardOfficeRoutes = {
-  Office: { screen: lazyScreen(() => import('../office/OfficeHomeScreen')), linking: 'office' },
+  Office: { screen: lazyScreen('OfficeHomeScreen'), linking: 'office' },
   OfficeNewWeekend: {
-    screen: lazyScreen(() => import('../office/OfficeNewWeekendScreen')),
+    screen: lazyScreen('OfficeNewWeekendScreen'),
     linking: 'office/new-weekend',
   },
   OfficeWeekend: {
-    screen: lazyScreen(() => import('../office/OfficeWeekendScreen')),
+    screen: lazyScreen('OfficeWeekendScreen'),
     linking: 'office/weekends/:weekendId/edit',
   },
   OfficeBoard: {
-    screen: lazyScreen(() => import('../office/OfficeBoardScreen')),
+    screen: lazyScreen('OfficeBoardScreen'),
     linking: 'office/weekends/:weekendId',
   },
   OfficeHistory: {
-    screen: lazyScreen(() => import('../office/OfficeHistoryScreen')),
+    screen: lazyScreen('OfficeHistoryScreen'),
     linking: 'office/weekends/:weekendId/history',
   },
 };

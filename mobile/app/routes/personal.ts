@@ -1,29 +1,29 @@
 import { lazyScreen } from '../lazyScreen';
 
 export const personalRoutes = {
-  Papers: { screen: lazyScreen(() => import('../PapersScreen')), linking: 'papers' },
-  Expenses: { screen: lazyScreen(() => import('../ExpensesScreen')), linking: 'expenses' },
-  Unsent: { screen: lazyScreen(() => import('../UnsentScreen')), linking: 'unsent' },
-  Party: { screen: lazyScreen(() => import('../PartyScreen')), linking: 'party/:weekendId' },
-  Drivers: { screen: lazyScreen(() => import('../DriversScreen')), linking: 'drivers' },
-  Settings: { screen: lazyScreen(() => import('../SettingsScreen')), linking: 'settings' },
+  Papers: { screen: lazyScreen('PapersScreen'), linking: 'papers' },
+  Expenses: { screen: lazyScreen('ExpensesScreen'), linking: 'expenses' },
+  Unsent: { screen: lazyScreen('UnsentScreen'), linking: 'unsent' },
+  Party: { screen: lazyScreen('PartyScreen'), linking: 'party/:weekendId' },
+  Drivers: { screen: lazyScreen('DriversScreen'), linking: 'drivers' },
+  Settings: { screen: lazyScreen('SettingsScreen'), linking: 'settings' },
 };
 
 export const personalOfficeRoutes = {
   OfficePapers: {
-    screen: lazyScreen(() => import('../office/OfficePapersScreen')),
+    screen: lazyScreen('OfficePapersScreen'),
     linking: 'office/papers',
   },
   OfficeExpenses: {
-    screen: lazyScreen(() => import('../office/OfficeExpensesScreen')),
+    screen: lazyScreen('OfficeExpensesScreen'),
     linking: 'office/expenses',
   },
   OfficeDeletions: {
-    screen: lazyScreen(() => import('../office/OfficeDeletionsScreen')),
+    screen: lazyScreen('OfficeDeletionsScreen'),
     linking: 'office/deletions',
   },
   OfficeDocuments: {
-    screen: lazyScreen(() => import('../office/OfficeDocumentsScreen')),
+    screen: lazyScreen('OfficeDocumentsScreen'),
     linking: 'office/weekends/:weekendId/documents',
   },
 };

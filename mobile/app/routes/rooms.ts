@@ -2,15 +2,15 @@ import { lazyScreen } from '../lazyScreen';
 
 export const roomOfficeRoutes = {
   OfficeRooms: {
-    screen: lazyScreen(() => import('../office/OfficeRoomsScreen')),
+    screen: lazyScreen('OfficeRoomsScreen'),
     linking: 'office/weekends/:weekendId/rooms',
   },
   OfficeCars: {
-    screen: lazyScreen(() => import('../office/OfficeCarsScreen')),
+    screen: lazyScreen('OfficeCarsScreen'),
     linking: 'office/weekends/:weekendId/cars',
   },
   OfficeSharing: {
-    screen: lazyScreen(() => import('../office/OfficeSharingScreen')),
+    screen: lazyScreen('OfficeSharingScreen'),
     linking: 'office/sharing',
   },
 };

@@ -2,19 +2,19 @@ import { lazyScreen } from '../lazyScreen';
 
 export const sheetOfficeRoutes = {
   OfficeImport: {
-    screen: lazyScreen(() => import('../office/OfficeImportScreen')),
+    screen: lazyScreen('OfficeImportScreen'),
     linking: 'office/import/:kind',
   },
   OfficeBookings: {
-    screen: lazyScreen(() => import('../office/OfficeBookingsScreen')),
+    screen: lazyScreen('OfficeBookingsScreen'),
     linking: 'office/weekends/:weekendId/bookings',
   },
   OfficePrint: {
-    screen: lazyScreen(() => import('../office/OfficePrintScreen')),
+    screen: lazyScreen('OfficePrintScreen'),
     linking: 'office/weekends/:weekendId/print',
   },
   OfficeExport: {
-    screen: lazyScreen(() => import('../office/OfficeExportScreen')),
+    screen: lazyScreen('OfficeExportScreen'),
     linking: 'office/weekends/:weekendId/export',
   },
 };

@@ -2,31 +2,31 @@ import { lazyScreen } from '../lazyScreen';
 
 export const teamOfficeRoutes = {
   OfficePeople: {
-    screen: lazyScreen(() => import('../office/OfficePeopleScreen')),
+    screen: lazyScreen('OfficePeopleScreen'),
     linking: 'office/people',
   },
   OfficeCheck: {
-    screen: lazyScreen(() => import('../office/OfficeCheckScreen')),
+    screen: lazyScreen('OfficeCheckScreen'),
     linking: 'office/weekends/:weekendId/check',
   },
   OfficeCopy: {
-    screen: lazyScreen(() => import('../office/OfficeCopyScreen')),
+    screen: lazyScreen('OfficeCopyScreen'),
     linking: 'office/weekends/:weekendId/copy',
   },
   OfficeSwap: {
-    screen: lazyScreen(() => import('../office/OfficeSwapScreen')),
+    screen: lazyScreen('OfficeSwapScreen'),
     linking: 'office/weekends/:weekendId/swap',
   },
   OfficeRebook: {
-    screen: lazyScreen(() => import('../office/OfficeRebookScreen')),
+    screen: lazyScreen('OfficeRebookScreen'),
     linking: 'office/weekends/:weekendId/flights/:itemId/rebook',
   },
   OfficeContinue: {
-    screen: lazyScreen(() => import('../office/OfficeContinueScreen')),
+    screen: lazyScreen('OfficeContinueScreen'),
     linking: 'office/weekends/:weekendId/continue',
   },
   OfficeReceipts: {
-    screen: lazyScreen(() => import('../office/OfficeReceiptsScreen')),
+    screen: lazyScreen('OfficeReceiptsScreen'),
     linking: 'office/weekends/:weekendId/receipts',
   },
 };

@@ -19,7 +19,7 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
   const weekendId = useWeekendId();
   const read = useOwnTrip(weekendId);
   const { data: trip, error } = read;
-  useRememberWeekend(weekendId);
+  useRememberWeekend(weekendId, read);
 
   return (
     <TabFrame

@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   createPathConfigForStaticNavigation,
   type NavigatorScreenParams,
@@ -9,19 +8,20 @@ import type { ReactElement } from 'react';
 import { TabBar } from '@/components/shell/TabBar';
 import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
 import { lazyScreen } from '../lazyScreen';
+import { createTabs } from '../navigators';
 import ItineraryScreen from './ItineraryScreen';
 
-const tabs = createBottomTabNavigator({
+const tabs = createTabs({
   // Back leaves the weekend, whichever tab is open.
   backBehavior: 'none',
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
     Itinerary: { screen: ItineraryScreen, linking: 'itinerary' },
-    Room: { screen: lazyScreen(() => import('./RoomScreen')), linking: 'room' },
-    Documents: { screen: lazyScreen(() => import('./DocumentsScreen')), linking: 'documents' },
-    Chat: { screen: lazyScreen(() => import('./ChatScreen')), linking: 'chat' },
-    More: { screen: lazyScreen(() => import('./MoreScreen')), linking: 'more' },
+    Room: { screen: lazyScreen('RoomScreen'), linking: 'room' },
+    Documents: { screen: lazyScreen('DocumentsScreen'), linking: 'documents' },
+    Chat: { screen: lazyScreen('ChatScreen'), linking: 'chat' },
+    More: { screen: lazyScreen('MoreScreen'), linking: 'more' },
   },
 });
 

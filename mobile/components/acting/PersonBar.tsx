@@ -10,16 +10,21 @@ import { selectKeptScopes } from '@/store/selectors';
 import { measure, space, usePalette } from '@/theme';
 import { PersonDrawer } from './PersonDrawer';
 
+/** It stays on screen, so it must leave room for the plan. */
+const MOST_SCALE = 1.3;
+
 /** Names whose plan is on screen, for a manager, and changes it. It has a line of its own, so no name is cut short. */
 export function PersonBar(): ReactElement | null {
+  return useAccount().represented.length > 0 ? <ManagersBar /> : null;
+}
+
+function ManagersBar(): ReactElement {
   const palette = usePalette();
-  const { represented } = useAccount();
   const { person, actingAs } = useActing();
   const [open, setOpen] = useState(false);
   const others = useAppState(selectKeptScopes).filter((scope) => scope.actingAs !== (actingAs?.id ?? null));
   const gravest = gravestNews(usePlanNews(others).map(({ news }) => news));
   const elsewhere = gravest === PLAN_NEWS.new ? undefined : gravest;
-  if (represented.length === 0) return null;
   const shown = actingAs?.displayName ?? 'Myself';
 
   return (
@@ -30,7 +35,7 @@ export function PersonBar(): ReactElement | null {
         style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.edge }]}
       >
         <Initials name={person.displayName} size={30} strong={actingAs !== null} />
-        <AppText variant="strong" style={styles.name}>
+        <AppText variant="strong" maxFontSizeMultiplier={MOST_SCALE} style={styles.name}>
           {shown}
         </AppText>
         {elsewhere && <StatusChip tone={elsewhere.tone} label="News for others" />}

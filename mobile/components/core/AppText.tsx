@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { atTextScale, typeScale, usePalette, type TextVariant, type Tone } from '@/theme';
+import { atTextScale, sharedStyle, typeScale, usePalette, type TextVariant, type Tone } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -17,7 +17,7 @@ export function AppText({ variant = 'body', tone, heading, style, ...rest }: Pro
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={atTextScale([typeScale[variant], { color }, style], mostScale)}
+      style={atTextScale([typeScale[variant], sharedStyle({ color }), style], mostScale)}
     />
   );
 }

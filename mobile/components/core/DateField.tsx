@@ -4,12 +4,10 @@ import { readTypedDate } from '@crew-travel/contract/time/typedDate';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './IconButton';
-import { loadedOnDemand } from './loadedOnDemand';
+import { MonthPicker } from './MonthPicker';
 import { ParsedField, type ParsedFieldProps } from './ParsedField';
 import { Drawer } from './Drawer';
 import { localToday } from '@/lib/time/formats';
-
-const MonthPicker = loadedOnDemand(() => import('./MonthPicker'));
 
 const WIDTH_FOR_WEEKDAY = 205;
 

@@ -1,7 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { typefaces, usePalette, type Tone } from '@/theme';
+import { sharedStyle, typefaces, usePalette, type Tone } from '@/theme';
 
 type Outlined<Glyph> = Glyph extends `${infer Name}-outline` ? Name : never;
 
@@ -24,7 +24,10 @@ export function Icon({ name, size = 18, tone = 'ink' }: Props): ReactElement {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { width: size, height: size, fontSize: size, lineHeight: size, color }]}
+      style={[
+        styles.glyph,
+        sharedStyle({ width: size, height: size, fontSize: size, lineHeight: size, color }),
+      ]}
     >
       {String.fromCodePoint(glyphs[`${name}-outline`])}
     </Text>

@@ -24,7 +24,7 @@ interface Props {
   onPick: (date: string) => void;
 }
 
-export default function MonthPicker({ chosen, opensOn, min, max, onPick }: Props): ReactElement {
+export function MonthPicker({ chosen, opensOn, min, max, onPick }: Props): ReactElement {
   const palette = usePalette();
   const [first, setFirst] = useState(monthsLater(opensOn, 0));
   const step = (months: number) => () => setFirst(monthsLater(first, months));

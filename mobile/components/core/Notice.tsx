@@ -18,6 +18,8 @@ interface Props {
   tone?: keyof typeof LOOKS;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** The most that its text may grow, where it stays on screen. */
+  mostScale?: number;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -29,6 +31,7 @@ export function Notice({
   tone = 'neutral',
   icon,
   action,
+  mostScale,
   children,
   style,
   testID,
@@ -46,11 +49,11 @@ export function Notice({
         <Icon name={icon ?? look.icon} tone={look.text} />
         <View style={styles.words}>
           {title ? (
-            <AppText variant="noteStrong" tone={look.text}>
+            <AppText variant="noteStrong" tone={look.text} maxFontSizeMultiplier={mostScale}>
               {title}
             </AppText>
           ) : null}
-          <AppText variant="note" tone={look.text}>
+          <AppText variant="note" tone={look.text} maxFontSizeMultiplier={mostScale}>
             {message}
           </AppText>
           {children}

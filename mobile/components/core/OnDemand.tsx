@@ -1,14 +1,13 @@
 import { Component, Suspense, type ReactNode } from 'react';
 import { restartApp } from '@/lib/feedback/restart';
 import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
 
 interface Props {
   children: ReactNode;
   fallback?: ReactNode;
 }
 
-/** Holds code that loads on demand: a spinner while it comes, and a way out if it fails. */
+/** Holds code that loads on demand: it gives a way out if that fails. */
 export class OnDemand extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
@@ -17,7 +16,7 @@ export class OnDemand extends Component<Props, { failed: boolean }> {
   }
 
   override render(): ReactNode {
-    const { children, fallback = <LoadingState /> } = this.props;
+    const { children, fallback } = this.props;
     if (!this.state.failed) return <Suspense fallback={fallback}>{children}</Suspense>;
     return (
       <ErrorState

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
@@ -52,7 +51,7 @@ export function ScreenFrame({
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = navigation?.getState().type === 'tab';
   const appNotice = useContext(AppNoticeContext);
   const goBack = back ?? (navigation?.canGoBack() ? () => navigation.goBack() : false);
   const bottom = inTabs ? 0 : insets.bottom;

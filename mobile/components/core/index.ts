@@ -1,3 +1,4 @@
+// All of these load with the app, so DateField, which brings a calendar, is imported from its own file.
 export { ActionButton } from './ActionButton';
 export { AfterFirstFrame } from './AfterFirstFrame';
 export { AppText } from './AppText';
@@ -6,7 +7,6 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChoiceField } from './ChoiceField';
 export { Cluster } from './Cluster';
-export { DateField } from './DateField';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
@@ -16,7 +16,6 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Initials } from './Initials';
 export { ListRow } from './ListRow';
-export { loadedOnDemand } from './loadedOnDemand';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
 export { OnDemand } from './OnDemand';

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AppText, Segmented } from '@/components/core';
+import { FileSlot } from '@/components/files/FileSlot';
 import { FileView } from '@/components/files/FileView';
 import { space } from '@/theme';
 
@@ -36,9 +37,10 @@ export function DocumentView({ document, list }: Props): ReactElement {
             Booking reference, for desks. It is not a boarding pass.
           </AppText>
         </View>
-      ) : (
+      ) : null}
+      <FileSlot isShown={side === 'file' || !bookingRef}>
         <FileView source={{ fileUrl, mime, list }} label={title} />
-      )}
+      </FileSlot>
     </>
   );
 }

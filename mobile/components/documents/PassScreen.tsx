@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Segmented } from '@/components/core';
 import { Dialog } from '@/components/core/Dialog';
 import { DrawerBody } from '@/components/core/DrawerBody';
+import { FileSlot } from '@/components/files/FileSlot';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useActing } from '@/hooks/session/useActing';
 import { useBrightScreen } from '@/hooks/ui/useBrightScreen';
@@ -29,12 +30,16 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
   const palette = usePalette();
   const { top, left, right } = useSafeAreaInsets();
   const { person } = useActing();
-  const { weekendId, itemId, barcode } = pass;
+  const { weekendId, itemId } = pass;
   const list = endpoints.documents.own(weekendId);
   const trip = useOwnTrip(weekendId).data;
-  const passes = documents
-    .filter((other) => other.category === 'boardingPass' && itemId !== null && other.itemId === itemId)
-    .map(({ id }, index, all) => ({ value: id, label: `Pass ${index + 1} of ${all.length}` }));
+  const passes = itemId
+    ? documents.filter((other) => other.category === 'boardingPass' && other.itemId === itemId)
+    : [pass];
+  const choices = passes.map(({ id }, index) => ({
+    value: id,
+    label: `Pass ${index + 1} of ${passes.length}`,
+  }));
   const insets = { paddingTop: top + space.md, paddingLeft: left, paddingRight: right };
 
   return (
@@ -46,12 +51,26 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
             label={dotted(person.displayName, 'Boarding pass')}
             onClose={onClose}
           >
-            {barcode && <PassView key={pass.id} pass={pass} barcode={barcode} list={list} />}
+            {passes.map(
+              (each) =>
+                each.barcode && (
+                  <FileSlot key={each.id} isShown={each.id === pass.id}>
+                    <PassView pass={each} barcode={each.barcode} list={list} />
+                  </FileSlot>
+                ),
+            )}
             {trip && itemId && <PassFlight trip={trip} itemId={itemId} />}
             {passes.length > 1 && (
-              <Segmented label="Pass" options={passes} value={pass.id} onChange={onChoose} />
+              <Segmented label="Pass" options={choices} value={pass.id} onChange={onChoose} />
             )}
-            {!barcode && <DocumentView key={pass.id} document={pass} list={list} />}
+            {passes.map(
+              (each) =>
+                !each.barcode && (
+                  <FileSlot key={each.id} isShown={each.id === pass.id}>
+                    <DocumentView document={each} list={list} />
+                  </FileSlot>
+                ),
+            )}
           </DrawerBody>
         </View>
       </View>

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Segmented } from '@/components/core';
+import { FileSlot } from '@/components/files/FileSlot';
 import { FileView } from '@/components/files/FileView';
 import { lightPalette, radius, space } from '@/theme';
 
@@ -25,9 +26,10 @@ export function PassView({ pass: { title, fileUrl, mime }, barcode, list }: Prop
   return (
     <>
       {barcode.hasPage && <Segmented label="Show" options={SIDES} value={side} onChange={setSide} />}
-      {side === 'page' ? (
+      <FileSlot isShown={side === 'page'}>
         <FileView source={{ fileUrl, mime, list }} label={title} />
-      ) : (
+      </FileSlot>
+      {side === 'barcode' && (
         <View style={styles.paper}>
           <Image
             source={{ uri: barcode.image }}

@@ -7,7 +7,8 @@ import {
 } from '@crew-travel/contract/paperwork/expenses';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, ChoiceField, DateField, Notice, TextField } from '@/components/core';
+import { ActionButton, ChoiceField, Notice, TextField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { useClaims, useClaimWeekends } from '@/hooks/api/useExpenses';

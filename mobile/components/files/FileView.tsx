@@ -1,12 +1,11 @@
 import { PDF_MIME, TEXT_MIME } from '@crew-travel/contract/common/uploadLimits';
 import type { ReactElement } from 'react';
-import { AppText, ErrorState, loadedOnDemand } from '@/components/core';
+import { AppText, ErrorState } from '@/components/core';
 import { useFile, type FileSource } from '@/hooks/api/useFiles';
 import { errorWords, isOffline } from '@/lib/api/errors';
 import { FileWait } from './FileWait';
 import { PhotoView } from './PhotoView';
-
-const PdfView = loadedOnDemand(() => import('./PdfView'));
+import { PdfView } from './PdfView';
 
 export function FileView({ source, label }: { source: FileSource; label: string }): ReactElement {
   const { data, error, refetch } = useFile(source);

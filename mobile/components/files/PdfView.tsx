@@ -8,18 +8,21 @@ import { useLateUnmount } from '@/components/core/DialogLayer';
 import { forgetLocalFile } from '@/lib/files/localFile';
 import { PdfFailed } from './PdfFailed';
 
-/** The viewer reads only files. Emptying the folder first clears a copy that a crash left behind. */
+let isFolderSwept = false;
+
+/** The viewer reads only files. The first one to open clears any copy that a crash left behind. */
 async function plainCopy(bytes: Uint8Array): Promise<string> {
   const folder = new Directory(Paths.cache, 'open-pdf');
-  if (folder.exists) folder.delete();
-  folder.create();
+  if (folder.exists && !isFolderSwept) folder.delete();
+  isFolderSwept = true;
+  if (!folder.exists) folder.create();
   const file = new File(folder, `${randomUUID()}.pdf`);
   file.create();
   file.write(bytes);
   return file.uri;
 }
 
-export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
+export function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
   const { height } = useWindowDimensions();
   const [uri, setUri] = useState<string>();
   const [failed, setFailed] = useState(false);

@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { Enlargeable } from './Enlargeable';
 import { PdfFailed } from './PdfFailed';
 
-export default function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
+export function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
   const [pages, setPages] = useState<number | 'failed'>();
 

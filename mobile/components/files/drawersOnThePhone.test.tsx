@@ -6,9 +6,8 @@ import { ActionButton, Drawer, TextField } from '@/components/core';
 import { DialogHost } from '@/components/core/DialogHost';
 import { CrewProviders } from '@/providers/CrewProviders';
 import { press, SOON } from '@/testing/wholeApp';
-import PdfView from './PdfView';
-
-jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
+import { FileSlot } from './FileSlot';
+import { PdfView } from './PdfView';
 
 const Claimant = createContext('nobody');
 const Name = () => <Text>{useContext(Claimant)}</Text>;
@@ -87,6 +86,22 @@ test('a field in a drawer is never drawn with its old text after a keystroke, un
   typeInto('Later');
   await waitFor(() => expect(screen.getByLabelText('Reason')).toHaveProp('value', 'Late'), SOON);
   drawing.mockRestore();
+});
+
+test('on Android a PDF that gives way to another is hidden, not unmounted', async () => {
+  const passes = (chosen) =>
+    ['Old', 'New'].map((label) => (
+      <FileSlot key={label} isShown={label === chosen}>
+        <PdfView bytes={RECEIPT} label={label} />
+      </FileSlot>
+    ));
+  render(<>{passes('New')}</>);
+  await screen.findByLabelText('New', {}, SOON);
+  expect(screen.UNSAFE_queryAllByType(Pdf)).toHaveLength(1);
+  screen.rerender(<>{passes('Old')}</>);
+  await screen.findByLabelText('Old', {}, SOON);
+  expect(screen.queryByLabelText('New')).toBeNull();
+  expect(screen.UNSAFE_queryAllByType(Pdf)).toHaveLength(Platform.OS === 'android' ? 2 : 1);
 });
 
 test('on Android a drawer with a PDF is hidden at once, and its viewer is left time to finish drawing', async () => {

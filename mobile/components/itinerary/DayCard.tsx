@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Divider } from '@/components/core';
 import type { PlanLine } from '@/lib/itinerary/planLines';
@@ -22,7 +22,15 @@ interface Props {
   onOpen(line: PlanLine): void;
 }
 
-export function DayCard({ day, near, action, rest, leadId, ...row }: Props): ReactElement {
+/** Scrolling draws the timeline again at each day, which must not reach the rows. */
+export const DayCard = memo(function DayCard({
+  day,
+  near,
+  action,
+  rest,
+  leadId,
+  ...row
+}: Props): ReactElement {
   const palette = usePalette();
   return (
     <>
@@ -43,7 +51,7 @@ export function DayCard({ day, near, action, rest, leadId, ...row }: Props): Rea
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

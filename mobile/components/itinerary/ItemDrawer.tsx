@@ -53,7 +53,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
           ))}
         </Cluster>
       )}
-      <Companions item={line} trip={trip} />
+      {(line.stay || line.companions.length > 0) && <Companions item={line} trip={trip} />}
     </Drawer>
   );
 }

@@ -9,7 +9,6 @@ import { countdownText, stateText } from './countdownText';
 import { textStyles } from './textStyles';
 import { TYPE_ICONS } from './typeIcons';
 
-export const BAR_HEIGHT = measure.touch;
 /** It keeps to one line. The card has it all at any size. */
 const MOST_SCALE = 1.5;
 const MOST_SCALE_WITH_COUNTDOWN = 1.2;
@@ -65,9 +64,9 @@ export function NextUpBar({ line, nowMs, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   pin: { position: 'absolute', top: 0, left: space.gutter, right: space.gutter },
   // Hides the rows that would show through the upper corners.
-  ground: { position: 'absolute', top: 0, left: 0, right: 0, height: BAR_HEIGHT / 2 },
+  ground: { position: 'absolute', top: 0, left: 0, right: 0, height: measure.touch / 2 },
   bar: {
-    height: BAR_HEIGHT,
+    height: measure.touch,
     // Parts it from the rest of the card, which slides away beneath.
     borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',

@@ -13,6 +13,8 @@ interface Props {
   line: PlanLine;
   /** Another line above it is next already. */
   isFurther: boolean;
+  /** It belongs to another weekend than the card above it. */
+  namesWeekend?: boolean;
   nowMs: number;
   onOpen(line: PlanLine): void;
 }
@@ -33,12 +35,12 @@ function whenText(line: PlanLine, nowMs: number): string[] {
 }
 
 /** The foot of the Next up card: something else that is under way or due. */
-export function OtherLine({ line, isFurther, nowMs, onOpen }: Props): ReactElement {
+export function OtherLine({ line, isFurther, namesWeekend, nowMs, onOpen }: Props): ReactElement {
   const state = stateText(line, nowMs);
   return (
     <FootLine
       label={isFurther && state === 'Next up' ? 'Also' : state}
-      title={[line.title]}
+      title={namesWeekend ? [line.title, line.weekendName] : [line.title]}
       detail={whenText(line, nowMs)}
       isTrouble={line.step.trouble !== null}
       onPress={() => onOpen(line)}

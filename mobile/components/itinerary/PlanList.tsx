@@ -10,6 +10,7 @@ import { space } from '@/theme';
 import { ChangesNotice } from './ChangesNotice';
 import { EmptyItinerary } from './EmptyItinerary';
 import { NextUpCard } from './NextUpCard';
+import { OtherLine } from './OtherLine';
 import { Timeline } from './Timeline';
 import { useOpenLine } from './useOpenLine';
 import { WeekendSummary } from './WeekendSummary';
@@ -24,7 +25,8 @@ interface Props {
 export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
   const { lines, carChanges, travel, acknowledged, acknowledge } = itinerary;
   const nextUp = useNextUp(travel);
-  const tonight = tonightOf(trip.stays, travel.journey, useNow());
+  const nowMs = useNow();
+  const tonight = tonightOf(trip.stays, travel.journey, nowMs);
   const openElsewhere = useOpenLine();
   const weekendId = trip.weekend.id;
   const news = changeNews([...lines, ...carChanges], acknowledged);
@@ -38,7 +40,9 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
     line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line);
   const card = (isShrunk: boolean): ReactElement | null =>
     isLater ? (
-      <WeekendSummary trip={trip} onOpen={open} />
+      <WeekendSummary trip={trip} onOpen={open}>
+        <OtherLine line={nextUp.lead} isFurther={false} namesWeekend nowMs={nowMs} onOpen={open} />
+      </WeekendSummary>
     ) : (
       nextUp && (
         <NextUpCard

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/components/core';
 import { useDayScroll } from '@/hooks/itinerary/useDayScroll';
@@ -19,7 +19,7 @@ import {
 import { measure, space } from '@/theme';
 import { DayCard } from './DayCard';
 import { DayStrip } from './DayStrip';
-import { BAR_HEIGHT, NextUpBar } from './NextUpBar';
+import { NextUpBar } from './NextUpBar';
 
 /** The card's own padding: any further, and its first line would be cut. */
 const SHRINKS_AFTER = space.md;
@@ -45,7 +45,7 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const cardHeight = useRef(0);
-  const covered = lead ? BAR_HEIGHT : 0;
+  const covered = lead ? measure.touch : 0;
   const { dayInView, hasJumped, holdDay, measureDays, follow, jumpTo } = useDayScroll(
     scroller,
     content,
@@ -55,7 +55,7 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
   const [isNoticeClipped, setIsNoticeClipped] = useState(false);
   const [unfoldedFrom, setUnfoldedFrom] = useState(Infinity);
 
-  const days = timelineDays(lines);
+  const days = useMemo(() => timelineDays(lines), [lines]);
   const shown = foldPast(days, nowMs, unfoldedFrom);
   const screenful = rowsFilling(
     shown,

@@ -1,6 +1,6 @@
 import { absencesOf } from '@crew-travel/contract/journey/absences';
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, StatusChip, Tappable } from '@/components/core';
 import { useJourney } from '@/hooks/itinerary/useItinerary';
@@ -10,11 +10,13 @@ import { measure, radius, space, usePalette, useTextScale } from '@/theme';
 
 interface Props {
   trip: Trip;
+  /** At the card's foot. */
+  children: ReactNode;
   onOpen(item: ItineraryItem): void;
 }
 
 /** Stands where Next up would, on a weekend whose turn has not come. */
-export function WeekendSummary({ trip, onOpen }: Props): ReactElement {
+export function WeekendSummary({ trip, children, onOpen }: Props): ReactElement {
   const palette = usePalette();
   const textScale = useTextScale();
   const { journey } = useJourney(trip);
@@ -55,12 +57,14 @@ export function WeekendSummary({ trip, onOpen }: Props): ReactElement {
           </View>
         );
       })}
+      <View style={styles.foot}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.hero, paddingHorizontal: space.lg, paddingVertical: space.md },
+  card: { borderRadius: radius.hero, paddingHorizontal: space.lg, paddingTop: space.md },
+  foot: { marginTop: space.sm, marginHorizontal: -space.lg },
   dates: { paddingVertical: space.xs },
   line: {
     flexDirection: 'row',

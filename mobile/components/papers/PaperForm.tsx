@@ -5,7 +5,8 @@ import {
   type PaperRequest,
 } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
-import { ChoiceField, DateField, Notice, TextField } from '@/components/core';
+import { ChoiceField, Notice, TextField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';

@@ -11,6 +11,7 @@ export interface Read<T> {
   error: Error | null;
   /** There is nothing to show yet, and no failure. */
   isPending: boolean;
+  /** Never of a stored read, whose refresh draws nothing again until it brings something. */
   isFetching: boolean;
   refetch(): Promise<unknown>;
   /** When the server last confirmed `data`, in epoch milliseconds. */
@@ -34,7 +35,7 @@ export function useRead<T>(spec: ReadSpec<T>, enabled = true): Read<T> {
     data: query.data?.value,
     error,
     isPending: !query.data && !error,
-    isFetching: query.isFetching,
+    isFetching: !spec.stored && query.isFetching,
     refetch() {
       const answer = query.refetch();
       setFailure(null);

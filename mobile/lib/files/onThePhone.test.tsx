@@ -5,7 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Pdf from 'react-native-pdf';
-import PdfView from '@/components/files/PdfView';
+import { PdfView } from '@/components/files/PdfView';
 import { runtime } from '../runtime';
 import { pickSheet } from '@/lib/imports/pickSheet';
 import { saveFile } from '@/lib/imports/saveFile';
@@ -14,7 +14,6 @@ import { pdfFromFiles } from './pickFile';
 // The file system is Expo's own in-memory one.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
 
 const bytesOf = (text: string) => new TextEncoder().encode(text);
 const namesIn = (folder: Directory): string[] =>

@@ -1,9 +1,3 @@
-import { getDocument, GlobalWorkerOptions, version } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
-/** The build puts the worker and the decoders for scans here, and the service worker keeps them. */
-const READER_FILES = `/pdfjs/${version}/`;
-GlobalWorkerOptions.workerSrc = `${READER_FILES}pdf.worker.min.mjs`;
-
 const PAGE_WIDTH = 1400;
 export const MAX_PAGES = 20;
 
@@ -14,8 +8,12 @@ export async function drawPdf(
   label: string,
   signal: AbortSignal,
 ): Promise<number> {
+  const { getDocument, GlobalWorkerOptions, version } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  // The build puts the worker and the decoders for scans here, and the service worker keeps them.
+  const readerFiles = `/pdfjs/${version}/`;
+  GlobalWorkerOptions.workerSrc = `${readerFiles}pdf.worker.min.mjs`;
   // The reader takes over the buffer that it is given.
-  const reading = getDocument({ data: bytes.slice(), isEvalSupported: false, wasmUrl: READER_FILES });
+  const reading = getDocument({ data: bytes.slice(), isEvalSupported: false, wasmUrl: readerFiles });
   try {
     const pdf = await reading.promise;
     for (let number = 1; number <= Math.min(pdf.numPages, MAX_PAGES) && !signal.aborted; number += 1) {

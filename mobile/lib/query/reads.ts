@@ -39,6 +39,7 @@ export interface ReadOptions<T> {
   queryFn: QueryFunction<Held<T> | null, CacheKey>;
   staleTime: number;
   gcTime: number;
+  refetchOnMount(): boolean;
   meta: { spec: ReadSpec };
 }
 
@@ -53,6 +54,8 @@ export interface Reads {
   update<T>(scope: Scope, key: ReadKey<T>, change: (value: T) => T): Promise<void>;
   /** Fetches these again, for every person; with none, everything. */
   refresh(...filters: KeyFilter[]): Promise<void>;
+  /** Until this is called, a screen shows what is stored without asking the server, which would hold up the start. */
+  startRefreshing(): void;
   refreshAfter(hint: Hint): Promise<void>;
   /** Tells of each answer that the server gives or confirms. */
   onAnswer(listener: (spec: ReadSpec, answer: Held<unknown>) => void): () => void;
@@ -77,6 +80,7 @@ const keyOf = ({ scope, key, stored }: ReadSpec) => cacheKey(scope, key, stored 
 const readKeyOf = ({ queryKey }: Query) => (queryKey as CacheKey)[1];
 
 export function createReads(api: Api, vaults: Vaults): Reads {
+  let isRefreshing = false;
   const client = new QueryClient({
     defaultOptions: {
       // Whether we are online is learnt from our own requests, so none is held back.
@@ -134,10 +138,12 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     }
   }
 
+  const refetchOnMount = (): boolean => isRefreshing;
   const options = <T>(spec: ReadSpec<T>): ReadOptions<T> => ({
     queryKey: keyOf(spec),
     queryFn: ({ signal }) => load<T>(spec, signal),
     meta: { spec },
+    refetchOnMount,
     staleTime: spec.stored && !spec.scope.readOnly ? FRESH_FOR_MS : 0,
     gcTime: spec.scope.readOnly ? 0 : spec.stored ? Infinity : 5 * 60_000,
   });
@@ -168,6 +174,10 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     options,
     refresh: (...filters) =>
       refreshWhere((key) => filters.length === 0 || filters.some((filter) => matchesFilter(key, filter))),
+    startRefreshing() {
+      isRefreshing = true;
+      void client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    },
     refreshAfter: (hint) => refreshWhere((key) => isOutdatedBy(key, hint)),
     fetch: async <T>(scope: Scope, key: ReadKey<T>) =>
       (await client.fetchQuery({ ...options<T>({ scope, key, stored: true }), staleTime: 0 }))?.value,

@@ -161,7 +161,7 @@ export function createSession({
         store.dispatch(weekendViewed(place?.weekendId ?? null));
         for (const [weekendId, on] of Object.entries(drafting ?? {}))
           store.dispatch(draftingSwitched({ weekendId, on }));
-        const viewAs = rememberedViewAs(account.user.id);
+        const viewAs = account.user.role === 'coordinator' && rememberedViewAs(account.user.id);
         if (viewAs) store.dispatch(viewAsStarted(viewAs));
       } else if (kept) {
         // A sign-out with no connection could not give up the push token.

@@ -95,6 +95,7 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
         realtime.start(),
         queue.start(),
       ];
+      reads.startRefreshing();
       probeUntilOnline();
       return () => {
         running = false;

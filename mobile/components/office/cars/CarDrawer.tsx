@@ -4,7 +4,8 @@ import { aboard, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/ve
 import { counted, listInWords } from '@crew-travel/contract/text/counts';
 import { randomUUID } from 'expo-crypto';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ActionButton, AppText, DateField, SectionHeading, TextField, TimeField } from '@/components/core';
+import { ActionButton, AppText, SectionHeading, TextField, TimeField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';

@@ -1,6 +1,7 @@
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
-import { ChoiceField, DateField, SectionHeading, TextField } from '@/components/core';
+import { ChoiceField, SectionHeading, TextField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { CountryField } from '@/components/office/fields/CountryField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { VenueField } from '@/components/office/fields/VenueField';

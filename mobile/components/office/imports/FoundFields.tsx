@@ -1,7 +1,8 @@
 import type { ImportField } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, DateField, TextField, TimeField } from '@/components/core';
+import { ActionButton, TextField, TimeField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { space } from '@/theme';
 
 interface Props {

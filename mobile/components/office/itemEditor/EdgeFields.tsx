@@ -1,7 +1,8 @@
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChoiceField, Cluster, DateField, TimeField } from '@/components/core';
+import { AppText, Chip, ChoiceField, Cluster, TimeField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZonePicker } from '@/components/office/fields/ZonePicker';
 import {

@@ -1,6 +1,7 @@
 import { paperRequestFieldsSchema, type PaperType } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
-import { ChoiceField, DateField, TextField } from '@/components/core';
+import { ChoiceField, TextField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { usePaperWrites } from '@/hooks/api/usePapers';

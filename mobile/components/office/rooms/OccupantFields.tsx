@@ -1,7 +1,8 @@
 import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, DateField, Divider, IconButton, Initials } from '@/components/core';
+import { ActionButton, AppText, Divider, IconButton, Initials } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';

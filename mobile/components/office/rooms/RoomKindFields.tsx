@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Chip, Cluster, DateField, TextField } from '@/components/core';
+import { Chip, Cluster, TextField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { ROOM_TYPES, type RoomKindValues } from '@/lib/rooms/roomForms';

@@ -1,7 +1,8 @@
 import type { TicketToReissue } from '@crew-travel/contract/plan/planSwap';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, DateField, FigureStrip, Notice, Segmented, TimeField } from '@/components/core';
+import { ActionButton, FigureStrip, Notice, Segmented, TimeField } from '@/components/core';
+import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { usePlanWriter } from '@/hooks/api/usePlan';

@@ -1,1 +1,0 @@
-export { loadedOnDemand as lazyScreen } from '@/components/core/loadedOnDemand';

@@ -1,0 +1,46 @@
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { LoadingState, OnDemand } from '@/components/core';
+import type * as laterScreens from './laterScreens';
+
+type Screens = typeof laterScreens;
+
+let arrived: Screens | undefined;
+
+async function load(): Promise<Screens> {
+  arrived = await import('./laterScreens');
+  return arrived;
+}
+
+function Rethrow({ failure }: { failure: Error }): never {
+  throw failure;
+}
+
+/**
+ * A screen whose code loads when it is first shown. `React.lazy` would do, but Suspense holds its
+ * spinner for 300 ms however quickly the code arrives.
+ */
+export function lazyScreen<Name extends keyof Screens>(
+  name: Name,
+  whileLoading: () => ReactNode = () => <LoadingState />,
+): ComponentType<ComponentProps<Screens[Name]> & object> {
+  return function LazyScreen(props: object): ReactElement {
+    const [screens, setScreens] = useState(arrived);
+    const [failure, setFailure] = useState<Error | null>(null);
+    useEffect(() => {
+      if (!screens) load().then(setScreens, setFailure);
+    }, [screens]);
+    const Screen = screens?.[name] as ComponentType<object> | undefined;
+    return (
+      <OnDemand>
+        {Screen ? <Screen {...props} /> : failure ? <Rethrow failure={failure} /> : whileLoading()}
+      </OnDemand>
+    );
+  };
+}
