@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
-import type { Plan, PlanVehicle } from '@crew-travel/contract/plan/plan';
 import { operationsFor } from '@crew-travel/contract/plan/planOperations';
 import { VEHICLE_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import {
@@ -14,52 +13,20 @@ import {
 import { byVehicleName } from '@crew-travel/contract/vehicles/vehicleMoves';
 import { z } from 'zod';
 import { forOffice } from '../access/routeRules';
-import type { Viewer } from '../access/viewer';
-import { changePlan } from '../plan/changePlan';
-import { conflictRefusal } from '../plan/checkedApply';
+import { removeRecord, saveRecord, type RecordTarget } from '../plan/oneRecord';
 import { readingFor } from '../plan/planReading';
-import { DONE, type Api } from '../platform/api';
-import { inTransaction } from '../platform/database';
+import type { Api } from '../platform/api';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 
-function vehicleIn(plan: Plan, vehicleId: string): PlanVehicle {
-  const vehicle = plan.vehicles.find(({ id }) => id === vehicleId);
-  if (!vehicle) throw notFound('vehicle');
-  return vehicle;
-}
-
-/** A change set of one vehicle: a new one, without `knownId`. */
-function saveVehicle(
-  services: Services,
-  author: Viewer,
-  weekendId: string,
-  edit: VehicleEdit,
-  knownId?: string,
-): Promise<Vehicle> {
-  const id = knownId ?? randomUUID();
-  return inTransaction(services.db, async (trx) => {
-    let version = 0;
-    const { plan } = await changePlan(services, trx, { author, weekendId }, async (stored) => {
-      const old = knownId ? vehicleIn(stored.plan, id) : undefined;
-      version = stored.stampOf('vehicle', id)?.version ?? 0;
-      if (old && edit.version !== undefined && edit.version !== version) {
-        const operation = { kind: 'vehicle', id, before: {}, after: {} } as const;
-        throw await conflictRefusal(trx, stored, [
-          { operation, label: old.name, reason: 'changed', current: old },
-        ]);
-      }
-      const next = vehicleAfterEdit(
-        old ?? { ...VEHICLE_DEFAULTS, id, name: '' },
-        edit,
-        stored.plan.weekend.timezone,
-      );
-      const operations = operationsFor('vehicle', old, next);
-      version += operations.length;
-      return { summary: `${old ? 'Edited' : 'Added'} ${next.name}`, operations };
-    });
-    return { ...vehicleIn(plan, id), weekendId, version };
+async function saveVehicle(services: Services, target: RecordTarget, edit: VehicleEdit): Promise<Vehicle> {
+  const { id = randomUUID(), weekendId } = target;
+  const saved = await saveRecord(services, 'vehicle', { ...target, version: edit.version }, (plan, old) => {
+    const next = vehicleAfterEdit(old ?? { ...VEHICLE_DEFAULTS, id, name: '' }, edit, plan.weekend.timezone);
+    const summary = `${old ? 'Edited' : 'Added'} ${next.name}`;
+    return { id, summary, operations: operationsFor('vehicle', old, next) };
   });
+  return { ...saved.record, weekendId, version: saved.stamp.version };
 }
 
 /** One vehicle at a time, for scripts and outside clients. The board sends change sets, and crew read their trip. */
@@ -90,10 +57,8 @@ export function addVehicles(api: Api, services: Services): void {
       body: newVehicleSchema,
       response: { 201: vehicleSchema },
     }),
-    ({ viewer, params: { id }, body }, reply) => {
-      reply.code(201);
-      return saveVehicle(services, viewer, id, body);
-    },
+    async ({ viewer: author, params: { id: weekendId }, body }, reply) =>
+      reply.code(201).send(await saveVehicle(services, { author, weekendId }, body)),
   );
 
   api.patch(
@@ -104,23 +69,14 @@ export function addVehicles(api: Api, services: Services): void {
       body: vehicleEditSchema,
       response: { 200: vehicleSchema },
     }),
-    ({ viewer, params: { id, vehicleId }, body }) => saveVehicle(services, viewer, id, body, vehicleId),
+    ({ viewer: author, params: { id: weekendId, vehicleId: id }, body }) =>
+      saveVehicle(services, { author, weekendId, id }, body),
   );
 
   api.delete(
     '/weekends/:id/vehicles/:vehicleId',
     forOffice({ summary: 'Remove a vehicle', params, response: { 200: doneSchema } }),
-    async ({ viewer: author, params: { id: weekendId, vehicleId } }) => {
-      await inTransaction(services.db, (trx) =>
-        changePlan(services, trx, { author, weekendId }, ({ plan }) => {
-          const vehicle = vehicleIn(plan, vehicleId);
-          return {
-            summary: `Removed ${vehicle.name}`,
-            operations: operationsFor('vehicle', vehicle, undefined),
-          };
-        }),
-      );
-      return DONE;
-    },
+    ({ viewer: author, params: { id: weekendId, vehicleId: id } }) =>
+      removeRecord(services, 'vehicle', { author, weekendId, id }),
   );
 }
