@@ -28,7 +28,6 @@ interface Props {
   /** A fuller name for screen readers, where several buttons share a label. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function ActionButton({
@@ -41,7 +40,6 @@ export function ActionButton({
   disabled = false,
   accessibilityLabel,
   style,
-  testID,
 }: Props): ReactElement {
   const palette = usePalette();
   const look = LOOKS[disabled ? 'disabled' : kind];
@@ -51,7 +49,6 @@ export function ActionButton({
       disabled={disabled || busy}
       aria-busy={busy}
       aria-label={accessibilityLabel}
-      testID={testID}
       feedback={kind === 'quiet' || kind === 'secondary' ? 'wash' : 'dim'}
       style={[
         styles.button,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
@@ -13,7 +13,6 @@ interface Props {
   checked: boolean | 'mixed';
   onChange: (checked: boolean) => void;
   disabled?: boolean;
-  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +23,6 @@ export function Checkbox({
   checked,
   onChange,
   disabled,
-  trailing,
   style,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -57,7 +55,6 @@ export function Checkbox({
           ) : null}
         </View>
       )}
-      {trailing}
     </Tappable>
   );
 }

@@ -10,8 +10,6 @@ interface Props {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
-  /** No fill or outline, for a row of links. */
-  bare?: boolean;
   /** Defaults to a checkbox where `selected` is given, and to a button elsewhere. */
   role?: 'button' | 'checkbox' | 'radio';
   accessibilityLabel?: string;
@@ -23,7 +21,6 @@ export function Chip({
   onPress,
   selected,
   icon,
-  bare = false,
   role = selected === undefined ? 'button' : 'checkbox',
   accessibilityLabel,
 }: Props): ReactElement {
@@ -34,7 +31,6 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected === true}
       aria-label={accessibilityLabel}
-      feedback={bare ? 'wash' : 'dim'}
       onPress={onPress}
       style={styles.target}
     >
@@ -44,7 +40,6 @@ export function Chip({
           selected
             ? { backgroundColor: palette.ink, borderColor: palette.ink }
             : { backgroundColor: palette.card, borderColor: palette.rule },
-          bare && styles.bare,
         ]}
       >
         {icon && <Icon name={icon} size={15} tone={tone} />}
@@ -74,6 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
   },
-  bare: { backgroundColor: 'transparent', borderColor: 'transparent' },
   label: { flexShrink: 1 },
 });

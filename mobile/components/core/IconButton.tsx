@@ -11,21 +11,13 @@ interface Props {
   onPress: () => void;
   kind?: 'well' | 'ink' | 'bare';
   disabled?: boolean;
-  testID?: string;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  kind = 'well',
-  disabled = false,
-  testID,
-}: Props): ReactElement {
+export function IconButton({ icon, label, onPress, kind = 'well', disabled = false }: Props): ReactElement {
   const palette = usePalette();
   const filled = kind === 'ink' && !disabled;
   return (
-    <Tappable aria-label={label} onPress={onPress} disabled={disabled} testID={testID} style={styles.target}>
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
       <View
         style={[styles.circle, kind !== 'bare' && { backgroundColor: filled ? palette.ink : palette.well }]}
       >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { lightPalette, measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { useEcho } from './useEcho';
@@ -12,23 +12,14 @@ interface Props {
   disabled?: boolean;
   /** Pads the row like a ListRow, for use in a RowGroup. */
   inset?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SwitchRow({
-  label,
-  detail,
-  value,
-  onChange,
-  disabled,
-  inset = false,
-  style,
-}: Props): ReactElement {
+export function SwitchRow({ label, detail, value, onChange, disabled, inset = false }: Props): ReactElement {
   const palette = usePalette();
   const [isOn, echo] = useEcho(value);
   const webThumb = { activeThumbColor: lightPalette.card };
   return (
-    <View style={[styles.row, inset && styles.inset, style]}>
+    <View style={[styles.row, inset && styles.inset]}>
       <View style={styles.words}>
         <AppText variant="strong">{label}</AppText>
         {detail ? (

@@ -1,8 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Drawer, EmptyState, ListRow, SearchField } from '@/components/core';
-import { useIsWide } from '@/hooks/ui/useIsWide';
-import { space } from '@/theme';
+import { PickerDrawer } from './PickerDrawer';
 import { PickerField } from './PickerField';
 
 export interface PickerOption {
@@ -20,43 +17,26 @@ interface Props extends Omit<ComponentProps<typeof PickerField>, 'onPress'> {
 
 /** One of a list that is too long for chips. */
 export function SearchPicker({ searchLabel, find, onChange, ...field }: Props): ReactElement {
-  const wide = useIsWide();
   const [search, setSearch] = useState<string | null>(null);
   const found = search === null ? [] : find(search);
   const pick = (value: string): void => {
     onChange(value);
     setSearch(null);
   };
+  const pickFirst = () => search !== '' && found[0] && pick(found[0].value);
   return (
     <>
       <PickerField {...field} onPress={() => setSearch('')} />
       {search !== null && (
-        <Drawer open scroll={false} title={field.label} onClose={() => setSearch(null)}>
-          <SearchField
-            label={searchLabel}
-            autoFocus={wide}
-            value={search}
-            onChangeText={setSearch}
-            onSubmitEditing={() => search !== '' && found[0] && pick(found[0].value)}
-          />
-          <FlatList
-            data={found}
-            keyExtractor={({ value }) => value}
-            keyboardShouldPersistTaps="handled"
-            renderItem={({ item: { value, title, detail } }) => (
-              <ListRow title={title} detail={detail} onPress={() => pick(value)} />
-            )}
-            style={styles.toEdges}
-            ListEmptyComponent={
-              <EmptyState title={`No ${field.label.toLowerCase()} found`} message="Try another spelling." />
-            }
-          />
-        </Drawer>
+        <PickerDrawer
+          title={field.label}
+          search={{ label: searchLabel, value: search, onChangeText: setSearch, onSubmitEditing: pickFirst }}
+          found={found}
+          rowOf={({ value, ...words }) => ({ ...words, onPress: () => pick(value) })}
+          empty={{ title: `No ${field.label.toLowerCase()} found`, message: 'Try another spelling.' }}
+          onClose={() => setSearch(null)}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toEdges: { marginHorizontal: -space.lg },
-});

@@ -1,14 +1,10 @@
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
-import {
-  neighbourhoodOf,
-  planJourneys,
-  type PlanWithStatus,
-  type Travellers,
-} from '@crew-travel/contract/journey/planJourneys';
+import { neighbourhoodOf, planJourneys, type Travellers } from '@crew-travel/contract/journey/planJourneys';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOfficeWeekends } from '@/hooks/api/useWeekends';
 import { useOwnScope } from '@/hooks/session/useScope';
+import { withStatus } from '@/lib/office/linkedPlan';
 import type { OfficeView } from '@/lib/office/officeView';
 import { queryKeys } from '@/lib/query/queryKeys';
 import type { Held } from '@/lib/query/reads';
@@ -16,13 +12,6 @@ import { runtime } from '@/lib/runtime';
 
 function heldPlans(results: UseQueryResult<Held<OfficePlan> | null>[]): OfficePlan[] {
   return results.flatMap(({ data }) => (data ? [data.value] : []));
-}
-
-function withStatus({
-  plan,
-  flightStatusByItem,
-}: Pick<OfficePlan, 'plan' | 'flightStatusByItem'>): PlanWithStatus {
-  return { plan, statusByItem: new Map(Object.entries(flightStatusByItem)) };
 }
 
 /** Everyone's journeys as the plan check sees them: with flight statuses, and the neighbouring weekends. */

@@ -1,12 +1,11 @@
 import { offsetLabel } from '@crew-travel/contract/time/time';
 import { countryName } from '@crew-travel/contract/venues/countries';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText, EmptyState, ListRow, SearchField, Drawer } from '@/components/core';
+import { AppText, ListRow } from '@/components/core';
+import { PickerDrawer } from '@/components/forms/PickerDrawer';
 import { useAirports } from '@/hooks/api/useWeekends';
-import { useIsWide } from '@/hooks/ui/useIsWide';
+import { dotted } from '@/lib/itinerary/itemWords';
 import { zoneChoices } from '@/lib/office/zoneChoices';
-import { space } from '@/theme';
 
 interface Props {
   title: string;
@@ -19,7 +18,6 @@ interface Props {
 }
 
 export function ZonePicker({ title, at, onPick, onClose, automatic }: Props): ReactElement {
-  const wide = useIsWide();
   const [search, setSearch] = useState('');
   const { airports, searching } = useAirports(search);
   const choices = zoneChoices(search, airports);
@@ -31,36 +29,30 @@ export function ZonePicker({ title, at, onPick, onClose, automatic }: Props): Re
     if (isSettled) takeFirst();
   }, [isSettled]);
 
+  const automaticRow = automatic && (
+    <ListRow title="Automatic" detail={automatic.label} onPress={automatic.onPress} />
+  );
   return (
-    <Drawer open scroll={false} title={title} onClose={onClose}>
-      <SearchField
-        label="Search a circuit, city or zone"
-        autoFocus={wide}
-        value={search}
-        onChangeText={setSearch}
-        onSubmitEditing={() => setEntered(search)}
-      />
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.toEdges}>
-        {automatic && search === '' && (
-          <ListRow title="Automatic" detail={automatic.label} onPress={automatic.onPress} />
-        )}
-        {choices.map(({ zone, place, country }) => (
-          <ListRow
-            key={`${zone} ${place}`}
-            title={place}
-            detail={[countryName(country), zone].filter(Boolean).join(' · ')}
-            trailing={<AppText variant="monoNote">{offsetLabel(at, zone)}</AppText>}
-            onPress={() => onPick(zone, country)}
-          />
-        ))}
-        {choices.length === 0 && !searching && (
-          <EmptyState title="No zone found" message="Try the nearest big city or airport." />
-        )}
-      </ScrollView>
-    </Drawer>
+    <PickerDrawer
+      title={title}
+      search={{
+        label: 'Search a circuit, city or zone',
+        value: search,
+        onChangeText: setSearch,
+        onSubmitEditing: () => setEntered(search),
+      }}
+      found={choices}
+      rowOf={({ zone, place, country }) => ({
+        title: place,
+        detail: dotted(countryName(country), zone),
+        trailing: <AppText variant="monoNote">{offsetLabel(at, zone)}</AppText>,
+        onPress: () => onPick(zone, country),
+      })}
+      header={search === '' ? automaticRow : undefined}
+      empty={
+        searching ? undefined : { title: 'No zone found', message: 'Try the nearest big city or airport.' }
+      }
+      onClose={onClose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  toEdges: { marginHorizontal: -space.lg },
-});

@@ -16,7 +16,7 @@ interface Props {
   onOpen: (userId: string) => void;
 }
 
-function shelvesOf(people: Person[]): { key: string; label: string; members: Person[] }[] {
+function filtersOf(people: Person[]): { key: string; label: string; members: Person[] }[] {
   return [
     { key: 'team', label: 'Everyone', members: people.filter(isOnTeam) },
     { key: 'notIn', label: 'Not in yet', members: people.filter(isNotYetIn) },
@@ -34,10 +34,10 @@ const COLUMNS: Column<Person>[] = [
 ];
 
 export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
-  const [shelfKey, setShelfKey] = useState('team');
-  const shelves = shelvesOf(people);
-  const shelf = shelves.find(({ key }) => key === shelfKey) ?? shelves[0];
-  const search = useSearch(shelf?.members ?? [], ({ displayName, email, groups }) => [
+  const [filterKey, setFilterKey] = useState('team');
+  const filters = filtersOf(people);
+  const filter = filters.find(({ key }) => key === filterKey) ?? filters[0];
+  const search = useSearch(filter?.members ?? [], ({ displayName, email, groups }) => [
     displayName,
     email,
     ...groups,
@@ -57,12 +57,12 @@ export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
             {tools}
           </DeskTools>
           <ChipStrip>
-            {shelves.map(({ key, label, members }) => (
+            {filters.map(({ key, label, members }) => (
               <Chip
                 key={key}
                 label={`${label} · ${members.length}`}
-                selected={key === shelf?.key}
-                onPress={() => setShelfKey(key)}
+                selected={key === filter?.key}
+                onPress={() => setFilterKey(key)}
               />
             ))}
           </ChipStrip>
