@@ -50,6 +50,9 @@ test.each(cases)('the data folder of %s is whole when %s', async (release, way) 
   onTestFinished(server.discard);
 
   for (const { email, token, view } of sessions) {
+    // A stored delay or cancellation becomes one more change, which waits for Got it.
+    for (const weekend of view['/weekends'])
+      weekend.revision = expect.toBeOneOf([weekend.revision, weekend.revision + 1]);
     // Later releases may add fields.
     expect(await viewOf(server.url, token)).toMatchObject(view);
     await server.nobody.post('/auth/login', { email, password: TEST_PASSWORD });
