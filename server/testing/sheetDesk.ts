@@ -34,11 +34,15 @@ export class SheetDesk {
 
   /** Applies the sheet unless a question is open. */
   async send(
-    lines: string[],
+    sheet: string[] | Buffer,
     choices: ImportChoices = {},
   ): Promise<ImportPreview & { operations: Operation[] }> {
     const { plan, team, memory, habits } = this;
-    const upload = { bytes: Buffer.from(lines.join('\n')), choices, apply: true };
+    const upload = {
+      bytes: Array.isArray(sheet) ? Buffer.from(sheet.join('\n')) : sheet,
+      choices,
+      apply: true,
+    };
     const proposal = await importPlan(upload, { plan, live: plan, team, memory, habits }, async () => []);
     const { preview, operations = [], news = '[]', newHabits = [] } = proposal;
     if (preview.questions.some(({ answer }) => answer === null)) return { ...preview, operations: [] };

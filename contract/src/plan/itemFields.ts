@@ -65,7 +65,7 @@ export const ITEM_FIELDS = {
     label: 'Title',
     seenBy: 'crew',
     brief: ({ was }) => `was called ${was}`,
-    sheet: { headings: 'title what activity event item subject description name details' },
+    sheet: { headings: 'title what activity event item subject description session task duty name details' },
     control: {},
   }),
   start: field((rules) => rules.momentSchema, {

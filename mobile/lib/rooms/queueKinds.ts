@@ -6,7 +6,7 @@ export interface NumberEntry {
   weekendId: string;
   roomId: string;
   roomNumber: string;
-  /** The number on screen when this one was typed. */
+  /** The number on screen when this one was typed. An entry stored by 0.2 lacks it, and so replaces none. */
   replaces?: string | null;
   lookedAgain?: boolean;
 }
@@ -15,6 +15,6 @@ export interface NumberEntry {
 export const roomNumberKind: QueueKind<NumberEntry> = {
   name: 'roomNumber',
   send: ({ id, payload: { weekendId, roomId, ...given } }, { api }) =>
-    api.put(endpoints.rooms.number(weekendId, roomId), { ...given, clientId: id }),
+    api.put(endpoints.rooms.number(weekendId, roomId), { replaces: null, ...given, clientId: id }),
   delivered: (_, { payload }, { reads }) => reads.refresh(queryKeys.trip(payload.weekendId)),
 };

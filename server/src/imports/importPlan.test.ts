@@ -95,6 +95,29 @@ describe('edits made in the app', () => {
     ]);
   });
 
+  test('a group edit after an import that version 0.2 remembered is asked about once', async () => {
+    const desk = await deskWith(PLAN);
+    for (const prints of desk['memory'].values())
+      for (const key of Object.keys(prints)) if (/^\$(listed|sheet|what|day)| /.test(key)) delete prints[key];
+    desk.team.find(({ id }) => id === 'Tom').groups = ['Engineers'];
+    const [question, ...others] = open(await desk.send(PLAN));
+    expect(others).toEqual([]);
+    for (const answers of [{ [question.key]: 'app' }, {}])
+      expect(await desk.send(PLAN, { answers })).toMatchObject({ applied: true, losses: [], operations: [] });
+  });
+
+  test('a part that rebooks someone offers to take them off their old flight', async () => {
+    const desk = await deskWith(PLAN);
+    const part = ['Passenger,Date,Flight,From,To,Dep', 'Ilka Varga,1 Jul,SN2093,BRU,LHR,09:50'];
+    const { losses } = await desk.send(part);
+    expect([losses.map(({ message }) => message), desk.items()[0]]).toEqual([
+      ['Take Ilka Varga off Out · BA389'],
+      expect.stringContaining('Ilka'),
+    ]);
+    await desk.send(part, { remove: [losses[0].id] });
+    expect(desk.items()[0]).not.toContain('Ilka');
+  });
+
   test('a value that no sheet has said is not replaced unasked', async () => {
     const desk = await deskWith(['Date,Start,Title', '2 Jul,06:20,Lobby']);
     desk.edit('Lobby', { note: 'Boots' });

@@ -79,7 +79,7 @@ async function sendWarily(desk, sheet, remove = []) {
     const result = await desk.send(sheet, { answers, remove });
     if (result.applied) return result;
     for (const { key, choices, answer } of result.questions)
-      answers[key] = answer ?? choices.find(({ value }) => ['app', 'new'].includes(value))?.value;
+      answers[key] = answer ?? choices.find(({ value }) => ['app', 'new', 'none'].includes(value))?.value;
   }
   throw new Error(`Still asking: ${Object.keys(answers)}`);
 }

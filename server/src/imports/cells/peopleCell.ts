@@ -9,7 +9,7 @@ import { quoted, type Place, type Questions } from '../importer/questions';
 const MAX_CANDIDATES = 8;
 const MAX_LIKELY = 3;
 const NOBODY = /^(-*|n\/a|none|nobody)$/i;
-const EVERYONE = /^(all|everyone|everybody|all(crew|staff|team)|(whole)?team)$/;
+export const EVERYONE = /^(all|everyone|everybody|all(crew|staff|team)|(whole)?team)$/;
 
 /** The ids of the people that a cell names, or null while a question about one is open. */
 export type PeopleReader = (place: Place) => string[] | null;
@@ -40,6 +40,17 @@ export function toldApart({ displayName, email, groups }: Person): string {
   return `${displayName} (${email || groups.join(', ') || 'no email'})`;
 }
 
+/** "Mech", "DRV" and "Engineering" may each mean a group. Both are bare words. */
+export function isShortForGroup(word: string, group: string): boolean {
+  if (word.length < 3 || word.length > group.length + 3) return word === group;
+  return (
+    word.startsWith(group.slice(0, Math.max(6, group.length - 1))) ||
+    new RegExp(`^${[...word].map((letter, at) => (at ? `[^${letter}]*` : '') + letter).join('')}`, 'u').test(
+      group,
+    )
+  );
+}
+
 export function joinNamings(namings: (Naming | null)[]): Naming | null {
   if (namings.includes(null)) return null;
   const all = (part: keyof Naming): string[] =>
@@ -56,6 +67,8 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
   const findLeaver = nameMatcher(team.filter(({ id }) => !presentIds.has(id)));
   const groups = new Map<string, string[]>();
   for (const { id, groups: own } of present) for (const group of own) appendTo(groups, bareWord(group), id);
+  const groupNames = new Set(present.flatMap((person) => person.groups));
+  const shortForGroups = new Set<string>();
 
   const lookedUp = new Map<string, ReturnType<typeof findName>>();
   function lookUp(typed: string) {
@@ -87,6 +100,12 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
       offers.push(['team', `The whole team (${present.length})`, [...presentIds]]);
       if (travelling.length > 0)
         offers.push(['party', `The travel party (${travelling.length})`, travelling]);
+    } else {
+      for (const name of groupNames) {
+        const word = bareWord(name);
+        if (isShortForGroup(bareWord(typed), word))
+          offers.push([`group ${word}`, name, groups.get(word) ?? []]);
+      }
     }
     const unknown = findLeaver(typed).person ? 'has left the team' : 'is no name, email or group in the team';
     const topic = `who ${foldText(typed)}`;
@@ -113,6 +132,7 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
       accepts: (id) => presentIds.has(id),
     });
     if (answer === null) return null;
+    if (answer.startsWith('group ')) shortForGroups.add(bareWord(typed));
     return answer === 'nobody' ? [] : (offers.find(([value]) => value === answer)?.[2] ?? [answer]);
   }
 
@@ -143,7 +163,13 @@ export function namingReader(team: Person[], party: Set<string>, questions: Ques
       .flatMap(namesIn)
       .map((name) => {
         const [ids, word] = [idsOf(name), bareWord(name.replace(/^all (the )?/i, ''))];
-        return ids && { ids, terms: groups.has(word) || EVERYONE.test(bareWord(name)) ? [word] : ids };
+        return (
+          ids && {
+            ids,
+            terms:
+              groups.has(word) || shortForGroups.has(word) || EVERYONE.test(bareWord(name)) ? [word] : ids,
+          }
+        );
       });
     return questions.tooMany ? null : joinNamings(found);
   }

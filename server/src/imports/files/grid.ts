@@ -15,6 +15,8 @@ export interface GridRow {
   hidden?: boolean;
   /** The indexes of the cells that are struck through, wholly or in part. */
   struck?: number[];
+  /** For each cell that a merged one covers, the index of the column where that one starts. */
+  mergedFrom?: number[];
 }
 
 /** One tab of a workbook, or a text file, as rows that are not empty. */

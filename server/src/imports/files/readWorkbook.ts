@@ -42,7 +42,8 @@ function dateText(days: number, format: string, firstDay: number): string {
   const seconds = Math.round(days * SECONDS_A_DAY);
   const [date = '', time = ''] = new Date(firstDay + seconds * 1000).toISOString().split(/[T.]/);
   const clock = time.replace(/:00$/, '');
-  if (seconds < 2 * SECONDS_A_DAY) return seconds < SECONDS_A_DAY ? clock : `${clock} +1`;
+  if (seconds < SECONDS_A_DAY) return clock;
+  if (seconds < 2 * SECONDS_A_DAY && !/y/i.test(format)) return `${clock} +1`;
   return clock !== '00:00' || /h/i.test(format) ? `${date} ${clock}` : date;
 }
 
@@ -58,7 +59,7 @@ function textOf({ t, v, w, f, z }: CellObject, firstDay: number): string {
   return w === undefined || format === 'General' ? String(Number(value.toPrecision(15))) : tidyText(w);
 }
 
-function rowsOf(sheet: WorkSheet, firstDay: number, struckCells = new Set<string>()): GridRow[] {
+function rowsOf(sheet: WorkSheet, firstDay: number, struckCells: Set<string>): GridRow[] {
   const rows = new Map<number, Required<GridRow>>();
   for (const [address, cell] of Object.entries<CellObject>(sheet)) {
     const text = address.startsWith('!') ? '' : textOf(cell, firstDay);
@@ -67,7 +68,13 @@ function rowsOf(sheet: WorkSheet, firstDay: number, struckCells = new Set<string
     if (c >= MAX_SHEET_COLUMNS) throw tooManyColumns();
     if (rows.size > MAX_ROW_NUMBER) throw tooManyRows();
     const { hidden = false, hpt: height } = sheet['!rows']?.[r] ?? {};
-    const row = rows.get(r) ?? { number: r + 1, cells: [], hidden: hidden || height === 0, struck: [] };
+    const row = rows.get(r) ?? {
+      number: r + 1,
+      cells: [],
+      hidden: hidden || height === 0,
+      struck: [],
+      mergedFrom: [],
+    };
     rows.set(r, row);
     row.cells[c] = text;
     if (struckCells.has(address) || STRIKE.test(cell.r ?? '')) row.struck.push(c);
@@ -75,9 +82,12 @@ function rowsOf(sheet: WorkSheet, firstDay: number, struckCells = new Set<string
   // A cell merged over several rows speaks for each of them.
   for (const { s: top, e: bottom } of sheet['!merges'] ?? []) {
     const text = rows.get(top.r)?.cells[top.c];
-    for (let r = top.r + 1; text && r <= Math.min(bottom.r, MAX_ROW_NUMBER); r++) {
+    for (let r = top.r; text && r <= Math.min(bottom.r, MAX_ROW_NUMBER); r++) {
       const row = rows.get(r);
-      if (row) row.cells[top.c] = text;
+      if (!row) continue;
+      row.cells[top.c] = text;
+      for (let c = top.c + Number(r === top.r); c <= Math.min(bottom.c, MAX_SHEET_COLUMNS); c++)
+        row.mergedFrom[c] = top.c;
     }
   }
   return [...rows.values()]
@@ -95,10 +105,10 @@ export function readWorkbook(bytes: Buffer): Grid[] {
     const { SheetNames, Sheets, Workbook } = read(Buffer.from(parts.trimmed), options);
     const firstDay = Date.parse(Workbook?.WBProps?.date1904 ? '1904-01-01' : '1899-12-30');
     return SheetNames.flatMap((tab, index) => {
-      if (Workbook?.Sheets?.[index]?.Hidden) return [];
+      if (Workbook?.Sheets?.[index]?.Hidden || !parts.tabs[index]?.isOfCells) return [];
       const sheet = Sheets[tab];
       if (!sheet) throw badFile(400, `The tab "${tab}" is damaged. ${SAVE_AS}`);
-      return [{ tab, rows: sheet['!type'] === 'chart' ? [] : rowsOf(sheet, firstDay, parts.struck[index]) }];
+      return [{ tab, rows: rowsOf(sheet, firstDay, parts.tabs[index].struck) }];
     });
   } catch (error) {
     throw error instanceof Refusal ? error : badFile(400, `This workbook is damaged. ${SAVE_AS}`);

@@ -12,9 +12,20 @@ const EMPTY_ROW = /<row r="[^<>]*(?:\/>|><\/row>)(?=<row r=|<\/sheetData>)/g;
 const PLAIN_FIRST_RUN = /(?<=<(?:si|is)>)\s*<t\b[^<>]*>[^<]*<\/t>(?=\s*<r>)/g;
 /** The built-in date and time formats of East Asia and Thailand, which it does not know for dates. */
 const ASIAN_DATE_FORMAT = /(?<=<xf [^<>]{0,200}numFmtId=")(?:2[7-9]|3[0-6]|5[0-8]|7[1-9]|8[01])(?=")/g;
+/** Words in a number format, where the library would take "_", "*" and "\" for instructions. */
+const QUOTED_IN_FORMAT = /&quot;([^"<>]{0,200}?)&quot;/g;
+/** A formula for text with no result at all, which it would read as an empty one. */
+const TEXT_WITHOUT_RESULT = / t="str"(?=[^<>]{0,100}><f\b[^<>]*>(?:[^<]*<\/f>)?<\/c>)/g;
 export const STRIKE = /<(?:\w+:)?strike(?: val="(?:1|true)")? ?\/?>/;
 
 type Parts = Map<string, string>;
+
+interface Tab {
+  /** Charts and macros have tabs too. */
+  isOfCells: boolean;
+  /** The addresses of the cells whose font is struck through. */
+  struck: Set<string>;
+}
 
 /** Counts what really comes out, since the sizes that an archive states can be wrong. */
 function unpack(bytes: Uint8Array): Parts {
@@ -50,8 +61,8 @@ function attribute(tag: string, name: string): string {
   return new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1] ?? '';
 }
 
-/** For each tab in the workbook's order, the addresses of the cells whose font is struck through. */
-function struckCells(parts: Parts): Set<string>[] {
+/** In the workbook's order. */
+function tabsOf(parts: Parts, workbook: string): Tab[] {
   const xmlOf = (name: string): string => parts.get(`xl/${name.replace(/^\/xl\//, '')}`) ?? '';
   const styles = xmlOf('styles.xml');
   const fonts = (styles.split(/<\/?(?:\w+:)?fonts\b/)[1] ?? '')
@@ -61,29 +72,41 @@ function struckCells(parts: Parts): Set<string>[] {
   const isStruck = tagsOf(styles.split('cellXfs')[1] ?? '', 'xf').map(
     (tag) => fonts[Number(attribute(tag, 'fontId'))],
   );
-  if (!isStruck.includes(true)) return [];
   const links = tagsOf(xmlOf('_rels/workbook.xml.rels'), 'Relationship');
-  const targets = new Map(links.map((link) => [attribute(link, 'Id'), attribute(link, 'Target')]));
-  return tagsOf(xmlOf('workbook.xml'), 'sheet').map((tab) => {
-    const cells = tagsOf(xmlOf(targets.get(attribute(tab, 'id')) ?? ''), 'c');
-    return new Set(
-      cells.filter((cell) => isStruck[Number(attribute(cell, 's'))]).map((cell) => attribute(cell, 'r')),
-    );
+  const linksById = new Map(links.map((link) => [attribute(link, 'Id'), link]));
+  return tagsOf(workbook, 'sheet').map((tab) => {
+    const link = linksById.get(attribute(tab, 'id')) ?? '';
+    const cells = isStruck.includes(true) ? tagsOf(xmlOf(attribute(link, 'Target')), 'c') : [];
+    const struck = cells.filter((cell) => isStruck[Number(attribute(cell, 's'))]);
+    return {
+      isOfCells: !/(?:chart|macro|dialog)sheet$/i.test(attribute(link, 'Type')),
+      struck: new Set(struck.map((cell) => attribute(cell, 'r'))),
+    };
   });
 }
 
+function withPlainFormats(styles: string): string {
+  return styles
+    .replace(ASIAN_DATE_FORMAT, (id) => (styles.includes(`<numFmt numFmtId="${id}"`) ? id : '14'))
+    .replace(QUOTED_IN_FORMAT, (words) => words.replace(/[_*\\]/g, '&quot;\\$&&quot;'));
+}
+
 /** The workbook without its pictures and empty cells. Null for an archive of another kind. */
-export function trimWorkbook(bytes: Uint8Array): { trimmed: Uint8Array; struck: Set<string>[] } | null {
+export function trimWorkbook(bytes: Uint8Array): { trimmed: Uint8Array; tabs: Tab[] } | null {
   const parts = unpack(bytes);
-  if (![...parts.values()].some((xml) => /<(?:\w+:)?sheets[\s>]/.test(xml))) return null;
+  const workbook = [...parts.values()].find((xml) => /<(?:\w+:)?sheets[\s>]/.test(xml));
+  if (!workbook) return null;
   for (const [name, xml] of parts)
-    parts.set(name, xml.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '').replace(PLAIN_FIRST_RUN, '<r>$&</r>'));
-  const styles = parts.get('xl/styles.xml');
-  if (styles)
     parts.set(
-      'xl/styles.xml',
-      styles.replace(ASIAN_DATE_FORMAT, (id) => (styles.includes(`<numFmt numFmtId="${id}"`) ? id : '14')),
+      name,
+      xml
+        .replace(EMPTY_CELL, '')
+        .replace(EMPTY_ROW, '')
+        .replace(PLAIN_FIRST_RUN, '<r>$&</r>')
+        .replace(TEXT_WITHOUT_RESULT, ''),
     );
+  const styles = parts.get('xl/styles.xml');
+  if (styles) parts.set('xl/styles.xml', withPlainFormats(styles));
   const files = Object.fromEntries([...parts].map(([name, xml]) => [name, Buffer.from(xml)]));
-  return { trimmed: zipSync(files, { level: 0 }), struck: struckCells(parts) };
+  return { trimmed: zipSync(files, { level: 0 }), tabs: tabsOf(parts, workbook) };
 }

@@ -1,12 +1,13 @@
 import { planOf } from '@crew-travel/contract/plan/planOperations';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
+import { SheetDesk } from '../../../testing/sheetDesk';
 import importPlan from '../importPlan.task';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const NAMES = `xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"`;
-const FORMATS = ['d mmm yyyy', 'hh:mm', '\\+0', '0000', '#,##0.00', '[h]:mm'];
+const FORMATS = ['d mmm yyyy', 'hh:mm', '\\+0', '0000', '#,##0.00', '[h]:mm', '&quot;RM_&quot;000'];
 const STRUCK = FORMATS.length + 1;
 
 const text = (words, style = 0) => `<c s="${style}" t="inlineStr"><is><t>${words}</t></is></c>`;
@@ -20,8 +21,8 @@ const row = (at, cells, attributes = '') =>
     )
     .join('')}</row>`;
 
-/** Written by hand, since a library writes only its own dialect. A chart tab stands before the table. */
-function workbook(rows, properties = '') {
+/** Written by hand, since a library writes only its own dialect. A chart tab stands before the table, and macros after it. */
+function workbook(rows, properties = '', merged = []) {
   const links = (...targets) =>
     `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${targets
       .map(
@@ -40,11 +41,12 @@ function workbook(rows, properties = '') {
       ['chartsheet', 'chart.xml'],
       ['worksheet', 'plan.xml'],
       ['styles', 'styles.xml'],
+      ['xlIntlMacrosheet', 'macros.xml'],
     ),
-    'xl/workbook.xml': `<workbook ${NAMES}><workbookPr ${properties}/><sheets><sheet name="Costs" sheetId="1" r:id="rId0"/><sheet name="Plan" sheetId="2" r:id="rId1"/></sheets></workbook>`,
+    'xl/workbook.xml': `<workbook ${NAMES}><workbookPr ${properties}/><sheets><sheet name="Costs" sheetId="1" r:id="rId0"/><sheet name="Plan" sheetId="2" r:id="rId1"/><sheet name="Macros" sheetId="3" r:id="rId3"/></sheets></workbook>`,
     'xl/styles.xml': `<styleSheet ${NAMES}><numFmts>${formats.join('')}</numFmts><fonts><font><strike val="0"/></font><font><strike/></font></fonts><cellXfs><xf numFmtId="0" fontId="0"/>${styles.join('')}<xf numFmtId="0" fontId="1"/></cellXfs></styleSheet>`,
     'xl/chart.xml': `<chartsheet ${NAMES}><sheetPr/></chartsheet>`,
-    'xl/plan.xml': `<worksheet ${NAMES}><sheetData>${rows.join('')}</sheetData></worksheet>`,
+    'xl/plan.xml': `<worksheet ${NAMES}><sheetData>${rows.join('')}</sheetData><mergeCells>${merged.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells></worksheet>`,
   };
   return Buffer.from(
     zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])), {
@@ -68,6 +70,8 @@ describe('cells', () => {
     ['an ISO time', number('06:20:00', 'hh:mm', 'd'), '06:20'],
     ['an ISO date and time', number('2027-07-02T06:20:00', 'd mmm yyyy', 'd'), '2027-07-02 06:20'],
     ['25:30', number(1.0625, '[h]:mm'), '01:30 +1'],
+    ['a format with words', number(42, FORMATS.at(-1)), 'RM_042'],
+    ['a formula for text, with no result', '<c t="str"><f>B1</f></c>', '#UNCALCULATED'],
     ['an error', number('#N/A', '', 'e'), '#N/A'],
     ['a formula that gives nothing', '<c t="str"><f>""</f><v></v></c>', undefined],
     [
@@ -111,6 +115,17 @@ test.each([
 ])('file %# is refused with its cause', (contents, cause) => {
   const bytes = Buffer.from(contents);
   expect(() => isWorkbook(bytes) && readWorkbook(bytes)).toThrow(cause);
+});
+
+test('a merged date heads its night too, and a merged mark stands under each column', async () => {
+  const rows = [
+    row(1, ['Date', 'Time', 'What', 'Tom', 'Noor']),
+    row(2, ['2 Jul', '23:00', 'Curfew', 'x']),
+    row(3, ['', '00:45', 'Bus', '', 'x']),
+  ];
+  const desk = new SheetDesk();
+  await desk.send(workbook(rows, '', ['A2:A3', 'D2:E2']));
+  expect(desk.items()).toEqual(['07-02T23:00 Curfew Noor Tom', '07-03T00:45 Bus Noor']);
 });
 
 describe('rows that are not meant', () => {

@@ -10,6 +10,8 @@ export interface Column {
   /** The usual headings, best first. One that ends in `?` counts only if the cells below it `fit`. */
   headings: string;
   fits?: (text: string) => boolean;
+  /** Takes a heading in the office's own words that no other field has, if the cells below it look right. */
+  mentions?: RegExp;
   /** Recognises it by its cells alone, where there are no headings. */
   looksLike?: (text: string) => boolean;
   /** Several columns may hold it, such as "Guest 1" and "Guest 2". */
@@ -23,6 +25,8 @@ export interface Layout<Field extends string> {
   needs: Field[][];
   /** Has the last word on the headings, for a shape that usual headings cannot describe. */
   reshape?: (found: Headings<Field>, rows: GridRow[]) => Headings<Field>;
+  /** Parts a line of a list that has no columns, such as one pasted from an email. */
+  splitLine?: (line: string) => string[];
 }
 
 export interface Headings<Field extends string> {
@@ -30,6 +34,8 @@ export interface Headings<Field extends string> {
   index: number;
   headings: string[];
   fields: (Field | null)[];
+  /** Fields that stand inside other columns' cells. */
+  within?: Field[];
 }
 
 /** A word as it is compared: no case, accents, spaces or punctuation. */
@@ -54,19 +60,26 @@ export function recogniseColumns<Field extends string>(
 ): (Field | null)[] {
   const bare = headings.map(bareHeading);
   const fields = headings.map((): Field | null => null);
+  const holds = (index: number, test: Column['fits']): boolean => {
+    const texts = below.flatMap(({ cells }) => cells[index] || []);
+    return 2 * texts.filter((text) => test?.(text)).length > texts.length;
+  };
   for (const [field, { headings: usual, fits, repeats }] of Object.entries<Column>(columns)) {
-    const holdsIt = (index: number): boolean => {
-      const texts = below.flatMap(({ cells }) => cells[index] || []);
-      return 2 * texts.filter((text) => fits?.(text)).length > texts.length;
-    };
     for (const heading of usual.split(' ')) {
       const word = heading.replace('?', '');
       const found = bare.flatMap((text, index) =>
-        text === word && !fields[index] && (word === heading || holdsIt(index)) ? [index] : [],
+        text === word && !fields[index] && (word === heading || holds(index, fits)) ? [index] : [],
       );
       for (const index of repeats ? found : found.slice(0, 1)) fields[index] = field as Field;
       if (found.length > 0 && !repeats) break;
     }
+  }
+  for (const [field, { mentions, fits, looksLike = fits }] of Object.entries<Column>(columns)) {
+    if (!mentions || fields.includes(field as Field)) continue;
+    const index = bare.findIndex(
+      (text, at) => !fields[at] && mentions.test(text) && (!looksLike || holds(at, looksLike)),
+    );
+    if (index >= 0) fields[index] = field as Field;
   }
   return fields;
 }
@@ -106,7 +119,8 @@ function guessColumns<Field extends string>({ columns }: Layout<Field>, rows: Gr
 export function findHeadings<Field extends string>(layout: Layout<Field>, rows: GridRow[]): Headings<Field> {
   const { index, rating } = rateHeadings(layout, rows);
   const headings = rows[index]?.cells ?? [];
-  const isData = rating < KNOWN_HEADING && headings.some((text) => /^[+A-Z]?\d|\w@\w/.test(text));
+  const isData =
+    rating < KNOWN_HEADING && headings.some((text) => /^(?:[+A-Z]|R(?:oo)?m )?\d|\w@\w/.test(text));
   if (isData) return { index: -1, headings: [], fields: guessColumns(layout, rowsBelow(rows, -1)) };
   const found = { index, headings, fields: recogniseColumns(layout, headings, rowsBelow(rows, index)) };
   return layout.reshape?.(found, rows) ?? found;

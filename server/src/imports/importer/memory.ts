@@ -89,11 +89,13 @@ export async function remember(trx: Trx, facts: Omit<Tables['sheetImports'], 'nu
     .execute();
 }
 
-/** Fingerprints by which these operations are recognised when they reach the live plan. */
+/** Fingerprints by which these operations are recognised when they reach the live plan. Any edit repeats the record's name. */
 export function effectsOf(operations: Operation[]): string[] {
   return operations.flatMap(({ id, before, after }) =>
     before && after
-      ? Object.entries(after).map((entry) => printOf(JSON.stringify([id, entry])))
+      ? Object.entries(after)
+          .filter(([field, value]) => !sameValue(Reflect.get(before, field), value))
+          .map((entry) => printOf(JSON.stringify([id, entry])))
       : printOf(`${id} ${Boolean(after)}`),
   );
 }

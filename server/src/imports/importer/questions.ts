@@ -8,6 +8,8 @@ export interface Place {
   row: number | null;
   cell: string | null;
   value: string;
+  /** The cell's text, where `value` is only a part of it. It is all of this that is typed again. */
+  whole?: string;
 }
 
 export interface Asking {
@@ -96,14 +98,14 @@ export class Questions {
     if (rememberAs && given !== undefined) this.remember(rememberAs, given);
     if (answer === null && this.tooMany) return null;
     if (answer === null) this.openCount++;
-    const { row = null, cell = null, value = '' } = place ?? {};
+    const { row = null, cell = null, value = '', whole = value } = place ?? {};
     const offered = choices.map(([choice, label]) => ({ value: choice, label }));
     this.byKey.set(key, {
       key,
       topic,
       row,
       cell,
-      value,
+      value: whole,
       message,
       choices: offered,
       remedy,

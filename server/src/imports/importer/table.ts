@@ -23,6 +23,7 @@ const RULE = /^[-=_*`~]+$/;
 /** A row that only adds up those above it. */
 const TOTAL = /^(grand |sub-?)?totals?:?[\d\s.,]*$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|#{2,})$/;
+const CALLED_OFF = /^(?:cancell?ed|cxl'?d?|not (?:travell?ing|attending|going))$/i;
 const ROWS_NAMED = 10;
 
 export interface TableRow<Field extends string> extends GridRow {
@@ -35,7 +36,7 @@ export interface Table<Field extends string> extends Pick<ImportPreview, 'column
   rows: TableRow<Field>[];
   /** The rows that the office chose to leave out. */
   skipped: TableRow<Field>[];
-  /** The rows that are hidden or struck through. */
+  /** The rows that are hidden, struck through or marked as cancelled. */
   withdrawn: TableRow<Field>[];
   has(field: Field): boolean;
 }
@@ -54,8 +55,10 @@ function sayLeftOut(rows: GridRow[], why: string, questions: Questions): void {
   questions.notices.add(`Left out, as ${why} in the sheet: ${plural(rows.length, 'row')} ${numbers}.`);
 }
 
-function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid) {
-  const { index, headings, fields } = findHeadings(layout, rows);
+function headed<Field extends string>(layout: Layout<Field>, { tab, rows: written }: Grid) {
+  const split = written.every(({ cells }) => cells.length === 1) && layout.splitLine;
+  const rows = split ? written.map((row) => ({ ...row, cells: row.cells.flatMap(split) })) : written;
+  const { index, headings, fields, within = [] } = findHeadings(layout, rows);
   const repeated = headings.join('\t');
   const body = rows
     .slice(index + 1)
@@ -63,7 +66,7 @@ function headed<Field extends string>(layout: Layout<Field>, { tab, rows }: Grid
       ({ cells }) =>
         cells.join('\t') !== repeated && ![RULE, TOTAL].some((kind) => kind.test(cells.join(''))),
     );
-  return { tab, headings, fields, body };
+  return { tab, headings, fields, within, body };
 }
 
 function unmetNeeds<Field extends string>({ needs }: Layout<Field>, fields: (Field | null)[]): Field[][] {
@@ -76,7 +79,7 @@ function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, q
     : [readText(bytes, (rows) => rateHeadings(layout, rows).rating)];
   const tabs = grids.filter(({ rows }) => rows.length > 0).map((grid) => headed(layout, grid));
   const fitting = tabs.filter(
-    ({ fields, body }) => body.length > 0 && unmetNeeds(layout, fields).length === 0,
+    ({ fields, within, body }) => body.length > 0 && unmetNeeds(layout, [...fields, ...within]).length === 0,
   );
   const offered = fitting.length > 0 ? fitting : tabs;
   const [first] = offered;
@@ -116,7 +119,7 @@ export function readTable<Field extends string>(
   }
 
   const labelOf = (field: Field): string => layout.columns[field].label;
-  for (const anyOf of unmetNeeds(layout, fields)) {
+  for (const anyOf of unmetNeeds(layout, [...fields, ...found.within])) {
     const message = `No column is headed ${anyOf.map(labelOf).map(quoted).join(' or ')}. Choose the one that holds it.`;
     questions.ask({ key: `column ${anyOf[0]}`, message, remedy: 'columns' });
   }
@@ -138,7 +141,24 @@ export function readTable<Field extends string>(
     return { ...row, text, place };
   });
   const skipRows = new Set(choices.skipRows);
-  const isWithdrawn = (row: GridRow): boolean => row.hidden || isStruckThrough(row);
+  /** A column that is not imported, such as "Status", can still say that a row is off. */
+  function isCalledOff({ number, cells }: GridRow): boolean {
+    const at = cells.findIndex((text, index) => !fields[index] && CALLED_OFF.test(text));
+    if (at < 0 || !isSettled || skipRows.has(number)) return false;
+    const key = `called off ${headings[at] || letters[at]}`;
+    const answer = questions.ask({
+      key,
+      rememberAs: headings[at] ? key : undefined,
+      place: { row: number, cell: `${letters[at]}${number}`, value: cells[at] ?? '' },
+      message: `This row says ${quoted(cells[at] ?? '')}.`,
+      choices: [
+        ['out', 'Leave such rows out'],
+        ['keep', 'Import them anyway'],
+      ],
+    });
+    return answer !== 'keep';
+  }
+  const withdrawn = new Set(all.filter((row) => row.hidden || isStruckThrough(row) || isCalledOff(row)));
   sayLeftOut(
     all.filter(({ hidden }) => hidden),
     'hidden',
@@ -196,10 +216,10 @@ export function readTable<Field extends string>(
 
   return {
     rows: isSettled
-      ? all.filter((row) => !skipRows.has(row.number) && !isWithdrawn(row) && isSound(row))
+      ? all.filter((row) => !skipRows.has(row.number) && !withdrawn.has(row) && isSound(row))
       : [],
     skipped: all.filter((row) => skipRows.has(row.number)),
-    withdrawn: all.filter(isWithdrawn),
+    withdrawn: [...withdrawn],
     has: (field) => indexesOf.has(field),
     fields: Object.entries<Column>(layout.columns).map(([value, { label }]) => ({ value, label })),
     columns: letters

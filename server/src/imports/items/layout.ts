@@ -1,12 +1,12 @@
 import { columnsOf } from '@crew-travel/contract/plan/fields';
 import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import { readClock } from '@crew-travel/contract/time/typedClock';
-import { readDate, splitDateAndTime } from '@crew-travel/contract/time/typedDate';
+import { splitDateAndTime } from '@crew-travel/contract/time/typedDate';
+import { isDate } from '../cells/dateColumn';
 import type { Layout } from '../importer/columns';
 
 const isTime = (text: string): boolean => readClock(splitDateAndTime(text)[1] || text) !== null;
 const isCode = (text: string): boolean => /^[a-z]{3}$|\([A-Z]{3}\)/i.test(text);
-const isDate = (text: string): boolean => Object.values(readDate(text, '2028-01-01')).some(Boolean);
 
 const { type, title, flightIata, from, to, location, note, ...details } = columnsOf(ITEM_FIELDS);
 

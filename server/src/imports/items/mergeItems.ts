@@ -169,6 +169,15 @@ export function mergeItems(
     shown.set(now.id, previewRow('changed', { row: row?.row ?? null, ...describe(next), changes, ...more }));
   }
 
+  // Someone whom even a part of the plan gives another flight between the same airports has likely been rebooked.
+  const journeyOf = (userId: string, { from, to }: Values<ItemField>): string => `${userId} ${from} ${to}`;
+  const journeys = new Set(
+    read.flatMap(({ said }) =>
+      said.flightIata && said.from && said.to
+        ? idsIn(said.people ?? '').map((userId) => journeyOf(userId, said))
+        : [],
+    ),
+  );
   const inSheet = new Set(matches.values());
   const inSkippedRows = new Set(table.skipped.flatMap(({ cells }) => cells.filter(Boolean)));
   for (const candidate of isAllRead ? candidates : []) {
@@ -181,12 +190,13 @@ export function mergeItems(
     if (scope.replaces.has(candidate)) {
       shown.set(id, previewRow('gone', { id, ...describe(values) }));
       if (remove.has(id) && items.delete(id)) learnt.set(`item ${id}`, null);
-    } else if (speaksFor && remembered.$form === speaksFor.form) {
+    } else {
       const bySheets = [remembered.$listed, remembered.$dropped, remembered['+people']].join(' ');
+      const isLeftOut = (userId: string): boolean =>
+        remembered.$form === speaksFor?.form && !!speaksFor?.userIds.has(userId) && bySheets.includes(userId);
       const off = item.assigneeIds.filter(
         (userId) =>
-          speaksFor.userIds.has(userId) &&
-          bySheets.includes(userId) &&
+          (isLeftOut(userId) || (values.flightIata && journeys.has(journeyOf(userId, values)))) &&
           offerToTakeOff(userId, id, values, sheet, wording),
       );
       if (off.length === 0) continue;

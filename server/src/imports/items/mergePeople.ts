@@ -1,5 +1,5 @@
 import { listInWords } from '@crew-travel/contract/text/counts';
-import type { Prints } from '../importer/merge';
+import { printOf, type Prints } from '../importer/merge';
 import { isOnASheet, listedIn } from './itemMemory';
 import type { ItemSheet } from './itemSheet';
 import { idsIn, ticketsIn, type ItemValues, type TicketField } from './itemValues';
@@ -52,16 +52,23 @@ export function mergePeople(
   function whomItNames(): string {
     const said = read.said.people ?? '';
     const part = [isWhole ? '' : '+', ''].find((prefix) => base?.[`${prefix}$who`] === read.marks.$who);
-    const before = (part !== undefined && base?.[`${part}$listed`]) || said;
+    // Version 0.2 did not keep the cell, so only the office knows whether it or its group has changed.
+    const isUnknown =
+      isWhole &&
+      !!base?.people &&
+      base.$listed === undefined &&
+      base.people !== printOf(said) &&
+      read.terms.join(' ') !== said;
+    const before = isUnknown ? old.people : (part !== undefined && base?.[`${part}$listed`]) || said;
     if (before === said) return said;
     const answer = questions.ask({
-      key: 'regrouped',
-      message: 'A group that this sheet names has changed since the sheet was last imported.',
+      key: isUnknown ? 'regrouped or retyped' : 'regrouped',
+      message: `A group that this sheet names${isUnknown ? ', or the cell that names it,' : ''} has changed since the sheet was last imported.`,
       choices: [
         ['app', 'Leave everyone where they are'],
         ['sheet', 'Use the groups as they are now'],
       ],
-      safely: 'app',
+      safely: isUnknown ? undefined : 'app',
     });
     return answer === 'sheet' ? said : before;
   }

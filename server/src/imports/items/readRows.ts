@@ -3,6 +3,7 @@ import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { flightNumberSchema, itemFieldsSchema, ticketSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { airportZone } from '../../flightData/airports';
+import { airportNamed } from './airportNames';
 import { askIfFarOff } from '../cells/dateColumn';
 import { checkedCell, codeCell } from '../cells/fieldCell';
 import { joinNamings, namingReader, peopleWriter } from '../cells/peopleCell';
@@ -92,7 +93,7 @@ export function readItemRows(context: ItemSheet, exported: (row: Row) => ItemVal
     const zone = airportZone(code);
     if (type === 'flight') {
       if (!place.value || zone || (code && row.text(side === 'from' ? 'startZone' : 'endZone'))) return code;
-      return questions.askToMend(place, `${quoted(place.value)} is not a known airport code, such as LHR.`);
+      return airportNamed(place, row.text('flightIata'), questions);
     }
     if (!zone || zone === plan.weekend.timezone || flownThrough.has(code)) return zone ? code : '';
     const message = `Is ${quoted(place.value)} the airport, with its clocks in ${zone}?`;

@@ -13,9 +13,10 @@ import {
   toInstant,
 } from '@crew-travel/contract/time/time';
 import { readClock, type Clock } from '@crew-travel/contract/time/typedClock';
-import { readDate, splitDateAndTime } from '@crew-travel/contract/time/typedDate';
+import { splitDateAndTime } from '@crew-travel/contract/time/typedDate';
 import { findAirport } from '../../flightData/airports';
-import { dateColumn } from '../cells/dateColumn';
+import { dateColumn, isDate } from '../cells/dateColumn';
+import { columnIndex } from '../files/grid';
 import type { ImportContext } from '../importer/planImport';
 import { quoted, type Place } from '../importer/questions';
 import type { TableRow } from '../importer/table';
@@ -41,10 +42,12 @@ const EVENING_FROM = '17:00';
 export const NIGHT_UNTIL = '04:00';
 const TIME_RANGE = /^(\d\d?[:.h]?\d\d(?: ?[ap]m)?) ?(?:[-–—]|to) ?(\d\d?[:.h]?\d\d(?: ?[ap]m)?)$/i;
 
-/** A row that holds nothing but a date heads that day's rows. */
-function isDayHeading({ cells }: Row, near: string): boolean {
+/** The date of a row that heads a day, such as "Friday 2 July - practice". */
+function dayHeadedBy({ cells }: Row): string | undefined {
   const [text = '', ...others] = cells.filter(Boolean);
-  return others.length === 0 && Object.values(readDate(text, near)).some(Boolean);
+  if (others.length > 0) return undefined;
+  const dates = [text, ...text.slice(0, 100).split(/ [-–—|] |: | ?[()]/)].filter(isDate);
+  return dates.find((date) => /\d/.test(date)) ?? dates[0];
 }
 
 /** Reads the rows' dates and clocks, from top to bottom. Gives null while a question is open. */
@@ -68,6 +71,7 @@ export function timesReader({
       table.rows.map((row) => cellsOf(row, dateField, timeField).date.value),
       weekend,
       questions,
+      { isAtTheRace: !table.has('flightIata') },
     );
   const [readStartDate, readEndDate] = [columnOf('date', 'start'), columnOf('endDate', 'end')];
   const clockIn = (place: Place): Clock | null =>
@@ -99,15 +103,18 @@ export function timesReader({
 
   let isEvening = false;
   /** Under one day's heading, the small hours that follow its evening belong to the next. */
-  function isPastMidnight(clock: Clock | null, hasOwnDate: boolean): boolean {
+  function isPastMidnight(clock: Clock | null, { mergedFrom }: Row, { cell, value }: Place): boolean {
+    const isMerged = !!cell && mergedFrom?.[columnIndex(cell.replace(/\d+/, ''))] !== undefined;
+    const hasOwnDate = !!value && !isMerged;
     const isPast = !!clock && isEvening && !hasOwnDate && clock.time < NIGHT_UNTIL;
     isEvening = clock ? isPast || clock.time >= EVENING_FROM : isEvening && !hasOwnDate;
     return isPast;
   }
 
   function headsDay(row: Row): boolean {
-    if (!isDayHeading(row, weekend.startDate)) return false;
-    above = { place: { ...row.place('date'), value: row.cells.find(Boolean) ?? '' }, isHeading: true };
+    const value = dayHeadedBy(row);
+    if (!value) return false;
+    above = { place: { ...row.place('date'), value }, isHeading: true };
     isEvening = false;
     return true;
   }
@@ -117,7 +124,7 @@ export function timesReader({
   function passRowsAbove({ number }: Row): void {
     for (let row = leftOut.at(-1); row && row.number < number; row = leftOut.at(-1)) {
       const { date, time } = cellsOf(row, 'date', 'start');
-      isPastMidnight(readClock(time.value), !!date.value);
+      isPastMidnight(readClock(time.value), row, date);
       if (!headsDay(row) && date.value) above = { place: date, isHeading: false };
       leftOut.pop();
     }
@@ -135,7 +142,7 @@ export function timesReader({
         ]
       : [start.time, end.time];
     const [date, clock] = [startDateIn(start.date), clockIn(startTime)];
-    const isNextDay = isPastMidnight(clock, !!start.date.value) && clock?.daysLater === null;
+    const isNextDay = isPastMidnight(clock, row, start.date) && clock?.daysLater === null;
     const endDate = end.date.value ? readEndDate(end.date) : null;
     const hasEnd = !/^[-–]?$/.test(endTime.value) || (date !== null && endDate !== null && endDate !== date);
     const endClock = hasEnd ? clockIn(endTime) : null;

@@ -93,6 +93,21 @@ describe('a hotel’s reply', () => {
     expect(rooms()).toEqual(['AB 0712 A1', 'CD ? A2']);
   });
 
+  test.each([
+    [
+      'Guest Full Name;Price per room;Rm No.;Res. date',
+      'Holt,Ada,Ms;120;305;2027-06-01',
+      'Jones,Cai;120;306;2027-06-01',
+    ],
+    ['Ada Holt - 305', 'Cai Jones 306'],
+    ['Room 305: Ada Holt & Ben Ito', '306 Cai Jones'],
+  ])('is read as hotels write it: %s', async (...sheet) => {
+    const { apply, asked, rooms } = desk([twin('AB'), twin('CD')]);
+    expect(await asked(sheet)).toEqual([]);
+    await apply(sheet);
+    expect(rooms()).toEqual(['AB 305', 'CD 306']);
+  });
+
   test('a number typed twice is asked about, and the corrected reply goes through', async () => {
     const { apply, asked, rooms } = desk([twin('AB'), twin('CD')]);
     const sheet = reply('A 0701', 'B 0701', 'C 0701', 'D 0701');

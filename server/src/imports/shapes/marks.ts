@@ -1,12 +1,15 @@
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { joinNamings, namingReader, type Naming } from '../cells/peopleCell';
+import { columnIndex, columnLetter } from '../files/grid';
 import type { ImportContext } from '../importer/planImport';
 import { quoted, type Place } from '../importer/questions';
+import type { TableRow } from '../importer/table';
 import type { ItemSheet } from '../items/itemSheet';
 import { itemTable, placeIn } from './itemRows';
 import type { PlanColumn } from './layout';
 
-export const isMark = (text: string): boolean => /^(?:[x×✓✔☑✅√•●*1y]\ufe0f?|yes|true)$/iu.test(text);
+/** "ü" is the tick of the Wingdings font. */
+export const isMark = (text: string): boolean => /^(?:[x×✓✔☑✅√ü•●*1y]\ufe0f?|yes|true)$/iu.test(text);
 export const isNoMark = (text: string): boolean => /^(?:[-–—☐0n]?|no|false|n\/a)$/i.test(text);
 
 /** A schedule with a column for each department or person, and a mark where they are on a row. */
@@ -14,6 +17,7 @@ export function sheetOfMarks(context: ImportContext<PlanColumn>): ItemSheet {
   const { table, team, plan, questions } = context;
   const { inCell, inShort } = namingReader(team, partyOf(plan), questions);
   const columns = table.columns.filter(({ field }) => field === 'mark');
+  const letters = new Set(columns.map(({ letter }) => letter));
 
   const byHeading = new Map<string, Naming | null>();
   function namedBy(heading: string): Naming | null {
@@ -41,7 +45,13 @@ export function sheetOfMarks(context: ImportContext<PlanColumn>): ItemSheet {
     return answer === null ? null : answer === 'on';
   }
 
-  const inUse = columns.filter(({ letter }) => table.rows.some((row) => isMark(placeIn(row, letter).value)));
+  /** A mark merged across several columns stands under each. */
+  function markIn(row: TableRow<string>, letter: string): Place {
+    const origin = columnLetter(row.mergedFrom?.[columnIndex(letter)] ?? columnIndex(letter));
+    return placeIn(row, letters.has(origin) ? origin : letter);
+  }
+
+  const inUse = columns.filter(({ letter }) => table.rows.some((row) => isMark(markIn(row, letter).value)));
   const readAs = inUse.flatMap(({ heading }) => {
     const person = team.find(({ id }) => namedBy(heading)?.terms.join() === id);
     return person && person.displayName !== heading ? `${heading} is ${person.displayName}` : [];
@@ -56,7 +66,7 @@ export function sheetOfMarks(context: ImportContext<PlanColumn>): ItemSheet {
       joinNamings([
         inCell(row.place('people')),
         ...columns.flatMap(({ letter, heading }) => {
-          const marked = isOn(placeIn(row, letter), heading);
+          const marked = isOn(markIn(row, letter), heading);
           return marked === false ? [] : [marked && namedBy(heading)];
         }),
       ]),

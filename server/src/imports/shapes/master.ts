@@ -30,13 +30,16 @@ export function mergeMaster(context: Context): Merged {
     speaksFor: flightHeadings.length > 1 ? { userIds, form: printOf(flightHeadings.join()) } : undefined,
   });
 
-  /** Each runs if the sheet has its column, on the plan as those before it leave it. */
-  const parts: [PlanColumn, (soFar: Context) => Merged][] = [
-    ['hotel', (soFar) => mergeLodgings(readLodgings(travellers, flights.timesOf, soFar), userIds, soFar)],
-    ['car', (soFar) => mergeCars(travellers, soFar)],
+  /** Each runs if the sheet has one of its columns, on the plan as those before it leave it. */
+  const parts: [PlanColumn[], (soFar: Context) => Merged][] = [
+    [
+      ['hotel', 'roomType', 'sharing'],
+      (soFar) => mergeLodgings(readLodgings(travellers, flights.timesOf, soFar), userIds, soFar),
+    ],
+    [['car'], (soFar) => mergeCars(travellers, soFar)],
   ];
-  return parts.reduce<Merged>((merged, [column, merge]) => {
-    if (!table.has(column)) return merged;
+  return parts.reduce<Merged>((merged, [columns, merge]) => {
+    if (!columns.some(table.has)) return merged;
     const { plan, rows, learnt } = merge({ ...context, plan: merged.plan });
     return { plan, rows: [...merged.rows, ...rows], learnt: new Map([...merged.learnt, ...learnt]) };
   }, flights);

@@ -47,7 +47,7 @@ export function mergeLodgings(
   const { nameOf } = itemWording(team);
   const namesOf = (ids: string[]): string => listInWords(ids.map(nameOf).sort());
   const parties = roomParties(lodgings, context, nameOf);
-  const isAllRead = questions.openCount === 0 && table.skipped.length === 0;
+  const isAllRead = table.has('hotel') && questions.openCount === 0 && table.skipped.length === 0;
   const lodgers = new Set(lodgings.map(({ userId }) => userId));
   const hotels = new Map(plan.hotels.map((hotel) => [hotel.id, hotel]));
   const rooms = new Map(plan.rooms.map((room) => [room.id, room]));
@@ -286,7 +286,7 @@ export function mergeLodgings(
   const fromSheets = [...staysByGuest(plan.rooms).values()]
     .flat()
     .filter(({ room, own }) => baseOf(own.userId)?.$hotelId === room.hotelId);
-  const isWhole = 2 * fromSheets.filter(({ own }) => listed.has(own.userId)).length > fromSheets.length;
+  const isWhole = 2 * fromSheets.filter(({ own }) => listed.has(own.userId)).length >= fromSheets.length;
   for (const stay of isAllRead ? fromSheets : []) {
     const { room, own } = stay;
     if (lodgers.has(own.userId) || !(isWhole || listed.has(own.userId))) continue;

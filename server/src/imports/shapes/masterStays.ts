@@ -1,4 +1,5 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { shortNameMatcher } from '@crew-travel/contract/people/names';
 import { hotelFieldsSchema, roomFieldsSchema } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { checkNights } from '@crew-travel/contract/plan/planRules';
@@ -11,12 +12,17 @@ import type { ImportContext } from '../importer/planImport';
 import type { Place } from '../importer/questions';
 import type { MergedItems } from '../items/mergeItems';
 import { NIGHT_UNTIL } from '../items/rowTimes';
+import { roomNumberReader } from '../rooming/roomNumbers';
 import { placeIn } from './itemRows';
 import type { PlanColumn } from './layout';
 import { legsOf } from './masterHeadings';
 import { NOTHING, type Traveller } from './masterRows';
 
-const ALONE = /^(?:single|alone|solo|nobody|no one|not sharing)$/i;
+/** Says that they share with nobody, or only leads up to a name. */
+const NO_NAME = /^(?:(?:single|sgl|alone|solo|nobody|no one|not sharing)$|(?:shar\w+ )?(?:with |w\/ ?))/i;
+const TYPE_AND_MATE =
+  /^(\p{L}+(?: room)?) ?(?:[-–:,(] ?(?:shar\w+ )?(?:with |w\/ ?)?|(?:shar\w+ )?(?:with |w\/ ?))(.{2,80}?)\)?$/iu;
+const MOST_HOTELS_OFFERED = 8;
 export const ROOM_DETAILS = ['roomType', 'roomNumber', 'confirmation'] as const;
 
 /** Where a person's row has them sleep. */
@@ -36,7 +42,14 @@ export function readLodgings(
   const { weekend } = plan;
   const { inShort } = namingReader(team, partyOf(plan), questions);
   const names = new Map(team.map(({ id, displayName }) => [id, displayName]));
-  const housed = new Set(plan.rooms.flatMap(({ occupants }) => occupants.map(({ userId }) => userId)));
+  const housed = new Map(
+    plan.rooms.flatMap(({ occupants, hotelId }) => occupants.map(({ userId }) => [userId, hotelId] as const)),
+  );
+  const [findShort, readNumber] = [shortNameMatcher(team), roomNumberReader(plan.rooms, questions)];
+  const written = [...travellers.map(({ row }) => row.text('hotel')), ...plan.hotels.map(({ name }) => name)];
+  const hotelNames = [...new Set(written)]
+    .filter((name) => !NOTHING.test(name))
+    .slice(0, MOST_HOTELS_OFFERED);
   const inSheet = new Set(travellers.flatMap(({ naming }) => naming.ids));
   const legs = legsOf(table.columns);
   const given = (place: Place): Place => (NOTHING.test(place.value) ? { ...place, value: '' } : place);
@@ -86,22 +99,53 @@ export function readLodgings(
     });
   }
 
+  /** "Twin with Tom" is a type and a roommate, but "Twin with balcony" only a type. */
+  function roomCellsOf({ row }: Traveller): Record<'roomType' | 'sharing', Place> {
+    const [roomType, sharing] = [given(row.place('roomType')), given(row.place('sharing'))];
+    const [, type = '', mate = ''] = TYPE_AND_MATE.exec(roomType.value) ?? [];
+    if (sharing.value || !mate || findShort(mate.split(/[,&+]| and /)[0] ?? '').length === 0)
+      return { roomType, sharing: { ...sharing, value: sharing.value.replace(NO_NAME, '') } };
+    return {
+      roomType: { ...roomType, value: type },
+      sharing: { ...roomType, value: mate, whole: roomType.value },
+    };
+  }
+
+  /** A row may describe a room and leave its hotel unsaid. */
+  function hotelOf({ row }: Traveller, userId: string): string | null {
+    const place = row.place('hotel');
+    if (place.value) return checkedCell(given(place), hotelFieldsSchema.shape.name, questions);
+    if (NOTHING.test(row.text('roomType')) && NOTHING.test(row.text('sharing'))) return null;
+    const key = place.cell ? `no hotel ${userId}` : 'no hotel';
+    const own = !place.cell && plan.hotels.find(({ id }) => id === housed.get(userId))?.name;
+    const answer =
+      own ||
+      questions.ask({
+        key,
+        topic: 'no hotel',
+        rememberAs: `${key} ${weekend.id}`,
+        place,
+        message: place.cell
+          ? 'This row has a room, but no hotel.'
+          : 'No column names the hotel for these rooms.',
+        choices: [...hotelNames.map((name) => [name, name] as const), ['none', 'Leave the room out']],
+        remedy: place.cell ? 'text' : null,
+        safely: hotelNames.length === 0 ? 'none' : undefined,
+      });
+    return answer === 'none' ? null : answer;
+  }
+
   function lodgingOf(traveller: Traveller, userId: string): Lodging | null {
     const { row } = traveller;
-    const hotelName = checkedCell(given(row.place('hotel')), hotelFieldsSchema.shape.name, questions);
+    const hotelName = hotelOf(traveller, userId);
     if (!hotelName) return null;
     const [checkIn, checkOut] = [dateOf(traveller, userId, 'checkIn'), dateOf(traveller, userId, 'checkOut')];
-    const sharing = given(row.place('sharing'));
-    const mates = inShort(
-      { ...sharing, value: sharing.value.replace(ALONE, '') },
-      ({ id }) => id !== userId && (inSheet.has(id) || housed.has(id)),
-    );
-    const [roomType, roomNumber, confirmation] = ROOM_DETAILS.map((field) =>
-      // Words, such as "On arrival", are no room number.
-      field === 'roomNumber' && !/\d/.test(row.text(field))
-        ? ''
-        : codeCell(given(row.place(field)), roomFieldsSchema.shape[field], questions),
-    );
+    const cells = roomCellsOf(traveller);
+    const mates = inShort(cells.sharing, ({ id }) => id !== userId && (inSheet.has(id) || housed.has(id)));
+    const { shape } = roomFieldsSchema;
+    const roomType = codeCell(cells.roomType, shape.roomType, questions);
+    const roomNumber = readNumber(given(row.place('roomNumber')));
+    const confirmation = codeCell(given(row.place('confirmation')), shape.confirmation, questions);
     if (
       checkIn === null ||
       checkOut === null ||

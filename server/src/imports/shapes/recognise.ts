@@ -1,10 +1,11 @@
 import { nameMatcher, shortNameMatcher } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
+import { EVERYONE, isShortForGroup } from '../cells/peopleCell';
 import type { GridRow } from '../files/grid';
 import { bareWord, type Headings, type Layout } from '../importer/columns';
 import { ITEM_LAYOUT } from '../items/layout';
-import { isFlightNumber, PERSON_COLUMNS, PLAN_COLUMNS, type PlanColumn } from './layout';
+import { holds, namesFlight, PERSON_COLUMNS, PLAN_COLUMNS, type PlanColumn } from './layout';
 import { isMark, isNoMark } from './marks';
 import { masterHeadings } from './masterHeadings';
 
@@ -13,7 +14,10 @@ type Test = (text: string) => boolean;
 
 const most = (texts: string[], test: Test): boolean => 2 * texts.filter(test).length > texts.length;
 const textsBelow = ({ index }: Found, rows: GridRow[], column: number): string[] =>
-  rows.slice(index + 1).flatMap(({ cells }) => cells[column] || []);
+  rows.slice(index + 1).flatMap(({ cells, mergedFrom }) => {
+    const merged = cells[mergedFrom?.[column] ?? column] ?? '';
+    return (isMark(merged) ? merged : cells[column]) || [];
+  });
 
 /** Departments may stand in one row, with their people in the next. */
 function withRowOfNames(found: Found, rows: GridRow[]): Found {
@@ -36,16 +40,36 @@ function withRowOfNames(found: Found, rows: GridRow[]): Found {
 
 function marksHeadings(plain: Found, rows: GridRow[], isOfTeam: Test): Found | null {
   const found = withRowOfNames(plain, rows);
+  const hasNames = found.fields.some(
+    (field, at) =>
+      field === 'people' && textsBelow(found, rows, at).some((text) => !isMark(text) && !isNoMark(text)),
+  );
   const fields = found.headings.map((heading, at) => {
     const texts = textsBelow(found, rows, at);
     if (texts.length === 0 && found.fields[at] === 'people') return null;
+    // Beside a column of names, ticks are more likely to say "Booked".
+    if (hasNames && (found.fields[at] || !isOfTeam(heading) || !texts.some(isMark)))
+      return found.fields[at] ?? null;
     const isMarked =
-      texts.some(isMark) &&
-      (most(texts, (text) => isMark(text) || isNoMark(text)) || (!found.fields[at] && isOfTeam(heading)));
+      (texts.some(isMark) && most(texts, (text) => isMark(text) || isNoMark(text))) ||
+      (!found.fields[at] && isOfTeam(heading) && !texts.every(isNoMark));
     return heading && isMarked && found.fields[at] !== 'start' ? 'mark' : (found.fields[at] ?? null);
   });
-  const namesSomeone = fields.some((field, at) => field === 'mark' && isOfTeam(found.headings[at] ?? ''));
-  return namesSomeone && !fields.includes('people') ? { ...found, fields } : null;
+  const namesSomeone = fields.some(
+    (field, at) =>
+      field === 'mark' &&
+      isOfTeam(found.headings[at] ?? '') &&
+      textsBelow(found, rows, at).some((text) => isMark(text) || text.length === 1),
+  );
+  return namesSomeone ? { ...found, fields } : null;
+}
+
+/** "BA389 09:00" needs no column for its time, and a list of arrivals is asked for each flight's. */
+function withTimesInFlights(found: Found, rows: GridRow[]): Found {
+  const flights = textsBelow(found, rows, found.fields.indexOf('flightIata')).slice(0, 40);
+  return flights.some(holds('clocks')) || (flights.length > 0 && found.fields.includes('endDate'))
+    ? { ...found, within: ['start'] }
+    : found;
 }
 
 /** The plan in any of its shapes: a row for each item, the same with marks, or a row for each person. */
@@ -54,7 +78,11 @@ export function planLayout(team: Person[]): Layout<PlanColumn> {
   const groups = new Set(team.flatMap((person) => person.groups.map(bareWord)));
   const isNameOrGroup: Test = (text) => groups.has(bareWord(text)) || !!findName(text).person;
   const isOfTeam: Test = (text) =>
-    groups.has(bareWord(text)) || groups.has(`${bareWord(text)}s`) || findShort(text).length > 0;
+    [...groups].some((group) => isShortForGroup(bareWord(text), group)) ||
+    EVERYONE.test(bareWord(text)) ||
+    findShort(text).length > 0;
+  const isOfNames = (texts: string[]): boolean =>
+    most(texts, (name) => Object.values(findName(name)).flat().some(Boolean));
   const namesPeople: Test = (text) => [text, ...text.split(/[;,\n]/, 2)].some(isNameOrGroup);
 
   function isMaster(master: Found, found: Found, rows: GridRow[]): boolean {
@@ -70,9 +98,7 @@ export function planLayout(team: Person[]): Layout<PlanColumn> {
     const names = textsBelow(master, rows, nameAt).slice(0, 40);
     return (
       !isOfItems &&
-      (fields.includes('hotel') ||
-        fields.includes('lastName') ||
-        (isHeadedName && most(names, (name) => Object.values(findName(name)).flat().some(Boolean))))
+      (fields.includes('hotel') || fields.includes('lastName') || (isHeadedName && isOfNames(names)))
     );
   }
 
@@ -89,7 +115,7 @@ export function planLayout(team: Person[]): Layout<PlanColumn> {
       !/^[A-Z]{3}$|^[A-Z\d]{6}$/.test(text) &&
       !route.fits?.(text) &&
       !namesPeople(text),
-    flightIata: isFlightNumber,
+    flightIata: namesFlight,
     from: from.fits,
     to: from.fits,
     people: namesPeople,
@@ -104,13 +130,20 @@ export function planLayout(team: Person[]): Layout<PlanColumn> {
     columns: Object.fromEntries(columns) as typeof PLAN_COLUMNS,
     needs: ITEM_LAYOUT.needs,
     reshape(found, rows) {
-      const master = masterHeadings(found.index, rows);
-      if (isMaster(master, found, rows)) return master;
+      const master = masterHeadings(found.index, rows, isOfNames);
+      if (isMaster(master, found, rows)) return withTimesInFlights(master, rows);
+      // Under "Name", the team's own are who goes, and no titles.
+      const isOfPeople = (at: number): boolean =>
+        !found.fields.includes('people') &&
+        master.fields[at] === 'name' &&
+        most(textsBelow(found, rows, at).slice(0, 40), (text) => !!findName(text).person);
       const plain = {
         ...found,
-        fields: found.fields.map((field) => (field && field in PERSON_COLUMNS ? null : field)),
+        fields: found.fields.map((field, at) =>
+          isOfPeople(at) ? 'people' : field && field in PERSON_COLUMNS ? null : field,
+        ),
       };
-      return marksHeadings(plain, rows, isOfTeam) ?? plain;
+      return marksHeadings(plain, rows, isOfTeam) ?? withTimesInFlights(plain, rows);
     },
   };
 }

@@ -91,7 +91,7 @@ describe('a row for each person', () => {
     [`Tom Berg,,${OUT},,${BACK},Copse Lodge,Twin,Zoë,`, /who shares with someone else in row 2/],
     [`Tom Berg,,${OUT},,${BACK},Copse Lodge,Twin,Noor,`, /who is at Abbey Inn/],
     [`Tom Berg,,${OUT},,${BACK},Abbey Inn,Single,Noor,`, /in one single/],
-    [`Tom Berg,,01/07/2027,as above,,,,,${BACK},,,,`, /not a flight number/],
+    [`Tom Berg,,01/07/2027,see email,,,,,${BACK},,,,`, /not a flight number/],
     [`Tom Berg,,,BA389,BRU-LHR,09:00,08:55,,${BACK},,,,`, /no date/],
   ])('%s is a question', async (row, message) => {
     expect(open(await new SheetDesk().send([...MASTER, row]))).toMatchObject([
