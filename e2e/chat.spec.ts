@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { fillThread } from '../server/testing/chatCrowd';
 import { newParty, type Party } from '../server/testing/chatParty';
 import { expect, expectAccessible, LAPTOP, PHONE, screenshot, SMALL_PHONE, test as base } from './support';
+import { photograph } from './support/photos';
 
 const test = base.extend<{ party: Party }>({
   party: async ({ server }, provide) => provide(await newParty(server)),
@@ -285,4 +286,103 @@ test("an announcement to one item's people stays pinned, with a card that follow
   await expect(desk.getByTestId('unreached')).toContainText('Notifications not set up');
   await screenshot(desk, 'chat-receipts');
   await expectAccessible(desk);
+});
+
+test('questions about an item and a room, one with a photo, wait offline and then stand in Needs you', async ({
+  party,
+  device,
+  newDevice,
+}) => {
+  const { office, ilka, zoe } = party;
+  const stay = {
+    hotelName: 'Mill House',
+    hotelAddress: '1 Mill Lane',
+    checkIn: '2027-07-01',
+    checkOut: '2027-07-04',
+  };
+  await office.post(`${party.base}/rooms`, { ...stay, roomNumber: '214', occupantIds: [ilka.id] });
+  const page = await device.signIn(ilka, chatOf(party));
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await device.goOffline();
+  await page.getByRole('tab', { name: 'Itinerary' }).click();
+  await button(page, /Early bus/)
+    .last()
+    .click();
+  await expect(button(page, 'Ask the office')).toBeInViewport();
+  await screenshot(page, 'chat-ask-item');
+  await button(page, 'Ask the office').click();
+  await expect(
+    page.getByText('Only you, any manager of yours and the coordinators read this.'),
+  ).toBeVisible();
+  await write(page, 'Can I take a later one?');
+  await expect(page.getByRole('checkbox', { name: 'Ask the office' })).toBeChecked();
+  await page.getByRole('tab', { name: 'Room' }).click();
+  await button(page, 'Ask the office').click();
+  await composer(page).fill('The ceiling leaks');
+  await screenshot(page, 'chat-asking');
+  await button(page, 'Add a photo').click();
+  await photograph(page);
+  await screenshot(page, 'chat-photo');
+  await button(page, 'Send photo').click();
+  await expect(page.getByText('Pending')).toHaveCount(2);
+  await device.restart();
+  await expect(page.getByTestId('waiting-message').getByAltText('Photo')).toBeVisible();
+  await device.goOnline();
+  await expect(page.getByText('Waiting for the office')).toHaveCount(2);
+  expect((await party.thread(zoe)).map(({ kind }) => kind)).toEqual(['hidden', 'hidden']);
+
+  const desk = await (await newDevice(LAPTOP)).signIn(office, '/office');
+  await expect(desk.getByText(/asks about Mill House, room 214, .*Photo: The ceiling leaks/)).toBeVisible();
+  await desk.getByText(/Ilka Varga asks about Early bus, .*06:40/).click();
+  await expect(bubble(desk, 'ceiling').getByAltText('Photo')).toBeVisible();
+  await button(desk, 'Answer').first().click();
+  await screenshot(desk, 'chat-answering');
+  await write(desk, 'Yes, the 08:00');
+  await expect(button(desk, 'Mark done')).toHaveCount(1);
+  await button(desk, 'Mark done').click();
+  await expect(page.getByText('Answered', { exact: true })).toBeVisible();
+  await expect(page.getByText('Marked done')).toBeVisible();
+  await screenshot(page, 'chat-answered');
+  await expectAccessible(page);
+
+  await button(page, /^Open the photo/).click();
+  await expect(page.getByAltText('Photo from Ilka Varga')).toBeVisible();
+  await office.delete(`${party.base}/messages/2`);
+  for (const reader of [page, desk]) await expect(reader.getByAltText(/^Photo/)).toHaveCount(0);
+});
+
+test('a double tap confirms one, outsiders are not offered, search pages, and deleted words go', async ({
+  server,
+  party,
+  device,
+}) => {
+  const { office, ilka, zoe, soren, bus, weekendId, say } = party;
+  await fillThread(server, weekendId, [zoe.id, soren.id], 140);
+  await ilka.post(`${party.base}/chat/read`, { seq: 140 });
+  await say(office, 'Bring your pass', { announcement: {} });
+  await say(office, 'Use the side door', { announcement: { to: { kind: 'item', id: bus.id } } });
+  const page = await device.signIn(ilka, chatOf(party));
+  const pinned = page.getByTestId('pinned');
+  await pinned.getByRole('button', { name: 'Got it' }).dblclick({ delay: 100 });
+  await expect(pinned).toContainText('Bring your pass');
+  await expect.poll(async () => (await ilka.get(chatOf(party))).pinned).toMatchObject([{ seq: 141 }]);
+
+  await bubble(page, 'side door').click();
+  await button(page, 'Reply').click();
+  await composer(page).fill('@');
+  await expect(button(page, 'Mention Zoë Ferrán')).toBeVisible();
+  await expect(button(page, 'Mention Søren Kjærby')).toHaveCount(0);
+  await office.delete(`${party.base}/messages/142`);
+  await expect(page.getByText('side door')).toHaveCount(0);
+  await expect(page.getByText(/^Reply to .*, only to Early bus/)).toBeVisible();
+
+  await button(page, 'Search the chat').click();
+  await page.getByLabel('Search messages').fill('message');
+  await expect(page.getByText('The newest 100 matches')).toBeVisible();
+  await screenshot(page, 'chat-search-more');
+  await button(page, 'Load more').click();
+  await expect(page.getByText('140 matches')).toBeVisible();
+  await office.delete(`${party.base}/messages/140`);
+  await expect(page.getByText('139 matches')).toBeVisible();
+  await expect(page.getByText('Message 140')).toHaveCount(0);
 });

@@ -15,7 +15,10 @@ function worded<Payload>(kind: QueueKind<Payload>, words: (payload: Payload) => 
 }
 
 const WORDS = new Map([
-  worded(messageKind, ({ body }) => ({ title: 'Message', detail: body })),
+  worded(messageKind, ({ body, toOffice }) => ({
+    title: toOffice ? 'Message to the office' : 'Message',
+    detail: body || 'Photo',
+  })),
   worded(roomNumberKind, ({ roomNumber }) => ({ title: `Room number ${roomNumber}` })),
   worded(paperKind, (paper) => ({ title: PAPER_TYPES[paper.type].label, detail: paperDetail(paper) })),
   worded(claimKind, (write) =>

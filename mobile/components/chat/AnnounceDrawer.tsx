@@ -33,13 +33,7 @@ function textError(text: string): string | undefined {
     : undefined;
 }
 
-export default function AnnounceDrawer({
-  weekendId,
-  text,
-  onChangeText,
-  onSend,
-  onClose,
-}: Props): ReactElement {
+export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose }: Props): ReactElement {
   const { plan, error } = usePublishedPlan(weekendId);
   const items = comingFirst(plan?.items ?? [], useNow());
   const [audience, setAudience] = useState(EVERYONE);

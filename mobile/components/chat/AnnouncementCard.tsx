@@ -1,10 +1,12 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Icon } from '@/components/core';
+import { AppText, Icon } from '@/components/core';
 import { radius, space, usePalette } from '@/theme';
 import { Byline } from './Byline';
+import { GotItButton } from './GotItButton';
 import { ItemCard } from './ItemCard';
+import { MessagePhoto } from './MessagePhoto';
 import { MessagePress } from './MessagePress';
 import { MessageText } from './MessageText';
 import { ReceiptsButton } from './ReceiptsButton';
@@ -13,8 +15,8 @@ import { useThreadSetting } from './threadContext';
 /** Amber for as long as it waits for the reader's "Got it". */
 export function AnnouncementCard({ message }: { message: Message }): ReactElement {
   const palette = usePalette();
-  const { pinned, outbox, isOffice, readOnly } = useThreadSetting();
-  const waits = pinned.some(({ seq }) => seq === message.seq);
+  const { pins, isOffice, readOnly } = useThreadSetting();
+  const waits = pins.pinned.some(({ seq }) => seq === message.seq);
   const fill = waits
     ? { backgroundColor: palette.amberWash, borderColor: palette.amber }
     : { backgroundColor: palette.card, borderColor: palette.edge };
@@ -27,11 +29,12 @@ export function AnnouncementCard({ message }: { message: Message }): ReactElemen
             To {message.audienceName ?? 'everyone'}
           </AppText>
         </View>
+        {message.photoUrl && <MessagePhoto message={message} />}
         <MessageText body={message.body} mentions={message.mentions} />
         <Byline message={message} />
       </MessagePress>
       {message.itemId && <ItemCard weekendId={message.weekendId} itemId={message.itemId} />}
-      {waits && !readOnly && <ActionButton compact label="Got it" onPress={() => outbox.confirm(message)} />}
+      {waits && !readOnly && <GotItButton announcement={message} />}
       {isOffice && <ReceiptsButton announcement={message} />}
     </View>
   );

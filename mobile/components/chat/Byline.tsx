@@ -2,7 +2,7 @@ import type { Message } from '@crew-travel/contract/chat/chat';
 import { senderLabel } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/core';
+import { AppText, StatusChip } from '@/components/core';
 import { messageTimeText } from '@/lib/chat/messageWords';
 import { bubbleStyles } from './bubbleStyles';
 import { useThreadSetting } from './threadContext';
@@ -20,6 +20,9 @@ export function Byline({ message, own = false }: { message: Message; own?: boole
         <AppText variant="note" tone="quiet">
           Only to {message.audienceName}
         </AppText>
+      )}
+      {message.toOffice && (
+        <StatusChip icon="lock-closed" label={message.question ? 'To the office' : 'Private'} />
       )}
     </View>
   );

@@ -1,20 +1,20 @@
-import type { Announcement, Message } from '@crew-travel/contract/chat/chat';
+import type { Message } from '@crew-travel/contract/chat/chat';
 import { isMentioned } from '@crew-travel/contract/chat/mentions';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/core';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useIsOffice, useRoster } from '@/hooks/api/useChat';
-import { useOutbox } from '@/hooks/chat/useOutbox';
+import { useChatLink } from '@/hooks/chat/useChatLink';
+import { useOutbox, useWaiting } from '@/hooks/chat/useOutbox';
+import { usePins } from '@/hooks/chat/usePins';
 import { useThread } from '@/hooks/chat/useThread';
 import { useThreadJumps } from '@/hooks/chat/useThreadJumps';
-import { useUnsentText } from '@/hooks/chat/useUnsentText';
 import { useActing } from '@/hooks/session/useActing';
 import { isRefusal } from '@/lib/api/errors';
-import { quoteOf } from '@/lib/chat/messageWords';
+import { messageKind } from '@/lib/chat/queueKinds';
+import { deletedIn } from '@/lib/chat/thread';
 import { threadRows } from '@/lib/chat/threadRows';
-import AnnounceDrawer from './AnnounceDrawer';
-import { WritingBar } from './WritingBar';
+import { Composer, type ComposerHandle } from './Composer';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
 import { MuteButton } from './MuteButton';
@@ -25,72 +25,65 @@ import { ReceiptsDrawer } from './ReceiptsDrawer';
 import { SearchDrawer } from './SearchDrawer';
 import { ThreadContext, type ThreadSetting } from './threadContext';
 
-/** A drawer holds the focus until it has gone. */
-const DRAWER_GONE_MS = 150;
-
-type Panel = { name: 'search' | 'pinned' | 'announce' } | { name: 'actions' | 'receipts'; message: Message };
+type Panel = { name: 'search' | 'pinned' } | { name: 'actions' | 'receipts'; message: Message };
 
 /** One person's view of one weekend's thread. Key it by both. */
 export function Conversation({ weekendId, zone }: { weekendId: string; zone: string }): ReactElement {
   const { person, readOnly } = useActing();
   const isOffice = useIsOffice();
   const open = useThread(weekendId);
-  const { thread, chat, firstNewSeq } = open;
+  const { thread, chat, firstNewSeq, focused, copy = 0 } = open;
   const outbox = useOutbox(weekendId);
-  const roster = useRoster(weekendId);
-  const [unsent, setUnsent] = useUnsentText(weekendId);
+  const waiting = useWaiting(messageKind, weekendId);
+  // Each answer brings a new empty list, which is no reason to draw every row again.
+  const pins = usePins(weekendId, thread?.pinned.length ? thread.pinned : undefined);
+  const ownGroups = useRoster(weekendId)?.ownGroups;
   const [panel, setPanel] = useState<Panel>();
   const [sent, setSent] = useState(0);
-  const field = useRef<TextInput>(null);
-  const rows = threadRows(thread, outbox.waiting, { accountId: chat.scope.accountId, zone, firstNewSeq });
+  const composer = useRef<ComposerHandle>(null);
   const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(chat);
   const closePanel = (): void => setPanel(undefined);
   // A drawer would stay over another tab, such as the one that an item's card opens.
-  if (panel && !open.focused) closePanel();
+  if (panel && !focused) closePanel();
+  if (panel && 'message' in panel && deletedIn(thread).has(panel.message.seq)) closePanel();
 
-  const setting: ThreadSetting = {
-    zone,
-    outbox,
-    isOffice,
-    readOnly,
-    markedSeq,
-    jumpTo,
-    pinned: thread?.pinned.filter((message) => !outbox.isConfirming(message)) ?? [],
-    namesReader: (mention) => isMentioned([mention], person.id, roster?.ownGroups ?? []),
-    openActions: (message) => setPanel({ name: 'actions', message }),
-    openReceipts: (message) => setPanel({ name: 'receipts', message }),
-  };
+  useChatLink(
+    'message',
+    (seq) => Number(seq) <= (thread?.cursor ?? 0),
+    (seq) => jumpTo(Number(seq)),
+  );
 
-  async function send(announcement?: Announcement): Promise<void> {
-    closePanel();
-    setUnsent({ text: '' });
-    const message = {
-      body: unsent.text.trim(),
-      ...(announcement ? { announcement } : { replyTo: unsent.replyTo }),
-    };
-    if (await outbox.send(message)) setSent((count) => count + 1);
-    else setUnsent(unsent);
-  }
+  const setting = useMemo(
+    (): ThreadSetting => ({
+      zone,
+      outbox,
+      isOffice,
+      readOnly,
+      markedSeq,
+      jumpTo,
+      pins,
+      namesReader: (mention) => isMentioned([mention], person.id, ownGroups ?? []),
+      openActions: (message) => setPanel({ name: 'actions', message }),
+      openReceipts: (message) => setPanel({ name: 'receipts', message }),
+      startReply: (message) => composer.current?.startReply(message),
+    }),
+    [zone, outbox, isOffice, readOnly, markedSeq, jumpTo, pins, person.id, ownGroups],
+  );
 
-  function startReply(message: Message): void {
-    setUnsent({ ...unsent, replyTo: { ...quoteOf(message), audienceName: message.audienceName } });
-    setTimeout(() => field.current?.focus(), DRAWER_GONE_MS);
-  }
-
+  const rows = threadRows(thread, waiting, { accountId: chat.scope.accountId, zone, firstNewSeq });
   const actions = thread && (
     <>
       <IconButton icon="search" label="Search the chat" onPress={() => setPanel({ name: 'search' })} />
       {!readOnly && <MuteButton chat={chat} muted={thread.muted} />}
     </>
   );
-  const composer = !readOnly && !isRefusal(open.error) && (
-    <WritingBar
-      unsent={unsent}
-      roster={roster}
-      field={field}
-      onChange={setUnsent}
-      onSend={() => void send()}
-      onAnnounce={isOffice ? () => setPanel({ name: 'announce' }) : undefined}
+  const footer = !readOnly && !isRefusal(open.error) && (
+    <Composer
+      ref={composer}
+      weekendId={weekendId}
+      thread={thread}
+      focused={focused}
+      onSent={() => setSent((count) => count + 1)}
     />
   );
 
@@ -103,7 +96,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
         updatedAt={thread?.syncedAt}
         actions={actions}
         banner={<PinnedBar onOpen={() => setPanel({ name: 'pinned' })} />}
-        footer={composer}
+        footer={footer}
       >
         {rows.length > 0 ? (
           <MessageList
@@ -118,19 +111,16 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
         )}
       </TabFrame>
       {panel?.name === 'actions' && (
-        <MessageActions message={panel.message} chat={chat} onReply={startReply} onClose={closePanel} />
+        <MessageActions message={panel.message} chat={chat} onClose={closePanel} />
       )}
       {panel?.name === 'receipts' && <ReceiptsDrawer announcement={panel.message} onClose={closePanel} />}
       {panel?.name === 'pinned' && <PinnedDrawer onClose={closePanel} />}
       {panel?.name === 'search' && thread && (
-        <SearchDrawer weekendId={weekendId} thread={thread} canReach={canReach} onClose={closePanel} />
-      )}
-      {panel?.name === 'announce' && (
-        <AnnounceDrawer
+        <SearchDrawer
           weekendId={weekendId}
-          text={unsent.text}
-          onChangeText={(text) => setUnsent({ ...unsent, text })}
-          onSend={(announcement) => void send(announcement)}
+          thread={thread}
+          copy={copy}
+          canReach={canReach}
           onClose={closePanel}
         />
       )}

@@ -6,8 +6,10 @@ import type { MessageRow } from '@/lib/chat/threadRows';
 import { space, usePalette } from '@/theme';
 import { bubbleStyles, INITIALS_SIZE } from './bubbleStyles';
 import { Byline } from './Byline';
+import { MessagePhoto } from './MessagePhoto';
 import { MessagePress } from './MessagePress';
 import { MessageText } from './MessageText';
+import { QuestionState } from './QuestionState';
 import { QuotedText } from './QuotedText';
 
 export function CrewMessage({ row: { message, own, leads } }: { row: MessageRow }): ReactElement {
@@ -33,9 +35,16 @@ export function CrewMessage({ row: { message, own, leads } }: { row: MessageRow 
           </View>
         ) : (
           <MessagePress message={message} style={[shape, fill]}>
-            {message.replyTo && <QuotedText quote={message.replyTo} onInk={own} />}
+            {message.replyTo && (
+              <QuotedText heading={message.replyTo.senderName} text={message.replyTo.excerpt} onInk={own} />
+            )}
+            {message.about && <QuotedText heading="About" text={message.about} onInk={own} />}
+            {message.photoUrl && <MessagePhoto key={message.id} message={message} />}
             <MessageText body={message.body} mentions={message.mentions} tone={own ? 'onInk' : 'ink'} />
           </MessagePress>
+        )}
+        {message.question && !message.deleted && (
+          <QuestionState key={message.id} message={message} own={own} />
         )}
       </View>
     </View>

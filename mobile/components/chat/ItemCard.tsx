@@ -19,11 +19,12 @@ export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: str
   const { plan } = usePublishedPlan(weekendId);
   const own = trip?.items.find(({ id }) => id === itemId);
   const planned = isOffice ? plan?.items.find(({ id }) => id === itemId) : undefined;
-  const cancelled = trip?.changeLog
+  // A trip does not say whether the item was cancelled, or the reader taken off it.
+  const dropped = trip?.changeLog
     .flatMap(({ changes }) => changes)
     .findLast((change) => change.itemId === itemId)?.before;
   const standing = own ?? (planned && entryOf(planned));
-  const entry = standing ?? cancelled;
+  const entry = standing ?? dropped;
   if (!entry) return null;
 
   return (
@@ -45,7 +46,7 @@ export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: str
           ))
         ) : (
           <View style={styles.status}>
-            <StatusChip tone="red" label="Cancelled" />
+            <StatusChip label="No longer in your plan" />
           </View>
         )}
       </ListRow>

@@ -2,6 +2,7 @@ import type { Message } from '@crew-travel/contract/chat/chat';
 import { excerptOf, senderLabel } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { AppText, ListRow, Notice, RowGroup, Drawer } from '@/components/core';
+import { FileView } from '@/components/files/FileView';
 import { useRetraction } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { openLink } from '@/lib/chat/openLink';
@@ -10,6 +11,7 @@ import type { ChatThread } from '@/lib/chat/chatThread';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
+import { photoOf } from './MessagePhoto';
 import { useThreadSetting } from './threadContext';
 
 const MOST_LINKS = 5;
@@ -17,12 +19,11 @@ const MOST_LINKS = 5;
 interface Props {
   message: Message;
   chat: ChatThread;
-  onReply: (message: Message) => void;
   onClose: () => void;
 }
 
-export function MessageActions({ message, chat, onReply, onClose }: Props): ReactElement {
-  const { zone, isOffice, readOnly, jumpTo } = useThreadSetting();
+export function MessageActions({ message, chat, onClose }: Props): ReactElement {
+  const { zone, isOffice, readOnly, jumpTo, startReply } = useThreadSetting();
   const deletion = useRetraction(chat);
   const { replyTo, body } = message;
   const mayDelete = !readOnly && (isOffice || message.senderId === chat.scope.accountId);
@@ -43,16 +44,19 @@ export function MessageActions({ message, chat, onReply, onClose }: Props): Reac
   return (
     <Drawer
       open
-      small
+      small={!message.photoUrl}
       title={senderLabel(message)}
       label={instantText(message.sentAt, zone)}
       onClose={onClose}
     >
-      <AppText tone="quiet">{excerptOf(body)}</AppText>
+      {message.photoUrl && (
+        <FileView source={photoOf(message)} label={`Photo from ${senderLabel(message)}`} />
+      )}
+      {body !== '' && <AppText tone="quiet">{excerptOf(body)}</AppText>}
       {deletion.error && <Notice tone="red" message={errorWords(deletion.error)} />}
       <RowGroup>
         {!readOnly && message.kind !== 'planNotice' && (
-          <ListRow icon="arrow-undo" title="Reply" onPress={closing(() => onReply(message))} />
+          <ListRow icon="arrow-undo" title="Reply" onPress={closing(() => startReply(message))} />
         )}
         {replyTo && (
           <ListRow
@@ -69,7 +73,9 @@ export function MessageActions({ message, chat, onReply, onClose }: Props): Reac
             onPress={closing(() => openLink(href))}
           />
         ))}
-        <ListRow icon="copy" title="Copy text" onPress={closing(() => copy(body, 'Message'))} />
+        {body !== '' && (
+          <ListRow icon="copy" title="Copy text" onPress={closing(() => copy(body, 'Message'))} />
+        )}
         {mayDelete && (
           <ListRow destructive icon="trash" title="Delete for everyone" onPress={() => void remove()} />
         )}

@@ -19,6 +19,8 @@ const SEEN = { minimumViewTime: 150, itemVisiblePercentThreshold: 10 };
 const NEAR_THE_END = 2;
 /** While the list moves to its first row it does not hold its place, so nothing may be put above. */
 const SETTLES_IN_MS = 400;
+/** Opening draws only what is in view. */
+const DRAWN_AHEAD = 200;
 
 interface Props {
   open: OpenThread;
@@ -102,6 +104,7 @@ export function MessageList({ open: { thread, chat, watched }, rows, sent, jumpi
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        drawDistance={settled ? DRAWN_AHEAD : 0}
         initialScrollIndex={startIndex}
         maintainVisibleContentPosition={settled || startsAtEnd ? FOLLOW : HOLD_PLACE}
         onStartReached={settled ? loadOlder : undefined}

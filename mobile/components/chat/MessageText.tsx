@@ -13,10 +13,11 @@ interface Props {
   tone?: Tone;
 }
 
-export function MessageText({ body, mentions, tone }: Props): ReactElement {
+export function MessageText({ body, mentions, tone }: Props): ReactElement | null {
   const palette = usePalette();
   const { namesReader } = useThreadSetting();
   const called = { backgroundColor: palette.amber, color: palette.onAmber };
+  if (!body) return null;
   return (
     <AppText tone={tone}>
       {textParts(body, mentions).map(({ text, href, mention }, index) => {

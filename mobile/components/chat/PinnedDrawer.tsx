@@ -5,7 +5,7 @@ import { useThreadSetting } from './threadContext';
 
 /** Every announcement that waits for a "Got it", in full. It closes after the last. */
 export function PinnedDrawer({ onClose }: { onClose: () => void }): ReactElement {
-  const { pinned } = useThreadSetting();
+  const { pinned } = useThreadSetting().pins;
   useEffect(() => {
     if (pinned.length === 0) onClose();
   }, [pinned.length, onClose]);

@@ -1,4 +1,3 @@
-import type { Quote } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
@@ -6,21 +5,21 @@ import { DELETED_WORDS } from '@/lib/chat/messageWords';
 import { space, usePalette } from '@/theme';
 
 interface Props {
-  quote: Quote;
-  /** In place of the bare name. */
-  heading?: string;
+  heading: string;
+  /** Empty for a message that has been deleted. */
+  text: string;
   onInk?: boolean;
 }
 
-export function QuotedText({ quote, heading, onInk = false }: Props): ReactElement {
+export function QuotedText({ heading, text, onInk = false }: Props): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.quote, { borderColor: palette.edge }]}>
       <AppText variant="noteStrong" tone={onInk ? 'onInk' : 'ink'}>
-        {heading ?? quote.senderName}
+        {heading}
       </AppText>
       <AppText variant="note" tone={onInk ? 'rule' : 'quiet'} numberOfLines={2}>
-        {quote.excerpt || DELETED_WORDS}
+        {text || DELETED_WORDS}
       </AppText>
     </View>
   );

@@ -1,10 +1,12 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
-import { isShown, senderLabel } from '@crew-travel/contract/chat/chatRules';
+import { gistOf, isShown, senderLabel } from '@crew-travel/contract/chat/chatRules';
+import { counted } from '@crew-travel/contract/text/counts';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  ActionButton,
   AppText,
   Divider,
   EmptyState,
@@ -16,7 +18,8 @@ import {
 } from '@/components/core';
 import { ListCell } from '@/components/core/ListCell';
 import { useThreadSearch } from '@/hooks/api/useChat';
-import type { Thread } from '@/lib/chat/thread';
+import { errorWords } from '@/lib/api/errors';
+import { deletedIn, type Thread } from '@/lib/chat/thread';
 import { instantText } from '@/lib/time/formats';
 import { space } from '@/theme';
 import { useThreadSetting } from './threadContext';
@@ -26,6 +29,7 @@ const PAUSE_MS = 250;
 interface Props {
   weekendId: string;
   thread: Thread;
+  copy: number;
   canReach: (seq: number) => boolean;
   onClose: () => void;
 }
@@ -37,13 +41,19 @@ function heldMatches({ entries }: Thread, text: string): Message[] {
     .reverse();
 }
 
-export function SearchDrawer({ weekendId, thread, canReach, onClose }: Props): ReactElement {
+export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Props): ReactElement {
   const { zone, jumpTo } = useThreadSetting();
   const [typed, setTyped] = useState('');
   const [text, setText] = useState('');
-  const { data, error } = useThreadSearch(weekendId, text);
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage } = useThreadSearch(
+    weekendId,
+    text,
+    copy,
+  );
+  const deleted = deletedIn(thread);
   // What the phone holds shows at once, since a weak connection can take ten seconds to fail.
-  const found = text === '' ? undefined : (data ?? heldMatches(thread, text));
+  const found =
+    text === '' ? undefined : (data?.filter(({ seq }) => !deleted.has(seq)) ?? heldMatches(thread, text));
   const searching = text !== '' && !data && !error;
 
   useEffect(() => {
@@ -88,7 +98,7 @@ export function SearchDrawer({ weekendId, thread, canReach, onClose }: Props): R
                 title={senderLabel(item)}
                 onPress={canReach(item.seq) ? () => show(item.seq) : undefined}
               >
-                <AppText>{item.body}</AppText>
+                <AppText>{gistOf(item)}</AppText>
                 <AppText variant="monoNote" tone="quiet">
                   {instantText(item.sentAt, zone)}
                 </AppText>
@@ -97,10 +107,28 @@ export function SearchDrawer({ weekendId, thread, canReach, onClose }: Props): R
           />
         </View>
       )}
+      {data && error && <Notice tone="red" message={errorWords(error)} />}
+      {data && found && found.length > 0 && (
+        <View style={styles.count}>
+          <AppText aria-live="polite" variant="note" tone="quiet">
+            {hasNextPage ? `The newest ${found.length} matches` : counted(found.length, 'match', 'matches')}
+          </AppText>
+          {hasNextPage && (
+            <ActionButton
+              compact
+              kind="secondary"
+              label="Load more"
+              busy={isFetchingNextPage}
+              onPress={() => void fetchNextPage()}
+            />
+          )}
+        </View>
+      )}
     </Drawer>
   );
 }
 
 const styles = StyleSheet.create({
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   results: { flex: 1, marginHorizontal: -space.lg },
 });

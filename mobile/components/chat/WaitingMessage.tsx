@@ -4,6 +4,7 @@ import { ActionButton, AppText, StatusChip } from '@/components/core';
 import type { WaitingRow } from '@/lib/chat/threadRows';
 import { space, usePalette } from '@/theme';
 import { bubbleStyles } from './bubbleStyles';
+import { Thumbnail } from './MessagePhoto';
 import { MessageText } from './MessageText';
 import { QuotedText } from './QuotedText';
 import { useThreadSetting } from './threadContext';
@@ -18,7 +19,12 @@ export function WaitingMessage({ row: { waiting } }: { row: WaitingRow }): React
     <View testID="waiting-message" style={styles.message}>
       <View style={[bubbleStyles.bubble, bubbleStyles.own, outline]}>
         {payload.announcement && <AppText variant="label">Announcement</AppText>}
-        {payload.replyTo && <QuotedText quote={payload.replyTo} />}
+        {payload.toOffice && <AppText variant="label">To the office</AppText>}
+        {payload.replyTo && (
+          <QuotedText heading={payload.replyTo.senderName} text={payload.replyTo.excerpt} />
+        )}
+        {payload.about && <QuotedText heading="About" text={payload.about} />}
+        {waiting.photo && <Thumbnail key={id} source={{ unsent: waiting }} />}
         <MessageText body={payload.body} />
       </View>
       {refusal ? (

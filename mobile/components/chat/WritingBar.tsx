@@ -1,36 +1,50 @@
-import type { Roster } from '@crew-travel/contract/chat/chat';
 import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chat/chatRules';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { AppText, Chip, IconButton } from '@/components/core';
+import { usePrivateRoster, useRoster } from '@/hooks/api/useChat';
 import type { UnsentText } from '@/hooks/chat/useUnsentText';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { suggestMentions } from '@/lib/chat/mentionTyping';
 import { atTextScale, measure, space, typefaces, usePalette } from '@/theme';
+import { Addressees } from './Addressees';
 import { growingField, isSendKey } from './composerKeys';
-import { QuotedText } from './QuotedText';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
 interface Props {
+  weekendId: string;
   unsent: UnsentText;
-  roster: Roster | undefined;
   field: RefObject<TextInput | null>;
   onChange: (next: UnsentText) => void;
   onSend: () => void;
+  onPhoto: () => void;
   /** For the office. */
   onAnnounce?: () => void;
 }
 
-export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce }: Props): ReactElement {
+export function WritingBar({
+  weekendId,
+  unsent,
+  field,
+  onChange,
+  onSend,
+  onPhoto,
+  onAnnounce,
+}: Props): ReactElement {
   const palette = usePalette();
   const { user } = useAccount();
   const { actingAs } = useActing();
   const [focused, setFocused] = useState(false);
   // Counted from the end, so that it stays right while the text before it grows.
   const [afterCaret, setAfterCaret] = useState(0);
-  const { text, replyTo } = unsent;
+  const { text, replyTo, toOffice } = unsent;
+  const isPrivate = Boolean(toOffice || replyTo?.toOffice || replyTo?.audienceName);
+  const everyone = useRoster(weekendId);
+  const readers = usePrivateRoster(weekendId, { replyToSeq: replyTo?.seq, toOffice }, isPrivate);
+  const roster = isPrivate ? readers : everyone;
+  const prompt = toOffice ? 'Message the office' : isPrivate ? 'Reply privately' : 'Message the team';
   const length = messageLength(text.trim());
   const tooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = !isBlank(text) && !tooLong;
@@ -80,15 +94,7 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
           ))}
         </ScrollView>
       )}
-      {replyTo && (
-        <View style={styles.reply}>
-          <QuotedText
-            quote={replyTo}
-            heading={`Reply to ${replyTo.senderName}${replyTo.audienceName ? `, only to ${replyTo.audienceName}` : ''}`}
-          />
-          <IconButton kind="bare" icon="close" label="Cancel the reply" onPress={() => onChange({ text })} />
-        </View>
-      )}
+      <Addressees unsent={unsent} onChange={onChange} />
       <View
         style={[
           styles.bar,
@@ -99,12 +105,13 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
         ]}
       >
         {onAnnounce && <IconButton icon="megaphone" label="New announcement" onPress={onAnnounce} />}
+        <IconButton icon="camera" label="Add a photo" onPress={onPhoto} />
         <TextInput
           ref={field}
           multiline
           aria-label="Message"
           aria-invalid={tooLong}
-          placeholder={actingAs ? `Write for ${actingAs.displayName.split(' ')[0]}` : 'Message the team'}
+          placeholder={actingAs ? `Write for ${actingAs.displayName.split(' ')[0]}` : prompt}
           placeholderTextColor={palette.quiet}
           value={text}
           onChangeText={type}
@@ -115,12 +122,7 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
           onBlur={() => setFocused(false)}
           onKeyPress={pressKey}
           numberOfLines={growingField.rows}
-          style={atTextScale([
-            styles.field,
-            growingField.style,
-            !onAnnounce && styles.fieldAlone,
-            { color: palette.ink },
-          ])}
+          style={atTextScale([styles.field, growingField.style, { color: palette.ink }])}
         />
         <IconButton kind="ink" icon="arrow-up" label="Send" disabled={!canSend} onPress={send} />
       </View>
@@ -137,12 +139,6 @@ export function WritingBar({ unsent, roster, field, onChange, onSend, onAnnounce
 
 const styles = StyleSheet.create({
   suggestions: { gap: space.sm },
-  reply: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: space.xs,
-  },
   bar: { flexDirection: 'row', alignItems: 'flex-end', padding: 2, borderRadius: 25, borderWidth: 1 },
   field: {
     flex: 1,
@@ -158,6 +154,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  fieldAlone: { paddingLeft: 14 },
   count: { textAlign: 'right' },
 });

@@ -17,13 +17,21 @@ import type { DraftPhoto } from '@/lib/files/redraw.types';
 import { ChosenFile } from './ChosenFile';
 import { CropPreview } from './CropPreview';
 
-type Props = FormFile & { label: string; hint?: string };
+type Props = FormFile & { label: string; hint?: string; photosOnly?: boolean };
 
 const UNREADABLE =
   'That could not be read as a photo. Try again, or choose a JPEG or PNG: not every device opens HEIC.';
 
 /** The one way to add a picture: camera or library, then the crop preview. A PDF goes as it is. */
-export function PhotoField({ label, hint, value, error, onChange, whileAway }: Props): ReactElement {
+export function PhotoField({
+  label,
+  hint,
+  photosOnly,
+  value,
+  error,
+  onChange,
+  whileAway,
+}: Props): ReactElement {
   const [draft, setDraft] = useState<DraftPhoto>();
   const [busy, setBusy] = useState(false);
   const [opening, setOpening] = useState(false);
@@ -94,7 +102,9 @@ export function PhotoField({ label, hint, value, error, onChange, whileAway }: P
           onPress={pickPhoto(photoFromLibrary)}
           style={styles.source}
         />
-        <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} style={styles.source} />
+        {!photosOnly && (
+          <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} style={styles.source} />
+        )}
       </Cluster>
       {draft && (
         <CropPreview

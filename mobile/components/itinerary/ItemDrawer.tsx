@@ -4,6 +4,7 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer, StatusChip } from '@/components/core';
+import { AskOfficeButton } from '@/components/party/AskOfficeButton';
 import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
 import { meaningOf } from '@/lib/itinerary/changeNews';
@@ -53,6 +54,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
           ))}
         </Cluster>
       )}
+      <AskOfficeButton about={line.id} onLeave={onClose} />
       {(line.stay || line.companions.length > 0) && <Companions item={line} trip={trip} />}
     </Drawer>
   );

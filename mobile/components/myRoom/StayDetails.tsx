@@ -4,6 +4,7 @@ import { counted, plural } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureStrip, RowGroup } from '@/components/core';
+import { AskOfficeButton } from '@/components/party/AskOfficeButton';
 import { ContactRow } from '@/components/party/ContactRow';
 import { useParty } from '@/hooks/api/useParty';
 import type { Standing } from '@/lib/rooms/stayOrder';
@@ -56,6 +57,7 @@ export function StayDetails(props: Props): ReactElement {
       )}
       <HotelAddress stay={stay} />
       <StayFacts stay={stay} />
+      <AskOfficeButton about={stay.roomId} />
     </View>
   );
 }

@@ -1,14 +1,17 @@
 import type { Reminded } from '@crew-travel/contract/notifications/reach';
-import type { AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
+import type { Addressing, AnnouncementReceipts, Message, Roster } from '@crew-travel/contract/chat/chat';
 import type { Plan } from '@crew-travel/contract/plan/plan';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useScope } from '@/hooks/session/useScope';
 import { endpoints } from '@/lib/api/endpoints';
 import type { ChatThread } from '@/lib/chat/chatThread';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
+import { runtime } from '@/lib/runtime';
 import { useOfficeRead, useRead, useStoredRead, type Read } from './useRead';
 import { useOnlineWrite } from './useWrite';
+
+const SEARCH_PAGE = 100;
 
 /** A coordinator as themselves, and not viewing as someone else. */
 export function useIsOffice(): boolean {
@@ -20,11 +23,37 @@ export function useRoster(weekendId: string): Roster | undefined {
   return useStoredRead(queryKeys.roster(weekendId)).data;
 }
 
-export function useThreadSearch(weekendId: string, text: string): Read<Message[]> {
-  return useRead(
-    { scope: useScope(), key: queryKeys.chatSearch(weekendId, text), stored: false },
-    text !== '',
-  );
+/** Whom a private message can mention. Only the server knows, so offline nobody is offered. */
+export function usePrivateRoster(
+  weekendId: string,
+  addressing: Addressing,
+  enabled: boolean,
+): Roster | undefined {
+  return useRead({ scope: useScope(), key: queryKeys.roster(weekendId, addressing), stored: false }, enabled)
+    .data;
+}
+
+/** A new `copy` of the thread, as after an erasure, starts the search afresh. */
+export function useThreadSearch(
+  weekendId: string,
+  text: string,
+  copy: number,
+): UseInfiniteQueryResult<Message[]> {
+  const scope = useScope();
+  const key = queryKeys.chatSearch(weekendId, text);
+  return useInfiniteQuery({
+    queryKey: cacheKey(scope, key, copy),
+    // One more than is shown tells whether there are more.
+    queryFn: ({ pageParam: before, signal }) =>
+      runtime
+        .api(scope)
+        .get<Message[]>(key.path, { params: { text, before, limit: SEARCH_PAGE + 1 }, signal }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: (page) => (page.length > SEARCH_PAGE ? page[SEARCH_PAGE - 1]?.seq : undefined),
+    select: ({ pages }) => pages.flatMap((page) => page.slice(0, SEARCH_PAGE)),
+    enabled: text !== '',
+    gcTime: 0,
+  });
 }
 
 /** The plan without the coordinator's draft. Crew never ask for it. */
@@ -46,6 +75,12 @@ export function useRetraction(chat: ChatThread): UseMutationResult<void, Error, 
     (api, seq: number) => api.delete(endpoints.chat.message(chat.weekendId, seq)).then(() => chat.sync()),
     { acting: true, refresh: [] },
   );
+}
+
+export function useMarkDone({ weekendId, seq }: Message): UseMutationResult<unknown, Error, void> {
+  return useOnlineWrite((api) => api.post(endpoints.chat.done(weekendId, seq)), {
+    refresh: [queryKeys.thread(weekendId)],
+  });
 }
 
 export function useMute(chat: ChatThread): UseMutationResult<void, Error, boolean> {

@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import type { ChatThread, ThreadView } from '@/lib/chat/chatThread';
 import { threads } from '@/lib/chat/threads';
 import { useScope } from '@/hooks/session/useScope';
-import { usePacedStore } from './usePacedStore';
 
 export interface OpenThread extends ThreadView {
   /** The last attempt's failure. */
@@ -24,7 +23,7 @@ const isInFront = (): boolean =>
 /** A weekend's thread for the person on screen, stored copy first. */
 export function useThread(weekendId: string): OpenThread {
   const chat = threads.of(useScope(), weekendId);
-  const { data, error } = usePacedStore(chat.subscribe, chat.result);
+  const { data, error } = useSyncExternalStore(chat.subscribe, chat.result);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
 

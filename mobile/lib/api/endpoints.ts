@@ -103,6 +103,7 @@ export const endpoints = {
     messages: (weekendId: string): string => `${weekend(weekendId)}/messages`,
     search: (weekendId: string): string => `${weekend(weekendId)}/messages/search`,
     message,
+    done: (weekendId: string, seq: number): string => `${message(weekendId, seq)}/done`,
     gotIt: (weekendId: string, seq: number): string => `${message(weekendId, seq)}/got-it`,
     receipts: (weekendId: string, seq: number): string => `${message(weekendId, seq)}/receipts`,
     remind: (weekendId: string, seq: number): string => `${message(weekendId, seq)}/remind`,

@@ -1,24 +1,27 @@
 import type { Acknowledgement, CatchUp, ThreadEntry } from '@crew-travel/contract/chat/chat';
-import { CHAT_EVENTS, MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
+import { CHAT_EVENTS, isShown, MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import type { Scope } from '@/store/scope';
 import { isRefusal } from '@/lib/api/errors';
 import { endpoints } from '@/lib/api/endpoints';
 import type { Runtime } from '@/lib/createRuntime';
+import { keepOnlyFiles } from '@/lib/files/savedFiles';
 import { cacheKey, queryKeys, type CacheKey } from '@/lib/query/queryKeys';
 import {
   firstSeq,
   hasGap,
   recentPart,
   unreadIn,
+  withArrivals,
   withCatchUp,
   withEntries,
-  withEntry,
   type Thread,
 } from './thread';
+import { throttled } from './throttled';
 
 export const STORED_THREAD = 'thread ';
 const OLDER_PAGE = 100;
+const ARRIVALS_PAUSE_MS = 120;
 const SAVE_AFTER_MS = 400;
 const REPORT_READ_AFTER_MS = 500;
 /** A lost last message leaves no gap to notice, so a thread on screen also asks now and then. */
@@ -30,6 +33,8 @@ export interface ThreadView {
   watched: boolean;
   /** The first message that was unread when the thread came on screen. */
   firstNewSeq?: number;
+  /** Rises each time that the server replaces what is held. */
+  copy?: number;
 }
 
 /** One person's copy of one thread. It lives in the query cache; this keeps it stored, joined and without gaps. */
@@ -38,7 +43,11 @@ export class ChatThread {
   private readonly observer: QueryObserver<ThreadView>;
   private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly restored: Promise<void>;
-  private freshCopies = 0;
+  /** A burst is taken in, counted and drawn in batches, and one alone at once. */
+  private readonly intake = throttled(() => this.takeArrivals(), ARRIVALS_PAUSE_MS);
+  private readonly arrivals: ThreadEntry[] = [];
+  private saving: Promise<void> | undefined;
+  private mayHaveLostPhotos = false;
   private closed = false;
 
   constructor(
@@ -106,18 +115,15 @@ export class ChatThread {
 
   async receive(entry: ThreadEntry): Promise<void> {
     await this.restored;
-    const { thread } = this.view;
     // An erasure stays a gap, so that the next answer is a fresh copy.
-    if (!thread || entry.kind === 'erasure') return this.sync();
-    if (entry.seq < firstSeq(thread)) return;
-    const next = withEntry(thread, entry);
-    this.keep(next);
-    if (hasGap(next) || entry.kind === 'announcement') void this.sync();
+    if (!this.view.thread || entry.kind === 'erasure') return this.sync();
+    this.arrivals.push(entry);
+    this.intake.call();
   }
 
   /** The numbers have no gaps, so the pages of a long stretch can be asked for all at once. */
   async loadOlder(count = OLDER_PAGE): Promise<void> {
-    const { freshCopies, view } = this;
+    const { view } = this;
     const before = view.thread ? firstSeq(view.thread) : 1;
     if (before <= 1) return;
     const wanted = Math.min(count, before - 1);
@@ -132,7 +138,7 @@ export class ChatThread {
           .get<ThreadEntry[]>(endpoints.chat.messages(this.weekendId), { params });
       }),
     );
-    if (this.view.thread && freshCopies === this.freshCopies)
+    if (this.view.thread && view.copy === this.view.copy)
       this.show({ thread: withEntries(this.view.thread, pages.flat()) });
   }
 
@@ -159,19 +165,44 @@ export class ChatThread {
     if (thread) this.keep(withEntries({ ...thread, confirmed: [...thread.confirmed, seq] }, []));
   }
 
-  async save(): Promise<void> {
-    const { thread } = this.view;
-    if (this.closed) return;
-    const [vault, key] = [this.app.vault(this.scope), STORED_THREAD + this.weekendId];
-    // A full disk must not stop the conversation.
-    await (thread ? vault.write(key, recentPart(thread)) : vault.remove(key)).catch(() => undefined);
+  /** Those who ask together share one write. */
+  save(): Promise<void> {
+    return (this.saving ??= this.restored.then(() => {
+      this.saving = undefined;
+      // A full disk must not stop the conversation.
+      return this.store().catch(() => undefined);
+    }));
   }
 
   close(): void {
     this.closed = true;
     this.timers.forEach(clearTimeout);
+    this.intake.stop();
     this.observer.destroy();
     this.app.reads.client.removeQueries({ queryKey: this.queryKey });
+  }
+
+  private takeArrivals(): void {
+    const { thread } = this.view;
+    const arrivals = this.arrivals.splice(0);
+    if (!thread || arrivals.length === 0) return;
+    const next = withArrivals(thread, arrivals);
+    this.mayHaveLostPhotos ||= arrivals.some(({ kind }) => kind === 'deletion');
+    if (next !== thread) this.keep(next);
+    if (hasGap(next) || arrivals.some(({ kind }) => kind === 'announcement')) void this.sync();
+  }
+
+  private async store(): Promise<void> {
+    if (this.closed) return;
+    this.takeArrivals();
+    const { app, scope, weekendId } = this;
+    const { thread } = this.view;
+    const [vault, key] = [app.vault(scope), STORED_THREAD + weekendId];
+    await (thread ? vault.write(key, recentPart(thread)) : vault.remove(key));
+    if (thread && !this.mayHaveLostPhotos) return;
+    this.mayHaveLostPhotos = false;
+    const photos = this.view.thread?.entries.filter(isShown).flatMap(({ photoUrl }) => photoUrl ?? []);
+    await keepOnlyFiles(app, scope, endpoints.chat.messages(weekendId), photos ?? []);
   }
 
   private firstUnread(): number | undefined {
@@ -187,11 +218,11 @@ export class ChatThread {
     const { view } = this;
     const thread = withCatchUp(view.thread, answer, Date.now());
     const firstNewSeq = view.thread ? view.firstNewSeq : unreadIn(thread, this.scope.accountId)[0]?.seq;
-    if (answer.fresh) this.freshCopies += 1;
+    this.mayHaveLostPhotos ||= answer.fresh || answer.entries.some(({ kind }) => kind === 'deletion');
     if (hasGap(thread)) void this.sync();
     if (thread.readSeq > answer.readSeq) this.after('read', REPORT_READ_AFTER_MS, () => this.reportRead());
     this.after('save', SAVE_AFTER_MS, () => this.save());
-    return { ...view, thread, firstNewSeq };
+    return { ...view, thread, firstNewSeq, copy: answer.fresh ? (view.copy ?? 0) + 1 : view.copy };
   }
 
   private async fail(error: unknown): Promise<never> {

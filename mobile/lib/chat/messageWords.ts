@@ -1,7 +1,8 @@
 import type { Message, Quote } from '@crew-travel/contract/chat/chat';
-import { excerptOf } from '@crew-travel/contract/chat/chatRules';
+import { excerptOf, gistOf } from '@crew-travel/contract/chat/chatRules';
 import { dateAt, offsetLabel } from '@crew-travel/contract/time/time';
-import { clockText, dateText } from '../time/formats';
+import type { Trip } from '@crew-travel/contract/trip/trip';
+import { clockText, dateText, instantText, shortDateText } from '../time/formats';
 
 export const DELETED_WORDS = 'Message deleted';
 
@@ -18,6 +19,25 @@ export function messageTimeText(
   return `Written ${day}${sameOffset ? clockText(writtenAt, zone) : withOffset(writtenAt)}, sent ${withOffset(sentAt)}`;
 }
 
-export function quoteOf({ seq, senderName, body }: Message): Quote {
-  return { seq, senderName, excerpt: excerptOf(body) };
+/** What a reply remembers of the message that it answers. */
+export interface ReplyTarget extends Quote {
+  audienceName: string | null;
+  toOffice?: boolean;
+}
+
+export function replyTargetOf(message: Message): ReplyTarget {
+  const { seq, senderName, audienceName, toOffice } = message;
+  return { seq, senderName, audienceName, toOffice, excerpt: excerptOf(gistOf(message)) };
+}
+
+/** An item, even a cancelled one, or a room, as a question to the office quotes it. */
+export function aboutText({ items, changeLog, stays }: Trip, id: string): string | undefined {
+  const stay = stays.find(({ roomId }) => roomId === id);
+  if (stay) {
+    const room = stay.roomNumber ? `, room ${stay.roomNumber}` : '';
+    return `${stay.hotelName}${room}, ${shortDateText(stay.checkIn)} – ${shortDateText(stay.checkOut)}`;
+  }
+  const change = changeLog.flatMap(({ changes }) => changes).findLast(({ itemId }) => itemId === id);
+  const entry = items.find((item) => item.id === id) ?? change?.after ?? change?.before;
+  return entry ? `${entry.title}, ${instantText(entry.startAt, entry.startZone)}` : undefined;
 }

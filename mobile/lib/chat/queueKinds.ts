@@ -9,6 +9,8 @@ export interface Outgoing {
   body: string;
   replyTo?: Quote;
   announcement?: Announcement;
+  toOffice?: boolean;
+  about?: string;
 }
 
 export interface GotIt {
@@ -18,9 +20,10 @@ export interface GotIt {
 
 export const messageKind: QueueKind<Outgoing, Message> = {
   name: 'message',
-  async send({ id, createdAt, payload: { replyTo, ...outgoing } }, { api, ask, scope }) {
+  runMs: 400,
+  async send({ id, createdAt, fileUrl: photoUrl, payload: { replyTo, ...outgoing } }, { api, ask, scope }) {
     const waitedMs = Date.now() - Date.parse(createdAt);
-    const message = { ...outgoing, clientId: id, replyToSeq: replyTo?.seq, waitedMs };
+    const message = { ...outgoing, clientId: id, replyToSeq: replyTo?.seq, waitedMs, photoUrl };
     const answer = await ask<Acknowledgement<{ message: Message }>>(CHAT_EVENTS.send, {
       ...message,
       actingAs: scope.actingAs,

@@ -14,6 +14,8 @@ type Span = Omit<TextPart, 'text'> & { start: number; end: number };
 const PHONE =
   /(?<![\w+/:.-])(?:(?:\+|\(?0)\d[\d \u00a0()\u2011-]{6,20}\d|\(?\d{3}\)?[ \u00a0-]\d{3}[\u2011-]\d{4})(?![\w:/])/g;
 const DATE = /^\d\d-\d\d-\d{4}\b/;
+/** Most messages cannot hold a link, and the finder takes long to build its tables. */
+const MAY_LINK = /\S[.:]\S/;
 const OPENABLE = /^(https?|mailto):/i;
 
 function phoneNumbers(text: string): Span[] {
@@ -28,7 +30,7 @@ function phoneNumbers(text: string): Span[] {
 export function textParts(text: string, mentions: Mention[] = []): TextPart[] {
   const spans: Span[] = [
     ...mentions.map((mention) => ({ start: mention.at, end: mention.at + mention.length, mention })),
-    ...findLinks(text, { defaultProtocol: 'https' })
+    ...(MAY_LINK.test(text) ? findLinks(text, { defaultProtocol: 'https' }) : [])
       .filter(({ href }) => OPENABLE.test(href))
       .map(({ start, end, href }) => ({ start, end, href })),
     ...phoneNumbers(text),

@@ -1,4 +1,4 @@
-import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import type { CatchUp, Message, Quote, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { countsAsUnread, isShown, RECENT_HISTORY } from '@crew-travel/contract/chat/chatRules';
 
 /** What a phone holds of a thread: an unbroken run of numbers up to `cursor`, and any that came early. */
@@ -17,11 +17,34 @@ export interface Thread {
 function afterDeletions(entry: ThreadEntry, deleted: Set<number | null>): ThreadEntry {
   if (!isShown(entry) || entry.deleted) return entry;
   if (deleted.has(entry.seq))
-    return { ...entry, deleted: true, body: '', mentions: [], replyTo: null, itemId: null };
+    return {
+      ...entry,
+      deleted: true,
+      body: '',
+      mentions: [],
+      replyTo: null,
+      itemId: null,
+      about: null,
+      photoUrl: null,
+    };
   const { replyTo } = entry;
   return replyTo?.excerpt && deleted.has(replyTo.seq)
     ? { ...entry, replyTo: { ...replyTo, excerpt: '' } }
     : entry;
+}
+
+/** A question stands as the office's next word in its conversation leaves it. All that follows it is held. */
+function withQuestionStates(entries: ThreadEntry[]): ThreadEntry[] {
+  const outcomes = new Map<number | null, Message['question']>();
+  return [...entries]
+    .reverse()
+    .map((entry) => {
+      if (entry.kind === 'hidden' || !entry.toOffice || entry.deleted) return entry;
+      if (!entry.question) outcomes.set(entry.conversationSeq, entry.kind === 'done' ? 'done' : 'answered');
+      const question = entry.question && (outcomes.get(entry.conversationSeq) ?? 'open');
+      return question === entry.question ? entry : { ...entry, question };
+    })
+    .reverse();
 }
 
 /** Entries may come twice, late or out of order; the result is the same. */
@@ -34,17 +57,22 @@ export function withEntries(thread: Thread, incoming: ThreadEntry[]): Thread {
   return {
     ...thread,
     cursor,
-    entries: merged.map((entry) => afterDeletions(entry, deleted)),
+    entries: withQuestionStates(merged.map((entry) => afterDeletions(entry, deleted))),
     pinned: thread.pinned.filter(({ seq }) => !deleted.has(seq) && !thread.confirmed.includes(seq)),
   };
 }
 
-/** Nearly always it is just the next message, which need not disturb the rest. */
-export function withEntry(thread: Thread, entry: ThreadEntry): Thread {
-  const follows = entry.kind === 'text' && entry.seq === thread.cursor + 1 && !hasGap(thread);
-  return follows
-    ? { ...thread, cursor: entry.seq, entries: [...thread.entries, entry] }
-    : withEntries(thread, [entry]);
+/** Nearly always they are just the next messages, which need not disturb the rest. */
+export function withArrivals(thread: Thread, arrivals: ThreadEntry[]): Thread {
+  const unheld = arrivals.filter(({ seq }) => seq > thread.cursor);
+  const added = [...new Map(unheld.map((entry) => [entry.seq, entry])).values()];
+  if (added.length === 0) return thread;
+  const follow = added.every(
+    (entry, index) => entry.kind === 'text' && !entry.toOffice && entry.seq === thread.cursor + 1 + index,
+  );
+  return follow && !hasGap(thread)
+    ? { ...thread, cursor: thread.cursor + added.length, entries: thread.entries.concat(added) }
+    : withEntries(thread, added);
 }
 
 export function withCatchUp(held: Thread | undefined, answer: CatchUp, syncedAt: number): Thread {
@@ -77,4 +105,25 @@ export function unreadIn({ entries, readSeq }: Thread, accountId: string): Threa
 
 export function recentPart(thread: Thread): Thread {
   return { ...thread, entries: thread.entries.filter(({ seq }) => seq > thread.cursor - RECENT_HISTORY) };
+}
+
+/** The messages known to be deleted, whether or not they are held themselves. */
+export function deletedIn(thread: Thread | undefined): Set<number> {
+  const deleted = new Set<number>();
+  for (const entry of thread?.entries ?? []) {
+    if (entry.kind === 'deletion' && entry.targetSeq !== null) deleted.add(entry.targetSeq);
+    if (entry.kind !== 'hidden' && entry.deleted) deleted.add(entry.seq);
+  }
+  return deleted;
+}
+
+/** An unsent reply keeps its readers, but not the words of a message that has been deleted since. */
+export function withCurrentQuote<Reply extends { replyTo?: Quote }>(
+  reply: Reply,
+  thread: Thread | undefined,
+): Reply {
+  const { replyTo } = reply;
+  return replyTo?.excerpt && deletedIn(thread).has(replyTo.seq)
+    ? { ...reply, replyTo: { ...replyTo, excerpt: '' } }
+    : reply;
 }

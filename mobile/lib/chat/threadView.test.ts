@@ -2,7 +2,15 @@ import type { CatchUp, Message, ThreadEntry } from '@crew-travel/contract/chat/c
 import { suggestMentions } from './mentionTyping';
 import { messageTimeText } from './messageWords';
 import { textParts } from './textParts';
-import { hasGap, unreadIn, withCatchUp, withEntries, withEntry } from './thread';
+import {
+  hasGap,
+  unreadIn,
+  withArrivals,
+  withCatchUp,
+  withCurrentQuote,
+  withEntries,
+  type Thread,
+} from './thread';
 import { threadRows, type MessageRow } from './threadRows';
 
 function message(seq: number, more: Partial<Message> = {}): Message {
@@ -52,6 +60,8 @@ function answer(entries: ThreadEntry[], more: Partial<CatchUp> = {}): CatchUp {
 const opened = (entries: ThreadEntry[], more?: Partial<CatchUp>) =>
   withCatchUp(undefined, answer(entries, more), 0);
 
+const withEntry = (thread: Thread, entry: ThreadEntry) => withArrivals(thread, [entry]);
+
 function orders<T>(values: T[]): T[][] {
   if (values.length <= 1) return [values];
   return values.flatMap((value) =>
@@ -73,6 +83,41 @@ describe('a thread', () => {
     expect(unreadIn(expected, 'ilka').map(({ seq }) => seq)).toEqual([2, 5]);
     for (const order of orders(entries))
       expect([...order, ...order].reduce(withEntry, opened([]))).toEqual(expected);
+  });
+
+  test("shows each question as the office's next word in its conversation left it", () => {
+    const between = (seq: number, conversationSeq: number, more: Partial<Message> = {}) =>
+      message(seq, { toOffice: true, conversationSeq, ...more });
+    const states = ({ entries }: Thread) => entries.flatMap((entry) => (entry as Message).question ?? []);
+    const asked = opened([between(1, 1, { question: 'open' }), between(2, 2, { question: 'open' })]);
+    const closed = withArrivals(asked, [
+      between(3, 1),
+      between(4, 2, { kind: 'done' }),
+      between(5, 2, { question: 'open' }),
+    ]);
+    expect(states(closed)).toEqual(['answered', 'done', 'open']);
+    expect(states(withEntry(closed, message(6, { kind: 'deletion', targetSeq: 3 })))).toEqual([
+      'open',
+      'done',
+      'open',
+    ]);
+  });
+
+  test('takes deleted words out of an unsent reply, though their message is not held', () => {
+    const reply = { replyTo: { seq: 1, senderName: 'Zoë', excerpt: 'Text 1' } };
+    expect(withCurrentQuote(reply, opened([message(9)]))).toBe(reply);
+    expect(
+      withCurrentQuote(reply, opened([message(9, { kind: 'deletion', targetSeq: 1 })])).replyTo.excerpt,
+    ).toBe('');
+  });
+
+  test('keeps its rows through a burst, so that only new ones are drawn', () => {
+    const rowsOf = (thread: Thread) =>
+      threadRows(thread, [], { accountId: 'ilka', zone: 'UTC', firstNewSeq: undefined });
+    const before = opened([message(1), message(2)]);
+    const drawn = rowsOf(before);
+    const after = rowsOf(withArrivals(before, [message(3), message(3), message(4)]));
+    expect(after.map((row) => drawn.includes(row))).toEqual([true, true, false, false]);
   });
 
   test('notices a gap, and keeps what came early through a fresh copy', () => {

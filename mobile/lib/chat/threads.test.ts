@@ -228,3 +228,14 @@ test('20 phones send 2,000 messages through faults: none lost, none doubled, one
     expect(phone.bodies).toEqual(stored);
   }
 }, 300_000);
+
+test('a backlog goes once each and in order, though the app is ended in the middle of it', async () => {
+  const { ilka, zoe } = await newThread(2);
+  const typed = Array.from({ length: 50 }, (_, index) => `Offline ${index}`);
+  ilka.setSignal('cut');
+  for (const body of typed) await ilka.type(body);
+  ilka.setSignal('up');
+  await until(() => expect(zoe.bodies?.length).toBeGreaterThan(0));
+  await ilka.start();
+  await until(() => expect([ilka.bodies, zoe.bodies, ilka.waiting]).toEqual([typed, typed, []]));
+});

@@ -45,6 +45,17 @@ export async function saveFiles(
   return (await missing()).length === 0;
 }
 
+/** Removes a list's saved files, but for these. */
+export function keepOnlyFiles(
+  { vault }: Parts,
+  scope: Scope,
+  list: string,
+  fileUrls: string[],
+): Promise<void> {
+  const kept = fileUrls.map((fileUrl) => keyOf(list, fileUrl));
+  return removeAllBut(vault(scope), keyOf(list, ''), kept);
+}
+
 interface Row {
   id: string;
   fileUrl?: string;

@@ -1,5 +1,11 @@
 import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
-import type { AnnouncementReceipts, Message, Roster, UnreadCount } from '@crew-travel/contract/chat/chat';
+import type {
+  Addressing,
+  AnnouncementReceipts,
+  Message,
+  Roster,
+  UnreadCount,
+} from '@crew-travel/contract/chat/chat';
 import type { AttentionLine, WeekendReadiness } from '@crew-travel/contract/checks/attention';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import type { Hint } from '@crew-travel/contract/common/hints';
@@ -114,7 +120,8 @@ export const queryKeys = {
 
   thread: (weekendId: string): ReadKey => key('thread', endpoints.chat.catchUp(weekendId), weekendId),
   unread: key<UnreadCount[]>('unread', endpoints.chat.unread),
-  roster: (weekendId: string): ReadKey<Roster> => key('roster', endpoints.chat.roster(weekendId), weekendId),
+  roster: (weekendId: string, addressing?: Addressing): ReadKey<Roster> =>
+    key('roster', endpoints.chat.roster(weekendId), weekendId, addressing),
   chatSearch: (weekendId: string, text: string): ReadKey<Message[]> =>
     key('chatSearch', endpoints.chat.search(weekendId), weekendId, { text }),
   announcementReceipts: (weekendId: string, seq: number): ReadKey<AnnouncementReceipts> =>

@@ -1,7 +1,7 @@
 import type { AppStore } from '@/store';
 import type { Scope } from '@/store/scope';
 import { isScopeOpen } from '@/store/selectors';
-import { entriesStored, entryRemoved, type QueueEntry } from '@/store/slices/queueSlice';
+import { entriesRemoved, entriesStored, type QueueEntry } from '@/store/slices/queueSlice';
 import type { Vaults } from '../vault/vault';
 
 const ENTRY = 'queue ';
@@ -13,7 +13,7 @@ export interface EntryStore {
   add(entry: QueueEntry, photo?: Uint8Array): Promise<void>;
   /** Does nothing to an entry that has been removed meanwhile. */
   change(id: string, changes: Partial<QueueEntry>): Promise<void>;
-  remove(entry: QueueEntry): Promise<void>;
+  remove(...gone: QueueEntry[]): Promise<void>;
   photo(entry: QueueEntry): Promise<Uint8Array<ArrayBuffer> | undefined>;
 }
 
@@ -45,11 +45,14 @@ export function createEntryStore(store: AppStore, vaults: Vaults): EntryStore {
       store.dispatch(entriesStored([after]));
       await vaults.of(after.scope).write(ENTRY + id, after);
     },
-    async remove(entry) {
-      const vault = vaults.of(entry.scope);
-      store.dispatch(entryRemoved(entry.id));
-      await vault.remove(ENTRY + entry.id);
-      if (entry.photo) await vault.remove(PHOTO + entry.id);
+    async remove(...gone) {
+      store.dispatch(entriesRemoved(gone.map(({ id }) => id)));
+      await Promise.all(
+        gone.map(async ({ id, scope, photo }) => {
+          await vaults.of(scope).remove(ENTRY + id);
+          if (photo) await vaults.of(scope).remove(PHOTO + id);
+        }),
+      );
     },
     photo: (entry) => vaults.of(entry.scope).readBytes(PHOTO + entry.id),
   };

@@ -36,6 +36,12 @@ interface Lane {
   timer?: ReturnType<typeof setTimeout>;
 }
 
+/** The server has it, though it is still listed. */
+interface Sent {
+  entry: QueueEntry;
+  result: unknown;
+}
+
 export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue {
   const lanes = kinds.map((kind): Lane => ({ kind, busy: false, failures: 0 }));
   // For an entry that is added just as the one it waits for is delivered.
@@ -46,8 +52,13 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
 
   const isQueued = (id: string | undefined) => entries.all().some((entry) => entry.id === id);
   const waitingFor = (id: string) => entries.all().filter((entry) => entry.after === id);
-  const nextIn = ({ kind }: Lane) =>
-    entries.all().find((entry) => entry.kind === kind.name && !entry.refusal && !isQueued(entry.after));
+  const nextIn = ({ kind }: Lane, run: Sent[] = []) =>
+    entries
+      .all()
+      .find(
+        ({ id, kind: name, refusal, after }) =>
+          name === kind.name && !refusal && !run.some(({ entry }) => entry.id === id) && !isQueued(after),
+      );
 
   async function uploadPhoto(entry: QueueEntry, { api }: SendContext): Promise<string | undefined> {
     if (!entry.photo || entry.fileUrl) return entry.fileUrl;
@@ -58,25 +69,49 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     return fileUrl;
   }
 
-  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<void> {
+  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<Sent | undefined> {
     const context = contextFor(queued.scope);
     try {
       const fileUrl = await uploadPhoto(queued, context);
-      if (!isQueued(queued.id)) return;
+      if (!isQueued(queued.id)) return undefined;
       const entry = { ...queued, fileUrl, earlier: queued.earlier ?? answers.get(queued.after ?? '') };
       const result = await kind.send(entry, context);
       answers.set(entry.id, result);
       await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
-      // The server has it, so a failure to show it must not send it again or call it refused.
-      await Promise.allSettled([
-        (async () => kind.delivered?.(result, entry, context))(),
-        listeners.get(kind.name)?.(result, entry),
-      ]);
-      await entries.remove(entry);
+      return { entry, result };
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const { code, message, fields } = error;
       await entries.change(queued.id, { refusal: { code, message, fields } });
+      return undefined;
+    }
+  }
+
+  async function settle(kind: QueueKind, run: Sent[]): Promise<void> {
+    // The server has them, so a failure to show one must not send it again or call it refused.
+    await Promise.allSettled(
+      run.flatMap(({ entry, result }) => [
+        (async () => kind.delivered?.(result, entry, contextFor(entry.scope)))(),
+        listeners.get(kind.name)?.(result, entry),
+      ]),
+    );
+    await entries.remove(...run.map(({ entry }) => entry));
+  }
+
+  /** Each entry still waits for the answer to the one before, which is what keeps their order. */
+  async function deliverRun(lane: Lane, first: QueueEntry): Promise<void> {
+    const run: Sent[] = [];
+    const endsAt = performance.now() + (lane.kind.runMs ?? 0);
+    let next: QueueEntry | undefined = first;
+    try {
+      do {
+        const sent = await deliver(lane.kind, next);
+        if (sent) run.push(sent);
+        lane.failures = 0;
+        next = nextIn(lane, run);
+      } while (next && !next.photo && running && performance.now() < endsAt);
+    } finally {
+      if (run.length > 0) await settle(lane.kind, run);
     }
   }
 
@@ -86,8 +121,7 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     clearTimeout(lane.timer);
     try {
       for (let entry = nextIn(lane); entry && running; entry = nextIn(lane)) {
-        await deliver(lane.kind, entry);
-        lane.failures = 0;
+        await deliverRun(lane, entry);
         lanes.filter((other) => other.failures === 0).forEach((other) => void drain(other));
       }
     } catch {

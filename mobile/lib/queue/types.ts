@@ -20,6 +20,11 @@ export interface SendContext {
 export interface QueueKind<Payload = unknown, Result = unknown> {
   /** Stored with each entry. Entries of one kind go in order. */
   name: string;
+  /**
+   * For how long a backlog is sent before what has arrived is stored and shown, all together. If the app ends
+   * meanwhile the whole run is sent again, so it suits only writes that the server knows as repeats.
+   */
+  runMs?: number;
   send(entry: QueueEntry<Payload>, context: SendContext): Promise<Result>;
   /** Puts the answer where screens read it, before the entry stops showing as pending. */
   delivered?(result: Result, entry: QueueEntry<Payload>, context: SendContext): Promise<unknown> | void;

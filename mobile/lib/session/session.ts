@@ -109,7 +109,7 @@ export function createSession({
     }
     const unsent = entries.all().filter((entry) => entry.scope.actingAs === scope.actingAs);
     reads.forgetPerson(scope);
-    await Promise.all([...unsent.map(entries.remove), vaults.drop(scope)]);
+    await Promise.all([entries.remove(...unsent), vaults.drop(scope)]);
   }
 
   async function keepAccount(account: Identity, before: Identity | null): Promise<void> {

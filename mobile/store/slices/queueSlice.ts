@@ -38,10 +38,10 @@ export const queueSlice = createSlice({
         (a, b) => a.position - b.position,
       );
     },
-    entryRemoved: (state, { payload }: PayloadAction<string>) =>
-      state.filter((entry) => entry.id !== payload),
+    entriesRemoved: (state, { payload }: PayloadAction<string[]>) =>
+      state.filter((entry) => !payload.includes(entry.id)),
   },
   extraReducers: (builder) => builder.addCase(sessionClosed, () => initialState),
 });
 
-export const { entriesStored, entryRemoved } = queueSlice.actions;
+export const { entriesStored, entriesRemoved } = queueSlice.actions;

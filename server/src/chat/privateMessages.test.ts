@@ -164,7 +164,7 @@ describe('photos', () => {
     const [deleted, erased, last] = [await sendPhoto(ilka), await sendPhoto(zoe), await sendPhoto(ilka)];
     await ilka.delete(`${base}/messages/${deleted.seq}`);
     await expectGone(deleted);
-    await office.post(`/people/${zoe.id}/deactivate`, {});
+    await zoe.post('/me/deletion');
     await office.post(`/deletions/${zoe.id}`);
     await expectGone(erased);
     expect((await thread(ilka)).flatMap(({ photoUrl }) => photoUrl ?? [])).toEqual([last.photoUrl]);

@@ -1,0 +1,104 @@
+import type { Announcement, Message } from '@crew-travel/contract/chat/chat';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { useOwnTrip } from '@/hooks/api/useTrips';
+import { useChatLink } from '@/hooks/chat/useChatLink';
+import { useUnsentText } from '@/hooks/chat/useUnsentText';
+import type { UploadFile } from '@/lib/api/multipart';
+import { aboutText, replyTargetOf } from '@/lib/chat/messageWords';
+import type { Thread } from '@/lib/chat/thread';
+import { AnnounceDrawer } from './AnnounceDrawer';
+import { PhotoDrawer } from './PhotoDrawer';
+import { useThreadSetting } from './threadContext';
+import { WritingBar } from './WritingBar';
+
+/** A drawer holds the focus until it has gone. */
+const DRAWER_GONE_MS = 150;
+
+export interface ComposerHandle {
+  startReply(message: Message): void;
+}
+
+interface Props {
+  ref: Ref<ComposerHandle>;
+  weekendId: string;
+  thread: Thread | undefined;
+  focused: boolean;
+  onSent: () => void;
+}
+
+/** All the ways to write. It holds the unsent text, so that typing draws nothing else. */
+export function Composer({ ref, weekendId, thread, focused, onSent }: Props): ReactElement {
+  const { outbox, isOffice } = useThreadSetting();
+  const trip = useOwnTrip(weekendId).data;
+  const { unsent, setUnsent, restored } = useUnsentText(weekendId, thread);
+  const [drawer, setDrawer] = useState<'announce' | 'photo'>();
+  const field = useRef<TextInput>(null);
+  const closeDrawer = (): void => setDrawer(undefined);
+  const focusSoon = (): void => void setTimeout(() => field.current?.focus(), DRAWER_GONE_MS);
+  if (drawer && !focused) closeDrawer();
+
+  useImperativeHandle(ref, () => ({
+    startReply(message) {
+      const toOffice = unsent.toOffice || (message.toOffice && !isOffice);
+      setUnsent({ ...unsent, toOffice, replyTo: replyTargetOf(message) });
+      focusSoon();
+    },
+  }));
+
+  useChatLink(
+    'about',
+    () => restored && trip !== undefined,
+    (id) => {
+      if (!isOffice) setUnsent({ text: unsent.text, toOffice: true, about: trip && aboutText(trip, id) });
+      focusSoon();
+    },
+  );
+
+  async function send({
+    announcement,
+    photo,
+  }: {
+    announcement?: Announcement;
+    photo?: UploadFile;
+  }): Promise<void> {
+    const { text, replyTo, toOffice, about } = unsent;
+    // The second line of a private matter must not go to the whole party.
+    setUnsent({ text: '', toOffice, replyTo: isOffice && replyTo?.toOffice ? replyTo : undefined });
+    const address = announcement ? { announcement } : { replyTo, toOffice, about };
+    if (!(await outbox.send({ body: text.trim(), ...address }, photo))) return setUnsent(unsent);
+    closeDrawer();
+    onSent();
+  }
+
+  return (
+    <>
+      <WritingBar
+        weekendId={weekendId}
+        unsent={unsent}
+        field={field}
+        onChange={setUnsent}
+        onSend={() => void send({})}
+        onPhoto={() => setDrawer('photo')}
+        onAnnounce={isOffice ? () => setDrawer('announce') : undefined}
+      />
+      {drawer === 'photo' && (
+        <PhotoDrawer
+          unsent={unsent}
+          onChange={setUnsent}
+          onSend={(photo) => send({ photo })}
+          onClose={closeDrawer}
+        />
+      )}
+      {drawer === 'announce' && (
+        <AnnounceDrawer
+          weekendId={weekendId}
+          text={unsent.text}
+          onChangeText={(text) => setUnsent({ ...unsent, text })}
+          onSend={(announcement) => void send({ announcement })}
+          onClose={closeDrawer}
+        />
+      )}
+    </>
+  );
+}
