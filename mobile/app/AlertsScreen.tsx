@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { CalendarLinkCard } from '@/components/notifications/CalendarLinkCard';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { ReminderSettings } from '@/components/notifications/ReminderSettings';
-import { AppText, Notice, ScreenFrame, SectionHeading } from '@/components/core';
+import { Note, Notice, ScreenFrame, SectionHeading } from '@/components/core';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useAccount } from '@/hooks/session/useAccount';
 
@@ -22,16 +22,16 @@ export default function AlertsScreen(): ReactElement {
       )}
       <PermissionNotice />
       <ReminderSettings />
-      <AppText variant="note" tone="quiet">
+      <Note>
         {HOW_THEY_COME} A delay never postpones one. They are not wake-up alarms: silent mode silences them.
-      </AppText>
+      </Note>
       <SectionHeading small title="Calendar" />
       <CalendarLinkCard />
-      <AppText variant="note" tone="quiet">
+      <Note>
         Some calendars refresh only once a day, so the app has the latest. Anyone with the link can see your
         times, titles and places. It leaves out notes, and the room number and references that the app holds
         for you.
-      </AppText>
+      </Note>
     </ScreenFrame>
   );
 }

@@ -4,7 +4,7 @@ import {
   type LinkHolder,
 } from '@crew-travel/contract/people/accounts';
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, Initials, ListRow, Notice, RowGroup } from '@/components/core';
+import { ActionButton, Initials, ListRow, Note, Notice, RowGroup } from '@/components/core';
 import { ShareNumberFields } from '@/components/party/ShareNumberFields';
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -44,9 +44,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
     <>
       <RowGroup>
         <ListRow leading={<Initials name={name} />} title={name} detail={holder.email ?? undefined}>
-          <AppText variant="note" tone="quiet">
-            {presetServer.isFixed ? holder.teamName : `${holder.teamName} · ${serverName(server)}`}
-          </AppText>
+          <Note>{presetServer.isFixed ? holder.teamName : `${holder.teamName} · ${serverName(server)}`}</Note>
         </ListRow>
       </RowGroup>
       <PasswordField

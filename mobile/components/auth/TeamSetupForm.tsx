@@ -1,7 +1,7 @@
 import { MIN_PASSWORD_LENGTH, teamSetupSchema } from '@crew-travel/contract/people/accounts';
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { ActionButton, Notice, SectionHeading, TextField } from '@/components/core';
+import { ActionButton, CodeField, Notice, SectionHeading, TextField } from '@/components/core';
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
@@ -30,12 +30,9 @@ export function TeamSetupForm({ token, server }: { token: string; server: string
     <>
       <SectionHeading title="The team" />
       <TextField label="Team name" autoCapitalize="words" {...form.text('teamName')} />
-      <TextField
+      <CodeField
         label="Home currency"
         hint="Three letters, such as EUR or GBP."
-        mono
-        autoCapitalize="characters"
-        autoCorrect={false}
         {...form.text('homeCurrency')}
       />
       <SectionHeading title="You, its first coordinator" />

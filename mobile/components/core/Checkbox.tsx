@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Note } from './Note';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -48,11 +49,7 @@ export function Checkbox({
       {!hideLabel && (
         <View style={styles.words}>
           <AppText tone={disabled ? 'quiet' : 'ink'}>{label}</AppText>
-          {detail ? (
-            <AppText variant="note" tone="quiet">
-              {detail}
-            </AppText>
-          ) : null}
+          <Note>{detail}</Note>
         </View>
       )}
     </Tappable>

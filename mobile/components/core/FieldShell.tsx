@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
+import { Note } from './Note';
 
 interface Props {
   label?: string;
@@ -21,9 +22,7 @@ export function FieldShell({ label, error, hint, children, style }: Props): Reac
           {error}
         </AppText>
       ) : hint ? (
-        <AppText variant="note" tone="quiet">
-          {hint}
-        </AppText>
+        <Note>{hint}</Note>
       ) : null}
     </View>
   );

@@ -4,6 +4,7 @@ import { space, useTextScale } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Note } from './Note';
 import { Tappable } from './Tappable';
 
 /** With less room than this beside it, what trails goes under the words. */
@@ -49,11 +50,7 @@ export function ListRow({
           <AppText variant="strong" tone={destructive ? 'red' : 'ink'}>
             {title}
           </AppText>
-          {detail ? (
-            <AppText variant="note" tone="quiet">
-              {detail}
-            </AppText>
-          ) : null}
+          <Note>{detail}</Note>
           {children}
         </View>
         {trailing}

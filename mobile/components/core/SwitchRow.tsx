@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { lightPalette, measure, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
+import { Note } from './Note';
 import { useEcho } from './useEcho';
 
 interface Props {
@@ -22,11 +23,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled, inset = fa
     <View style={[styles.row, inset && styles.inset]}>
       <View style={styles.words}>
         <AppText variant="strong">{label}</AppText>
-        {detail ? (
-          <AppText variant="note" tone="quiet">
-            {detail}
-          </AppText>
-        ) : null}
+        <Note>{detail}</Note>
       </View>
       <Switch
         aria-label={label}

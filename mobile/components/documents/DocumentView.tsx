@@ -2,7 +2,7 @@ import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { AppText, Segmented } from '@/components/core';
+import { AppText, Note, Segmented } from '@/components/core';
 import { FileSlot } from '@/components/files/FileSlot';
 import { FileView } from '@/components/files/FileView';
 import { space } from '@/theme';
@@ -33,9 +33,7 @@ export function DocumentView({ document, list }: Props): ReactElement {
           <AppText variant="figure" selectable>
             {bookingRef}
           </AppText>
-          <AppText variant="note" tone="quiet" style={styles.note}>
-            Booking reference, for desks. It is not a boarding pass.
-          </AppText>
+          <Note style={styles.note}>Booking reference, for desks. It is not a boarding pass.</Note>
         </View>
       ) : null}
       <FileSlot isShown={side === 'file' || !bookingRef}>

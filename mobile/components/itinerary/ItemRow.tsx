@@ -3,7 +3,7 @@ import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Tappable } from '@/components/core';
+import { AppText, Icon, Note, Tappable } from '@/components/core';
 import { edgesOf, eventTimeText, type Edges } from '@/lib/itinerary/edges';
 import { dotted, EDGE_NAMES, hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
@@ -75,21 +75,10 @@ export function ItemRow({ line, nowMs, isLead, marksNew, onOpen }: Props): React
             <Icon name={TYPE_ICONS[line.type]} size={16} tone="quiet" />
           </View>
         </View>
-        {facts ? (
-          <AppText
-            variant="note"
-            tone="quiet"
-            numberOfLines={line.note ? lineLimit : undefined}
-            style={styles.facts}
-          >
-            {facts}
-          </AppText>
-        ) : null}
-        {eventTime ? (
-          <AppText variant="note" tone="quiet">
-            {eventTime}
-          </AppText>
-        ) : null}
+        <Note numberOfLines={line.note ? lineLimit : undefined} style={styles.facts}>
+          {facts}
+        </Note>
+        <Note>{eventTime}</Note>
         {isTicket && (
           <View style={styles.ticket}>
             <Ticket line={line} look={past ? 'past' : 'page'} />

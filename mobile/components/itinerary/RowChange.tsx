@@ -1,7 +1,7 @@
 import { ITEM_FIELDS } from '@crew-travel/contract/plan/itemFields';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { AppText, Cluster, StatusChip } from '@/components/core';
+import { Cluster, Note, StatusChip } from '@/components/core';
 import { moveText } from '@/lib/itinerary/changeNews';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { space } from '@/theme';
@@ -21,9 +21,9 @@ export function RowChange({ line }: { line: PlanLine }): ReactElement | null {
       {line.differences
         .filter(({ label, was }) => was && (label === START || (!move && line.type !== 'flight')))
         .map(({ label, was }) => (
-          <AppText key={label} variant="note" tone="quiet" numberOfLines={2}>
+          <Note key={label} numberOfLines={2}>
             {label === START ? '' : `${label} `}was <Text style={textStyles.struck}>{was}</Text>
-          </AppText>
+          </Note>
         ))}
     </Cluster>
   );

@@ -1,7 +1,7 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Tappable } from '@/components/core';
+import { Icon, Note, Tappable } from '@/components/core';
 import { useDocumentsSaved } from '@/hooks/api/useDocuments';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useWeekends } from '@/hooks/api/useWeekends';
@@ -14,7 +14,7 @@ import { measure, space } from '@/theme';
 const SAVED = 'Everything is saved on this phone';
 const NOT_SAVED = 'Not everything is on this phone yet. Keep the app open while you have a connection.';
 /** Reading what is stored takes a moment, which is no cause for words. */
-const PATIENCE_MS = 2000;
+const WARN_AFTER_MS = 2000;
 
 /** A tick while the plan, its documents and the app itself would all open with no connection, and words while not. */
 export function SavedMark({ trip: { weekend, revision } }: { trip: Trip }): ReactElement | null {
@@ -25,7 +25,7 @@ export function SavedMark({ trip: { weekend, revision } }: { trip: Trip }): Reac
   const { readOnly } = useActing();
   const newest = list.data?.find(({ id }) => id === weekend.id)?.revision ?? revision;
   const isSaved = planSaved && list.saved && documentsSaved && appSaved && newest <= revision;
-  const isMissing = useHasLasted(!isSaved, PATIENCE_MS);
+  const isMissing = useHasLasted(!isSaved, WARN_AFTER_MS);
   if (readOnly || (!isSaved && !isMissing)) return null;
 
   return isSaved ? (
@@ -34,9 +34,9 @@ export function SavedMark({ trip: { weekend, revision } }: { trip: Trip }): Reac
     </Tappable>
   ) : (
     <Tappable onPress={() => showToast(NOT_SAVED)} style={styles.mark}>
-      <AppText variant="note" tone="quiet" maxFontSizeMultiplier={1.15} style={styles.words}>
+      <Note maxFontSizeMultiplier={1.15} style={styles.words}>
         {'Not all\nsaved yet'}
-      </AppText>
+      </Note>
     </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import type { Stay } from '@crew-travel/contract/trip/trip';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { ReactElement } from 'react';
-import { TextField } from '@/components/core';
+import { CodeField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 
@@ -37,13 +37,10 @@ export function NumberDrawer({ stay, current, onSave, onClose }: Props): ReactEl
       onSubmit={save}
       onClose={onClose}
     >
-      <TextField
-        mono
+      <CodeField
         autoFocus
         label="Room number"
         hint={`The travel office${stay.roommates.length > 0 ? ' and your roommate' : ''} will see it.`}
-        autoCapitalize="characters"
-        autoCorrect={false}
         returnKeyType="done"
         maxLength={LONGEST_NUMBER}
         {...form.text('roomNumber')}

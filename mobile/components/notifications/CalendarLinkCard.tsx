@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Card, Cluster, Divider, Note, Notice, StatusChip } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useCalendarLink, useCalendarWrite } from '@/hooks/api/useAlerts';
 import { errorWords } from '@/lib/api/errors';
@@ -62,9 +62,9 @@ export function CalendarLinkCard(): ReactElement {
             <ActionButton label="Subscribe" icon="calendar-clear" onPress={() => subscribeTo(url)} />
           )}
           <ActionButton label="Copy link" icon="copy" kind="secondary" onPress={() => copy(url, 'Link')} />
-          <AppText variant="note" tone="quiet">
+          <Note>
             For Google Calendar, open it in a browser and paste the link under Other calendars, From URL.
-          </AppText>
+          </Note>
         </>
       ) : (
         <AppText>

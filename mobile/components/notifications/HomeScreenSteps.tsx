@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, ListRow, RowGroup } from '@/components/core';
+import { ActionButton, ListRow, Note, RowGroup } from '@/components/core';
 import type { IconName } from '@/components/core/Icon';
 import { showToast } from '@/lib/feedback/toast';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
@@ -30,9 +30,7 @@ async function install(): Promise<void> {
 export function HomeScreenSteps({ phone }: { phone: PhoneKind }): ReactElement {
   return (
     <>
-      <AppText variant="note" tone="quiet">
-        From your home screen it opens with no connection, and tells you when your plan changes.
-      </AppText>
+      <Note>From your home screen it opens with no connection, and tells you when your plan changes.</Note>
       <RowGroup>
         {STEPS[phone].map(({ title, ...step }, index) => (
           <ListRow key={title} title={`${index + 1}. ${title}`} {...step} />

@@ -1,7 +1,7 @@
 import type { Reminded, Unreached } from '@crew-travel/contract/notifications/reach';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
-import { AppText, IconButton, ListRow, Notice, RowGroup, SectionHeading } from '@/components/core';
+import { AppText, IconButton, ListRow, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { call, copy, sendText } from '@/lib/itinerary/reachOut';
 import { OBSTACLE_WORDS } from './reachWords';
@@ -60,9 +60,9 @@ export function ReminderOutcome(outcome: Reminded): ReactElement {
           <UnreachedRow key={person.userId} {...person} />
         ))}
       </RowGroup>
-      <AppText variant="note" tone="quiet">
+      <Note>
         {unreached.length > 1 ? 'Each has a text ready, such as' : 'The text is ready'}: “{first.text}”
-      </AppText>
+      </Note>
     </>
   );
 }

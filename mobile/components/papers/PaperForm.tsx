@@ -5,7 +5,7 @@ import {
   type PaperRequest,
 } from '@crew-travel/contract/paperwork/papers';
 import type { ReactElement } from 'react';
-import { ChoiceField, Notice, TextField } from '@/components/core';
+import { ChoiceField, CodeField, Notice, TextField } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
@@ -83,13 +83,7 @@ export function PaperForm({ request, refused, rejected, onClose }: Props): React
       {!askedFor && open.length > 0 && (
         <ChoiceField label="In answer to" options={answers} {...form.choice('requestId')} value={answer} />
       )}
-      <TextField
-        label="Last 4 of its number"
-        mono
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.text('numberLast4')}
-      />
+      <CodeField label="Last 4 of its number" {...form.text('numberLast4')} />
       <TextField label="Country" autoComplete="country" {...form.text('country')} />
       <DateField label="Expiry date" hint="Leave it empty if there is none." {...form.choice('expiresOn')} />
     </FormDrawer>

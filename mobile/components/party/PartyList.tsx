@@ -1,6 +1,6 @@
 import type { PartyMember } from '@crew-travel/contract/people/party';
 import { Fragment, type ReactElement } from 'react';
-import { AppText, SearchField, SectionHeading } from '@/components/core';
+import { Note, SearchField, SectionHeading } from '@/components/core';
 import { CappedRows } from '@/components/core/CappedRows';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useSearch } from '@/hooks/ui/useSearch';
@@ -31,9 +31,7 @@ export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
           />
         </Fragment>
       ))}
-      <AppText variant="note" tone="quiet">
-        Each person chooses in Settings whether to share their number.
-      </AppText>
+      <Note>Each person chooses in Settings whether to share their number.</Note>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
-import { AppText, Cluster, ListRow, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Cluster, ListRow, Note, StatusChip, type StatusTone } from '@/components/core';
 import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
 import { useScope } from '@/hooks/session/useScope';
 import type { PlanNews } from '@/lib/trips/planNews';
@@ -44,9 +44,7 @@ export function WeekendRow({ weekend, past, away, thisYear }: Props): ReactEleme
       onPress={() => navigation.navigate('Weekend', { weekendId: id })}
       leading={<DateTile date={startDate} quiet={past} />}
     >
-      <AppText variant="note" tone="quiet">
-        {startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}
-      </AppText>
+      <Note>{startDate === endDate ? format(startDate) : `${format(startDate)} – ${format(endDate)}`}</Note>
       {away && <AppText variant="noteStrong">{awayText(away)}</AppText>}
       <Cluster style={chip && styles.chips}>
         {chip && <StatusChip {...chip} />}

@@ -3,6 +3,7 @@ import { handoutSchema, personalLinkSchema } from '@crew-travel/contract/trip/ha
 import { planReceiptSchema } from '@crew-travel/contract/trip/trip';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { forAnyone, forOffice } from '../access/routeRules';
 import { requireTeammate, teamWeekend } from '../access/scope';
 import { localOnlyWarning } from '../accounts/links';
 import { recordReceipt } from '../plan/receipts';
@@ -31,19 +32,15 @@ const ALREADY_OVER = 'This link will not open: their last item was over a week a
 /** What the office hands to one person. */
 export function addHandOverRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const config = { access: 'office' } as const;
   const params = idParamsSchema.extend({ userId: idSchema });
 
   api.get(
     '/weekends/:id/people/:userId/handout',
-    {
-      config,
-      schema: {
-        summary: "Someone's itinerary as text, and whether they have a link",
-        params,
-        response: { 200: handoutSchema },
-      },
-    },
+    forOffice({
+      summary: "Someone's itinerary as text, and whether they have a link",
+      params,
+      response: { 200: handoutSchema },
+    }),
     async ({ viewer, params: { id: weekendId, userId } }) => {
       await teamWeekend(db, viewer, weekendId);
       const { displayName } = await requireTeammate(db, viewer, userId);
@@ -57,10 +54,7 @@ export function addHandOverRoutes(api: Api, services: Services): void {
 
   api.post(
     '/weekends/:id/people/:userId/link',
-    {
-      config,
-      schema: { summary: 'Make or replace a personal link', params, response: { 201: personalLinkSchema } },
-    },
+    forOffice({ summary: 'Make or replace a personal link', params, response: { 201: personalLinkSchema } }),
     async ({ viewer, params: { id: weekendId, userId } }, reply) => {
       const { token, madeAt } = await replaceLink(services, viewer, { weekendId, userId });
       const basis = await basisOf(services, viewer.teamId, weekendId);
@@ -74,7 +68,7 @@ export function addHandOverRoutes(api: Api, services: Services): void {
 
   api.delete(
     '/weekends/:id/people/:userId/link',
-    { config, schema: { summary: 'Revoke a personal link', params, response: { 200: doneSchema } } },
+    forOffice({ summary: 'Revoke a personal link', params, response: { 200: doneSchema } }),
     async ({ viewer, params: { id: weekendId, userId } }) => {
       await revokeLink(services, viewer, { weekendId, userId });
       return DONE;
@@ -84,7 +78,6 @@ export function addHandOverRoutes(api: Api, services: Services): void {
 
 /** Call it in a scope of its own: no other route takes a browser's form. */
 export function addLinkPage(api: Api, services: Services): void {
-  const config = { access: 'public' } as const;
   const params = z.object({ token: z.string() });
   api.addContentTypeParser<string>(
     'application/x-www-form-urlencoded',
@@ -106,7 +99,7 @@ export function addLinkPage(api: Api, services: Services): void {
 
   api.get(
     '/itinerary/:token',
-    { config, schema: { summary: 'The page of a personal link', params } },
+    forAnyone({ summary: 'The page of a personal link', params }),
     ({ params: { token } }, reply) =>
       ifLive(token, reply, async (link, basis) =>
         sendPage(reply, linkPage(await linkViewOf(services, link, basis))),
@@ -115,17 +108,14 @@ export function addLinkPage(api: Api, services: Services): void {
 
   api.post(
     '/itinerary/:token',
-    {
-      config,
-      schema: {
-        summary: 'Got it, for the revision that the page showed',
-        params,
-        body: z.object({
-          revision: z.coerce.number().pipe(planReceiptSchema.shape.revision),
-          epoch: z.string(),
-        }),
-      },
-    },
+    forAnyone({
+      summary: 'Got it, for the revision that the page showed',
+      params,
+      body: z.object({
+        revision: z.coerce.number().pipe(planReceiptSchema.shape.revision),
+        epoch: z.string(),
+      }),
+    }),
     ({ params: { token }, body: { revision, epoch } }, reply) =>
       ifLive(token, reply, async ({ reader, weekendId }) => {
         if (epoch === services.epoch)

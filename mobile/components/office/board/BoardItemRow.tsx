@@ -1,7 +1,7 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Checkbox, Cluster, Icon, StatusChip, Tappable } from '@/components/core';
+import { AppText, Checkbox, Cluster, Icon, Note, StatusChip, Tappable } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import {
@@ -119,11 +119,7 @@ export const BoardItemRow = memo(function BoardItemRow({
             </View>
             <View style={styles.phoneWords}>
               <AppText variant="strong">{item.title}</AppText>
-              {details !== '' && (
-                <AppText variant="note" tone="quiet" numberOfLines={1}>
-                  {details}
-                </AppText>
-              )}
+              <Note numberOfLines={1}>{details}</Note>
               {(weekendClock !== '' || (item.end && item.end.zone !== item.start.zone)) && zones}
               {seenBy}
               {marks && <Cluster>{marks}</Cluster>}

@@ -2,7 +2,7 @@ import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, Tappable } from '@/components/core';
+import { AppText, IconButton, Note, Tappable } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -55,11 +55,7 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
           <AppText variant={wide ? 'strong' : 'noteStrong'} numberOfLines={wide || idle ? 1 : 2}>
             {person.displayName}
           </AppText>
-          {(wide || idle) && (
-            <AppText variant="note" tone="quiet" numberOfLines={1}>
-              {idle ? nothing : person.groups.join(', ')}
-            </AppText>
-          )}
+          {(wide || idle) && <Note numberOfLines={1}>{idle ? nothing : person.groups.join(', ')}</Note>}
         </Tappable>
         {days.map((day) => (
           <GridCell

@@ -1,7 +1,7 @@
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Cluster, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Cluster, Note, StatusChip } from '@/components/core';
 import { ChangeLine, OUTCOME_TONES } from '@/components/office/imports/PreviewRow';
 import { SourceQuote } from '@/components/office/imports/SourceQuote';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -24,9 +24,7 @@ export function BookingRow({ row }: { row: ImportRow }): ReactElement {
           <AppText variant="strong">{title}</AppText>
           <StatusChip label={OUTCOME_WORDS[outcome]} tone={OUTCOME_TONES[outcome]} />
         </Cluster>
-        <AppText variant="note" tone="quiet">
-          {dotted(when, detail)}
-        </AppText>
+        <Note>{dotted(when, detail)}</Note>
         {changes.slice(0, isWhole ? undefined : CHANGES_AT_FIRST).map((change, index) => (
           <ChangeLine key={index} {...change} />
         ))}

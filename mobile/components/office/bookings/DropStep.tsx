@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Icon, ListRow, RowGroup, Tappable, TextField } from '@/components/core';
+import { ActionButton, AppText, Icon, ListRow, Note, RowGroup, Tappable, TextField } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space, usePalette } from '@/theme';
 
@@ -58,9 +58,7 @@ export function DropStep({
           <AppText variant="card" style={styles.centred}>
             {isHovering ? 'Let go to read them' : wide ? 'Choose files, or drop them here' : 'Choose files'}
           </AppText>
-          <AppText variant="note" tone="quiet" style={styles.centred}>
-            Up to 200 at once, of 20 MB each
-          </AppText>
+          <Note style={styles.centred}>Up to 200 at once, of 20 MB each</Note>
         </Tappable>
         {onChoosePhotos && (
           <ActionButton kind="secondary" icon="images" label="Choose photos" onPress={onChoosePhotos} />
@@ -84,10 +82,10 @@ export function DropStep({
             <ListRow key={kind.title} {...kind} />
           ))}
         </RowGroup>
-        <AppText variant="note" tone="quiet">
+        <Note>
           They are read on the team’s own server. Nobody sees anything until you have checked it and
           published.
-        </AppText>
+        </Note>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { freeSeats, suitsVehicle } from '@crew-travel/contract/vehicles/fillVehicles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, Icon, Tappable } from '@/components/core';
+import { AppText, Chip, Icon, Note, Tappable } from '@/components/core';
 import { DragArea } from '@/components/office/placing/DragArea';
 import { FreePlace, TakenPlace } from '@/components/office/placing/PlaceBars';
 import type { CarsDesk } from '@/hooks/cars/useCarsDesk';
@@ -47,9 +47,7 @@ export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDes
             {dotted(plate, `${people.length}/${seats}`)}
           </AppText>
         </View>
-        <AppText variant="note" tone="quiet">
-          {dotted(...shared) || 'Empty'}
-        </AppText>
+        <Note>{dotted(...shared) || 'Empty'}</Note>
       </Tappable>
       <View style={styles.seats}>
         {people.map((userId) => {

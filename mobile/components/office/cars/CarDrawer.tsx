@@ -4,7 +4,7 @@ import { aboard, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/ve
 import { counted, listInWords } from '@crew-travel/contract/text/counts';
 import { randomUUID } from 'expo-crypto';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ActionButton, AppText, SectionHeading, TextField, TimeField } from '@/components/core';
+import { ActionButton, Note, SectionHeading, TextField, TimeField } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
@@ -88,9 +88,7 @@ export function CarDrawer({
         </>
       )}
       <SectionHeading title="The hire" />
-      <AppText variant="note" tone="quiet">
-        {`Only its drivers see these. Times are those of ${placeOfZone(vehicle.pickUp?.zone ?? plan.weekend.timezone)}.`}
-      </AppText>
+      <Note>{`Only its drivers see these. Times are those of ${placeOfZone(vehicle.pickUp?.zone ?? plan.weekend.timezone)}.`}</Note>
       {isOne && text('reference')}
       {HANDOVERS.map((edge) => (
         <Fragment key={edge}>

@@ -1,7 +1,7 @@
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, StatusChip } from '@/components/core';
+import { AppText, Note, StatusChip } from '@/components/core';
 import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { FindingButtons } from './FindingButtons';
@@ -19,11 +19,7 @@ export function FindingRow({
     <View testID="finding" style={styles.row}>
       <StatusChip {...findingChip(finding)} />
       <AppText tone={finding.dismissed ? 'quiet' : 'ink'}>{finding.message}</AppText>
-      {names ? (
-        <AppText variant="note" tone="quiet">
-          {names}
-        </AppText>
-      ) : null}
+      <Note>{names}</Note>
       <FindingButtons weekendId={office.live.weekend.id} finding={finding} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Cluster, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Cluster, Note, StatusChip } from '@/components/core';
 import { useDraftActions } from '@/hooks/api/useDraft';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -27,9 +27,9 @@ export function DraftBar({ office }: { office: OfficeView }): ReactElement | nul
           </AppText>
           {conflicts.length > 0 && <StatusChip tone="red" label={counted(conflicts.length, 'conflict')} />}
         </Cluster>
-        <AppText variant="note" tone="quiet">
+        <Note>
           {wide ? 'Only you see these edits. Nobody is told until you publish.' : 'Only you see it.'}
-        </AppText>
+        </Note>
       </View>
       {(wide || draft.length === 0) && (
         <ActionButton

@@ -9,11 +9,12 @@ import {
   AppText,
   Checkbox,
   Divider,
+  Drawer,
   EmptyState,
   IconButton,
   ListRow,
+  Note,
   Segmented,
-  Drawer,
 } from '@/components/core';
 import { useDraftActions } from '@/hooks/api/useDraft';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -93,9 +94,7 @@ export function DraftReview({ office, onClose }: Props): ReactElement {
                 forEveryone.length > 0 ? (
                   <View style={styles.everyone}>
                     <AppText variant="strong">Everyone in the party</AppText>
-                    <AppText variant="note" tone="quiet">
-                      {forEveryone.join('\n')}
-                    </AppText>
+                    <Note>{forEveryone.join('\n')}</Note>
                   </View>
                 ) : null
               }

@@ -5,14 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   ActionButton,
-  AppText,
   Checkbox,
   Chip,
+  Drawer,
   EmptyState,
   Initials,
   ListRow,
+  Note,
   SearchField,
-  Drawer,
 } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { isOnTeam, peopleDescriber } from '@/lib/office/peopleWords';
@@ -114,11 +114,11 @@ export function PeoplePicker({
       footer={
         !single && (
           <>
-            <AppText variant="note" tone="quiet" numberOfLines={2} aria-live="polite">
+            <Note numberOfLines={2} aria-live="polite">
               {chosen.size === 0
                 ? 'Nobody chosen'
                 : `${chosen.size} chosen: ${peopleDescriber(people, partyIds)([...chosen])}`}
-            </AppText>
+            </Note>
             <ActionButton label={doneLabel} busy={busy} onPress={() => onDone([...chosen])} />
           </>
         )
@@ -158,9 +158,9 @@ export function PeoplePicker({
         }
         ListFooterComponent={
           canAdd && search === '' ? (
-            <AppText variant="note" tone="quiet" style={[styles.hint, single && styles.inset]}>
+            <Note style={[styles.hint, single && styles.inset]}>
               Someone missing? Search for their full name to add them.
-            </AppText>
+            </Note>
           ) : null
         }
       />

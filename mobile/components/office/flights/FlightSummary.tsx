@@ -3,7 +3,7 @@ import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
-import { AppText, Card, Cluster, Divider, StatusChip } from '@/components/core';
+import { AppText, Card, Cluster, Divider, Note, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { planBadge } from '@/lib/flights/planBadge';
 import { dotted } from '@/lib/itinerary/itemWords';
@@ -32,9 +32,7 @@ export function FlightSummary({ item, status }: Props): ReactElement {
         <StatusChip label={badge.label} tone={badge.tone} />
         {badge.gate ? <StatusChip label={`Gate ${badge.gate}`} tone="ink" /> : null}
       </Cluster>
-      <AppText variant="note" tone="quiet">
-        {badge.asOf ? `${origin}, ${badge.asOf}` : 'Nothing is known of it yet.'}
-      </AppText>
+      <Note>{badge.asOf ? `${origin}, ${badge.asOf}` : 'Nothing is known of it yet.'}</Note>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, AppText, ChoiceField, Cluster, Notice, TextField, TimeField } from '@/components/core';
+import { ActionButton, ChoiceField, Cluster, CodeField, Note, Notice, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { useOfficeAction } from '@/hooks/api/useWrite';
 import { useOutsideServices } from '@/hooks/api/useWeekends';
@@ -80,19 +80,12 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
         </>
       )}
       {values.status !== 'cancelled' && (
-        <TextField
-          mono
-          label="Gate"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={12}
-          {...form.text('departureGate')}
-        />
+        <CodeField label="Gate" maxLength={12} {...form.text('departureGate')} />
       )}
-      <AppText variant="note" tone="quiet">
+      <Note>
         Those aboard see it at once, and are notified of a delay, a cancellation or a new gate.
         {hasSource ? ' It outranks the flight source until you clear it.' : ''}
-      </AppText>
+      </Note>
       {form.problem && <Notice tone="red" message={form.problem} />}
       <Cluster>
         <ActionButton label="Save status" busy={busy} style={styles.main} onPress={save} />

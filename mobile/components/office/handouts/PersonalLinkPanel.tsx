@@ -1,6 +1,6 @@
 import type { PersonalLink } from '@crew-travel/contract/trip/handouts';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, Cluster, Notice } from '@/components/core';
+import { ActionButton, AppText, Cluster, Note, Notice } from '@/components/core';
 import { LinkCode } from '@/components/office/people/LinkCode';
 import { usePersonalLink } from '@/hooks/api/useHandouts';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -48,9 +48,9 @@ export function PersonalLinkPanel({ weekend, userId, phone, linkMadeAt, isCurren
       <>
         {warning && <Notice tone="amber" message={warning} />}
         <LinkCode url={url} />
-        <AppText variant="note" tone="quiet">
+        <Note>
           It is shown only now. Whoever has it reads their plan, until a week after their last item.
-        </AppText>
+        </Note>
         <Cluster>
           <ActionButton compact icon="copy" label="Copy link" onPress={() => copy(url, 'Link')} />
           {phone ? (

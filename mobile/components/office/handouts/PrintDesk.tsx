@@ -8,6 +8,7 @@ import {
   ChoiceField,
   Cluster,
   ListRow,
+  Note,
   Notice,
   RowGroup,
   SectionHeading,
@@ -66,10 +67,10 @@ export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
         <AppText variant="card" heading={3}>
           Day sheet
         </AppText>
-        <AppText variant="note" tone="quiet">
+        <Note>
           In large type, for the garage wall. Like the schedule, it leaves out references, seats, room numbers
           and notes.
-        </AppText>
+        </Note>
         <Cluster>
           {daysOf(live).map((date) => (
             <Chip

@@ -2,7 +2,7 @@ import type { HistoryEntry, Operation } from '@crew-travel/contract/plan/planCha
 import { operationDescriber } from '@crew-travel/contract/plan/operationWords';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Cluster, Divider, Drawer, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Cluster, Divider, Drawer, Note, StatusChip } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { usePlanAction, usePlanChange } from '@/hooks/api/usePlan';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -36,9 +36,7 @@ export function ChangeDrawer({ office: { live, nameOf }, entry, onClose }: Props
           </AppText>
         </Cluster>
         {lines.map((line) => (
-          <AppText key={line} variant="note" tone="quiet">
-            {line}
-          </AppText>
+          <Note key={line}>{line}</Note>
         ))}
       </View>
     );
@@ -46,11 +44,7 @@ export function ChangeDrawer({ office: { live, nameOf }, entry, onClose }: Props
 
   const footer = (
     <>
-      {!undone && (
-        <AppText variant="note" tone="quiet">
-          Undoing is live at once, and tells the people it affects.
-        </AppText>
-      )}
+      {!undone && <Note>Undoing is live at once, and tells the people it affects.</Note>}
       <ActionButton
         icon="arrow-undo"
         label={undone ? 'Already undone' : 'Undo this change'}
@@ -70,9 +64,9 @@ export function ChangeDrawer({ office: { live, nameOf }, entry, onClose }: Props
       footer={footer}
       onClose={onClose}
     >
-      <AppText variant="note" tone="quiet">
+      <Note>
         {nameOf(entry.authorId)} · {instantText(entry.createdAt, live.weekend.timezone)}
-      </AppText>
+      </Note>
       {change ? (
         <FlatList
           tabIndex={0}

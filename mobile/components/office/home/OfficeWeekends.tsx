@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
   Card,
   Chip,
   EmptyState,
   ListRow,
+  Note,
   RowGroup,
   SectionHeading,
   StatusChip,
@@ -82,11 +82,7 @@ export function OfficeWeekends(): ReactElement {
         trailing={wide && chip}
         onPress={() => navigation.navigate('OfficeBoard', { weekendId: id })}
       >
-        {ready && ready.party > 0 && (
-          <AppText variant="note" tone="quiet">
-            {readinessLine(ready)}
-          </AppText>
-        )}
+        {ready && ready.party > 0 && <Note>{readinessLine(ready)}</Note>}
         {!wide && chip}
       </ListRow>
     );

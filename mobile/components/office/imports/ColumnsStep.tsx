@@ -1,7 +1,7 @@
 import type { ImportChoices, ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, ChoiceField, ListRow, Notice, Drawer, StatusChip } from '@/components/core';
+import { AppText, Card, ChoiceField, Drawer, ListRow, Note, Notice, StatusChip } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 
@@ -52,9 +52,7 @@ export function ColumnsStep({ preview: { columns, fields, questions }, onChoose 
                 }
                 onPress={() => setOpenLetter(letter)}
               >
-                <AppText variant="note" tone="quiet" numberOfLines={1}>
-                  {samples.join(' · ') || 'Empty'}
-                </AppText>
+                <Note numberOfLines={1}>{samples.join(' · ') || 'Empty'}</Note>
               </ListRow>
             </Card>
           );

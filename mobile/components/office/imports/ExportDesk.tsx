@@ -8,6 +8,7 @@ import {
   Card,
   EmptyState,
   ListRow,
+  Note,
   Notice,
   RowGroup,
   SectionHeading,
@@ -42,9 +43,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
         <AppText variant="card" heading={3}>
           The whole plan
         </AppText>
-        <AppText variant="note" tone="quiet">
-          {`${counted(office.live.items.length, 'item')}, with everyone’s seats and references. Edit it and import it again: only the cells that you changed are applied.`}
-        </AppText>
+        <Note>{`${counted(office.live.items.length, 'item')}, with everyone’s seats and references. Edit it and import it again: only the cells that you changed are applied.`}</Note>
         <ActionButton
           icon="share"
           label="Export the plan"
@@ -58,9 +57,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
         <AppText variant="card" heading={3}>
           A row for each person
         </AppText>
-        <AppText variant="note" tone="quiet">
-          Flights out and back, references, hotel and who shares. It imports back too.
-        </AppText>
+        <Note>Flights out and back, references, hotel and who shares. It imports back too.</Note>
         <ActionButton
           kind="secondary"
           icon="share"

@@ -3,7 +3,7 @@ import type { RoomingList } from '@crew-travel/contract/imports/sheets';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, Card, Cluster, Divider, Notice, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Card, Cluster, Divider, Note, Notice, StatusChip } from '@/components/core';
 import { useMarkListSent } from '@/hooks/api/useRooms';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useNow } from '@/hooks/ui/useNow';
@@ -61,17 +61,17 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
           }
         />
       </Cluster>
-      <AppText variant="note" tone="quiet">
+      <Note>
         {[...size, sentAt && `sent ${recentText(Date.parse(sentAt), weekend.timezone, now)}`]
           .filter(Boolean)
           .join(' · ')}
-      </AppText>
+      </Note>
       {changes.length > 0 && <Divider />}
       {changes.slice(0, CHANGES_SHOWN).map(({ change, guest, detail }, index) => (
-        <AppText key={index} variant="note" tone="quiet">
+        <Note key={index}>
           <AppText variant="noteStrong">{`${change}: ${guest}`}</AppText>
           {`  ${detail}`}
-        </AppText>
+        </Note>
       ))}
       {changes.length > CHANGES_SHOWN && (
         <AppText variant="note">{`and ${changes.length - CHANGES_SHOWN} more`}</AppText>

@@ -1,7 +1,7 @@
 import type { ImportLoss } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, Checkbox, Icon, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Card, Checkbox, Icon, Note, StatusChip } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, space, usePalette } from '@/theme';
 
@@ -41,11 +41,7 @@ export function LossList({ losses, ticked, onTick }: Props): ReactElement | null
           />
         )}
       </View>
-      {offered.length > 0 && (
-        <AppText variant="note" tone="quiet">
-          Whatever you do not tick stays as it is.
-        </AppText>
-      )}
+      {offered.length > 0 && <Note>Whatever you do not tick stays as it is.</Note>}
       <View style={styles.grid}>
         {inView.length > 1 && (
           <Checkbox
@@ -70,9 +66,7 @@ export function LossList({ losses, ticked, onTick }: Props): ReactElement | null
               <Icon name="remove-circle" size={20} tone="quiet" />
               <View style={styles.fill}>
                 <AppText>{message}</AppText>
-                <AppText variant="note" tone="quiet">
-                  {detail}
-                </AppText>
+                <Note>{detail}</Note>
               </View>
             </View>
           ),

@@ -1,7 +1,16 @@
 import type { ImportKind } from '@crew-travel/contract/imports/sheets';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, ListRow, RowGroup, SectionHeading, TextField } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  ListRow,
+  Note,
+  RowGroup,
+  SectionHeading,
+  TextField,
+} from '@/components/core';
 import { IMPORT_WORDS } from '@/lib/imports/importWords';
 import { space } from '@/theme';
 import { DeskColumns } from './DeskColumns';
@@ -73,9 +82,7 @@ export function SourceStep({
           </Card>
         </Fragment>
       ))}
-      <AppText variant="note" tone="quiet">
-        {more}
-      </AppText>
+      <Note>{more}</Note>
     </DeskColumns>
   );
 }

@@ -1,7 +1,7 @@
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChoiceField, Cluster, TimeField } from '@/components/core';
+import { AppText, Chip, ChoiceField, Cluster, Note, TimeField } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZonePicker } from '@/components/office/fields/ZonePicker';
@@ -98,9 +98,7 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
               accessibilityLabel={`${name} zone: ${zoneWords}`}
               onPress={() => setPickingZone(true)}
             />
-            <AppText variant="note" tone="quiet">
-              {remarks.filter(Boolean).join(' · ')}
-            </AppText>
+            <Note>{remarks.filter(Boolean).join(' · ')}</Note>
           </Cluster>
         )}
       </View>

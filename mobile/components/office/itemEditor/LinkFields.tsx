@@ -4,7 +4,17 @@ import { linkInWords, type Link } from '@crew-travel/contract/plan/linkWords';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Chip, Cluster, FieldShell, Icon, Segmented, TextField } from '@/components/core';
+import {
+  AppText,
+  Card,
+  Chip,
+  Cluster,
+  FieldShell,
+  Icon,
+  Note,
+  Segmented,
+  TextField,
+} from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ItemPicker } from '@/components/office/fields/ItemPicker';
 import { MovesNotice } from '@/components/office/fields/MovesNotice';
@@ -81,9 +91,9 @@ function LinkCard({ link, anchor, delayMinutes, onChange, onUnlink }: CardProps)
           onChange={(edge) => onChange({ ...link, edge })}
         />
       )}
-      <AppText variant="note" tone="quiet">
+      <Note>
         {waits}It moves with {anchor.title}. Typing another start time changes the gap.
-      </AppText>
+      </Note>
     </Card>
   );
 }

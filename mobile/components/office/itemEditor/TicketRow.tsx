@@ -1,7 +1,7 @@
 import type { Ticket } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, TextField } from '@/components/core';
+import { AppText, CodeField } from '@/components/core';
 import { space } from '@/theme';
 
 interface Props extends Ticket {
@@ -10,14 +10,13 @@ interface Props extends Ticket {
 }
 
 export function TicketRow({ name, userId, seat, bookingRef, onChange }: Props): ReactElement {
-  const code = { hideLabel: true, mono: true, autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <View style={styles.row}>
       <AppText variant="note" style={styles.name}>
         {name}
       </AppText>
-      <TextField
-        {...code}
+      <CodeField
+        hideLabel
         label={`Seat for ${name}`}
         placeholder="Seat"
         maxLength={10}
@@ -25,8 +24,8 @@ export function TicketRow({ name, userId, seat, bookingRef, onChange }: Props): 
         style={styles.seat}
         onChangeText={(typed) => onChange({ userId, bookingRef, seat: typed })}
       />
-      <TextField
-        {...code}
+      <CodeField
+        hideLabel
         label={`Reference for ${name}`}
         placeholder="Reference"
         maxLength={40}

@@ -5,7 +5,7 @@ import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { ActionButton, AppText, EmptyState, Notice, RowGroup, SectionHeading } from '@/components/core';
+import { ActionButton, EmptyState, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { DeskColumns } from '@/components/office/imports/DeskColumns';
 import { usePairedChange } from '@/hooks/api/usePlan';
@@ -124,10 +124,10 @@ export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement
                 ),
               )}
             />
-            <AppText variant="note" tone="quiet">
+            <Note>
               Both weekends change together, and those concerned are told at once. Undo, in either, takes back
               both.
-            </AppText>
+            </Note>
             <ActionButton
               label="Change both weekends"
               busy={busy}

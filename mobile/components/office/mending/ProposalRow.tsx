@@ -2,7 +2,7 @@ import type { ProposalLine } from '@crew-travel/contract/mending/proposal';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Cluster, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Cluster, Note, StatusChip, type StatusTone } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 
@@ -32,9 +32,7 @@ export function ProposalRow({ line: { verb, title, detail, userIds }, describe }
       </Cluster>
       <View style={wide && styles.what}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="note" tone="quiet">
-          {detail}
-        </AppText>
+        <Note>{detail}</Note>
       </View>
       <AppText variant="note" style={wide && styles.who}>
         {who}

@@ -2,7 +2,7 @@ import { documentFieldsSchema, type DocumentCategory } from '@crew-travel/contra
 import type { Person } from '@crew-travel/contract/people/people';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
-import { ChoiceField, TextField } from '@/components/core';
+import { ChoiceField, CodeField, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
@@ -85,13 +85,7 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
         />
       )}
       <TextField label="Title" placeholder={usualTitle} {...form.text('title')} />
-      <TextField
-        label="Booking reference"
-        mono
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.text('bookingRef')}
-      />
+      <CodeField label="Booking reference" {...form.text('bookingRef')} />
     </FormDrawer>
   );
 }

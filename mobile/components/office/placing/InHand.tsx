@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Cluster, IconButton } from '@/components/core';
+import { AppText, Card, Cluster, IconButton, Note } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space, usePalette } from '@/theme';
 
@@ -25,9 +25,7 @@ export function InHand({ name, detail, prompt, onPutDown, children }: Props): Re
           <AppText variant="strong" numberOfLines={1}>
             {name}
           </AppText>
-          <AppText variant="note" tone="quiet">
-            {`${detail}${wide ? '. ' : '\n'}${prompt}`}
-          </AppText>
+          <Note>{`${detail}${wide ? '. ' : '\n'}${prompt}`}</Note>
         </View>
         {wide && buttons}
         <IconButton icon="close" label="Put down" onPress={onPutDown} />

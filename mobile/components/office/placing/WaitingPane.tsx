@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Cluster, Initials, Tappable } from '@/components/core';
+import { AppText, Cluster, Initials, Note, Tappable } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import type { Hand } from '@/hooks/board/useHand';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -96,9 +96,7 @@ export function WaitingPane<Who extends { userId: string }>(props: Props<Who>): 
         </View>
       ) : (
         wide && (
-          <AppText variant="note" tone="quiet" style={styles.hint}>
-            {waiting.length > 0 ? 'Nobody here matches the search.' : hint}
-          </AppText>
+          <Note style={styles.hint}>{waiting.length > 0 ? 'Nobody here matches the search.' : hint}</Note>
         )
       )}
     </DragArea>

@@ -1,7 +1,7 @@
 import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Note, StatusChip, type StatusTone } from '@/components/core';
 import { reachInWords } from '@/components/notifications/reachWords';
 import { space } from '@/theme';
 
@@ -37,11 +37,7 @@ export function HolderRow({ holder, actions }: { holder: ReachedHolder; actions:
         {actions}
       </View>
       <ReachText reach={holder.reach} />
-      {holder.soonest && (
-        <AppText variant="note" tone="quiet" numberOfLines={3}>
-          {unseenInWords(holder)}
-        </AppText>
-      )}
+      {holder.soonest && <Note numberOfLines={3}>{unseenInWords(holder)}</Note>}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Divider, EmptyState, Initials, ListRow, SearchField } from '@/components/core';
+import { Card, Divider, EmptyState, Initials, ListRow, Note, SearchField } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import { namesOf } from '@/lib/office/officeView';
 import { isOnTeam } from '@/lib/office/peopleWords';
@@ -33,10 +33,10 @@ export function SharingList({ people, marks, onOpen }: Props): ReactElement {
 
   return (
     <View style={styles.list}>
-      <AppText variant="note" tone="quiet">
+      <Note>
         “Fill the rooms” pairs only people who are in one sharing group, are usual roommates or have shared
         before. Only the office sees these marks.
-      </AppText>
+      </Note>
       <SearchField label="Find a person or group" value={search} onChangeText={setSearch} />
       <Card flush style={styles.card}>
         <FlashList

@@ -1,7 +1,7 @@
 import type { Filling } from '@crew-travel/contract/rooms/fillRooms';
 import { headCount } from '@crew-travel/contract/plan/roomNights';
 import type { ReactElement } from 'react';
-import { AppText, FigureStrip, Initials, ListRow, RowGroup } from '@/components/core';
+import { FigureStrip, Initials, ListRow, Note, RowGroup } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 import { nightsText } from '@/lib/rooms/nightWords';
 
@@ -25,10 +25,10 @@ export function FillOutcome({ filling, nameOf }: { filling: Filling; nameOf: Nam
       />
       {unplaced.length > 0 && (
         <>
-          <AppText variant="note" tone="quiet">
+          <Note>
             On these nights no room is free, and no free bed is beside someone they may share with. Add rooms,
             or place them by hand.
-          </AppText>
+          </Note>
           <RowGroup>
             {unplaced.slice(0, MOST_NAMED).map((want) => (
               <ListRow

@@ -2,7 +2,7 @@ import type { HotelBlock } from '@crew-travel/contract/rooms/roomingBoard';
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, IconButton } from '@/components/core';
+import { ActionButton, AppText, IconButton, Note } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { dateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
@@ -30,11 +30,11 @@ export function HotelRow({
           <AppText variant="card" heading={2}>
             {hotel.name}
           </AppText>
-          <AppText variant="note" tone="quiet">
+          <Note>
             {rooms.length > 0
               ? `${counted(rooms.length, 'room')} · ${counted(roomNights, 'room-night')}`
               : 'No rooms yet'}
-          </AppText>
+          </Note>
         </View>
         <ActionButton
           compact
@@ -52,9 +52,7 @@ export function HotelRow({
       </View>
       {rooms.length > 0 && (
         <View style={styles.counts}>
-          <AppText variant="note" tone="quiet" style={[margin, { width: labelWidth }]}>
-            {wide ? 'Rooms in use / held' : 'Used/held'}
-          </AppText>
+          <Note style={[margin, { width: labelWidth }]}>{wide ? 'Rooms in use / held' : 'Used/held'}</Note>
           {nights.map((night) => {
             const { inUse, held, guests } = byNight.get(night) ?? { inUse: 0, held: 0, guests: 0 };
             return (
@@ -68,11 +66,7 @@ export function HotelRow({
                 <AppText variant={wide ? 'mono' : 'monoNote'} tone={held ? 'ink' : 'quiet'}>
                   {held || inUse ? `${inUse}/${held}` : '–'}
                 </AppText>
-                {wide && guests > 0 && (
-                  <AppText variant="note" tone="quiet">
-                    {counted(guests, 'guest')}
-                  </AppText>
-                )}
+                {wide && guests > 0 && <Note>{counted(guests, 'guest')}</Note>}
               </View>
             );
           })}

@@ -2,7 +2,7 @@ import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { roomName } from '@crew-travel/contract/plan/roomNights';
 import { listInWords } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Notice, TextField } from '@/components/core';
+import { ActionButton, Notice, CodeField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -11,8 +11,6 @@ import { askToConfirm } from '@/lib/feedback/confirm';
 import { readRoom, roomValues } from '@/lib/rooms/roomForms';
 import { OccupantFields } from './OccupantFields';
 import { RoomKindFields } from './RoomKindFields';
-
-const CODE = { mono: true, autoCapitalize: 'characters', autoCorrect: false } as const;
 
 export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: RoomingDesk }): ReactElement {
   // As they stood on opening, so that another coordinator's change is noticed and not overwritten.
@@ -54,14 +52,13 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
         <Notice key={key} tone="amber" message={message} />
       ))}
       <FieldPair>
-        <TextField
-          {...CODE}
+        <CodeField
           label="Room number"
           hint={room.numberFromGuest ? 'Entered by a guest.' : undefined}
           onSubmitEditing={save}
           {...form.text('roomNumber')}
         />
-        <TextField {...CODE} label="Confirmation" onSubmitEditing={save} {...form.text('confirmation')} />
+        <CodeField label="Confirmation" onSubmitEditing={save} {...form.text('confirmation')} />
       </FieldPair>
       <OccupantFields room={room} form={form} desk={desk} />
       <RoomKindFields form={form} near={room.checkIn} />

@@ -4,7 +4,7 @@ import { brokenMarks, isSameGuest, suits, type Guest } from '@crew-travel/contra
 import { holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/plan/roomNights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Tappable } from '@/components/core';
+import { AppText, Icon, Note, Tappable } from '@/components/core';
 import { FreePlace, TakenPlace } from '@/components/office/placing/PlaceBars';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { dotted } from '@/lib/itinerary/itemWords';
@@ -65,11 +65,7 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
           <AppText variant="mono" tone={room.roomNumber ? 'ink' : 'quiet'} numberOfLines={2}>
             {room.roomNumber ?? `#${room.position + 1}`}
           </AppText>
-          {detail ? (
-            <AppText variant="note" tone="quiet" numberOfLines={1}>
-              {detail}
-            </AppText>
-          ) : null}
+          <Note numberOfLines={1}>{detail}</Note>
         </Tappable>
         <View style={styles.lines}>
           {bedLines(room).map((guests, line) => {

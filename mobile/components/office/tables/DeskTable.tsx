@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/core';
+import { AppText, Note } from '@/components/core';
 import { radius, space, usePalette } from '@/theme';
 import { DESK_LIST } from './deskList';
 import { columnSize, DeskRow, type Column } from './DeskRow';
@@ -77,13 +77,7 @@ export function DeskTable<Row>({
       renderItem={renderRow}
       ListHeaderComponent={wide ? null : head}
       ListEmptyComponent={empty}
-      ListFooterComponent={
-        note ? (
-          <AppText variant="note" tone="quiet" style={wide ? styles.deskNote : styles.note}>
-            {note}
-          </AppText>
-        ) : null
-      }
+      ListFooterComponent={note ? <Note style={wide ? styles.deskNote : styles.note}>{note}</Note> : null}
     />
   );
   if (!wide) return list;

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import type { TextProps } from 'react-native';
+import { AppText } from './AppText';
+
+/** Small, quiet text. With nothing to say it takes no room. */
+export function Note(props: TextProps): ReactElement | null {
+  return props.children ? <AppText variant="note" tone="quiet" {...props} /> : null;
+}
