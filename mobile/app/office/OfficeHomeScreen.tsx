@@ -34,11 +34,11 @@ export default function OfficeHomeScreen(): ReactElement {
         <View style={[styles.column, wide && styles.half]}>
           <FirstSteps />
           <NeedsYou />
-          {!wide && <TeamLinks />}
+          {wide ? <ServiceNotices /> : <TeamLinks />}
         </View>
         <View style={[styles.column, wide && styles.half]}>
           <OfficeWeekends />
-          <ServiceNotices />
+          {!wide && <ServiceNotices />}
         </View>
       </View>
     </ScreenFrame>
