@@ -129,6 +129,7 @@ keyless(
     await page.goto('about:blank');
     await moveCallTo('06:10');
     await expect.poll(shown).toEqual(['British round | Lobby call now 06:10, was 06:40 (Fri 2 Jul, UTC+1)']);
+    await page.goto((await office.post(`/weekends/${id}/people/${ilka.id}/link`)).url);
     await page.goto(await tap());
     await expect(page.getByRole('dialog').getByText('Hotel lobby')).toBeVisible();
 

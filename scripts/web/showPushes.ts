@@ -7,6 +7,7 @@ interface WorkerEvent {
 }
 
 interface OpenPage {
+  url: string;
   postMessage(message: unknown): void;
   focus(): Promise<unknown>;
 }
@@ -45,11 +46,17 @@ async function show({ id, title, body, data }: PushMessage): Promise<void> {
   await (await registration.pushManager.getSubscription())?.unsubscribe();
 }
 
+/** A personal link's page is open under this worker too, and hears no tap. */
+function runsTheApp({ url }: OpenPage): boolean {
+  const { scope } = self.registration;
+  return url.startsWith(scope) && !url.startsWith(`${scope}api/`);
+}
+
 /** A page that is open is told, not reloaded, so that nothing typed in it is lost. */
 async function follow(notification: Notification): Promise<unknown> {
   notification.close();
   const data = readPushData(notification.data as Record<string, unknown> | undefined);
-  const [page] = await self.clients.matchAll({ type: 'window' });
+  const page = (await self.clients.matchAll({ type: 'window' })).find(runsTheApp);
   if (!page) return self.clients.openWindow(data ? pathOfTap(data) : '/');
   page.postMessage(data);
   return page.focus();
