@@ -39,7 +39,7 @@ const TERMINAL =
   /\b(?:(?:[Tt]erminal|TERMINAL|Aerogare|AEROGARE):? {1,2}T?(\d[A-Z]?|[A-Z]{1,2}|North|South)|T(\d[A-Z]?))(?![\w:]|\.\d)/g;
 const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
 const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
-const ROUTE_MARK = /^[)\]]? ?(?:-{1,2}>?|[>→➔✈]) ?[([]?$/;
+const ROUTE_MARK = /^[)\]]? ?(?:-{1,2}>?|[>›→➔✈]|to|nach|naar|vers) ?[([]?$/;
 const STEPS_FROM_LABEL: Record<Role, number> = { departure: 16, arrival: 16, other: 7, paperwork: 6 };
 
 /** Labels with no value between them, such as the headings of a table. */
@@ -129,8 +129,8 @@ function markRoutes({ scanner, places }: Clues): void {
   places.forEach((from, index) => {
     const to = places[index + 1];
     if (!to || !leadsOn(index) || leadsOn(index - 1) || leadsOn(index + 1)) return;
-    from.role ??= 'departure';
-    to.role ??= 'arrival';
+    from.role = 'departure';
+    to.role = 'arrival';
   });
 }
 
@@ -186,8 +186,8 @@ export function takeClues(scanner: Scanner, near: string): Clues {
     terminals,
     places: takePlaces(scanner),
   };
-  giveRoles(clues);
   markRoutes(clues);
+  giveRoles(clues);
   repeatRows(clues);
   const isOfFlight = ({ role }: Clue<unknown>): boolean => role !== 'other' && role !== 'paperwork';
   return { ...clues, times: clues.times.filter(isOfFlight), dates: clues.dates.filter(isOfFlight) };

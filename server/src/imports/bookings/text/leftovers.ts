@@ -4,12 +4,13 @@ import { isNear } from './dates';
 import { isSamePlace, Precision } from './gazetteer';
 import type { Leg } from './legs';
 import { firstFrom, indexFrom, lastBefore, type Span } from './scanner';
-import type { Travellers } from './travellers';
+import { nameWords, type Travellers } from './travellers';
 import { BY_LAND, IN_UTC, NOT_A_CONFIRMATION } from './vocabulary';
 
 // Signs, once the flights are read, that something was misread or left out.
 
 const BESIDE_STEPS = 12;
+const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
 
 /** Times, dates and airports that stand with a flight, and that no flight accounts for. */
 function strays({ scanner, times, dates, places, near }: Clues, legs: Leg[]): string[] {
@@ -61,8 +62,19 @@ function leavesTooSoon({ fields: first }: Leg, { fields: next }: Leg): boolean {
   );
 }
 
+/** It lands where the text's own route starts, and no flight takes that route. */
+function mayBeReversed({ places }: Clues, legs: Leg[], { places: [from, to], fields }: Leg): boolean {
+  const onward = to?.role === 'departure' && firstFrom(places, to.end);
+  const isWritten = !!from && !!onward && onward.role === 'arrival' && isSamePlace(onward.value, from.value);
+  return isWritten && !legs.some((other) => other.fields.from === fields.to);
+}
+
 /** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
-function mayTravelApart({ times }: Clues, legs: Leg[], { names, mentions }: Travellers): boolean {
+function mayTravelApart({ times, scanner }: Clues, legs: Leg[], { names, mentions }: Travellers): boolean {
+  // "(Pavel only)"
+  const words = new Set(names.length > 1 && legs.length > 1 ? names.flatMap(nameWords) : []);
+  const asides = legs.flatMap((leg) => [scanner.before(leg, 40, scanner.rest), scanner.after(leg, 40, scanner.rest)]);
+  if (asides.flatMap(nameWords).some((word) => word.length > 2 && words.has(word))) return true;
   const clocks = new Set(legs.map(({ fields }) => fields.departureTime));
   const departures = legs.length > 1 ? times.filter(({ value }) => clocks.has(value.time)) : [];
   const byGap = new Map<number, Set<string>>();
@@ -93,14 +105,15 @@ export function leftoverDoubts(
       unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names),
     );
   const { scanner } = clues;
-  const [request] =
-    legs.length > 0
-      ? scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? 0) + 80 || null)
-      : [];
+  const request =
+    scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? -Infinity) + 80 || null)[0] ??
+    legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg)));
   if (request)
     doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
   for (const leg of legs.filter((one) => BY_LAND.test(scanner.excerpt(one))))
     doubts.push(unclear('flights', `${leg.fields.flightNumber ?? 'One leg'} may be a train or a coach.`));
+  for (const { fields } of legs.filter((leg) => leg.isWhole && mayBeReversed(clues, legs, leg)))
+    doubts.push(unclear('flights', `${fields.flightNumber ?? 'One leg'} may go the other way.`));
   const isInUtc = (time: Span | undefined): boolean =>
     !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
   if (legs.length > 0 && (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))) {

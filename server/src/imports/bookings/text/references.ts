@@ -15,11 +15,13 @@ export interface Reference {
 
 const CODE_AFTER_LABEL =
   /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
 
 export function takeReferences(scanner: Scanner): Found<Reference>[] {
   const found = scanner.find(REFERENCE, ([label], span): Found<Reference> | null => {
+    if (OF_AN_EXTRA.test(scanner.before(span, 24))) return null;
     const match = CODE_AFTER_LABEL.exec(scanner.rest.slice(span.end, span.end + 110));
     const [written = '', words = '', mark = '', airline, code = ''] = match ?? [];
     if (!match || NOT_A_NAME.test(code.replace(/\d/g, 'x')) || placeCalled(code.toLowerCase())) return null;

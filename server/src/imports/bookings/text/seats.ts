@@ -9,6 +9,8 @@ import { BAGGAGE, OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 const MAX_STEPS_FROM_LABEL = 30;
 const FORMER_SEAT_BEFORE =
   /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
+const HOURS_AFTER = /^ (?:before|prior|ahead|vor|avant|antes|prima)\b/i;
+const LIKE_A_TERMINAL = /^[1-3][A-G]$/;
 const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
 
 export interface Seating {
@@ -26,8 +28,9 @@ export function seatOf(written: string | null | undefined): string | null {
 }
 
 /** "30K" is also how tickets write 30 kg. Under headings for both, it is `unsure`. */
-function findSeats({ scanner }: Clues): { seats: Found<string>[]; unsure: string[] } {
+function findSeats({ scanner, places }: Clues): { seats: Found<string>[]; unsure: string[] } {
   const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
+  const hasTerminalColumn = /\bterm(?:inal|\.)?(?: {2}| \||$)/im.test(scanner.rest);
   const unsure: string[] = [];
   let last: Span | undefined;
   const seats = scanner.find(/(?<![\w.]|\d[:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
@@ -37,6 +40,9 @@ function findSeats({ scanner }: Clues): { seats: Found<string>[]; unsure: string
     const leads = [label, last];
     if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) return null;
     if (FORMER_SEAT_BEFORE.test(scanner.before(span, 30))) return null;
+    if (seat.endsWith('H') && HOURS_AFTER.test(scanner.after(span, 12))) return null;
+    const place = LIKE_A_TERMINAL.test(seat) && lastBefore(places, span.start);
+    if (place && hasTerminalColumn && scanner.distance(place, span) <= 1) return null;
     const bag = LIKE_KILOS.test(seat) && lastBefore(ofBags, span.start);
     if (bag && scanner.distance(bag, span) <= MAX_STEPS_FROM_LABEL) {
       const nearer = label && label.start > bag.start ? label : bag;

@@ -2,7 +2,7 @@ import type { Status } from '../reading/reading';
 import type { Clues } from './clues';
 import type { ChosenLeg } from './layouts';
 import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
-import { CANCELLED, CONDITION, CONFIRMED, CURRENT, REQUESTED, WAITLISTED } from './vocabulary';
+import { CANCELLED, CONDITION, CONFIRMED, CURRENT, EXTRA_BEFORE, REQUESTED, WAITLISTED } from './vocabulary';
 
 const WHOLE_BOOKING =
   /\b(?:booking|reservation|trip|cancell?ation|quot|buchung|stornierung|reserva|prenotazione|boeking|option)/i;
@@ -31,9 +31,10 @@ function sentenceAround(scanner: Scanner, span: Span): Span {
 /** What the text states, leaving out what its small print supposes. */
 function statedStatuses(scanner: Scanner): Found<Status>[] {
   const stated = (pattern: RegExp, status: Status): Found<Status>[] =>
-    scanner.take(pattern, (_, span) =>
-      CONDITION.test(scanner.rest.slice(sentenceAround(scanner, span).start, span.start)) ? null : status,
-    );
+    scanner.take(pattern, (_, span) => {
+      const lead = scanner.rest.slice(sentenceAround(scanner, span).start, span.start);
+      return CONDITION.test(lead) || EXTRA_BEFORE.test(lead) ? null : status;
+    });
   return inOrder(
     stated(REQUESTED, 'requested'),
     stated(CANCELLED, 'cancelled'),

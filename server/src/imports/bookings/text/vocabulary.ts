@@ -85,6 +85,9 @@ export const REQUESTED =
   anyOf(`not (?:yet )?(?:been )?(?:confirmed|booked), unconfirmed, on hold, status\\W{1,4}(?:on request|requested|pending),
   (?:pending|awaiting) (?:confirmation|payment), quotation, your quote, option \\d, nicht bestatigt, unbestatigt, non confirmee?,
   en attente de (?:confirmation|paiement), no confirmad[oa], pendiente de (?:confirmacion|pago), non confermat[oa], in attesa di conferma`);
+/** What can be waitlisted or cancelled while the flight stands. */
+export const EXTRA_BEFORE =
+  /(?<!\b(?:and|with|including) (?:\w{1,4} )?)\b(?:upgrade|meal|lounge|hotel|car|insurance|parking)(?: (?:request|status|is|was|has|been)){0,3}(?:: {1,2}| )$/i;
 export const CONFIRMED = anyOf(`confirmed, bestatigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
 /** Marks the small print, which says what would happen. */
 export const CONDITION = anyOf(
@@ -98,7 +101,8 @@ export const NOT_A_CONFIRMATION =
   anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
   (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver),
   (?:payment|card|booking) (?:was |has |has been |is )?(?:declined|refused|failed|unsuccessful|incomplete), (?:complete|finish|continue|resume) your (?:booking|purchase|search),
-  price alert, your (?:recent|saved) search, zahlung (?:ist |wurde )?(?:fehlgeschlagen|abgelehnt), paiement (?:a ete )?refuse, pago (?:ha sido )?rechazado, pagamento (?:rifiutato|recusado)`);
+  (?:previous|old|original) (?:passenger|travell?er|name), (?:ignore|disregard) the (?:dates?|times?|flights?|booking|below),
+  (?:moved|switched|rebooked) (?:him|her|them), price alert, your (?:recent|saved) search, zahlung (?:ist |wurde )?(?:fehlgeschlagen|abgelehnt), paiement (?:a ete )?refuse, pago (?:ha sido )?rechazado, pagamento (?:rifiutato|recusado)`);
 /** Airlines sell trains and coaches under flight numbers. */
 export const BY_LAND = anyOf(
   `train, rail(?:way)?, (?:bus|coach|central) station, by (?:bus|coach), (?:haupt)?bahnhof, hbf, zug, tgv, gare, estacion, tren, stazione, treno, centraal, trein`,
