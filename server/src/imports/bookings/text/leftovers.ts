@@ -73,7 +73,10 @@ function mayBeReversed({ places }: Clues, legs: Leg[], { places: [from, to], fie
 function mayTravelApart({ times, scanner }: Clues, legs: Leg[], { names, mentions }: Travellers): boolean {
   // "(Pavel only)"
   const words = new Set(names.length > 1 && legs.length > 1 ? names.flatMap(nameWords) : []);
-  const asides = legs.flatMap((leg) => [scanner.before(leg, 40, scanner.rest), scanner.after(leg, 40, scanner.rest)]);
+  const asides = legs.flatMap((leg) => [
+    scanner.before(leg, 40, scanner.rest),
+    scanner.after(leg, 40, scanner.rest),
+  ]);
   if (asides.flatMap(nameWords).some((word) => word.length > 2 && words.has(word))) return true;
   const clocks = new Set(legs.map(({ fields }) => fields.departureTime));
   const departures = legs.length > 1 ? times.filter(({ value }) => clocks.has(value.time)) : [];
@@ -106,8 +109,10 @@ export function leftoverDoubts(
     );
   const { scanner } = clues;
   const request =
-    scanner.find(NOT_A_CONFIRMATION, (_, span) => span.start < (legs.at(-1)?.end ?? -Infinity) + 80 || null)[0] ??
-    legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg)));
+    scanner.find(
+      NOT_A_CONFIRMATION,
+      (_, span) => span.start < (legs.at(-1)?.end ?? -Infinity) + 80 || null,
+    )[0] ?? legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg)));
   if (request)
     doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
   for (const leg of legs.filter((one) => BY_LAND.test(scanner.excerpt(one))))
