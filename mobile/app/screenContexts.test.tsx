@@ -27,12 +27,13 @@ const namesIn = (text, pattern) => [...new Set(text.match(pattern))].sort();
 const importsFrom = (library) =>
   namesIn(phoneSource, new RegExp(`import \\{[^}]*\\} from '${library}'`, 'g')).join();
 
+const ABOVE_THE_HOST = ['PaletteContext'];
 const OF_THE_HOST = ['HostContext', 'LayerClosedContext', 'LayerIdContext'];
 const COVERED_BY_A_DRAWER = ['AppNoticeContext', 'BottomTabBarHeightContext'];
 
 test('every context that the app reads is carried into drawers', () => {
   const [, list] = readFileSync(join(__dirname, 'screenContexts.ts'), 'utf8').split('SCREEN_CONTEXTS');
-  const settled = [...namesIn(list, /\w+/g), ...OF_THE_HOST, ...COVERED_BY_A_DRAWER];
+  const settled = [...namesIn(list, /\w+/g), ...ABOVE_THE_HOST, ...OF_THE_HOST, ...COVERED_BY_A_DRAWER];
   const read = namesIn(phoneSource, /(?<=\buse(Context)?\()[A-Z]\w+/g);
   expect(read).toContain('WeekendIdContext');
   expect(read.filter((name) => !settled.includes(name))).toEqual([]);
@@ -53,9 +54,11 @@ function Claim({ onKept }) {
   );
 }
 
-test("each of the navigator's hooks that the app uses works in a drawer", async () => {
+test("each of the navigator's hooks that screens use works in a drawer", async () => {
   const tried = ['useIsFocused', 'useLinkTo', 'useNavigation', 'usePreventRemove', 'useRoute'];
-  expect(tried).toEqual(expect.arrayContaining(namesIn(importsFrom('@react-navigation/.*'), /\buse\w+/g)));
+  expect([...tried, 'useNavigationBuilder']).toEqual(
+    expect.arrayContaining(namesIn(importsFrom('@react-navigation/.*'), /\buse\w+/g)),
+  );
 
   const onKept = jest.fn();
   const ClaimScreen = () => (
