@@ -29,6 +29,11 @@ test('a screen never opened before starts with no connection, in its own fonts',
   expect(await page.evaluate(() => [...document.fonts].some((font) => font.status === 'error'))).toBe(false);
 });
 
+test('the start waits for no code that only later screens share', async ({ server }) => {
+  const html = await (await fetch(server.url, { headers: { accept: 'text/html' } })).text();
+  expect(html.match(/(?<=_expo\/static\/js\/web\/)\w+/g)).toEqual(['index']);
+});
+
 test("the app's own store never holds or stands in for the API", async ({ device, office, page }) => {
   await device.signIn(office);
   await device.appStored();
@@ -76,7 +81,7 @@ test.describe('a new release', () => {
       await page.goto('/');
       await device.appStored();
       await page.getByLabel('Email').pressSequentially('half@typed');
-      const screen = (await storedPaths(page)).find((path) => path.includes('SettingsScreen'));
+      const screen = (await storedPaths(page)).find((path) => path.includes('laterScreens'));
 
       rmSync(join(settings.WEB_DIR, screen));
       await release(settings.WEB_DIR, 'second');

@@ -1,10 +1,9 @@
-import { Component, Suspense, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { restartApp } from '@/lib/feedback/restart';
 import { ErrorState } from './ErrorState';
 
 interface Props {
   children: ReactNode;
-  fallback?: ReactNode;
 }
 
 /** Holds code that loads on demand: it gives a way out if that fails. */
@@ -16,8 +15,7 @@ export class OnDemand extends Component<Props, { failed: boolean }> {
   }
 
   override render(): ReactNode {
-    const { children, fallback } = this.props;
-    if (!this.state.failed) return <Suspense fallback={fallback}>{children}</Suspense>;
+    if (!this.state.failed) return this.props.children;
     return (
       <ErrorState
         title="This could not be shown"

@@ -51,6 +51,7 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
             label={dotted(person.displayName, 'Boarding pass')}
             onClose={onClose}
           >
+            {trip && itemId && pass.barcode && <PassFlight brief trip={trip} itemId={itemId} />}
             {passes.map(
               (each) =>
                 each.barcode && (

@@ -1,6 +1,6 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
-import { useItinerary } from '@/hooks/itinerary/useItinerary';
+import { useItinerary, type OwnItinerary } from '@/hooks/itinerary/useItinerary';
 import { ItemDrawer } from './ItemDrawer';
 import { PlanList } from './PlanList';
 
@@ -11,9 +11,17 @@ interface Props {
   onLinkClosed(): void;
 }
 
-export function Itinerary({ trip, linkedId, onLinkClosed }: Props): ReactElement {
-  const itinerary = useItinerary(trip);
-  // Not in the route, where each tap would draw the navigators again.
+export function Itinerary(props: Props): ReactElement {
+  return <ListAndDrawer {...props} itinerary={useItinerary(props.trip)} />;
+}
+
+function ListAndDrawer({
+  trip,
+  itinerary,
+  linkedId,
+  onLinkClosed,
+}: Props & { itinerary: OwnItinerary }): ReactElement {
+  // Kept this low, so that a tap neither draws the navigators nor reads the trips again.
   const [tappedId, setTappedId] = useState<string>();
   const opened =
     itinerary.lines.find(({ id }) => id === linkedId) ?? itinerary.lines.find(({ id }) => id === tappedId);
