@@ -311,11 +311,8 @@ test('questions about an item and a room, one with a photo, wait offline and the
   await expect(button(page, 'Ask the office')).toBeInViewport();
   await screenshot(page, 'chat-ask-item');
   await button(page, 'Ask the office').click();
-  await expect(
-    page.getByText('Only you, any manager of yours and the coordinators read this.'),
-  ).toBeVisible();
+  await expect(page.getByText('Only you, your managers and the office read this.')).toBeVisible();
   await write(page, 'Can I take a later one?');
-  await expect(page.getByRole('checkbox', { name: 'Ask the office' })).toBeChecked();
   await page.getByRole('tab', { name: 'Room' }).click();
   await button(page, 'Ask the office').click();
   await composer(page).fill('The ceiling leaks');
@@ -326,6 +323,7 @@ test('questions about an item and a room, one with a photo, wait offline and the
   await button(page, 'Send photo').click();
   await expect(page.getByText('Pending')).toHaveCount(2);
   await device.restart();
+  await expect(page.getByRole('checkbox', { name: 'Ask the office' })).toBeChecked();
   await expect(page.getByTestId('waiting-message').getByAltText('Photo')).toBeVisible();
   await device.goOnline();
   await expect(page.getByText('Waiting for the office')).toHaveCount(2);

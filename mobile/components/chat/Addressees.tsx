@@ -27,7 +27,11 @@ export function Addressees({ unsent, onChange }: Props): ReactElement {
     ? `${actingAs.displayName}, their managers`
     : isOffice
       ? 'whoever asked, their managers'
-      : 'you, any manager of yours';
+      : 'you, your managers';
+  const isPrivate = toOffice || replyTo?.toOffice;
+  const others = replyTo?.audienceName
+    ? `Off: the people of ${replyTo.audienceName} read this.`
+    : 'Off: everyone reads this.';
   return (
     <>
       {replyTo && (
@@ -63,7 +67,7 @@ export function Addressees({ unsent, onChange }: Props): ReactElement {
             />
           )}
           <AppText aria-live="polite" variant="note" tone="quiet" style={styles.note}>
-            {(toOffice || replyTo?.toOffice) && `Only ${asker} and the coordinators read this.`}
+            {isPrivate ? `Only ${asker} and the office read this.` : others}
           </AppText>
         </View>
       )}

@@ -83,6 +83,23 @@ export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Pro
       {!searching && found?.length === 0 && (
         <EmptyState icon="search" title="Nothing found" message="Try fewer or shorter words." />
       )}
+      {data && error && <Notice tone="red" message={errorWords(error)} />}
+      {data && found && found.length > 0 && (
+        <View style={styles.count}>
+          <AppText aria-live="polite" variant="note" tone="quiet">
+            {hasNextPage ? `The newest ${found.length} matches` : counted(found.length, 'match', 'matches')}
+          </AppText>
+          {hasNextPage && (
+            <ActionButton
+              compact
+              kind="secondary"
+              label="Load more"
+              busy={isFetchingNextPage}
+              onPress={() => void fetchNextPage()}
+            />
+          )}
+        </View>
+      )}
       {found && found.length > 0 && (
         <View style={styles.results}>
           <FlashList
@@ -105,23 +122,6 @@ export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Pro
               </ListRow>
             )}
           />
-        </View>
-      )}
-      {data && error && <Notice tone="red" message={errorWords(error)} />}
-      {data && found && found.length > 0 && (
-        <View style={styles.count}>
-          <AppText aria-live="polite" variant="note" tone="quiet">
-            {hasNextPage ? `The newest ${found.length} matches` : counted(found.length, 'match', 'matches')}
-          </AppText>
-          {hasNextPage && (
-            <ActionButton
-              compact
-              kind="secondary"
-              label="Load more"
-              busy={isFetchingNextPage}
-              onPress={() => void fetchNextPage()}
-            />
-          )}
         </View>
       )}
     </Drawer>

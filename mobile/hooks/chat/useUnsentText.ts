@@ -40,7 +40,7 @@ export function useUnsentText(weekendId: string, thread: Thread | undefined): Dr
   useEffect(() => {
     if (!unsent || unsent === NOTHING) return;
     const vault = runtime.vault(scope);
-    (unsent.text || unsent.replyTo || unsent.about ? vault.write(key, unsent) : vault.remove(key)).catch(
+    (unsent.text || unsent.replyTo || unsent.toOffice ? vault.write(key, unsent) : vault.remove(key)).catch(
       () => undefined,
     );
   }, [scope, key, unsent]);
