@@ -14,6 +14,7 @@ const BREAKS_JOURNEY = [
   'unlikelyTime',
   'noRide',
   'noDriver',
+  'driverAway',
   'flightsDoNotFit',
   'noWayHome',
 ];

@@ -56,6 +56,15 @@ describe('the check', () => {
     ]);
   });
 
+  test('finds a pick-up or a return that no driver is there for', () => {
+    const items = [...trip('a', '1 18:00', 4), ...trip('b')];
+    expect(said(items, [car('Golf', 'a', '', hired(1, 5)), car('Van', 'b')])).toEqual([
+      'Golf is picked up on Thu 1 Jul 10:30 (UTC+1), but a, who drives it, lands later, at LHR on Thu 1 Jul 18:00 (UTC+1).',
+      'Golf is returned on Mon 5 Jul 08:00 (UTC+1), but a, who drives it, leaves sooner, from LHR on Sun 4 Jul 10:00 (UTC+1).',
+    ]);
+    expect(said(items, [car('Golf', 'ab', '', hired(1, 5))])).toEqual([]);
+  });
+
   test('passes a rider with a taxi, a second driver, a local driver, and one hire after another', () => {
     const items = [
       ...trip('ad'),

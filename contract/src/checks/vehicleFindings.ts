@@ -23,6 +23,8 @@ function callInWords({ flight, airport, atMs }: AirportCall, side: Side): string
   return `${airport ? `${side === 'arrival' ? 'at' : 'from'} ${airport} ` : ''}on ${when}`;
 }
 
+const isDelayed = ({ flight }: AirportCall): boolean => endOf(flight) > plannedEndOf(flight);
+
 function misfits(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowledge): Fault[] {
   const { id, name, driverIds } = vehicle;
   const [driverId = ''] = driverIds;
@@ -39,7 +41,7 @@ function misfits(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowled
     const [{ own }] = riders;
     const userIds = riders.map(({ userId }) => userId);
     const who = `${listInWords(userIds.map(nameOf).sort())} ${verb}${userIds.length === 1 ? 's' : ''}`;
-    const delayed = [own.flight, theirs.flight].find((flight) => endOf(flight) > plannedEndOf(flight));
+    const delayed = [own, theirs].find(isDelayed)?.flight;
     return {
       kind: 'flightsDoNotFit',
       cause: side === 'arrival' && delayed ? landingOf(delayed.item) : undefined,
@@ -52,12 +54,41 @@ function misfits(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowled
   });
 }
 
+/** A pick-up before the first driver lands, or a return after the last has flown. */
+function missedHandover(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowledge): Fault[] {
+  const { id, name, driverIds } = vehicle;
+  const picksUp = side === 'arrival';
+  const handover = picksUp ? vehicle.pickUp : vehicle.dropOff;
+  if (!handover) return [];
+  const atMs = Date.parse(handover.at);
+  const away = driverIds.flatMap((userId) => {
+    const call = travelOf(userId)[side];
+    return call && (picksUp ? atMs < call.atMs : atMs > call.atMs) ? { userId, call } : [];
+  });
+  const nearest = away.sort((a, b) => a.call.atMs - b.call.atMs).at(picksUp ? 0 : -1);
+  if (!nearest || away.length < driverIds.length) return [];
+  const { userId, call } = nearest;
+  const [done, fails] = picksUp ? ['picked up', 'lands later'] : ['returned', 'leaves sooner'];
+  return [
+    {
+      kind: 'driverAway',
+      cause: picksUp && isDelayed(call) ? landingOf(call.flight.item) : undefined,
+      key: ['driverAway', id, handover.at, call.atMs].join(' '),
+      message: `${name} is ${done} on ${instantInWords(handover.at, handover.zone)}, but ${nameOf(userId)}, who drives it, ${fails}, ${callInWords(call, side)}.`,
+      userIds: driverIds,
+      itemIds: [call.flight.item.id],
+      vehicleIds: [id],
+      at: handover.at,
+    },
+  ];
+}
+
 function faultsOf(vehicle: PlanVehicle, knowledge: Knowledge): Fault[] {
   const { nameOf, departed } = knowledge;
   const { id, name, seats, driverIds, pickUp } = vehicle;
   const about = { userIds: aboard(vehicle), vehicleIds: [id] };
   const count = about.userIds.length;
-  const faults = SIDES.flatMap((side) => misfits(vehicle, side, knowledge));
+  const faults = SIDES.flatMap((side) => [...misfits(vehicle, side, knowledge), ...missedHandover(vehicle, side, knowledge)]);
   if (count > seats)
     faults.push({
       ...about,

@@ -4,7 +4,7 @@ import { HANDOVERS, ridersOf, VEHICLE_FIELDS } from '../plan/vehicleFields';
 import type { Weekend } from '../plan/weekends';
 import { nearestInstant } from '../time/time';
 import { ENTRY_DEFAULTS } from './entryFields';
-import type { Entry } from './trip';
+import type { Entry, Revision, ToldEntry } from './trip';
 
 const KEPT_FROM_RIDERS = defaultsOf(fieldsSeenBy(VEHICLE_FIELDS, 'driver'));
 
@@ -17,15 +17,16 @@ export function ownVehicle(vehicle: PlanVehicle, userId: string): PlanVehicle {
   };
 }
 
+const labelOf = ({ name, plate }: PlanVehicle): string => (plate ? `${name} (${plate})` : name);
+
 function entryAt(
-  { name, plate }: PlanVehicle,
+  vehicle: PlanVehicle,
   at: string,
   zone: string,
   own: Pick<Entry, 'id' | 'title'> & Partial<Entry>,
 ): Entry {
   const times = { startAt: at, startZone: zone, endAt: null, endZone: null, dueAt: at };
-  const vehicle = plate ? `${name} (${plate})` : name;
-  return { ...ENTRY_DEFAULTS, ...times, type: 'transfer', vehicle, stay: null, ...own };
+  return { ...ENTRY_DEFAULTS, ...times, type: 'transfer', vehicle: labelOf(vehicle), stay: null, ...own };
 }
 
 /** A driver's pick-up and return. A second driver who flies in later, or out sooner, leaves that one to the other. */
@@ -68,4 +69,18 @@ export function seatEntries(
       },
     ),
   );
+}
+
+/** Someone's change log, less the references of the cars that they no longer drive. */
+export function withoutFormerHires(changeLog: Revision[], vehicles: PlanVehicle[], userId: string): Revision[] {
+  const driven = vehicles.filter(({ driverIds }) => driverIds.includes(userId));
+  const isFormerHire = ({ id, car, vehicle, bookingRef }: Entry): boolean =>
+    Boolean(bookingRef && (car ?? id.endsWith('-pickUp'))) &&
+    !driven.some((own) => own.reference === bookingRef || labelOf(own) === vehicle);
+  const told = (entry: ToldEntry | null): ToldEntry | null =>
+    entry && isFormerHire(entry) ? { ...entry, bookingRef: '' } : entry;
+  return changeLog.map((logged) => ({
+    ...logged,
+    changes: logged.changes.map((one) => ({ ...one, before: told(one.before), after: told(one.after) })),
+  }));
 }

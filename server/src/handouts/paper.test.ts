@@ -42,8 +42,9 @@ test('every page carries the version and the time, and what was typed stays text
 test('the schedule and the day sheet say who does what, with no reference, seat or room number', async () => {
   const schedule = await words('schedule');
   expect(schedule).toMatch(
-    /08:00 UTC\+1 London to Milan .* Ada Brandt, Gus Guest .*Check in at Hotel del Parco.*Pick up Car 1.*Garage 14/,
+    /08:00 UTC\+1 London to Milan .* Ada Brandt, Gus Guest .*Check in at Hotel del Parco.*Garage 14/,
   );
+  expect(schedule + (await words('day?date=2027-07-01'))).not.toMatch(/(Pick up|Return) Car 1/);
   expect(schedule).toContain('Physio …, ref … &lt;img');
   expect(await page('schedule')).not.toMatch(PRIVATE);
   for (const day of ['01', '02', '03']) expect(await page(`day?date=2027-07-${day}`)).not.toMatch(PRIVATE);
@@ -103,4 +104,14 @@ test('a ride waits for a late flight on shared pages too, unless some on it are 
   expect(await read(`manifest/${coach.id}`)).toContain('Thu 1 Jul 13:45 · planned 11:45');
   await office.patch(`${base}/itinerary/${coach.id}`, { assigneeIds: [...coach.assigneeIds, office.id] });
   expect(await read('schedule')).toContain('11:45 Coach to the hotel Some land late');
+});
+
+test('the schedule has people check in after they land, and out before they fly', async () => {
+  const { base, flight, coach, add } = await paperWeekend(office);
+  await office.delete(`${base}/itinerary/${coach.id}`);
+  await office.patch(`${base}/itinerary/${flight.id}`, { startAt: '2027-07-01T18:00', endAt: '2027-07-01T21:00' });
+  await add({ type: 'flight', title: 'Milan to London', from: 'LIN', to: 'LHR', startAt: '2027-07-05T07:00' });
+  expect(wordsOn(await office.get(`${base}/print/schedule`))).toMatch(
+    /London to Milan.*Check in at.*Check out of.*Milan to London/,
+  );
 });

@@ -3,9 +3,7 @@ import type { Person } from '@crew-travel/contract/people/people';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import { dateAt, toInstant } from '@crew-travel/contract/time/time';
 import { appendTo, entryOf } from '@crew-travel/contract/trip/personalPlan';
-import { entriesOfStay } from '@crew-travel/contract/trip/stayEntries';
 import type { Entry } from '@crew-travel/contract/trip/trip';
-import { handoverEntries } from '@crew-travel/contract/trip/vehicleEntries';
 import { discretionFor } from './discretion';
 import type { Sources } from './itinerary';
 import { daysOf, said, type Day, type EntryStep } from './lines';
@@ -33,7 +31,7 @@ function whoInShort(
   return [...whole, ...[...unnamed].map(({ displayName }) => displayName)];
 }
 
-/** Items, cars' pick-ups and returns, and check-ins and check-outs, each with those of the audience on it. */
+/** Items, check-ins and check-outs, each with those of the audience on it. A car's hire is for its drivers alone. */
 function movementsOf(
   [{ plan, partOf }]: Sources,
   audience: Traveller[],
@@ -45,18 +43,15 @@ function movementsOf(
       .sort((a, b) => a - b)
       .map((place) => audience[place]!);
   const items = plan.items.map((item) => ({ entry: entryOf(item), people: among(item.assigneeIds) }));
-  const handovers = plan.vehicles.flatMap((car) =>
-    handoverEntries(car, []).map((entry) => ({ entry, people: among(car.driverIds) })),
-  );
   const stays = new Map<string, (typeof items)[number]>();
   for (const person of audience) {
-    for (const entry of partOf(person.id).stays.flatMap((stay) => entriesOfStay(stay, stay.hotelId, []))) {
+    for (const entry of partOf(person.id).entries.filter(({ stay }) => stay)) {
       const key = `${entry.id} ${entry.startAt}`;
       if (!stays.has(key)) stays.set(key, { entry, people: [] });
       stays.get(key)!.people.push(person);
     }
   }
-  return [...items, ...handovers, ...stays.values()].filter(({ people }) => people.length > 0);
+  return [...items, ...stays.values()].filter(({ people }) => people.length > 0);
 }
 
 /** A night flight belongs to the day on which it lands, too. */

@@ -1,6 +1,7 @@
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
 import type { Entry, Revision, Trip } from '@crew-travel/contract/trip/trip';
+import { withoutFormerHires } from '@crew-travel/contract/trip/vehicleEntries';
 import type { Viewer } from '../access/viewer';
 import { requireAccess } from '../access/weekendAccess';
 import { forbidden } from '../platform/refusal';
@@ -30,6 +31,7 @@ function buildTrip(reading: PlanReading, personId: string, changes: TripChanges)
     stays: part.stays.map((stay) => withRoommateNames(reading, stay)),
     vehicles: part.vehicles,
     ...changes,
+    changeLog: withoutFormerHires(changes.changeLog, part.vehicles, personId),
     names,
   };
 }

@@ -78,6 +78,15 @@ test('only its drivers get the reference, the pick-up and the return', async () 
   expect((await ilka.send('GET', `${path}/trip`)).status).toBe(403);
 });
 
+test('a driver who is stood down is told so, and keeps no reference', async () => {
+  const { office, zoe, imre, carPath, tripOf, lastTold } = await team();
+  await office.patch(carPath, { reference: 'HZ-779' });
+  expect(JSON.stringify(await tripOf(zoe))).toContain('HZ-778');
+  await office.patch(carPath, { driverIds: [imre.id], riderIds: [zoe.id] });
+  expect(await lastTold(zoe)).toContainEqual(expect.stringMatching(/^Cancelled: Pick up Car 1/));
+  expect(JSON.stringify(await tripOf(zoe))).not.toContain('HZ-77');
+});
+
 test('a move, a new plate and a removal reach its people, and can be undone', async () => {
   const { office, zoe, imre, ilka, weekend, path, tripOf, lastTold } = await team();
   const { id } = await office.post(`${path}/vehicles`, { name: 'Car 2', driverIds: [ilka.id] });
