@@ -1,4 +1,5 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
+import { changesFirstDay, draftMovingAll } from '@crew-travel/contract/plan/draftedMoves';
 import { withLinksKept } from '@crew-travel/contract/plan/links';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import {
@@ -140,11 +141,11 @@ export async function replaceDraft(
   await services.events.announce(trx, 'draftReplaced', { weekendId });
 }
 
-/** When the live plan moves to another zone or other days, everyone's drafts go with it. */
+/** Drafts follow the live plan to another zone or other days, and a drafted move takes in its other changes. */
 export async function shiftDrafts(trx: Trx, { before, after }: { before: Plan; after: Plan }): Promise<void> {
   const { id: weekendId, timezone, startDate } = before.weekend;
-  if (timezone === after.weekend.timezone && startDate === after.weekend.startDate) return;
-  const shift = shiftBetween(before, after);
+  const stays = timezone === after.weekend.timezone && startDate === after.weekend.startDate;
+  const shift = stays ? undefined : shiftBetween(before, after);
   const authors = await trx
     .selectFrom('draftSteps')
     .select('authorId')
@@ -153,7 +154,10 @@ export async function shiftDrafts(trx: Trx, { before, after }: { before: Plan; a
     .execute();
   for (const { authorId } of authors) {
     const author = { accountId: authorId, teamId: before.weekend.teamId };
-    await storeDraft(trx, author, weekendId, shiftedDraft(await draftOf(trx, author, weekendId), shift));
+    const draft = await draftOf(trx, author, weekendId);
+    if (shift) await storeDraft(trx, author, weekendId, shiftedDraft(draft, shift));
+    else if (draft.some(changesFirstDay))
+      await storeDraft(trx, author, weekendId, draftMovingAll(draft, before, after));
   }
 }
 

@@ -64,6 +64,26 @@ test('a drafted zone also holds for an item that was added live meanwhile', asyn
   expect(await starts(id)).toEqual(['2027-07-02T06:40 Asia/Tokyo']);
 });
 
+test.each([
+  [true, '09', '2027-07-08'],
+  [false, '02', '2027-07-01'],
+])('what is added or retimed live goes with a drafted move of days: %s', async (movePlan, day, checkIn) => {
+  const { id } = await newWeekend(office);
+  const [retimed, deleted] = [await newItem(office, id), await newItem(office, id)];
+  const days = { startDate: '2027-07-09', endDate: '2027-07-11', movePlan };
+  await editPlan(office, id, (plan) => planAfterWeekendEdit(plan, days), 'draft');
+  await other.patch(`/weekends/${id}/itinerary/${retimed.id}`, { startAt: '2027-07-02T07:00' });
+  await other.delete(`/weekends/${id}/itinerary/${deleted.id}`);
+  await newItem(other, id, { startAt: '2027-07-02T12:00' });
+  await editPlan(other, id, withRoom(other.id));
+  await publish(id);
+  expect(await starts(id)).toEqual(['07', '12'].map((hour) => `2027-07-${day}T${hour}:00 Europe/London`));
+  expect(await planOf(id)).toMatchObject({
+    weekend: { startDate: '2027-07-09' },
+    rooms: [{ checkIn, occupants: [{ checkIn }] }],
+  });
+});
+
 test('a plan moves with its nights, and names a time that the new day does not have', async () => {
   const { id } = await newWeekend(office);
   await newItem(office, id, { title: 'Curfew', startAt: '2027-07-04T01:30' });
