@@ -152,11 +152,18 @@ function twoFlights(check: Check, cases: Group): Finding[] {
   const sleepsBetween = stays.some((stay) => holdsNight(stay, night));
   const isLaterMeant = stays.length > 0 && night !== laterNight && sleepsBetween !== earlier.isInbound;
   const both = steps.map((step) => `${named(check, step)} on ${startInWords(step)}`).reverse();
+  const isInBothPlans =
+    earlier.weekend !== later.weekend &&
+    earlier.plannedStartMs === later.plannedStartMs &&
+    earlier.item.to === later.item.to;
   return findingOf(check, {
     kind: 'twoFlights',
     cases,
     steps,
-    words: (who) => `Two flights ${earlier.isInbound ? 'out' : 'home'} for ${who}: ${both.join(' and ')}.`,
+    words: (who) =>
+      isInBothPlans
+        ? `${later.item.title} on ${startInWords(later)} is in the plans of both ${earlier.weekend.name} and ${later.weekend.name} for ${who}. Keep it in one: it counts for both.`
+        : `Two flights ${earlier.isInbound ? 'out' : 'home'} for ${who}: ${both.join(' and ')}.`,
     cause: (earlier.isInbound ? landingOf : departureOf)(earlier.item),
     settlesCause: true,
     fixes: (isLaterMeant ? [earlier, later] : steps).map((step) => [takeOff(check, step, peopleIn(cases))]),

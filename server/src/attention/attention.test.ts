@@ -188,6 +188,32 @@ test('stored checks keep no deleted weekend, and no erased name', async () => {
   expect(await stored()).not.toContain('Ilka');
 });
 
+test('a rename shows at once, and only the weekends that named the person are checked before the answer', async () => {
+  const [july, october] = [await soundRound(), await soundRound('10')];
+  await july.cancel();
+  await storeChecks();
+  await office.patch(`/people/${ilka.id}`, { displayName: 'Ilka Berg' });
+  const standing = server.services.db
+    .selectFrom('storedChecks')
+    .innerJoin('weekends', 'weekends.id', 'weekendId')
+    .select('id')
+    .where('weekends.teamId', '=', office.teamId)
+    .whereRef('weekends.planStamp', '=', 'storedChecks.planStamp');
+  expect(await standing.execute()).toEqual([{ id: october.id }]);
+  expect((await lines())[0].message).toContain('Ilka Berg');
+});
+
+test('a flight that is in both plans of a double-header is one broken journey, and says so', async () => {
+  const { id } = await soundRound();
+  const next = await newWeekend(office, { startDate: '2027-07-30', endDate: '2027-08-01' });
+  const [, { type, title, from, to, startAt, endAt }] = await office.get(`/weekends/${id}/itinerary`);
+  await newItem(office, next.id, { type, title, from, to, startAt, endAt, assigneeIds: [ilka.id] });
+  const broken = (await lines()).filter(({ action }) => action === 'Fix');
+  expect(broken.map(({ message }) => message)).toContainEqual(expect.stringContaining('in the plans of both'));
+  const [first, second] = await office.get('/office/readiness');
+  expect(first.broken + second.broken).toBe(broken.length);
+});
+
 test('a weekend gets its country from its circuit or zone, unless it is given one', async () => {
   const { id, country } = await newWeekend(office);
   expect(country).toBe('GB');

@@ -4,7 +4,8 @@ import { breaksJourney, isAboutPapers, needsRebooking } from '@crew-travel/contr
 import { counted, plural } from '@crew-travel/contract/text/counts';
 import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { listPlanHolders } from '../checks/planHolders';
-import type { LineSource } from './season';
+import type { LineSource, OpenWeekend } from './season';
+import type { StoredFinding } from './storedChecks';
 
 const URGENT_MS = 7 * DAY_MS;
 /** A plan further off is still being made, so its lesser findings show only on its row. */
@@ -13,15 +14,17 @@ const CHANGE_MS = { urgent: 12 * HOUR_MS, soon: 3 * DAY_MS };
 /** So that one bad import does not bury the rest of the season. */
 const MOST_OF_ONE_WEEKEND = 4;
 
+/** A fault across two weekends is in both their checks. It is told where its fix is. */
+export function toldOnce(weekends: OpenWeekend[]): Set<StoredFinding> {
+  const all = weekends.flatMap(({ findings }) => findings);
+  return new Set(
+    groupedBy(all, ({ cause, id }) => cause ?? id).map((copies) => copies.find(({ isOwn }) => isOwn) ?? copies[0]),
+  );
+}
+
 /** A line for each broken journey, and one for all else that a near weekend's check has found. */
 export const planProblems: LineSource = ({ clock }, { weekends }) => {
-  // A fault across two weekends is in both their checks. It is told where its fix is.
-  const told = new Set(
-    groupedBy(
-      weekends.flatMap(({ findings }) => findings),
-      ({ cause, id }) => cause ?? id,
-    ).map((copies) => copies.find(({ isOwn }) => isOwn) ?? copies[0]),
-  );
+  const told = toldOnce(weekends);
   return weekends.flatMap(({ weekend: { id: weekendId }, findings: all }) => {
     const base = `/office/weekends/${weekendId}`;
     const findings = all.filter((one) => told.has(one) && !isAboutPapers(one));

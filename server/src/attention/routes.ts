@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { forOffice } from '../access/routeRules';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { toldOnce } from './planLines';
 import { seasonOf, type Season } from './season';
 import { LINE_SOURCES } from './sources';
 import { keepChecksStored } from './storedChecks';
@@ -37,12 +38,13 @@ async function listReadiness({ db }: Services, { weekends }: Season): Promise<We
     .where('inParty', '=', 1)
     .groupBy('travellers.weekendId')
     .execute();
+  const told = toldOnce(weekends);
   return weekends.map(({ weekend: { id }, counts, findings }) => ({
     weekendId: id,
     ...counts,
     confirmed: Number(receipts.find(({ weekendId }) => weekendId === id)?.count ?? 0),
     problems: findings.length,
-    broken: findings.filter(breaksJourney).length,
+    broken: findings.filter((one) => told.has(one) && breaksJourney(one)).length,
   }));
 }
 

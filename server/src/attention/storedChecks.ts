@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { neighbourhoodOf } from '@crew-travel/contract/journey/planJourneys';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import type { CheckedFinding, PlanCheck } from '../checks/findings.task';
 import { checkWeekend } from '../checks/planCheck';
 import { departedFrom } from '../people/peopleList';
@@ -134,6 +135,12 @@ export function keepChecksStored(services: Services): void {
   services.jobs.handle<string>(JOB, (teamId, signal) => {
     const store = (): Promise<void> => storeOutdated(services, teamId, signal);
     return (latest = latest.then(store, store));
+  });
+  // After an upgrade, and on each new day, the checks are done before anyone asks.
+  services.jobs.every('checkSeasons', HOUR_MS, async () => {
+    const teams = await services.db.selectFrom('weekends').select('teamId').distinct().execute();
+    for (const { teamId } of teams)
+      await inTransaction(services.db, (trx) => storeLater(services, trx, teamId, AFTER_READ_MS));
   });
   services.events.on('planChanged', (trx, { after }) =>
     storeLater(services, trx, after.weekend.teamId, AFTER_EDIT_MS),

@@ -10,11 +10,11 @@ import { eraseExpenses } from '../expenses/expenseRows';
 import { eraseFiles } from '../files/attachments';
 import { erasePapers } from '../papers/paperStore';
 import { deactivatePerson } from '../people/peopleEdits';
+import { stampNames } from '../people/stampNames';
 import { changePlan } from '../plan/changePlan';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
-import { stampPlans } from '../platform/teamLock';
 import { eraseSharingMarks } from '../rooms/sharingStore';
 import { eraseFirstAnswers } from '../submissions/writeOnce';
 
@@ -91,8 +91,7 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
     })
     .where('id', '=', id)
     .execute();
-  await stampPlans(trx, user.teamId);
-  await trx.deleteFrom('storedChecks').where('teamId', '=', user.teamId).execute();
+  await stampNames(trx, user.teamId, [user.displayName]);
   await takeOffEveryPlan(services, trx, user);
   await eraseTickets(trx, user);
   await eraseFromChat(services, trx, id);

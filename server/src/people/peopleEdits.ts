@@ -8,9 +8,10 @@ import { afterCommit, inTransaction, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
-import { lockTeam, stampPlans } from '../platform/teamLock';
+import { lockTeam } from '../platform/teamLock';
 import { hintFellowTravellers, hintOffice, hintPeople } from '../realtime/hints';
 import { accountRoom, officeRoom } from '../realtime/rooms';
+import { stampNames } from './stampNames';
 
 type User = Tables['users'];
 
@@ -109,8 +110,9 @@ export async function editPeople(
   edits: { user: User; edit: PersonEdit }[],
 ): Promise<void> {
   for (const { user, edit } of edits) await storeEdit(services, trx, user, edit);
-  const renamed = edits.find(({ user, edit }) => edit.displayName && edit.displayName !== user.displayName);
-  if (renamed) await stampPlans(trx, renamed.user.teamId);
+  const renamed = edits.filter(({ user, edit }) => edit.displayName && edit.displayName !== user.displayName);
+  const formerNames = renamed.map(({ user }) => user.displayName);
+  if (renamed[0]) await stampNames(trx, renamed[0].user.teamId, formerNames);
   const userIds = edits.map(({ user }) => user.id);
   await hintPeople(services, trx, userIds, { topic: 'account' });
   await hintFellowTravellers(services, trx, userIds);
