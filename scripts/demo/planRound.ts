@@ -3,6 +3,7 @@ import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { HOTEL_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { addDays } from '@crew-travel/contract/time/time';
 import { editPlan, newWeekend } from '../../server/testing/testTeam';
+import { carsOf } from './roundCars';
 import { itemsOf, type Week } from './roundItems';
 import type { Round } from './rounds';
 import type { Team } from './team';
@@ -50,6 +51,6 @@ export async function planRound(
   const { id } = await newWeekend(office, { name, venue, timezone, ...dates, dutyPhone: '+44 7700 900100' });
   const week = { round, groups: idsByGroup, day };
   const items = itemsOf(week).sort((a, b) => Date.parse(a.start.at) - Date.parse(b.start.at));
-  await editPlan(office, id, (plan) => ({ ...plan, items, ...roomingOf(week) }));
+  await editPlan(office, id, (plan) => ({ ...plan, items, vehicles: carsOf(week), ...roomingOf(week) }));
   return { ...week, id, items };
 }

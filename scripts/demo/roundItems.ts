@@ -14,6 +14,11 @@ export interface Week {
   day: (days: number) => string;
 }
 
+export const IN_HIRE_CARS = ['Hospitality', 'Media'] as const;
+
+const withNoCar = ({ groups }: Week, people: string[]): string[] =>
+  people.filter((id) => !IN_HIRE_CARS.some((group) => groups[group].includes(id)));
+
 const MINUTES_TO_GET_OUT = 75;
 const MINUTES_AT_AIRPORT = 150;
 
@@ -70,7 +75,7 @@ function travel(week: Week, way: 'out' | 'home', people: string[], legs: Leg[]):
   const edge = isOut ? 'end' : 'start';
   const minutes = isOut ? MINUTES_TO_GET_OUT : -MINUTES_AT_AIRPORT - minutesToAirport;
   const startMs = Date.parse(flight[edge]!.at) + minutes * MINUTE_MS;
-  const ride = itemOf(week, people, {
+  const ride = itemOf(week, withNoCar(week, people), {
     type: 'transfer',
     title: isOut ? 'Airport to hotel' : 'Hotel to airport',
     location: isOut ? 'Arrivals hall' : hotel.name,
@@ -88,7 +93,7 @@ function trackDay(week: Week, day: number, sessions: (typeof SESSIONS)[number]):
   const { Drivers: drivers, Engineers: engineers, Media: media } = groups;
   const garage = [groups['Car 7 mechanics'], groups['Car 8 mechanics'], groups['Tyres and trucks']];
   const isEvent = sessions.length > 0;
-  const vans = [...garage, engineers, [...groups.Hospitality, ...media], ...(isEvent ? [drivers] : [])];
+  const vans = [...garage, engineers, ...(isEvent ? [drivers] : [])];
   const add = (
     people: string[],
     title: string,
@@ -144,7 +149,7 @@ export function itemsOf(week: Week): PlanItem[] {
     if (!legs?.drivers) return legs ? travel(week, way, everyone, [legs.crew]) : [];
     return [...travel(week, way, crew, [legs.crew]), ...travel(week, way, groups.Drivers, legs.drivers)];
   });
-  const coach = itemOf(week, everyone, {
+  const coach = itemOf(week, withNoCar(week, everyone), {
     ...{
       type: 'transfer',
       title: `Coach to ${round.hotel.name}`,
