@@ -11,7 +11,7 @@ import {
   screenshot,
   test,
 } from './support';
-import { addGroup, boardRow, button, dialog, field } from './support/board';
+import { addGroup, boardPath, boardRow, button, dialog, field, livePlan } from './support/board';
 
 test.use(LAPTOP);
 
@@ -128,4 +128,36 @@ test('on Monday a cancelled flight leads the list, and the sidebar stays through
   await screenshot(page, 'season-home-phone');
   await button(page, 'Show all 5').click();
   await expect(lines).toHaveCount(5);
+});
+
+test('a plan is copied to the calendar’s next round, and a swap leads on to it', async ({ device, office }) => {
+  const [tom, nia] = await addGroup(office, 'Mechanics', ['Tom Berg', 'Nia Holt']);
+  const round = (name: string, timezone: string, day: number) =>
+    newWeekend(office, { name, venue: name, timezone, startDate: inDays(day), endDate: inDays(day + 2) });
+  const [first, second] = [await round('Sakhir', 'Asia/Bahrain', 20), await round('Yas Marina', 'Asia/Dubai', 27)];
+  await newItem(office, first.id, { startAt: `${inDays(20)}T06:40`, assigneeIds: [tom!] });
+  const page = await device.signIn(office, `${boardPath(first.id)}/copy`);
+
+  await button(page, /^Copy to/).click();
+  await button(dialog(page), /^Yas Marina/).click();
+  await screenshot(page, 'season-copy');
+  await button(page, 'Copy as a draft').click();
+  await expect(boardRow(page, 'Lobby call')).toBeVisible();
+  await button(page, 'Review and publish').click();
+  await button(page, 'Publish to 1 person').click();
+  await expect
+    .poll(async () => (await livePlan(office, second.id)).items)
+    .toMatchObject([{ start: { wall: `${inDays(27)}T06:40`, zone: 'Asia/Dubai' } }]);
+  expect(await office.get('/weekends')).toHaveLength(2);
+
+  await page.goto(`${boardPath(first.id)}/swap?personId=${tom}&substituteId=${nia}`);
+  await button(page, 'Swap').click();
+  await expect(page.getByText('Tom Berg is still in the live plan of Yas Marina.')).toBeVisible();
+  await screenshot(page, 'season-swap');
+  await button(page, 'Swap there too').click();
+  await button(page, 'Swap').click();
+  await expect.poll(async () => (await livePlan(office, second.id)).items).toMatchObject([{ assigneeIds: [nia] }]);
+
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await expect(button(page, 'Cars')).toHaveAttribute('title', 'Cars');
 });

@@ -5,11 +5,11 @@ import { SwapForm } from '@/components/office/weekendTools/SwapForm';
 
 export default function OfficeSwapScreen({
   route,
-}: StaticScreenProps<{ weekendId: string; personId?: string }>): ReactElement {
-  const { weekendId, personId } = route.params;
+}: StaticScreenProps<{ weekendId: string; personId?: string; substituteId?: string }>): ReactElement {
+  const { weekendId, personId: leaverId, substituteId } = route.params;
   return (
     <PlanFrame weekendId={weekendId} title="Swap a person">
-      {(office) => <SwapForm office={office} personId={personId} />}
+      {(office) => <SwapForm office={office} initial={{ leaverId, substituteId }} />}
     </PlanFrame>
   );
 }

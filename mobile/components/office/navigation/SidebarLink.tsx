@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, StatusChip, Tappable } from '@/components/core';
 import { measure, radius, space, usePalette } from '@/theme';
 import type { Place } from './places';
+import { tooltip } from './tooltip';
 import { labelWithCount } from './useWaiting';
 
 interface Props {
@@ -22,6 +23,7 @@ export function SidebarLink({ place, look, count = 0, isCurrent, onPress }: Prop
       aria-label={labelWithCount(place, count)}
       aria-current={isCurrent ? 'page' : undefined}
       onPress={onPress}
+      {...tooltip(look === 'icon' ? place.label : '')}
       style={[styles.link, styles[look], isCurrent && { backgroundColor: palette.ink }]}
     >
       <Icon name={place.icon} size={look === 'row' ? 17 : 20} tone={tone} />

@@ -2,7 +2,7 @@ import { recordCount } from '@crew-travel/contract/plan/planRecords';
 import { addDays } from '@crew-travel/contract/time/time';
 import { weekendCopySchema, type Weekend } from '@crew-travel/contract/plan/weekends';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Notice, TextField } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { VenueField } from '@/components/office/fields/VenueField';
@@ -13,6 +13,8 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
 import { dateText } from '@/lib/time/formats';
+import { CopyIntoWeekend } from './CopyIntoWeekend';
+import { CopyTargetField } from './CopyTargetField';
 
 export function CopyForm({ source }: { source: Weekend }): ReactElement {
   const navigation = useNavigation();
@@ -27,17 +29,18 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
   });
 
   const { release } = useUnsavedGuard(form.dirty);
+  const [targetId, setTargetId] = useState('');
+  function openCopy(weekendId: string): void {
+    release();
+    navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId }));
+    showToast(
+      isEmpty
+        ? 'The weekend is made. There was no plan to copy.'
+        : 'Copied into a draft. Nobody sees it until you publish.',
+    );
+  }
   const submit = () =>
-    form.submit(weekendCopySchema, async (details) => {
-      const { id } = await copy(source.id, details);
-      release();
-      navigation.dispatch(StackActions.replace('OfficeBoard', { weekendId: id }));
-      showToast(
-        isEmpty
-          ? 'The weekend is made. There was no plan to copy.'
-          : 'Copied into a draft. Nobody sees it until you publish.',
-      );
-    });
+    form.submit(weekendCopySchema, async (details) => openCopy((await copy(source.id, details)).id));
 
   return (
     <>
@@ -53,6 +56,8 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
         />
       )}
       {office?.draft[0] && <Notice tone="amber" message="The copy includes the edits in your draft." />}
+      {!isEmpty && <CopyTargetField sourceId={source.id} value={targetId} onChange={setTargetId} />}
+      {office && targetId ? <CopyIntoWeekend source={office} weekendId={targetId} onCopied={openCopy} /> : <>
       <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
       <VenueField
         {...form.text('venue')}
@@ -67,7 +72,7 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
       />
       <ZoneField label="Time zone" on={form.values.startDate} {...form.choice('timezone')} />
       {form.problem && <Notice tone="red" message={form.problem} />}
-      <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} />
+      <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} /></>}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { refuseFields } from '@/lib/forms/faults';
 import type { OfficeView } from '@/lib/office/officeView';
 import { readSwap, type SwapChoices, type SwapReading } from '@/lib/office/swapReading';
+import { SwapNextDoor } from './SwapNextDoor';
 import { TicketsToReissue } from './TicketsToReissue';
 
 const SPANS = [
@@ -17,14 +18,18 @@ const SPANS = [
   { value: 'since', label: 'From a time on' },
 ] as const;
 
-export function SwapForm({ office, personId }: { office: OfficeView; personId?: string }): ReactElement {
+interface Props {
+  office: OfficeView;
+  initial: Pick<SwapChoices, 'leaverId' | 'substituteId'>;
+}
+
+export function SwapForm({ office, initial }: Props): ReactElement {
   const { plan, people, nameOf, drafting, partyIds: party } = office;
   const navigation = useNavigation();
   const { submit, busy } = usePlanWriter(plan.weekend.id);
   const form = useCheckedForm<SwapChoices>(
     {
-      leaverId: personId,
-      substituteId: undefined,
+      ...initial,
       span: 'whole',
       date: plan.weekend.startDate,
       clock: '00:00',
@@ -63,6 +68,7 @@ export function SwapForm({ office, personId }: { office: OfficeView; personId?: 
       <>
         <Notice tone="green" message={`Handed over from ${handover}${drafting ? ', in your draft' : ''}.`} />
         <TicketsToReissue tickets={doneTickets} handover={handover} />
+        {leaverId && <SwapNextDoor weekend={plan.weekend} leaverId={leaverId} leaverName={nameOf(leaverId)} substituteId={substituteId} />}
         <ActionButton label="Done" onPress={() => navigation.goBack()} />
       </>
     );
