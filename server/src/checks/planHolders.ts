@@ -1,6 +1,5 @@
 import { nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
-import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import { byDisplayName } from '@crew-travel/contract/people/names';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
@@ -9,9 +8,9 @@ import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { liveLinks } from '../handouts/personalLinks';
 import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
-import { changeLogOf } from '../plan/revisions';
 import type { Services } from '../platform/services';
-import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
+import { mapYielding } from '../platform/yieldToRequests';
+import { unconfirmedChangesOf } from './unconfirmedChanges';
 
 /** Sorts what is still to come first, soonest on top, and then what is already past. */
 function urgency(at: string | undefined, now: string): string {
@@ -52,12 +51,7 @@ export async function listPlanHolders(
     ])
     .where('deactivatedAt', 'is', null)
     .execute();
-  const changesOf = new Map<string, EntryChange[]>();
-  for (const { userId, revision, acknowledgedRevision } of people) {
-    const since = acknowledgedRevision ?? 0;
-    if (since < revision) changesOf.set(userId, netChanges(await changeLogOf(db, weekendId, userId, since)));
-    await yieldToRequests();
-  }
+  const changesOf = await unconfirmedChangesOf(services, weekendId, people);
   const nameOf = await namerOfTeam(db, teamId);
   const reach = await reachOf(
     services,
