@@ -130,11 +130,17 @@ test('on Monday a cancelled flight leads the list, and the sidebar stays through
   await expect(lines).toHaveCount(5);
 });
 
-test('a plan is copied to the calendar’s next round, and a swap leads on to it', async ({ device, office }) => {
+test('a plan is copied to the calendar’s next round, and a swap leads on to it', async ({
+  device,
+  office,
+}) => {
   const [tom, nia] = await addGroup(office, 'Mechanics', ['Tom Berg', 'Nia Holt']);
   const round = (name: string, timezone: string, day: number) =>
     newWeekend(office, { name, venue: name, timezone, startDate: inDays(day), endDate: inDays(day + 2) });
-  const [first, second] = [await round('Sakhir', 'Asia/Bahrain', 20), await round('Yas Marina', 'Asia/Dubai', 27)];
+  const [first, second] = [
+    await round('Sakhir', 'Asia/Bahrain', 20),
+    await round('Yas Marina', 'Asia/Dubai', 27),
+  ];
   await newItem(office, first.id, { startAt: `${inDays(20)}T06:40`, assigneeIds: [tom!] });
   const page = await device.signIn(office, `${boardPath(first.id)}/copy`);
 
@@ -156,7 +162,9 @@ test('a plan is copied to the calendar’s next round, and a swap leads on to it
   await screenshot(page, 'season-swap');
   await button(page, 'Swap there too').click();
   await button(page, 'Swap').click();
-  await expect.poll(async () => (await livePlan(office, second.id)).items).toMatchObject([{ assigneeIds: [nia] }]);
+  await expect
+    .poll(async () => (await livePlan(office, second.id)).items)
+    .toMatchObject([{ assigneeIds: [nia] }]);
 
   await page.setViewportSize({ width: 1000, height: 700 });
   await expect(button(page, 'Cars')).toHaveAttribute('title', 'Cars');

@@ -88,7 +88,10 @@ function faultsOf(vehicle: PlanVehicle, knowledge: Knowledge): Fault[] {
   const { id, name, seats, driverIds, pickUp } = vehicle;
   const about = { userIds: aboard(vehicle), vehicleIds: [id] };
   const count = about.userIds.length;
-  const faults = SIDES.flatMap((side) => [...misfits(vehicle, side, knowledge), ...missedHandover(vehicle, side, knowledge)]);
+  const faults = SIDES.flatMap((side) => [
+    ...misfits(vehicle, side, knowledge),
+    ...missedHandover(vehicle, side, knowledge),
+  ]);
   if (count > seats)
     faults.push({
       ...about,

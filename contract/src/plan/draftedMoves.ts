@@ -35,6 +35,9 @@ export function draftMovingAll(draft: ChangeSet[], before: Plan, after: Plan): C
     if (!changesFirstDay(step)) return [...earlier, step];
     const operations = earlier.flatMap((one) => one.operations);
     const drafted = (plan: Plan): Plan => applyOperations(plan, operations, { overwrite: true }).plan;
-    return [...earlier, { ...step, operations: moveRedone(step.operations, drafted(before), drafted(after)) }];
+    return [
+      ...earlier,
+      { ...step, operations: moveRedone(step.operations, drafted(before), drafted(after)) },
+    ];
   }, []);
 }

@@ -72,7 +72,11 @@ export function seatEntries(
 }
 
 /** Someone's change log, less the references of the cars that they no longer drive. */
-export function withoutFormerHires(changeLog: Revision[], vehicles: PlanVehicle[], userId: string): Revision[] {
+export function withoutFormerHires(
+  changeLog: Revision[],
+  vehicles: PlanVehicle[],
+  userId: string,
+): Revision[] {
   const driven = vehicles.filter(({ driverIds }) => driverIds.includes(userId));
   const isFormerHire = ({ id, car, vehicle, bookingRef }: Entry): boolean =>
     Boolean(bookingRef && (car ?? id.endsWith('-pickUp'))) &&

@@ -11,12 +11,14 @@ import { SeasonFigures } from '@/components/office/home/SeasonFigures';
 import { ServiceNotices } from '@/components/office/home/ServiceNotices';
 import { TeamLinks } from '@/components/office/home/TeamLinks';
 import { useAccount } from '@/hooks/session/useAccount';
+import { useAttention } from '@/hooks/api/useAttention';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { space } from '@/theme';
 
 export default function OfficeHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const wide = useIsWide();
+  const hasLines = Boolean(useAttention().data?.length);
   const { team } = useAccount();
 
   return (
@@ -32,8 +34,9 @@ export default function OfficeHomeScreen(): ReactElement {
       <SeasonFigures />
       <View style={wide ? styles.desk : styles.column}>
         <View style={[styles.column, wide && styles.half]}>
-          <FirstSteps />
+          {!hasLines && <FirstSteps />}
           <NeedsYou />
+          {hasLines && <FirstSteps />}
           {wide ? <ServiceNotices /> : <TeamLinks />}
         </View>
         <View style={[styles.column, wide && styles.half]}>

@@ -209,7 +209,9 @@ test('a flight that is in both plans of a double-header is one broken journey, a
   const [, { type, title, from, to, startAt, endAt }] = await office.get(`/weekends/${id}/itinerary`);
   await newItem(office, next.id, { type, title, from, to, startAt, endAt, assigneeIds: [ilka.id] });
   const broken = (await lines()).filter(({ action }) => action === 'Fix');
-  expect(broken.map(({ message }) => message)).toContainEqual(expect.stringContaining('in the plans of both'));
+  expect(broken.map(({ message }) => message)).toContainEqual(
+    expect.stringContaining('in the plans of both'),
+  );
   const [first, second] = await office.get('/office/readiness');
   expect(first.broken + second.broken).toBe(broken.length);
 });

@@ -18,7 +18,9 @@ const MOST_OF_ONE_WEEKEND = 4;
 export function toldOnce(weekends: OpenWeekend[]): Set<StoredFinding> {
   const all = weekends.flatMap(({ findings }) => findings);
   return new Set(
-    groupedBy(all, ({ cause, id }) => cause ?? id).map((copies) => copies.find(({ isOwn }) => isOwn) ?? copies[0]),
+    groupedBy(all, ({ cause, id }) => cause ?? id).map(
+      (copies) => copies.find(({ isOwn }) => isOwn) ?? copies[0],
+    ),
   );
 }
 

@@ -32,7 +32,8 @@ export async function unconfirmedChangesOf(
     const since = acknowledgedRevision ?? 0;
     if (since >= revision) continue;
     const key = [weekendId, userId, since, shownTo.get(userId)].join(' ');
-    const fold = async (): Promise<EntryChange[]> => netChanges(await changeLogOf(db, weekendId, userId, since));
+    const fold = async (): Promise<EntryChange[]> =>
+      netChanges(await changeLogOf(db, weekendId, userId, since));
     changesOf.set(userId, await cachedChanges(services, key, revision, fold));
     await yieldToRequests();
   }

@@ -109,8 +109,17 @@ test('a ride waits for a late flight on shared pages too, unless some on it are 
 test('the schedule has people check in after they land, and out before they fly', async () => {
   const { base, flight, coach, add } = await paperWeekend(office);
   await office.delete(`${base}/itinerary/${coach.id}`);
-  await office.patch(`${base}/itinerary/${flight.id}`, { startAt: '2027-07-01T18:00', endAt: '2027-07-01T21:00' });
-  await add({ type: 'flight', title: 'Milan to London', from: 'LIN', to: 'LHR', startAt: '2027-07-05T07:00' });
+  await office.patch(`${base}/itinerary/${flight.id}`, {
+    startAt: '2027-07-01T18:00',
+    endAt: '2027-07-01T21:00',
+  });
+  await add({
+    type: 'flight',
+    title: 'Milan to London',
+    from: 'LIN',
+    to: 'LHR',
+    startAt: '2027-07-05T07:00',
+  });
   expect(wordsOn(await office.get(`${base}/print/schedule`))).toMatch(
     /London to Milan.*Check in at.*Check out of.*Milan to London/,
   );

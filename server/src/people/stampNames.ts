@@ -5,11 +5,7 @@ import { lockTeam, stampPlans } from '../platform/teamLock';
  * Voids what is cached of a team's plans, after a rename or an erasure. Checking a season again takes
  * seconds, so a weekend's stored check stands unless it holds a former name.
  */
-export async function stampNames(
-  trx: Trx,
-  teamId: string,
-  formerNames: string[],
-): Promise<void> {
+export async function stampNames(trx: Trx, teamId: string, formerNames: string[]): Promise<void> {
   await lockTeam(trx, teamId);
   const current = await trx
     .selectFrom('storedChecks')

@@ -57,22 +57,27 @@ export function CopyForm({ source }: { source: Weekend }): ReactElement {
       )}
       {office?.draft[0] && <Notice tone="amber" message="The copy includes the edits in your draft." />}
       {!isEmpty && <CopyTargetField sourceId={source.id} value={targetId} onChange={setTargetId} />}
-      {office && targetId ? <CopyIntoWeekend source={office} weekendId={targetId} onCopied={openCopy} /> : <>
-      <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
-      <VenueField
-        {...form.text('venue')}
-        onLocate={({ timezone }) => form.change({ timezone })}
-        onSubmit={submit}
-      />
-      <DateField
-        label="First day"
-        hint={`In place of ${dateText(source.startDate)}. The other days move with it.`}
-        near={source.startDate}
-        {...form.choice('startDate')}
-      />
-      <ZoneField label="Time zone" on={form.values.startDate} {...form.choice('timezone')} />
-      {form.problem && <Notice tone="red" message={form.problem} />}
-      <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} /></>}
+      {office && targetId ? (
+        <CopyIntoWeekend source={office} weekendId={targetId} onCopied={openCopy} />
+      ) : (
+        <>
+          <TextField label="Name" {...form.text('name')} onSubmitEditing={submit} />
+          <VenueField
+            {...form.text('venue')}
+            onLocate={({ timezone }) => form.change({ timezone })}
+            onSubmit={submit}
+          />
+          <DateField
+            label="First day"
+            hint={`In place of ${dateText(source.startDate)}. The other days move with it.`}
+            near={source.startDate}
+            {...form.choice('startDate')}
+          />
+          <ZoneField label="Time zone" on={form.values.startDate} {...form.choice('timezone')} />
+          {form.problem && <Notice tone="red" message={form.problem} />}
+          <ActionButton label="Copy as a draft" busy={form.busy} onPress={submit} />
+        </>
+      )}
     </>
   );
 }

@@ -68,7 +68,14 @@ export function SwapForm({ office, initial }: Props): ReactElement {
       <>
         <Notice tone="green" message={`Handed over from ${handover}${drafting ? ', in your draft' : ''}.`} />
         <TicketsToReissue tickets={doneTickets} handover={handover} />
-        {leaverId && <SwapNextDoor weekend={plan.weekend} leaverId={leaverId} leaverName={nameOf(leaverId)} substituteId={substituteId} />}
+        {leaverId && (
+          <SwapNextDoor
+            weekend={plan.weekend}
+            leaverId={leaverId}
+            leaverName={nameOf(leaverId)}
+            substituteId={substituteId}
+          />
+        )}
         <ActionButton label="Done" onPress={() => navigation.goBack()} />
       </>
     );

@@ -35,7 +35,9 @@ export function SwapNextDoor({ weekend, leaverId, leaverName, substituteId }: Pr
         action={{
           label: 'Swap there too',
           onPress: () =>
-            navigation.dispatch(StackActions.push('OfficeSwap', { weekendId, personId: leaverId, substituteId })),
+            navigation.dispatch(
+              StackActions.push('OfficeSwap', { weekendId, personId: leaverId, substituteId }),
+            ),
         }}
       />
     ));
