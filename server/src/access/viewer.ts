@@ -52,12 +52,15 @@ async function signedInViewer(services: Services, token: unknown): Promise<Viewe
   const lifeLeftMs = session ? Date.parse(session.expiresAt) - clock.nowMs() : 0;
   if (!session || lifeLeftMs <= 0) throw new Refusal(401, SESSION_EXPIRED, 'Sign in to continue.');
   if (lifeLeftMs < SESSION_LIFE_MS - DAY_MS) {
-    const renewal = db.updateTable('sessions').set({ expiresAt: clock.instant(SESSION_LIFE_MS) });
     // Reading a plan must still work when the disk is full.
-    await renewal
+    const renewal = db
+      .updateTable('sessions')
+      .set({ expiresAt: clock.instant(SESSION_LIFE_MS) })
       .where('id', '=', sessionId)
       .execute()
       .catch(() => undefined);
+    // SQLite has one writer, so the day's first read would wait for anyone's long write.
+    if (services.config.databaseUrl) await renewal;
   }
   const { userId, teamId, role, stamp, receiptStamp } = session;
   return {

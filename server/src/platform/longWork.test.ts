@@ -1,3 +1,4 @@
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
@@ -17,6 +18,8 @@ test('a phone reads its plan for the first time, as last committed, while a long
     (await ilka.get(`/weekends/${id}/trip`)).weekend.name,
     (await ilka.get('/weekends'))[0].name,
   ];
+  // Her session is then due to be renewed, which is a write.
+  server.passTime(2 * DAY_MS);
 
   await inTransaction(server.services.db, async (trx) => {
     await stampPlans(trx, office.teamId, id);
