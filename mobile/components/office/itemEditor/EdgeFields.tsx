@@ -1,4 +1,5 @@
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
+import { readTypedTime } from '@crew-travel/contract/time/typedClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, ChoiceField, Cluster, Note, TimeField } from '@/components/core';
@@ -56,6 +57,8 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
     ? `${placeOfZone(where.zone)}, ${offsetLabel(at, where.zone)}`
     : 'Choose the time zone';
   const timeError = errors[`${edge}At`];
+  // A missing time is marked on its field. Other faults are sentences, and get the whole width.
+  const hasTime = readTypedTime(form[edge].time) !== null;
 
   return (
     <View style={styles.edge}>
@@ -81,11 +84,12 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
           <TimeField
             label={`${name} time`}
             value={form[edge].time}
+            error={hasTime ? undefined : timeError}
             onSubmitEditing={onSubmit}
             onChange={(time) => set({ time })}
           />
         </FieldPair>
-        {timeError && twice.length === 0 && (
+        {timeError && hasTime && twice.length === 0 && (
           <AppText variant="note" tone="red" role="alert" style={styles.error}>
             {timeError}
           </AppText>
