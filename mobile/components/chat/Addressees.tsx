@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, IconButton } from '@/components/core';
+import { Chip, IconButton, Note } from '@/components/core';
 import type { UnsentText } from '@/hooks/chat/useUnsentText';
 import { useActing } from '@/hooks/session/useActing';
 import type { ReplyTarget } from '@/lib/chat/messageWords';
@@ -66,9 +66,9 @@ export function Addressees({ unsent, onChange }: Props): ReactElement {
               onPress={() => onChange({ ...unsent, toOffice: !toOffice, about: undefined })}
             />
           )}
-          <AppText aria-live="polite" variant="note" tone="quiet" style={styles.note}>
+          <Note aria-live="polite" style={styles.note}>
             {isPrivate ? `Only ${asker} and the office read this.` : others}
-          </AppText>
+          </Note>
         </View>
       )}
     </>

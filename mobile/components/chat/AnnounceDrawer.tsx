@@ -2,10 +2,11 @@ import type { Announcement } from '@crew-travel/contract/chat/chat';
 import { isBlank, MAX_MESSAGE_LENGTH, messageLength } from '@crew-travel/contract/chat/chatRules';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionButton, ChoiceField, Notice, Drawer, SwitchRow, TextField } from '@/components/core';
 import { usePublishedPlan } from '@/hooks/api/useChat';
 import { useNow } from '@/hooks/ui/useNow';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { ItemChoice } from './ItemChoice';
 
 const EVERYONE = 'everyone';
@@ -36,10 +37,8 @@ function textError(text: string): string | undefined {
 export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose }: Props): ReactElement {
   const { plan, error } = usePublishedPlan(weekendId);
   const items = comingFirst(plan?.items ?? [], useNow());
-  const [audience, setAudience] = useState(EVERYONE);
-  const [itemId, setItemId] = useState<string>();
-  const [cardChoice, setCardChoice] = useState<boolean>();
-  const [tried, setTried] = useState(false);
+  const form = useCheckedForm({ text, audience: EVERYONE, itemId: '', cardChoice: null as boolean | null });
+  const { audience, itemId, cardChoice } = form.values;
   const item = items.find(({ id }) => id === itemId);
   const withCard = cardChoice ?? audience === ONE_ITEM;
   const needsItem = withCard || audience === ONE_ITEM;
@@ -52,16 +51,13 @@ export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose 
     ...(hotels ?? []).map(({ id, name }) => ({ value: id, label: name, icon: 'bed' as const })),
   ];
 
-  function send(): void {
-    setTried(true);
-    if (textError(text) || (needsItem && !item)) return;
-    const card = withCard ? { itemId } : {};
-    if (audience === EVERYONE) return onSend(card);
-    onSend({
-      ...card,
-      to: item && audience === ONE_ITEM ? { kind: 'item', id: item.id } : { kind: 'hotel', id: audience },
-    });
+  function read(): Announcement {
+    const to: Announcement['to'] =
+      audience === ONE_ITEM ? { kind: 'item', id: itemId } : { kind: 'hotel', id: audience };
+    return { ...(withCard && { itemId }), ...(audience !== EVERYONE && { to }) };
   }
+  const missing = { text: textError(text), itemId: needsItem && !item ? 'Choose the item.' : undefined };
+  const send = () => form.submit(read, onSend, missing);
 
   return (
     <Drawer
@@ -74,15 +70,14 @@ export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose 
         multiline
         label="Announcement"
         hint="It stays pinned for each person until they tap “Got it”."
-        error={tried ? textError(text) : undefined}
+        error={form.errors.text && missing.text}
         value={text}
         onChangeText={onChangeText}
       />
       <ChoiceField
         label="To"
         options={audiences}
-        value={audience}
-        onChange={setAudience}
+        {...form.choice('audience')}
         hint={audience === EVERYONE ? undefined : 'Only they and the office see it and its replies.'}
       />
       {!plan && error && (
@@ -92,8 +87,8 @@ export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose 
         <SwitchRow
           label="Show an item as a card"
           detail="Its people always see its current time."
+          {...form.choice('cardChoice')}
           value={withCard}
-          onChange={setCardChoice}
         />
       )}
       {needsItem && (
@@ -101,8 +96,8 @@ export function AnnounceDrawer({ weekendId, text, onChangeText, onSend, onClose 
           label="Item"
           items={items}
           chosen={item}
-          error={tried && !item ? 'Choose the item.' : undefined}
-          onChange={setItemId}
+          error={form.errors.itemId}
+          onChange={(id = '') => form.change({ itemId: id })}
         />
       )}
     </Drawer>

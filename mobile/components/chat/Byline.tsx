@@ -2,7 +2,7 @@ import type { Message } from '@crew-travel/contract/chat/chat';
 import { senderLabel } from '@crew-travel/contract/chat/chatRules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, StatusChip } from '@/components/core';
+import { AppText, Note, StatusChip } from '@/components/core';
 import { messageTimeText } from '@/lib/chat/messageWords';
 import { bubbleStyles } from './bubbleStyles';
 import { useThreadSetting } from './threadContext';
@@ -17,9 +17,7 @@ export function Byline({ message, own = false }: { message: Message; own?: boole
         {messageTimeText(message, zone)}
       </AppText>
       {message.kind === 'text' && message.audienceName !== null && (
-        <AppText variant="note" tone="quiet">
-          Only to {message.audienceName}
-        </AppText>
+        <Note>Only to {message.audienceName}</Note>
       )}
       {message.toOffice && (
         <StatusChip icon="lock-closed" label={message.question ? 'To the office' : 'Private'} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Initials } from '@/components/core';
+import { Initials, Note } from '@/components/core';
 import { DELETED_WORDS } from '@/lib/chat/messageWords';
 import type { MessageRow } from '@/lib/chat/threadRows';
 import { space, usePalette } from '@/theme';
@@ -29,9 +29,7 @@ export function CrewMessage({ row: { message, own, leads } }: { row: MessageRow 
         {leads && <Byline message={message} own={own} />}
         {message.deleted ? (
           <View style={[shape, { borderColor: palette.rule }]}>
-            <AppText variant="note" tone="quiet">
-              {DELETED_WORDS}
-            </AppText>
+            <Note>{DELETED_WORDS}</Note>
           </View>
         ) : (
           <MessagePress message={message} style={[shape, fill]}>

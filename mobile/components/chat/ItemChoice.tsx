@@ -2,7 +2,7 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, FieldShell, ListRow, RowGroup, SearchField } from '@/components/core';
+import { ActionButton, FieldShell, ListRow, Note, RowGroup, SearchField } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { instantText } from '@/lib/time/formats';
 
@@ -44,9 +44,7 @@ export function ItemChoice({ label, items, chosen, error, onChange }: Props): Re
           )}
         </RowGroup>
       ) : (
-        <AppText variant="note" tone="quiet">
-          No published item with people on it matches.
-        </AppText>
+        <Note>No published item with people on it matches.</Note>
       )}
     </FieldShell>
   );

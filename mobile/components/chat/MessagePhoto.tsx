@@ -3,7 +3,7 @@ import { senderLabel } from '@crew-travel/contract/chat/chatRules';
 import { Image } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Tappable } from '@/components/core';
+import { Icon, Note, Tappable } from '@/components/core';
 import { useFile, type FileSource } from '@/hooks/api/useFiles';
 import { endpoints } from '@/lib/api/endpoints';
 import { isOffline } from '@/lib/api/errors';
@@ -28,9 +28,9 @@ export function Thumbnail({ source }: { source: FileSource }): ReactElement {
       ) : (
         <>
           <Icon name="image" size={24} tone="quiet" />
-          <AppText variant="note" tone="quiet">
+          <Note>
             {!error ? 'Loading the photo' : isOffline(error) ? 'Needs a connection' : 'Could not be loaded'}
-          </AppText>
+          </Note>
         </>
       )}
     </View>

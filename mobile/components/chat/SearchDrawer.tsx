@@ -9,12 +9,13 @@ import {
   ActionButton,
   AppText,
   Divider,
+  Drawer,
   EmptyState,
   ListRow,
   LoadingState,
+  Note,
   Notice,
   SearchField,
-  Drawer,
 } from '@/components/core';
 import { ListCell } from '@/components/core/ListCell';
 import { useThreadSearch } from '@/hooks/api/useChat';
@@ -86,9 +87,9 @@ export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Pro
       {data && error && <Notice tone="red" message={errorWords(error)} />}
       {data && found && found.length > 0 && (
         <View style={styles.count}>
-          <AppText aria-live="polite" variant="note" tone="quiet">
+          <Note aria-live="polite">
             {hasNextPage ? `The newest ${found.length} matches` : counted(found.length, 'match', 'matches')}
-          </AppText>
+          </Note>
           {hasNextPage && (
             <ActionButton
               compact

@@ -17,6 +17,7 @@ import {
 import { doneSchema, idParamsSchema } from '@crew-travel/contract/common/schemas';
 import { remindedSchema } from '@crew-travel/contract/notifications/reach';
 import { z } from 'zod';
+import { forOffice, forPerson } from '../access/routeRules';
 import { requireWeekend } from '../access/scope';
 import { shareFilesBy } from '../files/attachments';
 import { DONE, type Api } from '../platform/api';
@@ -35,8 +36,6 @@ import { readerOf, rosterOf } from './readers';
 import { catchUp, markRead, setMuted, unreadCounts } from './readState';
 import { serveChatSocket } from './socketEvents';
 
-const person = { access: 'person' } as const;
-const office = { access: 'office' } as const;
 const ofThread = { params: idParamsSchema, response: { 200: doneSchema } };
 const ofMessage = { params: messageParamsSchema, response: { 200: doneSchema } };
 
@@ -44,15 +43,12 @@ function addMessageRoutes(api: Api, services: Services): void {
   const { db } = services;
   api.get(
     '/weekends/:id/messages',
-    {
-      config: person,
-      schema: {
-        ...ofThread,
-        summary: 'A page of the thread, in order',
-        querystring: pageQuerySchema,
-        response: { 200: z.array(threadEntrySchema) },
-      },
-    },
+    forPerson({
+      ...ofThread,
+      summary: 'A page of the thread, in order',
+      querystring: pageQuerySchema,
+      response: { 200: z.array(threadEntrySchema) },
+    }),
     async ({ viewer, params, query }) => {
       await requireWeekend(db, viewer, params.id);
       return pageOf(db, readerOf(viewer), params.id, query);
@@ -60,15 +56,12 @@ function addMessageRoutes(api: Api, services: Services): void {
   );
   api.get(
     '/weekends/:id/messages/search',
-    {
-      config: person,
-      schema: {
-        ...ofThread,
-        summary: 'Search the thread, newest first',
-        querystring: searchQuerySchema,
-        response: { 200: z.array(messageSchema) },
-      },
-    },
+    forPerson({
+      ...ofThread,
+      summary: 'Search the thread, newest first',
+      querystring: searchQuerySchema,
+      response: { 200: z.array(messageSchema) },
+    }),
     async ({ viewer, params, query }) => {
       await requireWeekend(db, viewer, params.id);
       return searchThread(db, readerOf(viewer), params.id, query);
@@ -76,24 +69,21 @@ function addMessageRoutes(api: Api, services: Services): void {
   );
   api.post(
     '/messages',
-    {
-      config: person,
-      schema: {
-        summary: 'Send a message or an announcement',
-        body: newMessageSchema,
-        response: { 201: messageSchema },
-      },
-    },
+    forPerson({
+      summary: 'Send a message or an announcement',
+      body: newMessageSchema,
+      response: { 201: messageSchema },
+    }),
     async ({ viewer, body }, reply) => reply.code(201).send(await postMessage(services, viewer, body)),
   );
   api.delete(
     '/weekends/:id/messages/:seq',
-    { config: person, schema: { ...ofMessage, summary: "Delete one's own message or, for the office, any" } },
+    forPerson({ ...ofMessage, summary: "Delete one's own message or, for the office, any" }),
     ({ viewer, params }) => deleteMessage(services, viewer, params.id, params.seq).then(() => DONE),
   );
   api.post(
     '/weekends/:id/messages/:seq/done',
-    { config: office, schema: { ...ofMessage, summary: 'Mark a question to the office as done' } },
+    forOffice({ ...ofMessage, summary: 'Mark a question to the office as done' }),
     ({ viewer, params }) => markDone(services, viewer, params.id, params.seq).then(() => DONE),
   );
 }
@@ -102,32 +92,26 @@ function addAnnouncementRoutes(api: Api, services: Services): void {
   const { db } = services;
   api.post(
     '/weekends/:id/messages/:seq/got-it',
-    { config: person, schema: { ...ofMessage, summary: 'Confirm an announcement' } },
+    forPerson({ ...ofMessage, summary: 'Confirm an announcement' }),
     ({ viewer, params }) => confirmAnnouncement(services, viewer, params.id, params.seq).then(() => DONE),
   );
   api.get(
     '/weekends/:id/messages/:seq/receipts',
-    {
-      config: office,
-      schema: {
-        ...ofMessage,
-        summary: 'Who has confirmed an announcement',
-        response: { 200: announcementReceiptsSchema },
-      },
-    },
+    forOffice({
+      ...ofMessage,
+      summary: 'Who has confirmed an announcement',
+      response: { 200: announcementReceiptsSchema },
+    }),
     async ({ viewer, params }) =>
       receiptsOf(db, await requireAnnouncement(db, viewer, params.id, params.seq)),
   );
   api.post(
     '/weekends/:id/messages/:seq/remind',
-    {
-      config: office,
-      schema: {
-        ...ofMessage,
-        summary: 'Remind those who have not confirmed',
-        response: { 200: remindedSchema },
-      },
-    },
+    forOffice({
+      ...ofMessage,
+      summary: 'Remind those who have not confirmed',
+      response: { 200: remindedSchema },
+    }),
     ({ viewer, params: { id, seq } }) => remindWaiting(services, viewer, { weekendId: id, seq }),
   );
 }
@@ -136,23 +120,17 @@ function addReaderRoutes(api: Api, services: Services): void {
   const { db } = services;
   api.get(
     '/chat/unread',
-    {
-      config: person,
-      schema: { summary: 'Unread counts by weekend', response: { 200: z.array(unreadCountSchema) } },
-    },
+    forPerson({ summary: 'Unread counts by weekend', response: { 200: z.array(unreadCountSchema) } }),
     ({ viewer }) => unreadCounts(db, viewer),
   );
   api.get(
     '/weekends/:id/chat',
-    {
-      config: person,
-      schema: {
-        ...ofThread,
-        summary: 'Open the thread, or catch up with it',
-        querystring: catchUpQuerySchema,
-        response: { 200: catchUpSchema },
-      },
-    },
+    forPerson({
+      ...ofThread,
+      summary: 'Open the thread, or catch up with it',
+      querystring: catchUpQuerySchema,
+      response: { 200: catchUpSchema },
+    }),
     async ({ viewer, params, query }) => {
       await requireWeekend(db, viewer, params.id);
       return catchUp(services, viewer, params.id, query);
@@ -160,15 +138,12 @@ function addReaderRoutes(api: Api, services: Services): void {
   );
   api.get(
     '/weekends/:id/thread-people',
-    {
-      config: person,
-      schema: {
-        ...ofThread,
-        summary: 'Whom one can mention',
-        querystring: rosterQuerySchema,
-        response: { 200: rosterSchema },
-      },
-    },
+    forPerson({
+      ...ofThread,
+      summary: 'Whom one can mention',
+      querystring: rosterQuerySchema,
+      response: { 200: rosterSchema },
+    }),
     async ({ viewer, params, query }) => {
       await requireWeekend(db, viewer, params.id);
       const { onlyFor } = await addressFields(db, viewer, params.id, query);
@@ -177,10 +152,7 @@ function addReaderRoutes(api: Api, services: Services): void {
   );
   api.post(
     '/weekends/:id/chat/read',
-    {
-      config: person,
-      schema: { ...ofThread, summary: 'Move the read position forward', body: readMarkSchema },
-    },
+    forPerson({ ...ofThread, summary: 'Move the read position forward', body: readMarkSchema }),
     async ({ viewer, params, body }) => {
       await requireWeekend(db, viewer, params.id);
       await markRead(services, viewer, params.id, body.seq);
@@ -189,10 +161,7 @@ function addReaderRoutes(api: Api, services: Services): void {
   );
   api.put(
     '/weekends/:id/chat/mute',
-    {
-      config: person,
-      schema: { ...ofThread, summary: "Mute or unmute ordinary chat's pushes", body: muteSchema },
-    },
+    forPerson({ ...ofThread, summary: "Mute or unmute ordinary chat's pushes", body: muteSchema }),
     async ({ viewer, params, body }) => {
       await requireWeekend(db, viewer, params.id);
       await setMuted(services, viewer, params.id, body.muted);
