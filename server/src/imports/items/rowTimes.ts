@@ -1,5 +1,6 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { unlikelyFlightTime } from '@crew-travel/contract/flights/distance';
+import { normaliseFlightNumber } from '@crew-travel/contract/plan/flightNumber';
 import { momentAt, readMoment } from '@crew-travel/contract/plan/moments';
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import {
@@ -14,6 +15,7 @@ import {
 } from '@crew-travel/contract/time/time';
 import { readClock, type Clock } from '@crew-travel/contract/time/typedClock';
 import { splitDateAndTime } from '@crew-travel/contract/time/typedDate';
+import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { findAirport } from '../../flightData/airports';
 import { dateColumn, isDate } from '../cells/dateColumn';
 import { columnIndex } from '../files/grid';
@@ -53,7 +55,7 @@ function dayHeadedBy({ cells }: Row): string | undefined {
 /** Reads the rows' dates and clocks, from top to bottom. Gives null while a question is open. */
 export function timesReader({
   table,
-  plan: { weekend },
+  plan: { weekend, items },
   questions,
   datesRunDown,
 }: ItemSheet): (row: Row) => TypedTimes | null {
@@ -80,6 +82,11 @@ export function timesReader({
       place,
       `${place.value ? `${quoted(place.value)} is not a time.` : 'This row has no time.'} Enter one such as 06:20.`,
     );
+
+  /** A late booking need only name its flight and day. */
+  const departures = new Map<string, string[]>();
+  for (const { flightIata, start } of items)
+    if (flightIata) appendTo(departures, `${flightIata} ${start.wall.slice(0, 10)}`, start.wall.slice(11));
 
   let above: { place: Place; isHeading: boolean } | undefined;
   function startDateIn(place: Place): string | null {
@@ -141,7 +148,9 @@ export function timesReader({
           { ...start.time, value: range[2] ?? '' },
         ]
       : [start.time, end.time];
-    const [date, clock] = [startDateIn(start.date), clockIn(startTime)];
+    const date = startDateIn(start.date);
+    const planned = departures.get(`${normaliseFlightNumber(row.text('flightIata'))} ${date}`);
+    const clock = clockIn({ ...startTime, value: startTime.value || (planned?.length === 1 && planned[0]) || '' });
     const isNextDay = isPastMidnight(clock, row, start.date) && clock?.daysLater === null;
     const endDate = end.date.value ? readEndDate(end.date) : null;
     const hasEnd = !/^[-–]?$/.test(endTime.value) || (date !== null && endDate !== null && endDate !== date);
