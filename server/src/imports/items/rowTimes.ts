@@ -150,7 +150,10 @@ export function timesReader({
       : [start.time, end.time];
     const date = startDateIn(start.date);
     const planned = departures.get(`${normaliseFlightNumber(row.text('flightIata'))} ${date}`);
-    const clock = clockIn({ ...startTime, value: startTime.value || (planned?.length === 1 && planned[0]) || '' });
+    const clock = clockIn({
+      ...startTime,
+      value: startTime.value || (planned?.length === 1 && planned[0]) || '',
+    });
     const isNextDay = isPastMidnight(clock, row, start.date) && clock?.daysLater === null;
     const endDate = end.date.value ? readEndDate(end.date) : null;
     const hasEnd = !/^[-–]?$/.test(endTime.value) || (date !== null && endDate !== null && endDate !== date);

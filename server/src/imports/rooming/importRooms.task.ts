@@ -27,22 +27,26 @@ function goneFrom(lines: Line[], rooming: Rooming): { rows: ImportRow[]; ticked:
   const { plan, memory, remove, learnt, nameOf } = rooming;
   const hotels = new Map(lines.map(({ hotel }) => [hotel.id, hotel]));
   const spokenOf = new Set(lines.map(({ held }) => held?.own));
-  const ticked: Occupancy[] = [];
-  const rows = plan.rooms.flatMap((room) =>
+  const listed = plan.rooms.flatMap((room) =>
     room.occupants.flatMap((own) => {
       const hotel = hotels.get(room.hotelId);
-      if (!hotel || spokenOf.has(own)) return [];
+      if (!hotel) return [];
       const memoryKey = stayKey(own.userId, hotel.name, 1);
-      if (!memory.has(memoryKey)) return [];
-      const id = `${room.id} ${own.userId} ${own.checkIn}`;
-      if (remove.has(id)) {
-        ticked.push(own);
-        learnt.set(memoryKey, null);
-      }
-      const detail = `${hotel.name} · ${roomName(room)}`;
-      return previewRow('gone', { id, when: nightsWords(own), title: nameOf(own.userId), detail });
+      return memory.has(memoryKey) ? { room, own, hotel, memoryKey } : [];
     }),
   );
+  const missing = listed.filter(({ own }) => !spokenOf.has(own));
+  const isPart = 2 * missing.length > listed.length;
+  const ticked: Occupancy[] = [];
+  const rows = (isPart ? [] : missing).map(({ room, own, hotel, memoryKey }) => {
+    const id = `${room.id} ${own.userId} ${own.checkIn}`;
+    if (remove.has(id)) {
+      ticked.push(own);
+      learnt.set(memoryKey, null);
+    }
+    const detail = `${hotel.name} · ${roomName(room)}`;
+    return previewRow('gone', { id, when: nightsWords(own), title: nameOf(own.userId), detail });
+  });
   return { rows, ticked };
 }
 

@@ -108,6 +108,16 @@ describe('a hotel’s reply', () => {
     expect(rooms()).toEqual(['AB 305', 'CD 306']);
   });
 
+  test('about a few guests does not offer the rest as gone, as the list’s next version does', async () => {
+    const { apply } = desk([]);
+    const list = (ids) => [
+      'Hotel,Guest,Check-in,Check-out',
+      ...[...ids].map((id) => `${INN.name},${nameOf(id)},2027-07-01,2027-07-05`),
+    ];
+    await apply(list('ABCD'));
+    expect([(await apply(list('A'))).counts.gone, (await apply(list('ABC'))).counts.gone]).toEqual([0, 1]);
+  });
+
   test('a number typed twice is asked about, and the corrected reply goes through', async () => {
     const { apply, asked, rooms } = desk([twin('AB'), twin('CD')]);
     const sheet = reply('A 0701', 'B 0701', 'C 0701', 'D 0701');

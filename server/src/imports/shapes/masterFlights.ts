@@ -28,9 +28,14 @@ export function cellsOf(row: Row, leg: Leg): LegCells {
 }
 
 /** Makes an item's row of any of the legs that are `flown`. Gives null while a question is open. */
-export function flightReader(flown: LegCells[], { table, plan, questions }: ImportContext<PlanColumn>): (row: Row, cells: LegCells) => TableRow<ItemColumn> | null {
+export function flightReader(
+  flown: LegCells[],
+  { table, plan, questions }: ImportContext<PlanColumn>,
+): (row: Row, cells: LegCells) => TableRow<ItemColumn> | null {
   const legs = legsOf(table.columns);
-  const planned = new Set(plan.items.map(({ flightIata, start }) => `${flightIata} ${start.wall.slice(0, 10)}`));
+  const planned = new Set(
+    plan.items.map(({ flightIata, start }) => `${flightIata} ${start.wall.slice(0, 10)}`),
+  );
   const keyOf = ({ place }: Pick<LegCells, 'place'>): string => {
     const written = place('date').value || place('start').value;
     const { dayFirst, monthFirst } = readSheetDate(written, plan.weekend);
@@ -38,26 +43,26 @@ export function flightReader(flown: LegCells[], { table, plan, questions }: Impo
   };
   const firstSaid = new Map<string, Place>();
   for (const cells of flown) {
-      const key = keyOf(cells);
-      for (const field of OF_THE_FLIGHT) {
-        const [place, first] = [cells.place(field), firstSaid.get(`${key} ${field}`)];
-        if (place.value && !first) firstSaid.set(`${key} ${field}`, place);
-        if (
-          place.value &&
-          first &&
-          (field === 'start' || field === 'end') &&
-          readClock(first.value)?.time !== readClock(place.value)?.time
-        ) {
-          questions.ask({
-            key: `two times ${key} ${place.value}`,
-            place,
-            message: `${key.split(' ')[0]} ${field === 'start' ? 'leaves' : 'lands'} at ${place.value} here, but at ${first.value} in row ${first.row}.`,
-            choices: [['apart', 'They are two flights']],
-            remedy: 'text',
-          });
-        }
+    const key = keyOf(cells);
+    for (const field of OF_THE_FLIGHT) {
+      const [place, first] = [cells.place(field), firstSaid.get(`${key} ${field}`)];
+      if (place.value && !first) firstSaid.set(`${key} ${field}`, place);
+      if (
+        place.value &&
+        first &&
+        (field === 'start' || field === 'end') &&
+        readClock(first.value)?.time !== readClock(place.value)?.time
+      ) {
+        questions.ask({
+          key: `two times ${key} ${place.value}`,
+          place,
+          message: `${key.split(' ')[0]} ${field === 'start' ? 'leaves' : 'lands'} at ${place.value} here, but at ${first.value} in row ${first.row}.`,
+          choices: [['apart', 'They are two flights']],
+          remedy: 'text',
+        });
       }
     }
+  }
 
   function flightRow(row: Row, cells: LegCells): TableRow<ItemColumn> {
     const [key, { letters, isReturn }] = [keyOf(cells), cells.leg];

@@ -59,11 +59,17 @@ describe('a row for each person', () => {
     expect((await imported([headings, `Tom Berg|${cells}`])).flights).toEqual([flight]);
   });
 
-  test.each(['Name', 'Passenger'])('under %s, a late booking needs only its flight and day', async (heading) => {
-    const { desk } = await imported(['Name|Out', 'Tom Berg|1 Jul BA389 BRU-LHR 09:00-08:55']);
-    await desk.send([`${heading},Date,Flight,PNR`, 'Noor Haddad,1 Jul,BA 389,QW4T8Z']);
-    expect([desk.items(), desk.plan.items[0].end.wall]).toEqual([['07-01T09:00 BA389 Noor:QW4T8Z Tom'], '2027-07-01T08:55']);
-  });
+  test.each(['Name', 'Passenger'])(
+    'under %s, a late booking needs only its flight and day',
+    async (heading) => {
+      const { desk } = await imported(['Name|Out', 'Tom Berg|1 Jul BA389 BRU-LHR 09:00-08:55']);
+      await desk.send([`${heading},Date,Flight,PNR`, 'Noor Haddad,1 Jul,BA 389,QW4T8Z']);
+      expect([desk.items(), desk.plan.items[0].end.wall]).toEqual([
+        ['07-01T09:00 BA389 Noor:QW4T8Z Tom'],
+        '2027-07-01T08:55',
+      ]);
+    },
+  );
 
   test('a flight with only its time is on the weekend’s clocks, and the preview says so', async () => {
     const { flights, notices } = await imported(['Name|Out date|Outbound', 'Tom Berg|1 Jul|BA389 09:00']);
