@@ -22,6 +22,7 @@ import { throttled } from './throttled';
 export const STORED_THREAD = 'thread ';
 const OLDER_PAGE = 100;
 const ARRIVALS_PAUSE_MS = 120;
+const ECHO_WAITS_MS = 2000;
 const SAVE_AFTER_MS = 400;
 const REPORT_READ_AFTER_MS = 500;
 /** A lost last message leaves no gap to notice, so a thread on screen also asks now and then. */
@@ -118,7 +119,11 @@ export class ChatThread {
     // An erasure stays a gap, so that the next answer is a fresh copy.
     if (!this.view.thread || entry.kind === 'erasure') return this.sync();
     this.arrivals.push(entry);
-    this.intake.call();
+    // What this phone is sending is drawn when the queue saves it, a backlog all at once.
+    const isEcho =
+      entry.kind !== 'hidden' && this.app.store.getState().queue.some(({ id }) => id === entry.clientId);
+    if (isEcho) this.after('echo', ECHO_WAITS_MS, async () => this.takeArrivals());
+    else this.intake.call();
   }
 
   /** The numbers have no gaps, so the pages of a long stretch can be asked for all at once. */

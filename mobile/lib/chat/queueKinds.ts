@@ -20,7 +20,7 @@ export interface GotIt {
 
 export const messageKind: QueueKind<Outgoing, Message> = {
   name: 'message',
-  runMs: 400,
+  runMs: 1000,
   async send({ id, createdAt, fileUrl: photoUrl, payload: { replyTo, ...outgoing } }, { api, ask, scope }) {
     const waitedMs = Date.now() - Date.parse(createdAt);
     const message = { ...outgoing, clientId: id, replyToSeq: replyTo?.seq, waitedMs, photoUrl };
