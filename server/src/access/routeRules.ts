@@ -5,6 +5,7 @@ import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { ZONE_RULES_VERSION } from '../platform/zoneRulesVersion';
 import { requireWriter, resolveViewer, type Viewer } from './viewer';
+import { writingAs } from './writingAs';
 
 export type AccessRule = 'public' | 'account' | 'person' | 'office';
 
@@ -38,7 +39,12 @@ export interface RuledRoute {
   access: AccessRule;
 }
 
-/** Applies each route's rule before its body is read. The list that it returns fills as routes are added. */
+const isWrite = (method: string): boolean => method !== 'GET' && method !== 'HEAD';
+
+/**
+ * Applies each route's rule before its body is read, and holds a write to it where it commits. The list that it
+ * returns fills as routes are added.
+ */
 export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
   const routes: RuledRoute[] = [];
   api.decorateRequest('viewer');
@@ -48,6 +54,11 @@ export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
     if (!access) throw new Error(`${String(route.method)} ${route.url} declares no access rule`);
     for (const method of [route.method].flat())
       if (method !== 'HEAD') routes.push({ method, url: route.url, access });
+    if (access !== 'public' && [route.method].flat().some(isWrite)) {
+      const { handler } = route;
+      route.handler = (request, reply) =>
+        writingAs(services.db, request.viewer, async () => handler.call(request.server, request, reply));
+    }
     route.schema = {
       ...route.schema,
       tags: [access],
@@ -63,7 +74,7 @@ export function enforceAccessRules(api: Api, services: Services): RuledRoute[] {
     const viewer = await resolveViewer(services, token, actingAs);
     reply.header(EPOCH_HEADER, services.epoch).header(ZONE_RULES_HEADER, ZONE_RULES_VERSION);
     if (access === 'office' && !viewer.isOffice) throw forbidden('Only the travel office can do this.');
-    if (request.method !== 'GET' && request.method !== 'HEAD') requireWriter(viewer);
+    if (isWrite(request.method)) requireWriter(viewer);
     request.viewer = viewer;
   });
   return routes;

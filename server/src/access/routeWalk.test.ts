@@ -1,9 +1,10 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startMockMailbox } from '../../testing/mockMailbox';
 import { CREWS_READERS, PRIVATE_MARK, WALKERS } from '../../testing/routeWalk';
 import { startTestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
 import { buildApp } from '../app';
+import { hashOfToken } from './tokens';
 
 const files = import.meta.glob('../**/*.walk.ts', { eager: true, import: 'expectations' });
 const expectations = Object.assign({}, ...Object.values(files));
@@ -46,6 +47,31 @@ async function freshWorld() {
   return { world: { server, office, crew, otherCrew, manager, weekend, item }, callers };
 }
 
+/** What the server notes for itself, outside any transaction. */
+const BOOKKEEPING = ['allowances', 'jobs', 'meta', 'planNews', 'shownRevisions', 'storedChecks'];
+
+/** The session ends just after the request was let in, as it may while a body is on its way. */
+async function expectRefusedAtCommit(token, send) {
+  const { services } = server;
+  const { db, readRows } = services;
+  const session = db.updateTable('sessions').where('id', '=', hashOfToken(token));
+  const admission = vi.spyOn(services, 'readRows').mockImplementation(async (query, parameters) => {
+    const rows = await readRows(query, parameters);
+    if (parameters[0] === hashOfToken(token)) await session.set({ endedByDeactivation: 1 }).execute();
+    return rows;
+  });
+  const loneWrites = ['insertInto', 'updateTable', 'deleteFrom'].map((write) => vi.spyOn(db, write));
+  const { status } = await send();
+  const written = loneWrites.flatMap(({ mock }) => mock.calls.flat());
+  for (const spy of [admission, ...loneWrites]) spy.mockRestore();
+  await session.set({ endedByDeactivation: 0 }).execute();
+  expect(status, 'once the session has ended').toBe(401);
+  expect(
+    written.filter((table) => !BOOKKEEPING.includes(table)),
+    'written with no transaction',
+  ).toEqual([]);
+}
+
 test('every registered route has a stated expectation, and no expectation is left over', () => {
   const registered = server.routes.map(({ method, url }) => `${method} ${url.replace('/api', '')}`);
   expect(registered.sort()).toEqual(Object.keys(expectations).sort());
@@ -68,12 +94,11 @@ test.each(Object.keys(expectations))('%s', async (route) => {
   for (const walker of refusedFirst) {
     const defaultPath = pattern.replace(':id', world.weekend.id).replace(':itemId', world.item.id);
     const { path = defaultPath, body, token } = (await request?.(world, callers[walker])) ?? {};
-    const answer = await callers[walker].send(
-      method,
-      path,
-      body,
-      token && { authorization: `Bearer ${token}` },
-    );
+    const send = () =>
+      callers[walker].send(method, path, body, token && { authorization: `Bearer ${token}` });
+    if (method !== 'GET' && walker === allowed[0] && walker !== 'nobody')
+      await expectRefusedAtCommit(token ?? callers[walker].token, send);
+    const answer = await send();
     const seen = `${walker} got ${answer.status} ${answer.bytes.toString().slice(0, 200)}`;
     if (allowed.includes(walker)) expect(answer.status, seen).toBeLessThan(300);
     else expect(answer.status, seen).toBe(walker === 'nobody' ? 401 : 403);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { forAccount, forAnyone } from '../access/routeRules';
 import { hashOfToken, mintToken } from '../access/tokens';
 import { DONE, type Api } from '../platform/api';
-import type { Db } from '../platform/database';
+import { inTransaction, type Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { JsonText } from '../platform/tables';
@@ -34,6 +34,7 @@ function ownerOfFeed(db: Db, token: string): Promise<FeedOwner | undefined> {
 export function addCalendar(api: Api, services: Services): void {
   const { db, clock, events } = services;
   events.on('personDeactivated', (trx, { userId }) => revokeFeed(trx, userId));
+  events.on('passwordReset', (trx, { userId }) => revokeFeed(trx, userId));
 
   api.get(
     '/me/calendar',
@@ -53,11 +54,13 @@ export function addCalendar(api: Api, services: Services): void {
     async ({ viewer }) => {
       const { token, hash } = mintToken();
       const feed = { userId: viewer.accountId, tokenHash: hash, createdAt: clock.instant() };
-      await db
-        .insertInto('calendarFeeds')
-        .values(feed)
-        .onConflict((conflict) => conflict.column('userId').doUpdateSet(feed))
-        .execute();
+      await inTransaction(db, (trx) =>
+        trx
+          .insertInto('calendarFeeds')
+          .values(feed)
+          .onConflict((conflict) => conflict.column('userId').doUpdateSet(feed))
+          .execute(),
+      );
       return {
         url: `${services.config.publicUrl}/api/calendar/${token}/travel.ics`,
         createdAt: feed.createdAt,
@@ -68,7 +71,7 @@ export function addCalendar(api: Api, services: Services): void {
   api.delete(
     '/me/calendar',
     forAccount({ summary: 'Revoke the calendar link', response: { 200: doneSchema } }),
-    ({ viewer }) => revokeFeed(db, viewer.accountId).then(() => DONE),
+    ({ viewer }) => inTransaction(db, (trx) => revokeFeed(trx, viewer.accountId)).then(() => DONE),
   );
 
   api.get(

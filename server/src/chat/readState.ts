@@ -34,17 +34,19 @@ export async function markRead(
 ): Promise<void> {
   const { accountId, personId } = viewer;
   const readSeq = Math.min(seq, await lastSeqOf(db, weekendId));
-  const moved = await db
-    .insertInto('readPositions')
-    .values({ weekendId, userId: personId, readerId: accountId, readSeq })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['weekendId', 'userId', 'readerId'])
-        .doUpdateSet({ readSeq })
-        .where('readPositions.readSeq', '<', readSeq),
-    )
-    .returning('readSeq')
-    .executeTakeFirst();
+  const moved = await inTransaction(db, (trx) =>
+    trx
+      .insertInto('readPositions')
+      .values({ weekendId, userId: personId, readerId: accountId, readSeq })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['weekendId', 'userId', 'readerId'])
+          .doUpdateSet({ readSeq })
+          .where('readPositions.readSeq', '<', readSeq),
+      )
+      .returning('readSeq')
+      .executeTakeFirst(),
+  );
   const news: ReadElsewhere = { weekendId, personId, readSeq };
   if (moved) io.to(accountRoom(accountId)).emit(CHAT_EVENTS.read, news);
 }

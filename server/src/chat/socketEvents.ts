@@ -4,6 +4,7 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Socket } from 'socket.io';
 import type { ZodType } from 'zod';
 import { requireWeekend } from '../access/scope';
+import { writingAs } from '../access/writingAs';
 import { answerFor } from '../platform/errorAnswers';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -85,6 +86,8 @@ export function serveChatSocket(services: Services, socket: Socket): void {
     const { weekendId, actingAs } = message.weekendId ? message : { ...lastJoined, ...message };
     if (!weekendId) throw new FieldError('weekendId', 'Join a weekend first, or name one.');
     const viewer = await viewerOfSocket(services, socket, actingAs);
-    return { message: await postMessage(services, viewer, { ...message, weekendId }) };
+    return writingAs(services.db, viewer, async () => ({
+      message: await postMessage(services, viewer, { ...message, weekendId }),
+    }));
   });
 }

@@ -15,10 +15,12 @@ export async function storeFile(
 ): Promise<Upload & { id: string }> {
   const file = { id: randomUUID(), mime, size: bytes.length };
   // The row comes first, so that no crash leaves bytes that a deletion cannot find.
-  await services.db
-    .insertInto('files')
-    .values({ ...file, teamId, uploaderId, createdAt: services.clock.instant() })
-    .execute();
+  await inTransaction(services.db, (trx) =>
+    trx
+      .insertInto('files')
+      .values({ ...file, teamId, uploaderId, createdAt: services.clock.instant() })
+      .execute(),
+  );
   try {
     await store.put(file.id, bytes);
   } catch (error) {

@@ -9,6 +9,7 @@ import { outsideServicesSchema } from '@crew-travel/contract/people/people';
 import { forAccount, forOffice } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
 import { isLocalOnly } from '../platform/config';
+import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { remindBrowsers } from './browserReminders';
 import { checkSubscription } from './browserSubscriptions';
@@ -73,7 +74,7 @@ export async function addNotifications(api: Api, services: Services): Promise<vo
       response: { 200: pushSettingsSchema },
     }),
     async ({ viewer, body: { enabled } }) => {
-      await setMuted(db, viewer.accountId, !enabled);
+      await inTransaction(db, (trx) => setMuted(trx, viewer.accountId, !enabled));
       return settingsOf(viewer.accountId);
     },
   );

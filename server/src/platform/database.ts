@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import type { CompiledQuery, Kysely, Transaction } from 'kysely';
 import type { Tables } from './tables';
 
@@ -16,13 +17,38 @@ export interface Connection {
 
 const waitingOnCommit = new WeakMap<Trx, (() => void)[]>();
 
+type Precondition = (trx: Trx) => Promise<void>;
+const precondition = new AsyncLocalStorage<Precondition | undefined>();
+let preconditionsInForce = 0;
+
+/** Every transaction that `work` begins starts with `check`, which refuses it by throwing. */
+export async function withPrecondition<Result>(
+  check: Precondition,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  // A timer that `work` starts outlives it, and must not be held to its check.
+  let over = false;
+  preconditionsInForce += 1;
+  try {
+    return await precondition.run(async (trx) => (over ? undefined : check(trx)), work);
+  } finally {
+    over = true;
+    preconditionsInForce -= 1;
+    // Before Node 24, a storage that is enabled slows every promise, those of reads too.
+    if (preconditionsInForce === 0) precondition.disable();
+  }
+}
+
 export async function inTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await db.transaction().execute((trx) => {
+  const check = precondition.getStore();
+  const result = await db.transaction().execute(async (trx) => {
     waitingOnCommit.set(trx, effects);
+    await check?.(trx);
     return work(trx);
   });
-  for (const effect of effects) effect();
+  // What a commit sets going, such as jobs, is the server's own work.
+  for (const effect of effects) precondition.run(undefined, effect);
   return result;
 }
 

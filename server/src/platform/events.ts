@@ -17,6 +17,7 @@ export interface ServerEvents {
   /** Throw a `Refusal` to keep the weekend. */
   weekendDeleting: { weekendId: string; teamId: string };
   personDeactivated: { userId: string; teamId: string };
+  passwordReset: { userId: string };
   /** Announced before the sessions' rows go. */
   sessionsEnding: { sessionIds: string[] };
 }
@@ -30,6 +31,7 @@ export class TransactionEvents {
     draftReplaced: [],
     weekendDeleting: [],
     personDeactivated: [],
+    passwordReset: [],
     sessionsEnding: [],
   };
 

@@ -45,6 +45,9 @@ export const expectations: RouteExpectations = {
   },
   'PUT /weekends/:id/rooms/:roomId/number': {
     allowed: ['crew', 'manager'],
-    request: async (world) => ({ path: `${await roomPath(world)}/number`, body: { roomNumber: '0712' } }),
+    request: async (world) => ({
+      path: `${await roomPath(world)}/number`,
+      body: { roomNumber: '0712', lookedAgain: true },
+    }),
   },
 };
