@@ -3,9 +3,10 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
+import { issueLinkByEmail } from '../src/accounts/newAccounts';
 import { clockReading } from '../src/platform/clock';
 import { startTestServer } from '../testing/testServer';
-import { editPlan, newItem, TEST_PASSWORD } from '../testing/testTeam';
+import { acceptInvite, editPlan, newItem, TEST_PASSWORD } from '../testing/testTeam';
 import { scratchSettings } from './support/scratch';
 import { at, runCli } from './support/serverProcess';
 import { viewOf } from './support/teamView';
@@ -49,6 +50,11 @@ test.each(cases)('the data folder of %s is whole when %s', async (release, way) 
   const server = await startTestServer(env, { clock: clockReading(() => Date.parse(madeAt)) });
   onTestFinished(server.discard);
 
+  for (const session of way === 'restored as a backup' ? sessions : []) {
+    expect((await at(server, session).send('GET', '/me')).status).toBe(401);
+    const invite = await issueLinkByEmail(server.services, session.email);
+    session.token = (await acceptInvite(server.url, invite.token)).token;
+  }
   for (const { email, token, view } of sessions) {
     // A stored delay or cancellation becomes one more change, which waits for Got it.
     for (const weekend of view['/weekends'])

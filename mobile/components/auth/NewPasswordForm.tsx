@@ -61,6 +61,9 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
           number={form.text('sharedPhone')}
         />
       )}
+      {kind === 'reset' && (
+        <Note>This signs out your other devices and ends your calendar link, if you have one.</Note>
+      )}
       <OtherAccountNotice email={holder.email ?? ''} server={server} />
       {form.problem && <Notice tone="red" message={form.problem} />}
       <ActionButton

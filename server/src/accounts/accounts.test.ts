@@ -73,7 +73,7 @@ test('the database holds only hashes, and the log holds no token, password or em
   for (const secret of [token, ilka.token, TEST_PASSWORD]) expect(stored + log).not.toContain(secret);
 });
 
-test('ten wrong passwords close one account for 15 minutes', async () => {
+test('ten wrong passwords close one account to that address for 15 minutes', async () => {
   const { email } = await newMember(office, 'Zoë Ferrán');
   for (let attempt = 0; attempt < 10; attempt++) expect((await signIn(email, 'mistyped')).status).toBe(401);
   expect((await signIn(email)).status).toBe(429);

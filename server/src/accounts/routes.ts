@@ -48,13 +48,13 @@ export function addAccounts(api: Api, services: Services): void {
   api.post(
     '/auth/accept-invite',
     forAnyone({ summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn }),
-    ({ body }) => signInByLink(services, 'invite', body),
+    ({ body, ip }) => signInByLink(services, 'invite', body, ip),
   );
 
   api.post(
     '/auth/reset-password',
     forAnyone({ summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn }),
-    ({ body }) => signInByLink(services, 'reset', body),
+    ({ body, ip }) => signInByLink(services, 'reset', body, ip),
   );
 
   api.get(
@@ -115,8 +115,8 @@ export function addAccounts(api: Api, services: Services): void {
   api.post(
     '/me/password',
     forAccount({ summary: 'Change the password', body: passwordChangeSchema, response: { 200: doneSchema } }),
-    async ({ viewer, body }) => {
-      await changePassword(services, viewer, body);
+    async ({ viewer, body, ip }) => {
+      await changePassword(services, viewer, body, ip);
       return DONE;
     },
   );

@@ -5,47 +5,31 @@ import type {
   SignedIn,
 } from '@crew-travel/contract/people/accounts';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
-import { MINUTE_MS } from '@crew-travel/contract/time/time';
-import { hashOfToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
-import { resetRateLimit, enforceRateLimit } from '../platform/rateLimits';
 import { inTransaction } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { lockTeam } from '../platform/teamLock';
 import { hintFellowTravellers, hintOffice } from '../realtime/hints';
+import { limitGuessing, recogniseOwner } from './guessing';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions, sessionIdsOf, startSession } from './sessions';
 
-const ATTEMPT_LIMIT = {
-  perMs: 15 * MINUTE_MS,
-  message: 'Too many attempts. Wait 15 minutes, then try again.',
-};
-const ATTEMPTS_PER_ACCOUNT = 10;
-/** Generous, because a whole team shares one hotel's address. */
-const ATTEMPTS_PER_ADDRESS = 1000;
-
-const attemptsOn = (email: string): string => `account ${hashOfToken(email)}`;
-
-async function accountWithPassword(
+function accountWithPassword(
   services: Services,
   { email, password }: Credentials,
+  address: string,
 ): Promise<Tables['users'] | undefined> {
-  await enforceRateLimit(services, {
-    ...ATTEMPT_LIMIT,
-    name: attemptsOn(email),
-    times: ATTEMPTS_PER_ACCOUNT,
+  return limitGuessing(services, { email, address }, async () => {
+    const user = await services.db
+      .selectFrom('users')
+      .selectAll()
+      .where('email', '=', email)
+      .executeTakeFirst();
+    return (await passwordMatches(user?.passwordHash, password)) ? user : undefined;
   });
-  const user = await services.db
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await passwordMatches(user?.passwordHash, password))) return undefined;
-  await resetRateLimit(services, attemptsOn(email));
-  return user;
 }
 
 export async function signIn(
@@ -53,12 +37,7 @@ export async function signIn(
   credentials: Credentials,
   address: string,
 ): Promise<SignedIn> {
-  await enforceRateLimit(services, {
-    ...ATTEMPT_LIMIT,
-    name: `address ${hashOfToken(address)}`,
-    times: ATTEMPTS_PER_ADDRESS,
-  });
-  const user = await accountWithPassword(services, credentials);
+  const user = await accountWithPassword(services, credentials, address);
   return inTransaction(services.db, async (trx) => {
     // Writing the row waits for a reset or a deactivation that is under way, and then sees it.
     const current =
@@ -78,11 +57,12 @@ export async function signIn(
   });
 }
 
-/** Accepts an invite or a reset link: sets the password, ends older sessions and signs the person in. */
+/** Accepts an invite or a reset link: sets the password, ends older sessions and the calendar link, and signs the person in. */
 export async function signInByLink(
   services: Services,
   kind: 'invite' | 'reset',
   { token, password, sharedPhone }: InviteAcceptance,
+  address: string,
 ): Promise<SignedIn> {
   const { db } = services;
   const { userId } = await requireLiveLink(services, db, kind, token);
@@ -98,10 +78,11 @@ export async function signInByLink(
     await trx.updateTable('users').set({ passwordHash, sharedPhone }).where('id', '=', id).execute();
     if (sharedPhone) await hintFellowTravellers(services, trx, [id]);
     await endSessions(services, trx, await sessionIdsOf(trx, id));
+    await services.events.announce(trx, 'passwordReset', { userId: id });
     hintOffice(services, trx, teamId, { topic: 'people' });
     return startSession(services, trx, id);
   });
-  await resetRateLimit(services, attemptsOn(email));
+  await recogniseOwner(services, { email, address });
   return signedIn;
 }
 
@@ -109,6 +90,7 @@ export async function changePassword(
   services: Services,
   { accountId, sessionId }: Viewer,
   { currentPassword, password }: PasswordChange,
+  address: string,
 ): Promise<void> {
   const { db } = services;
   const { email } = await db
@@ -116,7 +98,7 @@ export async function changePassword(
     .select('email')
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
-  if (!(await accountWithPassword(services, { email, password: currentPassword }))) {
+  if (!(await accountWithPassword(services, { email, password: currentPassword }, address))) {
     throw new FieldError('currentPassword', 'This is not your current password.');
   }
   const passwordHash = await hashPassword(password);

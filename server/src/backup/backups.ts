@@ -3,14 +3,16 @@ import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { buildApp } from '../app';
 import type { FileStore } from '../files/fileStore';
 import { openFileStore } from '../files/openFileStore';
-import { inBatches, inOneReading, inTransaction, type Db } from '../platform/database';
+import { inBatches, inOneReading, inTransaction, type Db, type Trx } from '../platform/database';
 import { migrate } from '../platform/migrate';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { openSqlite, sqliteFileIn } from '../platform/sqlite';
-import { copyTables, tablesOf } from './copyTables';
+import { copyTables, lockTables, tablesOf } from './copyTables';
+import { keepingAccess } from './keepingAccess';
 
 // A backup is a data folder of the default kind, whatever it was taken from: SQLite beside a folder of files.
 
@@ -76,14 +78,17 @@ export async function backUp({ db, config }: Services, folder: string): Promise<
   }
 }
 
+type AroundCopy = (target: Trx, copy: () => Promise<void>) => Promise<void>;
+
 /** One transaction. Gives the ids of the files that the replaced rows held. */
-async function replaceRows(sqlite: Db, db: Db, attempt = 1): Promise<string[]> {
+async function replaceRows(sqlite: Db, db: Db, around: AroundCopy, attempt = 1): Promise<string[]> {
   const tables = await tablesOf(sqlite);
   try {
     return await inTransaction(db, async (target) => {
+      await lockTables(tables, target);
       const oldFiles = await idsOf(target, 'files');
       const stamps = await target.selectFrom('teams').select('stamp').execute();
-      await inOneReading(sqlite, (source) => copyTables(tables, source, target));
+      await around(target, () => inOneReading(sqlite, (source) => copyTables(tables, source, target)));
       // Together these void all that running servers and phones have cached.
       const stamp = Math.max(0, ...stamps.map((team) => team.stamp)) + 1;
       await target.updateTable('teams').set({ stamp }).execute();
@@ -93,7 +98,7 @@ async function replaceRows(sqlite: Db, db: Db, attempt = 1): Promise<string[]> {
     });
   } catch (error) {
     if ((error as { code?: string }).code !== DEADLOCK || attempt === RESTORE_ATTEMPTS) throw error;
-    return replaceRows(sqlite, db, attempt + 1);
+    return replaceRows(sqlite, db, around, attempt + 1);
   }
 }
 
@@ -117,18 +122,23 @@ async function withCopyOf<Result>(folder: string, work: (db: Db) => Promise<Resu
 }
 
 /** Files go first and rows last, so a failure on the way leaves the old data in service. */
-export function restore({ db, config }: Services, folder: string): Promise<Copied> {
+export async function restore(services: Services, folder: string): Promise<Copied> {
+  const { db, config } = services;
   const store = openFileStore(config);
+  // Each subject takes its part in a deactivation or an erasure through the listeners that this adds.
+  await buildApp(services);
   return withCopyOf(folder, async (backup) => {
     const copied = await copyFiles(backup, filesIn(folder), store);
-    const kept = new Set(await idsOf(backup, 'files'));
-    for (const id of await replaceRows(backup, db)) if (!kept.has(id)) await store.remove(id);
+    const replaced = await replaceRows(backup, db, (target, copy) => keepingAccess(services, target, copy));
+    const kept = new Set(await idsOf(db, 'files'));
+    for (const id of [...replaced, ...(await idsOf(backup, 'files'))])
+      if (!kept.has(id)) await store.remove(id);
     return copied;
   });
 }
 
 /** Copies the data folder's database into the configured one. Files stay where they are. */
 export async function moveFromSqlite({ db, config }: Services): Promise<number> {
-  await withCopyOf(config.dataDir, (sqlite) => replaceRows(sqlite, db));
+  await withCopyOf(config.dataDir, (sqlite) => replaceRows(sqlite, db, (_target, copy) => copy()));
   return countTeams(db);
 }

@@ -47,14 +47,15 @@ async function* pagesOf(db: AnyDb, { name, primaryKey }: TableShape): AsyncGener
   }
 }
 
+/** Holds off every other writer, as any transaction does on SQLite. */
+export async function lockTables(tables: TableShape[], trx: Trx): Promise<void> {
+  if (!(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
+  await sql`lock table ${sql.join(tables.map(({ name }) => sql.table(name)))} in exclusive mode`.execute(trx);
+}
+
 /** Makes the target's tables equal to the source's. Its readers see the old rows until the commit. */
 export async function copyTables(tables: TableShape[], source: Trx, target: Trx): Promise<void> {
   const [from, to] = [source, target] as unknown as [AnyDb, AnyDb];
-  if (to.getExecutor().adapter instanceof PostgresAdapter) {
-    await sql`lock table ${sql.join(tables.map(({ name }) => sql.table(name)))} in exclusive mode`.execute(
-      to,
-    );
-  }
   for (const { name } of tables.toReversed()) await to.deleteFrom(name).execute();
   for (const table of tables) {
     for await (const rows of pagesOf(from, table)) await to.insertInto(table.name).values(rows).execute();

@@ -2,6 +2,7 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Copied } from '../backup/backups';
+import { closedTeams } from '../backup/keepingAccess';
 import { readConfig } from '../platform/config';
 import { CommandError, withServices, type Command } from './command';
 
@@ -67,7 +68,15 @@ export const restoreCommand: Command = {
           `This server has ${counted(teams, 'team')}, and all since the backup would be lost. Add --replace to go on.`,
         );
       }
-      report(`Restored ${folder}`, await restore(services, folder));
+      const copied = await restore(services, folder);
+      for (const name of await closedTeams(services.db)) {
+        console.log(
+          `Nobody can sign in to ${name} yet, since a backup cannot say who has left. ` +
+            'Name a coordinator with "crew-travel password reset --email EMAIL". ' +
+            'They review People, then invite the others again.',
+        );
+      }
+      report(`Restored ${folder}`, copied);
     });
   },
 };

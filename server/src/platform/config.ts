@@ -104,7 +104,8 @@ export function readConfig(env: Environment): Config {
     databaseUrl: settings.DATABASE_URL,
     rateLimits: settings.RATE_LIMITS === 'on',
     tls: TLS_CERT_FILE && TLS_KEY_FILE ? { certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE } : undefined,
-    behindProxy: !TLS_CERT_FILE && Boolean(PUBLIC_URL?.startsWith('https:')),
+    // With no certificate of its own, the server is reached from elsewhere only through a proxy.
+    behindProxy: !TLS_CERT_FILE,
     mail: SMTP_URL && MAIL_FROM ? { smtpUrl: SMTP_URL, from: MAIL_FROM } : undefined,
     webDir: resolve(settings.WEB_DIR ?? resolve(import.meta.dirname, 'web')),
     logLevel: settings.LOG_LEVEL,

@@ -32,6 +32,17 @@ export async function enforceRateLimit(
   throw new Refusal(429, 'tooManyRequests', message, { retryAfterSeconds });
 }
 
+/** How much of a limit is used, without using any. */
+export async function spentOf({ db, clock }: Services, name: string): Promise<number> {
+  const allowance = await db
+    .selectFrom('allowances')
+    .select('spent')
+    .where('name', '=', name)
+    .where('renewsAt', '>', clock.instant())
+    .executeTakeFirst();
+  return allowance?.spent ?? 0;
+}
+
 export async function resetRateLimit({ db }: Services, name: string): Promise<void> {
   await db.deleteFrom('allowances').where('name', '=', name).execute();
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -36,9 +36,18 @@ function withStatementCache(database: Sqlite.Database): {
   return { prepare: (sql) => statements.memo(sql), close: () => void database.close() };
 }
 
+/** The folder may be open to all. SQLite gives the files that it adds later the database's own mode. */
+function keepToOwner(database: string): void {
+  for (const file of [database, `${database}-wal`, `${database}-shm`]) {
+    const found = statSync(file, { throwIfNoEntry: false });
+    if (found && found.uid === process.getuid?.() && found.mode & 0o077) chmodSync(file, 0o600);
+  }
+}
+
 export function openSqlite(dataDir: string): Connection {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const writer = new Sqlite(sqliteFileIn(dataDir), { timeout: 10_000 });
+  keepToOwner(sqliteFileIn(dataDir));
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');

@@ -26,7 +26,9 @@ export async function hintPeople(
   const readers = await readersOf(trx, personIds);
   if (readers.length === 0) return;
   afterCommit(trx, () => {
-    if (services.config.databaseUrl) services.io.serverSideEmit(RELAY_EVENT, readers, hint);
+    // The command line serves no sockets, and has no relay.
+    if (services.config.databaseUrl && services.io.engine)
+      services.io.serverSideEmit(RELAY_EVENT, readers, hint);
     hintOwnSockets(services, readers, hint);
   });
 }

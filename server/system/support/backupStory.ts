@@ -4,7 +4,7 @@ import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import { playSeason } from '../../../scripts/demo/season';
 import type { Environment } from '../../src/platform/config';
 import { newClaim } from '../../testing/testFiles';
-import { newItem, newWeekend } from '../../testing/testTeam';
+import { acceptInvite, newItem, newWeekend, type Member } from '../../testing/testTeam';
 import { scratchSettings, serveForTest } from './scratch';
 import { at, createOffice, runCli } from './serverProcess';
 import { viewOf } from './teamView';
@@ -39,10 +39,16 @@ export async function expectBackupToRestore(env: Environment): Promise<void> {
   const elsewhere = await scratchSettings();
   expect(await runCli(elsewhere, ['restore', folder])).toMatchObject({ status: 0 });
   const spare = await serveForTest(elsewhere);
-  expect(await viewOf(spare.url, office.token)).toEqual(before);
+  const admit = async (coordinator: Member): Promise<Member> => {
+    expect((await at(spare, coordinator).send('GET', '/me')).status).toBe(401);
+    const { stdout } = await runCli(elsewhere, ['password', 'reset', '--email', coordinator.email]);
+    return acceptInvite(spare.url, stdout.trim().split('/').at(-1)!);
+  };
+  expect(await viewOf(spare.url, (await admit(office)).token)).toEqual(before);
+  const admitted = await admit(neighbour);
   // Each item was one change set, so a backup taken between two tables would disagree with itself.
-  const items = await at(spare, neighbour).get(`/weekends/${busy.id}/itinerary`);
-  const history = await at(spare, neighbour).get(`/weekends/${busy.id}/changes?limit=1`);
+  const items = await admitted.get(`/weekends/${busy.id}/itinerary`);
+  const history = await admitted.get(`/weekends/${busy.id}/changes?limit=1`);
   expect(items.length).toBe(history[0].number);
 
   function isIlkasOpenClaim({ userId, status }: { userId: string; status: string }): boolean {
