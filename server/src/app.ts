@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
-import { doneSchema } from '@crew-travel/contract/common/schemas';
-import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
+import { EPOCH_HEADER, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
@@ -18,7 +17,8 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { enforceAccessRules, forAnyone, type RuledRoute } from './access/routeRules';
 import type { Viewer } from './access/viewer';
 import { serveAppLinkFiles } from './accounts/phoneApps';
-import { DONE, type Api } from './platform/api';
+import { addHealth } from './health/routes';
+import type { Api } from './platform/api';
 import { answerFor } from './platform/errorAnswers';
 import { Refusal } from './platform/refusal';
 import type { Services } from './platform/services';
@@ -27,6 +27,7 @@ import { serveWebApp } from './platform/webApp';
 import { SUBJECTS } from './subjects';
 
 const REQUESTS_A_MINUTE = 3000;
+const UNKNOWN_SESSIONS_A_MINUTE = 300;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
@@ -48,8 +49,26 @@ function acceptEmptyJson(api: Api): void {
   );
 }
 
+async function limitRequests(api: Api): Promise<void> {
+  const keyGenerator = (request: FastifyRequest) =>
+    (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
+  await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
+
+  // Counted only once refused, so that a flood costs those signed in at the same address nothing.
+  const countUnknown = api.createRateLimit({ max: UNKNOWN_SESSIONS_A_MINUTE });
+  api.setErrorHandler(async (error, request, reply) => {
+    const count = error instanceof Refusal && error.code === SESSION_EXPIRED && (await countUnknown(request));
+    if (!count || count.isAllowed || !count.isExceeded) return answerError(error, request, reply);
+    const message = 'Too many requests with no session. Sign in to continue.';
+    return answerError(
+      new Refusal(429, 'tooManyRequests', message, { retryAfterSeconds: count.ttlInSeconds }),
+      request,
+      reply,
+    );
+  });
+}
+
 async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
-  const { config, db } = services;
   const headers = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
   api.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers).header(EPOCH_HEADER, services.epoch);
@@ -68,11 +87,7 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
   acceptEmptyJson(api);
 
   const routes = enforceAccessRules(api, services);
-  if (config.rateLimits) {
-    const keyGenerator = (request: FastifyRequest) =>
-      (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
-    await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
-  }
+  if (services.config.rateLimits) await limitRequests(api);
   await api.register(compress, {
     encodings: ['gzip'],
     zlibOptions: GZIP_OPTIONS,
@@ -88,10 +103,7 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
     },
   });
 
-  api.get('/health', forAnyone({ summary: 'Ready to serve', response: { 200: doneSchema } }), async () => {
-    await db.selectFrom('meta').select('name').limit(1).execute();
-    return DONE;
-  });
+  addHealth(api, services);
   api.get('/openapi.json', forAnyone({ summary: 'This document' }), () => api.swagger());
   for (const addSubject of SUBJECTS) await addSubject(api, services);
   return routes;

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fileForm } from '../testing/apiClient';
 import { samplePdf } from '../testing/testFiles';
 import { startTestServer } from '../testing/testServer';
-import { editPlan, newItem, newMember, newOffice, newWeekend } from '../testing/testTeam';
+import { editPlan, newItem, newMember, newOffice, newWeekend, TEST_PASSWORD } from '../testing/testTeam';
 import { lockThread } from './chat/threadLog';
 import { inTransaction } from './platform/database';
 
@@ -154,7 +154,7 @@ test('a socket may have 200 events waiting', async () => {
   ]);
 });
 
-test('an account has 10 wrong passwords in 15 minutes', async () => {
+test('an address has 10 wrong passwords for an account in 15 minutes', async () => {
   const { email } = await newMember(office, 'Ilka Varga');
   const guess = () => server.nobody.send('POST', '/auth/login', { email, password: 'a wrong guess' });
   expect(await countUntilRefused(20, guess)).toBe(10);
@@ -212,10 +212,35 @@ test('a weekend may have 25,000 records', async () => {
   expect(await office.get(`/weekends/${id}/itinerary`)).toHaveLength(1);
 }, 120_000);
 
-test('an address has 1,000 sign-ins in 15 minutes', async () => {
-  const guess = (email) => server.nobody.send('POST', '/auth/login', { email, password: 'a wrong guess' });
+const from = (address) => ({ 'x-forwarded-for': address });
+const signInFrom = (address, email, password = 'a wrong guess') =>
+  server.nobody.send('POST', '/auth/login', { email, password }, from(address));
+
+test('a guesser shuts out neither the owner elsewhere nor the others at the address', async () => {
+  const { email } = await newMember(office, 'Ilka Varga');
+  expect(await countUntilRefused(20, () => signInFrom('192.0.2.1', email))).toBe(10);
+  expect((await signInFrom('192.0.2.2', email, TEST_PASSWORD)).status).toBe(200);
+  expect((await signInFrom('192.0.2.1', email, TEST_PASSWORD)).status).toBe(429);
+
+  expect(await countUntilRefused(100, (n) => signInFrom('192.0.2.1', `guess${n}@team.example`))).toBe(90);
+  expect((await signInFrom('192.0.2.1', office.email, TEST_PASSWORD)).status).toBe(200);
+  for (let guess = 0; guess < 2; guess++) await signInFrom('192.0.2.1', office.email);
+  expect((await signInFrom('192.0.2.1', office.email, TEST_PASSWORD)).status).toBe(429);
+}, 120_000);
+
+test('an account has 100 tries from new addresses, and stays open where its owner has signed in', async () => {
+  const { email } = await newMember(office, 'Ilka Varga');
+  await signInFrom('192.0.2.3', email, TEST_PASSWORD);
   server.passTime(15 * MINUTE_MS);
-  for (let attempt = 0; attempt < 999; attempt++) await guess('one@team.example');
-  expect((await guess('two@team.example')).status).toBe(401);
-  expect((await guess('three@team.example')).status).toBe(429);
+  expect(await countUntilRefused(110, (n) => signInFrom(`198.51.100.${n}`, email))).toBe(100);
+  expect((await signInFrom('192.0.2.3', email, TEST_PASSWORD)).status).toBe(200);
+}, 120_000);
+
+test('an address has 300 requests a minute with an unknown session, which costs nobody else anything', async () => {
+  const me = (caller, address) => caller.send('GET', '/me', undefined, from(address));
+  const flood = await Promise.all(idsOf(310).map(() => me(server.nobody, '192.0.2.4')));
+  expect(flood.map(({ status }) => status).sort()).toEqual([...Array(300).fill(401), ...Array(10).fill(429)]);
+  expect((await me(office, '192.0.2.4')).status).toBe(200);
+  expect((await signInFrom('192.0.2.4', office.email, TEST_PASSWORD)).status).toBe(200);
+  expect((await me(server.nobody, '192.0.2.5')).status).toBe(401);
 }, 120_000);

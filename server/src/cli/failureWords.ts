@@ -24,6 +24,8 @@ export function failureWords(error: unknown): string | undefined {
   }
   if (severity || /^Connection terminated/.test(message))
     return `DATABASE_URL: PostgreSQL refused. (${message})`;
+  if (/^SQLITE_(FULL|IOERR)/.test(code))
+    return `The disk is full or failing. Make room on it, then try again. (${message})`;
   if (code.startsWith('SQLITE_'))
     return `The database in DATA_DIR, or in the backup, cannot be used. (${message})`;
   if (code.startsWith('ERR_OSSL'))

@@ -15,6 +15,7 @@ export function folderStore(folder: string): FileStore {
   const partOf = (key: string): string => `${pathOf(key)}.part`;
 
   return {
+    folder,
     async put(key, bytes) {
       await mkdir(folder, { recursive: true, mode: 0o700 });
       try {

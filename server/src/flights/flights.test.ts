@@ -102,6 +102,15 @@ test('the source is asked only within 24 hours of departure, and no more once th
   expect(source.requests).toHaveLength(1);
 });
 
+test('the source is asked again when a clock that ran 9 hours fast is corrected', async () => {
+  await teamAboard();
+  report('expected');
+  await later(9 * HOUR_MS);
+  expect(source.requests).toHaveLength(1);
+  await later(-9 * HOUR_MS);
+  expect(source.requests).toHaveLength(2);
+});
+
 test('a delayed flight is followed past its scheduled time', async () => {
   const { shown } = await teamAboard();
   report('delayed', { estimated: '2027-11-09T06:00' });

@@ -1,8 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { anyTeamWeekend } from '../access/scope';
 import { reportAfter, type ReportedLeg } from '../flightData/reportedFacts';
 import { currentReading } from '../notifications/currentReading';
 import { loadPlan } from '../plan/planStore';
+import type { Clock } from '../platform/clock';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
@@ -32,6 +34,12 @@ async function isStillToLeave(services: Services, flightKey: string): Promise<bo
   return false;
 }
 
+/** A time far ahead was noted while the clock ran fast. */
+function notAskedLately(clock: Clock): Expression<SqlBool> {
+  const askedAt = sql.ref('flightReports.askedAt');
+  return sql`(${askedAt} <= ${clock.instant(-REFRESH_EVERY_MS)} or ${askedAt} > ${clock.instant(REFRESH_EVERY_MS)})`;
+}
+
 /** One statement decides who may ask, however many processes try. A failed request counts too. */
 async function claimRefresh({ db, clock }: Services, flightKey: string): Promise<boolean> {
   const askedAt = clock.instant();
@@ -39,10 +47,7 @@ async function claimRefresh({ db, clock }: Services, flightKey: string): Promise
     .insertInto('flightReports')
     .values({ flightKey, askedAt, fetchedAt: null, legs: '[]' })
     .onConflict((conflict) =>
-      conflict
-        .column('flightKey')
-        .doUpdateSet({ askedAt })
-        .where('flightReports.askedAt', '<=', clock.instant(-REFRESH_EVERY_MS)),
+      conflict.column('flightKey').doUpdateSet({ askedAt }).where(notAskedLately(clock)),
     )
     .returning('flightKey')
     .executeTakeFirst();
@@ -99,7 +104,7 @@ async function queueDueFlights(services: Services): Promise<void> {
     .select('flightLegs.flightKey')
     .distinct()
     .where('flightLegs.flightKey', 'is not', null)
-    .where((row) => row('askedAt', 'is', null).or('askedAt', '<=', clock.instant(-REFRESH_EVERY_MS)))
+    .where((row) => row('askedAt', 'is', null).or(notAskedLately(clock)))
     .execute();
   const refreshes = due.map(({ flightKey }) => ({
     kind: 'refreshFlight',

@@ -80,7 +80,10 @@ function endBursts(services: Services, weekendId: string): Promise<void> {
       .deleteFrom('planBursts')
       .where('weekendId', '=', weekendId)
       .where((row) =>
-        row('lastAt', '<=', clock.instant(-QUIET_MS)).or('firstAt', '<=', clock.instant(-LONGEST_BURST_MS)),
+        row('lastAt', '<=', clock.instant(-QUIET_MS))
+          .or('firstAt', '<=', clock.instant(-LONGEST_BURST_MS))
+          // Made while the clock ran fast.
+          .or('lastAt', '>', clock.instant(QUIET_MS)),
       )
       .returning(['userId', 'weekendId', 'sinceRevision', 'untilRevision'])
       .execute();

@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { inTransaction } from './database';
@@ -38,4 +39,26 @@ test('running what is due includes a job added by one that ends during the poll'
   await jobs.runDue();
   expect(second).toHaveBeenCalledOnce();
   await jobs.stop();
+});
+
+test('jobs go on when a clock that ran 9 hours fast is corrected', async () => {
+  const { db, clock, log } = server.services;
+  await server.services.jobs.stop();
+  const jobs = new Jobs(db, clock, log);
+  const [repeating, delayed] = [vi.fn(async () => undefined), vi.fn(async () => undefined)];
+  const add = (payload: string) =>
+    inTransaction(db, (trx) => jobs.add(trx, { kind: 'delayed', payload, delayMs: 10 * MINUTE_MS }));
+  jobs.every('repeating', 10 * MINUTE_MS, repeating);
+  jobs.handle('delayed', delayed);
+  server.passTime(9 * HOUR_MS);
+  await jobs.start();
+  await jobs.runDue();
+  await add('while fast');
+
+  server.passTime(-9 * HOUR_MS);
+  await add('once right');
+  await jobs.runDue();
+  await jobs.stop();
+  expect(repeating).toHaveBeenCalledTimes(2);
+  expect(delayed.mock.calls).toEqual([['while fast', expect.anything()]]);
 });

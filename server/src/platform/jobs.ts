@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
-import { HOUR_MS } from '@crew-travel/contract/time/time';
+import { HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { Clock } from './clock';
 import { afterCommit, inBatches, type Db, type Trx } from './database';
 import type { Log } from './log';
@@ -10,6 +10,8 @@ const POLL_MS = 1000;
 const TIME_LIMIT_MS = 30_000;
 /** A job whose process died is taken up again after this. */
 const LEASE_MS = 2 * TIME_LIMIT_MS;
+/** Up to this, another process's clock may just be ahead. */
+const CLOCKS_DIFFER_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPTS = 30;
 /** For each kind, so that one hanging service holds up nothing else. */
 const RUNNING_AT_ONCE = 8;
@@ -139,7 +141,32 @@ export class Jobs {
     return this.polling;
   }
 
+  /** A repeating job that is further off than its interval shows that the clock was put back, and by how much. */
+  private async followClockBack(): Promise<void> {
+    const repeating = [...this.workers].filter(([, { everyMs }]) => everyMs).map(([kind]) => kind);
+    if (repeating.length === 0) return;
+    const next = await this.db
+      .selectFrom('jobs')
+      .select(['kind', 'runAt'])
+      .where('id', 'in', repeating)
+      .execute();
+    const putBackMs = Math.max(
+      ...next.map(
+        ({ kind, runAt }) =>
+          Date.parse(runAt) - this.clock.nowMs() - Math.max(LEASE_MS, this.workers.get(kind)?.everyMs ?? 0),
+      ),
+    );
+    if (putBackMs < CLOCKS_DIFFER_MS) return;
+    await this.db
+      .updateTable('jobs')
+      .set({ runAt: this.clock.instant() })
+      .where('runAt', '>', this.clock.instant(putBackMs - LEASE_MS))
+      .execute();
+    this.log.warn({ putBackMs }, 'the clock was put back; waiting jobs run now');
+  }
+
   private async startDueJobs(): Promise<void> {
+    await this.followClockBack();
     const due = this.db.selectFrom('jobs').where('runAt', '<=', this.clock.instant());
     for (const { kind } of await due.select('kind').distinct().execute()) {
       const worker = this.workers.get(kind);
