@@ -92,7 +92,9 @@ test.each(Object.keys(expectations))(
     for (const bad of badRequests(method, pattern, valid)) {
       const { status, body, bytes } = await caller.send(method, bad.path, bad.body, bad.headers);
       const text = bytes.toString();
-      const unexplained = status >= 400 && !(body.code && body.message);
+      // A personal link is opened by a person, and so explains itself in a page.
+      const unexplained =
+        status >= 400 && !(body.code && body.message) && !text.includes('This link has ended');
       const leaks = text.includes(SECRET) || (route !== 'GET /openapi.json' && INTERNALS.test(text));
       if (status >= 500 || unexplained || leaks) {
         faults.push(
