@@ -1,4 +1,12 @@
+import { newClaim } from '../server/testing/testFiles';
+import { newItem, newWeekend } from '../server/testing/testTeam';
 import { expect, newMember, screenshot, test } from './support';
+
+async function requestDeletion(page) {
+  // By key, because the row moves when the notice about notifications appears above it.
+  await page.getByRole('button', { name: 'Request data deletion' }).press('Enter');
+  await page.getByRole('button', { name: 'Request deletion', exact: true }).click();
+}
 
 test('someone asks for deletion in Settings, and the office carries it out', async ({
   office,
@@ -7,8 +15,7 @@ test('someone asks for deletion in Settings, and the office carries it out', asy
   newDevice,
 }) => {
   await device.signIn(await newMember(office, 'Ilka Varga'), '/settings');
-  await page.getByRole('button', { name: 'Request data deletion' }).click();
-  await page.getByRole('button', { name: 'Request deletion', exact: true }).click();
+  await requestDeletion(page);
   await expect(page.getByText('Deletion requested').first()).toBeVisible();
 
   const desk = await newDevice({});
@@ -20,4 +27,31 @@ test('someone asks for deletion in Settings, and the office carries it out', asy
   await desk.page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(desk.page.getByText('No requests')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+});
+
+test('the office erases a leaver, warned of their claim; its only coordinator asks, and withdraws', async ({ office, device, page }) => {
+  const leaver = await newMember(office, 'Tom Berg');
+  const { id } = await newWeekend(office);
+  await newItem(office, id, { assigneeIds: [leaver.id] });
+  await newClaim(leaver, id, { amount: '300.00' });
+  await office.post(`/people/${leaver.id}/deactivate`);
+  const press = (name) => page.getByRole('button', { name }).click();
+
+  await device.signIn(office, '/office/deletions');
+  await expect(page.getByText('Submitted claims of 300.00 EUR')).toBeVisible();
+  await screenshot(page, 'deletions-leaver');
+  await press('Delete Tom Berg now');
+  await press(/^Delete$/);
+  await expect(page.getByText('No requests')).toBeVisible();
+
+  await page.goto(new URL('/settings', page.url()).href);
+  await requestDeletion(page);
+  await expect(page.getByRole('button', { name: 'Name a successor' })).toBeVisible();
+  await screenshot(page, 'deletion-successor');
+  await press('Name a successor');
+  await expect(page).toHaveURL(/office\/people/);
+  await page.goBack();
+  await press('Withdraw the request');
+  await expect(page.getByRole('button', { name: 'Request data deletion' })).toBeVisible();
+  expect(await office.get('/deletions')).toEqual([]);
 });

@@ -2,21 +2,14 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { NotificationsRow } from '@/components/notifications/NotificationsRow';
-import { Initials, ListRow, Notice, RowGroup, ScreenFrame } from '@/components/core';
+import { Initials, ListRow, RowGroup, ScreenFrame } from '@/components/core';
+import { DeletionRequest } from '@/components/settings/DeletionRequest';
 import { PasswordForm } from '@/components/settings/PasswordForm';
 import { SharedNumberRow } from '@/components/settings/SharedNumberRow';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
-import { useDeletionRequest } from '@/hooks/api/useAccounts';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useSignOut } from '@/hooks/session/useSignOut';
 import { confirmThen } from '@/lib/feedback/confirmThen';
-
-const DELETION_QUESTION = {
-  title: 'Delete your data?',
-  message:
-    'The travel office is told. Within 30 days your account, papers, documents, messages and claims are removed for good. Only approved and paid amounts stay, without your name.',
-  confirmLabel: 'Request deletion',
-};
 
 function signOutQuestion(unsent: number) {
   if (unsent === 0)
@@ -38,7 +31,6 @@ export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { user, team } = useAccount();
   const { unsent, signOut } = useSignOut();
-  const deletion = useDeletionRequest();
   const [changingPassword, setChangingPassword] = useState(false);
 
   return (
@@ -67,22 +59,7 @@ export default function SettingsScreen(): ReactElement {
           onPress={() => void confirmThen(signOutQuestion(unsent), signOut)}
         />
       </RowGroup>
-      {user.deletionRequestedAt || deletion.requested ? (
-        <Notice
-          tone="amber"
-          title="Deletion requested"
-          message="The travel office has been told. Your data is removed within 30 days of your request."
-        />
-      ) : (
-        <RowGroup>
-          <ListRow
-            destructive
-            icon="trash"
-            title="Request data deletion"
-            onPress={() => void confirmThen(DELETION_QUESTION, deletion.request)}
-          />
-        </RowGroup>
-      )}
+      <DeletionRequest />
       {changingPassword && <PasswordForm onClose={() => setChangingPassword(false)} />}
     </ScreenFrame>
   );

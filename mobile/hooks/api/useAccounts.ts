@@ -67,7 +67,11 @@ export function usePasswordChange(): (change: PasswordChange) => Promise<unknown
   }).mutateAsync;
 }
 
-export function useDeletionRequest(): { requested: boolean; request(): Promise<unknown> } {
-  const { isSuccess, mutateAsync } = useOnlineWrite((api) => api.post(endpoints.account.deletion));
-  return { requested: isSuccess, request: () => mutateAsync() };
+export function useDeletionRequest(): Record<'request' | 'withdraw', () => Promise<void>> {
+  const { mutateAsync } = useOnlineWrite(async (api, method: 'post' | 'delete') => {
+    await api[method](endpoints.account.deletion);
+    // The write stands even if this fails, and the account is read again on the next connection.
+    await runtime.session.refreshAccount().catch(() => undefined);
+  });
+  return { request: () => mutateAsync('post'), withdraw: () => mutateAsync('delete') };
 }

@@ -13,6 +13,14 @@ export function usePeople(): Read<Person[]> {
   return useOfficeRead(queryKeys.people);
 }
 
+/** Whether the team would have no travel office without this account. */
+export function useIsLastCoordinator({ id, role }: Pick<Person, 'id' | 'role'>): boolean {
+  const { data: people } = useOfficeRead(queryKeys.people, role === 'coordinator');
+  const isSuccessor = (other: Person): boolean =>
+    other.id !== id && other.role === 'coordinator' && other.state === 'active' && !other.deletionRequestedAt;
+  return role === 'coordinator' && people !== undefined && !people.some(isSuccessor);
+}
+
 export function useHoldings(userId: string): Read<Holding[]> {
   return useOfficeRead(queryKeys.holdings(userId));
 }
@@ -79,7 +87,7 @@ export interface TeamActions {
 }
 
 export function useTeamActions(): TeamActions {
-  const { run, busy } = useOfficeAction(queryKeys.people);
+  const { run, busy } = useOfficeAction(queryKeys.people, queryKeys.deletions);
   return {
     busy,
     issueLink: (userId, kind) => run((api) => api.post(endpoints.people.link(userId, kind))),

@@ -39,6 +39,7 @@ const OUTDATED_BY = {
   attention: ['attention', 'office', 'receipts', 'people', 'documents', 'papers', 'expenses'],
   holders: ['office', 'receipts', 'people'],
   people: ['people'],
+  deletions: ['people', 'expenses'],
   holdings: ['office', 'people'],
   hotels: ['office'],
   pairings: ['office', 'people'],
@@ -109,7 +110,7 @@ export const queryKeys = {
   services: key<OutsideServices>('services', endpoints.services),
 
   people: key<Person[]>('people', endpoints.people.all),
-  deletions: key<PendingDeletion[]>('people', endpoints.people.deletions),
+  deletions: key<PendingDeletion[]>('deletions', endpoints.people.deletions, undefined, { leavers: true }),
   holdings: (userId: string): ReadKey<Holding[]> => key('holdings', endpoints.people.holdings(userId)),
 
   hotels: key<KnownHotel[]>('hotels', endpoints.rooms.hotels),

@@ -1,8 +1,9 @@
 import type { AttentionLine } from '@crew-travel/contract/checks/attention';
 import { distinct, listInWords, type NameOf } from '@crew-travel/contract/checks/finding';
+import { claimsWarning } from '@crew-travel/contract/people/deletionWords';
 import { counted, plural } from '@crew-travel/contract/text/counts';
 import { toInstant } from '@crew-travel/contract/time/time';
-import { listDeletions } from '../deletion/requests';
+import { LAST_CALL_MS, leaversOf, listDeletions, timeLeft } from '../deletion/requests';
 import type { LineSource } from './season';
 
 /** One line for a pile of like things, given oldest first. */
@@ -70,16 +71,55 @@ export const waitingClaims: LineSource = async ({ db }, { viewer: { teamId }, na
   }));
 };
 
-export const waitingDeletions: LineSource = async ({ db }, { viewer, nameOf }) => {
-  const requests = (await listDeletions(db, viewer.teamId)).map(({ userId, requestedAt }) => ({
-    userId,
-    since: requestedAt,
+function urgencyOfLoss(msLeft: number): AttentionLine['urgency'] {
+  if (msLeft <= LAST_CALL_MS) return 'now';
+  return msLeft <= 3 * LAST_CALL_MS ? 'soon' : 'waiting';
+}
+
+export const waitingDeletions: LineSource = async ({ db }, { viewer, now }) =>
+  (await listDeletions(db, viewer.teamId)).flatMap(({ displayName, dueAt, ...claims }) => {
+    if (!dueAt) return [];
+    const warning = claimsWarning(claims);
+    return {
+      kind: 'waitingDeletions',
+      weekendId: null,
+      message: `${displayName} asked for the deletion of their data, which happens in ${timeLeft(dueAt, now)}. ${warning}`.trim(),
+      urgency: warning ? urgencyOfLoss(Date.parse(dueAt) - Date.parse(now)) : 'waiting',
+      at: dueAt,
+      action: 'Review',
+      path: '/office/deletions',
+    };
+  });
+
+export const leaversOnFile: LineSource = async ({ db }, { viewer, nameOf }) => {
+  const leavers = (await leaversOf(db, viewer.teamId)).map(({ id, deactivatedAt }) => ({
+    userId: id,
+    since: deactivatedAt,
   }));
-  return lineFor(requests, nameOf, (who) => ({
-    kind: 'waitingDeletions',
-    message: `${who} asked for the deletion of their data.`,
+  return lineFor(leavers, nameOf, (who) => ({
+    kind: 'leaversOnFile',
+    message: `${who} ${plural(leavers.length, 'has', 'have')} left. Delete their data, with any passport, once you no longer need it.`,
     urgency: 'waiting',
     action: 'Review',
     path: '/office/deletions',
+  }));
+};
+
+export const missingSuccessor: LineSource = async ({ db }, { viewer: { teamId }, nameOf }) => {
+  const office = await db
+    .selectFrom('users')
+    .select(['id as userId', 'deletionRequestedAt as since'])
+    .where((row) => row.and({ teamId, role: 'coordinator' }))
+    .where('deactivatedAt', 'is', null)
+    .where('passwordHash', 'is not', null)
+    .orderBy('deletionRequestedAt')
+    .execute();
+  if (office.some(({ since }) => !since)) return [];
+  return lineFor(office, nameOf, (who) => ({
+    kind: 'missingSuccessor',
+    message: `Without ${who}, the team will have no travel office. Name a successor: make someone a coordinator.`,
+    urgency: 'soon',
+    action: 'Name one',
+    path: '/office/people',
   }));
 };

@@ -3,6 +3,7 @@ import { emailSchema } from '@crew-travel/contract/common/schemas';
 import type { IssuedLink } from '@crew-travel/contract/people/people';
 import { z } from 'zod';
 import { createTeam, issueLinkByEmail } from '../accounts/newAccounts';
+import { appointCoordinator } from '../people/appointCoordinator';
 import { CommandError, withServices, type Command } from './command';
 
 const { teamName, homeCurrency, email, displayName } = newTeamSchema.shape;
@@ -53,5 +54,21 @@ export const passwordResetCommand: Command = {
   async run({ options }) {
     const given = checked(z.object({ email: emailSchema }), options);
     printLink(given.email, await withServices((services) => issueLinkByEmail(services, given.email)));
+  },
+};
+
+const appointmentSchema = z.object({ email, 'display-name': displayName.optional(), team: z.string().optional() });
+
+export const coordinatorAppointCommand: Command = {
+  name: 'coordinator appoint',
+  options: { email: 'EMAIL' },
+  optional: { 'display-name': 'NAME', team: 'NAME' },
+  summary: 'Makes someone a coordinator, and prints an invite link if they cannot sign in yet.',
+  async run({ options }) {
+    const given = checked(appointmentSchema, options);
+    const appointment = { ...given, displayName: given['display-name'] };
+    const invite = await withServices((services) => appointCoordinator(services, appointment));
+    console.log(`${given.email} is now a coordinator.`);
+    if (invite) printLink(given.email, invite);
   },
 };

@@ -9,6 +9,8 @@ export interface Command {
   name: string;
   /** Options that must be given, each with the word that stands for its value in the help. */
   options?: Record<string, string>;
+  /** The same, for those that may be left out. */
+  optional?: Record<string, string>;
   /** Options with no value, which may be left out. */
   switches?: string[];
   /** The word for its one argument, if it takes one. */

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
-import { passwordResetCommand, teamCreateCommand } from './accountCommands';
+import { coordinatorAppointCommand, passwordResetCommand, teamCreateCommand } from './accountCommands';
 import { CommandError, type Command } from './command';
 import { backupCommand, moveCommand, restoreCommand } from './dataCommands';
 import { failureWords } from './failureWords';
@@ -10,14 +10,16 @@ const COMMANDS = [
   serveCommand,
   teamCreateCommand,
   passwordResetCommand,
+  coordinatorAppointCommand,
   backupCommand,
   restoreCommand,
   moveCommand,
 ];
 
-function usageOf({ name, options = {}, switches = [], argument }: Command): string {
+function usageOf({ name, options = {}, optional = {}, switches = [], argument }: Command): string {
   const flags = Object.entries(options).map(([option, value]) => `--${option} ${value}`);
-  const words = [name, argument, ...flags, ...switches.map((option) => `[--${option}]`)];
+  const extras = Object.entries(optional).map(([option, value]) => `[--${option} ${value}]`);
+  const words = [name, argument, ...flags, ...extras, ...switches.map((option) => `[--${option}]`)];
   return `crew-travel ${words.filter(Boolean).join(' ')}`;
 }
 
@@ -30,7 +32,7 @@ const HELP = [
 function readArguments(command: Command, args: string[]): Parameters<Command['run']>[0] {
   const required = Object.keys(command.options ?? {});
   const options: Record<string, { type: 'string' | 'boolean' }> = Object.fromEntries([
-    ...required.map((name) => [name, { type: 'string' }]),
+    ...Object.keys({ ...command.options, ...command.optional }).map((name) => [name, { type: 'string' }]),
     ...(command.switches ?? []).map((name) => [name, { type: 'boolean' }]),
   ]);
   try {

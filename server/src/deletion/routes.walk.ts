@@ -2,6 +2,7 @@ import { ANY_OFFICE, OFFICE, SIGNED_IN, type RouteExpectations } from '../../tes
 
 export const expectations: RouteExpectations = {
   'POST /me/deletion': { allowed: SIGNED_IN },
+  'DELETE /me/deletion': { allowed: SIGNED_IN },
   'GET /deletions': { allowed: ANY_OFFICE },
   'POST /deletions/:id': {
     allowed: OFFICE,

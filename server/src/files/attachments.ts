@@ -9,8 +9,8 @@ import type { Flag, Tables } from '../platform/tables';
 
 declare module '../platform/tables' {
   interface Tables {
-    /** `id` is the key in the file store. */
-    files: { id: string; teamId: string; uploaderId: string; mime: string; size: number; createdAt: string };
+    /** `id` is the key in the file store. `forId` is the uploader, or whom they were acting for. */
+    files: { id: string; teamId: string; uploaderId: string; forId: string | null; mime: string; size: number; createdAt: string };
     /** The file of a document, paper, claim or message, and whose record that is. */
     attachments: { recordId: string; fileId: string; userId: string; shared: Generated<Flag> };
   }
@@ -109,7 +109,7 @@ export async function attachFile(
   return file.mime;
 }
 
-/** For a deletion: every file of this person's records, and whatever they uploaded and never attached. */
+/** For a deletion: every file of this person's records, and what was uploaded by or for them and never attached. */
 export async function eraseFiles(services: Services, trx: Trx, userId: string): Promise<void> {
   const attached = await trx
     .selectFrom('attachments')
@@ -121,7 +121,7 @@ export async function eraseFiles(services: Services, trx: Trx, userId: string): 
     trx,
     attached.map(({ recordId }) => recordId),
   );
-  const uploaded = await trx.selectFrom('files').select('id').where('uploaderId', '=', userId).execute();
+  const uploaded = await trx.selectFrom('files').select('id').where((row) => row.or({ uploaderId: userId, forId: userId })).execute();
   await dropUnusedFiles(
     services,
     trx,

@@ -10,7 +10,7 @@ import type { FileStore } from './fileStore';
 export async function storeFile(
   services: Services,
   store: FileStore,
-  { accountId: uploaderId, teamId }: Viewer,
+  { accountId: uploaderId, personId: forId, teamId }: Viewer,
   { bytes, mime }: { bytes: Uint8Array; mime: string },
 ): Promise<Upload & { id: string }> {
   const file = { id: randomUUID(), mime, size: bytes.length };
@@ -18,7 +18,7 @@ export async function storeFile(
   await inTransaction(services.db, (trx) =>
     trx
       .insertInto('files')
-      .values({ ...file, teamId, uploaderId, createdAt: services.clock.instant() })
+      .values({ ...file, teamId, uploaderId, forId, createdAt: services.clock.instant() })
       .execute(),
   );
   try {

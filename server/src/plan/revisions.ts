@@ -3,7 +3,7 @@ import { changeWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
-import type { EntryChange, Revision } from '@crew-travel/contract/trip/trip';
+import type { EntryChange, Revision, ToldEntry } from '@crew-travel/contract/trip/trip';
 import type { SelectQueryBuilder } from 'kysely';
 import { followRetimings } from '../flightData/retiming';
 import { inBatches, type Db, type Trx } from '../platform/database';
@@ -133,4 +133,27 @@ export async function changeLogOf(
 ): Promise<Revision[]> {
   const log = selectRevisions(db, weekendId, readerId).where('revisions.userId', '=', userId);
   return (await log.where('revisions.revision', '>', since).execute()).map(storedRevision);
+}
+
+/** Empties these text fields in all that a weekend's people were told: everywhere, or where they hold `only`. */
+export async function blankInRevisions(
+  trx: Trx,
+  weekendId: string,
+  fields: (keyof ToldEntry)[],
+  only?: string,
+): Promise<void> {
+  const isBlanked = (field: string, value: unknown): boolean =>
+    typeof value === 'string' && (only ?? value) === value && (fields as string[]).includes(field);
+  const rows = await trx
+    .selectFrom('revisions')
+    .select(['weekendId', 'userId', 'revision', 'changes'])
+    .where('weekendId', '=', weekendId)
+    .execute();
+  for (const { changes: stored, ...key } of rows) {
+    if (only && !stored.includes(JSON.stringify(only))) continue;
+    await yieldToRequests();
+    const changes = JSON.stringify(JSON.parse(stored), (field, value: unknown) => (isBlanked(field, value) ? '' : value));
+    if (changes !== stored)
+      await trx.updateTable('revisions').set({ changes }).where((row) => row.and(key)).execute();
+  }
 }

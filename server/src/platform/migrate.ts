@@ -19,6 +19,7 @@ import * as season from './migrations/016-season';
 import * as passes from './migrations/017-passes';
 import * as undoLinks from './migrations/018-undo-links';
 import * as officeQuestions from './migrations/019-office-questions';
+import * as uploadOwners from './migrations/020-upload-owners';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -41,6 +42,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '017-passes': passes,
   '018-undo-links': undoLinks,
   '019-office-questions': officeQuestions,
+  '020-upload-owners': uploadOwners,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -7,6 +7,7 @@ import {
   weekendEditSchema,
   weekendSchema,
 } from '@crew-travel/contract/plan/weekends';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
 import { z } from 'zod';
 import { forAccount, forOffice, forPerson } from '../access/routeRules';
 import { DONE, type Api } from '../platform/api';
@@ -14,11 +15,13 @@ import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sendTagged } from '../platform/taggedAnswer';
 import { writeOnce } from '../submissions/writeOnce';
+import { forgetOldCancellations } from './remains';
 import { copyWeekend } from './weekendCopy';
 import { createWeekend, deleteWeekend, editWeekend, listWeekends } from './weekendStore';
 import { zoneTable, zoneTableSchema } from './zoneTable';
 
 export function addWeekends(api: Api, services: Services): void {
+  services.jobs.every('forgetOldCancellations', HOUR_MS, () => forgetOldCancellations(services));
   const { db } = services;
   const params = idParamsSchema;
 

@@ -17,6 +17,7 @@ import type { Db, Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { stampPlans } from '../platform/teamLock';
 import { hintOffice } from '../realtime/hints';
+import { clearDeletedWeekend } from './remains';
 import { likelyCountry, withCountryKept } from './weekendCountry';
 
 async function emptiedWeekendIds(db: Db, userId: string): Promise<Set<string>> {
@@ -113,7 +114,7 @@ export async function deleteWeekend(
     return { summary: 'Deleted the weekend', operations: operationsBetween(plan, emptyPlan(plan.weekend)) };
   });
   await stampPlans(trx, author.teamId, weekendId);
-  await trx.deleteFrom('draftSteps').where('weekendId', '=', weekendId).execute();
+  await clearDeletedWeekend(services, trx, weekendId);
   await trx
     .updateTable('weekends')
     .set({ deletedAt: services.clock.instant() })

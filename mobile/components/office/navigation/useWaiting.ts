@@ -8,7 +8,7 @@ export function useWaiting(): { place: Place; count: number }[] {
   const waiting: Partial<Record<Place['screen'], number>> = {
     OfficePapers: useTeamPapers().data?.filter(({ status }) => status === 'submitted').length,
     OfficeExpenses: useTeamClaims('submitted').data?.length,
-    OfficeDeletions: useDeletions().data?.length,
+    OfficeDeletions: useDeletions().data?.filter(({ requestedAt }) => requestedAt).length,
   };
   return TEAM_PLACES.map((place) => ({ place, count: waiting[place.screen] ?? 0 }));
 }

@@ -1,4 +1,6 @@
 import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
+import { claimsWarning } from '@crew-travel/contract/people/deletionWords';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Card, Notice } from '@/components/core';
 import { useTeamActions } from '@/hooks/api/usePeople';
@@ -7,17 +9,15 @@ import { showToast } from '@/lib/feedback/toast';
 import { dateText } from '@/lib/time/formats';
 
 export function DeletionCard({ deletion }: { deletion: PendingDeletion }): ReactElement {
-  const { userId, displayName, requestedAt, dueAt, owed } = deletion;
+  const { userId, displayName, requestedAt, dueAt } = deletion;
+  const navigation = useNavigation();
   const { erase, busy } = useTeamActions();
-  const debt =
-    owed.length > 0
-      ? `The team still owes them ${owed.map(({ amount, currency }) => `${amount} ${currency}`).join(' and ')}.`
-      : '';
+  const warning = claimsWarning(deletion);
   const eraseNow = async (): Promise<void> => {
     const sure = await askToConfirm({
       title: `Delete ${displayName}’s data?`,
       message:
-        `${debt} Their account, papers, documents, assignments and messages go. This cannot be undone.`.trim(),
+        `${warning} Their account, papers, documents, assignments, booking references and messages go. This cannot be undone.`.trim(),
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -27,9 +27,16 @@ export function DeletionCard({ deletion }: { deletion: PendingDeletion }): React
     <Card>
       <AppText variant="card">{displayName}</AppText>
       <AppText tone="quiet">
-        Asked on {dateText(requestedAt.slice(0, 10))}. It happens by itself on {dateText(dueAt.slice(0, 10))}.
+        {requestedAt && dueAt
+          ? `Asked on ${dateText(requestedAt.slice(0, 10))}. It happens by itself on ${dateText(dueAt.slice(0, 10))}.`
+          : 'Has left the team. Their papers and other data stay until you delete them.'}
       </AppText>
-      {debt ? <Notice tone="amber" message={`${debt} Pay first: the claims lose their name.`} /> : null}
+      {warning ? (
+        <>
+          <Notice tone="amber" message={warning} />
+          <ActionButton kind="secondary" label="Open expenses" onPress={() => navigation.navigate('OfficeExpenses')} />
+        </>
+      ) : null}
       <ActionButton
         kind="danger"
         label="Delete now"

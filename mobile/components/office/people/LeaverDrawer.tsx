@@ -15,6 +15,10 @@ export function LeaverDrawer({ person, onClose }: { person: Person; onClose: () 
   const deactivate = async (): Promise<void> => {
     if (await setActive(person.id, false)) showToast(`${person.displayName} is deactivated.`);
   };
+  const openDeletions = (): void => {
+    onClose();
+    navigation.navigate('OfficeDeletions');
+  };
   const handOver = (weekendId: string): void => {
     onClose();
     navigation.navigate('OfficeSwap', { weekendId, personId: person.id });
@@ -27,7 +31,7 @@ export function LeaverDrawer({ person, onClose }: { person: Person; onClose: () 
       title={person.displayName}
       onClose={onClose}
       footer={
-        !hasLeft && <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />
+        hasLeft ? <ActionButton kind="secondary" label="Delete their data…" onPress={openDeletions} /> : <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />
       }
     >
       <AppText tone="quiet">

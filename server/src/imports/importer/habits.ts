@@ -40,3 +40,10 @@ export async function forgetStaffRow(
   const ofTeam = trx.deleteFrom('importHabits').where('teamId', '=', teamId);
   await ofTeam.where('key', '=', habitKey(staffRowOf(userId))).execute();
 }
+
+/** Also forgets which spellings of a name meant them. */
+export async function forgetPerson(trx: Trx, person: { teamId: string; userId: string }): Promise<void> {
+  await forgetStaffRow(trx, person);
+  const ofTeam = trx.deleteFrom('importHabits').where('teamId', '=', person.teamId);
+  await ofTeam.where('value', 'like', `%${person.userId}%`).execute();
+}
