@@ -29,7 +29,11 @@ test('someone asks for deletion in Settings, and the office carries it out', asy
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 });
 
-test('the office erases a leaver, warned of their claim; its only coordinator asks, and withdraws', async ({ office, device, page }) => {
+test('the office erases a leaver, warned of their claim; its only coordinator asks, and withdraws', async ({
+  office,
+  device,
+  page,
+}) => {
   const leaver = await newMember(office, 'Tom Berg');
   const { id } = await newWeekend(office);
   await newItem(office, id, { assigneeIds: [leaver.id] });

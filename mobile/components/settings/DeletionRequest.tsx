@@ -27,7 +27,12 @@ export function DeletionRequest(): ReactElement {
     };
     return (
       <RowGroup>
-        <ListRow destructive icon="trash" title="Request data deletion" onPress={() => void confirmThen(question, request)} />
+        <ListRow
+          destructive
+          icon="trash"
+          title="Request data deletion"
+          onPress={() => void confirmThen(question, request)}
+        />
       </RowGroup>
     );
   }
@@ -45,7 +50,13 @@ export function DeletionRequest(): ReactElement {
         message={`Your data is removed within 30 days of your request. ${isLastCoordinator ? NO_SUCCESSOR : 'The travel office has been told.'}`}
       />
       <RowGroup>
-        {isLastCoordinator && <ListRow icon="people" title="Name a successor" onPress={() => navigation.navigate('OfficePeople')} />}
+        {isLastCoordinator && (
+          <ListRow
+            icon="people"
+            title="Name a successor"
+            onPress={() => navigation.navigate('OfficePeople')}
+          />
+        )}
         <ListRow icon="arrow-undo" title="Withdraw the request" onPress={keepAccount} />
       </RowGroup>
     </>

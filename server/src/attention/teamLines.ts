@@ -83,7 +83,8 @@ export const waitingDeletions: LineSource = async ({ db }, { viewer, now }) =>
     return {
       kind: 'waitingDeletions',
       weekendId: null,
-      message: `${displayName} asked for the deletion of their data, which happens in ${timeLeft(dueAt, now)}. ${warning}`.trim(),
+      message:
+        `${displayName} asked for the deletion of their data, which happens in ${timeLeft(dueAt, now)}. ${warning}`.trim(),
       urgency: warning ? urgencyOfLoss(Date.parse(dueAt) - Date.parse(now)) : 'waiting',
       at: dueAt,
       action: 'Review',

@@ -57,7 +57,11 @@ export const passwordResetCommand: Command = {
   },
 };
 
-const appointmentSchema = z.object({ email, 'display-name': displayName.optional(), team: z.string().optional() });
+const appointmentSchema = z.object({
+  email,
+  'display-name': displayName.optional(),
+  team: z.string().optional(),
+});
 
 export const coordinatorAppointCommand: Command = {
   name: 'coordinator appoint',

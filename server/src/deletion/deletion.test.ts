@@ -50,7 +50,8 @@ async function tablesNaming(id) {
   return names.filter((name) => !['jobs', 'allowances'].includes(name)).sort();
 }
 
-const linesOf = async (office, kind) => (await office.get('/office/attention')).filter((line) => line.kind === kind);
+const linesOf = async (office, kind) =>
+  (await office.get('/office/attention')).filter((line) => line.kind === kind);
 
 /** A weekend on which one person has something of every kind. */
 async function fullWeekend() {
@@ -65,7 +66,11 @@ async function fullWeekend() {
     applied(await sendDrop(office, `${base}/import/bookings?apply=true`, [file]));
   const sheet = 'Date,Time,What,Who\n2027-07-02,07:00,Track walk,Quillie Z';
   const { questions } = (await sendSheet(office, `${base}/import/itinerary`, sheet)).body;
-  applied(await sendSheet(office, `${base}/import/itinerary?apply=true`, sheet, { answers: { [questions[0].key]: leaver.id } }));
+  applied(
+    await sendSheet(office, `${base}/import/itinerary?apply=true`, sheet, {
+      answers: { [questions[0].key]: leaver.id },
+    }),
+  );
   const tickets = [{ userId: leaver.id, seat: '14C', bookingRef: 'REFQZ7' }];
   await newItem(office, id, { type: 'flight', assigneeIds: [leaver.id, other.id], tickets });
 
@@ -75,7 +80,11 @@ async function fullWeekend() {
   await editPlan(office, id, confirmedAs('HOTELQZ7'));
   await editPlan(office, id, confirmedAs('DRAFTQZ7'), 'draft');
   const lastNight = { ...stay, checkIn: '2027-07-03', checkOut: '2027-07-04' };
-  await office.post(`${base}/rooms`, { ...lastNight, confirmation: 'TWINQZ7', occupantIds: [leaver.id, other.id] });
+  await office.post(`${base}/rooms`, {
+    ...lastNight,
+    confirmation: 'TWINQZ7',
+    occupantIds: [leaver.id, other.id],
+  });
   const [{ hotelId, digest }] = await office.get(`${base}/rooming-lists`);
   await office.post(`${base}/rooming-lists/${hotelId}/sent`, { digest });
   const hire = { name: 'Van', seats: 4, riderIds: [], reference: 'HIREQZ7' };
@@ -85,13 +94,36 @@ async function fullWeekend() {
   await office.post(`${base}/people/${leaver.id}/link`);
   const fileUrl = await upload(office, samplePdf('PASSQZ7'));
   await newDocument(office, id, leaver.id, { fileUrl, title: 'TITLEQZ7', clientId: 'pass' });
-  const photoUrl = await upload(leaver, await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).jpeg().toBuffer());
-  const { seq } = await leaver.post('/messages', { weekendId: id, clientId: 'one', body: 'SAIDQZ7', photoUrl });
+  const photoUrl = await upload(
+    leaver,
+    await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+      .jpeg()
+      .toBuffer(),
+  );
+  const { seq } = await leaver.post('/messages', {
+    weekendId: id,
+    clientId: 'one',
+    body: 'SAIDQZ7',
+    photoUrl,
+  });
   await other.post('/messages', { weekendId: id, clientId: 'two', body: 'Agreed', replyToSeq: seq });
-  await leaver.post('/messages', { weekendId: id, clientId: 'three', body: 'Why?', toOffice: true, about: 'ABOUTQZ7' });
+  await leaver.post('/messages', {
+    weekendId: id,
+    clientId: 'three',
+    body: 'Why?',
+    toOffice: true,
+    about: 'ABOUTQZ7',
+  });
 
   const marks = 'PNR REF FIRST HOTEL DRAFT HIRE PASS TITLE SAID ABOUT'.split(' ').map((mark) => `${mark}QZ7`);
-  return { office, leaver, other, id, base, traces: [...marks, 'ZEMBROV/QUILLA', photoUrl.split('/').at(-1)] };
+  return {
+    office,
+    leaver,
+    other,
+    id,
+    base,
+    traces: [...marks, 'ZEMBROV/QUILLA', photoUrl.split('/').at(-1)],
+  };
 }
 
 test('an erasure leaves nothing of theirs in any table or file, and keeps what others need', async () => {
@@ -100,11 +132,16 @@ test('an erasure leaves nothing of theirs in any table or file, and keeps what o
   expect((await sendSheet(office, '/people/import?apply=true', staffList)).status).toBe(200);
   await leaver.put('/me/shared-phone', { sharedPhone: '+44 7700 900222' });
   await leaver.post('/me/devices', { platform: 'ios', token: 'abcdef0123456789' });
-  const manager = (await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [leaver.id] })).actingAs(leaver.id);
+  const manager = (
+    await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [leaver.id] })
+  ).actingAs(leaver.id);
   await newPaper(manager, { fileUrl: await upload(manager, samplePdf('PAPERQZ7')) });
   await upload(manager, samplePdf('UNSENTQZ7'));
   await newClaim(leaver, id, { note: 'OPENQZ7', amount: '300.00' });
-  const claim = await newClaim(leaver, id, { note: 'NOTEQZ7', receiptUrl: await upload(leaver, samplePdf('BILLQZ7')) });
+  const claim = await newClaim(leaver, id, {
+    note: 'NOTEQZ7',
+    receiptUrl: await upload(leaver, samplePdf('BILLQZ7')),
+  });
   await office.post(`/expenses/${claim.id}/review`, { status: 'approved' });
   traces.push('Zembrov', leaver.email, '7700 900111', '7700 900222', 'abcdef0123456789');
   traces.push('PAPERQZ7', 'UNSENTQZ7', 'OPENQZ7', 'NOTEQZ7', 'BILLQZ7');
@@ -120,7 +157,19 @@ test('an erasure leaves nothing of theirs in any table or file, and keeps what o
   await office.post(`/deletions/${leaver.id}`);
 
   expect.soft(await found([...traces, 'Quillie'])).toEqual([]);
-  expect.soft(await tablesNaming(leaver.id)).toEqual(['changeSets', 'expenses', 'messages', 'planRecords', 'revisions', 'sentRoomingLists', 'sessions', 'sheetImports', 'users']);
+  expect
+    .soft(await tablesNaming(leaver.id))
+    .toEqual([
+      'changeSets',
+      'expenses',
+      'messages',
+      'planRecords',
+      'revisions',
+      'sentRoomingLists',
+      'sessions',
+      'sheetImports',
+      'users',
+    ]);
   expect(await linesOf(office, 'leaversOnFile')).toEqual([]);
   expect((await leaver.send('GET', '/me')).body.code).toBe('accountDeactivated');
   expect(await office.get('/expenses')).toMatchObject([{ amount: '18.40', status: 'approved', note: '' }]);
@@ -154,12 +203,21 @@ test('a submitted claim grows urgent before day 29, and a withdrawn request eras
   await newClaim(crew, id, { amount: '300.00' });
   const phone = await mocks.newPhone(office, 'android');
   await crew.post('/me/deletion');
-  for (const [days, urgency] of [[0, 'waiting'], [9, 'soon'], [14, 'now']]) {
+  for (const [days, urgency] of [
+    [0, 'waiting'],
+    [9, 'soon'],
+    [14, 'now'],
+  ]) {
     server.passTime(days * DAY_MS);
     await server.services.jobs.runDue();
-    expect(await linesOf(office, 'waitingDeletions')).toMatchObject([{ urgency, message: expect.stringContaining('300.00 EUR') }]);
+    expect(await linesOf(office, 'waitingDeletions')).toMatchObject([
+      { urgency, message: expect.stringContaining('300.00 EUR') },
+    ]);
   }
-  expect(phone.pushes().flatMap(({ body }) => body.match(/claims within \d+ days/) ?? [])).toEqual(['claims within 29 days', 'claims within 6 days']);
+  expect(phone.pushes().flatMap(({ body }) => body.match(/claims within \d+ days/) ?? [])).toEqual([
+    'claims within 29 days',
+    'claims within 6 days',
+  ]);
 
   expect((await crew.delete('/me/deletion')).user.deletionRequestedAt).toBeNull();
   expect(await office.get('/deletions')).toEqual([]);
@@ -177,11 +235,15 @@ test('an only coordinator is asked for a successor, whom the operator can appoin
   expect(await linesOf(crew, 'missingSuccessor')).toEqual([]);
 
   const newcomer = { email: 'noor@team.example', displayName: 'Noor Haddad' };
-  await expect(appointCoordinator(server.services, { email: newcomer.email })).rejects.toThrow('--display-name');
+  await expect(appointCoordinator(server.services, { email: newcomer.email })).rejects.toThrow(
+    '--display-name',
+  );
   await newOffice(server);
   await expect(appointCoordinator(server.services, newcomer)).rejects.toThrow('--team');
   const { token } = await appointCoordinator(server.services, { ...newcomer, team: office.teamId });
-  expect(await (await acceptInvite(server.url, token)).get('/deletions')).toMatchObject([{ userId: office.id }]);
+  expect(await (await acceptInvite(server.url, token)).get('/deletions')).toMatchObject([
+    { userId: office.id },
+  ]);
 });
 
 test('a job carries it out before day 30, for a last coordinator too', async () => {

@@ -29,7 +29,9 @@ async function stepsToSearch(trx: Trx, weekendId: string, userId: string): Promi
       .selectFrom(table)
       .select(['weekendId', 'authorId', 'id', 'operations'])
       .where('weekendId', '=', weekendId)
-      .where((row) => row.or([userId, ...REFERENCE_FIELDS].map((word) => row('operations', 'like', `%"${word}"%`))))
+      .where((row) =>
+        row.or([userId, ...REFERENCE_FIELDS].map((word) => row('operations', 'like', `%"${word}"%`))),
+      )
       .orderBy(trx.dynamic.ref(table === 'changeSets' ? 'number' : 'position'))
       .execute();
     steps.push(...rows.map((row) => ({ ...row, table })));
@@ -41,7 +43,9 @@ async function stepsToSearch(trx: Trx, weekendId: string, userId: string): Promi
 function referencesHeldBy(userId: string, steps: Step[]): Set<unknown> {
   const held = new Set<unknown>();
   const records = new Map<string, Values>();
-  for (const { kind, id, before, after } of steps.flatMap((step) => JSON.parse(step.operations) as Operation[])) {
+  for (const { kind, id, before, after } of steps.flatMap(
+    (step) => JSON.parse(step.operations) as Operation[],
+  )) {
     if (kind !== 'room' && kind !== 'vehicle') continue;
     for (const side of [before, after]) {
       const record: Values = { ...records.get(id), ...side };
@@ -83,10 +87,15 @@ async function eraseFromWeekend(services: Services, trx: Trx, user: User, weeken
   if (!deleted) {
     const left = planWithoutPeople(plan, [user.id]);
     const after = { ...left, rooms: left.rooms.map(erased), vehicles: left.vehicles.map(erased) };
-    await changePlan(services, trx, { author: { accountId: user.id, teamId: user.teamId }, weekendId }, () => ({
-      summary: 'Removed a former member',
-      operations: operationsBetween(plan, after),
-    }));
+    await changePlan(
+      services,
+      trx,
+      { author: { accountId: user.id, teamId: user.teamId }, weekendId },
+      () => ({
+        summary: 'Removed a former member',
+        operations: operationsBetween(plan, after),
+      }),
+    );
   }
 
   for (const { table, operations: stored, ...key } of await stepsToSearch(trx, weekendId, user.id)) {
@@ -98,7 +107,11 @@ async function eraseFromWeekend(services: Services, trx: Trx, user: User, weeken
       })),
     );
     if (operations !== stored)
-      await trx.updateTable(table).set({ operations }).where((row) => row.and(key)).execute();
+      await trx
+        .updateTable(table)
+        .set({ operations })
+        .where((row) => row.and(key))
+        .execute();
   }
 
   if (references.size === 0) return;

@@ -91,7 +91,9 @@ export function withdrawDeletion(services: Services, { accountId, teamId }: View
 /** Tells the office again, if this very request still stands and has claims that are not settled. */
 export function giveLastCall(services: Services, request: DeletionRequest): Promise<void> {
   return inTransaction(services.db, async (trx) => {
-    const user = await waiting(trx).where((row) => row.and(request)).executeTakeFirst();
+    const user = await waiting(trx)
+      .where((row) => row.and(request))
+      .executeTakeFirst();
     if (user && (await hasOpenClaims(trx, user.id))) await tellOffice(services, trx, user.teamId, user.id);
   });
 }
@@ -115,7 +117,14 @@ export async function listDeletions(db: Db, teamId: string, withLeavers = false)
   const pending: PendingDeletion[] = [];
   for (const { id: userId, displayName, deletionRequestedAt: requestedAt } of [...asked, ...leavers]) {
     const { approved: owed, submitted } = await owedTo(db, userId);
-    pending.push({ userId, displayName, requestedAt, dueAt: requestedAt && dueAtOf(requestedAt), owed, submitted });
+    pending.push({
+      userId,
+      displayName,
+      requestedAt,
+      dueAt: requestedAt && dueAtOf(requestedAt),
+      owed,
+      submitted,
+    });
   }
   return pending;
 }

@@ -7,7 +7,16 @@ import { forAccount, forOffice } from '../access/routeRules';
 import { identityOf } from '../accounts/sessions';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
-import { eraseNow, eraseThoseDue, giveLastCall, LAST_CALL_JOB, listDeletions, requestDeletion, withdrawDeletion, type DeletionRequest } from './requests';
+import {
+  eraseNow,
+  eraseThoseDue,
+  giveLastCall,
+  LAST_CALL_JOB,
+  listDeletions,
+  requestDeletion,
+  withdrawDeletion,
+  type DeletionRequest,
+} from './requests';
 
 export function addDeletion(api: Api, services: Services): void {
   services.jobs.every('eraseThoseDue', HOUR_MS, () => eraseThoseDue(services));

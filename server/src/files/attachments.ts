@@ -10,7 +10,15 @@ import type { Flag, Tables } from '../platform/tables';
 declare module '../platform/tables' {
   interface Tables {
     /** `id` is the key in the file store. `forId` is the uploader, or whom they were acting for. */
-    files: { id: string; teamId: string; uploaderId: string; forId: string | null; mime: string; size: number; createdAt: string };
+    files: {
+      id: string;
+      teamId: string;
+      uploaderId: string;
+      forId: string | null;
+      mime: string;
+      size: number;
+      createdAt: string;
+    };
     /** The file of a document, paper, claim or message, and whose record that is. */
     attachments: { recordId: string; fileId: string; userId: string; shared: Generated<Flag> };
   }
@@ -121,7 +129,11 @@ export async function eraseFiles(services: Services, trx: Trx, userId: string): 
     trx,
     attached.map(({ recordId }) => recordId),
   );
-  const uploaded = await trx.selectFrom('files').select('id').where((row) => row.or({ uploaderId: userId, forId: userId })).execute();
+  const uploaded = await trx
+    .selectFrom('files')
+    .select('id')
+    .where((row) => row.or({ uploaderId: userId, forId: userId }))
+    .execute();
   await dropUnusedFiles(
     services,
     trx,

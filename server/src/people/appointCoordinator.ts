@@ -18,7 +18,11 @@ async function teamIdOf(db: Db, nameOrId: string | undefined, ownId: string | un
   const [team, another] = teams.filter(({ id, name }) => !nameOrId || [id, name].includes(nameOrId));
   if (team && !another) return team.id;
   const choices = teams.map(({ id, name }) => `\n  ${name} (${id})`).join('');
-  throw new Refusal(404, 'notFound', `Give --team, with the name or id of a team that they can join:${choices}`);
+  throw new Refusal(
+    404,
+    'notFound',
+    `Give --team, with the name or id of a team that they can join:${choices}`,
+  );
 }
 
 /** The operator's way to give a team an office again. Gives an invite, unless they can already sign in. */
@@ -33,11 +37,16 @@ export async function appointCoordinator(
       issueLink(services, trx, { kind: 'invite', userId, mail: false });
     const user = await account(trx).where('teamId', '=', teamId).executeTakeFirst();
     if (!user) {
-      if (!displayName) throw new Refusal(404, 'notFound', `${email} has no account. To make one, give --display-name.`);
+      if (!displayName)
+        throw new Refusal(404, 'notFound', `${email} has no account. To make one, give --display-name.`);
       return invite(await addPerson(services, trx, teamId, { email, displayName, role: 'coordinator' }));
     }
     if (user.deactivatedAt)
-      await trx.updateTable('users').set({ deactivatedAt: null, passwordHash: null }).where('id', '=', user.id).execute();
+      await trx
+        .updateTable('users')
+        .set({ deactivatedAt: null, passwordHash: null })
+        .where('id', '=', user.id)
+        .execute();
     await editPerson(services, trx, user, { role: 'coordinator' });
     return user.passwordHash && !user.deactivatedAt ? undefined : invite(user.id);
   });

@@ -152,8 +152,14 @@ export async function blankInRevisions(
   for (const { changes: stored, ...key } of rows) {
     if (only && !stored.includes(JSON.stringify(only))) continue;
     await yieldToRequests();
-    const changes = JSON.stringify(JSON.parse(stored), (field, value: unknown) => (isBlanked(field, value) ? '' : value));
+    const changes = JSON.stringify(JSON.parse(stored), (field, value: unknown) =>
+      isBlanked(field, value) ? '' : value,
+    );
     if (changes !== stored)
-      await trx.updateTable('revisions').set({ changes }).where((row) => row.and(key)).execute();
+      await trx
+        .updateTable('revisions')
+        .set({ changes })
+        .where((row) => row.and(key))
+        .execute();
   }
 }

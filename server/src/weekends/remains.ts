@@ -49,7 +49,8 @@ export async function forgetOldCancellations(services: Services): Promise<void> 
   for (const { id, teamId } of old) {
     await inTransaction(db, async (trx) => {
       await stampPlans(trx, teamId, id);
-      for (const table of CANCELLATION_TABLES) await trx.deleteFrom(table).where('weekendId', '=', id).execute();
+      for (const table of CANCELLATION_TABLES)
+        await trx.deleteFrom(table).where('weekendId', '=', id).execute();
       await trx.updateTable('travellers').set({ revision: 0 }).where('weekendId', '=', id).execute();
       await clearDeletedWeekend(services, trx, id);
     });

@@ -34,7 +34,11 @@ export function DeletionCard({ deletion }: { deletion: PendingDeletion }): React
       {warning ? (
         <>
           <Notice tone="amber" message={warning} />
-          <ActionButton kind="secondary" label="Open expenses" onPress={() => navigation.navigate('OfficeExpenses')} />
+          <ActionButton
+            kind="secondary"
+            label="Open expenses"
+            onPress={() => navigation.navigate('OfficeExpenses')}
+          />
         </>
       ) : null}
       <ActionButton

@@ -31,7 +31,11 @@ export function LeaverDrawer({ person, onClose }: { person: Person; onClose: () 
       title={person.displayName}
       onClose={onClose}
       footer={
-        hasLeft ? <ActionButton kind="secondary" label="Delete their data…" onPress={openDeletions} /> : <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />
+        hasLeft ? (
+          <ActionButton kind="secondary" label="Delete their data…" onPress={openDeletions} />
+        ) : (
+          <ActionButton kind="danger" label="Deactivate now" busy={busy} onPress={deactivate} />
+        )
       }
     >
       <AppText tone="quiet">
