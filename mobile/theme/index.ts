@@ -18,3 +18,6 @@ export const measure = {
   desk: 1600,
   sidePanel: 560,
 } as const;
+
+/** Text that stays on screen grows no further than this, so that it leaves room for what scrolls. */
+export const PINNED_TEXT_SCALE = 1.3;

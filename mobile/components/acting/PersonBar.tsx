@@ -7,11 +7,8 @@ import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
 import { gravestNews, PLAN_NEWS } from '@/lib/trips/planNews';
 import { useAppState } from '@/store/hooks';
 import { selectKeptScopes } from '@/store/selectors';
-import { measure, space, usePalette } from '@/theme';
+import { PINNED_TEXT_SCALE, measure, space, usePalette } from '@/theme';
 import { PersonDrawer } from './PersonDrawer';
-
-/** It stays on screen, so it must leave room for the plan. */
-const MOST_SCALE = 1.3;
 
 /** Names whose plan is on screen, for a manager, and changes it. It has a line of its own, so no name is cut short. */
 export function PersonBar(): ReactElement | null {
@@ -35,10 +32,12 @@ function ManagersBar(): ReactElement {
         style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.edge }]}
       >
         <Initials name={person.displayName} size={30} strong={actingAs !== null} />
-        <AppText variant="strong" maxFontSizeMultiplier={MOST_SCALE} style={styles.name}>
+        <AppText variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.name}>
           {shown}
         </AppText>
-        {elsewhere && <StatusChip tone={elsewhere.tone} label="News for others" />}
+        {elsewhere && (
+          <StatusChip tone={elsewhere.tone} label="News for others" mostScale={PINNED_TEXT_SCALE} />
+        )}
         <Icon name="chevron-down" size={16} />
       </Tappable>
       {open && <PersonDrawer onClose={() => setOpen(false)} />}

@@ -4,7 +4,7 @@ import { Chip, IconButton, Note } from '@/components/core';
 import type { UnsentText } from '@/hooks/chat/useUnsentText';
 import { useActing } from '@/hooks/session/useActing';
 import type { ReplyTarget } from '@/lib/chat/messageWords';
-import { space } from '@/theme';
+import { PINNED_TEXT_SCALE, space } from '@/theme';
 import { QuotedText } from './QuotedText';
 import { useThreadSetting } from './threadContext';
 
@@ -66,7 +66,7 @@ export function Addressees({ unsent, onChange }: Props): ReactElement {
               onPress={() => onChange({ ...unsent, toOffice: !toOffice, about: undefined })}
             />
           )}
-          <Note aria-live="polite" style={styles.note}>
+          <Note aria-live="polite" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.note}>
             {isPrivate ? `Only ${asker} and the office read this.` : others}
           </Note>
         </View>

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { atTextScale, typefaces } from '@/theme';
+import { PINNED_TEXT_SCALE, atTextScale, typefaces } from '@/theme';
 import { AppText } from './AppText';
-
-/** A title is large already, and stays on screen. */
-const MOST_SCALE = 1.3;
 
 interface Props {
   title: string;
@@ -19,7 +16,7 @@ export function ScreenTitle({ title, label, compact = false }: Props): ReactElem
   return (
     <View style={styles.titles}>
       {label ? (
-        <AppText variant="label" numberOfLines={compact ? 1 : 2} maxFontSizeMultiplier={MOST_SCALE}>
+        <AppText variant="label" numberOfLines={compact ? 1 : 2} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {label}
         </AppText>
       ) : null}
@@ -27,10 +24,10 @@ export function ScreenTitle({ title, label, compact = false }: Props): ReactElem
         variant={compact ? 'section' : 'title'}
         heading={1}
         numberOfLines={compact ? 2 : undefined}
-        maxFontSizeMultiplier={MOST_SCALE}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       >
         {title.slice(0, lastWordAt)}
-        <Text style={atTextScale([styles.serif, compact && styles.compactSerif], MOST_SCALE)}>
+        <Text style={atTextScale([styles.serif, compact && styles.compactSerif], PINNED_TEXT_SCALE)}>
           {title.slice(lastWordAt)}
         </Text>
       </AppText>

@@ -18,9 +18,10 @@ interface Props {
   label: string;
   tone?: StatusTone;
   icon?: IconName;
+  mostScale?: number;
 }
 
-export function StatusChip({ label, tone = 'neutral', icon }: Props): ReactElement {
+export function StatusChip({ label, tone = 'neutral', icon, mostScale }: Props): ReactElement {
   const palette = usePalette();
   const look = LOOKS[tone];
   // The outer row keeps the chip at its own width in a column, and centred in a row.
@@ -28,7 +29,7 @@ export function StatusChip({ label, tone = 'neutral', icon }: Props): ReactEleme
     <View style={styles.holder}>
       <View style={[styles.chip, { backgroundColor: palette[look.fill] }]}>
         {icon && <Icon name={icon} size={13} tone={look.text} />}
-        <AppText variant="noteStrong" tone={look.text} style={styles.label}>
+        <AppText variant="noteStrong" tone={look.text} maxFontSizeMultiplier={mostScale} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -4,10 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText, Tappable } from '@/components/core';
 import { isPast, type Day } from '@/lib/itinerary/timeline';
 import { longDateText } from '@/lib/time/formats';
-import { measure, radius, space, usePalette } from '@/theme';
+import { PINNED_TEXT_SCALE, measure, radius, space, usePalette } from '@/theme';
 
-/** It stays on screen, so it must leave room for the items. */
-const MOST_SCALE = 1.3;
 const DAYS_BEFORE_CHOSEN = 2;
 
 interface Props {
@@ -45,14 +43,14 @@ export function DayStrip({ days, chosen, marksNew, nowMs, onChoose, onNow }: Pro
               onPress={() => onChoose(day)}
               style={[styles.day, isChosen && { backgroundColor: palette.card, borderColor: palette.ink }]}
             >
-              <AppText variant="monoNote" tone="quiet" maxFontSizeMultiplier={MOST_SCALE}>
+              <AppText variant="monoNote" tone="quiet" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
                 {weekdayInWords(day.date)}
               </AppText>
               <View style={[styles.date, isChanged && { backgroundColor: palette.amber }]}>
                 <AppText
                   variant="mono"
                   tone={isChanged ? 'onAmber' : isOver && !isChosen ? 'quiet' : 'ink'}
-                  maxFontSizeMultiplier={MOST_SCALE}
+                  maxFontSizeMultiplier={PINNED_TEXT_SCALE}
                   style={styles.number}
                 >
                   {Number(day.date.slice(8))}
@@ -64,7 +62,7 @@ export function DayStrip({ days, chosen, marksNew, nowMs, onChoose, onNow }: Pro
       </ScrollView>
       <Tappable onPress={onNow} style={styles.now}>
         <View style={[styles.pill, { backgroundColor: palette.well }]}>
-          <AppText variant="noteStrong" maxFontSizeMultiplier={MOST_SCALE}>
+          <AppText variant="noteStrong" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             Now
           </AppText>
         </View>

@@ -22,21 +22,25 @@ function detailFor({ platforms, mail }: PushSettings, enabled: boolean): string 
 export function NotificationsRow(): ReactElement {
   const { data, error } = usePushSettings();
   const { mutate, isPending, variables } = usePushSwitch();
-  // A switch would claim a position that this phone does not know.
-  if (!data) return <ListRow title="Notifications" detail={error ? errorWords(error) : 'Checking…'} />;
-  const enabled = isPending ? variables : data.enabled;
+  // Taken as on until known, so that the notice does not arrive late and move the rows under a thumb.
+  const enabled = isPending ? variables : (data?.enabled ?? true);
   return (
     <View>
-      <SwitchRow
-        inset
-        label="Notifications"
-        detail={detailFor(data, enabled)}
-        value={enabled}
-        disabled={isPending}
-        onChange={(on) =>
-          mutate(on, { onError: (fault) => showToast({ tone: 'error', message: errorWords(fault) }) })
-        }
-      />
+      {data ? (
+        <SwitchRow
+          inset
+          label="Notifications"
+          detail={detailFor(data, enabled)}
+          value={enabled}
+          disabled={isPending}
+          onChange={(on) =>
+            mutate(on, { onError: (fault) => showToast({ tone: 'error', message: errorWords(fault) }) })
+          }
+        />
+      ) : (
+        // A switch would claim a position that this phone does not know.
+        <ListRow title="Notifications" detail={error ? errorWords(error) : 'Checking…'} />
+      )}
       {enabled && <PermissionNotice when={(obstacle) => obstacle !== 'inexact'} style={styles.notice} />}
     </View>
   );

@@ -7,9 +7,7 @@ import { isOwnWork } from '@/lib/queueKinds';
 import { recentText } from '@/lib/time/formats';
 import { useAppState } from '@/store/hooks';
 import { selectIsExpired } from '@/store/selectors';
-
-/** It stays on screen, so it must leave room for the plan. */
-const MOST_SCALE = 1.3;
+import { PINNED_TEXT_SCALE } from '@/theme';
 
 interface Props {
   /** When the server last confirmed what is on screen. */
@@ -32,13 +30,16 @@ export function ConnectionNotice({ updatedAt, zone, failed = false }: Props): Re
 
   const shownIn = zone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const since = updatedAt === undefined ? '' : ` – last updated ${recentText(updatedAt, shownIn, now)}`;
-  if (!online) return <Notice icon="cloud-offline" mostScale={MOST_SCALE} message={`Offline${since}`} />;
+  if (!online)
+    return <Notice icon="cloud-offline" mostScale={PINNED_TEXT_SCALE} message={`Offline${since}`} />;
   if (!expired)
-    return <Notice icon="cloud-offline" mostScale={MOST_SCALE} message={`Could not refresh${since}`} />;
+    return (
+      <Notice icon="cloud-offline" mostScale={PINNED_TEXT_SCALE} message={`Could not refresh${since}`} />
+    );
   return (
     <Notice
       tone="amber"
-      mostScale={MOST_SCALE}
+      mostScale={PINNED_TEXT_SCALE}
       title={hasUnsent ? 'Sign in to send and get changes' : 'Sign in to get changes'}
       message={`Your session has ended${since}`}
       action={{ label: 'Sign in', onPress: () => navigation.navigate('SignInAgain') }}

@@ -6,7 +6,7 @@ import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
 import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
 import { useScope } from '@/hooks/session/useScope';
 import { gravestNews, PLAN_NEWS } from '@/lib/trips/planNews';
-import { measure, radius, space, usePalette } from '@/theme';
+import { PINNED_TEXT_SCALE, measure, radius, space, usePalette } from '@/theme';
 
 /** Leads to a change that the screen does not show itself. The weekend list has chips, and an itinerary its own notice. */
 export function PlanNewsBar(): ReactElement | null {
@@ -36,7 +36,13 @@ export function PlanNewsBar(): ReactElement | null {
       style={[styles.bar, { backgroundColor: isGrave ? palette.redWash : palette.amberWash }]}
     >
       <Icon name={isGrave ? 'warning' : 'alert-circle'} tone={tone} />
-      <AppText variant="noteStrong" tone={tone} numberOfLines={2} style={styles.words}>
+      <AppText
+        variant="noteStrong"
+        tone={tone}
+        numberOfLines={2}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        style={styles.words}
+      >
         {news.label} · {weekend.name}
         {waiting.length > 1 && `, and ${waiting.length - 1} more`}
       </AppText>
