@@ -3,8 +3,8 @@ import { newItem, newWeekend } from '../server/testing/testTeam';
 import { expect, newMember, screenshot, test } from './support';
 
 async function requestDeletion(page) {
-  // By key, because the row moves when the notice about notifications appears above it.
-  await page.getByRole('button', { name: 'Request data deletion' }).press('Enter');
+  await expect(page.getByRole('switch', { name: 'Notifications' })).toBeVisible();
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
   await page.getByRole('button', { name: 'Request deletion', exact: true }).click();
 }
 

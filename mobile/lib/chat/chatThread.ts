@@ -251,7 +251,12 @@ export class ChatThread {
   }
 
   private show(changes: Partial<ThreadView>): void {
-    if (!this.closed) this.app.reads.client.setQueryData(this.queryKey, { ...this.view, ...changes });
+    if (this.closed) return;
+    const query = this.observer.getCurrentQuery();
+    const { error, status } = query.state;
+    this.app.reads.client.setQueryData(this.queryKey, { ...this.view, ...changes });
+    // Setting data clears a failure, which must stand until the server answers.
+    if (error) query.setState({ error, status });
   }
 
   /** Does the work once after a delay, however often it is asked for meanwhile. */
