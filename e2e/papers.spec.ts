@@ -223,12 +223,13 @@ test('a scanned boarding pass is fetched ahead, and opens from Next up with no c
 test('Settings changes the password and signs out', async ({ server, office, device, page }) => {
   const ilka = await newMember(office, 'Ilka Varga');
   await device.signIn(ilka);
-  await device.goOffline();
   await button(page, 'Settings').click();
-  await expect(page.getByText('This needs a connection.')).toBeVisible();
-  await expect(page.getByRole('switch')).toHaveCount(0);
-  await device.goOnline();
   await expect(page.getByRole('switch')).toBeChecked();
+  await device.goOffline();
+  await device.restart();
+  await expect(page.getByText('This needs a connection.').first()).toBeVisible();
+  await device.goOnline();
+  await expect(page.getByText('This needs a connection.')).toHaveCount(0);
   await screenshot(page, 'settings');
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill(TEST_PASSWORD);
