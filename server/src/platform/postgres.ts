@@ -14,6 +14,14 @@ export function openPool(databaseUrl: string, max: number, onError: (error: Erro
   return pool;
 }
 
+/** Frees the place of any connection that ends while it is checked out. */
+export function releaseDropped(pool: pg.Pool): void {
+  const checkedOut = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => checkedOut.add(client));
+  pool.on('release', (_error, client) => checkedOut.delete(client));
+  pool.on('connect', (client) => client.on('end', () => checkedOut.has(client) && client.release(true)));
+}
+
 export function openPostgres(databaseUrl: string, onError: (error: Error) => void): Connection {
   const pool = openPool(databaseUrl, 10, onError);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });

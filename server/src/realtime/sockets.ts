@@ -15,12 +15,14 @@ async function shareBetweenProcesses(
   { io, log }: Services,
   databaseUrl: string,
 ): Promise<() => Promise<void>> {
-  const [{ createAdapter }, { openPool }] = await Promise.all([
+  const [{ createAdapter }, { openPool, releaseDropped }] = await Promise.all([
     import('@socket.io/postgres-adapter'),
     import('../platform/postgres'),
   ]);
   const errorHandler = (err: Error): void => log.warn({ err }, 'socket relay interrupted');
   const pool = openPool(databaseUrl, 4, errorHandler);
+  // The adapter never gives back its listening connection, so each restart of PostgreSQL would cost the pool one.
+  releaseDropped(pool);
   // The adapter loses a message of exactly its default threshold, which is PostgreSQL's own limit.
   io.adapter(
     createAdapter(pool, { payloadThreshold: 7000, tableName: 'socket_io_attachments', errorHandler }),
