@@ -1,6 +1,5 @@
 import { listHistory } from '../plan/history';
-import { neighbourReadings } from '../plan/neighbours';
-import { readingFor, type PlanReading } from '../plan/planReading';
+import { neighbourReadings, readingFor, type PlanReading } from '../plan/planReading';
 import type { Services } from '../platform/services';
 import type { Edition } from './edition';
 

@@ -2,6 +2,7 @@ import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { personalPlans, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { partyOf, recordCount } from '@crew-travel/contract/plan/planRecords';
+import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { Entry, ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
@@ -10,6 +11,7 @@ import { namerOfTeam, nameSorter } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hasDraft, withDraft } from './drafts';
+import { neighbourIdsOf } from './neighbours';
 import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
@@ -93,4 +95,13 @@ export async function draftReadingFor(
   return inOneReading(db, (trx) =>
     readPlan(trx, viewer, weekendId, live.records, (plan) => withDraft(trx, viewer, plan)),
   );
+}
+
+export async function neighbourReadings(
+  services: Services,
+  team: StampedTeam,
+  weekend: Weekend,
+): Promise<PlanReading[]> {
+  const ids = await neighbourIdsOf(services.db, weekend);
+  return Promise.all(ids.map((id) => readingFor(services, team, id)));
 }
