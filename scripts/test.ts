@@ -4,7 +4,8 @@ import { runSideBySide, type Check } from './checks/sideBySide';
 import { findChromium, HOW_TO_GET_CHROMIUM } from './chromium';
 
 const BUILDS: Check[] = [
-  { name: 'build:server', command: 'tsx scripts/build.ts server' },
+  // It takes a second, and runs alone so that the short checks do not take the cores meanwhile.
+  { name: 'build:server', command: 'tsx scripts/build.ts server', cores: Infinity },
   { name: 'build:web', command: 'tsx scripts/build.ts web', cores: 2, after: 'build:server' },
 ];
 
