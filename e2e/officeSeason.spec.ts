@@ -151,11 +151,13 @@ test('a plan is copied to the calendar’s next round, and a swap leads on to it
   await expect(boardRow(page, 'Lobby call')).toBeVisible();
   await button(page, 'Review and publish').click();
   await button(page, 'Publish to 1 person').click();
+  await expect(page.getByText(/^Published/)).toBeVisible();
   await expect
     .poll(async () => (await livePlan(office, second.id)).items)
     .toMatchObject([{ start: { wall: `${inDays(27)}T06:40`, zone: 'Asia/Dubai' } }]);
   expect(await office.get('/weekends')).toHaveLength(2);
 
+  await screenshot(page, 'season-copied');
   await page.goto(`${boardPath(first.id)}/swap?personId=${tom}&substituteId=${nia}`);
   await button(page, 'Swap').click();
   await expect(page.getByText('Tom Berg is still in the live plan of Yas Marina.')).toBeVisible();
