@@ -54,7 +54,8 @@ async function teamAboard(details: object = {}) {
     itemPath,
     byHand: `${itemPath}/flight-status`,
     shown: async () => (await crew.get(`/weekends/${weekend.id}/trip`)).items[0].flightStatus,
-    told: () => phone.pushes().filter(({ title }) => title !== weekend.name),
+    // Pushes named for the weekend are the office's edits, or chase a missing Got it.
+    told: () => phone.pushes().filter(({ title }) => !title.endsWith(weekend.name)),
   };
 }
 
