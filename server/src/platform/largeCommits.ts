@@ -8,18 +8,25 @@ const LARGE_LOG_BYTES = 16 * 1024 * 1024;
 
 const checkpointInWorker = workerTask<typeof checkpoint>('platform/checkpoint');
 
+interface LargeCommits {
+  wrap(commit: () => Promise<void>): Promise<void>;
+  /** Resolves once no other thread has the database open. */
+  copied(): Promise<void>;
+}
+
 /**
  * A commit flushes SQLite's write-ahead log and copies it into the database, which after a large write would hold
  * the main thread. This wraps a commit so that other threads do both.
  */
-export function offloadLargeCommits(writer: Database): (commit: () => Promise<void>) => Promise<void> {
+export function offloadLargeCommits(writer: Database): LargeCommits {
   const logFile = `${writer.name}-wal`;
   const usualPages = writer.pragma('wal_autocheckpoint', { simple: true });
   // Otherwise the file would keep its largest size.
   writer.pragma(`journal_size_limit = ${LARGE_LOG_BYTES}`);
   let isCopying = false;
+  let copy = Promise.resolve();
 
-  return async (commit) => {
+  async function wrap(commit: () => Promise<void>): Promise<void> {
     if (isCopying || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
       return commit();
     const log = await open(logFile, 'r+');
@@ -31,6 +38,7 @@ export function offloadLargeCommits(writer: Database): (commit: () => Promise<vo
       isCopying = false;
       if (writer.open) writer.pragma(`wal_autocheckpoint = ${usualPages}`);
     };
-    await commit().finally(() => void checkpointInWorker(writer.name).then(resume, resume));
-  };
+    await commit().finally(() => void (copy = checkpointInWorker(writer.name).then(resume, resume)));
+  }
+  return { wrap, copied: () => copy };
 }

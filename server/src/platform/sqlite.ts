@@ -56,10 +56,11 @@ export function openSqlite(dataDir: string): Connection {
   writer.pragma('busy_timeout = 20');
   const openReader = () => withStatementCache(new Sqlite(sqliteFileIn(dataDir), { readonly: true }));
   const databases = { writer: withStatementCache(writer), reader: openReader(), snapshots: openReader() };
+  const largeCommits = offloadLargeCommits(writer);
 
   class CrewTravelDialect extends SqliteDialect {
     override createDriver(): Driver {
-      return sqliteDriver(databases, offloadLargeCommits(writer));
+      return sqliteDriver(databases, largeCommits.wrap);
     }
     override createAdapter(): DialectAdapter {
       return new AtomicMigrationAdapter();
@@ -70,6 +71,6 @@ export function openSqlite(dataDir: string): Connection {
     db,
     readRows: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
       databases.reader.prepare(sql).all(parameters) as Row[],
-    close: () => db.destroy(),
+    close: () => largeCommits.copied().then(() => db.destroy()),
   };
 }
