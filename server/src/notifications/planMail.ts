@@ -62,7 +62,12 @@ async function mailBurst(services: Services, mail: PlanMail): Promise<void> {
       .executeTakeFirstOrThrow();
     // The phone fetched this burst, and still has time to fetch a later one.
     const waitMs = Date.parse(createdAt) + TIME_TO_FETCH_MS - clock.nowMs();
-    if (waitMs > 0) return inTransaction(db, (trx) => services.jobs.add(trx, jobFor(mail, waitMs)));
+    if (waitMs > 0) {
+      const job = jobFor(mail, waitMs);
+      // A key of its own: a burst that ended just now may hold the usual one, and would leave this news out.
+      const dedupeKey = `${job.dedupeKey} ${sinceRevision}`;
+      return inTransaction(db, (trx) => services.jobs.add(trx, { ...job, dedupeKey }));
+    }
   }
   const { plan, nameOf } = await currentReading(services, weekendId);
   const lines = changes.map((change) => changeInWords(change, nameOf));
