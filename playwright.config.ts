@@ -8,8 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // A test that passes only the second time is listed as flaky: find its race.
-  retries: 1,
   // Other checks share the cores.
   timeout: 240_000,
   expect: { timeout: 30_000 },
