@@ -10,7 +10,7 @@ import { RequestRow } from '@/components/papers/RequestRow';
 import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/session/useActing';
 import { usePersonDrawer } from '@/hooks/session/usePersonDrawer';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 
 export default function PapersScreen(): ReactElement {
   const { person, readOnly } = useActing();
@@ -93,7 +93,7 @@ export default function PapersScreen(): ReactElement {
         <PaperDrawer
           {...drawer}
           paper={paper}
-          source={{ ...paper, list: endpoints.papers.own }}
+          source={{ ...paper, list: travelPaths.papers.own }}
           footer={
             !readOnly && (
               <>

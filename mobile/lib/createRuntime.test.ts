@@ -7,8 +7,8 @@ import { selectIsExpired } from '@/store/selectors';
 import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { startRealServer, type Office, type RealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
-import { endpoints } from '@/lib/api/endpoints';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { changeClaim, claimLines } from './paperwork/claimLines';
 import { claimKind } from './paperwork/queueKinds';
 import type { Held } from './query/reads';
@@ -37,8 +37,8 @@ const noteKind: QueueKind<string, string> = {
 
 const signIn = (who: SignedIn) => phone.app.session.open(phone.server, who);
 const queue = (text: string, after?: string) => phone.app.queue.add(noteKind, phone.scope, text, { after });
-const storedTrip = () => phone.app.reads.peek(phone.scope, queryKeys.trip(weekendId));
-const fetchTrip = () => phone.app.reads.fetch(phone.scope, queryKeys.trip(weekendId));
+const storedTrip = () => phone.app.reads.peek(phone.scope, travelKeys.trip(weekendId));
+const fetchTrip = () => phone.app.reads.fetch(phone.scope, travelKeys.trip(weekendId));
 
 async function managerOf(...drivers: SignedIn[]) {
   return office.addMember('Mara Agent', {
@@ -73,12 +73,12 @@ beforeEach(async () => {
 describe('reads', () => {
   test('a restart has the coming weekend in memory before the first frame, viewed or not', async () => {
     await signIn(ilka);
-    await phone.app.reads.fetch(phone.scope, queryKeys.weekends);
+    await phone.app.reads.fetch(phone.scope, travelKeys.weekends);
     await fetchTrip();
     phone.setSignal('cut');
     await phone.start();
     const { client, options } = phone.app.reads;
-    const { queryKey } = options({ scope: phone.scope, key: queryKeys.trip(weekendId), stored: true });
+    const { queryKey } = options({ scope: phone.scope, key: travelKeys.trip(weekendId), stored: true });
     expect(client.getQueryData<Held<Trip>>(queryKey)?.value.items).toHaveLength(1);
   });
 
@@ -86,7 +86,7 @@ describe('reads', () => {
     'the next weekend is fetched ahead and survives a restart: %s',
     async (signal) => {
       await signIn(ilka);
-      await phone.app.reads.fetch(phone.scope, queryKeys.weekends);
+      await phone.app.reads.fetch(phone.scope, travelKeys.weekends);
       await soon(async () => expect(await storedTrip()).toBeDefined());
 
       phone.setSignal(signal);
@@ -102,7 +102,7 @@ describe('reads', () => {
     const manager = await managerOf(ilka);
     await signIn(manager);
     const scope = { ...phone.scope, actingAs: ilka.user.id };
-    const slow = phone.app.api(scope).get(endpoints.weekends.trip(weekendId));
+    const slow = phone.app.api(scope).get(travelPaths.weekends.trip(weekendId));
     phone.app.session.handleError(
       Object.assign(new Error(), { status: 401, code: 'accountDeactivated', fields: {}, body: null }),
     );

@@ -7,7 +7,7 @@ import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
 import { scopeId, type Scope } from '@/store/scope';
 import { selectKeptScopes } from '@/store/selectors';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 
 function WeekendFiles({ scope, weekendId }: { scope: Scope; weekendId: string }): null {
   useFilesAhead(scope, weekendId);
@@ -15,10 +15,10 @@ function WeekendFiles({ scope, weekendId }: { scope: Scope; weekendId: string })
 }
 
 function PersonFiles({ scope }: { scope: Scope }): ReactNode {
-  useRead({ scope, key: queryKeys.ownPapers, stored: true });
-  useRead({ scope, key: queryKeys.ownPaperRequests, stored: true });
-  useRead({ scope, key: queryKeys.ownExpenses, stored: true });
-  useRead({ scope, key: queryKeys.claimWeekends, stored: true });
+  useRead({ scope, key: travelKeys.ownPapers, stored: true });
+  useRead({ scope, key: travelKeys.ownPaperRequests, stored: true });
+  useRead({ scope, key: travelKeys.ownExpenses, stored: true });
+  useRead({ scope, key: travelKeys.claimWeekends, stored: true });
   return useWeekendsAhead(scope).map(({ id }) => <WeekendFiles key={id} scope={scope} weekendId={id} />);
 }
 

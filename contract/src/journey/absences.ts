@@ -1,6 +1,6 @@
 import type { Weekend } from '../plan/weekends';
 import { dateAt, toInstant } from '../time/time';
-import type { Journey } from './journey';
+import type { CrewJourney } from './journey';
 import type { Passage } from './route';
 import { endOf, endZoneOf, type JourneyItem } from './steps';
 
@@ -22,7 +22,7 @@ export interface Absence {
   lastDate: string;
 }
 
-function staysAwayBetween({ spells, visits }: Journey, index: number): boolean {
+function staysAwayBetween({ spells, visits }: CrewJourney, index: number): boolean {
   const [earlier, later] = [visits[index], visits[index + 1]];
   if (!earlier || !later) return false;
   const [first, second] = [earlier, later].map(({ weekend }) =>
@@ -33,7 +33,10 @@ function staysAwayBetween({ spells, visits }: Journey, index: number): boolean {
   return earlier.stays.some(({ checkOut }) => later.stays.some(({ checkIn }) => checkIn <= checkOut));
 }
 
-export function outlineOf<Item extends JourneyItem>(journey: Journey<Item>, weekend: Weekend): Outline<Item> {
+export function outlineOf<Item extends JourneyItem>(
+  journey: CrewJourney<Item>,
+  weekend: Weekend,
+): Outline<Item> {
   const { spells, visits } = journey;
   const index = visits.findIndex((visit) => visit.weekend === weekend);
   return {
@@ -45,7 +48,7 @@ export function outlineOf<Item extends JourneyItem>(journey: Journey<Item>, week
 }
 
 /** A person's own dates, in order. Back-to-back weekends are one absence. */
-export function absencesOf(journey: Journey): Absence[] {
+export function absencesOf(journey: CrewJourney): Absence[] {
   const runs: Weekend[][] = [];
   journey.visits.forEach(({ weekend }, index) => {
     if (staysAwayBetween(journey, index - 1)) runs.at(-1)!.push(weekend);

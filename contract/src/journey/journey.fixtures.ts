@@ -7,7 +7,7 @@ import { WEEKEND_DEFAULTS, type Airport, type Weekend } from '../plan/weekends';
 import { addDays, nearestInstant, toInstant } from '../time/time';
 import { personalPlans } from '../trip/personalPlan';
 import type { Entry } from '../trip/trip';
-import { journeyOf, type Journey } from './journey';
+import { journeyOf, type CrewJourney } from './journey';
 import type { PlanWithStatus } from './planJourneys';
 
 // Weekends from May 2027. A time is a day of that May with a clock, "13 09:00", or milliseconds since 1970.
@@ -127,7 +127,7 @@ export function statusOf(
 }
 
 /** The journey as the person's own phone works it out. */
-export function ownJourney(plans: PlanWithStatus[], userId = 'ilka'): Journey<Entry> {
+export function ownJourney(plans: PlanWithStatus[], userId = 'ilka'): CrewJourney<Entry> {
   return journeyOf(
     plans.map(({ plan, statusByItem }) => {
       const { entries, stays } = personalPlans(plan)(userId);

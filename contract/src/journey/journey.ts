@@ -12,7 +12,7 @@ export interface JourneyPart<Item> extends Visit {
   items: readonly Item[];
 }
 
-export interface Journey<Item = JourneyItem> {
+export interface CrewJourney<Item = JourneyItem> {
   /** One for each item, in planned order. */
   steps: Step<Item>[];
   /** The flights that they are meant to take. */
@@ -26,7 +26,7 @@ export interface Journey<Item = JourneyItem> {
 export function journeyOf<Item extends JourneyItem>(
   parts: readonly JourneyPart<Item>[],
   knowledge: Knowledge = {},
-): Journey<Item> {
+): CrewJourney<Item> {
   const visits = [...parts].sort((a, b) => Date.parse(a.weekend.startDate) - Date.parse(b.weekend.startDate));
   const steps: Step<Item>[] = [];
   for (const { weekend, items } of visits) for (const item of items) steps.push(stepOf(item, weekend));
@@ -48,7 +48,7 @@ export type Whereabouts<Item> =
   | { kind: 'atWeekend'; weekend: Weekend; zone: string };
 
 export function whereAt<Item extends JourneyItem>(
-  { steps, passages, spells }: Journey<Item>,
+  { steps, passages, spells }: CrewJourney<Item>,
   nowMs: number,
 ): Whereabouts<Item> {
   const hasLeft = (flight: Step): boolean =>

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time/time';
-import type { Journey } from './journey';
+import type { CrewJourney } from './journey';
 import { isFlight, isLost, LINGER_MS, overAt, type JourneyItem, type Step } from './steps';
 
 export interface NextUp<Line> {
@@ -35,7 +35,7 @@ function byPresence(a: Step, b: Step): number {
  * once it is replaced, or `isAcknowledged`.
  */
 export function nextUp<Item extends JourneyItem>(
-  { steps }: Pick<Journey<Item>, 'steps'>,
+  { steps }: Pick<CrewJourney<Item>, 'steps'>,
   nowMs: number,
   isAcknowledged: (lost: Step<Item>) => boolean = () => false,
 ): NextUp<Step<Item>> | null {

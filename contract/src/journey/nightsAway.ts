@@ -3,7 +3,7 @@ import { MAX_SPAN_DAYS } from '../plan/planRules';
 import { holdsNight, nightsIn, spanOf, type Nights } from '../plan/roomNights';
 import type { Weekend } from '../plan/weekends';
 import { addDays, DAY_MS, daysBetween, HOUR_MS, MINUTE_MS, offsetMinutes, toInstant } from '../time/time';
-import type { Journey } from './journey';
+import type { CrewJourney } from './journey';
 import { planJourneys, type PlannedItem, type PlanStep, type Travellers } from './planJourneys';
 import type { Spell } from './spells';
 import { duringWeekend, endOf, endZoneOf, isDuty, isHeld, isTransfer, type Step } from './steps';
@@ -98,7 +98,7 @@ function nightsOf(
   return nightsOfSpell(landed ?? open.checkIn, staysOver ? addDays(landed, 1) : open.checkOut);
 }
 
-function awayOf({ steps, spells: all, visits }: Journey<PlannedItem>, weekend: Weekend): Away {
+function awayOf({ steps, spells: all, visits }: CrewJourney<PlannedItem>, weekend: Weekend): Away {
   const spells = spellsAround(weekend, all);
   const here = spells.filter(({ weekends }) => weekends.includes(weekend));
   const bedsAt = (wanted: Weekend | undefined) =>

@@ -5,7 +5,7 @@ import { aboard } from '../plan/vehicleFields';
 import type { Weekend } from '../plan/weekends';
 import { addDays } from '../time/time';
 import { appendTo } from '../trip/personalPlan';
-import { journeyOf, type Journey, type JourneyPart } from './journey';
+import { journeyOf, type CrewJourney, type JourneyPart } from './journey';
 import type { FindAirport } from './overland';
 import { endOf, isFlight, timesOf, type JourneyItem, type Step } from './steps';
 
@@ -25,7 +25,7 @@ export type PlanStep = Step<PlannedItem>;
 /** People whose items and nights are the same. */
 export interface Travellers {
   userIds: string[];
-  journey: Journey<PlannedItem>;
+  journey: CrewJourney<PlannedItem>;
 }
 
 const NEIGHBOUR_DAYS = 14;
@@ -86,7 +86,7 @@ function partsOf({
 }
 
 /** The steps that someone takes after flying in to a weekend, and before flying out. */
-function stepsAtVenue({ steps, spells }: Journey): Step[] {
+function stepsAtVenue({ steps, spells }: CrewJourney): Step[] {
   return spells.flatMap(({ weekends, arrival, departure }) => {
     if (!arrival) return [];
     const [fromMs, untilMs] = [endOf(arrival.last), departure?.first.plannedStartMs ?? Infinity];

@@ -1,4 +1,4 @@
-import type { Journey } from '../journey/journey';
+import type { CrewJourney } from '../journey/journey';
 import type { PlannedItem, PlanStep } from '../journey/planJourneys';
 import { isFlight, isHeld, isTransfer } from '../journey/steps';
 import { goesToAirport, goesToHotel, isHireCar, soundsLikeDeparture } from '../journey/wordSigns';
@@ -35,7 +35,7 @@ function stepsToAirport(steps: PlanStep[], flight: PlanStep): PlanStep[] {
 
 /** What takes someone to a flight, or on from it: rides, the calls for them, a hire car, bag drop. */
 export function airportSteps(
-  { steps }: Journey<PlannedItem>,
+  { steps }: CrewJourney<PlannedItem>,
   flight: PlanStep,
   edge: Edge,
   items: ItemsById,

@@ -12,7 +12,7 @@ import { useAppSaved } from '@/hooks/itinerary/useAppSaved';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useScope } from '@/hooks/session/useScope';
 import { useWeekendId } from '@/hooks/navigation/useWeekendId';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 
 const SAVED = { tone: 'green', icon: 'checkmark', label: 'Saved on this phone' } as const;
@@ -59,7 +59,7 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
           key={opened.id}
           document={opened}
           owner={actingAs?.displayName}
-          list={endpoints.documents.own(weekendId)}
+          list={travelPaths.documents.own(weekendId)}
           onClose={() => open()}
         />
       )}

@@ -6,7 +6,7 @@ import { TabFrame } from '@/components/shell/TabFrame';
 import { usePrint } from '@/hooks/api/useHandouts';
 import { useWeekendId } from '@/hooks/navigation/useWeekendId';
 import { useScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 
 export default function MoreScreen(): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export default function MoreScreen(): ReactElement {
           icon="print"
           title="Print the itinerary"
           detail="Or save it as a PDF"
-          onPress={() => print(endpoints.handouts.person(weekendId, actingAs ?? accountId))}
+          onPress={() => print(travelPaths.handouts.person(weekendId, actingAs ?? accountId))}
         />
       </RowGroup>
       <PaperworkRows />

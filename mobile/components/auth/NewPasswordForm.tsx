@@ -9,7 +9,7 @@ import { ShareNumberFields } from '@/components/party/ShareNumberFields';
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
@@ -36,7 +36,7 @@ export function NewPasswordForm({ kind, token, server, holder }: Props): ReactEl
         ...linkPasswordSchema.parse({ ...values, token }),
         ...(kind === 'invite' && readNumberChoice(values)),
       }),
-      (body) => entry.mutateAsync({ server, path: endpoints.account.redeem[kind], body }),
+      (body) => entry.mutateAsync({ server, path: travelPaths.account.redeem[kind], body }),
     );
   const name = holder.displayName ?? '';
 

@@ -6,7 +6,7 @@ import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
 import { isOffline } from '@/lib/api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { presetServer } from '@/lib/api/presetServer';
 import { serverName } from '@/lib/api/serverAddress';
 import { useAppState } from '@/store/hooks';
@@ -30,7 +30,7 @@ export function SignInForm(): ReactElement {
   const asksForServer = !presetServer.isFixed && !account;
   const submit = () =>
     form.submit(credentialsSchema, (body) =>
-      entry.mutateAsync({ server: form.values.server, path: endpoints.account.login, body }),
+      entry.mutateAsync({ server: form.values.server, path: travelPaths.account.login, body }),
     );
 
   return (

@@ -5,7 +5,7 @@ import { ActionButton, CodeField, Notice, SectionHeading, TextField } from '@/co
 import { useEntry } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { EmailField } from './EmailField';
 import { OtherAccountNotice } from './OtherAccountNotice';
 import { PasswordField } from './PasswordField';
@@ -23,7 +23,7 @@ export function TeamSetupForm({ token, server }: { token: string; server: string
   const submit = () =>
     form.submit(
       (values) => teamSetupSchema.parse({ ...values, token }),
-      (body) => entry.mutateAsync({ server, path: endpoints.account.redeem.setup, body }),
+      (body) => entry.mutateAsync({ server, path: travelPaths.account.redeem.setup, body }),
     );
 
   return (

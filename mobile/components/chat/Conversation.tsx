@@ -14,7 +14,7 @@ import { isRefusal } from '@/lib/api/errors';
 import { messageKind } from '@/lib/chat/queueKinds';
 import { deletedIn } from '@/lib/chat/thread';
 import { threadRows } from '@/lib/chat/threadRows';
-import { Composer, type ComposerHandle } from './Composer';
+import { MessageWriter, type MessageWriterHandle } from './MessageWriter';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
 import { MuteButton } from './MuteButton';
@@ -40,7 +40,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
   const ownGroups = useRoster(weekendId)?.ownGroups;
   const [panel, setPanel] = useState<Panel>();
   const [sent, setSent] = useState(0);
-  const composer = useRef<ComposerHandle>(null);
+  const composer = useRef<MessageWriterHandle>(null);
   const { markedSeq, jumps, jumping, canReach, jumpTo } = useThreadJumps(chat);
   const closePanel = (): void => setPanel(undefined);
   // A drawer would stay over another tab, such as the one that an item's card opens.
@@ -78,7 +78,7 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
     </>
   );
   const footer = !readOnly && !isRefusal(open.error) && (
-    <Composer
+    <MessageWriter
       ref={composer}
       weekendId={weekendId}
       thread={thread}

@@ -7,7 +7,7 @@ import { useRetraction } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { openLink } from '@/lib/chat/openLink';
 import { textParts } from '@/lib/chat/textParts';
-import type { ChatThread } from '@/lib/chat/chatThread';
+import type { WeekendChat } from '@/lib/chat/weekendChat';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
@@ -18,7 +18,7 @@ const MOST_LINKS = 5;
 
 interface Props {
   message: Message;
-  chat: ChatThread;
+  chat: WeekendChat;
   onClose: () => void;
 }
 

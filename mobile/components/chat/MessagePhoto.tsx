@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Note, Tappable } from '@/components/core';
 import { useFile, type FileSource } from '@/hooks/api/useFiles';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { isOffline } from '@/lib/api/errors';
 import { dataUri } from '@/lib/files/dataUri';
 import { radius, space, usePalette } from '@/theme';
@@ -13,7 +13,7 @@ import { useThreadSetting } from './threadContext';
 
 /** An image is drawn by its content, so one type stands for all three. */
 export function photoOf({ photoUrl, weekendId }: Message): FileSource {
-  return { fileUrl: photoUrl ?? '', mime: 'image/jpeg', list: endpoints.chat.messages(weekendId) };
+  return { fileUrl: photoUrl ?? '', mime: 'image/jpeg', list: travelPaths.chat.messages(weekendId) };
 }
 
 /** Of a fixed size, so that the thread does not move when it arrives. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/core';
 import { useMute } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
-import type { ChatThread } from '@/lib/chat/chatThread';
+import type { WeekendChat } from '@/lib/chat/weekendChat';
 import { showToast } from '@/lib/feedback/toast';
 
-export function MuteButton({ chat, muted }: { chat: ChatThread; muted: boolean }): ReactElement {
+export function MuteButton({ chat, muted }: { chat: WeekendChat; muted: boolean }): ReactElement {
   const mute = useMute(chat);
   const toggle = (): void =>
     mute.mutate(!muted, {

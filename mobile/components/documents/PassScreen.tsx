@@ -9,7 +9,7 @@ import { FileSlot } from '@/components/files/FileSlot';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useActing } from '@/hooks/session/useActing';
 import { useBrightScreen } from '@/hooks/ui/useBrightScreen';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { measure, space, usePalette } from '@/theme';
 import { DocumentView } from './DocumentView';
@@ -31,7 +31,7 @@ export function PassScreen({ pass, documents, onChoose, onClose }: Props): React
   const { top, left, right } = useSafeAreaInsets();
   const { person } = useActing();
   const { weekendId, itemId } = pass;
-  const list = endpoints.documents.own(weekendId);
+  const list = travelPaths.documents.own(weekendId);
   const trip = useOwnTrip(weekendId).data;
   const passes = itemId
     ? documents.filter((other) => other.category === 'boardingPass' && other.itemId === itemId)

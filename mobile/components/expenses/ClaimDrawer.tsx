@@ -5,7 +5,7 @@ import { ActionButton, Cluster, Drawer } from '@/components/core';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { useClaims } from '@/hooks/api/useExpenses';
 import { useActing } from '@/hooks/session/useActing';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { confirmThen } from '@/lib/feedback/confirmThen';
 import {
   isBeingDeleted,
@@ -58,7 +58,7 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
         standing={standingOf(line)}
         stored={line.stored}
         unsent={isReviewed(line) ? undefined : latestPhotoIn(line)}
-        list={endpoints.expenses.own}
+        list={travelPaths.expenses.own}
       />
       {editing && <ClaimForm line={line} onClose={() => setEditing(false)} />}
     </Drawer>

@@ -18,7 +18,7 @@ import { useActing } from '@/hooks/session/useActing';
 import { useNow } from '@/hooks/ui/useNow';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { lastCurrency, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimWeekends } from '@/lib/paperwork/claimWeekends';
 import { choicesOf, EXPENSE_CATEGORIES } from '@/lib/paperwork/words';
@@ -64,7 +64,7 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
   });
   const photo = useFormFile(form, `claim ${line?.key ?? rejected?.id ?? 'new'}`);
   const keptReceipt = rejected?.receiptUrl
-    ? { fileUrl: rejected.receiptUrl, mime: rejected.receiptMime ?? '', list: endpoints.expenses.own }
+    ? { fileUrl: rejected.receiptUrl, mime: rejected.receiptMime ?? '', list: travelPaths.expenses.own }
     : undefined;
   // The list may come only after the form has opened.
   const weekendId = form.values.weekendId || (weekends[0]?.id ?? '');

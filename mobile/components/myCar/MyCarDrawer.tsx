@@ -4,7 +4,7 @@ import { aboardByName, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/p
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { AppText, Drawer, IconButton, ListRow, RowGroup } from '@/components/core';
-import { ContactRow } from '@/components/party/ContactRow';
+import { TravellerRow } from '@/components/party/TravellerRow';
 import { useParty } from '@/hooks/api/useParty';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { copy } from '@/lib/itinerary/reachOut';
@@ -53,7 +53,7 @@ export function MyCarDrawer({ label, vehicle, trip, onClose }: Props): ReactElem
       )}
       <RowGroup>
         {aboardByName(vehicle, nameOf).map((userId) => (
-          <ContactRow
+          <TravellerRow
             key={userId}
             name={nameOf(userId)}
             detail={driverIds.includes(userId) ? 'Driver' : undefined}

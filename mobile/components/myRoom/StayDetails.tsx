@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureStrip, RowGroup } from '@/components/core';
 import { AskOfficeButton } from '@/components/party/AskOfficeButton';
-import { ContactRow } from '@/components/party/ContactRow';
+import { TravellerRow } from '@/components/party/TravellerRow';
 import { useParty } from '@/hooks/api/useParty';
 import type { Standing } from '@/lib/rooms/stayOrder';
 import { space } from '@/theme';
@@ -46,7 +46,7 @@ export function StayDetails(props: Props): ReactElement {
       {stay.roommates.length > 0 && (
         <RowGroup>
           {stay.roommates.map((roommate) => (
-            <ContactRow
+            <TravellerRow
               key={`${roommate.userId} ${roommate.from}`}
               name={roommate.displayName}
               phone={party?.find(({ id }) => id === roommate.userId)?.phone}

@@ -15,7 +15,7 @@ import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/session/useActing';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { choicesOf, PAPER_TYPES } from '@/lib/paperwork/words';
 import type { QueueEntry } from '@/lib/queue/types';
 
@@ -53,7 +53,8 @@ export function PaperForm({ request, refused, rejected, onClose }: Props): React
   ];
   const answer = (answers.find(({ value }) => value === form.values.requestId) ?? answers[0])?.value;
   const requestId = askedFor ?? (answer === NO_REQUEST ? undefined : answer);
-  const file = async () => photo.value ?? (rejected && loadFile({ ...rejected, list: endpoints.papers.own }));
+  const file = async () =>
+    photo.value ?? (rejected && loadFile({ ...rejected, list: travelPaths.papers.own }));
 
   const submit = () =>
     form.submit(

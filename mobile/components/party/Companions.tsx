@@ -2,7 +2,7 @@ import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
 import { useParty } from '@/hooks/api/useParty';
-import { ContactRow } from './ContactRow';
+import { TravellerRow } from './TravellerRow';
 
 /** A full van. */
 const SHOWN_AT_FIRST = 8;
@@ -35,7 +35,7 @@ export function Companions({ item, trip }: { item: ItineraryItem; trip: Trip }):
       <SectionHeading small title={`${headingOf(item)}${people.length > 1 ? ` · ${people.length}` : ''}`} />
       <RowGroup>
         {shown.map(({ key, ...person }) => (
-          <ContactRow key={key} {...person} />
+          <TravellerRow key={key} {...person} />
         ))}
       </RowGroup>
       {shown.length < people.length && (

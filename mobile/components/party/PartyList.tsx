@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks/session/useAccount';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { byGroup } from '@/lib/party/partyWords';
-import { ContactRow } from './ContactRow';
+import { TravellerRow } from './TravellerRow';
 
 export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
   const { user } = useAccount();
@@ -21,7 +21,7 @@ export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
           <CappedRows
             rows={members}
             draw={({ id, displayName, groups, phone }) => (
-              <ContactRow
+              <TravellerRow
                 key={id}
                 name={displayName}
                 detail={dotted(id === user.id && 'You', ...groups.filter((group) => group !== name))}

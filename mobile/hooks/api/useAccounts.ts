@@ -12,10 +12,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { serverOrigin } from '@/lib/api/serverAddress';
 import { runtime } from '@/lib/runtime';
-import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
+import { cacheKey, travelKeys } from '@/lib/query/travelKeys';
 import { useOnlineWrite } from './useWrite';
 
 interface Attempt {
@@ -39,8 +39,8 @@ export function useEntry(): UseMutationResult<void, Error, Attempt> {
 /** Whom a link is for. Asking does not use it up. */
 export function useLinkHolder(server: string, kind: LinkKind, token: string): UseQueryResult<LinkHolder> {
   return useQuery({
-    queryKey: cacheKey(null, queryKeys.link, server, kind, token),
-    queryFn: () => runtime.openApi(server).post<LinkHolder>(endpoints.account.link, { kind, token }),
+    queryKey: cacheKey(null, travelKeys.link, server, kind, token),
+    queryFn: () => runtime.openApi(server).post<LinkHolder>(travelPaths.account.link, { kind, token }),
     gcTime: 0,
     // Never asked again by a general refresh: once used, the link would be reported as gone.
     staleTime: 'static',
@@ -49,27 +49,27 @@ export function useLinkHolder(server: string, kind: LinkKind, token: string): Us
 
 export function useServerOffer(server: string | undefined): ServerOffer | undefined {
   return useQuery({
-    queryKey: cacheKey(null, queryKeys.serverOffer, server ?? ''),
-    queryFn: server ? () => runtime.openApi(server).get<ServerOffer>(endpoints.account.offer) : skipToken,
+    queryKey: cacheKey(null, travelKeys.serverOffer, server ?? ''),
+    queryFn: server ? () => runtime.openApi(server).get<ServerOffer>(travelPaths.account.offer) : skipToken,
   }).data;
 }
 
 export function useResetLinkRequest(server: string): UseMutationResult<unknown, Error, { email: string }> {
   return useMutation({
     mutationFn: async (body) =>
-      runtime.openApi(serverOrigin(server, __DEV__)).post(endpoints.account.forgotPassword, body),
+      runtime.openApi(serverOrigin(server, __DEV__)).post(travelPaths.account.forgotPassword, body),
   });
 }
 
 export function usePasswordChange(): (change: PasswordChange) => Promise<unknown> {
-  return useOnlineWrite((api, change: PasswordChange) => api.post(endpoints.account.password, change), {
+  return useOnlineWrite((api, change: PasswordChange) => api.post(travelPaths.account.password, change), {
     refresh: [],
   }).mutateAsync;
 }
 
 export function useDeletionRequest(): Record<'request' | 'withdraw', () => Promise<void>> {
   const { mutateAsync } = useOnlineWrite(async (api, method: 'post' | 'delete') => {
-    await api[method](endpoints.account.deletion);
+    await api[method](travelPaths.account.deletion);
     // The write stands even if this fails, and the account is read again on the next connection.
     await runtime.session.refreshAccount().catch(() => undefined);
   });

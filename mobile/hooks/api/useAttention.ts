@@ -1,7 +1,7 @@
 import type { AttentionLine, WeekendReadiness } from '@crew-travel/contract/checks/attention';
 import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '@/hooks/ui/useNow';
-import { queryKeys, type ReadKey } from '@/lib/query/queryKeys';
+import { travelKeys, type ReadKey } from '@/lib/query/travelKeys';
 import { useOfficeRead, type Read } from './useRead';
 
 /** Time alone makes things urgent or past, and sends no hint. */
@@ -16,9 +16,9 @@ function useTimelyRead<Answer>(key: ReadKey<Answer>): Read<Answer> {
 }
 
 export function useAttention(): Read<AttentionLine[]> {
-  return useTimelyRead(queryKeys.attention);
+  return useTimelyRead(travelKeys.attention);
 }
 
 export function useReadiness(): Read<WeekendReadiness[]> {
-  return useTimelyRead(queryKeys.readiness);
+  return useTimelyRead(travelKeys.readiness);
 }

@@ -8,11 +8,11 @@ import {
 import type { ImportChoices, ImportPreview, ReadBookings } from '@crew-travel/contract/imports/sheets';
 import { useState } from 'react';
 import type { ApiClient } from '@/lib/api/client';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { ApiError } from '@/lib/api/errors';
 import type { UploadFile } from '@/lib/api/multipart';
 import type { DroppedFile } from '@/lib/imports/droppedFile';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useImport, type Destination, type Import } from './useSheets';
 
 export interface Progress {
@@ -37,7 +37,7 @@ const opened = async ({ name, bytes }: DroppedFile): Promise<UploadFile> => ({
 export function useBookingImport(weekendId: string, against: Destination): BookingImport {
   const [keys] = useState(() => new WeakMap<DroppedFile, string[]>());
   const [progress, setProgress] = useState<Progress | null>(null);
-  const path = endpoints.bookings.import(weekendId);
+  const path = travelPaths.bookings.import(weekendId);
 
   async function readAhead(api: ApiClient, files: DroppedFile[]): Promise<string[]> {
     const waiting = files.filter((file) => !keys.has(file)).values();
@@ -48,7 +48,7 @@ export function useBookingImport(weekendId: string, against: Destination): Booki
         report();
         keys.set(
           file,
-          (await api.upload<ReadBookings>(endpoints.bookings.read(weekendId), await opened(file))).keys,
+          (await api.upload<ReadBookings>(travelPaths.bookings.read(weekendId), await opened(file))).keys,
         );
         report();
       }
@@ -81,5 +81,5 @@ export function useBookingImport(weekendId: string, against: Destination): Booki
     });
     return { ...preview, notices: [...unsent, ...preview.notices] };
   };
-  return { ...useImport(send, queryKeys.plan(weekendId), against), progress };
+  return { ...useImport(send, travelKeys.plan(weekendId), against), progress };
 }

@@ -4,9 +4,9 @@ import type { Plan } from '@crew-travel/contract/plan/plan';
 import { useInfiniteQuery, type UseInfiniteQueryResult, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
-import type { ChatThread } from '@/lib/chat/chatThread';
-import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import type { WeekendChat } from '@/lib/chat/weekendChat';
+import { cacheKey, travelKeys } from '@/lib/query/travelKeys';
 import { runtime } from '@/lib/runtime';
 import { useOfficeRead, useRead, useStoredRead, type Read } from './useRead';
 import { useOnlineWrite } from './useWrite';
@@ -20,7 +20,7 @@ export function useIsOffice(): boolean {
 }
 
 export function useRoster(weekendId: string): Roster | undefined {
-  return useStoredRead(queryKeys.roster(weekendId)).data;
+  return useStoredRead(travelKeys.roster(weekendId)).data;
 }
 
 /** Whom a private message can mention. Only the server knows, so offline nobody is offered. */
@@ -29,7 +29,7 @@ export function usePrivateRoster(
   addressing: Addressing,
   enabled: boolean,
 ): Roster | undefined {
-  return useRead({ scope: useScope(), key: queryKeys.roster(weekendId, addressing), stored: false }, enabled)
+  return useRead({ scope: useScope(), key: travelKeys.roster(weekendId, addressing), stored: false }, enabled)
     .data;
 }
 
@@ -40,7 +40,7 @@ export function useThreadSearch(
   copy: number,
 ): UseInfiniteQueryResult<Message[]> {
   const scope = useScope();
-  const key = queryKeys.chatSearch(weekendId, text);
+  const key = travelKeys.chatSearch(weekendId, text);
   return useInfiniteQuery({
     queryKey: cacheKey(scope, key, copy),
     // One more than is shown tells whether there are more.
@@ -58,40 +58,41 @@ export function useThreadSearch(
 
 /** The plan without the coordinator's draft. Crew never ask for it. */
 export function usePublishedPlan(weekendId: string): { plan: Plan | undefined; error: Error | null } {
-  const { data, error } = useOfficeRead(queryKeys.plan(weekendId), useIsOffice());
+  const { data, error } = useOfficeRead(travelKeys.plan(weekendId), useIsOffice());
   return { plan: data?.plan, error };
 }
 
 export function useAnnouncementReceipts({ weekendId, seq }: Message): Read<AnnouncementReceipts> {
-  return useOfficeRead(queryKeys.announcementReceipts(weekendId, seq));
+  return useOfficeRead(travelKeys.announcementReceipts(weekendId, seq));
 }
 
 export function useRemind({ weekendId, seq }: Message): UseMutationResult<Reminded, Error, void> {
-  return useOnlineWrite((api) => api.post(endpoints.chat.remind(weekendId, seq)), { refresh: [] });
+  return useOnlineWrite((api) => api.post(travelPaths.chat.remind(weekendId, seq)), { refresh: [] });
 }
 
-export function useRetraction(chat: ChatThread): UseMutationResult<void, Error, number> {
+export function useRetraction(chat: WeekendChat): UseMutationResult<void, Error, number> {
   return useOnlineWrite(
-    (api, seq: number) => api.delete(endpoints.chat.message(chat.weekendId, seq)).then(() => chat.sync()),
+    (api, seq: number) => api.delete(travelPaths.chat.message(chat.weekendId, seq)).then(() => chat.sync()),
     { acting: true, refresh: [] },
   );
 }
 
 export function useMarkDone({ weekendId, seq }: Message): UseMutationResult<unknown, Error, void> {
-  return useOnlineWrite((api) => api.post(endpoints.chat.done(weekendId, seq)), {
-    refresh: [queryKeys.thread(weekendId)],
+  return useOnlineWrite((api) => api.post(travelPaths.chat.done(weekendId, seq)), {
+    refresh: [travelKeys.thread(weekendId)],
   });
 }
 
-export function useMute(chat: ChatThread): UseMutationResult<void, Error, boolean> {
+export function useMute(chat: WeekendChat): UseMutationResult<void, Error, boolean> {
   return useOnlineWrite(
-    (api, muted: boolean) => api.put(endpoints.chat.mute(chat.weekendId), { muted }).then(() => chat.sync()),
+    (api, muted: boolean) =>
+      api.put(travelPaths.chat.mute(chat.weekendId), { muted }).then(() => chat.sync()),
     { acting: true, refresh: [] },
   );
 }
 
 /** How many of a weekend's messages the person on screen has not read. */
 export function useChatBadge(weekendId: string): number {
-  const { data } = useStoredRead(queryKeys.unread);
+  const { data } = useStoredRead(travelKeys.unread);
   return data?.find((count) => count.weekendId === weekendId)?.unread ?? 0;
 }

@@ -1,12 +1,12 @@
 import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import { endpoints } from '@/lib/api/endpoints';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
 export function useFindings(weekendId: string): Read<ListedFinding[]> {
-  return useOfficeRead(queryKeys.findings(weekendId));
+  return useOfficeRead(travelKeys.findings(weekendId));
 }
 
 /** Undefined until the check has answered. */
@@ -15,13 +15,13 @@ export function useOpenFindings(weekendId: string): ListedFinding[] | undefined 
 }
 
 export function useDismissal(weekendId: string): (findingId: string, dismissed: boolean) => void {
-  const { run } = useOfficeAction(queryKeys.findings(weekendId));
+  const { run } = useOfficeAction(travelKeys.findings(weekendId));
   return (findingId, dismissed) =>
-    void run((api) => api.put(endpoints.plan.finding(weekendId, findingId), { dismissed }));
+    void run((api) => api.put(travelPaths.plan.finding(weekendId, findingId), { dismissed }));
 }
 
 export function usePlanHolders(weekendId: string): Read<ReachedHolder[]> {
-  return useOfficeRead(queryKeys.holders(weekendId));
+  return useOfficeRead(travelKeys.holders(weekendId));
 }
 
 /** `remind` gives what came of it, or undefined after showing a failure. */
@@ -29,10 +29,10 @@ export function useRemind(weekendId: string): {
   remind: (holders: ReachedHolder[]) => Promise<Reminded | undefined>;
   busy: boolean;
 } {
-  const { run, busy } = useOfficeAction(queryKeys.holders(weekendId));
+  const { run, busy } = useOfficeAction(travelKeys.holders(weekendId));
   const remind = async (holders: ReachedHolder[]): Promise<Reminded | undefined> => {
     const userIds = holders.map(({ userId }) => userId);
-    return (await run((api) => api.post<Reminded>(endpoints.weekends.remind(weekendId), { userIds })))
+    return (await run((api) => api.post<Reminded>(travelPaths.weekends.remind(weekendId), { userIds })))
       ?.result;
   };
   return { remind, busy };

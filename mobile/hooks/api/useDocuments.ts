@@ -3,24 +3,24 @@ import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwor
 import { useQuery } from '@tanstack/react-query';
 import { useScope } from '@/hooks/session/useScope';
 import type { UploadFile } from '@/lib/api/multipart';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { saveFiles } from '@/lib/files/savedFiles';
 import { postEach } from '@/lib/office/postEach';
 import { runtime } from '@/lib/runtime';
 import type { Scope } from '@/store/scope';
-import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
+import { cacheKey, travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction } from './useWrite';
 import { useOfficeRead, useRead, type Read } from './useRead';
 
 const isPass = ({ category }: TravelDocument): number => Number(category === 'boardingPass');
 
 export function useDocuments(scope: Scope, weekendId: string): Read<TravelDocument[]> {
-  return useRead({ scope, key: queryKeys.ownDocuments(weekendId), stored: true });
+  return useRead({ scope, key: travelKeys.ownDocuments(weekendId), stored: true });
 }
 
 /** Fetches a weekend's files ahead, and says when all are on this device. Any refresh tries the missing again. */
 export function useFilesAhead(scope: Scope, weekendId: string): boolean {
-  const list = queryKeys.ownDocuments(weekendId);
+  const list = travelKeys.ownDocuments(weekendId);
   const { data, saved } = useDocuments(scope, weekendId);
   // On a weak connection a pass must not wait behind a hotel's brochure.
   const fileUrls = [...(data ?? [])]
@@ -52,22 +52,22 @@ export interface DocumentDesk {
 }
 
 export function useDocumentDesk(weekendId: string): DocumentDesk {
-  const list = queryKeys.documents(weekendId);
+  const list = travelKeys.documents(weekendId);
   const { write } = useOfficeAction(list);
   return {
     give: ({ file, documents }) =>
       write(async (api) => {
-        const { fileUrl } = await api.upload<Upload>(endpoints.uploads, file);
+        const { fileUrl } = await api.upload<Upload>(travelPaths.uploads, file);
         await postEach(
           api,
           list.path,
           documents.map((document) => ({ ...document, fileUrl })),
         );
       }),
-    remove: (id) => write((api) => api.delete(endpoints.documents.one(weekendId, id))),
+    remove: (id) => write((api) => api.delete(travelPaths.documents.one(weekendId, id))),
   };
 }
 
 export function useWeekendDocuments(weekendId: string): Read<TravelDocument[]> {
-  return useOfficeRead(queryKeys.documents(weekendId));
+  return useOfficeRead(travelKeys.documents(weekendId));
 }

@@ -1,7 +1,7 @@
 import type { Conflict, HistoryEntry } from '@crew-travel/contract/plan/planChanges';
 import { draftAfterSettling } from '@crew-travel/contract/plan/settleConflicts';
 import { counted } from '@crew-travel/contract/text/counts';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { draftKeeping } from '@/lib/board/bulkEdits';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { chooseDrafting } from '@/lib/office/draftMode';
@@ -32,7 +32,7 @@ export function useDraftActions(office: OfficeView): DraftActions {
     const done = await run(
       (api) =>
         sendOnce([weekendId, 'publish', stepIds], (id) =>
-          api.post<HistoryEntry>(endpoints.plan.publish(weekendId), { id, postToChat }),
+          api.post<HistoryEntry>(travelPaths.plan.publish(weekendId), { id, postToChat }),
         ),
       (read) => ({
         ...read,
@@ -57,7 +57,7 @@ export function useDraftActions(office: OfficeView): DraftActions {
         confirmLabel: 'Discard',
         destructive: true,
       });
-      if (!sure || !(await run((api) => api.delete(endpoints.plan.draft(weekendId))))) return false;
+      if (!sure || !(await run((api) => api.delete(travelPaths.plan.draft(weekendId))))) return false;
     }
     chooseDrafting(weekendId, false);
     return true;

@@ -3,7 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useOwnScope } from '@/hooks/session/useScope';
 import { useNow } from '@/hooks/ui/useNow';
-import { queryKeys, type ReadKey } from '@/lib/query/queryKeys';
+import { travelKeys, type ReadKey } from '@/lib/query/travelKeys';
 import { runtime } from '@/lib/runtime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 
@@ -23,11 +23,11 @@ export function useDriversTrips(): DriversTrips {
   const query = <Answer>(actingAs: string, key: ReadKey<Answer>) =>
     runtime.reads.options({ scope: { ...own, actingAs }, key, stored: true });
 
-  const lists = useQueries({ queries: represented.map(({ id }) => query(id, queryKeys.weekends)) });
+  const lists = useQueries({ queries: represented.map(({ id }) => query(id, travelKeys.weekends)) });
   const wanted = represented.flatMap((driver, index) =>
     weekendsAhead(lists[index]?.data?.value ?? [], nowMs).map(({ id }) => ({
       driver,
-      key: queryKeys.trip(id),
+      key: travelKeys.trip(id),
     })),
   );
   const answers = useQueries({ queries: wanted.map(({ driver, key }) => query(driver.id, key)) });

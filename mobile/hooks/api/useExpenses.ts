@@ -5,11 +5,11 @@ import type {
   ExpenseFields,
   ExpenseReview,
 } from '@crew-travel/contract/paperwork/expenses';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction, useQueue, type Outcome } from './useWrite';
 import { useScope } from '@/hooks/session/useScope';
 import type { UploadFile } from '@/lib/api/multipart';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { sendOnce } from '@/lib/api/sendOnce';
 import { changeClaim, claimLines, type ClaimLine } from '@/lib/paperwork/claimLines';
 import { claimKind } from '@/lib/paperwork/queueKinds';
@@ -26,7 +26,7 @@ export interface Claims {
 
 export function useClaims(): Claims {
   const scope = useScope();
-  const read = useStoredRead(queryKeys.ownExpenses);
+  const read = useStoredRead(travelKeys.ownExpenses);
   const { entries, add } = useQueue(claimKind);
   return {
     read,
@@ -42,23 +42,23 @@ export function useClaims(): Claims {
 /** A phone that has not been online since it was updated holds only the list of its own weekends. */
 export function useClaimWeekends(): ClaimWeekend[] | undefined {
   const listed = useWeekends().data;
-  return useStoredRead(queryKeys.claimWeekends).data ?? listed?.filter(({ withdrawn }) => !withdrawn);
+  return useStoredRead(travelKeys.claimWeekends).data ?? listed?.filter(({ withdrawn }) => !withdrawn);
 }
 
 export function useTeamClaims(status: ExpenseStatus): Read<Expense[]> {
-  return useOfficeRead(queryKeys.expenses(status));
+  return useOfficeRead(travelKeys.expenses(status));
 }
 
 /** The review names the version on screen, so that a late edit is never approved unseen. */
 export function useClaimVerdict({ id, version }: Expense): (review: ExpenseReview) => Promise<unknown> {
-  const { write } = useOfficeAction(queryKeys.expenses());
-  return (review) => write((api) => api.post(endpoints.expenses.review(id), { ...review, version }));
+  const { write } = useOfficeAction(travelKeys.expenses());
+  return (review) => write((api) => api.post(travelPaths.expenses.review(id), { ...review, version }));
 }
 
 export function usePayment(): { pay: (claims: readonly Expense[]) => Outcome<unknown>; busy: boolean } {
-  const { run, busy } = useOfficeAction(queryKeys.expenses());
+  const { run, busy } = useOfficeAction(travelKeys.expenses());
   const pay = (claims: readonly Expense[]): Outcome<unknown> => {
-    const [path, expenseIds] = [endpoints.expenses.payments, claims.map(({ id }) => id)];
+    const [path, expenseIds] = [travelPaths.expenses.payments, claims.map(({ id }) => id)];
     return run((api) => sendOnce([path, expenseIds], (clientId) => api.post(path, { clientId, expenseIds })));
   };
   return { pay, busy };

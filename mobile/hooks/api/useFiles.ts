@@ -6,7 +6,7 @@ import { openFile } from '@/lib/files/savedFiles';
 import type { QueueEntry } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
 import type { Scope } from '@/store/scope';
-import { cacheKey, queryKeys } from '@/lib/query/queryKeys';
+import { cacheKey, travelKeys } from '@/lib/query/travelKeys';
 
 /** With `list`, a file of the person on screen, which is kept. Without, one that the office looks at, which is not. */
 export type FileSource = { fileUrl: string; mime: string; list?: string } | { unsent: QueueEntry };
@@ -34,7 +34,7 @@ export function useFile(source: FileSource): UseQueryResult<UploadFile> {
   const onScreen = useScope();
   const own = useOwnScope();
   return useQuery({
-    queryKey: cacheKey(onScreen, queryKeys.file('unsent' in source ? source.unsent.id : source.fileUrl)),
+    queryKey: cacheKey(onScreen, travelKeys.file('unsent' in source ? source.unsent.id : source.fileUrl)),
     // A file never changes, so a refresh must not fetch or draw it again.
     queryFn: ({ client, queryKey }) =>
       client.getQueryData<UploadFile>(queryKey) ?? load(source, onScreen, own),

@@ -2,25 +2,25 @@ import type { Handout, PersonalLink } from '@crew-travel/contract/trip/handouts'
 import { useState } from 'react';
 import { useOwnScope, useScope } from '@/hooks/session/useScope';
 import type { Params } from '@/lib/api/client';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
 import { printPage } from '@/lib/print/printPage';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { runtime } from '@/lib/runtime';
 import { useOfficeRead, type Read } from './useRead';
 import { useOfficeAction, type Outcome } from './useWrite';
 
 export function useHandout(weekendId: string, userId: string): Read<Handout> {
-  return useOfficeRead(queryKeys.handout(weekendId, userId));
+  return useOfficeRead(travelKeys.handout(weekendId, userId));
 }
 
 export function usePersonalLink(
   weekendId: string,
   userId: string,
 ): { make: () => Outcome<PersonalLink>; revoke: () => Outcome<unknown>; busy: boolean } {
-  const { run, busy } = useOfficeAction(queryKeys.handout(weekendId, userId));
-  const path = endpoints.handouts.link(weekendId, userId);
+  const { run, busy } = useOfficeAction(travelKeys.handout(weekendId, userId));
+  const path = travelPaths.handouts.link(weekendId, userId);
   return { busy, make: () => run((api) => api.post(path)), revoke: () => run((api) => api.delete(path)) };
 }
 

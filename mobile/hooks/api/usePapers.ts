@@ -5,10 +5,10 @@ import type {
   PaperRequest,
   PaperReview,
 } from '@crew-travel/contract/paperwork/papers';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction, useOnlineWrite, useQueue } from './useWrite';
 import type { UploadFile } from '@/lib/api/multipart';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { postEach } from '@/lib/office/postEach';
 import { outstandingOf } from '@/lib/paperwork/outstanding';
 import { paperKind } from '@/lib/paperwork/queueKinds';
@@ -27,8 +27,8 @@ export interface Papers {
 }
 
 export function usePapers(): Papers {
-  const held = useStoredRead(queryKeys.ownPapers);
-  const requests = useStoredRead(queryKeys.ownPaperRequests);
+  const held = useStoredRead(travelKeys.ownPapers);
+  const requests = useStoredRead(travelKeys.ownPaperRequests);
   const { entries, add, discard } = useQueue(paperKind);
   return {
     held,
@@ -44,17 +44,17 @@ export function usePapers(): Papers {
 
 /** For its owner, their manager and the office alike. */
 export function usePaperRemoval(): (paperId: string) => Promise<unknown> {
-  const settings = { acting: true, refresh: [queryKeys.papers] };
-  return useOnlineWrite((api, paperId: string) => api.delete(endpoints.papers.one(paperId)), settings)
+  const settings = { acting: true, refresh: [travelKeys.papers] };
+  return useOnlineWrite((api, paperId: string) => api.delete(travelPaths.papers.one(paperId)), settings)
     .mutateAsync;
 }
 
 export function useTeamPapers(): Read<Paper[]> {
-  return useOfficeRead(queryKeys.papers);
+  return useOfficeRead(travelKeys.papers);
 }
 
 export function usePaperRequests(): Read<PaperRequest[]> {
-  return useOfficeRead(queryKeys.paperRequests);
+  return useOfficeRead(travelKeys.paperRequests);
 }
 
 export interface PaperWrites {
@@ -65,11 +65,11 @@ export interface PaperWrites {
 }
 
 export function usePaperWrites(): PaperWrites {
-  const { write, run } = useOfficeAction(queryKeys.papers);
+  const { write, run } = useOfficeAction(travelKeys.papers);
   return {
-    request: (requests) => write((api) => postEach(api, endpoints.papers.requests, requests)),
-    cancel: (requestId) => write((api) => api.post(endpoints.papers.cancel(requestId))),
-    tie: (requestId, paperId) => run((api) => api.post(endpoints.papers.fulfil(requestId), { paperId })),
-    review: (paperId, review) => write((api) => api.post(endpoints.papers.review(paperId), review)),
+    request: (requests) => write((api) => postEach(api, travelPaths.papers.requests, requests)),
+    cancel: (requestId) => write((api) => api.post(travelPaths.papers.cancel(requestId))),
+    tie: (requestId, paperId) => run((api) => api.post(travelPaths.papers.fulfil(requestId), { paperId })),
+    review: (paperId, review) => write((api) => api.post(travelPaths.papers.review(paperId), review)),
   };
 }

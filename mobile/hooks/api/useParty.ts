@@ -1,7 +1,7 @@
 import type { PartyMember, PhoneSharing } from '@crew-travel/contract/people/party';
 import { useOwnScope, useScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import { travelKeys } from '@/lib/query/travelKeys';
 import type { Scope } from '@/store/scope';
 import { useRead, type Read } from './useRead';
 import { useWeekendsAhead } from './useWeekends';
@@ -11,19 +11,19 @@ import { useOnlineWrite } from './useWrite';
 export function useParty(weekendId: string, other?: Scope): Read<PartyMember[]> {
   const onScreen = useScope();
   const stored = useWeekendsAhead(other).some(({ id }) => id === weekendId);
-  return useRead({ scope: other ?? onScreen, key: queryKeys.party(weekendId), stored });
+  return useRead({ scope: other ?? onScreen, key: travelKeys.party(weekendId), stored });
 }
 
 export function usePhoneSharing(): Read<PhoneSharing> {
-  return useRead({ scope: useOwnScope(), key: queryKeys.phoneSharing, stored: true });
+  return useRead({ scope: useOwnScope(), key: travelKeys.phoneSharing, stored: true });
 }
 
 /** An empty number withdraws it. */
 export function useSharePhone(): (choice: { sharedPhone: string }) => Promise<unknown> {
   return useOnlineWrite(
-    (api, choice: { sharedPhone: string }) => api.put(endpoints.account.sharedPhone, choice),
+    (api, choice: { sharedPhone: string }) => api.put(travelPaths.account.sharedPhone, choice),
     {
-      refresh: [queryKeys.phoneSharing],
+      refresh: [travelKeys.phoneSharing],
     },
   ).mutateAsync;
 }

@@ -3,30 +3,30 @@ import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contra
 import { useMemo, useRef, useState } from 'react';
 import type { ApiClient } from '@/lib/api/client';
 import { isOffline } from '@/lib/api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { namesOf, type NameOf } from '@/lib/office/officeView';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
 export function usePeople(): Read<Person[]> {
-  return useOfficeRead(queryKeys.people);
+  return useOfficeRead(travelKeys.people);
 }
 
 /** Whether the team would have no travel office without this account. */
 export function useIsLastCoordinator({ id, role }: Pick<Person, 'id' | 'role'>): boolean {
-  const { data: people } = useOfficeRead(queryKeys.people, role === 'coordinator');
+  const { data: people } = useOfficeRead(travelKeys.people, role === 'coordinator');
   const isSuccessor = (other: Person): boolean =>
     other.id !== id && other.role === 'coordinator' && other.state === 'active' && !other.deletionRequestedAt;
   return role === 'coordinator' && people !== undefined && !people.some(isSuccessor);
 }
 
 export function useHoldings(userId: string): Read<Holding[]> {
-  return useOfficeRead(queryKeys.holdings(userId));
+  return useOfficeRead(travelKeys.holdings(userId));
 }
 
 export function useDeletions(): Read<PendingDeletion[]> {
-  return useOfficeRead(queryKeys.deletions);
+  return useOfficeRead(travelKeys.deletions);
 }
 
 const knownAs = ({ email, displayName }: NewPerson): string => email || displayName;
@@ -38,7 +38,7 @@ export function usePersonWrites(people: readonly Person[]): {
   invite: (person: NewPerson) => Promise<IssuedLink>;
   edit: (userId: string, changes: Partial<NewPerson>) => Promise<Person>;
 } {
-  const { write } = useOfficeAction(queryKeys.people);
+  const { write } = useOfficeAction(travelKeys.people);
   const [knownIds] = useState(() => new Set(people.map(({ id }) => id)));
   const unanswered = useRef(new Set<string>());
 
@@ -50,10 +50,10 @@ export function usePersonWrites(people: readonly Person[]): {
   ) =>
     write(async (api) => {
       const team = unanswered.current.has(knownAs(person))
-        ? await api.get<Person[]>(endpoints.people.all)
+        ? await api.get<Person[]>(travelPaths.people.all)
         : [];
       const added = team.find((other) => knownAs(other) === knownAs(person) && !knownIds.has(other.id));
-      if (added) return api.patch(endpoints.people.one(added.id), person).then(() => resume(api, added.id));
+      if (added) return api.patch(travelPaths.people.one(added.id), person).then(() => resume(api, added.id));
       return create(api).catch((error: unknown) => {
         if (isOffline(error)) unanswered.current.add(knownAs(person));
         throw error;
@@ -64,16 +64,16 @@ export function usePersonWrites(people: readonly Person[]): {
     add: (person) =>
       once(
         person,
-        async (api) => (await api.post<Person>(endpoints.people.all, person)).id,
+        async (api) => (await api.post<Person>(travelPaths.people.all, person)).id,
         async (_api, id) => id,
       ),
     invite: (person) =>
       once<IssuedLink>(
         person,
-        (api) => api.post(endpoints.people.invites, person),
-        (api, id) => api.post(endpoints.people.link(id, 'invite')),
+        (api) => api.post(travelPaths.people.invites, person),
+        (api, id) => api.post(travelPaths.people.link(id, 'invite')),
       ),
-    edit: (userId, changes) => write((api) => api.patch(endpoints.people.one(userId), changes)),
+    edit: (userId, changes) => write((api) => api.patch(travelPaths.people.one(userId), changes)),
   };
 }
 
@@ -87,14 +87,14 @@ export interface TeamActions {
 }
 
 export function useTeamActions(): TeamActions {
-  const { run, busy } = useOfficeAction(queryKeys.people, queryKeys.deletions);
+  const { run, busy } = useOfficeAction(travelKeys.people, travelKeys.deletions);
   return {
     busy,
-    issueLink: (userId, kind) => run((api) => api.post(endpoints.people.link(userId, kind))),
-    revokeInvite: (userId) => run((api) => api.delete(endpoints.people.link(userId, 'invite'))),
-    setActive: (userId, active) => run((api) => api.post(endpoints.people.setActive(userId, active))),
-    mailInvites: () => run((api) => api.post(endpoints.people.mailInvites)),
-    erase: (userId) => run((api) => api.post(endpoints.people.erase(userId))),
+    issueLink: (userId, kind) => run((api) => api.post(travelPaths.people.link(userId, kind))),
+    revokeInvite: (userId) => run((api) => api.delete(travelPaths.people.link(userId, 'invite'))),
+    setActive: (userId, active) => run((api) => api.post(travelPaths.people.setActive(userId, active))),
+    mailInvites: () => run((api) => api.post(travelPaths.people.mailInvites)),
+    erase: (userId) => run((api) => api.post(travelPaths.people.erase(userId))),
   };
 }
 

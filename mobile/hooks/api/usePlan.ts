@@ -3,7 +3,7 @@ import type { HistoryDetail, HistoryEntry, LiveChange } from '@crew-travel/contr
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { useMemo } from 'react';
 import { useOwnScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { sendOnce } from '@/lib/api/sendOnce';
 import { showToast } from '@/lib/feedback/toast';
 import { chooseDrafting } from '@/lib/office/draftMode';
@@ -11,7 +11,7 @@ import { officeViewOf, type OfficeView } from '@/lib/office/officeView';
 import { dropDraftStep, planAfterEdit, sendEdit, undoChange, type PlanEdit } from '@/lib/office/planWrites';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useAppState } from '@/store/hooks';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
@@ -25,8 +25,8 @@ export interface OfficePlanRead {
 
 /** A weekend's whole plan, with this coordinator's draft applied, and the team's people. */
 export function useOfficePlan(weekendId: string): OfficePlanRead {
-  const plan = useOfficeRead(queryKeys.plan(weekendId));
-  const people = useOfficeRead(queryKeys.people);
+  const plan = useOfficeRead(travelKeys.plan(weekendId));
+  const people = useOfficeRead(travelKeys.people);
   const chosen = useAppState(({ choices }) => choices.drafting[weekendId] ?? false);
   const office = useMemo(
     () => plan.data && people.data && officeViewOf(plan.data, people.data, chosen),
@@ -47,11 +47,11 @@ export const HISTORY_PAGE = 50;
 
 /** One page of changes, newest first, from just below the number `before`. */
 export function usePlanHistory(weekendId: string, before?: number): Read<HistoryEntry[]> {
-  return useOfficeRead(queryKeys.history(weekendId, { before, limit: HISTORY_PAGE }));
+  return useOfficeRead(travelKeys.history(weekendId, { before, limit: HISTORY_PAGE }));
 }
 
 export function usePlanChange(weekendId: string, changeId: string): Read<HistoryDetail> {
-  return useOfficeRead(queryKeys.change(weekendId, changeId));
+  return useOfficeRead(travelKeys.change(weekendId, changeId));
 }
 
 export interface PlanAction {
@@ -77,7 +77,7 @@ const reach = ({ affectedCount }: HistoryEntry): string =>
 export function usePlanAction(weekendId: string): PlanAction {
   const scope = useOwnScope();
   const action = useOfficeAction();
-  const key = queryKeys.plan(weekendId);
+  const key = travelKeys.plan(weekendId);
 
   async function showPlan(change: (read: OfficePlan) => OfficePlan): Promise<void> {
     const { client, options } = runtime.reads;
@@ -98,7 +98,7 @@ export function usePlanAction(weekendId: string): PlanAction {
         return result;
       } finally {
         // The check and the receipts take longest to work out, and nobody need wait for them.
-        void runtime.reads.refresh(queryKeys.allOfWeekend(weekendId));
+        void runtime.reads.refresh(travelKeys.allOfWeekend(weekendId));
       }
     });
 
@@ -159,10 +159,10 @@ export function usePairedChange(weekendId: string): {
   const submit = async (change: Omit<LiveChange, 'id'>): Promise<boolean> => {
     const done = await run((api) =>
       sendOnce([weekendId, change], (id) =>
-        api.post<HistoryEntry>(endpoints.plan.changes(weekendId), { ...change, id }),
+        api.post<HistoryEntry>(travelPaths.plan.changes(weekendId), { ...change, id }),
       ),
     );
-    if (change.alongWith) void runtime.reads.refresh(queryKeys.allOfWeekend(change.alongWith.weekendId));
+    if (change.alongWith) void runtime.reads.refresh(travelKeys.allOfWeekend(change.alongWith.weekendId));
     if (!done) return false;
     const { id, number } = done.result;
     showToast({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useOwnScope, useScope } from '@/hooks/session/useScope';
 import type { ReadSpec } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
-import type { ReadKey } from '@/lib/query/queryKeys';
+import type { ReadKey } from '@/lib/query/travelKeys';
 
 export interface Read<T> {
   data: T | undefined;

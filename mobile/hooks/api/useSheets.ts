@@ -5,10 +5,10 @@ import { useRef, useState } from 'react';
 import type { Params } from '@/lib/api/client';
 import { ApiError, errorWords } from '@/lib/api/errors';
 import type { UploadFile } from '@/lib/api/multipart';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { saveFile } from '@/lib/imports/saveFile';
 import { runtime } from '@/lib/runtime';
-import { queryKeys, type KeyFilter } from '@/lib/query/queryKeys';
+import { travelKeys, type KeyFilter } from '@/lib/query/travelKeys';
 import { useOfficeAction, type Send } from './useWrite';
 
 export type Destination = NonNullable<ImportChoices['into']>;
@@ -119,13 +119,13 @@ export function useSheetImport(
     (file: UploadFile, sent: ImportChoices, apply: boolean): Send<ImportPreview> =>
     (api) =>
       api.upload(
-        endpoints.sheets.import(kind, weekendId),
+        travelPaths.sheets.import(kind, weekendId),
         { ...file, fields: { choices: JSON.stringify(sent) } },
         { params: { apply } },
       );
   return useImport(
     send,
-    weekendId && kind !== 'people' ? queryKeys.plan(weekendId) : queryKeys.people,
+    weekendId && kind !== 'people' ? travelKeys.plan(weekendId) : travelKeys.people,
     against,
   );
 }
@@ -153,7 +153,7 @@ export function useSheetDownload(): SheetDownload {
       const safeName = name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').slice(0, 80);
       await saveFile({ bytes, name: `${safeName.trim()}.${format}`, mime: SHEET_TYPES[format] });
       // A sheet of links makes them.
-      if (method === 'POST') void runtime.reads.refresh(queryKeys.people);
+      if (method === 'POST') void runtime.reads.refresh(travelKeys.people);
     });
     return saved !== undefined;
   };

@@ -5,14 +5,14 @@ import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
 import type { Scope } from '@/store/scope';
 import { useScope } from '@/hooks/session/useScope';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useStoredRead, type Read } from './useRead';
 import { useWeekendsAhead } from './useWeekends';
 
 /** All of one weekend that concerns the person on screen: items, stays and changes. */
 export function useOwnTrip(weekendId: string): Read<Trip> {
   const withDraft = useAppState((state) => state.acting.withDraft);
-  return useStoredRead(queryKeys.trip(weekendId, withDraft ? { draft: true } : undefined));
+  return useStoredRead(travelKeys.trip(weekendId, withDraft ? { draft: true } : undefined));
 }
 
 function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {
@@ -23,7 +23,7 @@ function heldTrips(results: UseQueryResult<Held<Trip> | null>[]): Trip[] {
 export function useTripsAhead(scope?: Scope): Trip[] {
   const onScreen = useScope();
   const queries = useWeekendsAhead(scope).map(({ id }) =>
-    runtime.reads.options({ scope: scope ?? onScreen, key: queryKeys.trip(id), stored: true }),
+    runtime.reads.options({ scope: scope ?? onScreen, key: travelKeys.trip(id), stored: true }),
   );
   return useQueries({ queries, combine: heldTrips });
 }

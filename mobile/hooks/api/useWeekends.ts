@@ -9,19 +9,19 @@ import type {
 import { useMemo } from 'react';
 import { useNow } from '@/hooks/ui/useNow';
 import { useScope } from '@/hooks/session/useScope';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { sendOnce } from '@/lib/api/sendOnce';
 import { runtime } from '@/lib/runtime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
 import type { Scope } from '@/store/scope';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction, type Outcome } from './useWrite';
 import { useOfficeRead, useRead, type Read } from './useRead';
 
 /** The weekend list of the person on screen, or of another scope. */
 export function useWeekends(scope?: Scope): Read<ListedWeekend[]> {
   const onScreen = useScope();
-  return useRead({ scope: scope ?? onScreen, key: queryKeys.weekends, stored: true });
+  return useRead({ scope: scope ?? onScreen, key: travelKeys.weekends, stored: true });
 }
 
 /** The weekends that are under way or come next. */
@@ -34,11 +34,11 @@ export function useWeekendsAhead(scope?: Scope): ListedWeekend[] {
 }
 
 export function useOfficeWeekends(): Read<ListedWeekend[]> {
-  return useOfficeRead(queryKeys.weekends);
+  return useOfficeRead(travelKeys.weekends);
 }
 
 export function useOutsideServices(): Read<OutsideServices> {
-  return useOfficeRead(queryKeys.services);
+  return useOfficeRead(travelKeys.services);
 }
 
 export interface WeekendWrites {
@@ -51,7 +51,7 @@ export interface WeekendWrites {
 export function useWeekendWrites(): WeekendWrites {
   const { write, run, busy } = useOfficeAction();
   const refreshed = <Result>(result: Result): Result => {
-    void runtime.reads.refresh(queryKeys.weekends);
+    void runtime.reads.refresh(travelKeys.weekends);
     return result;
   };
   const make = (path: string, fields: object): Promise<Weekend> =>
@@ -60,9 +60,9 @@ export function useWeekendWrites(): WeekendWrites {
     ).then(refreshed);
   return {
     busy,
-    create: (fields) => make(endpoints.weekends.all, fields),
-    copy: (sourceId, details) => make(endpoints.weekends.copy(sourceId), details),
-    remove: (weekendId) => run((api) => api.delete(endpoints.weekends.one(weekendId))).then(refreshed),
+    create: (fields) => make(travelPaths.weekends.all, fields),
+    copy: (sourceId, details) => make(travelPaths.weekends.copy(sourceId), details),
+    remove: (weekendId) => run((api) => api.delete(travelPaths.weekends.one(weekendId))).then(refreshed),
   };
 }
 
@@ -80,7 +80,7 @@ const MOST_LETTERS = 40;
 export function useAirports(typed: string): AirportSearch {
   const search = typed.trim().slice(0, MOST_LETTERS).toUpperCase();
   const enabled = search.length >= LEAST_LETTERS;
-  const { data = [], isPending, error } = useOfficeRead(queryKeys.airports(search), enabled);
+  const { data = [], isPending, error } = useOfficeRead(travelKeys.airports(search), enabled);
   return {
     airports: data,
     exact: data.find(({ code }) => code === search),

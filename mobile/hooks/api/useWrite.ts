@@ -8,7 +8,7 @@ import { entriesOf } from '@/lib/queue/entriesOf';
 import type { AddOptions, QueueEntry, QueueKind } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
 import { useAppState } from '@/store/hooks';
-import type { KeyFilter } from '@/lib/query/queryKeys';
+import type { KeyFilter } from '@/lib/query/travelKeys';
 
 interface WriteSettings {
   /** What to read again afterwards. Left out, every read on screen is. */

@@ -6,7 +6,7 @@ import { useOfficeWeekends } from '@/hooks/api/useWeekends';
 import { useOwnScope } from '@/hooks/session/useScope';
 import { withStatus } from '@/lib/office/linkedPlan';
 import type { OfficeView } from '@/lib/office/officeView';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import type { Held } from '@/lib/query/reads';
 import { runtime } from '@/lib/runtime';
 
@@ -23,7 +23,7 @@ export function usePlanJourneys({ plan, flightStatusByItem }: OfficeView): Trave
       ({ id, withdrawn, startDate, endDate }) =>
         id !== plan.weekend.id && !withdrawn && endDate >= from && startDate <= to,
     )
-    .map(({ id }) => runtime.reads.options({ scope, key: queryKeys.plan(id), stored: false }));
+    .map(({ id }) => runtime.reads.options({ scope, key: travelKeys.plan(id), stored: false }));
   const neighbours = useQueries({ queries, combine: heldPlans });
   return useMemo(
     () => planJourneys(withStatus({ plan, flightStatusByItem }), neighbours.map(withStatus)),

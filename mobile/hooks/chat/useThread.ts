@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { ChatThread, ThreadView } from '@/lib/chat/chatThread';
+import type { WeekendChat, ThreadView } from '@/lib/chat/weekendChat';
 import { threads } from '@/lib/chat/threads';
 import { useScope } from '@/hooks/session/useScope';
 
 export interface OpenThread extends ThreadView {
   /** The last attempt's failure. */
   error: Error | null;
-  chat: ChatThread;
+  chat: WeekendChat;
   focused: boolean;
 }
 

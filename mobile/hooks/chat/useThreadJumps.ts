@@ -2,7 +2,7 @@ import { MAX_PAGE } from '@crew-travel/contract/chat/chatRules';
 import { useEffect, useState } from 'react';
 import { errorWords } from '@/lib/api/errors';
 import { firstSeq } from '@/lib/chat/thread';
-import type { ChatThread } from '@/lib/chat/chatThread';
+import type { WeekendChat } from '@/lib/chat/weekendChat';
 import { showToast } from '@/lib/feedback/toast';
 
 /** Everything between here and there is loaded, so a jump has a reach. */
@@ -21,7 +21,7 @@ export interface ThreadJumps {
   jumpTo(seq: number): void;
 }
 
-export function useThreadJumps(chat: ChatThread): ThreadJumps {
+export function useThreadJumps(chat: WeekendChat): ThreadJumps {
   const [{ markedSeq, jumps }, setLast] = useState<{ markedSeq?: number; jumps: number }>({ jumps: 0 });
   const [jumping, setJumping] = useState(false);
 

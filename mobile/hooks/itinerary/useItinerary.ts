@@ -1,4 +1,4 @@
-import { journeyOf, type Journey } from '@crew-travel/contract/journey/journey';
+import { journeyOf, type CrewJourney } from '@crew-travel/contract/journey/journey';
 import { nextUp, type NextUp } from '@crew-travel/contract/journey/nextUp';
 import type { Step } from '@crew-travel/contract/journey/steps';
 import { netChanges } from '@crew-travel/contract/trip/entryChanges';
@@ -14,7 +14,7 @@ import { useQueue } from '@/hooks/api/useWrite';
 
 export interface Travel {
   trips: Trip[];
-  journey: Journey<ItineraryItem>;
+  journey: CrewJourney<ItineraryItem>;
 }
 
 /** The journey of the person on screen, across the weekends under way and to come, and the one on screen. */

@@ -6,7 +6,7 @@ import { useAppState } from '@/store/hooks';
 import { useRead } from '@/hooks/api/useRead';
 import { useWeekendsAhead } from '@/hooks/api/useWeekends';
 import { useOwnScope } from '@/hooks/session/useScope';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { usePlanNews } from './usePlanNews';
 
 export interface PersonNews {
@@ -19,7 +19,7 @@ export interface PersonNews {
 export function usePersonNews(actingAs: string | null): PersonNews {
   const scope = { ...useOwnScope(), actingAs };
   const weekends = useWeekendsAhead(scope);
-  const requests = useRead({ scope, key: queryKeys.ownPaperRequests, stored: true }).data;
+  const requests = useRead({ scope, key: travelKeys.ownPaperRequests, stored: true }).data;
   const queue = useAppState((state) => state.queue);
   const papers = entriesOf(queue, paperKind, scope);
   const waiting = usePlanNews([scope]);

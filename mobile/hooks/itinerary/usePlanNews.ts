@@ -1,7 +1,7 @@
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useQueries } from '@tanstack/react-query';
 import { useNow } from '@/hooks/ui/useNow';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { entriesOf } from '@/lib/queue/entriesOf';
 import { runtime } from '@/lib/runtime';
 import { planNewsOf, type PlanNews } from '@/lib/trips/planNews';
@@ -22,7 +22,7 @@ export function usePlanNews(scopes: Scope[], onlyWeekendId?: string): WeekendNew
   const { options } = runtime.reads;
   const lists = useQueries({
     queries: scopes.map((scope) => ({
-      ...options({ scope, key: queryKeys.weekends, stored: true }),
+      ...options({ scope, key: travelKeys.weekends, stored: true }),
       enabled: false,
     })),
   });
@@ -37,7 +37,7 @@ export function usePlanNews(scopes: Scope[], onlyWeekendId?: string): WeekendNew
   );
   const trips = useQueries({
     queries: unacknowledged.map(({ scope, weekend }) => ({
-      ...options({ scope, key: queryKeys.trip(weekend.id), stored: true }),
+      ...options({ scope, key: travelKeys.trip(weekend.id), stored: true }),
       enabled: false,
     })),
   });

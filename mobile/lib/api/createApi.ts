@@ -4,7 +4,7 @@ import type { Scope } from '@/store/scope';
 import { isScopeOpen } from '@/store/selectors';
 import { serverAnswered, serverLost } from '@/store/slices/connectionSlice';
 import { createClient, type ApiClient } from './client';
-import { endpoints } from './endpoints';
+import { travelPaths } from './travelPaths';
 import { ApiError, expiredError } from './errors';
 import { serverOrigin } from './serverAddress';
 import { createTransport } from './transport';
@@ -56,8 +56,8 @@ export function createApi({ store, newId, allowPlainHttp, zones, onError }: Part
         try {
           const answer = await transport(serverOrigin(scope.server, allowPlainHttp), { ...request, headers });
           // No answer is shown before the rules by which to read its times.
-          if (answer.zoneRules && request.url !== endpoints.zones)
-            await zones.follow(answer.zoneRules, () => api.as(scope).get(endpoints.zones));
+          if (answer.zoneRules && request.url !== travelPaths.zones)
+            await zones.follow(answer.zoneRules, () => api.as(scope).get(travelPaths.zones));
           requireOpen(scope);
           return answer;
         } catch (error) {

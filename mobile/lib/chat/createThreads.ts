@@ -5,18 +5,18 @@ import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { watch } from '@/store';
 import { scopeId, type Scope } from '@/store/scope';
 import { isScopeOpen, selectScope } from '@/store/selectors';
-import { isOutdatedBy, queryKeys } from '@/lib/query/queryKeys';
+import { isOutdatedBy, travelKeys } from '@/lib/query/travelKeys';
 import { removeAllBut } from '@/lib/vault/vault';
 import type { Runtime } from '../createRuntime';
 import { gotItKind, messageKind } from './queueKinds';
 import { unreadIn } from './thread';
-import { STORED_THREAD, ChatThread } from './chatThread';
+import { STORED_THREAD, WeekendChat } from './weekendChat';
 
 export const STORED_DRAFT = 'unsentText ';
 
 export interface Threads {
   /** The same chat for as long as its person is on this phone. It fetches once told to connect. */
-  of(scope: Scope, weekendId: string): ChatThread;
+  of(scope: Scope, weekendId: string): WeekendChat;
   stop(): void;
 }
 
@@ -25,36 +25,36 @@ const ignore = (): undefined => undefined;
 /** Routes what the socket, the queue and the session say to the threads that this phone keeps. */
 export function createThreads(app: Runtime): Threads {
   const { store, realtime, reads, queue } = app;
-  const chats = new Map<string, ChatThread>();
+  const chats = new Map<string, WeekendChat>();
   const keyOf = (scope: Scope, weekendId: string) => `${scopeId(scope)} ${weekendId}`;
   const chatsOf = (weekendId?: string) => [...chats.values()].filter((chat) => chat.weekendId === weekendId);
 
   /** A kept thread knows its count before the server does, and offline too. */
-  async function publishUnread(chat: ChatThread): Promise<void> {
+  async function publishUnread(chat: WeekendChat): Promise<void> {
     const { scope, weekendId } = chat;
-    const counts = await reads.peek(scope, queryKeys.unread);
+    const counts = await reads.peek(scope, travelKeys.unread);
     const { thread, watched } = chat.view;
     if (!thread || !counts || scope.readOnly) return;
     const unread = unreadIn(thread, scope.accountId).length;
     const shown = counts.find((count) => count.weekendId === weekendId)?.unread ?? 0;
     // On screen a new message is read a moment later, and the badge would only flicker.
     if (unread === shown || (watched && unread > shown)) return;
-    await reads.update(scope, queryKeys.unread, (held) => [
+    await reads.update(scope, travelKeys.unread, (held) => [
       ...held.filter((count) => count.weekendId !== weekendId),
       { weekendId, unread },
     ]);
   }
 
-  function of(scope: Scope, weekendId: string): ChatThread {
+  function of(scope: Scope, weekendId: string): WeekendChat {
     const kept = chats.get(keyOf(scope, weekendId));
     if (kept) return kept;
-    const chat = new ChatThread(app, scope, weekendId);
+    const chat = new WeekendChat(app, scope, weekendId);
     chats.set(keyOf(scope, weekendId), chat);
     chat.subscribe(() => void publishUnread(chat).catch(ignore));
     return chat;
   }
 
-  function drop(isGone: (chat: ChatThread) => boolean): void {
+  function drop(isGone: (chat: WeekendChat) => boolean): void {
     for (const [key, chat] of chats) {
       if (!isGone(chat)) continue;
       chat.close();
@@ -86,13 +86,13 @@ export function createThreads(app: Runtime): Threads {
   function onReadElsewhere({ weekendId, personId, readSeq }: ReadElsewhere): void {
     const chat = chatsOf(weekendId).find(({ scope }) => (scope.actingAs ?? scope.accountId) === personId);
     if (chat) chat.markRead(readSeq, { report: false });
-    else void reads.refresh(queryKeys.unread);
+    else void reads.refresh(travelKeys.unread);
   }
 
   // The cache fetches a hinted thread by itself, but someone who is new to the party has yet to join.
   function onHint(hint: Hint): void {
     for (const chat of chatsOf(hint.weekendId)) {
-      if (isOutdatedBy(queryKeys.thread(chat.weekendId), hint)) chat.join();
+      if (isOutdatedBy(travelKeys.thread(chat.weekendId), hint)) chat.join();
     }
   }
 

@@ -1,7 +1,7 @@
 import type { Acknowledgement, Announcement, Message, Quote } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import { errorFromAnswer, isRefusal } from '../api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { QueueKind } from '../queue/types';
 
 export interface Outgoing {
@@ -29,7 +29,7 @@ export const messageKind: QueueKind<Outgoing, Message> = {
       actingAs: scope.actingAs,
     }).catch(() => undefined);
     // A request gets through where a socket does not, and the server drops the repeat if both did.
-    if (!answer) return api.post<Message>(endpoints.chat.send, message);
+    if (!answer) return api.post<Message>(travelPaths.chat.send, message);
     if (!answer.ok) throw errorFromAnswer(answer.status, answer);
     return answer.message;
   },
@@ -39,7 +39,7 @@ export const gotItKind: QueueKind<GotIt, void> = {
   name: 'gotIt',
   async send({ payload: { weekendId, seq } }, { api }) {
     try {
-      await api.post(endpoints.chat.gotIt(weekendId, seq));
+      await api.post(travelPaths.chat.gotIt(weekendId, seq));
     } catch (error) {
       // Refused means that the thread is no longer theirs, and there is nothing left to confirm.
       if (!isRefusal(error)) throw error;

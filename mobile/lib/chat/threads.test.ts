@@ -4,8 +4,8 @@ import { isShown } from '@crew-travel/contract/chat/chatRules';
 import axios from 'axios';
 import { CrowdServer } from '@/testing/crowdServer';
 import { TestPhone, type Signal } from '@/testing/testPhone';
-import { endpoints } from '@/lib/api/endpoints';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { createThreads, type Threads } from './createThreads';
 import { gotItKind, messageKind } from './queueKinds';
 import { firstSeq } from './thread';
@@ -54,7 +54,7 @@ class ChatPhone extends TestPhone {
     await super.start();
     await this.app.session.open(this.server, member);
     await this.start();
-    await this.app.reads.fetch(this.scope, queryKeys.unread);
+    await this.app.reads.fetch(this.scope, travelKeys.unread);
     await this.chat.sync();
     return this;
   }
@@ -77,7 +77,7 @@ class ChatPhone extends TestPhone {
   }
 
   async unread() {
-    return (await this.app.reads.peek(this.scope, queryKeys.unread))?.[0]?.unread ?? 0;
+    return (await this.app.reads.peek(this.scope, travelKeys.unread))?.[0]?.unread ?? 0;
   }
 }
 
@@ -89,7 +89,7 @@ async function newThread(size: number, messages = 0) {
   });
   const all = await Promise.all(members.map((member) => new ChatPhone(weekendId).signIn(member)));
   const say = (body: string, more = {}) =>
-    office.post(endpoints.chat.send, { weekendId, clientId: body, body, ...more });
+    office.post(travelPaths.chat.send, { weekendId, clientId: body, body, ...more });
   return { weekendId, office, members, all, ilka: all[0]!, zoe: all.at(-1)!, say };
 }
 
@@ -155,12 +155,12 @@ test('a phone that was away catches up with a deletion, and sends its Got it', a
   await until(() => expect(ilka.thread?.pinned).toHaveLength(1));
   ilka.setSignal('cut');
   await ilka.app.queue.add(gotItKind, ilka.scope, { weekendId, seq: 2 });
-  await office.delete(endpoints.chat.message(weekendId, 1));
+  await office.delete(travelPaths.chat.message(weekendId, 1));
   ilka.setSignal('up');
   await until(() =>
     expect([ilka.bodies, ilka.thread?.pinned, ilka.waiting]).toEqual([['', 'Bus at 06:10'], [], []]),
   );
-  expect((await office.get(endpoints.chat.receipts(weekendId, 2))).data.waiting).toEqual([]);
+  expect((await office.get(travelPaths.chat.receipts(weekendId, 2))).data.waiting).toEqual([]);
 });
 
 test('someone taken off the weekend loses the stored thread', async () => {
@@ -218,7 +218,7 @@ test('20 phones send 2,000 messages through faults: none lost, none doubled, one
 
   const pages = await Promise.all(
     [0, 1000].map((after) =>
-      office.get<Message[]>(endpoints.chat.messages(weekendId), { params: { after, limit: 1000 } }),
+      office.get<Message[]>(travelPaths.chat.messages(weekendId), { params: { after, limit: 1000 } }),
     ),
   );
   const stored = pages.flatMap(({ data }) => data.map(({ body }) => body));

@@ -1,5 +1,5 @@
 import type { Scope } from '@/store/scope';
-import type { ReadKey } from '@/lib/query/queryKeys';
+import type { ReadKey } from '@/lib/query/travelKeys';
 import { removeAllBut } from '@/lib/vault/vault';
 import type { Runtime } from '../createRuntime';
 

@@ -1,5 +1,5 @@
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
-import { journeyOf, type Journey } from '@crew-travel/contract/journey/journey';
+import { journeyOf, type CrewJourney } from '@crew-travel/contract/journey/journey';
 import { stepOf, type Step } from '@crew-travel/contract/journey/steps';
 import { toInstant } from '@crew-travel/contract/time/time';
 import type { Difference } from '@crew-travel/contract/plan/differences';
@@ -37,7 +37,7 @@ function markOf(change: EntryChange | undefined): Mark | null {
 export function planLines(
   trip: Trip,
   acknowledged: number,
-  journey: Journey<ItineraryItem> = journeyOf([trip]),
+  journey: CrewJourney<ItineraryItem> = journeyOf([trip]),
 ): PlanLine[] {
   const { weekend, changeLog, names } = trip;
   const changes = new Map(netChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));

@@ -1,4 +1,4 @@
-import type { Journey } from '@crew-travel/contract/journey/journey';
+import type { CrewJourney } from '@crew-travel/contract/journey/journey';
 import { canAttend } from '@crew-travel/contract/journey/nextUp';
 import { clockAt, DAY_MS, toInstant } from '@crew-travel/contract/time/time';
 import { airportByMs, dayAt } from '@crew-travel/contract/journey/steps';
@@ -21,7 +21,11 @@ export interface Tonight {
 }
 
 /** What to know before sleeping, by the hotel's own clock. Null by day, and with no bed tonight. */
-export function tonightOf(stays: Stay[], { steps }: Journey<ItineraryItem>, nowMs: number): Tonight | null {
+export function tonightOf(
+  stays: Stay[],
+  { steps }: CrewJourney<ItineraryItem>,
+  nowMs: number,
+): Tonight | null {
   const stay = staysFromTonight(stays, nowMs).find(({ standing }) => standing === 'tonight')?.stay;
   if (!stay) return null;
   const clock = clockAt(toInstant(nowMs), stay.zone);

@@ -4,7 +4,7 @@ import { watch } from '@/store';
 import { selectOwnScope } from '@/store/selectors';
 import { pushSettled } from '@/store/slices/choicesSlice';
 import { isOffline } from '@/lib/api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { Runtime } from '@/lib/createRuntime';
 import type { Notifier } from './notifier.types';
 import { isChatOnScreen, isForThisAccount, openTarget } from './openTarget';
@@ -18,7 +18,7 @@ export function listenForPushes(app: Runtime, notifier: Notifier): () => void {
   let registered = '';
   let registering: Promise<unknown> = Promise.resolve();
   const serverKey = async (): Promise<string> =>
-    (await api.get<PushSettings>(endpoints.alerts.notifications)).webPushKey;
+    (await api.get<PushSettings>(travelPaths.alerts.notifications)).webPushKey;
 
   async function register(device: Device | undefined): Promise<void> {
     const { session, connection, choices } = store.getState();
@@ -29,7 +29,7 @@ export function listenForPushes(app: Runtime, notifier: Notifier): () => void {
     const mark = JSON.stringify([session.token, connection.epoch, body]);
     if (mark === registered) return;
     registered = '';
-    await api.post(endpoints.alerts.devices, body);
+    await api.post(travelPaths.alerts.devices, body);
     registered = mark;
   }
 

@@ -18,7 +18,7 @@ import { startRealServer } from '@/testing/realServer';
 import { TestPhone } from '@/testing/testPhone';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { openDrawers } from '@/lib/paperwork/openDrawers';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { defineBackgroundTasks, registerBackgroundTasks } from './backgroundTasks';
 import { listenForPushes } from './listenForPushes';
 import { chooseLeads, syncReminders } from './syncReminders';
@@ -73,7 +73,7 @@ async function signedInWithCall() {
   };
   const item = await office.call('POST', path, call);
   await phone.app.session.open(phone.server, ilka);
-  const pull = () => phone.app.reads.fetch(phone.scope, queryKeys.weekends);
+  const pull = () => phone.app.reads.fetch(phone.scope, travelKeys.weekends);
   stops.push(syncReminders(phone.app, notifier));
   await pull();
   await until(() => expect(timesSet()).toEqual(['06:10']));

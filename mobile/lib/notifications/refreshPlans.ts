@@ -1,26 +1,26 @@
 import type { Scope } from '@/store/scope';
 import { selectKeptScopes } from '@/store/selectors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { Runtime } from '@/lib/createRuntime';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { receiptKind } from '@/lib/trips/receipts';
 import { isStillAhead, weekendsAhead } from '@/lib/trips/weekendsAhead';
 import type { Notifier } from './notifier.types';
 import { resetReminders } from './syncReminders';
 
 async function fetchTrip({ reads, api, queue }: Runtime, scope: Scope, weekendId: string): Promise<void> {
-  const key = queryKeys.trip(weekendId);
+  const key = travelKeys.trip(weekendId);
   const [stored, trip] = [await reads.peek(scope, key), await reads.fetch(scope, key)];
   if (!trip || trip.revision === stored?.revision) return;
   const receipt = { revision: trip.revision, acknowledged: false, inBackground: true };
   // The queue runs only while the app is open.
   await api(scope)
-    .post(endpoints.weekends.receipts(weekendId), receipt)
+    .post(travelPaths.weekends.receipts(weekendId), receipt)
     .catch(() => queue.add(receiptKind, scope, { weekendId, ...receipt }));
 }
 
 async function fetchPlans(app: Runtime, scope: Scope): Promise<void> {
-  const weekends = (await app.reads.fetch(scope, queryKeys.weekends)) ?? [];
+  const weekends = (await app.reads.fetch(scope, travelKeys.weekends)) ?? [];
   const ahead = weekendsAhead(weekends, Date.now());
   const wanted = weekends.filter(
     (weekend) =>

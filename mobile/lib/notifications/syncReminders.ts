@@ -5,7 +5,7 @@ import type { Scope } from '@/store/scope';
 import { isScopeOpen, selectOwnScope } from '@/store/selectors';
 import type { Runtime } from '@/lib/createRuntime';
 import { weekendsAhead } from '@/lib/trips/weekendsAhead';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import type { Held } from '@/lib/query/reads';
 import { watch } from '@/store';
 import { reminderLeadsChosen } from '@/store/slices/choicesSlice';
@@ -31,9 +31,9 @@ async function storedLeads(app: Runtime, scope: Scope): Promise<ReminderLeads> {
 }
 
 async function tripsAhead({ reads }: Runtime, scope: Scope): Promise<Held<Trip>[] | undefined> {
-  const weekends = await reads.peek(scope, queryKeys.weekends);
+  const weekends = await reads.peek(scope, travelKeys.weekends);
   if (!weekends) return undefined;
-  const keys = weekendsAhead(weekends, Date.now()).map(({ id }) => queryKeys.trip(id));
+  const keys = weekendsAhead(weekends, Date.now()).map(({ id }) => travelKeys.trip(id));
   await Promise.all(keys.map((key) => reads.peek(scope, key)));
   return keys.flatMap(
     (key) =>

@@ -13,7 +13,7 @@ import {
 import { sendOnce } from '@/lib/api/sendOnce';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { askToConfirm } from '../feedback/confirm';
 import { conflictQuestion, conflictsIn, type SignedConflict } from './conflictQuestion';
 import { applyLinked } from './linkedPlan';
@@ -61,7 +61,7 @@ async function settling(
 
 /** New records get their ids here, so one that exists came from an earlier try whose answer was lost. */
 async function amending(api: ApiClient, office: OfficeView, edit: PlanEdit): Promise<Operation[]> {
-  const read = await api.get<OfficePlan>(endpoints.plan.whole(office.live.weekend.id));
+  const read = await api.get<OfficePlan>(travelPaths.plan.whole(office.live.weekend.id));
   const plan = edit.live ? read.plan : officeViewOf(read, office.people, false).plan;
   const additions = edit.operations.filter(({ before }) => !before);
   const amended = operationsBetween(plan, applyOperations(plan, additions, { overwrite: true }).plan);
@@ -84,9 +84,9 @@ function post(
       return {
         went: 'live',
         step,
-        entry: await api.post(endpoints.plan.changes(weekendId), { ...step, postToChat }),
+        entry: await api.post(travelPaths.plan.changes(weekendId), { ...step, postToChat }),
       };
-    await api.post(endpoints.plan.draft(weekendId), step);
+    await api.post(travelPaths.plan.draft(weekendId), step);
     return { went: 'draft', step };
   });
 }
@@ -112,8 +112,8 @@ export async function rewriteDraft(
   weekendId: string,
   rewrite: (read: OfficePlan) => ChangeSet[],
 ): Promise<void> {
-  const read = await api.get<OfficePlan>(endpoints.plan.whole(weekendId));
-  await api.put(endpoints.plan.draft(weekendId), { steps: rewrite(read) });
+  const read = await api.get<OfficePlan>(travelPaths.plan.whole(weekendId));
+  await api.put(travelPaths.plan.draft(weekendId), { steps: rewrite(read) });
 }
 
 /** Asks first if later edits cannot stand without the step. */
@@ -123,7 +123,7 @@ export async function dropDraftStep(
   stepId: string,
 ): Promise<void> {
   const weekendId = plan.weekend.id;
-  const { draft } = await api.get<OfficePlan>(endpoints.plan.whole(weekendId));
+  const { draft } = await api.get<OfficePlan>(travelPaths.plan.whole(weekendId));
   const resting = editsRestingOn(draft, stepId);
   const lost = resting.filter(({ after }) => after).map(operationDescriber(plan, nameOf));
   const question = {
@@ -144,7 +144,7 @@ export async function dropDraftStep(
 export async function undoChange(api: ApiClient, weekendId: string, changeId: string): Promise<HistoryEntry> {
   try {
     return await sendOnce([weekendId, 'undo', changeId], (id) =>
-      api.post(endpoints.plan.undo(weekendId, changeId), { id }),
+      api.post(travelPaths.plan.undo(weekendId, changeId), { id }),
     );
   } catch (error) {
     const [conflict] = conflictsIn(error);

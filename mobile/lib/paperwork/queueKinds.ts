@@ -1,8 +1,8 @@
 import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
 import type { Paper, PaperFields } from '@crew-travel/contract/paperwork/papers';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { QueueEntry, QueueKind } from '@/lib/queue/types';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 
 /** A change names its claim by the client id that made it, and by the server's id once that is known. */
 export type ClaimWrite =
@@ -17,15 +17,15 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
   name: 'claim',
   async send({ id: clientId, payload, fileUrl: receiptUrl, earlier }, { api }) {
     if (payload.action === 'add')
-      return api.post(endpoints.expenses.all, { ...payload.fields, clientId, receiptUrl });
-    const path = endpoints.expenses.one(payload.expenseId ?? (earlier as Expense).id);
+      return api.post(travelPaths.expenses.all, { ...payload.fields, clientId, receiptUrl });
+    const path = travelPaths.expenses.one(payload.expenseId ?? (earlier as Expense).id);
     if (payload.action === 'edit') return api.patch(path, { ...payload.fields, clientId, receiptUrl });
     await api.delete(path);
     return null;
   },
   async delivered(stored, entry, { reads, scope }) {
     const claimKey = claimKeyOf(entry);
-    await reads.update(scope, queryKeys.ownExpenses, (held) => {
+    await reads.update(scope, travelKeys.ownExpenses, (held) => {
       const others = held.filter(({ clientId }) => clientId !== claimKey);
       if (!stored) return others;
       // A replay gets its first answer, which a review may have overtaken.
@@ -33,23 +33,23 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
         ? held
         : [stored, ...others];
     });
-    void reads.refresh(queryKeys.expenses());
+    void reads.refresh(travelKeys.expenses());
   },
 };
 
 export const paperKind: QueueKind<PaperFields, Paper> = {
   name: 'paper',
   send: ({ id: clientId, payload, fileUrl }, { api }) =>
-    api.post(endpoints.papers.all, { ...payload, clientId, fileUrl }),
+    api.post(travelPaths.papers.all, { ...payload, clientId, fileUrl }),
   async delivered(paper, { payload }, { reads, scope }) {
-    await reads.update(scope, queryKeys.ownPapers, (held) =>
+    await reads.update(scope, travelKeys.ownPapers, (held) =>
       held.some(({ id }) => id === paper.id) ? held : [paper, ...held],
     );
-    await reads.update(scope, queryKeys.ownPaperRequests, (held) =>
+    await reads.update(scope, travelKeys.ownPaperRequests, (held) =>
       held.map((request) =>
         request.id === payload.requestId ? { ...request, state: 'fulfilled', paperId: paper.id } : request,
       ),
     );
-    void reads.refresh(queryKeys.papers);
+    void reads.refresh(travelKeys.papers);
   },
 };

@@ -4,7 +4,7 @@ import type { Trip } from '@crew-travel/contract/trip/trip';
 import { QueryClient, type Query, type QueryFunction } from '@tanstack/react-query';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Api } from '../api/createApi';
-import { endpoints } from '../api/endpoints';
+import { travelPaths } from '../api/travelPaths';
 import { ApiError, isRefusal } from '../api/errors';
 import { removeAllBut, type Vaults } from '../vault/vault';
 import {
@@ -14,7 +14,7 @@ import {
   type CacheKey,
   type KeyFilter,
   type ReadKey,
-} from './queryKeys';
+} from './travelKeys';
 
 const STORED_PREFIX = 'read ';
 const FRESH_FOR_MS = 30_000;
@@ -205,10 +205,10 @@ export function createReads(api: Api, vaults: Vaults): Reads {
         if (unwanted.includes(name)) await vault.remove(name);
     },
     async keepOnlyWeekends(scope, weekendIds) {
-      const folderOf = (id: string) => `${STORED_PREFIX}${endpoints.weekends.one(id)}/`;
+      const folderOf = (id: string) => `${STORED_PREFIX}${travelPaths.weekends.one(id)}/`;
       await removeAllBut(
         vaults.of(scope),
-        `${STORED_PREFIX}${endpoints.weekends.all}/`,
+        `${STORED_PREFIX}${travelPaths.weekends.all}/`,
         weekendIds.map(folderOf),
       );
       forget(scope, ({ weekendId }) => weekendId !== undefined && !weekendIds.includes(weekendId));

@@ -1,5 +1,5 @@
 import type { Scope } from '@/store/scope';
-import { endpoints } from '../api/endpoints';
+import { travelPaths } from '../api/travelPaths';
 import { ApiError, isRefusal } from '../api/errors';
 import { backoffMs } from '../backoff';
 import type { EntryStore } from './entryStore';
@@ -64,7 +64,7 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     if (!entry.photo || entry.fileUrl) return entry.fileUrl;
     const bytes = await entries.photo(entry);
     if (!bytes) throw new ApiError(400, 'photoLost', 'The photo is no longer on this phone. Take it again.');
-    const { fileUrl } = await api.upload<{ fileUrl: string }>(endpoints.uploads, { ...entry.photo, bytes });
+    const { fileUrl } = await api.upload<{ fileUrl: string }>(travelPaths.uploads, { ...entry.photo, bytes });
     await entries.change(entry.id, { fileUrl });
     return fileUrl;
   }

@@ -1,5 +1,5 @@
-import { endpoints } from '@/lib/api/endpoints';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelPaths } from '@/lib/api/travelPaths';
+import { travelKeys } from '@/lib/query/travelKeys';
 import type { QueueKind } from '../queue/types';
 
 export interface NumberEntry {
@@ -15,6 +15,6 @@ export interface NumberEntry {
 export const roomNumberKind: QueueKind<NumberEntry> = {
   name: 'roomNumber',
   send: ({ id, payload: { weekendId, roomId, ...given } }, { api }) =>
-    api.put(endpoints.rooms.number(weekendId, roomId), { replaces: null, ...given, clientId: id }),
-  delivered: (_, { payload }, { reads }) => reads.refresh(queryKeys.trip(payload.weekendId)),
+    api.put(travelPaths.rooms.number(weekendId, roomId), { replaces: null, ...given, clientId: id }),
+  delivered: (_, { payload }, { reads }) => reads.refresh(travelKeys.trip(payload.weekendId)),
 };

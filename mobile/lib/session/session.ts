@@ -16,7 +16,7 @@ import {
 import { toastChanged } from '@/store/slices/overlaySlice';
 import type { Api } from '../api/createApi';
 import type { ApiError } from '../api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { ZoneKeeper } from '../api/zoneKeeper';
 import type { Reads } from '../query/reads';
 import type { EntryStore } from '../queue/entryStore';
@@ -123,7 +123,7 @@ export function createSession({
   }
 
   async function refreshAccount(): Promise<void> {
-    const account = await api.as(selectOwnScope(store.getState())).get<Identity>(endpoints.account.me);
+    const account = await api.as(selectOwnScope(store.getState())).get<Identity>(travelPaths.account.me);
     const before = current().account;
     if (JSON.stringify(account) === JSON.stringify(before)) return;
     store.dispatch(accountRefreshed(account));
@@ -135,7 +135,7 @@ export function createSession({
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), LOGOUT_TIMEOUT_MS);
     const own = api.as(selectOwnScope(store.getState()));
-    await own.post(endpoints.account.logout, {}, { signal: timeout.signal }).catch(() => undefined);
+    await own.post(travelPaths.account.logout, {}, { signal: timeout.signal }).catch(() => undefined);
     clearTimeout(timer);
     await wipe();
   }

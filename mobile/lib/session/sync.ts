@@ -1,7 +1,7 @@
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import { watch, type AppStore } from '@/store';
 import type { Api } from '@/lib/api/createApi';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { backoffMs } from '@/lib/backoff';
 import type { Reads } from '@/lib/query/reads';
 import type { Queue } from '@/lib/queue/queue';
@@ -49,7 +49,7 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
     const { connection, session: held } = store.getState();
     if (!running || connection.online || !held.account) return;
     const again = () => probeUntilOnline(failures + 1);
-    const probe = () => api.open(held.server).get(endpoints.health).then(again, again);
+    const probe = () => api.open(held.server).get(travelPaths.health).then(again, again);
     probeTimer = setTimeout(() => void probe(), backoffMs(failures, 2000, 15_000));
   }
 

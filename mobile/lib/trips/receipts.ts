@@ -1,7 +1,7 @@
 import type { PlanReceipt, Trip } from '@crew-travel/contract/trip/trip';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { isRefusal } from '../api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { QueueEntry, QueueKind } from '../queue/types';
 
 export interface Receipt extends PlanReceipt {
@@ -20,14 +20,14 @@ export const receiptKind: QueueKind<Receipt, void> = {
   name: 'receipt',
   async send({ payload: { weekendId, ...receipt } }, { api }) {
     try {
-      await api.post(endpoints.weekends.receipts(weekendId), receipt);
+      await api.post(travelPaths.weekends.receipts(weekendId), receipt);
     } catch (error) {
       // Refused means that the weekend or revision is gone, and nobody could do anything about that.
       if (!isRefusal(error)) throw error;
     }
   },
   async delivered(_, { payload: { weekendId, revision, acknowledged, inBackground } }, { reads, scope }) {
-    const key = queryKeys.trip(weekendId);
+    const key = travelKeys.trip(weekendId);
     if (!acknowledged) {
       // A newer trip may have been fetched before the server knew of this receipt.
       const stored = await reads.peek(scope, key);
@@ -39,7 +39,7 @@ export const receiptKind: QueueKind<Receipt, void> = {
       ...trip,
       acknowledgedRevision: Math.max(trip.acknowledgedRevision, revision),
     }));
-    await reads.refresh(key, queryKeys.weekends);
+    await reads.refresh(key, travelKeys.weekends);
   },
 };
 

@@ -1,5 +1,5 @@
 import { outlineOf } from '@crew-travel/contract/journey/absences';
-import type { Journey } from '@crew-travel/contract/journey/journey';
+import type { CrewJourney } from '@crew-travel/contract/journey/journey';
 import type { Passage } from '@crew-travel/contract/journey/route';
 import { endOf, endZoneOf, isTransfer, type Step } from '@crew-travel/contract/journey/steps';
 import { nightCount } from '@crew-travel/contract/plan/roomNights';
@@ -40,7 +40,7 @@ function onTheGround(label: string, step: Step<ItineraryItem>): SummaryLine {
 /** A weekend in three lines: out, hotel and home. */
 export function summaryLines(
   { weekend, stays, items }: Trip,
-  journey: Journey<ItineraryItem>,
+  journey: CrewJourney<ItineraryItem>,
 ): SummaryLine[] {
   const { out, back, comesFrom, goesOnTo } = outlineOf(journey, weekend);
   const steps = journey.steps.filter((step) => step.weekend === weekend && step.item.type !== 'hotel');

@@ -3,7 +3,7 @@ import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { AppState } from 'react-native';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Runtime } from '@/lib/createRuntime';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { receiptKind } from './receipts';
 import { isStillAhead, weekendsAhead } from './weekendsAhead';
 
@@ -30,10 +30,10 @@ export function syncTrips({ reads, queue, store }: Pick<Runtime, 'reads' | 'queu
     const unsynced = weekends.filter((weekend) => !ahead.includes(weekend));
     await reads.unstore(
       scope,
-      unsynced.map(({ id }) => queryKeys.party(id)),
+      unsynced.map(({ id }) => travelKeys.party(id)),
     );
     for (const weekend of weekends.filter((listedOne) => isStillAhead(listedOne, Date.now()))) {
-      const key = queryKeys.trip(weekend.id);
+      const key = travelKeys.trip(weekend.id);
       const stored = await reads.peek(scope, key);
       const isWanted = stored
         ? stored.revision !== weekend.revision

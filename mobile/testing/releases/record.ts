@@ -4,7 +4,7 @@ import { messageKind } from '@/lib/chat/queueKinds';
 import { claimKind, paperKind } from '@/lib/paperwork/queueKinds';
 import { queueKinds } from '@/lib/queueKinds';
 import { receiptKind } from '@/lib/trips/receipts';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { startRealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
 import { arrangeWeekend, FIXTURES, namesOf, RECEIPT, type StoredPhone } from './storedPhone';
@@ -17,7 +17,7 @@ test('a phone with a stored plan and unsent writes is recorded', async () => {
   try {
     await phone.app.session.open(phone.server, ilka);
     const { scope, app, device } = phone;
-    const trip = await app.reads.fetch(scope, queryKeys.trip(weekendId));
+    const trip = await app.reads.fetch(scope, travelKeys.trip(weekendId));
     phone.setSignal('cut');
 
     const photo = { bytes: new TextEncoder().encode(RECEIPT), name: 'receipt.pdf', mime: 'application/pdf' };

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { queueKinds } from '@/lib/queueKinds';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 import { startRealServer, type RealServer } from '../realServer';
 import { TestPhone } from '../testPhone';
 import { arrangeWeekend, FIXTURES, namesOf, RECEIPT, type StoredPhone } from './storedPhone';
@@ -34,7 +34,7 @@ test.each(readdirSync(FIXTURES))(
 
     phone.setSignal('cut');
     await phone.start();
-    const trip = await phone.app.reads.peek(phone.scope, queryKeys.trip(weekendId));
+    const trip = await phone.app.reads.peek(phone.scope, travelKeys.trip(weekendId));
     expect(trip?.items).toMatchObject([
       { title: 'Lobby call', startAt: '2024-07-02T05:40:00.000Z', terminal: '' },
     ]);
@@ -49,7 +49,7 @@ test.each(readdirSync(FIXTURES))(
     expect(claims).toMatchObject([{ amount: '28.50', note: 'Taxi', userId: ilka.user.id }]);
     expect(await office.call('GET', claims[0].receiptUrl.replace('/api', ''))).toBe(RECEIPT);
     expect(await office.call('GET', '/papers')).toMatchObject([{ type: 'passport', numberLast4: '4821' }]);
-    expect(await phone.app.api(phone.scope).get(endpoints.weekends.trip(weekendId))).toMatchObject({
+    expect(await phone.app.api(phone.scope).get(travelPaths.weekends.trip(weekendId))).toMatchObject({
       acknowledgedRevision: 1,
     });
   },

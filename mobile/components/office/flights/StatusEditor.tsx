@@ -9,11 +9,11 @@ import { useOfficeAction } from '@/hooks/api/useWrite';
 import { useOutsideServices } from '@/hooks/api/useWeekends';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { showToast } from '@/lib/feedback/toast';
 import { instantAtClock, statusFormOf, statusToSend } from '@/lib/flights/statusForm';
 import { instantText } from '@/lib/time/formats';
-import { queryKeys } from '@/lib/query/queryKeys';
+import { travelKeys } from '@/lib/query/travelKeys';
 
 const STATES = [
   { value: 'scheduled', label: 'Scheduled' },
@@ -34,7 +34,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   const standing = statusFormOf(item, status);
   const form = useCheckedForm(standing);
   const { values, dirty, busy, reset } = form;
-  const { write } = useOfficeAction(queryKeys.plan(weekendId), queryKeys.findings(weekendId));
+  const { write } = useOfficeAction(travelKeys.plan(weekendId), travelKeys.findings(weekendId));
   useUnsavedGuard(dirty);
   // Until something is typed, the form follows the flight.
   useEffect(() => {
@@ -42,7 +42,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
   });
 
   async function send(byHand: StatusByHand | null): Promise<void> {
-    const path = endpoints.plan.flightStatus(weekendId, item.id);
+    const path = travelPaths.plan.flightStatus(weekendId, item.id);
     await write((api) => (byHand ? api.put(path, byHand) : api.delete(path)));
     reset(values);
     showToast(byHand ? 'Status saved' : 'Status cleared');

@@ -8,7 +8,7 @@ import { CappedRows } from '@/components/core/CappedRows';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { usePrint } from '@/hooks/api/useHandouts';
 import { useSheetDownload } from '@/hooks/api/useSheets';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
@@ -56,7 +56,7 @@ export function ManifestList({ plan }: { plan: Plan }): ReactElement {
     <CappedRows
       rows={rides}
       draw={({ id, icon, title, detail, count }) => {
-        const path = endpoints.handouts.manifest(plan.weekend.id, id);
+        const path = travelPaths.handouts.manifest(plan.weekend.id, id);
         return (
           <ListRow
             key={id}

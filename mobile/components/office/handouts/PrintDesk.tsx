@@ -16,7 +16,7 @@ import {
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
 import { DeskColumns } from '@/components/office/imports/DeskColumns';
 import { usePrint } from '@/hooks/api/useHandouts';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { daysOf } from '@/lib/board/boardDays';
 import type { OfficeView } from '@/lib/office/officeView';
 import { groupsOf } from '@/lib/office/peopleWords';
@@ -34,7 +34,7 @@ export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
   const groups = groupsOf(party);
   const group = groups.has(chosen) ? chosen : undefined;
   const printFor = (page: 'schedule' | 'day' | 'people', date?: string): void =>
-    print(endpoints.handouts.forParty(weekendId, page), { group, date });
+    print(travelPaths.handouts.forParty(weekendId, page), { group, date });
 
   const side = (
     <>
@@ -97,7 +97,7 @@ export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
           onClose={() => setPicking(false)}
           onDone={([userId]) => {
             setPicking(false);
-            if (userId) print(endpoints.handouts.person(weekendId, userId));
+            if (userId) print(travelPaths.handouts.person(weekendId, userId));
           }}
         />
       )}

@@ -11,7 +11,7 @@ import {
 } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useHandout, usePrint } from '@/hooks/api/useHandouts';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { copy } from '@/lib/itinerary/reachOut';
 import type { OfficeView } from '@/lib/office/officeView';
 import { PersonalLinkPanel } from './PersonalLinkPanel';
@@ -57,7 +57,7 @@ export function SendPlanDrawer({ office, userId, onClose }: Props): ReactElement
               kind="secondary"
               icon="print"
               label="Print"
-              onPress={() => print(endpoints.handouts.person(weekend.id, userId))}
+              onPress={() => print(travelPaths.handouts.person(weekend.id, userId))}
             />
           </Cluster>
           <Card>

@@ -17,7 +17,7 @@ import {
 import { ReadState } from '@/components/loading/ReadState';
 import { useRoomingLists } from '@/hooks/api/useRooms';
 import { useSheetDownload } from '@/hooks/api/useSheets';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { OfficeView } from '@/lib/office/officeView';
 import { DeskColumns } from './DeskColumns';
 import { HotelListCard } from './HotelListCard';
@@ -49,7 +49,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           label="Export the plan"
           busy={busy}
           onPress={() =>
-            void download({ path: endpoints.sheets.plan(weekendId), name: `Plan ${name}`, format })
+            void download({ path: travelPaths.sheets.plan(weekendId), name: `Plan ${name}`, format })
           }
         />
       </Card>
@@ -65,7 +65,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           busy={busy}
           onPress={() =>
             void download({
-              path: endpoints.sheets.plan(weekendId),
+              path: travelPaths.sheets.plan(weekendId),
               name: `Travel ${name}`,
               format,
               params: { shape: 'people' },

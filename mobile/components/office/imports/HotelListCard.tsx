@@ -7,7 +7,7 @@ import { ActionButton, AppText, Card, Cluster, Divider, Note, Notice, StatusChip
 import { useMarkListSent } from '@/hooks/api/useRooms';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useNow } from '@/hooks/ui/useNow';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { showToast } from '@/lib/feedback/toast';
 import { recentText } from '@/lib/time/formats';
 
@@ -84,7 +84,7 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
             label="Changes only"
             accessibilityLabel={`Changes only for ${hotelName}`}
             disabled={busy}
-            onPress={() => void take(endpoints.sheets.roomChanges(weekendId), 'Rooming changes')}
+            onPress={() => void take(travelPaths.sheets.roomChanges(weekendId), 'Rooming changes')}
           />
         )}
         <ActionButton
@@ -94,7 +94,7 @@ export function HotelListCard({ weekend, list, format }: Props): ReactElement {
           label="Rooming list"
           accessibilityLabel={`Rooming list for ${hotelName}`}
           disabled={busy}
-          onPress={() => void take(endpoints.sheets.rooms(weekendId), 'Rooming list')}
+          onPress={() => void take(travelPaths.sheets.rooms(weekendId), 'Rooming list')}
         />
       </Cluster>
       {!isUpToDate && (

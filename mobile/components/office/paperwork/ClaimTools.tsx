@@ -12,7 +12,7 @@ import { SearchPicker, type PickerOption } from '@/components/forms/SearchPicker
 import { usePayment } from '@/hooks/api/useExpenses';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useOfficeWeekends } from '@/hooks/api/useWeekends';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import type { NameOf } from '@/lib/office/officeView';
@@ -63,7 +63,7 @@ export function ClaimTools({ status, claims, filter, nameOf }: Props): ReactElem
   };
   const download = (): Promise<boolean> =>
     sheet.download({
-      path: endpoints.expenses.sheet,
+      path: travelPaths.expenses.sheet,
       name: `Expenses ${status} ${person} ${weekend}`,
       format: 'xlsx',
       params: { status, userId: userId || undefined, weekendId: weekendId || undefined, search: search.text },

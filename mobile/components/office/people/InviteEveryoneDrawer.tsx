@@ -4,7 +4,7 @@ import { ActionButton, AppText, Drawer } from '@/components/core';
 import { useOutsideServices } from '@/hooks/api/useWeekends';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { useTeamActions } from '@/hooks/api/usePeople';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import { showToast } from '@/lib/feedback/toast';
 
 export function InviteEveryoneDrawer({
@@ -26,7 +26,7 @@ export function InviteEveryoneDrawer({
   const takeSheet = async (): Promise<void> => {
     if (
       await download({
-        path: endpoints.sheets.inviteLinks,
+        path: travelPaths.sheets.inviteLinks,
         method: 'POST',
         name: 'Invite links',
         format: 'xlsx',

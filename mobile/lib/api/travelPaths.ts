@@ -5,7 +5,7 @@ const weekend = (id: string): string => `/weekends/${encodeURIComponent(id)}`;
 const message = (weekendId: string, seq: number): string => `${weekend(weekendId)}/messages/${seq}`;
 
 /** Every path that the app calls, without `/api`. A phone stores answers under theirs, so those must not change. */
-export const endpoints = {
+export const travelPaths = {
   health: '/health',
   services: '/services',
   office: { attention: '/office/attention', readiness: '/office/readiness' },

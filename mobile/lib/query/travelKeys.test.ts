@@ -1,21 +1,21 @@
 import type { Hint } from '@crew-travel/contract/common/hints';
-import { isOutdatedBy, matchesFilter, queryKeys, type ReadKey } from './queryKeys';
+import { isOutdatedBy, matchesFilter, travelKeys, type ReadKey } from './travelKeys';
 
 const KEYS = {
-  weekends: queryKeys.weekends,
-  trip: queryKeys.trip('suzuka'),
-  otherTrip: queryKeys.trip('monza'),
-  plan: queryKeys.plan('suzuka'),
-  otherPlan: queryKeys.plan('monza'),
-  holders: queryKeys.holders('suzuka'),
-  people: queryKeys.people,
-  holdings: queryKeys.holdings('ilka'),
-  pairings: queryKeys.pairings,
-  thread: queryKeys.thread('suzuka'),
-  unread: queryKeys.unread,
-  ownExpenses: queryKeys.ownExpenses,
-  approvedExpenses: queryKeys.expenses('approved'),
-  file: queryKeys.file('/api/files/people-papers-chat'),
+  weekends: travelKeys.weekends,
+  trip: travelKeys.trip('suzuka'),
+  otherTrip: travelKeys.trip('monza'),
+  plan: travelKeys.plan('suzuka'),
+  otherPlan: travelKeys.plan('monza'),
+  holders: travelKeys.holders('suzuka'),
+  people: travelKeys.people,
+  holdings: travelKeys.holdings('ilka'),
+  pairings: travelKeys.pairings,
+  thread: travelKeys.thread('suzuka'),
+  unread: travelKeys.unread,
+  ownExpenses: travelKeys.ownExpenses,
+  approvedExpenses: travelKeys.expenses('approved'),
+  file: travelKeys.file('/api/files/people-papers-chat'),
 };
 
 const namesWhere = (matches: (key: ReadKey) => boolean) =>
@@ -35,10 +35,10 @@ test.each([
 });
 
 test.each([
-  [['weekends'], queryKeys.weekends],
-  [['plan'], queryKeys.plan('suzuka')],
-  [['ownExpenses', 'approvedExpenses'], queryKeys.expenses()],
-  [['otherTrip', 'otherPlan'], queryKeys.allOfWeekend('monza')],
+  [['weekends'], travelKeys.weekends],
+  [['plan'], travelKeys.plan('suzuka')],
+  [['ownExpenses', 'approvedExpenses'], travelKeys.expenses()],
+  [['otherTrip', 'otherPlan'], travelKeys.allOfWeekend('monza')],
 ])('a write can refresh just %j', (names, filter) => {
   expect(namesWhere((key) => matchesFilter(key, filter))).toEqual(names);
 });

@@ -3,10 +3,10 @@ import { CHAT_EVENTS, isShown, MAX_PAGE } from '@crew-travel/contract/chat/chatR
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import type { Scope } from '@/store/scope';
 import { isRefusal } from '@/lib/api/errors';
-import { endpoints } from '@/lib/api/endpoints';
+import { travelPaths } from '@/lib/api/travelPaths';
 import type { Runtime } from '@/lib/createRuntime';
 import { keepOnlyFiles } from '@/lib/files/savedFiles';
-import { cacheKey, queryKeys, type CacheKey } from '@/lib/query/queryKeys';
+import { cacheKey, travelKeys, type CacheKey } from '@/lib/query/travelKeys';
 import {
   firstSeq,
   hasGap,
@@ -39,7 +39,7 @@ export interface ThreadView {
 }
 
 /** One person's copy of one thread. It lives in the query cache; this keeps it stored, joined and without gaps. */
-export class ChatThread {
+export class WeekendChat {
   private readonly queryKey: CacheKey;
   private readonly observer: QueryObserver<ThreadView>;
   private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -56,7 +56,7 @@ export class ChatThread {
     readonly scope: Scope,
     readonly weekendId: string,
   ) {
-    this.queryKey = cacheKey(scope, queryKeys.thread(weekendId));
+    this.queryKey = cacheKey(scope, travelKeys.thread(weekendId));
     this.observer = new QueryObserver<ThreadView>(app.reads.client, {
       queryKey: this.queryKey,
       queryFn: () => this.fetchMissed().catch((error: unknown) => this.fail(error)),
@@ -111,7 +111,7 @@ export class ChatThread {
 
   /** Fetches what was missed. Asked again meanwhile, it fetches once more afterwards. */
   sync(): Promise<void> {
-    return this.app.reads.refresh(queryKeys.thread(this.weekendId));
+    return this.app.reads.refresh(travelKeys.thread(this.weekendId));
   }
 
   async receive(entry: ThreadEntry): Promise<void> {
@@ -140,7 +140,7 @@ export class ChatThread {
         };
         return this.app
           .api(this.scope)
-          .get<ThreadEntry[]>(endpoints.chat.messages(this.weekendId), { params });
+          .get<ThreadEntry[]>(travelPaths.chat.messages(this.weekendId), { params });
       }),
     );
     if (this.view.thread && view.copy === this.view.copy)
@@ -207,7 +207,7 @@ export class ChatThread {
     if (thread && !this.mayHaveLostPhotos) return;
     this.mayHaveLostPhotos = false;
     const photos = this.view.thread?.entries.filter(isShown).flatMap(({ photoUrl }) => photoUrl ?? []);
-    await keepOnlyFiles(app, scope, endpoints.chat.messages(weekendId), photos ?? []);
+    await keepOnlyFiles(app, scope, travelPaths.chat.messages(weekendId), photos ?? []);
   }
 
   private firstUnread(): number | undefined {
@@ -218,7 +218,7 @@ export class ChatThread {
     await this.restored;
     const params = { after: this.view.thread?.cursor, edition: this.view.thread?.edition };
     const api = this.app.api(this.scope);
-    const answer = await api.get<CatchUp>(endpoints.chat.catchUp(this.weekendId), { params });
+    const answer = await api.get<CatchUp>(travelPaths.chat.catchUp(this.weekendId), { params });
     // Read after the answer, so that what arrived over the socket meanwhile is kept.
     const { view } = this;
     const thread = withCatchUp(view.thread, answer, Date.now());
@@ -242,7 +242,7 @@ export class ChatThread {
     const seq = this.view.thread?.readSeq;
     const api = this.app.api(this.scope);
     // A failure is made good by the next catch-up, which finds the server behind.
-    if (seq) await api.post(endpoints.chat.read(this.weekendId), { seq }).catch(() => undefined);
+    if (seq) await api.post(travelPaths.chat.read(this.weekendId), { seq }).catch(() => undefined);
   }
 
   private keep(thread: Thread): void {

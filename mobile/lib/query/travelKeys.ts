@@ -25,7 +25,7 @@ import type { Handout } from '@crew-travel/contract/trip/handouts';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Params } from '../api/client';
-import { endpoints } from '../api/endpoints';
+import { travelPaths } from '../api/travelPaths';
 
 /** Every resource in the cache, with the hints after which it may be out of date. */
 const OUTDATED_BY = {
@@ -83,69 +83,69 @@ function key<Answer>(resource: Resource, path: string, weekendId?: string, param
   return { resource, path, weekendId, params };
 }
 
-export const queryKeys = {
+export const travelKeys = {
   allOfWeekend: (weekendId: string): KeyFilter => ({ weekendId }),
-  weekends: key<ListedWeekend[]>('weekends', endpoints.weekends.all),
+  weekends: key<ListedWeekend[]>('weekends', travelPaths.weekends.all),
   trip: (weekendId: string, params?: { draft: true }): ReadKey<Trip> =>
-    key('trip', endpoints.weekends.trip(weekendId), weekendId, params),
+    key('trip', travelPaths.weekends.trip(weekendId), weekendId, params),
   party: (weekendId: string): ReadKey<PartyMember[]> =>
-    key('party', endpoints.weekends.party(weekendId), weekendId),
-  phoneSharing: key<PhoneSharing>('phoneSharing', endpoints.account.sharedPhone),
+    key('party', travelPaths.weekends.party(weekendId), weekendId),
+  phoneSharing: key<PhoneSharing>('phoneSharing', travelPaths.account.sharedPhone),
 
-  plan: (weekendId: string): ReadKey<OfficePlan> => key('plan', endpoints.plan.whole(weekendId), weekendId),
+  plan: (weekendId: string): ReadKey<OfficePlan> => key('plan', travelPaths.plan.whole(weekendId), weekendId),
   history: (weekendId: string, page: { before?: number; limit: number }): ReadKey<HistoryEntry[]> =>
-    key('history', endpoints.plan.changes(weekendId), weekendId, page),
+    key('history', travelPaths.plan.changes(weekendId), weekendId, page),
   change: (weekendId: string, id: string): ReadKey<HistoryDetail> =>
-    key('history', endpoints.plan.change(weekendId, id), weekendId),
+    key('history', travelPaths.plan.change(weekendId, id), weekendId),
   findings: (weekendId: string): ReadKey<ListedFinding[]> =>
-    key('findings', endpoints.plan.findings(weekendId), weekendId),
+    key('findings', travelPaths.plan.findings(weekendId), weekendId),
   holders: (weekendId: string): ReadKey<ReachedHolder[]> =>
-    key('holders', endpoints.weekends.receipts(weekendId), weekendId),
-  attention: key<AttentionLine[]>('attention', endpoints.office.attention),
-  readiness: key<WeekendReadiness[]>('attention', endpoints.office.readiness),
+    key('holders', travelPaths.weekends.receipts(weekendId), weekendId),
+  attention: key<AttentionLine[]>('attention', travelPaths.office.attention),
+  readiness: key<WeekendReadiness[]>('attention', travelPaths.office.readiness),
   handout: (weekendId: string, userId: string): ReadKey<Handout> =>
-    key('holders', endpoints.handouts.ofPerson(weekendId, userId), weekendId),
+    key('holders', travelPaths.handouts.ofPerson(weekendId, userId), weekendId),
   airports: (search: string): ReadKey<Airport[]> =>
-    key('airports', endpoints.airports, undefined, { search }),
-  services: key<OutsideServices>('services', endpoints.services),
+    key('airports', travelPaths.airports, undefined, { search }),
+  services: key<OutsideServices>('services', travelPaths.services),
 
-  people: key<Person[]>('people', endpoints.people.all),
-  deletions: key<PendingDeletion[]>('deletions', endpoints.people.deletions, undefined, { leavers: true }),
-  holdings: (userId: string): ReadKey<Holding[]> => key('holdings', endpoints.people.holdings(userId)),
+  people: key<Person[]>('people', travelPaths.people.all),
+  deletions: key<PendingDeletion[]>('deletions', travelPaths.people.deletions, undefined, { leavers: true }),
+  holdings: (userId: string): ReadKey<Holding[]> => key('holdings', travelPaths.people.holdings(userId)),
 
-  hotels: key<KnownHotel[]>('hotels', endpoints.rooms.hotels),
-  pairings: key<Pairing[]>('pairings', endpoints.rooms.pairings),
-  sharing: key<SharingMarks[]>('sharing', endpoints.rooms.sharing),
+  hotels: key<KnownHotel[]>('hotels', travelPaths.rooms.hotels),
+  pairings: key<Pairing[]>('pairings', travelPaths.rooms.pairings),
+  sharing: key<SharingMarks[]>('sharing', travelPaths.rooms.sharing),
   roomingLists: (weekendId: string): ReadKey<RoomingList[]> =>
-    key('roomingLists', endpoints.rooms.lists(weekendId), weekendId),
+    key('roomingLists', travelPaths.rooms.lists(weekendId), weekendId),
 
-  thread: (weekendId: string): ReadKey => key('thread', endpoints.chat.catchUp(weekendId), weekendId),
-  unread: key<UnreadCount[]>('unread', endpoints.chat.unread),
+  thread: (weekendId: string): ReadKey => key('thread', travelPaths.chat.catchUp(weekendId), weekendId),
+  unread: key<UnreadCount[]>('unread', travelPaths.chat.unread),
   roster: (weekendId: string, addressing?: Addressing): ReadKey<Roster> =>
-    key('roster', endpoints.chat.roster(weekendId), weekendId, addressing),
+    key('roster', travelPaths.chat.roster(weekendId), weekendId, addressing),
   chatSearch: (weekendId: string, text: string): ReadKey<Message[]> =>
-    key('chatSearch', endpoints.chat.search(weekendId), weekendId, { text }),
+    key('chatSearch', travelPaths.chat.search(weekendId), weekendId, { text }),
   announcementReceipts: (weekendId: string, seq: number): ReadKey<AnnouncementReceipts> =>
-    key('announcementReceipts', endpoints.chat.receipts(weekendId, seq), weekendId),
+    key('announcementReceipts', travelPaths.chat.receipts(weekendId, seq), weekendId),
 
   ownDocuments: (weekendId: string): ReadKey<TravelDocument[]> =>
-    key('documents', endpoints.documents.own(weekendId), weekendId),
+    key('documents', travelPaths.documents.own(weekendId), weekendId),
   documents: (weekendId: string): ReadKey<TravelDocument[]> =>
-    key('documents', endpoints.documents.all(weekendId), weekendId),
-  ownPapers: key<Paper[]>('papers', endpoints.papers.own),
-  papers: key<Paper[]>('papers', endpoints.papers.all),
-  ownPaperRequests: key<PaperRequest[]>('papers', endpoints.papers.ownRequests),
-  paperRequests: key<PaperRequest[]>('papers', endpoints.papers.requests),
-  claimWeekends: key<ClaimWeekend[]>('claimWeekends', endpoints.expenses.weekends),
-  ownExpenses: key<Expense[]>('expenses', endpoints.expenses.own),
+    key('documents', travelPaths.documents.all(weekendId), weekendId),
+  ownPapers: key<Paper[]>('papers', travelPaths.papers.own),
+  papers: key<Paper[]>('papers', travelPaths.papers.all),
+  ownPaperRequests: key<PaperRequest[]>('papers', travelPaths.papers.ownRequests),
+  paperRequests: key<PaperRequest[]>('papers', travelPaths.papers.requests),
+  claimWeekends: key<ClaimWeekend[]>('claimWeekends', travelPaths.expenses.weekends),
+  ownExpenses: key<Expense[]>('expenses', travelPaths.expenses.own),
   expenses: (status?: Expense['status']): ReadKey<Expense[]> =>
-    key('expenses', endpoints.expenses.all, undefined, { status }),
+    key('expenses', travelPaths.expenses.all, undefined, { status }),
   file: (urlOrQueueId: string): ReadKey => key('file', urlOrQueueId),
 
-  pushSettings: key<PushSettings>('alerts', endpoints.alerts.notifications),
-  calendar: key<CalendarState>('alerts', endpoints.alerts.calendar),
-  link: key('link', endpoints.account.link),
-  serverOffer: key('link', endpoints.account.offer),
+  pushSettings: key<PushSettings>('alerts', travelPaths.alerts.notifications),
+  calendar: key<CalendarState>('alerts', travelPaths.alerts.calendar),
+  link: key('link', travelPaths.account.link),
+  serverOffer: key('link', travelPaths.account.offer),
 };
 
 /** Where a key stands in the cache: under the server, the account and the person acted for, or under nobody. */

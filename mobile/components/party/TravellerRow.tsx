@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** A name, which opens Call and Text if there is a number. */
-export function ContactRow({ name, detail, phone }: Props): ReactElement {
+export function TravellerRow({ name, detail, phone }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const row = { title: name, detail, leading: <Initials name={name} /> };
   if (!phone) return <ListRow {...row} />;

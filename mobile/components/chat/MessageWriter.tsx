@@ -15,12 +15,12 @@ import { WritingBar } from './WritingBar';
 /** A drawer holds the focus until it has gone. */
 const DRAWER_GONE_MS = 150;
 
-export interface ComposerHandle {
+export interface MessageWriterHandle {
   startReply(message: Message): void;
 }
 
 interface Props {
-  ref: Ref<ComposerHandle>;
+  ref: Ref<MessageWriterHandle>;
   weekendId: string;
   thread: Thread | undefined;
   focused: boolean;
@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** All the ways to write. It holds the unsent text, so that typing draws nothing else. */
-export function Composer({ ref, weekendId, thread, focused, onSent }: Props): ReactElement {
+export function MessageWriter({ ref, weekendId, thread, focused, onSent }: Props): ReactElement {
   const { outbox, isOffice } = useThreadSetting();
   const trip = useOwnTrip(weekendId).data;
   const { unsent, setUnsent, restored } = useUnsentText(weekendId, thread);
