@@ -48,7 +48,7 @@ async function freshWorld() {
 }
 
 /** What the server notes for itself, outside any transaction. */
-const BOOKKEEPING = ['allowances', 'jobs', 'meta', 'planNews', 'shownRevisions', 'storedChecks'];
+const BOOKKEEPING = ['rateLimitCounts', 'jobs', 'meta', 'planNews', 'shownRevisions', 'storedChecks'];
 
 /** The session ends just after the request was let in, as it may while a body is on its way. */
 async function expectRefusedAtCommit(token, send) {

@@ -47,7 +47,7 @@ async function tablesNaming(id) {
   for (const { name } of await db.introspection.getTables())
     if (JSON.stringify(await db.selectFrom(name).selectAll().execute()).includes(id)) names.push(name);
   // These two hold ids alone, and run out by themselves.
-  return names.filter((name) => !['jobs', 'allowances'].includes(name)).sort();
+  return names.filter((name) => !['jobs', 'rateLimitCounts'].includes(name)).sort();
 }
 
 const linesOf = async (office, kind) =>

@@ -20,6 +20,7 @@ import * as passes from './migrations/017-passes';
 import * as undoLinks from './migrations/018-undo-links';
 import * as officeQuestions from './migrations/019-office-questions';
 import * as uploadOwners from './migrations/020-upload-owners';
+import * as rateLimitCounts from './migrations/021-rate-limit-counts';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -43,6 +44,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '018-undo-links': undoLinks,
   '019-office-questions': officeQuestions,
   '020-upload-owners': uploadOwners,
+  '021-rate-limit-counts': rateLimitCounts,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -15,15 +15,15 @@ export async function enforceRateLimit(
 ): Promise<void> {
   if (!config.rateLimits) return;
   await db
-    .deleteFrom('allowances')
+    .deleteFrom('rateLimitCounts')
     .where('name', '=', name)
     .where('renewsAt', '<=', clock.instant())
     .execute();
   const { spent, renewsAt } = await db
-    .insertInto('allowances')
+    .insertInto('rateLimitCounts')
     .values({ name, spent: 1, renewsAt: clock.instant(perMs) })
     .onConflict((conflict) =>
-      conflict.column('name').doUpdateSet((row) => ({ spent: row('allowances.spent', '+', 1) })),
+      conflict.column('name').doUpdateSet((row) => ({ spent: row('rateLimitCounts.spent', '+', 1) })),
     )
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -34,19 +34,19 @@ export async function enforceRateLimit(
 
 /** How much of a limit is used, without using any. */
 export async function spentOf({ db, clock }: Services, name: string): Promise<number> {
-  const allowance = await db
-    .selectFrom('allowances')
+  const count = await db
+    .selectFrom('rateLimitCounts')
     .select('spent')
     .where('name', '=', name)
     .where('renewsAt', '>', clock.instant())
     .executeTakeFirst();
-  return allowance?.spent ?? 0;
+  return count?.spent ?? 0;
 }
 
 export async function resetRateLimit({ db }: Services, name: string): Promise<void> {
-  await db.deleteFrom('allowances').where('name', '=', name).execute();
+  await db.deleteFrom('rateLimitCounts').where('name', '=', name).execute();
 }
 
 export async function clearExpiredRateLimits({ db, clock }: Services): Promise<void> {
-  await db.deleteFrom('allowances').where('renewsAt', '<=', clock.instant()).execute();
+  await db.deleteFrom('rateLimitCounts').where('renewsAt', '<=', clock.instant()).execute();
 }

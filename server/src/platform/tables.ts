@@ -19,8 +19,7 @@ export interface Tables {
     attempts: number;
     dedupeKey: string | null;
   };
-  /** The counters of `enforceRateLimit`. */
-  allowances: { name: string; spent: number; renewsAt: string };
+  rateLimitCounts: { name: string; spent: number; renewsAt: string };
   teams: { id: string; name: string; homeCurrency: string; stamp: number };
   users: {
     id: string;
