@@ -10,6 +10,7 @@ import { LoadingState, OnDemand } from '@/components/core';
 import type * as laterScreens from './laterScreens';
 
 type Screens = typeof laterScreens;
+type Lazy<Name extends keyof Screens> = ComponentType<ComponentProps<Screens[Name]> & object>;
 
 let arrived: Screens | undefined;
 
@@ -29,7 +30,7 @@ function Rethrow({ failure }: { failure: Error }): never {
 export function lazyScreen<Name extends keyof Screens>(
   name: Name,
   whileLoading: () => ReactNode = () => <LoadingState />,
-): ComponentType<ComponentProps<Screens[Name]> & object> {
+): Lazy<Name> {
   return function LazyScreen(props: object): ReactElement {
     const [screens, setScreens] = useState(arrived);
     const [failure, setFailure] = useState<Error | null>(null);
@@ -43,4 +44,11 @@ export function lazyScreen<Name extends keyof Screens>(
       </OnDemand>
     );
   };
+}
+
+export function lazyRoute<Name extends keyof Screens>(
+  name: Name,
+  linking: string,
+): { screen: Lazy<Name>; linking: string } {
+  return { screen: lazyScreen(name), linking };
 }

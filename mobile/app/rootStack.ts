@@ -3,14 +3,7 @@ import { createElement } from 'react';
 import { useIsCoordinator, useIsSignedIn, useIsSignedOut } from '@/hooks/session/useAccount';
 import { createStack } from './navigators';
 import { RootLayout } from './RootLayout';
-import { homeRoutes, linkRoutes, signedOutRoutes } from './routes/auth';
-import { boardOfficeRoutes } from './routes/board';
-import { personalOfficeRoutes, personalRoutes } from './routes/personal';
-import { roomOfficeRoutes } from './routes/rooms';
-import { sheetOfficeRoutes } from './routes/sheets';
-import { flightOfficeRoutes, alertRoutes } from '@/app/routes/alerts';
-import { teamOfficeRoutes } from './routes/team';
-import WeekendTabs, { weekendTabLinks } from './tabs/WeekendTabs';
+import { linkRoutes, officeRoutes, signedInRoutes, signedOutRoutes } from './routes';
 
 // The app opens on the first screen that the session allows, so the order of the groups matters.
 export const rootStack = createStack({
@@ -18,29 +11,8 @@ export const rootStack = createStack({
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },
-    SignedIn: {
-      if: useIsSignedIn,
-      screens: {
-        ...homeRoutes,
-        Weekend: {
-          screen: WeekendTabs,
-          linking: { path: 'weekends/:weekendId', screens: weekendTabLinks },
-        },
-        ...personalRoutes,
-        ...alertRoutes,
-      },
-    },
-    Coordinator: {
-      if: useIsCoordinator,
-      screens: {
-        ...boardOfficeRoutes,
-        ...teamOfficeRoutes,
-        ...roomOfficeRoutes,
-        ...sheetOfficeRoutes,
-        ...flightOfficeRoutes,
-        ...personalOfficeRoutes,
-      },
-    },
+    SignedIn: { if: useIsSignedIn, screens: signedInRoutes },
+    Coordinator: { if: useIsCoordinator, screens: officeRoutes },
     Links: { screens: linkRoutes },
   },
 });
