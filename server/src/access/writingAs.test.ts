@@ -1,8 +1,12 @@
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { fileForm } from '../../testing/apiClient';
 import { samplePdf } from '../../testing/testFiles';
 import { startTestServer } from '../../testing/testServer';
-import { newMember, newOffice, newWeekend } from '../../testing/testTeam';
+import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
+import { changingPeople, deactivatePerson } from '../people/peopleEdits';
+import { inTransaction } from '../platform/database';
+import { lockTeam, stampPlans } from '../platform/teamLock';
 import { hashOfToken } from './tokens';
 
 let server, office;
@@ -60,4 +64,51 @@ test('people can still end their own rights', async () => {
   await third.post('/auth/logout');
   const answers = await Promise.all([first, second, third].map((one) => one.send('GET', '/people')));
   expect(answers.map(({ status }) => status)).toEqual([401, 403, 401]);
+});
+
+describe.runIf(process.env.TEST_DATABASE_URL)('beside an open write on PostgreSQL', () => {
+  async function traveller() {
+    const [crew, { id: weekendId }] = [await newMember(office, 'Imre Varga'), await newWeekend(office)];
+    await newItem(office, weekendId, { assigneeIds: [crew.id] });
+    return { crew, weekendId };
+  }
+
+  test("chat and reads go on, however many wait for the team's lock", async () => {
+    const { db } = server.services;
+    const { crew, weekendId } = await traveller();
+    let queued;
+    await inTransaction(db, async (trx) => {
+      await stampPlans(trx, office.teamId, weekendId);
+      queued = Array.from({ length: 30 }, () => inTransaction(db, (next) => lockTeam(next, office.teamId)));
+      const { seq } = await office.post('/messages', {
+        weekendId,
+        clientId: 'a',
+        body: 'Bus at 7',
+        announcement: {},
+      });
+      await crew.post(`/weekends/${weekendId}/messages/${seq}/got-it`);
+      await crew.post(`/weekends/${weekendId}/chat/read`, { seq });
+      await crew.post('/messages', { weekendId, clientId: 'b', body: 'On my way' });
+      expect(await crew.get(`/weekends/${weekendId}/messages`)).toHaveLength(2);
+    });
+    await Promise.all(queued);
+  });
+
+  test.each([
+    ['their own', 401],
+    ["their manager's", 403],
+  ])("%s message waits for someone's deactivation, and is refused", async (whose, status) => {
+    const { services } = server;
+    const { crew, weekendId } = await traveller();
+    const manager = await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [crew.id] });
+    const writer = whose === 'their own' ? crew : manager.actingAs(crew.id);
+    const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query like '%"users"%'`;
+    let answer;
+    await changingPeople(services, office.teamId, async (trx) => {
+      await deactivatePerson(services, trx, { id: crew.id, teamId: office.teamId });
+      answer = writer.send('POST', '/messages', { weekendId, clientId: 'late', body: 'Hello' });
+      await vi.waitUntil(async () => (await blocked.execute(services.db)).rows.length > 0, 20_000);
+    });
+    expect((await answer).status).toBe(status);
+  });
 });

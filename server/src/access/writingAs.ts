@@ -1,4 +1,5 @@
 import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
+import { PostgresAdapter } from 'kysely';
 import { withPrecondition, type Db, type Trx } from '../platform/database';
 import { forbidden, Refusal } from '../platform/refusal';
 import { lockTeam } from '../platform/teamLock';
@@ -23,9 +24,17 @@ async function requireRightsKept(db: Db, viewer: Viewer): Promise<void> {
     throw new Refusal(403, NOT_REPRESENTED, 'You no longer represent this person.');
 }
 
+/** Whoever takes a right away writes one of these rows. SQLite has one writer, and needs no more. */
+async function lockRights(trx: Trx, { accountId, personId, sessionId }: Viewer): Promise<void> {
+  if (!(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
+  const people = trx.selectFrom('users').select('id').where('id', 'in', [accountId, personId]);
+  await people.orderBy('id').forNoKeyUpdate().execute();
+  await trx.selectFrom('sessions').select('id').where('id', '=', sessionId).forKeyShare().execute();
+}
+
 /**
  * Minutes can pass between letting a request in and its write. So each transaction of `work` checks the viewer's
- * rights under the team's lock, which whoever takes rights away holds too.
+ * rights under a lock that whoever takes rights away holds too: the team's or, for a small write, the viewer's own.
  */
 export async function writingAs<Result>(
   db: Db,
@@ -33,9 +42,9 @@ export async function writingAs<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   let checked = false;
-  const check = async (trx: Trx): Promise<void> => {
+  const check = async (trx: Trx, isSmall: boolean): Promise<void> => {
     checked = true;
-    await lockTeam(trx, viewer.teamId);
+    await (isSmall ? lockRights(trx, viewer) : lockTeam(trx, viewer.teamId));
     await requireRightsKept(trx, viewer);
   };
   try {

@@ -8,7 +8,7 @@ import { sql, type SqlBool } from 'kysely';
 import { requireWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { loadPlan } from '../plan/planStore';
-import { inTransaction, type Db, type Trx } from '../platform/database';
+import { inSmallTransaction, type Db, type Trx } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
@@ -90,7 +90,7 @@ export function confirmAnnouncement(
   weekendId: string,
   seq: number,
 ): Promise<void> {
-  return inTransaction(services.db, async (trx) => {
+  return inSmallTransaction(services.db, async (trx) => {
     await requireAnnouncement(trx, viewer, weekendId, seq);
     await trx
       .insertInto('messageReceipts')

@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { randomUUID } from 'node:crypto';
 import { requireWeekend, teamWeekend } from '../access/scope';
 import { requireWriter, type Viewer } from '../access/viewer';
-import { inTransaction, type Db, type Trx } from '../platform/database';
+import { inSmallTransaction, inTransaction, type Db, type Trx } from '../platform/database';
 import type { ServerEvents } from '../platform/events';
 import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -63,7 +63,9 @@ export async function postMessage(services: Services, viewer: Viewer, message: N
   const { accountId: senderId, personId } = viewer;
   requireWriter(viewer);
   requireCoherent(message);
-  return inTransaction(services.db, async (trx) => {
+  // The plan says who is on an item or in a hotel, so such an announcement waits for a change that is under way.
+  const transact = announcement?.to ? inTransaction : inSmallTransaction;
+  return transact(services.db, async (trx) => {
     await teamWeekend(trx, viewer, weekendId);
     await lockThread(trx, weekendId);
     // Before the party is checked: someone taken off the weekend since must still learn that it arrived.
@@ -109,7 +111,7 @@ export function deleteMessage(
   weekendId: string,
   seq: number,
 ): Promise<void> {
-  return inTransaction(services.db, async (trx) => {
+  return inSmallTransaction(services.db, async (trx) => {
     await requireWeekend(trx, viewer, weekendId);
     await lockThread(trx, weekendId);
     const { senderId, deleted, audienceSeq, officePart } = await requireMessage(

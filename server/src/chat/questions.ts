@@ -1,6 +1,6 @@
 import { requireWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
-import { inTransaction, type Db } from '../platform/database';
+import { inSmallTransaction, type Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOffice } from '../realtime/hints';
@@ -22,7 +22,7 @@ export async function openQuestions(db: Db, teamId: string): Promise<NamedRow[]>
 
 /** Closes a question with no reply. It takes a number, so that the sender's phone catches up with it. */
 export function markDone(services: Services, viewer: Viewer, weekendId: string, seq: number): Promise<void> {
-  return inTransaction(services.db, async (trx) => {
+  return inSmallTransaction(services.db, async (trx) => {
     await requireWeekend(trx, viewer, weekendId);
     await lockThread(trx, weekendId);
     const { question, audienceSeq, conversationSeq } = await requireMessage(

@@ -3,7 +3,7 @@ import { CHAT_EVENTS, MOST_UNREAD, RECENT_HISTORY, SHOWN_KINDS } from '@crew-tra
 import { sql, type SqlBool } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { membershipsOf, weekendAccess } from '../access/weekendAccess';
-import { inTransaction, type Db } from '../platform/database';
+import { inSmallTransaction, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintPeople } from '../realtime/hints';
 import { accountRoom } from '../realtime/rooms';
@@ -34,7 +34,7 @@ export async function markRead(
 ): Promise<void> {
   const { accountId, personId } = viewer;
   const readSeq = Math.min(seq, await lastSeqOf(db, weekendId));
-  const moved = await inTransaction(db, (trx) =>
+  const moved = await inSmallTransaction(db, (trx) =>
     trx
       .insertInto('readPositions')
       .values({ weekendId, userId: personId, readerId: accountId, readSeq })
@@ -58,7 +58,7 @@ export function setMuted(
   muted: boolean,
 ): Promise<void> {
   const readerId = viewer.accountId;
-  return inTransaction(services.db, async (trx) => {
+  return inSmallTransaction(services.db, async (trx) => {
     const change = muted
       ? trx
           .insertInto('threadMutes')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FILE_URL_PREFIX, type Upload } from '@crew-travel/contract/common/uploads';
 import type { Viewer } from '../access/viewer';
-import { inTransaction } from '../platform/database';
+import { inSmallTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { dropUnusedFiles } from './attachments';
 import type { FileStore } from './fileStore';
@@ -15,7 +15,7 @@ export async function storeFile(
 ): Promise<Upload & { id: string }> {
   const file = { id: randomUUID(), mime, size: bytes.length };
   // The row comes first, so that no crash leaves bytes that a deletion cannot find.
-  await inTransaction(services.db, (trx) =>
+  await inSmallTransaction(services.db, (trx) =>
     trx
       .insertInto('files')
       .values({ ...file, teamId, uploaderId, forId, createdAt: services.clock.instant() })
@@ -24,7 +24,7 @@ export async function storeFile(
   try {
     await store.put(file.id, bytes);
   } catch (error) {
-    await inTransaction(services.db, (trx) => dropUnusedFiles(services, trx, [file.id]));
+    await inSmallTransaction(services.db, (trx) => dropUnusedFiles(services, trx, [file.id]));
     throw error;
   }
   return { ...file, fileUrl: `${FILE_URL_PREFIX}${file.id}` };

@@ -17,7 +17,7 @@ export interface Connection {
 
 const waitingOnCommit = new WeakMap<Trx, (() => void)[]>();
 
-type Precondition = (trx: Trx) => Promise<void>;
+type Precondition = (trx: Trx, isSmall: boolean) => Promise<void>;
 const precondition = new AsyncLocalStorage<Precondition | undefined>();
 let preconditionsInForce = 0;
 
@@ -30,7 +30,7 @@ export async function withPrecondition<Result>(
   let over = false;
   preconditionsInForce += 1;
   try {
-    return await precondition.run(async (trx) => (over ? undefined : check(trx)), work);
+    return await precondition.run(async (trx, isSmall) => (over ? undefined : check(trx, isSmall)), work);
   } finally {
     over = true;
     preconditionsInForce -= 1;
@@ -39,17 +39,47 @@ export async function withPrecondition<Result>(
   }
 }
 
-export async function inTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+async function transact<Result>(
+  db: Db,
+  isSmall: boolean,
+  work: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
   const effects: (() => void)[] = [];
   const check = precondition.getStore();
   const result = await db.transaction().execute(async (trx) => {
     waitingOnCommit.set(trx, effects);
-    await check?.(trx);
+    await check?.(trx, isSmall);
     return work(trx);
   });
   // What a commit sets going, such as jobs, is the server's own work.
   for (const effect of effects) precondition.run(undefined, effect);
   return result;
+}
+
+/** Each may keep a connection while it waits for a team's lock, so PostgreSQL's pool is larger than this. */
+export const MAX_OPEN_TRANSACTIONS = 10;
+const queues = new WeakMap<Db, { open: number; waiting: (() => void)[] }>();
+
+export async function inTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  const queue = queues.get(db) ?? { open: 0, waiting: [] };
+  queues.set(db, queue);
+  if (queue.open < MAX_OPEN_TRANSACTIONS) queue.open += 1;
+  else await new Promise<void>((start) => queue.waiting.push(start));
+  try {
+    return await transact(db, false, work);
+  } finally {
+    const startNext = queue.waiting.shift();
+    if (startNext) startNext();
+    else queue.open -= 1;
+  }
+}
+
+/**
+ * For a write of a few rows, such as a message, that must not wait for the team's long ones. It holds the writer's
+ * account, so it would deadlock if it asked for the team's lock.
+ */
+export function inSmallTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  return transact(db, true, work);
 }
 
 /** Runs once the transaction's writes can be seen, and never if it rolls back. */

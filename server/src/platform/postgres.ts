@@ -1,7 +1,9 @@
 import { Kysely, PostgresDialect, type CompiledQuery } from 'kysely';
 import pg from 'pg';
-import type { Connection } from './database';
+import { MAX_OPEN_TRANSACTIONS, type Connection } from './database';
 import type { Tables } from './tables';
+
+const CONNECTIONS_FOR_SHORT_WORK = 5;
 
 export function openPool(databaseUrl: string, max: number, onError: (error: Error) => void): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -23,7 +25,7 @@ export function releaseDropped(pool: pg.Pool): void {
 }
 
 export function openPostgres(databaseUrl: string, onError: (error: Error) => void): Connection {
-  const pool = openPool(databaseUrl, 10, onError);
+  const pool = openPool(databaseUrl, MAX_OPEN_TRANSACTIONS + CONNECTIONS_FOR_SHORT_WORK, onError);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const statementNames = new Map<string, string>();
   return {

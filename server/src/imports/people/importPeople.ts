@@ -55,7 +55,13 @@ export function importPeople(
         newcomers.map(({ email }) => email),
       );
       if (taken.size > 0 || !isDeepStrictEqual(team, await listPeople(services, trx, teamId))) return null;
-      const users = await trx.selectFrom('users').selectAll().where('teamId', '=', teamId).execute();
+      // In the order in which a manager's small write locks two of them.
+      const users = await trx
+        .selectFrom('users')
+        .selectAll()
+        .where('teamId', '=', teamId)
+        .orderBy('id')
+        .execute();
       const edited = users.flatMap((user) => {
         const edit = edits.get(user.id);
         return edit ? [{ user, edit }] : [];
