@@ -16,6 +16,7 @@ import { addPlan } from './plan/routes';
 import type { Api } from './platform/api';
 import type { Services } from './platform/services';
 import { addChecks } from './checks/routes';
+import { addReopening } from './reopening/routes';
 import { addRooms } from './rooms/routes';
 import { addVehicles } from './vehicles/routes';
 import { addImports } from './imports/routes';
@@ -43,4 +44,5 @@ export const SUBJECTS: ((api: Api, services: Services) => void | Promise<void>)[
   addPapers,
   addExpenses,
   addDeletion,
+  addReopening,
 ];

@@ -54,6 +54,7 @@ test.each(cases)('the data folder of %s is whole when %s', async (release, way) 
     expect((await at(server, session).send('GET', '/me')).status).toBe(401);
     const invite = await issueLinkByEmail(server.services, session.email);
     session.token = (await acceptInvite(server.url, invite.token)).token;
+    if (session === sessions[0]) await at(server, session).post('/people/review', { corrections: [] });
   }
   for (const { email, token, view } of sessions) {
     // A stored delay or cancellation becomes one more change, which waits for Got it.

@@ -40,7 +40,13 @@ export type Account = z.infer<typeof accountSchema>;
 /** `GET /me` */
 export const identitySchema = z.object({
   user: accountSchema,
-  team: z.object({ id: idSchema, name: z.string(), homeCurrency: z.string() }),
+  team: z.object({
+    id: idSchema,
+    name: z.string(),
+    homeCurrency: z.string(),
+    /** Only while a restore keeps the team closed. A backup by 0.2.0 does not say when it was made. */
+    awaitsReview: z.object({ backedUpAt: instantSchema.nullable() }).optional(),
+  }),
   represented: z.array(z.object({ id: idSchema, displayName: z.string() })),
 });
 export type Identity = z.infer<typeof identitySchema>;
@@ -65,6 +71,8 @@ export const serverOfferSchema = z.object({
   mail: z.boolean(),
   /** Where the operator's own builds can be had. */
   phoneApps: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
+  /** Why passwords have stopped working, after a restore. */
+  notice: z.string().optional(),
 });
 export type ServerOffer = z.infer<typeof serverOfferSchema>;
 

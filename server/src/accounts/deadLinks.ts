@@ -3,7 +3,7 @@ import { hashOfToken, TOKEN_LENGTH } from '../access/tokens';
 import type { Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 
-export type LinkEnding = 'linkReplaced' | 'linkRevoked';
+export type LinkEnding = 'linkReplaced' | 'linkRevoked' | 'linkEndedByRestore';
 
 declare module '../platform/tables' {
   interface Tables {
@@ -18,6 +18,8 @@ const WHEN_EXPIRED: Record<LinkKind, string> = {
   setup: 'This set-up link has expired. Restart the server to print a new one.',
 };
 
+export const ENDED_BY_RESTORE = 'The server was restored from a backup, which ended all earlier links.';
+
 type Cause = LinkEnding | 'linkUsed' | 'linkExpired' | 'linkCutShort' | 'linkUnknown';
 
 export function deadLink(kind: LinkKind, cause: Cause): Refusal {
@@ -27,10 +29,15 @@ export function deadLink(kind: LinkKind, cause: Cause): Refusal {
     linkUsed: `${it} has already been used. Sign in with the password that you chose.`,
     linkReplaced: `${it} was replaced by a newer one. Open the latest link that you were sent.`,
     linkRevoked: `${it} was revoked. Ask your coordinator if you still need one.`,
+    linkEndedByRestore: `${ENDED_BY_RESTORE} Ask your coordinator for a new one.`,
     linkCutShort: 'This link was cut short. Copy the whole of it from the message, and open it again.',
     linkUnknown: 'This server does not know this link. Check that it was copied exactly.',
   };
   return new Refusal(410, cause, messages[cause]);
+}
+
+export async function wasEndedByRestore(db: Db, token: string): Promise<boolean> {
+  return (await whyNoSuchLink(db, token)) === 'linkEndedByRestore';
 }
 
 export async function whyNoSuchLink(db: Db, token: string): Promise<Cause> {

@@ -6,6 +6,7 @@ import { enforceRateLimit } from '../platform/rateLimits';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { lockTeam } from '../platform/teamLock';
+import { isAnyShutOut, requireAnOpenTeam } from './afterRestore';
 import { storeLink } from './links';
 
 export const FORGOTTEN_PASSWORD_JOB = 'mailForgottenPassword';
@@ -26,7 +27,9 @@ function activeAccount(
     .selectFrom('users')
     .select(['id', 'teamId'])
     .where(column, '=', value)
-    .where('passwordHash', 'is not', null)
+    .where((row) =>
+      row('passwordHash', 'is not', null).or('id', 'in', row.selectFrom('endedPasswords').select('userId')),
+    )
     .where('deactivatedAt', 'is', null)
     .executeTakeFirst();
 }
@@ -35,6 +38,7 @@ function activeAccount(
 export async function askForResetLink(services: Services, email: string, address: string): Promise<void> {
   if (!services.config.mail)
     throw new Refusal(409, 'mailOff', 'This server sends no mail. Ask your coordinator for a reset link.');
+  await requireAnOpenTeam(services.db);
   await enforceRateLimit(services, {
     ...LIMIT,
     name: `forgot at ${hashOfToken(address)}`,
@@ -52,7 +56,7 @@ export async function mailResetLink(services: Services, userId: string): Promise
     const account = await activeAccount(trx, 'id', userId);
     if (account) await lockTeam(trx, account.teamId);
     // Read again under the lock, so that someone deactivated this instant gets no link.
-    if (!(await activeAccount(trx, 'id', userId))) return undefined;
+    if (!(await activeAccount(trx, 'id', userId)) || (await isAnyShutOut(trx, [userId]))) return undefined;
     return storeLink(services, trx, { kind: 'reset', userId, expiresAt: services.clock.instant(HOUR_MS) });
   });
   if (!link) return;

@@ -6,6 +6,7 @@ import { isLocalOnly } from '../platform/config';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { requireAdmitted } from './afterRestore';
 import { deadLink, whyNoSuchLink, type LinkEnding } from './deadLinks';
 
 export const MAIL_LINK_JOB = 'mailLink';
@@ -24,6 +25,10 @@ type NewLink = Pick<Tables['links'], 'kind' | 'userId' | 'expiresAt'>;
 type MintedLink = NewLink & { token: string; tokenHash: string; url: string };
 
 async function storeLinks({ config }: Services, db: Db, links: NewLink[]): Promise<MintedLink[]> {
+  await requireAdmitted(
+    db,
+    links.flatMap(({ userId }) => userId ?? []),
+  );
   const minted = links.map((link) => {
     const { token, hash: tokenHash } = mintToken();
     return { ...link, token, tokenHash, url: `${config.publicUrl}/${link.kind}/${token}` };

@@ -7,6 +7,7 @@ import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { issueLink, requireLiveLink, useUpLink } from './links';
+import { nameReviewer } from './nameReviewer';
 import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
@@ -90,6 +91,7 @@ export function issueLinkByEmail(services: Services, email: string): Promise<Iss
   return inTransaction(services.db, async (trx) => {
     const user = await trx.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
     if (!user || user.deactivatedAt) throw new Refusal(404, 'notFound', `${email} has no active account.`);
+    if (user.role === 'coordinator') await nameReviewer(services, trx, user);
     return issueLink(services, trx, {
       kind: user.passwordHash ? 'reset' : 'invite',
       userId: user.id,

@@ -17,6 +17,7 @@ import { forAccount, forAnyone } from '../access/routeRules';
 import { clearExpiredRateLimits } from '../platform/rateLimits';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { forgetEndedPassword, restoreNotice } from './afterRestore';
 import { askForResetLink, FORGOTTEN_PASSWORD_JOB, mailResetLink } from './forgottenPassword';
 import { mailLink } from './linkMail';
 import { MAIL_LINK_JOB, requireLiveLink } from './links';
@@ -28,10 +29,12 @@ import { changePassword, signIn, signInByLink } from './signIn';
 const SWEEP_MS = 10 * MINUTE_MS;
 
 export function addAccounts(api: Api, services: Services): void {
-  const { db, jobs } = services;
+  const { db, jobs, events } = services;
   const signedIn = { 200: signedInSchema };
   const offer = serverOfferOf(services.config);
 
+  events.on('passwordReset', forgetEndedPassword);
+  events.on('personDeactivated', forgetEndedPassword);
   jobs.handle<{ tokenHash: string }>(MAIL_LINK_JOB, ({ tokenHash }) => mailLink(services, tokenHash));
   jobs.handle<string>(FORGOTTEN_PASSWORD_JOB, (userId) => mailResetLink(services, userId));
   jobs.every('sweepAccounts', SWEEP_MS, async () => {
@@ -60,7 +63,7 @@ export function addAccounts(api: Api, services: Services): void {
   api.get(
     '/auth/offer',
     forAnyone({ summary: 'Whether there is mail, and a phone app', response: { 200: serverOfferSchema } }),
-    () => offer,
+    async () => ({ ...offer, notice: await restoreNotice(services) }),
   );
 
   api.post(

@@ -5,6 +5,7 @@ import { SESSION_LIFE_MS } from '../access/viewer';
 import { afterCommit, inBatches, inTransaction, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sessionRoom } from '../realtime/rooms';
+import { reviewOf } from './afterRestore';
 
 export async function identityOf(db: Db, userId: string): Promise<Identity> {
   const user = await db
@@ -23,7 +24,9 @@ export async function identityOf(db: Db, userId: string): Promise<Identity> {
     .select(['id', 'displayName'])
     .where('managerId', '=', userId)
     .execute();
-  return { user, team, represented: represented.sort(byDisplayName) };
+  const review = await reviewOf(db, team.id);
+  const closed = review && { awaitsReview: { backedUpAt: review.backedUpAt } };
+  return { user, team: { ...team, ...closed }, represented: represented.sort(byDisplayName) };
 }
 
 export async function startSession({ clock }: Services, db: Db, userId: string): Promise<SignedIn> {

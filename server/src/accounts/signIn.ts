@@ -12,6 +12,7 @@ import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { lockTeam } from '../platform/teamLock';
 import { hintFellowTravellers, hintOffice } from '../realtime/hints';
+import { restoreNotice } from './afterRestore';
 import { limitGuessing, recogniseOwner } from './guessing';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
@@ -32,24 +33,26 @@ function accountWithPassword(
   });
 }
 
+const wrongPassword = (notice = ''): Refusal =>
+  new Refusal(401, 'wrongPassword', `Wrong email or password. ${notice}`.trim());
+
 export async function signIn(
   services: Services,
   credentials: Credentials,
   address: string,
 ): Promise<SignedIn> {
   const user = await accountWithPassword(services, credentials, address);
+  if (!user) throw wrongPassword(await restoreNotice(services));
   return inTransaction(services.db, async (trx) => {
     // Writing the row waits for a reset or a deactivation that is under way, and then sees it.
-    const current =
-      user &&
-      (await trx
-        .updateTable('users')
-        .set({ passwordHash: user.passwordHash })
-        .where('id', '=', user.id)
-        .where('passwordHash', '=', user.passwordHash)
-        .returning(['id', 'deactivatedAt'])
-        .executeTakeFirst());
-    if (!current) throw new Refusal(401, 'wrongPassword', 'Wrong email or password.');
+    const current = await trx
+      .updateTable('users')
+      .set({ passwordHash: user.passwordHash })
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .returning(['id', 'deactivatedAt'])
+      .executeTakeFirst();
+    if (!current) throw wrongPassword();
     if (current.deactivatedAt) {
       throw new Refusal(401, 'signInClosed', 'This account has been deactivated. Ask your coordinator.');
     }

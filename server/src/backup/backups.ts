@@ -3,6 +3,10 @@ import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import type { IssuedLink } from '@crew-travel/contract/people/people';
+import { DAY_MS } from '@crew-travel/contract/time/time';
+import { reviewOf } from '../accounts/afterRestore';
+import { issueLinkByEmail } from '../accounts/newAccounts';
 import { buildApp } from '../app';
 import type { FileStore } from '../files/fileStore';
 import { openFileStore } from '../files/openFileStore';
@@ -23,6 +27,20 @@ export interface Copied {
   missingFiles: string[];
 }
 
+export interface RestoreOptions {
+  /** The emails of those who are to review the people, at most one for each team. */
+  coordinators?: string[];
+  /** The operator's word that the old server was stopped before the backup, so that its access is still right. */
+  moving?: boolean;
+}
+
+export interface Restored extends Copied {
+  /** By email, the links of the coordinators who now have a review to make. */
+  admitted: Map<string, IssuedLink>;
+}
+
+const BACKED_UP_AT = 'backedUpAt';
+const LONGEST_MOVE_MS = DAY_MS;
 const FILES_AT_ONCE = 8;
 const DEADLOCK = '40P01';
 const RESTORE_ATTEMPTS = 5;
@@ -60,7 +78,7 @@ async function copyFiles(db: Db, from: FileStore, to: FileStore): Promise<Copied
 }
 
 /** The database as it stood at one moment, and its files. The folder appears only once it is whole. */
-export async function backUp({ db, config }: Services, folder: string): Promise<Copied> {
+export async function backUp({ db, config, clock }: Services, folder: string): Promise<Copied> {
   await mkdir(dirname(folder), { recursive: true });
   const unfinished = await mkdtemp(`${folder}.unfinished-`);
   try {
@@ -69,6 +87,11 @@ export async function backUp({ db, config }: Services, folder: string): Promise<
       await inOneReading(db, (source) =>
         inTransaction(backup, (target) => copyTables(tables, source, target)),
       );
+      await backup
+        .insertInto('meta')
+        .values({ name: BACKED_UP_AT, value: clock.instant() })
+        .orReplace()
+        .execute();
       return copyFiles(backup, openFileStore(config), filesIn(unfinished));
     });
     await rename(unfinished, folder);
@@ -94,6 +117,7 @@ async function replaceRows(sqlite: Db, db: Db, around: AroundCopy, attempt = 1):
       await target.updateTable('teams').set({ stamp }).execute();
       await target.updateTable('weekends').set({ planStamp: stamp }).execute();
       await target.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+      await target.deleteFrom('meta').where('name', '=', BACKED_UP_AT).execute();
       return oldFiles;
     });
   } catch (error) {
@@ -121,19 +145,74 @@ async function withCopyOf<Result>(folder: string, work: (db: Db) => Promise<Resu
   }
 }
 
+/** By email, the team of each. */
+async function requireCoordinators(backup: Db, emails: string[]): Promise<Map<string, string>> {
+  const office = await backup
+    .selectFrom('users')
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .select(['email', 'teamId', 'teams.name'])
+    .where('role', '=', 'coordinator')
+    .where('deactivatedAt', 'is', null)
+    .execute();
+  const named = new Map<string, string>();
+  for (const email of new Set(emails)) {
+    const found = office.find((coordinator) => coordinator.email === email);
+    if (!found) {
+      const choices = office.map((one) => `\n  ${one.email} (${one.name})`).join('');
+      throw new Refusal(
+        404,
+        'notFound',
+        `Nothing was restored: ${email} is no coordinator in this backup. These are:${choices}`,
+      );
+    }
+    if ([...named.values()].includes(found.teamId))
+      throw new Refusal(
+        400,
+        'invalidInput',
+        `Nothing was restored: name only one coordinator of ${found.name}.`,
+      );
+    named.set(email, found.teamId);
+  }
+  return named;
+}
+
+async function requireFreshMove({ db, clock }: Services, backedUpAt: string | null): Promise<void> {
+  if ((await countTeams(db)) > 0)
+    throw new Refusal(409, 'notEmpty', 'This server has a team. Move onto an empty one.');
+  if (!backedUpAt || backedUpAt < clock.instant(-LONGEST_MOVE_MS))
+    throw new Refusal(
+      409,
+      'staleBackup',
+      'A move needs a backup that this release made within the last day. Stop the old server, and back it up again.',
+    );
+}
+
 /** Files go first and rows last, so a failure on the way leaves the old data in service. */
-export async function restore(services: Services, folder: string): Promise<Copied> {
+export async function restore(
+  services: Services,
+  folder: string,
+  { coordinators = [], moving = false }: RestoreOptions = {},
+): Promise<Restored> {
   const { db, config } = services;
   const store = openFileStore(config);
   // Each subject takes its part in a deactivation or an erasure through the listeners that this adds.
   await buildApp(services);
   return withCopyOf(folder, async (backup) => {
+    const made = backup.selectFrom('meta').select('value').where('name', '=', BACKED_UP_AT);
+    const backedUpAt = (await made.executeTakeFirst())?.value ?? null;
+    const named = await requireCoordinators(backup, coordinators);
+    if (moving) await requireFreshMove(services, backedUpAt);
     const copied = await copyFiles(backup, filesIn(folder), store);
-    const replaced = await replaceRows(backup, db, (target, copy) => keepingAccess(services, target, copy));
+    const replaced = await replaceRows(backup, db, (target, copy) =>
+      moving ? copy() : keepingAccess(services, target, copy, backedUpAt),
+    );
     const kept = new Set(await idsOf(db, 'files'));
     for (const id of [...replaced, ...(await idsOf(backup, 'files'))])
       if (!kept.has(id)) await store.remove(id);
-    return copied;
+    const admitted: Restored['admitted'] = new Map();
+    for (const [email, teamId] of named)
+      if (await reviewOf(db, teamId)) admitted.set(email, await issueLinkByEmail(services, email));
+    return { ...copied, admitted };
   });
 }
 

@@ -1,4 +1,5 @@
-import { revokeLinks } from '../accounts/links';
+import { toInstant } from '@crew-travel/contract/time/time';
+import { noteEndedPassword } from '../accounts/afterRestore';
 import { erasePerson } from '../deletion/erasePerson';
 import { deactivatePerson } from '../people/peopleEdits';
 import { inBatches, type Db, type Trx } from '../platform/database';
@@ -9,17 +10,56 @@ type User = Tables['users'];
 
 /** What lets someone in or reaches them, each after the table that it refers to. */
 const GRANTS = ['sessions', 'devices', 'links', 'calendarFeeds', 'personalLinks'] as const;
-type Carried = (typeof GRANTS)[number] | 'representations' | 'endedLinks';
-const CARRIED: Carried[] = [...GRANTS, 'representations', 'endedLinks'];
+const CARRIED = [...GRANTS, 'representations', 'endedLinks', 'endedPasswords', 'peopleReviews'] as const;
+type Carried = (typeof CARRIED)[number];
 const PERSON_COLUMNS = ['userId', 'managerId', 'driverId'];
 
+async function openLinksIn(trx: Trx): Promise<Set<string>> {
+  const links = await trx
+    .selectFrom('links')
+    .select('tokenHash')
+    .where('usedAt', 'is', null)
+    .unionAll(trx.selectFrom('calendarFeeds').select('tokenHash'))
+    .unionAll(trx.selectFrom('personalLinks').select('tokenHash'))
+    .execute();
+  return new Set(links.map(({ tokenHash }) => tokenHash));
+}
+
 /** Leaves the backup's people with no way in, and no number shared. */
-async function closeAccounts(trx: Trx, users: User[]): Promise<void> {
-  for (const { id } of users) await revokeLinks(trx, id);
+async function closeAccounts(trx: Trx): Promise<void> {
   for (const table of GRANTS) if (table !== 'sessions') await trx.deleteFrom(table).execute();
-  // The others open nothing, and tell a leaver's phone to wipe itself.
-  await trx.deleteFrom('sessions').where('endedByDeactivation', '=', 0).execute();
+  // An expired session opens nothing, but can still tell a leaver's phone to wipe itself.
+  await trx
+    .updateTable('sessions')
+    .set({ expiresAt: toInstant(0) })
+    .execute();
   await trx.updateTable('users').set({ passwordHash: null, sharedPhone: '' }).execute();
+}
+
+/** Nothing says who has left the teams that this server did not know. For the others, its own rows stand. */
+async function demandReviews(
+  services: Services,
+  trx: Trx,
+  knownTeams: Set<unknown>,
+  backedUpAt: string | null,
+): Promise<void> {
+  await trx.deleteFrom('peopleReviews').execute();
+  for (const { id: teamId } of await trx.selectFrom('teams').select('id').execute()) {
+    const people = trx.selectFrom('users').select('id').where('teamId', '=', teamId);
+    if (knownTeams.has(teamId)) {
+      for (const table of ['devices', 'endedPasswords'] as const)
+        await trx.deleteFrom(table).where('userId', 'in', people).execute();
+      await trx
+        .deleteFrom('sessions')
+        .where('userId', 'in', people)
+        .where('endedByDeactivation', '=', 0)
+        .execute();
+      continue;
+    }
+    await trx.insertInto('peopleReviews').values({ teamId, backedUpAt }).execute();
+    const joined = people.where('passwordHash', 'is not', null).where('deactivatedAt', 'is', null);
+    for (const { id } of await joined.execute()) await noteEndedPassword(services, trx, id);
+  }
 }
 
 /** Only what the office typed about a person goes back to the backup's. */
@@ -46,15 +86,17 @@ async function carryAccount(
 
 /**
  * Runs `copyBackup`, and then puts access back as it was just before: a backup grants nothing. Whoever this server
- * did not know has to be invited again.
+ * did not know needs a new link.
  */
 export async function keepingAccess(
   services: Services,
   trx: Trx,
   copyBackup: () => Promise<void>,
+  backedUpAt: string | null,
 ): Promise<void> {
   const idsIn = async (table: 'teams' | 'weekends'): Promise<Set<unknown>> =>
     new Set((await trx.selectFrom(table).select('id').execute()).map(({ id }) => id));
+  const liveTeams = await idsIn('teams');
   const liveUsers = await trx.selectFrom('users').selectAll().execute();
   const liveRows = new Map<Carried, Record<string, unknown>[]>();
   for (const table of CARRIED) liveRows.set(table, await trx.selectFrom(table).selectAll().execute());
@@ -62,7 +104,9 @@ export async function keepingAccess(
   await copyBackup();
 
   const restoredUsers = await trx.selectFrom('users').selectAll().execute();
-  await closeAccounts(trx, restoredUsers);
+  const restoredLinks = await openLinksIn(trx);
+  await demandReviews(services, trx, liveTeams, backedUpAt);
+  await closeAccounts(trx);
   const restored = new Map(restoredUsers.map((user) => [user.id, user]));
   const [teams, weekends] = [await idsIn('teams'), await idsIn('weekends')];
   const known = liveUsers.filter(({ id, teamId }) => teams.has(teamId) && !restored.get(id)?.erasedAt);
@@ -71,20 +115,28 @@ export async function keepingAccess(
   const people = new Set<unknown>(known.map(({ id }) => id));
   const stillApplies = (row: Record<string, unknown>): boolean =>
     PERSON_COLUMNS.every((column) => !(column in row) || people.has(row[column])) &&
+    (!('teamId' in row) || teams.has(row.teamId)) &&
     (!('weekendId' in row) || weekends.has(row.weekendId));
-  for (const [table, rows] of liveRows) {
-    for (const batch of inBatches(rows.filter(stillApplies)))
+  const insert = async (table: Carried, rows: object[]): Promise<void> => {
+    for (const batch of inBatches(rows))
       await trx
         .insertInto(table)
         .values(batch as Tables[Carried][])
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-  }
+  };
+  for (const [table, rows] of liveRows) await insert(table, rows.filter(stillApplies));
+
+  const stillOpen = await openLinksIn(trx);
+  const ended = [...restoredLinks].filter((tokenHash) => !stillOpen.has(tokenHash));
+  await insert(
+    'endedLinks',
+    ended.map((tokenHash) => ({ tokenHash, reason: 'linkEndedByRestore' })),
+  );
 }
 
-/** The names of the teams in which nobody has a password. */
+/** The teams that wait for a review, and for the operator to name who makes it. */
 export async function closedTeams(db: Db): Promise<string[]> {
-  const open = db.selectFrom('users').select('teamId').where('passwordHash', 'is not', null);
-  const closed = await db.selectFrom('teams').select('name').where('id', 'not in', open).execute();
-  return closed.map(({ name }) => name);
+  const closed = db.selectFrom('peopleReviews').innerJoin('teams', 'id', 'teamId').select('name');
+  return (await closed.where('reviewerId', 'is', null).execute()).map(({ name }) => name);
 }

@@ -1,7 +1,9 @@
 import { chmodSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS, HOUR_MS } from '@crew-travel/contract/time/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../testing/apiClient';
+import { startMockMailbox } from '../../testing/mockMailbox';
 import { newClaim } from '../../testing/testFiles';
 import { startTestServer } from '../../testing/testServer';
 import {
@@ -15,25 +17,27 @@ import {
   TEST_PASSWORD,
 } from '../../testing/testTeam';
 import { issueLinkByEmail } from '../accounts/newAccounts';
+import { appointCoordinator } from '../people/appointCoordinator';
 import { readConfig } from '../platform/config';
 import { openServices } from '../platform/services';
 import { openSqlite, sqliteFileIn } from '../platform/sqlite';
 import { backUp, restore } from './backups';
 import { closedTeams } from './keepingAccess';
 
-async function newServer() {
-  const server = await startTestServer();
+async function newServer(settings) {
+  const server = await startTestServer(settings);
   server.setTime('2027-07-01T08:00:00Z');
   onTestFinished(server.discard);
   return server;
 }
 
 /** With services of its own, as the command line has. */
-async function restoreOnto({ env, services: { clock } }, folder) {
+async function restoreOnto({ env, services: { clock } }, folder, options) {
   const services = await openServices(readConfig(env), { clock });
-  await restore(services, folder).finally(services.close);
+  return restore(services, folder, options).finally(services.close);
 }
 
+const at = ({ url }, { token }) => new ApiClient(url, token);
 const statusOf = async (caller, path = '/me') => (await caller.send('GET', path)).status;
 const opens = async (server, { url }) => (await fetch(server.url + new URL(url).pathname)).ok;
 const signIn = async ({ nobody }, { email }, password = TEST_PASSWORD) =>
@@ -117,25 +121,127 @@ test("what was not ended lives through a restore, and the feed's SEQUENCE rises"
   expect(await rowsOf(server, 'devices')).toHaveLength(1);
 }, 120_000);
 
-test('an empty server admits only the coordinator who is named, and then those whom she invites', async () => {
-  const { server, office, ilka, weekendId, folder, invite, feed, link } = await travellingTeam();
+test('an invite that lives through a restore can still be replaced', async () => {
+  const { server, office, folder, invite } = await travellingTeam();
   await backUp(server.services, folder);
-  const spare = await newServer();
-  await restoreOnto(spare, folder);
+  await restoreOnto(server, folder);
+  await acceptInvite(server.url, (await office.post(`/people/${invite.userId}/invite`)).token);
+  await expect(acceptInvite(server.url, invite.token)).rejects.toThrow('linkReplaced');
+}, 120_000);
 
-  expect(await closedTeams(spare.services.db)).toEqual(['Sample Racing']);
-  for (const person of [office, ilka])
-    expect([await statusOf(new ApiClient(spare.url, person.token)), await signIn(spare, person)]).toEqual([
-      401, 401,
-    ]);
-  expect([await opens(spare, feed), await opens(spare, link)]).toEqual([false, false]);
-  await expect(acceptInvite(spare.url, invite.token)).rejects.toThrow('linkRevoked');
+test('an empty server admits only the coordinator who is named, until she has reviewed the people', async () => {
+  const { server, office, ilka, weekendId, linkPath, folder, invite, feed, link } = await travellingTeam();
+  const demoted = await newMember(office, 'Noor Haddad', { role: 'coordinator' });
+  const manager = await newMember(office, 'Mara Lind', { role: 'manager', representedUserIds: [ilka.id] });
+  const [leaver, erased] = [await newMember(office, 'Tom Okafor'), await newMember(office, 'Stig Berg')];
+  const others = [ilka, demoted, manager, leaver, erased];
+  await ilka.post('/me/deletion');
+  await backUp(server.services, folder);
+  const mailbox = await startMockMailbox();
+  onTestFinished(mailbox.stop);
+  const spare = await newServer(mailbox.env);
+  spare.passTime(29.5 * DAY_MS);
+  const mailed = async () => {
+    await spare.services.jobs.runDue();
+    return others.filter(({ email }) => mailbox.triesFor(email) > 0);
+  };
+  await expect(restoreOnto(spare, folder, { coordinators: [ilka.email] })).rejects.toThrow(demoted.email);
+  expect(await rowsOf(spare, 'teams')).toEqual([]);
+  const { admitted } = await restoreOnto(spare, folder, { coordinators: [office.email] });
+
+  for (const person of [office, ...others])
+    expect([await statusOf(at(spare, person)), await signIn(spare, person)]).toEqual([401, 401]);
+  await expect(at(spare, ilka).connect()).rejects.toThrow('Sign in');
+  const { nobody } = spare;
+  for (const [status, answer] of [
+    [401, nobody.send('POST', '/auth/login', { email: ilka.email, password: TEST_PASSWORD })],
+    [401, nobody.send('POST', '/auth/login', { email: freshEmail(), password: TEST_PASSWORD })],
+    [409, nobody.send('POST', '/auth/forgot-password', { email: ilka.email })],
+    [410, nobody.send('POST', '/auth/accept-invite', { token: invite.token, password: TEST_PASSWORD })],
+    ...[feed, link].map(({ url }) => [404, nobody.send('GET', new URL(url).pathname)]),
+  ]) {
+    expect((await answer).status).toBe(status);
+    expect((await answer).bytes.toString()).toContain('restored from a backup');
+  }
   expect(await rowsOf(spare, 'devices')).toEqual([]);
   expect(JSON.stringify(await rowsOf(spare, 'users'))).not.toContain('447700900123');
+  await expect(issueLinkByEmail(spare.services, ilka.email)).rejects.toThrow('reviewed the people');
 
-  const named = await acceptInvite(spare.url, (await issueLinkByEmail(spare.services, office.email)).token);
-  const back = await acceptInvite(spare.url, (await named.post(`/people/${ilka.id}/invite`)).token);
-  expect(await back.get(`/weekends/${weekendId}/itinerary`)).toHaveLength(1);
+  const named = await acceptInvite(spare.url, admitted.get(office.email).token);
+  expect((await named.get('/me')).team.awaitsReview.backedUpAt).toMatch('2027-07-01T08');
+  for (const path of [`/people/${ilka.id}/invite`, '/invites/mail', linkPath])
+    await expect(named.post(path)).rejects.toThrow('awaitingReview');
+  await newItem(named, weekendId, { assigneeIds: others.map(({ id }) => id) });
+  spare.passTime(HOUR_MS);
+  expect(await mailed()).toEqual([]);
+  await restoreOnto(spare, folder);
+  await expect(named.post('/invites/mail'), 'a second restore opens nothing').rejects.toThrow(
+    'awaitingReview',
+  );
+
+  const corrections = [
+    { userId: manager.id, representedUserIds: [demoted.id] },
+    { userId: demoted.id, role: 'crew' },
+    { userId: leaver.id, standing: 'left' },
+    { userId: erased.id, standing: 'erased' },
+    { userId: ilka.id, deletionWithdrawn: true },
+  ];
+  const review = (...more) => named.post('/people/review', { corrections: [...corrections, ...more] });
+  await expect(review({ userId: office.id, standing: 'left' })).rejects.toThrow('lastCoordinator');
+  expect(await review()).toHaveLength(3);
+  await expect(review()).rejects.toThrow('alreadyOpen');
+
+  expect(await mailed()).toEqual([ilka, demoted, manager]);
+  expect((await named.get('/me')).team).not.toHaveProperty('awaitsReview');
+  expect((await at(spare, leaver).send('GET', '/me')).body.code).toBe('accountDeactivated');
+  expect(JSON.stringify(await rowsOf(spare, 'users'))).not.toContain('Stig Berg');
+  expect([await statusOf(at(spare, ilka)), await signIn(spare, ilka)], 'it may have leaked').toEqual([
+    401, 401,
+  ]);
+  const tokenFor = ({ email }) => /(?:invite|reset)\/(\S+)/.exec(mailbox.mailsTo(email).at(-1).text)[1];
+  const back = (person) => acceptInvite(spare.url, tokenFor(person));
+  expect(await (await back(ilka)).get(`/weekends/${weekendId}/itinerary`)).toHaveLength(1);
+  expect((await (await back(manager)).get('/me')).represented).toMatchObject([{ id: demoted.id }]);
+  for (const { email } of [demoted, leaver]) await nobody.post('/auth/forgot-password', { email });
+  expect(await mailed()).not.toContain(leaver);
+  const reset = await nobody.post('/auth/reset-password', {
+    token: tokenFor(demoted),
+    password: TEST_PASSWORD,
+  });
+  expect(reset.user.role).toBe('crew');
+  expect(await nobody.get('/auth/offer')).not.toHaveProperty('notice');
+}, 120_000);
+
+test('each team has its own review, and the operator can name someone else for it', async () => {
+  const { server, office, ilka, folder } = await travellingTeam();
+  const neighbour = await newOffice(server);
+  await backUp(server.services, folder);
+  const spare = await newServer();
+  const { admitted } = await restoreOnto(spare, folder, { coordinators: [neighbour.email] });
+  const next = await acceptInvite(spare.url, admitted.get(neighbour.email).token);
+  await next.post('/people/review', { corrections: [] });
+  await newMember(next, 'Bram Okafor');
+  expect(await closedTeams(spare.services.db)).toHaveLength(1);
+
+  const first = await acceptInvite(spare.url, (await issueLinkByEmail(spare.services, office.email)).token);
+  const { token } = await appointCoordinator(spare.services, { email: ilka.email });
+  expect([await statusOf(first), await signIn(spare, office)]).toEqual([401, 401]);
+  const second = await acceptInvite(spare.url, token);
+  expect(await second.post('/people/review', { corrections: [] })).toMatchObject([{ userId: office.id }]);
+}, 120_000);
+
+test('a planned move keeps everyone signed in, but takes only a fresh backup and an empty server', async () => {
+  const { server, ilka, folder, feed, link } = await travellingTeam();
+  await backUp(server.services, folder);
+  const spare = await newServer();
+  spare.passTime(2 * DAY_MS);
+  await expect(restoreOnto(spare, folder, { moving: true })).rejects.toThrow('within the last day');
+  spare.passTime(-2 * DAY_MS);
+  await restoreOnto(spare, folder, { moving: true });
+  expect([await statusOf(at(spare, ilka)), await signIn(spare, ilka)]).toEqual([200, 200]);
+  expect([await opens(spare, feed), await opens(spare, link)]).toEqual([true, true]);
+  expect(await rowsOf(spare, 'devices')).toHaveLength(1);
+  await expect(restoreOnto(spare, folder, { moving: true })).rejects.toThrow('has a team');
 }, 120_000);
 
 test("in a folder that is open to all, the data and a backup are the owner's alone", async () => {

@@ -3,9 +3,10 @@ import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { z } from 'zod';
 import { forAccount, forAnyone } from '../access/routeRules';
 import { hashOfToken, mintToken } from '../access/tokens';
+import { ENDED_BY_RESTORE, wasEndedByRestore } from '../accounts/deadLinks';
 import { DONE, type Api } from '../platform/api';
 import { inTransaction, type Db } from '../platform/database';
-import { notFound } from '../platform/refusal';
+import { notFound, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { JsonText } from '../platform/tables';
 import type { FeedOwner } from './feed';
@@ -79,6 +80,8 @@ export function addCalendar(api: Api, services: Services): void {
     forAnyone({ summary: "A person's calendar feed", params: z.object({ token: z.string() }) }),
     async ({ params }, reply) => {
       const owner = await ownerOfFeed(db, params.token);
+      if (!owner && (await wasEndedByRestore(db, params.token)))
+        throw new Refusal(404, 'notFound', `${ENDED_BY_RESTORE} Make a new one in the app.`);
       if (!owner) throw notFound('calendar link');
       const { calendarOf } = await import('./feed');
       const calendar = await calendarOf(services, owner);

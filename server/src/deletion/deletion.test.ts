@@ -1,23 +1,37 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { DAY_MS } from '@crew-travel/contract/time/time';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { ApiClient } from '../../testing/apiClient';
 import { display, passesPdf, sendDrop } from '../../testing/bookings/drops';
+import { startMockMailbox } from '../../testing/mockMailbox';
 import { startPushMocks } from '../../testing/pushMocks';
 import { sendSheet } from '../../testing/sheets';
 import { newClaim, newDocument, newPaper, samplePdf, upload } from '../../testing/testFiles';
 import { startTestServer } from '../../testing/testServer';
-import { acceptInvite, editPlan, newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
+import {
+  acceptInvite,
+  editPlan,
+  newItem,
+  newMember,
+  newOffice,
+  newWeekend,
+  TEST_PASSWORD,
+} from '../../testing/testTeam';
+import { hashOfToken } from '../access/tokens';
+import { printOf } from '../imports/importer/merge';
 import { appointCoordinator } from '../people/appointCoordinator';
+import * as eraseAgain from '../platform/migrations/023-erase-again';
 
 vi.setConfig({ testTimeout: 120_000 });
 
-let server, mocks;
-beforeAll(async () => void (mocks = await startPushMocks()));
-afterAll(() => mocks.stop());
+let server, mocks, mailbox;
+beforeAll(async () => void ([mocks, mailbox] = await Promise.all([startPushMocks(), startMockMailbox()])));
+afterAll(() => Promise.all([mocks.stop(), mailbox.stop()]));
 beforeEach(async () => {
-  server = await startTestServer(mocks.env);
+  server = await startTestServer({ ...mocks.env, ...mailbox.env });
   server.setTime('2027-06-25T09:00:00Z');
 });
 afterEach(() => server.discard());
@@ -91,7 +105,11 @@ async function fullWeekend() {
   const van = await office.post(`${base}/vehicles`, { ...hire, driverIds: [leaver.id, other.id] });
   await office.patch(`${base}/vehicles/${van.id}`, { driverIds: [leaver.id] });
 
-  await office.post(`${base}/people/${leaver.id}/link`);
+  const rooming =
+    'Guest,Hotel,Check-in,Check-out,Confirmation\nQuilla Zembrov,Lodge,2027-06-29,2027-06-30,LISTQZ7';
+  applied(await sendSheet(office, `${base}/import/rooms?apply=true`, rooming));
+
+  const link = await office.post(`${base}/people/${leaver.id}/link`);
   const fileUrl = await upload(office, samplePdf('PASSQZ7'));
   await newDocument(office, id, leaver.id, { fileUrl, title: 'TITLEQZ7', clientId: 'pass' });
   const photoUrl = await upload(
@@ -115,19 +133,22 @@ async function fullWeekend() {
     about: 'ABOUTQZ7',
   });
 
-  const marks = 'PNR REF FIRST HOTEL DRAFT HIRE PASS TITLE SAID ABOUT'.split(' ').map((mark) => `${mark}QZ7`);
+  const marks = 'PNR REF LIST FIRST HOTEL DRAFT HIRE PASS TITLE SAID ABOUT'
+    .split(' ')
+    .map((mark) => `${mark}QZ7`);
   return {
     office,
     leaver,
     other,
     id,
     base,
-    traces: [...marks, 'ZEMBROV/QUILLA', photoUrl.split('/').at(-1)],
+    link,
+    traces: [...marks, ...['PNRQZ7', 'LISTQZ7'].map(printOf), 'ZEMBROV/QUILLA', photoUrl.split('/').at(-1)],
   };
 }
 
 test('an erasure leaves nothing of theirs in any table or file, and keeps what others need', async () => {
-  const { office, leaver, other, id, base, traces } = await fullWeekend();
+  const { office, leaver, other, id, base, link, traces } = await fullWeekend();
   const staffList = `Name,Email,Phone\nQuilla Zembrov,${leaver.email},+44 7700 900111`;
   expect((await sendSheet(office, '/people/import?apply=true', staffList)).status).toBe(200);
   await leaver.put('/me/shared-phone', { sharedPhone: '+44 7700 900222' });
@@ -143,6 +164,14 @@ test('an erasure leaves nothing of theirs in any table or file, and keeps what o
     receiptUrl: await upload(leaver, samplePdf('BILLQZ7')),
   });
   await office.post(`/expenses/${claim.id}/review`, { status: 'approved' });
+  const { token } = await server.nobody.post('/auth/login', { email: leaver.email, password: TEST_PASSWORD });
+  const browser = await mocks.newPhone(new ApiClient(server.url, token), 'web');
+  const feed = await leaver.post('/me/calendar');
+  await office.post('/paper-requests', { userId: leaver.id, type: 'visa', description: 'ASKEDQZ7' });
+  mailbox.refusals.set(leaver.email, 451);
+  const reset = await office.post(`/people/${leaver.id}/reset-link`);
+  const linkTokens = [link.url.split('/').at(-1), feed.url.split('/').at(-2)];
+  traces.push(browser.token, ...linkTokens.map(hashOfToken), 'ASKEDQZ7');
   traces.push('Zembrov', leaver.email, '7700 900111', '7700 900222', 'abcdef0123456789');
   traces.push('PAPERQZ7', 'UNSENTQZ7', 'OPENQZ7', 'NOTEQZ7', 'BILLQZ7');
   expect(await found(traces)).toEqual(traces);
@@ -156,6 +185,10 @@ test('an erasure leaves nothing of theirs in any table or file, and keeps what o
   ]);
   await office.post(`/deletions/${leaver.id}`);
 
+  const [mails, tries] = [mailbox.mailsTo(leaver.email), mailbox.triesFor(leaver.email)];
+  expect(tries, 'a mail was waiting to go').toBeGreaterThan(mails.length);
+  mailbox.refusals.clear();
+  server.passTime(DAY_MS);
   expect.soft(await found([...traces, 'Quillie'])).toEqual([]);
   expect
     .soft(await tablesNaming(leaver.id))
@@ -167,13 +200,35 @@ test('an erasure leaves nothing of theirs in any table or file, and keeps what o
       'revisions',
       'sentRoomingLists',
       'sessions',
-      'sheetImports',
       'users',
     ]);
+  expect(mailbox.triesFor(leaver.email)).toBe(tries);
+  await expect(server.nobody.post('/auth/link', { kind: 'reset', token: reset.token })).rejects.toThrow(
+    '410',
+  );
   expect(await linesOf(office, 'leaversOnFile')).toEqual([]);
   expect((await leaver.send('GET', '/me')).body.code).toBe('accountDeactivated');
   expect(await office.get('/expenses')).toMatchObject([{ amount: '18.40', status: 'approved', note: '' }]);
   expect(await other.get(`${base}/room`)).toMatchObject([{ roommates: [], confirmation: 'TWINQZ7' }]);
+});
+
+test('the upgrade finishes an erasure that 0.2.0 made', async () => {
+  const { db } = server.services;
+  const office = await newOffice(server);
+  const [{ id: userId }, { id }] = [await newMember(office, 'Quilla Zembrov'), await newWeekend(office)];
+  const rooming =
+    'Guest,Hotel,Check-in,Check-out,Confirmation\nQuilla Zembrov,Inn,2027-07-01,2027-07-03,LISTQZ7';
+  await sendSheet(office, `/weekends/${id}/import/rooms?apply=true`, rooming);
+  await editPlan(office, id, (plan) => planWithoutPeople(plan, [userId]));
+  await office.post(`/people/${userId}/deactivate`);
+  await db.updateTable('users').set({ erasedAt: '2027-06-01T09:00:00Z' }).where('id', '=', userId).execute();
+  for (const table of ['revisions', 'travellers'])
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+  const traces = ['LISTQZ7', printOf('LISTQZ7')];
+  expect(await found(traces)).toEqual(traces);
+
+  await eraseAgain.up(db);
+  expect(await found(traces)).toEqual([]);
 });
 
 test('a deleted weekend leaves only its cancellations, and those go after it is over', async () => {

@@ -5,6 +5,7 @@ import { planWithoutPeople } from '@crew-travel/contract/plan/planEdits';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { peopleNamedIn, withoutPrivateRowsOf } from '@crew-travel/contract/plan/planRecords';
 import { anyTeamWeekend } from '../access/scope';
+import { forgetInImports } from '../imports/forgetInImports';
 import { recordSent, sentLists } from '../imports/rooming/sentLists';
 import { changePlan } from '../plan/changePlan';
 import { loadPlan } from '../plan/planStore';
@@ -114,6 +115,7 @@ async function eraseFromWeekend(services: Services, trx: Trx, user: User, weeken
         .execute();
   }
 
+  await forgetInImports(trx, weekendId, user.id, [...references].map(String));
   if (references.size === 0) return;
   for (const [hotelId, list] of await sentLists(trx, weekendId))
     await recordSent(trx, weekendId, hotelId, { ...list, rooms: list.rooms.map(erased) });
@@ -125,12 +127,19 @@ async function eraseFromWeekend(services: Services, trx: Trx, user: User, weeken
 /** The history and drafts keep the person's id, which now reads "Former member", but no seat or reference. */
 export async function eraseFromPlans(services: Services, trx: Trx, user: User): Promise<void> {
   await trx.deleteFrom('draftSteps').where('authorId', '=', user.id).execute();
-  const drafted = trx
-    .selectFrom('draftSteps')
-    .select('weekendId')
-    .where('weekendId', 'in', trx.selectFrom('weekends').select('id').where('teamId', '=', user.teamId))
-    .where('operations', 'like', `%"${user.id}"%`);
+  const ofTeam = trx.selectFrom('weekends').select('id').where('teamId', '=', user.teamId);
+  const naming = (table: Step['table'] | 'sheetImports', column: 'operations' | 'memory') =>
+    trx
+      .selectFrom(table)
+      .select('weekendId')
+      .where('weekendId', 'in', ofTeam)
+      .where(column, 'like', `%${user.id}%`);
+  const named = [
+    naming('changeSets', 'operations'),
+    naming('draftSteps', 'operations'),
+    naming('sheetImports', 'memory'),
+  ];
   const travelled = trx.selectFrom('travellers').select('weekendId').where('userId', '=', user.id);
-  for (const { weekendId } of await travelled.union(drafted).execute())
+  for (const { weekendId } of await travelled.union(named).execute())
     await eraseFromWeekend(services, trx, user, weekendId);
 }

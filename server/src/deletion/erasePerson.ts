@@ -5,7 +5,7 @@ import { eraseExpenses } from '../expenses/expenseRows';
 import { eraseFiles } from '../files/attachments';
 import { forgetPerson } from '../imports/importer/habits';
 import { erasePapers } from '../papers/paperStore';
-import { deactivatePerson } from '../people/peopleEdits';
+import { changingPeople, deactivatePerson } from '../people/peopleEdits';
 import { stampNames } from '../people/stampNames';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -32,7 +32,7 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
       phone: '',
       groups: '[]',
       passwordHash: null,
-      erasedAt: services.clock.instant(),
+      erasedAt: user.erasedAt ?? services.clock.instant(),
     })
     .where('id', '=', id)
     .execute();
@@ -49,4 +49,10 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
   for (const table of READERS_TABLES) await trx.deleteFrom(table).where('readerId', '=', id).execute();
   for (const topic of ['papers', 'expenses'] as const) hintOffice(services, trx, user.teamId, { topic });
   afterCommit(trx, () => emptyWriteAheadLog(services));
+}
+
+/** Releases before 0.3.0 erased less, so the upgrade queues this for each person whom they erased. */
+export async function eraseAgain(services: Services, userId: string): Promise<void> {
+  const user = await services.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (user?.erasedAt) await changingPeople(services, user.teamId, (trx) => erasePerson(services, trx, user));
 }

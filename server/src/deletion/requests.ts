@@ -144,9 +144,12 @@ export function eraseNow(services: Services, viewer: Viewer, userId: string): Pr
   });
 }
 
-/** The promise holds for a team's last coordinator too. */
+/** The promise holds for a team's last coordinator too. A restored request may have been withdrawn, so it waits for the review. */
 export async function eraseThoseDue(services: Services): Promise<void> {
-  const due = (db: Db) => waiting(db).where('deletionRequestedAt', '<=', services.clock.instant(-WAIT_MS));
+  const due = (db: Db) =>
+    waiting(db)
+      .where('deletionRequestedAt', '<=', services.clock.instant(-WAIT_MS))
+      .where('teamId', 'not in', db.selectFrom('peopleReviews').select('teamId'));
   for (const { id, teamId } of await due(services.db).execute()) {
     await changingPeople(services, teamId, async (trx) => {
       const user = await due(trx).where('id', '=', id).executeTakeFirst();

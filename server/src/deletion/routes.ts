@@ -7,6 +7,7 @@ import { forAccount, forOffice } from '../access/routeRules';
 import { identityOf } from '../accounts/sessions';
 import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { eraseAgain } from './erasePerson';
 import {
   eraseNow,
   eraseThoseDue,
@@ -20,6 +21,7 @@ import {
 
 export function addDeletion(api: Api, services: Services): void {
   services.jobs.every('eraseThoseDue', HOUR_MS, () => eraseThoseDue(services));
+  services.jobs.handle<string>('eraseAgain', (userId) => eraseAgain(services, userId));
   services.jobs.handle<DeletionRequest>(LAST_CALL_JOB, (request) => giveLastCall(services, request));
 
   api.post(

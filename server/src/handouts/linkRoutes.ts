@@ -5,6 +5,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { forAnyone, forOffice } from '../access/routeRules';
 import { requireTeammate, teamWeekend } from '../access/scope';
+import { ENDED_BY_RESTORE, wasEndedByRestore } from '../accounts/deadLinks';
 import { localOnlyWarning } from '../accounts/links';
 import { recordReceipt } from '../plan/receipts';
 import { DONE, type Api } from '../platform/api';
@@ -91,7 +92,10 @@ export function addLinkPage(api: Api, services: Services): void {
     answer: (link: OpenedLink, basis: Basis) => Promise<FastifyReply>,
   ): Promise<FastifyReply> {
     const link = await openLink(services.db, token);
-    if (!link) return sendPage(reply.code(404), endedLinkPage());
+    if (!link) {
+      const cause = (await wasEndedByRestore(services.db, token)) ? ENDED_BY_RESTORE : undefined;
+      return sendPage(reply.code(404), endedLinkPage(cause));
+    }
     const basis = await basisOf(services, link.reader.teamId, link.weekendId);
     const isOver = isLinkOver(basis, link.reader.personId);
     return isOver ? sendPage(reply.code(410), endedLinkPage()) : answer(link, basis);

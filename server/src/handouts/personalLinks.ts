@@ -3,6 +3,7 @@ import { addDays, DAY_MS, nearestInstant, toInstant } from '@crew-travel/contrac
 import { requireTeammate, teamWeekend } from '../access/scope';
 import { hashOfToken, mintToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
+import { requireAdmitted } from '../accounts/afterRestore';
 import { inTransaction, type Db, type Trx } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -93,6 +94,7 @@ export function replaceLink(
   return inTransaction(services.db, async (trx) => {
     const { displayName, deactivatedAt } = await revokeIn(services, trx, office, owner);
     if (deactivatedAt) throw new Refusal(409, 'cannotLink', `${displayName} has left the team.`);
+    await requireAdmitted(trx, [owner.userId]);
     const { token, hash: tokenHash } = mintToken();
     const madeAt = services.clock.instant();
     await trx

@@ -1,5 +1,6 @@
 import type { IssuedLink } from '@crew-travel/contract/people/people';
 import { issueLink } from '../accounts/links';
+import { nameReviewer } from '../accounts/nameReviewer';
 import type { Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -33,8 +34,10 @@ export async function appointCoordinator(
   const account = (db: Db) => db.selectFrom('users').selectAll().where('email', '=', email);
   const teamId = await teamIdOf(services.db, team, (await account(services.db).executeTakeFirst())?.teamId);
   return changingPeople(services, teamId, async (trx) => {
-    const invite = (userId: string): Promise<IssuedLink> =>
-      issueLink(services, trx, { kind: 'invite', userId, mail: false });
+    const invite = async (userId: string): Promise<IssuedLink> => {
+      await nameReviewer(services, trx, { id: userId, teamId });
+      return issueLink(services, trx, { kind: 'invite', userId, mail: false });
+    };
     const user = await account(trx).where('teamId', '=', teamId).executeTakeFirst();
     if (!user) {
       if (!displayName)

@@ -21,6 +21,8 @@ import * as undoLinks from './migrations/018-undo-links';
 import * as officeQuestions from './migrations/019-office-questions';
 import * as uploadOwners from './migrations/020-upload-owners';
 import * as rateLimitCounts from './migrations/021-rate-limit-counts';
+import * as restoreReviews from './migrations/022-restore-reviews';
+import * as eraseAgain from './migrations/023-erase-again';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -45,6 +47,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '019-office-questions': officeQuestions,
   '020-upload-owners': uploadOwners,
   '021-rate-limit-counts': rateLimitCounts,
+  '022-restore-reviews': restoreReviews,
+  '023-erase-again': eraseAgain,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -42,7 +42,9 @@ export async function expectBackupToRestore(env: Environment): Promise<void> {
   const admit = async (coordinator: Member): Promise<Member> => {
     expect((await at(spare, coordinator).send('GET', '/me')).status).toBe(401);
     const { stdout } = await runCli(elsewhere, ['password', 'reset', '--email', coordinator.email]);
-    return acceptInvite(spare.url, stdout.trim().split('/').at(-1)!);
+    const reviewer = await acceptInvite(spare.url, stdout.trim().split('/').at(-1)!);
+    await reviewer.post('/people/review', { corrections: [] });
+    return reviewer;
   };
   expect(await viewOf(spare.url, (await admit(office)).token)).toEqual(before);
   const admitted = await admit(neighbour);

@@ -69,15 +69,14 @@ export function linkPage({ edition, name, inParty, days, cars, news, next }: Lin
   );
 }
 
-export function endedLinkPage(): string {
+export function endedLinkPage(
+  cause = 'The trip is over, or the link was replaced, revoked or cut short.',
+): string {
   const title = 'This link has ended';
   return documentOf(
     title,
     'link',
     html`<h1>${accented(title)}</h1>
-      <p class="quiet">
-        The trip is over, or the link was replaced, revoked or cut short. Ask your travel office for a new
-        one.
-      </p>`,
+      <p class="quiet">${cause} Ask your travel office for a new one.</p>`,
   );
 }
