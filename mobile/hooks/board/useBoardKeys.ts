@@ -1,7 +1,6 @@
-import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { NO_FILTER } from '@/lib/board/boardRows';
 import { useHotkeys } from '@/hooks/ui/useHotkeys';
-import type { BoardActions, BoardState } from './useBoardState';
+import type { Board } from './useBoard';
 
 export const KEY_GUIDE = [
   ['N', 'New item'],
@@ -21,19 +20,10 @@ export const KEY_GUIDE = [
   ['Ctrl Enter', 'Save, in the editor'],
 ] as const;
 
-interface Parts {
-  state: BoardState;
-  actions: BoardActions;
-  shown: PlanItem[];
-  selected: PlanItem[];
-  addItem: () => void;
-  focusSearch: () => void;
-  remove: (items: PlanItem[]) => void;
-}
-
 /** Each key acts on the selection, or else on the item under the cursor. */
-export function useBoardKeys({ state, actions, shown, selected, addItem, focusSearch, remove }: Parts): void {
-  const index = shown.findIndex(({ id }) => id === state.cursorId);
+export function useBoardKeys(board: Board, focusSearch: () => void): void {
+  const { view, cursorId, actions, shown, selected, addItem, selectAll, remove } = board;
+  const index = shown.findIndex(({ id }) => id === cursorId);
   const current = shown[index];
   const targets = selected.length > 0 ? selected : current ? [current] : [];
   const step = (by: number) => () =>
@@ -46,20 +36,16 @@ export function useBoardKeys({ state, actions, shown, selected, addItem, focusSe
     '/': focusSearch,
     '?': () => actions.open({ kind: 'keys' }),
     v: () => actions.open({ kind: 'viewAs' }),
-    g: () => actions.show(state.view === 'days' ? 'people' : 'days'),
+    g: () => actions.show(view === 'days' ? 'people' : 'days'),
     Escape: () => (selected.length > 0 ? actions.endSelection() : actions.filterBy(NO_FILTER)),
-    ...(state.view === 'days' && {
+    ...(view === 'days' && {
       ArrowDown: step(1),
       j: step(1),
       ArrowUp: step(-1),
       k: step(-1),
       Enter: () => current && actions.edit(current),
       x: () => current && actions.select([current.id], !selected.includes(current)),
-      'mod+a': () =>
-        actions.select(
-          shown.map(({ id }) => id),
-          true,
-        ),
+      'mod+a': selectAll,
       a: openFor('addPeople'),
       m: openFor('move'),
       r: openFor('repeat'),

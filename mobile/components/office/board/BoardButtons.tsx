@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, IconButton } from '@/components/core';
 import { useStartDraft } from '@/hooks/api/usePlan';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import type { OfficeView } from '@/lib/office/officeView';
 
-interface Props {
-  office: OfficeView;
-  actions: BoardActions;
-  onAddItem: () => void;
-}
-
-export function BoardButtons({ office, actions, onAddItem }: Props): ReactElement {
+export function BoardButtons({ board }: { board: Board }): ReactElement {
+  const { office, actions, addItem } = board;
   const wide = useIsWide();
   const startDraft = useStartDraft(office.plan.weekend.id);
   return wide ? (
@@ -32,12 +26,12 @@ export function BoardButtons({ office, actions, onAddItem }: Props): ReactElemen
       {!office.drafting && (
         <ActionButton compact kind="secondary" icon="layers" label="Start a draft" onPress={startDraft} />
       )}
-      <ActionButton compact icon="add" label="Add item" onPress={onAddItem} />
+      <ActionButton compact icon="add" label="Add item" onPress={addItem} />
     </Cluster>
   ) : (
     <>
       <IconButton icon="ellipsis-horizontal" label="Tools" onPress={() => actions.open({ kind: 'tools' })} />
-      <IconButton kind="ink" icon="add" label="Add item" onPress={onAddItem} />
+      <IconButton kind="ink" icon="add" label="Add item" onPress={addItem} />
     </>
   );
 }

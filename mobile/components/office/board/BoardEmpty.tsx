@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, EmptyState } from '@/components/core';
-import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
 
-interface Props {
-  weekendId: string;
-  state: BoardState;
-  actions: BoardActions;
-  onAddItem: () => void;
-}
-
-export function BoardEmpty({ weekendId, state, actions, onAddItem }: Props): ReactElement {
+export function BoardEmpty({ board }: { board: Board }): ReactElement {
+  const { office, view, filter, actions, addItem } = board;
   const navigation = useNavigation();
-  if (filterCount(state.filter) > 0) {
+  const weekendId = office.plan.weekend.id;
+  if (filterCount(filter) > 0) {
     return (
       <EmptyState
         icon="search"
@@ -22,7 +17,7 @@ export function BoardEmpty({ weekendId, state, actions, onAddItem }: Props): Rea
       />
     );
   }
-  if (state.view === 'people') {
+  if (view === 'people') {
     return (
       <EmptyState
         icon="people"
@@ -37,7 +32,7 @@ export function BoardEmpty({ weekendId, state, actions, onAddItem }: Props): Rea
       icon="calendar-clear"
       title="Nothing planned yet"
       message="Start with a flight, a transfer or a call time, or bring in the sheet you already have."
-      action={{ label: 'Add the first item', onPress: onAddItem }}
+      action={{ label: 'Add the first item', onPress: addItem }}
     >
       <ActionButton
         compact

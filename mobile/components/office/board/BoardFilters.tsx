@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActionButton, Cluster, FieldShell, SearchField, Drawer } from '@/components/core';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
-import type { OfficeView } from '@/lib/office/officeView';
+import type { Board } from '@/hooks/board/useBoard';
 import { DayChoice } from './DayChoice';
 import { FilterChips } from './FilterChips';
 
-interface Props {
-  office: OfficeView;
-  state: BoardState;
-  actions: BoardActions;
-}
-
-export function BoardFilters({ office, state: { view, filter }, actions }: Props): ReactElement {
-  const close = (): void => actions.open(null);
+export function BoardFilters({ board }: { board: Board }): ReactElement {
+  const { office, filter, actions, close } = board;
   return (
     <Drawer
       open
@@ -35,10 +28,10 @@ export function BoardFilters({ office, state: { view, filter }, actions }: Props
         value={filter.personIds}
         onChange={(personIds) => actions.filterBy({ personIds })}
       />
-      <DayChoice plan={office.plan} day={filter.day} onChange={(day) => actions.filterBy({ day })} />
+      <DayChoice board={board} />
       <FieldShell label="Only">
         <Cluster>
-          <FilterChips view={view} filter={filter} actions={actions} />
+          <FilterChips board={board} />
         </Cluster>
       </FieldShell>
     </Drawer>

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { Drawer } from '@/components/core';
 import { ItemEditor } from '@/components/office/itemEditor/ItemEditor';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
-import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
-import type { BulkEdits } from '@/hooks/board/useBulkEdits';
+import type { Board } from '@/hooks/board/useBoard';
 import { useViewAs } from '@/hooks/board/useViewAs';
-import { addingPeople, itemsInWords, moving, removingPeople, repeating } from '@/lib/board/bulkEdits';
-import type { OfficeView } from '@/lib/office/officeView';
+import { addingPeople, itemsInWords, removingPeople } from '@/lib/board/bulkEdits';
 import { BoardFilters } from './BoardFilters';
 import { DayChoice } from './DayChoice';
 import { ItemTools } from './ItemTools';
@@ -17,22 +15,13 @@ import { PersonDrawer } from './PersonDrawer';
 import { RepeatDrawer } from './RepeatDrawer';
 import { ToolsDrawer } from './ToolsDrawer';
 
-interface Props {
-  office: OfficeView;
-  state: BoardState;
-  actions: BoardActions;
-  bulk: BulkEdits;
-}
-
 /** Draws whichever drawer is open over the board. */
-export function BoardPanels({ office, state, actions, bulk }: Props): ReactElement | null {
+export function BoardPanels({ board }: { board: Board }): ReactElement | null {
+  const { office, panel, filter, actions, apply, busy, close: onClose } = board;
   const viewAs = useViewAs(office);
-  const { panel } = state;
   if (!panel) return null;
 
   const { plan, people, partyIds } = office;
-  const { apply, busy } = bulk;
-  const onClose = (): void => actions.open(null);
 
   const picker = { people, partyIds, items: plan.items, busy, onClose };
   const leaveToView = (personId: string, withDraft: boolean): void => {
@@ -47,16 +36,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
         <ItemEditor
           key={id}
           {...{ id, initial, original, office, onClose }}
-          tools={
-            original &&
-            ((mayLeave) => (
-              <ItemTools
-                item={original}
-                {...{ office, actions, mayLeave }}
-                onDelete={() => bulk.remove([original])}
-              />
-            ))
-          }
+          tools={original && ((mayLeave) => <ItemTools item={original} board={board} mayLeave={mayLeave} />)}
         />
       );
     }
@@ -83,25 +63,9 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
       );
     }
     case 'move':
-      return (
-        <MoveDrawer
-          office={office}
-          items={panel.items}
-          busy={busy}
-          onClose={onClose}
-          onMove={(minutes) => apply(() => moving(panel.items, minutes))}
-        />
-      );
+      return <MoveDrawer board={board} items={panel.items} />;
     case 'repeat':
-      return (
-        <RepeatDrawer
-          plan={plan}
-          items={panel.items}
-          busy={busy}
-          onClose={onClose}
-          onRepeat={(days, idFor) => apply(() => repeating(panel.items, days, plan.items, idFor))}
-        />
-      );
+      return <RepeatDrawer board={board} items={panel.items} />;
     case 'party':
       return (
         <PeoplePicker
@@ -122,7 +86,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
       return (
         <PersonDrawer
           personId={panel.personId}
-          {...{ office, actions, bulk }}
+          board={board}
           onViewAs={(withDraft) => leaveToView(panel.personId, withDraft)}
         />
       );
@@ -143,7 +107,7 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
         <PeoplePicker
           {...picker}
           title="Show only"
-          selectedIds={state.filter.personIds}
+          selectedIds={filter.personIds}
           onDone={(personIds) => {
             actions.filterBy({ personIds });
             onClose();
@@ -153,20 +117,13 @@ export function BoardPanels({ office, state, actions, bulk }: Props): ReactEleme
     case 'filterDay':
       return (
         <Drawer open small title="Show one day" onClose={onClose}>
-          <DayChoice
-            plan={plan}
-            day={state.filter.day}
-            onChange={(day) => {
-              actions.filterBy({ day });
-              onClose();
-            }}
-          />
+          <DayChoice board={board} onChosen={onClose} />
         </Drawer>
       );
     case 'filters':
-      return <BoardFilters {...{ office, state, actions }} />;
+      return <BoardFilters board={board} />;
     case 'tools':
-      return <ToolsDrawer office={office} actions={actions} />;
+      return <ToolsDrawer board={board} />;
     case 'keys':
       return <KeyGuide onClose={onClose} />;
   }

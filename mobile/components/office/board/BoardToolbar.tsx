@@ -1,11 +1,11 @@
 import { counted } from '@crew-travel/contract/text/counts';
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip, Cluster, IconButton, SearchField, Segmented } from '@/components/core';
-import type { BoardActions, BoardState } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
+import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
-import type { OfficeView } from '@/lib/office/officeView';
+import { filterCount, itemsShown, NO_FILTER } from '@/lib/board/boardRows';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { space } from '@/theme';
 import { FilterChips } from './FilterChips';
@@ -16,25 +16,19 @@ const VIEWS = [
   { value: 'people', label: 'By person' },
 ] as const;
 
-interface Props {
-  office: OfficeView;
-  state: BoardState;
-  actions: BoardActions;
-  searchRef: Ref<TextInput>;
-  onSearchDone: () => void;
-}
-
-export function BoardToolbar({
-  office,
-  state: { view, filter, selection },
-  actions,
-  searchRef,
-  onSearchDone,
-}: Props): ReactElement {
+export function BoardToolbar({ board }: { board: Board }): ReactElement {
+  const { office, view, filter, selection, actions } = board;
   const wide = useIsWide();
+  const searchRef = useRef<TextInput>(null);
+  useBoardKeys(board, () => searchRef.current?.focus());
   const filters = filterCount(filter);
   const people = peopleDescriber(office.people)(filter.personIds);
   const day = filter.day ? dateText(filter.day) : '';
+  const leaveSearch = (): void => {
+    // The field's own blur comes a moment later, too late for a quick shortcut.
+    searchRef.current?.blur();
+    actions.moveCursor(itemsShown(office.plan.items, office.people, filter)[0]?.id ?? null);
+  };
   const views = (
     <Segmented
       label="View"
@@ -62,7 +56,7 @@ export function BoardToolbar({
           value={filter.search}
           style={styles.search}
           onChangeText={(search) => actions.filterBy({ search })}
-          onSubmitEditing={onSearchDone}
+          onSubmitEditing={leaveSearch}
         />
         <View style={styles.people}>
           <Chip
@@ -82,7 +76,7 @@ export function BoardToolbar({
           selected={day !== ''}
           onPress={() => actions.open({ kind: 'filterDay' })}
         />
-        <FilterChips view={view} filter={filter} actions={actions} />
+        <FilterChips board={board} />
         {clear}
       </Cluster>
     );

@@ -1,25 +1,17 @@
-import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/core';
+import type { Board } from '@/hooks/board/useBoard';
 import { daysOf } from '@/lib/board/boardDays';
 import { dateText } from '@/lib/time/formats';
 
 const EVERY_DAY = { value: '', label: 'All days' };
 
-interface Props {
-  plan: Plan;
-  day: string | null;
-  onChange: (day: string | null) => void;
-}
-
-export function DayChoice({ plan, day, onChange }: Props): ReactElement {
-  const options = [EVERY_DAY, ...daysOf(plan).map((value) => ({ value, label: dateText(value) }))];
-  return (
-    <ChoiceField
-      label="Day"
-      options={options}
-      value={day ?? ''}
-      onChange={(value) => onChange(value || null)}
-    />
-  );
+export function DayChoice({ board, onChosen }: { board: Board; onChosen?: () => void }): ReactElement {
+  const { office, filter, actions } = board;
+  const options = [EVERY_DAY, ...daysOf(office.plan).map((value) => ({ value, label: dateText(value) }))];
+  const choose = (day: string): void => {
+    actions.filterBy({ day: day || null });
+    onChosen?.();
+  };
+  return <ChoiceField label="Day" options={options} value={filter.day ?? ''} onChange={choose} />;
 }

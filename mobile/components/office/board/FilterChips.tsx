@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/core';
 import { TYPE_CHOICES } from '@/components/office/fields/typeChoices';
-import type { BoardActions, BoardView } from '@/hooks/board/useBoardState';
-import type { BoardFilter } from '@/lib/board/boardRows';
+import type { Board } from '@/hooks/board/useBoard';
 
-interface Props {
-  view: BoardView;
-  filter: BoardFilter;
-  actions: BoardActions;
-}
-
-export function FilterChips({ view, filter: { types, gapsOnly }, actions }: Props): ReactElement {
+export function FilterChips({ board }: { board: Board }): ReactElement {
+  const { view, filter, actions } = board;
+  const { types, gapsOnly } = filter;
   return (
     <>
       {TYPE_CHOICES.map(({ value, label }) => (

@@ -3,20 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Chip, type IconName } from '@/components/core';
 import { ChipStrip } from '@/components/office/tables/ChipStrip';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import type { OfficeView } from '@/lib/office/officeView';
 
 interface Props {
   item: PlanItem;
-  office: OfficeView;
-  actions: BoardActions;
+  board: Board;
   mayLeave: () => Promise<boolean>;
-  onDelete: () => void;
 }
 
 /** What else the editor offers for an item that is already in the plan. */
-export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props): ReactElement {
+export function ItemTools({
+  item,
+  board: { office, actions, remove, close },
+  mayLeave,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const wide = useIsWide();
   const iconFor = (icon: IconName): IconName | undefined => (wide ? icon : undefined);
@@ -24,7 +25,7 @@ export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props):
   const isLiveFlight = office.live.items.some(({ id, type }) => id === item.id && type === 'flight');
   const open = (screen: 'OfficeFlightStatus' | 'OfficeRebook') =>
     leaveFor(() => {
-      actions.open(null);
+      close();
       navigation.navigate(screen, { weekendId: office.plan.weekend.id, itemId: item.id });
     });
   return (
@@ -41,7 +42,7 @@ export function ItemTools({ item, office, actions, mayLeave, onDelete }: Props):
         label="Repeat"
         onPress={leaveFor(() => actions.open({ kind: 'repeat', items: [item] }))}
       />
-      <Chip icon={iconFor('trash')} label="Delete" onPress={onDelete} />
+      <Chip icon={iconFor('trash')} label="Delete" onPress={() => remove([item])} />
     </ChipStrip>
   );
 }

@@ -5,11 +5,11 @@ import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, Notice, Segmented, Drawer, TextField } from '@/components/core';
 import { MovesNotice } from '@/components/office/fields/MovesNotice';
+import type { Board } from '@/hooks/board/useBoard';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { itemsInWords, moving } from '@/lib/board/bulkEdits';
 import { applyLinked } from '@/lib/office/linkedPlan';
-import type { OfficeView } from '@/lib/office/officeView';
 import { instantText } from '@/lib/time/formats';
 
 const USUAL_MINUTES = ['5', '10', '15', '30', '60'];
@@ -19,15 +19,8 @@ const DIRECTIONS = [
   { value: 'later', label: 'Later' },
 ] as const;
 
-interface Props {
-  office: OfficeView;
-  items: PlanItem[];
-  busy: boolean;
-  onMove: (minutes: number) => void;
-  onClose: () => void;
-}
-
-export function MoveDrawer({ office, items, busy, onMove, onClose }: Props): ReactElement {
+export function MoveDrawer({ board, items }: { board: Board; items: PlanItem[] }): ReactElement {
+  const { office, apply, busy, close } = board;
   const wide = useIsWide();
   const form = useCheckedForm({ direction: 'later' as 'earlier' | 'later', typed: '' });
   const { direction, typed } = form.values;
@@ -37,7 +30,7 @@ export function MoveDrawer({ office, items, busy, onMove, onClose }: Props): Rea
     if (minutes === 0) throw new FieldError('typed', `Enter whole minutes, from 1 to ${MOST_MINUTES}.`);
     return minutes;
   };
-  const move = (): Promise<boolean> => form.submit(read, onMove);
+  const move = (): Promise<boolean> => form.submit(read, (by) => apply(() => moving(items, by)));
   const [first] = items;
   const { edited, plan } = applyLinked(office, moving(items, minutes).operations);
 
@@ -51,7 +44,7 @@ export function MoveDrawer({ office, items, busy, onMove, onClose }: Props): Rea
       open
       small
       title={`Move ${itemsInWords(items)}`}
-      onClose={onClose}
+      onClose={close}
       footer={<ActionButton label="Move" busy={busy} onPress={move} />}
     >
       <Segmented label="Direction" options={DIRECTIONS} {...form.choice('direction')} />

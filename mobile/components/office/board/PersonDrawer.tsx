@@ -5,22 +5,19 @@ import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, EmptyState, ListRow, RowGroup, Drawer } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { SendPlanDrawer } from '@/components/office/handouts/SendPlanDrawer';
-import type { BoardActions } from '@/hooks/board/useBoardState';
-import type { BulkEdits } from '@/hooks/board/useBulkEdits';
+import type { Board } from '@/hooks/board/useBoard';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import type { OfficeView } from '@/lib/office/officeView';
 import { dateText, instantText } from '@/lib/time/formats';
 
 interface Props {
   personId: string;
-  office: OfficeView;
-  actions: BoardActions;
-  bulk: BulkEdits;
+  board: Board;
   onViewAs: (withDraft: boolean) => void;
 }
 
 /** All that one person has in the weekend. */
-export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Props): ReactElement {
+export function PersonDrawer({ personId, board, onViewAs }: Props): ReactElement {
+  const { office, actions, apply, busy, close } = board;
   const { plan, draft } = office;
   const [sending, setSending] = useState(false);
   const name = office.nameOf(personId);
@@ -37,20 +34,15 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
       destructive: true,
     });
     if (!sure) return;
-    await bulk.apply(() => ({
+    await apply(() => ({
       summary: 'Took 1 person off the weekend',
       operations: operationsBetween(plan, planWithoutPeople(plan, [personId])),
     }));
   };
 
-  if (sending) return <SendPlanDrawer office={office} userId={personId} onClose={() => actions.open(null)} />;
+  if (sending) return <SendPlanDrawer office={office} userId={personId} onClose={close} />;
   return (
-    <Drawer
-      open
-      label={office.peopleById.get(personId)?.groups.join(', ')}
-      title={name}
-      onClose={() => actions.open(null)}
-    >
+    <Drawer open label={office.peopleById.get(personId)?.groups.join(', ')} title={name} onClose={close}>
       <Cluster>
         <Chip
           icon="add"
@@ -86,7 +78,7 @@ export function PersonDrawer({ personId, office, actions, bulk, onViewAs }: Prop
           ))}
         </RowGroup>
       )}
-      <ActionButton kind="danger" label="Take off this weekend" busy={bulk.busy} onPress={takeOff} />
+      <ActionButton kind="danger" label="Take off this weekend" busy={busy} onPress={takeOff} />
     </Drawer>
   );
 }

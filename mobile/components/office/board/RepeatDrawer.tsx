@@ -1,39 +1,33 @@
-import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Chip, Cluster, FieldShell, Drawer } from '@/components/core';
+import type { Board } from '@/hooks/board/useBoard';
 import { useStableIds } from '@/hooks/useStableIds';
 import { dayOf, daysOf } from '@/lib/board/boardDays';
-import { itemsInWords } from '@/lib/board/bulkEdits';
+import { itemsInWords, repeating } from '@/lib/board/bulkEdits';
 import { dateText } from '@/lib/time/formats';
 
 /** Teams arrive before a weekend's first day and leave after its last. */
 const DAYS_AROUND = 2;
 
-interface Props {
-  plan: Plan;
-  items: PlanItem[];
-  busy: boolean;
-  onRepeat: (days: string[], idFor: (copy: string) => string) => void;
-  onClose: () => void;
-}
-
-export function RepeatDrawer({ plan, items, busy, onRepeat, onClose }: Props): ReactElement {
+export function RepeatDrawer({ board, items }: { board: Board; items: PlanItem[] }): ReactElement {
+  const { office, apply, busy, close } = board;
   const [chosen, setChosen] = useState<string[]>([]);
   const idFor = useStableIds();
-  const days = daysOf(plan, DAYS_AROUND).filter((day) => items.some((item) => dayOf(item) !== day));
+  const days = daysOf(office.plan, DAYS_AROUND).filter((day) => items.some((item) => dayOf(item) !== day));
   return (
     <Drawer
       open
       small
       title={`Repeat ${itemsInWords(items)}`}
-      onClose={onClose}
+      onClose={close}
       footer={
         <ActionButton
           label={chosen.length ? `Repeat on ${counted(chosen.length, 'day')}` : 'Choose the days'}
           disabled={chosen.length === 0}
           busy={busy}
-          onPress={() => onRepeat(chosen, idFor)}
+          onPress={() => apply(() => repeating(items, chosen, office.plan.items, idFor))}
         />
       }
     >

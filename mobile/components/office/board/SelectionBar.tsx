@@ -1,4 +1,3 @@
-import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,18 +11,12 @@ import {
   Tappable,
   type IconName,
 } from '@/components/core';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space } from '@/theme';
 
-interface Props {
-  selected: PlanItem[];
-  shown: PlanItem[];
-  actions: BoardActions;
-  onDelete: () => void;
-}
-
-export function SelectionBar({ selected, shown, actions, onDelete }: Props): ReactElement {
+export function SelectionBar({ board }: { board: Board }): ReactElement {
+  const { selected, shown, actions, selectAll, remove } = board;
   const wide = useIsWide();
   const openFor = (kind: 'addPeople' | 'removePeople' | 'move' | 'repeat') => () =>
     actions.open({ kind, items: selected });
@@ -46,7 +39,7 @@ export function SelectionBar({ selected, shown, actions, onDelete }: Props): Rea
       {tool('Move', 'time', openFor('move'))}
       {tool('Repeat', 'repeat', openFor('repeat'))}
       {only && wide && tool('Duplicate', 'copy', () => actions.duplicate(only))}
-      {tool('Delete', 'trash', onDelete)}
+      {tool('Delete', 'trash', () => remove(selected))}
     </View>
   );
   return (
@@ -62,12 +55,7 @@ export function SelectionBar({ selected, shown, actions, onDelete }: Props): Rea
             kind="quiet"
             label={`All ${shown.length}`}
             accessibilityLabel={`Select all ${shown.length}`}
-            onPress={() =>
-              actions.select(
-                shown.map(({ id }) => id),
-                true,
-              )
-            }
+            onPress={selectAll}
           />
         )}
         <IconButton icon="close" label="Clear the selection" onPress={actions.endSelection} />

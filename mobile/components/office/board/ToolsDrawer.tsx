@@ -1,22 +1,15 @@
 import { Fragment, type ReactElement } from 'react';
 import { ListRow, RowGroup, Drawer, SectionHeading } from '@/components/core';
 import { useStartDraft } from '@/hooks/api/usePlan';
-import type { BoardActions } from '@/hooks/board/useBoardState';
-import type { OfficeView } from '@/lib/office/officeView';
+import type { Board } from '@/hooks/board/useBoard';
 import { useWeekendTools } from './useWeekendTools';
 
 /** On a phone, all that a desk has in its sidebar and across the top of the board. */
-export function ToolsDrawer({
-  office,
-  actions,
-}: {
-  office: OfficeView;
-  actions: BoardActions;
-}): ReactElement {
+export function ToolsDrawer({ board }: { board: Board }): ReactElement {
+  const { office, actions, close } = board;
   const { id, name } = office.plan.weekend;
   const groups = useWeekendTools(id);
   const startDraft = useStartDraft(id);
-  const close = (): void => actions.open(null);
   const closeAnd = (act: () => void) => () => {
     close();
     act();

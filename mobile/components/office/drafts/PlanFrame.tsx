@@ -9,7 +9,7 @@ import { OfflineEditsNotice } from './OfflineEditsNotice';
 
 interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'children' | 'banner'> {
   weekendId: string;
-  children?: (office: OfficeView) => ReactNode;
+  children?: ReactNode | ((office: OfficeView) => ReactNode);
 }
 
 const isServerFault = (error: Error | null): boolean => error instanceof ApiError && error.status >= 500;
@@ -17,6 +17,7 @@ const isServerFault = (error: Error | null): boolean => error instanceof ApiErro
 /** The frame of an Office screen about one weekend: its name, the states of loading it, and the draft bar. */
 export function PlanFrame({ weekendId, children, footer, ...frame }: Props): ReactElement {
   const { office, error, refetch } = useOfficePlan(weekendId);
+  const content = typeof children === 'function' ? office && children(office) : children;
   return (
     <ScreenFrame
       label={office?.plan.weekend.name ?? 'Office'}
@@ -42,7 +43,7 @@ export function PlanFrame({ weekendId, children, footer, ...frame }: Props): Rea
         )
       }
     >
-      {office ? children?.(office) : <ReadState reads={[{ data: office, error, refetch }]} />}
+      {office ? content : <ReadState reads={[{ data: office, error, refetch }]} />}
     </ScreenFrame>
   );
 }

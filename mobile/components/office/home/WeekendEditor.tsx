@@ -54,14 +54,12 @@ export function WeekendEditor({ office: { plan, live, drafting } }: { office: Of
       actions={<IconButton icon="trash" label="Delete weekend" disabled={deletion.busy} onPress={remove} />}
       footer={<ActionButton label={drafting ? 'Add to draft' : 'Save'} busy={busy} onPress={save} />}
     >
-      {() => (
-        <WeekendFormFields
-          form={form}
-          onSubmit={save}
-          days={form.values.startDate === opened.startDate ? 0 : daysToMove(form.values, plan)}
-          rezoned={form.values.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
-        />
-      )}
+      <WeekendFormFields
+        form={form}
+        onSubmit={save}
+        days={form.values.startDate === opened.startDate ? 0 : daysToMove(form.values, plan)}
+        rezoned={form.values.timezone === timezone ? 0 : itemsInWeekendZone(plan)}
+      />
     </PlanFrame>
   );
 }
