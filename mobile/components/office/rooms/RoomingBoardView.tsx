@@ -1,16 +1,18 @@
+import { headCount } from '@crew-travel/contract/plan/roomNights';
 import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { ActionButton, EmptyState, IconButton } from '@/components/core';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Cluster, IconButton } from '@/components/core';
 import { PlacingFrame } from '@/components/office/placing/PlacingFrame';
 import { useRoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { useRoomingLink, type RoomingLink } from '@/hooks/rooms/useRoomingLink';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
+import { FreeBedsChip } from './FreeBedsChip';
 import { HeldBar } from './HeldBar';
 import { RoomGrid } from './RoomGrid';
 import { RoomingPanels } from './RoomingPanels';
-import { RoomingToolbar } from './RoomingToolbar';
+import { useRoomingTools } from './useRoomingTools';
 import { WaitingList } from './WaitingList';
 
 interface Props {
@@ -22,49 +24,55 @@ interface Props {
 export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
   const wide = useIsWide();
   const desk = useRoomingDesk(office, marks);
-  const { held, dragging, open } = desk;
+  const tools = useRoomingTools(desk);
+  const { held, dragging, open, board, filter, setFilter, waiting } = desk;
   const { weekend, hotels, rooms } = office.plan;
   useRoomingLink(link, desk);
 
-  const actions = (
-    <>
-      {rooms.length > 0 && (
-        <ActionButton
-          compact
-          icon="color-wand"
-          label={wide ? 'Fill the rooms' : 'Fill'}
-          accessibilityLabel="Fill the rooms"
-          onPress={() => open({ kind: 'fill' })}
-        />
-      )}
-      {!wide && (
-        <IconButton icon="ellipsis-horizontal" label="Room tools" onPress={() => open({ kind: 'tools' })} />
-      )}
-    </>
-  );
+  const lacking = headCount(waiting.filter(({ local }) => !local));
+  const setSearch = (search: string): void => setFilter({ ...filter, search });
+  const openTools = (): void => open({ kind: 'tools' });
 
   return (
     <PlacingFrame
       weekendId={weekend.id}
       title="Rooms"
-      actions={actions}
-      toolbar={<RoomingToolbar desk={desk} />}
+      onFill={rooms.length > 0 ? () => open({ kind: 'fill' }) : undefined}
+      actions={!wide && <IconButton icon="ellipsis-horizontal" label="Room tools" onPress={openTools} />}
+      figures={[
+        { label: 'Rooms', value: rooms.length },
+        { label: 'Room-nights', value: board.hotels.reduce((sum, { roomNights }) => sum + roomNights, 0) },
+        { label: 'Guests', value: headCount(rooms.flatMap(({ occupants }) => occupants)) },
+        { label: 'Without a bed', value: lacking, attention: lacking > 0 },
+        { label: 'Empty rooms', value: rooms.filter(({ occupants }) => occupants.length === 0).length },
+        { label: 'No number yet', value: rooms.filter(({ roomNumber }) => !roomNumber).length },
+      ]}
+      search={{ label: 'Person or room', value: filter.search, onChangeText: setSearch }}
+      tools={
+        <>
+          <FreeBedsChip desk={desk} />
+          {wide && (
+            <Cluster style={styles.tools}>
+              {tools.map((tool) => (
+                <ActionButton key={tool.label} compact kind="secondary" {...tool} />
+              ))}
+            </Cluster>
+          )}
+        </>
+      }
       waiting={<WaitingList desk={desk} />}
       inHand={held && !dragging && <HeldBar guest={held} desk={desk} />}
       panels={<RoomingPanels desk={desk} />}
+      empty={{
+        icon: 'bed',
+        title: 'No hotel yet',
+        message: 'Add a hotel and its block of rooms, or import a rooming list.',
+        action: { label: 'Add the first hotel', onPress: () => open({ kind: 'addHotel' }) },
+      }}
     >
-      {hotels.length > 0 ? (
-        <RoomGrid desk={desk} />
-      ) : (
-        <ScrollView tabIndex={0}>
-          <EmptyState
-            icon="bed"
-            title="No hotel yet"
-            message="Add a hotel and its block of rooms, or import a rooming list."
-            action={{ label: 'Add the first hotel', onPress: () => open({ kind: 'addHotel' }) }}
-          />
-        </ScrollView>
-      )}
+      {hotels.length > 0 && <RoomGrid desk={desk} />}
     </PlacingFrame>
   );
 }
+
+const styles = StyleSheet.create({ tools: { marginLeft: 'auto' } });
