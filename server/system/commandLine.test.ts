@@ -1,6 +1,8 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { chownSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { builtCli } from '../../scripts/paths';
 import { ApiClient } from '../testing/apiClient';
 import { acceptInvite, TEST_PASSWORD } from '../testing/testTeam';
 import { expectBackupToRestore } from './support/backupStory';
@@ -25,6 +27,10 @@ test('a team is made on an empty folder with no server, and its link is the last
   expect((await runCli(env, [...TEAM, '--email', 'olga@team.example'])).stderr).toContain(
     'already has an account',
   );
+  expect(await runCli(env, ['password', 'reset', '--email', 'who@team.example'])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('has no active account'),
+  });
 });
 
 test('a first start prints the set-up link, logs no secret, and stops cleanly', async () => {
@@ -53,7 +59,6 @@ test.each([
   [{}, ['launch'], /no command "launch"/],
   [{}, TEAM, /Give --email/],
   [{}, [...TEAM, '--email', 'olga'], /^--email: /],
-  [{}, ['password', 'reset', '--email', 'who@team.example'], /has no active account/],
   [{}, ['backup'], /Give one FOLDER/],
   [{}, ['restore', '.'], /holds no Crew Travel data/],
   [{}, ['move-to-postgres'], /Set DATABASE_URL/],
@@ -66,11 +71,42 @@ test.each([
   expect(status).toBe(1);
 });
 
-test('a backup of the wrong folder is refused, and so is a damaged backup', async () => {
-  const [env, { DATA_DIR: other }] = await Promise.all([scratchSettings(), scratchSettings()]);
-  expect((await runCli(env, ['backup', join(other, 'empty')])).stderr).toContain('holds no Crew Travel data');
-  expect(existsSync(join(other, 'empty'))).toBe(false);
+test.each([
+  'password reset --email who@team.example',
+  'coordinator appoint --email who@team.example',
+  'backup FOLDER',
+  'nightly-backup FOLDER',
+  'doctor',
+])('%s in the wrong folder says so, and leaves nothing behind', async (words) => {
+  const { DATA_DIR: empty } = await scratchSettings();
+  const args = words.split(' ').map((word) => word.replace('FOLDER', join(empty, 'backups')));
+  const { status, stderr } = await runCli({ DATA_DIR: join(empty, 'data') }, args);
+  expect(stderr).toContain(`${join(empty, 'data')} holds no Crew Travel data`);
+  expect(status).toBe(1);
+  expect(readdirSync(empty)).toEqual([]);
+});
 
+const NOBODY = 65534;
+const canRunAsNobody = () =>
+  process.getuid?.() === 0 &&
+  spawnSync(process.execPath, ['--check', builtCli], { uid: NOBODY, gid: NOBODY }).status === 0;
+
+test.runIf(canRunAsNobody())("what root's commands make belongs to the owner of the data", async () => {
+  const env = await scratchSettings();
+  chownSync(env.DATA_DIR, NOBODY, NOBODY);
+  expect((await runCli(env, [...TEAM, '--email', 'olga@team.example'])).status).toBe(0);
+  expect((await runCli(env, ['nightly-backup', join(env.DATA_DIR, 'backups')])).status).toBe(0);
+  const made = readdirSync(env.DATA_DIR, { recursive: true });
+  expect(new Set(made.map((path) => statSync(join(env.DATA_DIR, path)).uid))).toEqual(new Set([NOBODY]));
+
+  const { DATA_DIR: rootsOwn } = await scratchSettings();
+  expect((await runCli(env, ['restore', rootsOwn])).stderr).toContain(
+    "The server's user is not allowed there",
+  );
+});
+
+test('a damaged backup is refused', async () => {
+  const [env, { DATA_DIR: other }] = await Promise.all([scratchSettings(), scratchSettings()]);
   const server = await serveForTest(env);
   const office = await createOffice(env, server.url);
   for (const contents of ['not a database at all, only some text', '']) {

@@ -4,7 +4,8 @@ import type { IssuedLink } from '@crew-travel/contract/people/people';
 import { z } from 'zod';
 import { createTeam, issueLinkByEmail } from '../accounts/newAccounts';
 import { appointCoordinator } from '../people/appointCoordinator';
-import { CommandError, withServices, type Command } from './command';
+import { CommandError, type Command } from './command';
+import { withData, withDataOrNew } from './serverData';
 
 const { teamName, homeCurrency, email, displayName } = newTeamSchema.shape;
 const teamOptionsSchema = z.object({
@@ -43,7 +44,7 @@ export const teamCreateCommand: Command = {
       email: given.email,
       displayName: given['display-name'],
     };
-    printLink(team.email, await withServices((services) => createTeam(services, team)));
+    printLink(team.email, await withDataOrNew((services) => createTeam(services, team)));
   },
 };
 
@@ -53,7 +54,7 @@ export const passwordResetCommand: Command = {
   summary: 'Prints a link with which that person chooses a new password.',
   async run({ options }) {
     const given = checked(z.object({ email: emailSchema }), options);
-    printLink(given.email, await withServices((services) => issueLinkByEmail(services, given.email)));
+    printLink(given.email, await withData((services) => issueLinkByEmail(services, given.email)));
   },
 };
 
@@ -71,7 +72,7 @@ export const coordinatorAppointCommand: Command = {
   async run({ options }) {
     const given = checked(appointmentSchema, options);
     const appointment = { ...given, displayName: given['display-name'] };
-    const invite = await withServices((services) => appointCoordinator(services, appointment));
+    const invite = await withData((services) => appointCoordinator(services, appointment));
     console.log(`${given.email} is now a coordinator.`);
     if (invite) printLink(given.email, invite);
   },

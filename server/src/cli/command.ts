@@ -1,6 +1,3 @@
-import { readConfig } from '../platform/config';
-import { openServices, type Services } from '../platform/services';
-
 /** Something that the operator can put right. The command line prints its message and nothing else. */
 export class CommandError extends Error {}
 
@@ -17,17 +14,4 @@ export interface Command {
   argument?: string;
   summary: string;
   run(given: { options: Record<string, unknown>; argument: string }): Promise<void>;
-}
-
-/** Opens the database for one piece of work. Its log goes to standard error, which keeps the output clean. */
-export async function withServices<Result>(
-  work: (services: Services) => Promise<Result>,
-  env = process.env,
-): Promise<Result> {
-  const services = await openServices(readConfig(env), { logTo: process.stderr });
-  try {
-    return await work(services);
-  } finally {
-    await services.close();
-  }
 }

@@ -2,16 +2,20 @@ import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
 import { coordinatorAppointCommand, passwordResetCommand, teamCreateCommand } from './accountCommands';
 import { CommandError, type Command } from './command';
-import { backupCommand, moveCommand, restoreCommand } from './dataCommands';
+import { backupCommand, moveCommand, nightlyBackupCommand, restoreCommand } from './dataCommands';
+import { doctorCommand } from './doctorCommand';
 import { failureWords } from './failureWords';
 import { serveCommand } from './serveCommand';
+import { becomeDataOwner } from './serverData';
 
 const COMMANDS = [
   serveCommand,
+  doctorCommand,
   teamCreateCommand,
   passwordResetCommand,
   coordinatorAppointCommand,
   backupCommand,
+  nightlyBackupCommand,
   restoreCommand,
   moveCommand,
 ];
@@ -53,7 +57,9 @@ async function dispatch(args: string[]): Promise<void> {
   }
   const command = COMMANDS.find(({ name }) => name.split(' ').every((word, index) => args[index] === word));
   if (!command) throw new CommandError(`There is no command "${args.slice(0, 2).join(' ')}".\n\n${HELP}`);
-  await command.run(readArguments(command, args.slice(command.name.split(' ').length)));
+  const given = readArguments(command, args.slice(command.name.split(' ').length));
+  await becomeDataOwner();
+  await command.run(given);
 }
 
 /** Gives the exit status. */

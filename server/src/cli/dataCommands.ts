@@ -3,18 +3,14 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Copied } from '../backup/backups';
 import { closedTeams } from '../backup/keepingAccess';
+import { noteBackup } from '../backup/lastBackup';
+import { KEPT_DAYS, nightlyFolder, removeOldBackups, shareUnchangedFiles } from '../backup/nightly';
 import { readConfig } from '../platform/config';
-import { CommandError, withServices, type Command } from './command';
+import { CommandError, type Command } from './command';
+import { requireDatabaseIn, withData, withDataOrNew } from './serverData';
 
 // Loaded on demand, so that a server on PostgreSQL never loads the SQLite driver.
 const loadBackups = () => import('../backup/backups');
-const loadSqlite = () => import('../platform/sqlite');
-
-async function requireDatabaseIn(folder: string, advice: string): Promise<string> {
-  const file = (await loadSqlite()).sqliteFileIn(folder);
-  if (!existsSync(file)) throw new CommandError(`${folder} holds no Crew Travel data. ${advice}`);
-  return file;
-}
 
 /** In WAL mode an exclusive lock is refused for as long as any other process has the database open. */
 async function requireUnused(file: string): Promise<void> {
@@ -38,17 +34,43 @@ function report(done: string, { teams, files, missingFiles }: Copied): void {
   );
 }
 
+async function backUpTo(folder: string): Promise<Copied> {
+  if (existsSync(folder)) throw new CommandError(`${folder} exists. Name a new folder for each backup.`);
+  const { backUp } = await loadBackups();
+  return withData(async (services) => {
+    const copied = await backUp(services, folder);
+    await noteBackup(services, folder);
+    return copied;
+  });
+}
+
 export const backupCommand: Command = {
   name: 'backup',
   argument: 'FOLDER',
   summary: 'Writes the database and every file to a new folder. The server may be running.',
   async run({ argument }) {
     const folder = resolve(argument);
-    if (existsSync(folder)) throw new CommandError(`${folder} exists. Name a new folder for each backup.`);
-    const { databaseUrl, dataDir } = readConfig(process.env);
-    if (!databaseUrl) await requireDatabaseIn(dataDir, "Set DATA_DIR or DATABASE_URL as the server's are.");
-    const { backUp } = await loadBackups();
-    report(`Backed up to ${folder}`, await withServices((services) => backUp(services, folder)));
+    report(`Backed up to ${folder}`, await backUpTo(folder));
+  },
+};
+
+export const nightlyBackupCommand: Command = {
+  name: 'nightly-backup',
+  argument: 'FOLDER',
+  summary: `Adds a dated backup to the folder, and removes those over ${KEPT_DAYS} days old.`,
+  async run({ argument }) {
+    const [parent, now] = [resolve(argument), new Date()];
+    const removeOld = async (): Promise<void> => {
+      for (const name of await removeOldBackups(parent, now))
+        console.log(`Removed ${name}, which was over ${KEPT_DAYS} days old.`);
+    };
+    // Before, to make room; and after, for an old one that was spared as the newest.
+    await removeOld();
+    const folder = nightlyFolder(parent, now);
+    const copied = await backUpTo(folder);
+    await shareUnchangedFiles(parent);
+    await removeOld();
+    report(`Backed up to ${folder}`, copied);
   },
 };
 
@@ -61,7 +83,7 @@ export const restoreCommand: Command = {
     const folder = resolve(argument);
     await requireDatabaseIn(folder, 'Name a folder that crew-travel backup made.');
     const { countTeams, restore } = await loadBackups();
-    await withServices(async (services) => {
+    await withDataOrNew(async (services) => {
       const teams = await countTeams(services.db);
       if (teams > 0 && !options.replace) {
         throw new CommandError(
@@ -76,7 +98,8 @@ export const restoreCommand: Command = {
             'They review People, then invite the others again.',
         );
       }
-      report(`Restored ${folder}`, copied);
+      const { databaseUrl, dataDir } = services.config;
+      report(`Restored ${folder} to ${databaseUrl ? 'DATABASE_URL' : dataDir}`, copied);
     });
   },
 };
@@ -89,7 +112,7 @@ export const moveCommand: Command = {
     if (!databaseUrl) throw new CommandError('Set DATABASE_URL to the PostgreSQL database to move to.');
     await requireUnused(await requireDatabaseIn(dataDir, "Set DATA_DIR as the server's is."));
     const { countTeams, moveFromSqlite } = await loadBackups();
-    await withServices(async (services) => {
+    await withDataOrNew(async (services) => {
       if ((await countTeams(services.db)) > 0) {
         throw new CommandError('The database at DATABASE_URL already has a team. Use an empty one.');
       }

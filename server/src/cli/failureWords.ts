@@ -33,6 +33,8 @@ export function failureWords(error: unknown): string | undefined {
   if (/^corrupted migrations/.test(message)) {
     return 'This data was written by a newer release. Install that release, or restore an older backup.';
   }
+  if (code === 'EACCES')
+    return `The server's user is not allowed there. Choose a folder that it can reach and owns. (${message})`;
   if (syscall) return `A file or folder cannot be used. (${message})`;
   return undefined;
 }

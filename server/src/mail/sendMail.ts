@@ -1,3 +1,4 @@
+import type { Transporter } from 'nodemailer';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintOffice } from '../realtime/hints';
@@ -8,6 +9,16 @@ export interface Letter {
   subject: string;
   /** What follows the greeting. */
   paragraphs: string[];
+}
+
+export async function mailTransport(smtpUrl: string): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
 }
 
 /** 550 and above. A lower 5xx is about the server's own sign-in, which its operator can mend. */
@@ -25,13 +36,7 @@ export async function sendMail(
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
   if (!config.mail || !user?.email || user.deactivatedAt) return;
   const { email, displayName, teamId } = user;
-  const { createTransport } = await import('nodemailer');
-  const transport = createTransport({
-    url: config.mail.smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const transport = await mailTransport(config.mail.smtpUrl);
   let mailRefusedAt: string | null = null;
   try {
     await transport.sendMail({
