@@ -23,6 +23,7 @@ import * as uploadOwners from './migrations/020-upload-owners';
 import * as rateLimitCounts from './migrations/021-rate-limit-counts';
 import * as restoreReviews from './migrations/022-restore-reviews';
 import * as eraseAgain from './migrations/023-erase-again';
+import * as correctedClaims from './migrations/024-corrected-claims';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -49,6 +50,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '021-rate-limit-counts': rateLimitCounts,
   '022-restore-reviews': restoreReviews,
   '023-erase-again': eraseAgain,
+  '024-corrected-claims': correctedClaims,
 };
 
 export async function migrate(db: Db): Promise<void> {
