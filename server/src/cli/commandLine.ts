@@ -8,7 +8,7 @@ import { failureWords } from './failureWords';
 import { serveCommand } from './serveCommand';
 import { becomeDataOwner } from './serverData';
 
-const COMMANDS = [
+export const COMMANDS = [
   serveCommand,
   doctorCommand,
   teamCreateCommand,
@@ -30,10 +30,12 @@ function usageOf({ name, options = {}, optional = {}, switches = [], argument }:
 const HELP = [
   ...COMMANDS.map((command) => `${usageOf(command)}\n    ${command.summary}`),
   '\nSettings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL and more.',
-  'They are all in docs/operator.md.',
+  'An installed server has them in /etc/crew-travel.env. They are all in docs/operator.md.',
 ].join('\n');
 
-function readArguments(command: Command, args: string[]): Parameters<Command['run']>[0] {
+type Given = Parameters<Command['run']>[0];
+
+function readArguments(command: Command, args: string[]): Given {
   const required = Object.keys(command.options ?? {});
   const options: Record<string, { type: 'string' | 'boolean' }> = Object.fromEntries([
     ...Object.keys({ ...command.options, ...command.optional }).map((name) => [name, { type: 'string' }]),
@@ -50,14 +52,18 @@ function readArguments(command: Command, args: string[]): Parameters<Command['ru
   }
 }
 
+export function readCommandLine(args: string[]): { command: Command; given: Given } {
+  const command = COMMANDS.find(({ name }) => name.split(' ').every((word, index) => args[index] === word));
+  if (!command) throw new CommandError(`There is no command "${args.slice(0, 2).join(' ')}".\n\n${HELP}`);
+  return { command, given: readArguments(command, args.slice(command.name.split(' ').length)) };
+}
+
 async function dispatch(args: string[]): Promise<void> {
   if (args[0] === '--version') return console.log(version);
   if (args.length === 0 || args[0] === 'help' || args.includes('--help') || args.includes('-h')) {
     return console.log(HELP);
   }
-  const command = COMMANDS.find(({ name }) => name.split(' ').every((word, index) => args[index] === word));
-  if (!command) throw new CommandError(`There is no command "${args.slice(0, 2).join(' ')}".\n\n${HELP}`);
-  const given = readArguments(command, args.slice(command.name.split(' ').length));
+  const { command, given } = readCommandLine(args);
   await becomeDataOwner();
   await command.run(given);
 }

@@ -49,6 +49,18 @@ export async function checkFiles({ db, config }: Services): Promise<Diagnosis> {
   const checkSettings = store.folder
     ? "Check FILES_DIR, and that the folder and its files belong to the server's user."
     : 'Check S3_URL and its keys.';
+
+  const attached = db.selectFrom('attachments').select('fileId').distinct();
+  const files = await (store.folder ? attached : attached.limit(FILES_TRIED_IN_A_BUCKET)).execute();
+  const readable = await Promise.all(files.map(({ fileId }) => canRead(store, fileId)));
+  const lost = readable.filter((found) => !found).length;
+  const tried = counted(files.length, 'stored file');
+  if (lost > 0) {
+    return toFix(
+      `${lost} of ${tried} cannot be read from ${place}.`,
+      `${checkSettings} A backup has them in its "files" folder.`,
+    );
+  }
   try {
     const trial = `doctor-${randomUUID()}`;
     await store.put(trial, Buffer.from(trial));
@@ -56,18 +68,7 @@ export async function checkFiles({ db, config }: Services): Promise<Diagnosis> {
   } catch (error) {
     return toFix(`No file can be saved in ${place}. (${(error as Error).message})`, checkSettings);
   }
-
-  const attached = db.selectFrom('attachments').select('fileId').distinct();
-  const files = await (store.folder ? attached : attached.limit(FILES_TRIED_IN_A_BUCKET)).execute();
-  const readable = await Promise.all(files.map(({ fileId }) => canRead(store, fileId)));
-  const lost = readable.filter((found) => !found).length;
-  const tried = counted(files.length, 'stored file');
-  return lost > 0
-    ? toFix(
-        `${lost} of ${tried} cannot be read from ${place}.`,
-        `${checkSettings} A backup has them in its "files" folder.`,
-      )
-    : sound(`Uploads can be saved in ${place}; ${tried} checked.`);
+  return sound(`Uploads can be saved in ${place}; ${tried} checked.`);
 }
 
 export async function checkBackup({ db, clock }: Services): Promise<Diagnosis> {

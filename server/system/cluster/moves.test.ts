@@ -18,6 +18,12 @@ test('a team moves from SQLite to PostgreSQL whole, and stays signed in', async 
   const views = (server) => Promise.all([office, ilka].map(({ token }) => viewOf(server.url, token)));
   const before = await views(old);
 
+  // The second would find tables if the first had made them.
+  for (const args of [
+    ['password', 'reset', '--email', office.email],
+    ['backup', `${onSqlite.DATA_DIR}/copy`],
+  ])
+    expect((await runCli(onPostgres, args)).stderr).toContain('DATABASE_URL holds no Crew Travel data');
   expect((await runCli(onPostgres, ['move-to-postgres'])).stderr).toContain('Stop the server first');
   await old.stop('SIGKILL');
   expect(await runCli(onPostgres, ['move-to-postgres'])).toMatchObject({ status: 0, stderr: '' });

@@ -22,6 +22,15 @@ function npm(cwd, ...args) {
   return promisify(execFile)('npm', args, { cwd, env, maxBuffer: 2 ** 26 });
 }
 
+/** Of each line that docs/operator.md names. */
+const OLDEST_NODES = ['20.19.0', '22.13.0', '24.0.0'];
+
+/** Those for which npm would print an engine warning on that version of Node. */
+async function packagesThatRefuse(version, folder) {
+  const selector = `:attr(engines, [node]):not(:semver(${version}, :attr(engines, [node])))`;
+  return JSON.parse((await npm(folder, 'query', selector)).stdout).map(({ pkgid }) => pkgid);
+}
+
 const SOURCES = {
   'the tarball': async (folder) => {
     await npm(rootDir, 'pack', '--pack-destination', folder);
@@ -38,7 +47,13 @@ test.each(Object.keys(SOURCES))(
   async (source) => {
     const { DATA_DIR: folder } = await scratchSettings();
     writeFileSync(join(folder, 'package.json'), '{}');
-    await npm(folder, 'install', await SOURCES[source](folder));
+    const { stderr } = await npm(folder, 'install', '--loglevel=warn', await SOURCES[source](folder));
+    expect(stderr).not.toContain('EBADENGINE');
+    for (const version of OLDEST_NODES)
+      expect(await packagesThatRefuse(version, folder), version).toEqual([]);
+    expect(readdirSync(join(folder, 'node_modules/crew-travel/deploy'))).toEqual(
+      readdirSync(join(rootDir, 'deploy')),
+    );
 
     const command = [join(folder, 'node_modules/.bin/crew-travel')];
     const env = await scratchSettings();
