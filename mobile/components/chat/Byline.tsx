@@ -13,9 +13,7 @@ export function Byline({ message, own = false }: { message: Message; own?: boole
   return (
     <View style={[bubbleStyles.byline, own && bubbleStyles.bylineOwn]}>
       {(!own || message.forName) && <AppText variant="noteStrong">{senderLabel(message)}</AppText>}
-      <AppText variant="monoNote" tone="quiet">
-        {messageTimeText(message, zone)}
-      </AppText>
+      <Note mono>{messageTimeText(message, zone)}</Note>
       {message.kind === 'text' && message.audienceName !== null && (
         <Note>Only to {message.audienceName}</Note>
       )}

@@ -2,7 +2,7 @@ import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, ListRow, StatusChip } from '@/components/core';
+import { AppText, Card, ListRow, Note, StatusChip } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { usePublishedPlan } from '@/hooks/api/useChat';
 import { useOwnTrip } from '@/hooks/api/useTrips';
@@ -38,10 +38,7 @@ export function ItemCard({ weekendId, itemId }: { weekendId: string; itemId: str
         {standing ? (
           startClocks(standing, zone).map((clock) => (
             <AppText key={clock.caption} variant="mono">
-              {dayClockText(clock.instant, clock.zone)}{' '}
-              <AppText variant="monoNote" tone="quiet">
-                {clock.caption}
-              </AppText>
+              {dayClockText(clock.instant, clock.zone)} <Note mono>{clock.caption}</Note>
             </AppText>
           ))
         ) : (

@@ -117,9 +117,7 @@ export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Pro
                 onPress={canReach(item.seq) ? () => show(item.seq) : undefined}
               >
                 <AppText>{gistOf(item)}</AppText>
-                <AppText variant="monoNote" tone="quiet">
-                  {instantText(item.sentAt, zone)}
-                </AppText>
+                <Note mono>{instantText(item.sentAt, zone)}</Note>
               </ListRow>
             )}
           />

@@ -23,6 +23,8 @@ interface Props {
   icon?: IconName;
   /** A round-ended 44 px button for toolbars and rows, in place of a form's tall one. */
   compact?: boolean;
+  /** Takes its share of a row. */
+  grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
@@ -36,6 +38,7 @@ export function ActionButton({
   kind = 'primary',
   icon,
   compact = false,
+  grow = false,
   busy = false,
   disabled = false,
   accessibilityLabel,
@@ -53,6 +56,7 @@ export function ActionButton({
       style={[
         styles.button,
         compact && styles.compact,
+        grow && styles.grow,
         look.fill && { backgroundColor: palette[look.fill] },
         look.border && { borderColor: palette[look.border] },
         style,
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   compact: { minHeight: measure.touch, paddingHorizontal: space.lg, borderRadius: 22 },
+  grow: { flexGrow: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,31 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import { Cluster } from './Cluster';
-import { FieldShell } from './FieldShell';
+import { FieldShell, type FieldWords } from './FieldShell';
 import type { IconName } from './Icon';
 
-interface Props<Value extends string> {
-  label: string;
+interface Props<Value extends string> extends FieldWords {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  error?: string | null;
-  hint?: string;
 }
 
 /** One of a few, as a row of chips under a label. */
 export function ChoiceField<Value extends string>({
-  label,
   options,
   value,
   onChange,
-  error,
-  hint,
+  ...words
 }: Props<Value>): ReactElement {
   return (
-    <FieldShell label={label} error={error} hint={hint}>
-      <Cluster role="radiogroup" aria-label={label} style={styles.chips}>
+    <FieldShell {...words}>
+      <Cluster tight role="radiogroup" aria-label={words.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -40,7 +34,3 @@ export function ChoiceField<Value extends string>({
     </FieldShell>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -3,10 +3,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Note } from './Note';
 
-interface Props {
-  label?: string;
+export interface FieldWords {
+  label: string;
   error?: string | null;
   hint?: string;
+}
+
+interface Props extends Partial<FieldWords> {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }

@@ -3,6 +3,6 @@ import type { TextProps } from 'react-native';
 import { AppText } from './AppText';
 
 /** Small, quiet text. With nothing to say it takes no room. */
-export function Note(props: TextProps): ReactElement | null {
-  return props.children ? <AppText variant="note" tone="quiet" {...props} /> : null;
+export function Note({ mono, ...props }: TextProps & { mono?: boolean }): ReactElement | null {
+  return props.children ? <AppText variant={mono ? 'monoNote' : 'note'} tone="quiet" {...props} /> : null;
 }

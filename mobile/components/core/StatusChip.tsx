@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 
 export type StatusTone = 'neutral' | 'amber' | 'red' | 'green' | 'ink';
 
+export type Status = { label: string; tone: StatusTone };
+
 const LOOKS: Record<StatusTone, { fill: Tone; text: Tone }> = {
   neutral: { fill: 'well', text: 'quiet' },
   amber: { fill: 'amber', text: 'onAmber' },

@@ -8,16 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { atTextScale, radius, space, typefaces, usePalette } from '@/theme';
-import { FieldShell } from './FieldShell';
+import { FieldShell, type FieldWords } from './FieldShell';
 import { Icon, type IconName } from './Icon';
 import { useEcho } from './useEcho';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
-  label: string;
+export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldWords {
   /** Keeps the label for screen readers only, as in a search box or a table's cell. */
   hideLabel?: boolean;
-  error?: string | null;
-  hint?: string;
   /** For times, codes and amounts. */
   mono?: boolean;
   icon?: IconName;

@@ -1,6 +1,6 @@
 import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, ListRow } from '@/components/core';
+import { ListRow, Note } from '@/components/core';
 import { DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 
 interface Props {
@@ -13,11 +13,7 @@ interface Props {
 export function DocumentRow({ document: { category, title, bookingRef }, ...row }: Props): ReactElement {
   return (
     <ListRow {...row} icon={DOCUMENT_CATEGORIES[category].icon} title={title}>
-      {bookingRef && (
-        <AppText variant="monoNote" tone="quiet">
-          Ref {bookingRef}
-        </AppText>
-      )}
+      {bookingRef && <Note mono>Ref {bookingRef}</Note>}
     </ListRow>
   );
 }

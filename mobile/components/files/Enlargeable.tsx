@@ -23,7 +23,7 @@ export function Enlargeable({ children, moreButtons }: Props): ReactElement {
           icon={enlarged ? 'contract' : 'expand'}
           label={enlarged ? 'Fit' : 'Enlarge'}
           onPress={() => setEnlarged(!enlarged)}
-          style={styles.button}
+          grow
         />
         {moreButtons}
       </Cluster>
@@ -37,5 +37,4 @@ export function Enlargeable({ children, moreButtons }: Props): ReactElement {
 const styles = StyleSheet.create({
   frame: { gap: space.sm },
   window: { borderRadius: radius.tile, flexGrow: 0 },
-  button: { flexGrow: 1 },
 });

@@ -1,15 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { LoadingState, Notice } from '@/components/core';
+import { useHasLasted } from '@/hooks/ui/useHasLasted';
 
 const SLOW_AFTER_MS = 3000;
 
 /** A download is given minutes, and someone at a gate should not spend them on a bare spinner. */
 export function FileWait(): ReactElement {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useHasLasted(true, SLOW_AFTER_MS);
   return (
     <>
       <LoadingState />

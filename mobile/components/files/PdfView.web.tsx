@@ -1,6 +1,5 @@
 import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton, LoadingState, Notice } from '@/components/core';
 import { drawPdf, MAX_PAGES } from '@/lib/files/pdfPages.web';
 import { saveFile } from '@/lib/imports/saveFile';
@@ -30,7 +29,7 @@ export function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }):
       icon="download"
       label="Download"
       onPress={() => void saveFile({ bytes, name: `${label}.pdf`, mime: PDF_MIME })}
-      style={styles.button}
+      grow
     />
   );
   if (pages === 'failed') return <PdfFailed>{download}</PdfFailed>;
@@ -48,7 +47,3 @@ export function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }):
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

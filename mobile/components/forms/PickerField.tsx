@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, FieldShell, Icon, Tappable, type IconName } from '@/components/core';
+import { AppText, FieldShell, Icon, Tappable, type FieldWords, type IconName } from '@/components/core';
 import { radius, space, usePalette } from '@/theme';
 
-interface Props {
-  label: string;
+interface Props extends FieldWords {
   /** What is chosen, in words; empty shows the placeholder. */
   shown: string;
   placeholder: string;
   icon: IconName;
   onPress: () => void;
-  error?: string | null;
-  hint?: string;
 }
 
 /** Looks like a text field, and opens a picker. */

@@ -45,7 +45,7 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
           kind="secondary"
           icon="car"
           label="Show a taxi driver"
-          style={styles.main}
+          grow
           onPress={() => setShowing(true)}
         />
         {destination ? (
@@ -54,7 +54,7 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
             kind="secondary"
             icon="navigate"
             label="Directions"
-            style={styles.main}
+            grow
             onPress={() => openDirections(destination)}
           />
         ) : null}
@@ -66,5 +66,4 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
 
 const styles = StyleSheet.create({
   lines: { flexGrow: 1, flexShrink: 1, gap: space.xs },
-  main: { flexGrow: 1 },
 });

@@ -55,9 +55,9 @@ export function CalendarLinkCard(): ReactElement {
       </Cluster>
       {url ? (
         <>
-          <AppText variant="monoNote" tone="quiet" selectable testID="calendar-link">
+          <Note mono selectable testID="calendar-link">
             {url}
-          </AppText>
+          </Note>
           {Platform.OS !== 'android' && (
             <ActionButton label="Subscribe" icon="calendar-clear" onPress={() => subscribeTo(url)} />
           )}

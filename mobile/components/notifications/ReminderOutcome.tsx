@@ -1,7 +1,7 @@
 import type { Reminded, Unreached } from '@crew-travel/contract/notifications/reach';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
-import { AppText, IconButton, ListRow, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
+import { IconButton, ListRow, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { call, copy, sendText } from '@/lib/itinerary/reachOut';
 import { OBSTACLE_WORDS } from './reachWords';
@@ -32,11 +32,9 @@ function UnreachedRow({ displayName, phone, obstacle, text }: Unreached): ReactE
         </>
       }
     >
-      {phone ? (
-        <AppText variant="monoNote" tone="quiet" selectable>
-          {phone}
-        </AppText>
-      ) : null}
+      <Note mono selectable>
+        {phone}
+      </Note>
     </ListRow>
   );
 }

@@ -3,7 +3,7 @@ import { MINUTE_MS, toInstant } from '@crew-travel/contract/time/time';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Divider, FieldShell, LoadingState, Segmented } from '@/components/core';
+import { AppText, Card, Divider, FieldShell, LoadingState, Note, Segmented } from '@/components/core';
 import { useReminders } from '@/hooks/notifications/useReminders';
 import { instantText } from '@/lib/time/formats';
 
@@ -38,9 +38,7 @@ export function ReminderSettings(): ReactElement {
       <AppText variant="label">Next reminder</AppText>
       {next ? (
         <View>
-          <AppText variant="monoNote" tone="quiet">
-            {instantText(toInstant(next.atMs), next.item.startZone)}
-          </AppText>
+          <Note mono>{instantText(toInstant(next.atMs), next.item.startZone)}</Note>
           <AppText variant="strong">“{next.title}”</AppText>
         </View>
       ) : (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, Cluster, Drawer, Icon, Initials, ListRow } from '@/components/core';
 import { call, sendText } from '@/lib/itinerary/reachOut';
 
@@ -24,12 +23,12 @@ export function TravellerRow({ name, detail, phone }: Props): ReactElement {
             {phone}
           </AppText>
           <Cluster>
-            <ActionButton icon="call" label="Call" style={styles.half} onPress={() => call(phone)} />
+            <ActionButton icon="call" label="Call" grow onPress={() => call(phone)} />
             <ActionButton
               kind="secondary"
               icon="chatbubble"
               label="Text"
-              style={styles.half}
+              grow
               onPress={() => sendText(phone)}
             />
           </Cluster>
@@ -38,7 +37,3 @@ export function TravellerRow({ name, detail, phone }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1 },
-});

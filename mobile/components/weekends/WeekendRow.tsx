@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreadBadge } from '@/components/chat/UnreadBadge';
-import { AppText, Cluster, ListRow, Note, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Cluster, ListRow, Note, StatusChip, type Status } from '@/components/core';
 import { usePlanNews } from '@/hooks/itinerary/usePlanNews';
 import { useScope } from '@/hooks/session/useScope';
 import type { PlanNews } from '@/lib/trips/planNews';
@@ -21,10 +21,7 @@ interface Props {
   thisYear: string;
 }
 
-function chipOf(
-  weekend: ListedWeekend,
-  news: PlanNews | undefined,
-): { label: string; tone: StatusTone } | null {
+function chipOf(weekend: ListedWeekend, news: PlanNews | undefined): Status | null {
   if (weekend.withdrawn) return { label: 'Cancelled for you', tone: 'red' };
   if (news) return news;
   return weekend.inParty ? null : { label: 'Not travelling', tone: 'neutral' };

@@ -1,5 +1,5 @@
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
-import { daysBetween, MINUTE_MS, offsetLabel, wallTimeAt } from '@crew-travel/contract/time/time';
+import { daysBetween, offsetLabel, wallTimeAt } from '@crew-travel/contract/time/time';
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 
 export const clockOf = ({ wall }: Moment): string => wall.slice(11);
@@ -27,13 +27,4 @@ export function weekendClockInWords({ at, wall }: Moment, weekendZone: string): 
 export function detailsInWords(item: PlanItem): string {
   const route = item.from || item.to ? `${item.from ?? '?'} → ${item.to ?? '?'}` : '';
   return [item.flightIata, route, item.location, item.vehicle, item.driverName].filter(Boolean).join(' · ');
-}
-
-/** "11 h 15 min" */
-export function lengthInWords(start: Moment, end: Moment): string {
-  const minutes = Math.round((Date.parse(end.at) - Date.parse(start.at)) / MINUTE_MS);
-  const hours = Math.floor(minutes / 60);
-  return [hours > 0 && `${hours} h`, (hours === 0 || minutes % 60 > 0) && `${minutes % 60} min`]
-    .filter(Boolean)
-    .join(' ');
 }

@@ -3,7 +3,7 @@ import { offsetLabel } from '@crew-travel/contract/time/time';
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Checkbox, IconButton } from '@/components/core';
+import { AppText, Checkbox, IconButton, Note } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
 import { dotted } from '@/lib/itinerary/itemWords';
 import { space, usePalette } from '@/theme';
@@ -46,9 +46,9 @@ export function BoardDayHeading({ day, items, selection, actions }: Props): Reac
       <AppText variant="card" heading={2}>
         {dateText(day)}
       </AppText>
-      <AppText variant="monoNote" tone="quiet" style={styles.facts}>
+      <Note mono style={styles.facts}>
         {dotted(counted(items.length, 'item'), offsets.join(', '))}
-      </AppText>
+      </Note>
       <IconButton
         kind="bare"
         icon="add"

@@ -60,10 +60,10 @@ export const BoardItemRow = memo(function BoardItemRow({
     </>
   );
   const zones = (
-    <AppText variant="monoNote" tone="quiet">
+    <Note mono>
       {offsetsInWords(item)}
       {weekendClock && `\n= ${weekendClock}`}
-    </AppText>
+    </Note>
   );
 
   return (
@@ -111,11 +111,7 @@ export const BoardItemRow = memo(function BoardItemRow({
           <>
             <View style={styles.phoneTime}>
               <AppText variant="mono">{clockOf(item.start)}</AppText>
-              {end !== '' && (
-                <AppText variant="monoNote" tone="quiet">
-                  {end}
-                </AppText>
-              )}
+              <Note mono>{end}</Note>
             </View>
             <View style={styles.phoneWords}>
               <AppText variant="strong">{item.title}</AppText>

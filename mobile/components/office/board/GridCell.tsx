@@ -2,7 +2,7 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Tappable } from '@/components/core';
+import { AppText, Icon, Note, Tappable } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { clockOf } from '@/lib/board/itemWords';
 import { space, usePalette } from '@/theme';
@@ -42,11 +42,7 @@ export function GridCell({ name, items = [], hasBed, wide, onPress }: Props): Re
         {[...types].slice(0, wide ? undefined : 3).map((type) => (
           <Icon key={type} name={TYPE_ICONS[type]} size={14} tone="quiet" />
         ))}
-        {wide && items.length > 1 && (
-          <AppText variant="monoNote" tone="quiet">
-            +{items.length - 1}
-          </AppText>
-        )}
+        {wide && items.length > 1 && <Note mono>+{items.length - 1}</Note>}
       </View>
     </Tappable>
   );

@@ -4,7 +4,6 @@ import { Segmented, StatusChip } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
 import { useSearch } from '@/hooks/ui/useSearch';
 import type { OfficeView } from '@/lib/office/officeView';
 import { FindingButtons } from './FindingButtons';
@@ -49,7 +48,7 @@ export function FindingList({
 
   return (
     <DeskTable
-      rows={search.found}
+      search={search}
       keyOf={({ id }) => id}
       columns={columns}
       rowTestID="finding"
@@ -58,7 +57,7 @@ export function FindingList({
       tools={
         findings.length > 0 && <DeskTools search={search} searchLabel="Person, item or kind" views={views} />
       }
-      empty={<NoRows search={search} icon="checkmark-circle" title="Nothing to fix" />}
+      empty={{ icon: 'checkmark-circle', title: 'Nothing to fix' }}
       note={`The check runs after every edit${office.drafting ? ', on your draft,' : ''} and takes in the weekends on either side. It follows each person’s journey, and looks for clashes, missed connections, cancelled flights, anything before they arrive or after they leave, unlikely flight times, no ride, less than ${minRestHours} h of rest before a call, no flight home, nothing planned, and nights with no bed.`}
     />
   );

@@ -1,8 +1,6 @@
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, Card, Drawer } from '@/components/core';
-import { space } from '@/theme';
 import { findingChip } from './findingWords';
 import { useFix } from './useFix';
 
@@ -29,7 +27,7 @@ export function FixDrawer({ weekendId, finding, onEditByHand, onClose }: Props):
     >
       <AppText tone="quiet">{finding.message}</AppText>
       {finding.fixes.map((fix, index) => (
-        <Card key={index} style={styles.fix}>
+        <Card key={index}>
           {fix.map(({ words }, line) => (
             <AppText key={line}>{words}</AppText>
           ))}
@@ -43,7 +41,3 @@ export function FixDrawer({ weekendId, finding, onEditByHand, onClose }: Props):
     </Drawer>
   );
 }
-
-const styles = StyleSheet.create({
-  fix: { gap: space.md, padding: space.lg },
-});

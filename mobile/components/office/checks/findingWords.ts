@@ -1,5 +1,5 @@
 import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
-import type { StatusTone } from '@/components/core';
+import type { Status } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 
 const ITEM_KINDS: Record<string, string> = {
@@ -32,10 +32,7 @@ const MOST_NAMES = 30;
 export const isAboutRooms = ({ kind, vehicleIds }: ListedFinding): boolean =>
   !(kind in ITEM_KINDS) && !vehicleIds;
 
-export function findingChip({ kind, vehicleIds, dismissed }: ListedFinding): {
-  label: string;
-  tone: StatusTone;
-} {
+export function findingChip({ kind, vehicleIds, dismissed }: ListedFinding): Status {
   return {
     label: ITEM_KINDS[kind] ?? (vehicleIds ? 'Cars' : 'Rooms'),
     tone: dismissed ? 'neutral' : 'amber',

@@ -1,5 +1,6 @@
 import { matchRank } from '@crew-travel/contract/text/matching';
-import { useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, EmptyState } from '@/components/core';
 import { usePersonWrites, useTeamNames } from '@/hooks/api/usePeople';
@@ -15,8 +16,7 @@ interface Props {
 export function AddPersonRow({ name, onAdded }: Props): ReactElement {
   const { people } = useTeamNames();
   const { add } = usePersonWrites(people);
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState('');
+  const { mutate, isPending, error } = useMutation({ mutationFn: add, onSuccess: onAdded });
   if (people.some(({ displayName }) => matchRank(displayName, name) === 0))
     return (
       <EmptyState
@@ -24,24 +24,17 @@ export function AddPersonRow({ name, onAdded }: Props): ReactElement {
         message={`${name} is in the team, but is not offered here. Look under People.`}
       />
     );
-
-  function save(): void {
-    setBusy(true);
-    void add({ displayName: name, role: 'crew' })
-      .then(onAdded, (error: unknown) => setFailure(errorWords(error)))
-      .finally(() => setBusy(false));
-  }
   return (
     <View style={styles.row}>
       <ActionButton
         kind="secondary"
         icon="person-add"
         label={`Add “${name}” to the team`}
-        busy={busy}
-        onPress={save}
+        busy={isPending}
+        onPress={() => mutate({ displayName: name, role: 'crew' })}
       />
-      <AppText variant="note" tone={failure ? 'red' : 'quiet'} aria-live="polite">
-        {failure || 'A name is enough for now. Invite them later, under People.'}
+      <AppText variant="note" tone={error ? 'red' : 'quiet'} aria-live="polite">
+        {error ? errorWords(error) : 'A name is enough for now. Invite them later, under People.'}
       </AppText>
     </View>
   );

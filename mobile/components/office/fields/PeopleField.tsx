@@ -1,22 +1,12 @@
-import type { Person } from '@crew-travel/contract/people/people';
-import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
+import type { FieldWords } from '@/components/core';
 import { peopleDescriber } from '@/lib/office/peopleWords';
-import { PeoplePicker } from './PeoplePicker';
+import { PeoplePicker, type PeopleOnOffer } from './PeoplePicker';
 import { PickerField } from '@/components/forms/PickerField';
 
-interface Props {
-  label: string;
-  people: readonly Person[];
+interface Props extends FieldWords, PeopleOnOffer {
   value: readonly string[];
   onChange: (userIds: string[]) => void;
-  single?: boolean;
-  canAdd?: boolean;
-  partyIds?: ReadonlySet<string>;
-  items?: readonly PlanItem[];
-  detailOf?: (person: Person) => string | undefined;
-  error?: string | null;
-  hint?: string;
 }
 
 export function PeopleField({ label, value, onChange, error, hint, ...picker }: Props): ReactElement {

@@ -21,13 +21,8 @@ import { AddPersonRow } from './AddPersonRow';
 import { GroupChips } from './GroupChips';
 import { ItemPicker } from './ItemPicker';
 
-interface Props {
-  title: string;
+export interface PeopleOnOffer {
   people: readonly Person[];
-  selectedIds?: readonly string[];
-  /** The owner closes the picker. */
-  onDone: (userIds: string[]) => void;
-  onClose: () => void;
   /** One tap picks one person. */
   single?: boolean;
   /** Offers to add someone who is not in the team yet. */
@@ -38,6 +33,14 @@ interface Props {
   partyIds?: ReadonlySet<string>;
   /** Offers those on any of these. */
   items?: readonly PlanItem[];
+}
+
+interface Props extends PeopleOnOffer {
+  title: string;
+  selectedIds?: readonly string[];
+  /** The owner closes the picker. */
+  onDone: (userIds: string[]) => void;
+  onClose: () => void;
   doneLabel?: string;
   busy?: boolean;
 }

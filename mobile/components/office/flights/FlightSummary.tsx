@@ -24,9 +24,7 @@ export function FlightSummary({ item, status }: Props): ReactElement {
         {dotted(item.flightIata, routeText(entryOf(item)), `${item.assigneeIds.length} aboard`)}
       </AppText>
       <AppText variant="card">{item.title}</AppText>
-      <AppText variant="monoNote" tone="quiet">
-        {instantText(item.start.at, item.start.zone)}
-      </AppText>
+      <Note mono>{instantText(item.start.at, item.start.zone)}</Note>
       <Divider />
       <Cluster>
         <StatusChip label={badge.label} tone={badge.tone} />

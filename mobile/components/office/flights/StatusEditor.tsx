@@ -2,7 +2,6 @@ import type { FlightStatus, StatusByHand } from '@crew-travel/contract/flights/f
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton, ChoiceField, Cluster, CodeField, Note, Notice, TimeField } from '@/components/core';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { useOfficeAction } from '@/hooks/api/useWrite';
@@ -88,7 +87,7 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
       </Note>
       {form.problem && <Notice tone="red" message={form.problem} />}
       <Cluster>
-        <ActionButton label="Save status" busy={busy} style={styles.main} onPress={save} />
+        <ActionButton label="Save status" busy={busy} grow onPress={save} />
         {status?.setByOffice && (
           <ActionButton
             kind="secondary"
@@ -101,5 +100,3 @@ export function StatusEditor({ weekendId, item, status }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });

@@ -12,7 +12,7 @@ import {
   SectionHeading,
   StatusChip,
   Tappable,
-  type StatusTone,
+  type Status,
 } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useAttention } from '@/hooks/api/useAttention';
@@ -22,7 +22,7 @@ import { space } from '@/theme';
 
 const FIRST_LINES = { desk: 10, phone: 3 };
 
-const URGENCY_CHIPS: Record<AttentionLine['urgency'], { label: string; tone: StatusTone }> = {
+const URGENCY_CHIPS: Record<AttentionLine['urgency'], Status> = {
   now: { label: 'Now', tone: 'red' },
   soon: { label: 'Soon', tone: 'amber' },
   later: { label: 'Later', tone: 'neutral' },

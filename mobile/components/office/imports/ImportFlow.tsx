@@ -2,7 +2,6 @@ import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportKind, ImportPreview } from '@crew-travel/contract/imports/sheets';
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton, Notice, ScreenFrame } from '@/components/core';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { useSheetImport } from '@/hooks/api/useSheets';
@@ -63,7 +62,7 @@ export function ImportFlow({
     onDone(result);
   }
 
-  const button = { busy: sheet.applying, disabled: openCount > 0 || !sheet.current, style: styles.button };
+  const button = { busy: sheet.applying, disabled: openCount > 0 || !sheet.current, grow: true };
   const effect =
     changeCount > 0
       ? `${counted(changeCount, 'change')}, saved together or not at all.`
@@ -81,7 +80,7 @@ export function ImportFlow({
         : `Save ${kind === 'people' ? 'people' : 'weekends'}`;
   const footer = (
     <ImportFooter note={note}>
-      {mapping && <ActionButton label="Continue" style={styles.button} onPress={() => goTo('Review')} />}
+      {mapping && <ActionButton label="Continue" grow onPress={() => goTo('Review')} />}
       {!mapping && weekendId !== undefined && (drafting || liveLabel !== 'Done') && (
         <ActionButton
           {...button}
@@ -137,5 +136,3 @@ export function ImportFlow({
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { durationInWords } from '@crew-travel/contract/time/durations';
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { readTypedTime } from '@crew-travel/contract/time/typedClock';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +18,7 @@ import {
   type Edge,
   type TimeForm,
 } from '@/lib/board/itemForm';
-import { lengthInWords, weekendClockInWords } from '@/lib/board/itemWords';
+import { weekendClockInWords } from '@/lib/board/itemWords';
 import { placeOfZone } from '@/lib/office/zoneChoices';
 import { space } from '@/theme';
 import { AirportField } from './AirportField';
@@ -50,7 +51,11 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
 
   const weekendClock = moment && weekendClockInWords(moment, context.weekendZone);
   const remarks = [
-    !starts && start && moment && moment.at >= start.at && lengthInWords(start, moment),
+    !starts &&
+      start &&
+      moment &&
+      moment.at >= start.at &&
+      durationInWords(Date.parse(moment.at) - Date.parse(start.at)),
     weekendClock && `${weekendClock} at the event`,
   ];
   const zoneWords = where

@@ -80,7 +80,7 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
         <ActionButton
           label={office.drafting ? 'Add to draft' : 'Save'}
           busy={busy || awaitsZone}
-          style={styles.main}
+          grow
           onPress={() => save()}
         />
       </View>
@@ -109,5 +109,4 @@ export function ItemEditor({ id, initial, original, office, onClose, tools }: Pr
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   chat: { paddingRight: space.md },
-  main: { flexGrow: 1 },
 });

@@ -147,7 +147,7 @@ export function LinkFields({ itemId, office, form, change, context, errors }: Pr
       ) : (
         form.type !== 'flight' &&
         others.length > 0 && (
-          <Cluster role="group" aria-label="Link the time" style={styles.offers}>
+          <Cluster tight role="group" aria-label="Link the time">
             {offeredLinks(form, start, others).map(([link, flight]) => (
               <Chip
                 key={`${flight.id} ${link.edge}`}
@@ -184,5 +184,4 @@ export function LinkFields({ itemId, office, form, change, context, errors }: Pr
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
-  offers: { rowGap: 0 },
 });

@@ -1,6 +1,6 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import type { ComponentProps, ReactElement } from 'react';
-import { AppText, ListRow } from '@/components/core';
+import { ListRow, Note } from '@/components/core';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { clockOf, detailsInWords, endInWords } from '@/lib/board/itemWords';
 import { dateText } from '@/lib/time/formats';
@@ -17,9 +17,9 @@ export function LegRow({ leg, ...row }: Props): ReactElement {
       title={(leg.type === 'flight' && detailsInWords(leg)) || leg.title}
       {...row}
     >
-      <AppText variant="monoNote" tone="quiet">
+      <Note mono>
         {dateText(leg.start.wall.slice(0, 10))} {times}
-      </AppText>
+      </Note>
     </ListRow>
   );
 }

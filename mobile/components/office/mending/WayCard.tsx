@@ -68,7 +68,7 @@ export function WayCard({ way, office, passengerIds, leftIds, wayOf, goal, onCha
           />
         </FieldPair>
         {left.length > 0 && (
-          <Cluster style={styles.chips}>
+          <Cluster tight>
             {[['All who are left', left] as const, ...groups].map(([name, members]) => (
               <Chip
                 key={name}
@@ -86,5 +86,4 @@ export function WayCard({ way, office, passengerIds, leftIds, wayOf, goal, onCha
 
 const styles = StyleSheet.create({
   people: { padding: space.lg, gap: space.xs },
-  chips: { rowGap: 0 },
 });

@@ -7,9 +7,7 @@ import { ChoiceField, Segmented } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
 import { ClaimRow } from '@/components/expenses/ClaimRow';
-import { ReadState } from '@/components/loading/ReadState';
 import { useTeamClaims } from '@/hooks/api/useExpenses';
 import { useTeamNames } from '@/hooks/api/usePeople';
 import { dotted } from '@/lib/itinerary/itemWords';
@@ -62,6 +60,7 @@ export function ClaimTable(): ReactElement {
   return (
     <>
       <DeskTable
+        search={search}
         rows={shown}
         keyOf={({ id }) => id}
         columns={columns}
@@ -81,22 +80,15 @@ export function ClaimTable(): ReactElement {
             <ClaimTools status={status} claims={claims} filter={filter} nameOf={nameOf} />
           </>
         }
-        empty={
-          read.data ? (
-            <NoRows
-              search={search}
-              icon="receipt"
-              title={`No ${status} claims.`}
-              message={
-                claims.length > 0
-                  ? 'Choose another person or weekend.'
-                  : 'Claims appear here as people send them in.'
-              }
-            />
-          ) : (
-            <ReadState reads={[read]} />
-          )
-        }
+        read={read}
+        empty={{
+          icon: 'receipt',
+          title: `No ${status} claims.`,
+          message:
+            claims.length > 0
+              ? 'Choose another person or weekend.'
+              : 'Claims appear here as people send them in.',
+        }}
       />
       {opened && (
         <ClaimReviewDrawer

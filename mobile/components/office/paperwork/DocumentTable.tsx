@@ -4,7 +4,6 @@ import { IconButton } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { DocumentDrawer } from '@/components/documents/DocumentDrawer';
 import { useDocumentDesk } from '@/hooks/api/useDocuments';
@@ -65,7 +64,7 @@ export function DocumentTable({ office: { live, people, nameOf }, documents }: P
   return (
     <>
       <DeskTable
-        rows={search.found}
+        search={search}
         keyOf={({ id }) => id}
         columns={columns}
         onOpen={setOpened}
@@ -79,14 +78,11 @@ export function DocumentTable({ office: { live, people, nameOf }, documents }: P
           />
         )}
         tools={<DeskTools search={search} searchLabel="Person, title or reference" />}
-        empty={
-          <NoRows
-            search={search}
-            icon="ticket"
-            title="No documents yet."
-            message="Upload boarding passes, bookings and confirmations. Each person sees only their own."
-          />
-        }
+        empty={{
+          icon: 'ticket',
+          title: 'No documents yet.',
+          message: 'Upload boarding passes, bookings and confirmations. Each person sees only their own.',
+        }}
       />
       {opened && (
         <DocumentDrawer

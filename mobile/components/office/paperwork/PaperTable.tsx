@@ -4,8 +4,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
-import { ReadState } from '@/components/loading/ReadState';
 import { PaperChips } from '@/components/papers/PaperChips';
 import { PaperRow } from '@/components/papers/PaperRow';
 import { PaperDrawer } from '@/components/papers/PaperDrawer';
@@ -46,7 +44,7 @@ export function PaperTable({ views, reviewed }: { views: ReactNode; reviewed: bo
   return (
     <>
       <DeskTable
-        rows={search.found}
+        search={search}
         keyOf={({ id }) => id}
         columns={columns}
         onOpen={({ id }) => setOpenId(id)}
@@ -62,18 +60,12 @@ export function PaperTable({ views, reviewed }: { views: ReactNode; reviewed: bo
           dotted(nameOf(paper.userId), typeOf(paper), paperDetail(paper), STANDINGS[paper.status].label)
         }
         tools={<DeskTools search={search} searchLabel="Person, paper or country" views={views} />}
-        empty={
-          read.data ? (
-            <NoRows
-              search={search}
-              icon="id-card"
-              title={reviewed ? 'No papers reviewed yet.' : 'Nothing to review.'}
-              message="Request a paper, and it appears here when it is sent."
-            />
-          ) : (
-            <ReadState reads={[read]} />
-          )
-        }
+        read={read}
+        empty={{
+          icon: 'id-card',
+          title: reviewed ? 'No papers reviewed yet.' : 'Nothing to review.',
+          message: 'Request a paper, and it appears here when it is sent.',
+        }}
       />
       {opened && (
         <PaperDrawer

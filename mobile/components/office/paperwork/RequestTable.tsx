@@ -4,8 +4,6 @@ import { IconButton } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
-import { ReadState } from '@/components/loading/ReadState';
 import { RequestChips } from '@/components/papers/RequestChips';
 import { RequestRow } from '@/components/papers/RequestRow';
 import { usePaperRequests, usePaperWrites } from '@/hooks/api/usePapers';
@@ -67,7 +65,7 @@ export function RequestTable({ views }: { views: ReactNode }): ReactElement {
 
   return (
     <DeskTable
-      rows={search.found}
+      search={search}
       keyOf={({ id }) => id}
       columns={columns}
       actions={{ width: 52, of: cancelButton }}
@@ -75,18 +73,12 @@ export function RequestTable({ views }: { views: ReactNode }): ReactElement {
         <RequestRow request={request} owner={nameOf(request.userId)} actions={cancelButton(request)} />
       )}
       tools={<DeskTools search={search} searchLabel="Person or paper" views={views} />}
-      empty={
-        read.data ? (
-          <NoRows
-            search={search}
-            icon="id-card"
-            title="No requests yet."
-            message="Ask one person or a whole group for a passport, visa or licence."
-          />
-        ) : (
-          <ReadState reads={[read]} />
-        )
-      }
+      read={read}
+      empty={{
+        icon: 'id-card',
+        title: 'No requests yet.',
+        message: 'Ask one person or a whole group for a passport, visa or licence.',
+      }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, Notice } from '@/components/core';
@@ -13,19 +14,11 @@ interface Props {
 
 export function ReviewButtons({ agreeLabel, onAgree, onReject }: Props): ReactElement {
   const [rejecting, setRejecting] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<string>();
-
-  function agree(): void {
-    setBusy(true);
-    onAgree()
-      .catch((error: unknown) => setProblem(errorWords(error)))
-      .finally(() => setBusy(false));
-  }
+  const { mutate: agree, isPending: busy, error } = useMutation({ mutationFn: onAgree });
 
   return (
     <>
-      {problem && <Notice tone="red" message={problem} />}
+      {error && <Notice tone="red" message={errorWords(error)} />}
       <View style={styles.buttons}>
         {onReject && (
           <ActionButton kind="danger" label="Reject" disabled={busy} onPress={() => setRejecting(true)} />

@@ -1,6 +1,6 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Chip, EmptyState, StatusChip } from '@/components/core';
+import { Chip, StatusChip } from '@/components/core';
 import { ChipStrip } from '@/components/office/tables/ChipStrip';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
@@ -45,7 +45,7 @@ export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
 
   return (
     <DeskTable
-      rows={search.found}
+      search={search}
       keyOf={({ id }) => id}
       columns={COLUMNS}
       onOpen={({ id }) => onOpen(id)}
@@ -68,9 +68,7 @@ export function PeopleList({ people, tools, onOpen }: Props): ReactElement {
           </ChipStrip>
         </>
       }
-      empty={
-        <EmptyState icon="search" title="Nobody matches" message="Try part of a name, an email or a group." />
-      }
+      empty={{ icon: 'people', title: 'Nobody is in the team yet' }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
-import { AppText, Initials, ListRow, StatusChip } from '@/components/core';
+import { Initials, ListRow, Note, StatusChip } from '@/components/core';
 import { chipOf, personLabel, positionOf } from './personWords';
 
 export function PersonRow({ person, onPress }: { person: Person; onPress: () => void }): ReactElement {
@@ -14,11 +14,7 @@ export function PersonRow({ person, onPress }: { person: Person; onPress: () => 
       trailing={<StatusChip {...chipOf(person)} />}
       onPress={onPress}
     >
-      {phone ? (
-        <AppText variant="monoNote" tone="quiet">
-          {phone}
-        </AppText>
-      ) : null}
+      <Note mono>{phone}</Note>
     </ListRow>
   );
 }

@@ -7,7 +7,6 @@ import { SendPlanDrawer } from '@/components/office/handouts/SendPlanDrawer';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
-import { NoRows } from '@/components/office/tables/NoRows';
 import { useRemind } from '@/hooks/api/useChecks';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { showToast } from '@/lib/feedback/toast';
@@ -73,7 +72,7 @@ export function HolderList({
   return (
     <>
       <DeskTable
-        rows={search.found}
+        search={search}
         keyOf={({ userId }) => userId}
         columns={COLUMNS}
         rowTestID="holder"
@@ -101,14 +100,11 @@ export function HolderList({
             </DeskTools>
           </>
         }
-        empty={
-          <NoRows
-            search={search}
-            icon="people"
-            title="Nobody is travelling yet"
-            message="People appear here once a plan is published for them."
-          />
-        }
+        empty={{
+          icon: 'people',
+          title: 'Nobody is travelling yet',
+          message: 'People appear here once a plan is published for them.',
+        }}
       />
       {sendingTo && (
         <SendPlanDrawer office={office} userId={sendingTo} onClose={() => setSendingTo(undefined)} />

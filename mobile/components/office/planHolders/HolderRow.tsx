@@ -1,12 +1,12 @@
 import type { ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Note, StatusChip, type StatusTone } from '@/components/core';
+import { AppText, Note, StatusChip, type Status } from '@/components/core';
 import { reachInWords } from '@/components/notifications/reachWords';
 import { space } from '@/theme';
 
 /** The one name of each state, in chips and in figures. */
-export const HOLDER_CHIPS: Record<ReachedHolder['state'], { label: string; tone: StatusTone }> = {
+export const HOLDER_CHIPS: Record<ReachedHolder['state'], Status> = {
   notSignedIn: { label: 'Not signed in', tone: 'red' },
   notOnPhone: { label: 'Old plan', tone: 'amber' },
   onPhone: { label: 'On phone', tone: 'neutral' },

@@ -9,8 +9,7 @@ const MOST_WRAPPED = 20;
 /** Chips on one line that scrolls, from edge to edge. A desk has room to wrap them, unless they are very many. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
   const wide = useIsWide();
-  if (wide && Children.count(children) <= MOST_WRAPPED)
-    return <Cluster style={styles.wrapped}>{children}</Cluster>;
+  if (wide && Children.count(children) <= MOST_WRAPPED) return <Cluster tight>{children}</Cluster>;
   return (
     <ScrollView
       horizontal
@@ -25,7 +24,6 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { rowGap: 0 },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   chips: { gap: space.sm, paddingHorizontal: space.gutter },
 });

@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Note } from '@/components/core';
+import { AppText, EmptyState, Note } from '@/components/core';
+import { ReadState } from '@/components/loading/ReadState';
+import type { Read } from '@/hooks/api/useRead';
+import type { Search } from '@/hooks/ui/useSearch';
 import { radius, space, usePalette } from '@/theme';
 import { DESK_LIST } from './deskList';
 import { columnSize, DeskRow, type Column } from './DeskRow';
 import { useFitsColumns } from './useFitsColumns';
 
 interface Props<Row> {
-  rows: readonly Row[];
+  search: Search<Row>;
+  /** Fewer than the search has found, where there are other filters. */
+  rows?: readonly Row[];
+  /** Stands in for the rows until it has answered. */
+  read?: Read<unknown>;
   keyOf: (row: Row) => string;
   columns: readonly Column<Row>[];
   /** The same row where there is no room for columns. */
@@ -19,13 +26,15 @@ interface Props<Row> {
   rowTestID?: string;
   /** Stays over the table on a desk, and scrolls away with it on a phone. */
   tools: ReactNode;
-  empty: ReactElement;
+  empty: ComponentProps<typeof EmptyState>;
   note?: string;
 }
 
 /** The Office's lists: a table on a desk and plain rows on a phone. Only what is in view is drawn. */
 export function DeskTable<Row>({
-  rows,
+  search,
+  rows = search.found,
+  read,
   keyOf,
   columns,
   phoneRow,
@@ -68,6 +77,10 @@ export function DeskTable<Row>({
     </View>
   );
 
+  const clear = { label: 'Clear the search', onPress: () => search.setText('') };
+  const nothing = search.text.trim()
+    ? ({ icon: 'search', title: 'Nothing matches', action: clear } as const)
+    : empty;
   const list = (
     <FlashList
       {...DESK_LIST}
@@ -76,7 +89,7 @@ export function DeskTable<Row>({
       keyExtractor={keyOf}
       renderItem={renderRow}
       ListHeaderComponent={wide ? null : head}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={read && !read.data ? <ReadState reads={[read]} /> : <EmptyState {...nothing} />}
       ListFooterComponent={note ? <Note style={wide ? styles.deskNote : styles.note}>{note}</Note> : null}
     />
   );
