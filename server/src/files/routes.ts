@@ -8,7 +8,7 @@ import { forPerson } from '../access/routeRules';
 import { enforceRateLimit } from '../platform/rateLimits';
 import type { Api } from '../platform/api';
 import { inTransaction } from '../platform/database';
-import { notFound } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { dropUnusedFiles, REMOVE_FILE_JOB, requireReadableFile } from './attachments';
 import { cleanUpload, damagedFile, tooLarge } from './cleanUpload';
@@ -75,7 +75,8 @@ export function addFiles(api: Api, services: Services): void {
     async ({ viewer, params }, reply) => {
       const { id, mime } = await requireReadableFile(db, viewer, params.id);
       const bytes = await store.get(id);
-      if (!bytes) throw notFound('file');
+      if (!bytes)
+        throw new Refusal(507, 'filesMissing', "This file is missing from the server's storage. Tell its operator.");
       return reply
         .headers({ 'content-disposition': 'attachment', 'content-security-policy': 'sandbox' })
         .type(mime)

@@ -21,12 +21,13 @@ test('a missing files folder is named by health and at start, and plans stay rea
   const [ilka, { id }] = [await newMember(office, 'Ilka Varga'), await newWeekend(office)];
   await newItem(office, id, { assigneeIds: [ilka.id] });
   expect((await health()).status).toBe(200);
-  await newClaim(ilka, id);
+  const { receiptUrl } = await newClaim(ilka, id);
   const files = join(server.env.DATA_DIR, 'files');
   await rename(files, `${files}-away`);
 
   expect(await health()).toMatchObject({ status: 507, body: { code: 'filesMissing' } });
   expect(await ilka.get(`/weekends/${id}/itinerary`)).toHaveLength(1);
+  expect(await ilka.send('GET', receiptUrl)).toMatchObject({ status: 507, body: { code: 'filesMissing' } });
   const lines = [];
   const second = await startTestServer(server.env, { logTo: { write: (line) => void lines.push(line) } });
   onTestFinished(second.stop);

@@ -7,6 +7,7 @@ import { TransactionEvents } from './events';
 import { Jobs } from './jobs';
 import { openLog, type Log } from './log';
 import { migrate } from './migrate';
+import { withRoomToStart } from './roomToStart';
 
 /** What every subject works with. */
 export interface Services extends Connection {
@@ -32,7 +33,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
   const onLost = (err: Error): void => log.warn({ err }, 'database connection lost');
   const connection = config.databaseUrl
     ? (await import('./postgres')).openPostgres(config.databaseUrl, onLost)
-    : (await import('./sqlite')).openSqlite(config.dataDir);
+    : withRoomToStart(config.dataDir, (await import('./sqlite')).openSqlite);
   const { db } = connection;
   try {
     await migrate(db);
