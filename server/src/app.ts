@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
-import { EPOCH_HEADER, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
+import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, {
   LogController,
@@ -20,14 +19,13 @@ import { serveAppLinkFiles } from './accounts/phoneApps';
 import { addHealth } from './health/routes';
 import type { Api } from './platform/api';
 import { answerFor } from './platform/errorAnswers';
+import { limitRequests } from './platform/floodLimits';
 import { Refusal } from './platform/refusal';
 import type { Services } from './platform/services';
 import { GZIP_OPTIONS } from './platform/taggedAnswer';
 import { serveWebApp } from './platform/webApp';
 import { SUBJECTS } from './subjects';
 
-const REQUESTS_A_MINUTE = 3000;
-const UNKNOWN_SESSIONS_A_MINUTE = 300;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
@@ -49,25 +47,6 @@ function acceptEmptyJson(api: Api): void {
   );
 }
 
-async function limitRequests(api: Api): Promise<void> {
-  const keyGenerator = (request: FastifyRequest) =>
-    (request.viewer as Viewer | undefined)?.accountId ?? request.ip;
-  await api.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000, keyGenerator });
-
-  // Counted only once refused, so that a flood costs those signed in at the same address nothing.
-  const countUnknown = api.createRateLimit({ max: UNKNOWN_SESSIONS_A_MINUTE });
-  api.setErrorHandler(async (error, request, reply) => {
-    const count = error instanceof Refusal && error.code === SESSION_EXPIRED && (await countUnknown(request));
-    if (!count || count.isAllowed || !count.isExceeded) return answerError(error, request, reply);
-    const message = 'Too many requests with no session. Sign in to continue.';
-    return answerError(
-      new Refusal(429, 'tooManyRequests', message, { retryAfterSeconds: count.ttlInSeconds }),
-      request,
-      reply,
-    );
-  });
-}
-
 async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
   const headers = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
   api.addHook('onRequest', (_request, reply, done) => {
@@ -87,7 +66,10 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
   acceptEmptyJson(api);
 
   const routes = enforceAccessRules(api, services);
-  if (services.config.rateLimits) await limitRequests(api);
+  if (services.config.rateLimits) {
+    const limited = await limitRequests(api, ({ viewer }) => (viewer as Viewer | undefined)?.accountId);
+    api.setErrorHandler((error, request, reply) => answerError(limited(error, request), request, reply));
+  }
   await api.register(compress, {
     encodings: ['gzip'],
     zlibOptions: GZIP_OPTIONS,

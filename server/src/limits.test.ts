@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import sharp from 'sharp';
@@ -213,8 +214,8 @@ test('a weekend may have 25,000 records', async () => {
 }, 120_000);
 
 const from = (address) => ({ 'x-forwarded-for': address });
-const signInFrom = (address, email, password = 'a wrong guess') =>
-  server.nobody.send('POST', '/auth/login', { email, password }, from(address));
+const signInFrom = (address, email, password = 'a wrong guess', device = '') =>
+  server.nobody.send('POST', '/auth/login', { email, password }, { ...from(address), 'x-device-key': device });
 
 test('a guesser shuts out neither the owner elsewhere nor the others at the address', async () => {
   const { email } = await newMember(office, 'Ilka Varga');
@@ -243,4 +244,39 @@ test('an address has 300 requests a minute with an unknown session, which costs 
   expect((await me(office, '192.0.2.4')).status).toBe(200);
   expect((await signInFrom('192.0.2.4', office.email, TEST_PASSWORD)).status).toBe(200);
   expect((await me(server.nobody, '192.0.2.5')).status).toBe(401);
+}, 120_000);
+
+test('a device that has signed in before has 10 tries of its own, wherever it is and whoever is guessing', async () => {
+  const [{ email }, phone, guessers] = [await newMember(office, 'Ilka Varga'), randomUUID(), randomUUID()];
+  const hotel = '192.0.2.6';
+  await signInFrom(hotel, email, TEST_PASSWORD, phone);
+  await signInFrom(hotel, office.email, TEST_PASSWORD, guessers);
+  expect(await countUntilRefused(20, () => signInFrom(hotel, email, undefined, randomUUID()))).toBe(10);
+  await countUntilRefused(110, (n) => signInFrom(`203.0.113.${n}`, email));
+
+  for (const address of [hotel, '192.0.2.7']) {
+    expect((await signInFrom(address, email, TEST_PASSWORD, guessers)).status).toBe(429);
+    expect((await signInFrom(address, email, TEST_PASSWORD, phone)).status).toBe(200);
+  }
+  expect((await signInFrom(hotel, email)).status, 'the guesser gains no tries by it').toBe(429);
+  expect(await countUntilRefused(20, (n) => signInFrom(`203.0.113.${n}`, email, undefined, phone))).toBe(10);
+}, 120_000);
+
+test('a flood from one address closes neither sign-in nor sockets to the others there', async () => {
+  const hotel = '192.0.2.8';
+  const flood = async (count, method, path) => {
+    const statuses = [];
+    while (statuses.length < count) {
+      const batch = idsOf(50).map(() => server.nobody.send(method, path, undefined, from(hotel)));
+      statuses.push(...(await Promise.all(batch)).map(({ status }) => status));
+    }
+    return statuses.filter((status) => status !== 429).length;
+  };
+  expect(await flood(3050, 'GET', '/calendar/unknown/travel.ics')).toBe(3000);
+  expect(await flood(350, 'POST', '/auth/login')).toBe(300);
+  expect((await signInFrom(hotel, office.email, TEST_PASSWORD)).status).toBe(200);
+
+  const refusals = await Promise.all(idsOf(310).map(() => server.nobody.connect().catch(({ data }) => data.code)));
+  expect(refusals.sort()).toEqual([...Array(300).fill('sessionExpired'), ...Array(10).fill('tooManyRequests')]);
+  expect((await office.connect()).connected).toBe(true);
 }, 120_000);

@@ -1,3 +1,4 @@
+import { DEVICE_KEY_HEADER } from '@crew-travel/contract/common/protocol';
 import type {
   LinkHolder,
   LinkKind,
@@ -16,6 +17,7 @@ import { travelPaths } from '@/lib/api/travelPaths';
 import { serverOrigin } from '@/lib/api/serverAddress';
 import { runtime } from '@/lib/runtime';
 import { cacheKey, travelKeys } from '@/lib/query/travelKeys';
+import { deviceKeyFor } from '@/lib/session/deviceKey';
 import { useOnlineWrite } from './useWrite';
 
 interface Attempt {
@@ -31,7 +33,8 @@ export function useEntry(): UseMutationResult<void, Error, Attempt> {
     gcTime: 0,
     async mutationFn({ server, path, body }: Attempt) {
       const origin = serverOrigin(server, __DEV__);
-      await runtime.session.open(origin, await runtime.openApi(origin).post<SignedIn>(path, body));
+      const headers = { [DEVICE_KEY_HEADER]: await deviceKeyFor(origin) };
+      await runtime.session.open(origin, await runtime.openApi(origin).post<SignedIn>(path, body, { headers }));
     },
   });
 }

@@ -10,6 +10,7 @@ export type Params = Record<string, string | number | boolean | undefined>;
 
 export interface CallOptions {
   params?: Params;
+  headers?: Record<string, string | undefined>;
   signal?: AbortSignal;
 }
 

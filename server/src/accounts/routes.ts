@@ -19,6 +19,7 @@ import { DONE, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { forgetEndedPassword, restoreNotice } from './afterRestore';
 import { askForResetLink, FORGOTTEN_PASSWORD_JOB, mailResetLink } from './forgottenPassword';
+import { callerOf, recogniseOwner } from './guessing';
 import { mailLink } from './linkMail';
 import { MAIL_LINK_JOB, requireLiveLink } from './links';
 import { setUpTeam } from './newAccounts';
@@ -45,19 +46,19 @@ export function addAccounts(api: Api, services: Services): void {
   api.post(
     '/auth/login',
     forAnyone({ summary: 'Sign in', body: credentialsSchema, response: signedIn }),
-    ({ body, ip }) => signIn(services, body, ip),
+    (request) => signIn(services, request.body, callerOf(request)),
   );
 
   api.post(
     '/auth/accept-invite',
     forAnyone({ summary: 'Accept an invite', body: inviteAcceptanceSchema, response: signedIn }),
-    ({ body, ip }) => signInByLink(services, 'invite', body, ip),
+    (request) => signInByLink(services, 'invite', request.body, callerOf(request)),
   );
 
   api.post(
     '/auth/reset-password',
     forAnyone({ summary: 'Use a reset link', body: linkPasswordSchema, response: signedIn }),
-    ({ body, ip }) => signInByLink(services, 'reset', body, ip),
+    (request) => signInByLink(services, 'reset', request.body, callerOf(request)),
   );
 
   api.get(
@@ -82,7 +83,11 @@ export function addAccounts(api: Api, services: Services): void {
   api.post(
     '/auth/setup',
     forAnyone({ summary: 'Set up the first team', body: teamSetupSchema, response: signedIn }),
-    ({ body }) => setUpTeam(services, body),
+    async (request) => {
+      const first = await setUpTeam(services, request.body);
+      await recogniseOwner(services, first.user.email, callerOf(request));
+      return first;
+    },
   );
 
   api.post(
@@ -118,8 +123,8 @@ export function addAccounts(api: Api, services: Services): void {
   api.post(
     '/me/password',
     forAccount({ summary: 'Change the password', body: passwordChangeSchema, response: { 200: doneSchema } }),
-    async ({ viewer, body, ip }) => {
-      await changePassword(services, viewer, body, ip);
+    async (request) => {
+      await changePassword(services, request.viewer, request.body, callerOf(request));
       return DONE;
     },
   );

@@ -13,24 +13,19 @@ import type { Tables } from '../platform/tables';
 import { lockTeam } from '../platform/teamLock';
 import { hintFellowTravellers, hintOffice } from '../realtime/hints';
 import { restoreNotice } from './afterRestore';
-import { limitGuessing, recogniseOwner } from './guessing';
+import { checkPassword, recogniseOwner, type Caller } from './guessing';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions, sessionIdsOf, startSession } from './sessions';
 
-function accountWithPassword(
+async function accountWithPassword(
   services: Services,
   { email, password }: Credentials,
-  address: string,
+  caller: Caller,
 ): Promise<Tables['users'] | undefined> {
-  return limitGuessing(services, { email, address }, async () => {
-    const user = await services.db
-      .selectFrom('users')
-      .selectAll()
-      .where('email', '=', email)
-      .executeTakeFirst();
-    return (await passwordMatches(user?.passwordHash, password)) ? user : undefined;
-  });
+  const user = await services.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  const isRight = await checkPassword(services, { email, password, storedHash: user?.passwordHash }, caller);
+  return isRight ? user : undefined;
 }
 
 const wrongPassword = (notice = ''): Refusal =>
@@ -39,9 +34,9 @@ const wrongPassword = (notice = ''): Refusal =>
 export async function signIn(
   services: Services,
   credentials: Credentials,
-  address: string,
+  caller: Caller,
 ): Promise<SignedIn> {
-  const user = await accountWithPassword(services, credentials, address);
+  const user = await accountWithPassword(services, credentials, caller);
   if (!user) throw wrongPassword(await restoreNotice(services));
   return inTransaction(services.db, async (trx) => {
     // Writing the row waits for a reset or a deactivation that is under way, and then sees it.
@@ -65,7 +60,7 @@ export async function signInByLink(
   services: Services,
   kind: 'invite' | 'reset',
   { token, password, sharedPhone }: InviteAcceptance,
-  address: string,
+  caller: Caller,
 ): Promise<SignedIn> {
   const { db } = services;
   const { userId } = await requireLiveLink(services, db, kind, token);
@@ -85,7 +80,7 @@ export async function signInByLink(
     hintOffice(services, trx, teamId, { topic: 'people' });
     return startSession(services, trx, id);
   });
-  await recogniseOwner(services, { email, address });
+  await recogniseOwner(services, email, caller);
   return signedIn;
 }
 
@@ -93,7 +88,7 @@ export async function changePassword(
   services: Services,
   { accountId, sessionId }: Viewer,
   { currentPassword, password }: PasswordChange,
-  address: string,
+  caller: Caller,
 ): Promise<void> {
   const { db } = services;
   const { email } = await db
@@ -101,7 +96,7 @@ export async function changePassword(
     .select('email')
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
-  if (!(await accountWithPassword(services, { email, password: currentPassword }, address))) {
+  if (!(await accountWithPassword(services, { email, password: currentPassword }, caller))) {
     throw new FieldError('currentPassword', 'This is not your current password.');
   }
   const passwordHash = await hashPassword(password);

@@ -37,6 +37,7 @@ async function enforcePostingRate({ config, clock }: Services, trx: Trx, senderI
     .select('sentAt')
     .where('senderId', '=', senderId)
     .where('sentAt', '>', clock.instant(-BURST.perMs))
+    .where('sentAt', '<=', clock.latestStored())
     .orderBy('sentAt', 'desc')
     .limit(1)
     .offset(BURST.messages - 1)

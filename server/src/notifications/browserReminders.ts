@@ -79,8 +79,9 @@ function peopleSoonDue({ plan, statusByItem }: PlanReading, nowMs: number): stri
 
 async function remind(services: Services, device: StoredDevice, leads: ReminderLeads): Promise<void> {
   const { token, userId, sessionId, remindedUntil } = device;
+  const remindedOf = remindedUntil && remindedUntil <= services.clock.latestStored() ? remindedUntil : '';
   const due = (await remindersDue(services, userId, leads)).filter(
-    ({ atMs }) => toInstant(atMs) > (remindedUntil ?? ''),
+    ({ atMs }) => toInstant(atMs) > remindedOf,
   );
   const last = due.at(-1);
   if (!last) return;

@@ -74,18 +74,23 @@ async function tellOffice(services: Services, trx: Trx, weekendId: string): Prom
   await notify(services, trx, whoIsLeft, audience, weekendId, { dedupeKey: weekendId, orMail: true });
 }
 
+/** With those that were begun while the clock ran fast, whose times are worked out again. */
+function chasesDue({ db, clock }: Services) {
+  return db
+    .selectFrom('planChases')
+    .where((row) => row('dueAt', '<=', clock.instant()).or('toldAt', '>', clock.latestStored()));
+}
+
 async function chaseWeekend(services: Services, weekendId: string): Promise<void> {
   const { db, clock } = services;
   const nowMs = clock.nowMs();
-  const due = db
-    .selectFrom('planChases')
-    .selectAll()
-    .where('weekendId', '=', weekendId)
-    .where('dueAt', '<=', clock.instant());
+  const due = chasesDue(services).selectAll().where('weekendId', '=', weekendId);
   const steps: { was: Tables['planChases']; step: ChaseStep }[] = [];
   for (const was of await due.execute()) {
     const { log } = await openNewsOf(db, weekendId, themselves(was.userId));
-    steps.push({ was, step: nextChaseStep(was, log, nowMs) });
+    const now = clock.instant();
+    const chase = was.toldAt > clock.latestStored() ? { ...was, toldAt: now, officeAt: was.officeAt && now } : was;
+    steps.push({ was, step: nextChaseStep(chase, log, nowMs) });
     await yieldToRequests();
   }
   await inTransaction(db, async (trx) => {
@@ -107,13 +112,8 @@ async function chaseWeekend(services: Services, weekendId: string): Promise<void
 
 /** An unacknowledged change to something near is sent once more, and then the office hears who is left. */
 export function chaseUnacknowledged(services: Services): void {
-  const { db, clock, jobs } = services;
-  jobs.every('chaseUnacknowledged', SWEEP_MS, async (signal) => {
-    const due = db
-      .selectFrom('planChases')
-      .select('weekendId')
-      .distinct()
-      .where('dueAt', '<=', clock.instant());
+  services.jobs.every('chaseUnacknowledged', SWEEP_MS, async (signal) => {
+    const due = chasesDue(services).select('weekendId').distinct();
     for (const { weekendId } of await due.execute()) {
       signal.throwIfAborted();
       await chaseWeekend(services, weekendId);

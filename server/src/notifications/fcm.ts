@@ -38,7 +38,7 @@ async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings)
   });
   const grant = grantSchema.safeParse(await answer.json().catch(() => null)).data;
   if (!grant) throw new Error(`FCM refused the service account with ${answer.status}`);
-  return { token: grant.access_token, renewAtMs: Date.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
+  return { token: grant.access_token, renewAtMs: performance.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
 }
 
 function messageFor(token: string, { id, title, body, data, lifeSeconds }: OutgoingPush): object {
@@ -69,7 +69,7 @@ export function openFcm(settings: FcmSettings): Gateway {
   let renewing: Promise<Access> | undefined;
 
   async function accessToken(): Promise<string> {
-    if (!access || access.renewAtMs <= Date.now()) {
+    if (!access || access.renewAtMs <= performance.now()) {
       renewing ??= requestAccess(settings).finally(() => (renewing = undefined));
       access = await renewing;
     }

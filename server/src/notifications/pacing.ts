@@ -12,7 +12,8 @@ export async function pacingDelayMs(
   { db, clock }: Services,
   { token, pacedUntil }: StoredDevice,
 ): Promise<number> {
-  const owedMs = pacedUntil ? Math.max(0, Date.parse(pacedUntil) - clock.nowMs()) : 0;
+  const isPaced = pacedUntil && pacedUntil <= clock.latestStored(AT_ONCE * THEN_EVERY_MS);
+  const owedMs = isPaced ? Math.max(0, Date.parse(pacedUntil) - clock.nowMs()) : 0;
   const waitMs = owedMs - (AT_ONCE - 1) * THEN_EVERY_MS;
   if (waitMs > 0) return waitMs;
   const { numUpdatedRows } = await db

@@ -62,7 +62,7 @@ async function mailBurst(services: Services, mail: PlanMail): Promise<void> {
       .executeTakeFirstOrThrow();
     // The phone fetched this burst, and still has time to fetch a later one.
     const waitMs = Date.parse(createdAt) + TIME_TO_FETCH_MS - clock.nowMs();
-    if (waitMs > 0) {
+    if (waitMs > 0 && createdAt <= clock.latestStored()) {
       const job = jobFor(mail, waitMs);
       // A key of its own: a burst that ended just now may hold the usual one, and would leave this news out.
       const dedupeKey = `${job.dedupeKey} ${sinceRevision}`;

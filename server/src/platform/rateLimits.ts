@@ -1,5 +1,6 @@
 import { Refusal } from './refusal';
 import type { Services } from './services';
+import type { Tables } from './tables';
 
 export interface RateLimit {
   name: string;
@@ -8,18 +9,25 @@ export interface RateLimit {
   message: string;
 }
 
-/** A rate limit that holds across processes. Call it outside a transaction; it throws a 429. */
-export async function enforceRateLimit(
-  { db, clock, config }: Services,
-  { name, times, perMs, message }: RateLimit,
-): Promise<void> {
-  if (!config.rateLimits) return;
+type Count = Tables['rateLimitCounts'];
+
+function runningCount({ db, clock }: Services, { name, perMs }: RateLimit): Promise<Count | undefined> {
+  return db
+    .selectFrom('rateLimitCounts')
+    .selectAll()
+    .where('name', '=', name)
+    .where('renewsAt', '>', clock.instant())
+    .where('renewsAt', '<=', clock.latestStored(perMs))
+    .executeTakeFirst();
+}
+
+async function spendOne({ db, clock }: Services, { name, perMs }: RateLimit): Promise<Count> {
   await db
     .deleteFrom('rateLimitCounts')
     .where('name', '=', name)
-    .where('renewsAt', '<=', clock.instant())
+    .where((row) => row('renewsAt', '<=', clock.instant()).or('renewsAt', '>', clock.latestStored(perMs)))
     .execute();
-  const { spent, renewsAt } = await db
+  return db
     .insertInto('rateLimitCounts')
     .values({ name, spent: 1, renewsAt: clock.instant(perMs) })
     .onConflict((conflict) =>
@@ -27,20 +35,22 @@ export async function enforceRateLimit(
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (spent <= times) return;
-  const retryAfterSeconds = Math.ceil((Date.parse(renewsAt) - clock.nowMs()) / 1000);
-  throw new Refusal(429, 'tooManyRequests', message, { retryAfterSeconds });
+}
+
+/** A rate limit that holds across processes. Call it outside a transaction; it throws a 429. */
+export async function enforceRateLimit(services: Services, limit: RateLimit): Promise<void> {
+  if (!services.config.rateLimits) return;
+  const before = await runningCount(services, limit);
+  // A flood past the limit writes nothing.
+  const { spent, renewsAt } = before && before.spent > limit.times ? before : await spendOne(services, limit);
+  if (spent <= limit.times) return;
+  const retryAfterSeconds = Math.ceil((Date.parse(renewsAt) - services.clock.nowMs()) / 1000);
+  throw new Refusal(429, 'tooManyRequests', limit.message, { retryAfterSeconds });
 }
 
 /** How much of a limit is used, without using any. */
-export async function spentOf({ db, clock }: Services, name: string): Promise<number> {
-  const count = await db
-    .selectFrom('rateLimitCounts')
-    .select('spent')
-    .where('name', '=', name)
-    .where('renewsAt', '>', clock.instant())
-    .executeTakeFirst();
-  return count?.spent ?? 0;
+export async function spentOf(services: Services, limit: RateLimit): Promise<number> {
+  return (await runningCount(services, limit))?.spent ?? 0;
 }
 
 export async function resetRateLimit({ db }: Services, name: string): Promise<void> {

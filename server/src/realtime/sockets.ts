@@ -2,6 +2,7 @@ import type { Server } from 'node:http';
 import type { Socket } from 'socket.io';
 import { resolveViewer, type Viewer } from '../access/viewer';
 import { answerFor } from '../platform/errorAnswers';
+import { refusalLimiter } from '../platform/floodLimits';
 import type { Services } from '../platform/services';
 import { hintFromOtherProcesses } from './hints';
 import { accountRoom, officeRoom, sessionRoom } from './rooms';
@@ -30,6 +31,12 @@ async function shareBetweenProcesses(
   return () => pool.end();
 }
 
+/** As for the API, a proxy's word counts for one hop. */
+function addressOf({ config }: Services, { handshake }: Socket): string {
+  const forwarded = config.behindProxy && String(handshake.headers['x-forwarded-for'] ?? '');
+  return (forwarded && forwarded.split(',').at(-1)?.trim()) || handshake.address;
+}
+
 /** Lets signed-in sockets connect, and returns what closes them. */
 export async function acceptSockets(services: Services, server: Server): Promise<() => Promise<void>> {
   const { io, config } = services;
@@ -39,6 +46,7 @@ export async function acceptSockets(services: Services, server: Server): Promise
   io.attach(server);
   hintFromOtherProcesses(services);
 
+  const limited = refusalLimiter();
   io.use((socket, next) => {
     viewerOfSocket(services, socket).then(
       (viewer) => {
@@ -46,8 +54,10 @@ export async function acceptSockets(services: Services, server: Server): Promise
         next();
       },
       (error: unknown) => {
-        const { body } = answerFor(error);
+        const { body } = answerFor(config.rateLimits ? limited(addressOf(services, socket), error) : error);
         next(Object.assign(new Error(body.message), { data: body }));
+        // Once the refusal has been written. Left open, the connection could go on trying tokens.
+        setImmediate(() => socket.conn.close());
       },
     );
   });
