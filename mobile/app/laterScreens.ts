@@ -19,6 +19,7 @@ export { default as OfficePapersScreen } from './office/OfficePapersScreen';
 export { default as OfficeSharingScreen } from './office/OfficeSharingScreen';
 export * from './office/teamScreens';
 export * from './office/weekendScreens';
+export { default as PeopleReviewScreen } from './office/PeopleReviewScreen';
 export { default as ChatScreen } from './tabs/ChatScreen';
 export { default as DocumentsScreen } from './tabs/DocumentsScreen';
 export { default as MoreScreen } from './tabs/MoreScreen';

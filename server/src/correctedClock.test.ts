@@ -23,7 +23,9 @@ test('once a clock that ran 9 hours fast is corrected, no limit or pacing waits 
   expect(await pace()).toBeGreaterThan(0);
 
   server.passTime(-FAST_BY_MS);
-  expect([(await signIn(TEST_PASSWORD)).status, (await say('last')).status, await pace()]).toEqual([200, 201, 0]);
+  expect([(await signIn(TEST_PASSWORD)).status, (await say('last')).status, await pace()]).toEqual([
+    200, 201, 0,
+  ]);
 }, 120_000);
 
 test('nor does a chase for Got it, or a browser’s reminder', async () => {

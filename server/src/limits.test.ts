@@ -215,7 +215,12 @@ test('a weekend may have 25,000 records', async () => {
 
 const from = (address) => ({ 'x-forwarded-for': address });
 const signInFrom = (address, email, password = 'a wrong guess', device = '') =>
-  server.nobody.send('POST', '/auth/login', { email, password }, { ...from(address), 'x-device-key': device });
+  server.nobody.send(
+    'POST',
+    '/auth/login',
+    { email, password },
+    { ...from(address), 'x-device-key': device },
+  );
 
 test('a guesser shuts out neither the owner elsewhere nor the others at the address', async () => {
   const { email } = await newMember(office, 'Ilka Varga');
@@ -276,7 +281,12 @@ test('a flood from one address closes neither sign-in nor sockets to the others 
   expect(await flood(350, 'POST', '/auth/login')).toBe(300);
   expect((await signInFrom(hotel, office.email, TEST_PASSWORD)).status).toBe(200);
 
-  const refusals = await Promise.all(idsOf(310).map(() => server.nobody.connect().catch(({ data }) => data.code)));
-  expect(refusals.sort()).toEqual([...Array(300).fill('sessionExpired'), ...Array(10).fill('tooManyRequests')]);
+  const refusals = await Promise.all(
+    idsOf(310).map(() => server.nobody.connect().catch(({ data }) => data.code)),
+  );
+  expect(refusals.sort()).toEqual([
+    ...Array(300).fill('sessionExpired'),
+    ...Array(10).fill('tooManyRequests'),
+  ]);
   expect((await office.connect()).connected).toBe(true);
 }, 120_000);

@@ -2,7 +2,7 @@ import { credentialsSchema } from '@crew-travel/contract/people/accounts';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, Notice, TextField } from '@/components/core';
-import { useEntry } from '@/hooks/api/useAccounts';
+import { useEntry, useServerOffer } from '@/hooks/api/useAccounts';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeWhen } from '@/hooks/navigation/useHomeWhen';
 import { isOffline } from '@/lib/api/errors';
@@ -28,6 +28,8 @@ export function SignInForm(): ReactElement {
   });
   useHomeWhen(entry.isSuccess);
   const asksForServer = !presetServer.isFixed && !account;
+  const knownServer = server && form.values.server === serverName(server) ? server : undefined;
+  const notice = useServerOffer(knownServer)?.notice;
   const submit = () =>
     form.submit(credentialsSchema, (body) =>
       entry.mutateAsync({ server: form.values.server, path: travelPaths.account.login, body }),
@@ -62,12 +64,9 @@ export function SignInForm(): ReactElement {
       {form.problem && (
         <Notice tone="red" message={asksForServer && isOffline(entry.error) ? NO_ANSWER : form.problem} />
       )}
+      {notice && !form.problem && <Notice tone="amber" message={notice} />}
       <ActionButton label="Sign in" busy={form.busy} onPress={submit} />
-      <ForgotPassword
-        server={form.values.server}
-        email={form.values.email}
-        knownServer={server && form.values.server === serverName(server) ? server : undefined}
-      />
+      <ForgotPassword server={form.values.server} email={form.values.email} knownServer={knownServer} />
     </>
   );
 }

@@ -34,7 +34,10 @@ export function useEntry(): UseMutationResult<void, Error, Attempt> {
     async mutationFn({ server, path, body }: Attempt) {
       const origin = serverOrigin(server, __DEV__);
       const headers = { [DEVICE_KEY_HEADER]: await deviceKeyFor(origin) };
-      await runtime.session.open(origin, await runtime.openApi(origin).post<SignedIn>(path, body, { headers }));
+      await runtime.session.open(
+        origin,
+        await runtime.openApi(origin).post<SignedIn>(path, body, { headers }),
+      );
     },
   });
 }

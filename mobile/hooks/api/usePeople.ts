@@ -1,11 +1,13 @@
 import type { PendingDeletion } from '@crew-travel/contract/people/deletion';
 import type { Holding, IssuedLink, NewPerson, Person } from '@crew-travel/contract/people/people';
+import type { Correction } from '@crew-travel/contract/people/peopleReview';
 import { useMemo, useRef, useState } from 'react';
 import type { ApiClient } from '@/lib/api/client';
 import { isOffline } from '@/lib/api/errors';
 import { travelPaths } from '@/lib/api/travelPaths';
 import { namesOf, type NameOf } from '@/lib/office/officeView';
 import { travelKeys } from '@/lib/query/travelKeys';
+import { runtime } from '@/lib/runtime';
 import { useOfficeAction, type Outcome, type Send } from './useWrite';
 import { useOfficeRead, type Read } from './useRead';
 
@@ -83,6 +85,7 @@ export interface TeamActions {
   setActive: (userId: string, active: boolean) => Outcome<Person>;
   mailInvites: () => Outcome<IssuedLink[]>;
   erase: (userId: string) => Outcome<unknown>;
+  finishReview: (corrections: Correction[]) => Outcome<IssuedLink[]>;
   busy: boolean;
 }
 
@@ -95,6 +98,12 @@ export function useTeamActions(): TeamActions {
     setActive: (userId, active) => run((api) => api.post(travelPaths.people.setActive(userId, active))),
     mailInvites: () => run((api) => api.post(travelPaths.people.mailInvites)),
     erase: (userId) => run((api) => api.post(travelPaths.people.erase(userId))),
+    finishReview: (corrections) =>
+      run((api) =>
+        api
+          .post<IssuedLink[]>(travelPaths.people.review, { corrections })
+          .finally(() => runtime.session.refreshAccount().catch(() => undefined)),
+      ),
   };
 }
 

@@ -54,6 +54,7 @@ export const travelPaths = {
     link: (id: string, kind: 'invite' | 'reset-link'): string => `/people/${id}/${kind}`,
     setActive: (id: string, active: boolean): string =>
       `/people/${id}/${active ? 'reactivate' : 'deactivate'}`,
+    review: '/people/review',
     invites: '/invites',
     mailInvites: '/invites/mail',
     deletions: '/deletions',

@@ -46,7 +46,12 @@ const signInsOf = (email: string, caller: Caller, by: keyof Caller): RateLimit =
   perMs: KNOWN_FOR_MS[by],
 });
 
-async function isKnown(services: Services, email: string, caller: Caller, by: keyof Caller): Promise<boolean> {
+async function isKnown(
+  services: Services,
+  email: string,
+  caller: Caller,
+  by: keyof Caller,
+): Promise<boolean> {
   return Boolean(caller[by]) && (await spentOf(services, signInsOf(email, caller, by))) > 0;
 }
 

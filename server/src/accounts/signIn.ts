@@ -15,7 +15,7 @@ import { hintFellowTravellers, hintOffice } from '../realtime/hints';
 import { restoreNotice } from './afterRestore';
 import { checkPassword, recogniseOwner, type Caller } from './guessing';
 import { requireLiveLink, revokeLinks, useUpLink } from './links';
-import { hashPassword, passwordMatches } from './passwords';
+import { hashPassword } from './passwords';
 import { endSessions, sessionIdsOf, startSession } from './sessions';
 
 async function accountWithPassword(
@@ -23,7 +23,11 @@ async function accountWithPassword(
   { email, password }: Credentials,
   caller: Caller,
 ): Promise<Tables['users'] | undefined> {
-  const user = await services.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  const user = await services.db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
   const isRight = await checkPassword(services, { email, password, storedHash: user?.passwordHash }, caller);
   return isRight ? user : undefined;
 }

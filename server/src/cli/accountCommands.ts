@@ -24,7 +24,7 @@ function checked<Options>(schema: z.ZodType<Options>, options: unknown): Options
 }
 
 /** Scripts read the link from the last line. */
-function printLink(recipient: string, { url, expiresAt, warning }: IssuedLink): void {
+export function printLink(recipient: string, { url, expiresAt, warning }: IssuedLink): void {
   if (warning) console.log(warning);
   console.log(
     `Give this link to ${recipient}. It works once, until ${expiresAt.slice(0, 16).replace('T', ' ')} UTC:`,

@@ -6,6 +6,7 @@ import { closedTeams } from '../backup/keepingAccess';
 import { noteBackup } from '../backup/lastBackup';
 import { KEPT_DAYS, nightlyFolder, removeOldBackups, shareUnchangedFiles } from '../backup/nightly';
 import { readConfig } from '../platform/config';
+import { printLink } from './accountCommands';
 import { CommandError, type Command } from './command';
 import { requireDatabaseIn, withData, withDataOrNew } from './serverData';
 
@@ -77,8 +78,10 @@ export const nightlyBackupCommand: Command = {
 export const restoreCommand: Command = {
   name: 'restore',
   argument: 'FOLDER',
-  switches: ['replace'],
-  summary: 'Puts a backup in place of all the data. The server may be running.',
+  optional: { coordinator: 'EMAIL,…' },
+  switches: ['replace', 'moving'],
+  summary:
+    'Puts a backup in place of all the data. On an empty server, name who reviews the people, or say that you are moving.',
   async run({ argument, options }) {
     const folder = resolve(argument);
     await requireDatabaseIn(folder, 'Name a folder that crew-travel backup made.');
@@ -90,16 +93,29 @@ export const restoreCommand: Command = {
           `This server has ${counted(teams, 'team')}, and all since the backup would be lost. Add --replace to go on.`,
         );
       }
-      const copied = await restore(services, folder);
+      const coordinators =
+        String(options.coordinator ?? '')
+          .toLowerCase()
+          .match(/[^\s,]+/g) ?? [];
+      const { admitted, ...copied } = await restore(services, folder, {
+        coordinators,
+        moving: Boolean(options.moving),
+      });
       for (const name of await closedTeams(services.db)) {
         console.log(
           `Nobody can sign in to ${name} yet, since a backup cannot say who has left. ` +
             'Name a coordinator with "crew-travel password reset --email EMAIL". ' +
-            'They review People, then invite the others again.',
+            'They review the people in the app, which lets the others back in.',
         );
       }
+      for (const email of coordinators.filter((named) => !admitted.has(named)))
+        console.log(`${email} has nothing to review: their team's access stays as it was.`);
       const { databaseUrl, dataDir } = services.config;
-      report(`Restored ${folder} to ${databaseUrl ? 'DATABASE_URL' : dataDir}`, copied);
+      try {
+        report(`Restored ${folder} to ${databaseUrl ? 'DATABASE_URL' : dataDir}`, copied);
+      } finally {
+        for (const [email, link] of admitted) printLink(`${email}, who reviews the people`, link);
+      }
     });
   },
 };

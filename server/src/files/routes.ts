@@ -76,7 +76,11 @@ export function addFiles(api: Api, services: Services): void {
       const { id, mime } = await requireReadableFile(db, viewer, params.id);
       const bytes = await store.get(id);
       if (!bytes)
-        throw new Refusal(507, 'filesMissing', "This file is missing from the server's storage. Tell its operator.");
+        throw new Refusal(
+          507,
+          'filesMissing',
+          "This file is missing from the server's storage. Tell its operator.",
+        );
       return reply
         .headers({ 'content-disposition': 'attachment', 'content-security-policy': 'sandbox' })
         .type(mime)

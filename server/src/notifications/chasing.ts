@@ -89,7 +89,8 @@ async function chaseWeekend(services: Services, weekendId: string): Promise<void
   for (const was of await due.execute()) {
     const { log } = await openNewsOf(db, weekendId, themselves(was.userId));
     const now = clock.instant();
-    const chase = was.toldAt > clock.latestStored() ? { ...was, toldAt: now, officeAt: was.officeAt && now } : was;
+    const chase =
+      was.toldAt > clock.latestStored() ? { ...was, toldAt: now, officeAt: was.officeAt && now } : was;
     steps.push({ was, step: nextChaseStep(chase, log, nowMs) });
     await yieldToRequests();
   }

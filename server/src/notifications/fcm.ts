@@ -38,7 +38,10 @@ async function requestAccess({ tokenUrl, clientEmail, privateKey }: FcmSettings)
   });
   const grant = grantSchema.safeParse(await answer.json().catch(() => null)).data;
   if (!grant) throw new Error(`FCM refused the service account with ${answer.status}`);
-  return { token: grant.access_token, renewAtMs: performance.now() + grant.expires_in * 1000 - 5 * MINUTE_MS };
+  return {
+    token: grant.access_token,
+    renewAtMs: performance.now() + grant.expires_in * 1000 - 5 * MINUTE_MS,
+  };
 }
 
 function messageFor(token: string, { id, title, body, data, lifeSeconds }: OutgoingPush): object {

@@ -37,17 +37,20 @@ export async function expectBackupToRestore(env: Environment): Promise<void> {
   expect((await ilka.send('GET', '/me')).headers.get(EPOCH_HEADER)).not.toBe(stale.headers.get(EPOCH_HEADER));
 
   const elsewhere = await scratchSettings();
-  expect(await runCli(elsewhere, ['restore', folder])).toMatchObject({ status: 0 });
+  const restored = await runCli(elsewhere, ['restore', folder, '--coordinator', office.email]);
+  expect(restored).toMatchObject({ status: 0, stdout: expect.stringContaining('Nobody can sign in to') });
   const spare = await serveForTest(elsewhere);
-  const admit = async (coordinator: Member): Promise<Member> => {
+  const admit = async (coordinator: Member, { stdout }: { stdout: string }): Promise<Member> => {
     expect((await at(spare, coordinator).send('GET', '/me')).status).toBe(401);
-    const { stdout } = await runCli(elsewhere, ['password', 'reset', '--email', coordinator.email]);
     const reviewer = await acceptInvite(spare.url, stdout.trim().split('/').at(-1)!);
     await reviewer.post('/people/review', { corrections: [] });
     return reviewer;
   };
-  expect(await viewOf(spare.url, (await admit(office)).token)).toEqual(before);
-  const admitted = await admit(neighbour);
+  expect(await viewOf(spare.url, (await admit(office, restored)).token)).toEqual(before);
+  const admitted = await admit(
+    neighbour,
+    await runCli(elsewhere, ['password', 'reset', '--email', neighbour.email]),
+  );
   // Each item was one change set, so a backup taken between two tables would disagree with itself.
   const items = await admitted.get(`/weekends/${busy.id}/itinerary`);
   const history = await admitted.get(`/weekends/${busy.id}/changes?limit=1`);

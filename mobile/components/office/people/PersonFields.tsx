@@ -1,4 +1,3 @@
-import { roleSchema } from '@crew-travel/contract/people/accounts';
 import type { NewPerson, Person } from '@crew-travel/contract/people/people';
 import type { ReactElement } from 'react';
 import { ChoiceField, TextField } from '@/components/core';
@@ -6,15 +5,13 @@ import { PeopleField } from '@/components/office/fields/PeopleField';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { groupsOf } from '@/lib/office/peopleWords';
 import { GroupsField } from './GroupsField';
-import { ROLE_HINTS, ROLE_NAMES } from './personWords';
+import { ROLE_CHOICES, ROLE_HINTS } from './personWords';
 
 interface Props {
   form: CheckedForm<Required<NewPerson>>;
   people: Person[];
   onSubmit: () => void;
 }
-
-const ROLES = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
 
 export function PersonFields({ form, people, onSubmit }: Props): ReactElement {
   const { values } = form;
@@ -41,7 +38,7 @@ export function PersonFields({ form, people, onSubmit }: Props): ReactElement {
       <TextField label="Phone" keyboardType="phone-pad" mono {...text('phone')} />
       <ChoiceField
         label="Role"
-        options={ROLES}
+        options={ROLE_CHOICES}
         value={values.role}
         hint={ROLE_HINTS[values.role]}
         onChange={(role) => form.change({ role, ...(role !== 'manager' && { representedUserIds: [] }) })}

@@ -8,6 +8,11 @@ export const ROLE_NAMES: Record<Role, string> = {
   coordinator: 'Coordinator',
 };
 
+export const ROLE_CHOICES = (Object.keys(ROLE_NAMES) as Role[]).map((value) => ({
+  value,
+  label: ROLE_NAMES[value],
+}));
+
 export const ROLE_HINTS: Record<Role, string> = {
   crew: 'Sees only their own part of each weekend.',
   manager: 'Also acts for the drivers whom they represent.',
