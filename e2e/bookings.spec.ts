@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { scanFully } from '../server/src/imports/bookings/passes/barcodes';
 import { decodePicture } from '../server/src/imports/bookings/passes/pictures';
 import { display, OUT, passesPdf, sampleFlyers, sendDrop } from '../server/testing/bookings/drops';
-import { barcodeText } from '../server/testing/bookings/files';
+import { barcodePng, barcodeText } from '../server/testing/bookings/files';
 import {
   expect,
   expectAccessible,
@@ -89,6 +90,27 @@ test.describe('at a desk', () => {
     await pass.getByText('Airline’s page').click();
     await expect(pass.getByRole('img', { name: 'BA866 LHR to BUD' })).toBeVisible();
   });
+});
+
+test('a screenshot of a pass is shown before it is given, and the drop can be undone', async ({ office, device, page }) => {
+  const { id } = await newWeekend(office);
+  const ada = await newMember(office, 'Ada Alder');
+  const barcode = await barcodePng({ name: 'ALDER/ADA', seat: '4A', bcid: 'azteccode' });
+  await sendDrop(office, `/weekends/${id}/import/bookings?apply=true`, [display(['ALDER/ADA MS']), barcode]);
+  const margins = { top: 400, bottom: 100, left: 60, right: 60, background: 'navy' };
+  const buffer = await sharp(barcode).extend(margins).toBuffer();
+  await device.signIn(office, `/office/weekends/${id}/bookings`);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose files').click()]);
+  await chooser.setFiles({ name: 'ada.png', buffer, mimeType: 'image/png' });
+  await expect(page.getByRole('img', { name: 'The picture in ada.png' })).toBeVisible(WHILE_READING);
+  await screenshot(page, 'bookings-phone-picture');
+  await page.getByText('Give the picture too').click();
+  await button(page, 'Publish').click();
+  const hasPage = async () =>
+    (await ada.get(`/weekends/${id}/documents`)).flatMap((one) => one.barcode?.hasPage ?? []);
+  await expect.poll(hasPage).toEqual([true]);
+  await button(page, 'Undo').click();
+  await expect.poll(hasPage).toEqual([false]);
 });
 
 test('on a phone, a reissue is accepted, a time filled in, and a leg passed to the next weekend', async ({

@@ -34,8 +34,8 @@ export type ImportChoices = z.infer<typeof importChoicesSchema>;
 export const readBookingsSchema = z.object({ keys: z.array(z.string()) });
 export type ReadBookings = z.infer<typeof readBookingsSchema>;
 
-/** The file and the words from which a booking was read. */
-const importSourceSchema = z.object({ origin: z.string(), text: z.string() });
+/** The file and the words from which a booking was read, or its picture as a data URI. */
+const importSourceSchema = z.object({ origin: z.string(), text: z.string(), image: z.string().optional() });
 export type ImportSource = z.infer<typeof importSourceSchema>;
 
 const importFieldSchema = z.object({
@@ -120,7 +120,7 @@ export const importPreviewSchema = z.object({
   rows: z.array(importRowSchema),
   /** For bookings: the other weekends for which legs or stays were left. */
   elsewhere: z.array(z.object({ weekendId: idSchema, name: z.string(), count: z.number() })).optional(),
-  /** For bookings: false when they only file documents, which starts no draft and leaves nothing to undo. */
+  /** For bookings: false when they only file documents, which starts no draft. */
   changesPlan: z.boolean().optional(),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;

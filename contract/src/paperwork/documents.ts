@@ -21,6 +21,8 @@ export const travelDocumentSchema = z.object({
   uploadedAt: instantSchema,
   /** A pass's barcode, drawn afresh, as a data URI. Without `hasPage`, its file is only that barcode. */
   barcode: z.object({ image: z.string(), symbology: z.string(), hasPage: z.boolean() }).optional(),
+  /** For a pass with no `itemId`: the flights that it could be for when it came, less those rebooked since. */
+  mayBeFor: z.array(idSchema).optional(),
   /** A pass whose flight was rebooked, or whose owner is off it. Only the office's list has these. */
   isWithdrawn: z.boolean().optional(),
 });

@@ -28,22 +28,25 @@ export function passStillBoards(
   );
 }
 
-/** The flight of a pass that was given none: the one that its title names, or else its owner's only one. */
-export function flightOfPass(
-  items: readonly PlanItem[],
-  userId: string,
-  title: string,
-): PlanItem | undefined {
+/** One of the flights that a pass which was given none may be for. */
+export type PossibleFlight = PassedFlight & Pick<PlanItem, 'id'>;
+
+/** Those that the number or the airports in a pass's title do not rule out. */
+export function fittingTitle<Flight extends PassedFlight>(flights: Flight[], title: string): Flight[] {
   const numbers = (title.match(/\b(?:[a-z][a-z\d]|\d[a-z]) ?\d{1,4}\b/gi) ?? []).map(normaliseFlightNumber);
   const [, start, end] = /\b([A-Z]{3})(?:\W{1,3}| to )([A-Z]{3})\b/.exec(title) ?? [];
-  const [flight, another] = items.filter(
-    ({ type, assigneeIds, flightIata, from, to }) =>
-      type === 'flight' &&
-      assigneeIds.includes(userId) &&
-      (numbers.length === 0 || numbers.includes(flightIata)) &&
-      (!start || (from === start && to === end)),
+  return flights.filter(
+    ({ flightIata, from, to }) =>
+      (numbers.length === 0 || numbers.includes(flightIata)) && (!start || (from === start && to === end)),
   );
-  return another ? undefined : flight;
+}
+
+export function possibleFlights(
+  items: readonly PlanItem[],
+  { userId, title }: Pick<TravelDocument, 'userId' | 'title'>,
+): PossibleFlight[] {
+  const own = items.filter(({ type, assigneeIds }) => type === 'flight' && assigneeIds.includes(userId));
+  return fittingTitle(own, title).map((item) => ({ id: item.id, ...passedFlight(item) }));
 }
 
 export interface PassCount {

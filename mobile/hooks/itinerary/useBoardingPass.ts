@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useDocuments } from '@/hooks/api/useDocuments';
 import { useScope } from '@/hooks/session/useScope';
 
-/** Opens the boarding pass for a flight. A pass tied to no flight may be for another, so then it opens the list. */
+/** Opens the boarding pass for a flight. For one that only may be this flight's, it opens the list. */
 export function useBoardingPass(weekendId: string, item: ItineraryItem): (() => void) | null {
   const navigation = useNavigation();
   const { data = [] } = useDocuments(useScope(), weekendId);
   const passes = data.filter(({ category }) => category === 'boardingPass');
   const documentId = passes.filter(({ itemId }) => itemId === item.id).at(-1)?.id;
-  if (!documentId && passes.every(({ itemId }) => itemId)) return null;
+  if (!documentId && !passes.some(({ mayBeFor }) => mayBeFor?.includes(item.id))) return null;
   return () => navigation.navigate('Weekend', { weekendId, screen: 'Documents', params: { documentId } });
 }

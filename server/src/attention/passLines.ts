@@ -26,15 +26,13 @@ export const missingPasses: LineSource = async (services, { viewer, now, nameOf,
     const counts = passCounts(flights, documents);
     // A pass that is tied to no flight may well be for this one.
     const untied = new Set(
-      documents.flatMap(({ category, itemId, isWithdrawn, userId }) =>
-        category === 'boardingPass' && !itemId && !isWithdrawn ? userId : [],
-      ),
+      documents.flatMap(({ mayBeFor = [], userId }) => mayBeFor.map((itemId) => `${itemId} ${userId}`)),
     );
     const lacks = flights
       .sort(byStart)
       .flatMap((flight) =>
         (counts.get(flight.id)?.missingIds ?? flight.assigneeIds).flatMap((userId) =>
-          untied.has(userId) ? [] : { flight, userId },
+          untied.has(`${flight.id} ${userId}`) ? [] : { flight, userId },
         ),
       );
     if (!lacks[0]) continue;

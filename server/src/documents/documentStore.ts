@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { NewDocument, TravelDocument } from '@crew-travel/contract/paperwork/documents';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
-import { flightOfPass, passedFlight } from '@crew-travel/contract/paperwork/passes';
+import { passedFlight, possibleFlights } from '@crew-travel/contract/paperwork/passes';
+import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import { requireActiveTeammates, requireWeekend, teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
@@ -52,6 +53,34 @@ export async function insertDocuments(
   return rows;
 }
 
+/** Only a pass that knows its flights can be withdrawn with them. */
+function tieOf(
+  items: PlanItem[],
+  pass: Pick<DocumentRow, 'userId' | 'title' | 'itemId'>,
+): Pick<DocumentRow, 'itemId' | 'flight'> {
+  const flights = pass.itemId ? items.filter(({ id }) => id === pass.itemId) : possibleFlights(items, pass);
+  const [first, another] = flights;
+  return first && !another
+    ? { itemId: first.id, flight: JSON.stringify(passedFlight(first)) }
+    : { itemId: null, flight: first ? JSON.stringify(flights) : null };
+}
+
+/** A pass that came before any flight that fits it is for the first that do, and not for their replacements. */
+export async function tieWaitingPasses(trx: Trx, { after }: ServerEvents['planChanged']): Promise<void> {
+  const waiting = await trx
+    .selectFrom('documents')
+    .select(['id', 'userId', 'title'])
+    .where((row) => row.and({ weekendId: after.weekend.id, category: 'boardingPass' }))
+    .where('itemId', 'is', null)
+    .where('flight', 'is', null)
+    .execute();
+  for (const pass of waiting) {
+    const flights = possibleFlights(after.items, pass);
+    if (flights.length === 0) continue;
+    await trx.updateTable('documents').set({ flight: JSON.stringify(flights) }).where('id', '=', pass.id).execute();
+  }
+}
+
 /** Its owner joins the travel party by name, and so stays in it when their last item or bed is taken away. */
 export async function addDocument(
   services: Services,
@@ -71,21 +100,9 @@ export async function addDocument(
       unlisted: partyOf(plan).has(userId),
     };
   });
-  // Only a pass that knows its flight can be withdrawn with it.
-  const item =
-    category === 'boardingPass'
-      ? (published.items.find(({ id }) => id === itemId) ?? flightOfPass(published.items, userId, title))
-      : undefined;
-  const flight = item ? JSON.stringify(passedFlight(item)) : null;
-  const given = {
-    userId,
-    category,
-    title,
-    bookingRef: bookingRef || null,
-    itemId: item?.id ?? itemId,
-    fileUrl,
-    flight,
-  };
+  const tie =
+    category === 'boardingPass' ? tieOf(published.items, { userId, title, itemId }) : { itemId, flight: null };
+  const given = { userId, category, title, bookingRef: bookingRef || null, fileUrl, ...tie };
   const unread = { barcode: null, issuedOn: null, importId: null, fingerprint: null };
   const [row] = await insertDocuments(services, trx, author, weekendId, [{ ...given, ...unread }]);
   return documentOf(row as DocumentRow);

@@ -15,12 +15,14 @@ import {
   removeDiscardedDocuments,
   removeDocument,
   removeWeekendDocuments,
+  tieWaitingPasses,
 } from './documentStore';
 
 export function addDocuments(api: Api, services: Services): void {
   services.events.on('weekendDeleting', (trx, { weekendId }) =>
     removeWeekendDocuments(services, trx, weekendId),
   );
+  services.events.on('planChanged', tieWaitingPasses);
   services.events.on('draftReplaced', (trx) => removeDiscardedDocuments(services, trx));
   // A draft also ends when its author is erased, or when publishing it changes nothing.
   services.jobs.every('clearDiscardedDocuments', HOUR_MS, () =>

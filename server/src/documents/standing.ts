@@ -1,13 +1,13 @@
 import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
-import { passStillBoards, type PassedFlight } from '@crew-travel/contract/paperwork/passes';
+import { fittingTitle, passStillBoards, type PassedFlight, type PossibleFlight } from '@crew-travel/contract/paperwork/passes';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText } from '../platform/tables';
 
 // Whether a document is offered is worked out when it is read, so undoing any edit brings back what it took.
 
-export interface DocumentRow extends Omit<TravelDocument, 'barcode' | 'isWithdrawn'> {
-  /** A pass's `PassedFlight`. */
+export interface DocumentRow extends Omit<TravelDocument, 'barcode' | 'isWithdrawn' | 'mayBeFor'> {
+  /** A pass's `PassedFlight`, or with no `itemId` its `PossibleFlight`s once it has any. */
   flight: JsonText | null;
   barcode: JsonText | null;
   issuedOn: string | null;
@@ -48,16 +48,24 @@ export async function standingDocuments(
   );
 }
 
-const isPassForItem = ({ category, itemId }: DocumentRow): boolean => category === 'boardingPass' && !!itemId;
+/** The flights that a pass is or may be for, by item id, as they were when it came. */
+function flightsOf({ category, itemId, flight, title }: DocumentRow): [string, PassedFlight | null][] {
+  if (category !== 'boardingPass') return [];
+  if (itemId) return [[itemId, JSON.parse(flight ?? 'null') as PassedFlight | null]];
+  return fittingTitle(JSON.parse(flight ?? '[]') as PossibleFlight[], title).map((was) => [was.id, was]);
+}
 
-export function isWithdrawn(row: DocumentRow, item: PlanItem | undefined): boolean {
-  const was = JSON.parse(row.flight ?? 'null') as PassedFlight | null;
-  return isPassForItem(row) && !passStillBoards(row.userId, was, item);
+function stillBoarded(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): string[] {
+  return flightsOf(row).flatMap(([id, was]) => (passStillBoards(row.userId, was, items.get(id)) ? id : []));
+}
+
+export function isWithdrawn(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): boolean {
+  return flightsOf(row).length > 0 && stillBoarded(row, items).length === 0;
 }
 
 async function itemsOfPasses(db: Db, weekendId: string, rows: DocumentRow[]): Promise<Map<string, PlanItem>> {
   const items = new Map<string, PlanItem>();
-  for (const ids of inBatches([...new Set(rows.filter(isPassForItem).map(({ itemId }) => itemId ?? ''))])) {
+  for (const ids of inBatches([...new Set(rows.flatMap(flightsOf).map(([id]) => id))])) {
     const records = await db
       .selectFrom('planRecords')
       .select(['id', 'fields'])
@@ -88,9 +96,10 @@ export async function currentDocuments(
   const current = rows.toReversed().flatMap((row) => {
     const leg = `${row.category} ${row.userId} ${row.itemId}`;
     if (replaced.has(leg)) return [];
-    if (isWithdrawn(row, items.get(row.itemId ?? ''))) return { ...documentOf(row), isWithdrawn: true };
+    if (isWithdrawn(row, items)) return { ...documentOf(row), isWithdrawn: true };
     if (row.barcode) replaced.add(leg);
-    return documentOf(row);
+    const isUntied = row.category === 'boardingPass' && !row.itemId;
+    return { ...documentOf(row), ...(isUntied && { mayBeFor: stillBoarded(row, items) }) };
   });
   return current.reverse();
 }

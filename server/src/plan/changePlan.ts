@@ -29,6 +29,8 @@ export interface Proposal {
   operations: Operation[];
   /** Bookkeeping that changes nothing for anyone, and would only bury the history. */
   unlisted?: boolean;
+  /** Documents stand or fall with it, so it is kept for undo even with no operations. */
+  carriesDocuments?: boolean | undefined;
 }
 
 /**
@@ -55,7 +57,7 @@ export async function changePlan(
   const facts = { id, summary: proposal.summary, authorId, createdAt, operationCount: operations.length };
   hintOffice(services, trx, author.teamId, { topic: 'office', weekendId });
   const unlistedEntry = { ...facts, number: 0, affectedCount: 0, undone: false };
-  if (operations.length === 0) return { entry: unlistedEntry, plan: before };
+  if (operations.length === 0 && !proposal.carriesDocuments) return { entry: unlistedEntry, plan: before };
 
   await stampPlans(trx, author.teamId, weekendId);
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });

@@ -56,7 +56,8 @@ export async function undoChange(
       isFresh = true;
       const first = await markUndone(trx, weekendId, changeId);
       const summary = `${first.undone ? 'Undid' : 'Redid'}: ${first.summary}`;
-      return { summary, operations: reverseOperations(change.operations) };
+      const operations = reverseOperations(change.operations);
+      return { summary, operations, carriesDocuments: change.operationCount === 0 };
     });
     if (isFresh) await recordUndo(trx, weekendId, { id, undoes: changeId });
     return done;

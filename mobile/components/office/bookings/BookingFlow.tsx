@@ -64,7 +64,6 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
     if (!result) return;
     if (into === 'draft') showToast('Added to your draft. Nobody sees it until you publish.');
     else if (result.change?.number) announce('Added', result.change);
-    else if (addsAnything) showToast('The documents are filed.');
     guard.release();
     onDone(next?.weekendId, drop.file ?? []);
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { passCounts } from '@crew-travel/contract/paperwork/passes';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { display, HOME, OUT, passesPdf, sendDrop } from '../../../testing/bookings/drops';
 import { barcodePng, pdfOf, printedPass, textPage } from '../../../testing/bookings/files';
@@ -270,6 +271,50 @@ describe('passes', () => {
     await office.patch(`${base}/itinerary/${out.id}`, { assigneeIds: [nadia.id] });
     expect((await passesOf(pavel)).map(({ title }) => title).sort()).toEqual(['BUD-LHR', 'Either']);
     expect([await give('Boarding pass'), await give('SN2093')]).toEqual([home.id, null]);
+  });
+
+  test('that fit several flights or none are never offered for a new flight, and go with the last old one', async () => {
+    const { id, base, apply, flight, passesOf } = await desk();
+    await newDocument(office, id, pavel.id, { title: 'Early, BA866' });
+    await apply([display([PAVEL, NADIA])]);
+    await newDocument(office, id, pavel.id, { title: 'Either' });
+    const [out, home] = [await flight('BA866'), await flight('BA867')];
+    const offered = async () =>
+      Object.fromEntries((await passesOf(pavel)).map(({ title, mayBeFor }) => [title, mayBeFor.sort()]));
+    expect(await offered()).toEqual({ 'Early, BA866': [out.id], Either: [out.id, home.id].sort() });
+    await office.patch(`${base}/itinerary/${out.id}`, { flightIata: 'BA868' });
+    expect(await offered()).toEqual({ Either: [home.id] });
+    await office.patch(`${base}/itinerary/${home.id}`, { flightIata: 'BA869' });
+    expect(await offered()).toEqual({});
+  });
+
+  test('replaced for the same seat come back with undo', async () => {
+    const { base, apply, passesOf } = await booked();
+    const held = async () => (await passesOf(pavel)).map(({ id }) => id);
+    const undo = ({ id }) => office.post(`${base}/changes/${id}/undo`, { id: randomUUID() });
+    await apply([await pass('12C', '2027-06-29')]);
+    const older = await held();
+    const files = [await pass('12C', '2027-06-30')];
+    const { change } = await apply(files);
+    const newer = await held();
+    expect(newer).not.toEqual(older);
+    expect((await apply(files)).change.number).toBe(0);
+    const undone = await undo(change);
+    expect(await held()).toEqual(older);
+    await undo(undone);
+    expect(await held()).toEqual(newer);
+  });
+
+  test('in a screenshot bring the picture only when the office has seen it and says so', async () => {
+    const { apply, passesOf } = await booked();
+    const margins = { top: 600, bottom: 200, left: 20, right: 20, background: 'navy' };
+    const files = [await sharp(await pass('12C')).extend(margins).toBuffer()];
+    const [{ key, source }] = (await apply(files)).questions;
+    expect(source.image).toMatch(/^data:image\/jpeg/);
+    expect(await passesOf(pavel)).toMatchObject([{ barcode: { hasPage: false } }]);
+    await apply(files, { answers: { [key]: 'picture' } });
+    expect((await apply(files)).questions).toEqual([]);
+    expect(await passesOf(pavel)).toMatchObject([{ barcode: { hasPage: true } }]);
   });
 
   test('wait in a draft, go with it, and follow undo', async () => {

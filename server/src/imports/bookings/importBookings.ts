@@ -30,7 +30,7 @@ export interface BookingUpload {
 interface Found {
   entry: Omit<Entry, 'number'>;
   file: { bytes: Uint8Array; mime: string } | null;
-  barcode?: TravelDocument['barcode'];
+  barcode?: Pass['barcode'];
 }
 
 const fingerprintOf = (text: string): string => hash('sha256', text, 'base64url');
@@ -47,15 +47,19 @@ function foundBooking({ document, ...booking }: Booking): Found {
   };
 }
 
-function foundPass({ origin, name, legs, issuedOn, barcode, picture }: Pass): Found {
-  const hasPage = picture !== null;
+function foundPass({ origin, name, legs, issuedOn, barcode, picture, photo }: Pass): Found {
   const itinerary = { travellers: [name], segments: legs, stays: [], doubts: [] };
-  const image = `data:image/png;base64,${Buffer.from(barcode.png).toString('base64')}`;
+  const pass = { issuedOn, hasPage: picture !== null, preview: photo?.preview };
   return {
-    entry: { ...itinerary, origin, fingerprint: fingerprintOf(barcode.text), pass: { issuedOn, hasPage } },
-    file: picture ?? { bytes: barcode.png, mime: 'image/png' },
-    barcode: { image, symbology: barcode.symbology, hasPage },
+    entry: { ...itinerary, origin, fingerprint: fingerprintOf(barcode.text), pass },
+    file: picture ?? photo ?? null,
+    barcode,
   };
+}
+
+function storedBarcode({ png, symbology }: Pass['barcode'], hasPage: boolean): string {
+  const image = `data:image/png;base64,${Buffer.from(png).toString('base64')}`;
+  return JSON.stringify({ image, symbology, hasPage } satisfies TravelDocument['barcode']);
 }
 
 function nothingRead(problems: Problem[]): Refusal {
@@ -112,17 +116,18 @@ export async function importBookings(
       const proposal = await joinBookings(await readDrop(), choices, basis);
       const isReady = apply && proposal.preview.questions.every(({ answer }) => answer !== null);
       filings = isReady ? proposal.filings : [];
-      for (const { number } of filings) {
-        const file = found[number - 1]?.file;
+      for (const { number, hasPage } of filings) {
+        const { barcode, file: whole } = found[number - 1] ?? {};
+        const file = barcode && !hasPage ? { bytes: barcode.png, mime: 'image/png' } : whole;
         if (file && !stored.has(number)) stored.set(number, await storeFile(services, store, author, file));
       }
       return proposal;
     },
     async alsoWrite(trx, importId) {
-      const documents = filings.map(({ number, ...filing }) => {
+      const documents = filings.map(({ number, hasPage = false, ...filing }) => {
         const barcode = found[number - 1]?.barcode;
         const fileUrl = stored.get(number)?.fileUrl ?? '';
-        return { ...filing, importId, fileUrl, barcode: barcode ? JSON.stringify(barcode) : null };
+        return { ...filing, importId, fileUrl, barcode: barcode ? storedBarcode(barcode, hasPage) : null };
       });
       await insertDocuments(services, trx, author, weekendId, documents);
     },

@@ -135,6 +135,7 @@ export default function joinBookings(
     preview: { ...previewOfDrop(joining), changesPlan: operations.length > 0 },
     operations,
     filings,
+    carriesDocuments: filings.length > 0,
     news: newsIn(joining.learnt, basis.memory),
     newHabits: questions.newHabits,
   };

@@ -69,6 +69,7 @@ export interface ImportProposal {
   /** What to remember of the file. */
   news?: JsonText;
   newHabits?: Habits;
+  carriesDocuments?: boolean;
 }
 
 /** A kind of file that changes a weekend's plan. */
@@ -113,7 +114,7 @@ export async function importIntoPlan<Upload extends Omit<SheetUpload, 'bytes'>>(
 
   /** Null if the proposal's basis has changed. */
   async function write(trx: Trx, proposal: ImportProposal, basisMark: string): Promise<ImportPreview | null> {
-    const { preview, operations = [], news = '[]' } = proposal;
+    const { preview, operations = [], news = '[]', carriesDocuments } = proposal;
     await lockTeam(trx, author.teamId);
     const { draft, mark } = await standing(trx);
     if (await wasImported(trx, weekendId, id)) {
@@ -130,11 +131,11 @@ export async function importIntoPlan<Upload extends Omit<SheetUpload, 'bytes'>>(
     await remember(trx, { weekendId, id, authorId: author.accountId, memory: news, ...carried });
     await keepHabits(trx, author.teamId, proposal.newHabits);
     await alsoWrite?.(trx, id);
-    if (into === 'draft') {
+    if (into === 'draft' && (carrier || !carriesDocuments)) {
       await addDraftStep(services, trx, author, weekendId, step);
       return { ...preview, applied: true };
     }
-    const { entry } = await changePlan(services, trx, { author, weekendId, id }, () => step);
+    const { entry } = await changePlan(services, trx, { author, weekendId, id }, () => ({ ...step, carriesDocuments }));
     return { ...preview, applied: true, change: entry };
   }
 

@@ -17,7 +17,8 @@ export interface Entry extends Itinerary {
   origin: string;
   /** Of what could be filed. */
   fingerprint: string | null;
-  pass: { issuedOn: string | null; hasPage: boolean } | null;
+  /** `preview` is of a photo, which its owner gets only if the office says so. */
+  pass: { issuedOn: string | null; hasPage: boolean; preview: string | undefined } | null;
 }
 
 export type OtherWeekend = Pick<Weekend, 'id' | 'name' | 'startDate' | 'endDate'>;
@@ -31,7 +32,7 @@ export interface Drop {
 
 /** A document that the import gives someone, from the entry with this number. */
 export type Filing = Pick<TravelDocument, 'userId' | 'category' | 'title' | 'bookingRef' | 'itemId'> &
-  Pick<DocumentRow, 'flight' | 'issuedOn' | 'fingerprint'> & { number: number };
+  Pick<DocumentRow, 'flight' | 'issuedOn' | 'fingerprint'> & { number: number; hasPage?: boolean };
 
 /** A drop on its way into a plan. */
 export interface Joining extends ImportBasis, Drop {

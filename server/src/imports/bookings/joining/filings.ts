@@ -1,7 +1,7 @@
 import { passedFlight } from '@crew-travel/contract/paperwork/passes';
 import { listInWords } from '@crew-travel/contract/text/counts';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
-import { isWithdrawn, type DocumentRow } from '../../../documents/standing';
+import { documentOf, isWithdrawn, type DocumentRow } from '../../../documents/standing';
 import { distinct } from '../reading/reading';
 import { askAbout, leaveOut } from './asking';
 import type { Entry, Filing, Joining } from './drop';
@@ -10,17 +10,38 @@ import type { SettledStay } from './joinStays';
 
 const issueOf = ({ leg }: Boarding): string | null => leg.entry.pass?.issuedOn ?? null;
 
-/** Of one person's passes for one flight, the one to file: none that they have had, and none older than another. */
+function bringsPage(joining: Joining, { leg, ticket }: Boarding): boolean {
+  const { pass, origin, number } = leg.entry;
+  if (!pass?.preview) return !!pass?.hasPage;
+  const answer = askAbout(joining, { ...leg, key: `${number}` }, 'picture', {
+    message: `${joining.nameOf(ticket.userId)} gets the barcode. Give this picture too, if it shows nobody else’s pass?`,
+    source: { origin, text: '', image: pass.preview },
+    choices: [
+      ['barcode', 'Barcode only'],
+      ['picture', 'Give the picture too'],
+    ],
+    safely: 'barcode',
+  });
+  return answer === 'picture';
+}
+
+/** Of one person's passes for one flight, the one to file: none that adds nothing, and none older than another. */
 function newestPass(joining: Joining, dropped: Boarding[], held: DocumentRow[]): Boarding | undefined {
   const latest =
     distinct([...dropped.map(issueOf), ...held.map(({ issuedOn }) => issuedOn)])
       .sort()
       .at(-1) ?? '';
-  const seen = new Set(held.map(({ fingerprint }) => fingerprint));
-  const fresh = dropped.filter((boarding) => {
+  const current = held.at(-1);
+  const lacksPage = !!current && !documentOf(current).barcode?.hasPage;
+  const adding = new Map<string | null, Boarding>();
+  for (const boarding of dropped) {
+    const { fingerprint } = boarding.leg.entry;
+    const had = held.findLast((row) => row.fingerprint === fingerprint);
+    if (had && !(had === current && lacksPage)) continue;
+    if ((!had && !adding.has(fingerprint)) || bringsPage(joining, boarding)) adding.set(fingerprint, boarding);
+  }
+  const fresh = [...adding.values()].filter((boarding) => {
     const { leg, ticket } = boarding;
-    if (seen.has(leg.entry.fingerprint)) return false;
-    seen.add(leg.entry.fingerprint);
     const isOlder = (issueOf(boarding) ?? latest) < latest;
     if (isOlder) leaveOut(joining, leg, `${joining.nameOf(ticket.userId)} has a newer pass`);
     return !isOlder;
@@ -46,7 +67,7 @@ export function filePasses(
   for (const boarding of boardings.filter(({ leg }) => leg.entry.pass))
     appendTo(dropped, `${boarding.itemId} ${boarding.ticket.userId}`, boarding);
   for (const row of joining.documents)
-    if (row.category === 'boardingPass' && !isWithdrawn(row, joining.items.get(row.itemId ?? '')))
+    if (row.category === 'boardingPass' && !isWithdrawn(row, joining.items))
       appendTo(stored, `${row.itemId} ${row.userId}`, row);
 
   const news = new Map<string, string>();
@@ -57,9 +78,10 @@ export function filePasses(
     const { entry, segment, title } = newest.leg;
     const { userId, seat, bookingRef } = newest.ticket;
     if (seat) setTicket(joining, item.id, userId, { seat });
+    const hasPage = bringsPage(joining, newest);
     news.set(
       place,
-      `${stored.has(place) ? 'newer pass' : 'pass'}${entry.pass?.hasPage ? '' : ' (barcode only)'}`,
+      `${stored.has(place) ? 'newer pass' : 'pass'}${hasPage ? '' : ' (barcode only)'}`,
     );
     if (stored.has(place))
       joining.losses.tell({
@@ -77,6 +99,7 @@ export function filePasses(
         itemId: item.id,
         flight: JSON.stringify(passedFlight(item)),
         issuedOn: issueOf(newest),
+        hasPage,
       },
     ];
   });

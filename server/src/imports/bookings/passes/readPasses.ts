@@ -1,7 +1,7 @@
 import { isSamePerson } from '@crew-travel/contract/people/names';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE } from '@crew-travel/contract/common/uploadLimits';
 import type { Sharp } from 'sharp';
-import { Unreadable, type Barcode, type Pass, type ReadingContext } from '../reading/reading';
+import { Unreadable, type Barcode, type Pass, type Picture, type ReadingContext } from '../reading/reading';
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
 import { nameWords } from '../text/travellers';
@@ -28,6 +28,7 @@ export interface PageSurvey extends Page {
 }
 
 const MAX_PASSES_ON_A_PAGE = 24;
+const PREVIEW_EDGE = 640;
 
 export async function passFrom(
   barcode: Barcode,
@@ -98,7 +99,7 @@ export async function surveyPage(page: Page, context: ReadingContext): Promise<P
   return { ...page, candidates, strangers: [...scan.smudges, ...named] };
 }
 
-async function pictureOf(pixels: Pixels, box: Box): Promise<Pass['picture']> {
+async function pictureOf(pixels: Pixels, box: Box): Promise<Picture> {
   const picture = (): Sharp =>
     cutOut(pixels, box).resize({
       width: MAX_IMAGE_EDGE,
@@ -109,6 +110,18 @@ async function pictureOf(pixels: Pixels, box: Box): Promise<Pass['picture']> {
   const lossless = await picture().png({ compressionLevel: 3 }).toBuffer();
   if (lossless.length <= MAX_IMAGE_BYTES) return { bytes: lossless, mime: 'image/png' };
   return { bytes: await picture().jpeg({ quality: 85 }).toBuffer(), mime: 'image/jpeg' };
+}
+
+/** Words in a picture are not read, so a neighbour's pass whose barcode is covered or cut off leaves no trace. */
+async function photoOf({ pixels, words, candidates, strangers }: PageSurvey, whole: Box): Promise<Pass['photo']> {
+  const areaOf = ({ left, top, right, bottom }: Box): number => (right - left) * (bottom - top);
+  const isOnlyBarcode = candidates[0]?.barcodes.some((box) => areaOf(box) > areaOf(whole) / 2);
+  if (words.length + strangers.length > 0 || candidates.length > 1 || isOnlyBarcode) return undefined;
+  const small = await cutOut(pixels, whole)
+    .resize({ width: PREVIEW_EDGE, height: PREVIEW_EDGE, fit: 'inside' })
+    .jpeg({ quality: 50 })
+    .toBuffer();
+  return { ...(await pictureOf(pixels, whole)), preview: `data:image/jpeg;base64,${small.toString('base64')}` };
 }
 
 /** Some airlines print the passport number on the pass. */
@@ -159,7 +172,6 @@ export async function passesOn(page: PageSurvey, origin: string, context: Readin
     ];
     const ownWords = words.filter((word) => overlap(word, part));
     const printed = textOf(ownWords);
-    // Where the pass is only a picture, a neighbour whose barcode goes unseen would leave no trace.
     const isOnlyTheirs =
       wordsWith(ownWords, marksOf(candidate.data), []).length > 0 &&
       !foreign.some((box) => overlap(box, part));
@@ -167,7 +179,7 @@ export async function passesOn(page: PageSurvey, origin: string, context: Readin
       isOnlyTheirs ? pictureOf(pixels, part) : null,
       passFrom(candidate.barcode, candidate.data, printed, origin, context),
     ]);
-    passes.push({ ...pass, picture });
+    passes.push({ ...pass, picture, photo: await photoOf(page, wholePage) });
   }
   return passes;
 }

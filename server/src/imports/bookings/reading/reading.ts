@@ -119,7 +119,14 @@ export interface Pass {
   /** `png` is drawn afresh, and has been read back as `text`. */
   barcode: Barcode & { png: Uint8Array };
   /** This pass and no other. Null for a wallet pass, a photo or a scan, and where the page cannot safely be parted. */
-  picture: { bytes: Uint8Array; mime: string } | null;
+  picture: Picture | null;
+  /** A photo or scan with no other barcode in it. Only someone who sees `preview` can tell that it shows no other pass. */
+  photo?: Picture & { preview: string };
+}
+
+export interface Picture {
+  bytes: Uint8Array;
+  mime: string;
 }
 
 export function missing(field: Doubt['field'], message: string): Doubt {
