@@ -92,7 +92,11 @@ test.describe('at a desk', () => {
   });
 });
 
-test('a screenshot of a pass is shown before it is given, and the drop can be undone', async ({ office, device, page }) => {
+test('a screenshot of a pass is shown before it is given, and the drop can be undone', async ({
+  office,
+  device,
+  page,
+}) => {
   const { id } = await newWeekend(office);
   const ada = await newMember(office, 'Ada Alder');
   const barcode = await barcodePng({ name: 'ALDER/ADA', seat: '4A', bcid: 'azteccode' });
@@ -100,7 +104,10 @@ test('a screenshot of a pass is shown before it is given, and the drop can be un
   const margins = { top: 400, bottom: 100, left: 60, right: 60, background: 'navy' };
   const buffer = await sharp(barcode).extend(margins).toBuffer();
   await device.signIn(office, `/office/weekends/${id}/bookings`);
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose files').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose files').click(),
+  ]);
   await chooser.setFiles({ name: 'ada.png', buffer, mimeType: 'image/png' });
   await expect(page.getByRole('img', { name: 'The picture in ada.png' })).toBeVisible(WHILE_READING);
   await screenshot(page, 'bookings-phone-picture');

@@ -77,7 +77,11 @@ export async function tieWaitingPasses(trx: Trx, { after }: ServerEvents['planCh
   for (const pass of waiting) {
     const flights = possibleFlights(after.items, pass);
     if (flights.length === 0) continue;
-    await trx.updateTable('documents').set({ flight: JSON.stringify(flights) }).where('id', '=', pass.id).execute();
+    await trx
+      .updateTable('documents')
+      .set({ flight: JSON.stringify(flights) })
+      .where('id', '=', pass.id)
+      .execute();
   }
 }
 
@@ -101,7 +105,9 @@ export async function addDocument(
     };
   });
   const tie =
-    category === 'boardingPass' ? tieOf(published.items, { userId, title, itemId }) : { itemId, flight: null };
+    category === 'boardingPass'
+      ? tieOf(published.items, { userId, title, itemId })
+      : { itemId, flight: null };
   const given = { userId, category, title, bookingRef: bookingRef || null, fileUrl, ...tie };
   const unread = { barcode: null, issuedOn: null, importId: null, fingerprint: null };
   const [row] = await insertDocuments(services, trx, author, weekendId, [{ ...given, ...unread }]);

@@ -1,5 +1,10 @@
 import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
-import { fittingTitle, passStillBoards, type PassedFlight, type PossibleFlight } from '@crew-travel/contract/paperwork/passes';
+import {
+  fittingTitle,
+  passStillBoards,
+  type PassedFlight,
+  type PossibleFlight,
+} from '@crew-travel/contract/paperwork/passes';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { inBatches, type Db } from '../platform/database';
 import type { JsonText } from '../platform/tables';

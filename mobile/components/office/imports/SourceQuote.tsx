@@ -11,13 +11,23 @@ export function SourceQuote({ origin, text, image }: ImportSource): ReactElement
     <View style={[styles.quote, { backgroundColor: palette.well }]}>
       <Note>{origin}</Note>
       {image ? (
-        <Image source={{ uri: image }} accessibilityLabel={`The picture in ${origin}`} cachePolicy="none" contentFit="contain" style={styles.picture} />
+        <Image
+          source={{ uri: image }}
+          accessibilityLabel={`The picture in ${origin}`}
+          cachePolicy="none"
+          contentFit="contain"
+          style={styles.picture}
+        />
       ) : (
-      <AppText variant="monoNote" selectable>
-        {text.trim()}
-      </AppText>)}
+        <AppText variant="monoNote" selectable>
+          {text.trim()}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ quote: { gap: space.xs, padding: space.md, borderRadius: radius.tile }, picture: { width: '100%', height: 320 } });
+const styles = StyleSheet.create({
+  quote: { gap: space.xs, padding: space.md, borderRadius: radius.tile },
+  picture: { width: '100%', height: 320 },
+});

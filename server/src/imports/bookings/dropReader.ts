@@ -23,7 +23,9 @@ const BYTES_FOR_WORDS = 4096;
 export function sizeOf({ bookings, passes }: Reading): number {
   return [
     ...bookings.map(({ document }) => (document?.pdf?.length ?? 0) + (document?.text.length ?? 0)),
-    ...passes.map(({ picture, photo, barcode }) => ((picture ?? photo)?.bytes.length ?? 0) + barcode.png.length),
+    ...passes.map(
+      ({ picture, photo, barcode }) => ((picture ?? photo)?.bytes.length ?? 0) + barcode.png.length,
+    ),
   ].reduce((sum, bytes) => sum + bytes + BYTES_FOR_WORDS, BYTES_FOR_WORDS);
 }
 

@@ -308,7 +308,11 @@ describe('passes', () => {
   test('in a screenshot bring the picture only when the office has seen it and says so', async () => {
     const { apply, passesOf } = await booked();
     const margins = { top: 600, bottom: 200, left: 20, right: 20, background: 'navy' };
-    const files = [await sharp(await pass('12C')).extend(margins).toBuffer()];
+    const files = [
+      await sharp(await pass('12C'))
+        .extend(margins)
+        .toBuffer(),
+    ];
     const [{ key, source }] = (await apply(files)).questions;
     expect(source.image).toMatch(/^data:image\/jpeg/);
     expect(await passesOf(pavel)).toMatchObject([{ barcode: { hasPage: false } }]);

@@ -135,7 +135,10 @@ export async function importIntoPlan<Upload extends Omit<SheetUpload, 'bytes'>>(
       await addDraftStep(services, trx, author, weekendId, step);
       return { ...preview, applied: true };
     }
-    const { entry } = await changePlan(services, trx, { author, weekendId, id }, () => ({ ...step, carriesDocuments }));
+    const { entry } = await changePlan(services, trx, { author, weekendId, id }, () => ({
+      ...step,
+      carriesDocuments,
+    }));
     return { ...preview, applied: true, change: entry };
   }
 

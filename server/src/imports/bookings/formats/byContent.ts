@@ -9,6 +9,7 @@ const PICTURES = new Set(['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif']);
 /** Pasted text can start with "From:" too, but has none of the headers that only programs write. */
 const SAVED_MAIL = /^(?:mime-version|content-type|message-id|received|return-path|delivered-to):/im;
 const HEADER = /^(?:From |[\w-]{1,60}:)/;
+const JSON_LD = /^(?:\[\s*)?\{[^]*"@type"/;
 const HTML = /<(?:!doctype html|html|head|body|table|div|p|br|pre|script|span|meta)[\s/>]/i;
 
 /** A file's name says nothing here. The readers of pictures are loaded only when needed, since they are slow to start. */
@@ -32,5 +33,7 @@ export async function readByContent(source: Source): Promise<Contents> {
   if (HEADER.test(start) && SAVED_MAIL.test(start.split(/\r?\n\r?\n/, 1)[0] ?? '')) return readMail(source);
   const text = new TextDecoder().decode(bytes);
   if (/^BEGIN:VCALENDAR/i.test(start)) return readCalendar(text, context);
+  if (JSON_LD.test(start))
+    return readMessage({ html: `<script type="application/ld+json">${text}</script>` }, context);
   return readMessage(HTML.test(start) ? { html: text } : { text }, context);
 }

@@ -16,11 +16,14 @@ const UNSEEN = new Set(['script', 'style', 'title', 'template', 's', 'del', 'str
 const UNSEEN_STYLE = /display: ?none|line-through/i;
 const BLOCK =
   /^(?:p|div|br|tr|table|li|[uod]l|dt|h[1-6r]|section|article|header|footer|blockquote|pre|center)$/;
+/** What keeps a script from old browsers and XML parsers. */
+const WRAPPING = /(?:\/\/ ?)?(?:<!\[CDATA\[|\]\]>|<!--|-->)/g;
+const VOCABULARY = /https?:\/\/(?:www\.)?schema\.org/g;
 const CELL = /^(?:td|th|dd|img)$/;
 
 function parsedOrNothing(json: string): unknown {
   try {
-    return JSON.parse(json);
+    return JSON.parse(json.replace(WRAPPING, ''));
   } catch {
     // The words of the page are still read.
     return null;
@@ -32,13 +35,13 @@ export function parseHtml(html: string): WebPage {
   const pieces: string[] = [];
   const scripts: string[] = [];
   const open: { isUnseen: boolean; isData: boolean; keepsLines: boolean }[] = [];
-  let [elements, gap] = [0, ''];
+  let [elements, gap, hasReservation] = [0, '', false];
   const part = (tag: string): void => {
     if (BLOCK.test(tag)) gap = tag === 'br' && gap.includes('\n') ? '\n\n' : gap.includes('\n') ? gap : '\n';
     else if (CELL.test(tag) && !gap.includes('\n')) gap = '  ';
   };
   new Parser({
-    onopentag(tag, { style = '', type }) {
+    onopentag(tag, { style = '', type = '', itemtype = '' }) {
       if (open.length >= MAX_DEPTH)
         throw new Unreadable(
           'tooLarge',
@@ -46,9 +49,10 @@ export function parseHtml(html: string): WebPage {
         );
       const parent = open.at(-1);
       elements++;
+      hasReservation ||= itemtype.includes('Reservation');
       open.push({
         isUnseen: !!parent?.isUnseen || UNSEEN.has(tag) || UNSEEN_STYLE.test(style),
-        isData: tag === 'script' && type === 'application/ld+json' && scripts.push('') > 0,
+        isData: tag === 'script' && /^application\/ld\+json/i.test(type) && scripts.push('') > 0,
         keepsLines: !!parent?.keepsLines || tag === 'pre',
       });
       part(tag);
@@ -68,11 +72,12 @@ export function parseHtml(html: string): WebPage {
       }
     },
   }).end(html);
-  const hasMicrodata =
-    /itemtype=["']?https?:\/\/schema\.org\/\w{0,20}Reservation/.test(html) &&
-    elements <= MAX_MICRODATA_ELEMENTS;
+  const hasMicrodata = hasReservation && elements <= MAX_MICRODATA_ELEMENTS;
   return {
     text: pieces.join(''),
-    data: [...scripts.map(parsedOrNothing), ...(hasMicrodata ? toJson(html).items : [])],
+    data: [
+      ...scripts.map(parsedOrNothing),
+      ...(hasMicrodata ? toJson(html.replace(VOCABULARY, 'http://schema.org')).items : []),
+    ],
   };
 }

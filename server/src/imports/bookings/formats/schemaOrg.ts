@@ -11,44 +11,20 @@ import {
   type Stay,
 } from '../reading/reading';
 import { checkedSegment, requireBookingSize } from '../reading/segments';
-import { flightNumberOf } from '../text/airlines';
+import { CODES_BY_NAME, flightNumberOf } from '../text/airlines';
 import { placeCalled, wordsIn } from '../text/gazetteer';
 import { seatOf } from '../text/seats';
 import { withoutTitle } from '../text/travellers';
+import { isOfType, textAt, thingsIn, valuesOf, type Thing } from './things';
 
-type Thing = Record<string, unknown>;
-
-const MAX_DEPTH = 8;
 const TIMESTAMP =
   /^(\d{4}-\d\d-\d\d)(?:[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d:?\d\d)?)?/;
 
-const isThing = (value: unknown): value is Thing => typeof value === 'object' && value !== null;
-
-/** JSON-LD has a thing's properties on it; microdata has them in lists under `properties`. */
-function valuesOf(thing: unknown, property: string): unknown[] {
-  if (!isThing(thing)) return [];
-  return [(isThing(thing.properties) ? thing.properties : thing)[property] ?? []].flat();
-}
-
-function textAt(thing: unknown, ...path: string[]): string | null {
-  const value = path.reduce((inner, property) => valuesOf(inner, property)[0], thing);
-  return typeof value === 'string' || typeof value === 'number'
-    ? String(value)
-        .slice(0, 200)
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim() || null
-    : null;
-}
-
-function thingsOfType(type: string, value: unknown, depth = 0): Thing[] {
-  if (!isThing(value) || depth > MAX_DEPTH) return [];
-  if ([value['@type'] ?? value.type].flat().some((name) => typeof name === 'string' && name.endsWith(type)))
-    return [value];
-  return Object.values(value).flatMap((inner) => thingsOfType(type, inner, depth + 1));
-}
-
 function namesOn(reservation: Thing): string[] {
-  const names = valuesOf(reservation, 'underName').map(
+  const onTickets = valuesOf(reservation, 'reservedTicket').flatMap((ticket) =>
+    valuesOf(ticket, 'underName'),
+  );
+  const names = (onTickets.length > 0 ? onTickets : valuesOf(reservation, 'underName')).map(
     (person) =>
       textAt(person) ??
       textAt(person, 'name') ??
@@ -73,7 +49,8 @@ function airportAt(flight: unknown, property: string): string | null {
     textAt(flight, property, 'name') ??
     textAt(flight, property) ??
     '';
-  const codes = /^[A-Z]{3}$/.test(name) ? [name] : (placeCalled(wordsIn(name).join(' '))?.codes ?? []);
+  const code = /(?<=^|\()[A-Z]{3}(?=$|\))/.exec(name)?.[0];
+  const codes = code ? [code] : (placeCalled(wordsIn(name).join(' '))?.codes ?? []);
   return codes.length === 1 ? (codes[0] ?? null) : null;
 }
 
@@ -96,6 +73,21 @@ function localTime(
   };
 }
 
+function airlineOf(thing: unknown): string | undefined {
+  const [airline] = ['airline', 'provider', 'carrier'].flatMap((property) => valuesOf(thing, property));
+  const name = textAt(airline, 'name') ?? textAt(airline) ?? '';
+  const code =
+    textAt(airline, 'iataCode') ?? (name.length === 2 ? name : CODES_BY_NAME.get(name.toLowerCase()));
+  return code?.toUpperCase();
+}
+
+function seatOn(reservation: Thing): string | null {
+  const [row, number] = ['seatRow', 'seatNumber'].map((part) =>
+    textAt(reservation, 'reservedTicket', 'ticketedSeat', part),
+  );
+  return seatOf(textAt(reservation, 'airplaneSeat') ?? number) ?? seatOf(`${row}${number}`);
+}
+
 function segmentOf(reservation: Thing, flight: unknown, shown: Set<string>): Segment {
   const [from, to] = [airportAt(flight, 'departureAirport'), airportAt(flight, 'arrivalAirport')];
   const [leavesAt, landsAt] = [textAt(flight, 'departureTime'), textAt(flight, 'arrivalTime')];
@@ -104,16 +96,10 @@ function segmentOf(reservation: Thing, flight: unknown, shown: Set<string>): Seg
     /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])?[ -]?(\d{1,4}[A-Z]?)$/.exec(
       textAt(flight, 'flightNumber')?.toUpperCase() ?? '',
     ) ?? [];
-  const airline =
-    prefix ?? textAt(flight, 'airline', 'iataCode') ?? textAt(flight, 'provider', 'iataCode') ?? '';
+  const airline = prefix ?? airlineOf(flight) ?? airlineOf(reservation) ?? '';
   const [names, reference] = [namesOn(reservation), referenceOf(reservation)];
   const isOneSeat = names.length <= 1 && valuesOf(reservation, 'reservationFor').length === 1;
-  const seat = isOneSeat
-    ? seatOf(
-        textAt(reservation, 'airplaneSeat') ??
-          textAt(reservation, 'reservedTicket', 'ticketedSeat', 'seatNumber'),
-      )
-    : null;
+  const seat = isOneSeat ? seatOn(reservation) : null;
   const ofOffset = (field: Doubt['field'], choices: string[]): Doubt[] =>
     choices.length > 0
       ? [unclear(field, "Its time is marked with a zone that is not the airport's.", choices)]
@@ -195,10 +181,10 @@ function joinPassengers(segments: Segment[]): Segment[] {
 
 /** `shown` holds the clocks in the words around the data. */
 export function readReservations(data: unknown[], shown: Set<string>): Itinerary {
-  const [flights, lodgings] = [
-    thingsOfType('FlightReservation', data),
-    thingsOfType('LodgingReservation', data),
-  ];
+  const things = thingsIn(data);
+  const [flights = [], lodgings = []] = ['FlightReservation', 'LodgingReservation'].map((type) =>
+    things.filter((thing) => isOfType(thing, type)),
+  );
   const travellers = distinct([...flights, ...lodgings].flatMap(namesOn));
   const legs = flights.flatMap((reservation) =>
     valuesOf(reservation, 'reservationFor').map((flight) => ({ reservation, flight })),

@@ -1,9 +1,11 @@
 import { MAX_ATTACHMENTS, MAX_BOOKING_BYTES } from '@crew-travel/contract/imports/bookingLimits';
+import { toInstant, wallTimeAt } from '@crew-travel/contract/time/time';
 import { unzipSync } from 'fflate';
 import { z } from 'zod';
+import { findAirport } from '../../../flightData/airports';
 import { decodePass } from '../passes/passData';
 import { passFrom } from '../passes/readPasses';
-import { Unreadable, type Symbology } from '../reading/reading';
+import { Unreadable, type Segment, type Symbology } from '../reading/reading';
 import type { Contents, Source } from './contents';
 
 const SYMBOLOGIES: Record<string, Symbology> = {
@@ -21,16 +23,51 @@ const walletSchema = z.object({
   barcode: barcodeSchema.nullish(),
   barcodes: z.array(barcodeSchema).catch([]),
   boardingPass: z.record(z.string(), fieldsSchema).catch({}),
+  semantics: z
+    .object({ originalDepartureDate: z.string(), originalArrivalDate: z.string() })
+    .partial()
+    .catch({}),
 });
 
+/** A timestamp may be in any zone, so it counts only where its offset is that of its airport. */
+function clockOf(timestamp: string, airport: string | null | undefined): string {
+  const [zone, epochMs] = [findAirport(airport ?? '')?.zone, Date.parse(timestamp)];
+  const isLocal =
+    zone &&
+    /(?:Z|[+-]\d\d:\d\d)$/.test(timestamp) &&
+    epochMs > 0 &&
+    timestamp.startsWith(wallTimeAt(toInstant(epochMs), zone));
+  return isLocal ? timestamp.slice(11, 16) : '';
+}
+
 /** A label can be only a key into the pass's translations, so the field's own key goes before it. */
-function lineOf({ key, label, value }: z.infer<typeof fieldsSchema>[number]): string {
-  // A full timestamp may be in any zone, so it is left out.
+function lineOf(
+  { key, label, value }: z.infer<typeof fieldsSchema>[number],
+  leg: Segment | undefined,
+): string {
   const words = `${key} ${label ?? ''}`
     .replace(/(?<=[a-z])(?=[A-Z])|[_-]/g, ' ')
     .toLowerCase()
     .trim();
-  return /^\d{4}-\d\d-\d\dT/.test(value) ? '' : `${words}: ${value}`;
+  const shown = /^20\d\d-\d\d-\d\dT/.test(value)
+    ? clockOf(value, words.includes('arriv') ? leg?.to : leg?.from)
+    : value;
+  return shown && `${words}: ${shown}`;
+}
+
+function printedOn(
+  { boardingPass, semantics }: z.infer<typeof walletSchema>,
+  leg: Segment | undefined,
+): string {
+  const tagged = Object.entries({
+    departure: semantics.originalDepartureDate,
+    arrival: semantics.originalArrivalDate,
+  });
+  const fields = [
+    ...Object.values(boardingPass).flat(),
+    ...tagged.map(([key, value = '']) => ({ key, value })),
+  ];
+  return fields.map((field) => lineOf(field, leg)).join('\n');
 }
 
 /** A .pkpass, or a .pkpasses bundle of them. */
@@ -58,7 +95,7 @@ export async function readWalletPass({ bytes, origin, context }: Source): Promis
   if (wallet.voided) throw new Unreadable('unreadPass', 'The airline has marked this pass as void.');
   for (const { format, message: text } of [...wallet.barcodes, ...(wallet.barcode ? [wallet.barcode] : [])]) {
     const [symbology, data] = [SYMBOLOGIES[format], decodePass(text, context.near)];
-    const printed = Object.values(wallet.boardingPass).flat().map(lineOf).join('\n');
+    const printed = printedOn(wallet, data?.legs[0]);
     if (symbology && data)
       return { passes: [await passFrom({ text, symbology }, data, printed, origin, context)] };
   }

@@ -38,7 +38,8 @@ function newestPass(joining: Joining, dropped: Boarding[], held: DocumentRow[]):
     const { fingerprint } = boarding.leg.entry;
     const had = held.findLast((row) => row.fingerprint === fingerprint);
     if (had && !(had === current && lacksPage)) continue;
-    if ((!had && !adding.has(fingerprint)) || bringsPage(joining, boarding)) adding.set(fingerprint, boarding);
+    if ((!had && !adding.has(fingerprint)) || bringsPage(joining, boarding))
+      adding.set(fingerprint, boarding);
   }
   const fresh = [...adding.values()].filter((boarding) => {
     const { leg, ticket } = boarding;
@@ -79,10 +80,7 @@ export function filePasses(
     const { userId, seat, bookingRef } = newest.ticket;
     if (seat) setTicket(joining, item.id, userId, { seat });
     const hasPage = bringsPage(joining, newest);
-    news.set(
-      place,
-      `${stored.has(place) ? 'newer pass' : 'pass'}${hasPage ? '' : ' (barcode only)'}`,
-    );
+    news.set(place, `${stored.has(place) ? 'newer pass' : 'pass'}${hasPage ? '' : ' (barcode only)'}`);
     if (stored.has(place))
       joining.losses.tell({
         message: `${joining.nameOf(userId)}’s earlier pass for ${title}`,

@@ -53,6 +53,83 @@ describe('a pass', () => {
     ]);
   });
 
+  it.each([
+    [
+      'only the mandatory fields',
+      'M1HORAK/PAVEL MR      EHT4R8M LHRBUDBA 0866 182Y012C0001 100',
+      ['BA866 LHR 07-01 ? BUD ? ? 12C'],
+    ],
+    [
+      'numbers without noughts',
+      'M1HORAK/PAVEL          HT4R8M LHRBUDBA 866  182Y12C 1    100',
+      ['BA866 LHR 07-01 ? BUD ? ? 12C'],
+    ],
+    [
+      'no seat yet',
+      'M1HORAK/PAVEL         EK8LM2QPLTNBUDEZY2301 182 GATE0045 100',
+      ['U22301 LTN 07-01 ? BUD ? ?'],
+    ],
+    [
+      'its end trimmed',
+      'M1HORAK/PAVEL         EHT4R8M LHRBUDBA 0866 182Y012C0001',
+      ['BA866 LHR 07-01 ? BUD ? ? 12C'],
+    ],
+    [
+      'a blank day of issue, and a signature',
+      'M1HORAK/PAVEL         EHT4R8M LHRBUDBA 0866 182Y012C0001 10F>50B0WW    BBA ^108GIWVC5EH',
+      ['BA866 LHR 07-01 ? BUD ? ? 12C'],
+    ],
+    [
+      'two legs and conditional fields',
+      'M2HORAK/PAVEL         E2XK7PQ PRGFRALH 1393 182Y014A0025 14D>6181WW7181BLH 0220123456002292201234567890 1LH LH 1234567890123    20KYLX58Z2XK7PQ FRAHNDLH 0716 183Y044K0102 12E2A2201234567890 1LH LH 1234567890123    2PCNWQ^108GIWVC5EH',
+      ['LH1393 PRG 07-01 ? FRA ? ? 14A', 'LH716 FRA 07-02 ? HND ? ? 44K'],
+    ],
+    [
+      'three bare legs',
+      'M3HORAK/PAVEL         E2XK7PQ PRGFRALH 1393 182Y014A0025 1002XK7PQ FRAHNDLH 0716 182Y044K0102 1002XK7PQ HNDNGONH 0085 183Y007A0012 100',
+      ['LH1393 PRG 07-01 ? FRA ? ? 14A', 'LH716 FRA 07-01 ? HND ? ? 44K', 'NH85 HND 07-02 ? NGO ? ? 7A'],
+    ],
+  ])('is decoded with %s', (_, text, lines) => {
+    const { name, legs } = decodePass(text, '2027-07-02');
+    expect([name, ...legs.map(flightLine)]).toEqual(['HORAK/PAVEL', ...lines]);
+    expect(legs.flatMap(({ doubts }) => doubts).filter(({ kind }) => kind === 'unclear')).toEqual([]);
+  });
+
+  it.each([
+    [
+      { boardingPass: { auxiliaryFields: [{ key: 'departs', value: '2027-07-01T08:45+01:00' }] } },
+      '08:45 BUD ? ?',
+    ],
+    [{ boardingPass: { auxiliaryFields: [{ key: 'departs', value: '2027-07-01T08:45:00Z' }] } }, '? BUD ? ?'],
+    [
+      {
+        boardingPass: {
+          backFields: [
+            { key: 'gateCloses', value: '8:25 AM' },
+            { key: 'x1', label: 'Departure', value: '8:45 AM' },
+          ],
+        },
+      },
+      '08:45 BUD ? ?',
+    ],
+    [
+      {
+        semantics: {
+          originalDepartureDate: '2027-07-01T08:45:00+01:00',
+          originalArrivalDate: '2027-07-01T12:15:00+02:00',
+        },
+      },
+      '08:45 BUD 07-01 12:15',
+    ],
+  ])('takes from a wallet only the times that are sure: %#', async (fields, times) => {
+    const json = JSON.stringify({
+      barcode: { format: 'PKBarcodeFormatQR', message: barcodeText(pavel) },
+      ...fields,
+    });
+    const { passes } = await read(zipSync({ 'pass.json': Buffer.from(`\ufeff${json}`) }));
+    expect(passes[0].legs.map(flightLine)).toEqual([`BA866 LHR 07-01 ${times} 12C`]);
+  });
+
   it("is doubted when it is last year's", () => {
     const { legs } = decodePass(
       barcodeText({ ...pavel, date: '2026-07-01', issuedOn: '2026-06-30' }),

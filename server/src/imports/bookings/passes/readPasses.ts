@@ -113,7 +113,10 @@ async function pictureOf(pixels: Pixels, box: Box): Promise<Picture> {
 }
 
 /** Words in a picture are not read, so a neighbour's pass whose barcode is covered or cut off leaves no trace. */
-async function photoOf({ pixels, words, candidates, strangers }: PageSurvey, whole: Box): Promise<Pass['photo']> {
+async function photoOf(
+  { pixels, words, candidates, strangers }: PageSurvey,
+  whole: Box,
+): Promise<Pass['photo']> {
   const areaOf = ({ left, top, right, bottom }: Box): number => (right - left) * (bottom - top);
   const isOnlyBarcode = candidates[0]?.barcodes.some((box) => areaOf(box) > areaOf(whole) / 2);
   if (words.length + strangers.length > 0 || candidates.length > 1 || isOnlyBarcode) return undefined;
@@ -121,7 +124,10 @@ async function photoOf({ pixels, words, candidates, strangers }: PageSurvey, who
     .resize({ width: PREVIEW_EDGE, height: PREVIEW_EDGE, fit: 'inside' })
     .jpeg({ quality: 50 })
     .toBuffer();
-  return { ...(await pictureOf(pixels, whole)), preview: `data:image/jpeg;base64,${small.toString('base64')}` };
+  return {
+    ...(await pictureOf(pixels, whole)),
+    preview: `data:image/jpeg;base64,${small.toString('base64')}`,
+  };
 }
 
 /** Some airlines print the passport number on the pass. */

@@ -22,6 +22,8 @@ export interface Clue<Value> extends Found<Value> {
   role?: Role;
 }
 
+export type Ends<Value> = [Clue<Value>?, Clue<Value>?];
+
 /** All that may belong to a flight, each kind in the order of the text. */
 export interface Clues {
   scanner: Scanner;

@@ -12,6 +12,7 @@ export interface WrittenDate {
 
 /** Travel this close to a weekend is taken to be for it. */
 const NEAR_DAYS = 14;
+const FAR_DAYS = 45;
 export const MONTH = `(?:${MONTHS.join('|')})(?![a-z])`;
 const WEEKDAY = `(${WEEKDAYS.join('|')})`;
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`, 'i');
@@ -51,25 +52,27 @@ export function wrongWeekday(date: string): string {
   return `The weekday does not fit: in ${date.slice(0, 4)} that date is ${dateInWords(date)}.`;
 }
 
-/** Takes in the weekday beside the date, which has to agree. */
+/** Takes in the weekday beside the date, which has to agree. Of two readings, the one that is `near` wins. */
 function settled(
   scanner: Scanner,
   span: Span,
   readings: (string | null)[],
-  near: string,
+  near: string | null,
 ): WrittenDate | null {
   const all = distinct(readings);
   if (!all[0]) return null;
   const lead = WEEKDAY_BEFORE.exec(scanner.before(span, 24, scanner.rest));
-  const weekday = lead?.[1] ?? WEEKDAY_AFTER.exec(scanner.after(span, 16))?.[1];
+  const tail = WEEKDAY_AFTER.exec(scanner.after(span, 16));
+  const weekday = (lead ?? tail)?.[1];
   const onTheDay = all.filter((date) => weekday && WEEKDAY_WORDS[new Date(date).getUTCDay()]?.test(weekday));
   // VIE is Vienna as well as Friday.
   if (weekday && weekday !== 'VIE') {
     span.start -= lead?.[0].length ?? 0;
+    span.end += tail?.[0].length ?? 0;
     if (onTheDay.length === 0) return { dates: all, doubt: wrongWeekday(all[0]) };
   }
   const possible = onTheDay.length > 0 ? onTheDay : all;
-  const close = possible.filter((date) => isNear(date, near));
+  const close = possible.filter((date) => near && isNear(date, near));
   const dates = close.length === 1 ? close : possible;
   return {
     dates,
@@ -78,7 +81,28 @@ function settled(
   };
 }
 
+/** The order that suits the weekend must suit every date, and the clocks too unless the other is months away. */
+function weekendSettlesOrder(scanner: Scanner, near: string): boolean {
+  const pairs = scanner
+    .find(IN_FIGURES, ([, a = '', mark, b = '', year]) =>
+      mark === '.' ? null : [dateOf(a, b, year, near), dateOf(b, a, year, near)],
+    )
+    .map(({ value }) => value);
+  const [dayFirst = 0, monthFirst = 0] = [0, 1].map(
+    (order) => pairs.filter(({ [order]: date }) => date && isNear(date, near)).length,
+  );
+  const order = Number(monthFirst > dayFirst);
+  const isFar = (date?: string | null): boolean => !date || Math.abs(daysBetween(near, date)) > FAR_DAYS;
+  return (
+    pairs.every((pair) => pair[order] ?? !pair[1 - order]) &&
+    (pairs.length === 0 ||
+      order === Number(/\d ?[ap]m\b/i.test(scanner.rest)) ||
+      pairs.some((pair) => isFar(pair[1 - order])))
+  );
+}
+
 export function takeDatesInFigures(scanner: Scanner, near: string): Found<WrittenDate>[] {
+  const decider = weekendSettlesOrder(scanner, near) ? near : null;
   const eitherWay = (
     span: Span,
     a: string,
@@ -86,7 +110,12 @@ export function takeDatesInFigures(scanner: Scanner, near: string): Found<Writte
     b: string,
     year?: string,
   ): WrittenDate | null =>
-    settled(scanner, span, [dateOf(a, b, year, near), mark === '.' ? null : dateOf(b, a, year, near)], near);
+    settled(
+      scanner,
+      span,
+      [dateOf(a, b, year, near), mark === '.' ? null : dateOf(b, a, year, near)],
+      decider,
+    );
   return inOrder(
     scanner.take(YEAR_FIRST, ([, year, , month = '', day = ''], span) =>
       settled(scanner, span, [dateOf(day, month, year, near)], near),

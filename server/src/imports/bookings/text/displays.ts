@@ -14,9 +14,9 @@ import { withoutTitle } from './travellers';
 //   1. BA   11 Y  05JUL LHRSIN HK2  2135  #1740  O*  E MO
 
 const SEGMENT =
-  /^(?:\d{1,3} ?\.? {1,2})?(?<airline>[A-Z\d]{2})(?::[A-Z\d]{2})?[ *]{0,2}(?<number>\d{1,4}) {0,2}[A-Z]? {1,2}(?<day>\d\d?)(?<month>[A-Z]{3})(?<year>\d\d)?(?: {1,2}(?<weekday>[1-7MTWQFJS]))?[ *]{1,3}(?<from>[A-Z]{3}) ?(?<to>[A-Z]{3})[ *]{1,3}(?:(?<status>[A-Z]{2}) ?(?<seats>\d{1,2})\b|FLWN)(?<rest>.{0,120})/;
+  /^(?:\d{1,3} ?\.? {1,2})?(?<airline>[A-Z\d]{2})(?::[A-Z\d]{2})?[ *]{0,2}(?<number>\d{1,4}) {0,2}[A-Z]{0,2} {1,2}(?<day>\d\d?)(?<month>[A-Z]{3})(?<year>\d\d)?(?: {1,2}(?<weekday>[1-7MTWQFJS]))?[ *]{1,3}(?<from>[A-Z]{3}) ?(?<to>[A-Z]{3})[ *]{1,3}(?:(?<status>[A-Z]{2}) ?(?<seats>\d{1,2})\b|FLWN)(?<rest>.{0,120})/;
 const LIKE_A_SEGMENT =
-  /^\d{1,3} ?\.? {1,2}[A-Z\d]{2}[ *]{0,2}(?:\d{1,4}|OPEN) {0,2}[A-Z]? .{0,20}\b[A-Z]{6}\b/;
+  /^\d{1,3} ?\.? {1,2}[A-Z\d]{2}[ *]{0,2}(?:\d{1,4}|OPEN) {0,2}[A-Z]{0,2} .{0,20}\b[A-Z]{6}\b/;
 const NOT_A_FLIGHT = /^\d{1,3} ?\.? {1,2}(?:HHL|HTL|HHT|CCR|CAR|TRN) /;
 const CLOCK = /(?<![\w/])([#*¥+-]?)(\d{3,4})([APNM]?)(?: ?([+#¥‡|-])(\d)?(?!\d))?(?![\w/])/g;
 const NAME =
@@ -24,11 +24,12 @@ const NAME =
 /** "HK 12C NA 1.1 FERRAN/ZOE" */
 const SEAT_AND_NAME =
   /(?:^|\b[A-Z]{2} {1,2})(\d{1,3}[A-L])\b(?:.{0,24}\d\.\d {0,2}|.{0,24} {2})([A-Z][A-Z' -]{0,50}\/.*)/;
-const AIRLINE_REFERENCE = /(?:\/DC[A-Z\d]{2}\*|\b[A-Z\d]{2}[/*])([A-Z\d]{5,8})\b/;
+const AIRLINE_REFERENCE = /(?:\/DC[A-Z\d]{2}\*|\b[A-Z\d]{2}[/*]| \*)([A-Z\d]{5,8})\b/;
 /** Amadeus ends its heading with the agent's reference, Galileo starts with it, and Sabre gives it a line. */
 const AGENT_REFERENCE =
   /^(?:RP\/.{0,90} ([A-Z\d]{6})$|([A-Z\d]{6})\/[A-Z\d]{2} |\*?([A-Z\d]{6})[«]?$|\S{3,5}\.\S{3,12} \d{4}\/\d\d[A-Z]{3}\d\d ([A-Z]{6})\b)/;
 const SABRE_WEEKDAYS = 'SMTWQFJ';
+const GALILEO_WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const DAY_MARKS: Record<string, number> = { '#': 1, '¥': 1, '‡': 1, '|': 1, '+': 1, '*': 2, '-': -1 };
 const STATUS_CODES: [Status, string][] = [
   ['confirmed', 'HK KK KL RR TK SC HS SS DK LK GK AK BK PK YK OK'],
@@ -120,6 +121,12 @@ function seatsByRoute({ lines, names }: Display): Map<string, string | null> {
   return seats;
 }
 
+/** From Sunday, or -1. Galileo gives it after the times. */
+function weekdayOf(mark: string | undefined, rest: string): number {
+  if (mark) return /\d/.test(mark) ? Number(mark) % 7 : SABRE_WEEKDAYS.indexOf(mark);
+  return GALILEO_WEEKDAYS.indexOf(/ O\W? .{0,6}?\b([A-Z]{2})\b/.exec(rest)?.[1] ?? '');
+}
+
 function readDisplay(display: Display, near: string): Itinerary {
   const { lines, names, flights } = display;
   const agentReference = lines
@@ -158,12 +165,7 @@ function readDisplay(display: Display, near: string): Itinerary {
     const doubts: Doubt[] = [];
     if (status === 'unknown')
       doubts.push(unclear('status', `The status ${code} is not a known one.`, ['confirmed', 'cancelled']));
-    if (
-      departureDate &&
-      weekday &&
-      new Date(departureDate).getUTCDay() !==
-        (/\d/.test(weekday) ? Number(weekday) % 7 : SABRE_WEEKDAYS.indexOf(weekday))
-    ) {
+    if (departureDate && ![-1, new Date(departureDate).getUTCDay()].includes(weekdayOf(weekday, rest))) {
       doubts.push(unclear('departureDate', wrongWeekday(departureDate), [departureDate]));
     }
     if (status === 'confirmed' && names.length > 0 && Number(groups.seats) !== names.length) {

@@ -11,7 +11,7 @@ export interface WrittenFlight {
 const CANDIDATE =
   /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-)?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
 const NAME_AND_NUMBER = new RegExp(
-  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH})`,
+  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
   'gi',
 );
 const AIRLINE_NAME = new RegExp(

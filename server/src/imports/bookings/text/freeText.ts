@@ -1,15 +1,17 @@
 import { MAX_FLIGHTS_IN_BOOKING } from '@crew-travel/contract/imports/bookingLimits';
 import { unclear, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
+import { disagreements } from './agreement';
 import { takeClues, type Clues } from './clues';
 import { chooseLegs } from './layouts';
-import { leftoverDoubts } from './leftovers';
+import { leftovers } from './leftovers';
 import type { Leg } from './legs';
 import { referencesFor, takeReferences, unlabelledReference, type Reference } from './references';
 import { Scanner, within, type Found } from './scanner';
 import { seatingOf } from './seats';
 import { statusesOf } from './statuses';
 import { takeTravellers, type Travellers } from './travellers';
+import { unsettled } from './wording';
 
 const ADDRESS = /\b(?:https?:\/\/|www\.)\S+|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]+/g;
 /** When a forwarded or quoted mail was sent, which is no flight's time. */
@@ -108,7 +110,12 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
     });
   });
   const current = segments.filter((_, index) => !legs[index]?.isFormer);
-  const doubts = [...travellers.doubts, ...leftoverDoubts(clues, legs, statuses, travellers)];
+  // The best reading stands only if it accounts for the whole text, agrees with itself, and is of a booking.
+  const evidence = { clues, legs, statuses, travellers };
+  const doubts = [
+    ...travellers.doubts,
+    ...[leftovers, disagreements, unsettled].flatMap((check) => check(evidence)),
+  ];
   if (references.length === 0) doubts.push(...unlabelledReference(clues.scanner));
   if (seating.unplaced.length > 0)
     doubts.push(

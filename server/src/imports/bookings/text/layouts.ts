@@ -2,7 +2,8 @@ import { distinct, unclear } from '../reading/reading';
 import { FIELD_WORDS, NEEDED_FIELDS } from '../reading/segments';
 import type { Clues } from './clues';
 import { isSamePlace } from './gazetteer';
-import { readLeg, type Layout, type Leg, type Side } from './legs';
+import type { Side } from './legPlaces';
+import { readLeg, type Layout, type Leg } from './legs';
 import { inOrder, lastBefore, type Found, type Span } from './scanner';
 import { CURRENT, FORMER } from './vocabulary';
 
@@ -19,6 +20,11 @@ export interface ChosenLeg extends Leg {
   /** Under a heading such as "Your original flight". */
   isFormer: boolean;
 }
+
+/** Each way in which each mention of a flight can be read. */
+type Readings = Set<string>;
+const readingKey = (mention: Span | undefined, { fields }: Leg): string =>
+  `${mention?.start} ${NEEDED_FIELDS.map((field) => fields[field]).join()}`;
 
 interface Attempt {
   legs: ChosenLeg[];
@@ -40,14 +46,15 @@ function isSameEnd(a: Leg, endOfA: number, b: Leg, endOfB: number): boolean {
 }
 
 /** A flight is often mentioned again, in a subject or beside a seat. Its best mention stands for it. */
-function oneForEachFlight(mentions: ChosenLeg[]): ChosenLeg[] {
+function oneForEachFlight(mentions: ChosenLeg[], readings: Readings): ChosenLeg[] {
   const byFlight = new Map<string, ChosenLeg[]>();
   const usedTimes = new Set<Span | undefined>();
   for (const leg of [...mentions].sort((a, b) => b.score - a.score)) {
     const key = `${leg.fields.flightNumber} ${leg.isFormer}`;
     const [best, ...stops] = byFlight.get(key) ?? [];
     const standsAlone = leg.isWhole && !leg.times.some((time) => usedTimes.has(time));
-    if (best && !standsAlone) continue;
+    // A summary may be laid out in another way than the details that it repeats.
+    if (best && (!standsAlone || readings.has(readingKey(leg.flight, best)))) continue;
     leg.times.forEach((time) => usedTimes.add(time));
     if (!best) byFlight.set(key, [leg]);
     // One number can carry on from a stop.
@@ -81,14 +88,16 @@ function pointsForFollowing(previous: ChosenLeg, leg: ChosenLeg): number {
   );
 }
 
-function attempt(clues: Clues, layout: Layout, eras: Found<boolean>[]): Attempt {
+function readMentions(clues: Clues, layout: Layout, eras: Found<boolean>[]): ChosenLeg[] {
   let previous: Leg | undefined;
-  const mentions = clues.flights.map((flight) => {
+  return clues.flights.map((flight) => {
     const leg = readLeg(clues, flight, layout, previous);
     if (leg.isWhole) previous = leg;
     return { ...leg, isFormer: lastBefore(eras, (leg.times[0] ?? flight).start)?.value ?? false };
   });
-  const legs = oneForEachFlight(mentions);
+}
+
+function attempt(clues: Clues, legs: ChosenLeg[]): Attempt {
   const score = legs.reduce((sum, leg, index) => {
     const before = legs[index - 1];
     return sum + leg.score + (before ? pointsForFollowing(before, leg) : 0);
@@ -123,9 +132,11 @@ export function chooseLegs(clues: Clues): ChosenLeg[] {
     clues.scanner.find(CURRENT, () => false),
   ];
   const eras = former.length > 0 && current.length > 0 ? inOrder(former, current) : [];
-  const [best, ...others] = LAYOUTS.map((layout) => attempt(clues, layout, eras)).sort(
-    (a, b) => b.score - a.score,
-  );
+  const byLayout = LAYOUTS.map((layout) => readMentions(clues, layout, eras));
+  const readings = new Set(byLayout.flat().map((leg) => readingKey(leg.flight, leg)));
+  const [best, ...others] = byLayout
+    .map((mentions) => attempt(clues, oneForEachFlight(mentions, readings)))
+    .sort((a, b) => b.score - a.score);
   if (!best) return [];
   const rivals = others
     .filter(({ score }) => best.score - score < TOO_CLOSE_TO_CALL)

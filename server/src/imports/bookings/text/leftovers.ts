@@ -1,76 +1,126 @@
-import { distinct, unclear, type Doubt, type Status } from '../reading/reading';
-import type { Clues } from './clues';
+import { daysBetween } from '@crew-travel/contract/time/time';
+import { distinct, unclear, type Doubt } from '../reading/reading';
 import { isNear } from './dates';
+import type { Evidence } from './evidence';
 import { isSamePlace, Precision } from './gazetteer';
-import type { Leg } from './legs';
-import { firstFrom, indexFrom, lastBefore, type Span } from './scanner';
-import { nameWords, type Travellers } from './travellers';
-import { BY_LAND, IN_UTC, NOT_A_CONFIRMATION } from './vocabulary';
+import { anyOf, firstFrom, indexFrom, lastBefore, within, type Scanner, type Span } from './scanner';
+import { ANOTHER_SUBJECT, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
+import { nameWords } from './travellers';
+import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 
-// Signs, once the flights are read, that something was misread or left out.
+// Every time, date, airport and name in the text belongs to a flight that was read, or is shown to be about something else.
 
+const WEEKDAY_NAMES = WEEKDAYS.map((names) => anyOf(names));
+const WORDS_IN_PROSE = 4;
 const BESIDE_STEPS = 12;
-const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
+const DAYS_BEFORE_A_TRIP = 2;
+const SHORTEST_OPENING_HOURS = 6;
 
-/** Times, dates and airports that stand with a flight, and that no flight accounts for. */
-function strays({ scanner, times, dates, places, near }: Clues, legs: Leg[]): string[] {
+function isAside(scanner: Scanner, clue: Span): boolean {
+  const { start, end } = scanner.sentenceAround(clue);
+  // A value on a line of its own is explained by the line above.
+  const isBare = !/[a-z]{4}/i.test(scanner.rest.slice(start, end));
+  const above = isBare && start > 0 ? scanner.before({ start: start - 1, end }) : '';
+  const words = `${above} ${scanner.plain.slice(start, end)}`;
+  const isProse = (scanner.rest.slice(start, end).match(/\b[a-z]{2,}/g)?.length ?? 0) >= WORDS_IN_PROSE;
+  if (isProse && !OF_A_FLIGHT.test(words)) return true;
+  return ANOTHER_SUBJECT.test(words) && (!CHANGE.test(words) || CONDITION.test(words));
+}
+
+function strayValues({ clues: { scanner, times, dates, places, near }, legs }: Evidence): Span[] {
   const read = new Set(
     legs.flatMap(({ fields, doubts }) => [
       ...Object.values(fields),
       ...doubts.flatMap(({ choices }) => choices),
     ]),
   );
-  const isBeside = (clue: Span, steps: number): boolean =>
+  const [firstDay = near] = distinct(legs.map(({ fields }) => fields.departureDate)).sort();
+  const isBeside = (clue: Span, steps = BESIDE_STEPS): boolean =>
     [lastBefore(legs, clue.start), firstFrom(legs, clue.start)].some(
-      (leg) => leg?.isWhole && scanner.distance(leg, clue) <= steps,
+      (leg) => leg && scanner.distance(leg, clue) <= steps,
     );
-  const unread = [
-    ...times.filter(
-      (time) => !read.has(time.value.time) && isBeside(time, time.role ? Infinity : BESIDE_STEPS),
-    ),
-    ...dates.filter(
-      (date) =>
-        date.value.dates.every((day) => !read.has(day) && isNear(day, near)) &&
-        isBeside(date, date.role ? Infinity : BESIDE_STEPS),
-    ),
-    ...places.filter(
-      (place) =>
-        place.value.precision > Precision.city &&
-        !place.value.codes.some((code) => read.has(code)) &&
-        isBeside(place, 0),
-    ),
+  const isOfAnotherTime = (date: (typeof dates)[number]): boolean =>
+    date.value.dates.some(
+      (day) =>
+        !isNear(day, near) ||
+        (!date.role && !isBeside(date) && daysBetween(day, firstDay) > DAYS_BEFORE_A_TRIP),
+    ) && !date.value.dates.some((day) => read.has(day));
+  const isStamp = (time: Span): boolean =>
+    within(dates, time.start - 40, time.end + 12).some(
+      (date) => scanner.distance(date, time) <= 3 && isOfAnotherTime(date),
+    );
+  const openingHours = new Set(
+    times.flatMap((opens, index) => {
+      const closes = times[index + 1];
+      if (!closes || scanner.distance(opens, closes) > 3 || isBeside(opens, 0)) return [];
+      const areRound = [opens, closes].every(({ value }) => /[03]0$/.test(value.time));
+      return areRound && parseInt(closes.value.time) - parseInt(opens.value.time) >= SHORTEST_OPENING_HOURS
+        ? [opens, closes]
+        : [];
+    }),
+  );
+  const moments = [
+    ...times.filter((time) => !read.has(time.value.time) && !isStamp(time) && !openingHours.has(time)),
+    ...dates.filter((date) => !date.value.dates.some((day) => read.has(day)) && !isOfAnotherTime(date)),
   ];
-  return distinct(unread.map((clue) => scanner.written(clue))).slice(0, 6);
+  const flown = distinct(legs.flatMap(({ fields }) => [fields.from, fields.to]));
+  // A city alone is as often an address. One end of a route is not, nor is an airport among the flights or near one of theirs.
+  const airports = places.filter((place, index) => {
+    const isItsCity = (code: string): boolean =>
+      isSamePlace(place.value, { codes: [code], precision: Precision.city });
+    if (place.value.codes.some((code) => read.has(code))) return false;
+    const isInRoute = [places[index - 1], places[index + 1]].some(
+      (other) =>
+        other?.role && place.role && other.role !== place.role && scanner.distance(other, place) <= 2,
+    );
+    const isCity = place.value.precision === Precision.city;
+    if (!isCity && isBeside(place, 0)) return true;
+    const isNearby = flown.some(isItsCity);
+    return (
+      (isCity ? isInRoute && !isNearby : isInRoute || isNearby || CHANGE.test(scanner.wordsAround(place))) &&
+      !isAside(scanner, place)
+    );
+  });
+  return [
+    ...moments.filter((clue) => (clue.role && isBeside(clue, 0)) || !isAside(scanner, clue)),
+    ...airports,
+  ];
 }
 
-/** Nobody takes both, so they are offers, or an old flight and a new. */
-function excludeEachOther(a: Leg, b: Leg): boolean {
-  const [from, alsoFrom] = [a.places[0], b.places[0]];
-  return a.isWhole && b.isWhole && !!from && !!alsoFrom && isSamePlace(from.value, alsoFrom.value);
-}
-
-function leavesTooSoon({ fields: first }: Leg, { fields: next }: Leg): boolean {
-  const isKnown =
-    !!first.to &&
-    first.to === next.from &&
-    !!first.arrivalDate &&
-    !!first.arrivalTime &&
-    !!next.departureDate &&
-    !!next.departureTime;
-  return (
-    isKnown && `${next.departureDate}${next.departureTime}` <= `${first.arrivalDate}${first.arrivalTime}`
+/** "Same flight, on the Friday" */
+function strayWeekdays({ clues: { scanner }, legs }: Evidence): Span[] {
+  const days = distinct(legs.flatMap(({ fields }) => [fields.departureDate, fields.arrivalDate]));
+  const flown = new Set(days.map((day) => new Date(day).getUTCDay()));
+  return WEEKDAY_NAMES.filter((_, weekday) => !flown.has(weekday)).flatMap((pattern) =>
+    scanner.find(
+      pattern,
+      ([word], span) =>
+        (word.length > 4 && CHANGE.test(scanner.wordsAround(span)) && !isAside(scanner, span)) || null,
+    ),
   );
 }
 
-/** It lands where the text's own route starts, and no flight takes that route. */
-function mayBeReversed({ places }: Clues, legs: Leg[], { places: [from, to], fields }: Leg): boolean {
-  const onward = to?.role === 'departure' && firstFrom(places, to.end);
-  const isWritten = !!from && !!onward && onward.role === 'arrival' && isSamePlace(onward.value, from.value);
-  return isWritten && !legs.some((other) => other.fields.from === fields.to);
+/** "Tomas will take this one" */
+function strayNames({ clues: { scanner }, travellers }: Evidence): Span[] {
+  return scanner.find(/(?<![\w'-]|[A-Z]\w{0,30} )[A-Z][a-z]{2,30}(?![\w-]| [A-Z\d¤])/g, ([word], span) => {
+    if (!travellers.othersFirstNames.has(nameWords(word)[0] ?? '') || NOT_A_FIRST_NAME.test(word))
+      return null;
+    const sentence = scanner.wordsAround(span);
+    return (
+      (/ [a-z]{2}/.test(sentence) &&
+        !GREETING_BEFORE.test(scanner.before(span, 30)) &&
+        !ROUTINE.test(sentence)) ||
+      null
+    );
+  });
 }
 
 /** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
-function mayTravelApart({ times, scanner }: Clues, legs: Leg[], { names, mentions }: Travellers): boolean {
+function mayTravelApart({
+  clues: { times, scanner },
+  legs,
+  travellers: { names, mentions },
+}: Evidence): boolean {
   // "(Pavel only)"
   const words = new Set(names.length > 1 && legs.length > 1 ? names.flatMap(nameWords) : []);
   const asides = legs.flatMap((leg) => [
@@ -88,14 +138,14 @@ function mayTravelApart({ times, scanner }: Clues, legs: Leg[], { names, mention
   return [...byGap].some(([gap, named]) => gap > 0 && gap < departures.length && named.size < names.length);
 }
 
-export function leftoverDoubts(
-  clues: Clues,
-  legs: Leg[],
-  statuses: Status[],
-  travellers: Travellers,
-): Doubt[] {
+export function leftovers(evidence: Evidence): Doubt[] {
+  const { clues, legs, travellers } = evidence;
+  // A flight that is not whole is asked about anyway.
+  const strays = legs.some(({ isWhole }) => isWhole)
+    ? [strayValues, strayWeekdays, strayNames].flatMap((find) => find(evidence))
+    : [];
+  const unread = distinct(strays.map((clue) => clues.scanner.written(clue))).slice(0, 6);
   const doubts: Doubt[] = [];
-  const unread = strays(clues, legs);
   if (unread.length > 0)
     doubts.push(
       unclear(
@@ -103,33 +153,9 @@ export function leftoverDoubts(
         `It also gives ${unread.join(', ')}, which fits none of the flights that were read.`,
       ),
     );
-  if (mayTravelApart(clues, legs, travellers))
+  if (mayTravelApart(evidence))
     doubts.push(
       unclear('travellers', 'It names several people, who may not all be on every flight.', travellers.names),
     );
-  const { scanner } = clues;
-  const request =
-    scanner.find(
-      NOT_A_CONFIRMATION,
-      (_, span) => span.start < (legs.at(-1)?.end ?? -Infinity) + 80 || null,
-    )[0] ?? legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg)));
-  if (request)
-    doubts.push(unclear('status', `This may not be a confirmation: "${scanner.excerpt(request)}"`));
-  for (const leg of legs.filter((one) => BY_LAND.test(scanner.excerpt(one))))
-    doubts.push(unclear('flights', `${leg.fields.flightNumber ?? 'One leg'} may be a train or a coach.`));
-  for (const { fields } of legs.filter((leg) => leg.isWhole && mayBeReversed(clues, legs, leg)))
-    doubts.push(unclear('flights', `${fields.flightNumber ?? 'One leg'} may go the other way.`));
-  const isInUtc = (time: Span | undefined): boolean =>
-    !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
-  if (legs.length > 0 && (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))) {
-    doubts.push(unclear('flights', "Its times are in UTC, and were read as the airports' own."));
-  }
-  const confirmed = legs.filter((_, index) => statuses[index] === 'confirmed');
-  confirmed.forEach((leg, index) => {
-    const before = confirmed[index - 1];
-    if (!before || !(excludeEachOther(before, leg) || leavesTooSoon(before, leg))) return;
-    const numbers = distinct([before.fields.flightNumber, leg.fields.flightNumber]);
-    doubts.push(unclear('flights', `One person cannot take both flights: ${numbers.join(', ')}.`, numbers));
-  });
   return doubts;
 }

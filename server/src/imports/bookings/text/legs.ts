@@ -1,10 +1,11 @@
 import { addDays, daysBetween, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { distinct, unclear, type Doubt, type FlightFields } from '../reading/reading';
 import { landingOf, type Landing } from '../reading/segments';
-import type { Clue, Clues, Role } from './clues';
+import type { Clue, Clues, Ends, Role } from './clues';
 import { isNear, type WrittenDate } from './dates';
 import type { WrittenFlight } from './flightNumbers';
-import { isSamePlace, reachableFrom, type Place } from './gazetteer';
+import { isSamePlace, Precision, reachableFrom, type Place } from './gazetteer';
+import { airportsOf, placesOf, startsMidRoute, type Side } from './legPlaces';
 import {
   countWithin,
   covering,
@@ -17,16 +18,12 @@ import {
 } from './scanner';
 import type { WrittenTime } from './times';
 
-export type Side = 'after' | 'around' | 'before';
-
 /** Where a text puts a flight's times, seen from its number; and its airports and date, seen from its departure time. */
 export interface Layout {
   times: Side;
   places: Side;
   date: 'before' | 'after';
 }
-
-type Ends<Value> = [Clue<Value>?, Clue<Value>?];
 
 /** One mention of a flight, read by one layout. */
 export interface Leg extends Span {
@@ -42,9 +39,6 @@ export interface Leg extends Span {
 }
 
 const MAX_STEPS = 45;
-const MAX_STEPS_TO_PLACE = 30;
-/** How many neighbours are looked at, which keeps the work for each flight the same in any text. */
-const NEIGHBOURS = 6;
 const COST_A_STEP = 0.25;
 
 function agreement([first, second]: Ends<unknown>): number {
@@ -74,48 +68,6 @@ function timesOf(
   }
   const only = side === 'before' ? second : first;
   return !isItsOwn(only, flight) ? [] : only?.role === 'arrival' ? [undefined, only] : [only];
-}
-
-function placesOf({ scanner, places, times }: Clues, anchor: Span, core: Span, side: Side): Ends<Place> {
-  const at = indexFrom(places, anchor.start) - Number(side !== 'after');
-  const one = places[at];
-  if (!one || scanner.distance(one, core) > MAX_STEPS_TO_PLACE) return [];
-  const onward =
-    side === 'before'
-      ? places.slice(Math.max(0, at - NEIGHBOURS), at).reverse()
-      : places.slice(at + 1, at + NEIGHBOURS);
-  const other = onward.find((place) => !isSamePlace(one.value, place.value));
-  if (!other || scanner.distance(other, covering(core, one)) > MAX_STEPS_TO_PLACE) {
-    return one.role === 'arrival' ? [undefined, one] : one.role ? [one] : [];
-  }
-  const [first, second] = side === 'before' ? [other, one] : [one, other];
-  const isTurned =
-    first.role === 'arrival' &&
-    second.role === 'departure' &&
-    countWithin(times, first.end, second.start) === 0 &&
-    scanner.distance(first, second) < 6;
-  return isTurned ? [second, first] : [first, second];
-}
-
-/** "London" means Heathrow when that is the one London airport named with this flight. */
-function airportsOf(
-  { places, times, flights, scanner }: Clues,
-  place: Clue<Place> | undefined,
-  leg: Span,
-): string[] {
-  if (!place) return [];
-  const others = [times, flights].flatMap((kind: Span[]) => [
-    lastBefore(kind, leg.start),
-    firstFrom(kind, leg.end),
-  ]);
-  const at = indexFrom(places, place.start);
-  const closer = places.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS).filter((near) => {
-    const steps = scanner.distance(near, leg);
-    const isWithIt =
-      steps < 12 && others.every((other) => !other || scanner.distance(near, other) >= Math.min(steps, 5));
-    return isWithIt && near.value.precision > place.value.precision && isSamePlace(near.value, place.value);
-  });
-  return closer.length > 0 ? distinct(closer.flatMap(({ value }) => value.codes)) : place.value.codes;
 }
 
 function datesOf(
@@ -271,11 +223,17 @@ export function readLeg(
     ...places.map((place, end) => (place ? Math.min(scanner.distance(place, times[end] ?? core), 12) : 0)),
     dates[0] ? Math.min(scanner.distance(dates[0], body), 20) : 0,
   ];
+  const skipsAnAirport = within(clues.places, body.start, body.end).some(
+    ({ value }) =>
+      value.precision > Precision.city && !places.some((end) => end && isSamePlace(end.value, value)),
+  );
   const points = [
     8 * [...times, ...places, departureDate].filter(Boolean).length,
     fitting.length > 0 ? 10 : routes.some(({ landing }) => landing) ? -6 : 0,
     proved.length > 0 ? 2 : 0,
     standsWithArrival(clues, dates[0], times) ? -4 : 0,
+    skipsAnAirport ? -3 : 0,
+    startsMidRoute(clues, places) ? -4 : 0,
     departureDate && isNear(departureDate, clues.near) ? 3 : 0,
     agreement(times) + agreement(places) + agreement(dates),
     ...steps.map((count) => -COST_A_STEP * count),

@@ -16,6 +16,7 @@ export interface Reference {
 const CODE_AFTER_LABEL =
   /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
 const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
+const AGENCY_BEFORE = /\b(?:agen[ct]\w*|trip|gds|amadeus|sabre|galileo) $/i;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
 
@@ -41,7 +42,11 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     const end = span.end + written.length;
     const isAirlines =
       !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
-    const rank = 2 * Number(isAirlines) + (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
+    const isAgents = !isAirlines && AGENCY_BEFORE.test(scanner.before(span, 24));
+    const rank =
+      2 * Number(isAirlines) -
+      Number(isAgents) +
+      (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
     span.end = end;
     return { start: end - code.length, end, value: { code, airline, rank } };
   });

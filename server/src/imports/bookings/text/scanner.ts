@@ -97,10 +97,11 @@ export class Scanner {
   find<Value>(
     pattern: RegExp,
     read: (match: RegExpExecArray, span: Span) => Value | null | undefined,
+    text = this.rest,
   ): Found<Value>[] {
     const found: Found<Value>[] = [];
     pattern.lastIndex = 0;
-    for (let match; (match = pattern.exec(this.rest));) {
+    for (let match; (match = pattern.exec(text));) {
       const span = { start: match.index, end: match.index + match[0].length };
       const value = read(match, span);
       if (value !== null && value !== undefined) found.push({ ...span, value });
@@ -147,6 +148,25 @@ export class Scanner {
   /** What follows it on its line. */
   after({ end }: Span, reach = MAX_REACH, text = this.plain): string {
     return text.slice(end, end + reach).split('\n', 1)[0] ?? '';
+  }
+
+  sentenceAround(span: Span): Span {
+    // A sentence runs on over a line that ends in a small letter, as wrapped small print does.
+    const lead =
+      this.plain
+        .slice(Math.max(0, span.start - 120), span.start + 1)
+        .split(/[a-z]{3}[.!?]\s|\n\n|\n(?=[A-Z\d])|(?<![a-z,])\n/)
+        .at(-1) ?? '';
+    return {
+      start: span.start + 1 - lead.length,
+      end: span.end + (this.after(span, 80).split(/[.!?](?: |$)/)[0]?.length ?? 0),
+    };
+  }
+
+  /** The words of its sentence. */
+  wordsAround(span: Span): string {
+    const { start, end } = this.sentenceAround(span);
+    return this.plain.slice(start, end);
   }
 
   written({ start, end }: Span): string {

@@ -27,8 +27,8 @@ export function seatOf(written: string | null | undefined): string | null {
   );
 }
 
-/** "30K" is also how tickets write 30 kg. Under headings for both, it is `unsure`. */
-function findSeats({ scanner, places }: Clues): { seats: Found<string>[]; unsure: string[] } {
+/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one beside a name with no label. */
+function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<string>[]; unsure: string[] } {
   const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
   const hasTerminalColumn = /\bterm(?:inal|\.)?(?: {2}| \||$)/im.test(scanner.rest);
   const unsure: string[] = [];
@@ -38,7 +38,17 @@ function findSeats({ scanner, places }: Clues): { seats: Found<string>[]; unsure
     const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
     if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
     const leads = [label, last];
-    if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) return null;
+    if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) {
+      const name = lastBefore(names, span.start);
+      if (
+        name &&
+        scanner.distance(name, span) <= 6 &&
+        !LIKE_KILOS.test(seat) &&
+        !/[a-z] $/.test(scanner.before(span, 2))
+      )
+        unsure.push(seat);
+      return null;
+    }
     if (FORMER_SEAT_BEFORE.test(scanner.before(span, 30))) return null;
     if (seat.endsWith('H') && HOURS_AFTER.test(scanner.after(span, 12))) return null;
     const place = LIKE_A_TERMINAL.test(seat) && lastBefore(places, span.start);
@@ -62,7 +72,7 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
     item && scanner.lineOf(item) === scanner.lineOf(seat) && scanner.distance(item, seat) < 20
       ? item
       : undefined;
-  const { seats, unsure } = findSeats(clues);
+  const { seats, unsure } = findSeats(clues, mentions);
   const [first] = seats;
   const leadsItsName =
     !!first &&

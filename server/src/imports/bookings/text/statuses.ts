@@ -1,7 +1,8 @@
 import type { Status } from '../reading/reading';
 import type { Clues } from './clues';
 import type { ChosenLeg } from './layouts';
-import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
+import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner } from './scanner';
+import { OWN_BOOKING } from './subjects';
 import { CANCELLED, CONDITION, CONFIRMED, CURRENT, EXTRA_BEFORE, REQUESTED, WAITLISTED } from './vocabulary';
 
 const WHOLE_BOOKING =
@@ -10,29 +11,17 @@ const WHOLE_BOOKING =
 const OF_THIS_BOOKING =
   /\b(?:been|was|were|we|i|now|above|this|these|status|wurden?|wir|ete|sido|stat[oaie])\b|\b(?:your|ihre?|votre|[st]u|tu[oa]) \w+ (?:is|are|ist|est|esta|e)\b/i;
 
-/** "Unused segments are automatically cancelled", beneath the flights. */
-function isGeneralRule(sentence: string): boolean {
-  return sentence.split(/\s+/).length > 4 && !OF_THIS_BOOKING.test(sentence);
-}
-
-function sentenceAround(scanner: Scanner, span: Span): Span {
-  // A sentence runs on over a line that ends in a small letter, as wrapped small print does.
-  const lead =
-    scanner.plain
-      .slice(Math.max(0, span.start - 120), span.start)
-      .split(/[a-z]{3}[.!?]\s|\n\n|\n(?=[A-Z\d])|(?<![a-z,])\n/)
-      .at(-1) ?? '';
-  return {
-    start: span.start - lead.length,
-    end: span.end + (scanner.after(span, 80).split(/[.!?](?: |$)/)[0]?.length ?? 0),
-  };
+/** "Unused segments are automatically cancelled". Above the flights, it must also say what may happen. */
+function isGeneralRule(sentence: string, isInFooter: boolean): boolean {
+  const isGeneral = sentence.split(/\s+/).length > 4 && !OF_THIS_BOOKING.test(sentence);
+  return isGeneral && (isInFooter || (CONDITION.test(sentence) && !OWN_BOOKING.test(sentence)));
 }
 
 /** What the text states, leaving out what its small print supposes. */
 function statedStatuses(scanner: Scanner): Found<Status>[] {
   const stated = (pattern: RegExp, status: Status): Found<Status>[] =>
     scanner.take(pattern, (_, span) => {
-      const lead = scanner.rest.slice(sentenceAround(scanner, span).start, span.start);
+      const lead = scanner.rest.slice(scanner.sentenceAround(span).start, span.start);
       return CONDITION.test(lead) || EXTRA_BEFORE.test(lead) ? null : status;
     });
   return inOrder(
@@ -61,7 +50,7 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
   const loose: Found<Status>[] = [];
   stated.forEach((word, position) => {
     if (word.value === 'confirmed') return;
-    const sentence = sentenceAround(scanner, word);
+    const sentence = scanner.sentenceAround(word);
     const flight = [lastBefore(flights, word.start), firstFrom(flights, word.end)].find(
       (near) => near && near.start >= sentence.start && near.end <= sentence.end,
     );
@@ -76,8 +65,7 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
           ? position
           : undefined;
     if (index !== undefined) statuses[index] = word.value;
-    else if (above < legs.length - 1 || !isGeneralRule(scanner.plain.slice(sentence.start, sentence.end)))
-      loose.push(word);
+    else if (!isGeneralRule(scanner.wordsAround(word), above >= legs.length - 1)) loose.push(word);
   });
 
   const explained = new Set(statuses);
@@ -85,7 +73,7 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
     if (explained.has(word.value) && word.value !== 'requested') continue;
     const isOfAll =
       replacements.length === 0 &&
-      WHOLE_BOOKING.test(scanner.written(sentenceAround(scanner, word))) &&
+      WHOLE_BOOKING.test(scanner.written(scanner.sentenceAround(word))) &&
       word.start < (legs[0]?.start ?? 0);
     statuses.forEach((status, index) => {
       if (status === 'confirmed') statuses[index] = isOfAll ? word.value : 'unknown';

@@ -7,7 +7,7 @@ export interface WrittenTime {
   time: string;
   /** From a "+1" after it. */
   daysLater: number | null;
-  /** "7:50" in a text that elsewhere says am or pm. */
+  /** "7:50" in a text that may count to 12. */
   lacksHalf: boolean;
 }
 
@@ -22,7 +22,7 @@ const WITH_DOT =
   /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
 const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
 const LENGTH =
-  /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|ore|horas?|uur)\.?,?(?: ?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
+  /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|heures?|or[ae]|horas?|uur|u(?= ?\d\d? ?m))(?:\(s\))?\.?,?(?: ?(?:(?:and|und|et|y|e|en) )?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
 const SEAT_H = /^\d+H(?! ?\d\d? ?M)/;
 const DAYS_LATER =
   /^ {0,2}(?:h|hrs|uhr)? ?[([]?(?:(\+ ?[12]|(?<=[([])-1)(?![\d:.]| \d{3})|(next day|folgetag|lendemain))/i;
@@ -82,11 +82,16 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
     const isRestated = last?.value.time === time.value.time && last.value.hasHalf !== time.value.hasHalf;
     return !isRestated || !/^ ?[/(] ?$/.test(scanner.plain.slice(last.end, time.start));
   });
+  // Only an hour such as 07 or 19 shows that a text counts to 24.
+  const mayCountTo12 =
+    all.every(({ value }) => value.lacksHalf) && all.some(({ value }) => value.time < '10');
   all.forEach((time, index) => {
     const neighbours = [all[index - 1], all[index + 1]];
-    time.value.lacksHalf &&= neighbours.some(
-      (other) => other?.value.hasHalf && scanner.distance(time, other) < 8,
-    );
+    time.value.lacksHalf &&=
+      (mayCountTo12 &&
+        !/^ ?(?:uhr|h|uur)\b/i.test(scanner.after(time, 6)) &&
+        scanner.written(time).includes(':')) ||
+      neighbours.some((other) => other?.value.hasHalf && scanner.distance(time, other) < 8);
   });
   return {
     times: all,

@@ -25,11 +25,14 @@ export interface Travellers {
   doubts: Doubt[];
   /** Words beneath the passengers that were taken for a heading, and could be somebody outside the team. */
   passedOver: string[];
+  /** Of those in the team whom it does not name in full, and who book for nobody. */
+  othersFirstNames: { has(word: string): boolean };
 }
 
 interface Roster {
   /** Every word of the team's names. */
   known: Set<string>;
+  firstNames: Set<string>;
   match(typed: string): NameMatch<unknown>;
 }
 
@@ -48,6 +51,7 @@ const AS_ON_TICKETS =
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
 /** A label may come in two languages: "Billete/Ticket:". */
 const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
+const STARTS_A_SENTENCE = /^ (?!and |und |et |seat )[a-z]{2,20} [A-Za-z]/;
 /** A name that a label or a sentence leads up to is no entry in the list above it. */
 const WORDS_BEFORE = /[a-z]{2}(?: ?: {0,2}| )$/i;
 const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|und|et)\\b)[.: ]{0,4}`, 'gi');
@@ -98,7 +102,9 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
     const name = nameAt(scanner, at + bullet.length);
     // In a row of headings, the names start on the next line.
     const isHeading = line === 0 && /^ {2}| \|/.test(scanner.after(label, 3));
-    if (!name || (names.length > 0 && ENDS_A_LABEL.test(scanner.after(name, 30)) && !/\d/.test(bullet))) {
+    const runsOn =
+      name && [ENDS_A_LABEL, STARTS_A_SENTENCE].some((words) => words.test(scanner.after(name, 30)));
+    if (!name || (names.length > 0 && runsOn && !/\d/.test(bullet))) {
       if (!isHeading) break;
       at = nextLine(at);
       continue;
@@ -133,6 +139,7 @@ const rosters = new LRUCache<string, Roster, string[]>({
   max: 4,
   memoMethod: (_key, _stale, { context: team }) => ({
     known: new Set(team.flatMap(nameWords)),
+    firstNames: new Set(team.flatMap((name) => nameWords(name).slice(0, 1))),
     match: nameMatcher(team.map((displayName) => ({ displayName }))),
   }),
 });
@@ -176,7 +183,11 @@ function people(mentions: Found<string>[]): string[] {
 /** Takes the names out of the text, since Florence and Sofia are airports too. */
 export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: ReadingContext): Travellers {
   const labels = scanner.find(TRAVELLER, (_, span) =>
-    /\b(?:hotel|company|agency|airline) $/i.test(scanner.before(span, 10)) ? null : true,
+    /\b(?:hotel|company|agency|airline|group|trip|event|project|account|team) $/i.test(
+      scanner.before(span, 10),
+    )
+      ? null
+      : true,
   );
   const roster = rosters.memo(JSON.stringify(team), { context: team });
   const lists = labels.map((label, index) =>
@@ -219,7 +230,7 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
 
   const doubts: Doubt[] = [];
   const sure = people(formal.filter(inTheBody));
-  const firstLabel = labels[0]?.start ?? 0;
+  const firstLabel = sure.length > 0 ? (labels[0]?.start ?? 0) : 0;
   const isInTheList = (mention: Found<string>, index: number): boolean => {
     const above = named[index - 1];
     // The office is named in most bookings, under any heading.
@@ -227,9 +238,9 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     const isNear = mention.start > firstLabel && !!above && scanner.distance(above, mention) < reach;
     return isNear && !WORDS_BEFORE.test(scanner.before(mention, 40, scanner.rest).replace(IN_A_LIST, ''));
   };
-  const likely = [...sure, ...people(named.filter(isInTheList))];
-  const strays =
-    sure.length > 0 ? names.filter((name) => !likely.some((other) => isSamePerson(name, other))) : [];
+  // With no label to say where passengers stand, they stand with the first who is named.
+  const likely = [...(sure.length > 0 ? sure : names.slice(0, 1)), ...people(named.filter(isInTheList))];
+  const strays = names.filter((name) => !likely.some((other) => isSamePerson(name, other)));
   if (strays.length > 0)
     doubts.push(
       unclear('travellers', `It also names ${strays.join(', ')}, away from the passengers.`, names),
@@ -244,7 +255,7 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     );
   }
   const count = scanner
-    .find(HEAD_COUNT, ([, heads]) => Number(heads))
+    .find(HEAD_COUNT, ([, heads, others]) => (heads ? Number(heads) : Number(others) + 1))
     .find(({ value }) => value > names.length);
   if (count && names.length > 0)
     doubts.push(unclear('travellers', `It is for ${count.value} people, and names ${names.length}.`, names));
@@ -254,8 +265,10 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
       .slice(0, 500)
       .map((value) => [value, names.find((name) => isSamePerson(name, value))]),
   );
+  const accounted = new Set([...distinct(all.map(({ value }) => value)), ...bookers].flatMap(nameWords));
   return {
     names,
+    othersFirstNames: { has: (word) => roster.firstNames.has(word) && !accounted.has(word) },
     mentions: named.map((mention) => ({ ...mention, value: owners.get(mention.value) ?? mention.value })),
     doubts,
     passedOver: distinct([...headings].map(({ value }) => value)).slice(0, 5),

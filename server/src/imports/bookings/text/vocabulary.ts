@@ -50,7 +50,7 @@ export const ARRIVAL =
 /** What a time or date may be, other than that of a flight. */
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
-  check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, deadline, latest, until, no later than, before, arrive by,
+  check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
   montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), mon? ?- ?(?:fri?|sat?|so|sun),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
@@ -60,12 +60,12 @@ export const OTHER_MOMENT =
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
   anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) date, date of (?:booking|change|birth|purchase),
-  (?:booked|purchased|ordered|paid|made) on, printed, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
+  (?:booked|purchased|ordered|paid|made) on, printed, approved, modified, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
   buchungsdatum, (?:tag|datum) der buchung, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
   bokningsdatum, bestillingsdato, data (?:wystawienia|rezerwacji), datum vystaveni, duzenlenme tarihi`);
 export const DURATION_BEFORE =
-  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|escale|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|temps de \w+|correspondance|escale|tiempo de \w+|tempo d[ie] \w+|reistijd|overstap\w*|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
 
 export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
 export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
@@ -96,13 +96,10 @@ export const CONDITION = anyOf(
   'i',
 );
 
-/** Somebody asks for a flight, takes a person off one, or did not get as far as buying it. */
-export const NOT_A_CONFIRMATION =
-  anyOf(`(?:please|pls|(?:can|could|would) you|shall I)(?: please)? (?:book|cancel|change|rebook|hold), no longer (?:on|flying|travell?ing),
-  (?:is|are)(?: not|n't) (?:on|flying|travell?ing), replaces, taken off, bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver),
-  (?:payment|card|booking) (?:was |has |has been |is )?(?:declined|refused|failed|unsuccessful|incomplete), (?:complete|finish|continue|resume) your (?:booking|purchase|search),
-  (?:previous|old|original) (?:passenger|travell?er|name), (?:ignore|disregard) the (?:dates?|times?|flights?|booking|below),
-  (?:moved|switched|rebooked) (?:him|her|them), price alert, your (?:recent|saved) search, zahlung (?:ist |wurde )?(?:fehlgeschlagen|abgelehnt), paiement (?:a ete )?refuse, pago (?:ha sido )?rechazado, pagamento (?:rifiutato|recusado)`);
+export const WITH_A_STOP = anyOf(
+  `(?:[1-3]|one|technical) (?:stops?|stopp|zwischen\\w+|escales?|escalas?|scal[oi]), stops?(?:\\(s\\))?:? {1,2}(?:[1-3]|in|at), zwischenlandung, tussenlanding`,
+  'i',
+);
 /** Airlines sell trains and coaches under flight numbers. */
 export const BY_LAND = anyOf(
   `train, rail(?:way)?, (?:bus|coach|central) station, by (?:bus|coach), (?:haupt)?bahnhof, hbf, zug, tgv, gare, estacion, tren, stazione, treno, centraal, trein`,
@@ -136,7 +133,7 @@ export const SIGN_OFF_BEFORE =
 export const SIGNATURE_AFTER =
   /^(?:\n| ?[|,-] )(?:[a-z&]{1,12} ){0,3}(?:travel|logistics|operations|office|account) (?:[a-z&]{1,12} ){0,2}(?:co-?ordinator|manager|consultant|assistant|executive|agent)/i;
 export const HEAD_COUNT =
-  /\b(\d{1,2}) ?(?:x )?(?:adults|passengers|travell?ers|erwachsene|reisende|adultes|passagers|adultos|pasajeros|adulti|passeggeri|volwassenen)\b/gi;
+  /\b(\d{1,2}) ?(?:x )?(?:adults|passengers|travell?ers|erwachsene|reisende|adultes|passagers|adultos|pasajeros|adulti|passeggeri|volwassenen)\b|¤ (?:\+ ?|and )(\d\d?)(?= other| more|$)/gim;
 
 /** Words that stand beside a name, in capitals too, and are no part of it. */
 export const NOT_A_NAME = anyOf(
@@ -161,7 +158,7 @@ export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
   check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
   airline(?=: \\w\\w/),
-  confirmacion, prenotazione, conferma, boekings(?:code|nummer), reserveringsnummer,
+  confirmacion, prenotazione, conferma, boekings(?:code|nummer|referentie), reserveringsnummer,
   (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
 export const AIRLINE_WORD =
   /\b(?:airline|carrier|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia)/i;

@@ -1,0 +1,12 @@
+import type { Status } from '../reading/reading';
+import type { Clues } from './clues';
+import type { ChosenLeg } from './layouts';
+import type { Travellers } from './travellers';
+
+/** A text, and the best reading of it. */
+export interface Evidence {
+  clues: Clues;
+  legs: ChosenLeg[];
+  statuses: Status[];
+  travellers: Travellers;
+}

@@ -1,0 +1,96 @@
+import { unclear, type Doubt } from '../reading/reading';
+import type { Evidence } from './evidence';
+import { countWithin, TAKEN, type Scanner, type Span } from './scanner';
+import {
+  BOOKED,
+  COURTESY,
+  DENIAL,
+  GOOD_STATUS,
+  NOT_YET,
+  OWN_BOOKING,
+  REQUEST,
+  ROUTINE,
+  UNDECIDED,
+  UNPAID,
+} from './subjects';
+import { nameWords } from './travellers';
+import { CONDITION, REFERENCE } from './vocabulary';
+
+// A reference proves nothing, since holds and offers have one too. A text is a booking if it says so, or if it says
+// nothing besides its flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
+
+const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
+const PROSE = /\b[A-Za-z']{1,30}(?:,? [a-z'][a-z'-]{0,30}){3}/g;
+const STATUS =
+  /(?<=(?:^| {2}|booking |flight |ticket |coupon )(?:status|statut|estado|stato) ?: {1,2})[a-z]{4,20}/gim;
+const FORWARDED =
+  /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef)\b|-{2,3} ?(?:forwarded|original))/im;
+const LETTERS_AFTER_THE_FLIGHTS = 80;
+const MOST_WORDS_IN_A_HEADING = 5;
+
+function first(
+  scanner: Scanner,
+  pattern: RegExp,
+  counts: (span: Span) => boolean,
+  text?: string,
+): Span | undefined {
+  return scanner.find(pattern, (_, span) => counts(span) || null, text)[0];
+}
+
+function contraryWord({
+  clues: { scanner, flights },
+  legs,
+  statuses,
+  travellers,
+}: Evidence): Span | undefined {
+  const names = new Set(travellers.names.flatMap(nameWords).filter((word) => word.length > 3));
+  const flightsEnd = legs.at(-1)?.end ?? 0;
+  const isAboveFooter = ({ start }: Span): boolean =>
+    start < flightsEnd + LETTERS_AFTER_THE_FLIGHTS && !FORWARDED.test(scanner.plain.slice(flightsEnd, start));
+  const isSupposed = (word: Span): boolean =>
+    CONDITION.test(scanner.plain.slice(scanner.sentenceAround(word).start, word.start));
+  const isOfThisBooking = (word: Span): boolean => {
+    const [{ start, end }, words] = [scanner.sentenceAround(word), scanner.wordsAround(word)];
+    if (ROUTINE.test(words) || isSupposed(word) || scanner.plain[end] === '?') return false;
+    return (
+      OWN_BOOKING.test(words) ||
+      countWithin(flights, start, end) > 0 ||
+      nameWords(words).some((one) => names.has(one)) ||
+      (isAboveFooter(word) && words.split(/\s+/).length <= MOST_WORDS_IN_A_HEADING)
+    );
+  };
+  const request = first(scanner, REQUEST, isAboveFooter);
+  // A change that gives both the old flight and the new explains its own regrets.
+  if (request || statuses.includes('cancelled')) return request;
+  return (
+    first(scanner, STATUS, (word) => !GOOD_STATUS.test(scanner.plain.slice(word.start, word.end))) ??
+    first(scanner, UNPAID, (word) => !isSupposed(word)) ??
+    first(scanner, DENIAL, isOfThisBooking) ??
+    first(scanner, UNDECIDED, isOfThisBooking)
+  );
+}
+
+/** A word such as "confirmed" vouches for the rest, but not for a forwarder's own note. */
+function unvouchedSentence(scanner: Scanner): Span | undefined {
+  const statement = first(scanner, BOOKED, (word) => !NOT_YET.test(scanner.wordsAround(word)), scanner.plain);
+  const noteEnd = scanner.plain.search(FORWARDED);
+  const end = !statement ? Infinity : statement.start > noteEnd ? noteEnd : 0;
+  const isLabel = (span: Span): boolean =>
+    scanner.plain.slice(span.start, span.end).search(REFERENCE) >= 0 &&
+    scanner.after(span, 20, scanner.rest).includes(TAKEN);
+  return first(
+    scanner,
+    PROSE,
+    (span) => span.start < end && !isLabel(span) && !COURTESY.test(scanner.wordsAround(span)),
+  );
+}
+
+export function unsettled(evidence: Evidence): Doubt[] {
+  const { scanner } = evidence.clues;
+  const open =
+    evidence.statuses.includes('confirmed') &&
+    (contraryWord(evidence) ??
+      unvouchedSentence(scanner) ??
+      evidence.legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg))));
+  return open ? [unclear('status', `This may not be a confirmation: "${scanner.excerpt(open)}"`)] : [];
+}
