@@ -24,6 +24,7 @@ import * as rateLimitCounts from './migrations/021-rate-limit-counts';
 import * as restoreReviews from './migrations/022-restore-reviews';
 import * as eraseAgain from './migrations/023-erase-again';
 import * as correctedClaims from './migrations/024-corrected-claims';
+import * as untiedPasses from './migrations/025-untied-passes';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -51,6 +52,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '022-restore-reviews': restoreReviews,
   '023-erase-again': eraseAgain,
   '024-corrected-claims': correctedClaims,
+  '025-untied-passes': untiedPasses,
 };
 
 export async function migrate(db: Db): Promise<void> {

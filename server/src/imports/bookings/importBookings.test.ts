@@ -8,6 +8,7 @@ import { newDocument } from '../../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend, type Member } from '../../../testing/testTeam';
 import { up as migratePasses } from '../../platform/migrations/017-passes';
+import { up as migrateUntiedPasses } from '../../platform/migrations/025-untied-passes';
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -372,6 +373,25 @@ describe('passes', () => {
     expect(await passesOf(pavel)).toMatchObject([{ itemId: home.id }]);
     await office.patch(`${base}/itinerary/${home.id}`, { flightIata: 'BA869' });
     expect(await passesOf(pavel)).toEqual([]);
+  });
+
+  test('stored with no flight are for those that their owner had then', async () => {
+    const { id, base, flight, passesOf } = await booked();
+    const [out, home] = [await flight('BA866'), await flight('BA867')];
+    for (const title of ['LHR-BUD', 'Either']) await newDocument(office, id, pavel.id, { title });
+    await newDocument(office, id, nadia.id, { title: 'Either' });
+    server.passTime(1000);
+    await office.patch(`${base}/itinerary/${out.id}`, { flightIata: 'BA868' });
+    await office.patch(`${base}/itinerary/${home.id}`, { assigneeIds: [pavel.id] });
+    const { db } = server.services;
+    await db
+      .updateTable('documents')
+      .set({ itemId: null, flight: null })
+      .where('weekendId', '=', id)
+      .execute();
+    await migrateUntiedPasses(db);
+    expect(await passesOf(pavel)).toMatchObject([{ title: 'Either', mayBeFor: [home.id] }]);
+    expect(await passesOf(nadia)).toEqual([]);
   });
 
   test('are erased with their owner, in a draft too', async () => {
