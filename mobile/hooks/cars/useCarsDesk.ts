@@ -5,7 +5,7 @@ import { keepingPeople } from '@crew-travel/contract/plan/planRecords';
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { groundTravel, needsCar, type TravelOf } from '@crew-travel/contract/vehicles/groundTravel';
 import { planWithSeatsMoved, withSeatFor, type Seat } from '@crew-travel/contract/vehicles/vehicleMoves';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useHand, type Hand } from '@/hooks/board/useHand';
 import { usePlanJourneys } from '@/hooks/board/usePlanJourneys';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -16,17 +16,12 @@ interface CarsPanel {
 }
 
 /** The cars' board, and every edit that is made on it. */
-export interface CarsDesk extends Hand<Seat> {
-  office: OfficeView;
+export interface CarsDesk extends Hand<Seat, CarsPanel> {
   travelOf: TravelOf;
   findings: Finding[];
   /** Those of the party who are in no car: first the `needing`, in the order in which they land. */
   waiting: string[];
   needing: string[];
-  search: string;
-  panel: CarsPanel | null;
-  setSearch: (search: string) => void;
-  open: (panel: CarsPanel | null) => void;
   move(seat: Seat, vehicleId: string | null): Promise<boolean>;
   swap(a: Seat, b: Seat): Promise<boolean>;
   seat(userId: string, vehicle: PlanVehicle, drives: boolean): Promise<boolean>;
@@ -34,8 +29,6 @@ export interface CarsDesk extends Hand<Seat> {
 
 export function useCarsDesk(office: OfficeView): CarsDesk {
   const { plan, people, partyIds, nameOf, departed } = office;
-  const [search, setSearch] = useState('');
-  const [panel, open] = useState<CarsPanel | null>(null);
   const party = usePlanJourneys(office);
   const travelOf = useMemo(() => groundTravel(plan, party), [plan, party]);
   const findingsIn = (some: Plan): Finding[] => vehicleFindings(some, { nameOf, travelOf, departed });
@@ -69,25 +62,15 @@ export function useCarsDesk(office: OfficeView): CarsDesk {
     const vehicle = vehicleOf(vehicleId);
     return (vehicle ? aboard(vehicle) : vehicleId ? [] : unseated).includes(userId);
   };
-  const { putDown, ...hand } = useHand(plan, isStillThere, concernsAbout);
+  const { putDown, ...hand } = useHand<Seat, CarsPanel>(office, isStillThere, concernsAbout);
   const nameOfCar = (vehicleId: string | null): string => vehicleOf(vehicleId)?.name ?? 'the waiting list';
 
   return {
     ...hand,
-    office,
     travelOf,
     findings: findingsIn(plan),
     waiting: [...new Set([...needing, ...unseated])],
     needing,
-    search,
-    panel,
-    setSearch,
-    open,
-    hold(seat) {
-      hand.hold(seat);
-      // The search that found them would hide the cars that they can go to.
-      if (seat) setSearch('');
-    },
     move: (seat, vehicleId) =>
       putDown(
         vehicleId

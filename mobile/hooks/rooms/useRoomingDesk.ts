@@ -12,7 +12,7 @@ import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import { sharingRules, type SharingRules } from '@crew-travel/contract/rooms/sharingRules';
 import { useMemo, useState } from 'react';
 import type { OfficeView } from '@/lib/office/officeView';
-import { waitingInOrder, type RoomFilter } from '@/lib/rooms/gridRows';
+import { waitingInOrder } from '@/lib/rooms/gridRows';
 import { useHand, type Hand } from '@/hooks/board/useHand';
 import { usePlanJourneys } from '@/hooks/board/usePlanJourneys';
 
@@ -23,25 +23,21 @@ export type RoomingPanel =
   | { kind: 'marks'; userId: string };
 
 /** The rooming board's state, and every edit that is made on it. */
-export interface RoomingDesk extends Hand<Guest> {
-  office: OfficeView;
+export interface RoomingDesk extends Hand<Guest, RoomingPanel> {
   away: Map<string, Away>;
   board: RoomingBoard;
   waiting: Waiting[];
   marks: SharingMarks[];
   rules: SharingRules;
-  filter: RoomFilter;
-  panel: RoomingPanel | null;
-  setFilter(filter: RoomFilter): void;
-  open(panel: RoomingPanel | null): void;
+  freeOnly: boolean;
+  setFreeOnly(freeOnly: boolean): void;
   move(guest: Guest, roomId: string | null): Promise<boolean>;
   swap(a: Guest, b: Guest): Promise<boolean>;
 }
 
 export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): RoomingDesk {
   const { plan, nameOf, departed } = office;
-  const [filter, setFilter] = useState<RoomFilter>({ search: '', freeOnly: false });
-  const [panel, open] = useState<RoomingPanel | null>(null);
+  const [freeOnly, setFreeOnly] = useState(false);
   const party = usePlanJourneys(office);
   const away = useMemo(() => nightsAway(plan, party), [plan, party]);
   const board = useMemo(() => roomingBoard(plan, nameOf, away, departed), [plan, nameOf, away, departed]);
@@ -52,7 +48,7 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
     const place = guest.roomId ? plan.rooms.find(({ id }) => id === guest.roomId)?.occupants : waiting;
     return place?.some((own) => isSameGuest(own, guest)) ?? false;
   };
-  const { putDown, ...hand } = useHand(plan, isStillThere, (before, after) =>
+  const { putDown, ...hand } = useHand<Guest, RoomingPanel>(office, isStillThere, (before, after) =>
     concernsAbout(before, after, rules, nameOf),
   );
   const nameOfRoom = (roomId: string | null): string => {
@@ -62,21 +58,13 @@ export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): Roomi
 
   return {
     ...hand,
-    office,
     away,
     board,
     waiting,
     marks,
     rules,
-    filter,
-    panel,
-    setFilter,
-    open,
-    hold(guest) {
-      hand.hold(guest);
-      // The search that found them would hide the rooms that they can go to.
-      if (guest) setFilter((old) => ({ ...old, search: '' }));
-    },
+    freeOnly,
+    setFreeOnly,
     move: (guest, roomId) =>
       putDown(
         roomId ? `Put a guest in ${nameOfRoom(roomId)}` : `Took a guest out of ${nameOfRoom(guest.roomId)}`,

@@ -12,7 +12,10 @@ export function useRoomingLink({ roomId, personId }: RoomingLink, desk: RoomingD
     const want = desk.waiting.find(({ userId }) => userId === personId);
     if (roomId) desk.open({ kind: 'room', roomId });
     else if (want) desk.hold({ ...want, roomId: null });
-    else if (personId) desk.setFilter({ search: desk.office.nameOf(personId), freeOnly: false });
+    else if (personId) {
+      desk.setSearch(desk.office.nameOf(personId));
+      desk.setFreeOnly(false);
+    }
     navigation.setParams({ roomId: undefined, personId: undefined });
   });
 

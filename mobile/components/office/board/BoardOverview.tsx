@@ -1,28 +1,22 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/core';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
-import type { OfficeView } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { ReadinessStrip } from './ReadinessStrip';
 import { useWeekendTools } from './useWeekendTools';
 
-interface Props {
-  office: OfficeView;
-  actions: BoardActions;
-}
-
 /** A phone shows the screens of everyday work. The rest are under Tools. */
 const EVERYDAY_GROUPS = 2;
 
-export function BoardOverview({ office, actions }: Props): ReactElement {
+export function BoardOverview({ board }: { board: Board }): ReactElement {
   const wide = useIsWide();
-  const groups = useWeekendTools(office.plan.weekend.id).slice(0, EVERYDAY_GROUPS);
+  const groups = useWeekendTools(board.office.plan.weekend.id).slice(0, EVERYDAY_GROUPS);
   return (
     <View style={styles.overview}>
       <View style={styles.margins}>
-        <ReadinessStrip office={office} actions={actions} />
+        <ReadinessStrip office={board.office} actions={board.actions} />
       </View>
       {!wide && (
         <ScrollView

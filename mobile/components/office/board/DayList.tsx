@@ -1,46 +1,26 @@
 import { passCountInWords, passCounts } from '@crew-travel/contract/paperwork/passes';
 import { listInWords } from '@crew-travel/contract/text/counts';
-import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { DESK_LIST } from '@/components/office/tables/deskList';
 import { useWeekendDocuments } from '@/hooks/api/useDocuments';
 import { useDraftActions } from '@/hooks/api/useDraft';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { rowsByDay, type BoardRow } from '@/lib/board/boardRows';
-import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
 import { BoardDayHeading } from './BoardDayHeading';
+import { BoardEmpty } from './BoardEmpty';
 import { BoardItemRow } from './BoardItemRow';
+import { BoardOverview } from './BoardOverview';
 import { DeletedItemRow } from './DeletedItemRow';
 
 const NAMES_WITHOUT_PASS = 6;
 const NOTHING_SELECTED: ReadonlySet<string> = new Set();
 
-interface Props {
-  office: OfficeView;
-  items: PlanItem[];
-  /** Those of the items that the draft deletes. */
-  deleted: ReadonlySet<PlanItem>;
-  selection: ReadonlySet<string> | null;
-  cursorId: string | null;
-  actions: BoardActions;
-  header: ReactElement | null;
-  empty: ReactElement;
-}
-
-export function DayList({
-  office,
-  items,
-  deleted,
-  selection,
-  cursorId,
-  actions,
-  header,
-  empty,
-}: Props): ReactElement {
+export function DayList({ board }: { board: Board }): ReactElement {
+  const { office, listed: items, deleted, selection, cursorId, actions } = board;
   const wide = useIsWide();
   const list = useRef<FlashListRef<BoardRow>>(null);
   const { restore, busy } = useDraftActions(office);
@@ -104,8 +84,8 @@ export function DayList({
       keyExtractor={({ key }) => key}
       getItemType={(row) => ('day' in row ? 'day' : deleted.has(row.item) ? 'deleted' : 'item')}
       stickyHeaderIndices={rows.flatMap((row, index) => ('day' in row ? index : []))}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+      ListHeaderComponent={wide ? null : <BoardOverview board={board} />}
+      ListEmptyComponent={<BoardEmpty board={board} />}
     />
   );
 }

@@ -4,27 +4,21 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Note, Tappable } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
-import type { BoardActions } from '@/hooks/board/useBoardState';
+import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSidebarWidths } from '@/hooks/ui/useSidebarWidths';
 import { daysOf } from '@/lib/board/boardDays';
-import { gridRows, type BoardFilter, type GridRow } from '@/lib/board/boardRows';
-import type { OfficeView } from '@/lib/office/officeView';
+import { gridRows, type GridRow } from '@/lib/board/boardRows';
 import { measure, space, usePalette, useTextScale } from '@/theme';
+import { BoardEmpty } from './BoardEmpty';
 import { GridCell } from './GridCell';
 import { dateText } from '@/lib/time/formats';
 
 const COLUMNS = { desk: { name: 230, day: 130 }, phone: { name: 132, day: 58 } };
 
-interface Props {
-  office: OfficeView;
-  filter: BoardFilter;
-  actions: BoardActions;
-  empty: ReactElement;
-}
-
 /** The party against the days. Days that do not fit are paged, so that the names never scroll away. */
-export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElement {
+export function PeopleGrid({ board }: { board: Board }): ReactElement {
+  const { office, settledFilter: filter, actions } = board;
   const palette = usePalette();
   const wide = useIsWide();
   const width = useSidebarWidths().screen;
@@ -108,7 +102,7 @@ export function PeopleGrid({ office, filter, actions, empty }: Props): ReactElem
         data={gridRows(office.plan, office.people, filter)}
         renderItem={renderRow}
         keyExtractor={({ person }) => person.id}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={<BoardEmpty board={board} />}
       />
     </>
   );

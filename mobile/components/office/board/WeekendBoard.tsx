@@ -8,7 +8,6 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
 import { radius, space, usePalette } from '@/theme';
 import { BoardButtons } from './BoardButtons';
-import { BoardEmpty } from './BoardEmpty';
 import { BoardOverview } from './BoardOverview';
 import { BoardPanels } from './BoardPanels';
 import { BoardToolbar } from './BoardToolbar';
@@ -22,11 +21,8 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
   const wide = useIsWide();
   const { weekend, items } = office.plan;
   const board = useBoard(office);
-  const { view, selection, cursorId, actions, listed, deleted, settledFilter } = board;
-  useBoardLink(link, items, actions);
+  useBoardLink(link, items, board.actions);
 
-  const overview = <BoardOverview office={office} actions={actions} />;
-  const empty = <BoardEmpty board={board} />;
   const dates = `${dateText(weekend.startDate)} – ${dateText(weekend.endDate)}`;
 
   return (
@@ -38,25 +34,11 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
       actions={<BoardButtons board={board} />}
       footer={board.selected.length > 0 && <SelectionBar board={board} />}
     >
-      {wide && overview}
+      {wide && <BoardOverview board={board} />}
       <BoardToolbar board={board} />
       <View style={[styles.table, wide && [styles.boxed, { borderColor: palette.rule }]]}>
-        {view === 'days' ? (
-          <DayList
-            // The list does not move its pinned day when it gains a header.
-            key={String(wide)}
-            office={office}
-            items={listed}
-            deleted={deleted}
-            selection={selection}
-            cursorId={cursorId}
-            actions={actions}
-            header={wide ? null : overview}
-            empty={empty}
-          />
-        ) : (
-          <PeopleGrid office={office} filter={settledFilter} actions={actions} empty={empty} />
-        )}
+        {/* The list does not move its pinned day when it gains a header. */}
+        {board.view === 'days' ? <DayList key={String(wide)} board={board} /> : <PeopleGrid board={board} />}
       </View>
       <BoardPanels board={board} />
     </PlanFrame>

@@ -22,7 +22,6 @@ export function WithoutACar({ desk }: { desk: CarsDesk }): ReactElement {
       }
       hint="The travel party appears here. Drag someone here to free their seat."
       waiting={waiting.map((userId) => ({ userId, vehicleId: null }))}
-      search={desk.search}
       desk={desk}
       describe={({ userId }) => {
         const travel = travelOf(userId);

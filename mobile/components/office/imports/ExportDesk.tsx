@@ -34,6 +34,14 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
   const { download, busy } = useSheetDownload();
   const lists = useRoomingLists(weekendId);
 
+  const exportAs = (what: string, shape: 'items' | 'people') => (): void =>
+    void download({
+      path: travelPaths.sheets.plan(weekendId),
+      name: `${what} ${name}`,
+      format,
+      params: { shape },
+    });
+
   const side = (
     <>
       {office.draft.length > 0 && <Notice message="Sheets hold what is published. Your draft is left out." />}
@@ -44,14 +52,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           The whole plan
         </AppText>
         <Note>{`${counted(office.live.items.length, 'item')}, with everyone’s seats and references. Edit it and import it again: only the cells that you changed are applied.`}</Note>
-        <ActionButton
-          icon="share"
-          label="Export the plan"
-          busy={busy}
-          onPress={() =>
-            void download({ path: travelPaths.sheets.plan(weekendId), name: `Plan ${name}`, format })
-          }
-        />
+        <ActionButton icon="share" label="Export the plan" busy={busy} onPress={exportAs('Plan', 'items')} />
       </Card>
       <Card>
         <AppText variant="card" heading={3}>
@@ -63,14 +64,7 @@ export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
           icon="share"
           label="Export the travel sheet"
           busy={busy}
-          onPress={() =>
-            void download({
-              path: travelPaths.sheets.plan(weekendId),
-              name: `Travel ${name}`,
-              format,
-              params: { shape: 'people' },
-            })
-          }
+          onPress={exportAs('Travel', 'people')}
         />
       </Card>
     </>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText, Icon, Initials, Tappable, type IconName } from '@/components/core';
 import type { Hand } from '@/hooks/board/useHand';
-import type { OfficeView } from '@/lib/office/officeView';
 import { space, usePalette } from '@/theme';
 import { DragArea } from './DragArea';
 
@@ -14,7 +13,7 @@ const widthOf = ({ width }: ViewStyle): number => Number(width ?? Infinity);
 
 interface TakenProps<Who> {
   who: Who;
-  desk: Pick<Hand<Who>, 'hold' | 'drag'> & { office: OfficeView };
+  desk: Hand<Who>;
   /** Read out after the name. */
   detail: string;
   note: string | undefined;

@@ -6,7 +6,6 @@ import { DESK_LIST } from '@/components/office/tables/deskList';
 import type { Hand } from '@/hooks/board/useHand';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSettled } from '@/hooks/ui/useSettled';
-import type { OfficeView } from '@/lib/office/officeView';
 import { personMatches } from '@/lib/rooms/gridRows';
 import { radius, space, usePalette } from '@/theme';
 import { DragArea } from './DragArea';
@@ -17,8 +16,7 @@ interface Props<Who> {
   /** Shown while nobody waits. */
   hint: string;
   waiting: Who[];
-  search: string;
-  desk: Pick<Hand<Who>, 'hold' | 'drag'> & { office: OfficeView };
+  desk: Pick<Hand<Who>, 'office' | 'search' | 'hold' | 'drag'>;
   /** A phone's strip shows only `brief`. */
   describe: (who: Who) => { detail: string; more: string; brief: string; isHeld: boolean };
   onDrop: (() => void) | undefined;
@@ -29,7 +27,7 @@ export function WaitingPane<Who extends { userId: string }>(props: Props<Who>): 
   const { title, chips, hint, waiting, desk, describe, onDrop } = props;
   const palette = usePalette();
   const wide = useIsWide();
-  const search = useSettled(props.search);
+  const search = useSettled(desk.search);
   const shown = search ? waiting.filter(({ userId }) => personMatches(userId, search, desk.office)) : waiting;
 
   function card(who: Who): ReactElement {

@@ -2,13 +2,6 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 
-export function FreeBedsChip({ desk: { filter, setFilter } }: { desk: RoomingDesk }): ReactElement {
-  const { freeOnly } = filter;
-  return (
-    <Chip
-      label="Free beds"
-      selected={freeOnly}
-      onPress={() => setFilter({ ...filter, freeOnly: !freeOnly })}
-    />
-  );
+export function FreeBedsChip({ desk: { freeOnly, setFreeOnly } }: { desk: RoomingDesk }): ReactElement {
+  return <Chip label="Free beds" selected={freeOnly} onPress={() => setFreeOnly(!freeOnly)} />;
 }

@@ -24,7 +24,7 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
   const fontScale = useTextScale();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { board, office, held } = desk;
-  const filter = { ...desk.filter, search: useSettled(desk.filter.search) };
+  const filter = { freeOnly: desk.freeOnly, search: useSettled(desk.search) };
   const { nights } = board;
   const labelWidth = LABEL_WIDTH[wide ? 'desk' : 'phone'] * fontScale;
   const nightWidth = Math.max(

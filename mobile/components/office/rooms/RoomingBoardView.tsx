@@ -25,12 +25,11 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
   const wide = useIsWide();
   const desk = useRoomingDesk(office, marks);
   const tools = useRoomingTools(desk);
-  const { held, dragging, open, board, filter, setFilter, waiting } = desk;
+  const { held, dragging, open, board, search, setSearch, waiting } = desk;
   const { weekend, hotels, rooms } = office.plan;
   useRoomingLink(link, desk);
 
   const lacking = headCount(waiting.filter(({ local }) => !local));
-  const setSearch = (search: string): void => setFilter({ ...filter, search });
   const openTools = (): void => open({ kind: 'tools' });
 
   return (
@@ -47,7 +46,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
         { label: 'Empty rooms', value: rooms.filter(({ occupants }) => occupants.length === 0).length },
         { label: 'No number yet', value: rooms.filter(({ roomNumber }) => !roomNumber).length },
       ]}
-      search={{ label: 'Person or room', value: filter.search, onChangeText: setSearch }}
+      search={{ label: 'Person or room', value: search, onChangeText: setSearch }}
       tools={
         <>
           <FreeBedsChip desk={desk} />

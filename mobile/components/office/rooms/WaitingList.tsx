@@ -33,7 +33,6 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
       }
       hint="People appear here with the nights that their flights call for. Drag a guest here to free their bed."
       waiting={waiting.map((want) => ({ ...want, roomId: null }))}
-      search={desk.filter.search}
       desk={desk}
       describe={(want) => {
         const travel = want.local ? 'No flight' : '';
