@@ -3,7 +3,7 @@ import type { PlanWithStatus } from '../journey/planJourneys';
 import { anchorsOf, itemsById } from '../plan/links';
 import { durationInWords } from '../time/durations';
 import { instantInWords, MINUTE_MS } from '../time/time';
-import { listInWords } from '../text/counts';
+import { listInWords, plural } from '../text/counts';
 import { distinct, landingOf, type Finding } from './finding';
 import { editsItem } from './fixes';
 import type { FixEdit } from './readiness';
@@ -47,7 +47,7 @@ export function withLinkedDelays({ plan, statusByItem }: PlanWithStatus, trouble
     return findings.concat({
       key: ['linkedToDelay', ...moved.flatMap(({ id, start }) => [id, start.at])].join(' '),
       kind: 'linkedToDelay',
-      message: `${flight.title} ${news}, and ${titles} ${moved.length === 1 ? 'has' : 'have'} not moved with it.`,
+      message: `${flight.title} ${news}, and ${titles} ${plural(moved.length, 'has', 'have')} not moved with it.`,
       userIds: distinct(moved.flatMap(({ assigneeIds }) => assigneeIds)).sort(),
       itemIds: [...movedIds, flight.id],
       roomIds: [],

@@ -26,6 +26,13 @@ export interface Finding {
   settlesCause?: boolean | undefined;
 }
 
+/** A finding that concerns nobody and nothing but what is given. */
+export function newFinding(
+  given: Pick<Finding, 'key' | 'kind' | 'message' | 'at'> & Partial<Finding>,
+): Finding {
+  return { userIds: [], itemIds: [], roomIds: [], fixes: [], ...given };
+}
+
 export type NameOf = (userId: string) => string;
 
 export const landingOf = (flight: { id: string }): string => `${flight.id} lands`;

@@ -20,7 +20,7 @@ import {
   type Case,
   type Check,
 } from './faults';
-import { departureOf, groupedBy, landingOf, type Finding } from './finding';
+import { departureOf, groupedBy, landingOf, newFinding, type Finding } from './finding';
 import type { Fix } from './readiness';
 
 // What a flight lacks: a time that fits, a landing time, a ride to or from the airport, or a way back.
@@ -30,7 +30,7 @@ const ROAD_HOME_MS = 2.5 * HOUR_MS;
 
 /** Whether or not anyone is on the flight yet. */
 export function unlikelyTimes({ findAirport }: Check, items: PlanItem[]): Finding[] {
-  return items.flatMap(({ id, type, title, from, to, start, end, assigneeIds }): Finding[] => {
+  return items.flatMap(({ id, type, title, from, to, start, end, assigneeIds }) => {
     if (type !== 'flight' || !end) return [];
     const [origin, destination] = [findAirport(from ?? ''), findAirport(to ?? '')];
     const doubt =
@@ -40,20 +40,17 @@ export function unlikelyTimes({ findAirport }: Check, items: PlanItem[]): Findin
     if (!doubt) return [];
     const endAt = toInstant(Date.parse(end.at) + (doubt.daysOut ?? 0) * DAY_MS);
     const words = `Let ${title} land on ${instantInWords(endAt, end.zone)}`;
-    return [
-      {
-        key: `unlikelyTime ${id} ${start.at} ${end.at}`,
-        kind: 'unlikelyTime',
-        message: `Check the times of ${title}: ${doubt.message}`,
-        userIds: assigneeIds,
-        itemIds: [id],
-        roomIds: [],
-        fixes: doubt.daysOut ? [[{ action: 'land', itemId: id, endAt, words }]] : [],
-        at: start.at,
-        cause: landingOf({ id }),
-        settlesCause: true,
-      },
-    ];
+    return newFinding({
+      key: `unlikelyTime ${id} ${start.at} ${end.at}`,
+      kind: 'unlikelyTime',
+      message: `Check the times of ${title}: ${doubt.message}`,
+      userIds: assigneeIds,
+      itemIds: [id],
+      fixes: doubt.daysOut ? [[{ action: 'land', itemId: id, endAt, words }]] : [],
+      at: start.at,
+      cause: landingOf({ id }),
+      settlesCause: true,
+    });
   });
 }
 

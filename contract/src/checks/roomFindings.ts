@@ -4,6 +4,7 @@ import {
   groupedBy,
   landingOf,
   listInWords,
+  newFinding,
   type Finding,
   type NameOf,
 } from './finding';
@@ -43,22 +44,11 @@ function finding(
 ): Finding[] {
   const [at] = nights;
   if (!at) return [];
-  const { userIds = [], itemIds = [], roomIds = [], fixes = [], ...more } = about;
+  const { userIds = [], roomIds = [] } = about;
   const subject = [userIds.length === 1 || roomIds.length === 0 ? userIds : [], [...roomIds].sort()].flat();
   const key = [kind, ...subject, at, nights.length].join(':');
   return [
-    {
-      key,
-      kind,
-      message: message(nightsInWords(nights)),
-      userIds,
-      itemIds,
-      roomIds,
-      fixes,
-      at,
-      until: nights.at(-1),
-      ...more,
-    },
+    newFinding({ key, kind, message: message(nightsInWords(nights)), at, until: nights.at(-1), ...about }),
   ];
 }
 
@@ -241,10 +231,9 @@ function findingsOfRoom(room: PlanRoom, hotel: PlanHotel): Finding[] {
 }
 
 function repeatedNumbers(rooms: PlanRoom[], hotel: PlanHotel): Finding[] {
-  const byNumber = new Map<string, PlanRoom[]>();
-  for (const room of rooms) if (room.roomNumber) appendTo(byNumber, room.roomNumber, room);
+  const numbered = rooms.filter(({ roomNumber }) => roomNumber);
   // Neighbours in date order are enough to show the fault, however many rooms share the number.
-  return [...byNumber.values()].flatMap((namesakes) =>
+  return groupedBy(numbered, ({ roomNumber }) => roomNumber).flatMap((namesakes) =>
     namesakes
       .sort((a, b) => compareText(a.checkIn, b.checkIn) || compareText(a.id, b.id))
       .flatMap((room, index) => {

@@ -1,11 +1,11 @@
 import { endOf, endZoneOf, plannedEndOf } from '../journey/steps';
 import type { Plan, PlanVehicle } from '../plan/plan';
 import { aboard, ridersOf } from '../plan/vehicleFields';
-import { counted } from '../text/counts';
+import { counted, plural } from '../text/counts';
 import { instantInWords, toInstant } from '../time/time';
 import { canTake, SIDES, type AirportCall, type Side, type TravelOf } from '../vehicles/groundTravel';
 import { byVehicleName } from '../vehicles/vehicleMoves';
-import { groupedBy, landingOf, listInWords, type Finding, type NameOf } from './finding';
+import { groupedBy, landingOf, listInWords, newFinding, type Finding, type NameOf } from './finding';
 
 interface Knowledge {
   nameOf: NameOf;
@@ -40,7 +40,7 @@ function misfits(vehicle: PlanVehicle, side: Side, { nameOf, travelOf }: Knowled
   return groupedBy(left, ({ own }) => own.flight.item.id).map((riders) => {
     const [{ own }] = riders;
     const userIds = riders.map(({ userId }) => userId);
-    const who = `${listInWords(userIds.map(nameOf).sort())} ${verb}${userIds.length === 1 ? 's' : ''}`;
+    const who = `${listInWords(userIds.map(nameOf).sort())} ${plural(userIds.length, `${verb}s`, verb)}`;
     const delayed = [own, theirs].find(isDelayed)?.flight;
     return {
       kind: 'flightsDoNotFit',
@@ -135,12 +135,11 @@ export function vehicleFindings(plan: Plan, knowledge: Knowledge): Finding[] {
     ...vehicles.flatMap((one) => faultsOf(one, knowledge)),
     ...twoVehicles(vehicles, knowledge.nameOf),
   ];
-  return faults.map((fault) => ({
-    key: [fault.kind, ...fault.vehicleIds, ...fault.userIds].join(' '),
-    itemIds: [],
-    roomIds: [],
-    fixes: [],
-    at: plan.weekend.startDate,
-    ...fault,
-  }));
+  return faults.map((fault) =>
+    newFinding({
+      key: [fault.kind, ...fault.vehicleIds, ...fault.userIds].join(' '),
+      at: plan.weekend.startDate,
+      ...fault,
+    }),
+  );
 }

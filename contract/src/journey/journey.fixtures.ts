@@ -9,6 +9,7 @@ import { personalPlans } from '../trip/personalPlan';
 import type { Entry } from '../trip/trip';
 import { journeyOf, type CrewJourney } from './journey';
 import type { PlanWithStatus } from './planJourneys';
+import { endOf, endZoneOf, isLost, overAt, type JourneyItem, type Step } from './steps';
 
 // Weekends from May 2027. A time is a day of that May with a clock, "13 09:00", or milliseconds since 1970.
 
@@ -135,4 +136,38 @@ export function ownJourney(plans: PlanWithStatus[], userId = 'ilka'): CrewJourne
       return { weekend: plan.weekend, items, stays };
     }),
   );
+}
+
+type Whereabouts<Item> =
+  | { kind: 'flying'; flight: Step<Item> }
+  /** `airport` and `zone` are where they last landed or will first leave, and null for someone who never flies. */
+  | { kind: 'home' | 'onTheWay'; airport: string | null; zone: string | null }
+  | { kind: 'atWeekend'; weekend: Weekend; zone: string };
+
+/** Where a journey has someone at an instant, for a test to compare with where they should be. */
+export function whereAt<Item extends JourneyItem>(
+  { steps, passages, spells }: CrewJourney<Item>,
+  nowMs: number,
+): Whereabouts<Item> {
+  const hasLeft = (flight: Step): boolean =>
+    !isLost(flight) && (flight.awaitsNews ? overAt(flight) : flight.startMs) <= nowMs;
+  const passage = passages.filter(({ first }) => hasLeft(first)).at(-1);
+  const flight = passage?.flights.filter(hasLeft).at(-1);
+  if (flight && nowMs < endOf(flight)) return { kind: 'flying', flight };
+
+  const setsOff = passages[0]?.first.item;
+  const place = flight
+    ? { airport: flight.item.to, zone: endZoneOf(flight) }
+    : { airport: setsOff?.from ?? null, zone: setsOff?.startZone ?? null };
+  if (flight !== passage?.last) return { kind: 'onTheWay', ...place };
+
+  const spell = spells.find(({ weekends, arrival, departure }) => {
+    const own = steps.filter(({ weekend }) => weekends.includes(weekend));
+    const hasCome = arrival ? arrival === passage : own.some(({ startMs }) => startMs <= nowMs);
+    return hasCome && (departure ? !hasLeft(departure.first) : own.some((step) => nowMs < overAt(step)));
+  });
+  const begun = spell?.weekends.filter(({ startDate }) => Date.parse(startDate) <= nowMs);
+  const weekend = begun?.at(-1) ?? spell?.weekends[0];
+  if (weekend) return { kind: 'atWeekend', weekend, zone: weekend.timezone };
+  return { kind: spell ? 'onTheWay' : 'home', ...place };
 }

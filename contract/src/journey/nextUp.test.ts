@@ -1,8 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockAt, MINUTE_MS, toInstant } from '../time/time';
-import { whereAt } from './journey';
-import { BARCELONA, flight, IMOLA, item, msAt, ownJourney, planAt, ROME, statusOf } from './journey.fixtures';
+import {
+  BARCELONA,
+  flight,
+  IMOLA,
+  item,
+  msAt,
+  ownJourney,
+  planAt,
+  ROME,
+  statusOf,
+  whereAt,
+} from './journey.fixtures';
 import { canAttend, nextUp } from './nextUp';
 import { connectionInWords, knockOnInWords, troubleInWords } from './troubleWords';
 
