@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import type { Json } from '../../testing/apiClient';
 import { newClaim, newDocument, newPaper } from '../../testing/testFiles';
 import { startTestServer, type TestServer } from '../../testing/testServer';
@@ -186,6 +186,26 @@ test('stored checks keep no deleted weekend, and no erased name', async () => {
   await ilka.post('/me/deletion', {});
   await office.post(`/deletions/${ilka.id}`, {});
   expect(await stored()).not.toContain('Ilka');
+});
+
+test('after an erasure, a read checks the nearest weekends and leaves the rest of a large season to the job', async () => {
+  const [july] = [await soundRound(), await soundRound('10')];
+  const call = await newItem(office, july.id, { startAt: '2027-07-23T08:00' });
+  await editPlan(office, july.id, (plan) => {
+    const item = plan.items.find(({ id }) => id === call.id);
+    const calls = Array.from({ length: 2000 }, (_, index) => ({ ...item, id: `call-${index}` }));
+    return { ...plan, items: [...plan.items, ...calls] };
+  });
+  await storeChecks();
+  const parties = async () => (await office.get('/office/readiness')).map(({ party }) => party);
+
+  const held = vi.spyOn(server.services.jobs, 'startDueJobs').mockResolvedValue();
+  await ilka.post('/me/deletion', {});
+  await office.post(`/deletions/${ilka.id}`, {});
+  expect(await parties()).toEqual([0, 1]);
+  held.mockRestore();
+  await storeChecks();
+  expect(await parties()).toEqual([0, 0]);
 });
 
 test('a rename shows at once, and only the weekends that named the person are checked before the answer', async () => {

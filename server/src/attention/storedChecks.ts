@@ -38,8 +38,9 @@ interface Standing {
   weekend: Weekend;
   planStamp: number;
   surroundings: string;
-  /** Of this very plan, though its surroundings may have changed. */
   outcome: JsonText | undefined;
+  /** The outcome is of this very plan, though its surroundings may have changed. */
+  isOfThisPlan: boolean;
   isCurrent: boolean;
 }
 
@@ -47,6 +48,8 @@ const JOB = 'checkSeason';
 /** These let a run of edits share one check of its neighbours. */
 const AFTER_EDIT_MS = 5000;
 const AFTER_READ_MS = 2000;
+/** About three usual weekends. */
+const ITEMS_CHECKED_FOR_A_READ = 2000;
 
 async function standingsOf({ db, clock }: Services, teamId: string): Promise<Standing[]> {
   const today = clock.instant().slice(0, 10);
@@ -69,9 +72,10 @@ async function standingsOf({ db, clock }: Services, teamId: string): Promise<Sta
     );
     // With the date in it, a new release's rules reach every weekend within a day.
     const surroundings = hash('sha1', JSON.stringify([stamps, departed, today]));
-    const row = stored.find((one) => one.weekendId === weekend.id && one.planStamp === planStamp);
-    const isCurrent = row?.surroundings === surroundings;
-    return { weekend, planStamp, surroundings, outcome: row?.outcome, isCurrent };
+    const row = stored.find((one) => one.weekendId === weekend.id);
+    const isOfThisPlan = row?.planStamp === planStamp;
+    const isCurrent = isOfThisPlan && row.surroundings === surroundings;
+    return { weekend, planStamp, surroundings, outcome: row?.outcome, isOfThisPlan, isCurrent };
   });
 }
 
@@ -149,7 +153,8 @@ export function keepChecksStored(services: Services): void {
 
 /**
  * The check of each recent and coming weekend. One whose own plan has changed is checked before the answer. Its
- * neighbours follow just after, with a hint if that changes anything.
+ * neighbours follow just after, with a hint if that changes anything. So do the later ones, when a whole season has
+ * changed at once, as in an erasure.
  */
 export async function seasonChecks(
   services: Services,
@@ -157,9 +162,12 @@ export async function seasonChecks(
 ): Promise<(StoredCheck & { weekend: Weekend })[]> {
   const standings = await standingsOf(services, teamId);
   const checks = [];
+  let itemsChecked = 0;
   for (const standing of standings) {
-    const { weekend, outcome, isCurrent } = standing;
+    const { weekend, isOfThisPlan, isCurrent } = standing;
+    const outcome = (isOfThisPlan || itemsChecked >= ITEMS_CHECKED_FOR_A_READ) && standing.outcome;
     const check = outcome ? (JSON.parse(outcome) as StoredCheck) : await checkAgain(services, standing);
+    if (!outcome) itemsChecked += check.counts.items;
     // What an outdated check says of a neighbour's plan may be the very thing that was just mended.
     const findings = check.findings.filter(({ isOwn }) => isOwn || isCurrent || !outcome);
     checks.push({ ...check, weekend, findings });
