@@ -107,6 +107,14 @@ export function isSamePerson(a: string, b: string): boolean {
   return formsOf(a).some((form) => others.some((other) => formsAgree(form, other)));
 }
 
+/** The order of `byDisplayName`, with each name folded once. */
+export function inNameOrder<Some extends Named>(people: Some[]): Some[] {
+  return people
+    .map((person) => ({ person, name: foldText(person.displayName) }))
+    .sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)))
+    .map(({ person }) => person);
+}
+
 export function byDisplayName(a: Named, b: Named): number {
   const [first, second] = [foldText(a.displayName), foldText(b.displayName)];
   return first < second ? -1 : Number(first > second);

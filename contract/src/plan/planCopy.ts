@@ -22,11 +22,22 @@ export function readingOf(item: PlanItem, field: NotKept['field']): string {
   return typeof value === 'string' ? value : (value?.wall.slice(11) ?? '');
 }
 
+interface PlanCopier {
+  copiedItem(item: PlanItem): PlanItem;
+  withTheRest(copiedItems: PlanItem[]): Plan;
+}
+
 /**
  * A weekend's plan on new dates and in a new zone, with the same clock times and people. What belongs to one
  * booking is left behind and, at another venue, so are the old one's airports, hotels and addresses.
  */
 export function copiedPlan(source: Plan, weekend: Weekend): Plan {
+  const { copiedItem, withTheRest } = planCopier(source, weekend);
+  return withTheRest(source.items.map(copiedItem));
+}
+
+/** Takes items one at a time, so a caller can pause between them. */
+export function planCopier(source: Plan, weekend: Weekend): PlanCopier {
   const days = daysBetween(source.weekend.startDate, weekend.startDate);
   const isSameZone = weekend.timezone === source.weekend.timezone;
   const isSameVenue = isSameZone && weekend.venue !== '' && weekend.venue === source.weekend.venue;
@@ -94,10 +105,10 @@ export function copiedPlan(source: Plan, weekend: Weekend): Plan {
     return copy;
   }
 
-  return withFollowersPlaced({
+  const withTheRest = (items: PlanItem[]): Plan => withFollowersPlaced({
     ...source,
     weekend,
-    items: source.items.map(copiedItem),
+    items,
     vehicles: source.vehicles.map(copiedVehicle),
     hotels: source.hotels.map((hotel, index) =>
       isSameVenue
@@ -106,4 +117,5 @@ export function copiedPlan(source: Plan, weekend: Weekend): Plan {
     ),
     rooms: source.rooms.map((room) => nightsLater(copied(room, 'room'), days)),
   });
+  return { copiedItem, withTheRest };
 }

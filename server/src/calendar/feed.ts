@@ -9,6 +9,7 @@ import { LRUCache } from 'lru-cache';
 import { secretsHider } from '../plan/secretsHider';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
+import { mapYielding } from '../platform/yieldToRequests';
 import { withVersions, type FeedEvent } from './eventVersions';
 import { checkOutOf, feedSteps } from './feedJourney';
 
@@ -122,9 +123,8 @@ async function eventsOf(
     entries.flatMap(({ stay }) => stay?.roomNumber ?? []),
   );
   const shown = (text: string): string => printable(hide(text));
-  return changes
-    .filter(({ entry }) => !entry.car)
-    .map(({ entry, cancelled, revision, changedAt }) => {
+  const listed = changes.filter(({ entry }) => !entry.car);
+  return mapYielding(listed, ({ entry, cancelled, revision, changedAt }) => {
       const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
       const { status, prefix } = statusOf(step, cancelled);
       const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;

@@ -1,4 +1,4 @@
-import { byDisplayName } from '@crew-travel/contract/people/names';
+import { inNameOrder } from '@crew-travel/contract/people/names';
 import type { Person } from '@crew-travel/contract/people/people';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
@@ -6,6 +6,7 @@ import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
+import { mapYielding } from '../platform/yieldToRequests';
 
 function stateOf(user: Tables['users'], inviteExpiresAt: string | null, now: string): Person['state'] {
   if (user.deactivatedAt) return 'deactivated';
@@ -34,7 +35,8 @@ export async function listPeople(
   const representations = wanted.innerJoin('representations', 'managerId', 'id').select(['id', 'driverId']);
   for (const { id, driverId } of await representations.execute()) appendTo(driversOf, id, driverId);
 
-  return (await wanted.selectAll().execute()).sort(byDisplayName).map((user) => {
+  const now = clock.instant();
+  return mapYielding(inNameOrder(await wanted.selectAll().execute()), (user) => {
     const { id, email, displayName, role, phone, deletionRequestedAt, mailRefusedAt } = user;
     const inviteExpiresAt = inviteExpiry.get(id) ?? null;
     return {
@@ -45,7 +47,7 @@ export async function listPeople(
       phone,
       groups: JSON.parse(user.groups) as string[],
       representedUserIds: (driversOf.get(id) ?? []).sort(),
-      state: stateOf(user, inviteExpiresAt, clock.instant()),
+      state: stateOf(user, inviteExpiresAt, now),
       inviteExpiresAt,
       deletionRequestedAt,
       mailRefusedAt,
@@ -79,7 +81,7 @@ export function nameSorter(
   everyone: Iterable<string>,
   nameOf: (userId: string) => string,
 ): (userIds: string[]) => string[] {
-  const people = [...everyone].map((id) => ({ id, displayName: nameOf(id) })).sort(byDisplayName);
+  const people = inNameOrder([...everyone].map((id) => ({ id, displayName: nameOf(id) })));
   const placeOf = new Map(people.map(({ id }, place) => [id, place]));
   return (userIds) =>
     userIds

@@ -9,7 +9,6 @@ import { operationsBetween, planEditor } from '@crew-travel/contract/plan/planOp
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { checkPlan } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
-import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import { requireActiveTeammates } from '../access/scope';
 import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
@@ -42,16 +41,17 @@ export async function conflictRefusal(
 }
 
 /** By the field that a refusal should name. */
-function peopleAddedBy(operations: Operation[]): Map<string, string[]> {
-  const added = new Map<string, string[]>();
-  for (const { kind, id, before, after } of operations) {
-    if (kind === 'member' && after) appendTo(added, 'userId', id);
+async function peopleAddedBy(operations: Operation[]): Promise<Map<string, Set<string>>> {
+  const added = new Map<string, Set<string>>();
+  const add = (field: string, userId: string) => added.get(field)?.add(userId) ?? added.set(field, new Set([userId]));
+  await mapYielding(operations, ({ kind, id, before, after }) => {
+    if (kind === 'member' && after) add('userId', id);
     const { fields }: Kind = KINDS[kind];
     const already = new Set(peopleNamedIn(before));
     for (const [name, value] of Object.entries(after ?? {}))
       for (const userId of fields[name]?.perPerson ? peopleNamedIn({ [name]: value }) : [])
-        if (!already.has(userId)) appendTo(added, fields[name]?.sentAs ?? name, userId);
-  }
+        if (!already.has(userId)) add(fields[name]?.sentAs ?? name, userId);
+  });
   return added;
 }
 
@@ -91,11 +91,11 @@ export async function applyChecked(
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
   const batches = inBatches([...operations, ...linked], OPERATIONS_CHECKED_AT_ONCE);
   await mapYielding(batches, (batch) => checkPlan(plan, batch, skipLeavers));
-  for (const [field, added] of peopleAddedBy(operations)) {
+  for (const [field, added] of await peopleAddedBy(operations)) {
     await requireActiveTeammates(
       db,
       teamId,
-      skipLeavers ? added.filter((id) => !departed.has(id)) : added,
+      skipLeavers ? [...added].filter((id) => !departed.has(id)) : added,
       field,
     );
   }

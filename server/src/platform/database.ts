@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { CompiledQuery, Kysely, Transaction } from 'kysely';
+import { LendingQueue } from './lendingQueue';
 import type { Tables } from './tables';
 
 /** The database or a transaction. Inside a transaction always pass it on: on SQLite the outer one would wait. */
@@ -58,20 +59,13 @@ async function transact<Result>(
 
 /** Each may keep a connection while it waits for a team's lock, so PostgreSQL's pool is larger than this. */
 export const MAX_OPEN_TRANSACTIONS = 10;
-const queues = new WeakMap<Db, { open: number; waiting: (() => void)[] }>();
+const placesByDb = new WeakMap<Db, LendingQueue<object>>();
 
 export async function inTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  const queue = queues.get(db) ?? { open: 0, waiting: [] };
-  queues.set(db, queue);
-  if (queue.open < MAX_OPEN_TRANSACTIONS) queue.open += 1;
-  else await new Promise<void>((start) => queue.waiting.push(start));
-  try {
-    return await transact(db, false, work);
-  } finally {
-    const startNext = queue.waiting.shift();
-    if (startNext) startNext();
-    else queue.open -= 1;
-  }
+  const places = placesByDb.get(db) ?? new LendingQueue(Array.from({ length: MAX_OPEN_TRANSACTIONS }, () => ({})));
+  placesByDb.set(db, places);
+  const place = await places.take();
+  return transact(db, false, work).finally(() => places.giveBack(place));
 }
 
 /**

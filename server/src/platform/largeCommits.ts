@@ -23,22 +23,23 @@ export function offloadLargeCommits(writer: Database): LargeCommits {
   const usualPages = writer.pragma('wal_autocheckpoint', { simple: true });
   // Otherwise the file would keep its largest size.
   writer.pragma(`journal_size_limit = ${LARGE_LOG_BYTES}`);
-  let isCopying = false;
+  let state: 'usual' | 'copying' | 'copied' = 'usual';
   let copy = Promise.resolve();
 
   async function wrap(commit: () => Promise<void>): Promise<void> {
-    if (isCopying || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
+    if (state === 'copied') {
+      writer.pragma(`wal_autocheckpoint = ${usualPages}`);
+      state = 'usual';
+    }
+    if (state === 'copying' || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
       return commit();
     const log = await open(logFile, 'r+');
     await log.datasync().finally(() => log.close());
-    isCopying = true;
+    state = 'copying';
     writer.pragma('wal_autocheckpoint = 0');
     // If the worker fails, the next commit does the copying.
-    const resume = (): void => {
-      isCopying = false;
-      if (writer.open) writer.pragma(`wal_autocheckpoint = ${usualPages}`);
-    };
-    await commit().finally(() => void (copy = checkpointInWorker(writer.name).then(resume, resume)));
+    const settle = (): void => void (state = 'copied');
+    await commit().finally(() => void (copy = checkpointInWorker(writer.name).then(settle, settle)));
   }
   return { wrap, copied: () => copy };
 }

@@ -1,9 +1,10 @@
 import { DAY_MS } from '@crew-travel/contract/time/time';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
 import { importIntoPlan } from '../imports/importer/planImport';
-import { inTransaction } from './database';
+import { inOneReading, inTransaction } from './database';
 import { stampPlans } from './teamLock';
 
 let server: TestServer;
@@ -27,6 +28,22 @@ test('a phone reads its plan for the first time, as last committed, while a long
     expect(await names()).toEqual(['British round', 'British round']);
   });
   expect(await names()).toEqual(['Home race', 'Home race']);
+});
+
+test('a first read waits neither for an open reading nor for a long select', async () => {
+  const { db } = server.services;
+  const office = await newOffice(server);
+  const { id } = await newWeekend(office);
+  await newItem(office, id, { assigneeIds: [office.id] });
+  await inOneReading(db, async () => expect((await office.get(`/weekends/${id}/trip`)).items).toHaveLength(1));
+
+  const numbers = sql`(with recursive up(n) as (select 1 union all select n + 1 from up where n < 200000) select n from up)`;
+  let turns = 0;
+  const counting = setInterval(() => (turns += 1), 1);
+  const rows = await db.selectFrom(numbers.as('numbers')).selectAll().execute();
+  clearInterval(counting);
+  expect([rows.length, rows.at(-1)]).toEqual([200_000, { n: 200_000 }]);
+  expect(turns).toBeGreaterThan(0);
 });
 
 test('an import holds no lock while it is worked out, and starts again if an edit gets in', async () => {

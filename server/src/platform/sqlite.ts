@@ -6,8 +6,10 @@ import type { CompiledQuery, DialectAdapter, Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './database';
 import { offloadLargeCommits } from './largeCommits';
-import { sqliteDriver } from './sqliteDriver';
+import { sqliteDriver, type OpenDatabase } from './sqliteDriver';
 import type { Tables } from './tables';
+
+const READERS = 4;
 
 export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'crew-travel.sqlite');
@@ -20,10 +22,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function withStatementCache(database: Sqlite.Database): {
-  prepare(sql: string): Sqlite.Statement;
-  close(): void;
-} {
+function withStatementCache(database: Sqlite.Database): OpenDatabase {
   // The system's own cache holds the file, so the driver's 16 MB for each connection would be a second copy.
   database.pragma('cache_size = -2000');
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -55,7 +54,7 @@ export function openSqlite(dataDir: string): Connection {
   // From here on the driver does the waiting.
   writer.pragma('busy_timeout = 20');
   const openReader = () => withStatementCache(new Sqlite(sqliteFileIn(dataDir), { readonly: true }));
-  const databases = { writer: withStatementCache(writer), reader: openReader(), snapshots: openReader() };
+  const databases = { writer: withStatementCache(writer), readers: Array.from({ length: READERS }, openReader), shared: openReader() };
   const largeCommits = offloadLargeCommits(writer);
 
   class CrewTravelDialect extends SqliteDialect {
@@ -70,7 +69,7 @@ export function openSqlite(dataDir: string): Connection {
   return {
     db,
     readRows: async <Row>({ sql }: CompiledQuery<Row>, parameters: unknown[]) =>
-      databases.reader.prepare(sql).all(parameters) as Row[],
+      databases.shared.prepare(sql).all(parameters) as Row[],
     close: () => largeCommits.copied().then(() => db.destroy()),
   };
 }

@@ -1,15 +1,25 @@
-import { setImmediate as afterWaitingEvents } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const MAX_BUSY_MS = 10;
 
 let busySince: number | undefined;
 
-/** Await it in long work. Once the thread has been held for a while, it lets waiting requests be served. */
-export async function yieldToRequests(): Promise<void> {
-  if (busySince !== undefined && performance.now() - busySince > MAX_BUSY_MS) await afterWaitingEvents();
-  if (busySince !== undefined) return;
+/** The time counts from the first call in each turn of the event loop. */
+function isOverdue(): boolean {
+  if (busySince !== undefined) return performance.now() - busySince > MAX_BUSY_MS;
   busySince = performance.now();
   setImmediate(() => (busySince = undefined));
+  return false;
+}
+
+/** Await it in long work. Once the thread has been held for a while, it lets waiting requests be served. */
+export async function yieldToRequests(): Promise<void> {
+  if (!isOverdue()) return;
+  busySince = undefined;
+  // The first may end before the event loop has looked at its sockets again.
+  await nextTurn();
+  await nextTurn();
+  isOverdue();
 }
 
 /** `map` for a list that may be long. Waiting requests are served meanwhile. */
@@ -19,7 +29,7 @@ export async function mapYielding<Value, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const value of values) {
-    await yieldToRequests();
+    if (isOverdue()) await yieldToRequests();
     results.push(work(value));
   }
   return results;

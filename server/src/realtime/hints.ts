@@ -7,8 +7,10 @@ import { accountRoom, officeRoom } from './rooms';
 const RELAY_EVENT = 'hints';
 
 function hintOwnSockets({ io }: Services, readers: Reader[], hint: Hint): void {
-  for (const { accountId, personId } of readers)
-    io.local.to(accountRoom(accountId)).emit(HINT_EVENT, { ...hint, personId });
+  for (const { accountId, personId } of readers) {
+    const room = accountRoom(accountId);
+    if (io.sockets.adapter.rooms.has(room)) io.local.to(room).emit(HINT_EVENT, { ...hint, personId });
+  }
 }
 
 /** Processes pass on the whole list in one message, where one for each person would queue behind each other. */

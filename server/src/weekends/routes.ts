@@ -76,11 +76,7 @@ export function addWeekends(api: Api, services: Services): void {
       body: weekendCopySchema,
       response: { 201: weekendSchema },
     }),
-    ({ viewer, params: { id }, body: { clientId, ...copy } }, reply) => {
-      reply.code(201);
-      const write = { ...viewer, userId: viewer.accountId, action: `copy weekend ${id}`, clientId };
-      return writeOnce(services, write, (trx) => copyWeekend(services, trx, viewer, id, copy));
-    },
+    async ({ viewer, params: { id }, body }, reply) => reply.code(201).send(await copyWeekend(services, viewer, id, body)),
   );
 
   api.get(

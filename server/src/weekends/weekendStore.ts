@@ -62,21 +62,21 @@ export async function listWeekends(db: Db, viewer: Viewer): Promise<ListedWeeken
   });
 }
 
+type WeekendFields = Omit<NewWeekend, 'clientId'>;
+
+export function weekendFrom(fields: WeekendFields, teamId: string, id: string): Weekend {
+  checkWeekendDates(fields);
+  return { ...WEEKEND_DEFAULTS, ...fields, country: fields.country || likelyCountry(fields), id, teamId };
+}
+
 export async function createWeekend(
   services: Services,
   trx: Trx,
   teamId: string,
-  fields: Omit<NewWeekend, 'clientId'>,
+  fields: WeekendFields,
   id: string = randomUUID(),
 ): Promise<Weekend> {
-  checkWeekendDates(fields);
-  const weekend = {
-    ...WEEKEND_DEFAULTS,
-    ...fields,
-    country: fields.country || likelyCountry(fields),
-    id,
-    teamId,
-  };
+  const weekend = weekendFrom(fields, teamId, id);
   await trx
     .insertInto('weekends')
     .values({ ...weekend, planStamp: 0 })

@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { ImportPreview } from '@crew-travel/contract/imports/sheets';
 import type { Viewer } from '../../access/viewer';
 import { insertAccounts } from '../../accounts/newAccounts';
@@ -7,6 +7,7 @@ import { listPeople } from '../../people/peopleList';
 import { inBatches, type Db } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { workerTask } from '../../platform/workers/pool';
+import { mapYielding } from '../../platform/yieldToRequests';
 import { habitKey, habitsOf, keepHabits, staffRowOf } from '../importer/habits';
 import { untilWritten, type SheetUpload } from '../importer/planImport';
 import { requireReady } from '../importer/preview';
@@ -54,7 +55,9 @@ export function importPeople(
         teamId,
         newcomers.map(({ email }) => email),
       );
-      if (taken.size > 0 || !isDeepStrictEqual(team, await listPeople(services, trx, teamId))) return null;
+      const now = await listPeople(services, trx, teamId);
+      const unchanged = await mapYielding(now.entries(), ([index, person]) => sameValue(person, team[index]));
+      if (taken.size > 0 || now.length !== team.length || unchanged.includes(false)) return null;
       // In the order in which a manager's small write locks two of them.
       const users = await trx
         .selectFrom('users')
@@ -69,11 +72,11 @@ export function importPeople(
       await editPeople(services, trx, edited);
       const added = await insertAccounts(services, trx, teamId, newcomers);
       const newIds = new Map(added.map(({ id }, index) => [newcomers[index], id]));
-      for (const { knownId, person, prints, shown } of entries) {
+      await mapYielding(entries, ({ knownId, person, prints, shown }) => {
         const id = knownId ?? newIds.get(person);
         if (id && shown.outcome !== 'skipped')
           newHabits.set(habitKey(staffRowOf(id)), JSON.stringify(prints));
-      }
+      });
       await keepHabits(trx, teamId, newHabits);
       return { ...preview, applied: true };
     });

@@ -1,13 +1,12 @@
 import type { MessagePort } from 'node:worker_threads';
 import type { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Refusal } from '../refusal';
-
-// Values cross as `v8.serialize` writes them, since a plain message would turn each Buffer into a Uint8Array.
+import type { Parcel } from './parcel';
 
 export interface TaskRequest {
   moduleUrl: string;
   /** The arguments, without the functions at the indexes in `callbacks`. */
-  data: Uint8Array[];
+  data: Parcel[];
   callbacks: number[];
   /** Takes 'started' as the task leaves the queue, which is when its time begins to count, and each `Callback`. */
   port: MessagePort;
@@ -21,6 +20,6 @@ export interface Callback {
 }
 
 export type TaskOutcome =
-  | { result: Uint8Array }
+  | { result: Parcel }
   | { refusal: ConstructorParameters<typeof Refusal> }
   | { fieldError: ConstructorParameters<typeof FieldError> };

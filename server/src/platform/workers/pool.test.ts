@@ -16,6 +16,15 @@ test('data, buffers and refusals come back as they left', async () => {
   await expect(chore('fail')).rejects.toThrow('A slip.');
 });
 
+test('long lists arrive whole and in order, also one that is named twice', async () => {
+  const items = Array.from({ length: 2300 }, (_, id) => ({ id, pass: Buffer.from(`${id}`) }));
+  const plan = { name: 'Suzuka', items };
+  const value = { plan, live: plan, around: [plan], byId: new Map(items.map((item) => [item.id, item])) };
+  expect(await chore('echo', value)).toStrictEqual(value);
+  expect(await chore('echo', items)).toStrictEqual(items);
+  expect(plan.items).toHaveLength(2300);
+});
+
 test('a function among the arguments runs on the main thread, and its failure is the task’s', async () => {
   expect(await chore('Ilka', async (name) => new Set([name]))).toEqual(new Set(['Ilka']));
   const lost = new Error('Connection terminated');

@@ -1,11 +1,9 @@
-import { setImmediate as afterWaitingEvents } from 'node:timers/promises';
-import { deserialize, serialize } from 'node:v8';
 import { MessageChannel } from 'node:worker_threads';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Piscina } from 'piscina';
 import { Refusal } from '../refusal';
-import { mapYielding } from '../yieldToRequests';
 import type { Callback, TaskOutcome, TaskRequest } from './messages';
+import { pack, unpack, type Parcel } from './parcel';
 
 /** Threads of its own for one kind of work, so that it never waits behind another kind. */
 export interface Lane {
@@ -61,7 +59,8 @@ function refusalAtCap({ name, code }: NodeJS.ErrnoException, lane: Lane): Refusa
 
 async function run(moduleUrl: string, lane: Lane, args: unknown[]): Promise<TaskOutcome> {
   const callbacks = args.flatMap((arg, index) => (typeof arg === 'function' ? [index] : []));
-  const data = await mapYielding(args, (arg) => serialize(typeof arg === 'function' ? null : arg));
+  const data: Parcel[] = [];
+  for (const arg of args) data.push(await pack(typeof arg === 'function' ? null : arg));
   const threads = threadsOf(lane);
   // Piscina's own limit does not count tasks that can be stopped.
   if (threads.queueSize >= lane.waiting) {
@@ -105,12 +104,10 @@ export function workerTask<Task extends (...args: never[]) => unknown>(
   lane = OFFICE_LANE,
 ): (...args: Parameters<Task>) => Promise<Awaited<ReturnType<Task>>> {
   const moduleUrl = new URL(`${path}.task.${FROM_SOURCE ? 'ts' : 'js'}`, TASKS_ROOT).href;
-  return async (...args) => {
-    // Copying a large plan takes a while too, so each way gets a turn of the event loop to itself.
-    await afterWaitingEvents();
+  return async (...args): Promise<Awaited<ReturnType<Task>>> => {
     const outcome = await run(moduleUrl, lane, args);
     if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
     if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
-    return afterWaitingEvents(deserialize(outcome.result));
+    return unpack(outcome.result);
   };
 }

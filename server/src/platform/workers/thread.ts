@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { deserialize, serialize } from 'node:v8';
 import { MessageChannel, type MessagePort } from 'node:worker_threads';
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { Refusal } from '../refusal';
 import type { Callback, TaskOutcome, TaskRequest } from './messages';
+import { pack, unpack } from './parcel';
 
 async function callBack(port: MessagePort, index: number, args: unknown[]): Promise<unknown> {
   const { port1: answers, port2: reply } = new MessageChannel();
@@ -23,10 +23,10 @@ export default async function runTask({
 }: TaskRequest): Promise<TaskOutcome> {
   const { default: task } = (await import(moduleUrl)) as { default: (...args: unknown[]) => unknown };
   port.postMessage('started');
-  const args = data.map((arg): unknown => deserialize(arg));
+  const args = await Promise.all(data.map(unpack));
   for (const index of callbacks) args[index] = (...given: unknown[]) => callBack(port, index, given);
   try {
-    return { result: serialize(await task(...args)) };
+    return { result: await pack(await task(...args)) };
   } catch (error) {
     if (error instanceof Refusal)
       return { refusal: [error.status, error.code, error.message, error.details] };
