@@ -105,17 +105,18 @@ export function planCopier(source: Plan, weekend: Weekend): PlanCopier {
     return copy;
   }
 
-  const withTheRest = (items: PlanItem[]): Plan => withFollowersPlaced({
-    ...source,
-    weekend,
-    items,
-    vehicles: source.vehicles.map(copiedVehicle),
-    hotels: source.hotels.map((hotel, index) =>
-      isSameVenue
-        ? hotel
-        : { ...HOTEL_DEFAULTS, id: hotel.id, name: UNBOOKED_HOTEL + (index ? ` ${index + 1}` : '') },
-    ),
-    rooms: source.rooms.map((room) => nightsLater(copied(room, 'room'), days)),
-  });
+  const withTheRest = (items: PlanItem[]): Plan =>
+    withFollowersPlaced({
+      ...source,
+      weekend,
+      items,
+      vehicles: source.vehicles.map(copiedVehicle),
+      hotels: source.hotels.map((hotel, index) =>
+        isSameVenue
+          ? hotel
+          : { ...HOTEL_DEFAULTS, id: hotel.id, name: UNBOOKED_HOTEL + (index ? ` ${index + 1}` : '') },
+      ),
+      rooms: source.rooms.map((room) => nightsLater(copied(room, 'room'), days)),
+    });
   return { copiedItem, withTheRest };
 }

@@ -125,20 +125,20 @@ async function eventsOf(
   const shown = (text: string): string => printable(hide(text));
   const listed = changes.filter(({ entry }) => !entry.car);
   return mapYielding(listed, ({ entry, cancelled, revision, changedAt }) => {
-      const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
-      const { status, prefix } = statusOf(step, cancelled);
-      const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;
-      const content = {
-        ...timing(entry, step, entries),
-        id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
-        status,
-        summary: shown(`${prefix}${title}`),
-        location: printable(hide(whereabouts(entry), entry.stay ? [] : undefined)).trim() || null,
-        description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
-        url: `${publicUrl}/weekends/${weekendId}/itinerary`,
-      };
-      return { content, revision, changedAt };
-    });
+    const step = steps.get(`${weekendId} ${entry.id}`) ?? stepOf(entry, weekend);
+    const { status, prefix } = statusOf(step, cancelled);
+    const title = entry.stay?.edge === 'checkIn' ? `Stay at ${entry.stay.hotelName}` : entry.title;
+    const content = {
+      ...timing(entry, step, entries),
+      id: `${weekendId}.${entry.id}.${userId}@crew-travel`,
+      status,
+      summary: shown(`${prefix}${title}`),
+      location: printable(hide(whereabouts(entry), entry.stay ? [] : undefined)).trim() || null,
+      description: shown([name, ...details(entry, step), 'The Crew Travel app has the latest.'].join('\n')),
+      url: `${publicUrl}/weekends/${weekendId}/itinerary`,
+    };
+    return { content, revision, changedAt };
+  });
 }
 
 async function writeCalendar(services: Services, owner: FeedOwner, weekends: Weekend[]): Promise<string> {

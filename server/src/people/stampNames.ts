@@ -3,7 +3,7 @@ import { lockTeam, stampPlans } from '../platform/teamLock';
 
 /**
  * Voids what is cached of a team's plans, after a rename or an erasure. Checking a season again takes seconds, so a
- * weekend's stored check stands unless it holds a former name. Then it loses those findings, and is outdated.
+ * weekend's stored check stands unless it holds a former name or an erased id. Then it loses those, and is outdated.
  */
 export async function stampNames(trx: Trx, teamId: string, formerNames: string[]): Promise<void> {
   await lockTeam(trx, teamId);
@@ -15,14 +15,26 @@ export async function stampNames(trx: Trx, teamId: string, formerNames: string[]
     .execute();
   await stampPlans(trx, teamId);
   const newStamp = trx.selectFrom('teams').select('stamp').where('id', '=', teamId);
-  const namesAsStored = formerNames.map((name) => JSON.stringify(name).slice(1, -1));
-  const holdsAName = (json: string): boolean => namesAsStored.some((name) => json.includes(name));
+  const erased = trx
+    .selectFrom('users')
+    .select('id')
+    .where('teamId', '=', teamId)
+    .where('erasedAt', 'is not', null);
+  const erasedIds = new Set((await erased.execute()).map(({ id }) => id));
+  const unwanted = [...formerNames.map((name) => JSON.stringify(name).slice(1, -1)), ...erasedIds];
+  const isUnwanted = (json: string): boolean => unwanted.some((text) => json.includes(text));
   for (const { weekendId, outcome, checkedStamp, planStamp } of checks) {
-    const check = JSON.parse(outcome) as { findings: object[] };
-    const findings = check.findings.filter((finding) => !holdsAName(JSON.stringify(finding)));
+    const check = JSON.parse(outcome) as { findings: object[]; trips: { userIds: string[] }[] };
+    const kept = JSON.stringify({
+      ...check,
+      findings: check.findings.filter((finding) => !isUnwanted(JSON.stringify(finding))),
+      trips: check.trips.map((trip) => ({
+        ...trip,
+        userIds: trip.userIds.filter((id) => !erasedIds.has(id)),
+      })),
+    });
     const update = trx.updateTable('storedChecks').where('weekendId', '=', weekendId);
-    if (findings.length < check.findings.length)
-      await update.set({ outcome: JSON.stringify({ ...check, findings }) }).execute();
+    if (kept !== outcome) await update.set({ outcome: kept }).execute();
     else if (checkedStamp === planStamp) await update.set({ planStamp: newStamp }).execute();
   }
 }

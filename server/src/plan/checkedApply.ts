@@ -43,7 +43,8 @@ export async function conflictRefusal(
 /** By the field that a refusal should name. */
 async function peopleAddedBy(operations: Operation[]): Promise<Map<string, Set<string>>> {
   const added = new Map<string, Set<string>>();
-  const add = (field: string, userId: string) => added.get(field)?.add(userId) ?? added.set(field, new Set([userId]));
+  const add = (field: string, userId: string) =>
+    added.get(field)?.add(userId) ?? added.set(field, new Set([userId]));
   await mapYielding(operations, ({ kind, id, before, after }) => {
     if (kind === 'member' && after) add('userId', id);
     const { fields }: Kind = KINDS[kind];

@@ -62,7 +62,8 @@ export const MAX_OPEN_TRANSACTIONS = 10;
 const placesByDb = new WeakMap<Db, LendingQueue<object>>();
 
 export async function inTransaction<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  const places = placesByDb.get(db) ?? new LendingQueue(Array.from({ length: MAX_OPEN_TRANSACTIONS }, () => ({})));
+  const places =
+    placesByDb.get(db) ?? new LendingQueue(Array.from({ length: MAX_OPEN_TRANSACTIONS }, () => ({})));
   placesByDb.set(db, places);
   const place = await places.take();
   return transact(db, false, work).finally(() => places.giveBack(place));

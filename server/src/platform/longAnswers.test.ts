@@ -17,7 +17,11 @@ function answerOf(schema, value) {
 test('a long answer holds only what its schema names', async () => {
   const list = await answerOf(listSchema, rows);
   expect([list.headers['content-type'], list.json()]).toEqual(['application/json; charset=utf-8', shown]);
-  const preview = await answerOf(z.object({ count: z.number(), rows: listSchema }), { count: 1, rows, unnamed: rows });
+  const preview = await answerOf(z.object({ count: z.number(), rows: listSchema }), {
+    count: 1,
+    rows,
+    unnamed: rows,
+  });
   expect(preview.json()).toEqual({ count: 1, rows: shown });
 });
 

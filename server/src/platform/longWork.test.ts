@@ -35,7 +35,9 @@ test('a first read waits neither for an open reading nor for a long select', asy
   const office = await newOffice(server);
   const { id } = await newWeekend(office);
   await newItem(office, id, { assigneeIds: [office.id] });
-  await inOneReading(db, async () => expect((await office.get(`/weekends/${id}/trip`)).items).toHaveLength(1));
+  await inOneReading(db, async () =>
+    expect((await office.get(`/weekends/${id}/trip`)).items).toHaveLength(1),
+  );
 
   const numbers = sql`(with recursive up(n) as (select 1 union all select n + 1 from up where n < 200000) select n from up)`;
   let turns = 0;

@@ -54,7 +54,11 @@ export function openSqlite(dataDir: string): Connection {
   // From here on the driver does the waiting.
   writer.pragma('busy_timeout = 20');
   const openReader = () => withStatementCache(new Sqlite(sqliteFileIn(dataDir), { readonly: true }));
-  const databases = { writer: withStatementCache(writer), readers: Array.from({ length: READERS }, openReader), shared: openReader() };
+  const databases = {
+    writer: withStatementCache(writer),
+    readers: Array.from({ length: READERS }, openReader),
+    shared: openReader(),
+  };
   const largeCommits = offloadLargeCommits(writer);
 
   class CrewTravelDialect extends SqliteDialect {

@@ -56,7 +56,10 @@ async function lineTo(database: OpenDatabase): Promise<Line> {
 }
 
 /** A select may pause between its rows, since nothing else uses a line that is lent. */
-async function executeOn<Row>({ database, connection }: Line, query: CompiledQuery): Promise<QueryResult<Row>> {
+async function executeOn<Row>(
+  { database, connection }: Line,
+  query: CompiledQuery,
+): Promise<QueryResult<Row>> {
   if (!SelectQueryNode.is(query.query)) return connection.executeQuery(query);
   database.selecting = listYielding(database.prepare(query.sql).iterate(query.parameters));
   return { rows: (await database.selecting.finally(() => (database.selecting = undefined))) as Row[] };
@@ -87,7 +90,9 @@ class RoutingConnection implements DatabaseConnection {
       return retryWhileBusy(() => executeOn(line, query));
     }
     const idle = readers.takeIfIdle();
-    return idle ? executeOn<Row>(idle, query).finally(() => readers.giveBack(idle)) : shared.connection.executeQuery(query);
+    return idle
+      ? executeOn<Row>(idle, query).finally(() => readers.giveBack(idle))
+      : shared.connection.executeQuery(query);
   }
 
   streamQuery(): never {

@@ -76,7 +76,8 @@ export function addWeekends(api: Api, services: Services): void {
       body: weekendCopySchema,
       response: { 201: weekendSchema },
     }),
-    async ({ viewer, params: { id }, body }, reply) => reply.code(201).send(await copyWeekend(services, viewer, id, body)),
+    async ({ viewer, params: { id }, body }, reply) =>
+      reply.code(201).send(await copyWeekend(services, viewer, id, body)),
   );
 
   api.get(
