@@ -40,8 +40,8 @@ export async function pack(value: unknown): Promise<Parcel> {
   return { shell, slices: await mapYielding(batches, ({ list, rows }) => ({ list, rows: serialize(rows) })) };
 }
 
-export async function unpack<Value>({ shell, slices }: Parcel): Promise<Value> {
-  const [value, lists] = deserialize(shell) as [Value, List[]];
+export async function unpack({ shell, slices }: Parcel): Promise<unknown> {
+  const [value, lists] = deserialize(shell) as [unknown, List[]];
   await mapYielding(slices, (slice) => {
     const [list, rows] = [lists[slice.list]!, deserialize(slice.rows)];
     if (Array.isArray(list)) list.push(...rows);

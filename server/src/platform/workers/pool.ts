@@ -108,6 +108,6 @@ export function workerTask<Task extends (...args: never[]) => unknown>(
     const outcome = await run(moduleUrl, lane, args);
     if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
     if ('fieldError' in outcome) throw new FieldError(...outcome.fieldError);
-    return unpack(outcome.result);
+    return (await unpack(outcome.result)) as Awaited<ReturnType<Task>>;
   };
 }
