@@ -19,6 +19,9 @@ export interface Import<Source> {
   file: Source | null;
   preview: ImportPreview | null;
   choices: ImportChoices;
+  /** Questions with no answer, and losses that are offered and not ticked. */
+  openCount: number;
+  untickedCount: number;
   /** Why the last step failed. What was chosen is kept. */
   fault: string | null;
   reading: boolean;
@@ -90,6 +93,8 @@ export function useImport<Source>(
     file: shown?.file ?? null,
     preview: shown?.preview ?? null,
     choices,
+    openCount: shown?.preview.questions.filter(({ answer }) => answer === null).length ?? 0,
+    untickedCount: shown?.preview.losses.filter(({ id }) => id && !choices.remove?.includes(id)).length ?? 0,
     fault,
     reading: reading.busy,
     applying: applying.busy,

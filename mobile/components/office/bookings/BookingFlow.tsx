@@ -1,7 +1,5 @@
-import { counted } from '@crew-travel/contract/text/counts';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionButton, Notice, ScreenFrame } from '@/components/core';
+import { Notice, ScreenFrame } from '@/components/core';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { ImportFooter } from '@/components/office/imports/ImportFooter';
 import { useBookingImport } from '@/hooks/api/useBookings';
@@ -32,7 +30,7 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
   const [pasted, setPasted] = useState('');
   const [files, setFiles] = useState(brought ?? []);
   const guard = useUnsavedGuard(pasted !== '' || Object.keys(drop.choices).length > 0);
-  const { preview } = drop;
+  const { preview, openCount, untickedCount: unticked } = drop;
 
   const read = (all: DroppedFile[]): void => void drop.open(() => all, preview ? drop.choices : {});
   function add(more: DroppedFile[]): void {
@@ -52,8 +50,6 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
   useEffect(() => readBrought(), []);
 
   const next = preview?.elsewhere?.find(({ weekendId }) => !visited.includes(weekendId));
-  const openCount = preview?.questions.filter(({ answer }) => answer === null).length ?? 0;
-  const unticked = preview?.losses.filter(({ id }) => id && !drop.choices.remove?.includes(id)).length ?? 0;
   const addsAnything = !!preview && (preview.changesPlan || preview.counts.new + preview.counts.changed > 0);
   // Documents alone start no draft, though they wait with one that has begun.
   const canWait = !!preview?.changesPlan || openCount > 0 || office.draft.length > 0;
@@ -73,28 +69,14 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
     unticked > 0 && `${unticked} not ticked, and left as before.`,
     next && `${next.name} comes next.`,
   ];
-  const note =
-    openCount > 0 ? `${counted(openCount, 'question')} to answer first.` : effects.filter(Boolean).join(' ');
-  const disabled = openCount > 0 || !drop.current || drop.reading;
-  const button = { busy: drop.applying, disabled, style: styles.button };
   const footer = (
-    <ImportFooter note={drop.reading ? 'Reading…' : note}>
-      {canWait && (
-        <ActionButton
-          {...button}
-          kind={mustWait ? 'primary' : 'secondary'}
-          label="Put in my draft"
-          onPress={() => void finish('draft')}
-        />
-      )}
-      {!mustWait && (
-        <ActionButton
-          {...button}
-          label={addsAnything || openCount > 0 ? 'Publish' : next ? 'Continue' : 'Done'}
-          onPress={() => void finish('live')}
-        />
-      )}
-    </ImportFooter>
+    <ImportFooter
+      flow={drop}
+      effect={effects.filter(Boolean).join(' ')}
+      canDraft={canWait}
+      liveLabel={!mustWait && (addsAnything || openCount > 0 ? 'Publish' : next ? 'Continue' : 'Done')}
+      onFinish={finish}
+    />
   );
   const isUnread = files !== drop.file || !drop.current;
   const retry = isUnread ? { label: 'Try again', onPress: () => read(files) } : undefined;
@@ -130,5 +112,3 @@ export function BookingFlow({ office, brought, visited, onDone }: Props): ReactE
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Icon, ListRow, Note, RowGroup, Tappable, TextField } from '@/components/core';
+import { ActionButton, AppText, Icon, ListRow, Note, RowGroup, Tappable } from '@/components/core';
+import { PasteBox, type Pasting } from '@/components/office/imports/PasteBox';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, radius, space, usePalette } from '@/theme';
 
@@ -22,25 +23,13 @@ const KINDS = [
   },
 ] as const;
 
-interface Props {
+interface Props extends Pasting {
   isHovering: boolean;
-  reading: boolean;
-  pasted: string;
-  onPaste: (text: string) => void;
-  onReadPasted: () => void;
   onChooseFiles: () => void;
   onChoosePhotos?: () => void;
 }
 
-export function DropStep({
-  isHovering,
-  reading,
-  pasted,
-  onPaste,
-  onReadPasted,
-  onChooseFiles,
-  onChoosePhotos,
-}: Props): ReactElement {
+export function DropStep({ isHovering, onChooseFiles, onChoosePhotos, ...pasting }: Props): ReactElement {
   const wide = useIsWide();
   const palette = usePalette();
   const look = isHovering
@@ -63,18 +52,12 @@ export function DropStep({
         {onChoosePhotos && (
           <ActionButton kind="secondary" icon="images" label="Choose photos" onPress={onChoosePhotos} />
         )}
-        <TextField
+        <PasteBox
+          {...pasting}
           label="Or paste a booking"
           placeholder="An agent’s display, or the words of a mail"
-          value={pasted}
-          onChangeText={onPaste}
-          multiline
-          numberOfLines={6}
-          mono
-          autoCapitalize="none"
-          autoCorrect={false}
+          action="Read the text"
         />
-        <ActionButton label="Read the text" onPress={onReadPasted} disabled={!pasted.trim()} busy={reading} />
       </View>
       <View style={[styles.stack, wide && styles.side]}>
         <RowGroup>

@@ -35,14 +35,12 @@ export function ImportFlow({
   const sheet = useSheetImport(kind, weekendId, drafting ? 'draft' : 'live');
   const [pasted, setPasted] = useState('');
   const [mapping, setMapping] = useState(false);
-  const { preview } = sheet;
+  const { preview, openCount, untickedCount } = sheet;
   const guard = useUnsavedGuard(pasted !== '' || Object.keys(sheet.choices).length > 0);
 
   const step: ImportStep = preview ? (mapping ? 'Columns' : 'Review') : 'Sheet';
   const ticked = new Set(sheet.choices.remove);
   const removedCount = preview?.rows.filter(({ id }) => id && ticked.has(id)).length ?? 0;
-  const untickedCount = preview?.losses.filter(({ id }) => id && !ticked.has(id)).length ?? 0;
-  const openCount = preview?.questions.filter(({ answer }) => answer === null).length ?? 0;
   const changeCount = (preview ? preview.counts.new + preview.counts.changed : 0) + removedCount;
   const titles = {
     Sheet: IMPORT_WORDS[kind].question,
@@ -61,17 +59,10 @@ export function ImportFlow({
     guard.release();
     onDone(result);
   }
-
-  const button = { busy: sheet.applying, disabled: openCount > 0 || !sheet.current, grow: true };
   const effect =
     changeCount > 0
       ? `${counted(changeCount, 'change')}, saved together or not at all.`
       : 'This sheet changes nothing.';
-  const note = sheet.reading
-    ? 'Reading…'
-    : openCount > 0
-      ? `${counted(openCount, 'question')} to answer first.`
-      : effect + (untickedCount > 0 ? ` ${untickedCount} not ticked, and left as before.` : '');
   const liveLabel =
     changeCount === 0 && openCount === 0
       ? 'Done'
@@ -79,19 +70,14 @@ export function ImportFlow({
         ? 'Publish'
         : `Save ${kind === 'people' ? 'people' : 'weekends'}`;
   const footer = (
-    <ImportFooter note={note}>
-      {mapping && <ActionButton label="Continue" grow onPress={() => goTo('Review')} />}
-      {!mapping && weekendId !== undefined && (drafting || liveLabel !== 'Done') && (
-        <ActionButton
-          {...button}
-          kind={drafting ? 'primary' : 'secondary'}
-          label="Put in my draft"
-          onPress={() => void finish('draft')}
-        />
-      )}
-      {!mapping && !drafting && (
-        <ActionButton {...button} label={liveLabel} onPress={() => void finish('live')} />
-      )}
+    <ImportFooter
+      flow={sheet}
+      effect={effect + (untickedCount > 0 ? ` ${untickedCount} not ticked, and left as before.` : '')}
+      canDraft={weekendId !== undefined && (drafting || liveLabel !== 'Done')}
+      liveLabel={!drafting && liveLabel}
+      onFinish={finish}
+    >
+      {mapping && <ActionButton grow label="Continue" onPress={() => goTo('Review')} />}
     </ImportFooter>
   );
   const retry =

@@ -1,37 +1,18 @@
 import type { ImportKind } from '@crew-travel/contract/imports/sheets';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  ActionButton,
-  AppText,
-  Card,
-  ListRow,
-  Note,
-  RowGroup,
-  SectionHeading,
-  TextField,
-} from '@/components/core';
+import { AppText, Card, ListRow, Note, RowGroup, SectionHeading } from '@/components/core';
 import { IMPORT_WORDS } from '@/lib/imports/importWords';
 import { space } from '@/theme';
 import { DeskColumns } from './DeskColumns';
+import { PasteBox, type Pasting } from './PasteBox';
 
-interface Props {
+interface Props extends Pasting {
   kind: ImportKind;
-  pasted: string;
-  reading: boolean;
-  onPaste: (text: string) => void;
-  onReadPasted: () => void;
   onChooseFile: () => void;
 }
 
-export function SourceStep({
-  kind,
-  pasted,
-  reading,
-  onPaste,
-  onReadPasted,
-  onChooseFile,
-}: Props): ReactElement {
+export function SourceStep({ kind, onChooseFile, ...pasting }: Props): ReactElement {
   const { lead, examples, more } = IMPORT_WORDS[kind];
   const source = (
     <>
@@ -40,23 +21,17 @@ export function SourceStep({
         <ListRow
           icon="document-attach"
           title="Choose a file"
-          detail={reading ? 'Reading…' : '.xlsx or CSV, up to 5 MB'}
+          detail={pasting.reading ? 'Reading…' : '.xlsx or CSV, up to 5 MB'}
           accessibilityLabel="Choose a file"
           onPress={onChooseFile}
         />
       </RowGroup>
-      <TextField
+      <PasteBox
+        {...pasting}
         label="Cells from a spreadsheet"
         placeholder="Or paste them here"
-        value={pasted}
-        onChangeText={onPaste}
-        multiline
-        numberOfLines={6}
-        mono
-        autoCapitalize="none"
-        autoCorrect={false}
+        action="Read the cells"
       />
-      <ActionButton label="Read the cells" onPress={onReadPasted} disabled={!pasted.trim()} busy={reading} />
     </>
   );
   return (
