@@ -26,7 +26,7 @@ const {
 export const STAY_FIELDS = { ...ofHotel, ...fieldsSeenBy(ROOM_FIELDS, 'crew') };
 const STAY_DEFAULTS = defaultsOf(STAY_FIELDS);
 
-export function changeWithDefaults({ itemId, before, after }: EntryChange): EntryChange {
+function changeWithDefaults({ itemId, before, after }: EntryChange): EntryChange {
   const whole = (entry: ToldEntry | null): ToldEntry | null => entry && withDefaults(entry, ENTRY_DEFAULTS);
   return { itemId, before: whole(before), after: whole(after) };
 }

@@ -3,10 +3,11 @@ import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { RoomFields } from '@crew-travel/contract/plan/plan';
 import { addDays, instantInWords, toInstant } from '@crew-travel/contract/time/time';
-import type { Entry, EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
+import type { Entry, ToldEntry } from '@crew-travel/contract/trip/trip';
 import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
 import { secretsHider } from '../plan/secretsHider';
+import { withChanges } from '../plan/storedChanges';
 import type { Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { mapYielding } from '../platform/yieldToRequests';
@@ -28,20 +29,19 @@ interface LastChange {
   changedAt: string;
 }
 
-/** Everything that was ever in a person's plan, by weekend and item. */
-async function lastChanges(db: Db, userId: string): Promise<Map<string, Map<string, LastChange>>> {
-  const revisions = db.selectFrom('revisions').selectAll().where('userId', '=', userId);
-  const rows = await revisions.orderBy('weekendId').orderBy('revision').execute();
-  const byWeekend = new Map<string, Map<string, LastChange>>();
-  for (const { weekendId, revision, changes, createdAt: changedAt } of rows) {
-    const byItem = byWeekend.get(weekendId) ?? new Map<string, LastChange>();
-    byWeekend.set(weekendId, byItem);
-    for (const { itemId, before, after } of JSON.parse(changes) as EntryChange[]) {
-      const entry = after ?? before;
-      if (entry) byItem.set(itemId, { entry, cancelled: !after, revision, changedAt });
-    }
-  }
-  return byWeekend;
+/** Everything that was ever in a person's part of a weekend. */
+async function lastChanges(db: Db, userId: string, weekendId: string): Promise<LastChange[]> {
+  const rows = await db
+    .selectFrom('revisions')
+    .select(['revision', 'changes', 'createdAt as changedAt'])
+    .where((row) => row.and({ userId, weekendId }))
+    .orderBy('revision')
+    .execute();
+  const byItem = new Map<string, LastChange>();
+  for (const { revision, changes, changedAt } of await withChanges(db, weekendId, rows))
+    for (const { itemId, before, after } of changes)
+      byItem.set(itemId, { entry: (after ?? before)!, cancelled: !after, revision, changedAt });
+  return [...byItem.values()];
 }
 
 /** The hotels' references for the rooms that someone has a bed in, without loading whole plans. */
@@ -147,15 +147,12 @@ async function writeCalendar(services: Services, owner: FeedOwner, weekends: Wee
     prodId: { company: 'Crew Travel', product: 'Itinerary', language: 'EN' },
     ttl: 15 * 60,
   });
-  const changesByWeekend = await lastChanges(services.db, owner.userId);
-  const parts = weekends.map((weekend) => {
-    const changes = [...(changesByWeekend.get(weekend.id)?.values() ?? [])];
-    return {
-      weekend,
-      changes,
-      standing: changes.flatMap(({ entry, cancelled }) => (cancelled || entry.car ? [] : entry)),
-    };
-  });
+  const parts: { weekend: Weekend; changes: LastChange[]; standing: Entry[] }[] = [];
+  for (const weekend of weekends) {
+    const changes = await lastChanges(services.db, owner.userId, weekend.id);
+    const standing = changes.flatMap(({ entry, cancelled }) => (cancelled || entry.car ? [] : entry));
+    parts.push({ weekend, changes, standing });
+  }
   const steps = await feedSteps(services, parts);
   const events: FeedEvent[] = [];
   for (const { weekend, changes } of parts)

@@ -1,8 +1,8 @@
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
-import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import { namesOfTeam } from '../people/peopleList';
+import { withChanges } from '../plan/storedChanges';
 import type { Db } from '../platform/database';
 import type { ThreadReader } from './readers';
 import type { MessageRow } from './tables';
@@ -32,11 +32,12 @@ export async function noticeWords(db: Db, rows: MessageRow[], onlyPersonId?: str
     .where('weekendId', '=', weekendId)
     .where('id', 'in', changeSetIds)
     .execute();
-  const changesOf = new Map(revisions.map((row) => [`${row.changeSetId} ${row.userId}`, row.changes]));
+  const told = await withChanges(db, weekendId, revisions);
+  const changesOf = new Map(told.map((row) => [`${row.changeSetId} ${row.userId}`, row.changes]));
 
   return ({ body, changeSetId }, { personId, isOffice }) => {
     if (changeSetId === null) return body;
-    const changes = JSON.parse(changesOf.get(`${changeSetId} ${personId}`) ?? '[]') as EntryChange[];
+    const changes = changesOf.get(`${changeSetId} ${personId}`) ?? [];
     const lines = changes
       .slice(0, MAX_LINES)
       .map((change) => changeInWords(change, (userId) => names.get(userId) ?? FORMER_MEMBER));

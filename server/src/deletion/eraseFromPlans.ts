@@ -9,7 +9,7 @@ import { forgetInImports } from '../imports/forgetInImports';
 import { recordSent, sentLists } from '../imports/rooming/sentLists';
 import { changePlan } from '../plan/changePlan';
 import { loadPlan } from '../plan/planStore';
-import { blankInRevisions } from '../plan/revisions';
+import { blankInChanges } from '../plan/storedChanges';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
@@ -120,8 +120,7 @@ async function eraseFromWeekend(services: Services, trx: Trx, user: User, weeken
   for (const [hotelId, list] of await sentLists(trx, weekendId))
     await recordSent(trx, weekendId, hotelId, { ...list, rooms: list.rooms.map(erased) });
   // Whoever once shared the room or the driving was told it too.
-  for (const reference of references)
-    await blankInRevisions(trx, weekendId, ['bookingRef'], String(reference));
+  for (const reference of references) await blankInChanges(trx, weekendId, ['bookingRef'], String(reference));
 }
 
 /** The history and drafts keep the person's id, which now reads "Former member", but no seat or reference. */

@@ -228,6 +228,7 @@ describe('changes', () => {
       changeSets: 'operations',
       draftSteps: 'operations',
       revisions: 'changes',
+      sharedEntries: 'entry',
     };
     for (const [table, column] of Object.entries(stored)) {
       await server.services.db

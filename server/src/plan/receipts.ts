@@ -1,10 +1,10 @@
-import type { PlanReceipt, Revision } from '@crew-travel/contract/trip/trip';
+import type { Entry, PlanReceipt, Revision } from '@crew-travel/contract/trip/trip';
 import { requireMembership } from '../access/scope';
 import { readerIdOf, type Viewer } from '../access/viewer';
-import { inTransaction, preparedRead } from '../platform/database';
+import { inSmallTransaction, preparedRead } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
-import { selectRevisions, storedRevision } from './revisions';
+import { selectRevisions, wholeRevisions } from './revisions';
 import { recordShown } from './shownRevisions';
 
 const readUnacknowledged = preparedRead((db) => {
@@ -22,12 +22,12 @@ export async function unacknowledgedRevisions(
   services: Services,
   viewer: Viewer,
   weekendId: string,
+  standing?: Entry[],
 ): Promise<Revision[]> {
   const traveller = [weekendId, viewer.personId];
   const readerId = readerIdOf(viewer);
-  return (await readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId)).map(
-    storedRevision,
-  );
+  const rows = await readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId);
+  return wholeRevisions(services.db, weekendId, rows, standing);
 }
 
 /** Receipts only ever rise, so they may arrive late, twice or out of order. */
@@ -38,7 +38,7 @@ export function recordReceipt(
   receipt: PlanReceipt,
 ): Promise<void> {
   const { personId: userId, accountId: readerId } = viewer;
-  return inTransaction(services.db, async (trx) => {
+  return inSmallTransaction(services.db, async (trx) => {
     const { revision } = await requireMembership(trx, viewer, weekendId, 'former');
     // A revision that this server never made comes from before a restore, and says nothing of today's plan.
     if (revision === null || receipt.revision > revision) return;

@@ -1,14 +1,14 @@
 import { peopleTouched, personalChanges } from '@crew-travel/contract/trip/entryChanges';
-import { changeWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { partyOf } from '@crew-travel/contract/plan/planRecords';
-import type { EntryChange, Revision, ToldEntry } from '@crew-travel/contract/trip/trip';
+import type { Entry, EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { SelectQueryBuilder } from 'kysely';
 import { followRetimings } from '../flightData/retiming';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { yieldToRequests } from '../platform/yieldToRequests';
 import type { Tables } from '../platform/tables';
+import { storeChanges, withChanges } from './storedChanges';
 import { addFlightNews } from './toldFlights';
 
 export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<string, number>> {
@@ -80,16 +80,16 @@ export async function raiseRevisions(
       )
       .execute();
   }
-  for (const batch of inBatches([...revisions], 100)) {
-    const rows = batch.map(([userId, { revision, changes }]) => ({
-      weekendId,
-      userId,
-      revision,
-      changes: JSON.stringify(changes),
-      ...cause,
-    }));
-    await trx.insertInto('revisions').values(rows).execute();
-  }
+  const lists = [...revisions.values()].map(({ changes }) => changes);
+  const stored = await storeChanges(trx, weekendId, lists);
+  const rows = [...revisions].map(([userId, { revision }], index) => ({
+    weekendId,
+    userId,
+    revision,
+    changes: stored[index]!,
+    ...cause,
+  }));
+  for (const batch of inBatches(rows, 100)) await trx.insertInto('revisions').values(batch).execute();
   return revisions;
 }
 
@@ -97,10 +97,15 @@ type RevisionRow = Pick<Tables['revisions'], 'userId' | 'revision' | 'changes'> 
   shown: Tables['shownRevisions']['shown'] | null;
 };
 
-export function storedRevision(row: RevisionRow): Revision {
-  const { revision, shown } = row;
-  const changes = (JSON.parse(row.changes) as EntryChange[]).map(changeWithDefaults);
-  return shown ? { revision, changes, shown } : { revision, changes };
+export async function wholeRevisions(
+  db: Db,
+  weekendId: string,
+  rows: RevisionRow[],
+  atHand?: Entry[],
+): Promise<Revision[]> {
+  return (await withChanges(db, weekendId, rows, atHand)).map(({ revision, changes, shown }) =>
+    shown ? { revision, changes, shown } : { revision, changes },
+  );
 }
 
 /** A weekend's revisions, oldest first, and whether each was shown to a reader: unless given, its own person. */
@@ -132,34 +137,5 @@ export async function changeLogOf(
   readerId = userId,
 ): Promise<Revision[]> {
   const log = selectRevisions(db, weekendId, readerId).where('revisions.userId', '=', userId);
-  return (await log.where('revisions.revision', '>', since).execute()).map(storedRevision);
-}
-
-/** Empties these text fields in all that a weekend's people were told: everywhere, or where they hold `only`. */
-export async function blankInRevisions(
-  trx: Trx,
-  weekendId: string,
-  fields: (keyof ToldEntry)[],
-  only?: string,
-): Promise<void> {
-  const isBlanked = (field: string, value: unknown): boolean =>
-    typeof value === 'string' && (only ?? value) === value && (fields as string[]).includes(field);
-  const rows = await trx
-    .selectFrom('revisions')
-    .select(['weekendId', 'userId', 'revision', 'changes'])
-    .where('weekendId', '=', weekendId)
-    .execute();
-  for (const { changes: stored, ...key } of rows) {
-    if (only && !stored.includes(JSON.stringify(only))) continue;
-    await yieldToRequests();
-    const changes = JSON.stringify(JSON.parse(stored), (field, value: unknown) =>
-      isBlanked(field, value) ? '' : value,
-    );
-    if (changes !== stored)
-      await trx
-        .updateTable('revisions')
-        .set({ changes })
-        .where((row) => row.and(key))
-        .execute();
-  }
+  return wholeRevisions(db, weekendId, await log.where('revisions.revision', '>', since).execute());
 }

@@ -1,5 +1,6 @@
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { changesBetweenEntries } from '@crew-travel/contract/trip/entryChanges';
+import type { PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { Entry, Revision, Trip } from '@crew-travel/contract/trip/trip';
 import { withoutFormerHires } from '@crew-travel/contract/trip/vehicleEntries';
 import type { Viewer } from '../access/viewer';
@@ -13,8 +14,7 @@ import { unacknowledgedRevisions } from './receipts';
 type TripChanges = Pick<Trip, 'revision' | 'acknowledgedRevision' | 'changeLog'>;
 
 /** Answers are cached, so whatever goes in here comes from the reading, and its writers call `stampPlans`. */
-function buildTrip(reading: PlanReading, personId: string, changes: TripChanges): Trip {
-  const part = reading.partOf(personId);
+function buildTrip(reading: PlanReading, personId: string, part: PersonalPlan, changes: TripChanges): Trip {
   const names: Trip['names'] = {};
   const nameOthers = (entry: Entry | null): void =>
     (entry?.car ? aboard(entry.car) : entry?.stay?.roommateIds)?.forEach(
@@ -47,7 +47,8 @@ export async function loadTrip(
   if (drafted && viewer.role !== 'coordinator') throw forbidden('Only the travel office has drafts.');
   const live = await readingFor(services, viewer, weekendId);
   const revision = live.revisions.get(personId) ?? 0;
-  const log = await unacknowledgedRevisions(services, viewer, weekendId);
+  const part = live.partOf(personId);
+  const log = await unacknowledgedRevisions(services, viewer, weekendId, part.watched);
   // Revisions have no gaps. Any that are newer than the reading wait for the next request.
   const changeLog = log
     .filter((logged) => logged.revision <= revision)
@@ -66,11 +67,12 @@ export async function loadTrip(
   if (!drafted) requireAccess(viewer, membership, 'withdrawn');
 
   const changes = { revision, acknowledgedRevision, changeLog };
-  if (!drafted) return buildTrip(live, personId, changes);
+  if (!drafted) return buildTrip(live, personId, part, changes);
 
   const draft = await draftReadingFor(services, viewer, weekendId);
-  const unpublished = changesBetweenEntries(live.partOf(personId).watched, draft.partOf(personId).watched);
+  const draftPart = draft.partOf(personId);
+  const unpublished = changesBetweenEntries(part.watched, draftPart.watched);
   if (unpublished.length > 0)
     changes.changeLog.push({ revision: (changes.revision += 1), changes: unpublished });
-  return buildTrip(draft, personId, changes);
+  return buildTrip(draft, personId, draftPart, changes);
 }

@@ -25,6 +25,7 @@ import * as restoreReviews from './migrations/022-restore-reviews';
 import * as eraseAgain from './migrations/023-erase-again';
 import * as correctedClaims from './migrations/024-corrected-claims';
 import * as untiedPasses from './migrations/025-untied-passes';
+import * as sharedEntries from './migrations/026-shared-entries';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -53,6 +54,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '023-erase-again': eraseAgain,
   '024-corrected-claims': correctedClaims,
   '025-untied-passes': untiedPasses,
+  '026-shared-entries': sharedEntries,
 };
 
 export async function migrate(db: Db): Promise<void> {

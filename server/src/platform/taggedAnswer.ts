@@ -3,6 +3,8 @@ import { promisify } from 'node:util';
 import { gunzipSync, gzip, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
+import { inBatches } from './database';
+import { mapYielding } from './yieldToRequests';
 
 /** Within a few percent of the default's size on this JSON, in half of its time. */
 export const GZIP_OPTIONS = { level: 3, memLevel: 6 };
@@ -34,8 +36,14 @@ export interface FinishedAnswer {
 /** Below this, handing the work to zlib's threads costs more than the millisecond that it takes. */
 const LARGE_ANSWER_BYTES = 256 * 1024;
 
+/** A list, which may be the office's whole plan, is written some rows at a time. */
+async function jsonOf(body: unknown): Promise<string> {
+  if (!Array.isArray(body)) return JSON.stringify(body);
+  return `[${await mapYielding(inBatches(body), (rows) => JSON.stringify(rows).slice(1, -1))}]`;
+}
+
 export async function finishAnswer(body: unknown, personId: string, epoch: string): Promise<FinishedAnswer> {
-  const json = Buffer.from(JSON.stringify(body));
+  const json = Buffer.from(await jsonOf(body));
   const gzipped = await (json.length < LARGE_ANSWER_BYTES ? gzipSync : promisify(gzip))(json, GZIP_OPTIONS);
   // Copied, because zlib gives a slice of a much larger buffer.
   return { etag: etagOf(json, personId, epoch), gzipped: Buffer.from(gzipped) };

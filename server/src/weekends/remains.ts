@@ -1,6 +1,6 @@
 import { DELETION_AFTER_DAYS } from '@crew-travel/contract/people/deletion';
 import { DAY_MS } from '@crew-travel/contract/time/time';
-import { blankInRevisions } from '../plan/revisions';
+import { blankInChanges } from '../plan/storedChanges';
 import { afterCommit, inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { stampPlans } from '../platform/teamLock';
@@ -16,6 +16,7 @@ const OFFICE_TABLES = [
 ] as const;
 const CANCELLATION_TABLES = [
   'revisions',
+  'sharedEntries',
   'shownRevisions',
   'toldFlights',
   'planReceipts',
@@ -30,7 +31,7 @@ const TRAVEL_AFTER_END_MS = 7 * DAY_MS;
 export async function clearDeletedWeekend(services: Services, trx: Trx, weekendId: string): Promise<void> {
   for (const table of OFFICE_TABLES) await trx.deleteFrom(table).where('weekendId', '=', weekendId).execute();
   await trx.deleteFrom('firstAnswers').where('action', '=', `add document ${weekendId}`).execute();
-  await blankInRevisions(trx, weekendId, ['seat', 'bookingRef', 'note']);
+  await blankInChanges(trx, weekendId, ['seat', 'bookingRef', 'note']);
   afterCommit(trx, () => emptyWriteAheadLog(services));
 }
 

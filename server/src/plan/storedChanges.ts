@@ -1,0 +1,144 @@
+import { hash } from 'node:crypto';
+import { withDefaults } from '@crew-travel/contract/plan/fields';
+import { ENTRY_DEFAULTS } from '@crew-travel/contract/trip/entryFields';
+import type { Entry, EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
+import { inBatches, type Db, type Trx } from '../platform/database';
+import type { JsonText } from '../platform/tables';
+import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
+
+// Sixty people on one item are told the same of it. That is stored once, and their revisions hold its key.
+
+declare module '../platform/tables' {
+  interface Tables {
+    /** An item as all of its people were told it, under a hash of that. */
+    sharedEntries: { weekendId: string; key: string; entry: JsonText };
+  }
+}
+
+/** A key; a key with the fields that are the person's own; or an entry that is all their own. */
+type StoredEntry = string | (Partial<ToldEntry> & { key?: string }) | null | undefined;
+type StoredChange = Record<'before' | 'after', StoredEntry>;
+
+const KEY_LENGTH = 12;
+
+function sharedPartOf(entry: ToldEntry): ToldEntry {
+  return {
+    ...entry,
+    dueAt: entry.startAt,
+    seat: '',
+    bookingRef: '',
+    ...(entry.flightNews && { flightNews: undefined }),
+  };
+}
+
+function toStored(entry: ToldEntry): StoredEntry {
+  const { stay, car, seat, bookingRef, startAt, dueAt, flightNews } = entry;
+  if (stay ?? car) return entry;
+  const key = hash('sha256', JSON.stringify(sharedPartOf(entry)), 'base64url').slice(0, KEY_LENGTH);
+  return seat || bookingRef || flightNews || dueAt !== startAt
+    ? { key, seat, bookingRef, dueAt, flightNews }
+    : key;
+}
+
+// Those on an item who have no ticket are given the same object.
+const alreadyStored = new WeakMap<ToldEntry, StoredEntry>();
+
+function storedAs(entry: ToldEntry): StoredEntry {
+  let stored = alreadyStored.get(entry);
+  if (!stored) alreadyStored.set(entry, (stored = toStored(entry)));
+  return stored;
+}
+
+const keyIn = (stored: StoredEntry): string | undefined =>
+  typeof stored === 'string' ? stored : stored?.key;
+
+/** Stores what the lists share, and gives each list as its revision holds it. */
+export async function storeChanges(trx: Trx, weekendId: string, lists: EntryChange[][]): Promise<JsonText[]> {
+  const shared = new Map<string, ToldEntry>();
+  const store = (entry: ToldEntry | null): StoredEntry => {
+    if (!entry) return undefined;
+    const stored = storedAs(entry);
+    const key = keyIn(stored);
+    if (key) shared.set(key, entry);
+    return stored;
+  };
+  const texts = await mapYielding(lists, (changes) =>
+    JSON.stringify(changes.map(({ before, after }) => ({ before: store(before), after: store(after) }))),
+  );
+  for (const batch of inBatches([...shared]))
+    await trx
+      .insertInto('sharedEntries')
+      .values(batch.map(([key, entry]) => ({ weekendId, key, entry: JSON.stringify(sharedPartOf(entry)) })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  return texts;
+}
+
+/** Rows of a weekend's revisions with their changes whole. An entry that is among `atHand` is not fetched. */
+export async function withChanges<Row extends { changes: JsonText }>(
+  db: Db,
+  weekendId: string,
+  rows: Row[],
+  atHand: Entry[] = [],
+): Promise<(Omit<Row, 'changes'> & { changes: EntryChange[] })[]> {
+  const lists = rows.map(({ changes }) => JSON.parse(changes) as StoredChange[]);
+  const wanted = new Set<string | undefined>();
+  for (const changes of lists)
+    for (const { before, after } of changes) wanted.add(keyIn(before)).add(keyIn(after));
+  wanted.delete(undefined);
+
+  const shared = new Map<string | undefined, ToldEntry>();
+  for (const entry of wanted.size > 0 ? atHand : []) {
+    const key = keyIn(storedAs(entry));
+    if (wanted.delete(key)) shared.set(key, sharedPartOf(entry));
+  }
+  for (const keys of inBatches([...wanted] as string[])) {
+    const query = db.selectFrom('sharedEntries').select(['key', 'entry']).where('weekendId', '=', weekendId);
+    for (const { key, entry } of await query.where('key', 'in', keys).execute())
+      shared.set(key, withDefaults(JSON.parse(entry) as ToldEntry, ENTRY_DEFAULTS));
+  }
+
+  const whole = (stored: StoredEntry): ToldEntry | null => {
+    if (!stored) return null;
+    if (typeof stored === 'string') return shared.get(stored)!;
+    const { key, ...own } = stored;
+    return { ...(shared.get(key) ?? ENTRY_DEFAULTS), ...own } as ToldEntry;
+  };
+  return rows.map((row, index) => ({
+    ...row,
+    changes: lists[index]!.map((stored) => {
+      const [before, after] = [whole(stored.before), whole(stored.after)];
+      return { itemId: (after ?? before)!.id, before, after };
+    }),
+  }));
+}
+
+/** Empties these text fields in all that a weekend's people were told: everywhere, or where they hold `only`. */
+export async function blankInChanges(
+  trx: Trx,
+  weekendId: string,
+  fields: (keyof ToldEntry)[],
+  only?: string,
+): Promise<void> {
+  const isBlanked = (field: string, value: unknown): boolean =>
+    typeof value === 'string' && (only ?? value) === value && (fields as string[]).includes(field);
+  for (const [table, column, keyColumns] of [
+    ['revisions', 'changes', ['weekendId', 'userId', 'revision']],
+    ['sharedEntries', 'entry', ['weekendId', 'key']],
+  ] as const) {
+    const rows = trx.selectFrom(table).select([...keyColumns, `${column} as stored`]);
+    for (const { stored, ...key } of await rows.where('weekendId', '=', weekendId).execute()) {
+      if (only && !stored.includes(JSON.stringify(only))) continue;
+      await yieldToRequests();
+      const blanked = JSON.stringify(JSON.parse(stored), (field, value: unknown) =>
+        isBlanked(field, value) ? '' : value,
+      );
+      if (blanked !== stored)
+        await trx
+          .updateTable(table)
+          .set({ [column]: blanked })
+          .where((row) => row.and(key))
+          .execute();
+    }
+  }
+}
