@@ -20,6 +20,7 @@ import { addHealth } from './health/routes';
 import type { Api } from './platform/api';
 import { answerFor } from './platform/errorAnswers';
 import { limitRequests } from './platform/floodLimits';
+import { checkLongAnswersInTurns } from './platform/longAnswers';
 import { Refusal } from './platform/refusal';
 import type { Services } from './platform/services';
 import { GZIP_OPTIONS } from './platform/taggedAnswer';
@@ -64,6 +65,7 @@ async function addApi(api: Api, services: Services): Promise<RuledRoute[]> {
     throw new Refusal(404, 'notFound', 'The API has no such route.');
   });
   acceptEmptyJson(api);
+  checkLongAnswersInTurns(api);
 
   const routes = enforceAccessRules(api, services);
   if (services.config.rateLimits) {

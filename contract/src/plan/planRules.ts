@@ -71,8 +71,11 @@ function checkRecord<Kind extends RecordKind>(kind: Kind, record: unknown): void
   CHECKS[kind]?.(data as FieldsOf<Kind>);
 }
 
-/** Checks every record that the operations left in the plan. Away from a record's own editor, a refusal `namesRecord`. */
-export function checkPlan(plan: Plan, operations: Operation[], namesRecord = false): void {
+/**
+ * Checks every record that the operations left in the plan, one at each step, so a caller can pause between them.
+ * Away from a record's own editor, a refusal `namesRecord`.
+ */
+export function* planChecks(plan: Plan, operations: Operation[], namesRecord = false): Generator<void> {
   if (recordCount(plan) > MAX_RECORDS_IN_PLAN) {
     throw new FieldError('operations', `A weekend holds at most ${MAX_RECORDS_IN_PLAN} items and rooms.`);
   }
@@ -81,6 +84,7 @@ export function checkPlan(plan: Plan, operations: Operation[], namesRecord = fal
     const record = records[kind].get(id);
     if (record && namesRecord) naming(kind, record, () => checkRecord(kind, record));
     else if (record) checkRecord(kind, record);
+    yield;
   }
   if (plan.rooms.some((room) => !records.hotel.has(room.hotelId))) {
     throw new FieldError('hotelId', "A room's hotel must be part of the weekend. Remove its rooms with it.");

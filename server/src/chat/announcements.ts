@@ -43,6 +43,7 @@ export async function announcementFields(
   { to, itemId }: Announcement,
 ): Promise<Partial<NewEntry>> {
   if (!viewer.isOffice) throw forbidden('Only the travel office can make an announcement.');
+  if (!to && !itemId) return { kind: 'announcement' };
   const { plan } = await loadPlan(trx, weekend);
   if (itemId && !plan.items.some(({ id }) => id === itemId))
     throw new FieldError('announcement.itemId', 'This item is not in the published plan.');

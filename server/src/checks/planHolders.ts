@@ -1,6 +1,6 @@
 import { nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
-import { byDisplayName } from '@crew-travel/contract/people/names';
+import { inNameOrder } from '@crew-travel/contract/people/names';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
 import type { EntryChange } from '@crew-travel/contract/trip/trip';
@@ -65,7 +65,7 @@ export async function listPlanHolders(
   };
 
   const holders = await mapYielding(
-    people,
+    inNameOrder(people),
     ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
       const changes = changesOf.get(userId) ?? [];
       if (!inParty && changes.length === 0) return [];
@@ -91,7 +91,6 @@ export async function listPlanHolders(
     .sort(
       (a, b) =>
         Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||
-        compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)) ||
-        byDisplayName(a, b),
+        compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)),
     );
 }

@@ -7,18 +7,17 @@ import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Conflict, Operation } from '@crew-travel/contract/plan/planChanges';
 import { operationsBetween, planEditor } from '@crew-travel/contract/plan/planOperations';
 import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
-import { checkPlan } from '@crew-travel/contract/plan/planRules';
+import { planChecks } from '@crew-travel/contract/plan/planRules';
 import { PLAN_CONFLICT } from '@crew-travel/contract/common/protocol';
 import { requireActiveTeammates } from '../access/scope';
 import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
-import { inBatches, type Db } from '../platform/database';
+import type { Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
-import { mapYielding } from '../platform/yieldToRequests';
+import { listYielding, mapYielding } from '../platform/yieldToRequests';
 import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
-const OPERATIONS_CHECKED_AT_ONCE = 500;
 
 export async function conflictRefusal(
   db: Db,
@@ -90,8 +89,7 @@ export async function applyChecked(
   if (!skipLeavers) requireAnchors(stored.plan.items, edited);
   const plan = withPlacesKept(stored.plan, await withFollowers(db, stored.plan, edited));
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
-  const batches = inBatches([...operations, ...linked], OPERATIONS_CHECKED_AT_ONCE);
-  await mapYielding(batches, (batch) => checkPlan(plan, batch, skipLeavers));
+  await listYielding(planChecks(plan, [...operations, ...linked], skipLeavers));
   for (const [field, added] of await peopleAddedBy(operations)) {
     await requireActiveTeammates(
       db,

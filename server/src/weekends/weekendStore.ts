@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { planAfterWeekendEdit } from '@crew-travel/contract/plan/planEdits';
-import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
+import { eachOperationBetween, operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { checkWeekendDates } from '@crew-travel/contract/plan/planRules';
 import {
   WEEKEND_DEFAULTS,
@@ -16,6 +16,7 @@ import { emptyPlan } from '../plan/planStore';
 import type { Db, Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { stampPlans } from '../platform/teamLock';
+import { listYielding } from '../platform/yieldToRequests';
 import { hintOffice } from '../realtime/hints';
 import { clearDeletedWeekend } from './remains';
 import { likelyCountry, withCountryKept } from './weekendCountry';
@@ -111,7 +112,8 @@ export async function deleteWeekend(
 ): Promise<void> {
   await changePlan(services, trx, { author, weekendId }, async ({ plan }) => {
     await services.events.announce(trx, 'weekendDeleting', { weekendId, teamId: author.teamId });
-    return { summary: 'Deleted the weekend', operations: operationsBetween(plan, emptyPlan(plan.weekend)) };
+    const operations = await listYielding(eachOperationBetween(plan, emptyPlan(plan.weekend)));
+    return { summary: 'Deleted the weekend', operations };
   });
   await stampPlans(trx, author.teamId, weekendId);
   await clearDeletedWeekend(services, trx, weekendId);
