@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
+import { RowGroup, SectionHeading, ToolButton } from '@/components/core';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { PersonChoice } from './PersonChoice';
@@ -17,13 +17,7 @@ export function DriverList(): ReactElement | null {
         title="Your drivers"
         trailing={
           represented.length > 1 && (
-            <ActionButton
-              compact
-              kind="secondary"
-              icon="list"
-              label="Timeline"
-              onPress={() => navigation.navigate('Drivers')}
-            />
+            <ToolButton icon="list" label="Timeline" onPress={() => navigation.navigate('Drivers')} />
           )
         }
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, StatusChip } from '@/components/core';
+import { StatusChip, ToolButton } from '@/components/core';
 import { useOnline } from '@/hooks/session/useOnline';
 import { space } from '@/theme';
 
@@ -16,7 +16,7 @@ export function OlderMessages({ loading, onLoad }: Props): ReactElement {
     <View style={styles.top}>
       <View>
         {online && !loading ? (
-          <ActionButton compact kind="secondary" label="Show earlier messages" onPress={onLoad} />
+          <ToolButton label="Show earlier messages" onPress={onLoad} />
         ) : (
           <StatusChip
             tone="ink"

@@ -1,7 +1,7 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, StatusChip } from '@/components/core';
+import { ActionButton, StatusChip, ToolButton } from '@/components/core';
 import { useMarkDone } from '@/hooks/api/useChat';
 import { errorWords } from '@/lib/api/errors';
 import { showToast } from '@/lib/feedback/toast';
@@ -25,7 +25,7 @@ export function QuestionState({ message, own }: { message: Message; own: boolean
       {isOffice && message.question === 'open' ? (
         <>
           {!own && <ActionButton compact label="Answer" onPress={() => startReply(message)} />}
-          <ActionButton compact kind="secondary" label="Mark done" busy={done.isPending} onPress={markDone} />
+          <ToolButton label="Mark done" busy={done.isPending} onPress={markDone} />
         </>
       ) : (
         <StatusChip {...STATES[message.question ?? 'open']} />

@@ -1,6 +1,6 @@
 import type { Message } from '@crew-travel/contract/chat/chat';
 import type { ReactElement } from 'react';
-import { ActionButton } from '@/components/core';
+import { ToolButton } from '@/components/core';
 import { useAnnouncementReceipts } from '@/hooks/api/useChat';
 import { useThreadSetting } from './threadContext';
 
@@ -10,13 +10,5 @@ export function ReceiptsButton({ announcement }: { announcement: Message }): Rea
   const label = data
     ? `${data.confirmed.length} of ${data.confirmed.length + data.waiting.length} confirmed`
     : 'Who has confirmed';
-  return (
-    <ActionButton
-      compact
-      kind="secondary"
-      icon="checkmark-done"
-      label={label}
-      onPress={() => openReceipts(announcement)}
-    />
-  );
+  return <ToolButton icon="checkmark-done" label={label} onPress={() => openReceipts(announcement)} />;
 }

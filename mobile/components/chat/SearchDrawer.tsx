@@ -6,7 +6,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  ActionButton,
   AppText,
   Divider,
   Drawer,
@@ -16,6 +15,7 @@ import {
   Note,
   Notice,
   SearchField,
+  ToolButton,
 } from '@/components/core';
 import { ListCell } from '@/components/core/ListCell';
 import { useThreadSearch } from '@/hooks/api/useChat';
@@ -91,13 +91,7 @@ export function SearchDrawer({ weekendId, thread, copy, canReach, onClose }: Pro
             {hasNextPage ? `The newest ${found.length} matches` : counted(found.length, 'match', 'matches')}
           </Note>
           {hasNextPage && (
-            <ActionButton
-              compact
-              kind="secondary"
-              label="Load more"
-              busy={isFetchingNextPage}
-              onPress={() => void fetchNextPage()}
-            />
+            <ToolButton label="Load more" busy={isFetchingNextPage} onPress={() => void fetchNextPage()} />
           )}
         </View>
       )}

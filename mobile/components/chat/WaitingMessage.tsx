@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, StatusChip } from '@/components/core';
+import { ActionButton, AppText, StatusChip, ToolButton } from '@/components/core';
 import type { WaitingRow } from '@/lib/chat/threadRows';
 import { space, usePalette } from '@/theme';
 import { bubbleStyles } from './bubbleStyles';
@@ -34,7 +34,7 @@ export function WaitingMessage({ row: { waiting } }: { row: WaitingRow }): React
           </AppText>
           <View style={[bubbleStyles.byline, bubbleStyles.bylineOwn]}>
             <ActionButton compact kind="quiet" label="Discard" onPress={() => outbox.discard(id)} />
-            <ActionButton compact kind="secondary" label="Retry" onPress={() => outbox.retry(id)} />
+            <ToolButton label="Retry" onPress={() => outbox.retry(id)} />
           </View>
         </>
       ) : (

@@ -71,6 +71,11 @@ export function ActionButton({
   );
 }
 
+/** One of the lesser actions in a toolbar, a card or a row. */
+export function ToolButton(props: Omit<Props, 'compact' | 'kind'>): ReactElement {
+  return <ActionButton compact kind="secondary" {...props} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,

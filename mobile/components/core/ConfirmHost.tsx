@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { answerQuestion } from '@/lib/feedback/question';
 import { space } from '@/theme';
 import { useAppState } from '@/store/hooks';
-import { ActionButton } from './ActionButton';
+import { ActionButton, ToolButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Cluster } from './Cluster';
@@ -27,12 +27,7 @@ export function ConfirmHost(): ReactElement | null {
             </ScrollView>
           ) : null}
           <Cluster style={styles.buttons}>
-            <ActionButton
-              compact
-              kind="secondary"
-              label={question.cancelLabel ?? 'Cancel'}
-              onPress={decline}
-            />
+            <ToolButton label={question.cancelLabel ?? 'Cancel'} onPress={decline} />
             <ActionButton
               compact
               kind={question.destructive ? 'danger' : 'primary'}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, usePalette, type Tone } from '@/theme';
-import { ActionButton } from './ActionButton';
+import { ToolButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -59,7 +59,7 @@ export function Notice({
           {children}
         </View>
       </View>
-      {action && <ActionButton compact kind="secondary" {...action} style={styles.action} />}
+      {action && <ToolButton {...action} style={styles.action} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 // All of these load with the app, so DateField, which brings a calendar, is imported from its own file.
-export { ActionButton } from './ActionButton';
+export { ActionButton, ToolButton } from './ActionButton';
 export { AfterFirstFrame } from './AfterFirstFrame';
 export { AppText } from './AppText';
 export { Card } from './Card';

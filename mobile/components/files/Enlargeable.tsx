@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActionButton, Cluster } from '@/components/core';
+import { Cluster, ToolButton } from '@/components/core';
 import { radius, space } from '@/theme';
 
 const ENLARGEMENT = 2.5;
@@ -17,9 +17,7 @@ export function Enlargeable({ children, moreButtons }: Props): ReactElement {
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Cluster>
-        <ActionButton
-          compact
-          kind="secondary"
+        <ToolButton
           icon={enlarged ? 'contract' : 'expand'}
           label={enlarged ? 'Fit' : 'Enlarge'}
           onPress={() => setEnlarged(!enlarged)}

@@ -1,6 +1,6 @@
 import { PDF_MIME } from '@crew-travel/contract/common/uploadLimits';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActionButton, LoadingState, Notice } from '@/components/core';
+import { LoadingState, Notice, ToolButton } from '@/components/core';
 import { drawPdf, MAX_PAGES } from '@/lib/files/pdfPages.web';
 import { saveFile } from '@/lib/imports/saveFile';
 import { space } from '@/theme';
@@ -23,9 +23,7 @@ export function PdfView({ bytes, label }: { bytes: Uint8Array; label: string }):
   }, [bytes, label]);
 
   const download = (
-    <ActionButton
-      compact
-      kind="secondary"
+    <ToolButton
       icon="download"
       label="Download"
       onPress={() => void saveFile({ bytes, name: `${label}.pdf`, mime: PDF_MIME })}

@@ -1,7 +1,7 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { ActionButton, Cluster, FieldShell, Notice } from '@/components/core';
+import { ActionButton, Cluster, FieldShell, Notice, ToolButton } from '@/components/core';
 import type { FormFile } from '@/hooks/useFormFile';
 import type { CropFrame } from '@/lib/files/cropFrame';
 import { forgetLocalFile } from '@/lib/files/localFile';
@@ -102,9 +102,7 @@ export function PhotoField({
           onPress={pickPhoto(photoFromLibrary)}
           style={styles.source}
         />
-        {!photosOnly && (
-          <ActionButton compact kind="secondary" label="PDF" onPress={pickPdf} style={styles.source} />
-        )}
+        {!photosOnly && <ToolButton label="PDF" onPress={pickPdf} style={styles.source} />}
       </Cluster>
       {draft && (
         <CropPreview

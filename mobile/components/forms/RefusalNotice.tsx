@@ -1,6 +1,6 @@
 import { ALREADY_REVIEWED } from '@crew-travel/contract/paperwork/expenseRules';
 import type { ReactElement } from 'react';
-import { ActionButton, Cluster, Notice } from '@/components/core';
+import { ActionButton, Cluster, Notice, ToolButton } from '@/components/core';
 import { confirmThen } from '@/lib/feedback/confirmThen';
 import type { QueueEntry } from '@/lib/queue/types';
 import { runtime } from '@/lib/runtime';
@@ -32,12 +32,7 @@ export function RefusalNotice({ entry }: { entry: QueueEntry }): ReactElement | 
     <>
       <Notice tone="red" title="Not sent" message={Object.values(fields)[0] ?? message} />
       <Cluster>
-        <ActionButton
-          compact
-          kind="secondary"
-          label="Send again"
-          onPress={() => void runtime.queue.retry(entry.id)}
-        />
+        <ToolButton label="Send again" onPress={() => void runtime.queue.retry(entry.id)} />
         <ActionButton compact kind="danger" label="Discard" onPress={discard} />
       </Cluster>
     </>

@@ -3,7 +3,7 @@ import { dateAt } from '@crew-travel/contract/time/time';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Cluster, Drawer, StatusChip } from '@/components/core';
+import { ActionButton, Cluster, Drawer, StatusChip, ToolButton } from '@/components/core';
 import { AskOfficeButton } from '@/components/party/AskOfficeButton';
 import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
@@ -50,7 +50,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
       {others.length > 0 && (
         <Cluster>
           {others.map((action) => (
-            <ActionButton key={action.label} compact kind="secondary" {...action} style={styles.action} />
+            <ToolButton key={action.label} {...action} style={styles.action} />
           ))}
         </Cluster>
       )}

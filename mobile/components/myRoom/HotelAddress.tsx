@@ -2,7 +2,7 @@ import { hotelDestination } from '@crew-travel/contract/plan/places';
 import type { Stay } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, Cluster, IconButton } from '@/components/core';
+import { AppText, Card, Cluster, IconButton, ToolButton } from '@/components/core';
 import { call, copy } from '@/lib/itinerary/reachOut';
 import { openDirections } from '@/lib/places/directions';
 import { space, useTextScale } from '@/theme';
@@ -40,23 +40,9 @@ export function HotelAddress({ stay }: { stay: Stay }): ReactElement {
         ) : null}
       </Cluster>
       <Cluster>
-        <ActionButton
-          compact
-          kind="secondary"
-          icon="car"
-          label="Show a taxi driver"
-          grow
-          onPress={() => setShowing(true)}
-        />
+        <ToolButton icon="car" label="Show a taxi driver" grow onPress={() => setShowing(true)} />
         {destination ? (
-          <ActionButton
-            compact
-            kind="secondary"
-            icon="navigate"
-            label="Directions"
-            grow
-            onPress={() => openDirections(destination)}
-          />
+          <ToolButton icon="navigate" label="Directions" grow onPress={() => openDirections(destination)} />
         ) : null}
       </Cluster>
       {showing && <TaxiAddress stay={stay} onClose={() => setShowing(false)} />}

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { ActionButton, AppText, Card, Cluster, Divider, Note, Notice, StatusChip } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  Cluster,
+  Divider,
+  Note,
+  Notice,
+  StatusChip,
+  ToolButton,
+} from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useCalendarLink, useCalendarWrite } from '@/hooks/api/useAlerts';
 import { errorWords } from '@/lib/api/errors';
@@ -74,13 +84,7 @@ export function CalendarLinkCard(): ReactElement {
       {failure}
       <Divider />
       <Cluster>
-        <ActionButton
-          compact
-          label="Replace"
-          kind="secondary"
-          disabled={write.isPending}
-          onPress={() => void endLink('make')}
-        />
+        <ToolButton label="Replace" disabled={write.isPending} onPress={() => void endLink('make')} />
         <ActionButton
           compact
           label="Revoke"

@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton } from '@/components/core';
+import { ToolButton } from '@/components/core';
 import { useIsOffice } from '@/hooks/api/useChat';
 import type { ChatLinks } from '@/hooks/chat/useChatLink';
 import { useActing } from '@/hooks/session/useActing';
@@ -22,5 +22,5 @@ export function AskOfficeButton({ about, onLeave }: Props): ReactElement | null 
     navigation.navigate('Chat', { about });
   }
 
-  return <ActionButton compact kind="secondary" icon="chatbubble" label="Ask the office" onPress={ask} />;
+  return <ToolButton icon="chatbubble" label="Ask the office" onPress={ask} />;
 }

@@ -1,6 +1,6 @@
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, RowGroup, SectionHeading } from '@/components/core';
+import { RowGroup, SectionHeading, ToolButton } from '@/components/core';
 import { useParty } from '@/hooks/api/useParty';
 import { TravellerRow } from './TravellerRow';
 
@@ -39,12 +39,7 @@ export function Companions({ item, trip }: { item: ItineraryItem; trip: Trip }):
         ))}
       </RowGroup>
       {shown.length < people.length && (
-        <ActionButton
-          compact
-          kind="secondary"
-          label={`Show all ${people.length}`}
-          onPress={() => setShowsAll(true)}
-        />
+        <ToolButton label={`Show all ${people.length}`} onPress={() => setShowsAll(true)} />
       )}
     </>
   );

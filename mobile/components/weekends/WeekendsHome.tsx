@@ -2,14 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DriverList } from '@/components/acting/DriverList';
 import { PersonBar } from '@/components/acting/PersonBar';
-import {
-  ActionButton,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  LoadingState,
-  ScreenFrame,
-} from '@/components/core';
+import { ActionButton, EmptyState, IconButton, ScreenFrame } from '@/components/core';
+import { ReadState } from '@/components/loading/ReadState';
 import { PaperworkRows } from '@/components/papers/PaperworkRows';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { ViewAsBar } from '@/components/shell/ViewAsBar';
@@ -17,7 +11,6 @@ import { useWeekends, useWeekendsAhead } from '@/hooks/api/useWeekends';
 import { useAccount, useIsCoordinator } from '@/hooks/session/useAccount';
 import { useActing } from '@/hooks/session/useActing';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
-import { errorWords } from '@/lib/api/errors';
 import { BeforeYouGo } from './BeforeYouGo';
 import { WeekendList } from './WeekendList';
 
@@ -51,8 +44,7 @@ export function WeekendsHome(): ReactElement {
       }
     >
       <DriverList />
-      {!data && !error && <LoadingState />}
-      {!data && error && <ErrorState message={errorWords(error)} onRetry={() => void refetch()} />}
+      <ReadState reads={[{ data, error, refetch }]} />
       {data?.length === 0 && (actingAs || represented.length === 0) && (
         <EmptyState
           icon="flag"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActionButton, Cluster, IconButton } from '@/components/core';
+import { ActionButton, Cluster, IconButton, ToolButton } from '@/components/core';
 import { useStartDraft } from '@/hooks/api/usePlan';
 import type { Board } from '@/hooks/board/useBoard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -16,16 +16,8 @@ export function BoardButtons({ board }: { board: Board }): ReactElement {
         label="Add people to the party"
         onPress={() => actions.open({ kind: 'party' })}
       />
-      <ActionButton
-        compact
-        kind="secondary"
-        icon="eye"
-        label="View as"
-        onPress={() => actions.open({ kind: 'viewAs' })}
-      />
-      {!office.drafting && (
-        <ActionButton compact kind="secondary" icon="layers" label="Start a draft" onPress={startDraft} />
-      )}
+      <ToolButton icon="eye" label="View as" onPress={() => actions.open({ kind: 'viewAs' })} />
+      {!office.drafting && <ToolButton icon="layers" label="Start a draft" onPress={startDraft} />}
       <ActionButton compact icon="add" label="Add item" onPress={addItem} />
     </Cluster>
   ) : (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, EmptyState } from '@/components/core';
+import { EmptyState, ToolButton } from '@/components/core';
 import type { Board } from '@/hooks/board/useBoard';
 import { filterCount, NO_FILTER } from '@/lib/board/boardRows';
 
@@ -34,15 +34,11 @@ export function BoardEmpty({ board }: { board: Board }): ReactElement {
       message="Start with a flight, a transfer or a call time, or bring in the sheet you already have."
       action={{ label: 'Add the first item', onPress: addItem }}
     >
-      <ActionButton
-        compact
-        kind="secondary"
+      <ToolButton
         label="Bring in a sheet"
         onPress={() => navigation.navigate('OfficeImport', { kind: 'itinerary', weekendId })}
       />
-      <ActionButton
-        compact
-        kind="secondary"
+      <ToolButton
         label="Bring in bookings"
         onPress={() => navigation.navigate('OfficeBookings', { weekendId })}
       />

@@ -1,7 +1,7 @@
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { freeSeats } from '@crew-travel/contract/vehicles/fillVehicles';
 import type { ReactElement } from 'react';
-import { ActionButton } from '@/components/core';
+import { ToolButton } from '@/components/core';
 import { PlacingFrame } from '@/components/office/placing/PlacingFrame';
 import { useCarsDesk } from '@/hooks/cars/useCarsDesk';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -29,7 +29,7 @@ export function CarsBoard({ office }: { office: OfficeView }): ReactElement {
         { label: 'No driver yet', value: driverless, attention: driverless > 0 },
       ]}
       search={{ label: 'Person or car', value: search, onChangeText: setSearch }}
-      tools={<ActionButton compact kind="secondary" icon="add" label="Add cars" onPress={add} />}
+      tools={<ToolButton icon="add" label="Add cars" onPress={add} />}
       waiting={<WithoutACar desk={desk} />}
       inHand={held && !dragging && <HeldSeat seat={held} desk={desk} />}
       panels={<CarPanels desk={desk} />}

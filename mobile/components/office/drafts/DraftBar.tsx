@@ -1,7 +1,7 @@
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Cluster, Note, StatusChip } from '@/components/core';
+import { ActionButton, AppText, Cluster, Note, StatusChip, ToolButton } from '@/components/core';
 import { useDraftActions } from '@/hooks/api/useDraft';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -32,12 +32,7 @@ export function DraftBar({ office }: { office: OfficeView }): ReactElement | nul
         </Note>
       </View>
       {(wide || draft.length === 0) && (
-        <ActionButton
-          compact
-          kind="secondary"
-          label={draft.length > 0 ? 'Discard draft' : 'Stop drafting'}
-          onPress={discard}
-        />
+        <ToolButton label={draft.length > 0 ? 'Discard draft' : 'Stop drafting'} onPress={discard} />
       )}
       {draft.length > 0 && (
         <ActionButton

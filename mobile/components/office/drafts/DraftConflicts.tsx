@@ -3,7 +3,7 @@ import { conflictInWords } from '@crew-travel/contract/plan/operationWords';
 import { canKeepMine, conflictsByRecord } from '@crew-travel/contract/plan/settleConflicts';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { ActionButton, AppText, Card, Cluster, Notice } from '@/components/core';
+import { AppText, Card, Cluster, Notice, ToolButton } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 import { space } from '@/theme';
 
@@ -16,13 +16,7 @@ interface Props {
 
 export function DraftConflicts({ conflicts, nameOf, busy, onSettle }: Props): ReactElement {
   const button = (label: string, which: Conflict[], keep: 'mine' | 'theirs'): ReactElement => (
-    <ActionButton
-      compact
-      kind="secondary"
-      label={label}
-      disabled={busy}
-      onPress={() => onSettle(which, keep)}
-    />
+    <ToolButton label={label} disabled={busy} onPress={() => onSettle(which, keep)} />
   );
   const records = conflictsByRecord(conflicts);
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import {
-  ActionButton,
   AppText,
   Card,
   Cluster,
@@ -8,6 +7,7 @@ import {
   Drawer,
   Notice,
   SectionHeading,
+  ToolButton,
 } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { useHandout, usePrint } from '@/hooks/api/useHandouts';
@@ -45,16 +45,8 @@ export function SendPlanDrawer({ office, userId, onClose }: Props): ReactElement
           <SectionHeading small title="Text or paper" />
           <AppText tone="quiet">These have their references and room, and will not follow a change.</AppText>
           <Cluster>
-            <ActionButton
-              compact
-              kind="secondary"
-              icon="copy"
-              label="Copy as text"
-              onPress={() => copy(data.text, 'Itinerary')}
-            />
-            <ActionButton
-              compact
-              kind="secondary"
+            <ToolButton icon="copy" label="Copy as text" onPress={() => copy(data.text, 'Itinerary')} />
+            <ToolButton
               icon="print"
               label="Print"
               onPress={() => print(travelPaths.handouts.person(weekend.id, userId))}

@@ -1,7 +1,7 @@
 import type { ImportLoss } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Card, Checkbox, Icon, Note, StatusChip } from '@/components/core';
+import { AppText, Card, Checkbox, Icon, Note, StatusChip, ToolButton } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, space, usePalette } from '@/theme';
 
@@ -73,12 +73,7 @@ export function LossList({ losses, ticked, onTick }: Props): ReactElement | null
         )}
       </View>
       {losses.length > limit && (
-        <ActionButton
-          compact
-          kind="secondary"
-          label={`Show more (${losses.length - limit})`}
-          onPress={() => setLimit(8 * limit)}
-        />
+        <ToolButton label={`Show more (${losses.length - limit})`} onPress={() => setLimit(8 * limit)} />
       )}
     </Card>
   );

@@ -2,7 +2,16 @@ import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportChoices, ImportQuestion } from '@crew-travel/contract/imports/sheets';
 import { counted } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, AppText, Card, Chip, Cluster, StatusChip, TextField } from '@/components/core';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  Chip,
+  Cluster,
+  StatusChip,
+  TextField,
+  ToolButton,
+} from '@/components/core';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
 import { NewPersonDrawer } from '@/components/office/people/NewPersonDrawer';
 import { FoundFields } from './FoundFields';
@@ -86,9 +95,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
           />
         )}
         {answer !== null && others.length > 0 && (
-          <ActionButton
-            compact
-            kind="secondary"
+          <ToolButton
             label={`Same for ${others.length} more`}
             onPress={() =>
               onChoose({ answers: Object.fromEntries(others.map((other) => [other.key, answer])) })

@@ -1,7 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportChoices, ImportQuestion } from '@crew-travel/contract/imports/sheets';
 import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/core';
+import { ToolButton } from '@/components/core';
 import { QuestionCard } from './QuestionCard';
 
 const PAGE = 8;
@@ -33,12 +33,7 @@ export function QuestionList({ questions, ...card }: Props): ReactElement {
           />
         ))}
       {hidden > 0 && (
-        <ActionButton
-          kind="secondary"
-          compact
-          label={`Show more questions (${hidden})`}
-          onPress={() => setLimit(4 * limit)}
-        />
+        <ToolButton label={`Show more questions (${hidden})`} onPress={() => setLimit(4 * limit)} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { Ticket } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Chip, Cluster, FieldShell } from '@/components/core';
+import { Chip, Cluster, FieldShell, ToolButton } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 import { space } from '@/theme';
 import { TicketRow } from './TicketRow';
@@ -39,12 +39,7 @@ export function TicketFields({
           <TicketRow key={ticket.userId} {...ticket} name={nameOf(ticket.userId)} onChange={setTicket} />
         ))}
         {!expanded && tickets.length > SHOWN_AT_ONCE && (
-          <ActionButton
-            compact
-            kind="secondary"
-            label={`Show all ${tickets.length}`}
-            onPress={() => setExpanded(true)}
-          />
+          <ToolButton label={`Show all ${tickets.length}`} onPress={() => setExpanded(true)} />
         )}
         {shared && (
           <Cluster>

@@ -7,7 +7,7 @@ import { counted } from '@crew-travel/contract/text/counts';
 import { bestMatches } from '@crew-travel/contract/text/matching';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Cluster } from '@/components/core';
+import { ActionButton, AppText, Cluster, ToolButton } from '@/components/core';
 import { SearchPicker, type PickerOption } from '@/components/forms/SearchPicker';
 import { usePayment } from '@/hooks/api/useExpenses';
 import { useSheetDownload } from '@/hooks/api/useSheets';
@@ -100,7 +100,7 @@ export function ClaimTools({ status, claims, filter, nameOf }: Props): ReactElem
               <AppText variant="label">{count}</AppText>
               <AppText variant="mono">{total}</AppText>
             </View>
-            <ActionButton compact kind="secondary" label="Export" busy={sheet.busy} onPress={download} />
+            <ToolButton label="Export" busy={sheet.busy} onPress={download} />
             {status === 'approved' && userId !== '' && (
               <ActionButton compact label={`Mark ${shown.length} paid`} busy={payment.busy} onPress={pay} />
             )}

@@ -1,7 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, AppText, Card, Notice, SectionHeading, Drawer } from '@/components/core';
+import { ActionButton, AppText, Card, Drawer, Notice, SectionHeading, ToolButton } from '@/components/core';
 import { ReadGate } from '@/components/loading/ReadGate';
 import { useHoldings, useTeamActions } from '@/hooks/api/usePeople';
 import { showToast } from '@/lib/feedback/toast';
@@ -56,9 +56,7 @@ export function LeaverDrawer({ person, onClose }: { person: Person; onClose: () 
                     {line}
                   </AppText>
                 ))}
-                <ActionButton
-                  kind="secondary"
-                  compact
+                <ToolButton
                   icon="swap-horizontal"
                   label="Hand over"
                   accessibilityLabel={`Hand over ${weekendName}`}

@@ -1,7 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, Cluster } from '@/components/core';
+import { Cluster, ToolButton } from '@/components/core';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { InviteEveryoneDrawer } from './InviteEveryoneDrawer';
 import { LeaverDrawer } from './LeaverDrawer';
@@ -39,18 +39,14 @@ export function TeamDesk({ people, panel, setPanel }: Props): ReactElement {
         onOpen={(userId) => setPanel({ show: 'details', userId })}
         tools={
           <Cluster>
-            <ActionButton
-              compact
-              kind="secondary"
+            <ToolButton
               icon="download"
               label="Import"
               accessibilityLabel="Import people from a sheet"
               onPress={() => navigation.navigate('OfficeImport', { kind: 'people' })}
             />
             {notYetIn > 0 && (
-              <ActionButton
-                compact
-                kind="secondary"
+              <ToolButton
                 icon="mail"
                 label={wide ? inviteAll : 'Invite all'}
                 accessibilityLabel={inviteAll}

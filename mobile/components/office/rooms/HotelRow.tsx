@@ -2,7 +2,7 @@ import type { HotelBlock } from '@crew-travel/contract/rooms/roomingBoard';
 import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, IconButton, Note } from '@/components/core';
+import { AppText, IconButton, Note, ToolButton } from '@/components/core';
 import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { dateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
@@ -36,9 +36,7 @@ export function HotelRow({
               : 'No rooms yet'}
           </Note>
         </View>
-        <ActionButton
-          compact
-          kind="secondary"
+        <ToolButton
           icon="add"
           label={wide ? 'Add rooms' : 'Rooms'}
           accessibilityLabel={`Add rooms at ${hotel.name}`}

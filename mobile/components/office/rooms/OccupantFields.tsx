@@ -1,7 +1,7 @@
 import type { Occupancy, PlanRoom } from '@crew-travel/contract/plan/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, Divider, IconButton, Initials } from '@/components/core';
+import { AppText, Divider, IconButton, Initials, ToolButton } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
@@ -55,13 +55,7 @@ export function OccupantFields({ room, form, desk }: Props): ReactElement {
           </View>
         );
       })}
-      <ActionButton
-        compact
-        kind="secondary"
-        icon="person-add"
-        label="Add a guest"
-        onPress={() => setPicking(true)}
-      />
+      <ToolButton icon="person-add" label="Add a guest" onPress={() => setPicking(true)} />
       <Divider />
       {picking && (
         <GuestPicker

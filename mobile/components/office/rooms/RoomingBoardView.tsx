@@ -2,7 +2,7 @@ import { headCount } from '@crew-travel/contract/plan/roomNights';
 import type { SharingMarks } from '@crew-travel/contract/rooms/sharing';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Cluster, IconButton } from '@/components/core';
+import { Cluster, IconButton, ToolButton } from '@/components/core';
 import { PlacingFrame } from '@/components/office/placing/PlacingFrame';
 import { useRoomingDesk } from '@/hooks/rooms/useRoomingDesk';
 import { useRoomingLink, type RoomingLink } from '@/hooks/rooms/useRoomingLink';
@@ -53,7 +53,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
           {wide && (
             <Cluster style={styles.tools}>
               {tools.map((tool) => (
-                <ActionButton key={tool.label} compact kind="secondary" {...tool} />
+                <ToolButton key={tool.label} {...tool} />
               ))}
             </Cluster>
           )}

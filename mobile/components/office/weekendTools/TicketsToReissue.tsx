@@ -1,6 +1,6 @@
 import type { TicketToReissue } from '@crew-travel/contract/plan/planSwap';
 import type { ReactElement } from 'react';
-import { ActionButton, ListRow, RowGroup, SectionHeading } from '@/components/core';
+import { ListRow, RowGroup, SectionHeading, ToolButton } from '@/components/core';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
 
@@ -31,15 +31,7 @@ export function TicketsToReissue({ tickets, handover }: Props): ReactElement | n
       <SectionHeading
         small
         title="Tickets to reissue"
-        trailing={
-          <ActionButton
-            compact
-            kind="secondary"
-            icon="copy"
-            label="Copy list"
-            onPress={() => copy(lines.join('\n'), 'List')}
-          />
-        }
+        trailing={<ToolButton icon="copy" label="Copy list" onPress={() => copy(lines.join('\n'), 'List')} />}
       />
       <RowGroup>
         {tickets.map((ticket) => (
