@@ -36,7 +36,7 @@ export default function PeopleReviewScreen({ onDone }: { onDone: () => void }): 
     const rest = `Everyone${lines.length > 0 ? ' else' : ''} comes back as listed, and sees what their role allows.`;
     const sure = await askToConfirm({
       title: 'Open the team?',
-      message: [...lines, rest].join('\n'),
+      message: [...lines, rest].join('\n\n'),
       confirmLabel: 'Open',
       destructive: corrected.some(({ verdict }) => verdict.standing === 'erased'),
     });

@@ -16,7 +16,7 @@ import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { openSqlite, sqliteFileIn } from '../platform/sqlite';
 import { copyTables, lockTables, tablesOf } from './copyTables';
-import { keepingAccess } from './keepingAccess';
+import { keepingAccess, type Origin } from './keepingAccess';
 
 // A backup is a data folder of the default kind, whatever it was taken from: SQLite beside a folder of files.
 
@@ -40,6 +40,7 @@ export interface Restored extends Copied {
 }
 
 const BACKED_UP_AT = 'backedUpAt';
+const RESTORED_AT = 'restoredAt';
 const LONGEST_MOVE_MS = DAY_MS;
 const FILES_AT_ONCE = 8;
 const DEADLOCK = '40P01';
@@ -51,6 +52,20 @@ const idsOf = async (db: Db, table: 'files' | 'teams'): Promise<string[]> =>
   (await db.selectFrom(table).select('id').execute()).map(({ id }) => id);
 
 export const countTeams = async (db: Db): Promise<number> => (await idsOf(db, 'teams')).length;
+
+async function readNote(db: Db, name: string): Promise<string | null> {
+  return (
+    (await db.selectFrom('meta').select('value').where('name', '=', name).executeTakeFirst())?.value ?? null
+  );
+}
+
+async function writeNote(db: Db, name: string, value: string): Promise<void> {
+  await db
+    .insertInto('meta')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
 
 async function withDataFolder<Result>(dataDir: string, work: (db: Db) => Promise<Result>): Promise<Result> {
   const { db, close } = openSqlite(dataDir);
@@ -87,11 +102,7 @@ export async function backUp({ db, config, clock }: Services, folder: string): P
       await inOneReading(db, (source) =>
         inTransaction(backup, (target) => copyTables(tables, source, target)),
       );
-      await backup
-        .insertInto('meta')
-        .values({ name: BACKED_UP_AT, value: clock.instant() })
-        .orReplace()
-        .execute();
+      await writeNote(backup, BACKED_UP_AT, clock.instant());
       return copyFiles(backup, openFileStore(config), filesIn(unfinished));
     });
     await rename(unfinished, folder);
@@ -176,6 +187,14 @@ async function requireCoordinators(backup: Db, emails: string[]): Promise<Map<st
   return named;
 }
 
+/** A server's epoch changes only with a restore, so a backup made since then under another is another server's. */
+async function originOf(backup: Db, db: Db): Promise<Origin> {
+  const backedUpAt = await readNote(backup, BACKED_UP_AT);
+  const isLater = (backedUpAt ?? '') > ((await readNote(db, RESTORED_AT)) ?? '');
+  const isAnothers = (await readNote(backup, 'epoch')) !== (await readNote(db, 'epoch'));
+  return { backedUpAt, isAheadOfServer: isLater && isAnothers };
+}
+
 async function requireFreshMove({ db, clock }: Services, backedUpAt: string | null): Promise<void> {
   if ((await countTeams(db)) > 0)
     throw new Refusal(409, 'notEmpty', 'This server has a team. Move onto an empty one.');
@@ -198,14 +217,14 @@ export async function restore(
   // Each subject takes its part in a deactivation or an erasure through the listeners that this adds.
   await buildApp(services);
   return withCopyOf(folder, async (backup) => {
-    const made = backup.selectFrom('meta').select('value').where('name', '=', BACKED_UP_AT);
-    const backedUpAt = (await made.executeTakeFirst())?.value ?? null;
+    const origin = await originOf(backup, db);
     const named = await requireCoordinators(backup, coordinators);
-    if (moving) await requireFreshMove(services, backedUpAt);
+    if (moving) await requireFreshMove(services, origin.backedUpAt);
     const copied = await copyFiles(backup, filesIn(folder), store);
-    const replaced = await replaceRows(backup, db, (target, copy) =>
-      moving ? copy() : keepingAccess(services, target, copy, backedUpAt),
-    );
+    const replaced = await replaceRows(backup, db, async (target, copy) => {
+      await (moving ? copy() : keepingAccess(services, target, copy, origin));
+      await writeNote(target, RESTORED_AT, services.clock.instant());
+    });
     const kept = new Set(await idsOf(db, 'files'));
     for (const id of [...replaced, ...(await idsOf(backup, 'files'))])
       if (!kept.has(id)) await store.remove(id);

@@ -8,6 +8,12 @@ import type { Tables } from '../platform/tables';
 
 type User = Tables['users'];
 
+export interface Origin {
+  backedUpAt: string | null;
+  /** The server is a spare with an older copy, whose word on access is worth nothing. */
+  isAheadOfServer: boolean;
+}
+
 /** What lets someone in or reaches them, each after the table that it refers to. */
 const GRANTS = ['sessions', 'devices', 'links', 'calendarFeeds', 'personalLinks'] as const;
 const CARRIED = [...GRANTS, 'representations', 'endedLinks', 'endedPasswords', 'peopleReviews'] as const;
@@ -92,14 +98,15 @@ export async function keepingAccess(
   services: Services,
   trx: Trx,
   copyBackup: () => Promise<void>,
-  backedUpAt: string | null,
+  { backedUpAt, isAheadOfServer }: Origin,
 ): Promise<void> {
   const idsIn = async (table: 'teams' | 'weekends'): Promise<Set<unknown>> =>
     new Set((await trx.selectFrom(table).select('id').execute()).map(({ id }) => id));
-  const liveTeams = await idsIn('teams');
-  const liveUsers = await trx.selectFrom('users').selectAll().execute();
+  const liveTeams = isAheadOfServer ? new Set() : await idsIn('teams');
+  const liveUsers = isAheadOfServer ? [] : await trx.selectFrom('users').selectAll().execute();
   const liveRows = new Map<Carried, Record<string, unknown>[]>();
-  for (const table of CARRIED) liveRows.set(table, await trx.selectFrom(table).selectAll().execute());
+  for (const table of isAheadOfServer ? [] : CARRIED)
+    liveRows.set(table, await trx.selectFrom(table).selectAll().execute());
 
   await copyBackup();
 

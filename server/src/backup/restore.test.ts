@@ -230,6 +230,19 @@ test('each team has its own review, and the operator can name someone else for i
   expect(await second.post('/people/review', { corrections: [] })).toMatchObject([{ userId: office.id }]);
 }, 120_000);
 
+test('a spare server that holds an older copy counts as empty', async () => {
+  const { server, office, ilka, folder } = await travellingTeam();
+  await backUp(server.services, folder);
+  const spare = await newServer();
+  await restoreOnto(spare, folder, { moving: true });
+  server.passTime(DAY_MS);
+  await office.post(`/people/${ilka.id}/deactivate`);
+  await backUp(server.services, `${folder}-later`);
+  await restoreOnto(spare, `${folder}-later`);
+  expect([await statusOf(at(spare, ilka)), await signIn(spare, ilka)]).toEqual([401, 401]);
+  expect(await closedTeams(spare.services.db)).toHaveLength(1);
+}, 120_000);
+
 test('a planned move keeps everyone signed in, but takes only a fresh backup and an empty server', async () => {
   const { server, ilka, folder, feed, link } = await travellingTeam();
   await backUp(server.services, folder);

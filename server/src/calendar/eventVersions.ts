@@ -35,7 +35,13 @@ export async function withVersions(
     return { ...content, sequence: version.sequence, stamp, lastModified: stamp };
   });
   const text = JSON.stringify(versions);
+  // The feed must still be served when the disk is full.
   if (text !== feed?.versions)
-    await db.updateTable('calendarFeeds').set({ versions: text }).where('userId', '=', userId).execute();
+    await db
+      .updateTable('calendarFeeds')
+      .set({ versions: text })
+      .where('userId', '=', userId)
+      .execute()
+      .catch(() => undefined);
   return versioned;
 }
