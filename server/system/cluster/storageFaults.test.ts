@@ -1,4 +1,6 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { appendFileSync, rmSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../../scripts/services/postgres';
 import { waitFor } from '../../../scripts/services/processes';
@@ -42,19 +44,23 @@ test('PostgreSQL restarts under load: 503 meanwhile, nothing lost, and chat cros
   await writes.expectAllKept(second);
 });
 
-test('a full disk gives 507, plans stay readable, and writing goes on once there is room', async () => {
+test('a full disk gives 507, plans stay readable through restarts, and writing goes on once there is room', async () => {
   const env = await scratchSettings();
-  // A small disk that only this process has, and that goes with it.
-  const mountAndRun = 'mount -t tmpfs -o size=16m tmpfs "$DATA_DIR" && exec "$@"';
-  const server = await serveForTest(env, [
-    'unshare',
-    '-Urm',
-    'sh',
-    '-c',
-    mountAndRun,
-    'sh',
+  // A small disk that only this test's processes have, and that goes with them.
+  const mount = 'mount -t tmpfs -o size=16m tmpfs "$0" && echo mounted && exec cat';
+  const holder = spawn('unshare', ['-Urm', 'sh', '-c', mount, env.DATA_DIR]);
+  onTestFinished(() => void holder.kill());
+  await once(holder.stdout, 'data');
+  const onTheDisk = [
+    'nsenter',
+    '-U',
+    '-m',
+    '--preserve-credentials',
+    '-t',
+    String(holder.pid),
     ...BUILT_COMMAND,
-  ]);
+  ];
+  let server = await serveForTest(env, onTheDisk);
   const token = await waitFor('the set-up link', () => /\/setup\/(\S+)/.exec(server.output())?.[1]);
   const team = {
     teamName: 'Sample Racing',
@@ -67,15 +73,52 @@ test('a full disk gives 507, plans stay readable, and writing goes on once there
     token,
     password: TEST_PASSWORD,
   });
-  const writes = await MixedWrites.begin(new Member(server.url, signedIn));
+  const office = new Member(server.url, signedIn);
+  const writes = await MixedWrites.begin(office);
+  const base = `/weekends/${writes.weekendId}`;
+  const links = [
+    await writes.crew.post('/me/calendar'),
+    await office.post(`${base}/people/${writes.crew.id}/link`),
+  ];
   await writes.run(server, 5);
 
-  const ballast = `/proc/${server.pid}/root${env.DATA_DIR}/ballast`;
-  expect(() => writeFileSync(ballast, Buffer.alloc(16 * 1024 * 1024))).toThrow('ENOSPC');
+  const ballast = `/proc/${holder.pid}/root${env.DATA_DIR}/ballast`;
+  const fillUp = () =>
+    expect(() => appendFileSync(ballast, Buffer.alloc(16 * 1024 * 1024))).toThrow('ENOSPC');
+  fillUp();
   await writes.run(server);
 
   expect(writes.refusals).toEqual(Array(3).fill({ status: 507, code: 'storageFull' }));
   expect((await writes.crew.get(`/weekends/${writes.weekendId}/itinerary`)).length).toBeGreaterThan(15);
-  rmSync(ballast);
+
+  const shared = [
+    '/me',
+    '/weekends',
+    ...['trip', 'room', 'documents', 'chat'].map((part) => `${base}/${part}`),
+  ];
+  const reads = [
+    [writes.crew, [...shared, ...links.map(({ url }) => new URL(url).pathname)]],
+    [
+      office,
+      [
+        ...shared,
+        '/office/attention',
+        ...['plan', 'findings', 'print/schedule'].map((part) => `${base}/${part}`),
+      ],
+    ],
+  ];
+  for (const signal of ['SIGTERM', 'SIGTERM', 'SIGKILL']) {
+    await server.stop(signal);
+    fillUp();
+    server = await serveForTest(env, onTheDisk);
+    fillUp();
+    expect((await new ApiClient(server.url).send('GET', '/health')).body.code).toBe('storageFull');
+    await waitFor('the log to name the cause', () => server.output().includes('DATA_DIR is full'));
+    for (const [reader, paths] of reads)
+      for (const path of paths)
+        expect.soft((await at(server, reader).send('GET', path)).status, path).toBe(200);
+    // The next stop is then a clean one, which leaves none of SQLite's own files behind.
+    rmSync(ballast);
+  }
   await writes.expectAllKept(server);
 });
