@@ -1,8 +1,7 @@
 import type { Trx } from '../platform/database';
+import { readMemory, writeMemory } from './importer/memory';
 import { printOf, type Prints } from './importer/merge';
 import { idsIn, TICKET_FIELDS } from './items/itemValues';
-
-type Remembered = [key: string, prints: Prints | null][];
 
 /** A key names whom it is about, and a value may list people. */
 function printsWithout(userId: string, theirs: Set<string>, prints: Prints): Prints {
@@ -33,8 +32,8 @@ export async function forgetInImports(
   const theirs = new Set(references.map(printOf));
   const imports = trx.selectFrom('sheetImports').select(['id', 'memory']).where('weekendId', '=', weekendId);
   for (const { id, memory: stored } of await imports.execute()) {
-    const memory = JSON.stringify(
-      (JSON.parse(stored) as Remembered)
+    const memory = writeMemory(
+      readMemory(stored)
         .filter(([key]) => !key.includes(userId))
         .map(([key, prints]) => [key, prints && printsWithout(userId, theirs, prints)]),
     );

@@ -25,7 +25,16 @@ test('what sixty people are told of the same items takes less room than the plan
   );
 
   const told = (await charactersIn('revisions', id)) + (await charactersIn('sharedEntries', id));
-  expect(told).toBeLessThan(await charactersIn('planRecords', id));
+  const plan = await charactersIn('planRecords', id);
+  expect(told).toBeLessThan(plan);
+  expect(await charactersIn('sheetImports', id)).toBeLessThan(plan / 3);
+
+  // The import still knows whom its last row listed, so it does not put back someone taken off in the app.
+  const duty = (await office.get(`/weekends/${id}/itinerary`)).find(({ title }) => title === 'Duty 99');
+  await office.patch(`/weekends/${id}/itinerary/${duty.id}`, { assigneeIds: duty.assigneeIds.slice(1) });
+  expect((await sendSheet(office, `/weekends/${id}/import/itinerary?apply=true`, sheet)).status).toBe(200);
+  const items = await office.get(`/weekends/${id}/itinerary`);
+  expect(items.find((item) => item.id === duty.id).assigneeIds).toHaveLength(59);
 });
 
 test('two people on one flight are each told their own seat and reference, before and after', async () => {

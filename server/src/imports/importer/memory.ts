@@ -29,6 +29,30 @@ export type Memory = Map<string, Prints>;
 /** What one import adds to it; null forgets a record. */
 export type Learnt = Map<string, Prints | null>;
 
+type Remembered = [key: string, prints: Prints | null][];
+
+const ID_LENGTH = 36;
+const isList = (value: unknown): value is string => typeof value === 'string' && value.length > ID_LENGTH;
+
+/** Row after row lists the same people, so a list is written once, and from then on by its number. */
+export function writeMemory(remembered: Remembered): JsonText {
+  const numbers = new Map<string, number>();
+  return JSON.stringify(remembered, (_key, value: unknown) => {
+    if (!isList(value)) return value;
+    if (numbers.has(value)) return numbers.get(value);
+    numbers.set(value, numbers.size);
+    return value;
+  });
+}
+
+export function readMemory(stored: JsonText): Remembered {
+  const lists: string[] = [];
+  return JSON.parse(stored, (_key, value: unknown) => {
+    if (isList(value)) lists.push(value);
+    return typeof value === 'number' ? lists[value] : value;
+  }) as Remembered;
+}
+
 /** What the imports that stand have said, followed by those in the given draft steps. */
 export async function recall(db: Db, weekendId: string, stepIds: string[]): Promise<Memory> {
   const imports = await db
@@ -42,7 +66,7 @@ export async function recall(db: Db, weekendId: string, stepIds: string[]): Prom
     ...imports.filter(({ state }) => state === 'live'),
     ...imports.filter(({ state, carrierId }) => state === 'drafted' && stepIds.includes(carrierId)),
   ]) {
-    for (const [key, prints] of JSON.parse(standing.memory) as [string, Prints | null][]) {
+    for (const [key, prints] of readMemory(standing.memory)) {
       if (prints) memory.set(key, prints);
       else memory.delete(key);
     }
@@ -70,7 +94,7 @@ export async function wasImported(db: Db, weekendId: string, id: string): Promis
 }
 
 export function newsIn(learnt: Learnt, known: Memory): JsonText {
-  return JSON.stringify([...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints)));
+  return writeMemory([...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints)));
 }
 
 export async function remember(trx: Trx, facts: Omit<Tables['sheetImports'], 'number'>): Promise<void> {

@@ -5,6 +5,7 @@ import { pairsIn } from '@crew-travel/contract/rooms/sharingRules';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import importRooms from './importRooms.task';
+import { readMemory } from '../importer/memory';
 import { roomingSheet } from './roomingLists';
 
 const NAMES = ['Ada Holt', 'Ben Ito', 'Cai Jones', 'Dag Kern', 'Eva Lund', 'Fay Moss', 'Gus Nagy', 'Hal Orr'];
@@ -69,7 +70,7 @@ function desk(rooms, hotels = [INN, LODGE]) {
             wanted.find((want) => choices.some(({ value }) => value === want)) ?? choices[0].value;
         }
         if (open.length > 0) continue;
-        for (const [key, prints] of JSON.parse(news)) at.memory.set(key, prints);
+        for (const [key, prints] of readMemory(news)) at.memory.set(key, prints);
         for (const [key, value] of newHabits) at.habits.set(key, value);
         edit(applyOperations(at.plan, operations).plan);
         return { ...preview, operations };
