@@ -11,6 +11,7 @@ import { usePapers } from '@/hooks/api/usePapers';
 import { useActing } from '@/hooks/session/useActing';
 import { usePersonDrawer } from '@/hooks/session/usePersonDrawer';
 import { travelPaths } from '@/lib/api/travelPaths';
+import { rejectedFor } from '@/lib/paperwork/outstanding';
 
 export default function PapersScreen(): ReactElement {
   const { person, readOnly } = useActing();
@@ -21,10 +22,7 @@ export default function PapersScreen(): ReactElement {
   const entry = unsent.find(({ id }) => id === openId);
   const paper = papers.find(({ clientId }) => clientId === openId);
   // A paper is looked at by its client id, and corrected by its own or through the request that it reopened.
-  const rejected = papers.find(
-    ({ id, type, rejectReason }) =>
-      rejectReason && (id === openId || (type === request?.type && rejectReason === request.rejectReason)),
-  );
+  const rejected = request ? rejectedFor(request, papers) : papers.find(({ id }) => id === openId);
   const drawer = { label: person.displayName, onClose: () => setOpenId(undefined) };
 
   return (

@@ -29,7 +29,9 @@ export function readMoney({ amount, currency }: Money, stored?: Money): Money {
   return { amount: amountText(hundredths), currency };
 }
 
-/** "18.40 EUR", "1200 JPY" */
-export function moneyText({ amount, currency }: Money): string {
-  return `${CURRENCIES.get(currency)?.isWhole ? amount.replace(/\.00$/, '') : amount} ${currency}`;
+/** The amount as people write it in its currency: "18.40", but "1200" of yen. */
+export function figureOf({ amount, currency }: Money): string {
+  return CURRENCIES.get(currency)?.isWhole ? amount.replace(/\.00$/, '') : amount;
 }
+
+export const moneyText = (money: Money): string => `${figureOf(money)} ${money.currency}`;

@@ -46,6 +46,8 @@ export const expenseSchema = z.object({
   status: statusSchema,
   reviewerId: idSchema.nullable(),
   rejectReason: z.string().nullable(),
+  /** The rejected claim that this one was made from. */
+  correctsId: idSchema.nullable(),
   /** Rises with each edit and review. */
   version: z.number(),
   updatedAt: instantSchema,
@@ -59,6 +61,7 @@ export const expenseFieldsSchema = z.object({
   category: expenseCategorySchema,
   spentOn: plainDateSchema,
   note: freeText(1000).optional(),
+  correctsId: idSchema.nullish(),
 });
 export type ExpenseFields = z.infer<typeof expenseFieldsSchema>;
 

@@ -1,7 +1,7 @@
 import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Cluster, Drawer } from '@/components/core';
+import { ActionButton, Cluster, Drawer, Notice } from '@/components/core';
 import { RefusalNotice } from '@/components/forms/RefusalNotice';
 import { useClaims } from '@/hooks/api/useExpenses';
 import { useActing } from '@/hooks/session/useActing';
@@ -26,6 +26,10 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
   const refused = refusedIn(line);
   const canChange = !readOnly && !isReviewed(line) && !isBeingDeleted(line);
   const rejected = !readOnly && line.stored?.status === 'rejected' ? line.stored : undefined;
+  const corrections = claims.lines.filter(
+    ({ fields }) => line.stored && fields.correctsId === line.stored.id,
+  );
+  const sentAgainAs = corrections.map(({ fields }) => moneyText(fields)).join(' and ');
   const remove = () =>
     confirmThen(
       { title: 'Delete this claim?', message: 'Its receipt goes too.', confirmLabel: 'Delete claim' },
@@ -41,7 +45,11 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
       onClose={onClose}
       footer={
         rejected ? (
-          <ActionButton label="Correct and send again" onPress={() => setCorrecting(true)} />
+          <ActionButton
+            kind={sentAgainAs ? 'secondary' : 'primary'}
+            label={sentAgainAs ? 'Send another from it' : 'Correct and send again'}
+            onPress={() => setCorrecting(true)}
+          />
         ) : (
           canChange && (
             <Cluster>
@@ -53,6 +61,7 @@ export function ClaimDrawer({ line, onClose }: { line: ClaimLine; onClose: () =>
       }
     >
       {refused && <RefusalNotice entry={refused} />}
+      {sentAgainAs !== '' && <Notice message={`Already corrected, and sent again as ${sentAgainAs}.`} />}
       <ClaimFacts
         claim={line.fields}
         standing={standingOf(line)}

@@ -1,4 +1,4 @@
-import { isCurrency, moneyText, readMoney } from '@crew-travel/contract/paperwork/currencies';
+import { figureOf, isCurrency, moneyText, readMoney } from '@crew-travel/contract/paperwork/currencies';
 import { checkSpentOn } from '@crew-travel/contract/paperwork/expenseRules';
 import {
   expenseFieldsSchema,
@@ -28,6 +28,7 @@ import { CurrencyField } from './CurrencyField';
 
 const NEAREST_WEEKENDS = 4;
 const NO_WEEKEND = 'A claim belongs to a weekend, and there is none to choose yet.';
+const WEEKEND_GONE = 'Its weekend has been deleted. Choose another.';
 
 interface Props {
   /** The claim to edit. */
@@ -55,7 +56,7 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
   const start = earlier ?? previous;
   const form = useCheckedForm({
     weekendId: start?.weekendId ?? '',
-    amount: earlier?.amount ?? '',
+    amount: earlier ? figureOf(earlier) : '',
     currency: start?.currency ?? '',
     category: earlier?.category ?? 'meals',
     spentOn: start?.spentOn ?? today,
@@ -71,15 +72,16 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
   const offered = weekends.filter(
     ({ id }, place) => allWeekends || place < NEAREST_WEEKENDS || id === weekendId,
   );
-  const likely = [
-    lastCurrency(claims.lines, weekendId),
-    weekends.find(({ id }) => id === weekendId)?.currency,
-    team.homeCurrency,
-  ];
+  const weekend = weekends.find(({ id }) => id === weekendId);
+  const weekendProblem = weekends.length > 0 ? WEEKEND_GONE : NO_WEEKEND;
+  // A weekend that holds a claim cannot be deleted, whatever this phone's list says.
+  const hasWeekend = weekend !== undefined || weekendId === (line?.stored ?? rejected)?.weekendId;
+  const likely = [weekend?.currency, lastCurrency(claims.lines, weekendId), team.homeCurrency];
   const currency = form.values.currency || (likely.find((code) => code && isCurrency(code)) ?? '');
 
   function read(values: typeof form.values): ExpenseFields {
-    const fields = expenseFieldsSchema.parse({ ...values, weekendId, currency });
+    const correctsId = rejected?.id ?? line?.fields.correctsId;
+    const fields = expenseFieldsSchema.parse({ ...values, weekendId, currency, correctsId });
     checkSpentOn(fields.spentOn, now);
     return { ...fields, ...readMoney(fields, line?.stored) };
   }
@@ -92,7 +94,7 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
       },
       {
         file: photo.value || line || keptReceipt ? undefined : 'Add a photo of the receipt.',
-        weekendId: weekendId ? undefined : NO_WEEKEND,
+        weekendId: hasWeekend ? undefined : weekendProblem,
       },
     );
 
@@ -116,7 +118,6 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
         )
       }
     >
-      {listed && !weekendId && <Notice tone="amber" message={NO_WEEKEND} />}
       {previous && <Notice tone="green" message={`Your claim for ${moneyText(previous)} is saved.`} />}
       {rejected?.rejectReason && (
         <Notice tone="red" title="The last one was rejected" message={rejected.rejectReason} />
@@ -131,6 +132,7 @@ export function ClaimForm({ line, rejected, previous, onAnother, onClose }: Prop
         options={offered.map(({ id, name }) => ({ value: id, label: name }))}
         {...form.choice('weekendId')}
         value={weekendId}
+        {...(listed && !hasWeekend && { error: weekendProblem })}
       />
       {offered.length < weekends.length && (
         <ActionButton compact kind="quiet" label="Show all weekends" onPress={() => setAllWeekends(true)} />

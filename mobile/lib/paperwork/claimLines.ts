@@ -78,7 +78,7 @@ export function standingOf(line: ClaimLine): Standing {
   return isBeingDeleted(line) ? 'deleting' : 'pending';
 }
 
-/** Abroad, one receipt after another is in the same currency, and a yen amount must not slip through as euros. */
+/** Where the venue's country is not known, a yen amount must still not slip through as euros. */
 export function lastCurrency(lines: readonly ClaimLine[], weekendId: string): string | undefined {
   return lines.find(({ fields }) => fields.weekendId === weekendId)?.fields.currency;
 }

@@ -1,9 +1,8 @@
-import { wordsOfClaim } from '@crew-travel/contract/paperwork/claimSearch';
+import { searchClaims } from '@crew-travel/contract/paperwork/claimSearch';
 import type { Expense, ExpenseQuery } from '@crew-travel/contract/paperwork/expenses';
-import { matchesSearch } from '@crew-travel/contract/text/matching';
 import type { Viewer } from '../access/viewer';
 import type { OutgoingSheet } from '../imports/files/writeSheet';
-import { namerOfTeam } from '../people/peopleList';
+import { namerOfTeam, namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import { listExpenses } from './expenseRows';
 
@@ -11,7 +10,7 @@ import { listExpenses } from './expenseRows';
 export async function claimSheet(
   db: Db,
   viewer: Viewer,
-  { search, ...query }: ExpenseQuery & { search?: string },
+  { search = '', ...query }: ExpenseQuery & { search?: string },
 ): Promise<OutgoingSheet> {
   const nameOf = await namerOfTeam(db, viewer.teamId);
   const columns: Record<string, (claim: Expense) => string> = {
@@ -28,13 +27,14 @@ export async function claimSheet(
     Claim: ({ id }) => id,
   };
   const headings = Object.keys(columns);
-  const rows = (await listExpenses(db, viewer, query))
-    .filter((claim) => !search || matchesSearch(wordsOfClaim(claim, nameOf(claim.userId)).join(' '), search))
-    .map((claim) => Object.values(columns).map((cellOf) => cellOf(claim)));
+  const claims = await listExpenses(db, viewer, query);
+  const { found } = searchClaims(claims, search, await namesOfTeam(db, viewer.teamId));
+  const rows = found.map((claim) => Object.values(columns).map((cellOf) => cellOf(claim)));
   return {
     name: 'Expenses',
     tab: 'Expenses',
     rows: [headings, ...rows],
     amountColumn: headings.indexOf('Amount'),
+    dateColumn: headings.indexOf('Spent on'),
   };
 }

@@ -36,6 +36,12 @@ async function requireOwnUnreviewed(trx: Trx, viewer: Viewer, id: string): Promi
   return expense;
 }
 
+async function requireOwnRejected(trx: Trx, viewer: Viewer, id: string): Promise<void> {
+  const { userId, status } = await requireExpense(trx, id);
+  if (userId !== viewer.personId) throw forbidden('Only its owner can correct a claim.');
+  if (status !== 'rejected') throw new FieldError('correctsId', 'Only a rejected claim can be corrected.');
+}
+
 function attachReceipt(trx: Trx, viewer: Viewer, recordId: string, fileUrl: string): Promise<string> {
   return attachFile(trx, viewer, { recordId, userId: viewer.personId, fileUrl, field: 'receiptUrl' });
 }
@@ -66,6 +72,7 @@ export async function addExpense(
   checkSpentOn(fields.spentOn, services.clock.nowMs());
   await requireActiveTeammates(trx, teamId, [userId], 'userId');
   await requireTravelled(trx, viewer, fields.weekendId);
+  if (fields.correctsId) await requireOwnRejected(trx, viewer, fields.correctsId);
   const id = randomUUID();
   const now = services.clock.instant();
   await trx
@@ -98,6 +105,7 @@ export async function editExpense(
   const expense = await requireOwnUnreviewed(trx, viewer, id);
   if (fields.spentOn) checkSpentOn(fields.spentOn, services.clock.nowMs());
   if (fields.weekendId) await requireTravelled(trx, viewer, fields.weekendId);
+  if (fields.correctsId) await requireOwnRejected(trx, viewer, fields.correctsId);
   const typed = { amount: amount ?? expense.amount, currency: fields.currency ?? expense.currency };
   const money = (amount ?? fields.currency) ? readMoney(typed, expense) : expense;
   const change = { ...fields, hundredths: hundredthsOf(money.amount) };

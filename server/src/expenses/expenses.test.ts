@@ -194,3 +194,16 @@ test('one person’s claims are paid together or not at all, with one push, and 
     expect.stringContaining("Ilka Varga,2024-07-02,British round,meals,18.40,EUR,'=Dinner,paid"),
   ]);
 });
+
+test("a correction names its owner's rejected claim, and no other", async () => {
+  const [{ ilka, weekendId }, other] = [await traveller(), await traveller()];
+  const first = await newClaim(ilka, weekendId);
+  const correction = { correctsId: first.id };
+  await expect(newClaim(ilka, weekendId, correction)).rejects.toThrow('Only a rejected claim');
+  await review(first, { status: 'rejected', rejectReason: 'Leave out the wine' });
+  await expect(newClaim(other.ilka, other.weekendId, correction)).rejects.toThrow('403');
+  expect([first.correctsId, (await newClaim(ilka, weekendId, correction)).correctsId]).toEqual([
+    null,
+    first.id,
+  ]);
+});

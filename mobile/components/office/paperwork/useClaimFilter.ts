@@ -1,9 +1,9 @@
-import { wordsOfClaim } from '@crew-travel/contract/paperwork/claimSearch';
+import { searchClaims } from '@crew-travel/contract/paperwork/claimSearch';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
-import { foldText } from '@crew-travel/contract/text/matching';
 import { useState } from 'react';
 import { useTeamNames } from '@/hooks/api/usePeople';
-import { useSearch, type Search } from '@/hooks/ui/useSearch';
+import type { Search } from '@/hooks/ui/useSearch';
+import { useSettled } from '@/hooks/ui/useSettled';
 
 export interface ClaimFilter {
   search: Search<Expense>;
@@ -16,24 +16,23 @@ export interface ClaimFilter {
 }
 
 export function useClaimFilter(claims: readonly Expense[]): ClaimFilter {
-  const { people, nameOf } = useTeamNames();
-  const search = useSearch(claims, (claim) => wordsOfClaim(claim, nameOf(claim.userId)));
+  const names = new Map(useTeamNames().people.map(({ id, displayName }) => [id, displayName]));
+  const [text, setText] = useState('');
   const [chosenId, setChosenId] = useState('');
   const [weekendId, setWeekendId] = useState('');
-  // A whole name means that person: not a longer name that holds it, nor a note that mentions them.
-  const typed = foldText(search.text.trim());
-  const named = typed ? people.filter(({ displayName }) => foldText(displayName) === typed) : [];
-  const userId = chosenId || (named.length === 1 && named[0]?.id) || '';
+  const { namedIds, found } = searchClaims(claims, useSettled(text), names);
+  // The next name typed takes the place of the person chosen before.
+  const userId = (namedIds.length === 1 && namedIds[0]) || chosenId;
   return {
-    search,
+    search: { text, setText, found },
     userId,
     weekendId,
     setWeekendId,
     setUserId(id) {
       setChosenId(id);
-      search.setText('');
+      setText('');
     },
-    shown: search.found.filter(
+    shown: found.filter(
       (claim) => (!userId || claim.userId === userId) && (!weekendId || claim.weekendId === weekendId),
     ),
   };
