@@ -333,10 +333,16 @@ test('questions about an item and a room, one with a photo, wait offline and the
   await expect(desk.getByText(/asks about Mill House, room 214, .*Photo: The ceiling leaks/)).toBeVisible();
   await desk.getByText(/Ilka Varga asks about Early bus, .*06:40/).click();
   await expect(bubble(desk, 'ceiling').getByAltText('Photo')).toBeVisible();
-  await button(desk, 'Answer').first().click();
+  await expect(desk.getByText('Private reply to Ilka Varga')).toBeVisible();
   await screenshot(desk, 'chat-answering');
   await write(desk, 'Yes, the 08:00');
   await expect(button(desk, 'Mark done')).toHaveCount(1);
+  expect((await party.thread(zoe)).map(({ kind }) => kind)).toEqual(['hidden', 'hidden', 'hidden']);
+  await button(desk, 'Cancel the reply').click();
+  await expect(desk.getByText(/^Everyone reads this/)).toBeVisible();
+  await screenshot(desk, 'chat-question-waits');
+  await button(desk, 'Answer').click();
+  await expect(desk.getByText('Private reply to Ilka Varga')).toBeVisible();
   await button(desk, 'Mark done').click();
   await expect(page.getByText('Answered', { exact: true })).toBeVisible();
   await expect(page.getByText('Marked done')).toBeVisible();

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     marginVertical: -space.xs,
   },
-  note: { flex: 1, minWidth: 160 },
+  note: { flex: 1, minWidth: 120 },
 });

@@ -1,12 +1,15 @@
-import type { Announcement, Message } from '@crew-travel/contract/chat/chat';
+import type { Announcement, Message, ThreadEntry } from '@crew-travel/contract/chat/chat';
+import { isShown } from '@crew-travel/contract/chat/chatRules';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
+import { Note } from '@/components/core';
 import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useChatLink } from '@/hooks/chat/useChatLink';
 import { useUnsentText } from '@/hooks/chat/useUnsentText';
 import type { UploadFile } from '@/lib/api/multipart';
 import { aboutText, replyTargetOf } from '@/lib/chat/messageWords';
 import type { Thread } from '@/lib/chat/thread';
+import { PINNED_TEXT_SCALE } from '@/theme';
 import { AnnounceDrawer } from './AnnounceDrawer';
 import { PhotoDrawer } from './PhotoDrawer';
 import { useThreadSetting } from './threadContext';
@@ -27,6 +30,9 @@ interface Props {
   onSent: () => void;
 }
 
+const waitsForOffice = (entry: ThreadEntry): boolean =>
+  isShown(entry) && !entry.deleted && entry.question === 'open';
+
 /** All the ways to write. It holds the unsent text, so that typing draws nothing else. */
 export function MessageWriter({ ref, weekendId, thread, focused, onSent }: Props): ReactElement {
   const { outbox, isOffice } = useThreadSetting();
@@ -37,6 +43,19 @@ export function MessageWriter({ ref, weekendId, thread, focused, onSent }: Props
   const closeDrawer = (): void => setDrawer(undefined);
   const focusSoon = (): void => void setTimeout(() => field.current?.focus(), DRAWER_GONE_MS);
   if (drawer && !focused) closeDrawer();
+
+  // Whoever follows a link to a private message, as from Needs you, must not answer it to the whole party.
+  const [linkedSeq, setLinkedSeq] = useState<number>();
+  useChatLink(
+    'message',
+    (seq) => Number(seq) <= (thread?.cursor ?? 0),
+    (seq) => setLinkedSeq(Number(seq)),
+  );
+  const linked = restored && linkedSeq && thread?.entries.find(({ seq }) => seq === linkedSeq);
+  if (linked) {
+    setLinkedSeq(undefined);
+    if (isShown(linked) && linked.toOffice) setUnsent({ ...unsent, replyTo: replyTargetOf(linked) });
+  }
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -73,6 +92,11 @@ export function MessageWriter({ ref, weekendId, thread, focused, onSent }: Props
 
   return (
     <>
+      {isOffice && !unsent.replyTo && thread?.entries.some(waitsForOffice) && (
+        <Note maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          Everyone reads this. For a private reply, choose Answer.
+        </Note>
+      )}
       <WritingBar
         weekendId={weekendId}
         unsent={unsent}

@@ -121,6 +121,13 @@ describe('asking the office', () => {
     await ilka.delete(`${base}/messages/${(await say(ilka, 'Never mind', { toOffice })).seq}`);
     expect(await needsYou()).toEqual([]);
   });
+
+  test('Needs you says so when an answer can no longer reach the sender', async () => {
+    const { ilka, zoe, bus, say } = party;
+    await say(ilka, 'I cannot come', { toOffice });
+    await putOn(bus, zoe);
+    expect(await needsYou()).toEqual([expect.stringMatching(/I cannot come.*cannot read its chat/)]);
+  });
 });
 
 describe('photos', () => {
@@ -148,6 +155,7 @@ describe('photos', () => {
     ]);
     expect((await say(zoe, 'Thanks', { replyToSeq: open.seq })).replyTo.excerpt).toBe('Photo');
     const closed = await sendPhoto(mara.actingAs(ilka.id), { toOffice });
+    expect(await needsYou()).toEqual(['Mara Lind for Ilka Varga sent a photo.']);
     expect(await statuses(closed, ilka, office, zoe, office.actingAs(zoe.id))).toEqual([200, 200, 403, 403]);
 
     await putOn(call);
