@@ -70,11 +70,17 @@ export function Conversation({ weekendId, zone }: { weekendId: string; zone: str
     [zone, outbox, isOffice, readOnly, markedSeq, jumpTo, pins, person.id, ownGroups],
   );
 
-  const rows = threadRows(thread, waiting, { accountId: chat.scope.accountId, zone, firstNewSeq });
-  const actions = thread && (
+  // Reading and catching up change the thread far more often than these parts of it.
+  const { entries, muted } = thread ?? {};
+  const { accountId } = chat.scope;
+  const rows = useMemo(
+    () => threadRows(entries && { entries }, waiting, { accountId, zone, firstNewSeq }),
+    [entries, waiting, accountId, zone, firstNewSeq],
+  );
+  const actions = muted !== undefined && (
     <>
       <IconButton icon="search" label="Search the chat" onPress={() => setPanel({ name: 'search' })} />
-      {!readOnly && <MuteButton chat={chat} muted={thread.muted} />}
+      {!readOnly && <MuteButton chat={chat} muted={muted} />}
     </>
   );
   const footer = !readOnly && !isRefusal(open.error) && (

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { WeekendChat, ThreadView } from '@/lib/chat/weekendChat';
 import { threads } from '@/lib/chat/threads';
@@ -26,6 +26,11 @@ export function useThread(weekendId: string): OpenThread {
   const { data, error } = useSyncExternalStore(chat.subscribe, chat.result);
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
+  // Known before the first drawing, or the list would be laid out at its end and then again at this row.
+  const [opening, setOpening] = useState<Pick<ThreadView, 'firstNewSeq'> | null>(() => ({
+    firstNewSeq: chat.firstUnread(),
+  }));
+  if (opening && data?.watched) setOpening(null);
 
   useEffect(() => {
     if (!onScreen) return undefined;
@@ -33,5 +38,5 @@ export function useThread(weekendId: string): OpenThread {
     return () => void chat.setWatched(false);
   }, [chat, onScreen]);
 
-  return { watched: false, ...data, error, chat, focused };
+  return { watched: false, ...data, ...opening, error, chat, focused };
 }

@@ -57,7 +57,11 @@ export function withEntries(thread: Thread, incoming: ThreadEntry[]): Thread {
   return {
     ...thread,
     cursor,
-    entries: withQuestionStates(merged.map((entry) => afterDeletions(entry, deleted))),
+    // The same list for as long as nothing is added, so that an answer with no news draws nothing.
+    entries:
+      incoming.length === 0
+        ? thread.entries
+        : withQuestionStates(merged.map((entry) => afterDeletions(entry, deleted))),
     pinned: thread.pinned.filter(({ seq }) => !deleted.has(seq) && !thread.confirmed.includes(seq)),
   };
 }
@@ -83,7 +87,7 @@ export function withCatchUp(held: Thread | undefined, answer: CatchUp, syncedAt:
     muted,
     pinned,
     syncedAt,
-    entries: valid?.entries.filter(({ seq }) => !fresh || seq > lastSeq) ?? [],
+    entries: (fresh ? valid?.entries.filter(({ seq }) => seq > lastSeq) : valid?.entries) ?? [],
     cursor: Math.max(lastSeq, valid?.cursor ?? 0),
     readSeq: Math.max(readSeq, valid?.readSeq ?? 0),
     confirmed: valid?.confirmed.filter((seq) => pinned.some((pin) => pin.seq === seq)) ?? [],
@@ -99,16 +103,21 @@ export function hasGap({ entries, cursor }: Thread): boolean {
   return (entries.at(-1)?.seq ?? 0) > cursor;
 }
 
+/** Found from the end, since thousands may be held before them. */
+function entriesAfter(entries: ThreadEntry[], after: number): ThreadEntry[] {
+  return entries.slice(entries.findLastIndex(({ seq }) => seq <= after) + 1);
+}
+
 export function unreadIn({ entries, readSeq }: Thread, accountId: string): ThreadEntry[] {
-  return entries.filter((entry) => entry.seq > readSeq && countsAsUnread(entry, accountId));
+  return entriesAfter(entries, readSeq).filter((entry) => countsAsUnread(entry, accountId));
 }
 
 export function recentPart(thread: Thread): Thread {
-  return { ...thread, entries: thread.entries.filter(({ seq }) => seq > thread.cursor - RECENT_HISTORY) };
+  return { ...thread, entries: entriesAfter(thread.entries, thread.cursor - RECENT_HISTORY) };
 }
 
 /** The messages known to be deleted, whether or not they are held themselves. */
-export function deletedIn(thread: Thread | undefined): Set<number> {
+export function deletedIn(thread: Pick<Thread, 'entries'> | undefined): Set<number> {
   const deleted = new Set<number>();
   for (const entry of thread?.entries ?? []) {
     if (entry.kind === 'deletion' && entry.targetSeq !== null) deleted.add(entry.targetSeq);
@@ -120,7 +129,7 @@ export function deletedIn(thread: Thread | undefined): Set<number> {
 /** An unsent reply keeps its readers, but not the words of a message that has been deleted since. */
 export function withCurrentQuote<Reply extends { replyTo?: Quote }>(
   reply: Reply,
-  thread: Thread | undefined,
+  thread: Pick<Thread, 'entries'> | undefined,
 ): Reply {
   const { replyTo } = reply;
   return replyTo?.excerpt && deletedIn(thread).has(replyTo.seq)

@@ -3,7 +3,7 @@ import { isShown } from '@crew-travel/contract/chat/chatRules';
 import { dateAt, MINUTE_MS } from '@crew-travel/contract/time/time';
 import type { QueueEntry } from '../queue/types';
 import type { Outgoing } from './queueKinds';
-import { firstSeq, withCurrentQuote, type Thread } from './thread';
+import { withCurrentQuote, type Thread } from './thread';
 
 const RUN_MS = 5 * MINUTE_MS;
 const ENOUGH_TO_SCROLL = 20;
@@ -25,6 +25,8 @@ export interface WaitingRow {
 }
 
 export type DrawnRow = MessageRow | WaitingRow;
+
+type Held = Pick<Thread, 'entries'>;
 
 interface Reading {
   accountId: string;
@@ -77,7 +79,7 @@ function rowOf(message: Message, previous: Message | undefined, reading: Reading
 
 const madeWaiting = new WeakMap<QueueEntry<Outgoing>, WaitingRow>();
 
-function waitingRowOf(entry: QueueEntry<Outgoing>, thread: Thread | undefined): WaitingRow {
+function waitingRowOf(entry: QueueEntry<Outgoing>, thread: Held | undefined): WaitingRow {
   const row = madeWaiting.get(entry) ?? { key: `${entry.scope.accountId} ${entry.id}`, waiting: entry };
   madeWaiting.set(entry, row);
   const payload = withCurrentQuote(entry.payload, thread);
@@ -86,7 +88,7 @@ function waitingRowOf(entry: QueueEntry<Outgoing>, thread: Thread | undefined): 
 
 /** The thread as it is drawn: the server's order, then what still waits, in the order typed. */
 export function threadRows(
-  thread: Thread | undefined,
+  thread: Held | undefined,
   queued: QueueEntry<Outgoing>[],
   reading: Reading,
 ): DrawnRow[] {
@@ -96,9 +98,9 @@ export function threadRows(
     .map((message, index, shown) => rowOf(message, shown[index - 1], reading));
 
   // A message can arrive before its acknowledgement does.
-  const arrived = new Set(rows.filter(({ own }) => own).map(({ key }) => key));
+  const arrived = new Set(queued.length > 0 ? rows.filter(({ own }) => own).map(({ key }) => key) : []);
   const waiting = queued.map((entry) => waitingRowOf(entry, thread));
   // The top row would lose its headings, and so jump, when the page before it loads.
-  const holdBack = thread && firstSeq(thread) > 1 && rows.length > ENOUGH_TO_SCROLL && !rows[0]?.firstNew;
+  const holdBack = (thread?.entries[0]?.seq ?? 1) > 1 && rows.length > ENOUGH_TO_SCROLL && !rows[0]?.firstNew;
   return [...rows.slice(holdBack ? 1 : 0), ...waiting.filter(({ key }) => !arrived.has(key))];
 }

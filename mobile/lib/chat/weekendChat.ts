@@ -6,7 +6,9 @@ import { isRefusal } from '@/lib/api/errors';
 import { travelPaths } from '@/lib/api/travelPaths';
 import type { Runtime } from '@/lib/createRuntime';
 import { keepOnlyFiles } from '@/lib/files/savedFiles';
+import { whenIdle } from '@/lib/loading/whenIdle';
 import { cacheKey, travelKeys, type CacheKey } from '@/lib/query/travelKeys';
+import { gathered } from './gathered';
 import {
   firstSeq,
   hasGap,
@@ -17,11 +19,10 @@ import {
   withEntries,
   type Thread,
 } from './thread';
-import { throttled } from './throttled';
 
 export const STORED_THREAD = 'thread ';
 const OLDER_PAGE = 100;
-const ARRIVALS_PAUSE_MS = 120;
+const ARRIVALS_PACE = { quietMs: 30, longestWaitMs: 600 };
 const ECHO_WAITS_MS = 2000;
 const SAVE_AFTER_MS = 400;
 const REPORT_READ_AFTER_MS = 500;
@@ -45,7 +46,7 @@ export class WeekendChat {
   private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly restored: Promise<void>;
   /** A burst is taken in, counted and drawn in batches, and one alone at once. */
-  private readonly intake = throttled(() => this.takeArrivals(), ARRIVALS_PAUSE_MS);
+  private readonly intake = gathered(() => this.takeArrivals(), ARRIVALS_PACE);
   private readonly arrivals: ThreadEntry[] = [];
   private saving: Promise<void> | undefined;
   private mayHaveLostPhotos = false;
@@ -151,8 +152,15 @@ export class WeekendChat {
   async setWatched(watched: boolean): Promise<void> {
     await this.restored;
     this.show(watched ? { watched, firstNewSeq: this.firstUnread() } : { watched });
+    // What is held is drawn first.
+    if (watched && this.view.thread) await new Promise<void>((resolve) => whenIdle(resolve));
+    if (this.closed) return;
     await this.connect();
     if (watched && this.view.watched) this.show({ firstNewSeq: this.view.firstNewSeq ?? this.firstUnread() });
+  }
+
+  firstUnread(): number | undefined {
+    return this.view.thread && unreadIn(this.view.thread, this.scope.accountId)[0]?.seq;
   }
 
   markRead(seq: number, { report = true } = {}): void {
@@ -208,10 +216,6 @@ export class WeekendChat {
     this.mayHaveLostPhotos = false;
     const photos = this.view.thread?.entries.filter(isShown).flatMap(({ photoUrl }) => photoUrl ?? []);
     await keepOnlyFiles(app, scope, travelPaths.chat.messages(weekendId), photos ?? []);
-  }
-
-  private firstUnread(): number | undefined {
-    return this.view.thread && unreadIn(this.view.thread, this.scope.accountId)[0]?.seq;
   }
 
   private async fetchMissed(): Promise<ThreadView> {
