@@ -67,6 +67,7 @@ export function createRuntime({
   });
   session.onWipe(zones.forget);
   const queue = createQueue({
+    refreshAfter: reads.refreshAfter,
     entries,
     kinds,
     newId,

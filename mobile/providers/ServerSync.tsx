@@ -15,11 +15,15 @@ export function ServerSync(): null {
       network = `${type} ${isConnected}`;
       if (previous !== undefined && previous !== network) runtime.catchUp();
     });
+    // In Chromium the library hears only of a change in the kind of connection.
+    const recheck = (): void => void NetInfo.refresh();
+    globalThis.addEventListener?.('online', recheck);
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') runtime.catchUp();
     });
     return () => {
       foreground.remove();
+      globalThis.removeEventListener?.('online', recheck);
       stopWatchingNetwork();
       stop();
     };

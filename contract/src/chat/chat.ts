@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isBlank, MAX_MESSAGE_LENGTH, MAX_PAGE, messageLength, SHOWN_KINDS } from './chatRules';
+import { isBlank, MAX_BACKLOG, MAX_MESSAGE_LENGTH, MAX_PAGE, messageLength, SHOWN_KINDS } from './chatRules';
 import {
   clientIdSchema,
   freeText,
@@ -129,6 +129,15 @@ const SAYS_NOTHING = { path: ['body'], error: 'Write a message.' };
 
 export const newMessageSchema = messageFieldsSchema.refine(saysSomething, SAYS_NOTHING);
 export type NewMessage = z.infer<typeof newMessageSchema>;
+
+const BACKLOG_HINT = `Send 1 to ${MAX_BACKLOG} messages of one weekend.`;
+
+export const backlogSchema = z.object({
+  messages: z
+    .array(newMessageSchema, { error: BACKLOG_HINT })
+    .max(MAX_BACKLOG, BACKLOG_HINT)
+    .refine((messages) => new Set(messages.map(({ weekendId }) => weekendId)).size === 1, BACKLOG_HINT),
+});
 
 export const socketSendSchema = messageFieldsSchema
   .extend({ weekendId: idSchema.optional(), actingAs: idSchema.nullish() })

@@ -11,6 +11,8 @@ export const CHAT_EVENTS = {
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PAGE = 1000;
+/** The most messages that one request may bring. */
+export const MAX_BACKLOG = 50;
 /** Counting stops here, and badges show "99+". */
 export const MOST_UNREAD = 100;
 /** The most that opening a thread brings, and that a phone stores of it. */

@@ -96,6 +96,7 @@ export const travelPaths = {
   },
   chat: {
     send: '/messages',
+    backlog: '/messages/backlog',
     unread: '/chat/unread',
     catchUp: (weekendId: string): string => `${weekend(weekendId)}/chat`,
     read: (weekendId: string): string => `${weekend(weekendId)}/chat/read`,

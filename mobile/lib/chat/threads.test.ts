@@ -148,6 +148,22 @@ test('a refused message stays with its reason and holds up nothing', async () =>
   expect(ilka.waiting[0]?.refusal?.fields).toEqual({ body: 'Use at most 2000 characters.' });
 });
 
+test('a refusal in the middle of a backlog stops only itself, and a lost answer doubles none of the rest', async () => {
+  const { ilka, zoe } = await newThread(2);
+  const typed = Array.from({ length: 70 }, (_, index) => `Offline ${index}`);
+  ilka.setSignal('cut');
+  for (const body of [...typed.slice(0, 61), 'x'.repeat(2001), ...typed.slice(61)]) await ilka.type(body);
+  ilka.setSignal('losing-answers');
+  await until(() => {
+    ilka.app.queue.wake();
+    expect(zoe.bodies).toHaveLength(50);
+  });
+  expect(ilka.waiting).toHaveLength(71);
+  ilka.setSignal('up');
+  await until(() => expect([ilka.bodies, zoe.bodies, ilka.waiting.length]).toEqual([typed, typed, 1]));
+  expect(ilka.waiting[0]?.refusal?.fields).toEqual({ body: 'Use at most 2000 characters.' });
+});
+
 test('a phone that was away catches up with a deletion, and sends its Got it', async () => {
   const { ilka, office, weekendId, say } = await newThread(1);
   await say('Wrong chat');
@@ -231,7 +247,7 @@ test('20 phones send 2,000 messages through faults: none lost, none doubled, one
 
 test('a backlog goes once each and in order, though the app is ended in the middle of it', async () => {
   const { ilka, zoe } = await newThread(2);
-  const typed = Array.from({ length: 50 }, (_, index) => `Offline ${index}`);
+  const typed = Array.from({ length: 120 }, (_, index) => `Offline ${index}`);
   ilka.setSignal('cut');
   for (const body of typed) await ilka.type(body);
   ilka.setSignal('up');

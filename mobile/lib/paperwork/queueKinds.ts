@@ -15,6 +15,7 @@ export const claimKeyOf = ({ id, payload }: QueueEntry<ClaimWrite>): string =>
 
 export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
   name: 'claim',
+  topic: 'expenses',
   async send({ id: clientId, payload, fileUrl: receiptUrl, earlier }, { api }) {
     if (payload.action === 'add')
       return api.post(travelPaths.expenses.all, { ...payload.fields, clientId, receiptUrl });
@@ -33,12 +34,12 @@ export const claimKind: QueueKind<ClaimWrite, Expense | null> = {
         ? held
         : [stored, ...others];
     });
-    void reads.refresh(travelKeys.expenses());
   },
 };
 
 export const paperKind: QueueKind<PaperFields, Paper> = {
   name: 'paper',
+  topic: 'papers',
   send: ({ id: clientId, payload, fileUrl }, { api }) =>
     api.post(travelPaths.papers.all, { ...payload, clientId, fileUrl }),
   async delivered(paper, { payload }, { reads, scope }) {
@@ -50,6 +51,5 @@ export const paperKind: QueueKind<PaperFields, Paper> = {
         request.id === payload.requestId ? { ...request, state: 'fulfilled', paperId: paper.id } : request,
       ),
     );
-    void reads.refresh(travelKeys.papers);
   },
 };

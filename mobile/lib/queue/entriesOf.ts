@@ -11,3 +11,9 @@ export function entriesOf<Payload, Result>(
       entry.kind === kind.name && scopeId(entry.scope) === scopeId(scope),
   );
 }
+
+/** The entries up to the first that does not fit. */
+export function takeWhile<Entry>(entries: Entry[], fits: (entry: Entry) => boolean): Entry[] {
+  const end = entries.findIndex((entry) => !fits(entry));
+  return end < 0 ? entries : entries.slice(0, end);
+}

@@ -1,7 +1,9 @@
-import type { Scope } from '@/store/scope';
+import type { Hint } from '@crew-travel/contract/common/hints';
+import { scopeId, type Scope } from '@/store/scope';
 import { travelPaths } from '../api/travelPaths';
-import { ApiError, isRefusal } from '../api/errors';
+import { ApiError, isOffline, isRefusal } from '../api/errors';
 import { backoffMs } from '../backoff';
+import { takeWhile } from './entriesOf';
 import type { EntryStore } from './entryStore';
 import type { AddOptions, QueueEntry, QueueKind, SendContext } from './types';
 
@@ -17,6 +19,8 @@ export interface Queue {
   photo: EntryStore['photo'];
   /** Like a kind's own `delivered`, for a part of the app that starts later than the queue. */
   onDelivered<P, R>(kind: QueueKind<P, R>, listener: DeliveryListener<P, R>): () => void;
+  /** Takes a hint that the writes now being sent cause too, and acts on it when they end. False for any other. */
+  defers(hint: Hint): boolean;
   /** Tries every kind now, without waiting out its backoff. */
   wake(): void;
   start(): () => void;
@@ -26,12 +30,15 @@ interface Parts {
   entries: EntryStore;
   kinds: QueueKind[];
   contextFor(scope: Scope): SendContext;
+  refreshAfter(hint: Hint): Promise<void>;
   newId(): string;
 }
 
 interface Lane {
   kind: QueueKind;
   busy: boolean;
+  /** Its topic's reads are to be fetched when it stops being busy. */
+  outdated?: boolean;
   failures: number;
   timer?: ReturnType<typeof setTimeout>;
 }
@@ -42,7 +49,7 @@ interface Sent {
   result: unknown;
 }
 
-export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue {
+export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }: Parts): Queue {
   const lanes = kinds.map((kind): Lane => ({ kind, busy: false, failures: 0 }));
   // For an entry that is added just as the one it waits for is delivered.
   const answers = new Map<string, unknown>();
@@ -50,14 +57,13 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
   let adding: Promise<unknown> = Promise.resolve();
   let running = false;
 
-  const isQueued = (id: string | undefined) => entries.all().some((entry) => entry.id === id);
+  const isQueued = (id: string) => entries.all().some((entry) => entry.id === id);
   const waitingFor = (id: string) => entries.all().filter((entry) => entry.after === id);
-  const nextIn = ({ kind }: Lane, run: Sent[] = []) =>
+  const dueIn = ({ kind }: Lane) =>
     entries
       .all()
-      .find(
-        ({ id, kind: name, refusal, after }) =>
-          name === kind.name && !refusal && !run.some(({ entry }) => entry.id === id) && !isQueued(after),
+      .filter(
+        ({ kind: name, refusal, after }) => name === kind.name && !refusal && !(after && isQueued(after)),
       );
 
   async function uploadPhoto(entry: QueueEntry, { api }: SendContext): Promise<string | undefined> {
@@ -69,25 +75,48 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     return fileUrl;
   }
 
-  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<Sent | undefined> {
+  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<Sent[]> {
     const context = contextFor(queued.scope);
     try {
       const fileUrl = await uploadPhoto(queued, context);
-      if (!isQueued(queued.id)) return undefined;
+      if (!isQueued(queued.id)) return [];
       const entry = { ...queued, fileUrl, earlier: queued.earlier ?? answers.get(queued.after ?? '') };
-      const result = await kind.send(entry, context);
-      answers.set(entry.id, result);
-      await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
-      return { entry, result };
+      return [{ entry, result: await kind.send(entry, context) }];
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const { code, message, fields } = error;
       await entries.change(queued.id, { refusal: { code, message, fields } });
-      return undefined;
+      return [];
+    }
+  }
+
+  /** Each request waits for the answer to the one before, which is what keeps their order. */
+  async function deliverFirstOf(kind: QueueKind, due: QueueEntry[]): Promise<Sent[]> {
+    const [first] = due;
+    if (!first) return [];
+    const run = takeWhile(
+      due,
+      ({ photo, after, scope }) => !photo && !after && scopeId(scope) === scopeId(first.scope),
+    );
+    if (!kind.sendTogether || run.length < 2) return deliver(kind, first);
+    try {
+      const results = await kind.sendTogether(run, contextFor(first.scope));
+      return results.map((result, index) => ({ entry: run[index]!, result }));
+    } catch (error) {
+      if (isOffline(error) || !running) throw error;
+      // Halving lets those before the one at fault through, and ends with that one sent alone.
+      return deliverFirstOf(
+        kind,
+        run.slice(0, run.length / 2).filter(({ id }) => isQueued(id)),
+      );
     }
   }
 
   async function settle(kind: QueueKind, run: Sent[]): Promise<void> {
+    for (const { entry, result } of run) {
+      answers.set(entry.id, result);
+      await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
+    }
     // The server has them, so a failure to show one must not send it again or call it refused.
     await Promise.allSettled(
       run.flatMap(({ entry, result }) => [
@@ -98,35 +127,24 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     await entries.remove(...run.map(({ entry }) => entry));
   }
 
-  /** Each entry still waits for the answer to the one before, which is what keeps their order. */
-  async function deliverRun(lane: Lane, first: QueueEntry): Promise<void> {
-    const run: Sent[] = [];
-    const endsAt = performance.now() + (lane.kind.runMs ?? 0);
-    let next: QueueEntry | undefined = first;
-    try {
-      do {
-        const sent = await deliver(lane.kind, next);
-        if (sent) run.push(sent);
-        lane.failures = 0;
-        next = nextIn(lane, run);
-      } while (next && !next.photo && running && performance.now() < endsAt);
-    } finally {
-      if (run.length > 0) await settle(lane.kind, run);
-    }
-  }
-
   async function drain(lane: Lane): Promise<void> {
     if (lane.busy) return;
     lane.busy = true;
     clearTimeout(lane.timer);
     try {
-      for (let entry = nextIn(lane); entry && running; entry = nextIn(lane)) {
-        await deliverRun(lane, entry);
+      for (let due = dueIn(lane); due.length > 0 && running; due = dueIn(lane)) {
+        const sent = await deliverFirstOf(lane.kind, due);
+        lane.failures = 0;
+        lane.outdated = true;
+        if (sent.length > 0) await settle(lane.kind, sent);
         lanes.filter((other) => other.failures === 0).forEach((other) => void drain(other));
       }
     } catch {
       if (running) lane.timer = setTimeout(() => void drain(lane), backoffMs(lane.failures++, 1000, 60_000));
     } finally {
+      const { topic } = lane.kind;
+      if (topic && lane.outdated) void refreshAfter({ topic });
+      lane.outdated = false;
       lane.busy = false;
     }
   }
@@ -174,6 +192,11 @@ export function createQueue({ entries, kinds, contextFor, newId }: Parts): Queue
     onDelivered({ name }, listener) {
       listeners.set(name, listener as DeliveryListener);
       return () => void listeners.delete(name);
+    },
+    defers({ topic }) {
+      const lane = lanes.find(({ kind, busy }) => busy && kind.topic === topic);
+      if (lane) lane.outdated = true;
+      return lane !== undefined;
     },
     wake,
     start() {

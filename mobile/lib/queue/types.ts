@@ -1,3 +1,4 @@
+import type { Hint } from '@crew-travel/contract/common/hints';
 import type { Scope } from '@/store/scope';
 import type { QueueEntry } from '@/store/slices/queueSlice';
 import type { ApiClient } from '../api/client';
@@ -20,12 +21,14 @@ export interface SendContext {
 export interface QueueKind<Payload = unknown, Result = unknown> {
   /** Stored with each entry. Entries of one kind go in order. */
   name: string;
-  /**
-   * For how long a backlog is sent before what has arrived is stored and shown, all together. If the app ends
-   * meanwhile the whole run is sent again, so it suits only writes that the server knows as repeats.
-   */
-  runMs?: number;
+  /** The hint that each of its writes causes. What that outdates is fetched once a backlog has gone, not after each. */
+  topic?: Hint['topic'];
   send(entry: QueueEntry<Payload>, context: SendContext): Promise<Result>;
+  /**
+   * Sends as many of a backlog as suit one request, from the first, and gives their answers in order. The server
+   * must take all of them or none, and know a repeat. They are one person's, and have no photo and no `after`.
+   */
+  sendTogether?(backlog: QueueEntry<Payload>[], context: SendContext): Promise<Result[]>;
   /** Puts the answer where screens read it, before the entry stops showing as pending. */
   delivered?(result: Result, entry: QueueEntry<Payload>, context: SendContext): Promise<unknown> | void;
 }

@@ -69,7 +69,7 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
 
   function onHint(hint: Hint): void {
     if (hint.topic === 'account') checkAccount();
-    void reads.refreshAfter(hint);
+    if (!queue.defers(hint)) void reads.refreshAfter(hint);
   }
 
   return {

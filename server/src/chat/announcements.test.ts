@@ -139,6 +139,24 @@ describe('pushes', () => {
     expect(others).toEqual([[], []]);
   });
 
+  test('a backlog of chat gives one push though its first is deleted, and a mention in one has its own', async () => {
+    const { ilka, zoe, soren, weekendId, base } = party;
+    const phones = await phonesOf(ilka, zoe);
+    const send = (...bodies: string[]) =>
+      soren.post('/messages/backlog', {
+        messages: bodies.map((body) => ({ weekendId, clientId: body, body })),
+      });
+    await zoe.put(`${base}/chat/mute`, { muted: true });
+    await send('Wrong chat', 'Gate 4', 'No, gate 6');
+    await soren.delete(`${base}/messages/1`);
+    expect(await received(...phones)).toMatchObject([
+      [{ body: expect.stringMatching(/gate 6\n.*Gate 4/) }],
+      [],
+    ]);
+    await send('Here', '@mechanics to the garage', 'Now');
+    expect((await received(...phones))[1]).toMatchObject([{ title: 'Mentioned in British round' }]);
+  });
+
   test('announcements and mentions pass the mute, but not the switch', async () => {
     const { office, ilka, zoe, soren, base, say } = party;
     const phones = await phonesOf(ilka, zoe, soren);

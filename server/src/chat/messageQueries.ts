@@ -38,18 +38,17 @@ export const questionState: RawBuilder<Message['question']> =
     order by answer.seq limit 1), 'open') end`;
 
 /** Names and quotes are looked up on each read, so that a deletion or an erasure leaves no copy. */
+const LOOKED_UP = [
+  nameOf('messages.senderId').as('senderName'),
+  nameOf('messages.forId').$castTo<string | null>().as('forName'),
+  ofTarget(nameOf('target.senderId')).as('quotedName'),
+  ofTarget(sql`target.body`).as('quotedBody'),
+  ofTarget(sql`target."photoUrl"`).as('quotedPhotoUrl'),
+  questionState.as('question'),
+] as const;
+
 export function namedMessages(db: Db): MessageQuery {
-  return db
-    .selectFrom('messages')
-    .selectAll()
-    .select([
-      nameOf('messages.senderId').as('senderName'),
-      nameOf('messages.forId').$castTo<string | null>().as('forName'),
-      ofTarget(nameOf('target.senderId')).as('quotedName'),
-      ofTarget(sql`target.body`).as('quotedBody'),
-      ofTarget(sql`target."photoUrl"`).as('quotedPhotoUrl'),
-      questionState.as('question'),
-    ]);
+  return db.selectFrom('messages').selectAll().select(LOOKED_UP);
 }
 
 export function messagesOf(db: Db, weekendId: string): MessageQuery {

@@ -124,17 +124,60 @@ describe('refusals', () => {
     expect(bodies(await thread(ilka))).toEqual(kept);
   });
 
+  const backlog = (weekendId: string, numbers: number[]) => ({
+    messages: numbers.map((n) => ({ weekendId, clientId: `c${n}`, body: `${n}` })),
+  });
+
+  test('a backlog is stored whole or not at all, and its repeats are not', async () => {
+    const { office, ilka, zoe, weekendId, listen, thread } = party;
+    const reader = await listen(zoe);
+    const first = await ilka.post('/messages/backlog', backlog(weekendId, [1, 2]));
+    const [third, fourth] = backlog(weekendId, [3, 4]).messages;
+    const elsewhere = { ...fourth, weekendId: (await newWeekend(office)).id };
+    const refused = [
+      [third, { ...fourth, replyToSeq: 99 }],
+      [third, elsewhere],
+      [],
+      backlog(weekendId, upTo(51)).messages,
+    ];
+    const answers = await Promise.all(
+      refused.map((messages) => ilka.send('POST', '/messages/backlog', { messages })),
+    );
+    expect(answers.map(({ status }) => status)).toEqual([404, 400, 400, 400]);
+    expect(await thread(zoe)).toEqual(first);
+
+    const fromTwoTabs = await Promise.all(
+      [4, 3].map((count) => ilka.post('/messages/backlog', backlog(weekendId, upTo(count)))),
+    );
+    const stored = await thread(zoe);
+    expect(bodies(stored)).toEqual(['1', '2', '3', '4']);
+    expect(fromTwoTabs).toEqual([stored, stored.slice(0, 3)]);
+    await expect.poll(() => reader.heard).toEqual(stored);
+  });
+
+  test('with rate limits on, 100 that waited go at once, and backlogs are no way to flood', async () => {
+    const limited = await startTestServer({ RATE_LIMITS: 'on' });
+    const { ilka, weekendId } = await newParty(limited);
+    const statusOf = async (numbers: number[]) =>
+      (await ilka.send('POST', '/messages/backlog', backlog(weekendId, numbers))).status;
+    const statuses = [];
+    for (const from of [0, 50, 100]) statuses.push(await statusOf(upTo(50).map((n) => from + n)));
+    for (let repeats = 0; repeats < 58; repeats++) statuses.push(await statusOf([1]));
+    expect(statuses).toEqual([201, 201, 429, ...Array(57).fill(201), 429]);
+    await limited.discard();
+  });
+
   test('a flood is refused for a while, and a repeat never is', async () => {
     const limited = await startTestServer({ RATE_LIMITS: 'on' });
     const { ilka, zoe, listen, say } = await newParty(limited);
     const { send } = await listen(ilka);
-    const answers = await Promise.all(upTo(61).map((n) => send('Hello', { clientId: `c${n}` })));
-    expect(answers.filter(({ ok }) => ok)).toHaveLength(60);
-    expect(answers[60]).toMatchObject({ ok: false, status: 429, code: 'tooManyRequests' });
+    const answers = await Promise.all(upTo(121).map((n) => send('Hello', { clientId: `c${n}` })));
+    expect(answers.filter(({ ok }) => ok)).toHaveLength(120);
+    expect(answers[120]).toMatchObject({ ok: false, status: 429, code: 'tooManyRequests' });
     expect(await send('Hello', { clientId: 'c1' })).toEqual(answers[0]);
     await say(zoe, 'Others can still write');
-    limited.passTime(30_000);
-    expect(await send('Hello', { clientId: 'c61' })).toMatchObject({ ok: true, message: { seq: 62 } });
+    limited.passTime(60_000);
+    expect(await send('Hello', { clientId: 'c121' })).toMatchObject({ ok: true, message: { seq: 122 } });
     await limited.discard();
   });
 });

@@ -7,6 +7,7 @@ import { requireWeekend, teamWeekend } from '../access/scope';
 import { requireWriter, type Viewer } from '../access/viewer';
 import { inSmallTransaction, inTransaction, type Db, type Trx } from '../platform/database';
 import type { ServerEvents } from '../platform/events';
+import { enforceRateLimit } from '../platform/rateLimits';
 import { forbidden, Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { hintOffice } from '../realtime/hints';
@@ -18,7 +19,10 @@ import { queuePushes } from './pushes';
 import { readerOf, rosterOf } from './readers';
 import { appendEntry, emptyMessages, lockThread } from './threadLog';
 
-const BURST = { messages: 60, perMs: 30_000 };
+/** Room for all that was written on a long flight. */
+const BURST = { messages: 120, perMs: MINUTE_MS };
+const BACKLOGS_A_MINUTE = 60;
+const TOO_MANY = 'Too many messages at once. Wait a moment.';
 const LONGEST_WAIT_MS = 365 * DAY_MS;
 
 async function storedMessage(db: Db, senderId: string, message: NewMessage): Promise<Message | undefined> {
@@ -44,9 +48,7 @@ async function enforcePostingRate({ config, clock }: Services, trx: Trx, senderI
     .executeTakeFirst();
   if (!oldest) return;
   const retryAfterSeconds = Math.ceil((Date.parse(oldest.sentAt) + BURST.perMs - clock.nowMs()) / 1000);
-  throw new Refusal(429, 'tooManyRequests', 'Too many messages at once. Wait a moment.', {
-    retryAfterSeconds,
-  });
+  throw new Refusal(429, 'tooManyRequests', TOO_MANY, { retryAfterSeconds });
 }
 
 function requireCoherent({ announcement, replyToSeq, toOffice, about }: NewMessage): void {
@@ -58,51 +60,82 @@ function requireCoherent({ announcement, replyToSeq, toOffice, about }: NewMessa
     throw new FieldError('about', 'Only a message to the office can quote an item or a room.');
 }
 
-/** The socket and `POST /messages` both end here. It answers only once the message is stored. */
-export async function postMessage(services: Services, viewer: Viewer, message: NewMessage): Promise<Message> {
+async function storeMessage(
+  services: Services,
+  trx: Trx,
+  viewer: Viewer,
+  message: NewMessage,
+): Promise<Message> {
   const { weekendId, clientId, body, waitedMs = 0, announcement, about, photoUrl = null } = message;
   const { accountId: senderId, personId } = viewer;
-  requireWriter(viewer);
-  requireCoherent(message);
-  // The plan says who is on an item or in a hotel, so such an announcement waits for a change that is under way.
-  const transact = announcement?.to ? inTransaction : inSmallTransaction;
-  return transact(services.db, async (trx) => {
-    await teamWeekend(trx, viewer, weekendId);
-    await lockThread(trx, weekendId);
-    // Before the party is checked: someone taken off the weekend since must still learn that it arrived.
-    const repeated = await storedMessage(trx, senderId, message);
-    if (repeated) return repeated;
+  await teamWeekend(trx, viewer, weekendId);
+  await lockThread(trx, weekendId);
+  // Before the party is checked: someone taken off the weekend since must still learn that it arrived.
+  const repeated = await storedMessage(trx, senderId, message);
+  if (repeated) return repeated;
 
-    const weekend = await requireWeekend(trx, viewer, weekendId);
-    await enforcePostingRate(services, trx, senderId);
-    const address = await (announcement
-      ? announcementFields(trx, viewer, weekend, announcement)
-      : addressFields(trx, viewer, weekendId, message));
-    const mentions = body.includes('@')
-      ? findMentions(body, await rosterOf(trx, weekendId, personId, address.onlyFor))
-      : [];
-    const id = randomUUID();
-    // Before the message is stored, or it would itself make the sender a reader of the file.
-    if (photoUrl) await attachPhoto(trx, viewer, id, photoUrl);
-    const seq = await appendEntry(services, trx, {
-      id,
-      weekendId,
-      kind: 'text',
-      senderId,
-      forId: personId === senderId ? null : personId,
-      clientId,
-      body,
-      mentions: JSON.stringify(mentions),
-      writtenAt: waitedMs >= MINUTE_MS ? services.clock.instant(-Math.min(waitedMs, LONGEST_WAIT_MS)) : null,
-      about: about || null,
-      photoUrl,
-      ...address,
-    });
-    const stored = await messagesOf(trx, weekendId).where('seq', '=', seq).executeTakeFirstOrThrow();
-    if (stored.officePart) hintOffice(services, trx, viewer.teamId, { topic: 'attention' });
-    await queuePushes(services, trx, { weekendId, seq });
-    return messageOnWire(stored);
+  const weekend = await requireWeekend(trx, viewer, weekendId);
+  await enforcePostingRate(services, trx, senderId);
+  const address = await (announcement
+    ? announcementFields(trx, viewer, weekend, announcement)
+    : addressFields(trx, viewer, weekendId, message));
+  const mentions = body.includes('@')
+    ? findMentions(body, await rosterOf(trx, weekendId, personId, address.onlyFor))
+    : [];
+  const id = randomUUID();
+  // Before the message is stored, or it would itself make the sender a reader of the file.
+  if (photoUrl) await attachPhoto(trx, viewer, id, photoUrl);
+  const seq = await appendEntry(services, trx, {
+    id,
+    weekendId,
+    kind: 'text',
+    senderId,
+    forId: personId === senderId ? null : personId,
+    clientId,
+    body,
+    mentions: JSON.stringify(mentions),
+    writtenAt: waitedMs >= MINUTE_MS ? services.clock.instant(-Math.min(waitedMs, LONGEST_WAIT_MS)) : null,
+    about: about || null,
+    photoUrl,
+    ...address,
   });
+  const stored = await messagesOf(trx, weekendId).where('seq', '=', seq).executeTakeFirstOrThrow();
+  if (stored.officePart) hintOffice(services, trx, viewer.teamId, { topic: 'attention' });
+  await queuePushes(services, trx, stored);
+  return messageOnWire(stored);
+}
+
+/** Every way to send ends here. It stores all or none, in order, and answers only once they are stored. */
+function postMessages(services: Services, viewer: Viewer, messages: NewMessage[]): Promise<Message[]> {
+  requireWriter(viewer);
+  messages.forEach(requireCoherent);
+  // The plan says who is on an item or in a hotel, so such an announcement waits for a change that is under way.
+  const transact = messages.some(({ announcement }) => announcement?.to) ? inTransaction : inSmallTransaction;
+  return transact(services.db, async (trx) => {
+    const stored: Message[] = [];
+    for (const message of messages) stored.push(await storeMessage(services, trx, viewer, message));
+    return stored;
+  });
+}
+
+export async function postMessage(services: Services, viewer: Viewer, message: NewMessage): Promise<Message> {
+  const [stored] = await postMessages(services, viewer, [message]);
+  return stored!;
+}
+
+export async function postBacklog(
+  services: Services,
+  viewer: Viewer,
+  messages: NewMessage[],
+): Promise<Message[]> {
+  // Repeats do not count as messages, so the requests need a limit of their own.
+  await enforceRateLimit(services, {
+    name: `backlogs ${viewer.accountId}`,
+    times: BACKLOGS_A_MINUTE,
+    perMs: MINUTE_MS,
+    message: TOO_MANY,
+  });
+  return postMessages(services, viewer, messages);
 }
 
 /** Empties a message. The deletion takes a number of its own, so that phones that were away catch up with it. */

@@ -27,6 +27,11 @@ interface Posted {
   seq: number;
 }
 
+interface FanOut extends Posted {
+  /** The job also stands for the ordinary chat that this account sends while it waits, which has the same readers. */
+  chatterFrom?: string;
+}
+
 type Reason = 'chat' | 'mention' | 'announcement' | 'reminder' | 'question' | 'answer';
 
 /** The sockets that have a thread on screen. */
@@ -36,6 +41,21 @@ export function watchingRoom(weekendId: string): string {
 
 function standingMessage(db: Db, { weekendId, seq }: Posted): Promise<NamedRow | undefined> {
   return messagesOf(db, weekendId).where('seq', '=', seq).where('deleted', '=', 0).executeTakeFirst();
+}
+
+const CHATTER = { kind: 'text', mentions: '[]', audienceSeq: null } as const;
+
+function standingChatter(
+  db: Db,
+  { weekendId, seq }: Posted,
+  senderId: string,
+): Promise<NamedRow | undefined> {
+  return messagesOf(db, weekendId)
+    .where('seq', '>=', seq)
+    .where((row) => row.and({ ...CHATTER, senderId, deleted: 0 }))
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 function standingWeekend(db: Db, weekendId: string): Promise<(StampedTeam & { name: string }) | undefined> {
@@ -132,10 +152,12 @@ async function mentionedIn(db: Db, message: NamedRow): Promise<Set<string>> {
 }
 
 /** One push for each account, however many of its drivers are in the party. */
-async function fanOut(services: Services, posted: Posted): Promise<void> {
+async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): Promise<void> {
   const { db } = services;
   const { weekendId } = posted;
-  const message = await standingMessage(db, posted);
+  const message = await (chatterFrom
+    ? standingChatter(db, posted, chatterFrom)
+    : standingMessage(db, posted));
   if (!message) return;
   const audience = await audienceOf(db, message);
   const mentioned = await mentionedIn(db, message);
@@ -168,13 +190,20 @@ async function fanOut(services: Services, posted: Posted): Promise<void> {
   });
 }
 
-/** One row in the sender's transaction; who gets a push is worked out after they have their answer. */
-export function queuePushes(services: Services, trx: Trx, posted: Posted): Promise<void> {
-  return services.jobs.add(trx, { kind: FAN_OUT_JOB, payload: posted });
+/** At most one row in the sender's transaction; who gets a push is worked out after they have their answer. */
+export function queuePushes(services: Services, trx: Trx, message: NamedRow): Promise<void> {
+  const { weekendId, seq, senderId, kind, mentions, audienceSeq } = message;
+  const isChatter =
+    kind === CHATTER.kind && mentions === CHATTER.mentions && audienceSeq === CHATTER.audienceSeq;
+  return services.jobs.add(trx, {
+    kind: FAN_OUT_JOB,
+    payload: { weekendId, seq, ...(isChatter && { chatterFrom: senderId }) } satisfies FanOut,
+    ...(isChatter && { dedupeKey: `${FAN_OUT_JOB} ${weekendId} ${senderId}`, unhurried: true }),
+  });
 }
 
 export function sendChatPushes(services: Services): void {
-  services.jobs.handle<Posted>(FAN_OUT_JOB, (posted) => fanOut(services, posted));
+  services.jobs.handle<FanOut>(FAN_OUT_JOB, (job) => fanOut(services, job));
 }
 
 /** They may have read past its number already, so it goes as a reminder. */

@@ -1,5 +1,6 @@
 import {
   announcementReceiptsSchema,
+  backlogSchema,
   catchUpQuerySchema,
   catchUpSchema,
   messageParamsSchema,
@@ -29,7 +30,7 @@ import { removeThread } from './erasure';
 import { followPlan } from './followPlan';
 import { pageOf, searchThread } from './messageQueries';
 import { readsPhoto } from './photos';
-import { deleteMessage, postMessage, postPlanNotice } from './posting';
+import { deleteMessage, postBacklog, postMessage, postPlanNotice } from './posting';
 import { remindWaiting, sendChatPushes } from './pushes';
 import { markDone } from './questions';
 import { readerOf, rosterOf } from './readers';
@@ -75,6 +76,16 @@ function addMessageRoutes(api: Api, services: Services): void {
       response: { 201: messageSchema },
     }),
     async ({ viewer, body }, reply) => reply.code(201).send(await postMessage(services, viewer, body)),
+  );
+  api.post(
+    '/messages/backlog',
+    forPerson({
+      summary: 'Send several messages in order, all or none',
+      body: backlogSchema,
+      response: { 201: z.array(messageSchema) },
+    }),
+    async ({ viewer, body }, reply) =>
+      reply.code(201).send(await postBacklog(services, viewer, body.messages)),
   );
   api.delete(
     '/weekends/:id/messages/:seq',

@@ -39,6 +39,10 @@ export const expectations: RouteExpectations = {
     request: afterAnnouncing(() => '/messages/search?text=bus'),
   },
   'POST /messages': { allowed: WRITERS, request: (world) => ({ body: draft(world) }) },
+  'POST /messages/backlog': {
+    allowed: WRITERS,
+    request: (world) => ({ body: { messages: [draft(world), draft(world)] } }),
+  },
   'DELETE /weekends/:id/messages/:seq': { allowed: WRITERS, request: ownMessage },
   'POST /weekends/:id/messages/:seq/got-it': {
     allowed: WRITERS,
