@@ -4,38 +4,26 @@ interface Pace {
   longestWaitMs: number;
 }
 
-/** Calls `work` at once for a call that comes alone, and for a burst now and then, and as it ends. */
+/** Calls `work` once the calls pause, and now and then while they do not. */
 export function gathered(work: () => void, { quietMs, longestWaitMs }: Pace): { call(): void; stop(): void } {
-  let timer: ReturnType<typeof setInterval> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let heard = false;
-  let waitedMs: number | undefined;
 
-  function stop(): void {
-    clearInterval(timer);
-    timer = undefined;
-  }
-
-  // Waiting is counted in turns and not by the clock, or a phone that draws slowly would never get a pause.
-  function turn(): void {
-    if (waitedMs === undefined) return stop();
-    waitedMs += quietMs;
-    const isDue = !heard || waitedMs >= longestWaitMs;
+  // Counted in turns and not by the clock, or a phone that draws slowly would never get a pause.
+  function wait(waitedMs: number): void {
     heard = false;
-    if (!isDue) return;
-    waitedMs = undefined;
-    work();
+    timer = setTimeout(() => {
+      if (heard && waitedMs + quietMs < longestWaitMs) return wait(waitedMs + quietMs);
+      timer = undefined;
+      work();
+    }, quietMs);
   }
 
   return {
     call() {
-      if (timer !== undefined) {
-        heard = true;
-        waitedMs ??= 0;
-        return;
-      }
-      timer = setInterval(turn, quietMs);
-      work();
+      if (timer === undefined) wait(0);
+      else heard = true;
     },
-    stop,
+    stop: () => clearTimeout(timer),
   };
 }

@@ -45,7 +45,7 @@ export class WeekendChat {
   private readonly observer: QueryObserver<ThreadView>;
   private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly restored: Promise<void>;
-  /** A burst is taken in, counted and drawn in batches, and one alone at once. */
+  /** A burst is taken in, counted and drawn in batches. */
   private readonly intake = gathered(() => this.takeArrivals(), ARRIVALS_PACE);
   private readonly arrivals: ThreadEntry[] = [];
   private saving: Promise<void> | undefined;

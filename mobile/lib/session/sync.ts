@@ -10,6 +10,8 @@ import type { Session } from './session';
 
 /** Coming back online again sooner than this counts as flapping. */
 const STEADY_MS = 60_000;
+/** A socket that connects reads everything again, so a recovery leaves that to it for this long. */
+const SOCKET_FIRST_MS = 1000;
 
 export interface Sync {
   /** Asks the server for everything again: on start, on foreground and when the network changes. */
@@ -36,11 +38,17 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
 
   const checkAccount = () => void session.refreshAccount().catch(() => undefined);
 
-  function catchUp(): void {
-    if (!store.getState().session.account) return;
+  function reconnect(): void {
     checkAccount();
     realtime.wake();
     queue.wake();
+  }
+
+  function catchUp(): void {
+    clearTimeout(recoveryTimer);
+    recoveryTimer = undefined;
+    if (!store.getState().session.account) return;
+    reconnect();
     void reads.refresh();
   }
 
@@ -58,13 +66,8 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
     recoveries = Date.now() - recoveredAt < STEADY_MS ? recoveries + 1 : 0;
     recoveredAt = Date.now();
     realtime.wake();
-    recoveryTimer ??= setTimeout(
-      () => {
-        recoveryTimer = undefined;
-        catchUp();
-      },
-      backoffMs(recoveries, 100, 30_000),
-    );
+    const leastMs = realtime.isConnected() ? 0 : SOCKET_FIRST_MS;
+    recoveryTimer ??= setTimeout(catchUp, Math.max(leastMs, backoffMs(recoveries, 100, 30_000)));
   }
 
   function onHint(hint: Hint): void {
@@ -73,7 +76,12 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
   }
 
   return {
-    catchUp,
+    catchUp() {
+      const { connection, session: held } = store.getState();
+      // While offline, the first answer starts a recovery, which reads everything.
+      if (held.account && !connection.online && !realtime.isConnected()) reconnect();
+      else catchUp();
+    },
     start() {
       running = true;
       const stops = [
