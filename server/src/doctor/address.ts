@@ -49,7 +49,7 @@ export async function checkAddress({ config, epoch }: Services): Promise<Diagnos
   if (servedEpoch !== epoch) {
     return toFix(
       `The server at ${publicUrl} has other data than this command.`,
-      'Just after a restore, restart the server. Otherwise give both the same DATA_DIR or DATABASE_URL.',
+      'Check PUBLIC_URL, give both the same DATA_DIR or DATABASE_URL, and restart the server.',
     );
   }
   if (answer.status !== 200) {

@@ -63,6 +63,15 @@ test('the address is followed to this server, and each way of missing it is told
   expect(await said(checkAddress, { PUBLIC_URL })).toMatch(/^FIX Nothing answers/);
 });
 
+test('a server is known straight after a restore, before anyone has used it', async () => {
+  await server.services.db
+    .updateTable('meta')
+    .set({ value: 'restored' })
+    .where('name', '=', 'epoch')
+    .execute();
+  expect(words(await checkAddress({ ...server.services, epoch: 'restored' }))).toMatch(/^note .* answers/);
+});
+
 test('a proxy that has got no certificate yet is named as that', async () => {
   const PUBLIC_URL = (await addressOf(createSecureServer())).replace('http', 'https');
   expect(await said(checkCertificate, { PUBLIC_URL })).toMatch(/^FIX There is none .* ports 80 and 443/);

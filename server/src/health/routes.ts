@@ -1,12 +1,13 @@
 import { stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
+import { EPOCH_HEADER } from '@crew-travel/contract/common/protocol';
 import { doneSchema } from '@crew-travel/contract/common/schemas';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import { forAnyone } from '../access/routeRules';
 import { openFileStore } from '../files/openFileStore';
 import { DONE, type Api } from '../platform/api';
 import { Refusal } from '../platform/refusal';
-import type { Services } from '../platform/services';
+import { storedEpoch, type Services } from '../platform/services';
 
 const LEAST_FREE_BYTES = 2 * 1024 * 1024;
 
@@ -48,8 +49,14 @@ export function addHealth(api: Api, services: Services): void {
   });
   api.addHook('onClose', async () => clearInterval(timer));
 
-  api.get('/health', forAnyone({ summary: 'Ready to serve', response: { 200: doneSchema } }), async () => {
-    await requireSoundStorage(services, folder);
-    return DONE;
-  });
+  api.get(
+    '/health',
+    forAnyone({ summary: 'Ready to serve', response: { 200: doneSchema } }),
+    async (_request, reply) => {
+      // Doctor knows the server by this, also straight after a restore.
+      reply.header(EPOCH_HEADER, await storedEpoch(services.db));
+      await requireSoundStorage(services, folder);
+      return DONE;
+    },
+  );
 }

@@ -2,7 +2,7 @@ import type { DestinationStream } from 'pino';
 import { Server as SocketServer } from 'socket.io';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
-import type { Connection } from './database';
+import type { Connection, Db } from './database';
 import { TransactionEvents } from './events';
 import { Jobs } from './jobs';
 import { openLog, type Log } from './log';
@@ -26,6 +26,15 @@ export interface ServiceOptions {
   logTo?: DestinationStream;
 }
 
+export async function storedEpoch(db: Db): Promise<string> {
+  const epoch = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('name', '=', 'epoch')
+    .executeTakeFirstOrThrow();
+  return epoch.value;
+}
+
 /** Opens and migrates the database. It listens to nothing, so the command line uses it too. */
 export async function openServices(config: Config, options: ServiceOptions = {}): Promise<Services> {
   const { clock = systemClock, logTo } = options;
@@ -41,11 +50,6 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     await connection.close();
     throw error;
   }
-  const epoch = await db
-    .selectFrom('meta')
-    .select('value')
-    .where('name', '=', 'epoch')
-    .executeTakeFirstOrThrow();
   return {
     ...connection,
     config,
@@ -54,6 +58,6 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     jobs: new Jobs(db, clock, log),
     events: new TransactionEvents(),
     io: new SocketServer({ serveClient: false, maxHttpBufferSize: 256 * 1024 }),
-    epoch: epoch.value,
+    epoch: await storedEpoch(db),
   };
 }
