@@ -57,6 +57,48 @@ function outlookMail(body: string | Buffer, attachment: Uint8Array) {
   ]);
 }
 
+describe('a hotel confirmation', () => {
+  const item = (property, type, inner) =>
+    `<div ${property && `itemprop="${property}"`} itemscope itemtype="https://schema.org/${type}">${inner}</div>`;
+  const meta = (values) =>
+    Object.entries(values)
+      .map(([name, value]) => `<meta itemprop="${name}" content="${value}">`)
+      .join('');
+  const times = { checkinTime: '2027-07-01T15:00:00+02:00', checkoutTime: '2027-07-05T11:00:00+02:00' };
+  const graph = [
+    { '@id': '#hotel', '@type': 'Hotel', name: 'Hotel Duna' },
+    {
+      '@type': 'LodgingReservation',
+      reservationId: 4410,
+      underName: [{ name: 'Nadia Brandt' }],
+      reservationFor: { '@id': '#hotel' },
+      ...times,
+    },
+  ];
+
+  it.each([
+    `<script type="application/ld+json">${JSON.stringify({ '@graph': graph })}</script>`,
+    item(
+      '',
+      'LodgingReservation',
+      meta({ reservationNumber: 4410, ...times }) +
+        item('underName', 'Person', meta({ name: 'Nadia Brandt' })) +
+        item('reservationFor', 'LodgingBusiness', meta({ name: 'Hotel Duna' })),
+    ),
+  ])('is read from a graph and from microdata: %#', async (html) => {
+    expect((await read(html)).bookings[0].stays).toMatchObject([
+      {
+        hotel: 'Hotel Duna',
+        guests: ['Nadia Brandt'],
+        reference: '4410',
+        checkIn: '2027-07-01',
+        checkOut: '2027-07-05',
+        doubts: [],
+      },
+    ]);
+  });
+});
+
 describe('schema.org', () => {
   it('makes one flight of its passengers, each with their own seat', async () => {
     const reading = await read(

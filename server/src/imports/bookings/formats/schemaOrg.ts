@@ -185,6 +185,8 @@ export function readReservations(data: unknown[], shown: Set<string>): Itinerary
   const [flights = [], lodgings = []] = ['FlightReservation', 'LodgingReservation'].map((type) =>
     things.filter((thing) => isOfType(thing, type)),
   );
+  // A package's parts share its names, so the parts are counted first.
+  requireBookingSize(flights.length + lodgings.length);
   const travellers = distinct([...flights, ...lodgings].flatMap(namesOn));
   const legs = flights.flatMap((reservation) =>
     valuesOf(reservation, 'reservationFor').map((flight) => ({ reservation, flight })),

@@ -9,4 +9,5 @@ export interface Evidence {
   legs: ChosenLeg[];
   statuses: Status[];
   travellers: Travellers;
+  hasReference: boolean;
 }

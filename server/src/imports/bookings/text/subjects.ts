@@ -19,6 +19,7 @@ const EXTRAS = `hotel\\w*, rooms?, nights?, cars?, rental, hire, parking, lounge
 const OFFERS = `offers?, sale, save, deals?, discount, vouchers?, new (?:routes?|for), (?:book|cancel) by, from [£€$], miles, points, angebote?, gutschein\\w*, offres?, of+ert[ae]s?, aanbieding\\w*`;
 const TERMS = `polic(?:y|ies), conditions?, terms, fares?, fees?, penalt\\w+, valid\\w*, \\w*refund\\w*, cancell?ations?, \\w*bedingungen, tari\\w+, gultig\\w*,
   \\w*erstatt\\w+, stornierung\\w*, valable, rembours\\w+, annulation, re+mbols\\w+, cancelacion, condic\\w+, condizioni, rimbors\\w+, geldig, \\w*voorwaarden`;
+const NOT_YET_WORDS = `will, once, when, as soon as, if, whether, to be, sobald, wenn, des que, une fois, en cuanto, una vez, appena, zodra, assim que`;
 const MONEY = `paid, payments?, invoice, receipt, charged, due, \\w*zahlung\\w*, rechnung\\w*, paiement, fac?t+u+r[ae]?, pago, pagamento, emissao, betaling`;
 
 /** A time, date or route in such a sentence is no flight's. */
@@ -86,27 +87,30 @@ export const REQUEST = anyOf(
   (?:to|should|I) go ahead, (?:complete|finish|continue|resume) your (?:booking|purchase|search), bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`,
 );
 export const UNPAID = anyOf(
-  `must be (?:issued|ticketed|paid|purchased) (?:by|before), ticket(?:ing)? (?:deadline|time limit), last (?:day|date) to (?:ticket|purchase), (?:we|payment) (?:could not|couldn't|were unable),
+  `pay (?:\\w+ ){0,4}(?:by|before|within)(?= ¤| \\d), must be (?:issued|ticketed|paid|purchased) (?:by|before), ticket(?:ing)? (?:deadline|time limit), last (?:day|date) to (?:ticket|purchase), (?:we|payment) (?:could not|couldn't|were unable),
   konnten? (?:\\w+ ){0,4}nicht, (?:n'avons|n'a) pas pu, no (?:hemos|se ha) podido, non (?:siamo riusciti|e stato possibile), nao foi possivel, is niet gelukt`,
 );
 export const BOOKED = anyOf(
-  `${CONFIRMED.source}, confirmation(?! ?(?:[#:]|n[ou]|code)), (?:re)?booked, ha(?:s|ve) (?:been )?(?:changed|completed), successful\\w*, seat is reserved, (?:is ready|esta (?:pronta|list[oa])), ticketed, issued, (?:e-?|electronic )ticket, ticket ?(?:n[our]\\w*|#), \\d{3}[- ]?\\d{10}, itinerary, manifest, brief, receipt, invoice, paid, purchased, payment of, all set,
-  boarding, check(?:ed)?[- ]?in, for (?:booking|choosing|flying), gebucht, \\w*bestatigung, reiseplan, reiseverlauf, bezahlt, dank fur ihre buchung, avoir reserve, billet, paye, recu, confirmacion, billetes?, emitidos?, pagado, recibo,
-  conferma, prenotat[oi], biglietto, pagato, ricevuta, acquisto, \\w*bevestiging, geboekt, betaald, confirmacao, bilhete, \\w*bekr(?:a|ae|e)ft\\w+, \\w*vahvist\\w+, potwierdz\\w+, potvrz\\w+, visszaigazol\\w+, onay\\w*`,
+  `${CONFIRMED.source}, confirmation(?! ?(?:[#:]|n[ou]|code)), (?:re)?booked, ha(?:s|ve) (?:been )?(?:changed|completed), successful\\w*, seat is reserved, (?:is ready|esta (?:pronta|list[oa])), ticketed, pleased to confirm, issued, (?:e-?|electronic )ticket, ticket ?(?:n[our]\\w*|#), \\d{3}[- ]?\\d{10}, itinerary, manifest, brief, receipt, invoice, paid, purchased, payment of, all set,
+  boarding, check(?:ed)?[- ]?in, for (?:booking|choosing|flying), gebucht, \\w*bestatigung, reiseplan, reiseverlauf, bezahlt, dank fur ihre buchung, avoir reserve, billet, paye, recu, confirmacion, billetes?, emitid[oa]s?, pagado, recibo,
+  conferma, prenotat[oi], biglietto, pagato, ricevuta, acquist\\w+, \\w*bevestiging, geboekt, betaald, confirmacao, bilhete, \\w*bekr(?:a|ae|e)ft\\w+, \\w*vahvist\\w+, potwierdz\\w+, potvrz\\w+, visszaigazol\\w+, onay\\w*`,
 );
-export const NOT_YET = anyOf(
-  `will, once, when, as soon as, if, whether, to be, sobald, wenn, des que, une fois, en cuanto, una vez, appena, zodra, assim que`,
-  'i',
-);
+export const NOT_YET = anyOf(NOT_YET_WORDS, 'i');
 /** A sentence that could not unsettle a booking. */
 export const COURTESY = anyOf(
   [
     OTHER_MOMENT.source,
     HELP_DESK,
     EXTRAS,
-    `[ck]alend\\w+, appointment, have a, questions, fragen, emergency, e-?mail, (?:your|checked|hand|cabin) (?:bag\\w*|luggage), thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, details, forward to, enjoy, wish\\w*, welcome, get ready,
+    `[ck]alend\\w+, appointment, have a, questions, fragen, emergency, passport, e-?mail, (?:your|checked|hand|cabin) (?:bag\\w*|luggage), thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, details, forward to, enjoy, wish\\w*, welcome, get ready,
     anbei, wunsch\\w+, voici, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefuhrt, opere, operad[oa], operato, uitgevoerd, sent from`,
   ].join(', '),
+  'i',
+);
+/** A sentence about closing the deal, or about somebody other than its reader. */
+export const DEALING = anyOf(
+  `i, me, s?he, him, they, this one, ${NOT_YET_WORDS}, pay\\w*, price\\w*, fares?, lock\\w*, keep, hold\\w*, held, option, might, like, want, prefer, until, not, \\w+n't, bis, ich, nicht, \\w*preis, \\w*zahl\\w+, prix, jusqu, pas, accord,
+  precio, pag\\w+, hasta, non?, prezzo, entro, mi, prijs, betal\\w+, niet, preco, nao`,
   'i',
 );
 export const GOOD_STATUS = new RegExp(

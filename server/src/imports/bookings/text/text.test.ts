@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 22 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 25 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -199,6 +199,10 @@ describe('any text', () => {
     'cancelled ',
     'passport ',
     'a@',
+    'not booked ',
+    'Tomas will go on Friday ',
+    'LGW - MXP ',
+    'duration 1:10 ',
     '>',
   ])('gets through a flood of "%s"', (piece) => {
     const text = booking(`BA866 1 Jul LHR 08:45 BUD 12:15\n\n${piece.repeat(100_000 / piece.length)}`);

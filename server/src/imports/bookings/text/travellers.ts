@@ -51,7 +51,7 @@ const AS_ON_TICKETS =
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
 /** A label may come in two languages: "Billete/Ticket:". */
 const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
-const STARTS_A_SENTENCE = /^ (?!and |und |et |seat )[a-z]{2,20} [A-Za-z]/;
+const STARTS_A_SENTENCE = /^[\w-]{0,20} (?!and |und |et |seat )[a-z]{2,20} [A-Za-z]/;
 /** A name that a label or a sentence leads up to is no entry in the list above it. */
 const WORDS_BEFORE = /[a-z]{2}(?: ?: {0,2}| )$/i;
 const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|und|et)\\b)[.: ]{0,4}`, 'gi');

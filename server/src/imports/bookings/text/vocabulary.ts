@@ -59,7 +59,7 @@ export const OTHER_MOMENT =
   (?<!carta d')imbarco, accettazione, chiusura, chiude, entro, instappen, inchecken, sluit,
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
-  anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) date, date of (?:booking|change|birth|purchase),
+  anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) (?:date|time), date of (?:booking|change|birth|purchase),
   (?:booked|purchased|ordered|paid|made) on, printed, approved, modified, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
   buchungsdatum, (?:tag|datum) der buchung, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
@@ -115,7 +115,7 @@ export const CURRENT =
   neue[rs]? (?:flug\\w*|verbindung), umgebucht, nouve(?:au|l) (?:vol|horaire), nuevo vuelo, nuovo volo`);
 
 export const TITLE =
-  'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevr';
+  'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevrouw|meneer|mevr';
 export const TRAVELLER =
   anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
   prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
@@ -156,7 +156,7 @@ export const BAGGAGE = anyOf(
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
-  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reservierungs(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
+  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reserv(?:ierung|ation)s(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
   airline(?=: \\w\\w/),
   confirmacion, prenotazione, conferma, boekings(?:code|nummer|referentie), reserveringsnummer,
   (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);

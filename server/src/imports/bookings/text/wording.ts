@@ -3,7 +3,9 @@ import type { Evidence } from './evidence';
 import { countWithin, TAKEN, type Scanner, type Span } from './scanner';
 import {
   BOOKED,
+  CHANGE,
   COURTESY,
+  DEALING,
   DENIAL,
   GOOD_STATUS,
   NOT_YET,
@@ -16,8 +18,8 @@ import {
 import { nameWords } from './travellers';
 import { CONDITION, REFERENCE } from './vocabulary';
 
-// A reference proves nothing, since holds and offers have one too. A text is a booking if it says so, or if it says
-// nothing besides its flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
+// A text is a booking if it says so; or has a reference and no talk of terms, since holds have one too; or holds only
+// flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
 
 const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
 const PROSE = /\b[A-Za-z']{1,30}(?:,? [a-z'][a-z'-]{0,30}){3}/g;
@@ -71,18 +73,19 @@ function contraryWord({
 }
 
 /** A word such as "confirmed" vouches for the rest, but not for a forwarder's own note. */
-function unvouchedSentence(scanner: Scanner): Span | undefined {
+function unvouchedSentence({ clues: { scanner }, hasReference }: Evidence): Span | undefined {
   const statement = first(scanner, BOOKED, (word) => !NOT_YET.test(scanner.wordsAround(word)), scanner.plain);
   const noteEnd = scanner.plain.search(FORWARDED);
   const end = !statement ? Infinity : statement.start > noteEnd ? noteEnd : 0;
+  const isHarmless = (span: Span): boolean => {
+    const words = scanner.wordsAround(span);
+    const isSenders = hasReference && span.start > noteEnd;
+    return COURTESY.test(words) || (isSenders && !DEALING.test(words) && !CHANGE.test(words));
+  };
   const isLabel = (span: Span): boolean =>
     scanner.plain.slice(span.start, span.end).search(REFERENCE) >= 0 &&
     scanner.after(span, 20, scanner.rest).includes(TAKEN);
-  return first(
-    scanner,
-    PROSE,
-    (span) => span.start < end && !isLabel(span) && !COURTESY.test(scanner.wordsAround(span)),
-  );
+  return first(scanner, PROSE, (span) => span.start < end && !isLabel(span) && !isHarmless(span));
 }
 
 export function unsettled(evidence: Evidence): Doubt[] {
@@ -90,7 +93,7 @@ export function unsettled(evidence: Evidence): Doubt[] {
   const open =
     evidence.statuses.includes('confirmed') &&
     (contraryWord(evidence) ??
-      unvouchedSentence(scanner) ??
+      unvouchedSentence(evidence) ??
       evidence.legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg))));
   return open ? [unclear('status', `This may not be a confirmation: "${scanner.excerpt(open)}"`)] : [];
 }
