@@ -73,7 +73,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('beside an open write on PostgreSQ
     return { crew, weekendId };
   }
 
-  test("chat and reads go on, however many wait for the team's lock", async () => {
+  test("chat, Got it and reads go on, however many wait for the team's lock", async () => {
     const { db } = server.services;
     const { crew, weekendId } = await traveller();
     let queued;
@@ -87,6 +87,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('beside an open write on PostgreSQ
         announcement: {},
       });
       await crew.post(`/weekends/${weekendId}/messages/${seq}/got-it`);
+      await crew.post(`/weekends/${weekendId}/receipts`, { revision: 1, acknowledged: true });
       await crew.post(`/weekends/${weekendId}/chat/read`, { seq });
       await crew.post('/messages', { weekendId, clientId: 'b', body: 'On my way' });
       expect(await crew.get(`/weekends/${weekendId}/messages`)).toHaveLength(2);

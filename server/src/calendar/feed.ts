@@ -4,7 +4,7 @@ import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { RoomFields } from '@crew-travel/contract/plan/plan';
 import { addDays, instantInWords, toInstant } from '@crew-travel/contract/time/time';
 import type { Entry, ToldEntry } from '@crew-travel/contract/trip/trip';
-import { ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import { foldLines, ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { LRUCache } from 'lru-cache';
 import { secretsHider } from '../plan/secretsHider';
 import { withChanges } from '../plan/storedChanges';
@@ -157,8 +157,11 @@ async function writeCalendar(services: Services, owner: FeedOwner, weekends: Wee
   const events: FeedEvent[] = [];
   for (const { weekend, changes } of parts)
     events.push(...(await eventsOf(services, owner.userId, weekend, changes, steps)));
-  calendar.events(await withVersions(services, owner.userId, events));
-  return `${calendar.toString().trimEnd()}\r\n`;
+  // The library takes a millisecond to fold an event's lines, so a season's are not written in one call.
+  const head = calendar.toString().replace(/END:VCALENDAR\s*$/, '');
+  const versioned = await withVersions(services, owner.userId, events);
+  const body = await mapYielding(versioned, (event) => foldLines(calendar.createEvent(event).toString()));
+  return `${head}${body.join('')}END:VCALENDAR\r\n`;
 }
 
 const written = new LRUCache<string, { basis: string; text: string }>({

@@ -31,10 +31,11 @@ export function offloadLargeCommits(writer: Database): LargeCommits {
       writer.pragma(`wal_autocheckpoint = ${usualPages}`);
       state = 'usual';
     }
-    if (state === 'copying' || (statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
+    if ((statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
       return commit();
     const log = await open(logFile, 'r+');
     await log.datasync().finally(() => log.close());
+    if (state === 'copying') return commit();
     state = 'copying';
     writer.pragma('wal_autocheckpoint = 0');
     // If the worker fails, the next commit does the copying.
