@@ -14,7 +14,7 @@ import { flightStatusByItem } from '../flightData/statusStore';
 import { departedFrom, namesOfTeam } from '../people/peopleList';
 import type { Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
-import { listYielding, mapYielding } from '../platform/yieldToRequests';
+import { listYielding, mapYielding, yieldToRequests } from '../platform/yieldToRequests';
 import type { StoredPlan } from './planStore';
 
 const MAX_CONFLICTS_LISTED = 100;
@@ -87,7 +87,10 @@ export async function applyChecked(
   if (conflicts.length > 0) throw await conflictRefusal(db, stored, conflicts);
   refuseCircles(edited);
   if (!skipLeavers) requireAnchors(stored.plan.items, edited);
-  const plan = withPlacesKept(stored.plan, await withFollowers(db, stored.plan, edited));
+  await yieldToRequests();
+  const followed = await withFollowers(db, stored.plan, edited);
+  await yieldToRequests();
+  const plan = withPlacesKept(stored.plan, followed);
   const linked = plan === edited ? [] : operationsBetween(edited, plan);
   await listYielding(planChecks(plan, [...operations, ...linked], skipLeavers));
   for (const [field, added] of await peopleAddedBy(operations)) {
