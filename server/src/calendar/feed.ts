@@ -4,7 +4,13 @@ import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import type { RoomFields } from '@crew-travel/contract/plan/plan';
 import { addDays, instantInWords, toInstant } from '@crew-travel/contract/time/time';
 import type { Entry, ToldEntry } from '@crew-travel/contract/trip/trip';
-import { foldLines, ICalCalendar, ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import {
+  foldLines,
+  ICalCalendar,
+  ICalEventStatus,
+  ICalEventTransparency,
+  type ICalEventData,
+} from 'ical-generator';
 import { LRUCache } from 'lru-cache';
 import { secretsHider } from '../plan/secretsHider';
 import { withChanges } from '../plan/storedChanges';

@@ -31,8 +31,7 @@ export function offloadLargeCommits(writer: Database): LargeCommits {
       writer.pragma(`wal_autocheckpoint = ${usualPages}`);
       state = 'usual';
     }
-    if ((statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES)
-      return commit();
+    if ((statSync(logFile, { throwIfNoEntry: false })?.size ?? 0) <= LARGE_LOG_BYTES) return commit();
     const log = await open(logFile, 'r+');
     await log.datasync().finally(() => log.close());
     if (state === 'copying') return commit();
