@@ -6,7 +6,7 @@ import { teamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import type { Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import { lockTeam, stampPlans } from '../platform/teamLock';
+import { lockTeam } from '../platform/teamLock';
 import { listYielding } from '../platform/yieldToRequests';
 import { hintOffice, hintPeople } from '../realtime/hints';
 import { applyChecked } from './checkedApply';
@@ -59,7 +59,6 @@ export async function changePlan(
   const unlistedEntry = { ...facts, number: 0, affectedCount: 0, undone: false };
   if (operations.length === 0 && !proposal.carriesDocuments) return { entry: unlistedEntry, plan: before };
 
-  await stampPlans(trx, author.teamId, weekendId);
   await storePlan(trx, after, operations, { updatedAt: createdAt, updatedBy: authorId });
   if (proposal.unlisted) return { entry: unlistedEntry, plan: after };
   const { touched, revisions } = await recordRevisions(trx, before, after, operations, {

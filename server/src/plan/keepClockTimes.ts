@@ -9,7 +9,7 @@ import { nearestInstant, wallTimeAt } from '@crew-travel/contract/time/time';
 import { anyTeamWeekend } from '../access/scope';
 import { inTransaction, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
-import { lockTeam, stampPlans } from '../platform/teamLock';
+import { lockTeam } from '../platform/teamLock';
 import { ZONE_RULES_VERSION } from '../platform/zoneRulesVersion';
 import { hintPeople } from '../realtime/hints';
 import { loadPlan, storePlan } from './planStore';
@@ -69,7 +69,6 @@ async function keepInWeekend(services: Services, trx: Trx, teamId: string, weeke
   if (operations.length === 0) return;
 
   const [changeSetId, now] = [randomUUID(), services.clock.instant()];
-  await stampPlans(trx, teamId, weekendId);
   const byEditor = new Map<string, Operation[]>();
   for (const operation of operations)
     appendTo(byEditor, stampOf(operation.kind, operation.id)!.updatedBy, operation);

@@ -3,9 +3,11 @@ import { KINDS } from '@crew-travel/contract/plan/kinds';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations';
+import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
+import { stampPlans } from '../platform/teamLock';
 import { yieldToRequests } from '../platform/yieldToRequests';
 
 export type RecordStamp = Pick<Tables['planRecords'], 'version' | 'updatedAt' | 'updatedBy'>;
@@ -20,49 +22,43 @@ export function emptyPlan(weekend: Weekend): Plan {
   return planOf(weekend, () => []);
 }
 
-/** By kind and id. A removed record is null. */
-export type LoadedRecords = ReadonlyMap<string, RecordStamp & { record: object | null }>;
+/** A removed record is null. */
+type LoadedRecord = RecordStamp & { kind: Tables['planRecords']['kind']; record: object | null };
 
-const MAX_FETCHED_BY_ID = 500;
+export interface LoadedRecords {
+  /** By kind and id, and in that order. */
+  byKey: ReadonlyMap<string, LoadedRecord>;
+  /** That of the latest write among them. */
+  planStamp: number;
+}
 
-/** Given the records of an earlier load, it fetches only those whose version differs, and shares the rest. */
+const NOTHING_LOADED: LoadedRecords = { byKey: new Map(), planStamp: -1 };
+
+/** Given the records of an earlier load, it fetches only those written since, and shares the rest. */
 export async function loadPlan(
   db: Db,
   weekend: Weekend,
-  earlier?: LoadedRecords,
+  earlier = NOTHING_LOADED,
 ): Promise<StoredPlan & { records: LoadedRecords }> {
-  const records = new Map(earlier);
-  const stampOf = (kind: string, id: string) => records.get(`${kind} ${id}`);
-  const listing = db
+  const rows = await db
     .selectFrom('planRecords')
-    .select(['kind', 'id', 'version'])
+    .select(['kind', 'id', 'fields', 'version', 'updatedAt', 'updatedBy', 'planStamp'])
     .where('weekendId', '=', weekend.id)
-    .orderBy('kind')
-    .orderBy('id');
-  const listed = earlier && (await listing.execute());
-  const stale = listed?.filter(({ kind, id, version }) => stampOf(kind, id)?.version !== version);
-  const wanted =
-    stale && stale.length <= MAX_FETCHED_BY_ID
-      ? listing.where(
-          'id',
-          'in',
-          stale.map(({ id }) => id),
-        )
-      : listing;
-  const rows = stale?.length === 0 ? [] : await wanted.select(['fields', 'updatedAt', 'updatedBy']).execute();
+    .where('planStamp', '>', earlier.planStamp)
+    .execute();
+  let [byKey, planStamp] = [new Map(earlier.byKey), earlier.planStamp];
   for (const batch of inBatches(rows)) {
     await yieldToRequests();
-    for (const { kind, id, fields, version, updatedAt, updatedBy } of batch) {
+    for (const { kind, id, fields, version, updatedAt, updatedBy, planStamp: writtenAt } of batch) {
       const record = fields && withDefaults(Object.assign(JSON.parse(fields), { id }), KINDS[kind].defaults);
-      records.set(`${kind} ${id}`, { version, updatedAt, updatedBy, record });
+      byKey.set(`${kind} ${id}`, { kind, version, updatedAt, updatedBy, record });
+      planStamp = Math.max(planStamp, writtenAt);
     }
   }
+  if (byKey.size > earlier.byKey.size) byKey = new Map([...byKey].sort(([a], [b]) => compareText(a, b)));
   const plan = emptyPlan(weekend);
-  for (const { kind, id } of listed ?? rows) {
-    const record = stampOf(kind, id)?.record;
-    if (record) plan[`${kind}s`].push(record as never);
-  }
-  return { plan, stampOf, records };
+  for (const { kind, record } of byKey.values()) if (record) plan[`${kind}s`].push(record as never);
+  return { plan, stampOf: (kind, id) => byKey.get(`${kind} ${id}`), records: { byKey, planStamp } };
 }
 
 /** Writes the records that the operations name, as they stand in the new plan. */
@@ -70,9 +66,10 @@ export async function storePlan(
   trx: Trx,
   plan: Plan,
   operations: Operation[],
-  stamp: Omit<RecordStamp, 'version'>,
+  edit: Omit<RecordStamp, 'version'>,
 ): Promise<void> {
-  const { id: weekendId, teamId: _teamId, ...weekendFields } = plan.weekend;
+  const { id: weekendId, teamId, ...weekendFields } = plan.weekend;
+  const stamp = { ...edit, planStamp: await stampPlans(trx, teamId, weekendId) };
   if (operations.some(({ kind }) => kind === 'weekend')) {
     await trx.updateTable('weekends').set(weekendFields).where('id', '=', weekendId).execute();
   }

@@ -26,6 +26,7 @@ import * as eraseAgain from './migrations/023-erase-again';
 import * as correctedClaims from './migrations/024-corrected-claims';
 import * as untiedPasses from './migrations/025-untied-passes';
 import * as sharedEntries from './migrations/026-shared-entries';
+import * as recordStamps from './migrations/027-record-stamps';
 
 /** A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -55,6 +56,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '024-corrected-claims': correctedClaims,
   '025-untied-passes': untiedPasses,
   '026-shared-entries': sharedEntries,
+  '027-record-stamps': recordStamps,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -56,6 +56,8 @@ export interface Tables {
     version: number;
     updatedAt: string;
     updatedBy: string;
+    /** The weekend's, when the record was last written. */
+    planStamp: number;
   };
   /** Everyone who is or was in a weekend's party. */
   travellers: { weekendId: string; userId: string; inParty: Flag; revision: number };

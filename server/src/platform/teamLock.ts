@@ -13,7 +13,7 @@ export async function lockTeam(trx: Trx, teamId: string): Promise<void> {
  * Call it in every transaction that changes what a plan's readers get (records, names, flight status). It takes
  * the team's lock, and voids what any process has cached of this weekend or, given none, of all the team's.
  */
-export async function stampPlans(trx: Trx, teamId: string, weekendId?: string): Promise<void> {
+export async function stampPlans(trx: Trx, teamId: string, weekendId?: string): Promise<number> {
   const { stamp } = await trx
     .updateTable('teams')
     .set((row) => ({ stamp: row('stamp', '+', 1) }))
@@ -22,4 +22,5 @@ export async function stampPlans(trx: Trx, teamId: string, weekendId?: string): 
     .executeTakeFirstOrThrow();
   const weekends = trx.updateTable('weekends').set({ planStamp: stamp }).where('teamId', '=', teamId);
   await (weekendId ? weekends.where('id', '=', weekendId) : weekends).execute();
+  return stamp;
 }

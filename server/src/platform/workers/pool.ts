@@ -18,6 +18,8 @@ export interface Lane {
 export const OFFICE_LANE: Lane = { threads: 2, waiting: 30, seconds: 60, heapMb: 1024 };
 export const PHOTO_LANE: Lane = { threads: 1, waiting: 100, seconds: 30, heapMb: 128 };
 
+/** A thread keeps this part of its heap while it is idle, and Node's default is four times as much. */
+const YOUNG_HEAP_MB = 12;
 const IDLE_THREAD_KEPT_MS = 60_000;
 const FROM_SOURCE = new URL(import.meta.url).pathname.endsWith('.ts');
 /** The build puts this module in `dist/`, and what threads load under `dist/tasks/`. */
@@ -40,7 +42,7 @@ function threadsOf(lane: Lane): Piscina<TaskRequest, TaskOutcome> {
       // Lets an idle thread collect its garbage.
       atomics: 'disabled',
       idleTimeout: IDLE_THREAD_KEPT_MS,
-      resourceLimits: { maxOldGenerationSizeMb: lane.heapMb },
+      resourceLimits: { maxOldGenerationSizeMb: lane.heapMb, maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
       // A thread that fails between tasks is replaced, and has nobody to tell.
     }).on('error', (error: Error) => process.emitWarning(error));
   threadsByLane.set(lane, threads);
