@@ -176,6 +176,7 @@ test('the office sets how early to be at the airport', async ({ office, device, 
   await page.getByLabel('Minutes at the airport').fill('soon');
   await button(page, /^Save/).click();
   await expect(page.getByLabel('Minutes at the airport')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert').first()).toBeInViewport({ ratio: 1 });
   await look(page, 'airport-lead');
   await page.getByLabel('Minutes at the airport').fill('150');
   await button(page, /^Save/).click();

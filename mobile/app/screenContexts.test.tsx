@@ -28,7 +28,7 @@ const importsFrom = (library) =>
   namesIn(phoneSource, new RegExp(`import \\{[^}]*\\} from '${library}'`, 'g')).join();
 
 const ABOVE_THE_HOST = ['PaletteContext'];
-const OF_THE_HOST = ['HostContext', 'LayerClosedContext', 'LayerIdContext'];
+const OF_THE_HOST = ['HostContext', 'LayerClosedContext', 'LayerIdContext', 'MarkedFieldsContext'];
 const COVERED_BY_A_DRAWER = ['AppNoticeContext', 'BottomTabBarHeightContext'];
 
 test('every context that the app reads is carried into drawers', () => {

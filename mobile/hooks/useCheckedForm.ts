@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState, useWatch, type FieldError, type FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { errorWords } from '@/lib/api/errors';
 import { faultsIn, faultsOf, type Messages } from '@/lib/forms/faults';
+import { announceRefusal } from '@/lib/forms/refusals';
 
 export interface CheckedForm<Values> {
   values: Values;
@@ -58,6 +59,10 @@ export function useCheckedForm<Values extends object>(
   const [attemptId, setAttemptId] = useState(() => randomUUID());
   const saving = useRef(false);
   const failedCheck = useRef<() => Messages>(undefined);
+  const [refusals, setRefusals] = useState(0);
+  useEffect(() => {
+    if (refusals > 0) announceRefusal();
+  }, [refusals]);
 
   /** An error goes when its field is changed, or when a change elsewhere has put it right. */
   const change: CheckedForm<Values>['change'] = (edit) => {
@@ -78,6 +83,7 @@ export function useCheckedForm<Values extends object>(
       setError(fieldOf(path), { message: faults[path], types: Object.fromEntries(within) });
     }
     if (paths.length === 0) setError('root', { message: Object.values(faults)[0] ?? otherwise });
+    else setRefusals((count) => count + 1);
     return false;
   }
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, usePalette } from '@/theme';
 import { AppText } from './AppText';
+import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 
 export interface DrawerContent {
@@ -39,9 +40,7 @@ export function DrawerBody({
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {scroll ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
       ) : (
         <View style={styles.fixed}>{children}</View>
       )}

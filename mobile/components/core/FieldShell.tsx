@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
+import { useMarkedField } from './FieldScroller';
 import { Note } from './Note';
 
 export interface FieldWords {
@@ -16,8 +17,9 @@ interface Props extends Partial<FieldWords> {
 
 /** A label over any control, with its error or hint beneath. */
 export function FieldShell({ label, error, hint, children, style }: Props): ReactElement {
+  const field = useMarkedField(Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={field} collapsable={false} style={[styles.field, style]}>
       {label ? <AppText variant="noteStrong">{label}</AppText> : null}
       {children}
       {error ? (

@@ -1,9 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { measure, space, usePalette } from '@/theme';
+import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
 
@@ -87,9 +88,7 @@ export function ScreenFrame({
           <View style={[lane, styles.margins, styles.banner, inTabs && styles.bannerInTabs]}>{banner}</View>
         ) : null}
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <FieldScroller
             contentContainerStyle={[body, styles.content, { paddingBottom: bottom + space.xl }]}
             refreshControl={
               onRefresh && (
@@ -98,7 +97,7 @@ export function ScreenFrame({
             }
           >
             {children}
-          </ScrollView>
+          </FieldScroller>
         ) : (
           <View style={[body, styles.fill]}>{children}</View>
         )}

@@ -3,7 +3,7 @@ import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { readTypedTime } from '@crew-travel/contract/time/typedClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChoiceField, Cluster, Note, TimeField } from '@/components/core';
+import { Chip, ChoiceField, Cluster, FieldShell, Note, TimeField } from '@/components/core';
 import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZonePicker } from '@/components/office/fields/ZonePicker';
@@ -94,11 +94,7 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
             onChange={(time) => set({ time })}
           />
         </FieldPair>
-        {timeError && hasTime && twice.length === 0 && (
-          <AppText variant="note" tone="red" role="alert" style={styles.error}>
-            {timeError}
-          </AppText>
-        )}
+        {timeError && hasTime && twice.length === 0 && <FieldShell error={timeError} style={styles.error} />}
         {(starts || form.type === 'flight' || form.end.time !== '') && (
           <Cluster style={styles.zone}>
             <Chip

@@ -163,11 +163,7 @@ export function LinkFields({ itemId, office, form, change, context, errors }: Pr
           </Cluster>
         )
       )}
-      {errors.follows && (
-        <AppText variant="note" tone="red" role="alert">
-          {errors.follows}
-        </AppText>
-      )}
+      {errors.follows && <FieldShell error={errors.follows} />}
       <MovesNotice moves={movesBetween(others, saved)} />
       {picking && (
         <ItemPicker
