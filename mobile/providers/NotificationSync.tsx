@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { usePushSettings } from '@/hooks/api/useAlerts';
+import { usePermission } from '@/hooks/notifications/usePermission';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
 import { registerBackgroundTasks } from '@/lib/notifications/backgroundTasks';
 import { listenForPushes } from '@/lib/notifications/listenForPushes';
@@ -12,5 +14,8 @@ export function NotificationSync(): null {
   useEffect(() => syncReminders(runtime, notifier), []);
   useEffect(() => registerBackgroundTasks(), []);
   useEffect(() => homeScreen.askForLastingStorage(), []);
+  // Read ahead, so that Settings opens with its rows where they stay.
+  usePermission();
+  usePushSettings();
   return null;
 }

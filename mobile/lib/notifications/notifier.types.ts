@@ -28,6 +28,8 @@ export interface NotifierListeners {
 /** The system's notifications. */
 export interface Notifier {
   permission(): Promise<Permission>;
+  /** Where the system can say at once. */
+  permissionNow?(): Permission;
   askPermission(): Promise<void>;
   openSettings(permission: Permission): Promise<void>;
   /** `serverKey` fetches the key to which a browser ties its subscription. */

@@ -2,7 +2,7 @@ import { readPushData, type PushData, type PushMessage } from '@crew-travel/cont
 import { DAY_MS } from '@crew-travel/contract/time/time';
 import { showToast } from '@/lib/feedback/toast';
 import { homeScreen } from '@/lib/homeScreen/homeScreen';
-import type { Notifier, NotifierListeners } from './notifier.types';
+import type { Notifier, NotifierListeners, Permission } from './notifier.types';
 import { dropSubscription, markSignedIn, subscribe } from './webSubscription.web';
 
 /** A browser's timer overflows at 25 days. */
@@ -37,13 +37,16 @@ async function show({ title, body, data }: PushMessage): Promise<void> {
   });
 }
 
+function permissionNow(): Permission {
+  if (hasPush) return PERMISSIONS[Notification.permission];
+  return homeScreen.tabOn() === 'ios' ? 'notOnHomeScreen' : 'unsupported';
+}
+
 /** The service worker shows pushes, the server's reminders among them. An open page also reminds with no connection. */
 export const notifier: Notifier = {
   show,
-  async permission() {
-    if (hasPush) return PERMISSIONS[Notification.permission];
-    return homeScreen.tabOn() === 'ios' ? 'notOnHomeScreen' : 'unsupported';
-  },
+  permissionNow,
+  permission: async () => permissionNow(),
   async askPermission() {
     if (!hasPush || (await Notification.requestPermission()) !== 'granted') return;
     // Chrome grants it to a site that may notify.
