@@ -133,8 +133,9 @@ test('a moved call time shows old beside new to its people, and nothing reaches 
   await office.patch(`${path}/${items.lobby.id}`, { startAt: '2027-04-02T06:10' });
   await office.delete(`${path}/${items.dinner.id}`);
   await expect(page.getByTestId('plan-changes')).toContainText(
-    /^30 min earlier: Lobby call.*now 06:10, was 06:40.*Cancelled: Team dinner/,
+    /^30 min earlier: Lobby callCancelled: Team dinner/,
   );
+  await expect(page.getByTestId('next-up')).toContainText(/Lobby call.*06:10/);
   await expect(row(page, 'Lobby call')).toContainText(/06:10.*30 min earlierwas 06:40/);
   await screenshot(page, 'itinerary-changed');
   await expect(row(page, 'Lobby call')).toBeInViewport({ ratio: 1 });

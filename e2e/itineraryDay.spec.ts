@@ -59,6 +59,7 @@ test('race day shows 4 rows on opening and 8 once scrolled, with a strip of days
   await expect(page.getByText('New', { exact: true })).toHaveCount(0);
   await expect.poll(() => wholeRows(page)).toBeGreaterThanOrEqual(4);
   await button(page, 'Got it').click();
+  await expect(page.getByTestId('plan-changes')).toBeHidden();
   await device.goOffline();
   await device.restart();
   await expect(page.getByText(/^Offline – last updated/)).toBeVisible();
@@ -190,8 +191,11 @@ test('a call moved at night leads with what it means, and Got it never shows whi
       /^45 min earlier: Lobby call.*Cancelled: Sponsor/,
     );
   await expect(page.getByTestId('next-up')).toContainText(
-    /in 6 h 5\d min.*05:55.*Room 0712 · Breakfast 05:30/,
+    /in 6 h 5\d min.*Room 0712 · Breakfast 05:30 · Lobby call 05:55 \(UTC\+9\)/,
   );
+  await expect(page.getByTestId('next-up').getByText('05:55')).toHaveCount(1);
+  await expect(page.getByTestId('plan-changes')).not.toContainText('05:55');
+  await expect(row(page, 'Lobby call')).toContainText(/05:55.*was 06:40/);
   await look(page, 'change');
   await button(page, 'Got it').click();
   await expect(page.getByTestId('plan-changes')).toBeHidden();
@@ -199,7 +203,9 @@ test('a call moved at night leads with what it means, and Got it never shows whi
   await expect(page.getByTestId('tonight')).toBeVisible();
   await look(page, 'midnight');
   await page.getByTestId('tonight').click();
-  await expect(page.getByText('Room 0712 · Breakfast 05:30 · Lobby call 05:55')).toBeVisible();
+  await expect(
+    page.getByText('Room 0712 · Breakfast 05:30 · Lobby call 05:55', { exact: true }),
+  ).toBeVisible();
   await expect(page.getByText(/^5 h 4\d min to go/)).toBeVisible();
   await look(page, 'room');
 
@@ -228,7 +234,9 @@ test('a call moved at night leads with what it means, and Got it never shows whi
   await managers.restart();
   await scrollPastTheChanges();
   await expect(theirs.getByTestId('next-up')).toBeInViewport({ ratio: 1 });
-  expect((await theirs.getByTestId('timeline').boundingBox()).height).toBeGreaterThan(SHORT_PHONE.height / 2);
+  expect((await theirs.getByTestId('timeline').boundingBox()).height).toBeGreaterThan(
+    SHORT_PHONE.height * 0.7,
+  );
   await expectWholeWords(theirs);
   await look(theirs, 'large');
   await button(theirs, 'Review').click();

@@ -13,13 +13,15 @@ const MOST_SHOWN = 3;
 
 interface Props {
   news: ChangeNews;
+  /** The item that Next up shows. */
+  leadId: string | undefined;
   /** Its first lines have scrolled out of sight. */
   isClipped: boolean;
   onAcknowledge(): void;
 }
 
 /** "Got it" follows all that it covers, and gives way to "Review" while any of that is hidden. */
-export function ChangesNotice({ news, isClipped, onAcknowledge }: Props): ReactElement | null {
+export function ChangesNotice({ news, leadId, isClipped, onAcknowledge }: Props): ReactElement | null {
   const palette = usePalette();
   const { actingAs, readOnly } = useActing();
   const [reviewing, setReviewing] = useState(false);
@@ -40,10 +42,10 @@ export function ChangesNotice({ news, isClipped, onAcknowledge }: Props): ReactE
     onAcknowledge();
   }
 
-  const changes = (most: number): ReactElement => (
+  const changes = (most: number, shownId?: string): ReactElement => (
     <>
       {altered.slice(0, most).map((line) => (
-        <ChangeSummary key={line.id} line={line} />
+        <ChangeSummary key={line.id} line={line} isLead={line.id === shownId} />
       ))}
       {added.length > 0 && (
         <View accessible testID="plan-change">
@@ -66,7 +68,7 @@ export function ChangesNotice({ news, isClipped, onAcknowledge }: Props): ReactE
       aria-live="polite"
       style={[styles.notice, { backgroundColor: palette.amberWash }]}
     >
-      {count > 0 && <View style={styles.changes}>{changes(MOST_SHOWN)}</View>}
+      {count > 0 && <View style={styles.changes}>{changes(MOST_SHOWN, leadId)}</View>}
       <View style={styles.foot}>
         <AppText
           variant={count === 0 ? 'strong' : 'note'}

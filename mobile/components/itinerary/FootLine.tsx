@@ -10,7 +10,9 @@ const LEAST_WORDS_WIDTH = 140;
 interface Props {
   label: string;
   title: string[];
-  detail: string[];
+  detail?: string[];
+  /** It carries the card's own time. */
+  isLarge?: boolean;
   /** The detail says what is broken. */
   isTrouble?: boolean;
   testID?: string;
@@ -18,7 +20,14 @@ interface Props {
 }
 
 /** A line at the foot of the Next up card. */
-export function FootLine({ label, title, detail, isTrouble = false, ...press }: Props): ReactElement {
+export function FootLine({
+  label,
+  title,
+  detail = [],
+  isLarge = false,
+  isTrouble = false,
+  ...press
+}: Props): ReactElement {
   const palette = usePalette();
   const textScale = useTextScale();
   return (
@@ -27,7 +36,7 @@ export function FootLine({ label, title, detail, isTrouble = false, ...press }: 
         {label}
       </AppText>
       <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
-        <DottedParts variant="noteStrong" tone="onHero" parts={title} />
+        <DottedParts variant={isLarge ? 'strong' : 'noteStrong'} tone="onHero" parts={title} />
         {detail.length > 0 && (
           <DottedParts variant="note" tone={isTrouble ? 'amber' : 'onHeroQuiet'} parts={detail} />
         )}

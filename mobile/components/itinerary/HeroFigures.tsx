@@ -23,8 +23,14 @@ function timeOf(line: PlanLine, nowMs: number): Figure {
   };
 }
 
+interface Props {
+  line: PlanLine;
+  nowMs: number;
+  showsTime: boolean;
+}
+
 /** The time, then the gate, seat or room. A flight's times are on its ticket. */
-export function HeroFigures({ line, nowMs }: { line: PlanLine; nowMs: number }): ReactElement[] {
+export function HeroFigures({ line, nowMs, showsTime }: Props): ReactElement[] {
   if (isCalledOff(line)) return [];
   const figures: Figure[] = [
     line.type === 'flight' ? { value: flightBadge(line, nowMs).gate, caption: 'Gate' } : timeOf(line, nowMs),
@@ -32,6 +38,7 @@ export function HeroFigures({ line, nowMs }: { line: PlanLine; nowMs: number }):
     { value: line.stay?.roomNumber, caption: 'Room' },
   ];
   return figures
+    .slice(showsTime ? 0 : 1)
     .filter(({ value }) => value)
     .map(({ value, caption }) => (
       <View key={caption} accessible style={styles.figure}>

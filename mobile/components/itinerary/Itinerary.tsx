@@ -1,11 +1,13 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useItinerary, type OwnItinerary } from '@/hooks/itinerary/useItinerary';
 import { ItemDrawer } from './ItemDrawer';
 import { PlanList } from './PlanList';
 
 interface Props {
   trip: Trip;
+  /** Stands above Next up, and scrolls away with it. */
+  banner?: ReactNode;
   /** The item that a push, a message or another screen leads to. */
   linkedId: string | undefined;
   onLinkClosed(): void;
@@ -18,6 +20,7 @@ export function Itinerary(props: Props): ReactElement {
 function ListAndDrawer({
   trip,
   itinerary,
+  banner,
   linkedId,
   onLinkClosed,
 }: Props & { itinerary: OwnItinerary }): ReactElement {
@@ -33,7 +36,7 @@ function ListAndDrawer({
 
   return (
     <>
-      <PlanList trip={trip} itinerary={itinerary} onOpenItem={setTappedId} />
+      <PlanList trip={trip} itinerary={itinerary} banner={banner} onOpenItem={setTappedId} />
       {opened && <ItemDrawer line={opened} trip={trip} onClose={close} />}
     </>
   );

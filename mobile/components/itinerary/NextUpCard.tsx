@@ -53,7 +53,13 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
   const others = beneath.filter(({ step }, index) => index < LINES_BENEATH || canAttend(step, nowMs));
   const where = dotted(whereText({ ...lead, from: null, to: null }), lead.vehicle);
   const aside = dotted(isElsewhere && lead.weekendName, !isFlight && eventTimeText(lead, edgesOf(lead)));
-  const morning = tonight?.morning?.id === lead.id ? null : tonight?.morning;
+  const morning = weekendId ? tonight?.morning : null;
+  const { instant, offset } = edgesOf(lead).start;
+  // The Tonight line then gives its time and the countdown the hours until then, each once.
+  const isMorning = !isFlight && morning?.id === lead.id && morning.atMs === Date.parse(instant);
+  const untilMorning = morning
+    ? [morning.text + (isMorning ? ` (${offset})` : `, in ${durationInWords(morning.atMs - nowMs)}`)]
+    : [];
 
   return (
     <View
@@ -96,7 +102,7 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
           )}
         </Tappable>
         <View style={styles.figures}>
-          <HeroFigures line={lead} nowMs={nowMs} />
+          <HeroFigures line={lead} nowMs={nowMs} showsTime={!isMorning} />
           {action && (
             <ActionButton
               compact
@@ -121,8 +127,8 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
         <FootLine
           testID="tonight"
           label="Tonight"
-          title={tonight.stay}
-          detail={morning ? [`${morning.text}, in ${durationInWords(morning.atMs - nowMs)}`] : []}
+          title={[...tonight.stay, ...untilMorning]}
+          isLarge={isMorning}
           onPress={() => navigation.navigate('Weekend', { weekendId, screen: 'Room' })}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ItineraryItem, Trip } from '@crew-travel/contract/trip/trip';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MyCars } from '@/components/myCar/MyCars';
 import { useNextUp, type OwnItinerary } from '@/hooks/itinerary/useItinerary';
@@ -18,11 +18,12 @@ import { WeekendSummary } from './WeekendSummary';
 interface Props {
   trip: Trip;
   itinerary: OwnItinerary;
+  banner: ReactNode;
   onOpenItem(itemId: string): void;
 }
 
 /** Next up, what has changed, and the days. */
-export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
+export function PlanList({ trip, itinerary, banner, onOpenItem }: Props): ReactElement {
   const { lines, carChanges, travel, acknowledged, acknowledge } = itinerary;
   const nextUp = useNextUp(travel);
   const nowMs = useNow();
@@ -35,6 +36,7 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
     nextUp.lead.step.weekend.startDate < trip.weekend.startDate &&
     trip.items.length > 0 &&
     trip.items.every(({ dueAt }) => dueAt > nextUp.lead.dueAt);
+  const lead = isLater ? undefined : nextUp?.lead;
 
   const open = (line: ItineraryItem): void =>
     line.weekendId === weekendId ? onOpenItem(line.id) : openElsewhere(line);
@@ -56,7 +58,7 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
     );
   const notice = (isClipped: boolean): ReactElement => (
     <>
-      <ChangesNotice news={news} isClipped={isClipped} onAcknowledge={acknowledge} />
+      <ChangesNotice news={news} leadId={lead?.id} isClipped={isClipped} onAcknowledge={acknowledge} />
       <MyCars trip={trip} />
     </>
   );
@@ -65,6 +67,7 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
     return (
       <>
         <View style={styles.margins}>
+          {banner}
           {card(false)}
           {trip.inParty && notice(false)}
         </View>
@@ -75,7 +78,8 @@ export function PlanList({ trip, itinerary, onOpenItem }: Props): ReactElement {
   return (
     <Timeline
       lines={lines}
-      lead={isLater ? undefined : nextUp?.lead}
+      lead={lead}
+      banner={banner}
       marksNew={!news.isFirstPlan}
       card={card}
       notice={notice}

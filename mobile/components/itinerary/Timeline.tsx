@@ -16,7 +16,7 @@ import {
   timelineDays,
   type Day,
 } from '@/lib/itinerary/timeline';
-import { measure, space } from '@/theme';
+import { measure, PINNED_TEXT_SCALE, space, useTextScale } from '@/theme';
 import { DayCard } from './DayCard';
 import { DayStrip } from './DayStrip';
 import { NextUpBar } from './NextUpBar';
@@ -31,6 +31,8 @@ interface Props {
   /** What Next up leads with, which may be another weekend's. */
   lead: PlanLine | undefined;
   marksNew: boolean;
+  /** With large text, this and the strip of days scroll away, and leave the screen to the rows. */
+  banner: ReactNode;
   card(isShrunk: boolean): ReactNode;
   /** `isClipped` once its top has scrolled out of sight. */
   notice(isClipped: boolean): ReactNode;
@@ -38,13 +40,15 @@ interface Props {
 }
 
 /** The days from now on, under Next up. The card scrolls with them and leaves a bar behind. */
-export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props): ReactElement {
+export function Timeline({ lines, lead, marksNew, banner, card, notice, onOpen }: Props): ReactElement {
   const nowMs = useNow();
   const { height } = useWindowDimensions();
   const pull = usePullToRefresh();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const cardHeight = useRef(0);
+  const headHeight = useRef(0);
+  const pinsStrip = useTextScale() <= PINNED_TEXT_SCALE;
   const covered = lead ? measure.touch : 0;
   const { dayInView, hasJumped, holdDay, measureDays, follow, jumpTo } = useDayScroll(
     scroller,
@@ -67,8 +71,9 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
   const lastFolded = days.findLastIndex((day) => !shown.includes(day));
 
   function onScroll(offset: number): void {
-    setIsShrunk(offset > SHRINKS_AFTER);
-    setIsNoticeClipped(offset > Math.max(0, cardHeight.current - covered) + SHRINKS_AFTER);
+    const intoCard = offset - (pinsStrip ? 0 : headHeight.current);
+    setIsShrunk(intoCard > SHRINKS_AFTER);
+    setIsNoticeClipped(intoCard > Math.max(0, cardHeight.current - covered) + SHRINKS_AFTER);
     follow(offset);
   }
 
@@ -100,16 +105,20 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
     </Tappable>
   );
 
+  const strip = (
+    <DayStrip
+      days={days}
+      chosen={dayInView ?? shown[0]?.key}
+      marksNew={marksNew}
+      nowMs={nowMs}
+      onChoose={showDay}
+      onNow={showNow}
+    />
+  );
+
   return (
     <>
-      <DayStrip
-        days={days}
-        chosen={dayInView ?? shown[0]?.key}
-        marksNew={marksNew}
-        nowMs={nowMs}
-        onChoose={showDay}
-        onNow={showNow}
-      />
+      {pinsStrip && strip}
       <View style={styles.fill}>
         <ScrollView
           ref={scroller}
@@ -120,6 +129,15 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
           onContentSizeChange={measureDays}
         >
           <View ref={content} collapsable={false} style={styles.content}>
+            {!pinsStrip && (
+              <View
+                style={styles.head}
+                onLayout={({ nativeEvent }) => void (headHeight.current = nativeEvent.layout.height)}
+              >
+                {banner}
+                <View style={styles.edgeToEdge}>{strip}</View>
+              </View>
+            )}
             <View onLayout={({ nativeEvent }) => void (cardHeight.current = nativeEvent.layout.height)}>
               {card(isShrunk)}
             </View>
@@ -155,6 +173,8 @@ export function Timeline({ lines, lead, marksNew, card, notice, onOpen }: Props)
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  head: { gap: space.xs },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   earlier: {
     minHeight: measure.touch,
     flexDirection: 'row',

@@ -10,10 +10,12 @@ import { ViewAsBar } from './ViewAsBar';
 interface Props extends Omit<ComponentProps<typeof ScreenFrame>, 'label'> {
   /** When this tab's data was last confirmed, where that is not the trip's. */
   updatedAt?: number;
+  /** False where the content says how fresh it is. */
+  showsConnection?: boolean;
 }
 
 /** The frame of a weekend's tab: its name, whose it is, and how fresh it is. */
-export function TabFrame({ updatedAt, banner, ...frame }: Props): ReactElement {
+export function TabFrame({ updatedAt, showsConnection = true, banner, ...frame }: Props): ReactElement {
   const weekendId = useWeekendId();
   const trip = useOwnTrip(weekendId);
   const listed = useWeekends().data?.find(({ id }) => id === weekendId);
@@ -26,11 +28,13 @@ export function TabFrame({ updatedAt, banner, ...frame }: Props): ReactElement {
         <>
           <PersonBar />
           <ViewAsBar />
-          <ConnectionNotice
-            updatedAt={updatedAt ?? trip.updatedAt}
-            zone={weekend?.timezone}
-            failed={trip.error !== null}
-          />
+          {showsConnection && (
+            <ConnectionNotice
+              updatedAt={updatedAt ?? trip.updatedAt}
+              zone={weekend?.timezone}
+              failed={trip.error !== null}
+            />
+          )}
           {banner}
         </>
       }
