@@ -37,9 +37,13 @@ const namesAirportAsGoal = saying(
 /** French and Italian say "at the airport" and "to the airport" alike. */
 const isMetThere = saying(`${anyOf('accueil|prise en charge|arrivee|arrivo|ritiro|prelievo')} (a l|all)'`);
 
-export const goesToAirport = (item: Worded): boolean => namesAirportAsGoal(item) && !isMetThere(item);
-export const goesToHotel = saying(TO + HOTEL, `${AIRPORT} ?- ?${HOTEL}`);
+const namesHotelAsGoal = saying(TO + HOTEL, `${AIRPORT} ?- ?${HOTEL}`);
+
+// Asked first, since the longer patterns are slow to compile and most items name neither.
 export const namesEndOfRide = saying(AIRPORT, HOTEL);
+export const goesToAirport = (item: Worded): boolean =>
+  namesEndOfRide(item) && namesAirportAsGoal(item) && !isMetThere(item);
+export const goesToHotel = (item: Worded): boolean => namesEndOfRide(item) && namesHotelAsGoal(item);
 export const leavesHotel = saying(FROM + HOTEL, `${HOTEL} ${TO}`, anyOf('lobby'));
 export const isHireCar = saying(
   anyOf(

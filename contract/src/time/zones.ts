@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { deviceOffset } from './deviceZones';
 import { packagedRules } from './packagedRules';
 import { spanAt, type ZoneRules, type ZoneTable } from './zoneRules';
 
@@ -32,7 +32,7 @@ function rulesOf(zone: string): ZoneRules | undefined {
 export function isKnownZone(zone: string): boolean {
   return (
     /^[A-Za-z][\w+-]*(\/[\w+-]+)+$|^UTC$/.test(zone) &&
-    (rulesOf(zone) !== undefined || IANAZone.isValidZone(zone))
+    (rulesOf(zone) !== undefined || deviceOffset(0, zone) !== undefined)
   );
 }
 
@@ -44,6 +44,5 @@ export function offsetMinutes(epochMs: number, zone: string): number {
   const rules = rulesOf(zone);
   const isCovered = !table || (epochMs >= table.fromMs && epochMs < table.untilMs);
   if (rules && isCovered) return rules.offsets[spanAt(rules, epochMs / 60_000)] ?? 0;
-  const devices = IANAZone.create(zone);
-  return devices.isValid ? devices.offset(epochMs) : 0;
+  return deviceOffset(epochMs, zone) ?? 0;
 }

@@ -4,11 +4,20 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** A screen that is not in front stays mounted, and so keeps what was typed into it. */
-function Scene({ isInFront, children }: { isInFront: boolean; children: ReactNode }): ReactElement {
+/** A screen is mounted when it first comes to the front. It then stays so, and keeps what was typed into it. */
+function Scene({
+  isInFront,
+  screen,
+}: {
+  isInFront: boolean;
+  screen?: { render(): ReactNode };
+}): ReactElement | null {
+  const [wasSeen, setWasSeen] = useState(isInFront);
+  if (isInFront && !wasSeen) setWasSeen(true);
+  if (!wasSeen) return null;
   return (
     <View aria-hidden={!isInFront} style={isInFront ? StyleSheet.absoluteFill : styles.hidden}>
-      {children}
+      {screen?.render()}
     </View>
   );
 }
@@ -17,9 +26,7 @@ export function PlainStack(options: { children: ReactNode }): ReactNode {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, options);
   return render(
     state.routes.map(({ key }, index) => (
-      <Scene key={key} isInFront={index === state.index}>
-        {descriptors[key]?.render()}
-      </Scene>
+      <Scene key={key} isInFront={index === state.index} screen={descriptors[key]} />
     )),
   );
 }
@@ -29,23 +36,15 @@ interface TabsProps {
   tabBar(props: BottomTabBarProps): ReactNode;
 }
 
-/** A tab is mounted when it is first opened. */
 export function PlainTabs({ tabBar, ...options }: TabsProps): ReactNode {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, options);
   const insets = useSafeAreaInsets();
-  const [opened, setOpened] = useState([state.index]);
-  if (!opened.includes(state.index)) setOpened([...opened, state.index]);
   return render(
     <>
       <View style={styles.scenes}>
-        {state.routes.map(
-          ({ key }, index) =>
-            opened.includes(index) && (
-              <Scene key={key} isInFront={index === state.index}>
-                {descriptors[key]?.render()}
-              </Scene>
-            ),
-        )}
+        {state.routes.map(({ key }, index) => (
+          <Scene key={key} isInFront={index === state.index} screen={descriptors[key]} />
+        ))}
       </View>
       {tabBar({ state, descriptors, navigation, insets } as unknown as BottomTabBarProps)}
     </>,

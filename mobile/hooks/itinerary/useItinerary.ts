@@ -73,9 +73,10 @@ export function useNextUp({ trips: stored, journey }: Travel): NextUp<PlanLine> 
   if (!found) return null;
 
   const steps = [found.lead, ...found.beneath];
+  const told = journey.steps.filter((step) => [...steps, found.now, found.next].includes(step));
   const lines = trips
     .filter((trip) => steps.some(({ weekend }) => weekend === trip.weekend))
-    .flatMap((trip) => planLines(trip, trip.acknowledgedRevision, journey));
+    .flatMap((trip) => planLines(trip, trip.acknowledgedRevision, { steps: told }));
   const lineOf = (step: Step | null): PlanLine | null => lines.find((line) => line.step === step) ?? null;
   const [lead, ...beneath] = steps.flatMap((step) => lineOf(step) ?? []);
   return lead ? { lead, beneath, now: lineOf(found.now), next: lineOf(found.next) } : null;

@@ -37,7 +37,7 @@ function markOf(change: EntryChange | undefined): Mark | null {
 export function planLines(
   trip: Trip,
   acknowledged: number,
-  journey: CrewJourney<ItineraryItem> = journeyOf([trip]),
+  journey: Pick<CrewJourney<ItineraryItem>, 'steps'> = journeyOf([trip]),
 ): PlanLine[] {
   const { weekend, changeLog, names } = trip;
   const changes = new Map(netChanges(changeLog, acknowledged).map((change) => [change.itemId, change]));

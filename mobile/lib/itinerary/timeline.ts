@@ -18,7 +18,7 @@ const DAY_TURNS_MS = 3 * HOUR_MS;
 /** A shorter gap over that hour is only a wait, and a longer one needs no counting. */
 const REST_MS = { least: 3 * HOUR_MS, most: 14 * HOUR_MS };
 
-const LEAST_HEIGHTS = { row: 52, ticket: 150 };
+const LEAST_HEIGHTS = { row: 52, ticket: 150, badge: 24, heading: 44 };
 
 export interface Gap {
   kind: 'connection' | 'rest';
@@ -104,9 +104,12 @@ export const rowCount = (days: Day[]): number => days.reduce((sum, { rows }) => 
 export function rowsFilling(days: Day[], height: number): number {
   let left = height;
   const rows = days.flatMap((day) => day.rows);
-  const last = rows.findIndex(
-    ({ line }, index) => (left -= LEAST_HEIGHTS[line.type === 'flight' && index > 0 ? 'ticket' : 'row']) <= 0,
-  );
+  const last = rows.findIndex((row, index) => {
+    left -= LEAST_HEIGHTS[row.line.type === 'flight' && index > 0 ? 'ticket' : 'row'];
+    if (row.line.step.trouble) left -= LEAST_HEIGHTS.badge;
+    if (days.some((day) => day.rows.at(-1) === row)) left -= LEAST_HEIGHTS.heading;
+    return left <= 0;
+  });
   return last < 0 ? rows.length : last + 1;
 }
 

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, keys, set, update } from 'idb-keyval';
+import { clear, createStore, del, getMany, keys, set, update, type UseStore } from 'idb-keyval';
 import type { Device } from './device.types';
 
 const KEY = '#key';
@@ -9,14 +9,26 @@ interface Sealed {
   data: ArrayBuffer;
 }
 
+/** Reads that are asked for together, as at the start, share one transaction. */
+function batchedReader(database: UseStore): <Value>(key: string) => Promise<Value | undefined> {
+  const wanted: string[] = [];
+  let values: Promise<unknown[]>;
+  return async <Value>(key: string) => {
+    const index = wanted.push(key) - 1;
+    if (index === 0) values = Promise.resolve().then(() => getMany(wanted.splice(0), database));
+    return (await values)[index] as Value | undefined;
+  };
+}
+
 export function createDevice(): Device {
   const database = createStore('crew-travel', 'vault');
+  const get = batchedReader(database);
   const otherTabs = new BroadcastChannel('crew-travel');
   otherTabs.onmessage = () => location.reload();
   let loading: Promise<CryptoKey> | undefined;
 
   async function loadKey(): Promise<CryptoKey> {
-    const stored = await get<CryptoKey>(KEY, database);
+    const stored = await get<CryptoKey>(KEY);
     if (stored) return stored;
     const made = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
       'encrypt',
@@ -34,7 +46,7 @@ export function createDevice(): Device {
     }));
 
   async function open(key: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
-    const [aesKey, sealed] = await Promise.all([secret(), get<Sealed>(key, database)]);
+    const [aesKey, sealed] = await Promise.all([secret(), get<Sealed>(key)]);
     if (!sealed) return undefined;
     return crypto.subtle.decrypt({ name: 'AES-GCM', iv: sealed.iv }, aesKey, sealed.data).then(
       (plain) => new Uint8Array(plain),

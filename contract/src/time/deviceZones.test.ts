@@ -1,0 +1,19 @@
+import { IANAZone } from 'luxon';
+import { expect, test } from 'vitest';
+import { deviceOffset } from './deviceZones';
+
+test.each([
+  'UTC',
+  'Europe/London',
+  'America/St_Johns',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Niue',
+])('the offset of %s agrees with Luxon at every hour of the day, all year', (zone) => {
+  for (let ms = Date.UTC(2027, 0); ms < Date.UTC(2028, 0); ms += 25 * 3_600_000 + 7_000)
+    expect(deviceOffset(ms, zone)).toBe(IANAZone.create(zone).offset(ms));
+});
+
+test('a zone that the device lacks has no offset', () => {
+  expect(deviceOffset(0, 'Mars/Olympus')).toBeUndefined();
+});
