@@ -11,7 +11,7 @@ export interface FieldWords {
 }
 
 interface Props extends Partial<FieldWords> {
-  children: ReactNode;
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
