@@ -93,6 +93,57 @@ function chooseTab<Field extends string>(bytes: Buffer, layout: Layout<Field>, q
   return offered.find(({ tab }) => tab === answer) ?? first;
 }
 
+/** Asks about a cell that is struck through, shows an error, or lies past the last heading. */
+function isSound(
+  { number, cells, struck = [] }: GridRow,
+  { tab, headings }: Pick<Grid, 'tab'> & { headings: string[] },
+  fields: (string | null)[],
+  questions: Questions,
+): boolean {
+  const at = (index: number): Place => ({
+    row: number,
+    cell: `${columnLetter(index)}${number}`,
+    value: cells[index] ?? '',
+  });
+  const doubted = struck.filter((index) => fields[index]).map(at);
+  const isMeant = (place: Place): boolean =>
+    !!questions.ask({
+      key: `struck ${place.cell}`,
+      topic: 'struck',
+      place,
+      message: `${quoted(place.value)} is struck through, wholly or in part, but the rest of its row is not.`,
+      choices: [['keep', 'Import it as it is']],
+      remedy: 'text',
+    });
+  if (!doubted.every(isMeant)) return false;
+  const broken = cells.findIndex(
+    (text, index) => fields[index] && (text === UNCALCULATED || SPREADSHEET_ERROR.test(text)),
+  );
+  if (broken >= 0) {
+    questions.askToMend(
+      at(broken),
+      cells[broken] === UNCALCULATED
+        ? 'This formula was saved without its result. Open the file in a spreadsheet, and save it again.'
+        : `The spreadsheet shows ${cells[broken]} here, in place of a value.`,
+    );
+  }
+  const spilt =
+    tab === null && headings.length > 0
+      ? cells.findIndex((text, index) => text && index >= headings.length)
+      : -1;
+  if (spilt < 0 || fields[spilt]) return broken < 0;
+  const message =
+    'This row has more cells than there are headings. A separator inside a cell may have split it.';
+  return (
+    !!questions.ask({
+      key: 'spilt',
+      place: at(spilt),
+      message,
+      choices: [['ignore', 'Ignore the extra cells']],
+    }) && broken < 0
+  );
+}
+
 /** Finds the table in a file, and what each of its columns holds. */
 export function readTable<Field extends string>(
   bytes: Buffer,
@@ -101,7 +152,7 @@ export function readTable<Field extends string>(
   questions: Questions,
 ): Table<Field> {
   const found = chooseTab(bytes, layout, questions);
-  const { tab, headings, body } = found;
+  const { headings, body } = found;
   if (body.length > MAX_SHEET_ROWS) throw tooManyRows();
   if (body.length === 0) throw badFile(400, 'This sheet has no rows below its headings.');
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
@@ -169,54 +220,12 @@ export function readTable<Field extends string>(
     'struck through',
     questions,
   );
-  const isSound = ({ number, cells, struck = [] }: TableRow<Field>): boolean => {
-    const at = (index: number): Place => ({
-      row: number,
-      cell: `${letters[index]}${number}`,
-      value: cells[index] ?? '',
-    });
-    const doubted = struck.filter((index) => fields[index]).map(at);
-    const isMeant = (place: Place): boolean =>
-      !!questions.ask({
-        key: `struck ${place.cell}`,
-        topic: 'struck',
-        place,
-        message: `${quoted(place.value)} is struck through, wholly or in part, but the rest of its row is not.`,
-        choices: [['keep', 'Import it as it is']],
-        remedy: 'text',
-      });
-    if (!doubted.every(isMeant)) return false;
-    const broken = cells.findIndex(
-      (text, index) => fields[index] && (text === UNCALCULATED || SPREADSHEET_ERROR.test(text)),
-    );
-    if (broken >= 0) {
-      questions.askToMend(
-        at(broken),
-        cells[broken] === UNCALCULATED
-          ? 'This formula was saved without its result. Open the file in a spreadsheet, and save it again.'
-          : `The spreadsheet shows ${cells[broken]} here, in place of a value.`,
-      );
-    }
-    const spilt =
-      tab === null && headings.length > 0
-        ? cells.findIndex((text, index) => text && index >= headings.length)
-        : -1;
-    if (spilt < 0 || fields[spilt]) return broken < 0;
-    const message =
-      'This row has more cells than there are headings. A separator inside a cell may have split it.';
-    return (
-      !!questions.ask({
-        key: 'spilt',
-        place: at(spilt),
-        message,
-        choices: [['ignore', 'Ignore the extra cells']],
-      }) && broken < 0
-    );
-  };
 
   return {
     rows: isSettled
-      ? all.filter((row) => !skipRows.has(row.number) && !withdrawn.has(row) && isSound(row))
+      ? all.filter(
+          (row) => !skipRows.has(row.number) && !withdrawn.has(row) && isSound(row, found, fields, questions),
+        )
       : [],
     skipped: all.filter((row) => skipRows.has(row.number)),
     withdrawn: [...withdrawn],
