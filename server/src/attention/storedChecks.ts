@@ -172,7 +172,10 @@ export async function seasonChecks(
     const findings = check.findings.filter(({ isOwn }) => isOwn || isCurrent || !outcome);
     checks.push({ ...check, weekend, findings });
   }
+  // The list must still be read when the disk is full.
   if (standings.some(({ isCurrent }) => !isCurrent))
-    await inTransaction(services.db, (trx) => storeLater(services, trx, teamId, AFTER_READ_MS));
+    await inTransaction(services.db, (trx) => storeLater(services, trx, teamId, AFTER_READ_MS)).catch(
+      () => undefined,
+    );
   return checks;
 }
