@@ -208,7 +208,12 @@ export interface ReadElsewhere {
   readSeq: number;
 }
 
-export const unreadCountSchema = z.object({ weekendId: idSchema, unread: z.number() });
+export const unreadCountSchema = z.object({
+  weekendId: idSchema,
+  unread: z.number(),
+  /** Announcements that became the reader's behind their read position, until they confirm them. */
+  missed: z.number().optional(),
+});
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 
 const namedSchema = z.object({ id: idSchema, displayName: z.string() });

@@ -94,5 +94,6 @@ export function useMute(chat: WeekendChat): UseMutationResult<void, Error, boole
 /** How many of a weekend's messages the person on screen has not read. */
 export function useChatBadge(weekendId: string): number {
   const { data } = useStoredRead(travelKeys.unread);
-  return data?.find((count) => count.weekendId === weekendId)?.unread ?? 0;
+  const { unread = 0, missed = 0 } = data?.find((count) => count.weekendId === weekendId) ?? {};
+  return unread + missed;
 }

@@ -41,7 +41,7 @@ export function createThreads(app: Runtime): Threads {
     if (unread === shown || (watched && unread > shown)) return;
     await reads.update(scope, travelKeys.unread, (held) => [
       ...held.filter((count) => count.weekendId !== weekendId),
-      { weekendId, unread },
+      { ...held.find((count) => count.weekendId === weekendId), weekendId, unread },
     ]);
   }
 

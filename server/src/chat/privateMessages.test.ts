@@ -218,6 +218,16 @@ describe('an announcement to an item', () => {
     expect([await pins(soren), await pins(zoe)]).toEqual([0, 1]);
   });
 
+  test('counts for a newcomer who had read past it, until they confirm it', async () => {
+    const { soren, base, bus, weekendId } = party;
+    await announce();
+    await soren.post(`${base}/chat/read`, { seq: 1 });
+    await putOn(bus, soren);
+    expect(await soren.get('/chat/unread')).toEqual([{ weekendId, unread: 0, missed: 1 }]);
+    await soren.post(`${base}/messages/1/got-it`);
+    expect(await soren.get('/chat/unread')).toEqual([]);
+  });
+
   test('offers only its readers to mention in a reply', async () => {
     const { office, ilka, zoe, base } = party;
     await announce();

@@ -70,11 +70,27 @@ export function setMuted(
   });
 }
 
+/** The announcements that became a person's only when they were added to an item or a hotel. */
+function gainedLater(
+  db: Db,
+  personId: string,
+  weekendIds: string[],
+): Promise<{ weekendId: string; seq: number }[]> {
+  return db
+    .selectFrom('messageAudiences')
+    .select(['weekendId', 'seq'])
+    .where('weekendId', 'in', weekendIds)
+    .where((row) => row.and({ userId: personId, addedLater: 1 }))
+    .execute();
+}
+
 /** The viewer's weekends that have anything unread. */
 export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[]> {
   const reader = readerOf(viewer);
   const open = (await membershipsOf(db, viewer)).filter((own) => weekendAccess(viewer, own) === 'open');
   if (open.length === 0) return [];
+  const weekendIds = open.map(({ weekend }) => weekend.id);
+  const gained = await gainedLater(db, reader.personId, weekendIds);
   const behind = await db
     .selectFrom('threads')
     .leftJoin('readPositions', (join) =>
@@ -84,12 +100,13 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
         .on('readerId', '=', reader.accountId),
     )
     .select(['threads.weekendId', 'readSeq'])
-    .where(
-      'threads.weekendId',
-      'in',
-      open.map(({ weekend }) => weekend.id),
+    .where('threads.weekendId', 'in', weekendIds)
+    .where((row) =>
+      row.or([
+        sql<SqlBool>`"lastSeq" > coalesce("readSeq", 0)`,
+        row('threads.weekendId', 'in', ['', ...new Set(gained.map(({ weekendId }) => weekendId))]),
+      ]),
     )
-    .where(sql<SqlBool>`"lastSeq" > coalesce("readSeq", 0)`)
     .execute();
 
   const counts: UnreadCount[] = [];
@@ -105,7 +122,11 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
       .where(readableBy(reader))
       .limit(MOST_UNREAD)
       .execute();
-    if (unread.length > 0) counts.push({ weekendId, unread: unread.length });
+    const passed = gained.filter((late) => late.weekendId === weekendId && late.seq <= (readSeq ?? 0));
+    const pinned = passed.length > 0 ? await pinnedFor(db, reader, weekendId) : [];
+    const missed = passed.filter(({ seq }) => pinned.some((pin) => pin.seq === seq)).length;
+    if (unread.length + missed > 0)
+      counts.push({ weekendId, unread: unread.length, missed: missed || undefined });
   }
   return counts;
 }
@@ -113,11 +134,7 @@ export async function unreadCounts(db: Db, viewer: Viewer): Promise<UnreadCount[
 /** It changes whenever numbers that a phone already holds would now read differently. */
 async function editionFor(db: Db, epoch: string, reader: ThreadReader, weekendId: string): Promise<string> {
   if (reader.isOffice) return `${epoch} office`;
-  const gained = await db
-    .selectFrom('messageAudiences')
-    .select('seq')
-    .where((row) => row.and({ userId: reader.personId, weekendId, addedLater: 1 }))
-    .execute();
+  const gained = await gainedLater(db, reader.personId, [weekendId]);
   return `${epoch} crew${gained.length || ''}`;
 }
 
