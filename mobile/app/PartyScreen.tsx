@@ -1,4 +1,5 @@
 import { countedPeople } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { WeekendReadState } from '@/components/acting/WeekendReadState';
@@ -8,7 +9,6 @@ import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { useParty } from '@/hooks/api/useParty';
 import { useWeekends } from '@/hooks/api/useWeekends';
 import { WeekendIdContext } from '@/hooks/navigation/useWeekendId';
-import { dotted } from '@/lib/itinerary/itemWords';
 
 export default function PartyScreen({ route }: StaticScreenProps<{ weekendId: string }>): ReactElement {
   const { weekendId } = route.params;

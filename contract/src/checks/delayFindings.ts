@@ -6,7 +6,7 @@ import { instantInWords, MINUTE_MS } from '../time/time';
 import { listInWords, plural } from '../text/counts';
 import { distinct, landingOf, type Finding } from './finding';
 import { editsItem } from './fixes';
-import type { FixEdit } from './readiness';
+import type { FixEdit } from './listedFindings';
 
 function newsInWords(delayMinutes: number): string {
   if (delayMinutes === 0) return 'is back on time';

@@ -4,7 +4,7 @@ import { endOf, endZoneOf, timesOf } from '../journey/steps';
 import type { Weekend } from '../plan/weekends';
 import { HOUR_MS, instantInWords, MINUTE_MS, toInstant } from '../time/time';
 import { distinct, groupedBy, listInWords, type Finding, type NameOf } from './finding';
-import type { Fix, FixEdit } from './readiness';
+import type { Fix, FixEdit } from './listedFindings';
 
 export interface Check {
   weekend: Weekend;

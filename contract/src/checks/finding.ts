@@ -1,5 +1,5 @@
 import { listInWords as wholeListInWords } from '../text/counts';
-import type { Fix } from './readiness';
+import type { Fix } from './listedFindings';
 
 /** Something that the plan check thinks is wrong. */
 export interface Finding {

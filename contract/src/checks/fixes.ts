@@ -6,7 +6,7 @@ import { keepingPeople } from '../plan/planRecords';
 import { overlaps, withOccupants } from '../plan/roomNights';
 import { nearestInstant } from '../time/time';
 import { distinct } from './finding';
-import type { Fix, FixEdit } from './readiness';
+import type { Fix, FixEdit } from './listedFindings';
 
 type ItemEdit = Extract<FixEdit, { itemId: string }>;
 type StayEdit = Extract<FixEdit, { action: 'stay' }>;

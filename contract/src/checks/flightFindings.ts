@@ -21,7 +21,7 @@ import {
   type Check,
 } from './faults';
 import { departureOf, groupedBy, landingOf, newFinding, type Finding } from './finding';
-import type { Fix } from './readiness';
+import type { Fix } from './listedFindings';
 
 // What a flight lacks: a time that fits, a landing time, a ride to or from the airport, or a way back.
 

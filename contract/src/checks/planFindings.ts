@@ -16,7 +16,7 @@ import {
   missingWaysHome,
   unlikelyTimes,
 } from './flightFindings';
-import type { Fix } from './readiness';
+import type { Fix } from './listedFindings';
 import { roomFindings } from './roomFindings';
 import { troubleFindings } from './troubleFindings';
 import { vehicleFindings } from './vehicleFindings';

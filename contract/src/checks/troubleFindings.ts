@@ -20,7 +20,7 @@ import {
   type Check,
 } from './faults';
 import { departureOf, groupedBy, landingOf, listInWords, type Finding } from './finding';
-import type { Fix } from './readiness';
+import type { Fix } from './listedFindings';
 
 // What people's journeys say is broken, gathered by its cause.
 

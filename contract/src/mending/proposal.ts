@@ -1,4 +1,5 @@
 import { groupedBy, type Finding, type NameOf } from '../checks/finding';
+import { dotted } from '../text/dotted';
 import { planFindings } from '../checks/planFindings';
 import type { PlanWithStatus } from '../journey/planJourneys';
 import { itemsById } from '../plan/links';
@@ -39,7 +40,7 @@ function linesOfItem(was: PlanItem | undefined, now: PlanItem | undefined, item:
     verb,
     title,
     userIds,
-    detail: details.filter(Boolean).join(' · '),
+    detail: dotted(...details),
   });
   if (!was) return [line('New', item.assigneeIds, startOf(item), item.location, item.vehicle)];
   const off = onlyIn(was.assigneeIds, now?.assigneeIds ?? []);

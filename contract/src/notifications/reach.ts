@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { planHolderSchema } from '../checks/readiness';
+import { planHolderSchema } from './planHolders';
 import { doneSchema, idSchema } from '../common/schemas';
 
 const obstacleSchema = z.enum([

@@ -1,4 +1,5 @@
 import { journeyOf, type JourneyPart } from '../journey/journey';
+import { dotted } from '../text/dotted';
 import { isLost, type Step } from '../journey/steps';
 import { troubleInWords } from '../journey/troubleWords';
 import { durationInWords } from '../time/durations';
@@ -39,7 +40,7 @@ function reminderFor(
     id: `reminder ${weekendId} ${itemId}`,
     atMs,
     title: `${item.title} in ${durationInWords(readyMs - atMs)}`,
-    body: facts.filter(Boolean).join(' · '),
+    body: dotted(...facts),
     data: { opens: 'itinerary', weekendId, itemId, personId: accountId, accountId },
   };
 }

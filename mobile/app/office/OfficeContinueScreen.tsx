@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceField, EmptyState } from '@/components/core';
 import { ReadState } from '@/components/loading/ReadState';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
-import { ContinueDesk } from '@/components/office/mending/ContinueDesk';
+import { ContinueForm } from '@/components/office/mending/ContinueForm';
 import { useOfficePlan } from '@/hooks/api/usePlan';
 import { useOfficeWeekends } from '@/hooks/api/useWeekends';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -22,7 +22,7 @@ function OnTo({ here, choices }: { here: OfficeView; choices: [Choice, ...Choice
   const { office: next, ...read } = useOfficePlan(nextId);
   const weekendChoice = <ChoiceField label="On to" options={choices} value={nextId} onChange={setNextId} />;
   return next ? (
-    <ContinueDesk key={nextId} {...{ here, next, weekendChoice }} />
+    <ContinueForm key={nextId} {...{ here, next, weekendChoice }} />
   ) : (
     <ReadState reads={[{ data: next, ...read }]} />
   );

@@ -4,7 +4,7 @@ import { ReadGate } from '@/components/loading/ReadGate';
 import { OfflineEditsNotice } from '@/components/office/drafts/OfflineEditsNotice';
 import { ClaimTable } from '@/components/office/paperwork/ClaimTable';
 import { DeletionCard } from '@/components/office/people/DeletionCard';
-import { TeamDesk, type TeamPanel } from '@/components/office/people/TeamDesk';
+import { TeamPeople, type TeamPanel } from '@/components/office/people/TeamPeople';
 import { DESK_FRAME } from '@/components/office/tables/deskFrame';
 import { MainAction } from '@/components/office/tables/MainAction';
 import { useDeletions, usePeople } from '@/hooks/api/usePeople';
@@ -25,7 +25,7 @@ export function OfficePeopleScreen(): ReactElement {
       }
     >
       <ReadGate read={people}>
-        {(team) => <TeamDesk people={team} panel={panel} setPanel={setPanel} />}
+        {(team) => <TeamPeople people={team} panel={panel} setPanel={setPanel} />}
       </ReadGate>
     </ScreenFrame>
   );

@@ -12,12 +12,12 @@ import { FlightFindings } from '@/components/office/flights/FlightFindings';
 import { FlightRemedies } from '@/components/office/flights/FlightRemedies';
 import { FlightSummary } from '@/components/office/flights/FlightSummary';
 import { StatusEditor } from '@/components/office/flights/StatusEditor';
-import { PrintDesk } from '@/components/office/handouts/PrintDesk';
+import { PrintChoices } from '@/components/office/handouts/PrintChoices';
 import { ChangeDrawer } from '@/components/office/history/ChangeDrawer';
 import { HistoryPage } from '@/components/office/history/HistoryPage';
 import { WeekendEditor } from '@/components/office/home/WeekendEditor';
-import { ExportDesk } from '@/components/office/imports/ExportDesk';
-import { RebookDesk } from '@/components/office/mending/RebookDesk';
+import { ExportChoices } from '@/components/office/imports/ExportChoices';
+import { RebookForm } from '@/components/office/mending/RebookForm';
 import { DocumentForm } from '@/components/office/paperwork/DocumentForm';
 import { DocumentTable } from '@/components/office/paperwork/DocumentTable';
 import { HolderList } from '@/components/office/planHolders/HolderList';
@@ -128,7 +128,7 @@ export function OfficeHistoryScreen({ route }: Props): ReactElement {
 export function OfficeExportScreen({ route }: Props): ReactElement {
   return (
     <PlanFrame weekendId={route.params.weekendId} title="Export sheets" width="desk">
-      {(office) => <ExportDesk office={office} />}
+      {(office) => <ExportChoices office={office} />}
     </PlanFrame>
   );
 }
@@ -136,7 +136,7 @@ export function OfficeExportScreen({ route }: Props): ReactElement {
 export function OfficePrintScreen({ route }: Props): ReactElement {
   return (
     <PlanFrame weekendId={route.params.weekendId} title="Print pages" width="desk">
-      {(office) => <PrintDesk office={office} />}
+      {(office) => <PrintChoices office={office} />}
     </PlanFrame>
   );
 }
@@ -205,7 +205,7 @@ export function OfficeRebookScreen({ route }: Props<{ itemId: string }>): ReactE
       {(office) => {
         const lost = office.plan.items.find(({ id, type }) => id === itemId && type === 'flight');
         return lost ? (
-          <RebookDesk key={itemId} office={office} lost={lost} />
+          <RebookForm key={itemId} office={office} lost={lost} />
         ) : (
           <EmptyState
             icon="airplane"

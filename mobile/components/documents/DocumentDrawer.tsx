@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { Drawer } from '@/components/core';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 import { DocumentView } from './DocumentView';
 

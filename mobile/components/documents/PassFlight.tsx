@@ -1,4 +1,5 @@
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FigureStrip } from '@/components/core';
@@ -7,7 +8,6 @@ import { Ticket } from '@/components/itinerary/Ticket';
 import { useItinerary } from '@/hooks/itinerary/useItinerary';
 import { useNow } from '@/hooks/ui/useNow';
 import { flightBadge } from '@/lib/itinerary/flightBadge';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { space } from '@/theme';
 
 interface Props {

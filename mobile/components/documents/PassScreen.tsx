@@ -1,4 +1,5 @@
 import type { TravelDocument } from '@crew-travel/contract/paperwork/documents';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,6 @@ import { useOwnTrip } from '@/hooks/api/useTrips';
 import { useActing } from '@/hooks/session/useActing';
 import { useBrightScreen } from '@/hooks/ui/useBrightScreen';
 import { travelPaths } from '@/lib/api/travelPaths';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { measure, space, usePalette } from '@/theme';
 import { DocumentView } from './DocumentView';
 import { PassFlight } from './PassFlight';

@@ -1,4 +1,5 @@
 import type { Expense, ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { AppText, Cluster, Notice, StatusChip } from '@/components/core';
 import { FileView } from '@/components/files/FileView';
@@ -29,7 +30,7 @@ export function ClaimFacts({ claim, standing, stored, unsent, list }: Props): Re
     <>
       <Cluster>
         <StatusChip {...STANDINGS[standing]} />
-        <AppText tone="quiet">{facts.filter(Boolean).join(' · ')}</AppText>
+        <AppText tone="quiet">{dotted(...facts)}</AppText>
       </Cluster>
       {claim.note ? <AppText>{claim.note}</AppText> : null}
       {stored?.rejectReason && <Notice tone="red" message={stored.rejectReason} />}

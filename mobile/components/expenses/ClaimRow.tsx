@@ -1,5 +1,6 @@
 import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import type { ExpenseFields } from '@crew-travel/contract/paperwork/expenses';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Cluster, ListRow, StatusChip } from '@/components/core';
@@ -22,7 +23,7 @@ export function ClaimRow({ claim, standing, owner, trouble, onPress }: Props): R
     <ListRow
       icon={icon}
       title={owner ?? label}
-      detail={[dateText(claim.spentOn), owner ? label : claim.note].filter(Boolean).join(' · ')}
+      detail={dotted(dateText(claim.spentOn), owner ? label : claim.note)}
       onPress={onPress}
     >
       <Cluster style={styles.figures}>

@@ -1,11 +1,11 @@
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
 import { startQualifier } from '@/lib/itinerary/clocks';
 import { edgesOf } from '@/lib/itinerary/edges';
 import { flightBadge } from '@/lib/itinerary/flightBadge';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
 import { isDistant } from './countdownText';

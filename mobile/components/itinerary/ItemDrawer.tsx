@@ -1,6 +1,7 @@
 import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { dateAt } from '@crew-travel/contract/time/time';
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Cluster, Drawer, StatusChip, ToolButton } from '@/components/core';
@@ -8,7 +9,6 @@ import { AskOfficeButton } from '@/components/party/AskOfficeButton';
 import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
 import { meaningOf } from '@/lib/itinerary/changeNews';
-import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
 import { AirportBy } from './AirportBy';

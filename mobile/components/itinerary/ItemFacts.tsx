@@ -1,9 +1,10 @@
 import { fieldsWith, labelOf } from '@crew-travel/contract/plan/fields';
 import { ENTRY_FIELDS } from '@crew-travel/contract/trip/entryFields';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroup } from '@/components/core';
-import { dotted, hotelHourText } from '@/lib/itinerary/itemWords';
+import { hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { space, useTextScale } from '@/theme';
 

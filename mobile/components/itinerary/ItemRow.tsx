@@ -1,11 +1,12 @@
 import { whereText } from '@crew-travel/contract/trip/placeWords';
 import { TYPE_NAMES } from '@crew-travel/contract/plan/itemFields';
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Note, Tappable } from '@/components/core';
 import { edgesOf, eventTimeText, type Edges } from '@/lib/itinerary/edges';
-import { dotted, EDGE_NAMES, hotelHourText } from '@/lib/itinerary/itemWords';
+import { EDGE_NAMES, hotelHourText } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { isPast } from '@/lib/itinerary/timeline';
 import { aboardText } from '@/lib/party/partyWords';

@@ -1,13 +1,13 @@
 import { whereText } from '@crew-travel/contract/trip/placeWords';
 import { canAttend, type NextUp } from '@crew-travel/contract/journey/nextUp';
 import { durationInWords } from '@crew-travel/contract/time/durations';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { edgesOf, eventTimeText } from '@/lib/itinerary/edges';
-import { dotted } from '@/lib/itinerary/itemWords';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import type { Tonight } from '@/lib/itinerary/tonight';
 import { radius, space, usePalette } from '@/theme';

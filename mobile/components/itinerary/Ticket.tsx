@@ -1,10 +1,11 @@
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
 import { durationInWords } from '@crew-travel/contract/time/durations';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/core';
 import { edgesOf, eventTimeText, type Edge } from '@/lib/itinerary/edges';
-import { dotted, EDGE_NAMES } from '@/lib/itinerary/itemWords';
+import { EDGE_NAMES } from '@/lib/itinerary/itemWords';
 import { startQualifier } from '@/lib/itinerary/clocks';
 import { isCalledOff, type PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';

@@ -2,11 +2,11 @@ import { FORMER_MEMBER } from '@crew-travel/contract/common/protocol';
 import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
 import { aboardByName, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/vehicleFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { AppText, Drawer, IconButton, ListRow, RowGroup } from '@/components/core';
 import { TravellerRow } from '@/components/party/TravellerRow';
 import { useParty } from '@/hooks/api/useParty';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { copy } from '@/lib/itinerary/reachOut';
 import { instantText } from '@/lib/time/formats';
 

@@ -3,11 +3,11 @@ import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { listInWords } from '@crew-travel/contract/text/counts';
 import type { Trip } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ListRow, RowGroup } from '@/components/core';
 import { useActing } from '@/hooks/session/useActing';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { space } from '@/theme';
 import { MyCarDrawer } from './MyCarDrawer';
 

@@ -1,8 +1,8 @@
 import type { Reminded, Unreached } from '@crew-travel/contract/notifications/reach';
 import { countedPeople } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { IconButton, ListRow, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { call, copy, sendText } from '@/lib/itinerary/reachOut';
 import { OBSTACLE_WORDS } from './reachWords';
 

@@ -1,10 +1,10 @@
 import type { PartyMember } from '@crew-travel/contract/people/party';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { Fragment, type ReactElement } from 'react';
 import { Note, SearchField, SectionHeading } from '@/components/core';
 import { CappedRows } from '@/components/core/CappedRows';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useSearch } from '@/hooks/ui/useSearch';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { byGroup } from '@/lib/party/partyWords';
 import { TravellerRow } from './TravellerRow';
 

@@ -1,6 +1,7 @@
 import { absencesOf, type Absence } from '@crew-travel/contract/journey/absences';
 import { counted } from '@crew-travel/contract/text/counts';
 import { daysBetween } from '@crew-travel/contract/time/time';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconButton, ListRow, RowGroup, SectionHeading } from '@/components/core';
@@ -8,7 +9,6 @@ import { usePapers } from '@/hooks/api/usePapers';
 import { useJourney } from '@/hooks/itinerary/useItinerary';
 import { useActing } from '@/hooks/session/useActing';
 import { useNow } from '@/hooks/ui/useNow';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { passportWarning } from '@/lib/paperwork/passportWarning';
 import { PAPER_TYPES } from '@/lib/paperwork/words';
 import { dateText, localToday } from '@/lib/time/formats';

@@ -1,5 +1,5 @@
 import type { ReachedHolder, Reminded } from '@crew-travel/contract/notifications/reach';
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import { travelPaths } from '@/lib/api/travelPaths';
 import { travelKeys } from '@/lib/query/travelKeys';
 import { useOfficeAction } from './useWrite';

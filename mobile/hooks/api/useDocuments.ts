@@ -46,12 +46,12 @@ interface Handout {
   documents: Omit<NewDocument, 'fileUrl'>[];
 }
 
-export interface DocumentDesk {
+export interface DocumentActions {
   give(handout: Handout): Promise<unknown>;
   remove(documentId: string): Promise<unknown>;
 }
 
-export function useDocumentDesk(weekendId: string): DocumentDesk {
+export function useDocumentActions(weekendId: string): DocumentActions {
   const list = travelKeys.documents(weekendId);
   const { write } = useOfficeAction(list);
   return {

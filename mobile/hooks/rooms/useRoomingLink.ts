@@ -1,20 +1,20 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import type { RoomingDesk } from './useRoomingDesk';
+import type { RoomingEditor } from './useRoomingEditor';
 
 /** What the plan check asks the board to open: a room, or a person. */
 export type RoomingLink = { roomId?: string; personId?: string };
 
-export function useRoomingLink({ roomId, personId }: RoomingLink, desk: RoomingDesk): void {
+export function useRoomingLink({ roomId, personId }: RoomingLink, editor: RoomingEditor): void {
   const navigation = useNavigation<NavigationProp<{ OfficeRooms: RoomingLink }, 'OfficeRooms'>>();
 
   const follow = useEffectEvent(() => {
-    const want = desk.waiting.find(({ userId }) => userId === personId);
-    if (roomId) desk.open({ kind: 'room', roomId });
-    else if (want) desk.hold({ ...want, roomId: null });
+    const want = editor.waiting.find(({ userId }) => userId === personId);
+    if (roomId) editor.open({ kind: 'room', roomId });
+    else if (want) editor.hold({ ...want, roomId: null });
     else if (personId) {
-      desk.setSearch(desk.office.nameOf(personId));
-      desk.setFreeOnly(false);
+      editor.setSearch(editor.office.nameOf(personId));
+      editor.setFreeOnly(false);
     }
     navigation.setParams({ roomId: undefined, personId: undefined });
   });

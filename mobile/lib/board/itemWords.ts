@@ -1,6 +1,7 @@
 import type { Moment, PlanItem } from '@crew-travel/contract/plan/plan';
 import { daysBetween, offsetLabel, wallTimeAt } from '@crew-travel/contract/time/time';
 import { weekdayInWords } from '@crew-travel/contract/time/dateWords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 
 export const clockOf = ({ wall }: Moment): string => wall.slice(11);
 
@@ -26,5 +27,5 @@ export function weekendClockInWords({ at, wall }: Moment, weekendZone: string): 
 
 export function detailsInWords(item: PlanItem): string {
   const route = item.from || item.to ? `${item.from ?? '?'} → ${item.to ?? '?'}` : '';
-  return [item.flightIata, route, item.location, item.vehicle, item.driverName].filter(Boolean).join(' · ');
+  return dotted(item.flightIata, route, item.location, item.vehicle, item.driverName);
 }

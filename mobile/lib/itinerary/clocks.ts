@@ -1,6 +1,6 @@
 import { offsetLabel } from '@crew-travel/contract/time/time';
 import type { Entry } from '@crew-travel/contract/trip/trip';
-import { dotted } from './itemWords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 
 /** One way to read an instant: on the clock of the place, or on the weekend's. */
 export interface Clock {

@@ -11,9 +11,6 @@ export const EDGE_NAMES: Record<ItemType, { start: string; end: string }> = {
   other: { start: 'Starts', end: 'Ends' },
 };
 
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 /** Explains a hotel's time where it is the person's own arrival or departure and not the hotel's hour. */
 export function hotelHourText({ stay, startAt, startZone, dueAt }: Entry): string {
   if (!stay) return dueAt === startAt ? '' : `After you arrive. Opens ${clockText(startAt, startZone)}.`;

@@ -7,7 +7,7 @@ import type {
   UnreadCount,
 } from '@crew-travel/contract/chat/chat';
 import type { AttentionLine, WeekendReadiness } from '@crew-travel/contract/checks/attention';
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import type { Hint } from '@crew-travel/contract/common/hints';
 import type { OfficePlan } from '@crew-travel/contract/flights/officePlan';
 import type { RoomingList } from '@crew-travel/contract/imports/sheets';

@@ -1,6 +1,7 @@
 import type { Holding } from '@crew-travel/contract/people/people';
 import { MAX_SPAN_DAYS } from '@crew-travel/contract/plan/planRules';
 import { addDays, dateInWords, instantInWords } from '@crew-travel/contract/time/time';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { Viewer } from '../access/viewer';
 import { readingFor } from '../plan/planReading';
 import type { Services } from '../platform/services';
@@ -25,7 +26,7 @@ export async function listHoldings(services: Services, viewer: Viewer, userId: s
       ...entries
         .filter((entry) => !entry.stay && (entry.endAt ?? entry.startAt) >= now)
         .map(({ title, startAt, startZone, flightIata, bookingRef }) =>
-          [title, instantInWords(startAt, startZone), flightIata, bookingRef].filter(Boolean).join(' · '),
+          dotted(title, instantInWords(startAt, startZone), flightIata, bookingRef),
         ),
       ...stays
         .filter(({ checkOut }) => checkOut >= today)

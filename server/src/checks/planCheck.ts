@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { teamWeekend } from '../access/scope';

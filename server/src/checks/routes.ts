@@ -1,7 +1,8 @@
 import { doneSchema, idParamsSchema, idSchema } from '@crew-travel/contract/common/schemas';
 import { reachedHolderSchema, remindedSchema } from '@crew-travel/contract/notifications/reach';
 import { holdingSchema } from '@crew-travel/contract/people/people';
-import { dismissalSchema, listedFindingSchema, remindSchema } from '@crew-travel/contract/checks/readiness';
+import { dismissalSchema, listedFindingSchema } from '@crew-travel/contract/checks/listedFindings';
+import { remindSchema } from '@crew-travel/contract/notifications/planHolders';
 import { z } from 'zod';
 import { forOffice } from '../access/routeRules';
 import { requireTeammate, teamWeekend } from '../access/scope';

@@ -1,7 +1,7 @@
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { writeDate } from '@crew-travel/contract/time/dateWords';
 import { clockAt, dateAt, offsetLabel } from '@crew-travel/contract/time/time';
-import { dotted } from './lines';
+import { dotted } from '@crew-travel/contract/text/dotted';
 
 /** What every handout carries, so that two of them can be told apart. */
 export interface Edition {

@@ -6,9 +6,10 @@ import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { counted, listInWords } from '@crew-travel/contract/text/counts';
 import { dateInWords, daysBetween } from '@crew-travel/contract/time/time';
 import type { Entry } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { PlanReading } from '../plan/planReading';
 import type { Discretion } from './discretion';
-import { daysOf, dotted, lineOf, said, type Day, type EntryStep, type Line } from './lines';
+import { daysOf, lineOf, said, type Day, type EntryStep, type Line } from './lines';
 
 type Source = Pick<PlanReading, 'plan' | 'statusByItem' | 'partOf'>;
 /** The weekend, and then its neighbours, whose flights can move its steps. */

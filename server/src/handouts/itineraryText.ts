@@ -1,7 +1,8 @@
 import { dateInWords } from '@crew-travel/contract/time/time';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { dutyInWords, stampInWords, type Edition } from './edition';
 import type { Itinerary } from './itinerary';
-import { dotted, said, type Line } from './lines';
+import { said, type Line } from './lines';
 
 function lineAsText({ clock, clockNotes, title, flag, facts, aside }: Line): string {
   const notes = clockNotes.length > 0 && `(${clockNotes.join(', ')})`;

@@ -4,6 +4,7 @@ import { connectionInWords, troubleInWords } from '@crew-travel/contract/journey
 import { clockAt, dateAt, dateInWords, offsetLabel, toInstant } from '@crew-travel/contract/time/time';
 import { whereText } from '@crew-travel/contract/trip/placeWords';
 import type { Entry } from '@crew-travel/contract/trip/trip';
+import { dotted } from '@crew-travel/contract/text/dotted';
 
 export type EntryStep = Step<Entry & { flightStatus: FlightStatus | null }>;
 
@@ -28,7 +29,6 @@ export interface Day {
 
 type Words = string | false | null | undefined;
 export const said = (...parts: Words[]): string[] => parts.filter((part): part is string => Boolean(part));
-export const dotted = (...parts: Words[]): string => said(...parts).join(' · ');
 
 function flagOf(step: EntryStep): string {
   const status = step.item.flightStatus?.status;

@@ -2,10 +2,11 @@ import { aboard, HANDOVERS, VEHICLE_FIELDS } from '@crew-travel/contract/plan/ve
 import { counted } from '@crew-travel/contract/text/counts';
 import { dateInWords, instantInWords } from '@crew-travel/contract/time/time';
 import { entryOf } from '@crew-travel/contract/trip/personalPlan';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { OutgoingSheet } from '../imports/files/writeSheet';
 import { notFound } from '../platform/refusal';
 import { stampInWords, type Edition } from './edition';
-import { dotted, said } from './lines';
+import { said } from './lines';
 import type { Traveller } from './schedule';
 import { sharedLiner, type Plans } from './sharedLines';
 

@@ -1,7 +1,7 @@
 import { personalPlans } from '@crew-travel/contract/trip/personalPlan';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { Edition } from './edition';
 import { fullItinerary, type Sources } from './itinerary';
-import { dotted } from './lines';
 import { dayTables } from './pages/dayTables';
 import { documentOf } from './pages/frame';
 import { itinerarySheet, scheduleSheet } from './pages/paperSheets';

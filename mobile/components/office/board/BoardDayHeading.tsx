@@ -1,11 +1,11 @@
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { offsetLabel } from '@crew-travel/contract/time/time';
 import { counted } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, IconButton, Note } from '@/components/core';
 import type { BoardActions } from '@/hooks/board/useBoardState';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { space, usePalette } from '@/theme';
 import { dateText } from '@/lib/time/formats';
 

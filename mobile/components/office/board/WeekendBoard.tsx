@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { StyleSheet, View } from 'react-native';
 import { DESK_FRAME } from '@/components/office/tables/deskFrame';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
@@ -30,7 +31,7 @@ export function WeekendBoard({ office, link }: { office: OfficeView; link: Board
       weekendId={weekend.id}
       {...DESK_FRAME}
       title={weekend.name}
-      label={wide ? ['Board', weekend.venue, dates, weekend.timezone].filter(Boolean).join(' · ') : 'Board'}
+      label={wide ? dotted('Board', weekend.venue, dates, weekend.timezone) : 'Board'}
       actions={<BoardButtons board={board} />}
       footer={board.selected.length > 0 && <SelectionBar board={board} />}
     >

@@ -1,4 +1,5 @@
 import type { ImportRow } from '@crew-travel/contract/imports/sheets';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Cluster, Note, StatusChip } from '@/components/core';
@@ -6,7 +7,6 @@ import { ChangeLine, OUTCOME_TONES } from '@/components/office/imports/PreviewRo
 import { SourceQuote } from '@/components/office/imports/SourceQuote';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { OUTCOME_WORDS } from '@/lib/imports/importWords';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { space } from '@/theme';
 
 const CHANGES_AT_FIRST = 4;

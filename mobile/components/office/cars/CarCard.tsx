@@ -2,25 +2,25 @@ import type { PlanVehicle } from '@crew-travel/contract/plan/plan';
 import { aboardByName } from '@crew-travel/contract/plan/vehicleFields';
 import { counted } from '@crew-travel/contract/text/counts';
 import { freeSeats, suitsVehicle } from '@crew-travel/contract/vehicles/fillVehicles';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, Icon, Note, Tappable } from '@/components/core';
 import { DragArea } from '@/components/office/placing/DragArea';
 import { FreePlace, TakenPlace } from '@/components/office/placing/PlaceBars';
-import type { CarsDesk } from '@/hooks/cars/useCarsDesk';
+import type { CarsEditor } from '@/hooks/cars/useCarsEditor';
 import { travelWords } from '@/lib/cars/travelWords';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { measure, radius, space, usePalette, useTextScale } from '@/theme';
 
-export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDesk }): ReactElement {
+export function CarCard({ vehicle, editor }: { vehicle: PlanVehicle; editor: CarsEditor }): ReactElement {
   const palette = usePalette();
   const line = { height: measure.touch * useTextScale() };
-  const { held, office, travelOf, open } = desk;
+  const { held, office, travelOf, open } = editor;
   const { id: vehicleId, name, plate, seats, driverIds } = vehicle;
   const people = aboardByName(vehicle, office.nameOf);
   const free = counted(freeSeats(vehicle), 'free seat');
   const coming = held && !people.includes(held.userId) ? held : undefined;
-  const place = coming && (() => void desk.move(coming, vehicleId));
+  const place = coming && (() => void editor.move(coming, vehicleId));
   const wordsOf = (userId: string): string[] => Object.values(travelWords(travelOf(userId), office.plan));
   // The heading says how its first person travels, and each row only what differs.
   const shared = people[0] ? wordsOf(people[0]) : [];
@@ -56,7 +56,7 @@ export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDes
             <TakenPlace
               key={userId}
               who={{ userId, vehicleId }}
-              desk={desk}
+              editor={editor}
               detail={drives ? 'driver' : 'rider'}
               note={dotted(
                 drives ? 'Driver' : '',
@@ -64,7 +64,7 @@ export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDes
               )}
               icon={drives ? 'key' : undefined}
               isHeld={held?.userId === userId && held.vehicleId === vehicleId}
-              onSwap={coming && (() => void desk.swap(coming, { userId, vehicleId }))}
+              onSwap={coming && (() => void editor.swap(coming, { userId, vehicleId }))}
               style={line}
             />
           );
@@ -78,7 +78,7 @@ export function CarCard({ vehicle, desk }: { vehicle: PlanVehicle; desk: CarsDes
             style={line}
           />
         )}
-        {desk.findings
+        {editor.findings
           .filter(({ vehicleIds }) => vehicleIds?.includes(vehicleId))
           .map(({ key, kind, message }) => (
             <View key={key} style={styles.fault}>

@@ -9,7 +9,7 @@ import { DateField } from '@/components/core/DateField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import type { CarsDesk } from '@/hooks/cars/useCarsDesk';
+import type { CarsEditor } from '@/hooks/cars/useCarsEditor';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { carValues, newCar, readCars } from '@/lib/cars/carForm';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -18,21 +18,21 @@ import { placeOfZone } from '@/lib/office/zoneChoices';
 /** Edits a vehicle, or adds any number that are alike. */
 export function CarDrawer({
   vehicle: existing,
-  desk,
+  editor,
 }: {
   vehicle?: PlanVehicle;
-  desk: CarsDesk;
+  editor: CarsEditor;
 }): ReactElement {
-  const { people, partyIds, nameOf, drafting } = desk.office;
+  const { people, partyIds, nameOf, drafting } = editor.office;
   // As they stood on opening, so that another coordinator's change is noticed and not overwritten.
-  const [plan] = useState(desk.office.plan);
+  const [plan] = useState(editor.office.plan);
   const [vehicle] = useState(() => existing ?? newCar(plan, randomUUID()));
   const form = useCheckedForm(carValues(vehicle));
   const isOne = !(Number(form.values.count) > 1);
   const others = plan.vehicles.filter(({ id }) => id !== vehicle.id);
 
   const saveCars = async (summary: string, cars: PlanVehicle[]): Promise<void> => {
-    if (await desk.save(summary, { ...plan, vehicles: [...others, ...cars] }, plan)) desk.open(null);
+    if (await editor.save(summary, { ...plan, vehicles: [...others, ...cars] }, plan)) editor.open(null);
   };
   const save = (): void =>
     void form.submit(
@@ -59,7 +59,7 @@ export function CarDrawer({
       form={form}
       submitLabel={drafting ? 'Add to draft' : isOne ? 'Save the car' : 'Add the cars'}
       onSubmit={save}
-      onClose={() => desk.open(null)}
+      onClose={() => editor.open(null)}
     >
       <FieldPair ratio={2}>
         {text('name')}
@@ -104,7 +104,7 @@ export function CarDrawer({
         </Fragment>
       ))}
       {existing && (
-        <ActionButton kind="danger" label="Remove the car" disabled={desk.busy} onPress={remove} />
+        <ActionButton kind="danger" label="Remove the car" disabled={editor.busy} onPress={remove} />
       )}
     </FormDrawer>
   );

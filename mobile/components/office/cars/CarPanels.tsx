@@ -3,7 +3,7 @@ import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { suitsVehicle } from '@crew-travel/contract/vehicles/fillVehicles';
 import type { ReactElement } from 'react';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
-import type { CarsDesk } from '@/hooks/cars/useCarsDesk';
+import type { CarsEditor } from '@/hooks/cars/useCarsEditor';
 import { travelWords } from '@/lib/cars/travelWords';
 import { CarDrawer } from './CarDrawer';
 import { FillCarsDrawer } from './FillCarsDrawer';
@@ -12,13 +12,13 @@ import { FillCarsDrawer } from './FillCarsDrawer';
 function SeatPicker({
   vehicle,
   drives,
-  desk,
+  editor,
 }: {
   vehicle: PlanVehicle;
   drives: boolean;
-  desk: CarsDesk;
+  editor: CarsEditor;
 }): ReactElement {
-  const { office, waiting, travelOf } = desk;
+  const { office, waiting, travelOf } = editor;
   const carOf = new Map(office.plan.vehicles.flatMap((one) => aboard(one).map((userId) => [userId, one])));
   const rank = (userId: string): number => {
     if (aboard(vehicle).includes(userId)) return 0;
@@ -31,22 +31,22 @@ function SeatPicker({
       people={office.people
         .filter(({ id }) => drives || rank(id) > 0)
         .sort((a, b) => rank(a.id) - rank(b.id))}
-      busy={desk.busy}
+      busy={editor.busy}
       detailOf={({ id }) =>
         carOf.has(id) ? `In ${carOf.get(id)?.name}` : travelWords(travelOf(id), office.plan).arrives
       }
-      onDone={async ([userId]) => userId && (await desk.seat(userId, vehicle, drives)) && desk.open(null)}
-      onClose={() => desk.open(null)}
+      onDone={async ([userId]) => userId && (await editor.seat(userId, vehicle, drives)) && editor.open(null)}
+      onClose={() => editor.open(null)}
     />
   );
 }
 
-export function CarPanels({ desk }: { desk: CarsDesk }): ReactElement | null {
-  const { panel, office } = desk;
-  if (panel?.kind === 'fill') return <FillCarsDrawer desk={desk} />;
-  if (panel?.kind === 'add') return <CarDrawer desk={desk} />;
+export function CarPanels({ editor }: { editor: CarsEditor }): ReactElement | null {
+  const { panel, office } = editor;
+  if (panel?.kind === 'fill') return <FillCarsDrawer editor={editor} />;
+  if (panel?.kind === 'add') return <CarDrawer editor={editor} />;
   const vehicle = office.plan.vehicles.find(({ id }) => id === panel?.vehicleId);
   if (!panel || !vehicle) return null;
-  if (panel.kind === 'edit') return <CarDrawer vehicle={vehicle} desk={desk} />;
-  return <SeatPicker vehicle={vehicle} drives={panel.kind === 'chooseDriver'} desk={desk} />;
+  if (panel.kind === 'edit') return <CarDrawer vehicle={vehicle} editor={editor} />;
+  return <SeatPicker vehicle={vehicle} drives={panel.kind === 'chooseDriver'} editor={editor} />;
 }

@@ -3,15 +3,15 @@ import { freeSeats } from '@crew-travel/contract/vehicles/fillVehicles';
 import type { ReactElement } from 'react';
 import { ToolButton } from '@/components/core';
 import { PlacingFrame } from '@/components/office/placing/PlacingFrame';
-import { useCarsDesk } from '@/hooks/cars/useCarsDesk';
+import { useCarsEditor } from '@/hooks/cars/useCarsEditor';
 import type { OfficeView } from '@/lib/office/officeView';
 import { CarGrid } from './CarGrid';
 import { CarPanels } from './CarPanels';
 import { HeldSeat, WithoutACar } from './CarPeople';
 
 export function CarsBoard({ office }: { office: OfficeView }): ReactElement {
-  const desk = useCarsDesk(office);
-  const { held, dragging, open, needing, search, setSearch } = desk;
+  const editor = useCarsEditor(office);
+  const { held, dragging, open, needing, search, setSearch } = editor;
   const { weekend, vehicles } = office.plan;
   const driverless = vehicles.filter(({ driverIds }) => driverIds.length === 0).length;
   const add = (): void => open({ kind: 'add' });
@@ -30,9 +30,9 @@ export function CarsBoard({ office }: { office: OfficeView }): ReactElement {
       ]}
       search={{ label: 'Person or car', value: search, onChangeText: setSearch }}
       tools={<ToolButton icon="add" label="Add cars" onPress={add} />}
-      waiting={<WithoutACar desk={desk} />}
-      inHand={held && !dragging && <HeldSeat seat={held} desk={desk} />}
-      panels={<CarPanels desk={desk} />}
+      waiting={<WithoutACar editor={editor} />}
+      inHand={held && !dragging && <HeldSeat seat={held} editor={editor} />}
+      panels={<CarPanels editor={editor} />}
       empty={{
         icon: 'car',
         title: 'No cars yet',
@@ -40,7 +40,7 @@ export function CarsBoard({ office }: { office: OfficeView }): ReactElement {
         action: { label: 'Add the first cars', onPress: add },
       }}
     >
-      {vehicles.length > 0 && <CarGrid desk={desk} />}
+      {vehicles.length > 0 && <CarGrid editor={editor} />}
     </PlacingFrame>
   );
 }

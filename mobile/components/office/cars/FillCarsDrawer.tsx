@@ -4,17 +4,17 @@ import { fillVehicles, freeSeats } from '@crew-travel/contract/vehicles/fillVehi
 import { useState, type ReactElement } from 'react';
 import { ActionButton, AppText, Checkbox, Drawer, FigureStrip, Notice } from '@/components/core';
 import { usePlanWriter } from '@/hooks/api/usePlan';
-import type { CarsDesk } from '@/hooks/cars/useCarsDesk';
+import type { CarsEditor } from '@/hooks/cars/useCarsEditor';
 
 const MOST_NAMED = 12;
 
-export function FillCarsDrawer({ desk }: { desk: CarsDesk }): ReactElement {
-  const { office, waiting, needing, travelOf } = desk;
+export function FillCarsDrawer({ editor }: { editor: CarsEditor }): ReactElement {
+  const { office, waiting, needing, travelOf } = editor;
   const { submit, busy } = usePlanWriter(office.plan.weekend.id);
   const [includesAll, setIncludesAll] = useState(needing.length === 0);
   const wanted = includesAll ? waiting : needing;
   const { plan, unplaced } = fillVehicles(office.plan, wanted, travelOf);
-  const close = (): void => desk.open(null);
+  const close = (): void => editor.open(null);
   const propose = (): Promise<boolean> =>
     submit({ summary: 'Filled the cars', operations: operationsBetween(office.plan, plan), proposal: true });
 

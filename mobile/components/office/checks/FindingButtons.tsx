@@ -1,5 +1,5 @@
 import { isAboutPapers, needsRebooking } from '@crew-travel/contract/checks/findingKinds';
-import type { Fix, ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { Fix, ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import { useState, type ReactElement } from 'react';
 import { Segmented, StatusChip } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';

@@ -1,4 +1,4 @@
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Card, Drawer } from '@/components/core';
 import { findingChip } from './findingWords';

@@ -1,4 +1,4 @@
-import type { ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import type { Status } from '@/components/core';
 import type { NameOf } from '@/lib/office/officeView';
 

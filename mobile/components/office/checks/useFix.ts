@@ -1,5 +1,5 @@
 import { planAfterFix } from '@crew-travel/contract/checks/fixes';
-import type { Fix, ListedFinding } from '@crew-travel/contract/checks/readiness';
+import type { Fix, ListedFinding } from '@crew-travel/contract/checks/listedFindings';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { randomUUID } from 'expo-crypto';
 import { useOfficePlan, usePlanWriter } from '@/hooks/api/usePlan';

@@ -2,11 +2,11 @@ import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { PickerDrawer } from '@/components/forms/PickerDrawer';
 import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { detailsInWords } from '@/lib/board/itemWords';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { offsetLabel } from '@crew-travel/contract/time/time';
 import { countryName } from '@crew-travel/contract/venues/countries';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppText, ListRow } from '@/components/core';
 import { PickerDrawer } from '@/components/forms/PickerDrawer';
 import { useAirports } from '@/hooks/api/useWeekends';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { zoneChoices } from '@/lib/office/zoneChoices';
 
 interface Props {

@@ -2,11 +2,11 @@ import { routeText } from '@crew-travel/contract/trip/placeWords';
 import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import { entryOf } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { AppText, Card, Cluster, Divider, Note, StatusChip } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
 import { planBadge } from '@/lib/flights/planBadge';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
 interface Props {

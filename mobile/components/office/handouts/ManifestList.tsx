@@ -2,6 +2,7 @@ import type { Plan } from '@crew-travel/contract/plan/plan';
 import { byStart } from '@crew-travel/contract/plan/planRecords';
 import { aboard } from '@crew-travel/contract/plan/vehicleFields';
 import { countedPeople } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { EmptyState, IconButton, ListRow, type IconName } from '@/components/core';
 import { CappedRows } from '@/components/core/CappedRows';
@@ -9,7 +10,6 @@ import { TYPE_ICONS } from '@/components/itinerary/typeIcons';
 import { usePrint } from '@/hooks/api/useHandouts';
 import { useSheetDownload } from '@/hooks/api/useSheets';
 import { travelPaths } from '@/lib/api/travelPaths';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { instantText } from '@/lib/time/formats';
 
 interface Ride {

@@ -1,6 +1,7 @@
 import type { Person } from '@crew-travel/contract/people/people';
 import type { ImportChoices, ImportQuestion } from '@crew-travel/contract/imports/sheets';
 import { counted } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
@@ -37,7 +38,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
   const others = alike.filter((other) => other.answer !== answer);
   const where = source
     ? []
-    : [row && `Row ${row}`, cell && `Cell ${cell}`, rowCount > 1 && counted(rowCount, 'row')];
+    : [!!row && `Row ${row}`, cell && `Cell ${cell}`, rowCount > 1 && counted(rowCount, 'row')];
 
   return (
     <Card>
@@ -47,7 +48,7 @@ export function QuestionCard({ question, alike, people, onChoose, onOpenColumns 
           tone={answer === null ? 'amber' : 'green'}
         />
         <AppText variant="label" tone="quiet">
-          {where.filter(Boolean).join(' · ')}
+          {dotted(...where)}
         </AppText>
       </Cluster>
       <AppText variant="strong">{message}</AppText>

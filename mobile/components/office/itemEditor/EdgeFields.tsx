@@ -1,6 +1,7 @@
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { isRealDate, offsetLabel } from '@crew-travel/contract/time/time';
 import { readTypedTime } from '@crew-travel/contract/time/typedClock';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChoiceField, Cluster, FieldShell, Note, TimeField } from '@/components/core';
@@ -103,7 +104,7 @@ export function EdgeFields({ edge, near, onSubmit, form, change, context, errors
               accessibilityLabel={`${name} zone: ${zoneWords}`}
               onPress={() => setPickingZone(true)}
             />
-            <Note>{remarks.filter(Boolean).join(' · ')}</Note>
+            <Note>{dotted(...remarks)}</Note>
           </Cluster>
         )}
       </View>

@@ -1,6 +1,7 @@
 import { moneyText } from '@crew-travel/contract/paperwork/currencies';
 import { EXPENSE_STATUSES, type ExpenseStatus } from '@crew-travel/contract/paperwork/expenseRules';
 import type { Expense } from '@crew-travel/contract/paperwork/expenses';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ChoiceField, Segmented } from '@/components/core';
@@ -10,7 +11,6 @@ import { DeskTools } from '@/components/office/tables/DeskTools';
 import { ClaimRow } from '@/components/expenses/ClaimRow';
 import { useTeamClaims } from '@/hooks/api/useExpenses';
 import { useTeamNames } from '@/hooks/api/usePeople';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { EXPENSE_CATEGORIES, STANDINGS } from '@/lib/paperwork/words';
 import { dateWithYearText } from '@/lib/time/formats';
 import { useTextScale } from '@/theme';

@@ -6,7 +6,7 @@ import { ChoiceField, CodeField, TextField } from '@/components/core';
 import { PhotoField } from '@/components/files/PhotoField';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { PeopleField } from '@/components/office/fields/PeopleField';
-import { useDocumentDesk } from '@/hooks/api/useDocuments';
+import { useDocumentActions } from '@/hooks/api/useDocuments';
 import { useTeamNames } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormFile } from '@/hooks/useFormFile';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement {
-  const desk = useDocumentDesk(weekendId);
+  const actions = useDocumentActions(weekendId);
   const { people } = useTeamNames();
   const form = useCheckedForm({
     userId: [] as Person['id'][],
@@ -49,7 +49,7 @@ export function DocumentForm({ weekendId, items, onClose }: Props): ReactElement
         documentFieldsSchema.parse({ ...values, title: title.trim() || usualTitle, itemId: item?.id }),
       async (fields) =>
         file &&
-        desk.give({
+        actions.give({
           file,
           documents: userIds.map((userId) => ({ ...fields, userId, clientId: form.attemptId })),
         }),

@@ -6,7 +6,7 @@ import { DeskTable } from '@/components/office/tables/DeskTable';
 import { DeskTools } from '@/components/office/tables/DeskTools';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { DocumentDrawer } from '@/components/documents/DocumentDrawer';
-import { useDocumentDesk } from '@/hooks/api/useDocuments';
+import { useDocumentActions } from '@/hooks/api/useDocuments';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { confirmThen } from '@/lib/feedback/confirmThen';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -21,7 +21,7 @@ const categoryOf = ({ category, isWithdrawn }: TravelDocument): string =>
   isWithdrawn ? 'Pass, no longer offered' : DOCUMENT_CATEGORIES[category].label;
 
 export function DocumentTable({ office: { live, people, nameOf }, documents }: Props): ReactElement {
-  const desk = useDocumentDesk(live.weekend.id);
+  const actions = useDocumentActions(live.weekend.id);
   const [opened, setOpened] = useState<TravelDocument>();
   const byPerson = useMemo(() => {
     const places = new Map(people.map(({ id }, place) => [id, place]));
@@ -43,7 +43,7 @@ export function DocumentTable({ office: { live, people, nameOf }, documents }: P
         message: `It goes from the phone of ${nameOf(userId)} too.`,
         confirmLabel: 'Remove',
       },
-      () => desk.remove(id),
+      () => actions.remove(id),
     );
   const removeButton = (document: TravelDocument): ReactElement => (
     <IconButton

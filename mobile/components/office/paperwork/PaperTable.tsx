@@ -1,5 +1,6 @@
 import type { Paper } from '@crew-travel/contract/paperwork/papers';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Column } from '@/components/office/tables/DeskRow';
 import { DeskTable } from '@/components/office/tables/DeskTable';
@@ -10,7 +11,6 @@ import { PaperDrawer } from '@/components/papers/PaperDrawer';
 import { useTeamPapers } from '@/hooks/api/usePapers';
 import { useTeamNames } from '@/hooks/api/usePeople';
 import { useSearch } from '@/hooks/ui/useSearch';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { PAPER_TYPES, paperDetail, STANDINGS } from '@/lib/paperwork/words';
 import { PaperActions } from './PaperActions';
 

@@ -1,4 +1,5 @@
 import type { PaperRequest } from '@crew-travel/contract/paperwork/papers';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '@/components/core';
 import type { Column } from '@/components/office/tables/DeskRow';
@@ -10,7 +11,6 @@ import { usePaperRequests, usePaperWrites } from '@/hooks/api/usePapers';
 import { useTeamNames } from '@/hooks/api/usePeople';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { confirmThen } from '@/lib/feedback/confirmThen';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { PAPER_TYPES } from '@/lib/paperwork/words';
 
 const STATE_ORDER = ['open', 'fulfilled', 'cancelled'];

@@ -1,12 +1,12 @@
 import { newPersonSchema, type Person } from '@crew-travel/contract/people/people';
 import { sameValue } from '@crew-travel/contract/common/sameValue';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, Divider, Notice, Drawer } from '@/components/core';
 import { usePersonWrites, useTeamActions } from '@/hooks/api/usePeople';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { showToast } from '@/lib/feedback/toast';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { AccessActions } from './AccessActions';
 import type { ShownLink } from './LinkDrawer';
 import { PersonFields } from './PersonFields';

@@ -13,7 +13,7 @@ const widthOf = ({ width }: ViewStyle): number => Number(width ?? Infinity);
 
 interface TakenProps<Who> {
   who: Who;
-  desk: Hand<Who>;
+  editor: Hand<Who>;
   /** Read out after the name. */
   detail: string;
   note: string | undefined;
@@ -25,16 +25,16 @@ interface TakenProps<Who> {
 }
 
 export function TakenPlace<Who extends { userId: string }>(props: TakenProps<Who>): ReactElement {
-  const { who, desk, detail, icon, isHeld, onSwap, style } = props;
+  const { who, editor, detail, icon, isHeld, onSwap, style } = props;
   const palette = usePalette();
-  const name = desk.office.nameOf(who.userId);
-  const hasLeft = desk.office.departed.has(who.userId);
+  const name = editor.office.nameOf(who.userId);
+  const hasLeft = editor.office.departed.has(who.userId);
   const tone = isHeld ? 'onInk' : 'ink';
   return (
-    <DragArea style={style} onDrag={(underWay) => desk.drag(underWay ? who : null)} onDrop={onSwap}>
+    <DragArea style={style} onDrag={(underWay) => editor.drag(underWay ? who : null)} onDrop={onSwap}>
       <Tappable
         aria-label={`${onSwap ? 'Swap with ' : ''}${name}, ${detail}`}
-        onPress={onSwap ?? (() => desk.hold(isHeld ? null : who))}
+        onPress={onSwap ?? (() => editor.hold(isHeld ? null : who))}
         style={styles.target}
       >
         <View

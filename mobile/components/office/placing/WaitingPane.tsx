@@ -16,7 +16,7 @@ interface Props<Who> {
   /** Shown while nobody waits. */
   hint: string;
   waiting: Who[];
-  desk: Pick<Hand<Who>, 'office' | 'search' | 'hold' | 'drag'>;
+  editor: Pick<Hand<Who>, 'office' | 'search' | 'hold' | 'drag'>;
   /** A phone's strip shows only `brief`. */
   describe: (who: Who) => { detail: string; more: string; brief: string; isHeld: boolean };
   onDrop: (() => void) | undefined;
@@ -24,21 +24,23 @@ interface Props<Who> {
 
 /** The people still without a place: a column beside the board on a desk, and a strip over it on a phone. */
 export function WaitingPane<Who extends { userId: string }>(props: Props<Who>): ReactElement {
-  const { title, chips, hint, waiting, desk, describe, onDrop } = props;
+  const { title, chips, hint, waiting, editor, describe, onDrop } = props;
   const palette = usePalette();
   const wide = useIsWide();
-  const search = useSettled(desk.search);
-  const shown = search ? waiting.filter(({ userId }) => personMatches(userId, search, desk.office)) : waiting;
+  const search = useSettled(editor.search);
+  const shown = search
+    ? waiting.filter(({ userId }) => personMatches(userId, search, editor.office))
+    : waiting;
 
   function card(who: Who): ReactElement {
     const { detail, more, brief, isHeld } = describe(who);
-    const name = desk.office.nameOf(who.userId);
+    const name = editor.office.nameOf(who.userId);
     const quiet = isHeld ? 'onInk' : 'quiet';
     return (
-      <DragArea style={styles.slot} onDrag={(underWay) => desk.drag(underWay ? who : null)}>
+      <DragArea style={styles.slot} onDrag={(underWay) => editor.drag(underWay ? who : null)}>
         <Tappable
           aria-label={`${name}, ${detail}`}
-          onPress={() => desk.hold(isHeld ? null : who)}
+          onPress={() => editor.hold(isHeld ? null : who)}
           style={[
             styles.card,
             { backgroundColor: isHeld ? palette.ink : palette.card, borderColor: palette.rule },

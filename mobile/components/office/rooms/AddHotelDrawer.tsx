@@ -1,6 +1,7 @@
 import { hotelKey } from '@crew-travel/contract/rooms/hotelNames';
 import type { HotelFields } from '@crew-travel/contract/plan/plan';
 import { matchesSearch } from '@crew-travel/contract/text/matching';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
@@ -12,20 +13,19 @@ import {
   Drawer,
 } from '@/components/core';
 import { useKnownHotels } from '@/hooks/api/useRooms';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { errorWords } from '@/lib/api/errors';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { HotelDrawer } from './HotelDrawer';
 
 const MOST_SHOWN = 30;
 
 /** Offers the hotels of the team's other weekends, so that each is typed in once. */
-export function AddHotelDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
+export function AddHotelDrawer({ editor }: { editor: RoomingEditor }): ReactElement {
   const { data, error, isPending } = useKnownHotels();
   const [search, setSearch] = useState('');
   const [start, setStart] = useState<Partial<HotelFields> | null>(null);
-  const { hotels, weekend } = desk.office.plan;
-  if (start) return <HotelDrawer start={start} desk={desk} />;
+  const { hotels, weekend } = editor.office.plan;
+  if (start) return <HotelDrawer start={start} editor={editor} />;
 
   const here = new Set(hotels.map(hotelKey));
   const isNear = (zone: string): number => Number(zone === weekend.timezone);
@@ -40,7 +40,7 @@ export function AddHotelDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
     <Drawer
       open
       title="Which hotel?"
-      onClose={() => desk.open(null)}
+      onClose={() => editor.open(null)}
       footer={<ActionButton label="Enter a new hotel" onPress={startNew} />}
     >
       <SearchField

@@ -10,12 +10,12 @@ import { ActionButton, AppText, Checkbox, Notice, Drawer } from '@/components/co
 import { ReadState } from '@/components/loading/ReadState';
 import { usePlanWriter } from '@/hooks/api/usePlan';
 import { usePairings } from '@/hooks/api/useRooms';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { FillOutcome } from './FillOutcome';
 
-export function FillDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
+export function FillDrawer({ editor }: { editor: RoomingEditor }): ReactElement {
   const navigation = useNavigation();
-  const { office, marks, board, waiting, rules } = desk;
+  const { office, marks, board, waiting, rules } = editor;
   const { plan, departed } = office;
   const past = usePairings();
   const pairings = past.data;
@@ -25,20 +25,20 @@ export function FillDrawer({ desk }: { desk: RoomingDesk }): ReactElement {
   const [hotelIds, setHotelIds] = useState(() =>
     plan.hotels.filter(({ zone }) => !zone || zone === plan.weekend.timezone).map(({ id }) => id),
   );
-  const close = (): void => desk.open(null);
+  const close = (): void => editor.open(null);
 
   const filling = useMemo(
     () =>
       pairings &&
       fillRooms(plan, {
         marks,
-        away: desk.away,
+        away: editor.away,
         includeLocals,
         pairedBefore: pairings.map(({ userIds }) => userIds),
         hotelIds: new Set(hotelIds),
         departed,
       }),
-    [desk.away, plan, departed, marks, pairings, hotelIds, includeLocals],
+    [editor.away, plan, departed, marks, pairings, hotelIds, includeLocals],
   );
   const propose = (filled: Plan): Promise<boolean> =>
     submit({ summary: 'Filled the rooms', operations: operationsBetween(plan, filled), proposal: true });

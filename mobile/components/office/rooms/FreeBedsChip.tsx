@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/core';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 
-export function FreeBedsChip({ desk: { freeOnly, setFreeOnly } }: { desk: RoomingDesk }): ReactElement {
+export function FreeBedsChip({ editor: { freeOnly, setFreeOnly } }: { editor: RoomingEditor }): ReactElement {
   return <Chip label="Free beds" selected={freeOnly} onPress={() => setFreeOnly(!freeOnly)} />;
 }

@@ -3,18 +3,23 @@ import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { overlaps, roomName } from '@crew-travel/contract/plan/roomNights';
 import type { ReactElement } from 'react';
 import { PeoplePicker } from '@/components/office/fields/PeoplePicker';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { nightsText } from '@/lib/rooms/nightWords';
 
 interface Props {
   room: PlanRoom;
-  desk: RoomingDesk;
+  editor: RoomingEditor;
   onPick: (guest: Occupancy) => void;
   onClose: () => void;
 }
 
 /** Anyone in the team: those who wait come first and bring their own nights, and the rest get the room's. */
-export function GuestPicker({ room, desk: { office, waiting, busy }, onPick, onClose }: Props): ReactElement {
+export function GuestPicker({
+  room,
+  editor: { office, waiting, busy },
+  onPick,
+  onClose,
+}: Props): ReactElement {
   const wants = new Map(waiting.filter((want) => overlaps(want, room)).map((want) => [want.userId, want]));
   const housed = new Set(office.plan.rooms.flatMap(peopleNamedIn));
   const present = new Set(peopleNamedIn(room));

@@ -8,7 +8,7 @@ import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { ZoneField } from '@/components/office/fields/ZoneField';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { hotelValues, readHotel } from '@/lib/rooms/roomForms';
 import { HotelRemoval } from './HotelRemoval';
 
@@ -19,20 +19,24 @@ interface Props {
   /** The hotel to edit, or else what a new one starts from. */
   hotel?: PlanHotel;
   start?: Partial<HotelFields>;
-  desk: RoomingDesk;
+  editor: RoomingEditor;
 }
 
-export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
+export function HotelDrawer({ hotel, start, editor }: Props): ReactElement {
   // The plan as it stood on opening, so that another coordinator's change is noticed and not overwritten.
-  const [plan] = useState(desk.office.plan);
+  const [plan] = useState(editor.office.plan);
   const [id] = useState(() => hotel?.id ?? randomUUID());
   const { timezone, startDate } = plan.weekend;
   const form = useCheckedForm(hotelValues(hotel ?? start ?? {}, timezone));
 
   const saveHotel = async (fields: HotelFields): Promise<void> => {
     const hotels = [...plan.hotels.filter((other) => other.id !== id), { ...fields, id }];
-    const saved = await desk.save(`${hotel ? 'Changed' : 'Added'} ${fields.name}`, { ...plan, hotels }, plan);
-    if (saved) desk.open(hotel ? null : { kind: 'block', hotelId: id });
+    const saved = await editor.save(
+      `${hotel ? 'Changed' : 'Added'} ${fields.name}`,
+      { ...plan, hotels },
+      plan,
+    );
+    if (saved) editor.open(hotel ? null : { kind: 'block', hotelId: id });
   };
   const save = (): void => void form.submit((values) => readHotel(values, timezone), saveHotel);
   const text = (name: (typeof TEXTS)[number]): ReactElement => (
@@ -43,9 +47,9 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
     <FormDrawer
       title={hotel ? 'Edit hotel' : 'New hotel'}
       form={form}
-      submitLabel={desk.office.drafting ? 'Add to draft' : 'Save the hotel'}
+      submitLabel={editor.office.drafting ? 'Add to draft' : 'Save the hotel'}
       onSubmit={save}
-      onClose={() => desk.open(null)}
+      onClose={() => editor.open(null)}
     >
       {TEXTS.slice(0, ABOVE_HOURS).map(text)}
       <FieldPair>
@@ -59,7 +63,7 @@ export function HotelDrawer({ hotel, start, desk }: Props): ReactElement {
         on={startDate}
         {...form.choice('zone')}
       />
-      {hotel && <HotelRemoval hotel={hotel} desk={desk} />}
+      {hotel && <HotelRemoval hotel={hotel} editor={editor} />}
     </FormDrawer>
   );
 }

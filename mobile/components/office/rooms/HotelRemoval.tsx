@@ -3,17 +3,17 @@ import { peopleNamedIn } from '@crew-travel/contract/plan/planRecords';
 import { counted, countedPeople } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/core';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { askToConfirm } from '@/lib/feedback/confirm';
 
-export function HotelRemoval({ hotel, desk }: { hotel: PlanHotel; desk: RoomingDesk }): ReactElement {
-  const { plan } = desk.office;
+export function HotelRemoval({ hotel, editor }: { hotel: PlanHotel; editor: RoomingEditor }): ReactElement {
+  const { plan } = editor.office;
   const own = plan.rooms.filter(({ hotelId }) => hotelId === hotel.id);
   const empty = new Set(own.filter(({ occupants }) => occupants.length === 0));
   const emptyRooms = counted(empty.size, 'empty room');
 
   const release = (): Promise<boolean> =>
-    desk.save(`Released ${emptyRooms} at ${hotel.name}`, {
+    editor.save(`Released ${emptyRooms} at ${hotel.name}`, {
       ...plan,
       rooms: plan.rooms.filter((room) => !empty.has(room)),
     });
@@ -25,7 +25,7 @@ export function HotelRemoval({ hotel, desk }: { hotel: PlanHotel; desk: RoomingD
     if (own.length > 0 && !(await askToConfirm(question))) return;
     const hotels = plan.hotels.filter(({ id }) => id !== hotel.id);
     const rooms = plan.rooms.filter(({ hotelId }) => hotelId !== hotel.id);
-    if (await desk.save(`Removed ${hotel.name}`, { ...plan, hotels, rooms })) desk.open(null);
+    if (await editor.save(`Removed ${hotel.name}`, { ...plan, hotels, rooms })) editor.open(null);
   };
 
   return (
@@ -34,11 +34,11 @@ export function HotelRemoval({ hotel, desk }: { hotel: PlanHotel; desk: RoomingD
         <ActionButton
           kind="secondary"
           label={`Release ${emptyRooms}`}
-          disabled={desk.busy}
+          disabled={editor.busy}
           onPress={release}
         />
       )}
-      <ActionButton kind="danger" label="Remove the hotel" disabled={desk.busy} onPress={remove} />
+      <ActionButton kind="danger" label="Remove the hotel" disabled={editor.busy} onPress={remove} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { counted } from '@crew-travel/contract/text/counts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Note, ToolButton } from '@/components/core';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { dateText } from '@/lib/time/formats';
 import { space, usePalette } from '@/theme';
 import type { GridLayout } from './gridLayout';
@@ -11,7 +11,7 @@ import type { GridLayout } from './gridLayout';
 interface Props {
   block: HotelBlock;
   layout: GridLayout;
-  open: RoomingDesk['open'];
+  open: RoomingEditor['open'];
 }
 
 /** A hotel's name and totals, over its rooms in use and held on each night. */

@@ -5,7 +5,7 @@ import { AppText, Divider, IconButton, Initials, ToolButton } from '@/components
 import { DateField } from '@/components/core/DateField';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import type { RoomValues } from '@/lib/rooms/roomForms';
 import { space } from '@/theme';
 import { GuestPicker } from './GuestPicker';
@@ -13,11 +13,11 @@ import { GuestPicker } from './GuestPicker';
 interface Props {
   room: PlanRoom;
   form: CheckedForm<RoomValues>;
-  desk: RoomingDesk;
+  editor: RoomingEditor;
 }
 
 /** A room's guests, each with dates of their own. */
-export function OccupantFields({ room, form, desk }: Props): ReactElement {
+export function OccupantFields({ room, form, editor }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const { occupants } = form.values;
   const replace = (index: number, ...next: Occupancy[]): void =>
@@ -27,7 +27,7 @@ export function OccupantFields({ room, form, desk }: Props): ReactElement {
     <>
       <Divider />
       {occupants.map((own, index) => {
-        const name = desk.office.nameOf(own.userId);
+        const name = editor.office.nameOf(own.userId);
         const date = (edge: 'checkIn' | 'checkOut') => ({
           near: room.checkIn,
           value: own[edge],
@@ -60,7 +60,7 @@ export function OccupantFields({ room, form, desk }: Props): ReactElement {
       {picking && (
         <GuestPicker
           room={{ ...room, occupants }}
-          desk={desk}
+          editor={editor}
           onClose={() => setPicking(false)}
           onPick={(guest) => {
             form.change({ occupants: [...occupants, guest] });

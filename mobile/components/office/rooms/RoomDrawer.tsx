@@ -6,21 +6,27 @@ import { ActionButton, Notice, CodeField } from '@/components/core';
 import { FormDrawer } from '@/components/forms/FormDrawer';
 import { FieldPair } from '@/components/office/fields/FieldPair';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { readRoom, roomValues } from '@/lib/rooms/roomForms';
 import { OccupantFields } from './OccupantFields';
 import { RoomKindFields } from './RoomKindFields';
 
-export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: RoomingDesk }): ReactElement {
+export function RoomDrawer({
+  room: current,
+  editor,
+}: {
+  room: PlanRoom;
+  editor: RoomingEditor;
+}): ReactElement {
   // As they stood on opening, so that another coordinator's change is noticed and not overwritten.
-  const [{ plan, room }] = useState({ plan: desk.office.plan, room: current });
+  const [{ plan, room }] = useState({ plan: editor.office.plan, room: current });
   const form = useCheckedForm(roomValues(room));
   const hotelName = plan.hotels.find(({ id }) => id === room.hotelId)?.name;
   const others = plan.rooms.filter(({ id }) => id !== room.id);
 
   const saveRooms = async (summary: string, rooms: PlanRoom[]): Promise<void> => {
-    if (await desk.save(`${summary} at ${hotelName}`, { ...plan, rooms }, plan)) desk.open(null);
+    if (await editor.save(`${summary} at ${hotelName}`, { ...plan, rooms }, plan)) editor.open(null);
   };
   const save = (): void =>
     void form.submit(
@@ -28,7 +34,7 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
       (next) => saveRooms(`Changed ${roomName(next)}`, [...others, next]),
     );
   const remove = async (): Promise<void> => {
-    const message = `${listInWords(room.occupants.map(({ userId }) => desk.office.nameOf(userId)))} will have no bed.`;
+    const message = `${listInWords(room.occupants.map(({ userId }) => editor.office.nameOf(userId)))} will have no bed.`;
     const question = {
       title: `Remove ${roomName(room)}?`,
       message,
@@ -44,11 +50,11 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
       label={hotelName}
       title={roomName(room)}
       form={form}
-      submitLabel={desk.office.drafting ? 'Add to draft' : 'Save the room'}
+      submitLabel={editor.office.drafting ? 'Add to draft' : 'Save the room'}
       onSubmit={save}
-      onClose={() => desk.open(null)}
+      onClose={() => editor.open(null)}
     >
-      {desk.board.findingsByRoom.get(room.id)?.map(({ key, message }) => (
+      {editor.board.findingsByRoom.get(room.id)?.map(({ key, message }) => (
         <Notice key={key} tone="amber" message={message} />
       ))}
       <FieldPair>
@@ -60,9 +66,9 @@ export function RoomDrawer({ room: current, desk }: { room: PlanRoom; desk: Room
         />
         <CodeField label="Confirmation" onSubmitEditing={save} {...form.text('confirmation')} />
       </FieldPair>
-      <OccupantFields room={room} form={form} desk={desk} />
+      <OccupantFields room={room} form={form} editor={editor} />
       <RoomKindFields form={form} near={room.checkIn} />
-      <ActionButton kind="danger" label="Remove the room" disabled={desk.busy} onPress={remove} />
+      <ActionButton kind="danger" label="Remove the room" disabled={editor.busy} onPress={remove} />
     </FormDrawer>
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
 import { DESK_LIST } from '@/components/office/tables/deskList';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSettled } from '@/hooks/ui/useSettled';
 import { gridRows, personMatches } from '@/lib/rooms/gridRows';
@@ -18,13 +18,13 @@ const LABEL_WIDTH = { desk: 210, phone: 88 };
 const FULL_DATE_WIDTH = 110;
 
 /** Rooms down the side and nights across the top. It scrolls sideways only when the nights do not fit. */
-export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
+export function RoomGrid({ editor }: { editor: RoomingEditor }): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
   const fontScale = useTextScale();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { board, office, held } = desk;
-  const filter = { freeOnly: desk.freeOnly, search: useSettled(desk.search) };
+  const { board, office, held } = editor;
+  const filter = { freeOnly: editor.freeOnly, search: useSettled(editor.search) };
   const { nights } = board;
   const labelWidth = LABEL_WIDTH[wide ? 'desk' : 'phone'] * fontScale;
   const nightWidth = Math.max(
@@ -45,7 +45,7 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
   const foundOnlyWaiting =
     filter.search !== '' &&
     found.length === board.hotels.length &&
-    desk.waiting.some(({ userId }) => personMatches(userId, filter.search, office));
+    editor.waiting.some(({ userId }) => personMatches(userId, filter.search, office));
   const rows = foundOnlyWaiting ? gridRows(board, office, { ...filter, search: '' }, held) : found;
   const noneFound = rows.length === board.hotels.length && office.plan.rooms.length > 0;
 
@@ -83,9 +83,9 @@ export function RoomGrid({ desk }: { desk: RoomingDesk }): ReactElement {
               getItemType={({ kind }) => kind}
               renderItem={({ item }) =>
                 item.kind === 'hotel' ? (
-                  <HotelRow block={item.block} layout={layout} open={desk.open} />
+                  <HotelRow block={item.block} layout={layout} open={editor.open} />
                 ) : (
-                  <RoomRow room={item.room} layout={layout} desk={desk} />
+                  <RoomRow room={item.room} layout={layout} editor={editor} />
                 )
               }
               ListFooterComponent={

@@ -2,12 +2,12 @@ import type { PlanRoom } from '@crew-travel/contract/plan/plan';
 import { bedLines } from '@crew-travel/contract/rooms/roomingBoard';
 import { brokenMarks, isSameGuest, suits, type Guest } from '@crew-travel/contract/rooms/roomMoves';
 import { holdsNight, nightsIn, roomName, runsOf } from '@crew-travel/contract/plan/roomNights';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Note, Tappable } from '@/components/core';
 import { FreePlace, TakenPlace } from '@/components/office/placing/PlaceBars';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { dotted } from '@/lib/itinerary/itemWords';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { nightsText } from '@/lib/rooms/nightWords';
 import { space, usePalette } from '@/theme';
 import { DragArea } from '@/components/office/placing/DragArea';
@@ -16,15 +16,15 @@ import { across, type GridLayout } from './gridLayout';
 interface Props {
   room: PlanRoom;
   layout: GridLayout;
-  desk: RoomingDesk;
+  editor: RoomingEditor;
 }
 
-export function RoomRow({ room, layout, desk }: Props): ReactElement {
+export function RoomRow({ room, layout, editor }: Props): ReactElement {
   const palette = usePalette();
-  const { held, board, office, rules } = desk;
+  const { held, board, office, rules } = editor;
   const { wide, visibleWidth, labelWidth, lineHeight } = layout;
   const name = roomName(room);
-  const place = held && held.roomId !== room.id ? () => void desk.move(held, room.id) : undefined;
+  const place = held && held.roomId !== room.id ? () => void editor.move(held, room.id) : undefined;
   const fits = held !== null && place !== undefined && suits(room, held, rules);
   const faults = [
     ...(board.findingsByRoom.get(room.id) ?? []).map(({ message }) => message),
@@ -38,11 +38,11 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
     <TakenPlace
       key={guest.checkIn}
       who={guest}
-      desk={desk}
+      editor={editor}
       detail={nightsText(guest)}
       note={office.peopleById.get(guest.userId)?.groups.join(', ')}
       isHeld={held?.roomId === room.id && isSameGuest(held, guest)}
-      onSwap={held && place && held.userId !== guest.userId ? () => void desk.swap(held, guest) : undefined}
+      onSwap={held && place && held.userId !== guest.userId ? () => void editor.swap(held, guest) : undefined}
       style={across(layout, guest)}
     />
   );
@@ -59,7 +59,7 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
         <Tappable
           feedback="wash"
           aria-label={place ? `Put in ${name}` : `Edit ${name}`}
-          onPress={place ?? (() => desk.open({ kind: 'room', roomId: room.id }))}
+          onPress={place ?? (() => editor.open({ kind: 'room', roomId: room.id }))}
           style={[styles.label, { width: labelWidth, paddingLeft: wide ? space.lg : space.md }]}
         >
           <AppText variant="mono" tone={room.roomNumber ? 'ink' : 'quiet'} numberOfLines={2}>
@@ -79,7 +79,7 @@ export function RoomRow({ room, layout, desk }: Props): ReactElement {
                     label={`Free bed in ${name}, ${nightsText(run)}`}
                     inviting={fits && run.checkIn < held.checkOut && held.checkIn < run.checkOut}
                     style={across(layout, run)}
-                    onPress={place ?? (() => desk.open({ kind: 'chooseGuest', roomId: room.id }))}
+                    onPress={place ?? (() => editor.open({ kind: 'chooseGuest', roomId: room.id }))}
                   />
                 ))}
                 {guests.map((own) => guestBar({ ...own, roomId: room.id }))}

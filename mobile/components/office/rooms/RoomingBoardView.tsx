@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Cluster, IconButton, ToolButton } from '@/components/core';
 import { PlacingFrame } from '@/components/office/placing/PlacingFrame';
-import { useRoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import { useRoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { useRoomingLink, type RoomingLink } from '@/hooks/rooms/useRoomingLink';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import type { OfficeView } from '@/lib/office/officeView';
@@ -23,11 +23,11 @@ interface Props {
 
 export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
   const wide = useIsWide();
-  const desk = useRoomingDesk(office, marks);
-  const tools = useRoomingTools(desk);
-  const { held, dragging, open, board, search, setSearch, waiting } = desk;
+  const editor = useRoomingEditor(office, marks);
+  const tools = useRoomingTools(editor);
+  const { held, dragging, open, board, search, setSearch, waiting } = editor;
   const { weekend, hotels, rooms } = office.plan;
-  useRoomingLink(link, desk);
+  useRoomingLink(link, editor);
 
   const lacking = headCount(waiting.filter(({ local }) => !local));
   const openTools = (): void => open({ kind: 'tools' });
@@ -49,7 +49,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
       search={{ label: 'Person or room', value: search, onChangeText: setSearch }}
       tools={
         <>
-          <FreeBedsChip desk={desk} />
+          <FreeBedsChip editor={editor} />
           {wide && (
             <Cluster style={styles.tools}>
               {tools.map((tool) => (
@@ -59,9 +59,9 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
           )}
         </>
       }
-      waiting={<WaitingList desk={desk} />}
-      inHand={held && !dragging && <HeldBar guest={held} desk={desk} />}
-      panels={<RoomingPanels desk={desk} />}
+      waiting={<WaitingList editor={editor} />}
+      inHand={held && !dragging && <HeldBar guest={held} editor={editor} />}
+      panels={<RoomingPanels editor={editor} />}
       empty={{
         icon: 'bed',
         title: 'No hotel yet',
@@ -69,7 +69,7 @@ export function RoomingBoardView({ office, marks, link }: Props): ReactElement {
         action: { label: 'Add the first hotel', onPress: () => open({ kind: 'addHotel' }) },
       }}
     >
-      {hotels.length > 0 && <RoomGrid desk={desk} />}
+      {hotels.length > 0 && <RoomGrid editor={editor} />}
     </PlacingFrame>
   );
 }

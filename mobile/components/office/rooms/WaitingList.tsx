@@ -1,16 +1,16 @@
 import { headCount } from '@crew-travel/contract/plan/roomNights';
 import { isSameGuest } from '@crew-travel/contract/rooms/roomMoves';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { StatusChip } from '@/components/core';
 import { WaitingPane } from '@/components/office/placing/WaitingPane';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
-import { dotted } from '@/lib/itinerary/itemWords';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 import { marksText } from '@/lib/rooms/markWords';
 import { nightsText } from '@/lib/rooms/nightWords';
 import { shortDateText } from '@/lib/time/formats';
 
-export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
-  const { waiting, held, office, rules } = desk;
+export function WaitingList({ editor }: { editor: RoomingEditor }): ReactElement {
+  const { waiting, held, office, rules } = editor;
   const lacking = headCount(waiting.filter(({ local }) => !local));
   const locals = waiting.filter(({ local }) => local).length;
   const allPlaced = lacking === 0 && office.plan.rooms.some(({ occupants }) => occupants.length > 0);
@@ -33,7 +33,7 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
       }
       hint="People appear here with the nights that their flights call for. Drag a guest here to free their bed."
       waiting={waiting.map((want) => ({ ...want, roomId: null }))}
-      desk={desk}
+      editor={editor}
       describe={(want) => {
         const travel = want.local ? 'No flight' : '';
         return {
@@ -43,7 +43,7 @@ export function WaitingList({ desk }: { desk: RoomingDesk }): ReactElement {
           isHeld: held?.roomId === null && isSameGuest(held, want),
         };
       }}
-      onDrop={held?.roomId ? () => void desk.move(held, null) : undefined}
+      onDrop={held?.roomId ? () => void editor.move(held, null) : undefined}
     />
   );
 }

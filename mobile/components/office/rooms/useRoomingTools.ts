@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/core';
-import type { RoomingDesk } from '@/hooks/rooms/useRoomingDesk';
+import type { RoomingEditor } from '@/hooks/rooms/useRoomingEditor';
 
 export interface RoomingTool {
   label: string;
@@ -10,7 +10,7 @@ export interface RoomingTool {
 }
 
 /** Buttons on a desk, and the rows of a drawer on a phone. */
-export function useRoomingTools({ office, open }: RoomingDesk): RoomingTool[] {
+export function useRoomingTools({ office, open }: RoomingEditor): RoomingTool[] {
   const navigation = useNavigation();
   const weekendId = office.plan.weekend.id;
   const leaving = (go: () => void) => (): void => {

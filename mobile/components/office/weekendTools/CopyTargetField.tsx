@@ -1,4 +1,5 @@
 import { matchesSearch } from '@crew-travel/contract/text/matching';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { SearchPicker } from '@/components/forms/SearchPicker';
 import { useReadiness } from '@/hooks/api/useAttention';
@@ -22,7 +23,7 @@ export function CopyTargetField({ sourceId, value, onChange }: Props): ReactElem
     .map(({ id, name, venue, startDate }) => ({
       value: id,
       title: name,
-      detail: [dateText(startDate), venue].filter(Boolean).join(' · '),
+      detail: dotted(dateText(startDate), venue),
     }));
   if (options.length === 0) return null;
   const chosen = options.find((option) => option.value === value);

@@ -1,4 +1,5 @@
 import type { TicketToReissue } from '@crew-travel/contract/plan/planSwap';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
 import { ListRow, RowGroup, SectionHeading, ToolButton } from '@/components/core';
 import { copy } from '@/lib/itinerary/reachOut';
@@ -17,7 +18,7 @@ function factsOf({ item, seat, bookingRef }: TicketToReissue): string {
     seat && `seat ${seat}`,
     bookingRef,
   ];
-  return facts.filter(Boolean).join(' · ');
+  return dotted(...facts);
 }
 
 export function TicketsToReissue({ tickets, handover }: Props): ReactElement | null {

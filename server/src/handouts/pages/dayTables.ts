@@ -1,6 +1,7 @@
 import { writeDate } from '@crew-travel/contract/time/dateWords';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { html } from 'hono/html';
-import { dotted, type Day, type Line } from '../lines';
+import { type Day, type Line } from '../lines';
 import { headingRow, type Markup } from './frame';
 
 export const dayInWords = (date: string): string => writeDate(date, { weekday: true, long: true });

@@ -1,6 +1,6 @@
 import { html, raw } from 'hono/html';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { stampInWords, type Edition } from '../edition';
-import { dotted } from '../lines';
 import { PAGE_NUMBERS, STYLES } from './styles';
 
 /** The `html` tag escapes every string that is put into it. */

@@ -1,8 +1,9 @@
 import { counted } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { html } from 'hono/html';
 import { dutyInWords, weekendInWords, type Edition } from '../edition';
 import type { Itinerary } from '../itinerary';
-import { dotted, type Day } from '../lines';
+import { type Day } from '../lines';
 import type { Manifest } from '../manifest.task';
 import { dayInWords, dayTables } from './dayTables';
 import { accented, headingRow, sheetOf, type Markup } from './frame';

@@ -3,6 +3,7 @@ import type { Occupancy, PlanHotel, PlanRoom } from '@crew-travel/contract/plan/
 import { ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { roomName, withOccupants } from '@crew-travel/contract/plan/roomNights';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { printsOf } from '../importer/merge';
 import type { ImportBasis, ImportProposal, Merged, SheetUpload } from '../importer/planImport';
 import { previewRow } from '../importer/preview';
@@ -73,7 +74,7 @@ function rowOf(wish: Wish, rooms: Map<string, PlanRoom>, { roomById, nameOf }: R
     row: line.row.number,
     when: nightsWords(nights),
     title: nameOf(line.userId),
-    detail: roomId === sheetRoomId ? place.filter(Boolean).join(' · ') : inApp,
+    detail: roomId === sheetRoomId ? dotted(...place) : inApp,
     changes,
   });
 }

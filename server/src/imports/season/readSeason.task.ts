@@ -5,6 +5,7 @@ import { weekendFieldsSchema, type Weekend } from '@crew-travel/contract/plan/we
 import { daysBetween } from '@crew-travel/contract/time/time';
 import { findCircuit } from '@crew-travel/contract/venues/circuits';
 import { countryName } from '@crew-travel/contract/venues/countries';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { likelyCountry } from '../../weekends/weekendCountry';
 import { checkedCell } from '../cells/fieldCell';
 import { badFile } from '../files/grid';
@@ -130,7 +131,7 @@ function entryOf(
     row: row.number,
     when: daysInWords(fields),
     title: fields.name,
-    detail: [fields.venue, countryName(fields.country), fields.timezone].filter(Boolean).join(' · '),
+    detail: dotted(fields.venue, countryName(fields.country), fields.timezone),
     changes,
   });
   return { id, fields, shown };

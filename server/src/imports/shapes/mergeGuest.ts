@@ -10,6 +10,7 @@ import {
   type Nights,
 } from '@crew-travel/contract/plan/roomNights';
 import { dateInWords } from '@crew-travel/contract/time/time';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { printsOf, sheetWins } from '../importer/merge';
 import { previewRow } from '../importer/preview';
 import type { Stay } from '../rooming/rooming';
@@ -138,7 +139,7 @@ export function mergeGuest(
     row: row.number,
     when: nightsWords({ checkIn, checkOut }),
     title: nameOf(userId),
-    detail: detail.filter(Boolean).join(' · '),
+    detail: dotted(...detail),
     changes: held ? changes : [],
   });
 }

@@ -3,6 +3,7 @@ import { movesBetween, withLinksKept } from '@crew-travel/contract/plan/links';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { dateInWords, daysBetween, offsetLabel } from '@crew-travel/contract/time/time';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { previewRow } from '../../importer/preview';
 import type { Joining } from './drop';
 
@@ -26,7 +27,7 @@ export function flightInWords({ flightIata, title, start }: PlanItem): string {
 
 function ticketInWords(item: PlanItem | undefined, userId: string): string {
   const { seat, bookingRef } = item?.tickets.find((own) => own.userId === userId) ?? {};
-  return [seat && `seat ${seat}`, bookingRef].filter(Boolean).join(' · ');
+  return dotted(seat && `seat ${seat}`, bookingRef);
 }
 
 /** `passNews` is by item and person. */
@@ -50,7 +51,7 @@ export function flightRow(
     const [was, now] = [ticketInWords(old, userId), ticketInWords(item, userId)];
     const joins = !old?.assigneeIds.includes(userId) && (old || !now) && 'added';
     const news = [joins, now !== was && now, passNews.get(`${item.id} ${userId}`)];
-    return { field: nameOf(userId), from: now === was ? '' : was, to: news.filter(Boolean).join(' · ') };
+    return { field: nameOf(userId), from: now === was ? '' : was, to: dotted(...news) };
   });
   ofPeople.sort((a, b) => a.field.localeCompare(b.field));
   const changes = [...ofFlight, ...ofPeople].filter(({ from, to }) => from !== to);

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../common/schemas';
 import { LISTED_KINDS } from '../plan/kinds';
-import { MAX_PEOPLE_ON_ITEM } from '../plan/plan';
 
 const editOfItem = z.object({ words: z.string(), itemId: idSchema });
 const userIds = z.array(idSchema);
@@ -44,19 +43,3 @@ export type ListedFinding = z.infer<typeof listedFindingSchema>;
 
 /** `PUT /weekends/:id/findings/:findingId`. A dismissal lapses when the times or the people change. */
 export const dismissalSchema = z.object({ dismissed: z.boolean({ error: 'Send true or false.' }) });
-
-/** A row of `GET /weekends/:id/receipts`. Those whose changed item starts soonest come first. */
-export const planHolderSchema = z.object({
-  userId: idSchema,
-  displayName: z.string(),
-  phone: z.string(),
-  state: z.enum(['notSignedIn', 'notOnPhone', 'onPhone', 'acknowledged']),
-  changeCount: z.number(),
-  /** The unacknowledged change that matters first. */
-  soonest: z.object({ at: instantSchema, words: z.string() }).nullable(),
-});
-
-/** `POST /weekends/:id/receipts/remind` */
-export const remindSchema = z.object({
-  userIds: z.array(idSchema).min(1, 'Choose someone.').max(MAX_PEOPLE_ON_ITEM),
-});

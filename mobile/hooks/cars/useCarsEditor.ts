@@ -16,7 +16,7 @@ interface CarsPanel {
 }
 
 /** The cars' board, and every edit that is made on it. */
-export interface CarsDesk extends Hand<Seat, CarsPanel> {
+export interface CarsEditor extends Hand<Seat, CarsPanel> {
   travelOf: TravelOf;
   findings: Finding[];
   /** Those of the party who are in no car: first the `needing`, in the order in which they land. */
@@ -27,7 +27,7 @@ export interface CarsDesk extends Hand<Seat, CarsPanel> {
   seat(userId: string, vehicle: PlanVehicle, drives: boolean): Promise<boolean>;
 }
 
-export function useCarsDesk(office: OfficeView): CarsDesk {
+export function useCarsEditor(office: OfficeView): CarsEditor {
   const { plan, people, partyIds, nameOf, departed } = office;
   const party = usePlanJourneys(office);
   const travelOf = useMemo(() => groundTravel(plan, party), [plan, party]);

@@ -23,7 +23,7 @@ import { groupsOf } from '@/lib/office/peopleWords';
 import { dateText } from '@/lib/time/formats';
 import { ManifestList } from './ManifestList';
 
-export function PrintDesk({ office }: { office: OfficeView }): ReactElement {
+export function PrintChoices({ office }: { office: OfficeView }): ReactElement {
   const { live } = office;
   const weekendId = live.weekend.id;
   const print = usePrint();

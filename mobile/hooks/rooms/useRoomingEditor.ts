@@ -23,7 +23,7 @@ export type RoomingPanel =
   | { kind: 'marks'; userId: string };
 
 /** The rooming board's state, and every edit that is made on it. */
-export interface RoomingDesk extends Hand<Guest, RoomingPanel> {
+export interface RoomingEditor extends Hand<Guest, RoomingPanel> {
   away: Map<string, Away>;
   board: RoomingBoard;
   waiting: Waiting[];
@@ -35,7 +35,7 @@ export interface RoomingDesk extends Hand<Guest, RoomingPanel> {
   swap(a: Guest, b: Guest): Promise<boolean>;
 }
 
-export function useRoomingDesk(office: OfficeView, marks: SharingMarks[]): RoomingDesk {
+export function useRoomingEditor(office: OfficeView, marks: SharingMarks[]): RoomingEditor {
   const { plan, nameOf, departed } = office;
   const [freeOnly, setFreeOnly] = useState(false);
   const party = usePlanJourneys(office);

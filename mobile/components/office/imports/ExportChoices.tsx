@@ -27,7 +27,7 @@ const FORMATS = [
   { value: 'csv', label: 'CSV' },
 ] as const;
 
-export function ExportDesk({ office }: { office: OfficeView }): ReactElement {
+export function ExportChoices({ office }: { office: OfficeView }): ReactElement {
   const navigation = useNavigation();
   const { id: weekendId, name } = office.live.weekend;
   const [format, setFormat] = useState<SheetFormat>('xlsx');

@@ -42,7 +42,7 @@ const TOPICS: [Topic, string][] = [
   ['nights', 'Hotel nights'],
 ];
 
-export function RebookDesk({ office, lost }: { office: OfficeView; lost: PlanItem }): ReactElement {
+export function RebookForm({ office, lost }: { office: OfficeView; lost: PlanItem }): ReactElement {
   const navigation = useNavigation();
   const { plan, people, nameOf } = office;
   const weekendId = plan.weekend.id;

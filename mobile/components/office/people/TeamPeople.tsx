@@ -22,7 +22,7 @@ interface Props {
   setPanel: (panel: TeamPanel | null) => void;
 }
 
-export function TeamDesk({ people, panel, setPanel }: Props): ReactElement {
+export function TeamPeople({ people, panel, setPanel }: Props): ReactElement {
   const navigation = useNavigation();
 
   const close = (): void => setPanel(null);

@@ -3,6 +3,7 @@ import { findingsLeft, isRemoval, proposalLines } from '@crew-travel/contract/me
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { countedPeople } from '@crew-travel/contract/text/counts';
+import { dotted } from '@crew-travel/contract/text/dotted';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { ActionButton, EmptyState, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
@@ -11,7 +12,6 @@ import { DeskColumns } from '@/components/office/imports/DeskColumns';
 import { usePairedChange } from '@/hooks/api/usePlan';
 import { useStableIds } from '@/hooks/useStableIds';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { dotted } from '@/lib/itinerary/itemWords';
 import { withStatus } from '@/lib/office/linkedPlan';
 import type { OfficeView } from '@/lib/office/officeView';
 import { peopleDescriber } from '@/lib/office/peopleWords';
@@ -25,7 +25,7 @@ interface Props {
   weekendChoice: ReactNode;
 }
 
-export function ContinueDesk({ here, next, weekendChoice }: Props): ReactElement {
+export function ContinueForm({ here, next, weekendChoice }: Props): ReactElement {
   const navigation = useNavigation();
   const plans = { here: here.live, next: next.live };
   const [from, to] = [plans.here.weekend, plans.next.weekend];
