@@ -1,6 +1,7 @@
 import { canAttend } from '../journey/nextUp';
 import type { PlanStep } from '../journey/planJourneys';
 import { dayAt, endOf, isDuty, isFlight, isHeld, isTransfer } from '../journey/steps';
+import { namesEndOfRide, soundsLikeVenue } from '../journey/wordSigns';
 import { foldText } from '../text/matching';
 import { durationInWords } from '../time/durations';
 import { HOUR_MS } from '../time/time';
@@ -25,7 +26,8 @@ const DAY_TURNS_MS = 4 * HOUR_MS;
 const MOST_UNDER_WAY = 5;
 /** People step out of a duty this long, for lunch or a meeting. */
 const SHIFT_MS = 6 * HOUR_MS;
-/** Anything longer, such as a parking space or a 24-hour race, goes on while people do other things. */
+const LONGEST_BREAK_MS = 2 * HOUR_MS;
+/** A longer duty, such as a parking space or a 24-hour race, goes on while people do other things. */
 const LONGEST_DUTY_MS = 20 * HOUR_MS;
 
 const lengthOf = (step: PlanStep): number => endOf(step) - step.startMs;
@@ -49,6 +51,15 @@ function pairsIn({ party }: Check, find: (steps: PlanStep[]) => Pair[]): (Case &
   );
 }
 
+/** Whether a duty at another place is too far from a shift, or too long, to step out for. */
+function leavesShift(duty: PlanStep, shift: PlanStep): boolean {
+  const [away, base] = [duty, shift].map(({ item }) => {
+    const place = { title: '', location: item.location };
+    return namesEndOfRide(place) ? 'inTown' : soundsLikeVenue(item) ? 'atVenue' : undefined;
+  });
+  return away && base ? away !== base : lengthOf(duty) > LONGEST_BREAK_MS;
+}
+
 function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
   const bothEnd = first.endMs !== null && second.endMs !== null;
   // A call at the moment that the van leaves is the call for that van.
@@ -57,9 +68,11 @@ function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
   if (isTransfer(first) && isFlight(second) && !second.connection) return false;
   if (!isDuty(first) || !isDuty(second)) return true;
   const [shorter, longer] = lengthOf(first) < lengthOf(second) ? [first, second] : [second, first];
-  if (lengthOf(longer) >= SHIFT_MS && 3 * lengthOf(shorter) <= lengthOf(longer)) return false;
+  const isInShift = lengthOf(longer) >= SHIFT_MS && 3 * lengthOf(shorter) <= lengthOf(longer);
   const [here, there] = [first.item.location, second.item.location];
-  if (here && there) return here !== there && foldText(here) !== foldText(there);
+  if (here && there)
+    return here !== there && foldText(here) !== foldText(there) && (!isInShift || leavesShift(shorter, longer));
+  if (isInShift) return false;
   const areCalls = first.item.type === 'callTime' && second.item.type === 'callTime';
   return bothEnd || (areCalls && first.startMs === second.startMs);
 }

@@ -44,6 +44,7 @@ const out = flight('LHR-BLQ', '13 09:00', '13 12:15');
 const home = flight('BLQ-LHR', '17 10:00', '17 11:20');
 const van = item('transfer', 'Van', '13 13:00', '13 13:45');
 const call = item('callTime', 'Garage call', '15 08:00');
+const shift = item('callTime', 'Work', '15 08:00', '15 20:00', { location: 'Garage 12' });
 const shared = (...items) => items.map((one) => ({ ...one, ...BOTH }));
 
 describe('a sound plan has no finding', () => {
@@ -148,10 +149,19 @@ describe('a sound plan has no finding', () => {
     [
       'lunch during a day in the garage',
       [
-        item('callTime', 'Work', '15 08:00', '15 20:00', { location: 'Garage 12' }),
+        shift,
         item('other', 'Lunch', '15 12:00', '15 13:00', { location: 'Hospitality' }),
       ],
     ],
+    [
+      'a long race during that day',
+      [shift, item('other', 'Race', '15 14:00', '15 17:00', { location: 'Pit wall' })],
+    ],
+    ...['Meet in arrivals', 'Collect hire car', 'Meet at BLQ'].map((title) => [
+      `“${title}” five minutes after landing`,
+      [out, item('callTime', title, '13 12:20'), home],
+    ]),
+    ['a van that is ordered for the landing time', [out, item('transfer', 'Van', '13 12:15'), home]],
     ['home by road, with no end', [out, call, item('transfer', 'Rückfahrt mit LKW', '16 20:00')]],
     ['driving home as a duty', [out, call, item('other', 'Drive the truck back', '17 08:00', '18 20:00')]],
     [
@@ -341,6 +351,18 @@ test.each([
     [flight('LGW-BLQ', '13 18:00', '13 21:15'), { ...out, ...ZOE }, { ...van, ...ZOE }, ...shared(home)],
     ['LGW-BLQ'],
   ],
+  ['beforeArrival', [out, item('callTime', 'Briefing', '13 12:20'), home], ['Briefing', 'LHR-BLQ']],
+  ['beforeArrival', [out, item('other', 'Garage set-up', '13 12:15'), home], ['Garage set-up', 'LHR-BLQ']],
+  [
+    'twoPlaces',
+    [shift, item('other', 'Sponsor visit', '15 14:00', '15 17:00', { location: 'Milan showroom' })],
+    ['Sponsor visit', 'Work'],
+  ],
+  [
+    'twoPlaces',
+    [shift, item('callTime', 'Photo call', '15 14:00', undefined, { location: 'Hotel lobby' })],
+    ['Photo call', 'Work'],
+  ],
   ['noLanding', [flight('LHR-BLQ', '13 09:00'), van, home], ['LHR-BLQ', 'Van']],
   ['noWayHome', [...shared(out, call), { ...home, ...ZOE }], ['LHR-BLQ']],
   ['afterDeparture', [out, call, flight('BLQ-LHR', '14 18:00', '14 19:20')], ['Garage call', 'BLQ-LHR']],
@@ -425,6 +447,27 @@ test('a delay that leaves five minutes to a call, and two cars without their dri
   expect(check(plan, [statusOf(out, 'delayed', '13 14:00')])).toMatchObject([
     { kind: 'beforeArrival', userIds: ['ada', 'ben', 'ilka', 'zoe'], vehicleIds: ['ada', 'ben'] },
   ]);
+});
+
+describe('a night between two flights that connect', () => {
+  const first = flight('LHR-FRA', '12 18:00', '12 20:35');
+  const morning = flight('FRA-BLQ', '13 07:10', '13 08:30');
+  const noBed = { kind: 'noBed', message: 'Ilka has no bed on the night of Wed 12 May.', fixes: [] };
+
+  test('needs a bed, and not the one at the venue', () => {
+    expect(onlyFinding(imola([first, morning, home], [['ilka', 13, 17]]))).toMatchObject(noBed);
+  });
+
+  test('is settled by a hotel there', () => {
+    const hotel = item('hotel', 'Airport hotel', '12 21:30', '13 05:30');
+    expect(check(imola([first, hotel, morning, home], [['ilka', 13, 17]]))).toEqual([]);
+  });
+
+  test('is found when a delay brings it about', () => {
+    const legs = [flight('BLQ-FRA', '17 18:00', '17 19:30'), flight('FRA-LHR', '17 21:00', '17 21:40')];
+    const { message } = onlyFinding(imola([out, ...legs], [['ilka', 13, 17]]), [statusOf(legs[1], 'delayed', '18 08:00')]);
+    expect(message).toBe('Ilka has no bed on the night of Mon 17 May.');
+  });
 });
 
 test('a hire car is no bed', () => {

@@ -13,7 +13,7 @@ import {
   plannedEndOf,
   type Step,
 } from './steps';
-import { goalOf, goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeBase } from './wordSigns';
+import { goalOf, goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeAirport, soundsLikeBase } from './wordSigns';
 
 // What a person's flights mean for their steps on the ground.
 
@@ -35,9 +35,14 @@ function postpone(step: Step, startMs: number): void {
   step.startMs = startMs;
 }
 
-/** When they can be out of the airport. A plan that allows less than is usual is taken at its word. */
-function outOfAirportMs(flight: Step, { plannedStartMs }: Step): number {
-  return endOf(flight) + Math.max(0, Math.min(LEAST_TO_GET_OUT_MS, plannedStartMs - plannedEndOf(flight)));
+/** When they can be out of the airport. A ride or a meeting there may be planned for sooner, and waits for them. */
+function outOfAirportMs(flight: Step, step: Step): number {
+  const { item, plannedStartMs } = step;
+  const allowedMs = Math.max(0, plannedStartMs - plannedEndOf(flight));
+  const waits =
+    allowedMs < LEAST_TO_GET_OUT_MS &&
+    (!isDuty(step) || isHireCar(item) || soundsLikeAirport(item) || namesAirport(item, flight.item.to));
+  return endOf(flight) + (waits ? allowedMs : LEAST_TO_GET_OUT_MS);
 }
 
 function rideMeeting(flight: Step, steps: Step[]): Step | undefined {

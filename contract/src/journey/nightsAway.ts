@@ -14,6 +14,8 @@ const DEAD_OF_NIGHT = 4;
 const EARLY_START = 9;
 /** A shorter delay is sat out at the airport. */
 const DELAY_WORTH_A_BED_MS = 6 * HOUR_MS;
+/** So is a connection of up to this length: getting out and checking in again would leave too little sleep. */
+const LONGEST_AIRSIDE_MS = 9 * HOUR_MS;
 
 export interface Away {
   /** With no flight and no bed, someone is taken to sleep at home. */
@@ -50,6 +52,11 @@ function nightsOfSpell(from: string, to: string): string[] {
 function givesABed(step: Step): boolean {
   const isLong = endOf(step) - step.startMs > DEAD_OF_NIGHT * HOUR_MS;
   return isLong && (isTransfer(step) ? !isHeld(step) : step.item.type === 'hotel');
+}
+
+function nightsOfConnection(step: Step): string[] {
+  const { from, wait } = step.connection ?? {};
+  return from && wait && wait.ms > LONGEST_AIRSIDE_MS ? nightsOfSpell(nightOfEnd(from), nightOfStart(step)) : [];
 }
 
 /** Where no flight marks an end of the trip: how far it surely runs, and how far it most likely does. */
@@ -131,10 +138,12 @@ function awayOf({ steps, spells: all, visits }: CrewJourney<PlannedItem>, weeken
     some.flatMap((spell) => nightsOf(spell, open, weekend, untimedMs));
   const bedlessHere = lacking(nightsIfOpen(here, ends.sure));
   const elsewhere = onTheWay.find((spell) => lacking(nightsIfOpen([spell], between)).length > 0);
+  // A wait between two weekends' flights is most likely spent at home.
+  const connecting = steps.filter((step) => step.connection?.from.weekend === weekend && step.weekend === weekend).flatMap(nightsOfConnection);
   return {
     travels,
     bedlessAt: bedlessHere.length > 0 ? undefined : elsewhere?.weekends[0],
-    bedless: travels ? lacking([...bedlessHere, ...nightsIfOpen(onTheWay, between)]) : [],
+    bedless: travels ? lacking([...bedlessHere, ...nightsIfOpen(onTheWay, between), ...connecting]) : [],
     toBook: lacking(nightsIfOpen(here, ends.likely, 0)),
     arrival: here[0]?.arrival?.last ?? null,
     departure: here.at(-1)?.departure?.first ?? null,

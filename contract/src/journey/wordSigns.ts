@@ -25,6 +25,7 @@ const TO = `(${anyOf("to|zu[mr]|nach|ins|vers|pour|au|a(?= l')|per|verso|all?|ha
 const FROM = `${anyOf('from|vom|ab|depuis|dall?|desde|vanaf')}[ ']${THE}`;
 const AIRPORT = anyOf('airport|terminal|flughafen|aeroporto?|aeropuerto|luchthaven|vliegveld');
 const HOTEL = anyOf('hotel|albergo');
+const ARRIVALS = anyOf('arrivals|ankunftshalle|arrivees|arrivi|llegadas|chegadas');
 const VENUE = anyOf(
   'garage|paddock|pit ?(lane|wall|box)|grid|circuito?|track|scrutineering|qualifying',
   'fahrerlager|(renn)?strecke|box(en|es)?|boxengasse|abnahme|autodromo|pista|verifiche|garaje',
@@ -63,9 +64,11 @@ export const soundsLikeDeparture = saying(
     'abflug|enregistrement|embarque(ment)?|imbarco|partenze|salidas|facturacion|vertrekhal',
   ),
 );
-export const soundsLikeVenue = saying(
-  VENUE,
-  anyOf('arrivals|ankunftshalle|arrivees|arrivi|llegadas|chegadas'),
+export const soundsLikeVenue = saying(VENUE, ARRIVALS);
+export const soundsLikeAirport = saying(
+  AIRPORT,
+  ARRIVALS,
+  anyOf('land(s|ing)?|arriv(e|al)|t\\d|bags|baggage|luggage|customs|immigration|gepack\\w*|bagages?|bagagli|equipajes?'),
 );
 export const soundsOverland = saying(
   anyOf(
