@@ -1,7 +1,7 @@
 import { flightDate } from '@crew-travel/contract/plan/flightNumber';
 import type { FlightStatus } from '@crew-travel/contract/flights/flightStatus';
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
-import { inBatches, type Db } from '../platform/database';
+import { inBatches, type Db, type Trx } from '../platform/database';
 import type { JsonText, Tables } from '../platform/tables';
 import { flightsOf, legOf } from './legs';
 import { factsFromReport, type ReportedLeg } from './reportedFacts';
@@ -85,4 +85,18 @@ export async function flightStatusByItem(db: Db, plan: Plan): Promise<Map<string
     }
   }
   return statuses;
+}
+
+/** What the office set for a weekend's flights goes with it, unless another weekend has the same leg. */
+export async function dropStatusesByHand(
+  trx: Trx,
+  { teamId, weekendId }: { teamId: string; weekendId: string },
+): Promise<void> {
+  const legs = trx.selectFrom('flightLegs').select('legKey').where('teamId', '=', teamId);
+  await trx
+    .deleteFrom('flightOverrides')
+    .where('teamId', '=', teamId)
+    .where('legKey', 'in', legs.where('weekendId', '=', weekendId))
+    .where('legKey', 'not in', legs.where('weekendId', '!=', weekendId))
+    .execute();
 }

@@ -157,3 +157,22 @@ test('a cancellation that an earlier release stored waits for "Got it" after the
   await tellUntoldNews(server.services);
   expect(await read()).toBeUndefined();
 });
+
+test('a status set by hand goes with the last weekend that has its flight', async () => {
+  const { office, ilka, base, byHand } = await flyingHome();
+  async function planAgain() {
+    const { id } = await newWeekend(office);
+    const leg = { flightIata: 'BA838', from: 'LHR', startAt: at('20:00') };
+    await newItem(office, id, { ...leg, type: 'flight', assigneeIds: [ilka.id] });
+    return `/weekends/${id}`;
+  }
+  const shown = async () => (await ilka.get('/flights/BA838/status?date=2027-07-05')).status;
+  await office.put(byHand, { status: 'cancelled' });
+  const second = await planAgain();
+
+  await office.delete(base);
+  expect(await shown()).toBe('cancelled');
+  await office.delete(second);
+  await planAgain();
+  expect(await shown()).toBe('scheduled');
+});

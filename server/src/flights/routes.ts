@@ -16,7 +16,7 @@ import { setStatusByHand } from './changeStatus';
 import { flightKeyOf, indexLegs } from '../flightData/legs';
 import { scheduleFlightRefresh } from './refresh';
 import { openFlightSource } from './source';
-import { scheduledStatus } from '../flightData/statusStore';
+import { dropStatusesByHand, scheduledStatus } from '../flightData/statusStore';
 
 /** The first leg of the flight that the viewer is on; for the office, that anyone in the team is. */
 async function statusFor(
@@ -44,6 +44,7 @@ async function statusFor(
 
 export function addFlights(api: Api, services: Services): void {
   services.events.on('planChanged', (trx, { before, after }) => indexLegs(trx, before, after));
+  services.events.on('weekendDeleting', dropStatusesByHand);
   const source = openFlightSource(services.config.env);
   if (source) scheduleFlightRefresh(services, source);
   const response = { 200: flightStatusSchema };
