@@ -71,7 +71,9 @@ function inTwoPlaces(first: PlanStep, second: PlanStep): boolean {
   const isInShift = lengthOf(longer) >= SHIFT_MS && 3 * lengthOf(shorter) <= lengthOf(longer);
   const [here, there] = [first.item.location, second.item.location];
   if (here && there)
-    return here !== there && foldText(here) !== foldText(there) && (!isInShift || leavesShift(shorter, longer));
+    return (
+      here !== there && foldText(here) !== foldText(there) && (!isInShift || leavesShift(shorter, longer))
+    );
   if (isInShift) return false;
   const areCalls = first.item.type === 'callTime' && second.item.type === 'callTime';
   return bothEnd || (areCalls && first.startMs === second.startMs);

@@ -148,10 +148,7 @@ describe('a sound plan has no finding', () => {
     ['the bus to that car park', [out, home, item('transfer', 'Bus to airport car park', '17 12:50')]],
     [
       'lunch during a day in the garage',
-      [
-        shift,
-        item('other', 'Lunch', '15 12:00', '15 13:00', { location: 'Hospitality' }),
-      ],
+      [shift, item('other', 'Lunch', '15 12:00', '15 13:00', { location: 'Hospitality' })],
     ],
     [
       'a long race during that day',
@@ -465,7 +462,9 @@ describe('a night between two flights that connect', () => {
 
   test('is found when a delay brings it about', () => {
     const legs = [flight('BLQ-FRA', '17 18:00', '17 19:30'), flight('FRA-LHR', '17 21:00', '17 21:40')];
-    const { message } = onlyFinding(imola([out, ...legs], [['ilka', 13, 17]]), [statusOf(legs[1], 'delayed', '18 08:00')]);
+    const { message } = onlyFinding(imola([out, ...legs], [['ilka', 13, 17]]), [
+      statusOf(legs[1], 'delayed', '18 08:00'),
+    ]);
     expect(message).toBe('Ilka has no bed on the night of Mon 17 May.');
   });
 });

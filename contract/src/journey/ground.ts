@@ -13,7 +13,15 @@ import {
   plannedEndOf,
   type Step,
 } from './steps';
-import { goalOf, goesToAirport, isHireCar, leavesHotel, namesAirport, soundsLikeAirport, soundsLikeBase } from './wordSigns';
+import {
+  goalOf,
+  goesToAirport,
+  isHireCar,
+  leavesHotel,
+  namesAirport,
+  soundsLikeAirport,
+  soundsLikeBase,
+} from './wordSigns';
 
 // What a person's flights mean for their steps on the ground.
 

@@ -56,7 +56,9 @@ function givesABed(step: Step): boolean {
 
 function nightsOfConnection(step: Step): string[] {
   const { from, wait } = step.connection ?? {};
-  return from && wait && wait.ms > LONGEST_AIRSIDE_MS ? nightsOfSpell(nightOfEnd(from), nightOfStart(step)) : [];
+  return from && wait && wait.ms > LONGEST_AIRSIDE_MS
+    ? nightsOfSpell(nightOfEnd(from), nightOfStart(step))
+    : [];
 }
 
 /** Where no flight marks an end of the trip: how far it surely runs, and how far it most likely does. */
@@ -139,7 +141,9 @@ function awayOf({ steps, spells: all, visits }: CrewJourney<PlannedItem>, weeken
   const bedlessHere = lacking(nightsIfOpen(here, ends.sure));
   const elsewhere = onTheWay.find((spell) => lacking(nightsIfOpen([spell], between)).length > 0);
   // A wait between two weekends' flights is most likely spent at home.
-  const connecting = steps.filter((step) => step.connection?.from.weekend === weekend && step.weekend === weekend).flatMap(nightsOfConnection);
+  const connecting = steps
+    .filter((step) => step.connection?.from.weekend === weekend && step.weekend === weekend)
+    .flatMap(nightsOfConnection);
   return {
     travels,
     bedlessAt: bedlessHere.length > 0 ? undefined : elsewhere?.weekends[0],

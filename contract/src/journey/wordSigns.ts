@@ -68,7 +68,9 @@ export const soundsLikeVenue = saying(VENUE, ARRIVALS);
 export const soundsLikeAirport = saying(
   AIRPORT,
   ARRIVALS,
-  anyOf('land(s|ing)?|arriv(e|al)|t\\d|bags|baggage|luggage|customs|immigration|gepack\\w*|bagages?|bagagli|equipajes?'),
+  anyOf(
+    'land(s|ing)?|arriv(e|al)|t\\d|bags|baggage|luggage|customs|immigration|gepack\\w*|bagages?|bagagli|equipajes?',
+  ),
 );
 export const soundsOverland = saying(
   anyOf(
