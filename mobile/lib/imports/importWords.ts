@@ -15,7 +15,7 @@ export const IMPORT_WORDS: Record<ImportKind, KindWords> = {
     examples: {
       'A row for each person': [
         ['Name', 'Out date', 'Out flight', 'Dep', 'Hotel'],
-        ['Ana Silva', '1 Jul', 'BA389', '09:00', 'Abbey Inn'],
+        ['Ana Silva', '1 Jul', 'BA389', 'BRU 09:00', 'Abbey Inn'],
       ],
       'Or marks under departments or people': [
         ['Date', 'Time', 'Activity', 'Drivers', 'Ana'],

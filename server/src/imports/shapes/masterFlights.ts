@@ -134,8 +134,25 @@ export function flightReader(
     });
   }
 
+  /** A flight out seldom leaves on the venue's clocks, so without its airport its time could be hours off. */
+  function askWhereFrom({ place, text }: TableRow<ItemColumn>): void {
+    if (text('from') || readClock(text('start'))?.offset || planned.has(keyOf({ place }))) return;
+    const [flight, from] = [place('flightIata'), place('from')];
+    const number = normaliseFlightNumber(flight.value);
+    const example = from.cell ? '' : `, as in ${flight.whole ?? flight.value} LHR`;
+    questions.ask({
+      key: `leaves from ${number}`,
+      place: from.cell ? from : flight,
+      message: `The sheet does not say where ${number} leaves from, so its time zone is unknown. Add the airport’s code${example}.`,
+      choices: [['venue', 'It leaves on the same clocks as the venue']],
+      remedy: 'text',
+    });
+  }
+
   return (row, cells) => {
     const flight = flightRow(row, cells);
-    return isTimed(flight) ? flight : null;
+    if (!isTimed(flight)) return null;
+    if (!cells.leg.isReturn) askWhereFrom(flight);
+    return flight;
   };
 }

@@ -87,7 +87,7 @@ export function readTravellers(context: ImportContext<PlanColumn>): Traveller[] 
     return person && { ids: [person.id], terms: [person.id] };
   }
 
-  const travellers = [...flown].flatMap(([row, own]) => {
+  return [...flown].flatMap(([row, own]) => {
     const isBanner =
       new Set(row.cells.filter(Boolean)).size === 1 || TOTALS.test(row.cells.find(Boolean) ?? '');
     const naming = namingOf(row, own.length > 0 || (!isBanner && !NOTHING.test(row.text('hotel'))));
@@ -97,15 +97,4 @@ export function readTravellers(context: ImportContext<PlanColumn>): Traveller[] 
     });
     return naming?.ids.length ? { row, naming, flights } : [];
   });
-  const unplaced = new Set(
-    travellers.flatMap(({ flights }) =>
-      flights.flatMap(({ row, isReturn }) => (isReturn || row.text('from') ? [] : row.text('flightIata'))),
-    ),
-  );
-  if (unplaced.size > 0) {
-    questions.notices.add(
-      `No departure airport is given for ${listInWords([...unplaced], 8)}, so the weekend’s time zone is used.`,
-    );
-  }
-  return travellers;
 }

@@ -71,12 +71,23 @@ describe('a row for each person', () => {
     },
   );
 
-  test('a flight with only its time is on the weekend’s clocks, and the preview says so', async () => {
-    const { flights, notices } = await imported(['Name|Out date|Outbound', 'Tom Berg|1 Jul|BA389 09:00']);
-    expect([flights, notices]).toEqual([
-      ['BA389 07-01T09:00'],
-      [expect.stringMatching(/No departure airport is given for BA389/)],
+  test.each([
+    [{ cells: { C2: 'BA389 BRU 09:00' } }, '2027-07-01T07:00:00.000Z'],
+    [{ answers: { 'leaves from BA389': 'venue' } }, '2027-07-01T08:00:00.000Z'],
+  ])('a flight out with no airport asks once whose clock it is on: %j', async (choices, at) => {
+    const { desk, lines, open } = await imported([
+      'Name|Out date|Outbound',
+      'Tom Berg|1 Jul|BA389 09:00',
+      'Noor Haddad|1 Jul|BA389 09:00',
     ]);
+    expect([desk.plan.items, open]).toMatchObject([
+      [],
+      [{ cell: 'C2', message: expect.stringMatching(/where BA389 leaves from/) }],
+    ]);
+    await desk.send(lines, choices);
+    expect(desk.plan.items).toMatchObject([{ start: { at } }]);
+    expect((await desk.send(lines)).questions).toEqual([]);
+    expect(desk.plan.items).toMatchObject([{ start: { at } }]);
   });
 
   test.each([
@@ -89,9 +100,9 @@ describe('a row for each person', () => {
     ['Date|Arrival flight', '1 Jul|BA389 08:55', /is 08:55 when BA389 leaves/, 'BA389 08:55'],
     ['Date|Flight|Dep', '1 Jul|BA389 09:00|09:30', /says 09:00, but cell D2 says 09:30/, 'BA389 09:00'],
     ['Date|Flight|Dep', '1 Jul|LH1677/LH2472|06:00', /more than one flight/, 'LH1677/LH2472'],
-    ['Date|Flight|Dep', '1 Jul|BA389|09:00 JST', /is not a time/, '09:00 JST'],
+    ['Date|Flight|Dep', '1 Jul|BA389 BRU|09:00 JST', /is not a time/, '09:00 JST'],
     ['Date|Time|Journey', '1 Jul|09:00|Early plane', /No column is headed “Title” or “Flight”/, ''],
-    ['Day|Flight|Dep', 'Sat|BA389|09:00', /Which day/, 'Sat'],
+    ['Day|Flight|Dep', 'Sat|BA389 BRU|09:00', /Which day/, 'Sat'],
     ['Date|Flight|Dep|From', '1 Jul|FR12|09:00|London', /Which airport/, 'London'],
     ['Date|Flight|Dep|Status', '1 Jul|BA389|09:00|Cancelled', /says “Cancelled”/, 'Cancelled'],
   ])('%s over %s is a question', async (headings, cells, message, value) => {
