@@ -267,17 +267,29 @@ test('a device that has signed in before has 10 tries of its own, wherever it is
   expect(await countUntilRefused(20, (n) => signInFrom(`203.0.113.${n}`, email, undefined, phone))).toBe(10);
 }, 120_000);
 
-test('a flood from one address closes neither sign-in nor sockets to the others there', async () => {
+test('a flood from one address closes no link, sign-in or socket to the others there', async () => {
   const hotel = '192.0.2.8';
   const flood = async (count, method, path) => {
     const statuses = [];
     while (statuses.length < count) {
-      const batch = idsOf(50).map(() => server.nobody.send(method, path, undefined, from(hotel)));
+      const batch = idsOf(50).map(() =>
+        server.nobody.send(method, path.replace('*', randomUUID()), undefined, from(hotel)),
+      );
       statuses.push(...(await Promise.all(batch)).map(({ status }) => status));
     }
     return statuses.filter((status) => status !== 429).length;
   };
-  expect(await flood(3050, 'GET', '/calendar/unknown/travel.ics')).toBe(3000);
+  const guest = await newMember(office, 'Gus Guest');
+  const { id } = await newWeekend(office, { startDate: '2090-07-02', endDate: '2090-07-04' });
+  await newItem(office, id, { startAt: '2090-07-02T06:40', assigneeIds: [guest.id] });
+  const links = [
+    await guest.post('/me/calendar'),
+    await office.post(`/weekends/${id}/people/${guest.id}/link`),
+  ];
+  expect(await flood(350, 'GET', '/itinerary/*')).toBe(300);
+  expect(await flood(3050, 'GET', '/calendar/*/travel.ics')).toBe(0);
+  for (const { url } of links) expect((await fetch(url, { headers: from(hotel) })).status).toBe(200);
+
   expect(await flood(350, 'POST', '/auth/login')).toBe(300);
   expect((await signInFrom(hotel, office.email, TEST_PASSWORD)).status).toBe(200);
 

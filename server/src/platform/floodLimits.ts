@@ -1,7 +1,7 @@
 import { SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, onSendAsyncHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Api } from './api';
 import { answerFor } from './errorAnswers';
@@ -33,7 +33,7 @@ class MinuteCounts implements FastifyRateLimitStore {
  * Counts refusals by address, and gives a 429 in place of those past the limit. A whole team shares a hotel's
  * address, so whoever is let in is never counted.
  */
-export function refusalLimiter(): (address: string, refusal: unknown) => unknown {
+export function refusalLimiter(): <Given>(address: string, refusal: Given) => Given | Refusal {
   const counts = new MinuteCounts();
   return (address, refusal) => {
     const { current, ttl } = counts.count(address);
@@ -43,9 +43,27 @@ export function refusalLimiter(): (address: string, refusal: unknown) => unknown
   };
 }
 
-/** The routes that take a password or a link's token. */
+/** The routes that take a password, or the token of an invite or a reset. */
 function isWayIn({ method, routeOptions }: FastifyRequest): boolean {
   return method === 'POST' && Boolean(routeOptions.url?.startsWith('/api/auth/'));
+}
+
+/** Wrong tokens in the address of a feed or a personal link. These are counted as sent, since some get a page. */
+function limitDeadLinks(api: Api): void {
+  const deadLinks = refusalLimiter();
+  const count: onSendAsyncHookHandler = async ({ ip }, { statusCode }, payload) => {
+    const tooMany = statusCode >= 400 && statusCode < 429 && deadLinks(ip, null);
+    if (tooMany) throw tooMany;
+    return payload;
+  };
+  api.addHook('onRoute', (route) => {
+    if (route.url.includes(':token')) route.onSend = [count, route.onSend ?? []].flat();
+  });
+}
+
+/** Whom a request with no session counts against. Each link has a count of its own, as an account does. */
+function callerOf({ ip, routeOptions, params }: FastifyRequest): string {
+  return `${ip} ${routeOptions.url} ${(params as { token?: string }).token ?? ''}`;
 }
 
 /** Gives what to put each of the API's errors through. */
@@ -58,8 +76,9 @@ export async function limitRequests(
     timeWindow: MINUTE_MS,
     store: MinuteCounts,
     allowList: isWayIn,
-    keyGenerator: (request) => accountOf(request) ?? `${request.ip} ${request.routeOptions.url}`,
+    keyGenerator: (request) => accountOf(request) ?? callerOf(request),
   });
+  limitDeadLinks(api);
   const [unknownSessions, waysIn] = [refusalLimiter(), refusalLimiter()];
   return (error, request) => {
     const { status, body } = answerFor(error);
