@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
-import { HOUR_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
-import type { Clock } from './clock';
+import { HOUR_MS } from '@crew-travel/contract/time/time';
+import { CLOCKS_DIFFER_MS, type Clock } from './clock';
 import { afterCommit, inBatches, type Db, type Trx } from './database';
 import type { Log } from './log';
 import type { Tables } from './tables';
@@ -10,8 +10,6 @@ const POLL_MS = 1000;
 const TIME_LIMIT_MS = 30_000;
 /** A job whose process died is taken up again after this. */
 const LEASE_MS = 2 * TIME_LIMIT_MS;
-/** Up to this, another process's clock may just be ahead. */
-const CLOCKS_DIFFER_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPTS = 30;
 /** For each kind, so that one hanging service holds up nothing else. */
 const RUNNING_AT_ONCE = 8;
