@@ -246,6 +246,32 @@ describe('endings', () => {
     await signIn(await server.signIn(ilka.user.email));
     await soon(() => expect(delivered).toEqual(['claim, Ilka Varga']));
   });
+
+  test('a phone whose session had already ended is still wiped when its owner leaves', async () => {
+    const { user: noor } = await office.addMember('Noor Haddad', { role: 'coordinator' });
+    await signIn(ilka);
+    await fetchTrip();
+    await server.passTime(1000 * DAY_MS);
+    phone.app.catchUp();
+    await soon(async () => expect(await phone.device.getToken()).toBeNull());
+
+    const headers = { Authorization: `Bearer ${(await server.signIn(noor.email)).token}` };
+    await phone.app.openApi(phone.server).post(`/people/${ilka.user.id}/deactivate`, {}, { headers });
+    await phone.start();
+    phone.app.catchUp();
+    await soon(async () => expect(await phone.device.keys()).toEqual([]));
+    expect(phone.state.session).toMatchObject({ account: null, deactivated: true });
+  });
+
+  test('a session that the server refused only for a while carries on, and its queue goes', async () => {
+    await signIn(ilka);
+    await server.passTime(1000 * DAY_MS);
+    await queue('claim');
+    await soon(() => expect(selectIsExpired(phone.state)).toBe(true));
+    await server.passTime(-1000 * DAY_MS);
+    phone.app.catchUp();
+    await soon(() => expect(delivered).toEqual(['claim, Ilka Varga']));
+  });
 });
 
 test('a claim that was queued with a code that is no currency waits, receipt and all, to be corrected', async () => {

@@ -22,7 +22,8 @@ async function work(app: Runtime): Promise<boolean> {
     await expoPush.dismissAllNotificationsAsync();
     if (!(await dropToken())) return false;
     await polling.unregisterTaskAsync(ON_TIMER);
-  } else if (token && AppState.currentState !== 'active') await refreshPlans(app, notifier);
+  } else if (AppState.currentState !== 'active')
+    await (token ? refreshPlans(app, notifier) : app.session.refreshAccount());
   return true;
 }
 

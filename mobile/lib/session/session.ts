@@ -2,7 +2,7 @@ import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
 import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 import { watch, type AppStore } from '@/store';
 import { scopesOf, type Scope } from '@/store/scope';
-import { selectOwnScope } from '@/store/selectors';
+import { selectIsExpired, selectOwnScope } from '@/store/selectors';
 import { driverChosen, viewAsStarted } from '@/store/slices/actingSlice';
 import { draftingSwitched } from '@/store/slices/choicesSlice';
 import { weekendViewed } from '@/store/slices/placeSlice';
@@ -29,6 +29,7 @@ import { rememberedViewAs, rememberViewAs } from './tabMemory';
 const ACCOUNT = 'account';
 const PLACE = 'place';
 const DRAFTING = 'drafting';
+const ENDED_TOKEN = 'endedToken';
 const LOGOUT_TIMEOUT_MS = 3000;
 
 interface Place {
@@ -122,7 +123,33 @@ export function createSession({
     if (current().account?.user.id === account.user.id) await vaults.root.write(ACCOUNT, account);
   }
 
+  function expire(): void {
+    const { token } = current();
+    if (!token) return;
+    store.dispatch(sessionExpired());
+    void Promise.allSettled([vaults.root.write(ENDED_TOKEN, token), device.setToken(null)]);
+  }
+
+  /**
+   * An ended token is all by which this phone can still learn that its owner has left the team. It may also be good
+   * again, if a new server answered before the data was moved onto it.
+   */
+  async function askAfterEndedToken(): Promise<void> {
+    const held = current();
+    const token = await vaults.root.read<string>(ENDED_TOKEN);
+    if (!token) return;
+    try {
+      const headers = { Authorization: `Bearer ${token}` };
+      const identity = await api.open(held.server).get<Identity>(travelPaths.account.me, { headers });
+      if (current() === held) await open(held.server, { token, ...identity });
+    } catch (error) {
+      if ((error as ApiError).code !== ACCOUNT_DEACTIVATED) throw error;
+      if (current() === held) await wipe(true);
+    }
+  }
+
   async function refreshAccount(): Promise<void> {
+    if (selectIsExpired(store.getState())) return askAfterEndedToken();
     const account = await api.as(selectOwnScope(store.getState())).get<Identity>(travelPaths.account.me);
     const before = current().account;
     if (JSON.stringify(account) === JSON.stringify(before)) return;
@@ -173,24 +200,27 @@ export function createSession({
     }
   }
 
+  async function open(server: string, { token, user, team, represented }: SignedIn): Promise<void> {
+    const before = current();
+    const isSamePerson = before.server === server && before.account?.user.id === user.id;
+    if (before.account && !isSamePerson) await signOut();
+    await wiping;
+    const account = { user, team, represented };
+    await Promise.all([
+      device.setServer(server),
+      device.setToken(token),
+      vaults.root.write(ACCOUNT, account),
+      vaults.root.remove(ENDED_TOKEN),
+    ]);
+    store.dispatch(sessionOpened({ server, account, token }));
+    if (isSamePerson) await keepAccount(account, before.account);
+  }
+
   return {
+    open,
     refreshAccount,
     signOut,
     restore: () => (restoring ??= restore().finally(() => (restoring = undefined))),
-    async open(server, { token, user, team, represented }) {
-      const before = current();
-      const isSamePerson = before.server === server && before.account?.user.id === user.id;
-      if (before.account && !isSamePerson) await signOut();
-      await wiping;
-      const account = { user, team, represented };
-      await Promise.all([
-        device.setServer(server),
-        device.setToken(token),
-        vaults.root.write(ACCOUNT, account),
-      ]);
-      store.dispatch(sessionOpened({ server, account, token }));
-      if (isSamePerson) await keepAccount(account, before.account);
-    },
     onWipe(listener) {
       wipeListeners.add(listener);
       return () => void wipeListeners.delete(listener);
@@ -198,10 +228,7 @@ export function createSession({
     handleError({ code }) {
       if (code === ACCOUNT_DEACTIVATED) void wipe(true);
       if (code === NOT_REPRESENTED) refreshAccount().catch(() => undefined);
-      if (code === SESSION_EXPIRED) {
-        store.dispatch(sessionExpired());
-        device.setToken(null).catch(() => undefined);
-      }
+      if (code === SESSION_EXPIRED) expire();
     },
   };
 }
