@@ -7,6 +7,7 @@ import { forgetPerson } from '../imports/importer/habits';
 import { erasePapers } from '../papers/paperStore';
 import { changingPeople, deactivatePerson } from '../people/peopleEdits';
 import { stampNames } from '../people/stampNames';
+import { eraseChanges } from '../plan/storedChanges';
 import { afterCommit, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
@@ -18,7 +19,7 @@ import { eraseFromPlans } from './eraseFromPlans';
 
 /** What is kept of one person's plan for one reader: themselves, or a manager of theirs. */
 const READERS_TABLES = ['shownRevisions', 'planReceipts', 'planNews'] as const;
-const OWN_TABLES = ['revisions', 'toldFlights', 'planBursts', 'planChases', 'travellers', 'links'] as const;
+const OWN_TABLES = ['toldFlights', 'planBursts', 'planChases', 'travellers', 'links'] as const;
 
 /** Call it inside `changingPeople`. What remains is an id named "Former member", and settled claims' amounts. */
 export async function erasePerson(services: Services, trx: Trx, user: Tables['users']): Promise<void> {
@@ -39,7 +40,14 @@ export async function erasePerson(services: Services, trx: Trx, user: Tables['us
   await stampNames(trx, user.teamId, [user.displayName]);
   await eraseFromPlans(services, trx, user);
   await eraseFromChat(services, trx, id);
-  for (const erase of [eraseSharingMarks, eraseDocuments, erasePapers, eraseExpenses, eraseFirstAnswers])
+  for (const erase of [
+    eraseChanges,
+    eraseSharingMarks,
+    eraseDocuments,
+    erasePapers,
+    eraseExpenses,
+    eraseFirstAnswers,
+  ])
     await erase(trx, id);
   await eraseFiles(services, trx, id);
   await removeDiscardedDocuments(services, trx);

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@crew-travel/contract/time/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sendSheet } from '../../testing/sheets';
 import { startTestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
+import { forgetOldCancellations } from '../weekends/remains';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -61,4 +63,27 @@ test('two people on one flight are each told their own seat and reference, befor
   expect(await told(people[0])).toEqual([null, 'Out 10A REF0', 'Out 10A REF0', 'Flight out 10A REF0']);
   expect(await told(people[1])).toEqual([null, 'Out 11A REF1', 'Out 11A REF1', 'Flight out 11A REF1']);
   expect(await told(standby)).toEqual([null, 'Out', 'Out', 'Flight out']);
+});
+
+test('an entry goes with the last person who was told it, and the rest with their weekend', async () => {
+  const office = await newOffice(server);
+  const [tom, ilka] = [await newMember(office, 'Tom Reed'), await newMember(office, 'Ilka Varga')];
+  const { id } = await newWeekend(office, { startDate: '2024-07-02', endDate: '2024-07-04' });
+  await newItem(office, id, { title: 'Dentist', assigneeIds: [tom.id] });
+  await newItem(office, id, { title: 'Debrief', note: 'Door code 4471', assigneeIds: [tom.id, ilka.id] });
+  const shared = async () => {
+    const rows = server.services.db.selectFrom('sharedEntries').select('entry').where('weekendId', '=', id);
+    return (await rows.execute()).map(({ entry }) => JSON.parse(entry));
+  };
+
+  await office.post(`/people/${tom.id}/deactivate`);
+  await office.post(`/deletions/${tom.id}`);
+  expect(await shared()).toMatchObject([{ title: 'Debrief' }]);
+  expect((await ilka.get(`/weekends/${id}/trip`)).items).toMatchObject([{ title: 'Debrief' }]);
+
+  await office.delete(`/weekends/${id}`);
+  expect(await shared()).toMatchObject([{ title: 'Debrief', note: '' }]);
+  server.passTime(29 * DAY_MS);
+  await forgetOldCancellations(server.services);
+  expect(await shared()).toEqual([]);
 });

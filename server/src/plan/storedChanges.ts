@@ -52,6 +52,16 @@ function storedAs(entry: ToldEntry): StoredEntry {
 const keyIn = (stored: StoredEntry): string | undefined =>
   typeof stored === 'string' ? stored : stored?.key;
 
+function keysIn(lists: StoredChange[][]): Set<string | undefined> {
+  const keys = new Set<string | undefined>();
+  for (const changes of lists)
+    for (const { before, after } of changes) keys.add(keyIn(before)).add(keyIn(after));
+  keys.delete(undefined);
+  return keys;
+}
+
+const listOf = ({ changes }: { changes: JsonText }): StoredChange[] => JSON.parse(changes) as StoredChange[];
+
 /** Stores what the lists share, and gives each list as its revision holds it. */
 export async function storeChanges(trx: Trx, weekendId: string, lists: EntryChange[][]): Promise<JsonText[]> {
   const shared = new Map<string, ToldEntry>();
@@ -81,11 +91,8 @@ export async function withChanges<Row extends { changes: JsonText }>(
   rows: Row[],
   atHand: Entry[] = [],
 ): Promise<(Omit<Row, 'changes'> & { changes: EntryChange[] })[]> {
-  const lists = rows.map(({ changes }) => JSON.parse(changes) as StoredChange[]);
-  const wanted = new Set<string | undefined>();
-  for (const changes of lists)
-    for (const { before, after } of changes) wanted.add(keyIn(before)).add(keyIn(after));
-  wanted.delete(undefined);
+  const lists = rows.map(listOf);
+  const wanted = keysIn(lists);
 
   const shared = new Map<string | undefined, ToldEntry>();
   for (const entry of wanted.size > 0 ? atHand : []) {
@@ -111,6 +118,27 @@ export async function withChanges<Row extends { changes: JsonText }>(
       return { itemId: (after ?? before)!.id, before, after };
     }),
   }));
+}
+
+/** Removes all that one person was told, with the entries that nobody else was. */
+export async function eraseChanges(trx: Trx, userId: string): Promise<void> {
+  const theirs = await trx
+    .deleteFrom('revisions')
+    .where('userId', '=', userId)
+    .returning('weekendId')
+    .execute();
+  for (const weekendId of new Set(theirs.map((row) => row.weekendId))) {
+    const others = trx.selectFrom('revisions').select('changes').where('weekendId', '=', weekendId);
+    const told = keysIn(await mapYielding(await others.execute(), listOf));
+    const stored = trx.selectFrom('sharedEntries').select('key').where('weekendId', '=', weekendId);
+    const untold = (await stored.execute()).map(({ key }) => key).filter((key) => !told.has(key));
+    for (const keys of inBatches(untold))
+      await trx
+        .deleteFrom('sharedEntries')
+        .where('weekendId', '=', weekendId)
+        .where('key', 'in', keys)
+        .execute();
+  }
 }
 
 /** Empties these text fields in all that a weekend's people were told: everywhere, or where they hold `only`. */
