@@ -20,6 +20,7 @@ const INTRODUCTIONS = [
     'Massage in N',
     'Physio (N)',
     'Knock on #N',
+    'Physio, Abbey Inn N',
     'N',
   ],
 ];
@@ -27,6 +28,11 @@ const INTRODUCTIONS = [
 test.each(INTRODUCTIONS)('a room number is blanked in “%s”', (text) => {
   for (const number of ['815', '14'])
     expect(secretsHider([], [number])(text.replace(/N(?!r)/, number))).toBe(text.replace(/N(?!r)/, '…'));
+});
+
+test('wide digits and letters count as the usual ones, in the text and in the plan', () => {
+  expect(secretsHider(['QX7K2P'], ['815'])('８１５号室 ＱＸ７Ｋ２Ｐ')).toBe('…号室 …');
+  expect(secretsHider(['ＱＸ７Ｋ２Ｐ'], ['８１５'])('Suite 815, QX7K2P')).toBe('Suite …, …');
 });
 
 test('a longer number of their own needs no introduction that we know', () => {
@@ -51,6 +57,7 @@ test.each([
     'BA815',
     'Flight 815',
     '815 Main Street',
+    'Abbey Inn 14, High Street',
     'Room 1400',
     'Back in 14 minutes',
   ],

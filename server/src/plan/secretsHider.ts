@@ -27,7 +27,7 @@ const AFTER_OTHER_THING = pattern(
     car van bus coach truck train flight route round race stage lap day row
     (?:meeting|briefing|conference|press|media|hospitality|stewards'?)\\W(?:room|suite|unit)`)}${INTRODUCED}${LISTED}$`,
 );
-const AFTER_POINTER = pattern(`(?:^|[#№(]|${words(`in at to ${NUMBER_WORD}`)}\\.?) ?$`);
+const AFTER_POINTER = pattern(`(?:^|[#№(]|${words(`in at to hotel inn motel ${NUMBER_WORD}`)}\\.?) ?$`);
 const ENDS_PHRASE = /^ ?($|[,;.)])/;
 const STREET = words(
   'street st road rd avenue ave lane way drive boulevard blvd highway via viale rue calle',
@@ -45,8 +45,14 @@ function meansTheRoom(before: string, after: string, isLikely: boolean): boolean
 
 const literally = (text: string): string =>
   text.replace(/[^\p{L}\p{N}]/gu, (mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}?`);
-const bare = (text: string): string => text.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase();
-const unpadded = (roomNumber: string): string => roomNumber.replace(/^0+(?=\d)/, '');
+/** A Japanese or Chinese keyboard types 815 as ８１５. */
+const narrowed = (text: string): string =>
+  text.replace(/[０-９Ａ-Ｚａ-ｚ]/g, (wide) => wide.normalize('NFKC'));
+const bare = (text: string): string =>
+  narrowed(text)
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toLowerCase();
+const unpadded = (roomNumber: string): string => narrowed(roomNumber).replace(/^0+(?=\d)/, '');
 
 function referenceHider(references: string[]): (text: string) => string {
   const known = new Set(
@@ -95,7 +101,7 @@ export function secretsHider(references: string[], roomNumbers: string[]): Hider
   );
 
   return (text, ownRooms = roomNumbers) =>
-    hideReferences(text)
+    hideReferences(narrowed(text))
       .replace(/(?<=\bseat:? ?)\d{1,2}[a-l]\b/gi, BLANK)
       .replace(rooms, (found: string, number: string, at: number, whole: string) => {
         const isLikely =
