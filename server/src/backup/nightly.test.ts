@@ -2,8 +2,14 @@ import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import { basename, join } from 'node:path';
 import { DAY_MS } from '@crew-travel/contract/time/time';
 import { expect, onTestFinished, test } from 'vitest';
-import { scratchStorage } from '../../testing/testServer';
-import { nightlyFolder, removeOldBackups, shareUnchangedFiles } from './nightly';
+import { newPaper, samplePdf, upload } from '../../testing/testFiles';
+import { scratchStorage, startTestServer } from '../../testing/testServer';
+import { newMember, newOffice } from '../../testing/testTeam';
+import { readConfig } from '../platform/config';
+import { openServices } from '../platform/services';
+import { backUp, restore } from './backups';
+import { eraseFromBackup } from './eraseFromBackup';
+import { nightlyFolder, overdueBackup, removeOldBackups, shareUnchangedFiles } from './nightly';
 
 const night = (number) => new Date(Date.parse('2027-07-01T03:30:00Z') + number * DAY_MS);
 
@@ -38,6 +44,37 @@ test('while backups fail, the last whole one stays', async () => {
   mkdirSync(`${nightlyFolder(parent, night(2))}.unfinished-a1B2c3`);
   await removeOldBackups(parent, night(90));
   expect(readdirSync(parent)).toEqual(['2027-07-02T033000Z']);
+  expect(await overdueBackup(parent, night(29))).toBeUndefined();
+  expect(await overdueBackup(parent, night(30))).toBe(nightlyFolder(parent, night(1)));
+});
+
+test('the one that stays loses whoever was erased since, and still restores the rest', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.discard);
+  const office = await newOffice(server);
+  const [tom, ilka] = [await newMember(office, 'Tom Okafor'), await newMember(office, 'Ilka Varga')];
+  for (const person of [tom, ilka])
+    await newPaper(person, { fileUrl: await upload(person, samplePdf(person.displayName)) });
+  const folder = nightlyFolder(await emptyFolder(), night(0));
+  await backUp(server.services, folder);
+  await tom.post('/me/deletion');
+  await office.post(`/deletions/${tom.id}`);
+  const filesWith = (text) =>
+    readdirSync(folder, { recursive: true })
+      .map((name) => join(folder, String(name)))
+      .filter((path) => statSync(path).isFile() && readFileSync(path).includes(text));
+  expect(filesWith('Okafor')).toHaveLength(2);
+
+  expect(await eraseFromBackup(server.services, folder)).toBe(1);
+  expect(await eraseFromBackup(server.services, folder)).toBe(0);
+  expect([...filesWith('Okafor'), ...filesWith(tom.email)]).toEqual([]);
+  expect(filesWith('Varga')).toHaveLength(2);
+  const spare = await openServices(readConfig({ DATA_DIR: await emptyFolder() }));
+  expect(await restore(spare, folder).finally(spare.close)).toMatchObject({
+    teams: 1,
+    files: 1,
+    missingFiles: [],
+  });
 });
 
 test("an unchanged file takes room once, and last night's damage is not passed on", async () => {

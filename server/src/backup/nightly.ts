@@ -18,16 +18,23 @@ const namesIn = async (folder: string): Promise<string[]> =>
 
 export const nightlyFolder = (parent: string, now: Date): string => join(parent, nameAt(now));
 
+const oldestKeptAt = (now: Date): string => nameAt(new Date(now.getTime() - KEPT_DAYS * DAY_MS));
+
 /** Gives their names. The newest whole backup stays however old it is. */
 export async function removeOldBackups(parent: string, now: Date): Promise<string[]> {
   const names = await namesIn(parent);
-  const oldestKept = nameAt(new Date(now.getTime() - KEPT_DAYS * DAY_MS));
   const old = [
     ...names.filter((name) => WHOLE.test(name)).slice(0, -1),
     ...names.filter((name) => UNFINISHED.test(name)),
-  ].filter((name) => name < oldestKept);
+  ].filter((name) => name < oldestKeptAt(now));
   for (const name of old) await rm(join(parent, name), { recursive: true, force: true });
   return old;
+}
+
+/** The folder of the newest whole backup, if it is kept past its time for want of another. */
+export async function overdueBackup(parent: string, now: Date): Promise<string | undefined> {
+  const newest = (await namesIn(parent)).findLast((name) => WHOLE.test(name));
+  return newest && newest < oldestKeptAt(now) ? join(parent, newest) : undefined;
 }
 
 /** Hard-links the newest backup's files to their equals in the one before, so a month takes the room of one night. */

@@ -4,7 +4,13 @@ import { resolve } from 'node:path';
 import type { Copied } from '../backup/backups';
 import { closedTeams } from '../backup/keepingAccess';
 import { noteBackup } from '../backup/lastBackup';
-import { KEPT_DAYS, nightlyFolder, removeOldBackups, shareUnchangedFiles } from '../backup/nightly';
+import {
+  KEPT_DAYS,
+  nightlyFolder,
+  overdueBackup,
+  removeOldBackups,
+  shareUnchangedFiles,
+} from '../backup/nightly';
 import { readConfig } from '../platform/config';
 import { printLink } from './accountCommands';
 import { CommandError, type Command } from './command';
@@ -55,6 +61,18 @@ export const backupCommand: Command = {
   },
 };
 
+/** While backups fail, the only one left is not removed. It must not outlast an erasure for that. */
+async function eraseFromOverdueBackup(parent: string, now: Date): Promise<void> {
+  const folder = await overdueBackup(parent, now);
+  if (!folder) return;
+  console.log(`Kept ${folder}, which is over ${KEPT_DAYS} days old, since there is no other backup.`);
+  const { eraseFromBackup } = await import('../backup/eraseFromBackup');
+  await withData((services) => eraseFromBackup(services, folder)).then(
+    (erased) => erased && console.log(`Made ${counted(erased, 'later erasure')} in it.`),
+    (error: Error) => console.error(`It still holds anyone who was erased since: ${error.message}`),
+  );
+}
+
 export const nightlyBackupCommand: Command = {
   name: 'nightly-backup',
   argument: 'FOLDER',
@@ -68,7 +86,7 @@ export const nightlyBackupCommand: Command = {
     // Before, to make room; and after, for an old one that was spared as the newest.
     await removeOld();
     const folder = nightlyFolder(parent, now);
-    const copied = await backUpTo(folder);
+    const copied = await backUpTo(folder).finally(() => eraseFromOverdueBackup(parent, now));
     await shareUnchangedFiles(parent);
     await removeOld();
     report(`Backed up to ${folder}`, copied);
@@ -88,7 +106,7 @@ export const restoreCommand: Command = {
     const { countTeams, restore } = await loadBackups();
     await withDataOrNew(async (services) => {
       const teams = await countTeams(services.db);
-      if (teams > 0 && !options.replace) {
+      if (teams > 0 && !options.replace && !options.moving) {
         throw new CommandError(
           `This server has ${counted(teams, 'team')}, and all since the backup would be lost. Add --replace to go on.`,
         );
