@@ -6,6 +6,7 @@ import {
   leaversOnFile,
   missingSuccessor,
   overduePapers,
+  shutOutByRestore,
   waitingClaims,
   waitingDeletions,
   waitingPapers,
@@ -24,4 +25,5 @@ export const LINE_SOURCES: LineSource[] = [
   waitingDeletions,
   leaversOnFile,
   missingSuccessor,
+  shutOutByRestore,
 ];

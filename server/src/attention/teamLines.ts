@@ -124,3 +124,22 @@ export const missingSuccessor: LineSource = async ({ db }, { viewer: { teamId },
     path: '/office/people',
   }));
 };
+
+export const shutOutByRestore: LineSource = async ({ db }, { viewer: { teamId }, nameOf }) => {
+  const people = await db
+    .selectFrom('endedPasswords')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'endedAt as since'])
+    .where('teamId', '=', teamId)
+    .where('email', '<>', '')
+    .orderBy('endedAt')
+    .orderBy('displayName')
+    .execute();
+  return lineFor(people, nameOf, (who) => ({
+    kind: 'shutOutByRestore',
+    message: `${who} ${plural(people.length, 'is', 'are')} not back in since the restore, so their app shows no changes. Make sure that they have a link.`,
+    urgency: 'soon',
+    action: 'Invite',
+    path: '/office/people',
+  }));
+};

@@ -202,6 +202,9 @@ test('an empty server admits only the coordinator who is named, until she has re
   const back = (person) => acceptInvite(spare.url, tokenFor(person));
   expect(await (await back(ilka)).get(`/weekends/${weekendId}/itinerary`)).toHaveLength(1);
   expect((await (await back(manager)).get('/me')).represented).toMatchObject([{ id: demoted.id }]);
+  const stillOut = async () =>
+    (await named.get('/office/attention')).filter(({ kind }) => kind === 'shutOutByRestore');
+  expect(await stillOut()).toMatchObject([{ message: expect.stringMatching(/^Noor Haddad is not back in/) }]);
   for (const { email } of [demoted, leaver]) await nobody.post('/auth/forgot-password', { email });
   expect(await mailed()).not.toContain(leaver);
   const reset = await nobody.post('/auth/reset-password', {
@@ -209,6 +212,7 @@ test('an empty server admits only the coordinator who is named, until she has re
     password: TEST_PASSWORD,
   });
   expect(reset.user.role).toBe('crew');
+  expect(await stillOut()).toEqual([]);
   expect(await nobody.get('/auth/offer')).not.toHaveProperty('notice');
 }, 120_000);
 
