@@ -112,6 +112,20 @@ test("a deactivated person's phone is told why, and they cannot sign in", async 
   expect(await signIn(leaver.email)).toMatchObject({ status: 401, body: { code: 'signInClosed' } });
 });
 
+test('so is a lost phone whose session a new password had ended, and it never gets in again', async () => {
+  const lost = await newMember(office, 'Tom Okafor');
+  const answer = async () => (await lost.send('GET', '/me')).body.code;
+  for (const password of ['parc ferme at dusk', 'box this lap please']) {
+    const { token } = await office.post(`/people/${lost.id}/reset-link`);
+    await server.nobody.post('/auth/reset-password', { token, password });
+    expect(await answer()).toBe(SESSION_EXPIRED);
+  }
+  for (const step of ['deactivate', 'reactivate']) {
+    await office.post(`/people/${lost.id}/${step}`);
+    expect(await answer()).toBe(ACCOUNT_DEACTIVATED);
+  }
+});
+
 test('settings refuse plain http beyond loopback', () => {
   expect(() => readConfig({ HOST: '0.0.0.0' })).toThrow('beyond loopback');
   expect(() => readConfig({ PUBLIC_URL: 'http://travel.team.example' })).toThrow('use https');

@@ -1,11 +1,18 @@
 import type { Identity, SignedIn } from '@crew-travel/contract/people/accounts';
 import { byDisplayName } from '@crew-travel/contract/people/names';
+import { sql } from 'kysely';
 import { mintToken } from '../access/tokens';
 import { SESSION_LIFE_MS } from '../access/viewer';
 import { afterCommit, inBatches, inTransaction, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { sessionRoom } from '../realtime/rooms';
 import { reviewOf } from './afterRestore';
+
+/**
+ * Put before an ended session's id, so that no token finds it. A deactivation takes it off again, since a lost phone
+ * whose password was changed must still be told to wipe itself.
+ */
+const ENDED = 'ended ';
 
 export async function identityOf(db: Db, userId: string): Promise<Identity> {
   const user = await db
@@ -50,17 +57,11 @@ export async function endSessions(
   ids: string[],
   { byDeactivation = false } = {},
 ): Promise<void> {
+  const tokenHash = sql<string>`replace(id, ${ENDED}, '')`;
+  const ended = byDeactivation ? { id: tokenHash, endedByDeactivation: 1 as const } : { id: sql<string>`${ENDED} || ${tokenHash}` };
   for (const sessionIds of inBatches(ids)) {
     await events.announce(trx, 'sessionsEnding', { sessionIds });
-    if (byDeactivation) {
-      await trx
-        .updateTable('sessions')
-        .set({ endedByDeactivation: 1 })
-        .where('id', 'in', sessionIds)
-        .execute();
-    } else {
-      await trx.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
-    }
+    await trx.updateTable('sessions').set(ended).where('id', 'in', sessionIds).execute();
     afterCommit(trx, () => io.in(sessionIds.map(sessionRoom)).disconnectSockets(true));
   }
 }
