@@ -1,5 +1,6 @@
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
 import { watch, type AppStore } from '@/store';
+import { selectIsExpired } from '@/store/selectors';
 import type { Api } from '@/lib/api/createApi';
 import { travelPaths } from '@/lib/api/travelPaths';
 import { backoffMs } from '@/lib/backoff';
@@ -105,6 +106,8 @@ export function createSync({ store, api, reads, queue, realtime, session }: Part
       ];
       reads.startRefreshing();
       probeUntilOnline();
+      // With no socket to connect, nothing else would ask.
+      if (selectIsExpired(store.getState())) checkAccount();
       return () => {
         running = false;
         clearTimeout(probeTimer);

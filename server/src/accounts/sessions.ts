@@ -58,7 +58,9 @@ export async function endSessions(
   { byDeactivation = false } = {},
 ): Promise<void> {
   const tokenHash = sql<string>`replace(id, ${ENDED}, '')`;
-  const ended = byDeactivation ? { id: tokenHash, endedByDeactivation: 1 as const } : { id: sql<string>`${ENDED} || ${tokenHash}` };
+  const ended = byDeactivation
+    ? { id: tokenHash, endedByDeactivation: 1 as const }
+    : { id: sql<string>`${ENDED} || ${tokenHash}` };
   for (const sessionIds of inBatches(ids)) {
     await events.announce(trx, 'sessionsEnding', { sessionIds });
     await trx.updateTable('sessions').set(ended).where('id', 'in', sessionIds).execute();
