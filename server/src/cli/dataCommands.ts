@@ -144,7 +144,8 @@ export const moveCommand: Command = {
   async run() {
     const { databaseUrl, dataDir } = readConfig(process.env);
     if (!databaseUrl) throw new CommandError('Set DATABASE_URL to the PostgreSQL database to move to.');
-    await requireUnused(await requireDatabaseIn(dataDir, "Set DATA_DIR as the server's is."));
+    const file = await requireDatabaseIn(dataDir, "Set DATA_DIR as the server's is.");
+    await requireUnused(file);
     const { countTeams, moveFromSqlite } = await loadBackups();
     await withDataOrNew(async (services) => {
       if ((await countTeams(services.db)) > 0) {
@@ -152,6 +153,7 @@ export const moveCommand: Command = {
       }
       const moved = counted(await moveFromSqlite(services), 'team');
       console.log(`Moved ${moved}. Start the server with DATABASE_URL set; files stay where they were.`);
+      console.log(`Once it serves, delete ${file}: no later erasure reaches that copy.`);
     });
   },
 };
