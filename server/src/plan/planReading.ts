@@ -12,7 +12,7 @@ import { inOneReading, type Db } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hasDraft, withDraft } from './drafts';
 import { neighbourIdsOf } from './neighbours';
-import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
+import { loadPlan, shareRecords, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
@@ -78,9 +78,13 @@ export async function readingFor(
   weekendId: string,
 ): Promise<PlanReading> {
   const stamp = await planStampOf(services, team, weekendId);
-  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, (outdated) =>
-    inOneReading(services.db, (trx) => readPlan(trx, team, weekendId, outdated?.records)),
-  );
+  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, async (outdated) => {
+    const reading = await inOneReading(services.db, (trx) =>
+      readPlan(trx, team, weekendId, outdated?.records),
+    );
+    shareRecords(services.db, weekendId, reading.records);
+    return reading;
+  });
 }
 
 /** The weekend as it would be with this coordinator's draft published. */
