@@ -35,17 +35,19 @@ const TOLD = Object.entries<Worded>({
   note,
 });
 
-function valuesOf(entry: Entry): Values {
+function valuesOf(entry: Entry): (name: string) => unknown {
   const { startAt, startZone, endAt, endZone, stay, car } = entry;
   const times = { start: { at: startAt, zone: startZone }, end: endAt && { at: endAt, zone: endZone } };
-  return { ...ENTRY_DEFAULTS, ...entry, ...(stay ?? car ?? times) };
+  const own = stay ?? car ?? times;
+  // Looked up, since merging the three costs more than all of the wording.
+  return (name) => ((name in own ? own : name in entry ? entry : ENTRY_DEFAULTS) as Values)[name];
 }
 
 function toldOf({ before, after }: EntryChange, wording: Wording): [Worded, Difference][] {
   if (!before || !after) return [];
   const [was, now] = [valuesOf(before), valuesOf(after)];
   return TOLD.flatMap(([name, field]): [Worded, Difference][] => {
-    const difference = differenceIn(field, [was[name], now[name]], wording, after.type);
+    const difference = differenceIn(field, [was(name), now(name)], wording, after.type);
     return difference ? [[field, difference]] : [];
   });
 }

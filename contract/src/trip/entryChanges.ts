@@ -9,12 +9,18 @@ import { lastShown } from './lastShown';
 import type { Entry, EntryChange, Revision, ToldEntry } from './trip';
 
 /** A check-in or a car that only follows a moved flight is not a change of its own. */
-function withoutPlacement(entry: Entry | null): object | null {
-  return entry && { ...entry, dueAt: null, startAt: (entry.stay ?? entry.car) ? null : entry.startAt };
+function differsBeyondPlacement(before: Entry, after: Entry): boolean {
+  const isPlacement = (name: string): boolean =>
+    name === 'dueAt' || (name === 'startAt' && !!(before.stay ?? before.car));
+  const names = Object.keys(before) as (keyof Entry)[];
+  return (
+    names.length !== Object.keys(after).length ||
+    names.some((name) => !sameValue(before[name], after[name]) && !isPlacement(name))
+  );
 }
 
 export function isRealChange({ before, after, restored = false }: EntryChange): boolean {
-  return restored || !before !== !after || !sameValue(withoutPlacement(before), withoutPlacement(after));
+  return restored || (before && after ? differsBeyondPlacement(before, after) : !before !== !after);
 }
 
 function realChangesInOrder(changes: EntryChange[]): EntryChange[] {

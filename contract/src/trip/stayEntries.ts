@@ -20,8 +20,8 @@ export function stayOf(own: Occupancy, room: PlanRoom, hotel: PlanHotel, weekend
     }))
     .filter(({ from, to }) => from < to);
   return {
-    ...pick({ ...hotel, ...room }, namesOf(STAY_FIELDS)),
     roomId: room.id,
+    ...pick(Object.assign({}, hotel, room), namesOf(STAY_FIELDS)),
     hotelName: hotel.name,
     hotelAddress: hotel.address,
     hotelLocalAddress: hotel.localAddress,
@@ -57,8 +57,8 @@ export function entriesOfStay(stay: BareStay, key: string, entries: Entry[]): En
     const arriving = edge === 'checkIn';
     const at = arriving ? arrivesAt : departureAt(hours, arrivesAt, entries);
     return {
-      ...ENTRY_DEFAULTS,
       id: `${key}-${edge}`,
+      ...ENTRY_DEFAULTS,
       type: 'hotel',
       title: `${arriving ? 'Check in at' : 'Check out of'} ${stay.hotelName}`,
       startAt: at,

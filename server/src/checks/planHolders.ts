@@ -1,26 +1,13 @@
-import { nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
 import { inNameOrder } from '@crew-travel/contract/people/names';
-import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Reach, ReachedHolder } from '@crew-travel/contract/notifications/reach';
-import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { liveLinks } from '../handouts/personalLinks';
 import { reachOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
 import type { Services } from '../platform/services';
 import { mapYielding } from '../platform/yieldToRequests';
-import { unconfirmedChangesOf } from './unconfirmedChanges';
-
-/** Sorts what is still to come first, soonest on top, and then what is already past. */
-function urgency(at: string | undefined, now: string): string {
-  if (!at) return '2';
-  return `${at >= now ? 0 : 1}${at}`;
-}
-
-function bitesAt(change: EntryChange, now: string): string {
-  return (nextToBite(change, now) ?? change.after ?? change.before)?.dueAt ?? now;
-}
+import { soonestFirst, unconfirmedOf } from './unconfirmedChanges';
 
 /** How far the plan has got with each person. Only their own phone counts, never a manager's. */
 export async function listPlanHolders(
@@ -51,7 +38,7 @@ export async function listPlanHolders(
     ])
     .where('deactivatedAt', 'is', null)
     .execute();
-  const changesOf = await unconfirmedChangesOf(services, weekendId, people);
+  const unconfirmed = await unconfirmedOf(services, weekendId, people, now);
   const nameOf = await namerOfTeam(db, teamId);
   const reach = await reachOf(
     services,
@@ -67,11 +54,8 @@ export async function listPlanHolders(
   const holders = await mapYielding(
     inNameOrder(people),
     ({ userId, displayName, phone, passwordHash, inParty, revision, heldRevision }): ReachedHolder[] => {
-      const changes = changesOf.get(userId) ?? [];
-      if (!inParty && changes.length === 0) return [];
-      const [first] = changes
-        .map((change) => ({ change, at: bitesAt(change, now) }))
-        .sort((a, b) => compareText(urgency(a.at, now), urgency(b.at, now)));
+      const { count = 0, first } = unconfirmed.get(userId) ?? {};
+      if (!inParty && count === 0) return [];
       const held = heldRevision ?? 0;
       let state: ReachedHolder['state'] = 'acknowledged';
       if (!passwordHash && !linked.has(userId) && held === 0) state = 'notSignedIn';
@@ -83,7 +67,7 @@ export async function listPlanHolders(
         words: changeInWords(first.change, nameOf),
       };
       const person = { userId, displayName, phone, reach: reachWithLink(userId) };
-      return [{ ...person, state, changeCount: changes.length, soonest: soonest ?? null }];
+      return [{ ...person, state, changeCount: count, soonest: soonest ?? null }];
     },
   );
   return holders
@@ -91,6 +75,6 @@ export async function listPlanHolders(
     .sort(
       (a, b) =>
         Number(a.state === 'acknowledged') - Number(b.state === 'acknowledged') ||
-        compareText(urgency(a.soonest?.at, now), urgency(b.soonest?.at, now)),
+        soonestFirst(now)(a.soonest, b.soonest),
     );
 }

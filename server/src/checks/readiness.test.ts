@@ -17,6 +17,7 @@ import {
   newWeekend,
   type Member,
 } from '../../testing/testTeam';
+import { listPlanHolders } from './planHolders';
 
 const HUNGARY = {
   name: 'Hungarian round',
@@ -191,6 +192,19 @@ describe('the plan check', () => {
     await office.patch(`/weekends/${weekendId}`, { minRestHours: 6 });
     expect(await kinds()).toEqual([]);
   });
+});
+
+test("someone's soonest unconfirmed change moves on as each passes, and back with the clock", async () => {
+  for (const hour of ['06', '08']) await add({ startAt: `2027-07-23T${hour}:00Z` });
+  const began = server.services.clock.instant();
+  const soonest = [];
+  for (const hour of ['05', '07', '09', '07', '05']) {
+    server.setTime(`2027-07-23T${hour}:00:00.000Z`);
+    const [holder] = await listPlanHolders(server.services, { id: weekendId, teamId: office.teamId });
+    soonest.push(`${holder.changeCount} from ${holder.soonest.at.slice(11, 13)}`);
+  }
+  server.setTime(began);
+  expect(soonest).toEqual(['2 from 06', '2 from 08', '2 from 06', '2 from 08', '2 from 06']);
 });
 
 test('who has the plan lists the most urgent first, and a reminder reaches only those behind', async () => {

@@ -3,17 +3,15 @@ import type { Weekend } from '@crew-travel/contract/plan/weekends';
 import { counted } from '@crew-travel/contract/text/counts';
 import { gravestFirst, nextToBite } from '@crew-travel/contract/trip/changeUrgency';
 import { changeInWords } from '@crew-travel/contract/trip/changeWords';
-import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import type { EntryChange } from '@crew-travel/contract/trip/trip';
 import { notify } from '../notifications/notify';
-import { openNewsOf } from '../notifications/planNews';
 import { planReminder } from '../notifications/planPushes';
 import { remindedOf } from '../notifications/reach';
 import { namerOfTeam } from '../people/peopleList';
 import { inTransaction } from '../platform/database';
 import type { Services } from '../platform/services';
-import { yieldToRequests } from '../platform/yieldToRequests';
 import { listPlanHolders } from './planHolders';
+import { mapUnconfirmed } from './unconfirmedChanges';
 
 const CHANGES_IN_BRIEF = 3;
 
@@ -36,15 +34,9 @@ function textFor({ displayName, reach }: ReachedHolder, { name }: Weekend, chang
 }
 
 /** What is still to come leads, the gravest first. */
-async function unacknowledgedChanges(
-  { db, clock }: Services,
-  weekendId: string,
-  userId: string,
-): Promise<EntryChange[]> {
-  const { log } = await openNewsOf(db, weekendId, { accountId: userId, personId: userId });
-  const now = clock.instant();
+function mostPressingFirst(changes: EntryChange[], now: string): EntryChange[] {
   const past = (change: EntryChange): number => Number(!nextToBite(change, now));
-  return netChanges(log).sort((a, b) => past(a) - past(b) || gravestFirst(a, b));
+  return changes.toSorted((a, b) => past(a) - past(b) || gravestFirst(a, b));
 }
 
 /** Meant only for those of the people named who have something to acknowledge in this weekend. */
@@ -62,19 +54,14 @@ export async function remindOfPlan(
     notify(services, trx, planReminder, audience, { weekendId: weekend.id }, options),
   );
   const nameOf = await namerOfTeam(services.db, weekend.teamId);
-  const people = [];
-  for (const holder of behind) {
+  const unreachedIds = behind.flatMap(({ userId, reach }) => (reach.obstacle ? userId : []));
+  const wordsFor = await mapUnconfirmed(services.db, weekend.id, unreachedIds, (changes) =>
+    mostPressingFirst(changes, services.clock.instant()).map((change) => changeInWords(change, nameOf)),
+  );
+  const people = behind.map((holder) => {
     const { userId, displayName, phone, reach } = holder;
-    const changes = reach.obstacle ? await unacknowledgedChanges(services, weekend.id, userId) : [];
-    const words = changes.map((change) => changeInWords(change, nameOf));
-    people.push({
-      userId,
-      displayName,
-      phone,
-      obstacle: reach.obstacle,
-      text: textFor(holder, weekend, words),
-    });
-    await yieldToRequests();
-  }
+    const text = textFor(holder, weekend, wordsFor.get(userId) ?? []);
+    return { userId, displayName, phone, obstacle: reach.obstacle, text };
+  });
   return remindedOf(people);
 }

@@ -91,7 +91,7 @@ export async function withChanges<Row extends { changes: JsonText }>(
   rows: Row[],
   atHand: Entry[] = [],
 ): Promise<(Omit<Row, 'changes'> & { changes: EntryChange[] })[]> {
-  const lists = rows.map(listOf);
+  const lists = await mapYielding(rows, listOf);
   const wanted = keysIn(lists);
 
   const shared = new Map<string | undefined, ToldEntry>();
@@ -100,6 +100,7 @@ export async function withChanges<Row extends { changes: JsonText }>(
     if (wanted.delete(key)) shared.set(key, sharedPartOf(entry));
   }
   for (const keys of inBatches([...wanted] as string[])) {
+    await yieldToRequests();
     const query = db.selectFrom('sharedEntries').select(['key', 'entry']).where('weekendId', '=', weekendId);
     for (const { key, entry } of await query.where('key', 'in', keys).execute())
       shared.set(key, withDefaults(JSON.parse(entry) as ToldEntry, ENTRY_DEFAULTS));
@@ -108,10 +109,11 @@ export async function withChanges<Row extends { changes: JsonText }>(
   const whole = (stored: StoredEntry): ToldEntry | null => {
     if (!stored) return null;
     if (typeof stored === 'string') return shared.get(stored)!;
+    if (!stored.key) return withDefaults(stored as ToldEntry, ENTRY_DEFAULTS);
     const { key, ...own } = stored;
-    return { ...(shared.get(key) ?? ENTRY_DEFAULTS), ...own } as ToldEntry;
+    return { ...shared.get(key), ...own } as ToldEntry;
   };
-  return rows.map((row, index) => ({
+  return mapYielding(rows.entries(), ([index, row]) => ({
     ...row,
     changes: lists[index]!.map((stored) => {
       const [before, after] = [whole(stored.before), whole(stored.after)];
