@@ -1,4 +1,4 @@
-import { planJourneys, type PlannedItem, type PlanStep, type Travellers } from '../journey/planJourneys';
+import type { PlannedItem, PlanStep, Travellers } from '../journey/planJourneys';
 import type { Spell } from '../journey/spells';
 import { isHireCar } from '../journey/wordSigns';
 import { itemsById, minutesBetween, UNLINKED } from '../plan/links';
@@ -7,6 +7,7 @@ import { byStart } from '../plan/planRecords';
 import { airportSteps, type Edge } from './airportSteps';
 import { withCarsMended } from './cars';
 import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
+import { journeysOnce } from './journeysOnce';
 import { dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
 import { housing, stayingFrom, stayingUntil } from './stays';
 
@@ -30,7 +31,7 @@ export function airportsBetween({ here, next }: TwoPlans): Pick<PlanItem, 'from'
     plan: Plan,
     flightOf: (spell: Spell<PlannedItem>) => PlanStep | undefined,
   ): PlanItem | undefined =>
-    planJourneys({ plan })
+    journeysOnce({ plan })
       .flatMap(({ journey }) => journey.spells.filter(({ weekends }) => weekends.length > 0))
       .flatMap((spell) => flightOf(spell)?.item.record ?? [])
       .sort((a, b) => b.assigneeIds.length - a.assigneeIds.length)[0];
@@ -43,7 +44,7 @@ export function airportsBetween({ here, next }: TwoPlans): Pick<PlanItem, 'from'
 /** What in either plan already takes people on from this weekend to the next. */
 export function waysOn({ here, next }: TwoPlans): PlanItem[] {
   const homes = new Set(
-    planJourneys({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from),
+    journeysOnce({ plan: here }).map(({ journey }) => journey.spells[0]?.arrival?.first.item.from),
   );
   const setsOffHere = ({ type, start, end, from }: PlanItem): boolean =>
     start.zone === here.weekend.timezone &&
@@ -71,7 +72,7 @@ function replacePassages(
   edge: Edge,
   idFor: IdFor,
 ): Map<Rerouted, string[]> {
-  const [party, planned] = [planJourneys({ plan }), itemsById(plan.items)];
+  const [party, planned] = [journeysOnce({ plan }), itemsById(plan.items)];
   const homeEdge = edge === 'start' ? 'end' : 'start';
   const reroute = ({ journey, userIds: alike }: Travellers): Rerouted[] => {
     const userIds = alike.filter((userId) => chosen.includes(userId));

@@ -10,6 +10,7 @@ import { entryOf } from '../trip/personalPlan';
 import { airportSteps, type Edge } from './airportSteps';
 import { withCarsMended } from './cars';
 import { planWithItems, putOn, takeOff, type IdFor, type Items } from './itemEdits';
+import { journeysOnce } from './journeysOnce';
 import { airportAt, dropMissedDuties, momentOf, moveRides, oldFlightAt, type Rerouted } from './reroute';
 import { stayingFrom, stayingUntil } from './stays';
 
@@ -30,7 +31,7 @@ export interface Rebooking {
 
 /** Those who will not be on a flight, as it is cancelled or they land too late for it; or those hit some other way. */
 export function strandedOn(planned: PlanWithStatus, flightId: string, isHit = isLost): string[] {
-  return planJourneys(planned)
+  return journeysOnce(planned)
     .filter(({ journey }) => journey.steps.some((step) => step.item.id === flightId && isHit(step)))
     .flatMap(({ userIds }) => userIds);
 }

@@ -27,18 +27,24 @@ function largestFirst(userIds: Iterable<string>, keyOf: (userId: string) => stri
 
 /** Proposes a seat for each of these people. It moves nobody, and makes nobody a driver. */
 export function fillVehicles(plan: Plan, userIds: string[], travelOf: TravelOf): Seating {
-  const flightsOf = (userId: string): string =>
-    SIDES.map((side) => travelOf(userId)[side]?.flight.item.id).join();
+  const everyone = [...userIds, ...plan.vehicles.flatMap(aboard)];
+  const flights = new Map(
+    everyone.map((id) => [id, SIDES.map((side) => travelOf(id)[side]?.flight.item.id).join()]),
+  );
+  const flightsOf = (userId: string): string => flights.get(userId) ?? '';
   const hotelOf = (userId: string): string => travelOf(userId).hotelId ?? '';
   const bothOf = (userId: string): string => `${flightsOf(userId)} ${hotelOf(userId)}`;
   const vehicles = plan.vehicles
     .map((vehicle) => ({ ...vehicle, riderIds: [...vehicle.riderIds] }))
     .sort(byVehicleName);
   const waiting = new Set(userIds);
+  const partlyFull = (): PlanVehicle[] =>
+    vehicles.filter((one) => aboard(one).length > 0 && freeSeats(one) > 0);
 
   function joinAlike(keyOf: (userId: string) => string): void {
+    const open = partlyFull();
     for (const userId of waiting) {
-      const vehicle = vehicles.find(
+      const vehicle = open.find(
         (one) =>
           suitsVehicle(one, userId, travelOf) && aboard(one).some((other) => keyOf(other) === keyOf(userId)),
       );
@@ -48,15 +54,17 @@ export function fillVehicles(plan: Plan, userIds: string[], travelOf: TravelOf):
 
   /** An empty vehicle goes to the flight that is most short of seats, and there to the hotel with most people. */
   function startVehicle(): boolean {
-    const inUse = vehicles.filter((one) => aboard(one).length > 0);
+    const open = partlyFull();
     const shortfallOf = (group: string[]): number =>
-      inUse.reduce(
+      open.reduce(
         (short, one) => short - (suitsVehicle(one, group[0] ?? '', travelOf) ? freeSeats(one) : 0),
         group.length,
       );
-    const [neediest = []] = largestFirst(waiting, flightsOf).sort((a, b) => shortfallOf(b) - shortfallOf(a));
+    const byFlight = largestFirst(waiting, flightsOf);
+    const shortfalls = byFlight.map(shortfallOf);
+    const neediest = byFlight[shortfalls.indexOf(Math.max(...shortfalls))] ?? [];
     const [group] = largestFirst(neediest, hotelOf);
-    const empty = vehicles.filter((one) => !inUse.includes(one)).sort((a, b) => a.seats - b.seats);
+    const empty = vehicles.filter((one) => aboard(one).length === 0).sort((a, b) => a.seats - b.seats);
     const vehicle = empty.find(({ seats }) => seats >= Math.min(neediest.length, empty.at(-1)?.seats ?? 0));
     if (!group || !vehicle) return false;
     vehicle.riderIds = group.slice(0, vehicle.seats);

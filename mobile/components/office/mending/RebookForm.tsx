@@ -52,12 +52,9 @@ export function RebookForm({ office, lost }: { office: OfficeView; lost: PlanIte
   const [mends, setMends] = useState<Rebooking['mends']>({ transfers: true, duties: true, nights: true });
   const { release } = useUnsavedGuard(chosen.length > 0 && lost.assigneeIds.length > 0);
 
-  const planned = withStatus(office);
-  const stranded = useMemo(() => strandedOn(withStatus(office), lost.id), [office, lost.id]);
-  const atRisk = useMemo(
-    () => strandedOn(withStatus(office), lost.id, ({ trouble }) => trouble?.kind === 'atRisk'),
-    [office, lost.id],
-  );
+  const planned = useMemo(() => withStatus(office), [office]);
+  const stranded = strandedOn(planned, lost.id);
+  const atRisk = strandedOn(planned, lost.id, ({ trouble }) => trouble?.kind === 'atRisk');
   // The plan cannot know of someone who overslept, so anyone aboard can be rebooked where nobody must be.
   const aboard = stranded.length + atRisk.length > 0 ? [...stranded, ...atRisk] : lost.assigneeIds;
   const passengerIds = people
@@ -69,7 +66,8 @@ export function RebookForm({ office, lost }: { office: OfficeView; lost: PlanIte
   }));
   const movedIds = ways.flatMap(({ userIds }) => userIds);
   const leftIds = passengerIds.filter((id) => !movedIds.includes(id));
-  const proposed = planAfterRebooking(planned, { flightId: lost.id, ways, mends }, idFor);
+  const proposed =
+    movedIds.length > 0 ? planAfterRebooking(planned, { flightId: lost.id, ways, mends }, idFor) : plan;
   const lines = movedIds.length > 0 ? proposalLines(plan, proposed) : [];
   const describe = peopleDescriber(people);
   const isCancelled = office.flightStatusByItem[lost.id]?.status === 'cancelled';
