@@ -25,4 +25,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 300_000,
+  // Jest kills a worker that takes half a second to end, which would hide a handle that was left open.
+  maxWorkers: 1,
+};

@@ -12,7 +12,8 @@ const BUILDS: Check[] = [
 /** The longest come first, so that the short ones fill the cores at the end. */
 const CHECKS: Check[] = [
   { name: 'browser', command: 'playwright test', env: ON_SQLITE, cores: 2, after: 'build:web' },
-  { name: 'app', command: 'npm test -w mobile', env: ON_SQLITE, cores: 2 },
+  { name: 'app:ios', command: 'npm test -w mobile -- --selectProjects ios', env: ON_SQLITE },
+  { name: 'app:android', command: 'npm test -w mobile -- --selectProjects android', env: ON_SQLITE },
   { name: 'phones', command: vitest('phones'), cores: 2 },
   { name: 'postgres', command: vitest('server'), cores: 2, needs: 'TEST_DATABASE_URL' },
   { name: 'server', command: vitest('contract', 'server'), env: ON_SQLITE, cores: 2 },
@@ -33,11 +34,12 @@ function refuse(message: string): never {
 
 const named = process.argv.slice(2);
 const known = [...CHECKS, ...ON_REQUEST];
-const unknown = named.find((name) => !known.some((check) => check.name === name));
+const isCalled = (check: Check, name: string): boolean => `${check.name}:`.startsWith(`${name}:`);
+const unknown = named.find((name) => !known.some((check) => isCalled(check, name)));
 if (unknown)
   refuse(`There is no check "${unknown}". Choose from: ${known.map(({ name }) => name).join(', ')}.`);
 
-const chosen = named.length === 0 ? CHECKS : known.filter(({ name }) => named.includes(name));
+const chosen = named.length === 0 ? CHECKS : known.filter((check) => named.some((name) => isCalled(check, name)));
 if (chosen.some(({ name }) => name === 'browser') && !findChromium()) refuse(HOW_TO_GET_CHROMIUM);
 
 const lastBuild = BUILDS.findLastIndex(({ name }) => chosen.some(({ after }) => after === name));
