@@ -39,7 +39,8 @@ const unknown = named.find((name) => !known.some((check) => isCalled(check, name
 if (unknown)
   refuse(`There is no check "${unknown}". Choose from: ${known.map(({ name }) => name).join(', ')}.`);
 
-const chosen = named.length === 0 ? CHECKS : known.filter((check) => named.some((name) => isCalled(check, name)));
+const chosen =
+  named.length === 0 ? CHECKS : known.filter((check) => named.some((name) => isCalled(check, name)));
 if (chosen.some(({ name }) => name === 'browser') && !findChromium()) refuse(HOW_TO_GET_CHROMIUM);
 
 const lastBuild = BUILDS.findLastIndex(({ name }) => chosen.some(({ after }) => after === name));
