@@ -47,6 +47,7 @@ test.each([
     'Garages 13 and 14',
     'Garage #14',
     'Garage 815',
+    'Ｇａｒａｇｅ １４',
     'Car no. 14',
     'Briefing room 14',
     'Dinner for 14',

@@ -100,8 +100,9 @@ export function secretsHider(references: string[], roomNumbers: string[]): Hider
     'giu',
   );
 
-  return (text, ownRooms = roomNumbers) =>
-    hideReferences(narrowed(text))
+  return (text, ownRooms = roomNumbers) => {
+    const read = narrowed(text);
+    const hidden = hideReferences(read)
       .replace(/(?<=\bseat:? ?)\d{1,2}[a-l]\b/gi, BLANK)
       .replace(rooms, (found: string, number: string, at: number, whole: string) => {
         const isLikely =
@@ -109,4 +110,6 @@ export function secretsHider(references: string[], roomNumbers: string[]): Hider
         const [before, after] = [whole.slice(Math.max(0, at - 60), at), whole.slice(at + found.length)];
         return meansTheRoom(before, after, isLikely) ? BLANK : found;
       });
+    return hidden === read ? text : hidden;
+  };
 }
