@@ -2,6 +2,7 @@ import { listInWords } from '@crew-travel/contract/text/counts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Drawer, Initials, ListRow, RowGroup } from '@/components/core';
+import { CappedRows } from '@/components/core/CappedRows';
 import { ItemRow } from '@/components/itinerary/ItemRow';
 import { useOpenLine } from '@/components/itinerary/useOpenLine';
 import { useAccount } from '@/hooks/session/useAccount';
@@ -31,8 +32,9 @@ export function DriversDay({ day, nowMs }: { day: SharedDay; nowMs: number }): R
       <AppText variant="strong" heading={2} style={styles.date}>
         {longDateText(day.date)}
       </AppText>
-      <RowGroup>
-        {day.rows.map((row) => (
+      <CappedRows
+        rows={day.rows}
+        draw={(row) => (
           <View key={row.key} testID="drivers-item" style={styles.row}>
             <AppText variant="label" tone="ink" style={styles.names}>
               {listInWords(
@@ -47,8 +49,8 @@ export function DriversDay({ day, nowMs }: { day: SharedDay; nowMs: number }): R
               onOpen={() => (row.drivers.length > 1 ? setAsked(row) : openAs(row.drivers[0]!, row))}
             />
           </View>
-        ))}
-      </RowGroup>
+        )}
+      />
       {asked && (
         <Drawer
           open

@@ -2,7 +2,8 @@ import type { Reminded, Unreached } from '@crew-travel/contract/notifications/re
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { dotted } from '@crew-travel/contract/text/dotted';
 import type { ReactElement } from 'react';
-import { IconButton, ListRow, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
+import { IconButton, ListRow, Note, Notice, SectionHeading } from '@/components/core';
+import { CappedRows } from '@/components/core/CappedRows';
 import { call, copy, sendText } from '@/lib/itinerary/reachOut';
 import { OBSTACLE_WORDS } from './reachWords';
 
@@ -53,11 +54,7 @@ export function ReminderOutcome(outcome: Reminded): ReactElement {
     <>
       <Notice tone="amber" title={sentInWords(outcome)} message="Call or text whoever is listed below." />
       <SectionHeading small title={`Not reached · ${unreached.length}`} />
-      <RowGroup>
-        {unreached.map((person) => (
-          <UnreachedRow key={person.userId} {...person} />
-        ))}
-      </RowGroup>
+      <CappedRows rows={unreached} draw={(person) => <UnreachedRow key={person.userId} {...person} />} />
       <Note>
         {unreached.length > 1 ? 'Each has a text ready, such as' : 'The text is ready'}: “{first.text}”
       </Note>

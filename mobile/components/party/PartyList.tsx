@@ -1,21 +1,24 @@
 import type { PartyMember } from '@crew-travel/contract/people/party';
 import { dotted } from '@crew-travel/contract/text/dotted';
-import { Fragment, type ReactElement } from 'react';
-import { Note, SearchField, SectionHeading } from '@/components/core';
+import { Fragment, useState, type ReactElement } from 'react';
+import { ActionButton, Note, SearchField, SectionHeading } from '@/components/core';
 import { CappedRows } from '@/components/core/CappedRows';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { byGroup } from '@/lib/party/partyWords';
 import { TravellerRow } from './TravellerRow';
 
+const GROUPS_AT_A_TIME = 15;
+
 export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
   const { user } = useAccount();
   const { text, setText, found } = useSearch(party, ({ displayName, groups }) => [displayName, ...groups]);
   const sections = found === party ? byGroup(party) : [{ name: 'Found', members: found }];
+  const [shown, setShown] = useState(GROUPS_AT_A_TIME);
   return (
     <>
       <SearchField label="Find a name or group" value={text} onChangeText={setText} />
-      {sections.map(({ name, members }) => (
+      {sections.slice(0, shown).map(({ name, members }) => (
         <Fragment key={name}>
           <SectionHeading small title={`${name} · ${members.length}`} />
           <CappedRows
@@ -31,6 +34,13 @@ export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
           />
         </Fragment>
       ))}
+      {sections.length > shown && (
+        <ActionButton
+          kind="secondary"
+          label={`Show more groups (${sections.length - shown})`}
+          onPress={() => setShown(shown + GROUPS_AT_A_TIME)}
+        />
+      )}
       <Note>Each person chooses in Settings whether to share their number.</Note>
     </>
   );
