@@ -153,19 +153,18 @@ export function plansAfterContinuing(plans: TwoPlans, continuation: Continuation
   for (const item of nextItems.values())
     if (filedHere.has(item.follows?.itemId ?? '')) nextItems.set(item.id, { ...item, ...UNLINKED });
 
-  const was = (groups: Map<Rerouted, unknown>, userId: string, edge: Edge): Moment | undefined => {
-    const group = [...groups.keys()].find((some) => some.userIds.includes(userId));
-    return group && momentOf(oldFlightAt(group, edge).item.record, edge);
+  const oldTimes = (groups: Map<Rerouted, unknown>, edge: Edge): Map<string, Moment> => {
+    const times = new Map<string, Moment>();
+    for (const group of groups.keys())
+      for (const userId of group.userIds)
+        if (!times.has(userId)) times.set(userId, momentOf(oldFlightAt(group, edge).item.record, edge));
+    return times;
   };
+  const [left, arrived] = [oldTimes(leaving, 'start'), oldTimes(arriving, 'end')];
   const { here, next } = userIds.reduce(
     ({ here, next }, userId) => ({
-      here: stayingUntil(here, userId, { was: was(leaving, userId, 'start'), now: start.start }, idFor),
-      next: stayingFrom(
-        next,
-        userId,
-        { was: was(arriving, userId, 'end'), now: momentOf(end, 'end') },
-        idFor,
-      ),
+      here: stayingUntil(here, userId, { was: left.get(userId), now: start.start }, idFor),
+      next: stayingFrom(next, userId, { was: arrived.get(userId), now: momentOf(end, 'end') }, idFor),
     }),
     { here: planWithItems(plans.here, hereItems), next: planWithItems(plans.next, nextItems) },
   );

@@ -111,6 +111,8 @@ export function moveRides(
   idFor: IdFor,
 ): Map<Rerouted, string[]> {
   const rideIds = new Map(groups.map((group) => [group, [] as string[]]));
+  const legIds = new Set(groups.flatMap(({ start, end }) => [start.id, end.id]));
+  const onThoseLegs = party.filter(({ journey }) => journey.steps.some(({ item }) => legIds.has(item.id)));
   const shifts = groups.flatMap((group) =>
     (['start', 'end'] as const).flatMap((edge) => {
       const flight = oldFlightAt(group, edge);
@@ -120,7 +122,7 @@ export function moveRides(
       const own = airportSteps(group.journey, flight, edge, planned).filter(isOn);
       const joined = own.some(({ item }) => isHireCar(item))
         ? []
-        : ridesOfOthers(party, group[edge], edge, planned);
+        : ridesOfOthers(onThoseLegs, group[edge], edge, planned);
       for (const { item } of joined.length > 0 ? own : []) takeOff(items, item.id, group.userIds);
       for (const { item } of joined) putOn(items, item.record, group.userIds);
       rideIds.get(group)?.push(...joined.map(({ item }) => item.id));

@@ -31,6 +31,7 @@ const nightOf = ({ at, zone }: Moment, endsAtHour?: number): string =>
 
 export function bedsOf(plan: Plan, userId: string): Bed[] {
   return plan.rooms
+    .filter((room) => room.occupants.some((own) => own.userId === userId))
     .flatMap((room) => room.occupants.filter((own) => own.userId === userId).map((own) => ({ room, own })))
     .sort((a, b) => compareText(a.own.checkIn, b.own.checkIn));
 }
@@ -80,11 +81,11 @@ function sleeping(plan: Plan, { room: { id: roomId }, own }: Bed, nights: Nights
   const lacking = nightsIn(nights).filter((night) => !beds.some((bed) => holdsNight(bed.own, night)));
   return runsOf(lacking).reduce((edited, run): Plan => {
     const stay = { userId, ...run };
-    const rooms = edited.rooms.flatMap((room) => {
-      if (room.id !== roomId) return room;
-      if (canKeep(edited, { room, own }, run)) return withOccupants(room, [...room.occupants, stay]);
-      return [room, singleRoom(edited, room.hotelId, stay, idFor)];
-    });
+    const rooms = [...edited.rooms];
+    const place = rooms.findIndex(({ id }) => id === roomId);
+    const room = rooms[place]!;
+    if (canKeep(edited, { room, own }, run)) rooms[place] = withOccupants(room, [...room.occupants, stay]);
+    else rooms.splice(place + 1, 0, singleRoom(edited, room.hotelId, stay, idFor));
     return { ...edited, rooms };
   }, plan);
 }

@@ -1,11 +1,11 @@
-import { plansAfterContinuing } from '@crew-travel/contract/mending/continuing';
+import { plansAfterContinuing, type Continuation } from '@crew-travel/contract/mending/continuing';
 import { findingsLeft, isRemoval, proposalLines } from '@crew-travel/contract/mending/proposal';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import { countedPeople } from '@crew-travel/contract/text/counts';
 import { dotted } from '@crew-travel/contract/text/dotted';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActionButton, EmptyState, Note, Notice, RowGroup, SectionHeading } from '@/components/core';
 import { PeopleField } from '@/components/office/fields/PeopleField';
 import { DeskColumns } from '@/components/office/imports/DeskColumns';
@@ -25,7 +25,37 @@ interface Props {
   weekendChoice: ReactNode;
 }
 
-export function ContinueForm({ here, next, weekendChoice }: Props): ReactElement {
+function proposalOf(
+  here: OfficeView,
+  next: OfficeView,
+  continuation: Continuation,
+  idFor: (key: string) => string,
+) {
+  const { userIds, legs } = continuation;
+  if (userIds.length === 0 || legs.length === 0) return { lines: [], findings: [] };
+  const plans = { here: here.live, next: next.live };
+  const after = plansAfterContinuing(plans, continuation, idFor);
+  const lines = (['here', 'next'] as const).flatMap((side) =>
+    proposalLines(plans[side], after[side]).map((line) => ({
+      ...line,
+      detail: dotted(plans[side].weekend.name, line.detail),
+    })),
+  );
+  const [first, second] = [
+    withStatus({ ...here, plan: after.here }),
+    withStatus({ ...next, plan: after.next }),
+  ];
+  const findings = [
+    ...findingsLeft(first, [second], userIds, here.nameOf),
+    ...findingsLeft(second, [first], userIds, here.nameOf),
+  ];
+  return { after, lines, findings };
+}
+
+export function ContinueForm(props: Props): ReactElement {
+  // Saving changes both plans under the form, which is no reason to propose anew.
+  const [asSaved, setAsSaved] = useState<Props>();
+  const { here, next, weekendChoice } = asSaved ?? props;
   const navigation = useNavigation();
   const plans = { here: here.live, next: next.live };
   const [from, to] = [plans.here.weekend, plans.next.weekend];
@@ -36,28 +66,20 @@ export function ContinueForm({ here, next, weekendChoice }: Props): ReactElement
   const { release } = useUnsavedGuard(legs.length > 0);
   const drafted = [here, next].find(({ draft }) => draft.length > 0)?.live.weekend;
 
-  const after =
-    legs.length > 0 && userIds.length > 0 ? plansAfterContinuing(plans, { userIds, legs }, idFor) : undefined;
-  const lines = (['here', 'next'] as const).flatMap((side) =>
-    after
-      ? proposalLines(plans[side], after[side]).map((line) => ({
-          ...line,
-          detail: dotted(plans[side].weekend.name, line.detail),
-        }))
-      : [],
+  const { after, lines, findings } = useMemo(
+    () => proposalOf(here, next, { userIds, legs }, idFor),
+    [here, next, userIds, legs, idFor],
   );
-  const checked = after
-    ? [withStatus({ ...here, plan: after.here }), withStatus({ ...next, plan: after.next })]
-    : [];
   const describe = peopleDescriber(here.people);
 
   const save = async (): Promise<void> => {
+    setAsSaved(props);
     const saved = await submit({
       summary: `${countedPeople(userIds.length)} straight on from ${from.name} to ${to.name}`,
       operations: operationsBetween(plans.here, (after ?? plans).here),
       alongWith: { weekendId: to.id, operations: operationsBetween(plans.next, (after ?? plans).next) },
     });
-    if (!saved) return;
+    if (!saved) return setAsSaved(undefined);
     release();
     navigation.dispatch(StackActions.popTo('OfficeBoard', { weekendId: from.id }));
   };
@@ -114,16 +136,7 @@ export function ContinueForm({ here, next, weekendChoice }: Props): ReactElement
                 )
               );
             })}
-            <StillOpen
-              findings={checked.flatMap((own) =>
-                findingsLeft(
-                  own,
-                  checked.filter((other) => other !== own),
-                  userIds,
-                  here.nameOf,
-                ),
-              )}
-            />
+            <StillOpen findings={findings} />
             <Note>
               Both weekends change together, and those concerned are told at once. Undo, in either, takes back
               both.
