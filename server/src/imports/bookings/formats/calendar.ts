@@ -31,7 +31,10 @@ function momentOf(
   if (moment.isDate) return end.property === 'dtstart' ? { written, local: written } : null;
   const zoneName = String(property.getParameter('tzid') ?? '');
   const isFloating = moment.zone === ICAL.Timezone.localTimezone;
-  if (isFloating && !zoneName) return { written, local: written };
+  // Zones that the file does not define, one for each end, can only be the two airports' own.
+  const zoneNames = ENDS.map((one) => component.getFirstProperty(one.property)?.getFirstParameter('tzid'));
+  const isAirportsOwn = !zoneName || (!isKnownZone(zoneName) && distinct(zoneNames).length > 1);
+  if (isFloating && isAirportsOwn) return { written, local: written };
   const instant = isKnownZone(zoneName)
     ? nearestInstant(written, zoneName)
     : isFloating

@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { DomUtils, parseDocument, Parser } from 'htmlparser2';
 import { toJson } from 'microdata-node';
 import { Unreadable } from '../reading/reading';
 
@@ -21,9 +21,16 @@ const WRAPPING = /(?:\/\/ ?)?(?:<!\[CDATA\[|\]\]>|<!--|-->)/g;
 const VOCABULARY = /https?:\/\/(?:www\.)?schema\.org/g;
 const CELL = /^(?:td|th|dd|img)$/;
 
+/** Mail templates escape "ö" inside a script too, where HTML leaves it as written. */
+function unescaped(_key: string, value: unknown): unknown {
+  return typeof value === 'string'
+    ? value.replace(/&#?\w{2,8};/g, (entity) => DomUtils.textContent(parseDocument(entity)))
+    : value;
+}
+
 function parsedOrNothing(json: string): unknown {
   try {
-    return JSON.parse(json.replace(WRAPPING, ''));
+    return JSON.parse(json.replace(WRAPPING, ''), unescaped);
   } catch {
     // The words of the page are still read.
     return null;

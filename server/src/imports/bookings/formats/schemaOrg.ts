@@ -11,7 +11,7 @@ import {
   type Stay,
 } from '../reading/reading';
 import { checkedSegment, requireBookingSize } from '../reading/segments';
-import { CODES_BY_NAME, flightNumberOf } from '../text/airlines';
+import { airlineCalled, flightNumberOf } from '../text/airlines';
 import { placeCalled, wordsIn } from '../text/gazetteer';
 import { seatOf } from '../text/seats';
 import { withoutTitle } from '../text/travellers';
@@ -77,7 +77,7 @@ function airlineOf(thing: unknown): string | undefined {
   const [airline] = ['airline', 'provider', 'carrier'].flatMap((property) => valuesOf(thing, property));
   const name = textAt(airline, 'name') ?? textAt(airline) ?? '';
   const code =
-    textAt(airline, 'iataCode') ?? (name.length === 2 ? name : CODES_BY_NAME.get(name.toLowerCase()));
+    textAt(airline, 'iataCode') ?? (name.length === 2 ? name : airlineCalled(name));
   return code?.toUpperCase();
 }
 

@@ -7,7 +7,7 @@ const COMMON_AIRLINES = new Set(
   HA HM HO HU HV HX HY I2 IB IX IZ J2 J9 JA JJ JL JQ JT JU JX KC KE KL KM KQ KU LA LG LH LJ LM LO LS LX LY ME MF MH MK MM
   MS MU N0 NH NK NO NT NZ OA OD OK OR OS OU OZ PC PD PG PK PR PS QF QP QR QS QZ RJ RK RO RX S4 S7 SA SG SK SM SN SQ SS SU
   SV SY T3 TB TG TK TO TP TR TS TU TX U2 UA UK UL UO UX V7 VA VB VF VJ VL VN VS VY W4 W6 W9 WB WF WK WN WS WY X3 XC XK XQ
-  XY Y4 YW Z0 ZB ZG ZH ZL`.split(/\s+/),
+  XY XZ Y4 YW Z0 ZB ZG ZH ZL`.split(/\s+/),
 );
 
 /** Airlines that print their three-letter code, on passes too. */
@@ -28,6 +28,11 @@ export const CODES_BY_NAME = new Map(
     .split(/,\s+/)
     .map((pair) => [pair.slice(3), pair.slice(0, 2)]),
 );
+
+export function airlineCalled(name: string): string | undefined {
+  const words = name.toLowerCase();
+  return CODES_BY_NAME.get(words) ?? CODES_BY_NAME.get(words.replace(/ air ?(?:lines|ways)$/, ''));
+}
 
 export function isCommonAirline(code: string): boolean {
   return COMMON_AIRLINES.has(code) || TWO_LETTER_CODES.has(code);

@@ -42,6 +42,8 @@ const TERMINAL =
 const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
 const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
 const ROUTE_MARK = /^[)\]]? ?(?:-{1,2}>?|[>›→➔✈]|to|nach|naar|vers) ?[([]?$/;
+const ENDS_WITH_ARRIVAL = new RegExp(`\\d ${ARRIVAL.source}\\.?$`, 'i');
+const STEPS_FROM_FLIGHT = 20;
 const STEPS_FROM_LABEL: Record<Role, number> = { departure: 16, arrival: 16, other: 7, paperwork: 6 };
 
 /** Labels with no value between them, such as the headings of a table. */
@@ -72,7 +74,10 @@ function applyHeadings({ scanner, times }: Clues, headings: Found<Role>[], last:
 }
 
 function followsClosely({ scanner, flights }: Clues, time: Span, date: Span): boolean {
-  const isNear = scanner.distance(time, date) <= 3 || scanner.lineOf(time) === scanner.lineOf(date);
+  const next = firstFrom(flights, date.end);
+  const startsRow = !!next && scanner.lineOf(next) === scanner.lineOf(date);
+  const isNear =
+    scanner.lineOf(time) === scanner.lineOf(date) || (scanner.distance(time, date) <= 3 && !startsRow);
   return isNear && countWithin(flights, time.end, date.start) === 0;
 }
 
@@ -91,10 +96,11 @@ function repeatRows({ scanner, times }: Clues): void {
 function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
   const { scanner, times, dates, places, flights } = clues;
   const isOfFlight = label.value === 'departure' || label.value === 'arrival';
-  // "06:00 Bag drop closes"
+  // "06:00 Bag drop closes", or "08:05 Dep. 09:05 Arr."
   const lead = lastBefore(times, label.start);
   const isAlone = lead && !/\d/.test(scanner.after(label)) && !/\w/.test(scanner.before(lead, 20));
-  if (lead && !lead.role && isAlone && scanner.distance(lead, label) <= 1) {
+  const trails = isOfFlight && ENDS_WITH_ARRIVAL.test(scanner.after(label));
+  if (lead && !lead.role && (isAlone || trails) && scanner.distance(lead, label) <= 1) {
     lead.role = label.value;
     return;
   }
@@ -177,7 +183,10 @@ export function takeClues(scanner: Scanner, near: string): Clues {
   );
   const flights = takeFlightNumbers(scanner);
   const dates = inOrder(inFigures, takeDatesInWords(scanner, near));
-  const times = clocks.length < 2 && flights.length > 0 ? inOrder(clocks, takeBareTimes(scanner)) : clocks;
+  // A signature's opening hours do not show how the flights' times are written.
+  const hasClocks =
+    clocks.length > 1 && clocks.some((clock) => scanner.isNearAny(clock, flights, STEPS_FROM_FLIGHT));
+  const times = !hasClocks && flights.length > 0 ? inOrder(clocks, takeBareTimes(scanner)) : clocks;
   const clues: Clues = {
     scanner,
     near,

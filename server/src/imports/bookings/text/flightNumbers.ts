@@ -1,4 +1,4 @@
-import { CODES_BY_NAME, flightNumberOf, isCommonAirline } from './airlines';
+import { airlineCalled, CODES_BY_NAME, flightNumberOf, isCommonAirline } from './airlines';
 import { MONTH } from './dates';
 import type { Found, Scanner, Span } from './scanner';
 import { FLIGHT_WORD, OPERATED_BY_BEFORE } from './vocabulary';
@@ -22,7 +22,7 @@ const NUMBER_ALONE = new RegExp(
   `\\b(?:${FLIGHT_WORD})(?:\\s?(?:#|number|no\\.?):?\\s{0,2}|:? {1,2}(?=\\d{3}))(\\d{2,4})(?![\\w-]|[.,:/]\\d| ${MONTH})`,
   'gi',
 );
-const LABEL_BEFORE = new RegExp(`\\b(?:${FLIGHT_WORD})(?: (?:number|no|nr|n))?[\\s.:#°]{1,4}$`, 'i');
+const LABEL_BEFORE = new RegExp(`\\b(?:hin|ruck|heen|terug)?(?:${FLIGHT_WORD})(?: (?:number|no|nr|n|aller|retour|d[ei] (?:ida|vuelta|regreso|andata|ritorno)))?[\\s.:#°]{1,4}$`, 'i');
 const NO_FLIGHT_BEFORE =
   /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)[ :(]{1,2}$/i;
 const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|E[CU] ?261|UK ?261)$/;
@@ -55,7 +55,7 @@ function numberAt(
 /** "Flight # 1847", in a text that names just one airline. "American" alone may be a credit card. */
 function takeNumbersAlone(scanner: Scanner): Found<string>[] {
   const named = scanner.find(AIRLINE_NAME, ([, name = '', suffix]) =>
-    suffix || /air|jet/i.test(name) ? CODES_BY_NAME.get(name.toLowerCase()) : null,
+    suffix || /air|jet/i.test(name) ? airlineCalled(name) : null,
   );
   const [airline, another] = new Set(named.map(({ value }) => value));
   if (!airline || another) return [];
@@ -67,7 +67,7 @@ export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
   const byCode = scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span));
   // A text that has codes uses them throughout, and there "Emirates 2027" is a copyright line.
   const byName = scanner.take(NAME_AND_NUMBER, ([, name = '', digits = '']) =>
-    byCode.length > 0 ? null : flightNumberOf(CODES_BY_NAME.get(name.toLowerCase()) ?? '', digits),
+    byCode.length > 0 ? null : flightNumberOf(airlineCalled(name) ?? '', digits),
   );
   const whole = [...byCode, ...byName];
   for (const found of whole.length > 0 ? whole : takeNumbersAlone(scanner)) {

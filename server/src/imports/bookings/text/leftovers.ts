@@ -35,10 +35,7 @@ function strayValues({ clues: { scanner, times, dates, places, near }, legs }: E
     ]),
   );
   const [firstDay = near] = distinct(legs.map(({ fields }) => fields.departureDate)).sort();
-  const isBeside = (clue: Span, steps = BESIDE_STEPS): boolean =>
-    [lastBefore(legs, clue.start), firstFrom(legs, clue.start)].some(
-      (leg) => leg && scanner.distance(leg, clue) <= steps,
-    );
+  const isBeside = (clue: Span, steps = BESIDE_STEPS): boolean => scanner.isNearAny(clue, legs, steps);
   const isOfAnotherTime = (date: (typeof dates)[number]): boolean =>
     date.value.dates.some(
       (day) =>

@@ -70,6 +70,11 @@ function timesOf(
   return !isItsOwn(only, flight) ? [] : only?.role === 'arrival' ? [undefined, only] : [only];
 }
 
+/** Too far for the two ends of one flight. */
+function areDaysApart(a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean {
+  return Math.abs(daysBetween(a.value.dates[0] ?? '', b.value.dates[0] ?? '')) > 2;
+}
+
 function datesOf(
   { scanner, dates, times }: Clues,
   [leaves, lands]: Ends<WrittenTime>,
@@ -90,14 +95,14 @@ function datesOf(
   const areColumns = (a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean =>
     countWithin(times, a.end, b.start) === 0 &&
     scanner.distance(a, b) <= (scanner.lineOf(a) === scanner.lineOf(b) ? 6 : 3) &&
-    Math.abs(daysBetween(a.value.dates[0] ?? '', b.value.dates[0] ?? '')) <= 2;
+    !areDaysApart(a, b);
   const isInside = !!later && !!leaves && !!lands && later.start > leaves.start && later.start < lands.start;
   if (side === 'before' && earlier && !isInside && areColumns(earlier, date)) return [earlier, date];
   if (!later || !lands || later.role === 'departure') return [date];
   const follows =
     countWithin(times, lands.end, later.start) === 0 &&
     scanner.distance(lands, later) <=
-      (later.role ? 16 : side === 'after' ? scanner.distance(anchor, date) + 1 : 0);
+      (later.role ? (areDaysApart(date, later) ? 3 : 16) : side === 'after' ? scanner.distance(anchor, date) + 1 : 0);
   return isInside || follows ? [date, later] : [date];
 }
 

@@ -16,8 +16,8 @@ export const CITY_NAMES = `
   BCN: barcelone, barcellona; SVQ: seville, sevilla, siviglia; VLC: valence; PMI: palma de mallorca, mallorca, majorca, majorque, maiorca; XRY: jerez; LPA: gran canaria;
   LIS: lisboa, lissabon, lisbonne, lisbona; OPO: oporto; VCE: venezia, venedig, venise, venecia; NAP: naples, napoli, neapel, napoles; FLR: florence, firenze, florenz, florencia;
   TRN: turin, torino; BLQ: bologne, bolonia; GOA: genoa, genova, genua; CPH: kopenhagen, copenhague, copenaghen, kobenhavn; ARN: estocolmo, stoccolma; GOT: gothenburg, goteborg;
-  WAW: warsaw, warszawa, warschau, varsovie, varsovia, varsavia; KRK: krakau, cracovie, cracovia; PRG: prague, praha, prag, praga; ATH: athen, athenes, atenas, atene;
-  OTP: bukarest, bucarest; BEG: belgrad, belgrado; EDI: edimbourg, edimburgo; DUB: dublino; KEF: reykjavik; MLA: malta; BAH: bahrain, bahrein, manama; JED: jeddah, djeddah, dschidda, yeda, gedda;
+  WAW: warsaw, warszawa, warschau, varsovie, varsovia, varsavia; KRK: krakau, cracovie, cracovia; PRG: prague, praha, prag, praga, praag; ATH: athen, athenes, atenas, atene;
+  BUD: boedapest, budapeste; OTP: bukarest, bucarest, boekarest, bucareste; BEG: belgrad, belgrado; EDI: edimbourg, edimburgo; DUB: dublino; KEF: reykjavik; MLA: malta; BAH: bahrain, bahrein, manama; JED: jeddah, djeddah, dschidda, yeda, gedda;
   RUH: riad, riyad; GYD: bakou; AUH: abou dabi, abu dabi; CAI: kairo, le caire; CPT: kapstadt, le cap; SIN: singapur, singapour; HKG: hongkong; MFM: macau, macao; DPS: bali; DEL: delhi;
   MEX: ciudad de mexico, mexiko stadt, citta del messico`;
 

@@ -75,19 +75,22 @@ export function referencesFor(
   const best = all.filter(({ value }) => value.rank === top);
   const codes = distinct(best.map(({ value }) => value.code));
   const byAirline = new Map(best.map(({ value }) => [value.airline, value.code]));
+  // One that stands with every flight outranks the agent's own in the heading.
+  const repeated = best.filter(({ value }) => value.code === codes[1]);
+  const ofLegs = codes.length === 2 && legs.length > 1 && repeated.length === legs.length ? repeated : best;
   const staysBetween = (shift: number): boolean =>
-    best.every(
+    ofLegs.every(
       ({ start }, index) =>
         start > (legs[index + shift - 1]?.times[0]?.start ?? -1) &&
         start < (legs[index + shift]?.times[0]?.start ?? Infinity),
     );
-  const isOneEach = best.length === legs.length && (staysBetween(0) || staysBetween(1));
+  const isOneEach = ofLegs.length === legs.length && (staysBetween(0) || staysBetween(1));
   return legs.map(({ fields }, index) => {
     const own =
       codes.length === 1
         ? codes[0]
         : isOneEach
-          ? best[index]?.value.code
+          ? ofLegs[index]?.value.code
           : byAirline.get(fields.flightNumber?.slice(0, 2) ?? '');
     const isUnclear = !own && codes.length > 1;
     return {

@@ -135,6 +135,13 @@ export class Scanner {
     return start < end ? 0 : (this.steps[start] ?? 0) - (this.steps[end - 1] ?? 0);
   }
 
+  /** The others are in order. */
+  isNearAny(span: Span, others: Span[], steps: number): boolean {
+    return [lastBefore(others, span.start), firstFrom(others, span.start)].some(
+      (other) => other && this.distance(other, span) <= steps,
+    );
+  }
+
   lineOf({ start }: Span): number {
     return this.lines[start] ?? 0;
   }

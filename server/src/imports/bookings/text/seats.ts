@@ -2,7 +2,7 @@ import { distinct } from '../reading/reading';
 import { isCommonAirline } from './airlines';
 import type { Clues } from './clues';
 import type { Leg } from './legs';
-import { firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
+import { countWithin, firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
 import type { Travellers } from './travellers';
 import { BAGGAGE, OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 
@@ -10,6 +10,7 @@ const MAX_STEPS_FROM_LABEL = 30;
 const FORMER_SEAT_BEFORE =
   /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
 const HOURS_AFTER = /^ (?:before|prior|ahead|vor|avant|antes|prima)\b/i;
+const ENDS_A_CELL = /^(?:$| [ ·|])/;
 const LIKE_A_TERMINAL = /^[1-3][A-G]$/;
 const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
 
@@ -27,7 +28,7 @@ export function seatOf(written: string | null | undefined): string | null {
   );
 }
 
-/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one beside a name with no label. */
+/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one that is only near a name. */
 function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<string>[]; unsure: string[] } {
   const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
   const hasTerminalColumn = /\bterm(?:inal|\.)?(?: {2}| \||$)/im.test(scanner.rest);
@@ -37,9 +38,15 @@ function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<st
     const label = lastBefore(labels, span.start);
     const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
     if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
-    const leads = [label, last];
-    if (!leads.some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL)) {
-      const name = lastBefore(names, span.start);
+    const name = lastBefore(names, span.start);
+    const isLed = [label, last].some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL);
+    const isCellAfterName =
+      !!name &&
+      scanner.distance(name, span) <= 3 &&
+      !/\w/.test(scanner.plain.slice(name.end, span.start)) &&
+      ENDS_A_CELL.test(scanner.after(span, 3)) &&
+      ![LIKE_KILOS, LIKE_A_TERMINAL].some((other) => other.test(seat));
+    if (!isLed && !isCellAfterName) {
       if (
         name &&
         scanner.distance(name, span) <= 6 &&
@@ -113,8 +120,15 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
     own.forEach((seat, position) => {
       const above = indexFrom(legs, seat.start) - 1;
       const aboveLeg = legs[above];
-      const isWithLeg =
-        isAmongLegs || (names.length <= 1 && !!aboveLeg && scanner.distance(aboveLeg, seat) <= 4);
+      // The last flight's details run on as far as those of the one before it.
+      const previous = legs[above - 1];
+      const isInDetails =
+        !!previous &&
+        !!aboveLeg &&
+        countWithin(mentions, aboveLeg.end, seat.start) === 0 &&
+        scanner.distance(aboveLeg, seat) < scanner.distance(previous, aboveLeg) + 4;
+      const isClose = !!aboveLeg && scanner.distance(aboveLeg, seat) <= 4;
+      const isWithLeg = isAmongLegs || (names.length <= 1 && (isClose || isInDetails));
       const index =
         legByNumber.get(onItsLine(lastBefore(flights, seat.start), seat)?.value.number ?? '') ??
         legOnItsLine(seat) ??

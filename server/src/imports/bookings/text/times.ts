@@ -30,8 +30,8 @@ const FLIGHT_LABEL_BEFORE = new RegExp(`(?:${DEPARTURE.source}|${ARRIVAL.source}
 
 function isLength(scanner: Scanner, { start }: Span): boolean {
   const before = scanner.plain.slice(Math.max(0, start - 60), start);
-  // At the end of a row of headings, the word says nothing of what starts the next line.
-  return DURATION_BEFORE.test(before) && !/\S {2}[^\n]{1,20}\n+$/.test(before);
+  // At the end of a row of headings, or in "1 escale", the word says nothing of what starts the next line.
+  return DURATION_BEFORE.test(before) && !/(?:\S |\d|sans|sin|senza) [^\n]{1,20}\n+$/i.test(before);
 }
 
 function timeOf(
@@ -64,12 +64,14 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
   const labelled = scanner.take(/\b(\d\d?)[:h.](\d\d)\b/gi, (match, span) =>
     isLength(scanner, span) ? minutesOf(match) : null,
   );
-  const times = [...take(WITH_COLON), ...take(WITH_HALF)];
+  const times = inOrder(take(WITH_COLON), take(WITH_HALF));
   const padsHours = /\b0\dh\d\d\b/i.test(scanner.rest);
   const hasClocks = times.length >= 2;
-  const withH = scanner.take(WITH_H, (match, span) =>
-    (padsHours ? match[1]?.length === 2 : !hasClocks) ? timeOf(scanner, match, span) : null,
-  );
+  const withH = scanner.take(WITH_H, (match, span) => {
+    const isAmongClocks = hasClocks && scanner.isNearAny(span, times, 3);
+    const isClock = padsHours ? match[1]?.length === 2 && !isAmongClocks : !hasClocks;
+    return isClock ? timeOf(scanner, match, span) : null;
+  });
   const withDot = scanner.take(WITH_DOT, (match, span) => {
     const isMarked =
       /^ ?(?:uhr|h|hrs)\b/i.test(scanner.after(span, 6)) ||

@@ -12,6 +12,7 @@ import {
   GREETING_BEFORE,
   HEAD_COUNT,
   NOT_A_NAME,
+  OF_BUYING,
   SIGN_OFF_BEFORE,
   SIGNATURE_AFTER,
   TITLE,
@@ -47,7 +48,7 @@ const TITLE_WORD = new RegExp(`\\b(?:${TITLE})\\b\\.?`, 'gi');
 const JOINED_TITLE = /(?<=[A-Z]{3})(?:MRS?|MISS|MSTR|(?<!\b(?:SHA|ADA|WILLIA))MS)$/;
 const BEFORE_A_NAME = new RegExp(`\\b(?:${TITLE})\\.? (?= ?[a-z])`, 'gi');
 const AS_ON_TICKETS =
-  /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
+  /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?:(?<![a-z]) [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
 /** A label may come in two languages: "Billete/Ticket:". */
 const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
@@ -73,7 +74,7 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   const ahead = scanner.rest.slice(start, start + 90);
   let written = (title.endsWith('  ') ? NAME_IN_COLUMNS : NAME).exec(ahead)?.[0] ?? '';
   // The last word may be the label of what follows.
-  if (ahead.charAt(written.length) === ':' && written.split(' ').length > 2)
+  if (/^(?::| ?#)/.test(ahead.slice(written.length)) && written.split(' ').length > 2)
     written = written.slice(0, written.lastIndexOf(' '));
   if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
   const stop = written.search(NOT_A_NAME);
@@ -224,7 +225,9 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
   const isBooker = ({ value }: Found<string>): boolean =>
     bookers.some((booker) => isSamePerson(value, booker));
   const isBookerAside = (mention: Found<string>): boolean =>
-    mention.start < (formal[0]?.start ?? 0) && isBooker(mention);
+    (mention.start < (formal[0]?.start ?? 0) ||
+      (isFree(formal)(mention) && OF_BUYING.test(scanner.before(mention, 40)))) &&
+    isBooker(mention);
   const named = all.filter((mention) => inTheBody(mention) && !isBookerAside(mention));
   const names = people(named.length > 0 ? named : all.filter(isGreeted));
 

@@ -41,10 +41,10 @@ export const WEEKDAYS = [
 export const FLIGHT_WORD = 'flights?|flt|flug|flugnummer|flugnr|vol|vuelo|volo|vlucht|vluchtnummer|voo';
 
 export const DEPARTURE =
-  anyOf(`dep, departs?, departure, departing, leaves?, leaving, take-?off, std, etd, abflug(?:zeit|ort|datum)?,
+  anyOf(`dep, (?<=\\n)lv(?= ¤), departs?, departure, departing, leaves?, leaving, take-?off, std, etd, abflug(?:zeit|ort|datum)?,
   abreise, decollage, salida, sale, partenza, vertrek(?:tijd)?, partida, a[vf]gang, avreise, lahto, wylot, odlet, indulas, kalkis`);
 export const ARRIVAL =
-  anyOf(`arr, arrives?, arrival, arriving, lands?, landing, sta, eta, ankunft(?:szeit|sort)?, landung,
+  anyOf(`arr, (?<=\\n)ar(?= ¤), arrives?, arrival, arriving, lands?, landing, sta, eta, ankunft(?:szeit|sort)?, landung,
   arrivee, llegada, llega, arrivo, aankomst(?:tijd)?, chegada, ankomst, saapuminen, przylot, prilet, erkezes, varis`);
 
 /** What a time or date may be, other than that of a flight. */
@@ -52,11 +52,12 @@ export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
   check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
-  montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), mon? ?- ?(?:fri?|sat?|so|sun),
+  montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), (?:mon?|lun|ma) ?- ?(?:fri?|sa[tbm]?|so|sun|ven|vie|vr|za),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
   (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
   (?<!carta d')imbarco, accettazione, chiusura, chiude, entro, instappen, inchecken, sluit,
+  anmietung, abholung, ruckgabe, prise en charge, restitution, recogida, devolucion, ritiro, riconsegna, ophalen, inleveren,
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
   anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) (?:date|time), date of (?:booking|change|birth|purchase),
@@ -75,7 +76,7 @@ export const OPERATED_BY_BEFORE =
 
 const CANCELLED_WORD =
   anyOf(`cancell?ed, cancell?ation (?:confirmation|notice|of your), refunded, will not operate, storniert, annulliert,
-  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], annullat[oai], geannuleerd,
+  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], soppress[oi], annullat[oai], geannuleerd,
   avboka[dt], install[dt], aflyst, annulleret, kansellert, avbestilt, peru(?:ute)?ttu, anulowan[aeoy], odwolan[aeoy], zrusen[aoy]?, torolve, toroltuk, iptal edil(?:di|mistir)`);
 export const CANCELLED = new RegExp(`${CANCELLED_WORD.source}|欠航|取消|取り消|キャンセル|취소|결항`, 'gi');
 export const WAITLISTED = anyOf(
@@ -91,8 +92,8 @@ export const EXTRA_BEFORE =
 export const CONFIRMED = anyOf(`confirmed, bestatigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
 /** Marks the small print, which says what would happen. */
 export const CONDITION = anyOf(
-  `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will be, delayed or, flights are, falls, wenn, sollte, kann, konnen,
-  si, peut, peuvent, en cas, puede, pueden, en caso, se il, se la, in caso, puo, possono, indien`,
+  `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will be, delayed or, flights are, falls, wenn, sollten?, kann, konnen,
+  si, peut, peuvent, en cas, puede, pueden, en caso, se (?:il|la|non), qualora, in caso, puo, possono, indien, als (?:u|je), mocht`,
   'i',
 );
 
@@ -118,16 +119,21 @@ export const TITLE =
   'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevrouw|meneer|mevr';
 export const TRAVELLER =
   anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
-  prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, fluggaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
+  prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, (?:flug)?gaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
   pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?,
   passagerare, passasjer(?:er)?, rejsende, matkustajat?, pasazer(?:owie)?, cestujici, utas(?:ok)?, yolcu`);
 export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+export const OF_BUYING = anyOf(
+  `pay\\w*, card\\w*, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
+  cart[ae]o?, client[ei]?, fac?t+u+r\\w+, acheteur, titula\\w+, tarjeta, pag[ao]\\w*, comprador\\w*, acquirente, intesta\\w+, \\w*kaart\\w*, beta+l\\w+, klant, \\w*boeker`,
+  'i',
+);
 export const BYSTANDER_ABOVE =
-  /\n(?:\w{1,12} )?(?:contact|booker|booked by|billing|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
+  /\n(?:\w{1,12} )?(?:contact|booker|booked by|bill(?:ing| to)|invoice (?:to|address)|rechnungs(?:a|empf)|(?:d[ei] )?fac?t+u+ra|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
 export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
 export const SIGNATURE_AFTER =
@@ -137,12 +143,12 @@ export const HEAD_COUNT =
 
 /** Words that stand beside a name, in capitals too, and are no part of it. */
 export const NOT_A_NAME = anyOf(
-  `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?tickets?, seats?, numbers?, names?, details, information, receipt, type, booking, reference,
+  `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?t(?:icke|k)ts?, n[or](?=\\.), member\\w*, \\w+ (?:rewards|club), \\w{3,12}(?:bonus|miles|plus), seats?, numbers?, names?, details, information, receipt, type, booking, reference,
   confirmation, confirmed, reservation, itinerary, frequent, flyer, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
   must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, boarding, check, passport, id, travel, meal, extras,
   summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepack, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
-  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or,
+  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none,
   code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,
   'i',
 );

@@ -5,18 +5,23 @@ import {
   BOOKED,
   CHANGE,
   COURTESY,
+  DEADLINE,
   DEALING,
   DENIAL,
   GOOD_STATUS,
+  MAYBE_BOOKED,
+  NOT_A_SALE,
   NOT_YET,
   OWN_BOOKING,
+  REGRET,
   REQUEST,
   ROUTINE,
+  STILL_TO_DO,
   UNDECIDED,
   UNPAID,
 } from './subjects';
 import { nameWords } from './travellers';
-import { CONDITION, REFERENCE } from './vocabulary';
+import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
 
 // A text is a booking if it says so; or has a reference and no talk of terms, since holds have one too; or holds only
 // flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
@@ -26,7 +31,7 @@ const PROSE = /\b[A-Za-z']{1,30}(?:,? [a-z'][a-z'-]{0,30}){3}/g;
 const STATUS =
   /(?<=(?:^| {2}|booking |flight |ticket |coupon )(?:status|statut|estado|stato) ?: {1,2})[a-z]{4,20}/gim;
 const FORWARDED =
-  /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef)\b|-{2,3} ?(?:forwarded|original))/im;
+  /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef)\b|(?:-{2,3} ?|begin )(?:forwarded|original))/im;
 const LETTERS_AFTER_THE_FLIGHTS = 80;
 const MOST_WORDS_IN_A_HEADING = 5;
 
@@ -61,26 +66,41 @@ function contraryWord({
       (isAboveFooter(word) && words.split(/\s+/).length <= MOST_WORDS_IN_A_HEADING)
     );
   };
+  const isItsNews = (word: Span): boolean =>
+    isOfThisBooking(word) ||
+    (isAboveFooter(word) && !isSupposed(word) && !ROUTINE.test(scanner.wordsAround(word)));
   const request = first(scanner, REQUEST, isAboveFooter);
   // A change that gives both the old flight and the new explains its own regrets.
   if (request || statuses.includes('cancelled')) return request;
   return (
     first(scanner, STATUS, (word) => !GOOD_STATUS.test(scanner.plain.slice(word.start, word.end))) ??
     first(scanner, UNPAID, (word) => !isSupposed(word)) ??
+    first(scanner, STILL_TO_DO, isItsNews) ??
+    first(scanner, NOT_A_SALE, isItsNews) ??
+    first(scanner, REGRET, isItsNews) ??
     first(scanner, DENIAL, isOfThisBooking) ??
     first(scanner, UNDECIDED, isOfThisBooking)
   );
 }
 
-/** A word such as "confirmed" vouches for the rest, but not for a forwarder's own note. */
-function unvouchedSentence({ clues: { scanner }, hasReference }: Evidence): Span | undefined {
-  const statement = first(scanner, BOOKED, (word) => !NOT_YET.test(scanner.wordsAround(word)), scanner.plain);
+/** "Confirmed" vouches for the rest, but not for a forwarder's own note. "Itinerary" vouches only for the footer. */
+function unvouchedSentence({ clues: { scanner }, legs, hasReference }: Evidence): Span | undefined {
+  const [claims = [], hints = []] = [BOOKED, MAYBE_BOOKED].map((words) =>
+    scanner.find(words, ([word], span) => (NOT_YET.test(scanner.wordsAround(span)) ? null : word), scanner.plain),
+  );
+  // A flight that is only held has the status "confirmed" too.
+  const statement = claims.find(
+    ({ start, value }) => start < (legs[0]?.start ?? 0) || value.search(CONFIRMED) < 0,
+  );
+  const hint = claims[0] ?? hints[0];
   const noteEnd = scanner.plain.search(FORWARDED);
-  const end = !statement ? Infinity : statement.start > noteEnd ? noteEnd : 0;
+  const footer = hint ? (legs.at(-1)?.end ?? 0) + LETTERS_AFTER_THE_FLIGHTS : Infinity;
+  const end = !statement ? footer : statement.start > noteEnd ? noteEnd : 0;
   const isHarmless = (span: Span): boolean => {
     const words = scanner.wordsAround(span);
-    const isSenders = hasReference && span.start > noteEnd;
-    return COURTESY.test(words) || (isSenders && !DEALING.test(words) && !CHANGE.test(words));
+    const isSenders = (hasReference || !!hint) && span.start > noteEnd;
+    const isOpen = DEALING.test(words) || CHANGE.test(words) || (!hint && NOT_YET.test(words));
+    return COURTESY.test(words.replace(DEADLINE, '')) || (isSenders && !isOpen);
   };
   const isLabel = (span: Span): boolean =>
     scanner.plain.slice(span.start, span.end).search(REFERENCE) >= 0 &&
