@@ -116,6 +116,7 @@ test('a screenshot of a pass is shown before it is given, and the drop can be un
   const hasPage = async () =>
     (await ada.get(`/weekends/${id}/documents`)).flatMap((one) => one.barcode?.hasPage ?? []);
   await expect.poll(hasPage).toEqual([true]);
+  await expect(page.getByText('Passes 1 of 1')).toBeVisible();
   await button(page, 'Undo').click();
   await expect.poll(hasPage).toEqual([false]);
 });

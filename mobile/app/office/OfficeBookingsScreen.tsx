@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { BookingFlow } from '@/components/office/bookings/BookingFlow';
 import { PlanFrame } from '@/components/office/drafts/PlanFrame';
@@ -23,8 +23,7 @@ export default function OfficeBookingsScreen({
       visited={visited}
       onDone={(nextId, dropped) => {
         if (nextId) setOnward({ weekendId: nextId, files: dropped, visited: [...visited, weekendId] });
-        else if (navigation.canGoBack()) navigation.goBack();
-        else navigation.navigate('OfficeBoard', { weekendId });
+        else navigation.dispatch(StackActions.popTo('OfficeBoard', { weekendId: route.params.weekendId }));
       }}
     />
   );

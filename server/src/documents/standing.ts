@@ -12,7 +12,7 @@ import type { JsonText } from '../platform/tables';
 // Whether a document is offered is worked out when it is read, so undoing any edit brings back what it took.
 
 export interface DocumentRow extends Omit<TravelDocument, 'barcode' | 'isWithdrawn' | 'mayBeFor'> {
-  /** A pass's `PassedFlight`, or with no `itemId` its `PossibleFlight`s once it has any. */
+  /** A pass's `PassedFlight`, or with no `itemId` its `PossibleFlight`s once it has any. A read booking's are a list too. */
   flight: JsonText | null;
   barcode: JsonText | null;
   issuedOn: string | null;
@@ -53,11 +53,12 @@ export async function standingDocuments(
   );
 }
 
-/** The flights that a pass is or may be for, by item id, as they were when it came. */
+/** The flights that a booking has, or a pass is or may be for, by item id, as they were when it came. */
 function flightsOf({ category, itemId, flight, title }: DocumentRow): [string, PassedFlight | null][] {
-  if (category !== 'boardingPass') return [];
+  const listed = (): PossibleFlight[] => JSON.parse(flight ?? '[]') as PossibleFlight[];
+  if (category !== 'boardingPass') return listed().map((was) => [was.id, was]);
   if (itemId) return [[itemId, JSON.parse(flight ?? 'null') as PassedFlight | null]];
-  return fittingTitle(JSON.parse(flight ?? '[]') as PossibleFlight[], title).map((was) => [was.id, was]);
+  return fittingTitle(listed(), title).map((was) => [was.id, was]);
 }
 
 function stillBoarded(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): string[] {
@@ -65,10 +66,16 @@ function stillBoarded(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): s
 }
 
 export function isWithdrawn(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): boolean {
-  return flightsOf(row).length > 0 && stillBoarded(row, items).length === 0;
+  return (
+    row.category === 'boardingPass' && flightsOf(row).length > 0 && stillBoarded(row, items).length === 0
+  );
 }
 
-async function itemsOfPasses(db: Db, weekendId: string, rows: DocumentRow[]): Promise<Map<string, PlanItem>> {
+async function itemsOfDocuments(
+  db: Db,
+  weekendId: string,
+  rows: DocumentRow[],
+): Promise<Map<string, PlanItem>> {
   const items = new Map<string, PlanItem>();
   for (const ids of inBatches([...new Set(rows.flatMap(flightsOf).map(([id]) => id))])) {
     const records = await db
@@ -96,12 +103,15 @@ export async function currentDocuments(
   whose: { weekendId: string; userId?: string },
 ): Promise<TravelDocument[]> {
   const rows = await standingDocuments(db, whose);
-  const items = await itemsOfPasses(db, whose.weekendId, rows);
+  const items = await itemsOfDocuments(db, whose.weekendId, rows);
   const replaced = new Set<string>();
   const current = rows.toReversed().flatMap((row) => {
     const leg = `${row.category} ${row.userId} ${row.itemId}`;
     if (replaced.has(leg)) return [];
     if (isWithdrawn(row, items)) return { ...documentOf(row), isWithdrawn: true };
+    // It stays, since its other flights and its ticket number may still be needed.
+    if (row.category === 'booking' && stillBoarded(row, items).length < flightsOf(row).length)
+      return { ...documentOf(row), title: `Out of date: ${row.title}` };
     if (row.barcode) replaced.add(leg);
     const isUntied = row.category === 'boardingPass' && !row.itemId;
     return { ...documentOf(row), ...(isUntied && { mayBeFor: stillBoarded(row, items) }) };

@@ -114,6 +114,18 @@ describe('bookings', () => {
     expect(await flightsOf(nadia)).toHaveLength(3);
   });
 
+  test('a confirmation says that it is out of date once its owner leaves one of its flights', async () => {
+    const { apply, preview, documentsOf } = await desk();
+    await apply([display([PAVEL])]);
+    const files = [display([PAVEL], 'HT4R8M', [LATER, HOME])];
+    const [{ key }] = open(await preview(files));
+    await apply(files, { answers: { [key]: 'off' } });
+    expect((await documentsOf(pavel)).map(({ title }) => title).sort()).toEqual([
+      'BA868 and BA867',
+      'Out of date: BA866 and BA867',
+    ]);
+  });
+
   test('a cancelled segment is a question for those who are on the flight', async () => {
     const { apply, preview, flightsOf } = await desk();
     await apply([display([PAVEL])]);

@@ -76,8 +76,7 @@ function localTime(
 function airlineOf(thing: unknown): string | undefined {
   const [airline] = ['airline', 'provider', 'carrier'].flatMap((property) => valuesOf(thing, property));
   const name = textAt(airline, 'name') ?? textAt(airline) ?? '';
-  const code =
-    textAt(airline, 'iataCode') ?? (name.length === 2 ? name : airlineCalled(name));
+  const code = textAt(airline, 'iataCode') ?? (name.length === 2 ? name : airlineCalled(name));
   return code?.toUpperCase();
 }
 

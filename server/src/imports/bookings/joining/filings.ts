@@ -106,9 +106,17 @@ export function filePasses(
 
 /** A confirmation goes to the one person whom it names, once something in it has joined the plan. */
 export function fileConfirmations(joining: Joining, boardings: Boarding[], stays: SettledStay[]): Filing[] {
-  const parts = new Map<Entry, { userId: string; title: string; reference: string | null }[]>();
-  for (const { leg, ticket } of boardings)
-    appendTo(parts, leg.entry, { userId: ticket.userId, title: leg.title, reference: ticket.bookingRef });
+  const parts = new Map<
+    Entry,
+    { userId: string; title: string; reference: string | null; itemId?: string }[]
+  >();
+  for (const { leg, ticket, itemId } of boardings)
+    appendTo(parts, leg.entry, {
+      userId: ticket.userId,
+      title: leg.title,
+      reference: ticket.bookingRef,
+      itemId,
+    });
   for (const { entry, userIds, title, read } of stays)
     for (const userId of userIds) appendTo(parts, entry, { userId, title, reference: read.reference });
 
@@ -117,6 +125,7 @@ export function fileConfirmations(joining: Joining, boardings: Boarding[], stays
     const [userId, another] = distinct(own.map((part) => part.userId));
     if (pass || !fingerprint || !userId || another || held.has(`${userId} ${fingerprint}`)) return [];
     held.add(`${userId} ${fingerprint}`);
+    const flights = own.flatMap(({ itemId = '' }) => joining.items.get(itemId) ?? []);
     return [
       {
         number,
@@ -126,7 +135,7 @@ export function fileConfirmations(joining: Joining, boardings: Boarding[], stays
         title: listInWords(distinct(own.map(({ title }) => title)), 4).slice(0, 200),
         bookingRef: own[0]?.reference?.slice(0, 40) || null,
         itemId: null,
-        flight: null,
+        flight: JSON.stringify(flights.map((item) => ({ id: item.id, ...passedFlight(item) }))),
         issuedOn: null,
       },
     ];

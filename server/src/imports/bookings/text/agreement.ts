@@ -5,7 +5,7 @@ import { distinct, unclear, type Doubt } from '../reading/reading';
 import type { Evidence } from './evidence';
 import { isSamePlace } from './gazetteer';
 import type { Leg } from './legs';
-import { firstFrom, within, type Span } from './scanner';
+import { firstFrom, lastBefore, within, type Span } from './scanner';
 import { BY_LAND, DURATION_BEFORE, IN_UTC, WITH_A_STOP } from './vocabulary';
 
 // What was read agrees with the map, the clocks and the text's own labels.
@@ -62,8 +62,20 @@ function mayBeReversed({ clues: { places }, legs }: Evidence, { places: [from, t
   return isWritten && !legs.some((other) => other.fields.from === fields.to);
 }
 
+/** A night flight whose date was taken from beneath it, while the day on which it would land stands above. */
+function hasRivalDate({ clues: { scanner, dates } }: Evidence, { start, times, fields }: Leg): boolean {
+  const [above, own, lands] = [lastBefore(dates, start), firstFrom(dates, start), times[1]];
+  if (!above || !own || !lands || scanner.lineOf(own) <= scanner.lineOf(lands)) return false;
+  // "29 Jun - 30 Jun" gives both days.
+  const days: (string | null)[] = [above, lastBefore(dates, above.start)].flatMap((date) =>
+    date && scanner.lineOf(date) === scanner.lineOf(above) ? date.value.dates : [],
+  );
+  return days.includes(fields.arrivalDate) && !days.includes(fields.departureDate);
+}
+
 const FAULTS: [(evidence: Evidence, leg: Leg) => boolean, string][] = [
   [isTooSlow, 'takes longer than a direct flight would'],
+  [hasRivalDate, 'has one date above it and another beneath'],
   [mayBeReversed, 'may go the other way'],
   [({ clues }, leg) => BY_LAND.test(clues.scanner.excerpt(leg)), 'may be a train or a coach'],
 ];

@@ -22,7 +22,10 @@ const NUMBER_ALONE = new RegExp(
   `\\b(?:${FLIGHT_WORD})(?:\\s?(?:#|number|no\\.?):?\\s{0,2}|:? {1,2}(?=\\d{3}))(\\d{2,4})(?![\\w-]|[.,:/]\\d| ${MONTH})`,
   'gi',
 );
-const LABEL_BEFORE = new RegExp(`\\b(?:hin|ruck|heen|terug)?(?:${FLIGHT_WORD})(?: (?:number|no|nr|n|aller|retour|d[ei] (?:ida|vuelta|regreso|andata|ritorno)))?[\\s.:#°]{1,4}$`, 'i');
+const LABEL_BEFORE = new RegExp(
+  `\\b(?:hin|ruck|heen|terug)?(?:${FLIGHT_WORD})(?: (?:number|no|nr|n|aller|retour|d[ei] (?:ida|vuelta|regreso|andata|ritorno)))?[\\s.:#°]{1,4}$`,
+  'i',
+);
 const NO_FLIGHT_BEFORE =
   /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)[ :(]{1,2}$/i;
 const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|E[CU] ?261|UK ?261)$/;

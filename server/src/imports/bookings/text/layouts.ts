@@ -102,9 +102,15 @@ function attempt(clues: Clues, legs: ChosenLeg[]): Attempt {
     const before = legs[index - 1];
     return sum + leg.score + (before ? pointsForFollowing(before, leg) : 0);
   }, 0);
-  const days = distinct(legs.flatMap(({ fields }) => [fields.departureDate, fields.arrivalDate]));
-  const written = new Set(clues.dates.flatMap(({ value }) => value.dates));
-  return { legs, score: score + 2 * days.filter((day) => written.has(day)).length };
+  const lastWritten = new Map<string | null, number>(
+    clues.dates.flatMap(({ start, value }) => value.dates.map((day) => [day, start] as const)),
+  );
+  // A date that stands only above a flight is not the day on which it lands.
+  const days = legs.flatMap(({ start, fields: { departureDate, arrivalDate } }) => [
+    lastWritten.has(departureDate) ? departureDate : null,
+    (lastWritten.get(arrivalDate) ?? -1) >= start ? arrivalDate : null,
+  ]);
+  return { legs, score: score + 2 * distinct(days).length };
 }
 
 /** Two times that fit two airports are a flight, even where no number was found for it. */

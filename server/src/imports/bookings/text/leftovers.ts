@@ -3,7 +3,7 @@ import { distinct, unclear, type Doubt } from '../reading/reading';
 import { isNear } from './dates';
 import type { Evidence } from './evidence';
 import { isSamePlace, Precision } from './gazetteer';
-import { anyOf, firstFrom, indexFrom, lastBefore, within, type Scanner, type Span } from './scanner';
+import { anyOf, indexFrom, within, type Scanner, type Span } from './scanner';
 import { ANOTHER_SUBJECT, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
 import { nameWords } from './travellers';
 import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';

@@ -102,7 +102,13 @@ function datesOf(
   const follows =
     countWithin(times, lands.end, later.start) === 0 &&
     scanner.distance(lands, later) <=
-      (later.role ? (areDaysApart(date, later) ? 3 : 16) : side === 'after' ? scanner.distance(anchor, date) + 1 : 0);
+      (later.role
+        ? areDaysApart(date, later)
+          ? 3
+          : 16
+        : side === 'after'
+          ? scanner.distance(anchor, date) + 1
+          : 0);
   return isInside || follows ? [date, later] : [date];
 }
 

@@ -95,12 +95,13 @@ export const UNPAID = anyOf(
 /** Something must still be done to get the ticket, or the booking ends. */
 export const STILL_TO_DO = anyOf(
   `(?<!(?:pleased|happy|delighted|glad|writing|like|is|need) )to (?:get|keep|secure|confirm|complete|finali[sz]e|issue|guarantee) (?:your|this|these|the) (?:tickets?|booking|reservation|flights?|price|fare),
-  (?:keeping|holding|locked(?: in)?|frozen) (?:this|your|the) (?:price|fare), or (?:\\w+ ){1,2}will (?:lapse|expire|be (?:cancell?ed|released)), sign(?:ed|s)?[ -](?:it )?off,
+  (?:keeping|holding|locked(?: in)?|frozen) (?:this|your|the) (?:price|fare), or (?:\\w+ ){1,2}will (?:lapse|expire|be (?:cancell?ed|released)), no tickets? (?:has|have) (?:yet )?been issued, (?:select|book) this flight, sign(?:ed|s)?[ -](?:it )?off,
   (?:para|pour|per) (?:emitir|emett?e?re|(?:conf[ie]rm|finali[sz]|complet)[ae]re? (?:la|[st]u|votre) (?:reserva|prenotazione)\\w*), (?:buchung|reservierung) abzuschlies+en, boeking (?:af te ronden|te bevestigen)`,
 );
 /** Other mail that gives an itinerary in full. */
 export const NOT_A_SALE = anyOf(
-  `(?<!now,? )pay later, time to think, accept or (?:decline|reject), (?:flight|travel|trip|e-?) ?credit(?! card), (?:booking|travel|trip|reservation) request, (?:not|isn't) (?:yet )?(?:a|your) (?:booking )?confirmation,
+  `(?<!now,? )pay later, time to think, refund receipt, (?:ricevuta|conferma) di rimborso, (?:recu|avis) de remboursement, (?:recibo|confirmacion) de reembolso, erstattungsbe\\w+,
+  accept or (?:decline|reject), (?:flight|travel|trip|e-?) ?credit(?! card), (?:booking|travel|trip|reservation) request, (?:not|isn't) (?:yet )?(?:a|your) (?:booking )?confirmation,
   (?:buchungs|reise)an(?:frage|trag), keine \\w*bestatigung, demande de reservation, pre-?reserva\\w*, solicitud de reserva, richiesta di prenotazione, (?:boekings|reis)aanvraag, (?:en|in) op[tz]i(?:one?|e)`,
 );
 /** A confirmation has nothing to be sorry for. */
@@ -108,7 +109,7 @@ export const REGRET = anyOf(
   `sorry, regret\\w*, unfortunately, leider, bedauer\\w+, malheureusement, desolee?s?, lamenta\\w+, sentimos, purtroppo, spiacenti, helaas, infelizmente`,
 );
 export const BOOKED = anyOf(
-  `${CONFIRMED.source}, confirmation(?! ?(?:[#:]|n[ou]|code)), (?:re)?booked, (?:booking|purchase) is (?:now )?complete, ha(?:s|ve) (?:been )?(?:changed|completed), seat is reserved, (?:is ready|esta (?:pronta|list[oa])), ticketed, (?:pleased to|we) confirm, confirm(?:on|amo)s, confermiamo, issued, (?:e-?|electronic )ticket, ticket ?(?:n[our]\\w*|#), \\d{3}[- ]\\d{10}, receipt, invoice, paid, purchased, payment of, all set,
+  `${CONFIRMED.source}, confirmation(?! ?(?:[#:]|n[ou]|code)), (?:re)?booked, (?:booking|purchase) is (?:now )?complete, ha(?:s|ve) (?:been )?(?:changed|completed), seat is reserved, (?:is ready|esta (?:pronta|list[oa])), ticketed, (?:pleased to|we) confirm, confirm(?:on|amo)s, confermiamo, issued, (?:e-?|electronic )tickets?, ticket ?(?:n[our]\\w*|#), \\d{3}[- ]\\d{10}, receipt, invoice, paid, purchased, payment of, all set,
   boarding, check(?:ed)?[- ]?in, for booking, confirms your, gebucht, ausgestellt, bestatigen? (?:ich|wir|ihnen), (?<!keine )\\w*bestatigung, bezahlt, danke? fur (?:ihre|deine) buchung, avoir reserve, merci pour votre (?:reservation|achat), gracias por [st]u (?:compra|reserva), billet, paye, recu, confirmacion, billetes?, emitid[oa]s?, pagado, recibo,
   conferma, prenotat[oi], biglietto, pagato, ricevuta, acquist\\w+, \\w*bevestiging, geboekt, betaald, confirmacao, bilhete, \\w*bekr(?:a|ae|e)ft\\w+, \\w*vahvist\\w+, potwierdz\\w+, potvrz\\w+, visszaigazol\\w+, onay\\w*`,
 );
@@ -116,7 +117,9 @@ export const BOOKED = anyOf(
 export const MAYBE_BOOKED = anyOf(
   `successful\\w*, \\d{13}, itinerary, manifest, brief, for (?:choosing|flying), reiseplan, reiseverlauf`,
 );
-export const DEADLINE = anyOf(`until, before, deadline, latest, spatestens, bis, jusqu'au, avant, hasta el, antes de, entro`);
+export const DEADLINE = anyOf(
+  `until, before, deadline, latest, spatestens, bis, jusqu'au, avant, hasta el, antes de, entro`,
+);
 export const NOT_YET = anyOf(`${AS_SOON_AS}, will, when, if, whether, to be, wenn`, 'i');
 /** A sentence that could not unsettle a booking. */
 export const COURTESY = anyOf(
@@ -131,7 +134,7 @@ export const COURTESY = anyOf(
 );
 /** A sentence about closing the deal, or about somebody other than its reader. */
 export const DEALING = anyOf(
-  `i, me, s?he, him, they, this one, ${AS_SOON_AS}, pay\\w*, price\\w*, fares?, lock\\w*, keep, hold\\w*, held, option, might, like, want, prefer, until, waiting, warten?, attend\\w+, espera, attes\\w+, wacht\\w*, not, \\w+n't, bis, ich, nicht, \\w*preis, \\w*zahl\\w+, prix, jusqu, pas, accord,
+  `i, me, s?he, him, they, this one, ${AS_SOON_AS}, pay\\w*, price\\w*, fares?, lock\\w*, keep, hold\\w*, held, option, might, like, want, prefer, until, waiting, warte[nt]?, attend\\w+, espera, attes\\w+, wacht\\w*, not, \\w+n't, bis, ich, nicht, \\w*preis, \\w*zahl\\w+, prix, jusqu, pas, accord,
   precio, pag\\w+, hasta, non?, prezzo, entro, mi, prijs, betal\\w+, niet, preco, nao`,
   'i',
 );

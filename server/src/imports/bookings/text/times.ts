@@ -20,7 +20,7 @@ const WITH_HALF = new RegExp(`(?<![\\w:.,])(\\d\\d?)(?:\\.?(\\d\\d)${HALF}| ?([a
 const WITH_H = /(?<![\w:.,])(\d\d?)(?:h| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
 const WITH_DOT =
   /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
-const BARE = /(?<![\w:.,+#]|\+\d{1,3} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
+const BARE = /(?<![\w:.,+#]|\+\d[\d ()]{0,10} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
 const LENGTH =
   /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|heures?|or[ae]|horas?|uur|u(?= ?\d\d? ?m))(?:\(s\))?\.?,?(?: ?(?:(?:and|und|et|y|e|en) )?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
 const SEAT_H = /^\d+H(?! ?\d\d? ?M)/;

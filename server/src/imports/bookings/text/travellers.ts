@@ -17,6 +17,7 @@ import {
   SIGNATURE_AFTER,
   TITLE,
   TRAVELLER,
+  WEEKDAYS,
 } from './vocabulary';
 
 export interface Travellers {
@@ -56,6 +57,7 @@ const STARTS_A_SENTENCE = /^[\w-]{0,20} (?!and |und |et |seat )[a-z]{2,20} [A-Za
 /** A name that a label or a sentence leads up to is no entry in the list above it. */
 const WORDS_BEFORE = /[a-z]{2}(?: ?: {0,2}| )$/i;
 const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|und|et)\\b)[.: ]{0,4}`, 'gi');
+const ENDS_IN_A_WEEKDAY = new RegExp(` .* (?:${WEEKDAYS.join('|')})$`, 'i');
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -104,7 +106,9 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
     // In a row of headings, the names start on the next line.
     const isHeading = line === 0 && /^ {2}| \|/.test(scanner.after(label, 3));
     const runsOn =
-      name && [ENDS_A_LABEL, STARTS_A_SENTENCE].some((words) => words.test(scanner.after(name, 30)));
+      name &&
+      ([ENDS_A_LABEL, STARTS_A_SENTENCE].some((words) => words.test(scanner.after(name, 30))) ||
+        (/^,? \d\d?\b/.test(scanner.after(name, 5)) && ENDS_IN_A_WEEKDAY.test(name.value)));
     if (!name || (names.length > 0 && runsOn && !/\d/.test(bullet))) {
       if (!isHeading) break;
       at = nextLine(at);

@@ -49,7 +49,7 @@ export const ARRIVAL =
 
 /** What a time or date may be, other than that of a flight. */
 export const OTHER_MOMENT =
-  anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed), opens?,
+  anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed|e(?= on| at)), opens?,
   check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
   montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), (?:mon?|lun|ma) ?- ?(?:fri?|sa[tbm]?|so|sun|ven|vie|vr|za),
@@ -126,7 +126,7 @@ export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|gebucht von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const OF_BUYING = anyOf(
   `pay\\w*, card\\w*, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
   cart[ae]o?, client[ei]?, fac?t+u+r\\w+, acheteur, titula\\w+, tarjeta, pag[ao]\\w*, comprador\\w*, acquirente, intesta\\w+, \\w*kaart\\w*, beta+l\\w+, klant, \\w*boeker`,
@@ -146,7 +146,7 @@ export const NOT_A_NAME = anyOf(
   `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?t(?:icke|k)ts?, n[or](?=\\.), member\\w*, \\w+ (?:rewards|club), \\w{3,12}(?:bonus|miles|plus), seats?, numbers?, names?, details, information, receipt, type, booking, reference,
   confirmation, confirmed, reservation, itinerary, frequent, flyer, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
-  must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, boarding, check, passport, id, travel, meal, extras,
+  must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, (?:go|com|depart|return|arriv)ing, boarding, check, passport, id, travel, meal, extras,
   summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepack, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
   billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none,
   code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,

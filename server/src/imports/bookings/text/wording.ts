@@ -27,7 +27,8 @@ import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
 // flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
 
 const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
-const PROSE = /\b[A-Za-z']{1,30}(?:,? [a-z'][a-z'-]{0,30}){3}/g;
+/** German nouns have capitals. */
+const PROSE = /\b[A-Za-z']{1,30}(?:(?:(?<= [a-z]{2,9}) [A-Z][a-z]{1,30})?,? [a-z'][a-z'-]{0,30}){3}/g;
 const STATUS =
   /(?<=(?:^| {2}|booking |flight |ticket |coupon )(?:status|statut|estado|stato) ?: {1,2})[a-z]{4,20}/gim;
 const FORWARDED =
@@ -68,7 +69,9 @@ function contraryWord({
   };
   const isItsNews = (word: Span): boolean =>
     isOfThisBooking(word) ||
-    (isAboveFooter(word) && !isSupposed(word) && !ROUTINE.test(scanner.wordsAround(word)));
+    (isAboveFooter(word) &&
+      !isSupposed(word) &&
+      !ROUTINE.test(scanner.wordsAround(word).replace(NOT_A_SALE, '')));
   const request = first(scanner, REQUEST, isAboveFooter);
   // A change that gives both the old flight and the new explains its own regrets.
   if (request || statuses.includes('cancelled')) return request;
@@ -86,7 +89,11 @@ function contraryWord({
 /** "Confirmed" vouches for the rest, but not for a forwarder's own note. "Itinerary" vouches only for the footer. */
 function unvouchedSentence({ clues: { scanner }, legs, hasReference }: Evidence): Span | undefined {
   const [claims = [], hints = []] = [BOOKED, MAYBE_BOOKED].map((words) =>
-    scanner.find(words, ([word], span) => (NOT_YET.test(scanner.wordsAround(span)) ? null : word), scanner.plain),
+    scanner.find(
+      words,
+      ([word], span) => (NOT_YET.test(scanner.wordsAround(span)) ? null : word),
+      scanner.plain,
+    ),
   );
   // A flight that is only held has the status "confirmed" too.
   const statement = claims.find(
