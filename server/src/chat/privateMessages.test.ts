@@ -128,6 +128,22 @@ describe('asking the office', () => {
     await putOn(bus, zoe);
     expect(await needsYou()).toEqual([expect.stringMatching(/I cannot come.*cannot read its chat/)]);
   });
+
+  test('someone taken off the weekend since they asked is pushed the answer, and nothing else', async () => {
+    const { office, ilka, zoe, bus, say, thread } = party;
+    const phone = await mocks.newPhone(ilka);
+    await say(ilka, 'I need to fly home early', { toOffice });
+    await say(zoe, 'A window seat?', { toOffice });
+    await putOn(bus, zoe);
+    expect(await needsYou()).toContainEqual(expect.stringMatching(/fly home.*as a notification or mail/));
+    await say(office, 'Dinner at eight');
+    await say(office, 'Seat 12A', { replyToSeq: 2 });
+    await say(office, 'You are on the 18:05', { replyToSeq: 1 });
+    await expect.poll(() => pushTitles([phone])).toEqual([['The office answered']]);
+    const { body, data } = phone.pushes().find((push) => push.data.opens === 'chat')!;
+    expect([body, data.weekendId]).toEqual([expect.stringMatching(/: You are on the 18:05$/), undefined]);
+    await expect(thread(ilka)).rejects.toThrow('403');
+  });
 });
 
 describe('photos', () => {

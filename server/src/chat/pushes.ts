@@ -135,6 +135,18 @@ const chatPush = definePush<Posted & { reason: Reason }>('chat', async (services
   } satisfies Push;
 });
 
+/** For someone who asked and was then taken off the weekend: the answer's words, and no way into the thread. */
+const answerPush = definePush<Posted>('answer', async ({ db }, posted) => {
+  const message = await standingMessage(db, posted);
+  const weekend = await standingWeekend(db, posted.weekendId);
+  if (!message || !weekend) return undefined;
+  return {
+    title: `The office answered · ${weekend.name}`,
+    body: `${senderLabel(message)}: ${gistOf(message)}`,
+    target: { opens: 'chat' },
+  };
+});
+
 async function accountsWatching({ io }: Services, weekendId: string): Promise<Set<string>> {
   const room = watchingRoom(weekendId);
   // When another process does not answer, a push too many is better than one too few.
@@ -169,8 +181,12 @@ async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): P
     .execute();
   const muted = new Set(mutes.map(({ readerId }) => readerId));
 
+  const readers = await threadReaders(db, weekendId);
+  const askers = message.officePart === 'answer' ? [...(audience ?? [])] : [];
+  const takenOff = askers.filter((id) => !readers.some(({ personId }) => personId === id));
+
   const reasons = new Map<string, Reason>();
-  for (const reader of await threadReaders(db, weekendId)) {
+  for (const reader of readers) {
     const { accountId, personId } = reader;
     if (accountId === message.senderId || watching.has(accountId) || !mayRead(reader, audience)) continue;
     if (message.kind === 'announcement' && (audience?.has(personId) ?? true))
@@ -181,6 +197,8 @@ async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): P
     else if (!muted.has(accountId) && !reasons.has(accountId)) reasons.set(accountId, 'chat');
   }
   await inTransaction(db, async (trx) => {
+    if (takenOff.length > 0)
+      await notify(services, trx, answerPush, { people: takenOff }, posted, { orMail: true });
     for (const reason of new Set(reasons.values())) {
       const accounts = [...reasons.keys()].filter((accountId) => reasons.get(accountId) === reason);
       await (reason === 'chat'
