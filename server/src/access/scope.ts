@@ -1,5 +1,6 @@
 import { FieldError } from '@crew-travel/contract/common/fieldError';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { compiledOnce } from '../platform/compiledOnce';
 import { inBatches, type Db } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
@@ -10,13 +11,17 @@ export function requireSameTeam(viewer: Pick<Viewer, 'teamId'>, teamId: string):
   if (teamId !== viewer.teamId) throw forbidden();
 }
 
+const readWeekend = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom('weekends').selectAll().where('id', '=', id),
+);
+
 /** A weekend of the viewer's team, deleted or not, whoever is in its party. */
 export async function anyTeamWeekend(
   db: Db,
   viewer: Pick<Viewer, 'teamId'>,
   weekendId: string,
 ): Promise<{ weekend: Weekend; deleted: boolean }> {
-  const row = await db.selectFrom('weekends').selectAll().where('id', '=', weekendId).executeTakeFirst();
+  const [row] = await readWeekend(db, { id: weekendId });
   if (!row) throw notFound('weekend');
   requireSameTeam(viewer, row.teamId);
   const { deletedAt, planStamp: _planStamp, ...weekend } = row;

@@ -1,6 +1,8 @@
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { compiledOnce } from '../platform/compiledOnce';
 import type { Db } from '../platform/database';
 import { forbidden, notFound } from '../platform/refusal';
+import type { Tables } from '../platform/tables';
 import { readerIdOf, type Viewer } from './viewer';
 
 /** What decides how much of a weekend of their own team someone sees. */
@@ -37,29 +39,42 @@ export function requireAccess(viewer: Viewer, membership: Membership, least: Wee
 
 export type WeekendMembership = Membership & { weekend: Weekend };
 
+type Sought = Record<'personId' | 'readerId' | 'sought', string>;
+type MembershipRow = Tables['weekends'] &
+  Record<'inParty' | 'revision' | 'acknowledgedRevision', number | null>;
+
+function membershipsBy(column: 'id' | 'teamId'): (db: Db, sought: Sought) => Promise<MembershipRow[]> {
+  return compiledOnce((db, { personId, readerId, sought }: Sought) =>
+    db
+      .selectFrom('weekends')
+      .leftJoin('travellers', (join) =>
+        join.onRef('travellers.weekendId', '=', 'id').on('travellers.userId', '=', personId),
+      )
+      .leftJoin('planReceipts', (join) =>
+        join
+          .onRef('planReceipts.weekendId', '=', 'id')
+          .on('planReceipts.userId', '=', personId)
+          .on('readerId', '=', readerId),
+      )
+      .selectAll('weekends')
+      .select(['inParty', 'revision', 'acknowledgedRevision'])
+      .where(column, '=', sought)
+      .orderBy('startDate')
+      .orderBy('id'),
+  );
+}
+const [readOne, readOfTeam] = [membershipsBy('id'), membershipsBy('teamId')];
+
 /** Every weekend of the viewer's team by date, or the one named, whose team the caller must check. */
 export async function membershipsOf(
   db: Db,
   viewer: Viewer,
   weekendId?: string,
 ): Promise<WeekendMembership[]> {
-  const rows = await db
-    .selectFrom('weekends')
-    .leftJoin('travellers', (join) =>
-      join.onRef('travellers.weekendId', '=', 'id').on('travellers.userId', '=', viewer.personId),
-    )
-    .leftJoin('planReceipts', (join) =>
-      join
-        .onRef('planReceipts.weekendId', '=', 'id')
-        .on('planReceipts.userId', '=', viewer.personId)
-        .on('readerId', '=', readerIdOf(viewer)),
-    )
-    .selectAll('weekends')
-    .select(['inParty', 'revision', 'acknowledgedRevision'])
-    .where((row) => row.and(weekendId === undefined ? { teamId: viewer.teamId } : { id: weekendId }))
-    .orderBy('startDate')
-    .orderBy('id')
-    .execute();
+  const reader = { personId: viewer.personId, readerId: readerIdOf(viewer) };
+  const rows = await (weekendId === undefined
+    ? readOfTeam(db, { ...reader, sought: viewer.teamId })
+    : readOne(db, { ...reader, sought: weekendId }));
   return rows.map(
     ({ deletedAt, planStamp: _planStamp, inParty, revision, acknowledgedRevision, ...weekend }) => ({
       weekend,

@@ -1,20 +1,24 @@
 import { ACCOUNT_DEACTIVATED, NOT_REPRESENTED, SESSION_EXPIRED } from '@crew-travel/contract/common/protocol';
 import { PostgresAdapter } from 'kysely';
+import { compiledOnce } from '../platform/compiledOnce';
 import { withPrecondition, type Db, type Trx } from '../platform/database';
 import { forbidden, Refusal } from '../platform/refusal';
 import { lockTeam } from '../platform/teamLock';
 import type { Viewer } from './viewer';
 
-async function requireRightsKept(db: Db, viewer: Viewer): Promise<void> {
-  const now = await db
+const readRights = compiledOnce((db, { personId, sessionId }: { personId: string; sessionId: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('representations', (join) =>
-      join.onRef('managerId', '=', 'users.id').on('driverId', '=', viewer.personId),
+      join.onRef('managerId', '=', 'users.id').on('driverId', '=', personId),
     )
     .select(['endedByDeactivation', 'deactivatedAt', 'role', 'driverId'])
-    .where('sessions.id', '=', viewer.sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+async function requireRightsKept(db: Db, viewer: Viewer): Promise<void> {
+  const [now] = await readRights(db, viewer);
   if (!now) throw new Refusal(401, SESSION_EXPIRED, 'You were signed out before this was saved.');
   if (now.endedByDeactivation || now.deactivatedAt)
     throw new Refusal(401, ACCOUNT_DEACTIVATED, 'This account was deactivated before this was saved.');

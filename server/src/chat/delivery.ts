@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Arrival, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
@@ -5,7 +6,7 @@ import { appendTo } from '@crew-travel/contract/trip/personalPlan';
 import type { Reader } from '../access/scope';
 import type { Services } from '../platform/services';
 import { accountRoom } from '../realtime/rooms';
-import { messageOnWire, messagesOf, placeholderFor } from './messageQueries';
+import { messageOnWire, messagesBetween, placeholderFor } from './messageQueries';
 import { noticeWords } from './noticeWords';
 import { audienceOf, mayRead, threadReaders, type ThreadReader } from './readers';
 
@@ -14,6 +15,8 @@ import { audienceOf, mayRead, threadReaders, type ThreadReader } from './readers
 
 const STORED_EVENT = 'chat:stored';
 const BATCH = 200;
+/** Finding a large party's readers costs more than storing a message, so its bursts go out in batches. */
+const REST = { msPerHundredReaders: 10, longestMs: 150 };
 
 interface Stored {
   weekendId: string;
@@ -25,6 +28,7 @@ interface Progress {
   first: number;
   last: number;
   turn: Promise<void>;
+  restsUntil: number;
 }
 
 const progressOf = new WeakMap<Services, Map<string, Progress>>();
@@ -57,10 +61,14 @@ function hintUnjoined({ io }: Services, weekendId: string, readers: Iterable<Thr
 }
 
 /** Sends the entries in a range of numbers, and gives the last that exists. */
-async function deliver(services: Services, weekendId: string, from: number, to: number): Promise<number> {
+async function deliver(
+  services: Services,
+  weekendId: string,
+  from: number,
+  to: number,
+): Promise<Pick<Progress, 'last' | 'restsUntil'>> {
   const { db } = services;
-  const range = messagesOf(db, weekendId).where('seq', '>=', from).where('seq', '<=', to);
-  const rows = await range.orderBy('seq').execute();
+  const rows = await messagesBetween(db, { weekendId, from, to });
   const readers = await threadReaders(db, weekendId);
   const wordsFor = await noticeWords(db, rows);
   const concerned = new Set<ThreadReader>();
@@ -76,21 +84,24 @@ async function deliver(services: Services, weekendId: string, from: number, to: 
       emitTo(services, alike, body === null ? placeholderFor(row) : { ...messageOnWire(row), body });
   }
   hintUnjoined(services, weekendId, concerned);
-  return rows.at(-1)?.seq ?? to;
+  const restMs = Math.min(Math.floor(readers.length / 100) * REST.msPerHundredReaders, REST.longestMs);
+  return { last: rows.at(-1)?.seq ?? to, restsUntil: performance.now() + restMs };
 }
 
 /** One delivery at a time for each thread, so that sockets get entries in order and a burst shares its reads. */
 function deliverInOrder(services: Services, { weekendId, seq }: Stored): void {
   const threads = progressOf.get(services) ?? new Map<string, Progress>();
   const key = `${services.epoch} ${weekendId}`;
-  const progress = threads.get(key) ?? { first: seq, last: seq - 1, turn: Promise.resolve() };
+  const progress = threads.get(key) ?? { first: seq, last: seq - 1, turn: Promise.resolve(), restsUntil: 0 };
   progressOf.set(services, threads.set(key, progress));
   progress.turn = progress.turn
     .then(async () => {
       if (seq < progress.first) await deliver(services, weekendId, seq, progress.first - 1);
       progress.first = Math.min(progress.first, seq);
+      const restMs = progress.restsUntil - performance.now();
+      if (progress.last < seq && restMs > 0) await pause(restMs, undefined, { ref: false });
       while (progress.last < seq)
-        progress.last = await deliver(services, weekendId, progress.last + 1, progress.last + BATCH);
+        Object.assign(progress, await deliver(services, weekendId, progress.last + 1, progress.last + BATCH));
     })
     .catch((err: unknown) => services.log.warn({ err }, 'messages could not be relayed'));
 }

@@ -2,6 +2,7 @@ import type { Mention, Message, ThreadEntry } from '@crew-travel/contract/chat/c
 import { excerptOf, gistOf, isShown } from '@crew-travel/contract/chat/chatRules';
 import { foldForSearch } from '@crew-travel/contract/text/matching';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { compiledOnce } from '../platform/compiledOnce';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/refusal';
 import type { Tables } from '../platform/tables';
@@ -54,6 +55,11 @@ export function namedMessages(db: Db): MessageQuery {
 export function messagesOf(db: Db, weekendId: string): MessageQuery {
   return namedMessages(db).where('weekendId', '=', weekendId);
 }
+
+export const messagesBetween = compiledOnce(
+  (db, { weekendId, from, to }: { weekendId: string; from: number; to: number }) =>
+    messagesOf(db, weekendId).where('seq', '>=', from).where('seq', '<=', to).orderBy('seq'),
+);
 
 /** With `still`, not what they keep from before they were taken off its item or hotel. */
 export function addressedTo(personId: string, { still = false } = {}): RawBuilder<SqlBool> {

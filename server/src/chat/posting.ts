@@ -5,7 +5,8 @@ import { DAY_MS, MINUTE_MS } from '@crew-travel/contract/time/time';
 import { randomUUID } from 'node:crypto';
 import { requireWeekend, teamWeekend } from '../access/scope';
 import { requireWriter, type Viewer } from '../access/viewer';
-import { inSmallTransaction, inTransaction, type Db, type Trx } from '../platform/database';
+import { compiledOnce } from '../platform/compiledOnce';
+import { inSmallTransaction, inTransaction, type Trx } from '../platform/database';
 import type { ServerEvents } from '../platform/events';
 import { enforceRateLimit } from '../platform/rateLimits';
 import { forbidden, Refusal } from '../platform/refusal';
@@ -13,7 +14,7 @@ import type { Services } from '../platform/services';
 import { hintOffice } from '../realtime/hints';
 import { addressFields } from './addressing';
 import { announcementFields } from './announcements';
-import { messageOnWire, messagesOf, requireMessage } from './messageQueries';
+import { messageOnWire, messagesBetween, messagesOf, requireMessage } from './messageQueries';
 import { attachPhoto } from './photos';
 import { queuePushes } from './pushes';
 import { readerOf, rosterOf } from './readers';
@@ -25,27 +26,29 @@ const BACKLOGS_A_MINUTE = 60;
 const TOO_MANY = 'Too many messages at once. Wait a moment.';
 const LONGEST_WAIT_MS = 365 * DAY_MS;
 
-async function storedMessage(db: Db, senderId: string, message: NewMessage): Promise<Message | undefined> {
-  const row = await messagesOf(db, message.weekendId)
-    .where('senderId', '=', senderId)
-    .where('clientId', '=', message.clientId)
-    .executeTakeFirst();
-  return row && messageOnWire(row);
-}
+const readRepeated = compiledOnce(
+  (db, { weekendId, senderId, clientId }: Record<'weekendId' | 'senderId' | 'clientId', string>) =>
+    messagesOf(db, weekendId).where('senderId', '=', senderId).where('clientId', '=', clientId),
+);
+
+const readOldestOfBurst = compiledOnce(
+  (db, { senderId, after, until }: Record<'senderId' | 'after' | 'until', string>) =>
+    db
+      .selectFrom('messages')
+      .select('sentAt')
+      .where('senderId', '=', senderId)
+      .where('sentAt', '>', after)
+      .where('sentAt', '<=', until)
+      .orderBy('sentAt', 'desc')
+      .limit(1)
+      .offset(BURST.messages - 1),
+);
 
 /** Counted from the messages themselves, so it holds across processes, costs no write and spares repeats. */
 async function enforcePostingRate({ config, clock }: Services, trx: Trx, senderId: string): Promise<void> {
   if (!config.rateLimits) return;
-  const oldest = await trx
-    .selectFrom('messages')
-    .select('sentAt')
-    .where('senderId', '=', senderId)
-    .where('sentAt', '>', clock.instant(-BURST.perMs))
-    .where('sentAt', '<=', clock.latestStored())
-    .orderBy('sentAt', 'desc')
-    .limit(1)
-    .offset(BURST.messages - 1)
-    .executeTakeFirst();
+  const [after, until] = [clock.instant(-BURST.perMs), clock.latestStored()];
+  const [oldest] = await readOldestOfBurst(trx, { senderId, after, until });
   if (!oldest) return;
   const retryAfterSeconds = Math.ceil((Date.parse(oldest.sentAt) + BURST.perMs - clock.nowMs()) / 1000);
   throw new Refusal(429, 'tooManyRequests', TOO_MANY, { retryAfterSeconds });
@@ -71,8 +74,8 @@ async function storeMessage(
   await teamWeekend(trx, viewer, weekendId);
   await lockThread(trx, weekendId);
   // Before the party is checked: someone taken off the weekend since must still learn that it arrived.
-  const repeated = await storedMessage(trx, senderId, message);
-  if (repeated) return repeated;
+  const [repeated] = await readRepeated(trx, { weekendId, senderId, clientId });
+  if (repeated) return messageOnWire(repeated);
 
   const weekend = await requireWeekend(trx, viewer, weekendId);
   await enforcePostingRate(services, trx, senderId);
@@ -99,7 +102,7 @@ async function storeMessage(
     photoUrl,
     ...address,
   });
-  const stored = await messagesOf(trx, weekendId).where('seq', '=', seq).executeTakeFirstOrThrow();
+  const stored = (await messagesBetween(trx, { weekendId, from: seq, to: seq }))[0]!;
   if (stored.officePart) hintOffice(services, trx, viewer.teamId, { topic: 'attention' });
   await queuePushes(services, trx, stored);
   return messageOnWire(stored);

@@ -1,9 +1,10 @@
 import type { Roster } from '@crew-travel/contract/chat/chat';
 import type { Role } from '@crew-travel/contract/people/accounts';
 import { byDisplayName } from '@crew-travel/contract/people/names';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../access/scope';
 import { readerIdOf, type Viewer } from '../access/viewer';
+import { compiledOnce } from '../platform/compiledOnce';
 import type { Db } from '../platform/database';
 import type { Tables } from '../platform/tables';
 import type { MessageRow } from './tables';
@@ -34,31 +35,50 @@ function coordinators(db: Db, weekendId: string): SelectQueryBuilder<Tables, 'us
     .where('deactivatedAt', 'is', null);
 }
 
+interface ReaderRow extends Reader {
+  role: Role | null;
+}
+
+function readerRows(
+  db: Db,
+  weekendId: string,
+): SelectQueryBuilder<Tables & { readers: ReaderRow }, 'readers', ReaderRow> {
+  const themselves = ['id as accountId', 'id as personId', 'role'] as const;
+  const readers = db
+    .selectFrom('representations')
+    .innerJoin('travellers', 'userId', 'driverId')
+    .select(['managerId as accountId', 'driverId as personId', sql<Role | null>`null`.as('role')])
+    .where('weekendId', '=', weekendId)
+    .where('inParty', '=', 1)
+    .unionAll(partyMembers(db, weekendId).where('role', '!=', 'coordinator').select(themselves))
+    .unionAll(coordinators(db, weekendId).select(themselves));
+  return db
+    .selectFrom(readers.as('readers'))
+    .selectAll()
+    .orderBy((row) => row('role', 'is', null))
+    .orderBy('personId');
+}
+
+const readAllReaders = compiledOnce((db, { weekendId }: { weekendId: string }) => readerRows(db, weekendId));
+const readOneAccount = compiledOnce(
+  (db, { weekendId, accountId }: Record<'weekendId' | 'accountId', string>) =>
+    readerRows(db, weekendId).where('accountId', '=', accountId),
+);
+
 /** Everyone who may read a thread at this moment. An account's own view comes before its drivers'. */
 export async function threadReaders(
   db: Db,
   weekendId: string,
   onlyAccountId?: string,
 ): Promise<ThreadReader[]> {
-  const crew = partyMembers(db, weekendId).where('role', '!=', 'coordinator');
-  const [own, office] = [crew, coordinators(db, weekendId)].map((people) =>
-    (onlyAccountId ? people.where('id', '=', onlyAccountId) : people).select('id').execute(),
-  );
-  const managers = db
-    .selectFrom('representations')
-    .innerJoin('travellers', 'userId', 'driverId')
-    .select(['managerId', 'driverId'])
-    .where('weekendId', '=', weekendId)
-    .where('inParty', '=', 1)
-    .$if(onlyAccountId !== undefined, (query) => query.where('managerId', '=', onlyAccountId ?? ''))
-    .orderBy('driverId')
-    .execute();
-  const [ownRows = [], officeRows = [], managerRows] = await Promise.all([own, office, managers]);
-  return [
-    ...ownRows.map(({ id }) => ({ accountId: id, personId: id, isOffice: false })),
-    ...officeRows.map(({ id }) => ({ accountId: id, personId: id, isOffice: true })),
-    ...managerRows.map((row) => ({ accountId: row.managerId, personId: row.driverId, isOffice: false })),
-  ];
+  const rows = await (onlyAccountId === undefined
+    ? readAllReaders(db, { weekendId })
+    : readOneAccount(db, { weekendId, accountId: onlyAccountId }));
+  return rows.map(({ accountId, personId, role }) => ({
+    accountId,
+    personId,
+    isOffice: role === 'coordinator',
+  }));
 }
 
 /** The people to whom a message is addressed, or undefined when it is for everyone. */

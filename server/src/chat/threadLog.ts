@@ -2,6 +2,7 @@ import { foldText } from '@crew-travel/contract/text/matching';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { detachFiles } from '../files/attachments';
+import { compiledOnce } from '../platform/compiledOnce';
 import { afterCommit, inBatches, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
@@ -9,7 +10,7 @@ import { announceEntry } from './delivery';
 import type { MessageRow } from './tables';
 
 export type NewEntry = Pick<MessageRow, 'weekendId' | 'kind' | 'senderId'> &
-  Partial<Omit<MessageRow, 'seq' | 'searchText'>> & {
+  Partial<Omit<MessageRow, 'seq' | 'searchText' | 'deleted' | 'sentAt'>> & {
     /** Only these people, their managers and the office may read it. */
     onlyFor?: Iterable<string> | undefined;
   };
@@ -36,21 +37,50 @@ export async function emptyMessages(
   );
 }
 
-async function advance(trx: Trx, weekendId: string, by: number): Promise<number> {
-  const { lastSeq } = await trx
+const addToCounter = compiledOnce((db, { weekendId, by }: { weekendId: string; by: number }) =>
+  db
     .insertInto('threads')
     .values({ weekendId, lastSeq: by })
     .onConflict((conflict) =>
       conflict.column('weekendId').doUpdateSet((row) => ({ lastSeq: row('threads.lastSeq', '+', by) })),
     )
-    .returning('lastSeq')
-    .executeTakeFirstOrThrow();
-  return lastSeq;
+    .returning('lastSeq'),
+);
+
+const insertMessage = compiledOnce((db, row: MessageRow) => db.insertInto('messages').values(row));
+
+function rowOf(entry: NewEntry, seq: number, now: string): MessageRow {
+  const { weekendId, kind, senderId, onlyFor, id = randomUUID(), body = '' } = entry;
+  return {
+    weekendId,
+    seq,
+    id,
+    kind,
+    senderId,
+    body,
+    searchText: foldText(body),
+    deleted: 0,
+    sentAt: now,
+    clientId: entry.clientId ?? id,
+    mentions: entry.mentions ?? '[]',
+    audienceSeq: onlyFor ? seq : (entry.audienceSeq ?? null),
+    conversationSeq: entry.conversationSeq ?? (onlyFor ? seq : null),
+    forId: entry.forId ?? null,
+    writtenAt: entry.writtenAt ?? null,
+    targetSeq: entry.targetSeq ?? null,
+    audienceName: entry.audienceName ?? null,
+    audienceId: entry.audienceId ?? null,
+    officePart: entry.officePart ?? null,
+    about: entry.about ?? null,
+    photoUrl: entry.photoUrl ?? null,
+    itemId: entry.itemId ?? null,
+    changeSetId: entry.changeSetId ?? null,
+  };
 }
 
 /** Queues this transaction behind the thread's other writers. Call it before a check that a write depends on. */
 export async function lockThread(trx: Trx, weekendId: string): Promise<void> {
-  await advance(trx, weekendId, 0);
+  await addToCounter(trx, { weekendId, by: 0 });
 }
 
 /**
@@ -58,22 +88,10 @@ export async function lockThread(trx: Trx, weekendId: string): Promise<void> {
  * become visible in order, in every process.
  */
 export async function appendEntry(services: Services, trx: Trx, entry: NewEntry): Promise<number> {
-  const { onlyFor, weekendId, id = randomUUID(), body = '', ...given } = entry;
-  const seq = await advance(trx, weekendId, 1);
-  const defaults = { clientId: id, mentions: '[]', sentAt: services.clock.instant(), deleted: 0 } as const;
-  await trx
-    .insertInto('messages')
-    .values({
-      ...defaults,
-      ...given,
-      ...(onlyFor && { audienceSeq: seq, conversationSeq: given.conversationSeq ?? seq }),
-      id,
-      weekendId,
-      seq,
-      body,
-      searchText: foldText(body),
-    })
-    .execute();
+  const { onlyFor, weekendId } = entry;
+  const [counter] = await addToCounter(trx, { weekendId, by: 1 });
+  const seq = counter!.lastSeq;
+  await insertMessage(trx, rowOf(entry, seq, services.clock.instant()));
   for (const userIds of inBatches([...new Set(onlyFor)])) {
     const rows = userIds.map((userId) => ({ weekendId, seq, userId }));
     await trx.insertInto('messageAudiences').values(rows).execute();
