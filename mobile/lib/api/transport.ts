@@ -25,6 +25,9 @@ function errorBody(data: unknown, { responseType }: AxiosRequestConfig): unknown
   }
 }
 
+/** The app has no cookies, and looking for one would hold up each request. */
+const SETTINGS = { validateStatus: null, allowAbsoluteUrls: false, withXSRFToken: false };
+
 const textOf = (header: unknown): string | null => (typeof header === 'string' ? header : null);
 
 /** Sends one request. Only an answer that carries our server's header counts as an answer. */
@@ -35,7 +38,7 @@ export function createTransport(events: TransportEvents): Transport {
     let response;
     try {
       // Loaded on first use: the stored plan is on screen before any of this is needed.
-      instance ??= (await import('axios')).default.create({ validateStatus: null, allowAbsoluteUrls: false });
+      instance ??= (await import('axios')).default.create(SETTINGS);
       response = await instance.request<unknown>({ ...request, baseURL: `${server}/api` });
     } catch {
       if (request.signal?.aborted) throw offlineError();

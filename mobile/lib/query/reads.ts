@@ -1,7 +1,7 @@
 import type { Hint } from '@crew-travel/contract/common/hints';
 import { tripWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
-import { QueryClient, type Query, type QueryFunction } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep, type Query, type QueryFunction } from '@tanstack/react-query';
 import { scopeId, type Scope } from '@/store/scope';
 import type { Api } from '../api/createApi';
 import { travelPaths } from '../api/travelPaths';
@@ -81,6 +81,8 @@ const readKeyOf = ({ queryKey }: Query) => (queryKey as CacheKey)[1];
 
 export function createReads(api: Api, vaults: Vaults): Reads {
   let isRefreshing = false;
+  // These keep their unchanged rows already. Comparing would copy every row below one that was added.
+  const editedHere = new WeakSet<object>();
   const client = new QueryClient({
     defaultOptions: {
       // Whether we are online is learnt from our own requests, so none is held back.
@@ -89,6 +91,8 @@ export function createReads(api: Api, vaults: Vaults): Reads {
         refetchOnWindowFocus: false,
         // What is brought in from the vault stays in memory, and starts no timer.
         gcTime: Infinity,
+        structuralSharing: (before, after) =>
+          editedHere.has(after as object) ? after : replaceEqualDeep(before, after),
         retry: (failures, error) => failures < 2 && error instanceof ApiError && error.status >= 500,
       },
       mutations: { networkMode: 'always' },
@@ -188,6 +192,7 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       const before = client.getQueryData<Held<T> | null>(keyOf(spec));
       if (!before) return;
       const after = { ...before, value: change(before.value), etag: null };
+      editedHere.add(after);
       client.setQueryData(keyOf(spec), after);
       await keep(spec, after);
     },

@@ -54,6 +54,7 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
   // For an entry that is added just as the one it waits for is delivered.
   const answers = new Map<string, unknown>();
   const listeners = new Map<string, DeliveryListener>();
+  const uploads = new Map<string, Promise<string | undefined>>();
   let adding: Promise<unknown> = Promise.resolve();
   let running = false;
 
@@ -75,11 +76,23 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
     return fileUrl;
   }
 
-  async function deliver(kind: QueueKind, queued: QueueEntry): Promise<Sent[]> {
+  /** Shares an upload that is under way. One that has failed is tried again in its entry's own turn. */
+  function fileUrlOf(entry: QueueEntry): Promise<string | undefined> {
+    const upload =
+      uploads.get(entry.id) ??
+      uploadPhoto(entry, contextFor(entry.scope)).finally(() => uploads.delete(entry.id));
+    uploads.set(entry.id, upload);
+    return upload;
+  }
+
+  async function deliver(kind: QueueKind, queued: QueueEntry, nextId?: string): Promise<Sent[]> {
     const context = contextFor(queued.scope);
     try {
-      const fileUrl = await uploadPhoto(queued, context);
+      const fileUrl = await fileUrlOf(queued);
       if (!isQueued(queued.id)) return [];
+      // Uploads have no order to keep, so the next goes up meanwhile.
+      const next = entries.all().find(({ id }) => id === nextId);
+      if (next?.photo && running) fileUrlOf(next).catch(() => undefined);
       const entry = { ...queued, fileUrl, earlier: queued.earlier ?? answers.get(queued.after ?? '') };
       return [{ entry, result: await kind.send(entry, context) }];
     } catch (error) {
@@ -98,7 +111,7 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
       due,
       ({ photo, after, scope }) => !photo && !after && scopeId(scope) === scopeId(first.scope),
     );
-    if (!kind.sendTogether || run.length < 2) return deliver(kind, first);
+    if (!kind.sendTogether || run.length < 2) return deliver(kind, first, due[1]?.id);
     try {
       const results = await kind.sendTogether(run, contextFor(first.scope));
       return results.map((result, index) => ({ entry: run[index]!, result }));

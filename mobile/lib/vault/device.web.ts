@@ -1,4 +1,4 @@
-import { clear, createStore, del, getMany, keys, set, update, type UseStore } from 'idb-keyval';
+import { clear, createStore, del, delMany, getMany, keys, set, update } from 'idb-keyval';
 import type { Device } from './device.types';
 
 const KEY = '#key';
@@ -9,20 +9,22 @@ interface Sealed {
   data: ArrayBuffer;
 }
 
-/** Reads that are asked for together, as at the start, share one transaction. */
-function batchedReader(database: UseStore): <Value>(key: string) => Promise<Value | undefined> {
+/** Keys that are asked for together, as at the start or after a backlog, share one transaction. */
+function batched(
+  work: (keys: string[]) => Promise<unknown[] | void>,
+): <Value>(key: string) => Promise<Value | undefined> {
   const wanted: string[] = [];
-  let values: Promise<unknown[]>;
+  let values: Promise<unknown[] | void>;
   return async <Value>(key: string) => {
     const index = wanted.push(key) - 1;
-    if (index === 0) values = Promise.resolve().then(() => getMany(wanted.splice(0), database));
-    return (await values)[index] as Value | undefined;
+    if (index === 0) values = Promise.resolve().then(() => work(wanted.splice(0)));
+    return (await values)?.[index] as Value | undefined;
   };
 }
 
 export function createDevice(): Device {
   const database = createStore('crew-travel', 'vault');
-  const get = batchedReader(database);
+  const get = batched((wanted) => getMany(wanted, database));
   const otherTabs = new BroadcastChannel('crew-travel');
   otherTabs.onmessage = () => location.reload();
   let loading: Promise<CryptoKey> | undefined;
@@ -63,7 +65,7 @@ export function createDevice(): Device {
   return {
     get: open,
     set: seal,
-    remove: (key) => del(key, database),
+    remove: batched((gone) => delMany(gone, database)),
     keys: () => keys<string>(database),
     async getToken() {
       const bytes = await open(TOKEN);
