@@ -44,7 +44,9 @@ export function bringToTop(box: HTMLElement, index: number): void {
 
 /** Puts a row back where it was, if something below it has changed. */
 export function returnTo(box: HTMLElement, place: Place): Place {
-  if (!place.row.isConnected || box.clientHeight === 0) return place;
+  if (!place.row.isConnected) return place;
+  // A covered box may forget how far it was scrolled, so its return counts as a change.
+  if (box.clientHeight === 0) return { ...place, aboveEnd: Infinity };
   const now = placeOf(box, place.row);
   if (Math.abs(now.aboveEnd - place.aboveEnd) < 1) return now;
   box.scrollTop += now.belowTop - place.belowTop;
