@@ -11,7 +11,7 @@ test('a thread opens with one screenful, which holds the row that it opens at', 
   expect(opened(500, 40)).toEqual({ start: 40, end: 52 });
   expect(opened(500, 498)).toEqual({ start: 488, end: 500 });
   const named = numbered(0, 500).map((row) => ({ ...row, leads: true }));
-  expect(rangeOf(named, {}, SCREENFUL)).toEqual({ start: 493, end: 500 });
+  expect(rangeOf(named, {}, SCREENFUL)).toEqual({ start: 492, end: 500 });
   expect(opened(3, 1)).toEqual({ start: 0, end: 3 });
 });
 
@@ -26,6 +26,11 @@ test('further back, the same rows stay drawn through an older page and a burst, 
   expect(rangeOf(numbered(100, 200), span, SCREENFUL)).toEqual({ start: 0, end: 40 });
   expect(rangeOf(numbered(0, 400), span, SCREENFUL)).toEqual({ start: 100, end: 140 });
   expect(rangeOf(numbered(900, 950), span, SCREENFUL)).toEqual({ start: 38, end: 50 });
+});
+
+test('losing the last drawn row does not draw all the rest', () => {
+  const span = { firstKey: 'row 10', lastKey: 'a deleted notice' };
+  expect(rangeOf(numbered(0, 4000), span, SCREENFUL)).toEqual({ start: 10, end: 210 });
 });
 
 test('scrolling back to the start always has rows ahead, and never draws many', () => {

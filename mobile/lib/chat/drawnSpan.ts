@@ -48,7 +48,9 @@ export function openingSpan(rows: Rows, startIndex: number | undefined, height: 
 export function rangeOf(rows: Rows, { firstKey, lastKey }: DrawnSpan, height: number): RowRange {
   const indexOf = (sought?: string): number =>
     sought ? rows.findLastIndex(({ key }) => key === sought) : -1;
-  const [first, end] = [indexOf(firstKey), indexOf(lastKey) + 1 || rows.length];
+  const first = indexOf(firstKey);
+  const furthest = lastKey && first >= 0 ? Math.min(rows.length, first + 2 * MOST_BEHIND) : rows.length;
+  const end = indexOf(lastKey) + 1 || furthest;
   const screenTop = fillsAt(rows, end - 1, -1, height);
   const outrun = !lastKey && screenTop - first > MOST_WHILE_FOLLOWING;
   return { start: first < 0 || first >= end || outrun ? screenTop : first, end };
