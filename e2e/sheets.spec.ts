@@ -57,6 +57,9 @@ test('on a phone, the office adds people, remaps a column and answers a sheet’
   await page.getByRole('textbox', { name: 'Cell B4' }).fill('16:00');
   await button(page, 'Use this').click();
   await finishImport(page);
+  await expect(page, 'opened by its address, it ends on the board').toHaveURL(
+    `/office/weekends/${weekend.id}`,
+  );
 
   const items: { startAt: string; assigneeIds: string[] }[] = await office.get(
     `/weekends/${weekend.id}/itinerary`,
