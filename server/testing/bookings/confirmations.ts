@@ -75,15 +75,21 @@ export function summaryOf({ bookings }: Reading): string[] {
   ];
 }
 
-/** Invented confirmations with model-labelled values: "=== title", "= " before each line of the summary, then the text. */
-export function confirmations(batch: number): { title: string; expected: string[]; text: string }[] {
+/**
+ * Invented confirmations with model-labelled values: "=== title", "= " before each line of the summary, then the text.
+ * A title that ends in " @ 2027-05-07" is for a weekend that starts then.
+ */
+export function confirmations(
+  batch: number,
+): { title: string; near: string; expected: string[]; text: string }[] {
   const file = readFileSync(new URL(`confirmations-${batch}.txt`, import.meta.url), 'utf8');
   return file
     .split(/^=== /m)
     .slice(1)
     .map((entry) => {
-      const [title = '', ...lines] = entry.split('\n');
+      const [heading = '', ...lines] = entry.split('\n');
+      const [title = '', near = WEEKEND.near] = heading.split(' @ ');
       const expected = lines.filter((line) => line.startsWith('= ')).map((line) => line.slice(2));
-      return { title, expected, text: lines.slice(expected.length).join('\n') };
+      return { title, near, expected, text: lines.slice(expected.length).join('\n') };
     });
 }

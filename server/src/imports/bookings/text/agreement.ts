@@ -62,15 +62,19 @@ function mayBeReversed({ clues: { places }, legs }: Evidence, { places: [from, t
   return isWritten && !legs.some((other) => other.fields.from === fields.to);
 }
 
-/** A night flight whose date was taken from beneath it, while the day on which it would land stands above. */
-function hasRivalDate({ clues: { scanner, dates } }: Evidence, { start, times, fields }: Leg): boolean {
+/** Its date was taken from beneath it, while another leads its row, or the day on which it would land stands above. */
+function hasRivalDate(
+  { clues: { scanner, dates } }: Evidence,
+  { start, flight, times, fields }: Leg,
+): boolean {
   const [above, own, lands] = [lastBefore(dates, start), firstFrom(dates, start), times[1]];
   if (!above || !own || !lands || scanner.lineOf(own) <= scanner.lineOf(lands)) return false;
   // "29 Jun - 30 Jun" gives both days.
   const days: (string | null)[] = [above, lastBefore(dates, above.start)].flatMap((date) =>
     date && scanner.lineOf(date) === scanner.lineOf(above) ? date.value.dates : [],
   );
-  return days.includes(fields.arrivalDate) && !days.includes(fields.departureDate);
+  const leadsItsRow = !!flight && scanner.lineOf(above) === scanner.lineOf(flight);
+  return (leadsItsRow || days.includes(fields.arrivalDate)) && !days.includes(fields.departureDate);
 }
 
 const FAULTS: [(evidence: Evidence, leg: Leg) => boolean, string][] = [

@@ -97,7 +97,14 @@ function datesOf(
     scanner.distance(a, b) <= (scanner.lineOf(a) === scanner.lineOf(b) ? 6 : 3) &&
     !areDaysApart(a, b);
   const isInside = !!later && !!leaves && !!lands && later.start > leaves.start && later.start < lands.start;
-  if (side === 'before' && earlier && !isInside && areColumns(earlier, date)) return [earlier, date];
+  // The same day on the line above may close the row before, so it does not say when this flight lands.
+  const isRepeated =
+    !!earlier &&
+    earlier.value.dates[0] === date.value.dates[0] &&
+    scanner.lineOf(earlier) < scanner.lineOf(date) &&
+    scanner.lineOf(date) === scanner.lineOf(leg);
+  if (side === 'before' && earlier && !isInside && !isRepeated && areColumns(earlier, date))
+    return [earlier, date];
   if (!later || !lands || later.role === 'departure') return [date];
   const follows =
     countWithin(times, lands.end, later.start) === 0 &&

@@ -51,7 +51,7 @@ function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<st
         name &&
         scanner.distance(name, span) <= 6 &&
         !LIKE_KILOS.test(seat) &&
-        !/[a-z] $/.test(scanner.before(span, 2))
+        !/[a-z] $/.test(scanner.before(span, 2, scanner.rest))
       )
         unsure.push(seat);
       return null;

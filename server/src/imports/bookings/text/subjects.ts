@@ -77,7 +77,7 @@ export const DENIAL = anyOf(`(?:${NOT})(?: [a-z]{1,8}){0,3} (?:${BOOKING_OR_FLYI
 /** Not bought yet, or no longer. */
 export const UNDECIDED = anyOf(
   `holding(?! (?:a|an|company)\\b), (?<!(?:data|details|information) (?:is |are )?)held(?! (?:in|liable|responsible)), provisional\\w*, tentative\\w*, pencill?ed, pending, await(?!s[!.])\\w*, unpaid, unticketed, outstanding(?! \\w+\\W{1,4}0[.,]00), not yet,
-  approval, propos\\w+, suggest\\w+, draft, quoted?, basket, (?:are|still) processing, being processed, credit note, refund (?:notice|confirmation|request\\w*), gutschrift, price alert, (?:recent|saved) search, voided, expired, lapsed, released, failed, declined, refused, rejected, unsuccessful,
+  (?<!\\bno )approval, no approval(?! (?:is )?(?:required|needed)), propos\\w+, suggest\\w+, draft, quoted?, basket, (?:are|still) processing, being processed, credit note, refund (?:notice|confirmation|request\\w*), gutschrift, price alert, (?:recent|saved) search, voided, expired, lapsed, released, failed, declined, refused, rejected, unsuccessful,
   incomplete, listed for, space[- ]available, subject to (?:load|space), suspended, delayed, postponed, instead, replaces, taken off, offloaded, (?:remov|dropp)ed from, as a no-show, under review, verifying,
   in bearbeitung, noch nicht, en cours de (?:verification|traitement), pas encore, verificando, en proceso, (?:todavia|aun) no, in verifica, non ancora, in behandeling, nog niet, ignore, disregard, (?:previous|old|original) (?:passenger|travell?er|name),
   (?:moved|switched|rebooked) (?:him|her|them), vorlaufig\\w*, unverbindlich\\w*, ausstehend, \\w*vorschlag, flugangebot, genehmigung, fehlgeschlagen, abgelehnt, verfallen, verspatet,
@@ -104,6 +104,11 @@ export const NOT_A_SALE = anyOf(
   accept or (?:decline|reject), (?:flight|travel|trip|e-?) ?credit(?! card), (?:booking|travel|trip|reservation) request, (?:not|isn't) (?:yet )?(?:a|your) (?:booking )?confirmation,
   (?:buchungs|reise)an(?:frage|trag), keine \\w*bestatigung, demande de reservation, pre-?reserva\\w*, solicitud de reserva, richiesta di prenotazione, (?:boekings|reis)aanvraag, (?:en|in) op[tz]i(?:one?|e)`,
 );
+/** Money that goes to the buyer. */
+export const MONEY_BACK = anyOf(
+  `(?:back|returned|credited|refunded|reimbursed|repaid) (?:on|in)?to (?:your|the original) (?:\\w+ )?(?:card|account|visa|mastercard|amex|wallet|payment|form),
+  we(?:'ve| have) (?:now )?(?:refunded|credited|reimbursed), (?:amount|total) (?:refunded|credited)`,
+);
 /** A confirmation has nothing to be sorry for. */
 export const REGRET = anyOf(
   `sorry, regret\\w*, unfortunately, leider, bedauer\\w+, malheureusement, desolee?s?, lamenta\\w+, sentimos, purtroppo, spiacenti, helaas, infelizmente`,
@@ -128,7 +133,7 @@ export const COURTESY = anyOf(
     HELP_DESK,
     EXTRAS,
     `[ck]alend\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, appointment, have a, questions, fragen, emergency, passport, e-?mail, (?:your|checked|hand|cabin) (?:bag\\w*|luggage), thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, details, forward to, enjoy, wish\\w*, welcome, get ready,
-    anbei, wunsch\\w+, voici, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefuhrt, opere, operad[oa], operato, uitgevoerd, sent from`,
+    anbei, wunsch\\w+, voici, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefuhrt, opere, operad[oa], operato, uitgevoerd, sent from, not reply`,
   ].join(', '),
   'i',
 );

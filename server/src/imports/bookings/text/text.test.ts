@@ -11,21 +11,24 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 32 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 34 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
   it.each(samples.filter(({ expected }) => expected[1] !== 'asks'))(
     'reads: $title',
-    async ({ text, expected }) => {
-      const reading = await read(text);
+    async ({ text, expected, near }) => {
+      const reading = await read(text, { near });
       expect([...summaryOf(reading), ...questionsOf(reading)]).toEqual(expected);
     },
   );
 
-  it.each(samples.filter(({ expected }) => expected[1] === 'asks'))('asks: $title', async ({ text }) => {
-    expect(questionsOf(await read(text))).not.toEqual([]);
-  });
+  it.each(samples.filter(({ expected }) => expected[1] === 'asks'))(
+    'asks: $title',
+    async ({ text, near }) => {
+      expect(questionsOf(await read(text, { near }))).not.toEqual([]);
+    },
+  );
 
   it.each([
     ['BA866 Fri 1 Jul LHR 08:45 BUD 12:15', 'BA866 LHR 07-01 08:45 BUD 07-01 12:15', /weekday/],

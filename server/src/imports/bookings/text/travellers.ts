@@ -52,12 +52,14 @@ const AS_ON_TICKETS =
   /(?<![\w/'-])[A-Z][A-Za-z'-]{1,30}(?:(?<![a-z]) [A-Z][A-Z'-]{1,30}){0,2} ?\/ ?[A-Z][A-Za-z'-]{1,30}(?: [A-Z][A-Za-z'-]{0,30}){0,2}? ?(?:MRS?|MS|MISS|MSTR|DR|Mrs?|Ms|Miss)\b/g;
 const BULLET = /^[\s:*•|-]{0,6}(?:#?\d{1,2}(?:[.):]| -)? {0,2}\n?)?[\s:]{0,3}/;
 /** A label may come in two languages: "Billete/Ticket:". */
-const ENDS_A_LABEL = /^(?: ?\/[A-Za-z][A-Za-z ]{0,24})? ?:/;
+const ENDS_A_LABEL = /^(?: ?\/ ?[A-Za-z][A-Za-z ]{0,24})? ?:/;
 const STARTS_A_SENTENCE = /^[\w-]{0,20} (?!and |und |et |seat )[a-z]{2,20} [A-Za-z]/;
 /** A name that a label or a sentence leads up to is no entry in the list above it. */
 const WORDS_BEFORE = /[a-z]{2}(?: ?: {0,2}| )$/i;
 const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|und|et)\\b)[.: ]{0,4}`, 'gi');
 const ENDS_IN_A_WEEKDAY = new RegExp(` .* (?:${WEEKDAYS.join('|')})$`, 'i');
+/** After a name in capitals, "JAE-MIN" may be part of it. */
+const ROUTE_AFTER_A_NAME = /(?<= [A-Z][a-z]{1,30}) [A-Z]{3}-[A-Z]{3}\b.*/;
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -79,6 +81,7 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   if (/^(?::| ?#)/.test(ahead.slice(written.length)) && written.split(' ').length > 2)
     written = written.slice(0, written.lastIndexOf(' '));
   if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
+  written = written.replace(ROUTE_AFTER_A_NAME, '');
   const stop = written.search(NOT_A_NAME);
   if (stop >= 0) written = written.slice(0, stop);
   const span = { start, end: start + written.replace(/[ ,/-]{1,3}$/, '').length };

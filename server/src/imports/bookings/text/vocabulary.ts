@@ -60,7 +60,7 @@ export const OTHER_MOMENT =
   anmietung, abholung, ruckgabe, prise en charge, restitution, recogida, devolucion, ritiro, riconsegna, ophalen, inleveren,
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
 export const PAPERWORK_MOMENT =
-  anyOf(`issued?, (?:booking|order|purchase|invoice|payment|transaction|reservation) (?:date|time), date of (?:booking|change|birth|purchase),
+  anyOf(`issued?, issuance, (?:booking|order|purchase|invoice|payment|transaction|reservation) (?:date|time), date of (?:booking|change|birth|purchase),
   (?:booked|purchased|ordered|paid|made) on, printed, approved, modified, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
   buchungsdatum, (?:tag|datum) der buchung, gebucht am, ausgestellt, ausstellungsdatum, rechnungsdatum, geburtsdatum, emis le, date d'emission, date de reservation,
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
@@ -80,7 +80,7 @@ const CANCELLED_WORD =
   avboka[dt], install[dt], aflyst, annulleret, kansellert, avbestilt, peru(?:ute)?ttu, anulowan[aeoy], odwolan[aeoy], zrusen[aoy]?, torolve, toroltuk, iptal edil(?:di|mistir)`);
 export const CANCELLED = new RegExp(`${CANCELLED_WORD.source}|欠航|取消|取り消|キャンセル|취소|결항`, 'gi');
 export const WAITLISTED = anyOf(
-  `wait[- ]?list(?:ed)?, waiting list, stand-?by, warteliste, liste d'attente, lista de espera, lista d'attesa, wachtlijst`,
+  `wait[- ]?list(?:ed)?, waiting list, (?:in the queue|queued) for (?:this|the|a) (?:flight|seat), stand-?by, warteliste, liste d'attente, lista de espera, lista d'attesa, wachtlijst`,
 );
 export const REQUESTED =
   anyOf(`not (?:yet )?(?:been )?(?:confirmed|booked), unconfirmed, on hold, status\\W{1,4}(?:on request|requested|pending),

@@ -10,6 +10,7 @@ import {
   DENIAL,
   GOOD_STATUS,
   MAYBE_BOOKED,
+  MONEY_BACK,
   NOT_A_SALE,
   NOT_YET,
   OWN_BOOKING,
@@ -27,10 +28,11 @@ import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
 // flights and courtesies. Whatever it then denies or leaves open about this booking is a doubt.
 
 const ASKING_PRICE = /(?:\d| {2})\W{0,3}(?:from|ab|desde) (?:only )?[£€$] ?\d/i;
+const AMOUNT = /\d[.,]\d\d\b/;
 /** German nouns have capitals. */
 const PROSE = /\b[A-Za-z']{1,30}(?:(?:(?<= [a-z]{2,9}) [A-Z][a-z]{1,30})?,? [a-z'][a-z'-]{0,30}){3}/g;
 const STATUS =
-  /(?<=(?:^| {2}|booking |flight |ticket |coupon )(?:status|statut|estado|stato) ?: {1,2})[a-z]{4,20}/gim;
+  /(?<=(?:^| {2}|booking |flight |ticket |coupon )(?:status|statut|estado|stato) ?: {1,2}(?:(?:premium|economy|business|first|class)[ ,/-]{1,3}){0,3})(?!premium|economy|business|first|class)[a-z]{3,20}/gim;
 const FORWARDED =
   /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef)\b|(?:-{2,3} ?|begin )(?:forwarded|original))/im;
 const LETTERS_AFTER_THE_FLIGHTS = 80;
@@ -72,12 +74,15 @@ function contraryWord({
     (isAboveFooter(word) &&
       !isSupposed(word) &&
       !ROUTINE.test(scanner.wordsAround(word).replace(NOT_A_SALE, '')));
+  const isRepayment = (word: Span): boolean =>
+    !isSupposed(word) && (isAboveFooter(word) || AMOUNT.test(scanner.wordsAround(word)));
   const request = first(scanner, REQUEST, isAboveFooter);
   // A change that gives both the old flight and the new explains its own regrets.
   if (request || statuses.includes('cancelled')) return request;
   return (
     first(scanner, STATUS, (word) => !GOOD_STATUS.test(scanner.plain.slice(word.start, word.end))) ??
     first(scanner, UNPAID, (word) => !isSupposed(word)) ??
+    first(scanner, MONEY_BACK, isRepayment) ??
     first(scanner, STILL_TO_DO, isItsNews) ??
     first(scanner, NOT_A_SALE, isItsNews) ??
     first(scanner, REGRET, isItsNews) ??
