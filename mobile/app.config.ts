@@ -40,7 +40,7 @@ const fontFiles = [
 const config: ExpoConfig = {
   name: 'Crew Travel',
   slug: 'crew-travel',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'crewtravel',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
