@@ -67,15 +67,17 @@ async function deliver(
   from: number,
   to: number,
 ): Promise<Pick<Progress, 'last' | 'restsUntil'>> {
-  const { db } = services;
+  const { db, io } = services;
   const rows = await messagesBetween(db, { weekendId, from, to });
   const readers = await threadReaders(db, weekendId);
   const wordsFor = await noticeWords(db, rows);
+  const { rooms } = io.of('/').adapter;
+  const connected = readers.filter(({ accountId }) => rooms.has(accountRoom(accountId)));
   const concerned = new Set<ThreadReader>();
   for (const row of rows) {
     const audience = await audienceOf(db, row);
     const readersByBody = new Map<string | null, ThreadReader[]>();
-    for (const reader of readers) {
+    for (const reader of connected) {
       const body = mayRead(reader, audience) ? wordsFor(row, reader) : null;
       appendTo(readersByBody, body, reader);
       if (body !== null) concerned.add(reader);

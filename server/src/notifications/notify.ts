@@ -100,18 +100,20 @@ export async function notify<Subject>(
     'people' in audience
       ? await readersOf(trx, new Set(audience.people))
       : [...new Set(audience.accounts)].map((id) => ({ accountId: id, personId: id }));
-  const jobsOf = new Map<string, NotificationJob[]>();
-  for (const reader of readers)
-    appendTo(jobsOf, reader.accountId, { ...options, ...reader, id: randomUUID(), kind, subject });
-
-  const devices = (await pushableDevices(services, trx, [...jobsOf.keys()])).filter(
+  const accountIds = [...new Set(readers.map(({ accountId }) => accountId))];
+  const devices = (await pushableDevices(services, trx, accountIds)).filter(
     ({ sessionId }) => sessionId === (options.sessionId ?? sessionId),
   );
+  const pushed = new Set(devices.map(({ userId }) => userId));
+
+  const jobsOf = new Map<string, NotificationJob[]>();
+  for (const reader of readers)
+    if (options.orMail || pushed.has(reader.accountId))
+      appendTo(jobsOf, reader.accountId, { id: randomUUID(), kind, subject, ...options, ...reader });
   const pushes = devices.flatMap(({ userId, sessionId, platform }) =>
     (jobsOf.get(userId) ?? []).map((job) => jobThrough(platform, { ...job, sessionId })),
   );
   await services.jobs.add(trx, ...pushes);
   if (options.orMail) await mailWithoutPush(services, trx, [...jobsOf.values()].flat());
-  const pushed = new Set(devices.map(({ userId }) => userId));
   return readers.filter(({ accountId }) => pushed.has(accountId));
 }
