@@ -1,5 +1,5 @@
-/** A busy or hidden app is never idle. */
-const LONGEST_WAIT_MS = 500;
+/** A busy or hidden app is never idle. Any sooner, and a slow phone would still be drawing its first tap. */
+const LONGEST_WAIT_MS = 1500;
 /** Safari cannot say when it is idle. */
 const FEW_FRAMES_MS = 50;
 
