@@ -121,10 +121,11 @@ async function replaceRows(sqlite: Db, db: Db, around: AroundCopy, attempt = 1):
     return await inTransaction(db, async (target) => {
       await lockTables(tables, target);
       const oldFiles = await idsOf(target, 'files');
-      const stamps = await target.selectFrom('teams').select('stamp').execute();
+      const stamps = target.selectFrom('teams').select('stamp');
+      const replaced = await stamps.execute();
       await around(target, () => inOneReading(sqlite, (source) => copyTables(tables, source, target)));
       // Together these void all that running servers and phones have cached.
-      const stamp = Math.max(0, ...stamps.map((team) => team.stamp)) + 1;
+      const stamp = Math.max(0, ...[...replaced, ...(await stamps.execute())].map((team) => team.stamp)) + 1;
       await target.updateTable('teams').set({ stamp }).execute();
       await target.updateTable('weekends').set({ planStamp: stamp }).execute();
       await target.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();

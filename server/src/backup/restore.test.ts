@@ -121,6 +121,25 @@ test("what was not ended lives through a restore, and the feed's SEQUENCE rises"
   expect(await rowsOf(server, 'devices')).toHaveLength(1);
 }, 120_000);
 
+test('a running server shows the restored plan at once, on a link too, and later edits of it', async () => {
+  const { server, office, ilka, weekendId, folder, link } = await travellingTeam();
+  const path = `/weekends/${weekendId}/itinerary`;
+  const titles = async () => (await ilka.get(path)).map(({ title }) => title).sort();
+  const [{ id, title }] = await ilka.get(path);
+  await backUp(server.services, folder);
+  await office.patch(`${path}/${id}`, { title: 'Briefing' });
+  await newItem(office, weekendId, { title: 'Debrief', assigneeIds: [ilka.id] });
+  expect(await titles()).toEqual(['Briefing', 'Debrief']);
+
+  await restoreOnto(server, folder);
+  // First, since a link has no session by which the server would learn of the restore.
+  const page = await (await fetch(link.url)).text();
+  expect([title, 'Briefing', 'Debrief'].filter((one) => page.includes(one))).toEqual([title]);
+  expect(await titles()).toEqual([title]);
+  await office.patch(`${path}/${id}`, { title: 'Track walk' });
+  expect(await titles()).toEqual(['Track walk']);
+}, 120_000);
+
 test('an invite that lives through a restore can still be replaced', async () => {
   const { server, office, folder, invite } = await travellingTeam();
   await backUp(server.services, folder);

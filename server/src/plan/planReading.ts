@@ -9,10 +9,10 @@ import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
 import { namerOfTeam, nameSorter } from '../people/peopleList';
 import { inOneReading, type Db } from '../platform/database';
-import type { Services } from '../platform/services';
+import { storedEpoch, type Services } from '../platform/services';
 import { hasDraft, withDraft } from './drafts';
 import { neighbourIdsOf } from './neighbours';
-import { loadPlan, shareRecords, type LoadedRecords, type StoredPlan } from './planStore';
+import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
@@ -22,6 +22,7 @@ export type SharedFacts = Omit<ItineraryItem, keyof Entry>;
 /** A weekend as it stood at one moment, with all that is needed to answer any of its readers. Never edit it. */
 export interface PlanReading extends StoredPlan {
   records: LoadedRecords;
+  epoch: string;
   deleted: boolean;
   party: Set<string>;
   itemById: Map<string, PlanItem>;
@@ -42,11 +43,14 @@ async function readPlan(
   db: Db,
   team: Pick<Viewer, 'teamId'>,
   weekendId: string,
-  earlier?: LoadedRecords,
+  earlier?: PlanReading,
   alter?: (plan: Plan) => Promise<Plan>,
 ): Promise<PlanReading> {
   const { weekend, deleted } = await anyTeamWeekend(db, team, weekendId);
-  const { plan: live, stampOf, records } = await loadPlan(db, weekend, earlier);
+  // A restore takes records back, and this process may not have heard of it yet.
+  const epoch = await storedEpoch(db);
+  const kept = earlier?.epoch === epoch ? earlier.records : undefined;
+  const { plan: live, stampOf, records } = await loadPlan(db, weekend, kept);
   const plan = alter ? await alter(live) : live;
   const party = partyOf(plan);
   const nameOf = await namerOfTeam(db, weekend.teamId);
@@ -54,6 +58,7 @@ async function readPlan(
     plan,
     stampOf,
     records,
+    epoch,
     deleted,
     party,
     itemById: new Map(plan.items.map((item) => [item.id, item])),
@@ -78,13 +83,9 @@ export async function readingFor(
   weekendId: string,
 ): Promise<PlanReading> {
   const stamp = await planStampOf(services, team, weekendId);
-  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, async (outdated) => {
-    const reading = await inOneReading(services.db, (trx) =>
-      readPlan(trx, team, weekendId, outdated?.records),
-    );
-    shareRecords(services.db, weekendId, reading.records);
-    return reading;
-  });
+  return cachedReading(services, `${team.teamId} ${weekendId}`, stamp, (outdated) =>
+    inOneReading(services.db, (trx) => readPlan(trx, team, weekendId, outdated)),
+  );
 }
 
 /** The weekend as it would be with this coordinator's draft published. */
@@ -97,7 +98,7 @@ export async function draftReadingFor(
   const live = await readingFor(services, viewer, weekendId);
   if (!(await hasDraft(db, viewer, weekendId))) return live;
   return inOneReading(db, (trx) =>
-    readPlan(trx, viewer, weekendId, live.records, (plan) => withDraft(trx, viewer, plan)),
+    readPlan(trx, viewer, weekendId, live, (plan) => withDraft(trx, viewer, plan)),
   );
 }
 

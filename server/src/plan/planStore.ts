@@ -5,7 +5,7 @@ import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
-import { databaseOf, inBatches, type Db, type Trx } from '../platform/database';
+import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
 import { stampPlans } from '../platform/teamLock';
 import { yieldToRequests } from '../platform/yieldToRequests';
@@ -34,19 +34,11 @@ export interface LoadedRecords {
 
 const NOTHING_LOADED: LoadedRecords = { byKey: new Map(), planStamp: -1 };
 
-// Held weakly, so that they last only as long as the readers' cache keeps them.
-const sharedRecords = new WeakMap<Db, Map<string, WeakRef<LoadedRecords>>>();
-
-/** Lets later loads of the weekend start from these records, which must all have been committed. */
-export function shareRecords(db: Db, weekendId: string, records: LoadedRecords): void {
-  sharedRecords.set(db, (sharedRecords.get(db) ?? new Map()).set(weekendId, new WeakRef(records)));
-}
-
 /** Fetches only the records written since an earlier load, and shares the rest, so never edit one in place. */
 export async function loadPlan(
   db: Db,
   weekend: Weekend,
-  earlier = sharedRecords.get(databaseOf(db))?.get(weekend.id)?.deref() ?? NOTHING_LOADED,
+  earlier = NOTHING_LOADED,
 ): Promise<StoredPlan & { records: LoadedRecords }> {
   const rows = await db
     .selectFrom('planRecords')

@@ -16,7 +16,7 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-const openWrites = new WeakMap<Db, { db: Db; effects: (() => void)[] }>();
+const waitingOnCommit = new WeakMap<Trx, (() => void)[]>();
 
 type Precondition = (trx: Trx, isSmall: boolean) => Promise<void>;
 const precondition = new AsyncLocalStorage<Precondition | undefined>();
@@ -48,7 +48,7 @@ async function transact<Result>(
   const effects: (() => void)[] = [];
   const check = precondition.getStore();
   const result = await db.transaction().execute(async (trx) => {
-    openWrites.set(trx, { db, effects });
+    waitingOnCommit.set(trx, effects);
     await check?.(trx, isSmall);
     return work(trx);
   });
@@ -79,13 +79,10 @@ export function inSmallTransaction<Result>(db: Db, work: (trx: Trx) => Promise<R
 
 /** Runs once the transaction's writes can be seen, and never if it rolls back. */
 export function afterCommit(trx: Trx, effect: () => void): void {
-  const effects = openWrites.get(trx)?.effects;
+  const effects = waitingOnCommit.get(trx);
   if (!effects) throw new Error('afterCommit needs a transaction begun by inTransaction');
   effects.push(effect);
 }
-
-/** The database of a write, which sees every commit as it does. A reading may not, so it stands for itself. */
-export const databaseOf = (db: Db): Db => openWrites.get(db)?.db ?? db;
 
 /** Several reads that see the database as it stood at one moment. */
 export function inOneReading<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
