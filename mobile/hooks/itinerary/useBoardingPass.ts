@@ -9,6 +9,8 @@ export function useBoardingPass(weekendId: string, item: ItineraryItem): (() => 
   const { data = [] } = useDocuments(useScope(), weekendId);
   const passes = data.filter(({ category }) => category === 'boardingPass');
   const documentId = passes.filter(({ itemId }) => itemId === item.id).at(-1)?.id;
-  if (!documentId && !passes.some(({ mayBeFor }) => mayBeFor?.includes(item.id))) return null;
+  // An untied pass that an earlier release stored names no flights, so it may be for any.
+  const mayHaveOne = passes.some(({ itemId, mayBeFor }) => mayBeFor?.includes(item.id) ?? !itemId);
+  if (!documentId && !mayHaveOne) return null;
   return () => navigation.navigate('Weekend', { weekendId, screen: 'Documents', params: { documentId } });
 }
