@@ -115,7 +115,13 @@ export async function backUp({ db, config, clock }: Services, folder: string): P
 type AroundCopy = (target: Trx, copy: () => Promise<void>) => Promise<void>;
 
 /** One transaction. Gives the ids of the files that the replaced rows held. */
-async function replaceRows(sqlite: Db, db: Db, around: AroundCopy, attempt = 1): Promise<string[]> {
+async function replaceRows(
+  sqlite: Db,
+  services: Services,
+  around: AroundCopy,
+  attempt = 1,
+): Promise<string[]> {
+  const { db, clock } = services;
   const tables = await tablesOf(sqlite);
   try {
     return await inTransaction(db, async (target) => {
@@ -129,12 +135,13 @@ async function replaceRows(sqlite: Db, db: Db, around: AroundCopy, attempt = 1):
       await target.updateTable('teams').set({ stamp }).execute();
       await target.updateTable('weekends').set({ planStamp: stamp }).execute();
       await target.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+      await writeNote(target, RESTORED_AT, clock.instant());
       await target.deleteFrom('meta').where('name', '=', BACKED_UP_AT).execute();
       return oldFiles;
     });
   } catch (error) {
     if ((error as { code?: string }).code !== DEADLOCK || attempt === RESTORE_ATTEMPTS) throw error;
-    return replaceRows(sqlite, db, around, attempt + 1);
+    return replaceRows(sqlite, services, around, attempt + 1);
   }
 }
 
@@ -188,7 +195,7 @@ async function requireCoordinators(backup: Db, emails: string[]): Promise<Map<st
   return named;
 }
 
-/** A server's epoch changes only with a restore, so a backup made since then under another is another server's. */
+/** A server's epoch changes only at `RESTORED_AT`, so a backup made since then under another is another server's. */
 async function originOf(backup: Db, db: Db): Promise<Origin> {
   const backedUpAt = await readNote(backup, BACKED_UP_AT);
   const isLater = (backedUpAt ?? '') > ((await readNote(db, RESTORED_AT)) ?? '');
@@ -222,10 +229,9 @@ export async function restore(
     const named = await requireCoordinators(backup, coordinators);
     if (moving) await requireFreshMove(services, origin.backedUpAt);
     const copied = await copyFiles(backup, filesIn(folder), store);
-    const replaced = await replaceRows(backup, db, async (target, copy) => {
-      await (moving ? copy() : keepingAccess(services, target, copy, origin));
-      await writeNote(target, RESTORED_AT, services.clock.instant());
-    });
+    const replaced = await replaceRows(backup, services, (target, copy) =>
+      moving ? copy() : keepingAccess(services, target, copy, origin),
+    );
     const kept = new Set(await idsOf(db, 'files'));
     for (const id of [...replaced, ...(await idsOf(backup, 'files'))])
       if (!kept.has(id)) await store.remove(id);
@@ -237,7 +243,8 @@ export async function restore(
 }
 
 /** Copies the data folder's database into the configured one. Files stay where they are. */
-export async function moveFromSqlite({ db, config }: Services): Promise<number> {
-  await withCopyOf(config.dataDir, (sqlite) => replaceRows(sqlite, db, (_target, copy) => copy()));
+export async function moveFromSqlite(services: Services): Promise<number> {
+  const { db, config } = services;
+  await withCopyOf(config.dataDir, (sqlite) => replaceRows(sqlite, services, (_target, copy) => copy()));
   return countTeams(db);
 }

@@ -21,7 +21,7 @@ import { appointCoordinator } from '../people/appointCoordinator';
 import { readConfig } from '../platform/config';
 import { openServices } from '../platform/services';
 import { openSqlite, sqliteFileIn } from '../platform/sqlite';
-import { backUp, restore } from './backups';
+import { backUp, moveFromSqlite, restore } from './backups';
 import { closedTeams } from './keepingAccess';
 
 async function newServer(settings) {
@@ -138,6 +138,18 @@ test('a running server shows the restored plan at once, on a link too, and later
   expect(await titles()).toEqual([title]);
   await office.patch(`${path}/${id}`, { title: 'Track walk' });
   expect(await titles()).toEqual(['Track walk']);
+}, 120_000);
+
+test('after a restore, the office is told of the change that a revision now stands for', async () => {
+  const { server, office, ilka, weekendId, folder } = await travellingTeam();
+  const afterAdding = async (title) => {
+    await newItem(office, weekendId, { title, startAt: '2027-07-01T12:00Z', assigneeIds: [ilka.id] });
+    return JSON.stringify(await office.get(`/weekends/${weekendId}/receipts`));
+  };
+  await backUp(server.services, folder);
+  expect(await afterAdding('Debrief')).toContain('Debrief');
+  await restoreOnto(server, folder);
+  expect(await afterAdding('Track walk')).toContain('Track walk');
 }, 120_000);
 
 test('an invite that lives through a restore can still be replaced', async () => {
@@ -264,6 +276,19 @@ test('a spare server that holds an older copy counts as empty', async () => {
   await restoreOnto(spare, `${folder}-later`);
   expect([await statusOf(at(spare, ilka)), await signIn(spare, ilka)]).toEqual([401, 401]);
   expect(await closedTeams(spare.services.db)).toHaveLength(1);
+}, 120_000);
+
+test('a backup from before a change of database gives back no erased person, and signs nobody out', async () => {
+  const { server, office, ilka, folder } = await travellingTeam();
+  await backUp(server.services, folder);
+  const moved = await newServer();
+  moved.passTime(HOUR_MS);
+  await moveFromSqlite({ ...moved.services, config: { ...moved.services.config, dataDir: folder } });
+  await at(moved, ilka).post('/me/deletion');
+  await at(moved, office).post(`/deletions/${ilka.id}`);
+  await restoreOnto(moved, folder);
+  expect(JSON.stringify(await rowsOf(moved, 'users'))).not.toContain('Ilka Varga');
+  expect(await statusOf(at(moved, office))).toBe(200);
 }, 120_000);
 
 test('a planned move keeps everyone signed in, but takes only a fresh backup and an empty server', async () => {

@@ -78,7 +78,7 @@ export async function unconfirmedOf(
   people: Traveller[],
   now: string,
 ): Promise<Map<string, Unconfirmed>> {
-  const { db } = services;
+  const { db, epoch } = services;
   const shownRows = await db
     .selectFrom('shownRevisions')
     .select(['userId', 'revision', 'shown'])
@@ -94,7 +94,7 @@ export async function unconfirmedOf(
   const [found, missingKeys] = [new Map<string, Unconfirmed>(), new Map<string, string>()];
   for (const { userId, revision, acknowledgedRevision } of people) {
     if ((acknowledgedRevision ?? 0) >= revision) continue;
-    const key = [weekendId, userId, acknowledgedRevision, revision, shownTo.get(userId)].join(' ');
+    const key = [epoch, weekendId, userId, acknowledgedRevision, revision, shownTo.get(userId)].join(' ');
     const kept = cache.get(key);
     if (kept && holdsAt(now, kept)) found.set(userId, kept);
     else missingKeys.set(userId, key);
