@@ -163,10 +163,10 @@ test('an address has 10 wrong passwords for an account in 15 minutes', async () 
   expect((await guess()).status).toBe(401);
 });
 
-test('an account has 60 messages in 30 seconds', async () => {
+test('an account has 120 messages a minute', async () => {
   const talker = await newMember(office, 'Tom Okafor', { role: 'coordinator' });
   const say = (n) => talker.send('POST', '/messages', { weekendId, clientId: `m${n}`, body: 'Hello' });
-  expect(await countUntilRefused(70, say)).toBe(60);
+  expect(await countUntilRefused(130, say)).toBe(120);
 });
 
 test('an account has 600 uploads an hour', async () => {

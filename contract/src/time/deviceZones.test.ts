@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { deviceOffset } from './deviceZones';
 
 test.each([
@@ -16,4 +16,15 @@ test.each([
 
 test('a zone that the device lacks has no offset', () => {
   expect(deviceOffset(0, 'Mars/Olympus')).toBeUndefined();
+});
+
+test('a device that insists on a 12-hour clock gives the same offset all day', () => {
+  const { DateTimeFormat } = Intl;
+  const insisting = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, hour12: true });
+  });
+  onTestFinished(() => insisting.mockRestore());
+  const hours = Array.from({ length: 24 }, (_, hour) => Date.UTC(2027, 6, 2, hour));
+  expect(new Set(hours.map((at) => deviceOffset(at, 'Asia/Kolkata')))).toEqual(new Set([330]));
+  expect(insisting).toHaveBeenCalled();
 });

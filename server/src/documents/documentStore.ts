@@ -111,7 +111,7 @@ export async function addDocument(
   const given = { userId, category, title, bookingRef: bookingRef || null, fileUrl, ...tie };
   const unread = { barcode: null, issuedOn: null, importId: null, fingerprint: null };
   const [row] = await insertDocuments(services, trx, author, weekendId, [{ ...given, ...unread }]);
-  return documentOf(row as DocumentRow);
+  return documentOf(row as DocumentRow, new Map(published.items.map((item) => [item.id, item])));
 }
 
 export async function removeDocument(

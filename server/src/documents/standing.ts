@@ -89,11 +89,12 @@ async function itemsOfDocuments(
   return items;
 }
 
-export function documentOf(row: DocumentRow): TravelDocument {
+export function documentOf(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): TravelDocument {
   const { flight: _flight, issuedOn: _issuedOn, importId: _importId, fingerprint: _print, ...shown } = row;
   return {
     ...shown,
     barcode: row.barcode ? (JSON.parse(row.barcode) as TravelDocument['barcode']) : undefined,
+    ...(row.category === 'boardingPass' && !row.itemId && { mayBeFor: stillBoarded(row, items) }),
   };
 }
 
@@ -108,13 +109,12 @@ export async function currentDocuments(
   const current = rows.toReversed().flatMap((row) => {
     const leg = `${row.category} ${row.userId} ${row.itemId}`;
     if (replaced.has(leg)) return [];
-    if (isWithdrawn(row, items)) return { ...documentOf(row), isWithdrawn: true };
+    if (isWithdrawn(row, items)) return { ...documentOf(row, items), isWithdrawn: true };
     // It stays, since its other flights and its ticket number may still be needed.
     if (row.category === 'booking' && stillBoarded(row, items).length < flightsOf(row).length)
-      return { ...documentOf(row), title: `Out of date: ${row.title}` };
+      return { ...documentOf(row, items), title: `Out of date: ${row.title}` };
     if (row.barcode) replaced.add(leg);
-    const isUntied = row.category === 'boardingPass' && !row.itemId;
-    return { ...documentOf(row), ...(isUntied && { mayBeFor: stillBoarded(row, items) }) };
+    return documentOf(row, items);
   });
   return current.reverse();
 }

@@ -207,6 +207,8 @@ test('those aboard hear of a gate, a delay, its end and a cancellation, each onc
   ] as const) {
     report(state, departure);
     await later();
+    // Its push goes out before the next report, which would otherwise race it for the gate.
+    await later(2 * MINUTE_MS);
   }
   const scheduled = 'Scheduled Mon 8 Nov 22:50 (UTC-3).';
   expect(told().map(({ title, body }) => `${title} | ${body}`)).toEqual([

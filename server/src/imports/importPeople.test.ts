@@ -78,7 +78,8 @@ test('an answer holds for the whole team, and one sheet in two drafts is publish
   const { office } = await team();
   const colleague = await newMember(office, 'Noor Haddad', { role: 'coordinator' });
   const base = `/weekends/${(await newWeekend(office)).id}`;
-  const sheet = 'Name,Date,Flight,Dep,Hotel,Check-out\nBERG/THOMASMR,1 Jul,BA389,09:00,Copse Lodge,5 Jul';
+  const sheet =
+    'Name,Date,Flight,From,Dep,Hotel,Check-out\nBERG/THOMASMR,1 Jul,BA389,BRU,09:00,Copse Lodge,5 Jul';
   const draft = (author, answers?) =>
     sendSheet(author, `${base}/import/itinerary?apply=true`, sheet, { into: 'draft', answers });
   const [{ key, choices }] = (await draft(office)).body.questions;

@@ -32,7 +32,7 @@ function newestPass(joining: Joining, dropped: Boarding[], held: DocumentRow[]):
       .sort()
       .at(-1) ?? '';
   const current = held.at(-1);
-  const lacksPage = !!current && !documentOf(current).barcode?.hasPage;
+  const lacksPage = !!current && !documentOf(current, new Map()).barcode?.hasPage;
   const adding = new Map<string | null, Boarding>();
   for (const boarding of dropped) {
     const { fingerprint } = boarding.leg.entry;
