@@ -89,11 +89,15 @@ async function itemsOfDocuments(
   return items;
 }
 
+export function barcodeOf({ barcode }: DocumentRow): TravelDocument['barcode'] {
+  return barcode ? (JSON.parse(barcode) as TravelDocument['barcode']) : undefined;
+}
+
 export function documentOf(row: DocumentRow, items: ReadonlyMap<string, PlanItem>): TravelDocument {
   const { flight: _flight, issuedOn: _issuedOn, importId: _importId, fingerprint: _print, ...shown } = row;
   return {
     ...shown,
-    barcode: row.barcode ? (JSON.parse(row.barcode) as TravelDocument['barcode']) : undefined,
+    barcode: barcodeOf(row),
     ...(row.category === 'boardingPass' && !row.itemId && { mayBeFor: stillBoarded(row, items) }),
   };
 }

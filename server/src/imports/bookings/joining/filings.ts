@@ -1,7 +1,7 @@
 import { passedFlight } from '@crew-travel/contract/paperwork/passes';
 import { listInWords } from '@crew-travel/contract/text/counts';
 import { appendTo } from '@crew-travel/contract/trip/personalPlan';
-import { documentOf, isWithdrawn, type DocumentRow } from '../../../documents/standing';
+import { barcodeOf, isWithdrawn, type DocumentRow } from '../../../documents/standing';
 import { distinct } from '../reading/reading';
 import { askAbout, leaveOut } from './asking';
 import type { Entry, Filing, Joining } from './drop';
@@ -32,7 +32,7 @@ function newestPass(joining: Joining, dropped: Boarding[], held: DocumentRow[]):
       .sort()
       .at(-1) ?? '';
   const current = held.at(-1);
-  const lacksPage = !!current && !documentOf(current, new Map()).barcode?.hasPage;
+  const lacksPage = !!current && !barcodeOf(current)?.hasPage;
   const adding = new Map<string | null, Boarding>();
   for (const boarding of dropped) {
     const { fingerprint } = boarding.leg.entry;
