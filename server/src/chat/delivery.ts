@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { Arrival, ThreadEntry } from '@crew-travel/contract/chat/chat';
 import { CHAT_EVENTS } from '@crew-travel/contract/chat/chatRules';
 import { HINT_EVENT, type Hint } from '@crew-travel/contract/common/hints';
@@ -15,8 +14,6 @@ import { audienceOf, mayRead, threadReaders, type ThreadReader } from './readers
 
 const STORED_EVENT = 'chat:stored';
 const BATCH = 200;
-/** Finding a large party's readers costs more than storing a message, so its bursts go out in batches. */
-const REST = { msPerHundredReaders: 10, longestMs: 150 };
 
 interface Stored {
   weekendId: string;
@@ -28,7 +25,6 @@ interface Progress {
   first: number;
   last: number;
   turn: Promise<void>;
-  restsUntil: number;
 }
 
 const progressOf = new WeakMap<Services, Map<string, Progress>>();
@@ -66,7 +62,7 @@ async function deliver(
   weekendId: string,
   from: number,
   to: number,
-): Promise<Pick<Progress, 'last' | 'restsUntil'>> {
+): Promise<number> {
   const { db, io } = services;
   const rows = await messagesBetween(db, { weekendId, from, to });
   const readers = await threadReaders(db, weekendId);
@@ -86,24 +82,21 @@ async function deliver(
       emitTo(services, alike, body === null ? placeholderFor(row) : { ...messageOnWire(row), body });
   }
   hintUnjoined(services, weekendId, concerned);
-  const restMs = Math.min(Math.floor(readers.length / 100) * REST.msPerHundredReaders, REST.longestMs);
-  return { last: rows.at(-1)?.seq ?? to, restsUntil: performance.now() + restMs };
+  return rows.at(-1)?.seq ?? to;
 }
 
 /** One delivery at a time for each thread, so that sockets get entries in order and a burst shares its reads. */
 function deliverInOrder(services: Services, { weekendId, seq }: Stored): void {
   const threads = progressOf.get(services) ?? new Map<string, Progress>();
   const key = `${services.epoch} ${weekendId}`;
-  const progress = threads.get(key) ?? { first: seq, last: seq - 1, turn: Promise.resolve(), restsUntil: 0 };
+  const progress = threads.get(key) ?? { first: seq, last: seq - 1, turn: Promise.resolve() };
   progressOf.set(services, threads.set(key, progress));
   progress.turn = progress.turn
     .then(async () => {
       if (seq < progress.first) await deliver(services, weekendId, seq, progress.first - 1);
       progress.first = Math.min(progress.first, seq);
-      const restMs = progress.restsUntil - performance.now();
-      if (progress.last < seq && restMs > 0) await pause(restMs, undefined, { ref: false });
       while (progress.last < seq)
-        Object.assign(progress, await deliver(services, weekendId, progress.last + 1, progress.last + BATCH));
+        progress.last = await deliver(services, weekendId, progress.last + 1, progress.last + BATCH);
     })
     .catch((err: unknown) => services.log.warn({ err }, 'messages could not be relayed'));
 }

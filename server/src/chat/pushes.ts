@@ -216,7 +216,7 @@ export function queuePushes(services: Services, trx: Trx, message: NamedRow): Pr
   return services.jobs.add(trx, {
     kind: FAN_OUT_JOB,
     payload: { weekendId, seq, ...(isChatter && { chatterFrom: senderId }) } satisfies FanOut,
-    ...(isChatter && { dedupeKey: `${FAN_OUT_JOB} ${weekendId} ${senderId}`, unhurried: true }),
+    ...(isChatter && { dedupeKey: `${FAN_OUT_JOB} ${weekendId} ${senderId}` }),
   });
 }
 

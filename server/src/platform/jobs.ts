@@ -31,8 +31,6 @@ export interface NewJob {
   delayMs?: number;
   /** While a job with this key waits for its first run, another is not added. */
   dedupeKey?: string;
-  /** Left for the next poll, within a second, so that a burst with one `dedupeKey` is one job. */
-  unhurried?: boolean;
 }
 
 interface Worker {
@@ -78,7 +76,7 @@ export class Jobs {
       dedupeKey,
     }));
     for (const batch of inBatches(rows)) await this.insert(trx, batch);
-    if (jobs.some(({ delayMs, unhurried }) => !delayMs && !unhurried)) afterCommit(trx, () => this.wake());
+    if (jobs.some(({ delayMs }) => !delayMs)) afterCommit(trx, () => this.wake());
   }
 
   async start(): Promise<void> {
