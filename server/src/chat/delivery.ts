@@ -57,12 +57,7 @@ function hintUnjoined({ io }: Services, weekendId: string, readers: Iterable<Thr
 }
 
 /** Sends the entries in a range of numbers, and gives the last that exists. */
-async function deliver(
-  services: Services,
-  weekendId: string,
-  from: number,
-  to: number,
-): Promise<number> {
+async function deliver(services: Services, weekendId: string, from: number, to: number): Promise<number> {
   const { db, io } = services;
   const rows = await messagesBetween(db, { weekendId, from, to });
   const readers = await threadReaders(db, weekendId);
