@@ -3,11 +3,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../testing/apiClient';
 import { startTestServer } from '../../testing/testServer';
 import { newItem, newOffice, newWeekend } from '../../testing/testTeam';
+import { currentReading } from '../notifications/currentReading';
 import { inTransaction } from '../platform/database';
 import { changePlan } from './changePlan';
 import { loadPlan } from './planStore';
 
-test("a write shares what readers have loaded, with another process's edit and without one that was rolled back", async () => {
+test("a reading shares the last one's records, with another process's edit and without one that was rolled back", async () => {
   const server = await startTestServer();
   const second = await startTestServer(server.env);
   onTestFinished(() => second.stop().then(server.discard));
@@ -21,9 +22,8 @@ test("a write shares what readers have loaded, with another process's edit and w
   const path = `/weekends/${weekend.id}/itinerary`;
   const load = async (trx, { id }) =>
     (await loadPlan(trx, weekend)).plan.items.find((item) => item.id === id);
-  const inWrite = (item) => inTransaction(services.db, (trx) => load(trx, item));
-  await office.get(path);
-  const shared = await inWrite(call);
+  const asRead = async ({ id }) => (await currentReading(services, weekend.id)).itemById.get(id);
+  const shared = await asRead(call);
 
   await new ApiClient(second.url, office.token).patch(`${path}/${van.id}`, { title: 'Coach' });
   const author = { accountId: office.id, teamId: office.teamId };
@@ -37,6 +37,6 @@ test("a write shares what readers have loaded, with another process's edit and w
   });
   await expect(failed).rejects.toThrow('Never saved');
 
-  expect(await inWrite(call)).toBe(shared);
-  expect([shared.title, (await inWrite(van)).title]).toEqual(['Lobby call', 'Coach']);
+  expect(await asRead(call)).toBe(shared);
+  expect([shared.title, (await asRead(van)).title]).toEqual(['Lobby call', 'Coach']);
 });
