@@ -14,8 +14,7 @@ import {
   SMALL_PHONE,
   test,
 } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/board';
 
 async function choosePassword(page, url) {
   await page.goto(url);
