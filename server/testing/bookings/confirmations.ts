@@ -77,6 +77,7 @@ export function summaryOf({ bookings }: Reading): string[] {
 
 /**
  * Invented confirmations with model-labelled values: "=== title", "= " before each line of the summary, then the text.
+ * "= asks" marks one that must lead to a question, with any flights beneath it filled in.
  * A title that ends in " @ 2027-05-07" is for a weekend that starts then.
  */
 export function confirmations(

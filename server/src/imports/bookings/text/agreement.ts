@@ -2,15 +2,21 @@ import { kilometresBetween } from '@crew-travel/contract/flights/distance';
 import { MINUTE_MS, nearestInstant } from '@crew-travel/contract/time/time';
 import { findAirport } from '../../../flightData/airports';
 import { distinct, unclear, type Doubt } from '../reading/reading';
+import { hasRivalDate, lacksOneDate, reachesTooFar, sharesItsDay } from './borrowing';
 import type { Evidence } from './evidence';
 import { isSamePlace } from './gazetteer';
+import { keepsOrder } from './layouts';
 import type { Leg } from './legs';
-import { firstFrom, lastBefore, within, type Span } from './scanner';
-import { BY_LAND, DURATION_BEFORE, IN_UTC, WITH_A_STOP } from './vocabulary';
+import { countWithin, firstFrom, within, type Span } from './scanner';
+import { BY_LAND, CONFIRMED, DURATION_BEFORE, IN_UTC, WITH_A_STOP } from './vocabulary';
 
 // What was read agrees with the map, the clocks and the text's own labels.
 
+const STATUS_CELL = new RegExp(`${CONFIRMED.source}|(?<= )(?:OK|HK\\d?)\\b(?! {1,2}\\d{3})`, 'gi');
+const STATUS_COLUMN = /^(?=.{0,120}\b(?:dep|from)).{0,160}(?: {2}|\| )status(?: {2}| \||$)/im;
+const OTHER_GOOD_STATUS = /\b(?:booked|ticketed|issued|open|scheduled|on time)\b/i;
 const SLOW_KM_A_MINUTE = 10;
+const ROAD_KM_A_MINUTE = 1.5;
 const LONG_TAXI_MINUTES = 65;
 /** A journey of four flights has eight ends. */
 const ENDS_IN_A_JOURNEY = 8;
@@ -62,34 +68,44 @@ function mayBeReversed({ clues: { places }, legs }: Evidence, { places: [from, t
   return isWritten && !legs.some((other) => other.fields.from === fields.to);
 }
 
-/** Its date was taken from beneath it, while another leads its row, or the day on which it would land stands above. */
-function hasRivalDate(
-  { clues: { scanner, dates } }: Evidence,
-  { start, flight, times, fields }: Leg,
-): boolean {
-  const [above, own, lands] = [lastBefore(dates, start), firstFrom(dates, start), times[1]];
-  if (!above || !own || !lands || scanner.lineOf(own) <= scanner.lineOf(lands)) return false;
-  // "29 Jun - 30 Jun" gives both days.
-  const days: (string | null)[] = [above, lastBefore(dates, above.start)].flatMap((date) =>
-    date && scanner.lineOf(date) === scanner.lineOf(above) ? date.value.dates : [],
-  );
-  const leadsItsRow = !!flight && scanner.lineOf(above) === scanner.lineOf(flight);
-  return (leadsItsRow || days.includes(fields.arrivalDate)) && !days.includes(fields.departureDate);
-}
-
 const FAULTS: [(evidence: Evidence, leg: Leg) => boolean, string][] = [
   [isTooSlow, 'takes longer than a direct flight would'],
   [hasRivalDate, 'has one date above it and another beneath'],
+  [lacksOneDate, 'flies overnight, and its one date may be the day that it lands'],
+  [sharesItsDay, 'comes back on the day of the flight out'],
+  [reachesTooFar, 'has a number or an airport that may not be its own'],
   [mayBeReversed, 'may go the other way'],
   [({ clues }, leg) => BY_LAND.test(clues.scanner.excerpt(leg)), 'may be a train or a coach'],
 ];
 
-/** Nobody takes both, so they are offers, or an old flight and a new. */
-function excludeEachOther(first: Leg, next: Leg): boolean {
+/** Where each flight has its status, one that lacks "confirmed" has some other, in words that may not be known. */
+function lackingStatus({ clues: { scanner }, legs, statuses }: Evidence): string[] {
+  const [first, last] = [legs[0], legs.at(-1)];
+  if (!first || !last || statuses.some((status) => status !== 'confirmed')) return [];
+  const marks = scanner.find(STATUS_CELL, (_, { start }) => start > first.start - 80 || null, scanner.plain);
+  if (
+    STATUS_COLUMN.test(scanner.plain.slice(Math.max(0, first.start - 160), first.start)) &&
+    marks.length === 0 &&
+    !OTHER_GOOD_STATUS.test(scanner.excerpt(first))
+  )
+    return ['Its column of statuses does not say "confirmed".'];
+  // One beneath them all is for them all.
+  const isAmongFlights = countWithin(marks, first.start, last.end + scanner.after(last, 40).length) > 0;
+  return isAmongFlights && marks.length < legs.filter(({ flight }) => flight).length
+    ? ['It marks only some of its flights as confirmed.']
+    : [];
+}
+
+/** Nobody takes both, so they are offers, an old flight and a new, or misread. */
+function excludeEachOther(first: Leg, next: Leg, home?: string | null): boolean {
   const [from, alsoFrom] = [first.places[0], next.places[0]];
   if (first.isWhole && next.isWhole && from && alsoFrom && isSamePlace(from.value, alsoFrom.value))
-    return true;
+    // Unless the second goes home, after a stretch by land.
+    if (next.fields.to !== home) return true;
   const [[left = NaN, landed = NaN], [leaves = NaN, lands = NaN]] = [endsOf(first), endsOf(next)];
+  const [stop, start] = [findAirport(first.fields.to ?? ''), findAirport(next.fields.from ?? '')];
+  if (stop && start && leaves > landed)
+    return kilometresBetween(stop, start) > (leaves - landed) * ROAD_KM_A_MINUTE;
   return leaves <= landed && (first.fields.to === next.fields.from || lands >= left);
 }
 
@@ -99,10 +115,12 @@ export function disagreements(evidence: Evidence): Doubt[] {
     legs,
     statuses,
   } = evidence;
-  const messages = wrongLengths(evidence);
+  const messages = [...wrongLengths(evidence), ...lackingStatus(evidence)];
   for (const leg of legs.filter(({ isWhole }) => isWhole))
     for (const [isFaulty, words] of FAULTS)
       if (isFaulty(evidence, leg)) messages.push(`${leg.fields.flightNumber ?? 'One leg'} ${words}.`);
+  if (!keepsOrder(evidence.clues, legs))
+    messages.push('Its flight numbers may belong with each other’s times.');
   const isInUtc = (time: Span | undefined): boolean =>
     !!time && /^(?:Z| \(?UTC)\b(?! ?[+-] ?\d\d?(?!\d|:[1-5]))/.test(scanner.after(time, 14));
   if (IN_UTC.test(scanner.plain) || legs.some(({ times }) => times.some(isInUtc)))
@@ -110,7 +128,7 @@ export function disagreements(evidence: Evidence): Doubt[] {
   const confirmed = legs.filter((_, index) => statuses[index] === 'confirmed');
   confirmed.forEach((leg, index) => {
     const before = confirmed[index - 1];
-    if (before && excludeEachOther(before, leg))
+    if (before && excludeEachOther(before, leg, confirmed[0]?.fields.from))
       messages.push(
         `One person cannot take both flights: ${distinct([before.fields.flightNumber, leg.fields.flightNumber]).join(', ')}.`,
       );

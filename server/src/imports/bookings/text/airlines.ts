@@ -24,7 +24,8 @@ export const CODES_BY_NAME = new Map(
   WS westjet, AM aeromexico, LA latam, BA british airways, VS virgin atlantic, EI aer lingus, AF air france, KL klm,
   LH lufthansa, LX swiss, OS austrian, SN brussels airlines, IB iberia, VY vueling, AZ ita airways, TP tap air portugal, AY finnair,
   EW eurowings, U2 easyjet, FR ryanair, TK turkish airlines, EK emirates, EY etihad, QR qatar airways, GF gulf air,
-  SQ singapore airlines, CX cathay pacific, JL japan airlines, NH all nippon airways, QF qantas, NZ air new zealand`
+  SQ singapore airlines, CX cathay pacific, JL japan airlines, NH all nippon airways, QF qantas, NZ air new zealand,
+  A3 aegean, DE condor, FI icelandair, ET ethiopian, KE korean air`
     .split(/,\s+/)
     .map((pair) => [pair.slice(3), pair.slice(0, 2)]),
 );

@@ -31,6 +31,7 @@ export function cleanText(raw: string): string {
       line
         .replace(/^[>\s]+/, '')
         .replace(/\s{2,}|\t/g, '  ')
+        .replace(/(?<=\w) ?\.{4,80} ?(?=\w)/g, ': ')
         .replace(/([-=_*.~])\1{3,}/g, '$1$1$1')
         .trimEnd(),
     );

@@ -2,6 +2,9 @@ const LIKE_A_FLIGHT = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b/;
 
 function halvesOf(line: string): [string, string] | null {
   const cells = line.split('  ');
+  const [label, left, right] = cells;
+  // A row's label serves both columns.
+  if (cells.length === 3) return [`${label}  ${left}`, `${label}  ${right}`];
   const middle = cells.length / 2;
   return Number.isInteger(middle)
     ? [cells.slice(0, middle).join('  '), cells.slice(middle).join('  ')]
@@ -62,5 +65,8 @@ export function partCells(text: string): string {
 
 /** A time in a flight's headline may come again in its details. */
 export function withoutHeadlineTimes(text: string): string {
-  return text.replace(/\b(\d\d?:\d\d(?: ?[ap]m|(?! ?[ap]m)))(?=[^:\n]{0,120}\n[^:]{0,200}\b\1)/gi, '');
+  return text.replace(
+    /\b(\d\d?:\d\d(?: ?[ap]m(?: \/ \d\d:\d\d)?|(?! ?[ap]m)))(?=[^:\n]{0,120}\n(?:[^:]|:(?!\d)){0,200}\b\1)/gi,
+    '',
+  );
 }

@@ -218,6 +218,11 @@ function readDisplay(display: Display, near: string): Itinerary {
   };
 }
 
+/** What an agent wrote round the displays, which are all capitals. `mark` stands for each flight. */
+export function coveringNote(text: string, mark: string): string {
+  return text.replace(/^.+$/gm, (line) => (SEGMENT.test(line) ? mark : /[a-z]/.test(line) ? line : ''));
+}
+
 /** The agents' displays in a cleaned text, and the text without their flights. */
 export function readDisplays(text: string, near: string): { itineraries: Itinerary[]; rest: string } {
   const displays = splitDisplays(text);

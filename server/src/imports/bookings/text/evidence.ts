@@ -9,5 +9,4 @@ export interface Evidence {
   legs: ChosenLeg[];
   statuses: Status[];
   travellers: Travellers;
-  hasReference: boolean;
 }

@@ -9,9 +9,9 @@ export interface WrittenFlight {
 }
 
 const CANDIDATE =
-  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-)?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
+  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-|(?<=(?:[Aa]ir\w{0,5}|AIR\w{0,5}) \(\w\w)\) )?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
 const NAME_AND_NUMBER = new RegExp(
-  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
+  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?: inc\\.?)?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
   'gi',
 );
 const AIRLINE_NAME = new RegExp(
@@ -19,7 +19,7 @@ const AIRLINE_NAME = new RegExp(
   'gi',
 );
 const NUMBER_ALONE = new RegExp(
-  `\\b(?:${FLIGHT_WORD})(?:\\s?(?:#|number|no\\.?):?\\s{0,2}|:? {1,2}(?=\\d{3}))(\\d{2,4})(?![\\w-]|[.,:/]\\d| ${MONTH})`,
+  `\\b(?:${FLIGHT_WORD})(?:\\s?(?:#|number|no\\.?):?\\s{0,2}|[: ]{1,3}(?=\\d{3}))(\\d{2,4})(?![\\w-]|[.,:/]\\d| ${MONTH})`,
   'gi',
 );
 const LABEL_BEFORE = new RegExp(

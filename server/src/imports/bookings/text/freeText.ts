@@ -111,12 +111,12 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
   });
   const current = segments.filter((_, index) => !legs[index]?.isFormer);
   // The best reading stands only if it accounts for the whole text, agrees with itself, and is of a booking.
-  const evidence = { clues, legs, statuses, travellers, hasReference: references.length > 0 };
+  const evidence = { clues, legs, statuses, travellers };
   const doubts = [
     ...travellers.doubts,
     ...[leftovers, disagreements, unsettled].flatMap((check) => check(evidence)),
   ];
-  if (references.length === 0) doubts.push(...unlabelledReference(clues.scanner));
+  doubts.push(...unlabelledReference(clues.scanner, references));
   if (seating.unplaced.length > 0)
     doubts.push(
       unclear(

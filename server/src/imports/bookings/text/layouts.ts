@@ -97,6 +97,14 @@ function readMentions(clues: Clues, layout: Layout, eras: Found<boolean>[]): Cho
   });
 }
 
+/** A summary, the details and a table of seats give the numbers in one order, so the first mentions must too. */
+export function keepsOrder({ flights }: Clues, legs: ChosenLeg[]): boolean {
+  const read = distinct(legs.filter(({ isWhole }) => isWhole).map(({ fields }) => fields.flightNumber));
+  const isRead = new Set(read);
+  const written = distinct(flights.map(({ value }) => value.number)).filter((number) => isRead.has(number));
+  return legs.some(({ isFormer }) => isFormer) || written.join() === read.join();
+}
+
 function attempt(clues: Clues, legs: ChosenLeg[]): Attempt {
   const score = legs.reduce((sum, leg, index) => {
     const before = legs[index - 1];
@@ -110,7 +118,7 @@ function attempt(clues: Clues, legs: ChosenLeg[]): Attempt {
     lastWritten.has(departureDate) ? departureDate : null,
     (lastWritten.get(arrivalDate) ?? -1) >= start ? arrivalDate : null,
   ]);
-  return { legs, score: score + 2 * distinct(days).length };
+  return { legs, score: score + 2 * distinct(days).length - (keepsOrder(clues, legs) ? 0 : 10) };
 }
 
 /** Two times that fit two airports are a flight, even where no number was found for it. */

@@ -1,8 +1,9 @@
 import { daysBetween } from '@crew-travel/contract/time/time';
 import { distinct, unclear, type Doubt } from '../reading/reading';
-import { isNear } from './dates';
+import { isDateWord, isNear } from './dates';
 import type { Evidence } from './evidence';
 import { isSamePlace, Precision } from './gazetteer';
+import { mayBeAnAirport } from './places';
 import { anyOf, indexFrom, within, type Scanner, type Span } from './scanner';
 import { ANOTHER_SUBJECT, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
 import { nameWords } from './travellers';
@@ -11,7 +12,11 @@ import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 // Every time, date, airport and name in the text belongs to a flight that was read, or is shown to be about something else.
 
 const WEEKDAY_NAMES = WEEKDAYS.map((names) => anyOf(names));
+const LIKE_A_DATE =
+  /(?<![\w.,/-])[0-3]?\d(?:(?:st|nd|rd|th)\b|[-/][01]\d(?![\w.,/-])|\.?[ -][a-z]{3,12}\.?[ -]20\d\d\b)/gi;
+const STEPS_TO_A_DAY = 5;
 const WORDS_IN_PROSE = 4;
+const STEPS_IN_A_NAME = 6;
 const BESIDE_STEPS = 12;
 const DAYS_BEFORE_A_TRIP = 2;
 const SHORTEST_OPENING_HOURS = 6;
@@ -84,17 +89,39 @@ function strayValues({ clues: { scanner, times, dates, places, near }, legs }: E
   ];
 }
 
-/** "Same flight, on the Friday" */
-function strayWeekdays({ clues: { scanner }, legs }: Evidence): Span[] {
-  const days = distinct(legs.flatMap(({ fields }) => [fields.departureDate, fields.arrivalDate]));
-  const flown = new Set(days.map((day) => new Date(day).getUTCDay()));
-  return WEEKDAY_NAMES.filter((_, weekday) => !flown.has(weekday)).flatMap((pattern) =>
+/** A small airport's code that was passed over, in a cell of its own inside a flight. */
+function strayCodes({ clues: { scanner }, legs }: Evidence): Span[] {
+  const flown = new Set(legs.flatMap(({ fields }) => [fields.from, fields.to]));
+  return scanner.find(
+    /(?<=^| {2})[A-Z]{3}(?=$| {2})/gm,
+    ([code], span) =>
+      (!flown.has(code) && scanner.isNearAny(span, legs, 0) && mayBeAnAirport(code) && !isDateWord(code)) ||
+      null,
+  );
+}
+
+/** "Same flight, on the Friday", or beside a flight "back on the 5th" or a date in a form that is not read. */
+function strayDays({ clues: { scanner }, legs }: Evidence): Span[] {
+  const days = distinct(legs.flatMap(({ fields }) => [fields.departureDate, fields.arrivalDate])).map(
+    (day) => new Date(day),
+  );
+  const [weekdays, numbers] = [
+    new Set(days.map((day) => day.getUTCDay())),
+    new Set(days.map((day) => day.getUTCDate())),
+  ];
+  const isBeside = (span: Span): boolean => scanner.isNearAny(span, legs, STEPS_TO_A_DAY);
+  const named = WEEKDAY_NAMES.filter((_, weekday) => !weekdays.has(weekday)).flatMap((pattern) =>
     scanner.find(
       pattern,
       ([word], span) =>
-        (word.length > 4 && CHANGE.test(scanner.wordsAround(span)) && !isAside(scanner, span)) || null,
+        (word.length > 4 && (isBeside(span) || CHANGE.test(scanner.wordsAround(span)))) || null,
     ),
   );
+  const numbered = scanner.find(
+    LIKE_A_DATE,
+    ([written], span) => (!numbers.has(parseInt(written)) && isBeside(span)) || null,
+  );
+  return [...named, ...numbered].filter((span) => !isAside(scanner, span));
 }
 
 /** "Tomas will take this one" */
@@ -110,6 +137,24 @@ function strayNames({ clues: { scanner }, travellers }: Evidence): Span[] {
       null
     );
   });
+}
+
+/** Both names of one of the team, in a form that was not read as a name: "Pavel Jan Horak", or on two lines. */
+function strayFullNames({
+  clues: { scanner },
+  travellers: { othersFirstNames, othersSurnames },
+}: Evidence): Span[] {
+  const words = scanner.find(
+    /\b[A-Z][A-Za-z]{2,30}\b/g,
+    ([word]) => nameWords(word.replace(/(?<=[A-Z]{3})(?:MRS?|MS)$/, ''))[0] ?? '',
+  );
+  const firstNames = words.filter(({ value }) => othersFirstNames.has(value));
+  return words.filter(
+    (word) =>
+      othersSurnames.has(word.value) &&
+      !othersFirstNames.has(word.value) &&
+      scanner.isNearAny(word, firstNames, STEPS_IN_A_NAME),
+  );
 }
 
 /** Names that stand between the flights, and not the same names each time, may each have flights of their own. */
@@ -139,7 +184,7 @@ export function leftovers(evidence: Evidence): Doubt[] {
   const { clues, legs, travellers } = evidence;
   // A flight that is not whole is asked about anyway.
   const strays = legs.some(({ isWhole }) => isWhole)
-    ? [strayValues, strayWeekdays, strayNames].flatMap((find) => find(evidence))
+    ? [strayValues, strayCodes, strayDays, strayNames, strayFullNames].flatMap((find) => find(evidence))
     : [];
   const unread = distinct(strays.map((clue) => clues.scanner.written(clue))).slice(0, 6);
   const doubts: Doubt[] = [];

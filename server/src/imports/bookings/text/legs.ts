@@ -30,6 +30,7 @@ export interface Leg extends Span {
   flight: Found<WrittenFlight> | undefined;
   times: Ends<WrittenTime>;
   places: Ends<Place>;
+  dates: Ends<WrittenDate>;
   fields: FlightFields;
   doubts: Doubt[];
   /** Everything is there, and the times fit the route. */
@@ -38,7 +39,7 @@ export interface Leg extends Span {
   score: number;
 }
 
-const MAX_STEPS = 45;
+const MAX_STEPS = 60;
 const COST_A_STEP = 0.25;
 
 function agreement([first, second]: Ends<unknown>): number {
@@ -135,7 +136,6 @@ function standsWithArrival(
 
 /** An onward flight with no date of its own leaves on the day that the one before it lands. */
 function connectingDate(
-  { dates, scanner }: Clues,
   previous: Leg | undefined,
   [from, to]: Ends<Place>,
   time: string | null,
@@ -143,10 +143,7 @@ function connectingDate(
   const [start, stop] = previous?.places ?? [];
   const { arrivalDate = null, arrivalTime } = previous?.fields ?? {};
   if (!start || !stop || !from || !to || !arrivalTime || !time) return null;
-  // So does a flight back, but only where the text's one date heads them both.
-  const [heading] = dates.length === 1 ? dates : [];
-  const isDayTrip = !!heading && !/\w/.test(scanner.before(heading) + scanner.after(heading));
-  const isOnward = isSamePlace(stop.value, from.value) && (isDayTrip || !isSamePlace(start.value, to.value));
+  const isOnward = isSamePlace(stop.value, from.value) && !isSamePlace(start.value, to.value);
   return isOnward && time > arrivalTime ? arrivalDate : null;
 }
 
@@ -210,7 +207,7 @@ export function readLeg(
   const [departureTime = null, arrivalTime = null] = times.map((time) => time?.value.time);
   const departureDate =
     dates[0]?.value.dates[0] ??
-    (layout.date === 'before' ? connectingDate(clues, previous, places, departureTime) : null);
+    (layout.date === 'before' ? connectingDate(previous, places, departureTime) : null);
   // Where both times have a "+1", each counts from the day on which the journey starts.
   const [leavesLater, landsLater] = times.map((time) => time?.value.daysLater);
   const daysLater = landsLater && landsLater - (leavesLater ?? 0);
@@ -261,6 +258,7 @@ export function readLeg(
     flight,
     times,
     places,
+    dates,
     fields: {
       flightNumber: flight?.value.number ?? null,
       from,

@@ -23,7 +23,7 @@ export const CITY_NAMES = `
 
 /** Names of single airports that the table lacks, or has only within a longer one. */
 export const AIRPORT_NAMES = `
-  CDG: roissy, charles de; BVA: beauvais; BRU: zaventem; CRL: charleroi, brussels south; BGY: bergamo, orio al serio; FCO: fiumicino; CIA: ciampino; MXP: malpensa; LIN: linate;
+  CDG: roissy, charles de, paris de gaulle; BVA: beauvais; BRU: zaventem; CRL: charleroi, brussels south; BGY: bergamo, orio al serio; FCO: fiumicino; CIA: ciampino; MXP: malpensa; LIN: linate;
   TSF: treviso; MAD: barajas; BCN: el prat; GRO: barcelona girona; REU: barcelona reus; FMM: munich memmingen, munich west; NRN: weeze; VIE: schwechat; ZRH: kloten; CPH: kastrup;
   NYO: skavsta; TRF: torp, oslo torp; WMI: modlin; WAW: chopin; OTP: otopeni; KEF: keflavik; SEN: southend; PIK: prestwick; BHD: belfast city; TFS: tenerife south, tenerife sur;
   TFN: tenerife north, tenerife norte; HND: haneda; NGO: centrair, chubu; ITM: itami; EWR: newark; JFK: kennedy; ORD: ohare; LGA: la guardia, laguardia; DCA: reagan; YUL: trudeau; YYZ: pearson;

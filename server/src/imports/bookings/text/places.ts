@@ -38,6 +38,10 @@ function namedPlaces(scanner: Scanner): Found<Place>[] {
   });
 }
 
+export function mayBeAnAirport(code: string): boolean {
+  return !!findAirport(code) && !ABBREVIATIONS.has(code) && !COUNTRIES.has(code) && !ZONE.test(code);
+}
+
 function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
   const airport = findAirport(code);
   if (!airport || ABBREVIATIONS.has(code)) return false;
@@ -48,7 +52,12 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
     /^ ?(?:-|->|>|→|to|TO) ?([A-Z]{3})\b/.exec(after),
   ];
   if (partners.some((partner) => REGULAR_AIRPORTS.has(partner?.[1] ?? ''))) return true;
-  const around = wordsIn(`${scanner.before(span, 30)} ${scanner.after(span, 30)}`);
+  // A code on a line of its own has its city on the line above or beneath.
+  const around = wordsIn(
+    before || after
+      ? `${scanner.before(span, 30)} ${scanner.after(span, 30)}`
+      : scanner.plain.slice(Math.max(0, span.start - 30), span.end + 30),
+  );
   if (wordsIn(airport.city).some((word) => word.length > 3 && around.includes(word))) return true;
   if (COUNTRIES.has(code) && before.endsWith(', ')) return false;
   const [lead, tail] = [scanner.before(span, 10), scanner.after(span, 10)];

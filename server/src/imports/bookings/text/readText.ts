@@ -1,8 +1,9 @@
-import { unclear, type Itinerary, type ReadingContext } from '../reading/reading';
+import { unclear, type Doubt, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
 import { clarity, isEmpty, isSameFlight } from '../reading/segments';
 import { partCells, unfoldColumns, unstackColumns, withoutHeadlineTimes } from './columns';
-import { readDisplays } from './displays';
+import { coveringNote, readDisplays } from './displays';
 import { readFreeText, survey } from './freeText';
+import { unsettled } from './wording';
 
 /** An agent may paste only a display's flights into a mail, and say in words whose they are. */
 function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingContext): Itinerary {
@@ -30,6 +31,13 @@ function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingConte
   };
 }
 
+/** Seats that are only held show as confirmed too, so the agent's own words are judged like any mail's. */
+function doubtsOfNote(text: string, segments: Segment[], context: ReadingContext): Doubt[] {
+  const { clues, travellers } = survey(coveringNote(text, 'CONFIRMED'), context);
+  const legs = clues.scanner.find(/^CONFIRMED$/gm, () => true, clues.scanner.plain);
+  return unsettled({ clues, travellers, legs, statuses: segments.map(({ status }) => status) }, 'display');
+}
+
 function isClear({ doubts, segments }: Itinerary): boolean {
   return doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0);
 }
@@ -48,11 +56,22 @@ function readConfirmation(text: string, context: ReadingContext): Itinerary {
   return asWritten;
 }
 
-/** The bookings in a cleaned text: agents' displays if it has any, else one confirmation. */
+/** Several people's receipts in one file each start with the same line. They are read apart if each is then clear. */
+function readConfirmations(text: string, context: ReadingContext): Itinerary[] {
+  const whole = readConfirmation(text, context);
+  if (isEmpty(whole)) return [];
+  const [heading = ''] = text.trimStart().split('\n', 1);
+  const parts = `\n${text}`.split(`\n${heading}\n`).slice(1);
+  if (isClear(whole) || parts.length < 2 || parts.length > whole.travellers.length) return [whole];
+  const each = parts.map((part) => readConfirmation(`${heading}\n${part}`, context));
+  return each.every((one) => isClear(one) && !isEmpty(one) && one.travellers.length > 0) ? each : [whole];
+}
+
+/** The bookings in a cleaned text: agents' displays if it has any, else confirmations. */
 export function readText(text: string, context: ReadingContext): Itinerary[] {
   const { itineraries, rest } = readDisplays(text, context.near);
   const [first, ...others] = itineraries;
-  if (!first) return [readConfirmation(text, context)].filter((itinerary) => !isEmpty(itinerary));
+  if (!first) return readConfirmations(text, context);
 
   const shown = itineraries.flatMap(({ segments }) => segments);
   const inWords = readFreeText(rest, context).segments.filter(
@@ -61,6 +80,8 @@ export function readText(text: string, context: ReadingContext): Itinerary[] {
       (segment.from ?? segment.to) &&
       !shown.some((other) => isSameFlight(segment, other) && other.departureTime === segment.departureTime),
   );
+  for (const doubt of doubtsOfNote(text, shown, context))
+    for (const { doubts } of itineraries) doubts.push(doubt);
   first.doubts.push(
     ...inWords.map(({ source }) =>
       unclear('flights', `Outside the agent's display, it also says: ${source}`),

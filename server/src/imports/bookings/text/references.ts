@@ -1,8 +1,8 @@
 import { distinct, unclear, type Doubt } from '../reading/reading';
-import { isCommonAirline } from './airlines';
+import { airlineCalled, isCommonAirline } from './airlines';
 import { placeCalled } from './gazetteer';
 import type { Leg } from './legs';
-import { inOrder, type Found, type Scanner } from './scanner';
+import { inOrder, type Found, type Scanner, type Span } from './scanner';
 import { AIRLINE_WORD, NOT_A_NAME, REFERENCE } from './vocabulary';
 
 export interface Reference {
@@ -14,16 +14,32 @@ export interface Reference {
 }
 
 const CODE_AFTER_LABEL =
-  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10})(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10}|:+)(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
 const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
 const AGENCY_BEFORE = /\b(?:agen[ct]\w*|trip|gds|amadeus|sabre|galileo) $/i;
+const NO_REFERENCE = /^(?:[AB][37]\d\d|CRJ|ATR|\d+X\d+KG)|^\D*[AEIOUY]\D*[AEIOUY]\D*$/;
+const OF_ANOTHER_CODE =
+  /\b(?:fare|parking|lounge|insurance|payment|auth\w*|hotel|car|trip|agen\w+|cost|promo\w*|voucher)\b/i;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
+
+/** What follows a label. After one that heads a column, the cells up to its own are blanked. */
+function textAfter(scanner: Scanner, label: Span): string {
+  const ahead = scanner.rest.slice(label.end, label.end + 200);
+  const [tail = '', row = ''] = ahead.split('\n', 2);
+  const [lead, cells] = [scanner.before(label), row.split('  ')];
+  const column = lead.split('  ').length - 1;
+  const isHeading =
+    column > 0 && !/[\d:]/.test(lead + tail) && (lead + 'x' + tail).split('  ').length === cells.length;
+  if (!isHeading || !/^[A-Z\d]{5,8}$/.test(cells[column] ?? '') || /\b[A-Z]{6}\b/.test(tail)) return ahead;
+  const skipped = tail.length + cells.slice(0, column).join('  ').length + 3;
+  return ':'.repeat(skipped) + ahead.slice(skipped);
+}
 
 export function takeReferences(scanner: Scanner): Found<Reference>[] {
   const found = scanner.find(REFERENCE, ([label], span): Found<Reference> | null => {
     if (OF_AN_EXTRA.test(scanner.before(span, 24))) return null;
-    const match = CODE_AFTER_LABEL.exec(scanner.rest.slice(span.end, span.end + 110));
+    const match = CODE_AFTER_LABEL.exec(textAfter(scanner, span));
     const [written = '', words = '', mark = '', airline, code = ''] = match ?? [];
     if (!match || NOT_A_NAME.test(code.replace(/\d/g, 'x')) || placeCalled(code.toLowerCase())) return null;
     const isAnnounced =
@@ -40,12 +56,17 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     if (isFlight && (!isAnnounced || !/ref|code|loca|pnr|num/i.test(scanner.before(span, 12) + label)))
       return null;
     const end = span.end + written.length;
+    // A word that starts the next line and runs on is a name or a heading.
+    if (mark.includes('\n') && !/\d/.test(code) && /^,? [A-Z]{2}/.test(scanner.after({ ...span, end }, 4)))
+      return null;
+    const issuer = /(\w+)(?: air\w*)? $/i.exec(scanner.before(span, 30))?.[1] ?? '';
     const isAirlines =
       !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
     const isAgents = !isAirlines && AGENCY_BEFORE.test(scanner.before(span, 24));
     const rank =
       2 * Number(isAirlines) -
       Number(isAgents) +
+      Number(!isAirlines && !!airlineCalled(issuer)) / 2 +
       (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
     span.end = end;
     return { start: end - code.length, end, value: { code, airline, rank } };
@@ -53,17 +74,21 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
   return scanner.remove(inOrder(found.map(({ value }) => value)));
 }
 
-/** For a text in which no label marked one: six characters that are no word. */
-export function unlabelledReference(scanner: Scanner): Doubt[] {
-  const found = scanner.find(/(?<![\w/-])(?=\d*[A-Z])[A-Z\d]{6}(?![\w/-])/g, ([code]) =>
-    NOT_A_NAME.test(code) || /^(?:[AB][37]\d\d|CRJ|ATR|\d+X\d+KG)|^\D*[AEIOUY]\D*[AEIOUY]\D*$/.test(code)
-      ? null
-      : code,
-  );
+/** Six characters that are no word. Beside a reference that is not said to be the airline's, it may be the airline's. */
+export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>[]): Doubt[] {
+  if (labelled.some(({ value }) => value.rank >= 2)) return [];
+  const known = distinct(labelled.map(({ value }) => value.code)).slice(0, 5);
+  const hasFareCodes = /\bfare basis\b/i.test(scanner.plain);
+  const found = scanner.find(/(?<![\w/-])(?=\d*[A-Z])[A-Z\d]{6}(?![\w/-])/g, ([code], span) => {
+    if (NOT_A_NAME.test(code) || NO_REFERENCE.test(code) || known.includes(code)) return null;
+    return known.length === 0 ||
+      (/[A-Z]\d+[A-Z]/.test(code) && !hasFareCodes && !OF_ANOTHER_CODE.test(scanner.before(span, 30)))
+      ? code
+      : null;
+  });
   const codes = distinct(found.map(({ value }) => value)).slice(0, 5);
-  return codes.length > 0
-    ? [unclear('reference', `Nothing says whether ${codes.join(' or ')} is the booking reference.`, codes)]
-    : [];
+  const message = `Nothing says whether ${codes.join(' or ')} is the booking reference.`;
+  return codes.length > 0 ? [unclear('reference', message, [...known, ...codes])] : [];
 }
 
 /** The reference for each leg. */

@@ -3,7 +3,7 @@ import { isCommonAirline } from './airlines';
 import type { Clues } from './clues';
 import type { Leg } from './legs';
 import { countWithin, firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
-import type { Travellers } from './travellers';
+import { nameWords, type Travellers } from './travellers';
 import { BAGGAGE, OPERATED_BY_BEFORE, SEAT } from './vocabulary';
 
 const MAX_STEPS_FROM_LABEL = 30;
@@ -12,6 +12,8 @@ const FORMER_SEAT_BEFORE =
 const HOURS_AFTER = /^ (?:before|prior|ahead|vor|avant|antes|prima)\b/i;
 const ENDS_A_CELL = /^(?:$| [ ·|])/;
 const LIKE_A_TERMINAL = /^[1-3][A-G]$/;
+/** A terminal, an aircraft or a number of hours. */
+const LIKE_ANOTHER_CODE = /^(?:[1-3][A-G]|32[AB]|7\d[A-L]|\d{3}.|(?:24|48)H)$/;
 const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
 
 export interface Seating {
@@ -28,18 +30,25 @@ export function seatOf(written: string | null | undefined): string | null {
   );
 }
 
-/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one that is only near a name. */
-function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<string>[]; unsure: string[] } {
+/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one that is only near a name or a flight. */
+function findSeats(
+  { scanner, places, flights }: Clues,
+  names: Span[],
+): { seats: Found<string>[]; unsure: string[] } {
   const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
   const hasTerminalColumn = /\bterm(?:inal|\.)?(?: {2}| \||$)/im.test(scanner.rest);
   const unsure: string[] = [];
+  const endsAFlightsRow = (seat: Span): boolean =>
+    !scanner.after(seat) && countWithin(flights, seat.start - scanner.before(seat).length, seat.start) > 0;
   let last: Span | undefined;
   const seats = scanner.find(/(?<![\w.]|\d[:-])\d{1,3}[A-HJ-L](?![\w-])/g, ([seat], span) => {
     const label = lastBefore(labels, span.start);
     const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
     if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
     const name = lastBefore(names, span.start);
-    const isLed = [label, last].some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL);
+    const isLed =
+      [label, last].some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL) ||
+      (!!last && endsAFlightsRow(last) && endsAFlightsRow(span));
     const isCellAfterName =
       !!name &&
       scanner.distance(name, span) <= 3 &&
@@ -47,13 +56,11 @@ function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<st
       ENDS_A_CELL.test(scanner.after(span, 3)) &&
       ![LIKE_KILOS, LIKE_A_TERMINAL].some((other) => other.test(seat));
     if (!isLed && !isCellAfterName) {
-      if (
-        name &&
-        scanner.distance(name, span) <= 6 &&
-        !LIKE_KILOS.test(seat) &&
-        !/[a-z] $/.test(scanner.before(span, 2, scanner.rest))
-      )
-        unsure.push(seat);
+      const isByName =
+        !!name && scanner.distance(name, span) <= 6 && !/[a-z] $/.test(scanner.before(span, 2, scanner.rest));
+      const isByFlight =
+        scanner.isNearAny(span, flights, MAX_STEPS_FROM_LABEL) && !LIKE_ANOTHER_CODE.test(seat);
+      if ((isByName || isByFlight) && !LIKE_KILOS.test(seat)) unsure.push(seat);
       return null;
     }
     if (FORMER_SEAT_BEFORE.test(scanner.before(span, 30))) return null;
@@ -73,8 +80,27 @@ function findSeats({ scanner, places }: Clues, names: Span[]): { seats: Found<st
   return { seats, unsure };
 }
 
-export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travellers): Seating {
-  const { scanner, flights } = clues;
+/** "Seats: 14A, 14B" at a flight follows the travellers, if it has one for each and they are only ever named in one order. */
+function ownersByOrder(
+  { scanner, times }: Clues,
+  seats: Span[],
+  { names, mentions }: Travellers,
+): Map<Span, string | undefined> {
+  const lists: Span[][] = [];
+  seats.forEach((seat, index) => {
+    const last = seats[index - 1];
+    if (last && /^(?:, ?| ?\/ ?)$/.test(scanner.plain.slice(last.end, seat.start))) lists.at(-1)?.push(seat);
+    else lists.push([seat]);
+  });
+  const isAtFlight = ({ start }: Span): boolean =>
+    (lastBefore(times, start)?.start ?? -1) > (lastBefore(mentions, start)?.start ?? -1);
+  const isOneOrder = mentions.every(({ value }, index) => value === names[index % names.length]);
+  const whole = lists.filter((list) => isOneOrder && list.length === names.length && list.every(isAtFlight));
+  return new Map(whole.flatMap((list) => list.map((seat, index) => [seat, names[index]])));
+}
+
+export function seatingOf(clues: Clues, legs: Leg[], travellers: Travellers): Seating {
+  const [{ scanner, flights }, { names, mentions }] = [clues, travellers];
   const onItsLine = <Item extends Span>(item: Item | undefined, seat: Span): Item | undefined =>
     item && scanner.lineOf(item) === scanner.lineOf(seat) && scanner.distance(item, seat) < 20
       ? item
@@ -88,25 +114,37 @@ export function seatingOf(clues: Clues, legs: Leg[], { names, mentions }: Travel
 
   const seating: Seating = { byLeg: legs.map(() => new Map()), unplaced: unsure };
   const byOwner = new Map<string | null, Found<string>[]>();
+  const wordsByName = names.map(nameWords);
+  // "Tomas 15A"
+  const calledBefore = (seat: Span): string | undefined => {
+    const [word = ''] = nameWords(/[A-Z]\w+(?=:? $)/.exec(scanner.before(seat, 24, scanner.rest))?.[0] ?? '');
+    const [name, other] = names.filter((_, index) => wordsByName[index]?.includes(word));
+    return other ? undefined : name;
+  };
+  const listed = ownersByOrder(clues, seats, travellers);
   for (const seat of seats) {
     const mention = leadsItsName ? firstFrom(mentions, seat.end) : lastBefore(mentions, seat.start);
     const isBeside =
       mention &&
       (onItsLine(mention, seat) ||
         indexFrom(clues.times, mention.start) === indexFrom(clues.times, seat.start));
-    const owner = names.length <= 1 ? (names[0] ?? null) : isBeside ? mention.value : undefined;
+    const owner =
+      names.length <= 1
+        ? (names[0] ?? null)
+        : (calledBefore(seat) ?? listed.get(seat) ?? (isBeside ? mention.value : undefined));
     if (owner === undefined) seating.unplaced.push(seat.value);
     else if (!byOwner.get(owner)?.push(seat)) byOwner.set(owner, [seat]);
   }
 
   const legByNumber = new Map(legs.map(({ fields }, index) => [fields.flightNumber, index]));
   const legOnItsLine = (seat: Span): number | undefined => {
-    const [from, to, ...more] = within(
-      clues.places,
-      seat.start - scanner.before(seat, 80).length,
-      seat.end + scanner.after(seat, 80).length,
-    );
-    if (!from || !to || more.length > 0) return undefined;
+    const lineStart = seat.start - scanner.before(seat, 80).length;
+    const all = within(clues.places, lineStart, seat.end + scanner.after(seat, 80).length);
+    // Of several routes on a line, each leads its seat.
+    const leading = all.filter(({ start }) => start < seat.start);
+    const isLed = leading.length === 2 * countWithin(seats, lineStart, seat.end);
+    const [from, to] = all.length === 2 ? all : isLed ? leading.slice(-2) : [];
+    if (!from || !to) return undefined;
     const index = legs.findIndex(
       ({ fields }) =>
         from.value.codes.includes(fields.from ?? '') && to.value.codes.includes(fields.to ?? ''),

@@ -2,7 +2,8 @@ import type { Status } from '../reading/reading';
 import type { Clues } from './clues';
 import type { ChosenLeg } from './layouts';
 import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner } from './scanner';
-import { OWN_BOOKING } from './subjects';
+import { BOUGHT, TICKET_NUMBER } from './purchase';
+import { OWN_BOOKING, ROUTINE } from './subjects';
 import { CANCELLED, CONDITION, CONFIRMED, CURRENT, EXTRA_BEFORE, REQUESTED, WAITLISTED } from './vocabulary';
 
 const WHOLE_BOOKING =
@@ -47,6 +48,9 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
     );
   const isOneEach = stated.length === legs.length && (staysBetween(0) || staysBetween(1));
 
+  // Leaving a flight out unasked is a guess too.
+  const hasTicket = TICKET_NUMBER.test(scanner.plain);
+  const isDisputed = ({ value }: Found<Status>): boolean => value === 'requested' && hasTicket;
   const loose: Found<Status>[] = [];
   stated.forEach((word, position) => {
     if (word.value === 'confirmed') return;
@@ -64,7 +68,15 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
         : isOneEach && replacements.length === 0
           ? position
           : undefined;
-    if (index !== undefined) statuses[index] = word.value;
+    const mayBeOfAnExtra =
+      !flight &&
+      ROUTINE.test(
+        scanner
+          .before(word, 40)
+          .split(/ {2}|[.|·] /)
+          .at(-1) ?? '',
+      );
+    if (index !== undefined) statuses[index] = mayBeOfAnExtra || isDisputed(word) ? 'unknown' : word.value;
     else if (!isGeneralRule(scanner.wordsAround(word), above >= legs.length - 1)) loose.push(word);
   });
 
@@ -74,7 +86,9 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
     const isOfAll =
       replacements.length === 0 &&
       WHOLE_BOOKING.test(scanner.written(scanner.sentenceAround(word))) &&
-      word.start < (legs[0]?.start ?? 0);
+      word.start < (legs[0]?.start ?? 0) &&
+      !isDisputed(word) &&
+      !BOUGHT.test(scanner.plain.slice(word.end, legs[0]?.start));
     statuses.forEach((status, index) => {
       if (status === 'confirmed') statuses[index] = isOfAll ? word.value : 'unknown';
     });

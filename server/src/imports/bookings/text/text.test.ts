@@ -11,11 +11,11 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 34 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 38 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
-  it.each(samples.filter(({ expected }) => expected[1] !== 'asks'))(
+  it.each(samples.filter(({ expected }) => !expected.includes('asks')))(
     'reads: $title',
     async ({ text, expected, near }) => {
       const reading = await read(text, { near });
@@ -23,10 +23,12 @@ describe('confirmations', () => {
     },
   );
 
-  it.each(samples.filter(({ expected }) => expected[1] === 'asks'))(
+  it.each(samples.filter(({ expected }) => expected.includes('asks')))(
     'asks: $title',
-    async ({ text, near }) => {
-      expect(questionsOf(await read(text, { near }))).not.toEqual([]);
+    async ({ text, expected, near }) => {
+      const reading = await read(text, { near });
+      expect(questionsOf(reading)).not.toEqual([]);
+      if (expected.length > 2) expect(summaryOf(reading)).toEqual(expected.toSpliced(1, 1));
     },
   );
 
@@ -207,6 +209,9 @@ describe('any text', () => {
     'LGW - MXP ',
     'duration 1:10 ',
     '>',
+    'we have, but ',
+    'Your booking to. ',
+    'Nadia ',
   ])('gets through a flood of "%s"', (piece) => {
     const text = booking(`BA866 1 Jul LHR 08:45 BUD 12:15\n\n${piece.repeat(100_000 / piece.length)}`);
     expect(readText(cleanText(text), WEEKEND)[0].segments[0].flightNumber).toBe('BA866');

@@ -61,8 +61,8 @@ const minutesOf = ([, hours, minutes]: RegExpExecArray): number => 60 * Number(h
 export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; lengths: Found<number>[] } {
   const take = (pattern: RegExp): Found<WrittenTime & { hasHalf: boolean }>[] =>
     scanner.take(pattern, (match, span) => timeOf(scanner, match, span));
-  const labelled = scanner.take(/\b(\d\d?)[:h.](\d\d)\b/gi, (match, span) =>
-    isLength(scanner, span) ? minutesOf(match) : null,
+  const labelled = scanner.take(/\b(\d\d?)(?:[:h.]| h )(\d\d)\b/gi, (match, span) =>
+    isLength(scanner, span) || scanner.after(span, 4) === ' Std' ? minutesOf(match) : null,
   );
   const times = inOrder(take(WITH_COLON), take(WITH_HALF));
   const padsHours = /\b0\dh\d\d\b/i.test(scanner.rest);

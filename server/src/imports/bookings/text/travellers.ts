@@ -7,6 +7,7 @@ import { isDateWord } from './dates';
 import { placeCalled } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import {
+  ADDRESS_AFTER,
   BYSTANDER_ABOVE,
   BYSTANDER_BEFORE,
   GREETING_BEFORE,
@@ -29,12 +30,14 @@ export interface Travellers {
   passedOver: string[];
   /** Of those in the team whom it does not name in full, and who book for nobody. */
   othersFirstNames: { has(word: string): boolean };
+  othersSurnames: { has(word: string): boolean };
 }
 
 interface Roster {
   /** Every word of the team's names. */
   known: Set<string>;
   firstNames: Set<string>;
+  surnames: Set<string>;
   match(typed: string): NameMatch<unknown>;
 }
 
@@ -60,6 +63,9 @@ const IN_A_LIST = new RegExp(`(?:${TRAVELLER.source}|\\b(?:${TITLE}|adult|and|un
 const ENDS_IN_A_WEEKDAY = new RegExp(` .* (?:${WEEKDAYS.join('|')})$`, 'i');
 /** After a name in capitals, "JAE-MIN" may be part of it. */
 const ROUTE_AFTER_A_NAME = /(?<= [A-Z][a-z]{1,30}) [A-Z]{3}-[A-Z]{3}\b.*/;
+/** A title ends a whole name, or after a stroke starts the next. */
+const AFTER_A_TITLE =
+  /(?<=\w[ /,]{1,3}[\w'-]{1,30})(?: \/ (?:mrs?|ms|miss)\b.*)|(?<=\w[ /,]{1,3}[\w'-]{1,30} (?:mrs?|ms|miss)) .*/i;
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -81,7 +87,7 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   if (/^(?::| ?#)/.test(ahead.slice(written.length)) && written.split(' ').length > 2)
     written = written.slice(0, written.lastIndexOf(' '));
   if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
-  written = written.replace(ROUTE_AFTER_A_NAME, '');
+  written = written.replace(ROUTE_AFTER_A_NAME, '').replace(AFTER_A_TITLE, '');
   const stop = written.search(NOT_A_NAME);
   if (stop >= 0) written = written.slice(0, stop);
   const span = { start, end: start + written.replace(/[ ,/-]{1,3}$/, '').length };
@@ -148,6 +154,7 @@ const rosters = new LRUCache<string, Roster, string[]>({
   memoMethod: (_key, _stale, { context: team }) => ({
     known: new Set(team.flatMap(nameWords)),
     firstNames: new Set(team.flatMap((name) => nameWords(name).slice(0, 1))),
+    surnames: new Set(team.flatMap((name) => nameWords(name).slice(1).slice(-1))),
     match: nameMatcher(team.map((displayName) => ({ displayName }))),
   }),
 });
@@ -227,7 +234,9 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     BYSTANDER_ABOVE.test(scanner.plain.slice(Math.max(0, name.start - 60), name.start)) ||
     SIGNATURE_AFTER.test(scanner.plain.slice(name.end, name.end + 60)) ||
     SIGN_OFF_BEFORE.test(scanner.plain.slice(Math.max(0, name.start - 20), name.start));
-  const isGreeted = (name: Span): boolean => GREETING_BEFORE.test(scanner.before(name, 30));
+  const isGreeted = (name: Span): boolean =>
+    GREETING_BEFORE.test(scanner.before(name, 30)) ||
+    (isFree(formal)(name) && ADDRESS_AFTER.test(scanner.plain.slice(name.end, name.end + 130)));
   const inTheBody = (name: Span): boolean => !isBystander(name) && !isGreeted(name);
   const isBooker = ({ value }: Found<string>): boolean =>
     bookers.some((booker) => isSamePerson(value, booker));
@@ -248,8 +257,12 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
     const isNear = mention.start > firstLabel && !!above && scanner.distance(above, mention) < reach;
     return isNear && !WORDS_BEFORE.test(scanner.before(mention, 40, scanner.rest).replace(IN_A_LIST, ''));
   };
-  // With no label to say where passengers stand, they stand with the first who is named.
-  const likely = [...(sure.length > 0 ? sure : names.slice(0, 1)), ...people(named.filter(isInTheList))];
+  // With no label to say where passengers stand, they stand with the first who is named, unless that is the office.
+  const [first, second] = named;
+  const isOfficeApart =
+    !!first && !!second && isBooker(first) && scanner.lineOf(second) > scanner.lineOf(first) + 1;
+  const lead = isOfficeApart && names.length > 1 ? names.slice(1, 2) : names.slice(0, 1);
+  const likely = [...(sure.length > 0 ? sure : lead), ...people(named.filter(isInTheList))];
   const strays = names.filter((name) => !likely.some((other) => isSamePerson(name, other)));
   if (strays.length > 0)
     doubts.push(
@@ -279,6 +292,7 @@ export function takeTravellers(scanner: Scanner, { names: team, bookers = [] }: 
   return {
     names,
     othersFirstNames: { has: (word) => roster.firstNames.has(word) && !accounted.has(word) },
+    othersSurnames: { has: (word) => roster.surnames.has(word) && !accounted.has(word) },
     mentions: named.map((mention) => ({ ...mention, value: owners.get(mention.value) ?? mention.value })),
     doubts,
     passedOver: distinct([...headings].map(({ value }) => value)).slice(0, 5),

@@ -50,7 +50,7 @@ export const ARRIVAL =
 /** What a time or date may be, other than that of a flight. */
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed|e(?= on| at)), opens?,
-  check[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
+  check(?:ing)?[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
   montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), (?:mon?|lun|ma) ?- ?(?:fri?|sa[tbm]?|so|sun|ven|vie|vr|za),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
@@ -92,7 +92,7 @@ export const EXTRA_BEFORE =
 export const CONFIRMED = anyOf(`confirmed, bestatigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
 /** Marks the small print, which says what would happen. */
 export const CONDITION = anyOf(
-  `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will be, delayed or, flights are, falls, wenn, sollten?, kann, konnen,
+  `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will (?:be|never), delayed or, flights are, falls, wenn, sollten?, kann, konnen,
   si, peut, peuvent, en cas, puede, pueden, en caso, se (?:il|la|non), qualora, in caso, puo, possono, indien, als (?:u|je), mocht`,
   'i',
 );
@@ -119,16 +119,16 @@ export const TITLE =
   'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevrouw|meneer|mevr';
 export const TRAVELLER =
   anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
-  prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, (?:flug)?gaste?, reisende[r]?, passagers?, passagere, voyageurs?, nom(?= ?:),
+  prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, (?:flug)?gaste?, reisende[r]?, (?:reise)?teilnehmer, passagers?, passagere, voyageurs?, nom(?= ?:),
   pasajer[oa]s?, viajer[oa]s?, nombre(?= ?:), passegger[oia], viaggiator[ei], nome(?= ?:), reizigers?, passageir[oa]s?,
   passagerare, passasjer(?:er)?, rejsende, matkustajat?, pasazer(?:owie)?, cestujici, utas(?:ok)?, yolcu`);
 export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt|bestellt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const OF_BUYING = anyOf(
-  `pay\\w*, card\\w*, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
+  `pay\\w*, card\\w*, paid, ending in, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
   cart[ae]o?, client[ei]?, fac?t+u+r\\w+, acheteur, titula\\w+, tarjeta, pag[ao]\\w*, comprador\\w*, acquirente, intesta\\w+, \\w*kaart\\w*, beta+l\\w+, klant, \\w*boeker`,
   'i',
 );
@@ -138,6 +138,8 @@ export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
 export const SIGNATURE_AFTER =
   /^(?:\n| ?[|,-] )(?:[a-z&]{1,12} ){0,3}(?:travel|logistics|operations|office|account) (?:[a-z&]{1,12} ){0,2}(?:co-?ordinator|manager|consultant|assistant|executive|agent)/i;
+export const ADDRESS_AFTER =
+  /^\n{1,2}(?:.{1,40}\n){1,2}(?:[A-Z]{1,2}-)?\d{4,5} [A-Z][A-Za-z -]{2,30}(?:\n|$)/;
 export const HEAD_COUNT =
   /\b(\d{1,2}) ?(?:x )?(?:adults|passengers|travell?ers|erwachsene|reisende|adultes|passagers|adultos|pasajeros|adulti|passeggeri|volwassenen)\b|¤ (?:\+ ?|and )(\d\d?)(?= other| more|$)/gim;
 
@@ -154,7 +156,7 @@ export const NOT_A_NAME = anyOf(
 );
 
 export const SEAT = anyOf(
-  `seats?, sitz(?:platz|platze)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar,
+  `seats?, sitz(?:platz\\w*)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar,
   sittplats, sete, istumapaikka, miejsce, sedadlo, ulohely, koltuk`,
 );
 export const BAGGAGE = anyOf(
@@ -162,7 +164,8 @@ export const BAGGAGE = anyOf(
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
-  check-in (?:code|reference), buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reserv(?:ierung|ation)s(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
+  check-in (?:code|reference), (?:incheck)?cod(?:e|igo|ice) [a-z -]{0,40}(?:check-in|airline|aerolinea|compagni[ae]|luchtvaart)[a-z ]{0,12}(?=:),
+  buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reserv(?:ierung|ation)s(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
   airline(?=: \\w\\w/),
   confirmacion, prenotazione, conferma, boekings(?:code|nummer|referentie), reserveringsnummer,
   (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);

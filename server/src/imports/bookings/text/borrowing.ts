@@ -1,0 +1,59 @@
+import type { Evidence } from './evidence';
+import type { Leg } from './legs';
+import { countWithin, firstFrom, lastBefore, within } from './scanner';
+
+// Where a flight's own date, airport or number is not recognised, the nearest other one stands in. These are the signs.
+
+const STEPS_TO_OWN_DATE = 16;
+
+/** Its date was taken from beneath it, while another leads its row, or the day on which it would land stands above. */
+export function hasRivalDate(
+  { clues: { scanner, dates } }: Evidence,
+  { start, flight, times, fields }: Leg,
+): boolean {
+  const [above, own, lands] = [lastBefore(dates, start), firstFrom(dates, start), times[1]];
+  if (!above || !own || !lands || scanner.lineOf(own) <= scanner.lineOf(lands)) return false;
+  // "29 Jun - 30 Jun" gives both days.
+  const days: (string | null)[] = [above, lastBefore(dates, above.start)].flatMap((date) =>
+    date && scanner.lineOf(date) === scanner.lineOf(above) ? date.value.dates : [],
+  );
+  const leadsItsRow = !!flight && scanner.lineOf(above) === scanner.lineOf(flight);
+  return (leadsItsRow || days.includes(fields.arrivalDate)) && !days.includes(fields.departureDate);
+}
+
+/** A night flight has one date, after its departure or where the others have two, so that may be the day on which it lands. */
+export function lacksOneDate({ clues, legs }: Evidence, { start, end, dates, times, fields }: Leg): boolean {
+  const isOvernight = fields.arrivalDate !== fields.departureDate;
+  const written: (string | null)[] = within(clues.dates, start - 120, end + 120).flatMap(
+    ({ value }) => value.dates,
+  );
+  if (!isOvernight || written.includes(fields.arrivalDate) || times[1]?.value.daysLater) return false;
+  return (dates[0]?.start ?? 0) > (times[0]?.start ?? 0) || legs.some((other) => other.dates[1]);
+}
+
+/** It comes back on the day that it went, and one of the two flights has no date plainly its own. */
+export function sharesItsDay({ clues: { scanner }, legs }: Evidence, back: Leg): boolean {
+  const { to, departureDate } = back.fields;
+  const out = legs.find(
+    ({ start, fields }) => start < back.start && fields.from === to && fields.departureDate === departureDate,
+  );
+  const [went, came, leaves] = [out?.dates[0], back.dates[0], out?.times[0]];
+  if (!out || !went || !came || !leaves) return false;
+  return (
+    came.start < out.end ||
+    scanner.lineOf(went) > scanner.lineOf(leaves) ||
+    scanner.distance(went, leaves) > STEPS_TO_OWN_DATE
+  );
+}
+
+/** Its number or its airport comes from among the passengers, or from another flight. */
+export function reachesTooFar(
+  { travellers, legs }: Evidence,
+  { flight, places: [from, to], times: [, lands] }: Leg,
+): boolean {
+  if (!from || !to || !lands) return false;
+  const farthest = Math.max(from.start < lands.start ? to.start : 0, flight?.start ?? 0);
+  return (
+    countWithin(travellers.mentions, lands.end, farthest) > 0 || legs.some(({ places }) => places[0] === to)
+  );
+}

@@ -1,0 +1,79 @@
+import { anyOf, type Scanner, type Span } from './scanner';
+
+// There is no end to the words for a hold or a cancellation, but each language has only a few for "not", "will" and
+// "has been". So a sentence is known by its grammar, whatever its verb.
+
+export interface Clause {
+  words: string;
+  /** Less what has been understood. */
+  unread: string;
+  /** It has a run of small words, or speaks to its reader. A heading, a label or a row does neither. */
+  isProse: boolean;
+}
+
+export interface Sentence extends Span, Clause {
+  clauses: Clause[];
+}
+
+/** It ends at a full stop or with its cell, and runs on over a line that was wrapped. */
+const SENTENCE =
+  /[^\s.!?|](?:[^\s.!?|]| (?! )|\.(?=\S)|(?<![\w)]{3}|\d|\b(?:mrs|sra|sig))\.|(?<=[a-z,])\n(?=[a-z])){0,400}[?!]?/g;
+/** German nouns have capitals. */
+const PROSE = /\b[A-Za-z']{1,30}(?:(?:(?<= [a-z]{2,9}) [A-Z][a-z]{1,30})?,? (?:I\b|[a-z'])[a-z'-]{0,30}){3}/;
+const TO_ITS_READER =
+  /^(?:subject: )?(?:(?:please|can|could|shall|we|i) [a-z]|(?:your|ihre?|votre|[st]u|uw|je) .{1,60} (?:is|are|ist|sind|est|esta) )/i;
+const BETWEEN_CLAUSES = /(?=[,;] [a-z]| (?:but|so|while|because|aber|mais|pero|maar) )/i;
+
+export const NEGATED = anyOf(
+  `not, \\w+n't, cannot, unable, never, nothing, no(?! d[ea] )(?= [a-z]{2,20} [a-z]), nicht, kein\\w*, n'(?:a|est|avons|avez|ont)\\w*, ne(?= ), pas, aucune?, non(?= (?!stop)), niet, geen, nao`,
+  'i',
+);
+/** It tells what has happened, or is going on. */
+export const NEWS = anyOf(
+  `ha(?:s|ve) (?:now )?(?:been|gone|\\w+ed), (?:we|i)(?:'ve| have), (?:we|i)(?:'re|'m| are| am) (?:\\w+ )?\\w{2,20}ing, being, was, were, (?:is|are) now, wurden?, (?:wir|ich) haben?, haben? (?:wir|ich),
+  (?:a|ont) (?:bien )?ete, avons, j'ai, han? (?:sido|quedado), se han?, hemos, (?:e|sono) stat[oaie], abbiamo, (?:we|wij|ik) heb(?:ben)?, heb(?:ben)? (?:we|wij|ik), werd, foi, foram`,
+  'i',
+);
+export const LATER = anyOf(
+  `once, as soon as, will, \\w+'ll, to be, when, whether, yet, still, sobald, w(?:ird|erden), noch, des que, une fois, ser(?:a|ont|an|ao), encore, en cuanto, una vez, cuando, todavia,
+  appena, sar(?:a|anno), ancora, zodra, word(?:t|en), nog, assim que, ainda`,
+  'i',
+);
+export const NEEDED = anyOf(
+  `must, needs?, needed, requir\\w+, subject to, a?wait(?:s|ing) \\w+, mus+(?:en|t)?, benotig\\w+, erforderlich, doit, devez, faut, debes?, falta, dev[ei], manca, moet`,
+  'i',
+);
+/** It says what would happen. */
+export const SUPPOSED = anyOf(
+  `(?<!only )if, ^should, in (?:the )?(?:case|event), falls, wenn, sollten?, si, en cas, [ei]n caso, se (?:il|la|non), qualora, indien, als (?:u|je), mocht`,
+  'i',
+);
+const QUALIFIED = anyOf(`but, except, however, aber, mais, sauf, pero, salvo, tranne, maar`, 'i');
+export const DEADLINE = anyOf(
+  `until, till, within, (?:by|before) (?:\\d+|then|to\\w+|mid\\w+|noon|close|(?:the )?end|\\w+day|[a-z]{3,9} \\d+), for (?:the next |another )?\\d+ (?:hours|days|minutes), (?<!ed )today, tonight, deadline, time limit, expir\\w+,
+  spatestens, bis(?! bald| zu ), innerhalb, binnen, jusqu'\\w+, avant (?:le|ce\\w*|demain|\\w+di), sous \\d+, dans les \\d+, hasta (?:el|las|manana), antes del, plazo, entro, fino al\\w*, uiterlijk, tot (?:\\d+|\\w+dag|morgen), ate, prazo`,
+  'i',
+);
+
+export function says({ words }: Pick<Clause, 'words'>, ...patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => words.search(pattern) >= 0);
+}
+
+export function isFact(sentence: Sentence): boolean {
+  return !says(sentence, NEGATED, LATER, DEADLINE, NEEDED, SUPPOSED, QUALIFIED, /\?$/);
+}
+
+export function sentencesOf(scanner: Scanner): Sentence[] {
+  const clauseAt = (start: number, words: string): Clause => {
+    const unread = scanner.rest.slice(start, start + words.length).replaceAll('\n', ' ');
+    return { words, unread, isProse: PROSE.test(unread) || TO_ITS_READER.test(unread) };
+  };
+  return scanner
+    .find(SENTENCE, ([words]) => words.replaceAll('\n', ' '), scanner.plain)
+    .map(({ start, end, value }) => ({
+      start,
+      end,
+      ...clauseAt(start, value),
+      clauses: value.split(BETWEEN_CLAUSES).map((words) => clauseAt(start + value.indexOf(words), words)),
+    }));
+}

@@ -1,0 +1,182 @@
+import {
+  AFTER_SALE,
+  AMOUNT,
+  BOUGHT,
+  FEE,
+  OWED,
+  PAID,
+  PAPERWORK,
+  PAYING,
+  PRICE,
+  REDUCTION,
+  SUM_BELOW_ZERO,
+  THE_DEAL,
+  THE_TRIP,
+  TICKET_NUMBER,
+  TICKET_TITLE,
+  UNDOING,
+} from './purchase';
+import type { Scanner, Span } from './scanner';
+import {
+  DEADLINE,
+  isFact,
+  LATER,
+  NEEDED,
+  NEGATED,
+  NEWS,
+  says,
+  sentencesOf,
+  SUPPOSED,
+  type Clause,
+  type Sentence,
+} from './sentences';
+import { ASIDE, CHANGE, COURTESY, OWN_BOOKING, ROUTINE } from './subjects';
+import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
+
+// A text has to vouch for its flights. The less it shows that they were bought, the more of it has to be understood.
+
+export const FORWARDED =
+  /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef|geschreven|escreveu)\b|(?:-{2,3} ?|begin )(?:forwarded|original))/gim;
+export const LETTERS_AFTER_THE_FLIGHTS = 80;
+const OLD_SUBJECT = /^(?:\w{5,9} ?: )?(?:re|fwd?|aw|wg|tr|rv) ?:/i;
+/** Bad news has no exclamation mark. */
+const CHEER = /!$/;
+/** English that speaks of nobody. */
+const SLOGAN = /^(?!.*\b(?:i|we|you|s?he|they|it|this|that|these|our|your|his|her)\b).*\b(?:the|of)\b/i;
+const FARE_RULES = /\b(?:changes?|no.show|before departure|umbuchung|modification|cambio?s?|wijzig\w+)\b/i;
+const ADVERT = /\b(?:from|ab|desde) [£€$]?\d/i;
+const GIVES_REFERENCE = new RegExp(`${REFERENCE.source}.{0,20}(?::|\\b(?:is|ist|lautet|est|es|e))\\W*$`, 'i');
+
+interface Proof {
+  /** Ahead of its flights, it says that they are bought. */
+  isStated: boolean;
+  /** It has a ticket number, or is stated and paid. */
+  isClosed: boolean;
+  /** Something in it speaks of a sale. */
+  isSale: boolean;
+  /** That, or a status which a held flight has too. */
+  isBacked: boolean;
+}
+
+/** A forwarder's `note` stands above the mail itself. The `body` is the flights and the line after them. */
+type Position = 'note' | 'opening' | 'body' | 'footer';
+
+interface Passage extends Sentence {
+  position: Position;
+  /** Less its clauses about bags, check-in and the like. */
+  gist: Pick<Clause, 'words'>;
+  /** With the next cell, which holds a label's value. */
+  row: string;
+  /** There "Refund: EUR 150" is what it would cost. */
+  isAmongFareRules: boolean;
+}
+
+const isAbove = ({ position }: Passage): boolean => position === 'note' || position === 'opening';
+
+function isStatement(sentence: Sentence): boolean {
+  return (
+    isFact(sentence) && (says(sentence, BOUGHT) || (says(sentence, TICKET_TITLE) && !says(sentence, NEWS)))
+  );
+}
+
+/** A refund has a ticket number too. */
+function undoesIt(passage: Passage): boolean {
+  if (SUM_BELOW_ZERO.test(passage.row) && !says(passage, REDUCTION)) return true;
+  if (!says(passage, UNDOING) || says(passage, NEGATED, FEE, /\?$/)) return false;
+  const [hasSum, isSupposed] = [AMOUNT.test(passage.row), says(passage, CONDITION)];
+  if (isAbove(passage)) return hasSum || !isSupposed;
+  return hasSum && !isSupposed && !passage.isAmongFareRules && says(passage.gist, UNDOING);
+}
+
+function isUnpaid(passage: Passage, { isClosed, isSale, isBacked }: Proof): boolean {
+  if (isClosed || says(passage, AFTER_SALE)) return false;
+  if (says(passage.gist, OWED) && AMOUNT.test(passage.row)) return true;
+  // A price that nothing says was paid is an offer.
+  if (isSale || (isBacked && !passage.isProse)) return false;
+  return says(passage, PRICE) && (isAbove(passage) || !says(passage, ASIDE, ADVERT));
+}
+
+/** It ties the ticket, the price or the payment to a later time. */
+function leavesItOpen(passage: Passage, { isClosed }: Proof): boolean {
+  if ((isClosed && !isAbove(passage)) || says(passage, AFTER_SALE)) return false;
+  const { gist } = passage;
+  if (says(gist, THE_DEAL) && says(gist, LATER, DEADLINE)) return true;
+  const isOfPaying = !isClosed && says(gist, PAYING) && !says(gist, /never ask|nothing/i);
+  return isOfPaying && says(gist, NEEDED, NEGATED, /^(?:please )?pay /i);
+}
+
+/** It denies, reports or sets a term to something, and that is not the purchase. */
+function bringsOtherNews(passage: Passage, { isStated, isBacked }: Proof): boolean {
+  const { gist, position } = passage;
+  if (says(passage, SUPPOSED) || (isFact(passage) && says(passage, PAID))) return false;
+  if (isStated && says(passage, /\bmay [a-z]/) && !says(passage, OWN_BOOKING)) return false;
+  const isMarked = says(gist, NEGATED, NEWS, DEADLINE, NEEDED);
+  if (isAbove(passage) && isMarked) return position === 'note' || !isStated || says(gist, THE_TRIP);
+  if (position === 'footer' && says(passage, CONDITION)) return false;
+  if (says(gist, OWN_BOOKING))
+    return (
+      says(gist, NEWS) || (position !== 'footer' && says(gist, NEGATED, LATER) && !says(gist, AFTER_SALE))
+    );
+  return !isBacked && says(gist, NEGATED, NEWS) && !says(passage, ROUTINE);
+}
+
+/** Nothing vouches for a forwarder's note. A ticket number or a status vouches only for what is beneath the opening. */
+function isNotUnderstood(passage: Passage, { isStated, isSale, isBacked }: Proof): boolean {
+  const isVouchedFor = { note: false, opening: isStated, body: isBacked, footer: true }[passage.position];
+  if (isVouchedFor || !passage.isProse) return false;
+  if (
+    isSale &&
+    passage.position === 'opening' &&
+    (says(passage, CHEER) || (says(passage, SLOGAN) && !says(passage, THE_TRIP)))
+  )
+    return false;
+  const isKnown = (clause: Clause): boolean =>
+    GIVES_REFERENCE.test(clause.unread) ||
+    (says(clause, COURTESY, PAID, ...(isAbove(passage) ? [ASIDE] : [ROUTINE, AFTER_SALE])) &&
+      !says(clause, CHANGE));
+  return ![passage, ...passage.clauses.filter(({ isProse }) => isProse)].every(isKnown);
+}
+
+/** A change that gives the old flight and the new explains its own news. A display says itself what it is. */
+const OBJECTIONS = {
+  mail: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews, isNotUnderstood],
+  change: [undoesIt, isUnpaid, leavesItOpen, isNotUnderstood],
+  display: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews],
+};
+export type TextKind = keyof typeof OBJECTIONS;
+
+/** The first sentence that keeps a text from being taken as a completed booking. */
+export function unvouchedSentence(scanner: Scanner, flights: Span, kind: TextKind): Span | undefined {
+  const quotes = scanner.find(FORWARDED, () => true, scanner.plain);
+  const noteEnd = quotes.findLast(({ start }) => start < flights.start)?.start ?? 0;
+  const mailEnd = quotes.find(({ start }) => start > flights.end)?.start ?? Infinity;
+  const sentences = sentencesOf(scanner).filter((one) => one.start < mailEnd && !says(one, OLD_SUBJECT));
+  const statements = new Set(sentences.filter(isStatement));
+  const states = (...patterns: RegExp[]): boolean =>
+    sentences.some((one) => says(one, ...patterns) && isFact(one));
+
+  const isStated = kind === 'change' || [...statements].some(({ start }) => start <= flights.start);
+  const isClosed = TICKET_NUMBER.test(scanner.plain) || (isStated && states(PAID));
+  const isSale = isStated || isClosed || statements.size > 0 || states(PAID, PAPERWORK);
+  const proof = { isStated, isClosed, isSale, isBacked: isSale || states(CONFIRMED) };
+
+  const positionOf = ({ start }: Span): Position => {
+    if (start < flights.start) return start < noteEnd ? 'note' : 'opening';
+    return start < flights.end + LETTERS_AFTER_THE_FLIGHTS ? 'body' : 'footer';
+  };
+  return sentences.find((sentence) => {
+    const kept = sentence.clauses.filter((clause) => !says(clause, ASIDE));
+    const passage: Passage = {
+      ...sentence,
+      position: positionOf(sentence),
+      gist: { words: kept.map(({ words }) => words).join('') },
+      isAmongFareRules: FARE_RULES.test(
+        scanner.plain.slice(Math.max(0, sentence.start - 60), sentence.end + 60),
+      ),
+      row: sentence.words + (/^ {2}.*/.exec(scanner.after(sentence, 16))?.[0] ?? ''),
+    };
+    return (statements.has(sentence) ? [undoesIt] : OBJECTIONS[kind]).some((objects) =>
+      objects(passage, proof),
+    );
+  });
+}
