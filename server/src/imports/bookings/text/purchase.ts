@@ -6,11 +6,11 @@ import { CONFIRMED } from './vocabulary';
 const BOOKING = `(?:bookings?|reserva\\w*|flights?|trip|travel|ticket\\w*|purchase|itinerary|\\w*buchung|reservierung|fluge?|reise?|vols?|bil[lh]ete?s?|achat|voyage|vuelos?|compra|via[jg]\\w+|prenotazione|vol[oi]|bigliett[oi]|acquisto|boeking|vlucht\\w*|voos?)`;
 const WHICH_ONE = `(?: (?:(?:to|for|on|with|from|nach|pour|a|per|naar|para) |#?[a-z]{0,6}\\d).{0,50}?)?`;
 const IS = `(?:(?:and payment|is|are|was|were|has|have|been|now|all|bleibt|ist|sind|wurden?|est|sont|a|ete|bien|estan?|ha|sido|se|fue|e|stat[oa]|zijn|foi|ya|ja) ){0,4}`;
-const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|issued|(?<=tickets? \\w{2,3} )attached|erfolgreich|emis|list[oa]|pront[oa]|exitosa|apro[vb]ada|realizad[oa]|andato a buon fine|gelukt|uitgeschreven)`;
+const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|made|processed successfully|issued|(?<=tickets? \\w{2,3} )attached|erfolgreich|emis|list[oa]|pront[oa]|exitosa|apro[vb]ada|realizad[oa]|andato a buon fine|gelukt|uitgeschreven)`;
 
 /** The booking itself has to be the subject, since a hold, a request or a refund is "confirmed" too. */
 export const BOUGHT = anyOf(
-  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|all) (?:confirmed|set|good to go|checked in),
+  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all) (?:confirmed|set|good to go|checked in),
   (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'[rv]e|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
   finished booking, for booking with,
   (?:thanks?|danke?|merci|gracias|grazie|ringraziamo|bedankt|obrigad[oa]|ta[ck]?k)(?:\\W{1,2}\\w{1,6}){1,4}? ?\\W(?:booking(?! request)|purchas\\w+|reserv\\w+|buchung|achat|compra\\w*|prenota\\w+|acquist\\w+|boek\\w+|bestilling|bokning),
@@ -27,7 +27,7 @@ export const TICKET_TITLE = anyOf(
 export const TICKET_NUMBER =
   /(?<!(?:booking|order|itinerary) n\w{1,5}\W{1,3})\b\d{3}(?:[- ]?\d{10}| \d{4} \d{3} \d{3}| \d{3} \d{3} \d{3} ?\d)\b/i;
 export const PAID = anyOf(
-  `(?:paid|charged|billed)(?!\\W{1,4}(?:[a-z]{3} )?0[.,]00), (?:payment|paiement) (?:(?:of|de) \\S{1,12} (?:€ )?)?${IS}(?:received|taken|gone through|par carte|successful|accept\\w+), received your payment, betaling ontvangen, zahlung erhalten, recu votre paiement, recibido [st]u pago, ricevuto il (?:tuo )?pagamento,
+  `(?:paid|charged|billed|debited)(?!\\W{1,4}(?:[a-z]{3} )?0[.,]00), (?:payment|paiement) (?:(?:of|de) \\S{1,12} (?:€ )?)?${IS}(?:received|taken|gone through|par carte|successful|accept\\w+), received your payment, betaling ontvangen, zahlung erhalten, recu votre paiement, recibido [st]u pago, ricevuto il (?:tuo )?pagamento,
   bezahlt, paye, regle, pagad[oa], total pago, pagato, betaald, voldaan`,
   'i',
 );
@@ -75,8 +75,13 @@ export const THE_TRIP = anyOf(
   `${BOOKING}, ${THE_DEAL.source}, order, request, seats, card, bank, airline, fly\\w*, plazas?, return, legs?, sectors?, segments?`,
   'i',
 );
+/** A text that says it is booked has no cause to promise any of this. */
+export const OUTCOME = anyOf(
+  `issued?, ticketed, confirm(?:ed)?, cancell?ed, released?, lapse, ausge?stell\\w+, bestatigt, storniert, emis, emitid[oa]s?, emess[oi], after (?:payment|receipt)`,
+  'i',
+);
 /** What the buyer is free to do later, or is sent later. */
 export const AFTER_SALE = anyOf(
-  `changes?(?! often| at| until), cancel(?! the), you (?:can|may) (?:void|withdraw), antreten, cancell?ations?, \\w*refund\\w*, fees?, not valid, sent (?:to you|separately|in), umbuch\\w+, stornier(?:en|ung), modifi\\w+, annul(?:er|ation|eren), cambi\\w+, cancelar, desistir, wijzig\\w+`,
+  `changes?(?! often| at| until), cancel(?! the), you (?:can|may) (?:void|withdraw), antreten, cancell?ations?, \\w*refund\\w*, fees?, not valid, tickets? (?:is|are) valid, transferable, and save, sent (?:to you|separately|in), umbuch\\w+, stornier(?:en|ung), modifi\\w+, annul(?:er|ation|eren), cambi\\w+, cancelar, desistir, wijzig\\w+`,
   'i',
 );

@@ -30,13 +30,17 @@ export const NEGATED = anyOf(
 );
 /** It tells what has happened, or is going on. */
 export const NEWS = anyOf(
-  `ha(?:s|ve) (?:now )?(?:been|gone|\\w+ed), (?:we|i)(?:'ve| have), (?:we|i)(?:'re|'m| are| am) (?:\\w+ )?\\w{2,20}ing, being, was, were, (?:is|are) now, wurden?, (?:wir|ich) haben?, haben? (?:wir|ich),
+  `ha(?:s|ve) (?:now )?(?:been|gone|\\w+ed), (?:we|i)(?:'ve| have| \\w{2,20}[^e]ed), (?:we|i)(?:'re|'m| are| am) (?:\\w+ )?\\w{2,20}ing, being, was, were, (?:is|are) now, wurden?, (?:wir|ich) haben?, haben? (?:wir|ich),
   (?:a|ont) (?:bien )?ete, avons, j'ai, han? (?:sido|quedado), se han?, hemos, (?:e|sono) stat[oaie], abbiamo, (?:we|wij|ik) heb(?:ben)?, heb(?:ben)? (?:we|wij|ik), werd, foi, foram`,
   'i',
 );
+/** One thing waits for another. */
+export const WAITING = anyOf(
+  `once, as soon as, to be, when, whether, yet, still, sobald, noch, des que, une fois, encore, en cuanto, una vez, cuando, todavia, appena, ancora, zodra, nog, assim que, ainda`,
+  'i',
+);
 export const LATER = anyOf(
-  `once, as soon as, will, \\w+'ll, to be, when, whether, yet, still, sobald, w(?:ird|erden), noch, des que, une fois, ser(?:a|ont|an|ao), encore, en cuanto, una vez, cuando, todavia,
-  appena, sar(?:a|anno), ancora, zodra, word(?:t|en), nog, assim que, ainda`,
+  `${WAITING.source}, will, \\w+'ll, w(?:ird|erden), ser(?:a|ont|an|ao), sar(?:a|anno), word(?:t|en)`,
   'i',
 );
 export const NEEDED = anyOf(

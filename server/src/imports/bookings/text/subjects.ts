@@ -50,7 +50,9 @@ export const ASIDE = anyOf(
     BAGGAGE.source,
     `(?<!(?:flights?|tickets?) and (?:\\w{3,4} )?)${anyOf(EXTRAS).source}, insured, (?:see|view|read)\\w* this (?:e-?mail|message)`,
     `print\\w*, boarding, bordkarte, embarque\\w*, imbarco, instapkaart, paper, (?:tax|vat|an) invoice, do[ck]ument\\w*, pass[ae]?port\\w*, (?<!(?:your|the|to|by) )visas?, check[- ]?in, security, meals?, upgrade, [ck]alend\\w+,
-    forget, vergess\\w+, oubli\\w+, olvid\\w+, dimentic\\w+, vergeet, esquec\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, not (?:reply|respond|click), originated from, no need, errors, discrepanc\\w+, dargestellt, vediamo l'ora, your seat (?:is reserved|has changed)`,
+    forget, vergess\\w+, oubli\\w+, olvid\\w+, dimentic\\w+, vergeet, esquec\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, not (?:reply|respond|click), originated from, no need, no further action, need to (?:know|do anything), a copy, card statement, operated by,
+    forward to(?! (?:receiving|hearing|your (?!trip|flight))), (?<!you )on board, (?:presented|reference) at the airport, (?:sent|generated) automatically, antworten sie nicht, pas (?:y )?repondre,
+    seat (?:reservation|selection), errors, discrepanc\\w+, dargestellt, vediamo l'ora, your seat (?:is reserved|has changed)`,
   ].join(', '),
   'i',
 );
@@ -99,7 +101,8 @@ export const COURTESY = anyOf(
   [
     OTHER_MOMENT.source,
     HELP_DESK,
-    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, details, forward to, enjoy, wish\\w*, welcome, get ready,
+    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, deta(?:il|ll|lh)\\w*, summary, upcoming, message, automat\\w+, enjoy, wish\\w*, welcome, get ready,
+    freuen, finden sie, nachricht, remercions, trouverez, di seguito, hieronder,
     anbei, wunsch\\w+, voici, voila, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefuhrt, opere, operad[oa], operato, uitgevoerd, sent from, verstuurd vanaf,
     please (?:carefully )?(?:verify|check|review|read|bring|keep), add (?:it|this|these), plann?(?:ing)?, browser, manage, app(?:lication)?, in allegato, a disposizione, aqui tienes?, bijlage, \\w*welkom\\w*, abaixo`,
   ].join(', '),

@@ -3,6 +3,7 @@ import {
   AMOUNT,
   BOUGHT,
   FEE,
+  OUTCOME,
   OWED,
   PAID,
   PAPERWORK,
@@ -27,6 +28,7 @@ import {
   says,
   sentencesOf,
   SUPPOSED,
+  WAITING,
   type Clause,
   type Sentence,
 } from './sentences';
@@ -41,8 +43,6 @@ export const LETTERS_AFTER_THE_FLIGHTS = 80;
 const OLD_SUBJECT = /^(?:\w{5,9} ?: )?(?:re|fwd?|aw|wg|tr|rv) ?:/i;
 /** Bad news has no exclamation mark. */
 const CHEER = /!$/;
-/** English that speaks of nobody. */
-const SLOGAN = /^(?!.*\b(?:i|we|you|s?he|they|it|this|that|these|our|your|his|her)\b).*\b(?:the|of)\b/i;
 const FARE_RULES = /\b(?:changes?|no.show|before departure|umbuchung|modification|cambio?s?|wijzig\w+)\b/i;
 const ADVERT = /\b(?:from|ab|desde) [£€$]?\d/i;
 const GIVES_REFERENCE = new RegExp(`${REFERENCE.source}.{0,20}(?::|\\b(?:is|ist|lautet|est|es|e))\\W*$`, 'i');
@@ -97,10 +97,11 @@ function isUnpaid(passage: Passage, { isClosed, isSale, isBacked }: Proof): bool
 }
 
 /** It ties the ticket, the price or the payment to a later time. */
-function leavesItOpen(passage: Passage, { isClosed }: Proof): boolean {
+function leavesItOpen(passage: Passage, { isStated, isClosed }: Proof): boolean {
   if ((isClosed && !isAbove(passage)) || says(passage, AFTER_SALE)) return false;
   const { gist } = passage;
-  if (says(gist, THE_DEAL) && says(gist, LATER, DEADLINE)) return true;
+  const isPromised = says(gist, LATER) && (!isStated || isAbove(passage) || says(gist, OUTCOME));
+  if (says(gist, THE_DEAL) && (isPromised || says(gist, WAITING, DEADLINE))) return true;
   const isOfPaying = !isClosed && says(gist, PAYING) && !says(gist, /never ask|nothing/i);
   return isOfPaying && says(gist, NEEDED, NEGATED, /^(?:please )?pay /i);
 }
@@ -121,15 +122,11 @@ function bringsOtherNews(passage: Passage, { isStated, isBacked }: Proof): boole
 }
 
 /** Nothing vouches for a forwarder's note. A ticket number or a status vouches only for what is beneath the opening. */
-function isNotUnderstood(passage: Passage, { isStated, isSale, isBacked }: Proof): boolean {
+function isNotUnderstood(passage: Passage, { isStated, isClosed, isSale, isBacked }: Proof): boolean {
   const isVouchedFor = { note: false, opening: isStated, body: isBacked, footer: true }[passage.position];
   if (isVouchedFor || !passage.isProse) return false;
-  if (
-    isSale &&
-    passage.position === 'opening' &&
-    (says(passage, CHEER) || (says(passage, SLOGAN) && !says(passage, THE_TRIP)))
-  )
-    return false;
+  const isSmallTalk = (isSale && says(passage, CHEER)) || (isClosed && !says(passage, THE_TRIP));
+  if (isSmallTalk && passage.position === 'opening') return false;
   const isKnown = (clause: Clause): boolean =>
     GIVES_REFERENCE.test(clause.unread) ||
     (says(clause, COURTESY, PAID, ...(isAbove(passage) ? [ASIDE] : [ROUTINE, AFTER_SALE])) &&
