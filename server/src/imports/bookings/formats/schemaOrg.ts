@@ -14,7 +14,7 @@ import { checkedSegment, requireBookingSize } from '../reading/segments';
 import { airlineCalled, flightNumberOf } from '../text/airlines';
 import { placeCalled, wordsIn } from '../text/gazetteer';
 import { seatOf } from '../text/seats';
-import { withoutTitle } from '../text/travellers';
+import { withoutTitle } from '../text/writtenNames';
 import { isOfType, textAt, thingsIn, valuesOf, type Thing } from './things';
 
 const TIMESTAMP =

@@ -6,7 +6,7 @@ import { flightNumberOf } from '../text/airlines';
 import type { Role } from '../text/clues';
 import { readFreeText, survey } from '../text/freeText';
 import { seatOf } from '../text/seats';
-import { withoutTitle } from '../text/travellers';
+import { withoutTitle } from '../text/writtenNames';
 
 export interface PassData {
   name: string;

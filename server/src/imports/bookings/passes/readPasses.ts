@@ -4,7 +4,7 @@ import type { Sharp } from 'sharp';
 import { Unreadable, type Barcode, type Pass, type Picture, type ReadingContext } from '../reading/reading';
 import { cleanText, heldPapers } from '../text/cleanText';
 import { survey } from '../text/freeText';
-import { nameWords } from '../text/travellers';
+import { nameWords } from '../text/writtenNames';
 import { redraw, scanFully, scanOnce, type Scan } from './barcodes';
 import { partPage, type Holding } from './partPage';
 import { decodePass, withPrintedTimes, type PassData } from './passData';

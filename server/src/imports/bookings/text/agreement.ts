@@ -2,7 +2,7 @@ import { kilometresBetween } from '@crew-travel/contract/flights/distance';
 import { MINUTE_MS, nearestInstant } from '@crew-travel/contract/time/time';
 import { findAirport } from '../../../flightData/airports';
 import { distinct, unclear, type Doubt } from '../reading/reading';
-import { hasRivalDate, lacksOneDate, reachesTooFar, sharesItsDay } from './borrowing';
+import { hasRivalDate, lacksOneDate, mayLeaveAtCheckIn, reachesTooFar, sharesItsDay } from './borrowing';
 import type { Evidence } from './evidence';
 import { isSamePlace } from './gazetteer';
 import { keepsOrder } from './layouts';
@@ -32,14 +32,15 @@ function endsOf({ fields }: Leg): number[] {
   });
 }
 
-/** A stated length is that of a flight, a wait or a journey. */
-function wrongLengths({ clues: { scanner, lengths }, legs }: Evidence): string[] {
+/** Of each flight, wait and journey, in minutes. */
+export function lengthsOf(legs: Leg[]): Set<number> {
   const ends = legs.flatMap(endsOf);
-  if (ends.some(Number.isNaN)) return [];
-  const spans = ends.flatMap((start, index) =>
-    ends.slice(index + 1, index + ENDS_IN_A_JOURNEY).map((end) => end - start),
-  );
-  const known = new Set(spans);
+  return new Set(ends.flatMap((start, index) => ends.slice(index + 1, index + ENDS_IN_A_JOURNEY).map((end) => end - start)));
+}
+
+function wrongLengths({ clues: { scanner, lengths }, legs }: Evidence): string[] {
+  const known = lengthsOf(legs);
+  if (known.has(NaN)) return [];
   return lengths
     .filter((length) => !known.has(length.value) && DURATION_BEFORE.test(scanner.before(length, 40)))
     .slice(0, WITH_A_STOP.test(scanner.plain) ? 0 : 1)
@@ -70,6 +71,7 @@ function mayBeReversed({ clues: { places }, legs }: Evidence, { places: [from, t
 
 const FAULTS: [(evidence: Evidence, leg: Leg) => boolean, string][] = [
   [isTooSlow, 'takes longer than a direct flight would'],
+  [mayLeaveAtCheckIn, 'may have its check-in time in place of its departure'],
   [hasRivalDate, 'has one date above it and another beneath'],
   [lacksOneDate, 'flies overnight, and its one date may be the day that it lands'],
   [sharesItsDay, 'comes back on the day of the flight out'],

@@ -25,7 +25,10 @@ export const CODES_BY_NAME = new Map(
   LH lufthansa, LX swiss, OS austrian, SN brussels airlines, IB iberia, VY vueling, AZ ita airways, TP tap air portugal, AY finnair,
   EW eurowings, U2 easyjet, FR ryanair, TK turkish airlines, EK emirates, EY etihad, QR qatar airways, GF gulf air,
   SQ singapore airlines, CX cathay pacific, JL japan airlines, NH all nippon airways, QF qantas, NZ air new zealand,
-  A3 aegean, DE condor, FI icelandair, ET ethiopian, KE korean air`
+  A3 aegean, DE condor, FI icelandair, ET ethiopian, KE korean air, SK sas, SK scandinavian, LO lot, TP tap portugal, UX air europa, W6 wizz air,
+  DY norwegian air shuttle, BT air baltic, BT airbaltic, LG luxair, PC pegasus, SV saudia, AI air india, CA air china, MU china eastern,
+  CZ china southern, TG thai airways, MH malaysia airlines, VA virgin australia, AV avianca, FZ flydubai, WY oman air, OU croatia airlines,
+  JU air serbia, EN air dolomiti, LS jet2, V7 volotea, J2 azerbaijan airlines, SA south african airways, MS egyptair, AT royal air maroc`
     .split(/,\s+/)
     .map((pair) => [pair.slice(3), pair.slice(0, 2)]),
 );

@@ -1,10 +1,12 @@
 import type { Evidence } from './evidence';
 import type { Leg } from './legs';
 import { countWithin, firstFrom, lastBefore, within } from './scanner';
+import { ARRIVAL, AT_THE_AIRPORT, DEPARTURE } from './vocabulary';
 
-// Where a flight's own date, airport or number is not recognised, the nearest other one stands in. These are the signs.
+// Where a flight's own time, date, airport or number is not recognised, the nearest other one stands in. These are the signs.
 
 const STEPS_TO_OWN_DATE = 16;
+const TIME_OR_FULL_STOP = /\d[:h]\d\d|\d (?:min|hour)|[a-z]{4}\.\s|(?<![\d.])\d\d?\.\d\d(?![\d.])|(?<=\s)(?!20[23]\d)[0-2]\d[0-5][05]\s/;
 
 /** Its date was taken from beneath it, while another leads its row, or the day on which it would land stands above. */
 export function hasRivalDate(
@@ -48,12 +50,27 @@ export function sharesItsDay({ clues: { scanner }, legs }: Evidence, back: Leg):
 
 /** Its number or its airport comes from among the passengers, or from another flight. */
 export function reachesTooFar(
-  { travellers, legs }: Evidence,
+  { clues: { scanner }, travellers, legs }: Evidence,
   { flight, places: [from, to], times: [, lands] }: Leg,
 ): boolean {
   if (!from || !to || !lands) return false;
   const farthest = Math.max(from.start < lands.start ? to.start : 0, flight?.start ?? 0);
+  // A ticket may give each row only the airport that it leaves, and end with a row for the last one.
+  const isInColumn = ({ places: [start, stop], times }: Leg): boolean =>
+    !!start && !!stop && !scanner.before(start) && !scanner.before(stop) &&
+    times.every((time) => time && scanner.lineOf(time) === scanner.lineOf(start)) && scanner.lineOf(stop) === scanner.lineOf(start) + 1;
   return (
-    countWithin(travellers.mentions, lands.end, farthest) > 0 || legs.some(({ places }) => places[0] === to)
+    countWithin(travellers.mentions, lands.end, farthest) > 0 || (legs.some(({ places }) => places[0] === to) && !legs.every(isInColumn))
   );
+}
+
+/** A heading such as "Check-in" has no other time than the departure, or the label of the departure has none at all. */
+export function mayLeaveAtCheckIn({ clues: { scanner } }: Evidence, { times: [leaves, lands] }: Leg): boolean {
+  if (!leaves || !lands || leaves.role === 'departure') return false;
+  const lead = scanner.plain.slice(Math.max(0, leaves.start - 200), leaves.start).split(TIME_OR_FULL_STOP).at(-1) ?? '';
+  const isHeading = (line: string): boolean =>
+    !/\d| [a-z]+ [a-z]+ [a-z]/.test(line) && line.search(AT_THE_AIRPORT) >= 0 && [DEPARTURE, ARRIVAL].some((end) => line.search(end) > line.search(AT_THE_AIRPORT));
+  const between = scanner.plain.slice(leaves.end, lands.start);
+  const [beside = ''] = between.split(/[\n\d]/, 1);
+  return lead.split('\n').some(isHeading) || (beside.search(AT_THE_AIRPORT) >= 0 && between.search(DEPARTURE) >= 0);
 }

@@ -3,6 +3,8 @@ import { tidyText } from '../../files/grid';
 import { Unreadable } from '../reading/reading';
 
 const PART_OF_NAME = / \((?:(?:first|given|last|family) names?|surname)\)/gi;
+const NAME_IN_TWO_FIELDS =
+  /\b(?:(?:first|given) names?|vorname): {1,2}(.{1,40}?)(?:\n| {2})(?:(?:last|family) name|surname|nachname): {1,2}/gi;
 const WITHHELD = '[withheld]';
 /** An agent's entries for identity papers, with the line that one may run on to. */
 const PAPERS_ENTRY =
@@ -38,6 +40,7 @@ export function cleanText(raw: string): string {
   const text = lines
     .join('\n')
     .replace(PART_OF_NAME, '')
+    .replace(NAME_IN_TWO_FIELDS, 'Name: $1 ')
     .replace(/\n{3,}/g, '\n\n');
   if (text.length > MAX_BOOKING_LETTERS) {
     throw new Unreadable(

@@ -13,7 +13,7 @@ import {
   type Span,
 } from './scanner';
 import { takeBareTimes, takeTimes, type WrittenTime } from './times';
-import { ARRIVAL, DEPARTURE, FROM_BEFORE, OTHER_MOMENT, PAPERWORK_MOMENT, TO_BEFORE } from './vocabulary';
+import { ARRIVAL, AT_THE_AIRPORT, DEPARTURE, FROM_BEFORE, OTHER_MOMENT, PAPERWORK_MOMENT, TO_BEFORE } from './vocabulary';
 
 /** `other` is boarding, check-in and the like; `paperwork` is when something was booked or issued. */
 export type Role = 'departure' | 'arrival' | 'other' | 'paperwork';
@@ -41,8 +41,9 @@ const TERMINAL =
   /\b(?:(?:[Tt]erminal|TERMINAL|Aerogare|AEROGARE):? {1,2}T?(\d[A-Z]?|[A-Z]{1,2}|North|South)|T(\d[A-Z]?))(?![\w:]|\.\d)/g;
 const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
 const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
-const ROUTE_MARK = /^[)\]]? ?(?:-{1,2}>?|[>›→➔✈]|to|nach|naar|vers) ?[([]?$/;
+const ROUTE_MARK = /^[)\]]? ?(?:-{1,8}>?|[>›»▸►→➔➜➝⟶✈]\ufe0f?|to|nach|naar|vers) ?[([]?$/;
 const ENDS_WITH_ARRIVAL = new RegExp(`\\d ${ARRIVAL.source}\\.?$`, 'i');
+const ENDS_A_SENTENCE = /(?<!\b(?:dep|arr|term|n[or]))[.!]\s/i;
 const STEPS_FROM_FLIGHT = 20;
 const STEPS_FROM_LABEL: Record<Role, number> = { departure: 16, arrival: 16, other: 7, paperwork: 6 };
 
@@ -51,16 +52,30 @@ function runsOf(scanner: Scanner, labels: Found<Role>[], values: Span[]): Found<
   // "Departure date" and "Departure time" head one clock, and "Boarding" and "Gate closes" two.
   const areTwoColumns = (a: Found<Role>, b: Span): boolean =>
     a.value === 'other' && scanner.plain.slice(a.end, b.start).includes('  ');
+  const areApart = (a: Span, b: Span): boolean =>
+    countWithin(values, a.end, b.start) > 0 ||
+    scanner.distance(a, b) > 6 ||
+    ENDS_A_SENTENCE.test(scanner.plain.slice(a.start, b.start));
   const runs: Found<Role>[][] = [];
   for (const label of labels) {
     const run = runs.at(-1) ?? [];
     const last = run.at(-1);
-    if (!last || countWithin(values, last.end, label.start) > 0 || scanner.distance(last, label) > 6)
-      runs.push([label]);
+    if (!last || areApart(last, label)) runs.push([label]);
     else if (last.value === label.value && !areTwoColumns(last, label)) run[run.length - 1] = label;
     else run.push(label);
   }
   return runs;
+}
+
+/** Where "Check-in" is among the headings, the row beneath has a time for each, and may have a date for each. */
+function applyToFirstRow({ scanner, times, dates }: Clues, headings: Found<Role>[], last: Span): void {
+  const kinds: Clue<unknown>[][] = [times, dates];
+  for (const kind of kinds) {
+    const first = firstFrom(kind, last.end);
+    if (!first || ![1, 2].includes(scanner.lineOf(first) - scanner.lineOf(last))) continue;
+    const row = within(kind, first.start, first.end + scanner.after(first).length);
+    if (row.length === headings.length) row.forEach((cell, index) => (cell.role = headings[index]?.value));
+  }
 }
 
 function applyHeadings({ scanner, times }: Clues, headings: Found<Role>[], last: Span, until: number): void {
@@ -157,17 +172,29 @@ function giveRoles(clues: Clues): void {
     scanner.find<Role>(OTHER_MOMENT, () => 'other'),
     scanner.find<Role>(DEPARTURE, () => 'departure'),
     scanner.find<Role>(ARRIVAL, (_, span) => (/^ by\b/i.test(scanner.after(span, 4)) ? null : 'arrival')),
-  );
+  ).filter(({ start }, index, all) => start >= (all[index - 1]?.end ?? 0));
   const values = inOrder<Span>(times, dates, places, flights);
   const runs = runsOf(scanner, labels, values);
   runs.forEach((run, index) => {
     const [last, until] = [run.at(-1), runs[index + 1]?.[0]?.start ?? Infinity];
     if (!last) return;
+    const inOneRow = run.filter((label) => scanner.lineOf(label) === scanner.lineOf(last));
+    if (last.value === 'departure' && scanner.written(inOneRow[0] ?? last).search(AT_THE_AIRPORT) >= 0) applyToFirstRow(clues, inOneRow, last);
     const next = firstFrom(values, last.end);
     const hasBothEnds = ['departure', 'arrival'].every((role) => run.some(({ value }) => value === role));
     const endsItsLine = !next || scanner.lineOf(next) > scanner.lineOf(last);
     if (run.length > 1 && (endsItsLine || hasBothEnds)) applyHeadings(clues, run, last, until);
     else applyLabel(clues, last, until);
+  });
+}
+
+/** A ticket's columns "NVB" and "NVA" say from when and until when it is valid. */
+function markValidity({ scanner, dates, times }: Clues): void {
+  if (!/\bNVB {1,2}NVA\b/.test(scanner.plain)) return;
+  dates.forEach((first, index) => {
+    const [last, time] = [dates[index + 1], lastBefore(times, first.start)];
+    const isPair = last && /^ +$/.test(scanner.plain.slice(first.end, last.start));
+    if (isPair && time && scanner.lineOf(time) === scanner.lineOf(first)) first.role = last.role = 'paperwork';
   });
 }
 
@@ -200,6 +227,7 @@ export function takeClues(scanner: Scanner, near: string): Clues {
   markRoutes(clues);
   giveRoles(clues);
   repeatRows(clues);
+  markValidity(clues);
   const isOfFlight = ({ role }: Clue<unknown>): boolean => role !== 'other' && role !== 'paperwork';
   return { ...clues, times: clues.times.filter(isOfFlight), dates: clues.dates.filter(isOfFlight) };
 }

@@ -13,10 +13,12 @@ function halvesOf(line: string): [string, string] | null {
 
 /** Where two flights stand side by side, puts the right one beneath the left. */
 export function unfoldColumns(text: string): string {
+  const hasLabel = (line = ''): boolean => line.split('  ').length === 3;
   const runs: string[][] = [];
-  for (const line of text.split('\n')) {
+  for (const line of text.replaceAll(' | ', '  ').split('\n')) {
     const run = runs.at(-1);
-    if (run && halvesOf(run[0] ?? '') && (!line || halvesOf(line))) run.push(line);
+    const isAlike = halvesOf(line) && hasLabel(line) === hasLabel(run?.[0]);
+    if (run && halvesOf(run[0] ?? '') && (!line || isAlike)) run.push(line);
     else runs.push([line]);
   }
   const unfolded = runs.flatMap((run) => {

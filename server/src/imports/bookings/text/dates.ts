@@ -23,7 +23,7 @@ const WEEKDAY_AFTER = new RegExp(`^ ?\\(${WEEKDAY}\\.?\\)`, 'i');
 const YEAR_FIRST = /(?<![\d/.-])(20\d\d)([-/]|\. ?)(\d\d?)\2(\d\d?)(?:T|(?!\d))/g;
 const EAST_ASIAN = /(?<!\d)(?:(20\d\d) ?[年년] ?)?(\d\d?) ?[月월] ?(\d\d?) ?[日일]/g;
 const IN_FIGURES = /(?<![\w/.:])(\d\d?)([-/.]) ?(\d\d?)\2 ?((?:19|20)\d\d|(?<! )\d\d)(?![\d:]|[./]\d)/g;
-const WITHOUT_YEAR = /(?<![\w/.:,])(\d\d?)(?:(\.)(\d\d?)\.|\/(\d\d))(?![\d/])/g;
+const WITHOUT_YEAR = /(?<![\w/.:,])(\d\d?)(?:(\.)(\d\d?)\.|(?:\/|(?<=\b\d\d:?\d\d {1,2}\d\d)-)(\d\d?)(?!:\d))(?![\d/])/g;
 const YEAR = `(?:\\.?,? {0,2}(?:del? )?[-/]?(20\\d\\d)(?!\\d)|(?:\\.? '?|[-/'])?(\\d\\d)(?![\\w:]|\\.\\d| ${MONTH}))?`;
 const DAY_FIRST = new RegExp(
   `(?<![\\d:])(\\d\\d?)(?:st|nd|rd|th|er|o|°)?\\.?[ \\n/-]?(?:(?:de|of) )?(${MONTH})${YEAR}`,
@@ -125,6 +125,8 @@ export function takeDatesInFigures(scanner: Scanner, near: string): Found<Writte
     ),
     scanner.take(IN_FIGURES, ([, a = '', mark, b = '', year], span) => eitherWay(span, a, mark, b, year)),
     scanner.take(WITHOUT_YEAR, ([, a = '', mark, afterDot, afterSlash = ''], span) => {
+      // "1/7" may be a page.
+      if (afterSlash.length === 1 && !WEEKDAY_BEFORE.test(scanner.before(span, 24))) return null;
       const date = eitherWay(span, a, mark, afterDot ?? afterSlash);
       return date?.dates.some((day) => isNear(day, near)) ? date : null;
     }),

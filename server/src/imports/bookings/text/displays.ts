@@ -6,7 +6,7 @@ import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/seg
 import { flightNumberOf } from './airlines';
 import { dateOf, wrongWeekday } from './dates';
 import { seatOf } from './seats';
-import { withoutTitle } from './travellers';
+import { withoutTitle } from './writtenNames';
 
 // Amadeus, Sabre and Galileo print the same things in the same order, with different spacing:
 //   3  BA 389 Y 01JUL 4 BRULHR HK2  0900 0855  01JUL  E  BA/KX7P2Q

@@ -9,9 +9,9 @@ export interface WrittenFlight {
 }
 
 const CANDIDATE =
-  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-|(?<=(?:[Aa]ir\w{0,5}|AIR\w{0,5}) \(\w\w)\) )?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%))/g;
+  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-|(?<=(?:[Aa]ir\w{0,5}|AIR\w{0,5}) \(\w\w)\) )?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%)|(?<=\D\d) (?:[x×]|PC|pieces?|bags?)(?!\w))/g;
 const NAME_AND_NUMBER = new RegExp(
-  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: air ?(?:lines|ways))?(?: inc\\.?)?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
+  `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: international| royal dutch| german| polish)?(?: air ?(?:lines|ways))?(?: inc\\.?)?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
   'gi',
 );
 const AIRLINE_NAME = new RegExp(
@@ -79,7 +79,7 @@ export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
       last &&
       last.value.number.slice(0, 2) !== found.value.slice(0, 2) &&
       scanner.distance(last, found) < MAX_STEPS_TO_CODESHARE &&
-      OPERATED_BY_BEFORE.test(scanner.before(found, 70));
+      (scanner.plain.slice(last.end, found.start) === ' (' || OPERATED_BY_BEFORE.test(scanner.before(found, 70)));
     if (isCodeshare) last.value.codeshare = found.value;
     else flights.push({ ...found, value: { number: found.value, codeshare: null } });
   }

@@ -6,7 +6,7 @@ import { takeClues, type Clues } from './clues';
 import { chooseLegs } from './layouts';
 import { leftovers } from './leftovers';
 import type { Leg } from './legs';
-import { referencesFor, takeReferences, unlabelledReference, type Reference } from './references';
+import { referencesByName, referencesFor, takeReferences, unlabelledReference, type Reference } from './references';
 import { Scanner, within, type Found } from './scanner';
 import { seatingOf } from './seats';
 import { statusesOf } from './statuses';
@@ -81,10 +81,11 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
     names.length,
   );
   const legs = chooseLegs(clues);
+  const referenceByName = referencesByName(clues.scanner, travellers, references);
   const [statuses, seating, referenceByLeg] = [
     statusesOf(clues, legs),
     seatingOf(clues, legs, travellers),
-    referencesFor(legs, references),
+    referenceByName ? [] : referencesFor(legs, references),
   ];
 
   const segments = legs.map((leg, index) => {
@@ -102,7 +103,7 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
       status,
       passengers: (names.length > 0 ? names : [null]).map((name) => ({
         name,
-        reference,
+        reference: referenceByName?.get(name) ?? reference,
         seat: seating.byLeg[index]?.get(name) ?? null,
       })),
       doubts: [...leg.doubts, ...doubts, ...(status === 'unknown' ? [ofStatus] : [])],

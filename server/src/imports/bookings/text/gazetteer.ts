@@ -58,7 +58,11 @@ function compile(): Map<string, Place> {
     if (REGULAR_AIRPORTS.has(code)) {
       names.push([name, code], [name.filter((word) => word !== 'airport'), code], [short, code], [own, code]);
       if (!SECOND_AIRPORTS.includes(code)) cities.push([city, code]);
-    } else if (short.length > 0 && !EVERYDAY.test(short.join(' '))) small.push([[...short, 'airport'], code]);
+    } else if (short.length > 0 && !EVERYDAY.test(short.join(' '))) {
+      small.push([[...short, 'airport'], code]);
+      small.push([[...city, 'airport'], code]);
+      if (city.length > 0 && own.length > 0) small.push([[...city, ...own], code]);
+    }
   }
   // A later meaning replaces an earlier one.
   return new Map([

@@ -12,7 +12,7 @@ import { CURRENT, FORMER } from './vocabulary';
 
 const SIDES: Side[] = ['after', 'around', 'before'];
 const LAYOUTS: Layout[] = SIDES.flatMap((times) =>
-  SIDES.flatMap((places) => (['before', 'after'] as const).map((date) => ({ times, places, date }))),
+  [...SIDES, 'route' as const].flatMap((places) => (['before', 'after'] as const).map((date) => ({ times, places, date }))),
 );
 const TOO_CLOSE_TO_CALL = 1;
 

@@ -1,12 +1,16 @@
 import { daysBetween } from '@crew-travel/contract/time/time';
 import { distinct, unclear, type Doubt } from '../reading/reading';
+import { lengthsOf } from './agreement';
 import { isDateWord, isNear } from './dates';
 import type { Evidence } from './evidence';
 import { isSamePlace, Precision } from './gazetteer';
+import { ownMail } from './history';
+import type { Leg } from './legs';
+import { openingHoursAmong, type WrittenTime } from './times';
 import { mayBeAnAirport } from './places';
-import { anyOf, indexFrom, within, type Scanner, type Span } from './scanner';
+import { anyOf, indexFrom, within, type Found, type Scanner, type Span } from './scanner';
 import { ANOTHER_SUBJECT, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
-import { nameWords } from './travellers';
+import { nameWords } from './writtenNames';
 import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 
 // Every time, date, airport and name in the text belongs to a flight that was read, or is shown to be about something else.
@@ -14,12 +18,14 @@ import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 const WEEKDAY_NAMES = WEEKDAYS.map((names) => anyOf(names));
 const LIKE_A_DATE =
   /(?<![\w.,/-])[0-3]?\d(?:(?:st|nd|rd|th)\b|[-/][01]\d(?![\w.,/-])|\.?[ -][a-z]{3,12}\.?[ -]20\d\d\b)/gi;
+const ANOTHER_VERSION = /\b(?:new|now|revis|estim|expect|actual|updat|chang|neu|nouv|nuev|nuov|nieuw)/i;
 const STEPS_TO_A_DAY = 5;
 const WORDS_IN_PROSE = 4;
 const STEPS_IN_A_NAME = 6;
 const BESIDE_STEPS = 12;
 const DAYS_BEFORE_A_TRIP = 2;
-const SHORTEST_OPENING_HOURS = 6;
+
+const minutesOf = (time: string): number => 60 * parseInt(time) + Number(time.slice(3));
 
 function isAside(scanner: Scanner, clue: Span): boolean {
   const { start, end } = scanner.sentenceAround(clue);
@@ -30,6 +36,16 @@ function isAside(scanner: Scanner, clue: Span): boolean {
   const isProse = (scanner.rest.slice(start, end).match(/\b[a-z]{2,}/g)?.length ?? 0) >= WORDS_IN_PROSE;
   if (isProse && !OF_A_FLIGHT.test(words)) return true;
   return ANOTHER_SUBJECT.test(words) && (!CHANGE.test(words) || CONDITION.test(words));
+}
+
+/** One time with each flight, each as long before it leaves, is when check-in closes, in whatever words. */
+function deadlinesAmong(spare: Found<WrittenTime>[], legs: Leg[]): Span[] {
+  const leads = legs.map(({ times: [leaves] }, index) => {
+    const time = spare[index];
+    return time && leaves?.role ? minutesOf(leaves.value.time) - minutesOf(time.value.time) : NaN;
+  });
+  const [lead = NaN] = leads;
+  return legs.length > 1 && leads.every((other) => other === lead) && lead > 0 ? spare.slice(0, legs.length) : [];
 }
 
 function strayValues({ clues: { scanner, times, dates, places, near }, legs }: Evidence): Span[] {
@@ -51,18 +67,12 @@ function strayValues({ clues: { scanner, times, dates, places, near }, legs }: E
     within(dates, time.start - 40, time.end + 12).some(
       (date) => scanner.distance(date, time) <= 3 && isOfAnotherTime(date),
     );
-  const openingHours = new Set(
-    times.flatMap((opens, index) => {
-      const closes = times[index + 1];
-      if (!closes || scanner.distance(opens, closes) > 3 || isBeside(opens, 0)) return [];
-      const areRound = [opens, closes].every(({ value }) => /[03]0$/.test(value.time));
-      return areRound && parseInt(closes.value.time) - parseInt(opens.value.time) >= SHORTEST_OPENING_HOURS
-        ? [opens, closes]
-        : [];
-    }),
-  );
+  const openingHours = new Set(openingHoursAmong(scanner, times.filter((time) => !isBeside(time, 0))));
+  const lengths = lengthsOf(legs);
+  const deadlines = new Set(deadlinesAmong(times.filter((time) => !read.has(time.value.time) && !ANOTHER_VERSION.test(scanner.before(time, 30))), legs));
+  const answered = within(times, ownMail(scanner, legs).end, Infinity).filter((time) => !isStamp(time));
   const moments = [
-    ...times.filter((time) => !read.has(time.value.time) && !isStamp(time) && !openingHours.has(time)),
+    ...times.filter((time) => !read.has(time.value.time) && !isStamp(time) && !openingHours.has(time) && !deadlines.has(time) && (!!time.role || !lengths.has(minutesOf(time.value.time))) && (answered.length > 1 || time !== answered[0])),
     ...dates.filter((date) => !date.value.dates.some((day) => read.has(day)) && !isOfAnotherTime(date)),
   ];
   const flown = distinct(legs.flatMap(({ fields }) => [fields.from, fields.to]));

@@ -9,13 +9,20 @@ const MAX_STEPS_TO_PLACE = 30;
 /** How many neighbours are looked at, which keeps the work for each flight the same in any text. */
 const NEIGHBOURS = 6;
 
+/** A `route`, such as "MXP - AUH", heads the flight, whatever names stand between. */
 export function placesOf(
   { scanner, places, times }: Clues,
   anchor: Span,
   core: Span,
-  side: Side,
+  side: Side | 'route',
 ): Ends<Place> {
   const at = indexFrom(places, anchor.start) - Number(side !== 'after');
+  if (side === 'route') {
+    const above = places.slice(Math.max(0, at - NEIGHBOURS), at + 1);
+    const index = above.findLastIndex(({ role }, each) => role === 'departure' && above[each + 1]?.role === 'arrival');
+    const [from, to] = [above[index], above[index + 1]];
+    return from && to && countWithin(times, from.end, anchor.start) === 0 && scanner.distance(to, core) <= MAX_STEPS_TO_PLACE ? [from, to] : [];
+  }
   const one = places[at];
   if (!one || scanner.distance(one, core) > MAX_STEPS_TO_PLACE) return [];
   const onward =

@@ -21,7 +21,7 @@ import type { WrittenTime } from './times';
 /** Where a text puts a flight's times, seen from its number; and its airports and date, seen from its departure time. */
 export interface Layout {
   times: Side;
-  places: Side;
+  places: Side | 'route';
   date: 'before' | 'after';
 }
 
@@ -93,6 +93,8 @@ function datesOf(
     countWithin(times, leg.end, date.start) > 0
   )
     return [];
+  if (side === 'before' && date.role === 'arrival' && earlier?.role === 'departure' && countWithin(times, earlier.end, anchor.start) === 0)
+    return [earlier, date];
   const areColumns = (a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean =>
     countWithin(times, a.end, b.start) === 0 &&
     scanner.distance(a, b) <= (scanner.lineOf(a) === scanner.lineOf(b) ? 6 : 3) &&

@@ -27,4 +27,4 @@ export const AIRPORT_NAMES = `
   TSF: treviso; MAD: barajas; BCN: el prat; GRO: barcelona girona; REU: barcelona reus; FMM: munich memmingen, munich west; NRN: weeze; VIE: schwechat; ZRH: kloten; CPH: kastrup;
   NYO: skavsta; TRF: torp, oslo torp; WMI: modlin; WAW: chopin; OTP: otopeni; KEF: keflavik; SEN: southend; PIK: prestwick; BHD: belfast city; TFS: tenerife south, tenerife sur;
   TFN: tenerife north, tenerife norte; HND: haneda; NGO: centrair, chubu; ITM: itami; EWR: newark; JFK: kennedy; ORD: ohare; LGA: la guardia, laguardia; DCA: reagan; YUL: trudeau; YYZ: pearson;
-  MEL: tullamarine; EZE: ezeiza; GIG: galeao; DWC: world central`;
+  MEL: tullamarine; EZE: ezeiza; GIG: galeao; DWC: world central; AUH: zayed; LAS: harry reid; DOH: hamad`;

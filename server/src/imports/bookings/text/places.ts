@@ -12,7 +12,8 @@ import { inOrder, TAKEN, type Found, type Scanner, type Span } from './scanner';
 
 const PHRASE = /\b[A-Z][A-Za-z]{0,30}(?:[ '(,./-]{1,3}[A-Za-z]{1,30}){0,5}\b/g;
 const AIRLINE_NAME =
-  /\b(?:(?:Hong Kong|[A-Z][a-z]{2,20}) Air(?:lines|ways)|[A-Z]{3,20} AIR(?:LINES|WAYS)|Air (?:Malta|Mauritius|Macau))\b/g;
+  /\b(?:(?:Hong Kong|[A-Z][A-Za-z]{2,20}) Air(?:lines|ways)|[A-Z]{3,20} AIR(?:LINES|WAYS)|Air (?:Malta|Mauritius|Macau))\b/g;
+const TOWN = /\b[A-Z][a-z]{1,20}(?: [A-Z][a-z]{1,20})?\b/g;
 const ZONE = /^(?:UTC|GMT|[A-Z]{1,2}[SDE]T|LT)$/;
 const OF_A_CLOCK = /^ (?:time|zeit)\b/i;
 /** Codes of small airports that nearly always mean something else. */
@@ -35,6 +36,17 @@ function namedPlaces(scanner: Scanner): Found<Place>[] {
       return OF_A_CLOCK.test(scanner.after(span, 6)) ? null : place;
     }
     return null;
+  });
+}
+
+/** A small airport's town is a place only as the other end of a route: "Stansted to Limoges". */
+function townsInRoutes(scanner: Scanner, known: Span[]): Found<Place>[] {
+  const [starts, ends] = [new Set(known.map(({ start }) => start)), new Set(known.map(({ end }) => end))];
+  return scanner.take(TOWN, ([name], span) => {
+    const lead = /\)?(?: to | nach | [-→>] )$/.exec(scanner.before(span, 8))?.[0];
+    const tail = /^(?: to | nach | [-→>] )/.exec(scanner.after(span, 8))?.[0];
+    const isEnd = lead ? ends.has(span.start - lead.length) && !scanner.after(span, 1) : tail && starts.has(span.end + tail.length) && !scanner.before(span, 1);
+    return isEnd ? placeCalled(`${wordsIn(name).join(' ')} airport`) : null;
   });
 }
 
@@ -92,19 +104,21 @@ export function takePlaces(scanner: Scanner): Found<Place>[] {
   }));
 
   const places: Found<Place>[] = [];
-  for (const place of inOrder(named, byCode)) {
+  for (const place of inOrder(named, townsInRoutes(scanner, named), byCode)) {
     const last = places.at(-1);
     const gap = last && place.start - last.end < 40 ? scanner.rest.slice(last.end, place.start) : TAKEN;
     // In "Birmingham (BHM)" the code has the last word, wherever the name alone would point.
     const isItsCode = /^ ?\($/.test(gap) && place.value.precision === Precision.code;
+    // "Trudeau (YUL), Quebec"
+    const isItsRegion = gap === '), ' && place.value.precision === Precision.city && /^(?:$|,| {2})/.test(scanner.after(place, 2));
     if (
       last &&
       !gap.includes(TAKEN) &&
-      !gap.includes('\n\n') &&
+      !/\n\n|\b\d\d?[A-L]\b/.test(gap) &&
       (isItsCode || isSamePlace(last.value, place.value))
     ) {
       Object.assign(last, { end: place.end, value: bothOf(last.value, place.value) });
-    } else places.push({ ...place });
+    } else if (!isItsRegion) places.push({ ...place });
   }
-  return places.filter((place) => !/\bvia:? $/i.test(scanner.before(place, 6)));
+  return places.filter((place) => !/\b(?:via:?|operated by) $/i.test(scanner.before(place, 14)));
 }

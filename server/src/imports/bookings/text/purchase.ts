@@ -4,24 +4,29 @@ import { CONFIRMED } from './vocabulary';
 // How a text speaks of buying its flights.
 
 const BOOKING = `(?:bookings?|reserva\\w*|flights?|trip|travel|ticket\\w*|purchase|itinerary|\\w*buchung|reservierung|fluge?|reise?|vols?|bil[lh]ete?s?|achat|voyage|vuelos?|compra|via[jg]\\w+|prenotazione|vol[oi]|bigliett[oi]|acquisto|boeking|vlucht\\w*|voos?)`;
-const WHICH_ONE = `(?: (?:(?:to|for|on|with|from|nach|pour|a|per|naar|para) |#?[a-z]{0,6}\\d).{0,50}?)?`;
-const IS = `(?:(?:and payment|is|are|was|were|has|have|been|now|all|bleibt|ist|sind|wurden?|est|sont|a|ete|bien|estan?|ha|sido|se|fue|e|stat[oa]|zijn|foi|ya|ja) ){0,4}`;
-const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|made|processed successfully|issued|(?<=tickets? \\w{2,3} )attached|erfolgreich|emis|list[oa]|pront[oa]|exitosa|apro[vb]ada|realizad[oa]|andato a buon fine|gelukt|uitgeschreven)`;
+const WHICH_ONE = `(?: (?:(?:to|for|on|with|from|you|below|nach|fur|mit|bei|pour|vers|avec|a|con|per|naar|met|voor|para) |#?[a-z]{0,6}\\d).{0,50}?)?`;
+const IS = `(?:(?:and payment|(?:approved|paid|received) and|successfully|fully|hereby|hiermit|jetzt|nun|desormais|maintenant|quedado|ora|nu|is|are|was|were|has|have|been|now|all|bleibt|ist|sind|wurden?|est|sont|a|ete|bien|estan?|ha|sido|se|fue|e|stat[oa]|zijn|foi|ya|ja) ){0,4}`;
+const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|made|processed successfully|issued|(?<=tickets? \\w{2,3} )attached|erfolgreich|emis|list[oa]|pront[oa]|exitosa|ap+ro[vb]a[dt][oa]|realizad[oa]|andato a buon fine|concluid[oa]|enregistree|rond|gelukt|uitgeschreven)`;
 
 /** The booking itself has to be the subject, since a hold, a request or a refund is "confirmed" too. */
 export const BOUGHT = anyOf(
-  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all) (?:confirmed|set|good to go|checked in),
+  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all|everything(?: is|'s)) (?:confirmed|set|sorted|in place|good to go|checked in),
   (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'[rv]e|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
-  finished booking, for booking with,
+  (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
   (?:thanks?|danke?|merci|gracias|grazie|ringraziamo|bedankt|obrigad[oa]|ta[ck]?k)(?:\\W{1,2}\\w{1,6}){1,4}? ?\\W(?:booking(?! request)|purchas\\w+|reserv\\w+|buchung|achat|compra\\w*|prenota\\w+|acquist\\w+|boek\\w+|bestilling|bokning),
   (?:pleased|happy|delighted) to confirm, plaisir de vous confirmer, vi confermiamo, todo listo, et emis, (?:we confirm|confirms|confirm(?:on|amo)s|confermiamo) \\w{2,5} ${BOOKING}, gebucht(?! von| am), ausgestellt(?! von| am), emitid[oa]s?, emess[oi], geboekt(?! door), comprou`,
   'i',
 );
+/** The last step of a sale, which ends any hold, wait or doubt that is told of before it. */
+export const SETTLED = anyOf(
+  `(?:tickets?|bil[lh]ete?s?|bigliett[oi])\\W{1,3}${IS}(?:issued|ausgestellt|emis|emitid[oa]s?|emess[oi]|uitgeschreven), (?:now|and|all|both|is|are) (?:ticketed|issued), now confirmed`,
+  'i',
+);
 /** What a confirmation calls itself. */
 export const TICKET_TITLE = anyOf(
-  `${BOOKING} confirmation(?! ?(?:#|n[ou]|code)), (?:confirma(?:tion|cion|cao)|conferma|bevestiging)(?! for)(?: \\w{2,5}){0,2} ${BOOKING}, (?:buchungs|reise|flug|boekings)be(?:statigung|vestiging),
+  `${BOOKING} confirmation(?! ?(?:#|n[ou]|code)), (?:confirma(?:tion|cion|cao)|conferma|bevestiging)(?! for)(?: \\w{2,5}){0,2} ${BOOKING}, (?:buchungs|reise|flug|boekings)be(?:stae?tigung|vestiging),
   (?:e-?|electronic |this is (?:your|the) )tickets?(?! ?[#:\\d]| (?!receipt|itin|confirm|passenger|and|for|is|are)[a-z]), (?:itinerary|passenger|flight|travel|ticket)(?: and|\\W{1,2})? ?(?:receipt|invoice),
-  (?:bil[lh]ete?|biglietto) ele\\w+, elektronisches ticket, travel document$, tickets? for your trip$, get ready to fly, \\w*bekr(?:a|ae|e)ft\\w+, \\w*vahvist\\w+, potwierdz\\w+, potvrz\\w+, visszaigazol\\w+, onay\\w*`,
+  (?:bil[lh]ete?|biglietto) ele\\w+, elektronisches ticket, ^\\w{5,9} ?: \\W{0,4}(?:confirmed|bestae?tig(?:ung|t))(?=:), travel document$, tickets? for your trip$, get ready to fly, \\w*bekr(?:a|ae|e)ft\\w+, \\w*vahvist\\w+, potwierdz\\w+, potvrz\\w+, visszaigazol\\w+, onay\\w*`,
   'i',
 );
 export const TICKET_NUMBER =
@@ -33,7 +38,14 @@ export const PAID = anyOf(
 );
 /** A hold can have these too. */
 export const PAPERWORK = anyOf(
-  `receipt, invoice, payment (?:of|method|details|summary|information), (?:form|method) of payment, forma de pago, rechnung, zahlungs(?:art|mittel), fac?t+ur[ae], recibo, ricevuta`,
+  `receipt, invoice, payment (?:of|method|details|summary|information), (?:form|method) of payment, forma de pago, (?:visa|mastercard|amex|card) (?:ending(?: in)?:? |[*x•]{2,16} ?)\\d{4}, rechnung, zahlungs(?:art|mittel), fac?t+ur[ae], recibo, ricevuta`,
+  'i',
+);
+
+/** Nobody says these of an offer, so a price beside them is what was paid. */
+export const SEND_OFF = anyOf(
+  `for (?:choosing|flying), you(?:'re| are) (?:going|off|flying) to, (?:enjoy your|(?:good|great|pleasant|nice|safe) )\\s?(?:flight|trip|journey), you on board, gute[n]? (?:reise|flug), angenehmen? (?:reise|flug), bon (?:voyage|vol), d'avoir choisi,
+  buen (?:viaje|vuelo), por (?:elegir\\w*|volar), buon (?:viaggio|volo), aver(?:ci)? scelto, (?:goede|fijne) (?:reis|vlucht), boa viagem, trevlig resa, god (?:rejse|tur)`,
   'i',
 );
 
@@ -77,11 +89,21 @@ export const THE_TRIP = anyOf(
 );
 /** A text that says it is booked has no cause to promise any of this. */
 export const OUTCOME = anyOf(
-  `issued?, ticketed, confirm(?:ed)?, cancell?ed, released?, lapse, ausge?stell\\w+, bestatigt, storniert, emis, emitid[oa]s?, emess[oi], after (?:payment|receipt)`,
+  `issued?, ticketed, confirm(?:ed)?, cancell?ed, released?, lapse, ausge?stell\\w+, bestae?tigt, storniert, emis, emitid[oa]s?, emess[oi], after (?:payment|receipt)`,
   'i',
 );
-/** What the buyer is free to do later, or is sent later. */
+/** What the buyer is free to do later. */
 export const AFTER_SALE = anyOf(
-  `changes?(?! often| at| until), cancel(?! the), you (?:can|may) (?:void|withdraw), antreten, cancell?ations?, \\w*refund\\w*, fees?, not valid, tickets? (?:is|are) valid, transferable, and save, sent (?:to you|separately|in), umbuch\\w+, stornier(?:en|ung), modifi\\w+, annul(?:er|ation|eren), cambi\\w+, cancelar, desistir, wijzig\\w+`,
+  `changes?(?! often| at| until), cancel(?! the), you (?:can|may) (?:void|withdraw), antreten, cancell?ations?, \\w*refund\\w*, fees?, not valid, tickets? (?:is|are) valid, transferable, and save, umbuch\\w+, stornier(?:en|ung), modifi\\w+, annul(?:er|ation|eren), cambi\\w+, cancelar, desistir, wijzig\\w+`,
   'i',
 );
+/** The words after "Payment:", which have to say how it was paid, or that it was. */
+export const PAYMENT_STATE =
+  /(?<=(?:^| {2})(?:sta\w{2,4} d\w{1,2} |estado d\w{1,2} )?(?:payment|(?:be)?zahlungs?|paiement|reglement|pago|pagamento|beta+l(?:ing)?s?)(?: ?status)? ?: {1,2})[a-z][a-z ]{1,24}$/gim;
+export const MEANS_OF_PAYING = anyOf(
+  `${PAID.source}, ${DONE}, ok, received, approved, accept\\w+, authori[sz]ed, settled, erhalten, erfolgt, recu, effectue, recibido, ricevuto, ontvangen, \\w*[ck]aa?r[dt]\\w{0,2}, tarjeta, visa, amex, american, diners, airplus,
+  \\w*pay, paypal, ideal, bancontact, klarna, twint, swish, pix, cash, debit, account, invoiced?, lastschrift, rechnung, fac?t+u+r[ae]?, voucher, miles, points`,
+  'i',
+);
+/** The ticket comes in a mail of its own. */
+export const SENDING = anyOf(`sent (?:to you|within|shortly), separate(?:ly| e-?mail), separat\\w*, separe(?:ment)?, (?:otro|altra|aparte) (?:correo|e?-?mail)`, 'i');

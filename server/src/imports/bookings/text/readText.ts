@@ -1,7 +1,9 @@
+import { isSamePerson } from '@crew-travel/contract/people/names';
 import { unclear, type Doubt, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
 import { clarity, isEmpty, isSameFlight } from '../reading/segments';
 import { partCells, unfoldColumns, unstackColumns, withoutHeadlineTimes } from './columns';
 import { coveringNote, readDisplays } from './displays';
+import { withoutExtras } from './extras';
 import { readFreeText, survey } from './freeText';
 import { unsettled } from './wording';
 
@@ -42,18 +44,32 @@ function isClear({ doubts, segments }: Itinerary): boolean {
   return doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0);
 }
 
+function isWhollyRead(itinerary: Itinerary): boolean {
+  return isClear(itinerary) && !isEmpty(itinerary);
+}
+
 /** A table that has lost its shape, and a message typed without capitals, are tried again in the usual form. */
-function readConfirmation(text: string, context: ReadingContext): Itinerary {
+function readInAnyForm(text: string, context: ReadingContext): Itinerary {
   const asWritten = readFreeText(text, context);
-  if (isClear(asWritten) && !isEmpty(asWritten)) return asWritten;
+  if (isWhollyRead(asWritten)) return asWritten;
   const recasts = isEmpty(asWritten)
     ? [text.toUpperCase()]
     : [unfoldColumns(text), unstackColumns(text), withoutHeadlineTimes(text)];
   for (const recast of [partCells(text), ...recasts].filter((other) => other !== text)) {
     const again = readFreeText(recast, context);
-    if (isClear(again) && !isEmpty(again)) return again;
+    if (isWhollyRead(again)) return again;
   }
   return asWritten;
+}
+
+/** A hotel's reference or status could pass for a flight's, so the reading without it is the better one. */
+function readConfirmation(text: string, context: ReadingContext): Itinerary {
+  const [whole, ofFlights] = [readInAnyForm(text, context), withoutExtras(text)];
+  if (ofFlights === text) return whole;
+  const flights = readInAnyForm(ofFlights, context);
+  const leftOut = whole.travellers.filter((name) => !flights.travellers.some((other) => isSamePerson(name, other)));
+  if (!isWhollyRead(flights) || (isClear(whole) && leftOut.length > 0)) return whole;
+  return { ...flights, passedOver: [...(flights.passedOver ?? []), ...leftOut] };
 }
 
 /** Several people's receipts in one file each start with the same line. They are read apart if each is then clear. */
@@ -64,7 +80,7 @@ function readConfirmations(text: string, context: ReadingContext): Itinerary[] {
   const parts = `\n${text}`.split(`\n${heading}\n`).slice(1);
   if (isClear(whole) || parts.length < 2 || parts.length > whole.travellers.length) return [whole];
   const each = parts.map((part) => readConfirmation(`${heading}\n${part}`, context));
-  return each.every((one) => isClear(one) && !isEmpty(one) && one.travellers.length > 0) ? each : [whole];
+  return each.every((one) => isWhollyRead(one) && one.travellers.length > 0) ? each : [whole];
 }
 
 /** The bookings in a cleaned text: agents' displays if it has any, else confirmations. */

@@ -1,8 +1,10 @@
 import { distinct, unclear, type Doubt } from '../reading/reading';
 import { airlineCalled, isCommonAirline } from './airlines';
+import { isUnderAnExtra } from './extras';
 import { placeCalled } from './gazetteer';
 import type { Leg } from './legs';
-import { inOrder, type Found, type Scanner, type Span } from './scanner';
+import { inOrder, within, type Found, type Scanner, type Span } from './scanner';
+import type { Travellers } from './travellers';
 import { AIRLINE_WORD, NOT_A_NAME, REFERENCE } from './vocabulary';
 
 export interface Reference {
@@ -14,12 +16,12 @@ export interface Reference {
 }
 
 const CODE_AFTER_LABEL =
-  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,15}){0,5}?)([^\w¤]{1,10}|:+)(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+  /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,23}){0,5}?)([^\w¤]{1,10}|:+)(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
 const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
-const AGENCY_BEFORE = /\b(?:agen[ct]\w*|trip|gds|amadeus|sabre|galileo) $/i;
+const AGENCY_BEFORE = /\b(?:agen[ct]\w*|our|trip|gds|amadeus|sabre|galileo)[ -]$/i;
 const NO_REFERENCE = /^(?:[AB][37]\d\d|CRJ|ATR|\d+X\d+KG)|^\D*[AEIOUY]\D*[AEIOUY]\D*$/;
 const OF_ANOTHER_CODE =
-  /\b(?:fare|parking|lounge|insurance|payment|auth\w*|hotel|car|trip|agen\w+|cost|promo\w*|voucher)\b/i;
+  /\b(?:fare|parking|lounge|insurance|payment|auth\w*|hotel|car|trip|agen\w+|cost|order|vorgang\w*|auftrag\w*|tour|promo\w*|voucher)\b/i;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
 
@@ -59,14 +61,15 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     // A word that starts the next line and runs on is a name or a heading.
     if (mark.includes('\n') && !/\d/.test(code) && /^,? [A-Z]{2}/.test(scanner.after({ ...span, end }, 4)))
       return null;
-    const issuer = /(\w+)(?: air\w*)? $/i.exec(scanner.before(span, 30))?.[1] ?? '';
+    const issuer = scanner.before(span, 30).split(/[ -]/).slice(-4, -1);
+    const isNamed = isCommonAirline(issuer.at(-1) ?? '') || issuer.some((_, index) => airlineCalled(issuer.slice(index).join(' '))) || /\bair(?:lines|ways)?\b/i.test(issuer.slice(-2).join(' '));
     const isAirlines =
       !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
-    const isAgents = !isAirlines && AGENCY_BEFORE.test(scanner.before(span, 24));
+    const isAgents = !isAirlines && (AGENCY_BEFORE.test(scanner.before(span, 24)) || /\bagen/i.test(words));
     const rank =
       2 * Number(isAirlines) -
-      Number(isAgents) +
-      Number(!isAirlines && !!airlineCalled(issuer)) / 2 +
+      Number(isAgents || isUnderAnExtra(scanner, span)) +
+      Number(!isAirlines && isNamed) / 2 +
       (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
     span.end = end;
     return { start: end - code.length, end, value: { code, airline, rank } };
@@ -82,7 +85,7 @@ export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>
   const found = scanner.find(/(?<![\w/-])(?=\d*[A-Z])[A-Z\d]{6}(?![\w/-])/g, ([code], span) => {
     if (NOT_A_NAME.test(code) || NO_REFERENCE.test(code) || known.includes(code)) return null;
     return known.length === 0 ||
-      (/[A-Z]\d+[A-Z]/.test(code) && !hasFareCodes && !OF_ANOTHER_CODE.test(scanner.before(span, 30)))
+      (/[A-Z]\d+[A-Z]|^\d[A-Z]{5}/.test(code) && !hasFareCodes && !OF_ANOTHER_CODE.test(scanner.before(span, 30)))
       ? code
       : null;
   });
@@ -91,13 +94,30 @@ export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>
   return codes.length > 0 ? [unclear('reference', message, [...known, ...codes])] : [];
 }
 
+function bestOf(all: Found<Reference>[]): Found<Reference>[] {
+  const top = all.reduce((rank, { value }) => Math.max(rank, value.rank), -Infinity);
+  return all.filter(({ value }) => value.rank === top);
+}
+
+/** Where each traveller has one reference, after their name on its line, and there are no others. */
+export function referencesByName(scanner: Scanner, { names, mentions }: Travellers, all: Found<Reference>[]): Map<string | null, string> | null {
+  const best = bestOf(all);
+  const pairs = best.flatMap(({ start, end, value: { code } }) => {
+    const [name, other] = within(mentions, start - scanner.before({ start, end }).length, end + scanner.after({ start, end }).length);
+    return name && !other && name.end <= start ? [[name.value, code] as const] : [];
+  });
+  const byName = new Map(pairs);
+  const codes = new Set(byName.values());
+  const isOneEach = byName.size === names.length && pairs.every(([name, code]) => byName.get(name) === code);
+  return isOneEach && codes.size > 1 && best.every(({ value }) => codes.has(value.code)) ? byName : null;
+}
+
 /** The reference for each leg. */
 export function referencesFor(
   legs: Leg[],
   all: Found<Reference>[],
 ): { reference: string | null; doubts: Doubt[] }[] {
-  const top = all.reduce((rank, { value }) => Math.max(rank, value.rank), -Infinity);
-  const best = all.filter(({ value }) => value.rank === top);
+  const best = bestOf(all);
   const codes = distinct(best.map(({ value }) => value.code));
   const byAirline = new Map(best.map(({ value }) => [value.airline, value.code]));
   // One that stands with every flight outranks the agent's own in the heading.

@@ -1,13 +1,19 @@
 import type { Status } from '../reading/reading';
 import type { Clues } from './clues';
+import { pastOf } from './history';
 import type { ChosenLeg } from './layouts';
-import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner } from './scanner';
+import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import { BOUGHT, TICKET_NUMBER } from './purchase';
 import { OWN_BOOKING, ROUTINE } from './subjects';
 import { CANCELLED, CONDITION, CONFIRMED, CURRENT, EXTRA_BEFORE, REQUESTED, WAITLISTED } from './vocabulary';
 
 const WHOLE_BOOKING =
   /\b(?:booking|reservation|trip|cancell?ation|quot|buchung|stornierung|reserva|prenotazione|boeking|option)/i;
+
+const DENIED_BEFORE = /\b(?:not|never|nicht|niet|non|pas)(?: be)? $/i;
+/** "Vegetarian meal (AUSTIN) - on request, not yet confirmed" */
+const ROW_OF_AN_EXTRA =
+  /^\W{0,3}(?:(?!flight)\w{1,12} ){0,2}(?<!and )(?:meals?|upgrades?|lounge|bags?|baggage|equipment|assistance)(?: requests?)?(?: \(.{1,30}\))? ?[:-][^.|]{0,20}$/i;
 
 const OF_THIS_BOOKING =
   /\b(?:been|was|were|we|i|now|above|this|these|status|wurden?|wir|ete|sido|stat[oaie])\b|\b(?:your|ihre?|votre|[st]u|tu[oa]) \w+ (?:is|are|ist|est|esta|e)\b/i;
@@ -19,11 +25,14 @@ function isGeneralRule(sentence: string, isInFooter: boolean): boolean {
 }
 
 /** What the text states, leaving out what its small print supposes. */
-function statedStatuses(scanner: Scanner): Found<Status>[] {
+function statedStatuses(scanner: Scanner, legs: Span[]): Found<Status>[] {
+  const isPast = pastOf(scanner, legs);
   const stated = (pattern: RegExp, status: Status): Found<Status>[] =>
     scanner.take(pattern, (_, span) => {
       const lead = scanner.rest.slice(scanner.sentenceAround(span).start, span.start);
-      return CONDITION.test(lead) || EXTRA_BEFORE.test(lead) ? null : status;
+      if ((status === 'requested' || status === 'waitlisted') && isPast(span)) return null;
+      if (status === 'cancelled' && DENIED_BEFORE.test(lead)) return null;
+      return CONDITION.test(lead) || EXTRA_BEFORE.test(lead) || ROW_OF_AN_EXTRA.test(lead) ? null : status;
     });
   return inOrder(
     stated(REQUESTED, 'requested'),
@@ -36,7 +45,7 @@ function statedStatuses(scanner: Scanner): Found<Status>[] {
 /** For each leg. A word such as "cancelled" that cannot be tied to one leg leaves those around it unknown. */
 export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Status[] {
   const statuses = legs.map(({ isFormer }): Status => (isFormer ? 'cancelled' : 'confirmed'));
-  const stated = statedStatuses(scanner);
+  const stated = statedStatuses(scanner, legs);
   const replacements = scanner.find(CURRENT, () => true);
   const legByNumber = new Map(
     legs.map(({ fields }, index) => [fields.flightNumber, index] as const).reverse(),

@@ -17,15 +17,16 @@ const WITH_COLON = new RegExp(
   'gi',
 );
 const WITH_HALF = new RegExp(`(?<![\\w:.,])(\\d\\d?)(?:\\.?(\\d\\d)${HALF}| ?([ap])m\\b)`, 'gi');
-const WITH_H = /(?<![\w:.,])(\d\d?)(?:h| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
+const WITH_H = /(?<![\w:.,])(\d\d?)(?:[hu]| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
 const WITH_DOT =
   /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
 const BARE = /(?<![\w:.,+#]|\+\d[\d ()]{0,10} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
 const LENGTH =
   /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|heures?|or[ae]|horas?|uur|u(?= ?\d\d? ?m))(?:\(s\))?\.?,?(?: ?(?:(?:and|und|et|y|e|en) )?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;
+const SHORTEST_OPENING_HOURS = 6;
 const SEAT_H = /^\d+H(?! ?\d\d? ?M)/;
 const DAYS_LATER =
-  /^ {0,2}(?:h|hrs|uhr)? ?[([]?(?:(\+ ?[12]|(?<=[([])-1)(?![\d:.]| \d{3})|(next day|folgetag|lendemain))/i;
+  /^ {0,2}(?:h|hrs|uhr)? ?[([]?(?:[JD]?(\+ ?[12]|(?<=[([])-1)(?![\d:.]| \d{3})|(next day|folgetag|lendemain))/i;
 const FLIGHT_LABEL_BEFORE = new RegExp(`(?:${DEPARTURE.source}|${ARRIVAL.source})\\W{1,4}$`, 'i');
 
 function isLength(scanner: Scanner, { start }: Span): boolean {
@@ -57,16 +58,27 @@ function timeOf(
 
 const minutesOf = ([, hours, minutes]: RegExpExecArray): number => 60 * Number(hours) + Number(minutes ?? 0);
 
+export function openingHoursAmong<Time extends Found<WrittenTime>>(scanner: Scanner, times: Time[]): Time[] {
+  return times.flatMap((opens, index) => {
+    const closes = times[index + 1];
+    if (!closes || scanner.distance(opens, closes) > 3) return [];
+    const areRound = [opens, closes].every(({ value }) => /[03]0$/.test(value.time));
+    return areRound && parseInt(closes.value.time) - parseInt(opens.value.time) >= SHORTEST_OPENING_HOURS ? [opens, closes] : [];
+  });
+}
+
 /** Times of day, and lengths of time in minutes. A text writes its clocks one way, so "1h30" beside "07:50" is a length. */
 export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; lengths: Found<number>[] } {
   const take = (pattern: RegExp): Found<WrittenTime & { hasHalf: boolean }>[] =>
     scanner.take(pattern, (match, span) => timeOf(scanner, match, span));
-  const labelled = scanner.take(/\b(\d\d?)(?:[:h.]| h )(\d\d)\b/gi, (match, span) =>
+  const labelled = scanner.take(/\b(\d\d?)(?:[:hu.]| h )(\d\d)\b/gi, (match, span) =>
     isLength(scanner, span) || scanner.after(span, 4) === ' Std' ? minutesOf(match) : null,
   );
   const times = inOrder(take(WITH_COLON), take(WITH_HALF));
-  const padsHours = /\b0\dh\d\d\b/i.test(scanner.rest);
-  const hasClocks = times.length >= 2;
+  const padsHours = /\b0\d[hu]\d\d\b/i.test(scanner.rest);
+  const inWords = openingHoursAmong(scanner, times).filter((time) => /[a-z] [a-z]|[a-z]-[A-Z]/.test(scanner.before(time)) && !/[A-Z]{3}/.test(scanner.before(time)));
+  const clockCount = times.length - inWords.length;
+  const hasClocks = clockCount >= 2;
   const withH = scanner.take(WITH_H, (match, span) => {
     const isAmongClocks = hasClocks && scanner.isNearAny(span, times, 3);
     const isClock = padsHours ? match[1]?.length === 2 && !isAmongClocks : !hasClocks;
@@ -75,8 +87,9 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
   const withDot = scanner.take(WITH_DOT, (match, span) => {
     const isMarked =
       /^ ?(?:uhr|h|hrs)\b/i.test(scanner.after(span, 6)) ||
+      /\b(?:klo?\.?|ore) $/i.test(scanner.before(span, 5)) ||
       FLIGHT_LABEL_BEFORE.test(scanner.before(span, 20));
-    return isMarked || times.length + withH.length < 2 ? timeOf(scanner, match, span) : null;
+    return isMarked || clockCount + withH.length < 2 ? timeOf(scanner, match, span) : null;
   });
   // "6:45pm / 18:45" is one time.
   const all = inOrder(times, withH, withDot).filter((time, index, list) => {

@@ -51,14 +51,19 @@ export const ARRIVAL =
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed|e(?= on| at)), opens?,
   check(?:ing)?[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
+  meet(?:ing)?, report(?:ing)?, (?:coach|(?:mini)?bus|shuttle|taxi|van|transfer) (?:to|from|leaves|departs), leaves? (?:the )?(?:circuit|track|hotel|factory), treff(?:punkt|en), rendez-vous, convocation,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
   montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), (?:mon?|lun|ma) ?- ?(?:fri?|sa[tbm]?|so|sun|ven|vie|vr|za),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
   (?<=(?:bar|moglich|gultig) )bis, jusqu'au, hasta el,
   (?<!carte d')embarquement, enregistrement, heure limite, fermeture, avant, (?<!tarjeta de )embarque, facturacion, cierre, cierra, antes de,
-  (?<!carta d')imbarco, accettazione, chiusura, chiude, entro, instappen, inchecken, sluit,
+  (?<!carta d')imbarco, accettazione, chiusura, chiude, entro, instap(?:pen|tijd), incheck(?:en|tijd), uiterste?, sluit,
   anmietung, abholung, ruckgabe, prise en charge, restitution, recogida, devolucion, ritiro, riconsegna, ophalen, inleveren,
   incheckning, innsjekk\\w*, stanger, lukker, stenger, lahtoselvitys, odpraw[ay], odbaveni, nastup, beszallas, kapuzaras, binis`);
+/** Of those, the ones that come so shortly before a flight that they would pass for its departure. */
+export const AT_THE_AIRPORT = anyOf(
+  `boarding(?! ?(?:pass|card|group|zone)), gate clos\\w+, check[- ]?in, bag(?:gage)? drop, report(?:ing)?, einstieg\\w*, \\w+schluss\\w*, embarque(?:ment)?, enregistrement, facturacion, imbarco, accettazione, instappen, inchecken`,
+);
 export const PAPERWORK_MOMENT =
   anyOf(`issued?, issuance, (?:booking|order|purchase|invoice|payment|transaction|reservation) (?:date|time), date of (?:booking|change|birth|purchase),
   (?:booked|purchased|ordered|paid|made) on, printed, approved, modified, created, generated, expir(?:es|y), valid (?:until|before|after), nv[ab], born,
@@ -66,17 +71,17 @@ export const PAPERWORK_MOMENT =
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
   bokningsdatum, bestillingsdato, data (?:wystawienia|rezerwacji), datum vystaveni, duzenlenme tarihi`);
 export const DURATION_BEFORE =
-  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|flugzeit|reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|temps de \w+|correspondance|escale|tiempo de \w+|tempo d[ie] \w+|reistijd|overstap\w*|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|(?<!ab)flugzeit|(?<!a[bn])reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|temps de \w+|correspondance|escale|tiempo de \w+|tempo d[ie] \w+|reistijd|overstap\w*|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
 
 export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
 export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
 
 export const OPERATED_BY_BEFORE =
-  /\b(?:operated (?:by|as)|marketed (?:by|as)|sold as|codeshare|durchgefuhrt (?:von|als)|(?:opere|effectue) par|operado por|operato da|uitgevoerd door)\b[^\d|]{0,45}$/i;
+  /\b(?:operated (?:by|as)|marketed (?:by|as)|sold as|codeshare|durchgefue?hrt (?:von|als)|(?:opere|effectue) par|operado por|operato da|uitgevoerd door)\b[^\d|]{0,45}$/i;
 
 const CANCELLED_WORD =
   anyOf(`cancell?ed, cancell?ation (?:confirmation|notice|of your), refunded, will not operate, storniert, annulliert,
-  gestrichen, stornierungsbestatigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], soppress[oi], annullat[oai], geannuleerd,
+  gestrichen, stornierungsbestae?tigung, annulee?s?, cancelad[oa]s?, anulad[oa]s?, cancellat[oai], soppress[oi], annullat[oai], geannuleerd,
   avboka[dt], install[dt], aflyst, annulleret, kansellert, avbestilt, peru(?:ute)?ttu, anulowan[aeoy], odwolan[aeoy], zrusen[aoy]?, torolve, toroltuk, iptal edil(?:di|mistir)`);
 export const CANCELLED = new RegExp(`${CANCELLED_WORD.source}|欠航|取消|取り消|キャンセル|취소|결항`, 'gi');
 export const WAITLISTED = anyOf(
@@ -84,12 +89,12 @@ export const WAITLISTED = anyOf(
 );
 export const REQUESTED =
   anyOf(`not (?:yet )?(?:been )?(?:confirmed|booked), unconfirmed, on hold, status\\W{1,4}(?:on request|requested|pending),
-  (?:pending|awaiting) (?:confirmation|payment), quotation, your quote, option \\d, nicht bestatigt, unbestatigt, non confirmee?,
+  (?:pending|awaiting) (?:confirmation|payment), quotation, your quote, option \\d, nicht bestae?tigt, unbestae?tigt, non confirmee?,
   en attente de (?:confirmation|paiement), no confirmad[oa], pendiente de (?:confirmacion|pago), non confermat[oa], in attesa di conferma`);
 /** What can be waitlisted or cancelled while the flight stands. */
 export const EXTRA_BEFORE =
   /(?<!\b(?:and|with|including) (?:\w{1,4} )?)\b(?:upgrade|meal|lounge|hotel|car|insurance|parking)(?: (?:request|status|is|was|has|been)){0,3}(?:: {1,2}| )$/i;
-export const CONFIRMED = anyOf(`confirmed, bestatigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
+export const CONFIRMED = anyOf(`confirmed, bestae?tigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
 /** Marks the small print, which says what would happen. */
 export const CONDITION = anyOf(
   `if, unless, should, may, might, can, cannot, could, when, in (?:the )?(?:case|event), will (?:be|never), delayed or, flights are, falls, wenn, sollten?, kann, konnen,
@@ -126,14 +131,14 @@ export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt|bestellt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:geschae?ftsfue?hr|vorstand|aufsichtsrat|managing director|chair(?:man|woman)|executive board|ceo\b).*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt|bestellt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const OF_BUYING = anyOf(
   `pay\\w*, card\\w*, paid, ending in, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
   cart[ae]o?, client[ei]?, fac?t+u+r\\w+, acheteur, titula\\w+, tarjeta, pag[ao]\\w*, comprador\\w*, acquirente, intesta\\w+, \\w*kaart\\w*, beta+l\\w+, klant, \\w*boeker`,
   'i',
 );
 export const BYSTANDER_ABOVE =
-  /\n(?:\w{1,12} )?(?:contact|booker|booked by|bill(?:ing| to)|invoice (?:to|address)|rechnungs(?:a|empf)|(?:d[ei] )?fac?t+u+ra|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
+  /\n(?:\w{1,12} )?(?:contact|booker|(?:booked|approved|requested|arranged|paid) by|bill(?:ing| to)|invoice (?:to|address)|rechnungs(?:a|empf)|(?:d[ei] )?fac?t+u+ra|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
 export const SIGN_OFF_BEFORE =
   /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
 export const SIGNATURE_AFTER =
@@ -146,28 +151,28 @@ export const HEAD_COUNT =
 /** Words that stand beside a name, in capitals too, and are no part of it. */
 export const NOT_A_NAME = anyOf(
   `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?t(?:icke|k)ts?, n[or](?=\\.), member\\w*, \\w+ (?:rewards|club), \\w{3,12}(?:bonus|miles|plus), seats?, numbers?, names?, details, information, receipt, type, booking, reference,
-  confirmation, confirmed, reservation, itinerary, frequent, flyer, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
+  confirmation, confirmed, reservation, itinerary, frequent, flyer, flying, skywards, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
   must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, (?:go|com|depart|return|arriv)ing, boarding, check, passport, id, travel, meal, extras,
-  summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepack, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
+  summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepae?ck, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
   billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none,
   code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,
   'i',
 );
 
 export const SEAT = anyOf(
-  `seats?, sitz(?:platz\\w*)?, platz, sieges?, asientos?, post[oi], stoel(?:en)?, assentos?, lugar,
-  sittplats, sete, istumapaikka, miejsce, sedadlo, ulohely, koltuk`,
+  `seat(?:s|ing|ed)?, sitz(?:e|plae?tz\\w*)?, plae?tze?, sieges?, places?(?=\\W{1,3}\\d), asientos?, post[oi], stoel(?:en|nummers?)?, zitplaats\\w*, assentos?, poltronas?, lugar(?:es)?,
+  (?:sitt)?plats(?:er)?, sete, sae?de, istumapaikka, miejsce, sedadlo, ulohely, koltuk`,
 );
 export const BAGGAGE = anyOf(
-  `bags?, baggage, luggage, allowance, (?:frei)?gepack, bagages?, equipaje, franquicia, bagaglio, bagagem`,
+  `bags?, baggage, luggage, allowance, \\w{0,12}gepae?ck\\w*, \\w{0,8}bagages?, equipaje, franquicia, bagaglio, bagagem`,
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
-  check-in (?:code|reference), (?:incheck)?cod(?:e|igo|ice) [a-z -]{0,40}(?:check-in|airline|aerolinea|compagni[ae]|luchtvaart)[a-z ]{0,12}(?=:),
-  buchung(?:s(?:code|nummer|referenz|nr|bestatigung))?, reserv(?:ierung|ation)s(?:code|nummer), bestatigungsnummer, dossier, reserva(?:cion)?, localizador,
-  airline(?=: \\w\\w/),
-  confirmacion, prenotazione, conferma, boekings(?:code|nummer|referentie), reserveringsnummer,
+  check-in[ -](?:code|reference), referen(?:tie|cia|z), riferimento, airline[ -]?code, (?:incheck)?cod(?:e|igo|ice) [a-z -]{0,40}(?:check-in|airline|aerolinea|compagni[ae]|luchtvaart)[a-z ]{0,12}(?=:),
+  (?:flug)?buchung(?:s(?:code|nummer|ref(?:erenz)?|nr|bestae?tigung))?, reserv(?:ierung|ation)s(?:code|nummer), (?:bestae?tigungs|bevestigings|reserverings)(?:code|nummer|nr), dossier, reserva(?:cion)?, localizador,
+  \\w{2,24}(?=\\.?: {1,2}\\w\\w/\\w{5,7}\\b(?!/| M[RS])),
+  confirmac(?:ion|ao), prenotazione, conferma, boekings(?:code|nummer|referentie),
   (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
 export const AIRLINE_WORD =
-  /\b(?:airline|carrier|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia)/i;
+  /\b(?:airline|carrier|vendor|aere[oa]|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia|compan[hi]i?a|luchtvaart)/i;

@@ -1,3 +1,4 @@
+import { ownMail } from './history';
 import {
   AFTER_SALE,
   AMOUNT,
@@ -10,6 +11,9 @@ import {
   PAYING,
   PRICE,
   REDUCTION,
+  SEND_OFF,
+  SENDING,
+  SETTLED,
   SUM_BELOW_ZERO,
   THE_DEAL,
   THE_TRIP,
@@ -25,6 +29,8 @@ import {
   NEEDED,
   NEGATED,
   NEWS,
+  ONCE,
+  QUALIFIED,
   says,
   sentencesOf,
   SUPPOSED,
@@ -32,13 +38,11 @@ import {
   type Clause,
   type Sentence,
 } from './sentences';
-import { ASIDE, CHANGE, COURTESY, OWN_BOOKING, ROUTINE } from './subjects';
+import { ASIDE, CHANGE, COURTESY, GOING, HANDING_OVER, OWN_BOOKING, ROUTINE, THESE } from './subjects';
 import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
 
 // A text has to vouch for its flights. The less it shows that they were bought, the more of it has to be understood.
 
-export const FORWARDED =
-  /^(?:(?:from|von|de|da|van) ?:.{0,80}@|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef|geschreven|escreveu)\b|(?:-{2,3} ?|begin )(?:forwarded|original))/gim;
 export const LETTERS_AFTER_THE_FLIGHTS = 80;
 const OLD_SUBJECT = /^(?:\w{5,9} ?: )?(?:re|fwd?|aw|wg|tr|rv) ?:/i;
 /** Bad news has no exclamation mark. */
@@ -50,12 +54,18 @@ const GIVES_REFERENCE = new RegExp(`${REFERENCE.source}.{0,20}(?::|\\b(?:is|ist|
 interface Proof {
   /** Ahead of its flights, it says that they are bought. */
   isStated: boolean;
+  /** It says so outright, and not only by a title or by thanks. */
+  isConfirmed: boolean;
   /** It has a ticket number, or is stated and paid. */
   isClosed: boolean;
   /** Something in it speaks of a sale. */
   isSale: boolean;
-  /** That, or a status which a held flight has too. */
+  /** It wishes a good trip, or the like. */
+  isSendOff: boolean;
+  /** A sale, or a status which a held flight has too. */
   isBacked: boolean;
+  /** A forwarder's note says that it passes the booking on. */
+  isHandedOver: boolean;
 }
 
 /** A forwarder's `note` stands above the mail itself. The `body` is the flights and the line after them. */
@@ -79,6 +89,11 @@ function isStatement(sentence: Sentence): boolean {
   );
 }
 
+/** "We have your payment, and will write again." */
+function isSettled(clause: Clause, sentence: Sentence): boolean {
+  return says(clause, PAID, SETTLED) && isFact(clause) && !says(sentence, UNDOING, OWED, WAITING, SUPPOSED);
+}
+
 /** A refund has a ticket number too. */
 function undoesIt(passage: Passage): boolean {
   if (SUM_BELOW_ZERO.test(passage.row) && !says(passage, REDUCTION)) return true;
@@ -88,31 +103,33 @@ function undoesIt(passage: Passage): boolean {
   return hasSum && !isSupposed && !passage.isAmongFareRules && says(passage.gist, UNDOING);
 }
 
-function isUnpaid(passage: Passage, { isClosed, isSale, isBacked }: Proof): boolean {
+function isUnpaid(passage: Passage, { isClosed, isSale, isSendOff, isBacked }: Proof): boolean {
   if (isClosed || says(passage, AFTER_SALE)) return false;
   if (says(passage.gist, OWED) && AMOUNT.test(passage.row)) return true;
   // A price that nothing says was paid is an offer.
-  if (isSale || (isBacked && !passage.isProse)) return false;
+  if (isSale || ((isBacked || isSendOff) && !passage.isProse)) return false;
   return says(passage, PRICE) && (isAbove(passage) || !says(passage, ASIDE, ADVERT));
 }
 
 /** It ties the ticket, the price or the payment to a later time. */
-function leavesItOpen(passage: Passage, { isStated, isClosed }: Proof): boolean {
+function leavesItOpen(passage: Passage, { isStated, isConfirmed, isClosed }: Proof): boolean {
   if ((isClosed && !isAbove(passage)) || says(passage, AFTER_SALE)) return false;
+  if (isStated && says(passage, SENDING) && !says(passage, ONCE, OUTCOME, PAYING)) return false;
   const { gist } = passage;
-  const isPromised = says(gist, LATER) && (!isStated || isAbove(passage) || says(gist, OUTCOME));
+  const isPromised = says(gist, LATER) && (!isStated || (isAbove(passage) && !isConfirmed) || says(gist, OUTCOME));
   if (says(gist, THE_DEAL) && (isPromised || says(gist, WAITING, DEADLINE))) return true;
   const isOfPaying = !isClosed && says(gist, PAYING) && !says(gist, /never ask|nothing/i);
   return isOfPaying && says(gist, NEEDED, NEGATED, /^(?:please )?pay /i);
 }
 
 /** It denies, reports or sets a term to something, and that is not the purchase. */
-function bringsOtherNews(passage: Passage, { isStated, isBacked }: Proof): boolean {
+function bringsOtherNews(passage: Passage, { isStated, isConfirmed, isClosed, isBacked, isHandedOver }: Proof): boolean {
   const { gist, position } = passage;
   if (says(passage, SUPPOSED) || (isFact(passage) && says(passage, PAID))) return false;
+  if (isStated && says(passage, SENDING) && !says(passage, NEGATED, UNDOING, /approv/i)) return false;
   if (isStated && says(passage, /\bmay [a-z]/) && !says(passage, OWN_BOOKING)) return false;
-  const isMarked = says(gist, NEGATED, NEWS, DEADLINE, NEEDED);
-  if (isAbove(passage) && isMarked) return position === 'note' || !isStated || says(gist, THE_TRIP);
+  const isMarked = says(gist, NEGATED, NEWS) || (says(gist, DEADLINE, NEEDED) && !(isConfirmed && isClosed && position === 'opening'));
+  if (isAbove(passage) && isMarked) return !(position === 'note' ? isHandedOver : isStated) || says(gist, THE_TRIP);
   if (position === 'footer' && says(passage, CONDITION)) return false;
   if (says(gist, OWN_BOOKING))
     return (
@@ -121,48 +138,56 @@ function bringsOtherNews(passage: Passage, { isStated, isBacked }: Proof): boole
   return !isBacked && says(gist, NEGATED, NEWS) && !says(passage, ROUTINE);
 }
 
-/** Nothing vouches for a forwarder's note. A ticket number or a status vouches only for what is beneath the opening. */
-function isNotUnderstood(passage: Passage, { isStated, isClosed, isSale, isBacked }: Proof): boolean {
-  const isVouchedFor = { note: false, opening: isStated, body: isBacked, footer: true }[passage.position];
+/** A note that passes a booking on may chat, but not about the trip itself. */
+function tellsOfOtherPlans({ position, gist, clauses }: Passage, { isHandedOver }: Proof): boolean {
+  if (position !== 'note') return false;
+  const isOfTheTrip = (clause: Clause): boolean =>
+    says(clause, THE_TRIP, THESE) && / [a-z]+ .*[a-z] [a-z]/.test(clause.words) && !says(clause, HANDING_OVER, COURTESY, ASIDE, PAID);
+  return says(gist, NEGATED, CHANGE, QUALIFIED, GOING) || (isHandedOver && clauses.some(isOfTheTrip));
+}
+
+/** A forwarder's note has to vouch for itself. A ticket number or a status vouches only for what is beneath the opening. */
+function isNotUnderstood(passage: Passage, { isStated, isClosed, isSale, isBacked, isHandedOver }: Proof): boolean {
+  const isVouchedFor = { note: isHandedOver, opening: isStated, body: isBacked, footer: true }[passage.position];
   if (isVouchedFor || !passage.isProse) return false;
   const isSmallTalk = (isSale && says(passage, CHEER)) || (isClosed && !says(passage, THE_TRIP));
   if (isSmallTalk && passage.position === 'opening') return false;
   const isKnown = (clause: Clause): boolean =>
     GIVES_REFERENCE.test(clause.unread) ||
-    (says(clause, COURTESY, PAID, ...(isAbove(passage) ? [ASIDE] : [ROUTINE, AFTER_SALE])) &&
+    (says(clause, COURTESY, PAID, ...(isAbove(passage) ? [ASIDE] : [ROUTINE, AFTER_SALE, SENDING])) &&
       !says(clause, CHANGE));
   return ![passage, ...passage.clauses.filter(({ isProse }) => isProse)].every(isKnown);
 }
 
 /** A change that gives the old flight and the new explains its own news. A display says itself what it is. */
 const OBJECTIONS = {
-  mail: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews, isNotUnderstood],
+  mail: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews, tellsOfOtherPlans, isNotUnderstood],
   change: [undoesIt, isUnpaid, leavesItOpen, isNotUnderstood],
-  display: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews],
+  display: [undoesIt, isUnpaid, leavesItOpen, bringsOtherNews, tellsOfOtherPlans],
 };
 export type TextKind = keyof typeof OBJECTIONS;
 
 /** The first sentence that keeps a text from being taken as a completed booking. */
 export function unvouchedSentence(scanner: Scanner, flights: Span, kind: TextKind): Span | undefined {
-  const quotes = scanner.find(FORWARDED, () => true, scanner.plain);
-  const noteEnd = quotes.findLast(({ start }) => start < flights.start)?.start ?? 0;
-  const mailEnd = quotes.find(({ start }) => start > flights.end)?.start ?? Infinity;
+  const { start: noteEnd, end: mailEnd } = ownMail(scanner, [flights]);
   const sentences = sentencesOf(scanner).filter((one) => one.start < mailEnd && !says(one, OLD_SUBJECT));
   const statements = new Set(sentences.filter(isStatement));
   const states = (...patterns: RegExp[]): boolean =>
     sentences.some((one) => says(one, ...patterns) && isFact(one));
 
   const isStated = kind === 'change' || [...statements].some(({ start }) => start <= flights.start);
+  const isConfirmed = [...statements].some((one) => one.start <= flights.start && says(one, CONFIRMED, SETTLED));
   const isClosed = TICKET_NUMBER.test(scanner.plain) || (isStated && states(PAID));
   const isSale = isStated || isClosed || statements.size > 0 || states(PAID, PAPERWORK);
-  const proof = { isStated, isClosed, isSale, isBacked: isSale || states(CONFIRMED) };
+  const isHandedOver = kind !== 'change' && isSale && sentences.some((one) => one.start < noteEnd && says(one, HANDING_OVER, BOUGHT));
+  const proof = { isStated, isConfirmed, isClosed, isSale, isHandedOver, isSendOff: states(SEND_OFF) && states(REFERENCE), isBacked: isSale || states(CONFIRMED) };
 
   const positionOf = ({ start }: Span): Position => {
     if (start < flights.start) return start < noteEnd ? 'note' : 'opening';
     return start < flights.end + LETTERS_AFTER_THE_FLIGHTS ? 'body' : 'footer';
   };
   return sentences.find((sentence) => {
-    const kept = sentence.clauses.filter((clause) => !says(clause, ASIDE));
+    const kept = sentence.clauses.filter((clause) => !says(clause, ASIDE) && !isSettled(clause, sentence));
     const passage: Passage = {
       ...sentence,
       position: positionOf(sentence),

@@ -1,5 +1,7 @@
 import { unclear, type Doubt } from '../reading/reading';
 import type { Evidence } from './evidence';
+import { ownMail, pastOf } from './history';
+import { PAID, PAYMENT_STATE, MEANS_OF_PAYING, TICKET_NUMBER } from './purchase';
 import { countWithin, covering, type Scanner, type Span } from './scanner';
 import {
   DENIAL,
@@ -9,12 +11,14 @@ import {
   REGRET,
   REQUEST,
   ROUTINE,
-  UNDECIDED,
+  DISMISSED_AFTER,
+  NO_LONGER_FIRM,
+  NOT_YET_BOUGHT,
   UNPAID,
 } from './subjects';
-import { nameWords } from './travellers';
+import { nameWords } from './writtenNames';
 import { CONDITION } from './vocabulary';
-import { FORWARDED, LETTERS_AFTER_THE_FLIGHTS, unvouchedSentence, type TextKind } from './vouching';
+import { LETTERS_AFTER_THE_FLIGHTS, unvouchedSentence, type TextKind } from './vouching';
 
 // A text is a booking if it vouches for itself, and has none of the words that deny a booking or leave it open.
 
@@ -36,15 +40,15 @@ function contraryWord({
   travellers,
 }: Wording): Span | undefined {
   const names = new Set(travellers.names.flatMap(nameWords).filter((word) => word.length > 3));
-  const flightsEnd = legs.at(-1)?.end ?? 0;
+  const footerStart = Math.min((legs.at(-1)?.end ?? 0) + LETTERS_AFTER_THE_FLIGHTS, ownMail(scanner, legs).end);
   const isAboveFooter = ({ start }: Span): boolean =>
-    start < flightsEnd + LETTERS_AFTER_THE_FLIGHTS &&
-    scanner.plain.slice(flightsEnd, start).search(FORWARDED) < 0;
+start < footerStart;
   const isSupposed = (word: Span): boolean =>
     CONDITION.test(scanner.plain.slice(scanner.sentenceAround(word).start, word.start));
+  const isPast = pastOf(scanner, legs);
   const isOfThisBooking = (word: Span): boolean => {
     const [{ start, end }, words] = [scanner.sentenceAround(word), scanner.wordsAround(word)];
-    if (ROUTINE.test(words) || isSupposed(word) || scanner.plain[end] === '?') return false;
+    if (ROUTINE.test(words) || isSupposed(word) || isPast(word) || scanner.plain[end] === '?') return false;
     return (
       OWN_BOOKING.test(words) ||
       countWithin(flights, start, end) > 0 ||
@@ -56,17 +60,21 @@ function contraryWord({
     isOfThisBooking(word) ||
     (isAboveFooter(word) &&
       !isSupposed(word) &&
+      !isPast(word) &&
       !ROUTINE.test(scanner.wordsAround(word).replace(NOT_A_SALE, '')));
+  const isPaid = TICKET_NUMBER.test(scanner.plain) || PAID.test(scanner.plain);
   const request = first(scanner, REQUEST, isAboveFooter);
   // A change that gives both the old flight and the new explains its own regrets.
   if (request || statuses.includes('cancelled')) return request;
   return (
     first(scanner, STATUS, (word) => !GOOD_STATUS.test(scanner.plain.slice(word.start, word.end))) ??
-    first(scanner, UNPAID, (word) => !isSupposed(word)) ??
+    first(scanner, PAYMENT_STATE, (word) => !isPaid && !MEANS_OF_PAYING.test(scanner.plain.slice(word.start, word.end))) ??
+    first(scanner, UNPAID, (word) => !isSupposed(word) && !isPast(word)) ??
     first(scanner, NOT_A_SALE, isItsNews) ??
     first(scanner, REGRET, isItsNews) ??
     first(scanner, DENIAL, isOfThisBooking) ??
-    first(scanner, UNDECIDED, isOfThisBooking)
+    first(scanner, NOT_YET_BOUGHT, (word) => isOfThisBooking(word) && !DISMISSED_AFTER.test(scanner.after(word, 50))) ??
+    first(scanner, NO_LONGER_FIRM, isOfThisBooking)
   );
 }
 
