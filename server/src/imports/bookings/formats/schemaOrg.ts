@@ -13,7 +13,7 @@ import {
 import { checkedSegment, requireBookingSize } from '../reading/segments';
 import { airlineCalled, flightNumberOf } from '../text/airlines';
 import { placeCalled, wordsIn } from '../text/gazetteer';
-import { seatOf } from '../text/seats';
+import { seatOf } from '../text/writtenSeats';
 import { withoutTitle } from '../text/writtenNames';
 import { isOfType, textAt, thingsIn, valuesOf, type Thing } from './things';
 

@@ -5,7 +5,7 @@ import { checkedSegment, landingOf } from '../reading/segments';
 import { flightNumberOf } from '../text/airlines';
 import type { Role } from '../text/clues';
 import { readFreeText, survey } from '../text/freeText';
-import { seatOf } from '../text/seats';
+import { seatOf } from '../text/writtenSeats';
 import { withoutTitle } from '../text/writtenNames';
 
 export interface PassData {

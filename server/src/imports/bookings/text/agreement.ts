@@ -1,10 +1,17 @@
 import { kilometresBetween } from '@crew-travel/contract/flights/distance';
 import { MINUTE_MS, nearestInstant } from '@crew-travel/contract/time/time';
 import { findAirport } from '../../../flightData/airports';
-import { distinct, unclear, type Doubt } from '../reading/reading';
-import { hasRivalDate, lacksOneDate, mayLeaveAtCheckIn, reachesTooFar, sharesItsDay } from './borrowing';
+import { distinct, unclear, type Doubt, type FlightFields } from '../reading/reading';
+import {
+  borrowsACity,
+  hasRivalDate,
+  lacksOneDate,
+  mayLeaveAtCheckIn,
+  reachesTooFar,
+  sharesItsDay,
+} from './borrowing';
 import type { Evidence } from './evidence';
-import { isSamePlace } from './gazetteer';
+import { isSamePlace, Precision, type Place } from './gazetteer';
 import { keepsOrder } from './layouts';
 import type { Leg } from './legs';
 import { countWithin, firstFrom, within, type Span } from './scanner';
@@ -35,14 +42,23 @@ function endsOf({ fields }: Leg): number[] {
 /** Of each flight, wait and journey, in minutes. */
 export function lengthsOf(legs: Leg[]): Set<number> {
   const ends = legs.flatMap(endsOf);
-  return new Set(ends.flatMap((start, index) => ends.slice(index + 1, index + ENDS_IN_A_JOURNEY).map((end) => end - start)));
+  return new Set(
+    ends.flatMap((start, index) =>
+      ends.slice(index + 1, index + ENDS_IN_A_JOURNEY).map((end) => end - start),
+    ),
+  );
 }
 
 function wrongLengths({ clues: { scanner, lengths }, legs }: Evidence): string[] {
   const known = lengthsOf(legs);
   if (known.has(NaN)) return [];
   return lengths
-    .filter((length) => !known.has(length.value) && DURATION_BEFORE.test(scanner.before(length, 40)))
+    .filter(
+      (length) =>
+        !known.has(length.value) &&
+        DURATION_BEFORE.test(scanner.before(length, 40)) &&
+        !/minim|least|mindest/i.test(scanner.before(length, 40)),
+    )
     .slice(0, WITH_A_STOP.test(scanner.plain) ? 0 : 1)
     .map((length) => `It gives a length of ${scanner.written(length)}, which does not fit its times.`);
 }
@@ -61,6 +77,15 @@ function isTooSlow({ clues: { scanner, lengths } }: Evidence, leg: Leg): boolean
   );
 }
 
+/** Each flight leaves from where the last one landed, and the last goes home, so none can be missing. */
+export function isRoundTrip(flights: Pick<FlightFields, 'from' | 'to'>[]): boolean {
+  const cityOf = (code?: string | null): Place => ({ codes: code ? [code] : [], precision: Precision.city });
+  return (
+    flights.length > 1 &&
+    flights.every(({ from }, index) => isSamePlace(cityOf(from), cityOf(flights.at(index - 1)?.to)))
+  );
+}
+
 /** It lands where the text's own route starts, and no flight takes that route. */
 function mayBeReversed({ clues: { places }, legs }: Evidence, { places: [from, to], fields }: Leg): boolean {
   if (from?.role === 'arrival' && to?.role === 'departure') return true;
@@ -76,6 +101,7 @@ const FAULTS: [(evidence: Evidence, leg: Leg) => boolean, string][] = [
   [lacksOneDate, 'flies overnight, and its one date may be the day that it lands'],
   [sharesItsDay, 'comes back on the day of the flight out'],
   [reachesTooFar, 'has a number or an airport that may not be its own'],
+  [borrowsACity, 'has a city that may not be its own'],
   [mayBeReversed, 'may go the other way'],
   [({ clues }, leg) => BY_LAND.test(clues.scanner.excerpt(leg)), 'may be a train or a coach'],
 ];

@@ -1,4 +1,5 @@
 import type { Evidence } from './evidence';
+import { isSamePlace, Precision } from './gazetteer';
 import type { Leg } from './legs';
 import { countWithin, firstFrom, lastBefore, within } from './scanner';
 import { ARRIVAL, AT_THE_AIRPORT, DEPARTURE } from './vocabulary';
@@ -6,7 +7,9 @@ import { ARRIVAL, AT_THE_AIRPORT, DEPARTURE } from './vocabulary';
 // Where a flight's own time, date, airport or number is not recognised, the nearest other one stands in. These are the signs.
 
 const STEPS_TO_OWN_DATE = 16;
-const TIME_OR_FULL_STOP = /\d[:h]\d\d|\d (?:min|hour)|[a-z]{4}\.\s|(?<![\d.])\d\d?\.\d\d(?![\d.])|(?<=\s)(?!20[23]\d)[0-2]\d[0-5][05]\s/;
+const STEPS_TO_OWN_CITY = 8;
+const TIME_OR_FULL_STOP =
+  /\d[:h]\d\d|\d (?:min|hour)|[a-z]{4}\.\s|(?<![\d.])\d\d?\.\d\d(?![\d.])|(?<=\s)(?!20[23]\d)[0-2]\d[0-5][05]\s/;
 
 /** Its date was taken from beneath it, while another leads its row, or the day on which it would land stands above. */
 export function hasRivalDate(
@@ -57,20 +60,58 @@ export function reachesTooFar(
   const farthest = Math.max(from.start < lands.start ? to.start : 0, flight?.start ?? 0);
   // A ticket may give each row only the airport that it leaves, and end with a row for the last one.
   const isInColumn = ({ places: [start, stop], times }: Leg): boolean =>
-    !!start && !!stop && !scanner.before(start) && !scanner.before(stop) &&
-    times.every((time) => time && scanner.lineOf(time) === scanner.lineOf(start)) && scanner.lineOf(stop) === scanner.lineOf(start) + 1;
+    !!start &&
+    !!stop &&
+    !scanner.before(start) &&
+    !scanner.before(stop) &&
+    times.every((time) => time && scanner.lineOf(time) === scanner.lineOf(start)) &&
+    scanner.lineOf(stop) === scanner.lineOf(start) + 1;
   return (
-    countWithin(travellers.mentions, lands.end, farthest) > 0 || (legs.some(({ places }) => places[0] === to) && !legs.every(isInColumn))
+    countWithin(travellers.mentions, lands.end, farthest) > 0 ||
+    (legs.some(({ places }) => places[0] === to) && !legs.every(isInColumn))
   );
 }
 
-/** A heading such as "Check-in" has no other time than the departure, or the label of the departure has none at all. */
-export function mayLeaveAtCheckIn({ clues: { scanner } }: Evidence, { times: [leaves, lands] }: Leg): boolean {
-  if (!leaves || !lands || leaves.role === 'departure') return false;
-  const lead = scanner.plain.slice(Math.max(0, leaves.start - 200), leaves.start).split(TIME_OR_FULL_STOP).at(-1) ?? '';
-  const isHeading = (line: string): boolean =>
-    !/\d| [a-z]+ [a-z]+ [a-z]/.test(line) && line.search(AT_THE_AIRPORT) >= 0 && [DEPARTURE, ARRIVAL].some((end) => line.search(end) > line.search(AT_THE_AIRPORT));
+/** A heading such as "Check-in" has no time before the departure, or the departure's own label comes after its time. */
+export function mayLeaveAtCheckIn(
+  { clues: { scanner } }: Evidence,
+  { times: [leaves, lands] }: Leg,
+): boolean {
+  if (!leaves || !lands) return false;
+  const isLabelled = leaves.role === 'departure';
+  const isHeading = (line: string): boolean => {
+    const at = /\d| [a-z]+ [a-z]+ [a-z]| (?:before|vor) /.test(line) ? -1 : line.search(AT_THE_AIRPORT);
+    return at >= 0 && (line.search(DEPARTURE) > at || (!isLabelled && line.search(ARRIVAL) > at));
+  };
+  const lead =
+    scanner.plain
+      .slice(Math.max(0, leaves.start - 200), leaves.start)
+      .split(TIME_OR_FULL_STOP)
+      .at(-1) ?? '';
   const between = scanner.plain.slice(leaves.end, lands.start);
   const [beside = ''] = between.split(/[\n\d]/, 1);
-  return lead.split('\n').some(isHeading) || (beside.search(AT_THE_AIRPORT) >= 0 && between.search(DEPARTURE) >= 0);
+  return (
+    lead.split('\n').some(isHeading) ||
+    (!isLabelled && beside.search(AT_THE_AIRPORT) >= 0 && between.search(DEPARTURE) >= 0)
+  );
+}
+
+/** One end has its code. The other is a bare city that stands well apart, and whose code is nowhere. */
+export function borrowsACity({ clues: { scanner, places } }: Evidence, leg: Leg): boolean {
+  return leg.places.some((place, end) => {
+    const [other, time] = [leg.places[1 - end], leg.times[end]];
+    if (
+      !place ||
+      !time ||
+      place.value.precision !== Precision.city ||
+      other?.value.precision !== Precision.code
+    )
+      return false;
+    const hasCode = places.some(
+      ({ value }) => value.precision === Precision.code && isSamePlace(value, place.value),
+    );
+    return (
+      !hasCode && Math.min(scanner.distance(place, time), scanner.distance(place, other)) > STEPS_TO_OWN_CITY
+    );
+  });
 }

@@ -5,6 +5,8 @@ import { Unreadable } from '../reading/reading';
 const PART_OF_NAME = / \((?:(?:first|given|last|family) names?|surname)\)/gi;
 const NAME_IN_TWO_FIELDS =
   /\b(?:(?:first|given) names?|vorname): {1,2}(.{1,40}?)(?:\n| {2})(?:(?:last|family) name|surname|nachname): {1,2}/gi;
+const SURNAME_FIELD_FIRST =
+  /\b(?:(?:last|family) name|surname|nachname|nom) ?: {1,2}(.{1,40}?)(?:\n| {2})(?:(?:first|given) names?|forename|vorname|prénom) ?: {1,2}/gi;
 const WITHHELD = '[withheld]';
 /** An agent's entries for identity papers, with the line that one may run on to. */
 const PAPERS_ENTRY =
@@ -41,6 +43,7 @@ export function cleanText(raw: string): string {
     .join('\n')
     .replace(PART_OF_NAME, '')
     .replace(NAME_IN_TWO_FIELDS, 'Name: $1 ')
+    .replace(SURNAME_FIELD_FIRST, 'Name: $1/')
     .replace(/\n{3,}/g, '\n\n');
   if (text.length > MAX_BOOKING_LETTERS) {
     throw new Unreadable(

@@ -13,7 +13,15 @@ import {
   type Span,
 } from './scanner';
 import { takeBareTimes, takeTimes, type WrittenTime } from './times';
-import { ARRIVAL, AT_THE_AIRPORT, DEPARTURE, FROM_BEFORE, OTHER_MOMENT, PAPERWORK_MOMENT, TO_BEFORE } from './vocabulary';
+import {
+  ARRIVAL,
+  AT_THE_AIRPORT,
+  DEPARTURE,
+  FROM_BEFORE,
+  OTHER_MOMENT,
+  PAPERWORK_MOMENT,
+  TO_BEFORE,
+} from './vocabulary';
 
 /** `other` is boarding, check-in and the like; `paperwork` is when something was booked or issued. */
 export type Role = 'departure' | 'arrival' | 'other' | 'paperwork';
@@ -41,7 +49,7 @@ const TERMINAL =
   /\b(?:(?:[Tt]erminal|TERMINAL|Aerogare|AEROGARE):? {1,2}T?(\d[A-Z]?|[A-Z]{1,2}|North|South)|T(\d[A-Z]?))(?![\w:]|\.\d)/g;
 const GATE = /\b(?:gate|flugsteig|porte|puerta|uscita):? {1,2}[A-Z]?\d{1,3}[A-Z]?(?![\w:]|\.\d)/gi;
 const RANGE = /^ ?(?:-|to|and|bis|und|a|et|y|e) ?$/;
-const ROUTE_MARK = /^[)\]]? ?(?:-{1,8}>?|[>›»▸►→➔➜➝⟶✈]\ufe0f?|to|nach|naar|vers) ?[([]?$/;
+const ROUTE_MARK = /^[)\]]? ?(?:-{1,8}>?|[>✈]\ufe0f?|to|nach|naar|vers) ?[([]?$/;
 const ENDS_WITH_ARRIVAL = new RegExp(`\\d ${ARRIVAL.source}\\.?$`, 'i');
 const ENDS_A_SENTENCE = /(?<!\b(?:dep|arr|term|n[or]))[.!]\s/i;
 const STEPS_FROM_FLIGHT = 20;
@@ -108,12 +116,31 @@ function repeatRows({ scanner, times }: Clues): void {
   }
 }
 
+function isInSentence(scanner: Scanner, label: Span): boolean {
+  return (
+    /\b[a-z]{2,12} $/.test(scanner.before(label, 14)) &&
+    /^(?:[a-z].{3}|Abflug|Ankunft)/.test(scanner.written(label))
+  );
+}
+
+/** A word in a sentence, or in another label's value, says nothing of what follows that. */
+function reaches({ scanner, flights }: Clues, label: Found<Role>, next: Span): boolean {
+  const [lead, between] = [scanner.before(label, 40), scanner.rest.slice(label.end, next.start)];
+  if (isInSentence(scanner, label) && /(?:^|[a-z]{3})[.!](?:\n| [A-Z])|\n\n/.test(between)) return false;
+  if (label.value === 'departure' || label.value === 'arrival') return true;
+  const isValue = /[a-z] ?: [\w ]*$/i.test(lead) && between.startsWith('\n');
+  const isApart =
+    /[a-z]{3}[.!] |\n.*\w/.test(between) ||
+    (between.includes('\n') && /[^\s:]/.test(between.replace(/^ (?:time|date|at|on)/i, '')));
+  return !isValue && !isApart && countWithin(flights, label.end, next.start) === 0;
+}
+
 function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
-  const { scanner, times, dates, places, flights } = clues;
+  const { scanner, times, dates, places } = clues;
   const isOfFlight = label.value === 'departure' || label.value === 'arrival';
   // "06:00 Bag drop closes", or "08:05 Dep. 09:05 Arr."
   const lead = lastBefore(times, label.start);
-  const isAlone = lead && !/\d/.test(scanner.after(label)) && !/\w/.test(scanner.before(lead, 20));
+  const isAlone = lead && !/\d[:.h]?\d\d/.test(scanner.after(label)) && !/\w/.test(scanner.before(lead, 20));
   const trails = isOfFlight && ENDS_WITH_ARRIVAL.test(scanner.after(label));
   if (lead && !lead.role && (isAlone || trails) && scanner.distance(lead, label) <= 1) {
     lead.role = label.value;
@@ -125,13 +152,7 @@ function applyLabel(clues: Clues, label: Found<Role>, until: number): void {
     const next = firstFrom(kind, label.end);
     if (!next || next.start >= until || scanner.distance(label, next) > STEPS_FROM_LABEL[label.value])
       continue;
-    if (!isOfFlight) {
-      const between = scanner.rest.slice(label.end, next.start);
-      const isApart =
-        /[a-z]{3}[.!] |\n.*\w/.test(between) ||
-        (between.includes('\n') && /[^\s:]/.test(between.replace(/^ (?:time|date|at|on)/i, '')));
-      if (isApart || countWithin(flights, label.end, next.start) > 0) continue;
-    }
+    if (!reaches(clues, label, next)) continue;
     // A date that comes well after this end's time is the next flight's.
     const time = firstFrom(times, label.end);
     if (isOfFlight && kind === dates && time && time.start < next.start && !followsClosely(clues, time, next))
@@ -178,8 +199,13 @@ function giveRoles(clues: Clues): void {
   runs.forEach((run, index) => {
     const [last, until] = [run.at(-1), runs[index + 1]?.[0]?.start ?? Infinity];
     if (!last) return;
+    const isProse = run.every(
+      (label) => isInSentence(scanner, label) || (label !== last && label.value === 'other'),
+    );
+    if (isProse) return applyLabel(clues, last, until);
     const inOneRow = run.filter((label) => scanner.lineOf(label) === scanner.lineOf(last));
-    if (last.value === 'departure' && scanner.written(inOneRow[0] ?? last).search(AT_THE_AIRPORT) >= 0) applyToFirstRow(clues, inOneRow, last);
+    if (last.value === 'departure' && scanner.written(inOneRow[0] ?? last).search(AT_THE_AIRPORT) >= 0)
+      applyToFirstRow(clues, inOneRow, last);
     const next = firstFrom(values, last.end);
     const hasBothEnds = ['departure', 'arrival'].every((role) => run.some(({ value }) => value === role));
     const endsItsLine = !next || scanner.lineOf(next) > scanner.lineOf(last);
@@ -194,7 +220,8 @@ function markValidity({ scanner, dates, times }: Clues): void {
   dates.forEach((first, index) => {
     const [last, time] = [dates[index + 1], lastBefore(times, first.start)];
     const isPair = last && /^ +$/.test(scanner.plain.slice(first.end, last.start));
-    if (isPair && time && scanner.lineOf(time) === scanner.lineOf(first)) first.role = last.role = 'paperwork';
+    if (isPair && time && scanner.lineOf(time) === scanner.lineOf(first))
+      first.role = last.role = 'paperwork';
   });
 }
 
@@ -208,12 +235,12 @@ export function takeClues(scanner: Scanner, near: string): Clues {
     ([, long, short], span) =>
       long ?? (/^ \d{3,4}\b/.test(scanner.after(span, 6)) && clocks.length > 1 ? null : short),
   );
-  const flights = takeFlightNumbers(scanner);
+  const flights = takeFlightNumbers(scanner, clocks);
   const dates = inOrder(inFigures, takeDatesInWords(scanner, near));
   // A signature's opening hours do not show how the flights' times are written.
   const hasClocks =
     clocks.length > 1 && clocks.some((clock) => scanner.isNearAny(clock, flights, STEPS_FROM_FLIGHT));
-  const times = !hasClocks && flights.length > 0 ? inOrder(clocks, takeBareTimes(scanner)) : clocks;
+  const times = flights.length > 0 ? inOrder(clocks, takeBareTimes(scanner, hasClocks)) : clocks;
   const clues: Clues = {
     scanner,
     near,

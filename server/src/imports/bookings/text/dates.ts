@@ -23,7 +23,8 @@ const WEEKDAY_AFTER = new RegExp(`^ ?\\(${WEEKDAY}\\.?\\)`, 'i');
 const YEAR_FIRST = /(?<![\d/.-])(20\d\d)([-/]|\. ?)(\d\d?)\2(\d\d?)(?:T|(?!\d))/g;
 const EAST_ASIAN = /(?<!\d)(?:(20\d\d) ?[年년] ?)?(\d\d?) ?[月월] ?(\d\d?) ?[日일]/g;
 const IN_FIGURES = /(?<![\w/.:])(\d\d?)([-/.]) ?(\d\d?)\2 ?((?:19|20)\d\d|(?<! )\d\d)(?![\d:]|[./]\d)/g;
-const WITHOUT_YEAR = /(?<![\w/.:,])(\d\d?)(?:(\.)(\d\d?)\.|(?:\/|(?<=\b\d\d:?\d\d {1,2}\d\d)-)(\d\d?)(?!:\d))(?![\d/])/g;
+const WITHOUT_YEAR =
+  /(?<![\w/.:,])(\d\d?)(?:(\.)(\d\d?)\.|(?:\/|(?<=\b\d\d:?\d\d {1,2}\d\d)-)(\d\d?)(?!:\d))(?![\d/])/g;
 const YEAR = `(?:\\.?,? {0,2}(?:del? )?[-/]?(20\\d\\d)(?!\\d)|(?:\\.? '?|[-/'])?(\\d\\d)(?![\\w:]|\\.\\d| ${MONTH}))?`;
 const DAY_FIRST = new RegExp(
   `(?<![\\d:])(\\d\\d?)(?:st|nd|rd|th|er|o|°)?\\.?[ \\n/-]?(?:(?:de|of) )?(${MONTH})${YEAR}`,

@@ -5,7 +5,7 @@ import { unclear, type Doubt, type Itinerary, type Segment, type Status } from '
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
 import { flightNumberOf } from './airlines';
 import { dateOf, wrongWeekday } from './dates';
-import { seatOf } from './seats';
+import { seatOf } from './writtenSeats';
 import { withoutTitle } from './writtenNames';
 
 // Amadeus, Sabre and Galileo print the same things in the same order, with different spacing:
@@ -16,7 +16,7 @@ import { withoutTitle } from './writtenNames';
 const SEGMENT =
   /^(?:\d{1,3} ?\.? {1,2})?(?<airline>[A-Z\d]{2})(?::[A-Z\d]{2})?[ *]{0,2}(?<number>\d{1,4}) {0,2}[A-Z]{0,2} {1,2}(?<day>\d\d?)(?<month>[A-Z]{3})(?<year>\d\d)?(?: {1,2}(?<weekday>[1-7MTWQFJS]))?[ *]{1,3}(?<from>[A-Z]{3}) ?(?<to>[A-Z]{3})[ *]{1,3}(?:(?<status>[A-Z]{2}) ?(?<seats>\d{1,2})\b|FLWN)(?<rest>.{0,120})/;
 const LIKE_A_SEGMENT =
-  /^\d{1,3} ?\.? {1,2}[A-Z\d]{2}[ *]{0,2}(?:\d{1,4}|OPEN) {0,2}[A-Z]{0,2} .{0,20}\b[A-Z]{6}\b/;
+  /^\d{1,3} ?\.? {1,2}[A-Z\d]{2}[ *]{0,2}(?:(?:\d{1,4}|OPEN) {0,2}[A-Z]{0,2} .{0,20}\b[A-Z]{6}\b|.{0,24}\b[A-Z]{6}[ *]HK\d)/;
 const NOT_A_FLIGHT = /^\d{1,3} ?\.? {1,2}(?:HHL|HTL|HHT|CCR|CAR|TRN) /;
 const CLOCK = /(?<![\w/])([#*¥+-]?)(\d{3,4})([APNM]?)(?: ?([+#¥‡|-])(\d)?(?!\d))?(?![\w/])/g;
 const NAME =

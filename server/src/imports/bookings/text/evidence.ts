@@ -1,6 +1,8 @@
 import type { Status } from '../reading/reading';
 import type { Clues } from './clues';
 import type { ChosenLeg } from './layouts';
+import type { Reference } from './references';
+import type { Found } from './scanner';
 import type { Travellers } from './travellers';
 
 /** A text, and the best reading of it. */
@@ -9,4 +11,5 @@ export interface Evidence {
   legs: ChosenLeg[];
   statuses: Status[];
   travellers: Travellers;
+  references: Found<Reference>[];
 }

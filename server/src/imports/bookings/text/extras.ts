@@ -13,6 +13,8 @@ const EXTRA = anyOf(
 );
 const OF_FLYING = anyOf(FLIGHT_WORD, 'i');
 const A_SEAT = /\b\d\d?[A-K]\b/;
+const FARE_NOT_TAKEN =
+  /^(?=.{0,120}\b(?:declined|offered|refused)\b).{0,40}\b(?:low|cheap)(?:er|est) (?:logical |available )?fare\b.*/gim;
 const MOST_WORDS_BEFORE = 4;
 
 function isOfFlights(paragraph: string): boolean {
@@ -42,7 +44,8 @@ export function withoutExtras(text: string): string {
   return text
     .split('\n\n')
     .filter((_, index) => !isExtra(index))
-    .join('\n\n');
+    .join('\n\n')
+    .replace(FARE_NOT_TAKEN, '');
 }
 
 /** Its line, or one of the few above, starts with such a word. */

@@ -1,6 +1,6 @@
 import { airlineCalled, CODES_BY_NAME, flightNumberOf, isCommonAirline } from './airlines';
 import { MONTH } from './dates';
-import type { Found, Scanner, Span } from './scanner';
+import { countWithin, type Found, type Scanner, type Span } from './scanner';
 import { FLIGHT_WORD, OPERATED_BY_BEFORE } from './vocabulary';
 
 export interface WrittenFlight {
@@ -9,7 +9,7 @@ export interface WrittenFlight {
 }
 
 const CANDIDATE =
-  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-|(?<=(?:[Aa]ir\w{0,5}|AIR\w{0,5}) \(\w\w)\) )?(\d{1,4})(?!\w|[.,:-]\d| ?(?:kg|KG|%)|(?<=\D\d) (?:[x×]|PC|pieces?|bags?)(?!\w))/g;
+  /(?<![\w-])([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(?: {1,2}|-|(?<=[A-Za-z] \(\w\w)\) )?(\d{1,4})(?!\w|[.,:-]\d| \d{3} \d{3}\b| ?(?:kg|KG|%)|(?<=\D\d) (?:[x×]|PC|pieces?|bags?)(?!\w))/g;
 const NAME_AND_NUMBER = new RegExp(
   `(?<!© ?|copyright )\\b(${[...CODES_BY_NAME.keys()].join('|')})(?: international| royal dutch| german| polish)?(?: air ?(?:lines|ways))?(?: inc\\.?)?(?:[ ,-]{1,3}|\\n(?=flight \\d\\d))(?:(?:flight|flt)(?: number| no)?[ .:#]{1,3})?(\\d{1,4})(?![\\w-]|[.,:]\\d| \\d{3}| ${MONTH}|(?: [a-z.]{1,20}){1,3} (?:drive|street|road|avenue|blvd)\\b)`,
   'gi',
@@ -27,10 +27,11 @@ const LABEL_BEFORE = new RegExp(
   'i',
 );
 const NO_FLIGHT_BEFORE =
-  /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|porte|puerta)[ :(]{1,2}$/i;
-const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|E[CU] ?261|UK ?261)$/;
+  /\b(?:gate|seat|row|room|airbus|boeing|aircraft|regulation|verordnung|vat|box|iban|flyer|member|skywards|silver|gold|blue|porte|puerta)[ :(]{1,2}$/i;
+const AIRCRAFT_OR_LAW = /^(?:A3[0-8]\d|AT ?7[256]|AT ?42|E[CU] ?261|UK ?261)$/;
 /** "FR 2 JUL" is a Friday. */
 const REST_OF_A_DATE = new RegExp(`^\\.? ?${MONTH}(?!\\.? \\d\\d?(?:,| 20\\d\\d))`, 'i');
+const MONTH_BEFORE = new RegExp(`\\bde ${MONTH}\\.? $`, 'i');
 const REST_OF_A_POSTCODE = /^ \d[A-Z]{2}\b/;
 const MAX_STEPS_TO_CODESHARE = 90;
 
@@ -42,6 +43,7 @@ function numberAt(
   const before = scanner.plain.slice(Math.max(0, span.start - 24), span.start);
   const after = scanner.after(span, 24);
   if (digits.length <= 2 && /^(?:FR|SA|SU|TU|AM) /.test(written) && REST_OF_A_DATE.test(after)) return null;
+  if (/^DE 20\d\d$/.test(written) && MONTH_BEFORE.test(before)) return null;
   if (LABEL_BEFORE.test(before) && (isCommonAirline(airline) || !REST_OF_A_DATE.test(after))) {
     return /^(?:NO|NR) /.test(written) ? null : flightNumberOf(airline, digits);
   }
@@ -65,7 +67,31 @@ function takeNumbersAlone(scanner: Scanner): Found<string>[] {
   return scanner.take(NUMBER_ALONE, ([, digits = '']) => flightNumberOf(airline, digits));
 }
 
-export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
+/** What leads up to it on its line, or on the line above if only a bracket was wrapped. */
+function leadOf(scanner: Scanner, { start }: Span): string {
+  return (
+    scanner.plain
+      .slice(Math.max(0, start - 70), start)
+      .replace(/\n\($/, ' (')
+      .split('\n')
+      .at(-1) ?? ''
+  );
+}
+
+/** A charter's code, in a text that has no other: "ZT4471" in a row with two times. */
+function takeRareCodes(scanner: Scanner, clocks: Span[]): Found<string>[] {
+  return scanner.take(
+    /(?<![\w-])([A-Z][A-Z\d]|\d[A-Z]) ?(\d{3,4})(?![\w.,:-])/g,
+    ([, airline = '', digits = ''], span) => {
+      const [before, after] = [scanner.before(span), scanner.after(span)];
+      const isInRow =
+        countWithin(clocks, span.end, span.end + after.length) >= 2 && !NO_FLIGHT_BEFORE.test(before);
+      return isInRow ? flightNumberOf(airline, digits) : null;
+    },
+  );
+}
+
+export function takeFlightNumbers(scanner: Scanner, clocks: Span[]): Found<WrittenFlight>[] {
   const flights: Found<WrittenFlight>[] = [];
   const byCode = scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span));
   // A text that has codes uses them throughout, and there "Emirates 2027" is a copyright line.
@@ -73,13 +99,15 @@ export function takeFlightNumbers(scanner: Scanner): Found<WrittenFlight>[] {
     byCode.length > 0 ? null : flightNumberOf(airlineCalled(name) ?? '', digits),
   );
   const whole = [...byCode, ...byName];
-  for (const found of whole.length > 0 ? whole : takeNumbersAlone(scanner)) {
+  if (whole.length === 0) whole.push(...takeNumbersAlone(scanner));
+  for (const found of whole.length > 0 ? whole : takeRareCodes(scanner, clocks)) {
     const last = flights.at(-1);
     const isCodeshare =
       last &&
       last.value.number.slice(0, 2) !== found.value.slice(0, 2) &&
       scanner.distance(last, found) < MAX_STEPS_TO_CODESHARE &&
-      (scanner.plain.slice(last.end, found.start) === ' (' || OPERATED_BY_BEFORE.test(scanner.before(found, 70)));
+      (scanner.plain.slice(last.end, found.start) === ' (' ||
+        OPERATED_BY_BEFORE.test(leadOf(scanner, found)));
     if (isCodeshare) last.value.codeshare = found.value;
     else flights.push({ ...found, value: { number: found.value, codeshare: null } });
   }

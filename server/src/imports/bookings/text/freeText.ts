@@ -3,13 +3,20 @@ import { unclear, type Itinerary, type ReadingContext, type Segment } from '../r
 import { checkedSegment, isSameFlight, requireBookingSize } from '../reading/segments';
 import { disagreements } from './agreement';
 import { takeClues, type Clues } from './clues';
-import { chooseLegs } from './layouts';
+import { legsOf } from './passingNumbers';
 import { leftovers } from './leftovers';
 import type { Leg } from './legs';
-import { referencesByName, referencesFor, takeReferences, unlabelledReference, type Reference } from './references';
+import {
+  referencesByName,
+  referencesFor,
+  takeReferences,
+  unlabelledReference,
+  type Reference,
+} from './references';
 import { Scanner, within, type Found } from './scanner';
-import { seatingOf } from './seats';
+import { seatingOf, unplacedSeats } from './seats';
 import { statusesOf } from './statuses';
+import { nameWords } from './writtenNames';
 import { takeTravellers, type Travellers } from './travellers';
 import { unsettled } from './wording';
 
@@ -20,6 +27,9 @@ const MAIL_STAMP =
 const DATE_LINE = /^(?:date|datum|fecha|data) ?:.{0,60}$/gim;
 const MAIL_HEADER =
   /^(?:(?:subject|betreff|objet|asunto|oggetto|onderwerp) ?:|(?:from|von|de|da|van) ?:.*@)/im;
+
+const SPOKEN_TO =
+  /\b[A-Z][a-z]{2,20}(?=, [a-z]|'s )|(?<=\b(?:Hi|Hello|Dear|Thanks|you|Hallo|Hola|Ciao|Bonjour),? )[A-Z][a-z]{2,20}\b/g;
 
 export interface Survey {
   clues: Clues;
@@ -44,6 +54,9 @@ export function survey(text: string, context: ReadingContext): Survey {
   scanner.take(ADDRESS, () => true);
   const references = takeReferences(scanner);
   const travellers = takeTravellers(scanner, context);
+  // "Sofia, you're all set"
+  const firstNames = new Set(travellers.names.flatMap(nameWords));
+  scanner.take(SPOKEN_TO, ([word]) => firstNames.has(nameWords(word)[0] ?? '') || null);
   return { clues: takeClues(scanner, context.near), travellers, references };
 }
 
@@ -80,7 +93,7 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
     Math.max(clues.flights.length, Math.min(clues.times.length / 4, MAX_FLIGHTS_IN_BOOKING + 1)),
     names.length,
   );
-  const legs = chooseLegs(clues);
+  const legs = legsOf(clues);
   const referenceByName = referencesByName(clues.scanner, travellers, references);
   const [statuses, seating, referenceByLeg] = [
     statusesOf(clues, legs),
@@ -112,20 +125,12 @@ export function readFreeText(text: string, context: ReadingContext): Itinerary {
   });
   const current = segments.filter((_, index) => !legs[index]?.isFormer);
   // The best reading stands only if it accounts for the whole text, agrees with itself, and is of a booking.
-  const evidence = { clues, legs, statuses, travellers };
+  const evidence = { clues, legs, statuses, travellers, references };
   const doubts = [
     ...travellers.doubts,
     ...[leftovers, disagreements, unsettled].flatMap((check) => check(evidence)),
   ];
-  doubts.push(...unlabelledReference(clues.scanner, references));
-  if (seating.unplaced.length > 0)
-    doubts.push(
-      unclear(
-        'seat',
-        `It does not say for whom, or on which flight, it gives ${seating.unplaced.join(', ')}.`,
-        seating.unplaced,
-      ),
-    );
+  doubts.push(...unlabelledReference(clues.scanner, references), ...unplacedSeats(seating.unplaced));
   return {
     travellers: names,
     // A flight that was only retimed is not also cancelled.

@@ -4,7 +4,7 @@ import type { Clues } from './clues';
 import { isSamePlace } from './gazetteer';
 import type { Side } from './legPlaces';
 import { readLeg, type Layout, type Leg } from './legs';
-import { inOrder, lastBefore, type Found, type Span } from './scanner';
+import { firstFrom, inOrder, lastBefore, type Found, type Span } from './scanner';
 import { CURRENT, FORMER } from './vocabulary';
 
 // A text lays out each of its flights in the same way. So the whole text is read by every layout, and the reading
@@ -12,7 +12,9 @@ import { CURRENT, FORMER } from './vocabulary';
 
 const SIDES: Side[] = ['after', 'around', 'before'];
 const LAYOUTS: Layout[] = SIDES.flatMap((times) =>
-  [...SIDES, 'route' as const].flatMap((places) => (['before', 'after'] as const).map((date) => ({ times, places, date }))),
+  [...SIDES, 'route' as const].flatMap((places) =>
+    (['before', 'after'] as const).map((date) => ({ times, places, date })),
+  ),
 );
 const TOO_CLOSE_TO_CALL = 1;
 
@@ -21,10 +23,10 @@ export interface ChosenLeg extends Leg {
   isFormer: boolean;
 }
 
-/** Each way in which each mention of a flight can be read. */
+/** Each way in which each mention's date and times can be read. */
 type Readings = Set<string>;
 const readingKey = (mention: Span | undefined, { fields }: Leg): string =>
-  `${mention?.start} ${NEEDED_FIELDS.map((field) => fields[field]).join()}`;
+  `${mention?.start} ${fields.departureDate} ${fields.departureTime} ${fields.arrivalTime}`;
 
 interface Attempt {
   legs: ChosenLeg[];
@@ -46,15 +48,25 @@ function isSameEnd(a: Leg, endOfA: number, b: Leg, endOfB: number): boolean {
 }
 
 /** A flight is often mentioned again, in a subject or beside a seat. Its best mention stands for it. */
-function oneForEachFlight(mentions: ChosenLeg[], readings: Readings): ChosenLeg[] {
+function oneForEachFlight(
+  { scanner, flights }: Clues,
+  mentions: ChosenLeg[],
+  readings: Readings,
+): ChosenLeg[] {
   const byFlight = new Map<string, ChosenLeg[]>();
+  // "IB756, IB1759" has the times of the whole journey.
+  const isInAList = ({ flight }: Leg): boolean =>
+    !!flight &&
+    [lastBefore(flights, flight.start), firstFrom(flights, flight.end)].some(
+      (other) => other && scanner.distance(other, flight) <= 1,
+    );
   const usedTimes = new Set<Span | undefined>();
   for (const leg of [...mentions].sort((a, b) => b.score - a.score)) {
     const key = `${leg.fields.flightNumber} ${leg.isFormer}`;
     const [best, ...stops] = byFlight.get(key) ?? [];
     const standsAlone = leg.isWhole && !leg.times.some((time) => usedTimes.has(time));
     // A summary may be laid out in another way than the details that it repeats.
-    if (best && (!standsAlone || readings.has(readingKey(leg.flight, best)))) continue;
+    if (best && (!standsAlone || isInAList(leg) || readings.has(readingKey(leg.flight, best)))) continue;
     leg.times.forEach((time) => usedTimes.add(time));
     if (!best) byFlight.set(key, [leg]);
     // One number can carry on from a stop.
@@ -149,7 +161,7 @@ export function chooseLegs(clues: Clues): ChosenLeg[] {
   const byLayout = LAYOUTS.map((layout) => readMentions(clues, layout, eras));
   const readings = new Set(byLayout.flat().map((leg) => readingKey(leg.flight, leg)));
   const [best, ...others] = byLayout
-    .map((mentions) => attempt(clues, oneForEachFlight(mentions, readings)))
+    .map((mentions) => attempt(clues, oneForEachFlight(clues, mentions, readings)))
     .sort((a, b) => b.score - a.score);
   if (!best) return [];
   const rivals = others

@@ -1,6 +1,6 @@
 import { daysBetween } from '@crew-travel/contract/time/time';
 import { distinct, unclear, type Doubt } from '../reading/reading';
-import { lengthsOf } from './agreement';
+import { isRoundTrip, lengthsOf } from './agreement';
 import { isDateWord, isNear } from './dates';
 import type { Evidence } from './evidence';
 import { isSamePlace, Precision } from './gazetteer';
@@ -9,7 +9,7 @@ import type { Leg } from './legs';
 import { openingHoursAmong, type WrittenTime } from './times';
 import { mayBeAnAirport } from './places';
 import { anyOf, indexFrom, within, type Found, type Scanner, type Span } from './scanner';
-import { ANOTHER_SUBJECT, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
+import { ANOTHER_SUBJECT, ANOTHER_VERSION, CHANGE, NOT_A_FIRST_NAME, OF_A_FLIGHT, ROUTINE } from './subjects';
 import { nameWords } from './writtenNames';
 import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 
@@ -18,7 +18,6 @@ import { CONDITION, GREETING_BEFORE, WEEKDAYS } from './vocabulary';
 const WEEKDAY_NAMES = WEEKDAYS.map((names) => anyOf(names));
 const LIKE_A_DATE =
   /(?<![\w.,/-])[0-3]?\d(?:(?:st|nd|rd|th)\b|[-/][01]\d(?![\w.,/-])|\.?[ -][a-z]{3,12}\.?[ -]20\d\d\b)/gi;
-const ANOTHER_VERSION = /\b(?:new|now|revis|estim|expect|actual|updat|chang|neu|nouv|nuev|nuov|nieuw)/i;
 const STEPS_TO_A_DAY = 5;
 const WORDS_IN_PROSE = 4;
 const STEPS_IN_A_NAME = 6;
@@ -27,14 +26,19 @@ const DAYS_BEFORE_A_TRIP = 2;
 
 const minutesOf = (time: string): number => 60 * parseInt(time) + Number(time.slice(3));
 
-function isAside(scanner: Scanner, clue: Span): boolean {
+function isAside(scanner: Scanner, clue: Span, isTripWhole = false): boolean {
   const { start, end } = scanner.sentenceAround(clue);
   // A value on a line of its own is explained by the line above.
   const isBare = !/[a-z]{4}/i.test(scanner.rest.slice(start, end));
   const above = isBare && start > 0 ? scanner.before({ start: start - 1, end }) : '';
   const words = `${above} ${scanner.plain.slice(start, end)}`;
   const isProse = (scanner.rest.slice(start, end).match(/\b[a-z]{2,}/g)?.length ?? 0) >= WORDS_IN_PROSE;
-  if (isProse && !OF_A_FLIGHT.test(words)) return true;
+  // With no flight missing, a few words of its own will do, unless they correct one.
+  const hasSubject =
+    isTripWhole &&
+    !ANOTHER_VERSION.test(words) &&
+    /[a-z]{3}\W.*[a-z]{3}/i.test(scanner.rest.slice(start, end));
+  if ((isProse || hasSubject) && !OF_A_FLIGHT.test(words)) return true;
   return ANOTHER_SUBJECT.test(words) && (!CHANGE.test(words) || CONDITION.test(words));
 }
 
@@ -45,7 +49,9 @@ function deadlinesAmong(spare: Found<WrittenTime>[], legs: Leg[]): Span[] {
     return time && leaves?.role ? minutesOf(leaves.value.time) - minutesOf(time.value.time) : NaN;
   });
   const [lead = NaN] = leads;
-  return legs.length > 1 && leads.every((other) => other === lead) && lead > 0 ? spare.slice(0, legs.length) : [];
+  return legs.length > 1 && leads.every((other) => other === lead) && lead > 0
+    ? spare.slice(0, legs.length)
+    : [];
 }
 
 function strayValues({ clues: { scanner, times, dates, places, near }, legs }: Evidence): Span[] {
@@ -67,12 +73,31 @@ function strayValues({ clues: { scanner, times, dates, places, near }, legs }: E
     within(dates, time.start - 40, time.end + 12).some(
       (date) => scanner.distance(date, time) <= 3 && isOfAnotherTime(date),
     );
-  const openingHours = new Set(openingHoursAmong(scanner, times.filter((time) => !isBeside(time, 0))));
+  const openingHours = new Set(
+    openingHoursAmong(
+      scanner,
+      times.filter((time) => !isBeside(time, 0)),
+    ),
+  );
+  const isTripWhole = isRoundTrip(legs.map(({ fields }) => fields));
   const lengths = lengthsOf(legs);
-  const deadlines = new Set(deadlinesAmong(times.filter((time) => !read.has(time.value.time) && !ANOTHER_VERSION.test(scanner.before(time, 30))), legs));
+  const deadlines = new Set(
+    deadlinesAmong(
+      times.filter((time) => !read.has(time.value.time) && !ANOTHER_VERSION.test(scanner.before(time, 30))),
+      legs,
+    ),
+  );
   const answered = within(times, ownMail(scanner, legs).end, Infinity).filter((time) => !isStamp(time));
   const moments = [
-    ...times.filter((time) => !read.has(time.value.time) && !isStamp(time) && !openingHours.has(time) && !deadlines.has(time) && (!!time.role || !lengths.has(minutesOf(time.value.time))) && (answered.length > 1 || time !== answered[0])),
+    ...times.filter(
+      (time) =>
+        !read.has(time.value.time) &&
+        !isStamp(time) &&
+        !openingHours.has(time) &&
+        !deadlines.has(time) &&
+        (!!time.role || !lengths.has(minutesOf(time.value.time))) &&
+        (answered.length > 1 || time !== answered[0]),
+    ),
     ...dates.filter((date) => !date.value.dates.some((day) => read.has(day)) && !isOfAnotherTime(date)),
   ];
   const flown = distinct(legs.flatMap(({ fields }) => [fields.from, fields.to]));
@@ -94,7 +119,10 @@ function strayValues({ clues: { scanner, times, dates, places, near }, legs }: E
     );
   });
   return [
-    ...moments.filter((clue) => (clue.role && isBeside(clue, 0)) || !isAside(scanner, clue)),
+    ...moments.filter(
+      (clue) =>
+        (clue.role && isBeside(clue, 0)) || !isAside(scanner, clue, isTripWhole && !isBeside(clue, 2)),
+    ),
     ...airports,
   ];
 }
@@ -143,7 +171,8 @@ function strayNames({ clues: { scanner }, travellers }: Evidence): Span[] {
     return (
       (/ [a-z]{2}/.test(sentence) &&
         !GREETING_BEFORE.test(scanner.before(span, 30)) &&
-        !ROUTINE.test(sentence)) ||
+        !ROUTINE.test(sentence) &&
+        !/\b(?:separate(?:ly)?|pick(?:s|ing)?|meet(?:s|ing)?|lift)\b/.test(sentence)) ||
       null
     );
   });

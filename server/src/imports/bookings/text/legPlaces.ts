@@ -19,9 +19,16 @@ export function placesOf(
   const at = indexFrom(places, anchor.start) - Number(side !== 'after');
   if (side === 'route') {
     const above = places.slice(Math.max(0, at - NEIGHBOURS), at + 1);
-    const index = above.findLastIndex(({ role }, each) => role === 'departure' && above[each + 1]?.role === 'arrival');
+    const index = above.findLastIndex(
+      ({ role }, each) => role === 'departure' && above[each + 1]?.role === 'arrival',
+    );
     const [from, to] = [above[index], above[index + 1]];
-    return from && to && countWithin(times, from.end, anchor.start) === 0 && scanner.distance(to, core) <= MAX_STEPS_TO_PLACE ? [from, to] : [];
+    return from &&
+      to &&
+      countWithin(times, from.end, anchor.start) === 0 &&
+      scanner.distance(to, core) <= MAX_STEPS_TO_PLACE
+      ? [from, to]
+      : [];
   }
   const one = places[at];
   if (!one || scanner.distance(one, core) > MAX_STEPS_TO_PLACE) return [];

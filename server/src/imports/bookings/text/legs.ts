@@ -84,8 +84,13 @@ function datesOf(
   side: Layout['date'],
 ): Ends<WrittenDate> {
   const at = indexFrom(dates, anchor.start) - Number(side === 'before');
-  const [earlier, date, later] = [dates[at - 1], dates[at], dates[at + 1]];
+  const [earlier, date] = [dates[at - 1], dates[at]];
   if (!date || scanner.distance(date, leg) > MAX_STEPS) return [];
+  // The last day of a ticket's validity may stand between the two ends.
+  const later =
+    dates
+      .slice(at + 1, at + 3)
+      .find((other) => other.start < (lands?.start ?? 0) && !areDaysApart(date, other)) ?? dates[at + 1];
   // The times of the whole journey may stand between a date and its first flight.
   const headsJourney = firstFrom(times, date.end)?.value.time === leaves?.value.time;
   if (
@@ -93,7 +98,12 @@ function datesOf(
     countWithin(times, leg.end, date.start) > 0
   )
     return [];
-  if (side === 'before' && date.role === 'arrival' && earlier?.role === 'departure' && countWithin(times, earlier.end, anchor.start) === 0)
+  if (
+    side === 'before' &&
+    date.role === 'arrival' &&
+    earlier?.role === 'departure' &&
+    countWithin(times, earlier.end, anchor.start) === 0
+  )
     return [earlier, date];
   const areColumns = (a: Clue<WrittenDate>, b: Clue<WrittenDate>): boolean =>
     countWithin(times, a.end, b.start) === 0 &&
@@ -106,7 +116,8 @@ function datesOf(
     earlier.value.dates[0] === date.value.dates[0] &&
     scanner.lineOf(earlier) < scanner.lineOf(date) &&
     scanner.lineOf(date) === scanner.lineOf(leg);
-  if (side === 'before' && earlier && !isInside && !isRepeated && areColumns(earlier, date))
+  const landsLater = !!lands?.value.daysLater && earlier?.value.dates[0] === date.value.dates[0];
+  if (side === 'before' && earlier && !isInside && !isRepeated && !landsLater && areColumns(earlier, date))
     return [earlier, date];
   if (!later || !lands || later.role === 'departure') return [date];
   const follows =
@@ -248,8 +259,10 @@ export function readLeg(
     8 * [...times, ...places, departureDate].filter(Boolean).length,
     fitting.length > 0 ? 10 : routes.some(({ landing }) => landing) ? -6 : 0,
     proved.length > 0 ? 2 : 0,
+    fitting.length > 0 && dates[1] ? 1 : 0,
     standsWithArrival(clues, dates[0], times) ? -4 : 0,
     skipsAnAirport ? -3 : 0,
+    scanner.plain.slice(core.end, places[0]?.start ?? 0).includes('\n\n') ? -2 : 0,
     startsMidRoute(clues, places) ? -4 : 0,
     departureDate && isNear(departureDate, clues.near) ? 3 : 0,
     agreement(times) + agreement(places) + agreement(dates),

@@ -8,7 +8,7 @@ import {
   wordsIn,
   type Place,
 } from './gazetteer';
-import { inOrder, TAKEN, type Found, type Scanner, type Span } from './scanner';
+import { countWithin, inOrder, TAKEN, type Found, type Scanner, type Span } from './scanner';
 
 const PHRASE = /\b[A-Z][A-Za-z]{0,30}(?:[ '(,./-]{1,3}[A-Za-z]{1,30}){0,5}\b/g;
 const AIRLINE_NAME =
@@ -18,7 +18,7 @@ const ZONE = /^(?:UTC|GMT|[A-Z]{1,2}[SDE]T|LT)$/;
 const OF_A_CLOCK = /^ (?:time|zeit)\b/i;
 /** Codes of small airports that nearly always mean something else. */
 const ABBREVIATIONS = new Set(
-  'ADT CHD INF PNR VAT TAX EUR USD GBP CHF AUD CAD AED GMT UTC CET BST EST EDT PST PDT CST CDT USA UAE ECO PDF APP REF ARR DEP MRS SAS KLM TAP ITA ANA LOT TUI AIR THE AND VIA ETA ETD STA STD NON SEQ PAX BAG'.split(
+  'ADT CHD INF PNR VAT TAX EUR USD GBP CHF AUD CAD AED GMT UTC CET BST EST EDT PST PDT CST CDT USA UAE ECO PDF APP REF ARR DEP MRS SAS KLM TAP ITA ANA LOT TUI AIR THE AND VIA ETA ETD STA STD NEW OLD NON SEQ PAX BAG'.split(
     ' ',
   ),
 );
@@ -39,14 +39,23 @@ function namedPlaces(scanner: Scanner): Found<Place>[] {
   });
 }
 
-/** A small airport's town is a place only as the other end of a route: "Stansted to Limoges". */
+/** A small airport's town is a place only as the other end of a row or a route: "Stansted to Limoges". */
 function townsInRoutes(scanner: Scanner, known: Span[]): Found<Place>[] {
   const [starts, ends] = [new Set(known.map(({ start }) => start)), new Set(known.map(({ end }) => end))];
   return scanner.take(TOWN, ([name], span) => {
-    const lead = /\)?(?: to | nach | [-→>] )$/.exec(scanner.before(span, 8))?.[0];
-    const tail = /^(?: to | nach | [-→>] )/.exec(scanner.after(span, 8))?.[0];
-    const isEnd = lead ? ends.has(span.start - lead.length) && !scanner.after(span, 1) : tail && starts.has(span.end + tail.length) && !scanner.before(span, 1);
-    return isEnd ? placeCalled(`${wordsIn(name).join(' ')} airport`) : null;
+    const lead = /\)?(?: to | nach | [->] )$/.exec(scanner.before(span, 8))?.[0];
+    const tail = /^(?: to | nach | [->] )/.exec(scanner.after(span, 8))?.[0];
+    const isEnd = lead
+      ? ends.has(span.start - lead.length) && /^(?:$| [ ¤|])/.test(scanner.after(span, 2, scanner.rest))
+      : tail &&
+        starts.has(span.end + tail.length) &&
+        /(?:^|[ ¤|:] )$/.test(scanner.before(span, 2, scanner.rest));
+    const [before, after] = [scanner.before(span), scanner.after(span)];
+    const isCell =
+      before.endsWith('  ') &&
+      /^ {2}\d\d:\d\d/.test(after) &&
+      countWithin(known, span.start - before.length, span.end + after.length) === 1;
+    return isEnd || isCell ? placeCalled(`${wordsIn(name).join(' ')} airport`) : null;
   });
 }
 
@@ -60,8 +69,9 @@ function isAirportCode(scanner: Scanner, code: string, span: Span): boolean {
   const [before, after] = [scanner.before(span, 24, scanner.rest), scanner.after(span, 24, scanner.rest)];
   if (/[([]$/.test(before) && /^[)\]]/.test(after)) return true;
   const partners = [
-    /\b([A-Z]{3}) ?(?:-|->|>|→|to|TO) ?$/.exec(before),
-    /^ ?(?:-|->|>|→|to|TO) ?([A-Z]{3})\b/.exec(after),
+    /\b([A-Z]{3}) ?(?:->?|[>✈]|to|TO) ?$/.exec(before),
+    /^ ?(?:->?|[>✈]|to|TO) ?([A-Z]{3})\b/.exec(after),
+    /^ *([A-Z]{3}) *$/.exec(before + after),
   ];
   if (partners.some((partner) => REGULAR_AIRPORTS.has(partner?.[1] ?? ''))) return true;
   // A code on a line of its own has its city on the line above or beneath.
@@ -110,7 +120,10 @@ export function takePlaces(scanner: Scanner): Found<Place>[] {
     // In "Birmingham (BHM)" the code has the last word, wherever the name alone would point.
     const isItsCode = /^ ?\($/.test(gap) && place.value.precision === Precision.code;
     // "Trudeau (YUL), Quebec"
-    const isItsRegion = gap === '), ' && place.value.precision === Precision.city && /^(?:$|,| {2})/.test(scanner.after(place, 2));
+    const isItsRegion =
+      gap === '), ' &&
+      place.value.precision === Precision.city &&
+      /^(?:$|,| {2})/.test(scanner.after(place, 2));
     if (
       last &&
       !gap.includes(TAKEN) &&

@@ -12,14 +12,21 @@ const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|mad
 export const BOUGHT = anyOf(
   `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all|everything(?: is|'s)) (?:confirmed|set|sorted|in place|good to go|checked in),
   (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'[rv]e|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
-  (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
+  (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, hemos confirmado [st]u ${BOOKING}, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
   (?:thanks?|danke?|merci|gracias|grazie|ringraziamo|bedankt|obrigad[oa]|ta[ck]?k)(?:\\W{1,2}\\w{1,6}){1,4}? ?\\W(?:booking(?! request)|purchas\\w+|reserv\\w+|buchung|achat|compra\\w*|prenota\\w+|acquist\\w+|boek\\w+|bestilling|bokning),
-  (?:pleased|happy|delighted) to confirm, plaisir de vous confirmer, vi confermiamo, todo listo, et emis, (?:we confirm|confirms|confirm(?:on|amo)s|confermiamo) \\w{2,5} ${BOOKING}, gebucht(?! von| am), ausgestellt(?! von| am), emitid[oa]s?, emess[oi], geboekt(?! door), comprou`,
+  (?:pleased|happy|delighted) to confirm, plaisir de vous confirmer, vi confermiamo, todo listo, et emis, (?:we confirm|confirms|confirm(?:on|amo)s|confermiamo) \\w{2,5} ${BOOKING}, gebucht(?! von| am), ausgestellt(?! von| am), emitid[oa]s?, emess[oi], geboekt(?! door), vastgelegd, comprou`,
   'i',
 );
 /** The last step of a sale, which ends any hold, wait or doubt that is told of before it. */
 export const SETTLED = anyOf(
   `(?:tickets?|bil[lh]ete?s?|bigliett[oi])\\W{1,3}${IS}(?:issued|ausgestellt|emis|emitid[oa]s?|emess[oi]|uitgeschreven), (?:now|and|all|both|is|are) (?:ticketed|issued), now confirmed`,
+  'i',
+);
+/** What becomes of a booking that stands. */
+export const WENT_WELL = anyOf(
+  `${DONE}, booked, purchased, approved, accepted, authori[sz]ed, processed(?<=payment.{1,30}), received, gone through, (?:e?mailed|sent)(?! to \\w+ for| for| back), added, awarded, stored, imported, updated, passed to,
+  gebucht, ausgestellt, genehmigt, erhalten, eingegangen, gespeichert, vorgenommen, (?:ge|ver|zuge)(?:sendet|sandt|schickt), accepte, validee?, recue?, effectuee?, envoyee?s?,
+  aceptad[oa], rec[ie]bid[oa], enviad[oa]s?, ricevut[oa], inviat[oai], effettuat[oa], goedgekeurd, verwerkt, ontvangen, verstuurd`,
   'i',
 );
 /** What a confirmation calls itself. */
@@ -33,12 +40,12 @@ export const TICKET_NUMBER =
   /(?<!(?:booking|order|itinerary) n\w{1,5}\W{1,3})\b\d{3}(?:[- ]?\d{10}| \d{4} \d{3} \d{3}| \d{3} \d{3} \d{3} ?\d)\b/i;
 export const PAID = anyOf(
   `(?:paid|charged|billed|debited)(?!\\W{1,4}(?:[a-z]{3} )?0[.,]00), (?:payment|paiement) (?:(?:of|de) \\S{1,12} (?:€ )?)?${IS}(?:received|taken|gone through|par carte|successful|accept\\w+), received your payment, betaling ontvangen, zahlung erhalten, recu votre paiement, recibido [st]u pago, ricevuto il (?:tuo )?pagamento,
-  bezahlt, paye, regle, pagad[oa], total pago, pagato, betaald, voldaan`,
+  bezahlt, paye, regle, pagad[oa], total pago, pagato, addebitat[oa], belastet, cargado, debitee?, betaald, voldaan, betalt, maksettu, zaplac[eo]no, fizetve`,
   'i',
 );
 /** A hold can have these too. */
 export const PAPERWORK = anyOf(
-  `receipt, invoice, payment (?:of|method|details|summary|information), (?:form|method) of payment, forma de pago, (?:visa|mastercard|amex|card) (?:ending(?: in)?:? |[*x•]{2,16} ?)\\d{4}, rechnung, zahlungs(?:art|mittel), fac?t+ur[ae], recibo, ricevuta`,
+  `receipt, invoice, payment (?:of|method|details|summary|information), (?:form|method) of payment, forma de pago, (?:visa|mastercard|amex|card) (?:ending(?: in)?:? |[*x•]{2,16} ?)\\d{4}, rechnung, zahlungs(?:art|mittel), fac?t+ur[ae], recibo, ricevuta, kvitt(?:o|ering), kuitti`,
   'i',
 );
 
@@ -55,7 +62,12 @@ export const AMOUNT = new RegExp(`${PRICE.source}|[1-9]\\d{0,6}[.,]\\d\\d\\b(?![
 export const SUM_BELOW_ZERO =
   /[a-z)€£$]:? {1,2}-(?:[£€$]|[A-Z]{3} )?[1-9][\d., ]{0,8}[.,]\d\d\b|\d[.,]\d\d(?:-| CR)$/i;
 export const REDUCTION = anyOf(
-  `discount\\w*, promo\\w*, voucher, saving\\w*, miles, points, less, ${PAID.source}, payment, rabatt, gutschein, remise, reduction, desc(?:ue|o)nto, sconto, korting`,
+  `discount\\w*, promo\\w*, voucher, saving\\w*, miles, points, less, gift, rebate, applied, redeemed, ${PAID.source}, payment, rabatt, gutschein, remise, reduction, desc(?:ue|o)nto, sconto, korting`,
+  'i',
+);
+/** A hold is paid for too. */
+export const PART_PAYMENT = anyOf(
+  `deposit, anzahlung, acompte, acconto, aanbetaling, (?:fare|price) ?(?:lock|freeze|hold)`,
   'i',
 );
 export const OWED = anyOf(
@@ -71,7 +83,7 @@ export const UNDOING = anyOf(
 );
 /** What it would cost. */
 export const FEE = anyOf(
-  `free, fees?, charges?, penal\\w+, policy, \\w*gebuhr, kosten\\w+, frais, gratuit\\w*`,
+  `free, fees?, charges?, penal\\w+, policy, cover, protection, on request, limit, credit applied, \\w*gebuhr, kosten\\w+, frais, gratuit\\w*`,
   'i',
 );
 export const PAYING = anyOf(
@@ -79,10 +91,15 @@ export const PAYING = anyOf(
   'i',
 );
 export const THE_DEAL = anyOf(
-  `${PAYING.source}, purchase, buy, ticket\\w*, issued?, confirm(?:ed|s)?, prices?, fares?, balance, amount, funds, \\w*preis, \\w*ausge?stell\\w+, billets?, prix, tarifa?, emettre,
+  `${PAYING.source}, purchase, buy, ticket\\w*, issued?, confirm(?:ed|s)?, prices?, fares?, balance, amount, funds, \\w*preis, \\w*ausge?stell\\w+, billets?, prix, tarifa?, emettre, emiss?ione?, emissao,
   precio, bil[lh]etes?, emitir, prezzo, tariffa, bigliett[oi], prijs, preco`,
   'i',
 );
+export const KEEPING = anyOf(
+  `(?:we|I)(?:'ll| will| can)? (?:keep|hold), kept, (?:nous|vous|je) gard\\w+, wir halten, halten wir, mantenemos, teniamo, houden`,
+  'i',
+);
+export const THE_FLIGHTS = anyOf(`${BOOKING}, fly\\w*`, 'i');
 export const THE_TRIP = anyOf(
   `${BOOKING}, ${THE_DEAL.source}, order, request, seats, card, bank, airline, fly\\w*, plazas?, return, legs?, sectors?, segments?`,
   'i',
@@ -106,4 +123,7 @@ export const MEANS_OF_PAYING = anyOf(
   'i',
 );
 /** The ticket comes in a mail of its own. */
-export const SENDING = anyOf(`sent (?:to you|within|shortly), separate(?:ly| e-?mail), separat\\w*, separe(?:ment)?, (?:otro|altra|aparte) (?:correo|e?-?mail)`, 'i');
+export const SENDING = anyOf(
+  `sent (?:to you|within|shortly), separate(?:ly| e-?mail), separat\\w*, separe(?:ment)?, (?:otro|altra|aparte) (?:correo|e?-?mail)`,
+  'i',
+);

@@ -1,44 +1,12 @@
 import { isSamePerson } from '@crew-travel/contract/people/names';
-import { unclear, type Doubt, type Itinerary, type ReadingContext, type Segment } from '../reading/reading';
+import { unclear, type Itinerary, type ReadingContext } from '../reading/reading';
 import { clarity, isEmpty, isSameFlight } from '../reading/segments';
 import { partCells, unfoldColumns, unstackColumns, withoutHeadlineTimes } from './columns';
-import { coveringNote, readDisplays } from './displays';
+import { doubtsOfNote, withNote } from './coveringNote';
+import { readDisplays } from './displays';
 import { withoutExtras } from './extras';
-import { readFreeText, survey } from './freeText';
-import { unsettled } from './wording';
-
-/** An agent may paste only a display's flights into a mail, and say in words whose they are. */
-function withNamesFrom(text: string, itinerary: Itinerary, context: ReadingContext): Itinerary {
-  const { travellers, references } = survey(text, context);
-  const codes = new Set(references.map(({ value }) => value.code));
-  const [reference = null] = codes.size === 1 ? codes : [];
-  const borrowsNames = itinerary.travellers.length === 0 && travellers.names.length > 0;
-  const segments = itinerary.segments.map((segment) => ({
-    ...segment,
-    passengers: segment.passengers.flatMap((passenger) =>
-      (borrowsNames ? travellers.names : [passenger.name]).map((name) => ({
-        ...passenger,
-        name,
-        reference: passenger.reference ?? reference,
-      })),
-    ),
-  }));
-  if (!borrowsNames) return { ...itinerary, segments };
-  return {
-    ...itinerary,
-    segments,
-    travellers: travellers.names,
-    passedOver: travellers.passedOver,
-    doubts: [...itinerary.doubts, ...travellers.doubts],
-  };
-}
-
-/** Seats that are only held show as confirmed too, so the agent's own words are judged like any mail's. */
-function doubtsOfNote(text: string, segments: Segment[], context: ReadingContext): Doubt[] {
-  const { clues, travellers } = survey(coveringNote(text, 'CONFIRMED'), context);
-  const legs = clues.scanner.find(/^CONFIRMED$/gm, () => true, clues.scanner.plain);
-  return unsettled({ clues, travellers, legs, statuses: segments.map(({ status }) => status) }, 'display');
-}
+import { readFreeText } from './freeText';
+import { withoutWhatItAnswers } from './history';
 
 function isClear({ doubts, segments }: Itinerary): boolean {
   return doubts.length === 0 && segments.every((segment) => segment.doubts.length === 0);
@@ -62,12 +30,14 @@ function readInAnyForm(text: string, context: ReadingContext): Itinerary {
   return asWritten;
 }
 
-/** A hotel's reference or status could pass for a flight's, so the reading without it is the better one. */
+/** A hotel's reference or an earlier offer could pass for part of the booking, so the reading without them is the better one. */
 function readConfirmation(text: string, context: ReadingContext): Itinerary {
-  const [whole, ofFlights] = [readInAnyForm(text, context), withoutExtras(text)];
+  const [whole, ofFlights] = [readInAnyForm(text, context), withoutExtras(withoutWhatItAnswers(text))];
   if (ofFlights === text) return whole;
   const flights = readInAnyForm(ofFlights, context);
-  const leftOut = whole.travellers.filter((name) => !flights.travellers.some((other) => isSamePerson(name, other)));
+  const leftOut = whole.travellers.filter(
+    (name) => !flights.travellers.some((other) => isSamePerson(name, other)),
+  );
   if (!isWhollyRead(flights) || (isClear(whole) && leftOut.length > 0)) return whole;
   return { ...flights, passedOver: [...(flights.passedOver ?? []), ...leftOut] };
 }
@@ -103,7 +73,7 @@ export function readText(text: string, context: ReadingContext): Itinerary[] {
       unclear('flights', `Outside the agent's display, it also says: ${source}`),
     ),
   );
-  return others.length > 0 ? itineraries : [withNamesFrom(rest, first, context)];
+  return others.length > 0 ? itineraries : [withNote(first, rest, context)];
 }
 
 export interface TextReading {

@@ -19,11 +19,27 @@ const CODE_AFTER_LABEL =
   /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,23}){0,5}?)([^\w¤]{1,10}|:+)(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
 const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
 const AGENCY_BEFORE = /\b(?:agen[ct]\w*|our|trip|gds|amadeus|sabre|galileo)[ -]$/i;
+const LIKE_A_REFERENCE = /(?<![\w/-])(?=\d{0,5}[A-Z])[A-Z\d]{6}(?![\w/-])/g;
+const OF_THE_CUSTOMER = /^your ref\w*:|customer|client|transaction/i;
+const FOR_CHECK_IN = /\b(?=[A-Z]{0,5}\d[A-Z])[A-Z\d]{6}(?=,? (?:to|for|zum) (?:online )?[Cc]heck[ -]in)/g;
 const NO_REFERENCE = /^(?:[AB][37]\d\d|CRJ|ATR|\d+X\d+KG)|^\D*[AEIOUY]\D*[AEIOUY]\D*$/;
 const OF_ANOTHER_CODE =
   /\b(?:fare|parking|lounge|insurance|payment|auth\w*|hotel|car|trip|agen\w+|cost|order|vorgang\w*|auftrag\w*|tour|promo\w*|voucher)\b/i;
 const ORDINARY_WORD =
   /^(?:NUMBER|NUMERO|NUMMER|CODICE|CODIGO|RESERVA|LOCATOR|RECORD|CHANGED?|UPDATED?|ONLINE|OFFICE|AGENT|AGENCY|\d\d?[A-Z]{3}(?:\d\d){0,2})$/;
+
+/** In a table that has lost its columns, a heading's code is the only one beneath it. */
+function startOfLoneCode(scanner: Scanner, label: Span, ahead: string): number {
+  const isBareHeading =
+    /\b(?:pnr|locator)$| /i.test(scanner.written(label)) &&
+    !/[\d:.]| [a-z]+ [a-z]+ [a-z]/.test(scanner.before(label) + scanner.after(label));
+  const codes = [...ahead.matchAll(LIKE_A_REFERENCE)].filter(
+    ([code]) => /\d[A-Z]/.test(code) && !NO_REFERENCE.test(code),
+  );
+  return isBareHeading && !CODE_AFTER_LABEL.test(ahead) && distinct(codes.flat()).length === 1
+    ? (codes[0]?.index ?? 0)
+    : 0;
+}
 
 /** What follows a label. After one that heads a column, the cells up to its own are blanked. */
 function textAfter(scanner: Scanner, label: Span): string {
@@ -33,8 +49,10 @@ function textAfter(scanner: Scanner, label: Span): string {
   const column = lead.split('  ').length - 1;
   const isHeading =
     column > 0 && !/[\d:]/.test(lead + tail) && (lead + 'x' + tail).split('  ').length === cells.length;
-  if (!isHeading || !/^[A-Z\d]{5,8}$/.test(cells[column] ?? '') || /\b[A-Z]{6}\b/.test(tail)) return ahead;
-  const skipped = tail.length + cells.slice(0, column).join('  ').length + 3;
+  const isInColumn = isHeading && /^[A-Z\d]{5,8}$/.test(cells[column] ?? '') && !/\b[A-Z]{6}\b/.test(tail);
+  const skipped = isInColumn
+    ? tail.length + cells.slice(0, column).join('  ').length + 3
+    : startOfLoneCode(scanner, label, ahead);
   return ':'.repeat(skipped) + ahead.slice(skipped);
 }
 
@@ -62,30 +80,41 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
     if (mark.includes('\n') && !/\d/.test(code) && /^,? [A-Z]{2}/.test(scanner.after({ ...span, end }, 4)))
       return null;
     const issuer = scanner.before(span, 30).split(/[ -]/).slice(-4, -1);
-    const isNamed = isCommonAirline(issuer.at(-1) ?? '') || issuer.some((_, index) => airlineCalled(issuer.slice(index).join(' '))) || /\bair(?:lines|ways)?\b/i.test(issuer.slice(-2).join(' '));
+    const isNamed =
+      isCommonAirline(issuer.at(-1) ?? '') ||
+      issuer.some((_, index) => airlineCalled(issuer.slice(index).join(' '))) ||
+      /\bair(?:lines|ways)?\b/i.test(issuer.slice(-2).join(' '));
     const isAirlines =
       !!airline || AIRLINE_WORD.test(`${scanner.before(span, 12).split('  ').at(-1)}${label}${words}`);
     const isAgents = !isAirlines && (AGENCY_BEFORE.test(scanner.before(span, 24)) || /\bagen/i.test(words));
     const rank =
       2 * Number(isAirlines) -
       Number(isAgents || isUnderAnExtra(scanner, span)) +
-      Number(!isAirlines && isNamed) / 2 +
+      Number(!isAirlines && isNamed) / 2 -
+      Number(OF_THE_CUSTOMER.test(`${issuer.at(-1)} ${label}${words}${mark}`)) / 4 +
       (/^\d+$/.test(code) && !airline ? -2 : Number(code.length < 8));
     span.end = end;
     return { start: end - code.length, end, value: { code, airline, rank } };
   });
-  return scanner.remove(inOrder(found.map(({ value }) => value)));
+  const labelled = scanner.remove(inOrder(found.map(({ value }) => value)));
+  return inOrder(
+    labelled,
+    scanner.take<Reference>(FOR_CHECK_IN, ([code]) => ({ code, airline: undefined, rank: 3 })),
+  );
 }
 
 /** Six characters that are no word. Beside a reference that is not said to be the airline's, it may be the airline's. */
 export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>[]): Doubt[] {
   if (labelled.some(({ value }) => value.rank >= 2)) return [];
   const known = distinct(labelled.map(({ value }) => value.code)).slice(0, 5);
+  const hasOnlyAgents = labelled.every(({ value }) => value.rank <= 0 && /\D/.test(value.code));
   const hasFareCodes = /\bfare basis\b/i.test(scanner.plain);
-  const found = scanner.find(/(?<![\w/-])(?=\d*[A-Z])[A-Z\d]{6}(?![\w/-])/g, ([code], span) => {
+  const found = scanner.find(LIKE_A_REFERENCE, ([code], span) => {
     if (NOT_A_NAME.test(code) || NO_REFERENCE.test(code) || known.includes(code)) return null;
-    return known.length === 0 ||
-      (/[A-Z]\d+[A-Z]|^\d[A-Z]{5}/.test(code) && !hasFareCodes && !OF_ANOTHER_CODE.test(scanner.before(span, 30)))
+    return hasOnlyAgents ||
+      (/[A-Z]\d+[A-Z]|^\d[A-Z]{5}/.test(code) &&
+        !hasFareCodes &&
+        !OF_ANOTHER_CODE.test(scanner.before(span, 30)))
       ? code
       : null;
   });
@@ -94,16 +123,24 @@ export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>
   return codes.length > 0 ? [unclear('reference', message, [...known, ...codes])] : [];
 }
 
-function bestOf(all: Found<Reference>[]): Found<Reference>[] {
+export function bestOf(all: Found<Reference>[]): Found<Reference>[] {
   const top = all.reduce((rank, { value }) => Math.max(rank, value.rank), -Infinity);
   return all.filter(({ value }) => value.rank === top);
 }
 
 /** Where each traveller has one reference, after their name on its line, and there are no others. */
-export function referencesByName(scanner: Scanner, { names, mentions }: Travellers, all: Found<Reference>[]): Map<string | null, string> | null {
+export function referencesByName(
+  scanner: Scanner,
+  { names, mentions }: Travellers,
+  all: Found<Reference>[],
+): Map<string | null, string> | null {
   const best = bestOf(all);
   const pairs = best.flatMap(({ start, end, value: { code } }) => {
-    const [name, other] = within(mentions, start - scanner.before({ start, end }).length, end + scanner.after({ start, end }).length);
+    const [name, other] = within(
+      mentions,
+      start - scanner.before({ start, end }).length,
+      end + scanner.after({ start, end }).length,
+    );
     return name && !other && name.end <= start ? [[name.value, code] as const] : [];
   });
   const byName = new Map(pairs);

@@ -19,6 +19,7 @@ const MAX_REACH = 160;
 export function plainLetters(text: string): string {
   return text.replace(/[^\n -~]/g, (letter) => {
     if (/[\u2010-\u2015\u2212]/.test(letter)) return '-';
+    if (/[›»▸►▶→⇒➔➜➝➞➡⟶]/.test(letter)) return '>';
     if (/[’‘]/.test(letter)) return "'";
     const base = /\p{L}/u.test(letter) ? foldText(letter).charAt(0) : '';
     if (!/[a-z]/.test(base)) return letter;

@@ -1,22 +1,16 @@
-import { distinct } from '../reading/reading';
-import { isCommonAirline } from './airlines';
+import { distinct, unclear, type Doubt } from '../reading/reading';
 import type { Clues } from './clues';
 import type { Leg } from './legs';
 import { countWithin, firstFrom, indexFrom, lastBefore, within, type Found, type Span } from './scanner';
 import type { Travellers } from './travellers';
 import { nameWords } from './writtenNames';
-import { BAGGAGE, OPERATED_BY_BEFORE, SEAT, TRAVELLER } from './vocabulary';
+import { TRAVELLER } from './vocabulary';
+import { findSeats, wayOf } from './writtenSeats';
 
-const MAX_STEPS_FROM_LABEL = 30;
-const FORMER_SEAT_BEFORE =
-  /\b(?:(?:old|previous|original) seat|(?:changed|moved) from(?: seat)?|was)\W{1,3}$/i;
-const HOURS_AFTER = /^ (?:before|prior|ahead|vor|avant|antes|prima)\b/i;
-const ENDS_A_CELL = /^(?:$| [ ·|]| [A-Z][a-z]{2,12}:)/;
-const LIKE_A_TERMINAL = /^[1-3][A-G]$/;
-/** A terminal, an aircraft or a number of hours. */
-const LIKE_ANOTHER_CODE = /^(?:[1-3][A-G]|32[AB]|7\d[A-L]|\d{3}.|(?:24|48)H)$/;
 const NUMBERED_BEFORE = new RegExp(`${TRAVELLER.source} (\\d\\d?)\\W{1,3}$`, 'i');
-const LIKE_KILOS = /^(?:[1-5][05]|23|32)K$/;
+
+type Flown = Pick<Leg, 'start' | 'end' | 'fields'>;
+type People = Pick<Travellers, 'names' | 'mentions'>;
 
 export interface Seating {
   /** For each leg, by traveller. With nobody named, the key is null. */
@@ -25,97 +19,43 @@ export interface Seating {
   unplaced: string[];
 }
 
-/** "012C" gives "12C". Null for "GATE", "INF" and the like. */
-export function seatOf(written: string | null | undefined): string | null {
-  return (
-    /^0*([1-9]\d{0,2}[A-L])$/.exec(written?.slice(0, 10).replace(/\s/g, '').toUpperCase() ?? '')?.[1] ?? null
-  );
-}
-
-/** "30K" is also how tickets write 30 kg. Under headings for both it is `unsure`, as is one that is only near a name or a flight. */
-function findSeats(
-  { scanner, places, flights }: Clues,
-  names: Span[],
-  takesUnlabelled: boolean,
-): { seats: Found<string>[]; unsure: string[] } {
-  const [labels, ofBags] = [scanner.find(SEAT, () => true), scanner.find(BAGGAGE, () => true)];
-  const hasTerminalColumn = /\bterm(?:inal|\.)?(?: {2}| \||$)/im.test(scanner.rest);
-  const unsure: string[] = [];
-  const endsAFlightsRow = (seat: Span): boolean =>
-    !scanner.after(seat) && countWithin(flights, seat.start - scanner.before(seat).length, seat.start) > 0;
-  let last: Span | undefined;
-  const seats = scanner.find(/(?<![\w.]|\d[:-])\d{1,3} ?[A-HJ-L](?![\w-])/g, ([seat], span) => {
-    const label = lastBefore(labels, span.start);
-    if (seat.includes(' ') && ![label, last].some((lead) => lead && scanner.distance(lead, span) <= 1)) return null;
-    const isAirline = isCommonAirline(seat) && OPERATED_BY_BEFORE.test(scanner.before(span, 70));
-    if (isAirline && !(label && scanner.distance(label, span) <= 1)) return null;
-    const name = lastBefore(names, span.start);
-    const isLed =
-      [label, last].some((lead) => lead && scanner.distance(lead, span) <= MAX_STEPS_FROM_LABEL) ||
-      (!!last && endsAFlightsRow(last) && endsAFlightsRow(span));
-    const isInRowOfName = !!name && scanner.lineOf(name) === scanner.lineOf(span) && scanner.distance(name, span) <= 12;
-    const isCellAfterName =
-      !!name &&
-      scanner.distance(name, span) <= 3 &&
-      !/\w/.test(scanner.plain.slice(name.end, span.start)) &&
-      ENDS_A_CELL.test(scanner.after(span, 3)) &&
-      ![LIKE_KILOS, LIKE_A_TERMINAL].some((other) => other.test(seat));
-    if (!isLed && !isCellAfterName) {
-      const isByName =
-        !!name && (isInRowOfName || scanner.distance(name, span) <= 6) && !/[a-z] $/.test(scanner.before(span, 2, scanner.rest));
-      const isByFlight =
-        scanner.isNearAny(span, flights, MAX_STEPS_FROM_LABEL) && !LIKE_ANOTHER_CODE.test(seat);
-      if (!(isByName || isByFlight) || LIKE_KILOS.test(seat)) return null;
-      if (!takesUnlabelled) {
-        unsure.push(seat);
-        return null;
-      }
-    }
-    if (FORMER_SEAT_BEFORE.test(scanner.before(span, 30))) return null;
-    if (seat.endsWith('H') && HOURS_AFTER.test(scanner.after(span, 12))) return null;
-    const place = LIKE_A_TERMINAL.test(seat) && lastBefore(places, span.start);
-    if (place && hasTerminalColumn && scanner.distance(place, span) <= 1) return null;
-    const bag = LIKE_KILOS.test(seat) && lastBefore(ofBags, span.start);
-    const isLabelSpent = !!label && !!last && last.start > label.start && scanner.distance(label, last) <= 1;
-    if (bag && isLabelSpent && scanner.lineOf(label) < scanner.lineOf(span) && /^ {1,2}[A-Z]{2}$/.test(scanner.after(span))) return null;
-    if (bag && scanner.distance(bag, span) <= MAX_STEPS_FROM_LABEL) {
-      const nearer = label && label.start > bag.start ? label : bag;
-      const isItsLabel = scanner.distance(nearer, span) <= 3;
-      if (!isItsLabel) unsure.push(seat);
-      if (!isItsLabel || nearer === bag) return null;
-    }
-    last = span;
-    return seatOf(seat);
-  });
-  return { seats, unsure };
-}
-
-function isOneOrder({ names, mentions }: Pick<Travellers, 'names' | 'mentions'>): boolean {
-  return mentions.every(({ value }, index) => value === names[index % names.length]);
+function isOneOrder({ names, mentions }: People): boolean {
+  return mentions
+    .filter(({ value }, index) => value !== mentions[index - 1]?.value)
+    .every(({ value }, index) => value === names[index % names.length]);
 }
 
 /** "Seats: 14A, 14B" at a flight follows the travellers, if it has one for each and they are only ever named in one order. */
 function ownersByOrder(
   { scanner, times }: Clues,
   seats: Span[],
-  { names, mentions }: Travellers,
+  { names, mentions }: People,
   legCount: number,
 ): Map<Span, string | undefined> {
   const lists: Span[][] = [];
   seats.forEach((seat, index) => {
     const last = seats[index - 1];
-    if (last && /^(?:, ?| ?[/&+] ?| (?:and|und|et|y|e|en) )$/.test(scanner.plain.slice(last.end, seat.start))) lists.at(-1)?.push(seat);
+    if (
+      last &&
+      /^(?:,? ?| ?[/&+] ?| (?:and|und|et|y|e|en) )$/.test(scanner.plain.slice(last.end, seat.start))
+    )
+      lists.at(-1)?.push(seat);
     else lists.push([seat]);
   });
   const isAtFlight = ({ start }: Span): boolean =>
     (lastBefore(times, start)?.start ?? -1) > (lastBefore(mentions, start)?.start ?? -1);
   const isOrdered = isOneOrder({ names, mentions });
-  const isOneEach = legCount > 1 && lists.length === legCount && countWithin(mentions, seats[0]?.start ?? 0, seats.at(-1)?.end ?? 0) === 0;
-  const whole = lists.filter((list) => isOrdered && list.length === names.length && (isOneEach || list.every(isAtFlight)));
+  const isOneEach =
+    legCount > 1 &&
+    lists.length === legCount &&
+    countWithin(mentions, seats[0]?.start ?? 0, seats.at(-1)?.end ?? 0) === 0;
+  const whole = lists.filter(
+    (list) => isOrdered && list.length === names.length && (isOneEach || list.every(isAtFlight)),
+  );
   return new Map(whole.flatMap((list) => list.map((seat, index) => [seat, names[index]])));
 }
 
-function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnlabelled: boolean): Seating {
+function placeSeats(clues: Clues, legs: Flown[], travellers: People, takesUnlabelled: boolean): Seating {
   const [{ scanner, flights }, { names, mentions }] = [clues, travellers];
   const onItsLine = <Item extends Span>(item: Item | undefined, seat: Span): Item | undefined =>
     item && scanner.lineOf(item) === scanner.lineOf(seat) && scanner.distance(item, seat) < 20
@@ -133,14 +73,20 @@ function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnla
   const wordsByName = names.map(nameWords);
   // "Tomas 15A", or "15A (Tomas)"
   const calledBeside = (seat: Span): string | undefined => {
-    const beside = [/[A-Z]\w+(?=(?::| in| -)? $)/.exec(scanner.before(seat, 24, scanner.rest)), /(?<=^ \()\w+(?=\))/.exec(scanner.after(seat, 24, scanner.rest))];
+    const beside = [
+      /[A-Z]\w+(?=(?::| in| -)? $)/.exec(scanner.before(seat, 24, scanner.rest)),
+      /(?<=^ \()\w+(?=\))/.exec(scanner.after(seat, 24, scanner.rest)),
+    ];
     const words = beside.flatMap((match) => nameWords(match?.[0] ?? ''));
-    const [name, other] = names.filter((_, index) => words.some((word) => wordsByName[index]?.includes(word)));
+    const [name, other] = names.filter((_, index) =>
+      words.some((word) => wordsByName[index]?.includes(word)),
+    );
     return other ? undefined : name;
   };
+  const isOrdered = isOneOrder(travellers);
   // "Passenger 2: 15A"
   const numberedBefore = (seat: Span): string | undefined =>
-    isOneOrder(travellers) ? names[Number(NUMBERED_BEFORE.exec(scanner.before(seat, 30))?.[1]) - 1] : undefined;
+    isOrdered ? names[Number(NUMBERED_BEFORE.exec(scanner.before(seat, 30))?.[1]) - 1] : undefined;
   const listed = ownersByOrder(clues, seats, travellers, legs.length);
   for (const seat of seats) {
     const mention = leadsItsName ? firstFrom(mentions, seat.end) : lastBefore(mentions, seat.start);
@@ -151,7 +97,10 @@ function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnla
     const owner =
       names.length <= 1
         ? (names[0] ?? null)
-        : (calledBeside(seat) ?? numberedBefore(seat) ?? listed.get(seat) ?? (isBeside ? mention.value : undefined));
+        : (calledBeside(seat) ??
+          numberedBefore(seat) ??
+          listed.get(seat) ??
+          (isBeside ? mention.value : undefined));
     if (owner === undefined) seating.unplaced.push(seat.value);
     else if (!byOwner.get(owner)?.push(seat)) byOwner.set(owner, [seat]);
   }
@@ -163,6 +112,7 @@ function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnla
     const trailing = isTrailed && within(flights, seat.end, seat.end + 5)[0];
     return (trailing || onItsLine(lastBefore(flights, seat.start), seat))?.value.number ?? '';
   };
+  const isOutAndBack = legs.length === 2 && legs[0]?.fields.from === legs[1]?.fields.to;
   const legOnItsLine = (seat: Span): number | undefined => {
     const lineStart = seat.start - scanner.before(seat, 80).length;
     const all = within(clues.places, lineStart, seat.end + scanner.after(seat, 80).length);
@@ -196,6 +146,7 @@ function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnla
       const index =
         legByNumber.get(flightOnItsLine(seat)) ??
         legOnItsLine(seat) ??
+        (isOutAndBack && !isAmongLegs ? wayOf(scanner, seat) : undefined) ??
         (legs.length === 1 ? 0 : own.length === legs.length ? position : isWithLeg ? above : -1);
       const onLeg = seating.byLeg[index];
       if (onLeg && (onLeg.get(owner) ?? seat.value) === seat.value) onLeg.set(owner, seat.value);
@@ -206,10 +157,15 @@ function placeSeats(clues: Clues, legs: Leg[], travellers: Travellers, takesUnla
 }
 
 /** What has no label is a seat if that gives everyone just one on every flight. */
-export function seatingOf(clues: Clues, legs: Leg[], travellers: Travellers): Seating {
+export function seatingOf(clues: Clues, legs: Flown[], travellers: People): Seating {
   const labelled = placeSeats(clues, legs, travellers, false);
   if (labelled.unplaced.length === 0) return labelled;
   const all = placeSeats(clues, legs, travellers, true);
   const isFull = all.byLeg.every((seats) => new Set(seats.values()).size === travellers.names.length);
   return isFull && all.unplaced.length === 0 ? all : labelled;
+}
+
+export function unplacedSeats(seats: string[]): Doubt[] {
+  const message = `It does not say for whom, or on which flight, it gives ${seats.join(', ')}.`;
+  return seats.length > 0 ? [unclear('seat', message, seats)] : [];
 }

@@ -22,13 +22,14 @@ const SENTENCE =
 const PROSE = /\b[A-Za-z']{1,30}(?:(?:(?<= [a-z]{2,9}) [A-Z][a-z]{1,30})?,? (?:I\b|[a-z'])[a-z'-]{0,30}){3}/;
 const TO_ITS_READER =
   /^(?:subject: )?(?:(?:please|can|could|shall|we|i) [a-z]|(?:your|ihre?|votre|[st]u|uw|je) .{1,60} (?:is|are|ist|sind|est|esta) )/i;
-const BETWEEN_CLAUSES = /(?=[,;] [a-z]|(?<=(?:info|fyi))[:-]| (?:but|so|while|because|aber|mais|pero|maar|and (?:will|we|you|the \w+ will)|und (?:wir|sie)) )/i;
+const BETWEEN_CLAUSES =
+  /(?=[,;] [a-z]|(?<=(?:info|fyi))[:-]| (?:but|so|while|because|aber|mais|pero|maar|and (?:will|we|you|the \w+ will)|und (?:wir|sie)) )/i;
 
 export const FORWARDED =
   /^(?:(?:from|von|de|da|van) ?:.{0,80}(?:@|\n(?:sent|gesendet|envoye|enviado|inviato|verzonden) ?:)|.{0,160}\b(?:wrote|schrieb|a ecrit|escribio|ha scritto|schreef|geschreven|escreveu)\b|(?:-{2,3} ?|begin )(?:forwarded|original))/gim;
 
 export const NEGATED = anyOf(
-  `not, \\w+n't, cannot, unable, never, nothing, no(?! d[ea] )(?= [a-z]{2,20} [a-z]), nicht, kein\\w*, n'(?:a|est|avons|avez|ont)\\w*, ne(?= ), pas, aucune?, non(?= (?!stop)), niet, geen, nao`,
+  `not, \\w+n't, cannot, unable, never, nothing, (?<!(?:flight|ticket|booking|seat|order|invoice) )no(?! d[ea] | (?:sur)?name )(?= [a-z]{2,20} [a-z]), nicht, kein\\w*, n'(?:a|est|avons|avez|ont)\\w*, ne(?= ), pas, aucune?, non(?= (?!stop)), niet, geen, nao`,
   'i',
 );
 /** It tells what has happened, or is going on. */
@@ -38,7 +39,10 @@ export const NEWS = anyOf(
   'i',
 );
 /** One thing waits for another. */
-export const ONCE = anyOf(`once(?! (?:issued|ticketed|booked|purchased|per|free|without)), as soon as, sobald, des que, une fois, en cuanto, una vez, appena, zodra, assim que`, 'i');
+export const ONCE = anyOf(
+  `once(?! (?:issued|ticketed|booked|purchased|per|free|without)), as soon as, only then, sobald, erst da(?:nn|nach), pas daarna, des que, une fois, en cuanto, una vez, appena, zodra, assim que`,
+  'i',
+);
 export const WAITING = anyOf(
   `${ONCE.source}, to be, when, whether, yet, still, noch, encore, cuando, todavia, ancora, nog, ainda`,
   'i',
@@ -58,19 +62,29 @@ export const SUPPOSED = anyOf(
 );
 export const QUALIFIED = anyOf(`but, except, however, aber, mais, sauf, pero, salvo, tranne, maar`, 'i');
 export const DEADLINE = anyOf(
-  `until, till, within, (?:by|before) (?:\\d+|then|to\\w+|mid\\w+|noon|close|(?:the )?end|\\w+day|[a-z]{3,9} \\d+), for (?:the next |another )?\\d+ (?:hours|days|minutes), (?<!ed )today, tonight, deadline, time limit, expir\\w+,
+  `(?<!(?:days?|weeks?|long) )until, till, within, (?:by|before) (?:\\d+|then|to\\w+|mid\\w+|noon|close|(?:the )?end|\\w+day|[a-z]{3,9} \\d+), for (?:the next |another )?\\d+ (?:hours|days|minutes), (?<!ed )today, tonight, deadline, time limit, limite, \\w*frist, expir\\w+,
   spatestens, bis(?! bald| zu ), innerhalb, binnen, jusqu'\\w+, avant (?:le|ce\\w*|demain|\\w+di), sous \\d+, dans les \\d+, hasta (?:el|las|manana), antes del, plazo, entro, fino al\\w*, uiterlijk, tot (?:\\d+|\\w+dag|morgen), ate, prazo`,
   'i',
 );
 
-const NOTHING_TO_DO = /\b(?:no (?:further |other )?(?:action|need)|nothing (?:else|more|further)|(?:do not|don't) need|can(?:'t|not) wait).*/i;
+const NOTHING_TO_DO =
+  /\b(?:no (?:further |other )?(?:action|need)|nothing (?:else|more|further)|(?:do not|don't) need|can(?:'t|not) wait).*/i;
 
 export function says({ words }: Pick<Clause, 'words'>, ...patterns: RegExp[]): boolean {
   return patterns.some((pattern) => words.search(pattern) >= 0);
 }
 
 export function isFact(sentence: Clause): boolean {
-  return !says({ words: sentence.words.replace(NOTHING_TO_DO, '') }, NEGATED, LATER, DEADLINE, NEEDED, SUPPOSED, QUALIFIED, /\?$/);
+  return !says(
+    { words: sentence.words.replace(NOTHING_TO_DO, '') },
+    NEGATED,
+    LATER,
+    DEADLINE,
+    NEEDED,
+    SUPPOSED,
+    QUALIFIED,
+    /\?$/,
+  );
 }
 
 export function sentencesOf(scanner: Scanner): Sentence[] {

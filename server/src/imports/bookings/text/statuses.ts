@@ -4,7 +4,7 @@ import { pastOf } from './history';
 import type { ChosenLeg } from './layouts';
 import { firstFrom, indexFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import { BOUGHT, TICKET_NUMBER } from './purchase';
-import { OWN_BOOKING, ROUTINE } from './subjects';
+import { OF_A_FLIGHT, OWN_BOOKING, ROUTINE } from './subjects';
 import { CANCELLED, CONDITION, CONFIRMED, CURRENT, EXTRA_BEFORE, REQUESTED, WAITLISTED } from './vocabulary';
 
 const WHOLE_BOOKING =
@@ -24,6 +24,12 @@ function isGeneralRule(sentence: string, isInFooter: boolean): boolean {
   return isGeneral && (isInFooter || (CONDITION.test(sentence) && !OWN_BOOKING.test(sentence)));
 }
 
+/** "Not booked: insurance, seats" */
+function listsExtras(scanner: Scanner, word: Found<Status>): boolean {
+  const list = scanner.after(word);
+  return word.value === 'requested' && /^:\D+$/.test(list) && ROUTINE.test(list) && !OF_A_FLIGHT.test(list);
+}
+
 /** What the text states, leaving out what its small print supposes. */
 function statedStatuses(scanner: Scanner, legs: Span[]): Found<Status>[] {
   const isPast = pastOf(scanner, legs);
@@ -31,6 +37,7 @@ function statedStatuses(scanner: Scanner, legs: Span[]): Found<Status>[] {
     scanner.take(pattern, (_, span) => {
       const lead = scanner.rest.slice(scanner.sentenceAround(span).start, span.start);
       if ((status === 'requested' || status === 'waitlisted') && isPast(span)) return null;
+      if (status !== 'confirmed' && scanner.plain[span.end] === '?') return null;
       if (status === 'cancelled' && DENIED_BEFORE.test(lead)) return null;
       return CONDITION.test(lead) || EXTRA_BEFORE.test(lead) || ROW_OF_AN_EXTRA.test(lead) ? null : status;
     });
@@ -86,7 +93,11 @@ export function statusesOf({ scanner, flights }: Clues, legs: ChosenLeg[]): Stat
           .at(-1) ?? '',
       );
     if (index !== undefined) statuses[index] = mayBeOfAnExtra || isDisputed(word) ? 'unknown' : word.value;
-    else if (!isGeneralRule(scanner.wordsAround(word), above >= legs.length - 1)) loose.push(word);
+    else if (
+      !listsExtras(scanner, word) &&
+      !isGeneralRule(scanner.wordsAround(word), above >= legs.length - 1)
+    )
+      loose.push(word);
   });
 
   const explained = new Set(statuses);

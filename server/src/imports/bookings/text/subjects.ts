@@ -5,13 +5,18 @@ import { ARRIVAL, BAGGAGE, DEPARTURE, FLIGHT_WORD, OTHER_MOMENT, PAPERWORK_MOMEN
 
 const HELP_DESK = `office, buro, bureau, oficina, ufficio, kantoor, call, of hours, (?:an)?ruf\\w*, (?:tele?)?(?:ph|f)on\\w*, tel, customer, help\\w*, daily, every day, kunden\\w*, taglich, erreich\\w*,
   clients?, client[ei]s?, tous les jours, todos (?:los|os) dias, tutti i giorni, klanten\\w*, dagelijks, bereikbaar, on leave`;
-const EXTRAS = `hotel\\w*, rooms?, nights?, cars?, rental, hire, parking, lounge, trains, (?:mini)?bus(?:es)?, cab, vans, shuttle, transfer (?:to|from) the, taxi, navett[ae], insurance, zimmer, mietwagen, \\w*versicherung, voiture, assurance,
+const EXTRAS = `hotel\\w*, rooms?, nights?, cars?, rental, hire, parking, lounge, trains, (?:mini)?bus(?:es)?, cab, vans, vehicle, zug, shuttle, transfer (?:to|from) the, taxi, navett[ae], insurance, zimmer, mietwagen, \\w*versicherung, voiture, assurance,
   coche, seguro, noleggio, assicurazione, huurauto, \\w*verzekering`;
 const OFFERS = `offers?, sale, save, deals?, discount, vouchers?, new (?:routes?|for), (?:book|cancel) by, from [£€$], miles, points, angebote?, gutschein\\w*, offres?, of+ert[ae]s?, aanbieding\\w*`;
 const TERMS = `polic(?:y|ies), conditions?, terms, fares?, fees?, penalt\\w+, valid\\w*, \\w*refund\\w*, cancell?ations?, \\w*bedingungen, tari\\w+, gultig\\w*,
   \\w*erstatt\\w+, stornierung\\w*, valable, rembours\\w+, annulation, re+mbols\\w+, cancelacion, condic\\w+, condizioni, rimbors\\w+, geldig, \\w*voorwaarden`;
-const MONEY = `paid, payments?, invoice, receipt, charged, due, \\w*zahlung\\w*, rechnung\\w*, paiement, fac?t+u+r[ae]?, pago, pagamento, emissao, betaling`;
+const MONEY = `tax(?:es|en)?, total, \\w{0,16}gebuhr\\w*, paid, payments?, invoice, receipt, charged, due, \\w*zahlung\\w*, rechnung\\w*, paiement, fac?t+u+r[ae]?, pago, pagamento, emissao, betaling`;
 
+/** Such a booking may give the flights, but does not vouch for them. */
+export const BOOKING_OF_AN_EXTRA = anyOf(
+  `(?<!(?:and|[+&,]) )(?:hotel|parking|transfer|lounge|taxi|car (?:hire|rental)) (?:booking|reservation|confirmation)(?! ?(?:[:#]|n[ou]|ref))`,
+  'i',
+);
 /** A time, date or route in such a sentence is no flight's. */
 export const ANOTHER_SUBJECT = anyOf(
   [
@@ -23,7 +28,7 @@ export const ANOTHER_SUBJECT = anyOf(
     OFFERS,
     TERMS,
     MONEY,
-    `by \\d+, registered, hangar, (?:first|last) train, trip name, events?, meeting, purpose, (?:between|zwischen|entre|tussen)(?= \\d)`,
+    `by \\d+, registered, hangar, also (?:fly\\w*|from), [a-z]{1,2}\\d\\w? \\d[a-z]{2}, (?:first|last) train, trip name, events?, meeting, purpose, (?:between|zwischen|entre|tussen)(?= \\d)`,
   ].join(', '),
   'i',
 );
@@ -33,6 +38,8 @@ export const CHANGE = anyOf(
   retrasado, posticipato, vertraagd, atrasado`,
   'i',
 );
+export const ANOTHER_VERSION =
+  /\b(?:new|now|revis|estim|expect|actual|updat|chang|neu|nouv|nuev|nuov|nieuw)/i;
 /** A sentence with none of these words has a subject of its own. */
 export const OF_A_FLIGHT = anyOf(
   [
@@ -49,7 +56,7 @@ export const ASIDE = anyOf(
   [
     BAGGAGE.source,
     `(?<!(?:flights?|tickets?) and (?:\\w{3,4} )?)${anyOf(EXTRAS).source}, insured, (?:see|view|read)\\w* this (?:e-?mail|message)`,
-    `print\\w*, boarding, bordkarte, embarque\\w*, imbarco, instapkaart, paper, (?:tax|vat|an) invoice, do[ck]ument\\w*, pass[ae]?port\\w*, (?<!(?:your|the|to|by) )visas?, check[- ]?in, security, meals?, upgrade, [ck]alend\\w+,
+    `print\\w*, boarding, bordkarte, embarque\\w*, imbarco, instapkaart, paper, papier\\w*, rechnung folgt, government approval, held in our, checking in, (?:tax|vat|an) invoice, do[ck]ument\\w*, pass[ae]?port\\w*, (?<!(?:your|the|to|by) )visas?, check[- ]?in, security, meals?, upgrade, [ck]alend\\w+,
     forget, vergess\\w+, oubli\\w+, olvid\\w+, dimentic\\w+, vergeet, esquec\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, not (?:reply|respond|click), originated from, no need, no (?:further )?action, nothing (?:else|more|further), (?:do not|don't) need, can(?:'t|not) wait, need to (?:know|do anything), (?:everything|all|what) you(?:'ll| will)? need, you(?:'ll| will| may)? need (?:it|this|these|them), to manage, a copy, card statement, operated by,
     forward to(?! (?:receiving|hearing|your (?!trip|flight))), (?<!you )on board, (?:presented|reference) at the airport, (?:sent|generated) automatically, antworten sie nicht, pas (?:y )?repondre,
     (?:keep|retain|save) this (?:e-?mail|confirmation|receipt), bewahren sie, conservez, bewaar, transfer(?:r?able|red(?<=be transferred)), ubertragbar, overdraagbaar, cedibile, names? (?:must|match\\w*), atol, passenger information,
@@ -73,10 +80,10 @@ const BOOKING_OR_FLYING =
 export const DENIAL = anyOf(`(?:${NOT})(?: [a-z]{1,8}){0,3} (?:${BOOKING_OR_FLYING})\\w*`);
 export const NOT_YET_BOUGHT = anyOf(
   `holding(?! (?:a|an|company)\\b), (?<!(?:data|details|information) (?:is |are )?)held(?! (?:in|liable|responsible)), provisional\\w*, tentative\\w*, pending, await(?!s(?:[!.,]|\\n| you\\b))\\w*, unpaid, unticketed, outstanding(?! \\w+\\W{1,4}0[.,]00), not yet,
-  (?<!\\bno )approval(?!.{0,20} (?:was|been) (?:accepted|granted)), no approval(?! (?:is )?(?:required|needed)), propos\\w+, suggest\\w+, draft, quoted?(?! amount| (?:this|your|it|when|ref\\w*)\\b), basket, (?:are|still) processing, being processed, price alert, (?:recent|saved) search,
+  (?<!\\b(?:no|not (?:require|need)) )approval(?!.{0,20} (?:was|been) (?:accepted|granted)), no approval(?! (?:is )?(?:required|needed)), propos\\w+, suggest\\w+, draft, quoted?(?! amount| (?:this|your|it|when|ref\\w*)\\b), basket, (?:are|still) processing, being processed, price alert, (?:recent|saved) search,
   (?:almost|nearly)(?! time), (?:one|last|final) (?:more )?step, fast (?:geschafft|fertig), presque, casi, quasi, bijna, quase, incomplete, under review, verifying,
   in bearbeitung, noch nicht, en cours de (?:verification|traitement), pas encore, verificando, en proceso, (?:todavia|aun) no, in verifica, non ancora, in behandeling, nog niet,
-  vorlaufig\\w*, ausstehend, \\w*vorschlag, flugangebot, genehmigung, provisoire, en attente, pendiente, provvisori[oa], in attesa, voorlopige?, voorstel, pendente`,
+  vorlaufig\\w*, ausstehend, \\w*vorschlag, flugangebot, (?<!keine )genehmigung, provisoire, en attente, pendiente, provvisori[oa], in attesa, voorlopige?, voorstel, pendente`,
 );
 /** "Approval: not required", or "Outstanding: 0.00" */
 export const DISMISSED_AFTER =
@@ -90,11 +97,12 @@ export const NO_LONGER_FIRM = anyOf(
 );
 export const REQUEST = anyOf(
   `(?:please|pls|(?:can|could|would) you|(?:shall|should) I|ok to|want me to)(?: please)? (?:book|cancel|change|rebook|hold|issue|ticket),
-  (?:to|should|I) go ahead, (?:complete|finish|continue|resume) your (?:booking|purchase|search), bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`,
+  shall I(?=\\?), (?:I|we) (?:could|can|would) (?:also )?(?:move|offer|put|switch|go with|suggest), (?:to|should|I) go ahead, (?:complete|finish|continue|resume) your (?:booking|purchase|search), bitte (?:buchen|stornieren|umbuchen), merci d(?:'annuler|e reserver)`,
 );
 export const UNPAID = anyOf(
   `pay (?:\\w+ ){0,4}(?:by|before|within)(?= ¤| \\d), must be (?:issued|ticketed|paid|purchased) (?:by|before), ticket(?:ing)? (?:deadline|time limit), last (?:day|date) to (?:ticket|purchase), (?:we|payment) (?:could not|couldn't|were unable),
   (?:if you(?:'d| would)? (?:like|want|wish) (?:me |us )?to|ready to) (?:proceed|go ahead|accept), give (?:me|us) the go-ahead, (?:continue|proceed) to (?:payment|checkout), fest (?:zu )?buchen, zahlungseingang(?<=nach \\w+),
+  (?:\\d{4}|payment|card|zahlung|paiement|pago)\\W{1,3}(?:declined|failed|refused|abgelehnt|fehlgeschlagen|refusee?|rechazad[oa]|rifiutat[oa]),
   option (?:expire|lapse|until|till|lauft|bis|uber|verfall|jusqu|valable)\\w*, option(?:s(?:best|frist|buch)\\w+| date), (?:on|under) option,
   konnten? (?:\\w+ ){0,4}nicht, (?:n'avons|n'a) pas pu, no (?:hemos|se ha) podido, non (?:siamo riusciti|e stato possibile), nao foi possivel, is niet gelukt`,
 );
@@ -112,7 +120,7 @@ export const COURTESY = anyOf(
   [
     OTHER_MOMENT.source,
     HELP_DESK,
-    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], here (?:is|are|you), here's, attached, below, deta(?:il|ll|lh)\\w*, summary, upcoming, message, automat\\w+, enjoy, wish\\w*, welcome, get ready,
+    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], ta[ck]?k, kiitos, dziekuj\\w+, dekuj\\w+, koszon\\w+, tesekkur\\w*, riepilogo, estos son, here (?:is|are|you), here's, attached, below, deta(?:il|ll|lh)\\w*, summary, upcoming, message, automat\\w+, enjoy, wish\\w*, welcome, get ready,
     freuen, finden sie, nachricht, remercions, trouverez, di seguito, hieronder,
     anbei, wunsch\\w+, voici, voila, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefue?hrt, opere, operad[oa], operato, uitgevoerd, sent from, verstuurd vanaf,
     please (?:carefully )?(?:verify|check|review|read|bring|keep), add (?:it|this|these), plann?(?:ing)?, browser, manage, app(?:lication)?, in allegato, a disposizione, aqui tienes?, bijlage, \\w*welkom\\w*, abaixo`,
@@ -129,12 +137,18 @@ export const OWN_BOOKING = anyOf(
 /** What people write above a booking that they pass on. */
 export const HANDING_OVER = anyOf(
   `booked, (?:for|in|into|to|on) (?:the|your|our|my) (?:\\w+ )?(?:plan|records?|files?|\\w*sheet|list|app|schedule|system), here(?: is| are|'s| you), see below, forwarding, mijn vlucht\\w*, meine? (?:flug\\w*|buchung), mes vols, mis vuelos, miei voli, (?:flights?|details|confirmation|tickets?) (?:is |are )?(?:below|attached),
-  all (?:done|sorted), sorted, fyi, (?:for|zur|pour|per|ter) info\\w*, as (?:agreed|requested|promised|discussed), (?:please|pls|you) (?:add|file|log), myself, my (?:own|flights?), expense\\w*, I (?:leave|fly|land|arrive|get in), wie besprochen, eintragen, gebucht, anbei, hier (?:ist|sind|mein\\w*|die), fur d\\w+ (?:\\w*plan\\w*|unterlagen|liste), voici, ci-(?:joint|dessous), pour (?:le|ton) planning, j'ai reserve, aqui (?:tienes|van?|estan?), te (?:reenvio|paso), ecco, ti (?:giro|inoltro), hierbij, voor de planning, seguem?`,
+  (?:meant|one|intended) for you, (?:one more|another one) for, works for me, looks? (?:good|fine|right), perfect[oa]?, parfait, passt, erledigt, hier \\w+ flug\\w*, c'est (?:bon|fait), hecho, fatto, geregeld,
+  all (?:done|good), sorted, fyi, (?:for|zur|pour|per|ter) info\\w*, as (?:agreed|requested|promised|discussed), (?:please|pls|you) (?:add|file|log), myself, my (?:own|flights?), expense\\w*, I (?:leave|fly|land|arrive|get in), wie besprochen, eintragen, gebucht, anbei, hier (?:ist|sind|mein\\w*|die), fur d\\w+ (?:\\w*plan\\w*|unterlagen|liste), voici, ci-(?:joint|dessous), pour (?:le|ton) planning, j'ai reserve, aqui (?:tienes|van?|estan?), te (?:reenvio|paso), ecco, ti (?:giro|inoltro), hierbij, voor de planning, seguem?`,
   'i',
 );
 export const THESE = anyOf(`(?:this|that|the) one, these, those, them`, 'i');
 /** In a note, these may tell of other plans. */
 export const GOING = anyOf(
   `go(?:es|ing)? (?:by|in|with|on|a day|later|earlier), driv(?:es?|ing), stay(?:s|ing)? (?:at|home|behind), tak(?:e|es|ing)(?! a look), (?<!were |day |drop.)off, (?:is|pull\\w+|it|him|her|me|them|this) out, missed, ill, sick, remove, delete, redo\\w*, should (?:be|have), (?:other|another|different|later|earlier) (?:one|flight|day), old(?:er)?, wrong, mistake, supersed\\w+, chang\\w+, swap\\w*, scrap\\w*, drop\\w*, cancel\\w*, f[a]hr(?:t|e|en), doch, alte[nr]?, falsch\\w*, finalement, ancien\\w*, al final, invece, vecchi[oa], toch, oude`,
+  'i',
+);
+/** "Your flight", other than in "added to your flight". */
+export const OWN_BOOKING_ITSELF = new RegExp(
+  `(?<!\\b(?:to|with|in|during|after|before|zu|mit|vor|nach|avant|avec|con|met) )${OWN_BOOKING.source}`,
   'i',
 );

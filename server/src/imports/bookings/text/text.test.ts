@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 38 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 48 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -212,6 +212,10 @@ describe('any text', () => {
     'we have, but ',
     'Your booking to. ',
     'Nadia ',
+    'Nadia Brandt 14A ',
+    'Hotel\nx\n\n',
+    'From: a@b\n',
+    'Check-in Departs\n',
   ])('gets through a flood of "%s"', (piece) => {
     const text = booking(`BA866 1 Jul LHR 08:45 BUD 12:15\n\n${piece.repeat(100_000 / piece.length)}`);
     expect(readText(cleanText(text), WEEKEND)[0].segments[0].flightNumber).toBe('BA866');

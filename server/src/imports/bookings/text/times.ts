@@ -63,7 +63,9 @@ export function openingHoursAmong<Time extends Found<WrittenTime>>(scanner: Scan
     const closes = times[index + 1];
     if (!closes || scanner.distance(opens, closes) > 3) return [];
     const areRound = [opens, closes].every(({ value }) => /[03]0$/.test(value.time));
-    return areRound && parseInt(closes.value.time) - parseInt(opens.value.time) >= SHORTEST_OPENING_HOURS ? [opens, closes] : [];
+    return areRound && parseInt(closes.value.time) - parseInt(opens.value.time) >= SHORTEST_OPENING_HOURS
+      ? [opens, closes]
+      : [];
   });
 }
 
@@ -76,7 +78,9 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
   );
   const times = inOrder(take(WITH_COLON), take(WITH_HALF));
   const padsHours = /\b0\d[hu]\d\d\b/i.test(scanner.rest);
-  const inWords = openingHoursAmong(scanner, times).filter((time) => /[a-z] [a-z]|[a-z]-[A-Z]/.test(scanner.before(time)) && !/[A-Z]{3}/.test(scanner.before(time)));
+  const inWords = openingHoursAmong(scanner, times).filter(
+    (time) => /[a-z] [a-z]|[a-z]-[A-Z]/.test(scanner.before(time)) && !/[A-Z]{3}/.test(scanner.before(time)),
+  );
   const clockCount = times.length - inWords.length;
   const hasClocks = clockCount >= 2;
   const withH = scanner.take(WITH_H, (match, span) => {
@@ -99,7 +103,9 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
   });
   // Only an hour such as 07 or 19 shows that a text counts to 24.
   const mayCountTo12 =
-    all.every(({ value }) => value.lacksHalf) && all.some(({ value }) => value.time < '10');
+    !/\b(?:\w{0,4}flug|vol|volo|voo|vlucht)\b/i.test(scanner.plain) &&
+    all.every(({ value }) => value.lacksHalf) &&
+    all.some(({ value }) => value.time < '10');
   all.forEach((time, index) => {
     const neighbours = [all[index - 1], all[index + 1]];
     time.value.lacksHalf &&=
@@ -117,9 +123,14 @@ export function takeTimes(scanner: Scanner): { times: Found<WrittenTime>[]; leng
   };
 }
 
-/** "0750", as agents write. Only for a text with no other clocks, once flight numbers and years are gone. */
-export function takeBareTimes(scanner: Scanner): Found<WrittenTime>[] {
+/** "0750", as agents write. Once flight numbers and years are gone. Among other clocks, it needs a label. */
+export function takeBareTimes(scanner: Scanner, needsLabel: boolean): Found<WrittenTime>[] {
   return scanner.take(BARE, (match, span) => {
+    if (
+      needsLabel &&
+      (!FLIGHT_LABEL_BEFORE.test(scanner.before(span, 20)) || /\d:\d/.test(scanner.after(span, 10)))
+    )
+      return null;
     const label = /([a-z.]{1,20}) ?[:#] {0,2}$/i.exec(scanner.before(span, 24))?.[1];
     if (label && !/^(?:time|dep|arr)/i.test(label) && !FLIGHT_LABEL_BEFORE.test(`${label}:`)) return null;
     const time = timeOf(scanner, match, span);

@@ -51,7 +51,7 @@ export const ARRIVAL =
 export const OTHER_MOMENT =
   anyOf(`boarding(?! ?(?:pass|card|group|zone)), boards, gate clos(?:es|ing|ure), clos(?:es|ing|ed|e(?= on| at)), opens?,
   check(?:ing)?[- ]?(?:in|out), bag(?:gage)? drop, pick[- ]?up, drop[- ]?off, return(?<=pick[- ]?up.{0,60}\\nreturn), deadline, latest, until(?<!(?:back|delayed|postponed) until), no later than, before, arrive by,
-  meet(?:ing)?, report(?:ing)?, (?:coach|(?:mini)?bus|shuttle|taxi|van|transfer) (?:to|from|leaves|departs), leaves? (?:the )?(?:circuit|track|hotel|factory), treff(?:punkt|en), rendez-vous, convocation,
+  meet(?:ing)?, report(?:ing)?, (?:coach|(?:mini)?bus|shuttle|taxi|van|transfer) (?:to|from|leaves|departs), leaves? (?:the )?(?:circuit|track|hotel|factory), (?:return|collect) (?:the |hire )?(?:vehicle|car|van)s?, treff(?:punkt|en), rendez-vous, convocation,
   at the (?:airport|gate), hours:, hotline, opening hours, monday (?:to|-) (?:friday|saturday), ouverte?, lundi au (?:vendredi|samedi), geoffnet, offnungszeiten,
   montag bis (?:freitag|samstag), lunes a (?:viernes|sabado), lunedi al (?:venerdi|sabato), (?:mon?|lun|ma) ?- ?(?:fri?|sa[tbm]?|so|sun|ven|vie|vr|za),
   einstieg(?:szeit)?, einsteige(?:n|zeit), meldeschluss(?:zeit)?, annahmeschluss, schliest, schliesst, offnet, spatestens,
@@ -71,7 +71,7 @@ export const PAPERWORK_MOMENT =
   fecha de (?:emision|compra|reserva), emitido, emesso, data di (?:emissione|acquisto|prenotazione), boekingsdatum,
   bokningsdatum, bestillingsdato, data (?:wystawienia|rezerwacji), datum vystaveni, duzenlenme tarihi`);
 export const DURATION_BEFORE =
-  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|(?<!ab)flugzeit|(?<!a[bn])reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|temps de \w+|correspondance|escale|tiempo de \w+|tempo d[ie] \w+|reistijd|overstap\w*|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
+  /(?:duration|(?:flight|flying|travel|journey|connection|transfer) time|layover|stopover|dauer|\b(?:gesamt)?flugzeit|(?<!a[bn])reisezeit|umsteigezeit|aufenthalt|duree(?: du \w+)?|temps de \w+|correspondance|escale|tiempo de \w+|tempo d[ie] \w+|reistijd|overstap\w*|duracion|escala|飛行時間|所要時間|飞行时间|durata|scalo|duur|duracao)(?: de| di| of)?\W{0,4}$/i;
 
 export const FROM_BEFORE = /\b(?:from|origin|von|ab|de|desde|origen|da|van)\W{0,4}$/i;
 export const TO_BEFORE = /\b(?:to|destination|nach|an|a|vers|hacia|destino|per|naar|para)\W{0,4}$/i;
@@ -93,7 +93,7 @@ export const REQUESTED =
   en attente de (?:confirmation|paiement), no confirmad[oa], pendiente de (?:confirmacion|pago), non confermat[oa], in attesa di conferma`);
 /** What can be waitlisted or cancelled while the flight stands. */
 export const EXTRA_BEFORE =
-  /(?<!\b(?:and|with|including) (?:\w{1,4} )?)\b(?:upgrade|meal|lounge|hotel|car|insurance|parking)(?: (?:request|status|is|was|has|been)){0,3}(?:: {1,2}| )$/i;
+  /(?<!\b(?:and|with|including) (?:\w{1,4} )?)\b(?:upgrade|meal|lounge|hotel|car|insurance|parking|no-shows)(?: (?:are|request|status|is|was|has|been)){0,3}(?:: {1,2}| )$/i;
 export const CONFIRMED = anyOf(`confirmed, bestae?tigt, confirmee?, confirmad[oa], confermat[oa], bevestigd`);
 /** Marks the small print, which says what would happen. */
 export const CONDITION = anyOf(
@@ -121,7 +121,7 @@ export const CURRENT =
   neue[rs]? (?:flug\\w*|verbindung), umgebucht, nouve(?:au|l) (?:vol|horaire), nuevo vuelo, nuovo volo`);
 
 export const TITLE =
-  'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|mevrouw|meneer|mevr';
+  'mr|mrs|ms|miss|mstr|mx|dr|prof|herr|herrn|frau|mme|mlle|monsieur|madame|sr|sra|srta|sig\\.ra|sig|dhr|de heer|mevrouw|meneer|mevr';
 export const TRAVELLER =
   anyOf(`(?:passenger|travell?er|guest)(?:s|\\(s\\))?(?: (?:names?|details|information|list))?, name of passenger, names?(?= ?:), pax, (?:adult[eo]?|erwachsener?)(?= \\d\\d?:|:),
   prepared for, itinerary for, who's (?:flying|going|travell?ing), passagiere?s?, (?:flug)?gaste?, reisende[r]?, (?:reise)?teilnehmer, passagers?, passagere, voyageurs?, nom(?= ?:),
@@ -131,16 +131,16 @@ export const GREETING_BEFORE =
   /\b(?:dear|hello|hi|thanks|thank you|geehrter?|liebe[r]?|hallo|guten tag|bonjour|chere?|estimad[oa]|hola|gentile|ciao|beste|geachte|ola|car[oa]),? (?:\w{1,8}\.? )?$/i;
 /** Whoever wrote, booked or paid need not be travelling. */
 export const BYSTANDER_BEFORE =
-  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:geschae?ftsfue?hr|vorstand|aufsichtsrat|managing director|chair(?:man|woman)|executive board|ceo\b).*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held) by|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt|bestellt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
+  /(?:^(?:from|to|cc|von|an|de|a|para|da|van|aan) ?:.*|\b(?:geschae?ftsfue?hr|vorstand|aufsichtsrat|managing director|chair(?:man|woman)|executive board|ceo\b).*|\b(?:(?:booked|reserved|arranged|issued|paid|ordered|requested|approved|held|authori[sz]ed|created|made|sent) by|freigabe|(?:valide|approuve) par|(?:autoriz|ap+ro[bv])\w+ (?:por|da)|booker|approver|authori[sz]er|requester|emergency|next of kin|contact(?: \w+)?|agent|consultant|arranger|card ?holder(?: name)?|bill(?:ed|ing) \w+|(?:gebucht|genehmigt|bestellt) von|kontakt\w*|ansprechpartner\w*|reserve par|contacto|reservado por|contatto|prenotato da|besteller|demandeur|solicitante|richiedente|aanvrager|geboekt door)\W{1,4}(?:\w{1,4}\.? )?)$/i;
 export const OF_BUYING = anyOf(
   `pay\\w*, card\\w*, paid, ending in, bill(?:ed|ing)?, invoice\\w*, purchas\\w+, buyer, customer, organi[sz]\\w+, att(?:n|ention), \\w*karte\\w*, \\w*zahl\\w+, rechnung\\w*, kunde, auftrag\\w*, anmelder\\w*,
   cart[ae]o?, client[ei]?, fac?t+u+r\\w+, acheteur, titula\\w+, tarjeta, pag[ao]\\w*, comprador\\w*, acquirente, intesta\\w+, \\w*kaart\\w*, beta+l\\w+, klant, \\w*boeker`,
   'i',
 );
 export const BYSTANDER_ABOVE =
-  /\n(?:\w{1,12} )?(?:contact|booker|(?:booked|approved|requested|arranged|paid) by|bill(?:ing| to)|invoice (?:to|address)|rechnungs(?:a|empf)|(?:d[ei] )?fac?t+u+ra|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
+  /\n(?:\w{1,12} )?(?:contact|card ?holder|karteninhaber|titula|booker|(?:booked|approved|requested|arranged|paid) by|bill(?:ing| to)|invoice (?:to|address)|rechnungs(?:a|empf)|(?:d[ei] )?fac?t+u+ra|approver|coordonnees|kontakt|datos de contacto|contatt[oi])[a-z ]{0,16}:?\n{1,2}(?:\w{1,4}\.? )?$/i;
 export const SIGN_OFF_BEFORE =
-  /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|gruse?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}$/i;
+  /\b(?:regards|thanks|thank you|cheers|best|wishes|sincerely|grue?ss?e?n?|cordialement|saludos?|saluti|groet(?:en)?)[,.!]?\n{1,2}(?:i\. ?[av]\. )?(?:\w{2,4}\.? )?$/i;
 export const SIGNATURE_AFTER =
   /^(?:\n| ?[|,-] )(?:[a-z&]{1,12} ){0,3}(?:travel|logistics|operations|office|account) (?:[a-z&]{1,12} ){0,2}(?:co-?ordinator|manager|consultant|assistant|executive|agent)/i;
 export const ADDRESS_AFTER =
@@ -153,7 +153,7 @@ export const NOT_A_NAME = anyOf(
   `${FLIGHT_WORD}, adults?, adt, child, infant, e?-?t(?:icke|k)ts?, n[or](?=\\.), member\\w*, \\w+ (?:rewards|club), \\w{3,12}(?:bonus|miles|plus), seats?, numbers?, names?, details, information, receipt, type, booking, reference,
   confirmation, confirmed, reservation, itinerary, frequent, flyer, flying, skywards, class, economy, business, cabin, bags?, baggage, luggage, checked, fares?, total, price,
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
-  must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, (?:go|com|depart|return|arriv)ing, boarding, check, passport, id, travel, meal, extras,
+  must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, (?:go|com|depart|return|arriv)ing, boarding, check, passport, documento?, id, travel, meal, extras,
   summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepae?ck, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
   billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none,
   code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,
@@ -169,10 +169,15 @@ export const BAGGAGE = anyOf(
 );
 export const REFERENCE =
   anyOf(`(?:booking|reservation|confirmation)(?: (?:reference|ref|code|number|no|id))?, references?, ref, (?:record )?locator, pnr, conf, file ?key, rloc,
-  check-in[ -](?:code|reference), referen(?:tie|cia|z), riferimento, airline[ -]?code, (?:incheck)?cod(?:e|igo|ice) [a-z -]{0,40}(?:check-in|airline|aerolinea|compagni[ae]|luchtvaart)[a-z ]{0,12}(?=:),
+  check-in[ -](?:code|reference), referen(?:tie|cia|z), riferimento, airline[ -]?code, airline(?=: [a-z]{0,5}\\d), loc(?=\\.), (?:incheck)?cod(?:e|igo|ice) [a-z -]{0,40}(?:check-in|airline|aerolinea|compagni[ae]|luchtvaart)[a-z ]{0,12}(?=:),
   (?:flug)?buchung(?:s(?:code|nummer|ref(?:erenz)?|nr|bestae?tigung))?, reserv(?:ierung|ation)s(?:code|nummer), (?:bestae?tigungs|bevestigings|reserverings)(?:code|nummer|nr), dossier, reserva(?:cion)?, localizador,
   \\w{2,24}(?=\\.?: {1,2}\\w\\w/\\w{5,7}\\b(?!/| M[RS])),
   confirmac(?:ion|ao), prenotazione, conferma, boekings(?:code|nummer|referentie),
   (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
 export const AIRLINE_WORD =
-  /\b(?:airline|carrier|vendor|aere[oa]|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia|compan[hi]i?a|luchtvaart)/i;
+  /\b(?:airline|carrier|vendor|cia\b|aere[oa]|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia|compan[hi]i?a|luchtvaart)/i;
+export const WAY_OUT = anyOf(`out(?:bound|ward)?, hin(?:flug)?, aller, ida, andata, heen\\w*`, 'i');
+export const WAY_HOME = anyOf(
+  `back, home, return(?:ing)?, inbound, (?:zu)?rue?ck(?:flug)?, retour, vuelta, volta, ritorno, terug\\w*`,
+  'i',
+);

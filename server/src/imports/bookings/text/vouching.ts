@@ -1,25 +1,25 @@
-import { ownMail } from './history';
+import { OLD_SUBJECT, ownMail } from './history';
+import { isStatement, proofIn, type Proof } from './proof';
 import {
   AFTER_SALE,
   AMOUNT,
-  BOUGHT,
   FEE,
+  KEEPING,
   OUTCOME,
   OWED,
   PAID,
-  PAPERWORK,
   PAYING,
   PRICE,
   REDUCTION,
-  SEND_OFF,
   SENDING,
   SETTLED,
   SUM_BELOW_ZERO,
   THE_DEAL,
+  THE_FLIGHTS,
   THE_TRIP,
   TICKET_NUMBER,
-  TICKET_TITLE,
   UNDOING,
+  WENT_WELL,
 } from './purchase';
 import type { Scanner, Span } from './scanner';
 import {
@@ -38,35 +38,30 @@ import {
   type Clause,
   type Sentence,
 } from './sentences';
-import { ASIDE, CHANGE, COURTESY, GOING, HANDING_OVER, OWN_BOOKING, ROUTINE, THESE } from './subjects';
-import { CONDITION, CONFIRMED, REFERENCE } from './vocabulary';
+import {
+  ANOTHER_VERSION,
+  ASIDE,
+  BOOKING_OF_AN_EXTRA,
+  CHANGE,
+  COURTESY,
+  GOING,
+  HANDING_OVER,
+  OWN_BOOKING,
+  OWN_BOOKING_ITSELF,
+  ROUTINE,
+  THESE,
+} from './subjects';
+import { CONDITION, REFERENCE } from './vocabulary';
 
 // A text has to vouch for its flights. The less it shows that they were bought, the more of it has to be understood.
 
 export const LETTERS_AFTER_THE_FLIGHTS = 80;
-const OLD_SUBJECT = /^(?:\w{5,9} ?: )?(?:re|fwd?|aw|wg|tr|rv) ?:/i;
 /** Bad news has no exclamation mark. */
 const CHEER = /!$/;
 const FARE_RULES = /\b(?:changes?|no.show|before departure|umbuchung|modification|cambio?s?|wijzig\w+)\b/i;
+const NEXT_CELL = /^(?: {2}|\n(?=-\d)).*/;
 const ADVERT = /\b(?:from|ab|desde) [£€$]?\d/i;
 const GIVES_REFERENCE = new RegExp(`${REFERENCE.source}.{0,20}(?::|\\b(?:is|ist|lautet|est|es|e))\\W*$`, 'i');
-
-interface Proof {
-  /** Ahead of its flights, it says that they are bought. */
-  isStated: boolean;
-  /** It says so outright, and not only by a title or by thanks. */
-  isConfirmed: boolean;
-  /** It has a ticket number, or is stated and paid. */
-  isClosed: boolean;
-  /** Something in it speaks of a sale. */
-  isSale: boolean;
-  /** It wishes a good trip, or the like. */
-  isSendOff: boolean;
-  /** A sale, or a status which a held flight has too. */
-  isBacked: boolean;
-  /** A forwarder's note says that it passes the booking on. */
-  isHandedOver: boolean;
-}
 
 /** A forwarder's `note` stands above the mail itself. The `body` is the flights and the line after them. */
 type Position = 'note' | 'opening' | 'body' | 'footer';
@@ -82,12 +77,6 @@ interface Passage extends Sentence {
 }
 
 const isAbove = ({ position }: Passage): boolean => position === 'note' || position === 'opening';
-
-function isStatement(sentence: Sentence): boolean {
-  return (
-    isFact(sentence) && (says(sentence, BOUGHT) || (says(sentence, TICKET_TITLE) && !says(sentence, NEWS)))
-  );
-}
 
 /** "We have your payment, and will write again." */
 function isSettled(clause: Clause, sentence: Sentence): boolean {
@@ -112,43 +101,79 @@ function isUnpaid(passage: Passage, { isClosed, isSale, isSendOff, isBacked }: P
 }
 
 /** It ties the ticket, the price or the payment to a later time. */
-function leavesItOpen(passage: Passage, { isStated, isConfirmed, isClosed }: Proof): boolean {
+function leavesItOpen(passage: Passage, { isStated, isConfirmed, hasTicket, isClosed }: Proof): boolean {
+  if (
+    hasTicket &&
+    isStated &&
+    passage.position === 'opening' &&
+    !says(passage, ONCE, PAYING, OUTCOME, ANOTHER_VERSION)
+  )
+    return false;
   if ((isClosed && !isAbove(passage)) || says(passage, AFTER_SALE)) return false;
   if (isStated && says(passage, SENDING) && !says(passage, ONCE, OUTCOME, PAYING)) return false;
   const { gist } = passage;
-  const isPromised = says(gist, LATER) && (!isStated || (isAbove(passage) && !isConfirmed) || says(gist, OUTCOME));
+  const isPromised =
+    says(gist, LATER) && (!isStated || (isAbove(passage) && !isConfirmed) || says(gist, OUTCOME));
   if (says(gist, THE_DEAL) && (isPromised || says(gist, WAITING, DEADLINE))) return true;
+  if (says(gist, KEEPING) && says(gist, DEADLINE)) return true;
   const isOfPaying = !isClosed && says(gist, PAYING) && !says(gist, /never ask|nothing/i);
   return isOfPaying && says(gist, NEEDED, NEGATED, /^(?:please )?pay /i);
 }
 
 /** It denies, reports or sets a term to something, and that is not the purchase. */
-function bringsOtherNews(passage: Passage, { isStated, isConfirmed, isClosed, isBacked, isHandedOver }: Proof): boolean {
+function bringsOtherNews(
+  passage: Passage,
+  { isStated, isConfirmed, hasTicket, isClosed, isSendOff, isBacked, isHandedOver }: Proof,
+): boolean {
   const { gist, position } = passage;
   if (says(passage, SUPPOSED) || (isFact(passage) && says(passage, PAID))) return false;
   if (isStated && says(passage, SENDING) && !says(passage, NEGATED, UNDOING, /approv/i)) return false;
   if (isStated && says(passage, /\bmay [a-z]/) && !says(passage, OWN_BOOKING)) return false;
-  const isMarked = says(gist, NEGATED, NEWS) || (says(gist, DEADLINE, NEEDED) && !(isConfirmed && isClosed && position === 'opening'));
-  if (isAbove(passage) && isMarked) return !(position === 'note' ? isHandedOver : isStated) || says(gist, THE_TRIP);
-  if (position === 'footer' && says(passage, CONDITION)) return false;
-  if (says(gist, OWN_BOOKING))
+  const isProved =
+    isStated && isClosed && (position === 'opening' ? hasTicket || isConfirmed : position !== 'note');
+  const isNews = isProved
+    ? passage.clauses.some((clause) => says(clause, NEWS) && !says(clause, WENT_WELL, ASIDE)) ||
+      (says(gist, NEWS) && says(gist, UNDOING, CHANGE, /request|claim|value/i))
+    : says(gist, NEWS);
+  if (isProved && isAbove(passage))
     return (
-      says(gist, NEWS) || (position !== 'footer' && says(gist, NEGATED, LATER) && !says(gist, AFTER_SALE))
+      (isNews && says(gist, THE_TRIP)) ||
+      (says(gist, NEGATED) && says(gist, THE_FLIGHTS, OWN_BOOKING, THESE) && !says(gist, AFTER_SALE))
     );
-  return !isBacked && says(gist, NEGATED, NEWS) && !says(passage, ROUTINE);
+  if (isAbove(passage) && says(gist, NEGATED, NEWS, DEADLINE, NEEDED))
+    return (
+      !(position === 'note' ? isHandedOver : isStated || (hasTicket && !passage.isProse)) ||
+      says(gist, THE_TRIP)
+    );
+  if (position === 'footer' && says(passage, CONDITION)) return false;
+  if (says(gist, OWN_BOOKING_ITSELF))
+    return isNews || (position !== 'footer' && says(gist, NEGATED, LATER) && !says(gist, AFTER_SALE));
+  return (
+    !isBacked && (!isSendOff || says(gist, THE_TRIP)) && says(gist, NEGATED, NEWS) && !says(passage, ROUTINE)
+  );
 }
 
 /** A note that passes a booking on may chat, but not about the trip itself. */
 function tellsOfOtherPlans({ position, gist, clauses }: Passage, { isHandedOver }: Proof): boolean {
   if (position !== 'note') return false;
   const isOfTheTrip = (clause: Clause): boolean =>
-    says(clause, THE_TRIP, THESE) && / [a-z]+ .*[a-z] [a-z]/.test(clause.words) && !says(clause, HANDING_OVER, COURTESY, ASIDE, PAID);
+    says(clause, THE_TRIP, THESE) &&
+    / [a-z]+ .*[a-z] [a-z]/.test(clause.words) &&
+    !says(clause, HANDING_OVER, COURTESY, ASIDE, PAID);
   return says(gist, NEGATED, CHANGE, QUALIFIED, GOING) || (isHandedOver && clauses.some(isOfTheTrip));
 }
 
 /** A forwarder's note has to vouch for itself. A ticket number or a status vouches only for what is beneath the opening. */
-function isNotUnderstood(passage: Passage, { isStated, isClosed, isSale, isBacked, isHandedOver }: Proof): boolean {
-  const isVouchedFor = { note: isHandedOver, opening: isStated, body: isBacked, footer: true }[passage.position];
+function isNotUnderstood(
+  passage: Passage,
+  { isStated, isClosed, isSale, isSendOff, isBacked, isHandedOver }: Proof,
+): boolean {
+  const isVouchedFor = {
+    note: isHandedOver,
+    opening: isStated,
+    body: isBacked || (isSendOff && !says(passage, THE_TRIP, THESE)),
+    footer: true,
+  }[passage.position];
   if (isVouchedFor || !passage.isProse) return false;
   const isSmallTalk = (isSale && says(passage, CHEER)) || (isClosed && !says(passage, THE_TRIP));
   if (isSmallTalk && passage.position === 'opening') return false;
@@ -168,19 +193,26 @@ const OBJECTIONS = {
 export type TextKind = keyof typeof OBJECTIONS;
 
 /** The first sentence that keeps a text from being taken as a completed booking. */
-export function unvouchedSentence(scanner: Scanner, flights: Span, kind: TextKind): Span | undefined {
+export function unvouchedSentence(
+  scanner: Scanner,
+  flights: Span,
+  kind: TextKind,
+  hasReference: boolean,
+): Span | undefined {
   const { start: noteEnd, end: mailEnd } = ownMail(scanner, [flights]);
   const sentences = sentencesOf(scanner).filter((one) => one.start < mailEnd && !says(one, OLD_SUBJECT));
   const statements = new Set(sentences.filter(isStatement));
-  const states = (...patterns: RegExp[]): boolean =>
-    sentences.some((one) => says(one, ...patterns) && isFact(one));
-
-  const isStated = kind === 'change' || [...statements].some(({ start }) => start <= flights.start);
-  const isConfirmed = [...statements].some((one) => one.start <= flights.start && says(one, CONFIRMED, SETTLED));
-  const isClosed = TICKET_NUMBER.test(scanner.plain) || (isStated && states(PAID));
-  const isSale = isStated || isClosed || statements.size > 0 || states(PAID, PAPERWORK);
-  const isHandedOver = kind !== 'change' && isSale && sentences.some((one) => one.start < noteEnd && says(one, HANDING_OVER, BOUGHT));
-  const proof = { isStated, isConfirmed, isClosed, isSale, isHandedOver, isSendOff: states(SEND_OFF) && states(REFERENCE), isBacked: isSale || states(CONFIRMED) };
+  const [title] = statements;
+  if (title && title.start < flights.start && says(title, BOOKING_OF_AN_EXTRA)) return title;
+  const hasTicket = TICKET_NUMBER.test(scanner.plain);
+  const proof = proofIn({
+    sentences,
+    noteEnd,
+    flightsStart: flights.start,
+    hasTicket,
+    hasReference,
+    isChange: kind === 'change',
+  });
 
   const positionOf = ({ start }: Span): Position => {
     if (start < flights.start) return start < noteEnd ? 'note' : 'opening';
@@ -188,6 +220,7 @@ export function unvouchedSentence(scanner: Scanner, flights: Span, kind: TextKin
   };
   return sentences.find((sentence) => {
     const kept = sentence.clauses.filter((clause) => !says(clause, ASIDE) && !isSettled(clause, sentence));
+    const [nextCell = ''] = NEXT_CELL.exec(scanner.plain.slice(sentence.end, sentence.end + 16)) ?? [];
     const passage: Passage = {
       ...sentence,
       position: positionOf(sentence),
@@ -195,7 +228,7 @@ export function unvouchedSentence(scanner: Scanner, flights: Span, kind: TextKin
       isAmongFareRules: FARE_RULES.test(
         scanner.plain.slice(Math.max(0, sentence.start - 60), sentence.end + 60),
       ),
-      row: sentence.words + (/^ {2}.*/.exec(scanner.after(sentence, 16))?.[0] ?? ''),
+      row: sentence.words + nextCell.replace('\n', '  '),
     };
     return (statements.has(sentence) ? [undoesIt] : OBJECTIONS[kind]).some((objects) =>
       objects(passage, proof),

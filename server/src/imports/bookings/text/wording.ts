@@ -40,9 +40,11 @@ function contraryWord({
   travellers,
 }: Wording): Span | undefined {
   const names = new Set(travellers.names.flatMap(nameWords).filter((word) => word.length > 3));
-  const footerStart = Math.min((legs.at(-1)?.end ?? 0) + LETTERS_AFTER_THE_FLIGHTS, ownMail(scanner, legs).end);
-  const isAboveFooter = ({ start }: Span): boolean =>
-start < footerStart;
+  const footerStart = Math.min(
+    (legs.at(-1)?.end ?? 0) + LETTERS_AFTER_THE_FLIGHTS,
+    ownMail(scanner, legs).end,
+  );
+  const isAboveFooter = ({ start }: Span): boolean => start < footerStart;
   const isSupposed = (word: Span): boolean =>
     CONDITION.test(scanner.plain.slice(scanner.sentenceAround(word).start, word.start));
   const isPast = pastOf(scanner, legs);
@@ -68,12 +70,20 @@ start < footerStart;
   if (request || statuses.includes('cancelled')) return request;
   return (
     first(scanner, STATUS, (word) => !GOOD_STATUS.test(scanner.plain.slice(word.start, word.end))) ??
-    first(scanner, PAYMENT_STATE, (word) => !isPaid && !MEANS_OF_PAYING.test(scanner.plain.slice(word.start, word.end))) ??
+    first(
+      scanner,
+      PAYMENT_STATE,
+      (word) => !isPaid && !MEANS_OF_PAYING.test(scanner.plain.slice(word.start, word.end)),
+    ) ??
     first(scanner, UNPAID, (word) => !isSupposed(word) && !isPast(word)) ??
     first(scanner, NOT_A_SALE, isItsNews) ??
     first(scanner, REGRET, isItsNews) ??
     first(scanner, DENIAL, isOfThisBooking) ??
-    first(scanner, NOT_YET_BOUGHT, (word) => isOfThisBooking(word) && !DISMISSED_AFTER.test(scanner.after(word, 50))) ??
+    first(
+      scanner,
+      NOT_YET_BOUGHT,
+      (word) => isOfThisBooking(word) && !DISMISSED_AFTER.test(scanner.after(word, 50)),
+    ) ??
     first(scanner, NO_LONGER_FIRM, isOfThisBooking)
   );
 }
@@ -87,6 +97,7 @@ export function unsettled(evidence: Wording, kind: TextKind = 'mail'): Doubt[] {
         scanner,
         covering(...evidence.legs),
         evidence.statuses.includes('cancelled') ? 'change' : kind,
+        evidence.references.length > 0 || kind === 'display',
       ) ??
       evidence.legs.find((leg) => ASKING_PRICE.test(scanner.excerpt(leg))));
   return open ? [unclear('status', `This may not be a confirmation: "${scanner.excerpt(open)}"`)] : [];

@@ -3,7 +3,7 @@ import { nameMatcher, type NameMatch } from '@crew-travel/contract/people/names'
 import { foldText } from '@crew-travel/contract/text/matching';
 import { LRUCache } from 'lru-cache';
 import { isDateWord } from './dates';
-import { placeCalled } from './gazetteer';
+import { placeCalled, REGULAR_AIRPORTS } from './gazetteer';
 import { firstFrom, inOrder, lastBefore, type Found, type Scanner, type Span } from './scanner';
 import { NOT_A_NAME, TITLE, TRAVELLER, WEEKDAYS } from './vocabulary';
 
@@ -28,10 +28,10 @@ interface Roster {
 
 const WORD = "[A-Z][A-Za-z'-]{0,30}(?![\\w'-])";
 const PARTICLE = '(?:van|von|de|der|den|del|della|di|da|dos|du|la|le|ter|al|el|bin)';
-const WORDS = `${WORD}(?: (?:${PARTICLE} ){0,2}${WORD}){0,4}`;
+const WORDS = `(?:[A-Z]\\. ?){0,2}${WORD}(?: (?:${PARTICLE} ){0,2}${WORD}){0,4}`;
 const NAME = new RegExp(`^${WORDS}(?:(?: ?/ ?|, )${WORDS})?`);
 const NAME_IN_COLUMNS = new RegExp(`^${WORD} {2}${WORDS}`);
-const TITLES = new RegExp(`^(?:(?:${TITLE})\\.? {1,2}|M\\. ){1,2}`, 'i');
+const TITLES = new RegExp(`^(?:(?:${TITLE})\\.? {1,2}|D\\. (?=\\w+ \\w)|M\\. ){1,2}`, 'i');
 const TITLE_WORD = new RegExp(`\\b(?:${TITLE})\\b\\.?`, 'gi');
 /** "VARGA/ILKAMS" */
 const JOINED_TITLE = /(?<=[A-Z]{3})(?:MRS?|MISS|MSTR|(?<!\b(?:SHA|ADA|WILLIA))MS)$/;
@@ -45,10 +45,14 @@ const STARTS_A_SENTENCE = /^[\w-]{0,20} (?!and |und |et |seat )[a-z]{2,20} [A-Za
 const ENDS_IN_A_WEEKDAY = new RegExp(` .* (?:${WEEKDAYS.join('|')})$`, 'i');
 /** After a name in capitals, "JAE-MIN" may be part of it. */
 const CODE_AFTER_A_NAME = /(?<=[a-z] [A-Z][a-z]{1,30}) [A-Z]{2,3}\b.*/;
-const PERK_AFTER_A_NAME = /(?<=\w[ /][\w'-]{1,30}) (?:priority|speedy|standard|extra|window|aisle|premium|executive|platinum|vegetarian)\b.*/i;
+const PERK_AFTER_A_NAME =
+  /(?<=\w[ /][\w'-]{1,30}) (?:priority|speedy|standard|extra|window|aisle|premium|executive|platinum|vegetarian|tessera|carte|tarjeta|vielflieger\w*)\b.*/i;
 /** A title ends a whole name, or after a stroke starts the next. */
 const AFTER_A_TITLE =
-  /(?<=\w[ /,]{1,3}[\w'-]{1,30})(?: \/ (?:mrs?|ms|miss)\b.*)|(?<=\w[ /,]{1,3}[\w'-]{1,30} (?:mrs?|ms|miss)) .*/i;
+  /(?<=\w[ /,]{1,3}[\w'-]{1,30})(?: \/ (?:mrs?|ms|miss)\b.*)|(?<=\w[ /,]{1,3}[\w'-]{1,30} (?:mrs?|ms|miss)) .*|(?<=\w [\w'-]{2,30}) m$/i;
+/** A seat, a ticket, a birthday, a bag or an age. */
+const PASSENGER_CELL =
+  /\b\d\d?[A-K]\b|\d{3}[- ]?\d{10}\b|\b(?:19|20)\d\d\b|withheld|kg\b|\b(?:ad(?:ul)?t|erw|seat|child)/i;
 const MAX_LIST_LINES = 60;
 
 export function withoutTitle(name: string): string {
@@ -67,11 +71,17 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   const ahead = scanner.rest.slice(start, start + 90);
   let written = ((title.endsWith('  ') ? NAME_IN_COLUMNS.exec(ahead) : null) ?? NAME.exec(ahead))?.[0] ?? '';
   // The last word may be the label of what follows.
-  if (/^(?::| ?#)/.test(ahead.slice(written.length)) && written.split(' ').length > 2)
+  if (
+    /^(?:.{2}(?::|\.?[°º]| ?#)| N\.)/.test(ahead.slice(written.length - 2)) &&
+    written.split(' ').length > 2
+  )
     written = written.slice(0, written.lastIndexOf(' '));
   // Or the airline of a frequent flyer's number.
   if (/^ \d{6}/.test(ahead.slice(written.length))) written = written.replace(/(?<= \S+) [A-Z]{2}$/, '');
   if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
+  written = written.replace(/ ([A-Z]{3})-([A-Z]{3})$/, (route, ...[from, to]: string[]) =>
+    [from, to].every((code = '') => REGULAR_AIRPORTS.has(code)) ? '' : route,
+  );
   written = written.replace(CODE_AFTER_A_NAME, '').replace(PERK_AFTER_A_NAME, '').replace(AFTER_A_TITLE, '');
   const stop = written.search(NOT_A_NAME);
   if (stop >= 0) written = written.slice(0, stop);
@@ -85,12 +95,25 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
   return isName ? { ...span, value } : null;
 }
 
+/** In "GERMANY MOELLER/JUERGEN MR", an address has run into one of the team. */
+function startsTooEarly(name: string, { known, match }: Roster): boolean {
+  const [first = '', ...others] = nameWords(name.split('/', 1)[0] ?? '');
+  const rest = withoutTitle(name.replace(/^[^/]* (?=[^ /]+ ?\/)/, ''));
+  return others.length > 0 && first.length > 3 && !known.has(first) && !!match(rest).person;
+}
+
 function isMarseille(scanner: Scanner, title: Span): boolean {
-  return scanner.written(title) === 'MRS ' && /mars(?:eille|ella|iglia)|provence/i.test(scanner.before(title, 24) + scanner.after(title, 12));
+  return (
+    scanner.written(title) === 'MRS ' &&
+    /mars(?:eille|ella|iglia)|provence/i.test(scanner.before(title, 24) + scanner.after(title, 12))
+  );
 }
 
 function isLabel(scanner: Scanner, word: Span): boolean {
-  return /^[*?]{0,2} ?#?\(?\d{0,2}\)? ?(?::|-|\||$| {2})/.test(scanner.after(word, 10)) || /for$/i.test(scanner.written(word));
+  return (
+    /^[*?]{0,2} ?#?\(?\d{0,2}\)? ?(?::|-|\||$| {2})/.test(scanner.after(word, 10)) ||
+    /for$/i.test(scanner.written(word))
+  );
 }
 
 /** The names after a label, on its line or on those below. */
@@ -123,17 +146,16 @@ function listAfter(scanner: Scanner, label: Span, until: number): Found<string>[
   return names;
 }
 
-/** Any heading reads like a name. Beneath one of the team, a line needs a title, a number or a known word, or else a cell if that one has no title. */
+/** Any heading reads like a name. Beneath one of the team, a line needs a title, a number, a passenger's cell or a known word. */
 function headingsIn(
   scanner: Scanner,
   [first, ...others]: Found<string>[],
   known: Set<string>,
 ): Found<string>[] {
   const isFamiliar = ({ value }: Found<string>): boolean => nameWords(value).some((word) => known.has(word));
-  const isFirstLed = !!first && TITLES.test(scanner.before(first));
   const isBare = (name: Found<string>): boolean =>
     !scanner.before(name) &&
-    (!scanner.after(name) || isFirstLed) &&
+    !PASSENGER_CELL.test(scanner.after(name)) &&
     scanner.written(name) === name.value &&
     !/[/,]/.test(name.value);
   const end = others.findLastIndex((name) => isFamiliar(name) || !isBare(name)) + 1;
@@ -155,7 +177,7 @@ function teamMentions(scanner: Scanner, { known, match }: Roster): Found<string>
   if (known.size === 0) return [];
   const isKnown = (span: Span): boolean => nameWords(scanner.written(span)).every((word) => known.has(word));
   return scanner.find(
-    /(?<![\w@.'-])[A-Z][A-Za-z'-]{1,30}(?:(?:,? {1,2}| ?\/ ?)[A-Za-z'-]{1,30}){1,4}/g,
+    /(?<![\w@.'-])[A-Z][A-Za-z'-]{1,30}(?:(?:,? {1,2}| ?\/ ?|(?<=^\S{2,30})\n(?=\S{2,30}$))[A-Za-z'-]{1,30}){1,4}/gm,
     ([phrase], span) => {
       const ends = [...phrase.matchAll(/[A-Za-z'-]+/g)].map(
         (word) => span.start + word.index + word[0].length,
@@ -180,7 +202,7 @@ function teamMentions(scanner: Scanner, { known, match }: Roster): Found<string>
 /** Takes the names out of the text, since Florence and Sofia are airports too. */
 export function takeNames(scanner: Scanner, team: string[]): WrittenNames {
   const labels = scanner.find(TRAVELLER, (_, span) =>
-    /\b(?:hotel|company|agency|airline|group|trip|event|project|account|team) $/i.test(
+    /\b(?:hotel|company|agency|airline|group|trip|event|project|account|team|bank|fare|product|file|user|business|programme) $/i.test(
       scanner.before(span, 10),
     )
       ? null
@@ -199,16 +221,24 @@ export function takeNames(scanner: Scanner, team: string[]): WrittenNames {
       (firstFrom(taken, span.start)?.start ?? Infinity) >= span.end;
   const ticketed = scanner
     .find(AS_ON_TICKETS, ([name], span) =>
-      NOT_A_NAME.test(name) ? null : withoutTitle(scanner.written(span)),
+      NOT_A_NAME.test(name) || startsTooEarly(name, roster) ? null : withoutTitle(scanner.written(span)),
     )
     .filter(isFree(listed));
   const formal = inOrder(listed, ticketed);
   const titled = scanner
-    .find(BEFORE_A_NAME, (_, span) => (isFree(formal)(span) && !isMarseille(scanner, span) ? nameAt(scanner, span.start) : null))
+    .find(BEFORE_A_NAME, (_, span) =>
+      isFree(formal)(span) && !isMarseille(scanner, span) ? nameAt(scanner, span.start) : null,
+    )
     .map(({ value }) => value)
     .filter(isFree(formal));
   const marked = inOrder(formal, titled);
   const ofTeam = teamMentions(scanner, roster).filter(isFree(marked));
   const all = scanner.remove(inOrder(marked, ofTeam));
-  return { all, formal, labels: labels.filter((label) => isLabel(scanner, label)), headings: [...headings], roster };
+  return {
+    all,
+    formal,
+    labels: labels.filter((label) => isLabel(scanner, label)),
+    headings: [...headings],
+    roster,
+  };
 }
