@@ -37,6 +37,7 @@ export function cleanText(raw: string): string {
         .replace(/\s{2,}|\t/g, '  ')
         .replace(/(?<=\w) ?\.{4,80} ?(?=\w)/g, ': ')
         .replace(/([-=_*.~])\1{3,}/g, '$1$1$1')
+        .replace(/(?<=^| )_([^\s_][^_]{0,60})_(?!\w)/g, '$1')
         .trimEnd(),
     );
   const text = lines

@@ -216,7 +216,15 @@ function mayTravelApart({
     const gap = indexFrom(departures, start);
     byGap.set(gap, (byGap.get(gap) ?? new Set<string>()).add(value));
   }
-  return [...byGap].some(([gap, named]) => gap > 0 && gap < departures.length && named.size < names.length);
+  // An invoice may give the whole trip again beneath each name.
+  const isRepeatedForEach =
+    departures.length === legs.length * names.length &&
+    departures.every(({ value }, index) => value.time === legs[index % legs.length]?.fields.departureTime) &&
+    names.every((name, index) => byGap.get(index * legs.length)?.has(name));
+  return (
+    !isRepeatedForEach &&
+    [...byGap].some(([gap, named]) => gap > 0 && gap < departures.length && named.size < names.length)
+  );
 }
 
 export function leftovers(evidence: Evidence): Doubt[] {

@@ -156,7 +156,9 @@ function connectingDate(
   const [start, stop] = previous?.places ?? [];
   const { arrivalDate = null, arrivalTime } = previous?.fields ?? {};
   if (!start || !stop || !from || !to || !arrivalTime || !time) return null;
-  const isOnward = isSamePlace(stop.value, from.value) && !isSamePlace(start.value, to.value);
+  const isOnward =
+    isSamePlace({ ...stop.value, precision: Precision.city }, from.value) &&
+    !isSamePlace(start.value, to.value);
   return isOnward && time > arrivalTime ? arrivalDate : null;
 }
 

@@ -11,8 +11,8 @@ const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|mad
 /** The booking itself has to be the subject, since a hold, a request or a refund is "confirmed" too. */
 export const BOUGHT = anyOf(
   `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all|everything(?: is|'s)) (?:confirmed|set|sorted|in place|good to go|checked in),
-  (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'[rv]e|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
-  (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, hemos confirmado [st]u ${BOOKING}, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
+  (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'(?:[rv]e|s)|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
+  (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, provveduto all'emissione, hemos confirmado [st]u ${BOOKING}, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
   (?:thanks?|danke?|merci|gracias|grazie|ringraziamo|bedankt|obrigad[oa]|ta[ck]?k)(?:\\W{1,2}\\w{1,6}){1,4}? ?\\W(?:booking(?! request)|purchas\\w+|reserv\\w+|buchung|achat|compra\\w*|prenota\\w+|acquist\\w+|boek\\w+|bestilling|bokning),
   (?:pleased|happy|delighted) to confirm, plaisir de vous confirmer, vi confermiamo, todo listo, et emis, (?:we confirm|confirms|confirm(?:on|amo)s|confermiamo) \\w{2,5} ${BOOKING}, gebucht(?! von| am), ausgestellt(?! von| am), emitid[oa]s?, emess[oi], geboekt(?! door), vastgelegd, comprou`,
   'i',
@@ -24,7 +24,7 @@ export const SETTLED = anyOf(
 );
 /** What becomes of a booking that stands. */
 export const WENT_WELL = anyOf(
-  `${DONE}, booked, purchased, approved, accepted, authori[sz]ed, processed(?<=payment.{1,30}), received, gone through, (?:e?mailed|sent)(?! to \\w+ for| for| back), added, awarded, stored, imported, updated, passed to,
+  `${DONE}, booked, purchased, approved, accepted, authori[sz]ed, processed(?<=(?:payment|order|booking) [a-z ]{1,30}), received, gone through, (?:e?mailed|sent)(?! to \\w+ for| for| back), added, awarded, stored, imported, updated, passed to,
   gebucht, ausgestellt, genehmigt, erhalten, eingegangen, gespeichert, vorgenommen, (?:ge|ver|zuge)(?:sendet|sandt|schickt), accepte, validee?, recue?, effectuee?, envoyee?s?,
   aceptad[oa], rec[ie]bid[oa], enviad[oa]s?, ricevut[oa], inviat[oai], effettuat[oa], goedgekeurd, verwerkt, ontvangen, verstuurd`,
   'i',
@@ -40,7 +40,7 @@ export const TICKET_NUMBER =
   /(?<!(?:booking|order|itinerary) n\w{1,5}\W{1,3})\b\d{3}(?:[- ]?\d{10}| \d{4} \d{3} \d{3}| \d{3} \d{3} \d{3} ?\d)\b/i;
 export const PAID = anyOf(
   `(?:paid|charged|billed|debited)(?!\\W{1,4}(?:[a-z]{3} )?0[.,]00), (?:payment|paiement) (?:(?:of|de) \\S{1,12} (?:€ )?)?${IS}(?:received|taken|gone through|par carte|successful|accept\\w+), received your payment, betaling ontvangen, zahlung erhalten, recu votre paiement, recibido [st]u pago, ricevuto il (?:tuo )?pagamento,
-  bezahlt, paye, regle, pagad[oa], total pago, pagato, addebitat[oa], belastet, cargado, debitee?, betaald, voldaan, betalt, maksettu, zaplac[eo]no, fizetve`,
+  bezahlt, paye, regle, pagad[oa], abonado, total pago, pagato, addebitat[oa], belastet, cargado, debitee?, betaald, voldaan, betalt, maksettu, zaplac[eo]no, fizetve`,
   'i',
 );
 /** A hold can have these too. */
@@ -87,7 +87,7 @@ export const FEE = anyOf(
   'i',
 );
 export const PAYING = anyOf(
-  `pay(?:ments?)?, \\w*zahl(?:ung|en)\\w*, pai?[ey](?:ment|er|ez), pag(?:o|ar|are|amento), beta+l(?:ing|en)?`,
+  `pay(?:ments?)?, \\w*zahl(?:ung|en)\\w*, pai?[ey](?:ment|er|ez), pag(?:o|a|ue|ar|are|amento), beta+l(?:ing|en)?`,
   'i',
 );
 export const THE_DEAL = anyOf(

@@ -44,7 +44,7 @@ export const ONCE = anyOf(
   'i',
 );
 export const WAITING = anyOf(
-  `${ONCE.source}, to be, when, whether, yet, still, noch, encore, cuando, todavia, ancora, nog, ainda`,
+  `${ONCE.source}, to be, when, whether, yet, (?<!was |were )still, noch, encore, cuando, todavia, (?<!era )ancora, nog, ainda`,
   'i',
 );
 export const LATER = anyOf(

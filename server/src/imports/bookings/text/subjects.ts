@@ -28,7 +28,7 @@ export const ANOTHER_SUBJECT = anyOf(
     OFFERS,
     TERMS,
     MONEY,
-    `by \\d+, registered, hangar, also (?:fly\\w*|from), [a-z]{1,2}\\d\\w? \\d[a-z]{2}, (?:first|last) train, trip name, events?, meeting, purpose, (?:between|zwischen|entre|tussen)(?= \\d)`,
+    `by \\d+, registered, hangar, also (?:fly\\w*|from), [a-z]{1,2}\\d\\w? \\d[a-z]{2}, (?:first|last) train, trip name, next race, events?, meeting, purpose, (?:between|zwischen|entre|tussen)(?= \\d)`,
   ].join(', '),
   'i',
 );
@@ -57,7 +57,7 @@ export const ASIDE = anyOf(
     BAGGAGE.source,
     `(?<!(?:flights?|tickets?) and (?:\\w{3,4} )?)${anyOf(EXTRAS).source}, insured, (?:see|view|read)\\w* this (?:e-?mail|message)`,
     `print\\w*, boarding, bordkarte, embarque\\w*, imbarco, instapkaart, paper, papier\\w*, rechnung folgt, government approval, held in our, checking in, (?:tax|vat|an) invoice, do[ck]ument\\w*, pass[ae]?port\\w*, (?<!(?:your|the|to|by) )visas?, check[- ]?in, security, meals?, upgrade, [ck]alend\\w+,
-    forget, vergess\\w+, oubli\\w+, olvid\\w+, dimentic\\w+, vergeet, esquec\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, not (?:reply|respond|click), originated from, no need, no (?:further )?action, nothing (?:else|more|further), (?:do not|don't) need, can(?:'t|not) wait, need to (?:know|do anything), (?:everything|all|what) you(?:'ll| will)? need, you(?:'ll| will| may)? need (?:it|this|these|them), to manage, a copy, card statement, operated by,
+    forget, vergess\\w+, oubli\\w+, olvid\\w+, dimentic\\w+, vergeet, esquec\\w+, h?esit\\w+, zogern, dudes?, aarzel\\w*, not (?:reply|respond|click), originated from, not (?:applicable|selected|assigned), confiden[tcz]i[ae]l\\w*, vertraulich\\w*, intended recipient, liability, viruses, no need, no (?:further )?action, nothing (?:else|more|further), (?:do not|don't) need, can(?:'t|not) wait, need to (?:know|do anything), (?:everything|all|what) you(?:'ll| will)? need, you(?:'ll| will| may)? need (?:it|this|these|them), to manage, a copy, card statement, operated by,
     forward to(?! (?:receiving|hearing|your (?!trip|flight))), (?<!you )on board, (?:presented|reference) at the airport, (?:sent|generated) automatically, antworten sie nicht, pas (?:y )?repondre,
     (?:keep|retain|save) this (?:e-?mail|confirmation|receipt), bewahren sie, conservez, bewaar, transfer(?:r?able|red(?<=be transferred)), ubertragbar, overdraagbaar, cedibile, names? (?:must|match\\w*), atol, passenger information,
     automatisch (?:erstellt|generiert), avios, co2, earn(?:ed)?, (?:we )?recommend arriving, (?:will|to) appear (?:as|on), you(?:'ll| will) need your, invoice (?:will|to) follow, fail(?:ure)? to show,
@@ -108,7 +108,7 @@ export const UNPAID = anyOf(
 );
 /** Other mail that gives an itinerary in full. */
 export const NOT_A_SALE = anyOf(
-  `(?:am|are|I'm|we're) holding, pencill?ed, unverbindlich\\w*, non-binding, devis, presupuesto, preventivo, (?<!now,? )pay later, time to think, accept or (?:decline|reject), (?:booking|travel|trip|reservation) request, (?:not|isn't) (?:yet )?(?:a|your) (?:booking )?confirmation,
+  `(?:am|are|I'm|we're) holding, pencill?ed, unverbindlich\\w*, non-binding, (?:your|compensation) claim, disrupted flight, eingangsbestae?tigung, checking (?:the )?availability, prufen .{0,20}verfugbarkeit, devis, presupuesto, preventivo, (?<!now,? )pay later, time to think, accept or (?:decline|reject), (?:booking|travel|trip|reservation) request, (?:not|isn't) (?:yet )?(?:a|your) (?:booking )?confirmation,
   (?:buchungs|reise)an(?:frage|trag), keine \\w*bestae?tigung, demande de reservation, pre-?reserva\\w*, solicitud de reserva, richiesta di prenotazione, (?:boekings|reis)aanvraag, (?:en|in) op[tz]i(?:one?|e)`,
 );
 /** A confirmation has nothing to be sorry for. */
@@ -120,7 +120,7 @@ export const COURTESY = anyOf(
   [
     OTHER_MOMENT.source,
     HELP_DESK,
-    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], ta[ck]?k, kiitos, dziekuj\\w+, dekuj\\w+, koszon\\w+, tesekkur\\w*, riepilogo, estos son, here (?:is|are|you), here's, attached, below, deta(?:il|ll|lh)\\w*, summary, upcoming, message, automat\\w+, enjoy, wish\\w*, welcome, get ready,
+    `appointment, have a, questions, reach you, changes online, fragen, emergency, e-?mail, thank\\w*, dank\\w*, merci (?:d'avoir|pour), gracias, grazie, bedankt, obrigad[oa], ta[ck]?k, kiitos, dziekuj\\w+, dekuj\\w+, koszon\\w+, tesekkur\\w*, riepilogo, estos son, (?<=^|: )(?:itinerario|itineraire|ricevuta|recibo) d\\w+ (?:\\w+ )?(?:via[jg]\\w+|voyage), here (?:is|are|you), here's, attached, below, deta(?:il|ll|lh)\\w*, summary, upcoming, message, automat\\w+, enjoy, wish\\w*, welcome, get ready,
     freuen, finden sie, nachricht, remercions, trouverez, di seguito, hieronder,
     anbei, wunsch\\w+, voici, voila, ci-\\w+, souhait\\w+, adjunt[oa], deseamos, ecco, auguriamo, hierbij, wensen, local\\w*, ortszeit\\w*, operated, durchgefue?hrt, opere, operad[oa], operato, uitgevoerd, sent from, verstuurd vanaf,
     please (?:carefully )?(?:verify|check|review|read|bring|keep), add (?:it|this|these), plann?(?:ing)?, browser, manage, app(?:lication)?, in allegato, a disposizione, aqui tienes?, bijlage, \\w*welkom\\w*, abaixo`,
@@ -136,7 +136,7 @@ export const OWN_BOOKING = anyOf(
 );
 /** What people write above a booking that they pass on. */
 export const HANDING_OVER = anyOf(
-  `booked, (?:for|in|into|to|on) (?:the|your|our|my) (?:\\w+ )?(?:plan|records?|files?|\\w*sheet|list|app|schedule|system), here(?: is| are|'s| you), see below, forwarding, mijn vlucht\\w*, meine? (?:flug\\w*|buchung), mes vols, mis vuelos, miei voli, (?:flights?|details|confirmation|tickets?) (?:is |are )?(?:below|attached),
+  `booked, (?:for|in|into|to|on) (?:the|your|our|my) (?:\\w+ )?(?:plan|records?|files?|\\w*sheet|list|app|schedule|system), here(?: is| are|'s| you), see below, forwarding, mijn vlucht\\w*, meine? (?:flug\\w*|buchung), m(?:es|on) vols?, mis? vuelos?, comme (?:demande|convenu), miei voli, (?:flights?|details|confirmation|tickets?) (?:is |are )?(?:below|attached),
   (?:meant|one|intended) for you, (?:one more|another one) for, works for me, looks? (?:good|fine|right), perfect[oa]?, parfait, passt, erledigt, hier \\w+ flug\\w*, c'est (?:bon|fait), hecho, fatto, geregeld,
   all (?:done|good), sorted, fyi, (?:for|zur|pour|per|ter) info\\w*, as (?:agreed|requested|promised|discussed), (?:please|pls|you) (?:add|file|log), myself, my (?:own|flights?), expense\\w*, I (?:leave|fly|land|arrive|get in), wie besprochen, eintragen, gebucht, anbei, hier (?:ist|sind|mein\\w*|die), fur d\\w+ (?:\\w*plan\\w*|unterlagen|liste), voici, ci-(?:joint|dessous), pour (?:le|ton) planning, j'ai reserve, aqui (?:tienes|van?|estan?), te (?:reenvio|paso), ecco, ti (?:giro|inoltro), hierbij, voor de planning, seguem?`,
   'i',

@@ -19,7 +19,7 @@ const WITH_COLON = new RegExp(
 const WITH_HALF = new RegExp(`(?<![\\w:.,])(\\d\\d?)(?:\\.?(\\d\\d)${HALF}| ?([ap])m\\b)`, 'gi');
 const WITH_H = /(?<![\w:.,])(\d\d?)(?:[hu]| h )(\d\d)\b(?! ?m(?:in|n)?\b)/gi;
 const WITH_DOT =
-  /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF) {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
+  /(?<![\w:.,]|[€$£] ?|(?:EUR|GBP|USD|CHF|[Ff]are|[Tt]ax(?:es)?|[Ff]ees?|[Tt]otal):? {1,2})(\d\d?)\.(\d\d)(?![\d%]|[.,]\d| {0,2}(?:[€$£]|EUR|GBP|USD|CHF|kg|KG))/g;
 const BARE = /(?<![\w:.,+#]|\+\d[\d ()]{0,10} )([0-2]\d)([0-5]\d)(?=(?:h|hrs)?(?![\w:]|[.,]\d))/gi;
 const LENGTH =
   /(?<![\w:.,])(\d\d?) ?(?:h|hrs?|hours?|std|stunden?|heures?|or[ae]|horas?|uur|u(?= ?\d\d? ?m))(?:\(s\))?\.?,?(?: ?(?:(?:and|und|et|y|e|en) )?(\d\d?) ?(?:m|mn|mins?|minut[a-z]{1,2})?)?\b/gi;

@@ -155,7 +155,7 @@ export const NOT_A_NAME = anyOf(
   tax(?:es)?, charges?, fees?, duty, services?, rights, notice, from, to, date, departure, departs?, arrival, gate, terminal, status, and, the, your, you, for, with, is, are, has,
   must, will, please, passengers?, travell?ers?, airlines?, airways, air, airport, outbound, inbound, return, (?:go|com|depart|return|arriv)ing, boarding, check, passport, documento?, id, travel, meal, extras,
   summary, payment, contact, important, und, ihre?, sitz(?:platz)?, erwachsener?, gepae?ck, ticketnummer, buchung\\w*, hinflug, ruckflug, datum, klasse, et, votre, siege, adulte?,
-  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none,
+  billet, bagages?, aller, retour, numero, asiento, adult[oi], billete, equipaje, vuelta, posto, biglietto, bagaglio, andata, ritorno, stoel, nom, nombre, nome, person, kg, or, none, not,
   code, codigo, codice, reserva, fecha, eur, usd, gbp, chf, aud, cad, dkk, pln, czk, jpy, brl, mxn, \\w*preis, \\w*betrag, summe, prix, montant, precio, importe, prezzo, totale, totaal`,
   'i',
 );
@@ -173,7 +173,7 @@ export const REFERENCE =
   (?:flug)?buchung(?:s(?:code|nummer|ref(?:erenz)?|nr|bestae?tigung))?, reserv(?:ierung|ation)s(?:code|nummer), (?:bestae?tigungs|bevestigings|reserverings)(?:code|nummer|nr), dossier, reserva(?:cion)?, localizador,
   \\w{2,24}(?=\\.?: {1,2}\\w\\w/\\w{5,7}\\b(?!/| M[RS])),
   confirmac(?:ion|ao), prenotazione, conferma, boekings(?:code|nummer|referentie),
-  (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnus|numero), rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
+  (?:booking|boknings|bestillings)(?:referen\\w+|referanse|nummer), varaus(?:tunnu|numero)\\w*, rezer[vw]a[cs]\\w+, foglalasi, visszaigazolo`);
 export const AIRLINE_WORD =
   /\b(?:airline|carrier|vendor|cia\b|aere[oa]|flight|check-in|fluggesellschaft|compagnie|aerolinea|compagnia|compan[hi]i?a|luchtvaart)/i;
 export const WAY_OUT = anyOf(`out(?:bound|ward)?, hin(?:flug)?, aller, ida, andata, heen\\w*`, 'i');

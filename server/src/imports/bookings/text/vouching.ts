@@ -160,7 +160,10 @@ function tellsOfOtherPlans({ position, gist, clauses }: Passage, { isHandedOver 
     says(clause, THE_TRIP, THESE) &&
     / [a-z]+ .*[a-z] [a-z]/.test(clause.words) &&
     !says(clause, HANDING_OVER, COURTESY, ASIDE, PAID);
-  return says(gist, NEGATED, CHANGE, QUALIFIED, GOING) || (isHandedOver && clauses.some(isOfTheTrip));
+  const isNews = says(gist, NEWS) && !says(gist, HANDING_OVER, WENT_WELL, PAID, SUPPOSED);
+  return (
+    isNews || says(gist, NEGATED, CHANGE, QUALIFIED, GOING) || (isHandedOver && clauses.some(isOfTheTrip))
+  );
 }
 
 /** A forwarder's note has to vouch for itself. A ticket number or a status vouches only for what is beneath the opening. */

@@ -64,7 +64,10 @@ function contraryWord({
       !isSupposed(word) &&
       !isPast(word) &&
       !ROUTINE.test(scanner.wordsAround(word).replace(NOT_A_SALE, '')));
-  const isPaid = TICKET_NUMBER.test(scanner.plain) || PAID.test(scanner.plain);
+  const hasTicket = TICKET_NUMBER.test(scanner.plain);
+  const isInvoiceTerm = (word: Span): boolean =>
+    hasTicket && /^pay (?:by|within)$/i.test(scanner.written(word));
+  const isPaid = hasTicket || PAID.test(scanner.plain);
   const request = first(scanner, REQUEST, isAboveFooter);
   // A change that gives both the old flight and the new explains its own regrets.
   if (request || statuses.includes('cancelled')) return request;
@@ -75,7 +78,7 @@ function contraryWord({
       PAYMENT_STATE,
       (word) => !isPaid && !MEANS_OF_PAYING.test(scanner.plain.slice(word.start, word.end)),
     ) ??
-    first(scanner, UNPAID, (word) => !isSupposed(word) && !isPast(word)) ??
+    first(scanner, UNPAID, (word) => !isSupposed(word) && !isPast(word) && !isInvoiceTerm(word)) ??
     first(scanner, NOT_A_SALE, isItsNews) ??
     first(scanner, REGRET, isItsNews) ??
     first(scanner, DENIAL, isOfThisBooking) ??

@@ -76,8 +76,9 @@ function nameAt(scanner: Scanner, at: number): Found<string> | null {
     written.split(' ').length > 2
   )
     written = written.slice(0, written.lastIndexOf(' '));
-  // Or the airline of a frequent flyer's number.
-  if (/^ \d{6}/.test(ahead.slice(written.length))) written = written.replace(/(?<= \S+) [A-Z]{2}$/, '');
+  // Or the airline or scheme of a frequent flyer's number.
+  if (/^ \d{6}/.test(ahead.slice(written.length)))
+    written = written.replace(/(?<= \S+) [A-Z]{2}$|(?<=^[A-Z]{4,} [A-Z]{4,}) [A-Z][a-z].*/, '');
   if (/ .*, /.test(written)) written = written.slice(0, written.indexOf(','));
   written = written.replace(/ ([A-Z]{3})-([A-Z]{3})$/, (route, ...[from, to]: string[]) =>
     [from, to].every((code = '') => REGULAR_AIRPORTS.has(code)) ? '' : route,
