@@ -44,10 +44,10 @@ export function rowsByPerson(perPerson: PerPerson, rows: unknown): Map<string, u
 
 /** Who is on a record. Someone with two stays in a room is named twice. */
 export function peopleNamedIn(record: object | null | undefined): string[] {
-  let named: string[] = [];
+  const named: string[] = [];
   for (const field of PEOPLE_FIELDS) {
     const rows = field.isPrivate ? undefined : rowsIn(record, field);
-    if (rows) named = named.concat(rows.map(field.perPerson.userIdOf));
+    if (rows) for (const row of rows) named.push(field.perPerson.userIdOf(row));
   }
   return named;
 }

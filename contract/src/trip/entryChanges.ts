@@ -6,7 +6,7 @@ import { operationsBetween, recordsByKind } from '../plan/planOperations';
 import { partyOf, peopleNamedIn } from '../plan/planRecords';
 import { sameValue } from '../common/sameValue';
 import { lastShown } from './lastShown';
-import type { Entry, EntryChange, Revision, ToldEntry } from './trip';
+import type { Entry, EntryChange, Revision, ToldEntry, Trip } from './trip';
 
 /** A check-in or a car that only follows a moved flight is not a change of its own. */
 function differsBeyondPlacement(before: Entry, after: Entry): boolean {
@@ -114,4 +114,13 @@ export function netChanges(changeLog: Revision[], sinceRevision = 0): EntryChang
     if (shown) latest[shown] = revision;
   }
   return realChangesInOrder([...histories.values()].map(foldHistory));
+}
+
+/** A first plan's items are not sent a second time as its changes. This lists them there. */
+export function withFirstPlanTold(trip: Trip): Trip {
+  const [first] = trip.changeLog;
+  if (!first || trip.revision !== 1) return trip;
+  const told = new Set(first.changes.map(({ itemId }) => itemId));
+  const added = trip.items.flatMap((after) => (told.has(after.id) ? [] : { itemId: after.id, before: null, after }));
+  return { ...trip, changeLog: [{ ...first, changes: [...first.changes, ...added] }] };
 }

@@ -5,7 +5,7 @@ import { byStart, compareText } from '../plan/planRecords';
 import { aboard } from '../plan/vehicleFields';
 import { ENTRY_FIELDS } from './entryFields';
 import { entriesOfStay, placedAfterArrival, stayOf, type BareStay } from './stayEntries';
-import type { Entry } from './trip';
+import type { Entry, ToldEntry } from './trip';
 import { handoverEntries, ownVehicle, seatEntries } from './vehicleEntries';
 
 export interface PersonalPlan {
@@ -33,6 +33,13 @@ export function entryOf(item: PlanItem, address = item.address): Entry {
     bookingRef: '',
     stay: null,
   };
+}
+
+/** An item's entry less what is one person's own. Most hold nothing of the kind, and those are not copied. */
+export function sharedPartOf(entry: ToldEntry): ToldEntry {
+  const { seat, bookingRef, startAt, dueAt, flightNews } = entry;
+  if (!seat && !bookingRef && !flightNews && dueAt === startAt) return entry;
+  return { ...entry, dueAt: startAt, seat: '', bookingRef: '', ...(flightNews && { flightNews: undefined }) };
 }
 
 function rankInTie(entry: Entry): number {

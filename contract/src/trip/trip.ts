@@ -104,7 +104,10 @@ export const tripSchema = z.object({
   revision: z.number(),
   /** The reader's own: a manager's "Got it" is not the driver's. */
   acknowledgedRevision: z.number(),
-  /** The revisions after `acknowledgedRevision`, oldest first. `netChanges` folds them. */
+  /**
+   * The revisions after `acknowledgedRevision`, oldest first. `netChanges` folds them. A first plan does not repeat its
+   * items here until a second revision follows: see `withFirstPlanTold`.
+   */
   changeLog: z.array(revisionSchema),
   /** Display names for roommates and those in their cars, now or in `changeLog`. */
   names: z.record(z.string(), z.string()),

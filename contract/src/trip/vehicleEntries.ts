@@ -85,6 +85,10 @@ export function withoutFormerHires(
     entry && isFormerHire(entry) ? { ...entry, bookingRef: '' } : entry;
   return changeLog.map((logged) => ({
     ...logged,
-    changes: logged.changes.map((one) => ({ ...one, before: told(one.before), after: told(one.after) })),
+    changes: logged.changes.map(({ itemId, before, after }) => ({
+      itemId,
+      before: told(before),
+      after: told(after),
+    })),
   }));
 }

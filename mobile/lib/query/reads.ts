@@ -1,4 +1,5 @@
 import type { Hint } from '@crew-travel/contract/common/hints';
+import { withFirstPlanTold } from '@crew-travel/contract/trip/entryChanges';
 import { tripWithDefaults } from '@crew-travel/contract/trip/entryFields';
 import type { Trip } from '@crew-travel/contract/trip/trip';
 import { QueryClient, replaceEqualDeep, type Query, type QueryFunction } from '@tanstack/react-query';
@@ -71,9 +72,10 @@ function vaultKey({ key: { path, params } }: ReadSpec): string {
   return `${STORED_PREFIX}${path}${params ? `?${JSON.stringify(params)}` : ''}`;
 }
 
-/** A trip that an earlier release stored lacks the fields that have been added since. */
-function upToDate({ key }: ReadSpec, stored: Held<unknown>): Held<unknown> {
-  return key.resource === 'trip' ? { ...stored, value: tripWithDefaults(stored.value as Trip) } : stored;
+/** A first plan comes without its changes, and a trip that an earlier release stored lacks the newer fields. */
+function completed<T>({ key }: ReadSpec, answer: Held<T>): Held<T> {
+  if (key.resource !== 'trip') return answer;
+  return { ...answer, value: withFirstPlanTold(tripWithDefaults(answer.value as Trip)) as T };
 }
 
 const keyOf = ({ scope, key, stored }: ReadSpec) => cacheKey(scope, key, stored ? 'stored' : 'live');
@@ -108,7 +110,7 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       .catch(() => undefined);
     // Marked as old, so that showing it never stands in for asking the server.
     if (stored && inMemory() === undefined)
-      client.setQueryData(keyOf(spec), upToDate(spec, stored), { updatedAt: 1 });
+      client.setQueryData(keyOf(spec), completed(spec, stored), { updatedAt: 1 });
     return inMemory();
   }
 
@@ -131,7 +133,7 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       const { path, params } = spec.key;
       const changed = await api.as(spec.scope).getChanged<T>(path, before?.etag ?? null, { params, signal });
       const current = changed ?? before;
-      return current ? await keep(spec, { ...current, fetchedAt: Date.now() }) : null;
+      return current ? completed(spec, await keep(spec, { ...current, fetchedAt: Date.now() })) : null;
     } catch (error) {
       // What is deleted, or no longer this person's, must not come back when they are next offline.
       if (isRefusal(error) && [403, 404, 410].includes(error.status) && before) {

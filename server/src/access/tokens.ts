@@ -1,11 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** 32 bytes as base64url. */
 export const TOKEN_LENGTH = 43;
 
 /** All that is ever stored of a session, link or feed token. */
 export function hashOfToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token, 'hex');
 }
 
 export function mintToken(): { token: string; hash: string } {

@@ -2,7 +2,8 @@ import { plainWording } from '@crew-travel/contract/plan/differences';
 import { changeInWords, differencesIn } from '@crew-travel/contract/trip/changeWords';
 import { netChanges } from '@crew-travel/contract/trip/entryChanges';
 import type { EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
-import { unacknowledgedRevisions } from '../plan/receipts';
+import { unacknowledgedRows } from '../plan/receipts';
+import { wholeRevisions } from '../plan/revisions';
 import type { Services } from '../platform/services';
 import type { Basis } from './basis';
 import { discretionFor } from './discretion';
@@ -31,7 +32,8 @@ export async function linkViewOf(
   const { personId } = reader;
   const [{ revisions, party, nameOf }] = readings;
   const revision = revisions.get(personId) ?? 0;
-  const unacknowledged = await unacknowledgedRevisions(services, reader, edition.weekend.id);
+  const rows = await unacknowledgedRows(services, reader, edition.weekend.id);
+  const unacknowledged = await wholeRevisions(services.db, edition.weekend.id, rows);
   const log = unacknowledged.filter((logged) => logged.revision <= revision);
   // Until their first Got it, the plan as it stood when the link was made is no change.
   const changes = netChanges(log, log[0]?.revision === 1 ? firstRevision : 0);

@@ -1,13 +1,13 @@
 import { namesOf, pick } from '@crew-travel/contract/plan/fields';
 import { HANDOVERS } from '@crew-travel/contract/plan/vehicleFields';
 import { OFFICE_FIELDS } from '@crew-travel/contract/trip/entryFields';
-import { entryOf, inItineraryOrder, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
+import { entryOf, inItineraryOrder, sharedPartOf, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
 import { toInstant } from '@crew-travel/contract/time/time';
 import type { Entry, ItineraryItem, Stay } from '@crew-travel/contract/trip/trip';
 import { mapYielding, yieldToRequests } from '../platform/yieldToRequests';
-import type { PlanReading, SharedFacts } from './planReading';
+import type { PlanReading } from './planReading';
 import type { RecordStamp } from './planStore';
 
 /** For a record that exists only in a draft. */
@@ -16,22 +16,18 @@ const UNPUBLISHED = { version: 0, updatedAt: toInstant(0) };
 /** What a reading must hold for its items to be listed. */
 type Listing = Pick<PlanReading, 'plan' | 'stampOf' | 'statusByItem' | 'namesInOrder'>;
 
-function factsOf(listing: Listing, id: string, assigneeIds: string[], stamp?: RecordStamp): SharedFacts {
+function listed(listing: Listing, entry: Entry, assigneeIds: string[], stamp?: RecordStamp): ItineraryItem {
   const { version, updatedAt } = stamp ?? UNPUBLISHED;
   return {
     weekendId: listing.plan.weekend.id,
     assigneeIds,
-    flightStatus: listing.statusByItem.get(id) ?? null,
+    flightStatus: listing.statusByItem.get(entry.id) ?? null,
     version,
     updatedAt,
     companions: listing.namesInOrder(assigneeIds).map((displayName) => ({ displayName })),
+    // Last: adding fields after a leading spread is several times slower.
+    ...entry,
   };
-}
-
-function listed(entry: Entry, facts: SharedFacts, companions = facts.companions): ItineraryItem {
-  const { weekendId, assigneeIds, flightStatus, version, updatedAt } = facts;
-  // One spread, and last: adding fields after a leading spread is several times slower.
-  return { weekendId, assigneeIds, flightStatus, version, updatedAt, companions, ...entry };
 }
 
 export function personalItinerary(
@@ -39,31 +35,29 @@ export function personalItinerary(
   userId: string,
   { entries, stays, vehicles }: PersonalPlan,
 ): ItineraryItem[] {
-  const { itemById, sharedFacts, stampOf } = reading;
+  const { itemById, sharedItems, stampOf } = reading;
   const ownName = reading.nameOf(userId);
 
-  function factsFor({ id, stay }: Entry): SharedFacts {
-    const item = itemById.get(id);
-    if (item) {
-      const facts = factsOf(reading, id, item.assigneeIds, stampOf('item', id));
-      sharedFacts.set(id, facts);
-      return facts;
-    }
-    // A pick-up or a check-in carries the version of its car or room.
+  /** A pick-up or a check-in carries the version of its car or room. */
+  function derivedItem(entry: Entry): ItineraryItem {
+    const { id, stay } = entry;
     const car = vehicles.find((own) => HANDOVERS.some((edge) => id === `${own.id}-${edge}`));
     const bed = stay && stays.find((own) => id.startsWith(own.hotelId) && stay.date === own[stay.edge]);
-    return factsOf(
-      reading,
-      id,
-      [userId],
-      car ? stampOf('vehicle', car.id) : stampOf('room', bed?.roomId ?? ''),
-    );
+    const stamp = car ? stampOf('vehicle', car.id) : stampOf('room', bed?.roomId ?? '');
+    return { ...listed(reading, entry, [userId], stamp), companions: [] };
   }
 
   return entries.map((entry) => {
-    const facts = sharedFacts.get(entry.id) ?? factsFor(entry);
-    const own = facts.companions.findIndex(({ displayName }) => displayName === ownName);
-    return listed(entry, facts, facts.companions.toSpliced(own, 1));
+    const { id, dueAt, seat, bookingRef } = entry;
+    let shared = sharedItems.get(id);
+    if (!shared) {
+      const item = itemById.get(id);
+      if (!item) return derivedItem(entry);
+      shared = listed(reading, sharedPartOf(entry), item.assigneeIds, stampOf('item', id));
+      sharedItems.set(id, shared);
+    }
+    const own = shared.companions.findIndex(({ displayName }) => displayName === ownName);
+    return { ...shared, companions: shared.companions.toSpliced(own, 1), dueAt, seat, bookingRef };
   });
 }
 
@@ -73,8 +67,8 @@ export function withRoommateNames({ nameOf }: PlanReading, stay: BareStay): Stay
 }
 
 export function officeItem(listing: Listing, item: PlanItem): ItineraryItem {
-  const facts = factsOf(listing, item.id, item.assigneeIds, listing.stampOf('item', item.id));
-  return Object.assign(listed(entryOf(item), facts), pick(item, namesOf(OFFICE_FIELDS)));
+  const seenByAll = listed(listing, entryOf(item), item.assigneeIds, listing.stampOf('item', item.id));
+  return Object.assign(seenByAll, pick(item, namesOf(OFFICE_FIELDS)));
 }
 
 /** Every item, and a check-in and a check-out for each room's occupants, grouped by their dates. */
@@ -95,7 +89,7 @@ export async function wholeItinerary(reading: PlanReading): Promise<ItineraryIte
     }
   }
   const stays = await mapYielding(stayItems.values(), ({ entry, roomId, userIds }) =>
-    listed(entry, factsOf(reading, entry.id, userIds, reading.stampOf('room', roomId))),
+    listed(reading, entry, userIds, reading.stampOf('room', roomId)),
   );
   const all = stays
     .concat(await mapYielding(items, (item) => officeItem(reading, item)))

@@ -3,7 +3,7 @@ import { personalPlans, type PersonalPlan } from '@crew-travel/contract/trip/per
 import type { Plan, PlanItem } from '@crew-travel/contract/plan/plan';
 import { partyOf, recordCount } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
-import type { Entry, ItineraryItem } from '@crew-travel/contract/trip/trip';
+import type { ItineraryItem } from '@crew-travel/contract/trip/trip';
 import { anyTeamWeekend } from '../access/scope';
 import type { Viewer } from '../access/viewer';
 import { flightStatusByItem } from '../flightData/statusStore';
@@ -16,9 +16,6 @@ import { loadPlan, type LoadedRecords, type StoredPlan } from './planStore';
 import { revisionByPerson } from './revisions';
 import { planStampOf, stampedCache, type StampedTeam } from './weekendCache';
 
-/** What an itinerary adds to an entry. It is the same for all of an item's people, but that nobody is their own companion. */
-export type SharedFacts = Omit<ItineraryItem, keyof Entry>;
-
 /** A weekend as it stood at one moment, with all that is needed to answer any of its readers. Never edit it. */
 export interface PlanReading extends StoredPlan {
   records: LoadedRecords;
@@ -28,8 +25,8 @@ export interface PlanReading extends StoredPlan {
   itemById: Map<string, PlanItem>;
   statusByItem: Map<string, FlightStatus>;
   revisions: Map<string, number>;
-  /** By item, filled in as each is first read. */
-  sharedFacts: Map<string, SharedFacts>;
+  /** Each item with nobody's ticket and all of its people, filled in as it is first read. */
+  sharedItems: Map<string, ItineraryItem>;
   partOf(userId: string): PersonalPlan;
   nameOf(userId: string): string;
   /** Of some of the party. */
@@ -64,7 +61,7 @@ async function readPlan(
     itemById: new Map(plan.items.map((item) => [item.id, item])),
     statusByItem: await flightStatusByItem(db, plan),
     revisions: await revisionByPerson(db, weekendId),
-    sharedFacts: new Map(),
+    sharedItems: new Map(),
     partOf: personalPlans(plan),
     nameOf,
     namesInOrder: nameSorter(party, nameOf),

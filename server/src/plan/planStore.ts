@@ -5,6 +5,7 @@ import type { Operation } from '@crew-travel/contract/plan/planChanges';
 import { planOf, recordsByKind } from '@crew-travel/contract/plan/planOperations';
 import { compareText } from '@crew-travel/contract/plan/planRecords';
 import type { Weekend } from '@crew-travel/contract/plan/weekends';
+import { compiledOnce } from '../platform/compiledOnce';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { Tables } from '../platform/tables';
 import { stampPlans } from '../platform/teamLock';
@@ -34,18 +35,21 @@ export interface LoadedRecords {
 
 const NOTHING_LOADED: LoadedRecords = { byKey: new Map(), planStamp: -1 };
 
+const readRecords = compiledOnce((db, { weekendId, since }: { weekendId: string; since: number }) =>
+  db
+    .selectFrom('planRecords')
+    .select(['kind', 'id', 'fields', 'version', 'updatedAt', 'updatedBy', 'planStamp'])
+    .where('weekendId', '=', weekendId)
+    .where('planStamp', '>', since),
+);
+
 /** Fetches only the records written since an earlier load, and shares the rest, so never edit one in place. */
 export async function loadPlan(
   db: Db,
   weekend: Weekend,
   earlier = NOTHING_LOADED,
 ): Promise<StoredPlan & { records: LoadedRecords }> {
-  const rows = await db
-    .selectFrom('planRecords')
-    .select(['kind', 'id', 'fields', 'version', 'updatedAt', 'updatedBy', 'planStamp'])
-    .where('weekendId', '=', weekend.id)
-    .where('planStamp', '>', earlier.planStamp)
-    .execute();
+  const rows = await readRecords(db, { weekendId: weekend.id, since: earlier.planStamp });
   let [byKey, planStamp] = [new Map(earlier.byKey), earlier.planStamp];
   for (const batch of inBatches(rows)) {
     await yieldToRequests();

@@ -1,10 +1,10 @@
-import type { Entry, PlanReceipt, Revision } from '@crew-travel/contract/trip/trip';
+import type { PlanReceipt } from '@crew-travel/contract/trip/trip';
 import { requireMembership } from '../access/scope';
 import { readerIdOf, type Viewer } from '../access/viewer';
 import { inSmallTransaction, preparedRead } from '../platform/database';
 import type { Services } from '../platform/services';
 import { hintOffice, hintPeople } from '../realtime/hints';
-import { selectRevisions, wholeRevisions } from './revisions';
+import { selectRevisions, type RevisionRow } from './revisions';
 import { recordShown } from './shownRevisions';
 
 const readUnacknowledged = preparedRead((db) => {
@@ -18,16 +18,10 @@ const readUnacknowledged = preparedRead((db) => {
 });
 
 /** The person's revisions to which this reader has not said "Got it", oldest first. */
-export async function unacknowledgedRevisions(
-  services: Services,
-  viewer: Viewer,
-  weekendId: string,
-  standing?: Entry[],
-): Promise<Revision[]> {
+export function unacknowledgedRows(services: Services, viewer: Viewer, weekendId: string): Promise<RevisionRow[]> {
   const traveller = [weekendId, viewer.personId];
   const readerId = readerIdOf(viewer);
-  const rows = await readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId);
-  return wholeRevisions(services.db, weekendId, rows, standing);
+  return readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId);
 }
 
 /** Receipts only ever rise, so they may arrive late, twice or out of order. */

@@ -5,18 +5,20 @@ import { partyOf } from '@crew-travel/contract/plan/planRecords';
 import type { Entry, EntryChange, Revision } from '@crew-travel/contract/trip/trip';
 import type { SelectQueryBuilder } from 'kysely';
 import { followRetimings } from '../flightData/retiming';
+import { compiledOnce } from '../platform/compiledOnce';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import { yieldToRequests } from '../platform/yieldToRequests';
 import type { Tables } from '../platform/tables';
 import { storeChanges, withChanges } from './storedChanges';
 import { addFlightNews } from './toldFlights';
 
+const readTravellers = compiledOnce((db, { weekendId }: { weekendId: string }) =>
+  db.selectFrom('travellers').select(['userId', 'revision']).where('weekendId', '=', weekendId),
+);
+
 export async function revisionByPerson(db: Db, weekendId: string): Promise<Map<string, number>> {
-  const travellers = db
-    .selectFrom('travellers')
-    .select(['userId', 'revision'])
-    .where('weekendId', '=', weekendId);
-  return new Map((await travellers.execute()).map(({ userId, revision }) => [userId, revision]));
+  const travellers = await readTravellers(db, { weekendId });
+  return new Map(travellers.map(({ userId, revision }) => [userId, revision]));
 }
 
 interface Cause {
@@ -93,7 +95,7 @@ export async function raiseRevisions(
   return revisions;
 }
 
-type RevisionRow = Pick<Tables['revisions'], 'userId' | 'revision' | 'changes'> & {
+export type RevisionRow = Pick<Tables['revisions'], 'userId' | 'revision' | 'changes'> & {
   shown: Tables['shownRevisions']['shown'] | null;
 };
 

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { withDefaults } from '@crew-travel/contract/plan/fields';
 import { ENTRY_DEFAULTS } from '@crew-travel/contract/trip/entryFields';
+import { sharedPartOf } from '@crew-travel/contract/trip/personalPlan';
 import type { Entry, EntryChange, ToldEntry } from '@crew-travel/contract/trip/trip';
 import { inBatches, type Db, type Trx } from '../platform/database';
 import type { JsonText } from '../platform/tables';
@@ -21,23 +22,12 @@ type StoredChange = Record<'before' | 'after', StoredEntry>;
 
 const KEY_LENGTH = 12;
 
-function sharedPartOf(entry: ToldEntry): ToldEntry {
-  return {
-    ...entry,
-    dueAt: entry.startAt,
-    seat: '',
-    bookingRef: '',
-    ...(entry.flightNews && { flightNews: undefined }),
-  };
-}
-
 function toStored(entry: ToldEntry): StoredEntry {
-  const { stay, car, seat, bookingRef, startAt, dueAt, flightNews } = entry;
+  const { stay, car, seat, bookingRef, dueAt, flightNews } = entry;
   if (stay ?? car) return entry;
-  const key = hash('sha256', JSON.stringify(sharedPartOf(entry)), 'base64url').slice(0, KEY_LENGTH);
-  return seat || bookingRef || flightNews || dueAt !== startAt
-    ? { key, seat, bookingRef, dueAt, flightNews }
-    : key;
+  const shared = sharedPartOf(entry);
+  const key = hash('sha256', JSON.stringify(shared), 'base64url').slice(0, KEY_LENGTH);
+  return shared === entry ? key : { key, seat, bookingRef, dueAt, flightNews };
 }
 
 // Those on an item who have no ticket are given the same object.
@@ -120,6 +110,13 @@ export async function withChanges<Row extends { changes: JsonText }>(
       return { itemId: (after ?? before)!.id, before, after };
     }),
   }));
+}
+
+/** A first revision without the changes that say no more than the item that they add. */
+export function withoutPlainAdditions<Row extends { changes: JsonText }>(row: Row): Row {
+  const saysMore = ({ before, after }: StoredChange): boolean =>
+    Boolean(before ?? (typeof after === 'object' && (after?.car ?? after?.flightNews)));
+  return { ...row, changes: JSON.stringify(listOf(row).filter(saysMore)) };
 }
 
 /** Removes all that one person was told, with the entries that nobody else was. */

@@ -1,7 +1,10 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { withFirstPlanTold } from '@crew-travel/contract/trip/entryChanges';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { newItem, newMember, newOffice, newWeekend } from '../../testing/testTeam';
 import { ApiClient } from '../../testing/apiClient';
+import { nextGroup } from '../platform/yieldToRequests';
 import { stampedCache } from './weekendCache';
 
 let server: TestServer;
@@ -36,6 +39,26 @@ test('a "Got it" shows at once in another process, to its reader and in "View as
   expect(await unseen()).toEqual([0, 0, 1]);
   await manager.actingAs(ilka.id).post(`${base}/receipts`, { revision: 1, acknowledged: true });
   expect(await unseen()).toEqual([0, 0, 0]);
+});
+
+test('a first plan does not repeat its items as changes until a second revision follows', async () => {
+  const { office, ilka, item, base } = await travelling();
+  const first = await ilka.get(`${base}/trip`);
+  expect(first.changeLog).toEqual([{ revision: 1, changes: [] }]);
+  await office.patch(`${base}/itinerary/${item.id}`, { note: 'Side door' });
+  const { changeLog } = await ilka.get(`${base}/trip`);
+  expect(changeLog[0].changes).toMatchObject([{ before: null, after: { id: item.id, note: '' } }]);
+  expect(withFirstPlanTold(first).changeLog).toMatchObject([changeLog[0]]);
+});
+
+test('a crowd is served in order, and leaves turns to other requests', async () => {
+  const served = [];
+  const crowd = Array.from({ length: 100 }, (_, place) => nextGroup().then(() => served.push(place)));
+  await crowd[0];
+  await nextTurn();
+  expect(served.length).toBeLessThan(20);
+  await Promise.all(crowd);
+  expect(served).toEqual([...crowd.keys()]);
 });
 
 test('cached cancellations close to someone taken off, once acknowledged', async () => {

@@ -2,6 +2,7 @@ import { readerIdOf, type Viewer } from '../access/viewer';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { finishAnswer, type FinishedAnswer } from '../platform/taggedAnswer';
+import { nextGroup } from '../platform/yieldToRequests';
 import { wholeItinerary } from './itinerary';
 import { draftReadingFor, readingFor } from './planReading';
 import { loadTrip } from './trips';
@@ -35,8 +36,10 @@ export async function tripAnswer(
   drafted: boolean,
 ): Promise<FinishedAnswer> {
   const { personId, isOffice, receiptStamp } = viewer;
-  const build = async (): Promise<FinishedAnswer> =>
-    finishAnswer(await VIEWS[view](services, viewer, weekendId, drafted), personId, services.epoch);
+  async function build(): Promise<FinishedAnswer> {
+    await nextGroup();
+    return finishAnswer(await VIEWS[view](services, viewer, weekendId, drafted), personId, services.epoch);
+  }
   if (drafted) return build();
   // A view checks access as it builds, so the key must hold all that a view reads of the viewer.
   const key = `${view} ${weekendId} ${personId} ${isOffice} ${readerIdOf(viewer)} ${receiptStamp}`;

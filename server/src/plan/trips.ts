@@ -9,7 +9,9 @@ import { forbidden } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { personalItinerary, withRoommateNames } from './itinerary';
 import { draftReadingFor, readingFor, type PlanReading } from './planReading';
-import { unacknowledgedRevisions } from './receipts';
+import { unacknowledgedRows } from './receipts';
+import { wholeRevisions } from './revisions';
+import { withoutPlainAdditions } from './storedChanges';
 
 type TripChanges = Pick<Trip, 'revision' | 'acknowledgedRevision' | 'changeLog'>;
 
@@ -48,15 +50,14 @@ export async function loadTrip(
   const live = await readingFor(services, viewer, weekendId);
   const revision = live.revisions.get(personId) ?? 0;
   const part = live.partOf(personId);
-  const log = await unacknowledgedRevisions(services, viewer, weekendId, part.watched);
   // Revisions have no gaps. Any that are newer than the reading wait for the next request.
-  const changeLog = log
-    .filter((logged) => logged.revision <= revision)
-    .map((logged): Revision => {
-      if (logged.revision < revision) return logged;
-      // That the newest was shown matters only once a later one, or a draft, follows. Until then the ETag stands.
-      return { revision, changes: logged.changes, ...(drafted && { shown: 'held' }) };
-    });
+  const rows = (await unacknowledgedRows(services, viewer, weekendId)).filter((row) => row.revision <= revision);
+  const told = revision === 1 && !drafted ? rows.map(withoutPlainAdditions) : rows;
+  const changeLog = (await wholeRevisions(services.db, weekendId, told, part.watched)).map((logged): Revision => {
+    if (logged.revision < revision) return logged;
+    // That the newest was shown matters only once a later one, or a draft, follows. Until then the ETag stands.
+    return { revision, changes: logged.changes, ...(drafted && { shown: 'held' }) };
+  });
   const acknowledgedRevision = revision - changeLog.length;
   const membership = {
     deleted: live.deleted,

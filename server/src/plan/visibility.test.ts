@@ -5,6 +5,7 @@ import { momentAt } from '@crew-travel/contract/plan/moments';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { HOTEL_DEFAULTS, ITEM_DEFAULTS, ROOM_DEFAULTS } from '@crew-travel/contract/plan/planRecords';
 import { planAfterSwap } from '@crew-travel/contract/plan/planSwap';
+import { withFirstPlanTold } from '@crew-travel/contract/trip/entryChanges';
 import type { Entry, Stay, Trip } from '@crew-travel/contract/trip/trip';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
@@ -401,7 +402,7 @@ class Run {
       stays.map((stay) => [stay.roomNumber, ...namesOf(stay.roommates.map(({ userId }) => userId))].join()),
     ).toEqual(view[CHECK_IN] ? [view[CHECK_IN]] : []);
     expect([trip.items, trip.stays]).toEqual([items, stays]);
-    const logged = trip.changeLog.map(({ changes }) =>
+    const logged = withFirstPlanTold(trip).changeLog.map(({ changes }) =>
       Object.fromEntries(
         changes.map(({ before, after }) => [
           (after ?? before)?.title,

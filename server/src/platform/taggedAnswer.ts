@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzipSync, gzip, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
@@ -6,12 +6,12 @@ import type { FastifyReply } from 'fastify';
 import { inBatches } from './database';
 import { mapYielding } from './yieldToRequests';
 
-/** Within a few percent of the default's size on this JSON, in half of its time. */
-export const GZIP_OPTIONS = { level: 3, memLevel: 6 };
+/** About a tenth larger than the default gives on this JSON, in a third of its time. */
+export const GZIP_OPTIONS = { level: 1, memLevel: 6 };
 
 /** Covers all of an answer, whom it is for and the server's epoch. */
 function etagOf(json: Buffer | string, personId: string, epoch: string): string {
-  const digest = createHash('sha256').update(`${epoch} ${personId} `).update(json).digest('base64url');
+  const digest = hash('sha256', `${epoch} ${personId} ${hash('sha256', json)}`, 'base64url');
   return `"${digest.slice(0, 27)}"`;
 }
 

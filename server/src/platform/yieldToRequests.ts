@@ -39,3 +39,24 @@ export async function mapYielding<Value, Result>(
 export function listYielding<Value>(values: Iterable<Value>): Promise<Value[]> {
   return mapYielding(values, (value) => value);
 }
+
+const GROUP_SIZE = 8;
+
+let openGroup: { size: number; turn: Promise<void> } | undefined;
+
+/**
+ * For short work that a crowd asks for at once. A few go in each turn of the event loop, so other requests are served
+ * between them. They go in step, which keeps each stage's code in the processor's cache.
+ */
+export function nextGroup(): Promise<void> {
+  if (!openGroup || openGroup.size === GROUP_SIZE) {
+    const turn: Promise<void> = Promise.resolve(openGroup?.turn)
+      .then(() => nextTurn())
+      .then(() => {
+        if (openGroup?.turn === turn) openGroup = undefined;
+      });
+    openGroup = { size: 0, turn };
+  }
+  openGroup.size += 1;
+  return openGroup.turn;
+}
