@@ -11,7 +11,7 @@ const BUILDS: Check[] = [
 
 /** The longest come first, so that the short ones fill the cores at the end. */
 const CHECKS: Check[] = [
-  { name: 'browser', command: 'playwright test', env: ON_SQLITE, cores: 2, after: 'build:web' },
+  { name: 'browser', command: 'playwright test', env: ON_SQLITE, cores: 3, after: 'build:web' },
   { name: 'app:ios', command: 'npm test -w mobile -- --selectProjects ios', env: ON_SQLITE },
   { name: 'app:android', command: 'npm test -w mobile -- --selectProjects android', env: ON_SQLITE },
   { name: 'phones', command: vitest('phones'), cores: 2 },

@@ -16,7 +16,10 @@ export interface Check {
   needs?: string;
 }
 
-async function run({ name, command, env }: Check): Promise<string> {
+/** Enough for a test runner's account of what failed. */
+const LAST_LINES = 80;
+
+async function run({ name, command, env }: Check, failures: string[]): Promise<string> {
   const started = Date.now();
   const PATH = [join(rootDir, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   const child = spawn(command, { shell: true, cwd: rootDir, env: { ...process.env, PATH, ...env } });
@@ -25,13 +28,16 @@ async function run({ name, command, env }: Check): Promise<string> {
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => output.push(chunk));
   const [status] = await once(child, 'close');
   const result = `${status === 0 ? 'passed' : 'FAILED'} in ${Math.round((Date.now() - started) / 1000)} s`;
-  console.log(`── ${name}: ${result}\n${Buffer.concat(output).toString()}`);
+  const lines = Buffer.concat(output).toString().split('\n');
+  console.log([`── ${name}: ${result}`, ...lines].join('\n'));
+  if (status !== 0) failures.push(`── ${name} ended with`, ...lines.slice(-LAST_LINES));
   return result;
 }
 
 /** Starts checks in their order as cores come free, goes on after a failure, and sets the exit code. */
 export async function runSideBySide(checks: Check[]): Promise<void> {
   const results = new Map<string, string>();
+  const failures: string[] = [];
   const running = new Map<Check, Promise<void>>();
   const fits = (check: Check): boolean =>
     running.size === 0 ||
@@ -48,12 +54,14 @@ export async function runSideBySide(checks: Check[]): Promise<void> {
           results.set(name, result);
           running.delete(check);
         };
-        running.set(check, run(check).then(finish));
+        running.set(check, run(check, failures).then(finish));
       }
     }
     if (running.size > 0) await Promise.race(running.values());
   }
 
+  // Said again, since a long log is read from its end.
+  console.log(failures.join('\n'));
   for (const { name } of checks) console.log(`${name.padEnd(16)}${results.get(name)}`);
   const count = (word: string): number =>
     [...results.values()].filter((text) => text.startsWith(word)).length;
