@@ -14,7 +14,7 @@ export interface Crowd {
 
 /** Starts an empty thread with "Message 1" to "Message N", written straight into the database. */
 export function fillThread(
-  { services }: RunningServer,
+  { services }: Pick<RunningServer, 'services'>,
   weekendId: string,
   senderIds: string[],
   count: number,

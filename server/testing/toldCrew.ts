@@ -43,7 +43,10 @@ export async function newToldCrew(now: string, { mail = false, call = {} as Part
     edit: (fields: object) => office.patch(`${base}/itinerary/${item.id}`, fields),
     moveTo: (clock: string) =>
       office.patch(`${base}/itinerary/${item.id}`, { startAt: `2027-07-02T${clock}` }),
-    say: (body: string) => office.post('/messages', { weekendId, clientId: crypto.randomUUID(), body }),
+    async say(body: string) {
+      await office.post('/messages', { weekendId, clientId: crypto.randomUUID(), body });
+      server.passTime(1000);
+    },
     /** Their mails, without the invite. */
     newsFor: ({ email }: { email: string }) =>
       mailbox.mailsTo(email).filter(({ subject }) => !/invited/.test(subject)),

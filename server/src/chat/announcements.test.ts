@@ -120,6 +120,7 @@ test('a published change shows each reader only their own lines', async () => {
 
 describe('pushes', () => {
   async function received(...phones: Phone[]) {
+    server.passTime(1000);
     await server.services.jobs.runDue();
     return phones.map((phone) => phone.pushes().filter(({ data }) => data.opens === 'chat'));
   }

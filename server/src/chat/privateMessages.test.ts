@@ -34,6 +34,7 @@ async function needsYou() {
 }
 
 async function pushTitles(phones: Phone[]) {
+  server.passTime(1000);
   await server.services.jobs.runDue();
   return phones.map((phone) =>
     phone.pushes().flatMap(({ data, title }) => (data.opens === 'chat' ? title?.split(' · ')[0] : [])),

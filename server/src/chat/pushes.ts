@@ -18,9 +18,11 @@ import { receiptsOf, requireAnnouncement } from './announcements';
 import { messagesOf, readableBy, type NamedRow } from './messageQueries';
 import { audienceOf, mayRead, threadMembers, threadReaders, type ThreadReader } from './readers';
 import { readSeqOf } from './readState';
+import { waitForWriters } from './threadLog';
 
 const FAN_OUT_JOB = 'chatPushes';
 const LINES_IN_A_BATCH = 4;
+const CHATTER_WAITS_MS = 250;
 
 interface Posted {
   weekendId: string;
@@ -28,8 +30,8 @@ interface Posted {
 }
 
 interface FanOut extends Posted {
-  /** The job also stands for the ordinary chat that this account sends while it waits, which has the same readers. */
-  chatterFrom?: string;
+  /** The job also stands for all the ordinary chat that follows while it waits, which has the same readers. */
+  isChatter?: boolean;
 }
 
 type Reason = 'chat' | 'mention' | 'announcement' | 'reminder' | 'question' | 'answer';
@@ -45,14 +47,12 @@ function standingMessage(db: Db, { weekendId, seq }: Posted): Promise<NamedRow |
 
 const CHATTER = { kind: 'text', mentions: '[]', audienceSeq: null } as const;
 
-function standingChatter(
-  db: Db,
-  { weekendId, seq }: Posted,
-  senderId: string,
-): Promise<NamedRow | undefined> {
+/** The first ordinary message that stands, from a number on. */
+function standingChatter(db: Db, { weekendId, seq }: Posted, notFrom = ''): Promise<NamedRow | undefined> {
   return messagesOf(db, weekendId)
     .where('seq', '>=', seq)
-    .where((row) => row.and({ ...CHATTER, senderId, deleted: 0 }))
+    .where((row) => row.and({ ...CHATTER, deleted: 0 }))
+    .where('senderId', '!=', notFrom)
     .orderBy('seq')
     .limit(1)
     .executeTakeFirst();
@@ -164,13 +164,15 @@ async function mentionedIn(db: Db, message: NamedRow): Promise<Set<string>> {
 }
 
 /** One push for each account, however many of its drivers are in the party. */
-async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): Promise<void> {
+async function fanOut(services: Services, { isChatter, ...posted }: FanOut): Promise<void> {
   const { db } = services;
   const { weekendId } = posted;
-  const message = await (chatterFrom
-    ? standingChatter(db, posted, chatterFrom)
-    : standingMessage(db, posted));
+  // A message that found this job waiting, and so added none, may not be committed yet.
+  if (isChatter) await waitForWriters(db, weekendId);
+  const message = await (isChatter ? standingChatter : standingMessage)(db, posted);
   if (!message) return;
+  const othersWrote = isChatter && (await standingChatter(db, posted, message.senderId));
+  const soleSenderId = othersWrote ? undefined : message.senderId;
   const audience = await audienceOf(db, message);
   const mentioned = await mentionedIn(db, message);
   const watching = await accountsWatching(services, weekendId);
@@ -188,7 +190,7 @@ async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): P
   const reasons = new Map<string, Reason>();
   for (const reader of readers) {
     const { accountId, personId } = reader;
-    if (accountId === message.senderId || watching.has(accountId) || !mayRead(reader, audience)) continue;
+    if (accountId === soleSenderId || watching.has(accountId) || !mayRead(reader, audience)) continue;
     if (message.kind === 'announcement' && (audience?.has(personId) ?? true))
       reasons.set(accountId, 'announcement');
     else if (message.officePart === 'question' && reader.isOffice) reasons.set(accountId, 'question');
@@ -210,13 +212,13 @@ async function fanOut(services: Services, { chatterFrom, ...posted }: FanOut): P
 
 /** At most one row in the sender's transaction; who gets a push is worked out after they have their answer. */
 export function queuePushes(services: Services, trx: Trx, message: NamedRow): Promise<void> {
-  const { weekendId, seq, senderId, kind, mentions, audienceSeq } = message;
+  const { weekendId, seq, kind, mentions, audienceSeq } = message;
   const isChatter =
     kind === CHATTER.kind && mentions === CHATTER.mentions && audienceSeq === CHATTER.audienceSeq;
   return services.jobs.add(trx, {
     kind: FAN_OUT_JOB,
-    payload: { weekendId, seq, ...(isChatter && { chatterFrom: senderId }) } satisfies FanOut,
-    ...(isChatter && { dedupeKey: `${FAN_OUT_JOB} ${weekendId} ${senderId}` }),
+    payload: { weekendId, seq, isChatter } satisfies FanOut,
+    ...(isChatter && { delayMs: CHATTER_WAITS_MS, dedupeKey: `${FAN_OUT_JOB} ${weekendId}` }),
   });
 }
 

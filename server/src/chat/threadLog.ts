@@ -3,7 +3,7 @@ import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { detachFiles } from '../files/attachments';
 import { compiledOnce } from '../platform/compiledOnce';
-import { afterCommit, inBatches, type Trx } from '../platform/database';
+import { afterCommit, inBatches, type Db, type Trx } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Tables } from '../platform/tables';
 import { announceEntry } from './delivery';
@@ -81,6 +81,12 @@ function rowOf(entry: NewEntry, seq: number, now: string): MessageRow {
 /** Queues this transaction behind the thread's other writers. Call it before a check that a write depends on. */
 export async function lockThread(trx: Trx, weekendId: string): Promise<void> {
   await addToCounter(trx, { weekendId, by: 0 });
+}
+
+/** Resolves once the writes that hold the thread's lock now are over. */
+export async function waitForWriters(db: Db, weekendId: string): Promise<void> {
+  const counter = db.updateTable('threads').where('weekendId', '=', weekendId);
+  await counter.set((row) => ({ lastSeq: row.ref('lastSeq') })).execute();
 }
 
 /**

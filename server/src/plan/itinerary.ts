@@ -1,7 +1,12 @@
 import { namesOf, pick } from '@crew-travel/contract/plan/fields';
 import { HANDOVERS } from '@crew-travel/contract/plan/vehicleFields';
 import { OFFICE_FIELDS } from '@crew-travel/contract/trip/entryFields';
-import { entryOf, inItineraryOrder, sharedPartOf, type PersonalPlan } from '@crew-travel/contract/trip/personalPlan';
+import {
+  entryOf,
+  inItineraryOrder,
+  sharedPartOf,
+  type PersonalPlan,
+} from '@crew-travel/contract/trip/personalPlan';
 import type { PlanItem } from '@crew-travel/contract/plan/plan';
 import { entriesOfStay, stayOf, type BareStay } from '@crew-travel/contract/trip/stayEntries';
 import { toInstant } from '@crew-travel/contract/time/time';

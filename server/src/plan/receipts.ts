@@ -18,7 +18,11 @@ const readUnacknowledged = preparedRead((db) => {
 });
 
 /** The person's revisions to which this reader has not said "Got it", oldest first. */
-export function unacknowledgedRows(services: Services, viewer: Viewer, weekendId: string): Promise<RevisionRow[]> {
+export function unacknowledgedRows(
+  services: Services,
+  viewer: Viewer,
+  weekendId: string,
+): Promise<RevisionRow[]> {
   const traveller = [weekendId, viewer.personId];
   const readerId = readerIdOf(viewer);
   return readUnacknowledged(services, readerId, ...traveller, ...traveller, readerId);

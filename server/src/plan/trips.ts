@@ -51,13 +51,17 @@ export async function loadTrip(
   const revision = live.revisions.get(personId) ?? 0;
   const part = live.partOf(personId);
   // Revisions have no gaps. Any that are newer than the reading wait for the next request.
-  const rows = (await unacknowledgedRows(services, viewer, weekendId)).filter((row) => row.revision <= revision);
+  const rows = (await unacknowledgedRows(services, viewer, weekendId)).filter(
+    (row) => row.revision <= revision,
+  );
   const told = revision === 1 && !drafted ? rows.map(withoutPlainAdditions) : rows;
-  const changeLog = (await wholeRevisions(services.db, weekendId, told, part.watched)).map((logged): Revision => {
-    if (logged.revision < revision) return logged;
-    // That the newest was shown matters only once a later one, or a draft, follows. Until then the ETag stands.
-    return { revision, changes: logged.changes, ...(drafted && { shown: 'held' }) };
-  });
+  const changeLog = (await wholeRevisions(services.db, weekendId, told, part.watched)).map(
+    (logged): Revision => {
+      if (logged.revision < revision) return logged;
+      // That the newest was shown matters only once a later one, or a draft, follows. Until then the ETag stands.
+      return { revision, changes: logged.changes, ...(drafted && { shown: 'held' }) };
+    },
+  );
   const acknowledgedRevision = revision - changeLog.length;
   const membership = {
     deleted: live.deleted,
