@@ -11,9 +11,10 @@ import { travelPaths } from '@/lib/api/travelPaths';
 import { travelKeys } from '@/lib/query/travelKeys';
 import { changeClaim, claimLines } from './paperwork/claimLines';
 import { claimKind } from './paperwork/queueKinds';
-import type { Held } from './query/reads';
+import { createReads, type Held } from './query/reads';
 import type { QueueKind } from './queue/types';
 import { receiptKind } from './trips/receipts';
+import { createVaults } from './vault/vault';
 
 const soon = <T>(check: () => T) => waitFor(check, { timeout: 15_000, interval: 20 });
 
@@ -97,6 +98,26 @@ describe('reads', () => {
       expect((await storedTrip())?.items).toMatchObject([{ title: 'Lobby call' }]);
     },
   );
+
+  test('an answer that a write overtakes is asked for again', async () => {
+    await signIn(ilka);
+    const real = phone.app.api(phone.scope);
+    const key = travelKeys.trip(weekendId);
+    const overtaking: (() => Promise<unknown>)[] = [];
+    const getChanged: typeof real.getChanged = (...request) =>
+      real.getChanged<never>(...request).finally(overtaking.pop());
+    const api = { as: () => ({ ...real, getChanged }), open: phone.app.openApi };
+    const reads = createReads(
+      api,
+      createVaults(phone.device, () => true),
+    );
+    await reads.fetch(phone.scope, key);
+    overtaking.push(async () => {
+      await real.post(travelPaths.weekends.receipts(weekendId), { revision: 1, acknowledged: true });
+      await reads.update(phone.scope, key, (trip) => ({ ...trip, acknowledgedRevision: 1 }));
+    });
+    expect(await reads.fetch(phone.scope, key)).toMatchObject({ acknowledgedRevision: 1 });
+  });
 
   test('an answer that arrives after a sign-out is neither given nor stored', async () => {
     const manager = await managerOf(ilka);

@@ -1,5 +1,6 @@
 import type { ListedWeekend } from '@crew-travel/contract/plan/weekends';
 import { useQueries } from '@tanstack/react-query';
+import { shallowEqual } from 'react-redux';
 import { useNow } from '@/hooks/ui/useNow';
 import { travelKeys } from '@/lib/query/travelKeys';
 import { entriesOf } from '@/lib/queue/entriesOf';
@@ -18,7 +19,10 @@ export interface WeekendNews {
 /** These people's weekends in which something waits for "Got it". It only reads what `TripSync` fetches. */
 export function usePlanNews(scopes: Scope[], onlyWeekendId?: string): WeekendNews[] {
   const nowMs = useNow();
-  const queue = useAppState((state) => state.queue);
+  const receipts = useAppState(
+    ({ queue }) => queue.filter(({ kind }) => kind === receiptKind.name),
+    shallowEqual,
+  );
   const { options } = runtime.reads;
   const lists = useQueries({
     queries: scopes.map((scope) => ({
@@ -42,7 +46,7 @@ export function usePlanNews(scopes: Scope[], onlyWeekendId?: string): WeekendNew
     })),
   });
   return unacknowledged.flatMap(({ scope, weekend }, index) => {
-    const news = planNewsOf(weekend, trips[index]?.data?.value, entriesOf(queue, receiptKind, scope));
+    const news = planNewsOf(weekend, trips[index]?.data?.value, entriesOf(receipts, receiptKind, scope));
     return news ? [{ weekend, news }] : [];
   });
 }

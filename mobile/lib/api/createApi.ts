@@ -29,7 +29,11 @@ interface Parts {
 export function createApi({ store, newId, allowPlainHttp, zones, onError }: Parts): Api {
   const isOurs = (server: string) => server === store.getState().session.server;
   const transport = createTransport({
-    answered: (server, epoch) => isOurs(server) && store.dispatch(serverAnswered(epoch)),
+    answered(server, epoch) {
+      const { connection } = store.getState();
+      if (isOurs(server) && !(connection.online && connection.epoch === epoch))
+        store.dispatch(serverAnswered(epoch));
+    },
     lost: (server) => isOurs(server) && store.dispatch(serverLost()),
   });
 

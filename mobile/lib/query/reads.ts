@@ -19,6 +19,7 @@ import {
 
 const STORED_PREFIX = 'read ';
 const FRESH_FOR_MS = 30_000;
+const WRITES_SETTLE_MS = 500;
 
 /** An answer with what is needed to ask for it again and to say how old it is. */
 export interface Held<T> {
@@ -132,6 +133,12 @@ export function createReads(api: Api, vaults: Vaults): Reads {
     try {
       const { path, params } = spec.key;
       const changed = await api.as(spec.scope).getChanged<T>(path, before?.etag ?? null, { params, signal });
+      // A write that was delivered meanwhile may be missing from this answer.
+      const now = client.getQueryData<Held<T> | null>(keyOf(spec));
+      if (now && now !== before && editedHere.has(now)) {
+        await new Promise((resolve) => setTimeout(resolve, WRITES_SETTLE_MS));
+        return await load(spec, signal);
+      }
       const current = changed ?? before;
       return current ? completed(spec, await keep(spec, { ...current, fetchedAt: Date.now() })) : null;
     } catch (error) {

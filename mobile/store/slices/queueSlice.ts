@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Scope } from '../scope';
 import { sessionClosed } from './sessionSlice';
 
@@ -31,15 +31,16 @@ const initialState: QueueEntry[] = [];
 export const queueSlice = createSlice({
   name: 'queue',
   initialState,
+  // `current` spares a draft of each entry in a long queue.
   reducers: {
     entriesStored(state, { payload }: PayloadAction<QueueEntry[]>) {
       const ids = new Set(payload.map((entry) => entry.id));
-      return [...state.filter((entry) => !ids.has(entry.id)), ...payload].sort(
+      return [...current(state).filter((entry) => !ids.has(entry.id)), ...payload].sort(
         (a, b) => a.position - b.position,
       );
     },
     entriesRemoved: (state, { payload }: PayloadAction<string[]>) =>
-      state.filter((entry) => !payload.includes(entry.id)),
+      current(state).filter((entry) => !payload.includes(entry.id)),
   },
   extraReducers: (builder) => builder.addCase(sessionClosed, () => initialState),
 });
