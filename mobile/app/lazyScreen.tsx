@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { LoadingState, OnDemand } from '@/components/core';
+import { whenIdle } from '@/lib/loading/whenIdle';
 import type * as laterScreens from './laterScreens';
 
 type Screens = typeof laterScreens;
@@ -17,6 +18,25 @@ let arrived: Screens | undefined;
 async function load(): Promise<Screens> {
   arrived = await import('./laterScreens');
   return arrived;
+}
+
+/** Long enough for the first tap, and for the plan to be refreshed. */
+const START_SETTLES_MS = 1000;
+
+/** Loads the other screens' code once the start is over, so that the first of them does not wait for it. */
+export function useLaterScreensLoaded(): boolean {
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    // After a failure, a screen tries again when it is shown.
+    const loadAhead = (): unknown =>
+      load().then(
+        () => setIsLoaded(true),
+        () => undefined,
+      );
+    const timer = setTimeout(() => whenIdle(loadAhead), START_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isLoaded;
 }
 
 function Rethrow({ failure }: { failure: Error }): never {

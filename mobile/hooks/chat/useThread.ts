@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { WeekendChat, ThreadView } from '@/lib/chat/weekendChat';
+import { firstUnread } from '@/lib/chat/thread';
 import { threads } from '@/lib/chat/threads';
 import { useScope } from '@/hooks/session/useScope';
 
@@ -27,10 +28,9 @@ export function useThread(weekendId: string): OpenThread {
   const focused = useIsFocused();
   const onScreen = useSyncExternalStore(watchAppState, isInFront) && focused;
   // Known before the first drawing, or the list would be laid out at its end and then again at this row.
-  const [opening, setOpening] = useState<Pick<ThreadView, 'firstNewSeq'> | null>(() => ({
-    firstNewSeq: chat.firstUnread(),
-  }));
-  if (opening && data?.watched) setOpening(null);
+  const [wasWatched, setWasWatched] = useState(false);
+  if (!wasWatched && data?.watched) setWasWatched(true);
+  const opening = !wasWatched && { firstNewSeq: firstUnread(data?.thread, chat.scope.accountId) };
 
   useEffect(() => {
     if (!onScreen) return undefined;

@@ -136,3 +136,7 @@ export function withCurrentQuote<Reply extends { replyTo?: Quote }>(
     ? { ...reply, replyTo: { ...replyTo, excerpt: '' } }
     : reply;
 }
+
+export function firstUnread(thread: Thread | undefined, accountId: string): number | undefined {
+  return thread && unreadIn(thread, accountId)[0]?.seq;
+}

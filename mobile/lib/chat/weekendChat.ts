@@ -11,9 +11,9 @@ import { cacheKey, travelKeys, type CacheKey } from '@/lib/query/travelKeys';
 import { gathered } from './gathered';
 import {
   firstSeq,
+  firstUnread,
   hasGap,
   recentPart,
-  unreadIn,
   withArrivals,
   withCatchUp,
   withEntries,
@@ -151,16 +151,13 @@ export class WeekendChat {
   /** While a thread is on screen, the server sends this account no pushes for it. */
   async setWatched(watched: boolean): Promise<void> {
     await this.restored;
-    this.show(watched ? { watched, firstNewSeq: this.firstUnread() } : { watched });
+    const firstNew = (): number | undefined => firstUnread(this.view.thread, this.scope.accountId);
+    this.show(watched ? { watched, firstNewSeq: firstNew() } : { watched });
     // What is held is drawn first.
     if (watched && this.view.thread) await new Promise<void>((resolve) => whenIdle(resolve));
     if (this.closed) return;
     await this.connect();
-    if (watched && this.view.watched) this.show({ firstNewSeq: this.view.firstNewSeq ?? this.firstUnread() });
-  }
-
-  firstUnread(): number | undefined {
-    return this.view.thread && unreadIn(this.view.thread, this.scope.accountId)[0]?.seq;
+    if (watched && this.view.watched) this.show({ firstNewSeq: this.view.firstNewSeq ?? firstNew() });
   }
 
   markRead(seq: number, { report = true } = {}): void {
@@ -226,7 +223,7 @@ export class WeekendChat {
     // Read after the answer, so that what arrived over the socket meanwhile is kept.
     const { view } = this;
     const thread = withCatchUp(view.thread, answer, Date.now());
-    const firstNewSeq = view.thread ? view.firstNewSeq : unreadIn(thread, this.scope.accountId)[0]?.seq;
+    const firstNewSeq = view.thread ? view.firstNewSeq : firstUnread(thread, this.scope.accountId);
     this.mayHaveLostPhotos ||= answer.fresh || answer.entries.some(({ kind }) => kind === 'deletion');
     if (hasGap(thread)) void this.sync();
     if (thread.readSeq > answer.readSeq) this.after('read', REPORT_READ_AFTER_MS, () => this.reportRead());
