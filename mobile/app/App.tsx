@@ -20,9 +20,7 @@ export default function App(): ReactElement {
           <OnDemand>
             <SessionGate>
               <Navigator />
-              <AfterFirstFrame>
-                <BackgroundSync />
-              </AfterFirstFrame>
+              <AfterFirstFrame>{() => <BackgroundSync />}</AfterFirstFrame>
             </SessionGate>
           </OnDemand>
           <ToastHost />

@@ -1,10 +1,9 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
-import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { AfterFirstFrame } from '@/components/core';
 import { AppNoticeContext } from '@/components/core/ScreenFrame';
 import { PlanNewsBar } from '@/components/shell/PlanNewsBar';
-import { launchUrl } from '@/lib/navigation/launchUrl';
+import { launchUrl, LINK_PREFIXES } from '@/lib/navigation/launchUrl';
 import { navigationRef } from '@/lib/navigation/navigationRef';
 import { stateFromPath } from '@/lib/navigation/stateFromPath';
 import { darkPalette, usePalette, type Palette } from '@/theme';
@@ -12,11 +11,9 @@ import { rootStack } from './rootStack';
 
 const Navigation = createStaticNavigation(rootStack);
 
-const linkDomain: unknown = Constants.expoConfig?.extra?.linkDomain;
-
 const linking = {
   enabled: true,
-  prefixes: ['crewtravel://', ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : [])],
+  prefixes: LINK_PREFIXES,
   // A screen opened from a link still has the weekend list to go back to.
   config: { initialRouteName: 'Weekends' as const },
   getStateFromPath: stateFromPath,
@@ -24,11 +21,7 @@ const linking = {
 
 const documentTitle = { formatter: (): string => 'Crew Travel' };
 
-const planNews = (
-  <AfterFirstFrame>
-    <PlanNewsBar />
-  </AfterFirstFrame>
-);
+const planNews = <AfterFirstFrame>{() => <PlanNewsBar />}</AfterFirstFrame>;
 
 function navigationTheme(palette: Palette): Theme {
   return {

@@ -7,7 +7,7 @@ import { createDevice } from './vault/device';
 export const runtime = createRuntime({
   device: createDevice(),
   kinds: queueKinds,
-  newId: randomUUID,
+  newId: () => randomUUID(),
   defaultServer: presetServer.address,
   allowPlainHttp: __DEV__,
 });

@@ -121,6 +121,8 @@ export function withFirstPlanTold(trip: Trip): Trip {
   const [first] = trip.changeLog;
   if (!first || trip.revision !== 1) return trip;
   const told = new Set(first.changes.map(({ itemId }) => itemId));
-  const added = trip.items.flatMap((after) => (told.has(after.id) ? [] : { itemId: after.id, before: null, after }));
+  const added = trip.items.flatMap((after) =>
+    told.has(after.id) ? [] : { itemId: after.id, before: null, after },
+  );
   return { ...trip, changeLog: [{ ...first, changes: [...first.changes, ...added] }] };
 }

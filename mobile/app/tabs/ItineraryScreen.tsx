@@ -35,7 +35,7 @@ export default function ItineraryScreen({ route }: StaticScreenProps<Params>): R
       showsConnection={!connection}
       actions={
         <>
-          <AfterFirstFrame>{trip && <SavedMark trip={trip} />}</AfterFirstFrame>
+          <AfterFirstFrame>{() => trip && <SavedMark trip={trip} />}</AfterFirstFrame>
           <DutyPhoneButton phone={trip?.weekend.dutyPhone} />
         </>
       }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { measure, radius, space, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger' | 'onHero';
@@ -62,7 +63,7 @@ export function ActionButton({
         style,
       ]}
     >
-      {busy && <ActivityIndicator aria-hidden size="small" color={palette[look.text]} />}
+      {busy && <Spinner tone={look.text} />}
       {!busy && icon && <Icon name={icon} tone={look.text} />}
       <AppText variant="strong" tone={look.text} style={styles.label}>
         {label}

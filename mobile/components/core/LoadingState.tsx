@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { usePalette } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { Spinner } from './Spinner';
 
 export function LoadingState({ label = 'Loading' }: { label?: string }): ReactElement {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} color={usePalette().quiet} />
+      <Spinner label={label} />
     </View>
   );
 }

@@ -21,14 +21,13 @@ interface Props {
 }
 
 /** "Got it" follows all that it covers, and gives way to "Review" while any of that is hidden. */
-export function ChangesNotice({ news, leadId, isClipped, onAcknowledge }: Props): ReactElement | null {
+export function ChangesNotice({ news, leadId, isClipped, onAcknowledge }: Props): ReactElement {
   const palette = usePalette();
   const { actingAs, readOnly } = useActing();
   const [reviewing, setReviewing] = useState(false);
   const { altered, isFirstPlan } = news;
   const added = isFirstPlan ? [] : news.added;
   const count = altered.length + added.length;
-  if (count === 0 && !isFirstPlan) return null;
 
   const whose = actingAs && `${actingAs.displayName}’s plan`;
   const title =

@@ -31,6 +31,7 @@ export function PlanList({ trip, itinerary, banner, onOpenItem }: Props): ReactE
   const openElsewhere = useOpenLine();
   const weekendId = trip.weekend.id;
   const news = changeNews([...lines, ...carChanges], acknowledged);
+  const hasNews = news.isFirstPlan || news.altered.length + news.added.length > 0;
   const isLater =
     nextUp !== null &&
     nextUp.lead.step.weekend.startDate < trip.weekend.startDate &&
@@ -58,8 +59,10 @@ export function PlanList({ trip, itinerary, banner, onOpenItem }: Props): ReactE
     );
   const notice = (isClipped: boolean): ReactElement => (
     <>
-      <ChangesNotice news={news} leadId={lead?.id} isClipped={isClipped} onAcknowledge={acknowledge} />
-      <MyCars trip={trip} />
+      {hasNews && (
+        <ChangesNotice news={news} leadId={lead?.id} isClipped={isClipped} onAcknowledge={acknowledge} />
+      )}
+      {trip.vehicles.length > 0 && <MyCars trip={trip} />}
     </>
   );
 

@@ -12,11 +12,10 @@ import { space } from '@/theme';
 import { MyCarDrawer } from './MyCarDrawer';
 
 /** A row for each car that the person is in, which opens who is with them and, for a driver, the hire. */
-export function MyCars({ trip }: { trip: Trip }): ReactElement | null {
+export function MyCars({ trip }: { trip: Trip }): ReactElement {
   const { actingAs } = useActing();
   const [openId, setOpenId] = useState<string>();
   const { vehicles, personId, names } = trip;
-  if (vehicles.length === 0) return null;
   const label = actingAs ? 'Their car' : 'My car';
   const opened = vehicles.find(({ id }) => id === openId);
 

@@ -37,7 +37,7 @@ export function PartyList({ party }: { party: PartyMember[] }): ReactElement {
     <>
       <SearchField label="Find a name or group" value={text} onChangeText={setText} />
       {drawn.slice(0, GROUPS_IN_FIRST_FRAME)}
-      <AfterFirstFrame>{drawn.slice(GROUPS_IN_FIRST_FRAME)}</AfterFirstFrame>
+      <AfterFirstFrame>{() => drawn.slice(GROUPS_IN_FIRST_FRAME)}</AfterFirstFrame>
       {sections.length > shown && (
         <ActionButton
           kind="secondary"

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { runtime } from '../runtime';
@@ -5,6 +6,12 @@ import { findAccountLink } from '../session/accountLink';
 import { lastWeekendPath } from './lastWeekendPath';
 
 const USED_LINK = 'usedLink';
+
+const linkDomain: unknown = Constants.expoConfig?.extra?.linkDomain;
+export const LINK_PREFIXES = [
+  'crewtravel://',
+  ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : []),
+];
 
 let lastLink = '';
 

@@ -1,5 +1,7 @@
 import { lastWeekendPath } from './lastWeekendPath';
 
+export const LINK_PREFIXES: string[] = [];
+
 /** Opening the bare address leads to the last viewed weekend. A reload has history state, and keeps its screen. */
 export function launchUrl(): string {
   const path = lastWeekendPath();
