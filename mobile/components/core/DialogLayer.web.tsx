@@ -4,13 +4,17 @@ import type { DialogLayerProps } from './DialogLayer.types';
 
 const LAYER: CSSProperties = { position: 'fixed', inset: 0, zIndex: 1, display: 'flex', outline: 'none' };
 
+function tabStops(dialog: HTMLElement): HTMLElement[] {
+  const candidates = dialog.querySelectorAll<HTMLElement>(
+    ':is(a, button, input, textarea, [tabindex]):not(:disabled)',
+  );
+  return [...candidates].filter(({ tabIndex, offsetParent }) => tabIndex >= 0 && offsetParent);
+}
+
 /** Sends Tab from a dialog's last control to its first, and back. */
 function wrapTab(event: KeyboardEvent, dialog: HTMLElement): void {
-  const stops = [...dialog.querySelectorAll<HTMLElement>(':not(:disabled)')].filter(
-    ({ tabIndex, offsetParent }) => tabIndex >= 0 && offsetParent,
-  );
-  if (event.shiftKey) stops.reverse();
-  if (event.target !== dialog && event.target !== stops.at(-1)) return;
+  const stops = event.shiftKey ? tabStops(dialog).reverse() : tabStops(dialog);
+  if (event.target !== stops.at(-1)) return;
   event.preventDefault();
   stops[0]?.focus();
 }
@@ -32,7 +36,9 @@ export function DialogLayer({ label, covered, onClose, children }: DialogLayerPr
       const options = { capture: true, signal: listening.signal };
       document.addEventListener(type, (event) => dialog.nextElementSibling ?? handle(event), options);
     }
-    const keepFocus = (): unknown => dialog.contains(document.activeElement) || dialog.focus();
+    const keepFocus = (): unknown =>
+      dialog.contains(document.activeElement) ||
+      (tabStops(dialog)[0] ?? dialog).focus({ preventScroll: true });
     keepFocus();
     whileOnTop('focus', keepFocus);
     whileOnTop('keydown', (event) => event.key === 'Tab' && wrapTab(event, dialog));
