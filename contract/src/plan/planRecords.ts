@@ -64,8 +64,12 @@ export function partyOf(plan: Plan): Set<string> {
   return party;
 }
 
-/** A copy of a record, or of some of its fields, that names only the people who are kept. */
+/** A record, or some of its fields, with only the people who are kept. One that loses nobody is not copied. */
 export function keepingPeople<Some extends object>(record: Some, keep: (userId: string) => boolean): Some {
+  const losesSomeone = PEOPLE_FIELDS.some((field) =>
+    rowsIn(record, field)?.some((row) => !keep(field.perPerson.userIdOf(row))),
+  );
+  if (!losesSomeone) return record;
   return withRows(record, (rows, { perPerson }) => rows.filter((row) => keep(perPerson.userIdOf(row))));
 }
 

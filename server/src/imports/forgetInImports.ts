@@ -1,5 +1,6 @@
 import type { Trx } from '../platform/database';
-import { readMemory, writeMemory } from './importer/memory';
+import { mapYielding } from '../platform/yieldToRequests';
+import { readMemory, rowWriter } from './importer/memory';
 import { printOf, type Prints } from './importer/merge';
 import { idsIn, TICKET_FIELDS } from './items/itemValues';
 
@@ -32,11 +33,11 @@ export async function forgetInImports(
   const theirs = new Set(references.map(printOf));
   const imports = trx.selectFrom('sheetImports').select(['id', 'memory']).where('weekendId', '=', weekendId);
   for (const { id, memory: stored } of await imports.execute()) {
-    const memory = writeMemory(
-      readMemory(stored)
-        .filter(([key]) => !key.includes(userId))
-        .map(([key, prints]) => [key, prints && printsWithout(userId, theirs, prints)]),
+    const write = rowWriter();
+    const rows = await mapYielding(readMemory(stored), ([key, prints]) =>
+      key.includes(userId) ? [] : write([key, prints && printsWithout(userId, theirs, prints)]),
     );
+    const memory = `[${rows.flat().join()}]`;
     if (memory !== stored)
       await trx
         .updateTable('sheetImports')

@@ -4,6 +4,7 @@ import { sameValue } from '@crew-travel/contract/common/sameValue';
 import type { Db, Trx } from '../../platform/database';
 import type { ServerEvents } from '../../platform/events';
 import type { JsonText, Tables } from '../../platform/tables';
+import { listYielding } from '../../platform/yieldToRequests';
 import { printOf, type Prints } from './merge';
 
 declare module '../../platform/tables' {
@@ -29,28 +30,35 @@ export type Memory = Map<string, Prints>;
 /** What one import adds to it; null forgets a record. */
 export type Learnt = Map<string, Prints | null>;
 
-type Remembered = [key: string, prints: Prints | null][];
+type Remembered = [key: string, prints: Prints | null];
 
 const ID_LENGTH = 36;
 const isList = (value: unknown): value is string => typeof value === 'string' && value.length > ID_LENGTH;
 
 /** Row after row lists the same people, so a list is written once, and from then on by its number. */
-export function writeMemory(remembered: Remembered): JsonText {
+export function rowWriter(): (row: Remembered) => JsonText {
   const numbers = new Map<string, number>();
-  return JSON.stringify(remembered, (_key, value: unknown) => {
-    if (!isList(value)) return value;
-    if (numbers.has(value)) return numbers.get(value);
-    numbers.set(value, numbers.size);
-    return value;
-  });
+  return (row) =>
+    JSON.stringify(row, (_key, value: unknown) => {
+      if (!isList(value)) return value;
+      if (numbers.has(value)) return numbers.get(value);
+      numbers.set(value, numbers.size);
+      return value;
+    });
 }
 
-export function readMemory(stored: JsonText): Remembered {
+/** A row at a time, so that a caller can pause between them. */
+export function* readMemory(stored: JsonText): Generator<Remembered> {
   const lists: string[] = [];
-  return JSON.parse(stored, (_key, value: unknown) => {
+  function whole(value: unknown): string {
     if (isList(value)) lists.push(value);
-    return typeof value === 'number' ? lists[value] : value;
-  }) as Remembered;
+    return (typeof value === 'number' ? lists[value] : value) as string;
+  }
+  for (const [storedKey, prints] of JSON.parse(stored) as [unknown, Prints | null][]) {
+    const key = whole(storedKey);
+    for (const name in prints) prints[name] = whole(prints[name]);
+    yield [key, prints];
+  }
 }
 
 /** What the imports that stand have said, followed by those in the given draft steps. */
@@ -66,7 +74,7 @@ export async function recall(db: Db, weekendId: string, stepIds: string[]): Prom
     ...imports.filter(({ state }) => state === 'live'),
     ...imports.filter(({ state, carrierId }) => state === 'drafted' && stepIds.includes(carrierId)),
   ]) {
-    for (const [key, prints] of readMemory(standing.memory)) {
+    for (const [key, prints] of await listYielding(readMemory(standing.memory))) {
       if (prints) memory.set(key, prints);
       else memory.delete(key);
     }
@@ -94,7 +102,8 @@ export async function wasImported(db: Db, weekendId: string, id: string): Promis
 }
 
 export function newsIn(learnt: Learnt, known: Memory): JsonText {
-  return writeMemory([...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints)));
+  const news = [...learnt].filter(([key, prints]) => !sameValue(known.get(key) ?? null, prints));
+  return `[${news.map(rowWriter()).join()}]`;
 }
 
 export async function remember(trx: Trx, facts: Omit<Tables['sheetImports'], 'number'>): Promise<void> {
