@@ -24,7 +24,7 @@ const VIEWS = {
 
 const cachedAnswer = stampedCache<FinishedAnswer>(
   MAX_CACHED_BYTES,
-  ({ gzipped }) => gzipped.length + OVERHEAD_BYTES,
+  ({ gzipped }) => gzipped.buffer.byteLength + OVERHEAD_BYTES,
 );
 
 /** Built on the first request after a change. Drafts have no stamp, so they are built every time. */

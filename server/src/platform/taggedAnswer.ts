@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gunzipSync, gzip, gzipSync } from 'node:zlib';
+import { gunzipSync, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import { inBatches } from './database';
@@ -10,8 +10,8 @@ import { mapYielding } from './yieldToRequests';
 export const GZIP_OPTIONS = { level: 1, memLevel: 6 };
 
 /** Covers all of an answer, whom it is for and the server's epoch. */
-function etagOf(json: Buffer | string, personId: string, epoch: string): string {
-  const digest = hash('sha256', `${epoch} ${personId} ${hash('sha256', json)}`, 'base64url');
+function etagOf(body: Buffer | string, personId: string, epoch: string): string {
+  const digest = hash('sha256', `${epoch} ${personId} ${hash('sha256', body)}`, 'base64url');
   return `"${digest.slice(0, 27)}"`;
 }
 
@@ -27,14 +27,11 @@ export function sendTagged(reply: FastifyReply, json: string, personId: string, 
   return sendUnlessHeld(reply, etagOf(json, personId, epoch), () => json);
 }
 
-/** Ready to send any number of times. It is kept as the app takes it, which is also an eighth of the size. */
+/** Ready to send any number of times. It is kept as the app takes it, which is also a sixth of the size. */
 export interface FinishedAnswer {
   etag: string;
   gzipped: Buffer;
 }
-
-/** Below this, handing the work to zlib's threads costs more than the millisecond that it takes. */
-const LARGE_ANSWER_BYTES = 256 * 1024;
 
 /** A list, which may be the office's whole plan, is written some rows at a time. */
 async function jsonOf(body: unknown): Promise<string> {
@@ -42,11 +39,13 @@ async function jsonOf(body: unknown): Promise<string> {
   return `[${await mapYielding(inBatches(body), (rows) => JSON.stringify(rows).slice(1, -1))}]`;
 }
 
+const gzipInThread = promisify(gzip);
+
 export async function finishAnswer(body: unknown, personId: string, epoch: string): Promise<FinishedAnswer> {
-  const json = Buffer.from(await jsonOf(body));
-  const gzipped = await (json.length < LARGE_ANSWER_BYTES ? gzipSync : promisify(gzip))(json, GZIP_OPTIONS);
-  // Copied, because zlib gives a slice of a much larger buffer.
-  return { etag: etagOf(json, personId, epoch), gzipped: Buffer.from(gzipped) };
+  const json = await jsonOf(body);
+  // zlib answers with a slice of its chunk, so a roomier one would stay in memory with it.
+  const gzipped = await gzipInThread(json, { ...GZIP_OPTIONS, chunkSize: Math.ceil(json.length / 6) + 1024 });
+  return { etag: etagOf(gzipped, personId, epoch), gzipped };
 }
 
 export function sendFinished(reply: FastifyReply, { etag, gzipped }: FinishedAnswer): FastifyReply {
