@@ -86,6 +86,7 @@ export function createReads(api: Api, vaults: Vaults): Reads {
   let isRefreshing = false;
   // These keep their unchanged rows already. Comparing would copy every row below one that was added.
   const editedHere = new WeakSet<object>();
+  const writes = new WeakMap<object, Promise<unknown>>();
   const client = new QueryClient({
     defaultOptions: {
       // Whether we are online is learnt from our own requests, so none is held back.
@@ -203,7 +204,12 @@ export function createReads(api: Api, vaults: Vaults): Reads {
       const after = { ...before, value: change(before.value), etag: null };
       editedHere.add(after);
       client.setQueryData(keyOf(spec), after);
-      await keep(spec, after);
+      // Those who change it together, as a backlog does, share one write.
+      await Promise.resolve();
+      const latest = client.getQueryData<Held<T> | null>(keyOf(spec));
+      if (!latest) return;
+      if (!writes.has(latest)) writes.set(latest, keep(spec, latest));
+      await writes.get(latest);
     },
     onAnswer: (listener) =>
       client.getQueryCache().subscribe((event) => {

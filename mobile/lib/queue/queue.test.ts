@@ -34,3 +34,24 @@ test('in a backlog each entry is sent in order with its own file, and a refused 
   await waitFor(() => expect(phone.state.queue).toMatchObject(left), { timeout: 30_000 });
   expect(sent).toEqual(['taxi', 'lunch', 'toll'].map((name) => `${name}: ${pdf(name)}`));
 });
+
+test('a backlog is sent while its first answer is still being stored, each once and shown in order', async () => {
+  const [sent, shown]: [string[], string[]] = [[], []];
+  let finishStoring = () => {};
+  const stored = new Promise<void>((resolve) => (finishStoring = resolve));
+  const noteKind: QueueKind<string, void> = {
+    name: 'note',
+    send: async ({ payload }) => void sent.push(payload),
+    delivered: (_, { payload }) => stored.then(() => void shown.push(payload)),
+  };
+  phone = await new TestPhone(server.url, [noteKind]).start();
+  await phone.app.session.open(phone.server, await (await server.newOffice()).addMember('Ilka Varga'));
+
+  const notes = ['taxi', 'lunch', 'toll'];
+  for (const note of notes) await phone.app.queue.add(noteKind, phone.scope, note);
+  await waitFor(() => expect(sent).toEqual(notes), { timeout: 30_000 });
+  expect(phone.state.queue).toHaveLength(3);
+  finishStoring();
+  await waitFor(() => expect(phone.state.queue).toEqual([]), { timeout: 30_000 });
+  expect([sent, shown]).toEqual([notes, notes]);
+});

@@ -40,6 +40,9 @@ interface Lane {
   /** Its topic's reads are to be fetched when it stops being busy. */
   outdated?: boolean;
   failures: number;
+  /** Those that `settling` has yet to show and take off the list. The next are sent meanwhile. */
+  unsettled: Sent[];
+  settling: Promise<void>;
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -50,8 +53,14 @@ interface Sent {
 }
 
 export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }: Parts): Queue {
-  const lanes = kinds.map((kind): Lane => ({ kind, busy: false, failures: 0 }));
-  // For an entry that is added just as the one it waits for is delivered.
+  const lanes = kinds.map((kind): Lane => ({
+    kind,
+    busy: false,
+    failures: 0,
+    unsettled: [],
+    settling: Promise.resolve(),
+  }));
+  // By the id of each entry that the server has, which may still be listed.
   const answers = new Map<string, unknown>();
   const listeners = new Map<string, DeliveryListener>();
   const uploads = new Map<string, Promise<string | undefined>>();
@@ -60,11 +69,13 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
 
   const isQueued = (id: string) => entries.all().some((entry) => entry.id === id);
   const waitingFor = (id: string) => entries.all().filter((entry) => entry.after === id);
+  const isUnsent = (id?: string) => id !== undefined && !answers.has(id) && isQueued(id);
   const dueIn = ({ kind }: Lane) =>
     entries
       .all()
       .filter(
-        ({ kind: name, refusal, after }) => name === kind.name && !refusal && !(after && isQueued(after)),
+        ({ id, kind: name, refusal, after }) =>
+          name === kind.name && !refusal && !answers.has(id) && !isUnsent(after),
       );
 
   async function uploadPhoto(entry: QueueEntry, { api }: SendContext): Promise<string | undefined> {
@@ -126,10 +137,8 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
   }
 
   async function settle(kind: QueueKind, run: Sent[]): Promise<void> {
-    for (const { entry, result } of run) {
-      answers.set(entry.id, result);
+    for (const { entry, result } of run)
       await Promise.all(waitingFor(entry.id).map(({ id }) => entries.change(id, { earlier: result })));
-    }
     // The server has them, so a failure to show one must not send it again or call it refused.
     await Promise.allSettled(
       run.flatMap(({ entry, result }) => [
@@ -138,6 +147,17 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
       ]),
     );
     await entries.remove(...run.map(({ entry }) => entry));
+  }
+
+  function settleInTurn(lane: Lane, sent: Sent[]): void {
+    for (const { entry, result } of sent) answers.set(entry.id, result);
+    lane.unsettled.push(...sent);
+    lane.settling = lane.settling.then(async () => {
+      const run = lane.unsettled.splice(0);
+      // What a full disk leaves on the list is sent again, and the server drops the repeat.
+      if (run.length > 0)
+        await settle(lane.kind, run).catch(() => run.forEach(({ entry }) => answers.delete(entry.id)));
+    });
   }
 
   async function drain(lane: Lane): Promise<void> {
@@ -149,14 +169,14 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
         const sent = await deliverFirstOf(lane.kind, due);
         lane.failures = 0;
         lane.outdated = true;
-        if (sent.length > 0) await settle(lane.kind, sent);
+        settleInTurn(lane, sent);
         lanes.filter((other) => other.failures === 0).forEach((other) => void drain(other));
       }
     } catch {
       if (running) lane.timer = setTimeout(() => void drain(lane), backoffMs(lane.failures++, 1000, 60_000));
     } finally {
       const { topic } = lane.kind;
-      if (topic && lane.outdated) void refreshAfter({ topic });
+      if (topic && lane.outdated) void lane.settling.then(() => refreshAfter({ topic }));
       lane.outdated = false;
       lane.busy = false;
     }
