@@ -3,6 +3,7 @@ import { momentMinutesLater } from '@crew-travel/contract/plan/moments';
 import type { Plan } from '@crew-travel/contract/plan/plan';
 import { operationsBetween } from '@crew-travel/contract/plan/planOperations';
 import type { Page } from '@playwright/test';
+import { watchingRoom } from '../server/src/chat/pushes';
 import { fillThread } from '../server/testing/chatCrowd';
 import { newParty, type Party } from '../server/testing/chatParty';
 import { expect, expectAccessible, LAPTOP, PHONE, screenshot, SMALL_PHONE, test as base } from './support';
@@ -25,6 +26,7 @@ async function write(page: Page, text: string) {
 }
 
 test('Check 9: with two devices in the chat, a message from one reaches the other within 3 s', async ({
+  server,
   party,
   device,
   newDevice,
@@ -33,6 +35,14 @@ test('Check 9: with two devices in the chat, a message from one reaches the othe
   const zoe = await (await newDevice()).signIn(party.zoe, chatOf(party));
   for (const page of [ilka, zoe]) await expect(page.getByText('No messages yet')).toBeVisible();
   await screenshot(ilka, 'chat-empty');
+  await expect
+    .poll(() =>
+      server.services.io
+        .in(watchingRoom(party.weekendId))
+        .fetchSockets()
+        .then(({ length }) => length),
+    )
+    .toBe(2);
 
   await write(ilka, '<b>Gate 4</b>, see example.com/map or call +44 7700 900123');
   await expect(bubble(zoe, '<b>Gate 4</b>')).toBeVisible({ timeout: 3000 });
@@ -133,6 +143,50 @@ test('unread shows on the weekend and the tab, and reading clears it on another 
   await page.getByRole('tab', { name: 'Chat, 30 unread' }).click();
   await expect(list.getByLabel(/^1\d unread in chat/)).toBeVisible();
   await expect(numbered(page, 1)).toBeInViewport();
+});
+
+test('a chat that was drawn ahead reads nothing, and opens at the first unread', async ({
+  server,
+  party,
+  device,
+}) => {
+  const { ilka, zoe, soren, weekendId, say } = party;
+  await fillThread(server, weekendId, [zoe.id, soren.id], 80);
+  await ilka.post(`${party.base}/chat/read`, { seq: 40 });
+  const page = await device.signIn(ilka, `${party.base}/itinerary`);
+  await page.waitForFunction(() =>
+    performance.getEntries().some(({ name }) => name.includes('laterScreens')),
+  );
+  await say(zoe, 'Message 81');
+  const tab = page.getByRole('tab', { name: 'Chat, 41 unread' });
+  await tab.waitFor();
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+  await expect(page.getByTestId('message')).toHaveCount(0);
+  expect(await party.unread(ilka)).toBe(41);
+
+  await tab.click();
+  await expect(page.getByText('New messages')).toBeInViewport();
+  await expect(numbered(page, 41)).toBeInViewport();
+});
+
+test('a drawer keeps the focus, Escape closes only the top one, and the focus goes back', async ({
+  party,
+  device,
+}) => {
+  await party.say(party.ilka, 'Wrong chat');
+  const page = await device.signIn(party.ilka, chatOf(party));
+  await bubble(page, 'Wrong chat').press('Enter');
+  await expect(button(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Delete for everyone')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Cancel')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Delete for everyone')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(bubble(page, 'Wrong chat')).toBeFocused();
 });
 
 test('a long thread opens at the first unread, loads older pages in place, and jumps', async ({

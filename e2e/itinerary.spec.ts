@@ -216,6 +216,7 @@ test('Next up gives the landing in the air, and never counts down to a cancelled
   await expect(gotIt(page)).toBeInViewport({ ratio: 1 });
   await screenshot(page, 'itinerary-review');
   await gotIt(page).click();
+  await expect(page.getByTestId('plan-changes')).toBeHidden();
 
   await office.put(`${path}/${items.flightOut.id}/flight-status`, { status: 'cancelled' });
   await device.context.clock.setSystemTime(AT_HEATHROW);

@@ -158,6 +158,16 @@ describe('pushes', () => {
     expect((await received(...phones))[1]).toMatchObject([{ title: 'Mentioned in British round' }]);
   });
 
+  test('two who write at the same moment each hear of the other', async () => {
+    const { ilka, zoe, say } = party;
+    const phones = await phonesOf(ilka, zoe);
+    await Promise.all([say(ilka, 'Gate 4'), say(zoe, 'Gate 6')]);
+    expect((await received(...phones)).map((pushes) => pushes.map(({ body }) => body))).toEqual([
+      ['Zoë Ferrán: Gate 6'],
+      ['Ilka Varga: Gate 4'],
+    ]);
+  });
+
   test('announcements and mentions pass the mute, but not the switch', async () => {
     const { office, ilka, zoe, soren, base, say } = party;
     const phones = await phonesOf(ilka, zoe, soren);
