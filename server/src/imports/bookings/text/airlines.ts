@@ -13,7 +13,7 @@ const COMMON_AIRLINES = new Set(
 /** Airlines that print their three-letter code, on passes too. */
 const TWO_LETTER_CODES = new Map(
   `EZY:U2 EJU:U2 EZS:U2 RYR:FR RUK:RK WZZ:W6 WUK:W9 WMT:W4 TOM:BY EXS:LS BAW:BA DLH:LH AFR:AF KLM:KL SAS:SK VLG:VY EWG:EW
-  TRA:HV TVF:TO VOE:V7 CFG:DE SWR:LX THY:TK UAE:EK QTR:QR`
+  TRA:HV TVF:TO VOE:V7 CFG:DE SWR:LX THY:TK UAE:EK QTR:QR JAL:JL`
     .split(/\s+/)
     .map((pair) => [pair.slice(0, 3), pair.slice(4)]),
 );
@@ -28,7 +28,8 @@ export const CODES_BY_NAME = new Map(
   A3 aegean, DE condor, FI icelandair, ET ethiopian, KE korean air, SK sas, SK scandinavian, LO lot, TP tap portugal, UX air europa, W6 wizz air,
   DY norwegian air shuttle, BT air baltic, BT airbaltic, LG luxair, PC pegasus, SV saudia, AI air india, CA air china, MU china eastern,
   CZ china southern, TG thai airways, MH malaysia airlines, VA virgin australia, AV avianca, FZ flydubai, WY oman air, OU croatia airlines,
-  JU air serbia, EN air dolomiti, LS jet2, V7 volotea, J2 azerbaijan airlines, SA south african airways, MS egyptair, AT royal air maroc`
+  JU air serbia, EN air dolomiti, LS jet2, V7 volotea, J2 azerbaijan airlines, SA south african airways, MS egyptair, AT royal air maroc,
+  AD azul linhas aereas, G3 gol linhas aereas`
     .split(/,\s+/)
     .map((pair) => [pair.slice(3), pair.slice(0, 2)]),
 );

@@ -1,6 +1,6 @@
 import { airlineCalled, CODES_BY_NAME, flightNumberOf, isCommonAirline } from './airlines';
 import { MONTH } from './dates';
-import { countWithin, type Found, type Scanner, type Span } from './scanner';
+import { countWithin, inOrder, type Found, type Scanner, type Span } from './scanner';
 import { FLIGHT_WORD, OPERATED_BY_BEFORE } from './vocabulary';
 
 export interface WrittenFlight {
@@ -60,7 +60,7 @@ function numberAt(
 /** "Flight # 1847", in a text that names just one airline. "American" alone may be a credit card. */
 function takeNumbersAlone(scanner: Scanner): Found<string>[] {
   const named = scanner.find(AIRLINE_NAME, ([, name = '', suffix]) =>
-    suffix || /air|jet/i.test(name) ? airlineCalled(name) : null,
+    suffix || /air|aereas|jet/i.test(name) ? airlineCalled(name) : null,
   );
   const [airline, another] = new Set(named.map(({ value }) => value));
   if (!airline || another) return [];
@@ -94,11 +94,12 @@ function takeRareCodes(scanner: Scanner, clocks: Span[]): Found<string>[] {
 export function takeFlightNumbers(scanner: Scanner, clocks: Span[]): Found<WrittenFlight>[] {
   const flights: Found<WrittenFlight>[] = [];
   const byCode = scanner.take(CANDIDATE, (match, span) => numberAt(scanner, match, span));
-  // A text that has codes uses them throughout, and there "Emirates 2027" is a copyright line.
+  // A text that has codes, other than an operator's, uses them throughout, and there "Emirates 2027" is a copyright line.
+  const usesCodes = byCode.some((found) => !OPERATED_BY_BEFORE.test(leadOf(scanner, found)));
   const byName = scanner.take(NAME_AND_NUMBER, ([, name = '', digits = '']) =>
-    byCode.length > 0 ? null : flightNumberOf(airlineCalled(name) ?? '', digits),
+    usesCodes ? null : flightNumberOf(airlineCalled(name) ?? '', digits),
   );
-  const whole = [...byCode, ...byName];
+  const whole = inOrder(byCode, byName);
   if (whole.length === 0) whole.push(...takeNumbersAlone(scanner));
   for (const found of whole.length > 0 ? whole : takeRareCodes(scanner, clocks)) {
     const last = flights.at(-1);

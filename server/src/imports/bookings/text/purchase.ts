@@ -10,7 +10,7 @@ const DONE = `(?:${CONFIRMED.source}|complet[aeo]\\w*|successful\\w*|created|mad
 
 /** The booking itself has to be the subject, since a hold, a request or a refund is "confirmed" too. */
 export const BOUGHT = anyOf(
-  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, (?:you're|you are|your seats are|all|everything(?: is|'s)) (?:confirmed|set|sorted|in place|good to go|checked in),
+  `(?<!(?<!sta\\w{2,3} )\\b(?:(?:of|for) |(?:of|for|de|della|van) \\w{2,5} ))${BOOKING}${WHICH_ONE}\\W{1,3}${IS}${DONE}, your order (?:\\w+ )?is complete, purchase of (?:your|the) tickets? ${IS}completed?, (?:you're|you are|your seats are|all|everything(?: is|'s)) (?:confirmed|set|sorted|in place|good to go|checked in),
   (?:^|(?:is|are|ha[sd]|have|been|all|both|now|and|flights?|trip|\\w+'(?:[rv]e|s)|subject:) )(?:(?:re)?booked|(?:re)?issued(?=.))(?! by| on|: *(?:\\d|$)), booked a flight, ticketed(?!:), (?:time to|you can now) check[- ]in, check-in is (?:now )?open,
   (?:has|have|we've) confirmed your ${BOOKING}, (?:ai|avons) emis, provveduto all'emissione, hemos confirmado [st]u ${BOOKING}, bestae?tigen (?:(?:wir|ihnen|hiermit|ihre|die|folgende) ){1,4}${BOOKING}, wurde gebucht, finished booking, for booking with,
   (?:thanks?|danke?|merci|gracias|grazie|ringraziamo|bedankt|obrigad[oa]|ta[ck]?k)(?:\\W{1,2}\\w{1,6}){1,4}? ?\\W(?:booking(?! request)|purchas\\w+|reserv\\w+|buchung|achat|compra\\w*|prenota\\w+|acquist\\w+|boek\\w+|bestilling|bokning),
@@ -19,7 +19,8 @@ export const BOUGHT = anyOf(
 );
 /** The last step of a sale, which ends any hold, wait or doubt that is told of before it. */
 export const SETTLED = anyOf(
-  `(?:tickets?|bil[lh]ete?s?|bigliett[oi])\\W{1,3}${IS}(?:issued|ausgestellt|emis|emitid[oa]s?|emess[oi]|uitgeschreven), (?:now|and|all|both|is|are) (?:ticketed|issued), now confirmed`,
+  `(?:tickets?|bil[lh]ete?s?|bigliett[oi])\\W{1,3}${IS}(?:issued|ausgestellt|emis|emitid[oa]s?|emess[oi]|uitgeschreven), (?:now|and|all|both|is|are) (?:ticketed|issued), now confirmed,
+  (?:have issued (?:the|your)|avons emis (?:les|vos)) (?:tickets|billets)`,
   'i',
 );
 /** What becomes of a booking that stands. */

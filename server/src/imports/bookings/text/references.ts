@@ -17,6 +17,9 @@ export interface Reference {
 
 const CODE_AFTER_LABEL =
   /^((?:[^\w\n¤]{1,4}[A-Za-z][A-Za-z']{0,23}){0,5}?)([^\w¤]{1,10}|:+)(?:([A-Z\d]{2})\/)?(?![A-Z]{5,8} ?:)([A-Z\d]{5,8})(?![\w/@-]|[.,:]\d)/;
+const ODD_CODE_AFTER_LABEL =
+  /^(?: [a-z]{2,12}){0,3}?(\.? ?[:#]\s{0,2}| (?:is|ist|lautet|est|es) |\s{1,2})((?:[a-z\d][ -]{1,2}){4,7}[a-z\d]|[a-z\d]{3}[ -][a-z\d]{3}|[a-z\d]{5,8})(?![\w/@-]|[.,]\d| ?:| (?:is|ist|lautet|est|es) )/i;
+const NAMES_A_CODE = /ref|cod[ei]|loca|pnr|num/i;
 const OF_AN_EXTRA = /\b(?:parking|lounge|insurance|payment|hotel|car (?:hire|rental)) (?:booking )?$/i;
 const AGENCY_BEFORE = /\b(?:agen[ct]\w*|our|trip|gds|amadeus|sabre|galileo)[ -]$/i;
 const LIKE_A_REFERENCE = /(?<![\w/-])(?=\d{0,5}[A-Z])[A-Z\d]{6}(?![\w/-])/g;
@@ -103,6 +106,23 @@ export function takeReferences(scanner: Scanner): Found<Reference>[] {
   );
 }
 
+/** "ht4r8m" or "H T 4 R 8 M" after a label. Beside a reference that was read, only the airline's own counts. */
+function oddlyWrittenCodes(scanner: Scanner, hasReference: boolean): Found<string>[] {
+  return scanner.find(REFERENCE, ([label], span) => {
+    const ahead = scanner.plain.slice(span.end, span.end + 100);
+    const [all = '', mark = '', written = ''] = ODD_CODE_AFTER_LABEL.exec(ahead) ?? [];
+    const [lead, code] = [scanner.before(span, 24), written.replace(/[ -]/g, '').toUpperCase()];
+    if (code === written || ORDINARY_WORD.test(code) || OF_AN_EXTRA.test(lead)) return null;
+    const words = lead + label + all.slice(0, -written.length);
+    if (NOT_A_NAME.test(written.replace(/\d/g, 'x')) || (hasReference && !AIRLINE_WORD.test(words)))
+      return null;
+    const isNoWord = /^\w\W|[a-z]\d|\d[a-z]/i.test(written);
+    const standsAlone = /^(?:[.,;)\n]| {2}|$)/.test(ahead.slice(all.length));
+    const isAnnounced = NAMES_A_CODE.test(words) && mark !== ' ' && !/^[A-Z][a-z]/.test(written);
+    return isNoWord || (isAnnounced && standsAlone && code.length === 6) ? code : null;
+  });
+}
+
 /** Six characters that are no word. Beside a reference that is not said to be the airline's, it may be the airline's. */
 export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>[]): Doubt[] {
   if (labelled.some(({ value }) => value.rank >= 2)) return [];
@@ -118,7 +138,8 @@ export function unlabelledReference(scanner: Scanner, labelled: Found<Reference>
       ? code
       : null;
   });
-  const codes = distinct(found.map(({ value }) => value)).slice(0, 5);
+  const odd = oddlyWrittenCodes(scanner, !hasOnlyAgents).filter(({ value }) => !known.includes(value));
+  const codes = distinct([...odd, ...found].map(({ value }) => value)).slice(0, 5);
   const message = `Nothing says whether ${codes.join(' or ')} is the booking reference.`;
   return codes.length > 0 ? [unclear('reference', message, [...known, ...codes])] : [];
 }

@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 49 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 53 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
@@ -72,6 +72,20 @@ describe('confirmations', () => {
   it('asks about a reference whose label it does not know', async () => {
     const reading = await read('Uzsakymo kodas: HT4R8M\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15');
     expect(reading.bookings[0].doubts).toMatchObject([{ field: 'reference', choices: ['HT4R8M'] }]);
+  });
+
+  it.each([
+    ['Booking reference: ht4r8m', 'HT4R8M'],
+    ['Your confirmation code is qplmza.', 'QPLMZA'],
+    ['PNR Ht4r8m', 'HT4R8M'],
+    ['Booking reference: H T 4 R 8 M', 'HT4R8M'],
+    ['Booking reference\nQ P L M Z A', 'QPLMZA'],
+    ['Buchungscode: HT4 R8M', 'HT4R8M'],
+  ])('asks about the reference in %j, and offers it in the usual form', async (line, code) => {
+    const reading = await read(`${line}\nMr Pavel Horak\nBA866 1 Jul LHR 08:45 BUD 12:15`);
+    expect(reading.bookings[0].doubts).toContainEqual(
+      expect.objectContaining({ field: 'reference', choices: [code] }),
+    );
   });
 
   it('asks whose a nameless booking is, and files it for nobody', async () => {

@@ -20,7 +20,8 @@ export const MONTHS = [
   'jul(?:y|i|io|ho)?|juil(?:let|l)?|lug(?:lio)?',
   'aug(?:ust|ustus)?|aout?|ago(?:sto)?',
   'sep(?:t|tember|tembre|tiembre)?|set(?:t|tembre|embro)?',
-  'o[ck]t(?:ober|obre|ubre)?|ott(?:obre)?|outubro',
+  // The Portuguese "out" is a month only between a day and a year.
+  'o[ck]t(?:ober|obre|ubre)?|ott(?:obre)?|outubro|^out$|(?<=\\d(?:[ /-]| de )?)out(?=\\.?(?:[ /-]| de )?20\\d\\d)',
   'nov(?:ember|embre|iembre|embro)?',
   'de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?',
 ].map((usual, month) =>
