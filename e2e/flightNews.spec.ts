@@ -38,9 +38,14 @@ test('flight news follows a passenger and her manager round the app, until "Got 
 
   await setStatus({ status: 'delayed', departureEstimated: `${inDays(3)}T21:10` });
   await page.getByRole('button', { name: 'Plan changed · Japanese round' }).click();
-  await expect(notice).toContainText('now 21:10, was 20:00');
+  await expect(notice.getByTestId('plan-change')).toHaveText('Delayed 1 h 10 min: Tokyo to Seoul');
+  await expect(page.getByTestId('next-up').last()).toContainText('21:1020:00');
   await expect(page.getByTestId('plan-news')).toBeHidden();
   await screenshot(page, 'flight-news-delayed');
+  await page.getByTestId('itinerary-item').filter({ hasText: 'Tokyo to Seoul' }).click();
+  await expect(page.getByRole('dialog').getByText('21:10')).toHaveCount(1);
+  await screenshot(page, 'flight-news-drawer');
+  await page.keyboard.press('Escape');
 
   await setStatus({ status: 'cancelled' });
   await expect(notice).toContainText(/cancelled/i);

@@ -145,7 +145,7 @@ test('a flight reads like a ticket, from a week before until the van', async ({ 
   await expect(pass.getByRole('img', { name: 'First pass' })).toBeVisible();
   await look(page, 'pass');
   await button(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Itinerary' }).click();
+  await expect(nextUp).toBeVisible();
 
   await setStatus('Flight to Tokyo', { status: 'delayed', departureEstimated: '2027-04-07T10:15' });
   await reopenAt(device, '2027-04-08T07:30+09:00');

@@ -5,6 +5,8 @@ import { ITEM_FIELDS } from '../plan/itemFields';
 import { listInWords } from '../text/counts';
 import type { EntryChange, ToldEntry } from './trip';
 
+export const ESTIMATE_LABELS = { start: 'Departure', end: 'Arrival' };
+
 const MOST_NAMED = 3;
 
 /** Whether news of the one still holds for the other. */
@@ -58,13 +60,15 @@ export function flightDifferences(change: EntryChange, wording: Wording): Differ
   const before = change.before ?? asPlanned;
   const [was, now] = [expected(before), expected(after)];
   const isTimed = !news || news.departsAt !== null;
-  const moved = (edge: 'start' | 'end', label: string): Difference | undefined =>
-    isTimed ? differenceIn({ ...ITEM_FIELDS.start, label }, [was[edge], now[edge]], wording) : undefined;
+  const moved = (edge: 'start' | 'end'): Difference | undefined =>
+    isTimed
+      ? differenceIn({ ...ITEM_FIELDS.start, label: ESTIMATE_LABELS[edge] }, [was[edge], now[edge]], wording)
+      : undefined;
   const affected = listInWords(news?.affects.map(({ name }) => name) ?? [], MOST_NAMED);
   return [
     differenceIn({ label: 'Status' }, [statusInWords(before), statusInWords(after) || 'as planned'], wording),
-    moved('start', 'Departure'),
-    moved('end', 'Arrival'),
+    moved('start'),
+    moved('end'),
     affected ? { label: 'It', now: `affects ${affected}`, was: '' } : undefined,
   ].filter((difference) => difference !== undefined);
 }

@@ -18,7 +18,7 @@ import { choicesOf, DOCUMENT_CATEGORIES } from '@/lib/paperwork/words';
 const SAVED = { tone: 'green', icon: 'checkmark', label: 'Saved on this phone' } as const;
 const NOT_SAVED = { tone: 'neutral', icon: 'download', label: 'Not all on this phone yet' } as const;
 
-type Params = { documentId?: string } | undefined;
+type Params = { documentId?: string; backTo?: 'Itinerary' } | undefined;
 
 export default function DocumentsScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation();
@@ -31,6 +31,12 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
   const documents = read.data ?? [];
   const opened = documents.find(({ id }) => id === route.params?.documentId);
   const open = (documentId?: string) => navigation.dispatch(CommonActions.setParams({ documentId }));
+
+  function closePass(): void {
+    const backTo = route.params?.backTo;
+    navigation.dispatch(CommonActions.setParams({ documentId: undefined, backTo: undefined }));
+    if (backTo === 'Itinerary') navigation.dispatch(CommonActions.navigate(backTo));
+  }
 
   return (
     <TabFrame {...usePullToRefresh()} title="Travel documents" updatedAt={read.updatedAt}>
@@ -52,7 +58,7 @@ export default function DocumentsScreen({ route }: StaticScreenProps<Params>): R
       ))}
       {documents.length > 0 && !readOnly && <StatusChip {...(saved ? SAVED : NOT_SAVED)} />}
       {opened?.category === 'boardingPass' && (
-        <PassScreen pass={opened} documents={documents} onChoose={open} onClose={() => open()} />
+        <PassScreen pass={opened} documents={documents} onChoose={open} onClose={closePass} />
       )}
       {opened && opened.category !== 'boardingPass' && (
         <DocumentDrawer

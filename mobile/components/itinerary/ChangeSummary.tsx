@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
-import { meaningOf, moveText } from '@/lib/itinerary/changeNews';
+import { delayText, detailsBesideTicket, meaningOf, moveText } from '@/lib/itinerary/changeNews';
 import { edgesOf } from '@/lib/itinerary/edges';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText, instantText } from '@/lib/time/formats';
@@ -21,8 +21,9 @@ interface Props {
 export function ChangeSummary({ line, isLead = false }: Props): ReactElement {
   const nowMs = useNow();
   const { meaning, details: all } = meaningOf(line);
-  const isTimeSaid = isLead && meaning !== '' && meaning === moveText(line);
-  const details = all.filter(({ label }) => !isTimeSaid || label !== ITEM_FIELDS.start.label);
+  const isTimeSaid = isLead && meaning !== '' && [moveText(line), delayText(line)].includes(meaning);
+  const isSaid = (label: string): boolean => label === ITEM_FIELDS.start.label && meaning === moveText(line);
+  const details = isTimeSaid ? detailsBesideTicket(line).filter(({ label }) => !isSaid(label)) : all;
   const { instant, zone, date, offset } = edgesOf(line).start;
   const day = (isDistant(line, nowMs) ? dateText : weekdayInWords)(date);
   const isDated = details.some(({ when, now }) => when !== undefined || now.startsWith(dateText(date)));

@@ -8,7 +8,7 @@ import { ActionButton, Cluster, Drawer, StatusChip, ToolButton } from '@/compone
 import { AskOfficeButton } from '@/components/party/AskOfficeButton';
 import { Companions } from '@/components/party/Companions';
 import { useNow } from '@/hooks/ui/useNow';
-import { meaningOf } from '@/lib/itinerary/changeNews';
+import { detailsBesideTicket } from '@/lib/itinerary/changeNews';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import { dateText } from '@/lib/time/formats';
 import { AirportBy } from './AirportBy';
@@ -26,6 +26,7 @@ interface Props {
 
 export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
   const nowMs = useNow();
+  const details = detailsBesideTicket(line);
   const [first, ...others] = useItemActions(line, trip.weekend.dutyPhone).map((action) => ({
     ...action,
     onPress() {
@@ -44,7 +45,7 @@ export function ItemDrawer({ line, trip, onClose }: Props): ReactElement {
       {line.mark === 'cancelled' && <StatusChip label="Cancelled" tone="red" />}
       <ItemBadges line={line} nowMs={nowMs} />
       <Ticket line={line} />
-      {line.differences.length > 0 && <DifferenceList differences={meaningOf(line).details} variant="body" />}
+      {details.length > 0 && <DifferenceList differences={details} variant="body" />}
       <AirportBy line={line} nowMs={nowMs} />
       <ItemFacts line={line} />
       {others.length > 0 && (

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, AppText, Icon, Tappable } from '@/components/core';
 import { useNow } from '@/hooks/ui/useNow';
+import { detailsBesideTicket } from '@/lib/itinerary/changeNews';
 import { edgesOf, eventTimeText } from '@/lib/itinerary/edges';
 import type { PlanLine } from '@/lib/itinerary/planLines';
 import type { Tonight } from '@/lib/itinerary/tonight';
@@ -50,6 +51,7 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
   const isNarrow = useWindowDimensions().width < WIDTH_FOR_ICON;
   const isFlight = lead.type === 'flight';
   const isElsewhere = lead.weekendId !== weekendId;
+  const changes = isFlight ? detailsBesideTicket(lead) : lead.differences;
   const others = beneath.filter(({ step }, index) => index < LINES_BENEATH || canAttend(step, nowMs));
   const where = dotted(whereText({ ...lead, from: null, to: null }), lead.vehicle);
   const aside = dotted(isElsewhere && lead.weekendName, !isFlight && eventTimeText(lead, edgesOf(lead)));
@@ -97,8 +99,8 @@ export function NextUpCard({ nextUp, weekendId, tonight, isShrunk = false, onOpe
           {isFlight && <Ticket line={lead} look="hero" dated={isDistant(lead, nowMs)} />}
           <ItemBadges line={lead} nowMs={nowMs} onHero gateShown />
           <AirportBy line={lead} nowMs={nowMs} onHero />
-          {isElsewhere && lead.differences.length > 0 && (
-            <DifferenceList differences={lead.differences} tone="amber" lines={1} />
+          {isElsewhere && changes.length > 0 && (
+            <DifferenceList differences={changes} tone="amber" lines={1} />
           )}
         </Tappable>
         <View style={styles.figures}>

@@ -12,5 +12,6 @@ export function useBoardingPass(weekendId: string, item: ItineraryItem): (() => 
   // An untied pass that an earlier release stored names no flights, so it may be for any.
   const mayHaveOne = passes.some(({ itemId, mayBeFor }) => mayBeFor?.includes(item.id) ?? !itemId);
   if (!documentId && !mayHaveOne) return null;
-  return () => navigation.navigate('Weekend', { weekendId, screen: 'Documents', params: { documentId } });
+  const params = documentId ? ({ documentId, backTo: 'Itinerary' } as const) : {};
+  return () => navigation.navigate('Weekend', { weekendId, screen: 'Documents', params });
 }

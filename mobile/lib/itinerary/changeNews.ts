@@ -3,6 +3,7 @@ import { troubleInWords } from '@crew-travel/contract/journey/troubleWords';
 import type { Difference } from '@crew-travel/contract/plan/differences';
 import { durationInWords } from '@crew-travel/contract/time/durations';
 import { MINUTE_MS } from '@crew-travel/contract/time/time';
+import { ESTIMATE_LABELS } from '@crew-travel/contract/trip/flightNewsWords';
 import { isCalledOff, type PlanLine } from './planLines';
 
 /** How far an item's start has been moved, or a flight brought forward, since the last "Got it". Negative is earlier. */
@@ -46,6 +47,14 @@ export function meaningOf(line: PlanLine): { meaning: string; details: Differenc
   const isSaid = ({ label, was }: Difference): boolean =>
     label === 'Status' && (was !== 'cancelled' || line.change?.restored === true);
   return { meaning: status, details: line.differences.filter((difference) => !isSaid(difference)) };
+}
+
+/** A ticket strikes its planned times through, so beside one only an earlier estimate is worth giving. */
+export function detailsBesideTicket(line: PlanLine): Difference[] {
+  const before = line.change?.before;
+  const wasAsPlanned = !before?.flightNews && before?.startAt === line.startAt && before.endAt === line.endAt;
+  const struck = wasAsPlanned ? Object.values(ESTIMATE_LABELS) : [];
+  return meaningOf(line).details.filter(({ label }) => !struck.includes(label));
 }
 
 /** What would make someone late comes first, then what they would turn up to for nothing. */
