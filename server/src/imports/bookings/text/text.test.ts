@@ -11,7 +11,7 @@ import { NEEDED_FIELDS } from '../reading/segments';
 import { cleanText } from './cleanText';
 import { readText } from './readText';
 
-const samples = Array.from({ length: 53 }, (_, index) => confirmations(index + 1)).flat();
+const samples = Array.from({ length: 55 }, (_, index) => confirmations(index + 1)).flat();
 const booking = (flights: string) => `Booking reference: HT4R8M\nPassenger: Pavel Horak\n\n${flights}`;
 
 describe('confirmations', () => {
