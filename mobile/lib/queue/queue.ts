@@ -83,7 +83,8 @@ export function createQueue({ entries, kinds, contextFor, refreshAfter, newId }:
     const bytes = await entries.photo(entry);
     if (!bytes) throw new ApiError(400, 'photoLost', 'The photo is no longer on this phone. Take it again.');
     const { fileUrl } = await api.upload<{ fileUrl: string }>(travelPaths.uploads, { ...entry.photo, bytes });
-    await entries.change(entry.id, { fileUrl });
+    // Not waited for: if it is never stored, the photo only goes up again.
+    entries.change(entry.id, { fileUrl }).catch(() => undefined);
     return fileUrl;
   }
 
